@@ -1,0 +1,27 @@
+// The Owner's record of who changed what.
+export const AUDIT_ACTIONS = [
+  'member_invited',
+  'role_changed',
+  'member_removed',
+  'app_installed',
+  'app_uninstalled',
+  'settings_changed',
+  'price_changed',
+  'gst_rate_changed',
+  'customer_price_changed',
+  'order_price_set',
+  'credit_limit_changed',
+  'opening_dues_changed',
+  'stock_received',
+  'stock_counted',
+  'stock_written_off',
+  'order_cancelled',
+  'invoice_cancelled',
+  'credit_note_issued',
+  'payment_reversed',
+  'refund_made',
+  'month_filed',
+  'records_imported',
+  'records_exported',
+] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];

@@ -1,0 +1,90 @@
+// The goods a business sells.
+import { z } from 'zod';
+import { GOODS_APPS } from '../rules/apps.ts';
+import { UNTAXED_KINDS } from '../rules/pricing.ts';
+import { UNITS } from '../rules/quantity.ts';
+import { endpoints } from './endpoint.ts';
+import * as field from './fields.ts';
+import { pageOf, pageQuery } from './paging.ts';
+import { refusals } from './refusals.ts';
+
+export const product = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  name: z.string(),
+  sku: z.string(),
+  hsn: z.string(),
+  unit: z.enum(UNITS),
+  price: z.number(),
+  priceIncludesTax: z.boolean(),
+  gstRate: z.number(),
+  untaxedKind: z.enum(UNTAXED_KINDS),
+  stock: z.number(),
+  lowStockAt: z.number(),
+  listedInStore: z.boolean(),
+  category: z.string().nullable(),
+  packSize: z.number().nullable(),
+  containerId: z.string().nullable(),
+  archived: z.boolean(),
+});
+export type Product = z.infer<typeof product>;
+
+const productDetail = product.extend({ description: z.string().nullable() });
+
+export const newProduct = z.object({
+  name: field.name,
+  sku: field.text(64),
+  hsn: field.hsn,
+  unit: z.enum(UNITS),
+  price: field.paise,
+  priceIncludesTax: z.boolean().optional(),
+  gstRate: field.gstRate,
+  untaxedKind: z.enum(UNTAXED_KINDS).optional(),
+  openingStock: field.level.default(0),
+  lowStockAt: field.level.optional(),
+  listedInStore: z.boolean().optional(),
+  category: field.optional(field.text(60)),
+  description: field.optional(field.text(2000)),
+  packSize: z.int().min(2).max(100_000).nullish(),
+  containerId: field.id.nullish(),
+});
+
+export const productApi = endpoints({
+  listProducts: {
+    method: 'GET',
+    path: '/products',
+    summary: 'List products by name',
+    access: 'products.read',
+    apps: GOODS_APPS,
+    input: pageQuery.extend({ archived: field.flag.default(false) }),
+    output: pageOf(product),
+  },
+  getProduct: {
+    method: 'GET',
+    path: '/products/:id',
+    summary: 'Read a product',
+    access: 'products.read',
+    apps: GOODS_APPS,
+    input: field.byId,
+    output: productDetail,
+  },
+  createProduct: {
+    method: 'POST',
+    path: '/products',
+    summary: 'Add a product with its opening stock',
+    access: 'products.manage',
+    apps: GOODS_APPS,
+    input: newProduct,
+    output: productDetail,
+    creates: true,
+  },
+});
+
+export const refuseProduct = refusals({
+  sku_taken: ({ sku }: { sku: string }) => ({
+    status: 409,
+    field: 'sku',
+    en: `Another product already has the SKU ${sku}.`,
+    hi: `SKU ${sku} पहले से किसी और प्रोडक्ट का है।`,
+  }),
+});

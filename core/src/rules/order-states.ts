@@ -1,0 +1,41 @@
+// The legal moves of an order. The table picks the buttons and guards the write.
+export const ORDER_STATUSES = [
+  'draft',
+  'confirmed',
+  'scheduled',
+  'out_for_delivery',
+  'delivered',
+  'cancelled',
+  'returned',
+] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const ORDER_SOURCES = ['field', 'store', 'manual'] as const;
+export type OrderSource = (typeof ORDER_SOURCES)[number];
+
+const MOVES: Record<OrderStatus, readonly OrderStatus[]> = {
+  draft: ['confirmed', 'cancelled'],
+  confirmed: ['scheduled', 'cancelled'],
+  scheduled: ['out_for_delivery', 'confirmed', 'cancelled'],
+  out_for_delivery: ['delivered', 'confirmed'],
+  delivered: ['returned'],
+  cancelled: [],
+  returned: [],
+};
+
+export function canMoveOrder(from: OrderStatus, to: OrderStatus): boolean {
+  return MOVES[from].includes(to);
+}
+
+export const OPEN_ORDER_STATUSES: readonly OrderStatus[] = [
+  'draft',
+  'confirmed',
+  'scheduled',
+  'out_for_delivery',
+];
+export const BILLABLE_ORDER_STATUSES: readonly OrderStatus[] = [
+  'confirmed',
+  'scheduled',
+  'out_for_delivery',
+  'delivered',
+];
