@@ -1,0 +1,13 @@
+// Bundles the server and the core rules into dist/main.js. Libraries stay in node_modules.
+import { build } from 'esbuild';
+import backend from './package.json' with { type: 'json' };
+
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(backend.dependencies).filter((name) => name !== '@pedhi/core'),
+});

@@ -1,0 +1,470 @@
+CREATE SCHEMA "accounts";
+--> statement-breakpoint
+CREATE TABLE "accounts"."rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "accounts"."sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "accounts"."sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "accounts"."users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"language" text DEFAULT 'en' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "installed_apps" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"app_key" text NOT NULL,
+	"installed_at" timestamp (3) with time zone NOT NULL,
+	"active" boolean NOT NULL,
+	CONSTRAINT "installed_apps_pk" PRIMARY KEY("business_id","app_key")
+);
+--> statement-breakpoint
+ALTER TABLE "installed_apps" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"action" text NOT NULL,
+	"actor_id" uuid,
+	"record_id" uuid,
+	"subject" text NOT NULL,
+	"before" text,
+	"after" text,
+	"reason" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "audit_entries_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "audit_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"legal_name" text NOT NULL,
+	"gstin" text,
+	"state_code" text NOT NULL,
+	"address" text NOT NULL,
+	"phone" text,
+	"fy_start_month" integer NOT NULL,
+	"composition" boolean DEFAULT false NOT NULL,
+	"gst_rates" jsonb NOT NULL,
+	"trade_features" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "businesses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "containers" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"deposit" bigint NOT NULL,
+	CONSTRAINT "containers_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "containers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "counters" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"series" text NOT NULL,
+	"last" integer NOT NULL,
+	CONSTRAINT "counters_pk" PRIMARY KEY("business_id","series")
+);
+--> statement-breakpoint
+ALTER TABLE "counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "credit_note_lines" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"product_id" uuid,
+	"description" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"untaxed_kind" text NOT NULL,
+	"position" integer NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"unit_price" bigint NOT NULL,
+	"price_includes_tax" boolean NOT NULL,
+	"discount" bigint NOT NULL,
+	"gst_rate" numeric(5, 2) NOT NULL,
+	"taxable" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"issued_on" date NOT NULL,
+	"credit_note_id" uuid NOT NULL,
+	"invoice_line_id" uuid NOT NULL,
+	CONSTRAINT "credit_note_lines_pk" PRIMARY KEY("business_id","credit_note_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "credit_note_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "credit_notes" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "credit_notes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"number" text NOT NULL,
+	"financial_year" text NOT NULL,
+	"sequence" integer NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"seller" jsonb NOT NULL,
+	"buyer" jsonb NOT NULL,
+	"place_of_supply" text NOT NULL,
+	"tax_mode" text NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"tax_total" bigint NOT NULL,
+	"round_off" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"issued_on" date NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"created_by" uuid,
+	"invoice_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "credit_notes_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "credit_notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "customers" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"gstin" text,
+	"state_code" text NOT NULL,
+	"phone" text,
+	"address" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"balance" bigint DEFAULT 0 NOT NULL,
+	"opening_dues" bigint DEFAULT 0 NOT NULL,
+	"opening_paid" bigint DEFAULT 0 NOT NULL,
+	"credit_limit" bigint,
+	"guest" boolean DEFAULT false NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(name || '  ' || coalesce(phone, '') || '  ' || coalesce(gstin, ''))) STORED NOT NULL,
+	"changed_in" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
+	CONSTRAINT "customers_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "customers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "deliveries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"assigned_to" uuid NOT NULL,
+	"scheduled_for" date NOT NULL,
+	"status" text NOT NULL,
+	"collected" bigint DEFAULT 0 NOT NULL,
+	"fail_reason" text,
+	"proof_note" text,
+	"started_at" timestamp (3) with time zone,
+	"finished_at" timestamp (3) with time zone,
+	"withdrawn_at" timestamp (3) with time zone,
+	CONSTRAINT "deliveries_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "deliveries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoice_lines" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"product_id" uuid,
+	"description" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"untaxed_kind" text NOT NULL,
+	"position" integer NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"unit_price" bigint NOT NULL,
+	"price_includes_tax" boolean NOT NULL,
+	"discount" bigint NOT NULL,
+	"gst_rate" numeric(5, 2) NOT NULL,
+	"taxable" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"issued_on" date NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"order_id" uuid,
+	"order_position" integer,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "invoice_lines_pk" PRIMARY KEY("business_id","invoice_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "invoice_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "invoices_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"number" text NOT NULL,
+	"financial_year" text NOT NULL,
+	"sequence" integer NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"seller" jsonb NOT NULL,
+	"buyer" jsonb NOT NULL,
+	"place_of_supply" text NOT NULL,
+	"tax_mode" text NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"tax_total" bigint NOT NULL,
+	"round_off" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"issued_on" date NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"created_by" uuid,
+	"order_id" uuid,
+	"bill_discount" bigint NOT NULL,
+	"shipping" bigint NOT NULL,
+	"due_on" date NOT NULL,
+	"status" text NOT NULL,
+	"paid" bigint DEFAULT 0 NOT NULL,
+	"credited" bigint DEFAULT 0 NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	CONSTRAINT "invoices_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "invoices_not_overpaid" CHECK (paid >= 0 and credited >= 0 and paid + credited <= total)
+);
+--> statement-breakpoint
+ALTER TABLE "invoices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"customer_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"balance_after" bigint NOT NULL,
+	"record_id" uuid,
+	"reference" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_pk" PRIMARY KEY("business_id","customer_id","seq")
+);
+--> statement-breakpoint
+ALTER TABLE "ledger_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"invite_email" text,
+	"name" text NOT NULL,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "memberships_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "memberships" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"unit_price" bigint NOT NULL,
+	"price_includes_tax" boolean NOT NULL,
+	"discount" bigint NOT NULL,
+	"gst_rate" numeric(5, 2) NOT NULL,
+	"taxable" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"refused_qty" numeric(15, 3) DEFAULT 0 NOT NULL,
+	"returned_qty" numeric(15, 3) DEFAULT 0 NOT NULL,
+	CONSTRAINT "order_lines_pk" PRIMARY KEY("business_id","order_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "order_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "orders" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "orders_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"number" text NOT NULL,
+	"source" text NOT NULL,
+	"status" text NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"ship_to" jsonb,
+	"place_of_supply" text NOT NULL,
+	"bill_discount" bigint DEFAULT 0 NOT NULL,
+	"shipping" bigint DEFAULT 0 NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"tax_total" bigint NOT NULL,
+	"round_off" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"note" text,
+	"replaces_order_id" uuid,
+	"invoice_id" uuid,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"delivered_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payments" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"customer_id" uuid NOT NULL,
+	"invoice_id" uuid,
+	"order_id" uuid,
+	"amount" bigint NOT NULL,
+	"unallocated" bigint NOT NULL,
+	"method" text NOT NULL,
+	"status" text NOT NULL,
+	"gateway_ref" text,
+	"collected_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "payments_amounts" CHECK (amount > 0 and unallocated between 0 and amount)
+);
+--> statement-breakpoint
+ALTER TABLE "payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "products" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"sku" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"price" bigint NOT NULL,
+	"price_includes_tax" boolean DEFAULT false NOT NULL,
+	"gst_rate" numeric(5, 2) NOT NULL,
+	"untaxed_kind" text DEFAULT 'exempt' NOT NULL,
+	"stock" numeric(15, 3) DEFAULT 0 NOT NULL,
+	"low_stock_at" numeric(15, 3) DEFAULT 0 NOT NULL,
+	"listed_in_store" boolean DEFAULT false NOT NULL,
+	"category" text,
+	"description" text,
+	"pack_size" integer,
+	"container_id" uuid,
+	"archived" boolean DEFAULT false NOT NULL,
+	"sku_key" text GENERATED ALWAYS AS (lower(sku)) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(name || '  ' || sku)) STORED NOT NULL,
+	"changed_in" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
+	CONSTRAINT "products_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "products_stock_not_negative" CHECK (stock >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "products" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "replays" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"reply" json,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "replays_pk" PRIMARY KEY("business_id","user_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "replays" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "routes" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "routes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"customer_ids" uuid[] NOT NULL,
+	"assigned_to" uuid,
+	"date" date NOT NULL,
+	CONSTRAINT "routes_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "routes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_movements" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stock_movements_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"product_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"stock_after" numeric(15, 3) NOT NULL,
+	"order_id" uuid,
+	"reason" text,
+	"created_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stock_movements_pk" PRIMARY KEY("business_id","product_id","seq")
+);
+--> statement-breakpoint
+ALTER TABLE "stock_movements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "accounts"."sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "accounts"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_container_id_fk" FOREIGN KEY ("business_id","container_id") REFERENCES "public"."containers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "accounts"."sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "credit_note_lines_by_day" ON "credit_note_lines" USING btree ("business_id","issued_on");--> statement-breakpoint
+CREATE UNIQUE INDEX "credit_notes_by_number" ON "credit_notes" USING btree ("business_id","number");--> statement-breakpoint
+CREATE INDEX "credit_notes_newest" ON "credit_notes" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "credit_notes_by_day" ON "credit_notes" USING btree ("business_id","issued_on");--> statement-breakpoint
+CREATE INDEX "credit_notes_by_invoice" ON "credit_notes" USING btree ("business_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "deliveries_by_day" ON "deliveries" USING btree ("business_id","scheduled_for","seq");--> statement-breakpoint
+CREATE INDEX "deliveries_by_order" ON "deliveries" USING btree ("business_id","order_id");--> statement-breakpoint
+CREATE INDEX "invoice_lines_by_day" ON "invoice_lines" USING btree ("business_id","issued_on");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
+CREATE INDEX "invoices_newest" ON "invoices" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "invoices_by_day" ON "invoices" USING btree ("business_id","issued_on");--> statement-breakpoint
+CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
+CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("business_id","customer_id","seq") WHERE status in ('issued', 'partly_paid');--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_by_user" ON "memberships" USING btree ("user_id","business_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_by_email" ON "memberships" USING btree ("invite_email","business_id");--> statement-breakpoint
+CREATE INDEX "orders_newest" ON "orders" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("business_id","status","seq");--> statement-breakpoint
+CREATE INDEX "orders_by_customer" ON "orders" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
+CREATE INDEX "payments_newest" ON "payments" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_customer" ON "payments" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_collector" ON "payments" USING btree ("business_id","collected_by","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_order" ON "payments" USING btree ("business_id","order_id") WHERE order_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "products_by_sku" ON "products" USING btree ("business_id","sku_key");--> statement-breakpoint
+CREATE INDEX "products_by_name" ON "products" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "routes_by_day" ON "routes" USING btree ("business_id","date","assigned_to");--> statement-breakpoint
+CREATE POLICY "own_business" ON "installed_apps" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "audit_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "businesses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "containers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "counters" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "credit_note_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "credit_notes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "customers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "deliveries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "invoice_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "invoices" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "ledger_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "memberships" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "order_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "orders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "payments" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "products" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "replays" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "routes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "stock_movements" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));

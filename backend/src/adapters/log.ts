@@ -1,0 +1,23 @@
+// Structured logs that hold nothing a user typed.
+import { DrizzleQueryError } from 'drizzle-orm';
+import pino, { type DestinationStream, type Logger } from 'pino';
+import type { Settings } from '../settings.ts';
+
+/** Drizzle puts a query's values in its message and pg a row's in `detail`, so only the cause and frames are kept. */
+function describeFault(fault: unknown): object {
+  if (!(fault instanceof Error)) return { type: typeof fault };
+  const cause = fault instanceof DrizzleQueryError && fault.cause ? fault.cause : fault;
+  return {
+    type: cause.name,
+    code: 'code' in cause ? cause.code : undefined,
+    message: cause.message.replace(/\S+@\S+|\d{6,}/g, '[hidden]'),
+    frames: fault.stack?.split('\n').filter((line) => line.startsWith('    at ')),
+  };
+}
+
+export function createLog(
+  level: Settings['LOG_LEVEL'],
+  destination: DestinationStream = pino.destination({ sync: false }),
+): Logger {
+  return pino({ level, serializers: { fault: describeFault } }, destination);
+}

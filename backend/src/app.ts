@@ -1,0 +1,20 @@
+// The Express app: the API, the storefront and the files that phones look for.
+import { API_ROOT } from '@pedhi/core/api/endpoint';
+import express, { type Express } from 'express';
+import { wellKnownRouter } from './features/passkeys/well-known.ts';
+import { allRoutes } from './http/all-routes.ts';
+import { apiRouter } from './http/api-router.ts';
+import { logRequests } from './http/request-log.ts';
+import type { Services } from './services.ts';
+import { storefrontRouter } from './storefront/router.ts';
+
+export function createApp(services: Services): Express {
+  return express()
+    .disable('x-powered-by')
+    .disable('etag')
+    .set('trust proxy', services.settings.TRUSTED_PROXIES ?? false)
+    .use(logRequests(services.log))
+    .use(API_ROOT, apiRouter(services, allRoutes))
+    .use('/store', storefrontRouter(services))
+    .use('/.well-known', wellKnownRouter(services));
+}

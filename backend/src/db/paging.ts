@@ -1,0 +1,103 @@
+// Keyset paging and plain-text search: a page costs the same however deep it lies.
+import { anyText, id } from '@pedhi/core/api/fields';
+import type { Page, PageQuery } from '@pedhi/core/api/paging';
+import { refuse } from '@pedhi/core/api/refusals';
+import { and, asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import type { Db } from './connection.ts';
+import { prepared, type Slots } from './prepared.ts';
+
+/** The keys must tell every two rows apart, and `cursor` says what their values look like. */
+export interface Sort {
+  direction: 'asc' | 'desc';
+  keys: SQLWrapper[];
+  cursor: z.ZodType<(string | number)[]>;
+}
+
+export const newestFirst = (seq: SQLWrapper): Sort => ({
+  direction: 'desc',
+  keys: [seq],
+  cursor: z.tuple([z.int()]),
+});
+export const oldestFirst = (seq: SQLWrapper): Sort => ({ ...newestFirst(seq), direction: 'asc' });
+export const alphabetical = (text: SQLWrapper, recordId: SQLWrapper): Sort => ({
+  direction: 'asc',
+  keys: [text, recordId],
+  cursor: z.tuple([z.string().refine((value) => anyText(1000).safeParse(value).success), id]),
+});
+
+/** A LIKE pattern for lower-case text that holds `q`, in which % and _ stand for themselves. */
+export function containing(q: string): string {
+  return `%${q
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+function readCursor(sort: Sort, cursor: string): (string | number)[] {
+  try {
+    return sort.cursor.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw refuse.bad_cursor();
+  }
+}
+
+type SortColumns = { sort0: SQL; sort1: SQL };
+
+interface List<Filters, Row> {
+  /** A `$dynamic()` select with its joins, whose columns include `...sortColumns`. */
+  select(db: Db, sortColumns: SortColumns, filters: Slots<Filters>): PromiseLike<Row[]>;
+  where?(filters: Slots<Filters>): SQL | undefined;
+  /** Lower-case text that `q` is looked for in, or a condition on the LIKE pattern. */
+  search: SQLWrapper | ((pattern: SQL) => SQL | undefined);
+  sort: Sort;
+}
+
+/** `pagedList<Filters>()({select, where, search, sort})` gives `(db, query) => page`, prepared. */
+export function pagedList<Filters extends object = object>() {
+  return <Row extends Record<keyof SortColumns, unknown>>(
+    list: List<Filters, Row>,
+  ): ((db: Db, query: PageQuery & Filters) => Promise<Page<Row>>) => {
+    const { search, sort } = list;
+    const sortColumns = { sort0: sql`${sort.keys[0]}`, sort1: sql`${sort.keys[1] ?? sql`null`}` };
+    const row = (values: (SQLWrapper | undefined)[]): SQL =>
+      sql`(${sql.join(values.slice(0, sort.keys.length), sql`, `)})`;
+
+    const fetch = prepared<{ pattern?: string; after0?: unknown; after1?: unknown; take: number }>()((
+      db,
+      slots,
+    ) => {
+      const { pattern, after0, after1 } = slots;
+      const filters = slots as unknown as Slots<Filters>;
+      return (list.select(db, sortColumns, filters) as unknown as PgSelect)
+        .where(
+          and(
+            list.where?.(filters),
+            pattern && (typeof search === 'function' ? search(pattern) : sql`${search} like ${pattern}`),
+            after0 &&
+              sql`${row(sort.keys)} ${sql.raw(sort.direction === 'asc' ? '>' : '<')} ${row([after0, after1])}`,
+          ),
+        )
+        .orderBy(...sort.keys.map(sort.direction === 'asc' ? asc : desc))
+        .limit(sql.placeholder('take'));
+    });
+
+    return async (db, { q, cursor, limit, ...filters }) => {
+      const [after0, after1] = cursor ? readCursor(sort, cursor) : [];
+      const rows = (await fetch(db, {
+        ...filters,
+        pattern: q ? containing(q) : undefined,
+        after0,
+        after1,
+        take: limit + 1,
+      })) as Row[];
+      const last = rows.length > limit ? rows[limit - 1] : undefined;
+      const position = last && JSON.stringify([last.sort0, last.sort1].slice(0, sort.keys.length));
+      return {
+        items: rows.slice(0, limit),
+        nextCursor: position ? Buffer.from(position).toString('base64url') : null,
+      };
+    };
+  };
+}

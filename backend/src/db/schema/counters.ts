@@ -1,0 +1,9 @@
+// The last number given out in each of a business's series.
+import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { owned, ownedBy } from './tenancy.ts';
+
+export const counters = pgTable(
+  'counters',
+  { ...owned(), series: text().notNull(), last: integer().notNull() },
+  (table) => ownedBy(table, table.series),
+);

@@ -1,0 +1,36 @@
+// The outlets and people a business sells to. Only a ledger entry changes `balance`.
+import { sql } from 'drizzle-orm';
+import { boolean, doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { changeStamp, paise } from './columns.ts';
+import { ownedBy, record } from './tenancy.ts';
+
+export const customers = pgTable(
+  'customers',
+  {
+    ...record(),
+    name: text().notNull(),
+    gstin: text(),
+    stateCode: text().notNull(),
+    phone: text(),
+    address: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    balance: paise().notNull().default(0),
+    /** What was owed before Pedhi, and how much of it has been paid. */
+    openingDues: paise().notNull().default(0),
+    openingPaid: paise().notNull().default(0),
+    creditLimit: paise(),
+    /** A shopper who checked out in the store. */
+    guest: boolean().notNull().default(false),
+    archived: boolean().notNull().default(false),
+    /** Lists are both sorted and searched by this. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`lower(name || '  ' || coalesce(phone, '') || '  ' || coalesce(gstin, ''))`),
+    changedIn: changeStamp(),
+  },
+  (table) => [
+    ...ownedBy(table, table.id),
+    index('customers_by_name').on(table.businessId, table.searchText, table.id),
+  ],
+);

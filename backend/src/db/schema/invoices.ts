@@ -1,0 +1,100 @@
+// Invoices. Parties, lines and amounts are frozen at issue.
+import type { Party } from '@pedhi/core/api/invoices';
+import { INVOICE_STATUSES } from '@pedhi/core/rules/invoice-states';
+import { TAX_MODES, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
+import { UNITS } from '@pedhi/core/rules/quantity';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { arrival, moment, paise } from './columns.ts';
+import { customers } from './customers.ts';
+import { orders } from './orders.ts';
+import { pricedLineColumns, totalColumns } from './sale-columns.ts';
+import { ownedBy, record, refersTo } from './tenancy.ts';
+
+/** What an invoice and a credit note both freeze. */
+export const documentColumns = () => ({
+  ...record(),
+  seq: arrival(),
+  number: text().notNull(),
+  financialYear: text().notNull(),
+  sequence: integer().notNull(),
+  customerId: uuid().notNull(),
+  seller: jsonb().$type<Party & { composition: boolean }>().notNull(),
+  buyer: jsonb().$type<Party>().notNull(),
+  placeOfSupply: text().notNull(),
+  taxMode: text({ enum: TAX_MODES }).notNull(),
+  ...totalColumns(),
+  issuedOn: date().notNull(),
+  issuedAt: moment().notNull(),
+  createdBy: uuid(),
+});
+
+export const documentLineColumns = () => ({
+  ...record(),
+  productId: uuid(),
+  description: text().notNull(),
+  hsn: text().notNull(),
+  unit: text({ enum: UNITS }).notNull(),
+  untaxedKind: text({ enum: UNTAXED_KINDS }).notNull(),
+  ...pricedLineColumns(),
+  /** Copied from the document, so that a month's report reads its lines without a join. */
+  issuedOn: date().notNull(),
+});
+
+export const invoices = pgTable(
+  'invoices',
+  {
+    ...documentColumns(),
+    orderId: uuid(),
+    billDiscount: paise().notNull(),
+    shipping: paise().notNull(),
+    dueOn: date().notNull(),
+    status: text({ enum: INVOICE_STATUSES }).notNull(),
+    /** What is due is `total` less these two. */
+    paid: paise().notNull().default(0),
+    credited: paise().notNull().default(0),
+    cancelledAt: moment(),
+    cancelReason: text(),
+  },
+  (table) => [
+    ...ownedBy(table, table.id),
+    refersTo(table, table.customerId, customers),
+    refersTo(table, table.orderId, orders),
+    uniqueIndex('invoices_by_number').on(table.businessId, table.number),
+    index('invoices_newest').on(table.businessId, table.seq),
+    index('invoices_by_day').on(table.businessId, table.issuedOn),
+    index('invoices_by_customer').on(table.businessId, table.customerId, table.seq),
+    index('invoices_unpaid')
+      .on(table.businessId, table.customerId, table.seq)
+      .where(sql`status in ('issued', 'partly_paid')`),
+    check('invoices_not_overpaid', sql`paid >= 0 and credited >= 0 and paid + credited <= total`),
+  ],
+);
+
+export const invoiceLines = pgTable(
+  'invoice_lines',
+  {
+    ...documentLineColumns(),
+    invoiceId: uuid().notNull(),
+    /** The order line that this bills. */
+    orderId: uuid(),
+    orderPosition: integer(),
+    cancelled: boolean().notNull().default(false),
+  },
+  (table) => [
+    ...ownedBy(table, table.invoiceId, table.position),
+    refersTo(table, table.invoiceId, invoices),
+    index('invoice_lines_by_day').on(table.businessId, table.issuedOn),
+  ],
+);

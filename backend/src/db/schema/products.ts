@@ -1,0 +1,46 @@
+// The goods a business sells. `stock` is what is free to sell, and only a movement changes it.
+import { UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
+import { UNITS } from '@pedhi/core/rules/quantity';
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { changeStamp, paise, percent, quantity } from './columns.ts';
+import { containers } from './containers.ts';
+import { ownedBy, record, refersTo } from './tenancy.ts';
+
+export const products = pgTable(
+  'products',
+  {
+    ...record(),
+    name: text().notNull(),
+    sku: text().notNull(),
+    hsn: text().notNull(),
+    unit: text({ enum: UNITS }).notNull(),
+    price: paise().notNull(),
+    priceIncludesTax: boolean().notNull().default(false),
+    gstRate: percent().notNull(),
+    untaxedKind: text({ enum: UNTAXED_KINDS }).notNull().default('exempt'),
+    stock: quantity().notNull().default(0),
+    lowStockAt: quantity().notNull().default(0),
+    listedInStore: boolean().notNull().default(false),
+    category: text(),
+    description: text(),
+    packSize: integer(),
+    containerId: uuid(),
+    archived: boolean().notNull().default(false),
+    skuKey: text()
+      .notNull()
+      .generatedAlwaysAs(sql`lower(sku)`),
+    /** Lists are both sorted and searched by this. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`lower(name || '  ' || sku)`),
+    changedIn: changeStamp(),
+  },
+  (table) => [
+    ...ownedBy(table, table.id),
+    refersTo(table, table.containerId, containers),
+    uniqueIndex('products_by_sku').on(table.businessId, table.skuKey),
+    index('products_by_name').on(table.businessId, table.searchText, table.id),
+    check('products_stock_not_negative', sql`stock >= 0`),
+  ],
+);

@@ -1,0 +1,98 @@
+// The transaction in which a request or job works for one business. Features are handed it and never begin one.
+import type { User } from '@pedhi/core/api/accounts';
+import type { Business } from '@pedhi/core/api/businesses';
+import { type Day, dayOf, type Moment } from '@pedhi/core/rules/calendar';
+import type { Language } from '@pedhi/core/rules/language';
+import type { Role } from '@pedhi/core/rules/roles';
+import { sql } from 'drizzle-orm';
+import pg from 'pg';
+import type { Job, Services } from '../services.ts';
+import { type Db, inTransaction } from './connection.ts';
+import { BUSINESS_ROLE } from './schema/businesses.ts';
+
+export interface Actor {
+  userId: string;
+  name: string;
+  role: Role;
+}
+
+export interface Transaction {
+  db: Db;
+  services: Services;
+  now: Moment;
+  today: Day;
+  language: Language;
+  /** Runs once the write has committed, before the reply. Work that must not be lost is a job instead. */
+  afterCommit(work: () => void | Promise<void>): void;
+}
+
+/** A signed-in user's transaction, outside any business. No policy narrows it, so its queries must. */
+export interface UserScope extends Transaction {
+  user: User;
+  sessionId: string;
+}
+
+export interface Scope extends Transaction {
+  business: Business;
+  /** Null for a job or a shopper. */
+  actor: Actor | null;
+}
+
+export interface MemberScope extends Scope {
+  actor: Actor;
+}
+
+export async function transact<Who extends { language: Language }, Result>(
+  services: Services,
+  who: Who,
+  work: (scope: Transaction & Who) => Promise<Result>,
+  opening?: string,
+): Promise<Result> {
+  const now = services.clock();
+  const followUps: (() => void | Promise<void>)[] = [];
+  const afterCommit: Transaction['afterCommit'] = (followUp) => void followUps.push(followUp);
+  const result = await inTransaction(
+    services.db,
+    (db) => work({ ...who, db, services, now, today: dayOf(now), afterCommit }),
+    opening,
+  );
+  for (const followUp of followUps) await followUp();
+  return result;
+}
+
+/** Inside it, row-level security hides every other business, whatever a query asks for. */
+export function inBusiness<Who extends Pick<Scope, 'business' | 'actor' | 'language'>, Result>(
+  services: Services,
+  who: Who,
+  work: (scope: Transaction & Who) => Promise<Result>,
+): Promise<Result> {
+  const opening = `set local role ${BUSINESS_ROLE}; set local pedhi.business_id = ${pg.escapeLiteral(who.business.id)}`;
+  return transact(services, who, work, opening);
+}
+
+/** Adds a job that commits, or rolls back, with the transaction. */
+export async function enqueue<Data extends object>(
+  scope: Transaction,
+  job: Job<Data>,
+  data: Data,
+  delaySeconds?: number,
+): Promise<void> {
+  await scope.services.jobs.add(scope.db, job.name, data, delaySeconds);
+  scope.afterCommit(() => scope.services.jobs.wake(job.name));
+}
+
+/** If `work` throws, only its own writes are undone, so a bulk action can catch one refusal and go on. */
+export async function withSavepoint<Result>(
+  { db }: Transaction,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await db.execute(sql`savepoint step`);
+  try {
+    const result = await work();
+    await db.execute(sql`release savepoint step`);
+    return result;
+  } catch (fault) {
+    await db.execute(sql`rollback to savepoint step; release savepoint step`);
+    throw fault;
+  }
+}

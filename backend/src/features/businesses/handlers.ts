@@ -1,0 +1,84 @@
+// The endpoints that create a business, change its settings and install its apps.
+import { businessApi, refuseBusiness } from '@pedhi/core/api/businesses';
+import { check } from '@pedhi/core/api/problems';
+import type { AppKey } from '@pedhi/core/rules/apps';
+import { DEFAULT_GST_RATES } from '@pedhi/core/rules/pricing';
+import { eq } from 'drizzle-orm';
+import { found } from '../../db/prepared.ts';
+import { installedApps } from '../../db/schema/apps.ts';
+import { businesses } from '../../db/schema/businesses.ts';
+import { invoices } from '../../db/schema/invoices.ts';
+import { memberships } from '../../db/schema/members.ts';
+import type { MemberScope } from '../../db/scope.ts';
+import { prepareApp } from '../../flows/prepare-app.ts';
+import { implement } from '../../http/route.ts';
+import { audit } from '../audit/audit.ts';
+
+async function switchApp(
+  scope: MemberScope,
+  appKey: AppKey,
+  active: boolean,
+): Promise<typeof installedApps.$inferSelect> {
+  if (scope.business.apps.includes(appKey) !== active)
+    await audit(scope, { action: active ? 'app_installed' : 'app_uninstalled', subject: appKey });
+  return found(
+    await scope.db
+      .insert(installedApps)
+      .values({ appKey, active, installedAt: scope.now })
+      .onConflictDoUpdate({ target: [installedApps.businessId, installedApps.appKey], set: { active } })
+      .returning(),
+  );
+}
+
+export const businessHandlers = implement(businessApi, {
+  async createBusiness({ db, user, now }, input) {
+    const business = found(
+      await db
+        .insert(businesses)
+        .values({ ...input, gstRates: DEFAULT_GST_RATES, createdAt: now })
+        .returning(),
+    );
+    await db
+      .insert(memberships)
+      .values({
+        businessId: business.id,
+        userId: user.id,
+        inviteEmail: user.email,
+        name: user.name,
+        role: 'owner',
+        status: 'active',
+      });
+    return { ...business, apps: [] };
+  },
+
+  getBusiness: ({ business, actor }) => ({ ...business, role: actor.role }),
+
+  async updateBusiness(scope, changes) {
+    const { db, language } = scope;
+    const current = found(await db.select().from(businesses).for('no key update'));
+    // Checked again as a whole, since a new state must still match a GSTIN that was not sent.
+    const settings = check(businessApi.updateBusiness.input, { ...current, ...changes }, language);
+    if (settings.fyStartMonth !== current.fyStartMonth) {
+      const [issued] = await db.select({ id: invoices.id }).from(invoices).limit(1);
+      if (issued) throw refuseBusiness.financial_year_fixed();
+    }
+    const gstRates = [...new Set(settings.gstRates)].sort((a, b) => a - b);
+    const business = found(
+      await db
+        .update(businesses)
+        .set({ ...settings, gstRates })
+        .where(eq(businesses.id, current.id))
+        .returning(),
+    );
+    await audit(scope, { action: 'settings_changed', subject: business.legalName });
+    return { ...business, apps: scope.business.apps };
+  },
+
+  async installApp(scope, { appKey }) {
+    const installed = await switchApp(scope, appKey, true);
+    await prepareApp(scope, appKey);
+    return installed;
+  },
+
+  uninstallApp: (scope, { appKey }) => switchApp(scope, appKey, false),
+});

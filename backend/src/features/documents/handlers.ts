@@ -1,0 +1,4 @@
+// The endpoints of documents.
+import { implement } from '../../http/route.ts';
+
+export const documentHandlers = implement({}, {});

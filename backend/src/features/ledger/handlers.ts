@@ -1,0 +1,4 @@
+// The endpoints of ledger.
+import { implement } from '../../http/route.ts';
+
+export const ledgerHandlers = implement({}, {});

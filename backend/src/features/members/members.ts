@@ -1,0 +1,65 @@
+// What other features need of a business's team.
+import { type Membership, refuseMember } from '@pedhi/core/api/members';
+import { may, type Permission } from '@pedhi/core/rules/roles';
+import { and, eq, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { found, prepared } from '../../db/prepared.ts';
+import { businesses } from '../../db/schema/businesses.ts';
+import { memberships } from '../../db/schema/members.ts';
+import type { Scope, Transaction, UserScope } from '../../db/scope.ts';
+
+/** A column for any select in a business: the name of the member with this user id. */
+export function memberName(userId: SQLWrapper): SQL<string | null> {
+  // Nested, because Drizzle drops the table's name from the top-level columns of a one-table select.
+  return sql`(select member.name from ${memberships} member where ${sql`member.user_id = ${userId}`})`;
+}
+
+const findMember = prepared<{ userId: string }>()((db, { userId }) =>
+  db.select().from(memberships).where(eq(memberships.userId, userId)),
+);
+
+/** The member who is to be given work, who must be active and in a role that does it. */
+export async function requireAssignee({ db }: Scope, userId: string, work: Permission): Promise<Membership> {
+  const member = found(await findMember(db, { userId }));
+  if (member.status !== 'active' || !may(member.role, work))
+    throw refuseMember.wrong_assignee({ name: member.name });
+  return member;
+}
+
+export async function acceptInvitations(
+  { db }: Transaction,
+  user: { id: string; email: string },
+): Promise<void> {
+  await db
+    .update(memberships)
+    .set({ userId: user.id, status: 'active' })
+    .where(and(eq(memberships.inviteEmail, user.email), eq(memberships.status, 'invited')));
+}
+
+export async function renameMember({ db, user }: UserScope, name: string): Promise<void> {
+  await db
+    .update(memberships)
+    .set({ name })
+    .where(and(eq(memberships.userId, user.id), eq(memberships.status, 'active')));
+}
+
+/** Refuses unless someone other than `member` is an active Owner. Changes to one team take turns here. */
+export async function requireAnotherOwner(
+  { db }: Transaction,
+  member: { id: string; businessId: string },
+): Promise<void> {
+  await db
+    .select({ id: businesses.id })
+    .from(businesses)
+    .where(eq(businesses.id, member.businessId))
+    .for('no key update');
+  const others = await db.$count(
+    memberships,
+    and(
+      eq(memberships.businessId, member.businessId),
+      eq(memberships.role, 'owner'),
+      eq(memberships.status, 'active'),
+      ne(memberships.id, member.id),
+    ),
+  );
+  if (others === 0) throw refuseMember.last_owner();
+}

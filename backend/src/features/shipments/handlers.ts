@@ -1,0 +1,4 @@
+// The endpoints of shipments.
+import { implement } from '../../http/route.ts';
+
+export const shipmentHandlers = implement({}, {});

@@ -1,0 +1,4 @@
+// The endpoints of stock.
+import { implement } from '../../http/route.ts';
+
+export const stockHandlers = implement({}, {});

@@ -1,0 +1,82 @@
+// Mounts every endpoint behind the same entrance: identity, limit, role, input, transaction, replay key, output.
+import { refuse } from '@pedhi/core/api/refusals';
+import type { Language } from '@pedhi/core/rules/language';
+import { type ErrorRequestHandler, type RequestHandler, Router } from 'express';
+import helmet from 'helmet';
+import { inBusiness, type MemberScope, transact, type UserScope } from '../db/scope.ts';
+import type { Services } from '../services.ts';
+import { sendFault } from './faults.ts';
+import { admit, askedLanguage, identify } from './identity.ts';
+import { inputReader } from './input.ts';
+import { applyOnce } from './replay.ts';
+import { requestLimiter } from './request-limit.ts';
+import type { Route } from './route.ts';
+
+function entrance(
+  services: Services,
+  route: Route,
+  countRequest: (userId: string) => Promise<void>,
+): RequestHandler {
+  const { endpoint } = route;
+  const { access } = endpoint;
+  const readInput = inputReader(endpoint);
+  const answer = async (...given: Parameters<Route['handle']>): Promise<unknown> =>
+    endpoint.output.parse(await route.handle(...given));
+
+  return async (request, response) => {
+    let language: Language = askedLanguage(request) ?? 'en';
+
+    async function serve(): Promise<unknown> {
+      if (access === 'public') {
+        return answer(
+          { services, language, address: request.ip ?? '' },
+          await readInput(request, response, language),
+        );
+      }
+      const caller = await identify(services, request);
+      language = askedLanguage(request) ?? caller.user.language;
+      await countRequest(caller.user.id);
+      const member = access === 'signed_in' ? null : admit(request, caller, access, endpoint.apps);
+      const input = await readInput(request, response, language);
+      const key = endpoint.method === 'GET' ? undefined : request.get('idempotency-key');
+      const work = (scope: MemberScope | UserScope): Promise<unknown> =>
+        key
+          ? applyOnce(scope, { key, endpointName: endpoint.name, input }, () => answer(scope, input))
+          : answer(scope, input);
+      return member
+        ? inBusiness(services, { ...member, language }, work)
+        : transact(services, { user: caller.user, sessionId: caller.sessionId, language }, work);
+    }
+
+    try {
+      const output = await serve();
+      response.status(endpoint.creates ? 201 : 200).json(output);
+    } catch (fault) {
+      sendFault(services.log, response, fault, language);
+    }
+  };
+}
+
+export function apiRouter(services: Services, routes: Route[]): Router {
+  const router = Router();
+  router.use(
+    helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } } }),
+    (_request, response, next) => {
+      response.setHeader('Cache-Control', 'no-store');
+      next();
+    },
+  );
+
+  const countRequest = requestLimiter(services);
+  // Fixed paths go first, so that /orders/:id never swallows /orders/summary.
+  const parameters = ({ endpoint }: Route): number => endpoint.path.split(':').length;
+  for (const route of routes.toSorted((a, b) => parameters(a) - parameters(b))) {
+    const { method, path } = route.endpoint;
+    router[method.toLowerCase() as Lowercase<typeof method>](path, entrance(services, route, countRequest));
+  }
+
+  const unmatched: RequestHandler = (_request, _response, next) => next(refuse.no_such_endpoint());
+  const failed: ErrorRequestHandler = (fault, request, response, _next) =>
+    sendFault(services.log, response, fault, askedLanguage(request) ?? 'en');
+  return router.use(unmatched, failed);
+}

@@ -1,0 +1,91 @@
+// A typed client of the API, for demo data, tests and benchmarks.
+import { accountApi, type User } from '@pedhi/core/api/accounts';
+import { API_ROOT, type Endpoint, type InputOf, type OutputOf, toRequest } from '@pedhi/core/api/endpoint';
+import type { RefusalBody } from '@pedhi/core/api/refusals';
+import type { Message } from './inbox.tsx';
+
+type Headers = Record<string, string>;
+
+export interface Reply<Body = unknown> {
+  status: number;
+  body: Body;
+}
+
+export interface Client {
+  headers: Headers;
+  /** Gives the output, and throws on a refusal. */
+  call<E extends Endpoint>(endpoint: E, input: InputOf<E>, headers?: Headers): Promise<OutputOf<E>>;
+  /** Gives whatever the server answered. */
+  attempt<E extends Endpoint>(
+    endpoint: E,
+    input: InputOf<E>,
+    headers?: Headers,
+  ): Promise<Reply<OutputOf<E> & RefusalBody>>;
+}
+
+export interface Person extends Client {
+  user: User;
+  token: string;
+  /** The same person, working in a business. */
+  in(businessId: string): Person;
+}
+
+export function apiClient(serverUrl: string, headers: Headers = {}): Client {
+  const attempt: Client['attempt'] = async (endpoint, input, more) => {
+    const { method, url, body } = toRequest(endpoint, input);
+    const response = await fetch(serverUrl + API_ROOT + url, {
+      method,
+      headers: {
+        'content-type': endpoint.uploadBytes ? 'application/octet-stream' : 'application/json',
+        ...headers,
+        ...more,
+      },
+      body: body instanceof Uint8Array ? new Uint8Array(body) : JSON.stringify(body),
+    });
+    return { status: response.status, body: (await response.json()) as never };
+  };
+  return {
+    headers,
+    attempt,
+    async call(endpoint, input, more) {
+      const { status, body } = await attempt(endpoint, input, more);
+      if (status >= 400) throw new Error(`${endpoint.name} answered ${status} ${body.code}: ${body.message}`);
+      return body;
+    },
+  };
+}
+
+/** What the dev inbox holds for an email address or a +91 number, newest first. */
+export async function messagesTo(serverUrl: string, to: string): Promise<Message[]> {
+  const response = await fetch(`${serverUrl}/dev/inbox/messages?to=${encodeURIComponent(to)}`);
+  return (await response.json()) as Message[];
+}
+
+export async function newestCode(serverUrl: string, to: string): Promise<string> {
+  const code = (await messagesTo(serverUrl, to))
+    .map(({ kind, subject, text }) => /\b\d{6}\b/.exec(kind === 'mail' ? subject : text)?.[0])
+    .find(Boolean);
+  if (!code) throw new Error(`No code has been sent to ${to}.`);
+  return code;
+}
+
+/** Signs in as anyone does: asks for a code, and reads it from the inbox. */
+export async function signIn(
+  serverUrl: string,
+  email: string,
+  inboxServerUrl: string = serverUrl,
+): Promise<Person> {
+  const visitor = apiClient(serverUrl);
+  await visitor.call(accountApi.requestCode, { email });
+  const { token, user } = await visitor.call(accountApi.signIn, {
+    email,
+    code: await newestCode(inboxServerUrl, email),
+  });
+  const person = (headers: Headers): Person => ({
+    ...apiClient(serverUrl, { authorization: `Bearer ${token}`, ...headers }),
+    user,
+    token,
+    in: (businessId) => person({ 'x-business-id': businessId }),
+  });
+  return person({});
+}
