@@ -1,0 +1,25 @@
+// Runs the phone app in a browser, handing it stand-ins for what only a phone has.
+import { Fragment } from 'react';
+import { ScrollView, View } from 'react-native';
+import { start } from '@/src/start';
+import { BrowserDatePicker } from './stand-ins/date-picker';
+import { files } from './stand-ins/files';
+import { location } from './stand-ins/location';
+import { BrowserMap } from './stand-ins/map';
+import { passkeys } from './stand-ins/passkeys';
+import { storage, tokenStore } from './stand-ins/storage';
+import { BrowserWebPage } from './stand-ins/web-page';
+
+start({
+  serverUrl: window.location.origin,
+  tokenStore,
+  storage,
+  files,
+  keyboard: { Provider: Fragment, ScrollView, AvoidingView: View },
+  location,
+  passkeys,
+  crashReports: { report: (error) => console.error(error) },
+  DatePicker: BrowserDatePicker,
+  Map: BrowserMap,
+  WebPage: BrowserWebPage,
+});

@@ -1,0 +1,1 @@
+export { NewBusinessScreen as default } from '@/src/features/businesses/new-business-screen';

@@ -1,0 +1,1 @@
+export { BusinessPickerScreen as default } from '@/src/features/businesses/business-picker-screen';

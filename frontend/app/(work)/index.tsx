@@ -1,0 +1,1 @@
+export { HomeScreen as default } from '@/src/features/home/home-screen';

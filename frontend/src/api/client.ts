@@ -1,0 +1,98 @@
+// The one way the app calls the server.
+import { API_ROOT, type Endpoint, type InputOf, type OutputOf, toRequest } from '@pedhi/core/api/endpoint';
+import { type FieldProblem, type RefusalBody, refusalBody } from '@pedhi/core/api/refusals';
+import { create } from 'axios';
+import { createStore, type StoreApi } from 'zustand';
+import type { SessionStore } from '@/src/auth/session';
+
+export const TIMEOUT_MS = 20_000;
+
+/** The server answered, and said no. The message is in the user's language. */
+export class Refused extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly details: { fields?: FieldProblem[]; [name: string]: unknown };
+
+  constructor(status: number, { code, message, details }: RefusalBody) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = { ...(details as object) };
+  }
+
+  /** Asking again would get the same answer. */
+  get isFinal(): boolean {
+    return this.status < 500 && this.status !== 429;
+  }
+}
+
+/** Nothing came back from Pedhi's server. A write may or may not have been applied. */
+export class NoAnswer extends Error {
+  readonly timedOut: boolean;
+
+  constructor(timedOut: boolean) {
+    super('No answer from the server');
+    this.timedOut = timedOut;
+  }
+}
+
+export interface CallOptions {
+  replayKey?: string;
+  /** Instead of the chosen business. */
+  businessId?: string;
+  timeoutMs?: number;
+  /** From 0 to 1. */
+  onUploadProgress?: (fraction: number) => void;
+}
+
+export interface Api {
+  call<E extends Endpoint>(endpoint: E, input: InputOf<E>, options?: CallOptions): Promise<OutputOf<E>>;
+  /** Whether the last call was answered. */
+  connection: StoreApi<{ online: boolean }>;
+}
+
+export function createApi(serverUrl: string, session: SessionStore): Api {
+  const http = create({ baseURL: serverUrl + API_ROOT, validateStatus: null });
+  const connection = createStore(() => ({ online: true }));
+
+  const call: Api['call'] = async (
+    endpoint,
+    input,
+    { replayKey, businessId, timeoutMs = TIMEOUT_MS, onUploadProgress } = {},
+  ) => {
+    const { token, business, language } = session.getState();
+    const { method, url, body } = toRequest(endpoint, input);
+    // Our own timer, because axios's counts only idle time on iOS and reads as a network error on Android.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), timeoutMs);
+    const response = await http
+      .request<never>({
+        method,
+        url,
+        data: body,
+        signal: deadline.signal,
+        onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
+        headers: {
+          'Accept-Language': language,
+          'Content-Type': endpoint.uploadBytes ? 'application/octet-stream' : 'application/json',
+          Authorization: token && `Bearer ${token}`,
+          'X-Business-Id': businessId ?? business?.id,
+          'Idempotency-Key': replayKey,
+        },
+      })
+      .catch(() => null)
+      .finally(() => clearTimeout(timer));
+
+    // A Wi-Fi sign-in page or a proxy's error page is not an answer.
+    const accepted = response !== null && response.status < 300 && typeof response.data === 'object';
+    const refusal = accepted ? undefined : refusalBody.safeParse(response?.data).data;
+    connection.setState({ online: accepted || refusal !== undefined });
+    if (accepted) return response.data;
+    if (!response || !refusal) throw new NoAnswer(deadline.signal.aborted);
+    if (refusal.code === 'not_signed_in' && token && token === session.getState().token)
+      await session.getState().signOut();
+    throw new Refused(response.status, refusal);
+  };
+
+  return { call, connection };
+}

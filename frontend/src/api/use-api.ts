@@ -1,0 +1,25 @@
+// The API client and the state of its connection.
+import { createContext, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { type Api, NoAnswer, Refused } from './client';
+
+export const ApiContext = createContext<Api>(null as never);
+
+export function useApi(): Api {
+  return use(ApiContext);
+}
+
+export function useOnline(): boolean {
+  return useStore(useApi().connection, ({ online }) => online);
+}
+
+/** Words any failure for the user. */
+export function useFailureText(): (failure: unknown) => string {
+  const { t } = useTranslation();
+  return (failure) => {
+    if (failure instanceof Refused) return failure.message;
+    if (failure instanceof NoAnswer) return t(failure.timedOut ? 'tooSlow' : 'noConnection');
+    return t('unexpected');
+  };
+}

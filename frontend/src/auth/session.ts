@@ -1,0 +1,75 @@
+// Who is signed in, where they work and how they like the app. It is saved, so that the app opens offline.
+import type { User } from '@pedhi/core/api/accounts';
+import type { businessApi } from '@pedhi/core/api/businesses';
+import type { OutputOf } from '@pedhi/core/api/endpoint';
+import type { Language } from '@pedhi/core/rules/language';
+import { createStore, type StoreApi } from 'zustand';
+import type { Device } from '@/src/device/device';
+import type { ThemeName } from '@/src/theme/tokens';
+
+/** The chosen business, with the user's role in it. */
+export type Workplace = OutputOf<typeof businessApi.getBusiness>;
+
+interface Saved {
+  user: User | null;
+  business: Workplace | null;
+  language: Language;
+  theme: ThemeName;
+}
+
+export interface Session extends Saved {
+  restored: boolean;
+  token: string | null;
+  /** What someone with no business chosen set out to do: go into their only one, create one, or pick from the list. */
+  intent: 'enter' | 'create' | 'pick';
+  setIntent: (intent: Session['intent']) => void;
+  restore: () => Promise<void>;
+  signIn: (token: string, user: User) => Promise<void>;
+  /** Clears the token and every shelf under `cache/`. Unsent writes stay, and wait for their user. */
+  signOut: () => Promise<void>;
+  remember: (changes: Partial<Saved>) => Promise<void>;
+}
+
+export type SessionStore = StoreApi<Session>;
+
+export const CACHE_SHELVES = 'cache/';
+const SHELF = 'device';
+const KEY = 'session';
+
+export function createSession({ storage, tokenStore }: Pick<Device, 'storage' | 'tokenStore'>): SessionStore {
+  return createStore<Session>((set, get) => ({
+    restored: false,
+    token: null,
+    user: null,
+    business: null,
+    language: 'en',
+    theme: 'dark',
+    intent: 'pick',
+    setIntent: (intent) => set({ intent }),
+
+    async restore() {
+      const saved = JSON.parse((await storage.get(SHELF, KEY)) ?? '{}') as Partial<Saved>;
+      // An iOS keychain outlives an uninstall, so a token counts only beside a saved user.
+      const token = saved.user ? await tokenStore.read() : null;
+      set({ ...saved, ...(!token && { user: null, business: null }), token, restored: true });
+    },
+
+    async signIn(token, user) {
+      await tokenStore.write(token);
+      set({ token });
+      await get().remember({ user, business: null, language: user.language });
+    },
+
+    async signOut() {
+      set({ token: null });
+      await get().remember({ user: null, business: null });
+      await Promise.all([tokenStore.clear(), storage.clear(CACHE_SHELVES)]);
+    },
+
+    async remember(changes) {
+      set(changes);
+      const { user, business, language, theme } = get();
+      await storage.put(SHELF, [{ key: KEY, value: JSON.stringify({ user, business, language, theme }) }]);
+    },
+  }));
+}

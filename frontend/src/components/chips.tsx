@@ -1,0 +1,81 @@
+// Chips: a short choice that is all on show.
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radius, space } from '@/src/theme/tokens';
+import { useTheme } from '@/src/theme/use-theme';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipProps {
+  label: string;
+  chosen: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({ label, chosen, onPress, role = 'checkbox' }: ChipProps): ReactElement {
+  const { card, cardEdge, tones } = useTheme();
+  const look = chosen
+    ? { backgroundColor: tones.accent.wash, borderColor: tones.accent.edge }
+    : { backgroundColor: card, borderColor: cardEdge };
+  return (
+    <Touchable role={role} aria-checked={chosen} aria-label={label} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, look]}>
+        <Text type="value" ink={chosen ? 'accent' : 'secondary'} align="center">
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipsProps<Value> {
+  /** Read out as the name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** One sideways line, as filters above a list are, instead of wrapping. */
+  scroll?: boolean;
+}
+
+export function Chips<Value>({ label, options, value, onChange, scroll }: ChipsProps<Value>): ReactElement {
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, scroll ? styles.line : styles.wrapped]}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!scroll) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  chip: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: radius.round, borderWidth: 1 },
+  group: { flexDirection: 'row', columnGap: space.sm },
+  wrapped: { flexWrap: 'wrap' },
+  line: { paddingHorizontal: space.lg },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+});

@@ -1,0 +1,79 @@
+// A centred, opaque dialog. It is open for as long as it is mounted.
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '@/src/device/device';
+import { radius, space } from '@/src/theme/tokens';
+import { useTheme } from '@/src/theme/use-theme';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** False when the body is a list that scrolls by itself; the dialog is then tall. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Dialog({ title, onClose, footer, scroll = true, children }: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const { AvoidingView } = useDevice().keyboard;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AvoidingView style={[styles.fill, { backgroundColor: theme.scrim }]}>
+        <View style={[styles.centre, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          <Column
+            style={[
+              styles.dialog,
+              !scroll && styles.tall,
+              { backgroundColor: theme.solid, borderColor: theme.fieldEdge },
+            ]}
+          >
+            <Row spread>
+              <Text type="heading" role="heading">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} onPress={onClose} />
+            </Row>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {footer}
+          </Column>
+        </View>
+      </AvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    maxHeight: '100%',
+    padding: space.lg,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+  },
+  tall: { height: 640 },
+  body: { gap: space.md, padding: 1 },
+});

@@ -1,0 +1,74 @@
+// A form as a whole screen. It asks before letting typed text be lost.
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useRef, useState } from 'react';
+import { type FieldValues, FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../button';
+import { ConfirmDialog } from '../confirm-dialog';
+import { Notice } from '../notice';
+import { Screen, type ScreenProps } from '../screen';
+import { type Form, ShownFieldsContext, useSubmission } from './use-schema-form';
+
+interface FormScreenProps<Values extends FieldValues, Checked> extends ScreenProps {
+  form: Form<Values, Checked>;
+  /** Saves, then leaves the screen. Whatever it throws is shown. */
+  onSubmit: (values: Checked) => unknown;
+  submitLabel?: string;
+  /** False where nothing worth keeping is typed. */
+  askBeforeLeaving?: boolean;
+}
+
+export function FormScreen<Values extends FieldValues, Checked>({
+  form,
+  onSubmit,
+  submitLabel,
+  askBeforeLeaving = true,
+  footer,
+  children,
+  ...screen
+}: FormScreenProps<Values, Checked>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saving = useRef(false);
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const { submit, failure, shownFields } = useSubmission(form, async (values) => {
+    saving.current = true;
+    try {
+      await onSubmit(values);
+    } catch (fault) {
+      saving.current = false;
+      throw fault;
+    }
+  });
+  usePreventRemove(askBeforeLeaving && Object.keys(form.formState.dirtyFields).length > 0, ({ data }) =>
+    saving.current ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
+
+  const actions = (
+    <>
+      {!!failure && <Notice tone="danger" message={failure} />}
+      {footer}
+      <Button label={submitLabel ?? t('save')} onPress={submit} />
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <ShownFieldsContext value={shownFields}>
+        <Screen {...screen} footer={actions}>
+          {children}
+        </Screen>
+      </ShownFieldsContext>
+      {leaving && (
+        <ConfirmDialog
+          danger
+          title={t('leaveTitle')}
+          message={t('leaveMessage')}
+          confirmLabel={t('discard')}
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,112 @@
+// Fields that open a picker: a record, one of many options, or a day.
+import type { Day } from '@pedhi/core/rules/calendar';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { today, useFormat } from '@/src/i18n/use-format';
+import type { Option } from '../chips';
+import { DayPicker } from '../day-picker';
+import { Icon, type IconName } from '../icon';
+import { useBoxStyle } from '../input-box';
+import { Column } from '../layout';
+import { localList } from '../paged-list';
+import { PickerDialog } from '../picker-dialog';
+import { useSearch } from '../search-box';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { Field, type FieldProps, useField } from './field';
+
+interface PickerFieldProps extends Omit<FieldProps, 'name'> {
+  /** The chosen thing in words. */
+  shown: string | null | undefined;
+  icon?: IconName;
+  error?: string;
+  renderPicker: (close: () => void) => ReactElement;
+}
+
+/** The box alone. A feature pairs it with `useField` and a `PickerDialog` of its own records. */
+export function PickerField({ shown, icon, renderPicker, ...field }: PickerFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const boxStyle = useBoxStyle({ invalid: !!field.error });
+  return (
+    <Field {...field}>
+      <Touchable
+        aria-label={`${field.label}: ${shown ?? t('choose')}`}
+        onPress={() => setOpen(true)}
+        style={boxStyle}
+      >
+        {icon && <Icon name={icon} size={18} ink="accent" />}
+        <Column grow>
+          <Text type="input" ink={shown ? 'main' : 'faint'} numberOfLines={2}>
+            {shown ?? t('choose')}
+          </Text>
+        </Column>
+        <Icon name="chevron-down" size={18} />
+      </Touchable>
+      {open && renderPicker(() => setOpen(false))}
+    </Field>
+  );
+}
+
+interface OptionPickerProps<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onPick: (value: Value) => void;
+  onClose: () => void;
+}
+
+function OptionPicker<Value>({ options, value, onPick, ...dialog }: OptionPickerProps<Value>): ReactElement {
+  const search = useSearch();
+  const wanted = search.text.trim().toLowerCase();
+  return (
+    <PickerDialog
+      {...dialog}
+      search={search}
+      list={localList(options.filter(({ label }) => label.toLowerCase().includes(wanted)))}
+      keyOf={(option) => String(option.value)}
+      rowOf={(option) => ({ title: option.label, selected: option.value === value })}
+      onPick={(option) => onPick(option.value)}
+    />
+  );
+}
+
+export function SelectField<Value>({
+  name,
+  options,
+  ...field
+}: FieldProps & { options: readonly Option<Value>[]; icon?: IconName }): ReactElement {
+  const { value, setValue, error } = useField<Value>(name);
+  return (
+    <PickerField
+      {...field}
+      error={error}
+      shown={options.find((option) => option.value === value)?.label}
+      renderPicker={(close) => (
+        <OptionPicker title={field.label} options={options} value={value} onPick={setValue} onClose={close} />
+      )}
+    />
+  );
+}
+
+export function DayField({ name, earliest, ...field }: FieldProps & { earliest?: Day }): ReactElement {
+  const format = useFormat();
+  const { value, setValue, error } = useField<Day>(name);
+  return (
+    <PickerField
+      {...field}
+      icon="calendar-outline"
+      error={error}
+      shown={value && format.day(value, 'weekday')}
+      renderPicker={(close) => (
+        <DayPicker
+          title={field.label}
+          value={value ?? earliest ?? today()}
+          earliest={earliest}
+          onPick={setValue}
+          onClose={close}
+        />
+      )}
+    />
+  );
+}

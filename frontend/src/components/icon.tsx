@@ -1,0 +1,66 @@
+// Icons, bare or on a washed disc, and the disc of a person's initial.
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, type Tone } from '@/src/theme/tokens';
+import { useTheme } from '@/src/theme/use-theme';
+import { type Ink, inkColour, Text } from './text';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export function Icon({
+  name,
+  size = 20,
+  ink = 'secondary',
+}: {
+  name: IconName;
+  size?: number;
+  ink?: Ink;
+}): ReactElement {
+  return <Ionicons name={name} size={size} color={inkColour(useTheme(), ink)} aria-hidden />;
+}
+
+function Disc({ size, tone, children }: { size: number; tone: Tone; children: ReactNode }): ReactElement {
+  const { wash, edge } = useTheme().tones[tone];
+  return (
+    <View
+      aria-hidden
+      style={[styles.disc, { width: size, height: size, backgroundColor: wash, borderColor: edge }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function IconDisc({
+  name,
+  size = 36,
+  tone = 'accent',
+}: {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}): ReactElement {
+  return (
+    <Disc size={size} tone={tone}>
+      <Icon name={name} size={size / 2} ink={tone} />
+    </Disc>
+  );
+}
+
+const AVATAR_TONES: Tone[] = ['info', 'warning', 'violet', 'accent'];
+
+export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactElement {
+  const tone = AVATAR_TONES[(name.length + name.charCodeAt(0)) % AVATAR_TONES.length] ?? 'neutral';
+  return (
+    <Disc size={size} tone={tone}>
+      <Text type={size > 48 ? 'display' : 'amount'} ink={tone} allowFontScaling={false}>
+        {[...name][0]?.toUpperCase()}
+      </Text>
+    </Disc>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: radius.round, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+});

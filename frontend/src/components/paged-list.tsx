@@ -1,0 +1,75 @@
+// A list of any length, with its loading, failed, empty and no-match states.
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ListRead } from '@/src/api/use-read';
+import { space } from '@/src/theme/tokens';
+import { Column } from './layout';
+import { Empty, type EmptyProps, Loading, NotLoaded, SavedCopyNotice } from './read-states';
+import { useAction } from './use-action';
+
+export interface PagedListProps<Item> {
+  list: ListRead<Item>;
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  empty: EmptyProps;
+  /** A search or filter is on, so no rows means "no match". */
+  narrowed?: boolean;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+}
+
+/** Rows that are already in hand, as a list that needs no server. */
+export function localList<Item>(items: Item[]): ListRead<Item> {
+  return {
+    data: items,
+    failure: null,
+    updatedAt: 0,
+    refresh: () => Promise.resolve(),
+    hasMore: false,
+    loadMore: () => {},
+  };
+}
+
+export function PagedList<Item>({
+  list,
+  keyOf,
+  renderRow,
+  empty,
+  narrowed,
+  header,
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const refresh = useAction(list.refresh);
+  const nothing = narrowed ? (
+    <Empty icon="search" tone="neutral" title={t('noMatch')} hint={t('noMatchHint')} />
+  ) : (
+    <Empty {...empty} />
+  );
+  return (
+    <FlashList
+      data={list.data}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      ListHeaderComponent={
+        <Column gap="sm" style={header || list.failure ? styles.header : styles.row}>
+          <SavedCopyNotice read={list} />
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={list.data ? nothing : <NotLoaded read={list} />}
+      ListFooterComponent={list.hasMore ? <Loading /> : <View style={styles.row} />}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      refreshing={refresh.busy}
+      onRefresh={refresh.run}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      // On by default, which would keep a newly added first row out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: space.sm }, header: { paddingVertical: space.sm } });

@@ -1,0 +1,87 @@
+// The lines and totals of an order, an invoice or a credit note.
+import { formatRupees } from '@pedhi/core/rules/money';
+import type { SaleLine, Totals } from '@pedhi/core/rules/pricing';
+import type { Unit } from '@pedhi/core/rules/quantity';
+import { stateTaxName } from '@pedhi/core/rules/states';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/src/i18n/use-format';
+import { Card } from './card';
+import { Fact } from './fact';
+import { Column, Divider, Row } from './layout';
+import { Text } from './text';
+
+interface ShownLine extends SaleLine {
+  name: string;
+  unit: Unit;
+  taxable: number;
+  /** Something amiss with the line, such as a part returned. */
+  remark?: string;
+}
+
+export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const termsOf = ({ qty, unit, unitPrice, discount, gstRate, priceIncludesTax }: ShownLine): string =>
+    [
+      unitPrice > 0
+        ? `${format.quantity(qty, unit)} × ${formatRupees(unitPrice)}`
+        : format.quantity(qty, unit),
+      discount && t('amountOff', { amount: formatRupees(discount) }),
+      gstRate && t(priceIncludesTax ? 'inclusiveGstAt' : 'gstAt', { rate: gstRate }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <Card gap="sm">
+      {lines.map((line, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          <Row gap="md" align="flex-start">
+            <Column gap="none" grow>
+              <Text type="value">{line.name}</Text>
+              <Text type="caption" ink="secondary">
+                {termsOf(line)}
+              </Text>
+              {!!line.remark && (
+                <Text type="caption" ink="warning">
+                  {line.remark}
+                </Text>
+              )}
+            </Column>
+            <Text type="value">{line.taxable > 0 ? formatRupees(line.taxable) : t('free')}</Text>
+          </Row>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+export function SaleTotals({
+  sale,
+}: {
+  sale: Totals & { placeOfSupply: string; billDiscount?: number; shipping?: number };
+}): ReactElement {
+  const { t } = useTranslation();
+  const shown = (label: string, amount: number | undefined): ReactElement | null =>
+    amount ? <Fact label={label} value={formatRupees(amount)} /> : null;
+  return (
+    <Card gap="sm">
+      {shown(t('billDiscountIncluded'), sale.billDiscount)}
+      {shown(t('shippingIncluded'), sale.shipping)}
+      <Fact label={t(sale.taxTotal > 0 ? 'taxableValue' : 'subtotal')} value={formatRupees(sale.subtotal)} />
+      {shown('CGST', sale.cgst)}
+      {shown(stateTaxName(sale.placeOfSupply), sale.sgst)}
+      {shown('IGST', sale.igst)}
+      {shown(t('roundOff'), sale.roundOff)}
+      <Divider />
+      <Row role="group" aria-label={t('total')} spread wrap>
+        <Text type="section" ink="accent">
+          {t('total')}
+        </Text>
+        <Text type="figure">{formatRupees(sale.total)}</Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,120 @@
+// The frame of every screen: backdrop, header, a scrolling body, and actions pinned within the thumb's reach.
+import { router } from 'expo-router';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '@/src/device/device';
+import { size, space } from '@/src/theme/tokens';
+import { useTheme } from '@/src/theme/use-theme';
+import { Backdrop } from './backdrop';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { useAction } from './use-action';
+
+/** Where a screen stands: reached from the dock or sidebar, pushed over another, beside a list, or outside any business. */
+export type Placement = 'top' | 'pushed' | 'pane' | 'outside';
+export const PlacementContext = createContext<Placement>('outside');
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export interface ScreenProps {
+  /** Without one there is no header. */
+  title?: string;
+  subtitle?: string;
+  /** Compact buttons at the right of the header. */
+  action?: ReactNode;
+  /** Pinned under the body. */
+  footer?: ReactNode;
+  /** False when the body is a list or map that fills the screen and scrolls by itself. */
+  scroll?: boolean;
+  /** Null hides the back button. */
+  onBack?: (() => void) | null;
+  onRefresh?: () => Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  action,
+  footer,
+  scroll = true,
+  onBack = goBack,
+  onRefresh,
+  children,
+}: ScreenProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const placement = use(PlacementContext);
+  const { ScrollView } = useDevice().keyboard;
+  const refresh = useAction(() => onRefresh?.());
+  const hasBack = placement === 'pushed' || placement === 'outside';
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        { paddingTop: insets.top, paddingBottom: placement === 'outside' ? insets.bottom : 0 },
+      ]}
+    >
+      <Backdrop />
+      {title !== undefined && (
+        <Row gap="md" style={[styles.page, styles.header]}>
+          {hasBack && onBack && <BackButton onPress={onBack} />}
+          <Column gap="none" grow>
+            <Text type={placement === 'top' ? 'display' : 'title'} role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            {!!subtitle && (
+              <Text type="caption" ink="secondary" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {!!action && <Row>{action}</Row>}
+        </Row>
+      )}
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.page, styles.body]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} tintColor={theme.action} />
+            )
+          }
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.page, styles.fill]}>{children}</View>
+      )}
+      {!!footer && (
+        <View style={[styles.footer, { backgroundColor: theme.solid, borderColor: theme.hairline }]}>
+          <Column gap="sm" style={styles.page}>
+            {footer}
+          </Column>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function BackButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return <IconButton icon="chevron-back" label={t('back')} onPress={onPress} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { width: '100%', maxWidth: size.page, alignSelf: 'center', paddingHorizontal: space.lg },
+  header: { minHeight: 68, paddingVertical: space.sm },
+  body: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
+  footer: { paddingVertical: space.md, borderTopWidth: 1 },
+});

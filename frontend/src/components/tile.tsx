@@ -1,0 +1,75 @@
+// A headline figure. Tiles share the rows of a `Tiles` grid, and a long figure gets a row to itself.
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, type Tone } from '@/src/theme/tokens';
+import { useTheme } from '@/src/theme/use-theme';
+import { Icon, type IconName } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface TileProps {
+  label: string;
+  value: string;
+  caption?: string;
+  icon?: IconName;
+  /** Washes the tile. Without one it is a plain card. */
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+const DIGIT_WIDTH = 13;
+
+export function Tile({ label, value, caption, icon, tone, onPress }: TileProps): ReactElement {
+  const theme = useTheme();
+  const look = tone
+    ? { backgroundColor: theme.tones[tone].wash, borderColor: theme.tones[tone].edge }
+    : { backgroundColor: theme.card, borderColor: theme.cardEdge };
+  const style = [styles.tile, look, { flexBasis: Math.max(140, value.length * DIGIT_WIDTH + 2 * space.md) }];
+  const content = (
+    <>
+      <Row gap="xs">
+        {icon && <Icon name={icon} size={14} ink={tone ?? 'accent'} />}
+        <Text type="label" ink={tone ?? 'secondary'}>
+          {label}
+        </Text>
+      </Row>
+      <Text type="figure" ink={tone}>
+        {value}
+      </Text>
+      {!!caption && (
+        <Text type="caption" ink="secondary" numberOfLines={2}>
+          {caption}
+        </Text>
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role="group" aria-label={label} style={style}>
+      {content}
+    </View>
+  );
+}
+
+export function Tiles({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Row wrap align="stretch">
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+  },
+});

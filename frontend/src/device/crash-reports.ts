@@ -1,0 +1,5 @@
+// Where crashes go.
+export interface CrashReports {
+  /** Never throws. */
+  report(error: Error): void;
+}

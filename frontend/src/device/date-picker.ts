@@ -1,0 +1,16 @@
+// The platform's own way of choosing a day.
+import type { Day } from '@pedhi/core/rules/calendar';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+
+export interface DatePickerProps {
+  value: Day;
+  earliest?: Day;
+  dark: boolean;
+  onPick: (day: Day) => void;
+  onDismiss: () => void;
+  /** Puts a picker that has no window of its own in the app's dialog. */
+  inDialog: (picker: ReactNode) => ReactElement;
+}
+
+/** Open for as long as it is mounted. */
+export type DatePicker = ComponentType<DatePickerProps>;

@@ -1,0 +1,34 @@
+// Everything the app needs of the phone. The entry point hands these in.
+import { createContext, use } from 'react';
+import type { CrashReports } from './crash-reports';
+import type { DatePicker } from './date-picker';
+import type { Files } from './files';
+import type { Keyboard } from './keyboard';
+import type { LocationService } from './location';
+import type { OutletMap } from './map';
+import type { Passkeys } from './passkeys';
+import type { Storage } from './storage';
+import type { TokenStore } from './token-store';
+import type { WebPage } from './web-page';
+
+export interface Device {
+  /** The server's address, without a trailing slash. */
+  serverUrl: string;
+  tokenStore: TokenStore;
+  storage: Storage;
+  files: Files;
+  keyboard: Keyboard;
+  location: LocationService;
+  passkeys: Passkeys;
+  crashReports: CrashReports;
+  DatePicker: DatePicker;
+  /** Null where the build has no map key. */
+  Map: OutletMap | null;
+  WebPage: WebPage;
+}
+
+export const DeviceContext = createContext<Device>(null as never);
+
+export function useDevice(): Device {
+  return use(DeviceContext);
+}

@@ -1,0 +1,52 @@
+// Files by expo-file-system, expo-print, expo-sharing and the two pickers.
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { Files, PickedFile } from '../files';
+
+const A4_POINTS = { width: 595, height: 842 };
+
+function picked(uri: string, name?: string): PickedFile {
+  const file = new File(uri);
+  return { name: name ?? file.name, size: file.size, read: () => file.bytes() };
+}
+
+export const files: Files = {
+  async share({ fileName, mimeType, encoding, content }) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(content, { encoding });
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async shareAsPdf({ fileName, content }) {
+    const printed = await printToFileAsync({ html: content, ...A4_POINTS });
+    // The printed file has a random name, and sharing cannot rename it.
+    const named = new File(Paths.cache, fileName.replace(/\.html$/, '.pdf'));
+    await new File(printed.uri).move(named, { overwrite: true });
+    await shareAsync(named.uri, { mimeType: 'application/pdf' });
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
+  },
+
+  async pickSpreadsheet() {
+    // Apps label CSV files with many different types, so the server decides by content.
+    const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
+    return asset ? picked(asset.uri, asset.name) : null;
+  },
+
+  async pickPicture() {
+    // "Compatible" has iOS hand over a JPEG in place of HEIC.
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      quality: 0.8,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    return assets?.[0] ? picked(assets[0].uri) : null;
+  },
+};

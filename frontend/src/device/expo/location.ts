@@ -1,0 +1,4 @@
+// Location by expo-location.
+import type { LocationService } from '../location';
+
+export const location: LocationService = {};

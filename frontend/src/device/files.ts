@@ -1,0 +1,19 @@
+// Sharing documents with other apps, and choosing files to upload.
+import type { Download } from '@pedhi/core/api/fields';
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  /** Check `size` first: this reads the whole file into memory. */
+  read(): Promise<Uint8Array>;
+}
+
+/** Sharing resolves even when the person cancels, so never say "sent". Picking gives null on cancel. */
+export interface Files {
+  share(file: Download): Promise<void>;
+  /** Prints an HTML page to an A4 PDF of the same name and shares that. */
+  shareAsPdf(page: Download): Promise<void>;
+  shareText(text: string): Promise<void>;
+  pickSpreadsheet(): Promise<PickedFile | null>;
+  pickPicture(): Promise<PickedFile | null>;
+}

@@ -1,0 +1,2 @@
+// Where the phone is.
+export type LocationService = object;

@@ -1,0 +1,2 @@
+// The phone's passkeys.
+export type Passkeys = object;

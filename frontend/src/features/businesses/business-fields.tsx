@@ -1,0 +1,27 @@
+// Who a business is: the fields that creating one and its settings share.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/src/components/card';
+import { GstinField, PhoneField, StateField } from '@/src/components/form/party-fields';
+import { SelectField } from '@/src/components/form/picker-fields';
+import { TextField } from '@/src/components/form/text-field';
+import { useFormat } from '@/src/i18n/use-format';
+
+export function BusinessFields(): ReactElement {
+  const { t } = useTranslation(['businesses', 'common']);
+  const format = useFormat();
+  const months = Array.from({ length: 12 }, (_, index) => ({
+    value: index + 1,
+    label: format.month(`2000-${String(index + 1).padStart(2, '0')}`).replace(' 2000', ''),
+  }));
+  return (
+    <Card>
+      <TextField name="legalName" label={t('legalName')} autoCapitalize="words" />
+      <GstinField hint={t('noGstinHint')} />
+      <StateField />
+      <TextField name="address" label={t('common:address')} multiline />
+      <PhoneField optional />
+      <SelectField name="fyStartMonth" label={t('fyStartMonth')} icon="calendar-outline" options={months} />
+    </Card>
+  );
+}

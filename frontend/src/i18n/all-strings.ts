@@ -1,0 +1,66 @@
+// Every feature's strings. The names here are i18next's namespaces.
+import { accounts } from './strings/accounts';
+import { appShop } from './strings/app-shop';
+import { audit } from './strings/audit';
+import { businesses } from './strings/businesses';
+import { cardLinks } from './strings/card-links';
+import { cash } from './strings/cash';
+import { common } from './strings/common';
+import { containers } from './strings/containers';
+import { crash } from './strings/crash';
+import { creditNotes } from './strings/credit-notes';
+import { customers } from './strings/customers';
+import { deliveries } from './strings/deliveries';
+import { home } from './strings/home';
+import { imports } from './strings/imports';
+import { invoices } from './strings/invoices';
+import { ledger } from './strings/ledger';
+import { members } from './strings/members';
+import { more } from './strings/more';
+import { myDay } from './strings/my-day';
+import { navigation } from './strings/navigation';
+import { orders } from './strings/orders';
+import { payments } from './strings/payments';
+import { products } from './strings/products';
+import { reports } from './strings/reports';
+import { returns } from './strings/returns';
+import { routes } from './strings/routes';
+import { shipments } from './strings/shipments';
+import { standingOrders } from './strings/standing-orders';
+import { store } from './strings/store';
+import { sync } from './strings/sync';
+import { tracking } from './strings/tracking';
+
+export const STRINGS = {
+  accounts,
+  appShop,
+  audit,
+  businesses,
+  cardLinks,
+  cash,
+  common,
+  containers,
+  crash,
+  creditNotes,
+  customers,
+  deliveries,
+  home,
+  imports,
+  invoices,
+  ledger,
+  members,
+  more,
+  myDay,
+  navigation,
+  orders,
+  payments,
+  products,
+  reports,
+  returns,
+  routes,
+  shipments,
+  standingOrders,
+  store,
+  sync,
+  tracking,
+};

@@ -1,0 +1,4 @@
+// The words of customers.
+import type { Wording } from '@pedhi/core/rules/language';
+
+export const customers = {} satisfies Record<string, Wording>;

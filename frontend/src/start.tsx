@@ -1,0 +1,59 @@
+// Starts the app on the device that an entry point hands in.
+import '@expo/metro-runtime';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { API_ROOT } from '@pedhi/core/api/endpoint';
+import { systemApi } from '@pedhi/core/api/system';
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { registerRootComponent } from 'expo';
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { Device } from './device/device';
+import { Providers } from './providers';
+import { createRuntime, type Runtime } from './runtime';
+import { FONTS } from './theme/fonts';
+
+const routes = require.context('../app', true, /\.tsx$/);
+
+function watchConnection({ device, api }: Runtime): void {
+  // Before any listener, since configuring drops them. The probe goes to our own server and no one else's.
+  configure({
+    reachabilityUrl: device.serverUrl + API_ROOT + systemApi.getHealth.path,
+    reachabilityTest: (response) => Promise.resolve(response.ok),
+    useNativeReachability: false,
+  });
+  addEventListener(({ isConnected, isInternetReachable }) => {
+    const online = isConnected !== false && isInternetReachable !== false;
+    onlineManager.setOnline(online);
+    api.connection.setState({ online });
+  });
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+}
+
+function Routes(): ReactElement | null {
+  const [loaded, failure] = useFonts({ ...FONTS, ...Ionicons.font });
+  const ready = loaded || failure !== null;
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  return ready ? <ExpoRoot context={routes} /> : null;
+}
+
+export function start(device: Device): void {
+  void SplashScreen.preventAutoHideAsync();
+  const runtime = createRuntime(device);
+  watchConnection(runtime);
+  registerRootComponent(() => (
+    <GestureHandlerRootView>
+      <device.keyboard.Provider>
+        <Providers runtime={runtime}>
+          <Routes />
+        </Providers>
+      </device.keyboard.Provider>
+    </GestureHandlerRootView>
+  ));
+}

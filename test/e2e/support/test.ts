@@ -1,0 +1,61 @@
+// The fixtures: `server`, `app` (one person's phone) and `anotherPhone()`. An uncaught error in a page fails the test.
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { test as base, expect } from '@playwright/test';
+import { runSql } from '../../../dev/server/database.ts';
+import { openBusiness } from '../../support/business.ts';
+import { driveApp } from './app.ts';
+
+export { expect };
+
+export const TABLET = { width: 1280, height: 800 };
+
+export const test = base.extend({
+  workerServer: [
+    async ({}, provide) => {
+      const child = fork(new URL('server-process.ts', import.meta.url), { execArgv: ['--import', 'tsx'] });
+      const exited = once(child, 'exit');
+      const [{ url, databaseUrl }] = await Promise.race([once(child, 'message'), exited]);
+      if (!url) throw new Error('The server did not start.');
+      await provide({
+        url,
+        openBusiness: (fields) => openBusiness(url, fields),
+        sql: (text, values) => runSql(databaseUrl, text, values),
+        async setClock(moment) {
+          child.send({ moment });
+          await once(child, 'message');
+        },
+      });
+      child.disconnect();
+      await exited;
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  async server({ workerServer }, provide) {
+    await provide(workerServer);
+    await workerServer.setClock(null);
+  },
+
+  async drive({ server }, provide) {
+    const errors = [];
+    await provide((page) =>
+      driveApp(
+        page.on('pageerror', (error) => errors.push(error.stack)),
+        server.url,
+      ),
+    );
+    expect(errors).toEqual([]);
+  },
+
+  app: ({ page, drive }, provide) => provide(drive(page)),
+
+  async anotherPhone({ browser, drive }, provide) {
+    const contexts = [];
+    await provide(async (options) => {
+      contexts.push(await browser.newContext(options));
+      return drive(await contexts.at(-1).newPage());
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
