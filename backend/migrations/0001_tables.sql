@@ -427,7 +427,7 @@ CREATE UNIQUE INDEX "credit_notes_by_number" ON "credit_notes" USING btree ("bus
 CREATE INDEX "credit_notes_newest" ON "credit_notes" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "credit_notes_by_day" ON "credit_notes" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE INDEX "credit_notes_by_invoice" ON "credit_notes" USING btree ("business_id","invoice_id");--> statement-breakpoint
-CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","guest","search_text","id");--> statement-breakpoint
 CREATE INDEX "deliveries_by_day" ON "deliveries" USING btree ("business_id","scheduled_for","seq");--> statement-breakpoint
 CREATE INDEX "deliveries_by_order" ON "deliveries" USING btree ("business_id","order_id");--> statement-breakpoint
 CREATE INDEX "invoice_lines_by_day" ON "invoice_lines" USING btree ("business_id","issued_on");--> statement-breakpoint

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { ANY_APP } from '../rules/apps.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
+import { pageOf, pageQuery } from './paging.ts';
+import { problem } from './problems.ts';
 
 export const customer = z.object({
   id: z.string(),
@@ -22,20 +24,44 @@ export const customer = z.object({
 });
 export type Customer = z.infer<typeof customer>;
 
-export const newCustomer = z
-  .object({
-    id: field.id.optional(),
-    name: field.name,
-    gstin: field.optional(field.gstin),
-    stateCode: field.stateCode,
-    phone: field.optional(field.phone),
-    address: field.anyText(500).default(''),
-    lat: field.latitude.nullish(),
-    lng: field.longitude.nullish(),
-  })
-  .check(field.gstinMatchesState);
+const address = field.anyText(500);
+const customerFields = z.object({
+  name: field.name,
+  gstin: field.optional(field.gstin),
+  stateCode: field.stateCode,
+  phone: field.optional(field.phone),
+  address,
+  lat: field.latitude.nullish(),
+  lng: field.longitude.nullish(),
+});
+
+const pinIsWhole = z.refine<{ lat?: number | null; lng?: number | null }>(
+  ({ lat, lng }) => typeof lat === typeof lng,
+  problem(
+    { en: 'Give both latitude and longitude, or neither.', hi: 'अक्षांश और देशांतर दोनों लिखें, या दोनों खाली छोड़ें।' },
+    'lng',
+  ),
+);
+
+export const newCustomer = customerFields
+  .extend({ id: field.id.optional(), address: address.default('') })
+  .check(field.gstinMatchesState, pinIsWhole);
+export type NewCustomer = z.output<typeof newCustomer>;
 
 export const customerApi = endpoints({
+  listCustomers: {
+    method: 'GET',
+    path: '/customers',
+    summary: 'List customers by name. Shoppers who checked out in the store are listed only with guest=true',
+    access: 'customers.read',
+    apps: ANY_APP,
+    input: pageQuery.extend({
+      guest: field.flag.default(false),
+      archived: field.flag.default(false),
+      owing: field.flag.default(false),
+    }),
+    output: pageOf(customer),
+  },
   createCustomer: {
     method: 'POST',
     path: '/customers',
@@ -53,6 +79,19 @@ export const customerApi = endpoints({
     access: 'customers.read',
     apps: ANY_APP,
     input: field.byId,
+    output: customer,
+  },
+  updateCustomer: {
+    method: 'PATCH',
+    path: '/customers/:id',
+    summary: 'Change, archive or restore a customer',
+    access: 'customers.manage',
+    apps: ANY_APP,
+    input: customerFields
+      .extend({ archived: z.boolean() })
+      .partial()
+      .extend({ id: field.id })
+      .check(field.gstinMatchesState, pinIsWhole),
     output: customer,
   },
 });

@@ -31,6 +31,6 @@ export const customers = pgTable(
   },
   (table) => [
     ...ownedBy(table, table.id),
-    index('customers_by_name').on(table.businessId, table.searchText, table.id),
+    index('customers_by_name').on(table.businessId, table.guest, table.searchText, table.id),
   ],
 );

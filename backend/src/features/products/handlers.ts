@@ -4,6 +4,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
 import { found, prepared } from '../../db/prepared.ts';
 import { products } from '../../db/schema/products.ts';
+import { hasEveryWord } from '../../db/word-search.ts';
 import { implement } from '../../http/route.ts';
 import { requireGstRate } from '../businesses/businesses.ts';
 import { moveStock } from '../stock/stock.ts';
@@ -17,7 +18,7 @@ const pageOfProducts = pagedList<{ archived: boolean }>()({
       .from(products)
       .$dynamic(),
   where: ({ archived }) => eq(products.archived, archived),
-  search: products.searchText,
+  search: hasEveryWord(products.searchText),
   sort: alphabetical(products.searchText, products.id),
 });
 

@@ -18,4 +18,8 @@ export const products = {
   price: { en: 'Price', hi: 'दाम' },
   gstRate: { en: 'GST rate', hi: 'GST दर' },
   openingStock: { en: 'Opening stock', hi: 'शुरुआती स्टॉक' },
+  choose: { en: 'Choose a product', hi: 'प्रोडक्ट चुनें' },
+  'level.in': { en: 'In stock', hi: 'स्टॉक में' },
+  'level.low': { en: 'Low stock', hi: 'कम स्टॉक' },
+  'level.out': { en: 'Out of stock', hi: 'स्टॉक खत्म' },
 } satisfies Record<string, Wording>;

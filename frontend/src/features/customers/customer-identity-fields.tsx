@@ -1,0 +1,18 @@
+// Who a customer is: the fields of both the full form and the picker's short one.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GstinField, PhoneField, StateField } from '@/src/components/form/party-fields';
+import { TextField } from '@/src/components/form/text-field';
+
+export function CustomerIdentityFields(): ReactElement {
+  const { t } = useTranslation(['customers', 'common']);
+  return (
+    <>
+      <TextField name="name" label={t('common:name')} autoCapitalize="words" />
+      <PhoneField optional hint={t('phoneHint')} />
+      <TextField name="address" label={t('common:address')} optional multiline />
+      <GstinField hint={t('gstinHint')} />
+      <StateField />
+    </>
+  );
+}
