@@ -1,7 +1,9 @@
 // The tests of the rules and of the server.
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('frontend', import.meta.url)) } },
   test: {
     include: ['core/test/**/*.test.ts', 'backend/test/**/*.test.ts', 'test/**/*.test.ts'],
     setupFiles: ['test/support/seed-properties.ts'],
