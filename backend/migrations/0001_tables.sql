@@ -311,6 +311,8 @@ CREATE TABLE "orders" (
 	"round_off" bigint NOT NULL,
 	"total" bigint NOT NULL,
 	"note" text,
+	"notices" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"cancel_reason" text,
 	"replaces_order_id" uuid,
 	"invoice_id" uuid,
 	"created_by" uuid,
@@ -441,6 +443,12 @@ CREATE UNIQUE INDEX "memberships_by_email" ON "memberships" USING btree ("invite
 CREATE INDEX "orders_newest" ON "orders" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("business_id","status","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
+CREATE INDEX "orders_by_source" ON "orders" USING btree ("business_id","source","seq");--> statement-breakpoint
+CREATE INDEX "orders_by_creator" ON "orders" USING btree ("business_id","created_by","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("business_id","number");--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("business_id","seq") WHERE orders.status in ('draft', 'confirmed', 'scheduled', 'out_for_delivery');--> statement-breakpoint
+CREATE INDEX "orders_awaiting_invoice" ON "orders" USING btree ("business_id","seq") WHERE (orders.invoice_id is null and orders.replaces_order_id is null and orders.status in ('confirmed', 'scheduled', 'out_for_delivery', 'delivered'));--> statement-breakpoint
+CREATE INDEX "orders_by_invoice" ON "orders" USING btree ("business_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
 CREATE INDEX "payments_newest" ON "payments" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
 CREATE INDEX "payments_by_collector" ON "payments" USING btree ("business_id","collected_by","seq");--> statement-breakpoint

@@ -1,5 +1,16 @@
-// Orders.
+// Orders: taking them, and moving them as far as confirmed or cancelled.
 import { z } from 'zod';
+import { GOODS_APPS } from '../rules/apps.ts';
+import { DELIVERY_STATUSES } from '../rules/delivery-states.ts';
+import { INVOICE_STATUSES } from '../rules/invoice-states.ts';
+import type { Wording } from '../rules/language.ts';
+import { ORDER_SOURCES, ORDER_STATUSES, type OrderStatus } from '../rules/order-states.ts';
+import { formatQuantity, UNITS } from '../rules/quantity.ts';
+import { endpoints } from './endpoint.ts';
+import * as field from './fields.ts';
+import { pageOf, pageQuery } from './paging.ts';
+import { refusals } from './refusals.ts';
+import { shortage } from './stock.ts';
 
 export const shipTo = z.object({
   name: z.string(),
@@ -8,3 +19,212 @@ export const shipTo = z.object({
   stateCode: z.string(),
 });
 export type ShipTo = z.infer<typeof shipTo>;
+
+const priceChange = z.object({
+  position: z.number(),
+  name: z.string(),
+  quoted: z.number(),
+  current: z.number(),
+});
+export type PriceChange = z.infer<typeof priceChange>;
+
+/** Why the server left an order a draft instead of confirming it. */
+const orderNotice = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('short_stock'), lines: z.array(shortage) }),
+  z.object({ kind: z.literal('price_changed'), lines: z.array(priceChange) }),
+]);
+export type OrderNotice = z.infer<typeof orderNotice>;
+
+export const orderSummary = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  number: z.string(),
+  source: z.enum(ORDER_SOURCES),
+  status: z.enum(ORDER_STATUSES),
+  customerId: z.string(),
+  customerName: z.string(),
+  subtotal: z.number(),
+  taxTotal: z.number(),
+  total: z.number(),
+  notices: z.array(orderNotice),
+  invoiceId: z.string().nullable(),
+  invoiceStatus: z.enum(INVOICE_STATUSES).nullable(),
+  createdBy: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type OrderSummary = z.infer<typeof orderSummary>;
+
+const taxes = { cgst: z.number(), sgst: z.number(), igst: z.number() };
+
+const orderLine = z.object({
+  orderId: z.string(),
+  position: z.number(),
+  productId: z.string(),
+  name: z.string(),
+  unit: z.enum(UNITS),
+  packSize: z.number().nullable(),
+  qty: z.number(),
+  unitPrice: z.number(),
+  priceIncludesTax: z.boolean(),
+  discount: z.number(),
+  gstRate: z.number(),
+  taxable: z.number(),
+  ...taxes,
+  refusedQty: z.number(),
+  returnedQty: z.number(),
+});
+export type OrderLine = z.infer<typeof orderLine>;
+
+const deliveryTry = z.object({
+  id: z.string(),
+  status: z.enum(DELIVERY_STATUSES),
+  scheduledFor: z.string(),
+  assigneeName: z.string().nullable(),
+  failReason: z.string().nullable(),
+  withdrawn: z.boolean(),
+});
+export type DeliveryTry = z.infer<typeof deliveryTry>;
+
+export const order = orderSummary.extend({
+  customerPhone: z.string().nullable(),
+  customerAddress: z.string(),
+  shipTo: shipTo.nullable(),
+  placeOfSupply: z.string(),
+  billDiscount: z.number(),
+  shipping: z.number(),
+  ...taxes,
+  roundOff: z.number(),
+  note: z.string().nullable(),
+  cancelReason: z.string().nullable(),
+  replacesOrderId: z.string().nullable(),
+  invoiceNumber: z.string().nullable(),
+  /** Paid on its invoice or, until it has one, held for it. */
+  paid: z.number(),
+  createdByName: z.string().nullable(),
+  deliveredAt: z.string().nullable(),
+  lines: z.array(orderLine),
+  deliveries: z.array(deliveryTry),
+});
+export type Order = z.infer<typeof order>;
+
+/** Only a manager gives `unitPrice` (0 makes the line free) or `discount`. */
+export const wantedLine = z.object({
+  productId: field.id,
+  qty: field.qty,
+  unitPrice: field.paise.optional(),
+  discount: field.paise.optional(),
+});
+
+const terms = { billDiscount: field.paise.optional(), note: field.note };
+
+export const orderApi = endpoints({
+  listOrders: {
+    method: 'GET',
+    path: '/orders',
+    summary: 'List orders, newest first; a salesperson gets their own',
+    access: 'orders.read',
+    apps: GOODS_APPS,
+    input: pageQuery.extend({
+      status: z.enum([...ORDER_STATUSES, 'open']).optional(),
+      source: z.enum(ORDER_SOURCES).optional(),
+      customerId: field.id.optional(),
+      uninvoiced: field.flag.optional(),
+    }),
+    output: pageOf(orderSummary),
+  },
+  getOrder: {
+    method: 'GET',
+    path: '/orders/:id',
+    summary: 'Read an order with its lines and deliveries',
+    access: 'orders.read',
+    apps: GOODS_APPS,
+    input: field.byId,
+    output: order,
+  },
+  createOrder: {
+    method: 'POST',
+    path: '/orders',
+    summary: "Take an order: a manager's is a draft, and a salesperson's is confirmed if it can be",
+    access: 'orders.create',
+    apps: GOODS_APPS,
+    input: z.object({
+      id: field.id.optional(),
+      customerId: field.id,
+      lines: z
+        .array(wantedLine.extend({ quotedPrice: field.paise.optional() }))
+        .min(1)
+        .max(field.MAX_LINES),
+      ...terms,
+      /** A manager's order is confirmed in the same step, or left a draft with a notice. */
+      confirm: z.boolean().optional(),
+      at: field.moment.optional(),
+    }),
+    output: order,
+    creates: true,
+  },
+  updateOrder: {
+    method: 'PATCH',
+    path: '/orders/:id',
+    summary: "Change a draft's lines, discount or note",
+    access: 'orders.manage',
+    apps: GOODS_APPS,
+    input: field.byId.extend({ lines: z.array(wantedLine).min(1).max(field.MAX_LINES).optional(), ...terms }),
+    output: order,
+  },
+  confirmOrder: {
+    method: 'POST',
+    path: '/orders/:id/confirm',
+    summary: 'Confirm a draft and reserve its stock',
+    access: 'orders.manage',
+    apps: GOODS_APPS,
+    input: field.byId.extend({ atQuotedPrices: z.boolean().optional() }),
+    output: order,
+  },
+  cancelOrder: {
+    method: 'POST',
+    path: '/orders/:id/cancel',
+    summary: 'Cancel an order that has not left, and release its stock',
+    access: 'orders.manage',
+    apps: GOODS_APPS,
+    input: field.byId.extend({ reason: field.note }),
+    output: order,
+  },
+});
+
+const STATUS_WORDS: Record<OrderStatus, Wording> = {
+  draft: { en: 'is still a draft', hi: 'अभी ड्राफ़्ट है' },
+  confirmed: { en: 'is confirmed', hi: 'पक्का हो चुका है' },
+  scheduled: { en: 'is scheduled', hi: 'डिलीवरी के लिए तय हो चुका है' },
+  out_for_delivery: { en: 'is out for delivery', hi: 'डिलीवरी के लिए निकल चुका है' },
+  delivered: { en: 'has been delivered', hi: 'डिलीवर हो चुका है' },
+  cancelled: { en: 'has been cancelled', hi: 'रद्द हो चुका है' },
+  returned: { en: 'has been returned', hi: 'वापस आ चुका है' },
+};
+
+export const refuseOrder = refusals({
+  wrong_order_state: ({ number, status }: { number: string; status: OrderStatus }) => ({
+    status: 409,
+    en: `Order ${number} ${STATUS_WORDS[status].en}, so this cannot be done.`,
+    hi: `ऑर्डर ${number} ${STATUS_WORDS[status].hi}, इसलिए यह नहीं हो सकता।`,
+  }),
+  only_manager_sets_prices: () => ({
+    status: 403,
+    en: 'Only a manager can set a price or give a discount.',
+    hi: 'दाम बदलना या छूट देना केवल मैनेजर कर सकते हैं।',
+  }),
+  ordered_product_archived: ({ name }: { name: string }) => ({
+    status: 409,
+    en: `${name} is archived and cannot be ordered.`,
+    hi: `${name} आर्काइव में है, इसलिए उसका ऑर्डर नहीं हो सकता।`,
+  }),
+  ordering_customer_archived: ({ name }: { name: string }) => ({
+    status: 409,
+    en: `${name} is archived. Restore the customer to take their order.`,
+    hi: `${name} आर्काइव में है। ऑर्डर लेने के लिए ग्राहक को वापस लाएँ।`,
+  }),
+  more_than_kept: ({ name, kept }: { name: string; kept: number }) => ({
+    status: 409,
+    en: `At most ${formatQuantity(kept)} of ${name} can come back from this order.`,
+    hi: `इस ऑर्डर से ${name} अधिकतम ${formatQuantity(kept)} वापस आ सकता है।`,
+  }),
+});

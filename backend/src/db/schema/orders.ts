@@ -1,12 +1,25 @@
 // Orders and their priced lines.
-import type { ShipTo } from '@pedhi/core/api/orders';
-import { ORDER_SOURCES, ORDER_STATUSES } from '@pedhi/core/rules/order-states';
-import { index, pgTable, jsonb, text, uuid } from 'drizzle-orm/pg-core';
+import type { OrderNotice, ShipTo } from '@pedhi/core/api/orders';
+import {
+  BILLABLE_ORDER_STATUSES,
+  OPEN_ORDER_STATUSES,
+  ORDER_SOURCES,
+  ORDER_STATUSES,
+  type OrderStatus,
+} from '@pedhi/core/rules/order-states';
+import { type SQL, sql } from 'drizzle-orm';
+import { index, pgTable, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise, quantity } from './columns.ts';
 import { customers } from './customers.ts';
 import { products } from './products.ts';
 import { pricedLineColumns, totalColumns } from './sale-columns.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
+
+// Written out as literals, so that a query that uses one of these conditions can use its partial index.
+const statusIn = (statuses: readonly OrderStatus[]): SQL =>
+  sql.raw(`orders.status in ('${statuses.join("', '")}')`);
+export const isOpenOrder: SQL = statusIn(OPEN_ORDER_STATUSES);
+export const awaitsInvoice: SQL = sql`(orders.invoice_id is null and orders.replaces_order_id is null and ${statusIn(BILLABLE_ORDER_STATUSES)})`;
 
 export const orders = pgTable(
   'orders',
@@ -24,6 +37,8 @@ export const orders = pgTable(
     shipping: paise().notNull().default(0),
     ...totalColumns(),
     note: text(),
+    notices: jsonb().$type<OrderNotice[]>().notNull().default([]),
+    cancelReason: text(),
     /** Set on the zero-price order of an exchange, which gets no invoice. */
     replacesOrderId: uuid(),
     /** The order's one live invoice. */
@@ -38,6 +53,14 @@ export const orders = pgTable(
     index('orders_newest').on(table.businessId, table.seq),
     index('orders_by_status').on(table.businessId, table.status, table.seq),
     index('orders_by_customer').on(table.businessId, table.customerId, table.seq),
+    index('orders_by_source').on(table.businessId, table.source, table.seq),
+    index('orders_by_creator').on(table.businessId, table.createdBy, table.seq),
+    uniqueIndex('orders_by_number').on(table.businessId, table.number),
+    index('orders_open').on(table.businessId, table.seq).where(isOpenOrder),
+    index('orders_awaiting_invoice').on(table.businessId, table.seq).where(awaitsInvoice),
+    index('orders_by_invoice')
+      .on(table.businessId, table.invoiceId)
+      .where(sql`invoice_id is not null`),
   ],
 );
 

@@ -1,4 +1,51 @@
 // The endpoints of orders.
+import { orderApi, refuseOrder } from '@pedhi/core/api/orders';
+import { may } from '@pedhi/core/rules/roles';
+import { cancelOrder } from '../../flows/cancel-order.ts';
 import { implement } from '../../http/route.ts';
+import { confirmDraft, editDraft, honourQuotes, lockDraft } from './drafts.ts';
+import { placeOrder } from './place-order.ts';
+import { auditPrices } from './price-audit.ts';
+import { getOrder, listOrders } from './read-orders.ts';
 
-export const orderHandlers = implement({}, {});
+export const orderHandlers = implement(orderApi, {
+  listOrders,
+
+  getOrder: (scope, { id }) => getOrder(scope, id),
+
+  async createOrder(scope, input) {
+    const manager = may(scope.actor.role, 'orders.manage');
+    const setsPrices =
+      input.billDiscount || input.lines.some((line) => line.unitPrice !== undefined || line.discount);
+    if (setsPrices && !manager) throw refuseOrder.only_manager_sets_prices();
+    const { customer, ...order } = await placeOrder(scope, {
+      ...input,
+      source: manager ? 'manual' : 'field',
+      confirm: manager && !input.confirm ? 'no' : 'if_possible',
+    });
+    await auditPrices(scope, order);
+    return {
+      ...order,
+      customerName: customer.name,
+      customerPhone: customer.phone,
+      customerAddress: customer.address,
+      createdByName: scope.actor.name,
+      invoiceNumber: null,
+      invoiceStatus: null,
+      paid: 0,
+      deliveries: [],
+    };
+  },
+
+  updateOrder: async (scope, { id, ...changes }) => editDraft(scope, await lockDraft(scope, id), changes),
+
+  async confirmOrder(scope, { id, atQuotedPrices }) {
+    const draft = await lockDraft(scope, id);
+    return confirmDraft(scope, atQuotedPrices ? await honourQuotes(scope, draft) : draft);
+  },
+
+  async cancelOrder(scope, { id, reason }) {
+    await cancelOrder(scope, id, reason);
+    return getOrder(scope, id);
+  },
+});

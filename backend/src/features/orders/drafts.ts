@@ -1,0 +1,63 @@
+// What a manager does with a draft: change it, and confirm it.
+import { type Order, refuseOrder } from '@pedhi/core/api/orders';
+import { eq } from 'drizzle-orm';
+import { prepared } from '../../db/prepared.ts';
+import { orderLines, orders } from '../../db/schema/orders.ts';
+import type { Scope } from '../../db/scope.ts';
+import { moveOrders } from './orders.ts';
+import { insertOrderLines, reserveStock } from './place-order.ts';
+import { auditPrices } from './price-audit.ts';
+import { priceOrder, productIdsOf, readCatalogue, type WantedLine } from './price-order.ts';
+import { getOrder } from './read-orders.ts';
+
+interface DraftChanges {
+  lines?: readonly WantedLine[];
+  billDiscount?: number;
+  note?: string | null;
+}
+
+// No money moves, so the customer is left unlocked.
+const lockRow = prepared<{ id: string }>()((db, { id }) =>
+  db.select({ id: orders.id }).from(orders).where(eq(orders.id, id)).for('no key update'),
+);
+
+/** The read follows the lock, so that it sees the lines of an edit that it waited for. */
+export async function lockDraft(scope: Scope, id: string): Promise<Order> {
+  await lockRow(scope.db, { id });
+  const draft = await getOrder(scope, id);
+  if (draft.status !== 'draft')
+    throw refuseOrder.wrong_order_state({ number: draft.number, status: draft.status });
+  return draft;
+}
+
+/** New lines answer whatever the notices said about the old ones. */
+export async function editDraft(scope: Scope, draft: Order, changes: DraftChanges): Promise<Order> {
+  const { lines: wanted = draft.lines, billDiscount = draft.billDiscount, note = draft.note } = changes;
+  const catalogue = await readCatalogue(scope, productIdsOf(wanted));
+  const { lines, ...totals } = priceOrder(scope, { ...draft, billDiscount }, wanted, catalogue);
+  const changed = { ...totals, billDiscount, note, notices: changes.lines ? [] : draft.notices };
+  await scope.db.update(orders).set(changed).where(eq(orders.id, draft.id));
+  await scope.db.delete(orderLines).where(eq(orderLines.orderId, draft.id));
+  await insertOrderLines(scope.db, lines);
+  const edited = { ...draft, ...changed, lines };
+  await auditPrices(scope, edited, draft);
+  return edited;
+}
+
+/** Puts back the prices that the salesperson quoted before they changed. */
+export async function honourQuotes(scope: Scope, draft: Order): Promise<Order> {
+  const quotes = draft.notices.flatMap((notice) => (notice.kind === 'price_changed' ? notice.lines : []));
+  if (quotes.length === 0) return draft;
+  const quoted = new Map(quotes.map((quote) => [quote.position, quote.quoted]));
+  const lines = draft.lines.map((line) => ({
+    ...line,
+    unitPrice: quoted.get(line.position) ?? line.unitPrice,
+  }));
+  return editDraft(scope, draft, { lines });
+}
+
+export async function confirmDraft(scope: Scope, draft: Order): Promise<Order> {
+  await moveOrders(scope, [draft], 'confirmed');
+  await reserveStock(scope, draft.lines);
+  return { ...draft, notices: [] };
+}

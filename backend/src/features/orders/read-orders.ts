@@ -1,0 +1,142 @@
+// The list and the detail of orders, each in one query.
+import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
+import type { DeliveryTry, Order, orderApi, OrderLine, OrderSummary } from '@pedhi/core/api/orders';
+import type { Page } from '@pedhi/core/api/paging';
+import type { OrderSource, OrderStatus } from '@pedhi/core/rules/order-states';
+import { and, eq, getTableColumns, like, sql } from 'drizzle-orm';
+import type { Db } from '../../db/connection.ts';
+import { containing, newestFirst, pagedList } from '../../db/paging.ts';
+import { found, prepared } from '../../db/prepared.ts';
+import { customers } from '../../db/schema/customers.ts';
+import { deliveries } from '../../db/schema/deliveries.ts';
+import { invoices } from '../../db/schema/invoices.ts';
+import { awaitsInvoice, isOpenOrder, orderLines, orders } from '../../db/schema/orders.ts';
+import { payments } from '../../db/schema/payments.ts';
+import { products } from '../../db/schema/products.ts';
+import type { Scope } from '../../db/scope.ts';
+import { memberName } from '../members/members.ts';
+import { orderNumber } from './place-order.ts';
+
+/** A search that names more customers than this has so many orders that the newest are soon found by walking. */
+const FEW_CUSTOMERS = 100;
+
+interface Filters {
+  createdBy?: string;
+  status?: OrderStatus;
+  open?: true;
+  source?: OrderSource;
+  customerId?: string;
+  uninvoiced?: true;
+  number?: string | null;
+  namedCustomers?: string[];
+}
+
+/** A salesperson reads only the orders they took. */
+function creatorLimit({ actor }: Scope): string | undefined {
+  return actor?.role === 'salesperson' ? actor.userId : undefined;
+}
+
+const pageOfOrders = pagedList<Filters>()({
+  select(db, sortColumns) {
+    const { id, businessId, number, source, status, customerId, invoiceId, createdBy, createdAt } = orders;
+    const { subtotal, taxTotal, total, notices } = orders;
+    return db
+      .select({
+        ...{ id, businessId, number, source, status, customerId, invoiceId, createdBy, createdAt },
+        ...{ subtotal, taxTotal, total, notices },
+        // Subqueries rather than joins, so that only the rows of the page are looked up.
+        customerName: sql<string>`(select name from ${customers} where customers.id = orders.customer_id)`,
+        invoiceStatus: sql<
+          OrderSummary['invoiceStatus']
+        >`(select status from ${invoices} where invoices.id = orders.invoice_id)`,
+        ...sortColumns,
+      })
+      .from(orders)
+      .$dynamic();
+  },
+  where: (filter) =>
+    and(
+      filter.createdBy && eq(orders.createdBy, filter.createdBy),
+      filter.status && eq(orders.status, filter.status),
+      filter.open && isOpenOrder,
+      filter.source && eq(orders.source, filter.source),
+      filter.customerId && eq(orders.customerId, filter.customerId),
+      filter.uninvoiced && awaitsInvoice,
+      filter.namedCustomers &&
+        sql`${orders.seq} = any(array(
+          select seq from ${orders} named where named.customer_id = any(${filter.namedCustomers})
+          union all select seq from ${orders} numbered where numbered.number = ${filter.number}))`,
+    ),
+  // "is true" keeps this a hashed look-up on each order as the newest are walked, rather than a join.
+  search: (pattern) =>
+    sql`(${orders.customerId} in (select id from ${customers} where search_text like ${pattern})) is true`,
+  sort: newestFirst(orders.seq),
+});
+
+const findCustomers = prepared<{ pattern: string }>()((db, { pattern }) =>
+  db
+    .select({ id: customers.id })
+    .from(customers)
+    .where(like(customers.searchText, pattern))
+    .limit(FEW_CUSTOMERS + 1),
+);
+
+/** "42", "#42" and "ord-0042" all name ORD-0042. */
+async function narrowSearch(db: Db, q: string): Promise<Filters & { q?: string }> {
+  const digits = /^(?:ord|#)?[-\s]?(\d{1,9})$/i.exec(q)?.[1];
+  const number = digits ? orderNumber(Number(digits)) : null;
+  const named = await findCustomers(db, { pattern: containing(q) });
+  if (named.length <= FEW_CUSTOMERS) return { number, namedCustomers: named.map(({ id }) => id) };
+  return number ? { number, namedCustomers: [] } : { q };
+}
+
+export async function listOrders(
+  scope: Scope,
+  { q, status, uninvoiced, ...query }: CheckedInputOf<typeof orderApi.listOrders>,
+): Promise<Page<OrderSummary>> {
+  return pageOfOrders(scope.db, {
+    ...query,
+    ...(status === 'open' ? { open: true } : { status }),
+    ...(q ? await narrowSearch(scope.db, q) : {}),
+    uninvoiced: uninvoiced || undefined,
+    createdBy: creatorLimit(scope),
+  });
+}
+
+const linesAsJson = sql<OrderLine[]>`(select json_agg(line order by position) from (
+  select order_id as "orderId", position, product_id as "productId", product.name, product.unit,
+    product.pack_size as "packSize", qty, unit_price as "unitPrice", sold.price_includes_tax as "priceIncludesTax",
+    discount, sold.gst_rate as "gstRate", taxable, sold.cgst, sold.sgst, sold.igst,
+    refused_qty as "refusedQty", returned_qty as "returnedQty"
+  from ${orderLines} sold join ${products} product on product.id = sold.product_id
+  where sold.order_id = orders.id) line)`;
+
+const triesAsJson = sql<DeliveryTry[]>`(select coalesce(json_agg(try order by seq), '[]') from (
+  select seq, id, status, scheduled_for as "scheduledFor", ${memberName(deliveries.assignedTo)} as "assigneeName",
+    fail_reason as "failReason", withdrawn_at is not null as withdrawn
+  from ${deliveries} where deliveries.order_id = orders.id) try)`;
+
+const findOrder = prepared<{ id: string; createdBy?: string }>()((db, { id, createdBy }) =>
+  db
+    .select({
+      ...getTableColumns(orders),
+      customerName: customers.name,
+      customerPhone: customers.phone,
+      customerAddress: customers.address,
+      invoiceNumber: invoices.number,
+      invoiceStatus: invoices.status,
+      paid: sql<number>`coalesce(${invoices.paid}, (select sum(unallocated) from ${payments}
+        where payments.order_id = orders.id and payments.status = 'captured'), 0)`,
+      createdByName: memberName(orders.createdBy),
+      lines: linesAsJson,
+      deliveries: triesAsJson,
+    })
+    .from(orders)
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .leftJoin(invoices, eq(invoices.id, orders.invoiceId))
+    .where(and(eq(orders.id, id), createdBy && eq(orders.createdBy, createdBy))),
+);
+
+export async function getOrder(scope: Scope, id: string): Promise<Order> {
+  return found(await findOrder(scope.db, { id, createdBy: creatorLimit(scope) }));
+}

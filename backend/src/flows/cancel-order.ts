@@ -1,0 +1,21 @@
+// Cancelling an order undoes what was set aside for it. Its invoice, if any, is left for the accountant.
+import type { Scope } from '../db/scope.ts';
+import { audit } from '../features/audit/audit.ts';
+import { withdrawDeliveries } from '../features/deliveries/withdraw.ts';
+import { linesOfOrders, lockOrder, moveOrders } from '../features/orders/orders.ts';
+import { moveStock } from '../features/stock/stock.ts';
+
+export async function cancelOrder(scope: Scope, id: string, reason?: string | null): Promise<void> {
+  const order = await lockOrder(scope, id);
+  const holdsStock = order.status !== 'draft';
+  await moveOrders(scope, [order], 'cancelled', { cancelReason: reason });
+  if (holdsStock) {
+    const lines = await linesOfOrders(scope, [id]);
+    await moveStock(
+      scope,
+      lines.map(({ productId, qty }) => ({ productId, kind: 'released', qty, orderId: id })),
+    );
+  }
+  await withdrawDeliveries(scope, id);
+  await audit(scope, { action: 'order_cancelled', recordId: id, subject: order.number, reason });
+}
