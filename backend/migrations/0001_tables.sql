@@ -251,11 +251,10 @@ CREATE TABLE "ledger_entries" (
 	"customer_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"amount" bigint NOT NULL,
-	"balance_after" bigint NOT NULL,
 	"record_id" uuid,
 	"reference" text,
 	"at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "ledger_entries_pk" PRIMARY KEY("business_id","customer_id","seq")
+	CONSTRAINT "ledger_entries_pk" PRIMARY KEY("business_id","customer_id","at","seq")
 );
 --> statement-breakpoint
 ALTER TABLE "ledger_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -322,22 +321,38 @@ CREATE TABLE "orders" (
 );
 --> statement-breakpoint
 ALTER TABLE "orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "allocations" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "allocations_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"payment_id" uuid,
+	"invoice_id" uuid,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "allocations_pk" PRIMARY KEY("business_id","seq")
+);
+--> statement-breakpoint
+ALTER TABLE "allocations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "payments" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
-	"customer_id" uuid NOT NULL,
+	"customer_id" uuid,
 	"invoice_id" uuid,
 	"order_id" uuid,
 	"amount" bigint NOT NULL,
 	"unallocated" bigint NOT NULL,
+	"held" boolean DEFAULT false NOT NULL,
+	"from_store" boolean DEFAULT false NOT NULL,
+	"refund_due" boolean GENERATED ALWAYS AS (from_store and not held and unallocated > 0) STORED NOT NULL,
 	"method" text NOT NULL,
 	"status" text NOT NULL,
+	"reference" text,
+	"note" text,
 	"gateway_ref" text,
 	"collected_by" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "payments_pk" PRIMARY KEY("business_id","id"),
-	CONSTRAINT "payments_amounts" CHECK (amount > 0 and unallocated between 0 and amount)
+	CONSTRAINT "payments_amounts" CHECK (amount > 0 and unallocated between 0 and amount),
+	CONSTRAINT "payments_captured" CHECK (case when status = 'captured' then customer_id is not null else unallocated = 0 end)
 );
 --> statement-breakpoint
 ALTER TABLE "payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -417,6 +432,8 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_customer_id_fk" FORE
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -449,10 +466,17 @@ CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("business_id","n
 CREATE INDEX "orders_open" ON "orders" USING btree ("business_id","seq") WHERE orders.status in ('draft', 'confirmed', 'scheduled', 'out_for_delivery');--> statement-breakpoint
 CREATE INDEX "orders_awaiting_invoice" ON "orders" USING btree ("business_id","seq") WHERE (orders.invoice_id is null and orders.replaces_order_id is null and orders.status in ('confirmed', 'scheduled', 'out_for_delivery', 'delivered'));--> statement-breakpoint
 CREATE INDEX "orders_by_invoice" ON "orders" USING btree ("business_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
+CREATE INDEX "allocations_by_payment" ON "allocations" USING btree ("business_id","payment_id");--> statement-breakpoint
+CREATE INDEX "allocations_by_invoice" ON "allocations" USING btree ("business_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "payments_newest" ON "payments" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_status" ON "payments" USING btree ("business_id","status","seq");--> statement-breakpoint
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
 CREATE INDEX "payments_by_collector" ON "payments" USING btree ("business_id","collected_by","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_collectors_day" ON "payments" USING btree ("business_id","collected_by","at");--> statement-breakpoint
 CREATE INDEX "payments_by_order" ON "payments" USING btree ("business_id","order_id") WHERE order_id is not null;--> statement-breakpoint
+CREATE INDEX "payments_by_invoice" ON "payments" USING btree ("business_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
+CREATE INDEX "payments_by_reference" ON "payments" USING btree ("business_id","reference") WHERE reference is not null;--> statement-breakpoint
+CREATE INDEX "payments_unused" ON "payments" USING btree ("business_id","customer_id","seq") WHERE unallocated > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "products_by_sku" ON "products" USING btree ("business_id","sku_key");--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "routes_by_day" ON "routes" USING btree ("business_id","date","assigned_to");--> statement-breakpoint
@@ -471,6 +495,7 @@ CREATE POLICY "own_business" ON "ledger_entries" AS PERMISSIVE FOR ALL TO "pedhi
 CREATE POLICY "own_business" ON "memberships" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "order_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "orders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "allocations" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "payments" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "products" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "replays" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint

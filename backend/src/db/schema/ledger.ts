@@ -14,12 +14,14 @@ export const ledgerEntries = pgTable(
     kind: text({ enum: LEDGER_KINDS }).notNull(),
     /** Positive when the customer came to owe more. */
     amount: paise().notNull(),
-    balanceAfter: paise().notNull(),
     /** The invoice, credit note, payment or refund behind the entry. */
     recordId: uuid(),
     /** That record's number, or a payment's or refund's method. */
     reference: text(),
     at: moment().notNull(),
   },
-  (table) => [...ownedBy(table, table.customerId, table.seq), refersTo(table, table.customerId, customers)],
+  (table) => [
+    ...ownedBy(table, table.customerId, table.at, table.seq),
+    refersTo(table, table.customerId, customers),
+  ],
 );

@@ -1,27 +1,37 @@
-// Money received from customers.
+// Money received from customers, and what it has been set against.
 import { PAYMENT_METHODS, PAYMENT_STATUSES } from '@pedhi/core/rules/payment-states';
 import { sql } from 'drizzle-orm';
-import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
 import { customers } from './customers.ts';
 import { invoices } from './invoices.ts';
 import { orders } from './orders.ts';
-import { ownedBy, record, refersTo } from './tenancy.ts';
+import { owned, ownedBy, record, refersTo } from './tenancy.ts';
 
 export const payments = pgTable(
   'payments',
   {
     ...record(),
     seq: arrival(),
-    customerId: uuid().notNull(),
+    /** Null only while nobody has said whose money it is, which keeps it from being captured. */
+    customerId: uuid(),
     invoiceId: uuid(),
-    /** Money taken for an order is held for that order's invoice. */
     orderId: uuid(),
     amount: paise().notNull(),
-    /** The part of a captured payment that no invoice has used yet. */
+    /** The part of a captured payment that nothing has used yet. */
     unallocated: paise().notNull(),
+    /** Money taken for an order waits for that order's invoice, and is no advance until then. */
+    held: boolean().notNull().default(false),
+    fromStore: boolean().notNull().default(false),
+    /** A shopper keeps no account, so what their order did not use is to be handed back. */
+    refundDue: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`from_store and not held and unallocated > 0`),
     method: text({ enum: PAYMENT_METHODS }).notNull(),
     status: text({ enum: PAYMENT_STATUSES }).notNull(),
+    /** A UPI or bank reference, or a cheque's number. */
+    reference: text(),
+    note: text(),
     gatewayRef: text(),
     collectedBy: uuid(),
     at: moment().notNull(),
@@ -32,11 +42,47 @@ export const payments = pgTable(
     refersTo(table, table.invoiceId, invoices),
     refersTo(table, table.orderId, orders),
     index('payments_newest').on(table.businessId, table.seq),
+    index('payments_by_status').on(table.businessId, table.status, table.seq),
     index('payments_by_customer').on(table.businessId, table.customerId, table.seq),
     index('payments_by_collector').on(table.businessId, table.collectedBy, table.seq),
+    index('payments_by_collectors_day').on(table.businessId, table.collectedBy, table.at),
     index('payments_by_order')
       .on(table.businessId, table.orderId)
       .where(sql`order_id is not null`),
+    index('payments_by_invoice')
+      .on(table.businessId, table.invoiceId)
+      .where(sql`invoice_id is not null`),
+    index('payments_by_reference')
+      .on(table.businessId, table.reference)
+      .where(sql`reference is not null`),
+    index('payments_unused')
+      .on(table.businessId, table.customerId, table.seq)
+      .where(sql`unallocated > 0`),
     check('payments_amounts', sql`amount > 0 and unallocated between 0 and amount`),
+    check(
+      'payments_captured',
+      sql`case when status = 'captured' then customer_id is not null else unallocated = 0 end`,
+    ),
+  ],
+);
+
+/** Rows are only added: a negative one takes an earlier one back, so read them summed. */
+export const allocations = pgTable(
+  'allocations',
+  {
+    ...owned(),
+    seq: arrival(),
+    /** Null when the money is an advance that the customer came to Pedhi with. */
+    paymentId: uuid(),
+    /** Null when the money went to opening dues. */
+    invoiceId: uuid(),
+    amount: paise().notNull(),
+  },
+  (table) => [
+    ...ownedBy(table, table.seq),
+    refersTo(table, table.paymentId, payments),
+    refersTo(table, table.invoiceId, invoices),
+    index('allocations_by_payment').on(table.businessId, table.paymentId),
+    index('allocations_by_invoice').on(table.businessId, table.invoiceId),
   ],
 );

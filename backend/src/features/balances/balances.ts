@@ -1,9 +1,9 @@
 // The only code that changes what a customer owes. Every change is a ledger entry.
 import type { LedgerKind } from '@pedhi/core/api/ledger';
 import { refuse } from '@pedhi/core/api/refusals';
+import type { Moment } from '@pedhi/core/rules/calendar';
 import { eq, sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
-import { insertRows } from '../../db/rows.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { ledgerEntries } from '../../db/schema/ledger.ts';
 import type { Scope } from '../../db/scope.ts';
@@ -18,7 +18,12 @@ export interface Entry {
   recordId?: string;
   /** The document's number, or a payment's or refund's method. */
   reference?: string;
+  /** When it happened, if that was before now. */
+  at?: Moment;
 }
+
+/** Where a customer stands. `openingDues` less `openingPaid` is still owed, or if negative is an advance. */
+export type Account = Pick<CustomerRow, 'id' | 'balance' | 'openingDues' | 'openingPaid'>;
 
 const selectLocked = prepared<{ ids: string[] }>()((db, { ids }) =>
   db
@@ -29,15 +34,21 @@ const selectLocked = prepared<{ ids: string[] }>()((db, { ids }) =>
     .for('no key update'),
 );
 
-const addToBalance = prepared<{ id: string; amount: number }>()((db, { id, amount }) =>
-  db
-    .update(customers)
-    .set({ balance: sql`${customers.balance} + ${amount}` })
-    .where(eq(customers.id, id))
-    .returning({ balance: customers.balance }),
-);
-
-const insertEntries = insertRows(ledgerEntries);
+const post = prepared<Record<keyof Entry, string | number | null>>()((db, entry) => {
+  const { id, balance, openingDues, openingPaid } = customers;
+  const account = db.$with('account').as(
+    db
+      .update(customers)
+      .set({ balance: sql`${balance} + ${entry.amount}` })
+      .where(eq(id, entry.customerId))
+      .returning({ id, balance, openingDues, openingPaid }),
+  );
+  const written = db.$with('written', {}).as(
+    sql`insert into ${ledgerEntries} (customer_id, kind, amount, record_id, reference, at)
+      select id, ${entry.kind}, ${entry.amount}, ${entry.recordId}, ${entry.reference}, ${entry.at} from account`,
+  );
+  return db.with(account, written).select().from(account);
+});
 
 /** The first lock of any write that moves money: one customer's invoices and payments then take turns. */
 export async function lockCustomers({ db }: Scope, ids: string[]): Promise<CustomerRow[]> {
@@ -50,7 +61,19 @@ export async function lockCustomer(scope: Scope, id: string): Promise<CustomerRo
   return found(await lockCustomers(scope, [id]));
 }
 
-export async function postEntry({ db, now }: Scope, entry: Entry): Promise<void> {
-  const { balance } = found(await addToBalance(db, { id: entry.customerId, amount: entry.amount }));
-  await insertEntries(db, [{ ...entry, balanceAfter: balance, at: now }]);
+/** Also locks the customer. */
+export async function postEntry(
+  { db, now }: Scope,
+  { customerId, kind, amount, recordId, reference, at = now }: Entry,
+): Promise<Account> {
+  return found(
+    await post(db, {
+      customerId,
+      kind,
+      amount,
+      recordId: recordId ?? null,
+      reference: reference ?? null,
+      at,
+    }),
+  );
 }

@@ -1,0 +1,78 @@
+// Lists payments and reads one. A salesperson sees only what they collected.
+import type { PaymentDetail } from '@pedhi/core/api/payments';
+import type { PaymentStatus } from '@pedhi/core/rules/payment-states';
+import { may } from '@pedhi/core/rules/roles';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { newestFirst, pagedList } from '../../db/paging.ts';
+import { found, prepared } from '../../db/prepared.ts';
+import { customers } from '../../db/schema/customers.ts';
+import { invoices } from '../../db/schema/invoices.ts';
+import { memberships } from '../../db/schema/members.ts';
+import { orders } from '../../db/schema/orders.ts';
+import { allocations, payments } from '../../db/schema/payments.ts';
+import type { Scope } from '../../db/scope.ts';
+
+interface Filters {
+  collectedBy?: string;
+  status?: PaymentStatus;
+  customerId?: string;
+  invoiceId?: string;
+}
+
+const listColumns = {
+  ...getTableColumns(payments),
+  customerName: sql<string>`(select name from ${customers} payer where payer.id = payments.customer_id)`,
+  collectedByName: sql<
+    string | null
+  >`(select name from ${memberships} member where member.user_id = payments.collected_by)`,
+};
+
+export function ownOnly({ actor }: Scope): Pick<Filters, 'collectedBy'> {
+  return actor && !may(actor.role, 'payments.manage') ? { collectedBy: actor.userId } : {};
+}
+
+export const pageOfPayments = pagedList<Filters>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...listColumns, ...sortColumns })
+      .from(payments)
+      .$dynamic(),
+  where: ({ collectedBy, status, customerId, invoiceId }) =>
+    and(
+      collectedBy && eq(payments.collectedBy, collectedBy),
+      status && eq(payments.status, status),
+      customerId && eq(payments.customerId, customerId),
+      invoiceId &&
+        sql`${payments.id} = any(array(select id from ${payments} where invoice_id = ${invoiceId}
+          union select payment_id from ${allocations} where invoice_id = ${invoiceId}))`,
+    ),
+  search: (pattern) =>
+    sql`${payments.customerId} in (select ${customers.id} from ${customers} where ${customers.searchText} like ${pattern})`,
+  sort: newestFirst(payments.seq),
+});
+
+const findPayment = prepared<{ id: string; collectedBy?: string }>()((db, { id, collectedBy }) =>
+  db
+    .select({ ...listColumns, invoiceNumber: invoices.number, orderNumber: orders.number })
+    .from(payments)
+    .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
+    .leftJoin(orders, eq(orders.id, payments.orderId))
+    .where(and(eq(payments.id, id), collectedBy && eq(payments.collectedBy, collectedBy))),
+);
+
+const usesOf = prepared<{ id: string }>()((db, { id }) => {
+  const amount = sql<number>`sum(${allocations.amount})`;
+  return db
+    .select({ invoiceId: allocations.invoiceId, invoiceNumber: invoices.number, amount })
+    .from(allocations)
+    .leftJoin(invoices, eq(invoices.id, allocations.invoiceId))
+    .where(eq(allocations.paymentId, id))
+    .groupBy(allocations.invoiceId, invoices.number)
+    .having(sql`${amount} > 0`)
+    .orderBy(sql`min(${allocations.seq})`);
+});
+
+export async function paymentDetail(scope: Scope, id: string): Promise<PaymentDetail> {
+  const payment = found(await findPayment(scope.db, { id, ...ownOnly(scope) }));
+  return { ...payment, allocations: await usesOf(scope.db, { id }) };
+}

@@ -1,0 +1,29 @@
+// Sets money against what is owed, each in the order given.
+interface Sum {
+  amount: number;
+}
+
+export function totalOf(sums: readonly Sum[]): number {
+  return sums.reduce((total, { amount }) => total + amount, 0);
+}
+
+/** Each pair carries the fields of its credit and its due, and the `amount` that passes between them. */
+export function matchUp<Credit extends Sum, Due extends Sum>(
+  credits: readonly Credit[],
+  dues: readonly Due[],
+): (Credit & Due)[] {
+  const open = dues.filter(({ amount }) => amount > 0).map((due) => ({ ...due }));
+  const pairs: (Credit & Due)[] = [];
+  let next = 0;
+  for (const credit of credits) {
+    let left = credit.amount;
+    for (let due = open[next]; due && left > 0; due = open[next]) {
+      const amount = Math.min(left, due.amount);
+      pairs.push({ ...credit, ...due, amount });
+      left -= amount;
+      due.amount -= amount;
+      if (due.amount === 0) next += 1;
+    }
+  }
+  return pairs;
+}
