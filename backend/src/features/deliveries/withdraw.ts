@@ -9,6 +9,10 @@ export async function withdrawDeliveries({ db, now }: Scope, orderId: string): P
     .update(deliveries)
     .set({ withdrawnAt: now })
     .where(
-      and(eq(deliveries.orderId, orderId), eq(deliveries.status, 'scheduled'), isNull(deliveries.withdrawnAt)),
+      and(
+        eq(deliveries.orderId, orderId),
+        eq(deliveries.status, 'scheduled'),
+        isNull(deliveries.withdrawnAt),
+      ),
     );
 }
