@@ -375,6 +375,7 @@ CREATE TABLE "products" (
 	"pack_size" integer,
 	"container_id" uuid,
 	"archived" boolean DEFAULT false NOT NULL,
+	"low_on_stock" boolean GENERATED ALWAYS AS (stock <= low_stock_at) STORED NOT NULL,
 	"sku_key" text GENERATED ALWAYS AS (lower(sku)) STORED NOT NULL,
 	"search_text" text GENERATED ALWAYS AS (lower(name || '  ' || sku)) STORED NOT NULL,
 	"changed_in" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
@@ -447,6 +448,7 @@ CREATE INDEX "credit_notes_newest" ON "credit_notes" USING btree ("business_id",
 CREATE INDEX "credit_notes_by_day" ON "credit_notes" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE INDEX "credit_notes_by_invoice" ON "credit_notes" USING btree ("business_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","guest","search_text","id");--> statement-breakpoint
+CREATE INDEX "customers_by_balance" ON "customers" USING btree ("business_id","balance","id") WHERE balance <> 0;--> statement-breakpoint
 CREATE INDEX "deliveries_by_day" ON "deliveries" USING btree ("business_id","scheduled_for","seq");--> statement-breakpoint
 CREATE INDEX "deliveries_by_order" ON "deliveries" USING btree ("business_id","order_id");--> statement-breakpoint
 CREATE INDEX "invoice_lines_by_day" ON "invoice_lines" USING btree ("business_id","issued_on");--> statement-breakpoint
@@ -479,6 +481,9 @@ CREATE INDEX "payments_by_reference" ON "payments" USING btree ("business_id","r
 CREATE INDEX "payments_unused" ON "payments" USING btree ("business_id","customer_id","seq") WHERE unallocated > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "products_by_sku" ON "products" USING btree ("business_id","sku_key");--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "products_low" ON "products" USING btree ("business_id","search_text","id") WHERE low_on_stock;--> statement-breakpoint
+CREATE INDEX "products_listed" ON "products" USING btree ("business_id","search_text","id") WHERE listed_in_store and not archived;--> statement-breakpoint
+CREATE INDEX "products_listed_by_category" ON "products" USING btree ("business_id","category","search_text","id") WHERE listed_in_store and not archived;--> statement-breakpoint
 CREATE INDEX "routes_by_day" ON "routes" USING btree ("business_id","date","assigned_to");--> statement-breakpoint
 CREATE POLICY "own_business" ON "installed_apps" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "audit_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint

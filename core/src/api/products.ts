@@ -2,10 +2,11 @@
 import { z } from 'zod';
 import { GOODS_APPS } from '../rules/apps.ts';
 import { UNTAXED_KINDS } from '../rules/pricing.ts';
-import { UNITS } from '../rules/quantity.ts';
+import { fitsUnit, UNITS } from '../rules/quantity.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
+import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
 
 export const product = z.object({
@@ -30,8 +31,10 @@ export const product = z.object({
 export type Product = z.infer<typeof product>;
 
 const productDetail = product.extend({ description: z.string().nullable() });
+export type ProductDetail = z.infer<typeof productDetail>;
 
-export const newProduct = z.object({
+/** Stock is not among them: only a movement changes it. */
+const productFields = z.object({
   name: field.name,
   sku: field.text(64),
   hsn: field.hsn,
@@ -40,7 +43,6 @@ export const newProduct = z.object({
   priceIncludesTax: z.boolean().optional(),
   gstRate: field.gstRate,
   untaxedKind: z.enum(UNTAXED_KINDS).optional(),
-  openingStock: field.level.default(0),
   lowStockAt: field.level.optional(),
   listedInStore: z.boolean().optional(),
   category: field.optional(field.text(60)),
@@ -49,14 +51,30 @@ export const newProduct = z.object({
   containerId: field.id.nullish(),
 });
 
+export const newProduct = productFields
+  .extend({ openingStock: field.level.default(0) })
+  .refine(
+    ({ openingStock, unit }) => fitsUnit(openingStock, unit),
+    problem(
+      {
+        en: 'Enter a whole number. Only kg and litre take decimals.',
+        hi: 'पूरी संख्या लिखें। दशमलव केवल किलो और लीटर में चलता है।',
+      },
+      'openingStock',
+    ),
+  );
+
 export const productApi = endpoints({
   listProducts: {
     method: 'GET',
     path: '/products',
-    summary: 'List products by name',
+    summary: 'List products by name. Low stock includes what has run out',
     access: 'products.read',
     apps: GOODS_APPS,
-    input: pageQuery.extend({ archived: field.flag.default(false) }),
+    input: pageQuery.extend({
+      archived: field.flag.default(false),
+      stock: z.enum(['low', 'out']).optional(),
+    }),
     output: pageOf(product),
   },
   getProduct: {
@@ -78,6 +96,15 @@ export const productApi = endpoints({
     output: productDetail,
     creates: true,
   },
+  updateProduct: {
+    method: 'PATCH',
+    path: '/products/:id',
+    summary: 'Change, archive or restore a product. Its stock is left as it is',
+    access: 'products.manage',
+    apps: GOODS_APPS,
+    input: productFields.extend({ archived: z.boolean() }).partial().extend({ id: field.id }),
+    output: productDetail,
+  },
 });
 
 export const refuseProduct = refusals({
@@ -86,5 +113,11 @@ export const refuseProduct = refusals({
     field: 'sku',
     en: `Another product already has the SKU ${sku}.`,
     hi: `SKU ${sku} पहले से किसी और प्रोडक्ट का है।`,
+  }),
+  unit_fixed: ({ name }: { name: string }) => ({
+    status: 409,
+    field: 'unit',
+    en: `The unit of ${name} cannot change while it has stock or once it is on an order. Add a new product for the other unit.`,
+    hi: `स्टॉक रहते या किसी ऑर्डर में आने के बाद ${name} की इकाई नहीं बदल सकती। दूसरी इकाई के लिए नया प्रोडक्ट जोड़ें।`,
   }),
 });

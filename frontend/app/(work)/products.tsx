@@ -1,1 +1,4 @@
-export { ProductsScreen as default } from '@/src/features/products/products-screen';
+import { ProductsScreen } from '@/src/features/products/products-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(ProductsScreen);

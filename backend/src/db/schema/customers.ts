@@ -32,5 +32,8 @@ export const customers = pgTable(
   (table) => [
     ...ownedBy(table, table.id),
     index('customers_by_name').on(table.businessId, table.guest, table.searchText, table.id),
+    index('customers_by_balance')
+      .on(table.businessId, table.balance, table.id)
+      .where(sql`balance <> 0`),
   ],
 );

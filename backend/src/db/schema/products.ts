@@ -7,6 +7,8 @@ import { changeStamp, paise, percent, quantity } from './columns.ts';
 import { containers } from './containers.ts';
 import { ownedBy, record, refersTo } from './tenancy.ts';
 
+const inStore = sql`listed_in_store and not archived`;
+
 export const products = pgTable(
   'products',
   {
@@ -27,6 +29,10 @@ export const products = pgTable(
     packSize: integer(),
     containerId: uuid(),
     archived: boolean().notNull().default(false),
+    /** Includes what has run out. A column, so that its index is untouched by a sale that does not change it. */
+    lowOnStock: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`stock <= low_stock_at`),
     skuKey: text()
       .notNull()
       .generatedAlwaysAs(sql`lower(sku)`),
@@ -41,6 +47,13 @@ export const products = pgTable(
     refersTo(table, table.containerId, containers),
     uniqueIndex('products_by_sku').on(table.businessId, table.skuKey),
     index('products_by_name').on(table.businessId, table.searchText, table.id),
+    index('products_low')
+      .on(table.businessId, table.searchText, table.id)
+      .where(sql`low_on_stock`),
+    index('products_listed').on(table.businessId, table.searchText, table.id).where(inStore),
+    index('products_listed_by_category')
+      .on(table.businessId, table.category, table.searchText, table.id)
+      .where(inStore),
     check('products_stock_not_negative', sql`stock >= 0`),
   ],
 );

@@ -1,41 +1,72 @@
 // The endpoints of the Products screens.
 import { productApi, refuseProduct } from '@pedhi/core/api/products';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { databaseError } from '../../db/connection.ts';
 import { alphabetical, pagedList } from '../../db/paging.ts';
-import { found, prepared } from '../../db/prepared.ts';
+import { found } from '../../db/prepared.ts';
 import { products } from '../../db/schema/products.ts';
 import { hasEveryWord } from '../../db/word-search.ts';
 import { implement } from '../../http/route.ts';
+import { audit } from '../audit/audit.ts';
 import { requireGstRate } from '../businesses/businesses.ts';
-import { moveStock } from '../stock/stock.ts';
+import { lockProducts, moveStock, productIn, type ProductRow } from '../stock/stock.ts';
+import { isLowOnStock, priceChanges, requireProduct, withFixedUnit } from './products.ts';
 
-const { description, searchText, skuKey, changedIn, ...listColumns } = getTableColumns(products);
+const { description, searchText, skuKey, lowOnStock, changedIn, ...listColumns } = getTableColumns(products);
 
-const pageOfProducts = pagedList<{ archived: boolean }>()({
+const pageOfProducts = pagedList<{ archived: boolean; low?: true; out?: true }>()({
   select: (db, sortColumns) =>
     db
       .select({ ...listColumns, ...sortColumns })
       .from(products)
       .$dynamic(),
-  where: ({ archived }) => eq(products.archived, archived),
+  where: ({ archived, low, out }) =>
+    and(eq(products.archived, archived), (low ?? out) && isLowOnStock, out && sql`${products.stock} = 0`),
   search: hasEveryWord(products.searchText),
   sort: alphabetical(products.searchText, products.id),
 });
 
-const findProduct = prepared<{ id: string }>()((db, { id }) =>
-  db.select().from(products).where(eq(products.id, id)),
-);
+async function withOwnSku(sku: string, write: PromiseLike<ProductRow[]>): Promise<ProductRow> {
+  try {
+    return found(await write);
+  } catch (fault) {
+    throw databaseError(fault)?.constraint === 'products_by_sku' ? refuseProduct.sku_taken({ sku }) : fault;
+  }
+}
 
 export const productHandlers = implement(productApi, {
-  listProducts: ({ db }, query) => pageOfProducts(db, query),
+  listProducts: ({ db }, { stock, ...query }) =>
+    pageOfProducts(db, { ...query, ...(stock && { [stock]: true }) }),
 
-  getProduct: async ({ db }, { id }) => found(await findProduct(db, { id })),
+  getProduct: (scope, { id }) => requireProduct(scope, id),
 
   async createProduct(scope, { openingStock, ...fields }) {
     requireGstRate(scope.business, fields.gstRate);
-    const [product] = await scope.db.insert(products).values(fields).onConflictDoNothing().returning();
-    if (!product) throw refuseProduct.sku_taken({ sku: fields.sku });
-    await moveStock(scope, [{ productId: product.id, kind: 'opening', qty: openingStock }]);
-    return { ...product, stock: openingStock };
+    const product = await withOwnSku(fields.sku, scope.db.insert(products).values(fields).returning());
+    await moveStock(
+      scope,
+      [{ productId: product.id, kind: 'opening', qty: openingStock }],
+      new Map([[product.id, product]]),
+    );
+    return product;
+  },
+
+  async updateProduct(scope, { id, ...changes }) {
+    const before = productIn(await lockProducts(scope, [id]), id);
+    const { sku, unit, gstRate } = { ...before, ...changes };
+    // A product keeps a rate that the business has since dropped until someone changes it.
+    if (gstRate !== before.gstRate) requireGstRate(scope.business, gstRate);
+    if (unit !== before.unit && (await withFixedUnit(scope, [before])).has(id))
+      throw refuseProduct.unit_fixed({ name: before.name });
+    const after = await withOwnSku(
+      sku,
+      scope.db
+        .update(products)
+        .set({ ...changes, sku })
+        .where(eq(products.id, id))
+        .returning(),
+    );
+    await audit(scope, ...priceChanges(before, after));
+    return after;
   },
 });

@@ -1,57 +1,149 @@
-// Adds a product.
-import { productApi } from '@pedhi/core/api/products';
+// Adds or edits a product. Stock is asked for only once, as the opening figure.
+import { newProduct, productApi, type ProductDetail } from '@pedhi/core/api/products';
+import { UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
 import { UNITS } from '@pedhi/core/rules/quantity';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
-import { Card } from '@/src/components/card';
-import { ChoiceField } from '@/src/components/form/choice-fields';
+import { Card, Section } from '@/src/components/card';
+import { changesFrom } from '@/src/components/form/changes';
+import { ChoiceField, SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { MoneyField, QuantityField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
+import { Notice } from '@/src/components/notice';
+import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 
-export function ProductFormScreen(): ReactElement {
+const BLANK = { unit: 'pcs', untaxedKind: 'exempt', openingStock: 0, lowStockAt: 0 } as const;
+
+function PriceFields({
+  chargesGst,
+  savedRate = 0,
+}: {
+  chargesGst: boolean;
+  savedRate?: number;
+}): ReactElement {
+  const { t } = useTranslation('products');
+  const { gstRates } = useMember().business;
+  const gstRate = useWatch<{ gstRate?: number }>({ name: 'gstRate' });
+  const rates = [...new Set([0, savedRate, ...gstRates])].sort((a, b) => a - b);
+  return (
+    <Section title={t('priceAndTax')}>
+      <Card>
+        <MoneyField name="price" label={t('price')} />
+        <ChoiceField
+          name="gstRate"
+          label={t('gstRate')}
+          options={rates.map((value) => ({ value, label: `${value}%` }))}
+        />
+        {!chargesGst ? (
+          <Notice message={t('noGstCharged')} />
+        ) : gstRate === 0 ? (
+          <ChoiceField
+            name="untaxedKind"
+            label={t('untaxedKind')}
+            hint={t('untaxedKindHint')}
+            options={UNTAXED_KINDS.map((value) => ({ value, label: t(`untaxed.${value}`) }))}
+          />
+        ) : (
+          <SwitchField
+            name="priceIncludesTax"
+            label={t('priceIncludesTax')}
+            hint={t('priceIncludesTaxHint')}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+function StoreFields(): ReactElement {
+  const { t } = useTranslation('products');
+  return (
+    <Section title={t('onlineStore')}>
+      <Card>
+        <SwitchField name="listedInStore" label={t('listedInStore')} hint={t('listedInStoreHint')} />
+        <TextField name="category" label={t('category')} optional autoCapitalize="words" />
+        <TextField name="description" label={t('description')} optional multiline />
+      </Card>
+    </Section>
+  );
+}
+
+function ProductForm({ product }: { product?: ProductDetail }): ReactElement {
   const { t } = useTranslation(['products', 'common']);
   const { business } = useMember();
   const write = useWrite();
   const toast = useToast();
-  const form = useSchemaForm(productApi.createProduct.input, { unit: 'pcs', openingStock: 0 });
+  const chargesGst = !!business.gstin && !business.composition;
+  const form = useSchemaForm(newProduct, product ?? { ...BLANK, gstRate: chargesGst ? undefined : 0 });
   const unit = useWatch({ control: form.control, name: 'unit' });
+
   return (
     <FormScreen
-      title={t('new')}
+      title={t(product ? 'edit' : 'new')}
       form={form}
-      onSubmit={async (values) => {
-        await write(productApi.createProduct, values);
+      onSubmit={async ({ openingStock, ...fields }) => {
+        if (product)
+          await write(productApi.updateProduct, {
+            ...changesFrom(form.formState.defaultValues, fields),
+            id: product.id,
+          });
+        else await write(productApi.createProduct, { ...fields, openingStock });
         toast(t('saved'));
         goBack();
       }}
     >
       <Card>
-        <TextField name="name" label={t('common:name')} />
+        <TextField name="name" label={t('common:name')} autoCapitalize="words" />
         <Row gap="md" align="flex-start">
-          <TextField grow name="sku" label={t('sku')} autoCapitalize="characters" />
-          <TextField grow name="hsn" label={t('hsn')} inputMode="numeric" />
+          <TextField
+            grow
+            name="sku"
+            label={t('sku')}
+            hint={t('skuHint')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <TextField grow name="hsn" label={t('hsn')} hint={t('hsnHint')} inputMode="numeric" />
         </Row>
         <ChoiceField
           name="unit"
           label={t('unit')}
           options={UNITS.map((value) => ({ value, label: t(`common:unit.${value}`) }))}
         />
-        <MoneyField name="price" label={t('price')} />
-        <ChoiceField
-          name="gstRate"
-          label={t('gstRate')}
-          options={business.gstRates.map((value) => ({ value, label: `${value}%` }))}
-        />
-        <QuantityField name="openingStock" label={t('openingStock')} unit={unit} blank={0} />
       </Card>
+      <PriceFields chargesGst={chargesGst} savedRate={product?.gstRate} />
+      <Section title={t('stock')}>
+        <Card>
+          {!product && <QuantityField name="openingStock" label={t('openingStock')} unit={unit} blank={0} />}
+          <QuantityField
+            name="lowStockAt"
+            label={t('lowStockAt')}
+            hint={t('lowStockAtHint')}
+            unit={unit}
+            blank={0}
+          />
+        </Card>
+      </Section>
+      {business.apps.includes('ecommerce') && <StoreFields />}
     </FormScreen>
+  );
+}
+
+export function ProductFormScreen({ id }: { id?: string }): ReactElement {
+  const { t } = useTranslation('products');
+  const read = useRead(productApi.getProduct, { id: id ?? '' }, { enabled: !!id });
+  return id && !read.data ? (
+    <ReadScreen title={t('edit')} read={read} />
+  ) : (
+    <ProductForm product={read.data} />
   );
 }

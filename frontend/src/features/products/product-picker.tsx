@@ -22,7 +22,7 @@ export function ProductPicker({ onPick, onClose }: ProductPickerProps): ReactEle
       list={useProducts({ q: search.q })}
       keyOf={({ id }) => id}
       rowOf={useProductRow()}
-      empty={{ icon: 'cube', title: t('none') }}
+      empty={{ icon: 'cube', title: t('none.all') }}
       onPick={onPick}
       onClose={onClose}
     />

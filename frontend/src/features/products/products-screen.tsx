@@ -1,29 +1,41 @@
 // The list of products.
 import { productApi } from '@pedhi/core/api/products';
-import { formatRupees } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useList } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
+import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
-import { useFormat } from '@/src/i18n/use-format';
+import { useProductRow } from './product-row';
 import { ProductScreen } from './product-screen';
+import { type ProductQuery, useProducts } from './use-products';
 
-export function ProductsScreen(): ReactElement {
+const FILTERS = {
+  all: {},
+  low: { stock: 'low' },
+  out: { stock: 'out' },
+  archived: { archived: true },
+} satisfies Record<string, ProductQuery>;
+type Filter = keyof typeof FILTERS;
+
+export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
   const { t } = useTranslation(['products', 'common']);
-  const format = useFormat();
-  const can = useCan();
+  const manages = useCan()(productApi.createProduct);
+  const rowOf = useProductRow();
   const search = useSearch();
-  const list = useList(productApi.listProducts, { q: search.q });
+  const [filter, setFilter] = useState<Filter>(stock === 'low' || stock === 'out' ? stock : 'all');
+  const list = useProducts({ q: search.q, ...FILTERS[filter] });
+  const offered: Filter[] = manages ? ['all', 'low', 'out', 'archived'] : ['all', 'low', 'out'];
+  const hasNone = filter === 'all' && !search.q && !list.data?.length;
+
   return (
     <ListScreen
       title={t('title')}
       action={
-        can(productApi.createProduct) && (
+        manages && (
           <Button
             compact
             icon="add"
@@ -35,19 +47,34 @@ export function ProductsScreen(): ReactElement {
       }
       search={search}
       searchPlaceholder={t('search')}
-      list={list}
-      empty={{ icon: 'cube', title: t('none'), hint: t('noneHint') }}
-      detail={{ href: (id) => `/product/${id}`, Screen: ProductScreen }}
-      renderRow={(product, link) => (
-        <ListRow
-          {...link}
-          icon="cube"
-          title={product.name}
-          subtitle={product.sku}
-          amount={formatRupees(product.price)}
-          amountCaption={format.quantity(product.stock, product.unit)}
+      filters={
+        <Chips
+          scroll
+          label={t('show')}
+          options={offered.map((value) => ({ value, label: t(`filter.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
         />
-      )}
+      }
+      list={list}
+      empty={{
+        icon: 'cube',
+        title: t(`none.${filter}`),
+        hint: manages ? t(`noneHint.${filter}`) : undefined,
+      }}
+      detail={{ href: (id) => `/product/${id}`, Screen: ProductScreen }}
+      renderRow={(product, link) => <ListRow {...rowOf(product)} {...link} />}
+      footer={
+        manages &&
+        !hasNone && (
+          <Button
+            kind="second"
+            icon="download-outline"
+            label={t('goodsReceived')}
+            onPress={() => router.push('/goods-received')}
+          />
+        )
+      }
     />
   );
 }

@@ -1,0 +1,46 @@
+// What holds for a product however it is changed: by its form or by an import.
+import type { Product } from '@pedhi/core/api/products';
+import { eq, sql } from 'drizzle-orm';
+import { found, prepared } from '../../db/prepared.ts';
+import { orderLines } from '../../db/schema/orders.ts';
+import { products } from '../../db/schema/products.ts';
+import type { Scope } from '../../db/scope.ts';
+import type { Change } from '../audit/audit.ts';
+import type { ProductRow } from '../stock/stock.ts';
+
+/** Includes what has run out. */
+export const isLowOnStock = sql`${products.lowOnStock}`;
+
+const findProduct = prepared<{ id: string }>()((db, { id }) =>
+  db.select().from(products).where(eq(products.id, id)),
+);
+
+export async function requireProduct({ db }: Scope, id: string): Promise<ProductRow> {
+  return found(await findProduct(db, { id }));
+}
+
+/** The ids of those whose stock or orders would mean something else in another unit. */
+export async function withFixedUnit(
+  { db }: Scope,
+  candidates: Pick<Product, 'id' | 'stock'>[],
+): Promise<Set<string>> {
+  const fixed = new Set(candidates.filter(({ stock }) => stock > 0).map(({ id }) => id));
+  const others = candidates.map(({ id }) => id).filter((id) => !fixed.has(id));
+  if (others.length === 0) return fixed;
+  const ordered = await db
+    .selectDistinct({ id: orderLines.productId })
+    .from(orderLines)
+    .where(sql`${orderLines.productId} = any(${sql.param(others)})`);
+  for (const { id } of ordered) fixed.add(id);
+  return fixed;
+}
+
+type Priced = Pick<Product, 'id' | 'name' | 'price' | 'gstRate'>;
+
+export function priceChanges(before: Priced, after: Priced): Change[] {
+  const about = { recordId: after.id, subject: after.name };
+  return [
+    { ...about, action: 'price_changed', before: before.price, after: after.price },
+    { ...about, action: 'gst_rate_changed', before: before.gstRate, after: after.gstRate },
+  ];
+}

@@ -1,0 +1,1 @@
+export { CustomerFormScreen as default } from '@/src/features/customers/customer-form-screen';

@@ -1,0 +1,1 @@
+export { GoodsReceivedScreen as default } from '@/src/features/products/goods-received-screen';
