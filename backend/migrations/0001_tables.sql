@@ -182,6 +182,28 @@ CREATE TABLE "deliveries" (
 );
 --> statement-breakpoint
 ALTER TABLE "deliveries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoice_settings" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"prefix" text NOT NULL,
+	"due_days" integer NOT NULL,
+	CONSTRAINT "invoice_settings_pk" PRIMARY KEY("business_id")
+);
+--> statement-breakpoint
+ALTER TABLE "invoice_settings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "billed_items" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"search_text" text NOT NULL,
+	"description" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"untaxed_kind" text NOT NULL,
+	"unit_price" bigint NOT NULL,
+	"price_includes_tax" boolean NOT NULL,
+	"gst_rate" numeric(5, 2) NOT NULL,
+	CONSTRAINT "billed_items_pk" PRIMARY KEY("business_id","search_text")
+);
+--> statement-breakpoint
+ALTER TABLE "billed_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "invoice_lines" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -232,6 +254,9 @@ CREATE TABLE "invoices" (
 	"issued_at" timestamp (3) with time zone NOT NULL,
 	"created_by" uuid,
 	"order_id" uuid,
+	"orders" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"ship_to" jsonb,
+	"note" text,
 	"bill_discount" bigint NOT NULL,
 	"shipping" bigint NOT NULL,
 	"due_on" date NOT NULL,
@@ -456,6 +481,9 @@ CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("business_id
 CREATE INDEX "invoices_newest" ON "invoices" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "invoices_by_day" ON "invoices" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
+CREATE INDEX "invoices_by_sequence" ON "invoices" USING btree ("business_id","sequence");--> statement-breakpoint
+CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("business_id","status","seq");--> statement-breakpoint
+CREATE INDEX "invoices_unpaid_newest" ON "invoices" USING btree ("business_id","seq","due_on") WHERE status in ('issued', 'partly_paid');--> statement-breakpoint
 CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("business_id","customer_id","seq") WHERE status in ('issued', 'partly_paid');--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_by_user" ON "memberships" USING btree ("user_id","business_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_by_email" ON "memberships" USING btree ("invite_email","business_id");--> statement-breakpoint
@@ -494,6 +522,8 @@ CREATE POLICY "own_business" ON "credit_note_lines" AS PERMISSIVE FOR ALL TO "pe
 CREATE POLICY "own_business" ON "credit_notes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "customers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "deliveries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "invoice_settings" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "billed_items" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "invoice_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "invoices" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "ledger_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint

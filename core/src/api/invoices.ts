@@ -1,5 +1,16 @@
-// Invoices.
+// Invoices: from an order or blank, never edited once issued.
 import { z } from 'zod';
+import { ANY_APP, GOODS_APPS } from '../rules/apps.ts';
+import { INVOICE_STATUSES } from '../rules/invoice-states.ts';
+import { ORDER_STATUSES } from '../rules/order-states.ts';
+import { TAX_MODES, UNTAXED_KINDS } from '../rules/pricing.ts';
+import { fitsUnit, UNITS } from '../rules/quantity.ts';
+import { endpoints } from './endpoint.ts';
+import * as field from './fields.ts';
+import { shipTo } from './orders.ts';
+import { pageOf, pageQuery } from './paging.ts';
+import { problem } from './problems.ts';
+import { refusals } from './refusals.ts';
 
 /** A seller or buyer as they stood when a document was issued. */
 export const party = z.object({
@@ -10,3 +21,244 @@ export const party = z.object({
   phone: z.string().nullable(),
 });
 export type Party = z.infer<typeof party>;
+
+const taxes = { cgst: z.number(), sgst: z.number(), igst: z.number() };
+
+/** Something sold, and its terms. */
+const billedItem = z.object({
+  description: z.string(),
+  hsn: z.string(),
+  unit: z.enum(UNITS),
+  unitPrice: z.number(),
+  priceIncludesTax: z.boolean(),
+  gstRate: z.number(),
+  untaxedKind: z.enum(UNTAXED_KINDS),
+});
+export type BilledItem = z.infer<typeof billedItem>;
+
+export const documentLine = billedItem.extend({
+  productId: z.string().nullable(),
+  qty: z.number(),
+  discount: z.number(),
+  taxable: z.number(),
+  ...taxes,
+});
+export type DocumentLine = z.infer<typeof documentLine>;
+
+const sale = z.object({
+  customerId: z.string(),
+  buyer: party,
+  placeOfSupply: z.string(),
+  taxMode: z.enum(TAX_MODES),
+  subtotal: z.number(),
+  ...taxes,
+  taxTotal: z.number(),
+  roundOff: z.number(),
+  total: z.number(),
+});
+
+/** What an invoice and a credit note both have. */
+export const issuedDocument = sale.extend({
+  id: z.string(),
+  businessId: z.string(),
+  number: z.string(),
+  issuedOn: z.string(),
+  issuedAt: z.string(),
+});
+export const seller = party.extend({ composition: z.boolean() });
+
+const invoiceSummary = issuedDocument.extend({
+  orderId: z.string().nullable(),
+  status: z.enum(INVOICE_STATUSES),
+  dueOn: z.string(),
+  paid: z.number(),
+  credited: z.number(),
+});
+export type InvoiceSummary = z.infer<typeof invoiceSummary>;
+
+const billedOrder = z.object({
+  id: z.string(),
+  number: z.string(),
+  /** When it was delivered or, if it had not been yet, placed. */
+  day: z.string(),
+});
+export type BilledOrder = z.infer<typeof billedOrder>;
+
+const billedLine = documentLine.extend({ orderId: z.string().nullable() });
+const charges = { billDiscount: z.number(), shipping: z.number(), shipTo: shipTo.nullable() };
+
+/** What an invoice would say if it were issued now. */
+export const invoicePreview = sale.extend({
+  ...charges,
+  lines: z.array(billedLine),
+  orders: z.array(billedOrder),
+});
+export type InvoicePreview = z.infer<typeof invoicePreview>;
+
+export const invoice = invoiceSummary.extend({
+  ...charges,
+  seller,
+  note: z.string().nullable(),
+  cancelledAt: z.string().nullable(),
+  cancelReason: z.string().nullable(),
+  lines: z.array(billedLine.extend({ id: z.string() })),
+  orders: z.array(billedOrder),
+  /** Of the order that `orderId` names. */
+  orderStatus: z.enum(ORDER_STATUSES).nullable(),
+});
+export type Invoice = z.infer<typeof invoice>;
+
+export const newInvoiceLine = z
+  .object({
+    productId: field.id.nullish(),
+    description: field.name,
+    hsn: field.optional(field.hsn),
+    unit: z.enum(UNITS),
+    qty: field.qty,
+    unitPrice: field.paise,
+    gstRate: field.gstRate,
+    untaxedKind: z.enum(UNTAXED_KINDS).optional(),
+    discount: field.paise.default(0),
+    priceIncludesTax: z.boolean().default(false),
+  })
+  .refine(
+    ({ qty, unit }) => fitsUnit(qty, unit),
+    problem({ en: 'Only kg and litre take decimals.', hi: 'दशमलव केवल किलो और लीटर में चलता है।' }, 'qty'),
+  );
+export type NewInvoiceLine = z.output<typeof newInvoiceLine>;
+
+/** What the accountant may choose on any invoice before it is issued. */
+export const invoiceTerms = z.object({
+  placeOfSupply: field.stateCode.optional(),
+  dueOn: field.day.optional(),
+  note: field.note,
+});
+export type InvoiceTerms = z.output<typeof invoiceTerms>;
+
+export const blankInvoice = invoiceTerms.extend({
+  customerId: field.id,
+  lines: z
+    .array(newInvoiceLine)
+    .max(field.MAX_LINES)
+    .refine(
+      (lines) => lines.length > 0,
+      problem({ en: 'Add at least one item.', hi: 'कम से कम एक आइटम जोड़ें।' }),
+    ),
+  billDiscount: field.paise.optional(),
+  shipping: field.paise.optional(),
+});
+export type BlankInvoice = z.output<typeof blankInvoice>;
+
+const newInvoice = blankInvoice
+  .partial()
+  .extend({ orderId: field.id.optional() })
+  .refine(
+    ({ orderId, customerId, lines, billDiscount, shipping }) =>
+      orderId ? !(customerId || lines || billDiscount || shipping) : customerId && lines,
+    problem({
+      en: 'Give either an orderId, or a customerId with lines.',
+      hi: 'या तो orderId दें, या lines के साथ customerId।',
+    }),
+  );
+
+export const INVOICE_FILTERS = [...INVOICE_STATUSES, 'unpaid', 'overdue', 'cancel_or_credit'] as const;
+export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
+
+export const BILLING = { access: 'invoices.manage', apps: ANY_APP } as const;
+
+export const invoiceApi = endpoints({
+  listInvoices: {
+    ...BILLING,
+    method: 'GET',
+    path: '/invoices',
+    summary: 'List invoices, newest first',
+    input: pageQuery.extend({ status: z.enum(INVOICE_FILTERS).optional(), customerId: field.id.optional() }),
+    output: pageOf(invoiceSummary),
+  },
+  getInvoice: {
+    ...BILLING,
+    method: 'GET',
+    path: '/invoices/:id',
+    summary: 'Read an invoice',
+    input: field.byId,
+    output: invoice,
+  },
+  previewInvoice: {
+    ...BILLING,
+    apps: GOODS_APPS,
+    method: 'GET',
+    path: '/orders/:orderId/invoice-preview',
+    summary: "See what an order's invoice would say",
+    input: z.object({ orderId: field.id, placeOfSupply: field.stateCode.optional() }),
+    output: invoicePreview,
+  },
+  createInvoice: {
+    ...BILLING,
+    method: 'POST',
+    path: '/invoices',
+    summary: 'Issue an invoice for an order, or a blank one that moves no stock',
+    input: newInvoice,
+    output: invoice,
+    creates: true,
+  },
+  cancelInvoice: {
+    ...BILLING,
+    method: 'POST',
+    path: '/invoices/:id/cancel',
+    summary: 'Cancel an invoice; it keeps its number and its payments become an advance',
+    input: field.byId.extend({ reason: field.reason }),
+    output: invoice,
+  },
+  listBilledItems: {
+    ...BILLING,
+    method: 'GET',
+    path: '/billed-items',
+    summary: 'List what was typed on earlier blank invoices, at its latest terms',
+    input: pageQuery,
+    output: pageOf(billedItem),
+  },
+});
+
+export const refuseInvoice = refusals({
+  already_invoiced: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Order ${number} already has an invoice.`,
+    hi: `ऑर्डर ${number} का इनवॉइस पहले ही बन चुका है।`,
+  }),
+  order_not_billable: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Order ${number} cannot be invoiced: it is still a draft, or was cancelled or returned.`,
+    hi: `ऑर्डर ${number} का इनवॉइस नहीं बन सकता: यह अभी ड्राफ़्ट है, या रद्द या वापस हो चुका है।`,
+  }),
+  replacement_not_billable: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Order ${number} is a free replacement. It travels on a delivery challan and gets no invoice.`,
+    hi: `ऑर्डर ${number} मुफ़्त बदली का है। यह डिलीवरी चालान पर जाता है और इसका इनवॉइस नहीं बनता।`,
+  }),
+  orders_differ: () => ({
+    status: 409,
+    en: 'One invoice can bill only orders with the same customer and place of supply.',
+    hi: 'एक इनवॉइस में केवल एक ही ग्राहक और एक ही सप्लाई की जगह के ऑर्डर आ सकते हैं।',
+  }),
+  hsn_needed: ({ description }: { description: string }) => ({
+    status: 400,
+    en: `${description} needs an HSN or SAC code, because this business has a GSTIN.`,
+    hi: `${description} के लिए HSN या SAC कोड चाहिए, क्योंकि इस व्यापार का GSTIN है।`,
+  }),
+  due_before_issue: () => ({
+    status: 400,
+    field: 'dueOn',
+    en: 'The due date cannot be before today.',
+    hi: 'भुगतान की तारीख आज से पहले की नहीं हो सकती।',
+  }),
+  numbers_used_up: () => ({
+    status: 409,
+    en: "This year's numbers are used up: the next one would be longer than the 16 characters GST allows.",
+    hi: 'इस साल के नंबर खत्म हो गए: अगला नंबर GST की 16 अक्षरों की सीमा से लंबा होगा।',
+  }),
+  invoice_cancelled: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Invoice ${number} has been cancelled.`,
+    hi: `इनवॉइस ${number} रद्द हो चुका है।`,
+  }),
+});

@@ -1,5 +1,6 @@
 // Invoices. Parties, lines and amounts are frozen at issue.
-import type { Party } from '@pedhi/core/api/invoices';
+import type { BilledOrder, Party } from '@pedhi/core/api/invoices';
+import type { ShipTo } from '@pedhi/core/api/orders';
 import { INVOICE_STATUSES } from '@pedhi/core/rules/invoice-states';
 import { TAX_MODES, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
 import { UNITS } from '@pedhi/core/rules/quantity';
@@ -16,11 +17,11 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { arrival, moment, paise } from './columns.ts';
+import { arrival, moment, paise, percent } from './columns.ts';
 import { customers } from './customers.ts';
 import { orders } from './orders.ts';
 import { pricedLineColumns, totalColumns } from './sale-columns.ts';
-import { ownedBy, record, refersTo } from './tenancy.ts';
+import { owned, ownedBy, record, refersTo } from './tenancy.ts';
 
 /** What an invoice and a credit note both freeze. */
 export const documentColumns = () => ({
@@ -40,13 +41,18 @@ export const documentColumns = () => ({
   createdBy: uuid(),
 });
 
-export const documentLineColumns = () => ({
-  ...record(),
-  productId: uuid(),
+const itemColumns = () => ({
   description: text().notNull(),
+  /** Empty only where the seller has no GSTIN. */
   hsn: text().notNull(),
   unit: text({ enum: UNITS }).notNull(),
   untaxedKind: text({ enum: UNTAXED_KINDS }).notNull(),
+});
+
+export const documentLineColumns = () => ({
+  ...record(),
+  productId: uuid(),
+  ...itemColumns(),
   ...pricedLineColumns(),
   /** Copied from the document, so that a month's report reads its lines without a join. */
   issuedOn: date().notNull(),
@@ -56,7 +62,11 @@ export const invoices = pgTable(
   'invoices',
   {
     ...documentColumns(),
+    /** Set when the invoice bills exactly one order. */
     orderId: uuid(),
+    orders: jsonb().$type<BilledOrder[]>().notNull().default([]),
+    shipTo: jsonb().$type<ShipTo>(),
+    note: text(),
     billDiscount: paise().notNull(),
     shipping: paise().notNull(),
     dueOn: date().notNull(),
@@ -75,6 +85,11 @@ export const invoices = pgTable(
     index('invoices_newest').on(table.businessId, table.seq),
     index('invoices_by_day').on(table.businessId, table.issuedOn),
     index('invoices_by_customer').on(table.businessId, table.customerId, table.seq),
+    index('invoices_by_sequence').on(table.businessId, table.sequence),
+    index('invoices_by_status').on(table.businessId, table.status, table.seq),
+    index('invoices_unpaid_newest')
+      .on(table.businessId, table.seq, table.dueOn)
+      .where(sql`status in ('issued', 'partly_paid')`),
     index('invoices_unpaid')
       .on(table.businessId, table.customerId, table.seq)
       .where(sql`status in ('issued', 'partly_paid')`),
@@ -97,4 +112,18 @@ export const invoiceLines = pgTable(
     refersTo(table, table.invoiceId, invoices),
     index('invoice_lines_by_day').on(table.businessId, table.issuedOn),
   ],
+);
+
+/** Each description typed on a blank invoice, at its latest terms, to be suggested next time. */
+export const billedItems = pgTable(
+  'billed_items',
+  {
+    ...owned(),
+    searchText: text().notNull(),
+    ...itemColumns(),
+    unitPrice: paise().notNull(),
+    priceIncludesTax: boolean().notNull(),
+    gstRate: percent().notNull(),
+  },
+  (table) => ownedBy(table, table.searchText),
 );

@@ -1,4 +1,48 @@
-// The endpoints of invoices.
+// The endpoints of invoices and their settings.
+import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
+import { type BlankInvoice, invoiceApi } from '@pedhi/core/api/invoices';
+import { eq } from 'drizzle-orm';
+import { orders } from '../../db/schema/orders.ts';
+import { cancelInvoice } from '../../flows/cancel-invoice.ts';
+import { invoiceOrders, issueBlankInvoice } from '../../flows/issue-invoice.ts';
 import { implement } from '../../http/route.ts';
+import { pageOfBilledItems } from './billed-items.ts';
+import { draftForOrders } from './drafts.ts';
+import { listInvoices } from './list-invoices.ts';
+import { getInvoice } from './read-invoice.ts';
+import { changeSettings, describeSettings } from './settings.ts';
 
-export const invoiceHandlers = implement({}, {});
+const billingHandlers = implement(invoiceApi, {
+  listInvoices,
+
+  getInvoice: (scope, { id }) => getInvoice(scope, id),
+
+  previewInvoice: async (scope, { orderId, placeOfSupply }) =>
+    draftForOrders(scope, await scope.db.select().from(orders).where(eq(orders.id, orderId)), placeOfSupply),
+
+  async createInvoice(scope, { orderId, ...typed }) {
+    // The input's own check has made sure that one without an order has a customer and lines.
+    const { id } = orderId
+      ? await invoiceOrders(scope, [orderId], typed)
+      : await issueBlankInvoice(scope, typed as BlankInvoice);
+    return getInvoice(scope, id);
+  },
+
+  async cancelInvoice(scope, { id, reason }) {
+    await cancelInvoice(scope, id, reason);
+    return getInvoice(scope, id);
+  },
+
+  listBilledItems: ({ db }, query) => pageOfBilledItems(db, query),
+});
+
+const settingsHandlers = implement(invoiceSettingsApi, {
+  getInvoiceSettings: describeSettings,
+
+  async updateInvoiceSettings(scope, changes) {
+    await changeSettings(scope, changes);
+    return describeSettings(scope);
+  },
+});
+
+export const invoiceHandlers = [...billingHandlers, ...settingsHandlers];

@@ -1,0 +1,86 @@
+// Writes invoices: issues a draft under the next number, and marks one cancelled.
+import { randomUUID } from 'node:crypto';
+import { type InvoiceTerms, refuseInvoice } from '@pedhi/core/api/invoices';
+import { refuse } from '@pedhi/core/api/refusals';
+import { addDays } from '@pedhi/core/rules/calendar';
+import { MAX_PAISE } from '@pedhi/core/rules/money';
+import { eq } from 'drizzle-orm';
+import { found, prepared } from '../../db/prepared.ts';
+import { insertRows } from '../../db/rows.ts';
+import { invoiceLines, invoices } from '../../db/schema/invoices.ts';
+import type { Scope } from '../../db/scope.ts';
+import { audit } from '../audit/audit.ts';
+import { lockCustomer, postEntry } from '../balances/balances.ts';
+import { nextNumber } from '../businesses/counters.ts';
+import type { Draft } from './drafts.ts';
+import { seriesOf, stamp } from './numbers.ts';
+import { sellerOf } from './parties.ts';
+import { getInvoice, type StoredInvoice } from './read-invoice.ts';
+import { invoiceSettingsOf } from './settings.ts';
+
+const insertInvoices = insertRows(invoices);
+const insertLines = insertRows(invoiceLines);
+
+/** The caller has locked the customer and any orders. */
+export async function issueDraft(
+  scope: Scope,
+  { lines, ...draft }: Draft,
+  { dueOn, note }: InvoiceTerms,
+): Promise<{ id: string; number: string; customerId: string }> {
+  const { db, today } = scope;
+  const { customerId, total, orders } = draft;
+  if (total > MAX_PAISE) throw refuse.total_too_large();
+  if (dueOn && dueOn < today) throw refuseInvoice.due_before_issue();
+
+  const sequence = await nextNumber(scope, seriesOf(scope, 'invoice'));
+  // Read once the counter is held, so that the prefix cannot change under the year's first invoice.
+  const { prefix, dueDays } = await invoiceSettingsOf(scope);
+  const invoice = {
+    ...draft,
+    ...stamp(scope, prefix, sequence),
+    id: randomUUID(),
+    seller: sellerOf(scope.business),
+    orderId: orders.length === 1 ? found(orders).id : null,
+    status: total > 0 ? ('issued' as const) : ('paid' as const),
+    dueOn: dueOn ?? addDays(today, dueDays),
+    note: note ?? null,
+  };
+  const { id, number } = invoice;
+  await insertInvoices(db, [invoice]);
+  await insertLines(
+    db,
+    lines.map((line, position) => ({ ...line, position, invoiceId: id, issuedOn: today })),
+  );
+  await postEntry(scope, { customerId, kind: 'invoice', amount: total, recordId: id, reference: number });
+  return { id, number, customerId };
+}
+
+const findCustomerId = prepared<{ id: string }>()((db, { id }) =>
+  db.select({ customerId: invoices.customerId }).from(invoices).where(eq(invoices.id, id)),
+);
+
+/** An invoice changes only under its customer's lock, so this takes that and then reads it. */
+export async function lockLiveInvoice(scope: Scope, id: string): Promise<StoredInvoice> {
+  await lockCustomer(scope, found(await findCustomerId(scope.db, { id })).customerId);
+  const invoice = await getInvoice(scope, id);
+  if (invoice.status === 'cancelled') throw refuseInvoice.invoice_cancelled({ number: invoice.number });
+  return invoice;
+}
+
+export async function markCancelled(scope: Scope, invoice: StoredInvoice, reason: string): Promise<void> {
+  const { db, now } = scope;
+  const { id, number, customerId, total } = invoice;
+  await db
+    .update(invoices)
+    .set({ status: 'cancelled', cancelledAt: now, cancelReason: reason })
+    .where(eq(invoices.id, id));
+  await db.update(invoiceLines).set({ cancelled: true }).where(eq(invoiceLines.invoiceId, id));
+  await postEntry(scope, {
+    customerId,
+    kind: 'invoice_cancelled',
+    amount: -total,
+    recordId: id,
+    reference: number,
+  });
+  await audit(scope, { action: 'invoice_cancelled', recordId: id, subject: number, reason });
+}

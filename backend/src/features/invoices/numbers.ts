@@ -1,0 +1,34 @@
+// Gives invoices and credit notes their numbers: one series of each for every financial year.
+import { refuseInvoice } from '@pedhi/core/api/invoices';
+import { financialYearOf } from '@pedhi/core/rules/calendar';
+import { documentNumber } from '@pedhi/core/rules/numbering';
+import type { invoices } from '../../db/schema/invoices.ts';
+import type { Scope } from '../../db/scope.ts';
+
+type Stamp = Pick<
+  typeof invoices.$inferSelect,
+  'number' | 'financialYear' | 'sequence' | 'issuedOn' | 'issuedAt' | 'createdBy'
+>;
+
+export function currentYear({ today, business }: Scope): string {
+  return financialYearOf(today, business.fyStartMonth);
+}
+
+export function seriesOf(scope: Scope, kind: 'invoice' | 'credit_note'): string {
+  return `${kind}/${currentYear(scope)}`;
+}
+
+/** The number, date and issuer of a document that has taken `sequence` from its series. */
+export function stamp(scope: Scope, prefix: string, sequence: number): Stamp {
+  const financialYear = currentYear(scope);
+  const number = documentNumber(prefix, financialYear, sequence);
+  if (!number) throw refuseInvoice.numbers_used_up();
+  return {
+    number,
+    financialYear,
+    sequence,
+    issuedOn: scope.today,
+    issuedAt: scope.now,
+    createdBy: scope.actor?.userId ?? null,
+  };
+}

@@ -1,0 +1,29 @@
+// The seller and the buyer, as a document names them.
+import type { Business } from '@pedhi/core/api/businesses';
+import type { Invoice, Party } from '@pedhi/core/api/invoices';
+import { eq } from 'drizzle-orm';
+import { found, prepared } from '../../db/prepared.ts';
+import { customers } from '../../db/schema/customers.ts';
+import type { Scope } from '../../db/scope.ts';
+import type { OrderRow } from '../orders/orders.ts';
+
+export function partyOf({ name, gstin, stateCode, address, phone }: Party): Party {
+  return { name, gstin, stateCode, address, phone };
+}
+
+export function sellerOf(business: Business): Invoice['seller'] {
+  return { ...partyOf({ ...business, name: business.legalName }), composition: business.composition };
+}
+
+const findCustomer = prepared<{ id: string }>()((db, { id }) =>
+  db.select().from(customers).where(eq(customers.id, id)),
+);
+
+/** A shopper is billed under the name and address typed for that order, since anyone may type a phone number. */
+export async function buyerOfOrder(
+  { db }: Scope,
+  { customerId, shipTo }: Pick<OrderRow, 'customerId' | 'shipTo'>,
+): Promise<Party> {
+  const customer = found(await findCustomer(db, { id: customerId }));
+  return partyOf(shipTo && customer.guest && !customer.gstin ? { ...shipTo, gstin: null } : customer);
+}

@@ -1,0 +1,17 @@
+// Invoices and credit notes are numbered prefix/year/sequence, within the 16 characters that GST allows.
+export const MAX_NUMBER_LENGTH = 16;
+export const DEFAULT_INVOICE_PREFIX = 'INV';
+export const CREDIT_NOTE_PREFIX = 'CN';
+
+const SEQUENCE_DIGITS = 4;
+
+/** The e-invoice system refuses a number that begins with 0. */
+export function isPrefix(text: string): boolean {
+  return /^[A-Z1-9][A-Z0-9]{0,3}$/.test(text);
+}
+
+/** Null once the sequence no longer fits. */
+export function documentNumber(prefix: string, financialYear: string, sequence: number): string | null {
+  const number = `${prefix}/${financialYear}/${String(sequence).padStart(SEQUENCE_DIGITS, '0')}`;
+  return number.length <= MAX_NUMBER_LENGTH ? number : null;
+}
