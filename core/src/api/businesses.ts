@@ -46,6 +46,7 @@ const settings = identity.extend({
   gstRates: z.array(field.gstRate).min(1).max(20),
   tradeFeatures: z.array(z.enum(TRADE_FEATURES)).max(TRADE_FEATURES.length),
 });
+export const BUSINESS_SETTINGS = settings.keyof().options;
 
 const byAppKey = z.object({ appKey: z.enum(APP_KEYS) });
 const installedApp = byAppKey.extend({

@@ -38,6 +38,14 @@ export const memberApi = endpoints({
     input: pageQuery,
     output: pageOf(membership),
   },
+  getMember: {
+    method: 'GET',
+    path: '/members/:id',
+    summary: 'Read a member or an invitation',
+    access: 'business.manage',
+    input: field.byId,
+    output: membership,
+  },
   inviteMember: {
     method: 'POST',
     path: '/members',

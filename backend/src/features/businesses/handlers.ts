@@ -1,5 +1,5 @@
 // The endpoints that create a business, change its settings and install its apps.
-import { businessApi, refuseBusiness } from '@pedhi/core/api/businesses';
+import { BUSINESS_SETTINGS, businessApi, refuseBusiness, TRADE_FEATURES } from '@pedhi/core/api/businesses';
 import { check } from '@pedhi/core/api/problems';
 import type { AppKey } from '@pedhi/core/rules/apps';
 import { DEFAULT_GST_RATES } from '@pedhi/core/rules/pricing';
@@ -12,7 +12,7 @@ import { memberships } from '../../db/schema/members.ts';
 import type { MemberScope } from '../../db/scope.ts';
 import { prepareApp } from '../../flows/prepare-app.ts';
 import { implement } from '../../http/route.ts';
-import { audit } from '../audit/audit.ts';
+import { audit, type Change } from '../audit/audit.ts';
 
 async function switchApp(
   scope: MemberScope,
@@ -38,16 +38,14 @@ export const businessHandlers = implement(businessApi, {
         .values({ ...input, gstRates: DEFAULT_GST_RATES, createdAt: now })
         .returning(),
     );
-    await db
-      .insert(memberships)
-      .values({
-        businessId: business.id,
-        userId: user.id,
-        inviteEmail: user.email,
-        name: user.name,
-        role: 'owner',
-        status: 'active',
-      });
+    await db.insert(memberships).values({
+      businessId: business.id,
+      userId: user.id,
+      inviteEmail: user.email,
+      name: user.name,
+      role: 'owner',
+      status: 'active',
+    });
     return { ...business, apps: [] };
   },
 
@@ -63,14 +61,23 @@ export const businessHandlers = implement(businessApi, {
       if (issued) throw refuseBusiness.financial_year_fixed();
     }
     const gstRates = [...new Set(settings.gstRates)].sort((a, b) => a - b);
+    const tradeFeatures = TRADE_FEATURES.filter((feature) => settings.tradeFeatures?.includes(feature));
     const business = found(
       await db
         .update(businesses)
-        .set({ ...settings, gstRates })
+        .set({ ...settings, gstRates, tradeFeatures, composition: settings.composition && !!settings.gstin })
         .where(eq(businesses.id, current.id))
         .returning(),
     );
-    await audit(scope, { action: 'settings_changed', subject: business.legalName });
+    await audit(
+      scope,
+      ...BUSINESS_SETTINGS.map((setting): Change => ({
+        action: 'settings_changed',
+        subject: setting,
+        before: String(current[setting] ?? ''),
+        after: String(business[setting] ?? ''),
+      })),
+    );
     return { ...business, apps: scope.business.apps };
   },
 

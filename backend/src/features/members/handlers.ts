@@ -90,6 +90,9 @@ export const memberHandlers = implement(memberApi, {
 
   listMembers: ({ db }, query) => pageOfMembers(db, query),
 
+  getMember: async ({ db }, { id }) =>
+    found(await db.select().from(memberships).where(eq(memberships.id, id))),
+
   listStaff: ({ db }, { work, ...query }) =>
     pageOfStaff(db, { ...query, roles: ROLES.filter((role) => may(role, work ?? 'member')) }),
 

@@ -1,71 +1,66 @@
 // Signing in: an email, then the code that was mailed to it.
-import { accountApi } from '@pedhi/core/api/accounts';
+import { accountApi, type User } from '@pedhi/core/api/accounts';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '@/src/api/use-api';
 import { useSession } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
-import { Card } from '@/src/components/card';
-import { FormScreen } from '@/src/components/form/form-screen';
-import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { useToast } from '@/src/components/toast';
+import { SignInStep } from './sign-in-step';
+
+interface StepProps {
+  email: string;
+  onSignedIn: (answer: { token: string; user: User }) => Promise<void>;
+}
 
 export function SignInScreen(): ReactElement {
-  const [email, setEmail] = useState<string>();
-  return email ? (
-    <CodeStep email={email} onBack={() => setEmail(undefined)} />
+  const { intent, setIntent, signIn } = useSession((session) => session);
+  const [{ email, sent }, setProgress] = useState({ email: '', sent: false });
+
+  const enter: StepProps['onSignedIn'] = async ({ token, user }) => {
+    if (intent !== 'create') setIntent('enter');
+    await signIn(token, user);
+  };
+
+  return sent ? (
+    <CodeStep email={email} onSignedIn={enter} onBack={() => setProgress({ email, sent: false })} />
   ) : (
-    <EmailStep onSent={setEmail} />
+    <EmailStep email={email} onSent={(to) => setProgress({ email: to, sent: true })} />
   );
 }
 
-function EmailStep({ onSent }: { onSent: (email: string) => void }): ReactElement {
+function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const api = useApi();
   const creating = useSession(({ intent }) => intent === 'create');
-  const form = useSchemaForm(accountApi.requestCode.input, { email: '' });
-
-  async function send({ email }: { email: string }): Promise<void> {
-    await api.call(accountApi.requestCode, { email });
-    onSent(email);
-  }
-
   return (
-    <FormScreen
+    <SignInStep
       title={t(creating ? 'emailFirst' : 'signIn')}
-      form={form}
+      icon="mail"
+      message={t('emailHint')}
+      form={useSchemaForm(accountApi.requestCode.input, { email })}
+      field={{
+        name: 'email',
+        label: t('common:email'),
+        inputMode: 'email',
+        autoComplete: 'email',
+        autoCapitalize: 'none',
+        autoCorrect: false,
+      }}
       submitLabel={t('sendCode')}
-      onSubmit={send}
-      askBeforeLeaving={false}
-    >
-      <Card>
-        <TextField
-          name="email"
-          label={t('common:email')}
-          hint={t('emailHint')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoFocus
-        />
-      </Card>
-    </FormScreen>
+      onSubmit={async (request) => {
+        await api.call(accountApi.requestCode, request);
+        onSent(request.email);
+      }}
+    />
   );
 }
 
-function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+function CodeStep({ email, onSignedIn, onBack }: StepProps & { onBack: () => void }): ReactElement {
   const { t } = useTranslation('accounts');
   const api = useApi();
   const toast = useToast();
-  const signIn = useSession((session) => session.signIn);
-  const form = useSchemaForm(accountApi.signIn.input, { email, code: '' });
-
-  async function verify(input: { email: string; code: string }): Promise<void> {
-    const { token, user } = await api.call(accountApi.signIn, input);
-    await signIn(token, user);
-  }
 
   async function resend(): Promise<void> {
     await api.call(accountApi.requestCode, { email });
@@ -73,26 +68,18 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
   }
 
   return (
-    <FormScreen
-      title={t('signIn')}
+    <SignInStep
+      title={t('enterCode')}
       onBack={onBack}
-      form={form}
+      icon="keypad"
+      message={t('codeHint', { email })}
+      form={useSchemaForm(accountApi.signIn.input, { email, code: '' })}
+      field={{ name: 'code', label: t('code'), inputMode: 'numeric', autoComplete: 'one-time-code' }}
       submitLabel={t('signIn')}
-      onSubmit={verify}
-      askBeforeLeaving={false}
+      onSubmit={async (proof) => onSignedIn(await api.call(accountApi.signIn, proof))}
     >
-      <Card>
-        <TextField
-          name="code"
-          label={t('code')}
-          hint={t('codeHint', { email })}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          autoFocus
-        />
-      </Card>
       <Button kind="quiet" label={t('resend')} onPress={resend} />
       <Button kind="quiet" label={t('otherEmail')} onPress={onBack} />
-    </FormScreen>
+    </SignInStep>
   );
 }

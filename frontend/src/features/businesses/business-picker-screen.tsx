@@ -1,10 +1,8 @@
 // The businesses a user belongs to. Someone who has just signed in and has only one goes straight in.
-import { businessApi } from '@pedhi/core/api/businesses';
 import { memberApi } from '@pedhi/core/api/members';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi, useFailureText } from '@/src/api/use-api';
 import { useList } from '@/src/api/use-read';
 import { useSession } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
@@ -13,25 +11,15 @@ import { ListScreen } from '@/src/components/list-screen';
 import { Loading } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
 import { useSearch } from '@/src/components/search-box';
-import { useToast } from '@/src/components/toast';
 import { SignOutButton } from '@/src/features/accounts/sign-out-button';
+import { useEnterBusiness } from './use-enter-business';
 
 export function BusinessPickerScreen(): ReactElement {
   const { t } = useTranslation(['businesses', 'common']);
-  const api = useApi();
-  const toast = useToast();
-  const failureText = useFailureText();
+  const enter = useEnterBusiness();
   const { user, intent, setIntent, remember } = useSession((session) => session);
   const search = useSearch();
   const list = useList(memberApi.listMemberships, { q: search.q });
-
-  async function enter(businessId: string): Promise<void> {
-    try {
-      await remember({ business: await api.call(businessApi.getBusiness, {}, { businessId }) });
-    } catch (failure) {
-      toast(failureText(failure), 'danger');
-    }
-  }
 
   const settled = list.data !== undefined || list.failure !== null;
   const followIntent = useEffectEvent(async () => {

@@ -1,6 +1,6 @@
 // Who is signed in, every place their role may go, and their own preferences.
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember, useSession } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
@@ -10,13 +10,16 @@ import { ListRow } from '@/src/components/list-row';
 import { Screen } from '@/src/components/screen';
 import { LanguageChips } from '@/src/features/accounts/language-chips';
 import { SignOutButton } from '@/src/features/accounts/sign-out-button';
-import { destinationsOf, GROUPS } from '@/src/navigation/destinations';
+import { BusinessSwitcher } from '@/src/features/businesses/business-switcher';
+import { destinationsOf } from '@/src/navigation/destinations';
 import { useMenu } from '@/src/navigation/menu';
+import { PlaceSections } from './place-sections';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation(['more', 'navigation', 'common']);
   const { user, business } = useMember();
   const { theme, remember } = useSession((session) => session);
+  const [switching, setSwitching] = useState(false);
   const menu = useMenu();
   const elsewhere = destinationsOf(business).filter(({ name }) => !menu.some(({ route }) => route === name));
   const themes = (['dark', 'daylight'] as const).map((value) => ({ value, label: t(`theme.${value}`) }));
@@ -29,24 +32,10 @@ export function MoreScreen(): ReactElement {
           icon="business"
           title={business.legalName}
           subtitle={t('navigation:switchBusiness')}
-          onPress={() => void remember({ business: null })}
+          onPress={() => setSwitching(true)}
         />
       </Section>
-      {GROUPS.filter((group) => elsewhere.some((place) => place.group === group)).map((group) => (
-        <Section key={group} title={t(`navigation:group.${group}`)}>
-          {elsewhere
-            .filter((place) => place.group === group)
-            .map(({ name, icon }) => (
-              <ListRow
-                key={name}
-                icon={icon}
-                title={t(`navigation:${name}`)}
-                subtitle={t(`navigation:${name}.hint`)}
-                onPress={() => router.push(`/${name}`)}
-              />
-            ))}
-        </Section>
-      ))}
+      <PlaceSections places={elsewhere} />
       <Section title={t('preferences')}>
         <Card>
           <Field label={t('language')}>
@@ -63,6 +52,7 @@ export function MoreScreen(): ReactElement {
         </Card>
       </Section>
       <SignOutButton />
+      {switching && <BusinessSwitcher onClose={() => setSwitching(false)} />}
     </Screen>
   );
 }

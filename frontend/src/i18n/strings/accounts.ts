@@ -26,4 +26,5 @@ export const accounts = {
   resend: { en: 'Send a new code', hi: 'नया कोड भेजें' },
   resent: { en: 'A new code is on its way', hi: 'नया कोड भेज दिया गया है' },
   otherEmail: { en: 'Use another email', hi: 'दूसरा ईमेल इस्तेमाल करें' },
+  enterCode: { en: 'Enter your code', hi: 'अपना कोड लिखें' },
 } satisfies Record<string, Wording>;

@@ -1,0 +1,1 @@
+export { AppShopScreen as default } from '@/src/features/app-shop/app-shop-screen';

@@ -1,0 +1,70 @@
+// The Owner's settings for the business.
+import { businessApi } from '@pedhi/core/api/businesses';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '@/src/api/use-write';
+import type { Workplace } from '@/src/auth/session';
+import { useCan, useMember, useSession } from '@/src/auth/use-session';
+import { Card, Section } from '@/src/components/card';
+import { SwitchField } from '@/src/components/form/choice-fields';
+import { FormScreen } from '@/src/components/form/form-screen';
+import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { Column } from '@/src/components/layout';
+import { ListRow } from '@/src/components/list-row';
+import { useToast } from '@/src/components/toast';
+import { LostScreen } from '@/src/navigation/lost-screen';
+import { BusinessFields } from './business-fields';
+import { GstRatesField } from './gst-rates-field';
+
+export function SettingsScreen(): ReactElement {
+  const { business } = useMember();
+  const can = useCan();
+  if (!can(businessApi.updateBusiness)) return <LostScreen />;
+  // The form starts afresh from whatever was last saved.
+  return <SettingsForm key={JSON.stringify(business)} business={business} />;
+}
+
+function SettingsForm({ business }: { business: Workplace }): ReactElement {
+  const { t } = useTranslation(['businesses', 'navigation']);
+  const write = useWrite();
+  const toast = useToast();
+  const remember = useSession((session) => session.remember);
+  const form = useSchemaForm(businessApi.updateBusiness.input, business);
+  const registered = !!useWatch({ control: form.control, name: 'gstin' });
+  return (
+    <FormScreen
+      title={t('navigation:settings')}
+      form={form}
+      onSubmit={async (settings) => {
+        const saved = await write(businessApi.updateBusiness, settings);
+        await remember({ business: { ...business, ...saved } });
+        toast(t('saved'));
+      }}
+    >
+      {business.apps.length > 0 && (
+        <Column gap="sm">
+          <ListRow
+            icon="receipt"
+            tone="info"
+            title={t('invoiceSettings')}
+            subtitle={t('invoiceSettingsHint')}
+            onPress={() => router.push('/invoice-settings')}
+          />
+        </Column>
+      )}
+      <Section title={t('identity')}>
+        <BusinessFields />
+      </Section>
+      <Section title={t('tax')}>
+        <Card>
+          {registered && (
+            <SwitchField name="composition" label={t('composition')} hint={t('compositionHint')} />
+          )}
+          <GstRatesField saved={business.gstRates} />
+        </Card>
+      </Section>
+    </FormScreen>
+  );
+}

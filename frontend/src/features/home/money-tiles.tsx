@@ -1,0 +1,41 @@
+// What is owed to the business, and what today has brought.
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCan } from '@/src/auth/use-session';
+import { Tile, Tiles } from '@/src/components/tile';
+import { amountText, countText, type FiguresProps, withFigures } from './figures';
+
+export function MoneyTiles({ figures }: FiguresProps): ReactElement | null {
+  const { t } = useTranslation('home');
+  const can = useCan();
+  const tiles = withFigures(
+    [
+      {
+        name: 'collectedToday',
+        icon: 'arrow-down-circle',
+        tone: 'accent',
+        href: can('payments.collect') ? '/payments' : '/cash',
+      },
+      { name: 'toCollect', icon: 'time', tone: 'warning', href: '/ledger' },
+      { name: 'orderedToday', icon: 'cart', tone: undefined, href: '/orders' },
+      { name: 'billedToday', icon: 'receipt', tone: undefined, href: '/invoices' },
+    ] as const,
+    figures,
+  );
+  if (tiles.length === 0) return null;
+  return (
+    <Tiles>
+      {tiles.map(({ name, figure, href, ...look }) => (
+        <Tile
+          key={name}
+          {...look}
+          label={t(name)}
+          value={amountText(figure)}
+          caption={t(`${name}.caption`, { count: figure.count, shown: countText(figure) })}
+          onPress={() => router.push(href)}
+        />
+      ))}
+    </Tiles>
+  );
+}
