@@ -1,0 +1,88 @@
+// The phone app's native configuration. docs/phone-builds.md lists the settings that it reads.
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.pedhi.mobile';
+const CANVAS = '#07070F';
+
+function serverAddress(): URL {
+  if (!process.env.PEDHI_API_URL)
+    throw new Error("Set PEDHI_API_URL to the server's address, such as https://pedhi.example.com.");
+  const address = new URL(process.env.PEDHI_API_URL);
+  if (address.protocol !== 'https:' && process.env.PEDHI_BUILD !== 'development') {
+    throw new Error('PEDHI_API_URL must use https, unless PEDHI_BUILD is development.');
+  }
+  return address;
+}
+
+// Firebase comes through Swift Package Manager, which needs dynamic frameworks.
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+export default function appConfig(): ExpoConfig {
+  const server = serverAddress();
+  const mapKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+  const firebase = { android: process.env.GOOGLE_SERVICES_JSON, ios: process.env.GOOGLE_SERVICES_PLIST };
+  const locationReason =
+    'Pedhi shares your location with your manager while you are on duty, and uses it to pin outlets.';
+  return {
+    name: 'Pedhi',
+    slug: 'pedhi',
+    scheme: 'pedhi',
+    version: '1.0.0',
+    platforms: ['android', 'ios'],
+    icon: './assets/icon.png',
+    backgroundColor: CANVAS,
+    userInterfaceStyle: 'automatic',
+    android: {
+      package: APP_ID,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
+        backgroundColor: '#00FF88',
+      },
+      // A restored copy would hold another phone's queue and location task, without its token.
+      allowBackup: false,
+      // Location fixes travel as persisted jobs, and the first one crashes the app without this.
+      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      googleServicesFile: firebase.android,
+    },
+    ios: {
+      bundleIdentifier: APP_ID,
+      supportsTablet: true,
+      associatedDomains: [`webcredentials:${server.hostname}`],
+      config: { usesNonExemptEncryption: false },
+      googleServicesFile: firebase.ios,
+    },
+    plugins: [
+      'expo-router',
+      'expo-sqlite',
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 112, backgroundColor: CANVAS }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Pedhi uses the photos you choose as product pictures and your store logo.',
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: locationReason,
+          locationAlwaysPermission: locationReason,
+          locationAlwaysAndWhenInUsePermission: locationReason,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+          isAndroidBackgroundLocationEnabled: false,
+        },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
+      ...(firebase.android || firebase.ios ? FIREBASE_PLUGINS : []),
+    ],
+    extra: { serverUrl: server.href.replace(/\/+$/, ''), hasMapKey: Boolean(mapKey) },
+  };
+}
