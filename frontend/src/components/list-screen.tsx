@@ -2,11 +2,11 @@
 import { type Href, router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '@/src/theme/tokens';
-import { useTheme } from '@/src/theme/use-theme';
-import { Column, useWide } from './layout';
+import { space } from '@/src/theme/tokens';
+import { useWide } from './layout';
 import { PagedList, type PagedListProps } from './paged-list';
-import { PlacementContext, Screen, type ScreenProps } from './screen';
+import { Panes } from './panes';
+import { Screen, type ScreenProps } from './screen';
 import { type Search, SearchBox } from './search-box';
 
 /** Spread these onto the row's `ListRow`. */
@@ -40,7 +40,6 @@ export function ListScreen<Item extends { id: string }>({
   detail,
   ...screen
 }: ListScreenProps<Item>): ReactElement {
-  const { hairline } = useTheme();
   const twoPanes = useWide() && detail !== undefined;
   // The open record stays open when acting on it takes it out of the filtered list.
   const [openId, setOpenId] = useState<string>();
@@ -55,37 +54,25 @@ export function ListScreen<Item extends { id: string }>({
   }
 
   return (
-    <View style={styles.panes}>
-      <View style={twoPanes ? [styles.listPane, { borderColor: hairline }] : styles.fill}>
-        <Screen {...screen} scroll={false}>
-          <Column gap="none" style={styles.controls}>
-            <SearchBox search={search} placeholder={searchPlaceholder} />
-          </Column>
-          {filters}
-          <PagedList
-            list={list}
-            keyOf={({ id }) => id}
-            renderRow={(item) => renderRow(item, linkTo(item))}
-            empty={empty}
-            narrowed={narrowed || !!search.q}
-            header={header}
-          />
-        </Screen>
-      </View>
-      {twoPanes && (
-        <View style={styles.fill}>
-          <PlacementContext value="pane">
-            {openId ? <detail.Screen key={openId} id={openId} /> : <Screen scroll={false} />}
-          </PlacementContext>
+    <Panes
+      detail={twoPanes && (openId ? <detail.Screen key={openId} id={openId} /> : <Screen scroll={false} />)}
+    >
+      <Screen {...screen} scroll={false}>
+        <View style={styles.search}>
+          <SearchBox search={search} placeholder={searchPlaceholder} />
         </View>
-      )}
-    </View>
+        {filters}
+        <PagedList
+          list={list}
+          keyOf={({ id }) => id}
+          renderRow={(item) => renderRow(item, linkTo(item))}
+          empty={empty}
+          narrowed={narrowed || !!search.q}
+          header={header}
+        />
+      </Screen>
+    </Panes>
   );
 }
 
-const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  fill: { flex: 1, minWidth: 0 },
-  listPane: { width: size.listPane, maxWidth: '50%', borderRightWidth: 1 },
-  controls: { paddingBottom: space.xs },
-});
+const styles = StyleSheet.create({ search: { paddingBottom: space.xs } });

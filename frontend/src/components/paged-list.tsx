@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListRead } from '@/src/api/use-read';
+import { useDevice } from '@/src/device/device';
 import { space } from '@/src/theme/tokens';
 import { Column } from './layout';
 import { Empty, type EmptyProps, Loading, NotLoaded, SavedCopyNotice } from './read-states';
@@ -18,6 +19,8 @@ export interface PagedListProps<Item> {
   narrowed?: boolean;
   /** Scrolls away with the rows. */
   header?: ReactNode;
+  /** The rows hold fields, which must stay clear of the keyboard. */
+  typedInto?: boolean;
 }
 
 /** Rows that are already in hand, as a list that needs no server. */
@@ -39,8 +42,10 @@ export function PagedList<Item>({
   empty,
   narrowed,
   header,
+  typedInto,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const { ScrollView } = useDevice().keyboard;
   const refresh = useAction(list.refresh);
   const nothing = narrowed ? (
     <Empty icon="search" tone="neutral" title={t('noMatch')} hint={t('noMatchHint')} />
@@ -64,6 +69,7 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
+      renderScrollComponent={typedInto ? ScrollView : undefined}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       // On by default, which would keep a newly added first row out of sight.

@@ -1,0 +1,4 @@
+import { ReportScreen } from '@/src/features/reports/reports-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(ReportScreen);

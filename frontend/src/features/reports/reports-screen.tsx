@@ -1,0 +1,41 @@
+// The reports hub, and the route of one report.
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, useWide } from '@/src/components/layout';
+import { ListRow } from '@/src/components/list-row';
+import { Panes } from '@/src/components/panes';
+import { Screen } from '@/src/components/screen';
+import { LostScreen } from '@/src/navigation/lost-screen';
+import { GstReportScreen } from './gst-report-screen';
+
+const REPORTS = [{ name: 'gst', icon: 'calculator', Report: GstReportScreen }] as const;
+
+export function ReportScreen({ name }: { name: string }): ReactElement {
+  const Report = REPORTS.find((report) => report.name === name)?.Report ?? LostScreen;
+  return <Report />;
+}
+
+export function ReportsScreen(): ReactElement {
+  const { t } = useTranslation('reports');
+  const wide = useWide();
+  const [open, setOpen] = useState<string>('gst');
+  return (
+    <Panes detail={wide && <ReportScreen name={open} />}>
+      <Screen title={t('title')}>
+        <Column gap="sm">
+          {REPORTS.map(({ name, icon }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(name)}
+              subtitle={t(`${name}.hint`)}
+              selected={wide && name === open}
+              onPress={() => (wide ? setOpen(name) : router.push(`/report/${name}`))}
+            />
+          ))}
+        </Column>
+      </Screen>
+    </Panes>
+  );
+}

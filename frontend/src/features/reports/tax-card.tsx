@@ -1,0 +1,41 @@
+// A taxable value and the taxes on it.
+import { formatRupees } from '@pedhi/core/rules/money';
+import type { TaxAmounts } from '@pedhi/core/rules/pricing';
+import { stateTaxName } from '@pedhi/core/rules/states';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember } from '@/src/auth/use-session';
+import { Badge } from '@/src/components/badge';
+import { Card } from '@/src/components/card';
+import { Fact } from '@/src/components/fact';
+import { Column, Row } from '@/src/components/layout';
+import { Text } from '@/src/components/text';
+import type { Tone } from '@/src/theme/tokens';
+
+export function TaxCard({
+  label,
+  tone = 'accent',
+  amounts,
+}: {
+  label: string;
+  tone?: Tone;
+  amounts: TaxAmounts;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { business } = useMember();
+  const { taxable, cgst, sgst, igst } = amounts;
+  return (
+    <Card>
+      <Column gap="sm" role="group" aria-label={label}>
+        <Row spread>
+          <Badge label={label} tone={tone} />
+          <Text type="amount">{formatRupees(cgst + sgst + igst)}</Text>
+        </Row>
+        <Fact label={t('taxableValue')} value={formatRupees(taxable)} />
+        <Fact label="CGST" value={formatRupees(cgst)} />
+        <Fact label={stateTaxName(business.stateCode)} value={formatRupees(sgst)} />
+        <Fact label="IGST" value={formatRupees(igst)} />
+      </Column>
+    </Card>
+  );
+}
