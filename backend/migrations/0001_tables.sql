@@ -499,6 +499,7 @@ CREATE INDEX "orders_by_invoice" ON "orders" USING btree ("business_id","invoice
 CREATE INDEX "allocations_by_payment" ON "allocations" USING btree ("business_id","payment_id");--> statement-breakpoint
 CREATE INDEX "allocations_by_invoice" ON "allocations" USING btree ("business_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "payments_newest" ON "payments" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "payments_by_day" ON "payments" USING btree ("business_id","at");--> statement-breakpoint
 CREATE INDEX "payments_by_status" ON "payments" USING btree ("business_id","status","seq");--> statement-breakpoint
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
 CREATE INDEX "payments_by_collector" ON "payments" USING btree ("business_id","collected_by","seq");--> statement-breakpoint

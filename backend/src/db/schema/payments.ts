@@ -42,6 +42,7 @@ export const payments = pgTable(
     refersTo(table, table.invoiceId, invoices),
     refersTo(table, table.orderId, orders),
     index('payments_newest').on(table.businessId, table.seq),
+    index('payments_by_day').on(table.businessId, table.at),
     index('payments_by_status').on(table.businessId, table.status, table.seq),
     index('payments_by_customer').on(table.businessId, table.customerId, table.seq),
     index('payments_by_collector').on(table.businessId, table.collectedBy, table.seq),

@@ -3,10 +3,10 @@ import { paymentApi, refusePayment } from '@pedhi/core/api/payments';
 import { implement } from '../../http/route.ts';
 import { requireCustomer } from '../customers/customers.ts';
 import { recordPayment } from './payments.ts';
-import { ownOnly, pageOfPayments, paymentDetail } from './reads.ts';
+import { listPayments, paymentDetail } from './reads.ts';
 
 export const paymentHandlers = implement(paymentApi, {
-  listPayments: (scope, query) => pageOfPayments(scope.db, { ...query, ...ownOnly(scope) }),
+  listPayments,
 
   getPayment: (scope, { id }) => paymentDetail(scope, id),
 

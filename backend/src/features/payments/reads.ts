@@ -1,43 +1,47 @@
 // Lists payments and reads one. A salesperson sees only what they collected.
-import type { PaymentDetail } from '@pedhi/core/api/payments';
+import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
+import type { Page } from '@pedhi/core/api/paging';
+import type { ListedPayment, paymentApi, PaymentDetail } from '@pedhi/core/api/payments';
 import type { PaymentStatus } from '@pedhi/core/rules/payment-states';
 import { may } from '@pedhi/core/rules/roles';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { customerMatches, fewCustomersNamed } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found, prepared } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { invoices } from '../../db/schema/invoices.ts';
-import { memberships } from '../../db/schema/members.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { allocations, payments } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
+import { memberName } from '../members/members.ts';
 
 interface Filters {
   collectedBy?: string;
   status?: PaymentStatus;
   customerId?: string;
   invoiceId?: string;
+  /** What a search names. */
+  customerIds?: string[];
+  reference?: string;
 }
 
 const listColumns = {
   ...getTableColumns(payments),
   customerName: sql<string>`(select name from ${customers} payer where payer.id = payments.customer_id)`,
-  collectedByName: sql<
-    string | null
-  >`(select name from ${memberships} member where member.user_id = payments.collected_by)`,
+  collectedByName: memberName(payments.collectedBy),
 };
 
-export function ownOnly({ actor }: Scope): Pick<Filters, 'collectedBy'> {
+function ownOnly({ actor }: Scope): Pick<Filters, 'collectedBy'> {
   return actor && !may(actor.role, 'payments.manage') ? { collectedBy: actor.userId } : {};
 }
 
-export const pageOfPayments = pagedList<Filters>()({
+const pageOfPayments = pagedList<Filters>()({
   select: (db, sortColumns) =>
     db
       .select({ ...listColumns, ...sortColumns })
       .from(payments)
       .$dynamic(),
-  where: ({ collectedBy, status, customerId, invoiceId }) =>
+  where: ({ collectedBy, status, customerId, invoiceId, customerIds, reference }) =>
     and(
       collectedBy && eq(payments.collectedBy, collectedBy),
       status && eq(payments.status, status),
@@ -45,11 +49,26 @@ export const pageOfPayments = pagedList<Filters>()({
       invoiceId &&
         sql`${payments.id} = any(array(select id from ${payments} where invoice_id = ${invoiceId}
           union select payment_id from ${allocations} where invoice_id = ${invoiceId}))`,
+      customerIds &&
+        sql`${payments.seq} = any(array(select seq from ${payments} where customer_id = any(${customerIds})
+          union all select seq from ${payments} where reference = ${reference}))`,
     ),
   search: (pattern) =>
-    sql`${payments.customerId} in (select ${customers.id} from ${customers} where ${customers.searchText} like ${pattern})`,
+    or(customerMatches(payments.customerId, pattern), sql`lower(${payments.reference}) like ${pattern}`),
   sort: newestFirst(payments.seq),
 });
+
+export async function listPayments(
+  scope: Scope,
+  { q, ...query }: CheckedInputOf<typeof paymentApi.listPayments>,
+): Promise<Page<ListedPayment>> {
+  const customerIds = q ? await fewCustomersNamed(scope.db, q) : undefined;
+  return pageOfPayments(scope.db, {
+    ...query,
+    ...(customerIds ? { customerIds, reference: q?.toUpperCase() } : { q }),
+    ...ownOnly(scope),
+  });
+}
 
 const findPayment = prepared<{ id: string; collectedBy?: string }>()((db, { id, collectedBy }) =>
   db

@@ -1,0 +1,4 @@
+import { PaymentsScreen } from '@/src/features/payments/payments-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(PaymentsScreen);

@@ -1,0 +1,104 @@
+// The fields of any form that asks a customer for money: who, for which invoice, and how much.
+import type { Customer } from '@pedhi/core/api/customers';
+import { type Invoice, invoiceApi } from '@pedhi/core/api/invoices';
+import { amountDue } from '@pedhi/core/rules/invoice-states';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { type ReactElement, useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '@/src/api/use-read';
+import { useCan } from '@/src/auth/use-session';
+import { Card } from '@/src/components/card';
+import { Chip } from '@/src/components/chips';
+import { MoneyField } from '@/src/components/form/number-fields';
+import { Column, Row } from '@/src/components/layout';
+import { Notice } from '@/src/components/notice';
+import { CustomerField } from '@/src/features/customers/customer-field';
+import { useCustomer } from '@/src/features/customers/use-customers';
+import { InvoiceField } from './invoice-field';
+
+interface Asked {
+  customerId?: string;
+  invoiceId?: string | null;
+  amount?: number | null;
+}
+
+export interface Outstanding {
+  customer?: Customer;
+  invoice?: Invoice;
+  /** On the chosen invoice, or else in all. Undefined until that is known. */
+  due?: number;
+  excess: number;
+}
+
+export function useOutstanding({ customerId, invoiceId, amount }: Asked): Outstanding {
+  const customer = useCustomer(customerId).data;
+  const invoice = useRead(invoiceApi.getInvoice, { id: invoiceId ?? '' }, { enabled: !!invoiceId }).data;
+  const due = invoiceId ? invoice && amountDue(invoice) : customer && Math.max(0, customer.balance);
+  return { customer, invoice, due, excess: amount && due !== undefined ? Math.max(0, amount - due) : 0 };
+}
+
+/** A balance as a sentence. */
+export function useBalanceText(): (balance: number) => string {
+  const { t } = useTranslation('payments');
+  return (balance) =>
+    t(balance === 0 ? 'owesNothing' : balance > 0 ? 'owes' : 'hasAdvance', {
+      amount: formatRupees(Math.abs(balance)),
+    });
+}
+
+export function PayerFields({ outstanding }: { outstanding: Outstanding }): ReactElement {
+  const { t } = useTranslation('payments');
+  const can = useCan();
+  const balanceText = useBalanceText();
+  const { control, setValue } = useFormContext<Asked>();
+  const customerId = useWatch({ control, name: 'customerId' });
+  const { customer, invoice } = outstanding;
+  return (
+    <Card>
+      <CustomerField
+        name="customerId"
+        hint={customer && balanceText(customer.balance)}
+        onPick={() => setValue('invoiceId', null)}
+      />
+      {!!customerId && can(invoiceApi.listInvoices) && (
+        <InvoiceField
+          customerId={customerId}
+          number={invoice?.number}
+          hint={invoice && t('dueOnInvoice', { amount: formatRupees(amountDue(invoice)) })}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** Offers the `full` amount in one tap. With `prefill` it is filled in for as long as no other has been typed. */
+export function AmountField({ full, prefill }: { full: number | undefined; prefill: boolean }): ReactElement {
+  const { t } = useTranslation(['payments', 'common']);
+  const { control, setValue, getFieldState } = useFormContext<Asked>();
+  const amount = useWatch({ control, name: 'amount' });
+  useEffect(() => {
+    if (prefill && full && !getFieldState('amount').isDirty) setValue('amount', full);
+  }, [prefill, full, getFieldState, setValue]);
+  return (
+    <Column gap="xs">
+      <MoneyField name="amount" label={t('common:amount')} />
+      {!!full && (
+        <Row>
+          <Chip
+            label={t('fullAmount', { amount: formatRupees(full) })}
+            chosen={amount === full}
+            onPress={() => setValue('amount', full, { shouldValidate: true })}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+export function ExcessWarning({ excess }: Pick<Outstanding, 'excess'>): ReactElement | null {
+  const { t } = useTranslation('payments');
+  return excess > 0 ? (
+    <Notice tone="warning" message={t('excess', { amount: formatRupees(excess) })} />
+  ) : null;
+}
