@@ -342,6 +342,7 @@ CREATE TABLE "orders" (
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"delivered_at" timestamp (3) with time zone,
+	"changed_in" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
 	CONSTRAINT "orders_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -492,9 +493,16 @@ CREATE INDEX "orders_by_status" ON "orders" USING btree ("business_id","status",
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_source" ON "orders" USING btree ("business_id","source","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_creator" ON "orders" USING btree ("business_id","created_by","seq");--> statement-breakpoint
+CREATE INDEX "orders_by_creator_and_time" ON "orders" USING btree ("business_id","created_by","created_at");--> statement-breakpoint
+CREATE INDEX "orders_by_change" ON "orders" USING btree ("business_id","changed_in");--> statement-breakpoint
+CREATE INDEX "orders_by_time" ON "orders" USING btree ("business_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_by_creator_and_status" ON "orders" USING btree ("business_id","created_by","status","seq");--> statement-breakpoint
+CREATE INDEX "orders_to_pack" ON "orders" USING btree ("business_id","seq") WHERE source = 'store' and status = 'confirmed';--> statement-breakpoint
+CREATE INDEX "orders_cancelled_invoiced" ON "orders" USING btree ("business_id","invoice_id") WHERE status = 'cancelled' and invoice_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("business_id","seq") WHERE orders.status in ('draft', 'confirmed', 'scheduled', 'out_for_delivery');--> statement-breakpoint
 CREATE INDEX "orders_awaiting_invoice" ON "orders" USING btree ("business_id","seq") WHERE (orders.invoice_id is null and orders.replaces_order_id is null and orders.status in ('confirmed', 'scheduled', 'out_for_delivery', 'delivered'));--> statement-breakpoint
+CREATE INDEX "orders_awaiting_invoice_by_customer" ON "orders" USING btree ("business_id","customer_id","seq") WHERE (orders.invoice_id is null and orders.replaces_order_id is null and orders.status in ('confirmed', 'scheduled', 'out_for_delivery', 'delivered'));--> statement-breakpoint
 CREATE INDEX "orders_by_invoice" ON "orders" USING btree ("business_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
 CREATE INDEX "allocations_by_payment" ON "allocations" USING btree ("business_id","payment_id");--> statement-breakpoint
 CREATE INDEX "allocations_by_invoice" ON "allocations" USING btree ("business_id","invoice_id");--> statement-breakpoint

@@ -3,6 +3,7 @@ import type { Scope } from '../db/scope.ts';
 import { audit } from '../features/audit/audit.ts';
 import { withdrawDeliveries } from '../features/deliveries/withdraw.ts';
 import { linesOfOrders, lockOrder, moveOrders } from '../features/orders/orders.ts';
+import { freeOrderMoney } from '../features/payments/advances.ts';
 import { moveStock } from '../features/stock/stock.ts';
 
 export async function cancelOrder(scope: Scope, id: string, reason?: string | null): Promise<void> {
@@ -17,5 +18,6 @@ export async function cancelOrder(scope: Scope, id: string, reason?: string | nu
     );
   }
   await withdrawDeliveries(scope, id);
+  await freeOrderMoney(scope, id);
   await audit(scope, { action: 'order_cancelled', recordId: id, subject: order.number, reason });
 }

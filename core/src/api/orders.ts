@@ -9,6 +9,8 @@ import { formatQuantity, UNITS } from '../rules/quantity.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
+import { problem } from './problems.ts';
+import { product } from './products.ts';
 import { refusals } from './refusals.ts';
 import { shortage } from './stock.ts';
 
@@ -47,6 +49,8 @@ export const orderSummary = z.object({
   taxTotal: z.number(),
   total: z.number(),
   notices: z.array(orderNotice),
+  /** Why its last delivery failed, while it waits for another try. */
+  failReason: z.string().nullable(),
   invoiceId: z.string().nullable(),
   invoiceStatus: z.enum(INVOICE_STATUSES).nullable(),
   createdBy: z.string().nullable(),
@@ -114,6 +118,17 @@ export const wantedLine = z.object({
   unitPrice: field.paise.optional(),
   discount: field.paise.optional(),
 });
+export type WantedLine = z.infer<typeof wantedLine>;
+
+export function someLines<Line extends z.ZodType>(line: Line, most = field.MAX_LINES): z.ZodArray<Line> {
+  return z
+    .array(line)
+    .max(most)
+    .refine(
+      (lines) => lines.length > 0,
+      problem({ en: 'Add at least one product.', hi: 'कम से कम एक प्रोडक्ट जोड़ें।' }),
+    );
+}
 
 const terms = { billDiscount: field.paise.optional(), note: field.note };
 
@@ -141,6 +156,15 @@ export const orderApi = endpoints({
     input: field.byId,
     output: order,
   },
+  listOrderProducts: {
+    method: 'GET',
+    path: '/orders/:id/products',
+    summary: "List an order's products with their present price and stock",
+    access: 'orders.manage',
+    apps: GOODS_APPS,
+    input: field.byId,
+    output: pageOf(product),
+  },
   createOrder: {
     method: 'POST',
     path: '/orders',
@@ -150,10 +174,7 @@ export const orderApi = endpoints({
     input: z.object({
       id: field.id.optional(),
       customerId: field.id,
-      lines: z
-        .array(wantedLine.extend({ quotedPrice: field.paise.optional() }))
-        .min(1)
-        .max(field.MAX_LINES),
+      lines: someLines(wantedLine.extend({ quotedPrice: field.paise.optional() })),
       ...terms,
       /** A manager's order is confirmed in the same step, or left a draft with a notice. */
       confirm: z.boolean().optional(),
@@ -168,7 +189,7 @@ export const orderApi = endpoints({
     summary: "Change a draft's lines, discount or note",
     access: 'orders.manage',
     apps: GOODS_APPS,
-    input: field.byId.extend({ lines: z.array(wantedLine).min(1).max(field.MAX_LINES).optional(), ...terms }),
+    input: field.byId.extend({ lines: someLines(wantedLine).optional(), ...terms }),
     output: order,
   },
   confirmOrder: {
@@ -221,6 +242,11 @@ export const refuseOrder = refusals({
     status: 409,
     en: `${name} is archived. Restore the customer to take their order.`,
     hi: `${name} आर्काइव में है। ऑर्डर लेने के लिए ग्राहक को वापस लाएँ।`,
+  }),
+  exchange_not_editable: () => ({
+    status: 409,
+    en: 'An order made by an exchange cannot be edited. Confirm it or cancel it.',
+    hi: 'बदली से बना ऑर्डर बदला नहीं जा सकता। उसे पक्का करें या रद्द करें।',
   }),
   more_than_kept: ({ name, kept }: { name: string; kept: number }) => ({
     status: 409,

@@ -27,6 +27,9 @@ export function canMoveOrder(from: OrderStatus, to: OrderStatus): boolean {
   return MOVES[from].includes(to);
 }
 
+/** The states that an order passes through when all goes well. */
+export const ORDER_PROGRESS = ['draft', 'confirmed', 'scheduled', 'out_for_delivery', 'delivered'] as const;
+
 export const OPEN_ORDER_STATUSES: readonly OrderStatus[] = [
   'draft',
   'confirmed',

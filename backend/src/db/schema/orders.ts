@@ -9,7 +9,7 @@ import {
 } from '@pedhi/core/rules/order-states';
 import { type SQL, sql } from 'drizzle-orm';
 import { index, pgTable, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { arrival, moment, paise, quantity } from './columns.ts';
+import { arrival, changeStamp, moment, paise, quantity } from './columns.ts';
 import { customers } from './customers.ts';
 import { products } from './products.ts';
 import { pricedLineColumns, totalColumns } from './sale-columns.ts';
@@ -46,6 +46,7 @@ export const orders = pgTable(
     createdBy: uuid(),
     createdAt: moment().notNull(),
     deliveredAt: moment(),
+    changedIn: changeStamp(),
   },
   (table) => [
     ...ownedBy(table, table.id),
@@ -55,9 +56,22 @@ export const orders = pgTable(
     index('orders_by_customer').on(table.businessId, table.customerId, table.seq),
     index('orders_by_source').on(table.businessId, table.source, table.seq),
     index('orders_by_creator').on(table.businessId, table.createdBy, table.seq),
+    index('orders_by_creator_and_time').on(table.businessId, table.createdBy, table.createdAt),
+    index('orders_by_change').on(table.businessId, table.changedIn),
+    index('orders_by_time').on(table.businessId, table.createdAt),
+    index('orders_by_creator_and_status').on(table.businessId, table.createdBy, table.status, table.seq),
+    index('orders_to_pack')
+      .on(table.businessId, table.seq)
+      .where(sql`source = 'store' and status = 'confirmed'`),
+    index('orders_cancelled_invoiced')
+      .on(table.businessId, table.invoiceId)
+      .where(sql`status = 'cancelled' and invoice_id is not null`),
     uniqueIndex('orders_by_number').on(table.businessId, table.number),
     index('orders_open').on(table.businessId, table.seq).where(isOpenOrder),
     index('orders_awaiting_invoice').on(table.businessId, table.seq).where(awaitsInvoice),
+    index('orders_awaiting_invoice_by_customer')
+      .on(table.businessId, table.customerId, table.seq)
+      .where(awaitsInvoice),
     index('orders_by_invoice')
       .on(table.businessId, table.invoiceId)
       .where(sql`invoice_id is not null`),

@@ -1,5 +1,5 @@
 // What a manager does with a draft: change it, and confirm it.
-import { type Order, refuseOrder } from '@pedhi/core/api/orders';
+import { type Order, refuseOrder, type WantedLine } from '@pedhi/core/api/orders';
 import { eq } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
 import { orderLines, orders } from '../../db/schema/orders.ts';
@@ -7,7 +7,7 @@ import type { Scope } from '../../db/scope.ts';
 import { moveOrders } from './orders.ts';
 import { insertOrderLines, reserveStock } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
-import { priceOrder, productIdsOf, readCatalogue, type WantedLine } from './price-order.ts';
+import { priceOrder, productIdsOf, readCatalogue } from './price-order.ts';
 import { getOrder } from './read-orders.ts';
 
 interface DraftChanges {
@@ -32,6 +32,7 @@ export async function lockDraft(scope: Scope, id: string): Promise<Order> {
 
 /** New lines answer whatever the notices said about the old ones. */
 export async function editDraft(scope: Scope, draft: Order, changes: DraftChanges): Promise<Order> {
+  if (draft.replacesOrderId) throw refuseOrder.exchange_not_editable();
   const { lines: wanted = draft.lines, billDiscount = draft.billDiscount, note = draft.note } = changes;
   const catalogue = await readCatalogue(scope, productIdsOf(wanted));
   const { lines, ...totals } = priceOrder(scope, { ...draft, billDiscount }, wanted, catalogue);

@@ -6,12 +6,18 @@ import { implement } from '../../http/route.ts';
 import { confirmDraft, editDraft, honourQuotes, lockDraft } from './drafts.ts';
 import { placeOrder } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
+import { productIdsOf, readCatalogue } from './price-order.ts';
 import { getOrder, listOrders } from './read-orders.ts';
 
 export const orderHandlers = implement(orderApi, {
   listOrders,
 
   getOrder: (scope, { id }) => getOrder(scope, id),
+
+  async listOrderProducts(scope, { id }) {
+    const catalogue = await readCatalogue(scope, productIdsOf((await getOrder(scope, id)).lines));
+    return { items: [...catalogue.values()], nextCursor: null };
+  },
 
   async createOrder(scope, input) {
     const manager = may(scope.actor.role, 'orders.manage');
@@ -32,6 +38,7 @@ export const orderHandlers = implement(orderApi, {
       createdByName: scope.actor.name,
       invoiceNumber: null,
       invoiceStatus: null,
+      failReason: null,
       paid: 0,
       deliveries: [],
     };

@@ -1,6 +1,6 @@
 // Makes new orders, from whatever source, and confirms them when asked to.
 import { randomUUID } from 'node:crypto';
-import { type OrderNotice, refuseOrder, type ShipTo } from '@pedhi/core/api/orders';
+import { type OrderNotice, refuseOrder, type ShipTo, type WantedLine } from '@pedhi/core/api/orders';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import type { OrderSource } from '@pedhi/core/rules/order-states';
 import { found } from '../../db/prepared.ts';
@@ -12,14 +12,7 @@ import { nextNumber } from '../businesses/counters.ts';
 import { requireCustomer } from '../customers/customers.ts';
 import { type LockedProducts, lockProducts, moveStock, shortagesOf } from '../stock/stock.ts';
 import type { OrderLineRow, OrderRow } from './orders.ts';
-import {
-  type Catalogue,
-  type PricedLine,
-  priceOrder,
-  productIdsOf,
-  readCatalogue,
-  type WantedLine,
-} from './price-order.ts';
+import { type Catalogue, type PricedLine, priceOrder, productIdsOf, readCatalogue } from './price-order.ts';
 
 export interface OrderRequest {
   id?: string;
@@ -35,7 +28,10 @@ export interface OrderRequest {
   at?: Moment;
 }
 
-export type PlacedOrder = Omit<OrderRow, 'seq'> & { lines: PricedLine[]; customer: CustomerRow };
+export type PlacedOrder = Omit<OrderRow, 'seq' | 'changedIn'> & {
+  lines: PricedLine[];
+  customer: CustomerRow;
+};
 export type UnsavedOrder = Omit<PlacedOrder, 'number'>;
 
 const insertOrders = insertRows(orders);

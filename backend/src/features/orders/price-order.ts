@@ -1,5 +1,5 @@
 // Prices the lines that someone wants from the catalogue, and refuses what cannot be sold.
-import { refuseOrder } from '@pedhi/core/api/orders';
+import { refuseOrder, type WantedLine } from '@pedhi/core/api/orders';
 import { refuse } from '@pedhi/core/api/refusals';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { priceSale, taxModeFor, type Totals } from '@pedhi/core/rules/pricing';
@@ -10,14 +10,6 @@ import { products } from '../../db/schema/products.ts';
 import type { Scope } from '../../db/scope.ts';
 import type { ProductRow } from '../stock/stock.ts';
 import type { OrderLineRow, OrderRow } from './orders.ts';
-
-export interface WantedLine {
-  productId: string;
-  qty: number;
-  /** The catalogue's price unless given. */
-  unitPrice?: number;
-  discount?: number;
-}
 
 export type PricedLine = OrderLineRow & { usualPrice: number };
 export type Catalogue = Map<string, ProductRow>;

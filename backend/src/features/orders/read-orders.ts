@@ -3,9 +3,9 @@ import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { DeliveryTry, Order, orderApi, OrderLine, OrderSummary } from '@pedhi/core/api/orders';
 import type { Page } from '@pedhi/core/api/paging';
 import type { OrderSource, OrderStatus } from '@pedhi/core/rules/order-states';
-import { and, eq, getTableColumns, like, sql } from 'drizzle-orm';
-import type { Db } from '../../db/connection.ts';
-import { containing, newestFirst, pagedList } from '../../db/paging.ts';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { customerMatches } from '../../db/customer-search.ts';
+import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found, prepared } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { deliveries } from '../../db/schema/deliveries.ts';
@@ -15,26 +15,24 @@ import { payments } from '../../db/schema/payments.ts';
 import { products } from '../../db/schema/products.ts';
 import type { Scope } from '../../db/scope.ts';
 import { memberName } from '../members/members.ts';
-import { orderNumber } from './place-order.ts';
+import { narrowSearch, type OrderSearch, searchedOrders } from './search.ts';
 
-/** A search that names more customers than this has so many orders that the newest are soon found by walking. */
-const FEW_CUSTOMERS = 100;
-
-interface Filters {
+interface Filters extends OrderSearch {
   createdBy?: string;
   status?: OrderStatus;
   open?: true;
   source?: OrderSource;
   customerId?: string;
   uninvoiced?: true;
-  number?: string | null;
-  namedCustomers?: string[];
 }
 
 /** A salesperson reads only the orders they took. */
 function creatorLimit({ actor }: Scope): string | undefined {
   return actor?.role === 'salesperson' ? actor.userId : undefined;
 }
+
+const failReason = sql<string | null>`case when orders.status = 'confirmed' then
+  (select fail_reason from ${deliveries} where deliveries.order_id = orders.id order by deliveries.seq desc limit 1) end`;
 
 const pageOfOrders = pagedList<Filters>()({
   select(db, sortColumns) {
@@ -49,6 +47,7 @@ const pageOfOrders = pagedList<Filters>()({
         invoiceStatus: sql<
           OrderSummary['invoiceStatus']
         >`(select status from ${invoices} where invoices.id = orders.invoice_id)`,
+        failReason,
         ...sortColumns,
       })
       .from(orders)
@@ -62,33 +61,11 @@ const pageOfOrders = pagedList<Filters>()({
       filter.source && eq(orders.source, filter.source),
       filter.customerId && eq(orders.customerId, filter.customerId),
       filter.uninvoiced && awaitsInvoice,
-      filter.namedCustomers &&
-        sql`${orders.seq} = any(array(
-          select seq from ${orders} named where named.customer_id = any(${filter.namedCustomers})
-          union all select seq from ${orders} numbered where numbered.number = ${filter.number}))`,
+      searchedOrders(filter),
     ),
-  // "is true" keeps this a hashed look-up on each order as the newest are walked, rather than a join.
-  search: (pattern) =>
-    sql`(${orders.customerId} in (select id from ${customers} where search_text like ${pattern})) is true`,
+  search: (pattern) => customerMatches(orders.customerId, pattern),
   sort: newestFirst(orders.seq),
 });
-
-const findCustomers = prepared<{ pattern: string }>()((db, { pattern }) =>
-  db
-    .select({ id: customers.id })
-    .from(customers)
-    .where(like(customers.searchText, pattern))
-    .limit(FEW_CUSTOMERS + 1),
-);
-
-/** "42", "#42" and "ord-0042" all name ORD-0042. */
-async function narrowSearch(db: Db, q: string): Promise<Filters & { q?: string }> {
-  const digits = /^(?:ord|#)?[-\s]?(\d{1,9})$/i.exec(q)?.[1];
-  const number = digits ? orderNumber(Number(digits)) : null;
-  const named = await findCustomers(db, { pattern: containing(q) });
-  if (named.length <= FEW_CUSTOMERS) return { number, namedCustomers: named.map(({ id }) => id) };
-  return number ? { number, namedCustomers: [] } : { q };
-}
 
 export async function listOrders(
   scope: Scope,
@@ -128,6 +105,7 @@ const findOrder = prepared<{ id: string; createdBy?: string }>()((db, { id, crea
       paid: sql<number>`coalesce(${invoices.paid}, (select sum(unallocated) from ${payments}
         where payments.order_id = orders.id and payments.status = 'captured'), 0)`,
       createdByName: memberName(orders.createdBy),
+      failReason,
       lines: linesAsJson,
       deliveries: triesAsJson,
     })

@@ -1,0 +1,4 @@
+import { EditOrderScreen } from '@/src/features/orders/edit-order-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(EditOrderScreen);

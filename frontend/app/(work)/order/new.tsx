@@ -1,0 +1,4 @@
+import { NewOrderScreen } from '@/src/features/orders/new-order-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(NewOrderScreen);

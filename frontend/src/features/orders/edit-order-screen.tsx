@@ -1,0 +1,49 @@
+// Changes a draft. Its lines keep the prices that they were written at.
+import { orderApi } from '@pedhi/core/api/orders';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '@/src/api/use-read';
+import { useWrite } from '@/src/api/use-write';
+import { NotLoaded } from '@/src/components/read-states';
+import { goBack, Screen } from '@/src/components/screen';
+import { useToast } from '@/src/components/toast';
+import { OrderForm } from './order-form';
+
+export function EditOrderScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('orders');
+  const write = useWrite();
+  const toast = useToast();
+  const orderRead = useRead(orderApi.getOrder, { id });
+  const productsRead = useRead(orderApi.listOrderProducts, { id });
+  const order = orderRead.data;
+  const products = productsRead.data?.items ?? [];
+  // A saved list from before the last edit may lack a product, so the form waits for one that has them all.
+  const known = new Set(products.map((product) => product.id));
+  if (!order?.lines.every(({ productId }) => known.has(productId)))
+    return (
+      <Screen title={t('edit')}>
+        <NotLoaded read={order ? productsRead : orderRead} />
+      </Screen>
+    );
+
+  const { customerId, billDiscount, note } = order;
+  const lines = order.lines.map(({ productId, qty, unitPrice, discount }) => ({
+    productId,
+    qty,
+    unitPrice,
+    discount,
+  }));
+  return (
+    <OrderForm
+      fixedCustomer
+      title={t('editNumbered', { number: order.number })}
+      start={{ customerId, lines, billDiscount, note: note ?? '' }}
+      products={products}
+      onSave={async (values) => {
+        await write(orderApi.updateOrder, { ...values, id });
+        toast(t('saved'));
+        goBack();
+      }}
+    />
+  );
+}

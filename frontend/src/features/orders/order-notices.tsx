@@ -1,0 +1,43 @@
+// Why an order is still a draft.
+import type { OrderNotice } from '@pedhi/core/api/orders';
+import type { Shortage } from '@pedhi/core/api/stock';
+import { formatRupees } from '@pedhi/core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCan } from '@/src/auth/use-session';
+import { Notice } from '@/src/components/notice';
+import { Text } from '@/src/components/text';
+import { useFormat } from '@/src/i18n/use-format';
+
+export function ShortLines({ lines }: { lines: Shortage[] }): ReactElement[] {
+  const { t } = useTranslation('orders');
+  const format = useFormat();
+  return lines.map(({ productId, name, unit, wanted, available }) => (
+    <Text key={productId}>
+      {t('shortLine', {
+        name,
+        wanted: format.quantity(wanted, unit),
+        available: format.quantity(available, unit),
+      })}
+    </Text>
+  ));
+}
+
+export function DraftNotice({ notice }: { notice: OrderNotice }): ReactElement {
+  const { t } = useTranslation('orders');
+  const manages = useCan()('orders.manage');
+  return (
+    <Notice tone="warning" title={t(`notice.${notice.kind}`)}>
+      {notice.kind === 'short_stock' && <ShortLines lines={notice.lines} />}
+      {notice.kind === 'price_changed' &&
+        notice.lines.map(({ position, name, quoted, current }) => (
+          <Text key={position}>
+            {t('changedPrice', { name, quoted: formatRupees(quoted), current: formatRupees(current) })}
+          </Text>
+        ))}
+      <Text type="caption" ink="secondary">
+        {t(manages ? `remedy.${notice.kind}` : 'managerDecides')}
+      </Text>
+    </Notice>
+  );
+}

@@ -1,0 +1,67 @@
+// The running total under the order form. It opens the tax, the bill discount and the note.
+import { formatRupees } from '@pedhi/core/rules/money';
+import { chargesGst } from '@pedhi/core/rules/pricing';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCan, useMember } from '@/src/auth/use-session';
+import { Button } from '@/src/components/button';
+import { Dialog } from '@/src/components/dialog';
+import { MoneyField } from '@/src/components/form/number-fields';
+import { TextField } from '@/src/components/form/text-field';
+import { Column, Row } from '@/src/components/layout';
+import { Notice } from '@/src/components/notice';
+import { SaleTotals } from '@/src/components/sale-summary';
+import { Text } from '@/src/components/text';
+import type { OrderSheet } from './use-order-sheet';
+
+export function OrderTotal({ sheet }: { sheet: OrderSheet }): ReactElement {
+  const { t } = useTranslation(['orders', 'common']);
+  const taxed = chargesGst(useMember().business);
+  const manages = useCan()('orders.manage');
+  const [open, setOpen] = useState(false);
+  const [lines, billDiscount, note] = useWatch({
+    control: sheet.form.control,
+    name: ['lines', 'billDiscount', 'note'],
+  });
+  const sale = sheet.price({ lines, billDiscount });
+  const extras = t(manages ? 'discountAndNote' : 'common:note');
+  const overDiscounted = sale.overDiscounted && <Notice tone="warning" message={t('overDiscounted')} />;
+  const close = (): void => setOpen(false);
+
+  return (
+    <>
+      {overDiscounted}
+      <Row>
+        <Column gap="none" grow role="group" aria-label={t('common:total')}>
+          <Text type="figure">{formatRupees(sale.total)}</Text>
+          <Text type="caption" ink="secondary">
+            {`${t('common:itemCount', { count: sale.lines.length })} · ${t(taxed ? 'withGst' : 'noGst')}`}
+          </Text>
+        </Column>
+        <Button
+          compact
+          kind={billDiscount || note ? 'second' : 'quiet'}
+          label={extras}
+          onPress={() => setOpen(true)}
+        />
+      </Row>
+      {open && (
+        <Dialog title={extras} onClose={close} footer={<Button label={t('common:done')} onPress={close} />}>
+          {manages && (
+            <MoneyField
+              name="billDiscount"
+              label={t('billDiscount')}
+              hint={taxed ? t('billDiscountHint') : undefined}
+              blank={0}
+              maxLength={14}
+            />
+          )}
+          {overDiscounted}
+          <TextField name="note" label={t('common:note')} optional multiline />
+          <SaleTotals sale={sale} />
+        </Dialog>
+      )}
+    </>
+  );
+}

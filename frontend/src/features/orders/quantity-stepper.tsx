@@ -1,0 +1,66 @@
+// A quantity that can be typed, or stepped up and down by one.
+import { addQuantities } from '@pedhi/core/rules/quantity';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { NumberBox } from '@/src/components/form/number-fields';
+import { Icon } from '@/src/components/icon';
+import { Touchable } from '@/src/components/touchable';
+import { space } from '@/src/theme/tokens';
+
+interface QuantityStepperProps {
+  /** What is being counted, to be read out. */
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  decimals?: boolean;
+  invalid?: boolean;
+}
+
+export function QuantityStepper({
+  label,
+  value,
+  onChange,
+  decimals,
+  invalid,
+}: QuantityStepperProps): ReactElement {
+  const { t } = useTranslation('orders');
+  const step = (by: number): void => onChange(Math.max(addQuantities(value || 0, by), 0));
+  return (
+    <NumberBox
+      label={label}
+      value={value}
+      blank={0}
+      onChange={(typed) => onChange(typed ?? 0)}
+      inputMode={decimals ? 'decimal' : 'numeric'}
+      maxLength={9}
+      textAlign="center"
+      invalid={invalid}
+      before={
+        <Touchable
+          aria-label={t('oneLess', { label })}
+          disabled={value === 0}
+          onPress={() => step(-1)}
+          style={[styles.step, styles.less]}
+        >
+          <Icon name="remove" size={22} ink={value === 0 ? 'faint' : 'accent'} />
+        </Touchable>
+      }
+      after={
+        <Touchable
+          aria-label={t('oneMore', { label })}
+          onPress={() => step(1)}
+          style={[styles.step, styles.more]}
+        >
+          <Icon name="add" size={22} ink="accent" />
+        </Touchable>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'center', justifyContent: 'center' },
+  less: { marginLeft: -space.md, marginRight: -space.sm },
+  more: { marginLeft: -space.sm, marginRight: -space.md },
+});

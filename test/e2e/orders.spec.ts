@@ -1,0 +1,78 @@
+import { productApi } from '@pedhi/core/api/products';
+import { expect, test } from './support/test.ts';
+
+test('acceptance check 6: an order for 5 of a stock of 3 is blocked, and one for 3 leaves none', async ({
+  app,
+  server,
+}) => {
+  const business = await server.openBusiness();
+  await business.addProduct({ openingStock: 3 });
+  await business.addCustomer();
+  await app.openAs(await business.join('store_manager'));
+  await app.go('Orders');
+  await app.tap('New order');
+  await app.pick('Customer', 'Lakshmi');
+  await app.fill('Sandal Soap', '5');
+  await expect(app.text('Only 3 in stock')).toBeVisible();
+  await app.tap('Save order');
+
+  await app.tap('Confirm order');
+  await expect(app.heading('Not enough stock')).toBeVisible();
+  await expect(app.text('Sandal Soap: 5 pcs needed, 3 pcs in stock')).toBeVisible();
+
+  await app.tap('Edit order');
+  await app.fill('Sandal Soap', '3');
+  await app.tap('Save order');
+  await app.tap('Confirm order');
+  await expect(app.button('Schedule delivery')).toBeVisible();
+  await expect(app.button('Create invoice')).toHaveCount(0);
+
+  await app.go('Products');
+  await expect(app.row('Sandal Soap')).toContainText('0 pcs');
+  await expect(app.row('Sandal Soap')).toContainText('Out of stock');
+});
+
+test('a manager picks lines, sets terms with a live total, then confirms and cancels', async ({
+  app,
+  server,
+}) => {
+  const business = await server.openBusiness();
+  const soap = await business.addProduct();
+  await business.addProduct({ name: 'Toor Dal', unit: 'kg', price: 120_00, gstRate: 0 });
+  const customer = await business.addCustomer();
+  await app.openAs(business.owner, `/order/new?customerId=${customer.id}`);
+  await app.tap('Save order');
+  await expect(app.text('Add at least one product.')).toBeVisible();
+
+  await app.fill('Sandal Soap', '9');
+  await app.tap('One more: Sandal Soap');
+  await expect(app.fact('Total')).toContainText('₹1,180');
+  await app.fill('Search', 'toor');
+  await expect(app.field('Sandal Soap')).toHaveCount(0);
+  await app.fill('Toor Dal', '0.5');
+  await app.choose('In this order (2)');
+  await app.tap('Price and discount: Sandal Soap');
+  await app.fill('Price', '90');
+  await app.fill('Discount on this line', '100');
+  await app.fill('Extra given free', '1');
+  await app.tap('Apply');
+  await expect(app.fact('Total')).toContainText('₹1,004');
+  await app.tap('Save order');
+
+  await app.tap('Confirm order');
+  await expect(app.button('Schedule delivery')).toBeVisible();
+  await expect(app.fact('Total')).toContainText('₹1,004');
+  const stock = async () => (await business.owner.call(productApi.getProduct, { id: soap.id })).stock;
+  expect(await stock()).toBe(89);
+
+  await app.tap('Cancel order');
+  await app.fill('Reason', 'Ordered twice');
+  await app.tap('Cancel order');
+  await expect(app.text('Reason for cancelling')).toBeVisible();
+  expect(await stock()).toBe(100);
+  await app.go('Orders');
+  await app.choose('Open');
+  await expect(app.text('No match')).toBeVisible();
+  await app.choose('Cancelled');
+  await expect(app.row('ORD-0001')).toBeVisible();
+});
