@@ -516,7 +516,7 @@ CREATE INDEX "payments_by_order" ON "payments" USING btree ("business_id","order
 CREATE INDEX "payments_by_invoice" ON "payments" USING btree ("business_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
 CREATE INDEX "payments_by_reference" ON "payments" USING btree ("business_id","reference") WHERE reference is not null;--> statement-breakpoint
 CREATE INDEX "payments_unused" ON "payments" USING btree ("business_id","customer_id","seq") WHERE unallocated > 0;--> statement-breakpoint
-CREATE UNIQUE INDEX "products_by_sku" ON "products" USING btree ("business_id","sku_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "products_by_sku" ON "products" USING btree ("business_id","sku_key") WHERE sku_key is not null;--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "products_low" ON "products" USING btree ("business_id","search_text","id") WHERE low_on_stock;--> statement-breakpoint
 CREATE INDEX "products_listed" ON "products" USING btree ("business_id","search_text","id") WHERE listed_in_store and not archived;--> statement-breakpoint

@@ -45,7 +45,11 @@ export const products = pgTable(
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.containerId, containers),
-    uniqueIndex('products_by_sku').on(table.businessId, table.skuKey),
+    // Partial, so that PostgreSQL does not take it for a key. The stamp trigger makes a generated column count as
+    // changed by every update, and a changed key takes a lock that deadlocks with the foreign keys of order lines.
+    uniqueIndex('products_by_sku')
+      .on(table.businessId, table.skuKey)
+      .where(sql`sku_key is not null`),
     index('products_by_name').on(table.businessId, table.searchText, table.id),
     index('products_low')
       .on(table.businessId, table.searchText, table.id)

@@ -30,9 +30,9 @@ function Identity({ customer }: { customer: Customer }): ReactElement {
   return (
     <Card lead>
       <Row gap="md">
-        <Avatar name={name} size={52} />
+        <Avatar name={name} size={44} />
         <Column gap="xs" grow align="flex-start">
-          <Text type="title">{name}</Text>
+          <Text type="heading">{name}</Text>
           {customer.guest && <Badge label={t('shopper')} tone="violet" />}
         </Column>
         {!!phone && (
