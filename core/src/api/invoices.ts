@@ -125,7 +125,17 @@ export const newInvoiceLine = z
     ({ qty, unit }) => fitsUnit(qty, unit),
     problem({ en: 'Only kg and litre take decimals.', hi: 'दशमलव केवल किलो और लीटर में चलता है।' }, 'qty'),
   );
-export type NewInvoiceLine = z.output<typeof newInvoiceLine>;
+type LineSchema = z.ZodType<z.output<typeof newInvoiceLine>, z.input<typeof newInvoiceLine>>;
+
+export function invoiceLines(line: LineSchema): z.ZodArray<LineSchema> {
+  return z
+    .array(line)
+    .max(field.MAX_LINES)
+    .refine(
+      (lines) => lines.length > 0,
+      problem({ en: 'Add at least one item.', hi: 'कम से कम एक आइटम जोड़ें।' }),
+    );
+}
 
 /** What the accountant may choose on any invoice before it is issued. */
 export const invoiceTerms = z.object({
@@ -137,13 +147,7 @@ export type InvoiceTerms = z.output<typeof invoiceTerms>;
 
 export const blankInvoice = invoiceTerms.extend({
   customerId: field.id,
-  lines: z
-    .array(newInvoiceLine)
-    .max(field.MAX_LINES)
-    .refine(
-      (lines) => lines.length > 0,
-      problem({ en: 'Add at least one item.', hi: 'कम से कम एक आइटम जोड़ें।' }),
-    ),
+  lines: invoiceLines(newInvoiceLine),
   billDiscount: field.paise.optional(),
   shipping: field.paise.optional(),
 });

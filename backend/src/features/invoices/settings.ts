@@ -73,5 +73,5 @@ export async function changeSettings(scope: Scope, changes: InvoiceSettingsChang
     .insert(invoiceSettings)
     .values(settings)
     .onConflictDoUpdate({ target: invoiceSettings.businessId, set: settings });
-  await audit(scope, { action: 'settings_changed', subject: scope.business.legalName });
+  await audit(scope, { action: 'settings_changed', subject: 'invoiceSettings' });
 }

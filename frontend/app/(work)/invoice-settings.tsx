@@ -1,0 +1,1 @@
+export { InvoiceSettingsScreen as default } from '@/src/features/invoices/invoice-settings-screen';

@@ -1,0 +1,100 @@
+// The Owner's settings for invoices.
+import { type InvoiceSettings, invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
+import { documentNumber, isPrefix } from '@pedhi/core/rules/numbering';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '@/src/api/use-read';
+import { useWrite } from '@/src/api/use-write';
+import { Card, Section } from '@/src/components/card';
+import { Fact } from '@/src/components/fact';
+import { FormScreen } from '@/src/components/form/form-screen';
+import { NumberField } from '@/src/components/form/number-fields';
+import { TextField } from '@/src/components/form/text-field';
+import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { Row } from '@/src/components/layout';
+import { ReadScreen } from '@/src/components/read-states';
+import { goBack } from '@/src/components/screen';
+import { Text } from '@/src/components/text';
+import { useToast } from '@/src/components/toast';
+
+function Numbering({ settings }: { settings: InvoiceSettings }): ReactElement {
+  const { t } = useTranslation('invoices');
+  const { financialYear, numberingFixed } = settings;
+  const typed = useWatch<{ prefix: string; firstNumber: number }>();
+  const prefix = typed.prefix?.trim().toUpperCase() ?? '';
+  const sequence = typed.firstNumber ?? 0;
+  const readable = isPrefix(prefix) && Number.isInteger(sequence) && sequence > 0;
+  return (
+    <Section title={t('numbering')}>
+      <Card>
+        {!numberingFixed && (
+          <Row gap="md" align="flex-start">
+            <TextField
+              grow
+              name="prefix"
+              label={t('prefix')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            <NumberField grow name="firstNumber" label={t('firstNumber')} inputMode="numeric" />
+          </Row>
+        )}
+        <Fact
+          label={t('nextNumber')}
+          value={readable ? documentNumber(prefix, financialYear, sequence) : null}
+          ink="accent"
+        />
+        <Text type="caption" ink="secondary">
+          {t(numberingFixed ? 'numberingFixed' : 'numberingOpen', { year: financialYear })}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+function SettingsForm({ settings }: { settings: InvoiceSettings }): ReactElement {
+  const { t } = useTranslation('invoices');
+  const write = useWrite();
+  const toast = useToast();
+  const { updateInvoiceSettings } = invoiceSettingsApi;
+  const form = useSchemaForm(updateInvoiceSettings.input, {
+    ...settings,
+    firstNumber: settings.nextSequence,
+  });
+  return (
+    <FormScreen
+      title={t('settings')}
+      form={form}
+      onSubmit={async ({ prefix, firstNumber, ...others }) => {
+        await write(
+          updateInvoiceSettings,
+          settings.numberingFixed ? others : { ...others, prefix, firstNumber },
+        );
+        toast(t('settingsSaved'));
+        goBack();
+      }}
+    >
+      <Numbering settings={settings} />
+      <Section title={t('issuing')}>
+        <Card>
+          <NumberField
+            name="dueDays"
+            label={t('dueDays')}
+            hint={t('dueDaysHint')}
+            inputMode="numeric"
+            blank={0}
+          />
+        </Card>
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function InvoiceSettingsScreen(): ReactElement {
+  const { t } = useTranslation('invoices');
+  const read = useRead(invoiceSettingsApi.getInvoiceSettings, {});
+  if (!read.data) return <ReadScreen title={t('settings')} read={read} />;
+  // A saved copy shows first, and the form starts again if the server's turns out to differ.
+  return <SettingsForm key={JSON.stringify(read.data)} settings={read.data} />;
+}

@@ -1,0 +1,141 @@
+import { invoiceApi } from '@pedhi/core/api/invoices';
+import { orderApi } from '@pedhi/core/api/orders';
+import { expect, test } from './support/test.ts';
+
+async function typeItem(app) {
+  await app.fill('Description', 'Stove repair');
+  await app.fill('Price', '500');
+  await app.choose('18%');
+  await app.fill('HSN or SAC', '998719');
+}
+
+test('acceptance check 3: reinstalling GST Invoicing shows the earlier invoices again', async ({
+  app,
+  server,
+}) => {
+  const business = await server.openBusiness({ apps: [] });
+  await app.openAs(business.owner);
+  await app.go('App Shop');
+  await app.tap('Install GST Invoicing');
+  await expect(app.button('Uninstall GST Invoicing')).toBeVisible();
+  await app.go('Home');
+  await expect(app.button('GST Invoicing')).toBeVisible();
+
+  const { number } = await business.owner.call(invoiceApi.createInvoice, {
+    customerId: (await business.addCustomer()).id,
+    lines: [
+      { description: 'Stove repair', hsn: '998719', unit: 'pcs', qty: 1, unitPrice: 500_00, gstRate: 18 },
+    ],
+  });
+  await app.go('App Shop');
+  await app.tap('Uninstall GST Invoicing');
+  await app.tap('Uninstall');
+  await expect(app.button('Install GST Invoicing')).toBeVisible();
+  await app.go('Home');
+  await expect(app.text('Install an app from the App Shop')).toBeVisible();
+  await expect(app.button('GST Invoicing')).toHaveCount(0);
+
+  await app.go('App Shop');
+  await app.tap('Install GST Invoicing');
+  await expect(app.button('Uninstall GST Invoicing')).toBeVisible();
+  await app.go('Invoices');
+  await expect(app.row(number)).toContainText('₹590');
+});
+
+test('acceptance check 5: a sale within the state splits its tax, and one to another state bears IGST', async ({
+  app,
+  server,
+}) => {
+  const business = await server.openBusiness();
+  const product = await business.addProduct();
+  await business.addCustomer();
+  const inMumbai = await business.addCustomer({ name: 'Dadar General Stores', stateCode: '27' });
+  const accountant = await business.join('accountant');
+
+  await app.openAs(accountant, '/invoice/new');
+  await app.pick('Customer', 'Lakshmi');
+  await app.tap('Add product');
+  await app.row('Sandal Soap').click();
+  await app.fill('Quantity', '2');
+  await expect(app.text(/moves no stock/)).toBeVisible();
+  await app.tap('Issue invoice');
+  await expect(app.heading('Invoice')).toBeVisible();
+  await expect(app.fact('CGST')).toHaveText('CGST₹18');
+  await expect(app.fact('SGST')).toHaveText('SGST₹18');
+  await expect(app.fact('Total')).toHaveText('Total₹236');
+
+  const order = await business.owner.call(orderApi.createOrder, {
+    customerId: inMumbai.id,
+    lines: [{ productId: product.id, qty: 2 }],
+    confirm: true,
+  });
+  await app.openAs(accountant, `/invoice/new?orderId=${order.id}`);
+  await app.tap('Issue invoice');
+  await expect(app.heading('Invoice')).toBeVisible();
+  await expect(app.fact('IGST')).toHaveText('IGST₹36');
+  await expect(app.fact('CGST')).toHaveCount(0);
+});
+
+test('acceptance check 7: a cancelled invoice keeps its number, and the next one follows on', async ({
+  app,
+  server,
+}) => {
+  await server.setClock('2025-08-14T06:00:00Z');
+  const business = await server.openBusiness({ apps: ['gst_invoicing'] });
+  await business.addCustomer();
+  await app.openAs(await business.join('accountant'));
+
+  async function issue(enterItem, number) {
+    await app.go('Invoices');
+    await app.tap('New invoice');
+    await app.pick('Customer', 'Lakshmi');
+    await enterItem(app);
+    await app.tap('Issue invoice');
+    await expect(app.text(number)).toBeVisible();
+    await expect(app.fact('Total')).toContainText('₹590');
+  }
+  const takeSuggestion = () => app.row('Stove repair').click();
+
+  await issue(typeItem, 'INV/25-26/0001');
+  await issue(takeSuggestion, 'INV/25-26/0002');
+  await app.go('Invoices');
+  await app.row('INV/25-26/0001').click();
+  await app.tap('Cancel invoice');
+  await app.choose('Wrong customer');
+  await app.tap('Cancel invoice');
+  await expect(app.fact('Reason')).toContainText('Wrong customer');
+  await issue(takeSuggestion, 'INV/25-26/0003');
+  await app.go('Invoices');
+  await expect(app.row('INV/25-26/0001')).toContainText('Cancelled');
+});
+
+test('a business with no GSTIN carries on its old numbers, and is shown a mistake in a folded line', async ({
+  app,
+  server,
+}) => {
+  const business = await server.openBusiness({ apps: ['gst_invoicing'], gstin: null });
+  await business.addCustomer();
+  await app.openAs(business.owner, '/invoice-settings');
+  await app.fill('Prefix', 'SALES');
+  await app.fill('First number', '412');
+  await app.tap('Save');
+  await expect(app.text('Use 1 to 4 letters or digits, not starting with 0.')).toBeVisible();
+  await app.fill('Prefix', 'at');
+  await app.tap('Save');
+  await expect(app.text('Invoice settings saved')).toBeVisible();
+
+  await app.go('Invoices');
+  await app.tap('New invoice');
+  await expect(app.text('This business has no GSTIN, so it charges no GST.')).toBeVisible();
+  await app.pick('Customer', 'Lakshmi');
+  await app.fill('Description', 'Stove repair');
+  await app.tap('Add item');
+  await app.fill('Description', 'Gas pipe');
+  await app.fill('Price', '250');
+  await app.tap('Issue invoice');
+  await expect(app.text('This is required.').first()).toBeVisible();
+  await app.field('Price').first().fill('500');
+  await app.tap('Issue invoice');
+  await expect(app.text(/^AT\/.+\/0412$/)).toBeVisible();
+  await expect(app.fact('Total')).toHaveText('Total₹750');
+});
