@@ -169,14 +169,17 @@ CREATE TABLE "deliveries" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "deliveries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"order_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
 	"assigned_to" uuid NOT NULL,
 	"scheduled_for" date NOT NULL,
 	"status" text NOT NULL,
 	"collected" bigint DEFAULT 0 NOT NULL,
+	"method" text,
 	"fail_reason" text,
 	"proof_note" text,
 	"started_at" timestamp (3) with time zone,
 	"finished_at" timestamp (3) with time zone,
+	"approved_at" timestamp (3) with time zone,
 	"withdrawn_at" timestamp (3) with time zone,
 	CONSTRAINT "deliveries_pk" PRIMARY KEY("business_id","id")
 );
@@ -452,6 +455,7 @@ ALTER TABLE "accounts"."sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" 
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -476,7 +480,12 @@ CREATE INDEX "credit_notes_by_invoice" ON "credit_notes" USING btree ("business_
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","guest","search_text","id");--> statement-breakpoint
 CREATE INDEX "customers_by_balance" ON "customers" USING btree ("business_id","balance","id") WHERE balance <> 0;--> statement-breakpoint
 CREATE INDEX "deliveries_by_day" ON "deliveries" USING btree ("business_id","scheduled_for","seq");--> statement-breakpoint
+CREATE INDEX "deliveries_by_status" ON "deliveries" USING btree ("business_id","status","scheduled_for","seq");--> statement-breakpoint
+CREATE INDEX "deliveries_by_person" ON "deliveries" USING btree ("business_id","assigned_to","scheduled_for","seq");--> statement-breakpoint
+CREATE INDEX "deliveries_by_finish" ON "deliveries" USING btree ("business_id","finished_at");--> statement-breakpoint
 CREATE INDEX "deliveries_by_order" ON "deliveries" USING btree ("business_id","order_id");--> statement-breakpoint
+CREATE INDEX "deliveries_by_customer" ON "deliveries" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "deliveries_one_open_per_order" ON "deliveries" USING btree ("business_id","order_id") WHERE deliveries.status = 'scheduled' and deliveries.withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "invoice_lines_by_day" ON "invoice_lines" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "invoices_newest" ON "invoices" USING btree ("business_id","seq");--> statement-breakpoint

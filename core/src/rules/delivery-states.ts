@@ -1,3 +1,45 @@
-// The states of a delivery.
+// What may be done to a delivery at each stage. The table picks the buttons and guards the write.
+import type { Day, Moment } from './calendar.ts';
+
 export const DELIVERY_STATUSES = ['scheduled', 'delivered', 'failed', 'approved'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
+
+/** The ways in which a driver can take money. */
+export const DOOR_METHODS = ['cash', 'upi'] as const;
+
+/** A delivery's status stays `scheduled` while it is on the way, and after its order is cancelled. */
+export type DeliveryStage = DeliveryStatus | 'on_the_way' | 'withdrawn';
+export type DeliveryAction = 'move' | 'start' | 'deliver' | 'fail' | 'approve';
+
+export interface DeliveryProgress {
+  status: DeliveryStatus;
+  startedAt: Moment | null;
+  withdrawnAt: Moment | null;
+}
+
+const ACTIONS: Record<DeliveryStage, readonly DeliveryAction[]> = {
+  scheduled: ['move', 'start', 'deliver', 'fail'],
+  on_the_way: ['deliver', 'fail'],
+  delivered: ['approve'],
+  approved: [],
+  failed: [],
+  withdrawn: [],
+};
+
+export function stageOf({ status, startedAt, withdrawnAt }: DeliveryProgress): DeliveryStage {
+  if (withdrawnAt) return 'withdrawn';
+  return status === 'scheduled' && startedAt ? 'on_the_way' : status;
+}
+
+export function allows(delivery: DeliveryProgress, action: DeliveryAction): boolean {
+  return ACTIONS[stageOf(delivery)].includes(action);
+}
+
+/** Still to be delivered. */
+export function isOpen(delivery: DeliveryProgress): boolean {
+  return allows(delivery, 'deliver');
+}
+
+export function isOverdue(delivery: DeliveryProgress & { scheduledFor: Day }, today: Day): boolean {
+  return isOpen(delivery) && delivery.scheduledFor < today;
+}

@@ -1,6 +1,6 @@
 // Takes a cancelled order off the schedule, and keeps the record.
-import { and, eq, isNull } from 'drizzle-orm';
-import { deliveries } from '../../db/schema/deliveries.ts';
+import { and, eq } from 'drizzle-orm';
+import { deliveries, isOpenDelivery } from '../../db/schema/deliveries.ts';
 import type { Scope } from '../../db/scope.ts';
 
 /** The caller holds the order's lock, which is what keeps its deliveries still. */
@@ -8,11 +8,5 @@ export async function withdrawDeliveries({ db, now }: Scope, orderId: string): P
   await db
     .update(deliveries)
     .set({ withdrawnAt: now })
-    .where(
-      and(
-        eq(deliveries.orderId, orderId),
-        eq(deliveries.status, 'scheduled'),
-        isNull(deliveries.withdrawnAt),
-      ),
-    );
+    .where(and(eq(deliveries.orderId, orderId), isOpenDelivery));
 }

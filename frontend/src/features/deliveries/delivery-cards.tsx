@@ -1,0 +1,120 @@
+// The parts of a delivery's screen: where it goes, its goods, and how far it has got.
+import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
+import { isOpen } from '@pedhi/core/rules/delivery-states';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { formatPhone } from '@pedhi/core/rules/phone';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Section } from '@/src/components/card';
+import { Fact } from '@/src/components/fact';
+import { Column, Divider, Row } from '@/src/components/layout';
+import { Steps } from '@/src/components/steps';
+import { Text } from '@/src/components/text';
+import { Tile, Tiles } from '@/src/components/tile';
+import { useFormat } from '@/src/i18n/use-format';
+import { ContactButtons } from './contact-buttons';
+import { DeliveryBadges } from './delivery-row';
+
+interface Props {
+  delivery: DeliveryDetail;
+}
+
+export function PlaceCard({ delivery }: Props): ReactElement {
+  const { place } = delivery;
+  return (
+    <Card lead>
+      <Row wrap gap="xs">
+        <DeliveryBadges delivery={delivery} />
+      </Row>
+      <Column gap="xs">
+        <Text type="figure">{place.name}</Text>
+        {!!place.address && (
+          <Text ink="secondary" selectable>
+            {place.address}
+          </Text>
+        )}
+        {!!place.phone && (
+          <Text ink="secondary" selectable>
+            {formatPhone(place.phone)}
+          </Text>
+        )}
+      </Column>
+      {(!!place.phone || place.lat !== null) && (
+        <Row>
+          <ContactButtons place={place} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function MoneyTiles({ delivery }: Props): ReactElement {
+  const { t } = useTranslation(['deliveries', 'common']);
+  const { amountDue, collected, method } = delivery;
+  return (
+    <Tiles>
+      {!isOpen(delivery) && (
+        <Tile
+          tone={method ? 'accent' : undefined}
+          label={t('collected')}
+          value={formatRupees(collected)}
+          caption={method ? t(`common:method.${method}`) : t('onCredit')}
+        />
+      )}
+      <Tile
+        tone={amountDue > 0 ? 'warning' : undefined}
+        label={t('amountDue')}
+        value={formatRupees(amountDue)}
+      />
+    </Tiles>
+  );
+}
+
+export function GoodsCard({ delivery }: Props): ReactElement {
+  const { t } = useTranslation(['deliveries', 'common']);
+  const format = useFormat();
+  return (
+    <Section title={t('common:items')}>
+      <Card gap="sm">
+        {delivery.lines.map(({ position, name, qty, unit }) => (
+          <Fragment key={position}>
+            <Row gap="md" align="flex-start">
+              <Column gap="none" grow>
+                <Text type="value">{name}</Text>
+              </Column>
+              <Text type="amount">{format.quantity(qty, unit)}</Text>
+            </Row>
+            <Divider />
+          </Fragment>
+        ))}
+        <Fact label={t('orderTotal')} value={formatRupees(delivery.orderTotal)} />
+      </Card>
+    </Section>
+  );
+}
+
+export function ProgressCard({ delivery }: Props): ReactElement {
+  const { t } = useTranslation('deliveries');
+  const format = useFormat();
+  const { scheduledFor, assigneeName, startedAt, finishedAt, approvedAt, proofNote } = delivery;
+  const reached = (at: string | null, note?: string | null): { done: boolean; caption: string } => ({
+    done: at !== null,
+    caption: [at && format.moment(at), note].filter(Boolean).join(' · '),
+  });
+  return (
+    <Section title={t('progress')}>
+      <Steps
+        steps={[
+          {
+            label: t('stage.scheduled'),
+            done: true,
+            caption: `${format.day(scheduledFor, 'weekday')} · ${assigneeName}`,
+          },
+          { label: t('stage.on_the_way'), ...reached(startedAt) },
+          { label: t('stage.delivered'), ...reached(finishedAt, proofNote) },
+          { label: t('stage.approved'), ...reached(approvedAt) },
+        ]}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+// How a delivery reads in a list: its stage, and the money due or taken.
+import type { Delivery } from '@pedhi/core/api/delivery-records';
+import { type DeliveryStage, isOpen, isOverdue, stageOf } from '@pedhi/core/rules/delivery-states';
+import { formatRupees } from '@pedhi/core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/src/components/badge';
+import type { IconName } from '@/src/components/icon';
+import { ListRow, type ListRowProps } from '@/src/components/list-row';
+import { Text } from '@/src/components/text';
+import { today, useFormat } from '@/src/i18n/use-format';
+import type { Tone } from '@/src/theme/tokens';
+
+const LOOKS: Record<DeliveryStage, { icon: IconName; tone: Tone }> = {
+  scheduled: { icon: 'calendar', tone: 'violet' },
+  on_the_way: { icon: 'car', tone: 'info' },
+  delivered: { icon: 'checkmark', tone: 'accent' },
+  approved: { icon: 'checkmark-done', tone: 'accent' },
+  failed: { icon: 'alert', tone: 'danger' },
+  withdrawn: { icon: 'ban', tone: 'neutral' },
+};
+
+export function DeliveryBadges({ delivery }: { delivery: Delivery }): ReactElement {
+  const { t } = useTranslation('deliveries');
+  const stage = stageOf(delivery);
+  return (
+    <>
+      <Badge label={t(`stage.${stage}`)} tone={LOOKS[stage].tone} />
+      {isOverdue(delivery, today()) && <Badge label={t('overdue')} tone="warning" />}
+    </>
+  );
+}
+
+export function DeliveryRow({
+  delivery,
+  ...row
+}: { delivery: Delivery } & Partial<ListRowProps>): ReactElement {
+  const { t } = useTranslation(['deliveries', 'common']);
+  const format = useFormat();
+  const { place, orderNumber, assigneeName, amountDue, collected, method, failReason, status } = delivery;
+  const money: Partial<ListRowProps> | false = isOpen(delivery)
+    ? { amount: formatRupees(amountDue), amountCaption: t('due') }
+    : method
+      ? { amount: formatRupees(collected), amountInk: 'accent', amountCaption: t(`common:method.${method}`) }
+      : (status === 'delivered' || status === 'approved') &&
+        amountDue > 0 && {
+          amount: formatRupees(amountDue),
+          amountInk: 'secondary',
+          amountCaption: t('onCredit'),
+        };
+  return (
+    <ListRow
+      {...LOOKS[stageOf(delivery)]}
+      {...money}
+      title={place.name}
+      subtitle={[orderNumber, assigneeName, format.day(delivery.scheduledFor, 'short')].join(' · ')}
+      badges={
+        <>
+          <DeliveryBadges delivery={delivery} />
+          {!!failReason && (
+            <Text type="caption" ink="danger" numberOfLines={2}>
+              {failReason}
+            </Text>
+          )}
+        </>
+      }
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+// What only a manager does to a delivery: approve it, move it, or try its order again.
+import { deliveryApi } from '@pedhi/core/api/deliveries';
+import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
+import { allows, isOverdue } from '@pedhi/core/rules/delivery-states';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '@/src/api/use-write';
+import { Button } from '@/src/components/button';
+import { Row } from '@/src/components/layout';
+import { useToast } from '@/src/components/toast';
+import { today } from '@/src/i18n/use-format';
+import { AssignmentDialog } from './assignment-fields';
+
+export function ApproveButton({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('deliveries');
+  const write = useWrite();
+  const toast = useToast();
+  async function approve(): Promise<void> {
+    await write(deliveryApi.approveDelivery, { id });
+    toast(t('approved', { count: 1 }));
+  }
+  return <Button icon="checkmark-done" label={t('approve')} onPress={approve} />;
+}
+
+export function ManagerButtons({ delivery }: { delivery: DeliveryDetail }): ReactElement {
+  const { t } = useTranslation(['deliveries', 'common']);
+  const write = useWrite();
+  const toast = useToast();
+  const [moving, setMoving] = useState(false);
+  const { id, orderId, assignedTo, scheduledFor } = delivery;
+  return (
+    <Row wrap>
+      {allows(delivery, 'move') && (
+        <Button grow kind="quiet" icon="swap-horizontal" label={t('move')} onPress={() => setMoving(true)} />
+      )}
+      <Button
+        grow
+        kind="quiet"
+        icon="cart-outline"
+        label={t('openOrder')}
+        onPress={() => router.push(`/order/${orderId}`)}
+      />
+      {moving && (
+        <AssignmentDialog
+          title={t('move')}
+          confirmLabel={t('common:save')}
+          initial={{ assignedTo, scheduledFor: isOverdue(delivery, today()) ? today() : scheduledFor }}
+          onSubmit={async (chosen) => {
+            await write(deliveryApi.moveDelivery, { id, ...chosen });
+            toast(t('moved'));
+          }}
+          onClose={() => setMoving(false)}
+        />
+      )}
+    </Row>
+  );
+}

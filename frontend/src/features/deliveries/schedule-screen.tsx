@@ -1,0 +1,69 @@
+// The manager's schedule, by day and person, or across all days by what needs doing.
+import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { allows } from '@pedhi/core/rules/delivery-states';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useList } from '@/src/api/use-read';
+import { Button } from '@/src/components/button';
+import { Chips } from '@/src/components/chips';
+import { DayStepper } from '@/src/components/day-picker';
+import { ListScreen } from '@/src/components/list-screen';
+import { useSearch } from '@/src/components/search-box';
+import { today } from '@/src/i18n/use-format';
+import { DeliveryRow } from './delivery-row';
+import { DeliveryScreen } from './delivery-screen';
+import { PersonChips } from './person-chips';
+import { StartTripButton } from './start-trip-button';
+
+const VIEWS = ['day', 'delivered', 'failed', 'scheduled', 'approved'] as const;
+
+export function ScheduleScreen({ status }: { status?: string }): ReactElement {
+  const { t } = useTranslation('deliveries');
+  const search = useSearch();
+  const [view, setView] = useState(VIEWS.find((each) => each === status) ?? 'day');
+  const [date = today(), setDate] = useState<string>();
+  const [assignedTo, setAssignedTo] = useState<string>();
+  const list = useList(deliveryApi.listDeliveries, {
+    ...(view === 'day' ? { date } : { status: view }),
+    assignedTo,
+    q: search.q,
+  });
+  const unstarted =
+    (view === 'day' && assignedTo && list.data?.filter((each) => allows(each, 'start'))) || [];
+
+  const filters = (
+    <>
+      <Chips
+        scroll
+        label={t('view')}
+        options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+      <PersonChips value={assignedTo} onChange={setAssignedTo} />
+    </>
+  );
+  return (
+    <ListScreen
+      title={t('title')}
+      action={
+        <Button
+          compact
+          icon="add"
+          label={t('schedule')}
+          onPress={() => router.push('/orders?status=confirmed')}
+        />
+      }
+      search={search}
+      searchPlaceholder={t('search')}
+      filters={filters}
+      header={view === 'day' && <DayStepper value={date} onChange={setDate} />}
+      list={list}
+      empty={{ icon: 'car', title: t('none'), hint: t('noneHint') }}
+      detail={{ href: (id) => `/delivery/${id}`, Screen: DeliveryScreen }}
+      renderRow={(delivery, link) => <DeliveryRow {...link} delivery={delivery} />}
+      footer={unstarted.length > 0 && <StartTripButton unstarted={unstarted} />}
+    />
+  );
+}

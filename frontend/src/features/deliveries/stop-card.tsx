@@ -1,0 +1,45 @@
+// A stop that the driver has still to make: where it is, what to collect and whom to ring.
+import type { Delivery } from '@pedhi/core/api/delivery-records';
+import { formatRupees } from '@pedhi/core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/src/components/card';
+import { Column, Row } from '@/src/components/layout';
+import type { RowLink } from '@/src/components/list-screen';
+import { Text } from '@/src/components/text';
+import { Touchable } from '@/src/components/touchable';
+import { ContactButtons } from './contact-buttons';
+import { DeliveryBadges } from './delivery-row';
+
+export function StopCard({ delivery, selected, onPress }: { delivery: Delivery } & RowLink): ReactElement {
+  const { t } = useTranslation('deliveries');
+  const { place, orderNumber, amountDue } = delivery;
+  return (
+    <Card lead={selected} gap="sm">
+      <Touchable onPress={onPress}>
+        <Row gap="md" align="flex-start">
+          <Column gap="none" grow>
+            <Text type="strong" numberOfLines={2}>
+              {place.name}
+            </Text>
+            <Text type="caption" ink="secondary" numberOfLines={2}>
+              {place.address || orderNumber}
+            </Text>
+          </Column>
+          <Column gap="none" align="flex-end">
+            <Text type="amount">{formatRupees(amountDue)}</Text>
+            <Text type="caption" ink="secondary">
+              {t('due')}
+            </Text>
+          </Column>
+        </Row>
+      </Touchable>
+      <Row>
+        <Row wrap grow gap="xs">
+          <DeliveryBadges delivery={delivery} />
+        </Row>
+        <ContactButtons iconOnly place={place} />
+      </Row>
+    </Card>
+  );
+}

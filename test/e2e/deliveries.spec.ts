@@ -1,0 +1,77 @@
+import { addDays } from '@pedhi/core/rules/calendar';
+import { openDepot, today } from '../support/deliveries.ts';
+import { expect, test } from './support/test.ts';
+
+test("acceptance check 9: a failed delivery returns the order to confirmed, and the manager's list shows the reason", async ({
+  app,
+  anotherPhone,
+  server,
+}) => {
+  const depot = await openDepot(server);
+  const delivery = await depot.schedule();
+
+  await app.openAs(depot.driver);
+  await app.go('Deliveries');
+  await app.row('Lakshmi Stores').click();
+  await app.tap('Failed');
+  await app.tap('Mark failed');
+  await expect(app.text('This is required.')).toBeVisible();
+  await app.fill('Reason', 'Shutter down for a wedding');
+  await app.tap('Mark failed');
+  await expect.poll(async () => (await depot.orderOf(delivery)).status).toBe('confirmed');
+
+  const manager = await anotherPhone();
+  await manager.openAs(await depot.join('store_manager'));
+  await manager.go('Deliveries');
+  await expect(manager.row('Lakshmi Stores')).toContainText('Shutter down for a wedding');
+  await manager.row('Lakshmi Stores').click();
+  await expect(manager.button('Schedule again')).toBeVisible();
+});
+
+test('an order is scheduled, moved to another driver, delivered with money and approved', async ({
+  app,
+  anotherPhone,
+  server,
+}) => {
+  const depot = await openDepot(server);
+  const order = await depot.takeOrder();
+  const hotel = await depot.addCustomer({ name: 'Hotel Udupi' });
+  await depot.schedule({ customerId: hotel.id, scheduledFor: addDays(today(), -2) });
+
+  await app.openAs(await depot.join('store_manager'), `/delivery/new?orderId=${order.id}`);
+  await app.pick('Delivered by', 'Manoj Kumar');
+  await app.tap('Schedule');
+  await expect(app.text('Delivery scheduled')).toBeVisible();
+  await app.go('Deliveries');
+  await app.row('Lakshmi Stores').click();
+  await app.tap('Change person or day');
+  await app.pick('Delivered by', 'Dinesh Yadav');
+  await app.tap('Save');
+  await expect(app.text('Delivery moved')).toBeVisible();
+
+  const driver = await anotherPhone();
+  await driver.openAs(depot.driver, '/deliveries');
+  await expect(driver.text('Overdue')).toBeVisible();
+  await expect(driver.fact('To collect')).toContainText('₹472');
+  await expect(driver.button('Call Lakshmi Stores')).toBeVisible();
+  await driver.tap('Start trip');
+  await expect(driver.heading('Set out with 2 deliveries?')).toBeVisible();
+  await driver.tap('Start trip');
+  await driver.row('Lakshmi Stores').click();
+  await driver.tap('Delivered');
+  await expect(driver.field('Amount collected')).toHaveValue('236');
+  await driver.fill('Amount collected', '200');
+  await driver.choose('UPI');
+  await driver.fill('Proof note', 'Given to Ravi');
+  await driver.tap('Mark delivered');
+  await expect(driver.fact('Amount due')).toContainText('₹36');
+  await expect.poll(async () => (await depot.orderOf({ orderId: order.id })).status).toBe('delivered');
+
+  await app.go('Deliveries');
+  await app.choose('To approve');
+  await app.row('Lakshmi Stores').click();
+  await expect(app.fact('Collected')).toContainText('₹200');
+  await expect(app.text('Given to Ravi')).toBeVisible();
+  await app.tap('Approve');
+  await expect(app.text('Delivery approved')).toBeVisible();
+});
