@@ -88,6 +88,7 @@ export function LinePicker({ sheet }: { sheet: OrderSheet }): ReactElement {
       {shown === 'catalogue' ? (
         <PagedList
           key="catalogue"
+          typedInto
           list={catalogue}
           keyOf={({ id }) => id}
           renderRow={(product) =>
@@ -102,6 +103,7 @@ export function LinePicker({ sheet }: { sheet: OrderSheet }): ReactElement {
       ) : (
         <PagedList
           key="order"
+          typedInto
           list={localList(ordered)}
           keyOf={({ index }) => String(index)}
           renderRow={({ product, index }) => rowOf(product, index)}
