@@ -14,8 +14,8 @@ import { TextField } from './text-field';
 const GSTIN_MASK = Array<RegExp>(20).fill(/[0-9A-Za-z]/);
 const PHONE_MASK = Array<RegExp>(20).fill(/\d/);
 
-/** Fills an empty `stateCode` from the GSTIN's first two digits. */
-export function GstinField({ hint }: { hint?: string }): ReactElement {
+/** Fills an empty `stateCode` from the GSTIN's first two digits. With `setsState` it replaces a chosen one too. */
+export function GstinField({ hint, setsState }: { hint?: string; setsState?: boolean }): ReactElement {
   const { t } = useTranslation();
   const form = useFormContext<{ stateCode?: string }>();
   const { value, setValue } = useField<string>('gstin');
@@ -23,7 +23,7 @@ export function GstinField({ hint }: { hint?: string }): ReactElement {
 
   function type(text: string): void {
     setValue(text);
-    if (!form.getValues('stateCode') && isStateCode(stateOfGstin(text)))
+    if ((setsState || !form.getValues('stateCode')) && isStateCode(stateOfGstin(text)))
       form.setValue('stateCode', stateOfGstin(text), { shouldValidate: form.formState.isSubmitted });
   }
 

@@ -11,7 +11,7 @@ export function CustomerIdentityFields(): ReactElement {
       <TextField name="name" label={t('common:name')} autoCapitalize="words" />
       <PhoneField optional hint={t('phoneHint')} />
       <TextField name="address" label={t('common:address')} optional multiline />
-      <GstinField hint={t('gstinHint')} />
+      <GstinField setsState hint={t('gstinHint')} />
       <StateField />
     </>
   );
