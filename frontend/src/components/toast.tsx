@@ -31,7 +31,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(undefined), toast.tone === 'accent' ? 2500 : 7000);
+    const dismiss = (): void => setToast((newest) => (newest === toast ? undefined : newest));
+    const timer = setTimeout(dismiss, toast.tone === 'accent' ? 2500 : 7000);
     return () => clearTimeout(timer);
   }, [toast]);
 
