@@ -32,6 +32,7 @@ const environment = z.object({
   SMS_URL: webAddress.optional(),
   SMS_KEY: z.string().optional(),
   GATEWAY_URL: webAddress.optional(),
+  GATEWAY_KEY: z.string().optional(),
   APPLE_APP_ID: z.string().optional(),
   ANDROID_PACKAGE: z.string().default('app.pedhi.mobile'),
   ANDROID_FINGERPRINTS: z

@@ -51,6 +51,7 @@ export async function startDevServer({
       SMTP_URL: inbox.smtpUrl,
       MAIL_FROM: 'Pedhi <no-reply@pedhi.test>',
       RATE_LIMIT_PER_MINUTE: '1000000',
+      GATEWAY_KEY: 'dev-key',
       LOG_LEVEL: 'error',
       ...overrides.settings,
     }),
