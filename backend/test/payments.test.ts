@@ -77,6 +77,17 @@ test("money taken for an order waits for that order's invoice", async () => {
   expect(await books.payment(paid)).toMatchObject({ held: false, unallocated: 14_00, refundDue: false });
 });
 
+test("an invoice takes its order's part payment once, and then the advance", async () => {
+  const books = await openBooks(server);
+  const order = await books.order();
+  await books.pay(20_00);
+  await payForOrder(books, order, 100_00);
+  expect(await books.owner.call(invoiceApi.createInvoice, { orderId: order.id })).toMatchObject({
+    status: 'partly_paid',
+    paid: 120_00,
+  });
+});
+
 test('money taken for an order that has its invoice goes straight to it', async () => {
   const books = await openBooks(server);
   await books.bill(100_00);

@@ -35,21 +35,23 @@ const stopHolding = prepared<{ orderIds: string[] }>()((db, { orderIds }) =>
     .returning(asCredit),
 );
 
-const oldestAdvances = prepared<{ customerId: string; after: number }>()((db, { customerId, after }) =>
-  db
-    .select(asCredit)
-    .from(payments)
-    .where(
-      and(
-        eq(payments.customerId, customerId),
-        paymentIsUnused,
-        not(payments.held),
-        not(payments.refundDue),
-        gt(payments.seq, after),
-      ),
-    )
-    .orderBy(payments.seq)
-    .limit(ROWS_AT_A_TIME),
+const oldestAdvances = prepared<{ customerId: string; except: string[]; after: number }>()(
+  (db, { customerId, except, after }) =>
+    db
+      .select(asCredit)
+      .from(payments)
+      .where(
+        and(
+          eq(payments.customerId, customerId),
+          paymentIsUnused,
+          not(payments.held),
+          not(payments.refundDue),
+          sql`${payments.id} <> all(${except})`,
+          gt(payments.seq, after),
+        ),
+      )
+      .orderBy(payments.seq)
+      .limit(ROWS_AT_A_TIME),
 );
 
 export function openingAdvance({ openingDues, openingPaid }: Account): Credit {
@@ -66,9 +68,10 @@ export async function applyCredit(
   const { due, account, hasUnused } = found(await findNewInvoice(db, { id }));
   const forOrders = hasUnused && orderIds.length > 0 ? await stopHolding(db, { orderIds }) : [];
   const credits = [...forOrders.toSorted((a, b) => a.place - b.place), openingAdvance(account)];
+  const except = forOrders.map(({ paymentId }) => paymentId);
   if (hasUnused)
     credits.push(
-      ...(await gather(due - totalOf(credits), (after) => oldestAdvances(db, { customerId, after }))),
+      ...(await gather(due - totalOf(credits), (after) => oldestAdvances(db, { customerId, except, after }))),
     );
   await allocate(scope, customerId, matchUp(credits, [{ invoiceId: id, amount: due }]));
 }

@@ -26,6 +26,8 @@ export interface NewPayment {
   orderId?: string | null;
   reference?: string | null;
   note?: string | null;
+  /** The actor, unless given. */
+  collectedBy?: string;
   /** When the money changed hands. A time later than now is read as now. */
   at?: Moment;
 }
@@ -93,7 +95,6 @@ export function noLaterThanNow({ now }: Scope, at: Moment | undefined): Moment {
   return at && at < now ? at : now;
 }
 
-/** The actor is recorded as having collected it. */
 export async function recordPayment(scope: Scope, given: NewPayment): Promise<PaymentRow> {
   const { customerId, amount, method, status = 'captured', reference = null, note = null } = given;
   const money: Money = {
@@ -115,7 +116,7 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
       unallocated: status === 'captured' ? amount - totalOf(pairs) : 0,
       reference,
       note,
-      collectedBy: scope.actor?.userId ?? null,
+      collectedBy: given.collectedBy ?? scope.actor?.userId ?? null,
     }),
   );
   await payDues(scope, customerId, pairs);
