@@ -10,10 +10,12 @@ import { Card } from './card';
 import { Fact } from './fact';
 import { Column, Divider, Row } from './layout';
 import { Text } from './text';
+import { usePacks } from './use-packs';
 
 interface ShownLine extends SaleLine {
   name: string;
   unit: Unit;
+  packSize?: number | null;
   taxable: number;
   /** Something amiss with the line, such as a part returned. */
   remark?: string;
@@ -22,11 +24,21 @@ interface ShownLine extends SaleLine {
 export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const termsOf = ({ qty, unit, unitPrice, discount, gstRate, priceIncludesTax }: ShownLine): string =>
+  const packs = usePacks();
+  const termsOf = ({
+    qty,
+    unit,
+    packSize,
+    unitPrice,
+    discount,
+    gstRate,
+    priceIncludesTax,
+  }: ShownLine): string =>
     [
       unitPrice > 0
         ? `${format.quantity(qty, unit)} × ${formatRupees(unitPrice)}`
         : format.quantity(qty, unit),
+      packs(qty, { unit, packSize }),
       discount && t('amountOff', { amount: formatRupees(discount) }),
       gstRate && t(priceIncludesTax ? 'inclusiveGstAt' : 'gstAt', { rate: gstRate }),
     ]

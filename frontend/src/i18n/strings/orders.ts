@@ -26,12 +26,15 @@ export const orders = {
   'origin.field': { en: 'Field order', hi: 'फ़ील्ड का ऑर्डर' },
   'origin.store': { en: 'Online store order', hi: 'ऑनलाइन स्टोर का ऑर्डर' },
   'origin.manual': { en: 'Manual order', hi: 'ऑफ़िस का ऑर्डर' },
+  forDay: { en: 'For {{day}}', hi: '{{day}} के लिए' },
+  standingFor: { en: 'Standing order for {{day}}', hi: 'रोज़ का ऑर्डर, {{day}} के लिए' },
   'billing.issued': { en: 'Invoiced', hi: 'इनवॉइस बना' },
   'billing.partly_paid': { en: 'Partly paid', hi: 'कुछ भुगतान हुआ' },
   'billing.paid': { en: 'Paid', hi: 'भुगतान हुआ' },
 
   'notice.short_stock': { en: 'Not enough stock', hi: 'स्टॉक कम है' },
   'notice.price_changed': { en: 'Price changed', hi: 'दाम बदल गया' },
+  'notice.credit_limit': { en: 'Over the credit limit', hi: 'उधार की सीमा से ऊपर' },
   'remedy.short_stock': {
     en: 'That was the stock when the order arrived. Receive goods or edit the order, then confirm it.',
     hi: 'ऑर्डर आते समय इतना स्टॉक था। माल चढ़ाएँ या ऑर्डर बदलें, फिर पक्का करें।',
@@ -39,6 +42,14 @@ export const orders = {
   'remedy.price_changed': {
     en: 'Choose below which prices the customer pays.',
     hi: 'नीचे चुनें कि ग्राहक से कौन-सा दाम लेना है।',
+  },
+  'remedy.credit_limit': {
+    en: 'Collect some dues first, or confirm it anyway.',
+    hi: 'पहले कुछ बकाया वसूलें, या ऐसे ही पक्का करें।',
+  },
+  owedAndLimit: {
+    en: 'With this order and others not yet invoiced, the customer would owe {{owed}}. Their limit is {{limit}}.',
+    hi: 'इस ऑर्डर और बिना इनवॉइस वाले बाकी ऑर्डर मिलाकर ग्राहक पर {{owed}} होंगे। उनकी सीमा {{limit}} है।',
   },
   managerDecides: {
     en: 'The order is a draft until a manager confirms it.',
@@ -160,4 +171,43 @@ export const orders = {
   },
   withGst: { en: 'with GST', hi: 'GST सहित' },
   noGst: { en: 'no GST is charged', hi: 'GST नहीं लगता' },
+  overLimit: { en: '{{amount}} over the credit limit.', hi: 'उधार की सीमा से {{amount}} ज़्यादा।' },
+  overLimitHeld: {
+    en: '{{amount}} over the credit limit, so a manager must confirm it.',
+    hi: 'उधार की सीमा से {{amount}} ज़्यादा, इसलिए इसे मैनेजर पक्का करेंगे।',
+  },
+  repeatLast: { en: 'Repeat last order', hi: 'पिछला ऑर्डर दोहराएँ' },
+  leftOut_one: {
+    en: 'One product is no longer sold and has been left out.',
+    hi: 'एक प्रोडक्ट अब नहीं बिकता, इसलिए हटा दिया गया है।',
+  },
+  leftOut_other: {
+    en: '{{count}} products are no longer sold and have been left out.',
+    hi: '{{count}} प्रोडक्ट अब नहीं बिकते, इसलिए हटा दिए गए हैं।',
+  },
+
+  cases_one: { en: '{{cases}} case', hi: '{{cases}} पेटी' },
+  cases_other: { en: '{{cases}} cases', hi: '{{cases}} पेटी' },
+  casesAndLoose: { en: '{{cases}} and {{loose}}', hi: '{{cases}} और {{loose}}' },
+  casesOf: { en: 'Cases of {{packSize}}', hi: 'पेटी ({{packSize}} की)' },
+  casesOfProduct: { en: 'Cases of {{name}}', hi: '{{name}} की पेटी' },
+
+  savedAndConfirmed: {
+    en: 'Order saved and confirmed as {{number}}',
+    hi: 'ऑर्डर {{number}} सेव होकर पक्का हो गया',
+  },
+  savedOnPhone: { en: 'Order saved on this phone', hi: 'ऑर्डर इस फ़ोन में सेव हो गया' },
+  waitsForSignal: {
+    en: 'Saved on this phone. It gets its number, and its stock is checked, when there is a connection.',
+    hi: 'यह इस फ़ोन में सेव है। इंटरनेट आने पर इसे नंबर मिलेगा और स्टॉक जाँचा जाएगा।',
+  },
+  waitsForOutlet: {
+    en: 'Its new outlet was not accepted. Mend the outlet first.',
+    hi: 'इसकी नई दुकान सेव नहीं हो सकी। पहले दुकान की जानकारी ठीक करें।',
+  },
+  onlyQueued: {
+    en: 'These are on this phone. Earlier orders will show when there is a connection.',
+    hi: 'ये इस फ़ोन में हैं। पुराने ऑर्डर इंटरनेट आने पर दिखेंगे।',
+  },
+  mend: { en: 'Mend order', hi: 'ऑर्डर ठीक करें' },
 } satisfies Record<string, Wording>;
