@@ -5,6 +5,7 @@ import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
+import { refusals } from './refusals.ts';
 
 export const customer = z.object({
   id: z.string(),
@@ -94,4 +95,21 @@ export const customerApi = endpoints({
       .check(field.gstinMatchesState, pinIsWhole),
     output: customer,
   },
+  setCustomerPin: {
+    method: 'PUT',
+    path: '/customers/:id/pin',
+    summary: "Set an outlet's location pin. A salesperson may set only one that is missing",
+    access: 'customers.add',
+    apps: ANY_APP,
+    input: field.byId.extend({ lat: field.latitude, lng: field.longitude }),
+    output: customer,
+  },
+});
+
+export const refuseCustomer = refusals({
+  pin_already_set: ({ name }: { name: string }) => ({
+    status: 409,
+    en: `${name} already has a location pin. A manager can move it.`,
+    hi: `${name} का लोकेशन पिन पहले से लगा है। मैनेजर उसे बदल सकते हैं।`,
+  }),
 });

@@ -36,3 +36,14 @@ const findCustomer = prepared<Reach & { id: string }>()((db, slots) =>
 export async function requireCustomer(scope: Scope, id: string): Promise<CustomerRow> {
   return found(await findCustomer(scope.db, { id, ...reachOf(scope) }));
 }
+
+/** Locks and restamps the row, so that phones fetch the customer and what belongs to them again. */
+export async function markCustomerChanged({ db }: Scope, id: string): Promise<CustomerRow> {
+  return found(
+    await db
+      .update(customers)
+      .set({ changedIn: sql`default` })
+      .where(eq(customers.id, id))
+      .returning(),
+  );
+}

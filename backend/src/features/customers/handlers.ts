@@ -1,6 +1,7 @@
 // The endpoints of the Customers screens.
-import { customerApi, newCustomer } from '@pedhi/core/api/customers';
+import { customerApi, newCustomer, refuseCustomer } from '@pedhi/core/api/customers';
 import { check } from '@pedhi/core/api/problems';
+import { may } from '@pedhi/core/rules/roles';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
@@ -49,5 +50,13 @@ export const customerHandlers = implement(customerApi, {
         .where(eq(customers.id, id))
         .returning(),
     );
+  },
+
+  async setCustomerPin(scope, { id, ...pin }) {
+    await requireCustomer(scope, id);
+    const { name, lat } = await lockCustomer(scope, id);
+    if (lat !== null && !may(scope.actor.role, 'customers.manage'))
+      throw refuseCustomer.pin_already_set({ name });
+    return found(await scope.db.update(customers).set(pin).where(eq(customers.id, id)).returning());
   },
 });
