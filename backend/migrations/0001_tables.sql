@@ -53,6 +53,7 @@ CREATE TABLE "audit_entries" (
 	"after" text,
 	"reason" text,
 	"at" timestamp (3) with time zone NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(subject || '  ' || coalesce(reason, ''))) STORED NOT NULL,
 	CONSTRAINT "audit_entries_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -483,6 +484,7 @@ ALTER TABLE "products" ADD CONSTRAINT "products_container_id_fk" FOREIGN KEY ("b
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "accounts"."sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_action" ON "audit_entries" USING btree ("business_id","action","seq");--> statement-breakpoint
 CREATE INDEX "credit_note_lines_by_day" ON "credit_note_lines" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE UNIQUE INDEX "credit_notes_by_number" ON "credit_notes" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "credit_notes_newest" ON "credit_notes" USING btree ("business_id","seq");--> statement-breakpoint

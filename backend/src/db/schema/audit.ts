@@ -1,5 +1,6 @@
 // Who changed what, and when.
-import { AUDIT_ACTIONS } from '@pedhi/core/api/audit';
+import type { AuditAction } from '@pedhi/core/api/audit';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment } from './columns.ts';
 import { ownedBy, record } from './tenancy.ts';
@@ -9,7 +10,7 @@ export const auditEntries = pgTable(
   {
     ...record(),
     seq: arrival(),
-    action: text({ enum: AUDIT_ACTIONS }).notNull(),
+    action: text().$type<AuditAction>().notNull(),
     /** Null when the server acted by itself. */
     actorId: uuid(),
     recordId: uuid(),
@@ -18,6 +19,13 @@ export const auditEntries = pgTable(
     after: text(),
     reason: text(),
     at: moment().notNull(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`lower(subject || '  ' || coalesce(reason, ''))`),
   },
-  (table) => [...ownedBy(table, table.id), index('audit_entries_newest').on(table.businessId, table.seq)],
+  (table) => [
+    ...ownedBy(table, table.id),
+    index('audit_entries_newest').on(table.businessId, table.seq),
+    index('audit_entries_by_action').on(table.businessId, table.action, table.seq),
+  ],
 );

@@ -1,7 +1,8 @@
 // Writes the audit trail, in the transaction of the change itself.
 import type { AuditAction } from '@pedhi/core/api/audit';
+import { insertRows } from '../../db/rows.ts';
 import { auditEntries } from '../../db/schema/audit.ts';
-import type { Scope } from '../../db/scope.ts';
+import type { Scope, UserScope } from '../../db/scope.ts';
 
 export interface Change {
   action: AuditAction;
@@ -14,6 +15,8 @@ export interface Change {
   reason?: string | null;
 }
 
+const insertEntries = insertRows(auditEntries);
+
 /** A change whose `before` and `after` are the same is left out. */
 export async function audit({ db, actor, now }: Scope, ...changes: Change[]): Promise<void> {
   const entries = changes
@@ -25,5 +28,14 @@ export async function audit({ db, actor, now }: Scope, ...changes: Change[]): Pr
       actorId: actor?.userId,
       at: now,
     }));
-  if (entries.length > 0) await db.insert(auditEntries).values(entries);
+  await insertEntries(db, entries);
+}
+
+/** For what someone does from outside a business, where the entry cannot take its business from the transaction. */
+export async function auditIn(
+  { db, user, now }: UserScope,
+  businessId: string,
+  change: Pick<Change, 'action' | 'recordId' | 'subject'>,
+): Promise<void> {
+  await insertEntries(db, [{ ...change, businessId, actorId: user.id, at: now }]);
 }

@@ -57,7 +57,7 @@ export const businessHandlers = implement(businessApi, {
     // Checked again as a whole, since a new state must still match a GSTIN that was not sent.
     const settings = check(businessApi.updateBusiness.input, { ...current, ...changes }, language);
     if (settings.fyStartMonth !== current.fyStartMonth) {
-      const [issued] = await db.select({ id: invoices.id }).from(invoices).limit(1);
+      const [issued] = await db.select({ id: invoices.id }).from(invoices).orderBy(invoices.id).limit(1);
       if (issued) throw refuseBusiness.financial_year_fixed();
     }
     const gstRates = [...new Set(settings.gstRates)].sort((a, b) => a - b);

@@ -5,14 +5,18 @@ import { Card } from '@/src/components/card';
 import { GstinField, PhoneField, StateField } from '@/src/components/form/party-fields';
 import { SelectField } from '@/src/components/form/picker-fields';
 import { TextField } from '@/src/components/form/text-field';
-import { useFormat } from '@/src/i18n/use-format';
+import { type Format, useFormat } from '@/src/i18n/use-format';
+
+export function monthName(format: Format, month: number): string {
+  return format.month(`2000-${String(month).padStart(2, '0')}`).replace(' 2000', '');
+}
 
 export function BusinessFields(): ReactElement {
   const { t } = useTranslation(['businesses', 'common']);
   const format = useFormat();
   const months = Array.from({ length: 12 }, (_, index) => ({
     value: index + 1,
-    label: format.month(`2000-${String(index + 1).padStart(2, '0')}`).replace(' 2000', ''),
+    label: monthName(format, index + 1),
   }));
   return (
     <Card>

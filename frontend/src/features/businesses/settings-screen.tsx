@@ -17,6 +17,7 @@ import { useToast } from '@/src/components/toast';
 import { LostScreen } from '@/src/navigation/lost-screen';
 import { BusinessFields } from './business-fields';
 import { GstRatesField } from './gst-rates-field';
+import { TradeFeaturesField } from './trade-features-field';
 
 export function SettingsScreen(): ReactElement {
   const { business } = useMember();
@@ -52,6 +53,13 @@ function SettingsForm({ business }: { business: Workplace }): ReactElement {
             subtitle={t('invoiceSettingsHint')}
             onPress={() => router.push('/invoice-settings')}
           />
+          <ListRow
+            icon="card"
+            tone="violet"
+            title={t('cardSettings')}
+            subtitle={t('cardSettingsHint')}
+            onPress={() => router.push('/card-settings')}
+          />
         </Column>
       )}
       <Section title={t('identity')}>
@@ -65,6 +73,7 @@ function SettingsForm({ business }: { business: Workplace }): ReactElement {
           <GstRatesField saved={business.gstRates} />
         </Card>
       </Section>
+      <TradeFeaturesField />
     </FormScreen>
   );
 }

@@ -35,4 +35,32 @@ export const businesses = {
     hi: 'नंबर, भुगतान की तारीख और बैंक की जानकारी',
   },
   saved: { en: 'Settings saved', hi: 'सेटिंग सेव हो गई' },
+  cardSettings: { en: 'Card payments', hi: 'कार्ड से भुगतान' },
+  cardSettingsHint: { en: 'Connect a gateway to send card links', hi: 'कार्ड लिंक भेजने के लिए गेटवे जोड़ें' },
+  tradeFeatures: { en: 'For your trade', hi: 'आपके धंधे के लिए' },
+  'feature.packs': { en: 'Cases and pieces', hi: 'पेटी और नग' },
+  'feature.packs.hint': {
+    en: 'Give products a pack size, and order by the case.',
+    hi: 'प्रोडक्ट की पेटी का साइज़ रखें और पेटी से ऑर्डर लें।',
+  },
+  'feature.customer_prices': { en: 'Customer prices', hi: 'ग्राहक के खास दाम' },
+  'feature.customer_prices.hint': {
+    en: 'An agreed price for a customer fills in by itself.',
+    hi: 'ग्राहक से तय दाम अपने आप लग जाता है।',
+  },
+  'feature.credit_limits': { en: 'Credit limits', hi: 'उधार की सीमा' },
+  'feature.credit_limits.hint': {
+    en: 'Set the most that each customer may owe.',
+    hi: 'तय करें कि किस ग्राहक पर कितना उधार रह सकता है।',
+  },
+  'feature.containers': { en: 'Empties', hi: 'खाली सिलेंडर-क्रेट' },
+  'feature.containers.hint': {
+    en: 'Count the cylinders and crates that customers hold, and their deposits.',
+    hi: 'ग्राहकों के पास पड़े सिलेंडर, क्रेट और उनकी जमानत का हिसाब रखें।',
+  },
+  'feature.standing_orders': { en: 'Standing orders', hi: 'रोज़ के ऑर्डर' },
+  'feature.standing_orders.hint': {
+    en: 'Orders that repeat on set days, such as daily milk.',
+    hi: 'तय दिनों पर दोहराए जाने वाले ऑर्डर, जैसे रोज़ का दूध।',
+  },
 } satisfies Record<string, Wording>;

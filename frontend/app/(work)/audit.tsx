@@ -1,0 +1,1 @@
+export { AuditScreen as default } from '@/src/features/audit/audit-screen';
