@@ -73,6 +73,27 @@ CREATE TABLE "businesses" (
 );
 --> statement-breakpoint
 ALTER TABLE "businesses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "card_links" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"url" text,
+	"return_url" text,
+	"sent_to" text,
+	"reported_amount" bigint,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	CONSTRAINT "card_links_pk" PRIMARY KEY("business_id","payment_id")
+);
+--> statement-breakpoint
+ALTER TABLE "card_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "gateway_keys" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"sealed_key" "bytea" NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "gateway_keys_pk" PRIMARY KEY("business_id")
+);
+--> statement-breakpoint
+ALTER TABLE "gateway_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "containers" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -365,6 +386,7 @@ CREATE TABLE "allocations" (
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "allocations_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"payment_id" uuid,
 	"invoice_id" uuid,
+	"refund_id" uuid,
 	"amount" bigint NOT NULL,
 	CONSTRAINT "allocations_pk" PRIMARY KEY("business_id","seq")
 );
@@ -384,6 +406,11 @@ CREATE TABLE "payments" (
 	"refund_due" boolean GENERATED ALWAYS AS (from_store and not held and unallocated > 0) STORED NOT NULL,
 	"method" text NOT NULL,
 	"status" text NOT NULL,
+	"cheque" boolean DEFAULT false NOT NULL,
+	"handed_in" boolean DEFAULT false NOT NULL,
+	"failure" text,
+	"fail_reason" text,
+	"decided_at" timestamp (3) with time zone,
 	"reference" text,
 	"note" text,
 	"gateway_ref" text,
@@ -395,6 +422,23 @@ CREATE TABLE "payments" (
 );
 --> statement-breakpoint
 ALTER TABLE "payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "refunds_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"customer_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"uncovered" bigint NOT NULL,
+	"method" text NOT NULL,
+	"reference" text,
+	"note" text,
+	"made_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "refunds_amounts" CHECK (amount > 0 and uncovered between 0 and amount)
+);
+--> statement-breakpoint
+ALTER TABLE "refunds" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "products" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -462,6 +506,7 @@ CREATE TABLE "stock_movements" (
 --> statement-breakpoint
 ALTER TABLE "stock_movements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "accounts"."sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "accounts"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_links" ADD CONSTRAINT "card_links_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_prices" ADD CONSTRAINT "customer_prices_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -477,14 +522,17 @@ ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_fk" FOREIGN KEY
 ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_refund_id_fk" FOREIGN KEY ("business_id","refund_id") REFERENCES "public"."refunds"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_container_id_fk" FOREIGN KEY ("business_id","container_id") REFERENCES "public"."containers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "accounts"."sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_action" ON "audit_entries" USING btree ("business_id","action","seq");--> statement-breakpoint
+CREATE INDEX "card_links_to_check" ON "card_links" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
 CREATE INDEX "credit_note_lines_by_day" ON "credit_note_lines" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE UNIQUE INDEX "credit_notes_by_number" ON "credit_notes" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "credit_notes_newest" ON "credit_notes" USING btree ("business_id","seq");--> statement-breakpoint
@@ -538,6 +586,10 @@ CREATE INDEX "payments_by_order" ON "payments" USING btree ("business_id","order
 CREATE INDEX "payments_by_invoice" ON "payments" USING btree ("business_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
 CREATE INDEX "payments_by_reference" ON "payments" USING btree ("business_id","reference") WHERE reference is not null;--> statement-breakpoint
 CREATE INDEX "payments_unused" ON "payments" USING btree ("business_id","customer_id","seq") WHERE unallocated > 0;--> statement-breakpoint
+CREATE INDEX "payments_to_refund" ON "payments" USING btree ("business_id","seq") WHERE refund_due;--> statement-breakpoint
+CREATE INDEX "refunds_newest" ON "refunds" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "refunds_by_customer" ON "refunds" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
+CREATE INDEX "refunds_uncovered" ON "refunds" USING btree ("business_id","customer_id") WHERE uncovered > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "products_by_sku" ON "products" USING btree ("business_id","sku_key") WHERE sku_key is not null;--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "products_low" ON "products" USING btree ("business_id","search_text","id") WHERE low_on_stock;--> statement-breakpoint
@@ -547,6 +599,8 @@ CREATE INDEX "routes_by_day" ON "routes" USING btree ("business_id","date","assi
 CREATE POLICY "own_business" ON "installed_apps" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "audit_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "businesses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "card_links" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "gateway_keys" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "containers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "counters" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "credit_note_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
@@ -564,6 +618,7 @@ CREATE POLICY "own_business" ON "order_lines" AS PERMISSIVE FOR ALL TO "pedhi_bu
 CREATE POLICY "own_business" ON "orders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "allocations" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "payments" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "refunds" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "products" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "replays" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "routes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint

@@ -3,16 +3,10 @@ import { orderApi } from '@pedhi/core/api/orders';
 import { paymentApi } from '@pedhi/core/api/payments';
 import { expect, test } from 'vitest';
 import { openBooks } from '../../test/support/books.ts';
-import { asBusiness } from '../src/features/businesses/businesses.ts';
-import { recordPayment } from '../src/features/payments/payments.ts';
+import { payForOrder } from './support/money.ts';
 import { refused, testServer, times } from './support/server.ts';
 
 const server = testServer();
-
-const payForOrder = ({ id, customerId }, order, amount) =>
-  asBusiness(server.services, id, (scope) =>
-    recordPayment(scope, { customerId, orderId: order.id, amount, method: 'cash' }),
-  );
 
 test('an invoice follows its payments, and an excess on a named invoice is an advance', async () => {
   const { bill, pay, invoice, balance } = await openBooks(server);
@@ -69,7 +63,7 @@ test("a cancelled invoice's payments go to the next invoice, and it takes no mor
 test("money taken for an order waits for that order's invoice", async () => {
   const books = await openBooks(server);
   const order = await books.order();
-  const paid = await payForOrder(books, order, 250_00);
+  const paid = await payForOrder(server, books, order, 250_00);
   expect(await books.bill(100_00)).toMatchObject({ paid: 0 });
   expect(await books.owner.call(invoiceApi.createInvoice, { orderId: order.id })).toMatchObject({
     status: 'paid',
@@ -81,7 +75,7 @@ test("an invoice takes its order's part payment once, and then the advance", asy
   const books = await openBooks(server);
   const order = await books.order();
   await books.pay(20_00);
-  await payForOrder(books, order, 100_00);
+  await payForOrder(server, books, order, 100_00);
   expect(await books.owner.call(invoiceApi.createInvoice, { orderId: order.id })).toMatchObject({
     status: 'partly_paid',
     paid: 120_00,
@@ -93,14 +87,14 @@ test('money taken for an order that has its invoice goes straight to it', async 
   await books.bill(100_00);
   const order = await books.order();
   const issued = await books.owner.call(invoiceApi.createInvoice, { orderId: order.id });
-  await payForOrder(books, order, 236_00);
+  await payForOrder(server, books, order, 236_00);
   expect(await books.invoice(issued)).toMatchObject({ status: 'paid' });
 });
 
 test('cancelling an order frees its money', async () => {
   const books = await openBooks(server);
   const order = await books.order();
-  await payForOrder(books, order, 236_00);
+  await payForOrder(server, books, order, 236_00);
   await books.owner.call(orderApi.cancelOrder, { id: order.id });
   expect(await books.bill(100_00)).toMatchObject({ status: 'paid' });
 });

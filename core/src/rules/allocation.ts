@@ -1,10 +1,12 @@
 // Sets money against what is owed, each in the order given.
+import { sumBy } from './exact.ts';
+
 interface Sum {
   amount: number;
 }
 
 export function totalOf(sums: readonly Sum[]): number {
-  return sums.reduce((total, { amount }) => total + amount, 0);
+  return sumBy(sums, ({ amount }) => amount);
 }
 
 /** Each pair carries the fields of its credit and its due, and the `amount` that passes between them. */

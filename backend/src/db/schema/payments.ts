@@ -1,5 +1,10 @@
-// Money received from customers, and what it has been set against.
-import { PAYMENT_METHODS, PAYMENT_STATUSES } from '@pedhi/core/rules/payment-states';
+// Money received from customers, money handed back, and what each payment has been set against.
+import {
+  DIRECT_METHODS,
+  PAYMENT_FAILURES,
+  PAYMENT_METHODS,
+  PAYMENT_STATUSES,
+} from '@pedhi/core/rules/payment-states';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
@@ -29,6 +34,11 @@ export const payments = pgTable(
       .generatedAlwaysAs(sql`from_store and not held and unallocated > 0`),
     method: text({ enum: PAYMENT_METHODS }).notNull(),
     status: text({ enum: PAYMENT_STATUSES }).notNull(),
+    cheque: boolean().notNull().default(false),
+    handedIn: boolean().notNull().default(false),
+    failure: text({ enum: PAYMENT_FAILURES }),
+    failReason: text(),
+    decidedAt: moment(),
     /** A UPI or bank reference, or a cheque's number. */
     reference: text(),
     note: text(),
@@ -59,11 +69,41 @@ export const payments = pgTable(
     index('payments_unused')
       .on(table.businessId, table.customerId, table.seq)
       .where(sql`unallocated > 0`),
+    index('payments_to_refund')
+      .on(table.businessId, table.seq)
+      .where(sql`refund_due`),
     check('payments_amounts', sql`amount > 0 and unallocated between 0 and amount`),
     check(
       'payments_captured',
       sql`case when status = 'captured' then customer_id is not null else unallocated = 0 end`,
     ),
+  ],
+);
+
+export const refunds = pgTable(
+  'refunds',
+  {
+    ...record(),
+    seq: arrival(),
+    customerId: uuid().notNull(),
+    amount: paise().notNull(),
+    /** The part that came out of a payment since reversed, which the customer therefore owes. */
+    uncovered: paise().notNull(),
+    method: text({ enum: DIRECT_METHODS }).notNull(),
+    reference: text(),
+    note: text(),
+    madeBy: uuid(),
+    at: moment().notNull(),
+  },
+  (table) => [
+    ...ownedBy(table, table.id),
+    refersTo(table, table.customerId, customers),
+    index('refunds_newest').on(table.businessId, table.seq),
+    index('refunds_by_customer').on(table.businessId, table.customerId, table.seq),
+    index('refunds_uncovered')
+      .on(table.businessId, table.customerId)
+      .where(sql`uncovered > 0`),
+    check('refunds_amounts', sql`amount > 0 and uncovered between 0 and amount`),
   ],
 );
 
@@ -75,14 +115,16 @@ export const allocations = pgTable(
     seq: arrival(),
     /** Null when the money is an advance that the customer came to Pedhi with. */
     paymentId: uuid(),
-    /** Null when the money went to opening dues. */
+    /** Both are null when the money went to opening dues. */
     invoiceId: uuid(),
+    refundId: uuid(),
     amount: paise().notNull(),
   },
   (table) => [
     ...ownedBy(table, table.seq),
     refersTo(table, table.paymentId, payments),
     refersTo(table, table.invoiceId, invoices),
+    refersTo(table, table.refundId, refunds),
     index('allocations_by_payment').on(table.businessId, table.paymentId),
     index('allocations_by_invoice').on(table.businessId, table.invoiceId),
   ],

@@ -1,31 +1,30 @@
 // Money that a customer has paid and nothing has used: held for an order, or an advance.
 import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
-import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, not, sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { payments } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
-import type { Account } from '../balances/balances.ts';
+import { type Account, accountColumns } from '../balances/balances.ts';
 import { allocate, type Credit } from './allocations.ts';
-import { dueOnInvoice, gather, ROWS_AT_A_TIME } from './dues.ts';
+import { dueOnInvoice, gather, oldestDues, ROWS_AT_A_TIME } from './dues.ts';
 
 export const paymentIsUnused = sql`${payments.unallocated} > 0`;
 
 const asCredit = { paymentId: payments.id, amount: payments.unallocated, place: payments.seq };
 
-const findNewInvoice = prepared<{ id: string }>()((db, slots) => {
-  const { id, balance, openingDues, openingPaid } = customers;
-  return db
+const findNewInvoice = prepared<{ id: string }>()((db, { id }) =>
+  db
     .select({
       due: dueOnInvoice,
-      account: { id, balance, openingDues, openingPaid },
-      hasUnused: sql<boolean>`exists (select from ${payments} where ${payments.customerId} = ${id} and ${paymentIsUnused})`,
+      account: accountColumns,
+      hasUnused: sql<boolean>`exists (select from ${payments} where ${payments.customerId} = ${customers.id} and ${paymentIsUnused})`,
     })
     .from(invoices)
-    .innerJoin(customers, eq(id, invoices.customerId))
-    .where(eq(invoices.id, slots.id));
-});
+    .innerJoin(customers, eq(customers.id, invoices.customerId))
+    .where(eq(invoices.id, id)),
+);
 
 const stopHolding = prepared<{ orderIds: string[] }>()((db, { orderIds }) =>
   db
@@ -54,7 +53,7 @@ const oldestAdvances = prepared<{ customerId: string; except: string[]; after: n
       .limit(ROWS_AT_A_TIME),
 );
 
-export function openingAdvance({ openingDues, openingPaid }: Account): Credit {
+function openingAdvance({ openingDues, openingPaid }: Account): Credit {
   return { paymentId: null, amount: Math.max(0, openingPaid - openingDues) };
 }
 
@@ -79,4 +78,20 @@ export async function applyCredit(
 /** Money held for an order that will get no invoice becomes an advance. */
 export async function freeOrderMoney({ db }: Scope, orderId: string): Promise<void> {
   await stopHolding(db, { orderIds: [orderId] });
+}
+
+/** Everything that is not held for an order. What is waiting to be refunded comes first, then the oldest. */
+export async function freeCredits({ db }: Scope, account: Account): Promise<Credit[]> {
+  const unused = await db
+    .select(asCredit)
+    .from(payments)
+    .where(and(eq(payments.customerId, account.id), paymentIsUnused, not(payments.held)))
+    .orderBy(desc(payments.refundDue), payments.seq);
+  return [...unused, openingAdvance(account)];
+}
+
+/** Uses a locked account's advance now, instead of waiting for its next invoice. */
+export async function applyAdvance(scope: Scope, account: Account): Promise<void> {
+  const credits = await freeCredits(scope, account);
+  await allocate(scope, account.id, matchUp(credits, await oldestDues(scope, account, totalOf(credits))));
 }

@@ -5,7 +5,7 @@ import { found, prepared } from '../../db/prepared.ts';
 import { insertRows } from '../../db/rows.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { invoices } from '../../db/schema/invoices.ts';
-import { allocations, payments } from '../../db/schema/payments.ts';
+import { allocations, payments, refunds } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
 import { addPaid } from '../invoices/settlement.ts';
 import type { Due } from './dues.ts';
@@ -34,11 +34,19 @@ const drawOnPayment = prepared<{ id: string; amount: number }>()((db, { id, amou
     .where(eq(payments.id, id)),
 );
 
+const coverRefund = prepared<{ id: string; amount: number }>()((db, { id, amount }) =>
+  db
+    .update(refunds)
+    .set({ uncovered: sql`${refunds.uncovered} - ${amount}` })
+    .where(eq(refunds.id, id)),
+);
+
 /** For a payment whose own row already leaves these amounts out of `unallocated`. */
 export async function payDues(scope: Scope, customerId: string, pairs: Allocation[]): Promise<void> {
   await insertAllocations(scope.db, pairs);
-  for (const { invoiceId, amount } of pairs) {
+  for (const { invoiceId, refundId, amount } of pairs) {
     if (invoiceId) await addPaid(scope, invoiceId, amount);
+    else if (refundId) await coverRefund(scope.db, { id: refundId, amount });
     else await addOpeningPaid(scope.db, { id: customerId, amount });
   }
 }
@@ -58,13 +66,13 @@ export function takeBack(scope: Scope, customerId: string, pairs: Allocation[]):
 
 /** The allocations that have not been taken back, newest first. */
 export function standingAllocations({ db }: Scope, which: SQL): Promise<Allocation[]> {
-  const { paymentId, invoiceId } = allocations;
+  const { paymentId, invoiceId, refundId } = allocations;
   const amount = sql<number>`sum(${allocations.amount})`;
   return db
-    .select({ paymentId, invoiceId, amount })
+    .select({ paymentId, invoiceId, refundId, amount })
     .from(allocations)
     .where(which)
-    .groupBy(paymentId, invoiceId)
+    .groupBy(paymentId, invoiceId, refundId)
     .having(sql`${amount} > 0`)
     .orderBy(desc(sql`min(${allocations.seq})`));
 }

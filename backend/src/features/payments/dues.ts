@@ -4,12 +4,14 @@ import { totalOf } from '@pedhi/core/rules/allocation';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
 import { invoices } from '../../db/schema/invoices.ts';
+import { refunds } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
 import type { Account } from '../balances/balances.ts';
 
 /** One that names no record is the opening dues. */
 export interface Due {
   invoiceId?: string | null;
+  refundId?: string | null;
   amount: number;
 }
 
@@ -32,6 +34,14 @@ const oldestUnpaid = prepared<{ customerId: string; after: number }>()((db, { cu
     .where(and(eq(invoices.customerId, customerId), invoiceIsUnpaid, gt(invoices.seq, after)))
     .orderBy(invoices.seq)
     .limit(ROWS_AT_A_TIME),
+);
+
+export const uncoveredRefunds = prepared<{ customerId?: string }>()((db, { customerId }) =>
+  db
+    .select({ refundId: refunds.id, amount: refunds.uncovered })
+    .from(refunds)
+    .where(and(customerId && eq(refunds.customerId, customerId), sql`${refunds.uncovered} > 0`))
+    .orderBy(refunds.seq),
 );
 
 /** Nothing is due on a cancelled invoice. */
@@ -60,11 +70,17 @@ export async function gather<Row extends { amount: number; place: number }>(
   return rows;
 }
 
-/** Opening dues and then invoices, oldest first, as far as `enough` paise reach. */
+/** What is owed on no invoice and then invoices, oldest first, as far as `enough` paise reach. */
 export async function oldestDues({ db }: Scope, account: Account, enough: number): Promise<Due[]> {
-  const opening = { amount: Math.max(0, account.openingDues - account.openingPaid) };
-  const unpaid = await gather(enough - opening.amount, (after) =>
-    oldestUnpaid(db, { customerId: account.id, after }),
-  );
-  return [opening, ...unpaid];
+  const customerId = account.id;
+  const unbilled = [
+    openingDue(account),
+    ...(account.owesRefunds ? await uncoveredRefunds(db, { customerId }) : []),
+  ];
+  const billed = await gather(enough - totalOf(unbilled), (after) => oldestUnpaid(db, { customerId, after }));
+  return [...unbilled, ...billed];
+}
+
+export function openingDue({ openingDues, openingPaid }: Account): Due {
+  return { amount: Math.max(0, openingDues - openingPaid) };
 }

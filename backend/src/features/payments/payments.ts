@@ -1,6 +1,6 @@
 // Records a payment, and decides where its money goes.
 import { randomUUID } from 'node:crypto';
-import { refusePayment } from '@pedhi/core/api/payments';
+import { type HandIn, refusePayment } from '@pedhi/core/api/payments';
 import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import type { PaymentMethod } from '@pedhi/core/rules/payment-states';
@@ -24,6 +24,7 @@ export interface NewPayment {
   status?: 'pending' | 'captured';
   invoiceId?: string | null;
   orderId?: string | null;
+  cheque?: boolean;
   reference?: string | null;
   note?: string | null;
   /** The actor, unless given. */
@@ -86,7 +87,7 @@ export async function receive(scope: Scope, money: Money): Promise<Purpose & { p
   return { ...purpose, pairs: matchUp([{ paymentId: id, amount }], dues) };
 }
 
-async function expect(scope: Scope, money: Money): Promise<Purpose & { pairs: Allocation[] }> {
+async function awaitMoney(scope: Scope, money: Money): Promise<Purpose & { pairs: Allocation[] }> {
   await lockCustomer(scope, money.customerId);
   return { ...(await purposeOf(scope, money)), pairs: [] };
 }
@@ -96,7 +97,15 @@ export function noLaterThanNow({ now }: Scope, at: Moment | undefined): Moment {
 }
 
 export async function recordPayment(scope: Scope, given: NewPayment): Promise<PaymentRow> {
-  const { customerId, amount, method, status = 'captured', reference = null, note = null } = given;
+  const {
+    customerId,
+    amount,
+    method,
+    status = 'captured',
+    cheque = false,
+    reference = null,
+    note = null,
+  } = given;
   const money: Money = {
     id: given.id ?? randomUUID(),
     customerId,
@@ -106,7 +115,10 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
     orderId: given.orderId ?? null,
     at: noLaterThanNow(scope, given.at),
   };
-  const { columns, pairs, invoiceCancelled } = await (status === 'captured' ? receive : expect)(scope, money);
+  const { columns, pairs, invoiceCancelled } = await (status === 'captured' ? receive : awaitMoney)(
+    scope,
+    money,
+  );
   if (invoiceCancelled) throw refusePayment.invoice_takes_no_payment();
   const payment = found(
     await insertPayment(scope.db, {
@@ -114,6 +126,7 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
       ...columns,
       status,
       unallocated: status === 'captured' ? amount - totalOf(pairs) : 0,
+      cheque,
       reference,
       note,
       collectedBy: given.collectedBy ?? scope.actor?.userId ?? null,
@@ -121,4 +134,15 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
   );
   await payDues(scope, customerId, pairs);
   return payment;
+}
+
+/** Money that was taken is never dropped, so this asks nothing about whose it is. The accountant settles that. */
+export async function handInPayment(scope: Scope, given: HandIn): Promise<PaymentRow> {
+  const taken = { at: noLaterThanNow(scope, given.at), collectedBy: scope.actor?.userId };
+  return found(
+    await scope.db
+      .insert(payments)
+      .values({ ...given, ...taken, status: 'pending', handedIn: true, unallocated: 0 })
+      .returning(),
+  );
 }

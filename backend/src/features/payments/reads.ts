@@ -8,6 +8,7 @@ import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { customerMatches, fewCustomersNamed } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found, prepared } from '../../db/prepared.ts';
+import { cardLinks } from '../../db/schema/card-links.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { orders } from '../../db/schema/orders.ts';
@@ -18,6 +19,7 @@ import { memberName } from '../members/members.ts';
 interface Filters {
   collectedBy?: string;
   status?: PaymentStatus;
+  refundDue?: true;
   customerId?: string;
   invoiceId?: string;
   /** What a search names. */
@@ -27,7 +29,9 @@ interface Filters {
 
 const listColumns = {
   ...getTableColumns(payments),
-  customerName: sql<string>`(select name from ${customers} payer where payer.id = payments.customer_id)`,
+  customerName: sql<
+    string | null
+  >`(select name from ${customers} payer where payer.id = payments.customer_id)`,
   collectedByName: memberName(payments.collectedBy),
 };
 
@@ -41,10 +45,11 @@ const pageOfPayments = pagedList<Filters>()({
       .select({ ...listColumns, ...sortColumns })
       .from(payments)
       .$dynamic(),
-  where: ({ collectedBy, status, customerId, invoiceId, customerIds, reference }) =>
+  where: ({ collectedBy, status, refundDue, customerId, invoiceId, customerIds, reference }) =>
     and(
       collectedBy && eq(payments.collectedBy, collectedBy),
       status && eq(payments.status, status),
+      refundDue && sql`${payments.refundDue}`,
       customerId && eq(payments.customerId, customerId),
       invoiceId &&
         sql`${payments.id} = any(array(select id from ${payments} where invoice_id = ${invoiceId}
@@ -60,11 +65,12 @@ const pageOfPayments = pagedList<Filters>()({
 
 export async function listPayments(
   scope: Scope,
-  { q, ...query }: CheckedInputOf<typeof paymentApi.listPayments>,
+  { q, status, ...query }: CheckedInputOf<typeof paymentApi.listPayments>,
 ): Promise<Page<ListedPayment>> {
   const customerIds = q ? await fewCustomersNamed(scope.db, q) : undefined;
   return pageOfPayments(scope.db, {
     ...query,
+    ...(status === 'refund_due' ? { refundDue: true } : { status }),
     ...(customerIds ? { customerIds, reference: q?.toUpperCase() } : { q }),
     ...ownOnly(scope),
   });
@@ -72,21 +78,34 @@ export async function listPayments(
 
 const findPayment = prepared<{ id: string; collectedBy?: string }>()((db, { id, collectedBy }) =>
   db
-    .select({ ...listColumns, invoiceNumber: invoices.number, orderNumber: orders.number })
+    .select({
+      ...listColumns,
+      invoiceNumber: invoices.number,
+      orderNumber: orders.number,
+      // Drizzle reads a left-joined group as null when its first column is.
+      link: {
+        expiresAt: cardLinks.expiresAt,
+        url: cardLinks.url,
+        sentTo: cardLinks.sentTo,
+        reportedAmount: cardLinks.reportedAmount,
+      },
+    })
     .from(payments)
     .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
+    .leftJoin(cardLinks, eq(cardLinks.paymentId, payments.id))
     .leftJoin(orders, eq(orders.id, payments.orderId))
     .where(and(eq(payments.id, id), collectedBy && eq(payments.collectedBy, collectedBy))),
 );
 
 const usesOf = prepared<{ id: string }>()((db, { id }) => {
+  const { invoiceId, refundId } = allocations;
   const amount = sql<number>`sum(${allocations.amount})`;
   return db
-    .select({ invoiceId: allocations.invoiceId, invoiceNumber: invoices.number, amount })
+    .select({ invoiceId, refundId, invoiceNumber: invoices.number, amount })
     .from(allocations)
-    .leftJoin(invoices, eq(invoices.id, allocations.invoiceId))
+    .leftJoin(invoices, eq(invoices.id, invoiceId))
     .where(eq(allocations.paymentId, id))
-    .groupBy(allocations.invoiceId, invoices.number)
+    .groupBy(invoiceId, refundId, invoices.number)
     .having(sql`${amount} > 0`)
     .orderBy(sql`min(${allocations.seq})`);
 });

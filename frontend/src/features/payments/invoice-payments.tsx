@@ -8,10 +8,11 @@ import { Button } from '@/src/components/button';
 import { Section } from '@/src/components/card';
 import { ListRow } from '@/src/components/list-row';
 import { useFormat } from '@/src/i18n/use-format';
-import { usePaymentRow } from './payment-row';
+import { useMethodName, usePaymentRow } from './payment-row';
 
 export function InvoicePayments({ invoiceId }: { invoiceId: string }): ReactElement | null {
-  const { t } = useTranslation(['payments', 'common']);
+  const { t } = useTranslation('payments');
+  const methodName = useMethodName();
   const format = useFormat();
   const rowOf = usePaymentRow();
   const list = useList(paymentApi.listPayments, { invoiceId });
@@ -22,7 +23,7 @@ export function InvoicePayments({ invoiceId }: { invoiceId: string }): ReactElem
         <ListRow
           key={payment.id}
           {...rowOf(payment)}
-          title={t(`common:method.${payment.method}`)}
+          title={methodName(payment)}
           subtitle={format.moment(payment.at)}
           onPress={() => router.push(`/payment/${payment.id}`)}
         />

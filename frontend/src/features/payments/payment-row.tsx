@@ -21,11 +21,12 @@ const TONES: Record<PaymentStatus, Tone> = { pending: 'warning', captured: 'acce
 
 export function PaymentBadges({ payment }: { payment: Payment }): ReactElement {
   const { t } = useTranslation('payments');
-  const { status, unallocated, held, refundDue } = payment;
+  const { status, failure, handedIn, unallocated, held, refundDue } = payment;
   const unused = held ? 'badge.held' : refundDue ? 'badge.refundDue' : 'badge.advance';
   return (
     <>
-      <Badge label={t(`status.${status}`)} tone={TONES[status]} />
+      <Badge label={t(failure ? `failure.${failure}` : `status.${status}`)} tone={TONES[status]} />
+      {handedIn && status === 'pending' && <Badge label={t('badge.handedIn')} tone="violet" />}
       {unallocated > 0 && (
         <Badge
           label={t(unused, { amount: formatRupees(unallocated) })}
@@ -36,14 +37,20 @@ export function PaymentBadges({ payment }: { payment: Payment }): ReactElement {
   );
 }
 
+export function useMethodName(): (payment: { method: PaymentMethod; cheque?: boolean }) => string {
+  const { t } = useTranslation(['payments', 'common']);
+  return ({ method, cheque }) => t(cheque ? 'cheque' : `common:method.${method}`);
+}
+
 export function usePaymentRow(): (payment: ListedPayment) => ListRowProps {
-  const { t } = useTranslation();
+  const { t } = useTranslation('payments');
+  const methodName = useMethodName();
   const format = useFormat();
   return (payment) => ({
     icon: METHOD_ICONS[payment.method],
     tone: TONES[payment.status],
-    title: payment.customerName,
-    subtitle: `${t(`method.${payment.method}`)} · ${format.moment(payment.at)}`,
+    title: payment.customerName ?? t('unknownPayer'),
+    subtitle: `${methodName(payment)} · ${format.moment(payment.at)}`,
     amount: formatRupees(payment.amount),
     amountInk: payment.status === 'failed' ? 'faint' : TONES[payment.status],
     badges: <PaymentBadges payment={payment} />,

@@ -45,7 +45,7 @@ function RelatedRecords({ payment }: { payment: PaymentDetail }): ReactElement {
     <Column gap="sm">
       <ListRow
         avatar
-        title={payment.customerName}
+        title={payment.customerName ?? t('unknownPayer')}
         subtitle={t('common:customer')}
         onPress={customerId ? () => router.push(`/customer/${customerId}`) : undefined}
       />

@@ -14,11 +14,11 @@ export function PaymentUses({ payment }: { payment: PaymentDetail }): ReactEleme
   const unused = payment.held ? 'held' : payment.refundDue ? 'refundDue' : 'advance';
   return (
     <Section title={t('uses')}>
-      {payment.allocations.map(({ invoiceId, invoiceNumber, amount }) => (
+      {payment.allocations.map(({ invoiceId, invoiceNumber, refundId, amount }) => (
         <ListRow
-          key={invoiceId ?? 'opening'}
-          icon={invoiceId ? 'receipt' : 'book'}
-          title={invoiceNumber ?? t('openingDues')}
+          key={invoiceId ?? refundId ?? 'opening'}
+          icon={invoiceId ? 'receipt' : refundId ? 'return-up-back' : 'book'}
+          title={invoiceNumber ?? t(refundId ? 'refunded' : 'openingDues')}
           amount={formatRupees(amount)}
           onPress={invoiceId && opensInvoices ? () => router.push(`/invoice/${invoiceId}`) : undefined}
         />
