@@ -478,6 +478,25 @@ CREATE TABLE "replays" (
 );
 --> statement-breakpoint
 ALTER TABLE "replays" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "return_requests" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "return_requests_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"reason" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"reject_reason" text,
+	"credit_note_id" uuid,
+	"replacement_order_id" uuid,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "return_requests_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "return_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "routes" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -490,6 +509,23 @@ CREATE TABLE "routes" (
 );
 --> statement-breakpoint
 ALTER TABLE "routes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "shipments" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "shipments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"carrier" text,
+	"tracking_no" text,
+	"tracking_url" text,
+	"packed_at" timestamp (3) with time zone NOT NULL,
+	"shipped_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"withdrawn_at" timestamp (3) with time zone,
+	"came_back_reason" text,
+	CONSTRAINT "shipments_pk" PRIMARY KEY("business_id","order_id","seq")
+);
+--> statement-breakpoint
+ALTER TABLE "shipments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "stock_movements" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stock_movements_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -505,6 +541,59 @@ CREATE TABLE "stock_movements" (
 );
 --> statement-breakpoint
 ALTER TABLE "stock_movements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "store_addresses" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"slug" text NOT NULL,
+	CONSTRAINT "store_addresses_pk" PRIMARY KEY("business_id","slug")
+);
+--> statement-breakpoint
+ALTER TABLE "store_addresses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "store_orders" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"cart_hash" text NOT NULL,
+	"network_hash" text NOT NULL,
+	"phone" text NOT NULL,
+	"email" text,
+	"language" text NOT NULL,
+	"pay_by" text NOT NULL,
+	"pay_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "store_orders_pk" PRIMARY KEY("business_id","order_id")
+);
+--> statement-breakpoint
+ALTER TABLE "store_orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "store_pictures" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"product_id" uuid,
+	"position" integer DEFAULT 0 NOT NULL,
+	"large" "bytea" NOT NULL,
+	"small" "bytea" NOT NULL,
+	CONSTRAINT "store_pictures_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "store_pictures" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "store_settings" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"slug" text NOT NULL,
+	"open" boolean DEFAULT true NOT NULL,
+	"store_name" text NOT NULL,
+	"tagline" text,
+	"banner_colour" text DEFAULT '#0F6E56' NOT NULL,
+	"logo_id" uuid,
+	"shipping_charge" bigint DEFAULT 0 NOT NULL,
+	"free_shipping_above" bigint,
+	"cash_on_delivery" boolean DEFAULT true NOT NULL,
+	"max_qty_per_item" integer DEFAULT 10 NOT NULL,
+	"return_window_days" integer DEFAULT 7 NOT NULL,
+	"return_policy" text,
+	"contact_phone" text,
+	"contact_email" text,
+	CONSTRAINT "store_settings_pk" PRIMARY KEY("business_id")
+);
+--> statement-breakpoint
+ALTER TABLE "store_settings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "accounts"."sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "accounts"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_links" ADD CONSTRAINT "card_links_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -528,7 +617,13 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("bus
 ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_container_id_fk" FOREIGN KEY ("business_id","container_id") REFERENCES "public"."containers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_requests" ADD CONSTRAINT "return_requests_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_requests" ADD CONSTRAINT "return_requests_replacement_order_id_fk" FOREIGN KEY ("business_id","replacement_order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_requests" ADD CONSTRAINT "return_requests_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipments" ADD CONSTRAINT "shipments_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_orders" ADD CONSTRAINT "store_orders_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_pictures" ADD CONSTRAINT "store_pictures_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "accounts"."sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_action" ON "audit_entries" USING btree ("business_id","action","seq");--> statement-breakpoint
@@ -595,7 +690,21 @@ CREATE INDEX "products_by_name" ON "products" USING btree ("business_id","search
 CREATE INDEX "products_low" ON "products" USING btree ("business_id","search_text","id") WHERE low_on_stock;--> statement-breakpoint
 CREATE INDEX "products_listed" ON "products" USING btree ("business_id","search_text","id") WHERE listed_in_store and not archived;--> statement-breakpoint
 CREATE INDEX "products_listed_by_category" ON "products" USING btree ("business_id","category","search_text","id") WHERE listed_in_store and not archived;--> statement-breakpoint
+CREATE INDEX "return_requests_newest" ON "return_requests" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "return_requests_by_status" ON "return_requests" USING btree ("business_id","status","seq");--> statement-breakpoint
+CREATE INDEX "return_requests_by_order" ON "return_requests" USING btree ("business_id","order_id");--> statement-breakpoint
+CREATE INDEX "return_requests_by_replacement" ON "return_requests" USING btree ("business_id","replacement_order_id") WHERE replacement_order_id is not null;--> statement-breakpoint
 CREATE INDEX "routes_by_day" ON "routes" USING btree ("business_id","date","assigned_to");--> statement-breakpoint
+CREATE UNIQUE INDEX "shipments_live" ON "shipments" USING btree ("business_id","order_id") WHERE withdrawn_at is null;--> statement-breakpoint
+CREATE INDEX "shipments_by_tracking_no" ON "shipments" USING btree ("business_id","tracking_no");--> statement-breakpoint
+CREATE INDEX "shipments_newest" ON "shipments" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "shipments_by_status" ON "shipments" USING btree ("business_id","status","seq") WHERE withdrawn_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "store_addresses_by_slug" ON "store_addresses" USING btree ("slug");--> statement-breakpoint
+CREATE UNIQUE INDEX "store_orders_by_cart" ON "store_orders" USING btree ("business_id","cart_hash");--> statement-breakpoint
+CREATE INDEX "store_orders_by_network" ON "store_orders" USING btree ("business_id","network_hash","created_at");--> statement-breakpoint
+CREATE INDEX "store_orders_by_phone" ON "store_orders" USING btree ("business_id","phone","created_at");--> statement-breakpoint
+CREATE INDEX "store_orders_awaiting_payment" ON "store_orders" USING btree ("pay_until") WHERE pay_until is not null;--> statement-breakpoint
+CREATE INDEX "store_pictures_by_product" ON "store_pictures" USING btree ("business_id","product_id","position");--> statement-breakpoint
 CREATE POLICY "own_business" ON "installed_apps" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "audit_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "businesses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
@@ -621,5 +730,11 @@ CREATE POLICY "own_business" ON "payments" AS PERMISSIVE FOR ALL TO "pedhi_busin
 CREATE POLICY "own_business" ON "refunds" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "products" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "replays" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "return_requests" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "routes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
-CREATE POLICY "own_business" ON "stock_movements" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));
+CREATE POLICY "own_business" ON "shipments" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "stock_movements" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "store_addresses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "store_orders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "store_pictures" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "store_settings" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));

@@ -1,0 +1,27 @@
+// Until when goods can be sent back, and how many of them.
+import { addDays, type Day, dayOf, type Moment } from './calendar.ts';
+import { addQuantities } from './quantity.ts';
+
+export const RETURN_TYPES = ['return', 'exchange'] as const;
+export type RequestType = (typeof RETURN_TYPES)[number];
+
+export const RETURN_STATUSES = ['requested', 'approved', 'rejected', 'completed'] as const;
+export type ReturnStatus = (typeof RETURN_STATUSES)[number];
+
+export const DEFAULT_RETURN_WINDOW_DAYS = 7;
+
+/** Requests are taken through the end of this day. A window of 0 days means that the store takes none. */
+export function lastReturnDay(deliveredAt: Moment, windowDays: number): Day | null {
+  return windowDays > 0 ? addDays(dayOf(deliveredAt), windowDays) : null;
+}
+
+/** What was delivered of an order's line, less what live requests already cover. */
+export function returnableQty(
+  line: { position: number; qty: number; refusedQty: number },
+  requests: readonly { status: ReturnStatus; lines: readonly { position: number; qty: number }[] }[],
+): number {
+  const covered = requests
+    .filter(({ status }) => status !== 'rejected')
+    .flatMap(({ lines }) => lines.filter(({ position }) => position === line.position));
+  return Math.max(addQuantities(line.qty, -line.refusedQty, ...covered.map(({ qty }) => -qty)), 0);
+}
