@@ -497,6 +497,30 @@ CREATE TABLE "return_requests" (
 );
 --> statement-breakpoint
 ALTER TABLE "return_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "no_order_visits" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "no_order_visits_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "no_order_visits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "route_repeats" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"customer_ids" uuid[] NOT NULL,
+	"assigned_to" uuid,
+	"weekdays" integer[] NOT NULL,
+	"planned_through" date NOT NULL,
+	"except_days" text[] NOT NULL,
+	CONSTRAINT "route_repeats_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "route_repeats" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "routes" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -505,6 +529,7 @@ CREATE TABLE "routes" (
 	"customer_ids" uuid[] NOT NULL,
 	"assigned_to" uuid,
 	"date" date NOT NULL,
+	"repeat_id" uuid,
 	CONSTRAINT "routes_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -594,6 +619,30 @@ CREATE TABLE "store_settings" (
 );
 --> statement-breakpoint
 ALTER TABLE "store_settings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "duties" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "duties_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"location_on" boolean NOT NULL,
+	CONSTRAINT "duties_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "duties" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "location_pings" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"accuracy_m" double precision NOT NULL,
+	CONSTRAINT "location_pings_pk" PRIMARY KEY("business_id","user_id","at")
+);
+--> statement-breakpoint
+ALTER TABLE "location_pings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "accounts"."sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "accounts"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_links" ADD CONSTRAINT "card_links_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -620,6 +669,8 @@ ALTER TABLE "products" ADD CONSTRAINT "products_container_id_fk" FOREIGN KEY ("b
 ALTER TABLE "return_requests" ADD CONSTRAINT "return_requests_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "return_requests" ADD CONSTRAINT "return_requests_replacement_order_id_fk" FOREIGN KEY ("business_id","replacement_order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "return_requests" ADD CONSTRAINT "return_requests_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "no_order_visits" ADD CONSTRAINT "no_order_visits_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_repeat_id_fk" FOREIGN KEY ("business_id","repeat_id") REFERENCES "public"."route_repeats"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shipments" ADD CONSTRAINT "shipments_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_orders" ADD CONSTRAINT "store_orders_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -694,7 +745,10 @@ CREATE INDEX "return_requests_newest" ON "return_requests" USING btree ("busines
 CREATE INDEX "return_requests_by_status" ON "return_requests" USING btree ("business_id","status","seq");--> statement-breakpoint
 CREATE INDEX "return_requests_by_order" ON "return_requests" USING btree ("business_id","order_id");--> statement-breakpoint
 CREATE INDEX "return_requests_by_replacement" ON "return_requests" USING btree ("business_id","replacement_order_id") WHERE replacement_order_id is not null;--> statement-breakpoint
-CREATE INDEX "routes_by_day" ON "routes" USING btree ("business_id","date","assigned_to");--> statement-breakpoint
+CREATE INDEX "no_order_visits_by_person" ON "no_order_visits" USING btree ("business_id","user_id","at");--> statement-breakpoint
+CREATE INDEX "routes_by_day" ON "routes" USING btree ("business_id","date","seq");--> statement-breakpoint
+CREATE INDEX "routes_by_person" ON "routes" USING btree ("business_id","assigned_to","date","seq");--> statement-breakpoint
+CREATE INDEX "routes_by_repeat" ON "routes" USING btree ("business_id","repeat_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "shipments_live" ON "shipments" USING btree ("business_id","order_id") WHERE withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "shipments_by_tracking_no" ON "shipments" USING btree ("business_id","tracking_no");--> statement-breakpoint
 CREATE INDEX "shipments_newest" ON "shipments" USING btree ("business_id","seq");--> statement-breakpoint
@@ -705,6 +759,8 @@ CREATE INDEX "store_orders_by_network" ON "store_orders" USING btree ("business_
 CREATE INDEX "store_orders_by_phone" ON "store_orders" USING btree ("business_id","phone","created_at");--> statement-breakpoint
 CREATE INDEX "store_orders_awaiting_payment" ON "store_orders" USING btree ("pay_until") WHERE pay_until is not null;--> statement-breakpoint
 CREATE INDEX "store_pictures_by_product" ON "store_pictures" USING btree ("business_id","product_id","position");--> statement-breakpoint
+CREATE INDEX "duties_by_person" ON "duties" USING btree ("business_id","user_id","day");--> statement-breakpoint
+CREATE INDEX "location_pings_by_age" ON "location_pings" USING btree ("at");--> statement-breakpoint
 CREATE POLICY "own_business" ON "installed_apps" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "audit_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "businesses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
@@ -731,10 +787,14 @@ CREATE POLICY "own_business" ON "refunds" AS PERMISSIVE FOR ALL TO "pedhi_busine
 CREATE POLICY "own_business" ON "products" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "replays" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "return_requests" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "no_order_visits" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "route_repeats" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "routes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "shipments" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_movements" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "store_addresses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "store_orders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "store_pictures" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
-CREATE POLICY "own_business" ON "store_settings" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));
+CREATE POLICY "own_business" ON "store_settings" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "duties" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "location_pings" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));

@@ -15,6 +15,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Device } from './device/device';
 import { Providers } from './providers';
 import { createRuntime, type Runtime } from './runtime';
+import { listenForFixes } from './sync/pings';
 import { FONTS } from './theme/fonts';
 
 const routes = require.context('../app', true, /\.tsx$/);
@@ -47,6 +48,7 @@ export function start(device: Device): void {
   void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(device);
   watchConnection(runtime);
+  listenForFixes(runtime);
   registerRootComponent(() => (
     <GestureHandlerRootView>
       <device.keyboard.Provider>

@@ -1,4 +1,111 @@
-// The endpoints of routes.
+// The endpoints of the Routes screens, and the visit that brought no order.
+import { DONE, day } from '@pedhi/core/api/fields';
+import { refuse } from '@pedhi/core/api/refusals';
+import { routeApi, type RouteDetail, type RoutePlan } from '@pedhi/core/api/routes';
+import type { Day } from '@pedhi/core/rules/calendar';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { pagedList } from '../../db/paging.ts';
+import { found, prepared } from '../../db/prepared.ts';
+import { noOrderVisits, routeRepeats, routes } from '../../db/schema/routes.ts';
+import type { MemberScope } from '../../db/scope.ts';
 import { implement } from '../../http/route.ts';
+import { reachOf, requireCustomer } from '../customers/customers.ts';
+import { memberName, requireAssignee } from '../members/members.ts';
+import { noLaterThanNow } from '../payments/payments.ts';
+import { repeatFrom, setDaysApart, stopRepeating } from './repeats.ts';
+import { stopsAt } from './stops.ts';
+import { visitsOf } from './visits.ts';
 
-export const routeHandlers = implement({}, {});
+const routeColumns = {
+  ...getTableColumns(routes),
+  assigneeName: memberName(routes.assignedTo),
+  weekdays: sql<number[]>`coalesce(${routeRepeats.weekdays}, '{}')`,
+};
+
+const pageOfRoutes = pagedList<{ date?: Day; assignedTo?: string }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...routeColumns, ...sortColumns })
+      .from(routes)
+      .leftJoin(routeRepeats, eq(routeRepeats.id, routes.repeatId))
+      .$dynamic(),
+  where: ({ date, assignedTo }) =>
+    and(date && eq(routes.date, date), assignedTo && eq(routes.assignedTo, assignedTo)),
+  search: sql`lower(concat_ws('  ', ${routes.name}, ${memberName(routes.assignedTo)}))`,
+  sort: { direction: 'asc', keys: [routes.date, routes.seq], cursor: z.tuple([day, z.int()]) },
+});
+
+const findRoute = prepared<{ id: string; assignedTo?: string }>()((db, { id, assignedTo }) =>
+  db
+    .select(routeColumns)
+    .from(routes)
+    .leftJoin(routeRepeats, eq(routeRepeats.id, routes.repeatId))
+    .where(and(eq(routes.id, id), assignedTo && eq(routes.assignedTo, assignedTo))),
+);
+
+async function readRoute(scope: MemberScope, id: string): Promise<RouteDetail> {
+  const route = found(await findRoute(scope.db, { id, assignedTo: reachOf(scope).salespersonId }));
+  const stops = await stopsAt(scope, route.customerIds);
+  const visits = route.assignedTo ? await visitsOf(scope, route.assignedTo, route.date) : [];
+  return {
+    ...route,
+    stops: route.customerIds.flatMap((customerId) => stops.get(customerId) ?? []),
+    visits: visits.filter(({ customerId }) => stops.has(customerId)),
+  };
+}
+
+async function checkPlan(scope: MemberScope, { assignedTo, customerIds }: Partial<RoutePlan>): Promise<void> {
+  if (assignedTo) await requireAssignee(scope, assignedTo, 'duty.work');
+  // An array cannot have a foreign key.
+  if (customerIds && (await stopsAt(scope, customerIds)).size < customerIds.length) throw refuse.not_found();
+}
+
+export const routeHandlers = implement(routeApi, {
+  listRoutes: (scope, query) =>
+    pageOfRoutes(scope.db, { ...query, assignedTo: reachOf(scope).salespersonId }),
+
+  getRoute: (scope, { id }) => readRoute(scope, id),
+
+  async createRoute(scope, { weekdays = [], ...plan }) {
+    await checkPlan(scope, plan);
+    const route = found(await scope.db.insert(routes).values(plan).returning());
+    await repeatFrom(scope, route, weekdays);
+    return readRoute(scope, route.id);
+  },
+
+  async updateRoute(scope, { id, weekdays, ...changes }) {
+    const before = found(await findRoute(scope.db, { id }));
+    await checkPlan(scope, changes);
+    const date = changes.date ?? before.date;
+    // The pattern must not fill the day that a route was moved from.
+    const staysInPattern = weekdays !== undefined && date === before.date;
+    await setDaysApart(scope, before.repeatId, staysInPattern ? [] : [before.date, date]);
+    const route = found(
+      await scope.db
+        .update(routes)
+        .set({ ...changes, date })
+        .where(eq(routes.id, id))
+        .returning(),
+    );
+    if (weekdays) await repeatFrom(scope, route, weekdays);
+    return readRoute(scope, id);
+  },
+
+  async deleteRoute(scope, { id, later }) {
+    const route = found(await findRoute(scope.db, { id }));
+    await (later ? stopRepeating(scope, route) : setDaysApart(scope, route.repeatId, [route.date]));
+    await scope.db.delete(routes).where(eq(routes.id, id));
+    return DONE;
+  },
+
+  async recordNoOrder(scope, { at, ...fields }) {
+    await requireCustomer(scope, fields.customerId);
+    const visit = { ...fields, userId: scope.actor.userId, at: noLaterThanNow(scope, at) };
+    return {
+      ...found(await scope.db.insert(noOrderVisits).values(visit).returning()),
+      kind: 'no_order' as const,
+      amount: 0,
+    };
+  },
+});

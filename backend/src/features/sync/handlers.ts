@@ -1,4 +1,85 @@
-// The endpoints of sync.
+// The endpoints that keep a field phone's copy fresh.
+import { createHash } from 'node:crypto';
+import { mayCall } from '@pedhi/core/api/endpoint';
+import { type ListChange, syncApi } from '@pedhi/core/api/sync';
+import { addDays } from '@pedhi/core/rules/calendar';
+import { may } from '@pedhi/core/rules/roles';
+import { outletsOn } from '@pedhi/core/rules/visits';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { products } from '../../db/schema/products.ts';
 import { implement } from '../../http/route.ts';
+import { ownDeliveries } from '../deliveries/reads.ts';
+import { routesOf } from '../routes/routes.ts';
+import { visitsOf } from '../routes/visits.ts';
+import { dutiesOf } from '../tracking/duties.ts';
+import { changedOutlets, readOutlets } from './outlets.ts';
+import { changedBetween, readCursor, readPresent, writeCursor } from './snapshots.ts';
 
-export const syncHandlers = implement({}, {});
+const PRODUCTS_PER_PAGE = 1000;
+const REACH_DAYS = 7;
+
+const { description, searchText, skuKey, changedIn, ...productColumns } = getTableColumns(products);
+
+/** For short lists whose records are made from many tables, so that no one stamp says when they changed. */
+function changeTo<Item>(records: Item[], held: string[]): ListChange<Item> {
+  const onPhone = new Set(held);
+  const list = records.map((record) => {
+    const digest = createHash('sha256').update(JSON.stringify(record)).digest('base64url').slice(0, 8);
+    return onPhone.has(digest) ? { digest } : { digest, record };
+  });
+  return list.map(({ digest }) => digest).join() === held.join() ? null : list;
+}
+
+export const syncHandlers = implement(syncApi, {
+  async syncWork(scope, held) {
+    const {
+      actor: { userId, role },
+      business: { apps },
+      today,
+    } = scope;
+    const present = await readPresent(scope.db);
+    const since = readCursor(held.cursor, present)?.since;
+    const sells = mayCall({ role, apps }, syncApi.syncOutlets);
+    const routes = sells
+      ? await routesOf(scope, userId, addDays(today, -REACH_DAYS), addDays(today, REACH_DAYS))
+      : [];
+    return {
+      cursor: writeCursor({ history: present.history, since: present.snapshot }),
+      routes: changeTo(routes, held.routes),
+      visits: changeTo(sells ? await visitsOf(scope, userId, today) : [], held.visits),
+      deliveries: changeTo(may(role, 'deliveries.work') ? await ownDeliveries(scope) : [], held.deliveries),
+      duty: (sells && (await dutiesOf(scope, [userId], today)).at(-1)) || null,
+      changedOutletIds: since
+        ? await changedOutlets(scope, outletsOn(routes), since, present.snapshot)
+        : null,
+    };
+  },
+
+  syncOutlets: async (scope, { customerIds }) => ({ items: await readOutlets(scope, customerIds) }),
+
+  async syncProducts({ db }, { cursor }) {
+    const present = await readPresent(db);
+    const { history } = present;
+    const at = readCursor(cursor, present);
+    const since = at?.since ?? null;
+    const upTo = at?.pass?.upTo ?? present.snapshot;
+    const rows = await db
+      .select(productColumns)
+      .from(products)
+      .where(
+        and(
+          since ? changedBetween(products.changedIn, since, upTo) : eq(products.archived, false),
+          at?.pass && gt(products.id, at.pass.afterId),
+        ),
+      )
+      .orderBy(products.id)
+      .limit(PRODUCTS_PER_PAGE + 1);
+    const afterId = rows.length > PRODUCTS_PER_PAGE ? rows[PRODUCTS_PER_PAGE - 1]?.id : undefined;
+    return {
+      items: rows.slice(0, PRODUCTS_PER_PAGE),
+      cursor: writeCursor(afterId ? { history, since, pass: { upTo, afterId } } : { history, since: upTo }),
+      more: afterId !== undefined,
+      afresh: at === null,
+    };
+  },
+});

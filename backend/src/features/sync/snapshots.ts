@@ -1,0 +1,60 @@
+// A cursor is a PostgreSQL snapshot: which transactions had finished when the phone last asked. A time or a
+// counter would miss a write that began before that moment and committed after it.
+import { id } from '@pedhi/core/api/fields';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Db } from '../../db/connection.ts';
+import { found } from '../../db/prepared.ts';
+
+/** Every transaction below `next` had finished, but for those `running`. */
+const snapshot = z.object({ next: z.int(), running: z.array(z.int()) });
+export type Snapshot = z.infer<typeof snapshot>;
+
+const position = z.object({
+  history: z.string(),
+  /** Null while the phone is fetching everything. */
+  since: snapshot.nullable(),
+  /** Set between the pages of one pass. */
+  pass: z.object({ upTo: snapshot, afterId: id }).optional(),
+});
+type Position = z.infer<typeof position>;
+
+interface Present {
+  /** Differs once the data has been restored, here or elsewhere, after which old transaction ids mean nothing. */
+  history: string;
+  snapshot: Snapshot;
+}
+
+/** Take it before reading any rows: whatever commits in between is then sent twice instead of never. */
+export async function readPresent(db: Db): Promise<Present> {
+  const { rows } = await db.execute<{ history: string; snapshot: string }>(sql`
+    select pg_current_snapshot()::text as snapshot,
+      left(md5(concat_ws('/', system_identifier, timeline_id, 'products'::regclass::oid)), 16) as history
+    from pg_control_system(), pg_control_checkpoint()`);
+  const present = found(rows);
+  const [, next, running] = present.snapshot.split(':');
+  return {
+    history: present.history,
+    snapshot: { next: Number(next), running: running ? running.split(',').map(Number) : [] },
+  };
+}
+
+export function writeCursor(at: Position): string {
+  return Buffer.from(JSON.stringify(at)).toString('base64url');
+}
+
+/** Null, which means "start over", for a cursor that is missing, unreadable or from another history. */
+export function readCursor(cursor: string | null | undefined, present: Present): Position | null {
+  try {
+    const at = position.parse(JSON.parse(Buffer.from(cursor ?? '', 'base64url').toString()));
+    const reached = (at.pass?.upTo ?? at.since)?.next ?? 0;
+    return at.history === present.history && reached <= present.snapshot.next ? at : null;
+  } catch {
+    return null;
+  }
+}
+
+/** The upper bound leaves out stamps that came in a dump from a cluster with higher ids. They would always look new. */
+export function changedBetween(stamp: SQLWrapper, since: Snapshot, upTo: Snapshot): SQL {
+  return sql`((${stamp} >= ${since.next} and ${stamp} < ${upTo.next}) or ${stamp} = any(${sql.param(since.running)}::bigint[]))`;
+}

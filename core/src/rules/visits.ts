@@ -1,0 +1,26 @@
+// What a day in the field adds up to.
+import { sumBy } from './exact.ts';
+
+export const VISIT_KINDS = ['order', 'payment', 'no_order'] as const;
+export type VisitKind = (typeof VISIT_KINDS)[number];
+
+/** In visiting order, each once. */
+export function outletsOn(routes: readonly { customerIds: string[] }[]): string[] {
+  return [...new Set(routes.flatMap(({ customerIds }) => customerIds))];
+}
+
+export function totalOf(
+  visits: readonly { kind: VisitKind; amount: number }[],
+  kind: VisitKind,
+): { count: number; amount: number } {
+  const ofKind = visits.filter((visit) => visit.kind === kind);
+  return { count: ofKind.length, amount: sumBy(ofKind, ({ amount }) => amount) };
+}
+
+export function byOutlet<Visit extends { customerId: string }>(
+  visits: readonly Visit[],
+): Map<string, Visit[]> {
+  const groups = new Map<string, Visit[]>();
+  for (const visit of visits) groups.set(visit.customerId, [...(groups.get(visit.customerId) ?? []), visit]);
+  return groups;
+}

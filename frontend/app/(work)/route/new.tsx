@@ -1,0 +1,4 @@
+import { NewRouteScreen } from '@/src/features/routes/route-form-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(NewRouteScreen);

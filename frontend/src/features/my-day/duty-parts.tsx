@@ -1,0 +1,195 @@
+// Going on and off duty, with or without a connection or a location.
+import { trackingApi } from '@pedhi/core/api/tracking';
+import { formatTime } from '@pedhi/core/rules/calendar';
+import { sumBy } from '@pedhi/core/rules/exact';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { PINGS_KEPT_DAYS } from '@pedhi/core/rules/tracking';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '@/src/components/button';
+import { ConfirmDialog } from '@/src/components/confirm-dialog';
+import { Dialog } from '@/src/components/dialog';
+import { IconDisc } from '@/src/components/icon';
+import { Column, Row } from '@/src/components/layout';
+import { Notice } from '@/src/components/notice';
+import { Text } from '@/src/components/text';
+import { useDevice } from '@/src/device/device';
+import { latestDuty, type OwnDuty } from '@/src/sync/duty';
+import { isUnsent } from '@/src/sync/entries';
+import { holdsMoney } from '@/src/sync/hand-in';
+import { useSync } from '@/src/sync/sync-provider';
+import { useCopiedWork } from '@/src/sync/use-copy';
+import { useEntries, useQueuedWrite } from '@/src/sync/use-queue';
+import { useToday } from './use-my-day';
+
+const PROMISES = [
+  ['navigate', 'why.what'],
+  ['stop-circle', 'why.when'],
+  ['trash', 'why.kept'],
+] as const;
+
+export function useDuty(): OwnDuty | null {
+  return latestDuty(useCopiedWork('duty').data, useEntries(), useToday());
+}
+
+/** Comes before the system's own prompt, which is where the person says yes or no. */
+function WhyLocation({
+  onAnswered,
+  onClose,
+}: {
+  onAnswered: () => Promise<void> | void;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['myDay', 'tracking']);
+  const { location } = useDevice();
+
+  async function ask(): Promise<void> {
+    await location.ask();
+    await onAnswered();
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={t('why.title')}
+      onClose={onClose}
+      footer={<Button label={t('tracking:continue')} onPress={ask} />}
+    >
+      {PROMISES.map(([icon, words]) => (
+        <Row key={words} gap="md">
+          <IconDisc name={icon} />
+          <Text>{t(words, { days: PINGS_KEPT_DAYS })}</Text>
+        </Row>
+      ))}
+      <Text ink="secondary">{t('why.choice')}</Text>
+    </Dialog>
+  );
+}
+
+export function StartDutyButton(): ReactElement {
+  const { t } = useTranslation('myDay');
+  const { location } = useDevice();
+  const queue = useQueuedWrite();
+  const [explaining, setExplaining] = useState(false);
+
+  async function start(): Promise<void> {
+    const id = randomUUID();
+    const locationOn = (await location.access()) === 'granted';
+    await queue(
+      trackingApi.startDuty,
+      { id, locationOn, at: new Date().toISOString() },
+      { title: t('startDuty'), creates: id },
+    );
+  }
+
+  return (
+    <>
+      <Button
+        icon="play"
+        label={t('startDuty')}
+        onPress={async () => ((await location.access()) === 'askable' ? setExplaining(true) : start())}
+      />
+      {explaining && <WhyLocation onAnswered={start} onClose={() => setExplaining(false)} />}
+    </>
+  );
+}
+
+function EndDutyButton({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation(['myDay', 'sync']);
+  const queue = useQueuedWrite();
+  const unsent = useEntries().filter(isUnsent);
+  const money = sumBy(unsent.filter(holdsMoney), ({ amount }) => amount);
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button compact kind="quiet" icon="stop" label={t('endDuty')} onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmDialog
+          title={t('endTitle')}
+          message={t('endMessage')}
+          confirmLabel={t('endDuty')}
+          onConfirm={() =>
+            queue(
+              trackingApi.endDuty,
+              { id, at: new Date().toISOString() },
+              { title: t('endDuty'), dependsOn: [id] },
+            )
+          }
+          onClose={() => setAsking(false)}
+        >
+          {unsent.length > 0 && (
+            <Notice
+              tone="warning"
+              title={t('sync:waitingCount', { count: unsent.length })}
+              message={money > 0 ? t('unsentMoney', { amount: formatRupees(money) }) : t('unsentWork')}
+            />
+          )}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}
+
+function LocationOff(): ReactElement {
+  const { t } = useTranslation('myDay');
+  const { location } = useDevice();
+  const { run } = useSync();
+  const [explaining, setExplaining] = useState(false);
+
+  async function turnOn(): Promise<void> {
+    if ((await location.access()) === 'askable') return setExplaining(true);
+    await location.openSettings();
+    void run();
+  }
+
+  return (
+    <Row gap="md">
+      <IconDisc name="location-outline" tone="warning" />
+      <Column gap="none" grow>
+        <Text type="value" ink="warning">
+          {t('locationOff')}
+        </Text>
+        <Text type="caption" ink="secondary">
+          {t('locationOffHint')}
+        </Text>
+      </Column>
+      <Button compact kind="second" label={t('turnOn')} onPress={turnOn} />
+      {explaining && <WhyLocation onAnswered={() => void run()} onClose={() => setExplaining(false)} />}
+    </Row>
+  );
+}
+
+export function DutyStatus({ duty }: { duty: OwnDuty | null }): ReactElement {
+  const { t } = useTranslation(['myDay', 'tracking']);
+  const locationOn = useStore(useSync().duty.mirror, (state) => state.locationOn);
+  const open = duty && !duty.endedAt ? duty : null;
+  const caption = open
+    ? t('since', { time: formatTime(open.startedAt) })
+    : duty?.endedAt
+      ? t('endedAt', { time: formatTime(duty.endedAt) })
+      : t('notSharing');
+  return (
+    <>
+      <Row gap="md">
+        <IconDisc name={open ? 'sunny' : 'moon'} tone={open ? 'accent' : 'neutral'} />
+        <Column gap="none" grow>
+          <Text type="heading" ink={open ? 'accent' : 'main'}>
+            {t(open ? 'tracking:onDuty' : 'offDuty')}
+          </Text>
+          <Text type="caption" ink="secondary">
+            {caption}
+          </Text>
+          {open && locationOn && (
+            <Text type="caption" ink="secondary">
+              {t('sharing')}
+            </Text>
+          )}
+        </Column>
+        {open && <EndDutyButton id={open.id} />}
+      </Row>
+      {open && locationOn === false && <LocationOff />}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+// Money that was taken and then refused goes to the accountant as a pending payment.
+import type { InputOf } from '@pedhi/core/api/endpoint';
+import { paymentApi } from '@pedhi/core/api/payments';
+import type { Refused } from '@/src/api/client';
+import { type Entry, isCallTo } from './entries';
+
+type MoneyEntry = Entry & Required<Pick<Entry, 'money' | 'amount'>>;
+
+const LONGEST_NOTE = 500;
+
+export function holdsMoney(entry: Entry): entry is MoneyEntry {
+  return entry.money !== undefined && (entry.amount ?? 0) > 0;
+}
+
+export function isHandIn(entry: Entry): boolean {
+  return isCallTo(paymentApi.handInPayment, entry);
+}
+
+export function asHandIn({ creates, dependsOn, mendHref, shown, ...entry }: MoneyEntry): Entry {
+  const { method, path } = paymentApi.handInPayment;
+  const reference = typeof entry.input.reference === 'string' && entry.input.reference;
+  const input: InputOf<typeof paymentApi.handInPayment> = {
+    ...entry.money,
+    id: entry.id,
+    amount: entry.amount,
+    at: entry.queuedAt,
+    note: [entry.title, entry.subtitle, reference, entry.problem?.message]
+      .filter(Boolean)
+      .join(' · ')
+      .slice(0, LONGEST_NOTE),
+  };
+  return { ...entry, endpoint: { method, path }, input };
+}
+
+/** What a refused hand-in becomes, where that needs no one to decide. */
+export function recoveredHandIn(entry: Entry, { code }: Refused): Entry | null {
+  if (!isHandIn(entry)) return null;
+  // It goes under the refused write's replay key. If that is taken, the write had landed after all.
+  if (code === 'replay_key_reused') return { ...entry, state: 'landed' };
+  // Its outlet never reached the server, so the accountant goes by the name in the note.
+  const { customerId, ...input } = entry.input;
+  return code === 'not_found' && customerId ? { ...entry, input } : null;
+}

@@ -1,0 +1,85 @@
+// Lays what is still in the queue over the phone's outlets: new ones, pins, and money taken.
+import { customerApi, type NewCustomer } from '@pedhi/core/api/customers';
+import type { Outlet } from '@pedhi/core/api/sync';
+import { type Day, dayOf } from '@pedhi/core/rules/calendar';
+import { sumBy } from '@pedhi/core/rules/exact';
+import { type Entry, type EntryState, isCallTo } from './entries';
+import { holdsMoney, isHandIn } from './hand-in';
+import { matcherOf, type Records } from './record-shelf';
+import { outletText, type Work } from './work-copy';
+
+/** `pending` is set on an outlet that so far exists only on this phone. */
+export type PhoneOutlet = Outlet & { pending?: EntryState };
+
+export function queuedOutlet({
+  input,
+  businessId,
+  state,
+}: Pick<Entry, 'input' | 'businessId' | 'state'>): PhoneOutlet {
+  const {
+    id = '',
+    name,
+    stateCode,
+    address = '',
+    gstin = null,
+    phone = null,
+    lat = null,
+    lng = null,
+  } = input as NewCustomer;
+  const account = { balance: 0, unbilled: 0, creditLimit: null, prices: {}, lastOrder: null };
+  return {
+    id,
+    businessId,
+    name,
+    stateCode,
+    address,
+    gstin,
+    phone,
+    lat,
+    lng,
+    ...account,
+    guest: false,
+    archived: false,
+    pending: state,
+  };
+}
+
+export function outletsWithQueue(
+  { outlets, visits }: Pick<Work, 'outlets' | 'visits'>,
+  entries: Entry[],
+  today: Day,
+): Records<PhoneOutlet> {
+  const added = entries
+    .filter((entry) => isCallTo(customerApi.createCustomer, entry))
+    .map(queuedOutlet)
+    .filter(({ id }) => !outlets.get(id));
+  const accepted = entries.filter(({ state }) => state !== 'attention');
+  const pins = accepted.filter((entry) => isCallTo(customerApi.setCustomerPin, entry));
+  // The copy's dues count a payment once its visits list it. Those of earlier days are never listed.
+  const counted = ({ input, state, queuedAt }: Entry): boolean =>
+    visits.some(({ id }) => id === input.id) || (state === 'landed' && dayOf(queuedAt) !== today);
+  // A bank payment may be a cheque, which like a hand-in lowers no dues until it is settled.
+  const taken = accepted
+    .filter(holdsMoney)
+    .filter((entry) => entry.money.method !== 'bank' && !isHandIn(entry) && !counted(entry));
+
+  function current(outlet: PhoneOutlet): PhoneOutlet {
+    const pin = pins.find(({ input }) => input.id === outlet.id)?.input;
+    const paid = sumBy(taken, ({ money, amount }) => (money.customerId === outlet.id ? amount : 0));
+    return pin || paid > 0 ? { ...outlet, ...pin, balance: outlet.balance - paid } : outlet;
+  }
+
+  return {
+    count: outlets.count + added.length,
+    get(id) {
+      const outlet = outlets.get(id) ?? added.find((other) => other.id === id);
+      return outlet && current(outlet);
+    },
+    search(q, limit, where) {
+      const matches = matcherOf(q);
+      const wanted = (outlet: PhoneOutlet): boolean => !outlet.archived && (!where || where(current(outlet)));
+      const fresh = added.filter((outlet) => matches(outletText(outlet)) && wanted(outlet));
+      return [...fresh, ...outlets.search(q, limit, wanted)].slice(0, limit).map(current);
+    },
+  };
+}

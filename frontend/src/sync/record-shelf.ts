@@ -1,0 +1,115 @@
+// Many records kept on disk a row apiece, and in memory in the order and with the text that lists search.
+import type { Storage, StoredRow } from '@/src/device/storage';
+
+interface Indexed<Item> {
+  text: string;
+  record: Item;
+}
+
+export interface Records<Item> {
+  count: number;
+  get: (id: string) => Item | undefined;
+  /** The first `limit` records, in order, that hold every word of `q`. */
+  search: (q: string | undefined, limit: number, where?: (record: Item) => boolean) => Item[];
+}
+
+export interface RecordShelf<Item> {
+  /** Gives the cursor that was last saved. */
+  load(): Promise<string | undefined>;
+  /** Touches only the rows named. The cursor is saved with them or not at all. */
+  apply(changes: { changed?: Item[]; removedIds?: string[]; cursor?: string }): Promise<void>;
+  clear(): Promise<void>;
+  ids(): string[];
+  /** The same object for as long as nothing changes. */
+  records(): Records<Item>;
+}
+
+const CURSOR_KEY = 'cursor';
+
+export function matcherOf(q = ''): (text: string) => boolean {
+  const words = q.toLowerCase().split(/\s+/).filter(Boolean);
+  return (text) => words.every((word) => text.includes(word));
+}
+
+/** Merging, because sorting a whole catalogue again for one changed price would stall a slow phone. */
+function merge<Item>(sorted: Indexed<Item>[], added: Indexed<Item>[]): Indexed<Item>[] {
+  const waiting = added.sort((a, b) => (a.text < b.text ? 1 : a.text > b.text ? -1 : 0));
+  const merged: Indexed<Item>[] = [];
+  let next = waiting.pop();
+  for (const row of sorted) {
+    for (; next && next.text < row.text; next = waiting.pop()) merged.push(next);
+    merged.push(row);
+  }
+  for (; next; next = waiting.pop()) merged.push(next);
+  return merged;
+}
+
+function recordsOf<Item>(rows: Indexed<Item>[], byId: Map<string, Item>): Records<Item> {
+  return {
+    count: rows.length,
+    get: (id) => byId.get(id),
+    search(q, limit, where) {
+      const matches = matcherOf(q);
+      const found: Item[] = [];
+      for (const { text, record } of rows) {
+        if (found.length === limit) break;
+        if (matches(text) && (!where || where(record))) found.push(record);
+      }
+      return found;
+    },
+  };
+}
+
+export function createRecordShelf<Item extends { id: string }>(
+  storage: Storage,
+  shelf: string,
+  textOf: (record: Item) => string,
+): RecordShelf<Item> {
+  let byId = new Map<string, Item>();
+  let rows: Indexed<Item>[] = [];
+  let records = recordsOf(rows, byId);
+
+  function remember(changed: Item[], removedIds: string[]): void {
+    const touched = new Set([...removedIds, ...changed.map(({ id }) => id)]);
+    if (touched.size === 0) return;
+    for (const id of removedIds) byId.delete(id);
+    for (const record of changed) byId.set(record.id, record);
+    rows = merge(
+      rows.filter(({ record }) => !touched.has(record.id)),
+      changed.map((record) => ({ text: textOf(record), record })),
+    );
+    records = recordsOf(rows, byId);
+  }
+
+  return {
+    ids: () => [...byId.keys()],
+    records: () => records,
+
+    async load() {
+      const saved = await storage.list(shelf);
+      remember(
+        saved.filter(({ key }) => key !== CURSOR_KEY).map(({ value }) => JSON.parse(value) as Item),
+        [],
+      );
+      return saved.find(({ key }) => key === CURSOR_KEY)?.value;
+    },
+
+    async apply({ changed = [], removedIds = [], cursor }) {
+      const written: StoredRow[] = changed.map((record) => ({
+        key: record.id,
+        value: JSON.stringify(record),
+      }));
+      if (cursor) written.push({ key: CURSOR_KEY, value: cursor });
+      if (removedIds.length > 0) await storage.remove(shelf, removedIds);
+      if (written.length > 0) await storage.put(shelf, written);
+      remember(changed, removedIds);
+    },
+
+    async clear() {
+      await storage.clear(shelf);
+      byId = new Map();
+      rows = [];
+      records = recordsOf(rows, byId);
+    },
+  };
+}
