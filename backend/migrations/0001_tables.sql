@@ -216,10 +216,25 @@ CREATE TABLE "deliveries" (
 );
 --> statement-breakpoint
 ALTER TABLE "deliveries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "filed_months" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"month" text NOT NULL,
+	"filed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "filed_months_pk" PRIMARY KEY("business_id","month")
+);
+--> statement-breakpoint
+ALTER TABLE "filed_months" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "invoice_settings" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"prefix" text NOT NULL,
 	"due_days" integer NOT NULL,
+	"invoice_on_dispatch" boolean NOT NULL,
+	"upi_id" text,
+	"bank_name" text,
+	"account_name" text,
+	"account_number" text,
+	"ifsc" text,
+	"terms" text,
 	CONSTRAINT "invoice_settings_pk" PRIMARY KEY("business_id")
 );
 --> statement-breakpoint
@@ -773,6 +788,7 @@ CREATE POLICY "own_business" ON "credit_notes" AS PERMISSIVE FOR ALL TO "pedhi_b
 CREATE POLICY "own_business" ON "customer_prices" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "customers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "deliveries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "filed_months" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "invoice_settings" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "billed_items" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "invoice_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint

@@ -1,11 +1,16 @@
-// Cancelling an invoice turns its payments into an advance and lets its orders be invoiced again.
+// Cancelling an invoice voids its card links, turns its payments into an advance and frees its orders.
+import { refuseInvoice } from '@pedhi/core/api/invoices';
 import type { Scope } from '../db/scope.ts';
+import { voidCardLinks } from '../features/card-links/card-links.ts';
 import { lockLiveInvoice, markCancelled } from '../features/invoices/invoices.ts';
 import { setOrderInvoice } from '../features/orders/orders.ts';
 import { releaseAllocations } from '../features/payments/allocations.ts';
 
 export async function cancelInvoice(scope: Scope, id: string, reason: string): Promise<void> {
   const invoice = await lockLiveInvoice(scope, id);
+  if (invoice.creditNotes.length > 0) throw refuseInvoice.invoice_has_credit_note();
+  if (invoice.filed) throw refuseInvoice.month_filed();
+  await voidCardLinks(scope, { invoiceId: id });
   await releaseAllocations(scope, id, 0);
   await markCancelled(scope, invoice, reason);
   await setOrderInvoice(

@@ -1,16 +1,22 @@
 // Issuing an invoice ties its orders to it and spends what the customer has already paid.
+import type { BulkResult } from '@pedhi/core/api/bulk';
+import type { CustomerPeriod, Period } from '@pedhi/core/api/invoice-runs';
 import type { BlankInvoice, InvoiceTerms } from '@pedhi/core/api/invoices';
-import type { Scope } from '../db/scope.ts';
-import { lockCustomer } from '../features/balances/balances.ts';
+import { Refusal } from '@pedhi/core/api/refusals';
+import { type Scope, withSavepoint } from '../db/scope.ts';
+import { lockCustomer, lockCustomers } from '../features/balances/balances.ts';
 import { rememberItems } from '../features/invoices/billed-items.ts';
-import { draftBlank, draftForOrders } from '../features/invoices/drafts.ts';
+import { type Draft, draftBlank, draftForOrders } from '../features/invoices/drafts.ts';
 import { issueDraft } from '../features/invoices/invoices.ts';
+import type { Issued } from '../features/invoices/numbers.ts';
+import { draftForPeriod } from '../features/invoices/periods.ts';
+import { invoiceSettingsOf } from '../features/invoices/settings.ts';
 import { lockOrders, setOrderInvoice } from '../features/orders/orders.ts';
 import { applyCredit } from '../features/payments/advances.ts';
 
-interface Issued {
-  id: string;
-  number: string;
+function keepRefusal(fault: unknown): Refusal {
+  if (fault instanceof Refusal) return fault;
+  throw fault;
 }
 
 export async function issueBlankInvoice(scope: Scope, typed: BlankInvoice): Promise<Issued> {
@@ -24,6 +30,14 @@ export async function issueBlankInvoice(scope: Scope, typed: BlankInvoice): Prom
   return invoice;
 }
 
+async function issueForOrders(scope: Scope, draft: Draft, terms: InvoiceTerms = {}): Promise<Issued> {
+  const orderIds = draft.orders.map(({ id }) => id);
+  const invoice = await issueDraft(scope, draft, terms);
+  await setOrderInvoice(scope, orderIds, invoice.id);
+  await applyCredit(scope, invoice, orderIds);
+  return invoice;
+}
+
 /** One invoice for one customer's orders. */
 export async function invoiceOrders(
   scope: Scope,
@@ -31,8 +45,54 @@ export async function invoiceOrders(
   terms: InvoiceTerms = {},
 ): Promise<Issued> {
   const draft = await draftForOrders(scope, await lockOrders(scope, orderIds), terms.placeOfSupply);
-  const invoice = await issueDraft(scope, draft, terms);
-  await setOrderInvoice(scope, orderIds, invoice.id);
-  await applyCredit(scope, invoice, orderIds);
-  return invoice;
+  return issueForOrders(scope, draft, terms);
+}
+
+/** Orders change only under their customer's lock, so holding that keeps each from being billed twice. */
+export async function invoicePeriod(scope: Scope, period: CustomerPeriod & InvoiceTerms): Promise<Issued> {
+  await lockCustomer(scope, period.customerId);
+  return issueForOrders(scope, await draftForPeriod(scope, period), period);
+}
+
+/** Drafting writes nothing, so a record whose draft is refused is named and the rest go on. */
+async function issueEach<Each extends { id: string; name: string }>(
+  scope: Scope,
+  records: Each[],
+  draftFor: (record: Each) => Promise<Draft>,
+): Promise<BulkResult> {
+  const result: BulkResult = { done: [], refused: [] };
+  for (const record of records) {
+    const { id, name } = record;
+    const draft = await draftFor(record).catch(keepRefusal);
+    if (draft instanceof Refusal) {
+      result.refused.push({ id, name, message: draft.reason[scope.language] });
+    } else {
+      await issueForOrders(scope, draft);
+      result.done.push(id);
+    }
+  }
+  return result;
+}
+
+/** An invoice for each order, numbered in the order in which they were placed. */
+export async function invoiceEachOrder(scope: Scope, orderIds: string[]): Promise<BulkResult> {
+  const locked = await lockOrders(scope, orderIds);
+  const named = locked.map((order) => ({ ...order, name: order.number })).sort((a, b) => a.seq - b.seq);
+  return issueEach(scope, named, (order) => draftForOrders(scope, [order]));
+}
+
+export async function invoiceEachCustomer(
+  scope: Scope,
+  customerIds: string[],
+  period: Period,
+): Promise<BulkResult> {
+  const locked = await lockCustomers(scope, customerIds);
+  locked.sort((a, b) => a.name.localeCompare(b.name));
+  return issueEach(scope, locked, ({ id }) => draftForPeriod(scope, { ...period, customerId: id }));
+}
+
+/** Call when goods leave. An order that cannot be invoiced still leaves, and stays on the accountant's list. */
+export async function invoiceIfAutomatic(scope: Scope, orderIds: string[]): Promise<void> {
+  if (orderIds.length === 0 || !(await invoiceSettingsOf(scope)).invoiceOnDispatch) return;
+  await withSavepoint(scope, () => invoiceEachOrder(scope, orderIds)).catch(keepRefusal);
 }

@@ -1,4 +1,5 @@
 // A business with one customer, and short ways to bill them.
+import { creditNoteApi } from '@pedhi/core/api/credit-notes';
 import { customerApi } from '@pedhi/core/api/customers';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
@@ -31,6 +32,13 @@ export async function openBilling(server, fields, customerFields) {
       owner.call(orderApi.createOrder, { customerId, lines, confirm: true, ...terms }),
     pay: (amount, more = {}) =>
       owner.call(paymentApi.createPayment, { customerId, amount, method: 'cash', ...more }),
+    /** Credits a quantity of the invoice's first line. */
+    tryToCredit: ({ id, lines }, qty = 1) =>
+      owner.attempt(creditNoteApi.createCreditNote, {
+        invoiceId: id,
+        reason: 'Goods returned',
+        lines: [{ invoiceLineId: lines[0].id, qty }],
+      }),
     reread: ({ id }) => owner.call(invoiceApi.getInvoice, { id }),
     balance: async () => (await owner.call(customerApi.getCustomer, { id: customerId })).balance,
     numbersIn: async (query) =>

@@ -1,6 +1,7 @@
 // How a business numbers its invoices, when they fall due, and what is printed on them.
 import { z } from 'zod';
 import { CREDIT_NOTE_PREFIX, isPrefix } from '../rules/numbering.ts';
+import { isUpiId } from '../rules/upi.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { problem } from './problems.ts';
@@ -9,6 +10,13 @@ import { refusals } from './refusals.ts';
 const invoiceSettings = z.object({
   prefix: z.string(),
   dueDays: z.number(),
+  invoiceOnDispatch: z.boolean(),
+  upiId: z.string().nullable(),
+  bankName: z.string().nullable(),
+  accountName: z.string().nullable(),
+  accountNumber: z.string().nullable(),
+  ifsc: z.string().nullable(),
+  terms: z.string().nullable(),
   financialYear: z.string(),
   nextSequence: z.number(),
   /** True once the year has an invoice. */
@@ -32,11 +40,43 @@ const prefix = z
     problem({ en: 'That prefix is kept for credit notes.', hi: 'यह प्रीफ़िक्स क्रेडिट नोट के लिए रखा गया है।' }),
   );
 
+const upiId = field
+  .text(100)
+  .toLowerCase()
+  .refine(isUpiId, problem({ en: 'Enter a UPI ID such as shop@bank.', hi: 'UPI ID लिखें, जैसे shop@bank।' }));
+
+const accountNumber = z
+  .string()
+  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .refine(
+    (text) => /^[0-9A-Za-z]{6,24}$/.test(text),
+    problem({ en: 'Enter the whole account number.', hi: 'पूरा खाता नंबर लिखें।' }),
+  );
+
+const ifsc = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(
+    (text) => /^[A-Z]{4}0[A-Z0-9]{6}$/.test(text),
+    problem({
+      en: 'An IFSC has 11 characters, such as SBIN0001234.',
+      hi: 'IFSC में 11 अक्षर होते हैं, जैसे SBIN0001234।',
+    }),
+  );
+
 const settingsChanges = z
   .object({
     prefix,
     firstNumber: z.int().min(1).max(999_999_999),
     dueDays: z.int().min(0).max(365),
+    invoiceOnDispatch: z.boolean(),
+    upiId: field.optional(upiId),
+    bankName: field.optional(field.text(100)),
+    accountName: field.optional(field.text(100)),
+    accountNumber: field.optional(accountNumber),
+    ifsc: field.optional(ifsc),
+    terms: field.optional(field.text(1500)),
   })
   .partial();
 export type InvoiceSettingsChanges = z.output<typeof settingsChanges>;

@@ -22,6 +22,9 @@ export const party = z.object({
 });
 export type Party = z.infer<typeof party>;
 
+/** A period invoice holds the lines of many orders. */
+export const MAX_INVOICE_LINES = 5000;
+
 const taxes = { cgst: z.number(), sgst: z.number(), igst: z.number() };
 
 /** Something sold, and its terms. */
@@ -45,16 +48,19 @@ export const documentLine = billedItem.extend({
 });
 export type DocumentLine = z.infer<typeof documentLine>;
 
-const sale = z.object({
-  customerId: z.string(),
-  buyer: party,
-  placeOfSupply: z.string(),
-  taxMode: z.enum(TAX_MODES),
+const totals = z.object({
   subtotal: z.number(),
   ...taxes,
   taxTotal: z.number(),
   roundOff: z.number(),
   total: z.number(),
+});
+
+const sale = totals.extend({
+  customerId: z.string(),
+  buyer: party,
+  placeOfSupply: z.string(),
+  taxMode: z.enum(TAX_MODES),
 });
 
 /** What an invoice and a credit note both have. */
@@ -101,12 +107,17 @@ export const invoice = invoiceSummary.extend({
   note: z.string().nullable(),
   cancelledAt: z.string().nullable(),
   cancelReason: z.string().nullable(),
-  lines: z.array(billedLine.extend({ id: z.string() })),
+  lines: z.array(billedLine.extend({ id: z.string(), creditedQty: z.number() })),
   orders: z.array(billedOrder),
   /** Of the order that `orderId` names. */
   orderStatus: z.enum(ORDER_STATUSES).nullable(),
+  creditNotes: z.array(totals.extend({ id: z.string(), number: z.string(), issuedOn: z.string() })),
+  /** Its month has been marked as filed. */
+  filed: z.boolean(),
 });
 export type Invoice = z.infer<typeof invoice>;
+
+export const WHOLE_UNITS = { en: 'Only kg and litre take decimals.', hi: 'दशमलव केवल किलो और लीटर में चलता है।' };
 
 export const newInvoiceLine = z
   .object({
@@ -121,10 +132,7 @@ export const newInvoiceLine = z
     discount: field.paise.default(0),
     priceIncludesTax: z.boolean().default(false),
   })
-  .refine(
-    ({ qty, unit }) => fitsUnit(qty, unit),
-    problem({ en: 'Only kg and litre take decimals.', hi: 'दशमलव केवल किलो और लीटर में चलता है।' }, 'qty'),
-  );
+  .refine(({ qty, unit }) => fitsUnit(qty, unit), problem(WHOLE_UNITS, 'qty'));
 type LineSchema = z.ZodType<z.output<typeof newInvoiceLine>, z.input<typeof newInvoiceLine>>;
 
 export function invoiceLines(line: LineSchema): z.ZodArray<LineSchema> {
@@ -259,6 +267,21 @@ export const refuseInvoice = refusals({
     status: 409,
     en: "This year's numbers are used up: the next one would be longer than the 16 characters GST allows.",
     hi: 'इस साल के नंबर खत्म हो गए: अगला नंबर GST की 16 अक्षरों की सीमा से लंबा होगा।',
+  }),
+  too_many_lines: () => ({
+    status: 400,
+    en: `One invoice holds at most ${MAX_INVOICE_LINES} order lines. Choose a shorter period.`,
+    hi: `एक इनवॉइस में ऑर्डर की अधिकतम ${MAX_INVOICE_LINES} पंक्तियाँ आ सकती हैं। छोटी अवधि चुनें।`,
+  }),
+  invoice_has_credit_note: () => ({
+    status: 409,
+    en: 'An invoice that has a credit note cannot be cancelled. Credit the rest of it instead.',
+    hi: 'जिस इनवॉइस का क्रेडिट नोट बन चुका है वह रद्द नहीं हो सकता। बाकी का भी क्रेडिट नोट बनाएँ।',
+  }),
+  month_filed: () => ({
+    status: 409,
+    en: "This invoice's month has been filed, so it cannot be cancelled. Issue a credit note instead.",
+    hi: 'इस इनवॉइस के महीने का रिटर्न भरा जा चुका है, इसलिए यह रद्द नहीं हो सकता। क्रेडिट नोट बनाएँ।',
   }),
   invoice_cancelled: ({ number }: { number: string }) => ({
     status: 409,

@@ -4,6 +4,7 @@ import {
   type BlankInvoice,
   type DocumentLine,
   type InvoicePreview,
+  MAX_INVOICE_LINES,
   refuseInvoice,
 } from '@pedhi/core/api/invoices';
 import { refuse } from '@pedhi/core/api/refusals';
@@ -21,7 +22,7 @@ import type { Scope } from '../../db/scope.ts';
 import type { CustomerRow } from '../balances/balances.ts';
 import { requireGstRate } from '../businesses/businesses.ts';
 import { linesOfOrders, type OrderRow } from '../orders/orders.ts';
-import { buyerOfOrder, partyOf } from './parties.ts';
+import { buyerOf, partyOf } from './parties.ts';
 
 export interface Draft extends InvoicePreview {
   lines: (DocumentLine & { orderId: string | null; orderPosition: number | null })[];
@@ -90,6 +91,7 @@ export async function draftForOrders(scope: Scope, billed: OrderRow[], chosenPla
     scope,
     orders.map(({ id }) => id),
   );
+  if (ordered.length > MAX_INVOICE_LINES) throw refuseInvoice.too_many_lines();
   const sales = orders.map((order) =>
     keptSale(
       order,
@@ -102,7 +104,7 @@ export async function draftForOrders(scope: Scope, billed: OrderRow[], chosenPla
   return {
     ...totalsOf(lines),
     customerId: first.customerId,
-    buyer: await buyerOfOrder(scope, first),
+    buyer: await buyerOf(scope, first),
     shipTo: orders.length === 1 ? first.shipTo : null,
     placeOfSupply,
     taxMode,

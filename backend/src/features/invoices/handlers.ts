@@ -1,14 +1,24 @@
-// The endpoints of invoices and their settings.
+// The endpoints of invoices, their settings and filed months.
+import { filedMonthApi } from '@pedhi/core/api/filed-months';
+import { invoiceRunApi } from '@pedhi/core/api/invoice-runs';
 import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
 import { type BlankInvoice, invoiceApi } from '@pedhi/core/api/invoices';
 import { eq } from 'drizzle-orm';
 import { orders } from '../../db/schema/orders.ts';
 import { cancelInvoice } from '../../flows/cancel-invoice.ts';
-import { invoiceOrders, issueBlankInvoice } from '../../flows/issue-invoice.ts';
+import {
+  invoiceEachCustomer,
+  invoiceEachOrder,
+  invoiceOrders,
+  invoicePeriod,
+  issueBlankInvoice,
+} from '../../flows/issue-invoice.ts';
 import { implement } from '../../http/route.ts';
 import { pageOfBilledItems } from './billed-items.ts';
 import { draftForOrders } from './drafts.ts';
+import { filingOf, markFiled, reopenMonth } from './filed-months.ts';
 import { listInvoices } from './list-invoices.ts';
+import { draftForPeriod, listUnbilledCustomers } from './periods.ts';
 import { getInvoice } from './read-invoice.ts';
 import { changeSettings, describeSettings } from './settings.ts';
 
@@ -45,4 +55,24 @@ const settingsHandlers = implement(invoiceSettingsApi, {
   },
 });
 
-export const invoiceHandlers = [...billingHandlers, ...settingsHandlers];
+const runHandlers = implement(invoiceRunApi, {
+  invoiceEachOrder: (scope, { orderIds }) => invoiceEachOrder(scope, orderIds),
+
+  listUnbilledCustomers,
+
+  previewPeriodInvoice: draftForPeriod,
+
+  createPeriodInvoice: async (scope, period) => getInvoice(scope, (await invoicePeriod(scope, period)).id),
+
+  invoiceEachCustomer: (scope, { customerIds, ...period }) => invoiceEachCustomer(scope, customerIds, period),
+});
+
+const filingHandlers = implement(filedMonthApi, {
+  getFiledMonth: (scope, { month }) => filingOf(scope, month),
+
+  markMonthFiled: (scope, { month }) => markFiled(scope, month),
+
+  reopenMonth: (scope, { month }) => reopenMonth(scope, month),
+});
+
+export const invoiceHandlers = [...billingHandlers, ...settingsHandlers, ...runHandlers, ...filingHandlers];

@@ -13,7 +13,7 @@ import { audit } from '../audit/audit.ts';
 import { lockCustomer, postEntry } from '../balances/balances.ts';
 import { nextNumber } from '../businesses/counters.ts';
 import type { Draft } from './drafts.ts';
-import { seriesOf, stamp } from './numbers.ts';
+import { type Issued, seriesOf, stamp } from './numbers.ts';
 import { sellerOf } from './parties.ts';
 import { getInvoice, type StoredInvoice } from './read-invoice.ts';
 import { invoiceSettingsOf } from './settings.ts';
@@ -26,7 +26,7 @@ export async function issueDraft(
   scope: Scope,
   { lines, ...draft }: Draft,
   { dueOn, note }: InvoiceTerms,
-): Promise<{ id: string; number: string; customerId: string }> {
+): Promise<Issued & { customerId: string }> {
   const { db, today } = scope;
   const { customerId, total, orders } = draft;
   if (total > MAX_PAISE) throw refuse.total_too_large();

@@ -5,6 +5,11 @@ import { documentNumber } from '@pedhi/core/rules/numbering';
 import type { invoices } from '../../db/schema/invoices.ts';
 import type { Scope } from '../../db/scope.ts';
 
+export interface Issued {
+  id: string;
+  number: string;
+}
+
 type Stamp = Pick<
   typeof invoices.$inferSelect,
   'number' | 'financialYear' | 'sequence' | 'issuedOn' | 'issuedAt' | 'createdBy'

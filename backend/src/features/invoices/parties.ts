@@ -1,11 +1,11 @@
 // The seller and the buyer, as a document names them.
 import type { Business } from '@pedhi/core/api/businesses';
 import type { Invoice, Party } from '@pedhi/core/api/invoices';
+import type { ShipTo } from '@pedhi/core/api/orders';
 import { eq } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import type { Scope } from '../../db/scope.ts';
-import type { OrderRow } from '../orders/orders.ts';
 
 export function partyOf({ name, gstin, stateCode, address, phone }: Party): Party {
   return { name, gstin, stateCode, address, phone };
@@ -20,9 +20,9 @@ const findCustomer = prepared<{ id: string }>()((db, { id }) =>
 );
 
 /** A shopper is billed under the name and address typed for that order, since anyone may type a phone number. */
-export async function buyerOfOrder(
+export async function buyerOf(
   { db }: Scope,
-  { customerId, shipTo }: Pick<OrderRow, 'customerId' | 'shipTo'>,
+  { customerId, shipTo }: { customerId: string; shipTo?: ShipTo | null },
 ): Promise<Party> {
   const customer = found(await findCustomer(db, { id: customerId }));
   return partyOf(shipTo && customer.guest && !customer.gstin ? { ...shipTo, gstin: null } : customer);

@@ -21,6 +21,13 @@ export type StoredSettings = Omit<typeof invoiceSettings.$inferSelect, 'business
 const DEFAULTS: StoredSettings = {
   prefix: DEFAULT_INVOICE_PREFIX,
   dueDays: 15,
+  invoiceOnDispatch: false,
+  upiId: null,
+  bankName: null,
+  accountName: null,
+  accountNumber: null,
+  ifsc: null,
+  terms: null,
 };
 
 const selectSettings = prepared()((db) => db.select().from(invoiceSettings));

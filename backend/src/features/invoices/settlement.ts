@@ -21,3 +21,8 @@ const settle = prepared<{ id: string; paid: number; credited: number }>()((db, s
 export async function addPaid({ db }: Scope, invoiceId: string, paise: number): Promise<void> {
   found(await settle(db, { id: invoiceId, paid: paise, credited: 0 }));
 }
+
+/** What has been paid beyond the new amount due must have been released first. */
+export async function addCredited({ db }: Scope, invoiceId: string, paise: number): Promise<void> {
+  found(await settle(db, { id: invoiceId, paid: 0, credited: paise }));
+}

@@ -6,11 +6,26 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/src/components/card';
-import { Row } from '@/src/components/layout';
+import { Column, Divider, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { SaleLines, SaleTotals } from '@/src/components/sale-summary';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
+
+export function NumberAndDay({ bill }: { bill: { number: string; issuedOn: string } }): ReactElement {
+  const format = useFormat();
+  return (
+    <>
+      <Column gap="none">
+        <Text type="figure" selectable>
+          {bill.number}
+        </Text>
+        <Text ink="secondary">{format.day(bill.issuedOn, 'long')}</Text>
+      </Column>
+      <Divider />
+    </>
+  );
+}
 
 export function BuyerSection({ bill }: { bill: Pick<InvoicePreview, 'buyer' | 'customerId'> }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);

@@ -6,9 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
-import { Column, Divider, Row } from '@/src/components/layout';
+import { Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
+import { NumberAndDay } from './bill-parts';
 import { InvoiceBadges } from './invoice-badges';
 
 export function InvoiceHead({ invoice }: { invoice: Invoice }): ReactElement {
@@ -20,13 +21,7 @@ export function InvoiceHead({ invoice }: { invoice: Invoice }): ReactElement {
       <Row wrap>
         <InvoiceBadges invoice={invoice} />
       </Row>
-      <Column gap="none">
-        <Text type="figure" selectable>
-          {invoice.number}
-        </Text>
-        <Text ink="secondary">{format.day(invoice.issuedOn, 'long')}</Text>
-      </Column>
-      <Divider />
+      <NumberAndDay bill={invoice} />
       <Fact label={t('billed')} value={formatRupees(invoice.total)} />
       {invoice.credited > 0 && <Fact label={t('credited')} value={formatRupees(invoice.credited)} />}
       {invoice.paid > 0 && <Fact label={t('received')} value={formatRupees(invoice.paid)} ink="accent" />}

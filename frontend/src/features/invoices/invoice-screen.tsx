@@ -1,24 +1,24 @@
 // One invoice.
 import { type Invoice, invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
-import { amountDue } from '@pedhi/core/rules/invoice-states';
+import { leftToCredit } from '@pedhi/core/rules/credit';
+import { formatRupees } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
-import { Button } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
-import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { InvoicePayments } from '@/src/features/payments/invoice-payments';
 import { useFormat } from '@/src/i18n/use-format';
-import { BuyerSection, ItemsSection } from './bill-parts';
-import { CancelInvoiceButton } from './cancel-invoice-button';
+import { BuyerSection } from './bill-parts';
+import { Corrections, NextSteps, OtherSteps } from './invoice-actions';
 import { InvoiceHead } from './invoice-head';
+import { InvoiceItems } from './invoice-items';
 
 function Details({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
@@ -36,7 +36,7 @@ function Details({ invoice }: { invoice: Invoice }): ReactElement {
       {order && (
         <ListRow
           icon="cart"
-          title={t('forOrder', { number: order.number })}
+          title={t('forOrders', { count: 1, number: order.number })}
           onPress={opensOrders ? () => router.push(`/order/${order.id}`) : undefined}
         />
       )}
@@ -44,22 +44,24 @@ function Details({ invoice }: { invoice: Invoice }): ReactElement {
   );
 }
 
-function Corrections({ invoice }: { invoice: Invoice }): ReactElement {
-  return (
-    <Row wrap>
-      <CancelInvoiceButton invoice={invoice} />
-    </Row>
-  );
-}
-
-function NextSteps({ invoice: { id, customerId } }: { invoice: Invoice }): ReactElement {
+function CreditNotes({ invoice }: { invoice: Invoice }): ReactElement | null {
   const { t } = useTranslation('invoices');
+  const format = useFormat();
+  if (invoice.creditNotes.length === 0) return null;
   return (
-    <Button
-      icon="wallet-outline"
-      label={t('recordPayment')}
-      onPress={() => router.push({ pathname: '/payment/new', params: { customerId, invoiceId: id } })}
-    />
+    <Section title={t('creditNotes')}>
+      {invoice.creditNotes.map(({ id, number, issuedOn, total }) => (
+        <ListRow
+          key={id}
+          icon="arrow-undo"
+          tone="warning"
+          title={number}
+          subtitle={format.day(issuedOn)}
+          amount={formatRupees(total)}
+          onPress={() => router.push(`/credit-note/${id}`)}
+        />
+      ))}
+    </Section>
   );
 }
 
@@ -67,28 +69,21 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('invoices');
   const read = useRead(invoiceApi.getInvoice, { id });
   const { data } = read;
-  const stands = !!data && data.status !== 'cancelled';
+  const stands = !!data && data.status !== 'cancelled' && data.lines.some((line) => leftToCredit(line) > 0);
   const orderCancelled = stands && data.orderStatus === 'cancelled';
+  const Footer = orderCancelled ? Corrections : NextSteps;
   return (
-    <ReadScreen
-      title={t('one')}
-      read={read}
-      footer={
-        orderCancelled ? (
-          <Corrections invoice={data} />
-        ) : (
-          data && amountDue(data) > 0 && <NextSteps invoice={data} />
-        )
-      }
-    >
+    <ReadScreen title={t('one')} read={read} footer={data && <Footer invoice={data} />}>
       {(invoice) => (
         <>
           <InvoiceHead invoice={invoice} />
           {orderCancelled && (
             <Notice tone="warning" title={t('orderCancelled')} message={t('orderCancelledHint')} />
           )}
+          {stands && !orderCancelled && <OtherSteps invoice={invoice} />}
           <BuyerSection bill={invoice} />
-          <ItemsSection bill={invoice} />
+          <InvoiceItems bill={invoice} />
+          <CreditNotes invoice={invoice} />
           <InvoicePayments invoiceId={id} />
           <Details invoice={invoice} />
           {stands && !orderCancelled && <Corrections invoice={invoice} />}

@@ -1,13 +1,16 @@
 // The Owner's settings for invoices.
 import { type InvoiceSettings, invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
+import { orderApi } from '@pedhi/core/api/orders';
 import { documentNumber, isPrefix } from '@pedhi/core/rules/numbering';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
+import { useCan } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
+import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { NumberField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
@@ -53,10 +56,39 @@ function Numbering({ settings }: { settings: InvoiceSettings }): ReactElement {
   );
 }
 
+function Printed(): ReactElement {
+  const { t } = useTranslation('invoices');
+  return (
+    <Section title={t('printed')}>
+      <Card>
+        <TextField
+          name="upiId"
+          label={t('upiId')}
+          hint={t('upiIdHint')}
+          optional
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Card>
+      <Card>
+        <TextField name="accountNumber" label={t('accountNumber')} optional inputMode="numeric" />
+        <TextField name="ifsc" label={t('ifsc')} optional autoCapitalize="characters" autoCorrect={false} />
+        <TextField name="accountName" label={t('accountName')} optional />
+        <TextField name="bankName" label={t('bankName')} optional />
+      </Card>
+      <Card>
+        <TextField name="terms" label={t('terms')} optional multiline />
+      </Card>
+    </Section>
+  );
+}
+
 function SettingsForm({ settings }: { settings: InvoiceSettings }): ReactElement {
   const { t } = useTranslation('invoices');
   const write = useWrite();
   const toast = useToast();
+  const hasOrders = useCan()(orderApi.listOrders);
   const { updateInvoiceSettings } = invoiceSettingsApi;
   const form = useSchemaForm(updateInvoiceSettings.input, {
     ...settings,
@@ -85,8 +117,12 @@ function SettingsForm({ settings }: { settings: InvoiceSettings }): ReactElement
             inputMode="numeric"
             blank={0}
           />
+          {hasOrders && (
+            <SwitchField name="invoiceOnDispatch" label={t('onDispatch')} hint={t('onDispatchHint')} />
+          )}
         </Card>
       </Section>
+      <Printed />
     </FormScreen>
   );
 }

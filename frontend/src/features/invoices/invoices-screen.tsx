@@ -22,6 +22,7 @@ import { useCustomer } from '@/src/features/customers/use-customers';
 import { useFormat } from '@/src/i18n/use-format';
 import { INVOICE_TONES, InvoiceBadges } from './invoice-badges';
 import { InvoiceScreen } from './invoice-screen';
+import { InvoicesMenu } from './invoices-menu';
 
 const USUAL_FILTERS: InvoiceFilter[] = ['unpaid', 'overdue', 'paid', 'cancelled'];
 
@@ -74,13 +75,16 @@ export function InvoicesScreen({
       title={t('title')}
       subtitle={useCustomer(customerId).data?.name}
       action={
-        <Button
-          compact
-          icon="add"
-          label={t('common:new')}
-          spokenLabel={t('new')}
-          onPress={() => router.push({ pathname: '/invoice/new', params: { customerId } })}
-        />
+        <>
+          <InvoicesMenu />
+          <Button
+            compact
+            icon="add"
+            label={t('common:new')}
+            spokenLabel={t('new')}
+            onPress={() => router.push({ pathname: '/invoice/new', params: { customerId } })}
+          />
+        </>
       }
       search={search}
       searchPlaceholder={t('search')}

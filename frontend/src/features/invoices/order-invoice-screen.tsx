@@ -1,5 +1,6 @@
-// Shows what an order's invoice will say, and issues it.
-import { invoiceApi, invoiceTerms } from '@pedhi/core/api/invoices';
+// Shows what the invoice for an order, or for a period's orders, will say, and issues it.
+import type { CustomerPeriod, invoiceRunApi } from '@pedhi/core/api/invoice-runs';
+import { type invoiceApi, invoiceTerms } from '@pedhi/core/api/invoices';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,35 +9,48 @@ import { useWrite } from '@/src/api/use-write';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Loaded, ReadScreen } from '@/src/components/read-states';
-import { BuyerSection, ItemsSection } from './bill-parts';
+import { BuyerSection, PinnedTotal } from './bill-parts';
+import { InvoiceItems } from './invoice-items';
 import { NoGstNotice, TermsFields } from './terms-fields';
 import { useShowIssued } from './use-show-issued';
 
-export function OrderInvoiceScreen({ orderId }: { orderId: string }): ReactElement {
+interface OrderInvoiceProps {
+  billing: { orderId: string } | CustomerPeriod;
+  preview: typeof invoiceApi.previewInvoice | typeof invoiceRunApi.previewPeriodInvoice;
+  create: typeof invoiceApi.createInvoice | typeof invoiceRunApi.createPeriodInvoice;
+}
+
+export function OrderInvoiceScreen({ billing, preview, create }: OrderInvoiceProps): ReactElement {
   const { t } = useTranslation('invoices');
   const write = useWrite();
   const showIssued = useShowIssued();
   const form = useSchemaForm(invoiceTerms, {});
   const chosenPlace = useWatch({ control: form.control, name: 'placeOfSupply' });
-  const asOrdered = useRead(invoiceApi.previewInvoice, { orderId });
+  const asOrdered = useRead(preview, billing);
   const usualPlace = asOrdered.data?.placeOfSupply;
-  const preview = useRead(invoiceApi.previewInvoice, {
-    orderId,
+  const asChosen = useRead(preview, {
+    ...billing,
     placeOfSupply: chosenPlace === usualPlace ? undefined : chosenPlace,
   });
 
   if (!asOrdered.data) return <ReadScreen title={t('new')} read={asOrdered} />;
+  const { orders, total } = asChosen.data ?? asOrdered.data;
   return (
     <FormScreen
       title={t('new')}
-      subtitle={t('forOrder', { number: asOrdered.data.orders[0]?.number })}
       form={form}
+      footer={
+        <PinnedTotal
+          label={t('forOrders', { count: orders.length, number: orders[0]?.number })}
+          total={total}
+        />
+      }
       submitLabel={t('issue')}
-      onSubmit={async (terms) => showIssued(await write(invoiceApi.createInvoice, { orderId, ...terms }))}
+      onSubmit={async (terms) => showIssued(await write(create, { ...billing, ...terms }))}
     >
       <NoGstNotice />
       <BuyerSection bill={asOrdered.data} />
-      <Loaded read={preview}>{(bill) => <ItemsSection bill={bill} />}</Loaded>
+      <Loaded read={asChosen}>{(bill) => <InvoiceItems bill={bill} />}</Loaded>
       <TermsFields usualPlace={usualPlace} />
     </FormScreen>
   );

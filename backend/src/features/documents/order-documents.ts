@@ -1,0 +1,134 @@
+// The papers that travel with an order: a packing slip without prices, and a delivery challan (Rule 55).
+import type { Download } from '@pedhi/core/api/fields';
+import type { Order } from '@pedhi/core/api/orders';
+import { dayOf } from '@pedhi/core/rules/calendar';
+import { amountDue } from '@pedhi/core/rules/invoice-states';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { formatPhone } from '@pedhi/core/rules/phone';
+import { priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
+import { stateName } from '@pedhi/core/rules/states';
+import { and, eq, isNull } from 'drizzle-orm';
+import { shipments } from '../../db/schema/shipments.ts';
+import { storeOrders } from '../../db/schema/store.ts';
+import type { Scope } from '../../db/scope.ts';
+import { buyerOf, sellerOf } from '../invoices/parties.ts';
+import { getInvoice } from '../invoices/read-invoice.ts';
+import { linesOfOrders } from '../orders/orders.ts';
+import { getOrder } from '../orders/read-orders.ts';
+import { type Printable, printDocument } from './pages.tsx';
+import { beside, boxed, fact, fixed, label, sized, stack, words } from './parts.tsx';
+import { oneLineAddress, partyBox, signature, stateWithCode } from './party-parts.ts';
+import {
+  hsnSummary,
+  itemsTable,
+  type PrintedSale,
+  quantityOf,
+  saleTotals,
+  serialColumn,
+} from './sale-parts.ts';
+import { table } from './table.tsx';
+
+const CHALLAN_COPIES = ['Original for consignee', 'Duplicate for transporter', 'Triplicate for consigner'];
+
+function headingOf(scope: Scope, order: Order, title: string): Omit<Printable, 'content'> {
+  return {
+    title,
+    number: order.number,
+    name: `${title} ${order.number}`,
+    day: dayOf(order.createdAt),
+    seller: sellerOf(scope.business),
+    mark: (order.status === 'cancelled' || order.status === 'draft') && order.status,
+  };
+}
+
+/** A shopper who chose UPI or a card is never asked for cash, even while their payment is being checked. */
+async function amountToCollect(scope: Scope, { id, invoiceId, total, paid }: Order): Promise<number> {
+  const [checkout] = await scope.db.select().from(storeOrders).where(eq(storeOrders.orderId, id));
+  if (checkout && checkout.payBy !== 'cod') return 0;
+  return invoiceId ? amountDue(await getInvoice(scope, invoiceId)) : total - paid;
+}
+
+export async function packingSlipDocument(scope: Scope, orderId: string): Promise<Download> {
+  const order = await getOrder(scope, orderId);
+  const { name, address, stateCode, phone } = order.shipTo ?? (await buyerOf(scope, order));
+  const [parcel] = await scope.db
+    .select()
+    .from(shipments)
+    .where(and(eq(shipments.orderId, orderId), isNull(shipments.withdrawnAt)));
+  const toCollect = await amountToCollect(scope, order);
+  const addressee = stack(
+    label('Deliver to'),
+    words(name, 'title'),
+    words(oneLineAddress(address), 'large'),
+    words(stateName(stateCode), 'large'),
+    words(phone && `Phone ${formatPhone(phone)}`, 'large'),
+  );
+  const details = stack(
+    label('Payment'),
+    words(toCollect > 0 ? `Collect ${formatRupees(toCollect)}` : 'Nothing to collect', 'title'),
+    fixed(6),
+    fact('Carrier', parcel?.carrier),
+    fact('Tracking number', parcel?.trackingNo),
+  );
+  return printDocument({
+    ...headingOf(scope, order, 'Packing Slip'),
+    content: [
+      beside(boxed(addressee), sized(280, boxed(details))),
+      table<Order['lines'][number]>(order.lines, [
+        serialColumn,
+        { head: 'Item', kind: 'wide', cell: (line) => line.name },
+        { head: 'Quantity', kind: 'figures', cell: quantityOf },
+        { head: 'Packed', kind: 'figures', cell: () => '____' },
+      ]),
+      order.note && words(`Note: ${order.note}`),
+    ],
+  });
+}
+
+/** A replacement is free and bears no tax, but travels at the price that the goods it replaces were sold for. */
+async function goodsCarried(scope: Scope, order: Order): Promise<PrintedSale> {
+  const { id, replacesOrderId, placeOfSupply, billDiscount, shipping } = order;
+  const replaced = replacesOrderId ? await linesOfOrders(scope, [replacesOrderId]) : [];
+  const lines = (await linesOfOrders(scope, [id])).map((line) => {
+    const sold = replaced.find(({ productId, unitPrice }) => productId === line.productId && unitPrice > 0);
+    return { ...line, description: line.name, unitPrice: (sold ?? line).unitPrice };
+  });
+  const taxMode = replacesOrderId ? 'none' : taxModeFor(scope.business, placeOfSupply);
+  const terms = { taxMode, placeOfSupply, billDiscount, shipping };
+  return { ...terms, ...priceSale({ ...terms, lines }) };
+}
+
+export async function challanDocument(scope: Scope, orderId: string): Promise<Download> {
+  const order = await getOrder(scope, orderId);
+  const replaced = order.replacesOrderId && (await getOrder(scope, order.replacesOrderId));
+  const sale = await goodsCarried(scope, order);
+  const heading = headingOf(scope, order, 'Delivery Challan');
+  const details = stack(
+    label('Details'),
+    fact('Purpose', replaced ? `Free replacement for ${replaced.number}` : 'Supply of goods'),
+    fact('Invoice', !replaced && (order.invoiceNumber ?? 'To follow')),
+    fact('Original invoice', replaced && replaced.invoiceNumber),
+    fact('Place of supply', stateWithCode(order.placeOfSupply)),
+  );
+  const remarks = words(
+    replaced
+      ? 'Not a sale. The value is for transport only, and nothing is payable.'
+      : 'This is not an invoice.',
+  );
+  const receiver = stack(
+    words('Received in good condition', 'strong'),
+    fixed(52),
+    words("Receiver's signature", 'faint'),
+  );
+  return printDocument({
+    ...heading,
+    copies: CHALLAN_COPIES,
+    content: [
+      beside(partyBox('Consignee', { ...(await buyerOf(scope, order)), ...order.shipTo }), boxed(details)),
+      itemsTable(sale),
+      saleTotals(sale, { remarks }),
+      hsnSummary(sale),
+      beside(receiver, signature(heading.seller)),
+    ],
+  });
+}

@@ -1,0 +1,71 @@
+// The receipt for a payment, with the invoices that it went to.
+import type { Download } from '@pedhi/core/api/fields';
+import type { PaymentDetail } from '@pedhi/core/api/payments';
+import { dayOf, formatTime } from '@pedhi/core/rules/calendar';
+import { sumBy } from '@pedhi/core/rules/exact';
+import type { PaymentMethod, PaymentStatus } from '@pedhi/core/rules/payment-states';
+import type { Scope } from '../../db/scope.ts';
+import { buyerOf, sellerOf } from '../invoices/parties.ts';
+import { paymentDetail } from '../payments/reads.ts';
+import { printDocument } from './pages.tsx';
+import { beside, boxed, fact, label, stack, words } from './parts.tsx';
+import { partyBox, signature } from './party-parts.ts';
+import { amountColumn, totalPart } from './sale-parts.ts';
+import { table } from './table.tsx';
+
+export const METHOD_NAMES: Record<PaymentMethod, string> = {
+  cash: 'Cash',
+  upi: 'UPI',
+  card_link: 'Card',
+  bank: 'Bank',
+};
+
+const MARKS: Record<PaymentStatus, string | null> = { captured: null, pending: 'Pending', failed: 'Void' };
+
+function usesOf(payment: PaymentDetail): { name: string; amount: number }[] {
+  const { allocations, unallocated, held, orderNumber } = payment;
+  const uses = [
+    ...allocations.map(({ invoiceNumber, amount }) => ({
+      name: invoiceNumber ? `Invoice ${invoiceNumber}` : 'Opening dues',
+      amount,
+    })),
+    { name: held ? `Order ${orderNumber}` : 'Advance', amount: unallocated },
+  ];
+  const refunded = { name: 'Refunded', amount: payment.amount - sumBy(uses, ({ amount }) => amount) };
+  return [...uses, refunded].filter(({ amount }) => amount > 0);
+}
+
+export async function receiptDocument(scope: Scope, id: string): Promise<Download> {
+  const payment = await paymentDetail(scope, id);
+  const { customerId, status } = payment;
+  const seller = sellerOf(scope.business);
+  const details = stack(
+    label('Details'),
+    fact('Paid by', METHOD_NAMES[payment.method]),
+    fact('Reference', payment.reference),
+    fact('Time', formatTime(payment.at)),
+    fact('Received by', payment.collectedByName),
+  );
+  const remarks = stack(
+    words(status === 'pending' && 'Subject to the money reaching our account.'),
+    words(status === 'failed' && 'This payment failed or was reversed, and counts for nothing.', 'strong'),
+  );
+  return printDocument({
+    title: 'Payment Receipt',
+    // A payment may be taken offline, where no series can be kept, so its id names the receipt.
+    number: `RCT-${id.slice(0, 8).toUpperCase()}`,
+    day: dayOf(payment.at),
+    seller,
+    mark: MARKS[status],
+    content: [
+      beside(customerId && partyBox('Received from', await buyerOf(scope, { customerId })), boxed(details)),
+      status === 'captured' &&
+        table(usesOf(payment), [
+          { head: 'Towards', kind: 'wide', cell: ({ name }) => name },
+          amountColumn('Amount', ({ amount }) => amount),
+        ]),
+      totalPart('Amount', payment.amount, { remarks }),
+      beside(stack(), signature(seller)),
+    ],
+  });
+}

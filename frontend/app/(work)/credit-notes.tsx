@@ -1,0 +1,1 @@
+export { CreditNotesScreen as default } from '@/src/features/credit-notes/credit-notes-screen';

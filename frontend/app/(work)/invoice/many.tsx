@@ -1,0 +1,1 @@
+export { InvoiceManyScreen as default } from '@/src/features/invoices/invoice-many-screen';

@@ -1,0 +1,1 @@
+export { PeriodInvoicesScreen as default } from '@/src/features/invoices/period-invoices-screen';
