@@ -94,6 +94,31 @@ CREATE TABLE "gateway_keys" (
 );
 --> statement-breakpoint
 ALTER TABLE "gateway_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "cash_collections" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cash_collections_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"holder_id" uuid NOT NULL,
+	"handover_id" uuid,
+	CONSTRAINT "cash_collections_pk" PRIMARY KEY("business_id","payment_id")
+);
+--> statement-breakpoint
+ALTER TABLE "cash_collections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "cash_handovers" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cash_handovers_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"holder_id" uuid NOT NULL,
+	"expected" bigint NOT NULL,
+	"counted" bigint NOT NULL,
+	"carried" bigint NOT NULL,
+	"note" text,
+	"received_by" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "cash_handovers_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "cash_handovers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "containers" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -660,6 +685,8 @@ CREATE TABLE "location_pings" (
 ALTER TABLE "location_pings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "accounts"."sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "accounts"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_links" ADD CONSTRAINT "card_links_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_handover_id_fk" FOREIGN KEY ("business_id","handover_id") REFERENCES "public"."cash_handovers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_prices" ADD CONSTRAINT "customer_prices_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -694,6 +721,8 @@ CREATE INDEX "sessions_by_user" ON "accounts"."sessions" USING btree ("user_id")
 CREATE INDEX "audit_entries_newest" ON "audit_entries" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "audit_entries_by_action" ON "audit_entries" USING btree ("business_id","action","seq");--> statement-breakpoint
 CREATE INDEX "card_links_to_check" ON "card_links" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
+CREATE INDEX "cash_collections_in_hand" ON "cash_collections" USING btree ("business_id","holder_id","seq") WHERE handover_id is null;--> statement-breakpoint
+CREATE INDEX "cash_handovers_by_holder" ON "cash_handovers" USING btree ("business_id","holder_id","seq");--> statement-breakpoint
 CREATE INDEX "credit_note_lines_by_day" ON "credit_note_lines" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE UNIQUE INDEX "credit_notes_by_number" ON "credit_notes" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "credit_notes_newest" ON "credit_notes" USING btree ("business_id","seq");--> statement-breakpoint
@@ -781,6 +810,8 @@ CREATE POLICY "own_business" ON "audit_entries" AS PERMISSIVE FOR ALL TO "pedhi_
 CREATE POLICY "own_business" ON "businesses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "card_links" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "gateway_keys" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "cash_collections" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "cash_handovers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "containers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "counters" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "credit_note_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
