@@ -119,6 +119,22 @@ CREATE TABLE "cash_handovers" (
 );
 --> statement-breakpoint
 ALTER TABLE "cash_handovers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "container_entries" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"container_id" uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "container_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"note" text,
+	"created_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"fulls" bigint NOT NULL,
+	"empties" bigint NOT NULL,
+	"held_after" bigint NOT NULL,
+	CONSTRAINT "container_entries_pk" PRIMARY KEY("business_id","customer_id","seq")
+);
+--> statement-breakpoint
+ALTER TABLE "container_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "containers" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -128,6 +144,32 @@ CREATE TABLE "containers" (
 );
 --> statement-breakpoint
 ALTER TABLE "containers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "deposit_entries" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"container_id" uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "deposit_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"note" text,
+	"created_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	"amount" bigint NOT NULL,
+	"method" text NOT NULL,
+	"deposit_after" bigint NOT NULL,
+	CONSTRAINT "deposit_entries_pk" PRIMARY KEY("business_id","customer_id","seq")
+);
+--> statement-breakpoint
+ALTER TABLE "deposit_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "holdings" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"container_id" uuid NOT NULL,
+	"held" bigint NOT NULL,
+	"deposit" bigint NOT NULL,
+	CONSTRAINT "holdings_pk" PRIMARY KEY("business_id","customer_id","container_id"),
+	CONSTRAINT "holdings_deposit_not_negative" CHECK (deposit >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "holdings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "counters" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"series" text NOT NULL,
@@ -687,6 +729,12 @@ ALTER TABLE "accounts"."sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" 
 ALTER TABLE "card_links" ADD CONSTRAINT "card_links_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_handover_id_fk" FOREIGN KEY ("business_id","handover_id") REFERENCES "public"."cash_handovers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "container_entries" ADD CONSTRAINT "container_entries_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "container_entries" ADD CONSTRAINT "container_entries_container_id_fk" FOREIGN KEY ("business_id","container_id") REFERENCES "public"."containers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deposit_entries" ADD CONSTRAINT "deposit_entries_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deposit_entries" ADD CONSTRAINT "deposit_entries_container_id_fk" FOREIGN KEY ("business_id","container_id") REFERENCES "public"."containers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_container_id_fk" FOREIGN KEY ("business_id","container_id") REFERENCES "public"."containers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_prices" ADD CONSTRAINT "customer_prices_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -723,6 +771,7 @@ CREATE INDEX "audit_entries_by_action" ON "audit_entries" USING btree ("business
 CREATE INDEX "card_links_to_check" ON "card_links" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
 CREATE INDEX "cash_collections_in_hand" ON "cash_collections" USING btree ("business_id","holder_id","seq") WHERE handover_id is null;--> statement-breakpoint
 CREATE INDEX "cash_handovers_by_holder" ON "cash_handovers" USING btree ("business_id","holder_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "containers_by_name" ON "containers" USING btree ("business_id",lower(name));--> statement-breakpoint
 CREATE INDEX "credit_note_lines_by_day" ON "credit_note_lines" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE UNIQUE INDEX "credit_notes_by_number" ON "credit_notes" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "credit_notes_newest" ON "credit_notes" USING btree ("business_id","seq");--> statement-breakpoint
@@ -812,7 +861,10 @@ CREATE POLICY "own_business" ON "card_links" AS PERMISSIVE FOR ALL TO "pedhi_bus
 CREATE POLICY "own_business" ON "gateway_keys" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "cash_collections" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "cash_handovers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "container_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "containers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "deposit_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "holdings" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "counters" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "credit_note_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "credit_notes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint

@@ -1,0 +1,45 @@
+// The kinds of container that a business uses.
+import { type Container, MAX_CONTAINER_KINDS, refuseContainer } from '@pedhi/core/api/containers';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { alphabetical, pagedList } from '../../db/paging.ts';
+import { found } from '../../db/prepared.ts';
+import { containers, holdings } from '../../db/schema/containers.ts';
+import type { Scope } from '../../db/scope.ts';
+
+const lowerName = sql`lower(${containers.name})`;
+const sumOf = (column: SQL): SQL<number> =>
+  sql`(select coalesce(sum(${column}), 0) from ${holdings} where holdings.container_id = containers.id)`;
+
+export const pageOfKinds = pagedList()({
+  select: (db, sortColumns) =>
+    db
+      .select({
+        ...getTableColumns(containers),
+        out: sumOf(sql`holdings.held`),
+        depositsHeld: sumOf(sql`holdings.deposit`),
+        ...sortColumns,
+      })
+      .from(containers)
+      .$dynamic(),
+  search: lowerName,
+  sort: alphabetical(lowerName, containers.id),
+});
+
+export async function requireKind({ db }: Scope, id: string): Promise<Container> {
+  return found(await db.select().from(containers).where(eq(containers.id, id)));
+}
+
+/** Adds a kind or, given its id, changes it. */
+export async function saveKind(
+  { db }: Scope,
+  { id, ...kind }: Omit<Container, 'id'> & { id?: string },
+): Promise<Container> {
+  const all = await db.select().from(containers);
+  const edited = id ? found(all.filter((each) => each.id === id)) : undefined;
+  if (all.some((other) => other !== edited && other.name.toLowerCase() === kind.name.toLowerCase()))
+    throw refuseContainer.container_name_taken({ name: kind.name });
+  if (edited)
+    return found(await db.update(containers).set(kind).where(eq(containers.id, edited.id)).returning());
+  if (all.length >= MAX_CONTAINER_KINDS) throw refuseContainer.too_many_containers();
+  return found(await db.insert(containers).values(kind).returning());
+}

@@ -1,0 +1,1 @@
+export { ContainersScreen as default } from '@/src/features/containers/containers-screen';
