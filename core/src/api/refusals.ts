@@ -136,11 +136,15 @@ export const refuse = refusals({
     hi: `यह बहुत बड़ा है। सीमा ${megabytes} MB है।`,
   }),
   too_many_requests: ({ seconds }: { seconds: number }) => {
-    const minutes = Math.ceil(seconds / 60);
+    const [minutes, hours] = [Math.ceil(seconds / 60), Math.ceil(seconds / 3600)];
+    const wait =
+      minutes > 90
+        ? { en: `${hours} hours`, hi: `${hours} घंटे` }
+        : { en: `${minutes} min`, hi: `${minutes} मिनट` };
     return {
       status: 429,
-      en: `Too many tries. Try again in ${minutes} min.`,
-      hi: `बहुत ज़्यादा कोशिशें हो गईं। ${minutes} मिनट बाद फिर कोशिश करें।`,
+      en: `Too many tries. Try again in ${wait.en}.`,
+      hi: `बहुत ज़्यादा कोशिशें हो गईं। ${wait.hi} बाद फिर कोशिश करें।`,
     };
   },
   server_fault: () => ({

@@ -16,7 +16,13 @@ export type Month = string;
 // A fixed offset, because India has no summer time and dayjs's timezone plugin misreads dates on Hermes.
 const INDIA_OFFSET_MINUTES = 330;
 const DAY = 'YYYY-MM-DD';
-const DAY_STYLES = { short: 'D MMM', medium: 'D MMM YYYY', long: 'D MMMM YYYY', weekday: 'ddd, D MMM YYYY' };
+const DAY_STYLES = {
+  short: 'D MMM',
+  medium: 'D MMM YYYY',
+  long: 'D MMMM YYYY',
+  weekday: 'ddd, D MMM YYYY',
+  portal: 'DD-MMM-YY',
+};
 
 function inIndia(moment: Moment | Date): dayjs.Dayjs {
   return dayjs.utc(moment).add(INDIA_OFFSET_MINUTES, 'minute');

@@ -25,7 +25,7 @@ export function Tile({ label, value, caption, icon, tone, onPress }: TileProps):
   const look = tone
     ? { backgroundColor: theme.tones[tone].wash, borderColor: theme.tones[tone].edge }
     : { backgroundColor: theme.card, borderColor: theme.cardEdge };
-  const style = [styles.tile, look, { flexBasis: Math.max(140, value.length * DIGIT_WIDTH + 2 * space.md) }];
+  const style = [styles.tile, look, { minWidth: value.length * DIGIT_WIDTH + 2 * space.md }];
   const content = (
     <>
       <Row gap="xs">
@@ -65,6 +65,7 @@ export function Tiles({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
+    flexBasis: 140,
     flexGrow: 1,
     flexShrink: 1,
     gap: space.xs,

@@ -5,33 +5,22 @@ import { chargesGst } from '@pedhi/core/rules/pricing';
 import { sumAmounts } from '@pedhi/core/rules/tax-sums';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '@/src/api/use-api';
 import { useMember } from '@/src/auth/use-session';
-import { Button } from '@/src/components/button';
 import { Section } from '@/src/components/card';
 import { Notice } from '@/src/components/notice';
 import { Empty } from '@/src/components/read-states';
 import { Tile, Tiles } from '@/src/components/tile';
-import { useDevice } from '@/src/device/device';
 import { MonthReportScreen } from './month-report-screen';
 import { TaxCard } from './tax-card';
 
 export function GstReportScreen(): ReactElement {
   const { t } = useTranslation('reports');
-  const api = useApi();
-  const { files } = useDevice();
   const { business } = useMember();
   return (
     <MonthReportScreen
       title={t('gst')}
       report={reportApi.getGstReport}
-      footer={(month) => (
-        <Button
-          icon="share-outline"
-          label={t('exportCsv')}
-          onPress={async () => files.share(await api.call(reportApi.getGstReportFile, { month }))}
-        />
-      )}
+      file={{ endpoint: reportApi.getGstReportFile, label: t('exportCsv') }}
     >
       {(report) => (
         <>

@@ -8,8 +8,16 @@ import { Panes } from '@/src/components/panes';
 import { Screen } from '@/src/components/screen';
 import { LostScreen } from '@/src/navigation/lost-screen';
 import { GstReportScreen } from './gst-report-screen';
+import { Gstr1Screen } from './gstr1-screen';
+import { Gstr3bScreen } from './gstr3b-screen';
+import { SalesScreen } from './sales-screen';
 
-const REPORTS = [{ name: 'gst', icon: 'calculator', Report: GstReportScreen }] as const;
+const REPORTS = [
+  { name: 'gst', icon: 'calculator', Report: GstReportScreen },
+  { name: 'gstr1', icon: 'document-text', Report: Gstr1Screen },
+  { name: 'gstr3b', icon: 'reader', Report: Gstr3bScreen },
+  { name: 'sales', icon: 'bar-chart', Report: SalesScreen },
+] as const;
 
 export function ReportScreen({ name }: { name: string }): ReactElement {
   const Report = REPORTS.find((report) => report.name === name)?.Report ?? LostScreen;

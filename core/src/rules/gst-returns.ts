@@ -1,0 +1,153 @@
+// Sorts a month's sales into the tables of GSTR-1 and GSTR-3B.
+import type { Day } from './calendar.ts';
+import type { TaxAmounts, TaxMode, UntaxedKind } from './pricing.ts';
+import { addQuantities, type Unit } from './quantity.ts';
+import { groupsOf, negated, sumAmounts, summedBy } from './tax-sums.ts';
+
+export const GSTR1_TABLES = [
+  'b2b',
+  'b2cl',
+  'b2cs',
+  'cdnr',
+  'cdnur',
+  'nil',
+  'hsn_b2b',
+  'hsn_b2c',
+  'docs',
+] as const;
+export type Gstr1Table = (typeof GSTR1_TABLES)[number];
+
+/** What one invoice or credit note holds at one rate, in positive figures. */
+export interface Supply extends TaxAmounts {
+  number: string;
+  issuedOn: Day;
+  total: number;
+  /** A credit note goes where its invoice went, so this is that invoice's total. */
+  invoiceTotal: number;
+  buyerGstin: string | null;
+  buyerName: string;
+  placeOfSupply: string;
+  taxMode: TaxMode;
+  gstRate: number;
+  /** Null on a taxed supply. */
+  untaxedKind: UntaxedKind | null;
+}
+
+/** The same rows for invoices and for credit notes. */
+export interface BothWays<Row> {
+  invoiced: Row[];
+  credited: Row[];
+}
+
+export interface NilRow extends Record<UntaxedKind, number> {
+  interState: boolean;
+  registered: boolean;
+}
+
+export type SupplyTables = Record<'b2b' | 'b2cl' | 'b2cs' | 'cdnr' | 'cdnur', Supply[]> & { nil: NilRow[] };
+
+const LARGE_INVOICE_ABOVE = 1_00_000_00;
+
+function kindOf({ untaxedKind, buyerGstin, taxMode, invoiceTotal }: Supply): 'nil' | 'b2b' | 'b2cl' | 'b2cs' {
+  if (untaxedKind) return 'nil';
+  if (buyerGstin) return 'b2b';
+  return taxMode === 'inter' && invoiceTotal > LARGE_INVOICE_ABOVE ? 'b2cl' : 'b2cs';
+}
+
+const netted = <Row extends TaxAmounts>({ invoiced, credited }: BothWays<Row>): Row[] => [
+  ...invoiced,
+  ...credited.map(negated),
+];
+const ofKind = (supplies: Supply[], kind: ReturnType<typeof kindOf>): Supply[] =>
+  supplies.filter((supply) => kindOf(supply) === kind);
+const untaxedValue = (supplies: Supply[], kind: UntaxedKind): number =>
+  sumAmounts(supplies.filter(({ untaxedKind }) => untaxedKind === kind)).taxable;
+const hasAmounts = ({ taxable, cgst, sgst, igst }: TaxAmounts): boolean =>
+  [taxable, cgst, sgst, igst].some(Boolean);
+const byPlaceAndRate = (a: Supply, b: Supply): number =>
+  Number(a.placeOfSupply) - Number(b.placeOfSupply) || a.gstRate - b.gstRate;
+
+export function supplyTables(supplies: BothWays<Supply>): SupplyTables {
+  const net = netted(supplies);
+  return {
+    b2b: ofKind(supplies.invoiced, 'b2b'),
+    b2cl: ofKind(supplies.invoiced, 'b2cl'),
+    cdnr: ofKind(supplies.credited, 'b2b'),
+    cdnur: ofKind(supplies.credited, 'b2cl'),
+    b2cs: summedBy(ofKind(net, 'b2cs'), (supply) => `${supply.placeOfSupply} ${supply.gstRate}`)
+      .filter(hasAmounts)
+      .sort(byPlaceAndRate),
+    nil: groupsOf(ofKind(net, 'nil'), (supply) => `${supply.taxMode} ${supply.buyerGstin !== null}`).map(
+      (group) => ({
+        interState: group[0].taxMode === 'inter',
+        registered: group[0].buyerGstin !== null,
+        exempt: untaxedValue(group, 'exempt'),
+        nil_rated: untaxedValue(group, 'nil_rated'),
+        non_gst: untaxedValue(group, 'non_gst'),
+      }),
+    ),
+  };
+}
+
+export interface HsnSale extends TaxAmounts {
+  registered: boolean;
+  hsn: string;
+  description: string;
+  unit: Unit;
+  gstRate: number;
+  qty: number;
+}
+
+export interface HsnRow extends HsnSale {
+  /** The portal's unit, such as "KGS-KILOGRAMS". */
+  unitCode: string;
+}
+
+const UNIT_CODES: Record<Unit, string> = {
+  pcs: 'PCS-PIECES',
+  kg: 'KGS-KILOGRAMS',
+  litre: 'LTR-LITRES',
+  cylinder: 'NOS-NUMBERS',
+  crate: 'BOX-BOX',
+};
+
+/** One row per kind of buyer, HSN, unit and rate. Services, whose codes start with 99, have no unit or quantity. */
+export function hsnRows({ invoiced, credited }: BothWays<HsnSale>): HsnRow[] {
+  const rows = netted({ invoiced, credited: credited.map((sale) => ({ ...sale, qty: -sale.qty })) }).map(
+    (sale) =>
+      sale.hsn.startsWith('99')
+        ? { ...sale, unitCode: 'NA', qty: 0 }
+        : { ...sale, unitCode: UNIT_CODES[sale.unit] },
+  );
+  return groupsOf(rows, (row) => `${row.registered} ${row.hsn} ${row.unitCode} ${row.gstRate}`)
+    .map((group) => ({
+      ...group[0],
+      ...sumAmounts(group),
+      qty: addQuantities(...group.map(({ qty }) => qty)),
+    }))
+    .filter((row) => row.qty !== 0 || hasAmounts(row))
+    .sort((a, b) => a.hsn.localeCompare(b.hsn) || a.gstRate - b.gstRate);
+}
+
+export interface Gstr3b {
+  /** Table 3.1 (a), (c) and (e). */
+  taxed: TaxAmounts;
+  nilOrExempt: number;
+  nonGst: number;
+  /** Table 3.2: the part of `taxed` that went to unregistered buyers in other states. */
+  toUnregistered: { placeOfSupply: string; taxable: number; igst: number }[];
+}
+
+export function gstr3b(supplies: BothWays<Supply>): Gstr3b {
+  const net = netted(supplies);
+  const taxed = net.filter(({ untaxedKind }) => !untaxedKind);
+  const toUnregistered = taxed.filter(({ taxMode, buyerGstin }) => taxMode === 'inter' && !buyerGstin);
+  return {
+    taxed: sumAmounts(taxed),
+    nilOrExempt: untaxedValue(net, 'nil_rated') + untaxedValue(net, 'exempt'),
+    nonGst: untaxedValue(net, 'non_gst'),
+    toUnregistered: summedBy(toUnregistered, (supply) => supply.placeOfSupply)
+      .filter(hasAmounts)
+      .sort(byPlaceAndRate),
+  };
+}
