@@ -454,6 +454,7 @@ CREATE TABLE "orders" (
 	"notices" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"cancel_reason" text,
 	"replaces_order_id" uuid,
+	"standing_day" date,
 	"invoice_id" uuid,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -633,6 +634,48 @@ CREATE TABLE "shipments" (
 );
 --> statement-breakpoint
 ALTER TABLE "shipments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "standing_changes" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "standing_changes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"standing_order_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"until" date,
+	"lines" jsonb NOT NULL,
+	CONSTRAINT "standing_changes_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "standing_changes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "standing_orders" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "standing_orders_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"customer_id" uuid NOT NULL,
+	"assigned_to" uuid,
+	"lines" jsonb NOT NULL,
+	"starts_on" date NOT NULL,
+	"ended" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "standing_orders_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "standing_orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "standing_runs" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"day" date NOT NULL,
+	"standing_order_id" uuid NOT NULL,
+	"order_id" uuid,
+	"problem" jsonb,
+	CONSTRAINT "standing_runs_pk" PRIMARY KEY("business_id","day","standing_order_id")
+);
+--> statement-breakpoint
+ALTER TABLE "standing_runs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "standing_settings" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"cut_off" text DEFAULT '18:00' NOT NULL,
+	CONSTRAINT "standing_settings_pk" PRIMARY KEY("business_id")
+);
+--> statement-breakpoint
+ALTER TABLE "standing_settings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "stock_movements" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stock_movements_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -762,6 +805,10 @@ ALTER TABLE "return_requests" ADD CONSTRAINT "return_requests_credit_note_id_fk"
 ALTER TABLE "no_order_visits" ADD CONSTRAINT "no_order_visits_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_repeat_id_fk" FOREIGN KEY ("business_id","repeat_id") REFERENCES "public"."route_repeats"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shipments" ADD CONSTRAINT "shipments_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_changes" ADD CONSTRAINT "standing_changes_standing_order_id_fk" FOREIGN KEY ("business_id","standing_order_id") REFERENCES "public"."standing_orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_orders" ADD CONSTRAINT "standing_orders_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_runs" ADD CONSTRAINT "standing_runs_standing_order_id_fk" FOREIGN KEY ("business_id","standing_order_id") REFERENCES "public"."standing_orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standing_runs" ADD CONSTRAINT "standing_runs_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_orders" ADD CONSTRAINT "store_orders_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_pictures" ADD CONSTRAINT "store_pictures_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -846,6 +893,8 @@ CREATE UNIQUE INDEX "shipments_live" ON "shipments" USING btree ("business_id","
 CREATE INDEX "shipments_by_tracking_no" ON "shipments" USING btree ("business_id","tracking_no");--> statement-breakpoint
 CREATE INDEX "shipments_newest" ON "shipments" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "shipments_by_status" ON "shipments" USING btree ("business_id","status","seq") WHERE withdrawn_at is null;--> statement-breakpoint
+CREATE INDEX "standing_changes_by_order" ON "standing_changes" USING btree ("business_id","standing_order_id","until");--> statement-breakpoint
+CREATE INDEX "standing_orders_by_customer" ON "standing_orders" USING btree ("business_id","customer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "store_addresses_by_slug" ON "store_addresses" USING btree ("slug");--> statement-breakpoint
 CREATE UNIQUE INDEX "store_orders_by_cart" ON "store_orders" USING btree ("business_id","cart_hash");--> statement-breakpoint
 CREATE INDEX "store_orders_by_network" ON "store_orders" USING btree ("business_id","network_hash","created_at");--> statement-breakpoint
@@ -890,6 +939,10 @@ CREATE POLICY "own_business" ON "no_order_visits" AS PERMISSIVE FOR ALL TO "pedh
 CREATE POLICY "own_business" ON "route_repeats" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "routes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "shipments" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "standing_changes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "standing_orders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "standing_runs" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "standing_settings" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "stock_movements" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "store_addresses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "store_orders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint

@@ -1,38 +1,13 @@
 import { customerApi } from '@pedhi/core/api/customers';
 import { orderApi } from '@pedhi/core/api/orders';
 import { productApi } from '@pedhi/core/api/products';
-import { dayOf } from '@pedhi/core/rules/calendar';
 import { describe, expect, test } from 'vitest';
+import { openSeller } from '../../test/support/selling.ts';
 import { refused, testServer, times } from './support/server.ts';
 
 const server = testServer();
 
-async function openShop(product = {}, fields = {}) {
-  const business = await server.openBusiness(fields);
-  const { owner } = business;
-  const soap = await business.addProduct(product);
-  const customer = await business.addCustomer();
-  const orderOf = (qty, line = {}) => ({
-    customerId: customer.id,
-    lines: [{ productId: soap.id, qty, ...line }],
-  });
-  return {
-    ...business,
-    soap,
-    customer,
-    orderOf,
-    draft: (qty, line) => owner.call(orderApi.createOrder, orderOf(qty, line)),
-    stock: async ({ id } = soap) => (await owner.call(productApi.getProduct, { id })).stock,
-    async salesperson() {
-      const person = await business.join('salesperson');
-      await server.sql(
-        `insert into routes (business_id, name, customer_ids, assigned_to, date) values ($1, 'Beat', $2, $3, $4)`,
-        [business.id, [customer.id], person.user.id, dayOf(new Date())],
-      );
-      return person;
-    },
-  };
-}
+const openShop = (product, fields) => openSeller(server, product, fields);
 
 describe("a manager's order", () => {
   test('is a priced draft that holds no stock until it is confirmed', async () => {
@@ -125,7 +100,7 @@ describe("a manager's order", () => {
     expect(await attempt({ ...orderOf(1), customerId: other.customer.id })).toMatchObject(
       refused(404, 'not_found'),
     );
-    await server.sql('update products set archived = true where id = $1', [soap.id]);
+    await owner.call(productApi.updateProduct, { id: soap.id, archived: true });
     expect(await attempt(orderOf(1))).toMatchObject(refused(409, 'ordered_product_archived'));
     await owner.call(customerApi.updateCustomer, { id: customer.id, archived: true });
     expect(await attempt(orderOf(1))).toMatchObject(refused(409, 'ordering_customer_archived'));

@@ -34,6 +34,7 @@ export type PriceChange = z.infer<typeof priceChange>;
 const orderNotice = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('short_stock'), lines: z.array(shortage) }),
   z.object({ kind: z.literal('price_changed'), lines: z.array(priceChange) }),
+  z.object({ kind: z.literal('credit_limit'), limit: z.number(), owed: z.number() }),
 ]);
 export type OrderNotice = z.infer<typeof orderNotice>;
 
@@ -51,6 +52,8 @@ export const orderSummary = z.object({
   notices: z.array(orderNotice),
   /** Why its last delivery failed, while it waits for another try. */
   failReason: z.string().nullable(),
+  /** The day that a standing order made it for. */
+  standingDay: z.string().nullable(),
   invoiceId: z.string().nullable(),
   invoiceStatus: z.enum(INVOICE_STATUSES).nullable(),
   createdBy: z.string().nullable(),
@@ -111,6 +114,16 @@ export const order = orderSummary.extend({
 });
 export type Order = z.infer<typeof order>;
 
+const orderTerms = z.object({
+  /** The customer's own prices, by product id. */
+  prices: z.record(z.string(), z.number()),
+  unbilled: z.number(),
+  /** The last order without its free goods, and those of its products that are still sold. */
+  lastLines: z.array(z.object({ productId: z.string(), qty: z.number() })),
+  lastProducts: z.array(product),
+});
+export type OrderTerms = z.infer<typeof orderTerms>;
+
 /** Only a manager gives `unitPrice` (0 makes the line free) or `discount`. */
 export const wantedLine = z.object({
   productId: field.id,
@@ -164,6 +177,15 @@ export const orderApi = endpoints({
     apps: GOODS_APPS,
     input: field.byId,
     output: pageOf(product),
+  },
+  getOrderTerms: {
+    method: 'GET',
+    path: '/customers/:id/order-terms',
+    summary: "Read a customer's own prices, unbilled orders and last order",
+    access: 'orders.create',
+    apps: GOODS_APPS,
+    input: field.byId,
+    output: orderTerms,
   },
   createOrder: {
     method: 'POST',

@@ -8,7 +8,7 @@ import {
   type OrderStatus,
 } from '@pedhi/core/rules/order-states';
 import { type SQL, sql } from 'drizzle-orm';
-import { index, pgTable, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, pgTable, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { arrival, changeStamp, moment, paise, quantity } from './columns.ts';
 import { customers } from './customers.ts';
 import { products } from './products.ts';
@@ -41,6 +41,8 @@ export const orders = pgTable(
     cancelReason: text(),
     /** Set on the zero-price order of an exchange, which gets no invoice. */
     replacesOrderId: uuid(),
+    /** The day that a standing order made it for. */
+    standingDay: date(),
     /** The order's one live invoice. */
     invoiceId: uuid(),
     createdBy: uuid(),

@@ -4,10 +4,10 @@ import { eq } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
 import { orderLines, orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
-import { moveOrders } from './orders.ts';
-import { insertOrderLines, reserveStock } from './place-order.ts';
+import { moveOrders, reserveStock } from './orders.ts';
+import { insertOrderLines } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
-import { priceOrder, productIdsOf, readCatalogue } from './price-order.ts';
+import { ownPricesOf, priceOrder, productIdsOf, readCatalogue } from './price-order.ts';
 import { getOrder } from './read-orders.ts';
 
 interface DraftChanges {
@@ -35,7 +35,11 @@ export async function editDraft(scope: Scope, draft: Order, changes: DraftChange
   if (draft.replacesOrderId) throw refuseOrder.exchange_not_editable();
   const { lines: wanted = draft.lines, billDiscount = draft.billDiscount, note = draft.note } = changes;
   const catalogue = await readCatalogue(scope, productIdsOf(wanted));
-  const { lines, ...totals } = priceOrder(scope, { ...draft, billDiscount }, wanted, catalogue);
+  const ownPrices = await ownPricesOf(scope, draft.customerId);
+  const { lines, ...totals } = priceOrder(scope, { ...draft, billDiscount }, wanted, {
+    catalogue,
+    ownPrices,
+  });
   const changed = { ...totals, billDiscount, note, notices: changes.lines ? [] : draft.notices };
   await scope.db.update(orders).set(changed).where(eq(orders.id, draft.id));
   await scope.db.delete(orderLines).where(eq(orderLines.orderId, draft.id));

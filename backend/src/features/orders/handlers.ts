@@ -3,7 +3,9 @@ import { orderApi, refuseOrder } from '@pedhi/core/api/orders';
 import { may } from '@pedhi/core/rules/roles';
 import { cancelOrder } from '../../flows/cancel-order.ts';
 import { implement } from '../../http/route.ts';
+import { requireCustomer } from '../customers/customers.ts';
 import { confirmDraft, editDraft, honourQuotes, lockDraft } from './drafts.ts';
+import { orderTermsOf } from './order-terms.ts';
 import { placeOrder } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
 import { productIdsOf, readCatalogue } from './price-order.ts';
@@ -18,6 +20,8 @@ export const orderHandlers = implement(orderApi, {
     const catalogue = await readCatalogue(scope, productIdsOf((await getOrder(scope, id)).lines));
     return { items: [...catalogue.values()], nextCursor: null };
   },
+
+  getOrderTerms: async (scope, { id }) => orderTermsOf(scope, (await requireCustomer(scope, id)).id),
 
   async createOrder(scope, input) {
     const manager = may(scope.actor.role, 'orders.manage');

@@ -1,18 +1,27 @@
 // Makes new orders, from whatever source, and confirms them when asked to.
 import { randomUUID } from 'node:crypto';
 import { type OrderNotice, refuseOrder, type ShipTo, type WantedLine } from '@pedhi/core/api/orders';
-import type { Moment } from '@pedhi/core/rules/calendar';
+import type { Day, Moment } from '@pedhi/core/rules/calendar';
+import { creditExcess } from '@pedhi/core/rules/credit-limit';
 import type { OrderSource } from '@pedhi/core/rules/order-states';
 import { found } from '../../db/prepared.ts';
 import { insertRows } from '../../db/rows.ts';
 import { orderLines, orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
-import type { CustomerRow } from '../balances/balances.ts';
+import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
 import { nextNumber } from '../businesses/counters.ts';
 import { requireCustomer } from '../customers/customers.ts';
-import { type LockedProducts, lockProducts, moveStock, shortagesOf } from '../stock/stock.ts';
-import type { OrderLineRow, OrderRow } from './orders.ts';
-import { type Catalogue, type PricedLine, priceOrder, productIdsOf, readCatalogue } from './price-order.ts';
+import { type LockedProducts, lockProducts, shortagesOf } from '../stock/stock.ts';
+import { unbilledOf } from './order-terms.ts';
+import { type OrderRow, reserveStock } from './orders.ts';
+import {
+  ownPricesOf,
+  type PriceList,
+  type PricedLine,
+  priceOrder,
+  productIdsOf,
+  readCatalogue,
+} from './price-order.ts';
 
 export interface OrderRequest {
   id?: string;
@@ -24,6 +33,7 @@ export interface OrderRequest {
   billDiscount?: number;
   note?: string | null;
   replacesOrderId?: string;
+  standingDay?: Day;
   /** When it was taken, if that was earlier than now. */
   at?: Moment;
 }
@@ -46,7 +56,7 @@ export function draftOrder(
   scope: Scope,
   request: OrderRequest,
   customer: CustomerRow,
-  catalogue: Catalogue,
+  priceList: PriceList,
 ): UnsavedOrder {
   const {
     source,
@@ -63,7 +73,7 @@ export function draftOrder(
   const terms = { id: request.id ?? randomUUID(), placeOfSupply, billDiscount, shipping, replacesOrderId };
   return {
     ...terms,
-    ...priceOrder(scope, terms, request.lines, catalogue),
+    ...priceOrder(scope, terms, request.lines, priceList),
     businessId: scope.business.id,
     source,
     status: 'draft',
@@ -73,6 +83,7 @@ export function draftOrder(
     note,
     notices: [],
     cancelReason: null,
+    standingDay: request.standingDay ?? null,
     invoiceId: null,
     createdBy: scope.actor?.userId ?? null,
     createdAt: at && at < scope.now ? at : scope.now,
@@ -93,19 +104,6 @@ export async function saveOrders(scope: Scope, unsaved: UnsavedOrder[]): Promise
   return placed;
 }
 
-/** Takes the lines' goods out of what is free to sell, or refuses naming the short ones. */
-export function reserveStock(
-  scope: Scope,
-  lines: readonly Pick<OrderLineRow, 'orderId' | 'productId' | 'qty'>[],
-  locked?: LockedProducts,
-): Promise<void> {
-  return moveStock(
-    scope,
-    lines.map(({ orderId, productId, qty }) => ({ productId, kind: 'reserved', qty: -qty, orderId })),
-    locked,
-  );
-}
-
 function noticesOn(order: UnsavedOrder, request: OrderRequest, locked: LockedProducts): OrderNotice[] {
   const short = shortagesOf(locked, order.lines);
   const changed = order.lines.flatMap(({ position, name, unitPrice: current }) => {
@@ -118,6 +116,14 @@ function noticesOn(order: UnsavedOrder, request: OrderRequest, locked: LockedPro
   return notices;
 }
 
+function hasCreditLimit(
+  { business }: Scope,
+  { source }: OrderRequest,
+  { creditLimit }: CustomerRow,
+): boolean {
+  return source === 'field' && creditLimit !== null && business.tradeFeatures.includes('credit_limits');
+}
+
 /**
  * `if_possible` leaves a whole draft with its notices where `or_refuse` throws the shortage.
  * It locks products and the counter, so a caller that goes on to move money locks the customer first.
@@ -127,13 +133,20 @@ export async function placeOrder(
   request: OrderRequest & { customerId: string; confirm: 'no' | 'if_possible' | 'or_refuse' },
 ): Promise<PlacedOrder> {
   const { confirm } = request;
-  const customer = await requireCustomer(scope, request.customerId);
+  const reached = await requireCustomer(scope, request.customerId);
+  // Locked, so that two orders cannot both fit in the same room under the limit.
+  const limited = hasCreditLimit(scope, request, reached);
+  const customer = limited ? await lockCustomer(scope, reached.id) : reached;
+  const ownPrices = await ownPricesOf(scope, customer.id);
   const catalogue = await (confirm === 'no' ? readCatalogue : lockProducts)(
     scope,
     productIdsOf(request.lines),
   );
-  const order = draftOrder(scope, request, customer, catalogue);
+  const order = draftOrder(scope, request, customer, { catalogue, ownPrices });
   if (confirm === 'if_possible') order.notices = noticesOn(order, request, catalogue);
+  const excess =
+    limited && creditExcess({ ...customer, unbilled: await unbilledOf(scope, customer.id) }, order.total);
+  if (excess) order.notices.push({ kind: 'credit_limit', ...excess });
   if (confirm !== 'no' && order.notices.length === 0) {
     await reserveStock(scope, order.lines, catalogue);
     order.status = 'confirmed';

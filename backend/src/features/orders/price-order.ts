@@ -1,6 +1,7 @@
 // Prices the lines that someone wants from the catalogue, and refuses what cannot be sold.
 import { refuseOrder, type WantedLine } from '@pedhi/core/api/orders';
 import { refuse } from '@pedhi/core/api/refusals';
+import { priceFor } from '@pedhi/core/rules/customer-prices';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { priceSale, taxModeFor, type Totals } from '@pedhi/core/rules/pricing';
 import { fitsUnit } from '@pedhi/core/rules/quantity';
@@ -8,15 +9,20 @@ import { sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
 import { products } from '../../db/schema/products.ts';
 import type { Scope } from '../../db/scope.ts';
+import { pricesFor } from '../customer-prices/customer-prices.ts';
 import type { ProductRow } from '../stock/stock.ts';
 import type { OrderLineRow, OrderRow } from './orders.ts';
 
 export type PricedLine = OrderLineRow & { usualPrice: number };
 export type Catalogue = Map<string, ProductRow>;
-export type OrderTerms = Pick<
-  OrderRow,
-  'id' | 'placeOfSupply' | 'billDiscount' | 'shipping' | 'replacesOrderId'
->;
+
+export interface PriceList {
+  catalogue: Catalogue;
+  /** The customer's own, by product id. */
+  ownPrices: Record<string, number> | undefined;
+}
+
+type BillTerms = Pick<OrderRow, 'id' | 'placeOfSupply' | 'billDiscount' | 'shipping' | 'replacesOrderId'>;
 
 const selectProducts = prepared<{ ids: string[] }>()((db, { ids }) =>
   db
@@ -34,18 +40,28 @@ export async function readCatalogue({ db }: Scope, ids: string[]): Promise<Catal
   return new Map((await selectProducts(db, { ids })).map((product) => [product.id, product]));
 }
 
+export async function ownPricesOf(scope: Scope, customerId: string): Promise<PriceList['ownPrices']> {
+  return (await pricesFor(scope, [customerId])).get(customerId);
+}
+
+export function requireSaleable({ name, unit, archived }: ProductRow, qty: number): void {
+  if (archived) throw refuseOrder.ordered_product_archived({ name });
+  if (!fitsUnit(qty, unit)) throw refuse.whole_quantity_needed({ name });
+}
+
 export function priceOrder(
   { business }: Scope,
-  order: OrderTerms,
+  order: BillTerms,
   wanted: readonly WantedLine[],
-  catalogue: Catalogue,
+  { catalogue, ownPrices }: PriceList,
 ): Totals & { lines: PricedLine[] } {
   const goods = wanted.map(({ productId, qty, unitPrice, discount = 0 }, position) => {
     const product = found([catalogue.get(productId)]);
     const { name, hsn, unit, untaxedKind, packSize, containerId, priceIncludesTax, gstRate } = product;
-    if (product.archived && !order.replacesOrderId) throw refuseOrder.ordered_product_archived({ name });
-    if (!fitsUnit(qty, unit)) throw refuse.whole_quantity_needed({ name });
-    if (qty * (unitPrice ?? product.price) > MAX_PAISE) throw refuse.total_too_large();
+    // An exchange replaces what was sold, even if it is sold no longer.
+    if (!order.replacesOrderId) requireSaleable(product, qty);
+    const usualPrice = priceFor(product, ownPrices);
+    if (qty * (unitPrice ?? usualPrice) > MAX_PAISE) throw refuse.total_too_large();
     return {
       businessId: business.id,
       orderId: order.id,
@@ -58,8 +74,8 @@ export function priceOrder(
       packSize,
       containerId,
       qty,
-      usualPrice: product.price,
-      unitPrice: unitPrice ?? product.price,
+      usualPrice,
+      unitPrice: unitPrice ?? usualPrice,
       priceIncludesTax,
       discount,
       gstRate,

@@ -37,11 +37,11 @@ const failReason = sql<string | null>`case when orders.status = 'confirmed' then
 const pageOfOrders = pagedList<Filters>()({
   select(db, sortColumns) {
     const { id, businessId, number, source, status, customerId, invoiceId, createdBy, createdAt } = orders;
-    const { subtotal, taxTotal, total, notices } = orders;
+    const { subtotal, taxTotal, total, notices, standingDay } = orders;
     return db
       .select({
         ...{ id, businessId, number, source, status, customerId, invoiceId, createdBy, createdAt },
-        ...{ subtotal, taxTotal, total, notices },
+        ...{ subtotal, taxTotal, total, notices, standingDay },
         // Subqueries rather than joins, so that only the rows of the page are looked up.
         customerName: sql<string>`(select name from ${customers} where customers.id = orders.customer_id)`,
         invoiceStatus: sql<

@@ -37,8 +37,7 @@ export function EditOrderScreen({ id }: { id: string }): ReactElement {
     <OrderForm
       fixedCustomer
       title={t('editNumbered', { number: order.number })}
-      start={{ customerId, lines, billDiscount, note: note ?? '' }}
-      products={products}
+      start={{ values: { customerId, lines, billDiscount, note: note ?? '' }, products }}
       onSave={async (values) => {
         await write(orderApi.updateOrder, { ...values, id });
         toast(t('saved'));

@@ -8,26 +8,35 @@ import { useTranslation } from 'react-i18next';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
+import { Notice } from '@/src/components/notice';
 import { localList, PagedList } from '@/src/components/paged-list';
 import { SearchBox, useSearch } from '@/src/components/search-box';
 import { useProducts } from '@/src/features/products/use-products';
+import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { LinePriceDialog } from './line-price-dialog';
 import { LineRow } from './line-row';
 import type { OrderSheet } from './use-order-sheet';
 
 type Shown = 'catalogue' | 'order';
 
-export function LinePicker({ sheet }: { sheet: OrderSheet }): ReactElement {
+interface LinePickerProps {
+  sheet: OrderSheet;
+  startsFilled: boolean;
+  remark?: string;
+}
+
+export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): ReactElement {
   const { t } = useTranslation('orders');
   const can = useCan();
-  const { form, products, usualPrice, changeLines } = sheet;
+  const { form, productOf, lastLines, usualPrice, changeLines } = sheet;
   const lines = useWatch({ control: form.control, name: 'lines' });
   const search = useSearch();
-  const catalogue = useProducts({ q: search.q });
-  const [chosen, setChosen] = useState<Shown>(lines.length > 0 ? 'order' : 'catalogue');
+  const catalogue = useProducts({ q: useWorksFromCopy() ? search.text : search.q });
+  const [chosen, setChosen] = useState<Shown>(startsFilled ? 'order' : 'catalogue');
   const [pricing, setPricing] = useState<number>();
   const shown = search.text ? 'catalogue' : chosen;
   const count = lines.filter(({ qty }) => qty !== 0).length;
+  const offersRepeat = count === 0 && lastLines.length > 0 && shown === 'catalogue';
 
   const setQuantity = useCallback(
     (product: Product, index: number, qty: number) =>
@@ -43,7 +52,8 @@ export function LinePicker({ sheet }: { sheet: OrderSheet }): ReactElement {
   );
 
   function show(next: Shown): void {
-    if (count < lines.length) changeLines((current) => current.filter(({ qty }) => qty !== 0));
+    if (next === 'order' && offersRepeat) changeLines(() => lastLines);
+    else if (count < lines.length) changeLines((current) => current.filter(({ qty }) => qty !== 0));
     search.setText('');
     setChosen(next);
   }
@@ -64,7 +74,7 @@ export function LinePicker({ sheet }: { sheet: OrderSheet }): ReactElement {
   }
 
   const ordered = lines.flatMap(({ productId }, index) => {
-    const product = products.get(productId);
+    const product = productOf(productId);
     return product ? [{ product, index }] : [];
   });
   const priced = ordered.find(({ index }) => index === pricing);
@@ -80,7 +90,7 @@ export function LinePicker({ sheet }: { sheet: OrderSheet }): ReactElement {
         label={t('show')}
         options={[
           { value: 'catalogue', label: t('allProducts') },
-          { value: 'order', label: t('inThisOrder', { count }) },
+          { value: 'order', label: offersRepeat ? t('repeatLast') : t('inThisOrder', { count }) },
         ]}
         value={shown}
         onChange={show}
@@ -105,6 +115,7 @@ export function LinePicker({ sheet }: { sheet: OrderSheet }): ReactElement {
           key="order"
           typedInto
           list={localList(ordered)}
+          header={!!remark && <Notice tone="warning" message={remark} />}
           keyOf={({ index }) => String(index)}
           renderRow={({ product, index }) => rowOf(product, index)}
           empty={{ icon: 'cart', title: t('noLines'), hint: t('noLinesHint') }}

@@ -7,12 +7,14 @@ import { stockLevelOf } from '@pedhi/core/rules/stock-level';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMember } from '@/src/auth/use-session';
 import { Icon } from '@/src/components/icon';
 import { Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
 import { radius, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
+import { PackSteppers } from './pack-steppers';
 import { QuantityStepper } from './quantity-stepper';
 
 interface LineRowProps {
@@ -70,6 +72,8 @@ export const LineRow = memo(function LineRow({
   const { product, qty, unitPrice, discount } = line;
   const invalid = !(qty >= 0 && fitsUnit(qty, product.unit));
   const wanted = qty > 0;
+  const packSize = useMember().business.tradeFeatures.includes('packs') ? product.packSize : null;
+  const quantity = { value: qty, invalid, onChange: (value: number) => onQuantity(product, index, value) };
   return (
     <Column
       gap="xs"
@@ -98,16 +102,13 @@ export const LineRow = memo(function LineRow({
           </View>
         )}
         {/* The list reuses rows. The key stops a box that has the keyboard from passing to another product. */}
-        <View key={product.id} style={styles.stepper}>
-          <QuantityStepper
-            label={product.name}
-            value={qty}
-            onChange={(value) => onQuantity(product, index, value)}
-            decimals={isMeasured(product.unit)}
-            invalid={invalid}
-          />
-        </View>
+        {!packSize && (
+          <View key={product.id} style={styles.stepper}>
+            <QuantityStepper label={product.name} decimals={isMeasured(product.unit)} {...quantity} />
+          </View>
+        )}
       </Row>
+      {!!packSize && <PackSteppers key={product.id} product={product} packSize={packSize} {...quantity} />}
       {invalid && (
         <Text type="caption" ink="danger" align="right" role="alert">
           {t(isMeasured(product.unit) ? 'badMeasure' : 'badCount')}

@@ -41,7 +41,7 @@ export function useNextActions(order: Order | undefined): ReactElement | null {
     links.push({ label: t('schedule'), href: `/delivery/new?orderId=${id}` });
   if (travelling && delivery && can('deliveries.manage'))
     links.push({ label: t('openDelivery'), href: `/delivery/${delivery.id}` });
-  if (order.source === 'store' && (waiting || travelling) && !delivery && can(STORE_WORK))
+  if ((waiting ? order.source === 'store' : travelling && !delivery) && can(STORE_WORK))
     links.push({ label: t(waiting ? 'pack' : 'openShipment'), href: `/shipment/${id}` });
   if (links.length === 0) return null;
 
@@ -97,6 +97,14 @@ export function RareActions({ order }: { order: Order }): ReactElement {
   const [cancelling, setCancelling] = useState(false);
   return (
     <>
+      {canMoveOrder(order.status, 'scheduled') && order.source !== 'store' && can(STORE_WORK) && (
+        <Button
+          kind="quiet"
+          icon="paper-plane-outline"
+          label={t('pack')}
+          onPress={() => router.push(`/shipment/${order.id}`)}
+        />
+      )}
       {canMoveOrder(order.status, 'returned') && can(STORE_WORK) && (
         <Button
           kind="quiet"

@@ -1,5 +1,4 @@
 // The order form, for a new order and for a draft. The customer moves to the header to leave the screen to the products.
-import type { Product } from '@pedhi/core/api/products';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,22 +9,23 @@ import { CustomerField, CustomerPicker } from '@/src/features/customers/customer
 import { space } from '@/src/theme/tokens';
 import { LinePicker } from './line-picker';
 import { OrderTotal } from './order-total';
-import { type OrderSheet, type OrderValues, useOrderSheet } from './use-order-sheet';
+import { type OrderSheet, type OrderValues, type SheetStart, useOrderSheet } from './use-order-sheet';
 
 interface OrderFormProps {
   title: string;
-  start: Partial<OrderValues>;
-  /** The products on the lines of `start`. */
-  products: Product[];
+  start: SheetStart;
+  /** Something to know about the lines that it starts with. */
+  remark?: string;
   fixedCustomer?: boolean;
   onSave: (values: OrderValues, sheet: OrderSheet) => Promise<void>;
 }
 
-export function OrderForm({ title, start, products, fixedCustomer, onSave }: OrderFormProps): ReactElement {
+export function OrderForm({ title, start, remark, fixedCustomer, onSave }: OrderFormProps): ReactElement {
   const { t } = useTranslation('orders');
-  const sheet = useOrderSheet(start, products);
+  const sheet = useOrderSheet(start);
   const [changing, setChanging] = useState(false);
-  const { form, customer } = sheet;
+  const { form, customer, terms, lastLines } = sheet;
+  const leftOut = start.repeat && terms ? terms.lastLines.length - lastLines.length : 0;
   return (
     <FormScreen
       title={title}
@@ -51,7 +51,11 @@ export function OrderForm({ title, start, products, fixedCustomer, onSave }: Ord
           <CustomerField name="customerId" />
         </View>
       )}
-      <LinePicker sheet={sheet} />
+      <LinePicker
+        sheet={sheet}
+        startsFilled={!!start.repeat || !!start.values.lines}
+        remark={leftOut > 0 ? t('leftOut', { count: leftOut }) : remark}
+      />
       {changing && (
         <CustomerPicker
           onPick={({ id }) => form.setValue('customerId', id)}

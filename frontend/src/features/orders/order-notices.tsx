@@ -35,6 +35,11 @@ export function DraftNotice({ notice }: { notice: OrderNotice }): ReactElement {
             {t('changedPrice', { name, quoted: formatRupees(quoted), current: formatRupees(current) })}
           </Text>
         ))}
+      {notice.kind === 'credit_limit' && (
+        <Text>
+          {t('owedAndLimit', { owed: formatRupees(notice.owed), limit: formatRupees(notice.limit) })}
+        </Text>
+      )}
       <Text type="caption" ink="secondary">
         {t(manages ? `remedy.${notice.kind}` : 'managerDecides')}
       </Text>

@@ -22,10 +22,10 @@ export function OrderRow({ order, ...link }: RowLink & { order: OrderSummary }):
   return (
     <ListRow
       {...link}
-      icon={SOURCE_ICONS[order.source]}
+      icon={order.standingDay ? 'repeat' : SOURCE_ICONS[order.source]}
       tone={ORDER_TONES[order.status]}
       title={order.customerName}
-      subtitle={`${order.number} · ${t(`source.${order.source}`)}`}
+      subtitle={`${order.number} · ${order.standingDay ? t('forDay', { day: format.day(order.standingDay, 'short') }) : t(`source.${order.source}`)}`}
       amount={formatRupees(order.total)}
 
       badges={

@@ -19,6 +19,8 @@ import { isBillable, RareActions, useNextActions } from './order-actions';
 import { OrderBadges } from './order-badges';
 import { DraftNotice } from './order-notices';
 import { DeliveryTries, OrderProgress } from './order-progress';
+import { QueuedOrderScreen, useQueuedOrders } from './queued-order';
+import { ShareButton } from './share-button';
 
 function Heading({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
@@ -40,7 +42,11 @@ function Heading({ order }: { order: Order }): ReactElement {
           </Text>
           <Text type="figure">{formatRupees(order.total)}</Text>
         </Row>
-        <Text ink="secondary">{`${t(`origin.${order.source}`)} · ${format.moment(order.createdAt)}`}</Text>
+        <Text ink="secondary">
+          {order.standingDay
+            ? t('standingFor', { day: format.day(order.standingDay, 'weekday') })
+            : `${t(`origin.${order.source}`)} · ${format.moment(order.createdAt)}`}
+        </Text>
       </Card>
       {order.notices.map((notice) => (
         <DraftNotice key={notice.kind} notice={notice} />
@@ -124,8 +130,15 @@ export function OrderScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('orders');
   const read = useRead(orderApi.getOrder, { id });
   const actions = useNextActions(read.data);
+  const queued = useQueuedOrders().find(({ input }) => input.id === id);
+  if (queued && !read.data) return <QueuedOrderScreen order={queued} />;
   return (
-    <ReadScreen title={t('one')} read={read} footer={actions}>
+    <ReadScreen
+      title={t('one')}
+      read={read}
+      action={read.data && <ShareButton order={read.data} />}
+      footer={actions}
+    >
       {(order) => (
         <>
           <Heading order={order} />

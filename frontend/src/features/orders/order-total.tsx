@@ -1,4 +1,5 @@
 // The running total under the order form. It opens the tax, the bill discount and the note.
+import { creditExcess } from '@pedhi/core/rules/credit-limit';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { chargesGst } from '@pedhi/core/rules/pricing';
 import { type ReactElement, useState } from 'react';
@@ -17,7 +18,8 @@ import type { OrderSheet } from './use-order-sheet';
 
 export function OrderTotal({ sheet }: { sheet: OrderSheet }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
-  const taxed = chargesGst(useMember().business);
+  const { business } = useMember();
+  const taxed = chargesGst(business);
   const manages = useCan()('orders.manage');
   const [open, setOpen] = useState(false);
   const [lines, billDiscount, note] = useWatch({
@@ -27,11 +29,22 @@ export function OrderTotal({ sheet }: { sheet: OrderSheet }): ReactElement {
   const sale = sheet.price({ lines, billDiscount });
   const extras = t(manages ? 'discountAndNote' : 'common:note');
   const overDiscounted = sale.overDiscounted && <Notice tone="warning" message={t('overDiscounted')} />;
+  const { customer, terms } = sheet;
+  const excess =
+    business.tradeFeatures.includes('credit_limits') &&
+    customer &&
+    terms &&
+    creditExcess({ ...customer, unbilled: terms.unbilled }, sale.total);
   const close = (): void => setOpen(false);
 
   return (
     <>
       {overDiscounted}
+      {excess && (
+        <Text type="caption" ink="warning" role="status">
+          {t(manages ? 'overLimit' : 'overLimitHeld', { amount: formatRupees(excess.owed - excess.limit) })}
+        </Text>
+      )}
       <Row>
         <Column gap="none" grow role="group" aria-label={t('common:total')}>
           <Text type="figure">{formatRupees(sale.total)}</Text>

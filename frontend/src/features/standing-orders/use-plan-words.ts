@@ -1,0 +1,47 @@
+// Goods, weekdays and changes of a standing order, in words.
+import type { NamedGoods, StandingChange, StandingOrder } from '@pedhi/core/api/standing-orders';
+import { addDays, type Day } from '@pedhi/core/rules/calendar';
+import { covers } from '@pedhi/core/rules/standing-orders';
+import { useTranslation } from 'react-i18next';
+import { WEEK } from '@/src/features/routes/repeat-badge';
+import { today, useFormat } from '@/src/i18n/use-format';
+
+export const tomorrow = (): Day => addDays(today(), 1);
+
+interface PlanWords {
+  day: (day: Day) => string;
+  goods: (lines: NamedGoods[]) => string;
+  weekdays: (weekdays: number[]) => string;
+  span: (change: StandingChange) => string;
+}
+
+/** The pause that stops tomorrow's goods, tomorrow being the next day that orders are made for. */
+export function pauseOf({ changes }: StandingOrder): StandingChange | undefined {
+  const change = changes.find((each) => covers(each, tomorrow()));
+  return change?.lines.length === 0 ? change : undefined;
+}
+
+export function usePlanWords(): PlanWords {
+  const { t } = useTranslation(['standingOrders', 'routes', 'common']);
+  const format = useFormat();
+  const day = (date: Day): string =>
+    date === today() ? t('common:today') : date === tomorrow() ? t('tomorrow') : format.day(date, 'weekday');
+  return {
+    day,
+    goods: (lines) =>
+      lines.map(({ qty, unit, name }) => `${format.quantity(qty, unit)} ${name}`).join(', ') || t('nothing'),
+    weekdays: (weekdays) =>
+      weekdays.length === WEEK.length
+        ? t('routes:everyDay')
+        : WEEK.filter((weekday) => weekdays.includes(weekday))
+            .map((weekday) => t(`routes:weekday.${weekday}`))
+            .join(', '),
+    span({ from, until }) {
+      if (from === until) return day(from);
+      const first = format.day(from, 'short');
+      return until
+        ? t('fromUntil', { from: first, until: format.day(until, 'short') })
+        : t('fromOn', { from: first });
+    },
+  };
+}

@@ -1,0 +1,34 @@
+// A business with one product and one customer, for tests of orders.
+import { orderApi } from '@pedhi/core/api/orders';
+import { productApi } from '@pedhi/core/api/products';
+import { routeApi } from '@pedhi/core/api/routes';
+import { dayOf } from '@pedhi/core/rules/calendar';
+
+export async function openSeller(server, product = {}, fields = {}) {
+  const business = await server.openBusiness(fields);
+  const { owner } = business;
+  const soap = await business.addProduct(product);
+  const customer = await business.addCustomer();
+  const orderOf = (qty, line = {}) => ({
+    customerId: customer.id,
+    lines: [{ productId: soap.id, qty, ...line }],
+  });
+  return {
+    ...business,
+    soap,
+    customer,
+    orderOf,
+    draft: (qty, line) => owner.call(orderApi.createOrder, orderOf(qty, line)),
+    stock: async ({ id } = soap) => (await owner.call(productApi.getProduct, { id })).stock,
+    async salesperson() {
+      const person = await business.join('salesperson');
+      await owner.call(routeApi.createRoute, {
+        name: 'Beat',
+        customerIds: [customer.id],
+        assignedTo: person.user.id,
+        date: dayOf(new Date()),
+      });
+      return person;
+    },
+  };
+}
