@@ -38,6 +38,7 @@ const parcel = z.object({
 export type Parcel = z.infer<typeof parcel>;
 
 const parcelDetail = parcel.extend({
+  customerId: z.string(),
   shipTo: z.object({
     name: z.string(),
     phone: z.string().nullable(),

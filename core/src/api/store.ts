@@ -190,6 +190,12 @@ export const refuseStore = refusals({
     en: 'Another store has this address. Try a different one.',
     hi: 'यह पता किसी और स्टोर का है। कोई दूसरा लिखें।',
   }),
+  too_many_store_addresses: () => ({
+    status: 409,
+    field: 'slug',
+    en: 'The address has been changed too often. Use one that this store has had before.',
+    hi: 'पता बहुत बार बदला जा चुका है। इस स्टोर का कोई पुराना पता इस्तेमाल करें।',
+  }),
   not_a_picture: () => ({
     status: 400,
     en: 'That file is not a picture we can read. Choose a JPEG, PNG or WebP.',

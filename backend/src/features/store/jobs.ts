@@ -1,4 +1,40 @@
-// The background work of store.
+// Gives back the stock of orders that were not paid in time.
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { storeOrders } from '../../db/schema/store.ts';
+import type { Scope } from '../../db/scope.ts';
+import { cancelOrder } from '../../flows/cancel-order.ts';
 import type { Job } from '../../services.ts';
+import { asBusiness } from '../businesses/businesses.ts';
+import { lockOrder } from '../orders/orders.ts';
+import { checkCardPayment } from './card-check.ts';
+import { sendShopperNews, tellShopper } from './shopper-news.ts';
+import { shopperOrder } from './shopper-orders.ts';
 
-export const storeJobs: Job[] = [];
+async function cancelIfUnpaid(scope: Scope, orderId: string): Promise<void> {
+  await lockOrder(scope, orderId);
+  const { status, unpaid, payUntil } = await shopperOrder(scope, orderId);
+  await scope.db.update(storeOrders).set({ payUntil: null }).where(eq(storeOrders.orderId, orderId));
+  if (!payUntil || status !== 'confirmed' || unpaid === 0) return;
+  await cancelOrder(scope, orderId, 'Not paid in time');
+  await tellShopper(scope, orderId, 'timed_out');
+}
+
+export const cancelUnpaidOrders: Job = {
+  name: 'cancel-unpaid-orders',
+  schedule: '* * * * *',
+  async run(services) {
+    const overdue = await services.db
+      .select({ businessId: storeOrders.businessId, orderId: storeOrders.orderId })
+      .from(storeOrders)
+      .where(and(sql`pay_until is not null`, lte(storeOrders.payUntil, services.clock())));
+    for (const { businessId, orderId } of overdue) {
+      await checkCardPayment(services, businessId, orderId);
+      // One that fails is met again in a minute, and holds up no other.
+      await asBusiness(services, businessId, (scope) => cancelIfUnpaid(scope, orderId)).catch(
+        (fault: unknown) => services.log.error({ fault }, 'unpaid order not cancelled'),
+      );
+    }
+  },
+};
+
+export const storeJobs: Job[] = [cancelUnpaidOrders, sendShopperNews];

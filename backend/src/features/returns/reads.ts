@@ -1,0 +1,69 @@
+// The list of requests, and what came of each.
+import type { ReturnDetail } from '@pedhi/core/api/returns';
+import type { ReturnStatus } from '@pedhi/core/rules/returns';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { customerMatches } from '../../db/customer-search.ts';
+import { newestFirst, pagedList } from '../../db/paging.ts';
+import { found } from '../../db/prepared.ts';
+import { creditNotes } from '../../db/schema/credit-notes.ts';
+import { customers } from '../../db/schema/customers.ts';
+import { orders } from '../../db/schema/orders.ts';
+import { returnRequests } from '../../db/schema/returns.ts';
+import type { Scope } from '../../db/scope.ts';
+import { type OrderSearch, searchedOrders } from '../orders/search.ts';
+import { creditOfCustomer } from '../store/paying.ts';
+
+const requestColumns = {
+  ...getTableColumns(returnRequests),
+  orderNumber: orders.number,
+  customerId: orders.customerId,
+  customerName: customers.name,
+};
+
+export const pageOfReturns = pagedList<OrderSearch & { status?: ReturnStatus }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...requestColumns, ...sortColumns })
+      .from(returnRequests)
+      .innerJoin(orders, eq(orders.id, returnRequests.orderId))
+      .innerJoin(customers, eq(customers.id, orders.customerId))
+      .$dynamic(),
+  where: (filter) => and(filter.status && eq(returnRequests.status, filter.status), searchedOrders(filter)),
+  search: (pattern) => customerMatches(orders.customerId, pattern),
+  sort: newestFirst(returnRequests.seq),
+});
+
+const replacement = alias(orders, 'replacement');
+const sale = alias(orders, 'sale');
+
+function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]> {
+  return db
+    .select({
+      ...requestColumns,
+      customerPhone: customers.phone,
+      byShopper: sql<boolean>`${returnRequests.createdBy} is null`,
+      creditNote: { id: creditNotes.id, number: creditNotes.number, total: creditNotes.total },
+      replacement: { id: replacement.id, number: replacement.number, status: replacement.status },
+      refundDue: creditOfCustomer,
+      orderToInvoice: sql<
+        string | null
+      >`case when ${sale.invoiceId} is null and ${sale.status} = 'delivered' then ${sale.id} end`,
+    })
+    .from(returnRequests)
+    .innerJoin(orders, eq(orders.id, returnRequests.orderId))
+    .innerJoin(sale, eq(sale.id, sql`coalesce(${orders.replacesOrderId}, ${orders.id})`))
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .leftJoin(creditNotes, eq(creditNotes.id, returnRequests.creditNoteId))
+    .leftJoin(replacement, eq(replacement.id, returnRequests.replacementOrderId))
+    .where(which)
+    .orderBy(returnRequests.seq);
+}
+
+export async function returnOf(scope: Scope, id: string): Promise<ReturnDetail> {
+  return found(await selectDetails(scope, eq(returnRequests.id, id)));
+}
+
+export function returnsOfOrder(scope: Scope, orderId: string): Promise<ReturnDetail[]> {
+  return selectDetails(scope, eq(returnRequests.orderId, orderId));
+}

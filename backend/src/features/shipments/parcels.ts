@@ -1,0 +1,109 @@
+// Orders as the packing table sees them.
+import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
+import type { Page } from '@pedhi/core/api/paging';
+import type { Parcel, ParcelDetail, shipmentApi } from '@pedhi/core/api/shipments';
+import type { ShipmentStatus } from '@pedhi/core/rules/shipment-states';
+import type { WayToPay } from '@pedhi/core/rules/store';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { customerMatches } from '../../db/customer-search.ts';
+import { newestFirst, oldestFirst, pagedList } from '../../db/paging.ts';
+import { found } from '../../db/prepared.ts';
+import { customers } from '../../db/schema/customers.ts';
+import { orders } from '../../db/schema/orders.ts';
+import { shipments } from '../../db/schema/shipments.ts';
+import { storeOrders } from '../../db/schema/store.ts';
+import type { Scope } from '../../db/scope.ts';
+import { linesOfOrders } from '../orders/orders.ts';
+import { narrowSearch, type OrderSearch, searchedOrders } from '../orders/search.ts';
+import { orderPath, publicUrl } from '../store/links.ts';
+import { unpaidOnOrder } from '../store/paying.ts';
+import { storeOf } from '../store/settings.ts';
+
+const RECENT_SHIPMENTS = 50;
+
+const parcelColumns = {
+  id: orders.id,
+  number: orders.number,
+  orderStatus: orders.status,
+  createdAt: orders.createdAt,
+  total: orders.total,
+  replacesOrderId: orders.replacesOrderId,
+  unpaid: unpaidOnOrder,
+  customerName: sql<string>`(select name from ${customers} where customers.id = orders.customer_id)`,
+  payBy: sql<WayToPay | null>`(select pay_by from ${storeOrders} where store_orders.order_id = orders.id)`,
+};
+
+const pageToPack = pagedList<OrderSearch>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...parcelColumns, shipment: sql<null>`null`, ...sortColumns })
+      .from(orders)
+      .$dynamic(),
+  where: (search) =>
+    and(sql`orders.source = 'store' and orders.status = 'confirmed'`, searchedOrders(search)),
+  search: (pattern) => customerMatches(orders.customerId, pattern),
+  sort: oldestFirst(orders.seq),
+});
+
+const pageOfShipments = pagedList<OrderSearch & { status?: ShipmentStatus; trackingNo?: string }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...parcelColumns, shipment: shipments, ...sortColumns })
+      .from(shipments)
+      .innerJoin(orders, eq(orders.id, shipments.orderId))
+      .$dynamic(),
+  where: (filter) =>
+    and(
+      sql`shipments.withdrawn_at is null`,
+      filter.status && eq(shipments.status, filter.status),
+      filter.trackingNo && eq(shipments.trackingNo, filter.trackingNo),
+      searchedOrders(filter),
+    ),
+  search: (pattern) => customerMatches(orders.customerId, pattern),
+  sort: newestFirst(shipments.seq),
+});
+
+/** `q` is a whole tracking number, an order's number or part of a customer's name or phone. */
+export async function listParcels(
+  { db }: Scope,
+  { q, status, ...page }: CheckedInputOf<typeof shipmentApi.listShipments>,
+): Promise<Page<Parcel>> {
+  const search = q ? await narrowSearch(db, q) : {};
+  if (status === 'to_pack') return pageToPack(db, { ...page, ...search });
+  const isTrackingNo = q && (await db.$count(shipments, eq(shipments.trackingNo, q))) > 0;
+  return pageOfShipments(db, { ...page, status, ...(isTrackingNo ? { trackingNo: q } : search) });
+}
+
+export async function parcelOf(scope: Scope, orderId: string): Promise<ParcelDetail> {
+  const { db } = scope;
+  const { source, shipTo, invoiceId, customerId } = orders;
+  const order = found(
+    await db
+      .select({ ...parcelColumns, source, shipTo, invoiceId, customerId, customer: customers })
+      .from(orders)
+      .innerJoin(customers, eq(customers.id, orders.customerId))
+      .where(eq(orders.id, orderId)),
+  );
+  const tries = await db
+    .select()
+    .from(shipments)
+    .where(eq(shipments.orderId, orderId))
+    .orderBy(shipments.seq);
+  const recent = await db
+    .select({ carrier: shipments.carrier })
+    .from(shipments)
+    .orderBy(desc(shipments.seq))
+    .limit(RECENT_SHIPMENTS);
+  return {
+    ...order,
+    shipTo: order.shipTo ?? order.customer,
+    lines: await linesOfOrders(scope, [orderId]),
+    orderUrl:
+      order.source === 'store' ? publicUrl(scope, orderPath(scope, await storeOf(scope), orderId)) : null,
+    shipment: tries.find(({ withdrawnAt }) => !withdrawnAt) ?? null,
+    cameBack: tries.flatMap(({ withdrawnAt: at, carrier, cameBackReason: reason }) =>
+      at && reason ? [{ at, carrier, reason }] : [],
+    ),
+    recentCarriers: [...new Set(recent.flatMap(({ carrier }) => carrier ?? []))],
+  };
+}

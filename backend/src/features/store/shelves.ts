@@ -1,0 +1,113 @@
+// What a store has on sale. Every read walks an index of listed products, so its cost does not grow with their number.
+import type { Unit } from '@pedhi/core/rules/quantity';
+import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { containing } from '../../db/paging.ts';
+import { prepared } from '../../db/prepared.ts';
+import { products } from '../../db/schema/products.ts';
+import type { Scope } from '../../db/scope.ts';
+import { coverPhotoId } from './pictures.ts';
+
+const PAGE_SIZE = 24;
+const MOST_CATEGORIES = 60;
+const MOST_SEARCH_WORDS = 6;
+
+/** Written as the partial indexes on `products` are. */
+export const ON_SALE: SQL = sql`listed_in_store and not archived`;
+
+export interface ShelfItem {
+  id: string;
+  name: string;
+  unit: Unit;
+  price: number;
+  priceIncludesTax: boolean;
+  gstRate: number;
+  stock: number;
+  photoId: string | null;
+}
+
+export const shelfColumns = {
+  id: products.id,
+  name: products.name,
+  unit: products.unit,
+  price: products.price,
+  priceIncludesTax: products.priceIncludesTax,
+  gstRate: products.gstRate,
+  stock: products.stock,
+  photoId: coverPhotoId,
+};
+
+export interface ShelfQuery {
+  q?: string;
+  category?: string;
+  /** The product that the page follows, or leads up to. */
+  after?: string;
+  before?: string;
+}
+
+export interface Shelf {
+  items: ShelfItem[];
+  hasEarlier: boolean;
+  hasLater: boolean;
+}
+
+const selectShelf = prepared<Omit<ShelfQuery, 'q'> & { patterns?: string[] }>()((db, slots) => {
+  const { patterns, category, after, before } = slots;
+  const place = sql`(${products.searchText}, ${products.id})`;
+  const placeOf = (id: SQL): SQL =>
+    sql`((select edge.search_text from ${products} edge where edge.id = ${id}), ${id})`;
+  return db
+    .select(shelfColumns)
+    .from(products)
+    .where(
+      and(
+        ON_SALE,
+        category && eq(products.category, category),
+        patterns &&
+          sql`${products.searchText} || ' ' || lower(coalesce(${products.category}, '')) like all (${patterns})`,
+        after && sql`${place} > ${placeOf(after)}`,
+        before && sql`${place} < ${placeOf(before)}`,
+      ),
+    )
+    .orderBy(...[products.searchText, products.id].map(before ? desc : asc))
+    .limit(PAGE_SIZE + 1);
+});
+
+/** A search finds the products that have all of its words, in any order. */
+export async function shelfOf({ db }: Scope, { q, category, after, before }: ShelfQuery): Promise<Shelf> {
+  const patterns = q ? q.split(/\s+/).slice(0, MOST_SEARCH_WORDS).map(containing) : undefined;
+  const rows = await selectShelf(db, { patterns, category, after, before });
+  const items = rows.slice(0, PAGE_SIZE);
+  const hasMore = rows.length > PAGE_SIZE;
+  return before
+    ? { items: items.reverse(), hasEarlier: hasMore, hasLater: true }
+    : { items, hasEarlier: after !== undefined, hasLater: hasMore };
+}
+
+// Hops along the index from one category to the next, where DISTINCT would read every product.
+const selectCategories = prepared<object>()((db) =>
+  db.select({ name: sql<string>`name` }).from(sql`(
+    with recursive hop (name) as (
+      (select category from ${products} where ${ON_SALE} and category is not null order by category limit 1)
+      union all
+      select (select category from ${products} where ${ON_SALE} and category > hop.name order by category limit 1)
+      from hop where hop.name is not null
+    ) select name from hop where name is not null limit ${MOST_CATEGORIES}) categories`),
+);
+
+export async function categoriesOnSale({ db }: Scope): Promise<string[]> {
+  return (await selectCategories(db, {})).map(({ name }) => name);
+}
+
+export type DescribedItem = ShelfItem & { category: string | null; description: string | null };
+
+const selectOnSale = prepared<{ ids: string[] }>()((db, { ids }) =>
+  db
+    .select({ ...shelfColumns, category: products.category, description: products.description })
+    .from(products)
+    .where(and(ON_SALE, sql`${products.id} = any(${ids})`)),
+);
+
+/** Leaves out whatever is unlisted, archived or another store's. */
+export function itemsOnSale({ db }: Scope, ids: string[]): Promise<DescribedItem[]> {
+  return selectOnSale(db, { ids });
+}

@@ -1,0 +1,110 @@
+// Turns a shopper's cart into a confirmed order at exactly the total they saw, or into nothing.
+import { type CheckoutForm, refuseShopper } from '@pedhi/core/api/checkout';
+import { addMinutes } from '@pedhi/core/rules/calendar';
+import { MINUTES_TO_PAY } from '@pedhi/core/rules/store';
+import { eq, sql } from 'drizzle-orm';
+import { found } from '../db/prepared.ts';
+import { customers } from '../db/schema/customers.ts';
+import { storeOrders } from '../db/schema/store.ts';
+import type { Scope } from '../db/scope.ts';
+import { placeOrder } from '../features/orders/place-order.ts';
+import { productIdsOf } from '../features/orders/price-order.ts';
+import { recordPayment } from '../features/payments/payments.ts';
+import { lockProducts } from '../features/stock/stock.ts';
+import { type Cart, reviewCart, type ReviewedCart } from '../features/store/cart.ts';
+import { keyedHash } from '../features/store/links.ts';
+import { askForCard, waysToPay } from '../features/store/paying.ts';
+import type { StoreRow } from '../features/store/settings.ts';
+import { itemsOnSale } from '../features/store/shelves.ts';
+import { tellShopper } from '../features/store/shopper-news.ts';
+import { requireWithinCaps } from '../features/store/stock-caps.ts';
+
+interface Checkout {
+  store: StoreRow;
+  cart: Cart;
+  form: CheckoutForm;
+  network: string;
+}
+
+/** A twin of this request waits here until the first has finished, and then finds its order. */
+async function orderMadeFrom({ db }: Scope, cartHash: string): Promise<string | undefined> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${cartHash}, 0))`);
+  const [made] = await db
+    .select({ id: storeOrders.orderId })
+    .from(storeOrders)
+    .where(eq(storeOrders.cartHash, cartHash));
+  return made?.id;
+}
+
+/** Locks the goods, and refuses unless they are still just as the shopper saw them. */
+async function agreedSale(scope: Scope, { store, cart, form }: Checkout): Promise<ReviewedCart> {
+  if (cart.key !== form.cartKey || cart.lines.length === 0) throw refuseShopper.cart_changed();
+  if (!(await waysToPay(scope, store)).includes(form.payBy)) throw refuseShopper.way_to_pay_not_offered();
+  const onSale = await itemsOnSale(scope, productIdsOf(cart.lines));
+  await lockProducts(
+    scope,
+    onSale.map(({ id }) => id),
+  );
+  const sale = await reviewCart(scope, store, cart);
+  if (sale.changes.length > 0) throw refuseShopper.cart_changed();
+  if (sale.bill.total !== form.total) throw refuseShopper.total_changed({ total: sale.bill.total });
+  return sale;
+}
+
+/** Gives the order's id. */
+export async function checkOut(scope: Scope, checkout: Checkout): Promise<string> {
+  const { db, now, language } = scope;
+  const { store, form, network } = checkout;
+  const { name, phone, email, stateCode, payBy } = form;
+  const cartHash = keyedHash(scope, 'cart', form.cartKey).toString('base64url');
+  const earlier = await orderMadeFrom(scope, cartHash);
+  if (earlier) return earlier;
+
+  const { lines, shipping } = await agreedSale(scope, checkout);
+  const shipTo = { name, phone, stateCode, address: `${form.address}, ${form.city} ${form.pinCode}` };
+  // A typed phone number proves nothing, so every order gets a customer of its own. Being new, it needs no lock.
+  const guest = found(
+    await db
+      .insert(customers)
+      .values({ ...shipTo, guest: true })
+      .returning({ id: customers.id }),
+  );
+  const order = await placeOrder(scope, {
+    source: 'store',
+    customerId: guest.id,
+    lines,
+    shipTo,
+    shipping,
+    confirm: 'or_refuse',
+  });
+
+  const paysFirst = payBy !== 'cod' && order.total > 0;
+  const networkHash = keyedHash(scope, 'network', network).toString('base64url');
+  const payUntil = paysFirst ? addMinutes(now, MINUTES_TO_PAY[payBy]) : null;
+  await db
+    .insert(storeOrders)
+    .values({
+      orderId: order.id,
+      cartHash,
+      networkHash,
+      phone,
+      email,
+      language,
+      payBy,
+      payUntil,
+      createdAt: now,
+    });
+  await requireWithinCaps(scope, store, { phone, networkHash }, productIdsOf(lines));
+
+  if (paysFirst && payBy === 'card') await askForCard(scope, store, order, order.total);
+  if (paysFirst && payBy === 'upi')
+    await recordPayment(scope, {
+      customerId: guest.id,
+      orderId: order.id,
+      amount: order.total,
+      method: 'upi',
+      status: 'pending',
+    });
+  await tellShopper(scope, order.id, 'placed');
+  return order.id;
+}

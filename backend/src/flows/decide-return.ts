@@ -1,0 +1,108 @@
+// Deciding a request. Goods that come back are restocked, and then either credited or replaced.
+import { refuseReturn, type ReturnLine } from '@pedhi/core/api/returns';
+import { keptQty } from '@pedhi/core/rules/kept-goods';
+import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
+import type { Scope } from '../db/scope.ts';
+import { audit } from '../features/audit/audit.ts';
+import { linesOfOrders, lockOrder, type OrderRow, takeBackGoods } from '../features/orders/orders.ts';
+import { placeOrder } from '../features/orders/place-order.ts';
+import { productIdsOf } from '../features/orders/price-order.ts';
+import { freeOrderMoney } from '../features/payments/advances.ts';
+import { changeRequest, lockRequest, type RequestRow } from '../features/returns/requests.ts';
+import { lockProducts, moveStock, productIn } from '../features/stock/stock.ts';
+import { tellShopper } from '../features/store/shopper-news.ts';
+import { creditUnkeptGoods } from './credit-invoice.ts';
+
+type Quantities = { position: number; qty: number }[];
+type Outcome = Partial<Pick<RequestRow, 'status' | 'creditNoteId' | 'replacementOrderId'>>;
+
+async function restock(scope: Scope, { orderId, reason }: RequestRow, lines: ReturnLine[]): Promise<void> {
+  const locked = await lockProducts(scope, productIdsOf(lines));
+  await moveStock(
+    scope,
+    lines.map(({ productId, qty }) => ({ productId, kind: 'returned', qty, orderId, reason })),
+    locked,
+  );
+  for (const { productId, damagedQty } of lines) {
+    const { name, stock: before } = productIn(locked, productId);
+    await moveStock(scope, [{ productId, kind: 'write_off', qty: -damagedQty, orderId, reason }], locked);
+    const after = productIn(locked, productId).stock;
+    await audit(scope, {
+      action: 'stock_written_off',
+      recordId: productId,
+      subject: name,
+      before,
+      after,
+      reason,
+    });
+  }
+}
+
+/** Finds a replacement's goods among the lines of the order that paid for them. */
+async function sameGoodsOn(scope: Scope, sale: OrderRow, goods: ReturnLine[]): Promise<Quantities> {
+  const unplaced = quantityByProduct(goods);
+  return (await linesOfOrders(scope, [sale.id])).map((line) => {
+    const wanted = unplaced.get(line.productId) ?? 0;
+    const qty = Math.min(wanted, keptQty(line));
+    unplaced.set(line.productId, addQuantities(wanted, -qty));
+    return { position: line.position, qty };
+  });
+}
+
+/** An order with no invoice gets no credit note: its invoice will bill only what was kept. */
+async function credit(scope: Scope, order: OrderRow, { lines, reason }: RequestRow): Promise<Outcome> {
+  await takeBackGoods(scope, order, 'returned', lines);
+  const sale = order.replacesOrderId ? await lockOrder(scope, order.replacesOrderId) : order;
+  if (sale !== order) await takeBackGoods(scope, sale, 'returned', await sameGoodsOn(scope, sale, lines));
+  if (sale.status === 'returned') await freeOrderMoney(scope, sale.id);
+  const note = await creditUnkeptGoods(scope, sale.id, reason);
+  return { status: 'completed', creditNoteId: note?.id };
+}
+
+/** The customer still has what they paid for, so the first order and its invoice stand. */
+async function replace(scope: Scope, order: OrderRow, { lines }: RequestRow): Promise<Outcome> {
+  const { id } = await placeOrder(scope, {
+    source: order.source,
+    customerId: order.customerId,
+    shipTo: order.shipTo,
+    replacesOrderId: order.replacesOrderId ?? order.id,
+    lines: lines.map(({ productId, qty }) => ({ productId, qty, unitPrice: 0 })),
+    confirm: 'if_possible',
+  });
+  return { status: 'approved', replacementOrderId: id };
+}
+
+export async function approveReturn(scope: Scope, id: string, damaged: Quantities): Promise<void> {
+  const { request, order } = await lockRequest(scope, id);
+  if (request.status !== 'requested') throw refuseReturn.return_already_decided();
+  const qtyAt = (lines: Quantities, position: number): number =>
+    lines.find((line) => line.position === position)?.qty ?? 0;
+  if (damaged.some(({ position, qty }) => qty > qtyAt(request.lines, position)))
+    throw refuseReturn.more_damaged_than_returned();
+
+  const lines = request.lines.map((line) => ({ ...line, damagedQty: qtyAt(damaged, line.position) }));
+  await restock(scope, request, lines);
+  const outcome = await (request.type === 'return' ? credit : replace)(scope, order, request);
+  await changeRequest(scope, id, { ...outcome, lines, decidedAt: scope.now });
+  await tellShopper(scope, order.id, 'request_approved');
+}
+
+export async function rejectReturn(scope: Scope, id: string, rejectReason: string): Promise<void> {
+  const { request } = await lockRequest(scope, id);
+  if (request.status !== 'requested') throw refuseReturn.return_already_decided();
+  await changeRequest(scope, id, { status: 'rejected', rejectReason, decidedAt: scope.now });
+  await tellShopper(scope, request.orderId, 'request_rejected');
+}
+
+/** The goods were restocked when the exchange was approved, so only the money is left to put right. */
+export async function creditExchange(scope: Scope, id: string): Promise<void> {
+  const { request, order } = await lockRequest(scope, id);
+  const replacement = request.replacementOrderId ? await lockOrder(scope, request.replacementOrderId) : null;
+  if (request.status !== 'approved' || replacement?.status !== 'cancelled')
+    throw refuseReturn.replacement_not_cancelled();
+  await changeRequest(scope, id, {
+    type: 'return',
+    replacementOrderId: null,
+    ...(await credit(scope, order, request)),
+  });
+}

@@ -1,0 +1,52 @@
+// Browsing: the shelves, one product, and the store's terms.
+import { refuseShopper } from '@pedhi/core/api/checkout';
+import * as field from '@pedhi/core/api/fields';
+import { Router } from 'express';
+import { z } from 'zod';
+import { photosOf } from '../../features/store/pictures.ts';
+import { categoriesOnSale, type DescribedItem, itemsOnSale, shelfOf } from '../../features/store/shelves.ts';
+import type { Scope } from '../../db/scope.ts';
+import { CataloguePage } from '../pages/catalogue.tsx';
+import { sendPage } from '../pages/frame.tsx';
+import { PoliciesPage } from '../pages/policies.tsx';
+import { ProductPage } from '../pages/product.tsx';
+import { always, inShop, whileOpen } from '../shop.ts';
+
+const RELATED_PRODUCTS = 4;
+
+// A link that was mangled on its way through a chat still opens the store.
+const words = field.text(200).optional().catch(undefined);
+const place = field.id.optional().catch(undefined);
+const shelfQuery = z.object({ q: words, category: words, after: place, before: place });
+
+export async function requireOnSale(scope: Scope, given: unknown): Promise<DescribedItem> {
+  const { data: id } = field.id.safeParse(given);
+  const [item] = id ? await itemsOnSale(scope, [id]) : [];
+  if (!item) throw refuseShopper.not_on_sale();
+  return item;
+}
+
+const showShelf = whileOpen(async (shop, request, response) => {
+  const query = shelfQuery.parse(request.query);
+  const goods = await inShop(shop, async (scope) => ({
+    shelf: await shelfOf(scope, query),
+    categories: await categoriesOnSale(scope),
+  }));
+  sendPage(shop, response, <CataloguePage query={query} {...goods} />);
+});
+
+const showProduct = whileOpen(async (shop, request, response) => {
+  const product = await inShop(shop, async (scope) => {
+    const item = await requireOnSale(scope, request.params.id);
+    const { items } = await shelfOf(scope, { category: item.category ?? undefined });
+    const related = items.filter(({ id, stock }) => id !== item.id && stock > 0).slice(0, RELATED_PRODUCTS);
+    return { item, related, photos: await photosOf(scope, item.id) };
+  });
+  sendPage(shop, response, <ProductPage {...product} />);
+});
+
+const showPolicies = always((shop, _request, response) => sendPage(shop, response, <PoliciesPage />));
+
+export function catalogueRoutes(): Router {
+  return Router().get('/', showShelf).get('/product/:id', showProduct).get('/policies', showPolicies);
+}
