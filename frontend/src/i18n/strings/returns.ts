@@ -1,4 +1,85 @@
-// The words of returns.
+// The words of the Returns screens.
 import type { Wording } from '@pedhi/core/rules/language';
 
-export const returns = {} satisfies Record<string, Wording>;
+export const returns = {
+  'one.return': { en: 'Return request', hi: 'वापसी का अनुरोध' },
+  'one.exchange': { en: 'Exchange request', hi: 'बदलने का अनुरोध' },
+  new: { en: 'New request', hi: 'नया अनुरोध' },
+  search: { en: 'Name or order number', hi: 'नाम या ऑर्डर नंबर' },
+  none: { en: 'No requests yet', hi: 'अभी कोई अनुरोध नहीं' },
+  noneHint: {
+    en: 'Shoppers ask from their order page. You can also ask for them with New.',
+    hi: 'ग्राहक अपने ऑर्डर पेज से अनुरोध करते हैं। आप भी "नया" से उनके लिए कर सकते हैं।',
+  },
+  status: { en: 'Status', hi: 'स्थिति' },
+  'status.requested': { en: 'Requested', hi: 'अनुरोध आया' },
+  'status.approved': { en: 'Approved', hi: 'मंज़ूर' },
+  'status.rejected': { en: 'Rejected', hi: 'नामंज़ूर' },
+  'status.completed': { en: 'Completed', hi: 'पूरा हुआ' },
+  'type.return': { en: 'Return', hi: 'वापसी' },
+  'type.exchange': { en: 'Exchange', hi: 'बदलना' },
+  whichOrder: { en: 'Which delivered order?', hi: 'डिलीवर हुआ कौन-सा ऑर्डर?' },
+  openUntil: { en: '{{number}} · open until {{day}}', hi: '{{number}} · {{day}} तक' },
+  goods: { en: 'Coming back', hi: 'लौटने वाला सामान' },
+  upTo: { en: 'Up to {{qty}}', hi: 'अधिकतम {{qty}}' },
+  wants: { en: 'The customer wants', hi: 'ग्राहक क्या चाहता है' },
+  'reason.damaged': { en: 'Arrived damaged', hi: 'खराब पहुँचा' },
+  'reason.wrong': { en: 'Wrong item', hi: 'गलत सामान' },
+  'reason.unwanted': { en: 'No longer needed', hi: 'अब ज़रूरत नहीं' },
+  saveRequest: { en: 'Save request', hi: 'अनुरोध सेव करें' },
+  askedByShopper: { en: 'Asked by the shopper', hi: 'ग्राहक ने अनुरोध किया' },
+  askedByStaff: { en: 'Entered by staff', hi: 'स्टाफ़ ने दर्ज किया' },
+  approve: { en: 'Approve', hi: 'मंज़ूर करें' },
+  'approve.return': { en: 'Approve this return?', hi: 'यह वापसी मंज़ूर करें?' },
+  'approve.exchange': { en: 'Approve this exchange?', hi: 'सामान बदलना मंज़ूर करें?' },
+  willCredit: {
+    en: 'The goods go back into stock, and a credit note is issued.',
+    hi: 'सामान स्टॉक में लौटेगा और क्रेडिट नोट जारी होगा।',
+  },
+  willNotBill: {
+    en: 'The goods go back into stock, and the invoice will bill only what was kept.',
+    hi: 'सामान स्टॉक में लौटेगा और इनवॉइस केवल रखे गए सामान का बनेगा।',
+  },
+  willReplace: {
+    en: 'The goods go back into stock, and a free replacement order is made.',
+    hi: 'सामान स्टॉक में लौटेगा और बदले का मुफ़्त ऑर्डर बनेगा।',
+  },
+  damagedOf: { en: 'Damaged: {{name}}', hi: 'खराब: {{name}}' },
+  damagedHint: { en: 'Out of {{qty}}. These are written off.', hi: '{{qty}} में से। ये स्टॉक से घटा दिए जाएँगे।' },
+  reject: { en: 'Reject', hi: 'नामंज़ूर करें' },
+  'reject.title': { en: 'Reject this request?', hi: 'यह अनुरोध नामंज़ूर करें?' },
+  'reject.message': {
+    en: 'A shopper sees your reason on their order page.',
+    hi: 'ग्राहक को आपका कारण उनके ऑर्डर पेज पर दिखेगा।',
+  },
+  'reject.used': { en: 'Opened or used', hi: 'खोला या इस्तेमाल किया हुआ' },
+  'reject.notReceived': { en: 'Goods not received back', hi: 'सामान वापस नहीं मिला' },
+  'reject.policy': { en: 'Not covered by our policy', hi: 'हमारी नीति में शामिल नहीं' },
+  whyRejected: { en: 'Why it was rejected', hi: 'नामंज़ूर करने का कारण' },
+  restocked: { en: '{{qty}} restocked', hi: '{{qty}} स्टॉक में लौटा' },
+  writtenOff: { en: '{{qty}} written off', hi: '{{qty}} खराब, घटाया गया' },
+  creditNote: { en: 'Credit note', hi: 'क्रेडिट नोट' },
+  invoiceFirst: {
+    en: 'It bills what was kept. Any refund shows after that.',
+    hi: 'यह रखे गए सामान का बनेगा। रिफ़ंड उसके बाद दिखेगा।',
+  },
+  refund: { en: 'Refund {{amount}}', hi: '{{amount}} लौटाएँ' },
+  refundHint: { en: 'Record the money handed back', hi: 'लौटाया गया पैसा दर्ज करें' },
+  refundDue: { en: '{{amount}} to refund', hi: '{{amount}} लौटाना है' },
+  refundByAccountant: {
+    en: 'The Owner or accountant records the refund.',
+    hi: 'रिफ़ंड मालिक या अकाउंटेंट दर्ज करते हैं।',
+  },
+  replacement: { en: 'Replacement {{number}}', hi: 'बदले का ऑर्डर {{number}}' },
+  replacementHint: { en: 'Free, on a delivery challan', hi: 'मुफ़्त, डिलीवरी चालान पर' },
+  replacementShort: {
+    en: 'Stock is short. Confirm it when goods arrive, or cancel it to credit the customer.',
+    hi: 'स्टॉक कम है। माल आने पर पक्का करें, या ग्राहक को क्रेडिट देने के लिए रद्द करें।',
+  },
+  creditInstead: { en: 'Credit instead', hi: 'बदले में क्रेडिट दें' },
+  'creditInstead.title': { en: 'Make this a return?', hi: 'इसे वापसी बना दें?' },
+  'creditInstead.message': {
+    en: 'The customer is credited for the goods in place of a replacement.',
+    hi: 'बदले के सामान की जगह ग्राहक को उसकी रकम क्रेडिट होगी।',
+  },
+} satisfies Record<string, Wording>;

@@ -1,0 +1,1 @@
+export { ListingsScreen as default } from '@/src/features/store/listings-screen';

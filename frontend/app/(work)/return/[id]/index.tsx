@@ -1,0 +1,4 @@
+import { ReturnScreen } from '@/src/features/returns/return-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(ReturnScreen);

@@ -1,0 +1,1 @@
+export { StorePreviewScreen as default } from '@/src/features/store/store-preview-screen';

@@ -1,0 +1,1 @@
+export { StoreSettingsScreen as default } from '@/src/features/store/store-settings-screen';

@@ -1,0 +1,1 @@
+export { StorefrontScreen as default } from '@/src/features/store/storefront-screen';

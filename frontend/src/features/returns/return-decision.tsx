@@ -1,0 +1,68 @@
+// Approving a request, with what came back damaged, or rejecting it with a reason.
+import { returnApi, type ReturnDetail } from '@pedhi/core/api/returns';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '@/src/api/use-write';
+import { Button } from '@/src/components/button';
+import { FormDialog } from '@/src/components/form/form-dialog';
+import { QuantityField } from '@/src/components/form/number-fields';
+import { ReasonDialog } from '@/src/components/form/reason-dialog';
+import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { Row } from '@/src/components/layout';
+import { useFormat } from '@/src/i18n/use-format';
+
+function ApproveDialog({ request, onClose }: { request: ReturnDetail; onClose: () => void }): ReactElement {
+  const { t } = useTranslation('returns');
+  const format = useFormat();
+  const write = useWrite();
+  const { id, type, lines } = request;
+  const form = useSchemaForm(returnApi.approveReturn.input, {
+    id,
+    damaged: lines.map(({ position }) => ({ position, qty: 0 })),
+  });
+  return (
+    <FormDialog
+      title={t(`approve.${type}`)}
+      message={t(type === 'exchange' ? 'willReplace' : request.orderToInvoice ? 'willNotBill' : 'willCredit')}
+      confirmLabel={t('approve')}
+      form={form}
+      onSubmit={(values) => write(returnApi.approveReturn, values)}
+      onClose={onClose}
+    >
+      {lines.map(({ position, name, qty, unit }, index) => (
+        <QuantityField
+          key={position}
+          name={`damaged.${index}.qty`}
+          label={t('damagedOf', { name })}
+          hint={t('damagedHint', { qty: format.quantity(qty, unit) })}
+          unit={unit}
+          blank={0}
+        />
+      ))}
+    </FormDialog>
+  );
+}
+
+export function ReturnDecision({ request }: { request: ReturnDetail }): ReactElement {
+  const { t } = useTranslation('returns');
+  const write = useWrite();
+  const [deciding, setDeciding] = useState<'approve' | 'reject'>();
+  const close = (): void => setDeciding(undefined);
+  return (
+    <Row>
+      <Button grow kind="danger" label={t('reject')} onPress={() => setDeciding('reject')} />
+      <Button grow icon="checkmark" label={t('approve')} onPress={() => setDeciding('approve')} />
+      {deciding === 'approve' && <ApproveDialog request={request} onClose={close} />}
+      {deciding === 'reject' && (
+        <ReasonDialog
+          title={t('reject.title')}
+          message={t('reject.message')}
+          confirmLabel={t('reject')}
+          suggestions={[t('reject.used'), t('reject.notReceived'), t('reject.policy')]}
+          onSubmit={(reason) => write(returnApi.rejectReturn, { id: request.id, reason })}
+          onClose={close}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,87 @@
+// What came of an approved request: a replacement order, or a credit note and the way to the refund.
+import { returnApi, type ReturnDetail } from '@pedhi/core/api/returns';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '@/src/api/use-write';
+import { useCan } from '@/src/auth/use-session';
+import { Badge } from '@/src/components/badge';
+import { ConfirmButton } from '@/src/components/confirm-dialog';
+import { Column } from '@/src/components/layout';
+import { ListRow } from '@/src/components/list-row';
+import { ORDER_TONES } from '@/src/features/orders/order-badges';
+
+function Replacement({
+  requestId,
+  order,
+}: {
+  requestId: string;
+  order: NonNullable<ReturnDetail['replacement']>;
+}): ReactElement {
+  const { t } = useTranslation(['returns', 'orders']);
+  const write = useWrite();
+  const { id, number, status } = order;
+  return (
+    <Column gap="sm">
+      <ListRow
+        icon="swap-horizontal"
+        title={t('replacement', { number })}
+        subtitle={t(status === 'draft' ? 'replacementShort' : 'replacementHint')}
+        badges={<Badge label={t(`orders:status.${status}`)} tone={ORDER_TONES[status]} />}
+        onPress={() =>
+          router.push(status === 'draft' || status === 'cancelled' ? `/order/${id}` : `/shipment/${id}`)
+        }
+      />
+      {status === 'cancelled' && (
+        <ConfirmButton
+          label={t('creditInstead')}
+          title={t('creditInstead.title')}
+          message={t('creditInstead.message')}
+          onPress={() => write(returnApi.creditExchange, { id: requestId })}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function ReturnOutcome({ request }: { request: ReturnDetail }): ReactElement | null {
+  const { t } = useTranslation(['returns', 'shipments']);
+  const can = useCan();
+  const { status, replacement, creditNote, orderToInvoice, refundDue } = request;
+  if (replacement) return <Replacement requestId={request.id} order={replacement} />;
+  if (status !== 'completed' || !(creditNote || orderToInvoice || refundDue > 0)) return null;
+  const mayInvoice = can('invoices.manage');
+  const mayRefund = can('payments.manage');
+  return (
+    <Column gap="sm">
+      {creditNote && (
+        <ListRow
+          icon="receipt"
+          title={t('creditNote')}
+          subtitle={creditNote.number}
+          amount={formatRupees(creditNote.total)}
+          onPress={mayInvoice ? () => router.push(`/credit-note/${creditNote.id}`) : undefined}
+        />
+      )}
+      {!!orderToInvoice && (
+        <ListRow
+          icon="receipt"
+          tone="warning"
+          title={t(mayInvoice ? 'shipments:createInvoice' : 'shipments:askForInvoice')}
+          subtitle={t('invoiceFirst')}
+          onPress={mayInvoice ? () => router.push(`/invoice/new?orderId=${orderToInvoice}`) : undefined}
+        />
+      )}
+      {refundDue > 0 && (
+        <ListRow
+          icon="wallet"
+          tone="warning"
+          title={t(mayRefund ? 'refund' : 'refundDue', { amount: formatRupees(refundDue) })}
+          subtitle={t(mayRefund ? 'refundHint' : 'refundByAccountant')}
+          onPress={mayRefund ? () => router.push(`/refund/new?customerId=${request.customerId}`) : undefined}
+        />
+      )}
+    </Column>
+  );
+}
