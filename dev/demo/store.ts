@@ -1,0 +1,137 @@
+// Stocks a demo online store, and has shoppers order from it over the last week.
+import { businessApi } from '@pedhi/core/api/businesses';
+import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
+import { invoiceApi } from '@pedhi/core/api/invoices';
+import { orderApi } from '@pedhi/core/api/orders';
+import { paymentApi } from '@pedhi/core/api/payments';
+import { productApi } from '@pedhi/core/api/products';
+import { returnApi } from '@pedhi/core/api/returns';
+import { shipmentApi } from '@pedhi/core/api/shipments';
+import { storeApi } from '@pedhi/core/api/store';
+import { addDays, addMinutes, dayOf, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
+import type { Person } from '../server/client.ts';
+import type { DevServer } from '../server/dev-server.ts';
+import { newShopper } from './shopper.ts';
+import { STORE_GOODS } from './store-goods.ts';
+import { drawLogo, drawProduct } from './store-pictures.ts';
+import { type Purchase, PURCHASES } from './store-purchases.ts';
+
+const COLOUR = '#14532D';
+const MINUTES_A_DAY = 24 * 60;
+
+async function dressStore(owner: Person): Promise<string> {
+  await owner.call(businessApi.installApp, { appKey: 'ecommerce' });
+  await owner.call(invoiceSettingsApi.updateInvoiceSettings, { upiId: 'malnadpantry@example' });
+  await owner.call(storeApi.setStoreLogo, { file: await drawLogo(COLOUR) });
+  const { url } = await owner.call(storeApi.updateStoreSettings, {
+    slug: 'malnad-pantry',
+    storeName: 'Malnad Pantry',
+    tagline: 'Estate coffee, spices and pickles from the Western Ghats, packed the day you order.',
+    bannerColour: COLOUR,
+    shippingCharge: 60_00,
+    freeShippingAbove: 999_00,
+    returnPolicy:
+      'Send back any sealed pack for a refund. If something arrives broken or leaking, we replace it free.',
+    contactPhone: '9000012345',
+    contactEmail: 'hello@malnadpantry.test',
+  });
+  return url;
+}
+
+/** Gives each product's id by its SKU. */
+async function stockShelves(owner: Person): Promise<Map<string, string>> {
+  const goods = Object.entries(STORE_GOODS).flatMap(([category, items]) =>
+    items.map((item) => ({ ...item, category })),
+  );
+  const stocked = goods.map(async ({ terms, drawing, ...words }) => {
+    const [sku, hsn, rupees, gstRate, openingStock, unit = 'pcs'] = terms;
+    const product = { ...words, sku, hsn, unit, gstRate, openingStock, price: rupees * 100 };
+    const { id } = await owner.call(productApi.createProduct, {
+      ...product,
+      priceIncludesTax: true,
+      lowStockAt: 5,
+      listedInStore: true,
+    });
+    const [shape, colour, accent, backdrop, ...label] = drawing;
+    for (const view of ['whole', 'close'] as const)
+      await owner.call(storeApi.addPhoto, {
+        id,
+        file: await drawProduct({ shape, colour, accent, backdrop, label }, view),
+      });
+    return [sku, id] as const;
+  });
+  return new Map(await Promise.all(stocked));
+}
+
+async function buy(
+  storeUrl: string,
+  productIds: Map<string, string>,
+  { shopper: who, cart, payBy }: Purchase,
+): Promise<void> {
+  const shopper = newShopper(storeUrl);
+  for (const [sku, qty] of Object.entries(cart)) await shopper.add({ id: productIds.get(sku) ?? sku }, qty);
+  const [name, phone, address, city, pinCode, stateCode] = who;
+  const { status } = await shopper.checkOut({ name, phone, address, city, pinCode, stateCode, payBy });
+  if (status !== 200) throw new Error(`The demo store answered ${status} to ${name}'s checkout.`);
+}
+
+/** Takes the newest store order as far as the purchase says, a day to each step. */
+async function fulfil(
+  owner: Person,
+  { payBy, reaches, request }: Purchase,
+  nextDay: () => void,
+): Promise<void> {
+  const [order] = (await owner.call(orderApi.listOrders, { source: 'store', limit: 1 })).items;
+  if (!order || reaches === 'placed') return;
+  const { id: orderId, customerId, total } = order;
+  for (const { id } of (await owner.call(paymentApi.listPayments, { customerId })).items)
+    await owner.call(paymentApi.settlePayment, { id });
+  if (reaches === 'paid') return;
+  await owner.call(shipmentApi.packShipment, { orderId });
+  const invoice = await owner.call(invoiceApi.createInvoice, { orderId });
+  if (reaches === 'packed') return;
+  nextDay();
+  await owner.call(shipmentApi.shipShipment, {
+    orderId,
+    carrier: 'India Post',
+    trackingNo: `EK${471_000_000 + total * 7 + 13}IN`,
+  });
+  if (reaches === 'shipped') return;
+  nextDay();
+  await owner.call(shipmentApi.deliverShipment, { orderId });
+  if (payBy === 'cod')
+    await owner.call(paymentApi.createPayment, {
+      customerId,
+      invoiceId: invoice.id,
+      amount: total,
+      method: 'bank',
+    });
+  if (!request) return;
+  nextDay();
+  const { id } = await owner.call(returnApi.requestReturn, {
+    ...request,
+    orderId,
+    lines: [{ position: 0, qty: 1 }],
+  });
+  if (request.approved) await owner.call(returnApi.approveReturn, { id });
+}
+
+/** `owner` works in a business in state 29. Gives the store's address, and leaves the clock at the real time. */
+export async function seedStore(owner: Person, { clock }: DevServer): Promise<string> {
+  const now = new Date().toISOString();
+  // Whole days fall in working hours, and today's orders came within the last few hours.
+  const daysAgo = (days: number): Moment =>
+    days < 1
+      ? addMinutes(now, -Math.round(days * MINUTES_A_DAY))
+      : addMinutes(startOfDay(addDays(dayOf(now), -days)), 10 * 60 + days * 37);
+  clock.set(daysAgo(14));
+  const storeUrl = await dressStore(owner);
+  const productIds = await stockShelves(owner);
+  for (const purchase of PURCHASES) {
+    clock.set(daysAgo(purchase.daysAgo));
+    await buy(storeUrl, productIds, purchase);
+    await fulfil(owner, purchase, () => clock.set(addMinutes(clock.now(), MINUTES_A_DAY)));
+  }
+  clock.set(null);
+  return storeUrl;
+}
