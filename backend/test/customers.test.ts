@@ -1,4 +1,7 @@
+import { businessApi } from '@pedhi/core/api/businesses';
+import { customerPriceApi } from '@pedhi/core/api/customer-prices';
 import { customerApi } from '@pedhi/core/api/customers';
+import { orderApi } from '@pedhi/core/api/orders';
 import { expect, test } from 'vitest';
 import { refused, testServer } from './support/server.ts';
 
@@ -63,4 +66,60 @@ test('a pin has both of its halves or neither', async () => {
     lat: null,
     lng: null,
   });
+});
+
+test('a salesperson adds an outlet to their route, pins it once, and sets neither its dues nor its limit', async () => {
+  const { owner, join, addCustomer } = await server.openBusiness();
+  const suresh = await join('salesperson');
+  const outlet = { name: 'New Kirana', stateCode: '29' };
+  for (const account of [{ openingDues: 1 }, { creditLimit: 0 }])
+    expect(await suresh.attempt(customerApi.createCustomer, { ...outlet, ...account })).toMatchObject({
+      status: 403,
+    });
+  const { id } = await suresh.call(customerApi.createCustomer, outlet);
+  expect(await namesOf(suresh)).toEqual(['New Kirana']);
+
+  const pin = { id, lat: 12.93, lng: 77.58 };
+  expect(await suresh.call(customerApi.setCustomerPin, pin)).toMatchObject(pin);
+  expect(await suresh.attempt(customerApi.setCustomerPin, { ...pin, lat: 13 })).toMatchObject(
+    refused(409, 'pin_already_set'),
+  );
+  expect(await owner.call(customerApi.setCustomerPin, { ...pin, lat: 13 })).toMatchObject({ lat: 13 });
+  expect(
+    await suresh.attempt(customerApi.setCustomerPin, { ...pin, id: (await addCustomer()).id }),
+  ).toMatchObject(refused(404, 'not_found'));
+});
+
+test('opening dues set the balance, and only those who keep the accounts can change them', async () => {
+  const { owner, join, addCustomer } = await server.openBusiness();
+  const { id, balance } = await addCustomer({ openingDues: 500_00 });
+  expect(balance).toBe(500_00);
+  expect(
+    await (await join('store_manager')).attempt(customerApi.updateCustomer, { id, openingDues: 0 }),
+  ).toMatchObject(refused(403, 'opening_dues_forbidden'));
+  expect(await owner.call(customerApi.updateCustomer, { id, openingDues: -200_00 })).toMatchObject({
+    balance: -200_00,
+  });
+});
+
+test("a customer's own price is used until it is removed or the feature is switched off", async () => {
+  const { owner, addCustomer, addProduct } = await server.openBusiness();
+  const key = { id: (await addCustomer()).id, productId: (await addProduct()).id };
+  const orderedAt = async (tradeFeatures) => {
+    await owner.call(businessApi.updateBusiness, { tradeFeatures });
+    return (
+      await owner.call(orderApi.createOrder, {
+        customerId: key.id,
+        lines: [{ productId: key.productId, qty: 1 }],
+      })
+    ).subtotal;
+  };
+  for (const price of [95_00, 90_00]) await owner.call(customerPriceApi.setCustomerPrice, { ...key, price });
+  expect((await owner.call(customerPriceApi.listCustomerPrices, { id: key.id })).items).toMatchObject([
+    { price: 100_00, customerPrice: 90_00 },
+  ]);
+  expect(await orderedAt(['customer_prices'])).toBe(90_00);
+  expect(await orderedAt([])).toBe(100_00);
+  await owner.call(customerPriceApi.removeCustomerPrice, key);
+  expect(await orderedAt(['customer_prices'])).toBe(100_00);
 });

@@ -1,4 +1,5 @@
 import { businessApi } from '@pedhi/core/api/businesses';
+import { orderApi } from '@pedhi/core/api/orders';
 import { productApi } from '@pedhi/core/api/products';
 import { stockApi } from '@pedhi/core/api/stock';
 import { expect, test } from 'vitest';
@@ -125,4 +126,37 @@ test('write-offs made at once never take stock below zero', async () => {
   const replies = await times(8, () => owner.attempt(stockApi.writeOffStock, { id, qty: 1, reason: 'Lost' }));
   expect(replies.filter(({ status }) => status === 200)).toHaveLength(3);
   expect(await owner.call(productApi.getProduct, { id })).toMatchObject({ stock: 0 });
+});
+
+test('a unit can change only while the product has no stock and is on no order', async () => {
+  const { owner, addProduct, addCustomer } = await server.openBusiness();
+  const { id } = await addProduct();
+  const changeTo = (unit) => owner.attempt(productApi.updateProduct, { id, unit });
+  expect(await changeTo('kg')).toMatchObject(refused(409, 'unit_fixed'));
+  await owner.call(stockApi.countStock, { id, stock: 0, reason: 'Wrong unit' });
+  expect((await changeTo('kg')).body.unit).toBe('kg');
+  await owner.call(orderApi.createOrder, {
+    customerId: (await addCustomer()).id,
+    lines: [{ productId: id, qty: 1.5 }],
+  });
+  expect(await changeTo('pcs')).toMatchObject(refused(409, 'unit_fixed'));
+});
+
+test("a confirmed order shows as reserved and in the history, where a salesperson is not told of others' orders", async () => {
+  const { owner, join, addProduct, addCustomer } = await server.openBusiness();
+  const { id } = await addProduct();
+  const order = await owner.call(orderApi.createOrder, {
+    customerId: (await addCustomer()).id,
+    lines: [{ productId: id, qty: 12 }],
+  });
+  expect(await owner.call(stockApi.getReservedStock, { id })).toEqual({ qty: 0 });
+  await owner.call(orderApi.confirmOrder, { id: order.id });
+  expect(await owner.call(stockApi.getReservedStock, { id })).toEqual({ qty: 12 });
+  const newestFor = async (person) => (await person.call(stockApi.listMovements, { id })).items[0];
+  expect(await newestFor(owner)).toMatchObject({ kind: 'reserved', qty: -12, orderNumber: order.number });
+  expect(await newestFor(await join('salesperson'))).toMatchObject({
+    qty: -12,
+    orderId: null,
+    orderNumber: null,
+  });
 });

@@ -25,6 +25,9 @@ export const customer = z.object({
 });
 export type Customer = z.infer<typeof customer>;
 
+const customerDetail = customer.extend({ openingDues: z.number() });
+export type CustomerDetail = z.infer<typeof customerDetail>;
+
 const address = field.anyText(500);
 const customerFields = z.object({
   name: field.name,
@@ -34,6 +37,9 @@ const customerFields = z.object({
   address,
   lat: field.latitude.nullish(),
   lng: field.longitude.nullish(),
+  creditLimit: field.paise.nullish(),
+  /** Owed from before Pedhi; negative is an advance. */
+  openingDues: field.signedPaise.optional(),
 });
 
 const pinIsWhole = z.refine<{ lat?: number | null; lng?: number | null }>(
@@ -80,7 +86,7 @@ export const customerApi = endpoints({
     access: 'customers.read',
     apps: ANY_APP,
     input: field.byId,
-    output: customer,
+    output: customerDetail,
   },
   updateCustomer: {
     method: 'PATCH',
@@ -107,6 +113,11 @@ export const customerApi = endpoints({
 });
 
 export const refuseCustomer = refusals({
+  opening_dues_forbidden: () => ({
+    status: 403,
+    en: 'Only the Owner or an accountant can set opening dues. Leave them out, or ask one of them.',
+    hi: 'पुराना बकाया सिर्फ़ मालिक या अकाउंटेंट दर्ज कर सकते हैं। उसे छोड़ दें, या उनसे कहें।',
+  }),
   pin_already_set: ({ name }: { name: string }) => ({
     status: 409,
     en: `${name} already has a location pin. A manager can move it.`,

@@ -9,6 +9,8 @@ import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
 
+export const MAX_SKU_LENGTH = 64;
+
 export const product = z.object({
   id: z.string(),
   businessId: z.string(),
@@ -36,7 +38,7 @@ export type ProductDetail = z.infer<typeof productDetail>;
 /** Stock is not among them: only a movement changes it. */
 const productFields = z.object({
   name: field.name,
-  sku: field.text(64),
+  sku: field.text(MAX_SKU_LENGTH),
   hsn: field.hsn,
   unit: z.enum(UNITS),
   price: field.paise,
@@ -51,18 +53,16 @@ const productFields = z.object({
   containerId: field.id.nullish(),
 });
 
-export const newProduct = productFields
-  .extend({ openingStock: field.level.default(0) })
-  .refine(
-    ({ openingStock, unit }) => fitsUnit(openingStock, unit),
-    problem(
-      {
-        en: 'Enter a whole number. Only kg and litre take decimals.',
-        hi: 'पूरी संख्या लिखें। दशमलव केवल किलो और लीटर में चलता है।',
-      },
-      'openingStock',
-    ),
-  );
+export const newProduct = productFields.extend({ openingStock: field.level.default(0) }).refine(
+  ({ openingStock, unit }) => fitsUnit(openingStock, unit),
+  problem(
+    {
+      en: 'Enter a whole number. Only kg and litre take decimals.',
+      hi: 'पूरी संख्या लिखें। दशमलव केवल किलो और लीटर में चलता है।',
+    },
+    'openingStock',
+  ),
+);
 
 export const productApi = endpoints({
   listProducts: {

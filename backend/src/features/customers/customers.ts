@@ -5,6 +5,7 @@ import { found, prepared, type Slots } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { routes } from '../../db/schema/routes.ts';
 import type { Scope } from '../../db/scope.ts';
+import type { Change } from '../audit/audit.ts';
 import type { CustomerRow } from '../balances/balances.ts';
 
 /** Empty for a member who may see every customer. */
@@ -35,6 +36,10 @@ const findCustomer = prepared<Reach & { id: string }>()((db, slots) =>
 
 export async function requireCustomer(scope: Scope, id: string): Promise<CustomerRow> {
   return found(await findCustomer(scope.db, { id, ...reachOf(scope) }));
+}
+
+export function creditLimitChange({ id, name, creditLimit }: CustomerRow, after: number | null): Change {
+  return { action: 'credit_limit_changed', recordId: id, subject: name, before: creditLimit, after };
 }
 
 /** Locks and restamps the row, so that phones fetch the customer and what belongs to them again. */

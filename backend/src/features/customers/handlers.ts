@@ -1,15 +1,20 @@
 // The endpoints of the Customers screens.
 import { customerApi, newCustomer, refuseCustomer } from '@pedhi/core/api/customers';
 import { check } from '@pedhi/core/api/problems';
+import { refuse } from '@pedhi/core/api/refusals';
 import { may } from '@pedhi/core/rules/roles';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
+import type { MemberScope } from '../../db/scope.ts';
 import { hasEveryWord } from '../../db/word-search.ts';
 import { implement } from '../../http/route.ts';
-import { lockCustomer } from '../balances/balances.ts';
-import { type Reach, reachOf, requireCustomer, withinReach } from './customers.ts';
+import { audit } from '../audit/audit.ts';
+import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
+import { setOpeningDues } from '../ledger/opening-dues.ts';
+import { addToTodaysRoute } from '../routes/routes.ts';
+import { creditLimitChange, type Reach, reachOf, requireCustomer, withinReach } from './customers.ts';
 
 const { searchText, changedIn, ...listColumns } = getTableColumns(customers);
 
@@ -30,26 +35,45 @@ const pageOfCustomers = pagedList<Reach & { guest: boolean; archived: boolean; o
   sort: alphabetical(customers.searchText, customers.id),
 });
 
+async function withOpeningDues(
+  scope: MemberScope,
+  customer: CustomerRow,
+  amount = customer.openingDues,
+): Promise<CustomerRow> {
+  if (amount === customer.openingDues) return customer;
+  if (!may(scope.actor.role, 'payments.manage')) throw refuseCustomer.opening_dues_forbidden();
+  await setOpeningDues(scope, [{ customerId: customer.id, amount }]);
+  return requireCustomer(scope, customer.id);
+}
+
 export const customerHandlers = implement(customerApi, {
   listCustomers: (scope, { owing, ...query }) =>
     pageOfCustomers(scope.db, { ...query, ...reachOf(scope), owingOver: owing ? 0 : undefined }),
 
-  createCustomer: async ({ db }, input) => found(await db.insert(customers).values(input).returning()),
+  async createCustomer(scope, { openingDues, ...fields }) {
+    const { role } = scope.actor;
+    if (typeof fields.creditLimit === 'number' && !may(role, 'customers.manage')) throw refuse.role_forbids();
+    const customer = found(await scope.db.insert(customers).values(fields).returning());
+    if (role === 'salesperson') await addToTodaysRoute(scope, customer.id);
+    return withOpeningDues(scope, customer, openingDues);
+  },
 
   getCustomer: (scope, { id }) => requireCustomer(scope, id),
 
-  async updateCustomer(scope, { id, ...changes }) {
+  async updateCustomer(scope, { id, openingDues, ...changes }) {
     const before = await lockCustomer(scope, id);
     // A change may give the GSTIN or the state alone, and the two must still agree.
     const { name, gstin, stateCode } = { ...before, ...changes };
     check(newCustomer, { name, gstin, stateCode }, scope.language);
-    return found(
+    const after = found(
       await scope.db
         .update(customers)
         .set({ ...changes, name })
         .where(eq(customers.id, id))
         .returning(),
     );
+    await audit(scope, creditLimitChange(before, after.creditLimit));
+    return withOpeningDues(scope, after, openingDues);
   },
 
   async setCustomerPin(scope, { id, ...pin }) {

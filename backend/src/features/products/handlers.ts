@@ -9,7 +9,7 @@ import { hasEveryWord } from '../../db/word-search.ts';
 import { implement } from '../../http/route.ts';
 import { audit } from '../audit/audit.ts';
 import { requireGstRate } from '../businesses/businesses.ts';
-import { lockProducts, moveStock, productIn, type ProductRow } from '../stock/stock.ts';
+import { lockProducts, productIn, type ProductRow, recordOpeningStock } from '../stock/stock.ts';
 import { isLowOnStock, priceChanges, requireProduct, withFixedUnit } from './products.ts';
 
 const { description, searchText, skuKey, lowOnStock, changedIn, ...listColumns } = getTableColumns(products);
@@ -42,12 +42,14 @@ export const productHandlers = implement(productApi, {
 
   async createProduct(scope, { openingStock, ...fields }) {
     requireGstRate(scope.business, fields.gstRate);
-    const product = await withOwnSku(fields.sku, scope.db.insert(products).values(fields).returning());
-    await moveStock(
-      scope,
-      [{ productId: product.id, kind: 'opening', qty: openingStock }],
-      new Map([[product.id, product]]),
+    const product = await withOwnSku(
+      fields.sku,
+      scope.db
+        .insert(products)
+        .values({ ...fields, stock: openingStock })
+        .returning(),
     );
+    await recordOpeningStock(scope, [product]);
     return product;
   },
 

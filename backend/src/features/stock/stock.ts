@@ -91,3 +91,17 @@ export async function moveStock(
   await setStock(scope.db, { ids, levels: ids.map((id) => productIn(locked, id).stock) });
   await insertMovements(scope.db, rows);
 }
+
+/** For products that were just written with their first stock already in place. */
+export async function recordOpeningStock(
+  { db, actor, now }: Scope,
+  opened: Pick<ProductRow, 'id' | 'stock'>[],
+): Promise<void> {
+  const movement = { kind: 'opening', createdBy: actor?.userId, at: now } as const;
+  await insertMovements(
+    db,
+    opened.flatMap(({ id, stock }) =>
+      stock > 0 ? { ...movement, productId: id, qty: stock, stockAfter: stock } : [],
+    ),
+  );
+}

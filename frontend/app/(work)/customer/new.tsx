@@ -1,1 +1,4 @@
-export { CustomerFormScreen as default } from '@/src/features/customers/customer-form-screen';
+import { CustomerFormScreen } from '@/src/features/customers/customer-form-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(CustomerFormScreen);

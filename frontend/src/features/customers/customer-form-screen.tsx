@@ -1,5 +1,5 @@
 // Adds or edits a customer.
-import { type Customer, customerApi, type NewCustomer, newCustomer } from '@pedhi/core/api/customers';
+import { customerApi, type CustomerDetail, type NewCustomer, newCustomer } from '@pedhi/core/api/customers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
@@ -12,22 +12,25 @@ import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
+import { useWriteToMend } from '@/src/sync/use-queue';
+import { AccountFields } from './account-fields';
 import { CustomerIdentityFields } from './customer-identity-fields';
 import { PinFields } from './pin-fields';
-import { useAddCustomer } from './use-customers';
+import { type KnownCustomer, useAddCustomer } from './use-customers';
 
-function CustomerForm({ customer }: { customer?: Customer }): ReactElement {
+function CustomerForm({ customer, mend }: { customer?: CustomerDetail; mend?: string }): ReactElement {
   const { t } = useTranslation('customers');
   const { business } = useMember();
   const write = useWrite();
   const addCustomer = useAddCustomer();
   const toast = useToast();
+  const refused = useWriteToMend(customerApi.createCustomer, mend);
   const form = useSchemaForm(
     newCustomer,
-    customer ?? { stateCode: business.stateCode, lat: null, lng: null },
+    customer ?? { stateCode: business.stateCode, lat: null, lng: null, openingDues: 0, ...refused?.input },
   );
 
-  function saveChanges(id: string, fields: NewCustomer): Promise<Customer> {
+  function saveChanges(id: string, fields: NewCustomer): Promise<KnownCustomer> {
     const changes = changesFrom(form.formState.defaultValues, fields);
     const pin = 'lat' in changes || 'lng' in changes ? { lat: fields.lat, lng: fields.lng } : {};
     return write(customerApi.updateCustomer, { ...changes, ...pin, id });
@@ -38,25 +41,28 @@ function CustomerForm({ customer }: { customer?: Customer }): ReactElement {
       title={t(customer ? 'edit' : 'new')}
       form={form}
       onSubmit={async (fields) => {
-        await (customer ? saveChanges(customer.id, fields) : addCustomer(fields));
-        toast(t('saved'));
+        const { pending } = await (customer
+          ? saveChanges(customer.id, fields)
+          : addCustomer(fields, refused?.id));
+        toast(t(pending ? 'savedOnPhone' : 'saved'));
         goBack();
       }}
     >
       <Card>
         <CustomerIdentityFields />
       </Card>
+      <AccountFields />
       <PinFields />
     </FormScreen>
   );
 }
 
-export function CustomerFormScreen({ id }: { id?: string }): ReactElement {
+export function CustomerFormScreen({ id, mend }: { id?: string; mend?: string }): ReactElement {
   const { t } = useTranslation('customers');
   const read = useRead(customerApi.getCustomer, { id: id ?? '' }, { enabled: !!id });
   return id && !read.data ? (
     <ReadScreen title={t('edit')} read={read} />
   ) : (
-    <CustomerForm customer={read.data} />
+    <CustomerForm customer={read.data} mend={mend} />
   );
 }

@@ -1,10 +1,10 @@
 // Where a member may go from a customer, by role and installed apps.
 import type { Customer } from '@pedhi/core/api/customers';
-import { GOODS_APPS } from '@pedhi/core/rules/apps';
+import { DISTRIBUTION, GOODS_APPS } from '@pedhi/core/rules/apps';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan } from '@/src/auth/use-session';
+import { useCan, useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Section } from '@/src/components/card';
 import type { IconName } from '@/src/components/icon';
@@ -48,6 +48,8 @@ export function useCustomerActions(customer: Customer | undefined): ReactElement
 export function CustomerRecords({ customer }: { customer: Customer }): ReactElement | null {
   const { t } = useTranslation('customers');
   const can = useCan();
+  const { tradeFeatures } = useMember().business;
+  const isOutlet = !customer.guest && !customer.archived;
   const query = `?customerId=${customer.id}`;
   const links: Link[] = [
     { shown: can('reports.read'), icon: 'book', label: t('statement'), href: `/statement/${customer.id}` },
@@ -64,6 +66,24 @@ export function CustomerRecords({ customer }: { customer: Customer }): ReactElem
       icon: 'document-text',
       label: t('new.invoice'),
       href: `/invoice/new${query}`,
+    },
+    {
+      shown:
+        isOutlet &&
+        tradeFeatures.includes('customer_prices') &&
+        can({ access: 'customers.manage', apps: GOODS_APPS }),
+      icon: 'pricetag',
+      label: t('ownPrices'),
+      href: `/customer/${customer.id}/prices`,
+    },
+    {
+      shown:
+        isOutlet &&
+        tradeFeatures.includes('standing_orders') &&
+        can({ access: 'orders.manage', apps: DISTRIBUTION }),
+      icon: 'repeat',
+      label: t('standingOrder'),
+      href: `/standing-order/new${query}`,
     },
   ];
   const open = links.filter(({ shown }) => shown);

@@ -1,15 +1,15 @@
 // One customer: who they are, what they owe, and the way to everything done with them.
 import { type Customer, customerApi } from '@pedhi/core/api/customers';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { formatPhone, internationalPhone } from '@pedhi/core/rules/phone';
-import { openURL } from 'expo-linking';
+import { formatPhone } from '@pedhi/core/rules/phone';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
-import { useCan } from '@/src/auth/use-session';
+import { useCan, useMember } from '@/src/auth/use-session';
 import { Badge } from '@/src/components/badge';
-import { Button, IconButton } from '@/src/components/button';
+import { Button } from '@/src/components/button';
+import { CallButton } from '@/src/components/call-button';
 import { Card } from '@/src/components/card';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
 import { Fact } from '@/src/components/fact';
@@ -19,11 +19,14 @@ import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
+import { HoldingsCard } from '@/src/features/containers/holdings-card';
 import { useFormat } from '@/src/i18n/use-format';
+import { PendingBadge } from '@/src/sync/pending-badge';
 import { CustomerRecords, useCustomerActions } from './customer-links';
-import { useCustomer } from './use-customers';
+import { OutletPin } from './outlet-pin';
+import { type KnownCustomer, useCustomer } from './use-customers';
 
-function Identity({ customer }: { customer: Customer }): ReactElement {
+function Identity({ customer }: { customer: KnownCustomer }): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const format = useFormat();
   const { name, phone, lat, lng } = customer;
@@ -34,15 +37,9 @@ function Identity({ customer }: { customer: Customer }): ReactElement {
         <Column gap="xs" grow align="flex-start">
           <Text type="heading">{name}</Text>
           {customer.guest && <Badge label={t('shopper')} tone="violet" />}
+          {customer.pending && <PendingBadge state={customer.pending} />}
         </Column>
-        {!!phone && (
-          <IconButton
-            kind="second"
-            icon="call"
-            label={t('common:call')}
-            onPress={() => openURL(`tel:${internationalPhone(phone)}`)}
-          />
-        )}
+        <CallButton iconOnly kind="second" name={name} phone={phone} />
       </Row>
       <Divider />
       <Fact label={t('common:phone')} value={phone && formatPhone(phone)} />
@@ -56,8 +53,9 @@ function Identity({ customer }: { customer: Customer }): ReactElement {
   );
 }
 
-function Balance({ customer: { balance } }: { customer: Customer }): ReactElement {
+function Balance({ customer: { balance, creditLimit } }: { customer: Customer }): ReactElement {
   const { t } = useTranslation('customers');
+  const hasLimit = useMember().business.tradeFeatures.includes('credit_limits') && creditLimit !== null;
   return (
     <Tiles>
       <Tile
@@ -67,6 +65,17 @@ function Balance({ customer: { balance } }: { customer: Customer }): ReactElemen
         tone={balance === 0 ? undefined : balance > 0 ? 'warning' : 'accent'}
         caption={t(balance === 0 ? 'settled' : balance > 0 ? 'owesYou' : 'paidAhead')}
       />
+      {hasLimit && (
+        <Tile
+          icon="speedometer"
+          label={t('creditLimit')}
+          value={formatRupees(creditLimit)}
+          tone={balance > creditLimit ? 'danger' : undefined}
+          caption={t(balance > creditLimit ? 'overLimit' : 'underLimit', {
+            amount: formatRupees(Math.abs(creditLimit - balance)),
+          })}
+        />
+      )}
     </Tiles>
   );
 }
@@ -107,7 +116,9 @@ export function CustomerScreen({ id }: { id: string }): ReactElement {
           )}
           <Identity customer={customer} />
           <Balance customer={customer} />
+          {!customer.pending && <HoldingsCard customerId={id} />}
           <CustomerRecords customer={customer} />
+          <OutletPin customer={customer} />
           {manages && !customer.archived && !customer.guest && (
             <ConfirmButton
               kind="quiet"

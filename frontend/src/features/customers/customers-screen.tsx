@@ -9,6 +9,7 @@ import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
+import { ImportButton } from '@/src/features/imports/import-button';
 import { useCustomerRow } from './customer-row';
 import { CustomerScreen } from './customer-screen';
 import { type CustomerQuery, useCustomers, useSeesShoppers } from './use-customers';
@@ -61,6 +62,7 @@ export function CustomersScreen(): ReactElement {
         icon: 'people',
         title: t(`none.${filter}`),
         hint: filter === 'all' ? t(manages ? 'noneHint' : 'noneOnRoutes') : undefined,
+        action: filter === 'all' && <ImportButton kind="customers" />,
       }}
       detail={{ href: (id) => `/customer/${id}`, Screen: CustomerScreen }}
       renderRow={(customer, link) => <ListRow {...rowOf(customer)} {...link} />}

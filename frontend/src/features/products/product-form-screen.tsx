@@ -12,7 +12,7 @@ import { Card, Section } from '@/src/components/card';
 import { changesFrom } from '@/src/components/form/changes';
 import { ChoiceField, SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
-import { MoneyField, QuantityField } from '@/src/components/form/number-fields';
+import { MoneyField, NumberField, QuantityField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
@@ -20,6 +20,7 @@ import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
+import { ContainerField } from '@/src/features/containers/container-field';
 
 const BLANK = { unit: 'pcs', untaxedKind: 'exempt', openingStock: 0, lowStockAt: 0 } as const;
 
@@ -59,6 +60,27 @@ function PriceFields({
             hint={t('priceIncludesTaxHint')}
           />
         )}
+      </Card>
+    </Section>
+  );
+}
+
+function PackingFields(): ReactElement | null {
+  const { t } = useTranslation('products');
+  const { tradeFeatures } = useMember().business;
+  // A crate holds one case, so containers need the pack size too.
+  if (!tradeFeatures.includes('packs') && !tradeFeatures.includes('containers')) return null;
+  return (
+    <Section title={t('packing')}>
+      <Card>
+        <NumberField
+          name="packSize"
+          label={t('packSize')}
+          hint={t('packSizeHint')}
+          optional
+          inputMode="numeric"
+        />
+        <ContainerField name="containerId" />
       </Card>
     </Section>
   );
@@ -133,6 +155,7 @@ function ProductForm({ product }: { product?: ProductDetail }): ReactElement {
           />
         </Card>
       </Section>
+      <PackingFields />
       {business.apps.includes('ecommerce') && <StoreFields />}
     </FormScreen>
   );

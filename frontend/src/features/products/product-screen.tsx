@@ -18,6 +18,7 @@ import { ListRow } from '@/src/components/list-row';
 import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
+import { usePacks } from '@/src/components/use-packs';
 import { useFormat } from '@/src/i18n/use-format';
 import { STOCK_TONES } from './product-row';
 import { StockActions } from './stock-actions';
@@ -27,7 +28,9 @@ import { useProduct } from './use-products';
 function ProductFacts({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation(['products', 'common']);
   const format = useFormat();
-  const { unit, gstRate } = product;
+  const inPacks = usePacks();
+  const { unit, gstRate, packSize } = product;
+  const cases = inPacks(product.stock, product);
   const level = stockLevelOf(product);
   return (
     <>
@@ -47,6 +50,10 @@ function ProductFacts({ product }: { product: Product }): ReactElement {
           label={t('gstRate')}
           value={gstRate === 0 ? `0% · ${t(`untaxed.${product.untaxedKind}`)}` : `${gstRate}%`}
         />
+        {!!packSize && !!inPacks(packSize, product) && (
+          <Fact label={t('packSize')} value={format.quantity(packSize, unit)} />
+        )}
+        {!!cases && <Fact label={t('stockInCases')} value={cases} />}
       </Card>
       <Tiles>
         <Tile

@@ -9,6 +9,7 @@ import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
+import { ImportButton } from '@/src/features/imports/import-button';
 import { useProductRow } from './product-row';
 import { ProductScreen } from './product-screen';
 import { type ProductQuery, useProducts } from './use-products';
@@ -61,6 +62,7 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
         icon: 'cube',
         title: t(`none.${filter}`),
         hint: manages ? t(`noneHint.${filter}`) : undefined,
+        action: filter === 'all' && <ImportButton kind="products" />,
       }}
       detail={{ href: (id) => `/product/${id}`, Screen: ProductScreen }}
       renderRow={(product, link) => <ListRow {...rowOf(product)} {...link} />}

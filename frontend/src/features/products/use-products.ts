@@ -1,14 +1,31 @@
-// How every screen reads products.
-import type { InputOf } from '@pedhi/core/api/endpoint';
+// How every screen reads products: a salesperson from the phone's copy, anyone else from the server.
 import { type Product, productApi } from '@pedhi/core/api/products';
+import { stockLevelOf } from '@pedhi/core/rules/stock-level';
 import { type ListRead, type Read, useList, useRead } from '@/src/api/use-read';
+import { useCopiedProductLookup, useCopiedProducts, useWorksFromCopy } from '@/src/sync/use-copy';
 
-export type ProductQuery = InputOf<typeof productApi.listProducts>;
+const HAS_STOCK = {
+  low: (product: Product) => stockLevelOf(product) !== 'in',
+  out: (product: Product) => stockLevelOf(product) === 'out',
+};
 
-export function useProducts(query: ProductQuery): ListRead<Product> {
-  return useList(productApi.listProducts, query);
+export interface ProductQuery {
+  q?: string;
+  stock?: keyof typeof HAS_STOCK;
+  archived?: boolean;
 }
 
+export function useProducts(query: ProductQuery): ListRead<Product> {
+  const fromCopy = useWorksFromCopy();
+  const copied = useCopiedProducts({ q: query.q, where: query.stock && HAS_STOCK[query.stock] });
+  const fetched = useList(productApi.listProducts, query, { enabled: !fromCopy });
+  return fromCopy ? copied : fetched;
+}
+
+/** One that the copy lacks, such as an archived product, is asked of the server. */
 export function useProduct(id: string): Read<Product> {
-  return useRead(productApi.getProduct, { id });
+  const { data: lookUp, ...copy } = useCopiedProductLookup();
+  const copied = useWorksFromCopy() ? lookUp?.(id) : undefined;
+  const fetched = useRead(productApi.getProduct, { id }, { enabled: !copied });
+  return copied ? { ...copy, data: copied } : fetched;
 }

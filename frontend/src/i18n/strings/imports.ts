@@ -1,4 +1,104 @@
-// The words of imports.
+// The words of importing and exporting.
 import type { Wording } from '@pedhi/core/rules/language';
 
-export const imports = {} satisfies Record<string, Wording>;
+export const imports = {
+  title: { en: 'Import and export', hi: 'इंपोर्ट और एक्सपोर्ट' },
+  bringIn: { en: 'Bring your lists in', hi: 'अपनी सूचियाँ लाएँ' },
+  takeOut: { en: 'Take your records out', hi: 'अपने रिकॉर्ड बाहर लें' },
+  fromSpreadsheet: { en: 'Import from Excel', hi: 'Excel से इंपोर्ट करें' },
+  import: { en: 'Import', hi: 'इंपोर्ट करें' },
+  'import.products': { en: 'Import products', hi: 'प्रोडक्ट इंपोर्ट करें' },
+  'import.customers': { en: 'Import customers', hi: 'ग्राहक इंपोर्ट करें' },
+  'importHint.products': { en: 'With prices, GST and opening stock', hi: 'दाम, GST और शुरुआती स्टॉक के साथ' },
+  'importHint.customers': { en: 'With phone, GSTIN and opening dues', hi: 'फ़ोन, GSTIN और पुराने बकाया के साथ' },
+  guideTitle: { en: 'Use the list you already have', hi: 'जो सूची आपके पास है, वही चलेगी' },
+  guideHint: {
+    en: 'An Excel (.xlsx) or CSV file of up to {{rows}} rows and {{megabytes}} MB. You see a preview before anything is saved.',
+    hi: '{{rows}} पंक्तियों और {{megabytes}} MB तक की Excel (.xlsx) या CSV फ़ाइल। कुछ भी सेव होने से पहले आप उसे देख सकेंगे।',
+  },
+  columns: { en: 'Columns', hi: 'कॉलम' },
+  needed: { en: 'Needed', hi: 'ज़रूरी' },
+  'needed.products': {
+    en: 'Name, HSN, Unit, Price and GST %. Usual headings such as Item Name and Rate work too.',
+    hi: 'Name, HSN, Unit, Price और GST %। Item Name और Rate जैसे आम शीर्षक भी चलते हैं।',
+  },
+  'needed.customers': {
+    en: 'Name. Usual headings such as Party Name and Mobile work too.',
+    hi: 'Name। Party Name और Mobile जैसे आम शीर्षक भी चलते हैं।',
+  },
+  welcome: { en: 'If you have them', hi: 'हों तो ये भी' },
+  'welcome.products': {
+    en: 'SKU, Opening stock and Low stock level.',
+    hi: 'SKU, Opening stock और Low stock level।',
+  },
+  'welcome.customers': {
+    en: 'Phone, GSTIN, State, Address and Opening dues. Write an advance with a minus sign or Cr.',
+    hi: 'Phone, GSTIN, State, Address और Opening dues। एडवांस को माइनस या Cr के साथ लिखें।',
+  },
+  again: { en: 'Importing again is safe', hi: 'दोबारा इंपोर्ट करना सुरक्षित है' },
+  'again.products': {
+    en: 'A product with the same SKU is updated, and its stock is left as it is.',
+    hi: 'उसी SKU वाला प्रोडक्ट अपडेट होता है, और उसका स्टॉक नहीं बदलता।',
+  },
+  'again.customers': {
+    en: 'A customer with the same name and phone is updated, and their dues are not added twice.',
+    hi: 'उसी नाम और फ़ोन वाला ग्राहक अपडेट होता है, और बकाया दो बार नहीं जुड़ता।',
+  },
+  template: { en: 'Get the template', hi: 'खाली नमूना फ़ाइल लें' },
+  chooseFile: { en: 'Choose a file', hi: 'फ़ाइल चुनें' },
+  chooseAgain: { en: 'Choose again', hi: 'फिर से चुनें' },
+  sending: { en: 'Sending the file', hi: 'फ़ाइल भेजी जा रही है' },
+  checking: { en: 'Checking every row', hi: 'हर पंक्ति जाँची जा रही है' },
+  saving: { en: 'Saving every row', hi: 'हर पंक्ति सेव हो रही है' },
+  errorCount_one: { en: '{{shown}} thing to mend', hi: '{{shown}} गलती ठीक करनी है' },
+  errorCount_other: { en: '{{shown}} things to mend', hi: '{{shown}} गलतियाँ ठीक करनी हैं' },
+  mendAndRetry: {
+    en: 'Nothing has been saved. Mend the file and choose it again.',
+    hi: 'कुछ भी सेव नहीं हुआ है। फ़ाइल ठीक करके फिर से चुनें।',
+  },
+  firstErrors: { en: 'The first {{shown}} are listed.', hi: 'पहली {{shown}} नीचे दी गई हैं।' },
+  row: { en: 'Row {{row}}', hi: 'पंक्ति {{row}}' },
+  shareErrors: { en: 'Share this list', hi: 'सूची शेयर करें' },
+  noErrors: { en: 'Every row is in order', hi: 'सभी पंक्तियाँ ठीक हैं' },
+  notSavedYet: { en: 'Nothing is saved until you tap Import.', hi: '"इंपोर्ट करें" दबाने तक कुछ सेव नहीं होगा।' },
+  nothingNew: {
+    en: 'Pedhi already has everything in this file.',
+    hi: 'इस फ़ाइल की सारी जानकारी Pedhi में पहले से है।',
+  },
+  created: { en: 'New', hi: 'नए' },
+  updated: { en: 'Updated', hi: 'बदले गए' },
+  unchanged: { en: '{{shown}} already up to date', hi: '{{shown}} पहले से सही हैं' },
+  openingDues: { en: 'Opening dues', hi: 'पुराना बकाया' },
+  openingAdvances: { en: 'Advances', hi: 'एडवांस' },
+  stockKept_one: {
+    en: '{{shown}} product keeps the stock it has in Pedhi, which differs from the file. Change it with a count or goods received.',
+    hi: '{{shown}} प्रोडक्ट का स्टॉक फ़ाइल से अलग है और वैसा ही रहेगा। उसे गिनती या "माल आया" से बदलें।',
+  },
+  stockKept_other: {
+    en: '{{shown}} products keep the stock they have in Pedhi, which differs from the file. Change it with a count or goods received.',
+    hi: '{{shown}} प्रोडक्ट का स्टॉक फ़ाइल से अलग है और वैसा ही रहेगा। उसे गिनती या "माल आया" से बदलें।',
+  },
+  unreadColumns: { en: 'These columns are left out', hi: 'ये कॉलम छोड़ दिए गए हैं' },
+  firstRows: { en: 'The first rows', hi: 'पहली पंक्तियाँ' },
+  columnsRead: { en: 'How your columns were read', hi: 'आपके कॉलम ऐसे पढ़े गए' },
+  'done.products': { en: 'Products imported', hi: 'प्रोडक्ट इंपोर्ट हो गए' },
+  'done.customers': { en: 'Customers imported', hi: 'ग्राहक इंपोर्ट हो गए' },
+  'see.products': { en: 'See products', hi: 'प्रोडक्ट देखें' },
+  'see.customers': { en: 'See customers', hi: 'ग्राहक देखें' },
+  exportListsHint: {
+    en: 'Change many prices or details at once: export a list, edit it in a spreadsheet and import it again.',
+    hi: 'एक साथ कई दाम या जानकारियाँ बदलनी हों, तो सूची एक्सपोर्ट करें, स्प्रेडशीट में बदलें और फिर इंपोर्ट करें।',
+  },
+  'export.products': { en: 'Export products', hi: 'प्रोडक्ट एक्सपोर्ट करें' },
+  'export.customers': { en: 'Export customers', hi: 'ग्राहक एक्सपोर्ट करें' },
+  exportEverythingHint: {
+    en: 'Orders, deliveries, stock, invoices, payments and all other records, as spreadsheets in a ZIP file.',
+    hi: 'ऑर्डर, डिलीवरी, स्टॉक, इनवॉइस, भुगतान और बाकी सभी रिकॉर्ड, ZIP फ़ाइल में स्प्रेडशीट के रूप में।',
+  },
+  exportEverything: { en: 'Export all records', hi: 'सभी रिकॉर्ड एक्सपोर्ट करें' },
+  moreParts: {
+    en: 'Your records are too many for one file. Export the next part to get the rest.',
+    hi: 'आपके रिकॉर्ड एक फ़ाइल में नहीं आए। बाकी के लिए अगला हिस्सा एक्सपोर्ट करें।',
+  },
+  exportPart: { en: 'Export part {{part}}', hi: 'हिस्सा {{part}} एक्सपोर्ट करें' },
+} satisfies Record<string, Wording>;

@@ -126,4 +126,8 @@ export const products = {
   'movement.reserved': { en: 'Order confirmed', hi: 'ऑर्डर पक्का हुआ' },
   'movement.released': { en: 'Order cancelled', hi: 'ऑर्डर रद्द हुआ' },
   'movement.returned': { en: 'Came back', hi: 'माल वापस आया' },
+  packing: { en: 'Packing', hi: 'पैकिंग' },
+  packSize: { en: 'Pack size', hi: 'पेटी में मात्रा' },
+  packSizeHint: { en: 'How many make one case or crate.', hi: 'एक पेटी या क्रेट में कितने आते हैं।' },
+  stockInCases: { en: 'Stock in cases', hi: 'पेटियों में स्टॉक' },
 } satisfies Record<string, Wording>;

@@ -1,0 +1,4 @@
+import { CustomerPricesScreen } from '@/src/features/customers/customer-prices-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(CustomerPricesScreen);

@@ -1,0 +1,62 @@
+// A customer's opening dues and credit limit, each for those who may set it.
+import { parseRupees } from '@pedhi/core/rules/money';
+import { type ReactElement, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCan, useMember } from '@/src/auth/use-session';
+import { Card, Section } from '@/src/components/card';
+import { Chips } from '@/src/components/chips';
+import { MoneyField } from '@/src/components/form/number-fields';
+import { Column } from '@/src/components/layout';
+
+/** A phone's number pad has no minus sign, so the direction is a choice of its own. */
+function OpeningDuesField(): ReactElement {
+  const { t } = useTranslation('customers');
+  const form = useFormContext<{ openingDues: number }>();
+  const [sign, setSign] = useState(form.getValues('openingDues') < 0 ? -1 : 1);
+
+  function turn(next: number): void {
+    form.setValue('openingDues', next * Math.abs(form.getValues('openingDues')) || 0, { shouldDirty: true });
+    setSign(next);
+  }
+
+  return (
+    <Column gap="xs">
+      <Chips
+        label={t('openingSide')}
+        options={[
+          { value: 1, label: t('theyOwe') },
+          { value: -1, label: t('theyPaidAhead') },
+        ]}
+        value={sign}
+        onChange={turn}
+      />
+      <MoneyField
+        name="openingDues"
+        label={t(sign > 0 ? 'openingDues' : 'openingAdvance')}
+        hint={t('openingDuesHint')}
+        blank={0}
+        parse={(text) => (sign > 0 ? parseRupees(text) : 0 - Math.abs(parseRupees(text)))}
+        show={(paise) => String(Math.abs(paise) / 100)}
+      />
+    </Column>
+  );
+}
+
+export function AccountFields(): ReactElement | null {
+  const { t } = useTranslation('customers');
+  const can = useCan();
+  const setsDues = can('payments.manage');
+  const setsLimit = useMember().business.tradeFeatures.includes('credit_limits') && can('customers.manage');
+  if (!setsDues && !setsLimit) return null;
+  return (
+    <Section title={t('account')}>
+      <Card>
+        {setsDues && <OpeningDuesField />}
+        {setsLimit && (
+          <MoneyField name="creditLimit" label={t('creditLimit')} hint={t('creditLimitHint')} optional />
+        )}
+      </Card>
+    </Section>
+  );
+}
