@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     include: ['core/test/**/*.test.ts', 'backend/test/**/*.test.ts', 'test/**/*.test.ts'],
     setupFiles: ['test/support/seed-properties.ts'],
+    // The server starts its XLSX parser as a process of its own, which inherits this.
+    execArgv: ['--import', 'tsx'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },

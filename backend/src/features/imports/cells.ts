@@ -1,0 +1,149 @@
+// Reads values as people and other programs write them. What is unclear is a flaw, never a guess.
+import { parseRupees } from '@pedhi/core/rules/money';
+import type { UntaxedKind } from '@pedhi/core/rules/pricing';
+import { parseQuantity, type Unit } from '@pedhi/core/rules/quantity';
+import { STATES } from '@pedhi/core/rules/states';
+import { latinDigits, parseRate } from '@pedhi/core/rules/typed-number';
+import { Flaw, flaws } from './flaws.ts';
+
+/** Letters and digits alone, in lower case: "Ltr." and "ltr" are the same word. */
+export function wordOf(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/&/g, 'and')
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+}
+
+function meaningIn<Meaning extends string>(
+  words: Record<Meaning, RegExp>,
+): (text: string) => Meaning | undefined {
+  const meanings = Object.keys(words) as Meaning[];
+  return (text) => {
+    const word = wordOf(text);
+    return meanings.find((meaning) => words[meaning].test(word));
+  };
+}
+
+export function required<Value>(value: Value | undefined, choices: string): Value {
+  if (value === undefined) throw new Flaw(flaws.notOneOf(choices));
+  return value;
+}
+
+// The optional endings are the GST portal's own spellings, such as "KGS-KILOGRAMS".
+export const unitNamed = meaningIn<Unit>({
+  pcs: /^(pcs?|pieces?|nos?|numbers?|units?|unt|each|ea|pkts?|packets?|pac|packs?|btls?|bottles?|pouch(es)?|नग|पीस)(pieces|numbers|units|packs|bottles)?$/,
+  kg: /^(kgs?|kilos?|kilograms?|किलो|किलोग्राम)(kilograms)?$/,
+  litre: /^(l|lts?|ltrs?|lit|litres?|liters?|लीटर)(litres)?$/,
+  cylinder: /^(cyls?|cylinders?|सिलेंडर)$/,
+  crate: /^(crts?|crates?|क्रेट)$/,
+});
+
+export const untaxedKindNamed = meaningIn<UntaxedKind>({
+  exempt: /^exempt(ed)?$/,
+  nil_rated: /^nil(rated)?$/,
+  non_gst: /^nongst$/,
+});
+
+export const sideNamed = meaningIn({
+  due: /^(dr|debit|due|receivable|toreceive|tocollect)$/,
+  advance: /^(cr|credit|adv|advance|payable|topay)$/,
+});
+
+const answerNamed = meaningIn({
+  yes: /^(y|yes|true|1|incl|inclusive|included|withtax|हाँ|हां)$/,
+  no: /^(n|no|false|0|excl|exclusive|excluded|withouttax|नहीं)$/,
+});
+
+export function readYesNo(text: string): boolean {
+  return required(answerNamed(text), 'Yes, No') === 'yes';
+}
+
+const EXPONENT = /^-?\d(?:\.(\d+))?e([+-]?\d+)$/i;
+
+/** As many digits as a spreadsheet shows, so that its 42.499999999999996 is 42.5. */
+export function digitsOf(number: number): string {
+  return String(Number(number.toPrecision(15)));
+}
+
+// A space between digits is held to the rule for commas, so that "12 50" is not read as 1250.
+function plainNumber(text: string): string {
+  const typed = text.normalize('NFKC').trim();
+  return EXPONENT.test(typed) ? digitsOf(Number(typed)) : typed.replace(/(?<=\d)\s+(?=\d)/g, ',');
+}
+
+export function readAmount(text: string): number {
+  const paise = parseRupees(plainNumber(text));
+  if (Number.isNaN(paise)) throw new Flaw(flaws.notAnAmount);
+  return paise;
+}
+
+/** Splits "1,200 Dr" or "12.5 kg" into the figure and the word after it. */
+export function withSuffix(text: string): [figure: string, suffix: string] {
+  const suffix = /\p{L}[\p{L}\p{M}]{0,11}\.?$/u.exec(text)?.[0] ?? '';
+  return [text.slice(0, text.length - suffix.length), suffix];
+}
+
+/** A unit may follow the figure, if it is the product's own. */
+export function readQuantity(text: string, unit: Unit | undefined): number {
+  const [figure, suffix] = withSuffix(text);
+  const qty = parseQuantity(plainNumber(figure));
+  if (Number.isNaN(qty)) throw new Flaw(flaws.notAQuantity);
+  if (suffix && (!unit || unitNamed(suffix) !== unit)) throw new Flaw(flaws.otherUnit);
+  return qty;
+}
+
+/** A cell formatted as a percentage holds 18% as 0.18. The business's own rates tell that from a rate of 0.25%. */
+export function readRate(text: string, offered: number[]): number {
+  const figure = plainNumber(text.replace(/^i?gst\s*@?|i?gst$/i, ''));
+  const rate = parseRate(figure);
+  const fraction = Number(figure);
+  const hundredfold = Number(digitsOf(fraction * 100));
+  if (fraction > 0 && fraction < 1 && offered.includes(hundredfold)) {
+    if (offered.includes(rate)) throw new Flaw(flaws.rateOrFraction(rate, hundredfold));
+    return hundredfold;
+  }
+  if (Number.isNaN(rate)) throw new Flaw(flaws.notARate);
+  return rate;
+}
+
+/** A code that a spreadsheet may have taken for a number, or been stopped from doing so by an apostrophe. */
+export function readCode(text: string): string {
+  const [, decimals, power] = EXPONENT.exec(text) ?? [];
+  if (!decimals && !power?.startsWith('+')) return text.replace(/^'(?=\d)/, '');
+  if ((decimals?.length ?? 0) < Number(power)) throw new Flaw(flaws.shortened);
+  return digitsOf(Number(text));
+}
+
+/** A code of digits alone, such as a phone number. */
+export function readDigits(text: string): string {
+  return readCode(latinDigits(text.normalize('NFKC'))).replace(/^(\d+)\.0$|^(\d{5,})\.00$/, '$1$2');
+}
+
+export function readHsn(text: string): string {
+  const typed = readDigits(text).replace(/\s/g, '');
+  const code = /^\d{4}(\.\d\d){2}$|^\d{4}\.(?!00)\d\d$/.test(typed) ? typed.replaceAll('.', '') : typed;
+  if (/^[1-9](\d\d){1,3}$/.test(code)) throw new Flaw(flaws.lostZero(code));
+  return code;
+}
+
+// Vehicle-plate letters, former names and common spellings.
+const OTHER_STATE_NAMES =
+  '01 jk jandk,02 hp,03 pb,04 ch,05 uk uttaranchal,06 hr,07 dl newdelhi nctofdelhi,08 rj,09 up,10 br,11 sk,12 ar,13 nl,14 mn,15 mz,' +
+  '16 tr,17 ml,18 as,19 wb,20 jh,21 od or orissa,22 cg chattisgarh,23 mp,24 gj,26 dn dd damananddiu dadraandnagarhaveli,27 mh,' +
+  '29 ka,30 ga,31 ld,32 kl,33 tn,34 py pondicherry,35 an andamanandnicobar,36 ts tg,37 ap,38 la';
+
+const STATE_CODES = new Map([
+  ...STATES.flatMap(({ code, en, hi }) => [en, hi].map((name) => [wordOf(name), code] as const)),
+  ...OTHER_STATE_NAMES.split(',').flatMap((entry) =>
+    entry.split(' ').map((name) => [name, entry.slice(0, 2)] as const),
+  ),
+]);
+
+/** Takes "Karnataka", "KA", "29" and "29-Karnataka". Anything else is left for the form's check to refuse. */
+export function readState(text: string): string {
+  const word = wordOf(readDigits(text));
+  const [name, digits] = [word.replace(/\d/g, ''), word.replace(/\D/g, '')];
+  const code = name ? STATE_CODES.get(name) : digits;
+  return code && (!digits || Number(digits) === Number(code)) ? code.padStart(2, '0') : text;
+}

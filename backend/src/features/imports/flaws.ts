@@ -1,0 +1,101 @@
+// What can be wrong in a spreadsheet beyond the forms' own checks, in words that say how to mend it.
+import type { Wording } from '@pedhi/core/rules/language';
+
+/** Thrown by whatever reads a cell, a row or the headings, and listed against the row. */
+export class Flaw extends Error {
+  readonly wording: Wording;
+  readonly row: number | undefined;
+
+  constructor(wording: Wording, row?: number) {
+    super(wording.en);
+    this.wording = wording;
+    this.row = row;
+  }
+}
+
+export const flaws = {
+  openQuote: {
+    en: 'A quotation mark (") in this row is not closed properly. Remove it or save the file again from a spreadsheet.',
+    hi: 'इस पंक्ति में उद्धरण चिह्न (") ठीक से बंद नहीं हुआ है। उसे हटाएँ या फ़ाइल को स्प्रेडशीट से फिर सेव करें।',
+  },
+  noHeadings: (examples: string) => ({
+    en: `No row of headings was found. Above the list, put headings such as ${examples}.`,
+    hi: `शीर्षकों की पंक्ति नहीं मिली। सूची के ऊपर ${examples} जैसे शीर्षक लिखें।`,
+  }),
+  noRows: { en: 'There are no rows under the headings.', hi: 'शीर्षकों के नीचे कोई पंक्ति नहीं है।' },
+  twoSheets: (first: string, second: string) => ({
+    en: `The sheets "${first}" and "${second}" both hold such a list. Keep one in each file.`,
+    hi: `"${first}" और "${second}" दोनों शीट में ऐसी सूची है। एक फ़ाइल में एक ही रखें।`,
+  }),
+  twoColumns: (first: string, second: string, heading: string) => ({
+    en: `The columns "${first}" and "${second}" could both be the ${heading}. Remove the one that is not.`,
+    hi: `"${first}" और "${second}" दोनों कॉलम ${heading} हो सकते हैं। जो नहीं है उसे हटा दें।`,
+  }),
+  missingColumn: (heading: string) => ({
+    en: `There is no "${heading}" column. Add it, or give the column that heading.`,
+    hi: `"${heading}" का कॉलम नहीं है। उसे जोड़ें, या उस कॉलम का शीर्षक यही रखें।`,
+  }),
+  extraCells: {
+    en: 'This row has more cells than there are headings. A value with a comma in it needs quotation marks around it.',
+    hi: 'इस पंक्ति में शीर्षकों से ज़्यादा खाने हैं। जिस मान में कॉमा हो उसे उद्धरण चिह्नों में रखें।',
+  },
+  strayNote: {
+    en: 'This looks like a note or a group heading. Remove the row, or fill in the rest of it.',
+    hi: 'यह कोई नोट या समूह का शीर्षक लगता है। पंक्ति हटाएँ, या बाकी खाने भरें।',
+  },
+  repeated: (row: number) => ({
+    en: `Row ${row} has the same. Keep one of the two, or tell them apart.`,
+    hi: `पंक्ति ${row} में भी यही है। दोनों में से एक रखें, या उनमें फ़र्क करें।`,
+  }),
+  severalProducts: {
+    en: 'More than one product has this name. Add a SKU column to say which is meant.',
+    hi: 'इस नाम के एक से ज़्यादा प्रोडक्ट हैं। SKU का कॉलम जोड़कर बताएँ कि कौन सा है।',
+  },
+  severalCustomers: {
+    en: 'More than one customer fits this row. Give the phone number, or the Pedhi ID from an export.',
+    hi: 'इस पंक्ति से एक से ज़्यादा ग्राहक मिलते हैं। फ़ोन नंबर, या एक्सपोर्ट वाली Pedhi ID लिखें।',
+  },
+  formulaError: {
+    en: "This is a spreadsheet's error. Mend the formula or type the value.",
+    hi: 'यह स्प्रेडशीट की गड़बड़ी है। फ़ॉर्मूला ठीक करें या मान खुद लिखें।',
+  },
+  madeADate: {
+    en: 'The spreadsheet has turned this into a date. Format the column as Text and type it again.',
+    hi: 'स्प्रेडशीट ने इसे तारीख बना दिया है। कॉलम को Text फ़ॉर्मैट देकर फिर से लिखें।',
+  },
+  shortened: {
+    en: 'The spreadsheet has shortened this long number and lost its last digits. Format the column as Text and type it again.',
+    hi: 'स्प्रेडशीट ने इस लंबे नंबर को छोटा कर दिया है और आखिरी अंक खो गए हैं। कॉलम को Text फ़ॉर्मैट देकर फिर से लिखें।',
+  },
+  lostZero: (code: string) => ({
+    en: `An HSN code has 4, 6 or 8 digits and this has ${code.length}. The spreadsheet probably dropped the leading zero of 0${code}. Format the column as Text and type it again.`,
+    hi: `HSN कोड में 4, 6 या 8 अंक होते हैं, इसमें ${code.length} हैं। शायद स्प्रेडशीट ने 0${code} का पहला शून्य हटा दिया है। कॉलम को Text फ़ॉर्मैट देकर फिर से लिखें।`,
+  }),
+  lostLetters: {
+    en: 'The letters became question marks when the file was saved. Save it as "Excel Workbook (.xlsx)" or "CSV UTF-8".',
+    hi: 'फ़ाइल सेव करते समय अक्षर प्रश्न चिह्न बन गए। उसे "Excel Workbook (.xlsx)" या "CSV UTF-8" में सेव करें।',
+  },
+  notAnAmount: {
+    en: 'Write an amount in rupees such as 1250 or 1,250.50, with a decimal point and at most 2 decimals.',
+    hi: 'रकम रुपये में लिखें, जैसे 1250 या 1,250.50। दशमलव बिंदु के बाद अधिकतम 2 अंक हों।',
+  },
+  notAQuantity: {
+    en: 'Write a number such as 1200 or 12.5, with a decimal point and at most 3 decimals.',
+    hi: 'संख्या लिखें, जैसे 1200 या 12.5। दशमलव बिंदु के बाद अधिकतम 3 अंक हों।',
+  },
+  notARate: { en: 'Write a GST rate such as 18 or 18%.', hi: 'GST दर लिखें, जैसे 18 या 18%।' },
+  rateOrFraction: (small: number, large: number) => ({
+    en: `This could mean ${small}% or ${large}%. Write it as text with a % sign.`,
+    hi: `इसका मतलब ${small}% या ${large}% हो सकता है। इसे % चिह्न के साथ टेक्स्ट में लिखें।`,
+  }),
+  notOneOf: (choices: string) => ({ en: `Write one of: ${choices}.`, hi: `इनमें से एक लिखें: ${choices}।` }),
+  otherUnit: { en: "This is not in the product's own unit.", hi: 'यह प्रोडक्ट की अपनी इकाई में नहीं है।' },
+  unknownContainer: {
+    en: 'There is no container of this name. Add it under Empties first.',
+    hi: 'इस नाम का कोई कंटेनर नहीं है। पहले उसे खाली कंटेनरों की सूची में जोड़ें।',
+  },
+  twoDirections: {
+    en: 'It is not clear who owes whom. Write dues as a plain amount and an advance with a minus sign or Cr, not both.',
+    hi: 'साफ़ नहीं है कि किसे किससे लेना है। बकाया सीधी रकम में लिखें, और एडवांस माइनस या Cr में से किसी एक के साथ।',
+  },
+} satisfies Record<string, Wording | ((...details: never[]) => Wording)>;

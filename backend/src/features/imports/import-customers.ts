@@ -1,0 +1,99 @@
+// Imports customers and their opening dues.
+import { randomUUID } from 'node:crypto';
+import { newCustomer, refuseCustomer } from '@pedhi/core/api/customers';
+import type { OutputOf } from '@pedhi/core/api/endpoint';
+import type { importApi } from '@pedhi/core/api/imports';
+import { sumBy } from '@pedhi/core/rules/exact';
+import { may } from '@pedhi/core/rules/roles';
+import { eq } from 'drizzle-orm';
+import { customers } from '../../db/schema/customers.ts';
+import type { MemberScope, Scope } from '../../db/scope.ts';
+import { audit } from '../audit/audit.ts';
+import type { CustomerRow } from '../balances/balances.ts';
+import { creditLimitChange } from '../customers/customers.ts';
+import { setOpeningDues } from '../ledger/opening-dues.ts';
+import { customerColumns, type CustomerFields } from './customer-columns.ts';
+import { matchCustomers } from './match-customers.ts';
+import { awaitTurn, carryOut, SAMPLE_ROWS, type Step, type Upload } from './plan.ts';
+import { type Entry, readEntries } from './reading.ts';
+import { upsertRows } from './upsert.ts';
+
+type CustomerStep = Step<CustomerRow, CustomerFields & { id: string; openingDues: number }> & {
+  changesDues: boolean;
+};
+
+const WRITTEN = [
+  'name',
+  'gstin',
+  'stateCode',
+  'phone',
+  'address',
+  'lat',
+  'lng',
+  'creditLimit',
+  'archived',
+] as const;
+const saveCustomers = upsertRows(customers, WRITTEN);
+
+function savedCustomers({ db }: Scope, dryRun: boolean): Promise<CustomerRow[]> {
+  const all = db.select().from(customers).where(eq(customers.guest, false));
+  return dryRun ? all : all.orderBy(customers.id).for('no key update');
+}
+
+export async function importCustomers(
+  scope: MemberScope,
+  { file, dryRun }: Upload,
+): Promise<OutputOf<typeof importApi.importCustomers>> {
+  await awaitTurn(scope);
+  const reading = await readEntries(file, customerColumns(scope), scope.language);
+  const matches = await matchCustomers(reading, await savedCustomers(scope, dryRun));
+
+  function stepOf(entry: Entry<CustomerFields>): CustomerStep | undefined {
+    const before = matches.get(entry);
+    const fields = reading.check(entry, newCustomer, before ?? { stateCode: scope.business.stateCode });
+    if (!fields) return undefined;
+    const { archived = before?.archived ?? false } = entry.given;
+    const after = {
+      ...fields,
+      id: before?.id ?? fields.id ?? randomUUID(),
+      openingDues: fields.openingDues ?? 0,
+      archived,
+    };
+    const changesDues = after.openingDues !== (before?.openingDues ?? 0);
+    if (changesDues && !may(scope.actor.role, 'payments.manage'))
+      throw refuseCustomer.opening_dues_forbidden();
+    return {
+      before,
+      after,
+      changesDues,
+      changes: !before || changesDues || WRITTEN.some((field) => before[field] !== after[field]),
+    };
+  }
+
+  async function save(batch: CustomerStep[]): Promise<void> {
+    await saveCustomers(
+      scope.db,
+      batch.map(({ after }) => after),
+    );
+    await setOpeningDues(
+      scope,
+      batch.flatMap(({ after, changesDues }) =>
+        changesDues ? { customerId: after.id, amount: after.openingDues } : [],
+      ),
+    );
+    await audit(
+      scope,
+      ...batch.flatMap(({ before, after }) =>
+        before ? creditLimitChange(before, after.creditLimit ?? null) : [],
+      ),
+    );
+  }
+
+  const { steps, ...result } = await carryOut(scope, { kind: 'customers', dryRun, reading, stepOf, save });
+  return {
+    ...result,
+    sample: steps.slice(0, SAMPLE_ROWS).map(({ after }) => ({ ...after, phone: after.phone ?? null })),
+    openingDues: sumBy(steps, ({ after }) => Math.max(after.openingDues, 0)),
+    openingAdvances: sumBy(steps, ({ after }) => Math.max(-after.openingDues, 0)),
+  };
+}

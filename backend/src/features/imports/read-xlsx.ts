@@ -1,0 +1,109 @@
+// Reads the cells of an Excel workbook, in bounded time and memory whatever the file claims about itself.
+import { fork } from 'node:child_process';
+import { extname } from 'node:path';
+import { refuseImport } from '@pedhi/core/api/imports';
+import { Refusal } from '@pedhi/core/api/refusals';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import { inBatches } from './batches.ts';
+
+export type RawCell = string | number | boolean | Date | null;
+
+export interface Sheet {
+  sheet: string;
+  data: RawCell[][];
+}
+
+const MOST_UNPACKED_BYTES = 64 * 1024 * 1024;
+const MOST_PARTS = 2000;
+const MOST_CELLS = 5_000_000;
+// Deflate grows at most about a thousandfold, so one chunk cannot overshoot the limit by more than 4 MB.
+const CHUNK_BYTES = 4096;
+const PARSER_HEAP_MEGABYTES = 384;
+const PARSER_TIMEOUT_MS = 60_000;
+
+export function isZip(file: Uint8Array): boolean {
+  return Buffer.from(file.subarray(0, 4)).equals(Buffer.from('PK\x03\x04'));
+}
+
+/** Counts the bytes as they come out, since the sizes in a ZIP's headers can lie. */
+async function unpackXml(file: Uint8Array): Promise<Map<string, Uint8Array[]>> {
+  const parts = new Map<string, Uint8Array[]>();
+  let [partCount, byteCount] = [0, 0];
+  let failure: Error | undefined;
+  const unzip = new Unzip((part) => {
+    if (++partCount > MOST_PARTS) failure ??= refuseImport.spreadsheet_too_large();
+    if (!/\.(xml|rels)$/.test(part.name)) return;
+    const chunks: Uint8Array[] = [];
+    parts.set(part.name, chunks);
+    part.ondata = (fault, chunk) => {
+      if (fault) return void (failure ??= fault);
+      chunks.push(chunk);
+      byteCount += chunk.length;
+      if (Math.max(byteCount, part.originalSize ?? 0) > MOST_UNPACKED_BYTES)
+        failure ??= refuseImport.spreadsheet_too_large();
+    };
+    part.start();
+  });
+  unzip.register(UnzipInflate);
+  for await (const chunk of inBatches(file, CHUNK_BYTES)) {
+    unzip.push(chunk);
+    if (failure) throw failure;
+  }
+  unzip.push(new Uint8Array(), true);
+  return parts;
+}
+
+/** The parser fills in the whole rectangle up to the farthest cell that holds something. */
+function cellsSpanned(xml: string): number {
+  let [rows, columns] = [0, 0];
+  for (const [, letters = '', row] of xml.matchAll(/[<:]c r="([A-Z]{1,9})(\d{1,12})"[^<>/]{0,99}>/g)) {
+    rows = Math.max(rows, Number(row));
+    columns = Math.max(
+      columns,
+      [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0),
+    );
+  }
+  return rows * columns;
+}
+
+/** The parser is given only what was measured. It would read an error such as #N/A as empty, so those become text. */
+async function repack(file: Uint8Array): Promise<Uint8Array> {
+  const parts: Record<string, Uint8Array> = {};
+  for (const [name, chunks] of await unpackXml(file)) {
+    const xml = Buffer.concat(chunks).toString('latin1');
+    if (cellsSpanned(xml) > MOST_CELLS) throw refuseImport.spreadsheet_too_large();
+    parts[name] = Buffer.from(xml.replace(/ t="e"(?=[^<>]{0,99}>)/g, ' t="str"'), 'latin1');
+  }
+  return zipSync(parts, { level: 0 });
+}
+
+/** The library parses in one go and knows no limits, so it gets a process of its own that has them. */
+function parseApart(workbook: Uint8Array): Promise<Sheet[]> {
+  return new Promise((resolve, reject) => {
+    fork(new URL(`xlsx-process${extname(import.meta.url)}`, import.meta.url), {
+      execArgv: [...process.execArgv, `--max-old-space-size=${PARSER_HEAP_MEGABYTES}`],
+      serialization: 'advanced',
+      stdio: 'ignore',
+      timeout: PARSER_TIMEOUT_MS,
+    })
+      .once('message', (sheets: Sheet[]) => resolve(sheets))
+      .on('error', reject)
+      .once('close', (code, signal) =>
+        reject(
+          signal
+            ? refuseImport.spreadsheet_too_large()
+            : new Error(`The XLSX parser ended with code ${code}.`),
+        ),
+      )
+      .send(workbook);
+  });
+}
+
+export async function readXlsx(file: Uint8Array): Promise<Sheet[]> {
+  const workbook = await repack(file).catch((fault: unknown) => {
+    throw fault instanceof Refusal ? fault : refuseImport.unreadable_spreadsheet();
+  });
+  const sheets = await parseApart(workbook);
+  if (sheets.length === 0) throw refuseImport.unreadable_spreadsheet();
+  return sheets;
+}

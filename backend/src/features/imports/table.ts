@@ -1,0 +1,120 @@
+// Finds the list in a file: its row of headings, and the rows under it that hold records.
+import { MAX_IMPORT_ROWS, refuseImport } from '@pedhi/core/api/imports';
+import type { Wording } from '@pedhi/core/rules/language';
+import { inBatches } from './batches.ts';
+import { digitsOf } from './cells.ts';
+import { type Column, countHeadings, placeColumns, type PlacedColumn } from './columns.ts';
+import { Flaw, flaws } from './flaws.ts';
+import { readCsv } from './read-csv.ts';
+import { isZip, type RawCell, readXlsx, type Sheet } from './read-xlsx.ts';
+
+export interface Table<Fields> {
+  headingRow: number;
+  headings: string[];
+  columns: PlacedColumn<Fields>[];
+  rows: { row: number; cells: RawCell[]; flaw?: Wording }[];
+}
+
+const TOP_ROWS = 50;
+const MOST_HEADINGS = 500;
+const LONGEST_HEADING = 100;
+const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const TOTAL = /^((grand|sub)[ -]?)?totals?\s?:?$|^कुल$/i;
+const FIGURE = /^(₹|rs\.?)?[-\d\s,.()%]+(dr|cr|nos|pcs|kgs?)?$/i;
+
+/** Undoes the two ways in which a file keeps a spreadsheet from reading text as a number or a formula. */
+export function textOf(cell: RawCell | undefined): string {
+  if (typeof cell === 'number') return digitsOf(cell);
+  if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#VALUE!';
+  return String(cell ?? '')
+    .normalize()
+    .replace(INVISIBLE, '')
+    .replace(/\u00a0/g, ' ')
+    .replace(/^="(.*)"$|^'(?=\s*[=+\-@＝＋－＠])/, '$1')
+    .trim();
+}
+
+/** The row near the top with the most known headings. One is enough only where it stands alone. */
+function findHeadings<Fields>(
+  columns: Column<Fields, never>[],
+  data: RawCell[][],
+): { index: number; headings: string[]; count: number } {
+  const top = data
+    .slice(0, TOP_ROWS)
+    .map((cells) =>
+      cells
+        .slice(0, MOST_HEADINGS)
+        .map((cell) => textOf(cell).slice(0, LONGEST_HEADING).replace(/\p{C}/gu, ' ')),
+    );
+  const counts = top.map((cells) => countHeadings(columns, cells));
+  const count = Math.max(0, ...counts);
+  const index = counts.indexOf(count);
+  const enough = count > 1 || top.every((cells) => cells.filter(Boolean).length <= 1);
+  return { index, headings: top[index] ?? [], count: enough ? count : 0 };
+}
+
+async function recordRows(
+  data: RawCell[][],
+  headingIndex: number,
+  headings: string[],
+): Promise<Table<never>['rows']> {
+  const rows: Table<never>['rows'] = [];
+  const width = data[headingIndex]?.length ?? 0;
+  const headingLine = headings.filter(Boolean);
+  let row = headingIndex + 1;
+  let afterGap = false;
+  let usualLength = Infinity;
+  for await (const batch of inBatches(data.slice(row))) {
+    for (const cells of batch) {
+      row += 1;
+      const filled = cells.map(textOf).filter(Boolean);
+      const isNote = afterGap && filled.length === 1 && headingLine.length > 1;
+      afterGap = filled.length === 0;
+      const isTotal =
+        filled.some((text) => TOTAL.test(text)) &&
+        filled.every((text) => TOTAL.test(text) || FIGURE.test(text));
+      // A printed report repeats its headings on every page.
+      if (afterGap || isTotal || filled.join() === headingLine.join()) continue;
+      usualLength = Math.min(usualLength, cells.length);
+      const overflows = cells.length > Math.max(width, usualLength) || cells.slice(width).some(Boolean);
+      const flaw = overflows ? flaws.extraCells : isNote ? flaws.strayNote : undefined;
+      if (rows.push({ row, cells, flaw }) > MAX_IMPORT_ROWS) throw refuseImport.too_many_rows();
+    }
+  }
+  return rows;
+}
+
+export async function readTable<Fields>(
+  file: Uint8Array,
+  columns: Column<Fields, never>[],
+): Promise<Table<Fields>> {
+  const sheets: Sheet[] = isZip(file)
+    ? await readXlsx(file)
+    : [{ sheet: '', data: await readCsv(file, (top) => findHeadings(columns, top).count) }];
+  const lists = sheets
+    .map((sheet) => ({ ...sheet, ...findHeadings(columns, sheet.data) }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count);
+  const [list = lists[0], rival] = lists.filter(({ data, index }) => data.length > index + 1);
+  if (!list)
+    throw new Flaw(
+      flaws.noHeadings(
+        columns
+          .slice(0, 5)
+          .map(({ heading }) => heading)
+          .join(', '),
+      ),
+    );
+  const headingRow = list.index + 1;
+  if (rival && rival.count * 2 > list.count)
+    throw new Flaw(flaws.twoSheets(list.sheet, rival.sheet), headingRow);
+
+  const rows = await recordRows(list.data, list.index, list.headings);
+  if (rows.length === 0) throw new Flaw(flaws.noRows, headingRow);
+  return {
+    headingRow,
+    headings: list.headings,
+    columns: placeColumns(columns, list.headings, headingRow),
+    rows,
+  };
+}

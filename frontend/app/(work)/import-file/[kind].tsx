@@ -1,0 +1,4 @@
+import { ImportFileScreen } from '@/src/features/imports/import-file-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(ImportFileScreen);

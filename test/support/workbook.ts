@@ -1,0 +1,37 @@
+// Writes small Excel workbooks for the tests of importing.
+import { strToU8, zipSync } from 'fflate';
+
+const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+
+/** A cell is text, a number, null, or `{error: '#N/A'}`. */
+function cellXml(value, address) {
+  if (value === null) return '';
+  if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
+  if (value.error) return `<c r="${address}" t="e"><v>${value.error}</v></c>`;
+  return `<c r="${address}" t="inlineStr"><is><t>${value.replace(/&/g, '&amp;').replace(/</g, '&lt;')}</t></is></c>`;
+}
+
+const rowXml = (cells, index) =>
+  `<row r="${index + 1}">${cells.map((value, column) => cellXml(value, String.fromCharCode(65 + column) + (index + 1))).join('')}</row>`;
+
+/** Takes sheets by name, each as rows of cells or as the XML of its rows. */
+export function workbook(sheets) {
+  const each = (write) => Object.entries(sheets).map(([name, rows], index) => write(index + 1, name, rows));
+  const parts = [
+    [
+      'xl/workbook.xml',
+      `<workbook xmlns:r="${RELATIONS}"><sheets>${each((n, name) => `<sheet name="${name}" sheetId="${n}" r:id="rId${n}"/>`).join('')}</sheets></workbook>`,
+    ],
+    [
+      'xl/_rels/workbook.xml.rels',
+      `<Relationships>${each((n) => `<Relationship Id="rId${n}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${n}.xml"/>`).join('')}</Relationships>`,
+    ],
+    ...each((n, _name, rows) => [
+      `xl/worksheets/sheet${n}.xml`,
+      `<worksheet><sheetData>${typeof rows === 'string' ? rows : rows.map(rowXml).join('')}</sheetData></worksheet>`,
+    ]),
+  ];
+  return Buffer.from(
+    zipSync(Object.fromEntries(parts.map(([name, xml]) => [name, strToU8(xml)])), { level: 1 }),
+  );
+}
