@@ -269,20 +269,36 @@ CREATE TABLE "deliveries" (
 	"order_id" uuid NOT NULL,
 	"customer_id" uuid NOT NULL,
 	"assigned_to" uuid NOT NULL,
+	"former_assignees" uuid[] DEFAULT '{}' NOT NULL,
 	"scheduled_for" date NOT NULL,
 	"status" text NOT NULL,
 	"collected" bigint DEFAULT 0 NOT NULL,
 	"method" text,
+	"refused_value" bigint DEFAULT 0 NOT NULL,
+	"swaps" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"fail_reason" text,
 	"proof_note" text,
 	"started_at" timestamp (3) with time zone,
 	"finished_at" timestamp (3) with time zone,
+	"finished_by" uuid,
 	"approved_at" timestamp (3) with time zone,
 	"withdrawn_at" timestamp (3) with time zone,
 	CONSTRAINT "deliveries_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "deliveries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "late_reports" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "late_reports_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"delivery_id" uuid NOT NULL,
+	"reported_by" uuid NOT NULL,
+	"report" jsonb NOT NULL,
+	"decision" text,
+	CONSTRAINT "late_reports_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "late_reports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "filed_months" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"month" text NOT NULL,
@@ -784,6 +800,7 @@ ALTER TABLE "customer_prices" ADD CONSTRAINT "customer_prices_customer_id_fk" FO
 ALTER TABLE "customer_prices" ADD CONSTRAINT "customer_prices_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "late_reports" ADD CONSTRAINT "late_reports_delivery_id_fk" FOREIGN KEY ("business_id","delivery_id") REFERENCES "public"."deliveries"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -833,6 +850,8 @@ CREATE INDEX "deliveries_by_finish" ON "deliveries" USING btree ("business_id","
 CREATE INDEX "deliveries_by_order" ON "deliveries" USING btree ("business_id","order_id");--> statement-breakpoint
 CREATE INDEX "deliveries_by_customer" ON "deliveries" USING btree ("business_id","customer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deliveries_one_open_per_order" ON "deliveries" USING btree ("business_id","order_id") WHERE deliveries.status = 'scheduled' and deliveries.withdrawn_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "late_reports_by_delivery" ON "late_reports" USING btree ("business_id","delivery_id","reported_by");--> statement-breakpoint
+CREATE INDEX "late_reports_undecided" ON "late_reports" USING btree ("business_id","seq") WHERE decision is null;--> statement-breakpoint
 CREATE INDEX "invoice_lines_by_day" ON "invoice_lines" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "invoices_newest" ON "invoices" USING btree ("business_id","seq");--> statement-breakpoint
@@ -920,6 +939,7 @@ CREATE POLICY "own_business" ON "credit_notes" AS PERMISSIVE FOR ALL TO "pedhi_b
 CREATE POLICY "own_business" ON "customer_prices" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "customers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "deliveries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "late_reports" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "filed_months" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "invoice_settings" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "billed_items" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint

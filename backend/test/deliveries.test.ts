@@ -1,7 +1,5 @@
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { productApi } from '@pedhi/core/api/products';
 import { addDays, addMinutes, startOfDay } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
 import { openDepot, today } from '../../test/support/deliveries.ts';
@@ -11,10 +9,9 @@ const server = testServer();
 
 const idsOf = async (person, query) =>
   (await person.call(deliveryApi.listDeliveries, query)).items.map(({ id }) => id);
-const paymentsOf = async (owner) => (await owner.call(paymentApi.listPayments, {})).items;
 
 test('a delivery takes its order from scheduled to delivered, and the money makes one payment', async () => {
-  const { owner, driver, schedule, orderOf } = await openDepot(server);
+  const { owner, driver, schedule, orderOf, payments } = await openDepot(server);
   const delivery = await schedule();
   const { id, orderId } = delivery;
   expect(delivery).toMatchObject({
@@ -40,9 +37,7 @@ test('a delivery takes its order from scheduled to delivered, and the money make
     amountDue: 36_00,
   });
   expect((await orderOf(delivery)).status).toBe('delivered');
-  expect(await paymentsOf(owner)).toMatchObject([
-    { amount: 200_00, method: 'upi', orderId, status: 'captured' },
-  ]);
+  expect(await payments()).toMatchObject([{ amount: 200_00, method: 'upi', orderId, status: 'captured' }]);
 
   expect(await driver.attempt(deliveryApi.approveDelivery, { id })).toMatchObject(
     refused(403, 'role_forbids'),
@@ -51,7 +46,7 @@ test('a delivery takes its order from scheduled to delivered, and the money make
 });
 
 test('delivered on credit, without starting, makes no payment', async () => {
-  const { owner, driver, schedule, orderOf } = await openDepot(server);
+  const { driver, schedule, orderOf, payments } = await openDepot(server);
   const { id } = await schedule();
   const delivered = await driver.call(deliveryApi.deliver, { id, collected: 0 });
   expect(delivered).toMatchObject({
@@ -61,24 +56,24 @@ test('delivered on credit, without starting, makes no payment', async () => {
     startedAt: delivered.finishedAt,
   });
   expect((await orderOf(delivered)).status).toBe('delivered');
-  expect(await paymentsOf(owner)).toEqual([]);
+  expect(await payments()).toEqual([]);
 });
 
 test('ten reports of one delivery at once take the money once', async () => {
-  const { owner, driver, schedule } = await openDepot(server);
+  const { driver, schedule, payments } = await openDepot(server);
   const { id } = await schedule();
   const replies = await times(10, () => driver.attempt(deliveryApi.deliver, { id, collected: 236_00 }));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, ...Array(9).fill(409)]);
-  expect(await paymentsOf(owner)).toHaveLength(1);
+  expect(await payments()).toHaveLength(1);
 });
 
 test('a failed delivery returns the order to confirmed with its stock held, and its reason outlives the next try', async () => {
-  const { owner, driver, product, schedule, orderOf } = await openDepot(server);
+  const { owner, driver, stock, schedule, orderOf } = await openDepot(server);
   const first = await schedule();
   await driver.call(deliveryApi.startTrip, { ids: [first.id] });
   await driver.call(deliveryApi.failDelivery, { id: first.id, reason: 'Shop closed' });
   expect((await orderOf(first)).status).toBe('confirmed');
-  expect((await owner.call(productApi.getProduct, { id: product.id })).stock).toBe(98);
+  expect(await stock()).toBe(98);
 
   const { orderId, assignedTo, scheduledFor } = first;
   await owner.call(deliveryApi.createDelivery, { orderId, assignedTo, scheduledFor });
@@ -173,4 +168,62 @@ test('deliveries are found by customer and by order number', async () => {
   expect(await idsOf(owner, { q: 'UDUPI' })).toEqual([second.id]);
   expect(await idsOf(owner, { q: first.orderNumber, status: 'scheduled' })).toEqual([first.id]);
   expect(await idsOf(owner, { q: '%' })).toEqual([]);
+});
+
+test('scheduling 40 orders, one just cancelled, makes 39 deliveries and one named refusal', async () => {
+  const { owner, driver, takeOrder } = await openDepot(server);
+  const orders = await times(40, () => takeOrder());
+  const cancelled = await owner.call(orderApi.cancelOrder, { id: orders[3].id });
+  const { done, refused: left } = await owner.call(deliveryApi.scheduleMany, {
+    orderIds: [...orders, orders[0]].map(({ id }) => id),
+    assignedTo: driver.user.id,
+    scheduledFor: today(),
+  });
+  expect(done).toHaveLength(39);
+  expect(await idsOf(driver, { status: 'scheduled' })).toEqual(done);
+  expect(left).toEqual([
+    { id: cancelled.id, name: 'Lakshmi Stores', message: expect.stringContaining(cancelled.number) },
+  ]);
+});
+
+test('approving many takes those delivered and names the rest', async () => {
+  const { owner, driver, schedule } = await openDepot(server);
+  const ids = [(await schedule()).id, (await schedule()).id, (await schedule()).id];
+  for (const id of ids.slice(1)) await driver.call(deliveryApi.deliver, { id, collected: 0 });
+  expect(await owner.call(deliveryApi.approveMany, { ids })).toMatchObject({
+    done: ids.slice(1),
+    refused: [{ id: ids[0] }],
+  });
+  expect(await idsOf(owner, { status: 'approved' })).toHaveLength(2);
+});
+
+test('the load sheet adds up, by product, what one person has still to deliver', async () => {
+  const { owner, driver, product, addProduct, schedule } = await openDepot(server);
+  const dal = await addProduct({ name: 'Moong Dal', unit: 'kg' });
+  await schedule({
+    lines: [
+      { productId: product.id, qty: 3 },
+      { productId: dal.id, qty: 0.1 },
+    ],
+  });
+  await schedule({ lines: [{ productId: dal.id, qty: 0.2 }], scheduledFor: addDays(today(), -1) });
+  await schedule({ scheduledFor: addDays(today(), 2) });
+  await schedule({ assignedTo: owner.user.id });
+  await driver.call(deliveryApi.deliver, { id: (await schedule()).id, collected: 0 });
+
+  const own = await driver.call(deliveryApi.getLoadSheet, { date: today() });
+  expect(own).toMatchObject({
+    stops: 2,
+    lines: [
+      { name: 'Moong Dal', qty: 0.3 },
+      { name: 'Sandal Soap', qty: 3 },
+    ],
+  });
+  expect(await owner.call(deliveryApi.getLoadSheet, { date: today(), assignedTo: driver.user.id })).toEqual(
+    own,
+  );
+  expect(await owner.call(deliveryApi.getLoadSheet, { date: today() })).toMatchObject({
+    stops: 3,
+    lines: [{}, { qty: 5 }],
+  });
 });

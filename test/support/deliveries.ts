@@ -1,6 +1,9 @@
 // A business with a driver, a product and a customer, for tests of deliveries.
+import { customerApi } from '@pedhi/core/api/customers';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { orderApi } from '@pedhi/core/api/orders';
+import { paymentApi } from '@pedhi/core/api/payments';
+import { productApi } from '@pedhi/core/api/products';
 import { dayOf } from '@pedhi/core/rules/calendar';
 
 export const today = () => dayOf(new Date());
@@ -33,6 +36,9 @@ export async function openDepot(server, fields) {
       const { id: orderId } = await takeOrder(order);
       return owner.call(deliveryApi.createDelivery, { orderId, assignedTo, scheduledFor });
     },
+    stock: async () => (await owner.call(productApi.getProduct, { id: product.id })).stock,
+    balance: async () => (await owner.call(customerApi.getCustomer, { id: customer.id })).balance,
+    payments: async () => (await owner.call(paymentApi.listPayments, {})).items,
     orderOf: ({ orderId }) => owner.call(orderApi.getOrder, { id: orderId }),
   };
 }

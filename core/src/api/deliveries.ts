@@ -1,9 +1,16 @@
 // Deliveries: the schedule, the driver's outcomes and the manager's approval.
 import { z } from 'zod';
 import { GOODS_APPS } from '../rules/apps.ts';
-import { DELIVERY_STATUSES, type DeliveryStage, DOOR_METHODS } from '../rules/delivery-states.ts';
+import {
+  DELIVERY_STATUSES,
+  type DeliveryStage,
+  DOOR_METHODS,
+  LATE_DECISIONS,
+} from '../rules/delivery-states.ts';
 import type { Wording } from '../rules/language.ts';
+import { UNITS } from '../rules/quantity.ts';
 import { bulkResult, manyIds } from './bulk.ts';
+import { containerCount, MAX_CONTAINER_KINDS } from './containers.ts';
 import { delivery, deliveryDetail } from './delivery-records.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
@@ -16,6 +23,33 @@ export type Assignment = z.infer<typeof assignment>;
 /** When it really happened, for a report that waited on the phone. */
 const at = field.moment.optional();
 
+const doorReport = z.object({
+  collected: field.paise,
+  method: z.enum(DOOR_METHODS).default('cash'),
+  proofNote: field.note,
+  /** What the shop turned away, by the position of the order's line. */
+  refused: z
+    .array(z.object({ position: z.int().min(0), qty: field.level }))
+    .max(field.MAX_LINES)
+    .optional(),
+  /** `fulls` follows from the goods accepted, unless the driver counted otherwise. */
+  swaps: z
+    .array(z.object({ containerId: field.id, fulls: containerCount.optional(), empties: containerCount }))
+    .max(MAX_CONTAINER_KINDS)
+    .optional(),
+  at,
+});
+export type DoorReport = z.infer<typeof doorReport>;
+
+const loadLine = z.object({
+  productId: z.string(),
+  name: z.string(),
+  unit: z.enum(UNITS),
+  packSize: z.number().nullable(),
+  qty: z.number(),
+});
+export type LoadLine = z.infer<typeof loadLine>;
+
 export const deliveryApi = endpoints({
   listDeliveries: {
     method: 'GET',
@@ -26,7 +60,7 @@ export const deliveryApi = endpoints({
     input: pageQuery.extend({
       date: field.day.optional(),
       assignedTo: field.id.optional(),
-      status: z.enum(DELIVERY_STATUSES).optional(),
+      status: z.enum([...DELIVERY_STATUSES, 'late']).optional(),
     }),
     output: pageOf(delivery),
   },
@@ -48,6 +82,24 @@ export const deliveryApi = endpoints({
     input: assignment.extend({ orderId: field.id }),
     output: deliveryDetail,
     creates: true,
+  },
+  scheduleMany: {
+    method: 'POST',
+    path: '/deliveries/schedule',
+    summary: 'Schedule many confirmed orders for one person and day',
+    access: 'deliveries.manage',
+    apps: GOODS_APPS,
+    input: assignment.extend({ orderIds: manyIds }),
+    output: bulkResult,
+  },
+  getLoadSheet: {
+    method: 'GET',
+    path: '/deliveries/load-sheet',
+    summary: "Add up, by product, the goods of a day's deliveries that are still to be made",
+    access: 'deliveries.work',
+    apps: GOODS_APPS,
+    input: z.object({ date: field.day, assignedTo: field.id.optional() }),
+    output: z.object({ stops: z.number(), lines: z.array(loadLine) }),
   },
   moveDelivery: {
     method: 'PATCH',
@@ -79,15 +131,10 @@ export const deliveryApi = endpoints({
   deliver: {
     method: 'POST',
     path: '/deliveries/:id/deliver',
-    summary: 'Mark a delivery delivered, with the money taken at the door',
+    summary: 'Mark a delivery delivered; from a driver who no longer has it, this is kept as a late report',
     access: 'deliveries.work',
     apps: GOODS_APPS,
-    input: field.byId.extend({
-      collected: field.paise,
-      method: z.enum(DOOR_METHODS).default('cash'),
-      proofNote: field.note,
-      at,
-    }),
+    input: field.byId.extend(doorReport.shape),
     output: deliveryDetail,
   },
   failDelivery: {
@@ -102,10 +149,28 @@ export const deliveryApi = endpoints({
   approveDelivery: {
     method: 'POST',
     path: '/deliveries/:id/approve',
-    summary: 'Approve a delivered delivery',
+    summary: 'Approve a delivered delivery, which restocks and credits any goods turned away',
     access: 'deliveries.manage',
     apps: GOODS_APPS,
     input: field.byId,
+    output: deliveryDetail,
+  },
+  approveMany: {
+    method: 'POST',
+    path: '/deliveries/approve',
+    summary: 'Approve many delivered deliveries',
+    access: 'deliveries.manage',
+    apps: GOODS_APPS,
+    input: z.object({ ids: manyIds }),
+    output: bulkResult,
+  },
+  decideLateReport: {
+    method: 'POST',
+    path: '/deliveries/:id/late-reports/:reportId',
+    summary: 'Accept a late report, which delivers the order, or dismiss it; its money stays recorded',
+    access: 'deliveries.manage',
+    apps: GOODS_APPS,
+    input: field.byId.extend({ reportId: field.id, decision: z.enum(LATE_DECISIONS) }),
     output: deliveryDetail,
   },
 });
@@ -120,6 +185,21 @@ const STAGE_WORDS: Record<DeliveryStage, Wording> = {
 };
 
 export const refuseDelivery = refusals({
+  delivery_reassigned: ({ number }: { number: string }) => ({
+    status: 404,
+    en: `The delivery of ${number} has been given to someone else.`,
+    hi: `${number} की डिलीवरी किसी और को दे दी गई है।`,
+  }),
+  nothing_accepted: () => ({
+    status: 400,
+    en: 'Nothing was accepted. Mark the delivery as failed instead.',
+    hi: 'ग्राहक ने कुछ भी नहीं लिया। इसे असफल डिलीवरी दर्ज करें।',
+  }),
+  late_report_decided: () => ({
+    status: 409,
+    en: 'This report has already been accepted or dismissed.',
+    hi: 'यह रिपोर्ट पहले ही मानी या खारिज की जा चुकी है।',
+  }),
   wrong_delivery_state: ({ number, stage }: { number: string; stage: DeliveryStage }) => ({
     status: 409,
     en: `The delivery of ${number} ${STAGE_WORDS[stage].en}, so this cannot be done.`,

@@ -1,7 +1,8 @@
 // A delivery as the server gives it.
 import { z } from 'zod';
-import { DELIVERY_STATUSES, DOOR_METHODS } from '../rules/delivery-states.ts';
+import { DELIVERY_STATUSES, DOOR_METHODS, LATE_DECISIONS } from '../rules/delivery-states.ts';
 import { ORDER_STATUSES } from '../rules/order-states.ts';
+import { TAX_MODES } from '../rules/pricing.ts';
 import { UNITS } from '../rules/quantity.ts';
 
 export const delivery = z.object({
@@ -32,6 +33,10 @@ export const delivery = z.object({
   }),
   /** What is unpaid of this order. */
   amountDue: z.number(),
+  /** What the order's total fell by because goods were turned away. */
+  refusedValue: z.number(),
+  /** A late report waits for a manager's decision. */
+  reportedLate: z.boolean(),
 });
 export type Delivery = z.infer<typeof delivery>;
 
@@ -40,14 +45,41 @@ const deliveryLine = z.object({
   productId: z.string(),
   name: z.string(),
   unit: z.enum(UNITS),
+  packSize: z.number().nullable(),
+  containerId: z.string().nullable(),
   qty: z.number(),
+  refusedQty: z.number(),
+  unitPrice: z.number(),
+  priceIncludesTax: z.boolean(),
+  discount: z.number(),
+  gstRate: z.number(),
 });
 export type DeliveryLine = z.infer<typeof deliveryLine>;
+
+/** Fulls left with the customer, and empties taken back. */
+const swap = z.object({ containerId: z.string(), fulls: z.number(), empties: z.number() });
+export type Swap = z.infer<typeof swap>;
+
+const lateReport = z.object({
+  id: z.string(),
+  reporterName: z.string().nullable(),
+  collected: z.number(),
+  method: z.enum(DOOR_METHODS),
+  proofNote: z.string().nullish(),
+  at: z.string(),
+  decision: z.enum(LATE_DECISIONS).nullable(),
+});
+export type LateReport = z.infer<typeof lateReport>;
 
 export const deliveryDetail = delivery.extend({
   orderStatus: z.enum(ORDER_STATUSES),
   orderTotal: z.number(),
   orderNote: z.string().nullable(),
+  terms: z.object({ billDiscount: z.number(), shipping: z.number(), taxMode: z.enum(TAX_MODES) }),
   lines: z.array(deliveryLine),
+  /** The kinds of container that these goods travel in or that the customer holds. */
+  containers: z.array(z.object({ containerId: z.string(), name: z.string(), held: z.number() })),
+  swaps: z.array(swap),
+  lateReports: z.array(lateReport),
 });
 export type DeliveryDetail = z.infer<typeof deliveryDetail>;

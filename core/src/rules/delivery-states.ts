@@ -7,6 +7,9 @@ export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 /** The ways in which a driver can take money. */
 export const DOOR_METHODS = ['cash', 'upi'] as const;
 
+/** What a manager may decide about a "Delivered" that came after the delivery was taken from the driver. */
+export const LATE_DECISIONS = ['accepted', 'dismissed'] as const;
+
 /** A delivery's status stays `scheduled` while it is on the way, and after its order is cancelled. */
 export type DeliveryStage = DeliveryStatus | 'on_the_way' | 'withdrawn';
 export type DeliveryAction = 'move' | 'start' | 'deliver' | 'fail' | 'approve';

@@ -1,7 +1,10 @@
 // Each try at taking an order to its customer.
-import { DELIVERY_STATUSES, DOOR_METHODS } from '@pedhi/core/rules/delivery-states';
+import type { DoorReport } from '@pedhi/core/api/deliveries';
+import type { Swap } from '@pedhi/core/api/delivery-records';
+import type { Moment } from '@pedhi/core/rules/calendar';
+import { DELIVERY_STATUSES, DOOR_METHODS, LATE_DECISIONS } from '@pedhi/core/rules/delivery-states';
 import { sql } from 'drizzle-orm';
-import { date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
 import { customers } from './customers.ts';
 import { orders } from './orders.ts';
@@ -18,14 +21,19 @@ export const deliveries = pgTable(
     orderId: uuid().notNull(),
     customerId: uuid().notNull(),
     assignedTo: uuid().notNull(),
+    /** Their phones may not have heard of the change, so what they report is still kept. */
+    formerAssignees: uuid().array().notNull().default([]),
     scheduledFor: date().notNull(),
     status: text({ enum: DELIVERY_STATUSES }).notNull(),
     collected: paise().notNull().default(0),
     method: text({ enum: DOOR_METHODS }),
+    refusedValue: paise().notNull().default(0),
+    swaps: jsonb().$type<Swap[]>().notNull().default([]),
     failReason: text(),
     proofNote: text(),
     startedAt: moment(),
     finishedAt: moment(),
+    finishedBy: uuid(),
     approvedAt: moment(),
     /** Set when the order was cancelled before the trip. */
     withdrawnAt: moment(),
@@ -41,5 +49,26 @@ export const deliveries = pgTable(
     index('deliveries_by_order').on(table.businessId, table.orderId),
     index('deliveries_by_customer').on(table.businessId, table.customerId),
     uniqueIndex('deliveries_one_open_per_order').on(table.businessId, table.orderId).where(isOpenDelivery),
+  ],
+);
+
+/** A "Delivered" that arrived after the delivery had been cancelled, moved or closed by someone else. */
+export const lateReports = pgTable(
+  'late_reports',
+  {
+    ...record(),
+    seq: arrival(),
+    deliveryId: uuid().notNull(),
+    reportedBy: uuid().notNull(),
+    report: jsonb().$type<DoorReport & { at: Moment }>().notNull(),
+    decision: text({ enum: LATE_DECISIONS }),
+  },
+  (table) => [
+    ...ownedBy(table, table.id),
+    refersTo(table, table.deliveryId, deliveries),
+    uniqueIndex('late_reports_by_delivery').on(table.businessId, table.deliveryId, table.reportedBy),
+    index('late_reports_undecided')
+      .on(table.businessId, table.seq)
+      .where(sql`decision is null`),
   ],
 );

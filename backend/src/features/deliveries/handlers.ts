@@ -4,11 +4,14 @@ import { deliveryApi } from '@pedhi/core/api/deliveries';
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import type { DeliveryAction } from '@pedhi/core/rules/delivery-states';
 import type { MemberScope } from '../../db/scope.ts';
+import { acceptLateReport, approveStops, deliverStop, setOut } from '../../flows/deliver-orders.ts';
 import { implement } from '../../http/route.ts';
-import { markApproved, markDelivered, markFailed, markStarted } from './outcomes.ts';
-import { getDelivery, listDeliveries } from './reads.ts';
-import { moveStop, scheduleDelivery } from './schedule.ts';
-import { lockStop, lockStops, objectionTo, sortOut, type Stop } from './stops.ts';
+import { getDelivery } from './details.ts';
+import { decideLateReport, isLate, keepLateReport } from './late-reports.ts';
+import { markFailed, takeMoney } from './outcomes.ts';
+import { getLoadSheet, listDeliveries } from './reads.ts';
+import { moveStop, scheduleDeliveries, scheduleDelivery } from './schedule.ts';
+import { driverIdOf, lockStop, lockStops, objectionTo, sortOut, type Stop } from './stops.ts';
 
 async function actOnOne(
   scope: MemberScope,
@@ -17,7 +20,7 @@ async function actOnOne(
   act: (stop: Stop) => Promise<void>,
 ): Promise<DeliveryDetail> {
   const stop = await lockStop(scope, id);
-  const objection = objectionTo(stop, action);
+  const objection = objectionTo(scope, stop, action);
   if (objection) throw objection;
   await act(stop);
   return getDelivery(scope, id);
@@ -30,7 +33,7 @@ async function actOnMany(
   act: (stops: Stop[]) => Promise<void>,
 ): Promise<BulkResult> {
   const { fit, refused } = await sortOut(scope, await lockStops(scope, ids), (stop) =>
-    objectionTo(stop, action),
+    objectionTo(scope, stop, action),
   );
   await act(fit);
   return { done: fit.map(({ id }) => id), refused };
@@ -38,24 +41,45 @@ async function actOnMany(
 
 export const deliveryHandlers = implement(deliveryApi, {
   listDeliveries,
+  getLoadSheet,
 
-  getDelivery: (scope, { id }) => getDelivery(scope, id),
+  getDelivery: (scope, { id }) => getDelivery(scope, id, driverIdOf(scope)),
 
   createDelivery: async (scope, booking) => getDelivery(scope, await scheduleDelivery(scope, booking)),
+
+  scheduleMany: (scope, { orderIds, ...assignment }) =>
+    scheduleDeliveries(
+      scope,
+      orderIds.map((orderId) => ({ orderId, ...assignment })),
+    ),
 
   moveDelivery: (scope, { id, ...wanted }) =>
     actOnOne(scope, id, 'move', (stop) => moveStop(scope, stop, wanted)),
 
-  startDelivery: (scope, { id, at }) =>
-    actOnOne(scope, id, 'start', (stop) => markStarted(scope, [stop], at)),
+  startDelivery: (scope, { id, at }) => actOnOne(scope, id, 'start', (stop) => setOut(scope, [stop], at)),
 
-  startTrip: (scope, { ids, at }) => actOnMany(scope, ids, 'start', (stops) => markStarted(scope, stops, at)),
+  startTrip: (scope, { ids, at }) => actOnMany(scope, ids, 'start', (stops) => setOut(scope, stops, at)),
 
-  deliver: (scope, { id, ...report }) =>
-    actOnOne(scope, id, 'deliver', (stop) => markDelivered(scope, stop, report)),
+  async deliver(scope, { id, ...report }) {
+    const stop = await lockStop(scope, id);
+    const objection = objectionTo(scope, stop, 'deliver');
+    if (objection && !(await isLate(scope, stop, report))) throw objection;
+    await takeMoney(scope, stop, report, objection ? scope.actor.userId : stop.assignedTo);
+    await (objection ? keepLateReport : deliverStop)(scope, stop, report);
+    return getDelivery(scope, id);
+  },
 
   failDelivery: (scope, { id, reason, at }) =>
     actOnOne(scope, id, 'fail', (stop) => markFailed(scope, stop, reason, at)),
 
-  approveDelivery: (scope, { id }) => actOnOne(scope, id, 'approve', (stop) => markApproved(scope, [stop])),
+  approveDelivery: (scope, { id }) => actOnOne(scope, id, 'approve', (stop) => approveStops(scope, [stop])),
+
+  approveMany: (scope, { ids }) => actOnMany(scope, ids, 'approve', (stops) => approveStops(scope, stops)),
+
+  async decideLateReport(scope, { id, reportId, decision }) {
+    const stop = await lockStop(scope, id);
+    const late = await decideLateReport(scope, stop, reportId, decision);
+    if (decision === 'accepted') await acceptLateReport(scope, stop, late);
+    return getDelivery(scope, id);
+  },
 });

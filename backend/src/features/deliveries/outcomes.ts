@@ -1,13 +1,17 @@
-// What each step of a delivery does to it and to its order.
-import type { deliveryApi } from '@pedhi/core/api/deliveries';
-import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
+// What each step of a delivery does to it, to its order, and to the customer's money and containers.
+import { type DoorReport, refuseDelivery } from '@pedhi/core/api/deliveries';
 import type { Moment } from '@pedhi/core/rules/calendar';
+import { acceptedTotal, swapsAt } from '@pedhi/core/rules/doorstep';
+import { keptQty } from '@pedhi/core/rules/kept-goods';
+import { taxModeFor } from '@pedhi/core/rules/pricing';
+import { eq } from 'drizzle-orm';
+import { deliveries } from '../../db/schema/deliveries.ts';
 import type { Scope } from '../../db/scope.ts';
-import { moveOrders } from '../orders/orders.ts';
+import { moveContainers } from '../containers/holdings.ts';
+import { linesOfOrders, moveOrders, type OrderLineRow, takeBackGoods } from '../orders/orders.ts';
 import { noLaterThanNow, recordPayment } from '../payments/payments.ts';
+import { moveStock } from '../stock/stock.ts';
 import { changeStops, type Stop } from './stops.ts';
-
-export type Report = Omit<CheckedInputOf<typeof deliveryApi.deliver>, 'id'>;
 
 export async function markStarted(scope: Scope, stops: Stop[], at?: Moment): Promise<void> {
   await moveOrders(
@@ -18,34 +22,90 @@ export async function markStarted(scope: Scope, stops: Stop[], at?: Moment): Pro
   await changeStops(scope, stops, { startedAt: noLaterThanNow(scope, at) });
 }
 
-export async function markDelivered(scope: Scope, stop: Stop, report: Report): Promise<void> {
-  const { collected, method, proofNote } = report;
+export async function takeMoney(
+  scope: Scope,
+  stop: Stop,
+  report: DoorReport,
+  collectedBy: string,
+): Promise<void> {
+  const { customerId, orderId } = stop;
+  const { collected: amount, method, at } = report;
+  if (amount > 0) await recordPayment(scope, { customerId, orderId, amount, method, collectedBy, at });
+}
+
+async function swapContainers(
+  scope: Scope,
+  stop: Stop,
+  lines: OrderLineRow[],
+  report: DoorReport,
+): Promise<void> {
+  const swaps = swapsAt(lines, report.swaps);
+  if (swaps.length === 0) return;
+  const at = noLaterThanNow(scope, report.at);
+  for (const swap of swaps)
+    await moveContainers(scope, {
+      ...swap,
+      customerId: stop.customerId,
+      kind: 'delivery',
+      note: stop.order.number,
+      at,
+    });
+  await scope.db.update(deliveries).set({ swaps }).where(eq(deliveries.id, stop.id));
+}
+
+/** Goods turned away are off the bill from now, but stay out of stock until a manager approves. */
+export async function markDelivered(scope: Scope, stop: Stop, report: DoorReport): Promise<void> {
+  const { collected, method, proofNote, refused = [] } = report;
+  const { order } = stop;
   const at = noLaterThanNow(scope, report.at);
   if (!stop.startedAt) await markStarted(scope, [stop], at);
-  await moveOrders(scope, [stop.order], 'delivered', { at });
+
+  const inPart = refused.some(({ qty }) => qty > 0);
+  if (inPart) await takeBackGoods(scope, order, 'refused', refused);
+  const lines = await linesOfOrders(scope, [order.id]);
+  if (lines.every((line) => keptQty(line) === 0)) throw refuseDelivery.nothing_accepted();
+  const terms = { ...order, taxMode: taxModeFor(scope.business, order.placeOfSupply) };
+
+  await moveOrders(scope, [order], 'delivered', { at });
   await changeStops(scope, [stop], {
     status: 'delivered',
     collected,
     method: collected > 0 ? method : null,
+    refusedValue: inPart ? order.total - acceptedTotal(terms, lines) : 0,
     proofNote,
     finishedAt: at,
+    finishedBy: scope.actor?.userId,
   });
-  if (collected > 0)
-    await recordPayment(scope, {
-      customerId: stop.customerId,
-      orderId: stop.orderId,
-      amount: collected,
-      method,
-      at,
-    });
+  await swapContainers(scope, stop, lines, report);
 }
 
 /** The order's stock stays held for the next try, which is a new delivery. */
 export async function markFailed(scope: Scope, stop: Stop, failReason: string, at?: Moment): Promise<void> {
   await moveOrders(scope, [stop.order], 'confirmed');
-  await changeStops(scope, [stop], { status: 'failed', failReason, finishedAt: noLaterThanNow(scope, at) });
+  await changeStops(scope, [stop], {
+    status: 'failed',
+    failReason,
+    finishedAt: noLaterThanNow(scope, at),
+    finishedBy: scope.actor?.userId,
+  });
 }
 
-export async function markApproved(scope: Scope, stops: Stop[]): Promise<void> {
+/** Puts what was turned away back in stock, and gives the ids of the orders that it came from. */
+export async function markApproved(scope: Scope, stops: Stop[]): Promise<string[]> {
   await changeStops(scope, stops, { status: 'approved', approvedAt: scope.now });
+  const lines = await linesOfOrders(
+    scope,
+    stops.map(({ orderId }) => orderId),
+  );
+  const back = lines.filter(({ refusedQty }) => refusedQty > 0);
+  await moveStock(
+    scope,
+    back.map(({ productId, orderId, refusedQty }) => ({
+      productId,
+      orderId,
+      kind: 'returned',
+      qty: refusedQty,
+    })),
+  );
+  return [...new Set(back.map(({ orderId }) => orderId))];
 }

@@ -1,7 +1,7 @@
-// The schedule, one delivery, and all that a driver's phone keeps.
+// The schedule, and what is to be loaded for a day of it.
 import type { deliveryApi } from '@pedhi/core/api/deliveries';
-import type { Delivery, DeliveryDetail } from '@pedhi/core/api/delivery-records';
-import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
+import type { Delivery } from '@pedhi/core/api/delivery-records';
+import type { CheckedInputOf, OutputOf } from '@pedhi/core/api/endpoint';
 import type { Page } from '@pedhi/core/api/paging';
 import { day } from '@pedhi/core/api/fields';
 import { type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
@@ -10,15 +10,15 @@ import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { customerMatches } from '../../db/customer-search.ts';
 import { pagedList, type Sort } from '../../db/paging.ts';
-import { found, prepared, type Slots } from '../../db/prepared.ts';
+import { prepared, type Slots } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
-import { deliveries, isOpenDelivery } from '../../db/schema/deliveries.ts';
+import { deliveries, isOpenDelivery, lateReports } from '../../db/schema/deliveries.ts';
 import { invoices } from '../../db/schema/invoices.ts';
-import { orders } from '../../db/schema/orders.ts';
+import { orderLines, orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
+import { products } from '../../db/schema/products.ts';
 import type { MemberScope } from '../../db/scope.ts';
 import { memberName } from '../members/members.ts';
-import { linesOfOrders } from '../orders/orders.ts';
 import { narrowSearch, type OrderSearch } from '../orders/search.ts';
 import { driverIdOf } from './stops.ts';
 
@@ -26,6 +26,7 @@ interface Filters extends OrderSearch {
   driverId?: string;
   assignedTo?: string;
   status?: DeliveryStatus;
+  late?: true;
   date?: Day;
   /** Given when `date` is today. */
   dayStart?: Moment;
@@ -35,7 +36,9 @@ interface Filters extends OrderSearch {
 const ofOrder = <Value>(value: SQL): SQL<Value> =>
   sql`(select ${value} from ${orders} where orders.id = deliveries.order_id)`;
 
-const summary = {
+const reportedLate = sql`array(select delivery_id from ${lateReports} where decision is null)`;
+
+export const summary = {
   ...getTableColumns(deliveries),
   orderNumber: ofOrder<string>(sql`number`),
   assigneeName: memberName(deliveries.assignedTo),
@@ -43,12 +46,15 @@ const summary = {
     select name, address, phone, lat, lng from ${customers} where customers.id = orders.customer_id) own))`),
   // One invoice may bill many orders, so what is due on it can be more than this order.
   amountDue: ofOrder<number>(sql`greatest(0, coalesce(
-    (select least(orders.total, invoices.total - paid - credited) from ${invoices} where invoices.id = orders.invoice_id),
-    orders.total - (select coalesce(sum(unallocated), 0) from ${payments} where payments.order_id = orders.id)))`),
+    (select least(orders.total - refused_value - collected, invoices.total - paid - credited)
+      from ${invoices} where invoices.id = orders.invoice_id),
+    orders.total - refused_value
+      - (select coalesce(sum(unallocated), 0) from ${payments} where payments.order_id = orders.id)))`),
+  reportedLate: sql<boolean>`deliveries.id = any(${reportedLate})`,
 };
 
 /** Each condition is a look-up of its own, by its own index, which one condition joined by OR would not be. */
-const anyOf = (...conditions: SQL[]): SQL =>
+export const anyOf = (...conditions: SQL[]): SQL =>
   sql`${deliveries.id} = any(array(${sql.join(
     conditions.map((condition) => sql`select id from ${deliveries} where ${condition}`),
     sql` union all `,
@@ -66,6 +72,7 @@ function matching(filter: Slots<Filters>): SQL | undefined {
     filter.driverId && eq(deliveries.assignedTo, filter.driverId),
     filter.assignedTo && eq(deliveries.assignedTo, filter.assignedTo),
     filter.status && and(eq(deliveries.status, filter.status), isNull(deliveries.withdrawnAt)),
+    filter.late && sql`${deliveries.id} = any(${reportedLate})`,
     filter.date && onDay(filter.date, filter.dayStart),
     filter.namedCustomers &&
       anyOf(
@@ -91,52 +98,46 @@ const byDay: Omit<Sort, 'direction'> = {
 const earliestFirst = pagedList<Filters>()({ ...schedule, sort: { ...byDay, direction: 'asc' } });
 const latestFirst = pagedList<Filters>()({ ...schedule, sort: { ...byDay, direction: 'desc' } });
 
+function viewOf(scope: MemberScope, date: Day | undefined): Filters {
+  return { date, dayStart: date === scope.today ? startOfDay(date) : undefined, driverId: driverIdOf(scope) };
+}
+
 /** Work to be done reads in the order it was planned, and history from the latest back. */
 export async function listDeliveries(
   scope: MemberScope,
-  { q, ...query }: CheckedInputOf<typeof deliveryApi.listDeliveries>,
+  { q, status, date, ...query }: CheckedInputOf<typeof deliveryApi.listDeliveries>,
 ): Promise<Page<Delivery>> {
-  const { db, today } = scope;
-  return (query.date || query.status === 'scheduled' ? earliestFirst : latestFirst)(db, {
-    ...(q ? await narrowSearch(db, q) : {}),
+  return (date || status === 'scheduled' ? earliestFirst : latestFirst)(scope.db, {
     ...query,
-    status: query.status,
-    dayStart: query.date === today ? startOfDay(today) : undefined,
-    driverId: driverIdOf(scope),
+    ...(status === 'late' ? { late: true } : { status }),
+    ...(q ? await narrowSearch(scope.db, q) : {}),
+    ...viewOf(scope, date),
   });
 }
 
-const selectDetails = prepared<{ id?: string; driverId?: string; dayStart?: Moment }>()(
-  (db, { id, driverId, dayStart }) =>
-    db
-      .select({ ...summary, orderStatus: orders.status, orderTotal: orders.total, orderNote: orders.note })
-      .from(deliveries)
-      .innerJoin(orders, eq(orders.id, deliveries.orderId))
-      .where(
-        and(
-          id && eq(deliveries.id, id),
-          driverId && eq(deliveries.assignedTo, driverId),
-          dayStart && anyOf(isOpenDelivery, sql`finished_at >= ${dayStart}`),
-        ),
-      )
-      .orderBy(deliveries.scheduledFor, deliveries.seq),
-);
+const selectLoad = prepared<Filters>()((db, filter) => {
+  const loaded = sql`array(select order_id from ${deliveries} where ${and(isOpenDelivery, matching(filter))})`;
+  const { id: productId, name, unit, packSize } = products;
+  return db
+    .select({
+      productId,
+      name,
+      unit,
+      packSize,
+      qty: sql<number>`sum(${orderLines.qty})`,
+      stops: sql<number>`cardinality(${loaded})`,
+    })
+    .from(orderLines)
+    .innerJoin(products, eq(productId, orderLines.productId))
+    .where(sql`${orderLines.orderId} = any(${loaded})`)
+    .groupBy(products.businessId, productId)
+    .orderBy(products.searchText);
+});
 
-async function withGoods(
+export async function getLoadSheet(
   scope: MemberScope,
-  rows: Awaited<ReturnType<typeof selectDetails>>,
-): Promise<DeliveryDetail[]> {
-  const linesOf = new Map(rows.map(({ orderId }) => [orderId, [] as DeliveryDetail['lines']]));
-  for (const line of await linesOfOrders(scope, [...linesOf.keys()])) linesOf.get(line.orderId)?.push(line);
-  return rows.map((row) => ({ ...row, lines: linesOf.get(row.orderId) ?? [] }));
-}
-
-export async function getDelivery(scope: MemberScope, id: string): Promise<DeliveryDetail> {
-  return found(await withGoods(scope, await selectDetails(scope.db, { id, driverId: driverIdOf(scope) })));
-}
-
-/** The member's deliveries that are still to be made, and those finished today. */
-export async function ownDeliveries(scope: MemberScope): Promise<DeliveryDetail[]> {
-  const own = { driverId: scope.actor.userId, dayStart: startOfDay(scope.today) };
-  return withGoods(scope, await selectDetails(scope.db, own));
+  { date, assignedTo }: CheckedInputOf<typeof deliveryApi.getLoadSheet>,
+): Promise<OutputOf<typeof deliveryApi.getLoadSheet>> {
+  const lines = await selectLoad(scope.db, { assignedTo, ...viewOf(scope, date) });
+  return { stops: lines[0]?.stops ?? 0, lines };
 }

@@ -55,8 +55,14 @@ export async function scheduleDeliveries(scope: Scope, bookings: Booking[]): Pro
   return { done: await book(scope, fit), refused };
 }
 
+export async function reassign(scope: Scope, stop: Stop, assignment: Assignment): Promise<void> {
+  const everAssigned = new Set([...stop.formerAssignees, stop.assignedTo]);
+  const formerAssignees = [...everAssigned].filter((userId) => userId !== assignment.assignedTo);
+  await changeStops(scope, [stop], { ...assignment, formerAssignees });
+}
+
 export async function moveStop(scope: Scope, stop: Stop, wanted: Partial<Assignment>): Promise<void> {
   const { assignedTo = stop.assignedTo, scheduledFor = stop.scheduledFor } = wanted;
   await requireAssignee(scope, assignedTo, 'deliveries.work');
-  await changeStops(scope, [stop], { assignedTo, scheduledFor });
+  await reassign(scope, stop, { assignedTo, scheduledFor });
 }

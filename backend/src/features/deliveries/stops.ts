@@ -4,7 +4,7 @@ import { refuseDelivery } from '@pedhi/core/api/deliveries';
 import { type Refusal, refuse } from '@pedhi/core/api/refusals';
 import { allows, type DeliveryAction, stageOf } from '@pedhi/core/rules/delivery-states';
 import { may } from '@pedhi/core/rules/roles';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { deliveries } from '../../db/schema/deliveries.ts';
@@ -27,7 +27,12 @@ const selectRows = prepared<{ ids: string[]; driverId?: string }>()((db, { ids, 
   db
     .select()
     .from(deliveries)
-    .where(and(sql`${deliveries.id} = any(${ids})`, driverId && eq(deliveries.assignedTo, driverId)))
+    .where(
+      and(
+        sql`${deliveries.id} = any(${ids})`,
+        driverId && sql`${driverId} = any(former_assignees || assigned_to)`,
+      ),
+    )
     .orderBy(deliveries.seq),
 );
 
@@ -49,6 +54,7 @@ export async function lockOrdersOf(
   return (orderId) => found([byId.get(orderId)]);
 }
 
+/** A driver also reaches those that were once theirs, which `objectionTo` then tells apart. */
 export async function lockStops(scope: MemberScope, ids: string[]): Promise<Stop[]> {
   const orderOf = await lockOrdersOf(scope, await requireRows(scope, ids));
   // Read again, because whoever held the locks before may have changed them.
@@ -59,9 +65,13 @@ export async function lockStop(scope: MemberScope, id: string): Promise<Stop> {
   return found(await lockStops(scope, [id]));
 }
 
-export function objectionTo(stop: Stop, action: DeliveryAction): Refusal | undefined {
-  if (allows(stop, action)) return undefined;
-  return refuseDelivery.wrong_delivery_state({ number: stop.order.number, stage: stageOf(stop) });
+export function objectionTo(scope: MemberScope, stop: Stop, action: DeliveryAction): Refusal | undefined {
+  const { number } = stop.order;
+  const driverId = driverIdOf(scope);
+  if (driverId && driverId !== stop.assignedTo) return refuseDelivery.delivery_reassigned({ number });
+  return allows(stop, action)
+    ? undefined
+    : refuseDelivery.wrong_delivery_state({ number, stage: stageOf(stop) });
 }
 
 const selectNames = prepared<{ ids: string[] }>()((db, { ids }) =>
@@ -95,17 +105,17 @@ export async function sortOut<Item extends { id: string; order: OrderRow }>(
   return { fit, refused };
 }
 
-const update = prepared<{ ids: string[] } & Partial<Omit<DeliveryRow, 'seq'>>>()((db, { ids, ...changes }) =>
+type Changes = Partial<Omit<DeliveryRow, 'seq' | 'swaps'>>;
+
+const update = prepared<{ ids: string[] } & Changes>()((db, { ids, ...changes }) =>
   db
     .update(deliveries)
     .set(changes)
     .where(sql`${deliveries.id} = any(${ids})`),
 );
 
-export async function changeStops(
-  { db }: Scope,
-  stops: Stop[],
-  changes: Partial<DeliveryRow>,
-): Promise<void> {
+/** Keeps the stops themselves current, so that steps can follow one another. */
+export async function changeStops({ db }: Scope, stops: Stop[], changes: Changes): Promise<void> {
   if (stops.length > 0) await update(db, { ids: stops.map(({ id }) => id), ...changes });
+  for (const stop of stops) Object.assign(stop, changes);
 }

@@ -8,7 +8,7 @@ import { outletsOn } from '@pedhi/core/rules/visits';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { products } from '../../db/schema/products.ts';
 import { implement } from '../../http/route.ts';
-import { ownDeliveries } from '../deliveries/reads.ts';
+import { ownDeliveries } from '../deliveries/details.ts';
 import { routesOf } from '../routes/routes.ts';
 import { visitsOf } from '../routes/visits.ts';
 import { dutiesOf } from '../tracking/duties.ts';

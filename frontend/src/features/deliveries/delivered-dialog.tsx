@@ -1,37 +1,69 @@
-// Marks a delivery delivered, with the money taken and a note of proof.
-import { deliveryApi } from '@pedhi/core/api/deliveries';
+// Marks a delivery delivered: the goods accepted, the empties, the money taken and a note of proof.
+import { deliveryApi, type DoorReport, refuseDelivery } from '@pedhi/core/api/deliveries';
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { DOOR_METHODS } from '@pedhi/core/rules/delivery-states';
 import { formatRupees } from '@pedhi/core/rules/money';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '@/src/components/form/choice-fields';
+import { Refused } from '@/src/api/client';
+import { ChoiceField, Switch } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { Divider } from '@/src/components/layout';
+import { useLanguage } from '@/src/i18n/use-format';
+import { AcceptedGoods } from './accepted-goods';
+import { lessRefused } from './as-delivered';
+import { ContainerCounts, type Counting } from './container-counts';
 import { useOutcomes } from './use-outcomes';
 
 interface DeliveredDialogProps {
   delivery: DeliveryDetail;
+  counting: Counting;
   onClose: () => void;
 }
 
-export function DeliveredDialog({ delivery, onClose }: DeliveredDialogProps): ReactElement {
+export function DeliveredDialog({ delivery, counting, onClose }: DeliveredDialogProps): ReactElement {
   const { t } = useTranslation(['deliveries', 'common']);
+  const language = useLanguage();
   const { deliver } = useOutcomes();
-  const due = delivery.amountDue;
-  const form = useSchemaForm(deliveryApi.deliver.input, { id: delivery.id, collected: due, method: 'cash' });
+  const form = useSchemaForm(deliveryApi.deliver.input, {
+    id: delivery.id,
+    collected: delivery.amountDue,
+    method: 'cash',
+  });
   const collected = useWatch({ control: form.control, name: 'collected' });
+  const [refused, setRefused] = useState<DoorReport['refused']>();
+  const accepted = lessRefused(delivery, refused);
+  const due = accepted.amountDue;
+
+  function turnAway(goods: DoorReport['refused']): void {
+    setRefused(goods);
+    // An amount that the driver has typed stays as it is.
+    if (collected === due) form.setValue('collected', lessRefused(delivery, goods).amountDue);
+  }
+
+  function submit(report: DoorReport): Promise<void> {
+    // Said here, because with no signal the server would say it only hours later.
+    if (accepted.lines.every(({ qty, refusedQty }) => refusedQty === qty))
+      throw new Refused(400, refuseDelivery.nothing_accepted().toBody(language));
+    return deliver(delivery, { ...report, refused, swaps: counting.counts });
+  }
+
   return (
     <FormDialog
       title={delivery.place.name}
       confirmLabel={t('markDelivered')}
       form={form}
-      onSubmit={(report) => deliver(delivery, report)}
+      onSubmit={submit}
       onClose={onClose}
     >
+      <Switch label={t('inPart')} value={!!refused} onChange={(on) => turnAway(on ? [] : undefined)} />
+      {refused && <AcceptedGoods lines={accepted.lines} onChange={turnAway} />}
+      <Divider />
+      <ContainerCounts delivery={accepted} counting={counting} />
       <MoneyField
         name="collected"
         label={t('amountCollected')}

@@ -3,6 +3,7 @@ import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { isOpen } from '@pedhi/core/rules/delivery-states';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
+import { addQuantities } from '@pedhi/core/rules/quantity';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '@/src/components/card';
@@ -11,6 +12,7 @@ import { Column, Divider, Row } from '@/src/components/layout';
 import { Steps } from '@/src/components/steps';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
+import { usePacks } from '@/src/components/use-packs';
 import { useFormat } from '@/src/i18n/use-format';
 import { ContactButtons } from './contact-buttons';
 import { DeliveryBadges } from './delivery-row';
@@ -73,21 +75,40 @@ export function MoneyTiles({ delivery }: Props): ReactElement {
 export function GoodsCard({ delivery }: Props): ReactElement {
   const { t } = useTranslation(['deliveries', 'common']);
   const format = useFormat();
+  const inPacks = usePacks();
+  const { orderTotal, refusedValue } = delivery;
   return (
     <Section title={t('common:items')}>
       <Card gap="sm">
-        {delivery.lines.map(({ position, name, qty, unit }) => (
-          <Fragment key={position}>
-            <Row gap="md" align="flex-start">
-              <Column gap="none" grow>
-                <Text type="value">{name}</Text>
-              </Column>
-              <Text type="amount">{format.quantity(qty, unit)}</Text>
-            </Row>
-            <Divider />
-          </Fragment>
-        ))}
-        <Fact label={t('orderTotal')} value={formatRupees(delivery.orderTotal)} />
+        {delivery.lines.map((line) => {
+          const accepted = addQuantities(line.qty, -line.refusedQty);
+          const packs = inPacks(accepted, line);
+          return (
+            <Fragment key={line.position}>
+              <Row gap="md" align="flex-start">
+                <Column gap="none" grow>
+                  <Text type="value">{line.name}</Text>
+                  {!!packs && (
+                    <Text type="caption" ink="secondary">
+                      {packs}
+                    </Text>
+                  )}
+                  {line.refusedQty > 0 && (
+                    <Text type="caption" ink="warning">
+                      {t('notAccepted', { qty: format.quantity(line.refusedQty, line.unit) })}
+                    </Text>
+                  )}
+                </Column>
+                <Text type="amount">{format.quantity(accepted, line.unit)}</Text>
+              </Row>
+              <Divider />
+            </Fragment>
+          );
+        })}
+        <Fact label={t('orderTotal')} value={formatRupees(orderTotal)} />
+        {refusedValue > 0 && (
+          <Fact label={t('acceptedTotal')} value={formatRupees(orderTotal - refusedValue)} />
+        )}
       </Card>
     </Section>
   );

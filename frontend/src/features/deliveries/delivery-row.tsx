@@ -1,5 +1,4 @@
 // How a delivery reads in a list: its stage, and the money due or taken.
-import type { Delivery } from '@pedhi/core/api/delivery-records';
 import { type DeliveryStage, isOpen, isOverdue, stageOf } from '@pedhi/core/rules/delivery-states';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
@@ -9,7 +8,9 @@ import type { IconName } from '@/src/components/icon';
 import { ListRow, type ListRowProps } from '@/src/components/list-row';
 import { Text } from '@/src/components/text';
 import { today, useFormat } from '@/src/i18n/use-format';
+import { PendingBadge } from '@/src/sync/pending-badge';
 import type { Tone } from '@/src/theme/tokens';
+import type { Shown } from './use-queued-outcomes';
 
 const LOOKS: Record<DeliveryStage, { icon: IconName; tone: Tone }> = {
   scheduled: { icon: 'calendar', tone: 'violet' },
@@ -20,21 +21,21 @@ const LOOKS: Record<DeliveryStage, { icon: IconName; tone: Tone }> = {
   withdrawn: { icon: 'ban', tone: 'neutral' },
 };
 
-export function DeliveryBadges({ delivery }: { delivery: Delivery }): ReactElement {
+export function DeliveryBadges({ delivery }: { delivery: Shown }): ReactElement {
   const { t } = useTranslation('deliveries');
   const stage = stageOf(delivery);
   return (
     <>
       <Badge label={t(`stage.${stage}`)} tone={LOOKS[stage].tone} />
       {isOverdue(delivery, today()) && <Badge label={t('overdue')} tone="warning" />}
+      {delivery.refusedValue > 0 && <Badge label={t('partAccepted')} tone="warning" />}
+      {delivery.reportedLate && <Badge label={t('view.late')} tone="warning" />}
+      {delivery.pending && <PendingBadge state={delivery.pending} />}
     </>
   );
 }
 
-export function DeliveryRow({
-  delivery,
-  ...row
-}: { delivery: Delivery } & Partial<ListRowProps>): ReactElement {
+export function DeliveryRow({ delivery, ...row }: { delivery: Shown } & Partial<ListRowProps>): ReactElement {
   const { t } = useTranslation(['deliveries', 'common']);
   const format = useFormat();
   const { place, orderNumber, assigneeName, amountDue, collected, method, failReason, status } = delivery;

@@ -1,28 +1,84 @@
 // One delivery, with the next thing to do to it pinned below.
-import { deliveryApi } from '@pedhi/core/api/deliveries';
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { allows, isOpen } from '@pedhi/core/rules/delivery-states';
+import type { Count } from '@pedhi/core/rules/doorstep';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRead } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
+import { Card, Section } from '@/src/components/card';
+import { MapCard } from '@/src/components/map-card';
 import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { useFormat } from '@/src/i18n/use-format';
+import { ContainerCounts, type Counting } from './container-counts';
+import { DeliveredDialog } from './delivered-dialog';
 import { GoodsCard, MoneyTiles, PlaceCard, ProgressCard } from './delivery-cards';
+import { LateReportNotice } from './late-report-notice';
 import { ApproveButton, ManagerButtons } from './manager-buttons';
-import { OutcomeButtons } from './outcome-buttons';
+import { FailedDialog, OutcomeButtons } from './outcome-buttons';
+import { useDelivery } from './use-round';
+
+function DeliveryBody({
+  delivery,
+  counting,
+}: {
+  delivery: DeliveryDetail;
+  counting: Counting;
+}): ReactElement {
+  const { t } = useTranslation(['deliveries', 'containers', 'common']);
+  const format = useFormat();
+  const { id, failReason, finishedAt, withdrawnAt, assigneeName, orderNote } = delivery;
+  const { name, lat, lng } = delivery.place;
+  const calledOff = failReason !== null || withdrawnAt !== null;
+  return (
+    <>
+      <PlaceCard delivery={delivery} />
+      {delivery.lateReports.map((report) => (
+        <LateReportNotice key={report.id} delivery={delivery} report={report} />
+      ))}
+      {!!failReason && !!finishedAt && (
+        <Notice tone="danger" title={failReason} message={`${assigneeName} · ${format.moment(finishedAt)}`} />
+      )}
+      {!!withdrawnAt && !delivery.reportedLate && <Notice tone="neutral" message={t('withdrawnHint')} />}
+      {!!orderNote && <Notice title={t('common:note')} message={orderNote} />}
+      {!calledOff && <MoneyTiles delivery={delivery} />}
+      {!calledOff && delivery.containers.length > 0 && (
+        <Section title={t('containers:title')}>
+          <Card>
+            <ContainerCounts delivery={delivery} counting={isOpen(delivery) ? counting : undefined} />
+          </Card>
+        </Section>
+      )}
+      <GoodsCard delivery={delivery} />
+      {isOpen(delivery) && lat !== null && lng !== null && (
+        <MapCard label={t('map')} pins={[{ id, lat, lng, title: name }]} />
+      )}
+      {!calledOff && <ProgressCard delivery={delivery} />}
+    </>
+  );
+}
 
 export function DeliveryScreen({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation(['deliveries', 'common']);
-  const format = useFormat();
+  const { t } = useTranslation('deliveries');
   const manages = useCan()('deliveries.manage');
-  const read = useRead(deliveryApi.getDelivery, { id });
+  const read = useDelivery(id);
+  const [counts, setCounts] = useState<Count[]>([]);
+  // A dialog keeps the delivery as it was: a queued outcome shows as done at once, yet may still be refused.
+  const [asking, setAsking] = useState<{ outcome: 'deliver' | 'fail'; delivery: DeliveryDetail }>();
+  const counting = { counts, setCounts };
+  const close = (): void => setAsking(undefined);
 
   function nextStep(delivery: DeliveryDetail): ReactElement | null {
-    if (isOpen(delivery)) return <OutcomeButtons delivery={delivery} />;
+    if (isOpen(delivery))
+      return (
+        <OutcomeButtons
+          delivery={delivery}
+          counts={counts}
+          onAsk={(outcome) => setAsking({ outcome, delivery })}
+        />
+      );
     if (!manages) return null;
     if (allows(delivery, 'approve')) return <ApproveButton id={id} />;
     if (delivery.orderStatus !== 'confirmed') return null;
@@ -36,34 +92,24 @@ export function DeliveryScreen({ id }: { id: string }): ReactElement {
   }
 
   return (
-    <ReadScreen
-      title={t('one')}
-      subtitle={read.data?.orderNumber}
-      read={read}
-      footer={read.data && nextStep(read.data)}
-    >
-      {(delivery) => {
-        const { failReason, finishedAt, withdrawnAt, assigneeName, orderNote } = delivery;
-        const calledOff = failReason !== null || withdrawnAt !== null;
-        return (
+    <>
+      <ReadScreen
+        title={t('one')}
+        subtitle={read.data?.orderNumber}
+        read={read}
+        footer={read.data && nextStep(read.data)}
+      >
+        {(delivery) => (
           <>
-            <PlaceCard delivery={delivery} />
-            {!!failReason && !!finishedAt && (
-              <Notice
-                tone="danger"
-                title={failReason}
-                message={`${assigneeName} · ${format.moment(finishedAt)}`}
-              />
-            )}
-            {!!withdrawnAt && <Notice tone="neutral" message={t('withdrawnHint')} />}
-            {!!orderNote && <Notice title={t('common:note')} message={orderNote} />}
-            {!calledOff && <MoneyTiles delivery={delivery} />}
-            <GoodsCard delivery={delivery} />
-            {!calledOff && <ProgressCard delivery={delivery} />}
+            <DeliveryBody delivery={delivery} counting={counting} />
             {manages && <ManagerButtons delivery={delivery} />}
           </>
-        );
-      }}
-    </ReadScreen>
+        )}
+      </ReadScreen>
+      {asking?.outcome === 'deliver' && (
+        <DeliveredDialog delivery={asking.delivery} counting={counting} onClose={close} />
+      )}
+      {asking?.outcome === 'fail' && <FailedDialog delivery={asking.delivery} onClose={close} />}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-// Schedules one confirmed order.
+// Schedules one confirmed order or, when none is named, many.
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { orderApi } from '@pedhi/core/api/orders';
 import { formatRupees } from '@pedhi/core/rules/money';
@@ -15,8 +15,9 @@ import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 import { today } from '@/src/i18n/use-format';
 import { AssignmentFields } from './assignment-fields';
+import { DispatchScreen } from './dispatch-screen';
 
-export function NewDeliveryScreen({ orderId }: { orderId: string }): ReactElement {
+function ScheduleOrderScreen({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation('deliveries');
   const write = useWrite();
   const toast = useToast();
@@ -50,4 +51,8 @@ export function NewDeliveryScreen({ orderId }: { orderId: string }): ReactElemen
       </Card>
     </FormScreen>
   );
+}
+
+export function NewDeliveryScreen({ orderId }: { orderId?: string }): ReactElement {
+  return orderId ? <ScheduleOrderScreen orderId={orderId} /> : <DispatchScreen />;
 }

@@ -1,41 +1,78 @@
-// The buttons at a stop: set out, delivered or failed.
+// The buttons at a stop, and the dialog that asks why it failed.
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { allows } from '@pedhi/core/rules/delivery-states';
-import { type ReactElement, useState } from 'react';
+import type { Count } from '@pedhi/core/rules/doorstep';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
 import { ReasonDialog } from '@/src/components/form/reason-dialog';
 import { Row } from '@/src/components/layout';
-import { DeliveredDialog } from './delivered-dialog';
 import { useOutcomes } from './use-outcomes';
 
 const USUAL_REASONS = ['closed', 'refused', 'unpaid', 'address', 'time'] as const;
 
-export function OutcomeButtons({ delivery }: { delivery: DeliveryDetail }): ReactElement {
+interface AtStop {
+  delivery: DeliveryDetail;
+  counts?: Count[];
+}
+
+/** One tap: everything accepted, and no money taken. */
+export function AsOrderedButton({ delivery, counts }: AtStop): ReactElement {
   const { t } = useTranslation('deliveries');
-  const { startTrip, fail } = useOutcomes();
-  const [asking, setAsking] = useState<'deliver' | 'fail'>();
-  const close = (): void => setAsking(undefined);
+  const { deliver } = useOutcomes();
+  return (
+    <Button
+      // A list reuses its rows, and one stop's spinner must not pass to the next.
+      key={delivery.id}
+      grow
+      compact
+      kind="second"
+      label={t(delivery.amountDue > 0 ? 'asOrderedOnCredit' : 'asOrdered')}
+      onPress={() => deliver(delivery, { collected: 0, method: 'cash', swaps: counts })}
+    />
+  );
+}
+
+export function OutcomeButtons({
+  delivery,
+  counts,
+  onAsk,
+}: AtStop & { onAsk: (outcome: 'deliver' | 'fail') => void }): ReactElement {
+  const { t } = useTranslation('deliveries');
+  const { startTrip } = useOutcomes();
   return (
     <>
-      {allows(delivery, 'start') && (
-        <Button kind="second" icon="car" label={t('startTrip')} onPress={() => startTrip([delivery])} />
-      )}
       <Row>
-        <Button grow kind="danger" icon="close" label={t('fail')} onPress={() => setAsking('fail')} />
-        <Button grow icon="checkmark" label={t('deliver')} onPress={() => setAsking('deliver')} />
+        {allows(delivery, 'start') && (
+          <Button grow compact kind="quiet" label={t('startTrip')} onPress={() => startTrip([delivery])} />
+        )}
+        <AsOrderedButton delivery={delivery} counts={counts} />
       </Row>
-      {asking === 'deliver' && <DeliveredDialog delivery={delivery} onClose={close} />}
-      {asking === 'fail' && (
-        <ReasonDialog
-          title={t('failTitle')}
-          message={t('failHint')}
-          confirmLabel={t('markFailed')}
-          suggestions={USUAL_REASONS.map((reason) => t(`why.${reason}`))}
-          onSubmit={(reason) => fail(delivery, reason)}
-          onClose={close}
-        />
-      )}
+      <Row>
+        <Button grow kind="danger" icon="close" label={t('fail')} onPress={() => onAsk('fail')} />
+        <Button grow icon="checkmark" label={t('deliver')} onPress={() => onAsk('deliver')} />
+      </Row>
     </>
+  );
+}
+
+export function FailedDialog({
+  delivery,
+  onClose,
+}: {
+  delivery: DeliveryDetail;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('deliveries');
+  const { fail } = useOutcomes();
+  return (
+    <ReasonDialog
+      title={t('failTitle')}
+      message={t('failHint')}
+      confirmLabel={t('markFailed')}
+      suggestions={USUAL_REASONS.map((reason) => t(`why.${reason}`))}
+      onSubmit={(reason) => fail(delivery, reason)}
+      onClose={onClose}
+    />
   );
 }

@@ -1,12 +1,10 @@
-// A driver's own deliveries for a day, with those still to make on top.
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { MAX_PAGE_SIZE } from '@pedhi/core/api/paging';
+// A driver's own deliveries for a day. Today's and later ones are on the phone; earlier days come from the server.
+import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { allows, isOpen } from '@pedhi/core/rules/delivery-states';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useList } from '@/src/api/use-read';
 import { DayStepper } from '@/src/components/day-picker';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
@@ -14,23 +12,32 @@ import { Tile, Tiles } from '@/src/components/tile';
 import { today } from '@/src/i18n/use-format';
 import { DeliveryRow } from './delivery-row';
 import { DeliveryScreen } from './delivery-screen';
+import { LoadSheetButton } from './load-sheet-screen';
 import { StartTripButton } from './start-trip-button';
 import { StopCard } from './stop-card';
+import type { Shown } from './use-queued-outcomes';
+import { useDeliveries, useRound } from './use-round';
+
+const textOf = ({ place, orderNumber }: Shown): string =>
+  `${place.name} ${place.phone ?? ''} ${place.address} ${orderNumber}`.toLowerCase();
 
 export function RoundScreen(): ReactElement {
   const { t } = useTranslation('deliveries');
   const search = useSearch();
   // Until a day is chosen it is today, also on a phone that stays open past midnight.
   const [date = today(), setDate] = useState<string>();
-  const list = useList(deliveryApi.listDeliveries, { date, q: search.q, limit: MAX_PAGE_SIZE });
-  const stops = list.data ?? [];
+  const isPast = date < today();
+  const history = useDeliveries({ date, q: search.q }, { enabled: isPast });
+  const round = useRound(date);
+  const stops = (!isPast && round.data) || [];
   const open = stops.filter(isOpen);
   const unstarted = open.filter((stop) => allows(stop, 'start'));
+  const wanted = search.text.trim().toLowerCase();
 
   const header = (
     <>
       <DayStepper value={date} onChange={setDate} />
-      {stops.length > 0 && !search.text && (
+      {stops.length > 0 && !wanted && (
         <Tiles>
           <Tile
             icon="flag"
@@ -47,16 +54,20 @@ export function RoundScreen(): ReactElement {
     </>
   );
   return (
-    <ListScreen
+    <ListScreen<Shown | Shown<DeliveryDetail>>
       title={t('title')}
+      action={open.length > 0 && <LoadSheetButton date={date} />}
       search={search}
       searchPlaceholder={t('search')}
       header={header}
-      list={{ ...list, data: list.data && [...open, ...stops.filter((stop) => !isOpen(stop))] }}
+      list={
+        isPast ? history : { ...round, data: round.data?.filter((stop) => textOf(stop).includes(wanted)) }
+      }
+      narrowed={!!wanted}
       empty={{ icon: 'car', title: t('noneForYou'), hint: t('noneForYouHint') }}
       detail={{ href: (id) => `/delivery/${id}`, Screen: DeliveryScreen }}
       renderRow={(stop, link) =>
-        isOpen(stop) ? (
+        'lines' in stop && isOpen(stop) ? (
           <StopCard {...link} delivery={stop} />
         ) : (
           <DeliveryRow {...link} delivery={stop} subtitle={stop.orderNumber} />

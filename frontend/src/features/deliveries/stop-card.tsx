@@ -1,8 +1,9 @@
 // A stop that the driver has still to make: where it is, what to collect and whom to ring.
-import type { Delivery } from '@pedhi/core/api/delivery-records';
+import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMember } from '@/src/auth/use-session';
 import { Card } from '@/src/components/card';
 import { Column, Row } from '@/src/components/layout';
 import type { RowLink } from '@/src/components/list-screen';
@@ -10,9 +11,16 @@ import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
 import { ContactButtons } from './contact-buttons';
 import { DeliveryBadges } from './delivery-row';
+import { AsOrderedButton } from './outcome-buttons';
 
-export function StopCard({ delivery, selected, onPress }: { delivery: Delivery } & RowLink): ReactElement {
+export function StopCard({
+  delivery,
+  selected,
+  onPress,
+}: { delivery: DeliveryDetail } & RowLink): ReactElement {
   const { t } = useTranslation('deliveries');
+  // On a daily round nearly every stop goes as ordered, so that needs no screen of its own.
+  const isDailyRound = useMember().business.tradeFeatures.includes('standing_orders');
   const { place, orderNumber, amountDue } = delivery;
   return (
     <Card lead={selected} gap="sm">
@@ -40,6 +48,7 @@ export function StopCard({ delivery, selected, onPress }: { delivery: Delivery }
         </Row>
         <ContactButtons iconOnly place={place} />
       </Row>
+      {isDailyRound && <AsOrderedButton delivery={delivery} />}
     </Card>
   );
 }

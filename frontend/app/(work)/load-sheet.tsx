@@ -1,0 +1,4 @@
+import { LoadSheetScreen } from '@/src/features/deliveries/load-sheet-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(LoadSheetScreen);

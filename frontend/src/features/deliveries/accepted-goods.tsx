@@ -1,0 +1,53 @@
+// How much of each line the shop accepts.
+import type { DoorReport } from '@pedhi/core/api/deliveries';
+import type { DeliveryLine } from '@pedhi/core/api/delivery-records';
+import { addQuantities, isMeasured } from '@pedhi/core/rules/quantity';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Row } from '@/src/components/layout';
+import { Text } from '@/src/components/text';
+import { QuantityStepper } from '@/src/features/orders/quantity-stepper';
+import { useFormat } from '@/src/i18n/use-format';
+
+interface AcceptedGoodsProps {
+  lines: DeliveryLine[];
+  onChange: (refused: DoorReport['refused']) => void;
+}
+
+export function AcceptedGoods({ lines, onChange }: AcceptedGoodsProps): ReactElement[] {
+  const { t } = useTranslation('deliveries');
+  const format = useFormat();
+
+  function accept(changed: DeliveryLine, typed: number): void {
+    const accepted = Math.min(
+      Math.max((isMeasured(changed.unit) ? typed : Math.floor(typed)) || 0, 0),
+      changed.qty,
+    );
+    const refused = lines.map((line) => ({
+      position: line.position,
+      qty: line === changed ? addQuantities(line.qty, -accepted) : line.refusedQty,
+    }));
+    onChange(refused.filter(({ qty }) => qty > 0));
+  }
+
+  return lines.map((line) => (
+    <Row key={line.position} gap="md">
+      <Column gap="none" grow>
+        <Text type="value" numberOfLines={3}>
+          {line.name}
+        </Text>
+        <Text type="caption" ink={line.refusedQty > 0 ? 'warning' : 'secondary'}>
+          {t('ordered', { qty: format.quantity(line.qty, line.unit) })}
+        </Text>
+      </Column>
+      <Column grow>
+        <QuantityStepper
+          label={t('acceptedOf', { name: line.name })}
+          decimals={isMeasured(line.unit)}
+          value={addQuantities(line.qty, -line.refusedQty)}
+          onChange={(typed) => accept(line, typed)}
+        />
+      </Column>
+    </Row>
+  ));
+}

@@ -1,0 +1,36 @@
+// What the server will make of a driver's report, worked out on the phone by the same rules.
+import type { DoorReport } from '@pedhi/core/api/deliveries';
+import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
+import type { Moment } from '@pedhi/core/rules/calendar';
+import { acceptedTotal, swapsAt } from '@pedhi/core/rules/doorstep';
+
+/** The delivery, and what is due on it, less the goods that the shop turns away. */
+export function lessRefused(delivery: DeliveryDetail, refused: DoorReport['refused'] = []): DeliveryDetail {
+  if (refused.length === 0) return delivery;
+  const qtyAt = new Map(refused.map(({ position, qty }) => [position, qty]));
+  const lines = delivery.lines.map((line) => ({ ...line, refusedQty: qtyAt.get(line.position) ?? 0 }));
+  const refusedValue = delivery.orderTotal - acceptedTotal(delivery.terms, lines);
+  return { ...delivery, lines, refusedValue, amountDue: Math.max(delivery.amountDue - refusedValue, 0) };
+}
+
+export function asDelivered(delivery: DeliveryDetail, report: DoorReport & { at: Moment }): DeliveryDetail {
+  const { collected, method, proofNote = null, at } = report;
+  const accepted = lessRefused(delivery, report.refused);
+  const swaps = swapsAt(accepted.lines, report.swaps);
+  return {
+    ...accepted,
+    status: 'delivered',
+    collected,
+    method: collected > 0 ? method : null,
+    proofNote,
+    startedAt: delivery.startedAt ?? at,
+    finishedAt: at,
+    amountDue: Math.max(accepted.amountDue - collected, 0),
+    swaps,
+    containers: delivery.containers.map((kind) => {
+      const { fulls = 0, empties = 0 } =
+        swaps.find(({ containerId }) => containerId === kind.containerId) ?? {};
+      return { ...kind, held: kind.held + fulls - empties };
+    }),
+  };
+}
