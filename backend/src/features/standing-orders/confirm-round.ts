@@ -57,7 +57,7 @@ export async function confirmRound(
   const scheduledFor = day < scope.today ? scope.today : day;
 
   const result: BulkResult = { done: [], refused: [] };
-  for (const batch of batchesOf(waiting)) {
+  for await (const batch of batchesOf(scope, waiting)) {
     const stops = batch.map(({ id, assignedTo }) => ({
       id,
       order: orderOf(id),

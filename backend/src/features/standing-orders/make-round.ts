@@ -34,7 +34,10 @@ export async function dueOn(scope: Scope, day: Day): Promise<Due[]> {
     .where(eq(standingOrders.ended, false))
     .orderBy(standingOrders.seq);
   const due: Due[] = [];
-  for (const batch of batchesOf(active.filter(({ id }) => !made.has(id))))
+  for await (const batch of batchesOf(
+    scope,
+    active.filter(({ id }) => !made.has(id)),
+  ))
     for (const plan of await withChanges(scope, batch, day))
       due.push({ id: plan.id, customerId: plan.customerId, lines: wantedOn(day, plan, plan.changes) });
   return due.filter(({ lines }) => lines.length > 0);
@@ -77,6 +80,6 @@ export async function makeRound(scope: Scope, day: Day): Promise<{ made: number;
   await scope.db.delete(standingRuns).where(and(eq(standingRuns.day, day), isNull(standingRuns.orderId)));
   const due = await dueOn(scope, day);
   let made = 0;
-  for (const batch of batchesOf(due)) made += await makeBatch(scope, day, batch);
+  for await (const batch of batchesOf(scope, due)) made += await makeBatch(scope, day, batch);
   return { made, problems: due.length - made };
 }

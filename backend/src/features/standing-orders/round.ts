@@ -19,12 +19,12 @@ export interface RoundOrder {
   stage: 'draft' | 'unscheduled' | 'scheduled' | 'cancelled';
 }
 
-/**
- * Oldest standing order first. Subqueries rather than joins, because PostgreSQL has no statistics yet on a day
- * just made, and a join planned for one row takes quadratic time on thousands.
- */
+// Runs are read with subqueries rather than joins. PostgreSQL has no statistics yet on a day just made, and a
+// join planned for one row takes quadratic time on thousands.
+const itsPlan = sql`from ${standingOrders} where standing_orders.id = standing_runs.standing_order_id`;
+const oldestFirst = sql`(select seq ${itsPlan})`;
+
 export function ordersOfRound({ db }: Scope, day: Day): Promise<RoundOrder[]> {
-  const itsPlan = sql`from ${standingOrders} where standing_orders.id = standing_runs.standing_order_id`;
   return db
     .select({
       id: sql<string>`${standingRuns.orderId}`,
@@ -36,7 +36,7 @@ export function ordersOfRound({ db }: Scope, day: Day): Promise<RoundOrder[]> {
     })
     .from(standingRuns)
     .where(and(eq(standingRuns.day, day), isNotNull(standingRuns.orderId)))
-    .orderBy(sql`(select seq ${itsPlan})`);
+    .orderBy(oldestFirst);
 }
 
 function goodsOn({ db }: Scope, made: RoundOrder[]): Promise<Wanted[]> {
@@ -47,18 +47,17 @@ function goodsOn({ db }: Scope, made: RoundOrder[]): Promise<Wanted[]> {
     .groupBy(orderLines.productId);
 }
 
-async function problemsOn({ db, language }: Scope, day: Day): Promise<Round['problems']> {
+function problemsOn({ db, language }: Scope, day: Day): Promise<Round['problems']> {
   return db
     .select({
-      id: standingOrders.id,
-      name: customers.name,
+      id: standingRuns.standingOrderId,
+      name: sql<string>`(select name from ${customers} where customers.id = (select customer_id ${itsPlan}))`,
       message: sql<string>`${standingRuns.problem} ->> ${language}`,
     })
     .from(standingRuns)
-    .innerJoin(standingOrders, eq(standingOrders.id, standingRuns.standingOrderId))
-    .innerJoin(customers, eq(customers.id, standingOrders.customerId))
+
     .where(and(eq(standingRuns.day, day), isNull(standingRuns.orderId)))
-    .orderBy(standingOrders.seq);
+    .orderBy(oldestFirst);
 }
 
 /** Until the drafts are made the totals are a forecast, so the supplier can be told before the cut-off. */
