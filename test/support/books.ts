@@ -3,6 +3,8 @@ import { customerApi } from '@pedhi/core/api/customers';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
 import { paymentApi } from '@pedhi/core/api/payments';
+import { routeApi } from '@pedhi/core/api/routes';
+import { dayOf } from '@pedhi/core/rules/calendar';
 
 export async function openBooks(server, fields = {}, customerFields = {}) {
   const business = await server.openBusiness(fields);
@@ -45,10 +47,12 @@ export async function openBooks(server, fields = {}, customerFields = {}) {
     /** A salesperson with the customer on today's route. */
     async visitingSalesperson() {
       const salesperson = await business.join('salesperson');
-      await server.sql(
-        "insert into routes (business_id, name, customer_ids, assigned_to, date) values ($1, 'Jayanagar', $2, $3, current_date)",
-        [business.id, [customerId], salesperson.user.id],
-      );
+      await owner.call(routeApi.createRoute, {
+        name: 'Jayanagar',
+        customerIds: [customerId],
+        assignedTo: salesperson.user.id,
+        date: dayOf(new Date()),
+      });
       return salesperson;
     },
   };

@@ -10,6 +10,7 @@ import { orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
 import { lockCustomer, postEntry } from '../balances/balances.ts';
+import { holdCash } from '../cash/cash.ts';
 import { type Allocation, payDues } from './allocations.ts';
 import { type Due, namedDue, oldestDues } from './dues.ts';
 
@@ -133,16 +134,19 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
     }),
   );
   await payDues(scope, customerId, pairs);
+  await holdCash(scope, payment);
   return payment;
 }
 
 /** Money that was taken is never dropped, so this asks nothing about whose it is. The accountant settles that. */
 export async function handInPayment(scope: Scope, given: HandIn): Promise<PaymentRow> {
   const taken = { at: noLaterThanNow(scope, given.at), collectedBy: scope.actor?.userId };
-  return found(
+  const payment = found(
     await scope.db
       .insert(payments)
       .values({ ...given, ...taken, status: 'pending', handedIn: true, unallocated: 0 })
       .returning(),
   );
+  await holdCash(scope, payment);
+  return payment;
 }

@@ -11,6 +11,7 @@ import { useCan } from '@/src/auth/use-session';
 import { Card } from '@/src/components/card';
 import { Chip } from '@/src/components/chips';
 import { MoneyField } from '@/src/components/form/number-fields';
+import { TextField } from '@/src/components/form/text-field';
 import { Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { CustomerField } from '@/src/features/customers/customer-field';
@@ -39,7 +40,7 @@ export function useOutstanding({ customerId, invoiceId, amount }: Asked): Outsta
 }
 
 /** A balance as a sentence. */
-export function useBalanceText(): (balance: number) => string {
+function useBalanceText(): (balance: number) => string {
   const { t } = useTranslation('payments');
   return (balance) =>
     t(balance === 0 ? 'owesNothing' : balance > 0 ? 'owes' : 'hasAdvance', {
@@ -101,4 +102,18 @@ export function ExcessWarning({ excess }: Pick<Outstanding, 'excess'>): ReactEle
   return excess > 0 ? (
     <Notice tone="warning" message={t('excess', { amount: formatRupees(excess) })} />
   ) : null;
+}
+
+export function ReferenceField({ cheque }: { cheque?: boolean }): ReactElement {
+  const { t } = useTranslation('payments');
+  return (
+    <TextField
+      optional
+      name="reference"
+      label={t(cheque ? 'chequeNumber' : 'reference')}
+      hint={t(cheque ? 'chequeHint' : 'referenceHint')}
+      autoCapitalize="characters"
+      autoCorrect={false}
+    />
+  );
 }

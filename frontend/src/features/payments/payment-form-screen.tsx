@@ -1,14 +1,15 @@
-// Records a payment.
+// Records a payment, or sends a card link.
 import * as field from '@pedhi/core/api/fields';
 import { newPayment, paymentApi } from '@pedhi/core/api/payments';
 import { problem } from '@pedhi/core/api/problems';
 import { addMinutes, startOfDay } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { DIRECT_METHODS } from '@pedhi/core/rules/payment-states';
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWrite } from '@/src/api/use-write';
+import { z } from 'zod';
 import { useCan } from '@/src/auth/use-session';
 import { Card } from '@/src/components/card';
 import { ChoiceField } from '@/src/components/form/choice-fields';
@@ -18,62 +19,121 @@ import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
+import { CardLinkAdvice } from '@/src/features/card-links/card-link-advice';
 import { payments as words } from '@/src/i18n/strings/payments';
 import { today } from '@/src/i18n/use-format';
-import { AmountField, ExcessWarning, PayerFields, useOutstanding } from './payment-fields';
+import { useWriteToMend } from '@/src/sync/use-queue';
+import { AmountField, ExcessWarning, PayerFields, ReferenceField, useOutstanding } from './payment-fields';
+import { useSavePayment } from './use-save-payment';
 
 const NOON_MINUTES = 12 * 60;
 
-const paymentForm = newPayment.extend({
+/** A cheque is a choice of its own here, and a bank payment to the server. */
+const WAYS = [...DIRECT_METHODS, 'cheque', 'card_link'] as const;
+
+const paymentForm = newPayment.omit({ method: true, cheque: true }).extend({
+  way: z.enum(WAYS),
   day: field.day.refine((day) => day <= today(), problem(words.notInFuture)),
 });
 
-export function PaymentFormScreen(params: { customerId?: string; invoiceId?: string }): ReactElement {
-  const { t } = useTranslation(['payments', 'common']);
+function toPayment(
+  { way, day, reference, at, ...payment }: z.output<typeof paymentForm>,
+  openedOn: string | undefined,
+): z.output<typeof newPayment> {
+  return {
+    ...payment,
+    ...(way === 'cheque' ? { method: 'bank', cheque: true } : { method: way }),
+    reference: way === 'cash' || way === 'card_link' ? undefined : reference,
+    at: day === openedOn ? at : addMinutes(startOfDay(day), NOON_MINUTES),
+  };
+}
+
+interface Params {
+  customerId?: string;
+  invoiceId?: string;
+  /** The refused entry of the offline queue that this corrects. */
+  mend?: string;
+}
+
+function PaymentForm({
+  customerId,
+  invoiceId,
+  mend,
+  way,
+}: Params & { way: 'cash' | 'card_link' }): ReactElement {
+  const { t } = useTranslation(['payments', 'cardLinks', 'common']);
   const can = useCan();
-  const write = useWrite();
+  const save = useSavePayment();
   const toast = useToast();
-  const { customerId, invoiceId } = params;
-  const form = useSchemaForm(paymentForm, { customerId, invoiceId, method: 'cash', day: today() });
+  const refused = useWriteToMend(paymentApi.createPayment, mend)?.input;
+  const form = useSchemaForm(paymentForm, {
+    customerId,
+    invoiceId,
+    ...refused,
+    way: refused?.cheque ? 'cheque' : (refused?.method ?? way),
+    day: today(),
+  });
+  const [saving, setSaving] = useState(false);
   const typed = useWatch({ control: form.control });
   const outstanding = useOutstanding(typed);
+  const isLink = typed.way === 'card_link';
+  // While a payment is being saved, the balance may already count it.
+  const excess = saving ? 0 : outstanding.excess;
+  // Money that has been taken cannot be mended into a request for it.
+  const ways = WAYS.filter((value) => !mend || value !== 'card_link');
+
+  async function submit(values: z.output<typeof paymentForm>): Promise<void> {
+    const payment = toPayment(values, form.formState.defaultValues?.day);
+    setSaving(true);
+    const saved = await save(payment, { customerName: outstanding.customer?.name, replaces: mend }).catch(
+      (fault: unknown) => {
+        setSaving(false);
+        throw fault;
+      },
+    );
+    if (saved && isLink) return router.replace(`/payment/${saved.id}`);
+    const outcome = !saved ? 'queued.saved' : saved.cheque ? 'chequeRecorded' : 'recorded';
+    toast(t(outcome, { amount: formatRupees(payment.amount) }));
+    goBack();
+  }
+
   return (
     <FormScreen
-      title={t('new')}
+      title={t(isLink ? 'cardLinks:new' : 'new')}
       form={form}
-      footer={<ExcessWarning excess={outstanding.excess} />}
-      submitLabel={t(outstanding.excess > 0 ? 'recordWithAdvance' : 'record')}
-      onSubmit={async ({ day, reference, ...payment }) => {
-        await write(paymentApi.createPayment, {
-          ...payment,
-          reference: payment.method === 'cash' ? undefined : reference,
-          at: day < today() ? addMinutes(startOfDay(day), NOON_MINUTES) : undefined,
-        });
-        toast(t('recorded', { amount: formatRupees(payment.amount) }));
-        goBack();
-      }}
+      footer={<ExcessWarning excess={excess} />}
+      submitLabel={t(isLink ? 'cardLinks:send' : excess > 0 ? 'recordWithAdvance' : 'record')}
+      onSubmit={submit}
     >
       <PayerFields outstanding={outstanding} />
       <Card>
-        <AmountField full={outstanding.due} prefill={!!typed.invoiceId} />
+        <AmountField full={outstanding.due} prefill={!!typed.invoiceId || isLink} />
         <ChoiceField
-          name="method"
+          name="way"
           label={t('method')}
-          options={DIRECT_METHODS.map((value) => ({ value, label: t(`common:method.${value}`) }))}
+          options={ways.map((value) => ({
+            value,
+            label: t(value === 'cheque' ? value : `common:method.${value}`),
+          }))}
         />
-        {typed.method !== 'cash' && (
-          <TextField
-            optional
-            name="reference"
-            label={t('reference')}
-            hint={t('referenceHint')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
+        {isLink ? (
+          <CardLinkAdvice customer={outstanding.customer} />
+        ) : (
+          <>
+            {typed.way !== 'cash' && <ReferenceField cheque={typed.way === 'cheque'} />}
+            {can('payments.manage') && <DayField name="day" label={t('receivedOn')} />}
+          </>
         )}
-        {can('payments.manage') && <DayField name="day" label={t('receivedOn')} />}
         <TextField optional name="note" label={t('common:note')} />
       </Card>
     </FormScreen>
   );
+}
+
+export function PaymentFormScreen(params: Params): ReactElement {
+  return <PaymentForm {...params} way="cash" />;
+}
+
+export function CardLinkFormScreen(params: Params): ReactElement {
+  return <PaymentForm {...params} way="card_link" />;
 }

@@ -1,10 +1,11 @@
-// The list of payments.
-import { paymentApi } from '@pedhi/core/api/payments';
-import { PAYMENT_STATUSES } from '@pedhi/core/rules/payment-states';
+// The list of payments, with those that are still on this phone above the rest.
+import { type ListedPayment, PAYMENT_FILTERS, paymentApi } from '@pedhi/core/api/payments';
+import { ECOMMERCE } from '@pedhi/core/rules/apps';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '@/src/api/use-read';
+import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
@@ -13,17 +14,33 @@ import { useSearch } from '@/src/components/search-box';
 import { useCustomer } from '@/src/features/customers/use-customers';
 import { usePaymentRow } from './payment-row';
 import { PaymentScreen } from './payment-screen';
+import { type QueuedPayment, useQueuedPayments } from './queued-payments';
 
 export function PaymentsScreen(params: { status?: string; customerId?: string }): ReactElement {
   const { t } = useTranslation(['payments', 'common']);
+  const can = useCan();
   const { customerId } = params;
-  const status = PAYMENT_STATUSES.find((known) => known === params.status);
+  const status = PAYMENT_FILTERS.find((known) => known === params.status);
   const search = useSearch();
   const rowOf = usePaymentRow();
   const list = useList(paymentApi.listPayments, { q: search.q, status, customerId });
+  const queued = useQueuedPayments().filter(
+    (payment) =>
+      !status &&
+      (!customerId || payment.customerId === customerId) &&
+      payment.row.title.toLowerCase().includes(search.q?.toLowerCase() ?? '') &&
+      !list.data?.some(({ id }) => id === payment.id),
+  );
+  const data: (QueuedPayment | ListedPayment)[] | undefined =
+    queued.length > 0 ? [...queued, ...(list.data ?? [])] : list.data;
+
+  const filters = PAYMENT_FILTERS.filter(
+    (filter) => filter !== 'refund_due' || can({ access: 'payments.manage', apps: ECOMMERCE }),
+  );
   const options = [
     { value: undefined, label: t('common:all') },
-    ...PAYMENT_STATUSES.map((value) => ({ value, label: t(`status.${value}`) })),
+    ...filters.map((value) => ({ value, label: t(`status.${value}`) })),
+    ...(can('payments.manage') ? [{ value: 'refunds', label: t('refunds') }] : []),
   ];
   return (
     <ListScreen
@@ -41,19 +58,25 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
       search={search}
       searchPlaceholder={t('search')}
       filters={
-        <Chips
+        <Chips<string | undefined>
           scroll
           label={t('status')}
           options={options}
           value={status}
-          onChange={(chosen) => router.setParams({ status: chosen })}
+          onChange={(chosen) =>
+            chosen === 'refunds'
+              ? router.push({ pathname: '/refunds', params: { customerId } })
+              : router.setParams({ status: chosen })
+          }
         />
       }
-      list={list}
+      list={{ ...list, data }}
       narrowed={!!status}
       empty={{ icon: 'wallet', title: t('none'), hint: t('noneHint') }}
       detail={{ href: (id) => `/payment/${id}`, Screen: PaymentScreen }}
-      renderRow={(payment, link) => <ListRow {...link} {...rowOf(payment)} />}
+      renderRow={(payment, link) => (
+        <ListRow {...link} {...('row' in payment ? payment.row : rowOf(payment))} />
+      )}
     />
   );
 }

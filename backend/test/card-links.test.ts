@@ -1,0 +1,202 @@
+import { cardLinkApi } from '@pedhi/core/api/card-links';
+import { invoiceApi } from '@pedhi/core/api/invoices';
+import { orderApi } from '@pedhi/core/api/orders';
+import { paymentApi } from '@pedhi/core/api/payments';
+import { addMinutes } from '@pedhi/core/rules/calendar';
+import { afterEach, expect, test, vi } from 'vitest';
+import { apiClient, messagesTo } from '../../dev/server/client.ts';
+import { openBooks } from '../../test/support/books.ts';
+import { asBusiness } from '../src/features/businesses/businesses.ts';
+import { requestCardLink } from '../src/features/card-links/card-links.ts';
+import { pollCardLinks } from '../src/features/card-links/jobs.ts';
+import { noticeSecret, signReport } from '../src/features/card-links/secrets.ts';
+import { refused, testServer, times } from './support/server.ts';
+
+const server = testServer();
+afterEach(() => void vi.restoreAllMocks());
+
+/** A ₹500 invoice and an open link for it. */
+async function sendLink(customerFields) {
+  const books = await openBooks(server, {}, customerFields);
+  const issued = await books.bill(500_00);
+  const asked = await books.pay(500_00, { method: 'card_link', invoiceId: issued.id });
+  return { ...books, issued, sent: await books.payment(asked) };
+}
+
+const usePayPage = async ({ link }, form) =>
+  (await fetch(link.url, { method: 'POST', body: new URLSearchParams(form) })).text();
+const poll = () => pollCardLinks.run(server.services, {});
+const change = (object, name, value) => vi.spyOn(object, name, 'get').mockReturnValue(value);
+
+/** `said` is signed as the gateway would sign it, and `altered` is changed afterwards. */
+function notify(businessId, payment, said = {}, altered = {}) {
+  const report = { id: payment.gatewayRef, status: 'paid', amount: payment.amount, ...said };
+  const signature = signReport(noticeSecret(server.services, businessId, payment.id), report);
+  return apiClient(server.url).attempt(cardLinkApi.takeCardNotice, {
+    businessId,
+    paymentId: payment.id,
+    ...report,
+    signature,
+    ...altered,
+  });
+}
+
+test('a link is texted to the customer, and paying it pays the invoice', async () => {
+  const { sent, issued, payment, invoice, balance } = await sendLink({ phone: '9000011111' });
+  expect(sent).toMatchObject({ status: 'pending', link: { sentTo: '9000011111' } });
+  expect(await balance()).toBe(500_00);
+  await expect
+    .poll(() => messagesTo(server.url, '+919000011111'))
+    .toMatchObject([
+      { text: `Asha Traders requests Rs 500 for ${issued.number}. Pay by card: ${sent.link.url}` },
+    ]);
+  await usePayPage(sent, { outcome: 'paid' });
+  expect(await payment(sent)).toMatchObject({ status: 'captured' });
+  expect(await invoice(issued)).toMatchObject({ status: 'paid' });
+});
+
+test('a declined card fails the payment, and nobody can settle a link by hand', async () => {
+  const { owner, sent, payment, balance } = await sendLink();
+  expect(await owner.attempt(paymentApi.settlePayment, { id: sent.id })).toMatchObject(
+    refused(409, 'wrong_payment_state'),
+  );
+  await usePayPage(sent, { outcome: 'declined' });
+  expect(await payment(sent)).toMatchObject({ status: 'failed', failure: 'declined' });
+  expect(await balance()).toBe(500_00);
+});
+
+test('a forged, altered, borrowed or wrong-amount notice changes nothing', async () => {
+  const { id, sent, pay, payment, balance } = await sendLink();
+  const other = await pay(500_00, { method: 'card_link' });
+  for (const altered of [
+    { signature: '0'.repeat(64) },
+    { signature: 'é' },
+    { status: 'paid' },
+    { paymentId: other.id },
+  ])
+    expect(await notify(id, sent, { status: 'declined' }, altered)).toMatchObject(
+      refused(401, 'bad_signature'),
+    );
+  for (const said of [{ amount: 5_00 }, { id: 'another' }])
+    expect(await notify(id, sent, said)).toMatchObject(refused(409, 'notice_differs'));
+  expect(await payment(sent)).toMatchObject({ status: 'pending' });
+  expect(await balance()).toBe(500_00);
+});
+
+test('repeated and out-of-order notices capture once, and never undo a reversal', async () => {
+  const { id, owner, sent, balance } = await sendLink();
+  expect(await times(8, async () => (await notify(id, sent)).status)).toEqual(Array(8).fill(200));
+  await notify(id, sent, { status: 'declined' });
+  expect(await balance()).toBe(0);
+  await owner.call(paymentApi.reversePayment, { id: sent.id, reason: 'Charged back' });
+  await notify(id, sent);
+  expect(await balance()).toBe(500_00);
+});
+
+test('a lost notice is found by polling', async () => {
+  const { sent, issued, invoice } = await sendLink();
+  await usePayPage(sent, { outcome: 'paid', loseNotice: 'on' });
+  await poll();
+  expect(await invoice(issued)).toMatchObject({ status: 'paid' });
+});
+
+test('a link paid after its order timed out, with the notice doubled, is one advance flagged for refund', async () => {
+  const { id, owner, customerId, order, payment, balance } = await openBooks(server);
+  const orderId = (await order('store')).id;
+  const asked = await asBusiness(server.services, id, (scope) =>
+    requestCardLink(scope, { customerId, orderId, amount: 500_00 }),
+  );
+  await owner.call(orderApi.cancelOrder, { id: orderId });
+  const sent = await payment(asked);
+  expect(sent).toMatchObject({ status: 'failed' });
+  await times(2, () => notify(id, sent));
+  expect(await payment(sent)).toMatchObject({ status: 'captured', unallocated: 500_00, refundDue: true });
+  expect(await balance()).toBe(-500_00);
+});
+
+test('cancelling an invoice voids its link at the gateway too', async () => {
+  const { owner, sent, issued, payment } = await sendLink();
+  await owner.call(invoiceApi.cancelInvoice, { id: issued.id, reason: 'Mistake' });
+  expect(await payment(sent)).toMatchObject({ status: 'failed', failure: 'cancelled' });
+  await expect.poll(async () => (await fetch(sent.link.url)).text()).toContain('was cancelled');
+});
+
+test('a link that turns out paid as it is cancelled is captured', async () => {
+  const { owner, sent, balance } = await sendLink();
+  await usePayPage(sent, { outcome: 'paid', loseNotice: 'on' });
+  await owner.attempt(cardLinkApi.cancelCardLink, { id: sent.id });
+  await expect.poll(balance).toBe(0);
+});
+
+test('another amount found by polling is shown and not credited', async () => {
+  const { sent, payment, balance } = await sendLink();
+  const report = { id: sent.gatewayRef, url: sent.link.url, status: 'paid', amount: 5_00 };
+  vi.spyOn(server.services.gateway, 'readLink').mockResolvedValue(report);
+  await poll();
+  expect(await payment(sent)).toMatchObject({ status: 'pending', link: { reportedAmount: 5_00 } });
+  expect(await balance()).toBe(500_00);
+});
+
+test('a link asked for while the gateway is down is made and texted once when it is back', async () => {
+  const outage = vi.spyOn(server.services.gateway, 'createLink').mockRejectedValue(new Error('down'));
+  const { sent, payment } = await sendLink({ phone: '9000022222' });
+  expect(sent).toMatchObject({ status: 'pending', link: { url: null } });
+  outage.mockRestore();
+  await times(3, poll);
+  expect((await payment(sent)).link.url).toContain('/pay/');
+  expect(await server.sql("select from pgboss.job where data->>'to' = '9000022222'")).toHaveLength(1);
+});
+
+test('a link that the gateway never reports on is given up, and can still be captured', async () => {
+  const { id, sent, payment, balance } = await sendLink();
+  vi.spyOn(server.services.gateway, 'readLink').mockRejectedValue(new Error('down'));
+  server.clock.set(addMinutes(sent.link.expiresAt, 4 * 24 * 60));
+  await poll();
+  expect(await payment(sent)).toMatchObject({ status: 'failed', failure: 'expired' });
+  await notify(id, sent);
+  expect(await balance()).toBe(0);
+});
+
+test('the gateway is called only after the payment has committed, with no lock held', async () => {
+  const { customerId, pay } = await openBooks(server);
+  const seen = [];
+  vi.spyOn(server.services.gateway, 'createLink').mockImplementationOnce(async () => {
+    const query =
+      'select status from customers c join payments on customer_id = c.id where c.id = $1 for update';
+    seen.push(...(await server.sql(query, [customerId])));
+    throw new Error('down');
+  });
+  await pay(100, { method: 'card_link' });
+  await expect.poll(() => seen).toEqual([{ status: 'pending' }]);
+});
+
+test('a merchant key is stored sealed, used at the gateway and never sent back', async () => {
+  const { id, owner, pay, payment } = await openBooks(server);
+  const createLink = vi.spyOn(server.services.gateway, 'createLink');
+  const saved = await owner.call(cardLinkApi.saveMerchantKey, { merchantKey: 'mk_live_4242' });
+  await pay(100, { method: 'card_link' });
+  expect(createLink).toHaveBeenCalledWith('mk_live_4242', expect.objectContaining({ amount: 100 }));
+  const [{ sealed_key }] = await server.sql('select sealed_key from gateway_keys where business_id = $1', [
+    id,
+  ]);
+  expect(sealed_key.toString('latin1') + JSON.stringify(saved)).not.toContain('mk_live');
+
+  await owner.call(cardLinkApi.saveMerchantKey, { merchantKey: 'refused' });
+  expect(await payment(await pay(100, { method: 'card_link' }))).toMatchObject({
+    failure: 'gateway_refused',
+  });
+  change(server.services.settings, 'APP_SECRET', 'another secret altogether');
+  expect(await owner.call(cardLinkApi.getCardSettings, {})).toMatchObject({ ready: false });
+});
+
+test.each([
+  ['key', () => change(server.services.settings, 'GATEWAY_KEY', undefined)],
+  ['gateway', () => change(server.services, 'gateway', null)],
+])('with no %s a link is refused and nothing is recorded', async (_missing, takeAway) => {
+  const { owner, customerId } = await openBooks(server);
+  takeAway();
+  expect(
+    await owner.attempt(paymentApi.createPayment, { customerId, amount: 100, method: 'card_link' }),
+  ).toMatchObject(refused(409, 'no_card_gateway'));
+  expect((await owner.call(paymentApi.listPayments, {})).items).toEqual([]);
+});

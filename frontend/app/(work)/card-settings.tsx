@@ -1,0 +1,1 @@
+export { CardSettingsScreen as default } from '@/src/features/card-links/card-settings-screen';
