@@ -17,6 +17,8 @@ import { waysToPay } from './ways-to-pay.tsx';
 
 const COPIES = ['Original for recipient', 'Duplicate for transporter', 'Triplicate for supplier'];
 const COMPOSITION_WORDING = 'Composition taxable person, not eligible to collect tax on supplies';
+/** A page cannot end inside a row, so a day with very many items takes several. */
+const ITEMS_PER_ROW = 10;
 
 function parties(invoice: Invoice): Part {
   const { buyer, shipTo, orders, placeOfSupply, dueOn, taxMode } = invoice;
@@ -52,17 +54,23 @@ function remarks({ note, cancelledAt, cancelReason }: Invoice): Part {
 }
 
 function daysTable(invoice: Invoice): Block {
+  const rows = dayByDay(invoice).flatMap(({ day, orderNumbers, lines, amount }) =>
+    Array.from({ length: Math.ceil(lines.length / ITEMS_PER_ROW) }, (_, index) => ({
+      lines: lines.slice(index * ITEMS_PER_ROW, (index + 1) * ITEMS_PER_ROW),
+      ...(index === 0 && { day: formatDay(day, 'weekday'), orders: orderNumbers.join(', '), amount }),
+    })),
+  );
   return table(
-    dayByDay(invoice),
+    rows,
     [
-      { head: 'Day', cell: ({ day }) => formatDay(day, 'weekday') },
-      { head: 'Order', cell: ({ orderNumbers }) => orderNumbers.join(', ') },
+      { head: 'Day', cell: ({ day = '' }) => day },
+      { head: 'Order', cell: ({ orders = '' }) => orders },
       {
         head: 'Supplied',
         kind: 'wide',
         cell: ({ lines }) => lines.map((line) => `${line.description} × ${quantityOf(line)}`).join(', '),
       },
-      amountColumn('Amount', ({ amount }) => amount),
+      amountColumn('Amount', ({ amount = null }) => amount),
     ],
     'Day by day',
   );

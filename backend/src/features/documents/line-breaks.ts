@@ -19,9 +19,12 @@ const WIDTHS: [RegExp, number][] = [
 const UNKNOWN_WIDTH = 1.25;
 const BOLD_WIDENING = 1.06;
 
+const emsOf = (sign: string): number => WIDTHS.find(([kind]) => kind.test(sign))?.[1] ?? UNKNOWN_WIDTH;
+const ASCII_EMS = Array.from({ length: 128 }, (_, code) => emsOf(String.fromCharCode(code)));
+
 export function widthOf(text: string, style: TypeStyle): number {
   const { size, bold } = TYPE[style];
-  const ems = sumBy([...text], (sign) => WIDTHS.find(([kind]) => kind.test(sign))?.[1] ?? UNKNOWN_WIDTH);
+  const ems = sumBy([...text], (sign) => ASCII_EMS[sign.charCodeAt(0)] ?? emsOf(sign));
   return ems * size * (bold ? BOLD_WIDENING : 1);
 }
 

@@ -4,7 +4,9 @@ import type { LedgerKind, StatementLine, StatementPeriod } from '@pedhi/core/api
 import { dayOf, formatDay } from '@pedhi/core/rules/calendar';
 import { formatAmount } from '@pedhi/core/rules/money';
 import type { PaymentMethod } from '@pedhi/core/rules/payment-states';
+import { formatQuantity } from '@pedhi/core/rules/quantity';
 import type { Scope } from '../../db/scope.ts';
+import { holdingsOf } from '../containers/holdings.ts';
 import { sellerOf } from '../invoices/parties.ts';
 import { invoiceSettingsOf } from '../invoices/settings.ts';
 import { statementOf } from '../ledger/statement.ts';
@@ -44,6 +46,7 @@ export async function statementDocument(
     customerId,
     period,
   );
+  const holdings = (await holdingsOf(scope, [customerId])).get(customerId) ?? [];
   const seller = sellerOf(scope.business);
   const closingName = closing < 0 ? 'In your favour' : 'Balance due';
   const rows = [
@@ -57,7 +60,7 @@ export async function statementDocument(
     fact('Credits', formatAmount(credits)),
     fact(closingName, rupees(Math.abs(closing)), 'strong'),
   );
-  // The code asks for no amount that has changed since the period ended.
+  // A QR code for an old period's balance would ask for the wrong amount.
   const due = closing === customer.balance ? closing : 0;
 
   return printDocument({
@@ -75,7 +78,16 @@ export async function statementDocument(
         { head: 'Balance (₹)', kind: 'figures', cell: ({ balance }) => balanceText(balance) },
       ]),
       totalPart(closingName, Math.abs(closing)),
-      waysToPay(seller, await invoiceSettingsOf(scope), { due, note: customer.name }),
+      table(
+        holdings,
+        [
+          { head: 'Container', kind: 'wide', cell: ({ name }) => name },
+          { head: 'Held', kind: 'figures', cell: ({ held }) => formatQuantity(held) },
+          amountColumn('Deposit with us', ({ deposit }) => deposit),
+        ],
+        `Containers with you on ${formatDay(scope.today)}`,
+      ),
+      waysToPay(seller, await invoiceSettingsOf(scope), { due, note: `Dues to ${formatDay(to)}` }),
     ],
   });
 }

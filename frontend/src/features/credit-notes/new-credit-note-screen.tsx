@@ -5,7 +5,7 @@ import { priceCredit } from '@pedhi/core/rules/credit';
 import { amountDue } from '@pedhi/core/rules/invoice-states';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
@@ -58,6 +58,16 @@ function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
     invoice.orderStatus === 'cancelled'
       ? { reason: t('reason.orderCancelled'), quantities: allLeft }
       : { reason: '', quantities: Object.fromEntries(items.map(({ id }) => [id, 0])) },
+  );
+
+  // A field checks only itself as it changes, which would leave "at least one item" standing.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: () => void (form.getFieldState('quantities').invalid && form.trigger('quantities')),
+      }),
+    [form],
   );
 
   async function issue({ reason, quantities }: TypedCredit): Promise<void> {

@@ -7,6 +7,7 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useList } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
@@ -19,6 +20,7 @@ import { RefusedNotice } from '@/src/components/refused-notice';
 import { useSearch } from '@/src/components/search-box';
 import { useToast } from '@/src/components/toast';
 import { today, useFormat } from '@/src/i18n/use-format';
+import { space } from '@/src/theme/tokens';
 
 /** In a month's first days it is the month before that is being billed. */
 const BILLING_DAYS = 5;
@@ -75,7 +77,7 @@ export function PeriodInvoicesScreen(): ReactElement {
       title={t('period')}
       search={search}
       filters={
-        <Row gap="md">
+        <Row gap="md" style={styles.days}>
           <DayBox
             label={t('from')}
             day={from}
@@ -114,3 +116,5 @@ export function PeriodInvoicesScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ days: { paddingTop: space.sm } });
