@@ -1,5 +1,9 @@
+import { businessApi } from '@pedhi/core/api/businesses';
+import { customerPriceApi } from '@pedhi/core/api/customer-prices';
 import { customerApi } from '@pedhi/core/api/customers';
+import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
+import { paymentApi } from '@pedhi/core/api/payments';
 import { productApi } from '@pedhi/core/api/products';
 import { describe, expect, test } from 'vitest';
 import { openSeller } from '../../test/support/selling.ts';
@@ -182,6 +186,49 @@ describe('a field order', () => {
       expect((await suresh.call(orderApi.listOrders, { q: number })).items).toEqual([]);
     }
     expect((await suresh.call(orderApi.listOrders, {})).items).toMatchObject([{ id: own.id }]);
+  });
+});
+
+describe("a customer's terms", () => {
+  test('their own price is charged, and is no price change to a phone that quoted it', async () => {
+    const { owner, customer, soap, salesperson, draft, orderOf } = await openShop();
+    await owner.call(businessApi.updateBusiness, { tradeFeatures: ['customer_prices'] });
+    await owner.call(customerPriceApi.setCustomerPrice, {
+      id: customer.id,
+      productId: soap.id,
+      price: 80_00,
+    });
+    const order = await (await salesperson()).call(orderApi.createOrder, orderOf(3, { quotedPrice: 80_00 }));
+    expect(order).toMatchObject({ status: 'confirmed', subtotal: 240_00 });
+    expect(await owner.call(orderApi.getOrderTerms, { id: customer.id })).toMatchObject({
+      prices: { [soap.id]: 80_00 },
+      unbilled: order.total,
+      lastLines: [{ productId: soap.id, qty: 3 }],
+    });
+
+    await owner.call(businessApi.updateBusiness, { tradeFeatures: [] });
+    expect((await draft(1)).subtotal).toBe(100_00);
+  });
+
+  test('their credit limit holds back field orders that together would pass it, until they pay', async () => {
+    const { owner, customer, salesperson, orderOf, stock } = await openShop();
+    await owner.call(businessApi.updateBusiness, { tradeFeatures: ['credit_limits'] });
+    await owner.call(customerApi.updateCustomer, { id: customer.id, creditLimit: 236_00 });
+    const suresh = await salesperson();
+    const take = () => suresh.call(orderApi.createOrder, orderOf(1));
+    const confirmed = (await times(6, take)).filter(({ status }) => status === 'confirmed');
+    expect(confirmed).toHaveLength(2);
+    expect(await stock()).toBe(98);
+
+    await owner.call(invoiceApi.createInvoice, { orderId: confirmed[0].id });
+    const held = await take();
+    expect(held).toMatchObject({
+      status: 'draft',
+      notices: [{ kind: 'credit_limit', limit: 236_00, owed: 354_00 }],
+    });
+    await owner.call(paymentApi.createPayment, { customerId: customer.id, amount: 118_00, method: 'cash' });
+    expect((await take()).status).toBe('confirmed');
+    expect((await owner.call(orderApi.confirmOrder, { id: held.id })).status).toBe('confirmed');
   });
 });
 
