@@ -15,10 +15,12 @@ import { useList, useRead } from '@/src/api/use-read';
 import { Badge } from '@/src/components/badge';
 import { Card } from '@/src/components/card';
 import { Chips } from '@/src/components/chips';
+import { Fact } from '@/src/components/fact';
+import { Column, Divider } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen, type RowLink } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
-import { Tile, Tiles } from '@/src/components/tile';
+import { Text } from '@/src/components/text';
 import { today } from '@/src/i18n/use-format';
 import { AgeingChart } from './ageing-chart';
 import { SIDE_TONES, sideOf } from './balance-words';
@@ -28,27 +30,25 @@ function Totals({ summary }: { summary: LedgerSummary }): ReactElement {
   const { t } = useTranslation('ledger');
   const { owed, owedBy, advances, advancesOf, ageing } = summary;
   return (
-    <>
-      <Tiles>
-        <Tile
-          tone="warning"
-          label={t('owed')}
-          value={formatRupees(owed)}
-          caption={t('customerCount', { count: owedBy })}
-        />
-        <Tile
-          tone="accent"
-          label={t('advances')}
-          value={formatRupees(advances)}
-          caption={t('customerCount', { count: advancesOf })}
-        />
-      </Tiles>
-      {owed > 0 && (
-        <Card>
-          <AgeingChart ageing={ageing} owed={owed} />
-        </Card>
+    <Card lead>
+      <Column gap="none" role="group" aria-label={t('owed')}>
+        <Text type="label" ink="warning">
+          {`${t('owed')} · ${t('customerCount', { count: owedBy })}`}
+        </Text>
+        <Text type="display">{formatRupees(owed)}</Text>
+      </Column>
+      {owed > 0 && <AgeingChart ageing={ageing} owed={owed} />}
+      {advances > 0 && (
+        <>
+          <Divider />
+          <Fact
+            label={`${t('advances')} · ${t('customerCount', { count: advancesOf })}`}
+            value={formatRupees(advances)}
+            ink="accent"
+          />
+        </>
       )}
-    </>
+    </Card>
   );
 }
 

@@ -46,7 +46,7 @@ function PeriodTotals({ statement }: { statement: Statement }): ReactElement {
 export function StatementScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation(['ledger', 'payments']);
   const { files } = useDevice();
-  const textOf = useStatementText();
+  const textOf = useStatementText(id);
   const [period, setPeriod] = useState(recentPeriod);
   const [inColumns, setInColumns] = useState(false);
   const query = { id, from: period.from, to: period.to };
@@ -68,6 +68,7 @@ export function StatementScreen({ id }: { id: string }): ReactElement {
     <Row wrap>
       <ShareDocumentButton
         compact
+        grow
         kind="second"
         icon="document-text"
         document={documentApi.printStatement}
@@ -77,6 +78,7 @@ export function StatementScreen({ id }: { id: string }): ReactElement {
       />
       <Button
         compact
+        grow
         kind="second"
         icon="chatbubble-ellipses"
         label={t('text')}

@@ -1,8 +1,11 @@
 // A statement as plain text, for a chat app.
+import { containerApi } from '@pedhi/core/api/containers';
 import type { Statement } from '@pedhi/core/api/ledger';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import { useTranslation } from 'react-i18next';
+import { useRead } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
+import { useCountsContainers } from '@/src/features/containers/use-containers';
 import { useFormat } from '@/src/i18n/use-format';
 import { useBalanceWords } from './balance-words';
 import { signedRupees, useLineName } from './statement-rows';
@@ -10,12 +13,14 @@ import { signedRupees, useLineName } from './statement-rows';
 /** Chat apps cut long messages short, so earlier entries are carried as one figure. */
 const MOST_LINES = 50;
 
-export function useStatementText(): (statement: Statement) => string {
+export function useStatementText(customerId: string): (statement: Statement) => string {
   const { t } = useTranslation('ledger');
   const { business } = useMember();
   const format = useFormat();
   const lineName = useLineName();
   const balanceWords = useBalanceWords();
+  const holder = useRead(containerApi.getHolder, { id: customerId }, { enabled: useCountsContainers() }).data;
+  const empties = holder?.holdings.filter(({ held }) => held !== 0) ?? [];
   return ({ customer, from, to, opening, closing, lines }) => {
     const leftOut = Math.max(0, lines.length - MOST_LINES);
     const lastLeftOut = lines[leftOut - 1];
@@ -36,6 +41,7 @@ export function useStatementText(): (statement: Statement) => string {
         ),
       '',
       `${t('closing')}: ${balanceWords(closing)}`,
+      ...empties.map(({ name, held }) => t('text.holding', { name, held })),
     ].join('\n');
   };
 }

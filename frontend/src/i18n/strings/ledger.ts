@@ -82,4 +82,5 @@ export const ledger = {
   },
   pdf: { en: 'PDF', hi: 'PDF' },
   text: { en: 'Text', hi: 'टेक्स्ट' },
+  'text.holding': { en: '{{name}} with you today: {{held}}', hi: 'आज आपके पास {{name}}: {{held}}' },
 } satisfies Record<string, Wording>;
