@@ -177,7 +177,7 @@ S.No;ITEM NAME;item code;HSN/SAC;UOM;Purchase Rate;Rate (₹);MRP;gst%;Closing S
     lying.writeUInt32LE(100, lying.lastIndexOf('PK\x03\x04') + 22);
     lying.writeUInt32LE(100, lying.lastIndexOf('PK\x01\x02') + 24);
     const farCell = workbook({ Items: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' });
-    for (const file of [honest, lying, farCell])
+    for (const file of [honest, lying, farCell, workbook({ Items: '<row r="2000000000"></row>' })])
       expect(await send(owner, file)).toMatchObject(refused(413, 'spreadsheet_too_large'));
   });
 });

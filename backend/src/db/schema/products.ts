@@ -7,7 +7,7 @@ import { changeStamp, paise, percent, quantity } from './columns.ts';
 import { containers } from './containers.ts';
 import { ownedBy, record, refersTo } from './tenancy.ts';
 
-const inStore = sql`listed_in_store and not archived`;
+export const inStore = sql`listed_in_store and not archived`;
 
 export const products = pgTable(
   'products',

@@ -74,7 +74,8 @@ function plainNumber(text: string): string {
 
 export function readAmount(text: string): number {
   const paise = parseRupees(plainNumber(text));
-  if (Number.isNaN(paise)) throw new Flaw(flaws.notAnAmount);
+  // "12.500" is twelve thousand five hundred to a spreadsheet with European settings.
+  if (Number.isNaN(paise) || /^\D*[1-9]\d{0,2}\.\d{3}\D*$/.test(text)) throw new Flaw(flaws.notAnAmount);
   return paise;
 }
 

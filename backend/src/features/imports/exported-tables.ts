@@ -9,7 +9,7 @@ import { containerEntries, containers, depositEntries, holdings } from '../../db
 import { creditNoteLines, creditNotes } from '../../db/schema/credit-notes.ts';
 import { customerPrices } from '../../db/schema/customer-prices.ts';
 import { customers } from '../../db/schema/customers.ts';
-import { deliveries } from '../../db/schema/deliveries.ts';
+import { deliveries, lateReports } from '../../db/schema/deliveries.ts';
 import { filedMonths } from '../../db/schema/filed-months.ts';
 import { invoiceSettings } from '../../db/schema/invoice-settings.ts';
 import { invoiceLines, invoices } from '../../db/schema/invoices.ts';
@@ -21,6 +21,12 @@ import { products } from '../../db/schema/products.ts';
 import { returnRequests } from '../../db/schema/returns.ts';
 import { noOrderVisits, routeRepeats, routes } from '../../db/schema/routes.ts';
 import { shipments } from '../../db/schema/shipments.ts';
+import {
+  standingChanges,
+  standingOrders,
+  standingRuns,
+  standingSettings,
+} from '../../db/schema/standing-orders.ts';
 import { stockMovements } from '../../db/schema/stock.ts';
 import { storeAddresses, storeOrders, storeSettings } from '../../db/schema/store.ts';
 import { duties, locationPings } from '../../db/schema/tracking.ts';
@@ -41,6 +47,7 @@ export const EXPORTED_TABLES: PgTable[] = [
   customerPrices,
   customers,
   deliveries,
+  lateReports,
   filedMonths,
   invoiceSettings,
   invoices,
@@ -58,6 +65,10 @@ export const EXPORTED_TABLES: PgTable[] = [
   routes,
   noOrderVisits,
   shipments,
+  standingOrders,
+  standingChanges,
+  standingRuns,
+  standingSettings,
   stockMovements,
   storeSettings,
   storeAddresses,

@@ -16,6 +16,7 @@ export interface Sheet {
 const MOST_UNPACKED_BYTES = 64 * 1024 * 1024;
 const MOST_PARTS = 2000;
 const MOST_CELLS = 5_000_000;
+const ROW_PAST_ANY_SHEET = /[<:]row r="\d{8}/;
 // Deflate grows at most about a thousandfold, so one chunk cannot overshoot the limit by more than 4 MB.
 const CHUNK_BYTES = 4096;
 const PARSER_HEAP_MEGABYTES = 384;
@@ -71,7 +72,8 @@ async function repack(file: Uint8Array): Promise<Uint8Array> {
   const parts: Record<string, Uint8Array> = {};
   for (const [name, chunks] of await unpackXml(file)) {
     const xml = Buffer.concat(chunks).toString('latin1');
-    if (cellsSpanned(xml) > MOST_CELLS) throw refuseImport.spreadsheet_too_large();
+    if (ROW_PAST_ANY_SHEET.test(xml) || cellsSpanned(xml) > MOST_CELLS)
+      throw refuseImport.spreadsheet_too_large();
     parts[name] = Buffer.from(xml.replace(/ t="e"(?=[^<>]{0,99}>)/g, ' t="str"'), 'latin1');
   }
   return zipSync(parts, { level: 0 });

@@ -19,6 +19,7 @@ const TOP_ROWS = 50;
 const MOST_HEADINGS = 500;
 const LONGEST_HEADING = 100;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const RULED_LINE = /^[-–—_=*`~.\s]+$/;
 const TOTAL = /^((grand|sub)[ -]?)?totals?\s?:?$|^कुल$/i;
 const FIGURE = /^(₹|rs\.?)?[-\d\s,.()%]+(dr|cr|nos|pcs|kgs?)?$/i;
 
@@ -69,7 +70,7 @@ async function recordRows(
       row += 1;
       const filled = cells.map(textOf).filter(Boolean);
       const isNote = afterGap && filled.length === 1 && headingLine.length > 1;
-      afterGap = filled.length === 0;
+      afterGap = filled.every((text) => RULED_LINE.test(text));
       const isTotal =
         filled.some((text) => TOTAL.test(text)) &&
         filled.every((text) => TOTAL.test(text) || FIGURE.test(text));

@@ -4,6 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
 import { orderLines } from '../../db/schema/orders.ts';
 import { products } from '../../db/schema/products.ts';
+import { standingOrders } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import type { Change } from '../audit/audit.ts';
 import type { ProductRow } from '../stock/stock.ts';
@@ -31,7 +32,11 @@ export async function withFixedUnit(
     .selectDistinct({ id: orderLines.productId })
     .from(orderLines)
     .where(sql`${orderLines.productId} = any(${sql.param(others)})`);
-  for (const { id } of ordered) fixed.add(id);
+  const standing = await db
+    .selectDistinct({ id: sql<string>`line."productId"` })
+    .from(sql`${standingOrders}, jsonb_to_recordset(${standingOrders.lines}) as line ("productId" uuid)`)
+    .where(sql`line."productId" = any(${sql.param(others)})`);
+  for (const { id } of [...ordered, ...standing]) fixed.add(id);
   return fixed;
 }
 
