@@ -4,6 +4,7 @@ import { paymentApi } from '@pedhi/core/api/payments';
 import type { Refused } from '@/src/api/client';
 import { type Entry, isCallTo } from './entries';
 
+type HandIn = InputOf<typeof paymentApi.handInPayment>;
 type MoneyEntry = Entry & Required<Pick<Entry, 'money' | 'amount'>>;
 
 const LONGEST_NOTE = 500;
@@ -18,13 +19,15 @@ export function isHandIn(entry: Entry): boolean {
 
 export function asHandIn({ creates, dependsOn, mendHref, shown, ...entry }: MoneyEntry): Entry {
   const { method, path } = paymentApi.handInPayment;
-  const reference = typeof entry.input.reference === 'string' && entry.input.reference;
-  const input: InputOf<typeof paymentApi.handInPayment> = {
+  const { cheque, reference } = entry.input as Partial<HandIn>;
+  const input: HandIn = {
     ...entry.money,
+    cheque,
+    reference,
     id: entry.id,
     amount: entry.amount,
     at: entry.queuedAt,
-    note: [entry.title, entry.subtitle, reference, entry.problem?.message]
+    note: [entry.title, entry.subtitle, entry.problem?.message]
       .filter(Boolean)
       .join(' · ')
       .slice(0, LONGEST_NOTE),

@@ -1,6 +1,8 @@
 // A cursor is a PostgreSQL snapshot: which transactions had finished when the phone last asked. A time or a
 // counter would miss a write that began before that moment and committed after it.
 import { id } from '@pedhi/core/api/fields';
+import { product } from '@pedhi/core/api/products';
+import { outlet } from '@pedhi/core/api/sync';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../db/connection.ts';
@@ -25,11 +27,14 @@ interface Present {
   snapshot: Snapshot;
 }
 
+// A release that adds a field changes no row, yet every phone must fetch that field.
+const FIELDS = [product, outlet].flatMap(({ shape }) => Object.keys(shape)).join();
+
 /** Take it before reading any rows: whatever commits in between is then sent twice instead of never. */
 export async function readPresent(db: Db): Promise<Present> {
   const { rows } = await db.execute<{ history: string; snapshot: string }>(sql`
     select pg_current_snapshot()::text as snapshot,
-      left(md5(concat_ws('/', system_identifier, timeline_id, 'products'::regclass::oid)), 16) as history
+      left(md5(concat_ws('/', system_identifier, timeline_id, 'products'::regclass::oid, ${FIELDS}::text)), 16) as history
     from pg_control_system(), pg_control_checkpoint()`);
   const present = found(rows);
   const [, next, running] = present.snapshot.split(':');

@@ -1,10 +1,10 @@
 // Standing at an outlet: its dues, its last order, and everything that can be done there.
-import { customerApi } from '@pedhi/core/api/customers';
 import { routeApi } from '@pedhi/core/api/routes';
 import { dayOf, formatTime } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
-import { hasPin, type Point } from '@pedhi/core/rules/tracking';
+import { hasPin } from '@pedhi/core/rules/tracking';
+import { totalOf } from '@pedhi/core/rules/visits';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -20,9 +20,8 @@ import { ListRow } from '@/src/components/list-row';
 import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
-import { useToast } from '@/src/components/toast';
-import { useVisitRow } from '@/src/features/routes/visit-parts';
-import { LocateButton } from '@/src/features/tracking/locate-button';
+import { SetPinButton } from '@/src/features/customers/outlet-pin';
+import { type ShownVisit, useVisitRow } from '@/src/features/routes/visit-parts';
 import { useFormat } from '@/src/i18n/use-format';
 import { PendingBadge } from '@/src/sync/pending-badge';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
@@ -32,10 +31,14 @@ import { useTodaysVisits } from './use-my-day';
 
 const USUAL_REASONS = ['stocked', 'closed', 'away', 'dues', 'price'] as const;
 
-function Identity({ outlet }: { outlet: PhoneOutlet }): ReactElement {
+function Identity({ outlet, visits }: { outlet: PhoneOutlet; visits: ShownVisit[] }): ReactElement {
   const { t } = useTranslation('myDay');
   const { name, address, phone, balance, unbilled, creditLimit, pending } = outlet;
-  const creditLeft = (creditLimit ?? 0) - balance - unbilled;
+  const unsent = totalOf(
+    visits.filter((visit) => visit.pending === 'waiting'),
+    'order',
+  );
+  const creditLeft = (creditLimit ?? 0) - balance - unbilled - unsent.amount;
   return (
     <>
       <Card lead>
@@ -69,28 +72,6 @@ function Identity({ outlet }: { outlet: PhoneOutlet }): ReactElement {
         )}
       </Tiles>
     </>
-  );
-}
-
-function MissingPin({ outlet: { id, name } }: { outlet: PhoneOutlet }): ReactElement {
-  const { t } = useTranslation('myDay');
-  const queue = useQueuedWrite();
-  const toast = useToast();
-
-  async function setPin(point: Point): Promise<void> {
-    await queue(
-      customerApi.setCustomerPin,
-      { id, ...point },
-      { title: t('pin'), subtitle: name, dependsOn: [id] },
-    );
-    toast(t('pinSet'));
-  }
-
-  return (
-    <Card>
-      <Text ink="secondary">{t('noPin')}</Text>
-      <LocateButton label={t('setPin')} onFound={setPin} />
-    </Card>
   );
 }
 
@@ -198,7 +179,7 @@ export function VisitScreen({ id }: { id: string }): ReactElement {
     >
       {(outlet) => (
         <>
-          <Identity outlet={outlet} />
+          <Identity outlet={outlet} visits={visits} />
           {visits.length > 0 && (
             <Section title={t('common:today')}>
               {visits.map((visit) => (
@@ -210,7 +191,12 @@ export function VisitScreen({ id }: { id: string }): ReactElement {
               ))}
             </Section>
           )}
-          {!hasPin(outlet) && <MissingPin outlet={outlet} />}
+          {!hasPin(outlet) && (
+            <Card>
+              <Text ink="secondary">{t('noPin')}</Text>
+              <SetPinButton customer={outlet} />
+            </Card>
+          )}
           {outlet.lastOrder && <LastOrder order={outlet.lastOrder} />}
         </>
       )}

@@ -61,13 +61,10 @@ export const myDay = {
   creditLeft: { en: 'Credit left', hi: 'बची उधार सीमा' },
   overLimit: { en: 'Over the limit by', hi: 'सीमा से ऊपर' },
   limit: { en: 'Limit {{amount}}', hi: 'सीमा {{amount}}' },
-  pin: { en: 'Outlet pin', hi: 'दुकान का पिन' },
   noPin: {
     en: 'This outlet is not on the map yet. Set its pin while you are there.',
     hi: 'यह दुकान अभी नक्शे पर नहीं है। दुकान पर रहते हुए पिन लगा दें।',
   },
-  setPin: { en: 'Set the pin here', hi: 'यहाँ पिन लगाएँ' },
-  pinSet: { en: 'Pin set', hi: 'पिन लग गया' },
   lastOrder: { en: 'Last order · {{day}}', hi: 'पिछला ऑर्डर · {{day}}' },
   newOrder: { en: 'New order', hi: 'नया ऑर्डर' },
   repeat: { en: 'Repeat last order', hi: 'पिछला ऑर्डर दोहराएँ' },

@@ -1,0 +1,93 @@
+// A long day on a bad network, from a seed. SEED tries another.
+import { productApi } from '@pedhi/core/api/products';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { Refused } from '@/src/api/client';
+import { testServer } from '../backend/test/support/server.ts';
+import { FAULTS, openPhone } from './support/field-phone.ts';
+import { openBeat } from './support/field.ts';
+
+const server = testServer();
+const WRITES = 400;
+const STOCK = 10_000;
+
+function seededDice() {
+  const rolls = fc.sample(fc.noBias(fc.nat(1_000_000)), 50_000);
+  const roll = (sides) => rolls.pop() % sides;
+  return { roll, oneIn: (sides) => roll(sides) === 0, pick: (choices) => choices[roll(choices.length)] };
+}
+
+test('through lost replies, timeouts, 5xx, expired sign-ins and restarts, each write lands once and in order, or needs attention', async () => {
+  const { id: businessId, owner, seller, outlet, otherOutlet, addProduct } = await openBeat(server);
+  const product = await addProduct({ openingStock: STOCK });
+  const phone = await openPhone(server, seller);
+  const { roll, oneIn, pick } = seededDice();
+  const outletIds = [outlet.id, otherOutlet.id];
+  const doomedOutlets = new Set();
+  const saved = [];
+  const doomed = [];
+  const faultsMet = new Set();
+
+  phone.faultFor = () => {
+    const fault = oneIn(3) ? pick(Object.values(FAULTS)) : undefined;
+    faultsMet.add(fault);
+    return fault;
+  };
+
+  async function write() {
+    const customerId = pick(outletIds);
+    if (!oneIn(8)) {
+      const id = await (oneIn(2)
+        ? phone.order(customerId, product.id)
+        : phone.collect(customerId, 100 + roll(90_000)));
+      return { id, refusable: doomedOutlets.has(customerId) };
+    }
+    const refusable = oneIn(5);
+    const id = await phone.addOutlet({ stateCode: refusable ? '00' : '29' });
+    outletIds.push(id);
+    if (refusable) doomedOutlets.add(id);
+    return { id, refusable };
+  }
+
+  async function liveOn() {
+    if (oneIn(12)) await phone.restart();
+    if (!phone.session.getState().user) await phone.signIn();
+  }
+
+  while (saved.length < WRITES) {
+    try {
+      const { id, refusable } = await write();
+      saved.push(id);
+      if (refusable) doomed.push(id);
+    } catch (fault) {
+      expect(fault).toBeInstanceOf(Refused);
+    }
+    if (oneIn(15)) phone.offline = !phone.offline;
+    if (oneIn(3)) await phone.sync.queue.send();
+    await liveOn();
+  }
+  phone.offline = false;
+  while (!(await phone.sync.queue.send())) await liveOn();
+
+  // Transaction ids give the one order in which the server applied writes of every kind.
+  const applied = await server.sql(
+    `select reply->>'id' as id from replays where business_id = $1 order by xmin::text::bigint`,
+    [businessId],
+  );
+  const idsIn = (table) => server.sql(`select id from ${table} where business_id = $1`, [businessId]);
+  const [orders, payments, customers] = await Promise.all(['orders', 'payments', 'customers'].map(idsIn));
+  const setAside = phone
+    .entries()
+    .filter(({ state }) => state === 'attention')
+    .map(({ input }) => input.id);
+  const expected = saved.filter((id) => !setAside.includes(id));
+
+  expect([...faultsMet]).toEqual(expect.arrayContaining(Object.values(FAULTS)));
+  expect(setAside).toEqual(expect.arrayContaining(doomed));
+  expect(expected.length).toBeGreaterThan(WRITES / 2);
+  expect(applied.map(({ id }) => id)).toEqual(expected);
+  expect([...orders, ...payments, ...customers].map(({ id }) => id).sort()).toEqual(
+    [outlet.id, otherOutlet.id, ...expected].sort(),
+  );
+  expect(await owner.call(productApi.getProduct, product)).toMatchObject({ stock: STOCK - orders.length });
+}, 300_000);
