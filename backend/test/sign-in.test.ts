@@ -72,7 +72,7 @@ test('neither a code nor a token is stored as it is', async () => {
   const { token, user } = await signIn(server.url, newEmail());
   const code = await codeFor(user.email);
   const stored = await server.sql(
-    'select code_hash from accounts.sign_in_codes union select token_hash from accounts.sessions',
+    'select code_hash from accounts.codes union select token_hash from accounts.sessions',
   );
   expect(JSON.stringify(stored)).not.toMatch(new RegExp(`${code}|${token}`));
 });

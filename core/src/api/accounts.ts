@@ -1,9 +1,10 @@
-// Signing in and out.
+// Signing in and out, and one's own account.
 import { z } from 'zod';
 import { LANGUAGES } from '../rules/language.ts';
 import { latinDigits } from '../rules/typed-number.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
+import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
 
@@ -15,6 +16,22 @@ export const user = z.object({
   language: z.enum(LANGUAGES),
 });
 export type User = z.infer<typeof user>;
+
+export const signedIn = z.object({ token: z.string(), user });
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const MAX_DEVICE_NAME = 100;
+export const deviceName = field.optional(field.text(MAX_DEVICE_NAME));
+
+const device = z.object({
+  id: z.string(),
+  deviceName: z.string().nullable(),
+  /** The one that is asking. */
+  current: z.boolean(),
+  createdAt: z.string(),
+  /** To within an hour. */
+  lastUsedAt: z.string(),
+});
 
 const code = z
   .string()
@@ -28,9 +45,9 @@ export const accountApi = endpoints({
   requestCode: {
     method: 'POST',
     path: '/auth/codes',
-    summary: 'Send a six-digit sign-in code',
+    summary: "Mail a six-digit sign-in code, and if asked text it to the account's verified number",
     access: 'public',
-    input: z.object({ email: field.email }),
+    input: z.object({ email: field.email, alsoBySms: z.boolean().optional() }),
     output: field.done,
   },
   signIn: {
@@ -38,8 +55,8 @@ export const accountApi = endpoints({
     path: '/auth/sessions',
     summary: 'Exchange a sign-in code for a token',
     access: 'public',
-    input: z.object({ email: field.email, code }),
-    output: z.object({ token: z.string(), user }),
+    input: z.object({ email: field.email, code, deviceName }),
+    output: signedIn,
     creates: true,
   },
   signOut: {
@@ -66,6 +83,55 @@ export const accountApi = endpoints({
     input: z.object({ name: field.name, language: z.enum(LANGUAGES) }).partial(),
     output: user,
   },
+  requestPhoneCode: {
+    method: 'POST',
+    path: '/account/phone-codes',
+    summary: 'Text a code to a number that one wants to add',
+    access: 'signed_in',
+    input: z.object({ phone: field.phone }),
+    output: field.done,
+  },
+  verifyPhone: {
+    method: 'PUT',
+    path: '/account/phone',
+    summary: 'Add a number by the code that was texted to it',
+    access: 'signed_in',
+    input: z.object({ phone: field.phone, code }),
+    // A wrong code is an answer and not a refusal, because a refusal would undo the count of tries.
+    output: z.object({ verified: z.boolean() }),
+  },
+  removePhone: {
+    method: 'DELETE',
+    path: '/account/phone',
+    summary: "Remove one's number",
+    access: 'signed_in',
+    input: field.nothing,
+    output: field.done,
+  },
+  listDevices: {
+    method: 'GET',
+    path: '/account/devices',
+    summary: 'List the devices one is signed in on',
+    access: 'signed_in',
+    input: pageQuery,
+    output: pageOf(device),
+  },
+  signOutDevice: {
+    method: 'DELETE',
+    path: '/account/devices/:id',
+    summary: "Sign one of one's devices out",
+    access: 'signed_in',
+    input: field.byId,
+    output: field.done,
+  },
+  deleteAccount: {
+    method: 'POST',
+    path: '/account/delete',
+    summary: "Delete one's account, confirmed by giving its email",
+    access: 'signed_in',
+    input: z.object({ email: field.email }),
+    output: field.done,
+  },
 });
 
 export const refuseAccount = refusals({
@@ -74,6 +140,17 @@ export const refuseAccount = refusals({
     field: 'code',
     en: 'That code is wrong or has expired. Check it, or ask for a new one.',
     hi: 'यह कोड गलत है या इसका समय निकल गया है। जाँचें या नया कोड मँगाएँ।',
+  }),
+  no_sms_service: () => ({
+    status: 409,
+    en: 'Text messages are not switched on for this server. Codes come by email.',
+    hi: 'इस सर्वर पर SMS चालू नहीं है। कोड ईमेल से आते हैं।',
+  }),
+  not_own_email: () => ({
+    status: 400,
+    field: 'email',
+    en: 'That is not the email of this account.',
+    hi: 'यह इस अकाउंट का ईमेल नहीं है।',
   }),
   code_not_sent: () => ({
     status: 503,

@@ -82,10 +82,10 @@ export const memberApi = endpoints({
 });
 
 export const refuseMember = refusals({
-  last_owner: () => ({
+  last_owner: ({ legalName }: { legalName?: string }) => ({
     status: 403,
-    en: 'A business needs an Owner. Make someone else an Owner first.',
-    hi: 'व्यापार में एक मालिक होना ज़रूरी है। पहले किसी और को मालिक बनाएँ।',
+    en: `${legalName ?? 'A business'} needs an Owner. Make someone else an Owner first.`,
+    hi: `${legalName ?? 'व्यापार'} में एक मालिक होना ज़रूरी है। पहले किसी और को मालिक बनाएँ।`,
   }),
   already_a_member: () => ({
     status: 409,

@@ -1,5 +1,5 @@
 // Lets in someone who has proved that an email is theirs.
-import type { User } from '@pedhi/core/api/accounts';
+import type { SignedIn } from '@pedhi/core/api/accounts';
 import { and, eq } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { users } from '../../db/schema/accounts.ts';
@@ -20,7 +20,8 @@ function nameFromEmail(email: string): string {
 export async function signInAs(
   transaction: Transaction,
   email: string,
-): Promise<{ token: string; user: User }> {
+  deviceName?: string | null,
+): Promise<SignedIn> {
   const { db, now, language } = transaction;
   const [invitation] = await db
     .select({ name: memberships.name })
@@ -35,5 +36,5 @@ export async function signInAs(
       .returning(),
   );
   await acceptInvitations(transaction, user);
-  return { token: await openSession(transaction, user.id), user };
+  return { token: await openSession(transaction, user.id, deviceName), user };
 }

@@ -1,24 +1,39 @@
 // The endpoints for signing in and for one's own account.
-import { accountApi } from '@pedhi/core/api/accounts';
+import { accountApi, refuseAccount } from '@pedhi/core/api/accounts';
 import { DONE } from '@pedhi/core/api/fields';
-import { eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { sessions, users } from '../../db/schema/accounts.ts';
 import { transact } from '../../db/scope.ts';
+import { deleteAccount } from '../../flows/delete-account.ts';
 import { implement } from '../../http/route.ts';
 import { renameMember } from '../members/members.ts';
 import { signInAs } from './accounts.ts';
+import { sendPhoneCode, verifyPhone } from './phone-codes.ts';
+import { idleSince } from './sessions.ts';
 import { redeemSignInCode, sendSignInCode } from './sign-in-codes.ts';
 
+const pageOfSessions = pagedList<{ userId: string; usedSince: string }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...getTableColumns(sessions), ...sortColumns })
+      .from(sessions)
+      .$dynamic(),
+  where: ({ userId, usedSince }) => and(eq(sessions.userId, userId), gte(sessions.lastUsedAt, usedSince)),
+  search: sql`lower(${sessions.deviceName})`,
+  sort: newestFirst(sessions.seq),
+});
+
 export const accountHandlers = implement(accountApi, {
-  async requestCode(visit, { email }) {
-    await sendSignInCode(visit, email);
+  async requestCode(visit, { email, alsoBySms }) {
+    await sendSignInCode(visit, email, alsoBySms);
     return DONE;
   },
 
-  async signIn(visit, { email, code }) {
+  async signIn(visit, { email, code, deviceName }) {
     await redeemSignInCode(visit, email, code);
-    return transact(visit.services, visit, (transaction) => signInAs(transaction, email));
+    return transact(visit.services, visit, (transaction) => signInAs(transaction, email, deviceName));
   },
 
   async signOut({ db, sessionId }) {
@@ -33,5 +48,41 @@ export const accountHandlers = implement(accountApi, {
     return found(
       await scope.db.update(users).set({ name, language }).where(eq(users.id, scope.user.id)).returning(),
     );
+  },
+
+  requestPhoneCode(scope, { phone }) {
+    scope.afterCommit(() => sendPhoneCode(scope, phone));
+    return DONE;
+  },
+
+  verifyPhone: async (scope, { phone, code }) => ({ verified: await verifyPhone(scope, phone, code) }),
+
+  async removePhone({ db, user }) {
+    await db.update(users).set({ phone: null }).where(eq(users.id, user.id));
+    return DONE;
+  },
+
+  async listDevices({ db, user, sessionId, now }, query) {
+    const page = await pageOfSessions(db, { ...query, userId: user.id, usedSince: idleSince(now) });
+    return {
+      ...page,
+      items: page.items.map((session) => ({ ...session, current: session.id === sessionId })),
+    };
+  },
+
+  async signOutDevice({ db, user }, { id }) {
+    found(
+      await db
+        .delete(sessions)
+        .where(and(eq(sessions.id, id), eq(sessions.userId, user.id)))
+        .returning(),
+    );
+    return DONE;
+  },
+
+  async deleteAccount(scope, { email }) {
+    if (email !== scope.user.email) throw refuseAccount.not_own_email();
+    await deleteAccount(scope);
+    return DONE;
   },
 });

@@ -10,13 +10,24 @@ import type { Services } from '../../services.ts';
 const IDLE_MINUTES = 60 * 24 * 60;
 const TOUCH_EVERY_MINUTES = 60;
 
+/** A session last used before this has ended. */
+export function idleSince(now: Moment): Moment {
+  return addMinutes(now, -IDLE_MINUTES);
+}
+
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
-export async function openSession({ db, now }: Transaction, userId: string): Promise<string> {
+export async function openSession(
+  { db, now }: Transaction,
+  userId: string,
+  deviceName?: string | null,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db.insert(sessions).values({ userId, tokenHash: hashToken(token), createdAt: now, lastUsedAt: now });
+  await db
+    .insert(sessions)
+    .values({ userId, deviceName, tokenHash: hashToken(token), createdAt: now, lastUsedAt: now });
   return token;
 }
 
@@ -26,6 +37,6 @@ export async function keepSessionAlive(
 ): Promise<void> {
   const now = clock();
   if (now < addMinutes(session.lastUsedAt, TOUCH_EVERY_MINUTES)) return;
-  if (now > addMinutes(session.lastUsedAt, IDLE_MINUTES)) throw refuse.not_signed_in();
+  if (session.lastUsedAt < idleSince(now)) throw refuse.not_signed_in();
   await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, session.id));
 }

@@ -1,55 +1,64 @@
-// Sign-in codes: random, short-lived, used once, stored hashed, and limited in tries and rate.
-import { createHmac, randomInt } from 'node:crypto';
+// Sends and redeems sign-in codes. No answer, and no delay, depends on whether the email has an account.
 import { refuseAccount } from '@pedhi/core/api/accounts';
-import { addMinutes } from '@pedhi/core/rules/calendar';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { type RateLimit, refundTry, spendTry } from '../../db/rate-limits.ts';
-import { signInCodes } from '../../db/schema/accounts.ts';
+import { eq } from 'drizzle-orm';
+import { users } from '../../db/schema/accounts.ts';
 import type { Visit } from '../../http/route.ts';
-import type { Services } from '../../services.ts';
+import { CODE_MINUTES, endCode, issueCode, tryCode } from './codes.ts';
+import { type Allowance, DAY, MINUTE, refundTries, spendTries } from './tries.ts';
 
-const LIFE_MINUTES = 10;
-const TRIES_PER_CODE = 5;
-// A code that is used gives its try back, so a whole team can sign in from behind one address.
-const CODES_PER_EMAIL: RateLimit = { name: 'codes-per-email', tries: 5, seconds: 15 * 60 };
-const CODES_PER_ADDRESS: RateLimit = { name: 'codes-per-address', tries: 300, seconds: 15 * 60 };
+// A code that gets used gives its tries back, so a whole team can sign in from behind one address.
+// One address runs out well before the email does, so a stranger there cannot lock its owner out.
+const codeAllowances = (email: string, address: string): Allowance[] => [
+  { name: 'codes', who: `${email} ${address}`, tries: 5, seconds: 15 * MINUTE },
+  { name: 'codes-per-email', who: email, tries: 30, seconds: 60 * MINUTE },
+  { name: 'codes-per-address', who: address, tries: 300, seconds: 15 * MINUTE },
+];
 
-function hashCode({ settings }: Services, email: string, code: string): string {
-  return createHmac('sha256', settings.APP_SECRET).update(`${email} ${code}`).digest('base64url');
-}
+// These span codes, so asking for new ones slowly buys no more guesses.
+const guessAllowances = (email: string, address: string): Allowance[] => [
+  { name: 'guesses', who: `${email} ${address}`, tries: 15, seconds: DAY },
+  { name: 'guesses-per-email', who: email, tries: 35, seconds: DAY },
+];
 
-export async function sendSignInCode({ services, language, address }: Visit, email: string): Promise<void> {
-  const { db, clock, mail, log } = services;
-  await spendTry(db, CODES_PER_EMAIL, email);
-  await spendTry(db, CODES_PER_ADDRESS, address);
-
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const fresh = {
-    codeHash: hashCode(services, email, code),
-    tries: 0,
-    expiresAt: addMinutes(clock(), LIFE_MINUTES),
-  };
-  await db
-    .insert(signInCodes)
-    .values({ email, ...fresh })
-    .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
-
-  const message = {
+function codeMessage({ language }: Visit, code: string): { subject: string; text: string } {
+  return {
     en: {
       subject: `${code} is your Pedhi sign-in code`,
-      text: `Your Pedhi sign-in code is ${code}.\n\nIt works once, for ${LIFE_MINUTES} minutes. If you did not ask for it, ignore this mail.`,
+      text: `Your Pedhi sign-in code is ${code}. It works once, for ${CODE_MINUTES} minutes. Never share it. If you did not ask for it, ignore this message.`,
     },
     hi: {
       subject: `${code} आपका Pedhi साइन-इन कोड है`,
-      text: `आपका Pedhi साइन-इन कोड ${code} है।\n\nयह ${LIFE_MINUTES} मिनट तक, एक ही बार चलेगा। अगर आपने इसे नहीं माँगा तो इस मेल को अनदेखा करें।`,
+      text: `आपका Pedhi साइन-इन कोड ${code} है। यह ${CODE_MINUTES} मिनट तक, एक ही बार चलेगा। इसे किसी को न बताएँ। आपने नहीं माँगा तो अनदेखा करें।`,
     },
   }[language];
-  await mail.send({ to: email, ...message }).catch(async (fault: unknown) => {
-    log.error({ fault }, 'sign-in code not sent');
-    await refundTry(db, CODES_PER_EMAIL, email);
-    await db
-      .delete(signInCodes)
-      .where(and(eq(signInCodes.email, email), eq(signInCodes.codeHash, fresh.codeHash)));
+}
+
+async function textCode({ services: { db, sms } }: Visit, email: string, text: string): Promise<void> {
+  const [user] = await db.select({ phone: users.phone }).from(users).where(eq(users.email, email));
+  if (!user?.phone) return;
+  await spendTries(db, [{ name: 'sign-in-texts', who: user.phone, tries: 10, seconds: DAY }]);
+  await sms?.send({ to: user.phone, text });
+}
+
+export async function sendSignInCode(visit: Visit, email: string, alsoBySms = false): Promise<void> {
+  const { services, address } = visit;
+  const { db, mail, sms, log } = services;
+  if (alsoBySms && !sms) throw refuseAccount.no_sms_service();
+  await spendTries(db, codeAllowances(email, address));
+  const code = await issueCode(services, email);
+  const message = codeMessage(visit, code);
+  const mailing = mail.send({ to: email, ...message });
+  const logFault = (fault: unknown): void => log.error({ fault }, 'sign-in code not sent');
+
+  if (alsoBySms) {
+    // Waiting for the text would show that there is a number to send it to, and the text must not hang on the mail.
+    for (const sending of [mailing, textCode(visit, email, message.text)]) sending.catch(logFault);
+    return;
+  }
+  await mailing.catch(async (fault: unknown) => {
+    logFault(fault);
+    await endCode(services, email, code);
+    await refundTries(db, codeAllowances(email, address));
     throw refuseAccount.code_not_sent();
   });
 }
@@ -59,23 +68,10 @@ export async function redeemSignInCode(
   email: string,
   code: string,
 ): Promise<void> {
-  const { db, clock } = services;
-  // The try is counted first and by itself, so guesses sent together cannot outnumber the limit.
-  const counted = await db
-    .update(signInCodes)
-    .set({ tries: sql`${signInCodes.tries} + 1` })
-    .where(
-      and(
-        eq(signInCodes.email, email),
-        lt(signInCodes.tries, TRIES_PER_CODE),
-        gt(signInCodes.expiresAt, clock()),
-      ),
-    );
-  if (!counted.rowCount) throw refuseAccount.wrong_code();
-  const used = await db
-    .delete(signInCodes)
-    .where(and(eq(signInCodes.email, email), eq(signInCodes.codeHash, hashCode(services, email, code))));
-  if (!used.rowCount) throw refuseAccount.wrong_code();
-  await refundTry(db, CODES_PER_EMAIL, email);
-  await refundTry(db, CODES_PER_ADDRESS, address);
+  const { db } = services;
+  await spendTries(db, guessAllowances(email, address));
+  const outcome = await tryCode(services, email, code);
+  if (outcome !== 'wrong') await refundTries(db, guessAllowances(email, address));
+  if (outcome !== 'right') throw refuseAccount.wrong_code();
+  await refundTries(db, codeAllowances(email, address));
 }

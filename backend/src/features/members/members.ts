@@ -6,6 +6,7 @@ import { found, prepared } from '../../db/prepared.ts';
 import { businesses } from '../../db/schema/businesses.ts';
 import { memberships } from '../../db/schema/members.ts';
 import type { Scope, Transaction, UserScope } from '../../db/scope.ts';
+import { auditIn } from '../audit/audit.ts';
 
 /** A column for any select in a business: the name of the member with this user id. */
 export function memberName(userId: SQLWrapper): SQL<string | null> {
@@ -45,7 +46,7 @@ export async function renameMember({ db, user }: UserScope, name: string): Promi
 /** Refuses unless someone other than `member` is an active Owner. Changes to one team take turns here. */
 export async function requireAnotherOwner(
   { db }: Transaction,
-  member: { id: string; businessId: string },
+  member: { id: string; businessId: string; legalName?: string },
 ): Promise<void> {
   await db
     .select({ id: businesses.id })
@@ -61,5 +62,33 @@ export async function requireAnotherOwner(
       ne(memberships.id, member.id),
     ),
   );
-  if (others === 0) throw refuseMember.last_owner();
+  if (others === 0) throw refuseMember.last_owner({ legalName: member.legalName });
+}
+
+/** For an account that is being deleted. Its memberships keep the name, for old records, and lose the email. */
+export async function leaveEveryBusiness(scope: UserScope): Promise<void> {
+  const { db, user } = scope;
+  const active = await db
+    .select({
+      id: memberships.id,
+      name: memberships.name,
+      businessId: businesses.id,
+      legalName: businesses.legalName,
+    })
+    .from(memberships)
+    .innerJoin(businesses, eq(businesses.id, memberships.businessId))
+    .where(and(eq(memberships.userId, user.id), eq(memberships.status, 'active')))
+    .orderBy(businesses.id);
+  for (const member of active) {
+    await requireAnotherOwner(scope, member);
+    await auditIn(scope, member.businessId, {
+      action: 'account_deleted',
+      recordId: member.id,
+      subject: member.name,
+    });
+  }
+  await db
+    .update(memberships)
+    .set({ status: 'removed', inviteEmail: null })
+    .where(eq(memberships.userId, user.id));
 }

@@ -1,17 +1,22 @@
-// Signing in: an email, then the code that was mailed to it.
-import { accountApi, type User } from '@pedhi/core/api/accounts';
+// Signing in: a passkey, or an email and then the code that was sent for it.
+import { accountApi, type SignedIn } from '@pedhi/core/api/accounts';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '@/src/api/use-api';
 import { useSession } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { Row } from '@/src/components/layout';
 import { useToast } from '@/src/components/toast';
+import { useDevice } from '@/src/device/device';
+import { PasskeySignInButton } from '@/src/features/passkeys/passkey-buttons';
+import { planPasskeyOffer } from '@/src/features/passkeys/passkey-offer';
+import { thisDeviceName } from './device-name';
 import { SignInStep } from './sign-in-step';
 
 interface StepProps {
   email: string;
-  onSignedIn: (answer: { token: string; user: User }) => Promise<void>;
+  onSignedIn: (answer: SignedIn) => Promise<void>;
 }
 
 export function SignInScreen(): ReactElement {
@@ -26,11 +31,15 @@ export function SignInScreen(): ReactElement {
   return sent ? (
     <CodeStep email={email} onSignedIn={enter} onBack={() => setProgress({ email, sent: false })} />
   ) : (
-    <EmailStep email={email} onSent={(to) => setProgress({ email: to, sent: true })} />
+    <EmailStep email={email} onSignedIn={enter} onSent={(to) => setProgress({ email: to, sent: true })} />
   );
 }
 
-function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactElement {
+function EmailStep({
+  email,
+  onSignedIn,
+  onSent,
+}: StepProps & { onSent: (email: string) => void }): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const api = useApi();
   const creating = useSession(({ intent }) => intent === 'create');
@@ -53,7 +62,9 @@ function EmailStep({ email, onSent }: { email: string; onSent: (email: string) =
         await api.call(accountApi.requestCode, request);
         onSent(request.email);
       }}
-    />
+    >
+      <PasskeySignInButton onSignedIn={onSignedIn} />
+    </SignInStep>
   );
 }
 
@@ -61,10 +72,18 @@ function CodeStep({ email, onSignedIn, onBack }: StepProps & { onBack: () => voi
   const { t } = useTranslation('accounts');
   const api = useApi();
   const toast = useToast();
+  const { storage } = useDevice();
 
-  async function resend(): Promise<void> {
-    await api.call(accountApi.requestCode, { email });
-    toast(t('resent'));
+  async function verify(proof: { email: string; code: string }): Promise<void> {
+    const answer = await api.call(accountApi.signIn, { ...proof, deviceName: thisDeviceName() });
+    await planPasskeyOffer(storage);
+    await onSignedIn(answer);
+  }
+
+  async function resend(alsoBySms: boolean): Promise<void> {
+    await api.call(accountApi.requestCode, { email, alsoBySms });
+    if (alsoBySms) toast(t('texted'), 'info');
+    else toast(t('resent'));
   }
 
   return (
@@ -72,13 +91,16 @@ function CodeStep({ email, onSignedIn, onBack }: StepProps & { onBack: () => voi
       title={t('enterCode')}
       onBack={onBack}
       icon="keypad"
-      message={t('codeHint', { email })}
+      message={t('codeHint', { to: email })}
       form={useSchemaForm(accountApi.signIn.input, { email, code: '' })}
       field={{ name: 'code', label: t('code'), inputMode: 'numeric', autoComplete: 'one-time-code' }}
       submitLabel={t('signIn')}
-      onSubmit={async (proof) => onSignedIn(await api.call(accountApi.signIn, proof))}
+      onSubmit={verify}
     >
-      <Button kind="quiet" label={t('resend')} onPress={resend} />
+      <Row wrap>
+        <Button grow kind="quiet" label={t('resend')} onPress={() => resend(false)} />
+        <Button grow kind="quiet" label={t('sendBySms')} onPress={() => resend(true)} />
+      </Row>
       <Button kind="quiet" label={t('otherEmail')} onPress={onBack} />
     </SignInStep>
   );

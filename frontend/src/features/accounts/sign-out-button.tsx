@@ -1,15 +1,20 @@
-// Signs this phone out.
+// Signs this phone out, after a warning if it still holds work that has not been sent.
 import { accountApi } from '@pedhi/core/api/accounts';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '@/src/api/use-api';
 import { useSession } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
+import { ConfirmDialog } from '@/src/components/confirm-dialog';
+import { useDevice } from '@/src/device/device';
+import { countUnsent } from '@/src/sync/entries';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('accounts');
   const api = useApi();
-  const signOut = useSession((session) => session.signOut);
+  const { storage } = useDevice();
+  const { user, signOut } = useSession((session) => session);
+  const [unsent, setUnsent] = useState(0);
 
   async function leave(): Promise<void> {
     // With no connection the phone still forgets its token, and the server's copy expires unused.
@@ -17,5 +22,25 @@ export function SignOutButton(): ReactElement {
     await signOut();
   }
 
-  return <Button kind="quiet" icon="log-out-outline" label={t('signOut')} onPress={leave} />;
+  async function warnOrLeave(): Promise<void> {
+    const count = user ? await countUnsent(storage, user.id) : 0;
+    if (count > 0) setUnsent(count);
+    else await leave();
+  }
+
+  return (
+    <>
+      <Button kind="quiet" icon="log-out-outline" label={t('signOut')} onPress={warnOrLeave} />
+      {unsent > 0 && (
+        <ConfirmDialog
+          danger
+          title={t('unsent', { count: unsent })}
+          message={t('unsent.message')}
+          confirmLabel={t('signOutAnyway')}
+          onConfirm={leave}
+          onClose={() => setUnsent(0)}
+        />
+      )}
+    </>
+  );
 }

@@ -10,6 +10,7 @@ import { IconDisc } from '@/src/components/icon';
 import { Column, Row } from '@/src/components/layout';
 import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
+import { Touchable } from '@/src/components/touchable';
 import { space } from '@/src/theme/tokens';
 import { LanguageChips } from './language-chips';
 
@@ -30,9 +31,14 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <Screen>
-      <Column align="flex-end" style={styles.language}>
+      <Row spread style={styles.top}>
+        <Touchable role="link" onPress={() => router.push('/privacy')} style={styles.link}>
+          <Text type="value" ink="secondary">
+            {t('privacy')}
+          </Text>
+        </Touchable>
         <LanguageChips />
-      </Column>
+      </Row>
       <Column gap="xxl" style={styles.middle}>
         <Column gap="sm" align="center">
           <BrandMark size={84} />
@@ -61,6 +67,7 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  language: { paddingTop: space.sm },
+  top: { paddingTop: space.sm },
+  link: { justifyContent: 'center' },
   middle: { flexGrow: 1, justifyContent: 'center', alignSelf: 'center', width: '100%', maxWidth: 380 },
 });

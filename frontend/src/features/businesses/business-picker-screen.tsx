@@ -5,7 +5,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '@/src/api/use-read';
 import { useSession } from '@/src/auth/use-session';
-import { Button } from '@/src/components/button';
+import { Button, IconButton } from '@/src/components/button';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { Loading } from '@/src/components/read-states';
@@ -15,7 +15,7 @@ import { SignOutButton } from '@/src/features/accounts/sign-out-button';
 import { useEnterBusiness } from './use-enter-business';
 
 export function BusinessPickerScreen(): ReactElement {
-  const { t } = useTranslation(['businesses', 'common']);
+  const { t } = useTranslation(['businesses', 'accounts', 'common']);
   const enter = useEnterBusiness();
   const { user, intent, setIntent, remember } = useSession((session) => session);
   const search = useSearch();
@@ -44,6 +44,9 @@ export function BusinessPickerScreen(): ReactElement {
       title={t('pickerTitle')}
       subtitle={user?.email}
       onBack={null}
+      action={
+        <IconButton icon="person" label={t('accounts:account')} onPress={() => router.push('/my-account')} />
+      }
       search={search}
       list={list}
       empty={{ icon: 'business', title: t('noBusiness'), hint: t('noBusinessHint', { email: user?.email }) }}

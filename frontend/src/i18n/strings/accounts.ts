@@ -1,4 +1,4 @@
-// The words of signing in.
+// The words of signing in, and of one's own account.
 import type { Wording } from '@pedhi/core/rules/language';
 
 export const accounts = {
@@ -14,17 +14,141 @@ export const accounts = {
   signOut: { en: 'Sign out', hi: 'साइन आउट करें' },
   emailFirst: { en: 'First, confirm your email', hi: 'पहले अपना ईमेल पक्का करें' },
   emailHint: {
-    en: 'We will mail you a 6-digit code. There is no password.',
+    en: 'We will mail you a 6-digit code.\nThere is no password.',
     hi: 'हम आपको 6 अंकों का कोड मेल करेंगे। पासवर्ड की ज़रूरत नहीं।',
   },
   sendCode: { en: 'Send code', hi: 'कोड भेजें' },
   code: { en: 'Code', hi: 'कोड' },
   codeHint: {
-    en: 'Sent to {{email}}. It works for 10 minutes.',
-    hi: '{{email}} पर भेजा गया। यह 10 मिनट तक चलेगा।',
+    en: 'Sent to {{to}}.\nIt works for 10 minutes.',
+    hi: '{{to}} पर भेजा गया। यह 10 मिनट तक चलेगा।',
   },
   resend: { en: 'Send a new code', hi: 'नया कोड भेजें' },
   resent: { en: 'A new code is on its way', hi: 'नया कोड भेज दिया गया है' },
   otherEmail: { en: 'Use another email', hi: 'दूसरा ईमेल इस्तेमाल करें' },
   enterCode: { en: 'Enter your code', hi: 'अपना कोड लिखें' },
+  sendBySms: { en: 'Send by SMS', hi: 'SMS से भेजें' },
+  texted: {
+    en: 'A new code is on its way by email, and by SMS if your account has a verified number.',
+    hi: 'नया कोड ईमेल पर भेजा है। अकाउंट में जाँचा हुआ नंबर होगा तो SMS भी आएगा।',
+  },
+  unsent_one: { en: '{{count}} entry has not been sent', hi: '{{count}} एंट्री अभी भेजी नहीं गई' },
+  unsent_other: { en: '{{count}} entries have not been sent', hi: '{{count}} एंट्री अभी भेजी नहीं गईं' },
+  'unsent.message': {
+    en: 'The office cannot see unsent work. It stays on this phone, and is sent only when you sign in here again.',
+    hi: 'बिना भेजा काम ऑफ़िस को नहीं दिखता। यह इसी फ़ोन में रहेगा और तभी जाएगा जब आप यहाँ दोबारा साइन इन करेंगे।',
+  },
+  signOutAnyway: { en: 'Sign out anyway', hi: 'फिर भी साइन आउट करें' },
+  account: { en: 'Account', hi: 'अकाउंट' },
+  'name.change': { en: 'Change your name', hi: 'अपना नाम बदलें' },
+  'name.hint': {
+    en: 'Your team sees this on your orders, deliveries and payments.',
+    hi: 'आपकी टीम को यही नाम आपके ऑर्डर, डिलीवरी और भुगतान पर दिखता है।',
+  },
+  'phone.add': { en: 'Add a mobile number', hi: 'मोबाइल नंबर जोड़ें' },
+  'phone.change': { en: 'Change your number', hi: 'अपना नंबर बदलें' },
+  'phone.hint': { en: 'Get sign-in codes by SMS too', hi: 'साइन-इन कोड SMS से भी पाएँ' },
+  'phone.verified': { en: 'Verified for sign-in codes', hi: 'साइन-इन कोड के लिए जाँचा हुआ' },
+  'phone.message': {
+    en: 'We will text a code to check that the number is yours.',
+    hi: 'नंबर आपका है, यह जाँचने के लिए हम SMS से कोड भेजेंगे।',
+  },
+  'phone.verify': { en: 'Verify', hi: 'पक्का करें' },
+  'phone.remove': { en: 'Remove {{phone}}', hi: '{{phone}} हटाएँ' },
+  lastUsed: { en: 'Last used {{time}}', hi: 'आखिरी इस्तेमाल {{time}}' },
+  addedOn: { en: 'Added {{time}}', hi: '{{time}} को जोड़ी' },
+  passkeys: { en: 'Passkeys', hi: 'पासकी' },
+  'passkey.offer': { en: 'Skip the code next time', hi: 'अगली बार कोड की ज़रूरत नहीं' },
+  'passkey.hint': {
+    en: 'A passkey signs you in with your fingerprint, face or screen lock.',
+    hi: 'पासकी से आप फ़िंगरप्रिंट, चेहरे या स्क्रीन लॉक से साइन इन करते हैं।',
+  },
+  'passkey.unsupported': {
+    en: 'This phone cannot make passkeys, so it signs in by code.',
+    hi: 'इस फ़ोन में पासकी नहीं बन सकती, इसलिए यह कोड से साइन इन करता है।',
+  },
+  'passkey.add': { en: 'Add a passkey', hi: 'पासकी जोड़ें' },
+  'passkey.added': { en: 'Passkey added', hi: 'पासकी जुड़ गई' },
+  'passkey.use': { en: 'Use a passkey', hi: 'पासकी इस्तेमाल करें' },
+  'passkey.madeOn': { en: 'Made on {{device}}', hi: '{{device}} पर बनी' },
+  'passkey.notMade': {
+    en: 'No passkey was made. This phone may have one already, or may need a screen lock.',
+    hi: 'पासकी नहीं बनी। शायद इस फ़ोन में पहले से है, या स्क्रीन लॉक लगाना होगा।',
+  },
+  'passkey.notFound': {
+    en: 'No passkey could be used on this phone. Sign in with a code instead.',
+    hi: 'इस फ़ोन पर कोई पासकी नहीं चली। कोड से साइन इन करें।',
+  },
+  'passkey.remove': { en: 'Remove passkey', hi: 'पासकी हटाएँ' },
+  'passkey.removeTitle': { en: 'Remove this passkey?', hi: 'यह पासकी हटाएँ?' },
+  'passkey.removeMessage': {
+    en: 'It will no longer sign you in. A mailed code always will.',
+    hi: 'इससे अब साइन इन नहीं होगा। ईमेल का कोड हमेशा चलेगा।',
+  },
+  devices: { en: 'Signed-in devices', hi: 'साइन इन किए हुए डिवाइस' },
+  'device.unnamed': { en: 'Unnamed device', hi: 'बिना नाम का डिवाइस' },
+  'device.this': { en: 'This device', hi: 'यह डिवाइस' },
+  'device.since': { en: 'Since {{time}}', hi: '{{time}} से' },
+  'device.signOut': { en: 'Sign out {{device}}', hi: '{{device}} को साइन आउट करें' },
+  'device.signOutMessage': {
+    en: 'It loses access at once. Work that it has not sent waits there until you sign in on it again.',
+    hi: 'उसकी पहुँच तुरंत बंद हो जाएगी। बिना भेजा काम उसी में रहेगा, जब तक आप उस पर दोबारा साइन इन न करें।',
+  },
+  yourData: { en: 'Your data', hi: 'आपका डेटा' },
+  delete: { en: 'Delete account', hi: 'अकाउंट मिटाएँ' },
+  'delete.title': { en: 'Delete your account?', hi: 'अपना अकाउंट मिटाएँ?' },
+  'delete.message': {
+    en: 'You leave every business, and your email, number, passkeys and location history are erased. Each business keeps its records, with your name on them. This cannot be undone.',
+    hi: 'आप हर व्यापार से हट जाएँगे और आपका ईमेल, नंबर, पासकी और लोकेशन का इतिहास मिट जाएगा। हर व्यापार के रिकॉर्ड आपके नाम के साथ बने रहेंगे। इसे वापस नहीं किया जा सकता।',
+  },
+  'delete.unsent': {
+    en: 'Unsent work is lost with the account. Open Sync first.',
+    hi: 'बिना भेजा काम अकाउंट के साथ खो जाएगा। पहले सिंक खोलें।',
+  },
+  'delete.confirm': { en: 'Type {{email}} to confirm.', hi: 'पक्का करने के लिए {{email}} लिखें।' },
+  'delete.done': { en: 'Your account has been deleted', hi: 'आपका अकाउंट मिटा दिया गया' },
+  privacy: { en: 'Privacy', hi: 'प्राइवेसी' },
+  'privacy.hint': {
+    en: 'What is kept, who sees it and for how long',
+    hi: 'क्या रखा जाता है, कौन देखता है और कब तक',
+  },
+  'privacy.location': { en: 'Your location', hi: 'आपकी लोकेशन' },
+  'privacy.location.kept': { en: 'Kept for 90 days', hi: '90 दिन तक रखी जाती है' },
+  'privacy.location.use': {
+    en: 'Recorded only between Start duty and End duty, and only if you allow it: about every 5 minutes or 200 metres. It is linked to you, and the Owner and store managers can see it. Duty ends by itself at midnight.',
+    hi: 'सिर्फ़ ड्यूटी शुरू करने से खत्म करने तक, और आपकी इजाज़त से ही दर्ज होती है: लगभग हर 5 मिनट या 200 मीटर पर। यह आपके नाम से जुड़ी होती है और मालिक व स्टोर मैनेजर इसे देख सकते हैं। आधी रात को ड्यूटी अपने आप खत्म हो जाती है।',
+  },
+  'privacy.contact': { en: 'Your name, email and number', hi: 'आपका नाम, ईमेल और नंबर' },
+  'privacy.contact.kept': { en: 'Kept until you delete your account', hi: 'अकाउंट मिटाने तक रखे जाते हैं' },
+  'privacy.contact.use': {
+    en: 'Your email and number are used to sign you in. Your team sees your name and the Owner sees your email; no one is shown your number. Pedhi does not read the contacts on your phone.',
+    hi: 'ईमेल और नंबर साइन इन के काम आते हैं। टीम को आपका नाम और मालिक को ईमेल दिखता है; नंबर किसी को नहीं दिखता। Pedhi आपके फ़ोन के कॉन्टैक्ट नहीं पढ़ता।',
+  },
+  'privacy.customers': { en: "Customers' details", hi: 'ग्राहकों की जानकारी' },
+  'privacy.customers.kept': { en: "Kept with the business's records", hi: 'व्यापार के रिकॉर्ड के साथ रहती है' },
+  'privacy.customers.use': {
+    en: "A customer's number, address and pin are used only for their orders, deliveries, payment links and invoices. No other business can see them.",
+    hi: 'ग्राहक का नंबर, पता और पिन सिर्फ़ उनके ऑर्डर, डिलीवरी, भुगतान लिंक और इनवॉइस के लिए इस्तेमाल होते हैं। कोई दूसरा व्यापार इन्हें नहीं देख सकता।',
+  },
+  'privacy.work': { en: 'Your work', hi: 'आपका काम' },
+  'privacy.work.kept': {
+    en: 'Kept by the business after you leave',
+    hi: 'आपके जाने के बाद भी व्यापार के पास रहता है',
+  },
+  'privacy.work.use': {
+    en: "Orders, deliveries, payments and changes carry the name of who made them. They are the business's books.",
+    hi: 'ऑर्डर, डिलीवरी, भुगतान और बदलावों पर करने वाले का नाम रहता है। ये व्यापार का बही-खाता हैं।',
+  },
+  'privacy.phone': { en: 'On this phone', hi: 'इस फ़ोन में' },
+  'privacy.phone.kept': { en: 'Cleared when you sign out', hi: 'साइन आउट करने पर मिट जाता है' },
+  'privacy.phone.use': {
+    en: 'Records are saved here so that you can work with no signal. Only unsent work outlasts a sign-out. A device left unused for 60 days is signed out.',
+    hi: 'बिना सिग्नल काम हो सके, इसलिए रिकॉर्ड यहाँ सेव रहते हैं। साइन आउट के बाद सिर्फ़ बिना भेजा काम बचता है। 60 दिन इस्तेमाल न होने पर डिवाइस साइन आउट हो जाता है।',
+  },
+  'privacy.crashes': { en: 'Crash reports', hi: 'क्रैश रिपोर्ट' },
+  'privacy.crashes.kept': { en: 'Sent only when the app fails', hi: 'सिर्फ़ ऐप में खराबी आने पर जाती है' },
+  'privacy.crashes.use': {
+    en: "The error and the phone's model go to Google's Firebase Crashlytics, so that the fault can be mended. Pedhi attaches neither your name nor your records, and has no advertising.",
+    hi: 'खराबी ठीक हो सके, इसलिए गड़बड़ी और फ़ोन का मॉडल Google के Firebase Crashlytics को जाता है। Pedhi इसमें आपका नाम या रिकॉर्ड नहीं जोड़ता, और इसमें कोई विज्ञापन नहीं है।',
+  },
 } satisfies Record<string, Wording>;
