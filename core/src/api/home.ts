@@ -16,8 +16,14 @@ export const FIGURE_NAMES = [
   'unpaidInvoices',
   'lowStock',
   'deliveriesToApprove',
+  'lateReports',
   'leftWithoutInvoice',
   'overdueInvoices',
+  'cancelOrCredit',
+  'pendingPayments',
+  'refundsDue',
+  'ordersToPack',
+  'returnRequests',
 ] as const;
 export type FigureName = (typeof FIGURE_NAMES)[number];
 

@@ -41,6 +41,11 @@ function measure({ along, where, belongsTo, sum }: Measure, viewpoint: Slots<Vie
   )`;
 }
 
+// Not EXISTS, which would scan every other business's rows to learn that a new one has none.
+function isTaken(step: FirstStep): SQL<boolean> {
+  return sql`(select id from ${STEP_TABLES[step]} order by id limit 1) is not null`;
+}
+
 function jsonOf<Name extends string, Value>(
   names: Name[],
   valueOf: (name: Name) => SQL<Value>,
@@ -60,7 +65,7 @@ const readHome = prepared<Viewpoint & Wanted>()((db, slots) =>
       ),
       firstSteps: jsonOf(
         FIRST_STEPS.filter((step) => slots[step]),
-        (step) => sql<boolean>`exists (select from ${STEP_TABLES[step]})`,
+        isTaken,
       ),
     })
     .from(businesses),

@@ -1,6 +1,6 @@
 // Which rows each figure on Home counts, and who may see it. Statuses are literals, so that partial indexes apply.
 import type { FigureName } from '@pedhi/core/api/home';
-import { ANY_APP, type AppKey, GOODS_APPS } from '@pedhi/core/rules/apps';
+import { ANY_APP, type AppKey, ECOMMERCE, GOODS_APPS } from '@pedhi/core/rules/apps';
 import type { Day, Moment } from '@pedhi/core/rules/calendar';
 import type { OrderStatus } from '@pedhi/core/rules/order-states';
 import type { Role } from '@pedhi/core/rules/roles';
@@ -8,11 +8,15 @@ import { and, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Slots } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
-import { deliveries } from '../../db/schema/deliveries.ts';
+import { deliveries, isOpenDelivery, lateReports } from '../../db/schema/deliveries.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { awaitsInvoice, orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
 import { products } from '../../db/schema/products.ts';
+import { returnRequests } from '../../db/schema/returns.ts';
+import { needsCancelOrCredit } from '../invoices/list-invoices.ts';
+import { invoiceIsUnpaid } from '../payments/dues.ts';
+import { isLowOnStock } from '../products/products.ts';
 
 export interface Viewpoint {
   today: Day;
@@ -46,7 +50,6 @@ const ordersIn = (status: OrderStatus): Measure => ({
   ...ORDERS,
   where: () => sql.raw(`status = '${status}'`),
 });
-const unpaid = sql`status in ('issued', 'partly_paid')`;
 
 export const MEASURES: Record<FigureName, Measure> = {
   toCollect: {
@@ -83,24 +86,40 @@ export const MEASURES: Record<FigureName, Measure> = {
     roles: ['store_manager', 'delivery'],
     apps: GOODS_APPS,
     along: deliveries.scheduledFor,
-    where: ({ today }) => sql`status = 'scheduled' and withdrawn_at is null and scheduled_for <= ${today}`,
+    where: ({ today }) => sql`${isOpenDelivery} and scheduled_for <= ${today}`,
     belongsTo: deliveries.assignedTo,
   },
   deliveriesToApprove: { ...MANAGER, along: deliveries.scheduledFor, where: () => sql`status = 'delivered'` },
+  lateReports: { ...MANAGER, along: lateReports.seq, where: () => sql`decision is null` },
   lowStock: {
     ...MANAGER,
     along: products.searchText,
-    where: () => sql`not archived and stock <= low_stock_at`,
+    where: () => sql`${isLowOnStock} and not archived`,
   },
   leftWithoutInvoice: {
     ...ORDERS,
     roles: ['accountant'],
     where: () => and(awaitsInvoice, sql`status in ('out_for_delivery', 'delivered')`),
   },
-  unpaidInvoices: { ...ACCOUNTANT, along: invoices.seq, where: () => unpaid },
+  cancelOrCredit: { ...ACCOUNTANT, along: invoices.id, where: () => needsCancelOrCredit },
+  pendingPayments: { ...ACCOUNTANT, along: payments.seq, where: () => sql`status = 'pending'` },
+  refundsDue: { ...ACCOUNTANT, along: payments.seq, where: () => sql`refund_due` },
+  ordersToPack: {
+    ...MANAGER,
+    apps: ECOMMERCE,
+    along: orders.seq,
+    where: () => sql`source = 'store' and status = 'confirmed'`,
+  },
+  returnRequests: {
+    ...MANAGER,
+    apps: ECOMMERCE,
+    along: returnRequests.seq,
+    where: () => sql`status = 'requested'`,
+  },
+  unpaidInvoices: { ...ACCOUNTANT, along: invoices.seq, where: () => invoiceIsUnpaid },
   overdueInvoices: {
     ...ACCOUNTANT,
     along: invoices.seq,
-    where: ({ today }) => sql`${unpaid} and due_on < ${today}`,
+    where: ({ today }) => sql`${invoiceIsUnpaid} and due_on < ${today}`,
   },
 };

@@ -7,9 +7,15 @@ import { ListRow } from '@/src/components/list-row';
 import { countText, type FiguresProps, withFigures } from './figures';
 
 const CONCERNS = [
+  { name: 'lateReports', icon: 'help', tone: 'danger', href: '/deliveries?status=late' },
+  { name: 'ordersToPack', icon: 'storefront', tone: 'violet', href: '/shipments' },
+  { name: 'returnRequests', icon: 'arrow-undo', tone: 'violet', href: '/returns?status=requested' },
   { name: 'draftOrders', icon: 'create', tone: 'warning', href: '/orders?status=draft' },
   { name: 'deliveriesToApprove', icon: 'checkmark-done', tone: 'info', href: '/deliveries?status=delivered' },
-  { name: 'leftWithoutInvoice', icon: 'document-text', tone: 'warning', href: '/orders?uninvoiced=true' },
+  { name: 'leftWithoutInvoice', icon: 'document-text', tone: 'warning', href: '/invoice/many' },
+  { name: 'pendingPayments', icon: 'hourglass', tone: 'info', href: '/payments?status=pending' },
+  { name: 'refundsDue', icon: 'return-down-back', tone: 'danger', href: '/payments?status=refund_due' },
+  { name: 'cancelOrCredit', icon: 'close-circle', tone: 'danger', href: '/invoices?status=cancel_or_credit' },
   { name: 'overdueInvoices', icon: 'alarm', tone: 'danger', href: '/invoices?status=overdue' },
   { name: 'lowStock', icon: 'cube', tone: 'warning', href: '/products?stock=low' },
 ] as const;

@@ -1,46 +1,73 @@
 // Home: the money, today's work and the installed apps, as far as this member's role may see them.
 import { businessApi } from '@pedhi/core/api/businesses';
-import { homeApi } from '@pedhi/core/api/home';
+import { type Home, homeApi } from '@pedhi/core/api/home';
+import { reportApi } from '@pedhi/core/api/reports';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
-import { useMember } from '@/src/auth/use-session';
+import { useCan, useMember } from '@/src/auth/use-session';
 import { Empty, Loaded } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
+import { PasskeyOffer } from '@/src/features/passkeys/passkey-offer';
+import { SalesHeadline } from '@/src/features/reports/sales-headline';
+import { SyncNotice } from '@/src/features/sync/sync-notice';
+import { today } from '@/src/i18n/use-format';
 import { dockOf } from '@/src/navigation/destinations';
+import { useCopiedWork, useWorksFromCopy } from '@/src/sync/use-copy';
 import { AttentionList } from './attention-list';
 import { NextStep, NoApps } from './first-steps';
 import { HomeHeader } from './home-header';
 import { MoneyTiles } from './money-tiles';
+import { DriversDay, SalespersonsDay } from './own-day';
 import { AppTiles, QuickActions } from './shortcuts';
 import { TodayCard } from './today-card';
 
-export function HomeScreen(): ReactElement {
+function Overview({ day, figures, firstSteps }: Home): ReactElement {
+  const can = useCan();
+  const settingUp = firstSteps.invoice === false;
+  const hasMoney = Object.values(figures).some(({ amount }) => amount > 0);
+  return (
+    <>
+      <NextStep firstSteps={firstSteps} />
+      {(hasMoney || !settingUp) && <MoneyTiles figures={figures} />}
+      <QuickActions />
+      <TodayCard day={day} figures={figures} />
+      <AttentionList figures={figures} />
+      {!settingUp && can(reportApi.getRecentSales) && <SalesHeadline />}
+    </>
+  );
+}
+
+function Work(): ReactElement {
   const { t } = useTranslation('home');
   const { business } = useMember();
-  const home = useRead(homeApi.getHome, {});
-  // Read here too, so that coming back to Home picks up a new role or app.
-  const workplace = useRead(businessApi.getBusiness, {});
+  const onARoute = useWorksFromCopy();
+  const home = useRead(homeApi.getHome, {}, { enabled: !onARoute });
+  if (onARoute) return <SalespersonsDay />;
+  if (dockOf(business).length === 0)
+    return <Empty icon="apps" tone="neutral" title={t('noWork')} hint={t('askOwner')} />;
+  if (business.role !== 'delivery') return <Loaded read={home}>{(data) => <Overview {...data} />}</Loaded>;
   return (
-    <Screen onRefresh={() => Promise.all([home.refresh(), workplace.refresh()])}>
+    <>
+      <DriversDay />
+      {home.data?.day === today() && !home.failure && <MoneyTiles figures={home.data.figures} />}
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { business } = useMember();
+  const queries = useQueryClient();
+  const copy = useCopiedWork('routes');
+  // Read here too, so that coming back to Home picks up a new role or app.
+  useRead(businessApi.getBusiness, {});
+  return (
+    <Screen onRefresh={() => Promise.all([queries.invalidateQueries(), copy.refresh()])}>
       <HomeHeader />
-      {business.apps.length === 0 ? (
-        <NoApps />
-      ) : dockOf(business).length === 0 ? (
-        <Empty icon="apps" tone="neutral" title={t('noWork')} hint={t('askOwner')} />
-      ) : (
-        <Loaded read={home}>
-          {({ day, figures, firstSteps }) => (
-            <>
-              <NextStep firstSteps={firstSteps} />
-              <MoneyTiles figures={figures} />
-              <QuickActions />
-              <TodayCard day={day} figures={figures} />
-              <AttentionList figures={figures} />
-            </>
-          )}
-        </Loaded>
-      )}
+      <SyncNotice />
+      <PasskeyOffer />
+      {business.apps.length === 0 ? <NoApps /> : <Work />}
       <AppTiles />
     </Screen>
   );

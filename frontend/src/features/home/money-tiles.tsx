@@ -18,7 +18,12 @@ export function MoneyTiles({ figures }: FiguresProps): ReactElement | null {
         href: can('payments.collect') ? '/payments' : '/cash',
       },
       { name: 'toCollect', icon: 'time', tone: 'warning', href: '/ledger' },
-      { name: 'orderedToday', icon: 'cart', tone: undefined, href: '/orders' },
+      {
+        name: 'orderedToday',
+        icon: 'cart',
+        tone: figures.collectedToday ? undefined : 'accent',
+        href: '/orders',
+      },
       { name: 'billedToday', icon: 'receipt', tone: undefined, href: '/invoices' },
     ] as const,
     figures,
