@@ -870,6 +870,7 @@ CREATE INDEX "customers_by_balance" ON "customers" USING btree ("business_id","b
 CREATE INDEX "deliveries_by_day" ON "deliveries" USING btree ("business_id","scheduled_for","seq");--> statement-breakpoint
 CREATE INDEX "deliveries_by_status" ON "deliveries" USING btree ("business_id","status","scheduled_for","seq");--> statement-breakpoint
 CREATE INDEX "deliveries_by_person" ON "deliveries" USING btree ("business_id","assigned_to","scheduled_for","seq");--> statement-breakpoint
+CREATE INDEX "deliveries_open" ON "deliveries" USING btree ("business_id","scheduled_for","seq") WHERE deliveries.status = 'scheduled' and deliveries.withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "deliveries_by_finish" ON "deliveries" USING btree ("business_id","finished_at");--> statement-breakpoint
 CREATE INDEX "deliveries_by_order" ON "deliveries" USING btree ("business_id","order_id");--> statement-breakpoint
 CREATE INDEX "deliveries_by_customer" ON "deliveries" USING btree ("business_id","customer_id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { businessApi } from '@pedhi/core/api/businesses';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { openDepot, today } from '../support/deliveries.ts';
 import { expect, test } from './support/test.ts';
@@ -74,4 +75,26 @@ test('an order is scheduled, moved to another driver, delivered with money and a
   await expect(app.text('Given to Ravi')).toBeVisible();
   await app.tap('Approve');
   await expect(app.text('Delivery approved')).toBeVisible();
+});
+
+test('on a daily round one tap delivers a stop as ordered, and a double tap delivers no second', async ({
+  app,
+  server,
+}) => {
+  const { owner, driver, schedule, payments } = await openDepot(server);
+  await owner.call(businessApi.updateBusiness, { tradeFeatures: ['standing_orders'] });
+  await Promise.all([schedule(), schedule()]);
+  await app.page.clock.install();
+  await app.openAs(driver, '/deliveries');
+  await expect(app.fact('Stops left')).toContainText('2 / 2');
+
+  await app.page.clock.pauseAt(Date.now() + 10_000);
+  await app.button('As ordered, on credit').first().click();
+  await expect(app.fact('Stops left')).toContainText('1 / 2');
+  await expect(app.button('As ordered, on credit')).toBeDisabled();
+  await app.page.clock.resume();
+  await app.tap('As ordered, on credit');
+  await expect(app.fact('Stops left')).toContainText('0 / 2');
+  await expect(app.text('Pending sync')).toHaveCount(0);
+  expect(await payments()).toEqual([]);
 });

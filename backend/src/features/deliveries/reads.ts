@@ -6,7 +6,7 @@ import type { Page } from '@pedhi/core/api/paging';
 import { day } from '@pedhi/core/api/fields';
 import { type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import type { DeliveryStatus } from '@pedhi/core/rules/delivery-states';
-import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { customerMatches } from '../../db/customer-search.ts';
 import { pagedList, type Sort } from '../../db/paging.ts';
@@ -26,6 +26,7 @@ interface Filters extends OrderSearch {
   driverId?: string;
   assignedTo?: string;
   status?: DeliveryStatus;
+  open?: true;
   late?: true;
   date?: Day;
   /** Given when `date` is today. */
@@ -71,11 +72,13 @@ function matching(filter: Slots<Filters>): SQL | undefined {
   return and(
     filter.driverId && eq(deliveries.assignedTo, filter.driverId),
     filter.assignedTo && eq(deliveries.assignedTo, filter.assignedTo),
-    filter.status && and(eq(deliveries.status, filter.status), isNull(deliveries.withdrawnAt)),
+    filter.status && eq(deliveries.status, filter.status),
+    filter.open && isOpenDelivery,
     filter.late && sql`${deliveries.id} = any(${reportedLate})`,
     filter.date && onDay(filter.date, filter.dayStart),
+    // A day's deliveries are few, and quicker to sift than all of these customers' are to fetch.
     filter.namedCustomers &&
-      anyOf(
+      (filter.date ? or : anyOf)(
         sql`customer_id = any(${filter.namedCustomers})`,
         sql`order_id = (select id from ${orders} where number = ${filter.number})`,
       ),
@@ -109,7 +112,7 @@ export async function listDeliveries(
 ): Promise<Page<Delivery>> {
   return (date || status === 'scheduled' ? earliestFirst : latestFirst)(scope.db, {
     ...query,
-    ...(status === 'late' ? { late: true } : { status }),
+    ...(status === 'late' ? { late: true } : status === 'scheduled' ? { open: true } : { status }),
     ...(q ? await narrowSearch(scope.db, q) : {}),
     ...viewOf(scope, date),
   });

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '@/src/api/use-api';
 import { useList } from '@/src/api/use-read';
+import { Badge } from '@/src/components/badge';
 import { Button, IconButton } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
@@ -103,9 +104,14 @@ export function ContainersScreen(): ReactElement {
               {...link}
               avatar
               title={holder.name}
-              subtitle={holdings.map(({ name, held }) => `${formatQuantity(held)} × ${name}`).join(', ')}
+              subtitle={depositText(sumBy(holdings, ({ deposit }) => deposit))}
               amount={formatQuantity(sumBy(holdings, ({ held }) => held))}
-              amountCaption={depositText(sumBy(holdings, ({ deposit }) => deposit))}
+              badges={
+                kinds.length > 1 &&
+                holdings.map(({ name, held }) => (
+                  <Badge key={name} label={`${formatQuantity(held)} × ${name}`} />
+                ))
+              }
             />
           );
         }}

@@ -54,10 +54,15 @@ export function DeliveryRow({ delivery, ...row }: { delivery: Shown } & Partial<
       {...LOOKS[stageOf(delivery)]}
       {...money}
       title={place.name}
-      subtitle={[orderNumber, assigneeName, format.day(delivery.scheduledFor, 'short')].join(' · ')}
+      subtitle={`${orderNumber} · ${assigneeName}`}
       badges={
         <>
           <DeliveryBadges delivery={delivery} />
+          {delivery.scheduledFor !== today() && (
+            <Text type="caption" ink="secondary">
+              {format.day(delivery.scheduledFor, 'short')}
+            </Text>
+          )}
           {!!failReason && (
             <Text type="caption" ink="danger" numberOfLines={2}>
               {failReason}

@@ -29,6 +29,7 @@ function DeliveryBody({
 }): ReactElement {
   const { t } = useTranslation(['deliveries', 'containers', 'common']);
   const format = useFormat();
+  const can = useCan();
   const { id, failReason, finishedAt, withdrawnAt, assigneeName, orderNote } = delivery;
   const { name, lat, lng } = delivery.place;
   const calledOff = failReason !== null || withdrawnAt !== null;
@@ -44,6 +45,7 @@ function DeliveryBody({
       {!!withdrawnAt && !delivery.reportedLate && <Notice tone="neutral" message={t('withdrawnHint')} />}
       {!!orderNote && <Notice title={t('common:note')} message={orderNote} />}
       {!calledOff && <MoneyTiles delivery={delivery} />}
+      {can('deliveries.manage') && <ManagerButtons delivery={delivery} />}
       {!calledOff && delivery.containers.length > 0 && (
         <Section title={t('containers:title')}>
           <Card>
@@ -99,12 +101,7 @@ export function DeliveryScreen({ id }: { id: string }): ReactElement {
         read={read}
         footer={read.data && nextStep(read.data)}
       >
-        {(delivery) => (
-          <>
-            <DeliveryBody delivery={delivery} counting={counting} />
-            {manages && <ManagerButtons delivery={delivery} />}
-          </>
-        )}
+        {(delivery) => <DeliveryBody delivery={delivery} counting={counting} />}
       </ReadScreen>
       {asking?.outcome === 'deliver' && (
         <DeliveredDialog delivery={asking.delivery} counting={counting} onClose={close} />

@@ -97,7 +97,6 @@ export function LoadSheetScreen(opened: Load): ReactElement {
         empty={{ icon: 'clipboard', title: t('nothingToLoad'), hint: t('nothingToLoadHint') }}
         renderRow={(line) => (
           <ListRow
-            icon="cube"
             title={line.name}
             subtitle={inPacks(line.qty, line)}
             amount={format.quantity(line.qty, line.unit)}

@@ -32,12 +32,12 @@ export function ManagerButtons({ delivery }: { delivery: DeliveryDetail }): Reac
   return (
     <Row wrap>
       {allows(delivery, 'move') && (
-        <Button grow kind="quiet" icon="swap-horizontal" label={t('move')} onPress={() => setMoving(true)} />
+        <Button grow compact kind="quiet" label={t('move')} onPress={() => setMoving(true)} />
       )}
       <Button
         grow
+        compact
         kind="quiet"
-        icon="cart-outline"
         label={t('openOrder')}
         onPress={() => router.push(`/order/${orderId}`)}
       />

@@ -17,7 +17,11 @@ interface AtStop {
 }
 
 /** One tap: everything accepted, and no money taken. */
-export function AsOrderedButton({ delivery, counts }: AtStop): ReactElement {
+export function AsOrderedButton({
+  delivery,
+  counts,
+  disabled,
+}: AtStop & { disabled?: boolean }): ReactElement {
   const { t } = useTranslation('deliveries');
   const { deliver } = useOutcomes();
   return (
@@ -27,6 +31,7 @@ export function AsOrderedButton({ delivery, counts }: AtStop): ReactElement {
       grow
       compact
       kind="second"
+      disabled={disabled}
       label={t(delivery.amountDue > 0 ? 'asOrderedOnCredit' : 'asOrdered')}
       onPress={() => deliver(delivery, { collected: 0, method: 'cash', swaps: counts })}
     />

@@ -3,12 +3,13 @@ import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { allows, isOpen } from '@pedhi/core/rules/delivery-states';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayStepper } from '@/src/components/day-picker';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
 import { Tile, Tiles } from '@/src/components/tile';
+import { SyncNotice } from '@/src/features/sync/sync-notice';
 import { today } from '@/src/i18n/use-format';
 import { DeliveryRow } from './delivery-row';
 import { DeliveryScreen } from './delivery-screen';
@@ -21,6 +22,19 @@ import { useDeliveries, useRound } from './use-round';
 const textOf = ({ place, orderNumber }: Shown): string =>
   `${place.name} ${place.phone ?? ''} ${place.address} ${orderNumber}`.toLowerCase();
 
+const DOUBLE_TAP_MS = 700;
+
+/** The next stop slides under the finger as one is finished, where the second half of a double tap would finish it too. */
+function useJustFell(count: number): boolean {
+  const [settled, setSettled] = useState(count);
+  if (count > settled) setSettled(count);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(count), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [count]);
+  return count < settled;
+}
+
 export function RoundScreen(): ReactElement {
   const { t } = useTranslation('deliveries');
   const search = useSearch();
@@ -32,18 +46,16 @@ export function RoundScreen(): ReactElement {
   const stops = (!isPast && round.data) || [];
   const open = stops.filter(isOpen);
   const unstarted = open.filter((stop) => allows(stop, 'start'));
+  const shifting = useJustFell(open.length);
   const wanted = search.text.trim().toLowerCase();
 
   const header = (
     <>
+      <SyncNotice attentionOnly />
       <DayStepper value={date} onChange={setDate} />
       {stops.length > 0 && !wanted && (
         <Tiles>
-          <Tile
-            icon="flag"
-            label={t('stopsLeft')}
-            value={t('outOf', { left: open.length, all: stops.length })}
-          />
+          <Tile icon="flag" label={t('stopsLeft')} value={`${open.length} / ${stops.length}`} />
           <Tile
             icon="cash"
             label={t('toCollect')}
@@ -68,7 +80,7 @@ export function RoundScreen(): ReactElement {
       detail={{ href: (id) => `/delivery/${id}`, Screen: DeliveryScreen }}
       renderRow={(stop, link) =>
         'lines' in stop && isOpen(stop) ? (
-          <StopCard {...link} delivery={stop} />
+          <StopCard {...link} shifting={shifting} delivery={stop} />
         ) : (
           <DeliveryRow {...link} delivery={stop} subtitle={stop.orderNumber} />
         )

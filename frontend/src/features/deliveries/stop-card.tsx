@@ -13,11 +13,13 @@ import { ContactButtons } from './contact-buttons';
 import { DeliveryBadges } from './delivery-row';
 import { AsOrderedButton } from './outcome-buttons';
 
-export function StopCard({
-  delivery,
-  selected,
-  onPress,
-}: { delivery: DeliveryDetail } & RowLink): ReactElement {
+interface StopCardProps extends RowLink {
+  delivery: DeliveryDetail;
+  /** The list has just moved up. */
+  shifting: boolean;
+}
+
+export function StopCard({ delivery, shifting, selected, onPress }: StopCardProps): ReactElement {
   const { t } = useTranslation('deliveries');
   // On a daily round nearly every stop goes as ordered, so that needs no screen of its own.
   const isDailyRound = useMember().business.tradeFeatures.includes('standing_orders');
@@ -48,7 +50,7 @@ export function StopCard({
         </Row>
         <ContactButtons iconOnly place={place} />
       </Row>
-      {isDailyRound && <AsOrderedButton delivery={delivery} />}
+      {isDailyRound && <AsOrderedButton delivery={delivery} disabled={shifting} />}
     </Card>
   );
 }

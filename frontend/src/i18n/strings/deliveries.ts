@@ -32,7 +32,6 @@ export const deliveries = {
   due: { en: 'due', hi: 'लेना है' },
   onCredit: { en: 'On credit', hi: 'उधार' },
   stopsLeft: { en: 'Stops left', hi: 'बाकी डिलीवरी' },
-  outOf: { en: '{{left}} of {{all}}', hi: '{{all}} में से {{left}}' },
   toCollect: { en: 'To collect', hi: 'वसूलना है' },
   amountDue: { en: 'Amount due', hi: 'लेने की रकम' },
   collected: { en: 'Collected', hi: 'वसूली' },
