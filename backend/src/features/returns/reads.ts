@@ -3,7 +3,6 @@ import type { ReturnDetail } from '@pedhi/core/api/returns';
 import type { ReturnStatus } from '@pedhi/core/rules/returns';
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { customerMatches } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { creditNotes } from '../../db/schema/credit-notes.ts';
@@ -12,7 +11,7 @@ import { orders } from '../../db/schema/orders.ts';
 import { returnRequests } from '../../db/schema/returns.ts';
 import type { Scope } from '../../db/scope.ts';
 import { type OrderSearch, searchedOrders } from '../orders/search.ts';
-import { creditOfCustomer } from '../store/paying.ts';
+import { creditOfCustomer, customerSearchText, saleId } from '../store/order-columns.ts';
 
 const requestColumns = {
   ...getTableColumns(returnRequests),
@@ -30,7 +29,7 @@ export const pageOfReturns = pagedList<OrderSearch & { status?: ReturnStatus }>(
       .innerJoin(customers, eq(customers.id, orders.customerId))
       .$dynamic(),
   where: (filter) => and(filter.status && eq(returnRequests.status, filter.status), searchedOrders(filter)),
-  search: (pattern) => customerMatches(orders.customerId, pattern),
+  search: customerSearchText,
   sort: newestFirst(returnRequests.seq),
 });
 
@@ -52,7 +51,7 @@ function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]> {
     })
     .from(returnRequests)
     .innerJoin(orders, eq(orders.id, returnRequests.orderId))
-    .innerJoin(sale, eq(sale.id, sql`coalesce(${orders.replacesOrderId}, ${orders.id})`))
+    .innerJoin(sale, eq(sale.id, saleId))
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .leftJoin(creditNotes, eq(creditNotes.id, returnRequests.creditNoteId))
     .leftJoin(replacement, eq(replacement.id, returnRequests.replacementOrderId))

@@ -5,7 +5,6 @@ import type { Parcel, ParcelDetail, shipmentApi } from '@pedhi/core/api/shipment
 import type { ShipmentStatus } from '@pedhi/core/rules/shipment-states';
 import type { WayToPay } from '@pedhi/core/rules/store';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { customerMatches } from '../../db/customer-search.ts';
 import { newestFirst, oldestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -16,7 +15,7 @@ import type { Scope } from '../../db/scope.ts';
 import { linesOfOrders } from '../orders/orders.ts';
 import { narrowSearch, type OrderSearch, searchedOrders } from '../orders/search.ts';
 import { orderPath, publicUrl } from '../store/links.ts';
-import { unpaidOnOrder } from '../store/paying.ts';
+import { customerSearchText, unpaidOnOrder } from '../store/order-columns.ts';
 import { storeOf } from '../store/settings.ts';
 
 const RECENT_SHIPMENTS = 50;
@@ -41,7 +40,7 @@ const pageToPack = pagedList<OrderSearch>()({
       .$dynamic(),
   where: (search) =>
     and(sql`orders.source = 'store' and orders.status = 'confirmed'`, searchedOrders(search)),
-  search: (pattern) => customerMatches(orders.customerId, pattern),
+  search: customerSearchText,
   sort: oldestFirst(orders.seq),
 });
 
@@ -59,7 +58,7 @@ const pageOfShipments = pagedList<OrderSearch & { status?: ShipmentStatus; track
       filter.trackingNo && eq(shipments.trackingNo, filter.trackingNo),
       searchedOrders(filter),
     ),
-  search: (pattern) => customerMatches(orders.customerId, pattern),
+  search: customerSearchText,
   sort: newestFirst(shipments.seq),
 });
 

@@ -4,7 +4,7 @@ import { DONE } from '@pedhi/core/api/fields';
 import { refuseStore, storeApi, type StoreSettings } from '@pedhi/core/api/store';
 import { shelfPrice } from '@pedhi/core/rules/store';
 import { isNull } from 'drizzle-orm';
-import { products } from '../../db/schema/products.ts';
+import { inStore, products } from '../../db/schema/products.ts';
 import { storePictures, storeSettings } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
 import { implement } from '../../http/route.ts';
@@ -15,14 +15,13 @@ import { addPhoto, listingOf, makeCover, pageOfListings, removePhoto, thumbnailU
 import { waysToPay } from './paying.ts';
 import { resizePicture } from './pictures.ts';
 import { claimAddress, storeOf } from './settings.ts';
-import { ON_SALE } from './shelves.ts';
 
 async function describeStore(scope: Scope): Promise<StoreSettings> {
   const store = await storeOf(scope);
   const listed = await scope.db
     .select({ id: products.id })
     .from(products)
-    .where(ON_SALE)
+    .where(inStore)
     .orderBy(products.searchText)
     .limit(1);
   return {

@@ -4,14 +4,14 @@ import { shelfPrice } from '@pedhi/core/rules/store';
 import { and, eq, isNotNull, not } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
-import { products } from '../../db/schema/products.ts';
+import { inStore, products } from '../../db/schema/products.ts';
 import { storePictures } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
 import { lockProducts } from '../stock/stock.ts';
 import { picturePath, publicUrl, storePath } from './links.ts';
 import { photosOf, resizePicture } from './pictures.ts';
 import { storeOf } from './settings.ts';
-import { ON_SALE, shelfColumns } from './shelves.ts';
+import { shelfColumns } from './shelves.ts';
 
 export function thumbnailUrl(scope: Scope, pictureId: string): string {
   return publicUrl(scope, picturePath(scope.business.id, pictureId, 'small'));
@@ -29,7 +29,7 @@ export const pageOfListings = pagedList<{ listed?: true; hidden?: true }>()({
       .from(products)
       .$dynamic(),
   where: ({ listed, hidden }) =>
-    listed ? ON_SALE : and(not(products.archived), hidden && not(products.listedInStore)),
+    listed ? inStore : and(not(products.archived), hidden && not(products.listedInStore)),
   search: products.searchText,
   sort: alphabetical(products.searchText, products.id),
 });

@@ -1,18 +1,15 @@
-// What a store has on sale. Every read walks an index of listed products, so its cost does not grow with their number.
+// What a store has on sale. Browsing walks an index of listed products, so its cost does not grow with their number.
 import type { Unit } from '@pedhi/core/rules/quantity';
 import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { containing } from '../../db/paging.ts';
 import { prepared } from '../../db/prepared.ts';
-import { products } from '../../db/schema/products.ts';
+import { inStore, products } from '../../db/schema/products.ts';
 import type { Scope } from '../../db/scope.ts';
 import { coverPhotoId } from './pictures.ts';
 
 const PAGE_SIZE = 24;
 const MOST_CATEGORIES = 60;
 const MOST_SEARCH_WORDS = 6;
-
-/** Written as the partial indexes on `products` are. */
-export const ON_SALE: SQL = sql`listed_in_store and not archived`;
 
 export interface ShelfItem {
   id: string;
@@ -50,6 +47,15 @@ export interface Shelf {
   hasLater: boolean;
 }
 
+// Hops along the index from one category to the next, where DISTINCT would read every product.
+const CATEGORIES = sql`(
+  with recursive hop (name) as (
+    (select category from ${products} where ${inStore} and category is not null order by category limit 1)
+    union all
+    select (select category from ${products} where ${inStore} and category > hop.name order by category limit 1)
+    from hop where hop.name is not null
+  ) select name from hop where name is not null limit ${MOST_CATEGORIES}) categories`;
+
 const selectShelf = prepared<Omit<ShelfQuery, 'q'> & { patterns?: string[] }>()((db, slots) => {
   const { patterns, category, after, before } = slots;
   const place = sql`(${products.searchText}, ${products.id})`;
@@ -60,10 +66,11 @@ const selectShelf = prepared<Omit<ShelfQuery, 'q'> & { patterns?: string[] }>()(
     .from(products)
     .where(
       and(
-        ON_SALE,
+        inStore,
         category && eq(products.category, category),
         patterns &&
-          sql`${products.searchText} || ' ' || lower(coalesce(${products.category}, '')) like all (${patterns})`,
+          sql`(${products.searchText} like all (${patterns}) or ${products.category} = any(array(
+            select name from ${CATEGORIES} where lower(name) like all (${patterns}))))`,
         after && sql`${place} > ${placeOf(after)}`,
         before && sql`${place} < ${placeOf(before)}`,
       ),
@@ -72,7 +79,7 @@ const selectShelf = prepared<Omit<ShelfQuery, 'q'> & { patterns?: string[] }>()(
     .limit(PAGE_SIZE + 1);
 });
 
-/** A search finds the products that have all of its words, in any order. */
+/** A search finds the products whose name or category has all of its words, in any order. */
 export async function shelfOf({ db }: Scope, { q, category, after, before }: ShelfQuery): Promise<Shelf> {
   const patterns = q ? q.split(/\s+/).slice(0, MOST_SEARCH_WORDS).map(containing) : undefined;
   const rows = await selectShelf(db, { patterns, category, after, before });
@@ -83,16 +90,7 @@ export async function shelfOf({ db }: Scope, { q, category, after, before }: She
     : { items, hasEarlier: after !== undefined, hasLater: hasMore };
 }
 
-// Hops along the index from one category to the next, where DISTINCT would read every product.
-const selectCategories = prepared<object>()((db) =>
-  db.select({ name: sql<string>`name` }).from(sql`(
-    with recursive hop (name) as (
-      (select category from ${products} where ${ON_SALE} and category is not null order by category limit 1)
-      union all
-      select (select category from ${products} where ${ON_SALE} and category > hop.name order by category limit 1)
-      from hop where hop.name is not null
-    ) select name from hop where name is not null limit ${MOST_CATEGORIES}) categories`),
-);
+const selectCategories = prepared<object>()((db) => db.select({ name: sql<string>`name` }).from(CATEGORIES));
 
 export async function categoriesOnSale({ db }: Scope): Promise<string[]> {
   return (await selectCategories(db, {})).map(({ name }) => name);
@@ -104,7 +102,7 @@ const selectOnSale = prepared<{ ids: string[] }>()((db, { ids }) =>
   db
     .select({ ...shelfColumns, category: products.category, description: products.description })
     .from(products)
-    .where(and(ON_SALE, sql`${products.id} = any(${ids})`)),
+    .where(and(inStore, sql`${products.id} = any(${ids})`)),
 );
 
 /** Leaves out whatever is unlisted, archived or another store's. */

@@ -1,12 +1,13 @@
 // Tells a shopper about their order by text message and mail. The job holds no link: it is made as the message goes out.
 import type { Wording } from '@pedhi/core/rules/language';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { orders } from '../../db/schema/orders.ts';
 import { storeOrders } from '../../db/schema/store.ts';
 import { enqueue, type Scope } from '../../db/scope.ts';
 import type { Job } from '../../services.ts';
 import { asBusiness } from '../businesses/businesses.ts';
 import { orderPath, publicUrl } from './links.ts';
+import { saleId } from './order-columns.ts';
 import { storeOf } from './settings.ts';
 
 const NEWS = {
@@ -37,7 +38,7 @@ async function shopperOf(scope: Scope, orderId: string): Promise<Shopper | undef
   const [row] = await scope.db
     .select({ checkout: storeOrders, orderNumber: orders.number })
     .from(orders)
-    .innerJoin(storeOrders, eq(storeOrders.orderId, sql`coalesce(${orders.replacesOrderId}, ${orders.id})`))
+    .innerJoin(storeOrders, eq(storeOrders.orderId, saleId))
     .where(eq(orders.id, orderId));
   return row && { ...row.checkout, orderNumber: row.orderNumber };
 }

@@ -15,7 +15,7 @@ import type { Scope } from '../../db/scope.ts';
 import { linesOfOrders, type OrderLineRow, type OrderRow } from '../orders/orders.ts';
 import { productIdsOf } from '../orders/price-order.ts';
 import { liveShipmentOf, type ShipmentRow } from '../shipments/shipments.ts';
-import { creditOfCustomer, unpaidOnOrder } from './paying.ts';
+import { creditOfCustomer, unpaidOnOrder } from './order-columns.ts';
 import { coverPhotoId } from './pictures.ts';
 
 export interface ShopperOrder extends OrderRow {

@@ -7,7 +7,7 @@ import { orders } from '../../db/schema/orders.ts';
 import { storeOrders } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
 import { linesOfOrders } from '../orders/orders.ts';
-import { unpaidOnOrder } from './paying.ts';
+import { unpaidOnOrder } from './order-columns.ts';
 import type { StoreRow } from './settings.ts';
 
 const ORDERS_PER_PHONE = 5;

@@ -52,10 +52,12 @@ export function Payment(props: PaymentProps): VNode | null {
   const { language, t } = useShop();
   const { order } = props;
   const { status, payBy, payUntil, refundDue, refunded } = order;
-  if (refundDue > 0)
+  const isOver = status === 'cancelled' || status === 'returned';
+  // Until there is an invoice, money that nothing is using is what will pay it.
+  if (refundDue > 0 && (isOver || order.invoiceId))
     return <Notice icon="undo">{t('refundDue', { amount: formatRupees(refundDue) })}</Notice>;
   if (refunded > 0) return <Notice tone="done">{t('refunded', { amount: formatRupees(refunded) })}</Notice>;
-  if (!payBy || status === 'cancelled' || status === 'returned') return null;
+  if (!payBy || isOver) return null;
   if (!awaitsMoney(order)) return <Notice tone="done">{t('paid')}</Notice>;
 
   const amount = formatRupees(order.unpaid);

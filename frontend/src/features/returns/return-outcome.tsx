@@ -73,7 +73,7 @@ export function ReturnOutcome({ request }: { request: ReturnDetail }): ReactElem
           onPress={mayInvoice ? () => router.push(`/invoice/new?orderId=${orderToInvoice}`) : undefined}
         />
       )}
-      {refundDue > 0 && (
+      {refundDue > 0 && !orderToInvoice && (
         <ListRow
           icon="wallet"
           tone="warning"

@@ -1,0 +1,92 @@
+import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
+import { orderApi } from '@pedhi/core/api/orders';
+import { shipmentApi } from '@pedhi/core/api/shipments';
+import { dayOf } from '@pedhi/core/rules/calendar';
+import { expect, test } from 'vitest';
+import { openStore } from '../../test/support/store.ts';
+import { refused, testServer } from './support/server.ts';
+
+const server = testServer();
+
+const TRACKING = {
+  carrier: 'Blue Dart',
+  trackingNo: '7700123456',
+  trackingUrl: 'https://carrier.test/7700123456',
+};
+
+async function packedOrder() {
+  const store = await openStore(server);
+  const product = await store.list();
+  const order = await store.sell([[product, 2]]);
+  const manager = await store.join('store_manager');
+  const step = (name, more) =>
+    manager.attempt(shipmentApi[`${name}Shipment`], { orderId: order.id, ...more });
+  const listed = async (query) =>
+    (await manager.call(shipmentApi.listShipments, query)).items.map(({ id }) => id);
+  expect(await listed({ status: 'to_pack' })).toEqual([order.id]);
+  await step('pack');
+  return { store, product, order, step, listed };
+}
+
+test('packed, shipped and delivered move the order, and the shopper sees the tracking number', async () => {
+  const { store, order, step, listed } = await packedOrder();
+  expect(await store.statusOf(order)).toBe('scheduled');
+  expect(await listed({ status: 'to_pack' })).toEqual([]);
+  expect(await step('deliver')).toMatchObject(refused(409, 'wrong_shipment_state'));
+
+  expect(await step('ship', { ...TRACKING, trackingUrl: 'javascript:alert(1)' })).toMatchObject(
+    refused(400, 'bad_input'),
+  );
+  await step('ship', { ...TRACKING, trackingNo: 'mistyped' });
+  await step('ship', TRACKING);
+  expect(await store.statusOf(order)).toBe('out_for_delivery');
+  expect(await order.page()).toContain(`<b>${TRACKING.trackingNo}`);
+  for (const q of [TRACKING.trackingNo, order.number, 'priya'])
+    expect(await listed({ status: 'shipped', q })).toEqual([order.id]);
+
+  expect((await step('deliver')).body).toMatchObject({ ...TRACKING, orderId: order.id, status: 'delivered' });
+  expect(await store.statusOf(order)).toBe('delivered');
+});
+
+test('a parcel that comes back returns the order to confirmed, with its stock still held and the reason kept', async () => {
+  const { store, product, order, step } = await packedOrder();
+  await step('ship', TRACKING);
+  await step('takeBack', { reason: 'Address not found' });
+  expect(await store.statusOf(order)).toBe('confirmed');
+  expect(await store.stockOf(product)).toBe(98);
+
+  await store.deliver(order);
+  expect((await step('get')).body).toMatchObject({
+    shipment: { carrier: 'India Post' },
+    cameBack: [{ carrier: 'Blue Dart', reason: 'Address not found' }],
+  });
+});
+
+test('cancelling a packed order withdraws its shipment', async () => {
+  const { store, product, order, step, listed } = await packedOrder();
+  await store.owner.call(orderApi.cancelOrder, { id: order.id });
+  expect(await listed({})).toEqual([]);
+  expect(await step('ship', TRACKING)).toMatchObject(refused(409, 'wrong_shipment_state'));
+  expect(await store.stockOf(product)).toBe(100);
+});
+
+test("an order goes by a carrier or by the business's own staff, never both", async () => {
+  const { store, order, step } = await packedOrder();
+  const trip = {
+    orderId: order.id,
+    assignedTo: store.owner.user.id,
+    scheduledFor: dayOf(server.clock.now()),
+  };
+  expect((await store.owner.attempt(deliveryApi.createDelivery, trip)).status).toBe(409);
+  await step('unpack');
+  await store.owner.call(deliveryApi.createDelivery, trip);
+  expect((await step('pack')).status).toBe(409);
+});
+
+test('shipping issues the invoice when the Owner has asked for that', async () => {
+  const { store, order, step } = await packedOrder();
+  await store.owner.call(invoiceSettingsApi.updateInvoiceSettings, { invoiceOnDispatch: true });
+  await step('ship', TRACKING);
+  expect((await order.shopper.open(`${order.link}/invoice`)).html).toMatch(/Tax Invoice/i);
+});
