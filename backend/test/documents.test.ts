@@ -1,7 +1,10 @@
 import { businessApi } from '@pedhi/core/api/businesses';
+import { containerApi } from '@pedhi/core/api/containers';
+import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { documentApi } from '@pedhi/core/api/documents';
 import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
 import { invoiceApi } from '@pedhi/core/api/invoices';
+import { returnApi } from '@pedhi/core/api/returns';
 import { expect, test } from 'vitest';
 import { line, openBilling } from './support/billing.ts';
 import { refused, testServer } from './support/server.ts';
@@ -107,5 +110,45 @@ test("a salesperson gets no receipt for someone else's collection", async () => 
   const salesperson = await join('salesperson');
   expect(await salesperson.attempt(documentApi.printReceipt, { id })).toMatchObject(
     refused(404, 'not_found'),
+  );
+});
+
+test('a statement lists the containers that the customer holds', async () => {
+  const { owner, customer, print } = await openPress();
+  expect(await print(documentApi.printStatement, customer)).not.toContain('CONTAINERS');
+  await owner.call(businessApi.updateBusiness, { tradeFeatures: ['containers'] });
+  const container = await owner.call(containerApi.createContainer, {
+    name: '19 kg cylinder',
+    deposit: 2400_00,
+  });
+  await owner.call(containerApi.setHolding, { id: customer.id, containerId: container.id, count: 4 });
+  expectAll(await print(documentApi.printStatement, customer), ['CONTAINERS WITH YOU', '19 kg cylinder 4']);
+});
+
+test("an exchange's replacement travels at its real value on a challan, and gets no invoice", async () => {
+  server.clock.set('2026-06-01T06:00:00Z');
+  const { owner, order, addProduct, print } = await openPress();
+  const sold = await order([{ productId: (await addProduct()).id, qty: 3 }]);
+  const trip = { orderId: sold.id, assignedTo: owner.user.id, scheduledFor: '2026-06-01' };
+  await owner.call(deliveryApi.deliver, {
+    id: (await owner.call(deliveryApi.createDelivery, trip)).id,
+    collected: 0,
+  });
+  const { id } = await owner.call(returnApi.requestReturn, {
+    orderId: sold.id,
+    type: 'exchange',
+    reason: 'Cracked',
+    lines: [{ position: 0, qty: 2 }],
+  });
+  const { replacement } = await owner.call(returnApi.approveReturn, { id });
+
+  expectAll(await print(documentApi.printChallan, replacement), [
+    `Free replacement for ${sold.number}`,
+    'Total ₹200.00',
+    'nothing is payable',
+  ]);
+  expect(await print(documentApi.printPackingSlip, replacement)).toContain('Nothing to collect');
+  expect(await owner.attempt(invoiceApi.createInvoice, { orderId: replacement.id })).toMatchObject(
+    refused(409, 'replacement_not_billable'),
   );
 });

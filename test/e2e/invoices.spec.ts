@@ -1,3 +1,5 @@
+import { businessApi } from '@pedhi/core/api/businesses';
+import { customerPriceApi } from '@pedhi/core/api/customer-prices';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
 import { expect, test } from './support/test.ts';
@@ -138,4 +140,40 @@ test('a business with no GSTIN carries on its old numbers, and is shown a mistak
   await app.tap('Issue invoice');
   await expect(app.text(/^AT\/.+\/0412$/)).toBeVisible();
   await expect(app.fact('Total')).toHaveText('Total₹750');
+});
+
+test("a blank invoice takes the customer's own price, discounts and another place of supply", async ({
+  app,
+  server,
+}) => {
+  const { owner, addProduct, addCustomer } = await server.openBusiness();
+  const [product, customer] = [await addProduct(), await addCustomer()];
+  await owner.call(businessApi.updateBusiness, { tradeFeatures: ['customer_prices'] });
+  await owner.call(customerPriceApi.setCustomerPrice, {
+    id: customer.id,
+    productId: product.id,
+    price: 90_00,
+  });
+
+  const pricesRead = app.page.waitForResponse(/\/prices/);
+  await app.openAs(owner, `/invoice/new?customerId=${customer.id}`);
+  await pricesRead;
+  await app.tap('Issue invoice');
+  await expect(app.text('Add at least one item.')).toBeVisible();
+  await app.tap('Other item');
+  await app.tap('Add product');
+  await app.row('Sandal Soap').click();
+  await app.row('Item 1').or(app.field('Description')).click();
+  await app.tap('Remove: Item 1');
+  await expect(app.page.getByRole('alert')).toHaveCount(0);
+
+  await app.row('Sandal Soap').click();
+  await app.fill('Quantity', '12');
+  await app.fill('Discount', '30');
+  await app.fill('Bill discount', '50');
+  await app.pick('Place of supply', 'Goa');
+  await app.tap('Issue invoice');
+  await expect(app.heading('Invoice')).toBeVisible();
+  await expect(app.fact('IGST')).toHaveText('IGST₹180');
+  await expect(app.fact('Total')).toHaveText('Total₹1,180');
 });

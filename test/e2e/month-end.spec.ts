@@ -1,7 +1,8 @@
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { orderApi } from '@pedhi/core/api/orders';
-import { startOfDay } from '@pedhi/core/rules/calendar';
-import { openDepot } from '../support/deliveries.ts';
+import { addMonths, monthOf, startOfDay } from '@pedhi/core/rules/calendar';
+import { openBilling } from '../../backend/test/support/billing.ts';
+import { openDepot, today } from '../support/deliveries.ts';
 import { sharedDocument } from './support/documents.ts';
 import { expect, test } from './support/test.ts';
 
@@ -64,4 +65,27 @@ test("a period's deliveries become one invoice, of which a part is credited", as
   await expect(app.fact('Credited')).toContainText('₹354');
   const { paper } = await sharedDocument(app, 'Share PDF');
   await expect(paper.getByText('Rupees Three Hundred Fifty Four Only')).toBeVisible();
+});
+
+test('once its month is marked as filed, an invoice offers a credit note and no cancelling', async ({
+  app,
+  server,
+}) => {
+  await server.setClock(startOfDay(`${addMonths(monthOf(today()), -1)}-28`));
+  const { bill, join } = await openBilling(server, { apps: ['gst_invoicing'] });
+  const { number } = await bill();
+  const accountant = await join('accountant');
+  await server.setClock(startOfDay(`${monthOf(today())}-01`));
+
+  await app.openAs(accountant, '/report/gstr1');
+  await app.tap('Previous');
+  await app.tap('Mark as filed');
+  await expect(app.text(/Nothing is sent to the GST portal/)).toBeVisible();
+  await app.tap('Mark as filed');
+  await expect(app.button('Reopen month')).toBeVisible();
+
+  await app.go('Invoices');
+  await app.row(number).click();
+  await expect(app.button('Credit note')).toBeVisible();
+  await expect(app.button('Cancel invoice')).toHaveCount(0);
 });

@@ -1,5 +1,5 @@
 // Invoices and credit notes are numbered prefix/year/sequence, within the 16 characters that GST allows.
-export const MAX_NUMBER_LENGTH = 16;
+const MAX_NUMBER_LENGTH = 16;
 export const DEFAULT_INVOICE_PREFIX = 'INV';
 export const CREDIT_NOTE_PREFIX = 'CN';
 

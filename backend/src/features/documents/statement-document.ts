@@ -11,7 +11,7 @@ import { sellerOf } from '../invoices/parties.ts';
 import { invoiceSettingsOf } from '../invoices/settings.ts';
 import { statementOf } from '../ledger/statement.ts';
 import { printDocument } from './pages.tsx';
-import { beside, boxed, fact, fixed, label, present, stack } from './parts.tsx';
+import { beside, boxed, fact, label, present, stack } from './parts.tsx';
 import { partyBox } from './party-parts.ts';
 import { METHOD_NAMES } from './receipt-document.ts';
 import { amountColumn, rupees, totalPart } from './sale-parts.ts';

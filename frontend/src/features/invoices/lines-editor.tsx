@@ -1,10 +1,13 @@
 // The lines of a blank invoice. Only the one being typed, and any with a mistake, shows its fields.
+import { customerPriceApi } from '@pedhi/core/api/customer-prices';
+import { MAX_PAGE_SIZE } from '@pedhi/core/api/paging';
 import { type Product, productApi } from '@pedhi/core/api/products';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { chargesGst, priceSale, type Seller, taxModeFor } from '@pedhi/core/rules/pricing';
 import { type ReactElement, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useList } from '@/src/api/use-read';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
@@ -41,6 +44,19 @@ function productLine({ id, name, price, hsn, unit, gstRate, priceIncludesTax }: 
     gstRate,
     priceIncludesTax,
   };
+}
+
+/** Gives a product the price agreed with the form's customer, where there is one. */
+function useCustomerPrice(): (product: Product) => Product {
+  const { business } = useMember();
+  const { listCustomerPrices } = customerPriceApi;
+  const offered = useCan()(listCustomerPrices) && business.tradeFeatures.includes('customer_prices');
+  const id = useWatch<TypedInvoice, 'customerId'>({ name: 'customerId' }) ?? '';
+  const agreed = useList(listCustomerPrices, { id, limit: MAX_PAGE_SIZE }, { enabled: offered && !!id });
+  return (product) => ({
+    ...product,
+    price: agreed.data?.find((priced) => priced.id === product.id)?.customerPrice ?? product.price,
+  });
 }
 
 interface LineCardProps {
@@ -87,6 +103,7 @@ export function LinesEditor(): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const { business } = useMember();
   const hasProducts = useCan()(productApi.listProducts);
+  const atCustomerPrice = useCustomerPrice();
   const { fields, append, remove } = useFieldArray<TypedInvoice>({ name: 'lines' });
   const { errors } = useFormState<TypedInvoice>();
   const [open, setOpen] = useState([0]);
@@ -138,7 +155,10 @@ export function LinesEditor(): ReactElement {
         {t(hasProducts ? 'movesNoStockUseOrder' : 'movesNoStock')}
       </Text>
       {picking && (
-        <ProductPicker onPick={(product) => add(productLine(product))} onClose={() => setPicking(false)} />
+        <ProductPicker
+          onPick={(product) => add(productLine(atCustomerPrice(product)))}
+          onClose={() => setPicking(false)}
+        />
       )}
     </Section>
   );

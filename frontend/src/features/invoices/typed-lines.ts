@@ -7,6 +7,7 @@ import { z } from 'zod';
 export type TypedLine = Partial<z.input<typeof newInvoiceLine>>;
 
 export interface TypedInvoice {
+  customerId?: string;
   lines: TypedLine[];
   placeOfSupply?: string;
   billDiscount?: number;
