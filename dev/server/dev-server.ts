@@ -8,6 +8,7 @@ import type { Adapters, Services } from '../../backend/src/services.ts';
 import { readSettings } from '../../backend/src/settings.ts';
 import { cardGatewayRouter } from './card-gateway.tsx';
 import { type MovableClock, movableClock } from './clock.ts';
+import { devSettings } from './dev-settings.ts';
 import { openInbox } from './inbox.tsx';
 
 export interface DevServerOptions {
@@ -45,13 +46,8 @@ export async function startDevServer({
   const addresses = { PUBLIC_URL: url, SMS_URL: `${url}/dev/inbox`, GATEWAY_URL: `${url}/dev/gateway` };
   const settings = {
     ...readSettings({
-      DATABASE_URL: databaseUrl,
+      ...devSettings(databaseUrl, inbox.smtpUrl),
       PUBLIC_URL: 'http://localhost',
-      APP_SECRET: 'a secret that is only for development',
-      SMTP_URL: inbox.smtpUrl,
-      MAIL_FROM: 'Pedhi <no-reply@pedhi.test>',
-      RATE_LIMIT_PER_MINUTE: '1000000',
-      GATEWAY_KEY: 'dev-key',
       LOG_LEVEL: 'error',
       ...overrides.settings,
     }),
