@@ -4,6 +4,7 @@ import { auditApi } from '@pedhi/core/api/audit';
 import { businessApi } from '@pedhi/core/api/businesses';
 import { memberApi } from '@pedhi/core/api/members';
 import { passkeyApi } from '@pedhi/core/api/passkeys';
+import { trackingApi } from '@pedhi/core/api/tracking';
 import { addMinutes } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
 import { apiClient, messagesTo, newestCode, signIn } from '../../dev/server/client.ts';
@@ -106,6 +107,21 @@ test('the last Owner cannot delete their account; with another they can, and the
   expect(await newcomer.in(id).attempt(businessApi.getBusiness, {})).toMatchObject(
     refused(403, 'not_a_member'),
   );
+});
+
+test("deleting an account erases that person's location history and no one else's", async () => {
+  const at = server.clock.now();
+  server.clock.set(at);
+  const { id, join } = await server.openBusiness();
+  const [leaving, staying] = [await join('salesperson'), await join('salesperson')];
+  for (const person of [leaving, staying]) {
+    await person.call(trackingApi.startDuty, { locationOn: true });
+    await person.call(trackingApi.postPings, { pings: [{ lat: 12.93, lng: 77.58, accuracyM: 12, at }] });
+  }
+  await leaving.call(accountApi.deleteAccount, leaving.user);
+  expect(await server.sql('select user_id from location_pings where business_id = $1', [id])).toEqual([
+    { user_id: staying.user.id },
+  ]);
 });
 
 test('two Owners deleting their accounts at once leave one', async () => {

@@ -39,6 +39,7 @@ test("with no signal, a salesperson's Home still opens and leads to their route"
   });
   await app.openAs(suresh);
   await app.fact('Next stop').waitFor();
+  await expect(app.button('Open orders: 0')).toBeVisible();
 
   await app.page.route('**/api/**', (route) => route.abort());
   await app.page.reload();

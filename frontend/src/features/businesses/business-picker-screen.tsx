@@ -17,7 +17,7 @@ import { useEnterBusiness } from './use-enter-business';
 export function BusinessPickerScreen(): ReactElement {
   const { t } = useTranslation(['businesses', 'accounts', 'common']);
   const enter = useEnterBusiness();
-  const { user, intent, setIntent, remember } = useSession((session) => session);
+  const { user, intent, setIntent } = useSession((session) => session);
   const search = useSearch();
   const list = useList(memberApi.listMemberships, { q: search.q });
 

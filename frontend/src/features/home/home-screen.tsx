@@ -43,15 +43,24 @@ function Work(): ReactElement {
   const { t } = useTranslation('home');
   const { business } = useMember();
   const onARoute = useWorksFromCopy();
-  const home = useRead(homeApi.getHome, {}, { enabled: !onARoute });
-  if (onARoute) return <SalespersonsDay />;
+  const home = useRead(homeApi.getHome, {});
   if (dockOf(business).length === 0)
     return <Empty icon="apps" tone="neutral" title={t('noWork')} hint={t('askOwner')} />;
-  if (business.role !== 'delivery') return <Loaded read={home}>{(data) => <Overview {...data} />}</Loaded>;
-  return (
+  if (!onARoute && business.role !== 'delivery')
+    return <Loaded read={home}>{(data) => <Overview {...data} />}</Loaded>;
+
+  // In the field the server's figures show only while they are live, since saved ones miss what waits in the queue.
+  const live = !home.failure && home.data?.day === today() ? home.data : undefined;
+  return onARoute ? (
+    <>
+      <SalespersonsDay />
+      {live && <TodayCard {...live} />}
+      {live && <AttentionList {...live} />}
+    </>
+  ) : (
     <>
       <DriversDay />
-      {home.data?.day === today() && !home.failure && <MoneyTiles figures={home.data.figures} />}
+      {live && <MoneyTiles {...live} />}
     </>
   );
 }
