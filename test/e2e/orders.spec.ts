@@ -47,6 +47,9 @@ test('a manager picks lines, sets terms with a live total, then confirms and can
   await app.fill('Sandal Soap', '9');
   await app.tap('One more: Sandal Soap');
   await expect(app.fact('Total')).toContainText('₹1,180');
+  await app.go('Orders');
+  await expect(app.heading('Discard what you typed?')).toBeVisible();
+  await app.tap('Not now');
   await app.fill('Search', 'toor');
   await expect(app.field('Sandal Soap')).toHaveCount(0);
   await app.fill('Toor Dal', '0.5');

@@ -8,6 +8,7 @@ import { NotLoaded } from '@/src/components/read-states';
 import { goBack, Screen } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 import { OrderForm } from './order-form';
+import { withProducts } from './use-order-sheet';
 
 export function EditOrderScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('orders');
@@ -16,10 +17,9 @@ export function EditOrderScreen({ id }: { id: string }): ReactElement {
   const orderRead = useRead(orderApi.getOrder, { id });
   const productsRead = useRead(orderApi.listOrderProducts, { id });
   const order = orderRead.data;
-  const products = productsRead.data?.items ?? [];
+  const lines = withProducts(order?.lines ?? [], productsRead.data?.items ?? []);
   // A saved list from before the last edit may lack a product, so the form waits for one that has them all.
-  const known = new Set(products.map((product) => product.id));
-  if (!order?.lines.every(({ productId }) => known.has(productId)))
+  if (!order || lines.length < order.lines.length)
     return (
       <Screen title={t('edit')}>
         <NotLoaded read={order ? productsRead : orderRead} />
@@ -27,17 +27,11 @@ export function EditOrderScreen({ id }: { id: string }): ReactElement {
     );
 
   const { customerId, billDiscount, note } = order;
-  const lines = order.lines.map(({ productId, qty, unitPrice, discount }) => ({
-    productId,
-    qty,
-    unitPrice,
-    discount,
-  }));
   return (
     <OrderForm
       fixedCustomer
       title={t('editNumbered', { number: order.number })}
-      start={{ values: { customerId, lines, billDiscount, note: note ?? '' }, products }}
+      start={{ values: { customerId, billDiscount, note: note ?? '' }, lines }}
       onSave={async (values) => {
         await write(orderApi.updateOrder, { ...values, id });
         toast(t('saved'));

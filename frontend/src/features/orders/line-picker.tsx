@@ -1,10 +1,9 @@
 // The body of the order form: the catalogue, or only what is in the order, with a quantity in every row.
-import type { WantedLine } from '@pedhi/core/api/orders';
-import type { Product } from '@pedhi/core/api/products';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
@@ -12,12 +11,49 @@ import { Notice } from '@/src/components/notice';
 import { localList, PagedList } from '@/src/components/paged-list';
 import { SearchBox, useSearch } from '@/src/components/search-box';
 import { useProducts } from '@/src/features/products/use-products';
-import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { LinePriceDialog } from './line-price-dialog';
-import { LineRow } from './line-row';
-import type { OrderSheet } from './use-order-sheet';
+import { LineRow, type RowTools } from './line-row';
+import { isWanted, type OrderSheet, type SheetLine } from './use-order-sheet';
 
 type Shown = 'catalogue' | 'order';
+
+const Catalogue = memo(function Catalogue({
+  q,
+  ...tools
+}: RowTools & { q: string | undefined }): ReactElement {
+  const { t } = useTranslation('orders');
+  const action = useCan()('products.manage') && (
+    <Button kind="second" icon="add" label={t('addProduct')} onPress={() => router.push('/product/new')} />
+  );
+  return (
+    <PagedList
+      typedInto
+      list={useProducts({ q })}
+      keyOf={({ id }) => id}
+      renderRow={(product) => <LineRow {...tools} product={product} />}
+      empty={{ icon: 'cube', title: t('noProducts'), hint: t('noProductsHint'), action }}
+      narrowed={!!q}
+    />
+  );
+});
+
+const Ordered = memo(function Ordered({ remark, ...tools }: RowTools & { remark?: string }): ReactElement {
+  const { t } = useTranslation('orders');
+  const products = useStore(
+    tools.sheet.cart,
+    useShallow(({ lines }) => lines.map(({ product }) => product)),
+  );
+  return (
+    <PagedList
+      typedInto
+      list={localList(products.map((product, index) => ({ product, index })))}
+      header={!!remark && <Notice tone="warning" message={remark} />}
+      keyOf={({ index }) => String(index)}
+      renderRow={(row) => <LineRow {...tools} {...row} />}
+      empty={{ icon: 'cart', title: t('noLines'), hint: t('noLinesHint') }}
+    />
+  );
+});
 
 interface LinePickerProps {
   sheet: OrderSheet;
@@ -27,60 +63,22 @@ interface LinePickerProps {
 
 export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): ReactElement {
   const { t } = useTranslation('orders');
-  const can = useCan();
-  const { form, productOf, lastLines, usualPrice, changeLines } = sheet;
-  const lines = useWatch({ control: form.control, name: 'lines' });
+  const { cart, lastLines, changeLines } = sheet;
   const search = useSearch();
-  const catalogue = useProducts({ q: useWorksFromCopy() ? search.text : search.q });
+  const q = useDeferredValue(search.text ? search.q : undefined);
   const [chosen, setChosen] = useState<Shown>(startsFilled ? 'order' : 'catalogue');
-  const [pricing, setPricing] = useState<number>();
-  const shown = search.text ? 'catalogue' : chosen;
-  const count = lines.filter(({ qty }) => qty !== 0).length;
+  const [pricing, setPricing] = useState<SheetLine>();
+  const tools = { sheet, onPrice: useCan()('orders.manage') ? setPricing : undefined };
+  const shown = q ? 'catalogue' : chosen;
+  const count = useStore(cart, ({ lines }) => lines.filter(isWanted).length);
   const offersRepeat = count === 0 && lastLines.length > 0 && shown === 'catalogue';
-
-  const setQuantity = useCallback(
-    (product: Product, index: number, qty: number) =>
-      changeLines(
-        (current) => {
-          const place = index < 0 ? current.findIndex(({ productId }) => productId === product.id) : index;
-          if (place < 0) return [...current, { productId: product.id, qty }];
-          return current.map((line, at) => (at === place ? { ...line, qty } : line));
-        },
-        [product],
-      ),
-    [changeLines],
-  );
 
   function show(next: Shown): void {
     if (next === 'order' && offersRepeat) changeLines(() => lastLines);
-    else if (count < lines.length) changeLines((current) => current.filter(({ qty }) => qty !== 0));
+    else if (count < cart.getState().lines.length) changeLines((lines) => lines.filter(isWanted));
     search.setText('');
     setChosen(next);
   }
-
-  function rowOf(product: Product, index: number): ReactElement {
-    const line: WantedLine | undefined = lines[index];
-    return (
-      <LineRow
-        product={product}
-        index={index}
-        qty={line?.qty ?? 0}
-        unitPrice={line?.unitPrice ?? usualPrice(product)}
-        discount={line?.discount ?? 0}
-        onQuantity={setQuantity}
-        onPrice={can('orders.manage') ? setPricing : undefined}
-      />
-    );
-  }
-
-  const ordered = lines.flatMap(({ productId }, index) => {
-    const product = productOf(productId);
-    return product ? [{ product, index }] : [];
-  });
-  const priced = ordered.find(({ index }) => index === pricing);
-  const addProduct: ReactNode = can('products.manage') && (
-    <Button kind="second" icon="add" label={t('addProduct')} onPress={() => router.push('/product/new')} />
-  );
 
   return (
     <>
@@ -95,33 +93,8 @@ export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): Re
         value={shown}
         onChange={show}
       />
-      {shown === 'catalogue' ? (
-        <PagedList
-          key="catalogue"
-          typedInto
-          list={catalogue}
-          keyOf={({ id }) => id}
-          renderRow={(product) =>
-            rowOf(
-              product,
-              lines.findIndex(({ productId }) => productId === product.id),
-            )
-          }
-          empty={{ icon: 'cube', title: t('noProducts'), hint: t('noProductsHint'), action: addProduct }}
-          narrowed={search.text !== ''}
-        />
-      ) : (
-        <PagedList
-          key="order"
-          typedInto
-          list={localList(ordered)}
-          header={!!remark && <Notice tone="warning" message={remark} />}
-          keyOf={({ index }) => String(index)}
-          renderRow={({ product, index }) => rowOf(product, index)}
-          empty={{ icon: 'cart', title: t('noLines'), hint: t('noLinesHint') }}
-        />
-      )}
-      {priced && <LinePriceDialog sheet={sheet} {...priced} onClose={() => setPricing(undefined)} />}
+      {shown === 'catalogue' ? <Catalogue {...tools} q={q} /> : <Ordered {...tools} remark={remark} />}
+      {pricing && <LinePriceDialog sheet={sheet} line={pricing} onClose={() => setPricing(undefined)} />}
     </>
   );
 }

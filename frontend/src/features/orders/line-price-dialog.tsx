@@ -1,6 +1,5 @@
 // A manager's terms for one line: its price, a discount, and goods given free with it.
 import * as field from '@pedhi/core/api/fields';
-import type { Product } from '@pedhi/core/api/products';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,37 +7,36 @@ import { z } from 'zod';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField, QuantityField } from '@/src/components/form/number-fields';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
-import type { OrderSheet } from './use-order-sheet';
+import type { OrderSheet, SheetLine } from './use-order-sheet';
 
 const lineTerms = z.object({ unitPrice: field.paise, discount: field.paise, freeQty: field.level });
 
 interface LinePriceDialogProps {
   sheet: OrderSheet;
-  product: Product;
-  index: number;
+  line: SheetLine;
   onClose: () => void;
 }
 
-export function LinePriceDialog({ sheet, product, index, onClose }: LinePriceDialogProps): ReactElement {
+export function LinePriceDialog({ sheet, line, onClose }: LinePriceDialogProps): ReactElement {
   const { t } = useTranslation('orders');
-  const lines = sheet.form.getValues('lines');
+  const { product, productId } = line;
   const usual = sheet.usualPrice(product);
   // Free goods are a second line of the same product at no price.
-  const freeIndex = lines.findIndex(
-    (line, at) => at !== index && line.productId === product.id && line.unitPrice === 0,
-  );
+  const gift = sheet.cart
+    .getState()
+    .lines.find((other) => other !== line && other.productId === productId && other.unitPrice === 0);
   const form = useSchemaForm(lineTerms, {
-    unitPrice: lines[index]?.unitPrice ?? usual,
-    discount: lines[index]?.discount ?? 0,
-    freeQty: lines[freeIndex]?.qty ?? 0,
+    unitPrice: line.unitPrice ?? usual,
+    discount: line.discount ?? 0,
+    freeQty: gift?.qty ?? 0,
   });
 
-  function apply({ unitPrice, discount, freeQty }: z.infer<typeof lineTerms>): void {
-    const free = freeQty > 0 ? [{ productId: product.id, qty: freeQty, unitPrice: 0 }] : [];
-    sheet.changeLines((current) =>
-      current.flatMap((line, at) =>
-        at === index ? [{ ...line, unitPrice, discount }, ...free] : at === freeIndex ? [] : [line],
-      ),
+  function apply({ freeQty, ...terms }: z.infer<typeof lineTerms>): void {
+    const free = freeQty > 0 ? [{ product, productId, qty: freeQty, unitPrice: 0 }] : [];
+    sheet.changeLines((lines) =>
+      lines
+        .filter((other) => other !== gift)
+        .flatMap((other) => (other === line ? [{ ...line, ...terms }, ...free] : [other])),
     );
   }
 

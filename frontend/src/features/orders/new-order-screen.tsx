@@ -13,7 +13,7 @@ import { useFormat } from '@/src/i18n/use-format';
 import { useCopiedProductLookup } from '@/src/sync/use-copy';
 import { useQueuedWrite, useWriteToMend } from '@/src/sync/use-queue';
 import { OrderForm } from './order-form';
-import type { OrderSheet, OrderValues, SheetStart } from './use-order-sheet';
+import { type OrderSheet, type OrderValues, type SheetStart, withProducts } from './use-order-sheet';
 
 function ManagerOrder({ start }: { start: SheetStart }): ReactElement {
   const { t } = useTranslation('orders');
@@ -37,7 +37,7 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
 
   async function save(values: OrderValues, sheet: OrderSheet): Promise<void> {
     const { id = randomUUID(), at = new Date().toISOString(), customerId, note } = values;
-    const sale = sheet.price(values);
+    const sale = sheet.price(sheet.cart.getState().lines);
     const lines = sale.lines.map(({ productId, qty, unitPrice }) => ({
       productId,
       qty,
@@ -75,8 +75,11 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
       </Screen>
     );
 
-  const asked = refused?.input.lines ?? [];
-  const lines = asked.flatMap(({ productId, qty }) => (lookUp(productId) ? [{ productId, qty }] : []));
+  const { lines: asked = [], ...values } = refused?.input ?? {};
+  const lines = withProducts(
+    asked,
+    asked.map(({ productId }) => lookUp(productId)),
+  );
   const remarks = [
     refused?.problem?.message,
     lines.length < asked.length && t('leftOut', { count: asked.length - lines.length }),
@@ -84,7 +87,7 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
   return (
     <OrderForm
       title={t('mend')}
-      start={{ values: { ...refused?.input, lines } }}
+      start={{ values, lines }}
       remark={remarks.filter(Boolean).join(' ')}
       onSave={save}
     />

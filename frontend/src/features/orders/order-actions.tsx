@@ -1,4 +1,5 @@
 // What this member may do next with an order in its present state.
+import { documentApi } from '@pedhi/core/api/documents';
 import { type Order, orderApi } from '@pedhi/core/api/orders';
 import { ECOMMERCE } from '@pedhi/core/rules/apps';
 import { formatRupees } from '@pedhi/core/rules/money';
@@ -14,6 +15,7 @@ import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
 import { useToast } from '@/src/components/toast';
+import { ShareDocumentButton } from '@/src/features/documents/share-document-button';
 import { DraftActions } from './draft-actions';
 import { liveDelivery } from './order-progress';
 
@@ -105,6 +107,16 @@ export function RareActions({ order }: { order: Order }): ReactElement {
           onPress={() => router.push(`/shipment/${order.id}`)}
         />
       )}
+      {BILLABLE_ORDER_STATUSES.includes(order.status) &&
+        !order.invoiceId &&
+        can(documentApi.printChallan) && (
+          <ShareDocumentButton
+            kind="quiet"
+            document={documentApi.printChallan}
+            input={{ id: order.id }}
+            label={t('challan')}
+          />
+        )}
       {canMoveOrder(order.status, 'returned') && can(STORE_WORK) && (
         <Button
           kind="quiet"

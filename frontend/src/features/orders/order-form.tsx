@@ -53,7 +53,7 @@ export function OrderForm({ title, start, remark, fixedCustomer, onSave }: Order
       )}
       <LinePicker
         sheet={sheet}
-        startsFilled={!!start.repeat || !!start.values.lines}
+        startsFilled={!!start.repeat || !!start.lines}
         remark={leftOut > 0 ? t('leftOut', { count: leftOut }) : remark}
       />
       {changing && (

@@ -5,6 +5,7 @@ import { chargesGst } from '@pedhi/core/rules/pricing';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Dialog } from '@/src/components/dialog';
@@ -22,11 +23,12 @@ export function OrderTotal({ sheet }: { sheet: OrderSheet }): ReactElement {
   const taxed = chargesGst(business);
   const manages = useCan()('orders.manage');
   const [open, setOpen] = useState(false);
-  const [lines, billDiscount, note] = useWatch({
+  const lines = useStore(sheet.cart, (cart) => cart.lines);
+  const [billDiscount, note] = useWatch({
     control: sheet.form.control,
-    name: ['lines', 'billDiscount', 'note'],
+    name: ['billDiscount', 'note'],
   });
-  const sale = sheet.price({ lines, billDiscount });
+  const sale = sheet.price(lines, billDiscount);
   const extras = t(manages ? 'discountAndNote' : 'common:note');
   const overDiscounted = sale.overDiscounted && <Notice tone="warning" message={t('overDiscounted')} />;
   const { customer, terms } = sheet;

@@ -1,8 +1,8 @@
 // A quantity that can be typed, or stepped up and down by one.
 import { addQuantities } from '@pedhi/core/rules/quantity';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { NumberBox } from '@/src/components/form/number-fields';
 import { Icon } from '@/src/components/icon';
 import { Touchable } from '@/src/components/touchable';
@@ -25,9 +25,13 @@ export function QuantityStepper({
   invalid,
 }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation('orders');
+  const box = useRef<TextInput>(null);
+  // A list reuses its rows, and a box that has the keyboard must not carry it over to another product.
+  useEffect(() => box.current?.blur(), [label]);
   const step = (by: number): void => onChange(Math.max(addQuantities(value || 0, by), 0));
   return (
     <NumberBox
+      ref={box}
       label={label}
       value={value}
       blank={0}

@@ -1,125 +1,134 @@
-// What the order form knows besides its own values: the customer's terms, the lines' products, and what they come to.
+// The state of the order form: the customer and their terms, the lines, and what they come to.
 import type { Customer } from '@pedhi/core/api/customers';
 import type { InputOf } from '@pedhi/core/api/endpoint';
 import { orderApi, type OrderTerms, type WantedLine } from '@pedhi/core/api/orders';
 import type { Product } from '@pedhi/core/api/products';
 import { priceFor } from '@pedhi/core/rules/customer-prices';
-import { type PricedSale, priceSale, type SaleLine, taxModeFor } from '@pedhi/core/rules/pricing';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type PricedSale,
+  priceSale,
+  type SaleLine,
+  type Seller,
+  taxModeFor,
+} from '@pedhi/core/rules/pricing';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
 import { useMember } from '@/src/auth/use-session';
 import { type Form, useSchemaForm } from '@/src/components/form/use-schema-form';
 import { useCustomer } from '@/src/features/customers/use-customers';
-import { useCopiedProductLookup } from '@/src/sync/use-copy';
 import { useOrderTerms } from './use-order-terms';
 
 export type OrderValues = InputOf<typeof orderApi.createOrder>;
+export type SheetLine = WantedLine & { product: Product };
 export type SheetSale = PricedSale<
   SaleLine & Pick<Product, 'name' | 'unit' | 'packSize'> & { productId: string }
 > & { placeOfSupply: string; billDiscount: number };
 
+type Heading = Omit<OrderValues, 'lines'> & { linesChanged: boolean };
+
 export interface SheetStart {
-  values: Partial<OrderValues>;
-  /** The products on its lines, unless the phone's copy has them. */
-  products?: Product[];
+  values: Partial<Omit<OrderValues, 'lines'>>;
+  lines?: SheetLine[];
   /** Fills the lines from the customer's last order. */
   repeat?: boolean;
 }
 
 export interface OrderSheet {
-  form: Form<OrderValues, OrderValues>;
+  form: Form<Heading, OrderValues>;
+  /** The lines are kept beside the form, so that a keystroke draws only its own row and the total. */
+  cart: StoreApi<{ lines: SheetLine[] }>;
+  changeLines: (change: (lines: SheetLine[]) => SheetLine[]) => void;
   customer: Customer | undefined;
   terms: OrderTerms | undefined;
   /** What can still be had of the customer's last order. */
-  lastLines: WantedLine[];
-  productOf: (id: string) => Product | undefined;
+  lastLines: SheetLine[];
   /** What this customer pays unless a manager sets a price. */
   usualPrice: (product: Product) => number;
-  /** Keeps its identity from one render to the next. `added` are the products that the new lines bring in. */
-  changeLines: (change: (lines: WantedLine[]) => WantedLine[], added?: Product[]) => void;
-  price: (values: Pick<OrderValues, 'lines' | 'billDiscount'>) => SheetSale;
+  price: (lines: SheetLine[], billDiscount?: number) => SheetSale;
 }
 
-// A line whose quantity is cleared stays in the form, so that its row does not vanish while it is being retyped.
-const withoutEmptyLines = z
-  .custom<OrderValues>()
-  .transform((values) => ({ ...values, lines: values.lines.filter(({ qty }) => qty !== 0) }))
-  .pipe(orderApi.createOrder.input);
-
-function including(known: Map<string, Product>, added: Product[] = []): Map<string, Product> {
-  if (added.every((product) => known.get(product.id) === product)) return known;
-  return new Map([...known.values(), ...added].map((product) => [product.id, product]));
-}
-
-export function useOrderSheet(start: SheetStart): OrderSheet {
-  const { business } = useMember();
-  const form = useSchemaForm<OrderValues, OrderValues>(withoutEmptyLines, {
-    lines: [],
-    billDiscount: 0,
-    note: '',
-    ...start.values,
+/** A line whose product is not to be had is left out. */
+export function withProducts(lines: WantedLine[], products: (Product | undefined)[]): SheetLine[] {
+  const byId = new Map(products.map((product) => [product?.id, product]));
+  return lines.flatMap(({ productId, qty, unitPrice, discount }) => {
+    const product = byId.get(productId);
+    return product ? [{ productId, qty, unitPrice, discount, product }] : [];
   });
-  const { getValues, setValue } = form;
-  const { isSubmitted } = form.formState;
-  const customerId = useWatch({ control: form.control, name: 'customerId' });
-  const customer = useCustomer(customerId).data;
-  const terms = useOrderTerms(customerId);
-  const copied = useCopiedProductLookup().data;
-  const [products, setProducts] = useState(() => including(new Map(), start.products));
-  if (terms?.lastProducts.some(({ id }) => !products.has(id)))
-    setProducts(including(products, terms.lastProducts));
-  const changed = useRef(false);
+}
 
-  const productOf = (id: string): Product | undefined => copied?.(id) ?? products.get(id);
+// A line whose quantity is cleared stays in the cart, so that its row does not vanish while it is being retyped.
+export const isWanted = ({ qty }: WantedLine): boolean => qty !== 0;
+
+function orderFrom(cart: OrderSheet['cart']): z.ZodType<OrderValues, Heading> {
+  return z
+    .custom<Heading>()
+    .transform((heading): OrderValues => ({ ...heading, lines: cart.getState().lines.filter(isWanted) }))
+    .pipe(orderApi.createOrder.input);
+}
+
+function pricingFor(
+  seller: Seller,
+  placeOfSupply: string,
+  terms: OrderTerms | undefined,
+): Pick<OrderSheet, 'usualPrice' | 'price'> {
   const usualPrice = (product: Product): number => priceFor(product, terms?.prices);
-
-  const changeLines = useCallback<OrderSheet['changeLines']>(
-    (change, added) => {
-      changed.current = true;
-      setProducts((known) => including(known, added));
-      setValue('lines', change(getValues('lines')), { shouldDirty: true, shouldValidate: isSubmitted });
-    },
-    [getValues, setValue, isSubmitted],
-  );
-
-  const lastLines = useMemo(() => {
-    const sold = new Set(terms?.lastProducts.map(({ id }) => id));
-    return (
-      terms?.lastLines.flatMap(({ productId, qty }) => (sold.has(productId) ? [{ productId, qty }] : [])) ??
-      []
-    );
-  }, [terms]);
-  // A saved copy shows first, so the lines follow the last order until someone changes them.
-  useEffect(() => {
-    if (start.repeat && !changed.current) setValue('lines', lastLines);
-  }, [start.repeat, lastLines, setValue]);
-
-  const price: OrderSheet['price'] = (values) => {
-    const placeOfSupply = customer?.stateCode ?? business.stateCode;
-    const billDiscount = Math.max(values.billDiscount || 0, 0);
-    const lines = values.lines.flatMap((line) => {
-      const product = productOf(line.productId);
-      if (!product || !(line.qty > 0)) return [];
-      const { name, unit, packSize, gstRate, priceIncludesTax } = product;
-      return [
-        {
-          ...line,
-          name,
-          unit,
-          packSize,
-          gstRate,
-          priceIncludesTax,
-          unitPrice: line.unitPrice ?? usualPrice(product),
-        },
-      ];
-    });
+  const price: OrderSheet['price'] = (wanted, typedDiscount) => {
+    const billDiscount = Math.max(typedDiscount || 0, 0);
+    const lines = wanted
+      .filter(({ qty }) => qty > 0)
+      .map(({ product, productId, qty, unitPrice = usualPrice(product), discount }) => {
+        const { name, unit, packSize, gstRate, priceIncludesTax } = product;
+        return { productId, name, unit, packSize, qty, unitPrice, discount, gstRate, priceIncludesTax };
+      });
     return {
-      ...priceSale({ lines, billDiscount, taxMode: taxModeFor(business, placeOfSupply) }),
+      ...priceSale({ lines, billDiscount, taxMode: taxModeFor(seller, placeOfSupply) }),
       placeOfSupply,
       billDiscount,
     };
   };
+  return { usualPrice, price };
+}
 
-  return { form, customer, terms, lastLines, productOf, usualPrice, changeLines, price };
+/** The sheet keeps its identity until the customer or their terms change. */
+export function useOrderSheet(start: SheetStart): OrderSheet {
+  const { business } = useMember();
+  const [cart] = useState(() => createStore(() => ({ lines: start.lines ?? [] })));
+  const form = useSchemaForm(orderFrom(cart), {
+    billDiscount: 0,
+    note: '',
+    linesChanged: false,
+    ...start.values,
+  });
+  const { isSubmitted } = form.formState;
+  const customerId = useWatch({ control: form.control, name: 'customerId' });
+  const customer = useCustomer(customerId).data;
+  const terms = useOrderTerms(customerId);
+
+  const sheet = useMemo<OrderSheet>(
+    () => ({
+      ...pricingFor(business, customer?.stateCode ?? business.stateCode, terms),
+      form,
+      cart,
+      customer,
+      terms,
+      lastLines: terms ? withProducts(terms.lastLines, terms.lastProducts) : [],
+      changeLines(change) {
+        cart.setState(({ lines }) => ({ lines: change(lines) }));
+        if (isSubmitted || !form.getValues('linesChanged'))
+          startTransition(() =>
+            form.setValue('linesChanged', true, { shouldDirty: true, shouldValidate: isSubmitted }),
+          );
+      },
+    }),
+    [business, customer, terms, form, cart, isSubmitted],
+  );
+
+  // A saved copy shows first, so the lines follow the last order until someone changes them.
+  useEffect(() => {
+    if (start.repeat && !form.getValues('linesChanged')) cart.setState({ lines: sheet.lastLines });
+  }, [start.repeat, sheet, cart, form]);
+
+  return sheet;
 }

@@ -1,8 +1,8 @@
 // What a customer rings up to ask for: nothing for some days, or something else on one.
 import { type NamedGoods, standingOrderApi, type StandingOrderDetail } from '@pedhi/core/api/standing-orders';
 import type { Day } from '@pedhi/core/rules/calendar';
-import { wantedOn } from '@pedhi/core/rules/standing-orders';
-import { type ReactElement, useState } from 'react';
+import { type Wanted, wantedOn } from '@pedhi/core/rules/standing-orders';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
@@ -67,14 +67,25 @@ export function ChangeDayDialog({
   const write = useWrite();
   const [picking, setPicking] = useState(false);
   const [goods, setGoods] = useState(() => eachOnce([plan, ...plan.changes].flatMap(({ lines }) => lines)));
-  const wanted = wantedOn(day, plan, plan.changes);
+  const linesOn = (date: Day): Wanted[] => {
+    const wanted = wantedOn(date, plan, plan.changes);
+    return goods.map(
+      ({ productId }) => wanted.find((line) => line.productId === productId) ?? { productId, qty: 0 },
+    );
+  };
   const form = useSchemaForm(standingOrderApi.changeStandingDay.input, {
     id: plan.id,
     day,
-    lines: goods.map(
-      ({ productId }) => wanted.find((line) => line.productId === productId) ?? { productId, qty: 0 },
-    ),
+    lines: linesOn(day),
   });
+  // Another day starts from what that day would get.
+  useEffect(() =>
+    form.subscribe({
+      name: 'day',
+      formState: { values: true },
+      callback: ({ values, name }) => name === 'day' && form.setValue('lines', linesOn(values.day)),
+    }),
+  );
 
   function add({ productId, name, unit }: Goods): void {
     if (goods.some((item) => item.productId === productId)) return;

@@ -1,6 +1,7 @@
 // Goods, weekdays and changes of a standing order, in words.
 import type { NamedGoods, StandingChange, StandingOrder } from '@pedhi/core/api/standing-orders';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
+import { formatQuantity } from '@pedhi/core/rules/quantity';
 import { covers } from '@pedhi/core/rules/standing-orders';
 import { useTranslation } from 'react-i18next';
 import { WEEK } from '@/src/features/routes/repeat-badge';
@@ -28,8 +29,15 @@ export function usePlanWords(): PlanWords {
     date === today() ? t('common:today') : date === tomorrow() ? t('tomorrow') : format.day(date, 'weekday');
   return {
     day,
-    goods: (lines) =>
-      lines.map(({ qty, unit, name }) => `${format.quantity(qty, unit)} ${name}`).join(', ') || t('nothing'),
+    goods(lines) {
+      const products = new Map(lines.map((line) => [line.productId, line]));
+      const parts = [...products.values()].map(({ productId, name, unit }) => {
+        const quantities = lines.filter((line) => line.productId === productId).map(({ qty }) => qty);
+        const [least, most] = [Math.min(...quantities), Math.max(...quantities)];
+        return `${least < most ? `${formatQuantity(least)}–` : ''}${format.quantity(most, unit)} ${name}`;
+      });
+      return parts.join(', ') || t('nothing');
+    },
     weekdays: (weekdays) =>
       weekdays.length === WEEK.length
         ? t('routes:everyDay')

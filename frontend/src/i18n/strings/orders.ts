@@ -105,6 +105,7 @@ export const orders = {
   openDelivery: { en: 'Open delivery', hi: 'डिलीवरी खोलें' },
   pack: { en: 'Pack and ship', hi: 'पैक करके भेजें' },
   openShipment: { en: 'Open shipment', hi: 'शिपमेंट खोलें' },
+  challan: { en: 'Delivery challan', hi: 'डिलीवरी चालान' },
   createInvoice: { en: 'Create invoice', hi: 'इनवॉइस बनाएँ' },
   return: { en: 'Return or exchange', hi: 'वापसी या बदली' },
   cancel: { en: 'Cancel order', hi: 'ऑर्डर रद्द करें' },
