@@ -7,7 +7,7 @@ import pg from 'pg';
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
 
-function withDatabase(url: string, name: string): string {
+export function withDatabase(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: `/${name}` }).href;
 }
 
