@@ -36,7 +36,7 @@ test('opening dues count once however often the file is sent, and a corrected fi
 test('a store manager imports customers, and not their dues', async () => {
   const manager = await (await server.openBusiness()).join('store_manager');
   expect(await send(manager, CLEAN)).toMatchObject(refused(403, 'opening_dues_forbidden'));
-  expect((await send(manager, 'Party Name\nLakshmi Stores')).body).toMatchObject({
+  expect((await send(manager, 'Customers\nS.No,Party Name\n1,Lakshmi Stores')).body).toMatchObject({
     created: 1,
     sample: [{ stateCode: '29' }],
   });

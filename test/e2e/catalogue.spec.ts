@@ -1,3 +1,5 @@
+import { customerApi } from '@pedhi/core/api/customers';
+import { JAYANAGAR, openBeat } from '../support/field.ts';
 import { expect, test } from './support/test.ts';
 
 test('a manager keeps a product: low stock, goods received, a count, a write-off, a new price and the archive', async ({
@@ -68,17 +70,68 @@ test('an accountant adds a customer from another state, finds them by phone and 
   await app.fill('Name', 'Patil General Stores');
   await app.fill('Phone', '+91 98220 12345');
   await app.fill('GSTIN', '27ABCDE1234F1Z5');
+  await app.fill('Opening dues', '1,500');
   await app.tap('Save');
 
   await app.fill('Search', '98220');
   await expect(app.row('Lakshmi Stores')).toHaveCount(0);
   await app.row('Patil General Stores').click();
   await expect(app.fact('State')).toContainText('Maharashtra');
+  await expect(app.fact('Balance')).toContainText(/₹1,500.*Due/);
   await expect(app.button('New invoice')).toBeVisible();
   await expect(app.button('New order')).toHaveCount(0);
 
   await app.tap('Edit');
   await app.fill('Address', '14 FC Road, Pune');
+  await app.choose('They paid ahead');
   await app.tap('Save');
+  await expect(app.fact('Balance')).toContainText(/₹1,500.*Advance/);
   await expect(app.fact('Address')).toContainText('14 FC Road, Pune');
+});
+
+test('with no signal a salesperson reads products, pins an outlet and adds one from the order form', async ({
+  anotherPhone,
+  server,
+}) => {
+  const { owner, seller } = await openBeat(server);
+  const app = await anotherPhone({
+    permissions: ['geolocation'],
+    geolocation: { latitude: JAYANAGAR.lat, longitude: JAYANAGAR.lng, accuracy: 10 },
+  });
+  await app.openAs(seller, '/products');
+  await app.row('Sandal Soap').waitFor();
+  await app.go('Customers');
+  await app.row('Ganesh Bakery').waitFor();
+  await app.page.context().setOffline(true);
+
+  await app.row('Ganesh Bakery').click();
+  await app.tap('Set the pin where I am standing');
+  await expect(app.fact('Location pin')).toContainText('12.92500');
+  await app.go('Products');
+  await app.fill('Search', 'soap sandal');
+  await app.row('Sandal Soap').click();
+  await expect(app.fact('Free to sell')).toContainText('100 pcs');
+
+  await app.go('Orders');
+  await app.tap('New order');
+  await app.tap(/^Customer: /);
+  await app.fill('Search', 'Balaji Kirana');
+  await app.tap('New customer');
+  await expect(app.field('Name')).toHaveValue('Balaji Kirana');
+  await app.tap('Add customer');
+  await app.fill('Sandal Soap', '2');
+  await app.tap('Save order');
+  await app.row('Pending sync').waitFor();
+  await app.go('Customers');
+  await expect(app.row('Balaji Kirana')).toContainText('Pending sync');
+
+  await app.page.context().setOffline(false);
+  await expect(app.row('Balaji Kirana')).not.toContainText('Pending sync', { timeout: 60_000 });
+  await app.go('My day');
+  await expect(app.row('Balaji Kirana')).toBeVisible();
+  expect((await owner.call(customerApi.listCustomers, {})).items).toMatchObject([
+    { name: 'Balaji Kirana' },
+    { name: 'Ganesh Bakery', ...JAYANAGAR },
+    {},
+  ]);
 });

@@ -168,7 +168,7 @@ export async function productColumns(scope: Scope): Promise<ProductColumn[]> {
     ...IDENTITY,
     ...priceColumns(gstRates),
     ...STOCK,
-    ...(tradeFeatures.includes('packs') ? [PACK_SIZE] : []),
+    ...(tradeFeatures.includes('packs') || tradeFeatures.includes('containers') ? [PACK_SIZE] : []),
     ...(tradeFeatures.includes('containers') ? [await containerColumn(scope)] : []),
     ...STORE.map((column) => ({ ...column, notInTemplate: !apps.includes('ecommerce') })),
     { ...yesNoColumn('archived', 'Archived'), notInTemplate: true },

@@ -16,6 +16,7 @@ export interface Table<Fields> {
 }
 
 const TOP_ROWS = 50;
+const NARROW_LIST = 3;
 const MOST_HEADINGS = 500;
 const LONGEST_HEADING = 100;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
@@ -35,7 +36,7 @@ export function textOf(cell: RawCell | undefined): string {
     .trim();
 }
 
-/** The row near the top with the most known headings. One is enough only where it stands alone. */
+/** The row near the top with the most known headings. One is enough only above a list of very few columns. */
 function findHeadings<Fields>(
   columns: Column<Fields, never>[],
   data: RawCell[][],
@@ -47,11 +48,15 @@ function findHeadings<Fields>(
         .slice(0, MOST_HEADINGS)
         .map((cell) => textOf(cell).slice(0, LONGEST_HEADING).replace(/\p{C}/gu, ' ')),
     );
-  const counts = top.map((cells) => countHeadings(columns, cells));
+  const widths = top.map((cells) => cells.filter(Boolean).length);
+  const widest = Math.max(...widths);
+  const counts = top.map((cells, index) => {
+    const known = countHeadings(columns, cells);
+    return known > 1 || (widths[index] === widest && widest <= NARROW_LIST) ? known : 0;
+  });
   const count = Math.max(0, ...counts);
   const index = counts.indexOf(count);
-  const enough = count > 1 || top.every((cells) => cells.filter(Boolean).length <= 1);
-  return { index, headings: top[index] ?? [], count: enough ? count : 0 };
+  return { index, headings: top[index] ?? [], count };
 }
 
 async function recordRows(
