@@ -5,7 +5,7 @@ import { type Day, dayOf } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { type Entry, type EntryState, isCallTo } from './entries';
 import { holdsMoney, isHandIn } from './hand-in';
-import { matcherOf, type Records } from './record-shelf';
+import { type Records, toRecords } from './record-shelf';
 import { outletText, type Work } from './work-copy';
 
 /** `pending` is set on an outlet that so far exists only on this phone. */
@@ -49,10 +49,11 @@ export function outletsWithQueue(
   entries: Entry[],
   today: Day,
 ): Records<PhoneOutlet> {
-  const added = entries
+  const queued = entries
     .filter((entry) => isCallTo(customerApi.createCustomer, entry))
     .map(queuedOutlet)
     .filter(({ id }) => !outlets.get(id));
+  const added = toRecords(queued, outletText);
   const accepted = entries.filter(({ state }) => state !== 'attention');
   const pins = accepted.filter((entry) => isCallTo(customerApi.setCustomerPin, entry));
   // The copy's dues count a payment once its visits list it. Those of earlier days are never listed.
@@ -70,16 +71,16 @@ export function outletsWithQueue(
   }
 
   return {
-    count: outlets.count + added.length,
+    count: outlets.count + added.count,
     get(id) {
-      const outlet = outlets.get(id) ?? added.find((other) => other.id === id);
+      const outlet = outlets.get(id) ?? added.get(id);
       return outlet && current(outlet);
     },
     search(q, limit, where) {
-      const matches = matcherOf(q);
       const wanted = (outlet: PhoneOutlet): boolean => !outlet.archived && (!where || where(current(outlet)));
-      const fresh = added.filter((outlet) => matches(outletText(outlet)) && wanted(outlet));
-      return [...fresh, ...outlets.search(q, limit, wanted)].slice(0, limit).map(current);
+      return [...added.search(q, limit, wanted), ...outlets.search(q, limit, wanted)]
+        .slice(0, limit)
+        .map(current);
     },
   };
 }

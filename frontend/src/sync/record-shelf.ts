@@ -26,11 +26,6 @@ export interface RecordShelf<Item> {
 
 const CURSOR_KEY = 'cursor';
 
-export function matcherOf(q = ''): (text: string) => boolean {
-  const words = q.toLowerCase().split(/\s+/).filter(Boolean);
-  return (text) => words.every((word) => text.includes(word));
-}
-
 /** Merging, because sorting a whole catalogue again for one changed price would stall a slow phone. */
 function merge<Item>(sorted: Indexed<Item>[], added: Indexed<Item>[]): Indexed<Item>[] {
   const waiting = added.sort((a, b) => (a.text < b.text ? 1 : a.text > b.text ? -1 : 0));
@@ -49,15 +44,24 @@ function recordsOf<Item>(rows: Indexed<Item>[], byId: Map<string, Item>): Record
     count: rows.length,
     get: (id) => byId.get(id),
     search(q, limit, where) {
-      const matches = matcherOf(q);
+      const words = (q ?? '').toLowerCase().split(/\s+/).filter(Boolean);
       const found: Item[] = [];
       for (const { text, record } of rows) {
         if (found.length === limit) break;
-        if (matches(text) && (!where || where(record))) found.push(record);
+        if (words.every((word) => text.includes(word)) && (!where || where(record))) found.push(record);
       }
       return found;
     },
   };
+}
+
+/** A list that is already in order. */
+export function toRecords<Item extends { id: string }>(
+  items: Item[],
+  textOf: (record: Item) => string,
+): Records<Item> {
+  const rows = items.map((record) => ({ text: textOf(record), record }));
+  return recordsOf(rows, new Map(items.map((record) => [record.id, record])));
 }
 
 export function createRecordShelf<Item extends { id: string }>(

@@ -51,7 +51,8 @@ function useCopy<Data, Part>({ mirror, refresh }: Copy<Data>, pick: (data: Data)
   return { ...read, refresh: run };
 }
 
-function useMatches<Item>(
+/** A search of records in hand, shown a page at a time. */
+export function useMatches<Item>(
   { data, ...read }: Read<Records<Item>>,
   { q, where }: CopyQuery<Item>,
 ): ListRead<Item> {

@@ -1,13 +1,12 @@
 // A salesperson's day: duty, progress, and the outlets to visit. All of it works with no signal.
 import { hasPin } from '@pedhi/core/rules/tracking';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { localList } from '@/src/components/paged-list';
 import { useSearch } from '@/src/components/search-box';
 import { Tiles } from '@/src/components/tile';
 import { useDevice } from '@/src/device/device';
@@ -15,8 +14,8 @@ import { useCustomerRow } from '@/src/features/customers/customer-row';
 import { stopRow, StopsMap, TakingsTiles, VisitProgress } from '@/src/features/routes/visit-parts';
 import { SyncNotice } from '@/src/features/sync/sync-notice';
 import { useFormat } from '@/src/i18n/use-format';
-import { matcherOf } from '@/src/sync/record-shelf';
-import { useWorksFromCopy } from '@/src/sync/use-copy';
+import { toRecords } from '@/src/sync/record-shelf';
+import { useMatches, useWorksFromCopy } from '@/src/sync/use-copy';
 import { outletText } from '@/src/sync/work-copy';
 import { DutyStatus, StartDutyButton, useDuty } from './duty-parts';
 import { useMyDay, useToday, useTodaysVisits } from './use-my-day';
@@ -35,7 +34,8 @@ export function MyDayScreen(): ReactElement {
   const [mapShown, setMapShown] = useState(false);
   const stops = data?.stops ?? [];
   const canMap = useDevice().Map !== null && stops.some(hasPin);
-  const matches = matcherOf(search.text);
+  const records = useMemo(() => data && toRecords(data.stops, outletText), [data]);
+  const list = useMatches({ ...read, data: records }, { q: search.text });
 
   const action = (
     <>
@@ -83,7 +83,7 @@ export function MyDayScreen(): ReactElement {
       search={search}
       searchPlaceholder={t('search')}
       header={search.text === '' && summary}
-      list={{ ...localList([]), ...read, data: data?.stops.filter((stop) => matches(outletText(stop))) }}
+      list={list}
       narrowed={search.text !== ''}
       empty={{ icon: 'map', title: t('none'), hint: t(addsToRoute ? 'noneHint' : 'noneHintOwner') }}
       detail={{ href: (id) => `/visit/${id}`, Screen: VisitScreen }}
