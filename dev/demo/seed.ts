@@ -1,18 +1,74 @@
-// Fills a new dev database with demo businesses, through the API.
-import { businessApi } from '@pedhi/core/api/businesses';
-import { memberApi } from '@pedhi/core/api/members';
-import { signIn } from '../server/client.ts';
+// Fills a dev database with the demo businesses, once, through the API.
+import { accountApi } from '@pedhi/core/api/accounts';
+import pg from 'pg';
+import { type Person, signIn } from '../server/client.ts';
 import type { DevServer } from '../server/dev-server.ts';
+import { TEAM } from './distributor-people.ts';
+import { DISTRIBUTOR } from './distributor-setup.ts';
+import { seedDistributor } from './distributor.ts';
+import { GAS_AGENCY, seedGasAgency } from './gas-agency.ts';
+import { MILK_DISTRIBUTOR, seedMilkDistributor } from './milk-distributor.ts';
+import { type Firm, openFirm, setStage, type Stage } from './stage.ts';
+import { seedStore, STORE } from './store.ts';
 
-export const DEMO_LOGINS = [{ email: 'owner@pedhi.test', description: 'Owner' }];
+const OWNER = { email: 'owner@pedhi.test', name: 'Meera Hegde' };
 
+export const DEMO_LOGINS = [
+  {
+    email: OWNER.email,
+    description: `Owner of four businesses; start with ${DISTRIBUTOR.identity.legalName}`,
+  },
+  { email: TEAM.manager.email, description: 'Store manager' },
+  { email: TEAM.accountant.email, description: 'Accountant' },
+  { email: TEAM.seller.email, description: 'Salesperson' },
+  { email: TEAM.driver.email, description: 'Delivery staff' },
+];
+
+const DEMOS: [Firm, (stage: Stage, owner: Person) => Promise<unknown>][] = [
+  [DISTRIBUTOR, seedDistributor],
+  [GAS_AGENCY, seedGasAgency],
+  [STORE, ({ server, now }, owner) => seedStore(owner, server, now)],
+  // Last, because the job that makes its rounds must not see the clock go back.
+  [MILK_DISTRIBUTOR, seedMilkDistributor],
+];
+
+/** Removes the demo businesses that an interrupted run left half made, and nothing else. */
+async function clearUnfinished(pool: pg.Pool): Promise<void> {
+  const { rows: tables } = await pool.query<{ name: string }>(
+    `select table_name as name from information_schema.columns where table_schema = 'public' and column_name = 'business_id'`,
+  );
+  const deletes = tables.map(
+    ({ name }, index) =>
+      `gone${index} as (delete from ${pg.escapeIdentifier(name)} where business_id in (table unfinished))`,
+  );
+  await pool.query(
+    `with unfinished as (
+       select id from businesses
+       where gstin = any($1) and id in (select business_id from memberships where invite_email = $2)
+     ), ${deletes.join(', ')}
+     delete from businesses where id in (table unfinished)`,
+    [DEMOS.map(([{ identity }]) => identity.gstin), OWNER.email],
+  );
+}
+
+export async function hasDemo({ services }: DevServer): Promise<boolean> {
+  const { rowCount } = await services.db.$client.query(
+    `select from pg_namespace where nspname = 'demo_finished'`,
+  );
+  return rowCount === 1;
+}
+
+/** The demo's "today" is the day on the server's clock. Afterwards the clock shows the real time. */
 export async function seedDemo(server: DevServer): Promise<void> {
-  const owner = await signIn(server.url, 'owner@pedhi.test');
-  const { items } = await owner.call(memberApi.listMemberships, {});
-  if (items.length > 0) return;
-  await owner.call(businessApi.createBusiness, {
-    legalName: 'Kaveri Distributors',
-    stateCode: '29',
-    address: 'Bengaluru',
-  });
+  if (await hasDemo(server)) return;
+  const pool = server.services.db.$client;
+  await clearUnfinished(pool);
+  const stage = setStage(server, server.clock.now());
+  const founder = await signIn(server.url, OWNER.email);
+  await founder.call(accountApi.updateAccount, { name: OWNER.name });
+  for (const [firm, seed] of DEMOS) await seed(stage, await openFirm(stage, founder, firm));
+  for (const person of [founder, ...stage.cast]) await person.call(accountApi.signOut, {});
+  server.clock.set(null);
+  // An empty schema is a mark that nothing done in the app can undo.
+  await pool.query('create schema demo_finished');
 }

@@ -8,6 +8,7 @@ export interface Look {
   colour: string;
   accent: string;
   backdrop: string;
+  brand: string;
   label: [string, string];
 }
 
@@ -31,12 +32,17 @@ function sprig(colour: string): string {
   return `<g fill="${colour}"><rect x="-1.5" y="-4" width="3" height="50"/>${leaf(0, 0)}${leaf(12, 48)}${leaf(12, -48)}${leaf(36, 66)}${leaf(36, -66)}</g>`;
 }
 
-function label({ accent, label: [first, second] }: Look, y: number, width: number, corner = 10): string {
+function label(
+  { accent, brand, label: [first, second] }: Look,
+  y: number,
+  width: number,
+  corner = 10,
+): string {
   const words = (text: string, top: number, size: number, style: string): string =>
     `<text y="${top}" font-size="${size}" text-anchor="middle" font-family="Georgia, Noto Serif, serif" fill="${accent}" ${style}>${text}</text>`;
   const size = Math.min(44, (width * 1.25) / Math.max(first.length, second.length));
   return `<g transform="translate(0 ${y})">${block(0, width, 236, corner, PAPER)}
-    <g transform="translate(0 44) scale(.56)">${sprig(accent)}</g>${words('MALNAD', 98, 16, 'letter-spacing="5"')}
+    <g transform="translate(0 44) scale(.56)">${sprig(accent)}</g>${words(brand.toUpperCase(), 98, 16, 'letter-spacing="5"')}
     ${words(first, 148, size, 'font-weight="bold"')}${words(second, 152 + size, size, 'font-weight="bold"')}
     <rect x="-22" y="214" width="44" height="3" fill="${accent}"/></g>`;
 }

@@ -12,9 +12,23 @@ import { addDays, addMinutes, dayOf, type Moment, startOfDay } from '@pedhi/core
 import type { Person } from '../server/client.ts';
 import type { DevServer } from '../server/dev-server.ts';
 import { newShopper } from './shopper.ts';
+import { type Firm, gstinOf } from './stage.ts';
 import { STORE_GOODS } from './store-goods.ts';
 import { drawLogo, drawProduct } from './store-pictures.ts';
 import { type Purchase, PURCHASES } from './store-purchases.ts';
+
+export const STORE: Firm = {
+  identity: {
+    legalName: 'Malnad Pantry',
+    gstin: gstinOf('29', 'AAWFM7468E'),
+    address: '3 Estate Road, Chikkamagaluru 577101',
+    phone: '9000012345',
+  },
+  tradeFeatures: [],
+  invoicing: { prefix: 'MP' },
+  age: 14,
+};
+export const STORE_SLUG = 'malnad-pantry';
 
 const COLOUR = '#14532D';
 const MINUTES_A_DAY = 24 * 60;
@@ -24,7 +38,7 @@ async function dressStore(owner: Person): Promise<string> {
   await owner.call(invoiceSettingsApi.updateInvoiceSettings, { upiId: 'malnadpantry@example' });
   await owner.call(storeApi.setStoreLogo, { file: await drawLogo(COLOUR) });
   const { url } = await owner.call(storeApi.updateStoreSettings, {
-    slug: 'malnad-pantry',
+    slug: STORE_SLUG,
     storeName: 'Malnad Pantry',
     tagline: 'Estate coffee, spices and pickles from the Western Ghats, packed the day you order.',
     bannerColour: COLOUR,
@@ -56,14 +70,14 @@ async function stockShelves(owner: Person): Promise<Map<string, string>> {
     for (const view of ['whole', 'close'] as const)
       await owner.call(storeApi.addPhoto, {
         id,
-        file: await drawProduct({ shape, colour, accent, backdrop, label }, view),
+        file: await drawProduct({ shape, colour, accent, backdrop, label, brand: 'Malnad' }, view),
       });
     return [sku, id] as const;
   });
   return new Map(await Promise.all(stocked));
 }
 
-async function buy(
+export async function buy(
   storeUrl: string,
   productIds: Map<string, string>,
   { shopper: who, cart, payBy }: Purchase,
@@ -76,7 +90,7 @@ async function buy(
 }
 
 /** Takes the newest store order as far as the purchase says, a day to each step. */
-async function fulfil(
+export async function fulfil(
   owner: Person,
   { payBy, reaches, request }: Purchase,
   nextDay: () => void,
@@ -117,8 +131,7 @@ async function fulfil(
 }
 
 /** `owner` works in a business in state 29. Gives the store's address, and leaves the clock at the real time. */
-export async function seedStore(owner: Person, { clock }: DevServer): Promise<string> {
-  const now = new Date().toISOString();
+export async function seedStore(owner: Person, { clock }: DevServer, now = clock.now()): Promise<string> {
   // Whole days fall in working hours, and today's orders came within the last few hours.
   const daysAgo = (days: number): Moment =>
     days < 1

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { createProxyMiddleware } from 'http-proxy-middleware';
-import { DEMO_LOGINS, seedDemo } from '../demo/seed.ts';
+import { DEMO_LOGINS, hasDemo, seedDemo } from '../demo/seed.ts';
+import { STORE_SLUG } from '../demo/store.ts';
 import { devDatabaseUrl, ensureDatabase } from './database.ts';
 import { startDevServer } from './dev-server.ts';
 import { BROWSER_PROJECT, PHONE_PROJECT, runExpo } from './expo.ts';
@@ -58,6 +59,7 @@ void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), once(bundl
 // The browser gets the app from the server's own address, so that it needs no CORS and passkeys work.
 if (!host) server.front.use(createProxyMiddleware({ target: bundlerUrl, ws: true }));
 
+if (!(await hasDemo(server))) console.log('Making the demo businesses. Only the first start does this.');
 await seedDemo(server);
 while (!(await fetch(`${bundlerUrl}/status`).catch(() => null))) await setTimeout(250);
 
@@ -65,6 +67,7 @@ console.log(`
 Pedhi is running. Ctrl-C stops it.
 
   App     ${host ? `open ${bundlerUrl} in the development build` : server.url}
+  Store   ${server.url}/s/${STORE_SLUG}
   Inbox   ${server.url}/dev/inbox
   API     ${server.url}/api/v1/openapi.json
 

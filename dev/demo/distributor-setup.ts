@@ -1,0 +1,143 @@
+// The demo distributor's first day: its team, goods, outlets, routes and online store.
+import { businessApi } from '@pedhi/core/api/businesses';
+import { customerPriceApi } from '@pedhi/core/api/customer-prices';
+import { type Customer, customerApi } from '@pedhi/core/api/customers';
+import { type Product, productApi } from '@pedhi/core/api/products';
+import { routeApi } from '@pedhi/core/api/routes';
+import { storeApi } from '@pedhi/core/api/store';
+import { weekdayOf } from '@pedhi/core/rules/calendar';
+import type { Person } from '../server/client.ts';
+import { GOODS, ONLINE } from './distributor-goods.ts';
+import { type BeatPlan, BEATS, TEAM, WHOLESALERS } from './distributor-people.ts';
+import { type Firm, gstinOf, hire, nth, type Stage } from './stage.ts';
+import { drawProduct } from './store-pictures.ts';
+
+export const DISTRIBUTOR: Firm = {
+  identity: {
+    legalName: 'Kaveri Distributors',
+    gstin: gstinOf('29', 'AAKFK4127P'),
+    address: '27 New Tharagupet, Chamarajpet, Bengaluru 560002',
+    phone: '9000010001',
+  },
+  tradeFeatures: ['packs', 'customer_prices', 'credit_limits'],
+  invoicing: {
+    prefix: 'KD',
+    dueDays: 15,
+    invoiceOnDispatch: true,
+    upiId: 'kaveridistributors@example',
+    bankName: 'Tunga Co-operative Bank',
+    accountName: 'Kaveri Distributors',
+    accountNumber: '001204500078',
+    ifsc: 'TUNG0000012',
+    terms: 'Please report damage or shortage within two days. Subject to Bengaluru jurisdiction.',
+  },
+  age: 91,
+};
+
+export type Outlet = Customer & { creditDays: number };
+export type Beat = Pick<BeatPlan, 'weekdays' | 'start'> & { seller: Person; outlets: Outlet[] };
+type Team = Record<keyof typeof TEAM | 'owner', Person>;
+
+export interface Distributor extends Stage, Team {
+  products: Product[];
+  beats: Beat[];
+  wholesalers: Outlet[];
+  storeUrl: string;
+}
+
+/** A case, or a 25 kg sack. */
+export const packOf = ({ packSize }: Pick<Product, 'packSize'>): number => packSize ?? 25;
+export const PACKS_KEPT = 60;
+
+function addGoods(manager: Person): Promise<Product[]> {
+  const adding = Object.entries(GOODS).flatMap(([category, goods]) =>
+    goods.map(async ([sku, name, hsn, rupees, gstRate, packSize]) => {
+      const look = ONLINE[sku];
+      const product = await manager.call(productApi.createProduct, {
+        ...{ sku, name, hsn, gstRate, packSize, category },
+        unit: packSize ? 'pcs' : 'kg',
+        price: rupees * 100,
+        openingStock: packOf({ packSize }) * PACKS_KEPT,
+        lowStockAt: packOf({ packSize }) * 3,
+        listedInStore: look !== undefined,
+      });
+      if (look) {
+        const file = await drawProduct({ ...look, brand: nth(name.split(' '), 0) });
+        await manager.call(storeApi.addPhoto, { id: product.id, file });
+      }
+      return product;
+    }),
+  );
+  return Promise.all(adding);
+}
+
+async function addBeat({ random, day }: Stage, team: Team, plan: BeatPlan): Promise<Beat> {
+  const { area, start, weekdays } = plan;
+  const outlets = await Promise.all(
+    plan.outlets.map(async ([name, street, creditDays, pan], index) => ({
+      creditDays,
+      ...(await team.owner.call(customerApi.createCustomer, {
+        name,
+        stateCode: '29',
+        gstin: pan && gstinOf('29', pan),
+        phone: `90000${random.between(40_000, 99_999)}`,
+        address: `${street}, ${area}, Bengaluru`,
+        lat: (Math.round(start.lat * 1e4) - index * 16 - random.between(8, 22)) / 1e4,
+        lng: (Math.round(start.lng * 1e4) + index * 18 + random.between(0, 45)) / 1e4,
+        creditLimit: pan ? 4_00_000_00 : null,
+        openingDues: creditDays > 40 ? random.between(60, 140) * 100_00 : 0,
+      })),
+    })),
+  );
+  const seller = team[plan.seller];
+  const firstDays = [0, 1, 2].map((later) => day(DISTRIBUTOR.age - later));
+  await team.manager.call(routeApi.createRoute, {
+    name: `${area} beat`,
+    customerIds: outlets.map(({ id }) => id),
+    assignedTo: seller.user.id,
+    date: nth(
+      firstDays.filter((date) => weekdays.includes(weekdayOf(date))),
+      0,
+    ),
+    weekdays,
+  });
+  return { weekdays, start, seller, outlets };
+}
+
+function addWholesalers(owner: Person, products: Product[]): Promise<Outlet[]> {
+  return Promise.all(
+    WHOLESALERS.map(async ({ pan, ...party }, index) => {
+      const customer = await owner.call(customerApi.createCustomer, {
+        ...party,
+        gstin: gstinOf(party.stateCode, pan),
+        phone: `900001100${index}`,
+      });
+      for (const { id: productId, price } of products.slice(0, 4))
+        await owner.call(customerPriceApi.setCustomerPrice, {
+          id: customer.id,
+          productId,
+          price: price - 1_50,
+        });
+      return { ...customer, creditDays: 22 };
+    }),
+  );
+}
+
+export async function setUpDistributor(stage: Stage, owner: Person): Promise<Distributor> {
+  for (const appKey of ['distribution', 'ecommerce'] as const)
+    await owner.call(businessApi.installApp, { appKey });
+  const hired = Object.entries(TEAM).map(async ([part, member]) => [part, await hire(stage, owner, member)]);
+  const team = { owner, ...Object.fromEntries(await Promise.all(hired)) } as Team;
+  const { url: storeUrl } = await owner.call(storeApi.updateStoreSettings, {
+    slug: 'kaveri-home',
+    storeName: 'Kaveri Home',
+    tagline: "The month's groceries at wholesale prices.",
+    shippingCharge: 40_00,
+    returnPolicy: 'Sealed packs can be sent back for a refund.',
+    contactPhone: DISTRIBUTOR.identity.phone,
+  });
+  const products = await addGoods(team.manager);
+  const beats: Beat[] = [];
+  for (const plan of BEATS) beats.push(await addBeat(stage, team, plan));
+  return { ...stage, ...team, products, beats, storeUrl, wholesalers: await addWholesalers(owner, products) };
+}

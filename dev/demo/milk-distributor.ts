@@ -1,0 +1,188 @@
+// A demo milk distributor: standing orders make each morning's round, and the week is billed at its end.
+import { businessApi } from '@pedhi/core/api/businesses';
+import { containerApi } from '@pedhi/core/api/containers';
+import { customerApi } from '@pedhi/core/api/customers';
+import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { invoiceRunApi } from '@pedhi/core/api/invoice-runs';
+import { paymentApi } from '@pedhi/core/api/payments';
+import { productApi } from '@pedhi/core/api/products';
+import { type StandingOrder, standingOrderApi } from '@pedhi/core/api/standing-orders';
+import { stockApi } from '@pedhi/core/api/stock';
+import { sumBy } from '@pedhi/core/rules/exact';
+import type { Person } from '../server/client.ts';
+import { type Firm, gstinOf, hire, nth, type Stage } from './stage.ts';
+
+export const MILK_DISTRIBUTOR: Firm = {
+  identity: {
+    legalName: 'Munjane Milk Supply',
+    gstin: gstinOf('29', 'AARFM2594B'),
+    address: '9 Dairy Circle, Hosur Road, Bengaluru 560029',
+    phone: '9000010003',
+  },
+  tradeFeatures: ['containers', 'standing_orders'],
+  invoicing: { prefix: 'MM', dueDays: 5, upiId: 'munjanemilk@example' },
+  age: 11,
+};
+
+const DAILY = [0, 1, 2, 3, 4, 5, 6];
+const BILLING_DAYS_AGO = 3;
+
+const GOODS = [
+  {
+    name: 'Gauri Toned Milk, 24 × 500 ml',
+    sku: 'MLK-TON',
+    hsn: '0401',
+    unit: 'crate',
+    price: 552_00,
+    gstRate: 0,
+    weekdays: DAILY,
+  },
+  {
+    name: 'Gauri Full Cream Milk, 12 × 1 L',
+    sku: 'MLK-FUL',
+    hsn: '0401',
+    unit: 'crate',
+    price: 708_00,
+    gstRate: 0,
+    weekdays: DAILY,
+  },
+  {
+    name: 'Gauri Curd 500 g',
+    sku: 'CRD-500',
+    hsn: '0403',
+    unit: 'pcs',
+    price: 25_00,
+    gstRate: 5,
+    weekdays: DAILY,
+  },
+  {
+    name: 'Gauri Paneer, loose',
+    sku: 'PNR-KG',
+    hsn: '0406',
+    unit: 'kg',
+    price: 380_00,
+    gstRate: 0,
+    weekdays: [0, 3, 6],
+  },
+] as const;
+
+/** Quantities are in the order of the goods. */
+const BUYERS: [name: string, address: string, quantities: number[]][] = [
+  ['Adugodi Milk Booth', '2 Adugodi Main Road', [8, 3, 24, 0]],
+  ['Chai Adda', '71 5th Block, Koramangala', [0, 4, 0, 0]],
+  ['Gokul Sweets', '18 Wilson Garden', [0, 6, 10, 7.5]],
+  ['Lakkasandra Daily Needs', '33 Lakkasandra', [5, 1, 12, 0]],
+  ['Palm Meadows Residents Store', 'Gate 2, Bannerghatta Road', [6, 2, 20, 2]],
+  ['Sagar Upahar', '5 Tavarekere Main Road', [3, 0, 30, 2.5]],
+  ['Vidya Niketan Hostel', '40 SG Palya', [4, 0, 40, 5]],
+];
+
+interface Dairy extends Stage {
+  owner: Person;
+  driver: Person;
+  containerId: string;
+  plans: StandingOrder[];
+}
+
+async function setUp(stage: Stage, owner: Person): Promise<Dairy> {
+  await owner.call(businessApi.installApp, { appKey: 'distribution' });
+  const driver = await hire(stage, owner, {
+    email: 'venkatesh@pedhi.test',
+    name: 'Venkatesh Murthy',
+    role: 'delivery',
+  });
+  const { id: containerId } = await owner.call(containerApi.createContainer, {
+    name: 'Milk crate',
+    deposit: 250_00,
+  });
+  const goods = await Promise.all(
+    GOODS.map(async ({ weekdays, ...product }) => {
+      const { id } = await owner.call(productApi.createProduct, {
+        ...product,
+        openingStock: 10,
+        containerId: product.unit === 'crate' ? containerId : null,
+      });
+      return { productId: id, weekdays: [...weekdays] };
+    }),
+  );
+  const plans: StandingOrder[] = [];
+  for (const [index, [name, street, quantities]] of BUYERS.entries()) {
+    const { id } = await owner.call(customerApi.createCustomer, {
+      name,
+      stateCode: '29',
+      address: `${street}, Bengaluru`,
+      phone: `900001300${index}`,
+    });
+    const lines = goods
+      .map((good, place) => ({ ...good, qty: nth(quantities, place) }))
+      .filter(({ qty }) => qty > 0);
+    const plan = await owner.call(standingOrderApi.createStandingOrder, {
+      customerId: id,
+      assignedTo: driver.user.id,
+      lines,
+    });
+    await owner.call(containerApi.setHolding, { id, containerId, count: cratesOf([plan]) });
+    plans.push(plan);
+  }
+  return { ...stage, owner, driver, containerId, plans };
+}
+
+function cratesOf(plans: StandingOrder[]): number {
+  return sumBy(
+    plans.flatMap(({ lines }) => lines),
+    ({ unit, qty }) => (unit === 'crate' ? qty : 0),
+  );
+}
+
+async function runRound(
+  { owner, driver, containerId, plans, ...stage }: Dairy,
+  daysAgo: number,
+): Promise<void> {
+  const day = stage.day(daysAgo);
+  stage.moveTo(daysAgo, 4.5);
+  await owner.call(standingOrderApi.makeRound, { day });
+  const { goods } = await owner.call(standingOrderApi.getRound, { day });
+  await owner.call(stockApi.receiveGoods, { lines: goods, note: 'Morning van from the dairy' });
+  await owner.call(standingOrderApi.confirmRound, { day });
+  const { items: stops } = await driver.call(deliveryApi.listDeliveries, { date: day });
+  const ids = stops.map(({ id }) => id);
+  await driver.call(deliveryApi.startTrip, { ids });
+  for (const [position, { id, customerId }] of stops.slice(0, daysAgo === 0 ? 3 : undefined).entries()) {
+    stage.moveTo(daysAgo, 5 + position / 4);
+    const empties = cratesOf(plans.filter((plan) => plan.customerId === customerId));
+    await driver.call(deliveryApi.deliver, { id, collected: 0, swaps: [{ containerId, empties }] });
+  }
+  if (daysAgo > 0) await owner.call(deliveryApi.approveMany, { ids });
+}
+
+async function billWeek({ owner, plans, day, moveTo }: Dairy): Promise<void> {
+  moveTo(BILLING_DAYS_AGO, 11);
+  const week = { from: day(BILLING_DAYS_AGO + 7), to: day(BILLING_DAYS_AGO + 1) };
+  for (const [index, { customerId }] of plans.entries()) {
+    const { id: invoiceId, total } = await owner.call(invoiceRunApi.createPeriodInvoice, {
+      customerId,
+      ...week,
+    });
+    if (index % 2 === 1)
+      await owner.call(paymentApi.createPayment, { customerId, invoiceId, amount: total, method: 'upi' });
+  }
+}
+
+export async function seedMilkDistributor(stage: Stage, owner: Person): Promise<void> {
+  const dairy = await setUp(stage, owner);
+  for (let daysAgo = MILK_DISTRIBUTOR.age - 1; daysAgo >= 0; daysAgo--) {
+    await runRound(dairy, daysAgo);
+    if (daysAgo === BILLING_DAYS_AGO) await billWeek(dairy);
+  }
+  const [sweetShop, hostel] = [nth(dairy.plans, 2), nth(dairy.plans, 6)];
+  await owner.call(standingOrderApi.pauseStandingOrder, {
+    id: hostel.id,
+    from: stage.day(-1),
+    until: stage.day(-4),
+  });
+  await owner.call(standingOrderApi.changeStandingDay, {
+    id: sweetShop.id,
+    day: stage.day(-2),
+    lines: sweetShop.lines.map(({ productId, qty }) => ({ productId, qty: qty * 2 })),
+  });
+}

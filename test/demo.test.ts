@@ -1,0 +1,63 @@
+// The demo data that `npm run dev` starts with.
+import { cashApi } from '@pedhi/core/api/cash';
+import { customerApi } from '@pedhi/core/api/customers';
+import { invoiceApi } from '@pedhi/core/api/invoices';
+import { memberApi } from '@pedhi/core/api/members';
+import { orderApi } from '@pedhi/core/api/orders';
+import { paymentApi } from '@pedhi/core/api/payments';
+import { productApi } from '@pedhi/core/api/products';
+import { routeApi } from '@pedhi/core/api/routes';
+import { trackingApi } from '@pedhi/core/api/tracking';
+import { hasRightCheckCharacter } from '@pedhi/core/rules/gstin';
+import { expect, test } from 'vitest';
+import { testServer } from '../backend/test/support/server.ts';
+import { DEMO_LOGINS, seedDemo } from '../dev/demo/seed.ts';
+import { signIn } from '../dev/server/client.ts';
+
+const server = testServer();
+
+// A Sunday, in the first minute of a financial year.
+const DAY = '2029-04-01';
+const NOW = `${DAY}T00:00:30+05:30`;
+
+test(
+  'the demo is whole after an interrupted run, alive at any hour, and made only once',
+  { timeout: 400_000 },
+  async () => {
+    let moves = 0;
+    const set = (moment) => {
+      if (++moves > 30) throw new Error('Interrupted');
+      server.clock.set(moment);
+    };
+    server.clock.set(NOW);
+    await expect(seedDemo({ ...server, clock: { ...server.clock, set } })).rejects.toThrow('Interrupted');
+    server.clock.set(NOW);
+    await seedDemo(server);
+    const orders = await server.sql('select id from orders order by id');
+    await seedDemo(server);
+    expect(await server.sql('select id from orders order by id')).toEqual(orders);
+    expect(await server.sql('select id from orders where created_at > $1', [NOW])).toEqual([]);
+
+    server.clock.set(NOW);
+    const people = await Promise.all(DEMO_LOGINS.map(({ email }) => signIn(server.url, email)));
+    const workplaces = await Promise.all(people.map((person) => person.call(memberApi.listMemberships, {})));
+    expect(workplaces.map(({ items }) => items.length)).toEqual([4, 1, 1, 1, 1]);
+
+    const owner = people[0].in(workplaces[1].items[0].businessId);
+    const list = async (endpoint, query = {}) => (await owner.call(endpoint, query)).items;
+    const including = (fields) => expect.arrayContaining([expect.objectContaining(fields)]);
+    for (const status of ['draft', 'confirmed', 'scheduled', 'out_for_delivery', 'delivered', 'cancelled'])
+      expect(await list(orderApi.listOrders, { status })).toEqual(including({ status }));
+    expect(await list(orderApi.listOrders)).toEqual(
+      including({ notices: including({ kind: 'short_stock' }) }),
+    );
+    expect(await list(productApi.listProducts, { stock: 'low' })).toHaveLength(4);
+    expect(await list(invoiceApi.listInvoices, { status: 'overdue' })).not.toEqual([]);
+    expect(await list(paymentApi.listPayments, { status: 'pending' })).toEqual(including({ cheque: true }));
+    expect(await list(routeApi.listRoutes, { date: DAY })).toHaveLength(2);
+    expect(await list(trackingApi.listWhereabouts)).toEqual(including({ onDuty: true, stale: false }));
+    expect((await list(cashApi.listCashHolders)).filter(({ held }) => held > 0)).toHaveLength(2);
+    const gstins = (await list(customerApi.listCustomers)).flatMap(({ gstin }) => gstin ?? []);
+    expect(gstins.filter((gstin) => !hasRightCheckCharacter(gstin))).toEqual([]);
+  },
+);
