@@ -85,6 +85,12 @@ test("the export holds every table of the business's own records, in rupees and 
   expect(rowsIn(files['records/orders.csv'])).toMatchObject([
     { number: order.number, subtotal: '10.1', createdAt: '2027-01-01 00:00:00' },
   ]);
+  expect(
+    await server.sql(
+      "select subject from audit_entries where business_id = $1 and action = 'records_exported'",
+      [order.businessId],
+    ),
+  ).toEqual([{ subject: 'everything' }]);
   expect(rowsIn(files['records/businesses.csv'])).toHaveLength(1);
   expect(rowsIn(files['customers.csv'])).toMatchObject([{ Name: 'Lakshmi Stores' }]);
   const tables = await server.sql(

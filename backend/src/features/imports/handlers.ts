@@ -1,6 +1,7 @@
 // The endpoints of the Import and export screen.
 import { importApi } from '@pedhi/core/api/imports';
 import { implement } from '../../http/route.ts';
+import { audit } from '../audit/audit.ts';
 import { exportEverything } from './export-everything.ts';
 import { exportList, templateOf } from './export-lists.ts';
 import { importCustomers } from './import-customers.ts';
@@ -10,6 +11,15 @@ export const importHandlers = implement(importApi, {
   importProducts,
   importCustomers,
   getImportTemplate: (scope, { kind }) => templateOf(scope, kind),
-  exportList: (scope, { kind }) => exportList(scope, kind),
-  exportEverything: (scope, { cursor }) => exportEverything(scope, cursor),
+
+  async exportList(scope, { kind }) {
+    await audit(scope, { action: 'records_exported', subject: kind });
+    return exportList(scope, kind);
+  },
+
+  async exportEverything(scope, { cursor }) {
+    const part = await exportEverything(scope, cursor);
+    await audit(scope, { action: 'records_exported', subject: 'everything' });
+    return part;
+  },
 });
