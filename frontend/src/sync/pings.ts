@@ -101,7 +101,11 @@ export function listenForFixes({
     await savePings(storage, duty, fixes);
     if (dayOf(new Date()) > dayOf(duty.startedAt)) await stopTracking(device);
     if (!session.getState().restored) await session.getState().restore();
+    if (session.getState().user?.id !== duty.userId) return stopTracking(device);
     await sendPings(storage, apiOf(duty, api, session), duty);
   });
-  session.subscribe(({ user }, before) => before.user && !user && void stopTracking(device));
+  session.subscribe(({ user }, before) => {
+    // If this fails, the next fix finds no one signed in and stops.
+    if (before.user && !user) stopTracking(device).catch(() => {});
+  });
 }
