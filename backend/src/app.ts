@@ -3,7 +3,7 @@ import { API_ROOT } from '@pedhi/core/api/endpoint';
 import express, { type Express } from 'express';
 import { wellKnownRouter } from './features/passkeys/well-known.ts';
 import { allRoutes } from './http/all-routes.ts';
-import { apiRouter } from './http/api-router.ts';
+import { apiRouter, dataHeaders, refuseTheRest } from './http/api-router.ts';
 import { logRequests } from './http/request-log.ts';
 import type { Services } from './services.ts';
 import { storefrontRouter } from './storefront/router.ts';
@@ -14,7 +14,9 @@ export function createApp(services: Services): Express {
     .disable('etag')
     .set('trust proxy', services.settings.TRUSTED_PROXIES ?? false)
     .use(logRequests(services.log))
-    .use(API_ROOT, apiRouter(services, allRoutes))
     .use('/store', storefrontRouter(services))
-    .use('/.well-known', wellKnownRouter(services));
+    .use(dataHeaders())
+    .use(API_ROOT, apiRouter(services, allRoutes))
+    .use('/.well-known', wellKnownRouter(services))
+    .use(refuseTheRest(services));
 }

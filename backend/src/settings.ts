@@ -17,6 +17,15 @@ const webAddress = z
 
 const count = z.coerce.number('must be a number').int().positive();
 
+// Express would take a count of hops, such as "1", for the address 0.0.0.1 and trust no one.
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 const environment = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
   DATABASE_POOL_SIZE: count.default(10),
@@ -27,7 +36,13 @@ const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(4000),
   RATE_LIMIT_PER_MINUTE: count.default(3000),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
+      'must be addresses, ranges such as 10.0.0.0/8, loopback, linklocal or uniquelocal, separated by commas',
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   SMS_URL: webAddress.optional(),
   SMS_KEY: z.string().optional(),

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { openStore } from '../../test/support/store.ts';
 import { asBusiness } from '../src/features/businesses/businesses.ts';
 import { categoriesOnSale, shelfOf } from '../src/features/store/shelves.ts';
-import { networkOf } from '../src/storefront/limits.ts';
+import { networkOf } from '../src/http/network.ts';
 import { testServer } from './support/server.ts';
 
 const server = testServer();

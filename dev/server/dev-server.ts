@@ -11,6 +11,9 @@ import { type MovableClock, movableClock } from './clock.ts';
 import { devSettings } from './dev-settings.ts';
 import { openInbox } from './inbox.tsx';
 
+/** The server answers every path that reaches it, so it is given only its own. */
+const SERVER_PATHS = /^\/(api|store|\.well-known)(\/|$)/i;
+
 export interface DevServerOptions {
   databaseUrl: string;
   /** A network address to listen on instead of loopback. */
@@ -64,7 +67,9 @@ export async function startDevServer({
   front
     .use('/dev/inbox', inbox.router)
     .use('/dev/gateway', cardGatewayRouter(addresses.GATEWAY_URL))
-    .use(backend.app);
+    .use((request, response, next) =>
+      SERVER_PATHS.test(request.path) ? backend.app(request, response, next) : next(),
+    );
 
   return {
     url,

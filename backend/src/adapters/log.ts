@@ -10,7 +10,7 @@ function describeFault(fault: unknown): object {
   return {
     type: cause.name,
     code: 'code' in cause ? cause.code : undefined,
-    message: cause.message.replace(/\S+@\S+|\d{6,}/g, '[hidden]'),
+    message: cause.message.replace(/\S+@\S+|https?:\S+|\d{6,}/g, '[hidden]'),
     frames: fault.stack?.split('\n').filter((line) => line.startsWith('    at ')),
   };
 }

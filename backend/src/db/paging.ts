@@ -2,6 +2,8 @@
 import { anyText, id } from '@pedhi/core/api/fields';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
 import { refuse } from '@pedhi/core/api/refusals';
+import { cleanPhone, isPhone } from '@pedhi/core/rules/phone';
+import { latinDigits } from '@pedhi/core/rules/typed-number';
 import { and, asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
@@ -27,8 +29,15 @@ export const alphabetical = (text: SQLWrapper, recordId: SQLWrapper): Sort => ({
   cursor: z.tuple([z.string().refine((value) => anyText(1000).safeParse(value).success), id]),
 });
 
+/** The last ten digits, grouped as they were typed. */
+function phoneGroups(typed: string): string[] {
+  return /(\d\D*){10}$/.exec(latinDigits(typed))?.[0].match(/\d+/g) ?? [];
+}
+
 /** A LIKE pattern for lower-case text that holds `q`, in which % and _ stand for themselves. */
 export function containing(q: string): string {
+  // Phone numbers are kept as ten bare digits. The gaps match anything, so that a SKU such as 12345-67890 is still found.
+  if (isPhone(cleanPhone(q))) return `%${phoneGroups(q).join('%')}%`;
   return `%${q
     .toLowerCase()
     .replace(/\s+/g, ' ')

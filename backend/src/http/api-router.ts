@@ -8,6 +8,7 @@ import type { Services } from '../services.ts';
 import { sendFault } from './faults.ts';
 import { admit, askedLanguage, identify } from './identity.ts';
 import { inputReader } from './input.ts';
+import { networkOf } from './network.ts';
 import { applyOnce } from './replay.ts';
 import { requestLimiter } from './request-limit.ts';
 import type { Route } from './route.ts';
@@ -29,7 +30,7 @@ function entrance(
     async function serve(): Promise<unknown> {
       if (access === 'public') {
         return answer(
-          { services, language, address: request.ip ?? '' },
+          { services, language, address: networkOf(request) },
           await readInput(request, response, language),
         );
       }
@@ -57,16 +58,19 @@ function entrance(
   };
 }
 
-export function apiRouter(services: Services, routes: Route[]): Router {
-  const router = Router();
-  router.use(
+/** The headers of every reply that is not a store's page. */
+export function dataHeaders(): RequestHandler[] {
+  return [
     helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } } }),
     (_request, response, next) => {
       response.setHeader('Cache-Control', 'no-store');
       next();
     },
-  );
+  ];
+}
 
+export function apiRouter(services: Services, routes: Route[]): Router {
+  const router = Router();
   const countRequest = requestLimiter(services);
   // Fixed paths go first, so that /orders/:id never swallows /orders/summary.
   const parameters = ({ endpoint }: Route): number => endpoint.path.split(':').length;
@@ -74,9 +78,13 @@ export function apiRouter(services: Services, routes: Route[]): Router {
     const { method, path } = route.endpoint;
     router[method.toLowerCase() as Lowercase<typeof method>](path, entrance(services, route, countRequest));
   }
+  return router;
+}
 
+/** Goes last, and answers whatever no route has, or could read, as a refusal. */
+export function refuseTheRest(services: Services): [RequestHandler, ErrorRequestHandler] {
   const unmatched: RequestHandler = (_request, _response, next) => next(refuse.no_such_endpoint());
   const failed: ErrorRequestHandler = (fault, request, response, _next) =>
     sendFault(services.log, response, fault, askedLanguage(request) ?? 'en');
-  return router.use(unmatched, failed);
+  return [unmatched, failed];
 }

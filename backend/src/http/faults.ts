@@ -18,11 +18,15 @@ export function asRefusal(fault: unknown): Refusal | undefined {
   return BY_DATABASE_CODE[databaseError(fault)?.code ?? '']?.();
 }
 
+/** Gives a reply or a page the refusal's status and, where it names a wait, Retry-After. */
+export function withStatusOf(response: Response, { reason, details }: Refusal): Response {
+  if (details && 'seconds' in details) response.set('Retry-After', String(details.seconds));
+  return response.status(reason.status);
+}
+
 export function sendFault(log: Logger, response: Response, fault: unknown, language: Language): void {
   const known = asRefusal(fault);
   if (!known) log.error({ fault, requestId: response.get(REQUEST_ID_HEADER) }, 'request failed');
   const refusal = known ?? refuse.server_fault();
-  if (refusal.details && 'seconds' in refusal.details)
-    response.set('Retry-After', String(refusal.details.seconds));
-  response.status(refusal.reason.status).json(refusal.toBody(language));
+  withStatusOf(response, refusal).json(refusal.toBody(language));
 }

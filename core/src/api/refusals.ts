@@ -135,6 +135,16 @@ export const refuse = refusals({
     en: `That is too large. The limit is ${megabytes} MB.`,
     hi: `यह बहुत बड़ा है। सीमा ${megabytes} MB है।`,
   }),
+  nested_too_deeply: ({ levels }: { levels: number }) => ({
+    status: 413,
+    en: `The request is nested too deeply. The limit is ${levels} levels.`,
+    hi: `अनुरोध में बहुत ज़्यादा परतें हैं। सीमा ${levels} परतों की है।`,
+  }),
+  too_many_values: ({ values }: { values: number }) => ({
+    status: 413,
+    en: `The request holds too many values. The limit is ${values}.`,
+    hi: `अनुरोध में बहुत ज़्यादा मान हैं। सीमा ${values} है।`,
+  }),
   too_many_requests: ({ seconds }: { seconds: number }) => {
     const [minutes, hours] = [Math.ceil(seconds / 60), Math.ceil(seconds / 3600)];
     const wait =

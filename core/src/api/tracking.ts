@@ -7,6 +7,7 @@ import { pageOf, pageQuery } from './paging.ts';
 import { visit } from './routes.ts';
 
 export const MAX_PINGS = 200;
+const METRES_ROUND_THE_EARTH = 40_000_000;
 
 export const duty = z.object({
   id: z.string(),
@@ -84,7 +85,7 @@ export const trackingApi = endpoints({
           z.object({
             lat: field.latitude,
             lng: field.longitude,
-            accuracyM: z.number().min(0),
+            accuracyM: z.number().min(0).max(METRES_ROUND_THE_EARTH),
             at: field.moment,
           }),
         )

@@ -6,7 +6,7 @@ import { implement } from '../../http/route.ts';
 import { lockCustomer } from '../balances/balances.ts';
 import { requireCustomer } from '../customers/customers.ts';
 import { moveContainers, recordDeposit, setHolding } from './holdings.ts';
-import { pageOfKinds, requireKind, saveKind } from './kinds.ts';
+import { pageOfKinds, requireKinds, saveKind } from './kinds.ts';
 import { exportHoldings, listHolders, pageOfDeposits, pageOfEntries, withHoldings } from './reads.ts';
 
 async function changeHolding<Given extends { id: string; containerId: string }>(
@@ -15,7 +15,7 @@ async function changeHolding<Given extends { id: string; containerId: string }>(
   change: (scope: Scope, given: Omit<Given, 'id'> & { customerId: string }) => Promise<void>,
 ): Promise<Holder> {
   const customer = await lockCustomer(scope, id);
-  await requireKind(scope, given.containerId);
+  await requireKinds(scope, [given]);
   await change(scope, { ...given, customerId: id });
   return found(await withHoldings(scope, [customer]));
 }

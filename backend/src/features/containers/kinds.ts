@@ -1,6 +1,7 @@
 // The kinds of container that a business uses.
 import { type Container, MAX_CONTAINER_KINDS, refuseContainer } from '@pedhi/core/api/containers';
-import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { refuse } from '@pedhi/core/api/refusals';
+import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { containers, holdings } from '../../db/schema/containers.ts';
@@ -25,8 +26,10 @@ export const pageOfKinds = pagedList()({
   sort: alphabetical(lowerName, containers.id),
 });
 
-export async function requireKind({ db }: Scope, id: string): Promise<Container> {
-  return found(await db.select().from(containers).where(eq(containers.id, id)));
+export async function requireKinds({ db }: Scope, named: readonly { containerId: string }[]): Promise<void> {
+  const ids = [...new Set(named.map(({ containerId }) => containerId))];
+  if (ids.length > 0 && (await db.$count(containers, inArray(containers.id, ids))) < ids.length)
+    throw refuse.not_found();
 }
 
 /** Adds a kind or, given its id, changes it. */

@@ -6,6 +6,7 @@ import type { DeliveryAction } from '@pedhi/core/rules/delivery-states';
 import type { MemberScope } from '../../db/scope.ts';
 import { acceptLateReport, approveStops, deliverStop, setOut } from '../../flows/deliver-orders.ts';
 import { implement } from '../../http/route.ts';
+import { requireKinds } from '../containers/kinds.ts';
 import { getDelivery } from './details.ts';
 import { decideLateReport, isLate, keepLateReport } from './late-reports.ts';
 import { markFailed, takeMoney } from './outcomes.ts';
@@ -64,6 +65,8 @@ export const deliveryHandlers = implement(deliveryApi, {
     const stop = await lockStop(scope, id);
     const objection = objectionTo(scope, stop, 'deliver');
     if (objection && !(await isLate(scope, stop, report))) throw objection;
+    // A late report is kept as JSON, where no foreign key checks it.
+    await requireKinds(scope, report.swaps ?? []);
     await takeMoney(scope, stop, report, objection ? scope.actor.userId : stop.assignedTo);
     await (objection ? keepLateReport : deliverStop)(scope, stop, report);
     return getDelivery(scope, id);

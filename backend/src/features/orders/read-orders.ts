@@ -3,6 +3,7 @@ import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { DeliveryTry, Order, orderApi, OrderLine, OrderSummary } from '@pedhi/core/api/orders';
 import type { Page } from '@pedhi/core/api/paging';
 import type { OrderSource, OrderStatus } from '@pedhi/core/rules/order-states';
+import { may } from '@pedhi/core/rules/roles';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { customerMatches } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
@@ -116,5 +117,6 @@ const findOrder = prepared<{ id: string; createdBy?: string }>()((db, { id, crea
 );
 
 export async function getOrder(scope: Scope, id: string): Promise<Order> {
-  return found(await findOrder(scope.db, { id, createdBy: creatorLimit(scope) }));
+  const order = found(await findOrder(scope.db, { id, createdBy: creatorLimit(scope) }));
+  return scope.actor && !may(scope.actor.role, 'deliveries.manage') ? { ...order, deliveries: [] } : order;
 }

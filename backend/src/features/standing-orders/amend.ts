@@ -17,7 +17,10 @@ const isFixed = ({ status }: MadeOrder): boolean => status !== 'draft' && status
 
 export async function requireGoods(scope: Scope, lines: readonly Wanted[]): Promise<void> {
   const catalogue = await readCatalogue(scope, productIdsOf(lines));
-  for (const { productId, qty } of lines) requireSaleable(found([catalogue.get(productId)]), qty);
+  for (const { productId, qty } of lines) {
+    const product = found([catalogue.get(productId)]);
+    if (qty > 0) requireSaleable(product, qty);
+  }
 }
 
 async function redraft(scope: Scope, id: string, order: MadeOrder, lines: Wanted[]): Promise<void> {
@@ -76,6 +79,8 @@ export function addChange(
             eq(standingChanges.until, until),
           ),
         );
-    await scope.db.insert(standingChanges).values({ ...change, standingOrderId: id });
+    await scope.db
+      .insert(standingChanges)
+      .values({ ...change, lines: change.lines.filter(({ qty }) => qty > 0), standingOrderId: id });
   });
 }

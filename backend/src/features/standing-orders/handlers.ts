@@ -44,8 +44,7 @@ export const standingOrderHandlers = implement(standingOrderApi, {
   pauseStandingOrder: (scope, { id, from, until }) =>
     addChange(scope, id, { from, until: until ?? null, lines: [] }),
 
-  changeStandingDay: (scope, { id, day, lines }) =>
-    addChange(scope, id, { from: day, until: day, lines: lines.filter(({ qty }) => qty > 0) }),
+  changeStandingDay: (scope, { id, day, lines }) => addChange(scope, id, { from: day, until: day, lines }),
 
   removeStandingChange: (scope, { id, changeId }) =>
     amend(scope, id, async () =>

@@ -3,6 +3,7 @@ import { type FieldProblem, Refusal } from '@pedhi/core/api/refusals';
 import { isMeasured, type Unit } from '@pedhi/core/rules/quantity';
 import type { Response } from 'express';
 import { cloneElement, type VNode } from 'preact';
+import { withStatusOf } from '../../http/faults.ts';
 import type { Shop, Typed } from '../shop.ts';
 import type { Word } from '../words.ts';
 import { Icon, type IconName } from './icon.tsx';
@@ -25,7 +26,7 @@ export function refusedForm(
   fault: unknown,
 ): FormState {
   if (!(fault instanceof Refusal)) throw fault;
-  response.status(fault.reason.status);
+  withStatusOf(response, fault);
   const { message, details } = fault.toBody(language);
   const { fields: problems = [] } = (details ?? {}) as { fields?: FieldProblem[] };
   return { typed, problems, refusal: problems.length > 0 ? t('checkFields') : message };

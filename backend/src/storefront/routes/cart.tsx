@@ -9,8 +9,9 @@ import { mostOf, reviewCart, type ReviewedCart } from '../../features/store/cart
 import { orderPath, orderToken } from '../../features/store/links.ts';
 import { waysToPay } from '../../features/store/paying.ts';
 import { checkOut } from '../../flows/check-out.ts';
+import { networkOf } from '../../http/network.ts';
 import { rememberOrder, saveCart } from '../cookies.ts';
-import { countForm, networkOf } from '../limits.ts';
+import { countForm } from '../limits.ts';
 import { CartPage } from '../pages/cart.tsx';
 import { CheckoutPage } from '../pages/checkout.tsx';
 import { BLANK_FORM, type FormState, refusedForm } from '../pages/form.tsx';

@@ -2,7 +2,7 @@
 import { refuse } from '@pedhi/core/api/refusals';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { asRefusal } from '../../http/faults.ts';
+import { asRefusal, withStatusOf } from '../../http/faults.ts';
 import { REQUEST_ID_HEADER } from '../../http/request-log.ts';
 import { chosenLanguage } from '../cookies.ts';
 import { Document, Page, sendPage } from '../pages/frame.tsx';
@@ -18,7 +18,8 @@ export function showFault(log: Logger): ErrorRequestHandler {
   return (fault, request, response, _next) => {
     const known = asRefusal(fault);
     if (!known) log.error({ fault, requestId: response.get(REQUEST_ID_HEADER) }, 'store page failed');
-    const { code, reason } = known ?? refuse.server_fault();
+    const refusal = known ?? refuse.server_fault();
+    const { code, reason } = refusal;
     const shop = response.locals.shop as Shop | undefined;
     const language = shop?.language ?? chosenLanguage(request, response);
     const t = translatorFor(language);
@@ -36,7 +37,7 @@ export function showFault(log: Logger): ErrorRequestHandler {
     );
     sendPage(
       shop,
-      response.status(reason.status),
+      withStatusOf(response, refusal),
       shop ? (
         <Page title={title}>{message}</Page>
       ) : (

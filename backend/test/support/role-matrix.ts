@@ -1,0 +1,112 @@
+// Who may call each endpoint, and with which apps. It is written from the table of roles that Pedhi promises,
+// and must never be worked out from core/src/rules/roles.ts or from the endpoints' own declarations.
+const [MANAGER, ACCOUNTANT, SELLER, DRIVER] = ['store_manager', 'accountant', 'salesperson', 'delivery'];
+const EVERYONE = [MANAGER, ACCOUNTANT, SELLER, DRIVER];
+
+const NO_APP = null;
+const DISTRIBUTION = ['distribution'];
+const STORE = ['ecommerce'];
+const GOODS = [...DISTRIBUTION, ...STORE];
+const ANY_APP = [...GOODS, 'gst_invoicing'];
+
+const PUBLIC = 'getHealth getOpenApi requestCode signIn beginPasskeySignIn signInWithPasskey takeCardNotice';
+const OWN_ACCOUNT = `signOut getAccount updateAccount requestPhoneCode verifyPhone removePhone listDevices
+  signOutDevice deleteAccount beginPasskey addPasskey listPasskeys removePasskey listMemberships createBusiness`;
+
+/** The roles besides the Owner, the apps of which one is needed, and the endpoints. */
+const IN_A_BUSINESS = [
+  [EVERYONE, NO_APP, 'getBusiness getHome'],
+
+  // Team, installing apps, business settings
+  [[], NO_APP, 'listMembers getMember inviteMember changeRole removeMember installApp uninstallApp'],
+  [[], NO_APP, 'updateBusiness updateInvoiceSettings listAuditEntries exportList exportEverything'],
+  [[], ANY_APP, 'saveMerchantKey removeMerchantKey'],
+  [[MANAGER], NO_APP, 'listStaff'],
+
+  // Products and stock
+  [
+    [MANAGER, ACCOUNTANT, SELLER],
+    GOODS,
+    'listProducts getProduct getReservedStock listMovements syncProducts',
+  ],
+  [[MANAGER], GOODS, 'createProduct updateProduct receiveGoods countStock writeOffStock importProducts'],
+  [[MANAGER], GOODS, 'setCustomerPrice removeCustomerPrice'],
+
+  // Customers, and the containers that they hold
+  [[MANAGER, ACCOUNTANT, SELLER], ANY_APP, 'listCustomers getCustomer createCustomer setCustomerPin'],
+  [[MANAGER, ACCOUNTANT, SELLER], GOODS, 'listCustomerPrices'],
+  [[MANAGER, ACCOUNTANT, SELLER], DISTRIBUTION, 'getHolder'],
+  [[MANAGER, ACCOUNTANT], ANY_APP, 'updateCustomer importCustomers getImportTemplate'],
+  [[MANAGER, ACCOUNTANT], DISTRIBUTION, 'listContainers createContainer updateContainer listHolders'],
+  [[MANAGER, ACCOUNTANT], DISTRIBUTION, 'exportHoldings listContainerEntries setHolding takeEmpties'],
+  [[MANAGER, ACCOUNTANT], DISTRIBUTION, 'listDeposits recordDeposit'],
+
+  // Orders
+  [[MANAGER, ACCOUNTANT, SELLER], GOODS, 'listOrders getOrder'],
+  [[MANAGER, SELLER], GOODS, 'createOrder getOrderTerms'],
+  [[MANAGER], GOODS, 'updateOrder confirmOrder cancelOrder listOrderProducts printPackingSlip printChallan'],
+  [[MANAGER], DISTRIBUTION, 'listStandingOrders getStandingOrder createStandingOrder updateStandingOrder'],
+  [[MANAGER], DISTRIBUTION, 'pauseStandingOrder changeStandingDay removeStandingChange'],
+  [[MANAGER], DISTRIBUTION, 'getRound makeRound confirmRound setCutOff'],
+
+  // Routes and tracking
+  [[MANAGER, SELLER], DISTRIBUTION, 'listRoutes getRoute'],
+  [[MANAGER], DISTRIBUTION, 'createRoute updateRoute deleteRoute listWhereabouts getTrail'],
+  [[SELLER], DISTRIBUTION, 'startDuty setDutyLocation endDuty postPings recordNoOrder syncOutlets'],
+
+  // Deliveries
+  [[MANAGER, DRIVER], GOODS, 'listDeliveries getDelivery getLoadSheet'],
+  [[MANAGER, DRIVER], GOODS, 'startDelivery startTrip deliver failDelivery'],
+  [[MANAGER], GOODS, 'createDelivery scheduleMany moveDelivery approveDelivery approveMany decideLateReport'],
+
+  // One's own work and cash, and the office that counts that cash
+  [EVERYONE, GOODS, 'syncWork getCashHolder listCollections listHandovers'],
+  [[MANAGER, ACCOUNTANT], GOODS, 'listCashHolders receiveCash'],
+
+  // Store, shipments, returns
+  [[MANAGER], STORE, 'getStoreSettings updateStoreSettings setStoreLogo removeStoreLogo'],
+  [[MANAGER], STORE, 'listListings setListed getListing addPhoto makeCoverPhoto removePhoto'],
+  [[MANAGER], STORE, 'listShipments getShipment packShipment shipShipment deliverShipment'],
+  [[MANAGER], STORE, 'unpackShipment takeBackShipment'],
+  [
+    [MANAGER],
+    STORE,
+    'listReturns getReturn getReturnable requestReturn approveReturn rejectReturn creditExchange',
+  ],
+
+  // Invoices, ledger, reports
+  [[ACCOUNTANT], NO_APP, 'getInvoiceSettings'],
+  [[ACCOUNTANT], ANY_APP, 'listInvoices getInvoice createInvoice cancelInvoice printInvoice listBilledItems'],
+  [[ACCOUNTANT], GOODS, 'previewInvoice invoiceEachOrder listUnbilledCustomers'],
+  [[ACCOUNTANT], GOODS, 'previewPeriodInvoice createPeriodInvoice invoiceEachCustomer'],
+  [[ACCOUNTANT], ANY_APP, 'listCreditNotes getCreditNote createCreditNote printCreditNote'],
+  [[ACCOUNTANT], ANY_APP, 'getFiledMonth markMonthFiled reopenMonth'],
+  [[ACCOUNTANT], ANY_APP, 'listLedger getLedgerSummary getStanding getStatement printStatement'],
+  [[ACCOUNTANT], ANY_APP, 'getGstReport getGstReportFile getGstr1 getGstr1Summary getGstr1File getGstr3b'],
+  [[ACCOUNTANT], ANY_APP, 'getSalesReport getSalesReportFile getRecentSales'],
+
+  // Payments. Any active member may hand in money that could not be recorded.
+  [[ACCOUNTANT, SELLER], ANY_APP, 'listPayments getPayment createPayment printReceipt'],
+  [[ACCOUNTANT, SELLER], ANY_APP, 'getCardSettings cancelCardLink'],
+  [[ACCOUNTANT], ANY_APP, 'settlePayment failPayment reversePayment applyAdvance listRefunds createRefund'],
+  [EVERYONE, ANY_APP, 'handInPayment'],
+];
+
+const named = (names, expected) => names.split(/\s+/).map((name) => ({ name, ...expected }));
+
+export const EXPECTATIONS = [
+  ...named(PUBLIC, { needs: 'nothing' }),
+  ...named(OWN_ACCOUNT, { needs: 'sign-in' }),
+  ...IN_A_BUSINESS.flatMap(([roles, apps, names]) =>
+    named(names, { needs: 'membership', roles: ['owner', ...roles], apps }),
+  ),
+];
+
+/** Endpoints that a role may call for its own records, and not for a colleague's. */
+export const OWN_RECORDS_ONLY = {
+  [SELLER]: `getCustomer setCustomerPin listCustomerPrices getHolder getOrderTerms syncOutlets recordNoOrder
+    getOrder createOrder getRoute setDutyLocation endDuty getPayment createPayment printReceipt cancelCardLink
+    getCashHolder listCollections listHandovers`.split(/\s+/),
+  [DRIVER]: `getDelivery startDelivery startTrip deliver failDelivery
+    getCashHolder listCollections listHandovers`.split(/\s+/),
+};
