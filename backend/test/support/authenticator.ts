@@ -1,20 +1,34 @@
 // A passkey in software, which answers the server as a phone's would.
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
+import type { Assertion, CreationOptions, NewCredential, RequestOptions } from '@pedhi/core/api/passkeys';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
 const [PRESENT, VERIFIED, HAS_KEY] = [0x01, 0x04, 0x40];
-const sha256 = (data) => createHash('sha256').update(data).digest();
-const encode = (bytes) => Buffer.from(bytes).toString('base64url');
-const clientData = (type, challenge, origin) => JSON.stringify({ type, challenge, origin });
-const header = (rpId, flags) => Buffer.concat([sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
+const sha256 = (data: string): Buffer => createHash('sha256').update(data).digest();
+const encode = (bytes: string | Uint8Array): string => Buffer.from(bytes).toString('base64url');
+const clientData = (type: string, challenge: string, origin: string): string =>
+  JSON.stringify({ type, challenge, origin });
+const header = (rpId: string, flags: number): Buffer =>
+  Buffer.concat([sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
 
-export function softPasskey(ownOrigin) {
+interface SoftPasskey {
+  create(
+    options: CreationOptions,
+    quirks?: { origin?: string; fmt?: string },
+  ): { challenge: string; credential: NewCredential };
+  get(
+    options: RequestOptions,
+    quirks?: { origin?: string; unlocked?: boolean },
+  ): { challenge: string; credential: Assertion };
+}
+
+export function softPasskey(ownOrigin: string): SoftPasskey {
   const id = randomBytes(16);
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   return {
     create({ challenge, rp }, { origin = ownOrigin, fmt = 'none' } = {}) {
-      const { x, y } = publicKey.export({ format: 'jwk' });
-      const cose = new Map([
+      const { x = '', y = '' } = publicKey.export({ format: 'jwk' });
+      const cose = new Map<number, number | Buffer>([
         [1, 2],
         [3, -7],
         [-1, 1],
