@@ -1,5 +1,7 @@
 import { cashApi } from '@pedhi/core/api/cash';
+import { creditNoteApi } from '@pedhi/core/api/credit-notes';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
 import { expect, test } from 'vitest';
 import { openDepot } from '../../test/support/deliveries.ts';
@@ -108,4 +110,40 @@ test("where a manager entered the delivery, the driver's report adds only money 
   const late = await report(driver, onCredit, 100_00);
   expect((await payments()).map(({ amount }) => amount)).toEqual([100_00, 236_00]);
   expect(await decide(owner, late, 'accepted')).toMatchObject(refused(409, 'wrong_order_state'));
+});
+
+test("accepting a report after a cancel holds its cash for the order's invoice again", async () => {
+  const { owner, driver, schedule, payments } = await openDepot(server);
+  const delivery = await schedule();
+  await owner.call(orderApi.cancelOrder, { id: delivery.orderId });
+  await decide(owner, await report(driver, delivery), 'accepted');
+  expect(await payments()).toMatchObject([{ held: true, unallocated: 236_00 }]);
+});
+
+test('accepting a report after a cancel pays the invoice that the order already had', async () => {
+  const { owner, driver, schedule } = await openDepot(server);
+  const delivery = await schedule();
+  const { id } = await owner.call(invoiceApi.createInvoice, { orderId: delivery.orderId });
+  await owner.call(orderApi.cancelOrder, { id: delivery.orderId });
+  await decide(owner, await report(driver, delivery), 'accepted');
+  expect(await owner.call(invoiceApi.getInvoice, { id })).toMatchObject({ status: 'paid', paid: 236_00 });
+});
+
+test('goods delivered after their cancelled order was credited can be invoiced afresh', async () => {
+  const { owner, driver, schedule, balance } = await openDepot(server);
+  const delivery = await schedule();
+  const { orderId } = delivery;
+  const { id: invoiceId, lines } = await owner.call(invoiceApi.createInvoice, { orderId });
+  await owner.call(orderApi.cancelOrder, { id: orderId });
+  await owner.call(creditNoteApi.createCreditNote, {
+    invoiceId,
+    reason: 'Cancelled',
+    lines: [{ invoiceLineId: lines[0].id, qty: 2 }],
+  });
+  await decide(owner, await report(driver, delivery), 'accepted');
+  expect(await owner.call(invoiceApi.createInvoice, { orderId })).toMatchObject({
+    status: 'paid',
+    total: 236_00,
+  });
+  expect(await balance()).toBe(0);
 });

@@ -176,3 +176,29 @@ test('a replacement that is short of stock is a draft, and can be cancelled and 
   });
   expect(await store.stockOf(product)).toBe(0);
 });
+
+async function replacementAtTheDoor(report) {
+  const sold = await deliveredOrder();
+  const { store, owner, order, ask, approve } = sold;
+  const invoice = await store.invoice(order);
+  const { replacement } = await approve(await ask('exchange', 2));
+  const { id } = await owner.call(deliveryApi.createDelivery, {
+    orderId: replacement.id,
+    assignedTo: owner.user.id,
+    scheduledFor: dayOf(server.clock.now()),
+  });
+  await owner.call(deliveryApi.deliver, { id, collected: 0, ...report });
+  await owner.call(deliveryApi.approveDelivery, { id });
+  return { ...sold, invoice: await owner.call(invoiceApi.getInvoice, { id: invoice.id }) };
+}
+
+test('what is turned away of a replacement is restocked, and credited on the invoice that charged for it', async () => {
+  const { store, product, invoice } = await replacementAtTheDoor({ refused: [{ position: 0, qty: 1 }] });
+  expect([await store.stockOf(product), invoice.credited]).toEqual([8, 118_00]);
+  expect(await store.payments()).toMatchObject([{ unallocated: 118_00, refundDue: true }]);
+});
+
+test('money taken with a replacement is not held for an invoice that will never come', async () => {
+  const { store } = await replacementAtTheDoor({ collected: 50_00 });
+  expect((await store.payments())[0]).toMatchObject({ unallocated: 50_00, held: false });
+});

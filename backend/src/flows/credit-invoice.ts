@@ -3,14 +3,17 @@ import type { WantedCredit } from '@pedhi/core/api/credit-notes';
 import type { Invoice } from '@pedhi/core/api/invoices';
 import { leftToCredit } from '@pedhi/core/rules/credit';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
-import { addQuantities } from '@pedhi/core/rules/quantity';
+import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import type { Scope } from '../db/scope.ts';
 import { voidCardLinks } from '../features/card-links/card-links.ts';
 import { draftCredit, issueCredit } from '../features/credit-notes/credit-notes.ts';
 import type { Issued } from '../features/invoices/numbers.ts';
 import { getInvoice } from '../features/invoices/read-invoice.ts';
-import { linesOfOrders, lockOrder } from '../features/orders/orders.ts';
+import { linesOfOrders, lockOrder, type OrderRow, takeBackGoods } from '../features/orders/orders.ts';
+import { freeOrderMoney } from '../features/payments/advances.ts';
 import { releaseAllocations } from '../features/payments/allocations.ts';
+
+type Goods = readonly { productId: string; qty: number }[];
 
 /** The invoice was read under its customer's lock. */
 export async function creditInvoice(
@@ -27,12 +30,11 @@ export async function creditInvoice(
 }
 
 /** Credits what the order's invoice still bills beyond what the customer has kept, so a repeat credits nothing. */
-export async function creditUnkeptGoods(
+async function creditUnkeptGoods(
   scope: Scope,
-  orderId: string,
+  { id: orderId, invoiceId }: OrderRow,
   reason: string,
 ): Promise<Issued | null> {
-  const { invoiceId } = await lockOrder(scope, orderId);
   if (!invoiceId) return null;
   const invoice = await getInvoice(scope, invoiceId);
   const billed = invoice.lines.filter((line) => line.orderId === orderId);
@@ -42,4 +44,35 @@ export async function creditUnkeptGoods(
     return line && qty > 0 ? [{ invoiceLineId: line.id, qty }] : [];
   });
   return unkept.length > 0 ? creditInvoice(scope, invoice, unkept, reason) : null;
+}
+
+/** Finds a replacement's goods among the lines of the order that paid for them. */
+async function sameGoodsOn(
+  scope: Scope,
+  sale: OrderRow,
+  goods: Goods,
+): Promise<{ position: number; qty: number }[]> {
+  const unplaced = quantityByProduct(goods);
+  return (await linesOfOrders(scope, [sale.id])).map((line) => {
+    const wanted = unplaced.get(line.productId) ?? 0;
+    const qty = Math.min(wanted, keptQty(line));
+    unplaced.set(line.productId, addQuantities(wanted, -qty));
+    return { position: line.position, qty };
+  });
+}
+
+/**
+ * Puts the money right once goods are recorded as refused or returned on a locked order. A replacement is free, so its
+ * goods are credited on the order that paid for them. With no invoice there is no credit note: one will bill what was kept.
+ */
+export async function creditGoodsBack(
+  scope: Scope,
+  order: OrderRow,
+  goods: Goods,
+  reason: string,
+): Promise<Issued | null> {
+  const sale = order.replacesOrderId ? await lockOrder(scope, order.replacesOrderId) : order;
+  if (sale !== order) await takeBackGoods(scope, sale, 'returned', await sameGoodsOn(scope, sale, goods));
+  if (sale.status === 'returned') await freeOrderMoney(scope, sale.id);
+  return creditUnkeptGoods(scope, sale, reason);
 }

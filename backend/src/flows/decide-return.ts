@@ -1,17 +1,14 @@
 // Deciding a request. Goods that come back are restocked, and then either credited or replaced.
 import { refuseReturn, type ReturnLine } from '@pedhi/core/api/returns';
-import { keptQty } from '@pedhi/core/rules/kept-goods';
-import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import type { Scope } from '../db/scope.ts';
 import { audit } from '../features/audit/audit.ts';
-import { linesOfOrders, lockOrder, type OrderRow, takeBackGoods } from '../features/orders/orders.ts';
+import { lockOrder, type OrderRow, takeBackGoods } from '../features/orders/orders.ts';
 import { placeOrder } from '../features/orders/place-order.ts';
 import { productIdsOf } from '../features/orders/price-order.ts';
-import { freeOrderMoney } from '../features/payments/advances.ts';
 import { changeRequest, lockRequest, type RequestRow } from '../features/returns/requests.ts';
 import { lockProducts, moveStock, productIn } from '../features/stock/stock.ts';
 import { tellShopper } from '../features/store/shopper-news.ts';
-import { creditUnkeptGoods } from './credit-invoice.ts';
+import { creditGoodsBack } from './credit-invoice.ts';
 
 type Quantities = { position: number; qty: number }[];
 type Outcome = Partial<Pick<RequestRow, 'status' | 'creditNoteId' | 'replacementOrderId'>>;
@@ -38,24 +35,9 @@ async function restock(scope: Scope, { orderId, reason }: RequestRow, lines: Ret
   }
 }
 
-/** Finds a replacement's goods among the lines of the order that paid for them. */
-async function sameGoodsOn(scope: Scope, sale: OrderRow, goods: ReturnLine[]): Promise<Quantities> {
-  const unplaced = quantityByProduct(goods);
-  return (await linesOfOrders(scope, [sale.id])).map((line) => {
-    const wanted = unplaced.get(line.productId) ?? 0;
-    const qty = Math.min(wanted, keptQty(line));
-    unplaced.set(line.productId, addQuantities(wanted, -qty));
-    return { position: line.position, qty };
-  });
-}
-
-/** An order with no invoice gets no credit note: its invoice will bill only what was kept. */
 async function credit(scope: Scope, order: OrderRow, { lines, reason }: RequestRow): Promise<Outcome> {
   await takeBackGoods(scope, order, 'returned', lines);
-  const sale = order.replacesOrderId ? await lockOrder(scope, order.replacesOrderId) : order;
-  if (sale !== order) await takeBackGoods(scope, sale, 'returned', await sameGoodsOn(scope, sale, lines));
-  if (sale.status === 'returned') await freeOrderMoney(scope, sale.id);
-  const note = await creditUnkeptGoods(scope, sale.id, reason);
+  const note = await creditGoodsBack(scope, order, lines, reason);
   return { status: 'completed', creditNoteId: note?.id };
 }
 

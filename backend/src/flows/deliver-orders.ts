@@ -1,12 +1,16 @@
 // The steps of a delivery that reach beyond it: to invoices, credit notes and exchanges.
 import type { DoorReport } from '@pedhi/core/api/deliveries';
 import type { Moment } from '@pedhi/core/rules/calendar';
+import { leftToCredit } from '@pedhi/core/rules/credit';
 import type { MemberScope, Scope } from '../db/scope.ts';
 import { type LateReportRow, reopenFor } from '../features/deliveries/late-reports.ts';
 import { markApproved, markDelivered, markStarted } from '../features/deliveries/outcomes.ts';
 import type { Stop } from '../features/deliveries/stops.ts';
+import { getInvoice } from '../features/invoices/read-invoice.ts';
+import { type OrderRow, setOrderInvoice } from '../features/orders/orders.ts';
+import { applyCredit, holdOrderMoney } from '../features/payments/advances.ts';
 import { completeExchanges } from '../features/returns/exchanges.ts';
-import { creditUnkeptGoods } from './credit-invoice.ts';
+import { creditGoodsBack } from './credit-invoice.ts';
 import { invoiceIfAutomatic } from './issue-invoice.ts';
 
 export async function setOut(scope: Scope, stops: Stop[], at?: Moment): Promise<void> {
@@ -25,11 +29,30 @@ export async function deliverStop(scope: Scope, stop: Stop, report: DoorReport):
 }
 
 export async function approveStops(scope: Scope, stops: Stop[]): Promise<void> {
-  for (const orderId of await markApproved(scope, stops))
-    await creditUnkeptGoods(scope, orderId, 'Not accepted at delivery');
+  const restocked = await markApproved(scope, stops);
+  for (const { order } of stops) {
+    const goods = restocked.filter(({ orderId }) => orderId === order.id);
+    if (goods.length > 0) await creditGoodsBack(scope, order, goods, 'Not accepted at delivery');
+  }
+}
+
+/** Cancelling freed the order's money, and may have had its invoice credited, after which the goods need a new one. */
+async function resumeBilling(
+  scope: Scope,
+  { id, customerId, invoiceId, replacesOrderId }: OrderRow,
+): Promise<void> {
+  if (replacesOrderId) return;
+  if (invoiceId) {
+    const { lines } = await getInvoice(scope, invoiceId);
+    if (lines.some((line) => line.orderId === id && leftToCredit(line) > 0))
+      return applyCredit(scope, { id: invoiceId, customerId }, [id]);
+    await setOrderInvoice(scope, [id], null);
+  }
+  await holdOrderMoney(scope, id);
 }
 
 /** The report's money was recorded when it arrived. */
 export async function acceptLateReport(scope: MemberScope, stop: Stop, late: LateReportRow): Promise<void> {
+  if (stop.order.status === 'cancelled') await resumeBilling(scope, stop.order);
   await deliverStop(scope, await reopenFor(scope, stop, late.reportedBy), late.report);
 }

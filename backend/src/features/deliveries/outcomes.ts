@@ -10,7 +10,7 @@ import type { Scope } from '../../db/scope.ts';
 import { moveContainers } from '../containers/holdings.ts';
 import { linesOfOrders, moveOrders, type OrderLineRow, takeBackGoods } from '../orders/orders.ts';
 import { noLaterThanNow, recordPayment } from '../payments/payments.ts';
-import { moveStock } from '../stock/stock.ts';
+import { type Movement, moveStock } from '../stock/stock.ts';
 import { changeStops, type Stop } from './stops.ts';
 
 export async function markStarted(scope: Scope, stops: Stop[], at?: Moment): Promise<void> {
@@ -90,22 +90,21 @@ export async function markFailed(scope: Scope, stop: Stop, failReason: string, a
   });
 }
 
-/** Puts what was turned away back in stock, and gives the ids of the orders that it came from. */
-export async function markApproved(scope: Scope, stops: Stop[]): Promise<string[]> {
+/** Puts what was turned away back in stock, and gives those movements. */
+export async function markApproved(scope: Scope, stops: Stop[]): Promise<Movement[]> {
   await changeStops(scope, stops, { status: 'approved', approvedAt: scope.now });
   const lines = await linesOfOrders(
     scope,
     stops.map(({ orderId }) => orderId),
   );
-  const back = lines.filter(({ refusedQty }) => refusedQty > 0);
-  await moveStock(
-    scope,
-    back.map(({ productId, orderId, refusedQty }) => ({
+  const back = lines
+    .filter(({ refusedQty }) => refusedQty > 0)
+    .map(({ productId, orderId, refusedQty: qty }): Movement => ({
       productId,
       orderId,
       kind: 'returned',
-      qty: refusedQty,
-    })),
-  );
-  return [...new Set(back.map(({ orderId }) => orderId))];
+      qty,
+    }));
+  await moveStock(scope, back);
+  return back;
 }

@@ -80,6 +80,14 @@ export async function freeOrderMoney({ db }: Scope, orderId: string): Promise<vo
   await stopHolding(db, { orderIds: [orderId] });
 }
 
+/** Undoes `freeOrderMoney`, for as much as nothing has used since. */
+export async function holdOrderMoney({ db }: Scope, orderId: string): Promise<void> {
+  await db
+    .update(payments)
+    .set({ held: true })
+    .where(and(eq(payments.orderId, orderId), paymentIsUnused));
+}
+
 /** Everything that is not held for an order. What is waiting to be refunded comes first, then the oldest. */
 export async function freeCredits({ db }: Scope, account: Account): Promise<Credit[]> {
   const unused = await db

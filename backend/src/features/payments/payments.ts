@@ -47,7 +47,12 @@ interface Purpose {
 
 const findOrder = prepared<{ id: string; customerId: string }>()((db, { id, customerId }) =>
   db
-    .select({ status: orders.status, source: orders.source, invoiceId: orders.invoiceId })
+    .select({
+      status: orders.status,
+      source: orders.source,
+      invoiceId: orders.invoiceId,
+      replacesOrderId: orders.replacesOrderId,
+    })
     .from(orders)
     .where(and(eq(orders.id, id), eq(orders.customerId, customerId))),
 );
@@ -65,7 +70,8 @@ async function purposeOf(scope: Scope, { customerId, invoiceId, orderId }: Money
   }
   const order = found(await findOrder(scope.db, { id: orderId, customerId }));
   const billedOn = order.status === 'cancelled' ? null : order.invoiceId;
-  const held = !billedOn && order.status !== 'cancelled' && order.status !== 'returned';
+  const getsInvoice = !order.replacesOrderId && order.status !== 'cancelled' && order.status !== 'returned';
+  const held = getsInvoice && !billedOn;
   return {
     columns: { invoiceId: billedOn, held, fromStore: order.source === 'store' },
     dues: billedOn ? [await namedDue(scope, customerId, billedOn)] : [],
