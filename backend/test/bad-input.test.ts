@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { badRequests, ODD_TEXT, oddRequests, passesCheck, stretchAll } from './support/bad-input.ts';
 import { api } from './support/sample-business.ts';
 import { NEW_ID, sampleRequests } from './support/sample-requests.ts';
-import { partsOf, sampleServer, withPart } from './support/sample-server.ts';
+import { mayWrite, partsOf, sampleServer, withPart } from './support/sample-server.ts';
 
 const server = sampleServer();
 
@@ -70,7 +70,7 @@ describe('bad and extreme values', () => {
       for (const { label, input, bad: mustBeRefused = false } of cases) {
         const reply = await server.ours.owner.attempt(endpoint, input);
         expectAnswered(reply, `${endpoint.name} ${label}`, mustBeRefused);
-        if (endpoint.method === 'GET') continue;
+        if (!mayWrite(endpoint)) continue;
         if (reply.status >= 400) await expectNoChange();
         if (reply.body.code !== 'bad_input') await server.state.restore();
       }

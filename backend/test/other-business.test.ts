@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { api } from './support/sample-business.ts';
 import { NEW_ID, sampleRequests } from './support/sample-requests.ts';
-import { partsOf, sampleServer, withPart } from './support/sample-server.ts';
+import { mayWrite, partsOf, sampleServer, withPart } from './support/sample-server.ts';
 
 const server = sampleServer({ neighbour: true });
 
@@ -47,7 +47,7 @@ test("another business's id is refused in any field, or as a filter matches noth
     const { status, body } = await server.ours.owner.attempt(endpoint, input);
     if (isFilter(endpoint)) expect.soft(body.items ?? body.lines, where).toEqual([]);
     else expect.soft([400, 401, 404], where).toContain(status);
-    if (endpoint.method === 'GET') continue;
+    if (!mayWrite(endpoint)) continue;
     expect.soft(await server.state.changes(), where).toEqual([]);
     if (status < 400) await server.state.restore();
   }
@@ -60,7 +60,7 @@ test("no request of ours reads or changes another business's rows", async () => 
   for (const [name, inputs] of Object.entries(sampleRequests(server.ours)))
     for (const input of inputs) {
       const reply = await server.ours.owner.call(api[name], input);
-      const written = api[name].method === 'GET' ? [] : await server.state.changes();
+      const written = mayWrite(api[name]) ? await server.state.changes() : [];
       const touched = JSON.stringify([reply, written]);
       expect
         .soft(
@@ -68,7 +68,7 @@ test("no request of ours reads or changes another business's rows", async () => 
           name,
         )
         .toEqual([]);
-      if (api[name].method !== 'GET') await server.state.restore();
+      if (mayWrite(api[name])) await server.state.restore();
     }
 });
 

@@ -4,6 +4,9 @@ import { NOW, openSampleBusiness } from './sample-business.ts';
 import { saveState } from './saved-state.ts';
 import { testServer } from './server.ts';
 
+/** An export is a read that leaves an entry in the audit trail. */
+export const mayWrite = ({ method, path }) => method !== 'GET' || path.startsWith('/exports');
+
 /** Adds `ours`, with `neighbour` also `theirs`, the saved `state`, and `tryOut`. */
 export function sampleServer({ neighbour = false, ...options } = {}) {
   const server = testServer(options);
@@ -22,7 +25,7 @@ export function sampleServer({ neighbour = false, ...options } = {}) {
   /** Sends a request and, if it was a write that went through, undoes it. */
   server.tryOut = async (person, endpoint, input) => {
     const reply = await person.attempt(endpoint, input);
-    if (endpoint.method !== 'GET' && (reply.status < 400 || endpoint.access === 'public'))
+    if (mayWrite(endpoint) && (reply.status < 400 || endpoint.access === 'public'))
       await server.state.restore();
     return reply;
   };

@@ -4,7 +4,6 @@ import { ORDER_PROGRESS } from '@pedhi/core/rules/order-states';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan } from '@/src/auth/use-session';
 import { Section } from '@/src/components/card';
 import { ListRow } from '@/src/components/list-row';
 import { Steps } from '@/src/components/steps';
@@ -52,7 +51,6 @@ export function OrderProgress({ order }: { order: Order }): ReactElement | null 
 export function DeliveryTries({ tries }: { tries: DeliveryTry[] }): ReactElement | null {
   const { t } = useTranslation('orders');
   const format = useFormat();
-  const manages = useCan()('deliveries.manage');
   if (tries.length === 0) return null;
   return (
     <Section title={t('deliveries')}>
@@ -64,7 +62,7 @@ export function DeliveryTries({ tries }: { tries: DeliveryTry[] }): ReactElement
           title={t(`try.${withdrawn ? 'withdrawn' : status}`)}
           subtitle={[format.day(scheduledFor, 'weekday'), assigneeName].filter(Boolean).join(' · ')}
           badges={failReason && <Text ink="danger">{failReason}</Text>}
-          onPress={manages ? () => router.push(`/delivery/${id}`) : undefined}
+          onPress={() => router.push(`/delivery/${id}`)}
         />
       ))}
     </Section>
