@@ -25,6 +25,7 @@ export default function appConfig(): ExpoConfig {
   const server = serverAddress();
   const mapKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
   const firebase = { android: process.env.GOOGLE_SERVICES_JSON, ios: process.env.GOOGLE_SERVICES_PLIST };
+  const hasFirebase = Boolean(firebase.android || firebase.ios);
   const locationReason =
     'Pedhi shares your location with your manager while you are on duty, and uses it to pin outlets.';
   return {
@@ -81,8 +82,8 @@ export default function appConfig(): ExpoConfig {
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
-      ...(firebase.android || firebase.ios ? FIREBASE_PLUGINS : []),
+      ...(hasFirebase ? FIREBASE_PLUGINS : []),
     ],
-    extra: { serverUrl: server.href.replace(/\/+$/, ''), hasMapKey: Boolean(mapKey) },
+    extra: { serverUrl: server.href.replace(/\/+$/, ''), hasMapKey: Boolean(mapKey), hasFirebase },
   };
 }

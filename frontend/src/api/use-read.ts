@@ -2,8 +2,8 @@
 import type { Endpoint, InputOf, OutputOf } from '@pedhi/core/api/endpoint';
 import type { Page } from '@pedhi/core/api/paging';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useNavigation } from 'expo-router';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useSession } from '@/src/auth/use-session';
 import { Refused } from './client';
 import { useApi } from './use-api';
@@ -28,6 +28,18 @@ interface Options {
   enabled?: boolean;
 }
 
+/** Changes in a transition, so that the screen being opened is not kept waiting by the one being left. */
+function useInSight(): boolean {
+  const navigation = useNavigation();
+  const [inSight, setInSight] = useState(() => navigation.isFocused());
+  useEffect(() => {
+    const follow = (): void => startTransition(() => setInSight(navigation.isFocused()));
+    const listening = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];
+    return () => listening.forEach((stop) => stop());
+  }, [navigation]);
+  return inSight;
+}
+
 function useQueryBasis(
   endpoint: Endpoint,
   input: object,
@@ -39,7 +51,7 @@ function useQueryBasis(
   );
   return {
     queryKey: [businessId, userId, endpoint.name, kind, input],
-    subscribed: useIsFocused(),
+    subscribed: useInSight(),
     meta: { saved: !('q' in input && input.q) },
   };
 }

@@ -1,6 +1,7 @@
 // Cards, and the headed sections that group them.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 import { Column, Row } from './layout';
@@ -19,7 +20,7 @@ export function Card({ lead, gap = 'md', children }: CardProps): ReactElement {
     ? { borderColor: theme.tones.accent.edge, boxShadow: `0 0 14px ${theme.tones.accent.wash}` }
     : { borderColor: theme.cardEdge };
   return (
-    <Column gap={gap} style={[styles.card, { backgroundColor: theme.card }, edge]}>
+    <Column gap={gap} style={[styles.card, sharedStyle({ backgroundColor: theme.card, ...edge })]}>
       {children}
     </Column>
   );

@@ -1,6 +1,7 @@
 // Chips: a short choice that is all on show.
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 import { Text } from './text';
@@ -25,7 +26,7 @@ export function Chip({ label, chosen, onPress, role = 'checkbox' }: ChipProps): 
     : { backgroundColor: card, borderColor: cardEdge };
   return (
     <Touchable role={role} aria-checked={chosen} aria-label={label} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, look]}>
+      <View style={[styles.chip, sharedStyle(look)]}>
         <Text type="value" ink={chosen ? 'accent' : 'secondary'} align="center">
           {label}
         </Text>

@@ -1,7 +1,7 @@
 // A centred, opaque dialog. It is open for as long as it is mounted.
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '@/src/device/device';
 import { radius, space } from '@/src/theme/tokens';
@@ -9,6 +9,7 @@ import { useTheme } from '@/src/theme/use-theme';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { ToastLayer } from './toast';
 
 interface DialogProps {
   title: string;
@@ -19,6 +20,19 @@ interface DialogProps {
   children: ReactNode;
 }
 
+const IOS_CLOSING_MS = 50;
+
+/** iOS refuses to open a modal while the one before it is still closing. */
+function useMayOpen(): boolean {
+  const [mayOpen, setMayOpen] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setMayOpen(true), IOS_CLOSING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return mayOpen;
+}
+
+/** One dialog may open over another, but the two must not close together: iOS can leave the lower one stuck. */
 export function Dialog({ title, onClose, footer, scroll = true, children }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -26,6 +40,7 @@ export function Dialog({ title, onClose, footer, scroll = true, children }: Dial
   const { AvoidingView } = useDevice().keyboard;
   return (
     <Modal
+      visible={useMayOpen()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -59,6 +74,7 @@ export function Dialog({ title, onClose, footer, scroll = true, children }: Dial
           </Column>
         </View>
       </AvoidingView>
+      <ToastLayer />
     </Modal>
   );
 }

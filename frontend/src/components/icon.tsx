@@ -1,14 +1,15 @@
 // Icons, bare or on a washed disc, and the disc of a person's initial.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, type Tone } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 import { type Ink, inkColour, Text } from './text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   ink = 'secondary',
@@ -18,14 +19,17 @@ export function Icon({
   ink?: Ink;
 }): ReactElement {
   return <Ionicons name={name} size={size} color={inkColour(useTheme(), ink)} aria-hidden />;
-}
+});
 
 function Disc({ size, tone, children }: { size: number; tone: Tone; children: ReactNode }): ReactElement {
   const { wash, edge } = useTheme().tones[tone];
   return (
     <View
       aria-hidden
-      style={[styles.disc, { width: size, height: size, backgroundColor: wash, borderColor: edge }]}
+      style={[
+        styles.disc,
+        sharedStyle({ width: size, height: size, backgroundColor: wash, borderColor: edge }),
+      ]}
     >
       {children}
     </View>

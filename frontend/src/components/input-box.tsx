@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from
 import MaskInput, { type Mask } from 'react-native-mask-input';
 import { useLanguage } from '@/src/i18n/use-format';
 import { typeStyle } from '@/src/theme/fonts';
+import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, size, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 
@@ -21,7 +22,11 @@ export function useBoxStyle({ invalid, focused }: { invalid?: boolean; focused?:
   const borderColor = invalid ? tones.danger.ink : focused ? tones.accent.ink : fieldEdge;
   return [
     styles.box,
-    { backgroundColor: card, borderColor, boxShadow: focused ? `0 0 0 1px ${borderColor}` : undefined },
+    sharedStyle({
+      backgroundColor: card,
+      borderColor,
+      boxShadow: focused ? `0 0 0 1px ${borderColor}` : undefined,
+    }),
   ];
 }
 
@@ -45,10 +50,12 @@ export function InputBox({
     placeholderTextColor: theme.faint,
     cursorColor: theme.action,
     maxFontSizeMultiplier: 1.6,
+    // Without this, iOS's number pads have no key that puts them away.
+    enterKeyHint: rest.multiline ? undefined : 'done',
     style: [
       styles.input,
       rest.multiline && styles.multiline,
-      { color: theme.main, fontFamily, fontSize, textAlign },
+      sharedStyle({ color: theme.main, fontFamily, fontSize, textAlign }),
     ],
     onFocus(event) {
       setFocused(true);

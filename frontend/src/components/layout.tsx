@@ -1,6 +1,7 @@
 // Rows and columns with the theme's gaps, and the test for tablet width.
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { sharedStyle } from '@/src/theme/shared-style';
 import { size, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 
@@ -11,13 +12,11 @@ interface ColumnProps extends ViewProps {
   align?: 'flex-start' | 'center' | 'flex-end' | 'stretch';
 }
 
+const GAPS = { ...space, none: 0 };
+
 export function Column({ gap = 'md', grow, align, style, ...rest }: ColumnProps): ReactElement {
-  return (
-    <View
-      {...rest}
-      style={[{ gap: gap === 'none' ? 0 : space[gap], alignItems: align }, grow && styles.grow, style]}
-    />
-  );
+  const look = sharedStyle({ rowGap: GAPS[gap], columnGap: GAPS[gap], alignItems: align });
+  return <View {...rest} style={[look, grow && styles.grow, style]} />;
 }
 
 interface RowProps extends ColumnProps {

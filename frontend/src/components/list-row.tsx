@@ -1,6 +1,7 @@
 // One record in a list, or one entry in a menu.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, space, type Tone } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 import { Avatar, Icon, IconDisc, type IconName } from './icon';
@@ -46,9 +47,11 @@ export function ListRow({
   const { card, cardEdge, tones } = useTheme();
   const style = [
     styles.row,
-    selected
-      ? { backgroundColor: tones.accent.wash, borderColor: tones.accent.ink }
-      : { backgroundColor: card, borderColor: cardEdge },
+    sharedStyle(
+      selected
+        ? { backgroundColor: tones.accent.wash, borderColor: tones.accent.ink }
+        : { backgroundColor: card, borderColor: cardEdge },
+    ),
   ];
   const choosing = checked !== undefined;
   const leading = choosing ? (

@@ -2,13 +2,17 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { ListRead } from '@/src/api/use-read';
 import { useDevice } from '@/src/device/device';
 import { space } from '@/src/theme/tokens';
 import { Column } from './layout';
 import { Empty, type EmptyProps, Loading, NotLoaded, SavedCopyNotice } from './read-states';
 import { useAction } from './use-action';
+
+const DRAWN_OUT_OF_SIGHT = 150;
+// Left alone, the first screenful is drawn and measured two rows at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 export interface PagedListProps<Item> {
   list: ListRead<Item>;
@@ -65,12 +69,16 @@ export function PagedList<Item>({
       }
       ListEmptyComponent={list.data ? nothing : <NotLoaded read={list} />}
       ListFooterComponent={list.hasMore ? <Loading /> : <View style={styles.row} />}
+      drawDistance={DRAWN_OUT_OF_SIGHT}
+      overrideProps={FIRST_DRAW}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
       renderScrollComponent={typedInto ? ScrollView : undefined}
       keyboardShouldPersistTaps="handled"
+      // The last rows of a search would stay under the keyboard.
+      keyboardDismissMode={typedInto ? undefined : Platform.select({ native: 'on-drag' })}
       showsVerticalScrollIndicator={false}
       // On by default, which would keep a newly added first row out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

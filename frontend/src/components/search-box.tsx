@@ -11,20 +11,23 @@ export interface Search {
   /** What is in the box now. */
   text: string;
   setText: (text: string) => void;
-  /** What to ask the server for, once typing has paused. */
+  /** What to look for. */
   q: string | undefined;
 }
 
 const PAUSE_MS = 200;
 
-export function useSearch(): Search {
+/** The server is asked once typing has paused. Records that are `onPhone` are searched at every key. */
+export function useSearch({ onPhone = false } = {}): Search {
   const [text, setText] = useState('');
-  const [q, setQ] = useState<string>();
+  const [atPause, setAtPause] = useState<string>();
+  const typed = text.trim() || undefined;
   useEffect(() => {
-    const timer = setTimeout(() => setQ(text.trim() || undefined), PAUSE_MS);
+    if (onPhone) return;
+    const timer = setTimeout(() => setAtPause(typed), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [text]);
-  return { text, setText, q };
+  }, [typed, onPhone]);
+  return { text, setText, q: onPhone ? typed : atPause };
 }
 
 export function SearchBox({

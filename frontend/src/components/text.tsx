@@ -1,8 +1,9 @@
 // All text in the app.
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLanguage } from '@/src/i18n/use-format';
 import { typeStyle } from '@/src/theme/fonts';
+import { sharedStyle } from '@/src/theme/shared-style';
 import type { Palette, Tone, TypeStyle } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 
@@ -21,14 +22,12 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ type = 'body', ink = 'main', align, style, ...rest }: TextProps): ReactElement {
-  const look = { color: inkColour(useTheme(), ink), textAlign: align };
-  return (
-    <NativeText
-      maxFontSizeMultiplier={1.6}
-      {...rest}
-      style={[styles.text, type === 'amount' && styles.figures, typeStyle(type, useLanguage()), look, style]}
-    />
-  );
+  const look = sharedStyle({
+    ...typeStyle(type, useLanguage()),
+    color: inkColour(useTheme(), ink),
+    textAlign: align,
+    flexShrink: 1,
+    fontVariant: type === 'amount' ? ['tabular-nums'] : undefined,
+  });
+  return <NativeText maxFontSizeMultiplier={1.6} {...rest} style={style ? [look, style] : look} />;
 }
-
-const styles = StyleSheet.create({ text: { flexShrink: 1 }, figures: { fontVariant: ['tabular-nums'] } });

@@ -13,6 +13,7 @@ import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
 import { PickerDialog } from '@/src/components/picker-dialog';
 import { useSearch } from '@/src/components/search-box';
+import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { CustomerIdentityFields } from './customer-identity-fields';
 import { useCustomerRow } from './customer-row';
 import { useAddCustomer, useCustomer, useCustomers, useSeesShoppers } from './use-customers';
@@ -49,27 +50,29 @@ export function CustomerPicker({ onPick, onClose }: CustomerPickerProps): ReactE
   const { t } = useTranslation('customers');
   const can = useCan();
   const seesShoppers = useSeesShoppers();
-  const search = useSearch();
+  const search = useSearch({ onPhone: useWorksFromCopy() });
   const rowOf = useCustomerRow();
   const [guest, setGuest] = useState(false);
   const [adding, setAdding] = useState(false);
   const list = useCustomers({ q: search.q, guest });
+
+  if (adding)
+    return (
+      <NewCustomerDialog
+        typed={search.text.trim()}
+        onClose={() => setAdding(false)}
+        onPick={(customer) => {
+          onClose();
+          onPick(customer);
+        }}
+      />
+    );
 
   const footer = (
     <Row wrap>
       {seesShoppers && <Chip label={t('filter.guest')} chosen={guest} onPress={() => setGuest(!guest)} />}
       {can(customerApi.createCustomer) && (
         <Button grow compact kind="second" icon="add" label={t('new')} onPress={() => setAdding(true)} />
-      )}
-      {adding && (
-        <NewCustomerDialog
-          typed={search.text.trim()}
-          onClose={() => setAdding(false)}
-          onPick={(customer) => {
-            onClose();
-            onPick(customer);
-          }}
-        />
       )}
     </Row>
   );

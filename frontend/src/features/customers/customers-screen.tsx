@@ -10,6 +10,7 @@ import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
 import { ImportButton } from '@/src/features/imports/import-button';
+import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { useCustomerRow } from './customer-row';
 import { CustomerScreen } from './customer-screen';
 import { type CustomerQuery, useCustomers, useSeesShoppers } from './use-customers';
@@ -27,7 +28,7 @@ export function CustomersScreen(): ReactElement {
   const can = useCan();
   const manages = can(customerApi.updateCustomer);
   const rowOf = useCustomerRow();
-  const search = useSearch();
+  const search = useSearch({ onPhone: useWorksFromCopy() });
   const [filter, setFilter] = useState<Filter>('all');
   const list = useCustomers({ q: search.q, ...FILTERS[filter] });
   const offered: Record<Filter, boolean> = {

@@ -28,7 +28,7 @@ export function MyDayScreen(): ReactElement {
   const duty = useDuty();
   const visits = useTodaysVisits();
   const { data, ...read } = useMyDay();
-  const search = useSearch();
+  const search = useSearch({ onPhone: true });
   const customerRow = useCustomerRow();
   const addsToRoute = useWorksFromCopy();
   const [mapShown, setMapShown] = useState(false);

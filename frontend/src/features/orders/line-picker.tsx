@@ -11,6 +11,7 @@ import { Notice } from '@/src/components/notice';
 import { localList, PagedList } from '@/src/components/paged-list';
 import { SearchBox, useSearch } from '@/src/components/search-box';
 import { useProducts } from '@/src/features/products/use-products';
+import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { LinePriceDialog } from './line-price-dialog';
 import { LineRow, type RowTools } from './line-row';
 import { isWanted, type OrderSheet, type SheetLine } from './use-order-sheet';
@@ -64,7 +65,7 @@ interface LinePickerProps {
 export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): ReactElement {
   const { t } = useTranslation('orders');
   const { cart, lastLines, changeLines } = sheet;
-  const search = useSearch();
+  const search = useSearch({ onPhone: useWorksFromCopy() });
   const q = useDeferredValue(search.text ? search.q : undefined);
   const [chosen, setChosen] = useState<Shown>(startsFilled ? 'order' : 'catalogue');
   const [pricing, setPricing] = useState<SheetLine>();

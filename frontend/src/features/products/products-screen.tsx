@@ -10,6 +10,7 @@ import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
 import { ImportButton } from '@/src/features/imports/import-button';
+import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { useProductRow } from './product-row';
 import { ProductScreen } from './product-screen';
 import { type ProductQuery, useProducts } from './use-products';
@@ -26,7 +27,7 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
   const { t } = useTranslation(['products', 'common']);
   const manages = useCan()(productApi.createProduct);
   const rowOf = useProductRow();
-  const search = useSearch();
+  const search = useSearch({ onPhone: useWorksFromCopy() });
   const [filter, setFilter] = useState<Filter>(stock === 'low' || stock === 'out' ? stock : 'all');
   const list = useProducts({ q: search.q, ...FILTERS[filter] });
   const offered: Filter[] = manages ? ['all', 'low', 'out', 'archived'] : ['all', 'low', 'out'];
