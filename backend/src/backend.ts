@@ -6,7 +6,7 @@ import { createLog } from './adapters/log.ts';
 import { smtpMailer } from './adapters/mail.ts';
 import { httpSmsSender } from './adapters/sms.ts';
 import { createApp } from './app.ts';
-import { connect } from './db/connection.ts';
+import { connect, requireDatabase } from './db/connection.ts';
 import { openJobQueue } from './db/job-queue.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { allJobs } from './jobs/all-jobs.ts';
@@ -34,10 +34,11 @@ export function realAdapters(settings: Settings): Adapters {
 
 export async function openBackend(settings: Settings, adapters: Adapters): Promise<Backend> {
   const db = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, adapters.log);
+  await requireDatabase(db);
   await migrateDatabase(db, fileURLToPath(MIGRATIONS));
-  const jobs = await openJobQueue(db, adapters.log);
+  const jobs = await openJobQueue(db, adapters.log, allJobs);
   const services: Services = { ...adapters, settings, db, jobs };
-  for (const job of allJobs) await jobs.work(job.name, job.schedule, (data) => job.run(services, data));
+  for (const job of allJobs) await jobs.work(job.name, (data) => job.run(services, data));
   return {
     app: createApp(services),
     services,

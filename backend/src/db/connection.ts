@@ -18,11 +18,24 @@ export function connect(url: string, poolSize: number, log: Logger): PooledDb {
     max: poolSize,
     connectionTimeoutMillis: 15_000,
     idleTimeoutMillis: 300_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    // A server that loses power says no goodbye, and would hold its locks, a business's counter among them, for hours.
+    idle_in_transaction_session_timeout: 120_000,
   });
   // A cut connection fails the query that is using it. Without these listeners it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (fault) => log.warn({ fault }, 'database connection lost'));
   return drizzle(pool, OPTIONS);
+}
+
+export async function requireDatabase(pooled: PooledDb): Promise<void> {
+  await pooled.$client.query('select 1').catch((cause: NodeJS.ErrnoException) => {
+    // A name with several addresses, such as localhost, fails with a code and no message.
+    throw new Error(`The database at DATABASE_URL cannot be reached: ${cause.message || cause.code}.`, {
+      cause,
+    });
+  });
 }
 
 // One Drizzle instance per connection, so that its prepared queries last as long as it does.

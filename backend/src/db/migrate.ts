@@ -1,15 +1,12 @@
 // Brings the database up to date.
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { PooledDb } from './connection.ts';
+import { type Db, inTransaction, type PooledDb } from './connection.ts';
 
-/** Servers that start together take turns under an advisory lock. */
-export async function migrateDatabase(db: PooledDb, migrationsFolder: string): Promise<void> {
-  const client = await db.$client.connect();
-  try {
-    await client.query(`select pg_advisory_lock(hashtext('pedhi.migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder });
-  } finally {
-    await client.query('select pg_advisory_unlock_all()').finally(() => client.release());
-  }
+/** Servers that start together take turns at whatever changes the schema. */
+export function inTurn<Result>(pooled: PooledDb, work: (db: Db) => Promise<Result>): Promise<Result> {
+  return inTransaction(pooled, work, `select pg_advisory_xact_lock(hashtext('pedhi.migrations'))`);
+}
+
+export function migrateDatabase(pooled: PooledDb, migrationsFolder: string): Promise<void> {
+  return inTurn(pooled, (db) => migrate(db, { migrationsFolder }));
 }

@@ -22,7 +22,10 @@ const position = z.object({
 type Position = z.infer<typeof position>;
 
 interface Present {
-  /** Differs once the data has been restored, here or elsewhere, after which old transaction ids mean nothing. */
+  /**
+   * Differs once the data may have been restored, after which old transaction ids mean nothing. A dump makes its
+   * tables anew, and every other kind of restore or failover means another start of PostgreSQL.
+   */
   history: string;
   snapshot: Snapshot;
 }
@@ -34,8 +37,8 @@ const FIELDS = [product, outlet].flatMap(({ shape }) => Object.keys(shape)).join
 export async function readPresent(db: Db): Promise<Present> {
   const { rows } = await db.execute<{ history: string; snapshot: string }>(sql`
     select pg_current_snapshot()::text as snapshot,
-      left(md5(concat_ws('/', system_identifier, timeline_id, 'products'::regclass::oid, ${FIELDS}::text)), 16) as history
-    from pg_control_system(), pg_control_checkpoint()`);
+      left(md5(concat_ws('/', extract(epoch from pg_postmaster_start_time()),
+        'products'::regclass::oid, ${FIELDS}::text)), 16) as history`);
   const present = found(rows);
   const [, next, running] = present.snapshot.split(':');
   return {
