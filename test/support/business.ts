@@ -18,8 +18,8 @@ const NAMES = {
 export const newEmail = (name = 'asha.rao') => `${name}+${randomUUID().slice(0, 8)}@example.test`;
 
 /** A registered seller in state 29 with every app installed, unless told otherwise. */
-export async function openBusiness(serverUrl, { apps = APP_KEYS, ...fields } = {}) {
-  const person = await signIn(serverUrl, newEmail());
+export async function openBusiness(serverUrl, { apps = APP_KEYS, inboxServerUrl, ...fields } = {}) {
+  const person = await signIn(serverUrl, newEmail(), inboxServerUrl);
   const business = await person.call(businessApi.createBusiness, {
     legalName: 'Asha Traders',
     gstin: '29ABCDE1234F1Z5',
@@ -38,7 +38,7 @@ export async function openBusiness(serverUrl, { apps = APP_KEYS, ...fields } = {
     async join(role, name = NAMES[role]) {
       const email = newEmail(role);
       await owner.call(memberApi.inviteMember, { email, name, role });
-      return (await signIn(serverUrl, email)).in(business.id);
+      return (await signIn(serverUrl, email, inboxServerUrl)).in(business.id);
     },
     /** ₹100 at 18%, with 100 in stock. */
     addProduct: (product = {}) =>

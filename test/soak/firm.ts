@@ -1,0 +1,53 @@
+// A business with few products and customers, so that its writers keep meeting on the same rows.
+import { businessApi } from '@pedhi/core/api/businesses';
+import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
+import { routeApi } from '@pedhi/core/api/routes';
+import { storeApi } from '@pedhi/core/api/store';
+import { openBusiness } from '../support/business.ts';
+import { today } from '../support/deliveries.ts';
+
+const PRODUCTS = [
+  { name: 'Rice', unit: 'kg', price: 61_37, gstRate: 5, openingStock: 500 },
+  { name: 'Soap', price: 33_33, gstRate: 18, openingStock: 2000 },
+  { name: 'Cola', price: 19_99, gstRate: 40, openingStock: 2000 },
+  { name: 'Salt', price: 21_00, gstRate: 0, openingStock: 2000 },
+  { name: 'Saffron', price: 499_50, gstRate: 5, openingStock: 20 },
+];
+const CUSTOMERS = [
+  {},
+  { stateCode: '27' },
+  { openingDues: 1500_00 },
+  { openingDues: -700_00 },
+  { creditLimit: 2000_00 },
+];
+
+export async function openFirm(serverUrl, inboxServerUrl, invoiceOnDispatch) {
+  const { id, owner, join, addProduct, addCustomer } = await openBusiness(serverUrl, { inboxServerUrl });
+  const business = await owner.call(businessApi.getBusiness, {});
+  await owner.call(businessApi.updateBusiness, { ...business, tradeFeatures: ['credit_limits'] });
+  await owner.call(invoiceSettingsApi.updateInvoiceSettings, { invoiceOnDispatch, upiId: 'asha@example' });
+  const [seller, driver, products, customers, store] = await Promise.all([
+    join('salesperson'),
+    join('delivery'),
+    Promise.all(PRODUCTS.map((product) => addProduct({ ...product, listedInStore: true }))),
+    Promise.all(CUSTOMERS.map((customer, index) => addCustomer({ ...customer, name: `Outlet ${index}` }))),
+    owner.call(storeApi.updateStoreSettings, { shippingCharge: 40_00 }),
+  ]);
+  const customerIds = customers.map((customer) => customer.id);
+  await owner.call(routeApi.createRoute, {
+    name: 'Beat',
+    customerIds,
+    assignedTo: seller.user.id,
+    date: today(),
+  });
+  return {
+    id,
+    owner,
+    seller,
+    driver,
+    products,
+    customerIds,
+    storePath: new URL(store.url).pathname,
+    piles: {},
+  };
+}

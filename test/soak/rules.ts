@@ -1,0 +1,99 @@
+// What must hold of the data whatever has happened. Each query finds the rows that break its rule.
+import { runSql } from '../../dev/server/database.ts';
+
+const sum = (amount, from) => `(select coalesce(sum(${amount}), 0) from ${from})`;
+
+const outOfSequence = (table, series, number) => `select ${series} from ${table} group by ${series}
+  having min(${number}) <> 1 or max(${number}) <> count(*) or count(distinct ${number}) <> count(*)`;
+
+const RULES = {
+  'stock equals its movements': `select id from products p
+    where stock < 0 or stock <> ${sum('qty', 'stock_movements where product_id = p.id')}`,
+  'each movement follows from the one before': `select seq from (
+      select seq, stock_after, sum(qty) over (partition by product_id order by seq) as running from stock_movements
+    ) movements where stock_after <> running`,
+  'an order holds its goods once, and a draft or cancelled one holds none': `select id from orders o
+    where ${sum('-qty', `stock_movements where order_id = o.id and kind in ('reserved', 'released')`)}
+      <> ${sum('qty', `order_lines where (business_id, order_id) = (o.business_id, o.id) and o.status not in ('draft', 'cancelled')`)}`,
+  'goods that came back are restocked once': `select id from orders o
+    where ${sum('qty', `stock_movements where order_id = o.id and kind = 'returned'`)}
+      <> ${sum('refused_qty', `order_lines join deliveries d using (business_id, order_id) where (business_id, order_id) = (o.business_id, o.id) and d.status = 'approved'`)}
+      + ${sum(`(line ->> 'qty')::numeric`, `return_requests r, jsonb_array_elements(lines) line where order_id = o.id and r.status in ('approved', 'completed')`)}`,
+
+  'invoice numbers have no gap or repeat': outOfSequence(
+    'invoices',
+    'business_id, financial_year',
+    'sequence',
+  ),
+  'credit note numbers have no gap or repeat': outOfSequence(
+    'credit_notes',
+    'business_id, financial_year',
+    'sequence',
+  ),
+  'order numbers have no gap or repeat': outOfSequence('orders', 'business_id', 'substr(number, 5)::int'),
+  'no more is billed than the customer has kept': `with billed as (
+      select order_id, order_position as position, sum(qty - coalesce(credited, 0)) as qty from invoice_lines
+      left join (select invoice_line_id as id, sum(qty) as credited from credit_note_lines group by 1) notes using (id)
+      where not cancelled group by 1, 2
+    ) select order_id from billed join order_lines line using (order_id, position)
+    where billed.qty > line.qty - returned_qty
+      - case when order_id in (select order_id from deliveries where status = 'approved') then refused_qty else 0 end`,
+
+  'a balance equals its ledger': `select id from customers c
+    where balance <> ${sum('amount', 'ledger_entries where (business_id, customer_id) = (c.business_id, c.id)')}`,
+  'a balance equals what is due less what is unused': `select id from customers c
+    where balance <> opening_dues - opening_paid
+      + ${sum('total - paid - credited', `invoices where customer_id = c.id and status <> 'cancelled'`)}
+      + ${sum('uncovered', 'refunds where customer_id = c.id')}
+      - ${sum('unallocated', 'payments where customer_id = c.id')}`,
+  'an invoice agrees with its allocations and credit notes': `select id from invoices i
+    where paid <> ${sum('amount', 'allocations where (business_id, invoice_id) = (i.business_id, i.id)')}
+      or credited <> ${sum('total', 'credit_notes where invoice_id = i.id')}
+      or case when status = 'cancelled' then paid <> 0 else (status = 'paid') <> (paid + credited = total) end`,
+  'a payment is used once': `select id from payments p
+    where unallocated + ${sum('amount', 'allocations where (business_id, payment_id) = (p.business_id, p.id)')}
+      <> case when status = 'captured' then amount else 0 end`,
+  'a refund is covered once': `select id from refunds r
+    where amount <> uncovered + ${sum('amount', 'allocations where refund_id = r.id')}`,
+  'money is held only for an order that awaits its invoice': `select p.id from payments p join orders o on o.id = p.order_id
+    where held and unallocated > 0
+      and (o.invoice_id is not null or o.replaces_order_id is not null or o.status in ('cancelled', 'returned'))`,
+};
+
+export async function brokenRules(databaseUrl) {
+  const broken = {};
+  for (const [rule, query] of Object.entries(RULES)) {
+    const rows = await runSql(databaseUrl, `${query} limit 5`);
+    if (rows.length > 0) broken[rule] = rows;
+  }
+  return broken;
+}
+
+const MARKED = [
+  'note from orders',
+  `ship_to ->> 'name' from orders where replaces_order_id is null`,
+  `reason from audit_entries where action in ('order_cancelled', 'invoice_cancelled', 'payment_reversed')`,
+  'coalesce(proof_note, fail_reason) from deliveries',
+  `report ->> 'proofNote' from late_reports where decision is distinct from 'accepted'`,
+  'carrier from shipments',
+  'reason from return_requests',
+  // One receipt of goods moves each of its products once.
+  `reason from (select distinct reason, row_number() over (partition by reason, product_id) from stock_movements
+    where kind in ('received', 'count')) adjustments`,
+  'note from invoices',
+  'reason from credit_notes where reason not in (select reason from return_requests)',
+  'note from payments',
+  'note from refunds',
+  'name from memberships',
+];
+
+/** The counterparts, in the database, of what the traffic remembers having had acknowledged. */
+export async function storedWrites(databaseUrl) {
+  const [{ marks, keys, takenAtDoors }] = await runSql(
+    databaseUrl,
+    `select array(select mark from (select ${MARKED.join(' union all select ')}) marked (mark) where mark like 'Mark %') as marks,
+      array(select key from replays) as keys,
+      ${sum('amount', `payments where order_id is not null and method = 'cash'`)}::float as "takenAtDoors"`,
+  );
+  return { marks: marks.sort(), keys: keys.sort(), takenAtDoors };
+}
