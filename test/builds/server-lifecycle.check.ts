@@ -8,7 +8,7 @@ import { memberApi } from '@pedhi/core/api/members';
 import { systemApi } from '@pedhi/core/api/system';
 import pg from 'pg';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { apiClient } from '../../dev/server/client.ts';
+import { apiClient, messagesTo } from '../../dev/server/client.ts';
 import { runSql, scratchDatabase } from '../../dev/server/database.ts';
 import { devSettings } from '../../dev/server/dev-settings.ts';
 import { buildServer, startShippedServer } from '../../dev/server/shipped-server.ts';
@@ -78,6 +78,30 @@ async function stoppingServer() {
   return { server, lock, reply, outcome };
 }
 
+/** A server in the middle of mailing an invitation to a mail server that says nothing. */
+async function mailingServer() {
+  const databaseUrl = await emptyDatabase();
+  const first = await serve(databaseUrl);
+  const person = await first.signIn('asha@example.test');
+  const { id } = await person.call(businessApi.createBusiness, {
+    legalName: 'Asha Traders',
+    stateCode: '29',
+    address: '12 Market Road',
+    fyStartMonth: 4,
+  });
+  first.process.kill();
+  await once(first.process, 'exit');
+
+  const { holder: mail, port } = await holdPort();
+  const server = await serve(databaseUrl, { SMTP_URL: `smtp://127.0.0.1:${port}` });
+  const owner = apiClient(server.url, person.in(id).headers);
+  const [[mailing]] = await Promise.all([
+    once(mail, 'connection'),
+    owner.call(memberApi.inviteMember, { email: 'ravi@example.test', name: 'Ravi', role: 'delivery' }),
+  ]);
+  return { databaseUrl, server, owner, mailing };
+}
+
 async function failedStart(databaseUrl, port = 0) {
   const { port: mailPort } = await holdPort();
   const env = {
@@ -113,28 +137,18 @@ test('a stopping server gives up on a request that never ends', { timeout: 90_00
   expect(await reply).toBeNull();
 });
 
-test("a server outlives a connection that is cut while it records a job's outcome", async () => {
-  const databaseUrl = await emptyDatabase();
-  const first = await serve(databaseUrl);
-  const person = await first.signIn('asha@example.test');
-  const { id } = await person.call(businessApi.createBusiness, {
-    legalName: 'Asha Traders',
-    stateCode: '29',
-    address: '12 Market Road',
-    fyStartMonth: 4,
-  });
-  first.process.kill();
-  await once(first.process, 'exit');
+test('a job whose server was killed a minute ago is done by another', async () => {
+  const { databaseUrl, server } = await mailingServer();
+  server.process.kill('SIGKILL');
+  await runSql(databaseUrl, `update pgboss.job set started_on = started_on - interval '1 minute'`);
+  const { standInsUrl } = await serve(databaseUrl);
+  await expect.poll(() => messagesTo(standInsUrl, 'ravi@example.test'), { timeout: 90_000 }).toHaveLength(1);
+});
 
-  const { holder: mail, port } = await holdPort();
-  const server = await serve(databaseUrl, { SMTP_URL: `smtp://127.0.0.1:${port}` });
+test("a server outlives a connection that is cut while it records a job's outcome", async () => {
+  const { databaseUrl, server, owner, mailing } = await mailingServer();
   let log = '';
   server.process.stdout.on('data', (chunk) => (log += chunk));
-  const owner = apiClient(server.url, person.in(id).headers);
-  const [[mailing]] = await Promise.all([
-    once(mail, 'connection'),
-    owner.call(memberApi.inviteMember, { email: 'ravi@example.test', name: 'Ravi', role: 'delivery' }),
-  ]);
   const lock = await holdLock(databaseUrl, `select from pgboss.job where name = 'send-mail' for update`);
   mailing.destroy();
   await lock.awaitWaiter();
