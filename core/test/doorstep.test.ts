@@ -1,5 +1,5 @@
 import { fullsOf } from '@pedhi/core/rules/containers';
-import { acceptedTotal, swapsAt } from '@pedhi/core/rules/doorstep';
+import { acceptedTotal, swapsAt, usualCounts } from '@pedhi/core/rules/doorstep';
 import { priceSale } from '@pedhi/core/rules/pricing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -59,4 +59,16 @@ test("fulls follow the goods accepted unless the driver's count says otherwise",
     { containerId: 'crate', fulls: 1, empties: 0 },
     { containerId: 'gas', fulls: 2, empties: 1 },
   ]);
+});
+
+test('an empty comes back for each full, as far as the customer holds any, unless the driver counts otherwise', () => {
+  const at = (held, counted) =>
+    usualCounts({ lines: [pouches(72)], containers: [{ containerId: 'crate', held }] }, [
+      { containerId: 'crate', ...counted },
+    ])[0];
+  expect(at(5)).toMatchObject({ fulls: 3, empties: 3 });
+  expect(at(1)).toMatchObject({ fulls: 3, empties: 1 });
+  expect(at(-2)).toMatchObject({ fulls: 3, empties: 0 });
+  expect(at(5, { empties: 0 })).toMatchObject({ fulls: 3, empties: 0 });
+  expect(at(5, { fulls: 0 })).toMatchObject({ fulls: 0, empties: 0 });
 });

@@ -1,4 +1,7 @@
 import { businessApi } from '@pedhi/core/api/businesses';
+import { containerApi } from '@pedhi/core/api/containers';
+import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { invoiceApi } from '@pedhi/core/api/invoices';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { openDepot, today } from '../support/deliveries.ts';
 import { expect, test } from './support/test.ts';
@@ -97,4 +100,33 @@ test('on a daily round one tap delivers a stop as ordered, and a double tap deli
   await expect(app.fact('Stops left')).toContainText('0 / 2');
   await expect(app.text('Pending sync')).toHaveCount(0);
   expect(await payments()).toEqual([]);
+});
+
+test('one tap swaps crates one for one, and a driver can collect earlier dues with the order', async ({
+  app,
+  server,
+}) => {
+  const { owner, driver, customer, addProduct, schedule, balance } = await openDepot(server);
+  await owner.call(businessApi.updateBusiness, { tradeFeatures: ['standing_orders', 'containers'] });
+  const { id: containerId } = await owner.call(containerApi.createContainer, { name: 'Crate', deposit: 0 });
+  const lines = [{ productId: (await addProduct({ unit: 'crate', containerId })).id, qty: 2 }];
+  const earlier = await schedule({ lines });
+  await driver.call(deliveryApi.deliver, { id: earlier.id, collected: 0 });
+  await owner.call(invoiceApi.createInvoice, { orderId: earlier.orderId });
+  await Promise.all([schedule({ lines }), schedule({ lines })]);
+
+  await app.openAs(driver, '/deliveries');
+  await expect(app.row('Crate: give 2, take 2 back')).toHaveCount(2);
+  await app.button('As ordered, on credit').first().click();
+  await expect(app.fact('Stops left')).toContainText('1 / 3');
+  await app.row('Earlier dues: ₹236').click();
+  await app.tap('Delivered');
+  await app.row('₹472 with earlier dues').click();
+  await app.tap('Mark delivered');
+
+  await expect.poll(balance).toBe(-236_00);
+  expect((await owner.call(invoiceApi.listInvoices, {})).items).toMatchObject([{ status: 'paid' }]);
+  expect((await owner.call(containerApi.getHolder, { id: customer.id })).holdings).toMatchObject([
+    { held: 2 },
+  ]);
 });

@@ -53,7 +53,7 @@ test('a gas agency goes from import to a paid bill, and knows where its cylinder
     await app.tap('Save order');
     await app.tap('Confirm order');
     await app.tap('Schedule delivery');
-    await app.pick('Delivered by', 'Dinesh');
+    await expect(app.button('Delivered by: Dinesh Yadav')).toBeVisible();
     await app.tap('Schedule');
     await expect(app.text('Delivery scheduled').first()).toBeVisible();
   });

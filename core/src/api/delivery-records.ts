@@ -31,7 +31,7 @@ export const delivery = z.object({
     lat: z.number().nullable().default(null),
     lng: z.number().nullable().default(null),
   }),
-  /** What is unpaid of this order. */
+  /** What is unpaid of this order, after any advance that its invoice will take. */
   amountDue: z.number(),
   /** What the order's total fell by because goods were turned away. */
   refusedValue: z.number(),
@@ -72,6 +72,8 @@ const lateReport = z.object({
 export type LateReport = z.infer<typeof lateReport>;
 
 export const deliveryDetail = delivery.extend({
+  /** What the customer owes on other bills. */
+  earlierDues: z.number(),
   orderStatus: z.enum(ORDER_STATUSES),
   orderTotal: z.number(),
   orderNote: z.string().nullable(),

@@ -10,6 +10,16 @@ interface Terms {
   taxMode: TaxMode;
 }
 
+/** No line gives back more than it holds. */
+export function withRefused<Line extends { position: number; qty: number }>(
+  lines: readonly Line[],
+  refused: readonly { position: number; qty: number }[],
+): (Line & { refusedQty: number })[] {
+  const qtyAt = new Map<number, number>();
+  for (const { position, qty } of refused) qtyAt.set(position, addQuantities(qtyAt.get(position) ?? 0, qty));
+  return lines.map((line) => ({ ...line, refusedQty: Math.min(line.qty, qtyAt.get(line.position) ?? 0) }));
+}
+
 /** The driver's phone and the server both ask this, so the amount taken at the door is the invoice's. */
 export function acceptedTotal(terms: Terms, lines: readonly (SaleLine & { refusedQty: number })[]): number {
   const atTheDoor = lines.map((line) => ({ ...line, returnedQty: 0 }));
@@ -34,5 +44,22 @@ export function swapsAt(
   return [...new Set([...expected.keys(), ...counted.keys()])].flatMap((containerId) => {
     const { fulls = expected.get(containerId) ?? 0, empties = 0 } = counted.get(containerId) ?? {};
     return fulls + empties > 0 ? [{ containerId, fulls, empties }] : [];
+  });
+}
+
+/** Fills in what the driver has not counted: an empty comes back for each full, as far as the customer holds any. */
+export function usualCounts(
+  stop: {
+    lines: readonly (PackedGoods & { refusedQty: number })[];
+    containers: readonly { containerId: string; held: number }[];
+  },
+  counted: readonly Partial<Count>[] = [],
+): Required<Count>[] {
+  const expected = swapsAt(stop.lines);
+  return stop.containers.map(({ containerId, held }) => {
+    const isThis = (count: Partial<Count>): boolean => count.containerId === containerId;
+    const { fulls = expected.find(isThis)?.fulls ?? 0, empties = Math.max(0, Math.min(fulls, held)) } =
+      counted.find(isThis) ?? {};
+    return { containerId, fulls, empties };
   });
 }

@@ -11,7 +11,7 @@ import type { MemberScope, Scope } from '../../db/scope.ts';
 import { holdingsOf } from '../containers/holdings.ts';
 import { memberName } from '../members/members.ts';
 import { linesOfOrders } from '../orders/orders.ts';
-import { anyOf, summary } from './reads.ts';
+import { anyOf, earlierDues, summary } from './reads.ts';
 
 const MOST_ON_A_PHONE = 2000;
 
@@ -30,6 +30,7 @@ const selectDetails = prepared<{ id?: string; driverId?: string; today?: Day; da
   return db
     .select({
       ...summary,
+      earlierDues,
       orderStatus: orders.status,
       orderTotal: orders.total,
       orderNote: orders.note,

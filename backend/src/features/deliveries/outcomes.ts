@@ -1,7 +1,7 @@
 // What each step of a delivery does to it, to its order, and to the customer's money and containers.
 import { type DoorReport, refuseDelivery } from '@pedhi/core/api/deliveries';
 import type { Moment } from '@pedhi/core/rules/calendar';
-import { acceptedTotal, swapsAt } from '@pedhi/core/rules/doorstep';
+import { acceptedTotal, swapsAt, withRefused } from '@pedhi/core/rules/doorstep';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { taxModeFor } from '@pedhi/core/rules/pricing';
 import { eq } from 'drizzle-orm';
@@ -9,6 +9,7 @@ import { deliveries } from '../../db/schema/deliveries.ts';
 import type { Scope } from '../../db/scope.ts';
 import { moveContainers } from '../containers/holdings.ts';
 import { linesOfOrders, moveOrders, type OrderLineRow, takeBackGoods } from '../orders/orders.ts';
+import { applySurplus } from '../payments/advances.ts';
 import { noLaterThanNow, recordPayment } from '../payments/payments.ts';
 import { type Movement, moveStock } from '../stock/stock.ts';
 import { changeStops, type Stop } from './stops.ts';
@@ -22,6 +23,14 @@ export async function markStarted(scope: Scope, stops: Stop[], at?: Moment): Pro
   await changeStops(scope, stops, { startedAt: noLaterThanNow(scope, at) });
 }
 
+/** What the order comes to without the goods that are turned away. */
+async function valueAccepted(scope: Scope, { order }: Stop, { refused = [] }: DoorReport): Promise<number> {
+  if (!refused.some(({ qty }) => qty > 0)) return order.total;
+  const terms = { ...order, taxMode: taxModeFor(scope.business, order.placeOfSupply) };
+  return acceptedTotal(terms, withRefused(await linesOfOrders(scope, [order.id]), refused));
+}
+
+/** Money beyond the price of the goods pays the customer's earlier dues. */
 export async function takeMoney(
   scope: Scope,
   stop: Stop,
@@ -30,7 +39,13 @@ export async function takeMoney(
 ): Promise<void> {
   const { customerId, orderId } = stop;
   const { collected: amount, method, at } = report;
-  if (amount > 0) await recordPayment(scope, { customerId, orderId, amount, method, collectedBy, at });
+  if (amount === 0) return;
+  const payment = await recordPayment(scope, { customerId, orderId, amount, method, collectedBy, at });
+  const keptForInvoice = payment.invoiceId ? 0 : await valueAccepted(scope, stop, report);
+  await applySurplus(scope, customerId, {
+    paymentId: payment.id,
+    amount: payment.unallocated - keptForInvoice,
+  });
 }
 
 async function swapContainers(
@@ -60,18 +75,16 @@ export async function markDelivered(scope: Scope, stop: Stop, report: DoorReport
   const at = noLaterThanNow(scope, report.at);
   if (!stop.startedAt) await markStarted(scope, [stop], at);
 
-  const inPart = refused.some(({ qty }) => qty > 0);
-  if (inPart) await takeBackGoods(scope, order, 'refused', refused);
+  if (refused.some(({ qty }) => qty > 0)) await takeBackGoods(scope, order, 'refused', refused);
   const lines = await linesOfOrders(scope, [order.id]);
   if (lines.every((line) => keptQty(line) === 0)) throw refuseDelivery.nothing_accepted();
-  const terms = { ...order, taxMode: taxModeFor(scope.business, order.placeOfSupply) };
 
   await moveOrders(scope, [order], 'delivered', { at });
   await changeStops(scope, [stop], {
     status: 'delivered',
     collected,
     method: collected > 0 ? method : null,
-    refusedValue: inPart ? order.total - acceptedTotal(terms, lines) : 0,
+    refusedValue: order.total - (await valueAccepted(scope, stop, report)),
     proofNote,
     finishedAt: at,
     finishedBy: scope.actor?.userId,

@@ -14,7 +14,7 @@ import { prepared, type Slots } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../db/schema/deliveries.ts';
 import { invoices } from '../../db/schema/invoices.ts';
-import { orderLines, orders } from '../../db/schema/orders.ts';
+import { awaitsInvoice, orderLines, orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
 import { products } from '../../db/schema/products.ts';
 import type { MemberScope } from '../../db/scope.ts';
@@ -39,18 +39,40 @@ const ofOrder = <Value>(value: SQL): SQL<Value> =>
 
 const reportedLate = sql`array(select delivery_id from ${lateReports} where decision is null)`;
 
+const heldFor = (orderId: SQL): SQL =>
+  sql`(select coalesce(sum(unallocated), 0) from ${payments} where payments.order_id = ${orderId})`;
+
+/** The customer's balance, leaving out money that waits for an order's invoice. */
+const billedBalance = sql`(select balance + (select coalesce(sum(unallocated), 0) from ${payments}
+    where payments.customer_id = customers.id and unallocated > 0 and held)
+  from ${customers} where customers.id = deliveries.customer_id)`;
+
+const turnOf = (stop: SQL): SQL =>
+  sql`(coalesce(${stop}.finished_at, 'infinity'), ${stop}.scheduled_for, ${stop}.seq)`;
+
+const unbilledBefore = sql`(select coalesce(sum(greatest(0, total - other.refused_value - ${heldFor(sql`unbilled.id`)})), 0)
+  from (select id, total from ${orders} where customer_id = deliveries.customer_id and ${awaitsInvoice}) unbilled
+  join ${deliveries} other on other.order_id = unbilled.id and other.status <> 'failed' and other.withdrawn_at is null
+  where ${turnOf(sql`other`)} < ${turnOf(sql`deliveries`)})`;
+
+/** An advance is spent only at invoicing, so the unbilled deliveries before this one have the first claim on it. */
+const advanceLeft = sql`case when ${billedBalance} < 0 then greatest(0, -${billedBalance} - ${unbilledBefore}) else 0 end`;
+
+// One invoice may bill many orders, so what is due on it can be more than this order.
+const dueIfBilled = sql`(select greatest(0, least(orders.total - refused_value - collected, invoices.total - paid - credited))
+  from ${invoices} where invoices.id = orders.invoice_id)`;
+
+export const earlierDues = ofOrder<number>(sql`greatest(0, ${billedBalance} - coalesce(
+  (select least(orders.total, invoices.total - paid - credited) from ${invoices} where invoices.id = orders.invoice_id), 0))`);
+
 export const summary = {
   ...getTableColumns(deliveries),
   orderNumber: ofOrder<string>(sql`number`),
   assigneeName: memberName(deliveries.assignedTo),
   place: ofOrder<Delivery['place']>(sql`coalesce(ship_to, (select to_jsonb(own) from (
     select name, address, phone, lat, lng from ${customers} where customers.id = orders.customer_id) own))`),
-  // One invoice may bill many orders, so what is due on it can be more than this order.
-  amountDue: ofOrder<number>(sql`greatest(0, coalesce(
-    (select least(orders.total - refused_value - collected, invoices.total - paid - credited)
-      from ${invoices} where invoices.id = orders.invoice_id),
-    orders.total - refused_value
-      - (select coalesce(sum(unallocated), 0) from ${payments} where payments.order_id = orders.id)))`),
+  amountDue: ofOrder<number>(sql`coalesce(${dueIfBilled},
+    greatest(0, orders.total - refused_value - ${heldFor(sql`orders.id`)} - ${advanceLeft}))`),
   reportedLate: sql<boolean>`deliveries.id = any(${reportedLate})`,
 };
 

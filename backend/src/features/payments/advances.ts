@@ -6,7 +6,7 @@ import { customers } from '../../db/schema/customers.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { payments } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
-import { type Account, accountColumns } from '../balances/balances.ts';
+import { type Account, accountColumns, lockAccount } from '../balances/balances.ts';
 import { allocate, type Credit } from './allocations.ts';
 import { dueOnInvoice, gather, oldestDues, ROWS_AT_A_TIME } from './dues.ts';
 
@@ -98,8 +98,16 @@ export async function freeCredits({ db }: Scope, account: Account): Promise<Cred
   return [...unused, openingAdvance(account)];
 }
 
+async function payOldestDues(scope: Scope, account: Account, credits: Credit[]): Promise<void> {
+  await allocate(scope, account.id, matchUp(credits, await oldestDues(scope, account, totalOf(credits))));
+}
+
 /** Uses a locked account's advance now, instead of waiting for its next invoice. */
 export async function applyAdvance(scope: Scope, account: Account): Promise<void> {
-  const credits = await freeCredits(scope, account);
-  await allocate(scope, account.id, matchUp(credits, await oldestDues(scope, account, totalOf(credits))));
+  await payOldestDues(scope, account, await freeCredits(scope, account));
+}
+
+/** Sets money that came with an order's, but is more than that order needs, against the customer's other bills. */
+export async function applySurplus(scope: Scope, customerId: string, surplus: Credit): Promise<void> {
+  if (surplus.amount > 0) await payOldestDues(scope, await lockAccount(scope, customerId), [surplus]);
 }

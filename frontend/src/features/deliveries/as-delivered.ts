@@ -2,13 +2,12 @@
 import type { DoorReport } from '@pedhi/core/api/deliveries';
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import type { Moment } from '@pedhi/core/rules/calendar';
-import { acceptedTotal, swapsAt } from '@pedhi/core/rules/doorstep';
+import { acceptedTotal, swapsAt, withRefused } from '@pedhi/core/rules/doorstep';
 
 /** The delivery, and what is due on it, less the goods that the shop turns away. */
 export function lessRefused(delivery: DeliveryDetail, refused: DoorReport['refused'] = []): DeliveryDetail {
   if (refused.length === 0) return delivery;
-  const qtyAt = new Map(refused.map(({ position, qty }) => [position, qty]));
-  const lines = delivery.lines.map((line) => ({ ...line, refusedQty: qtyAt.get(line.position) ?? 0 }));
+  const lines = withRefused(delivery.lines, refused);
   const refusedValue = delivery.orderTotal - acceptedTotal(delivery.terms, lines);
   return { ...delivery, lines, refusedValue, amountDue: Math.max(delivery.amountDue - refusedValue, 0) };
 }
@@ -17,6 +16,7 @@ export function asDelivered(delivery: DeliveryDetail, report: DoorReport & { at:
   const { collected, method, proofNote = null, at } = report;
   const accepted = lessRefused(delivery, report.refused);
   const swaps = swapsAt(accepted.lines, report.swaps);
+  const surplus = Math.max(collected - accepted.amountDue, 0);
   return {
     ...accepted,
     status: 'delivered',
@@ -26,6 +26,7 @@ export function asDelivered(delivery: DeliveryDetail, report: DoorReport & { at:
     startedAt: delivery.startedAt ?? at,
     finishedAt: at,
     amountDue: Math.max(accepted.amountDue - collected, 0),
+    earlierDues: Math.max(delivery.earlierDues - surplus, 0),
     swaps,
     containers: delivery.containers.map((kind) => {
       const { fulls = 0, empties = 0 } =

@@ -1,7 +1,7 @@
 // A stop's cylinders and crates: what the customer holds, the fulls left and the empties taken back.
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { MAX_CONTAINERS } from '@pedhi/core/rules/containers';
-import { type Count, swapsAt } from '@pedhi/core/rules/doorstep';
+import { type Count, usualCounts } from '@pedhi/core/rules/doorstep';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +11,9 @@ import { Text } from '@/src/components/text';
 import { QuantityStepper } from '@/src/features/orders/quantity-stepper';
 
 export interface Counting {
-  counts: Count[];
-  setCounts: (counts: Count[]) => void;
+  /** Only the figures that the driver has changed. */
+  counts: Partial<Count>[];
+  setCounts: (counts: Partial<Count>[]) => void;
 }
 
 /** Without `counting`, it shows what was recorded. */
@@ -24,7 +25,7 @@ export function ContainerCounts({
   counting?: Counting;
 }): ReactElement[] {
   const { t } = useTranslation('containers');
-  const swaps = counting ? swapsAt(delivery.lines, counting.counts) : delivery.swaps;
+  const swaps = counting ? usualCounts(delivery, counting.counts) : delivery.swaps;
 
   function count(
     { counts, setCounts }: Counting,
@@ -34,10 +35,7 @@ export function ContainerCounts({
   ): void {
     const before = counts.find((each) => each.containerId === containerId);
     const whole = Math.min(Math.max(Math.floor(typed || 0), 0), MAX_CONTAINERS);
-    setCounts([
-      ...counts.filter((each) => each !== before),
-      { containerId, empties: 0, ...before, [side]: whole },
-    ]);
+    setCounts([...counts.filter((each) => each !== before), { containerId, ...before, [side]: whole }]);
   }
 
   return delivery.containers.map(({ containerId, name, held }) => {

@@ -2,17 +2,19 @@
 import { deliveryApi, type DoorReport, refuseDelivery } from '@pedhi/core/api/deliveries';
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { DOOR_METHODS } from '@pedhi/core/rules/delivery-states';
+import { usualCounts } from '@pedhi/core/rules/doorstep';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Refused } from '@/src/api/client';
+import { Chip } from '@/src/components/chips';
 import { ChoiceField, Switch } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
-import { Divider } from '@/src/components/layout';
+import { Divider, Row } from '@/src/components/layout';
 import { useLanguage } from '@/src/i18n/use-format';
 import { AcceptedGoods } from './accepted-goods';
 import { lessRefused } from './as-delivered';
@@ -38,6 +40,7 @@ export function DeliveredDialog({ delivery, counting, onClose }: DeliveredDialog
   const [refused, setRefused] = useState<DoorReport['refused']>();
   const accepted = lessRefused(delivery, refused);
   const due = accepted.amountDue;
+  const allDue = due + delivery.earlierDues;
 
   function turnAway(goods: DoorReport['refused']): void {
     setRefused(goods);
@@ -49,7 +52,7 @@ export function DeliveredDialog({ delivery, counting, onClose }: DeliveredDialog
     // Said here, because with no signal the server would say it only hours later.
     if (accepted.lines.every(({ qty, refusedQty }) => refusedQty === qty))
       throw new Refused(400, refuseDelivery.nothing_accepted().toBody(language));
-    return deliver(delivery, { ...report, refused, swaps: counting.counts });
+    return deliver(delivery, { ...report, refused, swaps: usualCounts(accepted, counting.counts) });
   }
 
   return (
@@ -69,8 +72,19 @@ export function DeliveredDialog({ delivery, counting, onClose }: DeliveredDialog
         label={t('amountCollected')}
         blank={0}
         hint={t('collectedHint', { due: formatRupees(due) })}
-        warning={collected > due ? t('excessWarning', { excess: formatRupees(collected - due) }) : undefined}
+        warning={
+          collected > allDue ? t('excessWarning', { excess: formatRupees(collected - allDue) }) : undefined
+        }
       />
+      {allDue > due && (
+        <Row>
+          <Chip
+            label={t('withEarlierDues', { amount: formatRupees(allDue) })}
+            chosen={collected === allDue}
+            onPress={() => form.setValue('collected', collected === allDue ? due : allDue)}
+          />
+        </Row>
+      )}
       {collected > 0 && (
         <ChoiceField
           name="method"

@@ -52,7 +52,8 @@ export function PlaceCard({ delivery }: Props): ReactElement {
 
 export function MoneyTiles({ delivery }: Props): ReactElement {
   const { t } = useTranslation(['deliveries', 'common']);
-  const { amountDue, collected, method } = delivery;
+  const { orderTotal, refusedValue, amountDue, earlierDues, collected, method } = delivery;
+  const paidOtherwise = orderTotal - refusedValue - collected - amountDue;
   return (
     <Tiles>
       {!isOpen(delivery) && (
@@ -67,7 +68,9 @@ export function MoneyTiles({ delivery }: Props): ReactElement {
         tone={amountDue > 0 ? 'warning' : undefined}
         label={t('amountDue')}
         value={formatRupees(amountDue)}
+        caption={paidOtherwise > 0 ? t('alreadyPaid', { amount: formatRupees(paidOtherwise) }) : undefined}
       />
+      {earlierDues > 0 && <Tile label={t('earlierDues')} value={formatRupees(earlierDues)} />}
     </Tiles>
   );
 }

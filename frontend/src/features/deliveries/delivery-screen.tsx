@@ -1,7 +1,6 @@
 // One delivery, with the next thing to do to it pinned below.
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { allows, isOpen } from '@pedhi/core/rules/delivery-states';
-import type { Count } from '@pedhi/core/rules/doorstep';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +65,7 @@ export function DeliveryScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('deliveries');
   const manages = useCan()('deliveries.manage');
   const read = useDelivery(id);
-  const [counts, setCounts] = useState<Count[]>([]);
+  const [counts, setCounts] = useState<Counting['counts']>([]);
   // A dialog keeps the delivery as it was: a queued outcome shows as done at once, yet may still be refused.
   const [asking, setAsking] = useState<{ outcome: 'deliver' | 'fail'; delivery: DeliveryDetail }>();
   const counting = { counts, setCounts };

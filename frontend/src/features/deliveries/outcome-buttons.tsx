@@ -1,7 +1,7 @@
 // The buttons at a stop, and the dialog that asks why it failed.
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { allows } from '@pedhi/core/rules/delivery-states';
-import type { Count } from '@pedhi/core/rules/doorstep';
+import { type Count, usualCounts } from '@pedhi/core/rules/doorstep';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
@@ -13,10 +13,10 @@ const USUAL_REASONS = ['closed', 'refused', 'unpaid', 'address', 'time'] as cons
 
 interface AtStop {
   delivery: DeliveryDetail;
-  counts?: Count[];
+  counts?: Partial<Count>[];
 }
 
-/** One tap: everything accepted, and no money taken. */
+/** One tap: everything accepted, the empties as shown, and no money taken. */
 export function AsOrderedButton({
   delivery,
   counts,
@@ -33,7 +33,9 @@ export function AsOrderedButton({
       kind="second"
       disabled={disabled}
       label={t(delivery.amountDue > 0 ? 'asOrderedOnCredit' : 'asOrdered')}
-      onPress={() => deliver(delivery, { collected: 0, method: 'cash', swaps: counts })}
+      onPress={() =>
+        deliver(delivery, { collected: 0, method: 'cash', swaps: usualCounts(delivery, counts) })
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 // A stop that the driver has still to make: where it is, what to collect and whom to ring.
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
+import { usualCounts } from '@pedhi/core/rules/doorstep';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,11 +20,24 @@ interface StopCardProps extends RowLink {
   shifting: boolean;
 }
 
+/** What the stop records unless the driver opens it and counts otherwise. */
+function UsualSwaps({ delivery }: { delivery: DeliveryDetail }): ReactElement[] {
+  const { t } = useTranslation('containers');
+  return usualCounts(delivery)
+    .map((count, index) => ({ ...count, name: delivery.containers[index]?.name }))
+    .filter(({ fulls }) => fulls > 0)
+    .map((swap) => (
+      <Text key={swap.containerId} type="caption" ink="secondary">
+        {t('toSwap', swap)}
+      </Text>
+    ));
+}
+
 export function StopCard({ delivery, shifting, selected, onPress }: StopCardProps): ReactElement {
   const { t } = useTranslation('deliveries');
   // On a daily round nearly every stop goes as ordered, so that needs no screen of its own.
   const isDailyRound = useMember().business.tradeFeatures.includes('standing_orders');
-  const { place, orderNumber, amountDue } = delivery;
+  const { place, orderNumber, amountDue, earlierDues } = delivery;
   return (
     <Card lead={selected} gap="sm">
       <Touchable onPress={onPress}>
@@ -43,6 +57,12 @@ export function StopCard({ delivery, shifting, selected, onPress }: StopCardProp
             </Text>
           </Column>
         </Row>
+        {earlierDues > 0 && (
+          <Text type="caption" ink="warning">
+            {t('earlierDues')}: {formatRupees(earlierDues)}
+          </Text>
+        )}
+        <UsualSwaps delivery={delivery} />
       </Touchable>
       <Row>
         <Row wrap grow gap="xs">

@@ -2,9 +2,9 @@
 import type { Wording } from '@pedhi/core/rules/language';
 
 export const containers = {
-  title: { en: 'Empties', hi: 'सिलेंडर-क्रेट' },
+  title: { en: 'Empties', hi: 'खाली सिलेंडर-क्रेट' },
   search: { en: 'Customer name or phone', hi: 'ग्राहक का नाम या फ़ोन' },
-  export: { en: 'Export CSV', hi: 'CSV निकालें' },
+  export: { en: 'Export CSV', hi: 'CSV एक्सपोर्ट करें' },
   container: { en: 'Container', hi: 'कंटेनर' },
   newKind: { en: 'New container', hi: 'नया कंटेनर' },
   editKind: { en: 'Edit container', hi: 'कंटेनर बदलें' },
@@ -38,6 +38,10 @@ export const containers = {
   holds: { en: 'Holds {{held}}', hi: 'पास में {{held}}' },
   fulls: { en: 'Fulls given', hi: 'भरे दिए' },
   empties: { en: 'Empties back', hi: 'खाली लिए' },
+  toSwap: {
+    en: '{{name}}: give {{fulls}}, take {{empties}} back',
+    hi: '{{name}}: {{fulls}} दें, {{empties}} वापस लें',
+  },
   swapped: { en: '{{fulls}} given, {{empties}} taken back', hi: '{{fulls}} दिए, {{empties}} वापस लिए' },
 
   movements: { en: 'In and out', hi: 'आना-जाना' },
