@@ -75,7 +75,15 @@ Grand Total;;;;11,200.50 Dr`,
       'a column each for debit and credit': workbook({
         Parties: [
           ['Name', 'Mobile', 'Telephone', 'GST No', 'State', 'Debit', 'Credit'],
-          ['Lakshmi Stores', 9876543210, 1123456789, 'N/A', '07-Delhi', 12500.5, null],
+          [
+            'Lakshmi Stores',
+            9876543210,
+            1123456789,
+            'N/A',
+            '07-Delhi',
+            12500.5,
+            { formula: 'IF(F2,"",0)', text: '' },
+          ],
           ['Patil Traders', null, 9822012345, '-', 'महाराष्ट्र', 0, 1300],
         ],
       }),

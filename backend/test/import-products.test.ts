@@ -144,6 +144,12 @@ S.No;ITEM NAME;item code;HSN/SAC;UOM;Purchase Rate;Rate (₹);MRP;gst%;Closing S
     ['no headings', CLEAN.replace(HEADINGS, ''), 1, 'No row of headings'],
     ['no rows', HEADINGS, 1, 'no rows'],
     ['a failed formula', workbook({ Items: sheet.with(3, soap.with(6, { error: '#N/A' })) }), 4, '#N/A'],
+    [
+      'a formula with no saved result',
+      workbook({ Items: sheet.with(3, soap.with(6, { formula: 'A1*2' })) }),
+      4,
+      'without its result',
+    ],
     ['two sheets of products', workbook({ Soap: sheet, Milk: sheet }), 3, 'both hold'],
   ])('%s: a message with the row and the cause', async (_name, file, row, cause) => {
     expect((await send(owner, file)).body).toMatchObject({

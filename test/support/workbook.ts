@@ -3,10 +3,14 @@ import { strToU8, zipSync } from 'fflate';
 
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-/** A cell is text, a number, null, or `{error: '#N/A'}`. */
+/** A cell is text, a number, null, `{error: '#N/A'}`, or `{formula, text?}` with the result that was saved. */
 function cellXml(value, address) {
   if (value === null) return '';
   if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
+  if (value.formula)
+    return value.text === undefined
+      ? `<c r="${address}"><f>${value.formula}</f><v></v></c>`
+      : `<c r="${address}" t="str"><f>${value.formula}</f><v>${value.text}</v></c>`;
   if (value.error) return `<c r="${address}" t="e"><v>${value.error}</v></c>`;
   return `<c r="${address}" t="inlineStr"><is><t>${value.replace(/&/g, '&amp;').replace(/</g, '&lt;')}</t></is></c>`;
 }

@@ -59,6 +59,10 @@ export const flaws = {
     en: "This is a spreadsheet's error. Mend the formula or type the value.",
     hi: 'यह स्प्रेडशीट की गड़बड़ी है। फ़ॉर्मूला ठीक करें या मान खुद लिखें।',
   },
+  formulaWithoutResult: {
+    en: 'This formula was saved without its result. Open the file in a spreadsheet and save it again.',
+    hi: 'इस फ़ॉर्मूले का नतीजा फ़ाइल में सेव नहीं है। फ़ाइल को स्प्रेडशीट में खोलकर फिर से सेव करें।',
+  },
   madeADate: {
     en: 'The spreadsheet has turned this into a date. Format the column as Text and type it again.',
     hi: 'स्प्रेडशीट ने इसे तारीख बना दिया है। कॉलम को Text फ़ॉर्मैट देकर फिर से लिखें।',

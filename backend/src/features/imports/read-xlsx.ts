@@ -13,6 +13,9 @@ export interface Sheet {
   data: RawCell[][];
 }
 
+/** Stands in for a formula that was saved without its result, as programs that only write workbooks do. */
+export const NO_RESULT = '#FORMULA';
+
 const MOST_UNPACKED_BYTES = 64 * 1024 * 1024;
 const MOST_PARTS = 2000;
 const MOST_CELLS = 5_000_000;
@@ -67,14 +70,28 @@ function cellsSpanned(xml: string): number {
   return rows * columns;
 }
 
-/** The parser is given only what was measured. It would read an error such as #N/A as empty, so those become text. */
+const BARE_FORMULA =
+  /<((?:\w{1,9}:)?)c ([^<>/]{0,99})>\s*<\1f\b[^<>]{0,199}(?:\/>|>[^<]*<\/\1f>)\s*(<\1v ?\/>\s*|<\1v><\/\1v>\s*)?<\/\1c>/g;
+
+/** The parser would read an error such as #N/A, or a formula with no result, as an empty cell. Both become text. */
+function showFailedFormulas(xml: string): string {
+  return xml
+    .replace(BARE_FORMULA, (cell, prefix: string, attributes: string, emptyValue?: string) =>
+      emptyValue && attributes.includes('t="str"')
+        ? cell
+        : `<${prefix}c ${attributes.replace(/\bt="\w+"/, '')} t="str"><${prefix}v>${NO_RESULT}</${prefix}v></${prefix}c>`,
+    )
+    .replace(/ t="e"(?=[^<>]{0,99}>)/g, ' t="str"');
+}
+
+/** The parser is given only what was measured. */
 async function repack(file: Uint8Array): Promise<Uint8Array> {
   const parts: Record<string, Uint8Array> = {};
   for (const [name, chunks] of await unpackXml(file)) {
     const xml = Buffer.concat(chunks).toString('latin1');
     if (ROW_PAST_ANY_SHEET.test(xml) || cellsSpanned(xml) > MOST_CELLS)
       throw refuseImport.spreadsheet_too_large();
-    parts[name] = Buffer.from(xml.replace(/ t="e"(?=[^<>]{0,99}>)/g, ' t="str"'), 'latin1');
+    parts[name] = Buffer.from(showFailedFormulas(xml), 'latin1');
   }
   return zipSync(parts, { level: 0 });
 }

@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { inBatches } from './batches.ts';
 import type { Column, PlacedColumn } from './columns.ts';
 import { Flaw, flaws } from './flaws.ts';
-import type { RawCell } from './read-xlsx.ts';
+import { NO_RESULT, type RawCell } from './read-xlsx.ts';
 import { readTable, type Table, textOf } from './table.ts';
 
 export interface Entry<Fields> {
@@ -44,6 +44,7 @@ function readCell<Fields>(
   const text = textOf(cells[index]).slice(0, LONGEST_CELL);
   if (text === '' || (NOTHING.test(text) && !column.verbatim)) return {};
   if (cells[index] instanceof Date) throw new Flaw(flaws.madeADate);
+  if (text === NO_RESULT) throw new Flaw(flaws.formulaWithoutResult);
   if (FORMULA_ERROR.test(text)) throw new Flaw(flaws.formulaError);
   if (/(^|\s)\?{3}/.test(text)) throw new Flaw(flaws.lostLetters);
   return column.read(text, given, heading);
