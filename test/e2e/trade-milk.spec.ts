@@ -87,7 +87,12 @@ test('a milk distributor goes from import, through two mornings of standing orde
     await office.toggle('Until further notice');
     await office.tap('Pause');
     await expect(office.button('Resume')).toBeVisible();
+    await office.tap('Edit standing order');
+    await office.tap('Remove: Driver');
+    await office.tap('Save');
+    await expect(office.button('Resume')).toBeVisible();
     await office.tap('Back');
+    await expect(office.row('Rao Family')).toContainText('No driver');
     await office.row('Hotel Udupi').click();
     await office.tap('Change one day');
     await office.fill('Toned Milk', '30');

@@ -1,4 +1,5 @@
 // The steps of a delivery that reach beyond it: to invoices, credit notes and exchanges.
+import { AUTOMATIC_REASONS } from '@pedhi/core/rules/automatic-reasons';
 import type { DoorReport } from '@pedhi/core/api/deliveries';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import { leftToCredit } from '@pedhi/core/rules/credit';
@@ -32,7 +33,7 @@ export async function approveStops(scope: Scope, stops: Stop[]): Promise<void> {
   const restocked = await markApproved(scope, stops);
   for (const { order } of stops) {
     const goods = restocked.filter(({ orderId }) => orderId === order.id);
-    if (goods.length > 0) await creditGoodsBack(scope, order, goods, 'Not accepted at delivery');
+    if (goods.length > 0) await creditGoodsBack(scope, order, goods, AUTOMATIC_REASONS.refusedAtDoor.en);
   }
 }
 

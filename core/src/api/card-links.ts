@@ -28,7 +28,7 @@ const merchantKey = field.text(500).refine(
   (key) => /^[!-~]*$/.test(key),
   problem({
     en: 'A key has only English letters, digits and signs, with no spaces.',
-    hi: 'कुंजी में केवल अंग्रेज़ी अक्षर, अंक और चिह्न होते हैं, खाली जगह नहीं।',
+    hi: 'कुंजी में सिर्फ़ अंग्रेज़ी अक्षर, अंक और चिह्न होते हैं, खाली जगह नहीं।',
   }),
 );
 

@@ -164,6 +164,6 @@ export const refuseContainer = refusals({
     status: 409,
     field: 'amount',
     en: `Only ${formatRupees(deposit)} is held as this customer's deposit for this container.`,
-    hi: `इस कंटेनर के लिए ग्राहक की केवल ${formatRupees(deposit)} जमानत जमा है।`,
+    hi: `इस कंटेनर के लिए ग्राहक की सिर्फ़ ${formatRupees(deposit)} जमानत जमा है।`,
   }),
 });

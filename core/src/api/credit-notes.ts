@@ -61,7 +61,7 @@ export const refuseCreditNote = refusals({
         : `${description} has already been credited in full.`,
     hi:
       left > 0
-        ? `${description} का अब केवल ${formatQuantity(left)} क्रेडिट हो सकता है।`
+        ? `${description} का अब सिर्फ़ ${formatQuantity(left)} क्रेडिट हो सकता है।`
         : `${description} पहले ही पूरा क्रेडिट हो चुका है।`,
   }),
 });

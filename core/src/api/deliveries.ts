@@ -180,7 +180,7 @@ const STAGE_WORDS: Record<DeliveryStage, Wording> = {
   on_the_way: { en: 'is on the way', hi: 'रास्ते में है' },
   delivered: { en: 'has already been made', hi: 'पहले ही हो चुकी है' },
   approved: { en: 'has already been approved', hi: 'पहले ही मंज़ूर हो चुकी है' },
-  failed: { en: 'was marked failed', hi: 'असफल दर्ज हो चुकी है' },
+  failed: { en: 'was marked failed', hi: '“नहीं हो सकी” दर्ज हो चुकी है' },
   withdrawn: { en: 'was withdrawn when the order was cancelled', hi: 'ऑर्डर रद्द होने पर हटा ली गई थी' },
 };
 
@@ -193,7 +193,7 @@ export const refuseDelivery = refusals({
   nothing_accepted: () => ({
     status: 400,
     en: 'Nothing was accepted. Mark the delivery as failed instead.',
-    hi: 'ग्राहक ने कुछ भी नहीं लिया। इसे असफल डिलीवरी दर्ज करें।',
+    hi: 'ग्राहक ने कुछ भी नहीं लिया। इसे “नहीं हो सकी” दर्ज करें।',
   }),
   late_report_decided: () => ({
     status: 409,

@@ -117,7 +117,10 @@ export const invoice = invoiceSummary.extend({
 });
 export type Invoice = z.infer<typeof invoice>;
 
-export const WHOLE_UNITS = { en: 'Only kg and litre take decimals.', hi: 'दशमलव केवल किलो और लीटर में चलता है।' };
+export const WHOLE_UNITS = {
+  en: 'Only kg and litre take decimals.',
+  hi: 'दशमलव सिर्फ़ किलो और लीटर में चलता है।',
+};
 
 export const newInvoiceLine = z
   .object({
@@ -148,7 +151,7 @@ export function invoiceLines(line: LineSchema): z.ZodArray<LineSchema> {
 /** What the accountant may choose on any invoice before it is issued. */
 export const invoiceTerms = z.object({
   placeOfSupply: field.stateCode.optional(),
-  dueOn: field.day.optional(),
+  dueOn: field.day.nullish(),
   note: field.note,
 });
 export type InvoiceTerms = z.output<typeof invoiceTerms>;
@@ -250,7 +253,7 @@ export const refuseInvoice = refusals({
   orders_differ: () => ({
     status: 409,
     en: 'One invoice can bill only orders with the same customer and place of supply.',
-    hi: 'एक इनवॉइस में केवल एक ही ग्राहक और एक ही सप्लाई की जगह के ऑर्डर आ सकते हैं।',
+    hi: 'एक इनवॉइस में सिर्फ़ एक ही ग्राहक और एक ही सप्लाई की जगह के ऑर्डर आ सकते हैं।',
   }),
   hsn_needed: ({ description }: { description: string }) => ({
     status: 400,

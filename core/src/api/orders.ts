@@ -253,7 +253,7 @@ export const refuseOrder = refusals({
   only_manager_sets_prices: () => ({
     status: 403,
     en: 'Only a manager can set a price or give a discount.',
-    hi: 'दाम बदलना या छूट देना केवल मैनेजर कर सकते हैं।',
+    hi: 'दाम बदलना या छूट देना सिर्फ़ मैनेजर कर सकते हैं।',
   }),
   ordered_product_archived: ({ name }: { name: string }) => ({
     status: 409,

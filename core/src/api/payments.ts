@@ -188,6 +188,6 @@ export const refusePayment = refusals({
     status: 409,
     field: 'customerId',
     en: 'Only a payment that was handed in can be moved to another customer.',
-    hi: 'केवल फ़ील्ड से जमा किया गया भुगतान ही दूसरे ग्राहक के नाम किया जा सकता है।',
+    hi: 'सिर्फ़ फ़ील्ड से जमा किया गया भुगतान ही दूसरे ग्राहक के नाम किया जा सकता है।',
   }),
 });

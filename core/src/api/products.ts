@@ -58,7 +58,7 @@ export const newProduct = productFields.extend({ openingStock: field.level.defau
   problem(
     {
       en: 'Enter a whole number. Only kg and litre take decimals.',
-      hi: 'पूरी संख्या लिखें। दशमलव केवल किलो और लीटर में चलता है।',
+      hi: 'पूरी संख्या लिखें। दशमलव सिर्फ़ किलो और लीटर में चलता है।',
     },
     'openingStock',
   ),

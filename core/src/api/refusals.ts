@@ -82,7 +82,7 @@ export const refuse = refusals({
   whole_quantity_needed: ({ name }: { name: string }) => ({
     status: 400,
     en: `${name} is counted in whole units. Only kg and litre take decimals.`,
-    hi: `${name} की मात्रा पूरी संख्या में लिखें। दशमलव केवल किलो और लीटर में चलता है।`,
+    hi: `${name} की मात्रा पूरी संख्या में लिखें। दशमलव सिर्फ़ किलो और लीटर में चलता है।`,
   }),
   discount_too_large: () => ({
     status: 400,

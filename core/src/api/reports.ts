@@ -126,6 +126,6 @@ export const refuseReport = refusals({
   files_no_returns: () => ({
     status: 409,
     en: 'GSTR-1 and GSTR-3B are filed only by a business that has a GSTIN and is not a composition dealer.',
-    hi: 'GSTR-1 और GSTR-3B केवल वही व्यापार भरता है जिसका GSTIN हो और जो कंपोज़िशन डीलर न हो।',
+    hi: 'GSTR-1 और GSTR-3B सिर्फ़ वही व्यापार भरता है जिसका GSTIN हो और जो कंपोज़िशन डीलर न हो।',
   }),
 });

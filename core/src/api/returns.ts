@@ -62,7 +62,7 @@ const quantities = z
   .max(field.MAX_LINES)
   .refine(
     (lines) => new Set(lines.map(({ position }) => position)).size === lines.length,
-    problem({ en: 'Name each line once.', hi: 'हर लाइन एक ही बार दें।' }),
+    problem({ en: 'Name each line once.', hi: 'हर पंक्ति एक ही बार दें।' }),
   );
 
 export const newReturn = z.object({
@@ -134,7 +134,7 @@ export const refuseReturn = refusals({
   not_delivered: () => ({
     status: 409,
     en: 'Only goods that have been delivered can be returned or exchanged.',
-    hi: 'केवल डिलीवर हो चुका सामान ही लौटाया या बदला जा सकता है।',
+    hi: 'सिर्फ़ डिलीवर हो चुका सामान ही लौटाया या बदला जा सकता है।',
   }),
   returns_not_taken: () => ({
     status: 409,

@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { NoAnswer } from '@/src/api/client';
+import { NoAnswer, Refused } from '@/src/api/client';
 import { useFailureText } from '@/src/api/use-api';
 import type { Read } from '@/src/api/use-read';
 import { useFormat } from '@/src/i18n/use-format';
@@ -60,6 +60,9 @@ export function NotLoaded({ read }: { read: Read<unknown> }): ReactElement {
   const { t } = useTranslation();
   const failureText = useFailureText();
   if (!read.failure) return <Loading />;
+  // A rule of the business said no, which is an answer and not a fault.
+  if (read.failure instanceof Refused && read.failure.status === 409)
+    return <Empty icon="information" tone="info" title={read.failure.message} />;
   return (
     <Empty
       icon={read.failure instanceof NoAnswer ? 'cloud-offline' : 'alert'}

@@ -1,4 +1,5 @@
-// Dates, quantities and states in the user's language. Rupees read the same in both: use `formatRupees`.
+// Dates, quantities, states and reasons in the user's language. Rupees read the same in both: use `formatRupees`.
+import { reasonIn } from '@pedhi/core/rules/automatic-reasons';
 import {
   type Day,
   dayOf,
@@ -31,6 +32,7 @@ export interface Format {
   moment: (moment: Moment) => string;
   quantity: (qty: number, unit: Unit) => string;
   state: (code: string) => string;
+  reason: (reason: string) => string;
 }
 
 export function useFormat(): Format {
@@ -46,6 +48,7 @@ export function useFormat(): Format {
       },
       quantity: (qty, unit) => `${formatQuantity(qty)} ${t(`units.${unit}`, { count: Math.abs(qty) })}`,
       state: (code) => stateName(code, language),
+      reason: (reason) => reasonIn(language, reason),
     }),
     [language, t],
   );

@@ -7,23 +7,28 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Refused } from '@/src/api/client';
 import { useRead } from '@/src/api/use-read';
-import { MemberContext, useSession } from '@/src/auth/use-session';
+import { MemberContext, useMember, useSession } from '@/src/auth/use-session';
 import { Column, useWide } from '@/src/components/layout';
 import { PlacementContext } from '@/src/components/screen';
+import { useDevice } from '@/src/device/device';
+import { stopTracking } from '@/src/sync/pings';
 import { SyncProvider } from '@/src/sync/sync-provider';
 import { useTheme } from '@/src/theme/use-theme';
 import { Dock } from './dock';
 import { useMenu } from './menu';
 import { Sidebar } from './sidebar';
 
-/** Keeps the saved role, apps and settings as the server has them. */
+/** Keeps the saved role, apps and settings as the server has them. Someone who was removed is no longer tracked. */
 function useFreshBusiness(): void {
   const remember = useSession((session) => session.remember);
+  const device = useDevice();
+  const { id } = useMember().business;
   const { data, failure } = useRead(businessApi.getBusiness, {});
   useEffect(() => {
     if (data) void remember({ business: data });
-    if (failure instanceof Refused && failure.code === 'not_a_member') void remember({ business: null });
-  }, [data, failure, remember]);
+    if (failure instanceof Refused && failure.code === 'not_a_member')
+      void Promise.all([stopTracking(device, id), remember({ business: null })]);
+  }, [data, failure, remember, device, id]);
 }
 
 function WorkStack(): ReactElement {

@@ -1,4 +1,5 @@
 // Gives back the stock of orders that were not paid in time.
+import { AUTOMATIC_REASONS } from '@pedhi/core/rules/automatic-reasons';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { storeOrders } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
@@ -15,7 +16,7 @@ async function cancelIfUnpaid(scope: Scope, orderId: string): Promise<void> {
   const { status, unpaid, payUntil } = await shopperOrder(scope, orderId);
   await scope.db.update(storeOrders).set({ payUntil: null }).where(eq(storeOrders.orderId, orderId));
   if (!payUntil || status !== 'confirmed' || unpaid === 0) return;
-  await cancelOrder(scope, orderId, 'Not paid in time');
+  await cancelOrder(scope, orderId, AUTOMATIC_REASONS.unpaid.en);
   await tellShopper(scope, orderId, 'timed_out');
 }
 

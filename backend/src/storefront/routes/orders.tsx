@@ -1,4 +1,5 @@
 // A shopper's private order page, and what they can do from it. The token in the address is the only key.
+import { AUTOMATIC_REASONS } from '@pedhi/core/rules/automatic-reasons';
 import { refuseShopper } from '@pedhi/core/api/checkout';
 import * as field from '@pedhi/core/api/fields';
 import { check } from '@pedhi/core/api/problems';
@@ -137,7 +138,7 @@ const cancel = orderAction(async (scope, _shop, orderId) => {
   const order = await shopperOrder(scope, orderId);
   if (order.status === 'cancelled') return;
   if (!shopperMayCancel(order)) throw refuseShopper.too_late_to_cancel();
-  await cancelOrder(scope, orderId, 'Cancelled by the shopper');
+  await cancelOrder(scope, orderId, AUTOMATIC_REASONS.cancelledByShopper.en);
 });
 
 async function sendReturnForm({ shop, orderId, path, response }: OrderVisit, form: FormState): Promise<void> {

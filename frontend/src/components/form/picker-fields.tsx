@@ -3,11 +3,12 @@ import type { Day } from '@pedhi/core/rules/calendar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { today, useFormat } from '@/src/i18n/use-format';
+import { IconButton } from '../button';
 import type { Option } from '../chips';
 import { DayPicker } from '../day-picker';
 import { Icon, type IconName } from '../icon';
 import { useBoxStyle } from '../input-box';
-import { Column } from '../layout';
+import { Column, Row } from '../layout';
 import { localList } from '../paged-list';
 import { PickerDialog } from '../picker-dialog';
 import { useSearch } from '../search-box';
@@ -20,29 +21,44 @@ interface PickerFieldProps extends Omit<FieldProps, 'name'> {
   shown: string | null | undefined;
   icon?: IconName;
   error?: string;
+  /** Takes back the choice of an optional field. */
+  onClear?: () => void;
   renderPicker: (close: () => void) => ReactElement;
 }
 
 /** The box alone. A feature pairs it with `useField` and a `PickerDialog` of its own records. */
-export function PickerField({ shown, icon, renderPicker, ...field }: PickerFieldProps): ReactElement {
+export function PickerField({
+  shown,
+  icon,
+  onClear,
+  renderPicker,
+  ...field
+}: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const boxStyle = useBoxStyle({ invalid: !!field.error });
   return (
     <Field {...field}>
-      <Touchable
-        aria-label={`${field.label}: ${shown ?? t('choose')}`}
-        onPress={() => setOpen(true)}
-        style={boxStyle}
-      >
-        {icon && <Icon name={icon} size={18} ink="accent" />}
+      <Row>
         <Column grow>
-          <Text type="input" ink={shown ? 'main' : 'faint'} numberOfLines={2}>
-            {shown ?? t('choose')}
-          </Text>
+          <Touchable
+            aria-label={`${field.label}: ${shown ?? t('choose')}`}
+            onPress={() => setOpen(true)}
+            style={boxStyle}
+          >
+            {icon && <Icon name={icon} size={18} ink="accent" />}
+            <Column grow>
+              <Text type="input" ink={shown ? 'main' : 'faint'} numberOfLines={2}>
+                {shown ?? t('choose')}
+              </Text>
+            </Column>
+            <Icon name="chevron-down" size={18} />
+          </Touchable>
         </Column>
-        <Icon name="chevron-down" size={18} />
-      </Touchable>
+        {field.optional && !!shown && onClear && (
+          <IconButton icon="close" label={`${t('remove')}: ${field.label}`} onPress={onClear} />
+        )}
+      </Row>
       {open && renderPicker(() => setOpen(false))}
     </Field>
   );
@@ -82,6 +98,7 @@ export function SelectField<Value>({
       {...field}
       error={error}
       shown={options.find((option) => option.value === value)?.label}
+      onClear={() => setValue(null)}
       renderPicker={(close) => (
         <OptionPicker title={field.label} options={options} value={value} onPick={setValue} onClose={close} />
       )}
@@ -98,6 +115,7 @@ export function DayField({ name, earliest, ...field }: FieldProps & { earliest?:
       icon="calendar-outline"
       error={error}
       shown={value && format.day(value, 'weekday')}
+      onClear={() => setValue(null)}
       renderPicker={(close) => (
         <DayPicker
           title={field.label}

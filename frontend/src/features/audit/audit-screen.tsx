@@ -66,7 +66,7 @@ function EntryRow({ entry }: { entry: AuditEntry }): ReactElement {
       badges={
         <Column gap="none" grow>
           {!!change && <Text type="value">{change}</Text>}
-          {!!entry.reason && <Text>“{entry.reason}”</Text>}
+          {!!entry.reason && <Text>“{format.reason(entry.reason)}”</Text>}
           <Text type="caption" ink="secondary">
             {entry.actorName ?? t('automatic')} · {format.moment(entry.at)}
           </Text>

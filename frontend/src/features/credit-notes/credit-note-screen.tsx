@@ -34,7 +34,7 @@ export function CreditNoteScreen({ id }: { id: string }): ReactElement {
           <Card lead gap="sm">
             <NumberAndDay bill={note} />
             <Fact label={t('invoices:credited')} value={formatRupees(note.total)} ink="warning" />
-            <Fact label={t('common:reason')} value={note.reason} />
+            <Fact label={t('common:reason')} value={format.reason(note.reason)} />
           </Card>
           <ListRow
             icon="receipt"

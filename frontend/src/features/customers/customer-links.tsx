@@ -83,7 +83,7 @@ export function CustomerRecords({ customer }: { customer: Customer }): ReactElem
         can({ access: 'orders.manage', apps: DISTRIBUTION }),
       icon: 'repeat',
       label: t('standingOrder'),
-      href: `/standing-order/new${query}`,
+      href: `/standing-orders${query}`,
     },
   ];
   const open = links.filter(({ shown }) => shown);

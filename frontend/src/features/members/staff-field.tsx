@@ -61,6 +61,7 @@ export function StaffField({ name, work, ...field }: FieldProps & { work: Work }
       icon="person-outline"
       error={error}
       shown={staff.data?.find(({ userId }) => userId === value)?.name}
+      onClear={() => setValue(null)}
       renderPicker={(close) => (
         <StaffPicker title={field.label} staff={staff} chosenId={value} onPick={setValue} onClose={close} />
       )}

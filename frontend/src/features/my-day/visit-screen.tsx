@@ -9,6 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { CallButton } from '@/src/components/call-button';
 import { Card, Section } from '@/src/components/card';
@@ -33,6 +34,7 @@ const USUAL_REASONS = ['stocked', 'closed', 'away', 'dues', 'price'] as const;
 
 function Identity({ outlet, visits }: { outlet: PhoneOutlet; visits: ShownVisit[] }): ReactElement {
   const { t } = useTranslation('myDay');
+  const { tradeFeatures } = useMember().business;
   const { name, address, phone, balance, unbilled, creditLimit, pending } = outlet;
   const unsent = totalOf(
     visits.filter((visit) => visit.pending === 'waiting'),
@@ -62,7 +64,7 @@ function Identity({ outlet, visits }: { outlet: PhoneOutlet; visits: ShownVisit[
           label={t(balance < 0 ? 'advance' : 'dues')}
           value={formatRupees(Math.abs(balance))}
         />
-        {creditLimit !== null && (
+        {creditLimit !== null && tradeFeatures.includes('credit_limits') && (
           <Tile
             tone={creditLeft < 0 ? 'danger' : undefined}
             label={t(creditLeft < 0 ? 'overLimit' : 'creditLeft')}

@@ -69,10 +69,11 @@ function CancelDialog({ order, onClose }: { order: Order; onClose: () => void })
   const form = useSchemaForm(orderApi.cancelOrder.input, { id: order.id });
   const effects = [
     order.status !== 'draft' && t('cancelStock'),
-    liveDelivery(order) && t('cancelDelivery'),
+    order.status === 'scheduled' && t(liveDelivery(order) ? 'cancelDelivery' : 'cancelParcel'),
     order.invoiceNumber
       ? t('cancelInvoice', { number: order.invoiceNumber })
-      : order.paid > 0 && t('cancelMoney', { amount: formatRupees(order.paid) }),
+      : order.paid > 0 &&
+        t(order.source === 'store' ? 'cancelRefund' : 'cancelMoney', { amount: formatRupees(order.paid) }),
     t('cancelFinal'),
   ];
   return (
@@ -97,13 +98,15 @@ export function RareActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('orders');
   const can = useCan();
   const [cancelling, setCancelling] = useState(false);
+  const packable = canMoveOrder(order.status, 'scheduled') && order.source !== 'store';
+  const wentAsParcel = !!order.deliveredAt && !liveDelivery(order);
   return (
     <>
-      {canMoveOrder(order.status, 'scheduled') && order.source !== 'store' && can(STORE_WORK) && (
+      {(packable || wentAsParcel) && can(STORE_WORK) && (
         <Button
           kind="quiet"
           icon="paper-plane-outline"
-          label={t('pack')}
+          label={t(packable ? 'pack' : 'openShipment')}
           onPress={() => router.push(`/shipment/${order.id}`)}
         />
       )}

@@ -55,7 +55,7 @@ function Heading({ order }: { order: Order }): ReactElement {
         <Notice tone="warning" message={t('deliveryFailed', { reason: order.failReason })} />
       )}
       {!!order.cancelReason && (
-        <Notice tone="neutral" title={t('whyCancelled')} message={order.cancelReason} />
+        <Notice tone="neutral" title={t('whyCancelled')} message={format.reason(order.cancelReason)} />
       )}
       {!!order.note && <Notice icon="chatbox-ellipses" title={t('common:note')} message={order.note} />}
       <Section title={t(order.shipTo ? 'shipTo' : 'common:customer')}>

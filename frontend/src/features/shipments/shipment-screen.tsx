@@ -34,7 +34,15 @@ function Warnings({ parcel }: { parcel: ParcelDetail }): ReactElement {
   const stage = stageOf(parcel);
   return (
     <>
-      {!stage && <Notice message={t('notPackable')} />}
+      {!stage && (
+        <Notice
+          message={t(
+            parcel.orderStatus === 'draft' || parcel.orderStatus === 'cancelled'
+              ? 'notPackable'
+              : 'withOwnStaff',
+          )}
+        />
+      )}
       {stage && awaitsPayment(parcel) && (
         <Notice tone="warning" message={t(parcel.payBy === 'upi' ? 'awaitsUpi' : 'awaitsCard')}>
           {can('payments.manage') && (

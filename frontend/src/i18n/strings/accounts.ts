@@ -116,7 +116,7 @@ export const accounts = {
   'privacy.location.kept': { en: 'Kept for 90 days', hi: '90 दिन तक रखी जाती है' },
   'privacy.location.use': {
     en: 'Recorded only between Start duty and End duty, and only if you allow it: about every 5 minutes or 200 metres. It is linked to you, and the Owner and store managers can see it. Duty ends by itself at midnight.',
-    hi: 'सिर्फ़ ड्यूटी शुरू करने से खत्म करने तक, और आपकी इजाज़त से ही दर्ज होती है: लगभग हर 5 मिनट या 200 मीटर पर। यह आपके नाम से जुड़ी होती है और मालिक व स्टोर मैनेजर इसे देख सकते हैं। आधी रात को ड्यूटी अपने आप खत्म हो जाती है।',
+    hi: 'सिर्फ़ ड्यूटी शुरू करने से खत्म करने तक, और आपकी अनुमति से ही दर्ज होती है: लगभग हर 5 मिनट या 200 मीटर पर। यह आपके नाम से जुड़ी होती है और मालिक व स्टोर मैनेजर इसे देख सकते हैं। आधी रात को ड्यूटी अपने आप खत्म हो जाती है।',
   },
   'privacy.contact': { en: 'Your name, email and number', hi: 'आपका नाम, ईमेल और नंबर' },
   'privacy.contact.kept': { en: 'Kept until you delete your account', hi: 'अकाउंट मिटाने तक रखे जाते हैं' },

@@ -43,7 +43,7 @@ export const audit = {
   app_installed: { en: 'App installed', hi: 'ऐप इंस्टॉल किया' },
   app_uninstalled: { en: 'App uninstalled', hi: 'ऐप अनइंस्टॉल किया' },
   settings_changed: { en: 'Setting changed', hi: 'सेटिंग बदली' },
-  records_imported: { en: 'Records imported', hi: 'रिकॉर्ड इम्पोर्ट किए' },
+  records_imported: { en: 'Records imported', hi: 'रिकॉर्ड इंपोर्ट किए' },
   records_exported: { en: 'Records exported', hi: 'रिकॉर्ड एक्सपोर्ट किए' },
   'records.products': { en: 'Products', hi: 'प्रोडक्ट' },
   'records.customers': { en: 'Customers', hi: 'ग्राहक' },

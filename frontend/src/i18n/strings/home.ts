@@ -52,7 +52,7 @@ export const home = {
   'new.payment': { en: 'Payment in', hi: 'भुगतान लें' },
   'new.customer': { en: 'New customer', hi: 'नया ग्राहक' },
   'new.product': { en: 'New product', hi: 'नया प्रोडक्ट' },
-  toCollect: { en: 'To collect', hi: 'लेना बाकी' },
+  toCollect: { en: 'To collect', hi: 'वसूलना है' },
   'toCollect.caption_one': { en: 'from {{shown}} customer', hi: '{{shown}} ग्राहक से' },
   'toCollect.caption_other': { en: 'from {{shown}} customers', hi: '{{shown}} ग्राहकों से' },
   collectedToday: { en: 'Collected today', hi: 'आज की वसूली' },

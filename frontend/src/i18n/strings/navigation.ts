@@ -57,7 +57,7 @@ export const navigation = {
   'team.hint': { en: 'Members, invitations and roles', hi: 'सदस्य, न्योते और भूमिकाएँ' },
   'app-shop': { en: 'App Shop', hi: 'ऐप शॉप' },
   'app-shop.hint': { en: 'Add apps to this business', hi: 'इस व्यापार में ऐप जोड़ें' },
-  import: { en: 'Import and export', hi: 'इम्पोर्ट और एक्सपोर्ट' },
+  import: { en: 'Import and export', hi: 'इंपोर्ट और एक्सपोर्ट' },
   'import.hint': { en: 'Move records in and out by spreadsheet', hi: 'स्प्रेडशीट से रिकॉर्ड लाएँ और ले जाएँ' },
   settings: { en: 'Business settings', hi: 'व्यापार की सेटिंग' },
   'settings.hint': { en: 'GSTIN, GST rates and invoice numbers', hi: 'GSTIN, GST दरें और इनवॉइस नंबर' },

@@ -163,7 +163,7 @@ export const payments = {
   'refund.method': { en: 'Paid back by', hi: 'लौटाने का तरीका' },
   'refund.methodHint': {
     en: 'Pedhi records the refund and moves no money. Record a refund made at the card gateway as Bank.',
-    hi: 'Pedhi केवल रिफ़ंड दर्ज करता है, पैसा नहीं भेजता। कार्ड गेटवे से किए रिफ़ंड को "बैंक" में दर्ज करें।',
+    hi: 'Pedhi सिर्फ़ रिफ़ंड दर्ज करता है, पैसा नहीं भेजता। कार्ड गेटवे से किए रिफ़ंड को "बैंक" में दर्ज करें।',
   },
   'refund.record': { en: 'Record refund', hi: 'रिफ़ंड दर्ज करें' },
   'refund.recorded': { en: 'Refund of {{amount}} recorded', hi: '{{amount}} का रिफ़ंड दर्ज हो गया' },

@@ -59,7 +59,7 @@ export const products = {
   },
   untaxedKind: { en: 'Kind of 0% item', hi: '0% आइटम का प्रकार' },
   untaxedKindHint: { en: 'The GST return lists each kind apart.', hi: 'GST रिटर्न में हर प्रकार अलग दिखता है।' },
-  'untaxed.exempt': { en: 'Exempt', hi: 'छूट प्राप्त' },
+  'untaxed.exempt': { en: 'Exempt', hi: 'टैक्स-मुक्त' },
   'untaxed.nil_rated': { en: 'Nil-rated', hi: 'निल रेटेड' },
   'untaxed.non_gst': { en: 'Non-GST', hi: 'GST से बाहर' },
   stock: { en: 'Stock', hi: 'स्टॉक' },

@@ -38,7 +38,7 @@ export const returns = {
   },
   willNotBill: {
     en: 'The goods go back into stock, and the invoice will bill only what was kept.',
-    hi: 'सामान स्टॉक में लौटेगा और इनवॉइस केवल रखे गए सामान का बनेगा।',
+    hi: 'सामान स्टॉक में लौटेगा और इनवॉइस सिर्फ़ रखे गए सामान का बनेगा।',
   },
   willReplace: {
     en: 'The goods go back into stock, and a free replacement order is made.',

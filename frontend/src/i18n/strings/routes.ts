@@ -48,7 +48,7 @@ export const routes = {
     hi: 'आगे का जो दिन अलग से बदला गया है, वह वैसा ही रहेगा।',
   },
   whichDays: { en: 'Which days', hi: 'किन दिनों के लिए' },
-  thisDay: { en: 'This day only', hi: 'केवल यह दिन' },
+  thisDay: { en: 'This day only', hi: 'सिर्फ़ यह दिन' },
   laterDays: { en: 'This and later days', hi: 'यह और आगे के दिन' },
   every: { en: 'Every {{days}}', hi: 'हर {{days}}' },
   everyDay: { en: 'Every day', hi: 'हर दिन' },

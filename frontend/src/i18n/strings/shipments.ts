@@ -35,9 +35,13 @@ export const shipments = {
     en: 'Follow your order {{number}} here: {{url}}',
     hi: 'अपना ऑर्डर {{number}} यहाँ देखें: {{url}}',
   },
+  withOwnStaff: {
+    en: 'This order was given to your own delivery staff.',
+    hi: 'यह ऑर्डर आपके अपने डिलीवरी स्टाफ़ को दिया गया है।',
+  },
   notPackable: {
     en: 'This order has no parcel. Only a confirmed order can be packed.',
-    hi: 'इस ऑर्डर का कोई पार्सल नहीं है। केवल पक्का ऑर्डर ही पैक हो सकता है।',
+    hi: 'इस ऑर्डर का कोई पार्सल नहीं है। सिर्फ़ पक्का ऑर्डर ही पैक हो सकता है।',
   },
   awaitsUpi: {
     en: 'The shopper chose UPI. The Owner or accountant confirms it in Payments once the money shows.',
@@ -65,7 +69,7 @@ export const shipments = {
   trackingNo: { en: 'Tracking number', hi: 'ट्रैकिंग नंबर' },
   trackingUrl: { en: 'Tracking link', hi: 'ट्रैकिंग लिंक' },
   editTracking: { en: 'Edit tracking', hi: 'ट्रैकिंग बदलें' },
-  deliver: { en: 'Mark delivered', hi: 'डिलीवर हो गया' },
+  deliver: { en: 'Mark delivered', hi: 'डिलीवरी दर्ज करें' },
   'deliver.title': { en: 'Has it reached the customer?', hi: 'क्या यह ग्राहक तक पहुँच गया?' },
   'deliver.message': {
     en: 'The return window starts today. This cannot be undone.',

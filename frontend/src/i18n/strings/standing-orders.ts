@@ -49,7 +49,7 @@ export const standingOrders = {
   changeDay: { en: 'Change one day', hi: 'एक दिन का बदलें' },
   changeMessage: {
     en: 'This is all that is sent on that day. Other days stay as they are.',
-    hi: 'उस दिन केवल यही जाएगा। बाकी दिन वैसे ही रहेंगे।',
+    hi: 'उस दिन सिर्फ़ यही जाएगा। बाकी दिन वैसे ही रहेंगे।',
   },
   openCustomer: { en: 'Open customer', hi: 'ग्राहक खोलें' },
   end: { en: 'End standing order', hi: 'रोज़ का ऑर्डर बंद करें' },

@@ -8,7 +8,7 @@ export const store = {
     hi: 'यह चालू स्टोर है। यहाँ किए गए ऑर्डर असली होंगे।',
   },
   openInBrowser: { en: 'Open in the browser', hi: 'ब्राउज़र में खोलें' },
-  shareLink: { en: 'Share link', hi: 'लिंक भेजें' },
+  shareLink: { en: 'Share link', hi: 'लिंक शेयर करें' },
   invitation: { en: 'Order online from {{name}}: {{url}}', hi: '{{name}} से ऑनलाइन ऑर्डर करें: {{url}}' },
   open: { en: 'Taking orders', hi: 'ऑर्डर चालू' },
   openHint: {
@@ -68,7 +68,7 @@ export const store = {
     hi: '{{url}}। पहले भेजे गए लिंक चलते रहेंगे।',
   },
   checkout: { en: 'Checkout', hi: 'चेकआउट' },
-  shippingCharge: { en: 'Shipping charge', hi: 'शिपिंग शुल्क' },
+  shippingCharge: { en: 'Shipping charge', hi: 'शिपिंग चार्ज' },
   shippingChargeHint: {
     en: 'For each order. GST is added at the rate of the goods.',
     hi: 'हर ऑर्डर पर। इस पर सामान की दर से GST जुड़ता है।',

@@ -43,7 +43,7 @@ export const sync = {
     hi: 'हो सकता है यह अब आपके रूट या सूची में न हो। मैनेजर से पूछें, फिर कोशिश करें।',
   },
   mend: { en: 'Mend', hi: 'ठीक करें' },
-  shareText: { en: 'Share as text', hi: 'टेक्स्ट भेजें' },
+  shareText: { en: 'Share as text', hi: 'टेक्स्ट शेयर करें' },
   discard: { en: 'Discard', hi: 'हटा दें' },
   'discard.title': { en: 'Discard this entry?', hi: 'यह एंट्री हटा दें?' },
   'discard.message': {
