@@ -14,7 +14,13 @@ import { memoryStorage, memoryTokenStore } from '../../../test/support/memory-st
 configure({ asyncUtilTimeout: 30_000 });
 
 const runtimes = [];
-afterEach(() => runtimes.splice(0).forEach(({ queries }) => queries.clear()));
+afterEach(() => {
+  for (const { queries, device } of runtimes.splice(0)) {
+    queries.clear();
+    const [crash] = device.crashReports.report.mock.calls.flat();
+    if (crash) throw crash;
+  }
+});
 
 /** With a `person`, the app opens as they left it: signed in, in their business. */
 export async function renderApp(backend, { person, path = '/', device } = {}) {
@@ -24,8 +30,10 @@ export async function renderApp(backend, { person, path = '/', device } = {}) {
     tokenStore: memoryTokenStore(),
     keyboard: { Provider: Fragment, ScrollView, AvoidingView: View },
     crashReports: { report: jest.fn() },
+    passkeys: { supported: false },
     Map: null,
     ...device,
+    location: { access: async () => 'denied', stopUpdates: async () => {}, ...device?.location },
   });
   runtime.queries.setDefaultOptions({
     queries: { ...runtime.queries.getDefaultOptions().queries, gcTime: Infinity },
