@@ -28,7 +28,8 @@ export async function renderApp(backend, { person, path = '/', device } = {}) {
     serverUrl: backend.url,
     storage: memoryStorage(),
     tokenStore: memoryTokenStore(),
-    keyboard: { Provider: Fragment, ScrollView, AvoidingView: View },
+    // A function, as on the phone: FlashList calls it, and the preset's ScrollView is a class.
+    keyboard: { Provider: Fragment, ScrollView: (props) => <ScrollView {...props} />, AvoidingView: View },
     crashReports: { report: jest.fn() },
     passkeys: { supported: false },
     Map: null,
