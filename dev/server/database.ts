@@ -32,9 +32,9 @@ export async function runSql<Row extends pg.QueryResultRow>(
   return (await client.query<Row>(text, values).finally(() => client.end())).rows;
 }
 
-async function createDatabase(url: string): Promise<void> {
+async function createDatabase(url: string, template = 'template0'): Promise<void> {
   const name = pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
-  await runSql(withDatabase(url, 'postgres'), `create database ${name} template template0 encoding 'UTF8'`);
+  await runSql(withDatabase(url, 'postgres'), `create database ${name} template ${template} encoding 'UTF8'`);
 }
 
 export async function ensureDatabase(url: string): Promise<void> {
@@ -49,11 +49,11 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
-/** A new, empty database beside the dev one. */
-export async function scratchDatabase(): Promise<ScratchDatabase> {
+/** A new database beside the dev one: empty, or a copy of `template`. */
+export async function scratchDatabase(template?: string): Promise<ScratchDatabase> {
   const name = `pedhi_scratch_${randomBytes(6).toString('hex')}`;
   const url = withDatabase(devDatabaseUrl(), name);
-  await createDatabase(url);
+  await createDatabase(url, template);
   return {
     url,
     drop: async () =>

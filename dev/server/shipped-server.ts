@@ -37,8 +37,8 @@ async function listen(app?: RequestListener): Promise<{ listener: Server; url: s
 
 const hasEnded = (child: ChildProcess): boolean => child.exitCode !== null || child.signalCode !== null;
 
-async function launch(url: string, env: NodeJS.ProcessEnv): Promise<ChildProcess> {
-  const child = spawn(process.execPath, ['backend/dist/main.js'], {
+async function launch(url: string, env: NodeJS.ProcessEnv, nodeFlags: string[] = []): Promise<ChildProcess> {
+  const child = spawn(process.execPath, [...nodeFlags, 'backend/dist/main.js'], {
     cwd: ROOT,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -62,6 +62,7 @@ async function end(child: ChildProcess, signal?: NodeJS.Signals): Promise<void> 
 export async function startShippedServer(options: {
   databaseUrl: string;
   settings?: Record<string, string | undefined>;
+  nodeFlags?: string[];
 }): Promise<ShippedServer> {
   const inbox = await openInbox();
   const app = express();
@@ -84,11 +85,11 @@ export async function startShippedServer(options: {
   const server: ShippedServer = {
     url,
     standInsUrl: standIns.url,
-    process: await launch(url, env),
+    process: await launch(url, env, options.nodeFlags),
     signIn: (email) => signIn(url, email, standIns.url),
     async restart(signal) {
       await end(server.process, signal);
-      server.process = await launch(url, env);
+      server.process = await launch(url, env, options.nodeFlags);
     },
     async close() {
       await end(server.process);
