@@ -9,8 +9,6 @@ import type { Services } from './services.ts';
 import { storefrontRouter } from './storefront/router.ts';
 
 export function createApp(services: Services): Express {
-  // A router that ends without a refusal would answer OPTIONS by itself, in plain text.
-  const api = apiRouter(services, allRoutes).use(refuseTheRest(services));
   return express()
     .disable('x-powered-by')
     .disable('etag')
@@ -18,7 +16,7 @@ export function createApp(services: Services): Express {
     .use(logRequests(services.log))
     .use('/store', storefrontRouter(services))
     .use(dataHeaders())
-    .use(API_ROOT, api)
+    .use(API_ROOT, apiRouter(services, allRoutes))
     .use('/.well-known', wellKnownRouter(services))
     .use(refuseTheRest(services));
 }

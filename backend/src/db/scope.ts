@@ -7,7 +7,7 @@ import type { Role } from '@pedhi/core/rules/roles';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Job, Services } from '../services.ts';
-import { type Db, inTransaction } from './connection.ts';
+import { type Db, inTransaction, type TransactionOptions } from './connection.ts';
 import { BUSINESS_ROLE } from './schema/businesses.ts';
 
 export interface Actor {
@@ -47,6 +47,7 @@ export async function transact<Who extends { language: Language }, Result>(
   who: Who,
   work: (scope: Transaction & Who) => Promise<Result>,
   opening?: string,
+  options?: TransactionOptions,
 ): Promise<Result> {
   const now = services.clock();
   const followUps: (() => void | Promise<void>)[] = [];
@@ -65,9 +66,10 @@ export function inBusiness<Who extends Pick<Scope, 'business' | 'actor' | 'langu
   services: Services,
   who: Who,
   work: (scope: Transaction & Who) => Promise<Result>,
+  options?: TransactionOptions,
 ): Promise<Result> {
   const opening = `set local role ${BUSINESS_ROLE}; set local pedhi.business_id = ${pg.escapeLiteral(who.business.id)}`;
-  return transact(services, who, work, opening);
+  return transact(services, who, work, opening, options);
 }
 
 /** Adds a job that commits, or rolls back, with the transaction. */

@@ -3,6 +3,7 @@ import { refuse } from '@pedhi/core/api/refusals';
 import type { Language } from '@pedhi/core/rules/language';
 import { type ErrorRequestHandler, type RequestHandler, Router } from 'express';
 import helmet from 'helmet';
+import { z } from 'zod';
 import { inBusiness, type MemberScope, transact, type UserScope } from '../db/scope.ts';
 import type { Services } from '../services.ts';
 import { sendFault } from './faults.ts';
@@ -21,8 +22,9 @@ function entrance(
   const { endpoint } = route;
   const { access } = endpoint;
   const readInput = inputReader(endpoint);
+  let compiledOutput: z.ZodType | undefined;
   const answer = async (...given: Parameters<Route['handle']>): Promise<unknown> =>
-    endpoint.output.parse(await route.handle(...given));
+    (compiledOutput ??= z.compile(endpoint.output)).parse(await route.handle(...given));
 
   return async (request, response) => {
     let language: Language = askedLanguage(request) ?? 'en';
@@ -45,7 +47,7 @@ function entrance(
           ? applyOnce(scope, { key, endpointName: endpoint.name, input }, () => answer(scope, input))
           : answer(scope, input);
       return member
-        ? inBusiness(services, { ...member, language }, work)
+        ? inBusiness(services, { ...member, language }, work, { readsFirst: endpoint.method === 'GET' })
         : transact(services, { user: caller.user, sessionId: caller.sessionId, language }, work);
     }
 
@@ -69,16 +71,26 @@ export function dataHeaders(): RequestHandler[] {
   ];
 }
 
-export function apiRouter(services: Services, routes: Route[]): Router {
-  const router = Router();
+const firstWord = (path: string): string | undefined => path.split('/', 2)[1];
+
+/** Express tries routes one by one, so a request is shown only those whose path starts with the same word. */
+export function apiRouter(services: Services, routes: Route[]): RequestHandler {
+  const routers = new Map<string | undefined, Router>();
   const countRequest = requestLimiter(services);
   // Fixed paths go first, so that /orders/:id never swallows /orders/summary.
   const parameters = ({ endpoint }: Route): number => endpoint.path.split(':').length;
   for (const route of routes.toSorted((a, b) => parameters(a) - parameters(b))) {
     const { method, path } = route.endpoint;
+    const router = routers.get(firstWord(path)) ?? Router();
     router[method.toLowerCase() as Lowercase<typeof method>](path, entrance(services, route, countRequest));
+    routers.set(firstWord(path), router);
   }
-  return router;
+  // A router that ends without a refusal would answer OPTIONS by itself, in plain text.
+  for (const router of routers.values()) router.use(refuseTheRest(services));
+  return (request, response, next) => {
+    const router = routers.get(firstWord(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }
 
 /** Goes last, and answers whatever no route has, or could read, as a refusal. */

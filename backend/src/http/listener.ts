@@ -1,7 +1,9 @@
 // Listens for HTTP, and stops without cutting a request short.
 import { once } from 'node:events';
-import { createServer, type RequestListener, type ServerResponse } from 'node:http';
+import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
+import { messageClassesFor } from './message-classes.ts';
 
 // Longer than a proxy keeps an idle connection, so that it never sends a request down one that is being closed.
 const KEEP_ALIVE_MS = 125_000;
@@ -12,9 +14,10 @@ export interface Listener {
   drain(): Promise<void>;
 }
 
-export async function listen(app: RequestListener, host: string, port: number): Promise<Listener> {
+export async function listen(app: Express, host: string, port: number): Promise<Listener> {
   const unanswered = new Set<ServerResponse>();
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
+  const options = { ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE_MS };
+  const server = createServer(options, (request, response) => {
     unanswered.add(response.once('close', () => unanswered.delete(response)));
     if (!server.listening) response.setHeader('Connection', 'close');
     app(request, response);

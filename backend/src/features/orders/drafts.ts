@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
 import { orderLines, orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
+import { lockProducts } from '../stock/stock.ts';
 import { moveOrders, reserveStock } from './orders.ts';
 import { insertOrderLines } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
@@ -23,8 +24,7 @@ const lockRow = prepared<{ id: string }>()((db, { id }) =>
 
 /** The read follows the lock, so that it sees the lines of an edit that it waited for. */
 export async function lockDraft(scope: Scope, id: string): Promise<Order> {
-  await lockRow(scope.db, { id });
-  const draft = await getOrder(scope, id);
+  const [, draft] = await Promise.all([lockRow(scope.db, { id }), getOrder(scope, id)]);
   if (draft.status !== 'draft')
     throw refuseOrder.wrong_order_state({ number: draft.number, status: draft.status });
   return draft;
@@ -62,7 +62,10 @@ export async function honourQuotes(scope: Scope, draft: Order): Promise<Order> {
 }
 
 export async function confirmDraft(scope: Scope, draft: Order): Promise<Order> {
-  await moveOrders(scope, [draft], 'confirmed');
-  await reserveStock(scope, draft.lines);
+  const [locked] = await Promise.all([
+    lockProducts(scope, productIdsOf(draft.lines)),
+    moveOrders(scope, [draft], 'confirmed'),
+  ]);
+  await reserveStock(scope, draft.lines, locked);
   return { ...draft, notices: [] };
 }

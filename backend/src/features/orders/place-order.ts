@@ -96,11 +96,8 @@ export async function saveOrders(scope: Scope, unsaved: UnsavedOrder[]): Promise
   if (unsaved.length === 0) return [];
   const first = await nextNumber(scope, 'order', { count: unsaved.length });
   const placed = unsaved.map((order, index) => ({ ...order, number: orderNumber(first + index) }));
-  await insertOrders(scope.db, placed);
-  await insertOrderLines(
-    scope.db,
-    placed.flatMap(({ lines }) => lines),
-  );
+  const lines = placed.flatMap((order) => order.lines);
+  await Promise.all([insertOrders(scope.db, placed), insertOrderLines(scope.db, lines)]);
   return placed;
 }
 

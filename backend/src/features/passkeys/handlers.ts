@@ -1,7 +1,6 @@
 // Adds passkeys and signs in with them. A sign-in names no email: the phone offers its own passkeys, so nothing is revealed.
 import { DONE } from '@pedhi/core/api/fields';
 import { MAX_PASSKEYS, passkeyApi, refusePasskey } from '@pedhi/core/api/passkeys';
-import { generateAuthenticationOptions, generateRegistrationOptions } from '@simplewebauthn/server';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
@@ -11,7 +10,7 @@ import { transact } from '../../db/scope.ts';
 import { implement } from '../../http/route.ts';
 import { signInAs } from '../accounts/accounts.ts';
 import { CHALLENGE_MS, keepChallenge, takeChallenge } from './challenges.ts';
-import { ALGORITHMS, checkAssertion, checkNewCredential, relyingParty } from './relying-party.ts';
+import { ALGORITHMS, checkAssertion, checkNewCredential, relyingParty, webAuthn } from './relying-party.ts';
 
 const CHALLENGES_PER_ADDRESS: RateLimit = { name: 'passkey-challenges', tries: 300, seconds: 15 * 60 };
 
@@ -30,6 +29,7 @@ export const passkeyHandlers = implement(passkeyApi, {
   async beginPasskeySignIn({ services: { db, clock, settings }, address }) {
     await spendTry(db, CHALLENGES_PER_ADDRESS, address);
     const rpId = relyingParty(settings).id;
+    const { generateAuthenticationOptions } = await webAuthn();
     const options = await generateAuthenticationOptions({
       rpID: rpId,
       userVerification: 'required',
@@ -72,6 +72,7 @@ export const passkeyHandlers = implement(passkeyApi, {
       .from(passkeys)
       .where(eq(passkeys.userId, user.id));
     if (held.length >= MAX_PASSKEYS) throw refusePasskey.too_many_passkeys();
+    const { generateRegistrationOptions } = await webAuthn();
     const options = await generateRegistrationOptions({
       rpID: id,
       rpName: 'Pedhi',

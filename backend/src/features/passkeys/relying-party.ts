@@ -1,7 +1,6 @@
 // Checks that a passkey answered this server's domain, as reached from the web, the iOS app or the Android app.
 import type { Assertion, NewCredential } from '@pedhi/core/api/passkeys';
-import { verifyAuthenticationResponse, verifyRegistrationResponse } from '@simplewebauthn/server';
-import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
+import type * as WebAuthn from '@simplewebauthn/server';
 import type { Settings } from '../../settings.ts';
 
 /** ES256 and RS256, which between them every phone and desktop has. */
@@ -14,6 +13,9 @@ interface Key {
   publicKey: Buffer;
   counter: number;
 }
+
+/** Loaded on first use, as it takes 30 MB. */
+export const webAuthn = (): Promise<typeof WebAuthn> => import('@simplewebauthn/server');
 
 export function relyingParty({ PUBLIC_URL, ANDROID_FINGERPRINTS }: Settings): {
   id: string;
@@ -34,6 +36,8 @@ export async function checkNewCredential(
   credential: NewCredential,
 ): Promise<Key | null> {
   const { id, origins } = relyingParty(settings);
+  const { verifyRegistrationResponse } = await webAuthn();
+  const { decodeAttestationObject, isoBase64URL } = await import('@simplewebauthn/server/helpers');
   try {
     // No attestation is asked for. Checking certificates sent anyway would have this server fetch addresses written in them.
     const attestation = decodeAttestationObject(isoBase64URL.toBuffer(credential.response.attestationObject));
@@ -61,6 +65,7 @@ export async function checkAssertion(
   key: Key,
 ): Promise<Pick<Key, 'counter'> | null> {
   const { id, origins } = relyingParty(settings);
+  const { verifyAuthenticationResponse } = await webAuthn();
   const result = await verifyAuthenticationResponse({
     response: { ...assertion, ...ENVELOPE, rawId: assertion.id },
     expectedChallenge: challenge,

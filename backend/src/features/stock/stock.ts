@@ -88,8 +88,8 @@ export async function moveStock(
       throw refuseStock.stock_too_large({ name: product.name });
     return { ...movement, stockAfter: product.stock, createdBy: scope.actor?.userId, at: scope.now };
   });
-  await setStock(scope.db, { ids, levels: ids.map((id) => productIn(locked, id).stock) });
-  await insertMovements(scope.db, rows);
+  const levels = ids.map((id) => productIn(locked, id).stock);
+  await Promise.all([setStock(scope.db, { ids, levels }), insertMovements(scope.db, rows)]);
 }
 
 /** For products that were just written with their first stock already in place. */

@@ -1,7 +1,6 @@
 // Uploaded pictures. Only a fresh encoding of the pixels is kept, so location data and anything else in the file is lost.
 import { MAX_PICTURE_MEGAPIXELS, refuseStore } from '@pedhi/core/api/store';
 import { eq, type SQL, sql } from 'drizzle-orm';
-import sharp from 'sharp';
 import { prepared } from '../../db/prepared.ts';
 import { storePictures } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
@@ -17,6 +16,8 @@ function unreadable(): never {
 /** The large size is a JPEG because chat apps show no other kind reliably in a link's preview. */
 export async function resizePicture(file: Uint8Array): Promise<Record<PictureSize, Buffer>> {
   if (!JPEG_PNG_OR_WEBP.test(Buffer.from(file.subarray(0, 12)).toString('hex'))) unreadable();
+  // Loaded on first use, as it takes 20 MB.
+  const { default: sharp } = await import('sharp');
   const picture = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { width, height } = await picture.metadata().catch(unreadable);
   if (width * height > MAX_PICTURE_MEGAPIXELS * 1_000_000) throw refuseStore.picture_too_large();
