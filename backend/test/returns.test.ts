@@ -202,3 +202,22 @@ test('money taken with a replacement is not held for an invoice that will never 
   const { store } = await replacementAtTheDoor({ collected: 50_00 });
   expect((await store.payments())[0]).toMatchObject({ unallocated: 50_00, held: false });
 });
+
+test('a cancelled replacement that was credited instead cannot be accepted as delivered', async () => {
+  const { store, owner, order, ask, approve } = await deliveredOrder();
+  await store.invoice(order);
+  const driver = await store.join('delivery');
+  const { id: requestId, replacement } = await approve(await ask('exchange', 1));
+  const { id } = await owner.call(deliveryApi.createDelivery, {
+    orderId: replacement.id,
+    assignedTo: driver.user.id,
+    scheduledFor: dayOf(server.clock.now()),
+  });
+  await owner.call(orderApi.cancelOrder, { id: replacement.id });
+  await owner.call(returnApi.creditExchange, { id: requestId });
+  await driver.call(deliveryApi.deliver, { id, collected: 0 });
+  const [{ id: reportId }] = await server.sql('select id from late_reports where delivery_id = $1', [id]);
+  expect(
+    await owner.attempt(deliveryApi.decideLateReport, { id, reportId, decision: 'accepted' }),
+  ).toMatchObject(refused(409, 'replacement_credited'));
+});

@@ -10,7 +10,7 @@ import type { Stop } from '../features/deliveries/stops.ts';
 import { getInvoice } from '../features/invoices/read-invoice.ts';
 import { type OrderRow, setOrderInvoice } from '../features/orders/orders.ts';
 import { applyCredit, holdOrderMoney } from '../features/payments/advances.ts';
-import { completeExchanges } from '../features/returns/exchanges.ts';
+import { completeExchanges, requireStillOwed } from '../features/returns/exchanges.ts';
 import { creditGoodsBack } from './credit-invoice.ts';
 import { invoiceIfAutomatic } from './issue-invoice.ts';
 
@@ -42,7 +42,7 @@ async function resumeBilling(
   scope: Scope,
   { id, customerId, invoiceId, replacesOrderId }: OrderRow,
 ): Promise<void> {
-  if (replacesOrderId) return;
+  if (replacesOrderId) return requireStillOwed(scope, id);
   if (invoiceId) {
     const { lines } = await getInvoice(scope, invoiceId);
     if (lines.some((line) => line.orderId === id && leftToCredit(line) > 0))

@@ -131,6 +131,11 @@ export const returnApi = endpoints({
 });
 
 export const refuseReturn = refusals({
+  replacement_credited: () => ({
+    status: 409,
+    en: 'This exchange was credited instead, so these goods are no longer free. Dismiss this report and make a new order for them.',
+    hi: 'इस बदली की जगह क्रेडिट दिया जा चुका है, इसलिए यह सामान अब मुफ़्त नहीं है। यह रिपोर्ट खारिज करें और इसके लिए नया ऑर्डर बनाएँ।',
+  }),
   not_delivered: () => ({
     status: 409,
     en: 'Only goods that have been delivered can be returned or exchanged.',

@@ -44,10 +44,10 @@ export async function issueCredit(
   { lines, ...totals }: CreditDraft,
   reason: string,
 ): Promise<Issued> {
-  const { db, today } = scope;
+  const { db } = scope;
   const id = randomUUID();
   const stamped = stamp(scope, CREDIT_NOTE_PREFIX, await nextNumber(scope, seriesOf(scope, 'credit_note')));
-  const { number } = stamped;
+  const { number, issuedOn, issuedAt } = stamped;
   await insertNotes(db, [
     { ...stamped, ...totals, id, invoiceId, customerId, seller, buyer, placeOfSupply, taxMode, reason },
   ]);
@@ -58,7 +58,7 @@ export async function issueCredit(
       position,
       invoiceLineId,
       creditNoteId: id,
-      issuedOn: today,
+      issuedOn,
     })),
   );
   await addCredited(scope, invoiceId, totals.total);
@@ -68,6 +68,7 @@ export async function issueCredit(
     amount: -totals.total,
     recordId: id,
     reference: number,
+    at: issuedAt,
   });
   await audit(scope, {
     action: 'credit_note_issued',

@@ -35,23 +35,25 @@ export async function issueDraft(
   const sequence = await nextNumber(scope, seriesOf(scope, 'invoice'));
   // Read once the counter is held, so that the prefix cannot change under the year's first invoice.
   const { prefix, dueDays } = await invoiceSettingsOf(scope);
+  const stamped = stamp(scope, prefix, sequence);
+  const { issuedOn, issuedAt: at } = stamped;
   const invoice = {
     ...draft,
-    ...stamp(scope, prefix, sequence),
+    ...stamped,
     id: randomUUID(),
     seller: sellerOf(scope.business),
     orderId: orders.length === 1 ? found(orders).id : null,
     status: total > 0 ? ('issued' as const) : ('paid' as const),
-    dueOn: dueOn ?? addDays(today, dueDays),
+    dueOn: dueOn ?? addDays(issuedOn, dueDays),
     note: note ?? null,
   };
   const { id, number } = invoice;
   await insertInvoices(db, [invoice]);
   await insertLines(
     db,
-    lines.map((line, position) => ({ ...line, position, invoiceId: id, issuedOn: today })),
+    lines.map((line, position) => ({ ...line, position, invoiceId: id, issuedOn })),
   );
-  await postEntry(scope, { customerId, kind: 'invoice', amount: total, recordId: id, reference: number });
+  await postEntry(scope, { customerId, kind: 'invoice', amount: total, recordId: id, reference: number, at });
   return { id, number, customerId };
 }
 

@@ -1,6 +1,6 @@
 // Gives invoices and credit notes their numbers: one series of each for every financial year.
 import { refuseInvoice } from '@pedhi/core/api/invoices';
-import { financialYearOf } from '@pedhi/core/rules/calendar';
+import { dayOf, financialYearOf } from '@pedhi/core/rules/calendar';
 import { documentNumber } from '@pedhi/core/rules/numbering';
 import type { invoices } from '../../db/schema/invoices.ts';
 import type { Scope } from '../../db/scope.ts';
@@ -28,12 +28,16 @@ export function stamp(scope: Scope, prefix: string, sequence: number): Stamp {
   const financialYear = currentYear(scope);
   const number = documentNumber(prefix, financialYear, sequence);
   if (!number) throw refuseInvoice.numbers_used_up();
+  // Midnight can pass while waiting for the counter, and a later number must not get an earlier date.
+  const numberedAt = scope.services.clock();
+  const sameYear = currentYear({ ...scope, today: dayOf(numberedAt) }) === financialYear;
+  const issuedAt = sameYear ? numberedAt : scope.now;
   return {
     number,
     financialYear,
     sequence,
-    issuedOn: scope.today,
-    issuedAt: scope.now,
+    issuedOn: dayOf(issuedAt),
+    issuedAt,
     createdBy: scope.actor?.userId ?? null,
   };
 }
