@@ -26,7 +26,10 @@ const BUSY_DAYS = 16;
 async function restock({ manager, random }: Distributor): Promise<void> {
   const { items } = await manager.call(productApi.listProducts, { limit: 50 });
   const lines = items
-    .map((product) => ({ productId: product.id, qty: packOf(product) * PACKS_KEPT - product.stock }))
+    .map((product) => ({
+      productId: product.id,
+      qty: packOf(product) * (PACKS_KEPT - Math.ceil(product.stock / packOf(product))),
+    }))
     .filter(({ qty }) => qty > 0);
   await manager.call(stockApi.receiveGoods, { lines, note: `Depot bill ${random.between(4000, 9000)}` });
 }
@@ -45,8 +48,8 @@ async function takeOrders(firm: Distributor, daysAgo: number): Promise<Sale[]> {
     const mostPacks = (outlet.gstin ? 4 : 2) * (busy ? 1 : 2);
     sales.push(await sell(seller, outlet, basket(firm, mostPacks, true)));
   }
-  if (daysAgo % 6 === 0)
-    sales.push(await sell(firm.manager, nth(firm.wholesalers, daysAgo / 6), basket(firm, 10)));
+  if (daysAgo % 6 === 2)
+    sales.push(await sell(firm.manager, nth(firm.wholesalers, Math.floor(daysAgo / 6)), basket(firm, 7)));
   return sales.filter(({ status }) => status === 'confirmed');
 }
 

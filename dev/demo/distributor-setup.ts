@@ -6,6 +6,7 @@ import { type Product, productApi } from '@pedhi/core/api/products';
 import { routeApi } from '@pedhi/core/api/routes';
 import { storeApi } from '@pedhi/core/api/store';
 import { weekdayOf } from '@pedhi/core/rules/calendar';
+import type { Point } from '@pedhi/core/rules/tracking';
 import type { Person } from '../server/client.ts';
 import { GOODS, ONLINE } from './distributor-goods.ts';
 import { type BeatPlan, BEATS, TEAM, WHOLESALERS } from './distributor-people.ts';
@@ -71,6 +72,15 @@ function addGoods(manager: Person): Promise<Product[]> {
   return Promise.all(adding);
 }
 
+/** A beat is a rough loop from its start. `width` is in ten-thousandths of a degree. */
+function pinOnLoop(start: Point, share: number, width: number): Point {
+  const turn = 2 * Math.PI * share;
+  return {
+    lat: Math.round(start.lat * 1e4 + (Math.cos(turn) - 1) * 55) / 1e4,
+    lng: Math.round(start.lng * 1e4 + Math.sin(turn) * width) / 1e4,
+  };
+}
+
 async function addBeat({ random, day }: Stage, team: Team, plan: BeatPlan): Promise<Beat> {
   const { area, start, weekdays } = plan;
   const outlets = await Promise.all(
@@ -82,8 +92,7 @@ async function addBeat({ random, day }: Stage, team: Team, plan: BeatPlan): Prom
         gstin: pan && gstinOf('29', pan),
         phone: `90000${random.between(40_000, 99_999)}`,
         address: `${street}, ${area}, Bengaluru`,
-        lat: (Math.round(start.lat * 1e4) - index * 16 - random.between(8, 22)) / 1e4,
-        lng: (Math.round(start.lng * 1e4) + index * 18 + random.between(0, 45)) / 1e4,
+        ...pinOnLoop(start, (index + 1) / (plan.outlets.length + 1), random.between(70, 110)),
         creditLimit: pan ? 4_00_000_00 : null,
         openingDues: creditDays > 40 ? random.between(60, 140) * 100_00 : 0,
       })),

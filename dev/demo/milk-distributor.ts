@@ -29,7 +29,7 @@ const BILLING_DAYS_AGO = 3;
 
 const GOODS = [
   {
-    name: 'Gauri Toned Milk, 24 × 500 ml',
+    name: 'Gauri Toned Milk',
     sku: 'MLK-TON',
     hsn: '0401',
     unit: 'crate',
@@ -38,7 +38,7 @@ const GOODS = [
     weekdays: DAILY,
   },
   {
-    name: 'Gauri Full Cream Milk, 12 × 1 L',
+    name: 'Gauri Full Cream Milk',
     sku: 'MLK-FUL',
     hsn: '0401',
     unit: 'crate',
@@ -56,7 +56,7 @@ const GOODS = [
     weekdays: DAILY,
   },
   {
-    name: 'Gauri Paneer, loose',
+    name: 'Gauri Paneer',
     sku: 'PNR-KG',
     hsn: '0406',
     unit: 'kg',
@@ -91,7 +91,7 @@ async function setUp(stage: Stage, owner: Person): Promise<Dairy> {
     name: 'Venkatesh Murthy',
     role: 'delivery',
   });
-  const { id: containerId } = await owner.call(containerApi.createContainer, {
+  const { id: containerId, deposit } = await owner.call(containerApi.createContainer, {
     name: 'Milk crate',
     deposit: 250_00,
   });
@@ -122,6 +122,13 @@ async function setUp(stage: Stage, owner: Person): Promise<Dairy> {
       lines,
     });
     await owner.call(containerApi.setHolding, { id, containerId, count: cratesOf([plan]) });
+    await owner.call(containerApi.recordDeposit, {
+      id,
+      containerId,
+      direction: 'taken',
+      amount: cratesOf([plan]) * deposit,
+      method: 'cash',
+    });
     plans.push(plan);
   }
   return { ...stage, owner, driver, containerId, plans };
@@ -175,6 +182,11 @@ export async function seedMilkDistributor(stage: Stage, owner: Person): Promise<
     if (daysAgo === BILLING_DAYS_AGO) await billWeek(dairy);
   }
   const [sweetShop, hostel] = [nth(dairy.plans, 2), nth(dairy.plans, 6)];
+  await owner.call(paymentApi.createPayment, {
+    customerId: sweetShop.customerId,
+    amount: 20_000_00,
+    method: 'upi',
+  });
   await owner.call(standingOrderApi.pauseStandingOrder, {
     id: hostel.id,
     from: stage.day(-1),

@@ -20,6 +20,8 @@ export function runExpo(
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Headless mode would skip this check, and warn about it at every start.
+      EXPO_NO_WEB_SETUP: '0',
       BROWSER: 'none',
       ...env,
     },

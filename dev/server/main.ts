@@ -52,7 +52,7 @@ const bundler = host
       'inherit',
     ]);
 process.on('exit', () => bundler.kill());
-void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), once(bundler, 'exit')])
+const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), once(bundler, 'exit')])
   .then(() => server.close())
   .finally(() => process.exit(bundler.exitCode ?? 0));
 
@@ -60,14 +60,18 @@ void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), once(bundl
 if (!host) server.front.use(createProxyMiddleware({ target: bundlerUrl, ws: true }));
 
 if (!(await hasDemo(server))) console.log('Making the demo businesses. Only the first start does this.');
-await seedDemo(server);
+await seedDemo(server).catch((fault: unknown) => {
+  // Ctrl-C closes the server under the demo data, which the next start makes afresh.
+  if (server.listener.listening) throw fault;
+  return stopped;
+});
 while (!(await fetch(`${bundlerUrl}/status`).catch(() => null))) await setTimeout(250);
 
 console.log(`
 Pedhi is running. Ctrl-C stops it.
 
   App     ${host ? `open ${bundlerUrl} in the development build` : server.url}
-  Store   ${server.url}/s/${STORE_SLUG}
+  Store   ${server.url}/store/${STORE_SLUG}
   Inbox   ${server.url}/dev/inbox
   API     ${server.url}/api/v1/openapi.json
 

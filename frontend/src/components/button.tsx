@@ -1,5 +1,5 @@
 // Buttons. One whose `onPress` returns a promise spins until it settles, takes no second tap, and shows any failure.
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 import { type Palette, radius, size, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
@@ -9,6 +9,9 @@ import { Touchable } from './touchable';
 import { useAction } from './use-action';
 
 type Kind = 'main' | 'second' | 'quiet' | 'danger';
+
+/** Where room is short, every compact button that has an icon shows it alone. */
+export const IconsOnlyContext = createContext(false);
 
 export interface ButtonProps {
   label: string;
@@ -43,7 +46,7 @@ export function Button({
   onPress,
   kind = 'main',
   icon,
-  iconOnly,
+  iconOnly: alwaysRound,
   spokenLabel = label,
   compact,
   grow,
@@ -51,6 +54,7 @@ export function Button({
   busy,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
+  const iconOnly = (use(IconsOnlyContext) && compact && !!icon) || alwaysRound;
   const { ink, box } = lookOf(theme, kind);
   const action = useAction(onPress);
   const working = busy || action.busy;

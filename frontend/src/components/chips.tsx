@@ -73,7 +73,7 @@ export function Chips<Value>({ label, options, value, onChange, scroll }: ChipsP
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
   chip: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: radius.round, borderWidth: 1 },
   group: { flexDirection: 'row', columnGap: space.sm },
   wrapped: { flexWrap: 'wrap' },

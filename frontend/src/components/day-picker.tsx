@@ -2,13 +2,18 @@
 import { addDays, addMonths, type Day, type Month, monthOf } from '@pedhi/core/rules/calendar';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSession } from '@/src/auth/use-session';
 import { useDevice } from '@/src/device/device';
 import { today, useFormat } from '@/src/i18n/use-format';
-import { Button, IconButton } from './button';
+import { radius, space } from '@/src/theme/tokens';
+import { useTheme } from '@/src/theme/use-theme';
+import { Button } from './button';
 import { Dialog } from './dialog';
+import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface DayPickerProps {
   title: string;
@@ -54,11 +59,21 @@ function Stepper({
   children: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
+  const { card, cardEdge } = useTheme();
   return (
-    <Row>
-      <IconButton icon="chevron-back" label={t('previous')} onPress={() => onStep(-1)} />
+    <Row gap="none" style={[styles.tray, { backgroundColor: card, borderColor: cardEdge }]}>
+      <Touchable aria-label={t('previous')} onPress={() => onStep(-1)} style={styles.part}>
+        <Icon name="caret-back" size={16} ink="accent" />
+      </Touchable>
       <Column grow>{children}</Column>
-      <IconButton icon="chevron-forward" label={t('next')} disabled={atEnd} onPress={() => onStep(1)} />
+      <Touchable
+        aria-label={t('next')}
+        disabled={atEnd}
+        onPress={() => onStep(1)}
+        style={[styles.part, atEnd && styles.disabled]}
+      >
+        <Icon name="caret-forward" size={16} ink="accent" />
+      </Touchable>
     </Row>
   );
 }
@@ -71,7 +86,10 @@ export function DayStepper({ value, onChange }: { value: Day; onChange: (day: Da
     value === today() ? `${t('today')}, ${format.day(value, 'short')}` : format.day(value, 'weekday');
   return (
     <Stepper onStep={(by) => onChange(addDays(value, by))}>
-      <Button compact kind="quiet" icon="calendar-outline" label={label} onPress={() => setPicking(true)} />
+      <Touchable aria-label={label} onPress={() => setPicking(true)} style={styles.part}>
+        <Icon name="calendar-outline" size={18} ink="main" />
+        <Text type="button">{label}</Text>
+      </Touchable>
       {picking && (
         <DayPicker title={t('date')} value={value} onPick={onChange} onClose={() => setPicking(false)} />
       )}
@@ -90,9 +108,15 @@ export function MonthStepper({
   const format = useFormat();
   return (
     <Stepper onStep={(by) => onChange(addMonths(value, by))} atEnd={value >= monthOf(today())}>
-      <Text type="heading" align="center">
+      <Text type="button" align="center">
         {format.month(value)}
       </Text>
     </Stepper>
   );
 }
+
+const styles = StyleSheet.create({
+  tray: { marginVertical: space.xs, paddingHorizontal: space.xs, borderRadius: radius.round, borderWidth: 1 },
+  part: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  disabled: { opacity: 0.25 },
+});

@@ -23,4 +23,4 @@ export function Fact({
   );
 }
 
-const styles = StyleSheet.create({ value: { flexShrink: 0, maxWidth: '62%' } });
+const styles = StyleSheet.create({ value: { flexShrink: 0, maxWidth: '70%' } });

@@ -6,6 +6,7 @@ import { useLanguage } from '@/src/i18n/use-format';
 import { typeStyle } from '@/src/theme/fonts';
 import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, size, space } from '@/src/theme/tokens';
+import { MAX_TEXT_SCALE } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
@@ -49,7 +50,7 @@ export function InputBox({
     'aria-invalid': invalid,
     placeholderTextColor: theme.faint,
     cursorColor: theme.action,
-    maxFontSizeMultiplier: 1.6,
+    maxFontSizeMultiplier: MAX_TEXT_SCALE,
     // Without this, iOS's number pads have no key that puts them away.
     enterKeyHint: rest.multiline ? undefined : 'done',
     style: [

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, space, type Tone } from '@/src/theme/tokens';
+import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { Avatar, Icon, IconDisc, type IconName } from './icon';
 import { Column, Row } from './layout';
@@ -29,6 +30,12 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
+/** An amount with more characters than this would squeeze the title, so it goes beneath. */
+const LONGEST_AMOUNT_BESIDE = { usual: 12, large: 5 };
+
+/** Keeps "200 g" on one line. */
+const withSizesWhole = (title: string): string => title.replace(/(\d) (g|kg|ml|L)\b/g, '$1\u00a0$2');
+
 export function ListRow({
   title,
   subtitle,
@@ -53,11 +60,14 @@ export function ListRow({
         : { backgroundColor: card, borderColor: cardEdge },
     ),
   ];
+  const textSize = useTextScale() > LARGE_TEXT ? 'large' : 'usual';
+  const lines = textSize === 'large' ? 3 : 2;
+  const stacked = (amount?.length ?? 0) > LONGEST_AMOUNT_BESIDE[textSize];
   const choosing = checked !== undefined;
   const leading = choosing ? (
     <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} ink={checked ? 'accent' : 'secondary'} />
   ) : avatar ? (
-    <Avatar name={title} />
+    <Avatar name={title} size={36} />
   ) : (
     icon && <IconDisc name={icon} tone={tone} />
   );
@@ -65,19 +75,19 @@ export function ListRow({
     <>
       {leading}
       <Column gap="xs" grow>
-        <Row gap="md">
-          <Column gap="none" grow>
-            <Text type="strong" numberOfLines={2}>
-              {title}
+        <Row gap="md" wrap={stacked} align={badges ? 'flex-start' : 'center'} style={styles.top}>
+          <Column gap="none" grow style={stacked && styles.wholeLine}>
+            <Text type="strong" numberOfLines={lines}>
+              {withSizesWhole(title)}
             </Text>
             {!!subtitle && (
-              <Text type="caption" ink="secondary" numberOfLines={2}>
+              <Text type="caption" ink="secondary" numberOfLines={lines}>
                 {subtitle}
               </Text>
             )}
           </Column>
           {amount !== undefined && (
-            <Column gap="none" align="flex-end" style={styles.amounts}>
+            <Column gap="none" align="flex-end" style={stacked ? styles.amountsBeneath : styles.amounts}>
               <Text type="amount" ink={amountInk} align="right">
                 {amount}
               </Text>
@@ -119,6 +129,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
+  top: { rowGap: 2 },
+  wholeLine: { minWidth: '100%' },
+  amountsBeneath: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   amounts: { maxWidth: '60%' },
   badges: { rowGap: space.xs, columnGap: 6 },
 });

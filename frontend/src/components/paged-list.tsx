@@ -76,6 +76,7 @@ export function PagedList<Item>({
       refreshing={refresh.busy}
       onRefresh={refresh.run}
       renderScrollComponent={typedInto ? ScrollView : undefined}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       // The last rows of a search would stay under the keyboard.
       keyboardDismissMode={typedInto ? undefined : Platform.select({ native: 'on-drag' })}

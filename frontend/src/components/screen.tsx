@@ -6,9 +6,10 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '@/src/device/device';
 import { size, space } from '@/src/theme/tokens';
+import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { Backdrop } from './backdrop';
-import { IconButton } from './button';
+import { IconButton, IconsOnlyContext } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { useAction } from './use-action';
@@ -53,6 +54,7 @@ export function Screen({
   const placement = use(PlacementContext);
   const { ScrollView } = useDevice().keyboard;
   const refresh = useAction(() => onRefresh?.());
+  const largeText = useTextScale() > LARGE_TEXT;
   const hasBack = placement === 'pushed' || placement === 'outside';
 
   return (
@@ -67,7 +69,12 @@ export function Screen({
         <Row gap="md" style={[styles.page, styles.header]}>
           {hasBack && onBack && <BackButton onPress={onBack} />}
           <Column gap="none" grow>
-            <Text type={placement === 'top' ? 'display' : 'title'} role="heading" numberOfLines={2}>
+            <Text
+              type={placement === 'top' ? 'display' : 'title'}
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={LARGE_TEXT}
+            >
               {title}
             </Text>
             {!!subtitle && (
@@ -76,7 +83,11 @@ export function Screen({
               </Text>
             )}
           </Column>
-          {!!action && <Row>{action}</Row>}
+          {!!action && (
+            <IconsOnlyContext value={largeText}>
+              <Row>{action}</Row>
+            </IconsOnlyContext>
+          )}
         </Row>
       )}
       {scroll ? (
@@ -114,7 +125,7 @@ function BackButton({ onPress }: { onPress: () => void }): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { width: '100%', maxWidth: size.page, alignSelf: 'center', paddingHorizontal: space.lg },
-  header: { minHeight: 68, paddingVertical: space.sm },
+  header: { minHeight: 68, paddingVertical: 10 },
   body: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   footer: { paddingVertical: space.md, borderTopWidth: 1 },
 });

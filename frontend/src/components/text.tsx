@@ -5,6 +5,7 @@ import { useLanguage } from '@/src/i18n/use-format';
 import { typeStyle } from '@/src/theme/fonts';
 import { sharedStyle } from '@/src/theme/shared-style';
 import type { Palette, Tone, TypeStyle } from '@/src/theme/tokens';
+import { MAX_TEXT_SCALE } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 
 export type Ink = Tone | 'main' | 'secondary' | 'faint' | 'onAction';
@@ -29,5 +30,5 @@ export function Text({ type = 'body', ink = 'main', align, style, ...rest }: Tex
     flexShrink: 1,
     fontVariant: type === 'amount' ? ['tabular-nums'] : undefined,
   });
-  return <NativeText maxFontSizeMultiplier={1.6} {...rest} style={style ? [look, style] : look} />;
+  return <NativeText maxFontSizeMultiplier={MAX_TEXT_SCALE} {...rest} style={style ? [look, style] : look} />;
 }

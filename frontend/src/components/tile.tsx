@@ -2,6 +2,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '@/src/theme/tokens';
+import { useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
@@ -19,13 +20,17 @@ interface TileProps {
 }
 
 const DIGIT_WIDTH = 13;
+/** What fits a whole row of a small phone. Large text stops short of breaking a figure in two. */
+const WIDEST_VALUE = 290;
 
 export function Tile({ label, value, caption, icon, tone, onPress }: TileProps): ReactElement {
   const theme = useTheme();
   const look = tone
     ? { backgroundColor: theme.tones[tone].wash, borderColor: theme.tones[tone].edge }
     : { backgroundColor: theme.card, borderColor: theme.cardEdge };
-  const style = [styles.tile, look, { minWidth: value.length * DIGIT_WIDTH + 2 * space.md }];
+  const valueWidth = value.length * DIGIT_WIDTH;
+  const mostScale = Math.max(1, Math.min(useTextScale(), WIDEST_VALUE / valueWidth));
+  const style = [styles.tile, look, { minWidth: valueWidth * mostScale + 2 * space.md }];
   const content = (
     <>
       <Row gap="xs">
@@ -34,7 +39,7 @@ export function Tile({ label, value, caption, icon, tone, onPress }: TileProps):
           {label}
         </Text>
       </Row>
-      <Text type="figure" ink={tone}>
+      <Text type="figure" ink={tone} maxFontSizeMultiplier={mostScale}>
         {value}
       </Text>
       {!!caption && (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
+import { LARGE_TEXT } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import type { MenuProps } from './menu';
 
@@ -33,7 +34,8 @@ export function Dock({ entries, current, onOpen }: MenuProps): ReactElement {
               type="tab"
               ink={here ? 'accent' : 'secondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={LARGE_TEXT}
             >
               {label}
             </Text>
@@ -46,5 +48,13 @@ export function Dock({ entries, current, onOpen }: MenuProps): ReactElement {
 
 const styles = StyleSheet.create({
   dock: { flexDirection: 'row', borderTopWidth: 1 },
-  entry: { flex: 1, height: 62, gap: 2, alignItems: 'center', justifyContent: 'center' },
+  entry: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '17%',
+    height: 62,
+    gap: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

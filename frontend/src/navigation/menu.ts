@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
 import { useWide } from '@/src/components/layout';
-import { destinationsOf, dockOf, type PlaceIcon } from './destinations';
+import { type DestinationName, destinationsOf, dockOf, type PlaceIcon } from './destinations';
 
 export interface MenuEntry {
   /** The name of its route file. */
@@ -16,6 +16,38 @@ export interface MenuProps {
   entries: MenuEntry[];
   current: string;
   onOpen: (route: string) => void;
+}
+
+/** The screens that belong to each place, by the first part of their address. */
+const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
+  index: ['apps'],
+  'my-day': ['visit'],
+  orders: ['order'],
+  deliveries: ['delivery', 'load-sheet'],
+  'standing-orders': ['standing-order', 'round'],
+  routes: ['route'],
+  tracking: ['trail'],
+  invoices: ['invoice', 'credit-note', 'credit-notes'],
+  payments: ['payment', 'card-link', 'refund', 'refunds'],
+  ledger: ['statement'],
+  cash: ['cash-holder'],
+  reports: ['report'],
+  products: ['product', 'goods-received'],
+  customers: ['customer'],
+  containers: ['holding'],
+  storefront: ['store-settings', 'store-preview', 'listing', 'listings'],
+  shipments: ['shipment'],
+  returns: ['return'],
+  team: ['member'],
+  import: ['import-file'],
+  settings: ['invoice-settings', 'card-settings'],
+};
+
+/** The entry to light for a route. Whatever the menu has no room for is under More. */
+export function entryFor(entries: MenuEntry[], routeName: string): string {
+  const start = routeName.replace(/\/.*/, '');
+  const place = Object.entries(SCREENS_OF).find(([, screens]) => screens.includes(start))?.[0] ?? start;
+  return entries.some(({ route }) => route === place) ? place : 'more';
 }
 
 export function useMenu(): MenuEntry[] {

@@ -1,7 +1,7 @@
 // The menu at the left of a tablet.
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Brand } from '@/src/components/brand';
 import { Icon } from '@/src/components/icon';
@@ -12,16 +12,29 @@ import { radius, size, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 import type { MenuEntry, MenuProps } from './menu';
 
+/** The brand above the places and More beneath them, with half an entry to spare. */
+const FIXED_HEIGHT = 144;
+
 export function Sidebar({ entries, current, onOpen }: MenuProps): ReactElement {
   const { t } = useTranslation('navigation');
   const theme = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const room = useWindowDimensions().height - top - bottom - FIXED_HEIGHT;
+  const list = useRef<ScrollView>(null);
+  const scrolled = useRef(0);
+
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const y = Math.min(layout.y, Math.max(scrolled.current, layout.y + layout.height - room));
+    list.current?.scrollTo({ y, animated: false });
+  }
 
   function link({ route, label, icon }: MenuEntry): ReactElement {
     const here = route === current;
     return (
       <Touchable
-        key={route}
+        // A new key has the entry measured again when it becomes the current one.
+        key={`${route} ${here}`}
+        onLayout={here && route !== 'more' ? reveal : undefined}
         role="link"
         aria-label={label}
         aria-current={here ? 'page' : undefined}
@@ -46,7 +59,12 @@ export function Sidebar({ entries, current, onOpen }: MenuProps): ReactElement {
       <View style={styles.brand}>
         <Brand />
       </View>
-      <ScrollView contentContainerStyle={styles.entries}>
+      <ScrollView
+        ref={list}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
+        contentContainerStyle={styles.entries}
+      >
         {entries.slice(0, -1).map((entry, index) => (
           <Fragment key={entry.route}>
             {entry.group !== entries[index - 1]?.group && (

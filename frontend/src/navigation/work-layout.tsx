@@ -15,7 +15,7 @@ import { stopTracking } from '@/src/sync/pings';
 import { SyncProvider } from '@/src/sync/sync-provider';
 import { useTheme } from '@/src/theme/use-theme';
 import { Dock } from './dock';
-import { useMenu } from './menu';
+import { entryFor, useMenu } from './menu';
 import { Sidebar } from './sidebar';
 
 /** Keeps the saved role, apps and settings as the server has them. Someone who was removed is no longer tracked. */
@@ -72,11 +72,7 @@ function WorkStack(): ReactElement {
             <Column role="main" gap="none" grow>
               {children}
             </Column>
-            <Menu
-              entries={entries}
-              current={opened && inMenu(opened.name) ? opened.name : 'index'}
-              onOpen={open}
-            />
+            <Menu entries={entries} current={entryFor(entries, opened?.name ?? 'index')} onOpen={open} />
           </SafeAreaView>
         );
       }}

@@ -57,18 +57,23 @@ export function driveApp(page, serverUrl) {
 
     /** Opens the app on a phone where this member signed in earlier. `saved` can set `language` and `theme`. */
     async openAs(person, path = '/', saved = {}) {
+      await app.startAs(person, path, saved);
+      await page.getByRole('navigation').waitFor();
+    },
+
+    /** The same for anyone, or no one, without waiting for a business's screens. */
+    async startAs(person, path, saved) {
       const session = {
-        user: person.user,
-        business: await person.call(businessApi.getBusiness, {}),
+        user: person?.user,
+        business: await person?.call(businessApi.getBusiness, {}),
         ...saved,
       };
       await page.goto(`${serverUrl}/dev/inbox/messages?to=nobody`);
       await page.evaluate(saveRows, [
         { shelf: 'device', key: 'session', value: JSON.stringify(session) },
-        { shelf: 'keychain', key: 'token', value: person.token },
+        ...(person ? [{ shelf: 'keychain', key: 'token', value: person.token }] : []),
       ]);
       await page.goto(serverUrl + path);
-      await page.getByRole('navigation').waitFor();
     },
   };
   return app;

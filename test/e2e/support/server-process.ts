@@ -1,5 +1,6 @@
-// One worker's server, on a database of its own. Its parent can move its clock.
+// One worker's server, on a database of its own. Its parent can move its clock, and ask for the demo data.
 import { once } from 'node:events';
+import { seedDemo } from '../../../dev/demo/seed.ts';
 import { scratchDatabase } from '../../../dev/server/database.ts';
 import { startDevServer } from '../../../dev/server/dev-server.ts';
 import { webAppRouter } from '../../../dev/server/web-build.ts';
@@ -7,8 +8,9 @@ import { webAppRouter } from '../../../dev/server/web-build.ts';
 const database = await scratchDatabase();
 const server = await startDevServer({ databaseUrl: database.url });
 server.front.use(webAppRouter());
-process.on('message', ({ moment }) => {
-  server.clock.set(moment);
+process.on('message', async ({ moment, demo }) => {
+  if (demo) await seedDemo(server);
+  else server.clock.set(moment);
   process.send({});
 });
 process.send({ url: server.url, databaseUrl: database.url });

@@ -17,14 +17,16 @@ export const test = base.extend({
       const exited = once(child, 'exit');
       const [{ url, databaseUrl }] = await Promise.race([once(child, 'message'), exited]);
       if (!url) throw new Error('The server did not start.');
+      async function ask(message) {
+        child.send(message);
+        await Promise.race([once(child, 'message'), exited]);
+      }
       await provide({
         url,
         openBusiness: (fields) => openBusiness(url, fields),
         sql: (text, values) => runSql(databaseUrl, text, values),
-        async setClock(moment) {
-          child.send({ moment });
-          await once(child, 'message');
-        },
+        setClock: (moment) => ask({ moment }),
+        seedDemo: () => ask({ demo: true }),
       });
       child.disconnect();
       await exited;

@@ -1,7 +1,7 @@
 // A form as a whole screen. It asks before letting typed text be lost.
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../button';
@@ -10,11 +10,13 @@ import { Notice } from '../notice';
 import { Screen, type ScreenProps } from '../screen';
 import { type Form, ShownFieldsContext, useSubmission } from './use-schema-form';
 
-interface FormScreenProps<Values extends FieldValues, Checked> extends ScreenProps {
+interface FormScreenProps<Values extends FieldValues, Checked> extends Omit<ScreenProps, 'footer'> {
   form: Form<Values, Checked>;
   /** Saves, then leaves the screen. Whatever it throws is shown. */
   onSubmit: (values: Checked) => unknown;
   submitLabel?: string;
+  /** Stands above the submit button or, as a function, places it. */
+  footer?: ReactNode | ((submitButton: ReactElement) => ReactNode);
   /** False where nothing worth keeping is typed. */
   askBeforeLeaving?: boolean;
 }
@@ -45,11 +47,18 @@ export function FormScreen<Values extends FieldValues, Checked>({
     saving.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
 
+  const submitButton = <Button label={submitLabel ?? t('save')} onPress={submit} />;
   const actions = (
     <>
       {!!failure && <Notice tone="danger" message={failure} />}
-      {footer}
-      <Button label={submitLabel ?? t('save')} onPress={submit} />
+      {typeof footer === 'function' ? (
+        footer(submitButton)
+      ) : (
+        <>
+          {footer}
+          {submitButton}
+        </>
+      )}
     </>
   );
   return (

@@ -3,6 +3,7 @@ import type { Day } from '@pedhi/core/rules/calendar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { today, useFormat } from '@/src/i18n/use-format';
+import { space } from '@/src/theme/tokens';
 import { IconButton } from '../button';
 import type { Option } from '../chips';
 import { DayPicker } from '../day-picker';
@@ -44,7 +45,7 @@ export function PickerField({
           <Touchable
             aria-label={`${field.label}: ${shown ?? t('choose')}`}
             onPress={() => setOpen(true)}
-            style={boxStyle}
+            style={[boxStyle, { paddingVertical: space.sm }]}
           >
             {icon && <Icon name={icon} size={18} ink="accent" />}
             <Column grow>

@@ -22,7 +22,7 @@ function TeamCashScreen(): ReactElement {
     <ListScreen
       title={t('title')}
       search={search}
-      searchPlaceholder={t('common:name')}
+      searchPlaceholder={t('search')}
       header={
         !!holders?.length &&
         !search.q && (

@@ -9,6 +9,7 @@ import { Icon } from '@/src/components/icon';
 import { Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
+import { ORDER_TONES } from '@/src/features/orders/order-badges';
 import { useFormat } from '@/src/i18n/use-format';
 import { space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
@@ -16,10 +17,10 @@ import { addFigures, countText, withFigures } from './figures';
 import { ShareBar } from './share-bar';
 
 const STAGES = [
-  { name: 'draftOrders', tone: 'neutral' },
-  { name: 'confirmedOrders', tone: 'warning' },
-  { name: 'scheduledOrders', tone: 'violet' },
-  { name: 'ordersOnTheWay', tone: 'info' },
+  { name: 'draftOrders', tone: ORDER_TONES.draft },
+  { name: 'confirmedOrders', tone: ORDER_TONES.confirmed },
+  { name: 'scheduledOrders', tone: ORDER_TONES.scheduled },
+  { name: 'ordersOnTheWay', tone: ORDER_TONES.out_for_delivery },
 ] as const;
 
 const OPEN_ORDERS = {

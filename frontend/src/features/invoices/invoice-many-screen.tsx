@@ -2,24 +2,20 @@
 import { type BulkResult, MAX_AT_ONCE } from '@pedhi/core/api/bulk';
 import { invoiceRunApi } from '@pedhi/core/api/invoice-runs';
 import { orderApi } from '@pedhi/core/api/orders';
-import { formatRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { Button } from '@/src/components/button';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
-import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { RefusedNotice } from '@/src/components/refused-notice';
 import { useSearch } from '@/src/components/search-box';
 import { useToast } from '@/src/components/toast';
-import { OrderBadges } from '@/src/features/orders/order-badges';
-import { useFormat } from '@/src/i18n/use-format';
+import { OrderRow } from '@/src/features/orders/order-row';
 
 export function InvoiceManyScreen(): ReactElement {
   const { t } = useTranslation('invoices');
-  const format = useFormat();
   const write = useWrite();
   const toast = useToast();
   const search = useSearch();
@@ -56,11 +52,8 @@ export function InvoiceManyScreen(): ReactElement {
       list={list}
       empty={{ icon: 'checkmark-done', title: t('allInvoiced'), hint: t('allInvoicedHint') }}
       renderRow={(order) => (
-        <ListRow
-          title={order.customerName}
-          subtitle={`${order.number} · ${format.moment(order.createdAt)}`}
-          amount={formatRupees(order.total)}
-          badges={<OrderBadges order={order} />}
+        <OrderRow
+          order={order}
           checked={ticked.includes(order.id)}
           onPress={() =>
             tick(ticked.includes(order.id) ? ticked.filter((id) => id !== order.id) : [...ticked, order.id])

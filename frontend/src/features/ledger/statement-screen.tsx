@@ -96,12 +96,7 @@ export function StatementScreen({ id }: { id: string }): ReactElement {
     </Row>
   );
   return (
-    <Screen
-      title={statement?.customer.name ?? t('statement')}
-      subtitle={statement && t('statement')}
-      scroll={false}
-      footer={footer}
-    >
+    <Screen title={t('statement')} subtitle={statement?.customer.name} scroll={false} footer={footer}>
       <PeriodChips period={period} onChange={setPeriod} />
       <Column grow onLayout={({ nativeEvent }) => setInColumns(nativeEvent.layout.width >= ROOM_FOR_COLUMNS)}>
         <PagedList

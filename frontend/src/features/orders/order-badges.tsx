@@ -7,10 +7,10 @@ import { Badge } from '@/src/components/badge';
 import type { Tone } from '@/src/theme/tokens';
 
 export const ORDER_TONES: Record<OrderStatus, Tone> = {
-  draft: 'warning',
-  confirmed: 'info',
+  draft: 'neutral',
+  confirmed: 'warning',
   scheduled: 'violet',
-  out_for_delivery: 'violet',
+  out_for_delivery: 'info',
   delivered: 'accent',
   cancelled: 'danger',
   returned: 'neutral',

@@ -42,7 +42,7 @@ export function OrderForm({ title, start, remark, fixedCustomer, onSave }: Order
       }
       scroll={false}
       form={form}
-      footer={<OrderTotal sheet={sheet} />}
+      footer={(saveButton) => <OrderTotal sheet={sheet} saveButton={saveButton} />}
       submitLabel={t('save')}
       onSubmit={(values) => onSave(values, sheet)}
     >

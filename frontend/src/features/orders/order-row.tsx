@@ -13,7 +13,10 @@ import { ORDER_TONES, OrderBadges } from './order-badges';
 
 const SOURCE_ICONS: Record<OrderSource, IconName> = { field: 'walk', store: 'storefront', manual: 'cart' };
 
-export function OrderRow({ order, ...link }: RowLink & { order: OrderSummary }): ReactElement {
+export function OrderRow({
+  order,
+  ...link
+}: RowLink & { order: OrderSummary; checked?: boolean }): ReactElement {
   const { t } = useTranslation('orders');
   const format = useFormat();
   const trouble = order.failReason

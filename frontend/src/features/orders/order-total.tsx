@@ -5,9 +5,10 @@ import { chargesGst } from '@pedhi/core/rules/pricing';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useCan, useMember } from '@/src/auth/use-session';
-import { Button } from '@/src/components/button';
+import { Button, IconButton } from '@/src/components/button';
 import { Dialog } from '@/src/components/dialog';
 import { MoneyField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
@@ -17,7 +18,13 @@ import { SaleTotals } from '@/src/components/sale-summary';
 import { Text } from '@/src/components/text';
 import type { OrderSheet } from './use-order-sheet';
 
-export function OrderTotal({ sheet }: { sheet: OrderSheet }): ReactElement {
+export function OrderTotal({
+  sheet,
+  saveButton,
+}: {
+  sheet: OrderSheet;
+  saveButton: ReactElement;
+}): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const { business } = useMember();
   const taxed = chargesGst(business);
@@ -47,19 +54,22 @@ export function OrderTotal({ sheet }: { sheet: OrderSheet }): ReactElement {
           {t(manages ? 'overLimit' : 'overLimitHeld', { amount: formatRupees(excess.owed - excess.limit) })}
         </Text>
       )}
-      <Row>
-        <Column gap="none" grow role="group" aria-label={t('common:total')}>
+      <Row wrap>
+        <Column gap="none" role="group" aria-label={t('common:total')}>
           <Text type="figure">{formatRupees(sale.total)}</Text>
           <Text type="caption" ink="secondary">
             {`${t('common:itemCount', { count: sale.lines.length })} · ${t(taxed ? 'withGst' : 'noGst')}`}
           </Text>
         </Column>
-        <Button
-          compact
-          kind={billDiscount || note ? 'second' : 'quiet'}
-          label={extras}
-          onPress={() => setOpen(true)}
-        />
+        <Row style={styles.buttons}>
+          <IconButton
+            icon={manages ? 'pricetag-outline' : 'chatbox-outline'}
+            kind={billDiscount || note ? 'second' : 'quiet'}
+            label={extras}
+            onPress={() => setOpen(true)}
+          />
+          {saveButton}
+        </Row>
       </Row>
       {open && (
         <Dialog title={extras} onClose={close} footer={<Button label={t('common:done')} onPress={close} />}>
@@ -80,3 +90,5 @@ export function OrderTotal({ sheet }: { sheet: OrderSheet }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginLeft: 'auto' } });

@@ -19,10 +19,12 @@ interface DayBarsProps {
   height: number;
   /** So many days at the start are faint, as what the rest are compared with. */
   faintDays?: number;
+  /** Words under the two ends, in place of the first and last day. */
+  ends?: [string, string];
 }
 
 /** A day on which more was credited than sold hangs below the line. */
-export function DayBars({ days, height, faintDays = 0 }: DayBarsProps): ReactElement {
+export function DayBars({ days, height, faintDays = 0, ends }: DayBarsProps): ReactElement {
   const { t } = useTranslation('reports');
   const { tones, action, cardEdge } = useTheme();
   const format = useFormat();
@@ -55,11 +57,11 @@ export function DayBars({ days, height, faintDays = 0 }: DayBarsProps): ReactEle
       <Row spread>
         {[days[0], days[days.length - 1]].map((end, index) => (
           <Text key={index} type="caption" ink="faint">
-            {end && format.day(end.day, 'short')}
+            {ends?.[index] ?? (end && format.day(end.day, 'short'))}
           </Text>
         ))}
       </Row>
-      {best.sales > 0 && (
+      {best.sales > 0 && faintDays === 0 && (
         <Text type="caption" ink="secondary">
           {t('bestDay', { amount: formatRupees(best.sales), day: format.day(best.day, 'short') })}
         </Text>

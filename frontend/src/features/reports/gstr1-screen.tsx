@@ -11,6 +11,7 @@ import { Section } from '@/src/components/card';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { Empty } from '@/src/components/read-states';
+import { Text } from '@/src/components/text';
 import { FiledMonthCard } from '@/src/features/invoices/filed-month-card';
 import { MonthReportScreen } from './month-report-screen';
 import { useExport } from './use-export';
@@ -62,7 +63,11 @@ function FlawRow({ flaw: { kind, count, subject, customerId } }: { flaw: Flaw })
       icon="warning"
       tone="warning"
       title={t(`flaw.${kind}`)}
-      subtitle={t(`flaw.${kind}.hint`, { subject })}
+      badges={
+        <Text type="caption" ink="secondary">
+          {t(`flaw.${kind}.hint`, { subject })}
+        </Text>
+      }
       amount={kind === 'own_gstin' ? undefined : String(count)}
       onPress={href ? () => router.push(href) : undefined}
     />

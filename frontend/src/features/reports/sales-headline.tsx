@@ -39,7 +39,12 @@ export function SalesHeadline(): ReactElement | null {
             />
           )}
         </Row>
-        <DayBars days={days} height={56} faintDays={WEEK} />
+        <DayBars
+          days={days}
+          height={56}
+          faintDays={WEEK}
+          ends={[t('weekBefore', { amount: formatRupees(before) }), t('lastSevenDays')]}
+        />
       </Card>
     </Touchable>
   );

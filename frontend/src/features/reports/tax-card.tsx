@@ -21,20 +21,25 @@ export function TaxCard({
   tone?: Tone;
   amounts: TaxAmounts;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'reports']);
   const { business } = useMember();
   const { taxable, cgst, sgst, igst } = amounts;
+  const tax = cgst + sgst + igst;
   return (
     <Card>
       <Column gap="sm" role="group" aria-label={label}>
-        <Row spread>
+        <Row spread wrap>
           <Badge label={label} tone={tone} />
-          <Text type="amount">{formatRupees(cgst + sgst + igst)}</Text>
+          <Text type="amount">{t('reports:taxOf', { amount: formatRupees(tax) })}</Text>
         </Row>
         <Fact label={t('taxableValue')} value={formatRupees(taxable)} />
-        <Fact label="CGST" value={formatRupees(cgst)} />
-        <Fact label={stateTaxName(business.stateCode)} value={formatRupees(sgst)} />
-        <Fact label="IGST" value={formatRupees(igst)} />
+        {[cgst, sgst, igst].some(Boolean) && (
+          <>
+            <Fact label="CGST" value={formatRupees(cgst)} />
+            <Fact label={stateTaxName(business.stateCode)} value={formatRupees(sgst)} />
+            <Fact label="IGST" value={formatRupees(igst)} />
+          </>
+        )}
       </Column>
     </Card>
   );

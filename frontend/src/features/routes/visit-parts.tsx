@@ -30,8 +30,8 @@ export type VisitedStop<Outlet extends Stop = Stop> = Outlet & {
 };
 
 const LOOKS: Record<VisitKind, { icon: IconName; tone: Tone }> = {
-  order: { icon: 'cart', tone: 'accent' },
-  payment: { icon: 'wallet', tone: 'info' },
+  order: { icon: 'cart', tone: 'info' },
+  payment: { icon: 'wallet', tone: 'accent' },
   no_order: { icon: 'remove', tone: 'neutral' },
 };
 
@@ -64,10 +64,12 @@ function StopBadges({ stop: { visits, pending } }: { stop: VisitedStop }): React
   return (
     <>
       {ordered.count > 0 && (
-        <Badge tone="accent" label={t('ordered', { amount: formatRupees(ordered.amount) })} />
+        <Badge tone={LOOKS.order.tone} label={t('ordered', { amount: formatRupees(ordered.amount) })} />
       )}
       {ordered.count === 0 && totalOf(visits, 'no_order').count > 0 && <Badge label={t('visit.no_order')} />}
-      {paid.count > 0 && <Badge tone="info" label={t('paid', { amount: formatRupees(paid.amount) })} />}
+      {paid.count > 0 && (
+        <Badge tone={LOOKS.payment.tone} label={t('paid', { amount: formatRupees(paid.amount) })} />
+      )}
       {unsent && <PendingBadge state={unsent} />}
     </>
   );
@@ -86,17 +88,15 @@ export function stopRow(stop: VisitedStop): ListRowProps {
 
 export function StopsMap({ stops }: { stops: VisitedStop[] }): ReactElement {
   const { t } = useTranslation('routes');
-  const pins = stops
-    .filter(hasPin)
-    .map(({ id, lat, lng, name, address, number, visits }) => ({
-      id,
-      lat,
-      lng,
-      number,
-      title: name,
-      caption: address,
-      tone: toneOfVisits(visits),
-    }));
+  const pins = stops.filter(hasPin).map(({ id, lat, lng, name, address, number, visits }) => ({
+    id,
+    lat,
+    lng,
+    number,
+    title: name,
+    caption: address,
+    tone: toneOfVisits(visits),
+  }));
   return <MapCard label={t('map')} pins={pins} path={pins} />;
 }
 

@@ -153,9 +153,12 @@ export function StandingOrderScreen({ id }: { id: string }): ReactElement {
       read={read}
       action={
         read.data && (
-          <IconButton
+          <Button
+            compact
+            kind="second"
             icon="create-outline"
-            label={t('edit')}
+            label={t('edit', { ns: 'common' })}
+            spokenLabel={t('edit')}
             onPress={() => router.push(`/standing-order/${id}/edit`)}
           />
         )

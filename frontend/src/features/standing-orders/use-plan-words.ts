@@ -36,7 +36,7 @@ export function usePlanWords(): PlanWords {
         const [least, most] = [Math.min(...quantities), Math.max(...quantities)];
         return `${least < most ? `${formatQuantity(least)}–` : ''}${format.quantity(most, unit)} ${name}`;
       });
-      return parts.join(', ') || t('nothing');
+      return parts.join(' · ') || t('nothing');
     },
     weekdays: (weekdays) =>
       weekdays.length === WEEK.length

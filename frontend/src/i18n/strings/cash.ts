@@ -3,6 +3,7 @@ import type { Wording } from '@pedhi/core/rules/language';
 
 export const cash = {
   title: { en: 'Cash in hand', hi: 'हाथ में नकद' },
+  search: { en: 'Search by name', hi: 'नाम से खोजें' },
   withTeam: { en: 'With the team', hi: 'टीम के पास' },
   noStaff: { en: 'No field staff yet', hi: 'अभी कोई फ़ील्ड स्टाफ़ नहीं है' },
   noStaffHint: {

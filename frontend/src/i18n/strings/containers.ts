@@ -3,7 +3,7 @@ import type { Wording } from '@pedhi/core/rules/language';
 
 export const containers = {
   title: { en: 'Empties', hi: 'खाली सिलेंडर-क्रेट' },
-  search: { en: 'Customer name or phone', hi: 'ग्राहक का नाम या फ़ोन' },
+  search: { en: 'Search by customer or phone', hi: 'ग्राहक या फ़ोन से खोजें' },
   export: { en: 'Export CSV', hi: 'CSV एक्सपोर्ट करें' },
   container: { en: 'Container', hi: 'कंटेनर' },
   newKind: { en: 'New container', hi: 'नया कंटेनर' },

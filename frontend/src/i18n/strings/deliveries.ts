@@ -6,7 +6,7 @@ export const deliveries = {
   one: { en: 'Delivery', hi: 'डिलीवरी' },
   count_one: { en: '{{count}} delivery', hi: '{{count}} डिलीवरी' },
   count_other: { en: '{{count}} deliveries', hi: '{{count}} डिलीवरी' },
-  search: { en: 'Customer or order number', hi: 'ग्राहक या ऑर्डर नंबर' },
+  search: { en: 'Search by order or customer', hi: 'ऑर्डर या ग्राहक से खोजें' },
   view: { en: 'Show', hi: 'दिखाएँ' },
   'view.day': { en: 'By day', hi: 'दिन के हिसाब से' },
   'view.late': { en: 'Late report', hi: 'देर से आई रिपोर्ट' },

@@ -21,8 +21,8 @@ export const invoices = {
   'status.overdue': { en: 'Overdue', hi: 'तारीख निकली' },
   'status.cancel_or_credit': { en: 'Cancel or credit', hi: 'रद्द या क्रेडिट करें' },
   creditedInFull: { en: 'Credited in full', hi: 'पूरा क्रेडिट हुआ' },
-  daysLate_one: { en: '{{count}} day late', hi: '{{count}} दिन की देरी' },
-  daysLate_other: { en: '{{count}} days late', hi: '{{count}} दिन की देरी' },
+  daysLate_one: { en: '{{count}} day overdue', hi: '{{count}} दिन की देरी' },
+  daysLate_other: { en: '{{count}} days overdue', hi: '{{count}} दिन की देरी' },
   amountDue: { en: '{{amount}} due', hi: '{{amount}} बाकी' },
 
   billed: { en: 'Billed', hi: 'बिल की रकम' },

@@ -80,6 +80,9 @@ export const reports = {
   'channel.store': { en: 'Online store', hi: 'ऑनलाइन स्टोर' },
   'channel.office': { en: 'Office', hi: 'ऑफ़िस' },
   lastWeek: { en: 'Sales, last 7 days', hi: 'पिछले 7 दिन की बिक्री' },
+  weekBefore: { en: '7 days before: {{amount}}', hi: 'उससे पहले के 7 दिन: {{amount}}' },
+  lastSevenDays: { en: 'Last 7 days', hi: 'पिछले 7 दिन' },
+  taxOf: { en: 'GST {{amount}}', hi: 'जीएसटी {{amount}}' },
   upOnWeek: { en: 'Up {{percent}}%', hi: '{{percent}}% बढ़ी' },
   downOnWeek: { en: 'Down {{percent}}%', hi: '{{percent}}% घटी' },
 } satisfies Record<string, Wording>;

@@ -5,7 +5,7 @@ export const returns = {
   'one.return': { en: 'Return request', hi: 'वापसी का अनुरोध' },
   'one.exchange': { en: 'Exchange request', hi: 'बदलने का अनुरोध' },
   new: { en: 'New request', hi: 'नया अनुरोध' },
-  search: { en: 'Name or order number', hi: 'नाम या ऑर्डर नंबर' },
+  search: { en: 'Search by order or name', hi: 'ऑर्डर या नाम से खोजें' },
   none: { en: 'No requests yet', hi: 'अभी कोई अनुरोध नहीं' },
   noneHint: {
     en: 'Shoppers ask from their order page. You can also ask for them with New.',

@@ -3,7 +3,7 @@ import type { Wording } from '@pedhi/core/rules/language';
 
 export const shipments = {
   one: { en: 'Shipment', hi: 'शिपमेंट' },
-  search: { en: 'Name, order or tracking number', hi: 'नाम, ऑर्डर या ट्रैकिंग नंबर' },
+  search: { en: 'Search by name, order or tracking', hi: 'नाम, ऑर्डर या ट्रैकिंग से खोजें' },
   stage: { en: 'Stage', hi: 'चरण' },
   'stage.to_pack': { en: 'To pack', hi: 'पैक करना है' },
   'stage.packed': { en: 'Packed', hi: 'पैक हुआ' },

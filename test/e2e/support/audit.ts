@@ -1,0 +1,92 @@
+// Opens one screen after another, and finds what is wrong with each for someone reading or tapping it.
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+/** Gives a function that follows a link without reloading the app, and waits until its screen has loaded. */
+export function screenOpener(page) {
+  const waiting = new Set();
+  let asked = 0;
+  page.on('request', (request) => waiting.add(request) && asked++);
+  for (const ending of ['requestfinished', 'requestfailed'])
+    page.on(ending, (request) => waiting.delete(request));
+  page.on('load', () => waiting.clear());
+
+  async function isAtRest() {
+    const [askedBefore, wasWaiting] = [asked, waiting.size > 0];
+    const drawn = await page.evaluate(async () => {
+      const before = document.body.innerText;
+      await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 60));
+      const spinners = [...document.querySelectorAll('[role=progressbar]:not([aria-valuenow])')];
+      return (
+        before !== '' &&
+        before === document.body.innerText &&
+        !spinners.some((one) => one.checkVisibility() && one.getBoundingClientRect().top < innerHeight)
+      );
+    });
+    return drawn && !wasWaiting && asked === askedBefore;
+  }
+
+  return async (path) => {
+    await page.evaluate((address) => {
+      history.pushState(null, '', address);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+    await expect.poll(isAtRest, { intervals: [0], message: `${path} loads` }).toBe(true);
+  };
+}
+
+function faultsInPage() {
+  const TOUCH = 44;
+  const CONTROLS =
+    'a[href], button, input, textarea, select, [role=button], [role=link], [role=radio], [role=checkbox], [role=switch]';
+  const RAW = {
+    'an id': /[\da-f]{8}-[\da-f]{4}-/,
+    'a code or a string key':
+      /\b[a-z]+(_[a-z]+|[A-Z][a-z]+)+\b|^(?!(pcs|kg|litre|crates?|cylinders?|cases?|due|advance)$)[a-z][\w.]+$|{{/,
+    'a missing value': /\b(undefined|null|NaN|Infinity|Invalid Date)\b|\[object/,
+    'a raw date': /\b\d{4}-\d\d-\d\d/,
+  };
+  const faults = [];
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (one) => one.checkVisibility() && !one.closest('[aria-hidden=true]'),
+    );
+  const nameOf = (element) => (element.getAttribute('aria-label') ?? element.innerText ?? '').trim();
+  const slides = (element) =>
+    element !== null && (getComputedStyle(element).overflowX === 'auto' || slides(element.parentElement));
+
+  for (const control of shown(CONTROLS)) {
+    const { width, height } = control.getBoundingClientRect();
+    if (!/[\p{L}\d]/u.test(nameOf(control))) faults.push(`no name: ${control.outerHTML.slice(0, 80)}`);
+    if (Math.round(Math.min(width, height)) < TOUCH) faults.push(`${width} by ${height}: ${nameOf(control)}`);
+  }
+  for (const element of shown('#root *')) {
+    const own = [...element.childNodes]
+      .flatMap((node) => (node instanceof Text ? node.data : []))
+      .join('')
+      .trim();
+    for (const words of [own, element.getAttribute('aria-label'), element.getAttribute('value')])
+      for (const [what, pattern] of Object.entries(RAW))
+        if (pattern.test(words ?? '')) faults.push(`${what}: ${words}`);
+    if (!own && !element.matches(CONTROLS)) continue;
+    const { left, right } = element.getBoundingClientRect();
+    if ((left < -1 || right > innerWidth + 1) && !slides(element.parentElement))
+      faults.push(`off the side: ${nameOf(element)}`);
+  }
+  if (document.documentElement.scrollWidth > innerWidth) faults.push('the page scrolls sideways');
+  return faults;
+}
+
+export async function faultsOn(page) {
+  // Legacy mode runs axe in the page itself, instead of opening a second page for each screen.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return [
+    ...violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+    ...(await page.evaluate(faultsInPage)),
+  ];
+}

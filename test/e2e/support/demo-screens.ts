@@ -1,0 +1,80 @@
+// Every screen of the app, as an address in the demo data and the person who opens it.
+import { customerApi } from '@pedhi/core/api/customers';
+import { creditNoteApi } from '@pedhi/core/api/credit-notes';
+import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { invoiceApi } from '@pedhi/core/api/invoices';
+import { memberApi } from '@pedhi/core/api/members';
+import { orderApi } from '@pedhi/core/api/orders';
+import { paymentApi } from '@pedhi/core/api/payments';
+import { productApi } from '@pedhi/core/api/products';
+import { returnApi } from '@pedhi/core/api/returns';
+import { routeApi } from '@pedhi/core/api/routes';
+import { standingOrderApi } from '@pedhi/core/api/standing-orders';
+import { addDays } from '@pedhi/core/rules/calendar';
+import { signIn } from '../../../dev/server/client.ts';
+
+const first = async (person, endpoint, query = {}) => (await person.call(endpoint, query)).items[0];
+const paths = (text) => text.trim().split(/\s+/);
+
+async function member(serverUrl, login, q) {
+  const person = await signIn(serverUrl, `${login}@pedhi.test`);
+  return person.in((await first(person, memberApi.listMemberships, { q })).businessId);
+}
+
+export async function demoTours(serverUrl, today) {
+  const owner = await member(serverUrl, 'owner', 'Kaveri');
+  const milkman = await member(serverUrl, 'owner', 'Milk');
+  const seller = await member(serverUrl, 'sales');
+  const driver = await member(serverUrl, 'delivery');
+  const idOf = async (endpoint, query) => (await first(owner, endpoint, query)).id;
+
+  const route = await first(seller, routeApi.listRoutes, { date: today });
+  const [visited, unvisited] = [route.customerIds[2], route.customerIds[4]];
+  const customer = await idOf(customerApi.listCustomers, { q: 'Co-operative' });
+  const product = await idOf(productApi.listProducts, { q: 'Sunflower' });
+  const draft = await idOf(orderApi.listOrders, { status: 'draft' });
+  const confirmed = await idOf(orderApi.listOrders, { status: 'confirmed', source: 'field' });
+  const parcel = await idOf(orderApi.listOrders, { status: 'confirmed', source: 'store' });
+  const delivered = await idOf(orderApi.listOrders, { status: 'delivered', source: 'store' });
+  const invoice = await first(owner, invoiceApi.listInvoices, { status: 'overdue' });
+  const bill = `customerId=${invoice.customerId}&invoiceId=${invoice.id}`;
+  const stop = await first(driver, deliveryApi.listDeliveries, { status: 'scheduled' });
+  const plan = await first(milkman, standingOrderApi.listStandingOrders, { q: 'Gokul' });
+
+  return [
+    { paths: paths('/welcome /sign-in /privacy /no-such-screen') },
+    { person: owner, saved: { business: null }, paths: paths('/businesses /business/new /my-account') },
+    {
+      person: owner,
+      paths: paths(`
+        / /more /account /app-shop /apps/distribution /settings /audit /import /import-file/products
+        /team /member/new /member/${await idOf(memberApi.listMembers)}
+        /orders /order/new /order/${draft} /order/${confirmed} /order/${draft}/edit
+        /deliveries /delivery/${await idOf(deliveryApi.listDeliveries, { status: 'delivered' })}
+        /delivery/new /delivery/new?orderId=${confirmed} /load-sheet
+        /routes /route/new /route/${route.id} /route/${route.id}/edit /tracking /trail/${seller.user.id}
+        /products /product/new /product/${product} /product/${product}/edit /product/${product}/history
+        /goods-received /customers /customer/new /customer/${customer} /customer/${customer}/edit
+        /customer/${customer}/prices /ledger /statement/${customer}
+        /invoices /invoice/${invoice.id} /invoice/new /invoice/new?orderId=${confirmed} /invoice/many
+        /invoice-settings /credit-notes /credit-note/${await idOf(creditNoteApi.listCreditNotes)}
+        /credit-note/new?invoiceId=${invoice.id}
+        /payments /payment/${await idOf(paymentApi.listPayments, { status: 'pending', customerId: customer })}
+        /payment/new?${bill} /card-link/new?${bill} /card-settings /refunds /refund/new
+        /cash /cash-holder/${driver.user.id} /reports /report/gst /report/gstr1 /report/gstr3b /report/sales
+        /storefront /store-settings /store-preview /listings /listing/${product} /shipments /shipment/${parcel}
+        /returns /return/${await idOf(returnApi.listReturns)} /return/new?orderId=${delivered}`),
+    },
+    {
+      person: milkman,
+      paths: paths(`
+        / /standing-orders /standing-order/new /standing-order/${plan.id} /standing-order/${plan.id}/edit
+        /round/${addDays(today, 1)} /invoice/period /containers /holding/${plan.customerId}`),
+    },
+    {
+      person: seller,
+      paths: paths(`/ /my-day /visit/${visited} /order/new?customerId=${unvisited}&repeat=1 /sync`),
+    },
+    { person: driver, paths: paths(`/ /deliveries /delivery/${stop.id} /cash`) },
+  ];
+}
