@@ -1,7 +1,6 @@
 // Opens every route of the app on the demo data, on a small phone, in both languages and both themes.
 import { readdirSync } from 'node:fs';
 import { dayOf } from '@pedhi/core/rules/calendar';
-import { common } from '../../frontend/src/i18n/strings/common.ts';
 import { faultsOn, screenOpener } from './support/audit.ts';
 import { demoTours } from './support/demo-screens.ts';
 import { expect, test } from './support/test.ts';
@@ -36,6 +35,9 @@ test('every screen can be read and tapped, and shows no raw value', async ({ ser
   async function audit(look) {
     const { page, ...app } = await anotherPhone({ viewport: { width: 360, height: 740 } });
     const open = screenOpener(page);
+    page.on('response', (response) => {
+      if (response.status() >= 400) faults.push(`${response.url()} answered ${response.status()}`);
+    });
     for (const { person, saved, paths } of tours) {
       await app.startAs(person, paths[0], { ...look, ...saved });
       await page.getByRole('button').first().waitFor();
@@ -43,7 +45,6 @@ test('every screen can be read and tapped, and shows no raw value', async ({ ser
         await open(path);
         const found = await faultsOn(page);
         if (new URL(page.url()).pathname !== withoutQuery(path)) found.push(`led to ${page.url()}`);
-        if (await app.text(common.couldNotLoad[look.language]).count()) found.push('did not load');
         const homeIsLit = await page.locator('nav > [aria-current]:first-child').count();
         if (homeIsLit && !/^\/($|apps)/.test(path)) found.push('lights Home on the dock');
         faults.push(...found.map((fault) => `${routeOf(path)} (${look.language}): ${fault}`));
