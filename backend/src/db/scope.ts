@@ -56,6 +56,7 @@ export async function transact<Who extends { language: Language }, Result>(
     services.db,
     (db) => work({ ...who, db, services, now, today: dayOf(now), afterCommit }),
     opening,
+    options,
   );
   for (const followUp of followUps) await followUp();
   return result;
