@@ -603,6 +603,7 @@ CREATE TABLE "return_requests" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "return_requests_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"order_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"status" text NOT NULL,
 	"reason" text NOT NULL,
@@ -658,6 +659,7 @@ CREATE TABLE "shipments" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "shipments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"order_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"carrier" text,
 	"tracking_no" text,
@@ -865,7 +867,9 @@ CREATE UNIQUE INDEX "credit_notes_by_number" ON "credit_notes" USING btree ("bus
 CREATE INDEX "credit_notes_newest" ON "credit_notes" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "credit_notes_by_day" ON "credit_notes" USING btree ("business_id","issued_on");--> statement-breakpoint
 CREATE INDEX "credit_notes_by_invoice" ON "credit_notes" USING btree ("business_id","invoice_id");--> statement-breakpoint
-CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","guest","search_text","id");--> statement-breakpoint
+CREATE INDEX "customers_by_name" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "customers_by_kind" ON "customers" USING btree ("business_id","guest","archived","search_text","id");--> statement-breakpoint
+CREATE INDEX "customers_by_change" ON "customers" USING btree ("business_id","changed_in");--> statement-breakpoint
 CREATE INDEX "customers_by_balance" ON "customers" USING btree ("business_id","balance","id") WHERE balance <> 0;--> statement-breakpoint
 CREATE INDEX "deliveries_by_day" ON "deliveries" USING btree ("business_id","scheduled_for","seq");--> statement-breakpoint
 CREATE INDEX "deliveries_by_status" ON "deliveries" USING btree ("business_id","status","scheduled_for","seq");--> statement-breakpoint
@@ -873,7 +877,7 @@ CREATE INDEX "deliveries_by_person" ON "deliveries" USING btree ("business_id","
 CREATE INDEX "deliveries_open" ON "deliveries" USING btree ("business_id","scheduled_for","seq") WHERE deliveries.status = 'scheduled' and deliveries.withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "deliveries_by_finish" ON "deliveries" USING btree ("business_id","finished_at");--> statement-breakpoint
 CREATE INDEX "deliveries_by_order" ON "deliveries" USING btree ("business_id","order_id");--> statement-breakpoint
-CREATE INDEX "deliveries_by_customer" ON "deliveries" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE INDEX "deliveries_by_customer" ON "deliveries" USING btree ("business_id","customer_id","order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deliveries_one_open_per_order" ON "deliveries" USING btree ("business_id","order_id") WHERE deliveries.status = 'scheduled' and deliveries.withdrawn_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "late_reports_by_delivery" ON "late_reports" USING btree ("business_id","delivery_id","reported_by");--> statement-breakpoint
 CREATE INDEX "late_reports_undecided" ON "late_reports" USING btree ("business_id","seq") WHERE decision is null;--> statement-breakpoint
@@ -884,10 +888,11 @@ CREATE INDEX "invoices_by_day" ON "invoices" USING btree ("business_id","issued_
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
 CREATE INDEX "invoices_by_sequence" ON "invoices" USING btree ("business_id","sequence");--> statement-breakpoint
 CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("business_id","status","seq");--> statement-breakpoint
-CREATE INDEX "invoices_unpaid_newest" ON "invoices" USING btree ("business_id","seq","due_on") WHERE status in ('issued', 'partly_paid');--> statement-breakpoint
+CREATE INDEX "invoices_unpaid_newest" ON "invoices" USING btree ("business_id","seq","due_on","total","paid","credited") WHERE status in ('issued', 'partly_paid');--> statement-breakpoint
 CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("business_id","customer_id","seq") WHERE status in ('issued', 'partly_paid');--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_by_user" ON "memberships" USING btree ("user_id","business_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_by_email" ON "memberships" USING btree ("invite_email","business_id");--> statement-breakpoint
+CREATE INDEX "order_lines_by_product" ON "order_lines" USING btree ("business_id","product_id");--> statement-breakpoint
 CREATE INDEX "orders_newest" ON "orders" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("business_id","status","seq");--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
@@ -921,12 +926,13 @@ CREATE INDEX "refunds_newest" ON "refunds" USING btree ("business_id","seq");-->
 CREATE INDEX "refunds_by_customer" ON "refunds" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
 CREATE INDEX "refunds_uncovered" ON "refunds" USING btree ("business_id","customer_id") WHERE uncovered > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "products_by_sku" ON "products" USING btree ("business_id","sku_key") WHERE sku_key is not null;--> statement-breakpoint
-CREATE INDEX "products_by_name" ON "products" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "products_by_name" ON "products" USING btree ("business_id","archived","search_text","id");--> statement-breakpoint
 CREATE INDEX "products_low" ON "products" USING btree ("business_id","search_text","id") WHERE low_on_stock;--> statement-breakpoint
 CREATE INDEX "products_listed" ON "products" USING btree ("business_id","search_text","id") WHERE listed_in_store and not archived;--> statement-breakpoint
 CREATE INDEX "products_listed_by_category" ON "products" USING btree ("business_id","category","search_text","id") WHERE listed_in_store and not archived;--> statement-breakpoint
 CREATE INDEX "return_requests_newest" ON "return_requests" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "return_requests_by_status" ON "return_requests" USING btree ("business_id","status","seq");--> statement-breakpoint
+CREATE INDEX "return_requests_by_customer" ON "return_requests" USING btree ("business_id","customer_id","order_id");--> statement-breakpoint
 CREATE INDEX "return_requests_by_order" ON "return_requests" USING btree ("business_id","order_id");--> statement-breakpoint
 CREATE INDEX "return_requests_by_replacement" ON "return_requests" USING btree ("business_id","replacement_order_id") WHERE replacement_order_id is not null;--> statement-breakpoint
 CREATE INDEX "no_order_visits_by_person" ON "no_order_visits" USING btree ("business_id","user_id","at");--> statement-breakpoint
@@ -935,9 +941,11 @@ CREATE INDEX "routes_by_person" ON "routes" USING btree ("business_id","assigned
 CREATE INDEX "routes_by_repeat" ON "routes" USING btree ("business_id","repeat_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "shipments_live" ON "shipments" USING btree ("business_id","order_id") WHERE withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "shipments_by_tracking_no" ON "shipments" USING btree ("business_id","tracking_no");--> statement-breakpoint
+CREATE INDEX "shipments_by_customer" ON "shipments" USING btree ("business_id","customer_id","order_id");--> statement-breakpoint
 CREATE INDEX "shipments_newest" ON "shipments" USING btree ("business_id","seq");--> statement-breakpoint
 CREATE INDEX "shipments_by_status" ON "shipments" USING btree ("business_id","status","seq") WHERE withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "standing_changes_by_order" ON "standing_changes" USING btree ("business_id","standing_order_id","until");--> statement-breakpoint
+CREATE INDEX "standing_orders_by_state" ON "standing_orders" USING btree ("business_id","ended","seq");--> statement-breakpoint
 CREATE INDEX "standing_orders_by_customer" ON "standing_orders" USING btree ("business_id","customer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "store_addresses_by_slug" ON "store_addresses" USING btree ("slug");--> statement-breakpoint
 CREATE UNIQUE INDEX "store_orders_by_cart" ON "store_orders" USING btree ("business_id","cart_hash");--> statement-breakpoint

@@ -4,6 +4,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { PLANNER_SETTINGS, replanOnGrowth } from './plans.ts';
 
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 export type PooledDb = NodePgDatabase & { $client: pg.Pool };
@@ -38,6 +39,8 @@ export function connect(url: string, poolSize: number, log: Logger): PooledDb {
   });
   // A cut connection fails the query that is using it. Without these listeners it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
+  // It fails only on a lost connection, which the query behind it then reports.
+  pool.on('connect', (client) => void client.query(PLANNER_SETTINGS).catch(() => {}));
   pool.on('error', (fault) => log.warn({ fault }, 'database connection lost'));
   return drizzle(pool, OPTIONS);
 }
@@ -71,6 +74,7 @@ export async function inTransaction<Result>(
   instances.set(client, db);
   let broken = false;
   try {
+    await replanOnGrowth(db, 'transactions', 1);
     const begun = client.query(`begin; ${opening}`);
     // Closing the connection fails every later statement and the commit, so what was read goes nowhere.
     if (readsFirst) begun.catch(() => client.end());

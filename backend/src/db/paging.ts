@@ -52,14 +52,35 @@ function readCursor(sort: Sort, cursor: string): (string | number)[] {
   }
 }
 
+/** What `q` has been found to mean: rows that were looked up, and those that match a LIKE pattern. */
+interface Matches {
+  hits?: (number | string)[];
+  pattern?: string;
+}
+
+/** A search that looks something up before the page is fetched. */
+export interface Search {
+  lookUp: (db: Db, q: string) => Matches | Promise<Matches>;
+  where(matches: Slots<Matches>): SQL | undefined;
+}
+
+function asSearch(search: List<object, unknown>['search']): Search {
+  if ('lookUp' in search) return search;
+  return {
+    lookUp: (_db, q) => ({ pattern: containing(q) }),
+    where: ({ pattern }) =>
+      pattern && (typeof search === 'function' ? search(pattern) : sql`${search} like ${pattern}`),
+  };
+}
+
 type SortColumns = { sort0: SQL; sort1: SQL };
 
 interface List<Filters, Row> {
   /** A `$dynamic()` select with its joins, whose columns include `...sortColumns`. */
   select(db: Db, sortColumns: SortColumns, filters: Slots<Filters>): PromiseLike<Row[]>;
   where?(filters: Slots<Filters>): SQL | undefined;
-  /** Lower-case text that `q` is looked for in, or a condition on the LIKE pattern. */
-  search: SQLWrapper | ((pattern: SQL) => SQL | undefined);
+  /** Lower-case text that `q` is looked for in, a condition on the LIKE pattern, or a whole `Search`. */
+  search: SQLWrapper | ((pattern: SQL) => SQL | undefined) | Search;
   sort: Sort;
 }
 
@@ -68,22 +89,20 @@ export function pagedList<Filters extends object = object>() {
   return <Row extends Record<keyof SortColumns, unknown>>(
     list: List<Filters, Row>,
   ): ((db: Db, query: PageQuery & Filters) => Promise<Page<Row>>) => {
-    const { search, sort } = list;
+    const { sort } = list;
+    const search = asSearch(list.search);
     const sortColumns = { sort0: sql`${sort.keys[0]}`, sort1: sql`${sort.keys[1] ?? sql`null`}` };
     const row = (values: (SQLWrapper | undefined)[]): SQL =>
       sql`(${sql.join(values.slice(0, sort.keys.length), sql`, `)})`;
 
-    const fetch = prepared<{ pattern?: string; after0?: unknown; after1?: unknown; take: number }>()((
-      db,
-      slots,
-    ) => {
-      const { pattern, after0, after1 } = slots;
+    const fetch = prepared<Matches & { after0?: unknown; after1?: unknown; take: number }>()((db, slots) => {
+      const { after0, after1 } = slots;
       const filters = slots as unknown as Slots<Filters>;
       return (list.select(db, sortColumns, filters) as unknown as PgSelect)
         .where(
           and(
             list.where?.(filters),
-            pattern && (typeof search === 'function' ? search(pattern) : sql`${search} like ${pattern}`),
+            search.where(slots),
             after0 &&
               sql`${row(sort.keys)} ${sql.raw(sort.direction === 'asc' ? '>' : '<')} ${row([after0, after1])}`,
           ),
@@ -96,7 +115,7 @@ export function pagedList<Filters extends object = object>() {
       const [after0, after1] = cursor ? readCursor(sort, cursor) : [];
       const rows = (await fetch(db, {
         ...filters,
-        pattern: q ? containing(q) : undefined,
+        ...(q ? await search.lookUp(db, q) : {}),
         after0,
         after1,
         take: limit + 1,

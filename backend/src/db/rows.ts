@@ -5,6 +5,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './connection.ts';
+import { replanOnGrowth } from './plans.ts';
 
 /** Rows go in in the order given. A column that no row gives takes its default. */
 export function insertRows<Table extends PgTable>(
@@ -32,5 +33,6 @@ export function insertRows<Table extends PgTable>(
       ),
     );
     await db.$client.query({ ...statement, values: [JSON.stringify(records)] });
+    await replanOnGrowth(db, getTableName(table), rows.length);
   };
 }

@@ -31,7 +31,9 @@ export const customers = pgTable(
   },
   (table) => [
     ...ownedBy(table, table.id),
-    index('customers_by_name').on(table.businessId, table.guest, table.searchText, table.id),
+    index('customers_by_name').on(table.businessId, table.searchText, table.id),
+    index('customers_by_kind').on(table.businessId, table.guest, table.archived, table.searchText, table.id),
+    index('customers_by_change').on(table.businessId, table.changedIn),
     index('customers_by_balance')
       .on(table.businessId, table.balance, table.id)
       .where(sql`balance <> 0`),

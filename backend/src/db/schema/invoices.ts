@@ -87,8 +87,9 @@ export const invoices = pgTable(
     index('invoices_by_customer').on(table.businessId, table.customerId, table.seq),
     index('invoices_by_sequence').on(table.businessId, table.sequence),
     index('invoices_by_status').on(table.businessId, table.status, table.seq),
+    // It holds all that ageing needs, since unpaid invoices lie scattered among the paid.
     index('invoices_unpaid_newest')
-      .on(table.businessId, table.seq, table.dueOn)
+      .on(table.businessId, table.seq, table.dueOn, table.total, table.paid, table.credited)
       .where(sql`status in ('issued', 'partly_paid')`),
     index('invoices_unpaid')
       .on(table.businessId, table.customerId, table.seq)

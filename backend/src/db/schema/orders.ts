@@ -95,5 +95,6 @@ export const orderLines = pgTable(
     ...ownedBy(table, table.orderId, table.position),
     refersTo(table, table.orderId, orders),
     refersTo(table, table.productId, products),
+    index('order_lines_by_product').on(table.businessId, table.productId),
   ],
 );

@@ -50,7 +50,7 @@ export const products = pgTable(
     uniqueIndex('products_by_sku')
       .on(table.businessId, table.skuKey)
       .where(sql`sku_key is not null`),
-    index('products_by_name').on(table.businessId, table.searchText, table.id),
+    index('products_by_name').on(table.businessId, table.archived, table.searchText, table.id),
     index('products_low')
       .on(table.businessId, table.searchText, table.id)
       .where(sql`low_on_stock`),

@@ -14,6 +14,7 @@ export const returnRequests = pgTable(
     ...record(),
     seq: arrival(),
     orderId: uuid().notNull(),
+    customerId: uuid().notNull(),
     type: text({ enum: RETURN_TYPES }).notNull(),
     status: text({ enum: RETURN_STATUSES }).notNull(),
     reason: text().notNull(),
@@ -33,6 +34,7 @@ export const returnRequests = pgTable(
     refersTo(table, table.creditNoteId, creditNotes),
     index('return_requests_newest').on(table.businessId, table.seq),
     index('return_requests_by_status').on(table.businessId, table.status, table.seq),
+    index('return_requests_by_customer').on(table.businessId, table.customerId, table.orderId),
     index('return_requests_by_order').on(table.businessId, table.orderId),
     index('return_requests_by_replacement')
       .on(table.businessId, table.replacementOrderId)

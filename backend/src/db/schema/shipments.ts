@@ -12,6 +12,7 @@ export const shipments = pgTable(
     ...owned(),
     seq: arrival(),
     orderId: uuid().notNull(),
+    customerId: uuid().notNull(),
     status: text({ enum: SHIPMENT_STATUSES }).notNull(),
     carrier: text(),
     trackingNo: text(),
@@ -30,6 +31,7 @@ export const shipments = pgTable(
       .on(table.businessId, table.orderId)
       .where(sql`withdrawn_at is null`),
     index('shipments_by_tracking_no').on(table.businessId, table.trackingNo),
+    index('shipments_by_customer').on(table.businessId, table.customerId, table.orderId),
     index('shipments_newest').on(table.businessId, table.seq),
     index('shipments_by_status')
       .on(table.businessId, table.status, table.seq)

@@ -21,6 +21,7 @@ export const standingOrders = pgTable(
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.customerId, customers),
+    index('standing_orders_by_state').on(table.businessId, table.ended, table.seq),
     index('standing_orders_by_customer').on(table.businessId, table.customerId),
   ],
 );

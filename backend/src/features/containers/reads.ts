@@ -5,6 +5,7 @@ import * as field from '@pedhi/core/api/fields';
 import type { Page } from '@pedhi/core/api/paging';
 import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
+import { customerMatches } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { containerEntries, containers, depositEntries, holdings } from '../../db/schema/containers.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -21,19 +22,23 @@ export async function withHoldings(scope: Scope, named: { id: string; name: stri
   return named.map(({ id, name }) => ({ id, name, holdings: held.get(id) ?? [] }));
 }
 
+const holderId = sql<string>`total.customer_id`;
+
 const pageOfCustomers = pagedList<{ containerId?: string }>()({
   select: (db, sortColumns, { containerId }) =>
     db
-      .select({ id: customers.id, name: customers.name, ...sortColumns })
-      .from(customers)
-      .innerJoin(
+      .select({
+        id: holderId,
+        name: sql<string>`(select name from ${customers} where id = ${holderId})`,
+        ...sortColumns,
+      })
+      .from(
         sql`(select customer_id, sum(held) as held from ${holdings}
           where ${and(isOutstanding, containerId && eq(holdings.containerId, containerId))} group by 1) total`,
-        sql`total.customer_id = ${customers.id}`,
       )
       .$dynamic(),
-  search: customers.searchText,
-  sort: { direction: 'desc', keys: [sql`total.held`, customers.id], cursor: z.tuple([z.int(), field.id]) },
+  search: (pattern) => customerMatches(holderId, pattern),
+  sort: { direction: 'desc', keys: [sql`total.held`, holderId], cursor: z.tuple([z.int(), field.id]) },
 });
 
 export async function listHolders(

@@ -6,9 +6,8 @@ import type { Page } from '@pedhi/core/api/paging';
 import { day } from '@pedhi/core/api/fields';
 import { type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import type { DeliveryStatus } from '@pedhi/core/rules/delivery-states';
-import { and, eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { customerMatches } from '../../db/customer-search.ts';
 import { pagedList, type Sort } from '../../db/paging.ts';
 import { prepared, type Slots } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -19,10 +18,10 @@ import { payments } from '../../db/schema/payments.ts';
 import { products } from '../../db/schema/products.ts';
 import type { MemberScope } from '../../db/scope.ts';
 import { memberName } from '../members/members.ts';
-import { narrowSearch, type OrderSearch } from '../orders/search.ts';
+import { searchByOrder } from '../orders/search.ts';
 import { driverIdOf } from './stops.ts';
 
-interface Filters extends OrderSearch {
+interface Filters {
   driverId?: string;
   assignedTo?: string;
   status?: DeliveryStatus;
@@ -84,26 +83,28 @@ export const anyOf = (...conditions: SQL[]): SQL =>
   )}))`;
 
 /** Today also holds what is overdue, and what was overdue until it was finished today. */
-function onDay(date: SQL, dayStart: SQL | undefined): SQL {
+function onDay(date: SQL, dayStart: SQL | undefined, whose: SQL | undefined): SQL {
   const planned = eq(deliveries.scheduledFor, date);
   if (!dayStart) return planned;
-  return anyOf(planned, sql`${isOpenDelivery} and scheduled_for < ${date}`, sql`finished_at >= ${dayStart}`);
+  const kinds = [
+    planned,
+    sql`${isOpenDelivery} and scheduled_for < ${date}`,
+    sql`finished_at >= ${dayStart}`,
+  ];
+  return anyOf(...kinds.map((kind) => sql`${and(kind, whose)}`));
 }
 
 function matching(filter: Slots<Filters>): SQL | undefined {
-  return and(
+  const whose = and(
     filter.driverId && eq(deliveries.assignedTo, filter.driverId),
     filter.assignedTo && eq(deliveries.assignedTo, filter.assignedTo),
+  );
+  return and(
+    whose,
     filter.status && eq(deliveries.status, filter.status),
     filter.open && isOpenDelivery,
     filter.late && sql`${deliveries.id} = any(${reportedLate})`,
-    filter.date && onDay(filter.date, filter.dayStart),
-    // A day's deliveries are few, and quicker to sift than all of these customers' are to fetch.
-    filter.namedCustomers &&
-      (filter.date ? or : anyOf)(
-        sql`customer_id = any(${filter.namedCustomers})`,
-        sql`order_id = (select id from ${orders} where number = ${filter.number})`,
-      ),
+    filter.date && onDay(filter.date, filter.dayStart, whose),
   );
 }
 
@@ -114,7 +115,7 @@ const schedule = {
       .from(deliveries)
       .$dynamic(),
   where: matching,
-  search: (pattern: SQL) => customerMatches(deliveries.customerId, pattern),
+  search: searchByOrder(deliveries),
 };
 const byDay: Omit<Sort, 'direction'> = {
   keys: [deliveries.scheduledFor, deliveries.seq],
@@ -128,14 +129,13 @@ function viewOf(scope: MemberScope, date: Day | undefined): Filters {
 }
 
 /** Work to be done reads in the order it was planned, and history from the latest back. */
-export async function listDeliveries(
+export function listDeliveries(
   scope: MemberScope,
-  { q, status, date, ...query }: CheckedInputOf<typeof deliveryApi.listDeliveries>,
+  { status, date, ...query }: CheckedInputOf<typeof deliveryApi.listDeliveries>,
 ): Promise<Page<Delivery>> {
   return (date || status === 'scheduled' ? earliestFirst : latestFirst)(scope.db, {
     ...query,
     ...(status === 'late' ? { late: true } : status === 'scheduled' ? { open: true } : { status }),
-    ...(q ? await narrowSearch(scope.db, q) : {}),
     ...viewOf(scope, date),
   });
 }

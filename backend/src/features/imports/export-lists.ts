@@ -5,8 +5,7 @@ import { eq } from 'drizzle-orm';
 import { customers } from '../../db/schema/customers.ts';
 import { products } from '../../db/schema/products.ts';
 import type { MemberScope } from '../../db/scope.ts';
-import { csvDownload, toCsv } from '../spreadsheets/csv.ts';
-import { inBatches } from './batches.ts';
+import { csvDownload, withRows } from '../spreadsheets/csv.ts';
 import type { Column } from './columns.ts';
 import { customerColumns } from './customer-columns.ts';
 import { productColumns } from './product-columns.ts';
@@ -18,19 +17,14 @@ export async function templateOf(scope: MemberScope, kind: ImportKind): Promise<
   ]);
 }
 
-async function listFile<Saved>(
+function listFile<Saved>(
   fileName: string,
   columns: Column<unknown, Saved>[],
   records: Saved[],
 ): Promise<Download> {
   const written = columns.filter(({ write }) => write);
   const file = csvDownload(fileName, [written.map(({ heading }) => heading)]);
-  for await (const batch of inBatches(records))
-    file.content += toCsv(
-      batch.map((record) => written.map(({ write }) => write?.(record))),
-      { bom: false },
-    );
-  return file;
+  return withRows(file, records, (record) => written.map(({ write }) => write?.(record)));
 }
 
 export async function exportList(scope: MemberScope, kind: ImportKind): Promise<Download> {

@@ -3,6 +3,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/connection.ts';
+import { replanOnGrowth } from '../../db/plans.ts';
 
 /** Only the named fields are written, and one that a row leaves out becomes null. */
 export function upsertRows<Field extends string>(
@@ -18,5 +19,8 @@ export function upsertRows<Field extends string>(
       .slice(1)
       .map((name) => `${name} = excluded.${name}`)
       .join()}`;
-  return async (db, rows) => void (await db.$client.query(text, [JSON.stringify(rows, keys)]));
+  return async (db, rows) => {
+    await db.$client.query(text, [JSON.stringify(rows, keys)]);
+    await replanOnGrowth(db, getTableName(table), rows.length);
+  };
 }

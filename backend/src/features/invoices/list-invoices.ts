@@ -3,19 +3,12 @@ import type { InvoiceFilter, InvoiceSummary } from '@pedhi/core/api/invoices';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
 import type { Day } from '@pedhi/core/rules/calendar';
 import type { InvoiceStatus } from '@pedhi/core/rules/invoice-states';
-import { and, eq, getTableColumns, lt, or, type SQL, sql } from 'drizzle-orm';
-import type { Db } from '../../db/connection.ts';
-import { customerMatches, fewCustomersNamed } from '../../db/customer-search.ts';
-import { containing, newestFirst, pagedList } from '../../db/paging.ts';
-import { prepared } from '../../db/prepared.ts';
+import { and, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
+import { customerSearch } from '../../db/customer-search.ts';
+import { newestFirst, pagedList } from '../../db/paging.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
-
-/** A search with more matches than this is so broad that walking the newest invoices soon fills a page. */
-const FEW_MATCHES = 100;
-/** Any part of a number finds one of the newest invoices; an older one is found by its sequence or whole number. */
-const RECENT_INVOICES = 5000;
 
 /** A literal, so that the partial indexes on unpaid invoices apply. */
 const isUnpaid: SQL = sql`invoices.status in ('issued', 'partly_paid')`;
@@ -30,8 +23,6 @@ interface Filters {
   unpaid?: true;
   dueBefore?: Day;
   orderCancelled?: true;
-  numbered?: string[];
-  namedCustomers?: string[];
 }
 
 const {
@@ -56,33 +47,16 @@ const pageOfInvoices = pagedList<Filters>()({
       filter.unpaid && isUnpaid,
       filter.dueBefore && lt(invoices.dueOn, filter.dueBefore),
       filter.orderCancelled && needsCancelOrCredit,
-      filter.numbered &&
-        sql`${invoices.seq} = any(array(select seq from ${invoices} where id = any(${filter.numbered})
-          union all select seq from ${invoices} where customer_id = any(${filter.namedCustomers})))`,
     ),
-  search: (pattern) =>
-    or(customerMatches(invoices.customerId, pattern), sql`${invoices.number} like upper(${pattern})`),
+  search: customerSearch({
+    hit: invoices.seq,
+    customerId: invoices.customerId,
+    hasKey: (sequence) => eq(invoices.sequence, sequence),
+    read: (q) => ({ key: /\d{1,9}$/.exec(q)?.[0] }),
+    text: sql`lower(${invoices.number} collate "C")`,
+  }),
   sort: newestFirst(invoices.seq),
 });
-
-const findNumbered = prepared<{ pattern: string; sequence: number }>()((db, { pattern, sequence }) =>
-  db
-    .select({ id: sql<string>`id` })
-    .from(
-      sql`(select id, number from ${invoices} where sequence = ${sequence} union all
-        (select id, number from ${invoices} order by seq desc limit ${sql.raw(String(RECENT_INVOICES))})) candidate`,
-    )
-    .where(sql`number like upper(${pattern})`)
-    .limit(FEW_MATCHES + 1),
-);
-
-async function narrowSearch(db: Db, q: string): Promise<Filters & { q?: string }> {
-  const namedCustomers = await fewCustomersNamed(db, q);
-  if (!namedCustomers) return { q };
-  const sequence = Number(/\d{1,9}$/.exec(q)?.[0] ?? 0);
-  const numbered = await findNumbered(db, { pattern: containing(q), sequence });
-  return numbered.length > FEW_MATCHES ? { q } : { namedCustomers, numbered: numbered.map(({ id }) => id) };
-}
 
 function filterBy(status: InvoiceFilter | undefined, today: Day): Filters {
   if (status === 'unpaid') return { unpaid: true };
@@ -90,10 +64,9 @@ function filterBy(status: InvoiceFilter | undefined, today: Day): Filters {
   return status === 'cancel_or_credit' ? { orderCancelled: true } : { status };
 }
 
-export async function listInvoices(
+export function listInvoices(
   { db, today }: Scope,
-  { q, status, ...query }: PageQuery & { status?: InvoiceFilter; customerId?: string },
+  { status, ...query }: PageQuery & { status?: InvoiceFilter; customerId?: string },
 ): Promise<Page<InvoiceSummary>> {
-  const search = q ? await narrowSearch(db, q) : {};
-  return pageOfInvoices(db, { ...query, ...filterBy(status, today), ...search });
+  return pageOfInvoices(db, { ...query, ...filterBy(status, today) });
 }

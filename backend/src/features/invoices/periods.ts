@@ -14,6 +14,7 @@ import { prepared, type Slots } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { awaitsInvoice, orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
+import { hasEveryWord } from '../../db/word-search.ts';
 import { requireCustomer } from '../customers/customers.ts';
 import { type Draft, draftForOrders } from './drafts.ts';
 
@@ -55,7 +56,7 @@ const pageOfCustomers = pagedList<Span>()({
       .innerJoin(unbilled, eq(unbilled.customerId, customers.id))
       .$dynamic();
   },
-  search: customers.searchText,
+  search: hasEveryWord(customers.searchText),
   sort: alphabetical(customers.searchText, customers.id),
 });
 

@@ -14,6 +14,11 @@ export function memberName(userId: SQLWrapper): SQL<string | null> {
   return sql`(select member.name from ${memberships} member where ${sql`member.user_id = ${userId}`})`;
 }
 
+/** For a search: the name of the member with this user id matches a LIKE pattern. */
+export function memberMatches(userId: SQLWrapper, pattern: SQL): SQL {
+  return sql`${userId} in (select user_id from ${memberships} where lower(name) like ${pattern})`;
+}
+
 const findMember = prepared<{ userId: string }>()((db, { userId }) =>
   db.select().from(memberships).where(eq(memberships.userId, userId)),
 );

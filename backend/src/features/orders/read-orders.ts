@@ -5,7 +5,6 @@ import type { Page } from '@pedhi/core/api/paging';
 import type { OrderSource, OrderStatus } from '@pedhi/core/rules/order-states';
 import { may } from '@pedhi/core/rules/roles';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { customerMatches } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found, prepared } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -16,9 +15,9 @@ import { payments } from '../../db/schema/payments.ts';
 import { products } from '../../db/schema/products.ts';
 import type { Scope } from '../../db/scope.ts';
 import { memberName } from '../members/members.ts';
-import { narrowSearch, type OrderSearch, searchedOrders } from './search.ts';
+import { orderSearch } from './search.ts';
 
-interface Filters extends OrderSearch {
+interface Filters {
   createdBy?: string;
   status?: OrderStatus;
   open?: true;
@@ -62,20 +61,18 @@ const pageOfOrders = pagedList<Filters>()({
       filter.source && eq(orders.source, filter.source),
       filter.customerId && eq(orders.customerId, filter.customerId),
       filter.uninvoiced && awaitsInvoice,
-      searchedOrders(filter),
     ),
-  search: (pattern) => customerMatches(orders.customerId, pattern),
+  search: orderSearch,
   sort: newestFirst(orders.seq),
 });
 
-export async function listOrders(
+export function listOrders(
   scope: Scope,
-  { q, status, uninvoiced, ...query }: CheckedInputOf<typeof orderApi.listOrders>,
+  { status, uninvoiced, ...query }: CheckedInputOf<typeof orderApi.listOrders>,
 ): Promise<Page<OrderSummary>> {
   return pageOfOrders(scope.db, {
     ...query,
     ...(status === 'open' ? { open: true } : { status }),
-    ...(q ? await narrowSearch(scope.db, q) : {}),
     uninvoiced: uninvoiced || undefined,
     createdBy: creatorLimit(scope),
   });

@@ -1,34 +1,32 @@
 // Searching orders, and the lists that hang off them, by number or by customer.
-import { type SQL, sql } from 'drizzle-orm';
-import type { Db } from '../../db/connection.ts';
-import { fewCustomersNamed } from '../../db/customer-search.ts';
-import type { Slots } from '../../db/prepared.ts';
+import { eq, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { customerSearch, type Terms } from '../../db/customer-search.ts';
+import type { Search } from '../../db/paging.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { orderNumber } from './place-order.ts';
 
-export interface OrderSearch {
-  number?: string | null;
-  namedCustomers?: string[];
-}
-
-/**
- * "42", "#42" and "ord-0042" all name ORD-0042, and five digits or more may also be part of a phone number.
- * `q` comes back when it names so many customers that the list should be walked instead.
- */
-export async function narrowSearch(db: Db, q: string): Promise<OrderSearch & { q?: string }> {
-  if (/^(ord-0*|#)$/i.test(q)) return {};
+/** "42", "#42" and "ord-0042" all name ORD-0042, and five digits or more may also be part of a phone number. */
+function read(q: string): Terms | undefined {
+  if (/^(ord-0*|#)$/i.test(q)) return undefined;
   const digits = /^(?:ord|#)?[-\s]?(\d{1,9})$/i.exec(q)?.[1];
-  const number = digits ? orderNumber(Number(digits)) : null;
-  const namedCustomers = number && q.length < 5 ? [] : await fewCustomersNamed(db, q);
-  if (namedCustomers) return { number, namedCustomers };
-  return number ? { number, namedCustomers: [] } : { q };
+  if (!digits) return {};
+  const key = orderNumber(Number(digits));
+  return /^\d{5,}$/.test(q) ? { key } : { key, pattern: undefined };
 }
 
-export function searchedOrders({ namedCustomers, number }: Slots<OrderSearch>): SQL | undefined {
-  return (
-    namedCustomers &&
-    sql`${orders.seq} = any(array(
-      select seq from ${orders} named where named.customer_id = any(${namedCustomers})
-      union all select seq from ${orders} numbered where numbered.number = ${number}))`
-  );
+export const orderSearch = customerSearch({
+  hit: orders.seq,
+  customerId: orders.customerId,
+  hasKey: (number) => eq(orders.number, number),
+  read,
+});
+
+export function searchByOrder({ orderId, customerId }: Record<'orderId' | 'customerId', PgColumn>): Search {
+  return customerSearch({
+    hit: orderId,
+    customerId,
+    hasKey: (number) => sql`${orderId} = (select id from ${orders} where number = ${number})`,
+    read,
+  });
 }

@@ -4,8 +4,8 @@ import type { Page } from '@pedhi/core/api/paging';
 import type { ListedPayment, paymentApi, PaymentDetail } from '@pedhi/core/api/payments';
 import type { PaymentStatus } from '@pedhi/core/rules/payment-states';
 import { may } from '@pedhi/core/rules/roles';
-import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
-import { customerMatches, fewCustomersNamed } from '../../db/customer-search.ts';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { customerSearch } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found, prepared } from '../../db/prepared.ts';
 import { cardLinks } from '../../db/schema/card-links.ts';
@@ -22,9 +22,6 @@ interface Filters {
   refundDue?: true;
   customerId?: string;
   invoiceId?: string;
-  /** What a search names. */
-  customerIds?: string[];
-  reference?: string;
 }
 
 const listColumns = {
@@ -45,7 +42,7 @@ const pageOfPayments = pagedList<Filters>()({
       .select({ ...listColumns, ...sortColumns })
       .from(payments)
       .$dynamic(),
-  where: ({ collectedBy, status, refundDue, customerId, invoiceId, customerIds, reference }) =>
+  where: ({ collectedBy, status, refundDue, customerId, invoiceId }) =>
     and(
       collectedBy && eq(payments.collectedBy, collectedBy),
       status && eq(payments.status, status),
@@ -54,24 +51,24 @@ const pageOfPayments = pagedList<Filters>()({
       invoiceId &&
         sql`${payments.id} = any(array(select id from ${payments} where invoice_id = ${invoiceId}
           union select payment_id from ${allocations} where invoice_id = ${invoiceId}))`,
-      customerIds &&
-        sql`${payments.seq} = any(array(select seq from ${payments} where customer_id = any(${customerIds})
-          union all select seq from ${payments} where reference = ${reference}))`,
     ),
-  search: (pattern) =>
-    or(customerMatches(payments.customerId, pattern), sql`lower(${payments.reference}) like ${pattern}`),
+  search: customerSearch({
+    hit: payments.seq,
+    customerId: payments.customerId,
+    hasKey: (reference) => eq(payments.reference, reference),
+    read: (q) => ({ key: q.toUpperCase() }),
+    text: sql`lower(${payments.reference})`,
+  }),
   sort: newestFirst(payments.seq),
 });
 
-export async function listPayments(
+export function listPayments(
   scope: Scope,
-  { q, status, ...query }: CheckedInputOf<typeof paymentApi.listPayments>,
+  { status, ...query }: CheckedInputOf<typeof paymentApi.listPayments>,
 ): Promise<Page<ListedPayment>> {
-  const customerIds = q ? await fewCustomersNamed(scope.db, q) : undefined;
   return pageOfPayments(scope.db, {
     ...query,
     ...(status === 'refund_due' ? { refundDue: true } : { status }),
-    ...(customerIds ? { customerIds, reference: q?.toUpperCase() } : { q }),
     ...ownOnly(scope),
   });
 }

@@ -2,6 +2,7 @@
 import { type NewRefund, refuseRefund } from '@pedhi/core/api/refunds';
 import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
 import { eq, getTableColumns } from 'drizzle-orm';
+import { customerMatches } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -27,7 +28,7 @@ export const pageOfRefunds = pagedList<{ customerId?: string }>()({
       .innerJoin(customers, eq(customers.id, refunds.customerId))
       .$dynamic(),
   where: ({ customerId }) => customerId && eq(refunds.customerId, customerId),
-  search: customers.searchText,
+  search: (pattern) => customerMatches(refunds.customerId, pattern),
   sort: newestFirst(refunds.seq),
 });
 

@@ -3,7 +3,7 @@ import type { Download } from '@pedhi/core/api/fields';
 import { formatDay } from '@pedhi/core/rules/calendar';
 import type { Gstr1Table, HsnRow, NilRow, Supply } from '@pedhi/core/rules/gst-returns';
 import { stateName } from '@pedhi/core/rules/states';
-import { type Cell, csvDownload } from '../spreadsheets/csv.ts';
+import { type Cell, csvDownload, withRows } from '../spreadsheets/csv.ts';
 import { portalDescription, portalQuantity, rupees } from './gstr1-json.ts';
 import type { Gstr1 } from './return-figures.ts';
 
@@ -90,12 +90,12 @@ const SHEETS: { [Table in Gstr1Table]: Columns<Gstr1[Table][number]> } = {
   },
 };
 
-export function gstr1Csv<Table extends Gstr1Table>(gstr1: Gstr1, table: Table): Download {
+export function gstr1Csv<Table extends Gstr1Table>(gstr1: Gstr1, table: Table): Promise<Download> {
   const columns: Columns<Gstr1[Table][number]> = SHEETS[table];
   const readers = Object.values(columns);
-  const rows = gstr1[table].map((row) =>
+  // A program reads this file, and could take a byte-order mark for part of the first heading.
+  const file = csvDownload(`GSTR1-${gstr1.month}-${table}.csv`, [Object.keys(columns)], { bom: false });
+  return withRows<Gstr1[Table][number]>(file, gstr1[table], (row) =>
     readers.map((read) => (typeof read === 'function' ? read(row) : read)),
   );
-  // A program reads this file, and could take a byte-order mark for part of the first heading.
-  return csvDownload(`GSTR1-${gstr1.month}-${table}.csv`, [Object.keys(columns), ...rows], { bom: false });
 }

@@ -4,8 +4,10 @@ import type { HsnRow, Supply } from '@pedhi/core/rules/gst-returns';
 import type { TaxAmounts } from '@pedhi/core/rules/pricing';
 import { toThousandths } from '@pedhi/core/rules/quantity';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { inBatches } from '../imports/batches.ts';
 import type { Gstr1 } from './return-figures.ts';
 
+const BUYERS_PER_BATCH = 200;
 const DOCUMENT_CODES = { invoiced: 1, credited: 5 };
 
 export const rupees = (paise: number): number => paise / 100;
@@ -44,11 +46,21 @@ function documents(supplies: Supply[], headOf: (supply: Supply) => object): obje
   }));
 }
 
-function byBuyer(supplies: Supply[], key: 'inv' | 'nt', headOf: (supply: Supply) => object): object[] {
-  return groupsOf(supplies, ({ buyerGstin }) => buyerGstin ?? '').map((bought) => ({
-    ctin: bought[0].buyerGstin,
-    [key]: documents(bought, (supply) => ({ ...headOf(supply), ...toRegistered(supply) })),
-  }));
+async function byBuyer(
+  supplies: Supply[],
+  key: 'inv' | 'nt',
+  headOf: (supply: Supply) => object,
+): Promise<object[]> {
+  const buyers: object[] = [];
+  const purchases = groupsOf(supplies, ({ buyerGstin }) => buyerGstin ?? '');
+  for await (const batch of inBatches(purchases, BUYERS_PER_BATCH)) {
+    for (const bought of batch)
+      buyers.push({
+        ctin: bought[0].buyerGstin,
+        [key]: documents(bought, (supply) => ({ ...headOf(supply), ...toRegistered(supply) })),
+      });
+  }
+  return buyers;
 }
 
 function hsnEntry(row: HsnRow, index: number): object {
@@ -67,14 +79,16 @@ function unlessEmpty(tables: Record<string, object[]>): object | undefined {
   return filled.length > 0 ? Object.fromEntries(filled) : undefined;
 }
 
-export function gstr1Json(gstr1: Gstr1): { gstin: string; fp: string; [table: string]: unknown } {
+export async function gstr1Json(
+  gstr1: Gstr1,
+): Promise<{ gstin: string; fp: string; [table: string]: unknown }> {
   return {
     gstin: gstr1.gstin,
     fp: gstr1.month.split('-').reverse().join(''),
     version: 'GST3.0.4',
     hash: 'hash',
     ...unlessEmpty({
-      b2b: byBuyer(gstr1.b2b, 'inv', asInvoice),
+      b2b: await byBuyer(gstr1.b2b, 'inv', asInvoice),
       b2cl: groupsOf(gstr1.b2cl, ({ placeOfSupply }) => placeOfSupply).map((sent) => ({
         pos: sent[0].placeOfSupply,
         inv: documents(sent, asInvoice),
@@ -85,7 +99,7 @@ export function gstr1Json(gstr1: Gstr1): { gstin: string; fp: string; [table: st
         typ: 'OE',
         ...amounts(row),
       })),
-      cdnr: byBuyer(gstr1.cdnr, 'nt', asNote),
+      cdnr: await byBuyer(gstr1.cdnr, 'nt', asNote),
       cdnur: documents(gstr1.cdnur, (supply) => ({
         typ: 'B2CL',
         ...asNote(supply),

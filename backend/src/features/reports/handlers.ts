@@ -45,7 +45,7 @@ export const reportHandlers = implement(reportApi, {
       fileName: `GSTR1-${month}.json`,
       mimeType: 'application/json',
       encoding: 'utf8' as const,
-      content: JSON.stringify(gstr1Json(gstr1)),
+      content: JSON.stringify(await gstr1Json(gstr1)),
     };
   },
 

@@ -1,6 +1,6 @@
 // Reads what a month's GST returns are made from.
 import { refuseReport } from '@pedhi/core/api/reports';
-import type { Month } from '@pedhi/core/rules/calendar';
+import type { Day, Month } from '@pedhi/core/rules/calendar';
 import {
   type BothWays,
   type HsnRow,
@@ -49,7 +49,7 @@ const documentsOfReturn = (scope: Scope, source: Source, month: Month): SQL | un
 export const buyerGstinOf = ({ documents }: Source): SQL<string | null> =>
   sql`${documents.buyer} ->> 'gstin'`;
 
-function readSupplies(scope: Scope, source: Source, month: Month): Promise<Supply[]> {
+function suppliesOn(scope: Scope, source: Source, day: Day): Promise<Supply[]> {
   const { documents, lines, documentId } = source;
   const { number, issuedOn, placeOfSupply, taxMode } = documents;
   const untaxedKind = sql<
@@ -75,9 +75,22 @@ function readSupplies(scope: Scope, source: Source, month: Month): Promise<Suppl
     })
     .from(documents)
     .innerJoin(lines, eq(documentId, documents.id))
-    .where(and(documentsOfReturn(scope, source, month), linesOfMonth(source, month)))
+    .where(and(eq(issuedOn, day), underThisGstin(scope, source), eq(lines.issuedOn, day), source.liveLine))
     .groupBy(documents.seq, lines.gstRate, untaxedKind, documents.businessId, documents.id)
     .orderBy(documents.seq, lines.gstRate);
+}
+
+/** A day at a time, so that other requests are answered in between. */
+async function readSupplies(scope: Scope, source: Source, month: Month): Promise<Supply[]> {
+  const { issuedOn } = source.documents;
+  const days = await scope.db
+    .selectDistinct({ issuedOn })
+    .from(source.documents)
+    .where(inMonth(issuedOn, month))
+    .orderBy(issuedOn);
+  const supplies: Supply[][] = [];
+  for (const day of days) supplies.push(await suppliesOn(scope, source, day.issuedOn));
+  return supplies.flat();
 }
 
 function readHsnSales(scope: Scope, source: Source, month: Month): Promise<HsnSale[]> {

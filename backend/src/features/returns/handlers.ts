@@ -5,13 +5,11 @@ import { found } from '../../db/prepared.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { approveReturn, creditExchange, rejectReturn } from '../../flows/decide-return.ts';
 import { implement } from '../../http/route.ts';
-import { narrowSearch } from '../orders/search.ts';
 import { pageOfReturns, returnOf } from './reads.ts';
 import { requestReturn, returnableOf } from './requests.ts';
 
 export const returnHandlers = implement(returnApi, {
-  listReturns: async ({ db }, { q, ...query }) =>
-    pageOfReturns(db, { ...query, ...(q ? await narrowSearch(db, q) : {}) }),
+  listReturns: ({ db }, query) => pageOfReturns(db, query),
 
   getReturn: (scope, { id }) => returnOf(scope, id),
 

@@ -1,7 +1,7 @@
 // The list of requests, and what came of each.
 import type { ReturnDetail } from '@pedhi/core/api/returns';
 import type { ReturnStatus } from '@pedhi/core/rules/returns';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
@@ -10,17 +10,16 @@ import { customers } from '../../db/schema/customers.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { returnRequests } from '../../db/schema/returns.ts';
 import type { Scope } from '../../db/scope.ts';
-import { type OrderSearch, searchedOrders } from '../orders/search.ts';
-import { creditOfCustomer, customerSearchText, saleId } from '../store/order-columns.ts';
+import { searchByOrder } from '../orders/search.ts';
+import { creditOfCustomer, saleId } from '../store/order-columns.ts';
 
 const requestColumns = {
   ...getTableColumns(returnRequests),
   orderNumber: orders.number,
-  customerId: orders.customerId,
   customerName: customers.name,
 };
 
-export const pageOfReturns = pagedList<OrderSearch & { status?: ReturnStatus }>()({
+export const pageOfReturns = pagedList<{ status?: ReturnStatus }>()({
   select: (db, sortColumns) =>
     db
       .select({ ...requestColumns, ...sortColumns })
@@ -28,8 +27,8 @@ export const pageOfReturns = pagedList<OrderSearch & { status?: ReturnStatus }>(
       .innerJoin(orders, eq(orders.id, returnRequests.orderId))
       .innerJoin(customers, eq(customers.id, orders.customerId))
       .$dynamic(),
-  where: (filter) => and(filter.status && eq(returnRequests.status, filter.status), searchedOrders(filter)),
-  search: customerSearchText,
+  where: ({ status }) => status && eq(returnRequests.status, status),
+  search: searchByOrder(returnRequests),
   sort: newestFirst(returnRequests.seq),
 });
 

@@ -32,7 +32,8 @@ export async function requestReturn(
   scope: Scope,
   { lines: wanted, ...request }: NewReturn & { id?: string },
 ): Promise<string> {
-  const returnable = await returnableOf(scope, await lockOrder(scope, request.orderId));
+  const order = await lockOrder(scope, request.orderId);
+  const returnable = await returnableOf(scope, order);
   const lines = wanted
     .filter(({ qty }) => qty > 0)
     .map(({ position, qty }) => {
@@ -45,7 +46,14 @@ export async function requestReturn(
     });
   const saved = await scope.db
     .insert(returnRequests)
-    .values({ ...request, lines, status: 'requested', createdBy: scope.actor?.userId, createdAt: scope.now })
+    .values({
+      ...request,
+      lines,
+      customerId: order.customerId,
+      status: 'requested',
+      createdBy: scope.actor?.userId,
+      createdAt: scope.now,
+    })
     .returning({ id: returnRequests.id });
   return found(saved).id;
 }

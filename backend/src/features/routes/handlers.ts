@@ -3,7 +3,7 @@ import { DONE, day } from '@pedhi/core/api/fields';
 import { refuse } from '@pedhi/core/api/refusals';
 import { routeApi, type RouteDetail, type RoutePlan } from '@pedhi/core/api/routes';
 import type { Day } from '@pedhi/core/rules/calendar';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { pagedList } from '../../db/paging.ts';
 import { found, prepared } from '../../db/prepared.ts';
@@ -11,7 +11,7 @@ import { noOrderVisits, routeRepeats, routes } from '../../db/schema/routes.ts';
 import type { MemberScope } from '../../db/scope.ts';
 import { implement } from '../../http/route.ts';
 import { reachOf, requireCustomer } from '../customers/customers.ts';
-import { memberName, requireAssignee } from '../members/members.ts';
+import { memberMatches, memberName, requireAssignee } from '../members/members.ts';
 import { noLaterThanNow } from '../payments/payments.ts';
 import { repeatFrom, setDaysApart, stopRepeating } from './repeats.ts';
 import { stopsAt } from './stops.ts';
@@ -32,7 +32,8 @@ const pageOfRoutes = pagedList<{ date?: Day; assignedTo?: string }>()({
       .$dynamic(),
   where: ({ date, assignedTo }) =>
     and(date && eq(routes.date, date), assignedTo && eq(routes.assignedTo, assignedTo)),
-  search: sql`lower(concat_ws('  ', ${routes.name}, ${memberName(routes.assignedTo)}))`,
+  search: (pattern) =>
+    or(sql`lower(${routes.name}) like ${pattern}`, memberMatches(routes.assignedTo, pattern)),
   sort: { direction: 'asc', keys: [routes.date, routes.seq], cursor: z.tuple([day, z.int()]) },
 });
 

@@ -42,9 +42,13 @@ export const shipmentHandlers = implement(shipmentApi, {
   getShipment: (scope, { orderId }) => parcelOf(scope, orderId),
 
   async packShipment(scope, { orderId }) {
-    await moveOrders(scope, [await lockOrder(scope, orderId)], ORDER_STATUS_WHEN.packed);
+    const order = await lockOrder(scope, orderId);
+    await moveOrders(scope, [order], ORDER_STATUS_WHEN.packed);
     return found(
-      await scope.db.insert(shipments).values({ orderId, status: 'packed', packedAt: scope.now }).returning(),
+      await scope.db
+        .insert(shipments)
+        .values({ orderId, customerId: order.customerId, status: 'packed', packedAt: scope.now })
+        .returning(),
     );
   },
 

@@ -13,9 +13,9 @@ import { shipments } from '../../db/schema/shipments.ts';
 import { storeOrders } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
 import { linesOfOrders } from '../orders/orders.ts';
-import { narrowSearch, type OrderSearch, searchedOrders } from '../orders/search.ts';
+import { orderSearch, searchByOrder } from '../orders/search.ts';
 import { orderPath, publicUrl } from '../store/links.ts';
-import { customerSearchText, unpaidOnOrder } from '../store/order-columns.ts';
+import { unpaidOnOrder } from '../store/order-columns.ts';
 import { storeOf } from '../store/settings.ts';
 
 const RECENT_SHIPMENTS = 50;
@@ -32,19 +32,18 @@ const parcelColumns = {
   payBy: sql<WayToPay | null>`(select pay_by from ${storeOrders} where store_orders.order_id = orders.id)`,
 };
 
-const pageToPack = pagedList<OrderSearch>()({
+const pageToPack = pagedList()({
   select: (db, sortColumns) =>
     db
       .select({ ...parcelColumns, shipment: sql<null>`null`, ...sortColumns })
       .from(orders)
       .$dynamic(),
-  where: (search) =>
-    and(sql`orders.source = 'store' and orders.status = 'confirmed'`, searchedOrders(search)),
-  search: customerSearchText,
+  where: () => sql`orders.source = 'store' and orders.status = 'confirmed'`,
+  search: orderSearch,
   sort: oldestFirst(orders.seq),
 });
 
-const pageOfShipments = pagedList<OrderSearch & { status?: ShipmentStatus; trackingNo?: string }>()({
+const pageOfShipments = pagedList<{ status?: ShipmentStatus; trackingNo?: string }>()({
   select: (db, sortColumns) =>
     db
       .select({ ...parcelColumns, shipment: shipments, ...sortColumns })
@@ -56,9 +55,8 @@ const pageOfShipments = pagedList<OrderSearch & { status?: ShipmentStatus; track
       sql`shipments.withdrawn_at is null`,
       filter.status && eq(shipments.status, filter.status),
       filter.trackingNo && eq(shipments.trackingNo, filter.trackingNo),
-      searchedOrders(filter),
     ),
-  search: customerSearchText,
+  search: searchByOrder(shipments),
   sort: newestFirst(shipments.seq),
 });
 
@@ -67,10 +65,9 @@ export async function listParcels(
   { db }: Scope,
   { q, status, ...page }: CheckedInputOf<typeof shipmentApi.listShipments>,
 ): Promise<Page<Parcel>> {
-  const search = q ? await narrowSearch(db, q) : {};
-  if (status === 'to_pack') return pageToPack(db, { ...page, ...search });
+  if (status === 'to_pack') return pageToPack(db, { ...page, q });
   const isTrackingNo = q && (await db.$count(shipments, eq(shipments.trackingNo, q))) > 0;
-  return pageOfShipments(db, { ...page, status, ...(isTrackingNo ? { trackingNo: q } : search) });
+  return pageOfShipments(db, { ...page, status, ...(isTrackingNo ? { trackingNo: q } : { q }) });
 }
 
 export async function parcelOf(scope: Scope, orderId: string): Promise<ParcelDetail> {

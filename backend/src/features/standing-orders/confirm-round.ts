@@ -11,10 +11,11 @@ import { orderLines } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import { scheduleDeliveries } from '../deliveries/schedule.ts';
 import { lockOrdersOf, sortOut } from '../deliveries/stops.ts';
+import { inBatches } from '../imports/batches.ts';
 import { requireAssignee } from '../members/members.ts';
 import { confirmMany } from '../orders/confirm-many.ts';
 import { type LockedProducts, lockProducts } from '../stock/stock.ts';
-import { batchesOf, takeTurn } from './plans.ts';
+import { ORDERS_PER_BATCH, takeTurn } from './plans.ts';
 import { ordersOfRound } from './round.ts';
 
 /** A standing order may name someone who has since left, or been given other work. */
@@ -57,7 +58,7 @@ export async function confirmRound(
   const scheduledFor = day < scope.today ? scope.today : day;
 
   const result: BulkResult = { done: [], refused: [] };
-  for await (const batch of batchesOf(scope, waiting)) {
+  for await (const batch of inBatches(waiting, ORDERS_PER_BATCH)) {
     const stops = batch.map(({ id, assignedTo }) => ({
       id,
       order: orderOf(id),

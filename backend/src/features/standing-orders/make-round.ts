@@ -9,9 +9,10 @@ import { customers } from '../../db/schema/customers.ts';
 import { standingOrders, standingRuns } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import { pricesFor } from '../customer-prices/customer-prices.ts';
+import { inBatches } from '../imports/batches.ts';
 import { draftOrder, saveOrders, type UnsavedOrder } from '../orders/place-order.ts';
 import { productIdsOf, readCatalogue } from '../orders/price-order.ts';
-import { batchesOf, takeTurn, withChanges } from './plans.ts';
+import { ORDERS_PER_BATCH, takeTurn, withChanges } from './plans.ts';
 
 export interface Due {
   id: string;
@@ -34,9 +35,9 @@ export async function dueOn(scope: Scope, day: Day): Promise<Due[]> {
     .where(eq(standingOrders.ended, false))
     .orderBy(standingOrders.seq);
   const due: Due[] = [];
-  for await (const batch of batchesOf(
-    scope,
+  for await (const batch of inBatches(
     active.filter(({ id }) => !made.has(id)),
+    ORDERS_PER_BATCH,
   ))
     for (const plan of await withChanges(scope, batch, day))
       due.push({ id: plan.id, customerId: plan.customerId, lines: wantedOn(day, plan, plan.changes) });
@@ -80,6 +81,6 @@ export async function makeRound(scope: Scope, day: Day): Promise<{ made: number;
   await scope.db.delete(standingRuns).where(and(eq(standingRuns.day, day), isNull(standingRuns.orderId)));
   const due = await dueOn(scope, day);
   let made = 0;
-  for await (const batch of batchesOf(scope, due)) made += await makeBatch(scope, day, batch);
+  for await (const batch of inBatches(due, ORDERS_PER_BATCH)) made += await makeBatch(scope, day, batch);
   return { made, problems: due.length - made };
 }

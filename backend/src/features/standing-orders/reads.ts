@@ -16,6 +16,7 @@ import { customers } from '../../db/schema/customers.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { standingOrders, standingRuns } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
+import { hasEveryWord } from '../../db/word-search.ts';
 import { memberName } from '../members/members.ts';
 import { type Catalogue, productIdsOf, readCatalogue } from '../orders/price-order.ts';
 import type { ProductRow } from '../stock/stock.ts';
@@ -40,7 +41,7 @@ const pageOfPlans = pagedList<{ ended: boolean; customerId?: string }>()({
       .$dynamic(),
   where: ({ ended, customerId }) =>
     and(eq(standingOrders.ended, ended), customerId && eq(standingOrders.customerId, customerId)),
-  search: customers.searchText,
+  search: hasEveryWord(customers.searchText),
   sort: alphabetical(customers.searchText, standingOrders.id),
 });
 

@@ -4,7 +4,7 @@ import { stockApi } from '@pedhi/core/api/stock';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../db/paging.ts';
-import { found, prepared } from '../../db/prepared.ts';
+import { found } from '../../db/prepared.ts';
 import { orderLines, orders } from '../../db/schema/orders.ts';
 import { stockMovements } from '../../db/schema/stock.ts';
 import type { Scope } from '../../db/scope.ts';
@@ -77,13 +77,13 @@ const pageOfMovements = pagedList<{ id: string; salespersonId?: string }>()({
   sort: newestFirst(stockMovements.seq),
 });
 
-const sumReserved = prepared<{ id: string }>()((db, { id }) =>
+/** Planned each time, because one product may be on a handful of orders and another on all of them. */
+const sumReserved = ({ db }: Scope, id: string): Promise<{ qty: number }[]> =>
   db
     .select({ qty: sql<number>`coalesce(sum(${orderLines.qty}), 0)` })
     .from(orders)
     .innerJoin(orderLines, eq(orderLines.orderId, orders.id))
-    .where(and(sql`${orders.status} in ('confirmed', 'scheduled')`, eq(orderLines.productId, id))),
-);
+    .where(and(sql`${orders.status} in ('confirmed', 'scheduled')`, eq(orderLines.productId, id)));
 
 export const stockHandlers = implement(stockApi, {
   async receiveGoods(scope, { lines, note }) {
@@ -111,7 +111,7 @@ export const stockHandlers = implement(stockApi, {
 
   async getReservedStock(scope, { id }) {
     await requireProduct(scope, id);
-    return found(await sumReserved(scope.db, { id }));
+    return found(await sumReserved(scope, id));
   },
 
   async listMovements(scope, query) {

@@ -16,6 +16,3 @@ export const creditOfCustomer: SQL<number> = sql`(select coalesce(sum(spare.unal
 
 /** The order that paid for these goods. Under row-level security a join on CASE uses an index, and one on COALESCE does not. */
 export const saleId: SQL<string> = sql`case when orders.replaces_order_id is null then orders.id else orders.replaces_order_id end`;
-
-/** Looked up row by row, because a store has as many customers as orders. */
-export const customerSearchText: SQL<string> = sql`(select buyer.search_text from ${customers} buyer where buyer.id = orders.customer_id)`;
