@@ -1,0 +1,8 @@
+/*
+ * On a phone a covered screen keeps its layout. In a browser the router takes it out of the layout,
+ * and its list then measures every row as having no height, and mounts them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
