@@ -30,6 +30,8 @@ const listener = express()
   })
   .use(server.front)
   .listen(0, '127.0.0.1');
+// Jest can be busy loading modules for many seconds, and would then reuse a connection that had been closed as idle.
+listener.keepAliveTimeout = 0;
 await once(listener, 'listening');
 
 process.on('message', (wanted) => {

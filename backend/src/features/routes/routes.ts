@@ -42,12 +42,10 @@ export async function addToTodaysRoute(scope: MemberScope, customerId: string): 
     // No row means that a manager removed the route a moment ago.
     if (rowCount) return;
   }
-  await db
-    .insert(routes)
-    .values({
-      name: UNPLANNED_ROUTE[language],
-      customerIds: [customerId],
-      assignedTo: actor.userId,
-      date: today,
-    });
+  await db.insert(routes).values({
+    name: UNPLANNED_ROUTE[language],
+    customerIds: [customerId],
+    assignedTo: actor.userId,
+    date: today,
+  });
 }
