@@ -81,19 +81,17 @@ export async function checkOut(scope: Scope, checkout: Checkout): Promise<string
   const paysFirst = payBy !== 'cod' && order.total > 0;
   const networkHash = keyedHash(scope, 'network', network).toString('base64url');
   const payUntil = paysFirst ? addMinutes(now, MINUTES_TO_PAY[payBy]) : null;
-  await db
-    .insert(storeOrders)
-    .values({
-      orderId: order.id,
-      cartHash,
-      networkHash,
-      phone,
-      email,
-      language,
-      payBy,
-      payUntil,
-      createdAt: now,
-    });
+  await db.insert(storeOrders).values({
+    orderId: order.id,
+    cartHash,
+    networkHash,
+    phone,
+    email,
+    language,
+    payBy,
+    payUntil,
+    createdAt: now,
+  });
   await requireWithinCaps(scope, store, { phone, networkHash }, productIdsOf(lines));
 
   if (paysFirst && payBy === 'card') await askForCard(scope, store, order, order.total);
