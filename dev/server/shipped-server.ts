@@ -6,6 +6,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
+import project from '../../package.json' with { type: 'json' };
 import { cardGatewayRouter } from './card-gateway.tsx';
 import { type Person, signIn } from './client.ts';
 import { devSettings } from './dev-settings.ts';
@@ -38,7 +39,7 @@ async function listen(app?: RequestListener): Promise<{ listener: Server; url: s
 const hasEnded = (child: ChildProcess): boolean => child.exitCode !== null || child.signalCode !== null;
 
 async function launch(url: string, env: NodeJS.ProcessEnv, nodeFlags: string[] = []): Promise<ChildProcess> {
-  const child = spawn(process.execPath, [...nodeFlags, 'backend/dist/main.js'], {
+  const child = spawn(process.execPath, [...nodeFlags, ...project.scripts.start.split(' ').slice(1)], {
     cwd: ROOT,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
