@@ -1,14 +1,17 @@
 // The search field above a list.
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
 import { space } from '@/src/theme/tokens';
 import { Icon } from './icon';
 import { InputBox } from './input-box';
 import { Touchable } from './touchable';
 
 export interface Search {
-  /** What is in the box now. */
+  /** The box watches this by itself, so that a key shows before the list has been drawn again. */
+  box: StoreApi<string>;
+  /** What is in the box. */
   text: string;
   setText: (text: string) => void;
   /** What to look for. */
@@ -19,7 +22,8 @@ const PAUSE_MS = 200;
 
 /** The server is asked once typing has paused. Records that are `onPhone` are searched at every key. */
 export function useSearch({ onPhone = false } = {}): Search {
-  const [text, setText] = useState('');
+  const [box] = useState(() => createStore(() => ''));
+  const [text, follow] = useState('');
   const [atPause, setAtPause] = useState<string>();
   const typed = text.trim() || undefined;
   useEffect(() => {
@@ -27,22 +31,24 @@ export function useSearch({ onPhone = false } = {}): Search {
     const timer = setTimeout(() => setAtPause(typed), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [typed, onPhone]);
-  return { text, setText, q: onPhone ? typed : atPause };
+
+  function setText(next: string): void {
+    box.setState(next);
+    if (onPhone && next) startTransition(() => follow(next));
+    else follow(next);
+  }
+
+  return { box, text, setText, q: onPhone ? typed : atPause };
 }
 
-export function SearchBox({
-  search,
-  placeholder,
-}: {
-  search: Pick<Search, 'text' | 'setText'>;
-  placeholder?: string;
-}): ReactElement {
+export function SearchBox({ search, placeholder }: { search: Search; placeholder?: string }): ReactElement {
   const { t } = useTranslation();
+  const text = useStore(search.box);
   return (
     <InputBox
       label={t('search')}
       placeholder={placeholder ?? t('search')}
-      value={search.text}
+      value={text}
       onChangeText={search.setText}
       maxLength={200}
       autoCapitalize="none"
@@ -50,7 +56,7 @@ export function SearchBox({
       enterKeyHint="search"
       before={<Icon name="search" size={18} ink="faint" />}
       after={
-        search.text !== '' && (
+        text !== '' && (
           <Touchable aria-label={t('clearSearch')} onPress={() => search.setText('')} style={styles.clear}>
             <Icon name="close-circle" size={18} />
           </Touchable>

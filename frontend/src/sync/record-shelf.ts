@@ -39,6 +39,12 @@ function merge<Item>(sorted: Indexed<Item>[], added: Indexed<Item>[]): Indexed<I
   return merged;
 }
 
+/** A loop, because making a closure for each of 20,000 records takes longer than looking through them. */
+function holdsAll(text: string, words: string[]): boolean {
+  for (const word of words) if (!text.includes(word)) return false;
+  return true;
+}
+
 function recordsOf<Item>(rows: Indexed<Item>[], byId: Map<string, Item>): Records<Item> {
   return {
     count: rows.length,
@@ -48,7 +54,7 @@ function recordsOf<Item>(rows: Indexed<Item>[], byId: Map<string, Item>): Record
       const found: Item[] = [];
       for (const { text, record } of rows) {
         if (found.length === limit) break;
-        if (words.every((word) => text.includes(word)) && (!where || where(record))) found.push(record);
+        if (holdsAll(text, words) && (!where || where(record))) found.push(record);
       }
       return found;
     },

@@ -1,6 +1,6 @@
 // The body of the order form: the catalogue, or only what is in the order, with a quantity in every row.
 import { router } from 'expo-router';
-import { memo, type ReactElement, useDeferredValue, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
@@ -66,7 +66,7 @@ export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): Re
   const { t } = useTranslation('orders');
   const { cart, lastLines, changeLines } = sheet;
   const search = useSearch({ onPhone: useWorksFromCopy() });
-  const q = useDeferredValue(search.text ? search.q : undefined);
+  const q = search.text ? search.q : undefined;
   const [chosen, setChosen] = useState<Shown>(startsFilled ? 'order' : 'catalogue');
   const [pricing, setPricing] = useState<SheetLine>();
   const tools = { sheet, onPrice: useCan()('orders.manage') ? setPricing : undefined };
