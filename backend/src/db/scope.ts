@@ -99,3 +99,8 @@ export async function withSavepoint<Result>(
     throw fault;
   }
 }
+
+/** When a phone says that something happened. Its clock may run fast, so the future is read as now. */
+export function noLaterThanNow({ now }: Transaction, at: Moment | undefined): Moment {
+  return at && at < now ? at : now;
+}

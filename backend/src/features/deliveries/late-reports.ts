@@ -3,9 +3,8 @@ import { type DoorReport, refuseDelivery } from '@pedhi/core/api/deliveries';
 import { and, eq } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../db/schema/deliveries.ts';
-import type { MemberScope } from '../../db/scope.ts';
+import { noLaterThanNow, type MemberScope } from '../../db/scope.ts';
 import { moveOrders, reinstateOrder } from '../orders/orders.ts';
-import { noLaterThanNow } from '../payments/payments.ts';
 import { reassign, scheduleDelivery } from './schedule.ts';
 import { changeStops, lockStop, type Stop } from './stops.ts';
 

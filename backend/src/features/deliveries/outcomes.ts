@@ -6,11 +6,11 @@ import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { taxModeFor } from '@pedhi/core/rules/pricing';
 import { eq } from 'drizzle-orm';
 import { deliveries } from '../../db/schema/deliveries.ts';
-import type { Scope } from '../../db/scope.ts';
+import { noLaterThanNow, type Scope } from '../../db/scope.ts';
 import { moveContainers } from '../containers/holdings.ts';
 import { linesOfOrders, moveOrders, type OrderLineRow, takeBackGoods } from '../orders/orders.ts';
 import { applySurplus } from '../payments/advances.ts';
-import { noLaterThanNow, recordPayment } from '../payments/payments.ts';
+import { recordPayment } from '../payments/payments.ts';
 import { type Movement, moveStock } from '../stock/stock.ts';
 import { changeStops, type Stop } from './stops.ts';
 

@@ -7,7 +7,7 @@ import type { OrderSource } from '@pedhi/core/rules/order-states';
 import { found } from '../../db/prepared.ts';
 import { insertRows } from '../../db/rows.ts';
 import { orderLines, orders } from '../../db/schema/orders.ts';
-import type { Scope } from '../../db/scope.ts';
+import { noLaterThanNow, type Scope } from '../../db/scope.ts';
 import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
 import { nextNumber } from '../businesses/counters.ts';
 import { requireCustomer } from '../customers/customers.ts';
@@ -86,7 +86,7 @@ export function draftOrder(
     standingDay: request.standingDay ?? null,
     invoiceId: null,
     createdBy: scope.actor?.userId ?? null,
-    createdAt: at && at < scope.now ? at : scope.now,
+    createdAt: noLaterThanNow(scope, at),
     deliveredAt: null,
   };
 }

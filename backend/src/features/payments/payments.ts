@@ -8,7 +8,7 @@ import { and, eq } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
-import type { Scope } from '../../db/scope.ts';
+import { noLaterThanNow, type Scope } from '../../db/scope.ts';
 import { lockCustomer, postEntry } from '../balances/balances.ts';
 import { holdCash } from '../cash/cash.ts';
 import { type Allocation, payDues } from './allocations.ts';
@@ -97,10 +97,6 @@ export async function receive(scope: Scope, money: Money): Promise<Purpose & { p
 async function awaitMoney(scope: Scope, money: Money): Promise<Purpose & { pairs: Allocation[] }> {
   await lockCustomer(scope, money.customerId);
   return { ...(await purposeOf(scope, money)), pairs: [] };
-}
-
-export function noLaterThanNow({ now }: Scope, at: Moment | undefined): Moment {
-  return at && at < now ? at : now;
 }
 
 export async function recordPayment(scope: Scope, given: NewPayment): Promise<PaymentRow> {

@@ -4,9 +4,8 @@ import { addDays, addMinutes, dayOf, startOfDay } from '@pedhi/core/rules/calend
 import { and, eq, gt, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { duties, locationPings } from '../../db/schema/tracking.ts';
-import type { MemberScope } from '../../db/scope.ts';
+import { noLaterThanNow, type MemberScope } from '../../db/scope.ts';
 import { implement } from '../../http/route.ts';
-import { noLaterThanNow } from '../payments/payments.ts';
 import { dutiesOf, toDuty } from './duties.ts';
 import { listWhereabouts, readTrail } from './whereabouts.ts';
 
