@@ -27,7 +27,7 @@ export function Chip({ label, chosen, onPress, role = 'checkbox' }: ChipProps): 
   return (
     <Touchable role={role} aria-checked={chosen} aria-label={label} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, sharedStyle(look)]}>
-        <Text type="value" ink={chosen ? 'accent' : 'secondary'} align="center">
+        <Text type="value" ink={chosen ? 'accent' : 'secondary'} align="center" numberOfLines={1}>
           {label}
         </Text>
       </View>
@@ -74,7 +74,13 @@ export function Chips<Value>({ label, options, value, onChange, scroll }: ChipsP
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
-  chip: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: radius.round, borderWidth: 1 },
+  chip: {
+    maxWidth: 300,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: radius.round,
+    borderWidth: 1,
+  },
   group: { flexDirection: 'row', columnGap: space.sm },
   wrapped: { flexWrap: 'wrap' },
   line: { paddingHorizontal: space.lg },

@@ -1,4 +1,4 @@
-// A label on the left and its value on the right.
+// A label on the left and its value on the right, or beneath when it does not fit.
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from './layout';
@@ -14,13 +14,13 @@ export function Fact({
   ink?: Ink;
 }): ReactElement {
   return (
-    <Row role="group" aria-label={label} spread gap="lg" align="flex-start">
+    <Row role="group" aria-label={label} spread wrap gap="lg" align="flex-start" style={styles.fact}>
       <Text ink="secondary">{label}</Text>
-      <Text type="value" ink={ink} align="right" selectable style={styles.value}>
+      <Text type="value" ink={ink} selectable>
         {value || '–'}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ value: { flexShrink: 0, maxWidth: '70%' } });
+const styles = StyleSheet.create({ fact: { rowGap: 0 } });

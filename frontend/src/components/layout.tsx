@@ -1,8 +1,9 @@
 // Rows and columns with the theme's gaps, and the test for tablet width.
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { sharedStyle } from '@/src/theme/shared-style';
 import { size, space } from '@/src/theme/tokens';
+import { useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 
 interface ColumnProps extends ViewProps {
@@ -36,6 +37,24 @@ export function Row({ wrap, spread, gap = 'sm', align = 'center', style, ...rest
   );
 }
 
+const NARROWEST_WORDS = 120;
+
+/** Words with a figure or a control at their end, which takes a line of its own rather than squeeze them. */
+export function Beside({
+  end,
+  align = 'flex-start',
+  children,
+  ...rest
+}: RowProps & { end: ReactNode }): ReactElement {
+  const words = sharedStyle({ flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_WORDS * useTextScale() });
+  return (
+    <Row wrap gap="md" align={align} {...rest} style={styles.beside}>
+      <View style={words}>{children}</View>
+      {end}
+    </Row>
+  );
+}
+
 export function Divider(): ReactElement {
   return <View style={[styles.divider, { backgroundColor: useTheme().hairline }]} />;
 }
@@ -50,5 +69,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
+  beside: { justifyContent: 'flex-end', rowGap: 2 },
   divider: { height: 1 },
 });

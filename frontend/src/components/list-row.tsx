@@ -32,6 +32,7 @@ export interface ListRowProps {
 
 /** An amount with more characters than this would squeeze the title, so it goes beneath. */
 const LONGEST_AMOUNT_BESIDE = { usual: 12, large: 5 };
+const CAPTION_WIDTH = 0.7;
 
 /** Keeps "200 g" on one line. */
 const withSizesWhole = (title: string): string => title.replace(/(\d) (g|kg|ml|L)\b/g, '$1\u00a0$2');
@@ -62,7 +63,9 @@ export function ListRow({
   ];
   const textSize = useTextScale() > LARGE_TEXT ? 'large' : 'usual';
   const lines = textSize === 'large' ? 3 : 2;
-  const stacked = (amount?.length ?? 0) > LONGEST_AMOUNT_BESIDE[textSize];
+  const stacked =
+    Math.max(amount?.length ?? 0, (amountCaption?.length ?? 0) * CAPTION_WIDTH) >
+    LONGEST_AMOUNT_BESIDE[textSize];
   const choosing = checked !== undefined;
   const leading = choosing ? (
     <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} ink={checked ? 'accent' : 'secondary'} />

@@ -69,16 +69,11 @@ export function Screen({
         <Row gap="md" style={[styles.page, styles.header]}>
           {hasBack && onBack && <BackButton onPress={onBack} />}
           <Column gap="none" grow>
-            <Text
-              type={placement === 'top' ? 'display' : 'title'}
-              role="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={LARGE_TEXT}
-            >
+            <Text type={placement === 'top' ? 'display' : 'title'} role="heading" numberOfLines={2}>
               {title}
             </Text>
             {!!subtitle && (
-              <Text type="caption" ink="secondary" numberOfLines={2}>
+              <Text type="caption" ink="secondary" numberOfLines={2} maxFontSizeMultiplier={LARGE_TEXT}>
                 {subtitle}
               </Text>
             )}

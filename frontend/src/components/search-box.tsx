@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { space } from '@/src/theme/tokens';
+import { useTextScale } from '@/src/theme/use-text-scale';
 import { Icon } from './icon';
 import { InputBox } from './input-box';
 import { Touchable } from './touchable';
@@ -44,10 +45,11 @@ export function useSearch({ onPhone = false } = {}): Search {
 export function SearchBox({ search, placeholder }: { search: Search; placeholder?: string }): ReactElement {
   const { t } = useTranslation();
   const text = useStore(search.box);
+  const roomy = useTextScale() <= 1;
   return (
     <InputBox
       label={t('search')}
-      placeholder={placeholder ?? t('search')}
+      placeholder={(roomy && placeholder) || t('search')}
       value={text}
       onChangeText={search.setText}
       maxLength={200}

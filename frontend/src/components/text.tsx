@@ -4,8 +4,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useLanguage } from '@/src/i18n/use-format';
 import { typeStyle } from '@/src/theme/fonts';
 import { sharedStyle } from '@/src/theme/shared-style';
-import type { Palette, Tone, TypeStyle } from '@/src/theme/tokens';
-import { MAX_TEXT_SCALE } from '@/src/theme/use-text-scale';
+import { type Palette, type Tone, TYPE, type TypeStyle } from '@/src/theme/tokens';
+import { LARGE_TEXT, MAX_TEXT_SCALE } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 
 export type Ink = Tone | 'main' | 'secondary' | 'faint' | 'onAction';
@@ -30,5 +30,6 @@ export function Text({ type = 'body', ink = 'main', align, style, ...rest }: Tex
     flexShrink: 1,
     fontVariant: type === 'amount' ? ['tabular-nums'] : undefined,
   });
-  return <NativeText maxFontSizeMultiplier={MAX_TEXT_SCALE} {...rest} style={style ? [look, style] : look} />;
+  const mostScale = TYPE[type].fontSize >= TYPE.title.fontSize ? LARGE_TEXT : MAX_TEXT_SCALE;
+  return <NativeText maxFontSizeMultiplier={mostScale} {...rest} style={style ? [look, style] : look} />;
 }

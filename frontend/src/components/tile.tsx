@@ -2,7 +2,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '@/src/theme/tokens';
-import { useTextScale } from '@/src/theme/use-text-scale';
+import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
@@ -29,13 +29,13 @@ export function Tile({ label, value, caption, icon, tone, onPress }: TileProps):
     ? { backgroundColor: theme.tones[tone].wash, borderColor: theme.tones[tone].edge }
     : { backgroundColor: theme.card, borderColor: theme.cardEdge };
   const valueWidth = value.length * DIGIT_WIDTH;
-  const mostScale = Math.max(1, Math.min(useTextScale(), WIDEST_VALUE / valueWidth));
+  const mostScale = Math.max(1, Math.min(useTextScale(), LARGE_TEXT, WIDEST_VALUE / valueWidth));
   const style = [styles.tile, look, { minWidth: valueWidth * mostScale + 2 * space.md }];
   const content = (
     <>
       <Row gap="xs">
         {icon && <Icon name={icon} size={14} ink={tone ?? 'accent'} />}
-        <Text type="label" ink={tone ?? 'secondary'}>
+        <Text type="label" ink={tone ?? 'secondary'} numberOfLines={2}>
           {label}
         </Text>
       </Row>
