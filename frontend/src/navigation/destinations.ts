@@ -77,7 +77,7 @@ export function destinationsOf({ role, apps, tradeFeatures }: Workplace): Destin
 const DOCK_SIZE = 3;
 const DOCK_CHOICES: Record<Role, DestinationName[]> = {
   owner: ['orders', 'deliveries', 'invoices', 'payments', 'reports', 'app-shop', 'team'],
-  store_manager: ['orders', 'deliveries', 'products'],
+  store_manager: ['orders', 'deliveries', 'standing-orders', 'products'],
   accountant: ['invoices', 'payments', 'reports'],
   salesperson: ['my-day', 'orders', 'payments'],
   delivery: ['deliveries', 'cash', 'sync'],
