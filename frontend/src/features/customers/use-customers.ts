@@ -49,6 +49,7 @@ export function useAddCustomer(): (fields: NewCustomer, replaces?: string) => Pr
     const note = {
       title: t('newOutlet'),
       subtitle: input.name,
+      details: [input.phone, input.address, input.gstin].filter(Boolean).join('\n'),
       creates: input.id,
       mendHref: '/customer/new',
       replaces,
