@@ -1,5 +1,6 @@
 // Many records kept on disk a row apiece, and in memory in the order and with the text that lists search.
 import type { Storage, StoredRow } from '@/src/device/storage';
+import { textSearch } from './text-search';
 
 interface Indexed<Item> {
   text: string;
@@ -39,22 +40,19 @@ function merge<Item>(sorted: Indexed<Item>[], added: Indexed<Item>[]): Indexed<I
   return merged;
 }
 
-/** A loop, because making a closure for each of 20,000 records takes longer than looking through them. */
-function holdsAll(text: string, words: string[]): boolean {
-  for (const word of words) if (!text.includes(word)) return false;
-  return true;
-}
-
 function recordsOf<Item>(rows: Indexed<Item>[], byId: Map<string, Item>): Records<Item> {
+  const nextHolding = textSearch(rows.map(({ text }) => text));
   return {
     count: rows.length,
     get: (id) => byId.get(id),
     search(q, limit, where) {
       const words = (q ?? '').toLowerCase().split(/\s+/).filter(Boolean);
       const found: Item[] = [];
-      for (const { text, record } of rows) {
-        if (found.length === limit) break;
-        if (holdsAll(text, words) && (!where || where(record))) found.push(record);
+      for (let place = 0; found.length < limit; place += 1) {
+        place = nextHolding(words, place);
+        const row = rows[place];
+        if (!row) break;
+        if (!where || where(row.record)) found.push(row.record);
       }
       return found;
     },
