@@ -2,12 +2,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/src/components/icon';
-import { Text } from '@/src/components/text';
-import { Touchable } from '@/src/components/touchable';
 import { LARGE_TEXT } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import type { MenuProps } from './menu';
+import { MenuLink } from './menu-link';
 
 export function Dock({ entries, current, onOpen }: MenuProps): ReactElement {
   const { t } = useTranslation('navigation');
@@ -17,31 +15,22 @@ export function Dock({ entries, current, onOpen }: MenuProps): ReactElement {
       aria-label={t('menu')}
       style={[styles.dock, { borderColor: useTheme().cardEdge }]}
     >
-      {entries.map(({ route, label, icon }) => {
-        const here = route === current;
-        return (
-          <Touchable
-            key={route}
-            role="link"
-            aria-label={label}
-            aria-current={here ? 'page' : undefined}
-            accessibilityState={{ selected: here }}
-            onPress={() => onOpen(route)}
-            style={styles.entry}
-          >
-            <Icon name={here ? icon : `${icon}-outline`} size={22} ink={here ? 'accent' : 'secondary'} />
-            <Text
-              type="tab"
-              ink={here ? 'accent' : 'secondary'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={LARGE_TEXT}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {entries.map((entry) => (
+        <MenuLink
+          key={entry.route}
+          entry={entry}
+          here={entry.route === current}
+          iconSize={22}
+          text={{
+            type: 'tab',
+            numberOfLines: 1,
+            adjustsFontSizeToFit: true,
+            maxFontSizeMultiplier: LARGE_TEXT,
+          }}
+          onPress={() => onOpen(entry.route)}
+          style={styles.entry}
+        />
+      ))}
     </View>
   );
 }

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Brand } from '@/src/components/brand';
-import { Icon } from '@/src/components/icon';
 import { Divider } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
-import { Touchable } from '@/src/components/touchable';
 import { radius, size, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 import type { MenuEntry, MenuProps } from './menu';
+import { MenuLink } from './menu-link';
 
 /** The brand above the places and More beneath them, with half an entry to spare. */
 const FIXED_HEIGHT = 144;
@@ -28,25 +27,19 @@ export function Sidebar({ entries, current, onOpen }: MenuProps): ReactElement {
     list.current?.scrollTo({ y, animated: false });
   }
 
-  function link({ route, label, icon }: MenuEntry): ReactElement {
-    const here = route === current;
+  function link(entry: MenuEntry): ReactElement {
+    const here = entry.route === current;
     return (
-      <Touchable
+      <MenuLink
         // A new key has the entry measured again when it becomes the current one.
-        key={`${route} ${here}`}
-        onLayout={here && route !== 'more' ? reveal : undefined}
-        role="link"
-        aria-label={label}
-        aria-current={here ? 'page' : undefined}
-        accessibilityState={{ selected: here }}
-        onPress={() => onOpen(route)}
+        key={`${entry.route} ${here}`}
+        entry={entry}
+        here={here}
+        text={{ type: 'value' }}
+        onLayout={here && entry.route !== 'more' ? reveal : undefined}
+        onPress={() => onOpen(entry.route)}
         style={[styles.entry, here && { backgroundColor: theme.tones.accent.wash }]}
-      >
-        <Icon name={here ? icon : `${icon}-outline`} ink={here ? 'accent' : 'secondary'} />
-        <Text type="value" ink={here ? 'accent' : 'secondary'}>
-          {label}
-        </Text>
-      </Touchable>
+      />
     );
   }
 
