@@ -84,6 +84,7 @@ export default function appConfig(): ExpoConfig {
       ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
       ...(hasFirebase ? FIREBASE_PLUGINS : []),
     ],
+    experiments: { reactCompiler: true },
     extra: { serverUrl: server.href.replace(/\/+$/, ''), hasMapKey: Boolean(mapKey), hasFirebase },
   };
 }

@@ -1,6 +1,6 @@
 // The API client and the state of its connection.
 import { createContext, use } from 'react';
-import { useTranslation } from 'react-i18next';
+import { I18nContext } from 'react-i18next';
 import { useStore } from 'zustand';
 import { type Api, NoAnswer, Refused } from './client';
 
@@ -16,10 +16,11 @@ export function useOnline(): boolean {
 
 /** Words any failure for the user. */
 export function useFailureText(): (failure: unknown) => string {
-  const { t } = useTranslation();
+  // Every button calls this, and `useTranslation` would subscribe each.
+  const { i18n } = use(I18nContext);
   return (failure) => {
     if (failure instanceof Refused) return failure.message;
-    if (failure instanceof NoAnswer) return t(failure.timedOut ? 'tooSlow' : 'noConnection');
-    return t('unexpected');
+    if (failure instanceof NoAnswer) return i18n.t(failure.timedOut ? 'tooSlow' : 'noConnection');
+    return i18n.t('unexpected');
   };
 }

@@ -1,12 +1,13 @@
 // Reads from the server. What was last seen shows at once, and refreshes on focus and after any write.
 import type { Endpoint, InputOf, OutputOf } from '@pedhi/core/api/endpoint';
 import type { Page } from '@pedhi/core/api/paging';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useSession } from '@/src/auth/use-session';
 import { Refused } from './client';
 import { useApi } from './use-api';
+import { useOnFocus } from './use-on-focus';
 
 export interface Read<Data> {
   /** Undefined while loading, and when the server refuses. */
@@ -18,6 +19,8 @@ export interface Read<Data> {
 }
 
 export interface ListRead<Item> extends Read<Item[]> {
+  /** Changes with the search or the filters, which sends the list back to its top. */
+  asked?: string;
   hasMore: boolean;
   loadMore: () => void;
 }
@@ -28,30 +31,21 @@ interface Options {
   enabled?: boolean;
 }
 
-/** Changes in a transition, so that the screen being opened is not kept waiting by the one being left. */
-function useInSight(): boolean {
-  const navigation = useNavigation();
-  const [inSight, setInSight] = useState(() => navigation.isFocused());
-  useEffect(() => {
-    const follow = (): void => startTransition(() => setInSight(navigation.isFocused()));
-    const listening = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];
-    return () => listening.forEach((stop) => stop());
-  }, [navigation]);
-  return inSight;
-}
-
+/** A covered screen asks for nothing. */
 function useQueryBasis(
   endpoint: Endpoint,
   input: object,
   kind: 'one' | 'pages',
-): { queryKey: unknown[]; subscribed: boolean; meta: { saved: boolean } } {
+  enabled: boolean,
+): { queryKey: unknown[]; enabled: () => boolean; meta: { saved: boolean } } {
+  const navigation = useNavigation();
   const userId = useSession(({ user }) => user?.id);
   const businessId = useSession(({ business }) =>
     endpoint.access === 'signed_in' ? undefined : business?.id,
   );
   return {
     queryKey: [businessId, userId, endpoint.name, kind, input],
-    subscribed: useInSight(),
+    enabled: () => enabled && navigation.isFocused(),
     meta: { saved: !('q' in input && input.q) },
   };
 }
@@ -60,46 +54,46 @@ const forBusiness = ([businessId]: readonly unknown[]): { businessId?: string } 
   businessId: businessId as string | undefined,
 });
 
-function toRead<Data>(
+function useAsRead<Data>(
   data: Data | undefined,
-  query: { error: Error | null; dataUpdatedAt: number; refetch: () => Promise<unknown> },
+  query: Pick<UseQueryResult, 'error' | 'dataUpdatedAt' | 'refetch'>,
+  enabled: boolean,
 ): Read<Data> {
-  const { error } = query;
+  const { error, refetch } = query;
+  useOnFocus(useCallback(() => void (enabled && refetch({ cancelRefetch: false })), [enabled, refetch]));
   const refused = error instanceof Refused && error.isFinal;
   // The time is read only on failure, so that a refresh that changes nothing renders nothing.
   return {
     data: refused ? undefined : data,
     failure: error,
     updatedAt: error ? query.dataUpdatedAt : 0,
-    refresh: () => query.refetch(),
+    refresh: () => refetch(),
   };
 }
 
 export function useRead<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  options?: Options,
+  { enabled = true }: Options = {},
 ): Read<OutputOf<E>> {
   const api = useApi();
   const query = useQuery({
-    ...useQueryBasis(endpoint, input, 'one'),
-    ...options,
+    ...useQueryBasis(endpoint, input, 'one', enabled),
     queryFn: ({ queryKey }) => api.call(endpoint, input, forBusiness(queryKey)),
   });
-  return toRead(query.data, query);
+  return useAsRead(query.data, query, enabled);
 }
 
 /** The pages of a list, joined. While a new search loads, the old rows stay. */
 export function useList<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  options?: Options,
+  { enabled = true }: Options = {},
 ): ListRead<ItemOf<E>> {
   const api = useApi();
-  const basis = useQueryBasis(endpoint, input, 'pages');
+  const basis = useQueryBasis(endpoint, input, 'pages', enabled);
   const query = useInfiniteQuery({
     ...basis,
-    ...options,
     queryFn: ({ queryKey, pageParam }) =>
       api.call(endpoint, { ...input, cursor: pageParam }, forBusiness(queryKey)) as Promise<Page<ItemOf<E>>>,
     initialPageParam: null as string | null,
@@ -109,7 +103,8 @@ export function useList<E extends Endpoint>(
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
   const hasMore = query.hasNextPage && !query.error;
   return {
-    ...toRead(items, query),
+    ...useAsRead(items, query, enabled),
+    asked: JSON.stringify(input),
     hasMore,
     loadMore: () => void (hasMore && query.fetchNextPage({ cancelRefetch: false })),
   };

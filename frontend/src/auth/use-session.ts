@@ -26,6 +26,7 @@ export function useMember(): Member {
 
 /** Whether the server would let this member make a call, so whether to show its button. */
 export function useCan(): (what: Permission | Pick<Endpoint, 'access' | 'apps'>) => boolean {
+  'use memo';
   const { business } = useMember();
   return (what) => mayCall(business, typeof what === 'string' ? { access: what } : what);
 }

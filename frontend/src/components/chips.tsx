@@ -1,6 +1,6 @@
 // Chips: a short choice that is all on show.
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
@@ -17,15 +17,16 @@ interface ChipProps {
   chosen: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function Chip({ label, chosen, onPress, role = 'checkbox' }: ChipProps): ReactElement {
+export function Chip({ label, chosen, role = 'checkbox', ...events }: ChipProps): ReactElement {
   const { card, cardEdge, tones } = useTheme();
   const look = chosen
     ? { backgroundColor: tones.accent.wash, borderColor: tones.accent.edge }
     : { backgroundColor: card, borderColor: cardEdge };
   return (
-    <Touchable role={role} aria-checked={chosen} aria-label={label} onPress={onPress} style={styles.target}>
+    <Touchable role={role} aria-checked={chosen} aria-label={label} {...events} style={styles.target}>
       <View style={[styles.chip, sharedStyle(look)]}>
         <Text type="value" ink={chosen ? 'accent' : 'secondary'} align="center" numberOfLines={1}>
           {label}
@@ -45,7 +46,16 @@ interface ChipsProps<Value> {
   scroll?: boolean;
 }
 
+/** How much of a sideways line shows on the narrowest phone. */
+const IN_SIGHT = 320;
+
 export function Chips<Value>({ label, options, value, onChange, scroll }: ChipsProps<Value>): ReactElement {
+  const line = useRef<ScrollView>(null);
+  const [firstValue] = useState(value);
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const x = layout.x + layout.width - IN_SIGHT;
+    if (x > 0 && value === firstValue) line.current?.scrollTo({ x, animated: false });
+  };
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.group, scroll ? styles.line : styles.wrapped]}>
       {options.map((option) => (
@@ -55,6 +65,7 @@ export function Chips<Value>({ label, options, value, onChange, scroll }: ChipsP
           label={option.label}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={scroll && option.value === firstValue ? reveal : undefined}
         />
       ))}
     </View>
@@ -62,6 +73,7 @@ export function Chips<Value>({ label, options, value, onChange, scroll }: ChipsP
   if (!scroll) return chips;
   return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 // Icons, bare or on a washed disc, and the disc of a person's initial.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, type Tone } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
@@ -18,7 +18,17 @@ export const Icon = memo(function Icon({
   size?: number;
   ink?: Ink;
 }): ReactElement {
-  return <Ionicons name={name} size={size} color={inkColour(useTheme(), ink)} aria-hidden />;
+  // The font is loaded at the start, so the set's own component, which waits for it, would only cost time.
+  const look = sharedStyle({
+    fontFamily: Ionicons.getFontFamily(),
+    fontSize: size,
+    color: inkColour(useTheme(), ink),
+  });
+  return (
+    <NativeText aria-hidden allowFontScaling={false} selectable={false} style={look}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </NativeText>
+  );
 });
 
 function Disc({ size, tone, children }: { size: number; tone: Tone; children: ReactNode }): ReactElement {

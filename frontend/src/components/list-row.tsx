@@ -6,7 +6,6 @@ import { radius, space, type Tone } from '@/src/theme/tokens';
 import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { Avatar, Icon, IconDisc, type IconName } from './icon';
-import { Column, Row } from './layout';
 import { type Ink, Text } from './text';
 import { Touchable } from './touchable';
 
@@ -52,6 +51,7 @@ export function ListRow({
   selected = checked,
   onPress,
 }: ListRowProps): ReactElement {
+  'use memo';
   const { card, cardEdge, tones } = useTheme();
   const style = [
     styles.row,
@@ -77,37 +77,31 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Column gap="xs" grow>
-        <Row gap="md" wrap={stacked} align={badges ? 'flex-start' : 'center'} style={styles.top}>
-          <Column gap="none" grow style={stacked && styles.wholeLine}>
-            <Text type="strong" numberOfLines={lines}>
-              {withSizesWhole(title)}
+      <View style={[styles.body, !badges && styles.centred]}>
+        <View style={stacked ? styles.wholeLine : styles.titles}>
+          <Text type="strong" numberOfLines={lines}>
+            {withSizesWhole(title)}
+          </Text>
+          {!!subtitle && (
+            <Text type="caption" ink="secondary" numberOfLines={lines}>
+              {subtitle}
             </Text>
-            {!!subtitle && (
-              <Text type="caption" ink="secondary" numberOfLines={lines}>
-                {subtitle}
+          )}
+        </View>
+        {amount !== undefined && (
+          <View style={stacked ? styles.lastLine : styles.amounts}>
+            <Text type="amount" ink={amountInk} align="right">
+              {amount}
+            </Text>
+            {!!amountCaption && (
+              <Text type="caption" ink="secondary" align="right">
+                {amountCaption}
               </Text>
             )}
-          </Column>
-          {amount !== undefined && (
-            <Column gap="none" align="flex-end" style={stacked ? styles.amountsBeneath : styles.amounts}>
-              <Text type="amount" ink={amountInk} align="right">
-                {amount}
-              </Text>
-              {!!amountCaption && (
-                <Text type="caption" ink="secondary" align="right">
-                  {amountCaption}
-                </Text>
-              )}
-            </Column>
-          )}
-        </Row>
-        {!!badges && (
-          <Row wrap style={styles.badges}>
-            {badges}
-          </Row>
+          </View>
         )}
-      </Column>
+        {!!badges && <View style={[styles.lastLine, styles.badges]}>{badges}</View>}
+      </View>
       {trailing ??
         (onPress && !choosing && amount === undefined && (
           <Icon name="chevron-forward" size={18} ink="faint" />
@@ -132,9 +126,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  top: { rowGap: 2 },
-  wholeLine: { minWidth: '100%' },
-  amountsBeneath: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  amounts: { maxWidth: '60%' },
-  badges: { rowGap: space.xs, columnGap: 6 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
+  centred: { alignItems: 'center' },
+  titles: { flex: 1 },
+  wholeLine: { width: '100%' },
+  amounts: { maxWidth: '60%', alignItems: 'flex-end' },
+  lastLine: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  badges: { alignItems: 'center', rowGap: space.xs, marginTop: 2 },
 });

@@ -40,6 +40,7 @@ export function ListScreen<Item extends { id: string }>({
   detail,
   ...screen
 }: ListScreenProps<Item>): ReactElement {
+  'use memo';
   const twoPanes = useWide() && detail !== undefined;
   // The open record stays open when acting on it takes it out of the filtered list.
   const [openId, setOpenId] = useState<string>();

@@ -1,8 +1,8 @@
 // A list of any length, with its loading, failed, empty and no-match states.
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import type { ListRead } from '@/src/api/use-read';
 import { useDevice } from '@/src/device/device';
 import { space } from '@/src/theme/tokens';
@@ -10,7 +10,8 @@ import { Column } from './layout';
 import { Empty, type EmptyProps, Loading, NotLoaded, SavedCopyNotice } from './read-states';
 import { useAction } from './use-action';
 
-const DRAWN_OUT_OF_SIGHT = 150;
+/** Once the list has been scrolled. Until then only the rows in sight are drawn, so that it opens and answers a key sooner. */
+const DRAWN_OUT_OF_SIGHT = 200;
 // Left alone, the first screenful is drawn and measured two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
@@ -39,6 +40,10 @@ export function localList<Item>(items: Item[]): ListRead<Item> {
   };
 }
 
+function Cell({ style, index: _index, ...rest }: ViewProps & { index: number }): ReactElement {
+  return <View {...rest} style={[style, styles.row]} />;
+}
+
 export function PagedList<Item>({
   list,
   keyOf,
@@ -48,9 +53,16 @@ export function PagedList<Item>({
   header,
   typedInto,
 }: PagedListProps<Item>): ReactElement {
+  'use memo';
   const { t } = useTranslation();
   const { ScrollView } = useDevice().keyboard;
   const refresh = useAction(list.refresh);
+  const rows = useRef<FlashListRef<Item>>(null);
+  const [scrolled, setScrolled] = useState(false);
+  const { asked } = list;
+  useEffect(() => {
+    if (rows.current?.getAbsoluteLastScrollOffset()) rows.current.scrollToTop({ animated: false });
+  }, [asked]);
   const nothing = narrowed ? (
     <Empty icon="search" tone="neutral" title={t('noMatch')} hint={t('noMatchHint')} />
   ) : (
@@ -58,18 +70,21 @@ export function PagedList<Item>({
   );
   return (
     <FlashList
+      ref={rows}
       data={list.data}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      renderItem={({ item }) => renderRow(item)}
+      CellRendererComponent={Cell}
       ListHeaderComponent={
         <Column gap="sm" style={header || list.failure ? styles.header : styles.row}>
-          <SavedCopyNotice read={list} />
+          {list.failure && <SavedCopyNotice read={list} />}
           {header}
         </Column>
       }
       ListEmptyComponent={list.data ? nothing : <NotLoaded read={list} />}
-      ListFooterComponent={list.hasMore ? <Loading /> : <View style={styles.row} />}
-      drawDistance={DRAWN_OUT_OF_SIGHT}
+      ListFooterComponent={list.hasMore && scrolled ? <Loading /> : <View style={styles.row} />}
+      drawDistance={scrolled ? DRAWN_OUT_OF_SIGHT : 0}
+      onScroll={scrolled ? undefined : () => setScrolled(true)}
       overrideProps={FIRST_DRAW}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}

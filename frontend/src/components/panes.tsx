@@ -12,6 +12,7 @@ export function Panes({
   detail: ReactElement | false;
   children: ReactNode;
 }): ReactElement {
+  'use memo';
   const { hairline } = useTheme();
   return (
     <View style={styles.panes}>

@@ -49,6 +49,7 @@ export function Screen({
   onRefresh,
   children,
 }: ScreenProps): ReactElement {
+  'use memo';
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const placement = use(PlacementContext);

@@ -23,6 +23,7 @@ const PAUSE_MS = 200;
 
 /** The server is asked once typing has paused. Records that are `onPhone` are searched at every key. */
 export function useSearch({ onPhone = false } = {}): Search {
+  'use memo';
   const [box] = useState(() => createStore(() => ''));
   const [text, follow] = useState('');
   const [atPause, setAtPause] = useState<string>();
@@ -43,15 +44,17 @@ export function useSearch({ onPhone = false } = {}): Search {
 }
 
 export function SearchBox({ search, placeholder }: { search: Search; placeholder?: string }): ReactElement {
+  'use memo';
   const { t } = useTranslation();
-  const text = useStore(search.box);
+  const { box, setText } = search;
+  const text = useStore(box);
   const roomy = useTextScale() <= 1;
   return (
     <InputBox
       label={t('search')}
       placeholder={(roomy && placeholder) || t('search')}
       value={text}
-      onChangeText={search.setText}
+      onChangeText={setText}
       maxLength={200}
       autoCapitalize="none"
       autoCorrect={false}
@@ -59,7 +62,7 @@ export function SearchBox({ search, placeholder }: { search: Search; placeholder
       before={<Icon name="search" size={18} ink="faint" />}
       after={
         text !== '' && (
-          <Touchable aria-label={t('clearSearch')} onPress={() => search.setText('')} style={styles.clear}>
+          <Touchable aria-label={t('clearSearch')} onPress={() => setText('')} style={styles.clear}>
             <Icon name="close-circle" size={18} />
           </Touchable>
         )

@@ -1,5 +1,5 @@
 // All text in the app.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLanguage } from '@/src/i18n/use-format';
 import { typeStyle } from '@/src/theme/fonts';
@@ -22,7 +22,13 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ type = 'body', ink = 'main', align, style, ...rest }: TextProps): ReactElement {
+export const Text = memo(function Text({
+  type = 'body',
+  ink = 'main',
+  align,
+  style,
+  ...rest
+}: TextProps): ReactElement {
   const look = sharedStyle({
     ...typeStyle(type, useLanguage()),
     color: inkColour(useTheme(), ink),
@@ -32,4 +38,4 @@ export function Text({ type = 'body', ink = 'main', align, style, ...rest }: Tex
   });
   const mostScale = TYPE[type].fontSize >= TYPE.title.fontSize ? LARGE_TEXT : MAX_TEXT_SCALE;
   return <NativeText maxFontSizeMultiplier={mostScale} {...rest} style={style ? [look, style] : look} />;
-}
+});

@@ -13,7 +13,7 @@ import type { Language } from '@pedhi/core/rules/language';
 import { formatQuantity, type Unit } from '@pedhi/core/rules/quantity';
 import { stateName } from '@pedhi/core/rules/states';
 import { createContext, use, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { I18nContext } from 'react-i18next';
 
 export const LanguageContext = createContext<Language>('en');
 
@@ -37,7 +37,7 @@ export interface Format {
 
 export function useFormat(): Format {
   const language = useLanguage();
-  const { t } = useTranslation();
+  const { i18n } = use(I18nContext);
   return useMemo(
     () => ({
       day: (day, style) => formatDay(day, style, language),
@@ -46,10 +46,10 @@ export function useFormat(): Format {
         const day = dayOf(moment);
         return `${formatDay(day, day.slice(0, 4) === today().slice(0, 4) ? 'short' : 'medium', language)}, ${formatTime(moment)}`;
       },
-      quantity: (qty, unit) => `${formatQuantity(qty)} ${t(`units.${unit}`, { count: Math.abs(qty) })}`,
+      quantity: (qty, unit) => `${formatQuantity(qty)} ${i18n.t(`units.${unit}`, { count: Math.abs(qty) })}`,
       state: (code) => stateName(code, language),
       reason: (reason) => reasonIn(language, reason),
     }),
-    [language, t],
+    [language, i18n],
   );
 }

@@ -3,11 +3,11 @@ import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { DEFAULT_PAGE_SIZE } from '@pedhi/core/api/paging';
 import type { Product } from '@pedhi/core/api/products';
 import { refuse } from '@pedhi/core/api/refusals';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { Refused } from '@/src/api/client';
+import { useOnFocus } from '@/src/api/use-on-focus';
 import type { ListRead, Read } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
 import { today, useLanguage } from '@/src/i18n/use-format';
@@ -42,7 +42,7 @@ function useCopy<Data, Part>({ mirror, refresh }: Copy<Data>, pick: (data: Data)
       updatedAt: failure ? updatedAt : 0,
     })),
   );
-  useFocusEffect(
+  useOnFocus(
     useCallback(() => {
       const { data, updatedAt } = mirror.getState();
       if (data && Date.now() - updatedAt > FRESH_FOR_MS) void refresh();
@@ -63,6 +63,7 @@ export function useMatches<Item>(
   return {
     ...read,
     data: matches,
+    asked: q,
     hasMore,
     loadMore: () => hasMore && setShown({ q, count: count + DEFAULT_PAGE_SIZE }),
   };

@@ -9,6 +9,7 @@ import type { KnownCustomer } from './use-customers';
 type Listed = Pick<KnownCustomer, 'name' | 'phone' | 'address' | 'balance' | 'pending'>;
 
 export function useCustomerRow(): (customer: Listed) => ListRowProps {
+  'use memo';
   const { t } = useTranslation('customers');
   return ({ name, phone, address, balance, pending }) => ({
     avatar: true,

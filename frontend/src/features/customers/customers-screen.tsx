@@ -24,6 +24,7 @@ const FILTERS = {
 type Filter = keyof typeof FILTERS;
 
 export function CustomersScreen(): ReactElement {
+  'use memo';
   const { t } = useTranslation(['customers', 'common']);
   const can = useCan();
   const manages = can(customerApi.updateCustomer);

@@ -22,6 +22,7 @@ import { useMyDay, useToday, useTodaysVisits } from './use-my-day';
 import { VisitScreen } from './visit-screen';
 
 export function MyDayScreen(): ReactElement {
+  'use memo';
   const { t } = useTranslation(['myDay', 'navigation']);
   const format = useFormat();
   const day = useToday();

@@ -20,8 +20,10 @@ type Shown = 'catalogue' | 'order';
 
 const Catalogue = memo(function Catalogue({
   q,
-  ...tools
+  sheet,
+  onPrice,
 }: RowTools & { q: string | undefined }): ReactElement {
+  'use memo';
   const { t } = useTranslation('orders');
   const action = useCan()('products.manage') && (
     <Button kind="second" icon="add" label={t('addProduct')} onPress={() => router.push('/product/new')} />
@@ -31,17 +33,22 @@ const Catalogue = memo(function Catalogue({
       typedInto
       list={useProducts({ q })}
       keyOf={({ id }) => id}
-      renderRow={(product) => <LineRow {...tools} product={product} />}
+      renderRow={(product) => <LineRow sheet={sheet} onPrice={onPrice} product={product} />}
       empty={{ icon: 'cube', title: t('noProducts'), hint: t('noProductsHint'), action }}
       narrowed={!!q}
     />
   );
 });
 
-const Ordered = memo(function Ordered({ remark, ...tools }: RowTools & { remark?: string }): ReactElement {
+const Ordered = memo(function Ordered({
+  remark,
+  sheet,
+  onPrice,
+}: RowTools & { remark?: string }): ReactElement {
+  'use memo';
   const { t } = useTranslation('orders');
   const products = useStore(
-    tools.sheet.cart,
+    sheet.cart,
     useShallow(({ lines }) => lines.map(({ product }) => product)),
   );
   return (
@@ -50,7 +57,7 @@ const Ordered = memo(function Ordered({ remark, ...tools }: RowTools & { remark?
       list={localList(products.map((product, index) => ({ product, index })))}
       header={!!remark && <Notice tone="warning" message={remark} />}
       keyOf={({ index }) => String(index)}
-      renderRow={(row) => <LineRow {...tools} {...row} />}
+      renderRow={(row) => <LineRow sheet={sheet} onPrice={onPrice} {...row} />}
       empty={{ icon: 'cart', title: t('noLines'), hint: t('noLinesHint') }}
     />
   );
@@ -63,9 +70,11 @@ interface LinePickerProps {
 }
 
 export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): ReactElement {
+  'use memo';
   const { t } = useTranslation('orders');
   const { cart, lastLines, changeLines } = sheet;
   const search = useSearch({ onPhone: useWorksFromCopy() });
+  const { setText } = search;
   const q = search.text ? search.q : undefined;
   const [chosen, setChosen] = useState<Shown>(startsFilled ? 'order' : 'catalogue');
   const [pricing, setPricing] = useState<SheetLine>();
@@ -77,7 +86,7 @@ export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): Re
   function show(next: Shown): void {
     if (next === 'order' && offersRepeat) changeLines(() => lastLines);
     else if (count < cart.getState().lines.length) changeLines((lines) => lines.filter(isWanted));
-    search.setText('');
+    setText('');
     setChosen(next);
   }
 

@@ -10,13 +10,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMember } from '@/src/auth/use-session';
 import { Icon } from '@/src/components/icon';
-import { Column, Row } from '@/src/components/layout';
+import { Beside, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
+import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, size, space } from '@/src/theme/tokens';
+import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
-import { PackSteppers } from './pack-steppers';
-import { QuantityStepper } from './quantity-stepper';
+import { LineSteppers } from './line-steppers';
 import type { OrderSheet, SheetLine } from './use-order-sheet';
 
 export interface RowTools {
@@ -39,15 +40,22 @@ function Terms({ product, qty, unitPrice, discount, wide, onPress }: TermsProps)
     unitPrice > 0
       ? `${formatRupees(unitPrice)} / ${t(`common:units.${product.unit}_one`)}`
       : t('common:free');
-  const style = [styles.terms, wide && styles.wideTerms];
+  const style = wide ? styles.wideTerms : styles.terms;
+  const priceText = (
+    <Text ink={onPress ? 'accent' : 'secondary'}>
+      {discount > 0 ? `${price} · ${t('common:amountOff', { amount: formatRupees(discount) })}` : price}
+    </Text>
+  );
   const words = (
     <>
-      <Row gap="xs">
-        <Text ink={onPress ? 'accent' : 'secondary'}>
-          {discount > 0 ? `${price} · ${t('common:amountOff', { amount: formatRupees(discount) })}` : price}
-        </Text>
-        {onPress && <Icon name="create-outline" size={14} ink="accent" />}
-      </Row>
+      {onPress ? (
+        <Row gap="xs">
+          {priceText}
+          <Icon name="create-outline" size={14} ink="accent" />
+        </Row>
+      ) : (
+        priceText
+      )}
       <Text type="caption" ink={short || level === 'out' ? 'danger' : level === 'low' ? 'warning' : 'faint'}>
         {t(level === 'out' ? 'outOfStock' : short ? 'onlyInStock' : 'inStock', {
           stock: formatQuantity(product.stock),
@@ -72,6 +80,7 @@ export const LineRow = memo(function LineRow({
 }: RowTools & { product: Product; index?: number }): ReactElement {
   const { t } = useTranslation('orders');
   const { card, cardEdge, tones } = useTheme();
+  const largeText = useTextScale() > LARGE_TEXT;
   const packSize = useMember().business.tradeFeatures.includes('packs') ? product.packSize : null;
   const lineIn = (lines: SheetLine[]): SheetLine | undefined =>
     index === undefined ? lines.find(({ productId }) => productId === product.id) : lines[index];
@@ -88,55 +97,80 @@ export const LineRow = memo(function LineRow({
     });
   }
 
-  const quantity = { value: qty, invalid, onChange: setQuantity };
+  const name = (
+    <Text type="strong" numberOfLines={3} style={styles.wholeLine}>
+      {product.name}
+    </Text>
+  );
+  const amount = wanted && (
+    <Text type="amount">
+      {formatRupees(Math.max(scale(unitPrice, toThousandths(qty), 1000) - discount, 0))}
+    </Text>
+  );
   return (
-    <Column
-      gap="xs"
-      style={[styles.row, { backgroundColor: card, borderColor: wanted ? tones.accent.ink : cardEdge }]}
+    <View
+      style={[
+        styles.row,
+        sharedStyle({ backgroundColor: card, borderColor: wanted ? tones.accent.ink : cardEdge }),
+      ]}
     >
-      <Row spread gap="md" align="flex-start">
-        <Text type="strong">{product.name}</Text>
-        {wanted && (
-          <Text type="amount" style={styles.amount}>
-            {formatRupees(Math.max(scale(unitPrice, toThousandths(qty), 1000) - discount, 0))}
-          </Text>
-        )}
-      </Row>
-      <Row>
-        <Terms
-          product={product}
-          qty={qty}
-          unitPrice={unitPrice}
-          discount={discount}
-          wide={!!packSize}
-          onPress={line && wanted && onPrice ? () => onPrice(line) : undefined}
-        />
-        {!packSize && (
-          <View style={styles.stepper}>
-            <QuantityStepper label={product.name} decimals={isMeasured(product.unit)} {...quantity} />
-          </View>
-        )}
-      </Row>
-      {!!packSize && <PackSteppers product={product} packSize={packSize} {...quantity} />}
+      {amount ? (
+        <View style={styles.wholeLine}>
+          <Beside end={amount}>{name}</Beside>
+        </View>
+      ) : (
+        name
+      )}
+      <Terms
+        product={product}
+        qty={qty}
+        unitPrice={unitPrice}
+        discount={discount}
+        wide={!!packSize || largeText}
+        onPress={line && wanted && onPrice ? () => onPrice(line) : undefined}
+      />
+      <LineSteppers
+        product={product}
+        packSize={packSize}
+        value={qty}
+        invalid={invalid}
+        onChange={setQuantity}
+      />
       {invalid && (
-        <Text type="caption" ink="danger" align="right" role="alert">
+        <Text type="caption" ink="danger" align="right" role="alert" style={styles.wholeLine}>
           {t(isMeasured(product.unit) ? 'badMeasure' : 'badCount')}
         </Text>
       )}
-    </Column>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.md, borderWidth: 1 },
-  amount: { flexShrink: 0 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
+  wholeLine: { width: '100%' },
   // As high when plain as when it can be tapped, so that the steppers stay under the thumb.
   terms: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
   wideTerms: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    width: '100%',
+    minHeight: size.touch,
     marginVertical: -space.sm,
+    paddingVertical: space.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
   },
-  stepper: { width: 152 },
 });

@@ -1,12 +1,12 @@
 // A quantity that can be typed, or stepped up and down by one.
 import { addQuantities } from '@pedhi/core/rules/quantity';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { NumberBox } from '@/src/components/form/number-fields';
 import { Icon } from '@/src/components/icon';
 import { Touchable } from '@/src/components/touchable';
-import { space } from '@/src/theme/tokens';
+import { size, space } from '@/src/theme/tokens';
 
 interface QuantityStepperProps {
   /** What is being counted, to be read out. */
@@ -16,6 +16,14 @@ interface QuantityStepperProps {
   decimals?: boolean;
   invalid?: boolean;
 }
+
+const NoneToTake = memo(function NoneToTake(): ReactElement {
+  return (
+    <View style={[styles.step, styles.less]}>
+      <Icon name="remove" size={22} ink="faint" />
+    </View>
+  );
+});
 
 export function QuantityStepper({
   label,
@@ -41,14 +49,17 @@ export function QuantityStepper({
       textAlign="center"
       invalid={invalid}
       before={
-        <Touchable
-          aria-label={t('oneLess', { label })}
-          disabled={value === 0}
-          onPress={() => step(-1)}
-          style={[styles.step, styles.less]}
-        >
-          <Icon name="remove" size={22} ink={value === 0 ? 'faint' : 'accent'} />
-        </Touchable>
+        value === 0 ? (
+          <NoneToTake />
+        ) : (
+          <Touchable
+            aria-label={t('oneLess', { label })}
+            onPress={() => step(-1)}
+            style={[styles.step, styles.less]}
+          >
+            <Icon name="remove" size={22} ink="accent" />
+          </Touchable>
+        )
       }
       after={
         <Touchable
@@ -64,7 +75,7 @@ export function QuantityStepper({
 }
 
 const styles = StyleSheet.create({
-  step: { alignItems: 'center', justifyContent: 'center' },
+  step: { width: size.touch, alignItems: 'center', justifyContent: 'center' },
   less: { marginLeft: -space.md, marginRight: -space.sm },
   more: { marginLeft: -space.sm, marginRight: -space.md },
 });

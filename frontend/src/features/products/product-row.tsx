@@ -11,6 +11,7 @@ import type { Tone } from '@/src/theme/tokens';
 export const STOCK_TONES: Record<StockLevel, Tone> = { in: 'accent', low: 'warning', out: 'danger' };
 
 export function useProductRow(): (product: Product) => ListRowProps {
+  'use memo';
   const { t } = useTranslation('products');
   const format = useFormat();
   return (product) => {

@@ -24,6 +24,7 @@ const FILTERS = {
 type Filter = keyof typeof FILTERS;
 
 export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
+  'use memo';
   const { t } = useTranslation(['products', 'common']);
   const manages = useCan()(productApi.createProduct);
   const rowOf = useProductRow();
