@@ -32,3 +32,6 @@ export interface Job<Data extends object = object> {
   schedule?: string;
   run(services: Services, data: Data): Promise<void>;
 }
+
+/** All that it takes to ask for a job. */
+export type JobName<Data extends object> = Pick<Job<Data>, 'name'> & Partial<Job<Data>>;

@@ -1,4 +1,5 @@
 import { cardLinkApi } from '@pedhi/core/api/card-links';
+import { creditNoteApi } from '@pedhi/core/api/credit-notes';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
 import { paymentApi } from '@pedhi/core/api/payments';
@@ -121,6 +122,62 @@ test('cancelling an invoice voids its link at the gateway too', async () => {
   await expect.poll(async () => (await fetch(sent.link.url)).text()).toContain('was cancelled');
 });
 
+test.each([
+  ['cash for it', ({ pay, issued }) => pay(500_00, { invoiceId: issued.id })],
+  ['cash on account', ({ pay }) => pay(500_00)],
+  [
+    'a cheque that clears',
+    async ({ pay, owner }) =>
+      owner.call(paymentApi.settlePayment, { id: (await pay(500_00, { method: 'bank', cheque: true })).id }),
+  ],
+  [
+    'another link',
+    async ({ pay, payment, issued }) =>
+      usePayPage(await payment(await pay(500_00, { method: 'card_link', invoiceId: issued.id })), {
+        outcome: 'paid',
+      }),
+  ],
+  [
+    'a credit note',
+    ({ owner, issued }) =>
+      owner.call(creditNoteApi.createCreditNote, {
+        invoiceId: issued.id,
+        reason: 'Returned',
+        lines: [{ invoiceLineId: issued.lines[0].id, qty: 1 }],
+      }),
+  ],
+])(
+  'an invoice settled by %s voids its link, and money that still comes is an advance',
+  async (_way, settle) => {
+    const books = await sendLink();
+    const { id, sent, payment, balance } = books;
+    await settle(books);
+    expect(await payment(sent)).toMatchObject({ status: 'failed', failure: 'cancelled' });
+    await expect.poll(async () => (await fetch(sent.link.url)).text()).toContain('was cancelled');
+    await notify(id, sent);
+    expect(await payment(sent)).toMatchObject({ status: 'captured', unallocated: 500_00 });
+    expect(await balance()).toBe(-500_00);
+  },
+);
+
+test('a part payment leaves the link open, and so does settling another invoice', async () => {
+  const { sent, issued, bill, pay, payment } = await sendLink();
+  const onAccount = await pay(100_00, { method: 'card_link' });
+  await pay(499_00, { invoiceId: issued.id });
+  await pay(200_00, { invoiceId: (await bill(200_00)).id });
+  for (const link of [sent, onAccount]) expect(await payment(link)).toMatchObject({ status: 'pending' });
+});
+
+test("a shopper's link is voided once the order's later invoice is paid another way", async () => {
+  const { id, owner, customerId, order, pay, payment } = await openBooks(server);
+  const orderId = (await order('store')).id;
+  const asked = await asBusiness(server.services, id, (scope) =>
+    requestCardLink(scope, { customerId, orderId, amount: 236_00 }),
+  );
+  await pay(236_00, { invoiceId: (await owner.call(invoiceApi.createInvoice, { orderId })).id });
+  expect(await payment(asked)).toMatchObject({ status: 'failed', failure: 'cancelled' });
+});
+
 test('a link that turns out paid as it is cancelled is captured', async () => {
   const { owner, sent, balance } = await sendLink();
   await usePayPage(sent, { outcome: 'paid', loseNotice: 'on' });
@@ -128,13 +185,14 @@ test('a link that turns out paid as it is cancelled is captured', async () => {
   await expect.poll(balance).toBe(0);
 });
 
-test('another amount found by polling is shown and not credited', async () => {
-  const { sent, payment, balance } = await sendLink();
+test('another amount found by polling is not credited, and stays in view', async () => {
+  const { sent, pay, payment, balance } = await sendLink();
   const report = { id: sent.gatewayRef, url: sent.link.url, status: 'paid', amount: 5_00 };
   vi.spyOn(server.services.gateway, 'readLink').mockResolvedValue(report);
   await poll();
-  expect(await payment(sent)).toMatchObject({ status: 'pending', link: { reportedAmount: 5_00 } });
   expect(await balance()).toBe(500_00);
+  await pay(500_00);
+  expect(await payment(sent)).toMatchObject({ status: 'pending', link: { reportedAmount: 5_00 } });
 });
 
 test('a link asked for while the gateway is down is made and texted once when it is back', async () => {

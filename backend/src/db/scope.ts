@@ -6,7 +6,7 @@ import type { Language } from '@pedhi/core/rules/language';
 import type { Role } from '@pedhi/core/rules/roles';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import type { Job, Services } from '../services.ts';
+import type { JobName, Services } from '../services.ts';
 import { type Db, inTransaction, type TransactionOptions } from './connection.ts';
 import { BUSINESS_ROLE } from './schema/businesses.ts';
 
@@ -76,7 +76,7 @@ export function inBusiness<Who extends Pick<Scope, 'business' | 'actor' | 'langu
 /** Adds a job that commits, or rolls back, with the transaction. */
 export async function enqueue<Data extends object>(
   scope: Transaction,
-  job: Job<Data>,
+  job: JobName<Data>,
   data: Data,
   delaySeconds?: number,
 ): Promise<void> {

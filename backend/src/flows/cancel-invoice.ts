@@ -1,7 +1,7 @@
 // Cancelling an invoice voids its card links, turns its payments into an advance and frees its orders.
 import { refuseInvoice } from '@pedhi/core/api/invoices';
 import type { Scope } from '../db/scope.ts';
-import { voidCardLinks } from '../features/card-links/card-links.ts';
+import { voidCardLinks } from '../features/card-links/voiding.ts';
 import { lockLiveInvoice, markCancelled } from '../features/invoices/invoices.ts';
 import { setOrderInvoice } from '../features/orders/orders.ts';
 import { releaseAllocations } from '../features/payments/allocations.ts';

@@ -1,7 +1,7 @@
 // Cancelling an order undoes what was set aside for it. Its invoice, if any, is left for the accountant.
 import type { Scope } from '../db/scope.ts';
 import { audit } from '../features/audit/audit.ts';
-import { voidCardLinks } from '../features/card-links/card-links.ts';
+import { voidCardLinks } from '../features/card-links/voiding.ts';
 import { withdrawDeliveries } from '../features/deliveries/withdraw.ts';
 import { linesOfOrders, lockOrder, moveOrders } from '../features/orders/orders.ts';
 import { freeOrderMoney } from '../features/payments/advances.ts';

@@ -5,7 +5,7 @@ import { leftToCredit } from '@pedhi/core/rules/credit';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import type { Scope } from '../db/scope.ts';
-import { voidCardLinks } from '../features/card-links/card-links.ts';
+import { voidCardLinks } from '../features/card-links/voiding.ts';
 import { draftCredit, issueCredit } from '../features/credit-notes/credit-notes.ts';
 import type { Issued } from '../features/invoices/numbers.ts';
 import { getInvoice } from '../features/invoices/read-invoice.ts';

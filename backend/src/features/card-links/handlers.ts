@@ -5,10 +5,10 @@ import { implement } from '../../http/route.ts';
 import { asBusiness } from '../businesses/businesses.ts';
 import { lockPayment, requireAction } from '../payments/outcomes.ts';
 import { paymentDetail } from '../payments/reads.ts';
-import { voidCardLink } from './card-links.ts';
 import { cardSettingsOf, setMerchantKey } from './merchant-keys.ts';
 import { takeNotice } from './reports.ts';
 import { isSigned, noticeSecret } from './secrets.ts';
+import { voidCardLink } from './voiding.ts';
 
 export const cardLinkHandlers = implement(cardLinkApi, {
   getCardSettings: cardSettingsOf,

@@ -8,7 +8,8 @@ import { cardLinks } from '../../db/schema/card-links.ts';
 import { payments } from '../../db/schema/payments.ts';
 import { enqueue, type Scope } from '../../db/scope.ts';
 import { sendSms } from '../messages/jobs.ts';
-import { capturePayment, lockPayment, markFailed } from '../payments/outcomes.ts';
+import { markFailed } from '../payments/decisions.ts';
+import { capturePayment, lockPayment } from '../payments/outcomes.ts';
 import type { PaymentRow } from '../payments/payments.ts';
 
 export interface Recipient {

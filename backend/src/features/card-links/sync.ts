@@ -15,7 +15,7 @@ import { invoices } from '../../db/schema/invoices.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
-import type { Job, Services } from '../../services.ts';
+import type { Services } from '../../services.ts';
 import { asBusiness } from '../businesses/businesses.ts';
 import { merchantKeyOf } from './merchant-keys.ts';
 import { giveUp, type Recipient, takeAnswer, updateLink } from './reports.ts';
@@ -110,8 +110,3 @@ export async function syncCardLink(services: Services, businessId: string, payme
     services.log.warn({ fault, paymentId }, 'card link not checked');
   }
 }
-
-export const checkCardLink: Job<{ businessId: string; paymentId: string }> = {
-  name: 'check-card-link',
-  run: (services, { businessId, paymentId }) => syncCardLink(services, businessId, paymentId),
-};

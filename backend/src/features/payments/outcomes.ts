@@ -1,7 +1,7 @@
 // What becomes of a payment after it is recorded: it is captured, it fails, or it is reversed.
 import { refusePayment } from '@pedhi/core/api/payments';
 import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
-import { type PaymentAction, paymentAllows, type PaymentFailure } from '@pedhi/core/rules/payment-states';
+import { type PaymentAction, paymentAllows } from '@pedhi/core/rules/payment-states';
 import { eq } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { allocations, payments } from '../../db/schema/payments.ts';
@@ -10,6 +10,7 @@ import { audit } from '../audit/audit.ts';
 import { lockCustomer, postEntry } from '../balances/balances.ts';
 import { freeCredits } from './advances.ts';
 import { allocate, payDues, standingAllocations, takeBack } from './allocations.ts';
+import { decide, markFailed } from './decisions.ts';
 import { openingDue } from './dues.ts';
 import { type PaymentRow, receive } from './payments.ts';
 
@@ -33,26 +34,11 @@ function payerOf({ customerId }: PaymentRow): string {
   return customerId;
 }
 
-async function decide(
-  { db, now }: Scope,
-  id: string,
-  changes: Partial<typeof payments.$inferInsert>,
-): Promise<PaymentRow> {
-  return found(
-    await db
-      .update(payments)
-      .set({ ...changes, decidedAt: now })
-      .where(eq(payments.id, id))
-      .returning(),
-  );
-}
-
 /** The customer is credited as of now, and the money goes where it would if it had just been paid. */
 export async function capturePayment(scope: Scope, payment: PaymentRow): Promise<PaymentRow> {
   const customerId = payerOf(payment);
   const { columns, pairs } = await receive(scope, { ...payment, customerId, at: scope.now });
-  await payDues(scope, customerId, pairs);
-  return decide(scope, payment.id, {
+  const captured = await decide(scope, payment.id, {
     ...columns,
     customerId,
     status: 'captured',
@@ -62,15 +48,9 @@ export async function capturePayment(scope: Scope, payment: PaymentRow): Promise
     // A card link is only a request until it is paid.
     at: payment.method === 'card_link' ? scope.now : payment.at,
   });
-}
-
-export function markFailed(
-  scope: Scope,
-  id: string,
-  failure: PaymentFailure,
-  failReason?: string,
-): Promise<PaymentRow> {
-  return decide(scope, id, { status: 'failed', unallocated: 0, held: false, failure, failReason });
+  // Last, because an invoice that this settles voids the links that are still pending.
+  await payDues(scope, customerId, pairs);
+  return captured;
 }
 
 export async function settlePayment(scope: Scope, id: string, payerId?: string): Promise<PaymentRow> {

@@ -6,6 +6,7 @@ import { standingOrders, standingRuns } from '../../db/schema/standing-orders.ts
 import type { Scope } from '../../db/scope.ts';
 import type { Job } from '../../services.ts';
 import { asBusiness } from '../businesses/businesses.ts';
+import { workThrough } from '../businesses/job-loop.ts';
 import { makeRound } from './make-round.ts';
 import { cutOffOf } from './plans.ts';
 
@@ -33,11 +34,9 @@ export const makeStandingDrafts: Job = {
       .selectDistinct({ businessId: standingOrders.businessId })
       .from(standingOrders)
       .where(eq(standingOrders.ended, false));
-    // One business's fault must not cost the others their orders. The next run tries it again.
-    for (const { businessId } of sellers)
-      await asBusiness(services, businessId, makeWhatIsDue).catch((fault: unknown) =>
-        services.log.error({ fault, businessId }, 'standing orders failed'),
-      );
+    await workThrough(services, makeStandingDrafts, sellers, ({ businessId }) =>
+      asBusiness(services, businessId, makeWhatIsDue),
+    );
   },
 };
 

@@ -6,6 +6,7 @@ import type { Scope } from '../../db/scope.ts';
 import { cancelOrder } from '../../flows/cancel-order.ts';
 import type { Job } from '../../services.ts';
 import { asBusiness } from '../businesses/businesses.ts';
+import { workThrough } from '../businesses/job-loop.ts';
 import { lockOrder } from '../orders/orders.ts';
 import { checkCardPayment } from './card-check.ts';
 import { sendShopperNews, tellShopper } from './shopper-news.ts';
@@ -28,13 +29,10 @@ export const cancelUnpaidOrders: Job = {
       .select({ businessId: storeOrders.businessId, orderId: storeOrders.orderId })
       .from(storeOrders)
       .where(and(sql`pay_until is not null`, lte(storeOrders.payUntil, services.clock())));
-    for (const { businessId, orderId } of overdue) {
+    await workThrough(services, cancelUnpaidOrders, overdue, async ({ businessId, orderId }) => {
       await checkCardPayment(services, businessId, orderId);
-      // One that fails is met again in a minute, and holds up no other.
-      await asBusiness(services, businessId, (scope) => cancelIfUnpaid(scope, orderId)).catch(
-        (fault: unknown) => services.log.error({ fault }, 'unpaid order not cancelled'),
-      );
-    }
+      await asBusiness(services, businessId, (scope) => cancelIfUnpaid(scope, orderId));
+    });
   },
 };
 
