@@ -97,6 +97,29 @@ test('the report lists who holds most first, totals each kind, and exports as CS
   );
 });
 
+test('holders are ranked by all kinds together or by one, for as long as they hold any or have a deposit', async () => {
+  const { owner, containerId, ofCustomer, addCustomer } = await openAgency();
+  const crate = await owner.call(containerApi.createContainer, { name: 'Crate', deposit: 0 });
+  const hotel = { id: (await addCustomer({ name: 'Hotel' })).id, containerId };
+  const count = (holding, count) => owner.call(containerApi.setHolding, { ...holding, count });
+  const deposit = (direction) =>
+    owner.call(containerApi.recordDeposit, { ...hotel, direction, amount: 100, method: 'cash' });
+  const ranking = async (query = {}) =>
+    (await owner.call(containerApi.listHolders, query)).items.map(({ name }) => name);
+  await count(hotel, 5);
+  await Promise.all([count(ofCustomer, 4), count({ ...ofCustomer, containerId: crate.id }, 3)]);
+  expect(await ranking()).toEqual(['Lakshmi Stores', 'Hotel']);
+  expect(await ranking({ containerId })).toEqual(['Hotel', 'Lakshmi Stores']);
+  expect(await ranking({ containerId: crate.id })).toEqual(['Lakshmi Stores']);
+  expect(await ranking({ q: 'hotel' })).toEqual(['Hotel']);
+
+  await deposit('taken');
+  await count(hotel, 0);
+  expect(await ranking()).toEqual(['Lakshmi Stores', 'Hotel']);
+  await deposit('returned');
+  expect(await ranking()).toEqual(['Lakshmi Stores']);
+});
+
 test("two containers cannot share a name, and another business's is not found", async () => {
   const [{ owner, driver, containerId, ofCustomer, send }, other] = await times(2, openAgency);
   const kind = { name: '19 KG Cylinder', deposit: 0 };

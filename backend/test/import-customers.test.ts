@@ -2,7 +2,7 @@ import { customerApi } from '@pedhi/core/api/customers';
 import { importApi } from '@pedhi/core/api/imports';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { workbook } from '../../test/support/workbook.ts';
-import { refused, testServer, times } from './support/server.ts';
+import { holdLock, refused, testServer, times } from './support/server.ts';
 
 const server = testServer();
 
@@ -59,6 +59,24 @@ test('shops that share a name are told apart, and a row that fits two of them is
   ]);
 });
 
+test('a name alone is a customer if it is one already, has a dash beside it, or is what most rows are', async () => {
+  const { owner, addCustomer } = await server.openBusiness();
+  await addCustomer({ name: 'Om Traders' });
+  const preview = async (file) => (await send(owner, file, true)).body;
+  expect(await preview(`${CLEAN}Om Traders`)).toMatchObject({ errors: [], created: 2, updated: 1 });
+  expect(await preview(`${CLEAN}Sai Mart,-`)).toMatchObject({ errors: [], created: 3 });
+  expect(await preview(`${CLEAN}Sai Mart\nNoor Mart\nDurga Mart`)).toMatchObject({ errors: [], created: 5 });
+});
+
+test('an import finds its customers however they are spelled, and waits for no other', async () => {
+  const { owner, addCustomer } = await server.openBusiness();
+  await addCustomer({ name: 'Cafe\u0301 Noor', phone: null });
+  await addCustomer({ name: '\u095eारूक स्टोर', phone: null });
+  await holdLock(server, 'customers', await addCustomer());
+  const { body } = await send(owner, 'Name,Balance\nCAFÉ  NOOR,10\n\u092b\u093cारूक स्टोर,20\nCaféNoor,30');
+  expect(body).toMatchObject({ created: 1, updated: 2 });
+});
+
 describe('files as people save them', () => {
   let owner;
   beforeAll(async () => ({ owner } = await server.openBusiness()));
@@ -102,6 +120,9 @@ Grand Total;;;;11,200.50 Dr`,
     ['a minus sign and Cr together', CLEAN.replace('-1300', '-1300 Cr'), 3, 'who owes whom'],
     ['one customer twice', `${CLEAN}lakshmi stores,9876543210,,07,5`, 4, 'Row 2'],
     ['a name saved as question marks', CLEAN.replace('Lakshmi Stores', '?????? ?????'), 2, 'question marks'],
+    ['a group heading on top', CLEAN.replace('\nLakshmi', '\nNorth zone\nLakshmi'), 2, 'group heading'],
+    ['a group heading inside', CLEAN.replace('\nPatil', '\nPune,,,,\nPatil'), 3, 'group heading'],
+    ['a note with no gap above it', `${CLEAN}Printed on 7 January`, 4, 'looks like a note'],
     ['a note under the list', `${CLEAN}\nPrinted on 7 January`, 5, 'looks like a note'],
   ])('%s: a message with the row and the cause', async (_name, file, row, cause) => {
     expect((await send(owner, file)).body.errors).toEqual([{ row, message: expect.stringContaining(cause) }]);

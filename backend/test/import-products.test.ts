@@ -4,7 +4,7 @@ import { productApi } from '@pedhi/core/api/products';
 import { stockApi } from '@pedhi/core/api/stock';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { workbook } from '../../test/support/workbook.ts';
-import { refused, testServer, times } from './support/server.ts';
+import { holdLock, refused, testServer, times } from './support/server.ts';
 
 const server = testServer();
 
@@ -45,6 +45,14 @@ test('a preview saves nothing, and a file sent twice at once is saved once', asy
   expect((await owner.call(stockApi.listMovements, saved[0])).items).toMatchObject([
     { kind: 'opening', qty: 1200, stockAfter: 1200 },
   ]);
+});
+
+test('an import finds its products however they are spelled, and waits for no other', async () => {
+  const { owner, addProduct } = await server.openBusiness();
+  await addProduct({ name: 'Cafe\u0301 Soap', sku: 'cafe\u0301\u00a0 1' });
+  await holdLock(server, 'products', await addProduct());
+  for (const file of ['SKU,Price\nCAFÉ 1,10', 'Name,Price\nCAFÉ  SOAP,20'])
+    expect((await send(owner, file)).body).toMatchObject({ created: 0, updated: 1, unchanged: 0 });
 });
 
 test('a 7-digit HSN is reported with its row and the likely cause, and nothing is saved', async () => {
@@ -141,6 +149,8 @@ S.No;ITEM NAME;item code;HSN/SAC;UOM;Purchase Rate;Rate (₹);MRP;gst%;Closing S
       1,
       'could both be',
     ],
+    ['a group heading', CLEAN.replace('\n"', '\nDairy,,,,,,\n"'), 3, 'group heading'],
+    ['a character that cannot be stored', CLEAN.replace('SOAP-1', 'SOAP\0-1'), 2, 'cannot be printed'],
     ['no headings', CLEAN.replace(HEADINGS, ''), 1, 'No row of headings'],
     ['no rows', HEADINGS, 1, 'no rows'],
     ['a failed formula', workbook({ Items: sheet.with(3, soap.with(6, { error: '#N/A' })) }), 4, '#N/A'],

@@ -35,6 +35,27 @@ test('many orders are invoiced at once, oldest first, and those that cannot be a
   expect((await owner.call(invoiceApi.listInvoices, {})).items[0].number).toMatch(/\/0004$/);
 });
 
+test('a customer is listed to invoice for just as long as a delivery of the period has no live invoice', async () => {
+  server.clock.set('2026-05-31T06:00:00Z');
+  const depot = await openDepot(server);
+  const { owner } = depot;
+  const unbilled = async (from = '2026-06-01') =>
+    (await owner.call(invoiceRunApi.listUnbilledCustomers, { from, to: '2026-06-30' })).items.map(
+      ({ orderCount }) => orderCount,
+    );
+  const bill = ({ id }) => owner.call(invoiceApi.createInvoice, { orderId: id });
+  await depot.takeOrder();
+  expect(await unbilled()).toEqual([]);
+  const [first, second] = [await deliverOn(depot, '2026-06-01'), await deliverOn(depot, '2026-06-02')];
+  expect([await unbilled(), await unbilled('2026-06-03')]).toEqual([[2], []]);
+  await bill(first);
+  expect(await unbilled()).toEqual([1]);
+  const { id } = await bill(second);
+  expect(await unbilled()).toEqual([]);
+  await owner.call(invoiceApi.cancelInvoice, { id, reason: 'Wrong GSTIN' });
+  expect(await unbilled()).toEqual([1]);
+});
+
 test('a period invoice bills each delivery of its days once, at what was asked at the door', async () => {
   server.clock.set('2026-05-31T06:00:00Z');
   const depot = await openDepot(server);

@@ -19,13 +19,25 @@ import { insertRows } from '../src/db/rows.ts';
 import { customers } from '../src/db/schema/customers.ts';
 import { ledgerEntries } from '../src/db/schema/ledger.ts';
 import { asBusiness } from '../src/features/businesses/businesses.ts';
-import { testServer } from './support/server.ts';
+import { listOrders } from '../src/features/orders/read-orders.ts';
+import { rowsRead, testServer } from './support/server.ts';
 
 const server = testServer();
 
+async function everyId(person, endpoint, query) {
+  const ids = [];
+  let cursor;
+  do {
+    const page = await person.call(endpoint, { limit: 500, ...query, cursor });
+    ids.push(...page.items.map((item) => item.id));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return ids;
+}
+
 test('foreign keys that were first checked on an empty database do not go on reading whole tables', async () => {
   const { id } = await server.openBusiness();
-  const rowsRead = await asBusiness(server.services, id, async ({ db, now }) => {
+  const read = await rowsRead(server, id, 'customers', async ({ db, now }) => {
     for (const length of [...Array(10).fill(1), 3000]) {
       const added = Array.from({ length }, () => ({
         id: randomUUID(),
@@ -39,12 +51,40 @@ test('foreign keys that were first checked on an empty database do not go on rea
         added.map((each) => ({ customerId: each.id, kind: 'opening', amount: 0, at: now })),
       );
     }
-    const { rows } = await db.execute(
-      sql`select seq_tup_read + idx_tup_fetch as count from pg_stat_xact_user_tables where relname = 'customers'`,
-    );
-    return rows[0].count;
   });
-  expect(rowsRead).toBeLessThan(10_000);
+  expect(read).toBeLessThan(10_000);
+});
+
+test('a search whose many matches a broad filter leaves out finds the rest without walking the list', async () => {
+  const { id, owner, addCustomer } = await server.openBusiness();
+  for (const [name, source, count] of [
+    ['Iyer Stores', 'field', 3],
+    ['Meena Iyer', 'store', 1200],
+    ['Noor Kirana', 'field', 8000],
+  ])
+    await server.sql(
+      `insert into orders (business_id, customer_id, source, number, status, place_of_supply, subtotal, cgst, sgst, igst,
+         tax_total, round_off, total, created_at)
+       select $1, $2, $3, gen_random_uuid(), 'cancelled', '29', 0, 0, 0, 0, 0, 0, 0, now() from generate_series(1, $4)`,
+      [id, (await addCustomer({ name })).id, source, count],
+    );
+  await server.sql(
+    `insert into customers (business_id, name, state_code, address) select $1, 'Shop', '29', '' from generate_series(1, 500)`,
+    [id],
+  );
+  await server.sql(
+    `update orders set customer_id = (array(select id from customers where business_id = $1 and name = 'Shop'))[1 + seq % 500]
+     where customer_id = (select id from customers where business_id = $1 and name = 'Noor Kirana') and seq % 4 > 0`,
+    [id],
+  );
+  await server.sql('vacuum analyze orders, customers');
+  const matches = async (query) => new Set(await everyId(owner, orderApi.listOrders, query)).size;
+  expect(await matches({ q: 'iyer', source: 'field', limit: 2 })).toBe(3);
+  expect(await matches({ q: 'iyer', source: 'store' })).toBe(1200);
+  expect(await matches({ q: 'noor', source: 'store' })).toBe(0);
+  expect(await matches({ q: 'noor', source: 'field' })).toBe(2000);
+  const search = (scope) => listOrders(scope, { q: 'iyer', source: 'field', limit: 50 });
+  expect(await rowsRead(server, id, 'orders', search)).toBeLessThan(6000);
 });
 
 describe('a year of trade among small businesses', () => {
@@ -80,13 +120,7 @@ describe('a year of trade among small businesses', () => {
     'a search of %s by customer finds every match, whether they are few or many',
     async (table, endpoint) => {
       for (const q of ['stores', 'kirana noor', 'iyer', 'xylophone']) {
-        const ids = [];
-        let cursor;
-        do {
-          const page = await owner.call(endpoint, { q, cursor, limit: 500 });
-          ids.push(...page.items.map((item) => item.id));
-          cursor = page.nextCursor;
-        } while (cursor);
+        const ids = await everyId(owner, endpoint, { q });
         const { rowCount } = await server.services.db.$client.query(
           `select from ${table} listed join customers on customers.id = customer_id where listed.business_id = $1 and name ilike all ($2)`,
           [id, q.split(' ').map((word) => `%${word}%`)],

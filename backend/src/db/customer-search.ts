@@ -1,14 +1,22 @@
 // Searching a long list by customer, or by what is written on its rows.
 // Few matches are fetched by index. Many are met sooner by walking the list until a page is full.
-import { or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { containing, type Search } from './paging.ts';
+import type { Db } from './connection.ts';
+import { containing, type Listing, type Search } from './paging.ts';
+import { isAmong } from './plans.ts';
 import { found, prepared, type Slots } from './prepared.ts';
 import { customers } from './schema/customers.ts';
 import { hasEveryWord } from './word-search.ts';
 
 const FEW = 1000;
 const RECENT = 5000;
+/** A list of up to this many rows is quick to walk to its end. */
+const SHORT_LIST = 5000;
+/** With fewer matches than this among its first rows, a page could take most of a list to fill. */
+const SAMPLE = { rows: 300, matches: 3 };
+
+const literal = (count: number): SQL => sql.raw(`${count}`);
 
 const isNamed = hasEveryWord(sql`customers.search_text`);
 
@@ -23,8 +31,14 @@ export interface Terms {
   key?: string;
 }
 
+/** `named` are those that a key names. */
+type Hits = Record<'all' | 'named', (number | string)[]>;
+
 interface Searched {
-  /** What matching rows are fetched by. The table has an index on it, and one on `customerId` and it. */
+  /**
+   * What matching rows are fetched by. The table has an index on it, and one on `customerId` and it.
+   * That one ends with any filtered column that goes with the customer, such as who serves them.
+   */
   hit: PgColumn;
   customerId: PgColumn;
   /** An indexed condition by which a key names rows outright. */
@@ -37,46 +51,68 @@ interface Searched {
 
 export function customerSearch({ hit, customerId, hasKey, read, text }: Searched): Search {
   const { table } = hit;
-  const list = sql.raw(`${hit.getSQLType()}[]`);
 
-  function hitsOf({ pattern, key }: Slots<Terms>): SQL {
+  function hitsOf({ pattern, key }: Slots<Terms>, filter?: SQL): SQL {
     const ownText = text && pattern && sql`and ${text} like ${pattern}`;
     const sources = [
       key && sql`select ${hit} as hit, true as named from ${table} where ${hasKey(key)} ${ownText}`,
       ownText &&
         sql`select hit, false as named from (
-          select ${hit} as hit, ${text} as text from ${table} order by seq desc limit ${sql.raw(`${RECENT}`)}
+          select ${hit} as hit, ${text} as text from ${table} order by seq desc limit ${literal(RECENT)}
         ) recent where text like ${pattern}`,
       // The offset keeps this a look-up for each customer, which stops at the limit.
       pattern &&
         sql`select hit, false as named from ${customers}, lateral (
-          select ${hit} as hit from ${table} where ${customerId} = customers.id offset 0
+          select ${hit} as hit from ${table} where ${and(sql`${customerId} = customers.id`, filter)} offset 0
         ) theirs where ${isNamed(pattern)}`,
     ];
-    return sql`(${sql.join(sources.filter(Boolean), sql` union all `)} limit ${sql.raw(`${FEW + 1}`)}) hits`;
+    return sql`(${sql.join(sources.filter(Boolean), sql` union all `)} limit ${literal(FEW + 1)}) hits`;
   }
 
-  const findHits = prepared<Terms>()((db, terms) =>
-    db
-      .select({
-        all: sql<(number | string)[]>`coalesce(json_agg(hit), '[]')`,
-        named: sql<(number | string)[]>`coalesce(json_agg(hit) filter (where named), '[]')`,
-      })
-      .from(hitsOf(terms)),
-  );
+  const hitFinder = (listing?: Listing): ((db: Db, terms: Terms) => Promise<Hits[]>) =>
+    prepared<Terms>()((db, slots) =>
+      db
+        .select({
+          all: sql<Hits['all']>`coalesce(json_agg(hit), '[]')`,
+          named: sql<Hits['named']>`coalesce(json_agg(hit) filter (where named), '[]')`,
+        })
+        .from(hitsOf(slots, listing?.where(slots))),
+    );
+  const findHits = hitFinder();
+
+  function isLongWalk({ where, order }: Listing, slots: { pattern: SQL }): SQL<boolean> {
+    const filter = where(slots);
+    if (!filter) return sql`false`;
+    const listed = sql`from ${table} where ${filter} order by ${sql.join(order, sql`, `)}`;
+    return sql`case when exists (
+        select from (select ${customerId} as id ${listed} limit ${literal(SAMPLE.rows)}) sample
+        where (select ${isNamed(slots.pattern)} from ${customers} where customers.id = sample.id)
+        offset ${literal(SAMPLE.matches - 1)})
+      then false else exists (select ${listed} offset ${literal(SHORT_LIST)}) end`;
+  }
 
   return {
-    async lookUp(db, q) {
-      const given = read(q);
-      if (!given) return {};
-      const terms = { pattern: containing(q), ...given };
-      const { all, named } = found(await findHits(db, terms));
-      return all.length > FEW ? { hits: named, pattern: terms.pattern } : { hits: all };
+    lookUpIn(listing) {
+      const findListedHits = hitFinder(listing);
+      const sample = prepared<{ pattern: string }>()((db, slots) =>
+        db.select({ isLong: isLongWalk(listing, slots) }).from(sql`(select) once`),
+      );
+      return async (db, q, filters) => {
+        const given = read(q);
+        if (!given) return {};
+        const terms = { pattern: containing(q), ...given };
+        const { pattern } = terms;
+        // Counting only the matches that pass the filter costs more, so it is done only to spare a long walk.
+        const sift = pattern && found(await sample(db, { ...filters, pattern })).isLong;
+        const { all, named } = found(
+          await (sift ? findListedHits(db, { ...filters, ...terms }) : findHits(db, terms)),
+        );
+        return all.length > FEW ? { hits: named, pattern } : { hits: all };
+      };
     },
     where: ({ hits, pattern }) =>
       or(
-        // The subquery hides how many there are, so that they are always fetched by index.
-        hits && sql`${hit} = any((select ${hits}::${list})::${list})`,
+        hits && isAmong(hit, hits),
         pattern && text && sql`${text} like ${pattern}`,
         pattern && customerMatches(customerId, pattern),
       ),

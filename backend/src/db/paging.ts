@@ -1,13 +1,13 @@
 // Keyset paging and plain-text search: a page costs the same however deep it lies.
 import { anyText, id } from '@pedhi/core/api/fields';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
-import { refuse } from '@pedhi/core/api/refusals';
 import { cleanPhone, isPhone } from '@pedhi/core/rules/phone';
 import { latinDigits } from '@pedhi/core/rules/typed-number';
 import { and, asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Db } from './connection.ts';
+import { requirePosition, toCursor } from './cursors.ts';
 import { prepared, type Slots } from './prepared.ts';
 
 /** The keys must tell every two rows apart, and `cursor` says what their values look like. */
@@ -44,30 +44,28 @@ export function containing(q: string): string {
     .replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-function readCursor(sort: Sort, cursor: string): (string | number)[] {
-  try {
-    return sort.cursor.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    throw refuse.bad_cursor();
-  }
-}
-
 /** What `q` has been found to mean: rows that were looked up, and those that match a LIKE pattern. */
 interface Matches {
   hits?: (number | string)[];
   pattern?: string;
 }
 
+/** Which rows a list holds under the filters given, and in what order. */
+export interface Listing {
+  where(filters: object): SQL | undefined;
+  order: SQL[];
+}
+
 /** A search that looks something up before the page is fetched. */
 export interface Search {
-  lookUp: (db: Db, q: string) => Matches | Promise<Matches>;
+  lookUpIn(listing: Listing): (db: Db, q: string, filters: object) => Matches | Promise<Matches>;
   where(matches: Slots<Matches>): SQL | undefined;
 }
 
 function asSearch(search: List<object, unknown>['search']): Search {
-  if ('lookUp' in search) return search;
+  if ('lookUpIn' in search) return search;
   return {
-    lookUp: (_db, q) => ({ pattern: containing(q) }),
+    lookUpIn: () => (_db, q) => ({ pattern: containing(q) }),
     where: ({ pattern }) =>
       pattern && (typeof search === 'function' ? search(pattern) : sql`${search} like ${pattern}`),
   };
@@ -91,6 +89,11 @@ export function pagedList<Filters extends object = object>() {
   ): ((db: Db, query: PageQuery & Filters) => Promise<Page<Row>>) => {
     const { sort } = list;
     const search = asSearch(list.search);
+    const listing: Listing = {
+      where: (filters) => list.where?.(filters as Slots<Filters>),
+      order: sort.keys.map(sort.direction === 'asc' ? asc : desc),
+    };
+    const lookUp = search.lookUpIn(listing);
     const sortColumns = { sort0: sql`${sort.keys[0]}`, sort1: sql`${sort.keys[1] ?? sql`null`}` };
     const row = (values: (SQLWrapper | undefined)[]): SQL =>
       sql`(${sql.join(values.slice(0, sort.keys.length), sql`, `)})`;
@@ -101,30 +104,29 @@ export function pagedList<Filters extends object = object>() {
       return (list.select(db, sortColumns, filters) as unknown as PgSelect)
         .where(
           and(
-            list.where?.(filters),
+            listing.where(filters),
             search.where(slots),
             after0 &&
               sql`${row(sort.keys)} ${sql.raw(sort.direction === 'asc' ? '>' : '<')} ${row([after0, after1])}`,
           ),
         )
-        .orderBy(...sort.keys.map(sort.direction === 'asc' ? asc : desc))
+        .orderBy(...listing.order)
         .limit(sql.placeholder('take'));
     });
 
     return async (db, { q, cursor, limit, ...filters }) => {
-      const [after0, after1] = cursor ? readCursor(sort, cursor) : [];
+      const [after0, after1] = cursor ? requirePosition(cursor, sort.cursor) : [];
       const rows = (await fetch(db, {
         ...filters,
-        ...(q ? await search.lookUp(db, q) : {}),
+        ...(q ? await lookUp(db, q, filters) : {}),
         after0,
         after1,
         take: limit + 1,
       })) as Row[];
       const last = rows.length > limit ? rows[limit - 1] : undefined;
-      const position = last && JSON.stringify([last.sort0, last.sort1].slice(0, sort.keys.length));
       return {
         items: rows.slice(0, limit),
-        nextCursor: position ? Buffer.from(position).toString('base64url') : null,
+        nextCursor: last ? toCursor([last.sort0, last.sort1].slice(0, sort.keys.length)) : null,
       };
     };
   };

@@ -1,6 +1,7 @@
 // Prepared statements and foreign-key checks keep one plan for every business. These keep that plan a good one.
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { NodePgDatabase as Db } from 'drizzle-orm/node-postgres';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 /**
  * For every connection. A business's rows are always reached by an index, so a scan of a whole table only adds other
@@ -19,6 +20,12 @@ export async function planForLargestBusiness(db: Db): Promise<void> {
       and array_position(attoptions, 'n_distinct=1') is null`);
   for (const { name } of rows)
     await db.execute(sql`alter table ${sql.identifier(name)} alter business_id set (n_distinct = 1)`);
+}
+
+/** The subquery hides how long the array of `values` is, so that their rows are always fetched by index. */
+export function isAmong(column: PgColumn, values: SQLWrapper): SQL {
+  const list = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${values}::${list})::${list})`;
 }
 
 /** Any plan is quick on this many rows. */

@@ -1,8 +1,10 @@
 // A real server on a database of its own, for the tests of one file.
-import { afterAll, afterEach, beforeAll } from 'vitest';
+import pg from 'pg';
+import { afterAll, afterEach, beforeAll, onTestFinished } from 'vitest';
 import { runSql, scratchDatabase } from '../../../dev/server/database.ts';
 import { startDevServer } from '../../../dev/server/dev-server.ts';
 import { openBusiness } from '../../../test/support/business.ts';
+import { asBusiness } from '../../src/features/businesses/businesses.ts';
 
 /** Gives `url`, `clock`, `services`, `databaseUrl`, `openBusiness()` and `sql()`, which sees every business. */
 export function testServer(options = {}) {
@@ -29,3 +31,24 @@ export const times = (count, make) => Promise.all(Array.from({ length: count }, 
 
 /** For `expect(reply).toMatchObject(refused(409, 'short_stock'))`. */
 export const refused = (status, code) => ({ status, body: { code } });
+
+/** Keeps a record locked until the test ends, as a write that is still at work would. */
+export async function holdLock({ databaseUrl }, table, { id }) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  onTestFinished(() => client.end());
+  await client.query('begin');
+  await client.query(`select from ${table} where id = $1 for update`, [id]);
+}
+
+/** How many of a table's rows PostgreSQL reads for `work`, in a business's transaction. */
+export function rowsRead({ services }, businessId, table, work) {
+  return asBusiness(services, businessId, async (scope) => {
+    const query =
+      'select seq_tup_read + idx_tup_fetch as read from pg_stat_xact_user_tables where relname = $1';
+    const soFar = async () => (await scope.db.$client.query(query, [table])).rows[0].read;
+    const before = await soFar();
+    await work(scope);
+    return (await soFar()) - before;
+  });
+}

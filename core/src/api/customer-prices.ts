@@ -7,7 +7,6 @@ import { pageOf, pageQuery } from './paging.ts';
 import { product } from './products.ts';
 
 const pricedProduct = product.extend({ customerPrice: z.number() });
-export type PricedProduct = z.infer<typeof pricedProduct>;
 
 const priceKey = z.object({ id: field.id, productId: field.id });
 

@@ -28,7 +28,6 @@ const priceChange = z.object({
   quoted: z.number(),
   current: z.number(),
 });
-export type PriceChange = z.infer<typeof priceChange>;
 
 /** Why the server left an order a draft instead of confirming it. */
 const orderNotice = z.discriminatedUnion('kind', [
@@ -38,7 +37,7 @@ const orderNotice = z.discriminatedUnion('kind', [
 ]);
 export type OrderNotice = z.infer<typeof orderNotice>;
 
-export const orderSummary = z.object({
+const orderSummary = z.object({
   id: z.string(),
   businessId: z.string(),
   number: z.string(),
@@ -125,7 +124,7 @@ const orderTerms = z.object({
 export type OrderTerms = z.infer<typeof orderTerms>;
 
 /** Only a manager gives `unitPrice` (0 makes the line free) or `discount`. */
-export const wantedLine = z.object({
+const wantedLine = z.object({
   productId: field.id,
   qty: field.qty,
   unitPrice: field.paise.optional(),

@@ -6,7 +6,7 @@ import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 
-export const MAX_STOPS = 5000;
+const MAX_STOPS = 5000;
 /** How far ahead a repeating route's days exist. */
 export const PLANNED_DAYS = 28;
 
@@ -25,7 +25,6 @@ const listedRoute = route.extend({
   /** The days it repeats on, where 0 is Sunday. */
   weekdays: z.array(z.number()),
 });
-export type ListedRoute = z.infer<typeof listedRoute>;
 
 const stop = z.object({
   id: z.string(),

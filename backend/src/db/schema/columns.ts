@@ -1,7 +1,7 @@
 // Column types that the tables share.
 import type { Moment } from '@pedhi/core/rules/calendar';
 import { sql } from 'drizzle-orm';
-import { bigint, customType } from 'drizzle-orm/pg-core';
+import { bigint, customType, integer } from 'drizzle-orm/pg-core';
 
 export const paise = customType<{ data: number }>({ dataType: () => 'bigint' });
 export const quantity = customType<{ data: number }>({ dataType: () => 'numeric(15, 3)' });
@@ -27,3 +27,10 @@ export const changeStamp = () =>
   bigint({ mode: 'number' })
     .notNull()
     .default(sql`pg_current_xact_id()::text::bigint`);
+
+/** The same for texts that differ only in case, in spacing, or in how a letter and its marks are encoded. */
+export const spellingHash = (column: string) =>
+  sql.raw(`hashtext(translate(lower(normalize(${column}, NFKD)), E' \\t\\n\\r', ''))`);
+
+/** What an import looks a record up by. It is a column, since row-level security keeps a query off an index on an expression. */
+export const spellingOf = (column: string) => integer().notNull().generatedAlwaysAs(spellingHash(column));

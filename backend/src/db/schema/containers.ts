@@ -1,7 +1,16 @@
 // Returnable containers, such as cylinders and crates: who holds them, and the deposits against them.
 import { CONTAINER_ENTRY_KINDS, DEPOSIT_METHODS } from '@pedhi/core/api/containers';
 import { sql } from 'drizzle-orm';
-import { type AnyPgColumn, bigint, check, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  type AnyPgColumn,
+  bigint,
+  check,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
 import { customers } from './customers.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
@@ -29,6 +38,8 @@ const holdingReferences = (table: Record<'businessId' | 'customerId' | 'containe
   refersTo(table, table.containerId, containers),
 ];
 
+export const isOutstanding = sql`(holdings.held <> 0 or holdings.deposit > 0)`;
+
 /** The sums of the two ledgers below. */
 export const holdings = pgTable(
   'holdings',
@@ -36,7 +47,20 @@ export const holdings = pgTable(
   (table) => [
     ...ownedBy(table, table.customerId, table.containerId),
     ...holdingReferences(table),
+    index('holdings_by_count')
+      .on(table.businessId, table.containerId, table.held, table.customerId)
+      .where(isOutstanding),
     check('holdings_deposit_not_negative', sql`deposit >= 0`),
+  ],
+);
+
+/** Each customer with an outstanding holding, and what they hold of all kinds together. A trigger on `holdings` keeps it. */
+export const holders = pgTable(
+  'holders',
+  { ...owned(), customerId: uuid().notNull(), held: count() },
+  (table) => [
+    ...ownedBy(table, table.customerId),
+    index('holders_by_count').on(table.businessId, table.held, table.customerId),
   ],
 );
 

@@ -1,7 +1,7 @@
 // The outlets and people a business sells to. Only a ledger entry changes `balance`.
 import { sql } from 'drizzle-orm';
 import { boolean, doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
-import { changeStamp, paise } from './columns.ts';
+import { changeStamp, paise, spellingOf } from './columns.ts';
 import { ownedBy, record } from './tenancy.ts';
 
 export const customers = pgTable(
@@ -23,17 +23,24 @@ export const customers = pgTable(
     /** A shopper who checked out in the store. */
     guest: boolean().notNull().default(false),
     archived: boolean().notNull().default(false),
+    /** Some delivered order waits for a period invoice. A trigger on `orders` keeps it. */
+    hasUnbilled: boolean().notNull().default(false),
     /** Lists are both sorted and searched by this. */
     searchText: text()
       .notNull()
       .generatedAlwaysAs(sql`lower(name || '  ' || coalesce(phone, '') || '  ' || coalesce(gstin, ''))`),
+    nameHash: spellingOf('name'),
     changedIn: changeStamp(),
   },
   (table) => [
     ...ownedBy(table, table.id),
     index('customers_by_name').on(table.businessId, table.searchText, table.id),
     index('customers_by_kind').on(table.businessId, table.guest, table.archived, table.searchText, table.id),
+    index('customers_by_name_hash').on(table.businessId, table.nameHash),
     index('customers_by_change').on(table.businessId, table.changedIn),
+    index('customers_unbilled')
+      .on(table.businessId, table.searchText, table.id)
+      .where(sql`has_unbilled`),
     index('customers_by_balance')
       .on(table.businessId, table.balance, table.id)
       .where(sql`balance <> 0`),

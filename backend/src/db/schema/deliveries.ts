@@ -45,10 +45,17 @@ export const deliveries = pgTable(
     index('deliveries_by_day').on(table.businessId, table.scheduledFor, table.seq),
     index('deliveries_by_status').on(table.businessId, table.status, table.scheduledFor, table.seq),
     index('deliveries_by_person').on(table.businessId, table.assignedTo, table.scheduledFor, table.seq),
+    index('deliveries_by_person_and_status').on(
+      table.businessId,
+      table.assignedTo,
+      table.status,
+      table.scheduledFor,
+      table.seq,
+    ),
     index('deliveries_open').on(table.businessId, table.scheduledFor, table.seq).where(isOpenDelivery),
     index('deliveries_by_finish').on(table.businessId, table.finishedAt),
     index('deliveries_by_order').on(table.businessId, table.orderId),
-    index('deliveries_by_customer').on(table.businessId, table.customerId, table.orderId),
+    index('deliveries_by_customer').on(table.businessId, table.customerId, table.orderId, table.assignedTo),
     uniqueIndex('deliveries_one_open_per_order').on(table.businessId, table.orderId).where(isOpenDelivery),
   ],
 );

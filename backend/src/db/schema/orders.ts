@@ -55,16 +55,20 @@ export const orders = pgTable(
     refersTo(table, table.customerId, customers),
     index('orders_newest').on(table.businessId, table.seq),
     index('orders_by_status').on(table.businessId, table.status, table.seq),
-    index('orders_by_customer').on(table.businessId, table.customerId, table.seq),
+    index('orders_by_customer').on(
+      table.businessId,
+      table.customerId,
+      table.seq,
+      table.source,
+      table.createdBy,
+    ),
     index('orders_by_source').on(table.businessId, table.source, table.seq),
     index('orders_by_creator').on(table.businessId, table.createdBy, table.seq),
     index('orders_by_creator_and_time').on(table.businessId, table.createdBy, table.createdAt),
     index('orders_by_change').on(table.businessId, table.changedIn),
     index('orders_by_time').on(table.businessId, table.createdAt),
     index('orders_by_creator_and_status').on(table.businessId, table.createdBy, table.status, table.seq),
-    index('orders_to_pack')
-      .on(table.businessId, table.seq)
-      .where(sql`source = 'store' and status = 'confirmed'`),
+    index('orders_by_source_and_status').on(table.businessId, table.source, table.status, table.seq),
     index('orders_cancelled_invoiced')
       .on(table.businessId, table.invoiceId)
       .where(sql`status = 'cancelled' and invoice_id is not null`),

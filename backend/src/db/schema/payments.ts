@@ -54,9 +54,15 @@ export const payments = pgTable(
     index('payments_newest').on(table.businessId, table.seq),
     index('payments_by_day').on(table.businessId, table.at),
     index('payments_by_status').on(table.businessId, table.status, table.seq),
-    index('payments_by_customer').on(table.businessId, table.customerId, table.seq),
+    index('payments_by_customer').on(table.businessId, table.customerId, table.seq, table.collectedBy),
     index('payments_by_collector').on(table.businessId, table.collectedBy, table.seq),
     index('payments_by_collectors_day').on(table.businessId, table.collectedBy, table.at),
+    index('payments_by_collector_and_status').on(
+      table.businessId,
+      table.collectedBy,
+      table.status,
+      table.seq,
+    ),
     index('payments_by_order')
       .on(table.businessId, table.orderId)
       .where(sql`order_id is not null`),

@@ -3,7 +3,7 @@ import { UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
 import { UNITS } from '@pedhi/core/rules/quantity';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { changeStamp, paise, percent, quantity } from './columns.ts';
+import { changeStamp, paise, percent, quantity, spellingOf } from './columns.ts';
 import { containers } from './containers.ts';
 import { ownedBy, record, refersTo } from './tenancy.ts';
 
@@ -40,7 +40,11 @@ export const products = pgTable(
     searchText: text()
       .notNull()
       .generatedAlwaysAs(sql`lower(name || '  ' || sku)`),
+    nameHash: spellingOf('name'),
+    skuHash: spellingOf('sku'),
     changedIn: changeStamp(),
+    /** Like `changedIn`, but left alone by a write that moves stock, so that a sale does not touch its index. */
+    editedIn: changeStamp(),
   },
   (table) => [
     ...ownedBy(table, table.id),
@@ -58,6 +62,9 @@ export const products = pgTable(
     index('products_listed_by_category')
       .on(table.businessId, table.category, table.searchText, table.id)
       .where(inStore),
+    index('products_by_name_hash').on(table.businessId, table.nameHash),
+    index('products_by_sku_hash').on(table.businessId, table.skuHash),
+    index('products_by_edit').on(table.businessId, table.editedIn),
     check('products_stock_not_negative', sql`stock >= 0`),
   ],
 );

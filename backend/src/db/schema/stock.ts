@@ -1,7 +1,7 @@
 // Every change to a product's stock. A product's movements add up to its stock.
 import { MOVEMENT_KINDS } from '@pedhi/core/api/stock';
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { arrival, moment, quantity } from './columns.ts';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { arrival, changeStamp, moment, quantity } from './columns.ts';
 import { products } from './products.ts';
 import { owned, ownedBy, refersTo } from './tenancy.ts';
 
@@ -19,6 +19,11 @@ export const stockMovements = pgTable(
     reason: text(),
     createdBy: uuid(),
     at: moment().notNull(),
+    changedIn: changeStamp(),
   },
-  (table) => [...ownedBy(table, table.productId, table.seq), refersTo(table, table.productId, products)],
+  (table) => [
+    ...ownedBy(table, table.productId, table.seq),
+    refersTo(table, table.productId, products),
+    index('stock_movements_by_change').on(table.businessId, table.changedIn),
+  ],
 );

@@ -4,7 +4,13 @@ import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
 import { insertRows } from '../../db/rows.ts';
-import { containerEntries, containers, depositEntries, holdings } from '../../db/schema/containers.ts';
+import {
+  containerEntries,
+  containers,
+  depositEntries,
+  holdings,
+  isOutstanding,
+} from '../../db/schema/containers.ts';
 import type { Scope } from '../../db/scope.ts';
 
 interface Key {
@@ -13,8 +19,6 @@ interface Key {
 }
 type Figures = Pick<Holding, 'held' | 'deposit'>;
 type Move = Key & Pick<typeof containerEntries.$inferInsert, 'kind' | 'fulls' | 'empties' | 'note' | 'at'>;
-
-export const isOutstanding = sql`(holdings.held <> 0 or holdings.deposit > 0)`;
 
 const selectHoldings = prepared<{ customerIds: string[] }>()((db, { customerIds }) => {
   const { customerId, containerId, held, deposit } = holdings;

@@ -5,16 +5,26 @@ import * as field from '@pedhi/core/api/fields';
 import type { Page } from '@pedhi/core/api/paging';
 import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Db } from '../../db/connection.ts';
 import { customerMatches } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
-import { containerEntries, containers, depositEntries, holdings } from '../../db/schema/containers.ts';
+import {
+  containerEntries,
+  containers,
+  depositEntries,
+  holders,
+  holdings,
+  isOutstanding,
+} from '../../db/schema/containers.ts';
 import { customers } from '../../db/schema/customers.ts';
 import type { Scope } from '../../db/scope.ts';
 import { memberName } from '../members/members.ts';
 import { csvDownload } from '../spreadsheets/csv.ts';
-import { holdingsOf, isOutstanding } from './holdings.ts';
+import { holdingsOf } from './holdings.ts';
 
-export async function withHoldings(scope: Scope, named: { id: string; name: string }[]): Promise<Holder[]> {
+type Named = Pick<Holder, 'id' | 'name'>;
+
+export async function withHoldings(scope: Scope, named: Named[]): Promise<Holder[]> {
   const held = await holdingsOf(
     scope,
     named.map(({ id }) => id),
@@ -22,30 +32,33 @@ export async function withHoldings(scope: Scope, named: { id: string; name: stri
   return named.map(({ id, name }) => ({ id, name, holdings: held.get(id) ?? [] }));
 }
 
-const holderId = sql<string>`total.customer_id`;
+type HolderQuery = CheckedInputOf<typeof containerApi.listHolders>;
 
-const pageOfCustomers = pagedList<{ containerId?: string }>()({
-  select: (db, sortColumns, { containerId }) =>
-    db
-      .select({
-        id: holderId,
-        name: sql<string>`(select name from ${customers} where id = ${holderId})`,
-        ...sortColumns,
-      })
-      .from(
-        sql`(select customer_id, sum(held) as held from ${holdings}
-          where ${and(isOutstanding, containerId && eq(holdings.containerId, containerId))} group by 1) total`,
-      )
-      .$dynamic(),
-  search: (pattern) => customerMatches(holderId, pattern),
-  sort: { direction: 'desc', keys: [sql`total.held`, holderId], cursor: z.tuple([z.int(), field.id]) },
-});
+function mostFirst(
+  table: typeof holders | typeof holdings,
+): (db: Db, query: HolderQuery) => Promise<Page<Named>> {
+  const { customerId, held } = table;
+  return pagedList<{ containerId?: string }>()({
+    select: (db, sortColumns) =>
+      db
+        .select({
+          id: customerId,
+          name: sql<string>`(select name from ${customers} where id = ${customerId})`,
+          ...sortColumns,
+        })
+        .from(table)
+        .$dynamic(),
+    where: ({ containerId }) => containerId && and(isOutstanding, eq(holdings.containerId, containerId)),
+    search: (pattern) => customerMatches(customerId, pattern),
+    sort: { direction: 'desc', keys: [held, customerId], cursor: z.tuple([z.int(), field.id]) },
+  });
+}
 
-export async function listHolders(
-  scope: Scope,
-  query: CheckedInputOf<typeof containerApi.listHolders>,
-): Promise<Page<Holder>> {
-  const page = await pageOfCustomers(scope.db, query);
+const holdersOfAnyKind = mostFirst(holders);
+const holdersOfOneKind = mostFirst(holdings);
+
+export async function listHolders(scope: Scope, query: HolderQuery): Promise<Page<Holder>> {
+  const page = await (query.containerId ? holdersOfOneKind : holdersOfAnyKind)(scope.db, query);
   return { ...page, items: await withHoldings(scope, page.items) };
 }
 

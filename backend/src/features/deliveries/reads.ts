@@ -75,10 +75,13 @@ export const summary = {
   reportedLate: sql<boolean>`deliveries.id = any(${reportedLate})`,
 };
 
-/** Each condition is a look-up of its own, by its own index, which one condition joined by OR would not be. */
+/**
+ * Each condition is a look-up of its own, by its own index, which one condition joined by OR would not be. It gives
+ * where its rows lie, so that they need no second look-up.
+ */
 export const anyOf = (...conditions: SQL[]): SQL =>
-  sql`${deliveries.id} = any(array(${sql.join(
-    conditions.map((condition) => sql`select id from ${deliveries} where ${condition}`),
+  sql`deliveries.ctid = any(array(${sql.join(
+    conditions.map((condition) => sql`select ctid from ${deliveries} where ${condition}`),
     sql` union all `,
   )}))`;
 

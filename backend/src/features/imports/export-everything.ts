@@ -6,29 +6,22 @@ import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import { Zip, ZipDeflate } from 'fflate';
 import { z } from 'zod';
+import { inBatches, STATEMENT_ROWS } from '../../batches.ts';
 import { databaseError } from '../../db/connection.ts';
+import { requirePosition, toCursor } from '../../db/cursors.ts';
 import type { MemberScope, Scope } from '../../db/scope.ts';
 import { type Cell, toCsv } from '../spreadsheets/csv.ts';
-import { BATCH_ROWS, inBatches } from './batches.ts';
 import { exportList } from './export-lists.ts';
 import { EXPORTED_TABLES, WITHHELD_COLUMNS } from './exported-tables.ts';
 
 const ROWS_PER_PART = 250_000;
 const CHUNK_BYTES = 256 * 1024;
-const BOOKKEEPING = ['businessId', 'changedIn'];
+const BOOKKEEPING = ['businessId', 'changedIn', 'editedIn', 'hasUnbilled'];
 const DATA_EXCEPTION = '22';
 
 /** The table at which a part starts, and the primary key of the last row before it. */
 const position = z.object({ table: z.enum(EXPORTED_TABLES.map(getTableName)), after: z.array(z.string()) });
 type Position = z.infer<typeof position>;
-
-function readPosition(cursor: string): Position {
-  try {
-    return position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    throw refuse.bad_cursor();
-  }
-}
 
 /** Money is written in rupees and times in Indian time, as the app shows them. */
 function cellOf(column: PgColumn): SQL<Cell> {
@@ -76,7 +69,7 @@ async function* batchesOf(
     });
   for (;;) {
     const { rows } = await db.execute<{ key: string[]; cells: Cell[] }>(
-      sql.raw(`fetch ${BATCH_ROWS} from exported`),
+      sql.raw(`fetch ${STATEMENT_ROWS} from exported`),
     );
     if (rows.length === 0) break;
     yield rows;
@@ -90,7 +83,7 @@ export async function exportEverything(
 ): Promise<OutputOf<typeof importApi.exportEverything>> {
   // So that every file of the part shows the same moment.
   await scope.db.execute(sql`set transaction isolation level repeatable read`);
-  const start = cursor ? readPosition(cursor) : undefined;
+  const start = cursor ? requirePosition(cursor, position) : undefined;
   const packed: Uint8Array[] = [];
   const zip = new Zip((fault, chunk) => {
     if (fault) throw fault;
@@ -139,6 +132,6 @@ export async function exportEverything(
     mimeType: 'application/zip',
     encoding: 'base64',
     content: Buffer.concat(packed).toString('base64'),
-    nextCursor: next ? Buffer.from(JSON.stringify(next)).toString('base64url') : null,
+    nextCursor: next ? toCursor(next) : null,
   };
 }

@@ -40,8 +40,8 @@ export const flaws = {
     hi: 'इस पंक्ति में शीर्षकों से ज़्यादा खाने हैं। जिस मान में कॉमा हो उसे उद्धरण चिह्नों में रखें।',
   },
   strayNote: {
-    en: 'This looks like a note or a group heading. Remove the row, or fill in the rest of it.',
-    hi: 'यह कोई नोट या समूह का शीर्षक लगता है। पंक्ति हटाएँ, या बाकी खाने भरें।',
+    en: 'This looks like a note or a group heading, since only one cell is filled. Remove the row or, if it belongs in the list, fill in another cell. A dash (-) will do.',
+    hi: 'सिर्फ़ एक खाना भरा है, इसलिए यह कोई नोट या समूह का शीर्षक लगता है। पंक्ति हटाएँ या, अगर यह सूची का हिस्सा है, तो एक और खाना भरें। डैश (-) भी चलेगा।',
   },
   repeated: (row: number) => ({
     en: `Row ${row} has the same. Keep one of the two, or tell them apart.`,

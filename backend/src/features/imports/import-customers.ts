@@ -5,9 +5,8 @@ import type { OutputOf } from '@pedhi/core/api/endpoint';
 import type { importApi } from '@pedhi/core/api/imports';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { may } from '@pedhi/core/rules/roles';
-import { eq } from 'drizzle-orm';
 import { customers } from '../../db/schema/customers.ts';
-import type { MemberScope, Scope } from '../../db/scope.ts';
+import type { MemberScope } from '../../db/scope.ts';
 import { audit } from '../audit/audit.ts';
 import type { CustomerRow } from '../balances/balances.ts';
 import { creditLimitChange } from '../customers/customers.ts';
@@ -35,21 +34,15 @@ const WRITTEN = [
 ] as const;
 const saveCustomers = upsertRows(customers, WRITTEN);
 
-function savedCustomers({ db }: Scope, dryRun: boolean): Promise<CustomerRow[]> {
-  const all = db.select().from(customers).where(eq(customers.guest, false));
-  return dryRun ? all : all.orderBy(customers.id).for('no key update');
-}
-
 export async function importCustomers(
   scope: MemberScope,
   { file, dryRun }: Upload,
 ): Promise<OutputOf<typeof importApi.importCustomers>> {
   await awaitTurn(scope);
   const reading = await readEntries(file, customerColumns(scope), scope.language);
-  const matches = await matchCustomers(reading, await savedCustomers(scope, dryRun));
+  const matches = await matchCustomers(scope, reading, { lock: !dryRun });
 
-  function stepOf(entry: Entry<CustomerFields>): CustomerStep | undefined {
-    const before = matches.get(entry);
+  function stepOf(entry: Entry<CustomerFields>, before: CustomerRow | undefined): CustomerStep | undefined {
     const fields = reading.check(entry, newCustomer, before ?? { stateCode: scope.business.stateCode });
     if (!fields) return undefined;
     const { archived = before?.archived ?? false } = entry.given;
@@ -89,7 +82,14 @@ export async function importCustomers(
     );
   }
 
-  const { steps, ...result } = await carryOut(scope, { kind: 'customers', dryRun, reading, stepOf, save });
+  const { steps, ...result } = await carryOut(scope, {
+    kind: 'customers',
+    dryRun,
+    reading,
+    matches,
+    stepOf,
+    save,
+  });
   return {
     ...result,
     sample: steps.slice(0, SAMPLE_ROWS).map(({ after }) => ({ ...after, phone: after.phone ?? null })),

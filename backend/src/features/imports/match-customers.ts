@@ -1,6 +1,12 @@
 // Decides which customer each row of a file is. Shops share names, so a name alone proves little.
+import * as field from '@pedhi/core/api/fields';
+import { and, not, or, sql } from 'drizzle-orm';
+import { eachInBatches } from '../../batches.ts';
+import { isAmong } from '../../db/plans.ts';
+import { customers } from '../../db/schema/customers.ts';
+import type { Scope } from '../../db/scope.ts';
 import type { CustomerRow } from '../balances/balances.ts';
-import { inBatches } from './batches.ts';
+import { findCandidates, spelledLike } from './candidates.ts';
 import type { CustomerFields } from './customer-columns.ts';
 import { flaws } from './flaws.ts';
 import { byName, groupedBy, keyOf } from './keys.ts';
@@ -17,30 +23,49 @@ function identityOf({ name, phone, gstin, address }: Party): string {
 
 /** For two of the same name: nothing tells them apart, or more details agree than differ. */
 function looksLike(given: Party, saved: Party): boolean {
-  const comparisons = (['phone', 'gstin', 'address'] as const).flatMap((field) => {
-    const [ours, theirs] = [given[field], saved[field]];
+  const comparisons = (['phone', 'gstin', 'address'] as const).flatMap((detail) => {
+    const [ours, theirs] = [given[detail], saved[detail]];
     return ours && theirs ? keyOf(ours) === keyOf(theirs) : [];
   });
   return comparisons.length === 0 || comparisons.filter(Boolean).length * 2 > comparisons.length;
 }
 
-/** By Pedhi ID, then by name and phone, then by name and likeness. No customer is matched twice. */
-export async function matchCustomers(
-  reading: Reading<CustomerFields>,
-  saved: CustomerRow[],
-): Promise<Map<CustomerEntry, CustomerRow>> {
+async function withoutRepeats(reading: Reading<CustomerFields>): Promise<CustomerEntry[]> {
   const firstRows = new Map<string, number>();
-  const entries = reading.entries.filter((entry) => {
+  const entries: CustomerEntry[] = [];
+  await eachInBatches(reading.entries, (entry) => {
     const key = entry.given.id?.toLowerCase() ?? identityOf(entry.given);
     const firstRow = (entry.given.id ?? entry.given.name) && firstRows.get(key);
-    if (firstRow) reading.reject(entry, entry.given.id ? 'id' : 'name', flaws.repeated(firstRow));
-    else firstRows.set(key, entry.row);
-    return !firstRow;
+    if (firstRow) return reading.reject(entry, entry.given.id ? 'id' : 'name', flaws.repeated(firstRow));
+    firstRows.set(key, entry.row);
+    entries.push(entry);
   });
+  return entries;
+}
 
-  const withId = groupedBy(saved, ({ id }) => id);
-  const withIdentity = groupedBy(saved, identityOf);
-  const namesakesOf = byName(saved);
+function candidatesFor(scope: Scope, entries: CustomerEntry[], lock: boolean): Promise<CustomerRow[]> {
+  const ids = entries.flatMap(({ given: { id } }) => (id && field.id.safeParse(id).data) ?? []);
+  const names = entries.map(({ given }) => given.name);
+  const named = or(isAmong(customers.id, sql.param(ids)), spelledLike(customers.nameHash, names));
+  return findCandidates(scope, {
+    id: customers.id,
+    where: and(named, not(customers.guest)),
+    lock,
+    read: (which) => scope.db.select().from(customers).where(which),
+  });
+}
+
+/** By Pedhi ID, then by name and phone, then by name and likeness. No customer is matched twice. */
+export async function matchCustomers(
+  scope: Scope,
+  reading: Reading<CustomerFields>,
+  { lock }: { lock: boolean },
+): Promise<Map<CustomerEntry, CustomerRow>> {
+  const entries = await withoutRepeats(reading);
+  const saved = await candidatesFor(scope, entries, lock);
+  const withId = await groupedBy(saved, ({ id }) => id);
+  const withIdentity = await groupedBy(saved, identityOf);
+  const namesakesOf = await byName(saved);
   const rounds: ((given: CustomerEntry['given']) => CustomerRow[])[] = [
     ({ id = '' }) => withId(id.toLowerCase()),
     (given) => withIdentity(identityOf(given)).slice(0, MOST_NAMESAKES),
@@ -53,15 +78,14 @@ export async function matchCustomers(
   const matches = new Map<CustomerEntry, CustomerRow>();
   const taken = new Set<CustomerRow>();
   for (const candidatesOf of rounds) {
-    for await (const batch of inBatches(entries.filter((entry) => !matches.has(entry)))) {
-      for (const entry of batch) {
-        const [match, another] = candidatesOf(entry.given).filter((customer) => !taken.has(customer));
-        if (another) reading.reject(entry, 'name', flaws.severalCustomers);
-        if (another || !match) continue;
-        matches.set(entry, match);
-        taken.add(match);
-      }
-    }
+    await eachInBatches(entries, (entry) => {
+      if (matches.has(entry)) return;
+      const [match, another] = candidatesOf(entry.given).filter((customer) => !taken.has(customer));
+      if (another) reading.reject(entry, 'name', flaws.severalCustomers);
+      if (another || !match) return;
+      matches.set(entry, match);
+      taken.add(match);
+    });
   }
   return matches;
 }

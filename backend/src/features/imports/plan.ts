@@ -1,9 +1,10 @@
 // What an import would do, worked out in full before anything is written.
 import type { ImportKind, ImportResult } from '@pedhi/core/api/imports';
 import { sql } from 'drizzle-orm';
+import { eachInBatches, inBatches, STATEMENT_ROWS } from '../../batches.ts';
 import type { Scope } from '../../db/scope.ts';
 import { audit } from '../audit/audit.ts';
-import { inBatches } from './batches.ts';
+import { flaws } from './flaws.ts';
 import type { Entry, Reading } from './reading.ts';
 
 export const SAMPLE_ROWS = 3;
@@ -25,29 +26,34 @@ export async function awaitTurn({ db, business }: Scope): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('pedhi.import'), hashtext(${business.id}))`);
 }
 
-interface Plan<Fields, Planned> {
+interface Plan<Fields, Saved, Planned> {
   kind: ImportKind;
   dryRun: boolean;
   reading: Reading<Fields>;
+  matches: Map<Entry<Fields>, Saved>;
   /** Undefined for a row that has been rejected. */
-  stepOf(entry: Entry<Fields>): Planned | undefined;
+  stepOf(entry: Entry<Fields>, before: Saved | undefined): Planned | undefined;
   save(batch: Planned[]): Promise<void>;
 }
 
 /** Saves every step that changes something or, on a dry run or with any error, none. */
-export async function carryOut<Fields, Planned extends Step<unknown, unknown>>(
+export async function carryOut<Fields, Saved, Planned extends Step<Saved, unknown>>(
   scope: Scope,
-  plan: Plan<Fields, Planned>,
+  plan: Plan<Fields, Saved, Planned>,
 ): Promise<ImportResult & { steps: Planned[] }> {
   const steps: Planned[] = [];
-  for await (const batch of inBatches(plan.reading.entries))
-    steps.push(...batch.flatMap((entry) => plan.stepOf(entry) ?? []));
+  await eachInBatches(plan.reading.entries, (entry) => {
+    const before = plan.matches.get(entry);
+    if (entry.standsOut && !before) return plan.reading.rejectRow(entry, flaws.strayNote);
+    const step = plan.stepOf(entry, before);
+    if (step) steps.push(step);
+  });
   const report = plan.reading.report();
   if (report.errorCount > 0) return { ...report, steps: [], created: 0, updated: 0, unchanged: 0 };
 
   const changing = steps.filter(({ changes }) => changes);
   if (!plan.dryRun && changing.length > 0) {
-    for await (const batch of inBatches(changing)) await plan.save(batch);
+    for await (const batch of inBatches(changing, STATEMENT_ROWS)) await plan.save(batch);
     await audit(scope, { action: 'records_imported', subject: plan.kind, after: changing.length });
   }
   const updated = steps.filter(({ before }) => before).length;

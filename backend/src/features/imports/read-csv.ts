@@ -2,11 +2,12 @@
 import { pipeline } from 'node:stream/promises';
 import { MAX_IMPORT_ROWS, refuseImport } from '@pedhi/core/api/imports';
 import { CsvError, parse } from 'csv-parse';
-import { inBatches } from './batches.ts';
+import { inBatches } from '../../batches.ts';
 import { Flaw, flaws } from './flaws.ts';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const CHUNK_BYTES = 64 * 1024;
+const TOP_CHARACTERS = 64 * 1024;
+const CHUNK_BYTES = 4096;
 const MOST_COLUMNS = 16_384;
 // Leaves room for empty rows, which do not count towards the stated limit.
 const MOST_LINES = 3 * MAX_IMPORT_ROWS;
@@ -26,7 +27,7 @@ export async function readCsv(
 ): Promise<string[][]> {
   // Excel hides a "sep=;" line, so it takes no row number.
   const text = decode(file).replace(/^"?sep=."?\r?\n/i, '');
-  const top = text.slice(0, CHUNK_BYTES).split(/[\r\n]+/);
+  const top = text.slice(0, TOP_CHARACTERS).split(/[\r\n]+/);
   const counts = SEPARATORS.map((separator) => countHeadings(top.map((line) => line.split(separator))));
   const rows: string[][] = [];
   const parser = parse({

@@ -4,7 +4,7 @@ import { extname } from 'node:path';
 import { refuseImport } from '@pedhi/core/api/imports';
 import { Refusal } from '@pedhi/core/api/refusals';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import { inBatches } from './batches.ts';
+import { inBatches } from '../../batches.ts';
 
 export type RawCell = string | number | boolean | Date | null;
 

@@ -3,15 +3,13 @@ import type { ImportResult } from '@pedhi/core/api/imports';
 import { inLanguage } from '@pedhi/core/api/problems';
 import type { Language, Wording } from '@pedhi/core/rules/language';
 import type { z } from 'zod';
-import { inBatches } from './batches.ts';
+import { eachInBatches } from '../../batches.ts';
 import type { Column, PlacedColumn } from './columns.ts';
 import { Flaw, flaws } from './flaws.ts';
-import { NO_RESULT, type RawCell } from './read-xlsx.ts';
-import { readTable, type Table, textOf } from './table.ts';
+import { NO_RESULT } from './read-xlsx.ts';
+import { readTable, type Row, type Table, textOf } from './table.ts';
 
-export interface Entry<Fields> {
-  row: number;
-  cells: RawCell[];
+export interface Entry<Fields> extends Row {
   /** An empty cell gives nothing, so it leaves an existing record's value as it is. */
   given: Partial<Fields>;
   /** The fields that already have an error, so that none is reported twice. */
@@ -22,6 +20,7 @@ export interface Reading<Fields> {
   entries: Entry<Fields>[];
   hasColumn(field: string): boolean;
   reject(entry: Entry<Fields>, field: string, wording: Wording): void;
+  rejectRow(row: Row, wording: Wording): void;
   /** Puts the row, over the values it starts from, through the form's own checks. Undefined if anything is wrong. */
   check<Checked>(
     entry: Entry<Fields>,
@@ -79,8 +78,8 @@ export async function readEntries<Fields>(
     });
   }
 
-  function readRow(row: number, cells: RawCell[]): Entry<Fields> {
-    const entry: Entry<Fields> = { row, cells, given: {}, flawed: [] };
+  function readRow({ row, cells, standsOut }: Row): Entry<Fields> {
+    const entry: Entry<Fields> = { row, cells, standsOut, given: {}, flawed: [] };
     for (const at of table.columns) {
       try {
         Object.assign(entry.given, readCell(entry, at));
@@ -92,19 +91,22 @@ export async function readEntries<Fields>(
     return entry;
   }
 
-  const entries: Entry<Fields>[] = [];
-  for await (const batch of inBatches(table.rows)) {
-    for (const { row, cells, flaw } of batch) {
-      if (flaw) errors.push({ row, message: flaw[language] });
-      else entries.push(readRow(row, cells));
-    }
+  function rejectRow({ row }: Row, wording: Wording): void {
+    errors.push({ row, message: wording[language] });
   }
+
+  const entries: Entry<Fields>[] = [];
+  await eachInBatches(table.rows, (row) => {
+    if (row.overflows) rejectRow(row, flaws.extraCells);
+    else entries.push(readRow(row));
+  });
 
   const wordProblems = inLanguage(language);
   return {
     entries,
     hasColumn: (field) => !!placed(field),
     reject: (entry, field, wording) => note(entry, field, wording[language]),
+    rejectRow,
 
     check(entry, schema, start) {
       const values: Record<string, unknown> = { ...start, ...entry.given };

@@ -1,18 +1,24 @@
 // Finds the list in a file: its row of headings, and the rows under it that hold records.
 import { MAX_IMPORT_ROWS, refuseImport } from '@pedhi/core/api/imports';
-import type { Wording } from '@pedhi/core/rules/language';
-import { inBatches } from './batches.ts';
+import { eachInBatches } from '../../batches.ts';
 import { digitsOf } from './cells.ts';
 import { type Column, countHeadings, placeColumns, type PlacedColumn } from './columns.ts';
 import { Flaw, flaws } from './flaws.ts';
 import { readCsv } from './read-csv.ts';
 import { isZip, type RawCell, readXlsx, type Sheet } from './read-xlsx.ts';
 
+export interface Row {
+  row: number;
+  cells: RawCell[];
+  /** It has one filled cell, after a gap or in a list whose rows mostly have more, as a group heading or a note does. */
+  standsOut: boolean;
+}
+
 export interface Table<Fields> {
   headingRow: number;
   headings: string[];
   columns: PlacedColumn<Fields>[];
-  rows: { row: number; cells: RawCell[]; flaw?: Wording }[];
+  rows: (Row & { overflows: boolean })[];
 }
 
 const TOP_ROWS = 50;
@@ -70,23 +76,25 @@ async function recordRows(
   let row = headingIndex + 1;
   let afterGap = false;
   let usualLength = Infinity;
-  for await (const batch of inBatches(data.slice(row))) {
-    for (const cells of batch) {
-      row += 1;
-      const filled = cells.map(textOf).filter(Boolean);
-      const isNote = afterGap && filled.length === 1 && headingLine.length > 1;
-      afterGap = filled.every((text) => RULED_LINE.test(text));
-      const isTotal =
-        filled.some((text) => TOTAL.test(text)) &&
-        filled.every((text) => TOTAL.test(text) || FIGURE.test(text));
-      // A printed report repeats its headings on every page.
-      if (afterGap || isTotal || filled.join() === headingLine.join()) continue;
-      usualLength = Math.min(usualLength, cells.length);
-      const overflows = cells.length > Math.max(width, usualLength) || cells.slice(width).some(Boolean);
-      const flaw = overflows ? flaws.extraCells : isNote ? flaws.strayNote : undefined;
-      if (rows.push({ row, cells, flaw }) > MAX_IMPORT_ROWS) throw refuseImport.too_many_rows();
-    }
-  }
+  const lone: Row[] = [];
+  await eachInBatches(data.slice(row), (cells) => {
+    row += 1;
+    const filled = cells.map(textOf).filter(Boolean);
+    const isLone = filled.length === 1 && headingLine.length > 1;
+    const standsOut = isLone && afterGap;
+    afterGap = filled.every((text) => RULED_LINE.test(text));
+    const isTotal =
+      filled.some((text) => TOTAL.test(text)) &&
+      filled.every((text) => TOTAL.test(text) || FIGURE.test(text));
+    // A printed report repeats its headings on every page.
+    if (afterGap || isTotal || filled.join() === headingLine.join()) return;
+    usualLength = Math.min(usualLength, cells.length);
+    const overflows = cells.length > Math.max(width, usualLength) || cells.slice(width).some(Boolean);
+    const record = { row, cells, standsOut, overflows };
+    if (isLone) lone.push(record);
+    if (rows.push(record) > MAX_IMPORT_ROWS) throw refuseImport.too_many_rows();
+  });
+  if (lone.length * 2 <= rows.length) for (const record of lone) record.standsOut = true;
   return rows;
 }
 

@@ -9,9 +9,7 @@ import { newestFirst, pagedList } from '../../db/paging.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
-
-/** A literal, so that the partial indexes on unpaid invoices apply. */
-const isUnpaid: SQL = sql`invoices.status in ('issued', 'partly_paid')`;
+import { invoiceIsUnpaid } from '../payments/dues.ts';
 
 /** The invoice still stands although its order was cancelled. */
 export const needsCancelOrCredit: SQL = sql`(invoices.credited < invoices.total and invoices.id = any(array(
@@ -44,7 +42,7 @@ const pageOfInvoices = pagedList<Filters>()({
     and(
       filter.customerId && eq(invoices.customerId, filter.customerId),
       filter.status && eq(invoices.status, filter.status),
-      filter.unpaid && isUnpaid,
+      filter.unpaid && invoiceIsUnpaid,
       filter.dueBefore && lt(invoices.dueOn, filter.dueBefore),
       filter.orderCancelled && needsCancelOrCredit,
     ),

@@ -41,21 +41,20 @@ const pageOfCustomers = pagedList<Span>()({
   select(db, sortColumns, span) {
     const unbilled = db
       .select({
-        customerId: orders.customerId,
         orderCount: count().as('order_count'),
         ordered: sql<number>`sum(${orders.total} - ${orders.roundOff})`.as('ordered'),
       })
       .from(orders)
-      .where(unbilledIn(span))
-      .groupBy(orders.customerId)
+      .where(and(eq(orders.customerId, customers.id), unbilledIn(span)))
       .as('unbilled');
     const { orderCount, ordered } = unbilled;
     return db
       .select({ id: customers.id, name: customers.name, orderCount, ordered, ...sortColumns })
       .from(customers)
-      .innerJoin(unbilled, eq(unbilled.customerId, customers.id))
+      .innerJoinLateral(unbilled, sql`${orderCount} <> 0`)
       .$dynamic();
   },
+  where: () => sql`${customers.hasUnbilled}`,
   search: hasEveryWord(customers.searchText),
   sort: alphabetical(customers.searchText, customers.id),
 });

@@ -43,8 +43,7 @@ const selectLocked = prepared<{ ids: string[] }>()((db, { ids }) =>
 /** Locks the orders' customers and then the orders, each in id order. An unknown id is a 404. */
 export async function lockOrders({ db }: Scope, ids: string[]): Promise<OrderRow[]> {
   if (ids.length === 0) return [];
-  await lockTheirCustomers(db, { ids });
-  const locked = await selectLocked(db, { ids });
+  const [, locked] = await Promise.all([lockTheirCustomers(db, { ids }), selectLocked(db, { ids })]);
   if (locked.length < new Set(ids).size) throw refuse.not_found();
   return locked;
 }
@@ -55,10 +54,25 @@ export async function lockOrder(scope: Scope, id: string): Promise<OrderRow> {
 
 const selectLines = prepared<{ ids: string[] }>()((db, { ids }) => {
   const { name, hsn, unit, untaxedKind, packSize, containerId } = products;
+  // The limit keeps this a look-up for each line. A join reads the whole catalogue for a few hundred lines.
+  const product = db
+    .select({ name, hsn, unit, untaxedKind, packSize, containerId })
+    .from(products)
+    .where(eq(products.id, orderLines.productId))
+    .limit(1)
+    .as('product');
   return db
-    .select({ ...getTableColumns(orderLines), name, hsn, unit, untaxedKind, packSize, containerId })
+    .select({
+      ...getTableColumns(orderLines),
+      name: product.name,
+      hsn: product.hsn,
+      unit: product.unit,
+      untaxedKind: product.untaxedKind,
+      packSize: product.packSize,
+      containerId: product.containerId,
+    })
     .from(orderLines)
-    .innerJoin(products, eq(products.id, orderLines.productId))
+    .crossJoinLateral(product)
     .where(sql`${orderLines.orderId} = any(${ids})`)
     .orderBy(orderLines.orderId, orderLines.position);
 });
@@ -68,7 +82,7 @@ export function linesOfOrders({ db }: Scope, ids: string[]): Promise<OrderLineRo
   return selectLines(db, { ids });
 }
 
-export function requireMove({ number, status }: Movable, to: OrderStatus): void {
+function requireMove({ number, status }: Movable, to: OrderStatus): void {
   if (!canMoveOrder(status, to)) throw refuseOrder.wrong_order_state({ number, status });
 }
 

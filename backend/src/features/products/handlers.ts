@@ -1,6 +1,6 @@
 // The endpoints of the Products screens.
 import { productApi, refuseProduct } from '@pedhi/core/api/products';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { databaseError } from '../../db/connection.ts';
 import { alphabetical, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
@@ -10,14 +10,18 @@ import { implement } from '../../http/route.ts';
 import { audit } from '../audit/audit.ts';
 import { requireGstRate } from '../businesses/businesses.ts';
 import { lockProducts, productIn, type ProductRow, recordOpeningStock } from '../stock/stock.ts';
-import { isLowOnStock, priceChanges, requireProduct, withFixedUnit } from './products.ts';
-
-const { description, searchText, skuKey, lowOnStock, changedIn, ...listColumns } = getTableColumns(products);
+import {
+  isLowOnStock,
+  listedProductColumns,
+  priceChanges,
+  requireProduct,
+  withFixedUnit,
+} from './products.ts';
 
 const pageOfProducts = pagedList<{ archived: boolean; low?: true; out?: true }>()({
   select: (db, sortColumns) =>
     db
-      .select({ ...listColumns, ...sortColumns })
+      .select({ ...listedProductColumns, ...sortColumns })
       .from(products)
       .$dynamic(),
   where: ({ archived, low, out }) =>

@@ -1,6 +1,6 @@
 // What holds for a product however it is changed: by its form or by an import.
 import type { Product } from '@pedhi/core/api/products';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
 import { orderLines } from '../../db/schema/orders.ts';
 import { products } from '../../db/schema/products.ts';
@@ -11,6 +11,10 @@ import type { ProductRow } from '../stock/stock.ts';
 
 /** Includes what has run out. */
 export const isLowOnStock = sql`${products.lowOnStock}`;
+
+const { description, lowOnStock, skuKey, searchText, nameHash, skuHash, changedIn, editedIn, ...listed } =
+  getTableColumns(products);
+export const listedProductColumns = listed;
 
 const findProduct = prepared<{ id: string }>()((db, { id }) =>
   db.select().from(products).where(eq(products.id, id)),
@@ -35,7 +39,15 @@ export async function withFixedUnit(
   const standing = await db
     .selectDistinct({ id: sql<string>`line."productId"` })
     .from(sql`${standingOrders}, jsonb_to_recordset(${standingOrders.lines}) as line ("productId" uuid)`)
-    .where(sql`line."productId" = any(${sql.param(others)})`);
+    .where(
+      and(
+        // One product is found much sooner without taking every plan apart.
+        others.length === 1
+          ? sql`${standingOrders.lines} @> ${JSON.stringify([{ productId: others[0] }])}`
+          : undefined,
+        sql`line."productId" = any(${sql.param(others)})`,
+      ),
+    );
   for (const { id } of [...ordered, ...standing]) fixed.add(id);
   return fixed;
 }

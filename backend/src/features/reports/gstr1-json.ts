@@ -4,7 +4,7 @@ import type { HsnRow, Supply } from '@pedhi/core/rules/gst-returns';
 import type { TaxAmounts } from '@pedhi/core/rules/pricing';
 import { toThousandths } from '@pedhi/core/rules/quantity';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
-import { inBatches } from '../imports/batches.ts';
+import { inBatches } from '../../batches.ts';
 import type { Gstr1 } from './return-figures.ts';
 
 const BUYERS_PER_BATCH = 200;

@@ -49,35 +49,25 @@ const documentsOfReturn = (scope: Scope, source: Source, month: Month): SQL | un
 export const buyerGstinOf = ({ documents }: Source): SQL<string | null> =>
   sql`${documents.buyer} ->> 'gstin'`;
 
-function suppliesOn(scope: Scope, source: Source, day: Day): Promise<Supply[]> {
-  const { documents, lines, documentId } = source;
-  const { number, issuedOn, placeOfSupply, taxMode } = documents;
-  const untaxedKind = sql<
-    Supply['untaxedKind']
-  >`case when ${lines.gstRate} = 0 then ${lines.untaxedKind} end`;
+/** Plain SQL, because Drizzle takes longer to map a month's rows than PostgreSQL does to find them. */
+async function suppliesOn(scope: Scope, source: Source, day: Day): Promise<Supply[]> {
+  const { documents, lines, documentId, liveLine } = source;
   const invoiceTotal =
     source === INVOICED
       ? documents.total
       : sql`(select ${invoices.total} from ${invoices} where ${invoices.id} = ${creditNotes.invoiceId})`;
-  return scope.db
-    .select({
-      number,
-      issuedOn,
-      placeOfSupply,
-      taxMode,
-      untaxedKind,
-      total: documents.total,
-      invoiceTotal: sql<number>`${invoiceTotal}`,
-      buyerGstin: buyerGstinOf(source),
-      buyerName: sql<string>`${documents.buyer} ->> 'name'`,
-      gstRate: lines.gstRate,
-      ...summedAmounts(source),
-    })
-    .from(documents)
-    .innerJoin(lines, eq(documentId, documents.id))
-    .where(and(eq(issuedOn, day), underThisGstin(scope, source), eq(lines.issuedOn, day), source.liveLine))
-    .groupBy(documents.seq, lines.gstRate, untaxedKind, documents.businessId, documents.id)
-    .orderBy(documents.seq, lines.gstRate);
+  const { rows } = await scope.db.execute<Supply & Record<string, unknown>>(sql`
+    select number, issued_on as "issuedOn", place_of_supply as "placeOfSupply", tax_mode as "taxMode", total,
+      ${invoiceTotal} as "invoiceTotal", ${buyerGstinOf(source)} as "buyerGstin", buyer ->> 'name' as "buyerName",
+      "gstRate", "untaxedKind", taxable, rates.cgst, rates.sgst, rates.igst
+    from ${documents} join (
+      select ${documentId} as id, gst_rate as "gstRate", case when gst_rate = 0 then untaxed_kind end as "untaxedKind",
+        sum(taxable) as taxable, sum(cgst) as cgst, sum(sgst) as sgst, sum(igst) as igst
+      from ${lines} where ${and(eq(lines.issuedOn, day), liveLine)} group by 1, 2, 3
+    ) rates using (id)
+    where issued_on = ${day} and ${underThisGstin(scope, source)}
+    order by seq, "gstRate"`);
+  return rows;
 }
 
 /** A day at a time, so that other requests are answered in between. */
@@ -88,8 +78,7 @@ async function readSupplies(scope: Scope, source: Source, month: Month): Promise
     .from(source.documents)
     .where(inMonth(issuedOn, month))
     .orderBy(issuedOn);
-  const supplies: Supply[][] = [];
-  for (const day of days) supplies.push(await suppliesOn(scope, source, day.issuedOn));
+  const supplies = await Promise.all(days.map((day) => suppliesOn(scope, source, day.issuedOn)));
   return supplies.flat();
 }
 

@@ -1,7 +1,7 @@
 // Writes CSV that a spreadsheet opens as it was meant: UTF-8, and no cell of text taken for a formula.
 import type { Download } from '@pedhi/core/api/fields';
 import { stringify } from 'csv-stringify/sync';
-import { inBatches } from '../imports/batches.ts';
+import { inBatches } from '../../batches.ts';
 
 /** Give figures as numbers, so that a negative one stays a number. */
 export type Cell = string | number | null | undefined;

@@ -5,20 +5,16 @@ import { type ListChange, syncApi } from '@pedhi/core/api/sync';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { may } from '@pedhi/core/rules/roles';
 import { outletsOn } from '@pedhi/core/rules/visits';
-import { and, eq, getTableColumns, gt } from 'drizzle-orm';
-import { products } from '../../db/schema/products.ts';
 import { implement } from '../../http/route.ts';
 import { ownDeliveries } from '../deliveries/details.ts';
 import { routesOf } from '../routes/routes.ts';
 import { visitsOf } from '../routes/visits.ts';
 import { dutiesOf } from '../tracking/duties.ts';
 import { changedOutlets, readOutlets } from './outlets.ts';
-import { changedBetween, readCursor, readPresent, writeCursor } from './snapshots.ts';
+import { syncProducts } from './products.ts';
+import { readCursor, readPresent, writeCursor } from './snapshots.ts';
 
-const PRODUCTS_PER_PAGE = 1000;
 const REACH_DAYS = 7;
-
-const { description, searchText, skuKey, changedIn, ...productColumns } = getTableColumns(products);
 
 /** For short lists whose records are made from many tables, so that no one stamp says when they changed. */
 function changeTo<Item>(records: Item[], held: string[]): ListChange<Item> {
@@ -57,29 +53,5 @@ export const syncHandlers = implement(syncApi, {
 
   syncOutlets: async (scope, { customerIds }) => ({ items: await readOutlets(scope, customerIds) }),
 
-  async syncProducts({ db }, { cursor }) {
-    const present = await readPresent(db);
-    const { history } = present;
-    const at = readCursor(cursor, present);
-    const since = at?.since ?? null;
-    const upTo = at?.pass?.upTo ?? present.snapshot;
-    const rows = await db
-      .select(productColumns)
-      .from(products)
-      .where(
-        and(
-          since ? changedBetween(products.changedIn, since, upTo) : eq(products.archived, false),
-          at?.pass && gt(products.id, at.pass.afterId),
-        ),
-      )
-      .orderBy(products.id)
-      .limit(PRODUCTS_PER_PAGE + 1);
-    const afterId = rows.length > PRODUCTS_PER_PAGE ? rows[PRODUCTS_PER_PAGE - 1]?.id : undefined;
-    return {
-      items: rows.slice(0, PRODUCTS_PER_PAGE),
-      cursor: writeCursor(afterId ? { history, since, pass: { upTo, afterId } } : { history, since: upTo }),
-      more: afterId !== undefined,
-      afresh: at === null,
-    };
-  },
+  syncProducts: ({ db }, { cursor }) => syncProducts(db, cursor),
 });

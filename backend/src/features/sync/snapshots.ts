@@ -6,6 +6,7 @@ import { outlet } from '@pedhi/core/api/sync';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../db/connection.ts';
+import { positionIn, toCursor } from '../../db/cursors.ts';
 import { found } from '../../db/prepared.ts';
 
 /** Every transaction below `next` had finished, but for those `running`. */
@@ -47,19 +48,13 @@ export async function readPresent(db: Db): Promise<Present> {
   };
 }
 
-export function writeCursor(at: Position): string {
-  return Buffer.from(JSON.stringify(at)).toString('base64url');
-}
+export const writeCursor: (at: Position) => string = toCursor;
 
 /** Null, which means "start over", for a cursor that is missing, unreadable or from another history. */
 export function readCursor(cursor: string | null | undefined, present: Present): Position | null {
-  try {
-    const at = position.parse(JSON.parse(Buffer.from(cursor ?? '', 'base64url').toString()));
-    const reached = (at.pass?.upTo ?? at.since)?.next ?? 0;
-    return at.history === present.history && reached <= present.snapshot.next ? at : null;
-  } catch {
-    return null;
-  }
+  const at = positionIn(cursor ?? '', position);
+  const reached = (at?.pass?.upTo ?? at?.since)?.next ?? 0;
+  return at?.history === present.history && reached <= present.snapshot.next ? at : null;
 }
 
 /** The upper bound leaves out stamps that came in a dump from a cluster with higher ids. They would always look new. */

@@ -1,7 +1,11 @@
 // Long work is done a batch at a time, so that other requests are answered in between.
 import { setImmediate } from 'node:timers/promises';
 
-export const BATCH_ROWS = 1000;
+// A request takes about ten turns of the event loop, and each waits for a batch.
+const BATCH_ROWS = 50;
+
+/** For a batch that is one statement, during which the server is free anyway. */
+export const STATEMENT_ROWS = 500;
 
 interface Sliceable<Batch> {
   length: number;
@@ -13,4 +17,8 @@ export async function* inBatches<Batch>(whole: Sliceable<Batch>, size = BATCH_RO
     yield whole.slice(start, start + size);
     await setImmediate();
   }
+}
+
+export async function eachInBatches<Item>(items: Item[], work: (item: Item) => void): Promise<void> {
+  for await (const batch of inBatches(items)) for (const item of batch) work(item);
 }

@@ -1,0 +1,84 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { expect, onTestFinished, test } from 'vitest';
+import { signIn } from '../../dev/server/client.ts';
+import { runSql, scratchDatabase } from '../../dev/server/database.ts';
+import { startDevServer } from '../../dev/server/dev-server.ts';
+import { migrateDatabase } from '../src/db/migrate.ts';
+import { readPresent, writeCursor } from '../src/features/sync/snapshots.ts';
+import { api, NOW, TODAY } from './support/sample-business.ts';
+import { sampleServer } from './support/sample-server.ts';
+
+const server = sampleServer({ neighbour: true });
+
+const MIGRATIONS_OF_1_0 = 3;
+const TABLES = `select table_schema || '.' || table_name as name, bool_or(is_identity = 'YES') as numbered,
+    string_agg(quote_ident(column_name), ',') filter (where is_generated = 'NEVER' and column_name <> 'changed_in') as columns
+  from information_schema.columns where table_schema in ('public', 'accounts') group by 1`;
+
+async function firstMigrations(count) {
+  const folder = await mkdtemp(join(tmpdir(), 'pedhi-migrations-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await cp(new URL('../migrations', import.meta.url), folder, { recursive: true });
+  const path = join(folder, 'meta/_journal.json');
+  const journal = JSON.parse(await readFile(path, 'utf8'));
+  await writeFile(path, JSON.stringify({ ...journal, entries: journal.entries.slice(0, count) }));
+  return folder;
+}
+
+/** Copies the sample businesses into the tables and columns that the older database has. */
+async function fill(url) {
+  const tables = await runSql(url, TABLES);
+  const [{ contents }] = await server.sql(
+    `select array[${tables.map(({ name }) => `(select json_agg(stored)::text from ${name} stored)`)}] as contents`,
+  );
+  const inserts = tables.map(
+    ({ name, columns }, index) => `step${index} as (insert into ${name} (${columns}) overriding system value
+      select ${columns} from json_populate_recordset(null::${name}, $${index + 1}))`,
+  );
+  await runSql(url, `with ${inserts} select`, contents);
+  const counters = tables
+    .filter(({ numbered }) => numbered)
+    .map(({ name }) => `select setval(pg_get_serial_sequence('${name}', 'seq'), max(seq)) from ${name}`);
+  await runSql(url, counters.join(';'));
+}
+
+async function everyRow(url) {
+  const selects = (await runSql(url, TABLES)).map(
+    ({ name }) =>
+      `select '${name}' as name, to_jsonb(stored) - 'changed_in' - 'edited_in' as row from ${name} stored`,
+  );
+  return runSql(url, `${selects.join(' union all ')} order by 1, 2`);
+}
+
+test('a database filled at 1.0 upgrades to the rows that this version would have written, and carries on', async () => {
+  const { owner, product, customer, confirmed } = server.ours;
+  const old = await scratchDatabase();
+  onTestFinished(() => old.drop());
+  const db = drizzle(old.url);
+  await migrateDatabase(db, await firstMigrations(MIGRATIONS_OF_1_0));
+  await fill(old.url);
+  const { history, snapshot } = await readPresent(db);
+  await db.$client.query('update products set stock = stock where id = $1', [product.id]);
+
+  await migrateDatabase(db, await firstMigrations(Infinity));
+  await db.$client.end();
+  const rows = await everyRow(old.url);
+  expect(new Set(rows.map(({ name }) => name)).size).toBeGreaterThan(40);
+  expect(rows).toEqual(await everyRow(server.databaseUrl));
+
+  const upgraded = await startDevServer({ databaseUrl: old.url, adapters: { clock: () => NOW } });
+  onTestFinished(() => upgraded.close());
+  const returning = (await signIn(upgraded.url, owner.user.email)).in(server.ours.id);
+  for (const [endpoint, input, { id }] of [
+    [api.syncProducts, { cursor: writeCursor({ history, since: snapshot }) }, product],
+    [api.listHolders, {}, customer],
+    [api.listUnbilledCustomers, { from: TODAY, to: TODAY }, customer],
+  ])
+    expect((await returning.call(endpoint, input)).items, endpoint.name).toMatchObject([{ id }]);
+  const bill = { orderId: confirmed.id };
+  const { number, total } = await owner.call(api.createInvoice, bill);
+  expect(await returning.call(api.createInvoice, bill)).toMatchObject({ number, total });
+}, 60_000);
