@@ -11,7 +11,7 @@ import { trackingApi } from '@pedhi/core/api/tracking';
 import { hasRightCheckCharacter } from '@pedhi/core/rules/gstin';
 import { expect, test } from 'vitest';
 import { testServer } from '../backend/test/support/server.ts';
-import { DEMO_LOGINS, seedDemo } from '../dev/demo/seed.ts';
+import { DEMO_LOGINS, demoState, forgetDemo, seedDemo } from '../dev/demo/seed.ts';
 import { signIn } from '../dev/server/client.ts';
 
 const server = testServer();
@@ -19,9 +19,10 @@ const server = testServer();
 // A Sunday, in the first minute of a financial year.
 const DAY = '2029-04-01';
 const NOW = `${DAY}T00:00:30+05:30`;
+const EARLIER = '2029-03-31T15:00:00+05:30';
 
 test(
-  'the demo is whole after an interrupted run, alive at any hour, and made only once',
+  'the demo is whole after an interrupted run, alive at any hour, and made again only when asked',
   { timeout: 400_000 },
   async () => {
     let moves = 0;
@@ -29,16 +30,23 @@ test(
       if (++moves > 30) throw new Error('Interrupted');
       server.clock.set(moment);
     };
-    server.clock.set(NOW);
+    server.clock.set(EARLIER);
     await expect(seedDemo({ ...server, clock: { ...server.clock, set } })).rejects.toThrow('Interrupted');
-    server.clock.set(NOW);
+    server.clock.set(EARLIER);
     await seedDemo(server);
+    const own = await server.openBusiness();
+    server.clock.set(NOW);
+    expect(await demoState(server)).toBe('old');
+    await forgetDemo(server);
+    await seedDemo(server);
+    expect(await server.sql('select from businesses where id = $1', [own.id])).toHaveLength(1);
     const orders = await server.sql('select id from orders order by id');
     await seedDemo(server);
     expect(await server.sql('select id from orders order by id')).toEqual(orders);
     expect(await server.sql('select id from orders where created_at > $1', [NOW])).toEqual([]);
 
     server.clock.set(NOW);
+    expect(await demoState(server)).toBe('fresh');
     const people = await Promise.all(DEMO_LOGINS.map(({ email }) => signIn(server.url, email)));
     const workplaces = await Promise.all(people.map((person) => person.call(memberApi.listMemberships, {})));
     expect(workplaces.map(({ items }) => items.length)).toEqual([4, 1, 1, 1, 1]);

@@ -1,12 +1,11 @@
 // A demo gas agency: full cylinders go out to kitchens, empties come back, and deposits are held.
 import { businessApi } from '@pedhi/core/api/businesses';
 import { containerApi } from '@pedhi/core/api/containers';
-import { customerApi } from '@pedhi/core/api/customers';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { orderApi } from '@pedhi/core/api/orders';
 import { productApi } from '@pedhi/core/api/products';
 import type { Person } from '../server/client.ts';
-import { type Firm, gstinOf, hire, nth, OPENING_HOUR, type Stage, takeCash } from './stage.ts';
+import { addHolder, type Firm, gstinOf, hire, nth, OPENING_HOUR, type Stage, takeCash } from './stage.ts';
 
 export const GAS_AGENCY: Firm = {
   identity: {
@@ -62,27 +61,19 @@ async function addKitchens(owner: Person): Promise<Kitchen[]> {
         lowStockAt: 20,
         containerId: container.id,
       });
-      return { productId: product.id, containerId: container.id, deposit: container.deposit };
+      return { productId: product.id, container };
     }),
   );
   return Promise.all(
     KITCHENS.map(async ([name, street, cylinder, held], index) => {
-      const { productId, containerId, deposit } = nth(kinds, cylinder);
-      const { id } = await owner.call(customerApi.createCustomer, {
-        name,
-        stateCode: '29',
-        address: `${street}, Bengaluru`,
-        phone: `900001200${index}`,
-      });
-      await owner.call(containerApi.setHolding, { id, containerId, count: held });
-      await owner.call(containerApi.recordDeposit, {
-        id,
-        containerId,
-        direction: 'taken',
-        amount: held * deposit,
-        method: 'bank',
-      });
-      return { customerId: id, productId, containerId, held };
+      const { productId, container } = nth(kinds, cylinder);
+      const customerId = await addHolder(
+        owner,
+        { name, street, phone: `900001200${index}` },
+        container,
+        held,
+      );
+      return { customerId, productId, containerId: container.id, held };
     }),
   );
 }

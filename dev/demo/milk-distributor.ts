@@ -1,7 +1,6 @@
 // A demo milk distributor: standing orders make each morning's round, and the week is billed at its end.
 import { businessApi } from '@pedhi/core/api/businesses';
 import { containerApi } from '@pedhi/core/api/containers';
-import { customerApi } from '@pedhi/core/api/customers';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { invoiceRunApi } from '@pedhi/core/api/invoice-runs';
 import { paymentApi } from '@pedhi/core/api/payments';
@@ -10,7 +9,7 @@ import { type StandingOrder, standingOrderApi } from '@pedhi/core/api/standing-o
 import { stockApi } from '@pedhi/core/api/stock';
 import { sumBy } from '@pedhi/core/rules/exact';
 import type { Person } from '../server/client.ts';
-import { type Firm, gstinOf, hire, nth, type Stage } from './stage.ts';
+import { addHolder, type Firm, gstinOf, hire, nth, type Stage } from './stage.ts';
 
 export const MILK_DISTRIBUTOR: Firm = {
   identity: {
@@ -91,7 +90,7 @@ async function setUp(stage: Stage, owner: Person): Promise<Dairy> {
     name: 'Venkatesh Murthy',
     role: 'delivery',
   });
-  const { id: containerId, deposit } = await owner.call(containerApi.createContainer, {
+  const crate = await owner.call(containerApi.createContainer, {
     name: 'Milk crate',
     deposit: 250_00,
   });
@@ -100,19 +99,17 @@ async function setUp(stage: Stage, owner: Person): Promise<Dairy> {
       const { id } = await owner.call(productApi.createProduct, {
         ...product,
         openingStock: 10,
-        containerId: product.unit === 'crate' ? containerId : null,
+        containerId: product.unit === 'crate' ? crate.id : null,
       });
       return { productId: id, weekdays: [...weekdays] };
     }),
   );
   const plans: StandingOrder[] = [];
   for (const [index, [name, street, quantities]] of BUYERS.entries()) {
-    const { id } = await owner.call(customerApi.createCustomer, {
-      name,
-      stateCode: '29',
-      address: `${street}, Bengaluru`,
-      phone: `900001300${index}`,
-    });
+    const crates = sumBy([...GOODS.entries()], ([place, { unit }]) =>
+      unit === 'crate' ? nth(quantities, place) : 0,
+    );
+    const id = await addHolder(owner, { name, street, phone: `900001300${index}` }, crate, crates);
     const lines = goods
       .map((good, place) => ({ ...good, qty: nth(quantities, place) }))
       .filter(({ qty }) => qty > 0);
@@ -121,17 +118,9 @@ async function setUp(stage: Stage, owner: Person): Promise<Dairy> {
       assignedTo: driver.user.id,
       lines,
     });
-    await owner.call(containerApi.setHolding, { id, containerId, count: cratesOf([plan]) });
-    await owner.call(containerApi.recordDeposit, {
-      id,
-      containerId,
-      direction: 'taken',
-      amount: cratesOf([plan]) * deposit,
-      method: 'cash',
-    });
     plans.push(plan);
   }
-  return { ...stage, owner, driver, containerId, plans };
+  return { ...stage, owner, driver, containerId: crate.id, plans };
 }
 
 function cratesOf(plans: StandingOrder[]): number {

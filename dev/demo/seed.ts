@@ -1,5 +1,6 @@
 // Fills a dev database with the demo businesses, once, through the API.
 import { accountApi } from '@pedhi/core/api/accounts';
+import { dayOf } from '@pedhi/core/rules/calendar';
 import pg from 'pg';
 import { type Person, signIn } from '../server/client.ts';
 import type { DevServer } from '../server/dev-server.ts';
@@ -32,37 +33,44 @@ const DEMOS: [Firm, (stage: Stage, owner: Person) => Promise<unknown>][] = [
   [MILK_DISTRIBUTOR, seedMilkDistributor],
 ];
 
-/** Removes the demo businesses that an interrupted run left half made, and nothing else. */
-async function clearUnfinished(pool: pg.Pool): Promise<void> {
+/** Removes the demo businesses of an earlier run, whole or half made, and nothing else. */
+async function clearEarlier(pool: pg.Pool): Promise<void> {
   const { rows: tables } = await pool.query<{ name: string }>(
     `select table_name as name from information_schema.columns where table_schema = 'public' and column_name = 'business_id'`,
   );
   const deletes = tables.map(
     ({ name }, index) =>
-      `gone${index} as (delete from ${pg.escapeIdentifier(name)} where business_id in (table unfinished))`,
+      `gone${index} as (delete from ${pg.escapeIdentifier(name)} where business_id in (table earlier))`,
   );
   await pool.query(
-    `with unfinished as (
+    `with earlier as (
        select id from businesses
        where gstin = any($1) and id in (select business_id from memberships where invite_email = $2)
      ), ${deletes.join(', ')}
-     delete from businesses where id in (table unfinished)`,
+     delete from businesses where id in (table earlier)`,
     [DEMOS.map(([{ identity }]) => identity.gstin), OWNER.email],
   );
 }
 
-export async function hasDemo({ services }: DevServer): Promise<boolean> {
-  const { rowCount } = await services.db.$client.query(
-    `select from pg_namespace where nspname = 'demo_finished'`,
+/** The demo is caught in the middle of the day on which it was made, so from the next day on it is old. */
+export async function demoState({ services, clock }: DevServer): Promise<'missing' | 'fresh' | 'old'> {
+  const { rows } = await services.db.$client.query<{ day: string | null }>(
+    `select obj_description(oid, 'pg_namespace') as day from pg_namespace where nspname = 'demo_finished'`,
   );
-  return rowCount === 1;
+  if (!rows[0]) return 'missing';
+  return rows[0].day === dayOf(clock.now()) ? 'fresh' : 'old';
+}
+
+/** Lets the next `seedDemo` replace the demo businesses. */
+export async function forgetDemo({ services }: DevServer): Promise<void> {
+  await services.db.$client.query('drop schema if exists demo_finished');
 }
 
 /** The demo's "today" is the day on the server's clock. Afterwards the clock shows the real time. */
 export async function seedDemo(server: DevServer): Promise<void> {
-  if (await hasDemo(server)) return;
+  if ((await demoState(server)) !== 'missing') return;
   const pool = server.services.db.$client;
-  await clearUnfinished(pool);
+  await clearEarlier(pool);
   const stage = setStage(server, server.clock.now());
   const founder = await signIn(server.url, OWNER.email);
   await founder.call(accountApi.updateAccount, { name: OWNER.name });
@@ -70,5 +78,5 @@ export async function seedDemo(server: DevServer): Promise<void> {
   for (const person of [founder, ...stage.cast]) await person.call(accountApi.signOut, {});
   server.clock.set(null);
   // An empty schema is a mark that nothing done in the app can undo.
-  await pool.query('create schema demo_finished');
+  await pool.query(`create schema demo_finished; comment on schema demo_finished is '${stage.day(0)}'`);
 }

@@ -2,6 +2,8 @@
 import { accountApi } from '@pedhi/core/api/accounts';
 import { businessApi, type TradeFeature } from '@pedhi/core/api/businesses';
 import { cashApi } from '@pedhi/core/api/cash';
+import { type Container, containerApi } from '@pedhi/core/api/containers';
+import { customerApi } from '@pedhi/core/api/customers';
 import { invoiceSettingsApi, type InvoiceSettingsChanges } from '@pedhi/core/api/invoice-settings';
 import { memberApi } from '@pedhi/core/api/members';
 import { addDays, addMinutes, type Day, dayOf, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
@@ -85,6 +87,29 @@ export async function hire(
   await person.call(accountApi.updateAccount, { name: member.name });
   cast.push(person);
   return person;
+}
+
+/** Adds a customer who holds containers and has paid their deposit. Gives the customer's id. */
+export async function addHolder(
+  owner: Person,
+  { street, ...party }: { name: string; street: string; phone: string },
+  { id: containerId, deposit }: Container,
+  count: number,
+): Promise<string> {
+  const { id } = await owner.call(customerApi.createCustomer, {
+    ...party,
+    stateCode: '29',
+    address: `${street}, Bengaluru`,
+  });
+  await owner.call(containerApi.setHolding, { id, containerId, count });
+  await owner.call(containerApi.recordDeposit, {
+    id,
+    containerId,
+    direction: 'taken',
+    amount: count * deposit,
+    method: 'bank',
+  });
+  return id;
 }
 
 export async function takeCash(receiver: Person, { user: { id } }: Person): Promise<void> {

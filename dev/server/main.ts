@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { createProxyMiddleware } from 'http-proxy-middleware';
-import { DEMO_LOGINS, hasDemo, seedDemo } from '../demo/seed.ts';
+import { DEMO_LOGINS, demoState, forgetDemo, seedDemo } from '../demo/seed.ts';
 import { STORE_SLUG } from '../demo/store.ts';
 import { devDatabaseUrl, ensureDatabase } from './database.ts';
 import { startDevServer } from './dev-server.ts';
@@ -16,7 +16,7 @@ function stop(sentence: string): never {
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { phone: { type: 'boolean' } },
+  options: { phone: { type: 'boolean' }, 'new-demo': { type: 'boolean' } },
 });
 const host = values.phone
   ? (positionals[0] ??
@@ -59,7 +59,9 @@ const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'),
 // The browser gets the app from the server's own address, so that it needs no CORS and passkeys work.
 if (!host) server.front.use(createProxyMiddleware({ target: bundlerUrl, ws: true }));
 
-if (!(await hasDemo(server))) console.log('Making the demo businesses. Only the first start does this.');
+if (values['new-demo']) await forgetDemo(server);
+const demo = await demoState(server);
+if (demo === 'missing') console.log('Making the demo businesses. Later starts keep them.');
 await seedDemo(server).catch((fault: unknown) => {
   // Ctrl-C closes the server under the demo data, which the next start makes afresh.
   if (server.listener.listening) throw fault;
@@ -78,4 +80,9 @@ Pedhi is running. Ctrl-C stops it.
 Sign in with any of these, and read the code in the inbox:
 
 ${DEMO_LOGINS.map(({ email, description }) => `  ${email.padEnd(26)}${description}`).join('\n')}
+`);
+if (demo === 'old')
+  console.log(`The demo's working day is over. This makes it afresh for today, and drops your changes to its four businesses:
+
+  npm run dev -- --new-demo
 `);
