@@ -3,8 +3,6 @@ import { customerApi } from '@pedhi/core/api/customers';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
 import { paymentApi } from '@pedhi/core/api/payments';
-import { routeApi } from '@pedhi/core/api/routes';
-import { dayOf } from '@pedhi/core/rules/calendar';
 
 export async function openBooks(server, fields = {}, customerFields = {}) {
   const business = await server.openBusiness(fields);
@@ -44,16 +42,6 @@ export async function openBooks(server, fields = {}, customerFields = {}) {
     invoice: ({ id }) => owner.call(invoiceApi.getInvoice, { id }),
     payment: ({ id }) => owner.call(paymentApi.getPayment, { id }),
     balance: async () => (await owner.call(customerApi.getCustomer, { id: customerId })).balance,
-    /** A salesperson with the customer on today's route. */
-    async visitingSalesperson() {
-      const salesperson = await business.join('salesperson');
-      await owner.call(routeApi.createRoute, {
-        name: 'Jayanagar',
-        customerIds: [customerId],
-        assignedTo: salesperson.user.id,
-        date: dayOf(new Date()),
-      });
-      return salesperson;
-    },
+    visitingSalesperson: () => business.salespersonFor(customer),
   };
 }

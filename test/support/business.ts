@@ -4,7 +4,9 @@ import { businessApi } from '@pedhi/core/api/businesses';
 import { customerApi } from '@pedhi/core/api/customers';
 import { memberApi } from '@pedhi/core/api/members';
 import { productApi } from '@pedhi/core/api/products';
+import { routeApi } from '@pedhi/core/api/routes';
 import { APP_KEYS } from '@pedhi/core/rules/apps';
+import { dayOf } from '@pedhi/core/rules/calendar';
 import { signIn } from '../../dev/server/client.ts';
 
 const NAMES = {
@@ -31,14 +33,27 @@ export async function openBusiness(serverUrl, { apps = APP_KEYS, inboxServerUrl,
   const owner = person.in(business.id);
   for (const appKey of apps) await owner.call(businessApi.installApp, { appKey });
 
+  /** Invites someone in a role and signs them in. */
+  async function join(role, name = NAMES[role]) {
+    const email = newEmail(role);
+    await owner.call(memberApi.inviteMember, { email, name, role });
+    return (await signIn(serverUrl, email, inboxServerUrl)).in(business.id);
+  }
+
   return {
     id: business.id,
     owner,
-    /** Invites someone in a role and signs them in. */
-    async join(role, name = NAMES[role]) {
-      const email = newEmail(role);
-      await owner.call(memberApi.inviteMember, { email, name, role });
-      return (await signIn(serverUrl, email, inboxServerUrl)).in(business.id);
+    join,
+    /** A new salesperson with the customer on today's route. */
+    async salespersonFor(customer) {
+      const person = await join('salesperson');
+      await owner.call(routeApi.createRoute, {
+        name: 'Beat',
+        customerIds: [customer.id],
+        assignedTo: person.user.id,
+        date: dayOf(new Date()),
+      });
+      return person;
     },
     /** ₹100 at 18%, with 100 in stock. */
     addProduct: (product = {}) =>

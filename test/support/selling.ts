@@ -1,8 +1,6 @@
 // A business with one product and one customer, for tests of orders.
 import { orderApi } from '@pedhi/core/api/orders';
 import { productApi } from '@pedhi/core/api/products';
-import { routeApi } from '@pedhi/core/api/routes';
-import { dayOf } from '@pedhi/core/rules/calendar';
 
 export async function openSeller(server, product = {}, fields = {}) {
   const business = await server.openBusiness(fields);
@@ -20,15 +18,6 @@ export async function openSeller(server, product = {}, fields = {}) {
     orderOf,
     draft: (qty, line) => owner.call(orderApi.createOrder, orderOf(qty, line)),
     stock: async ({ id } = soap) => (await owner.call(productApi.getProduct, { id })).stock,
-    async salesperson() {
-      const person = await business.join('salesperson');
-      await owner.call(routeApi.createRoute, {
-        name: 'Beat',
-        customerIds: [customer.id],
-        assignedTo: person.user.id,
-        date: dayOf(new Date()),
-      });
-      return person;
-    },
+    salesperson: () => business.salespersonFor(customer),
   };
 }
