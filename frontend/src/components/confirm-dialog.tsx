@@ -2,6 +2,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFailureText } from '@/src/api/use-api';
+import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { Button, type ButtonProps } from './button';
 import { Dialog } from './dialog';
 import { Row } from './layout';
@@ -34,11 +35,13 @@ export function QuestionDialog({
   children,
 }: QuestionDialogProps): ReactElement {
   const { t } = useTranslation();
+  // In large text the two buttons would take a line each, and leave little room above the keyboard.
+  const largeText = useTextScale() > LARGE_TEXT;
   const footer = (
     <>
       {!!failure && <Notice tone="danger" message={failure} />}
       <Row wrap>
-        <Button grow kind="quiet" label={t('notNow')} onPress={onClose} />
+        {!(largeText && children) && <Button grow kind="quiet" label={t('notNow')} onPress={onClose} />}
         <Button grow kind={danger ? 'danger' : 'main'} label={confirmLabel} onPress={onConfirm} />
       </Row>
     </>

@@ -5,6 +5,7 @@ import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '@/src/device/device';
 import { radius, space } from '@/src/theme/tokens';
+import { LARGE_TEXT } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
@@ -58,7 +59,7 @@ export function Dialog({ title, onClose, footer, scroll = true, children }: Dial
             ]}
           >
             <Row spread>
-              <Text type="heading" role="heading">
+              <Text type="heading" role="heading" numberOfLines={3} maxFontSizeMultiplier={LARGE_TEXT}>
                 {title}
               </Text>
               <IconButton icon="close" label={t('close')} onPress={onClose} />

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/use-format';
 import { Card } from './card';
 import { Fact } from './fact';
-import { Column, Divider, Row } from './layout';
+import { Beside, Divider, Row } from './layout';
 import { Text } from './text';
 import { usePacks } from './use-packs';
 
@@ -50,20 +50,17 @@ export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
       {lines.map((line, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
-          <Row gap="md" align="flex-start">
-            <Column gap="none" grow>
-              <Text type="value">{line.name}</Text>
-              <Text type="caption" ink="secondary">
-                {termsOf(line)}
+          <Beside end={<Text type="value">{line.taxable > 0 ? formatRupees(line.taxable) : t('free')}</Text>}>
+            <Text type="value">{line.name}</Text>
+            <Text type="caption" ink="secondary">
+              {termsOf(line)}
+            </Text>
+            {!!line.remark && (
+              <Text type="caption" ink="warning">
+                {line.remark}
               </Text>
-              {!!line.remark && (
-                <Text type="caption" ink="warning">
-                  {line.remark}
-                </Text>
-              )}
-            </Column>
-            <Text type="value">{line.taxable > 0 ? formatRupees(line.taxable) : t('free')}</Text>
-          </Row>
+            )}
+          </Beside>
         </Fragment>
       ))}
     </Card>
