@@ -2,7 +2,7 @@
 import { Fragment } from 'react';
 import { ScrollView, View } from 'react-native';
 import { start } from '@/src/start';
-import './stand-ins/covered-screens.css';
+import './stand-ins/phone-layout.css';
 import { BrowserDatePicker } from './stand-ins/date-picker';
 import { files } from './stand-ins/files';
 import { location } from './stand-ins/location';

@@ -6,3 +6,9 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* On a phone a text shrinks only when told to, and then even below its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+}
