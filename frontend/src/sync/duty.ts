@@ -6,6 +6,7 @@ import type { Api } from '@/src/api/client';
 import type { TrackingNotice } from '@/src/device/location';
 import type { Copy } from './copy';
 import { type Entry, isCallTo } from './entries';
+import { noteOpenDuty } from './open-duties';
 import type { Owner } from './owner';
 import { sendPings, startTracking, stopTracking, type Tracker } from './pings';
 import type { Queue } from './queue';
@@ -54,6 +55,7 @@ interface FollowerParts {
 export function createDutyFollower({ device, api, owner, queue, work, notice }: FollowerParts): DutyFollower {
   const mirror = createStore<{ locationOn: boolean | null }>(() => ({ locationOn: null }));
   let trackedId: string | undefined;
+  let noted: { id: string | undefined } | undefined;
 
   const follow = inTurn(async () => {
     await Promise.all([queue.load(), work.load()]);
@@ -62,16 +64,19 @@ export function createDutyFollower({ device, api, owner, queue, work, notice }: 
       queue.mirror.getState().entries,
       dayOf(new Date()),
     );
-    if (!duty || duty.endedAt) {
+    const open = duty?.endedAt ? null : duty;
+    if (!noted || noted.id !== open?.id) await noteOpenDuty(device.storage, owner, open);
+    noted = { id: open?.id };
+    if (!open) {
       trackedId = undefined;
       mirror.setState({ locationOn: null });
       return stopTracking(device, owner.businessId);
     }
     const locationOn =
       (await device.location.access()) === 'granted' &&
-      (trackedId === duty.id ||
-        (await startTracking(device, { ...owner, dutyId: duty.id, startedAt: duty.startedAt }, notice())));
-    trackedId = locationOn ? duty.id : undefined;
+      (trackedId === open.id ||
+        (await startTracking(device, { ...owner, dutyId: open.id, startedAt: open.startedAt }, notice())));
+    trackedId = locationOn ? open.id : undefined;
     mirror.setState({ locationOn });
   });
 

@@ -69,9 +69,14 @@ export function isUnsent({ state }: Entry): boolean {
   return state !== 'landed';
 }
 
-/** In all of the user's businesses. */
+/** In all of the user's businesses, oldest first. */
+export async function readUnsent(storage: Storage, userId: string): Promise<Entry[]> {
+  const entries = await entriesOfUser(storage, userId);
+  return entries.filter(isUnsent).sort((a, b) => a.queuedAt.localeCompare(b.queuedAt));
+}
+
 export async function countUnsent(storage: Storage, userId: string): Promise<number> {
-  return (await entriesOfUser(storage, userId)).filter(isUnsent).length;
+  return (await readUnsent(storage, userId)).length;
 }
 
 export function isCallTo({ method, path }: Entry['endpoint'], { endpoint }: Entry): boolean {

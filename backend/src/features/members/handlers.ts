@@ -10,6 +10,7 @@ import { enqueue, type MemberScope } from '../../db/scope.ts';
 import { implement } from '../../http/route.ts';
 import { audit } from '../audit/audit.ts';
 import { sendMail } from '../messages/jobs.ts';
+import { endDutyOf } from '../tracking/duties.ts';
 import { acceptInvitations, requireAnotherOwner } from './members.ts';
 
 const onTeam = ne(memberships.status, 'removed');
@@ -63,6 +64,7 @@ async function changeMember(
   const thisMember = and(eq(memberships.id, id), onTeam);
   const before = found(await scope.db.select().from(memberships).where(thisMember));
   if (!('role' in change && change.role === 'owner')) await requireAnotherOwner(scope, before);
+  if (before.userId && !('role' in change && may(change.role, 'duty.work'))) await endDutyOf(scope, before.userId);
   return [before, found(await scope.db.update(memberships).set(change).where(thisMember).returning())];
 }
 

@@ -26,6 +26,14 @@ export async function dutiesOf({ db, now }: Scope, userIds: string[], day: Day):
   return (await selectDuties(db, { userIds, day })).map((row) => toDuty(row, now));
 }
 
+/** For someone who can no longer end their own duty. */
+export async function endDutyOf({ db, now, today }: Scope, userId: string): Promise<void> {
+  await db
+    .update(duties)
+    .set({ endsAt: now })
+    .where(and(eq(duties.userId, userId), eq(duties.day, today), gt(duties.endsAt, now)));
+}
+
 /** For an account that is being deleted: in every business, its duty ends and its pings go. */
 export async function forgetWhereabouts({ db, now }: Transaction, userId: string): Promise<void> {
   const workplaces = db

@@ -12,6 +12,7 @@ import { Loading } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
 import { useSearch } from '@/src/components/search-box';
 import { SignOutButton } from '@/src/features/accounts/sign-out-button';
+import { UnsentElsewhere } from '@/src/features/sync/unsent-elsewhere';
 import { useEnterBusiness } from './use-enter-business';
 
 export function BusinessPickerScreen(): ReactElement {
@@ -48,6 +49,7 @@ export function BusinessPickerScreen(): ReactElement {
         <IconButton icon="person" label={t('accounts:account')} onPress={() => router.push('/my-account')} />
       }
       search={search}
+      header={<UnsentElsewhere />}
       list={list}
       empty={{ icon: 'business', title: t('noBusiness'), hint: t('noBusinessHint', { email: user?.email }) }}
       renderRow={({ businessId, legalName, role }) => (

@@ -11,6 +11,7 @@ import { Screen } from '@/src/components/screen';
 import { LanguageChips } from '@/src/features/accounts/language-chips';
 import { SignOutButton } from '@/src/features/accounts/sign-out-button';
 import { BusinessSwitcher } from '@/src/features/businesses/business-switcher';
+import { UnsentElsewhere } from '@/src/features/sync/unsent-elsewhere';
 import { destinationsOf } from '@/src/navigation/destinations';
 import { useMenu } from '@/src/navigation/menu';
 import { PlaceSections } from './place-sections';
@@ -34,6 +35,7 @@ export function MoreScreen(): ReactElement {
           subtitle={t('navigation:switchBusiness')}
           onPress={() => setSwitching(true)}
         />
+        <UnsentElsewhere />
       </Section>
       <PlaceSections places={elsewhere} />
       <Section title={t('preferences')}>

@@ -3,14 +3,12 @@ import { trackingApi } from '@pedhi/core/api/tracking';
 import { formatTime } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { PINGS_KEPT_DAYS } from '@pedhi/core/rules/tracking';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '@/src/components/button';
 import { ConfirmDialog } from '@/src/components/confirm-dialog';
-import { Dialog } from '@/src/components/dialog';
 import { IconDisc } from '@/src/components/icon';
 import { Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
@@ -19,53 +17,15 @@ import { useDevice } from '@/src/device/device';
 import { latestDuty, type OwnDuty } from '@/src/sync/duty';
 import { isUnsent } from '@/src/sync/entries';
 import { holdsMoney } from '@/src/sync/hand-in';
+import { endDuty } from '@/src/sync/open-duties';
 import { useSync } from '@/src/sync/sync-provider';
 import { useCopiedWork } from '@/src/sync/use-copy';
 import { useEntries, useQueuedWrite } from '@/src/sync/use-queue';
+import { LocationOff, WhyLocation } from './location-consent';
 import { useToday } from './use-my-day';
-
-const PROMISES = [
-  ['navigate', 'why.what'],
-  ['stop-circle', 'why.when'],
-  ['trash', 'why.kept'],
-] as const;
 
 export function useDuty(): OwnDuty | null {
   return latestDuty(useCopiedWork('duty').data, useEntries(), useToday());
-}
-
-/** Comes before the system's own prompt, which is where the person says yes or no. */
-function WhyLocation({
-  onAnswered,
-  onClose,
-}: {
-  onAnswered: () => Promise<void> | void;
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation(['myDay', 'tracking']);
-  const { location } = useDevice();
-
-  async function ask(): Promise<void> {
-    await location.ask();
-    await onAnswered();
-    onClose();
-  }
-
-  return (
-    <Dialog
-      title={t('why.title')}
-      onClose={onClose}
-      footer={<Button label={t('tracking:continue')} onPress={ask} />}
-    >
-      {PROMISES.map(([icon, words]) => (
-        <Row key={words} gap="md">
-          <IconDisc name={icon} />
-          <Text>{t(words, { days: PINGS_KEPT_DAYS })}</Text>
-        </Row>
-      ))}
-      <Text ink="secondary">{t('why.choice')}</Text>
-    </Dialog>
-  );
 }
 
 export function StartDutyButton(): ReactElement {
@@ -110,13 +70,7 @@ function EndDutyButton({ id }: { id: string }): ReactElement {
           title={t('endTitle')}
           message={t('endMessage')}
           confirmLabel={t('endDuty')}
-          onConfirm={() =>
-            queue(
-              trackingApi.endDuty,
-              { id, at: new Date().toISOString() },
-              { title: t('endDuty'), dependsOn: [id] },
-            )
-          }
+          onConfirm={() => endDuty(queue, id, t('endDuty'))}
           onClose={() => setAsking(false)}
         >
           {unsent.length > 0 && (
@@ -129,35 +83,6 @@ function EndDutyButton({ id }: { id: string }): ReactElement {
         </ConfirmDialog>
       )}
     </>
-  );
-}
-
-function LocationOff(): ReactElement {
-  const { t } = useTranslation('myDay');
-  const { location } = useDevice();
-  const { run } = useSync();
-  const [explaining, setExplaining] = useState(false);
-
-  async function turnOn(): Promise<void> {
-    if ((await location.access()) === 'askable') return setExplaining(true);
-    await location.openSettings();
-    void run();
-  }
-
-  return (
-    <Row gap="md">
-      <IconDisc name="location-outline" tone="warning" />
-      <Column gap="none" grow>
-        <Text type="value" ink="warning">
-          {t('locationOff')}
-        </Text>
-        <Text type="caption" ink="secondary">
-          {t('locationOffHint')}
-        </Text>
-      </Column>
-      <Button compact kind="second" label={t('turnOn')} onPress={turnOn} />
-      {explaining && <WhyLocation onAnswered={() => void run()} onClose={() => setExplaining(false)} />}
-    </Row>
   );
 }
 

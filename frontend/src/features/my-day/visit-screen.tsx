@@ -1,46 +1,37 @@
-// Standing at an outlet: its dues, its last order, and everything that can be done there.
-import { routeApi } from '@pedhi/core/api/routes';
+// Standing at an outlet: its dues, what was done there today, and its last order.
 import { dayOf, formatTime } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { hasPin } from '@pedhi/core/rules/tracking';
-import { totalOf } from '@pedhi/core/rules/visits';
-import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
-import { Button } from '@/src/components/button';
 import { CallButton } from '@/src/components/call-button';
 import { Card, Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
-import { ReasonDialog } from '@/src/components/form/reason-dialog';
 import { Avatar } from '@/src/components/icon';
 import { Column, Divider, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
+import { HoldingsCard } from '@/src/features/containers/holdings-card';
 import { SetPinButton } from '@/src/features/customers/outlet-pin';
-import { type ShownVisit, useVisitRow } from '@/src/features/routes/visit-parts';
+import { useOrderTerms } from '@/src/features/orders/use-order-terms';
+import { useVisitRow } from '@/src/features/routes/visit-parts';
 import { useFormat } from '@/src/i18n/use-format';
 import { PendingBadge } from '@/src/sync/pending-badge';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
 import { useCopiedOutlet, useCopiedProductLookup } from '@/src/sync/use-copy';
-import { useQueuedWrite } from '@/src/sync/use-queue';
 import { useTodaysVisits } from './use-my-day';
+import { VisitActions } from './visit-actions';
 
-const USUAL_REASONS = ['stocked', 'closed', 'away', 'dues', 'price'] as const;
-
-function Identity({ outlet, visits }: { outlet: PhoneOutlet; visits: ShownVisit[] }): ReactElement {
+function Identity({ outlet }: { outlet: PhoneOutlet }): ReactElement {
   const { t } = useTranslation('myDay');
   const { tradeFeatures } = useMember().business;
-  const { name, address, phone, balance, unbilled, creditLimit, pending } = outlet;
-  const unsent = totalOf(
-    visits.filter((visit) => visit.pending === 'waiting'),
-    'order',
-  );
-  const creditLeft = (creditLimit ?? 0) - balance - unbilled - unsent.amount;
+  const { name, address, phone, balance, creditLimit, pending } = outlet;
+  const { unbilled } = useOrderTerms(outlet.id) ?? outlet;
+  const creditLeft = (creditLimit ?? 0) - balance - unbilled;
   return (
     <>
       <Card lead>
@@ -63,6 +54,7 @@ function Identity({ outlet, visits }: { outlet: PhoneOutlet; visits: ShownVisit[
           tone={balance > 0 ? 'warning' : 'accent'}
           label={t(balance < 0 ? 'advance' : 'dues')}
           value={formatRupees(Math.abs(balance))}
+          caption={unbilled > 0 ? t('unbilled', { amount: formatRupees(unbilled) }) : undefined}
         />
         {creditLimit !== null && tradeFeatures.includes('credit_limits') && (
           <Tile
@@ -101,72 +93,6 @@ function LastOrder({ order }: { order: NonNullable<PhoneOutlet['lastOrder']> }):
   );
 }
 
-function Actions({
-  outlet: { id, name, lastOrder },
-  settled,
-}: {
-  outlet: PhoneOutlet;
-  settled: boolean;
-}): ReactElement {
-  const { t } = useTranslation(['myDay', 'common']);
-  const queue = useQueuedWrite();
-  const [asking, setAsking] = useState(false);
-
-  const recordNoOrder = (reason: string): Promise<unknown> =>
-    queue(
-      routeApi.recordNoOrder,
-      { id: randomUUID(), customerId: id, reason, at: new Date().toISOString() },
-      { title: t('noOrder'), subtitle: name, details: reason, dependsOn: [id] },
-    );
-
-  return (
-    <>
-      {(!settled || lastOrder) && (
-        <Row>
-          {!settled && (
-            <Button grow compact kind="quiet" label={t('noOrder')} onPress={() => setAsking(true)} />
-          )}
-          {lastOrder && (
-            <Button
-              grow
-              compact
-              kind="second"
-              icon="repeat"
-              label={t('repeat')}
-              onPress={() => router.push(`/order/new?customerId=${id}&repeat=1`)}
-            />
-          )}
-        </Row>
-      )}
-      <Row>
-        <Button
-          grow
-          kind="second"
-          icon="wallet-outline"
-          label={t('collect')}
-          onPress={() => router.push(`/payment/new?customerId=${id}`)}
-        />
-        <Button
-          grow
-          icon="cart"
-          label={t('newOrder')}
-          onPress={() => router.push(`/order/new?customerId=${id}`)}
-        />
-      </Row>
-      {asking && (
-        <ReasonDialog
-          danger={false}
-          title={t('noOrderTitle')}
-          confirmLabel={t('common:save')}
-          suggestions={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
-          onSubmit={recordNoOrder}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
-
 export function VisitScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation(['myDay', 'common']);
   const read = useCopiedOutlet(id);
@@ -177,11 +103,11 @@ export function VisitScreen({ id }: { id: string }): ReactElement {
     <ReadScreen
       title={t('outlet')}
       read={read}
-      footer={read.data && <Actions outlet={read.data} settled={settled} />}
+      footer={read.data && <VisitActions outlet={read.data} settled={settled} />}
     >
       {(outlet) => (
         <>
-          <Identity outlet={outlet} visits={visits} />
+          <Identity outlet={outlet} />
           {visits.length > 0 && (
             <Section title={t('common:today')}>
               {visits.map((visit) => (
@@ -199,6 +125,7 @@ export function VisitScreen({ id }: { id: string }): ReactElement {
               <SetPinButton customer={outlet} />
             </Card>
           )}
+          {!outlet.pending && <HoldingsCard customerId={id} />}
           {outlet.lastOrder && <LastOrder order={outlet.lastOrder} />}
         </>
       )}

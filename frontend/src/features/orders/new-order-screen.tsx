@@ -43,6 +43,7 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
       qty,
       quotedPrice: unitPrice,
     }));
+    const goods = sale.lines.map(({ qty, unit, name }) => `${format.quantity(qty, unit)} × ${name}`);
     const order = await queue(
       orderApi.createOrder,
       { id, at, customerId, lines, note },
@@ -50,9 +51,7 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
         title: t('one'),
         subtitle: sheet.customer?.name ?? refused?.subtitle,
         amount: sale.total,
-        details: sale.lines
-          .map(({ qty, unit, name }) => `${format.quantity(qty, unit)} × ${name}`)
-          .join('\n'),
+        details: [...goods, note].filter(Boolean).join('\n'),
         creates: id,
         dependsOn: [customerId],
         mendHref: '/order/new',

@@ -9,17 +9,16 @@ import { ConfirmButton } from '@/src/components/confirm-dialog';
 import { Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
-import { useDevice } from '@/src/device/device';
 import { useFormat } from '@/src/i18n/use-format';
 import type { Entry } from '@/src/sync/entries';
 import { holdsMoney, isHandIn } from '@/src/sync/hand-in';
 import { PendingBadge } from '@/src/sync/pending-badge';
 import { useSync } from '@/src/sync/sync-provider';
+import { ShareEntriesButton } from './share-entries-button';
 
 export function RefusedEntry({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const format = useFormat();
-  const { files } = useDevice();
   const { queue } = useSync();
   const { id, title, subtitle, details, problem, mendHref } = entry;
   const amount = entry.amount ? formatRupees(entry.amount) : '';
@@ -71,18 +70,7 @@ export function RefusedEntry({ entry }: { entry: Entry }): ReactElement {
               onPress={() => queue.retry(id)}
             />
           )}
-          <Button
-            grow
-            compact
-            kind="quiet"
-            icon="share-social-outline"
-            label={t('shareText')}
-            onPress={() =>
-              files.shareText(
-                [title, subtitle, details, amount, time, problem?.message].filter(Boolean).join('\n'),
-              )
-            }
-          />
+          <ShareEntriesButton grow compact kind="quiet" entries={[entry]} />
           {!isHandIn(entry) && (
             <ConfirmButton
               grow

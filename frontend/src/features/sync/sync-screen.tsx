@@ -92,6 +92,11 @@ export function SyncScreen(): ReactElement {
   const rows = (['attention', 'waiting'] as const).flatMap((wanted) =>
     entries.filter(({ state }) => state === wanted),
   );
+  const refused = rows.filter(({ problem }) => problem);
+
+  async function retryAll(): Promise<void> {
+    for (const { id } of refused) await queue.retry(id);
+  }
 
   async function syncNow(): Promise<void> {
     if (!(await run())) toast(t('notSynced'), 'warning');
@@ -102,7 +107,12 @@ export function SyncScreen(): ReactElement {
     <Screen
       title={t('navigation:sync')}
       scroll={false}
-      footer={<Button icon="sync" label={t('syncNow')} onPress={syncNow} />}
+      footer={
+        <Row wrap>
+          {refused.length > 1 && <Button grow kind="second" label={t('retryAll')} onPress={retryAll} />}
+          <Button grow icon="sync" label={t('syncNow')} onPress={syncNow} />
+        </Row>
+      }
     >
       <PagedList
         list={{ ...localList(rows), refresh: run }}

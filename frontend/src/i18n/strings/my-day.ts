@@ -28,6 +28,11 @@ export const myDay = {
     en: 'Your location stops being shared. You can start again at any time.',
     hi: 'आपकी लोकेशन जाना बंद हो जाएगी। आप कभी भी फिर शुरू कर सकते हैं।',
   },
+  ended: { en: 'Your duty has ended.', hi: 'आपकी ड्यूटी खत्म हो गई।' },
+  endedUnsent: {
+    en: 'Your duty has ended. The office is told when you next sign in here.',
+    hi: 'आपकी ड्यूटी खत्म हो गई। यहाँ अगली बार साइन इन करने पर ऑफ़िस को पता चलेगा।',
+  },
   unsentWork: {
     en: 'Open Pedhi where there is signal, and it will all be sent.',
     hi: 'जहाँ सिग्नल हो वहाँ Pedhi खोलें, सब भेज दिया जाएगा।',
@@ -58,6 +63,7 @@ export const myDay = {
   },
   dues: { en: 'Dues', hi: 'बकाया' },
   advance: { en: 'Advance', hi: 'एडवांस' },
+  unbilled: { en: '{{amount}} of orders not billed yet', hi: '{{amount}} के ऑर्डर का बिल बनना बाकी' },
   creditLeft: { en: 'Credit left', hi: 'बची उधार सीमा' },
   overLimit: { en: 'Over the limit by', hi: 'सीमा से ऊपर' },
   limit: { en: 'Limit {{amount}}', hi: 'सीमा {{amount}}' },

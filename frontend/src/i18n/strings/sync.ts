@@ -56,4 +56,11 @@ export const sync = {
     en: 'Money that was taken cannot be discarded. It goes to the accountant as a pending payment, to be settled.',
     hi: 'ली हुई रकम हटाई नहीं जा सकती। यह बाकी भुगतान के रूप में अकाउंटेंट के पास निपटाने के लिए जाएगी।',
   },
+  retryAll: { en: 'Try all again', hi: 'सब फिर से भेजें' },
+  elsewhere: { en: 'From another business', hi: 'दूसरे व्यापार की' },
+  seeOrShare: { en: 'See or share what is on this phone', hi: 'इस फ़ोन में जो है उसे देखें या शेयर करें' },
+  elsewhereHint: {
+    en: 'Open their business to send them. If you are no longer on its team, share them with its office, and hand over any money.',
+    hi: 'भेजने के लिए इनका व्यापार खोलें। अगर आप अब उसकी टीम में नहीं हैं, तो इन्हें उसके ऑफ़िस से शेयर करें और ली हुई रकम जमा कर दें।',
+  },
 } satisfies Record<string, Wording>;
