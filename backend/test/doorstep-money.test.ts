@@ -54,3 +54,19 @@ test.each([
   );
   expect(await balance()).toBe(136_00);
 });
+
+test('earlier dues paid at the door are settled at approval when billed goods were turned away', async () => {
+  const { owner, driver, takeOrder, schedule, payments } = await openDepot(server);
+  const bill = (orderId) => owner.call(invoiceApi.createInvoice, { orderId });
+  await bill((await takeOrder()).id);
+  const { id, orderId } = await schedule();
+  await bill(orderId);
+
+  await driver.call(deliveryApi.deliver, { id, collected: 354_00, refused: [{ position: 0, qty: 1 }] });
+  await owner.call(deliveryApi.approveDelivery, { id });
+  expect((await owner.call(invoiceApi.listInvoices, {})).items).toMatchObject([
+    { status: 'paid' },
+    { status: 'paid' },
+  ]);
+  expect(await payments()).toMatchObject([{ unallocated: 0 }]);
+});

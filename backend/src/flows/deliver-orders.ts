@@ -5,7 +5,12 @@ import type { Moment } from '@pedhi/core/rules/calendar';
 import { leftToCredit } from '@pedhi/core/rules/credit';
 import type { MemberScope, Scope } from '../db/scope.ts';
 import { type LateReportRow, reopenFor } from '../features/deliveries/late-reports.ts';
-import { markApproved, markDelivered, markStarted } from '../features/deliveries/outcomes.ts';
+import {
+  markApproved,
+  markDelivered,
+  markStarted,
+  passOnDoorMoney,
+} from '../features/deliveries/outcomes.ts';
 import type { Stop } from '../features/deliveries/stops.ts';
 import { getInvoice } from '../features/invoices/read-invoice.ts';
 import { type OrderRow, setOrderInvoice } from '../features/orders/orders.ts';
@@ -31,9 +36,11 @@ export async function deliverStop(scope: Scope, stop: Stop, report: DoorReport):
 
 export async function approveStops(scope: Scope, stops: Stop[]): Promise<void> {
   const restocked = await markApproved(scope, stops);
-  for (const { order } of stops) {
-    const goods = restocked.filter(({ orderId }) => orderId === order.id);
-    if (goods.length > 0) await creditGoodsBack(scope, order, goods, AUTOMATIC_REASONS.refusedAtDoor.en);
+  for (const stop of stops) {
+    const goods = restocked.filter(({ orderId }) => orderId === stop.orderId);
+    if (goods.length === 0) continue;
+    const creditNote = await creditGoodsBack(scope, stop.order, goods, AUTOMATIC_REASONS.refusedAtDoor.en);
+    if (creditNote) await passOnDoorMoney(scope, stop);
   }
 }
 

@@ -4,8 +4,9 @@ import type { Moment } from '@pedhi/core/rules/calendar';
 import { acceptedTotal, swapsAt, withRefused } from '@pedhi/core/rules/doorstep';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { taxModeFor } from '@pedhi/core/rules/pricing';
-import { eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { deliveries } from '../../db/schema/deliveries.ts';
+import { payments } from '../../db/schema/payments.ts';
 import { noLaterThanNow, type Scope } from '../../db/scope.ts';
 import { moveContainers } from '../containers/holdings.ts';
 import { linesOfOrders, moveOrders, type OrderLineRow, takeBackGoods } from '../orders/orders.ts';
@@ -46,6 +47,15 @@ export async function takeMoney(
     paymentId: payment.id,
     amount: payment.unallocated - keptForInvoice,
   });
+}
+
+/** Until its credit note, an invoice also takes the money that was meant for earlier dues. This passes that money on. */
+export async function passOnDoorMoney(scope: Scope, { customerId, orderId }: Stop): Promise<void> {
+  const taken = await scope.db
+    .select({ paymentId: payments.id, amount: payments.unallocated })
+    .from(payments)
+    .where(and(eq(payments.orderId, orderId), not(payments.refundDue)));
+  for (const surplus of taken) await applySurplus(scope, customerId, surplus);
 }
 
 async function swapContainers(
