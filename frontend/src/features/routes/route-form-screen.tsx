@@ -1,5 +1,5 @@
 // Plans a route, copies one to another day, or changes one.
-import { routeApi, type RouteDetail, type RoutePlan, routePlan } from '@pedhi/core/api/routes';
+import { routeApi, type RouteDetail, type RoutePlan, routePlan, type Stop } from '@pedhi/core/api/routes';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -17,8 +17,9 @@ import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 import { StaffField } from '@/src/features/members/staff-field';
 import { today } from '@/src/i18n/use-format';
+import { MoveButtons } from './move-buttons';
 import { WEEK } from './repeat-badge';
-import { MoveButtons, StopsField } from './stops-field';
+import { StopsField } from './stops-field';
 import { WhichDays } from './which-days';
 
 interface RouteFormProps {
@@ -37,7 +38,7 @@ function RouteForm({
   const form = useSchemaForm(routePlan, { name, assignedTo, date, customerIds, weekdays });
   const repeats = weekdays.length > 0;
   const [later, setLater] = useState(!repeats);
-  const [movingId, setMovingId] = useState<string>();
+  const [moving, setMoving] = useState<Stop>();
 
   async function save(plan: RoutePlan): Promise<void> {
     await onSave({ ...plan, weekdays: later ? plan.weekdays : undefined });
@@ -49,24 +50,26 @@ function RouteForm({
       title={title}
       form={form}
       onSubmit={save}
-      footer={!!movingId && <MoveButtons id={movingId} />}
+      scroll={false}
+      footer={moving && <MoveButtons stop={moving} />}
     >
-      <Card>
-        {repeats && <WhichDays later={later} onChange={setLater} />}
-        <TextField name="name" label={t('name')} placeholder={t('nameExample')} autoCapitalize="words" />
-        <StaffField name="assignedTo" label={t('common:role.salesperson')} work="duty.work" />
-        <DayField name="date" label={t('common:date')} />
-        {later && (
-          <ManyChoicesField
-            optional
-            name="weekdays"
-            label={t('repeatOn')}
-            hint={repeats ? t('repeatHint') : undefined}
-            options={WEEK.map((value) => ({ value, label: t(`weekday.${value}`) }))}
-          />
-        )}
-      </Card>
-      <StopsField known={stops} movingId={movingId} onChoose={setMovingId} />
+      <StopsField known={stops} movingId={moving?.id} onChoose={setMoving}>
+        <Card>
+          {repeats && <WhichDays later={later} onChange={setLater} />}
+          <TextField name="name" label={t('name')} placeholder={t('nameExample')} autoCapitalize="words" />
+          <StaffField name="assignedTo" label={t('common:role.salesperson')} work="duty.work" />
+          <DayField name="date" label={t('common:date')} />
+          {later && (
+            <ManyChoicesField
+              optional
+              name="weekdays"
+              label={t('repeatOn')}
+              hint={repeats ? t('repeatHint') : undefined}
+              options={WEEK.map((value) => ({ value, label: t(`weekday.${value}`) }))}
+            />
+          )}
+        </Card>
+      </StopsField>
     </FormScreen>
   );
 }

@@ -18,10 +18,11 @@ import { localList, PagedList } from '@/src/components/paged-list';
 import { Empty } from '@/src/components/read-states';
 import { goBack, PlacementContext, Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
+import { Tiles } from '@/src/components/tile';
 import { useToast } from '@/src/components/toast';
 import { useFormat } from '@/src/i18n/use-format';
 import { RepeatBadge } from './repeat-badge';
-import { stopRow, StopsMap, type VisitedStop, VisitProgress } from './visit-parts';
+import { stopRow, StopsMap, TakingsTiles, type VisitedStop, VisitProgress } from './visit-parts';
 import { WhichDays } from './which-days';
 
 function Summary({ route, stops }: { route: RouteDetail; stops: VisitedStop[] }): ReactElement {
@@ -45,6 +46,11 @@ function Summary({ route, stops }: { route: RouteDetail; stops: VisitedStop[] })
         />
         <VisitProgress stops={stops} />
       </Card>
+      {route.visits.length > 0 && (
+        <Tiles>
+          <TakingsTiles visits={route.visits} />
+        </Tiles>
+      )}
       <StopsMap stops={stops} />
       <Section title={t('outlets')}>
         {unpinned > 0 && (
@@ -69,7 +75,7 @@ function Actions({
   const [removing, setRemoving] = useState(false);
   const [later, setLater] = useState(false);
   return (
-    <Row>
+    <Row wrap>
       <IconButton kind="danger" icon="trash-outline" label={t('remove')} onPress={() => setRemoving(true)} />
       <Button
         grow

@@ -30,6 +30,7 @@ export const routes = {
     hi: '{{count}} दुकानों का पिन नहीं है। सेल्सपर्सन विज़िट पर लगा सकते हैं।',
   },
   addOutlets: { en: 'Add outlets', hi: 'दुकानें जोड़ें' },
+  noOutletsYet: { en: 'No outlets yet', hi: 'अभी कोई दुकान नहीं' },
   addHint: {
     en: 'Choose the outlets in the order they are to be visited.',
     hi: 'दुकानें उसी क्रम में चुनें जिसमें जाना है।',
@@ -37,6 +38,10 @@ export const routes = {
   moveHint: { en: 'Tap an outlet to move it or take it off.', hi: 'आगे-पीछे करने या हटाने के लिए दुकान पर टैप करें।' },
   moveUp: { en: 'Move up', hi: 'ऊपर करें' },
   moveDown: { en: 'Move down', hi: 'नीचे करें' },
+  moveTo: { en: 'Move to', hi: 'जगह बदलें' },
+  move: { en: 'Move', hi: 'यहाँ रखें' },
+  place: { en: 'Number on the route', hi: 'रूट में नंबर' },
+  placeOf: { en: '{{place}} of {{last}} · {{name}}', hi: '{{last}} में से {{place}} · {{name}}' },
   moveFirst: { en: 'First', hi: 'शुरू में' },
   moveLast: { en: 'Last', hi: 'आखिर में' },
   takeOff: { en: 'Take off the route', hi: 'रूट से हटाएँ' },
