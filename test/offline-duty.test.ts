@@ -3,6 +3,7 @@ import { cashApi } from '@pedhi/core/api/cash';
 import { trackingApi } from '@pedhi/core/api/tracking';
 import { addMinutes } from '@pedhi/core/rules/calendar';
 import { afterEach, expect, test, vi } from 'vitest';
+import { endOpenDuties } from '@/src/sync/open-duties';
 import { testServer } from '../backend/test/support/server.ts';
 import { FAULTS, openPhone } from './support/field-phone.ts';
 import { JAYANAGAR, openBeat } from './support/field.ts';
@@ -117,6 +118,28 @@ test('the manager learns when location is switched off and on again, and signing
 
   await phone.session.getState().signOut();
   await expect.poll(() => location.updating).toBe(false);
+});
+
+test('signing out with no signal ends the duty, which lands with its pings and money at the next sign-in', async () => {
+  const { phone, outlet, location, fixAt, trail } = await sellerOnDuty();
+  await fixAt(at('11:00'));
+  await phone.collect(outlet.id, 500_00);
+  const { device, api, session } = phone;
+  expect(await endOpenDuties({ ...device, api, session, newId: randomUUID, title: 'End' })).toEqual([
+    'waiting',
+  ]);
+  await session.getState().signOut();
+
+  setClocks(at('15:00'));
+  await phone.restart();
+  await phone.signIn();
+  await phone.reconnect();
+  expect(location.updating).toBe(false);
+  expect(await trail()).toMatchObject({
+    duty: { endedAt: at('11:00') },
+    points: [{ at: at('11:00') }],
+    visits: [{ amount: 500_00 }],
+  });
 });
 
 test('updates are started again at each return to the front', async () => {

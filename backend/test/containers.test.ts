@@ -1,8 +1,9 @@
 import { businessApi } from '@pedhi/core/api/businesses';
 import { containerApi } from '@pedhi/core/api/containers';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { addDays } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
-import { openDepot } from '../../test/support/deliveries.ts';
+import { openDepot, today } from '../../test/support/deliveries.ts';
 import { refused, testServer, times } from './support/server.ts';
 
 const server = testServer();
@@ -135,4 +136,32 @@ test("two containers cannot share a name, and another business's is not found", 
   expect(
     await driver.attempt(deliveryApi.deliver, { id: (await send(1)).id, collected: 0, swaps: [foreign] }),
   ).toMatchObject(refused(404, 'not_found'));
+});
+
+test("the load sheet adds up the goods and empties that one person's van brings back that day", async () => {
+  const { owner, driver, containerId, send, schedule } = await openAgency();
+  for (const qty of [1, 2]) {
+    const report = { collected: 0, refused: [{ position: 0, qty }], swaps: [{ containerId, empties: 4 }] };
+    await driver.call(deliveryApi.deliver, { id: (await send(6)).id, ...report });
+  }
+  await driver.call(deliveryApi.failDelivery, { id: (await send(5)).id, reason: 'Closed' });
+  await send(9);
+  await owner.call(deliveryApi.failDelivery, {
+    id: (await schedule({ assignedTo: owner.user.id })).id,
+    reason: 'Closed',
+  });
+  const back = async (person, query) =>
+    (await person.call(deliveryApi.getLoadSheet, { date: today(), ...query })).back;
+
+  const own = await back(driver);
+  expect(own).toMatchObject({
+    notAccepted: [{ name: 'LPG 19 kg', qty: 3 }],
+    undelivered: [{ name: 'LPG 19 kg', qty: 5 }],
+    empties: [{ name: '19 kg cylinder', count: 8 }],
+  });
+  expect(await back(owner, { assignedTo: driver.user.id })).toEqual(own);
+  expect((await back(owner)).undelivered).toHaveLength(2);
+  const nothing = { notAccepted: [], undelivered: [], empties: [] };
+  expect(await back(driver, { assignedTo: owner.user.id })).toEqual(nothing);
+  expect(await back(driver, { date: addDays(today(), -1) })).toEqual(nothing);
 });

@@ -1,3 +1,4 @@
+import { memberApi } from '@pedhi/core/api/members';
 import { orderApi } from '@pedhi/core/api/orders';
 import { paymentApi } from '@pedhi/core/api/payments';
 import { routeApi } from '@pedhi/core/api/routes';
@@ -101,4 +102,15 @@ test('pings are deleted after 90 days', async () => {
   expect(await server.sql('select at from location_pings where business_id = $1', [id])).toEqual([
     { at: new Date(at('12:00')) },
   ]);
+});
+
+test.each([
+  ['removed', memberApi.removeMember, {}, at('12:00')],
+  ['made a driver', memberApi.changeRole, { role: 'delivery' }, at('12:00')],
+  ['made an Owner', memberApi.changeRole, { role: 'owner' }, null],
+])('a duty ends only if its salesperson can no longer end it: %s', async (_, endpoint, change, endedAt) => {
+  const { owner, seen } = await atNoon();
+  const [{ id }] = (await owner.call(memberApi.listMembers, { q: 'Suresh' })).items;
+  await owner.call(endpoint, { id, ...change });
+  expect(await seen()).toMatchObject({ onDuty: !endedAt, duty: { endedAt } });
 });

@@ -1,6 +1,7 @@
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { orderApi } from '@pedhi/core/api/orders';
 import { openDepot } from '../support/deliveries.ts';
+import { cutOffServer } from './support/field.ts';
 import { expect, test } from './support/test.ts';
 
 const SYNC_TIME = { timeout: 60_000 };
@@ -9,7 +10,7 @@ const SYNC_TIME = { timeout: 60_000 };
 async function loseSignal(app, driver) {
   await app.openAs(driver, '/sync');
   await expect(app.fact('Your deliveries on this phone')).toContainText(/[1-9]/);
-  await app.page.route('**/api/**', (route) => route.abort());
+  await cutOffServer(app);
 }
 
 test('a refresh does not wipe a delivery made offline, which then lands once', async ({ app, server }) => {
@@ -81,14 +82,11 @@ test("a driver's day with no signal reaches the manager, who settles a late repo
   await app.fill('Accepted: Sandal Soap', '1');
   await expect(app.field('Amount collected')).toHaveValue('118');
   await app.tap('Mark delivered');
-  await app.tap('Back');
   await app.row('Ganesh Bakery').click();
   await app.tap('As ordered, on credit');
-  await app.tap('Back');
   await app.row('Noor Provisions').click();
   await app.tap('Delivered');
   await app.tap('Mark delivered');
-  await app.tap('Back');
   await expect(app.row('Pending sync')).toHaveCount(3);
 
   await app.page.unroute('**/api/**');

@@ -2,8 +2,10 @@ import { businessApi } from '@pedhi/core/api/businesses';
 import { containerApi } from '@pedhi/core/api/containers';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { invoiceApi } from '@pedhi/core/api/invoices';
+import { orderApi } from '@pedhi/core/api/orders';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { openDepot, today } from '../support/deliveries.ts';
+import { openSeller } from '../support/selling.ts';
 import { expect, test } from './support/test.ts';
 
 test("acceptance check 9: a failed delivery returns the order to confirmed, and the manager's list shows the reason", async ({
@@ -68,6 +70,7 @@ test('an order is scheduled, moved to another driver, delivered with money and a
   await driver.choose('UPI');
   await driver.fill('Proof note', 'Given to Ravi');
   await driver.tap('Mark delivered');
+  await driver.row('Lakshmi Stores').click();
   await expect(driver.fact('Amount due')).toContainText('₹36');
   await expect.poll(async () => (await depot.orderOf({ orderId: order.id })).status).toBe('delivered');
 
@@ -78,6 +81,47 @@ test('an order is scheduled, moved to another driver, delivered with money and a
   await expect(app.text('Given to Ravi')).toBeVisible();
   await app.tap('Approve');
   await expect(app.text('Delivery approved')).toBeVisible();
+});
+
+test("a manager reads the schedule by day and person, and starts a driver's trip for them", async ({
+  app,
+  server,
+}) => {
+  const { owner, join, schedule, orderOf } = await openDepot(server);
+  const [drivers, owners] = [await schedule(), await schedule({ assignedTo: owner.user.id })];
+  await schedule({ scheduledFor: addDays(today(), 1) });
+  await app.openAs(await join('store_manager'), '/deliveries');
+  await expect(app.row('ORD-')).toHaveText([/ORD-0001/, /ORD-0002/]);
+  await app.choose('Dinesh Yadav');
+  await app.tap('Start trip');
+  await app.heading('Set out with 1 delivery?').waitFor();
+  await app.tap('Start trip');
+  await expect.poll(async () => (await orderOf(drivers)).status).toBe('out_for_delivery');
+  expect((await orderOf(owners)).status).toBe('scheduled');
+  await app.tap('Next');
+  await expect(app.row('ORD-')).toHaveText([/ORD-0003/]);
+});
+
+test("one salesperson's orders are scheduled together, in the order that they were taken", async ({
+  app,
+  server,
+}) => {
+  const { owner, join, orderOf, salesperson } = await openSeller(server);
+  const [suresh, dinesh] = [await salesperson(), await join('delivery')];
+  await suresh.call(orderApi.createOrder, orderOf(1));
+  await owner.call(orderApi.createOrder, { ...orderOf(1), confirm: true });
+  await suresh.call(orderApi.createOrder, orderOf(1));
+  await app.openAs(await join('store_manager'), '/delivery/new');
+  await app.choose('Suresh Patil');
+  await app.tap('Select all');
+  await app.tap('Schedule 2 orders');
+  await app.button('Delivered by: Dinesh Yadav').waitFor();
+  await app.tap('Schedule');
+  await expect(app.row('ORD-')).toHaveText([/ORD-0002/]);
+  expect((await dinesh.call(deliveryApi.listDeliveries, { date: today() })).items).toMatchObject([
+    { orderNumber: 'ORD-0001' },
+    { orderNumber: 'ORD-0003' },
+  ]);
 });
 
 test('on a daily round one tap delivers a stop as ordered, and a double tap delivers no second', async ({

@@ -54,7 +54,7 @@ test('queued orders that overdraw stock or are refused end as a draft with its n
 
   await app.tap('Back');
   await app.row('Needs attention').click();
-  await app.tap('Mend order');
+  await app.tap('Fix order');
   await expect(app.text('Assam Tea is archived and cannot be ordered. One product')).toBeVisible();
   await app.tap('Save order');
   await expect(app.text(/^Confirmed$/)).toBeVisible(SYNC_TIME);

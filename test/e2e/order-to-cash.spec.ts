@@ -72,6 +72,7 @@ test('a new user goes from signing in to the GST report, by the screens alone', 
     await driver.tap('Delivered');
     await driver.fill('Amount collected', '36');
     await driver.tap('Mark delivered');
+    await driver.row('Lakshmi Stores').click();
     await expect(driver.fact('Amount due')).toContainText('₹200');
 
     await app.go('Deliveries');

@@ -1,4 +1,8 @@
+import { invoiceApi } from '@pedhi/core/api/invoices';
+import { orderApi } from '@pedhi/core/api/orders';
 import { productApi } from '@pedhi/core/api/products';
+import { openSeller } from '../support/selling.ts';
+import { cutOffServer } from './support/field.ts';
 import { expect, test } from './support/test.ts';
 
 test('acceptance check 6: an order for 5 of a stock of 3 is blocked, and one for 3 leaves none', async ({
@@ -78,4 +82,47 @@ test('a manager picks lines, sets terms with a live total, then confirms and can
   await expect(app.text('No match')).toBeVisible();
   await app.choose('Cancelled');
   await expect(app.row('ORD-0001')).toBeVisible();
+});
+
+test('a manager narrows orders by state and source, sees which are invoiced, and is told the age of a saved list', async ({
+  app,
+  server,
+}) => {
+  const { owner, join, draft, orderOf, salesperson } = await openSeller(server);
+  await draft(1);
+  const { id: orderId } = await (await salesperson()).call(orderApi.createOrder, orderOf(2));
+  await owner.call(invoiceApi.createInvoice, { orderId });
+  await app.openAs(await join('store_manager'), '/orders');
+  await expect(app.row('ORD-')).toHaveCount(2);
+  await app.choose('Draft');
+  await expect(app.row('ORD-')).toHaveText([/₹118/]);
+  await app.choose('All');
+  await app.row(/^Field$/).click();
+  await expect(app.row('ORD-')).toHaveText([/₹236.*Invoiced/]);
+
+  await cutOffServer(app);
+  await app.page.reload();
+  await expect(app.text(/Showing what was saved on .* [ap]m/)).toBeVisible();
+  await expect(app.row('ORD-')).toHaveCount(2);
+});
+
+test('a field order at an old price shows both prices to both people, and the manager chooses', async ({
+  app,
+  anotherPhone,
+  server,
+}) => {
+  const { join, orderOf, salesperson } = await openSeller(server);
+  const suresh = await salesperson();
+  const { id } = await suresh.call(orderApi.createOrder, orderOf(10, { quotedPrice: 90_00 }));
+  const seller = await anotherPhone();
+  await seller.openAs(suresh, `/order/${id}`);
+  await app.openAs(await join('store_manager'), `/order/${id}`);
+  for (const phone of [seller, app])
+    await expect(phone.text('Sandal Soap: quoted ₹90, now ₹100')).toBeVisible();
+  await expect(seller.button(/^Confirm/)).toHaveCount(0);
+
+  await expect(app.button('Confirm at new prices')).toBeVisible();
+  await app.tap('Confirm at quoted prices');
+  await expect(app.button('Schedule delivery')).toBeVisible();
+  await expect(app.fact('Total')).toContainText('₹1,062');
 });

@@ -80,8 +80,9 @@ test('a consumer goods distributor goes from an import to a paid bill', async ({
     await driver.row('Lakshmi Stores').click();
     await driver.tap('Start trip');
     await driver.tap('Delivered');
-    await driver.fill('Amount collected', '0');
+    await driver.row(/^On credit$/).click();
     await driver.tap('Mark delivered');
+    await driver.row('Lakshmi Stores').click();
     await expect(driver.fact('Amount due')).toContainText('₹2,502');
   });
 

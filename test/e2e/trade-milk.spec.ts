@@ -34,9 +34,9 @@ async function deliver(van, driver, customers) {
   await van.openAs(driver, '/deliveries');
   for (const customer of customers) {
     await van.row(customer).click();
+    await van.heading('Delivery').waitFor();
     await van.tap('As ordered, on credit');
-    await expect(van.button('As ordered, on credit')).toHaveCount(0);
-    await van.go('Deliveries');
+    await expect(van.row(customer)).toContainText('Delivered');
   }
   await expect(van.text('Pending sync')).toHaveCount(0);
 }

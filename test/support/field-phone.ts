@@ -119,7 +119,7 @@ export async function openPhone(server, person) {
         notice: () => ({}),
         refreshReads: async () => {},
       });
-      Object.assign(phone, { session, sync });
+      Object.assign(phone, { session, sync, api: parts.api });
     },
 
     async addOutlet({ replaces, ...fields }) {

@@ -50,6 +50,21 @@ const loadLine = z.object({
 });
 export type LoadLine = z.infer<typeof loadLine>;
 
+const loadSheet = z.object({
+  stops: z.number(),
+  lines: z.array(loadLine),
+  /** From the deliveries that were finished that day. A sheet that release 1.0 gave, or saved on a phone, has none. */
+  back: z
+    .object({
+      notAccepted: z.array(loadLine),
+      /** The goods of failed deliveries, which stay held for their orders. */
+      undelivered: z.array(loadLine),
+      empties: z.array(z.object({ containerId: z.string(), name: z.string(), count: z.number() })),
+    })
+    .optional(),
+});
+export type LoadSheet = z.infer<typeof loadSheet>;
+
 export const deliveryApi = endpoints({
   listDeliveries: {
     method: 'GET',
@@ -95,11 +110,11 @@ export const deliveryApi = endpoints({
   getLoadSheet: {
     method: 'GET',
     path: '/deliveries/load-sheet',
-    summary: "Add up, by product, the goods of a day's deliveries that are still to be made",
+    summary: "Add up a day's goods that are still to be delivered, and the goods and empties coming back",
     access: 'deliveries.work',
     apps: GOODS_APPS,
     input: z.object({ date: field.day, assignedTo: field.id.optional() }),
-    output: z.object({ stops: z.number(), lines: z.array(loadLine) }),
+    output: loadSheet,
   },
   moveDelivery: {
     method: 'PATCH',

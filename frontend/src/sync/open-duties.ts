@@ -37,14 +37,26 @@ interface Leaving {
 }
 
 /** Says for each duty whether its end has landed, or waits with the user's other unsent writes. */
-export async function endOpenDuties({ storage, session, newId, title, ...parts }: Leaving): Promise<EntryState[]> {
+export async function endOpenDuties({
+  storage,
+  session,
+  newId,
+  title,
+  ...parts
+}: Leaving): Promise<EntryState[]> {
   const ends: EntryState[] = [];
   for (const { value } of await storage.list(SHELF)) {
     const { owner, duty } = JSON.parse(value) as { owner: Owner; duty: OpenDuty };
     if (owner.userId !== session.getState().user?.id || dayOf(duty.startedAt) !== dayOf(new Date())) continue;
     const api = apiOf(owner, parts.api, session);
     // The business may not be the open one. If it is, replay keys keep its own sender from doubling anything.
-    const queue = createQueue({ storage, api, owner, newId, onWork: () => void queue.send().catch(() => {}) });
+    const queue = createQueue({
+      storage,
+      api,
+      owner,
+      newId,
+      onWork: () => void queue.send().catch(() => {}),
+    });
     try {
       const landed = await endDuty(queue.add, duty.id, title);
       if (landed) await sendPings(storage, api, owner);

@@ -7,6 +7,7 @@ import type { MemberScope } from '../../db/scope.ts';
 import { acceptLateReport, approveStops, deliverStop, setOut } from '../../flows/deliver-orders.ts';
 import { implement } from '../../http/route.ts';
 import { requireKinds } from '../containers/kinds.ts';
+import { readBroughtBack } from './brought-back.ts';
 import { getDelivery } from './details.ts';
 import { decideLateReport, isLate, keepLateReport } from './late-reports.ts';
 import { markFailed, takeMoney } from './outcomes.ts';
@@ -42,7 +43,11 @@ async function actOnMany(
 
 export const deliveryHandlers = implement(deliveryApi, {
   listDeliveries,
-  getLoadSheet,
+
+  getLoadSheet: async (scope, query) => ({
+    ...(await getLoadSheet(scope, query)),
+    back: await readBroughtBack(scope, query),
+  }),
 
   getDelivery: (scope, { id }) => getDelivery(scope, id, driverIdOf(scope)),
 

@@ -64,7 +64,8 @@ async function changeMember(
   const thisMember = and(eq(memberships.id, id), onTeam);
   const before = found(await scope.db.select().from(memberships).where(thisMember));
   if (!('role' in change && change.role === 'owner')) await requireAnotherOwner(scope, before);
-  if (before.userId && !('role' in change && may(change.role, 'duty.work'))) await endDutyOf(scope, before.userId);
+  if (before.userId && !('role' in change && may(change.role, 'duty.work')))
+    await endDutyOf(scope, before.userId);
   return [before, found(await scope.db.update(memberships).set(change).where(thisMember).returning())];
 }
 

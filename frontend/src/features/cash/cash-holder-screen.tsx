@@ -95,7 +95,11 @@ export function CashHolderScreen({ id }: { id: string }): ReactElement {
           list={{ ...collections, refresh: () => Promise.all([refresh(), collections.refresh()]) }}
           header={header}
           keyOf={(collection) => collection.id}
-          empty={{ icon: 'cash', title: t('noCollections'), hint: t('noCollectionsHint') }}
+          empty={{
+            icon: 'cash',
+            title: t(holder?.carried ? 'noneSince' : 'noCollections'),
+            hint: t('noCollectionsHint'),
+          }}
           renderRow={({ customerName, amount, at }) => (
             <ListRow
               avatar

@@ -51,7 +51,7 @@ export function HandoverDialog({
       <Tiles>
         <Tile label={t('expected')} value={formatRupees(holder.held)} />
       </Tiles>
-      <MoneyField name="counted" label={t('counted')} warning={difference} />
+      <MoneyField name="counted" label={t('counted')} warning={difference} autoFocus />
       {!!difference && <SwitchField name="carry" label={t('carry')} hint={t('carryHint')} />}
       <TextField name="note" label={t('common:note')} optional />
     </FormDialog>

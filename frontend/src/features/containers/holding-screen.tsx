@@ -38,12 +38,12 @@ export function HoldingScreen({ id }: { id: string }): ReactElement {
   );
   const actions =
     tab === 'movements' ? (
-      <Row>
+      <Row wrap>
         <Button grow kind="quiet" label={t('setHolding')} onPress={() => setAction('setHolding')} />
         <Button grow label={t('takeEmpties')} onPress={() => setAction('takeEmpties')} />
       </Row>
     ) : (
-      <Row>
+      <Row wrap>
         <Button grow kind="quiet" label={t('deposit.returned')} onPress={() => setAction('returned')} />
         <Button grow label={t('deposit.taken')} onPress={() => setAction('taken')} />
       </Row>

@@ -1,5 +1,6 @@
 // Adds or edits a customer.
 import { customerApi, type CustomerDetail, type NewCustomer, newCustomer } from '@pedhi/core/api/customers';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
@@ -12,6 +13,7 @@ import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
+import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { useWriteToMend } from '@/src/sync/use-queue';
 import { AccountFields } from './account-fields';
 import { CustomerIdentityFields } from './customer-identity-fields';
@@ -23,6 +25,7 @@ function CustomerForm({ customer, mend }: { customer?: CustomerDetail; mend?: st
   const { business } = useMember();
   const write = useWrite();
   const addCustomer = useAddCustomer();
+  const onARoute = useWorksFromCopy();
   const toast = useToast();
   const refused = useWriteToMend(customerApi.createCustomer, mend);
   const form = useSchemaForm(
@@ -38,14 +41,16 @@ function CustomerForm({ customer, mend }: { customer?: CustomerDetail; mend?: st
 
   return (
     <FormScreen
-      title={t(customer ? 'edit' : 'new')}
+      title={t(customer ? 'edit' : onARoute ? 'newOutlet' : 'new')}
       form={form}
       onSubmit={async (fields) => {
-        const { pending } = await (customer
+        const { id, pending } = await (customer
           ? saveChanges(customer.id, fields)
           : addCustomer(fields, refused?.id));
         toast(t(pending ? 'savedOnPhone' : 'saved'));
-        goBack();
+        // A salesperson adds an outlet while standing in it, and goes on to take its order.
+        if (onARoute && !mend) router.replace(`/visit/${id}`);
+        else goBack();
       }}
     >
       <Card>

@@ -4,7 +4,8 @@ import type { DeliveryLine } from '@pedhi/core/api/delivery-records';
 import { addQuantities, isMeasured } from '@pedhi/core/rules/quantity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row } from '@/src/components/layout';
+import { StyleSheet } from 'react-native';
+import { Beside, Column } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { QuantityStepper } from '@/src/features/orders/quantity-stepper';
 import { useFormat } from '@/src/i18n/use-format';
@@ -31,23 +32,28 @@ export function AcceptedGoods({ lines, onChange }: AcceptedGoodsProps): ReactEle
   }
 
   return lines.map((line) => (
-    <Row key={line.position} gap="md">
-      <Column gap="none" grow>
-        <Text type="value" numberOfLines={3}>
-          {line.name}
-        </Text>
-        <Text type="caption" ink={line.refusedQty > 0 ? 'warning' : 'secondary'}>
-          {t('ordered', { qty: format.quantity(line.qty, line.unit) })}
-        </Text>
-      </Column>
-      <Column grow>
-        <QuantityStepper
-          label={t('acceptedOf', { name: line.name })}
-          decimals={isMeasured(line.unit)}
-          value={addQuantities(line.qty, -line.refusedQty)}
-          onChange={(typed) => accept(line, typed)}
-        />
-      </Column>
-    </Row>
+    <Beside
+      key={line.position}
+      align="center"
+      end={
+        <Column style={styles.stepper}>
+          <QuantityStepper
+            label={t('acceptedOf', { name: line.name })}
+            decimals={isMeasured(line.unit)}
+            value={addQuantities(line.qty, -line.refusedQty)}
+            onChange={(typed) => accept(line, typed)}
+          />
+        </Column>
+      }
+    >
+      <Text type="value" numberOfLines={3}>
+        {line.name}
+      </Text>
+      <Text type="caption" ink={line.refusedQty > 0 ? 'warning' : 'secondary'}>
+        {t('ordered', { qty: format.quantity(line.qty, line.unit) })}
+      </Text>
+    </Beside>
   ));
 }
+
+const styles = StyleSheet.create({ stepper: { flexGrow: 1, flexBasis: 160 } });

@@ -6,7 +6,7 @@ import { formatQuantity } from '@pedhi/core/rules/quantity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/src/components/form/field';
-import { Column, Row } from '@/src/components/layout';
+import { Beside, Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { QuantityStepper } from '@/src/features/orders/quantity-stepper';
 
@@ -42,12 +42,15 @@ export function ContainerCounts({
     const swap = swaps.find((each) => each.containerId === containerId) ?? { fulls: 0, empties: 0 };
     return (
       <Column key={containerId} role="group" aria-label={name} gap={counting ? 'sm' : 'none'}>
-        <Row spread>
+        <Beside
+          end={
+            <Text type="value" ink="warning">
+              {t('holds', { held: formatQuantity(held) })}
+            </Text>
+          }
+        >
           <Text type="value">{name}</Text>
-          <Text type="value" ink="warning">
-            {t('holds', { held: formatQuantity(held) })}
-          </Text>
-        </Row>
+        </Beside>
         {counting ? (
           <Row gap="md" align="flex-end">
             {(['fulls', 'empties'] as const).map((side) => (

@@ -24,13 +24,14 @@ import { useOutcomes } from './use-outcomes';
 interface DeliveredDialogProps {
   delivery: DeliveryDetail;
   counting: Counting;
+  onDone: () => void;
   onClose: () => void;
 }
 
-export function DeliveredDialog({ delivery, counting, onClose }: DeliveredDialogProps): ReactElement {
+export function DeliveredDialog({ delivery, counting, onDone, onClose }: DeliveredDialogProps): ReactElement {
   const { t } = useTranslation(['deliveries', 'common']);
   const language = useLanguage();
-  const { deliver } = useOutcomes();
+  const { deliver } = useOutcomes(onDone);
   const form = useSchemaForm(deliveryApi.deliver.input, {
     id: delivery.id,
     collected: delivery.amountDue,
@@ -45,7 +46,8 @@ export function DeliveredDialog({ delivery, counting, onClose }: DeliveredDialog
   function turnAway(goods: DoorReport['refused']): void {
     setRefused(goods);
     // An amount that the driver has typed stays as it is.
-    if (collected === due) form.setValue('collected', lessRefused(delivery, goods).amountDue);
+    if (collected === due || collected === allDue)
+      form.setValue('collected', collected - due + lessRefused(delivery, goods).amountDue);
   }
 
   function submit(report: DoorReport): Promise<void> {
@@ -55,6 +57,13 @@ export function DeliveredDialog({ delivery, counting, onClose }: DeliveredDialog
     return deliver(delivery, { ...report, refused, swaps: usualCounts(accepted, counting.counts) });
   }
 
+  const amountChip = (label: string, amount: number): ReactElement => (
+    <Chip
+      label={label}
+      chosen={collected === amount}
+      onPress={() => form.setValue('collected', collected === amount ? due : amount)}
+    />
+  );
   return (
     <FormDialog
       title={delivery.place.name}
@@ -76,13 +85,10 @@ export function DeliveredDialog({ delivery, counting, onClose }: DeliveredDialog
           collected > allDue ? t('excessWarning', { excess: formatRupees(collected - allDue) }) : undefined
         }
       />
-      {allDue > due && (
-        <Row>
-          <Chip
-            label={t('withEarlierDues', { amount: formatRupees(allDue) })}
-            chosen={collected === allDue}
-            onPress={() => form.setValue('collected', collected === allDue ? due : allDue)}
-          />
+      {allDue > 0 && (
+        <Row wrap>
+          {due > 0 && amountChip(t('onCredit'), 0)}
+          {allDue > due && amountChip(t('withEarlierDues', { amount: formatRupees(allDue) }), allDue)}
         </Row>
       )}
       {collected > 0 && (

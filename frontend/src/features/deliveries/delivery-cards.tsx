@@ -6,15 +6,16 @@ import { formatPhone } from '@pedhi/core/rules/phone';
 import { addQuantities } from '@pedhi/core/rules/quantity';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallButton } from '@/src/components/call-button';
 import { Card, Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
-import { Column, Divider, Row } from '@/src/components/layout';
+import { Beside, Column, Divider, Row } from '@/src/components/layout';
 import { Steps } from '@/src/components/steps';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
 import { usePacks } from '@/src/components/use-packs';
+import { MapButton } from '@/src/features/customers/map-button';
 import { useFormat } from '@/src/i18n/use-format';
-import { ContactButtons } from './contact-buttons';
 import { DeliveryBadges } from './delivery-row';
 
 interface Props {
@@ -43,7 +44,8 @@ export function PlaceCard({ delivery }: Props): ReactElement {
       </Column>
       {(!!place.phone || place.lat !== null) && (
         <Row>
-          <ContactButtons place={place} />
+          <CallButton name={place.name} phone={place.phone} />
+          <MapButton place={place} />
         </Row>
       )}
     </Card>
@@ -88,22 +90,19 @@ export function GoodsCard({ delivery }: Props): ReactElement {
           const packs = inPacks(accepted, line);
           return (
             <Fragment key={line.position}>
-              <Row gap="md" align="flex-start">
-                <Column gap="none" grow>
-                  <Text type="value">{line.name}</Text>
-                  {!!packs && (
-                    <Text type="caption" ink="secondary">
-                      {packs}
-                    </Text>
-                  )}
-                  {line.refusedQty > 0 && (
-                    <Text type="caption" ink="warning">
-                      {t('notAccepted', { qty: format.quantity(line.refusedQty, line.unit) })}
-                    </Text>
-                  )}
-                </Column>
-                <Text type="amount">{format.quantity(accepted, line.unit)}</Text>
-              </Row>
+              <Beside end={<Text type="amount">{format.quantity(accepted, line.unit)}</Text>}>
+                <Text type="value">{line.name}</Text>
+                {!!packs && (
+                  <Text type="caption" ink="secondary">
+                    {packs}
+                  </Text>
+                )}
+                {line.refusedQty > 0 && (
+                  <Text type="caption" ink="warning">
+                    {t('notAccepted', { qty: format.quantity(line.refusedQty, line.unit) })}
+                  </Text>
+                )}
+              </Beside>
               <Divider />
             </Fragment>
           );

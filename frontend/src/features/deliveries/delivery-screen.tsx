@@ -1,8 +1,8 @@
 // One delivery, with the next thing to do to it pinned below.
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { allows, isOpen } from '@pedhi/core/rules/delivery-states';
-import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
@@ -10,6 +10,7 @@ import { Card, Section } from '@/src/components/card';
 import { MapCard } from '@/src/components/map-card';
 import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
+import { goBack, PlacementContext } from '@/src/components/screen';
 import { useFormat } from '@/src/i18n/use-format';
 import { ContainerCounts, type Counting } from './container-counts';
 import { DeliveredDialog } from './delivered-dialog';
@@ -64,12 +65,19 @@ function DeliveryBody({
 export function DeliveryScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('deliveries');
   const manages = useCan()('deliveries.manage');
+  const navigation = useNavigation();
+  const inPane = use(PlacementContext) === 'pane';
   const read = useDelivery(id);
   const [counts, setCounts] = useState<Counting['counts']>([]);
   // A dialog keeps the delivery as it was: a queued outcome shows as done at once, yet may still be refused.
   const [asking, setAsking] = useState<{ outcome: 'deliver' | 'fail'; delivery: DeliveryDetail }>();
   const counting = { counts, setCounts };
   const close = (): void => setAsking(undefined);
+
+  // A driver goes on to the next stop, unless they have already left while the server was answering.
+  function moveOn(): void {
+    if (!manages && !inPane && navigation.isFocused()) goBack();
+  }
 
   function nextStep(delivery: DeliveryDetail): ReactElement | null {
     if (isOpen(delivery))
@@ -78,6 +86,7 @@ export function DeliveryScreen({ id }: { id: string }): ReactElement {
           delivery={delivery}
           counts={counts}
           onAsk={(outcome) => setAsking({ outcome, delivery })}
+          onDone={moveOn}
         />
       );
     if (!manages) return null;
@@ -103,9 +112,11 @@ export function DeliveryScreen({ id }: { id: string }): ReactElement {
         {(delivery) => <DeliveryBody delivery={delivery} counting={counting} />}
       </ReadScreen>
       {asking?.outcome === 'deliver' && (
-        <DeliveredDialog delivery={asking.delivery} counting={counting} onClose={close} />
+        <DeliveredDialog delivery={asking.delivery} counting={counting} onDone={moveOn} onClose={close} />
       )}
-      {asking?.outcome === 'fail' && <FailedDialog delivery={asking.delivery} onClose={close} />}
+      {asking?.outcome === 'fail' && (
+        <FailedDialog delivery={asking.delivery} onDone={moveOn} onClose={close} />
+      )}
     </>
   );
 }

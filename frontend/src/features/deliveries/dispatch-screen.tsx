@@ -16,6 +16,7 @@ import { useToast } from '@/src/components/toast';
 import { OrderRow } from '@/src/features/orders/order-row';
 import { today } from '@/src/i18n/use-format';
 import { AssignmentDialog } from './assignment-fields';
+import { TakenByChips, takerOf } from './taken-by-chips';
 import { useChoice } from './use-choice';
 
 export function DispatchScreen(): ReactElement {
@@ -27,20 +28,29 @@ export function DispatchScreen(): ReactElement {
   const choice = useChoice();
   const [asking, setAsking] = useState(false);
   const [refused, setRefused] = useState<BulkResult['refused']>([]);
+  const [taker, setTaker] = useState<string>();
+  const orders = list.data?.filter((order) => !taker || takerOf(order) === taker);
   const count = choice.ids.length;
-  const unticked = (list.data ?? []).map(({ id }) => id).filter((id) => !choice.ids.includes(id));
+  const unticked = (orders ?? []).map(({ id }) => id).filter((id) => !choice.ids.includes(id));
 
   async function schedule(assignment: Assignment): Promise<void> {
     const result = await write(deliveryApi.scheduleMany, { ...assignment, orderIds: choice.ids });
     choice.set([]);
+    setTaker(undefined);
     setRefused(result.refused);
     if (result.done.length > 0) toast(t('scheduled', { count: result.done.length }));
     // With orders left, the next driver's are chosen from here.
-    if (result.refused.length === 0 && unticked.length === 0 && !search.q && !list.hasMore) goBack();
+    if (
+      result.refused.length === 0 &&
+      list.data?.every(({ id }) => choice.ids.includes(id)) &&
+      !search.q &&
+      !list.hasMore
+    )
+      goBack();
   }
 
   const footer = (count > 0 || unticked.length > 0) && (
-    <Row>
+    <Row wrap>
       {unticked.length > 0 && count < MAX_AT_ONCE ? (
         <Button
           kind="quiet"
@@ -66,7 +76,9 @@ export function DispatchScreen(): ReactElement {
         search={search}
         searchPlaceholder={t('search')}
         header={refused.length > 0 && <RefusedNotice title={t('notScheduled')} refused={refused} />}
-        list={list}
+        filters={<TakenByChips orders={list.data ?? []} value={taker} onChange={setTaker} />}
+        narrowed={!!taker}
+        list={{ ...list, data: orders }}
         empty={{ icon: 'cart', title: t('nothingToSchedule'), hint: t('nothingToScheduleHint') }}
         renderRow={(order) => <OrderRow order={order} {...choice.checkbox(order.id)} />}
         footer={footer}

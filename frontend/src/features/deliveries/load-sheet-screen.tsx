@@ -1,16 +1,13 @@
-// What to put on the van: a day's goods that are still to be delivered, by product.
-import { deliveryApi, type LoadLine } from '@pedhi/core/api/deliveries';
-import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
-import type { OutputOf } from '@pedhi/core/api/endpoint';
+// What to put on the van in the morning, and what to count off it in the evening.
+import type { LoadLine, LoadSheet } from '@pedhi/core/api/deliveries';
 import type { Day } from '@pedhi/core/rules/calendar';
-import { isOpen } from '@pedhi/core/rules/delivery-states';
-import { addQuantities } from '@pedhi/core/rules/quantity';
-import { router } from 'expo-router';
+import { formatQuantity } from '@pedhi/core/rules/quantity';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRead } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
-import { Button, IconButton } from '@/src/components/button';
+import { Badge } from '@/src/components/badge';
+import { IconButton } from '@/src/components/button';
+import { Chips } from '@/src/components/chips';
 import { DayStepper } from '@/src/components/day-picker';
 import { ListRow } from '@/src/components/list-row';
 import { localList, PagedList } from '@/src/components/paged-list';
@@ -20,64 +17,74 @@ import { useDevice } from '@/src/device/device';
 import { useStaff } from '@/src/features/members/staff-field';
 import { today, useFormat } from '@/src/i18n/use-format';
 import { PersonChips } from './person-chips';
-import { useRound } from './use-round';
+import { useLoadSheet } from './use-load-sheet';
 
-interface Load {
-  date?: Day;
-  assignedTo?: string;
+const SIDES = ['out', 'back'] as const;
+const WHY_BACK = { notAccepted: 'warning', undelivered: 'danger', empties: 'info' } as const;
+
+interface SheetRow {
+  id: string;
+  name: string;
+  quantity: string;
+  packs?: string | null;
+  why?: keyof typeof WHY_BACK;
 }
 
-export function LoadSheetButton({
-  iconOnly,
-  date,
-  assignedTo = '',
-}: Load & { date: Day; iconOnly?: boolean }): ReactElement {
-  const { t } = useTranslation('deliveries');
-  return (
-    <Button
-      compact
-      kind="quiet"
-      icon="clipboard-outline"
-      iconOnly={iconOnly}
-      label={t('loadSheet')}
-      onPress={() => router.push(`/load-sheet?date=${date}&assignedTo=${assignedTo}`)}
-    />
-  );
-}
-
-/** A driver's sheet is added up on the phone, so that it needs no signal. */
-function sheetOf(stops: DeliveryDetail[]): OutputOf<typeof deliveryApi.getLoadSheet> {
-  const byProduct = new Map<string, LoadLine>();
-  for (const line of stops.flatMap(({ lines }) => lines))
-    byProduct.set(line.productId, {
-      ...line,
-      qty: addQuantities(line.qty, byProduct.get(line.productId)?.qty ?? 0),
-    });
-  return { stops: stops.length, lines: [...byProduct.values()].sort((a, b) => a.name.localeCompare(b.name)) };
-}
-
-export function LoadSheetScreen(opened: Load): ReactElement {
-  const { t } = useTranslation(['deliveries', 'common']);
+function useRows(sheet: LoadSheet | undefined): Record<(typeof SIDES)[number], SheetRow[]> | undefined {
   const format = useFormat();
   const inPacks = usePacks();
+  if (!sheet) return undefined;
+  const goods = (lines: LoadLine[], why?: SheetRow['why']): SheetRow[] =>
+    lines.map((line) => ({
+      id: line.productId,
+      name: line.name,
+      quantity: format.quantity(line.qty, line.unit),
+      packs: inPacks(line.qty, line),
+      why,
+    }));
+  const { notAccepted = [], undelivered = [], empties = [] } = sheet.back ?? {};
+  return {
+    out: goods(sheet.lines),
+    back: [
+      ...goods(notAccepted, 'notAccepted'),
+      ...goods(undelivered, 'undelivered'),
+      ...empties.map(({ containerId, name, count }): SheetRow => ({
+        id: containerId,
+        name,
+        quantity: formatQuantity(count),
+        why: 'empties',
+      })),
+    ],
+  };
+}
+
+export function LoadSheetScreen(opened: { date?: Day; assignedTo?: string }): ReactElement {
+  const { t } = useTranslation(['deliveries', 'common']);
+  const format = useFormat();
   const { files } = useDevice();
   const manages = useCan()('deliveries.manage');
-  const [date, setDate] = useState(opened.date ?? today());
+  const [date, setDate] = useState(opened.date ?? today);
   const [assignedTo, setAssignedTo] = useState(opened.assignedTo || undefined);
-  const person = useStaff('deliveries.work', { enabled: manages }).data?.find(
-    ({ userId }) => userId === assignedTo,
-  );
-  const fromServer = useRead(deliveryApi.getLoadSheet, { date, assignedTo }, { enabled: manages });
-  const round = useRound(date);
-  const sheet = manages ? fromServer : { ...round, data: round.data && sheetOf(round.data.filter(isOpen)) };
-  const { stops = 0, lines = [] } = sheet.data ?? {};
-  const subtitle = [format.day(date), person?.name, t('count', { count: stops })].filter(Boolean).join(' · ');
+  const [chosenSide, setSide] = useState<(typeof SIDES)[number]>();
+  const staff = useStaff('deliveries.work', { enabled: manages }).data;
+  const sheet = useLoadSheet(date, assignedTo);
+  const rows = useRows(sheet.data);
+  const side = chosenSide ?? (rows?.out.length === 0 && rows.back.length > 0 ? 'back' : 'out');
+  const shown = rows?.[side] ?? [];
+  const subtitle = [
+    format.day(date),
+    staff?.find(({ userId }) => userId === assignedTo)?.name,
+    side === 'out' ? t('count', { count: sheet.data?.stops ?? 0 }) : t('load.back'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   function share(): Promise<void> {
-    const goods = lines.map(
-      (line) => `${line.name}: ${inPacks(line.qty, line) ?? format.quantity(line.qty, line.unit)}`,
+    const lines = shown.map(
+      ({ name, quantity, packs, why }) =>
+        `${name}: ${packs ?? quantity}${why ? ` (${t(`back.${why}`)})` : ''}`,
     );
-    return files.shareText([t('loadSheet'), subtitle, '', ...goods].join('\n'));
+    return files.shareText([t('loadSheet'), subtitle, '', ...lines].join('\n'));
   }
 
   return (
@@ -86,20 +93,29 @@ export function LoadSheetScreen(opened: Load): ReactElement {
       subtitle={subtitle}
       scroll={false}
       action={
-        stops > 0 && <IconButton icon="share-social-outline" label={t('common:share')} onPress={share} />
+        shown.length > 0 && (
+          <IconButton icon="share-social-outline" label={t('common:share')} onPress={share} />
+        )
       }
     >
       {manages && <DayStepper value={date} onChange={setDate} />}
       {manages && <PersonChips value={assignedTo} onChange={setAssignedTo} />}
+      <Chips
+        label={t('view')}
+        options={SIDES.map((value) => ({ value, label: t(`load.${value}`) }))}
+        value={side}
+        onChange={setSide}
+      />
       <PagedList
-        list={{ ...localList(lines), ...sheet, data: sheet.data?.lines }}
-        keyOf={({ productId }) => productId}
-        empty={{ icon: 'clipboard', title: t('nothingToLoad'), hint: t('nothingToLoadHint') }}
-        renderRow={(line) => (
+        list={{ ...localList(shown), ...sheet, data: rows && shown }}
+        keyOf={({ id, why }) => `${id} ${why}`}
+        empty={{ icon: 'clipboard', title: t(`load.${side}.none`), hint: t(`load.${side}.noneHint`) }}
+        renderRow={({ name, packs, quantity, why }) => (
           <ListRow
-            title={line.name}
-            subtitle={inPacks(line.qty, line)}
-            amount={format.quantity(line.qty, line.unit)}
+            title={name}
+            subtitle={packs}
+            amount={quantity}
+            badges={why && <Badge label={t(`back.${why}`)} tone={WHY_BACK[why]} />}
           />
         )}
       />

@@ -14,16 +14,18 @@ const USUAL_REASONS = ['closed', 'refused', 'unpaid', 'address', 'time'] as cons
 interface AtStop {
   delivery: DeliveryDetail;
   counts?: Partial<Count>[];
+  onDone?: () => void;
 }
 
 /** One tap: everything accepted, the empties as shown, and no money taken. */
 export function AsOrderedButton({
   delivery,
   counts,
+  onDone,
   disabled,
 }: AtStop & { disabled?: boolean }): ReactElement {
   const { t } = useTranslation('deliveries');
-  const { deliver } = useOutcomes();
+  const { deliver } = useOutcomes(onDone);
   return (
     <Button
       // A list reuses its rows, and one stop's spinner must not pass to the next.
@@ -43,19 +45,20 @@ export function AsOrderedButton({
 export function OutcomeButtons({
   delivery,
   counts,
+  onDone,
   onAsk,
 }: AtStop & { onAsk: (outcome: 'deliver' | 'fail') => void }): ReactElement {
   const { t } = useTranslation('deliveries');
   const { startTrip } = useOutcomes();
   return (
     <>
-      <Row>
+      <Row wrap>
         {allows(delivery, 'start') && (
           <Button grow compact kind="quiet" label={t('startTrip')} onPress={() => startTrip([delivery])} />
         )}
-        <AsOrderedButton delivery={delivery} counts={counts} />
+        <AsOrderedButton delivery={delivery} counts={counts} onDone={onDone} />
       </Row>
-      <Row>
+      <Row wrap>
         <Button grow kind="danger" icon="close" label={t('fail')} onPress={() => onAsk('fail')} />
         <Button grow icon="checkmark" label={t('deliver')} onPress={() => onAsk('deliver')} />
       </Row>
@@ -63,15 +66,9 @@ export function OutcomeButtons({
   );
 }
 
-export function FailedDialog({
-  delivery,
-  onClose,
-}: {
-  delivery: DeliveryDetail;
-  onClose: () => void;
-}): ReactElement {
+export function FailedDialog({ delivery, onDone, onClose }: AtStop & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('deliveries');
-  const { fail } = useOutcomes();
+  const { fail } = useOutcomes(onDone);
   return (
     <ReasonDialog
       title={t('failTitle')}

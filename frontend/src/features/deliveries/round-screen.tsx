@@ -13,7 +13,7 @@ import { SyncNotice } from '@/src/features/sync/sync-notice';
 import { today } from '@/src/i18n/use-format';
 import { DeliveryRow } from './delivery-row';
 import { DeliveryScreen } from './delivery-screen';
-import { LoadSheetButton } from './load-sheet-screen';
+import { LoadSheetButton } from './load-sheet-button';
 import { StartTripButton } from './start-trip-button';
 import { StopCard } from './stop-card';
 import type { Shown } from './use-queued-outcomes';
@@ -56,11 +56,20 @@ export function RoundScreen(): ReactElement {
       {stops.length > 0 && !wanted && (
         <Tiles>
           <Tile icon="flag" label={t('stopsLeft')} value={`${open.length} / ${stops.length}`} />
-          <Tile
-            icon="cash"
-            label={t('toCollect')}
-            value={formatRupees(sumBy(open, (stop) => stop.amountDue))}
-          />
+          {open.length > 0 ? (
+            <Tile
+              icon="cash"
+              label={t('toCollect')}
+              value={formatRupees(sumBy(open, (stop) => stop.amountDue))}
+            />
+          ) : (
+            <Tile
+              icon="cash"
+              tone="accent"
+              label={t('collected')}
+              value={formatRupees(sumBy(stops, (stop) => stop.collected))}
+            />
+          )}
         </Tiles>
       )}
     </>
@@ -68,7 +77,7 @@ export function RoundScreen(): ReactElement {
   return (
     <ListScreen<Shown | Shown<DeliveryDetail>>
       title={t('title')}
-      action={open.length > 0 && <LoadSheetButton date={date} />}
+      action={stops.length > 0 && <LoadSheetButton date={date} />}
       search={search}
       searchPlaceholder={t('search')}
       header={header}

@@ -12,7 +12,7 @@ import { useSearch } from '@/src/components/search-box';
 import { today } from '@/src/i18n/use-format';
 import { DeliveryRow } from './delivery-row';
 import { DeliveryScreen } from './delivery-screen';
-import { LoadSheetButton } from './load-sheet-screen';
+import { LoadSheetButton } from './load-sheet-button';
 import { PersonChips } from './person-chips';
 import { StartTripButton } from './start-trip-button';
 import { useApproveMany } from './use-approve-many';

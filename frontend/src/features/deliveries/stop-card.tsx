@@ -2,15 +2,18 @@
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { usualCounts } from '@pedhi/core/rules/doorstep';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { sumByProduct } from '@pedhi/core/rules/van-load';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
+import { CallButton } from '@/src/components/call-button';
 import { Card } from '@/src/components/card';
-import { Column, Row } from '@/src/components/layout';
+import { Beside, Column, Row } from '@/src/components/layout';
 import type { RowLink } from '@/src/components/list-screen';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
-import { ContactButtons } from './contact-buttons';
+import { MapButton } from '@/src/features/customers/map-button';
+import { useFormat } from '@/src/i18n/use-format';
 import { DeliveryBadges } from './delivery-row';
 import { AsOrderedButton } from './outcome-buttons';
 
@@ -18,6 +21,15 @@ interface StopCardProps extends RowLink {
   delivery: DeliveryDetail;
   /** The list has just moved up. */
   shifting: boolean;
+}
+
+function Goods({ delivery }: { delivery: DeliveryDetail }): ReactElement[] {
+  const format = useFormat();
+  return sumByProduct(delivery.lines).map(({ productId, name, qty, unit }) => (
+    <Text key={productId} type="value">
+      {format.quantity(qty, unit)} × {name}
+    </Text>
+  ));
 }
 
 /** What the stop records unless the driver opens it and counts otherwise. */
@@ -41,34 +53,37 @@ export function StopCard({ delivery, shifting, selected, onPress }: StopCardProp
   return (
     <Card lead={selected} gap="sm">
       <Touchable onPress={onPress}>
-        <Row gap="md" align="flex-start">
-          <Column gap="none" grow>
-            <Text type="strong" numberOfLines={2}>
-              {place.name}
-            </Text>
-            <Text type="caption" ink="secondary" numberOfLines={2}>
-              {place.address || orderNumber}
-            </Text>
-          </Column>
-          <Column gap="none" align="flex-end">
-            <Text type="amount">{formatRupees(amountDue)}</Text>
-            <Text type="caption" ink="secondary">
-              {t('due')}
-            </Text>
-          </Column>
-        </Row>
+        <Beside
+          end={
+            <Column gap="none" align="flex-end">
+              <Text type="amount">{formatRupees(amountDue)}</Text>
+              <Text type="caption" ink="secondary">
+                {t('due')}
+              </Text>
+            </Column>
+          }
+        >
+          <Text type="strong" numberOfLines={2}>
+            {place.name}
+          </Text>
+          <Text type="caption" ink="secondary" numberOfLines={2}>
+            {place.address || orderNumber}
+          </Text>
+        </Beside>
         {earlierDues > 0 && (
           <Text type="caption" ink="warning">
             {t('earlierDues')}: {formatRupees(earlierDues)}
           </Text>
         )}
+        {isDailyRound && <Goods delivery={delivery} />}
         <UsualSwaps delivery={delivery} />
       </Touchable>
       <Row>
         <Row wrap grow gap="xs">
           <DeliveryBadges delivery={delivery} />
         </Row>
-        <ContactButtons iconOnly place={place} />
+        <CallButton iconOnly name={place.name} phone={place.phone} />
+        <MapButton iconOnly place={place} />
       </Row>
       {isDailyRound && <AsOrderedButton delivery={delivery} disabled={shifting} />}
     </Card>

@@ -47,7 +47,7 @@ export function useApproveMany(delivered: Delivery[]): ApproveMany {
     checkbox: ticking ? choice.checkbox : undefined,
     header: refused.length > 0 && <RefusedNotice title={t('notApproved')} refused={refused} />,
     footer: (ticking || delivered.length > 1) && (
-      <Row>
+      <Row wrap>
         <Button kind="quiet" label={t(ticking ? 'common:notNow' : 'select')} onPress={() => tick(!ticking)} />
         <ConfirmButton
           grow

@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/src/components/button';
 import { ConfirmDialog } from '@/src/components/confirm-dialog';
 import { IconDisc } from '@/src/components/icon';
-import { Column, Row } from '@/src/components/layout';
+import { Beside, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
@@ -99,7 +99,7 @@ export function DutyStatus({ duty }: { duty: OwnDuty | null }): ReactElement {
     <>
       <Row gap="md">
         <IconDisc name={open ? 'sunny' : 'moon'} tone={open ? 'accent' : 'neutral'} />
-        <Column gap="none" grow>
+        <Beside grow align="center" end={open && <EndDutyButton id={open.id} />}>
           <Text type="heading" ink={open ? 'accent' : 'main'}>
             {t(open ? 'tracking:onDuty' : 'offDuty')}
           </Text>
@@ -111,8 +111,7 @@ export function DutyStatus({ duty }: { duty: OwnDuty | null }): ReactElement {
               {t('sharing')}
             </Text>
           )}
-        </Column>
-        {open && <EndDutyButton id={open.id} />}
+        </Beside>
       </Row>
       {open && locationOn === false && <LocationOff />}
     </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
 import { Dialog } from '@/src/components/dialog';
 import { IconDisc } from '@/src/components/icon';
-import { Column, Row } from '@/src/components/layout';
+import { Beside, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
 import { useSync } from '@/src/sync/sync-provider';
@@ -65,17 +65,15 @@ export function LocationOff(): ReactElement {
   return (
     <Row gap="md">
       <IconDisc name="location-outline" tone="warning" />
-      <Column gap="none" grow>
+      <Beside grow align="center" end={<Button compact kind="second" label={t('turnOn')} onPress={turnOn} />}>
         <Text type="value" ink="warning">
           {t('locationOff')}
         </Text>
         <Text type="caption" ink="secondary">
           {t('locationOffHint')}
         </Text>
-      </Column>
-      <Button compact kind="second" label={t('turnOn')} onPress={turnOn} />
+      </Beside>
       {explaining && <WhyLocation onAnswered={() => void run()} onClose={() => setExplaining(false)} />}
     </Row>
   );
 }
-

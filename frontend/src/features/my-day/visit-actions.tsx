@@ -2,16 +2,38 @@
 import { routeApi } from '@pedhi/core/api/routes';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
 import { ReasonDialog } from '@/src/components/form/reason-dialog';
 import { Row } from '@/src/components/layout';
+import { PlacementContext } from '@/src/components/screen';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
 import { useQueuedWrite } from '@/src/sync/use-queue';
+import { useMyDay } from './use-my-day';
 
 const USUAL_REASONS = ['stocked', 'closed', 'away', 'dues', 'price'] as const;
 
+/** The first outlet after this one that has not been visited, or else one that was passed over. */
+function NextOutletButton({ afterId }: { afterId: string }): ReactElement | null {
+  const { t } = useTranslation('myDay');
+  const stops = useMyDay().data?.stops ?? [];
+  const here = stops.find(({ id }) => id === afterId)?.number ?? 0;
+  const unvisited = stops.filter(({ visits }) => visits.length === 0);
+  const next = unvisited.find(({ number }) => number > here) ?? unvisited[0];
+  if (use(PlacementContext) === 'pane' || !next) return null;
+  return (
+    <Button
+      compact
+      kind="second"
+      icon="arrow-forward"
+      label={t('nextOutlet')}
+      onPress={() => router.replace(`/visit/${next.id}`)}
+    />
+  );
+}
+
+/** `settled` says that today's visit has brought an order, or a reason for none. */
 export function VisitActions({
   outlet: { id, name, lastOrder },
   settled,
@@ -32,11 +54,11 @@ export function VisitActions({
 
   return (
     <>
-      {(!settled || lastOrder) && (
-        <Row>
-          {!settled && (
-            <Button grow compact kind="quiet" label={t('noOrder')} onPress={() => setAsking(true)} />
-          )}
+      {settled ? (
+        <NextOutletButton afterId={id} />
+      ) : (
+        <Row wrap>
+          <Button grow compact kind="quiet" label={t('noOrder')} onPress={() => setAsking(true)} />
           {lastOrder && (
             <Button
               grow
@@ -49,7 +71,7 @@ export function VisitActions({
           )}
         </Row>
       )}
-      <Row>
+      <Row wrap>
         <Button
           grow
           kind="second"
@@ -77,4 +99,3 @@ export function VisitActions({
     </>
   );
 }
-

@@ -15,7 +15,9 @@ import { ListRow } from '@/src/components/list-row';
 import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
+import { usePacks } from '@/src/components/use-packs';
 import { HoldingsCard } from '@/src/features/containers/holdings-card';
+import { MapButton } from '@/src/features/customers/map-button';
 import { SetPinButton } from '@/src/features/customers/outlet-pin';
 import { useOrderTerms } from '@/src/features/orders/use-order-terms';
 import { useVisitRow } from '@/src/features/routes/visit-parts';
@@ -42,9 +44,10 @@ function Identity({ outlet }: { outlet: PhoneOutlet }): ReactElement {
             {!!address && <Text ink="secondary">{address}</Text>}
           </Column>
         </Row>
-        {!!(phone ?? pending) && (
-          <Row wrap spread>
+        {(!!(phone ?? pending) || hasPin(outlet)) && (
+          <Row wrap>
             {!!phone && <CallButton name={name} phone={phone} label={formatPhone(phone)} />}
+            <MapButton place={outlet} />
             {pending && <PendingBadge state={pending} />}
           </Row>
         )}
@@ -72,10 +75,13 @@ function Identity({ outlet }: { outlet: PhoneOutlet }): ReactElement {
 function LastOrder({ order }: { order: NonNullable<PhoneOutlet['lastOrder']> }): ReactElement {
   const { t } = useTranslation(['myDay', 'common']);
   const format = useFormat();
+  const inPacks = usePacks();
   const productOf = useCopiedProductLookup().data;
   const lines = order.lines.flatMap(({ productId, qty }) => {
     const product = productOf?.(productId);
-    return product ? { label: product.name, value: format.quantity(qty, product.unit) } : [];
+    return product
+      ? { label: product.name, value: inPacks(qty, product) ?? format.quantity(qty, product.unit) }
+      : [];
   });
   return (
     <Section title={t('lastOrder', { day: format.day(dayOf(order.createdAt)) })}>

@@ -13,7 +13,11 @@ import { Notice } from '@/src/components/notice';
 import { useToast } from '@/src/components/toast';
 import { ShortLines } from './order-notices';
 
-export function DraftActions({ order: { id, notices, replacesOrderId } }: { order: Order }): ReactElement {
+export function DraftActions({
+  order: { id, notices, replacesOrderId, standingDay },
+}: {
+  order: Order;
+}): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const write = useWrite();
   const toast = useToast();
@@ -34,7 +38,15 @@ export function DraftActions({ order: { id, notices, replacesOrderId } }: { orde
   return (
     <>
       {priceChanged && <Button kind="second" label={t('confirmQuoted')} onPress={() => confirm(true)} />}
-      <Row>
+      {!!standingDay && (
+        <Button
+          kind="second"
+          icon="calendar-outline"
+          label={t('openRound')}
+          onPress={() => router.push(`/round/${standingDay}`)}
+        />
+      )}
+      <Row wrap>
         {!replacesOrderId && (
           <Button kind="quiet" icon="create-outline" label={t('common:edit')} onPress={edit} />
         )}

@@ -5,8 +5,10 @@ import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
+import { useMember } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
+import { useField } from '@/src/components/form/field';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { QuantityField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
@@ -15,6 +17,7 @@ import { Column, Row } from '@/src/components/layout';
 import { goBack } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
+import { LineSteppers } from '@/src/features/orders/line-steppers';
 import { useFormat } from '@/src/i18n/use-format';
 import { ProductPicker } from './product-picker';
 
@@ -24,10 +27,27 @@ interface ReceivedLineProps {
   onRemove: () => void;
 }
 
+function CasesField({ name, ...goods }: { name: string; product: Product; packSize: number }): ReactElement {
+  const { value, setValue, error } = useField<number>(name);
+  return (
+    <>
+      <Row>
+        <LineSteppers {...goods} value={value ?? 0} onChange={setValue} invalid={!!error} />
+      </Row>
+      {!!error && (
+        <Text type="caption" role="alert" ink="danger">
+          {error}
+        </Text>
+      )}
+    </>
+  );
+}
+
 function ReceivedLine({ product, index, onRemove }: ReceivedLineProps): ReactElement {
   const { t } = useTranslation('products');
   const format = useFormat();
-  const { name, sku, stock, unit } = product;
+  const sellsCases = useMember().business.tradeFeatures.includes('packs');
+  const { name, sku, stock, unit, packSize } = product;
   return (
     <Column role="group" aria-label={name}>
       <Card gap="sm">
@@ -40,13 +60,17 @@ function ReceivedLine({ product, index, onRemove }: ReceivedLineProps): ReactEle
           </Column>
           <IconButton icon="trash-outline" label={t('removeLine', { name })} onPress={onRemove} />
         </Row>
-        <QuantityField
-          name={`lines.${index}.qty`}
-          label={t('quantityReceived')}
-          unit={unit}
-          blank={0}
-          autoFocus
-        />
+        {sellsCases && packSize ? (
+          <CasesField name={`lines.${index}.qty`} product={product} packSize={packSize} />
+        ) : (
+          <QuantityField
+            name={`lines.${index}.qty`}
+            label={t('quantityReceived')}
+            unit={unit}
+            blank={0}
+            autoFocus
+          />
+        )}
       </Card>
     </Column>
   );

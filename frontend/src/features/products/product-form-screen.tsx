@@ -1,6 +1,6 @@
 // Adds or edits a product. Stock is asked for only once, as the opening figure.
 import { newProduct, productApi, type ProductDetail } from '@pedhi/core/api/products';
-import { UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
+import { chargesGst, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
 import { UNITS } from '@pedhi/core/rules/quantity';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -24,13 +24,7 @@ import { ContainerField } from '@/src/features/containers/container-field';
 
 const BLANK = { unit: 'pcs', untaxedKind: 'exempt', openingStock: 0, lowStockAt: 0 } as const;
 
-function PriceFields({
-  chargesGst,
-  savedRate = 0,
-}: {
-  chargesGst: boolean;
-  savedRate?: number;
-}): ReactElement {
+function PriceFields({ taxed, savedRate = 0 }: { taxed: boolean; savedRate?: number }): ReactElement {
   const { t } = useTranslation('products');
   const { gstRates } = useMember().business;
   const gstRate = useWatch<{ gstRate?: number }>({ name: 'gstRate' });
@@ -44,7 +38,7 @@ function PriceFields({
           label={t('gstRate')}
           options={rates.map((value) => ({ value, label: `${value}%` }))}
         />
-        {!chargesGst ? (
+        {!taxed ? (
           <Notice message={t('noGstCharged')} />
         ) : gstRate === 0 ? (
           <ChoiceField
@@ -104,8 +98,8 @@ function ProductForm({ product }: { product?: ProductDetail }): ReactElement {
   const { business } = useMember();
   const write = useWrite();
   const toast = useToast();
-  const chargesGst = !!business.gstin && !business.composition;
-  const form = useSchemaForm(newProduct, product ?? { ...BLANK, gstRate: chargesGst ? undefined : 0 });
+  const taxed = chargesGst(business);
+  const form = useSchemaForm(newProduct, product ?? { ...BLANK, gstRate: taxed ? undefined : 0 });
   const unit = useWatch({ control: form.control, name: 'unit' });
 
   return (
@@ -142,7 +136,7 @@ function ProductForm({ product }: { product?: ProductDetail }): ReactElement {
           options={UNITS.map((value) => ({ value, label: t(`common:unit.${value}`) }))}
         />
       </Card>
-      <PriceFields chargesGst={chargesGst} savedRate={product?.gstRate} />
+      <PriceFields taxed={taxed} savedRate={product?.gstRate} />
       <Section title={t('stock')}>
         <Card>
           {!product && <QuantityField name="openingStock" label={t('openingStock')} unit={unit} blank={0} />}

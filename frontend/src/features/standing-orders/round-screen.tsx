@@ -18,6 +18,7 @@ import { Empty, Loaded } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
 import { Tile, Tiles } from '@/src/components/tile';
 import { useToast } from '@/src/components/toast';
+import { LoadSheetButton } from '@/src/features/deliveries/load-sheet-button';
 import { today } from '@/src/i18n/use-format';
 import { ConfirmRoundDialog, CutOffDialog, formatCutOff, ReceiveDialog } from './round-dialogs';
 import { RoundGoods } from './round-goods';
@@ -90,7 +91,7 @@ export function RoundScreen({ day: firstDay }: { day: Day }): ReactElement {
   const [asking, setAsking] = useState<'receive' | 'confirm' | 'cutOff'>();
   const [leftBehind, setLeftBehind] = useState<BulkResult['refused']>([]);
   const read = useRead(standingOrderApi.getRound, { day });
-  const { toMake = 0, drafts = 0, unscheduled = 0, goods = [] } = read.data ?? {};
+  const { toMake = 0, drafts = 0, unscheduled = 0, scheduled = 0, goods = [] } = read.data ?? {};
   const makeable = toMake > 0 && daysBetween(today(), day) <= DAYS_AHEAD;
   const lacking = drafts > 0 && goods.some(({ toOrder }) => toOrder > 0);
   const waiting = drafts + unscheduled > 0;
@@ -127,7 +128,12 @@ export function RoundScreen({ day: firstDay }: { day: Day }): ReactElement {
   );
 
   return (
-    <Screen title={t('round')} footer={actions} onRefresh={read.refresh}>
+    <Screen
+      title={t('round')}
+      action={scheduled > 0 && <LoadSheetButton date={day} />}
+      footer={actions}
+      onRefresh={read.refresh}
+    >
       <DayStepper value={day} onChange={turnTo} />
       <Loaded read={read}>
         {(round) => (

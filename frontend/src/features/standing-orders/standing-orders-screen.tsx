@@ -102,7 +102,7 @@ export function StandingOrdersScreen({ customerId }: { customerId?: string }): R
               {plan.lines.some(({ archived }) => archived) && (
                 <Badge tone="danger" label={t('archivedProduct')} />
               )}
-              <Text type="caption" ink="faint">
+              <Text type="caption" ink="faint" numberOfLines={2}>
                 {`${words.weekdays([...new Set(plan.lines.flatMap(({ weekdays }) => weekdays))])} · ${plan.assigneeName ?? t('noDriver')}`}
               </Text>
             </>

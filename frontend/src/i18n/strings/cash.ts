@@ -27,6 +27,7 @@ export const cash = {
   handovers: { en: 'Hand-overs', hi: 'जमा का रिकॉर्ड' },
   unknownCustomer: { en: 'Customer not named yet', hi: 'ग्राहक अभी तय नहीं' },
   noCollections: { en: 'No cash to hand over', hi: 'जमा करने को कोई नकद नहीं है' },
+  noneSince: { en: 'Nothing collected since the last hand-over', hi: 'पिछली बार जमा करने के बाद कोई वसूली नहीं' },
   noCollectionsHint: {
     en: 'Cash taken from customers shows here until it is handed over.',
     hi: 'ग्राहकों से लिया नकद, जमा होने तक यहाँ दिखता है।',

@@ -95,6 +95,7 @@ export const orders = {
   'try.withdrawn': { en: 'Withdrawn', hi: 'वापस ली गई' },
 
   confirm: { en: 'Confirm order', hi: 'ऑर्डर पक्का करें' },
+  openRound: { en: "Open the day's round", hi: 'दिन की सप्लाई खोलें' },
   confirmQuoted: { en: 'Confirm at quoted prices', hi: 'बताए दाम पर पक्का करें' },
   confirmCurrent: { en: 'Confirm at new prices', hi: 'नए दाम पर पक्का करें' },
   confirmed: { en: 'Order confirmed', hi: 'ऑर्डर पक्का हो गया' },
@@ -130,7 +131,7 @@ export const orders = {
 
   save: { en: 'Save order', hi: 'ऑर्डर सेव करें' },
   saved: { en: 'Order saved', hi: 'ऑर्डर सेव हो गया' },
-  customerOwes: { en: '{{name}} · {{amount}} due', hi: '{{name}} · {{amount}} बकाया' },
+  customerOwes: { en: '{{amount}} due · {{name}}', hi: '{{amount}} बकाया · {{name}}' },
   changeCustomer: { en: 'Change customer', hi: 'ग्राहक बदलें' },
   searchProducts: { en: 'Search products by name or SKU', hi: 'प्रोडक्ट को नाम या SKU से खोजें' },
   show: { en: 'Show', hi: 'दिखाएँ' },
@@ -208,12 +209,12 @@ export const orders = {
     hi: 'यह इस फ़ोन में सेव है। इंटरनेट आने पर इसे नंबर मिलेगा और स्टॉक जाँचा जाएगा।',
   },
   waitsForOutlet: {
-    en: 'Its new outlet was not accepted. Mend the outlet first.',
+    en: 'Its new outlet was not accepted. Fix the outlet first.',
     hi: 'इसकी नई दुकान सेव नहीं हो सकी। पहले दुकान की जानकारी ठीक करें।',
   },
   onlyQueued: {
     en: 'These are on this phone. Earlier orders will show when there is a connection.',
     hi: 'ये इस फ़ोन में हैं। पुराने ऑर्डर इंटरनेट आने पर दिखेंगे।',
   },
-  mend: { en: 'Mend order', hi: 'ऑर्डर ठीक करें' },
+  mend: { en: 'Fix order', hi: 'ऑर्डर ठीक करें' },
 } satisfies Record<string, Wording>;

@@ -42,7 +42,7 @@ export const sync = {
     en: 'It may no longer be on your route or list. Ask your manager, then try again.',
     hi: 'हो सकता है यह अब आपके रूट या सूची में न हो। मैनेजर से पूछें, फिर कोशिश करें।',
   },
-  mend: { en: 'Mend', hi: 'ठीक करें' },
+  mend: { en: 'Fix', hi: 'ठीक करें' },
   shareText: { en: 'Share as text', hi: 'टेक्स्ट शेयर करें' },
   discard: { en: 'Discard', hi: 'हटा दें' },
   'discard.title': { en: 'Discard this entry?', hi: 'यह एंट्री हटा दें?' },
