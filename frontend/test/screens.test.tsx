@@ -1,7 +1,8 @@
 import { beforeAll, expect, test } from '@jest/globals';
 import { businessApi, TRADE_FEATURES } from '@pedhi/core/api/businesses';
 import { APP_KEYS } from '@pedhi/core/rules/apps';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { destinationsOf } from '@/src/navigation/destinations';
 import { newestCode } from '../../dev/server/client.ts';
 import { fakeBackend } from './support/backend';
@@ -25,6 +26,19 @@ test('someone signs in with a mailed code and reaches their business', async () 
   fireEvent.changeText(await screen.findByLabelText('Code'), await newestCode(backend.url, email));
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
   expect(await screen.findByText(/Asha Traders/)).toBeVisible();
+});
+
+test("the phone's back button goes from the code to the email, and only then to Welcome", async () => {
+  const { email } = business.owner.user;
+  await renderApp(backend);
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await screen.findByLabelText('Code');
+  act(() => router.back());
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue(email);
+  act(() => router.back());
+  expect(await screen.findByRole('button', { name: 'Create business' })).toBeVisible();
 });
 
 test.each(destinationsOf({ role: 'owner', apps: APP_KEYS, tradeFeatures: TRADE_FEATURES }))(

@@ -1,5 +1,6 @@
 // Signing in: a passkey, or an email and then the code that was sent for it.
 import { accountApi, type SignedIn } from '@pedhi/core/api/accounts';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '@/src/api/use-api';
@@ -20,8 +21,11 @@ interface StepProps {
 }
 
 export function SignInScreen(): ReactElement {
-  const { intent, setIntent, signIn } = useSession((session) => session);
+  const { user, intent, setIntent, signIn } = useSession((session) => session);
   const [{ email, sent }, setProgress] = useState({ email: '', sent: false });
+  const backToEmail = (): void => setProgress({ email, sent: false });
+  // Both steps are one route, which the phone's own back button would leave.
+  usePreventRemove(sent && !user, backToEmail);
 
   const enter: StepProps['onSignedIn'] = async ({ token, user }) => {
     if (intent !== 'create') setIntent('enter');
@@ -29,7 +33,7 @@ export function SignInScreen(): ReactElement {
   };
 
   return sent ? (
-    <CodeStep email={email} onSignedIn={enter} onBack={() => setProgress({ email, sent: false })} />
+    <CodeStep email={email} onSignedIn={enter} onBack={backToEmail} />
   ) : (
     <EmailStep email={email} onSignedIn={enter} onSent={(to) => setProgress({ email: to, sent: true })} />
   );
