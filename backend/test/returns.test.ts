@@ -111,6 +111,7 @@ test('goods returned before invoicing are never billed, and their money is freed
   const { store, owner, order, ask, approve } = await deliveredOrder();
   const approved = await approve(await ask('return', 1));
   expect(approved).toMatchObject({ creditNote: null, orderToInvoice: order.id });
+  expect(await order.page()).toContain('a refund of ₹118');
   expect(await store.invoice(order)).toMatchObject({ total: 236_00, status: 'paid' });
   expect(await owner.call(returnApi.getReturn, { id: approved.id })).toMatchObject({ refundDue: 118_00 });
 
@@ -120,6 +121,44 @@ test('goods returned before invoicing are never billed, and their money is freed
     refundDue: 354_00,
   });
 });
+
+test.each(['before the invoice', 'against the invoice', 'against the customer', 'after the return'])(
+  "a carrier's cash recorded %s pays the order, and what a return frees of it is flagged for refund",
+  async (when) => {
+    const store = await openStore(server);
+    const { owner } = store;
+    const order = await store.sell([[await store.list(), 3]], { payBy: 'cod' });
+    await store.deliver(order);
+    const remit = (invoiceId) =>
+      owner.call(paymentApi.createPayment, {
+        customerId: order.customerId,
+        invoiceId,
+        amount: 354_00,
+        method: 'bank',
+      });
+
+    if (when === 'before the invoice') await remit();
+    const invoice = await store.invoice(order);
+    if (when === 'against the invoice') await remit(invoice.id);
+    if (when === 'against the customer') await remit();
+    const request = await owner.call(returnApi.requestReturn, {
+      orderId: order.id,
+      type: 'return',
+      reason: 'Cracked',
+      lines: [{ position: 0, qty: 1 }],
+    });
+    await owner.call(returnApi.approveReturn, { id: request.id });
+    if (when === 'after the return') await remit(invoice.id);
+
+    expect(await owner.call(invoiceApi.getInvoice, { id: invoice.id })).toMatchObject({
+      status: 'paid',
+      paid: 236_00,
+    });
+    expect((await owner.call(paymentApi.listPayments, { status: 'refund_due' })).items).toMatchObject([
+      { orderId: order.id, unallocated: 118_00 },
+    ]);
+  },
+);
 
 test('an exchange makes a zero-price order with no invoice, and is completed when that is delivered', async () => {
   const { store, owner, product, order, ask, approve } = await deliveredOrder();

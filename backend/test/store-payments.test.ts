@@ -1,4 +1,5 @@
 import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
+import { invoiceApi } from '@pedhi/core/api/invoices';
 import { paymentApi } from '@pedhi/core/api/payments';
 import { shipmentApi } from '@pedhi/core/api/shipments';
 import { addMinutes } from '@pedhi/core/rules/calendar';
@@ -67,6 +68,7 @@ test('an order that is neither paid nor packed is cancelled after 30 minutes by 
   await after(48 * 60);
   expect(await cancelled()).toEqual([true, true, false, false, false]);
   expect(await store.stockOf(product)).toBe(97);
+  expect(await orders[0].page()).toContain('did not reach the store in time');
 });
 
 test('UPI money that comes after its order timed out is an advance flagged for refund', async () => {
@@ -89,4 +91,17 @@ test('money recorded for the shopper without naming the order still pays it', as
   await after(48 * 60);
   expect(await store.statusOf(placed)).toBe('confirmed');
   expect(await placed.page()).toContain('Paid. Thank you!');
+});
+
+test("a shopper's money for another bill goes to that bill, not to their order", async () => {
+  const { store, order } = await storeWithOrders();
+  const { customerId } = await order('cod');
+  const { id } = await store.owner.call(invoiceApi.createInvoice, {
+    customerId,
+    lines: [{ description: 'Gift wrap', hsn: '4819', unit: 'pcs', qty: 1, unitPrice: 100_00, gstRate: 18 }],
+  });
+  for (const invoiceId of [id, null])
+    await store.owner.call(paymentApi.createPayment, { customerId, invoiceId, amount: 59_00, method: 'upi' });
+  expect(await store.owner.call(invoiceApi.getInvoice, { id })).toMatchObject({ status: 'paid' });
+  expect(await store.payments()).toMatchObject([{ orderId: null }, { orderId: null }]);
 });

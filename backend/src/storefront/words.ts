@@ -148,6 +148,10 @@ const WORDS = {
   tryAgain: { en: 'Try again', hi: 'फिर कोशिश करें' },
   refundDue: { en: 'The store owes you a refund of {amount}.', hi: 'स्टोर को आपके {amount} लौटाने हैं।' },
   refunded: { en: '{amount} has been refunded.', hi: '{amount} लौटा दिए गए हैं।' },
+  timedOut: {
+    en: 'The payment did not reach the store in time. If you have paid, please contact the store.',
+    hi: 'भुगतान समय पर स्टोर तक नहीं पहुँचा। आप भुगतान कर चुके हैं तो कृपया स्टोर से संपर्क करें।',
+  },
   cancelOrder: { en: 'Cancel this order', hi: 'यह ऑर्डर रद्द करें' },
   cancelHint: { en: 'This cannot be undone.', hi: 'रद्द करने के बाद यह वापस नहीं होगा।' },
   confirmCancel: { en: 'Yes, cancel it', hi: 'हाँ, रद्द करें' },
@@ -166,6 +170,10 @@ const WORDS = {
   sendRequest: { en: 'Send request', hi: 'अनुरोध भेजें' },
   backToOrder: { en: 'Back to your order', hi: 'ऑर्डर पर वापस जाएँ' },
   'request.requested': { en: 'Requested', hi: 'अनुरोध भेजा' },
+  requestWaits: {
+    en: "The store's answer will show here. Keep the items and their packing.",
+    hi: 'स्टोर का जवाब यहीं दिखेगा। सामान और उसकी पैकिंग संभालकर रखें।',
+  },
   'request.approved': { en: 'Approved', hi: 'मंज़ूर' },
   'request.rejected': { en: 'Not accepted', hi: 'मंज़ूर नहीं' },
   'request.completed': { en: 'Completed', hi: 'पूरा हुआ' },

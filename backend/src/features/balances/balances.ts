@@ -25,7 +25,10 @@ export interface Entry {
 }
 
 /** Where a customer stands. `openingDues` less `openingPaid` is still owed, or if negative is an advance. */
-export type Account = Pick<CustomerRow, 'id' | 'name' | 'balance' | 'openingDues' | 'openingPaid'> & {
+export type Account = Pick<
+  CustomerRow,
+  'id' | 'name' | 'guest' | 'balance' | 'openingDues' | 'openingPaid'
+> & {
   /** Money was refunded out of a payment that has since been reversed. */
   owesRefunds: boolean;
 };
@@ -34,6 +37,7 @@ export type Account = Pick<CustomerRow, 'id' | 'name' | 'balance' | 'openingDues
 export const accountColumns = {
   id: customers.id,
   name: customers.name,
+  guest: customers.guest,
   balance: customers.balance,
   openingDues: customers.openingDues,
   openingPaid: customers.openingPaid,

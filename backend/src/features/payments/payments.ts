@@ -4,15 +4,16 @@ import { type HandIn, refusePayment } from '@pedhi/core/api/payments';
 import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import type { PaymentMethod } from '@pedhi/core/rules/payment-states';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
+import { invoices } from '../../db/schema/invoices.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
 import { noLaterThanNow, type Scope } from '../../db/scope.ts';
-import { lockCustomer, postEntry } from '../balances/balances.ts';
+import { type Account, lockCustomer, postEntry } from '../balances/balances.ts';
 import { holdCash } from '../cash/cash.ts';
 import { type Allocation, payDues } from './allocations.ts';
-import { type Due, namedDue, oldestDues } from './dues.ts';
+import { type Due, invoiceIsUnpaid, namedDue, oldestDues } from './dues.ts';
 
 export type PaymentRow = typeof payments.$inferSelect;
 
@@ -40,7 +41,7 @@ type Money = Pick<PaymentRow, 'id' | 'amount' | 'method' | 'invoiceId' | 'orderI
 
 /** What a payment is for. With no `dues` it names nothing, and goes to the oldest. */
 interface Purpose {
-  columns: Pick<PaymentRow, 'invoiceId' | 'held' | 'fromStore'>;
+  columns: Pick<PaymentRow, 'invoiceId' | 'orderId' | 'held' | 'fromStore'>;
   dues?: Due[];
   invoiceCancelled?: boolean;
 }
@@ -57,13 +58,45 @@ const findOrder = prepared<{ id: string; customerId: string }>()((db, { id, cust
     .where(and(eq(orders.id, id), eq(orders.customerId, customerId))),
 );
 
+/** A shopper's money is for their one store order, such as a carrier's cash for it, unless another bill has a claim. */
+const findShoppersOrder = prepared<{ customerId: string; invoiceId?: string }>()(
+  (db, { customerId, invoiceId }) =>
+    db
+      .select({ id: orders.id })
+      .from(orders)
+      .where(
+        and(
+          eq(orders.customerId, customerId),
+          eq(orders.source, 'store'),
+          isNull(orders.replacesOrderId),
+          invoiceId
+            ? and(eq(orders.invoiceId, invoiceId), ne(orders.status, 'cancelled'))
+            : sql`not exists (select from ${invoices} where invoices.customer_id = orders.customer_id
+              and ${invoiceIsUnpaid} and invoices.id is distinct from orders.invoice_id)`,
+        ),
+      ),
+);
+
 const insertPayment = prepared<typeof payments.$inferInsert>()((db, slots) =>
   db.insert(payments).values(slots).returning(),
 );
 
-async function purposeOf(scope: Scope, { customerId, invoiceId, orderId }: Money): Promise<Purpose> {
+async function orderPaidBy(
+  { db }: Scope,
+  money: Money,
+  payer: Pick<Account, 'guest'>,
+): Promise<string | null> {
+  const { customerId, invoiceId, orderId } = money;
+  if (orderId || !payer.guest) return orderId;
+  const [order] = await findShoppersOrder(db, { customerId, invoiceId: invoiceId ?? undefined });
+  return order?.id ?? null;
+}
+
+async function purposeOf(scope: Scope, money: Money, payer: Pick<Account, 'guest'>): Promise<Purpose> {
+  const { customerId, invoiceId } = money;
+  const orderId = await orderPaidBy(scope, money, payer);
   if (!orderId) {
-    const columns = { invoiceId, held: false, fromStore: false };
+    const columns = { invoiceId, orderId, held: false, fromStore: false };
     if (!invoiceId) return { columns };
     const due = await namedDue(scope, customerId, invoiceId);
     return { columns, dues: [due], invoiceCancelled: due.cancelled };
@@ -73,7 +106,7 @@ async function purposeOf(scope: Scope, { customerId, invoiceId, orderId }: Money
   const getsInvoice = !order.replacesOrderId && order.status !== 'cancelled' && order.status !== 'returned';
   const held = getsInvoice && !billedOn;
   return {
-    columns: { invoiceId: billedOn, held, fromStore: order.source === 'store' },
+    columns: { invoiceId: billedOn, orderId, held, fromStore: order.source === 'store' },
     dues: billedOn ? [await namedDue(scope, customerId, billedOn)] : [],
   };
 }
@@ -89,14 +122,14 @@ export async function receive(scope: Scope, money: Money): Promise<Purpose & { p
     reference: method,
     at,
   });
-  const purpose = await purposeOf(scope, money);
+  const purpose = await purposeOf(scope, money, account);
   const dues = purpose.dues ?? (await oldestDues(scope, account, amount));
   return { ...purpose, pairs: matchUp([{ paymentId: id, amount }], dues) };
 }
 
 async function awaitMoney(scope: Scope, money: Money): Promise<Purpose & { pairs: Allocation[] }> {
-  await lockCustomer(scope, money.customerId);
-  return { ...(await purposeOf(scope, money)), pairs: [] };
+  const payer = await lockCustomer(scope, money.customerId);
+  return { ...(await purposeOf(scope, money, payer)), pairs: [] };
 }
 
 export async function recordPayment(scope: Scope, given: NewPayment): Promise<PaymentRow> {

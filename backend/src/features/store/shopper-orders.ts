@@ -1,5 +1,7 @@
 // An order as its shopper may see it.
 import type { Moment } from '@pedhi/core/rules/calendar';
+import { keptSale } from '@pedhi/core/rules/kept-goods';
+import { priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
 import { type Bill, billOf, type WayToPay } from '@pedhi/core/rules/store';
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
@@ -72,6 +74,8 @@ export function shopperMayCancel({
 export interface OrderGoods {
   lines: (OrderLineRow & { photoId: string | null })[];
   bill: Bill;
+  /** What an invoice issued now would come to. */
+  keptTotal: number;
 }
 
 export async function goodsOf(scope: Scope, order: OrderRow): Promise<OrderGoods> {
@@ -80,12 +84,14 @@ export async function goodsOf(scope: Scope, order: OrderRow): Promise<OrderGoods
     .select({ id: products.id, photoId: coverPhotoId })
     .from(products)
     .where(inArray(products.id, productIdsOf(lines)));
+  const taxMode = taxModeFor(scope.business, order.placeOfSupply);
   return {
     lines: lines.map((line) => ({
       ...line,
       photoId: covers.find(({ id }) => id === line.productId)?.photoId ?? null,
     })),
     bill: billOf(lines, order.taxTotal > 0, order.shipping),
+    keptTotal: priceSale({ ...keptSale(order, lines), taxMode }).total,
   };
 }
 

@@ -1,14 +1,15 @@
 // The private page of one order.
+import { AUTOMATIC_REASONS } from '@pedhi/core/rules/automatic-reasons';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import type { OrderStatus } from '@pedhi/core/rules/order-states';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { stateName } from '@pedhi/core/rules/states';
 import type { VNode } from 'preact';
-import { type OrderGoods, shopperMayCancel, type ShopperOrder } from '../../features/store/shopper-orders.ts';
+import { shopperMayCancel, type ShopperOrder } from '../../features/store/shopper-orders.ts';
 import { Summary } from './bill.tsx';
 import { Page } from './frame.tsx';
 import { Icon, type IconName } from './icon.tsx';
-import { Fact, momentText } from './parts.tsx';
+import { Fact, momentText, Notice } from './parts.tsx';
 import { Payment, type PaymentProps } from './payment.tsx';
 import { Returns, type ReturnsProps } from './returns.tsx';
 import { useShop } from './shop-context.ts';
@@ -70,7 +71,7 @@ function Progress({
   );
 }
 
-export function OrderPage(props: PaymentProps & ReturnsProps & { goods: OrderGoods }): VNode {
+export function OrderPage(props: PaymentProps & ReturnsProps): VNode {
   const { home, language, t } = useShop();
   const { order, goods, path } = props;
   const { shipTo, invoiceNumber } = order;
@@ -89,6 +90,9 @@ export function OrderPage(props: PaymentProps & ReturnsProps & { goods: OrderGoo
         </div>
         <div class="columns">
           <div class="stack">
+            {order.cancelReason === AUTOMATIC_REASONS.unpaid.en && (
+              <Notice tone="alert">{t('timedOut')}</Notice>
+            )}
             <Payment {...props} />
             <Progress order={order} />
             {order.deliveredAt && <Returns {...props} />}

@@ -3,12 +3,18 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { upiLink } from '@pedhi/core/rules/upi';
 import type { VNode } from 'preact';
 import { QrCode } from '../../features/documents/qr-code.tsx';
-import { awaitsMoney, type OpenCardLink, type ShopperOrder } from '../../features/store/shopper-orders.ts';
+import {
+  awaitsMoney,
+  type OpenCardLink,
+  type OrderGoods,
+  type ShopperOrder,
+} from '../../features/store/shopper-orders.ts';
 import { momentText, Notice } from './parts.tsx';
 import { useShop } from './shop-context.ts';
 
 export interface PaymentProps {
   order: ShopperOrder;
+  goods: OrderGoods;
   /** Of the order's page. */
   path: string;
   upiId: string | null;
@@ -50,11 +56,13 @@ function PayByCard({ path, cardLink }: PaymentProps): VNode {
 
 export function Payment(props: PaymentProps): VNode | null {
   const { language, t } = useShop();
-  const { order } = props;
-  const { status, payBy, payUntil, refundDue, refunded } = order;
+  const { order, goods } = props;
+  const { status, payBy, payUntil, refunded } = order;
   const isOver = status === 'cancelled' || status === 'returned';
-  // Until there is an invoice, money that nothing is using is what will pay it.
-  if (refundDue > 0 && (isOver || order.invoiceId))
+  // Until there is an invoice, the money is kept for it, and only what it will not bill is owed.
+  const refundDue =
+    isOver || order.invoiceId ? order.refundDue : order.total - order.unpaid - goods.keptTotal;
+  if (refundDue > 0)
     return <Notice icon="undo">{t('refundDue', { amount: formatRupees(refundDue) })}</Notice>;
   if (refunded > 0) return <Notice tone="done">{t('refunded', { amount: formatRupees(refunded) })}</Notice>;
   if (!payBy || isOver) return null;
