@@ -244,3 +244,13 @@ test('a shopper can cancel until the order is packed', async () => {
   expect((await late.shopper.open(`${late.link}/cancel`, {})).status).toBe(409);
   expect(await store.stockOf(product)).toBe(99);
 });
+
+test('a shopper is told when the store cancels their order', async () => {
+  const store = await openStore(server);
+  const phone = newPhone();
+  const { id, number } = await store.sell([[await store.list()]], { phone });
+  await store.owner.call(orderApi.cancelOrder, { id });
+  await expect
+    .poll(async () => JSON.stringify(await messagesTo(server.url, `+91${phone}`)), { timeout: 60_000 })
+    .toContain(`your order ${number} has been cancelled`);
+});

@@ -4,6 +4,7 @@ import { may } from '@pedhi/core/rules/roles';
 import { cancelOrder } from '../../flows/cancel-order.ts';
 import { implement } from '../../http/route.ts';
 import { requireCustomer } from '../customers/customers.ts';
+import { tellShopper } from '../store/shopper-news.ts';
 import { confirmDraft, editDraft, honourQuotes, lockDraft } from './drafts.ts';
 import { orderTermsOf } from './order-terms.ts';
 import { placeOrder } from './place-order.ts';
@@ -57,6 +58,7 @@ export const orderHandlers = implement(orderApi, {
 
   async cancelOrder(scope, { id, reason }) {
     await cancelOrder(scope, id, reason);
+    await tellShopper(scope, id, 'cancelled');
     return getOrder(scope, id);
   },
 });

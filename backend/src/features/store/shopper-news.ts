@@ -20,6 +20,10 @@ const NEWS = {
     en: `Your order ${order} was cancelled because it was not paid in time.`,
     hi: `समय पर भुगतान न होने से आपका ऑर्डर ${order} रद्द हो गया है।`,
   }),
+  cancelled: (order) => ({
+    en: `We are sorry: your order ${order} has been cancelled.`,
+    hi: `हमें खेद है: आपका ऑर्डर ${order} रद्द कर दिया गया है।`,
+  }),
   request_approved: (order) => ({
     en: `Your request for order ${order} is approved.`,
     hi: `ऑर्डर ${order} के लिए आपका अनुरोध मंज़ूर हो गया है।`,
