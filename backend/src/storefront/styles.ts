@@ -130,7 +130,7 @@ const SHELVES = `
 .search input { flex: 1; padding: 0 1rem; border: 0; border-radius: inherit; background: none }
 .search button { display: grid; place-items: center; width: 3.25rem; height: 3.25rem; color: var(--ink) }
 .chips { display: flex; gap: .5rem; margin-inline: -1rem; padding: .25rem 1rem; overflow-x: auto; scrollbar-width: none }
-.chips a { display: grid; flex: none; place-items: center; min-height: 2.75rem; padding: 0 1.125rem; border-radius: 2rem; background: var(--ground); font-size: .875rem; font-weight: 600; text-decoration: none }
+.chips a { display: grid; flex: none; place-items: center; max-width: 80vw; min-height: 2.75rem; padding: 0 1.125rem; border-radius: 2rem; background: var(--ground); font-size: .875rem; font-weight: 600; text-decoration: none }
 .chips [aria-current=true] { background: var(--text); color: #fff }
 .chips :is(:first-child, [aria-current=true]) { order: -1 }
 .grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(44%, 14rem), 1fr)); gap: 1.75rem .875rem }

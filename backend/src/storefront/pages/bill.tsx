@@ -24,10 +24,13 @@ export function Summary({ bill, lines, children }: SummaryProps): VNode {
           {lines.map(({ name, unit, qty, photoId }, index) => (
             <li class="row">
               <Thumbnail id={photoId} />
-              <span class="grow">
-                {name} <small>× {quantityText(t, qty, unit)}</small>
-              </span>
-              <span class="amount">{orFree(bill.lineAmounts[index])}</span>
+              <div class="grow">
+                {name}
+                <div class="row spread loose">
+                  <small>× {quantityText(t, qty, unit)}</small>
+                  <span class="amount">{orFree(bill.lineAmounts[index])}</span>
+                </div>
+              </div>
             </li>
           ))}
         </ul>

@@ -64,7 +64,7 @@ function CartLines({ cart: { lines, bill } }: CartProps): VNode {
           <Thumbnail id={item.photoId} />
           <div class="stack tight grow">
             <a href={`${home}/product/${item.id}`}>{item.name}</a>
-            <div class="row spread">
+            <div class="row spread loose">
               <small>
                 {quantityText(t, qty, item.unit)} × {formatRupees(shownPrice)}
               </small>
