@@ -25,3 +25,8 @@ export function returnableQty(
     .flatMap(({ lines }) => lines.filter(({ position }) => position === line.position));
   return Math.max(addQuantities(line.qty, -line.refusedQty, ...covered.map(({ qty }) => -qty)), 0);
 }
+
+/** What a request's quantities start as: there is nothing to ask when only one thing can go back. */
+export function likelyQty(returnable: readonly { qty: number }[]): number {
+  return returnable.length === 1 && returnable[0]?.qty === 1 ? 1 : 0;
+}

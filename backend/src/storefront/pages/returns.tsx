@@ -4,7 +4,7 @@ import { Refusal } from '@pedhi/core/api/refusals';
 import type { Returnable, ReturnDetail } from '@pedhi/core/api/returns';
 import { formatDay } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { RETURN_TYPES } from '@pedhi/core/rules/returns';
+import { likelyQty, RETURN_TYPES } from '@pedhi/core/rules/returns';
 import type { VNode } from 'preact';
 import { orderPath } from '../../features/store/links.ts';
 import { Choices, Field, type FormState, Problem, QuantityBox } from './form.tsx';
@@ -41,6 +41,7 @@ function Request({ request }: { request: ReturnDetail }): VNode {
         </p>
       ))}
       <small class="prose">{request.reason}</small>
+      {status === 'requested' && <Notice icon="clock">{t('requestWaits')}</Notice>}
       {rejectReason && (
         <p class="warn prose">
           {shop.store.storeName}: {rejectReason}
@@ -112,7 +113,7 @@ function ReturnForm({ returnable, form }: { returnable: Returnable; form: FormSt
                 name={QUANTITY_FIELD + position}
                 unit={unit}
                 most={qty}
-                value={form.typed[QUANTITY_FIELD + position]}
+                value={form.typed[QUANTITY_FIELD + position] ?? (likelyQty(returnable.lines) || undefined)}
               />
             </label>
           ))}

@@ -1,6 +1,7 @@
 // One credit note.
 import { creditNoteApi } from '@pedhi/core/api/credit-notes';
 import { documentApi } from '@pedhi/core/api/documents';
+import { ledgerApi } from '@pedhi/core/api/ledger';
 import { mergeLines } from '@pedhi/core/rules/billing';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
@@ -13,7 +14,13 @@ import { ListRow } from '@/src/components/list-row';
 import { ReadScreen } from '@/src/components/read-states';
 import { ShareDocumentButton } from '@/src/features/documents/share-document-button';
 import { BuyerSection, ItemsSection, NumberAndDay } from '@/src/features/invoices/bill-parts';
+import { RefundRow } from '@/src/features/payments/refund-row';
 import { useFormat } from '@/src/i18n/use-format';
+
+function CreditToRefund({ customerId }: { customerId: string }): ReactElement | null {
+  const amount = useRead(ledgerApi.getStanding, { id: customerId }).data?.refundable;
+  return amount ? <RefundRow customerId={customerId} amount={amount} /> : null;
+}
 
 export function CreditNoteScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation(['creditNotes', 'invoices', 'common']);
@@ -36,6 +43,7 @@ export function CreditNoteScreen({ id }: { id: string }): ReactElement {
             <Fact label={t('invoices:credited')} value={formatRupees(note.total)} ink="warning" />
             <Fact label={t('common:reason')} value={format.reason(note.reason)} />
           </Card>
+          <CreditToRefund customerId={note.customerId} />
           <ListRow
             icon="receipt"
             title={t('against', { number: note.invoiceNumber })}

@@ -1,8 +1,11 @@
 // Leads a new business, a step at a time, from its first app to its first invoice.
-import { FIRST_STEPS, type Home } from '@pedhi/core/api/home';
+import { FIRST_STEPS, type FirstStep, type Home } from '@pedhi/core/api/home';
+import { orderApi } from '@pedhi/core/api/orders';
+import { storeApi } from '@pedhi/core/api/store';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useList } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
@@ -34,12 +37,44 @@ export function NoApps(): ReactElement {
   );
 }
 
+function Step({ step }: { step: FirstStep }): ReactElement {
+  const { t } = useTranslation('home');
+  const hasStore = useCan()(storeApi.getStoreSettings);
+  return (
+    <>
+      <Text type="input">{t(`step.${step}.hint`)}</Text>
+      <Button label={t(`step.${step}`)} onPress={() => router.push(`/${step}/new`)} />
+      {(step === 'product' || step === 'customer') && (
+        <Button kind="quiet" label={t('orImport')} onPress={() => router.push(`/import-file/${step}s`)} />
+      )}
+      {(step === 'customer' || step === 'order') && hasStore && (
+        <Button kind="quiet" label={t('orOpenStore')} onPress={() => router.push('/storefront')} />
+      )}
+    </>
+  );
+}
+
+/** Goes straight to the invoice of an order that is ready for one, or else to the draft that is to be confirmed. */
+function InvoiceFromOrder(): ReactElement {
+  const { t } = useTranslation('home');
+  const toInvoice = useList(orderApi.listOrders, { uninvoiced: true, limit: 1 }).data;
+  const drafts = useList(orderApi.listOrders, { status: 'draft', limit: 1 }).data;
+  if (toInvoice?.length === 0 && drafts?.length === 0) return <Step step="invoice" />;
+  const [ready, draft] = [toInvoice?.[0], drafts?.[0]];
+  const href = ready ? `/invoice/new?orderId=${ready.id}` : draft ? `/order/${draft.id}` : '/orders';
+  return (
+    <>
+      <Text type="input">{t(draft && !ready ? 'step.invoice.fromDraft' : 'step.invoice.fromOrder')}</Text>
+      <Button label={t('step.invoice')} onPress={() => router.push(href)} />
+    </>
+  );
+}
+
 export function NextStep({ firstSteps }: Pick<Home, 'firstSteps'>): ReactElement | null {
   const { t } = useTranslation('home');
   const steps = FIRST_STEPS.filter((step) => step in firstSteps);
   const next = steps.find((step) => !firstSteps[step]);
   if (!next || firstSteps.invoice) return null;
-  const fromOrder = next === 'invoice' && firstSteps.order;
   return (
     <Card lead>
       <Row spread>
@@ -56,8 +91,7 @@ export function NextStep({ firstSteps }: Pick<Home, 'firstSteps'>): ReactElement
           tone: firstSteps[step] ? 'accent' : step === next ? 'warning' : undefined,
         }))}
       />
-      <Text type="input">{t(fromOrder ? 'step.invoice.fromOrder' : `step.${next}.hint`)}</Text>
-      <Button label={t(`step.${next}`)} onPress={() => router.push(fromOrder ? '/orders' : `/${next}/new`)} />
+      {next === 'invoice' && firstSteps.order ? <InvoiceFromOrder /> : <Step step={next} />}
     </Card>
   );
 }

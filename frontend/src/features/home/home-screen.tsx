@@ -75,8 +75,8 @@ export function HomeScreen(): ReactElement {
     <Screen onRefresh={() => Promise.all([queries.invalidateQueries(), copy.refresh()])}>
       <HomeHeader />
       <SyncNotice />
-      <PasskeyOffer />
       {business.apps.length === 0 ? <NoApps /> : <Work />}
+      <PasskeyOffer />
       <AppTiles />
     </Screen>
   );

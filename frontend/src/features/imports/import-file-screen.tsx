@@ -4,7 +4,6 @@ import { groupDigits } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '@/src/api/use-api';
 import { Button } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
 import { Column, Row } from '@/src/components/layout';
@@ -14,15 +13,13 @@ import { Screen } from '@/src/components/screen';
 import { Steps } from '@/src/components/steps';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
+import { useExport } from '@/src/features/documents/use-export';
 import { ImportCounts, ImportErrors, ImportPreview } from './import-preview';
 import { type FileImport, useImport } from './use-import';
 
 function Guide({ kind }: { kind: ImportKind }): ReactElement {
   const { t } = useTranslation('imports');
-  const api = useApi();
-  const { files } = useDevice();
-  const shareTemplate = async (): Promise<void> =>
-    files.share(await api.call(importApi.getImportTemplate, { kind }));
+  const exportFile = useExport();
   return (
     <>
       <Empty
@@ -38,7 +35,12 @@ function Guide({ kind }: { kind: ImportKind }): ReactElement {
               <Text ink="secondary">{t(`${topic}.${kind}`)}</Text>
             </Column>
           ))}
-          <Button kind="second" icon="download-outline" label={t('template')} onPress={shareTemplate} />
+          <Button
+            kind="second"
+            icon="download-outline"
+            label={t('template')}
+            onPress={() => exportFile(importApi.getImportTemplate, { kind })}
+          />
         </Card>
       </Section>
     </>

@@ -13,6 +13,7 @@ import { Notice } from '@/src/components/notice';
 import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
+import { useExport } from '@/src/features/documents/use-export';
 import { FILE_TIMEOUT_MS, IMPORTS } from './use-import';
 
 const ICONS = { products: 'cube', customers: 'people' } as const;
@@ -20,10 +21,7 @@ const PATIENTLY = { timeoutMs: FILE_TIMEOUT_MS };
 
 function ExportLists({ kinds }: { kinds: ImportKind[] }): ReactElement {
   const { t } = useTranslation('imports');
-  const api = useApi();
-  const { files } = useDevice();
-  const share = async (kind: ImportKind): Promise<void> =>
-    files.share(await api.call(importApi.exportList, { kind }, PATIENTLY));
+  const exportFile = useExport();
   return (
     <Card>
       <Text ink="secondary">{t('exportListsHint')}</Text>
@@ -35,7 +33,7 @@ function ExportLists({ kinds }: { kinds: ImportKind[] }): ReactElement {
             compact
             kind="second"
             label={t(`export.${kind}`)}
-            onPress={() => share(kind)}
+            onPress={() => exportFile(importApi.exportList, { kind }, PATIENTLY)}
           />
         ))}
       </Row>

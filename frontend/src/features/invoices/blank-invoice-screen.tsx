@@ -16,9 +16,10 @@ import { Row } from '@/src/components/layout';
 import { SaleTotals } from '@/src/components/sale-summary';
 import { CustomerField } from '@/src/features/customers/customer-field';
 import { useCustomer } from '@/src/features/customers/use-customers';
+import { BeforeIssuing } from './before-issuing';
 import { PinnedTotal } from './bill-parts';
 import { emptyLine, LinesEditor } from './lines-editor';
-import { NoGstNotice, TermsFields } from './terms-fields';
+import { TermsFields } from './terms-fields';
 import { readableAmount, readableLine, type TypedInvoice } from './typed-lines';
 import { useShowIssued } from './use-show-issued';
 
@@ -50,19 +51,20 @@ function RunningTotal(): ReactElement {
   return <PinnedTotal label={t('itemCount', { count })} total={total} />;
 }
 
-export function BlankInvoiceScreen({ customerId }: { customerId?: string }): ReactElement {
+export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }): ReactElement {
   const { t } = useTranslation('invoices');
   const { business } = useMember();
   const hasProducts = useCan()(productApi.listProducts);
   const write = useWrite();
   const showIssued = useShowIssued();
   const form = useSchemaForm(business.gstin ? withHsn : blankInvoice, {
-    customerId,
     lines: hasProducts ? [] : [emptyLine(business)],
     billDiscount: 0,
     shipping: 0,
+    ...start,
   });
   const customer = useCustomer(useWatch({ control: form.control, name: 'customerId' })).data;
+  const chosenPlace = customer?.id === start.customerId ? start.placeOfSupply : undefined;
   return (
     <FormScreen
       title={t('new')}
@@ -71,7 +73,7 @@ export function BlankInvoiceScreen({ customerId }: { customerId?: string }): Rea
       submitLabel={t('issue')}
       onSubmit={async (typed) => showIssued(await write(invoiceApi.createInvoice, typed))}
     >
-      <NoGstNotice />
+      <BeforeIssuing />
       <CustomerField name="customerId" />
       <LinesEditor />
       <Card>
@@ -81,7 +83,7 @@ export function BlankInvoiceScreen({ customerId }: { customerId?: string }): Rea
         </Row>
       </Card>
       <LiveTotals />
-      <TermsFields usualPlace={customer?.stateCode} />
+      <TermsFields usualPlace={chosenPlace ?? customer?.stateCode} />
     </FormScreen>
   );
 }

@@ -10,20 +10,23 @@ import { Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { ShareDocumentButton } from '@/src/features/documents/share-document-button';
 import { CancelInvoiceButton } from './cancel-invoice-button';
+import { useReissueForm } from './use-reissue-form';
 
 export function NextSteps({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation('invoices');
   const { id, customerId } = invoice;
   const unpaid = amountDue(invoice) > 0;
+  const again = useReissueForm(invoice);
   return (
     <Row wrap>
       <ShareDocumentButton
         grow
-        kind={unpaid ? 'second' : 'main'}
+        kind={unpaid || again ? 'second' : 'main'}
         document={documentApi.printInvoice}
         input={{ id }}
         label={t('sharePdf')}
       />
+      {again && <Button grow label={t('issueAgain')} onPress={() => router.push(again)} />}
       {unpaid && (
         <Button
           grow

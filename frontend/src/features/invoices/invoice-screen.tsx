@@ -13,12 +13,13 @@ import { Fact } from '@/src/components/fact';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
-import { InvoicePayments } from '@/src/features/payments/invoice-payments';
+import { InvoicePayments, ShoppersRefund } from '@/src/features/payments/invoice-payments';
 import { useFormat } from '@/src/i18n/use-format';
 import { BuyerSection } from './bill-parts';
 import { Corrections, NextSteps, OtherSteps } from './invoice-actions';
 import { InvoiceHead } from './invoice-head';
 import { InvoiceItems } from './invoice-items';
+import { useReissueForm } from './use-reissue-form';
 
 function Details({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
@@ -71,6 +72,8 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
   const { data } = read;
   const stands = !!data && data.status !== 'cancelled' && data.lines.some((line) => leftToCredit(line) > 0);
   const orderCancelled = stands && data.orderStatus === 'cancelled';
+  // Its money is for the invoice that takes its place.
+  const toReissue = !!useReissueForm(data);
   const Footer = orderCancelled ? Corrections : NextSteps;
   return (
     <ReadScreen title={t('one')} read={read} footer={data && <Footer invoice={data} />}>
@@ -80,6 +83,7 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
           {orderCancelled && (
             <Notice tone="warning" title={t('orderCancelled')} message={t('orderCancelledHint')} />
           )}
+          {!toReissue && <ShoppersRefund invoice={invoice} />}
           {stands && !orderCancelled && <OtherSteps invoice={invoice} />}
           <BuyerSection bill={invoice} />
           <InvoiceItems bill={invoice} />

@@ -9,9 +9,10 @@ import { useWrite } from '@/src/api/use-write';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Loaded, ReadScreen } from '@/src/components/read-states';
+import { BeforeIssuing } from './before-issuing';
 import { BuyerSection, PinnedTotal } from './bill-parts';
 import { InvoiceItems } from './invoice-items';
-import { NoGstNotice, TermsFields } from './terms-fields';
+import { TermsFields } from './terms-fields';
 import { useShowIssued } from './use-show-issued';
 
 interface OrderInvoiceProps {
@@ -48,7 +49,7 @@ export function OrderInvoiceScreen({ billing, preview, create }: OrderInvoicePro
       submitLabel={t('issue')}
       onSubmit={async (terms) => showIssued(await write(create, { ...billing, ...terms }))}
     >
-      <NoGstNotice />
+      <BeforeIssuing />
       <BuyerSection bill={asOrdered.data} />
       <Loaded read={asChosen}>{(bill) => <InvoiceItems bill={bill} />}</Loaded>
       <TermsFields usualPlace={usualPlace} />

@@ -11,7 +11,6 @@ import { Card, Section } from '@/src/components/card';
 import { StateField } from '@/src/components/form/party-fields';
 import { DayField } from '@/src/components/form/picker-fields';
 import { TextField } from '@/src/components/form/text-field';
-import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { today, useFormat } from '@/src/i18n/use-format';
 
@@ -43,10 +42,4 @@ export function TermsFields({ usualPlace }: { usualPlace: string | undefined }):
       </Text>
     </Section>
   );
-}
-
-export function NoGstNotice(): ReactElement | null {
-  const { t } = useTranslation('invoices');
-  const { business } = useMember();
-  return chargesGst(business) ? null : <Notice message={t(business.gstin ? 'composition' : 'noGstin')} />;
 }

@@ -12,6 +12,7 @@ export interface TypedInvoice {
   placeOfSupply?: string;
   billDiscount?: number;
   shipping?: number;
+  note?: string | null;
 }
 
 const { qty, unitPrice, discount, gstRate, priceIncludesTax } = newInvoiceLine.shape;

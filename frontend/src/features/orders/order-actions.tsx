@@ -16,6 +16,7 @@ import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
 import { useToast } from '@/src/components/toast';
 import { ShareDocumentButton } from '@/src/features/documents/share-document-button';
+import { ReturnButton } from '@/src/features/returns/return-button';
 import { DraftActions } from './draft-actions';
 import { liveDelivery } from './order-progress';
 
@@ -120,14 +121,7 @@ export function RareActions({ order }: { order: Order }): ReactElement {
             label={t('challan')}
           />
         )}
-      {canMoveOrder(order.status, 'returned') && can(STORE_WORK) && (
-        <Button
-          kind="quiet"
-          icon="arrow-undo-outline"
-          label={t('return')}
-          onPress={() => router.push(`/return/new?orderId=${order.id}`)}
-        />
-      )}
+      {canMoveOrder(order.status, 'returned') && can(STORE_WORK) && <ReturnButton orderId={order.id} />}
       {canMoveOrder(order.status, 'cancelled') && can(orderApi.cancelOrder) && (
         <Button kind="danger" label={t('cancel')} onPress={() => setCancelling(true)} />
       )}

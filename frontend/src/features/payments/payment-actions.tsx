@@ -98,20 +98,31 @@ function RefundButton({ payment }: Props): ReactElement {
 
 /** The step to pin under the screen, if this member has one. */
 export function useNextAction(payment: PaymentDetail | undefined): ReactElement | null {
-  const { t } = useTranslation(['payments', 'cardLinks']);
+  const { t } = useTranslation(['payments', 'cardLinks', 'invoices']);
   const can = useCan();
   if (!payment) return null;
   const { id, status, link, customerId, invoiceId } = payment;
   if (status === 'captured') {
     if (payment.refundDue && can('payments.manage')) return <RefundButton payment={payment} />;
     if (!can(documentApi.printReceipt)) return null;
+    const toInvoice = payment.held && payment.unallocated > 0 && can('invoices.manage');
     return (
-      <ShareDocumentButton
-        kind="main"
-        document={documentApi.printReceipt}
-        input={{ id }}
-        label={t('shareReceipt')}
-      />
+      <Row wrap>
+        <ShareDocumentButton
+          grow
+          kind={toInvoice ? 'second' : 'main'}
+          document={documentApi.printReceipt}
+          input={{ id }}
+          label={t('shareReceipt')}
+        />
+        {toInvoice && (
+          <Button
+            grow
+            label={t('invoices:create')}
+            onPress={() => router.push(`/invoice/new?orderId=${payment.orderId}`)}
+          />
+        )}
+      </Row>
     );
   }
   if (status === 'failed') {

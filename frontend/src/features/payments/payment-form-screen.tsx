@@ -24,6 +24,7 @@ import { payments as words } from '@/src/i18n/strings/payments';
 import { today } from '@/src/i18n/use-format';
 import { useWriteToMend } from '@/src/sync/use-queue';
 import { AmountField, ExcessWarning, PayerFields, ReferenceField, useOutstanding } from './payment-fields';
+import { PendingPayments } from './pending-payments';
 import { useSavePayment } from './use-save-payment';
 
 const NOON_MINUTES = 12 * 60;
@@ -101,11 +102,15 @@ function PaymentForm({
     <FormScreen
       title={t(isLink ? 'cardLinks:new' : 'new')}
       form={form}
+      askBeforeLeaving={!!(typed.amount || typed.reference || typed.note)}
       footer={<ExcessWarning excess={excess} />}
       submitLabel={t(isLink ? 'cardLinks:send' : excess > 0 ? 'recordWithAdvance' : 'record')}
       onSubmit={submit}
     >
       <PayerFields outstanding={outstanding} />
+      {!!typed.customerId && !saving && can('payments.manage') && (
+        <PendingPayments customerId={typed.customerId} />
+      )}
       <Card>
         <AmountField full={outstanding.due} prefill={!!typed.invoiceId || isLink} />
         <ChoiceField

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/src/components/badge';
 import type { IconName } from '@/src/components/icon';
-import type { ListRowProps } from '@/src/components/list-row';
+import { ListRow, type ListRowProps } from '@/src/components/list-row';
 import { useFormat } from '@/src/i18n/use-format';
 import type { Tone } from '@/src/theme/tokens';
 
@@ -55,4 +55,25 @@ export function usePaymentRow(): (payment: ListedPayment) => ListRowProps {
     amountInk: payment.status === 'failed' ? 'faint' : TONES[payment.status],
     badges: <PaymentBadges payment={payment} />,
   });
+}
+
+/** For a screen that has already said whose payment it is. */
+export function CustomersPaymentRow({
+  payment,
+  onPress,
+}: {
+  payment: ListedPayment;
+  onPress: () => void;
+}): ReactElement {
+  const methodName = useMethodName();
+  const format = useFormat();
+  const rowOf = usePaymentRow();
+  return (
+    <ListRow
+      {...rowOf(payment)}
+      title={methodName(payment)}
+      subtitle={format.moment(payment.at)}
+      onPress={onPress}
+    />
+  );
 }

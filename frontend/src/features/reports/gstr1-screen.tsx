@@ -12,9 +12,9 @@ import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { Empty } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
+import { useExport } from '@/src/features/documents/use-export';
 import { FiledMonthCard } from '@/src/features/invoices/filed-month-card';
 import { MonthReportScreen } from './month-report-screen';
-import { useExport } from './use-export';
 
 export function Gstr1Screen(): ReactElement {
   const { t } = useTranslation('reports');

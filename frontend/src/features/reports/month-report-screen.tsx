@@ -7,8 +7,8 @@ import { Button } from '@/src/components/button';
 import { MonthStepper } from '@/src/components/day-picker';
 import { Loaded } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
+import { type FileEndpoint, useExport } from '@/src/features/documents/use-export';
 import { today } from '@/src/i18n/use-format';
-import { type FileEndpoint, useExport } from './use-export';
 
 interface MonthReportScreenProps<E extends Endpoint> {
   title: string;

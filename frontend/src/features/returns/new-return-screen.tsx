@@ -1,6 +1,6 @@
 // A manager asks for a return or an exchange on a customer's behalf.
 import { returnApi, type Returnable } from '@pedhi/core/api/returns';
-import { RETURN_TYPES } from '@pedhi/core/rules/returns';
+import { likelyQty, RETURN_TYPES } from '@pedhi/core/rules/returns';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ function ReturnForm({
   const form = useSchemaForm(returnApi.requestReturn.input, {
     orderId,
     type: 'return',
-    lines: lines.map(({ position }) => ({ position, qty: 0 })),
+    lines: lines.map(({ position }) => ({ position, qty: likelyQty(lines) })),
   });
   const reasons = [t('reason.damaged'), t('reason.wrong'), t('reason.unwanted')];
   return (

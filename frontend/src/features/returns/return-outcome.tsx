@@ -10,7 +10,9 @@ import { Badge } from '@/src/components/badge';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
 import { Column } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
+import { InvoiceWantedRow } from '@/src/features/invoices/invoice-wanted-row';
 import { ORDER_TONES } from '@/src/features/orders/order-badges';
+import { RefundRow } from '@/src/features/payments/refund-row';
 
 function Replacement({
   requestId,
@@ -46,13 +48,11 @@ function Replacement({
 }
 
 export function ReturnOutcome({ request }: { request: ReturnDetail }): ReactElement | null {
-  const { t } = useTranslation(['returns', 'shipments']);
-  const can = useCan();
+  const { t } = useTranslation('returns');
+  const mayInvoice = useCan()('invoices.manage');
   const { status, replacement, creditNote, orderToInvoice, refundDue } = request;
   if (replacement) return <Replacement requestId={request.id} order={replacement} />;
   if (status !== 'completed' || !(creditNote || orderToInvoice || refundDue > 0)) return null;
-  const mayInvoice = can('invoices.manage');
-  const mayRefund = can('payments.manage');
   return (
     <Column gap="sm">
       {creditNote && (
@@ -64,24 +64,8 @@ export function ReturnOutcome({ request }: { request: ReturnDetail }): ReactElem
           onPress={mayInvoice ? () => router.push(`/credit-note/${creditNote.id}`) : undefined}
         />
       )}
-      {!!orderToInvoice && (
-        <ListRow
-          icon="receipt"
-          tone="warning"
-          title={t(mayInvoice ? 'shipments:createInvoice' : 'shipments:askForInvoice')}
-          subtitle={t('invoiceFirst')}
-          onPress={mayInvoice ? () => router.push(`/invoice/new?orderId=${orderToInvoice}`) : undefined}
-        />
-      )}
-      {refundDue > 0 && !orderToInvoice && (
-        <ListRow
-          icon="wallet"
-          tone="warning"
-          title={t(mayRefund ? 'refund' : 'refundDue', { amount: formatRupees(refundDue) })}
-          subtitle={t(mayRefund ? 'refundHint' : 'refundByAccountant')}
-          onPress={mayRefund ? () => router.push(`/refund/new?customerId=${request.customerId}`) : undefined}
-        />
-      )}
+      {!!orderToInvoice && <InvoiceWantedRow orderId={orderToInvoice} why={t('invoiceFirst')} />}
+      {refundDue > 0 && !orderToInvoice && <RefundRow customerId={request.customerId} amount={refundDue} />}
     </Column>
   );
 }

@@ -32,6 +32,7 @@ function DeliveredOrderPicker({ onClose }: { onClose: () => void }): ReactElemen
         subtitle: order.number,
         amount: formatRupees(order.total),
       })}
+      empty={{ icon: 'cart', title: t('noneDelivered') }}
       onPick={({ id }) => router.push(`/return/new?orderId=${id}`)}
       onClose={onClose}
     />

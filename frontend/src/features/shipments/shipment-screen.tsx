@@ -8,74 +8,23 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
-import { useCan } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { CallButton } from '@/src/components/call-button';
 import { Card, Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
 import { Column, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
-import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { Steps } from '@/src/components/steps';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
 import { ShareDocumentButton } from '@/src/features/documents/share-document-button';
+import { ReturnButton } from '@/src/features/returns/return-button';
 import { useFormat } from '@/src/i18n/use-format';
 import { GoodsCard } from './goods-card';
-import { awaitsPayment, ParcelBadges, stageOf } from './parcel-badges';
+import { ParcelBadges, stageOf } from './parcel-badges';
+import { ParcelNotices } from './parcel-notices';
 import { Corrections, NextStepButton } from './shipment-actions';
-
-function Warnings({ parcel }: { parcel: ParcelDetail }): ReactElement {
-  const { t } = useTranslation('shipments');
-  const format = useFormat();
-  const can = useCan();
-  const mayInvoice = can('invoices.manage');
-  const stage = stageOf(parcel);
-  return (
-    <>
-      {!stage && (
-        <Notice
-          message={t(
-            parcel.orderStatus === 'draft' || parcel.orderStatus === 'cancelled'
-              ? 'notPackable'
-              : 'withOwnStaff',
-          )}
-        />
-      )}
-      {stage && awaitsPayment(parcel) && (
-        <Notice tone="warning" message={t(parcel.payBy === 'upi' ? 'awaitsUpi' : 'awaitsCard')}>
-          {can('payments.manage') && (
-            <Button
-              compact
-              kind="quiet"
-              label={t('openPayment')}
-              onPress={() => router.push(`/payments?customerId=${parcel.customerId}`)}
-            />
-          )}
-        </Notice>
-      )}
-      {parcel.shipment && !parcel.invoiceId && !parcel.replacesOrderId && (
-        <ListRow
-          icon="receipt"
-          tone="warning"
-          title={t(mayInvoice ? 'createInvoice' : 'askForInvoice')}
-          subtitle={t('invoiceDue')}
-          onPress={mayInvoice ? () => router.push(`/invoice/new?orderId=${parcel.id}`) : undefined}
-        />
-      )}
-      {parcel.cameBack.map(({ at, carrier, reason }) => (
-        <Notice
-          key={at}
-          tone="warning"
-          icon="arrow-undo"
-          title={t('cameBack', { carrier, time: format.moment(at) })}
-          message={reason}
-        />
-      ))}
-    </>
-  );
-}
 
 function Details({ parcel }: { parcel: ParcelDetail }): ReactElement {
   const { t } = useTranslation(['shipments', 'common']);
@@ -103,7 +52,7 @@ function Details({ parcel }: { parcel: ParcelDetail }): ReactElement {
         {!!shipment?.carrier && <Fact label={t('carrier')} value={shipment.carrier} />}
         {!!shipment?.trackingNo && <Fact label={t('trackingNo')} value={shipment.trackingNo} />}
       </Card>
-      <Warnings parcel={parcel} />
+      <ParcelNotices parcel={parcel} />
       <Section title={t('common:items')}>
         <GoodsCard lines={parcel.lines} />
       </Section>
@@ -158,6 +107,7 @@ function Details({ parcel }: { parcel: ParcelDetail }): ReactElement {
         />
       )}
       <Corrections parcel={parcel} />
+      {parcel.orderStatus === 'delivered' && <ReturnButton orderId={id} />}
     </>
   );
 }

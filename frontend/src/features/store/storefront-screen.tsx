@@ -1,4 +1,5 @@
 // The store at a glance: its look, its link, and the ways to what it sells and how.
+import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
 import { storeApi, type StoreSettings } from '@pedhi/core/api/store';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { WAYS_TO_PAY, type WayToPay } from '@pedhi/core/rules/store';
@@ -28,6 +29,27 @@ const SET_UP_AT: Record<WayToPay, { icon: IconName; href: Href }> = {
   card: { icon: 'card', href: '/card-settings' },
 };
 
+function OnOrOff({ on }: { on: boolean }): ReactElement {
+  const { t } = useTranslation('store');
+  return <Badge label={t(on ? 'on' : 'off')} tone={on ? 'accent' : 'neutral'} />;
+}
+
+function InvoicingRow(): ReactElement | null {
+  const { t } = useTranslation(['store', 'invoices']);
+  const enabled = useCan()(invoiceSettingsApi.updateInvoiceSettings);
+  const on = useRead(invoiceSettingsApi.getInvoiceSettings, {}, { enabled }).data?.invoiceOnDispatch;
+  if (!enabled) return null;
+  return (
+    <ListRow
+      icon="receipt"
+      title={t('invoices:onDispatch')}
+      subtitle={t('invoicingHint')}
+      trailing={on !== undefined && <OnOrOff on={on} />}
+      onPress={() => router.push('/invoice-settings')}
+    />
+  );
+}
+
 function WaysToPay({ offered }: { offered: WayToPay[] }): ReactElement {
   const { t } = useTranslation('store');
   const isOwner = useCan()('business.manage');
@@ -44,7 +66,7 @@ function WaysToPay({ offered }: { offered: WayToPay[] }): ReactElement {
             tone={on ? 'accent' : 'neutral'}
             title={t(`pay.${way}`)}
             subtitle={on ? undefined : t(`pay.${way}.off`)}
-            trailing={<Badge label={t(on ? 'on' : 'off')} tone={on ? 'accent' : 'neutral'} />}
+            trailing={<OnOrOff on={on} />}
             onPress={isOwner || way === 'cod' ? () => router.push(href) : undefined}
           />
         );
@@ -107,6 +129,7 @@ function Overview({ store }: { store: StoreSettings }): ReactElement {
           subtitle={[t('look'), ...terms].join(' · ')}
           onPress={() => router.push('/store-settings')}
         />
+        <InvoicingRow />
       </Section>
       <WaysToPay offered={store.waysToPay} />
     </>

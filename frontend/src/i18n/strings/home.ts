@@ -44,9 +44,15 @@ export const home = {
     hi: 'जो बेचा वह लिखें। GST और नंबर Pedhi खुद लगा देगा।',
   },
   'step.invoice.fromOrder': {
-    en: 'Open your order, confirm it, then create its invoice.',
-    hi: 'अपना ऑर्डर खोलें, पक्का करें, फिर उसका इनवॉइस बनाएँ।',
+    en: 'Your order is ready to bill. Pedhi works out the GST and gives the number.',
+    hi: 'आपका ऑर्डर बिल के लिए तैयार है। GST और नंबर Pedhi खुद लगा देगा।',
   },
+  'step.invoice.fromDraft': {
+    en: 'Confirm your order, then create its invoice.',
+    hi: 'अपना ऑर्डर पक्का करें, फिर उसका इनवॉइस बनाएँ।',
+  },
+  orImport: { en: 'Import from a spreadsheet', hi: 'स्प्रेडशीट से इंपोर्ट करें' },
+  orOpenStore: { en: 'Sell through your online store', hi: 'अपने ऑनलाइन स्टोर से बेचें' },
   'new.order': { en: 'New order', hi: 'नया ऑर्डर' },
   'new.invoice': { en: 'New invoice', hi: 'नया इनवॉइस' },
   'new.payment': { en: 'Payment in', hi: 'भुगतान लें' },

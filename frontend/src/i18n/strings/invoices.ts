@@ -68,6 +68,19 @@ export const invoices = {
   'reason.wrongCustomer': { en: 'Wrong customer', hi: 'गलत ग्राहक' },
   'reason.saleCancelled': { en: 'Sale called off', hi: 'सौदा रद्द हुआ' },
 
+  create: { en: 'Create invoice', hi: 'इनवॉइस बनाएँ' },
+  askAccountant: { en: 'Ask the accountant for the invoice', hi: 'अकाउंटेंट से इनवॉइस बनवाएँ' },
+  issueAgain: { en: 'Correct and reissue', hi: 'सुधारकर फिर बनाएँ' },
+  firstOfYear: { en: 'This will be {{number}}', hi: 'इसका नंबर {{number}} होगा' },
+  firstOfYearHint: {
+    en: 'To carry on from your earlier bills, set the next number before issuing.',
+    hi: 'पुराने बिलों के नंबर आगे बढ़ाने हों, तो जारी करने से पहले अगला नंबर तय करें।',
+  },
+  firstOfYearAskOwner: {
+    en: 'To carry on from earlier bills, ask the Owner to set the next number first.',
+    hi: 'पुराने बिलों के नंबर आगे बढ़ाने हों, तो पहले मालिक से अगला नंबर तय करवाएँ।',
+  },
+  setUp: { en: 'Set number, UPI and bank', hi: 'नंबर, UPI और बैंक तय करें' },
   issue: { en: 'Issue invoice', hi: 'इनवॉइस जारी करें' },
   issued: { en: 'Invoice issued', hi: 'इनवॉइस जारी हो गया' },
   noGstin: {

@@ -108,7 +108,6 @@ export const orders = {
   openShipment: { en: 'Open shipment', hi: 'शिपमेंट खोलें' },
   challan: { en: 'Delivery challan', hi: 'डिलीवरी चालान' },
   createInvoice: { en: 'Create invoice', hi: 'इनवॉइस बनाएँ' },
-  return: { en: 'Return or exchange', hi: 'वापसी या बदली' },
   cancel: { en: 'Cancel order', hi: 'ऑर्डर रद्द करें' },
   cancelTitle: { en: 'Cancel {{number}}?', hi: '{{number}} रद्द करें?' },
   cancelStock: { en: 'Its goods go back into stock.', hi: 'इसका माल स्टॉक में लौट जाएगा।' },

@@ -33,6 +33,11 @@ export const payments = {
   'unused.held.hint': { en: 'Goes to its invoice once that is issued', hi: 'उसका इनवॉइस बनने पर उसमें लगेगा' },
   'unused.refundDue': { en: 'To be refunded', hi: 'लौटाना है' },
   'unused.refundDue.hint': { en: 'The store order did not use it', hi: 'स्टोर के ऑर्डर में यह नहीं लगा' },
+  alreadyPending: { en: 'Already waiting', hi: 'पहले से इंतज़ार में' },
+  alreadyPendingHint: {
+    en: 'If this is the same money, open it and mark it received instead of recording it again.',
+    hi: 'अगर यह वही पैसा है, तो दोबारा दर्ज करने के बजाय उसे खोलकर मिला हुआ दर्ज करें।',
+  },
   owes: { en: 'Owes {{amount}}.', hi: '{{amount}} बकाया है।' },
   owesNothing: { en: 'Owes nothing.', hi: 'कुछ बकाया नहीं है।' },
   hasAdvance: { en: 'Has {{amount}} in advance.', hi: '{{amount}} एडवांस जमा है।' },
@@ -145,6 +150,16 @@ export const payments = {
   refunds: { en: 'Refunds', hi: 'रिफ़ंड' },
   'refund.new': { en: 'New refund', hi: 'नया रिफ़ंड' },
   'refund.start': { en: 'Refund', hi: 'पैसे लौटाएँ' },
+  'refund.of': { en: 'Refund {{amount}}', hi: '{{amount}} लौटाएँ' },
+  'refund.of.hint': { en: 'Record the money handed back', hi: 'लौटाया गया पैसा दर्ज करें' },
+  'refund.orKeep': {
+    en: 'Or leave it as advance for the next invoice',
+    hi: 'या इसे अगले इनवॉइस के लिए एडवांस रहने दें',
+  },
+  'refund.byAccountant': {
+    en: 'The Owner or accountant records the refund.',
+    hi: 'रिफ़ंड मालिक या अकाउंटेंट दर्ज करते हैं।',
+  },
   'refund.search': { en: 'Search by customer', hi: 'ग्राहक से खोजें' },
   'refund.none': { en: 'No refunds yet', hi: 'अभी कोई रिफ़ंड नहीं' },
   'refund.noneHint': {
@@ -157,8 +172,8 @@ export const payments = {
     hi: 'इस ग्राहक की कोई जमा रकम नहीं है। माल वापस आया हो तो पहले क्रेडिट नोट बनाएँ या इनवॉइस रद्द करें।',
   },
   'refund.held': {
-    en: '{{amount}} is held for an order. Invoice or cancel that order to free it.',
-    hi: '{{amount}} एक ऑर्डर के लिए रखे हैं। इन्हें छुड़ाने के लिए उस ऑर्डर का इनवॉइस बनाएँ या उसे रद्द करें।',
+    en: '{{amount}} is held for an order. What its invoice does not use can be refunded.',
+    hi: '{{amount}} एक ऑर्डर के लिए रखे हैं। उसके इनवॉइस से जो बचेगा, वह लौटाया जा सकेगा।',
   },
   'refund.method': { en: 'Paid back by', hi: 'लौटाने का तरीका' },
   'refund.methodHint': {

@@ -5,6 +5,7 @@ export const returns = {
   'one.return': { en: 'Return request', hi: 'वापसी का अनुरोध' },
   'one.exchange': { en: 'Exchange request', hi: 'बदलने का अनुरोध' },
   new: { en: 'New request', hi: 'नया अनुरोध' },
+  start: { en: 'Return or exchange', hi: 'वापसी या बदली' },
   search: { en: 'Search by order or name', hi: 'ऑर्डर या नाम से खोजें' },
   none: { en: 'No requests yet', hi: 'अभी कोई अनुरोध नहीं' },
   noneHint: {
@@ -19,6 +20,7 @@ export const returns = {
   'type.return': { en: 'Return', hi: 'वापसी' },
   'type.exchange': { en: 'Exchange', hi: 'बदलना' },
   whichOrder: { en: 'Which delivered order?', hi: 'डिलीवर हुआ कौन-सा ऑर्डर?' },
+  noneDelivered: { en: 'No order has been delivered yet', hi: 'अभी कोई ऑर्डर डिलीवर नहीं हुआ' },
   openUntil: { en: '{{number}} · open until {{day}}', hi: '{{number}} · {{day}} तक' },
   goods: { en: 'Coming back', hi: 'लौटने वाला सामान' },
   upTo: { en: 'Up to {{qty}}', hi: 'अधिकतम {{qty}}' },
@@ -62,13 +64,6 @@ export const returns = {
   invoiceFirst: {
     en: 'It bills what was kept. Any refund shows after that.',
     hi: 'यह रखे गए सामान का बनेगा। रिफ़ंड उसके बाद दिखेगा।',
-  },
-  refund: { en: 'Refund {{amount}}', hi: '{{amount}} लौटाएँ' },
-  refundHint: { en: 'Record the money handed back', hi: 'लौटाया गया पैसा दर्ज करें' },
-  refundDue: { en: '{{amount}} to refund', hi: '{{amount}} लौटाना है' },
-  refundByAccountant: {
-    en: 'The Owner or accountant records the refund.',
-    hi: 'रिफ़ंड मालिक या अकाउंटेंट दर्ज करते हैं।',
   },
   replacement: { en: 'Replacement {{number}}', hi: 'बदले का ऑर्डर {{number}}' },
   replacementHint: { en: 'Free, on a delivery challan', hi: 'मुफ़्त, डिलीवरी चालान पर' },

@@ -51,8 +51,6 @@ export const shipments = {
     en: 'The shopper chose to pay by card, and has not paid yet.',
     hi: 'ग्राहक ने कार्ड चुना है, पर अभी भुगतान नहीं किया।',
   },
-  createInvoice: { en: 'Create the invoice', hi: 'इनवॉइस बनाएँ' },
-  askForInvoice: { en: 'Ask the accountant for the invoice', hi: 'अकाउंटेंट से इनवॉइस बनवाएँ' },
   invoiceDue: { en: 'It is due by the time the goods leave.', hi: 'सामान निकलने तक इनवॉइस बन जाना चाहिए।' },
   pack: { en: 'Mark packed', hi: 'पैक हो गया' },
   'packUnpaid.title': { en: 'Pack before it is paid?', hi: 'भुगतान से पहले पैक करें?' },

@@ -29,6 +29,7 @@ export const store = {
   freeShipping: { en: 'Free shipping', hi: 'मुफ़्त शिपिंग' },
   returnsWithin: { en: '{{days}}-day returns', hi: '{{days}} दिन में वापसी' },
   noReturns: { en: 'No returns', hi: 'वापसी नहीं' },
+  invoicingHint: { en: 'So that no parcel waits for its invoice', hi: 'ताकि कोई पार्सल इनवॉइस के लिए न रुके' },
   waysToPay: { en: 'How shoppers pay', hi: 'ग्राहक भुगतान कैसे करें' },
   noWayToPay: {
     en: 'Shoppers cannot check out until one of these is on.',
