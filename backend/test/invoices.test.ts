@@ -191,3 +191,33 @@ test('the list filters by what is due, and searches numbers and customers as pla
   expect(await numbersIn({ q: 'LAKSHMI', status: 'unpaid' })).toEqual([late.number]);
   expect(await numbersIn({ q: '26-27' })).toHaveLength(3);
 });
+
+test('an HSN has 4, 6 or 8 digits, and a 0% line is exempt unless said otherwise', async () => {
+  const { bill, tryToBill } = await openBilling(server);
+  for (const hsn of ['040', '04012', '0401200', '040120000', '04O1'])
+    expect(await tryToBill([line({ hsn })])).toMatchObject(refused(400, 'bad_input'));
+  const { lines } = await bill([
+    line({ hsn: '0401', gstRate: 0 }),
+    line({ hsn: '040120', gstRate: 0, untaxedKind: 'nil_rated' }),
+    line({ hsn: '04012000', gstRate: 0, untaxedKind: 'non_gst' }),
+  ]);
+  expect(lines.map(({ hsn, untaxedKind }) => `${hsn} ${untaxedKind}`)).toEqual([
+    '0401 exempt',
+    '040120 nil_rated',
+    '04012000 non_gst',
+  ]);
+});
+
+test('a store manager sees whether an order is invoiced and paid, but not the invoice', async () => {
+  const { owner, join, addProduct, order, pay } = await openBilling(server);
+  const { id } = await order([{ productId: (await addProduct()).id, qty: 2 }]);
+  const invoice = await owner.call(invoiceApi.createInvoice, { orderId: id });
+  await pay(100_00);
+  const manager = await join('store_manager');
+  expect(await manager.call(orderApi.getOrder, { id })).toMatchObject({
+    invoiceNumber: invoice.number,
+    invoiceStatus: 'partly_paid',
+    paid: 100_00,
+  });
+  expect((await manager.attempt(invoiceApi.getInvoice, { id: invoice.id })).status).toBe(403);
+});

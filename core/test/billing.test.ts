@@ -6,6 +6,7 @@ import { leftToCredit, priceCredit, takeFromLines } from '../src/rules/credit.ts
 import { sumBy } from '../src/rules/exact.ts';
 import { priceSale } from '../src/rules/pricing.ts';
 import { addQuantities } from '../src/rules/quantity.ts';
+import { STATES, stateTaxName } from '../src/rules/states.ts';
 import { upiLink } from '../src/rules/upi.ts';
 
 const quantity = fc.integer({ min: 1, max: 9000 }).map((thousandths) => thousandths / 1000);
@@ -93,4 +94,12 @@ test.each([
   expect(invoiceTitle({ seller, buyer: { gstin }, lines: rates.map((gstRate) => ({ gstRate })) })).toBe(
     title,
   );
+});
+
+test('the second half is UTGST in a union territory without a legislature, and in other territory', () => {
+  expect(
+    STATES.map(({ code }) => code)
+      .filter((code) => stateTaxName(code) === 'UTGST')
+      .sort(),
+  ).toEqual(['04', '26', '31', '35', '38', '97']);
 });

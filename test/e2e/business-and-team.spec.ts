@@ -117,6 +117,12 @@ test('someone in two businesses signs in from the keyboard, picks one, switches,
   const boss = await anotherPhone();
   await boss.openAs(other.owner, '/team');
   await boss.row('Visiting Asha').click();
+  await boss.choose('Store manager');
+  await boss.tap('Save');
+  await expect(boss.text('Role saved')).toBeVisible();
+  await app.page.reload();
+  await expect(app.button(/^Deliveries due/)).toBeVisible();
+
   await boss.tap('Remove from team');
   await boss.heading('Remove Visiting Asha?').waitFor();
   await boss.tap('Remove from team');

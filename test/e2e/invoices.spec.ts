@@ -2,6 +2,8 @@ import { businessApi } from '@pedhi/core/api/businesses';
 import { customerPriceApi } from '@pedhi/core/api/customer-prices';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
+import { openBooks } from '../support/books.ts';
+import { sharedText } from './support/documents.ts';
 import { expect, test } from './support/test.ts';
 
 async function typeItem(app) {
@@ -176,4 +178,62 @@ test("a blank invoice takes the customer's own price, discounts and another plac
   await expect(app.heading('Invoice')).toBeVisible();
   await expect(app.fact('IGST')).toHaveText('IGST₹180');
   await expect(app.fact('Total')).toHaveText('Total₹1,180');
+});
+
+test('a cancelled invoice is corrected and issued again without being typed twice', async ({
+  app,
+  server,
+}) => {
+  const { owner, bill, pay, order } = await openBooks(server);
+  const typed = await bill(590_00, { placeOfSupply: '30', note: 'PO 17' });
+  await pay(590_00);
+
+  async function cancelAndCorrect({ id }) {
+    await app.openAs(owner, `/invoice/${id}`);
+    await app.tap('Cancel invoice');
+    await app.choose('Wrong items or prices');
+    await app.tap('Cancel invoice');
+    await app.tap('Correct and reissue');
+  }
+
+  await cancelAndCorrect(typed);
+  await app.fill('Quantity', '2');
+  await app.tap('Issue invoice');
+  await expect(app.fact('Received')).toContainText('₹590');
+  await expect(app.fact('IGST')).toHaveText('IGST₹180');
+  await expect(app.fact('Note')).toContainText('PO 17');
+
+  await cancelAndCorrect(await owner.call(invoiceApi.createInvoice, { orderId: (await order()).id }));
+  await app.tap('Issue invoice');
+  await expect(app.text(/^INV\/.+\/0004$/)).toBeVisible();
+  await app.tap('Back');
+  await expect(app.fact('Reason')).toBeVisible();
+  await expect(app.button('Correct and reissue')).toBeHidden();
+});
+
+test('with no signal an invoice is refused plainly and stays typed; a composition dealer then issues a Bill of Supply', async ({
+  app,
+  server,
+  context,
+}) => {
+  const { owner } = await openBooks(server, { apps: ['gst_invoicing'] });
+  await app.openAs(owner, '/settings');
+  await app.toggle('Composition scheme');
+  await app.tap('Save');
+  await expect(app.text('Settings saved')).toBeVisible();
+
+  await app.go('Invoices');
+  await app.tap('New invoice');
+  await expect(app.text('A composition dealer charges no GST')).toBeVisible();
+  await app.pick('Customer', 'Lakshmi');
+  await app.fill('Description', 'Stove repair');
+  await app.fill('Price', '500');
+  await app.fill('HSN or SAC', '998719');
+  await context.setOffline(true);
+  await app.tap('Issue invoice');
+  await expect(app.text('This needs a connection')).toBeVisible();
+  await context.setOffline(false);
+  await app.tap('Issue invoice');
+  await expect(app.fact('Billed')).toContainText('₹500');
+  expect(await sharedText(app, 'Three copies')).toMatch(/Bill of Supply.*TRIPLICATE/s);
 });

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { paymentApi } from '@pedhi/core/api/payments';
 import { messagesTo } from '../../dev/server/client.ts';
 import { openBooks } from '../support/books.ts';
+import { sharedText } from './support/documents.ts';
 import { expect, test } from './support/test.ts';
 
 test('acceptance check 11: a paid card link is captured and pays its invoice', async ({
@@ -39,7 +39,6 @@ test('acceptance check 11: a paid card link is captured and pays its invoice', a
 test('an excess is warned of, kept as advance, refunded and shown on the statement', async ({
   server,
   app,
-  page,
 }) => {
   const { join, bill, customerId } = await openBooks(server);
   const invoice = await bill(500_00);
@@ -63,8 +62,7 @@ test('an excess is warned of, kept as advance, refunded and shown on the stateme
   await app.tap('Record refund');
   await expect(app.fact('Closing balance')).toContainText('₹50 advance');
 
-  const [shared] = await Promise.all([page.waitForEvent('download'), app.tap('Share as text')]);
-  const text = await readFile(await shared.path(), 'utf8');
+  const text = await sharedText(app, 'Share as text');
   expect(text).toContain(`Invoice · ${invoice.number} +₹500 = ₹500 due`);
   expect(text).toMatch(/Closing balance: ₹50 advance$/);
 });
@@ -127,4 +125,33 @@ test('with no signal a card link is refused plainly, and cash waits in a list th
   await context.setOffline(false);
   await expect(app.row('₹200')).toContainText('Captured');
   expect(await balance()).toBe(300_00);
+});
+
+test('an advance is set against older dues from the statement, and its receipt names both invoices', async ({
+  server,
+  app,
+}) => {
+  const { join, bill, pay, customerId } = await openBooks(server);
+  const [older, newer] = [await bill(300_00), await bill(500_00)];
+  await pay(800_00, { invoiceId: newer.id });
+  await app.openAs(await join('accountant'), `/statement/${customerId}`);
+  await app.tap('Apply advance');
+  await app.tap('Apply advance');
+  await app.row('Payment · Cash').click();
+  await expect(app.row(older.number)).toContainText('₹300');
+  const receipt = await sharedText(app, 'Share receipt');
+  for (const { number } of [older, newer]) expect(receipt).toContain(number);
+});
+
+test('the Owner saves a merchant key, which is not shown again, and removes it', async ({ server, app }) => {
+  await app.openAs((await server.openBusiness()).owner, '/settings');
+  await app.tap(/^Card payments/);
+  await app.page.getByLabel('Merchant key').fill('key_of_asha_traders');
+  await app.tap('Save key');
+  await app.tap(/^Card payments/);
+  await expect(app.text('Your merchant key was saved on')).toBeVisible();
+  await expect(app.page.getByLabel('Merchant key')).toHaveValue('');
+  await app.tap('Remove key');
+  await app.tap('Remove key');
+  await expect(app.text("They use this server's gateway account")).toBeVisible();
 });

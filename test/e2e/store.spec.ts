@@ -1,52 +1,16 @@
-import { readFile } from 'node:fs/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
 import { storeApi } from '@pedhi/core/api/store';
 import { addDays, addMinutes, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
 import { drawLogo } from '../../dev/demo/store-pictures.ts';
 import { openStore } from '../support/store.ts';
+import { sharedText } from './support/documents.ts';
+import { fillCheckout, fillReturn, follow, NO_SCRIPT, sendParcel } from './support/store.ts';
 import { expect, test } from './support/test.ts';
-
-const NO_SCRIPT = { javaScriptEnabled: false };
-
-const follow = ({ page }, name) => page.getByRole('main').getByRole('link', { name }).click();
-
-async function fillCheckout(shopper, payBy) {
-  await shopper.fill('Full name', 'Priya Nair');
-  await shopper.fill('Mobile number', '+91 98450 12345');
-  await shopper.fill('House, street and area', '18 Luz Avenue');
-  await shopper.fill('City or town', 'Chennai');
-  await shopper.fill('PIN code', '600004');
-  await shopper.page.getByLabel('State').selectOption('Tamil Nadu');
-  await shopper.choose(payBy);
-}
-
-async function fillReturn(shopper, product, type) {
-  await follow(shopper, 'Return or exchange items');
-  await shopper.page.getByLabel(product).fill('1');
-  await shopper.choose(type);
-  await shopper.fill('What went wrong?', 'The pack was torn');
-}
 
 async function upload(app, button, name, buffer) {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(button)]);
   await chooser.setFiles({ name, mimeType: 'image/jpeg', buffer });
-}
-
-async function sharedText(app, button) {
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap(button)]);
-  return readFile(await download.path(), 'utf8');
-}
-
-async function sendParcel(app, trackingNo) {
-  await app.tap('Mark packed');
-  await app.tap('Ship');
-  await app.choose('Blue Dart');
-  await app.fill('Tracking number', trackingNo);
-  await app.tap('Mark shipped');
-  await app.tap('Mark delivered');
-  await app.tap('Mark delivered');
-  await expect(app.text('Came back')).toBeHidden();
 }
 
 test('a store is set up, bought from with JavaScript off, and its order shipped, invoiced, returned, exchanged and refunded', async ({
@@ -151,7 +115,7 @@ test('a store is set up, bought from with JavaScript off, and its order shipped,
   });
 });
 
-test('a request on day 7 is taken and one on day 8 is refused', async ({ server, anotherPhone }) => {
+test('a request on day 7 is taken and one on day 8 is refused', async ({ app, server, anotherPhone }) => {
   const now = new Date().toISOString();
   await server.setClock(now);
   const store = await openStore(server);
@@ -172,6 +136,10 @@ test('a request on day 7 is taken and one on day 8 is refused', async ({ server,
   await expect(shopper.page.getByRole('alert')).toContainText(
     'The last day to return or exchange this order was',
   );
+
+  await app.openAs(store.owner, `/order/${order.id}`);
+  await expect(app.text('The last day to return or exchange this order was')).toBeVisible();
+  await expect(app.button('Return or exchange')).toBeHidden();
 });
 
 test('a store manager asks for a return on behalf of a customer, and can reject it', async ({
@@ -194,6 +162,48 @@ test('a store manager asks for a return on behalf of a customer, and can reject 
   await app.tap('Reject');
   await expect(app.text('Why it was rejected')).toBeVisible();
   expect(await order.page()).toContain('Opened or used');
+});
+
+test('the Owner confirms UPI money from the parcel, which comes back and is cancelled and refunded', async ({
+  app,
+  server,
+}) => {
+  const store = await openStore(server);
+  await store.owner.call(invoiceSettingsApi.updateInvoiceSettings, { upiId: 'asha@example' });
+  const order = await store.sell([[await store.list(), 2]], { payBy: 'upi' });
+  await app.openAs(store.owner, '/storefront');
+  await app.tap(/^Invoice when goods leave/);
+  await app.toggle('Invoice when goods leave');
+  await app.tap('Save');
+  await expect(app.row('Invoice when goods leave')).toContainText('On');
+
+  await app.go('Shipments');
+  await app.row(order.number).click();
+  await app.tap('Open the payment');
+  await app.tap('Mark received');
+  await app.tap('Mark received');
+  await app.tap('Back');
+  await app.tap('Mark packed');
+  await app.tap('Ship');
+  await app.choose('DTDC');
+  await app.tap('Mark shipped');
+  await app.tap('Came back');
+  await app.choose('Address not found');
+  await app.tap('Came back');
+  await expect(app.text('Came back from DTDC')).toBeVisible();
+
+  await app.tap(/^Open the order/);
+  await app.tap('Cancel order');
+  await app.tap('Cancel order');
+  await app.tap(/^INV/);
+  await app.tap('Cancel invoice');
+  await app.choose('Sale called off');
+  await app.tap('Cancel invoice');
+  await app.tap(/^Refund ₹236/);
+  await expect(app.page.getByRole('radio', { name: 'UPI' })).toBeChecked();
+  await expect(app.field('Amount')).toHaveValue('236');
+  await app.tap('Record refund');
+  await expect.poll(order.page).toContain('₹236 has been refunded');
 });
 
 for (const bannerColour of ['#FFEB3B', '#777777', '#0B1F4B'])
