@@ -76,6 +76,8 @@ test('the accountant settles handed-in cash and a cheque, then reverses the cheq
   await (await join('delivery')).call(paymentApi.handInPayment, { amount: 120_00, method: 'cash' });
   await app.openAs(await join('accountant'), `/payment/new?customerId=${customerId}`);
   await app.fill('Amount', '380');
+  await app.go('Invoices');
+  await app.tap('Not now');
   await app.choose('Cheque');
   await app.fill('Cheque number', '004512');
   await app.tap('Record payment');

@@ -69,7 +69,7 @@ test('a store is set up, bought from with JavaScript off, and its order shipped,
     await app.row('Priya Nair').click();
     expect(await sharedText(app, 'Packing slip')).toContain('18 Luz Avenue');
     await sendParcel(app, '7700123456');
-    await app.tap(/^Create the invoice/);
+    await app.tap(/^Create invoice/);
     await app.tap('Issue invoice');
     await expect(app.text(/^INV\/.*0001$/).first()).toBeVisible();
 
@@ -107,6 +107,7 @@ test('a store is set up, bought from with JavaScript off, and its order shipped,
 
   await test.step('refund', async () => {
     await app.tap(/^Refund ₹662/);
+    await expect(app.field('Amount')).toHaveValue('662');
     await app.tap('Record refund');
     await expect(app.heading('Return request')).toBeVisible();
     await expect(app.button(/^Refund ₹/)).toBeHidden();
