@@ -273,7 +273,7 @@ test("a new store's first day, in which the Owner, a manager, an accountant and 
 
     await accountant.go('Reports');
     await accountant.row('GSTR-1').click();
-    await expect(accountant.text('Nothing to mend was found.')).toBeVisible();
+    await expect(accountant.text('Nothing to fix was found.')).toBeVisible();
     const { b2cs } = JSON.parse(await sharedText(accountant, 'Export JSON'));
     expect(b2cs.reduce((sum, { txval }) => sum + txval, 0)).toBe(3100);
   });

@@ -1,6 +1,6 @@
 // The top of Home: the brand, the connection, a greeting and the business.
 import { clockTimeOf } from '@pedhi/core/rules/calendar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '@/src/api/use-api';
@@ -19,15 +19,21 @@ function partOfDay(): 'morning' | 'afternoon' | 'evening' {
   return time < '12:00' ? 'morning' : time < '17:00' ? 'afternoon' : 'evening';
 }
 
+function everyMinute(look: () => void): () => void {
+  const timer = setInterval(look, 60_000);
+  return () => clearInterval(timer);
+}
+
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation(['home', 'navigation']);
   const { user, business } = useMember();
   const online = useOnline();
   const sidebarHasBrand = useWide();
   const [switching, setSwitching] = useState(false);
+  const part = useSyncExternalStore(everyMinute, partOfDay);
   const greeting = (
     <Text type={sidebarHasBrand ? 'display' : 'figure'} role="heading" numberOfLines={2}>
-      {t(`greeting.${partOfDay()}`, {
+      {t(`greeting.${part}`, {
         name: user.name.split(' ').find((word) => word.length > 2) ?? user.name,
       })}
     </Text>

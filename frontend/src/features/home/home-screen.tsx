@@ -9,10 +9,10 @@ import { useRead } from '@/src/api/use-read';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Empty, Loaded } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
+import { useToday } from '@/src/features/my-day/use-my-day';
 import { PasskeyOffer } from '@/src/features/passkeys/passkey-offer';
 import { SalesHeadline } from '@/src/features/reports/sales-headline';
 import { SyncNotice } from '@/src/features/sync/sync-notice';
-import { today } from '@/src/i18n/use-format';
 import { dockOf } from '@/src/navigation/destinations';
 import { useCopiedWork, useWorksFromCopy } from '@/src/sync/use-copy';
 import { AttentionList } from './attention-list';
@@ -43,6 +43,7 @@ function Work(): ReactElement {
   const { t } = useTranslation('home');
   const { business } = useMember();
   const onARoute = useWorksFromCopy();
+  const today = useToday();
   const home = useRead(homeApi.getHome, {});
   if (dockOf(business).length === 0)
     return <Empty icon="apps" tone="neutral" title={t('noWork')} hint={t('askOwner')} />;
@@ -50,7 +51,7 @@ function Work(): ReactElement {
     return <Loaded read={home}>{(data) => <Overview {...data} />}</Loaded>;
 
   // In the field the server's figures show only while they are live, since saved ones miss what waits in the queue.
-  const live = !home.failure && home.data?.day === today() ? home.data : undefined;
+  const live = !home.failure && home.data?.day === today ? home.data : undefined;
   return onARoute ? (
     <>
       <SalespersonsDay />

@@ -12,6 +12,7 @@ import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
 import { APPS } from '@/src/features/app-shop/apps';
 import { radius, space, type Tone } from '@/src/theme/tokens';
+import { LARGE_TEXT } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 
 interface ShortcutProps {
@@ -26,7 +27,7 @@ function Shortcut({ label, icon, tone, href, style }: ShortcutProps): ReactEleme
   return (
     <Touchable aria-label={label} onPress={() => router.push(href)} style={[styles.shortcut, style]}>
       <IconDisc name={icon} tone={tone} size={44} />
-      <Text type="tab" align="center">
+      <Text type="tab" align="center" maxFontSizeMultiplier={LARGE_TEXT}>
         {label}
       </Text>
     </Touchable>

@@ -33,7 +33,7 @@ export function ImportErrors({ outcome }: { outcome: ImportOutcome }): ReactElem
       empty={{ icon: 'alert', title }}
       header={
         <>
-          <Notice tone="danger" title={title} message={t('mendAndRetry')}>
+          <Notice tone="danger" title={title} message={t('fixAndRetry')}>
             {errors.length < errorCount && (
               <Text>{t('firstErrors', { shown: groupDigits(errors.length) })}</Text>
             )}

@@ -67,7 +67,7 @@ export function ItemsSection({
 /** The running total, pinned above a form's button. */
 export function PinnedTotal({ label, total }: { label: string; total: number }): ReactElement {
   return (
-    <Row spread>
+    <Row spread wrap>
       <Text ink="secondary">{label}</Text>
       <Text type="heading">{formatRupees(total)}</Text>
     </Row>

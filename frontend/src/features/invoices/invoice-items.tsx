@@ -23,7 +23,7 @@ export function InvoiceItems({ bill }: { bill: InvoicePreview }): ReactElement {
             <Fragment key={day}>
               {index > 0 && <Divider />}
               <Column role="group" aria-label={format.day(day)} gap="none">
-                <Row spread>
+                <Row spread wrap>
                   <Text type="value">{format.day(day, 'weekday')}</Text>
                   <Text type="value">{formatRupees(amount)}</Text>
                 </Row>

@@ -11,7 +11,7 @@ import { useList } from '@/src/api/use-read';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
-import { Column, Row } from '@/src/components/layout';
+import { Beside, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Text } from '@/src/components/text';
 import { ProductPicker } from '@/src/features/products/product-picker';
@@ -88,10 +88,9 @@ function LineCard({ index, open, onOpen, onRemove }: LineCardProps): ReactElemen
   return (
     <Card>
       <Row gap="md">
-        <Column grow>
+        <Beside grow align="center" end={<Text type="amount">{formatRupees(subtotal)}</Text>}>
           <Text type="strong">{line.productId ? line.description : numbered}</Text>
-        </Column>
-        <Text type="amount">{formatRupees(subtotal)}</Text>
+        </Beside>
         <IconButton icon="trash-outline" label={`${t('common:remove')}: ${numbered}`} onPress={onRemove} />
       </Row>
       <LineFields path={path} line={line} />

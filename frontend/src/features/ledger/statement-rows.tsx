@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Column } from '@/src/components/layout';
+import { Beside, Column } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
 import { useFormat } from '@/src/i18n/use-format';
@@ -75,19 +75,32 @@ export function StatementRow({ line, customerId, inColumns }: StatementRowProps)
   const balance = useBalanceWords()(line.balance);
   const { hairline } = useTheme();
   const isCredit = line.amount < 0;
+  const entry = (
+    <Column gap="none" grow={inColumns}>
+      <Text type="value">{lineName(line)}</Text>
+      <Text type="caption" ink="secondary">
+        {format.day(dayOf(line.at))}
+      </Text>
+    </Column>
+  );
+  const amounts = (
+    <Column gap="none" align="flex-end">
+      <Text type="amount" ink={isCredit ? 'accent' : 'main'}>
+        {signedRupees(line.amount)}
+      </Text>
+      <Text type="caption" ink="secondary" align="right">
+        {balance}
+      </Text>
+    </Column>
+  );
   return (
     <Touchable
       onPress={() => router.push(addressOf(line, customerId))}
       style={[styles.cells, styles.row, { borderColor: hairline }]}
     >
-      <Column gap="none" grow>
-        <Text type="value">{lineName(line)}</Text>
-        <Text type="caption" ink="secondary">
-          {format.day(dayOf(line.at))}
-        </Text>
-      </Column>
       {inColumns ? (
         <>
+          {entry}
           <Text style={styles.figure}>{isCredit ? '' : formatAmount(line.amount)}</Text>
           <Text ink="accent" style={styles.figure}>
             {isCredit ? formatAmount(-line.amount) : ''}
@@ -97,14 +110,9 @@ export function StatementRow({ line, customerId, inColumns }: StatementRowProps)
           </Text>
         </>
       ) : (
-        <Column gap="none" align="flex-end" style={styles.amounts}>
-          <Text type="amount" ink={isCredit ? 'accent' : 'main'}>
-            {signedRupees(line.amount)}
-          </Text>
-          <Text type="caption" ink="secondary" align="right">
-            {balance}
-          </Text>
-        </Column>
+        <Beside grow align="center" end={amounts}>
+          {entry}
+        </Beside>
       )}
     </Touchable>
   );
@@ -114,7 +122,6 @@ const styles = StyleSheet.create({
   cells: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.sm },
   heads: { paddingVertical: space.sm, borderRadius: radius.sm },
   row: { paddingBottom: space.sm, borderBottomWidth: 1 },
-  amounts: { maxWidth: '60%' },
   figure: { width: '19%', textAlign: 'right', fontVariant: ['tabular-nums'] },
   balance: { width: '25%' },
 });

@@ -73,8 +73,14 @@ export function PayerFields({ outstanding }: { outstanding: Outstanding }): Reac
   );
 }
 
+interface AmountFieldProps {
+  full: number | undefined;
+  prefill: boolean;
+  autoFocus?: boolean;
+}
+
 /** Offers the `full` amount in one tap. With `prefill` it is filled in for as long as no other has been typed. */
-export function AmountField({ full, prefill }: { full: number | undefined; prefill: boolean }): ReactElement {
+export function AmountField({ full, prefill, autoFocus }: AmountFieldProps): ReactElement {
   const { t } = useTranslation(['payments', 'common']);
   const { control, setValue, getFieldState } = useFormContext<Asked>();
   const amount = useWatch({ control, name: 'amount' });
@@ -83,7 +89,7 @@ export function AmountField({ full, prefill }: { full: number | undefined; prefi
   }, [prefill, full, getFieldState, setValue]);
   return (
     <Column gap="xs">
-      <MoneyField name="amount" label={t('common:amount')} />
+      <MoneyField name="amount" label={t('common:amount')} autoFocus={autoFocus} />
       {!!full && (
         <Row>
           <Chip

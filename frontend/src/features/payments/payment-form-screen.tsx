@@ -76,8 +76,10 @@ function PaymentForm({
   });
   const [saving, setSaving] = useState(false);
   const typed = useWatch({ control: form.control });
+  const changed = form.formState.dirtyFields;
   const outstanding = useOutstanding(typed);
   const isLink = typed.way === 'card_link';
+  const atTheCounter = !!customerId && !can('payments.manage');
   // While a payment is being saved, the balance may already count it.
   const excess = saving ? 0 : outstanding.excess;
   // Money that has been taken cannot be mended into a request for it.
@@ -102,7 +104,7 @@ function PaymentForm({
     <FormScreen
       title={t(isLink ? 'cardLinks:new' : 'new')}
       form={form}
-      askBeforeLeaving={!!(typed.amount || typed.reference || typed.note)}
+      askBeforeLeaving={!!(changed.amount || changed.reference || changed.note)}
       footer={<ExcessWarning excess={excess} />}
       submitLabel={t(isLink ? 'cardLinks:send' : excess > 0 ? 'recordWithAdvance' : 'record')}
       onSubmit={submit}
@@ -112,7 +114,7 @@ function PaymentForm({
         <PendingPayments customerId={typed.customerId} />
       )}
       <Card>
-        <AmountField full={outstanding.due} prefill={!!typed.invoiceId || isLink} />
+        <AmountField full={outstanding.due} prefill={!!typed.invoiceId || isLink} autoFocus={atTheCounter} />
         <ChoiceField
           name="way"
           label={t('method')}

@@ -2,7 +2,7 @@
 import { type ListedPayment, PAYMENT_FILTERS, paymentApi } from '@pedhi/core/api/payments';
 import { ECOMMERCE } from '@pedhi/core/rules/apps';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
@@ -21,7 +21,6 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
   const can = useCan();
   const { customerId } = params;
   const status = PAYMENT_FILTERS.find((known) => known === params.status);
-  const [linked] = useState(status);
   const search = useSearch();
   const rowOf = usePaymentRow();
   const list = useList(paymentApi.listPayments, { q: search.q, status, customerId });
@@ -38,8 +37,6 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
   const filters = PAYMENT_FILTERS.filter(
     (filter) => filter !== 'refund_due' || can({ access: 'payments.manage', apps: ECOMMERCE }),
   );
-  // A filter that a link asked for comes first, where it can be seen without scrolling.
-  filters.sort((a, b) => Number(b === linked) - Number(a === linked));
   const options = [
     { value: undefined, label: t('common:all') },
     ...filters.map((value) => ({ value, label: t(`status.${value}`) })),

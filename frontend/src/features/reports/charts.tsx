@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Card } from '@/src/components/card';
-import { Column, Row } from '@/src/components/layout';
+import { Beside, Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 import { useTheme } from '@/src/theme/use-theme';
@@ -81,17 +81,14 @@ export function Ranking({
     <Card>
       {rows.map(({ name, caption, sales }, index) => (
         <Column key={index} gap="xs" role="group" aria-label={name}>
-          <Row gap="md" align="flex-start">
-            <Column gap="none" grow>
-              <Text type="value">{name}</Text>
-              {!!caption && (
-                <Text type="caption" ink="secondary">
-                  {caption}
-                </Text>
-              )}
-            </Column>
-            <Text type="value">{formatRupees(sales)}</Text>
-          </Row>
+          <Beside end={<Text type="value">{formatRupees(sales)}</Text>}>
+            <Text type="value">{name}</Text>
+            {!!caption && (
+              <Text type="caption" ink="secondary">
+                {caption}
+              </Text>
+            )}
+          </Beside>
           <View aria-hidden>
             <Svg width="100%" height={6}>
               <Rect width="100%" height={6} rx={3} fill={hairline} />

@@ -27,13 +27,13 @@ export function Gstr1Screen(): ReactElement {
       {({ flaws, tables }, month) => (
         <>
           {flaws.length > 0 && (
-            <Section title={t('mendFirst')}>
+            <Section title={t('checkFirst')}>
               {flaws.map((flaw, index) => (
                 <FlawRow key={index} flaw={flaw} />
               ))}
             </Section>
           )}
-          {flaws.length === 0 && tables.length > 0 && <Notice tone="accent" message={t('nothingToMend')} />}
+          {flaws.length === 0 && tables.length > 0 && <Notice tone="accent" message={t('nothingToFix')} />}
           {tables.length > 0 ? (
             <Tables tables={tables} month={month} />
           ) : (

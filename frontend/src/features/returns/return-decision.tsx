@@ -49,7 +49,7 @@ export function ReturnDecision({ request }: { request: ReturnDetail }): ReactEle
   const [deciding, setDeciding] = useState<'approve' | 'reject'>();
   const close = (): void => setDeciding(undefined);
   return (
-    <Row>
+    <Row wrap>
       <Button grow kind="danger" label={t('reject')} onPress={() => setDeciding('reject')} />
       <Button grow icon="checkmark" label={t('approve')} onPress={() => setDeciding('approve')} />
       {deciding === 'approve' && <ApproveDialog request={request} onClose={close} />}

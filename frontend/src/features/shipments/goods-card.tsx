@@ -2,7 +2,7 @@
 import type { Unit } from '@pedhi/core/rules/quantity';
 import { Fragment, type ReactElement } from 'react';
 import { Card } from '@/src/components/card';
-import { Column, Divider, Row } from '@/src/components/layout';
+import { Beside, Divider } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 
@@ -21,17 +21,14 @@ export function GoodsCard({ lines }: { lines: Goods[] }): ReactElement {
       {lines.map(({ position, name, qty, unit, remark }, index) => (
         <Fragment key={position}>
           {index > 0 && <Divider />}
-          <Row gap="md">
-            <Column gap="none" grow>
-              <Text type="value">{name}</Text>
-              {!!remark && (
-                <Text type="caption" ink="secondary">
-                  {remark}
-                </Text>
-              )}
-            </Column>
-            <Text type="amount">{format.quantity(qty, unit)}</Text>
-          </Row>
+          <Beside align="center" end={<Text type="amount">{format.quantity(qty, unit)}</Text>}>
+            <Text type="value">{name}</Text>
+            {!!remark && (
+              <Text type="caption" ink="secondary">
+                {remark}
+              </Text>
+            )}
+          </Beside>
         </Fragment>
       ))}
     </Card>

@@ -65,14 +65,16 @@ export function ListingsScreen(): ReactElement {
     <ListScreen
       title={t('listings')}
       action={
-        <ConfirmButton
-          compact
-          kind={listed ? 'danger' : 'main'}
-          label={t(forAll)}
-          title={t(`${forAll}.title`)}
-          message={t(`${forAll}.message`)}
-          onPress={() => write(storeApi.setListed, { listed: !listed, productIds: 'all' })}
-        />
+        !!list.data?.length && (
+          <ConfirmButton
+            compact
+            kind={listed ? 'danger' : 'main'}
+            label={t(forAll)}
+            title={t(`${forAll}.title`)}
+            message={t(`${forAll}.message`)}
+            onPress={() => write(storeApi.setListed, { listed: !listed, productIds: 'all' })}
+          />
+        )
       }
       search={search}
       filters={

@@ -93,7 +93,7 @@ function Overview({ store }: { store: StoreSettings }): ReactElement {
         <Text ink="secondary" selectable>
           {store.url}
         </Text>
-        <Row>
+        <Row wrap>
           <Button
             grow
             kind="second"

@@ -148,7 +148,7 @@ export const accounts = {
   'privacy.crashes': { en: 'Crash reports', hi: 'क्रैश रिपोर्ट' },
   'privacy.crashes.kept': { en: 'Sent only when the app fails', hi: 'सिर्फ़ ऐप में खराबी आने पर जाती है' },
   'privacy.crashes.use': {
-    en: "The error and the phone's model go to Google's Firebase Crashlytics, so that the fault can be mended. Pedhi attaches neither your name nor your records, and has no advertising.",
+    en: "The error and the phone's model go to Google's Firebase Crashlytics, so that the fault can be fixed. Pedhi attaches neither your name nor your records, and has no advertising.",
     hi: 'खराबी ठीक हो सके, इसलिए गड़बड़ी और फ़ोन का मॉडल Google के Firebase Crashlytics को जाता है। Pedhi इसमें आपका नाम या रिकॉर्ड नहीं जोड़ता, और इसमें कोई विज्ञापन नहीं है।',
   },
 } satisfies Record<string, Wording>;

@@ -50,10 +50,10 @@ export const imports = {
   sending: { en: 'Sending the file', hi: 'फ़ाइल भेजी जा रही है' },
   checking: { en: 'Checking every row', hi: 'हर पंक्ति जाँची जा रही है' },
   saving: { en: 'Saving every row', hi: 'हर पंक्ति सेव हो रही है' },
-  errorCount_one: { en: '{{shown}} thing to mend', hi: '{{shown}} गलती ठीक करनी है' },
-  errorCount_other: { en: '{{shown}} things to mend', hi: '{{shown}} गलतियाँ ठीक करनी हैं' },
-  mendAndRetry: {
-    en: 'Nothing has been saved. Mend the file and choose it again.',
+  errorCount_one: { en: '{{shown}} thing to fix', hi: '{{shown}} गलती ठीक करनी है' },
+  errorCount_other: { en: '{{shown}} things to fix', hi: '{{shown}} गलतियाँ ठीक करनी हैं' },
+  fixAndRetry: {
+    en: 'Nothing has been saved. Fix the file and choose it again.',
     hi: 'कुछ भी सेव नहीं हुआ है। फ़ाइल ठीक करके फिर से चुनें।',
   },
   firstErrors: { en: 'The first {{shown}} are listed.', hi: 'पहली {{shown}} नीचे दी गई हैं।' },

@@ -25,8 +25,8 @@ export const reports = {
   'gstr3b.hint': { en: 'The figures for tables 3.1 and 3.2', hi: 'टेबल 3.1 और 3.2 के आँकड़े' },
   sales: { en: 'Sales', hi: 'बिक्री' },
   'sales.hint': { en: 'By day, product and salesperson', hi: 'दिन, प्रोडक्ट और सेल्सपर्सन के हिसाब से' },
-  mendFirst: { en: 'Check these first', hi: 'पहले इन्हें जाँचें' },
-  nothingToMend: { en: 'Nothing to mend was found.', hi: 'ठीक करने लायक कुछ नहीं मिला।' },
+  checkFirst: { en: 'Check these first', hi: 'पहले इन्हें जाँचें' },
+  nothingToFix: { en: 'Nothing to fix was found.', hi: 'ठीक करने लायक कुछ नहीं मिला।' },
   'flaw.own_gstin': { en: 'Your GSTIN may be mistyped', hi: 'आपका GSTIN शायद गलत लिखा है' },
   'flaw.own_gstin.hint': {
     en: 'The last character of {{subject}} does not match the rest.',
