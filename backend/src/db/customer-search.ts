@@ -84,11 +84,10 @@ export function customerSearch({ hit, customerId, hasKey, read, text }: Searched
     const filter = where(slots);
     if (!filter) return sql`false`;
     const listed = sql`from ${table} where ${filter} order by ${sql.join(order, sql`, `)}`;
-    return sql`case when exists (
-        select from (select ${customerId} as id ${listed} limit ${literal(SAMPLE.rows)}) sample
-        where (select ${isNamed(slots.pattern)} from ${customers} where customers.id = sample.id)
-        offset ${literal(SAMPLE.matches - 1)})
-      then false else exists (select ${listed} offset ${literal(SHORT_LIST)}) end`;
+    return sql`exists (select ${listed} offset ${literal(SHORT_LIST)}) and not exists (
+      select from (select ${customerId} as id ${listed} limit ${literal(SAMPLE.rows)}) sample
+      where (select ${isNamed(slots.pattern)} from ${customers} where customers.id = sample.id)
+      offset ${literal(SAMPLE.matches - 1)})`;
   }
 
   return {
