@@ -32,7 +32,7 @@ export function ContainerDialog({ container, onSaved, onClose }: ContainerDialog
       onSubmit={save}
       onClose={onClose}
     >
-      <TextField name="name" label={t('common:name')} placeholder={t('kindExample')} />
+      <TextField name="name" label={t('common:name')} hint={t('kindExample')} />
       <MoneyField name="deposit" label={t('usualDeposit')} blank={0} optional />
     </FormDialog>
   );

@@ -98,7 +98,7 @@ export function DeliveredDialog({ delivery, counting, onDone, onClose }: Deliver
           options={DOOR_METHODS.map((value) => ({ value, label: t(`common:method.${value}`) }))}
         />
       )}
-      <TextField name="proofNote" label={t('proofNote')} placeholder={t('proofExample')} optional />
+      <TextField name="proofNote" label={t('proofNote')} hint={t('proofExample')} optional />
     </FormDialog>
   );
 }
