@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
-import { Column, Row } from '@/src/components/layout';
+import { Beside, Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
@@ -34,13 +34,10 @@ export function RefusedEntry({ entry }: { entry: Entry }): ReactElement {
             {time}
           </Text>
         </Row>
-        <Row gap="md">
-          <Column gap="none" grow>
-            <Text type="strong">{title}</Text>
-            {!!subtitle && <Text ink="secondary">{subtitle}</Text>}
-          </Column>
-          <Text type="amount">{amount}</Text>
-        </Row>
+        <Beside end={<Text type="amount">{amount}</Text>}>
+          <Text type="strong">{title}</Text>
+          {!!subtitle && <Text ink="secondary">{subtitle}</Text>}
+        </Beside>
         {!!details && (
           <Text type="caption" ink="secondary" numberOfLines={6}>
             {details}
