@@ -1,7 +1,15 @@
 // A centred, opaque dialog. It is open for as long as it is mounted.
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type HostInstance,
+  type LayoutChangeEvent,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '@/src/device/device';
 import { radius, space } from '@/src/theme/tokens';
@@ -31,6 +39,34 @@ function useMayOpen(): boolean {
     return () => clearTimeout(timer);
   }, []);
   return mayOpen;
+}
+
+/** The keyboard makes the dialog shorter, which must not hide the field that is being typed in. */
+function ScrollingBody({ children }: { children: ReactNode }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const body = useRef<View>(null);
+  const focused = useRef<HostInstance>(null);
+
+  function showFocused({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!body.current) return;
+    focused.current?.measureLayout?.(body.current, (_left, top, _width, height) => {
+      const hidden = top + height + space.xl - layout.height;
+      if (hidden > 0) scroller.current?.scrollTo({ y: hidden, animated: false });
+    });
+  }
+
+  return (
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={showFocused}>
+      <View
+        ref={body}
+        style={styles.body}
+        onFocus={({ target }) => (focused.current = target)}
+        onBlur={() => (focused.current = null)}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
 }
 
 /** One dialog may open over another, but the two must not close together: iOS can leave the lower one stuck. */
@@ -64,13 +100,7 @@ export function Dialog({ title, onClose, footer, scroll = true, children }: Dial
               </Text>
               <IconButton icon="close" label={t('close')} onPress={onClose} />
             </Row>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
+            {scroll ? <ScrollingBody>{children}</ScrollingBody> : <View style={styles.fill}>{children}</View>}
             {footer}
           </Column>
         </View>

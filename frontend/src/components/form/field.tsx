@@ -2,6 +2,7 @@
 import { type ReactElement, type ReactNode, type RefCallback, use, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useTextScale } from '@/src/theme/use-text-scale';
 import { Column } from '../layout';
 import { Text } from '../text';
 import { ShownFieldsContext } from './use-schema-form';
@@ -14,7 +15,7 @@ export interface FieldProps {
   /** Something doubtful that does not stop a save. */
   warning?: string;
   optional?: boolean;
-  /** Shares a row with its neighbours. */
+  /** Shares a row with its neighbours. If the row wraps, large text gives each a line of its own. */
   grow?: boolean;
 }
 
@@ -40,6 +41,8 @@ export function useField<Value>(name: string): FieldControl<Value> {
   };
 }
 
+const NARROWEST = 120;
+
 export function Field({
   label,
   hint,
@@ -51,8 +54,9 @@ export function Field({
 }: Omit<FieldProps, 'name'> & { error?: string; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const remark = error ?? warning ?? hint;
+  const flexBasis = NARROWEST * useTextScale();
   return (
-    <Column gap="xs" grow={grow}>
+    <Column gap="xs" style={grow && { flexGrow: 1, flexShrink: 1, flexBasis }}>
       <Text type="label" ink="secondary">
         {optional ? `${label} (${t('optional')})` : label}
       </Text>
