@@ -77,8 +77,14 @@ test('once its month is marked as filed, an invoice offers a credit note and no 
   const accountant = await join('accountant');
   await server.setClock(startOfDay(`${monthOf(today())}-01`));
 
-  await app.openAs(accountant, '/report/gstr1');
+  await app.openAs(accountant, '/reports');
   await app.tap('Previous');
+  await app.row('GST report').click();
+  await expect(app.fact('Tax on sales')).toContainText('₹18');
+  await app.tap('Next');
+  await expect(app.text('No invoices this month')).toBeVisible();
+  await app.tap('Back');
+  await app.row('GSTR-1').click();
   await app.tap('Mark as filed');
   await expect(app.text(/Nothing is sent to the GST portal/)).toBeVisible();
   await app.tap('Mark as filed');

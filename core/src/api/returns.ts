@@ -65,14 +65,16 @@ const quantities = z
     problem({ en: 'Name each line once.', hi: 'हर पंक्ति एक ही बार दें।' }),
   );
 
+export const SOME_QUANTITY = {
+  en: 'Enter a quantity for at least one item.',
+  hi: 'कम से कम एक आइटम की मात्रा लिखें।',
+};
+
 export const newReturn = z.object({
   orderId: field.id,
   type: z.enum(RETURN_TYPES),
   reason: field.reason,
-  lines: quantities.refine(
-    (lines) => lines.some(({ qty }) => qty > 0),
-    problem({ en: 'Enter a quantity for at least one item.', hi: 'कम से कम एक आइटम की मात्रा लिखें।' }),
-  ),
+  lines: quantities.refine((lines) => lines.some(({ qty }) => qty > 0), problem(SOME_QUANTITY)),
 });
 export type NewReturn = z.output<typeof newReturn>;
 

@@ -2,6 +2,7 @@
 import * as field from '@pedhi/core/api/fields';
 import { type Invoice, WHOLE_UNITS } from '@pedhi/core/api/invoices';
 import { problem } from '@pedhi/core/api/problems';
+import { SOME_QUANTITY } from '@pedhi/core/api/returns';
 import { likeLines } from '@pedhi/core/rules/billing';
 import { leftToCredit, takeFromLines } from '@pedhi/core/rules/credit';
 import { addQuantities, fitsUnit } from '@pedhi/core/rules/quantity';
@@ -37,10 +38,7 @@ export function creditSchema(items: CreditableItem[]): z.ZodType<TypedCredit, Ty
     reason: field.reason,
     quantities: z
       .object(Object.fromEntries(quantities))
-      .refine(
-        (typed) => Object.values(typed).some((qty) => qty > 0),
-        problem({ en: 'Enter a quantity for at least one item.', hi: 'कम से कम एक आइटम की मात्रा लिखें।' }),
-      ),
+      .refine((typed) => Object.values(typed).some((qty) => qty > 0), problem(SOME_QUANTITY)),
   });
 }
 

@@ -77,7 +77,7 @@ export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }):
       <CustomerField name="customerId" />
       <LinesEditor />
       <Card>
-        <Row gap="md" align="flex-start">
+        <Row wrap gap="md" align="flex-start">
           <MoneyField grow name="billDiscount" label={t('billDiscount')} blank={0} />
           <MoneyField grow name="shipping" label={t('shipping')} blank={0} />
         </Row>

@@ -32,7 +32,7 @@ function Numbering({ settings }: { settings: InvoiceSettings }): ReactElement {
     <Section title={t('numbering')}>
       <Card>
         {!numberingFixed && (
-          <Row gap="md" align="flex-start">
+          <Row wrap gap="md" align="flex-start">
             <TextField
               grow
               name="prefix"

@@ -75,7 +75,7 @@ export function LineFields({ path, line }: LineProps): ReactElement {
   return (
     <>
       {freeText && <DescriptionField path={path} line={line} />}
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         <QuantityField grow name={`${path}.qty`} label={t('common:quantity')} unit={line.unit ?? 'pcs'} />
         <MoneyField grow name={`${path}.unitPrice`} label={t('price')} />
       </Row>
@@ -100,7 +100,7 @@ export function LineFields({ path, line }: LineProps): ReactElement {
           options={UNTAXED_KINDS.map((kind) => ({ value: kind, label: t(`untaxed.${kind}`) }))}
         />
       )}
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         {freeText && !!business.gstin && (
           <TextField grow name={`${path}.hsn`} label={t('hsn')} inputMode="numeric" />
         )}

@@ -77,7 +77,7 @@ export function PeriodInvoicesScreen(): ReactElement {
       title={t('period')}
       search={search}
       filters={
-        <Row gap="md" style={styles.days}>
+        <Row wrap gap="md" style={styles.days}>
           <DayBox
             label={t('from')}
             day={from}

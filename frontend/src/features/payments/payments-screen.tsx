@@ -21,6 +21,7 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
   const can = useCan();
   const { customerId } = params;
   const status = PAYMENT_FILTERS.find((known) => known === params.status);
+  const toClear = status === 'pending' || status === 'refund_due';
   const search = useSearch();
   const rowOf = usePaymentRow();
   const list = useList(paymentApi.listPayments, { q: search.q, status, customerId });
@@ -71,8 +72,12 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
         />
       }
       list={{ ...list, data }}
-      narrowed={!!status}
-      empty={{ icon: 'wallet', title: t('none'), hint: t('noneHint') }}
+      narrowed={!!status && !toClear}
+      empty={
+        toClear
+          ? { icon: 'checkmark-done', title: t(`none.${status}`) }
+          : { icon: 'wallet', title: t('none'), hint: t('noneHint') }
+      }
       detail={{ href: (id) => `/payment/${id}`, Screen: PaymentScreen }}
       renderRow={(payment, link) => (
         <ListRow {...link} {...('row' in payment ? payment.row : rowOf(payment))} />

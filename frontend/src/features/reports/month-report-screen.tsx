@@ -1,14 +1,14 @@
 // The frame of a report: a month to step through, what was read for it, and its file.
 import type { Endpoint, InputOf, OutputOf } from '@pedhi/core/api/endpoint';
-import { type Month, monthOf } from '@pedhi/core/rules/calendar';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { Month } from '@pedhi/core/rules/calendar';
+import type { ReactElement, ReactNode } from 'react';
 import { useRead } from '@/src/api/use-read';
 import { Button } from '@/src/components/button';
 import { MonthStepper } from '@/src/components/day-picker';
 import { Loaded } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
 import { type FileEndpoint, useExport } from '@/src/features/documents/use-export';
-import { today } from '@/src/i18n/use-format';
+import { useReportMonth } from './use-report-month';
 
 interface MonthReportScreenProps<E extends Endpoint> {
   title: string;
@@ -23,7 +23,7 @@ export function MonthReportScreen<E extends Endpoint>({
   file,
   children,
 }: MonthReportScreenProps<E>): ReactElement {
-  const [month, setMonth] = useState(() => monthOf(today()));
+  const [month, setMonth] = useReportMonth();
   const read = useRead(report, { month } as InputOf<E>);
   const exportFile = useExport();
   const footer = file && read.data !== undefined && (

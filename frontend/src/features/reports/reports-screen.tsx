@@ -2,6 +2,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MonthStepper } from '@/src/components/day-picker';
 import { Column, useWide } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Panes } from '@/src/components/panes';
@@ -11,6 +12,7 @@ import { GstReportScreen } from './gst-report-screen';
 import { Gstr1Screen } from './gstr1-screen';
 import { Gstr3bScreen } from './gstr3b-screen';
 import { SalesScreen } from './sales-screen';
+import { useReportMonth } from './use-report-month';
 
 const REPORTS = [
   { name: 'gst', icon: 'calculator', Report: GstReportScreen },
@@ -27,10 +29,12 @@ export function ReportScreen({ name }: { name: string }): ReactElement {
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const wide = useWide();
+  const [month, setMonth] = useReportMonth();
   const [open, setOpen] = useState<string>('gst');
   return (
     <Panes detail={wide && <ReportScreen name={open} />}>
       <Screen title={t('title')}>
+        {!wide && <MonthStepper value={month} onChange={setMonth} />}
         <Column gap="sm">
           {REPORTS.map(({ name, icon }) => (
             <ListRow
@@ -39,7 +43,7 @@ export function ReportsScreen(): ReactElement {
               title={t(name)}
               subtitle={t(`${name}.hint`)}
               selected={wide && name === open}
-              onPress={() => (wide ? setOpen(name) : router.push(`/report/${name}`))}
+              onPress={() => (wide ? setOpen(name) : router.push(`/report/${name}?month=${month}`))}
             />
           ))}
         </Column>

@@ -1,12 +1,10 @@
 // One request: what is coming back and why, the decision, and what followed.
 import { returnApi, type ReturnDetail, type ReturnLine } from '@pedhi/core/api/returns';
 import { addQuantities, formatQuantity } from '@pedhi/core/rules/quantity';
-import type { ReturnStatus } from '@pedhi/core/rules/returns';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
-import { Badge } from '@/src/components/badge';
 import { CallButton } from '@/src/components/call-button';
 import { Card, Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
@@ -17,26 +15,9 @@ import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { GoodsCard } from '@/src/features/shipments/goods-card';
 import { useFormat } from '@/src/i18n/use-format';
-import type { Tone } from '@/src/theme/tokens';
+import { ReturnBadges } from './return-badges';
 import { ReturnDecision } from './return-decision';
 import { ReturnOutcome } from './return-outcome';
-
-const TONES: Record<ReturnStatus, Tone> = {
-  requested: 'warning',
-  approved: 'info',
-  rejected: 'danger',
-  completed: 'accent',
-};
-
-export function ReturnBadges({ status, type }: Pick<ReturnDetail, 'status' | 'type'>): ReactElement {
-  const { t } = useTranslation('returns');
-  return (
-    <>
-      <Badge label={t(`status.${status}`)} tone={TONES[status]} />
-      <Badge label={t(`type.${type}`)} />
-    </>
-  );
-}
 
 function Details({ request }: { request: ReturnDetail }): ReactElement {
   const { t } = useTranslation(['returns', 'shipments']);

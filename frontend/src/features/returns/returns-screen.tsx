@@ -16,7 +16,8 @@ import { PickerDialog } from '@/src/components/picker-dialog';
 import { useSearch } from '@/src/components/search-box';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
-import { ReturnBadges, ReturnScreen } from './return-screen';
+import { ReturnBadges } from './return-badges';
+import { ReturnScreen } from './return-screen';
 
 function DeliveredOrderPicker({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('returns');
@@ -66,8 +67,8 @@ export function ReturnsScreen(params: { status?: string }): ReactElement {
         searchPlaceholder={t('search')}
         filters={<Chips scroll label={t('status')} options={statuses} value={status} onChange={setStatus} />}
         list={useList(returnApi.listReturns, { q: search.q, status })}
-        narrowed={!!status}
-        empty={{ icon: 'arrow-undo', title: t('none'), hint: t('noneHint') }}
+        narrowed={!!status && status !== 'requested'}
+        empty={{ icon: 'arrow-undo', title: t(status ? 'noneWaiting' : 'none'), hint: t('noneHint') }}
         detail={{ href: (id) => `/return/${id}`, Screen: ReturnScreen }}
         renderRow={(request, link) => (
           <ListRow

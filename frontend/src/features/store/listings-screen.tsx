@@ -34,7 +34,7 @@ function ListingRow({
         <Touchable onPress={onPress} style={styles.product}>
           <Picture url={listing.photoUrl} size={52} />
           <Column gap="xs" grow>
-            <Text type="strong" numberOfLines={2}>
+            <Text type="strong" numberOfLines={3}>
               {name}
             </Text>
             <Row wrap>

@@ -7,6 +7,8 @@ export const payments = {
   new: { en: 'New payment', hi: 'नया भुगतान' },
   search: { en: 'Search by customer or reference', hi: 'ग्राहक या रेफ़रेंस से खोजें' },
   none: { en: 'No payments yet', hi: 'अभी कोई भुगतान नहीं' },
+  'none.pending': { en: 'No payment is pending', hi: 'कोई भुगतान इंतज़ार में नहीं' },
+  'none.refund_due': { en: 'No refund is due', hi: 'कोई रिफ़ंड बाकी नहीं' },
   noneHint: {
     en: 'When a customer pays, tap New to record it.',
     hi: 'ग्राहक पैसे दे तो उसे दर्ज करने के लिए "नया" दबाएँ।',

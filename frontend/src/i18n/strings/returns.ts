@@ -8,6 +8,7 @@ export const returns = {
   start: { en: 'Return or exchange', hi: 'वापसी या बदली' },
   search: { en: 'Search by order or name', hi: 'ऑर्डर या नाम से खोजें' },
   none: { en: 'No requests yet', hi: 'अभी कोई अनुरोध नहीं' },
+  noneWaiting: { en: 'No request is waiting', hi: 'कोई अनुरोध बाकी नहीं' },
   noneHint: {
     en: 'Shoppers ask from their order page. You can also ask for them with New.',
     hi: 'ग्राहक अपने ऑर्डर पेज से अनुरोध करते हैं। आप भी "नया" से उनके लिए कर सकते हैं।',
