@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
 import { storeApi } from '@pedhi/core/api/store';
 import { addDays, addMinutes, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
@@ -205,6 +206,40 @@ test('the Owner confirms UPI money from the parcel, which comes back and is canc
   await expect(app.field('Amount')).toHaveValue('236');
   await app.tap('Record refund');
   await expect.poll(order.page).toContain('₹236 has been refunded');
+});
+
+test('a store order goes with own staff, and its exchange is credited instead when stock is short', async ({
+  app,
+  server,
+}) => {
+  const store = await openStore(server);
+  const order = await store.sell([[await store.list({ openingStock: 1 })]]);
+  await store.invoice(order);
+  const driver = await store.join('delivery');
+  await app.openAs(await store.join('store_manager'), `/shipment/${order.id}`);
+  await app.tap('Send with our own staff');
+  await app.pick('Delivered by', 'Dinesh');
+  await app.tap('Schedule');
+  await expect.poll(() => store.statusOf(order)).toBe('scheduled');
+  const [{ id }] = (await driver.call(deliveryApi.listDeliveries, {})).items;
+  await driver.call(deliveryApi.deliver, { id, collected: 118_00 });
+
+  await app.go('Orders');
+  await app.row(order.number).click();
+  await app.tap('Return or exchange');
+  await app.choose('Exchange');
+  await app.choose('Arrived damaged');
+  await app.tap('Save request');
+  await app.tap('Approve');
+  await app.fill('Damaged: Sandal Soap', '1');
+  await app.tap('Approve');
+  await app.row('Stock is short').click();
+  await app.tap('Cancel order');
+  await app.tap('Cancel order');
+  await app.tap('Back');
+  await app.tap('Credit instead');
+  await app.tap('Credit instead');
+  await expect(app.text('₹118 to refund')).toBeVisible();
 });
 
 for (const bannerColour of ['#FFEB3B', '#777777', '#0B1F4B'])
