@@ -16,6 +16,7 @@ import { useDevice } from '@/src/device/device';
 import { HoldingsCard } from '@/src/features/containers/holdings-card';
 import { ShareDocumentButton } from '@/src/features/documents/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
+import { useTextScale } from '@/src/theme/use-text-scale';
 import { SIDE_TONES, sideOf, useBalanceWords } from './balance-words';
 import { PeriodChips, recentPeriod } from './period-chips';
 import { StandingCard } from './standing-card';
@@ -47,6 +48,7 @@ export function StatementScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation(['ledger', 'payments']);
   const { files } = useDevice();
   const textOf = useStatementText(id);
+  const textScale = useTextScale();
   const [period, setPeriod] = useState(recentPeriod);
   const [inColumns, setInColumns] = useState(false);
   const query = { id, from: period.from, to: period.to };
@@ -98,7 +100,10 @@ export function StatementScreen({ id }: { id: string }): ReactElement {
   return (
     <Screen title={t('statement')} subtitle={statement?.customer.name} scroll={false} footer={footer}>
       <PeriodChips period={period} onChange={setPeriod} />
-      <Column grow onLayout={({ nativeEvent }) => setInColumns(nativeEvent.layout.width >= ROOM_FOR_COLUMNS)}>
+      <Column
+        grow
+        onLayout={({ nativeEvent }) => setInColumns(nativeEvent.layout.width >= ROOM_FOR_COLUMNS * textScale)}
+      >
         <PagedList
           list={{ ...localList([]), ...read, data: lines, refresh }}
           keyOf={({ place }) => String(place)}

@@ -7,7 +7,7 @@ export const payments = {
   new: { en: 'New payment', hi: 'नया भुगतान' },
   search: { en: 'Search by customer or reference', hi: 'ग्राहक या रेफ़रेंस से खोजें' },
   none: { en: 'No payments yet', hi: 'अभी कोई भुगतान नहीं' },
-  'none.pending': { en: 'No payment is pending', hi: 'कोई भुगतान इंतज़ार में नहीं' },
+  'none.pending': { en: 'No payment is pending', hi: 'कोई भुगतान पेंडिंग नहीं' },
   'none.refund_due': { en: 'No refund is due', hi: 'कोई रिफ़ंड बाकी नहीं' },
   noneHint: {
     en: 'When a customer pays, tap New to record it.',
@@ -35,7 +35,7 @@ export const payments = {
   'unused.held.hint': { en: 'Goes to its invoice once that is issued', hi: 'उसका इनवॉइस बनने पर उसमें लगेगा' },
   'unused.refundDue': { en: 'To be refunded', hi: 'लौटाना है' },
   'unused.refundDue.hint': { en: 'The store order did not use it', hi: 'स्टोर के ऑर्डर में यह नहीं लगा' },
-  alreadyPending: { en: 'Already waiting', hi: 'पहले से इंतज़ार में' },
+  alreadyPending: { en: 'Already waiting', hi: 'पहले से पेंडिंग' },
   alreadyPendingHint: {
     en: 'If this is the same money, open it and mark it received instead of recording it again.',
     hi: 'अगर यह वही पैसा है, तो दोबारा दर्ज करने के बजाय उसे खोलकर मिला हुआ दर्ज करें।',
