@@ -28,7 +28,7 @@ export function Chip({ label, chosen, role = 'checkbox', ...events }: ChipProps)
   return (
     <Touchable role={role} aria-checked={chosen} aria-label={label} {...events} style={styles.target}>
       <View style={[styles.chip, sharedStyle(look)]}>
-        <Text type="value" ink={chosen ? 'accent' : 'secondary'} align="center" numberOfLines={1}>
+        <Text type="value" ink={chosen ? 'accent' : 'secondary'} align="center" numberOfLines={2}>
           {label}
         </Text>
       </View>

@@ -20,6 +20,8 @@ interface TileProps {
 }
 
 const DIGIT_WIDTH = 13;
+/** Room for the longest word of a label. */
+const NARROWEST = 98;
 /** What fits a whole row of a small phone. Large text stops short of breaking a figure in two. */
 const WIDEST_VALUE = 290;
 
@@ -29,8 +31,13 @@ export function Tile({ label, value, caption, icon, tone, onPress }: TileProps):
     ? { backgroundColor: theme.tones[tone].wash, borderColor: theme.tones[tone].edge }
     : { backgroundColor: theme.card, borderColor: theme.cardEdge };
   const valueWidth = value.length * DIGIT_WIDTH;
-  const mostScale = Math.max(1, Math.min(useTextScale(), LARGE_TEXT, WIDEST_VALUE / valueWidth));
-  const style = [styles.tile, look, { minWidth: valueWidth * mostScale + 2 * space.md }];
+  const textScale = useTextScale();
+  const mostScale = Math.max(1, Math.min(textScale, LARGE_TEXT, WIDEST_VALUE / valueWidth));
+  const style = [
+    styles.tile,
+    look,
+    { minWidth: Math.max(valueWidth * mostScale + 2 * space.md, NARROWEST * textScale) },
+  ];
   const content = (
     <>
       <Row gap="xs">

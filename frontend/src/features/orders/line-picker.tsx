@@ -34,7 +34,7 @@ const Catalogue = memo(function Catalogue({
       list={useProducts({ q })}
       keyOf={({ id }) => id}
       renderRow={(product) => <LineRow sheet={sheet} onPrice={onPrice} product={product} />}
-      empty={{ icon: 'cube', title: t('noProducts'), hint: t('noProductsHint'), action }}
+      empty={{ icon: 'cube', title: t('noProducts'), hint: action ? undefined : t('noProductsHint'), action }}
       narrowed={!!q}
     />
   );
