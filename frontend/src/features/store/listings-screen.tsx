@@ -32,7 +32,7 @@ function ListingRow({
     <Card lead={selected}>
       <Row>
         <Touchable onPress={onPress} style={styles.product}>
-          <Picture url={listing.photoUrl} size={52} />
+          <Picture url={listing.photoUrl} size={44} />
           <Column gap="xs" grow>
             <Text type="strong" numberOfLines={3}>
               {name}
