@@ -13,6 +13,7 @@ export function driveApp(page, serverUrl) {
   const app = {
     page,
     button: byRole('button'),
+    control: (name) => byRole('button')(name).or(byRole('radio')(name)).or(byRole('switch')(name)),
     field: byRole('textbox'),
     heading: byRole('heading'),
     /** A `Fact`, a `Tile` or the total, by its label. */

@@ -1,8 +1,9 @@
 // Opens one screen after another, and finds what is wrong with each for someone reading or tapping it.
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { reachFaults, textFaults } from './layout-faults.ts';
 
-/** Gives a function that follows a link without reloading the app, and waits until its screen has loaded. */
+/** Gives a function that follows a link, if given one, without reloading the app, and waits for the screen to load. */
 export function screenOpener(page) {
   const waiting = new Set();
   let asked = 0;
@@ -11,8 +12,8 @@ export function screenOpener(page) {
     page.on(ending, (request) => waiting.delete(request));
   page.on('load', () => waiting.clear());
 
-  async function isAtRest() {
-    const [askedBefore, wasWaiting] = [asked, waiting.size > 0];
+  async function underWay() {
+    const [askedBefore, awaited] = [asked, [...waiting].map((request) => request.url())];
     const drawn = await page.evaluate(async () => {
       const before = document.body.innerText;
       await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 60));
@@ -20,22 +21,27 @@ export function screenOpener(page) {
       return (
         before !== '' &&
         before === document.body.innerText &&
-        !spinners.some((one) => one.checkVisibility() && one.getBoundingClientRect().top < innerHeight)
+        !spinners.some(
+          (one) =>
+            one.checkVisibility({ visibilityProperty: true }) &&
+            one.getBoundingClientRect().top < innerHeight,
+        )
       );
     });
-    return drawn && !wasWaiting && asked === askedBefore;
+    return drawn && asked === askedBefore ? awaited : ['drawing'];
   }
 
   return async (path) => {
-    await page.evaluate((address) => {
-      history.pushState(null, '', address);
-      dispatchEvent(new PopStateEvent('popstate'));
-    }, path);
-    await expect.poll(isAtRest, { intervals: [0], message: `${path} loads` }).toBe(true);
+    if (path)
+      await page.evaluate((address) => {
+        history.pushState(null, '', address);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, path);
+    await expect.poll(underWay, { intervals: [0], message: `${page.url()} loads` }).toEqual([]);
   };
 }
 
-function faultsInPage() {
+function controlAndValueFaults(front) {
   const TOUCH = 44;
   const CONTROLS =
     'a[href], button, input, textarea, select, [role=button], [role=link], [role=radio], [role=checkbox], [role=switch]';
@@ -48,7 +54,7 @@ function faultsInPage() {
   };
   const faults = [];
   const shown = (selector) =>
-    [...document.querySelectorAll(selector)].filter(
+    [...front.querySelectorAll(selector)].filter(
       (one) => one.checkVisibility() && !one.closest('[aria-hidden=true]'),
     );
   const nameOf = (element) => (element.getAttribute('aria-label') ?? element.innerText ?? '').trim();
@@ -60,12 +66,13 @@ function faultsInPage() {
     if (!/[\p{L}\d]/u.test(nameOf(control))) faults.push(`no name: ${control.outerHTML.slice(0, 80)}`);
     if (Math.round(Math.min(width, height)) < TOUCH) faults.push(`${width} by ${height}: ${nameOf(control)}`);
   }
-  for (const element of shown('#root *')) {
+  for (const element of shown('*')) {
     const own = [...element.childNodes]
       .flatMap((node) => (node instanceof Text ? node.data : []))
       .join('')
       .trim();
-    for (const words of [own, element.getAttribute('aria-label'), element.getAttribute('value')])
+    const typed = element.type === 'date' ? '' : element.getAttribute('value');
+    for (const words of [own, element.getAttribute('aria-label'), typed])
       for (const [what, pattern] of Object.entries(RAW))
         if (pattern.test(words ?? '')) faults.push(`${what}: ${words}`);
     if (!own && !element.matches(CONTROLS)) continue;
@@ -77,16 +84,23 @@ function faultsInPage() {
   return faults;
 }
 
-export async function faultsOn(page) {
+export async function axeFaults(page, within = 'html') {
   // Legacy mode runs axe in the page itself, instead of opening a second page for each screen.
   const { violations } = await new AxeBuilder({ page })
+    .include(within)
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
-  return [
-    ...violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-    ...(await page.evaluate(faultsInPage)),
-  ];
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}
+
+/** Of the topmost dialog, if one is open. */
+export async function faultsOn(page) {
+  const front = await page.evaluateHandle(() => [...document.querySelectorAll('body, [aria-modal]')].at(-1));
+  const checks = [controlAndValueFaults, textFaults, reachFaults];
+  const faults = [];
+  for (const check of checks) faults.push(...(await front.evaluate(check)));
+  return faults;
 }

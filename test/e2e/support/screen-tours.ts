@@ -1,4 +1,5 @@
-// Every screen of the app, as an address in the demo data and the person who opens it.
+// Every screen of the app, as an address and the person who opens it.
+import { businessApi, TRADE_FEATURES } from '@pedhi/core/api/businesses';
 import { customerApi } from '@pedhi/core/api/customers';
 import { creditNoteApi } from '@pedhi/core/api/credit-notes';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
@@ -10,10 +11,10 @@ import { productApi } from '@pedhi/core/api/products';
 import { returnApi } from '@pedhi/core/api/returns';
 import { routeApi } from '@pedhi/core/api/routes';
 import { standingOrderApi } from '@pedhi/core/api/standing-orders';
-import { addDays } from '@pedhi/core/rules/calendar';
+import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { signIn } from '../../../dev/server/client.ts';
 
-const first = async (person, endpoint, query = {}) => (await person.call(endpoint, query)).items[0];
+export const first = async (person, endpoint, query = {}) => (await person.call(endpoint, query)).items[0];
 const paths = (text) => text.trim().split(/\s+/);
 
 async function member(serverUrl, login, q) {
@@ -21,11 +22,17 @@ async function member(serverUrl, login, q) {
   return person.in((await first(person, memberApi.listMemberships, { q })).businessId);
 }
 
-export async function demoTours(serverUrl, today) {
-  const owner = await member(serverUrl, 'owner', 'Kaveri');
-  const milkman = await member(serverUrl, 'owner', 'Milk');
-  const seller = await member(serverUrl, 'sales');
-  const driver = await member(serverUrl, 'delivery');
+export async function demoTeam(serverUrl) {
+  return {
+    owner: await member(serverUrl, 'owner', 'Kaveri'),
+    milkman: await member(serverUrl, 'owner', 'Milk'),
+    seller: await member(serverUrl, 'sales'),
+    driver: await member(serverUrl, 'delivery'),
+  };
+}
+
+export async function toursOf({ owner, milkman = owner, seller, driver }) {
+  const today = dayOf(new Date());
   const idOf = async (endpoint, query) => (await first(owner, endpoint, query)).id;
 
   const route = await first(seller, routeApi.listRoutes, { date: today });
@@ -76,5 +83,37 @@ export async function demoTours(serverUrl, today) {
       paths: paths(`/ /my-day /visit/${visited} /order/new?customerId=${unvisited}&repeat=1 /sync`),
     },
     { person: driver, paths: paths(`/ /deliveries /delivery/${stop.id} /cash`) },
+  ];
+}
+
+/** The screens that need no record, and those of a customer and a product with no past. */
+export async function emptyTours(server) {
+  const business = await server.openBusiness();
+  const { owner } = business;
+  await owner.call(businessApi.updateBusiness, { tradeFeatures: TRADE_FEATURES });
+  const [seller, driver] = [await business.join('salesperson'), await business.join('delivery')];
+  const begun = await server.openBusiness();
+  await begun.owner.call(businessApi.updateBusiness, { tradeFeatures: TRADE_FEATURES });
+  const { id: customer } = await begun.addCustomer({ phone: undefined, address: undefined });
+  const { id: product } = await begun.addProduct({ sku: 'SOAP-1', openingStock: 0 });
+  return [
+    { person: (await server.openBusiness({ apps: [] })).owner, paths: paths('/ /more /app-shop') },
+    {
+      person: owner,
+      paths: paths(`
+        / /orders /order/new /deliveries /delivery/new /load-sheet /routes /route/new /tracking
+        /trail/${seller.user.id} /products /goods-received /customers /ledger /invoices /invoice/many
+        /invoice/period /credit-notes /payments /payment/new /refunds /cash /cash-holder/${driver.user.id}
+        /report/gst /report/gstr1 /report/gstr3b /report/sales /storefront /listings /shipments /returns
+        /standing-orders /round/${addDays(dayOf(new Date()), 1)} /containers`),
+    },
+    {
+      person: begun.owner,
+      paths: paths(`
+        /customer/${customer} /customer/${customer}/prices /statement/${customer} /holding/${customer}
+        /product/${product} /product/${product}/history /listing/${product}`),
+    },
+    { person: seller, paths: paths('/ /my-day /orders /customers /cash') },
+    { person: driver, paths: paths('/ /deliveries /load-sheet') },
   ];
 }

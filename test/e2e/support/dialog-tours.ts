@@ -1,0 +1,74 @@
+// The app's dialogs in the outsized business: for each screen, how the names of the controls that open one begin.
+import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { invoiceApi } from '@pedhi/core/api/invoices';
+import { memberApi } from '@pedhi/core/api/members';
+import { orderApi } from '@pedhi/core/api/orders';
+import { paymentApi } from '@pedhi/core/api/payments';
+import { returnApi } from '@pedhi/core/api/returns';
+import { routeApi } from '@pedhi/core/api/routes';
+import { standingOrderApi } from '@pedhi/core/api/standing-orders';
+import { addDays, dayOf } from '@pedhi/core/rules/calendar';
+import { first } from './screen-tours.ts';
+
+const tour = (person, dialogs) => ({ person, dialogs, paths: Object.keys(dialogs) });
+
+/** "A > B" taps A and then B. */
+export async function dialogTours({ owner, seller, driver, dear, outlets }) {
+  const today = dayOf(new Date());
+  const idOf = async (endpoint, query) => (await first(owner, endpoint, query)).id;
+  const [customer, holder, , , unvisited] = outlets.map(({ id }) => id);
+  const draft = await idOf(orderApi.listOrders, { status: 'draft', customerId: customer });
+  const invoice = await idOf(invoiceApi.listInvoices, { status: 'overdue' });
+  const stop = await idOf(deliveryApi.listDeliveries, { status: 'scheduled' });
+  const payment = (status) => idOf(paymentApi.listPayments, { status, customerId: customer });
+  const parcel = (status) => idOf(orderApi.listOrders, { status, source: 'store' });
+
+  return [
+    tour(owner, {
+      '/': ['Switch business'],
+      '/account': ['Change your name', 'Add a mobile number', 'Delete account'],
+      '/app-shop': ['Uninstall Ecommerce'],
+      '/settings': ['State', 'Add another rate > Add'],
+      [`/member/${await idOf(memberApi.listMembers)}`]: ['Withdraw invitation'],
+      '/order/new': ['Customer', 'Customer > New customer > Add customer'],
+      [`/order/${draft}`]: ['Cancel order'],
+      [`/order/${draft}/edit`]: ['Price and discount', 'Discount, note'],
+      '/deliveries': ['Today', 'To approve > Approve '],
+      [`/delivery/${stop}`]: ['Change person or day'],
+      '/route/new': ['Salesperson', 'Add outlets'],
+      [`/route/${await idOf(routeApi.listRoutes, { date: today })}`]: ['Remove route'],
+      [`/product/${dear.id}`]: ['Count', 'Write off', 'Add stock', 'Archive'],
+      '/customer/new': ['Use where I am standing'],
+      [`/customer/${customer}`]: ['Archive'],
+      [`/customer/${customer}/prices`]: ['Sunflower', 'Add a price'],
+      [`/statement/${customer}`]: ['Other dates'],
+      '/invoices': ['More billing'],
+      [`/invoice/${invoice}`]: ['Cancel invoice'],
+      [`/payment/${await payment('pending')}`]: ['Not received', 'Mark received'],
+      [`/payment/${await payment('captured')}`]: ['Reverse payment'],
+      [`/payment/new?customerId=${customer}`]: ['Invoice'],
+      [`/cash-holder/${driver.user.id}`]: ['Receive cash'],
+      '/listings': ['List all'],
+      [`/shipment/${await parcel('scheduled')}`]: ['Ship'],
+      [`/shipment/${await parcel('out_for_delivery')}`]: ['Edit tracking', 'Came back', 'Mark delivered'],
+      '/returns': ['New'],
+      [`/return/${await idOf(returnApi.listReturns)}`]: ['Approve', 'Reject'],
+      [`/standing-order/${await idOf(standingOrderApi.listStandingOrders)}`]: [
+        'Pause',
+        'Change one day',
+        'End standing order',
+      ],
+      [`/round/${addDays(today, 1)}`]: ['Cut-off time', 'Confirm and schedule'],
+      '/containers': ['New container'],
+      [`/holding/${holder}`]: ['Set count', 'Take empties', 'Deposits > Take deposit', 'Return deposit'],
+    }),
+    tour(seller, {
+      '/my-day': ['End duty', 'Turn on'],
+      [`/visit/${unvisited}`]: ['No order'],
+    }),
+    tour(driver, {
+      '/deliveries': ['Start trip'],
+      [`/delivery/${stop}`]: ['Failed', 'Delivered', 'Delivered > Some goods'],
+    }),
+  ];
+}
