@@ -183,7 +183,11 @@ describe('own records only', () => {
     const { people, colleagues } = server.ours;
     const asked = { date: TODAY, assignedTo: people.delivery.user.id };
     expect((await colleagues.delivery.call(api.listDeliveries, asked)).items).toEqual([]);
-    expect(await colleagues.delivery.call(api.getLoadSheet, asked)).toEqual({ stops: 0, lines: [] });
+    expect(await colleagues.delivery.call(api.getLoadSheet, asked)).toEqual({
+      stops: 0,
+      lines: [],
+      back: { notAccepted: [], undelivered: [], empties: [] },
+    });
   });
 
   test("a search or a filter does not reach a colleague's", async () => {
