@@ -1,10 +1,9 @@
 // Runs the phone app in a browser, handing it stand-ins for what only a phone has.
-import { Fragment } from 'react';
-import { ScrollView, View } from 'react-native';
 import { start } from '@/src/start';
 import './stand-ins/phone-layout.css';
 import { BrowserDatePicker } from './stand-ins/date-picker';
 import { files } from './stand-ins/files';
+import { keyboard } from './stand-ins/keyboard';
 import { location } from './stand-ins/location';
 import { BrowserMap } from './stand-ins/map';
 import { passkeys } from './stand-ins/passkeys';
@@ -16,7 +15,7 @@ start({
   tokenStore,
   storage,
   files,
-  keyboard: { Provider: Fragment, ScrollView, AvoidingView: View },
+  keyboard,
   location,
   passkeys,
   crashReports: { report: (error) => console.error(error) },

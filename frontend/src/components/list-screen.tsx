@@ -7,7 +7,7 @@ import { useWide } from './layout';
 import { PagedList, type PagedListProps } from './paged-list';
 import { Panes } from './panes';
 import { Screen, type ScreenProps } from './screen';
-import { type Search, SearchBox } from './search-box';
+import { type Search, SearchBox, SearchRoom } from './search-box';
 
 /** Spread these onto the row's `ListRow`. */
 export interface RowLink {
@@ -71,6 +71,7 @@ export function ListScreen<Item extends { id: string }>({
           narrowed={narrowed || !!search.q}
           header={header}
         />
+        <SearchRoom search={search} />
       </Screen>
     </Panes>
   );

@@ -1,6 +1,6 @@
 // The frame of every screen: backdrop, header, a scrolling body, and actions pinned within the thumb's reach.
 import { router } from 'expo-router';
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { Backdrop } from './backdrop';
 import { IconButton, IconsOnlyContext } from './button';
+import { KeyboardRoom } from './keyboard-room';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { useAction } from './use-action';
@@ -33,6 +34,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False when the body is a list or map that fills the screen and scrolls by itself. */
   scroll?: boolean;
+  /** A scrolling form, whose footer rides on the keyboard. */
+  typedInto?: boolean;
   /** Null hides the back button. */
   onBack?: (() => void) | null;
   onRefresh?: () => Promise<unknown>;
@@ -45,6 +48,7 @@ export function Screen({
   action,
   footer,
   scroll = true,
+  typedInto,
   onBack = goBack,
   onRefresh,
   children,
@@ -56,6 +60,8 @@ export function Screen({
   const { ScrollView } = useDevice().keyboard;
   const refresh = useAction(() => onRefresh?.());
   const largeText = useTextScale() > LARGE_TEXT;
+  const ridesKeyboard = typedInto && scroll;
+  const [footerHeight, setFooterHeight] = useState(0);
   const hasBack = placement === 'pushed' || placement === 'outside';
 
   return (
@@ -89,6 +95,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           tabIndex={0}
+          footerHeight={footerHeight}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.page, styles.body]}
           refreshControl={
@@ -103,12 +110,18 @@ export function Screen({
         <View style={[styles.page, styles.fill]}>{children}</View>
       )}
       {!!footer && (
-        <View style={[styles.footer, { backgroundColor: theme.solid, borderColor: theme.hairline }]}>
+        <View
+          onLayout={
+            ridesKeyboard ? ({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height) : undefined
+          }
+          style={[styles.footer, { backgroundColor: theme.solid, borderColor: theme.hairline }]}
+        >
           <Column gap="sm" style={styles.page}>
             {footer}
           </Column>
         </View>
       )}
+      {ridesKeyboard && <KeyboardRoom />}
     </View>
   );
 }

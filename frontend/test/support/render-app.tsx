@@ -29,7 +29,13 @@ export async function renderApp(backend, { person, path = '/', device } = {}) {
     storage: memoryStorage(),
     tokenStore: memoryTokenStore(),
     // A function, as on the phone: FlashList calls it, and the preset's ScrollView is a class.
-    keyboard: { Provider: Fragment, ScrollView: (props) => <ScrollView {...props} />, AvoidingView: View },
+    keyboard: {
+      Provider: Fragment,
+      ScrollView: (props) => <ScrollView {...props} />,
+      AvoidingView: View,
+      height: () => 0,
+      onChange: () => () => {},
+    },
     crashReports: { report: jest.fn() },
     passkeys: { supported: false },
     Map: null,

@@ -43,7 +43,9 @@ export function FormScreen<Values extends FieldValues, Checked>({
       throw fault;
     }
   });
-  usePreventRemove(askBeforeLeaving && Object.keys(form.formState.dirtyFields).length > 0, ({ data }) =>
+  // Read at every render, since the form follows only what has been read.
+  const changed = Object.keys(form.formState.dirtyFields).length > 0;
+  usePreventRemove(askBeforeLeaving && changed, ({ data }) =>
     saving.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
 
@@ -64,7 +66,7 @@ export function FormScreen<Values extends FieldValues, Checked>({
   return (
     <FormProvider {...form}>
       <ShownFieldsContext value={shownFields}>
-        <Screen {...screen} footer={actions}>
+        <Screen {...screen} typedInto footer={actions}>
           {children}
         </Screen>
       </ShownFieldsContext>
