@@ -1,6 +1,6 @@
 // Rows and columns with the theme's gaps, and the test for tablet width.
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import { sharedStyle } from '@/src/theme/shared-style';
 import { size, space } from '@/src/theme/tokens';
 import { useTextScale } from '@/src/theme/use-text-scale';
@@ -15,9 +15,11 @@ interface ColumnProps extends ViewProps {
 
 const GAPS = { ...space, none: 0 };
 
+const spaced = (gap: keyof typeof GAPS, align: ColumnProps['align']): ViewStyle =>
+  sharedStyle({ rowGap: GAPS[gap], columnGap: GAPS[gap], alignItems: align });
+
 export function Column({ gap = 'md', grow, align, style, ...rest }: ColumnProps): ReactElement {
-  const look = sharedStyle({ rowGap: GAPS[gap], columnGap: GAPS[gap], alignItems: align });
-  return <View {...rest} style={[look, grow && styles.grow, style]} />;
+  return <View {...rest} style={[spaced(gap, align), grow && styles.grow, style]} />;
 }
 
 interface RowProps extends ColumnProps {
@@ -26,13 +28,26 @@ interface RowProps extends ColumnProps {
   spread?: boolean;
 }
 
-export function Row({ wrap, spread, gap = 'sm', align = 'center', style, ...rest }: RowProps): ReactElement {
+export function Row({
+  wrap,
+  spread,
+  grow,
+  gap = 'sm',
+  align = 'center',
+  style,
+  ...rest
+}: RowProps): ReactElement {
   return (
-    <Column
+    <View
       {...rest}
-      gap={gap}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[
+        spaced(gap, align),
+        grow && styles.grow,
+        styles.row,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
     />
   );
 }

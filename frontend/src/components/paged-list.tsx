@@ -2,7 +2,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import type { ListRead } from '@/src/api/use-read';
 import { useDevice } from '@/src/device/device';
 import { space } from '@/src/theme/tokens';
@@ -55,7 +55,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   'use memo';
   const { t } = useTranslation();
-  const { ScrollView } = useDevice().keyboard;
+  const { keyboard } = useDevice();
   const refresh = useAction(list.refresh);
   const rows = useRef<FlashListRef<Item>>(null);
   const [scrolled, setScrolled] = useState(false);
@@ -75,25 +75,28 @@ export function PagedList<Item>({
       keyExtractor={keyOf}
       renderItem={({ item }) => renderRow(item)}
       CellRendererComponent={Cell}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <Column gap="sm" style={header || list.failure ? styles.header : styles.row}>
-          {list.failure && <SavedCopyNotice read={list} />}
-          {header}
-        </Column>
+        header || list.failure ? (
+          <Column gap="sm" style={styles.row}>
+            <SavedCopyNotice read={list} />
+            {header}
+          </Column>
+        ) : null
       }
       ListEmptyComponent={list.data ? nothing : <NotLoaded read={list} />}
-      ListFooterComponent={list.hasMore && scrolled ? <Loading /> : <View style={styles.row} />}
+      ListFooterComponent={list.hasMore && scrolled ? <Loading /> : null}
       drawDistance={scrolled ? DRAWN_OUT_OF_SIGHT : 0}
+      maxItemsInRecyclePool={scrolled ? undefined : 0}
       onScroll={scrolled ? undefined : () => setScrolled(true)}
       overrideProps={FIRST_DRAW}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
-      renderScrollComponent={typedInto ? ScrollView : undefined}
+      renderScrollComponent={typedInto ? keyboard.ScrollView : ScrollView}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      // The last rows of a search would stay under the keyboard.
       keyboardDismissMode={typedInto ? undefined : Platform.select({ native: 'on-drag' })}
       showsVerticalScrollIndicator={false}
       // On by default, which would keep a newly added first row out of sight.
@@ -102,4 +105,7 @@ export function PagedList<Item>({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: space.sm }, header: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.sm },
+  content: { paddingVertical: space.sm },
+});

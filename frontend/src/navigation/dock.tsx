@@ -7,6 +7,13 @@ import { useTheme } from '@/src/theme/use-theme';
 import type { MenuProps } from './menu';
 import { MenuLink } from './menu-link';
 
+const TEXT = {
+  type: 'tab',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: LARGE_TEXT,
+} as const;
+
 export function Dock({ entries, current, onOpen }: MenuProps): ReactElement {
   const { t } = useTranslation('navigation');
   return (
@@ -21,13 +28,8 @@ export function Dock({ entries, current, onOpen }: MenuProps): ReactElement {
           entry={entry}
           here={entry.route === current}
           iconSize={22}
-          text={{
-            type: 'tab',
-            numberOfLines: 1,
-            adjustsFontSizeToFit: true,
-            maxFontSizeMultiplier: LARGE_TEXT,
-          }}
-          onPress={() => onOpen(entry.route)}
+          text={TEXT}
+          onOpen={onOpen}
           style={styles.entry}
         />
       ))}

@@ -1,22 +1,24 @@
 // One entry of the dock or the sidebar.
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
-import type { MenuEntry } from './menu';
+import type { MenuEntry, MenuProps } from './menu';
 
-interface MenuLinkProps extends Pick<ComponentProps<typeof Touchable>, 'style' | 'onLayout' | 'onPress'> {
+interface MenuLinkProps
+  extends Pick<ComponentProps<typeof Touchable>, 'style' | 'onLayout'>, Pick<MenuProps, 'onOpen'> {
   entry: MenuEntry;
   here: boolean;
   iconSize?: number;
   text: ComponentProps<typeof Text>;
 }
 
-export function MenuLink({
-  entry: { label, icon },
+export const MenuLink = memo(function MenuLink({
+  entry: { route, label, icon },
   here,
   iconSize,
   text,
+  onOpen,
   ...rest
 }: MenuLinkProps): ReactElement {
   const ink = here ? 'accent' : 'secondary';
@@ -26,6 +28,7 @@ export function MenuLink({
       aria-label={label}
       aria-current={here ? 'page' : undefined}
       accessibilityState={{ selected: here }}
+      onPress={() => onOpen(route)}
       {...rest}
     >
       <Icon name={here ? icon : `${icon}-outline`} size={iconSize} ink={ink} />
@@ -34,4 +37,4 @@ export function MenuLink({
       </Text>
     </Touchable>
   );
-}
+});

@@ -13,6 +13,7 @@ import { MenuLink } from './menu-link';
 
 /** The brand above the places and More beneath them, with half an entry to spare. */
 const FIXED_HEIGHT = 144;
+const TEXT = { type: 'value' } as const;
 
 export function Sidebar({ entries, current, onOpen }: MenuProps): ReactElement {
   const { t } = useTranslation('navigation');
@@ -35,10 +36,10 @@ export function Sidebar({ entries, current, onOpen }: MenuProps): ReactElement {
         key={`${entry.route} ${here}`}
         entry={entry}
         here={here}
-        text={{ type: 'value' }}
+        text={TEXT}
         onLayout={here && entry.route !== 'more' ? reveal : undefined}
-        onPress={() => onOpen(entry.route)}
-        style={[styles.entry, here && { backgroundColor: theme.tones.accent.wash }]}
+        onOpen={onOpen}
+        style={here ? [styles.entry, { backgroundColor: theme.tones.accent.wash }] : styles.entry}
       />
     );
   }

@@ -11,6 +11,7 @@ import { Card, Section } from '@/src/components/card';
 import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { Later } from '@/src/components/later';
 import { Column } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { useToast } from '@/src/components/toast';
@@ -65,15 +66,17 @@ function SettingsForm({ business }: { business: Workplace }): ReactElement {
       <Section title={t('identity')}>
         <BusinessFields />
       </Section>
-      <Section title={t('tax')}>
-        <Card>
-          {registered && (
-            <SwitchField name="composition" label={t('composition')} hint={t('compositionHint')} />
-          )}
-          <GstRatesField saved={business.gstRates} />
-        </Card>
-      </Section>
-      <TradeFeaturesField />
+      <Later>
+        <Section title={t('tax')}>
+          <Card>
+            {registered && (
+              <SwitchField name="composition" label={t('composition')} hint={t('compositionHint')} />
+            )}
+            <GstRatesField saved={business.gstRates} />
+          </Card>
+        </Section>
+        <TradeFeaturesField />
+      </Later>
     </FormScreen>
   );
 }

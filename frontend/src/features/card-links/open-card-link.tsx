@@ -3,9 +3,9 @@ import type { PaymentDetail } from '@pedhi/core/api/payments';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePolling } from '@/src/api/use-polling';
 import { useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Notice } from '@/src/components/notice';
@@ -20,15 +20,7 @@ export function OpenCardLink({ link }: { link: NonNullable<PaymentDetail['link']
   const { t } = useTranslation('cardLinks');
   const format = useFormat();
   const queries = useQueryClient();
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(
-        () => void queries.invalidateQueries({}, { cancelRefetch: false }),
-        WATCH_EVERY_MS,
-      );
-      return () => clearInterval(timer);
-    }, [queries]),
-  );
+  usePolling(WATCH_EVERY_MS, () => queries.invalidateQueries({}, { cancelRefetch: false }));
   if (!link.url) return <Notice tone="warning" message={t('making')} />;
   const sent = link.sentTo ? t('sentTo', { phone: formatPhone(link.sentTo) }) : t('notSent');
   return (

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/src/components/card';
+import { Later } from '@/src/components/later';
 import { ListRow } from '@/src/components/list-row';
 import type { Destination } from '@/src/navigation/destinations';
 import type { Tone } from '@/src/theme/tokens';
@@ -15,9 +16,11 @@ const TONES: Record<Destination['group'], Tone> = {
   business: 'neutral',
 };
 
-export function PlaceSections({ places }: { places: Destination[] }): ReactElement[] {
+const ROWS_IN_SIGHT = 8;
+
+export function PlaceSections({ places }: { places: Destination[] }): ReactElement {
   const { t } = useTranslation('navigation');
-  return [...new Set(places.map(({ group }) => group))].map((group) => (
+  const sections = [...new Set(places.map(({ group }) => group))].map((group) => (
     <Section key={group} title={t(`group.${group}`)}>
       {places
         .filter((place) => place.group === group)
@@ -33,4 +36,11 @@ export function PlaceSections({ places }: { places: Destination[] }): ReactEleme
         ))}
     </Section>
   ));
+  const inSight = new Set(places.slice(0, ROWS_IN_SIGHT).map(({ group }) => group)).size;
+  return (
+    <>
+      {sections.slice(0, inSight)}
+      <Later>{sections.slice(inSight)}</Later>
+    </>
+  );
 }

@@ -1,9 +1,10 @@
 // How a person's duty and last point read, in the list and on their own page.
 import type { Whereabouts } from '@pedhi/core/api/tracking';
 import { formatTime } from '@pedhi/core/rules/calendar';
-import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOnFocus } from '@/src/api/use-on-focus';
+import { usePolling } from '@/src/api/use-polling';
 import { Badge } from '@/src/components/badge';
 import type { Tone } from '@/src/theme/tokens';
 
@@ -11,21 +12,17 @@ const POLL_MS = 20_000;
 
 /** Refreshes a read for as long as its screen is in front, and gives the time that ages are counted from. */
 export function useLive(refresh: () => unknown): number {
-  const latest = useRef(refresh);
   const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    latest.current = refresh;
+  // Only once it is behind, so that a screen that has just opened is not drawn twice.
+  const catchUp = useCallback(() => {
+    const time = Date.now();
+    setNow((shown) => (time - shown > POLL_MS / 2 ? time : shown));
+  }, []);
+  useOnFocus(catchUp);
+  usePolling(POLL_MS, () => {
+    catchUp();
+    refresh();
   });
-  useFocusEffect(
-    useCallback(() => {
-      setNow(Date.now());
-      const timer = setInterval(() => {
-        setNow(Date.now());
-        latest.current();
-      }, POLL_MS);
-      return () => clearInterval(timer);
-    }, []),
-  );
   return now;
 }
 

@@ -1,0 +1,6 @@
+// What starts out of sight on a long screen. It is drawn just after the rest has shown.
+import { type PropsWithChildren, type ReactNode, useDeferredValue } from 'react';
+
+export function Later({ children }: PropsWithChildren): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
