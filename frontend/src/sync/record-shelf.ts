@@ -2,9 +2,9 @@
 import type { Storage, StoredRow } from '@/src/device/storage';
 import { textSearch } from './text-search';
 
-interface Indexed<Item> {
+interface Indexed {
   text: string;
-  record: Item;
+  id: string;
 }
 
 export interface Records<Item> {
@@ -28,9 +28,9 @@ export interface RecordShelf<Item> {
 const CURSOR_KEY = 'cursor';
 
 /** Merging, because sorting a whole catalogue again for one changed price would stall a slow phone. */
-function merge<Item>(sorted: Indexed<Item>[], added: Indexed<Item>[]): Indexed<Item>[] {
+function merge(sorted: Indexed[], added: Indexed[]): Indexed[] {
   const waiting = added.sort((a, b) => (a.text < b.text ? 1 : a.text > b.text ? -1 : 0));
-  const merged: Indexed<Item>[] = [];
+  const merged: Indexed[] = [];
   let next = waiting.pop();
   for (const row of sorted) {
     for (; next && next.text < row.text; next = waiting.pop()) merged.push(next);
@@ -40,7 +40,7 @@ function merge<Item>(sorted: Indexed<Item>[], added: Indexed<Item>[]): Indexed<I
   return merged;
 }
 
-function recordsOf<Item>(rows: Indexed<Item>[], byId: Map<string, Item>): Records<Item> {
+function recordsOf<Item>(rows: Indexed[], byId: Map<string, Item>): Records<Item> {
   const nextHolding = textSearch(rows.map(({ text }) => text));
   return {
     count: rows.length,
@@ -50,9 +50,9 @@ function recordsOf<Item>(rows: Indexed<Item>[], byId: Map<string, Item>): Record
       const found: Item[] = [];
       for (let place = 0; found.length < limit; place += 1) {
         place = nextHolding(words, place);
-        const row = rows[place];
-        if (!row) break;
-        if (!where || where(row.record)) found.push(row.record);
+        const record = byId.get(rows[place]?.id ?? '');
+        if (!record) break;
+        if (!where || where(record)) found.push(record);
       }
       return found;
     },
@@ -64,7 +64,7 @@ export function toRecords<Item extends { id: string }>(
   items: Item[],
   textOf: (record: Item) => string,
 ): Records<Item> {
-  const rows = items.map((record) => ({ text: textOf(record), record }));
+  const rows = items.map((record) => ({ text: textOf(record), id: record.id }));
   return recordsOf(rows, new Map(items.map((record) => [record.id, record])));
 }
 
@@ -74,19 +74,28 @@ export function createRecordShelf<Item extends { id: string }>(
   textOf: (record: Item) => string,
 ): RecordShelf<Item> {
   let byId = new Map<string, Item>();
-  let rows: Indexed<Item>[] = [];
+  let rows: Indexed[] = [];
   let records = recordsOf(rows, byId);
 
   function remember(changed: Item[], removedIds: string[]): void {
-    const touched = new Set([...removedIds, ...changed.map(({ id }) => id)]);
-    if (touched.size === 0) return;
+    if (changed.length + removedIds.length === 0) return;
     for (const id of removedIds) byId.delete(id);
-    for (const record of changed) byId.set(record.id, record);
-    rows = merge(
-      rows.filter(({ record }) => !touched.has(record.id)),
-      changed.map((record) => ({ text: textOf(record), record })),
-    );
-    records = recordsOf(rows, byId);
+    const moved: Indexed[] = [];
+    for (const record of changed) {
+      const [text, known] = [textOf(record), byId.get(record.id)];
+      if (!known || textOf(known) !== text) moved.push({ text, id: record.id });
+      byId.set(record.id, record);
+    }
+    const gone = new Set([...removedIds, ...moved.map(({ id }) => id)]);
+    // A new stock figure or balance leaves the order and the text as they are.
+    if (gone.size === 0) records = { ...records };
+    else {
+      rows = merge(
+        rows.filter(({ id }) => !gone.has(id)),
+        moved,
+      );
+      records = recordsOf(rows, byId);
+    }
   }
 
   return {
