@@ -186,7 +186,11 @@ test('filled forms, and writes that wait or were refused, fit in large text', as
       await tap('Sync now');
       await button('Discard').waitFor();
     },
-    'Hand in',
+    async (app) => {
+      await app.text('entries need attention').hover();
+      await app.page.mouse.wheel(0, 2000);
+      await tapStarting(app, 'Hand in');
+    },
   );
 });
 
