@@ -1,7 +1,7 @@
 // Pins and a path drawn to scale on a grid, with no tiles.
 import type { Point } from '@pedhi/core/rules/tracking';
-import { type ReactElement, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { type OutletMapProps, viewOf } from '@/src/device/map';
 import { typeStyle } from '@/src/theme/fonts';
 import { useTheme } from '@/src/theme/use-theme';
@@ -16,7 +16,12 @@ function roundLength(most: number): number {
   return power * ([5, 2].find((step) => step * power <= most) ?? 1);
 }
 
-function Drawing({ pins, path, width, height }: OutletMapProps & LayoutRectangle): ReactElement {
+function Drawing({
+  pins,
+  path,
+  width,
+  height,
+}: OutletMapProps & { width: number; height: number }): ReactElement {
   const theme = useTheme();
   const view = viewOf({ pins, path });
   const eastward = METRES_PER_DEGREE * Math.cos((view.lat * Math.PI) / 180);
@@ -90,10 +95,18 @@ function Drawing({ pins, path, width, height }: OutletMapProps & LayoutRectangle
 }
 
 export function BrowserMap(props: OutletMapProps): ReactElement {
-  const [layout, setLayout] = useState<LayoutRectangle>();
+  const frame = useRef<View & HTMLElement>(null);
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
+  function measure(): void {
+    setWidth(frame.current?.clientWidth ?? 0);
+    setHeight(frame.current?.clientHeight ?? 0);
+  }
+  // `onLayout` alone would leave the first frame without its map.
+  useLayoutEffect(measure, []);
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
-      {!!layout?.width && <Drawing {...props} {...layout} />}
+    <View ref={frame} style={StyleSheet.absoluteFill} onLayout={measure}>
+      {width > 0 && <Drawing {...props} width={width} height={height} />}
     </View>
   );
 }
