@@ -26,16 +26,17 @@ export interface RowTools {
   onPrice?: (line: SheetLine) => void;
 }
 
-interface TermsProps extends Required<Omit<SheetLine, 'productId'>> {
+interface TermsProps extends Required<Omit<SheetLine, 'productId' | 'qty'>> {
+  /** More is wanted than is in stock. */
+  short: boolean;
   /** Price and stock share one line, when no stepper stands beside them. */
   wide: boolean;
   onPress?: () => void;
 }
 
-function Terms({ product, qty, unitPrice, discount, wide, onPress }: TermsProps): ReactElement {
+function Terms({ product, short, unitPrice, discount, wide, onPress }: TermsProps): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const level = stockLevelOf(product);
-  const short = qty > product.stock;
   const price =
     unitPrice > 0
       ? `${formatRupees(unitPrice)} / ${t(`common:units.${product.unit}_one`)}`
@@ -78,6 +79,7 @@ export const LineRow = memo(function LineRow({
   product,
   index,
 }: RowTools & { product: Product; index?: number }): ReactElement {
+  'use memo';
   const { t } = useTranslation('orders');
   const { card, cardEdge, tones } = useTheme();
   const largeText = useTextScale() > LARGE_TEXT;
@@ -85,7 +87,8 @@ export const LineRow = memo(function LineRow({
   const lineIn = (lines: SheetLine[]): SheetLine | undefined =>
     index === undefined ? lines.find(({ productId }) => productId === product.id) : lines[index];
   const line = useStore(sheet.cart, ({ lines }) => lineIn(lines));
-  const { qty = 0, discount = 0, unitPrice = sheet.usualPrice(line?.product ?? product) } = line ?? {};
+  const { qty = 0, discount = 0 } = line ?? {};
+  const unitPrice = line?.unitPrice ?? sheet.usualPrice(line?.product ?? product);
   const invalid = !(qty >= 0 && fitsUnit(qty, product.unit));
   const wanted = qty > 0;
 
@@ -95,6 +98,11 @@ export const LineRow = memo(function LineRow({
       const changed = { ...own, product, productId: product.id, qty: value };
       return own ? lines.map((other) => (other === own ? changed : other)) : [...lines, changed];
     });
+  }
+
+  function openPrice(): void {
+    const own = lineIn(sheet.cart.getState().lines);
+    if (own) onPrice?.(own);
   }
 
   const name = (
@@ -123,11 +131,11 @@ export const LineRow = memo(function LineRow({
       )}
       <Terms
         product={product}
-        qty={qty}
+        short={qty > product.stock}
         unitPrice={unitPrice}
         discount={discount}
         wide={!!packSize || largeText}
-        onPress={line && wanted && onPrice ? () => onPrice(line) : undefined}
+        onPress={wanted && onPrice ? openPrice : undefined}
       />
       <LineSteppers
         product={product}

@@ -25,6 +25,7 @@ export function OrderTotal({
   sheet: OrderSheet;
   saveButton: ReactElement;
 }): ReactElement {
+  'use memo';
   const { t } = useTranslation(['orders', 'common']);
   const { business } = useMember();
   const taxed = chargesGst(business);
