@@ -2,7 +2,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, ScrollView, type ScrollViewProps, StyleSheet, View, type ViewProps } from 'react-native';
 import type { ListRead } from '@/src/api/use-read';
 import { useDevice } from '@/src/device/device';
 import { space } from '@/src/theme/tokens';
@@ -39,6 +39,9 @@ export function localList<Item>(items: Item[]): ListRead<Item> {
     loadMore: () => {},
   };
 }
+
+// The list's own is animated twice over, and it calls what it is given as a function.
+const plainScroller = (props: ScrollViewProps): ReactElement => <ScrollView {...props} />;
 
 function Cell({ style, index: _index, ...rest }: ViewProps & { index: number }): ReactElement {
   return <View {...rest} style={[style, styles.row]} />;
@@ -94,7 +97,7 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
-      renderScrollComponent={typedInto ? keyboard.ScrollView : ScrollView}
+      renderScrollComponent={typedInto ? keyboard.ScrollView : plainScroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={typedInto ? undefined : Platform.select({ native: 'on-drag' })}
