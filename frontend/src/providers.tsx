@@ -2,6 +2,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { ApiContext } from './api/use-api';
 import { SessionContext } from './auth/use-session';
@@ -9,6 +10,7 @@ import { DeviceContext } from './device/device';
 import { LanguageContext } from './i18n/use-format';
 import type { Runtime } from './runtime';
 import { PALETTES } from './theme/tokens';
+import { FontScaleContext } from './theme/use-text-scale';
 import { ThemeContext } from './theme/use-theme';
 
 const RETRY_MS = 1000;
@@ -22,6 +24,7 @@ export function Providers({
 }): ReactElement | null {
   const { device, session, api, queries, translations } = runtime;
   const { restored, restore, theme, language } = useStore(session);
+  const { fontScale } = useWindowDimensions();
   const [failures, setFailures] = useState(0);
   useEffect(() => {
     // A locked keychain refuses the read, which must not sign anyone out.
@@ -36,7 +39,9 @@ export function Providers({
           <QueryClientProvider client={queries}>
             <I18nextProvider i18n={translations}>
               <LanguageContext value={language}>
-                <ThemeContext value={PALETTES[theme]}>{children}</ThemeContext>
+                <FontScaleContext value={fontScale}>
+                  <ThemeContext value={PALETTES[theme]}>{children}</ThemeContext>
+                </FontScaleContext>
               </LanguageContext>
             </I18nextProvider>
           </QueryClientProvider>

@@ -2,11 +2,15 @@
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
-/** Give the same function each time: a new one is run at once. */
+/** Give the same function each time: a new one is run too. It waits for the screen to be painted. */
 export function useOnFocus(action: () => void): void {
   const navigation = useNavigation();
   useEffect(() => {
-    if (navigation.isFocused()) action();
-    return navigation.addListener('focus', action);
+    const timer = setTimeout(() => navigation.isFocused() && action());
+    const stop = navigation.addListener('focus', action);
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
   }, [navigation, action]);
 }

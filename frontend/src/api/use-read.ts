@@ -37,7 +37,7 @@ function useQueryBasis(
   input: object,
   kind: 'one' | 'pages',
   enabled: boolean,
-): { queryKey: unknown[]; enabled: () => boolean; meta: { saved: boolean } } {
+): { queryKey: unknown[]; enabled: () => boolean; refetchOnMount: false; meta: { saved: boolean } } {
   const navigation = useNavigation();
   const userId = useSession(({ user }) => user?.id);
   const businessId = useSession(({ business }) =>
@@ -46,6 +46,8 @@ function useQueryBasis(
   return {
     queryKey: [businessId, userId, endpoint.name, kind, input],
     enabled: () => enabled && navigation.isFocused(),
+    // Coming into focus refreshes it.
+    refetchOnMount: false,
     meta: { saved: !('q' in input && input.q) },
   };
 }

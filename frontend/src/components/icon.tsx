@@ -46,7 +46,7 @@ function Disc({ size, tone, children }: { size: number; tone: Tone; children: Re
   );
 }
 
-export function IconDisc({
+export const IconDisc = memo(function IconDisc({
   name,
   size = 36,
   tone = 'accent',
@@ -60,7 +60,7 @@ export function IconDisc({
       <Icon name={name} size={size / 2} ink={tone} />
     </Disc>
   );
-}
+});
 
 const AVATAR_TONES: Tone[] = ['info', 'warning', 'violet', 'accent'];
 

@@ -68,6 +68,7 @@ export function ListScreen<Item extends { id: string }>({
           keyOf={({ id }) => id}
           renderRow={(item) => renderRow(item, linkTo(item))}
           empty={empty}
+          searched={search.text}
           narrowed={narrowed || !!search.q}
           header={header}
         />

@@ -1,6 +1,6 @@
 // A list of any length, with its loading, failed, empty and no-match states.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, type ScrollViewProps, StyleSheet, View, type ViewProps } from 'react-native';
 import type { ListRead } from '@/src/api/use-read';
@@ -8,18 +8,20 @@ import { useDevice } from '@/src/device/device';
 import { space } from '@/src/theme/tokens';
 import { Column } from './layout';
 import { Empty, type EmptyProps, Loading, NotLoaded, SavedCopyNotice } from './read-states';
+import { RecycledRows } from './recycled-rows';
 import { useAction } from './use-action';
+import { useScreenful } from './use-screenful';
 
-/** Once the list has been scrolled. Until then only the rows in sight are drawn, so that it opens and answers a key sooner. */
-const DRAWN_OUT_OF_SIGHT = 200;
-// Left alone, the first screenful is drawn and measured two rows at a time.
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
+/** The room kept for each row that is not drawn yet, so that the first fling has somewhere to go. */
+const USUAL_ROW_HEIGHT = 80;
 
 export interface PagedListProps<Item> {
   list: ListRead<Item>;
   keyOf: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
   empty: EmptyProps;
+  /** What is in the search box above. A change sends the list back to its top. */
+  searched?: string;
   /** A search or filter is on, so no rows means "no match". */
   narrowed?: boolean;
   /** Scrolls away with the rows. */
@@ -47,11 +49,22 @@ function Cell({ style, index: _index, ...rest }: ViewProps & { index: number }):
   return <View {...rest} style={[style, styles.row]} />;
 }
 
+const TopContext = createContext<ReactNode>(null);
+
+function Top({ children }: { children?: ReactNode }): ReactNode {
+  return children ?? use(TopContext);
+}
+
+/**
+ * The first screenful is plain views in FlashList's header, and FlashList is given the other rows at the first scroll.
+ * Until then opening the list or typing in its search measures no cells, and does not draw FlashList again.
+ */
 export function PagedList<Item>({
   list,
   keyOf,
   renderRow,
   empty,
+  searched,
   narrowed,
   header,
   typedInto,
@@ -59,56 +72,88 @@ export function PagedList<Item>({
   'use memo';
   const { t } = useTranslation();
   const { keyboard } = useDevice();
-  const refresh = useAction(list.refresh);
-  const rows = useRef<FlashListRef<Item>>(null);
+  const { data, hasMore, loadMore } = list;
+  const asked = `${list.asked} ${searched}`;
+  const { busy: refreshing, run: refresh } = useAction(list.refresh);
+  const scroller = useRef<FlashListRef<Item>>(null);
   const [scrolled, setScrolled] = useState(false);
-  const { asked } = list;
+  const [lastAsked, setLastAsked] = useState(asked);
+  if (asked !== lastAsked) {
+    setLastAsked(asked);
+    setScrolled(false);
+  }
   useEffect(() => {
-    if (rows.current?.getAbsoluteLastScrollOffset()) rows.current.scrollToTop({ animated: false });
+    if (scroller.current?.getAbsoluteLastScrollOffset()) scroller.current.scrollToTop({ animated: false });
   }, [asked]);
+
+  const total = data?.length ?? 0;
+  const { count, frame, top, rows } = useScreenful(total, scrolled);
+  useEffect(() => {
+    if (hasMore && count === total) loadMore();
+  });
+
   const nothing = narrowed ? (
     <Empty icon="search" tone="neutral" title={t('noMatch')} hint={t('noMatchHint')} />
   ) : (
     <Empty {...empty} />
   );
-  return (
-    <FlashList
-      ref={rows}
-      data={list.data}
-      keyExtractor={keyOf}
-      renderItem={({ item }) => renderRow(item)}
-      CellRendererComponent={Cell}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        header || list.failure ? (
-          <Column gap="sm" style={styles.row}>
-            <SavedCopyNotice read={list} />
-            {header}
-          </Column>
-        ) : null
+  const screenful = (
+    <View {...top} style={[styles.top, !scrolled && { marginBottom: (total - count) * USUAL_ROW_HEIGHT }]}>
+      {!!(header || list.failure) && (
+        <Column gap="sm" style={styles.row}>
+          <SavedCopyNotice read={list} />
+          {header}
+        </Column>
+      )}
+      <View {...rows} style={total > 0 && styles.rows}>
+        <RecycledRows items={data?.slice(0, count) ?? []} keyOf={keyOf} renderRow={renderRow} />
+      </View>
+      {data ? total === 0 && nothing : <NotLoaded read={list} />}
+    </View>
+  );
+  const below = scrolled
+    ? {
+        data: data?.slice(count),
+        keyExtractor: keyOf,
+        renderItem: ({ item }: { item: Item }) => renderRow(item),
+        // Handed over directly now, since FlashList must learn when its own rows start somewhere else.
+        ListHeaderComponent: <Top>{screenful}</Top>,
+        ListFooterComponent: hasMore ? <Loading /> : null,
+        onEndReached: loadMore,
       }
-      ListEmptyComponent={list.data ? nothing : <NotLoaded read={list} />}
-      ListFooterComponent={list.hasMore && scrolled ? <Loading /> : null}
-      drawDistance={scrolled ? DRAWN_OUT_OF_SIGHT : 0}
-      maxItemsInRecyclePool={scrolled ? undefined : 0}
-      onScroll={scrolled ? undefined : () => setScrolled(true)}
-      overrideProps={FIRST_DRAW}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={1}
-      refreshing={refresh.busy}
-      onRefresh={refresh.run}
-      renderScrollComponent={typedInto ? keyboard.ScrollView : plainScroller}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={typedInto ? undefined : Platform.select({ native: 'on-drag' })}
-      showsVerticalScrollIndicator={false}
-      // On by default, which would keep a newly added first row out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    : undefined;
+  return (
+    <TopContext value={screenful}>
+      <View {...frame} style={styles.frame}>
+        <FlashList<Item>
+          ref={scroller}
+          data={null}
+          renderItem={null}
+          ListHeaderComponent={<Top />}
+          {...below}
+          CellRendererComponent={Cell}
+          contentContainerStyle={styles.content}
+          onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(true)}
+          onEndReachedThreshold={1}
+          refreshing={refreshing}
+          onRefresh={refresh}
+          renderScrollComponent={typedInto ? keyboard.ScrollView : plainScroller}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={typedInto ? undefined : Platform.select({ native: 'on-drag' })}
+          showsVerticalScrollIndicator={false}
+          // On by default, which would keep a newly added first row out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </View>
+    </TopContext>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   row: { paddingBottom: space.sm },
-  content: { paddingVertical: space.sm },
+  rows: { gap: space.sm, paddingBottom: space.sm },
+  top: { paddingTop: space.sm },
+  content: { paddingBottom: space.sm },
 });

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/use-format';
 import { Card } from './card';
 import { Fact } from './fact';
+import { RestLater } from './later';
 import { Beside, Divider, Row } from './layout';
 import { Text } from './text';
 import { usePacks } from './use-packs';
@@ -20,6 +21,8 @@ interface ShownLine extends SaleLine {
   /** Something amiss with the line, such as a part returned. */
   remark?: string;
 }
+
+const LINES_IN_SIGHT = 8;
 
 export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
   const { t } = useTranslation();
@@ -47,22 +50,26 @@ export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
 
   return (
     <Card gap="sm">
-      {lines.map((line, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          <Beside end={<Text type="value">{line.taxable > 0 ? formatRupees(line.taxable) : t('free')}</Text>}>
-            <Text type="value">{line.name}</Text>
-            <Text type="caption" ink="secondary">
-              {termsOf(line)}
-            </Text>
-            {!!line.remark && (
-              <Text type="caption" ink="warning">
-                {line.remark}
+      <RestLater inSight={LINES_IN_SIGHT}>
+        {lines.map((line, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <Beside
+              end={<Text type="value">{line.taxable > 0 ? formatRupees(line.taxable) : t('free')}</Text>}
+            >
+              <Text type="value">{line.name}</Text>
+              <Text type="caption" ink="secondary">
+                {termsOf(line)}
               </Text>
-            )}
-          </Beside>
-        </Fragment>
-      ))}
+              {!!line.remark && (
+                <Text type="caption" ink="warning">
+                  {line.remark}
+                </Text>
+              )}
+            </Beside>
+          </Fragment>
+        ))}
+      </RestLater>
     </Card>
   );
 }

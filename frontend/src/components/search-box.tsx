@@ -1,5 +1,5 @@
 // The search field above a list.
-import { type ReactElement, startTransition, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
@@ -11,8 +11,8 @@ import { KeyboardRoom } from './keyboard-room';
 import { Touchable } from './touchable';
 
 export interface Search {
-  /** The box watches this by itself, so that a key shows before the list has been drawn again. */
-  box: StoreApi<{ text: string; focused: boolean }>;
+  /** Whether the box has the keyboard. A store, so that the screen is not drawn again for it. */
+  focused: StoreApi<boolean>;
   /** What is in the box. */
   text: string;
   setText: (text: string) => void;
@@ -25,8 +25,8 @@ const PAUSE_MS = 200;
 /** The server is asked once typing has paused. Records that are `onPhone` are searched at every key. */
 export function useSearch({ onPhone = false } = {}): Search {
   'use memo';
-  const [box] = useState(() => createStore(() => ({ text: '', focused: false })));
-  const [text, follow] = useState('');
+  const [focused] = useState(() => createStore<boolean>(() => false));
+  const [text, setText] = useState('');
   const [atPause, setAtPause] = useState<string>();
   const typed = text.trim() || undefined;
   useEffect(() => {
@@ -35,20 +35,13 @@ export function useSearch({ onPhone = false } = {}): Search {
     return () => clearTimeout(timer);
   }, [typed, onPhone]);
 
-  function setText(next: string): void {
-    box.setState({ text: next });
-    if (onPhone && next) startTransition(() => follow(next));
-    else follow(next);
-  }
-
-  return { box, text, setText, q: onPhone ? typed : atPause };
+  return { focused, text, setText, q: onPhone ? typed : atPause };
 }
 
 export function SearchBox({ search, placeholder }: { search: Search; placeholder?: string }): ReactElement {
   'use memo';
   const { t } = useTranslation();
-  const { box, setText } = search;
-  const text = useStore(box, (state) => state.text);
+  const { focused, text, setText } = search;
   const typedInto = text !== '';
   const roomy = useTextScale() <= 1;
   return (
@@ -57,8 +50,8 @@ export function SearchBox({ search, placeholder }: { search: Search; placeholder
       placeholder={(roomy && placeholder) || t('search')}
       value={text}
       onChangeText={setText}
-      onFocus={() => box.setState({ focused: true })}
-      onBlur={() => box.setState({ focused: false })}
+      onFocus={() => focused.setState(true)}
+      onBlur={() => focused.setState(false)}
       maxLength={200}
       autoCapitalize="none"
       autoCorrect={false}
@@ -78,7 +71,8 @@ export function SearchBox({ search, placeholder }: { search: Search; placeholder
 /** Goes under the list, which then ends at the keyboard during a search and draws no rows behind it. */
 export function SearchRoom({ search }: { search: Search }): ReactElement | false {
   'use memo';
-  return useStore(search.box, ({ focused }) => focused) && <KeyboardRoom />;
+  const focused = useStore(search.focused);
+  return focused && <KeyboardRoom />;
 }
 
 const styles = StyleSheet.create({

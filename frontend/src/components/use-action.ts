@@ -1,15 +1,16 @@
 // Runs what a tap asks for: once at a time, and never failing silently.
-import { useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useFailureText } from '@/src/api/use-api';
 import { useToast } from './toast';
 
+/** `run` is the same function at every draw. */
 export function useAction(action: () => unknown): { run: () => void; busy: boolean } {
   const toast = useToast();
   const failureText = useFailureText();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
-  function run(): void {
+  function start(): void {
     if (running.current) return;
     const result = action();
     if (!(result instanceof Promise)) return;
@@ -22,6 +23,10 @@ export function useAction(action: () => unknown): { run: () => void; busy: boole
         setBusy(false);
       });
   }
+  const latest = useRef(start);
+  useLayoutEffect(() => {
+    latest.current = start;
+  });
 
-  return { run, busy };
+  return { run: useCallback(() => latest.current(), []), busy };
 }

@@ -27,6 +27,7 @@ export function createI18n(): i18n {
     resources: Object.fromEntries(LANGUAGES.map((language) => [language, stringsIn(language)])),
     defaultNS: 'common',
     keySeparator: false,
+    nsSeparator: ':',
     initAsync: false,
     // React shows text as text.
     interpolation: { escapeValue: false },

@@ -4,7 +4,6 @@ import { DEFAULT_PAGE_SIZE } from '@pedhi/core/api/paging';
 import type { Product } from '@pedhi/core/api/products';
 import { refuse } from '@pedhi/core/api/refusals';
 import { useCallback, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { Refused } from '@/src/api/client';
 import { useOnFocus } from '@/src/api/use-on-focus';
@@ -16,6 +15,7 @@ import { outletsWithQueue, type PhoneOutlet } from './queued-outlets';
 import type { Records } from './record-shelf';
 import { worksFromCopy } from './sync';
 import { useSync } from './sync-provider';
+import { useMirror } from './use-mirror';
 import { useEntries } from './use-queue';
 import type { Work } from './work-copy';
 
@@ -34,7 +34,7 @@ export function useWorksFromCopy(): boolean {
 
 function useCopy<Data, Part>({ mirror, refresh }: Copy<Data>, pick: (data: Data) => Part): Read<Part> {
   const { run } = useSync();
-  const read = useStore(
+  const read = useMirror(
     mirror,
     useShallow(({ data, failure, updatedAt }) => ({
       data: data === undefined ? undefined : pick(data),
@@ -63,7 +63,6 @@ export function useMatches<Item>(
   return {
     ...read,
     data: matches,
-    asked: q,
     hasMore,
     loadMore: () => hasMore && setShown({ q, count: count + DEFAULT_PAGE_SIZE }),
   };
@@ -91,7 +90,7 @@ export function useCopiedProductLookup(): Read<(id: string) => Product | undefin
 
 export function useOutletRecords(): Read<Records<PhoneOutlet>> {
   const { data: outlets, ...read } = useCopiedWork('outlets');
-  const visits = useStore(useSync().work.mirror, ({ data }) => data?.visits);
+  const visits = useMirror(useSync().work.mirror, ({ data }) => data?.visits);
   const entries = useEntries();
   const data = useMemo(
     () => outlets && visits && outletsWithQueue({ outlets, visits }, entries, today()),

@@ -1,10 +1,10 @@
 // Hooks onto the offline queue.
 import type { Endpoint, InputOf } from '@pedhi/core/api/endpoint';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { type Entry, type EntryState, isCallTo } from './entries';
 import type { QueuedWrite } from './queue';
 import { useSync } from './sync-provider';
+import { useMirror } from './use-mirror';
 
 export type PendingWrite<E extends Endpoint, Shown = undefined> = Entry<InputOf<E>, Shown> & { shown: Shown };
 
@@ -13,7 +13,7 @@ export function useQueuedWrite(): QueuedWrite {
 }
 
 export function useEntries(): Entry[] {
-  return useStore(useSync().queue.mirror, ({ entries }) => entries);
+  return useMirror(useSync().queue.mirror, ({ entries }) => entries);
 }
 
 /** Oldest first. One that has landed stays until the reads have it, so a list skips those it already shows. */

@@ -28,6 +28,7 @@ export function CustomersScreen(): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const can = useCan();
   const manages = can(customerApi.updateCustomer);
+  const seesShoppers = useSeesShoppers();
   const rowOf = useCustomerRow();
   const search = useSearch({ onPhone: useWorksFromCopy() });
   const [filter, setFilter] = useState<Filter>('all');
@@ -35,7 +36,7 @@ export function CustomersScreen(): ReactElement {
   const offered: Record<Filter, boolean> = {
     all: true,
     owing: true,
-    guest: useSeesShoppers(),
+    guest: seesShoppers,
     archived: manages,
   };
   const options = (Object.keys(FILTERS) as Filter[])

@@ -25,7 +25,7 @@ export function useCustomers(query: CustomerQuery): ListRead<KnownCustomer> {
   const fromCopy = useWorksFromCopy();
   const copied = useCopiedOutlets({ q: query.q, where: query.owing ? owes : undefined });
   const fetched = useList(customerApi.listCustomers, query, { enabled: !fromCopy });
-  return fromCopy ? copied : fetched;
+  return fromCopy ? { ...copied, asked: fetched.asked } : fetched;
 }
 
 /** Reads nothing until there is an id. */

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/src/components/card';
-import { Later } from '@/src/components/later';
+import { RestLater } from '@/src/components/later';
 import { ListRow } from '@/src/components/list-row';
 import type { Destination } from '@/src/navigation/destinations';
 import type { Tone } from '@/src/theme/tokens';
@@ -37,10 +37,5 @@ export function PlaceSections({ places }: { places: Destination[] }): ReactEleme
     </Section>
   ));
   const inSight = new Set(places.slice(0, ROWS_IN_SIGHT).map(({ group }) => group)).size;
-  return (
-    <>
-      {sections.slice(0, inSight)}
-      <Later>{sections.slice(inSight)}</Later>
-    </>
-  );
+  return <RestLater inSight={inSight}>{sections}</RestLater>;
 }

@@ -6,7 +6,6 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '@/src/components/button';
 import { ConfirmDialog } from '@/src/components/confirm-dialog';
 import { IconDisc } from '@/src/components/icon';
@@ -20,6 +19,7 @@ import { holdsMoney } from '@/src/sync/hand-in';
 import { endDuty } from '@/src/sync/open-duties';
 import { useSync } from '@/src/sync/sync-provider';
 import { useCopiedWork } from '@/src/sync/use-copy';
+import { useMirror } from '@/src/sync/use-mirror';
 import { useEntries, useQueuedWrite } from '@/src/sync/use-queue';
 import { LocationOff, WhyLocation } from './location-consent';
 import { useToday } from './use-my-day';
@@ -88,7 +88,7 @@ function EndDutyButton({ id }: { id: string }): ReactElement {
 
 export function DutyStatus({ duty }: { duty: OwnDuty | null }): ReactElement {
   const { t } = useTranslation(['myDay', 'tracking']);
-  const locationOn = useStore(useSync().duty.mirror, (state) => state.locationOn);
+  const locationOn = useMirror(useSync().duty.mirror, (state) => state.locationOn);
   const open = duty && !duty.endedAt ? duty : null;
   const caption = open
     ? t('since', { time: formatTime(open.startedAt) })

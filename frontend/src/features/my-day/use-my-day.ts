@@ -6,7 +6,6 @@ import { routeApi } from '@pedhi/core/api/routes';
 import { type Day, dayOf } from '@pedhi/core/rules/calendar';
 import { byOutlet, outletsOn } from '@pedhi/core/rules/visits';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import type { Read } from '@/src/api/use-read';
 import type { ShownVisit, VisitedStop } from '@/src/features/routes/visit-parts';
 import { today } from '@/src/i18n/use-format';
@@ -14,6 +13,7 @@ import { type Entry, isCallTo, isUnsent } from '@/src/sync/entries';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
 import { useSync } from '@/src/sync/sync-provider';
 import { useCopiedWork, useOutletRecords } from '@/src/sync/use-copy';
+import { useMirror } from '@/src/sync/use-mirror';
 import { useEntries } from '@/src/sync/use-queue';
 
 const VISIT_CALLS = [
@@ -46,7 +46,7 @@ function queuedVisit(entry: Entry): ShownVisit[] {
 
 /** Looked at after every round of sync, so that a screen left open overnight turns to the new day. */
 export function useToday(): Day {
-  return useStore(useSync().work.mirror, today);
+  return useMirror(useSync().work.mirror, today);
 }
 
 export function useTodaysVisits(): ShownVisit[] {

@@ -35,6 +35,7 @@ interface TermsProps extends Required<Omit<SheetLine, 'productId' | 'qty'>> {
 }
 
 function Terms({ product, short, unitPrice, discount, wide, onPress }: TermsProps): ReactElement {
+  'use memo';
   const { t } = useTranslation(['orders', 'common']);
   const level = stockLevelOf(product);
   const price =

@@ -29,6 +29,7 @@ export function LineSteppers({
   onChange,
   invalid,
 }: LineSteppersProps): ReactElement {
+  'use memo';
   const { t } = useTranslation(['orders', 'common']);
   const alone = sharedStyle({ width: 2 * size.touch + DIGITS_WIDTH * useTextScale() });
   const [typed, setTyped] = useState<Packs>({ cases: 0, loose: 0 });

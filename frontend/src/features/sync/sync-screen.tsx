@@ -2,7 +2,6 @@
 import { formatRupees, groupDigits } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useOnline } from '@/src/api/use-api';
 import { useCan } from '@/src/auth/use-session';
 import { Badge } from '@/src/components/badge';
@@ -19,6 +18,7 @@ import { useFormat } from '@/src/i18n/use-format';
 import { type Entry, isUnsent } from '@/src/sync/entries';
 import { PendingBadge } from '@/src/sync/pending-badge';
 import { useSync } from '@/src/sync/sync-provider';
+import { useMirror } from '@/src/sync/use-mirror';
 import { useEntries, useQueueCounts } from '@/src/sync/use-queue';
 import { RefusedEntry } from './refused-entry';
 
@@ -29,8 +29,8 @@ function Standing(): ReactElement {
   const online = useOnline();
   const sync = useSync();
   const { waiting, attention } = useQueueCounts();
-  const { data: work, updatedAt } = useStore(sync.work.mirror);
-  const products = useStore(sync.products.mirror, ({ data }) => data);
+  const { data: work, updatedAt } = useMirror(sync.work.mirror, (copy) => copy);
+  const products = useMirror(sync.products.mirror, ({ data }) => data);
   return (
     <Card lead gap="sm">
       <Row>
