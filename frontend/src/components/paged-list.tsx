@@ -87,7 +87,7 @@ export function PagedList<Item>({
   }, [asked]);
 
   const total = data?.length ?? 0;
-  const { count, frame, top, rows } = useScreenful(total, scrolled);
+  const { count, frame, top, rows } = useScreenful(total, space.sm, scrolled);
   useEffect(() => {
     if (hasMore && count === total) loadMore();
   });

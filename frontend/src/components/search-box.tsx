@@ -1,7 +1,7 @@
 // The search field above a list.
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { space } from '@/src/theme/tokens';
 import { useTextScale } from '@/src/theme/use-text-scale';
@@ -43,12 +43,19 @@ export function SearchBox({ search, placeholder }: { search: Search; placeholder
   const { t } = useTranslation();
   const { focused, text, setText } = search;
   const typedInto = text !== '';
+  // The box holds its own text, so that a key does not draw it again.
+  const [firstText] = useState(text || undefined);
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!typedInto) input.current?.clear();
+  }, [typedInto]);
   const roomy = useTextScale() <= 1;
   return (
     <InputBox
       label={t('search')}
       placeholder={(roomy && placeholder) || t('search')}
-      value={text}
+      ref={input}
+      defaultValue={firstText}
       onChangeText={setText}
       onFocus={() => focused.setState(true)}
       onBlur={() => focused.setState(false)}

@@ -17,7 +17,7 @@ interface Screenful {
   rows: Measured;
 }
 
-export function useScreenful(total: number, frozen: boolean): Screenful {
+export function useScreenful(total: number, gap: number, frozen: boolean): Screenful {
   'use memo';
   const [room, setRoom] = useState(FIRST_TRY);
   const count = Math.min(room, total);
@@ -25,18 +25,25 @@ export function useScreenful(total: number, frozen: boolean): Screenful {
   const top = useRef<View>(null);
   const rows = useRef<View>(null);
 
-  function fit(atLeast: number): void {
-    if (frozen || !frame.current || !top.current || !rows.current?.offsetHeight) return;
-    const spare = frame.current.offsetHeight - top.current.offsetHeight;
-    const fitting = Math.max(count + Math.ceil((spare * count) / rows.current.offsetHeight), atLeast);
-    if (Math.min(fitting, total) !== count) setRoom(fitting);
+  function fill(): void {
+    const height = rows.current?.offsetHeight;
+    if (frozen || count === total || !height || !frame.current || !top.current) return;
+    const empty = frame.current.offsetHeight - top.current.offsetHeight;
+    if (empty > 0) setRoom(count + Math.ceil((empty * count) / height));
   }
-  const fill = (): void => fit(room);
   useLayoutEffect(fill);
+
+  /** A keyboard leaves room for fewer. Enough stay for a search that takes the header away and finds only short rows. */
+  function refit(): void {
+    const heights = Array.from(rows.current?.children ?? [], (row) => row.getBoundingClientRect().height);
+    const most = Math.ceil((frame.current?.offsetHeight ?? 0) / (Math.min(...heights.filter(Boolean)) + gap));
+    if (!frozen && most > 0 && most < room) setRoom(most);
+    else fill();
+  }
 
   return {
     count,
-    frame: { ref: frame, onLayout: () => fit(1) },
+    frame: { ref: frame, onLayout: refit },
     top: { ref: top, onLayout: fill },
     rows: { ref: rows },
   };

@@ -23,25 +23,29 @@ const FILTERS = {
 } satisfies Record<string, CustomerQuery>;
 type Filter = keyof typeof FILTERS;
 
+function FilterChips(chips: { value: Filter; onChange: (filter: Filter) => void }): ReactElement {
+  const { t } = useTranslation('customers');
+  const offered: Record<Filter, boolean> = {
+    all: true,
+    owing: true,
+    guest: useSeesShoppers(),
+    archived: useCan()(customerApi.updateCustomer),
+  };
+  const options = (Object.keys(FILTERS) as Filter[])
+    .filter((value) => offered[value])
+    .map((value) => ({ value, label: t(`filter.${value}`) }));
+  return <Chips scroll label={t('show')} options={options} {...chips} />;
+}
+
 export function CustomersScreen(): ReactElement {
   'use memo';
   const { t } = useTranslation(['customers', 'common']);
   const can = useCan();
   const manages = can(customerApi.updateCustomer);
-  const seesShoppers = useSeesShoppers();
   const rowOf = useCustomerRow();
   const search = useSearch({ onPhone: useWorksFromCopy() });
   const [filter, setFilter] = useState<Filter>('all');
   const list = useCustomers({ q: search.q, ...FILTERS[filter] });
-  const offered: Record<Filter, boolean> = {
-    all: true,
-    owing: true,
-    guest: seesShoppers,
-    archived: manages,
-  };
-  const options = (Object.keys(FILTERS) as Filter[])
-    .filter((value) => offered[value])
-    .map((value) => ({ value, label: t(`filter.${value}`) }));
 
   return (
     <ListScreen
@@ -59,7 +63,7 @@ export function CustomersScreen(): ReactElement {
       }
       search={search}
       searchPlaceholder={t('search')}
-      filters={<Chips scroll label={t('show')} options={options} value={filter} onChange={setFilter} />}
+      filters={<FilterChips value={filter} onChange={setFilter} />}
       list={list}
       empty={{
         icon: 'people',

@@ -24,8 +24,8 @@ const owes = ({ balance }: Customer): boolean => balance > 0;
 export function useCustomers(query: CustomerQuery): ListRead<KnownCustomer> {
   const fromCopy = useWorksFromCopy();
   const copied = useCopiedOutlets({ q: query.q, where: query.owing ? owes : undefined });
-  const fetched = useList(customerApi.listCustomers, query, { enabled: !fromCopy });
-  return fromCopy ? { ...copied, asked: fetched.asked } : fetched;
+  const fetched = useList(customerApi.listCustomers, fromCopy ? {} : query, { enabled: !fromCopy });
+  return fromCopy ? { ...copied, asked: JSON.stringify(query) } : fetched;
 }
 
 /** Reads nothing until there is an id. */

@@ -18,8 +18,8 @@ export interface ProductQuery {
 export function useProducts(query: ProductQuery): ListRead<Product> {
   const fromCopy = useWorksFromCopy();
   const copied = useCopiedProducts({ q: query.q, where: query.stock && HAS_STOCK[query.stock] });
-  const fetched = useList(productApi.listProducts, query, { enabled: !fromCopy });
-  return fromCopy ? { ...copied, asked: fetched.asked } : fetched;
+  const fetched = useList(productApi.listProducts, fromCopy ? {} : query, { enabled: !fromCopy });
+  return fromCopy ? { ...copied, asked: JSON.stringify(query) } : fetched;
 }
 
 /** One that the copy lacks, such as an archived product, is asked of the server. */
