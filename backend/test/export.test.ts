@@ -102,6 +102,7 @@ test("the export holds every table of the business's own records, in rupees and 
     'gateway_keys',
     'holders',
     'replays',
+    'standing_products',
     'store_pictures',
   ]);
   for (const file of Object.values(files))

@@ -1,6 +1,7 @@
 import { businessApi } from '@pedhi/core/api/businesses';
 import { orderApi } from '@pedhi/core/api/orders';
 import { productApi } from '@pedhi/core/api/products';
+import { standingOrderApi } from '@pedhi/core/api/standing-orders';
 import { stockApi } from '@pedhi/core/api/stock';
 import { expect, test } from 'vitest';
 import { refused, testServer, times } from './support/server.ts';
@@ -140,6 +141,31 @@ test('a unit can change only while the product has no stock and is on no order',
     lines: [{ productId: id, qty: 1.5 }],
   });
   expect(await changeTo('pcs')).toMatchObject(refused(409, 'unit_fixed'));
+});
+
+test('a unit is fixed for as long as a standing order, or a change to one of its days, names the product', async () => {
+  const { owner, addProduct, addCustomer } = await server.openBusiness();
+  await owner.call(businessApi.updateBusiness, { tradeFeatures: ['standing_orders'] });
+  const add = async (name) => (await addProduct({ name, openingStock: 0 })).id;
+  const [milk, curd, ghee] = [await add('Milk'), await add('Curd'), await add('Ghee')];
+  const isFixed = async (id) =>
+    (await owner.attempt(productApi.updateProduct, { id, unit: 'kg' })).body.code === 'unit_fixed';
+  const onDays = (productId, ...days) => days.map((day) => ({ productId, qty: day, weekdays: [day] }));
+
+  const { id, startsOn } = await owner.call(standingOrderApi.createStandingOrder, {
+    customerId: (await addCustomer()).id,
+    lines: onDays(milk, 1, 2),
+  });
+  const { changes } = await owner.call(standingOrderApi.changeStandingDay, {
+    id,
+    day: startsOn,
+    lines: [{ productId: curd, qty: 2 }],
+  });
+  expect([await isFixed(milk), await isFixed(curd)]).toEqual([true, true]);
+
+  await owner.call(standingOrderApi.updateStandingOrder, { id, lines: onDays(ghee, 1) });
+  await owner.call(standingOrderApi.removeStandingChange, { id, changeId: changes[0].id });
+  expect([await isFixed(milk), await isFixed(curd), await isFixed(ghee)]).toEqual([false, false, true]);
 });
 
 test("a confirmed order shows as reserved and in the history, where a salesperson is not told of others' orders", async () => {

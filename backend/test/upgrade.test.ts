@@ -8,7 +8,7 @@ import { runSql, scratchDatabase } from '../../dev/server/database.ts';
 import { startDevServer } from '../../dev/server/dev-server.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { readPresent, writeCursor } from '../src/features/sync/snapshots.ts';
-import { api, NOW, TODAY } from './support/sample-business.ts';
+import { api, NOW, TODAY, TOMORROW } from './support/sample-business.ts';
 import { sampleServer } from './support/sample-server.ts';
 
 const server = sampleServer({ neighbour: true });
@@ -54,7 +54,12 @@ async function everyRow(url) {
 }
 
 test('a database filled at 1.0 upgrades to the rows that this version would have written, and carries on', async () => {
-  const { owner, product, customer, confirmed } = server.ours;
+  const { owner, product, customer, confirmed, standingOrder } = server.ours;
+  await owner.call(api.changeStandingDay, {
+    id: standingOrder.id,
+    day: TOMORROW,
+    lines: [{ productId: product.id, qty: 3 }],
+  });
   const old = await scratchDatabase();
   onTestFinished(() => old.drop());
   const db = drizzle(old.url);

@@ -19,6 +19,7 @@ import { owned, ownedBy, record, refersTo } from './tenancy.ts';
 const statusIn = (statuses: readonly OrderStatus[]): SQL =>
   sql.raw(`orders.status in ('${statuses.join("', '")}')`);
 export const isOpenOrder: SQL = statusIn(OPEN_ORDER_STATUSES);
+export const reservesStock: SQL = statusIn(['confirmed', 'scheduled']);
 export const awaitsInvoice: SQL = sql`(orders.invoice_id is null and orders.replaces_order_id is null and ${statusIn(BILLABLE_ORDER_STATUSES)})`;
 
 export const orders = pgTable(
@@ -74,6 +75,7 @@ export const orders = pgTable(
       .where(sql`status = 'cancelled' and invoice_id is not null`),
     uniqueIndex('orders_by_number').on(table.businessId, table.number),
     index('orders_open').on(table.businessId, table.seq).where(isOpenOrder),
+    index('orders_reserving').on(table.businessId, table.id).where(reservesStock),
     index('orders_awaiting_invoice').on(table.businessId, table.seq).where(awaitsInvoice),
     index('orders_awaiting_invoice_by_customer')
       .on(table.businessId, table.customerId, table.seq)
@@ -99,6 +101,7 @@ export const orderLines = pgTable(
     ...ownedBy(table, table.orderId, table.position),
     refersTo(table, table.orderId, orders),
     refersTo(table, table.productId, products),
-    index('order_lines_by_product').on(table.businessId, table.productId),
+    // It holds all that the reserved stock needs, since a product's lines lie scattered among the others.
+    index('order_lines_by_product').on(table.businessId, table.productId, table.orderId, table.qty),
   ],
 );

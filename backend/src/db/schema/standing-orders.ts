@@ -43,6 +43,13 @@ export const standingChanges = pgTable(
   ],
 );
 
+/** The products that each standing order or change names. Triggers on both keep it. */
+export const standingProducts = pgTable(
+  'standing_products',
+  { ...owned(), productId: uuid().notNull(), namedBy: uuid().notNull() },
+  (table) => ownedBy(table, table.productId, table.namedBy),
+);
+
 /** The key is what makes a day's order once. A row has the order, or else why it could not be made. */
 export const standingRuns = pgTable(
   'standing_runs',

@@ -1,10 +1,10 @@
 // What holds for a product however it is changed: by its form or by an import.
 import type { Product } from '@pedhi/core/api/products';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
 import { orderLines } from '../../db/schema/orders.ts';
 import { products } from '../../db/schema/products.ts';
-import { standingOrders } from '../../db/schema/standing-orders.ts';
+import { standingProducts } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import type { Change } from '../audit/audit.ts';
 import type { ProductRow } from '../stock/stock.ts';
@@ -32,23 +32,14 @@ export async function withFixedUnit(
   const fixed = new Set(candidates.filter(({ stock }) => stock > 0).map(({ id }) => id));
   const others = candidates.map(({ id }) => id).filter((id) => !fixed.has(id));
   if (others.length === 0) return fixed;
-  const ordered = await db
-    .selectDistinct({ id: orderLines.productId })
-    .from(orderLines)
-    .where(sql`${orderLines.productId} = any(${sql.param(others)})`);
-  const standing = await db
-    .selectDistinct({ id: sql<string>`line."productId"` })
-    .from(sql`${standingOrders}, jsonb_to_recordset(${standingOrders.lines}) as line ("productId" uuid)`)
-    .where(
-      and(
-        // One product is found much sooner without taking every plan apart.
-        others.length === 1
-          ? sql`${standingOrders.lines} @> ${JSON.stringify([{ productId: others[0] }])}`
-          : undefined,
-        sql`line."productId" = any(${sql.param(others)})`,
-      ),
-    );
-  for (const { id } of [...ordered, ...standing]) fixed.add(id);
+  // The limit keeps each a look-up for one row, however many orders have the product.
+  const isOn = ({ productId }: typeof orderLines | typeof standingProducts): SQL =>
+    sql`(select true from ${productId.table} where product_id = asked.id limit 1)`;
+  const used = await db
+    .select({ id: sql<string>`asked.id` })
+    .from(sql`unnest(${sql.param(others)}::uuid[]) asked (id)`)
+    .where(or(isOn(orderLines), isOn(standingProducts)));
+  for (const { id } of used) fixed.add(id);
   return fixed;
 }
 

@@ -5,7 +5,7 @@ import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
-import { orderLines, orders } from '../../db/schema/orders.ts';
+import { orderLines, orders, reservesStock } from '../../db/schema/orders.ts';
 import { stockMovements } from '../../db/schema/stock.ts';
 import type { Scope } from '../../db/scope.ts';
 import { implement } from '../../http/route.ts';
@@ -83,7 +83,7 @@ const sumReserved = ({ db }: Scope, id: string): Promise<{ qty: number }[]> =>
     .select({ qty: sql<number>`coalesce(sum(${orderLines.qty}), 0)` })
     .from(orders)
     .innerJoin(orderLines, eq(orderLines.orderId, orders.id))
-    .where(and(sql`${orders.status} in ('confirmed', 'scheduled')`, eq(orderLines.productId, id)));
+    .where(and(reservesStock, eq(orderLines.productId, id)));
 
 export const stockHandlers = implement(stockApi, {
   async receiveGoods(scope, { lines, note }) {
