@@ -54,6 +54,11 @@ export function Row({
 
 const NARROWEST_WORDS = 120;
 
+/** For words that share a wrapping row for as long as they have room enough. */
+export function useShareOfRow(): ViewStyle {
+  return sharedStyle({ flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_WORDS * useTextScale() });
+}
+
 /** Words with a figure or a control at their end, which takes a line of its own rather than squeeze them. */
 export function Beside({
   end,
@@ -61,7 +66,7 @@ export function Beside({
   children,
   ...rest
 }: RowProps & { end: ReactNode }): ReactElement {
-  const words = sharedStyle({ flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_WORDS * useTextScale() });
+  const words = useShareOfRow();
   return (
     <Row wrap gap="md" align={align} {...rest} style={styles.beside}>
       <View style={words}>{children}</View>

@@ -2,8 +2,7 @@
 import { type ReactElement, type ReactNode, type RefCallback, use, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useTextScale } from '@/src/theme/use-text-scale';
-import { Column } from '../layout';
+import { Column, useShareOfRow } from '../layout';
 import { Text } from '../text';
 import { ShownFieldsContext } from './use-schema-form';
 
@@ -41,8 +40,6 @@ export function useField<Value>(name: string): FieldControl<Value> {
   };
 }
 
-const NARROWEST = 120;
-
 export function Field({
   label,
   hint,
@@ -54,9 +51,9 @@ export function Field({
 }: Omit<FieldProps, 'name'> & { error?: string; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const remark = error ?? warning ?? hint;
-  const flexBasis = NARROWEST * useTextScale();
+  const share = useShareOfRow();
   return (
-    <Column gap="xs" style={grow && { flexGrow: 1, flexShrink: 1, flexBasis }}>
+    <Column gap="xs" style={grow && share}>
       <Text type="label" ink="secondary">
         {optional ? `${label} (${t('optional')})` : label}
       </Text>
