@@ -1,4 +1,7 @@
+import { KEYBOARD_HEIGHT, raiseKeyboard } from '../../dev/server/raise-keyboard.ts';
 import { expect, test } from './support/test.ts';
+
+const GAP = 8;
 
 async function withProducts(server, count) {
   const business = await server.openBusiness();
@@ -24,6 +27,70 @@ for (const role of ['store_manager', 'salesperson']) {
     await expect(app.row('Soap 001')).toBeInViewport();
   });
 }
+
+/** The rows in sight are numbered in a run, evenly spaced, from the top of the list to its foot. */
+async function expectFilled(app, first) {
+  await expect(async () => {
+    const { frame, rows } = await app.row('Soap').evaluateAll((all) => {
+      const boxOf = (element) => element.getBoundingClientRect().toJSON();
+      return {
+        frame: boxOf(all[0].parentElement.closest('[tabindex]')),
+        rows: all.map((row) => ({ ...boxOf(row), number: Number(/Soap (\d{3})/.exec(row.textContent)[1]) })),
+      };
+    });
+    const seen = rows
+      .filter((row) => row.bottom > frame.top && row.top < frame.bottom)
+      .sort((a, b) => a.top - b.top);
+    expect(seen[0].top).toBeLessThanOrEqual(frame.top + GAP);
+    expect(seen.at(-1).bottom).toBeGreaterThanOrEqual(frame.bottom - GAP);
+    expect(seen.map(({ number }) => number)).toEqual(
+      seen.map((_, place) => (first ?? seen[0].number) + place),
+    );
+    expect(new Set(seen.slice(1).map(({ top }, above) => top - seen[above].bottom))).toEqual(new Set([GAP]));
+  }).toPass({ timeout: 20_000 });
+}
+
+test('a list has no gap as the keyboard comes and goes, the window grows and it is scrolled', async ({
+  app,
+  server,
+}) => {
+  const business = await withProducts(server, 70);
+  await app.openAs(await business.join('salesperson'), '/products');
+  await expectFilled(app, 1);
+
+  await app.field('Search').click();
+  await app.page.evaluate(raiseKeyboard, KEYBOARD_HEIGHT);
+  await app.fill('Search', 'soapx');
+  await expect(app.text('No match')).toBeVisible();
+  await expect(app.row('Soap')).toHaveCount(0);
+  await app.page.keyboard.press('Backspace');
+  await expectFilled(app, 1);
+  await app.tap('Clear search');
+  await expect(app.field('Search')).toHaveValue('');
+  await app.page.evaluate(raiseKeyboard, 0);
+  await app.page.setViewportSize({ width: 390, height: 1200 });
+  await expectFilled(app, 1);
+
+  await app.row('Soap 001').hover();
+  for (const distance of [10, 90, 300, 900, -900, -400]) {
+    await app.page.mouse.wheel(0, distance);
+    await expectFilled(app);
+  }
+  await app.fill('Search', 'soap 042');
+  await app.row('Soap 042').click();
+  await expect(app.heading('Product')).toBeVisible();
+  await expect(app.text('Soap 042')).toBeVisible();
+});
+
+test('a short picker also starts a search from the top', async ({ app, server }) => {
+  await app.openAs((await server.openBusiness()).owner, '/customer/new');
+  await app.tap(/^State: /);
+  await app.row('Andhra Pradesh').hover();
+  await app.page.mouse.wheel(0, 900);
+  await expect(app.row('Andhra Pradesh')).not.toBeInViewport();
+  await app.fill('Search', 'a');
+  await expect(app.row('Andhra Pradesh')).toBeInViewport();
+});
 
 test('a covered list asks for nothing, and catches up when it is uncovered', async ({ app, server }) => {
   const business = await withProducts(server, 1);
