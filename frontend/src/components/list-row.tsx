@@ -1,5 +1,5 @@
 // One record in a list, or one entry in a menu.
-import type { ReactElement, ReactNode } from 'react';
+import { type ComponentProps, createContext, memo, type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, space, type Tone } from '@/src/theme/tokens';
@@ -8,6 +8,7 @@ import { useTheme } from '@/src/theme/use-theme';
 import { Avatar, Icon, IconDisc, type IconName } from './icon';
 import { type Ink, Text } from './text';
 import { Touchable } from './touchable';
+import { useLatest } from './use-latest';
 
 export interface ListRowProps {
   title: string;
@@ -36,22 +37,38 @@ const CAPTION_WIDTH = 0.7;
 /** Keeps "200 g" on one line. */
 const withSizesWhole = (title: string): string => title.replace(/(\d) (g|kg|ml|L)\b/g, '$1\u00a0$2');
 
-export function ListRow({
-  title,
-  subtitle,
+type Words = Pick<ListRowProps, 'title' | 'subtitle' | 'amount' | 'amountCaption'>;
+
+/** The words go round the views that hold them, so a row that is reused for another record draws only its texts. */
+const WordsContext = createContext<Words>({ title: '' });
+
+function Word({ of, ...text }: ComponentProps<typeof Text> & { of: keyof Words }): ReactNode {
+  const words = use(WordsContext)[of];
+  return !!words && <Text {...text}>{words}</Text>;
+}
+
+function Initial(): ReactElement {
+  return <Avatar name={use(WordsContext).title} size={36} />;
+}
+
+interface ShapeProps extends Omit<ListRowProps, keyof Words> {
+  amountAt: 'side' | 'foot' | undefined;
+  lines: number;
+}
+
+const Shape = memo(function Shape({
   icon,
   tone,
   avatar,
   checked,
   badges,
-  amount,
+  amountAt,
   amountInk,
-  amountCaption,
+  lines,
   trailing,
   selected = checked,
   onPress,
-}: ListRowProps): ReactElement {
-  'use memo';
+}: ShapeProps): ReactElement {
   const { card, cardEdge, tones } = useTheme();
   const style = [
     styles.row,
@@ -61,16 +78,12 @@ export function ListRow({
         : { backgroundColor: card, borderColor: cardEdge },
     ),
   ];
-  const textSize = useTextScale() > LARGE_TEXT ? 'large' : 'usual';
-  const lines = textSize === 'large' ? 3 : 2;
-  const stacked =
-    Math.max(amount?.length ?? 0, (amountCaption?.length ?? 0) * CAPTION_WIDTH) >
-    LONGEST_AMOUNT_BESIDE[textSize];
+  const stacked = amountAt === 'foot';
   const choosing = checked !== undefined;
   const leading = choosing ? (
     <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} ink={checked ? 'accent' : 'secondary'} />
   ) : avatar ? (
-    <Avatar name={title} size={36} />
+    <Initial />
   ) : (
     icon && <IconDisc name={icon} tone={tone} />
   );
@@ -79,33 +92,19 @@ export function ListRow({
       {leading}
       <View style={[styles.body, !badges && styles.centred]}>
         <View style={stacked ? styles.wholeLine : styles.titles}>
-          <Text type="strong" numberOfLines={lines}>
-            {withSizesWhole(title)}
-          </Text>
-          {!!subtitle && (
-            <Text type="caption" ink="secondary" numberOfLines={lines}>
-              {subtitle}
-            </Text>
-          )}
+          <Word of="title" type="strong" numberOfLines={lines} />
+          <Word of="subtitle" type="caption" ink="secondary" numberOfLines={lines} />
         </View>
-        {amount !== undefined && (
+        {amountAt && (
           <View style={stacked ? styles.lastLine : styles.amounts}>
-            <Text type="amount" ink={amountInk} align="right">
-              {amount}
-            </Text>
-            {!!amountCaption && (
-              <Text type="caption" ink="secondary" align="right">
-                {amountCaption}
-              </Text>
-            )}
+            <Word of="amount" type="amount" ink={amountInk} align="right" />
+            <Word of="amountCaption" type="caption" ink="secondary" align="right" />
           </View>
         )}
         {!!badges && <View style={[styles.lastLine, styles.badges]}>{badges}</View>}
       </View>
       {trailing ??
-        (onPress && !choosing && amount === undefined && (
-          <Icon name="chevron-forward" size={18} ink="faint" />
-        ))}
+        (onPress && !choosing && !amountAt && <Icon name="chevron-forward" size={18} ink="faint" />)}
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;
@@ -113,6 +112,31 @@ export function ListRow({
     <Touchable role={choosing ? 'checkbox' : 'button'} aria-checked={checked} onPress={onPress} style={style}>
       {content}
     </Touchable>
+  );
+});
+
+export function ListRow({
+  title,
+  subtitle,
+  amount,
+  amountCaption,
+  onPress,
+  ...shape
+}: ListRowProps): ReactElement {
+  const press = useLatest(onPress);
+  const textSize = useTextScale() > LARGE_TEXT ? 'large' : 'usual';
+  const width = Math.max(amount?.length ?? 0, (amountCaption?.length ?? 0) * CAPTION_WIDTH);
+  return (
+    <WordsContext value={{ title: withSizesWhole(title), subtitle, amount, amountCaption }}>
+      <Shape
+        {...shape}
+        amountAt={
+          amount === undefined ? undefined : width > LONGEST_AMOUNT_BESIDE[textSize] ? 'foot' : 'side'
+        }
+        lines={textSize === 'large' ? 3 : 2}
+        onPress={onPress && press}
+      />
+    </WordsContext>
   );
 }
 

@@ -92,6 +92,8 @@ export function PagedList<Item>({
     if (hasMore && count === total) loadMore();
   });
 
+  // One letter too many hides the rows as they are, since deleting it brings the same ones back.
+  const firstItems = narrowed && data?.length === 0 ? undefined : (data?.slice(0, count) ?? []);
   const nothing = narrowed ? (
     <Empty icon="search" tone="neutral" title={t('noMatch')} hint={t('noMatchHint')} />
   ) : (
@@ -105,8 +107,8 @@ export function PagedList<Item>({
           {header}
         </Column>
       )}
-      <View {...rows} style={total > 0 && styles.rows}>
-        <RecycledRows items={data?.slice(0, count) ?? []} keyOf={keyOf} renderRow={renderRow} />
+      <View {...rows} style={total > 0 ? styles.rows : styles.hidden}>
+        <RecycledRows items={firstItems} keyOf={keyOf} renderRow={renderRow} />
       </View>
       {data ? total === 0 && nothing : <NotLoaded read={list} />}
     </View>
@@ -152,6 +154,7 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  hidden: { display: 'none' },
   row: { paddingBottom: space.sm },
   rows: { gap: space.sm, paddingBottom: space.sm },
   top: { paddingTop: space.sm },

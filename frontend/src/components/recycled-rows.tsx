@@ -13,14 +13,15 @@ function PlainRow<Item>({ item, renderRow }: RowProps<Item>): ReactElement {
 const Row = memo(PlainRow) as typeof PlainRow;
 
 interface RecycledRowsProps<Item> extends Pick<RowProps<Item>, 'renderRow'> {
-  items: Item[];
+  /** Undefined leaves the rows as they are. */
+  items: Item[] | undefined;
   keyOf: (item: Item) => string;
 }
 
 export function RecycledRows<Item>(props: RecycledRowsProps<Item>): ReactElement[] {
   const { items, keyOf, renderRow } = props;
   const [last, setLast] = useState<{ props?: typeof props; seats: Seat<RowProps<Item>>[] }>({ seats: [] });
-  if (last.props !== props) {
+  if (items && last.props !== props) {
     const rows = new Map(items.map((item) => [keyOf(item), { item, renderRow }]));
     setLast({ props, seats: seatRows(last.seats, rows) });
   }

@@ -1,16 +1,16 @@
 // Runs what a tap asks for: once at a time, and never failing silently.
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useFailureText } from '@/src/api/use-api';
 import { useToast } from './toast';
+import { useLatest } from './use-latest';
 
-/** `run` is the same function at every draw. */
 export function useAction(action: () => unknown): { run: () => void; busy: boolean } {
   const toast = useToast();
   const failureText = useFailureText();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
-  function start(): void {
+  function run(): void {
     if (running.current) return;
     const result = action();
     if (!(result instanceof Promise)) return;
@@ -23,10 +23,6 @@ export function useAction(action: () => unknown): { run: () => void; busy: boole
         setBusy(false);
       });
   }
-  const latest = useRef(start);
-  useLayoutEffect(() => {
-    latest.current = start;
-  });
 
-  return { run: useCallback(() => latest.current(), []), busy };
+  return { run: useLatest(run), busy };
 }
