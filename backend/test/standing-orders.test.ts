@@ -225,3 +225,17 @@ test("another business's product, driver or standing order is not found", async 
   ])
     expect(reply).toMatchObject(refused(404, 'not_found'));
 });
+
+test("a page may end among one customer's standing orders", async () => {
+  const { owner, stand } = await openDairy();
+  await stand('Charu', 1);
+  const { customerId, lines } = await stand('Bina', 1);
+  await stand('Anil', 1);
+  for (let more = 0; more < 2; more++) await owner.call(api.createStandingOrder, { customerId, lines });
+
+  const first = await owner.call(api.listStandingOrders, { limit: 2 });
+  const rest = await owner.call(api.listStandingOrders, { cursor: first.nextCursor });
+  const plans = [...first.items, ...rest.items];
+  expect(plans.map(({ customerName }) => customerName)).toEqual(['Anil', 'Bina', 'Bina', 'Bina', 'Charu']);
+  expect(new Set(plans.map(({ id }) => id)).size).toBe(5);
+});

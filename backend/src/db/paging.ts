@@ -3,7 +3,7 @@ import { anyText, id } from '@pedhi/core/api/fields';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
 import { cleanPhone, isPhone } from '@pedhi/core/rules/phone';
 import { latinDigits } from '@pedhi/core/rules/typed-number';
-import { and, asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, Column, desc, is, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Db } from './connection.ts';
@@ -28,6 +28,18 @@ export const alphabetical = (text: SQLWrapper, recordId: SQLWrapper): Sort => ({
   keys: [text, recordId],
   cursor: z.tuple([z.string().refine((value) => anyText(1000).safeParse(value).success), id]),
 });
+
+function isPast({ keys, direction }: Sort, position: (SQL | undefined)[]): SQL {
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  const row = (values: (SQLWrapper | undefined)[]): SQL =>
+    sql`(${sql.join(values.slice(0, keys.length), sql`, `)})`;
+  const past = sql`${row(keys)} ${beyond} ${row(position)}`;
+  const [first, second] = keys;
+  // No index spans two tables, so the first key alone must say where to start.
+  return is(first, Column) && is(second, Column) && first.table !== second.table
+    ? sql`${first} ${beyond}= ${position[0]} and ${past}`
+    : past;
+}
 
 /** The last ten digits, grouped as they were typed. */
 function phoneGroups(typed: string): string[] {
@@ -95,21 +107,12 @@ export function pagedList<Filters extends object = object>() {
     };
     const lookUp = search.lookUpIn(listing);
     const sortColumns = { sort0: sql`${sort.keys[0]}`, sort1: sql`${sort.keys[1] ?? sql`null`}` };
-    const row = (values: (SQLWrapper | undefined)[]): SQL =>
-      sql`(${sql.join(values.slice(0, sort.keys.length), sql`, `)})`;
 
     const fetch = prepared<Matches & { after0?: unknown; after1?: unknown; take: number }>()((db, slots) => {
       const { after0, after1 } = slots;
       const filters = slots as unknown as Slots<Filters>;
       return (list.select(db, sortColumns, filters) as unknown as PgSelect)
-        .where(
-          and(
-            listing.where(filters),
-            search.where(slots),
-            after0 &&
-              sql`${row(sort.keys)} ${sql.raw(sort.direction === 'asc' ? '>' : '<')} ${row([after0, after1])}`,
-          ),
-        )
+        .where(and(listing.where(filters), search.where(slots), after0 && isPast(sort, [after0, after1])))
         .orderBy(...listing.order)
         .limit(sql.placeholder('take'));
     });
