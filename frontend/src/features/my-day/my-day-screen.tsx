@@ -84,7 +84,7 @@ export function MyDayScreen(): ReactElement {
       search={search}
       searchPlaceholder={t('search')}
       header={search.text === '' && summary}
-      list={list}
+      list={{ ...list, asked: mapShown ? 'map' : undefined }}
       narrowed={search.text !== ''}
       empty={{ icon: 'map', title: t('none'), hint: t(addsToRoute ? 'noneHint' : 'noneHintOwner') }}
       detail={{ href: (id) => `/visit/${id}`, Screen: VisitScreen }}
