@@ -20,6 +20,9 @@ const literal = (count: number): SQL => sql.raw(`${count}`);
 
 const isNamed = hasEveryWord(sql`customers.search_text`);
 
+const names = (customerId: SQLWrapper, pattern: SQL): SQL =>
+  sql`(select ${isNamed(pattern)} from ${customers} where customers.id = ${customerId})`;
+
 /** All that a short list needs. "is true" keeps it a hashed look-up on each row walked, rather than a join. */
 export function customerMatches(customerId: SQLWrapper, pattern: SQL): SQL {
   return sql`(${customerId} in (select id from ${customers} where ${isNamed(pattern)})) is true`;
@@ -30,6 +33,10 @@ export interface Terms {
   pattern?: string;
   key?: string;
 }
+
+/** What a filter leaves: few rows, or many with few matches near the top. */
+type Extent = 'short' | 'sparse' | null;
+type Asked = Terms & { short?: true };
 
 /** `named` are those that a key names. */
 type Hits = Record<'all' | 'named', (number | string)[]>;
@@ -52,7 +59,7 @@ interface Searched {
 export function customerSearch({ hit, customerId, hasKey, read, text }: Searched): Search {
   const { table } = hit;
 
-  function hitsOf({ pattern, key }: Slots<Terms>, filter?: SQL): SQL {
+  function hitsOf({ pattern, key, short }: Slots<Asked>, filter?: SQL): SQL {
     const ownText = text && pattern && sql`and ${text} like ${pattern}`;
     const sources = [
       key && sql`select ${hit} as hit, true as named from ${table} where ${hasKey(key)} ${ownText}`,
@@ -60,8 +67,12 @@ export function customerSearch({ hit, customerId, hasKey, read, text }: Searched
         sql`select hit, false as named from (
           select ${hit} as hit, ${text} as text from ${table} order by seq desc limit ${literal(RECENT)}
         ) recent where text like ${pattern}`,
+      pattern &&
+        short &&
+        sql`select ${hit} as hit, false as named from ${table} where ${and(filter, names(customerId, pattern))}`,
       // The offset keeps this a look-up for each customer, which stops at the limit.
       pattern &&
+        !short &&
         sql`select hit, false as named from ${customers}, lateral (
           select ${hit} as hit from ${table} where ${and(sql`${customerId} = customers.id`, filter)} offset 0
         ) theirs where ${isNamed(pattern)}`,
@@ -69,8 +80,8 @@ export function customerSearch({ hit, customerId, hasKey, read, text }: Searched
     return sql`(${sql.join(sources.filter(Boolean), sql` union all `)} limit ${literal(FEW + 1)}) hits`;
   }
 
-  const hitFinder = (listing?: Listing): ((db: Db, terms: Terms) => Promise<Hits[]>) =>
-    prepared<Terms>()((db, slots) =>
+  const hitFinder = (listing?: Listing): ((db: Db, terms: Asked) => Promise<Hits[]>) =>
+    prepared<Asked>()((db, slots) =>
       db
         .select({
           all: sql<Hits['all']>`coalesce(json_agg(hit), '[]')`,
@@ -80,31 +91,32 @@ export function customerSearch({ hit, customerId, hasKey, read, text }: Searched
     );
   const findHits = hitFinder();
 
-  function isLongWalk({ where, order }: Listing, slots: { pattern: SQL }): SQL<boolean> {
+  function extentOf({ where, order }: Listing, slots: { pattern: SQL }): SQL<Extent> {
     const filter = where(slots);
-    if (!filter) return sql`false`;
+    if (!filter) return sql`null`;
     const listed = sql`from ${table} where ${filter} order by ${sql.join(order, sql`, `)}`;
-    return sql`exists (select ${listed} offset ${literal(SHORT_LIST)}) and not exists (
+    return sql`case when not exists (select ${listed} offset ${literal(SHORT_LIST)}) then 'short' when not exists (
       select from (select ${customerId} as id ${listed} limit ${literal(SAMPLE.rows)}) sample
-      where (select ${isNamed(slots.pattern)} from ${customers} where customers.id = sample.id)
-      offset ${literal(SAMPLE.matches - 1)})`;
+      where ${names(sql`sample.id`, slots.pattern)}
+      offset ${literal(SAMPLE.matches - 1)}) then 'sparse' end`;
   }
 
   return {
     lookUpIn(listing) {
       const findListedHits = hitFinder(listing);
       const sample = prepared<{ pattern: string }>()((db, slots) =>
-        db.select({ isLong: isLongWalk(listing, slots) }).from(sql`(select) once`),
+        db.select({ extent: extentOf(listing, slots) }).from(sql`(select) once`),
       );
       return async (db, q, filters) => {
         const given = read(q);
         if (!given) return {};
         const terms = { pattern: containing(q), ...given };
         const { pattern } = terms;
-        // Counting only the matches that pass the filter costs more, so it is done only to spare a long walk.
-        const sift = pattern && found(await sample(db, { ...filters, pattern })).isLong;
+        // In a long list, counting only the matches that pass the filter costs more, unless it spares a long walk.
+        const extent = pattern && found(await sample(db, { ...filters, pattern })).extent;
+        const short = extent === 'short' || undefined;
         const { all, named } = found(
-          await (sift ? findListedHits(db, { ...filters, ...terms }) : findHits(db, terms)),
+          await (extent ? findListedHits(db, { ...filters, ...terms, short }) : findHits(db, terms)),
         );
         return all.length > FEW ? { hits: named, pattern } : { hits: all };
       };
