@@ -142,8 +142,9 @@ export const GOODS_STEPS = {
     2,
     async ({ send, take, put }) => {
       const orderId = take('confirmed');
-      await send(shipmentApi.packShipment, { orderId });
-      await send(shipmentApi.shipShipment, { orderId, carrier: mark() });
+      // Only whoever packed it ships it: shipping again is a correction, which would replace the first mark.
+      if (await send(shipmentApi.packShipment, { orderId }))
+        await send(shipmentApi.shipShipment, { orderId, carrier: mark() });
       put('delivered', (await send(shipmentApi.deliverShipment, { orderId }))?.orderId);
     },
   ],
