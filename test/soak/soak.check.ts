@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { customerApi } from '@pedhi/core/api/customers';
 import { syncApi } from '@pedhi/core/api/sync';
 import pg from 'pg';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFailed, onTestFinished, test } from 'vitest';
 import { apiClient, messagesTo } from '../../dev/server/client.ts';
 import { runSql, scratchDatabase } from '../../dev/server/database.ts';
 import { buildServer } from '../../dev/server/shipped-server.ts';
@@ -127,8 +127,13 @@ describe('after the faults', () => {
 
   test('every card that was charged is credited once, also where its notice was lost', async () => {
     expect(soaked.traffic.paidLinks).not.toEqual([]);
-    const uncredited = `select id from unnest($1::uuid[]) id
-      where (select count(*) from ledger_entries where record_id = id and kind = 'payment') <> 1`;
+    // The other columns tell a link that cannot be credited from polling that has stopped.
+    const uncredited = `select id, status, failure, next_check_at, credits,
+        (select max(completed_on) from pgboss.job where name = 'poll-card-links') as last_poll
+      from unnest($1::uuid[]) id left join payments using (id) left join card_links on payment_id = id,
+        lateral (select count(*) as credits from ledger_entries where record_id = payments.id and kind = 'payment') counted
+      where credits <> 1`;
+    onTestFailed(() => console.log(soaked.fleet.logged.slice(-10).join('\n')));
     await expect.poll(() => runSql(soaked.databaseUrl, uncredited, [soaked.traffic.paidLinks])).toEqual([]);
   });
 
