@@ -2,7 +2,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
-/** Give the same function each time: a new one is run too. It waits for the screen to be painted. */
+/** Give the same function each time: a new one is run too, after the render that gave it has ended. */
 export function useOnFocus(action: () => void): void {
   const navigation = useNavigation();
   useEffect(() => {

@@ -19,8 +19,8 @@ export interface Read<Data> {
 }
 
 export interface ListRead<Item> extends Read<Item[]> {
-  /** Changes with the search or the filters, which sends the list back to its top. */
-  asked?: string;
+  /** The search and the filters. A change in them sends the list back to its top. */
+  asked?: unknown;
   hasMore: boolean;
   loadMore: () => void;
 }
@@ -106,7 +106,7 @@ export function useList<E extends Endpoint>(
   const hasMore = query.hasNextPage && !query.error;
   return {
     ...useAsRead(items, query, enabled),
-    asked: JSON.stringify(input),
+    asked: input,
     hasMore,
     loadMore: () => void (hasMore && query.fetchNextPage({ cancelRefetch: false })),
   };

@@ -18,7 +18,7 @@ export interface RowLink {
 interface ListScreenProps<Item>
   extends
     Pick<ScreenProps, 'title' | 'subtitle' | 'action' | 'footer' | 'onBack'>,
-    Pick<PagedListProps<Item>, 'list' | 'empty' | 'narrowed' | 'header'> {
+    Pick<PagedListProps<Item>, 'list' | 'empty' | 'filtered' | 'header'> {
   search: Search;
   searchPlaceholder?: string;
   /** Chips and steppers, fixed under the search box. */
@@ -31,7 +31,7 @@ interface ListScreenProps<Item>
 export function ListScreen<Item extends { id: string }>({
   list,
   empty,
-  narrowed,
+  filtered,
   header,
   search,
   searchPlaceholder,
@@ -68,8 +68,8 @@ export function ListScreen<Item extends { id: string }>({
           keyOf={({ id }) => id}
           renderRow={(item) => renderRow(item, linkTo(item))}
           empty={empty}
-          searched={search.text}
-          narrowed={narrowed || !!search.q}
+          search={search}
+          filtered={filtered}
           header={header}
         />
         <SearchRoom search={search} />

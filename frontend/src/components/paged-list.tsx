@@ -9,6 +9,7 @@ import { space } from '@/src/theme/tokens';
 import { Column } from './layout';
 import { Empty, type EmptyProps, Loading, NotLoaded, SavedCopyNotice } from './read-states';
 import { RecycledRows } from './recycled-rows';
+import type { Search } from './search-box';
 import { useAction } from './use-action';
 import { useScreenful } from './use-screenful';
 
@@ -20,10 +21,10 @@ export interface PagedListProps<Item> {
   keyOf: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
   empty: EmptyProps;
-  /** What is in the search box above. A change sends the list back to its top. */
-  searched?: string;
-  /** A search or filter is on, so no rows means "no match". */
-  narrowed?: boolean;
+  /** The search box above. Typing in it sends the list back to its top. */
+  search?: Search;
+  /** A filter is on, so no rows means "no match", as it does during a search. */
+  filtered?: boolean;
   /** Scrolls away with the rows. */
   header?: ReactNode;
   /** The rows hold fields, which must stay clear of the keyboard. */
@@ -64,8 +65,8 @@ export function PagedList<Item>({
   keyOf,
   renderRow,
   empty,
-  searched,
-  narrowed,
+  search,
+  filtered,
   header,
   typedInto,
 }: PagedListProps<Item>): ReactElement {
@@ -73,7 +74,8 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { keyboard } = useDevice();
   const { data, hasMore, loadMore } = list;
-  const asked = `${list.asked} ${searched}`;
+  const asked = JSON.stringify([list.asked, search?.text]);
+  const narrowed = filtered || !!(search?.text.trim() || search?.q);
   const { busy: refreshing, run: refresh } = useAction(list.refresh);
   const scroller = useRef<FlashListRef<Item>>(null);
   const [scrolled, setScrolled] = useState(false);

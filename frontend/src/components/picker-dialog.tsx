@@ -44,8 +44,7 @@ export function PickerDialog<Item>({
         keyOf={keyOf}
         renderRow={(item) => <ListRow trailing={false} {...rowOf(item)} onPress={() => pick(item)} />}
         empty={empty ?? { icon: 'file-tray', title: t('nothingYet') }}
-        searched={search.text}
-        narrowed={search.text !== ''}
+        search={search}
       />
     </Dialog>
   );

@@ -1,5 +1,6 @@
 // Hooks onto the phone's copy, shaped like reads from the server so that any screen can show either.
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
+import type { Endpoint, InputOf } from '@pedhi/core/api/endpoint';
 import { DEFAULT_PAGE_SIZE } from '@pedhi/core/api/paging';
 import type { Product } from '@pedhi/core/api/products';
 import { refuse } from '@pedhi/core/api/refusals';
@@ -7,7 +8,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { Refused } from '@/src/api/client';
 import { useOnFocus } from '@/src/api/use-on-focus';
-import type { ListRead, Read } from '@/src/api/use-read';
+import { type ItemOf, type ListRead, type Read, useList } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
 import { today, useLanguage } from '@/src/i18n/use-format';
 import type { Copy } from './copy';
@@ -30,6 +31,18 @@ export interface CopyQuery<Item> {
 /** Whether this member's products and customers come from the phone instead of the server. */
 export function useWorksFromCopy(): boolean {
   return worksFromCopy(useMember().business);
+}
+
+/** The `copied` rows for a member who works from the copy, and the server's for anyone else. */
+export function useCopiedOrListed<Item, E extends Endpoint>(
+  copied: ListRead<Item>,
+  endpoint: E,
+  input: InputOf<E>,
+): ListRead<Item | ItemOf<E>> {
+  const fromCopy = useWorksFromCopy();
+  // A read that is switched off would still be set up anew at every key.
+  const listed = useList(endpoint, fromCopy ? ({} as InputOf<E>) : input, { enabled: !fromCopy });
+  return fromCopy ? { ...copied, asked: input } : listed;
 }
 
 function useCopy<Data, Part>({ mirror, refresh }: Copy<Data>, pick: (data: Data) => Part): Read<Part> {

@@ -92,7 +92,7 @@ export function AuditScreen(): ReactElement {
       searchPlaceholder={t('search')}
       filters={<Chips scroll label={t('topic')} options={topics} value={topic} onChange={setTopic} />}
       list={useList(auditApi.listAuditEntries, { q: search.q, topic })}
-      narrowed={topic !== undefined}
+      filtered={topic !== undefined}
       empty={{ icon: 'shield-checkmark', title: t('common:nothingYet'), hint: t('noneHint') }}
       renderRow={(entry) => <EntryRow entry={entry} />}
     />

@@ -3,11 +3,11 @@ import { type Customer, customerApi, type NewCustomer } from '@pedhi/core/api/cu
 import { ECOMMERCE } from '@pedhi/core/rules/apps';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { type ListRead, type Read, useList, useRead } from '@/src/api/use-read';
+import { type ListRead, type Read, useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { type PhoneOutlet, queuedOutlet } from '@/src/sync/queued-outlets';
-import { useCopiedOutlet, useCopiedOutlets, useWorksFromCopy } from '@/src/sync/use-copy';
+import { useCopiedOrListed, useCopiedOutlet, useCopiedOutlets, useWorksFromCopy } from '@/src/sync/use-copy';
 import { useQueuedWrite } from '@/src/sync/use-queue';
 
 export type KnownCustomer = Customer & Pick<PhoneOutlet, 'pending'>;
@@ -22,10 +22,8 @@ export interface CustomerQuery {
 const owes = ({ balance }: Customer): boolean => balance > 0;
 
 export function useCustomers(query: CustomerQuery): ListRead<KnownCustomer> {
-  const fromCopy = useWorksFromCopy();
   const copied = useCopiedOutlets({ q: query.q, where: query.owing ? owes : undefined });
-  const fetched = useList(customerApi.listCustomers, fromCopy ? {} : query, { enabled: !fromCopy });
-  return fromCopy ? { ...copied, asked: JSON.stringify(query) } : fetched;
+  return useCopiedOrListed(copied, customerApi.listCustomers, query);
 }
 
 /** Reads nothing until there is an id. */

@@ -77,7 +77,7 @@ export function DispatchScreen(): ReactElement {
         searchPlaceholder={t('search')}
         header={refused.length > 0 && <RefusedNotice title={t('notScheduled')} refused={refused} />}
         filters={<TakenByChips orders={list.data ?? []} value={taker} onChange={setTaker} />}
-        narrowed={!!taker}
+        filtered={!!taker}
         list={{ ...list, data: orders }}
         empty={{ icon: 'cart', title: t('nothingToSchedule'), hint: t('nothingToScheduleHint') }}
         renderRow={(order) => <OrderRow order={order} {...choice.checkbox(order.id)} />}

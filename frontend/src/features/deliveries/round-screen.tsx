@@ -84,7 +84,6 @@ export function RoundScreen(): ReactElement {
       list={
         isPast ? history : { ...round, data: round.data?.filter((stop) => textOf(stop).includes(wanted)) }
       }
-      narrowed={!!wanted}
       empty={{ icon: 'car', title: t('noneForYou'), hint: t('noneForYouHint') }}
       detail={{ href: (id) => `/delivery/${id}`, Screen: DeliveryScreen }}
       renderRow={(stop, link) =>

@@ -101,7 +101,7 @@ export function InvoicesScreen({
         />
       }
       list={list}
-      narrowed={!!status}
+      filtered={!!status}
       empty={{ icon: 'receipt', title: t('none'), hint: t(hasOrders ? 'noneHintWithOrders' : 'noneHint') }}
       detail={{ href: (id) => `/invoice/${id}`, Screen: InvoiceScreen }}
       renderRow={(invoice, link) => <InvoiceRow invoice={invoice} link={link} />}

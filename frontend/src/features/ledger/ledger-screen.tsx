@@ -96,7 +96,7 @@ export function LedgerScreen(): ReactElement {
       }
       header={summary && !view && !search.q && <Totals summary={summary} />}
       list={useList(ledgerApi.listLedger, { q: search.q, view })}
-      narrowed={!!view}
+      filtered={!!view}
       empty={{ icon: 'book', title: t('none'), hint: t('noneHint') }}
       detail={{ href: (id) => `/statement/${id}`, Screen: StatementScreen }}
       renderRow={(customer, link) => <CustomerRow customer={customer} link={link} />}

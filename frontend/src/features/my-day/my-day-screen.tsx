@@ -84,8 +84,7 @@ export function MyDayScreen(): ReactElement {
       search={search}
       searchPlaceholder={t('search')}
       header={search.text === '' && summary}
-      list={{ ...list, asked: mapShown ? 'map' : undefined }}
-      narrowed={search.text !== ''}
+      list={{ ...list, asked: mapShown }}
       empty={{ icon: 'map', title: t('none'), hint: t(addsToRoute ? 'noneHint' : 'noneHintOwner') }}
       detail={{ href: (id) => `/visit/${id}`, Screen: VisitScreen }}
       renderRow={(stop, link) => (

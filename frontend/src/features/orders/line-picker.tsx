@@ -35,7 +35,7 @@ const Catalogue = memo(function Catalogue({
       keyOf={({ id }) => id}
       renderRow={(product) => <LineRow sheet={sheet} onPrice={onPrice} product={product} />}
       empty={{ icon: 'cube', title: t('noProducts'), hint: action ? undefined : t('noProductsHint'), action }}
-      narrowed={!!q}
+      filtered={!!q}
     />
   );
 });

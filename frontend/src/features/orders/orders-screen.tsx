@@ -62,7 +62,7 @@ export function OrdersScreen({ status, source, customerId, uninvoiced }: OrdersP
       search={search}
       searchPlaceholder={t('search')}
       filters={<OrderFilters filter={filter} onChange={setFilter} />}
-      narrowed={Object.values(filter).some(Boolean)}
+      filtered={Object.values(filter).some(Boolean)}
       list={{ ...list, data: rows }}
       header={
         rows &&

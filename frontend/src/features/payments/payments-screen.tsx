@@ -72,7 +72,7 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
         />
       }
       list={{ ...list, data }}
-      narrowed={!!status && !toClear}
+      filtered={!!status && !toClear}
       empty={
         toClear
           ? { icon: 'checkmark-done', title: t(`none.${status}`) }

@@ -1,8 +1,13 @@
 // How every screen reads products: a salesperson from the phone's copy, anyone else from the server.
 import { type Product, productApi } from '@pedhi/core/api/products';
 import { stockLevelOf } from '@pedhi/core/rules/stock-level';
-import { type ListRead, type Read, useList, useRead } from '@/src/api/use-read';
-import { useCopiedProductLookup, useCopiedProducts, useWorksFromCopy } from '@/src/sync/use-copy';
+import { type ListRead, type Read, useRead } from '@/src/api/use-read';
+import {
+  useCopiedOrListed,
+  useCopiedProductLookup,
+  useCopiedProducts,
+  useWorksFromCopy,
+} from '@/src/sync/use-copy';
 
 const HAS_STOCK = {
   low: (product: Product) => stockLevelOf(product) !== 'in',
@@ -16,10 +21,8 @@ export interface ProductQuery {
 }
 
 export function useProducts(query: ProductQuery): ListRead<Product> {
-  const fromCopy = useWorksFromCopy();
   const copied = useCopiedProducts({ q: query.q, where: query.stock && HAS_STOCK[query.stock] });
-  const fetched = useList(productApi.listProducts, fromCopy ? {} : query, { enabled: !fromCopy });
-  return fromCopy ? { ...copied, asked: JSON.stringify(query) } : fetched;
+  return useCopiedOrListed(copied, productApi.listProducts, query);
 }
 
 /** One that the copy lacks, such as an archived product, is asked of the server. */

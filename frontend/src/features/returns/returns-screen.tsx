@@ -67,7 +67,7 @@ export function ReturnsScreen(params: { status?: string }): ReactElement {
         searchPlaceholder={t('search')}
         filters={<Chips scroll label={t('status')} options={statuses} value={status} onChange={setStatus} />}
         list={useList(returnApi.listReturns, { q: search.q, status })}
-        narrowed={!!status && status !== 'requested'}
+        filtered={!!status && status !== 'requested'}
         empty={{ icon: 'arrow-undo', title: t(status ? 'noneWaiting' : 'none'), hint: t('noneHint') }}
         detail={{ href: (id) => `/return/${id}`, Screen: ReturnScreen }}
         renderRow={(request, link) => (

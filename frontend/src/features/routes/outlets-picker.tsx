@@ -33,7 +33,7 @@ export function OutletsPicker({ chosenIds, onToggle, onClose }: OutletsPickerPro
       <PagedList
         list={list}
         keyOf={({ id }) => id}
-        narrowed={!!search.q}
+        search={search}
         empty={{ icon: 'people', title: t('noCustomers'), hint: t('noCustomersHint') }}
         renderRow={(outlet) => (
           <ListRow

@@ -86,7 +86,7 @@ export function StandingOrdersScreen({ customerId }: { customerId?: string }): R
         />
       }
       header={!search.q && !ended && !customerId && <Rounds />}
-      narrowed={ended}
+      filtered={ended}
       list={useList(standingOrderApi.listStandingOrders, { q: search.q, ended, customerId })}
       empty={{ icon: 'repeat', title: t('none'), hint: t('noneHint') }}
       detail={{ href: (id) => `/standing-order/${id}`, Screen: StandingOrderScreen }}

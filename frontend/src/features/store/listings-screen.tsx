@@ -91,7 +91,7 @@ export function ListingsScreen(): ReactElement {
         />
       }
       list={list}
-      narrowed={listed !== undefined}
+      filtered={listed !== undefined}
       empty={{
         icon: 'cube',
         title: t('noProducts'),
