@@ -1,4 +1,5 @@
 // The job queue: pg-boss on the server's own pool, so that a job commits with the write that asks for it.
+import { setImmediate } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Db, PooledDb } from './connection.ts';
@@ -17,6 +18,8 @@ export interface JobQueue {
 // minute is taken to have died with its server.
 const TRIES = { retryLimit: 14, retryDelay: 3, retryBackoff: true, expireInSeconds: 60 };
 const SECONDS_BETWEEN_LOOKS_FOR_DEAD_TRIES = 15;
+// pg-boss can leave twice this between two looks, and skips a run that it does not see within a minute.
+const SECONDS_BETWEEN_LOOKS_AT_SCHEDULES = 10;
 
 const through = (db: Db): PgBoss.Db => ({ executeSql: (text, values) => db.$client.query(text, values) });
 
@@ -25,14 +28,22 @@ export async function openJobQueue(
   log: Logger,
   jobs: { name: string; schedule?: string }[],
 ): Promise<JobQueue> {
+  // pg-boss stops without waiting for a job that it is just fetching, or for the record of one that has ended.
+  const underWay = new Set<Promise<unknown>>();
+  function awaitedAtStop<Result>(work: Promise<Result>): Promise<Result> {
+    underWay.add(work);
+    return work.finally(() => underWay.delete(work));
+  }
+
   // Each queue is a table, and two servers that make theirs at once deadlock.
   let settingUp = true;
   const executeSql: PgBoss.Db['executeSql'] = (text, values) =>
     settingUp ? inTurn(pooled, (db) => db.$client.query(text, values)) : pooled.$client.query(text, values);
 
   const boss = new PgBoss({
-    db: { executeSql },
+    db: { executeSql: (text, values) => awaitedAtStop(executeSql(text, values)) },
     maintenanceIntervalSeconds: SECONDS_BETWEEN_LOOKS_FOR_DEAD_TRIES,
+    cronMonitorIntervalSeconds: SECONDS_BETWEEN_LOOKS_AT_SCHEDULES,
   });
   boss.on('error', (fault) => log.warn({ fault }, 'job queue fault'));
   await boss.start();
@@ -59,7 +70,7 @@ export async function openJobQueue(
     async work(name, run) {
       const workerId = await boss.work<object>(name, async (batch) => {
         try {
-          for (const { data } of batch) await run(data);
+          for (const { data } of batch) await awaitedAtStop(run(data));
         } catch (fault) {
           log.warn({ fault, job: name }, 'job failed');
           throw fault;
@@ -69,6 +80,12 @@ export async function openJobQueue(
       });
       workers.set(name, workerId);
     },
-    stop: () => boss.stop({ timeout: 10_000 }),
+    async stop() {
+      await boss.stop({ timeout: 10_000 });
+      while (underWay.size > 0) {
+        await Promise.allSettled(underWay);
+        await setImmediate();
+      }
+    },
   };
 }
