@@ -6,7 +6,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../../dev/server/client.ts';
 import { runSql, scratchDatabase } from '../../dev/server/database.ts';
 import { startDevServer } from '../../dev/server/dev-server.ts';
+import { openBooks } from '../../test/support/books.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
+import { pollCardLinks } from '../src/features/card-links/jobs.ts';
 import { readPresent, writeCursor } from '../src/features/sync/snapshots.ts';
 import { api, NOW, TODAY, TOMORROW } from './support/sample-business.ts';
 import { sampleServer } from './support/sample-server.ts';
@@ -45,6 +47,15 @@ async function fill(url) {
   await runSql(url, counters.join(';'));
 }
 
+async function databaseOf1_0() {
+  const { url, drop } = await scratchDatabase();
+  onTestFinished(drop);
+  const db = drizzle(url);
+  await migrateDatabase(db, await firstMigrations(MIGRATIONS_OF_1_0));
+  await fill(url);
+  return { url, db };
+}
+
 async function everyRow(url) {
   const selects = (await runSql(url, TABLES)).map(
     ({ name }) =>
@@ -60,11 +71,7 @@ test('a database filled at 1.0 upgrades to the rows that this version would have
     day: TOMORROW,
     lines: [{ productId: product.id, qty: 3 }],
   });
-  const old = await scratchDatabase();
-  onTestFinished(() => old.drop());
-  const db = drizzle(old.url);
-  await migrateDatabase(db, await firstMigrations(MIGRATIONS_OF_1_0));
-  await fill(old.url);
+  const { db, ...old } = await databaseOf1_0();
   const { history, snapshot } = await readPresent(db);
   await db.$client.query('update products set stock = stock where id = $1', [product.id]);
 
@@ -87,3 +94,20 @@ test('a database filled at 1.0 upgrades to the rows that this version would have
   const { number, total } = await owner.call(api.createInvoice, bill);
   expect(await returning.call(api.createInvoice, bill)).toMatchObject({ number, total });
 }, 60_000);
+
+test('a cancelled link that 1.0 left unwatched, and that was then paid, is credited after the upgrade', async () => {
+  const { pay, payment } = await openBooks(server);
+  const { id, link } = await payment(await pay(500_00, { method: 'card_link' }));
+  await fetch(link.url, { method: 'POST', body: new URLSearchParams({ outcome: 'paid', loseNotice: 'on' }) });
+  const { url, db } = await databaseOf1_0();
+  await db.$client.end();
+  await runSql(url, `update payments set status = 'failed', failure = 'cancelled' where id = $1`, [id]);
+  await runSql(url, 'update card_links set next_check_at = null');
+
+  const upgraded = await startDevServer({ databaseUrl: url, adapters: { gateway: server.services.gateway } });
+  onTestFinished(() => upgraded.close());
+  await pollCardLinks.run(upgraded.services, {});
+  expect(await runSql(url, 'select amount from ledger_entries where record_id = $1', [id])).toEqual([
+    { amount: -500_00 },
+  ]);
+});

@@ -48,7 +48,8 @@ async function announce(
 ): Promise<void> {
   const sentTo = scope.services.sms && payment.status === 'pending' && link.status === 'open' ? phone : null;
   await scope.db.update(payments).set({ gatewayRef: link.id }).where(eq(payments.id, payment.id));
-  await updateLink(scope, payment.id, { url: link.url, sentTo });
+  // It may have been given up while the gateway was making it. Now it can be paid, so it is watched until it is closed.
+  await updateLink(scope, payment.id, { url: link.url, sentTo, nextCheckAt: scope.now });
   if (!sentTo) return;
   // The rupee sign would make it a Unicode message, which holds less than half as much.
   const sum = formatRupees(payment.amount).replace('₹', 'Rs ');
@@ -77,13 +78,14 @@ export async function takeNotice(scope: Scope, paymentId: string, report: LinkRe
   await conclude(scope, payment, report);
 }
 
-/** Stops asking about a link. A signed notice can still capture it. */
+/** Stops asking about a link, unless it has been made since it was `seen`. A signed notice can still capture it. */
 export async function giveUp(
   scope: Scope,
-  paymentId: string,
+  seen: Pick<PaymentRow, 'id' | 'gatewayRef'>,
   failure: 'expired' | 'gateway_refused',
 ): Promise<void> {
-  const payment = await lockPayment(scope, paymentId);
-  await updateLink(scope, paymentId, { nextCheckAt: null });
-  if (payment.status === 'pending') await markFailed(scope, paymentId, failure);
+  const { id, gatewayRef, status } = await lockPayment(scope, seen.id);
+  if (gatewayRef !== seen.gatewayRef) return;
+  await updateLink(scope, id, { nextCheckAt: null });
+  if (status === 'pending') await markFailed(scope, id, failure);
 }

@@ -17,6 +17,7 @@ import { payments } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
 import type { Services } from '../../services.ts';
 import { asBusiness } from '../businesses/businesses.ts';
+import type { PaymentRow } from '../payments/payments.ts';
 import { merchantKeyOf } from './merchant-keys.ts';
 import { giveUp, type Recipient, takeAnswer, updateLink } from './reports.ts';
 import { noticeSecret } from './secrets.ts';
@@ -26,7 +27,7 @@ const LONGEST_WAIT_MS = 60 * 60 * 1000;
 const GRACE_MINUTES = 3 * 24 * 60;
 
 interface Step extends Recipient {
-  isFirst: boolean;
+  payment: PaymentRow;
   call(gateway: CardGateway): Promise<GatewayLink>;
 }
 
@@ -78,7 +79,7 @@ async function nextStep(scope: Scope, paymentId: string): Promise<Step | undefin
   const isOver = gatewayRef
     ? now > addMinutes(link.expiresAt, GRACE_MINUTES)
     : !wanted || now >= link.expiresAt;
-  if (isOver) await giveUp(scope, paymentId, 'expired');
+  if (isOver) await giveUp(scope, payment, 'expired');
   else await updateLink(scope, paymentId, { nextCheckAt: nextCheck(payment.at, now) });
 
   const { key } = await merchantKeyOf(scope);
@@ -86,7 +87,7 @@ async function nextStep(scope: Scope, paymentId: string): Promise<Step | undefin
   return {
     phone: link.returnUrl ? null : open.phone,
     document,
-    isFirst: !gatewayRef,
+    payment,
     call(gateway) {
       if (!gatewayRef) return gateway.createLink(key, linkRequest(scope, open));
       return wanted ? gateway.readLink(key, gatewayRef) : gateway.cancelLink(key, gatewayRef);
@@ -100,11 +101,11 @@ export async function syncCardLink(services: Services, businessId: string, payme
     const step = await asBusiness(services, businessId, (scope) => nextStep(scope, paymentId));
     if (!step || !services.gateway) return;
     const answer = await step.call(services.gateway).catch((fault: unknown) => {
-      if (step.isFirst && fault instanceof GatewayRefusal) return null;
+      if (!step.payment.gatewayRef && fault instanceof GatewayRefusal) return null;
       throw fault;
     });
     await asBusiness(services, businessId, (scope) =>
-      answer ? takeAnswer(scope, paymentId, answer, step) : giveUp(scope, paymentId, 'gateway_refused'),
+      answer ? takeAnswer(scope, paymentId, answer, step) : giveUp(scope, step.payment, 'gateway_refused'),
     );
   } catch (fault) {
     services.log.warn({ fault, paymentId }, 'card link not checked');
