@@ -6,6 +6,9 @@ import express from 'express';
 import { cardGatewayRouter } from '../../dev/server/card-gateway.tsx';
 import { openInbox } from '../../dev/server/inbox.tsx';
 
+// Long enough for other people's work to fall between a call and its answer.
+const GATEWAY_DELAY_MS = 300;
+
 export async function openOutside() {
   const inbox = await openInbox();
   const app = express();
@@ -30,7 +33,7 @@ export async function openOutside() {
   app
     .use('/dev/inbox', inbox.router)
     .use('/dev/gateway/links', (_request, response, next) =>
-      outside.down ? response.sendStatus(503) : next(),
+      outside.down ? response.sendStatus(503) : setTimeout(next, GATEWAY_DELAY_MS),
     )
     .use('/dev/gateway', cardGatewayRouter(outside.settings.GATEWAY_URL));
   return outside;

@@ -137,6 +137,19 @@ describe('after the faults', () => {
     await expect.poll(() => runSql(soaked.databaseUrl, uncredited, [soaked.traffic.paidLinks])).toEqual([]);
   });
 
+  test('no link can still be paid once its payment has failed', async () => {
+    const failed = `select url from card_links join payments on payments.id = payment_id
+      where status = 'failed' and url is not null`;
+    async function stillOpen() {
+      const urls = [];
+      for (const { url } of await runSql(soaked.databaseUrl, failed))
+        if ((await (await fetch(url)).text()).includes('<form')) urls.push(url);
+      return urls;
+    }
+    expect(await runSql(soaked.databaseUrl, failed)).not.toEqual([]);
+    await expect.poll(stillOpen).toEqual([]);
+  });
+
   test('every invitation is mailed', async () => {
     async function unmailed() {
       const mailed = new Set((await messagesTo(outside.url, '')).map(({ to }) => to));
