@@ -6,6 +6,7 @@ import { dialogTours } from './support/dialog-tours.ts';
 import { cutOffServer } from './support/field.ts';
 import { chooseFile } from './support/import.ts';
 import { enlargeText } from './support/large-text.ts';
+import { nameStarting } from './support/names.ts';
 import { openOutsizedBusiness } from './support/outsized-business.ts';
 import { demoTeam, emptyTours, toursOf } from './support/screen-tours.ts';
 import { test as base, expect, TABLET } from './support/test.ts';
@@ -27,10 +28,7 @@ const routeOf = (path) =>
   ROUTES.find((route) => new RegExp(`^${route.replace(/\[\w+]/g, '[^/]+')}$`).test(withoutQuery(path))) ??
   '/+not-found';
 
-const tapStarting = ({ control }, name) =>
-  control(new RegExp(`^${name}`))
-    .first()
-    .click();
+const tapStarting = ({ control, language }, name) => control(nameStarting(name, language)).first().click();
 
 /** `walk` opens each screen of the tours. Whatever `inspect` finds on any of them fails the test at its end. */
 const test = base.extend({
@@ -54,7 +52,7 @@ const test = base.extend({
           await open(path);
           if (new URL(page.url()).pathname !== withoutQuery(path))
             faults.push(`${path} led to ${page.url()}`);
-          const found = await inspect({ ...app, path, settle: open, dialogs: dialogs?.[path] });
+          const found = await inspect({ ...app, ...look, path, settle: open, dialogs: dialogs?.[path] });
           faults.push(...found.map((fault) => `${routeOf(path)} (${state}): ${fault}`));
         }
       }
@@ -116,7 +114,7 @@ test('a business with no records yet shows no raw value, and fits in large Hindi
   await walk(await emptyTours(server), { viewport: SMALL_PHONE, largeText: true, ...HINDI_IN_DAYLIGHT });
 });
 
-test('dialogs fit a small phone in large text, and above its keyboard', async ({ server, walk }) => {
+test.describe('dialogs fit a small phone in large text, and above its keyboard', () => {
   async function inspectDialog(page) {
     const found = [...(await axeFaults(page, '[role=dialog]')), ...(await faultsOn(page))];
     const lastField = page.getByRole('dialog').getByRole('textbox').last();
@@ -136,12 +134,16 @@ test('dialogs fit a small phone in large text, and above its keyboard', async ({
       await page.getByRole('dialog').waitFor();
       await settle();
       found.push(...(await inspectDialog(page)).map((fault) => `${taps}: ${fault}`));
-      while (await page.locator('[aria-modal]').count()) await app.tap('Close');
+      while (await page.locator('[aria-modal]').count()) await tapStarting(app, 'Close');
     }
     return found;
   }
-  const tours = await dialogTours(await openOutsizedBusiness(server));
-  await walk(tours, { viewport: SMALL_PHONE, largeText: true }, inspect);
+
+  for (const [name, look] of Object.entries({ 'in English': {}, 'in Hindi and daylight': HINDI_IN_DAYLIGHT }))
+    test(name, async ({ server, walk }) => {
+      const tours = await dialogTours(await openOutsizedBusiness(server));
+      await walk(tours, { viewport: SMALL_PHONE, largeText: true, ...look }, inspect);
+    });
 });
 
 test('filled forms, and writes that wait or were refused, fit in large text', async ({ server, walk }) => {
