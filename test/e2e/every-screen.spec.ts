@@ -210,6 +210,7 @@ test('the audit finds each kind of fault that it looks for', async ({ page }) =>
     <p style="width: 55px; overflow: hidden; white-space: nowrap">Owes ₹500</p>
     <p style="width: 20px; overflow: hidden">Clipped</p>
     <p style="width: 20px; overflow: hidden; text-overflow: ellipsis">Dotted</p>
+    <p style="width: 20px; overflow: hidden; text-overflow: ellipsis; padding: 7px">Padded</p>
     <p style="width: 40px; border: solid 1px">Wholesalers</p>
     <p><span style="position: absolute">Over</span><span>Under</span></p>
     <input aria-label="Count" inputmode="numeric" value="123456789" style="width: 44px; height: 44px">
@@ -221,6 +222,7 @@ test('the audit finds each kind of fault that it looks for', async ({ page }) =>
     'an amount is cut off: ₹500',
     'cut off: Clipped',
     'shortened: Dotted',
+    'shows past its ellipsis: Padded',
     'spills out of its box: Wholesalers',
     'overlaps other text: Over',
     'too long for its field: 123456789',

@@ -28,15 +28,11 @@ export function Chip({ label, chosen, role = 'checkbox', ...events }: ChipProps)
     : { backgroundColor: card, borderColor: cardEdge };
   return (
     <Touchable role={role} aria-checked={chosen} aria-label={label} {...events} style={styles.target}>
-      <Text
-        type="value"
-        ink={chosen ? 'accent' : 'secondary'}
-        align="center"
-        numberOfLines={2}
-        style={[styles.chip, sharedStyle(look)]}
-      >
-        {label}
-      </Text>
+      <View style={[styles.chip, sharedStyle(look)]}>
+        <Text type="value" ink={chosen ? 'accent' : 'secondary'} align="center" numberOfLines={2}>
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }

@@ -49,6 +49,8 @@ export function textFaults(front) {
       if (fixed.filter(clips).some(leaves)) {
         if (word.includes('₹')) report('an amount is cut off', word);
         else if (!shortens) report('cut off', element.textContent);
+        else if (frames[0].style.paddingBottom !== '0px')
+          report('shows past its ellipsis', element.textContent);
         else if (element.textContent.length <= LONGEST.ownText) report('shortened', element.textContent);
         continue;
       }
