@@ -16,7 +16,7 @@ import { EXPORTED_TABLES, WITHHELD_COLUMNS } from './exported-tables.ts';
 
 const ROWS_PER_PART = 250_000;
 const CHUNK_BYTES = 256 * 1024;
-const BOOKKEEPING = ['businessId', 'changedIn', 'editedIn', 'hasUnbilled'];
+const BOOKKEEPING = ['businessId', 'changedIn', 'editedIn', 'hasUnbilled', 'hasStandingOrder'];
 const DATA_EXCEPTION = '22';
 
 /** The table at which a part starts, and the primary key of the last row before it. */

@@ -9,7 +9,7 @@ import type {
 } from '@pedhi/core/api/standing-orders';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import { DAYS_AHEAD, type Wanted, wantedOn } from '@pedhi/core/rules/standing-orders';
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -39,8 +39,13 @@ const pageOfPlans = pagedList<{ ended: boolean; customerId?: string }>()({
       .from(standingOrders)
       .innerJoin(customers, ofCustomer)
       .$dynamic(),
+  // The flag leaves out no row, but lets the walk by name skip the customers who have none.
   where: ({ ended, customerId }) =>
-    and(eq(standingOrders.ended, ended), customerId && eq(standingOrders.customerId, customerId)),
+    and(
+      sql`${customers.hasStandingOrder}`,
+      eq(standingOrders.ended, ended),
+      customerId && eq(standingOrders.customerId, customerId),
+    ),
   search: hasEveryWord(customers.searchText),
   sort: alphabetical(customers.searchText, standingOrders.id),
 });
