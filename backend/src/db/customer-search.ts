@@ -25,7 +25,8 @@ const names = (customerId: SQLWrapper, pattern: SQL): SQL =>
 
 /** All that a short list needs. "is true" keeps it a hashed look-up on each row walked, rather than a join. */
 export function customerMatches(customerId: SQLWrapper, pattern: SQL): SQL {
-  return sql`(${customerId} in (select id from ${customers} where ${isNamed(pattern)})) is true`;
+  // The order has the names read from their index, which is smaller than the table.
+  return sql`(${customerId} in (select id from ${customers} where ${isNamed(pattern)} order by search_text)) is true`;
 }
 
 export interface Terms {
