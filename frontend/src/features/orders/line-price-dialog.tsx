@@ -32,11 +32,11 @@ export function LinePriceDialog({ sheet, line, onClose }: LinePriceDialogProps):
   });
 
   function apply({ freeQty, ...terms }: z.infer<typeof lineTerms>): void {
-    const free = freeQty > 0 ? [{ product, productId, qty: freeQty, unitPrice: 0 }] : [];
+    const free: SheetLine[] = freeQty > 0 ? [{ product, productId, qty: freeQty, unitPrice: 0 }] : [];
     sheet.changeLines((lines) =>
       lines
         .filter((other) => other !== gift)
-        .flatMap((other) => (other === line ? [{ ...line, ...terms }, ...free] : [other])),
+        .flatMap((other): SheetLine[] => (other === line ? [{ ...line, ...terms }, ...free] : [other])),
     );
   }
 
