@@ -1,4 +1,5 @@
 import { customerApi } from '@pedhi/core/api/customers';
+import { memberApi } from '@pedhi/core/api/members';
 import { orderApi } from '@pedhi/core/api/orders';
 import { productApi } from '@pedhi/core/api/products';
 import { routeApi } from '@pedhi/core/api/routes';
@@ -157,3 +158,27 @@ test('with 20,000 products and 5,000 outlets, a refresh and an order move only w
   expect(itemsSent(phone.calls, '/sync/outlets')).toMatchObject([{ id: outlet.id }]);
   expect(JSON.stringify(put.mock.calls).length).toBeLessThan(10_000);
 });
+
+test.each([
+  ['a removal', memberApi.removeMember, null],
+  ['a new role', memberApi.changeRole, { role: 'accountant' }],
+])(
+  'the first reply after %s takes effect, clears the copy and keeps what is unsent',
+  async (_what, change, business) => {
+    const { owner, seller, outlet, phone, work } = await syncedSeller();
+    expect(work().outlets.count).toBeGreaterThan(0);
+    const { items } = await owner.call(memberApi.listMembers, {});
+    await owner.call(change, {
+      id: items.find(({ userId }) => userId === seller.user.id).id,
+      role: 'accountant',
+    });
+
+    await phone.collect(outlet.id, 100_00);
+    expect(phone.session.getState()).toMatchObject({ business, accessVersion: 1 });
+    await phone.restart();
+    await Promise.all([phone.sync.queue.load(), phone.sync.work.load(), phone.sync.products.load()]);
+    expect(phone.session.getState()).toMatchObject({ business });
+    expect([work(), phone.sync.products.mirror.getState().data]).toEqual([undefined, undefined]);
+    expect(phone.entries()).toMatchObject([{ state: 'waiting', amount: 100_00 }]);
+  },
+);

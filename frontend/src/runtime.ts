@@ -6,6 +6,7 @@ import { createQueryClient } from './api/saved-reads';
 import { createSession, type SessionStore } from './auth/session';
 import type { Device } from './device/device';
 import { createI18n } from './i18n/i18n';
+import { stopTracking } from './sync/pings';
 
 export interface Runtime {
   device: Device;
@@ -21,6 +22,9 @@ export function createRuntime(device: Device): Runtime {
   session.subscribe(
     ({ language }) => language !== translations.language && void translations.changeLanguage(language),
   );
+  session.subscribe(({ removedFrom }, before) => {
+    if (removedFrom && !before.removedFrom) void stopTracking(device, removedFrom.id);
+  });
   return {
     device,
     session,

@@ -1,4 +1,5 @@
 // Mounts every endpoint behind the same entrance: identity, limit, role, input, transaction, replay key, output.
+import { ROLE_HEADER } from '@pedhi/core/api/endpoint';
 import { refuse } from '@pedhi/core/api/refusals';
 import type { Language } from '@pedhi/core/rules/language';
 import { type ErrorRequestHandler, type RequestHandler, Router } from 'express';
@@ -38,6 +39,7 @@ function entrance(
       }
       const caller = await identify(services, request);
       language = askedLanguage(request) ?? caller.user.language;
+      if (caller.member) response.setHeader(ROLE_HEADER, caller.member.actor.role);
       await countRequest(caller.user.id);
       const member = access === 'signed_in' ? null : admit(request, caller, access, endpoint.apps);
       const input = await readInput(request, response, language);

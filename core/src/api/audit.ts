@@ -4,8 +4,21 @@ import { endpoints } from './endpoint.ts';
 import { pageOf, pageQuery } from './paging.ts';
 
 export const AUDIT_TOPICS = {
-  team: ['member_invited', 'role_changed', 'member_removed', 'account_deleted'],
-  prices: ['price_changed', 'gst_rate_changed', 'customer_price_changed', 'order_price_set'],
+  team: [
+    'member_invited',
+    'role_changed',
+    'member_removed',
+    'member_renamed',
+    'email_changed',
+    'account_deleted',
+  ],
+  prices: [
+    'price_changed',
+    'price_includes_tax_changed',
+    'gst_rate_changed',
+    'customer_price_changed',
+    'order_price_set',
+  ],
   stock: ['stock_received', 'stock_counted', 'stock_written_off'],
   cancellations: ['order_cancelled', 'invoice_cancelled', 'payment_reversed'],
   money: [
@@ -26,7 +39,7 @@ export const AUDIT_TOPIC_NAMES = Object.keys(AUDIT_TOPICS) as AuditTopic[];
 const auditEntry = z.object({
   id: z.string(),
   action: z.enum(Object.values(AUDIT_TOPICS).flat()),
-  /** Null when the server acted by itself. */
+  /** As it was at the time. Null when the server acted by itself. */
   actorName: z.string().nullable(),
   recordId: z.string().nullable(),
   subject: z.string(),

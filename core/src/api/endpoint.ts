@@ -6,6 +6,9 @@ import { may, type Permission, type Role } from '../rules/roles.ts';
 
 export const API_ROOT = '/api/v1';
 
+/** Every reply to a member names their role, so that the app notices a change at once. */
+export const ROLE_HEADER = 'x-role';
+
 export type Access = 'public' | 'signed_in' | Permission;
 
 interface Declaration {

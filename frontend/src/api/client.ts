@@ -1,6 +1,14 @@
 // The one way the app calls the server.
-import { API_ROOT, type Endpoint, type InputOf, type OutputOf, toRequest } from '@pedhi/core/api/endpoint';
+import {
+  API_ROOT,
+  type Endpoint,
+  type InputOf,
+  type OutputOf,
+  ROLE_HEADER,
+  toRequest,
+} from '@pedhi/core/api/endpoint';
 import { type FieldProblem, type RefusalBody, refusalBody } from '@pedhi/core/api/refusals';
+import { type Role, ROLES } from '@pedhi/core/rules/roles';
 import { create } from 'axios';
 import { createStore, type StoreApi } from 'zustand';
 import type { SessionStore } from '@/src/auth/session';
@@ -51,6 +59,20 @@ export interface Api {
   connection: StoreApi<{ online: boolean }>;
 }
 
+/** Every reply passes here, so the first one after a sign-out, removal or change of role takes effect. */
+async function followAccess(
+  session: SessionStore,
+  asked: { token: string | null; businessId?: string },
+  told: { code?: string; role?: Role },
+): Promise<void> {
+  const { token, business, signOut, changeAccess } = session.getState();
+  if (!token || token !== asked.token) return;
+  if (told.code === 'not_signed_in') return signOut();
+  if (!business || business.id !== asked.businessId) return;
+  if (told.code === 'not_a_member') return changeAccess(null);
+  if (told.role && told.role !== business.role) return changeAccess(told.role);
+}
+
 export function createApi(serverUrl: string, session: SessionStore): Api {
   const http = create({ baseURL: serverUrl + API_ROOT, validateStatus: null });
   const connection = createStore(() => ({ online: true }));
@@ -61,6 +83,7 @@ export function createApi(serverUrl: string, session: SessionStore): Api {
     { replayKey, businessId, timeoutMs = TIMEOUT_MS, onUploadProgress } = {},
   ) => {
     const { token, business, language } = session.getState();
+    const asked = { token, businessId: businessId ?? business?.id };
     const { method, url, body } = toRequest(endpoint, input);
     // Our own timer, because axios's counts only idle time on iOS and reads as a network error on Android.
     const deadline = new AbortController();
@@ -76,7 +99,7 @@ export function createApi(serverUrl: string, session: SessionStore): Api {
           'Accept-Language': language,
           'Content-Type': endpoint.uploadBytes ? 'application/octet-stream' : 'application/json',
           Authorization: token && `Bearer ${token}`,
-          'X-Business-Id': businessId ?? business?.id,
+          'X-Business-Id': asked.businessId,
           'Idempotency-Key': replayKey,
         },
       })
@@ -87,10 +110,10 @@ export function createApi(serverUrl: string, session: SessionStore): Api {
     const accepted = response !== null && response.status < 300 && typeof response.data === 'object';
     const refusal = accepted ? undefined : refusalBody.safeParse(response?.data).data;
     connection.setState({ online: accepted || refusal !== undefined });
+    const role = ROLES.find((known) => known === response?.headers[ROLE_HEADER]);
+    await followAccess(session, asked, { code: refusal?.code, role });
     if (accepted) return response.data;
     if (!response || !refusal) throw new NoAnswer(deadline.signal.aborted);
-    if (refusal.code === 'not_signed_in' && token && token === session.getState().token)
-      await session.getState().signOut();
     throw new Refused(response.status, refusal);
   };
 

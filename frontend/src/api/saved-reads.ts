@@ -42,7 +42,11 @@ export function createQueryClient(storage: Storage, session: SessionStore): Quer
     if (event.type === 'updated' && (event.action.type === 'success' || event.action.type === 'error'))
       save(query).catch(ignore);
   });
-  session.subscribe(({ user }, before) => before.user && !user && client.clear());
+  session.subscribe(({ user, accessVersion }, before) => {
+    if (user?.id === before.user?.id && accessVersion === before.accessVersion) return;
+    client.clear();
+    if (before.user) storage.clear(SHELF).catch(ignore);
+  });
   storage.clear(SHELF, Date.now() - KEPT_FOR_MS).catch(ignore);
   return client;
 }

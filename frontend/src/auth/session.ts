@@ -3,6 +3,7 @@ import type { User } from '@pedhi/core/api/accounts';
 import type { businessApi } from '@pedhi/core/api/businesses';
 import type { OutputOf } from '@pedhi/core/api/endpoint';
 import type { Language } from '@pedhi/core/rules/language';
+import type { Role } from '@pedhi/core/rules/roles';
 import { createStore, type StoreApi } from 'zustand';
 import type { Device } from '@/src/device/device';
 import type { ThemeName } from '@/src/theme/tokens';
@@ -14,6 +15,8 @@ interface Saved {
   user: User | null;
   business: Workplace | null;
   language: Language;
+  /** Picked while signed out, so it wins over the account's at the next sign-in. */
+  languagePicked: boolean;
   theme: ThemeName;
 }
 
@@ -22,11 +25,17 @@ export interface Session extends Saved {
   token: string | null;
   /** What someone with no business chosen set out to do: go into their only one, create one, or pick from the list. */
   intent: 'enter' | 'create' | 'pick';
+  /** Rises at each removal or change of role. What was read under an earlier number is thrown away. */
+  accessVersion: number;
+  /** The business that the user has just been put out of. */
+  removedFrom: Workplace | null;
   setIntent: (intent: Session['intent']) => void;
   restore: () => Promise<void>;
   signIn: (token: string, user: User) => Promise<void>;
   /** Clears the token and every shelf under `cache/`. Unsent writes stay, and wait for their user. */
   signOut: () => Promise<void>;
+  /** Takes a new role in the chosen business, or leaves it for null, and clears its copy. Unsent writes stay. */
+  changeAccess: (role: Role | null) => Promise<void>;
   remember: (changes: Partial<Saved>) => Promise<void>;
 }
 
@@ -43,7 +52,10 @@ export function createSession({ storage, tokenStore }: Pick<Device, 'storage' | 
     user: null,
     business: null,
     language: 'en',
+    languagePicked: false,
     theme: 'dark',
+    accessVersion: 0,
+    removedFrom: null,
     intent: 'pick',
     setIntent: (intent) => set({ intent }),
 
@@ -56,8 +68,9 @@ export function createSession({ storage, tokenStore }: Pick<Device, 'storage' | 
 
     async signIn(token, user) {
       await tokenStore.write(token);
-      set({ token });
-      await get().remember({ user, business: null, language: user.language });
+      set({ token, removedFrom: null });
+      const language = get().languagePicked ? get().language : user.language;
+      await get().remember({ user, business: null, language, languagePicked: false });
     },
 
     async signOut() {
@@ -66,10 +79,20 @@ export function createSession({ storage, tokenStore }: Pick<Device, 'storage' | 
       await Promise.all([tokenStore.clear(), storage.clear(CACHE_SHELVES)]);
     },
 
+    async changeAccess(role) {
+      const { business, accessVersion, remember } = get();
+      if (!business) return;
+      const cleared = storage.clear(`${CACHE_SHELVES}${business.id}/`);
+      const changed = { business: role && { ...business, role } };
+      set({ ...changed, accessVersion: accessVersion + 1, removedFrom: role ? null : business });
+      await Promise.all([cleared, remember(changed)]);
+    },
+
     async remember(changes) {
-      set(changes);
-      const { user, business, language, theme } = get();
-      await storage.put(SHELF, [{ key: KEY, value: JSON.stringify({ user, business, language, theme }) }]);
+      set({ ...changes, ...(changes.business && { removedFrom: null }) });
+      const { user, business, language, languagePicked, theme } = get();
+      const saved: Saved = { user, business, language, languagePicked, theme };
+      await storage.put(SHELF, [{ key: KEY, value: JSON.stringify(saved) }]);
     },
   }));
 }

@@ -7,19 +7,21 @@ export interface Owner {
   businessId: string;
 }
 
-/** On a shared phone, nothing goes out under the next person's token, and no late reply is cached after sign-out. */
+/**
+ * On a shared phone, nothing goes out under the next person's token, and no late reply is cached after sign-out.
+ * A removal or a new role ends it too: its calls count as unanswered, so a write that was on its way stays queued.
+ */
 export function apiOf(owner: Owner, api: Api, session: SessionStore): Api {
+  const madeAt = session.getState().accessVersion;
   function requireOwner(): void {
-    const { token, user } = session.getState();
-    if (!token || user?.id !== owner.userId) throw new NoAnswer(false);
+    const { token, user, accessVersion } = session.getState();
+    if (!token || user?.id !== owner.userId || accessVersion !== madeAt) throw new NoAnswer(false);
   }
   return {
     ...api,
     async call(endpoint, input, options) {
       requireOwner();
-      const output = await api.call(endpoint, input, { ...options, businessId: owner.businessId });
-      requireOwner();
-      return output;
+      return api.call(endpoint, input, { ...options, businessId: owner.businessId }).finally(requireOwner);
     },
   };
 }

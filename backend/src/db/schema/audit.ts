@@ -13,6 +13,8 @@ export const auditEntries = pgTable(
     action: text().$type<AuditAction>().notNull(),
     /** Null when the server acted by itself. */
     actorId: uuid(),
+    /** As it was at the time, since a member can change their name. */
+    actorName: text(),
     recordId: uuid(),
     subject: text().notNull(),
     before: text(),

@@ -12,7 +12,7 @@ import { memberships } from '../../db/schema/members.ts';
 import type { MemberScope } from '../../db/scope.ts';
 import { prepareApp } from '../../flows/prepare-app.ts';
 import { implement } from '../../http/route.ts';
-import { audit, type Change } from '../audit/audit.ts';
+import { audit, auditSettings } from '../audit/audit.ts';
 
 async function switchApp(
   scope: MemberScope,
@@ -69,15 +69,7 @@ export const businessHandlers = implement(businessApi, {
         .where(eq(businesses.id, current.id))
         .returning(),
     );
-    await audit(
-      scope,
-      ...BUSINESS_SETTINGS.map((setting): Change => ({
-        action: 'settings_changed',
-        subject: setting,
-        before: String(current[setting] ?? ''),
-        after: String(business[setting] ?? ''),
-      })),
-    );
+    await auditSettings(scope, BUSINESS_SETTINGS, current, business);
     return { ...business, apps: scope.business.apps };
   },
 

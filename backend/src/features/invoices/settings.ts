@@ -12,7 +12,7 @@ import { counters } from '../../db/schema/counters.ts';
 import { invoiceSettings } from '../../db/schema/invoice-settings.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import type { Scope } from '../../db/scope.ts';
-import { audit } from '../audit/audit.ts';
+import { auditSettings } from '../audit/audit.ts';
 import { nextNumber } from '../businesses/counters.ts';
 import { currentYear, seriesOf } from './numbers.ts';
 
@@ -80,5 +80,6 @@ export async function changeSettings(scope: Scope, changes: InvoiceSettingsChang
     .insert(invoiceSettings)
     .values(settings)
     .onConflictDoUpdate({ target: invoiceSettings.businessId, set: settings });
-  await audit(scope, { action: 'settings_changed', subject: 'invoiceSettings' });
+  const names = [...(Object.keys(stored) as (keyof typeof stored)[]), 'firstNumber' as const];
+  await auditSettings(scope, names, { ...stored, firstNumber: nextSequence }, { ...settings, firstNumber });
 }

@@ -41,11 +41,40 @@ export async function acceptInvitations(
     .where(and(eq(memberships.inviteEmail, user.email), eq(memberships.status, 'invited')));
 }
 
-export async function renameMember({ db, user }: UserScope, name: string): Promise<void> {
-  await db
-    .update(memberships)
-    .set({ name })
-    .where(and(eq(memberships.userId, user.id), eq(memberships.status, 'active')));
+type MembershipKey = Pick<Membership, 'id' | 'businessId'>;
+
+function sameMembership({ id, businessId }: MembershipKey): SQL | undefined {
+  return and(eq(memberships.businessId, businessId), eq(memberships.id, id));
+}
+
+function activeMemberships({
+  db,
+  user,
+}: UserScope): Promise<(MembershipKey & { name: string; legalName: string })[]> {
+  return db
+    .select({
+      id: memberships.id,
+      name: memberships.name,
+      businessId: businesses.id,
+      legalName: businesses.legalName,
+    })
+    .from(memberships)
+    .innerJoin(businesses, eq(businesses.id, memberships.businessId))
+    .where(and(eq(memberships.userId, user.id), eq(memberships.status, 'active')))
+    .orderBy(businesses.id);
+}
+
+export async function renameMember(scope: UserScope, name: string): Promise<void> {
+  for (const member of await activeMemberships(scope)) {
+    await scope.db.update(memberships).set({ name }).where(sameMembership(member));
+    await auditIn(scope, member.businessId, {
+      action: 'member_renamed',
+      recordId: member.id,
+      subject: member.name,
+      before: member.name,
+      after: name,
+    });
+  }
 }
 
 /** Refuses unless someone other than `member` is an active Owner. Changes to one team take turns here. */
@@ -73,18 +102,7 @@ export async function requireAnotherOwner(
 /** For an account that is being deleted. Its memberships keep the name, for old records, and lose the email. */
 export async function leaveEveryBusiness(scope: UserScope): Promise<void> {
   const { db, user } = scope;
-  const active = await db
-    .select({
-      id: memberships.id,
-      name: memberships.name,
-      businessId: businesses.id,
-      legalName: businesses.legalName,
-    })
-    .from(memberships)
-    .innerJoin(businesses, eq(businesses.id, memberships.businessId))
-    .where(and(eq(memberships.userId, user.id), eq(memberships.status, 'active')))
-    .orderBy(businesses.id);
-  for (const member of active) {
+  for (const member of await activeMemberships(scope)) {
     await requireAnotherOwner(scope, member);
     await auditIn(scope, member.businessId, {
       action: 'account_deleted',

@@ -43,12 +43,18 @@ export async function withFixedUnit(
   return fixed;
 }
 
-type Priced = Pick<Product, 'id' | 'name' | 'price' | 'gstRate'>;
+type Priced = Pick<Product, 'id' | 'name' | 'price' | 'gstRate'> & { priceIncludesTax?: boolean };
 
 export function priceChanges(before: Priced, after: Priced): Change[] {
   const about = { recordId: after.id, subject: after.name };
   return [
     { ...about, action: 'price_changed', before: before.price, after: after.price },
+    {
+      ...about,
+      action: 'price_includes_tax_changed',
+      before: before.priceIncludesTax,
+      after: after.priceIncludesTax ?? before.priceIncludesTax,
+    },
     { ...about, action: 'gst_rate_changed', before: before.gstRate, after: after.gstRate },
   ];
 }

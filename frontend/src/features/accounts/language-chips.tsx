@@ -19,7 +19,7 @@ export function LanguageChips(): ReactElement {
   const { user, language, remember } = useSession((session) => session);
 
   function choose(chosen: Language): void {
-    void remember({ language: chosen });
+    void remember({ language: chosen, languagePicked: !user });
     // With no connection the choice still holds on this phone, which names its language on every call.
     if (user) write(accountApi.updateAccount, { language: chosen }).catch(() => {});
   }

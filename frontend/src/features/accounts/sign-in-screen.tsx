@@ -21,7 +21,8 @@ interface StepProps {
 }
 
 export function SignInScreen(): ReactElement {
-  const { user, intent, setIntent, signIn } = useSession((session) => session);
+  const api = useApi();
+  const { user, intent, setIntent, signIn, language, languagePicked } = useSession((session) => session);
   const [{ email, sent }, setProgress] = useState({ email: '', sent: false });
   const backToEmail = (): void => setProgress({ email, sent: false });
   // Both steps are one route, which the phone's own back button would leave.
@@ -30,6 +31,9 @@ export function SignInScreen(): ReactElement {
   const enter: StepProps['onSignedIn'] = async ({ token, user }) => {
     if (intent !== 'create') setIntent('enter');
     await signIn(token, user);
+    // If this fails the choice still holds on this phone, which names its language on every call.
+    if (languagePicked && language !== user.language)
+      api.call(accountApi.updateAccount, { language }).catch(() => {});
   };
 
   return sent ? (

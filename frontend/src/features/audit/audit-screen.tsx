@@ -35,7 +35,10 @@ const LOOKS: Record<AuditTopic, { icon: IconName; tone: Tone }> = {
 const RECORDS: Partial<Record<AuditAction, string>> = {
   member_invited: 'member',
   role_changed: 'member',
+  member_renamed: 'member',
+  email_changed: 'member',
   price_changed: 'product',
+  price_includes_tax_changed: 'product',
   gst_rate_changed: 'product',
   stock_received: 'product',
   stock_counted: 'product',

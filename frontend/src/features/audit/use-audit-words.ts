@@ -43,6 +43,7 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     stateCode: format.state,
     fyStartMonth: number((month) => monthName(format, month)),
     composition: named('audit:switch'),
+    invoiceOnDispatch: named('audit:switch'),
     gstRates: listOf(percent),
     tradeFeatures: listOf(named('businesses:feature')),
   };
@@ -51,6 +52,7 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     role_changed: role,
     member_removed: role,
     price_changed: rupees,
+    price_includes_tax_changed: named('audit:switch'),
     gst_rate_changed: percent,
     customer_price_changed: rupees,
     order_price_set: rupees,

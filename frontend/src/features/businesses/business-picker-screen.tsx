@@ -8,6 +8,7 @@ import { useSession } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
+import { Notice } from '@/src/components/notice';
 import { Loading } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
 import { useSearch } from '@/src/components/search-box';
@@ -18,7 +19,7 @@ import { useEnterBusiness } from './use-enter-business';
 export function BusinessPickerScreen(): ReactElement {
   const { t } = useTranslation(['businesses', 'accounts', 'common']);
   const enter = useEnterBusiness();
-  const { user, intent, setIntent } = useSession((session) => session);
+  const { user, intent, setIntent, removedFrom } = useSession((session) => session);
   const search = useSearch();
   const list = useList(memberApi.listMemberships, { q: search.q });
 
@@ -49,7 +50,14 @@ export function BusinessPickerScreen(): ReactElement {
         <IconButton icon="person" label={t('accounts:account')} onPress={() => router.push('/my-account')} />
       }
       search={search}
-      header={<UnsentElsewhere />}
+      header={
+        <>
+          {removedFrom && (
+            <Notice tone="warning" message={t('removedFrom', { name: removedFrom.legalName })} />
+          )}
+          <UnsentElsewhere />
+        </>
+      }
       list={list}
       empty={{ icon: 'business', title: t('noBusiness'), hint: t('noBusinessHint', { email: user?.email }) }}
       renderRow={({ businessId, legalName, role }) => (

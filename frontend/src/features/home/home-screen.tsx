@@ -70,7 +70,7 @@ export function HomeScreen(): ReactElement {
   const { business } = useMember();
   const queries = useQueryClient();
   const copy = useCopiedWork('routes');
-  // Read here too, so that coming back to Home picks up a new role or app.
+  // Read here too, so that coming back to Home picks up a new app.
   useRead(businessApi.getBusiness, {});
   return (
     <Screen onRefresh={() => Promise.all([queries.invalidateQueries(), copy.refresh()])}>

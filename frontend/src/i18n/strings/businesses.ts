@@ -63,4 +63,8 @@ export const businesses = {
     en: 'Orders that repeat on set days, such as daily milk.',
     hi: 'तय दिनों पर दोहराए जाने वाले ऑर्डर, जैसे रोज़ का दूध।',
   },
+  removedFrom: {
+    en: 'You are no longer a member of {{name}}. Its records have been cleared from this phone.',
+    hi: 'अब आप {{name}} के सदस्य नहीं हैं। उसके रिकॉर्ड इस फ़ोन से हटा दिए गए हैं।',
+  },
 } satisfies Record<string, Wording>;
