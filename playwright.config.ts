@@ -7,7 +7,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './test/e2e/support/build.ts',
   fullyParallel: true,
-  retries: process.env.CI ? 1 : 0,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -15,6 +15,9 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
   },
 });

@@ -6,6 +6,10 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('frontend', import.meta.url)) } },
   test: {
     include: ['core/test/**/*.test.ts', 'backend/test/**/*.test.ts', 'test/**/*.test.ts'],
+    globalSetup: ['test/support/migrated-template.ts'],
+    // Files share a worker's modules, so that the server's code is loaded once and not once a file.
+    isolate: false,
+    maxWorkers: '100%',
     setupFiles: ['test/support/seed-properties.ts'],
     // The server starts its XLSX parser as a process of its own, which inherits this.
     execArgv: ['--import', 'tsx'],

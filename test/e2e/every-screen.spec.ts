@@ -1,4 +1,5 @@
 // Opens every screen and its dialogs, on the demo data, on outsized data and on none.
+// `npm test` takes the first walk, and `npm run check:release` those tagged @release.
 import { readdirSync } from 'node:fs';
 import { routeApi } from '@pedhi/core/api/routes';
 import { axeFaults, faultsOn, screenOpener } from './support/audit.ts';
@@ -13,6 +14,7 @@ import { test as base, expect, TABLET } from './support/test.ts';
 
 const SMALL_PHONE = { width: 360, height: 740 };
 const ABOVE_KEYBOARD = { ...SMALL_PHONE, height: 420 };
+const RELEASE = { tag: '@release' };
 const HINDI_IN_DAYLIGHT = { language: 'hi', theme: 'daylight' };
 const BESIDE_THEIR_DETAIL =
   /^\/(team|orders|deliveries|routes|tracking|products|customers|ledger|invoices|credit-notes|payments|listings|shipments|returns|standing-orders|containers|my-day)$/;
@@ -62,7 +64,7 @@ const test = base.extend({
 });
 test.describe.configure({ timeout: 20 * 60_000 });
 
-test('every screen can be read and tapped, and shows no raw value', async ({ server, walk }) => {
+async function auditDemo(server, walk, look) {
   await server.seedDemo();
   const tours = await toursOf(await demoTeam(server.url));
   const opened = tours.flatMap(({ paths }) => paths.map(routeOf));
@@ -79,25 +81,33 @@ test('every screen can be read and tapped, and shows no raw value', async ({ ser
     const homeIsLit = await page.locator('nav > [aria-current]:first-child').count();
     return homeIsLit && !/^\/($|apps)/.test(path) ? [...found, 'lights Home on the dock'] : found;
   }
-  await Promise.all([
-    walk(tours, { viewport: SMALL_PHONE }, inspect),
-    walk(tours, { viewport: SMALL_PHONE, ...HINDI_IN_DAYLIGHT }, inspect),
-  ]);
-});
+  await walk(tours, { viewport: SMALL_PHONE, ...look }, inspect);
+}
 
-test('the longest names and crore amounts fit every screen in large text', async ({ server, walk }) => {
-  const tours = await toursOf(await openOutsizedBusiness(server));
-  await walk(tours, { viewport: SMALL_PHONE, largeText: true }, async ({ page, settle }) => {
-    const atTop = await faultsOn(page);
-    // A list draws its lower rows only once it is scrolled.
-    await page.mouse.move(180, 480);
-    await page.mouse.wheel(0, 1000);
-    await settle();
-    return [...atTop, ...(await faultsOn(page))];
-  });
-});
+test('every screen can be read and tapped, and shows no raw value', ({ server, walk }) =>
+  auditDemo(server, walk, {}));
 
-test('on a tablet lists open beside their detail, and both fit', async ({ server, walk }) => {
+test('so can every screen in Hindi and daylight', RELEASE, ({ server, walk }) =>
+  auditDemo(server, walk, HINDI_IN_DAYLIGHT),
+);
+
+test(
+  'the longest names and crore amounts fit every screen in large text',
+  RELEASE,
+  async ({ server, walk }) => {
+    const tours = await toursOf(await openOutsizedBusiness(server));
+    await walk(tours, { viewport: SMALL_PHONE, largeText: true }, async ({ page, settle }) => {
+      const atTop = await faultsOn(page);
+      // A list draws its lower rows only once it is scrolled.
+      await page.mouse.move(180, 480);
+      await page.mouse.wheel(0, 1000);
+      await settle();
+      return [...atTop, ...(await faultsOn(page))];
+    });
+  },
+);
+
+test('on a tablet lists open beside their detail, and both fit', RELEASE, async ({ server, walk }) => {
   const tours = (await toursOf(await openOutsizedBusiness(server)))
     .map((tour) => ({ ...tour, paths: tour.paths.filter((path) => BESIDE_THEIR_DETAIL.test(path)) }))
     .filter(({ paths }) => paths.length > 0);
@@ -107,14 +117,15 @@ test('on a tablet lists open beside their detail, and both fit', async ({ server
   });
 });
 
-test('a business with no records yet shows no raw value, and fits in large Hindi', async ({
-  server,
-  walk,
-}) => {
-  await walk(await emptyTours(server), { viewport: SMALL_PHONE, largeText: true, ...HINDI_IN_DAYLIGHT });
-});
+test(
+  'a business with no records yet shows no raw value, and fits in large Hindi',
+  RELEASE,
+  async ({ server, walk }) => {
+    await walk(await emptyTours(server), { viewport: SMALL_PHONE, largeText: true, ...HINDI_IN_DAYLIGHT });
+  },
+);
 
-test.describe('dialogs fit a small phone in large text, and above its keyboard', () => {
+test.describe('dialogs fit a small phone in large text, and above its keyboard', RELEASE, () => {
   async function inspectDialog(page) {
     const found = [...(await axeFaults(page, '[role=dialog]')), ...(await faultsOn(page))];
     const lastField = page.getByRole('dialog').getByRole('textbox').last();
@@ -146,55 +157,61 @@ test.describe('dialogs fit a small phone in large text, and above its keyboard',
     });
 });
 
-test('filled forms, and writes that wait or were refused, fit in large text', async ({ server, walk }) => {
-  const { owner, seller, dear, outlets, route } = await openOutsizedBusiness(server);
-  /** Each step is the start of a control's name, or else a function. The screen is checked after each. */
-  const follow = (person, path, ...steps) =>
-    walk([{ person, paths: [path] }], { viewport: SMALL_PHONE, largeText: true }, async (app) => {
-      const found = [];
-      for (const step of steps) {
-        await (typeof step === 'string' ? tapStarting(app, step) : step(app));
-        await app.settle();
-        found.push(...(await faultsOn(app.page)).map((fault) => `step ${steps.indexOf(step) + 1}: ${fault}`));
-      }
-      return found;
-    });
+test(
+  'filled forms, and writes that wait or were refused, fit in large text',
+  RELEASE,
+  async ({ server, walk }) => {
+    const { owner, seller, dear, outlets, route } = await openOutsizedBusiness(server);
+    /** Each step is the start of a control's name, or else a function. The screen is checked after each. */
+    const follow = (person, path, ...steps) =>
+      walk([{ person, paths: [path] }], { viewport: SMALL_PHONE, largeText: true }, async (app) => {
+        const found = [];
+        for (const step of steps) {
+          await (typeof step === 'string' ? tapStarting(app, step) : step(app));
+          await app.settle();
+          found.push(
+            ...(await faultsOn(app.page)).map((fault) => `step ${steps.indexOf(step) + 1}: ${fault}`),
+          );
+        }
+        return found;
+      });
 
-  await follow(owner, '/invoice/new', 'Add product', 'Sunflower', 'Other item', 'Issue invoice', 'Back');
-  await follow(owner, '/goods-received', 'Add a product', 'Basmati', 'Add to stock');
-  const list = (hsn) => `Name,SKU,HSN,Unit,Price,GST %\n${dear.name},A-1,${hsn},pcs,12345678.90,18`;
-  await follow(
-    owner,
-    '/import-file/products',
-    (app) => chooseFile(app, 'Choose a file', list('34'), 'List.csv'),
-    (app) => chooseFile(app, 'Choose again', list('3401'), 'List.csv'),
-  );
-  let reconnect;
-  await follow(
-    seller,
-    `/visit/${outlets[4].id}`,
-    async (app) => (reconnect = await cutOffServer(app)),
-    'Repeat last order',
-    'Save order',
-    'Collect payment',
-    (app) => app.fill('Amount', '123456789.05'),
-    'Record',
-    (app) => app.go('Orders'),
-    (app) => app.go('Payments'),
-    (app) => app.go('Sync'),
-    async ({ tap, button }) => {
-      await owner.call(routeApi.deleteRoute, { id: route.id });
-      await reconnect();
-      await tap('Sync now');
-      await button('Discard').waitFor();
-    },
-    async (app) => {
-      await app.text('entries need attention').hover();
-      await app.page.mouse.wheel(0, 2000);
-      await tapStarting(app, 'Hand in');
-    },
-  );
-});
+    await follow(owner, '/invoice/new', 'Add product', 'Sunflower', 'Other item', 'Issue invoice', 'Back');
+    await follow(owner, '/goods-received', 'Add a product', 'Basmati', 'Add to stock');
+    const list = (hsn) => `Name,SKU,HSN,Unit,Price,GST %\n${dear.name},A-1,${hsn},pcs,12345678.90,18`;
+    await follow(
+      owner,
+      '/import-file/products',
+      (app) => chooseFile(app, 'Choose a file', list('34'), 'List.csv'),
+      (app) => chooseFile(app, 'Choose again', list('3401'), 'List.csv'),
+    );
+    let reconnect;
+    await follow(
+      seller,
+      `/visit/${outlets[4].id}`,
+      async (app) => (reconnect = await cutOffServer(app)),
+      'Repeat last order',
+      'Save order',
+      'Collect payment',
+      (app) => app.fill('Amount', '123456789.05'),
+      'Record',
+      (app) => app.go('Orders'),
+      (app) => app.go('Payments'),
+      (app) => app.go('Sync'),
+      async ({ tap, button }) => {
+        await owner.call(routeApi.deleteRoute, { id: route.id });
+        await reconnect();
+        await tap('Sync now');
+        await button('Discard').waitFor();
+      },
+      async (app) => {
+        await app.text('entries need attention').hover();
+        await app.page.mouse.wheel(0, 2000);
+        await tapStarting(app, 'Hand in');
+      },
+    );
+  },
+);
 
 test("text follows the phone's size, but titles and header buttons stay small", async ({ server, app }) => {
   await enlargeText(app.page);

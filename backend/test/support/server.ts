@@ -1,6 +1,6 @@
 // A real server on a database of its own, for the tests of one file.
 import pg from 'pg';
-import { afterAll, afterEach, beforeAll, onTestFinished } from 'vitest';
+import { afterAll, afterEach, beforeAll, inject, onTestFinished } from 'vitest';
 import { runSql, scratchDatabase } from '../../../dev/server/database.ts';
 import { startDevServer } from '../../../dev/server/dev-server.ts';
 import { openBusiness } from '../../../test/support/business.ts';
@@ -14,7 +14,7 @@ export function testServer(options = {}) {
     sql: (text, values) => runSql(database.url, text, values),
   };
   beforeAll(async () => {
-    database = await scratchDatabase();
+    database = await scratchDatabase(inject('migratedTemplate'));
     Object.assign(server, await startDevServer({ databaseUrl: database.url, ...options }), {
       databaseUrl: database.url,
     });
