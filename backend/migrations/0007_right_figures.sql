@@ -1,3 +1,13 @@
 ALTER TABLE "audit_entries" ADD COLUMN "actor_name" text;--> statement-breakpoint
 UPDATE audit_entries SET actor_name = memberships.name FROM memberships
-WHERE memberships.business_id = audit_entries.business_id AND memberships.user_id = audit_entries.actor_id;
+WHERE memberships.business_id = audit_entries.business_id AND memberships.user_id = audit_entries.actor_id;--> statement-breakpoint
+CREATE TABLE "hsn_corrections" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"month" text NOT NULL,
+	"hsn" text NOT NULL,
+	"description" text NOT NULL,
+	"reported_as" text NOT NULL,
+	CONSTRAINT "hsn_corrections_pk" PRIMARY KEY("business_id","month","hsn","description")
+);--> statement-breakpoint
+ALTER TABLE "hsn_corrections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE POLICY "own_business" ON "hsn_corrections" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));

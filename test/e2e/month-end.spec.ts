@@ -82,13 +82,13 @@ test('once its month is marked as filed, an invoice offers a credit note and no 
   await app.row('GST report').click();
   await expect(app.fact('Tax on sales')).toContainText('₹18');
   await app.tap('Next');
-  await expect(app.text('No invoices this month')).toBeVisible();
+  await expect(app.text('No invoices in this period')).toBeVisible();
   await app.tap('Back');
   await app.row('GSTR-1').click();
   await app.tap('Mark as filed');
   await expect(app.text(/Nothing is sent to the GST portal/)).toBeVisible();
   await app.tap('Mark as filed');
-  await expect(app.button('Reopen month')).toBeVisible();
+  await expect(app.button('Reopen')).toBeVisible();
 
   await app.go('Invoices');
   await app.row(number).click();

@@ -83,6 +83,7 @@ const IN_A_BUSINESS = [
   [[ACCOUNTANT], ANY_APP, 'getFiledMonth markMonthFiled reopenMonth'],
   [[ACCOUNTANT], ANY_APP, 'listLedger getLedgerSummary getStanding getStatement printStatement'],
   [[ACCOUNTANT], ANY_APP, 'getGstReport getGstReportFile getGstr1 getGstr1Summary getGstr1File getGstr3b'],
+  [[ACCOUNTANT], ANY_APP, 'listSoldItems correctHsn getGstr3bFile printGstr3b'],
   [[ACCOUNTANT], ANY_APP, 'getSalesReport getSalesReportFile getRecentSales'],
 
   // Payments. Any active member may hand in money that could not be recorded.

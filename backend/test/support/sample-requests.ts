@@ -1,5 +1,6 @@
 // A valid request for every endpoint, with every field filled in. One that has two forms has a list of them.
 import { TRADE_FEATURES } from '@pedhi/core/api/businesses';
+import { quarterOf } from '@pedhi/core/rules/tax-periods';
 import { EVERY_DAY, NEXT_WEEK, NOW, PICTURE, TODAY, TOMORROW } from './sample-business.ts';
 
 /** The id that a phone has made up for a new record. */
@@ -194,6 +195,8 @@ function ofBilling({ product, customer, invoice, creditNote, confirmed }) {
     },
     ...{ gstRate: 18, untaxedKind: 'exempt', discount: 2_00, priceIncludesTax: true },
   };
+  const quarter = { quarter: quarterOf(month.month) };
+  const { hsn, description } = invoice.lines[0];
   return {
     listInvoices: { ...page, status: 'unpaid', customerId },
     getInvoice: idOf(invoice),
@@ -237,9 +240,12 @@ function ofBilling({ product, customer, invoice, creditNote, confirmed }) {
     listLedger: { ...page, view: 'advance' },
     ...each('getStanding applyAdvance', idOf(customer)),
     ...each('getStatement printStatement', { ...period, id: customerId }),
-    ...each('getGstReport getGstReportFile getGstr1 getGstr1Summary getGstr3b', month),
+    ...each('getGstReport getGstReportFile getGstr1 getGstr1Summary', [month, quarter]),
+    ...each('getGstr3b getGstr3bFile printGstr3b', [month, quarter]),
+    listSoldItems: [{ ...page, ...month }, quarter],
+    correctHsn: [month, quarter].map((when) => ({ ...when, hsn, description, reportedAs: '340111' })),
     ...each('getSalesReport getSalesReportFile', month),
-    getGstr1File: { ...month, table: 'docs' },
+    getGstr1File: [{ ...month, table: 'docs', part: 1 }, quarter],
   };
 }
 

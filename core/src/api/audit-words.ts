@@ -22,6 +22,7 @@ export const AUDIT_WORDS = {
   credit_note_issued: { en: 'Credit note issued', hi: 'क्रेडिट नोट जारी किया' },
   refund_made: { en: 'Money refunded', hi: 'पैसे लौटाए' },
   month_filed: { en: 'Month marked as filed', hi: 'महीने की रिटर्न भरी हुई दर्ज की' },
+  hsn_corrected: { en: 'HSN code corrected for the return', hi: 'रिटर्न के लिए HSN कोड सुधारा' },
   month_reopened: { en: 'Filed month reopened', hi: 'भरा हुआ महीना फिर खोला' },
   app_installed: { en: 'App installed', hi: 'ऐप इंस्टॉल किया' },
   app_uninstalled: { en: 'App uninstalled', hi: 'ऐप अनइंस्टॉल किया' },

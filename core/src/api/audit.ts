@@ -28,6 +28,7 @@ export const AUDIT_TOPICS = {
     'refund_made',
     'month_filed',
     'month_reopened',
+    'hsn_corrected',
   ],
   business: ['app_installed', 'app_uninstalled', 'settings_changed', 'records_imported', 'records_exported'],
 } as const;

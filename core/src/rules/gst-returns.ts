@@ -1,4 +1,4 @@
-// Sorts a month's sales into the tables of GSTR-1 and GSTR-3B.
+// Sorts a period's sales into the tables of GSTR-1.
 import type { Day } from './calendar.ts';
 import type { TaxAmounts, TaxMode, UntaxedKind } from './pricing.ts';
 import { addQuantities, type Unit } from './quantity.ts';
@@ -54,17 +54,17 @@ function kindOf({ untaxedKind, buyerGstin, taxMode, invoiceTotal }: Supply): 'ni
   return taxMode === 'inter' && invoiceTotal > LARGE_INVOICE_ABOVE ? 'b2cl' : 'b2cs';
 }
 
-const netted = <Row extends TaxAmounts>({ invoiced, credited }: BothWays<Row>): Row[] => [
+export const netted = <Row extends TaxAmounts>({ invoiced, credited }: BothWays<Row>): Row[] => [
   ...invoiced,
   ...credited.map(negated),
 ];
 const ofKind = (supplies: Supply[], kind: ReturnType<typeof kindOf>): Supply[] =>
   supplies.filter((supply) => kindOf(supply) === kind);
-const untaxedValue = (supplies: Supply[], kind: UntaxedKind): number =>
+export const untaxedValue = (supplies: Supply[], kind: UntaxedKind): number =>
   sumAmounts(supplies.filter(({ untaxedKind }) => untaxedKind === kind)).taxable;
-const hasAmounts = ({ taxable, cgst, sgst, igst }: TaxAmounts): boolean =>
+export const hasAmounts = ({ taxable, cgst, sgst, igst }: TaxAmounts): boolean =>
   [taxable, cgst, sgst, igst].some(Boolean);
-const byPlaceAndRate = (a: Supply, b: Supply): number =>
+export const byPlaceAndRate = (a: Supply, b: Supply): number =>
   Number(a.placeOfSupply) - Number(b.placeOfSupply) || a.gstRate - b.gstRate;
 
 export function supplyTables(supplies: BothWays<Supply>): SupplyTables {
@@ -129,25 +129,20 @@ export function hsnRows({ invoiced, credited }: BothWays<HsnSale>): HsnRow[] {
     .sort((a, b) => a.hsn.localeCompare(b.hsn) || a.gstRate - b.gstRate);
 }
 
-export interface Gstr3b {
-  /** Table 3.1 (a), (c) and (e). */
-  taxed: TaxAmounts;
-  nilOrExempt: number;
-  nonGst: number;
-  /** Table 3.2: the part of `taxed` that went to unregistered buyers in other states. */
-  toUnregistered: { placeOfSupply: string; taxable: number; igst: number }[];
-}
+export const MOST_ROWS_IN_UPLOAD = 19_000;
 
-export function gstr3b(supplies: BothWays<Supply>): Gstr3b {
-  const net = netted(supplies);
-  const taxed = net.filter(({ untaxedKind }) => !untaxedKind);
-  const toUnregistered = taxed.filter(({ taxMode, buyerGstin }) => taxMode === 'inter' && !buyerGstin);
-  return {
-    taxed: sumAmounts(taxed),
-    nilOrExempt: untaxedValue(net, 'nil_rated') + untaxedValue(net, 'exempt'),
-    nonGst: untaxedValue(net, 'non_gst'),
-    toUnregistered: summedBy(toUnregistered, (supply) => supply.placeOfSupply)
-      .filter(hasAmounts)
-      .sort(byPlaceAndRate),
-  };
+/** Splits rows into files that the portal takes, the first of which already holds `taken`. No group is parted. */
+export function intoUploads<Row>(groups: Row[][], taken = 0): Row[][] {
+  let upload: Row[] = [];
+  let room = MOST_ROWS_IN_UPLOAD - taken;
+  const uploads = [upload];
+  for (const rows of groups) {
+    if (rows.length > room) {
+      [upload, room] = [[], MOST_ROWS_IN_UPLOAD];
+      uploads.push(upload);
+    }
+    upload.push(...rows);
+    room -= rows.length;
+  }
+  return uploads;
 }

@@ -49,7 +49,7 @@ export function DayPicker({ title, value, earliest, onPick, onClose }: DayPicker
   );
 }
 
-function Stepper({
+export function Stepper({
   onStep,
   atEnd,
   children,

@@ -2,12 +2,16 @@
 import type { Download } from '@pedhi/core/api/fields';
 import { mergeLines } from '@pedhi/core/rules/billing';
 import { formatDay } from '@pedhi/core/rules/calendar';
+import { isTooLateForTax } from '@pedhi/core/rules/tax-periods';
 import type { Scope } from '../../db/scope.ts';
 import { getCreditNote } from '../credit-notes/read-credit-notes.ts';
 import { printDocument } from './pages.tsx';
 import { beside, boxed, fact, label, stack, words } from './parts.tsx';
 import { partyBox, signature, stateWithCode } from './party-parts.ts';
 import { hsnSummary, itemsTable, saleTotals } from './sale-parts.ts';
+
+const TOO_LATE =
+  'Financial credit note. It is issued after the time allowed by section 34 of the CGST Act, so it lowers no GST and the buyer reverses no input credit. Any tax shown is part of the price given back.';
 
 export async function creditNoteDocument(scope: Scope, id: string): Promise<Download> {
   const note = await getCreditNote(scope, id);
@@ -27,7 +31,7 @@ export async function creditNoteDocument(scope: Scope, id: string): Promise<Down
       beside(partyBox('Credited to', note.buyer), boxed(details)),
       itemsTable(sale),
       saleTotals(sale, { remarks: words(`Reason: ${note.reason}`) }),
-      hsnSummary(sale),
+      note.taxTotal > 0 && isTooLateForTax(note) ? words(TOO_LATE, 'strong') : hsnSummary(sale),
       beside(stack(), signature(note.seller)),
     ],
   });

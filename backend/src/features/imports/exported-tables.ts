@@ -11,6 +11,7 @@ import { customerPrices } from '../../db/schema/customer-prices.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { deliveries, lateReports } from '../../db/schema/deliveries.ts';
 import { filedMonths } from '../../db/schema/filed-months.ts';
+import { hsnCorrections } from '../../db/schema/hsn-corrections.ts';
 import { invoiceSettings } from '../../db/schema/invoice-settings.ts';
 import { invoiceLines, invoices } from '../../db/schema/invoices.ts';
 import { ledgerEntries } from '../../db/schema/ledger.ts';
@@ -49,6 +50,7 @@ export const EXPORTED_TABLES: PgTable[] = [
   deliveries,
   lateReports,
   filedMonths,
+  hsnCorrections,
   invoiceSettings,
   invoices,
   invoiceLines,

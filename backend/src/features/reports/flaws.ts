@@ -1,18 +1,21 @@
-// What an accountant should put right before filing a month's GSTR-1.
+// What an accountant should put right before filing a period's GSTR-1.
 import type { Flaw } from '@pedhi/core/api/reports';
-import { addMonths, type Month, startOfDay } from '@pedhi/core/rules/calendar';
+import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
 import { hasRightCheckCharacter } from '@pedhi/core/rules/gstin';
-import { and, count, gte, isNotNull, lt, not, sql } from 'drizzle-orm';
+import type { TaxPeriod } from '@pedhi/core/rules/tax-periods';
+import { and, count, gte, inArray, isNotNull, lt, not, sql } from 'drizzle-orm';
+import { creditNotes } from '../../db/schema/credit-notes.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { awaitsInvoice, orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import { needsCancelOrCredit } from '../invoices/list-invoices.ts';
-import { inMonth, INVOICED } from './lines.ts';
-import { buyerGstinOf, filingGstin, underThisGstin } from './return-figures.ts';
+import { buyerGstinOf, filingGstin, underThisGstin } from './filer.ts';
+import { INVOICED, lateNotes, within } from './lines.ts';
+import type { Gstr1 } from './return-figures.ts';
 
 const MOST_BUYERS_NAMED = 50;
 
-async function doubtfulBuyers(scope: Scope, month: Month): Promise<Flaw[]> {
+async function doubtfulBuyers(scope: Scope, period: TaxPeriod): Promise<Flaw[]> {
   const gstin = sql<string>`${buyerGstinOf(INVOICED)}`;
   const buyers = await scope.db
     .select({
@@ -24,7 +27,7 @@ async function doubtfulBuyers(scope: Scope, month: Month): Promise<Flaw[]> {
     .from(invoices)
     .where(
       and(
-        inMonth(invoices.issuedOn, month),
+        within(invoices.issuedOn, period),
         INVOICED.liveDocument,
         underThisGstin(scope, INVOICED),
         isNotNull(gstin),
@@ -42,13 +45,23 @@ async function doubtfulBuyers(scope: Scope, month: Month): Promise<Flaw[]> {
     }));
 }
 
-export async function flawsOf(scope: Scope, month: Month): Promise<Flaw[]> {
+/** Rows in which credit notes come to more than the period's sales. */
+function negativeRows({ b2cs, nil, hsn_b2b, hsn_b2c }: Gstr1): number {
+  return [
+    ...b2cs.map((row) => row.taxable),
+    ...nil.map((row) => Math.min(row.exempt, row.nil_rated, row.non_gst)),
+    ...[...hsn_b2b, ...hsn_b2c].map((row) => Math.min(row.taxable, row.qty)),
+  ].filter((lowest) => lowest < 0).length;
+}
+
+export async function flawsOf(scope: Scope, gstr1: Gstr1): Promise<Flaw[]> {
   const { db } = scope;
+  const { period } = gstr1;
   const own = filingGstin(scope);
-  const issued = inMonth(invoices.issuedOn, month);
+  const issued = within(invoices.issuedOn, period);
   const delivered = and(
-    gte(orders.deliveredAt, startOfDay(`${month}-01`)),
-    lt(orders.deliveredAt, startOfDay(`${addMonths(month, 1)}-01`)),
+    gte(orders.deliveredAt, startOfDay(period.first)),
+    lt(orders.deliveredAt, startOfDay(addDays(period.last, 1))),
   );
   const flaws: Flaw[] = [
     { kind: 'own_gstin', subject: own, count: hasRightCheckCharacter(own) ? 0 : 1 },
@@ -61,7 +74,9 @@ export async function flawsOf(scope: Scope, month: Month): Promise<Flaw[]> {
         and(issued, INVOICED.liveDocument, not(underThisGstin(scope, INVOICED))),
       ),
     },
-    ...(await doubtfulBuyers(scope, month)),
+    { kind: 'late_credit', count: await db.$count(creditNotes, inArray(creditNotes.id, lateNotes(period))) },
+    { kind: 'negative_rows', count: negativeRows(gstr1) },
+    ...(await doubtfulBuyers(scope, period)),
   ];
   return flaws.filter((flaw) => flaw.count > 0);
 }

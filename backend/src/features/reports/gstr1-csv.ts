@@ -10,6 +10,14 @@ import type { Gstr1 } from './return-figures.ts';
 /** Each heading, with its fixed value or the way to read it from a row. */
 type Columns<Row> = Record<string, Cell | ((row: Row) => Cell)>;
 
+/** Where the utility's list of states is spelt otherwise than Pedhi's. */
+const UTILITY_STATE_NAMES: Record<string, string> = {
+  '01': 'Jammu & Kashmir',
+  '26': 'Dadra & Nagar Haveli & Daman & Diu',
+  '31': 'Lakshdweep',
+  '35': 'Andaman & Nicobar Islands',
+};
+
 const number = (supply: Supply): Cell => supply.number;
 const date = (supply: Supply): Cell => formatDay(supply.issuedOn, 'portal');
 const value = (supply: Supply): Cell => rupees(supply.total);
@@ -21,7 +29,7 @@ const BUYER: Columns<Supply> = {
 const INVOICE: Columns<Supply> = { 'Invoice Number': number, 'Invoice date': date, 'Invoice Value': value };
 const NOTE: Columns<Supply> = { 'Note Number': number, 'Note Date': date, 'Note Type': 'C' };
 const PLACE: Columns<Supply> = {
-  'Place Of Supply': ({ placeOfSupply }) => `${placeOfSupply}-${stateName(placeOfSupply)}`,
+  'Place Of Supply': ({ placeOfSupply: code }) => `${code}-${UTILITY_STATE_NAMES[code] ?? stateName(code)}`,
 };
 const RATE: Columns<Supply | HsnRow> = {
   Rate: (row) => row.gstRate,
@@ -90,11 +98,15 @@ const SHEETS: { [Table in Gstr1Table]: Columns<Gstr1[Table][number]> } = {
   },
 };
 
-export function gstr1Csv<Table extends Gstr1Table>(gstr1: Gstr1, table: Table): Promise<Download> {
+export function gstr1Csv<Table extends Gstr1Table>(
+  gstr1: Gstr1,
+  table: Table,
+  name: string,
+): Promise<Download> {
   const columns: Columns<Gstr1[Table][number]> = SHEETS[table];
   const readers = Object.values(columns);
   // A program reads this file, and could take a byte-order mark for part of the first heading.
-  const file = csvDownload(`GSTR1-${gstr1.month}-${table}.csv`, [Object.keys(columns)], { bom: false });
+  const file = csvDownload(`${name}.csv`, [Object.keys(columns)], { bom: false });
   return withRows<Gstr1[Table][number]>(file, gstr1[table], (row) =>
     readers.map((read) => (typeof read === 'function' ? read(row) : read)),
   );

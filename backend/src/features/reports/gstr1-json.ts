@@ -3,6 +3,7 @@ import type { Day } from '@pedhi/core/rules/calendar';
 import type { HsnRow, Supply } from '@pedhi/core/rules/gst-returns';
 import type { TaxAmounts } from '@pedhi/core/rules/pricing';
 import { toThousandths } from '@pedhi/core/rules/quantity';
+import { portalPeriod } from '@pedhi/core/rules/tax-periods';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { inBatches } from '../../batches.ts';
 import type { Gstr1 } from './return-figures.ts';
@@ -12,18 +13,20 @@ const DOCUMENT_CODES = { invoiced: 1, credited: 5 };
 
 export const rupees = (paise: number): number => paise / 100;
 export const portalQuantity = (qty: number): number => Math.round(toThousandths(qty) / 10) / 100;
-export const portalDescription = (text: string): string => [...text].slice(0, 30).join('');
+/** The portal takes 30 characters, and refuses a space at either end. */
+export const portalDescription = (text: string): string =>
+  [...text.replace(/\s+/g, ' ')].slice(0, 30).join('').trim();
 const portalDate = (day: Day): string => day.split('-').reverse().join('-');
 
-function amounts({ taxable, igst, cgst, sgst, gstRate }: TaxAmounts & { gstRate: number }): object {
-  return {
-    rt: gstRate,
-    txval: rupees(taxable),
-    iamt: rupees(igst),
-    camt: rupees(cgst),
-    samt: rupees(sgst),
-    csamt: 0,
-  };
+type AtRate = TaxAmounts & { gstRate: number };
+
+/** The items of `b2cl` and `cdnur` have no place for central or state tax. */
+function interStateAmounts({ taxable, igst, gstRate }: AtRate): object {
+  return { rt: gstRate, txval: rupees(taxable), iamt: rupees(igst), csamt: 0 };
+}
+
+function amounts(row: AtRate): object {
+  return { ...interStateAmounts(row), camt: rupees(row.cgst), samt: rupees(row.sgst) };
 }
 
 const asInvoice = ({ number, issuedOn }: Supply): object => ({ inum: number, idt: portalDate(issuedOn) });
@@ -42,7 +45,10 @@ function documents(supplies: Supply[], headOf: (supply: Supply) => object): obje
   return groupsOf(supplies, ({ number }) => number).map((rates) => ({
     ...headOf(rates[0]),
     val: rupees(rates[0].total),
-    itms: rates.map((rate, index) => ({ num: index + 1, itm_det: amounts(rate) })),
+    itms: rates.map((rate, index) => ({
+      num: index + 1,
+      itm_det: rate.buyerGstin ? amounts(rate) : interStateAmounts(rate),
+    })),
   }));
 }
 
@@ -84,7 +90,7 @@ export async function gstr1Json(
 ): Promise<{ gstin: string; fp: string; [table: string]: unknown }> {
   return {
     gstin: gstr1.gstin,
-    fp: gstr1.month.split('-').reverse().join(''),
+    fp: portalPeriod(gstr1.period),
     version: 'GST3.0.4',
     hash: 'hash',
     ...unlessEmpty({

@@ -1,20 +1,21 @@
-// Reads what a month's GST returns are made from.
-import { refuseReport } from '@pedhi/core/api/reports';
-import type { Day, Month } from '@pedhi/core/rules/calendar';
+// Reads what a period's GST returns are made from.
+import type { Day } from '@pedhi/core/rules/calendar';
 import {
   type BothWays,
   type HsnRow,
   hsnRows,
-  type HsnSale,
   type Supply,
   type SupplyTables,
   supplyTables,
 } from '@pedhi/core/rules/gst-returns';
-import { and, count, eq, type SQL, sql } from 'drizzle-orm';
+import type { TaxPeriod } from '@pedhi/core/rules/tax-periods';
+import { and, count, eq, sql } from 'drizzle-orm';
 import { creditNotes } from '../../db/schema/credit-notes.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import type { Scope } from '../../db/scope.ts';
-import { CREDITED, inMonth, INVOICED, linesOfMonth, type Source, summedAmounts, total } from './lines.ts';
+import { buyerGstinOf, documentsOfReturn, filingGstin, underThisGstin } from './filer.ts';
+import { readHsnSales } from './hsn.ts';
+import { CREDITED, INVOICED, type Source, taxLines, within } from './lines.ts';
 
 export interface Series {
   first: string;
@@ -25,33 +26,15 @@ export interface Series {
 
 export interface Gstr1 extends SupplyTables {
   gstin: string;
-  month: Month;
+  period: TaxPeriod;
   hsn_b2b: HsnRow[];
   hsn_b2c: HsnRow[];
   docs: (Series & { kind: keyof BothWays<Series> })[];
 }
 
-export function filingGstin({ business }: Scope): string {
-  if (!business.gstin || business.composition) throw refuseReport.files_no_returns();
-  return business.gstin;
-}
-
-/** What was issued under another GSTIN, or while the business charged no GST, is no part of this one's return. */
-export function underThisGstin(scope: Scope, { documents }: Source): SQL {
-  const sameGstin = sql`${documents.seller} ->> 'gstin' = ${filingGstin(scope)}`;
-  // A CASE, because the planner takes a bare equality on JSON to match almost nothing, and joins row by row.
-  return sql`case when ${documents.taxMode} = 'none' then false else ${sameGstin} end`;
-}
-
-const documentsOfReturn = (scope: Scope, source: Source, month: Month): SQL | undefined =>
-  and(inMonth(source.documents.issuedOn, month), underThisGstin(scope, source));
-
-export const buyerGstinOf = ({ documents }: Source): SQL<string | null> =>
-  sql`${documents.buyer} ->> 'gstin'`;
-
 /** Plain SQL, because Drizzle takes longer to map a month's rows than PostgreSQL does to find them. */
-async function suppliesOn(scope: Scope, source: Source, day: Day): Promise<Supply[]> {
-  const { documents, lines, documentId, liveLine } = source;
+async function suppliesOn(scope: Scope, source: Source, period: TaxPeriod, day: Day): Promise<Supply[]> {
+  const { documents, lines, documentId } = source;
   const invoiceTotal =
     source === INVOICED
       ? documents.total
@@ -63,7 +46,7 @@ async function suppliesOn(scope: Scope, source: Source, day: Day): Promise<Suppl
     from ${documents} join (
       select ${documentId} as id, gst_rate as "gstRate", case when gst_rate = 0 then untaxed_kind end as "untaxedKind",
         sum(taxable) as taxable, sum(cgst) as cgst, sum(sgst) as sgst, sum(igst) as igst
-      from ${lines} where ${and(eq(lines.issuedOn, day), liveLine)} group by 1, 2, 3
+      from ${lines} where ${and(eq(lines.issuedOn, day), taxLines(source, period))} group by 1, 2, 3
     ) rates using (id)
     where issued_on = ${day} and ${underThisGstin(scope, source)}
     order by seq, "gstRate"`);
@@ -71,39 +54,18 @@ async function suppliesOn(scope: Scope, source: Source, day: Day): Promise<Suppl
 }
 
 /** A day at a time, so that other requests are answered in between. */
-async function readSupplies(scope: Scope, source: Source, month: Month): Promise<Supply[]> {
+async function readSupplies(scope: Scope, source: Source, period: TaxPeriod): Promise<Supply[]> {
   const { issuedOn } = source.documents;
   const days = await scope.db
     .selectDistinct({ issuedOn })
     .from(source.documents)
-    .where(inMonth(issuedOn, month))
+    .where(within(issuedOn, period))
     .orderBy(issuedOn);
-  const supplies = await Promise.all(days.map((day) => suppliesOn(scope, source, day.issuedOn)));
+  const supplies = await Promise.all(days.map((day) => suppliesOn(scope, source, period, day.issuedOn)));
   return supplies.flat();
 }
 
-function readHsnSales(scope: Scope, source: Source, month: Month): Promise<HsnSale[]> {
-  const { documents, lines, documentId } = source;
-  const keys = {
-    registered: sql<boolean>`${buyerGstinOf(source)} is not null`,
-    hsn: lines.hsn,
-    unit: lines.unit,
-    gstRate: lines.gstRate,
-  };
-  return scope.db
-    .select({
-      ...keys,
-      description: sql<string>`min(${lines.description})`,
-      qty: total(lines.qty),
-      ...summedAmounts(source),
-    })
-    .from(documents)
-    .innerJoin(lines, eq(documentId, documents.id))
-    .where(and(documentsOfReturn(scope, source, month), linesOfMonth(source, month)))
-    .groupBy(...Object.values(keys));
-}
-
-function readSeries(scope: Scope, source: Source, month: Month): Promise<Series[]> {
+function readSeries(scope: Scope, source: Source, period: TaxPeriod): Promise<Series[]> {
   const { number, sequence } = source.documents;
   const series = sql`rtrim(${number}, '0123456789')`;
   return scope.db
@@ -114,31 +76,31 @@ function readSeries(scope: Scope, source: Source, month: Month): Promise<Series[
       cancelled: sql<number>`count(*) filter (where not (${source.liveDocument ?? sql`true`}))`,
     })
     .from(source.documents)
-    .where(documentsOfReturn(scope, source, month))
+    .where(documentsOfReturn(scope, source, period))
     .groupBy(series)
     .orderBy(series);
 }
 
 async function bothWays<Row>(
-  read: (scope: Scope, source: Source, month: Month) => Promise<Row[]>,
+  read: (scope: Scope, source: Source, period: TaxPeriod) => Promise<Row[]>,
   scope: Scope,
-  month: Month,
+  period: TaxPeriod,
 ): Promise<BothWays<Row>> {
-  return { invoiced: await read(scope, INVOICED, month), credited: await read(scope, CREDITED, month) };
+  return { invoiced: await read(scope, INVOICED, period), credited: await read(scope, CREDITED, period) };
 }
 
-export function suppliesOf(scope: Scope, month: Month): Promise<BothWays<Supply>> {
-  return bothWays(readSupplies, scope, month);
+export function suppliesOf(scope: Scope, period: TaxPeriod): Promise<BothWays<Supply>> {
+  return bothWays(readSupplies, scope, period);
 }
 
-export async function gstr1Of(scope: Scope, month: Month): Promise<Gstr1> {
-  const tables = supplyTables(await suppliesOf(scope, month));
-  const hsn = hsnRows(await bothWays(readHsnSales, scope, month));
-  const series = await bothWays(readSeries, scope, month);
+export async function gstr1Of(scope: Scope, period: TaxPeriod): Promise<Gstr1> {
+  const tables = supplyTables(await suppliesOf(scope, period));
+  const hsn = hsnRows(await bothWays(readHsnSales, scope, period));
+  const series = await bothWays(readSeries, scope, period);
   return {
     ...tables,
     gstin: filingGstin(scope),
-    month,
+    period,
     hsn_b2b: hsn.filter(({ registered }) => registered),
     hsn_b2c: hsn.filter(({ registered }) => !registered),
     docs: (['invoiced', 'credited'] as const).flatMap((kind) =>

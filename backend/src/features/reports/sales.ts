@@ -12,7 +12,7 @@ import { orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import { memberName } from '../members/members.ts';
 import { csvDownload } from '../spreadsheets/csv.ts';
-import { CREDITED, INVOICED, linesOfMonth, type Source } from './lines.ts';
+import { CREDITED, INVOICED, linesWithin, type Source } from './lines.ts';
 
 const signedTotal = (source: Source, column: SQLWrapper): SQL<number> =>
   source === INVOICED ? sql`sum(${column})` : sql`-sum(${column})`;
@@ -50,7 +50,7 @@ async function salesByProduct({ db }: Scope, month: Month): Promise<SalesReport[
         sales: signedTotal(source, taxable),
       })
       .from(source.lines)
-      .where(linesOfMonth(source, month))
+      .where(linesWithin(source, daysOfMonth(month)))
       .groupBy(productId, description, unit);
   };
   const rows = [...(await read(INVOICED)), ...(await read(CREDITED))];
@@ -67,7 +67,7 @@ async function salesBySeller({ db }: Scope, month: Month): Promise<SalesReport['
   const byOrder = db
     .select({ orderId: invoiceLines.orderId, sales: signedTotal(INVOICED, invoiceLines.taxable).as('sales') })
     .from(invoiceLines)
-    .where(linesOfMonth(INVOICED, month))
+    .where(linesWithin(INVOICED, daysOfMonth(month)))
     .groupBy(invoiceLines.orderId)
     .unionAll(
       db
@@ -84,7 +84,7 @@ async function salesBySeller({ db }: Scope, month: Month): Promise<SalesReport['
             eq(invoiceLines.id, creditNoteLines.invoiceLineId),
           ),
         )
-        .where(linesOfMonth(CREDITED, month))
+        .where(linesWithin(CREDITED, daysOfMonth(month)))
         .groupBy(invoiceLines.orderId),
     )
     .as('by_order');

@@ -1,15 +1,13 @@
 // Fetches a document from the server and hands it to the share sheet as a PDF.
-import type { documentApi } from '@pedhi/core/api/documents';
 import type { InputOf } from '@pedhi/core/api/endpoint';
 import type { Download } from '@pedhi/core/api/fields';
 import type { ReactElement } from 'react';
 import { useApi } from '@/src/api/use-api';
 import { Button, type ButtonProps } from '@/src/components/button';
 import { useDevice } from '@/src/device/device';
+import type { FileEndpoint } from './use-export';
 
-type Document = (typeof documentApi)[keyof typeof documentApi];
-
-export function ShareDocumentButton<Wanted extends Document>({
+export function ShareDocumentButton<Wanted extends FileEndpoint>({
   document,
   input,
   ...button

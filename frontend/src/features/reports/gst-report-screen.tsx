@@ -1,4 +1,4 @@
-// A month's totals per GST rate.
+// A period's totals per GST rate.
 import { type GstReport, reportApi } from '@pedhi/core/api/reports';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { chargesGst } from '@pedhi/core/rules/pricing';
@@ -10,14 +10,14 @@ import { Section } from '@/src/components/card';
 import { Notice } from '@/src/components/notice';
 import { Empty } from '@/src/components/read-states';
 import { Tile, Tiles } from '@/src/components/tile';
-import { MonthReportScreen } from './month-report-screen';
+import { PeriodReportScreen } from './period-report-screen';
 import { TaxCard } from './tax-card';
 
 export function GstReportScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const { business } = useMember();
   return (
-    <MonthReportScreen
+    <PeriodReportScreen
       title={t('gst')}
       report={reportApi.getGstReport}
       file={{ endpoint: reportApi.getGstReportFile, label: t('exportCsv') }}
@@ -32,7 +32,7 @@ export function GstReportScreen(): ReactElement {
           )}
         </>
       )}
-    </MonthReportScreen>
+    </PeriodReportScreen>
   );
 }
 

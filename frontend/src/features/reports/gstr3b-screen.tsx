@@ -8,16 +8,21 @@ import { Fact } from '@/src/components/fact';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
+import { ShareDocumentButton } from '@/src/features/documents/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
-import { MonthReportScreen } from './month-report-screen';
+import { PeriodReportScreen } from './period-report-screen';
 import { TaxCard } from './tax-card';
 
 export function Gstr3bScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const format = useFormat();
   return (
-    <MonthReportScreen title={t('gstr3b')} report={reportApi.getGstr3b}>
-      {({ taxed, nilOrExempt, nonGst, toUnregistered }) => (
+    <PeriodReportScreen
+      title={t('gstr3b')}
+      report={reportApi.getGstr3b}
+      file={{ endpoint: reportApi.getGstr3bFile, label: t('exportJson') }}
+    >
+      {({ taxed, nilOrExempt, nonGst, toUnregistered }, period) => (
         <>
           <Section title={t('table31')}>
             <TaxCard label={t('taxedSupplies')} amounts={taxed} />
@@ -37,9 +42,13 @@ export function Gstr3bScreen(): ReactElement {
               />
             ))}
           </Section>
+          {[taxed, ...toUnregistered].some(({ taxable }) => taxable < 0) && (
+            <Notice tone="warning" message={t('negative3b')} />
+          )}
           <Notice message={t('salesSideOnly')} />
+          <ShareDocumentButton document={reportApi.printGstr3b} input={period} label={t('sharePdf')} />
         </>
       )}
-    </MonthReportScreen>
+    </PeriodReportScreen>
   );
 }

@@ -2,7 +2,6 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MonthStepper } from '@/src/components/day-picker';
 import { Column, useWide } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Panes } from '@/src/components/panes';
@@ -11,8 +10,9 @@ import { LostScreen } from '@/src/navigation/lost-screen';
 import { GstReportScreen } from './gst-report-screen';
 import { Gstr1Screen } from './gstr1-screen';
 import { Gstr3bScreen } from './gstr3b-screen';
+import { PeriodPicker } from './period-picker';
 import { SalesScreen } from './sales-screen';
-import { useReportMonth } from './use-report-month';
+import { useReportPeriod } from './use-report-period';
 
 const REPORTS = [
   { name: 'gst', icon: 'calculator', Report: GstReportScreen },
@@ -29,12 +29,12 @@ export function ReportScreen({ name }: { name: string }): ReactElement {
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const wide = useWide();
-  const [month, setMonth] = useReportMonth();
+  const { month, by } = useReportPeriod();
   const [open, setOpen] = useState<string>('gst');
   return (
     <Panes detail={wide && <ReportScreen name={open} />}>
       <Screen title={t('title')}>
-        {!wide && <MonthStepper value={month} onChange={setMonth} />}
+        {!wide && <PeriodPicker />}
         <Column gap="sm">
           {REPORTS.map(({ name, icon }) => (
             <ListRow
@@ -43,7 +43,7 @@ export function ReportsScreen(): ReactElement {
               title={t(name)}
               subtitle={t(`${name}.hint`)}
               selected={wide && name === open}
-              onPress={() => (wide ? setOpen(name) : router.push(`/report/${name}?month=${month}`))}
+              onPress={() => (wide ? setOpen(name) : router.push(`/report/${name}?month=${month}&by=${by}`))}
             />
           ))}
         </Column>

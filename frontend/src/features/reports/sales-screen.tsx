@@ -10,13 +10,14 @@ import { Empty } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 import { DayBars, Ranking } from './charts';
-import { MonthReportScreen } from './month-report-screen';
+import { PeriodReportScreen } from './period-report-screen';
 
 export function SalesScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const format = useFormat();
   return (
-    <MonthReportScreen
+    <PeriodReportScreen
+      monthly
       title={t('sales')}
       report={reportApi.getSalesReport}
       file={{ endpoint: reportApi.getSalesReportFile, label: t('exportCsv') }}
@@ -54,6 +55,6 @@ export function SalesScreen(): ReactElement {
           </>
         )
       }
-    </MonthReportScreen>
+    </PeriodReportScreen>
   );
 }

@@ -197,26 +197,4 @@ export const invoices = {
   accountName: { en: 'Account holder', hi: 'खाताधारक' },
   bankName: { en: 'Bank and branch', hi: 'बैंक और शाखा' },
   terms: { en: 'Terms', hi: 'शर्तें' },
-  'unfiled.title': { en: 'Not marked as filed', hi: 'रिटर्न भरना दर्ज नहीं है' },
-  'unfiled.hint': {
-    en: 'Mark the month once its return is in, so that its figures stay as filed.',
-    hi: 'रिटर्न भरने के बाद यहाँ दर्ज करें, ताकि इस महीने के आँकड़े न बदलें।',
-  },
-  'unfiled.action': { en: 'Mark as filed', hi: 'रिटर्न भर दिया' },
-  'unfiled.question': { en: 'Mark {{month}} as filed?', hi: '{{month}} का रिटर्न भरा हुआ दर्ज करें?' },
-  'unfiled.consequence': {
-    en: 'Its invoices can then be credited but not cancelled. Nothing is sent to the GST portal.',
-    hi: 'इसके बाद इस महीने के इनवॉइस क्रेडिट हो सकेंगे, रद्द नहीं। GST पोर्टल को कुछ नहीं भेजा जाता।',
-  },
-  'filed.title': { en: 'Filed', hi: 'रिटर्न भर दिया गया' },
-  'filed.hint': {
-    en: 'Marked on {{time}}. Its invoices can be credited but not cancelled.',
-    hi: '{{time}} को दर्ज हुआ। इसके इनवॉइस क्रेडिट हो सकते हैं, रद्द नहीं।',
-  },
-  'filed.action': { en: 'Reopen month', hi: 'महीना फिर खोलें' },
-  'filed.question': { en: 'Reopen {{month}}?', hi: '{{month}} फिर खोलें?' },
-  'filed.consequence': {
-    en: 'Do this only if it was marked by mistake. Cancelling one of its invoices changes its figures.',
-    hi: 'ऐसा तभी करें जब यह गलती से दर्ज हुआ हो। इसका कोई इनवॉइस रद्द करने से आँकड़े बदल जाएँगे।',
-  },
 } satisfies Record<string, Wording>;

@@ -1,9 +1,9 @@
-// Says whether a month's return has been filed, and lets the accountant mark it. Nothing shows until the month ends.
+// Says whether a period's return has been filed, and lets the accountant mark it. Nothing shows until the period ends.
 import { filedMonthApi } from '@pedhi/core/api/filed-months';
-import { type Month, monthOf } from '@pedhi/core/rules/calendar';
+import type { Moment } from '@pedhi/core/rules/calendar';
+import { type PeriodName, taxPeriod } from '@pedhi/core/rules/tax-periods';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { Card } from '@/src/components/card';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
@@ -11,16 +11,26 @@ import { IconDisc } from '@/src/components/icon';
 import { Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { today, useFormat } from '@/src/i18n/use-format';
+import { usePeriodName } from './use-report-period';
 
-export function FiledMonthCard({ month }: { month: Month }): ReactElement | null {
-  const { t } = useTranslation('invoices');
+export function FiledCard({
+  period,
+  filedAt,
+}: {
+  period: PeriodName;
+  filedAt: Moment | null;
+}): ReactElement | null {
+  const { t } = useTranslation('reports');
   const format = useFormat();
   const write = useWrite();
-  const ended = month < monthOf(today());
-  const filing = useRead(filedMonthApi.getFiledMonth, { month }, { enabled: ended }).data;
-  if (!filing) return null;
+  const name = usePeriodName(period);
+  const { months, last } = taxPeriod(period);
+  if (last >= today()) return null;
 
-  const { filedAt } = filing;
+  async function mark(): Promise<void> {
+    for (const month of months)
+      await write(filedAt ? filedMonthApi.reopenMonth : filedMonthApi.markMonthFiled, { month });
+  }
   const state = filedAt ? 'filed' : 'unfiled';
   return (
     <Card>
@@ -36,9 +46,9 @@ export function FiledMonthCard({ month }: { month: Month }): ReactElement | null
       <ConfirmButton
         kind={filedAt ? 'quiet' : 'second'}
         label={t(`${state}.action`)}
-        title={t(`${state}.question`, { month: format.month(month) })}
+        title={t(`${state}.question`, { period: name })}
         message={t(`${state}.consequence`)}
-        onPress={() => write(filedAt ? filedMonthApi.reopenMonth : filedMonthApi.markMonthFiled, { month })}
+        onPress={mark}
       />
     </Card>
   );
