@@ -10,4 +10,5 @@ CREATE TABLE "hsn_corrections" (
 	CONSTRAINT "hsn_corrections_pk" PRIMARY KEY("business_id","month","hsn","description")
 );--> statement-breakpoint
 ALTER TABLE "hsn_corrections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
-CREATE POLICY "own_business" ON "hsn_corrections" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));
+CREATE POLICY "own_business" ON "hsn_corrections" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+ALTER TABLE "businesses" ADD COLUMN "closed_at" timestamp (3) with time zone;

@@ -2,14 +2,18 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { accountApi } from '@pedhi/core/api/accounts';
 import { auditApi } from '@pedhi/core/api/audit';
 import { businessApi } from '@pedhi/core/api/businesses';
+import { importApi } from '@pedhi/core/api/imports';
 import { memberApi } from '@pedhi/core/api/members';
 import { passkeyApi } from '@pedhi/core/api/passkeys';
+import { storeApi } from '@pedhi/core/api/store';
 import { trackingApi } from '@pedhi/core/api/tracking';
 import { addMinutes } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
 import { apiClient, messagesTo, newestCode, signIn } from '../../dev/server/client.ts';
 import { newEmail } from '../../test/support/business.ts';
 import { housekeeping } from '../src/features/accounts/jobs.ts';
+import { eraseClosedBusinesses } from '../src/features/businesses/jobs.ts';
+import { NOW, openSampleBusiness } from './support/sample-business.ts';
 import { refused, testServer } from './support/server.ts';
 
 const server = testServer();
@@ -123,6 +127,89 @@ test("deleting an account erases that person's location history and no one else'
     { user_id: staying.user.id },
   ]);
 });
+
+async function changeEmail(person, email) {
+  await person.call(accountApi.requestEmailCode, { email });
+  return person.attempt(accountApi.changeEmail, { email, code: await newestCode(server.url, email) });
+}
+
+test('a new email needs its code, keeps the account and its teams, and the old one is told', async () => {
+  const [{ owner, join }, other] = [await server.openBusiness(), await server.openBusiness()];
+  const [seller, email] = [await join('salesperson'), newEmail()];
+  expect(await seller.call(accountApi.changeEmail, { email, code: '000000' })).toEqual({ verified: false });
+  expect(await changeEmail(seller, owner.user.email)).toMatchObject(refused(409, 'email_taken'));
+  for (const inviter of [owner, other.owner])
+    await inviter.call(memberApi.inviteMember, { email, name: 'Suresh', role: 'accountant' });
+
+  expect((await changeEmail(seller, email)).body).toEqual({ verified: true });
+  expect((await owner.call(memberApi.listMembers, { q: 'suresh' })).items).toMatchObject([
+    { inviteEmail: email, role: 'salesperson', status: 'active' },
+  ]);
+  expect(await seller.in(other.id).call(businessApi.getBusiness, {})).toMatchObject({ role: 'accountant' });
+  await expect
+    .poll(async () => JSON.stringify(await messagesTo(server.url, seller.user.email)))
+    .toContain('Your Pedhi email has changed');
+  expect((await signIn(server.url, email)).user.id).toBe(seller.user.id);
+  expect((await signIn(server.url, seller.user.email)).user.id).not.toBe(seller.user.id);
+});
+
+test("signing out everywhere ends all of one's own sessions and no one else's", async () => {
+  const email = newEmail();
+  const people = [
+    await signIn(server.url, email),
+    await signIn(server.url, email),
+    await signIn(server.url, newEmail()),
+  ];
+  await people[0].call(accountApi.signOutEverywhere, {});
+  const replies = await Promise.all(people.map((person) => person.attempt(accountApi.getAccount, {})));
+  expect(replies.map(({ status }) => status)).toEqual([401, 401, 200]);
+});
+
+test("a deleted account's email is left in no job", async () => {
+  const seller = await (await server.openBusiness()).join('salesperson');
+  const jobs = () =>
+    server.sql('select from pgboss.job where strpos(data::text, $1) > 0', [seller.user.email]);
+  expect(await jobs()).toHaveLength(1);
+  await seller.call(accountApi.deleteAccount, seller.user);
+  expect(await jobs()).toEqual([]);
+});
+
+test('a business closes after an export and its typed name, frees its Owner, and is erased 30 days later', async () => {
+  server.clock.set(NOW);
+  const { id, owner, people } = await openSampleBusiness(server);
+  const neighbour = await server.openBusiness();
+  const { url } = await owner.call(storeApi.getStoreSettings, {});
+  const close = (legalName) => owner.attempt(businessApi.closeBusiness, { legalName });
+  const waitDays = (days) => server.clock.set(addMinutes(server.clock.now(), days * 24 * 60));
+  waitDays(1);
+  expect(await close('Asha Traders')).toMatchObject(refused(409, 'export_before_closing'));
+  await owner.call(importApi.exportEverything, {});
+  expect(await close('Asha')).toMatchObject(refused(400, 'not_business_name'));
+  expect((await close(' asha  traders')).status).toBe(200);
+
+  for (const person of Object.values(people))
+    expect(await person.attempt(businessApi.getBusiness, {})).toMatchObject(refused(403, 'not_a_member'));
+  expect((await fetch(url)).ok).toBe(false);
+  const openLinks =
+    "select from payments where business_id = $1 and method = 'card_link' and status = 'pending'";
+  expect(await server.sql(openLinks, [id])).toEqual([]);
+  await owner.call(accountApi.deleteAccount, owner.user);
+
+  const tables = await server.sql(
+    "select table_name from information_schema.columns where column_name = 'business_id'",
+  );
+  const rows = tables
+    .map(({ table_name }) => `select from ${table_name} where business_id = $1`)
+    .join(' union all ');
+  async function keptAfter(days) {
+    waitDays(days);
+    await eraseClosedBusinesses.run(server.services, {});
+    return (await server.sql(rows, [id])).length > 0;
+  }
+  expect([await keptAfter(29), await keptAfter(2)]).toEqual([true, false]);
+  expect((await neighbour.owner.call(memberApi.listMembers, {})).items).toHaveLength(1);
+  server.clock.set(null);
+}, 60_000);
 
 test('two Owners deleting their accounts at once leave one', async () => {
   const { owner, join } = await server.openBusiness();

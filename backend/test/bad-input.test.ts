@@ -89,7 +89,9 @@ describe('bad and extreme values', () => {
   ])('everything can still be read after saving %s', async (_, way, chosen) => {
     const { owner } = server.ours;
     const samples = sampleRequests(server.ours);
-    const writes = ENDPOINTS.filter(({ method, name }) => method.startsWith('P') && name !== 'deleteAccount');
+    const writes = ENDPOINTS.filter(
+      ({ method, name }) => method.startsWith('P') && !['deleteAccount', 'closeBusiness'].includes(name),
+    );
     for (const endpoint of writes)
       for (const sample of samples[endpoint.name])
         expectAnswered(

@@ -4,12 +4,14 @@ import { users } from '../db/schema/accounts.ts';
 import { replays } from '../db/schema/replays.ts';
 import type { UserScope } from '../db/scope.ts';
 import { leaveEveryBusiness } from '../features/members/members.ts';
+import { forgetMailTo } from '../features/messages/jobs.ts';
 import { forgetWhereabouts } from '../features/tracking/duties.ts';
 
 export async function deleteAccount(scope: UserScope): Promise<void> {
   const { db, user } = scope;
   await leaveEveryBusiness(scope);
   await forgetWhereabouts(scope, user.id);
+  await forgetMailTo(scope, user.email);
   // Saved replies may hold their email and phone.
   await db.delete(replays).where(eq(replays.userId, user.id));
   // Sessions and passkeys go with this row.

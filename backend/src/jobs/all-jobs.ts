@@ -1,5 +1,6 @@
 // Every job that the server runs.
 import { accountJobs } from '../features/accounts/jobs.ts';
+import { businessJobs } from '../features/businesses/jobs.ts';
 import { cardLinkJobs } from '../features/card-links/jobs.ts';
 import { messageJobs } from '../features/messages/jobs.ts';
 import { routeJobs } from '../features/routes/jobs.ts';
@@ -10,6 +11,7 @@ import type { Job } from '../services.ts';
 
 export const allJobs: Job[] = [
   accountJobs,
+  businessJobs,
   cardLinkJobs,
   messageJobs,
   routeJobs,

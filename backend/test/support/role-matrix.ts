@@ -11,6 +11,7 @@ const ANY_APP = [...GOODS, 'gst_invoicing'];
 
 const PUBLIC = 'getHealth getOpenApi requestCode signIn beginPasskeySignIn signInWithPasskey takeCardNotice';
 const OWN_ACCOUNT = `signOut getAccount updateAccount requestPhoneCode verifyPhone removePhone listDevices
+  requestEmailCode changeEmail signOutEverywhere
   signOutDevice deleteAccount beginPasskey addPasskey listPasskeys removePasskey listMemberships createBusiness`;
 
 /** The roles besides the Owner, the apps of which one is needed, and the endpoints. */
@@ -20,6 +21,7 @@ const IN_A_BUSINESS = [
   // Team, installing apps, business settings
   [[], NO_APP, 'listMembers getMember inviteMember changeRole removeMember installApp uninstallApp'],
   [[], NO_APP, 'updateBusiness updateInvoiceSettings listAuditEntries exportList exportEverything'],
+  [[], NO_APP, 'closeBusiness'],
   [[], ANY_APP, 'saveMerchantKey removeMerchantKey'],
   [[MANAGER], NO_APP, 'listStaff'],
 

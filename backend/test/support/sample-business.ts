@@ -178,6 +178,8 @@ export async function openSampleBusiness(server) {
   made.takeOrder = (confirm = true) => owner.call(api.createOrder, { ...wanted, confirm });
   Object.assign(made, await addFieldWork(made, people, customer));
 
+  // Closing asks for it.
+  await owner.call(api.exportEverything, {});
   const farOutlet = await store.addCustomer({ name: 'Zaveri Provisions', phone: '9123409876' });
   const ofColleagues = await addFieldWork(made, colleagues, farOutlet);
   await colleagues.salesperson.call(api.postPings, {

@@ -41,6 +41,9 @@ const code = z
     problem({ en: 'Enter the 6-digit code.', hi: '6 अंकों का कोड लिखें।' }),
   );
 
+// A wrong code is an answer and not a refusal, because a refusal would undo the count of tries.
+const verdict = z.object({ verified: z.boolean() });
+
 export const accountApi = endpoints({
   requestCode: {
     method: 'POST',
@@ -83,6 +86,22 @@ export const accountApi = endpoints({
     input: z.object({ name: field.name, language: z.enum(LANGUAGES) }).partial(),
     output: user,
   },
+  requestEmailCode: {
+    method: 'POST',
+    path: '/account/email-codes',
+    summary: 'Mail a code to the email that one wants to change to',
+    access: 'signed_in',
+    input: z.object({ email: field.email }),
+    output: field.done,
+  },
+  changeEmail: {
+    method: 'PUT',
+    path: '/account/email',
+    summary: "Change one's email by the code that was mailed to the new one",
+    access: 'signed_in',
+    input: z.object({ email: field.email, code }),
+    output: verdict,
+  },
   requestPhoneCode: {
     method: 'POST',
     path: '/account/phone-codes',
@@ -97,8 +116,7 @@ export const accountApi = endpoints({
     summary: 'Add a number by the code that was texted to it',
     access: 'signed_in',
     input: z.object({ phone: field.phone, code }),
-    // A wrong code is an answer and not a refusal, because a refusal would undo the count of tries.
-    output: z.object({ verified: z.boolean() }),
+    output: verdict,
   },
   removePhone: {
     method: 'DELETE',
@@ -122,6 +140,14 @@ export const accountApi = endpoints({
     summary: "Sign one of one's devices out",
     access: 'signed_in',
     input: field.byId,
+    output: field.done,
+  },
+  signOutEverywhere: {
+    method: 'DELETE',
+    path: '/account/devices',
+    summary: 'Sign every device out, this one too',
+    access: 'signed_in',
+    input: field.nothing,
     output: field.done,
   },
   deleteAccount: {
@@ -151,6 +177,17 @@ export const refuseAccount = refusals({
     field: 'email',
     en: 'That is not the email of this account.',
     hi: 'यह इस अकाउंट का ईमेल नहीं है।',
+  }),
+  email_taken: () => ({
+    status: 409,
+    en: 'That email already has a Pedhi account. Delete that account first, or use another email.',
+    hi: 'इस ईमेल का Pedhi अकाउंट पहले से है। पहले वह अकाउंट मिटाएँ, या दूसरा ईमेल लें।',
+  }),
+  same_email: () => ({
+    status: 400,
+    field: 'email',
+    en: 'That is already your email.',
+    hi: 'यह पहले से आपका ईमेल है।',
   }),
   code_not_sent: () => ({
     status: 503,

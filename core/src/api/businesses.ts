@@ -55,6 +55,9 @@ const installedApp = byAppKey.extend({
   active: z.boolean(),
 });
 
+/** How long a closed business's records stay in the database, out of everyone's reach, before they are erased. */
+export const DAYS_UNTIL_ERASED = 30;
+
 export const businessApi = endpoints({
   createBusiness: {
     method: 'POST',
@@ -81,6 +84,14 @@ export const businessApi = endpoints({
     input: settings.partial().check(field.gstinMatchesState),
     output: business,
   },
+  closeBusiness: {
+    method: 'POST',
+    path: '/business/close',
+    summary: 'Close the business for good, after exporting its records, confirmed by giving its legal name',
+    access: 'business.manage',
+    input: z.object({ legalName: field.name }),
+    output: field.done,
+  },
   installApp: {
     method: 'PUT',
     path: '/apps/:appKey',
@@ -105,6 +116,17 @@ export const refuseBusiness = refusals({
     field: 'fyStartMonth',
     en: 'The financial year cannot change once an invoice has been issued.',
     hi: 'इनवॉइस जारी होने के बाद वित्त वर्ष नहीं बदला जा सकता।',
+  }),
+  not_business_name: () => ({
+    status: 400,
+    field: 'legalName',
+    en: 'That is not the name of this business.',
+    hi: 'यह इस व्यापार का नाम नहीं है।',
+  }),
+  export_before_closing: () => ({
+    status: 409,
+    en: 'Export all records first. A business can be closed within a day of that export.',
+    hi: 'पहले सभी रिकॉर्ड एक्सपोर्ट करें। उसके बाद एक दिन के अंदर व्यापार बंद किया जा सकता है।',
   }),
   gst_rate_not_offered: ({ gstRate }: { gstRate: number }) => ({
     status: 400,

@@ -84,8 +84,8 @@ export const memberApi = endpoints({
 export const refuseMember = refusals({
   last_owner: ({ legalName }: { legalName?: string }) => ({
     status: 403,
-    en: `${legalName ?? 'A business'} needs an Owner. Make someone else an Owner first.`,
-    hi: `${legalName ?? 'व्यापार'} में एक मालिक होना ज़रूरी है। पहले किसी और को मालिक बनाएँ।`,
+    en: `${legalName ?? 'A business'} needs an Owner. Make someone else an Owner first, or close the business in its settings.`,
+    hi: `${legalName ?? 'व्यापार'} में एक मालिक होना ज़रूरी है। पहले किसी और को मालिक बनाएँ, या सेटिंग में जाकर व्यापार बंद करें।`,
   }),
   already_a_member: () => ({
     status: 409,

@@ -40,7 +40,7 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
   returns: ['return'],
   team: ['member'],
   import: ['import-file'],
-  settings: ['invoice-settings', 'card-settings'],
+  settings: ['invoice-settings', 'card-settings', 'close-business'],
 };
 
 /** The entry to light for a route. Whatever the menu has no room for is under More. */

@@ -26,7 +26,14 @@ export async function dialogTours({ owner, seller, driver, dear, outlets }) {
   return [
     tour(owner, {
       '/': ['Switch business'],
-      '/account': ['Change your name', 'Add a mobile number', 'Delete account'],
+      '/account': [
+        'Change your name',
+        'Change your email',
+        'Add a mobile number',
+        'Sign out everywhere',
+        'Delete account',
+      ],
+      '/close-business': ['Close business'],
       '/app-shop': ['Uninstall Ecommerce'],
       '/settings': ['State', 'Add another rate > Add'],
       [`/member/${await idOf(memberApi.listMembers)}`]: ['Withdraw invitation'],

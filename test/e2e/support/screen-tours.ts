@@ -67,7 +67,7 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
         /invoice-settings /credit-notes /credit-note/${await idOf(creditNoteApi.listCreditNotes)}
         /credit-note/new?invoiceId=${invoice.id}
         /payments /payment/${await idOf(paymentApi.listPayments, { status: 'pending', customerId: customer })}
-        /payment/new?${bill} /card-link/new?${bill} /card-settings /refunds /refund/new
+        /payment/new?${bill} /card-link/new?${bill} /card-settings /close-business /refunds /refund/new
         /cash /cash-holder/${driver.user.id} /reports /report/gst /report/gstr1 /report/gstr3b /report/sales
         /storefront /store-settings /store-preview /listings /listing/${product} /shipments /shipment/${parcel}
         /returns /return/${await idOf(returnApi.listReturns)} /return/new?orderId=${delivered}`),

@@ -31,6 +31,7 @@ export const businesses = pgTable(
     gstRates: jsonb().$type<number[]>().notNull(),
     tradeFeatures: jsonb().$type<TradeFeature[]>().notNull().default([]),
     createdAt: moment().notNull(),
+    closedAt: moment(),
   },
   () => [ownBusinessOnly('id')],
 );

@@ -9,8 +9,8 @@ import { transact } from '../../db/scope.ts';
 import { deleteAccount } from '../../flows/delete-account.ts';
 import { implement } from '../../http/route.ts';
 import { renameMember } from '../members/members.ts';
-import { signInAs } from './accounts.ts';
-import { sendPhoneCode, verifyPhone } from './phone-codes.ts';
+import { changeEmail, signInAs } from './accounts.ts';
+import { isRightCode, sendEmailCode, sendPhoneCode } from './own-codes.ts';
 import { idleSince } from './sessions.ts';
 import { redeemSignInCode, sendSignInCode } from './sign-in-codes.ts';
 
@@ -50,12 +50,28 @@ export const accountHandlers = implement(accountApi, {
     );
   },
 
+  requestEmailCode(scope, { email }) {
+    if (email === scope.user.email) throw refuseAccount.same_email();
+    scope.afterCommit(() => sendEmailCode(scope, email));
+    return DONE;
+  },
+
+  async changeEmail(scope, { email, code }) {
+    const verified = await isRightCode(scope, email, code);
+    if (verified) await changeEmail(scope, email);
+    return { verified };
+  },
+
   requestPhoneCode(scope, { phone }) {
     scope.afterCommit(() => sendPhoneCode(scope, phone));
     return DONE;
   },
 
-  verifyPhone: async (scope, { phone, code }) => ({ verified: await verifyPhone(scope, phone, code) }),
+  async verifyPhone(scope, { phone, code }) {
+    const verified = await isRightCode(scope, phone, code);
+    if (verified) await scope.db.update(users).set({ phone }).where(eq(users.id, scope.user.id));
+    return { verified };
+  },
 
   async removePhone({ db, user }) {
     await db.update(users).set({ phone: null }).where(eq(users.id, user.id));
@@ -77,6 +93,11 @@ export const accountHandlers = implement(accountApi, {
         .where(and(eq(sessions.id, id), eq(sessions.userId, user.id)))
         .returning(),
     );
+    return DONE;
+  },
+
+  async signOutEverywhere({ db, user }) {
+    await db.delete(sessions).where(eq(sessions.userId, user.id));
     return DONE;
   },
 

@@ -1,5 +1,6 @@
 // The endpoints that create a business, change its settings and install its apps.
 import { BUSINESS_SETTINGS, businessApi, refuseBusiness, TRADE_FEATURES } from '@pedhi/core/api/businesses';
+import { DONE } from '@pedhi/core/api/fields';
 import { check } from '@pedhi/core/api/problems';
 import type { AppKey } from '@pedhi/core/rules/apps';
 import { DEFAULT_GST_RATES } from '@pedhi/core/rules/pricing';
@@ -10,6 +11,7 @@ import { businesses } from '../../db/schema/businesses.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { memberships } from '../../db/schema/members.ts';
 import type { MemberScope } from '../../db/scope.ts';
+import { closeBusiness } from '../../flows/close-business.ts';
 import { prepareApp } from '../../flows/prepare-app.ts';
 import { implement } from '../../http/route.ts';
 import { audit, auditSettings } from '../audit/audit.ts';
@@ -71,6 +73,11 @@ export const businessHandlers = implement(businessApi, {
     );
     await auditSettings(scope, BUSINESS_SETTINGS, current, business);
     return { ...business, apps: scope.business.apps };
+  },
+
+  async closeBusiness(scope, { legalName }) {
+    await closeBusiness(scope, legalName);
+    return DONE;
   },
 
   async installApp(scope, { appKey }) {

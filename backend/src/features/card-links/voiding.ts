@@ -42,3 +42,12 @@ export async function voidCardLinks(
   const pending = await scope.db.select({ id: payments.id }).from(payments).where(and(isFor, isPendingLink));
   for (const { id } of pending) await voidCardLink(scope, id);
 }
+
+export async function voidEveryCardLink(scope: Scope): Promise<void> {
+  const pending = await scope.db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(isPendingLink)
+    .for('no key update');
+  for (const { id } of pending) await voidCardLink(scope, id);
+}

@@ -77,6 +77,33 @@ export async function renameMember(scope: UserScope, name: string): Promise<void
   }
 }
 
+/** Invitations to either email are accepted. Where the user has a membership already, that one is kept. */
+export async function changeMemberEmail(scope: UserScope, email: string): Promise<void> {
+  const { db, user } = scope;
+  await acceptInvitations(scope, user);
+  for (const member of await activeMemberships(scope))
+    await auditIn(scope, member.businessId, {
+      action: 'email_changed',
+      recordId: member.id,
+      subject: member.name,
+    });
+
+  for (const own of await db.select().from(memberships).where(eq(memberships.userId, user.id))) {
+    const [twin] = await db
+      .select()
+      .from(memberships)
+      .where(and(eq(memberships.businessId, own.businessId), eq(memberships.inviteEmail, email)));
+    if (twin)
+      await db.update(memberships).set({ status: 'removed', inviteEmail: null }).where(sameMembership(twin));
+    const invitedBack = own.status === 'removed' && twin?.status === 'invited';
+    await db
+      .update(memberships)
+      .set({ inviteEmail: email, ...(invitedBack && { role: twin.role, status: twin.status }) })
+      .where(sameMembership(own));
+  }
+  await acceptInvitations(scope, { id: user.id, email });
+}
+
 /** Refuses unless someone other than `member` is an active Owner. Changes to one team take turns here. */
 export async function requireAnotherOwner(
   { db }: Transaction,

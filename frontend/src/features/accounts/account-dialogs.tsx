@@ -1,4 +1,4 @@
-// The short forms of the Account screen: a new name, a new number, and deleting the account.
+// The short forms of the Account screen: a new name, number or email, and deleting the account.
 import { accountApi, refuseAccount, type User } from '@pedhi/core/api/accounts';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -83,22 +83,61 @@ export function PhoneDialog({
   );
 }
 
-export function PhoneCodeDialog({ phone, onClose }: { phone: string; onClose: () => void }): ReactElement {
+export function EmailDialog({
+  onSent,
+  onClose,
+}: {
+  onSent: (email: string) => void;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('accounts');
+  const api = useApi();
+  return (
+    <FormDialog
+      title={t('email.change')}
+      message={t('email.message')}
+      confirmLabel={t('sendCode')}
+      form={useSchemaForm(accountApi.requestEmailCode.input, { email: '' })}
+      onSubmit={async ({ email }) => {
+        await api.call(accountApi.requestEmailCode, { email });
+        onSent(email);
+      }}
+      onClose={onClose}
+    >
+      <TextField
+        name="email"
+        label={t('email.new')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
+    </FormDialog>
+  );
+}
+
+export type CodeSentTo = { phone: string } | { email: string };
+
+const codeForm = accountApi.verifyPhone.input.pick({ code: true });
+
+export function CodeDialog({ to, onClose }: { to: CodeSentTo; onClose: () => void }): ReactElement {
   const { t } = useTranslation('accounts');
   const language = useLanguage();
   const write = useWrite();
-  const form = useSchemaForm(accountApi.verifyPhone.input, { phone, code: '' });
+  const form = useSchemaForm(codeForm, { code: '' });
 
-  async function verify(proof: { phone: string; code: string }): Promise<void> {
-    const { verified } = await write(accountApi.verifyPhone, proof);
+  async function verify({ code }: { code: string }): Promise<void> {
+    const { verified } = await ('phone' in to
+      ? write(accountApi.verifyPhone, { ...to, code })
+      : write(accountApi.changeEmail, { ...to, code }));
     if (!verified) throw new Refused(400, refuseAccount.wrong_code().toBody(language));
   }
 
   return (
     <FormDialog
       title={t('enterCode')}
-      message={t('codeHint', { to: formatPhone(phone) })}
-      confirmLabel={t('phone.verify')}
+      message={t('codeHint', { to: 'phone' in to ? formatPhone(to.phone) : to.email })}
+      confirmLabel={t('phone' in to ? 'phone.verify' : 'email.verify')}
       form={form}
       onSubmit={verify}
       onClose={onClose}

@@ -12,14 +12,21 @@ import { Column } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Screen } from '@/src/components/screen';
 import { PasskeysSection } from '@/src/features/passkeys/passkeys-section';
-import { DeleteAccountDialog, NameDialog, PhoneCodeDialog, PhoneDialog } from './account-dialogs';
+import {
+  CodeDialog,
+  type CodeSentTo,
+  DeleteAccountDialog,
+  EmailDialog,
+  NameDialog,
+  PhoneDialog,
+} from './account-dialogs';
 import { DevicesSection } from './devices-section';
 
 export function AccountScreen(): ReactElement | null {
   const { t } = useTranslation('accounts');
   const { user, remember } = useSession((session) => session);
-  const [dialog, setDialog] = useState<'name' | 'phone' | 'delete'>();
-  const [phoneToVerify, setPhoneToVerify] = useState<string>();
+  const [dialog, setDialog] = useState<'name' | 'email' | 'phone' | 'delete'>();
+  const [sentTo, setSentTo] = useState<CodeSentTo>();
   const latest = useRead(accountApi.getAccount, {}, { enabled: user !== null }).data;
   useEffect(() => {
     if (latest) void remember({ user: latest });
@@ -36,6 +43,7 @@ export function AccountScreen(): ReactElement | null {
           subtitle={user.email}
           trailing={<IconButton icon="pencil" label={t('name.change')} onPress={() => setDialog('name')} />}
         />
+        <ListRow icon="mail" tone="violet" title={t('email.change')} onPress={() => setDialog('email')} />
         <ListRow
           icon="call"
           tone="info"
@@ -57,11 +65,12 @@ export function AccountScreen(): ReactElement | null {
         <ListRow icon="trash" tone="danger" title={t('delete')} onPress={() => setDialog('delete')} />
       </Section>
       {dialog === 'name' && <NameDialog user={user} onClose={close} />}
-      {dialog === 'phone' && <PhoneDialog user={user} onSent={setPhoneToVerify} onClose={close} />}
-      {dialog === 'delete' && <DeleteAccountDialog user={user} onClose={close} />}
-      {!dialog && !!phoneToVerify && (
-        <PhoneCodeDialog phone={phoneToVerify} onClose={() => setPhoneToVerify(undefined)} />
+      {dialog === 'phone' && (
+        <PhoneDialog user={user} onSent={(phone) => setSentTo({ phone })} onClose={close} />
       )}
+      {dialog === 'email' && <EmailDialog onSent={(email) => setSentTo({ email })} onClose={close} />}
+      {dialog === 'delete' && <DeleteAccountDialog user={user} onClose={close} />}
+      {!dialog && sentTo && <CodeDialog to={sentTo} onClose={() => setSentTo(undefined)} />}
     </Screen>
   );
 }

@@ -61,6 +61,7 @@ export function DevicesSection(): ReactElement {
         {(devices) => devices.map((device) => <DeviceRow key={device.id} {...device} />)}
       </Loaded>
       <SignOutButton />
+      <SignOutButton everywhere />
     </Section>
   );
 }

@@ -76,6 +76,12 @@ function SettingsForm({ business }: { business: Workplace }): ReactElement {
           </Card>
         </Section>
         <TradeFeaturesField />
+        <ListRow
+          icon="trash"
+          tone="danger"
+          title={t('close')}
+          onPress={() => router.push('/close-business')}
+        />
       </Later>
     </FormScreen>
   );

@@ -41,7 +41,7 @@ function ExportLists({ kinds }: { kinds: ImportKind[] }): ReactElement {
   );
 }
 
-function ExportEverything(): ReactElement {
+export function ExportEverything(): ReactElement {
   const { t } = useTranslation('imports');
   const api = useApi();
   const { files } = useDevice();

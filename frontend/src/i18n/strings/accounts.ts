@@ -151,4 +151,17 @@ export const accounts = {
     en: "The error and the phone's model go to Google's Firebase Crashlytics, so that the fault can be fixed. Pedhi attaches neither your name nor your records, and has no advertising.",
     hi: 'खराबी ठीक हो सके, इसलिए गड़बड़ी और फ़ोन का मॉडल Google के Firebase Crashlytics को जाता है। Pedhi इसमें आपका नाम या रिकॉर्ड नहीं जोड़ता, और इसमें कोई विज्ञापन नहीं है।',
   },
+  'email.change': { en: 'Change your email', hi: 'अपना ईमेल बदलें' },
+  'email.message': {
+    en: 'A code goes to the new email. Your businesses, passkeys and devices stay as they are.',
+    hi: 'नए ईमेल पर कोड जाएगा। आपके व्यापार, पासकी और डिवाइस वैसे ही रहेंगे।',
+  },
+  'email.new': { en: 'New email', hi: 'नया ईमेल' },
+  'email.verify': { en: 'Change email', hi: 'ईमेल बदलें' },
+  everywhere: { en: 'Sign out everywhere', hi: 'हर जगह से साइन आउट करें' },
+  'everywhere.title': { en: 'Sign out on every device?', hi: 'हर डिवाइस से साइन आउट करें?' },
+  'everywhere.message': {
+    en: 'Every device is signed out, this one too. If you have lost a phone, remove its passkey first.',
+    hi: 'इस डिवाइस समेत हर डिवाइस से साइन आउट होगा। फ़ोन खो गया हो तो पहले उसकी पासकी हटाएँ।',
+  },
 } satisfies Record<string, Wording>;

@@ -64,7 +64,22 @@ export const businesses = {
     hi: 'तय दिनों पर दोहराए जाने वाले ऑर्डर, जैसे रोज़ का दूध।',
   },
   removedFrom: {
-    en: 'You are no longer a member of {{name}}. Its records have been cleared from this phone.',
-    hi: 'अब आप {{name}} के सदस्य नहीं हैं। उसके रिकॉर्ड इस फ़ोन से हटा दिए गए हैं।',
+    en: 'You no longer have access to {{name}}. Its records have been cleared from this phone.',
+    hi: 'अब आप {{name}} नहीं खोल सकते। उसके रिकॉर्ड इस फ़ोन से हटा दिए गए हैं।',
   },
+  close: { en: 'Close business', hi: 'व्यापार बंद करें' },
+  'close.title': { en: 'Close {{name}}?', hi: '{{name}} बंद करें?' },
+  'close.final': { en: 'This cannot be undone.', hi: 'इसे वापस नहीं किया जा सकता।' },
+  'close.effects': {
+    en: 'Everyone on the team loses access at once, the online store shuts and card links are cancelled. All records are erased after {{days}} days. Let field phones sync first.',
+    hi: 'टीम का कोई भी इसे नहीं खोल पाएगा, ऑनलाइन स्टोर बंद होगा और कार्ड लिंक रद्द होंगे। {{days}} दिन बाद सारे रिकॉर्ड मिट जाएँगे। पहले फ़ील्ड के फ़ोन सिंक होने दें।',
+  },
+  'close.exportFirst': { en: 'First export your records', hi: 'पहले अपने रिकॉर्ड एक्सपोर्ट करें' },
+  'close.keepRecords': {
+    en: 'Tax law asks you to keep your books for years after closing. Save the export somewhere safe.',
+    hi: 'टैक्स कानून के तहत बंद होने के बाद भी बही-खाते सालों तक रखने होते हैं। एक्सपोर्ट को सुरक्षित जगह रखें।',
+  },
+  'close.name': { en: 'Name of the business', hi: 'व्यापार का नाम' },
+  'close.type': { en: 'Type {{name}} to confirm.', hi: 'पक्का करने के लिए {{name}} लिखें।' },
+  'close.confirm': { en: 'Close for good', hi: 'हमेशा के लिए बंद करें' },
 } satisfies Record<string, Wording>;

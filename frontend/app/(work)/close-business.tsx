@@ -1,0 +1,1 @@
+export { CloseBusinessScreen as default } from '@/src/features/businesses/close-business-screen';
