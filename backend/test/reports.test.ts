@@ -262,7 +262,7 @@ test('a corrected HSN code reaches the return and later credit notes, and leaves
 test('a credit note after 30 November of the next financial year lowers no tax', async () => {
   const { owner, sell, creditOne, read } = await openSeller();
   const invoice = await sell(REGISTERED, item(3, 100, 18));
-  await server.sql(`update sessions set expires_at = '2028-01-01'`);
+  await server.sql(`update accounts.sessions set last_used_at = '2027-11-30'`);
   // The last minute of 30 November in India, and the first of December.
   server.clock.set('2027-11-30T18:29:00Z');
   await creditOne(invoice);
