@@ -35,6 +35,7 @@ test('changing one setting leaves the others, and other businesses, alone', asyn
   const { role, ...before } = await owner.call(businessApi.getBusiness, {});
   expect(await owner.call(businessApi.updateBusiness, { legalName: 'Asha & Sons' })).toEqual({
     ...before,
+    version: expect.any(Number),
     legalName: 'Asha & Sons',
   });
   expect((await neighbour.owner.call(businessApi.getBusiness, {})).legalName).toBe('Asha Traders');

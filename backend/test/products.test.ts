@@ -47,7 +47,7 @@ test('an edit changes only what it names, never stock, and a new price is audite
   expect(await owner.call(productApi.updateProduct, { id })).toEqual(product);
   expect(
     await owner.call(productApi.updateProduct, { id, price: 110_00, stock: 1, openingStock: 1 }),
-  ).toEqual({ ...product, price: 110_00 });
+  ).toEqual({ ...product, price: 110_00, version: expect.any(Number) });
   expect(await auditOf(id)).toMatchObject([{ action: 'price_changed', before: '10000', after: '11000' }]);
 });
 

@@ -15,12 +15,13 @@ test('one write sent 20 times at once applies once', async () => {
   expect(await server.sql('select name from customers where business_id = $1', [id])).toHaveLength(1);
 });
 
-test('a key cannot be reused for a different request', async () => {
+test('a key used for a different request is refused with what the first one made', async () => {
   const { owner } = await server.openBusiness();
-  await owner.call(customerApi.createCustomer, outlet, key);
-  expect(await owner.attempt(customerApi.createCustomer, { ...outlet, name: 'Other' }, key)).toMatchObject(
-    refused(409, 'replay_key_reused'),
-  );
+  const reply = await owner.call(customerApi.createCustomer, outlet, key);
+  expect(await owner.attempt(customerApi.createCustomer, { ...outlet, name: 'Other' }, key)).toMatchObject({
+    status: 409,
+    body: { code: 'replay_key_reused', details: { reply } },
+  });
 });
 
 test("one member's key never returns another's reply", async () => {

@@ -48,7 +48,7 @@ export async function applyOnce(
   const { rowCount } = await claim(scope.db, { ...key, fingerprint, createdAt: scope.now });
   if (rowCount === 0) {
     const earlier = found(await read(scope.db, key));
-    if (earlier.fingerprint !== fingerprint) throw refuse.replay_key_reused();
+    if (earlier.fingerprint !== fingerprint) throw refuse.replay_key_reused({ reply: earlier.reply });
     return earlier.reply;
   }
   const reply = await apply();

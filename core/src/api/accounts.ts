@@ -7,6 +7,7 @@ import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
+import { seenVersion, versioned } from './versions.ts';
 
 export const user = z.object({
   id: z.string(),
@@ -16,6 +17,8 @@ export const user = z.object({
   language: z.enum(LANGUAGES),
 });
 export type User = z.infer<typeof user>;
+
+export const versionedUser = versioned(user, ({ name, language }) => [name, language]);
 
 export const signedIn = z.object({ token: z.string(), user });
 export type SignedIn = z.infer<typeof signedIn>;
@@ -76,15 +79,15 @@ export const accountApi = endpoints({
     summary: 'Read the signed-in user',
     access: 'signed_in',
     input: field.nothing,
-    output: user,
+    output: versionedUser,
   },
   updateAccount: {
     method: 'PATCH',
     path: '/account',
     summary: "Change one's name or language",
     access: 'signed_in',
-    input: z.object({ name: field.name, language: z.enum(LANGUAGES) }).partial(),
-    output: user,
+    input: z.object({ name: field.name, language: z.enum(LANGUAGES), ...seenVersion }).partial(),
+    output: versionedUser,
   },
   requestEmailCode: {
     method: 'POST',

@@ -5,6 +5,7 @@ import { ROLES } from '../rules/roles.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { refusals } from './refusals.ts';
+import { fieldsOf, seenVersion, versioned } from './versions.ts';
 
 /** Ways of working that only some trades need. Their fields and screens show only when switched on. */
 export const TRADE_FEATURES = [
@@ -48,6 +49,8 @@ const settings = identity.extend({
 });
 export const BUSINESS_SETTINGS = settings.keyof().options;
 
+export const versionedBusiness = versioned(business, fieldsOf(settings));
+
 const byAppKey = z.object({ appKey: z.enum(APP_KEYS) });
 const installedApp = byAppKey.extend({
   businessId: z.string(),
@@ -65,7 +68,7 @@ export const businessApi = endpoints({
     summary: 'Create a business and become its Owner',
     access: 'signed_in',
     input: identity.extend({ fyStartMonth: fyStartMonth.default(4) }).check(field.gstinMatchesState),
-    output: business,
+    output: versionedBusiness,
     creates: true,
   },
   getBusiness: {
@@ -74,15 +77,15 @@ export const businessApi = endpoints({
     summary: "Read the business and one's own role in it",
     access: 'member',
     input: field.nothing,
-    output: business.extend({ role: z.enum(ROLES) }),
+    output: versionedBusiness.extend({ role: z.enum(ROLES) }),
   },
   updateBusiness: {
     method: 'PATCH',
     path: '/business',
     summary: "Change the business's settings",
     access: 'business.manage',
-    input: settings.partial().check(field.gstinMatchesState),
-    output: business,
+    input: settings.partial().extend(seenVersion).check(field.gstinMatchesState),
+    output: versionedBusiness,
   },
   closeBusiness: {
     method: 'POST',

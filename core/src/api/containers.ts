@@ -7,6 +7,7 @@ import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { refusals } from './refusals.ts';
+import { fieldsOf, seenVersion, versioned } from './versions.ts';
 
 export const MAX_CONTAINER_KINDS = 50;
 export const CONTAINER_ENTRY_KINDS = ['opening', 'delivery', 'returned', 'correction'] as const;
@@ -39,6 +40,7 @@ const entry = z.object({
 });
 
 const newContainer = z.object({ name: field.name, deposit: field.paise });
+export const versionedContainer = versioned(container, fieldsOf(newContainer));
 const ofHolding = field.byId.extend({ containerId: field.id, note: field.note });
 const inTheOffice = { access: 'customers.manage', apps: DISTRIBUTION } as const;
 
@@ -49,7 +51,7 @@ export const containerApi = endpoints({
     summary: 'List the kinds of container, with how many are out and the deposits held',
     ...inTheOffice,
     input: pageQuery,
-    output: pageOf(container.extend({ out: z.number(), depositsHeld: z.number() })),
+    output: pageOf(versionedContainer.extend({ out: z.number(), depositsHeld: z.number() })),
   },
   createContainer: {
     method: 'POST',
@@ -57,7 +59,7 @@ export const containerApi = endpoints({
     summary: 'Add a kind of container, with its usual deposit',
     ...inTheOffice,
     input: newContainer,
-    output: container,
+    output: versionedContainer,
     creates: true,
   },
   updateContainer: {
@@ -65,8 +67,8 @@ export const containerApi = endpoints({
     path: '/containers/:id',
     summary: 'Rename a kind of container or change its usual deposit',
     ...inTheOffice,
-    input: field.byId.extend(newContainer.shape),
-    output: container,
+    input: field.byId.extend({ ...newContainer.shape, ...seenVersion }),
+    output: versionedContainer,
   },
   listHolders: {
     method: 'GET',

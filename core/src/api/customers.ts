@@ -6,6 +6,7 @@ import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
+import { fieldsOf, seenVersion, versioned } from './versions.ts';
 
 export const customer = z.object({
   id: z.string(),
@@ -25,9 +26,6 @@ export const customer = z.object({
 });
 export type Customer = z.infer<typeof customer>;
 
-const customerDetail = customer.extend({ openingDues: z.number() });
-export type CustomerDetail = z.infer<typeof customerDetail>;
-
 const address = field.anyText(500);
 const customerFields = z.object({
   name: field.name,
@@ -41,6 +39,12 @@ const customerFields = z.object({
   /** Owed from before Pedhi; negative is an advance. */
   openingDues: field.signedPaise.optional(),
 });
+
+export const customerDetail = versioned(
+  customer.extend({ openingDues: z.number() }),
+  fieldsOf(customerFields, 'archived'),
+);
+export type CustomerDetail = z.infer<typeof customerDetail>;
 
 const pinIsWhole = z.refine<{ lat?: number | null; lng?: number | null }>(
   ({ lat, lng }) => typeof lat === typeof lng,
@@ -67,7 +71,7 @@ export const customerApi = endpoints({
       archived: field.flag.default(false),
       owing: field.flag.default(false),
     }),
-    output: pageOf(customer),
+    output: pageOf(customerDetail),
   },
   createCustomer: {
     method: 'POST',
@@ -76,7 +80,7 @@ export const customerApi = endpoints({
     access: 'customers.add',
     apps: ANY_APP,
     input: newCustomer,
-    output: customer,
+    output: customerDetail,
     creates: true,
   },
   getCustomer: {
@@ -97,9 +101,9 @@ export const customerApi = endpoints({
     input: customerFields
       .extend({ archived: z.boolean() })
       .partial()
-      .extend({ id: field.id })
+      .extend({ id: field.id, ...seenVersion })
       .check(field.gstinMatchesState, pinIsWhole),
-    output: customer,
+    output: customerDetail,
   },
   setCustomerPin: {
     method: 'PUT',
@@ -108,7 +112,7 @@ export const customerApi = endpoints({
     access: 'customers.add',
     apps: ANY_APP,
     input: field.byId.extend({ lat: field.latitude, lng: field.longitude }),
-    output: customer,
+    output: customerDetail,
   },
 });
 

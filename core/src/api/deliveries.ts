@@ -16,6 +16,7 @@ import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { refusals } from './refusals.ts';
+import { fieldsOf, seenVersion, versioned } from './versions.ts';
 
 export const assignment = z.object({ assignedTo: field.id, scheduledFor: field.day });
 export type Assignment = z.infer<typeof assignment>;
@@ -65,6 +66,8 @@ const loadSheet = z.object({
 });
 export type LoadSheet = z.infer<typeof loadSheet>;
 
+export const versionedDelivery = versioned(deliveryDetail, fieldsOf(assignment));
+
 export const deliveryApi = endpoints({
   listDeliveries: {
     method: 'GET',
@@ -86,7 +89,7 @@ export const deliveryApi = endpoints({
     access: 'deliveries.work',
     apps: GOODS_APPS,
     input: field.byId,
-    output: deliveryDetail,
+    output: versionedDelivery,
   },
   createDelivery: {
     method: 'POST',
@@ -95,7 +98,7 @@ export const deliveryApi = endpoints({
     access: 'deliveries.manage',
     apps: GOODS_APPS,
     input: assignment.extend({ orderId: field.id }),
-    output: deliveryDetail,
+    output: versionedDelivery,
     creates: true,
   },
   scheduleMany: {
@@ -122,8 +125,8 @@ export const deliveryApi = endpoints({
     summary: 'Move a delivery that has not started to another person or day',
     access: 'deliveries.manage',
     apps: GOODS_APPS,
-    input: field.byId.extend(assignment.partial().shape),
-    output: deliveryDetail,
+    input: field.byId.extend({ ...assignment.partial().shape, ...seenVersion }),
+    output: versionedDelivery,
   },
   startDelivery: {
     method: 'POST',
@@ -132,7 +135,7 @@ export const deliveryApi = endpoints({
     access: 'deliveries.work',
     apps: GOODS_APPS,
     input: field.byId.extend({ at }),
-    output: deliveryDetail,
+    output: versionedDelivery,
   },
   startTrip: {
     method: 'POST',
@@ -150,7 +153,7 @@ export const deliveryApi = endpoints({
     access: 'deliveries.work',
     apps: GOODS_APPS,
     input: field.byId.extend(doorReport.shape),
-    output: deliveryDetail,
+    output: versionedDelivery,
   },
   failDelivery: {
     method: 'POST',
@@ -159,7 +162,7 @@ export const deliveryApi = endpoints({
     access: 'deliveries.work',
     apps: GOODS_APPS,
     input: field.byId.extend({ reason: field.reason, at }),
-    output: deliveryDetail,
+    output: versionedDelivery,
   },
   approveDelivery: {
     method: 'POST',
@@ -168,7 +171,7 @@ export const deliveryApi = endpoints({
     access: 'deliveries.manage',
     apps: GOODS_APPS,
     input: field.byId,
-    output: deliveryDetail,
+    output: versionedDelivery,
   },
   approveMany: {
     method: 'POST',
@@ -186,7 +189,7 @@ export const deliveryApi = endpoints({
     access: 'deliveries.manage',
     apps: GOODS_APPS,
     input: field.byId.extend({ reportId: field.id, decision: z.enum(LATE_DECISIONS) }),
-    output: deliveryDetail,
+    output: versionedDelivery,
   },
 });
 

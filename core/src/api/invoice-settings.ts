@@ -6,6 +6,7 @@ import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
+import { fieldsOf, seenVersion, versioned } from './versions.ts';
 
 const invoiceSettings = z.object({
   prefix: z.string(),
@@ -81,6 +82,12 @@ const settingsChanges = z
   .partial();
 export type InvoiceSettingsChanges = z.output<typeof settingsChanges>;
 
+export const versionedInvoiceSettings = versioned(invoiceSettings, (settings) => [
+  fieldsOf(settingsChanges)(settings),
+  // The first number can be edited only until an invoice has taken it.
+  settings.numberingFixed || settings.nextSequence,
+]);
+
 export const invoiceSettingsApi = endpoints({
   getInvoiceSettings: {
     method: 'GET',
@@ -88,15 +95,15 @@ export const invoiceSettingsApi = endpoints({
     summary: 'Read the invoice settings and the next number',
     access: 'invoices.manage',
     input: field.nothing,
-    output: invoiceSettings,
+    output: versionedInvoiceSettings,
   },
   updateInvoiceSettings: {
     method: 'PATCH',
     path: '/invoice-settings',
     summary: "Change the invoice settings; prefix and first number only before the year's first invoice",
     access: 'business.manage',
-    input: settingsChanges,
-    output: invoiceSettings,
+    input: settingsChanges.extend(seenVersion),
+    output: versionedInvoiceSettings,
   },
 });
 

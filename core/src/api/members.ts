@@ -5,6 +5,7 @@ import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { refusals } from './refusals.ts';
+import { seenVersion, versioned } from './versions.ts';
 
 export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
 
@@ -21,6 +22,8 @@ export const membership = z.object({
 });
 export type Membership = z.infer<typeof membership>;
 
+export const versionedMember = versioned(membership, (member) => member.role);
+
 export const memberApi = endpoints({
   listMemberships: {
     method: 'GET',
@@ -36,7 +39,7 @@ export const memberApi = endpoints({
     summary: 'List members and invitations',
     access: 'business.manage',
     input: pageQuery,
-    output: pageOf(membership),
+    output: pageOf(versionedMember),
   },
   getMember: {
     method: 'GET',
@@ -44,7 +47,7 @@ export const memberApi = endpoints({
     summary: 'Read a member or an invitation',
     access: 'business.manage',
     input: field.byId,
-    output: membership,
+    output: versionedMember,
   },
   inviteMember: {
     method: 'POST',
@@ -52,7 +55,7 @@ export const memberApi = endpoints({
     summary: 'Invite someone by email',
     access: 'business.manage',
     input: z.object({ email: field.email, name: field.name, role }),
-    output: membership,
+    output: versionedMember,
     creates: true,
   },
   changeRole: {
@@ -60,8 +63,8 @@ export const memberApi = endpoints({
     path: '/members/:id',
     summary: "Change a member's role",
     access: 'business.manage',
-    input: field.byId.extend({ role }),
-    output: membership,
+    input: field.byId.extend({ role, ...seenVersion }),
+    output: versionedMember,
   },
   removeMember: {
     method: 'DELETE',
@@ -69,7 +72,7 @@ export const memberApi = endpoints({
     summary: 'Remove a member or withdraw an invitation',
     access: 'business.manage',
     input: field.byId,
-    output: membership,
+    output: versionedMember,
   },
   listStaff: {
     method: 'GET',

@@ -13,6 +13,7 @@ import { problem } from './problems.ts';
 import { product } from './products.ts';
 import { refusals } from './refusals.ts';
 import { shortage } from './stock.ts';
+import { seenVersion, versioned } from './versions.ts';
 
 export const shipTo = z.object({
   name: z.string(),
@@ -113,6 +114,12 @@ export const order = orderSummary.extend({
 });
 export type Order = z.infer<typeof order>;
 
+/** The total counts, so that Confirm never confirms another amount than the one shown. */
+export const versionedOrder = versioned(order, ({ customerId, lines, billDiscount, note, total }) => [
+  lines.map(({ productId, qty, unitPrice, discount }) => [productId, qty, unitPrice, discount]),
+  { customerId, billDiscount, note, total },
+]);
+
 const orderTerms = z.object({
   /** The customer's own prices, by product id. */
   prices: z.record(z.string(), z.number()),
@@ -166,7 +173,7 @@ export const orderApi = endpoints({
     access: 'orders.read',
     apps: GOODS_APPS,
     input: field.byId,
-    output: order,
+    output: versionedOrder,
   },
   listOrderProducts: {
     method: 'GET',
@@ -201,7 +208,7 @@ export const orderApi = endpoints({
       confirm: z.boolean().optional(),
       at: field.moment.optional(),
     }),
-    output: order,
+    output: versionedOrder,
     creates: true,
   },
   updateOrder: {
@@ -210,8 +217,8 @@ export const orderApi = endpoints({
     summary: "Change a draft's lines, discount or note",
     access: 'orders.manage',
     apps: GOODS_APPS,
-    input: field.byId.extend({ lines: someLines(wantedLine).optional(), ...terms }),
-    output: order,
+    input: field.byId.extend({ lines: someLines(wantedLine).optional(), ...terms, ...seenVersion }),
+    output: versionedOrder,
   },
   confirmOrder: {
     method: 'POST',
@@ -219,8 +226,8 @@ export const orderApi = endpoints({
     summary: 'Confirm a draft and reserve its stock',
     access: 'orders.manage',
     apps: GOODS_APPS,
-    input: field.byId.extend({ atQuotedPrices: z.boolean().optional() }),
-    output: order,
+    input: field.byId.extend({ atQuotedPrices: z.boolean().optional(), ...seenVersion }),
+    output: versionedOrder,
   },
   cancelOrder: {
     method: 'POST',
@@ -229,7 +236,7 @@ export const orderApi = endpoints({
     access: 'orders.manage',
     apps: GOODS_APPS,
     input: field.byId.extend({ reason: field.note }),
-    output: order,
+    output: versionedOrder,
   },
 });
 

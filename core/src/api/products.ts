@@ -8,6 +8,7 @@ import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
+import { fieldsOf, seenVersion, versioned } from './versions.ts';
 
 export const MAX_SKU_LENGTH = 64;
 
@@ -32,9 +33,6 @@ export const product = z.object({
 });
 export type Product = z.infer<typeof product>;
 
-const productDetail = product.extend({ description: z.string().nullable() });
-export type ProductDetail = z.infer<typeof productDetail>;
-
 /** Stock is not among them: only a movement changes it. */
 const productFields = z.object({
   name: field.name,
@@ -52,6 +50,12 @@ const productFields = z.object({
   packSize: z.int().min(2).max(100_000).nullish(),
   containerId: field.id.nullish(),
 });
+
+export const productDetail = versioned(
+  product.extend({ description: z.string().nullable() }),
+  fieldsOf(productFields, 'archived'),
+);
+export type ProductDetail = z.infer<typeof productDetail>;
 
 export const newProduct = productFields.extend({ openingStock: field.level.default(0) }).refine(
   ({ openingStock, unit }) => fitsUnit(openingStock, unit),
@@ -102,7 +106,10 @@ export const productApi = endpoints({
     summary: 'Change, archive or restore a product. Its stock is left as it is',
     access: 'products.manage',
     apps: GOODS_APPS,
-    input: productFields.extend({ archived: z.boolean() }).partial().extend({ id: field.id }),
+    input: productFields
+      .extend({ archived: z.boolean() })
+      .partial()
+      .extend({ id: field.id, ...seenVersion }),
     output: productDetail,
   },
 });

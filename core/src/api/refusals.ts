@@ -125,7 +125,12 @@ export const refuse = refusals({
     en: 'That record has been saved already.',
     hi: 'यह रिकॉर्ड पहले ही सेव हो चुका है।',
   }),
-  replay_key_reused: () => ({
+  changed_meanwhile: (_details: { current: object }) => ({
+    status: 409,
+    en: 'This was changed after you opened it. Check it and try again.',
+    hi: 'आपके खोलने के बाद यह बदल गया है। इसे जाँचकर फिर कोशिश करें।',
+  }),
+  replay_key_reused: (_details: { reply: unknown }) => ({
     status: 409,
     en: 'That Idempotency-Key was used for a different request.',
     hi: 'यह Idempotency-Key किसी दूसरे अनुरोध में इस्तेमाल हो चुकी है।',

@@ -5,6 +5,7 @@ import { VISIT_KINDS } from '../rules/visits.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
+import { fieldsOf, seenVersion, versioned } from './versions.ts';
 
 const MAX_STOPS = 5000;
 /** How far ahead a repeating route's days exist. */
@@ -46,9 +47,6 @@ export const visit = z.object({
 });
 export type Visit = z.infer<typeof visit>;
 
-const routeDetail = listedRoute.extend({ stops: z.array(stop), visits: z.array(visit) });
-export type RouteDetail = z.infer<typeof routeDetail>;
-
 export const routePlan = z.object({
   name: field.name,
   customerIds: z
@@ -62,6 +60,12 @@ export const routePlan = z.object({
 });
 export type RoutePlan = z.output<typeof routePlan>;
 
+export const routeDetail = versioned(
+  listedRoute.extend({ stops: z.array(stop), visits: z.array(visit) }),
+  fieldsOf(routePlan),
+);
+export type RouteDetail = z.infer<typeof routeDetail>;
+
 export const routeApi = endpoints({
   listRoutes: {
     method: 'GET',
@@ -70,7 +74,7 @@ export const routeApi = endpoints({
     access: 'routes.read',
     apps: DISTRIBUTION,
     input: pageQuery.extend({ date: field.day.optional() }),
-    output: pageOf(listedRoute),
+    output: pageOf(versioned(listedRoute, fieldsOf(routePlan))),
   },
   getRoute: {
     method: 'GET',
@@ -97,7 +101,7 @@ export const routeApi = endpoints({
     summary: 'Change one day of a route. With weekdays, the days after it follow suit, and repeat on those',
     access: 'routes.manage',
     apps: DISTRIBUTION,
-    input: routePlan.partial().extend({ id: field.id }),
+    input: routePlan.partial().extend({ id: field.id, ...seenVersion }),
     output: routeDetail,
   },
   deleteRoute: {

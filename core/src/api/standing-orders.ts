@@ -12,6 +12,7 @@ import { someLines } from './orders.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
+import { seenVersion, versioned } from './versions.ts';
 
 const MAX_STANDING_LINES = 50;
 
@@ -55,6 +56,14 @@ export type ComingDay = z.infer<typeof comingDay>;
 const standingOrderDetail = standingOrder.extend({ days: z.array(comingDay) });
 export type StandingOrderDetail = z.infer<typeof standingOrderDetail>;
 
+export const versionedStandingOrder = versioned(
+  standingOrderDetail,
+  ({ lines, assignedTo, startsOn, ended }) => [
+    lines.map(({ productId, qty, weekdays }) => [productId, qty, weekdays]),
+    { assignedTo, startsOn, ended },
+  ],
+);
+
 const round = z.object({
   day: z.string(),
   cutOff: z.string(),
@@ -72,6 +81,12 @@ const round = z.object({
   ),
 });
 export type Round = z.infer<typeof round>;
+
+/** What Confirm all was shown: how many orders, and their goods. */
+export const versionedRound = versioned(round, ({ drafts, unscheduled, goods }) => [
+  drafts + unscheduled,
+  goods.map(({ productId, qty }) => [productId, qty]),
+]);
 
 const weekdays = z
   .array(z.int().min(0).max(6))
@@ -104,7 +119,7 @@ export const standingOrderApi = endpoints({
     summary: 'Read a standing order and what it asks for in the coming week',
     ...managers,
     input: field.byId,
-    output: standingOrderDetail,
+    output: versionedStandingOrder,
   },
   createStandingOrder: {
     method: 'POST',
@@ -112,7 +127,7 @@ export const standingOrderApi = endpoints({
     summary: 'Add a standing order',
     ...managers,
     input: plan.extend({ customerId: field.id }),
-    output: standingOrderDetail,
+    output: versionedStandingOrder,
     creates: true,
   },
   updateStandingOrder: {
@@ -120,8 +135,8 @@ export const standingOrderApi = endpoints({
     path: '/standing-orders/:id',
     summary: 'Change, end or restart a standing order. Drafts already made follow it',
     ...managers,
-    input: plan.partial().extend({ id: field.id, ended: z.boolean().optional() }),
-    output: standingOrderDetail,
+    input: plan.partial().extend({ id: field.id, ended: z.boolean().optional(), ...seenVersion }),
+    output: versionedStandingOrder,
   },
   pauseStandingOrder: {
     method: 'POST',
@@ -137,7 +152,7 @@ export const standingOrderApi = endpoints({
           'until',
         ),
       ),
-    output: standingOrderDetail,
+    output: versionedStandingOrder,
   },
   changeStandingDay: {
     method: 'PUT',
@@ -148,7 +163,7 @@ export const standingOrderApi = endpoints({
       id: field.id,
       lines: z.array(z.object({ productId: field.id, qty: field.level })).max(MAX_STANDING_LINES),
     }),
-    output: standingOrderDetail,
+    output: versionedStandingOrder,
   },
   removeStandingChange: {
     method: 'DELETE',
@@ -156,7 +171,7 @@ export const standingOrderApi = endpoints({
     summary: 'Take back a pause or a one-day change',
     ...managers,
     input: field.byId.extend({ changeId: field.id }),
-    output: standingOrderDetail,
+    output: versionedStandingOrder,
   },
   getRound: {
     method: 'GET',
@@ -164,7 +179,7 @@ export const standingOrderApi = endpoints({
     summary: "Read how far a day's standing orders have got, and what to order from the supplier",
     ...managers,
     input: byDay,
-    output: round,
+    output: versionedRound,
   },
   makeRound: {
     method: 'POST',
@@ -180,7 +195,7 @@ export const standingOrderApi = endpoints({
     summary:
       "Confirm and schedule the day's orders. `assignedTo` takes those that have no driver of their own",
     ...managers,
-    input: byDay.extend({ assignedTo: field.id.nullish() }),
+    input: byDay.extend({ assignedTo: field.id.nullish(), ...seenVersion }),
     output: bulkResult,
   },
   setCutOff: {

@@ -8,6 +8,7 @@ import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
+import { fieldsOf, seenVersion, versioned } from './versions.ts';
 
 export const MAX_PICTURE_MEGABYTES = 10;
 export const MAX_PICTURE_BYTES = MAX_PICTURE_MEGABYTES * 1024 * 1024;
@@ -74,6 +75,8 @@ const settingsChange = z
   })
   .partial();
 
+export const versionedStoreSettings = versioned(storeSettings, fieldsOf(settingsChange));
+
 const listing = z.object({
   id: z.string(),
   name: z.string(),
@@ -101,15 +104,15 @@ export const storeApi = endpoints({
     path: '/store-settings',
     summary: "Read the store's settings and public address",
     input: field.nothing,
-    output: storeSettings,
+    output: versionedStoreSettings,
   },
   updateStoreSettings: {
     ...STORE_WORK,
     method: 'PATCH',
     path: '/store-settings',
     summary: "Change the store's settings",
-    input: settingsChange,
-    output: storeSettings,
+    input: settingsChange.extend(seenVersion),
+    output: versionedStoreSettings,
   },
   setStoreLogo: {
     ...STORE_WORK,
@@ -117,7 +120,7 @@ export const storeApi = endpoints({
     path: '/store-settings/logo',
     summary: 'Upload the logo as JPEG, PNG or WebP',
     input: z.object({ file: field.file }),
-    output: storeSettings,
+    output: versionedStoreSettings,
     uploadBytes: MAX_PICTURE_BYTES,
   },
   removeStoreLogo: {
@@ -126,7 +129,7 @@ export const storeApi = endpoints({
     path: '/store-settings/logo',
     summary: 'Remove the logo',
     input: field.nothing,
-    output: storeSettings,
+    output: versionedStoreSettings,
   },
   listListings: {
     ...STORE_WORK,

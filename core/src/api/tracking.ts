@@ -5,6 +5,7 @@ import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { visit } from './routes.ts';
+import { seenVersion, versioned } from './versions.ts';
 
 export const MAX_PINGS = 200;
 const METRES_ROUND_THE_EARTH = 40_000_000;
@@ -19,6 +20,8 @@ export const duty = z.object({
   locationOn: z.boolean(),
 });
 export type Duty = z.infer<typeof duty>;
+
+export const versionedDuty = versioned(duty, ({ locationOn }) => locationOn);
 
 const point = z.object({ lat: z.number(), lng: z.number(), accuracyM: z.number(), at: z.string() });
 
@@ -52,7 +55,7 @@ export const trackingApi = endpoints({
     access: 'duty.work',
     apps: DISTRIBUTION,
     input: z.object({ id: field.id.optional(), locationOn: z.boolean(), at: field.moment.optional() }),
-    output: duty,
+    output: versionedDuty,
     creates: true,
   },
   setDutyLocation: {
@@ -61,8 +64,8 @@ export const trackingApi = endpoints({
     summary: "Say whether location is on for one's own duty",
     access: 'duty.work',
     apps: DISTRIBUTION,
-    input: field.byId.extend({ locationOn: z.boolean() }),
-    output: duty,
+    input: field.byId.extend({ locationOn: z.boolean(), ...seenVersion }),
+    output: versionedDuty,
   },
   endDuty: {
     method: 'POST',
@@ -71,7 +74,7 @@ export const trackingApi = endpoints({
     access: 'duty.work',
     apps: DISTRIBUTION,
     input: field.byId.extend({ at: field.moment.optional() }),
-    output: duty,
+    output: versionedDuty,
   },
   postPings: {
     method: 'POST',

@@ -35,7 +35,7 @@ interface Options {
 function useQueryBasis(
   endpoint: Endpoint,
   input: object,
-  kind: 'one' | 'pages',
+  kind: 'one' | 'current' | 'pages',
   enabled: boolean,
 ): { queryKey: unknown[]; enabled: () => boolean; refetchOnMount: false; meta: { saved: boolean } } {
   const navigation = useNavigation();
@@ -48,7 +48,7 @@ function useQueryBasis(
     enabled: () => enabled && navigation.isFocused(),
     // Coming into focus refreshes it.
     refetchOnMount: false,
-    meta: { saved: !('q' in input && input.q) },
+    meta: { saved: kind !== 'current' && !('q' in input && input.q) },
   };
 }
 
@@ -73,14 +73,16 @@ function useAsRead<Data>(
   };
 }
 
+/** `current` is for an edit form, which waits for the server instead of opening on what was last seen. */
 export function useRead<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  { enabled = true }: Options = {},
+  { enabled = true, current = false }: Options & { current?: boolean } = {},
 ): Read<OutputOf<E>> {
   const api = useApi();
   const query = useQuery({
-    ...useQueryBasis(endpoint, input, 'one', enabled),
+    ...useQueryBasis(endpoint, input, current ? 'current' : 'one', enabled),
+    ...(current && { gcTime: 0 }),
     queryFn: ({ queryKey }) => api.call(endpoint, input, forBusiness(queryKey)),
   });
   return useAsRead(query.data, query, enabled);

@@ -1,31 +1,64 @@
 // Writes that need a connection. Those that must work offline go through the queue in sync/ instead.
+import { type Endpoint, toRequest } from '@pedhi/core/api/endpoint';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
-import type { Api } from './client';
+import { useState } from 'react';
+import { type Api, type CallOptions, Refused } from './client';
+import { FirstTrySaved, mayHaveLanded } from './first-try';
 import { useApi } from './use-api';
 
-/** Trying a failed write again reuses its replay key, so one that did land is not applied twice. */
+interface Attempt {
+  replayKey: string;
+  /** Set once the user has chosen to go on with an earlier try, whose reply this is. */
+  accepted?: unknown;
+}
+
+/**
+ * Every try at one address carries the same replay key until one is answered. So the server applies only one of them,
+ * even if what is sent was changed in between, and says which.
+ */
 export function useWrite(): Api['call'] {
   const api = useApi();
   const queries = useQueryClient();
-  const unconfirmed = useRef<{ request: string; replayKey: string }>(null);
+  const [attempts] = useState(() => new Map<string, Attempt>());
+
+  async function send(
+    endpoint: Endpoint,
+    input: Record<string, unknown>,
+    options?: CallOptions,
+  ): Promise<unknown> {
+    const { method, url } = toRequest(endpoint, input);
+    const address = `${method} ${url}`;
+    const earlier = attempts.get(address);
+    const { replayKey, accepted } = earlier ?? { replayKey: randomUUID() };
+    // Taken out while it is under way, so that another write meanwhile has a key of its own.
+    attempts.delete(address);
+    try {
+      return accepted ?? (await api.call(endpoint, input, { replayKey, ...options }));
+    } catch (fault) {
+      if (!(fault instanceof Refused && fault.code === 'replay_key_reused')) {
+        if (earlier || mayHaveLanded(fault)) attempts.set(address, { replayKey });
+        throw fault;
+      }
+      const reply = fault.details.reply as { version?: number };
+      if (method === 'POST')
+        throw new FirstTrySaved(() => attempts.set(address, { replayKey, accepted: reply }));
+      // An edit cannot double, so the second goes on top of the first.
+      return send(endpoint, 'version' in input ? { ...input, version: reply.version } : input, options);
+    }
+  }
 
   return async (endpoint, input, options) => {
-    const { file, ...fields }: Record<string, unknown> = input;
-    const request = JSON.stringify([endpoint.name, fields]);
-    if (file || unconfirmed.current?.request !== request)
-      unconfirmed.current = { request, replayKey: randomUUID() };
     try {
-      const output = await api.call(endpoint, input, {
-        replayKey: unconfirmed.current.replayKey,
-        ...options,
-      });
-      unconfirmed.current = null;
-      return output;
-    } finally {
-      // After a refusal too, which often means that the screen was out of date.
+      const output = await send(endpoint, input, options);
       void queries.invalidateQueries();
+      return output as never;
+    } catch (fault) {
+      // A refusal often means that the screen was out of date. But a form must not shift under a record that it may
+      // itself have made: a credit note's would offer what is left, as if for a second one.
+      if (!(endpoint.creates && (mayHaveLanded(fault) || fault instanceof FirstTrySaved)))
+        void queries.invalidateQueries();
+      throw fault;
     }
   };
 }

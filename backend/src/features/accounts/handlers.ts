@@ -1,6 +1,7 @@
 // The endpoints for signing in and for one's own account.
-import { accountApi, refuseAccount } from '@pedhi/core/api/accounts';
+import { accountApi, refuseAccount, versionedUser } from '@pedhi/core/api/accounts';
 import { DONE } from '@pedhi/core/api/fields';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
@@ -43,8 +44,13 @@ export const accountHandlers = implement(accountApi, {
 
   getAccount: ({ user }) => user,
 
-  async updateAccount(scope, { name = scope.user.name, language = scope.user.language }) {
-    if (name !== scope.user.name) await renameMember(scope, name);
+  async updateAccount(scope, { version, ...changes }) {
+    const before = found(
+      await scope.db.select().from(users).where(eq(users.id, scope.user.id)).for('no key update'),
+    );
+    requireVersion(versionedUser, before, version);
+    const { name, language } = { ...before, ...changes };
+    if (name !== before.name) await renameMember(scope, name);
     return found(
       await scope.db.update(users).set({ name, language }).where(eq(users.id, scope.user.id)).returning(),
     );

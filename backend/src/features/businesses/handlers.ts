@@ -1,7 +1,14 @@
 // The endpoints that create a business, change its settings and install its apps.
-import { BUSINESS_SETTINGS, businessApi, refuseBusiness, TRADE_FEATURES } from '@pedhi/core/api/businesses';
+import {
+  BUSINESS_SETTINGS,
+  businessApi,
+  refuseBusiness,
+  TRADE_FEATURES,
+  versionedBusiness,
+} from '@pedhi/core/api/businesses';
 import { DONE } from '@pedhi/core/api/fields';
 import { check } from '@pedhi/core/api/problems';
+import { requireVersion } from '@pedhi/core/api/versions';
 import type { AppKey } from '@pedhi/core/rules/apps';
 import { DEFAULT_GST_RATES } from '@pedhi/core/rules/pricing';
 import { eq } from 'drizzle-orm';
@@ -53,9 +60,10 @@ export const businessHandlers = implement(businessApi, {
 
   getBusiness: ({ business, actor }) => ({ ...business, role: actor.role }),
 
-  async updateBusiness(scope, changes) {
+  async updateBusiness(scope, { version, ...changes }) {
     const { db, language } = scope;
     const current = found(await db.select().from(businesses).for('no key update'));
+    requireVersion(versionedBusiness, { ...current, apps: scope.business.apps }, version);
     // Checked again as a whole, since a new state must still match a GSTIN that was not sent.
     const settings = check(businessApi.updateBusiness.input, { ...current, ...changes }, language);
     if (settings.fyStartMonth !== current.fyStartMonth) {

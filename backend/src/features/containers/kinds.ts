@@ -1,6 +1,12 @@
 // The kinds of container that a business uses.
-import { type Container, MAX_CONTAINER_KINDS, refuseContainer } from '@pedhi/core/api/containers';
+import {
+  type Container,
+  MAX_CONTAINER_KINDS,
+  refuseContainer,
+  versionedContainer,
+} from '@pedhi/core/api/containers';
 import { refuse } from '@pedhi/core/api/refusals';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
@@ -35,10 +41,11 @@ export async function requireKinds({ db }: Scope, named: readonly { containerId:
 /** Adds a kind or, given its id, changes it. */
 export async function saveKind(
   { db }: Scope,
-  { id, ...kind }: Omit<Container, 'id'> & { id?: string },
+  { id, version, ...kind }: Omit<Container, 'id'> & { id?: string; version?: number },
 ): Promise<Container> {
-  const all = await db.select().from(containers);
+  const all = await db.select().from(containers).orderBy(containers.id).for('no key update');
   const edited = id ? found(all.filter((each) => each.id === id)) : undefined;
+  if (edited) requireVersion(versionedContainer, edited, version);
   if (all.some((other) => other !== edited && other.name.toLowerCase() === kind.name.toLowerCase()))
     throw refuseContainer.container_name_taken({ name: kind.name });
   if (edited)

@@ -1,7 +1,8 @@
 // The endpoints of the Customers screens.
-import { customerApi, newCustomer, refuseCustomer } from '@pedhi/core/api/customers';
+import { customerApi, customerDetail, newCustomer, refuseCustomer } from '@pedhi/core/api/customers';
 import { check } from '@pedhi/core/api/problems';
 import { refuse } from '@pedhi/core/api/refusals';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { may } from '@pedhi/core/rules/roles';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
@@ -60,8 +61,9 @@ export const customerHandlers = implement(customerApi, {
 
   getCustomer: (scope, { id }) => requireCustomer(scope, id),
 
-  async updateCustomer(scope, { id, openingDues, ...changes }) {
+  async updateCustomer(scope, { id, version, openingDues, ...changes }) {
     const before = await lockCustomer(scope, id);
+    requireVersion(customerDetail, before, version);
     // A change may give the GSTIN or the state alone, and the two must still agree.
     const { name, gstin, stateCode } = { ...before, ...changes };
     check(newCustomer, { name, gstin, stateCode }, scope.language);

@@ -1,7 +1,8 @@
 // The endpoints of the Deliveries screens.
 import type { BulkResult } from '@pedhi/core/api/bulk';
-import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { deliveryApi, versionedDelivery } from '@pedhi/core/api/deliveries';
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
+import { requireVersion } from '@pedhi/core/api/versions';
 import type { DeliveryAction } from '@pedhi/core/rules/delivery-states';
 import type { MemberScope } from '../../db/scope.ts';
 import { acceptLateReport, approveStops, deliverStop, setOut } from '../../flows/deliver-orders.ts';
@@ -59,8 +60,11 @@ export const deliveryHandlers = implement(deliveryApi, {
       orderIds.map((orderId) => ({ orderId, ...assignment })),
     ),
 
-  moveDelivery: (scope, { id, ...wanted }) =>
-    actOnOne(scope, id, 'move', (stop) => moveStop(scope, stop, wanted)),
+  moveDelivery: (scope, { id, version, ...wanted }) =>
+    actOnOne(scope, id, 'move', async (stop) => {
+      requireVersion(versionedDelivery, await getDelivery(scope, id), version);
+      await moveStop(scope, stop, wanted);
+    }),
 
   startDelivery: (scope, { id, at }) => actOnOne(scope, id, 'start', (stop) => setOut(scope, [stop], at)),
 

@@ -3,7 +3,9 @@ import {
   type InvoiceSettings,
   type InvoiceSettingsChanges,
   refuseInvoiceSettings,
+  versionedInvoiceSettings,
 } from '@pedhi/core/api/invoice-settings';
+import { requireVersion } from '@pedhi/core/api/versions';
 import type { Day } from '@pedhi/core/rules/calendar';
 import { DEFAULT_INVOICE_PREFIX, documentNumber } from '@pedhi/core/rules/numbering';
 import { desc, eq, lte } from 'drizzle-orm';
@@ -62,11 +64,15 @@ export async function describeSettings(scope: Scope): Promise<InvoiceSettings> {
   };
 }
 
-export async function changeSettings(scope: Scope, changes: InvoiceSettingsChanges): Promise<void> {
+export async function changeSettings(
+  scope: Scope,
+  { version, ...changes }: InvoiceSettingsChanges & { version?: number },
+): Promise<void> {
   const series = seriesOf(scope, 'invoice');
   // Holding the counter keeps the year's first invoice from being issued in the middle of this.
   await nextNumber(scope, series, { count: 0 });
   const current = await describeSettings(scope);
+  requireVersion(versionedInvoiceSettings, current, version);
   const { financialYear, nextSequence, numberingFixed, ...stored } = current;
   const { firstNumber = nextSequence, ...settings } = { ...stored, ...changes };
 

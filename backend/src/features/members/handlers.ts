@@ -1,5 +1,6 @@
 // The endpoints of the Team screen and the business picker.
-import { memberApi, type Membership, refuseMember } from '@pedhi/core/api/members';
+import { memberApi, type Membership, refuseMember, versionedMember } from '@pedhi/core/api/members';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { may, type Role, ROLES } from '@pedhi/core/rules/roles';
 import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
@@ -60,12 +61,16 @@ async function changeMember(
   scope: MemberScope,
   id: string,
   change: { role: Role } | { status: 'removed' },
+  version?: number,
 ): Promise<[before: Membership, after: Membership]> {
   const thisMember = and(eq(memberships.id, id), onTeam);
   const before = found(await scope.db.select().from(memberships).where(thisMember));
   if (!('role' in change && change.role === 'owner')) await requireAnotherOwner(scope, before);
   if (before.userId && !('role' in change && may(change.role, 'duty.work')))
     await endDutyOf(scope, before.userId);
+  // Locked only now, since the Owners are locked first.
+  const locked = found(await scope.db.select().from(memberships).where(thisMember).for('no key update'));
+  requireVersion(versionedMember, locked, version);
   return [before, found(await scope.db.update(memberships).set(change).where(thisMember).returning())];
 }
 
@@ -116,8 +121,8 @@ export const memberHandlers = implement(memberApi, {
     return member;
   },
 
-  async changeRole(scope, { id, role }) {
-    const [before, after] = await changeMember(scope, id, { role });
+  async changeRole(scope, { id, role, version }) {
+    const [before, after] = await changeMember(scope, id, { role }, version);
     await audit(scope, {
       action: 'role_changed',
       recordId: id,

@@ -1,5 +1,6 @@
 // What a manager does with a draft: change it, and confirm it.
-import { type Order, refuseOrder, type WantedLine } from '@pedhi/core/api/orders';
+import { type Order, refuseOrder, versionedOrder, type WantedLine } from '@pedhi/core/api/orders';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { eq } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
 import { orderLines, orders } from '../../db/schema/orders.ts';
@@ -23,10 +24,11 @@ const lockRow = prepared<{ id: string }>()((db, { id }) =>
 );
 
 /** The read follows the lock, so that it sees the lines of an edit that it waited for. */
-export async function lockDraft(scope: Scope, id: string): Promise<Order> {
+export async function lockDraft(scope: Scope, id: string, version?: number): Promise<Order> {
   const [, draft] = await Promise.all([lockRow(scope.db, { id }), getOrder(scope, id)]);
   if (draft.status !== 'draft')
     throw refuseOrder.wrong_order_state({ number: draft.number, status: draft.status });
+  requireVersion(versionedOrder, draft, version);
   return draft;
 }
 

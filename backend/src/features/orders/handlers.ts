@@ -49,10 +49,11 @@ export const orderHandlers = implement(orderApi, {
     };
   },
 
-  updateOrder: async (scope, { id, ...changes }) => editDraft(scope, await lockDraft(scope, id), changes),
+  updateOrder: async (scope, { id, version, ...changes }) =>
+    editDraft(scope, await lockDraft(scope, id, version), changes),
 
-  async confirmOrder(scope, { id, atQuotedPrices }) {
-    const draft = await lockDraft(scope, id);
+  async confirmOrder(scope, { id, version, atQuotedPrices }) {
+    const draft = await lockDraft(scope, id, version);
     return confirmDraft(scope, atQuotedPrices ? await honourQuotes(scope, draft) : draft);
   },
 

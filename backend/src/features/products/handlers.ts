@@ -1,5 +1,6 @@
 // The endpoints of the Products screens.
-import { productApi, refuseProduct } from '@pedhi/core/api/products';
+import { productApi, productDetail, refuseProduct } from '@pedhi/core/api/products';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { and, eq, sql } from 'drizzle-orm';
 import { databaseError } from '../../db/connection.ts';
 import { alphabetical, pagedList } from '../../db/paging.ts';
@@ -57,8 +58,9 @@ export const productHandlers = implement(productApi, {
     return product;
   },
 
-  async updateProduct(scope, { id, ...changes }) {
+  async updateProduct(scope, { id, version, ...changes }) {
     const before = productIn(await lockProducts(scope, [id]), id);
+    requireVersion(productDetail, before, version);
     const { sku, unit, gstRate } = { ...before, ...changes };
     // A product keeps a rate that the business has since dropped until someone changes it.
     if (gstRate !== before.gstRate) requireGstRate(scope.business, gstRate);

@@ -1,7 +1,8 @@
 // The endpoints of the Routes screens, and the visit that brought no order.
 import { DONE, day } from '@pedhi/core/api/fields';
 import { refuse } from '@pedhi/core/api/refusals';
-import { routeApi, type RouteDetail, type RoutePlan } from '@pedhi/core/api/routes';
+import { routeApi, routeDetail, type RoutePlan } from '@pedhi/core/api/routes';
+import { requireVersion } from '@pedhi/core/api/versions';
 import type { Day } from '@pedhi/core/rules/calendar';
 import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -44,7 +45,7 @@ const findRoute = prepared<{ id: string; assignedTo?: string }>()((db, { id, ass
     .where(and(eq(routes.id, id), assignedTo && eq(routes.assignedTo, assignedTo))),
 );
 
-async function readRoute(scope: MemberScope, id: string): Promise<RouteDetail> {
+async function readRoute(scope: MemberScope, id: string): Promise<z.input<typeof routeDetail>> {
   const route = found(await findRoute(scope.db, { id, assignedTo: reachOf(scope).salespersonId }));
   const stops = await stopsAt(scope, route.customerIds);
   const visits = route.assignedTo ? await visitsOf(scope, route.assignedTo, route.date) : [];
@@ -53,6 +54,12 @@ async function readRoute(scope: MemberScope, id: string): Promise<RouteDetail> {
     stops: route.customerIds.flatMap((customerId) => stops.get(customerId) ?? []),
     visits: visits.filter(({ customerId }) => stops.has(customerId)),
   };
+}
+
+/** Its pattern is locked first. */
+async function lockRoute(scope: MemberScope, id: string): Promise<typeof routes.$inferSelect> {
+  await setDaysApart(scope, found(await findRoute(scope.db, { id })).repeatId, []);
+  return found(await scope.db.select().from(routes).where(eq(routes.id, id)).for('no key update'));
 }
 
 async function checkPlan(scope: MemberScope, { assignedTo, customerIds }: Partial<RoutePlan>): Promise<void> {
@@ -74,8 +81,9 @@ export const routeHandlers = implement(routeApi, {
     return readRoute(scope, route.id);
   },
 
-  async updateRoute(scope, { id, weekdays, ...changes }) {
-    const before = found(await findRoute(scope.db, { id }));
+  async updateRoute(scope, { id, version, weekdays, ...changes }) {
+    const before = await lockRoute(scope, id);
+    if (version !== undefined) requireVersion(routeDetail, await readRoute(scope, id), version);
     await checkPlan(scope, changes);
     const date = changes.date ?? before.date;
     // The pattern must not fill the day that a route was moved from.

@@ -1,8 +1,9 @@
 // Confirms and schedules a day's standing orders. When goods run out, the oldest standing orders are served first.
 import type { BulkResult } from '@pedhi/core/api/bulk';
 import type { Refusal } from '@pedhi/core/api/refusals';
-import { refuseStanding } from '@pedhi/core/api/standing-orders';
+import { refuseStanding, versionedRound } from '@pedhi/core/api/standing-orders';
 import { refuseStock } from '@pedhi/core/api/stock';
+import { requireVersion } from '@pedhi/core/api/versions';
 import type { Day } from '@pedhi/core/rules/calendar';
 import { may } from '@pedhi/core/rules/roles';
 import { eq, sql } from 'drizzle-orm';
@@ -16,7 +17,7 @@ import { requireAssignee } from '../members/members.ts';
 import { confirmMany } from '../orders/confirm-many.ts';
 import { type LockedProducts, lockProducts } from '../stock/stock.ts';
 import { ORDERS_PER_BATCH, takeTurn } from './plans.ts';
-import { ordersOfRound } from './round.ts';
+import { getRound, ordersOfRound } from './round.ts';
 
 /** A standing order may name someone who has since left, or been given other work. */
 async function presentDrivers({ db }: Scope): Promise<Set<string | null>> {
@@ -40,6 +41,7 @@ export async function confirmRound(
   scope: Scope,
   day: Day,
   standIn: string | null | undefined,
+  version?: number,
 ): Promise<BulkResult> {
   if (standIn) await requireAssignee(scope, standIn, 'deliveries.work');
   await takeTurn(scope);
@@ -51,6 +53,7 @@ export async function confirmRound(
     scope,
     waiting.map(({ id }) => ({ orderId: id })),
   );
+  if (version !== undefined) requireVersion(versionedRound, await getRound(scope, day), version);
   const goods = await lockGoodsOf(
     scope,
     waiting.map(({ id }) => id),

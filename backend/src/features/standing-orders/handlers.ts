@@ -1,6 +1,7 @@
 // The endpoints of standing orders.
 import { refuseOrder } from '@pedhi/core/api/orders';
-import { refuseStanding, standingOrderApi } from '@pedhi/core/api/standing-orders';
+import { refuseStanding, standingOrderApi, versionedStandingOrder } from '@pedhi/core/api/standing-orders';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { DAYS_AHEAD } from '@pedhi/core/rules/standing-orders';
 import { and, eq } from 'drizzle-orm';
@@ -34,8 +35,9 @@ export const standingOrderHandlers = implement(standingOrderApi, {
     return getStandingOrder(scope, id);
   },
 
-  updateStandingOrder: (scope, plan) =>
+  updateStandingOrder: (scope, { version, ...plan }) =>
     amend(scope, plan.id, async () => {
+      requireVersion(versionedStandingOrder, await getStandingOrder(scope, plan.id), version);
       if (plan.assignedTo) await requireAssignee(scope, plan.assignedTo, 'deliveries.work');
       await requireGoods(scope, plan.lines ?? []);
       await scope.db.update(standingOrders).set(plan).where(eq(standingOrders.id, plan.id));
@@ -64,7 +66,7 @@ export const standingOrderHandlers = implement(standingOrderApi, {
     return makeRound(scope, day);
   },
 
-  confirmRound: (scope, { day, assignedTo }) => confirmRound(scope, day, assignedTo),
+  confirmRound: (scope, { day, assignedTo, version }) => confirmRound(scope, day, assignedTo, version),
 
   async setCutOff({ db }, settings) {
     await db

@@ -1,7 +1,8 @@
 // The endpoints of the Storefront screens.
 import { randomUUID } from 'node:crypto';
 import { DONE } from '@pedhi/core/api/fields';
-import { refuseStore, storeApi, type StoreSettings } from '@pedhi/core/api/store';
+import { refuseStore, storeApi, type StoreSettings, versionedStoreSettings } from '@pedhi/core/api/store';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { shelfPrice } from '@pedhi/core/rules/store';
 import { isNull } from 'drizzle-orm';
 import { inStore, products } from '../../db/schema/products.ts';
@@ -44,7 +45,9 @@ async function replaceLogo(scope: Scope, file: Uint8Array | null): Promise<Store
 export const storeHandlers = implement(storeApi, {
   getStoreSettings: describeStore,
 
-  async updateStoreSettings(scope, changes) {
+  async updateStoreSettings(scope, { version, ...changes }) {
+    await scope.db.select().from(storeSettings).for('no key update');
+    requireVersion(versionedStoreSettings, await describeStore(scope), version);
     if (Object.keys(changes).length === 0) return describeStore(scope);
     if (changes.slug && !(await claimAddress(scope, changes.slug))) throw refuseStore.store_address_taken();
     await scope.db.update(storeSettings).set(changes);

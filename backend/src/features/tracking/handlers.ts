@@ -1,5 +1,6 @@
 // The endpoints of duty, pings and Live tracking.
-import { trackingApi } from '@pedhi/core/api/tracking';
+import { trackingApi, versionedDuty } from '@pedhi/core/api/tracking';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { addDays, addMinutes, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
 import { and, eq, gt, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
@@ -46,11 +47,13 @@ export const trackingHandlers = implement(trackingApi, {
     );
   },
 
-  setDutyLocation: async (scope, { id, locationOn }) =>
-    toDuty(
-      found(await scope.db.update(duties).set({ locationOn }).where(ownDuty(scope, id)).returning()),
-      scope.now,
-    ),
+  async setDutyLocation(scope, { id, locationOn, version }) {
+    const { db, now } = scope;
+    const before = found(await db.select().from(duties).where(ownDuty(scope, id)).for('no key update'));
+    requireVersion(versionedDuty, toDuty(before, now), version);
+    await db.update(duties).set({ locationOn }).where(eq(duties.id, id));
+    return toDuty({ ...before, locationOn }, now);
+  },
 
   async endDuty(scope, { id, at }) {
     const { db, now, actor } = scope;

@@ -1,5 +1,6 @@
 // Fields for choices that are all on show: one of a few, some of a few, and yes or no.
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
@@ -9,6 +10,10 @@ import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { Field, type FieldProps, useField } from './field';
 
+export function labelsOf<Value>(options: readonly Option<Value>[], chosen: Value[]): string {
+  return options.flatMap(({ value, label }) => (chosen.includes(value) ? label : [])).join(', ');
+}
+
 /** `quiet` leaves the error to another field of the same name. */
 export function ChoiceField<Value>({
   name,
@@ -16,7 +21,10 @@ export function ChoiceField<Value>({
   quiet,
   ...field
 }: FieldProps & { options: readonly Option<Value>[]; quiet?: boolean }): ReactElement {
-  const { value, setValue, error } = useField<Value>(name);
+  const { value, setValue, error } = useField<Value>(name, {
+    label: field.label,
+    show: (chosen) => labelsOf(options, [chosen]),
+  });
   return (
     <Field {...field} error={quiet ? undefined : error}>
       <Chips label={field.label} options={options} value={value as Value} onChange={setValue} />
@@ -29,7 +37,10 @@ export function ManyChoicesField<Value>({
   options,
   ...field
 }: FieldProps & { options: readonly Option<Value>[] }): ReactElement {
-  const { value, setValue, error } = useField<Value[]>(name);
+  const { value, setValue, error } = useField<Value[]>(name, {
+    label: field.label,
+    show: (all) => labelsOf(options, all),
+  });
   const chosen = value ?? [];
   const toggle = (item: Value): void =>
     setValue(chosen.includes(item) ? chosen.filter((other) => other !== item) : [...chosen, item]);
@@ -94,7 +105,11 @@ export function SwitchField({
   label,
   hint,
 }: Pick<FieldProps, 'name' | 'label' | 'hint'>): ReactElement {
-  const { value, setValue, error } = useField<boolean>(name);
+  const { t } = useTranslation();
+  const { value, setValue, error } = useField<boolean>(name, {
+    label,
+    show: (on) => t(on ? 'switchedOn' : 'switchedOff'),
+  });
   return <Switch label={label} hint={error ?? hint} value={value ?? false} onChange={setValue} />;
 }
 

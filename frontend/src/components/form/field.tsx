@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Column, useShareOfRow } from '../layout';
 import { Text } from '../text';
-import { ShownFieldsContext } from './use-schema-form';
+import { type FieldWords, ShownFieldsContext } from './use-schema-form';
 
 export interface FieldProps {
   /** The value's path in the form, such as `price` or `lines.2.qty`. */
@@ -25,13 +25,13 @@ export interface FieldControl<Value> {
   attach: RefCallback<unknown>;
 }
 
-export function useField<Value>(name: string): FieldControl<Value> {
+export function useField<Value>(name: string, words: FieldWords<Value> = {}): FieldControl<Value> {
   const { field, fieldState } = useController({ name });
   const shownFields = use(ShownFieldsContext);
   useEffect(() => {
-    shownFields.add(name);
+    shownFields.set(name, words);
     return () => void shownFields.delete(name);
-  }, [shownFields, name]);
+  }, [shownFields, name, words]);
   return {
     value: field.value as Value,
     setValue: field.onChange,

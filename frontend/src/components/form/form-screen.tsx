@@ -8,12 +8,15 @@ import { Button } from '../button';
 import { ConfirmDialog } from '../confirm-dialog';
 import { Notice } from '../notice';
 import { Screen, type ScreenProps } from '../screen';
-import { type Form, ShownFieldsContext, useSubmission } from './use-schema-form';
+import type { EditingProps, Versioned } from './use-editing';
+import { type Form, ShownFieldsContext } from './use-schema-form';
+import { type OnSubmit, useSubmission } from './use-submission';
 
-interface FormScreenProps<Values extends FieldValues, Checked> extends Omit<ScreenProps, 'footer'> {
+interface FormScreenProps<Values extends FieldValues, Checked, Edited extends Versioned>
+  extends EditingProps<Edited>, Omit<ScreenProps, 'footer'> {
   form: Form<Values, Checked>;
   /** Saves, then leaves the screen. Whatever it throws is shown. */
-  onSubmit: (values: Checked) => unknown;
+  onSubmit: OnSubmit<Checked>;
   submitLabel?: string;
   /** Stands above the submit button or, as a function, places it. */
   footer?: ReactNode | ((submitButton: ReactElement) => ReactNode);
@@ -21,35 +24,41 @@ interface FormScreenProps<Values extends FieldValues, Checked> extends Omit<Scre
   askBeforeLeaving?: boolean;
 }
 
-export function FormScreen<Values extends FieldValues, Checked>({
+export function FormScreen<Values extends FieldValues, Checked, Edited extends Versioned>({
   form,
   onSubmit,
+  editing,
+  onChangedMeanwhile,
   submitLabel,
   askBeforeLeaving = true,
   footer,
   children,
   ...screen
-}: FormScreenProps<Values, Checked>): ReactElement {
+}: FormScreenProps<Values, Checked, Edited>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saving = useRef(false);
   const [leaving, setLeaving] = useState<NavigationAction>();
-  const { submit, failure, shownFields } = useSubmission(form, async (values) => {
-    saving.current = true;
-    try {
-      await onSubmit(values);
-    } catch (fault) {
-      saving.current = false;
-      throw fault;
-    }
-  });
+  const { submit, label, failure, shownFields } = useSubmission(
+    form,
+    async (values, version) => {
+      saving.current = true;
+      try {
+        await onSubmit(values, version);
+      } catch (fault) {
+        saving.current = false;
+        throw fault;
+      }
+    },
+    { editing, onChangedMeanwhile },
+  );
   // Read at every render, since the form follows only what has been read.
   const changed = Object.keys(form.formState.dirtyFields).length > 0;
   usePreventRemove(askBeforeLeaving && changed, ({ data }) =>
     saving.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
 
-  const submitButton = <Button label={submitLabel ?? t('save')} onPress={submit} />;
+  const submitButton = <Button label={label ?? submitLabel ?? t('save')} onPress={submit} />;
   const actions = (
     <>
       {!!failure && <Notice tone="danger" message={failure} />}

@@ -51,7 +51,7 @@ export function NumberBox({
 type NumberFieldProps = FieldProps & Omit<NumberBoxProps, 'value' | 'onChange'>;
 
 export function NumberField({ name, hint, warning, optional, grow, ...box }: NumberFieldProps): ReactElement {
-  const { value, setValue, error, attach } = useField<number>(name);
+  const { value, setValue, error, attach } = useField<number>(name, { label: box.label, show: box.show });
   return (
     <Field label={box.label} hint={hint} warning={warning} optional={optional} grow={grow} error={error}>
       <NumberBox {...box} ref={attach} value={value} onChange={setValue} invalid={!!error} />

@@ -15,6 +15,7 @@ import { PickerDialog } from '../picker-dialog';
 import { useSearch } from '../search-box';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
+import { labelsOf } from './choice-fields';
 import { Field, type FieldProps, useField } from './field';
 
 interface PickerFieldProps extends Omit<FieldProps, 'name'> {
@@ -93,7 +94,10 @@ export function SelectField<Value>({
   options,
   ...field
 }: FieldProps & { options: readonly Option<Value>[]; icon?: IconName }): ReactElement {
-  const { value, setValue, error } = useField<Value>(name);
+  const { value, setValue, error } = useField<Value>(name, {
+    label: field.label,
+    show: (chosen) => labelsOf(options, [chosen]),
+  });
   return (
     <PickerField
       {...field}
@@ -109,7 +113,7 @@ export function SelectField<Value>({
 
 export function DayField({ name, earliest, ...field }: FieldProps & { earliest?: Day }): ReactElement {
   const format = useFormat();
-  const { value, setValue, error } = useField<Day>(name);
+  const { value, setValue, error } = useField<Day>(name, { label: field.label, show: format.day });
   return (
     <PickerField
       {...field}

@@ -11,7 +11,7 @@ export function TextField({
   grow,
   ...input
 }: FieldProps & InputBoxProps): ReactElement {
-  const { value, setValue, error, attach } = useField<string>(name);
+  const { value, setValue, error, attach } = useField<string>(name, { label: input.label });
   return (
     <Field label={input.label} hint={hint} warning={warning} optional={optional} grow={grow} error={error}>
       <InputBox ref={attach} value={value ?? ''} onChangeText={setValue} invalid={!!error} {...input} />

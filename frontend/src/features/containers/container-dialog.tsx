@@ -6,10 +6,11 @@ import { useWrite } from '@/src/api/use-write';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
+import type { Versioned } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 
 interface ContainerDialogProps {
-  container?: Container;
+  container?: Container & Versioned;
   onSaved?: (container: Container) => void;
   onClose: () => void;
 }
@@ -18,9 +19,9 @@ export function ContainerDialog({ container, onSaved, onClose }: ContainerDialog
   const { t } = useTranslation(['containers', 'common']);
   const write = useWrite();
   const form = useSchemaForm(containerApi.createContainer.input, container ?? { deposit: 0 });
-  async function save(values: Omit<Container, 'id'>): Promise<void> {
+  async function save(values: Omit<Container, 'id'>, version?: number): Promise<void> {
     const saved = await (container
-      ? write(containerApi.updateContainer, { ...values, id: container.id })
+      ? write(containerApi.updateContainer, { ...values, id: container.id, version })
       : write(containerApi.createContainer, values));
     onSaved?.(saved);
   }
@@ -29,6 +30,7 @@ export function ContainerDialog({ container, onSaved, onClose }: ContainerDialog
       title={t(container ? 'editKind' : 'newKind')}
       confirmLabel={t('common:save')}
       form={form}
+      editing={container}
       onSubmit={save}
       onClose={onClose}
     >

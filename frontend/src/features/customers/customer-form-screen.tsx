@@ -1,5 +1,5 @@
 // Adds or edits a customer.
-import { customerApi, type CustomerDetail, type NewCustomer, newCustomer } from '@pedhi/core/api/customers';
+import { customerApi, type CustomerDetail, newCustomer } from '@pedhi/core/api/customers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
 import { Card } from '@/src/components/card';
-import { changesFrom } from '@/src/components/form/changes';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { ReadScreen } from '@/src/components/read-states';
@@ -33,19 +32,14 @@ function CustomerForm({ customer, mend }: { customer?: CustomerDetail; mend?: st
     customer ?? { stateCode: business.stateCode, lat: null, lng: null, openingDues: 0, ...refused?.input },
   );
 
-  function saveChanges(id: string, fields: NewCustomer): Promise<KnownCustomer> {
-    const changes = changesFrom(form.formState.defaultValues, fields);
-    const pin = 'lat' in changes || 'lng' in changes ? { lat: fields.lat, lng: fields.lng } : {};
-    return write(customerApi.updateCustomer, { ...changes, ...pin, id });
-  }
-
   return (
     <FormScreen
       title={t(customer ? 'edit' : onARoute ? 'newOutlet' : 'new')}
       form={form}
-      onSubmit={async (fields) => {
-        const { id, pending } = await (customer
-          ? saveChanges(customer.id, fields)
+      editing={customer}
+      onSubmit={async (fields, version) => {
+        const { id, pending }: KnownCustomer = await (customer
+          ? write(customerApi.updateCustomer, { ...fields, id: customer.id, version })
           : addCustomer(fields, refused?.id));
         toast(t(pending ? 'savedOnPhone' : 'saved'));
         // A salesperson adds an outlet while standing in it, and goes on to take its order.
@@ -64,7 +58,7 @@ function CustomerForm({ customer, mend }: { customer?: CustomerDetail; mend?: st
 
 export function CustomerFormScreen({ id, mend }: { id?: string; mend?: string }): ReactElement {
   const { t } = useTranslation('customers');
-  const read = useRead(customerApi.getCustomer, { id: id ?? '' }, { enabled: !!id });
+  const read = useRead(customerApi.getCustomer, { id: id ?? '' }, { enabled: !!id, current: true });
   return id && !read.data ? (
     <ReadScreen title={t('edit')} read={read} />
   ) : (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Question } from '@/src/components/confirm-dialog';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { DayField } from '@/src/components/form/picker-fields';
+import type { EditingProps, Versioned } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { StaffField, useStaff } from '@/src/features/members/staff-field';
 import { today } from '@/src/i18n/use-format';
@@ -27,9 +28,9 @@ export function AssignmentFields(): ReactElement {
   );
 }
 
-interface AssignmentDialogProps extends Question {
+interface AssignmentDialogProps extends Question, EditingProps<Versioned> {
   initial: Partial<Assignment>;
-  onSubmit: (chosen: Assignment) => Promise<void>;
+  onSubmit: (chosen: Assignment, version?: number) => Promise<void>;
   onClose: () => void;
 }
 

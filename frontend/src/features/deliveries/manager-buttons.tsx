@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
 import { Button } from '@/src/components/button';
+import type { Versioned } from '@/src/components/form/use-editing';
 import { Row } from '@/src/components/layout';
 import { useToast } from '@/src/components/toast';
 import { today } from '@/src/i18n/use-format';
@@ -23,7 +24,7 @@ export function ApproveButton({ id }: { id: string }): ReactElement {
   return <Button icon="checkmark-done" label={t('approve')} onPress={approve} />;
 }
 
-export function ManagerButtons({ delivery }: { delivery: DeliveryDetail }): ReactElement {
+export function ManagerButtons({ delivery }: { delivery: DeliveryDetail & Versioned }): ReactElement {
   const { t } = useTranslation(['deliveries', 'common']);
   const write = useWrite();
   const toast = useToast();
@@ -46,8 +47,9 @@ export function ManagerButtons({ delivery }: { delivery: DeliveryDetail }): Reac
           title={t('move')}
           confirmLabel={t('common:save')}
           initial={{ assignedTo, scheduledFor: isOverdue(delivery, today()) ? today() : scheduledFor }}
-          onSubmit={async (chosen) => {
-            await write(deliveryApi.moveDelivery, { id, ...chosen });
+          editing={delivery}
+          onSubmit={async (chosen, version) => {
+            await write(deliveryApi.moveDelivery, { id, ...chosen, version });
             toast(t('moved'));
           }}
           onClose={() => setMoving(false)}

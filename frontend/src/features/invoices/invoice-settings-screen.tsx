@@ -14,6 +14,7 @@ import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { NumberField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
+import type { Versioned } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
 import { ReadScreen } from '@/src/components/read-states';
@@ -84,7 +85,7 @@ function Printed(): ReactElement {
   );
 }
 
-function SettingsForm({ settings }: { settings: InvoiceSettings }): ReactElement {
+function SettingsForm({ settings }: { settings: InvoiceSettings & Versioned }): ReactElement {
   const { t } = useTranslation('invoices');
   const write = useWrite();
   const toast = useToast();
@@ -98,11 +99,18 @@ function SettingsForm({ settings }: { settings: InvoiceSettings }): ReactElement
     <FormScreen
       title={t('settings')}
       form={form}
-      onSubmit={async ({ prefix, firstNumber, ...others }) => {
-        await write(
-          updateInvoiceSettings,
-          settings.numberingFixed ? others : { ...others, prefix, firstNumber },
-        );
+      editing={settings}
+      onChangedMeanwhile={(now, before) => {
+        if (form.getValues('firstNumber') === before.nextSequence)
+          form.setValue('firstNumber', now.nextSequence);
+        return [];
+      }}
+      onSubmit={async ({ prefix, firstNumber, ...others }, version) => {
+        await write(updateInvoiceSettings, {
+          ...others,
+          ...(!settings.numberingFixed && { prefix, firstNumber }),
+          version,
+        });
         toast(t('settingsSaved'));
         goBack();
       }}
@@ -129,8 +137,7 @@ function SettingsForm({ settings }: { settings: InvoiceSettings }): ReactElement
 
 export function InvoiceSettingsScreen(): ReactElement {
   const { t } = useTranslation('invoices');
-  const read = useRead(invoiceSettingsApi.getInvoiceSettings, {});
+  const read = useRead(invoiceSettingsApi.getInvoiceSettings, {}, { current: true });
   if (!read.data) return <ReadScreen title={t('settings')} read={read} />;
-  // A saved copy shows first, and the form starts again if the server's turns out to differ.
-  return <SettingsForm key={JSON.stringify(read.data)} settings={read.data} />;
+  return <SettingsForm settings={read.data} />;
 }

@@ -10,6 +10,7 @@ import { useMember } from '@/src/auth/use-session';
 import { Card } from '@/src/components/card';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
 import { FormScreen } from '@/src/components/form/form-screen';
+import type { Versioned } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Avatar } from '@/src/components/icon';
 import { Column, Row } from '@/src/components/layout';
@@ -21,9 +22,9 @@ import { RoleField } from './role-field';
 
 export function MemberScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('members');
-  const read = useRead(memberApi.getMember, { id });
+  const read = useRead(memberApi.getMember, { id }, { current: true });
   if (read.data && read.data.status !== 'removed')
-    return <MemberForm key={read.data.role} member={read.data} />;
+    return <MemberForm key={read.data.version} member={read.data} />;
   return (
     <ReadScreen title={t('one')} read={read}>
       {(member) => <MemberCard member={member} />}
@@ -52,7 +53,7 @@ function MemberCard({ member }: { member: Membership }): ReactElement {
   );
 }
 
-function MemberForm({ member }: { member: Membership }): ReactElement {
+function MemberForm({ member }: { member: Membership & Versioned }): ReactElement {
   const { t } = useTranslation('members');
   const { user } = useMember();
   const write = useWrite();
@@ -61,15 +62,15 @@ function MemberForm({ member }: { member: Membership }): ReactElement {
   const form = useSchemaForm(memberApi.changeRole.input, { id, role: member.role });
   const removal = member.status === 'invited' ? 'withdraw' : member.userId === user.id ? 'leave' : 'remove';
 
-  async function changeRole({ role }: { role: Role }): Promise<void> {
-    await write(memberApi.changeRole, { id, role });
+  async function changeRole({ role }: { role: Role }, version?: number): Promise<void> {
+    await write(memberApi.changeRole, { id, role, version });
     toast(t('roleSaved'));
     // An Owner who steps down can no longer see the team.
     if (member.userId === user.id && role !== 'owner') router.dismissTo('/');
   }
 
   return (
-    <FormScreen title={t('one')} form={form} onSubmit={changeRole} askBeforeLeaving={false}>
+    <FormScreen title={t('one')} form={form} editing={member} onSubmit={changeRole} askBeforeLeaving={false}>
       <MemberCard member={member} />
       <RoleField />
       <ConfirmButton

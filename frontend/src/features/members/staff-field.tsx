@@ -53,14 +53,15 @@ function StaffPicker({ staff, chosenId, onPick, ...dialog }: StaffPickerProps): 
 }
 
 export function StaffField({ name, work, ...field }: FieldProps & { work: Work }): ReactElement {
-  const { value, setValue, error } = useField<string>(name);
   const staff = useStaff(work);
+  const nameOf = (id: unknown): string | undefined => staff.data?.find(({ userId }) => userId === id)?.name;
+  const { value, setValue, error } = useField<string>(name, { label: field.label, show: nameOf });
   return (
     <PickerField
       {...field}
       icon="person-outline"
       error={error}
-      shown={staff.data?.find(({ userId }) => userId === value)?.name}
+      shown={nameOf(value)}
       onClear={() => setValue(null)}
       renderPicker={(close) => (
         <StaffPicker title={field.label} staff={staff} chosenId={value} onPick={setValue} onClose={close} />

@@ -8,15 +8,16 @@ import { Refused } from '@/src/api/client';
 import { useWrite } from '@/src/api/use-write';
 import { Button } from '@/src/components/button';
 import { ConfirmDialog } from '@/src/components/confirm-dialog';
+import type { Versioned } from '@/src/components/form/use-editing';
 import { Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { useToast } from '@/src/components/toast';
 import { ShortLines } from './order-notices';
 
 export function DraftActions({
-  order: { id, notices, replacesOrderId, standingDay },
+  order: { id, notices, replacesOrderId, standingDay, version },
 }: {
-  order: Order;
+  order: Order & Versioned;
 }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const write = useWrite();
@@ -27,7 +28,7 @@ export function DraftActions({
 
   async function confirm(atQuotedPrices: boolean): Promise<void> {
     try {
-      await write(orderApi.confirmOrder, { id, atQuotedPrices });
+      await write(orderApi.confirmOrder, { id, atQuotedPrices, version });
       toast(t('confirmed'));
     } catch (failure) {
       if (!(failure instanceof Refused && failure.code === 'short_stock')) throw failure;

@@ -14,12 +14,11 @@ export function EditOrderScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('orders');
   const write = useWrite();
   const toast = useToast();
-  const orderRead = useRead(orderApi.getOrder, { id });
-  const productsRead = useRead(orderApi.listOrderProducts, { id });
+  const orderRead = useRead(orderApi.getOrder, { id }, { current: true });
+  const productsRead = useRead(orderApi.listOrderProducts, { id }, { current: true });
   const order = orderRead.data;
   const lines = withProducts(order?.lines ?? [], productsRead.data?.items ?? []);
-  // A saved list from before the last edit may lack a product, so the form waits for one that has them all.
-  if (!order || lines.length < order.lines.length)
+  if (!order || !productsRead.data)
     return (
       <Screen title={t('edit')}>
         <NotLoaded read={order ? productsRead : orderRead} />
@@ -32,8 +31,9 @@ export function EditOrderScreen({ id }: { id: string }): ReactElement {
       fixedCustomer
       title={t('editNumbered', { number: order.number })}
       start={{ values: { customerId, billDiscount, note: note ?? '' }, lines }}
-      onSave={async (values) => {
-        await write(orderApi.updateOrder, { ...values, id });
+      editing={order}
+      onSave={async (values, _sheet, version) => {
+        await write(orderApi.updateOrder, { ...values, id, version });
         toast(t('saved'));
         goBack();
       }}

@@ -1,14 +1,17 @@
 // The order form, for a new order and for a draft. The customer moves to the header to leave the screen to the products.
+import type { Order } from '@pedhi/core/api/orders';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/src/components/button';
 import { FormScreen } from '@/src/components/form/form-screen';
+import type { Versioned } from '@/src/components/form/use-editing';
 import { CustomerField, CustomerPicker } from '@/src/features/customers/customer-field';
 import { space } from '@/src/theme/tokens';
 import { LinePicker } from './line-picker';
 import { OrderTotal } from './order-total';
+import { useColleaguesLines } from './use-colleagues-lines';
 import { type OrderSheet, type OrderValues, type SheetStart, useOrderSheet } from './use-order-sheet';
 
 interface OrderFormProps {
@@ -17,12 +20,21 @@ interface OrderFormProps {
   /** Something to know about the lines that it starts with. */
   remark?: string;
   fixedCustomer?: boolean;
-  onSave: (values: OrderValues, sheet: OrderSheet) => Promise<void>;
+  editing?: Order & Versioned;
+  onSave: (values: OrderValues, sheet: OrderSheet, version?: number) => Promise<void>;
 }
 
-export function OrderForm({ title, start, remark, fixedCustomer, onSave }: OrderFormProps): ReactElement {
+export function OrderForm({
+  title,
+  start,
+  remark,
+  fixedCustomer,
+  editing,
+  onSave,
+}: OrderFormProps): ReactElement {
   const { t } = useTranslation('orders');
   const sheet = useOrderSheet(start);
+  const takeLines = useColleaguesLines(sheet);
   const [changing, setChanging] = useState(false);
   const { form, customer, terms, lastLines } = sheet;
   const leftOut = start.repeat && terms ? terms.lastLines.length - lastLines.length : 0;
@@ -44,7 +56,9 @@ export function OrderForm({ title, start, remark, fixedCustomer, onSave }: Order
       form={form}
       footer={(saveButton) => <OrderTotal sheet={sheet} saveButton={saveButton} />}
       submitLabel={t('save')}
-      onSubmit={(values) => onSave(values, sheet)}
+      editing={editing}
+      onChangedMeanwhile={takeLines}
+      onSubmit={(values, version) => onSave(values, sheet, version)}
     >
       {!customer && !fixedCustomer && (
         <View style={styles.customer}>

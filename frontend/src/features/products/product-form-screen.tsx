@@ -9,7 +9,6 @@ import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
-import { changesFrom } from '@/src/components/form/changes';
 import { ChoiceField, SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { MoneyField, NumberField, QuantityField } from '@/src/components/form/number-fields';
@@ -106,12 +105,9 @@ function ProductForm({ product }: { product?: ProductDetail }): ReactElement {
     <FormScreen
       title={t(product ? 'edit' : 'new')}
       form={form}
-      onSubmit={async ({ openingStock, ...fields }) => {
-        if (product)
-          await write(productApi.updateProduct, {
-            ...changesFrom(form.formState.defaultValues, fields),
-            id: product.id,
-          });
+      editing={product}
+      onSubmit={async ({ openingStock, ...fields }, version) => {
+        if (product) await write(productApi.updateProduct, { ...fields, id: product.id, version });
         else await write(productApi.createProduct, { ...fields, openingStock });
         toast(t('saved'));
         goBack();
@@ -157,7 +153,7 @@ function ProductForm({ product }: { product?: ProductDetail }): ReactElement {
 
 export function ProductFormScreen({ id }: { id?: string }): ReactElement {
   const { t } = useTranslation('products');
-  const read = useRead(productApi.getProduct, { id: id ?? '' }, { enabled: !!id });
+  const read = useRead(productApi.getProduct, { id: id ?? '' }, { enabled: !!id, current: true });
   return id && !read.data ? (
     <ReadScreen title={t('edit')} read={read} />
   ) : (

@@ -1,6 +1,7 @@
 // Plans a route, copies one to another day, or changes one.
 import { routeApi, type RouteDetail, type RoutePlan, routePlan, type Stop } from '@pedhi/core/api/routes';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
+import { mergeEdits } from '@pedhi/core/rules/merge-edits';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,12 +26,14 @@ import { WhichDays } from './which-days';
 interface RouteFormProps {
   title: string;
   start: Partial<RouteDetail>;
-  onSave: (plan: RoutePlan) => Promise<void>;
+  editing?: RouteDetail;
+  onSave: (plan: RoutePlan, version?: number) => Promise<void>;
 }
 
 function RouteForm({
   title,
   start: { name, assignedTo, date, customerIds = [], weekdays = [], stops = [] },
+  editing,
   onSave,
 }: RouteFormProps): ReactElement {
   const { t } = useTranslation(['routes', 'common']);
@@ -38,10 +41,28 @@ function RouteForm({
   const form = useSchemaForm(routePlan, { name, assignedTo, date, customerIds, weekdays });
   const repeats = weekdays.length > 0;
   const [later, setLater] = useState(!repeats);
+  const [known, setKnown] = useState(stops);
   const [moving, setMoving] = useState<Stop>();
 
-  async function save(plan: RoutePlan): Promise<void> {
-    await onSave({ ...plan, weekdays: later ? plan.weekdays : undefined });
+  function takeOutlets(now: RouteDetail, before: RouteDetail): string[] {
+    const lists = {
+      before: before.customerIds,
+      mine: form.getValues('customerIds'),
+      theirs: now.customerIds,
+    };
+    form.setValue('customerIds', mergeEdits(lists, String));
+    setKnown([...known, ...now.stops]);
+    const onlyIn = (one: RouteDetail, other: RouteDetail): string =>
+      one.stops.flatMap(({ id, name }) => (other.customerIds.includes(id) ? [] : name)).join(', ');
+    const [added, removed] = [onlyIn(now, before), onlyIn(before, now)];
+    return [
+      ...(added ? [t('outletsAdded', { names: added })] : []),
+      ...(removed ? [t('outletsRemoved', { names: removed })] : []),
+    ];
+  }
+
+  async function save(plan: RoutePlan, version?: number): Promise<void> {
+    await onSave({ ...plan, weekdays: later ? plan.weekdays : undefined }, version);
     toast(t('saved'));
   }
 
@@ -49,11 +70,13 @@ function RouteForm({
     <FormScreen
       title={title}
       form={form}
+      editing={editing}
+      onChangedMeanwhile={takeOutlets}
       onSubmit={save}
       scroll={false}
       footer={moving && <MoveButtons stop={moving} />}
     >
-      <StopsField known={stops} movingId={moving?.id} onChoose={setMoving}>
+      <StopsField known={known} movingId={moving?.id} onChoose={setMoving}>
         <Card>
           {repeats && <WhichDays later={later} onChange={setLater} />}
           <TextField name="name" label={t('name')} placeholder={t('nameExample')} autoCapitalize="words" />
@@ -98,13 +121,14 @@ export function NewRouteScreen({ date, from }: { date?: Day; from?: string }): R
 export function EditRouteScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('routes');
   const write = useWrite();
-  const read = useRead(routeApi.getRoute, { id });
+  const read = useRead(routeApi.getRoute, { id }, { current: true });
   if (!read.data) return <ReadScreen title={t('edit')} read={read} />;
   return (
     <RouteForm
       title={t('edit')}
       start={read.data}
-      onSave={(plan) => write(routeApi.updateRoute, { ...plan, id }).then(goBack)}
+      editing={read.data}
+      onSave={(plan, version) => write(routeApi.updateRoute, { ...plan, id, version }).then(goBack)}
     />
   );
 }

@@ -25,7 +25,8 @@ interface StopsFieldProps {
 export function StopsField({ known, movingId, onChoose, children }: StopsFieldProps): ReactElement {
   const { t } = useTranslation('routes');
   const { value, setValue, error } = useField<string[]>('customerIds');
-  const [outlets, setOutlets] = useState(() => new Map(known.map((stop) => [stop.id, stop])));
+  const [picked, setPicked] = useState<Stop[]>([]);
+  const outlets = new Map([...known, ...picked].map((stop) => [stop.id, stop]));
   const [picking, setPicking] = useState(false);
   const ids = value ?? [];
   const stops = ids
@@ -33,7 +34,7 @@ export function StopsField({ known, movingId, onChoose, children }: StopsFieldPr
     .map((stop, index) => ({ ...stop, number: index + 1, visits: [] }));
 
   function toggle(stop: Stop): void {
-    setOutlets(new Map(outlets).set(stop.id, stop));
+    setPicked([...picked, stop]);
     setValue(ids.includes(stop.id) ? ids.filter((id) => id !== stop.id) : [...ids, stop.id]);
   }
 

@@ -12,6 +12,7 @@ import { FormDialog } from '@/src/components/form/form-dialog';
 import { QuantityField } from '@/src/components/form/number-fields';
 import { SelectField } from '@/src/components/form/picker-fields';
 import { TextField } from '@/src/components/form/text-field';
+import { useLineWords, type Versioned } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Notice } from '@/src/components/notice';
 import { useToast } from '@/src/components/toast';
@@ -19,7 +20,7 @@ import { StaffField } from '@/src/features/members/staff-field';
 import { today } from '@/src/i18n/use-format';
 
 interface RoundDialogProps {
-  round: Round;
+  round: Round & Versioned;
   onClose: () => void;
 }
 
@@ -77,8 +78,9 @@ export function ConfirmRoundDialog({
   onDone,
   onClose,
 }: RoundDialogProps & { onDone: (result: BulkResult) => void }): ReactElement {
-  const { t } = useTranslation('standingOrders');
+  const { t } = useTranslation(['standingOrders', 'common']);
   const write = useWrite();
+  const wordLines = useLineWords();
   const form = useSchemaForm(standingOrderApi.confirmRound.input, { day: round.day });
   return (
     <FormDialog
@@ -86,7 +88,11 @@ export function ConfirmRoundDialog({
       message={t('confirmMessage')}
       confirmLabel={t('confirmAll')}
       form={form}
-      onSubmit={async (values) => onDone(await write(standingOrderApi.confirmRound, values))}
+      editing={round}
+      onChangedMeanwhile={({ goods }) => [wordLines(t('common:goodsOfDay'), goods)]}
+      onSubmit={async (values, version) =>
+        onDone(await write(standingOrderApi.confirmRound, { ...values, version }))
+      }
       onClose={onClose}
     >
       {round.goods.some(({ toOrder }) => toOrder > 0) && <Notice tone="warning" message={t('willBeShort')} />}

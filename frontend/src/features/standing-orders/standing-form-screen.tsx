@@ -13,6 +13,7 @@ import { ManyChoicesField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { QuantityField } from '@/src/components/form/number-fields';
 import { DayField } from '@/src/components/form/picker-fields';
+import { isSame, useLineWords, type Versioned } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Column, Row } from '@/src/components/layout';
 import { ReadScreen } from '@/src/components/read-states';
@@ -57,13 +58,17 @@ function LineCard({
 
 interface StandingFormProps {
   title: string;
-  start: Partial<StandingOrder>;
-  onSave: (values: CheckedInputOf<typeof standingOrderApi.createStandingOrder>) => Promise<unknown>;
+  start: Partial<StandingOrder> & Versioned;
+  onSave: (
+    values: CheckedInputOf<typeof standingOrderApi.createStandingOrder>,
+    version?: number,
+  ) => Promise<unknown>;
 }
 
 function StandingForm({ title, start, onSave }: StandingFormProps): ReactElement {
   const { t } = useTranslation('standingOrders');
   const toast = useToast();
+  const wordLines = useLineWords();
   const { customerId, assignedTo, startsOn = tomorrow(), lines: startLines = [] } = start;
   const form = useSchemaForm(standingOrderApi.createStandingOrder.input, {
     customerId,
@@ -89,13 +94,21 @@ function StandingForm({ title, start, onSave }: StandingFormProps): ReactElement
     );
   }
 
+  function takeLines({ lines: now = [] }: typeof start, before: typeof start): string[] {
+    if (isSame(now, before.lines)) return [];
+    setGoods(new Map([...goods, ...now.map((line) => [line.productId, line] as const)]));
+    return [wordLines(t('usual'), now)];
+  }
+
   return (
     <FormScreen
       title={title}
       subtitle={start.customerName}
       form={form}
-      onSubmit={async (values) => {
-        await onSave(values);
+      editing={start.id ? start : undefined}
+      onChangedMeanwhile={takeLines}
+      onSubmit={async (values, version) => {
+        await onSave(values, version);
         toast(t('saved'));
         goBack();
       }}
@@ -139,13 +152,13 @@ export function NewStandingOrderScreen({ customerId }: { customerId?: string }):
 export function EditStandingOrderScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('standingOrders');
   const write = useWrite();
-  const read = useRead(standingOrderApi.getStandingOrder, { id });
+  const read = useRead(standingOrderApi.getStandingOrder, { id }, { current: true });
   if (!read.data) return <ReadScreen title={t('edit')} read={read} />;
   return (
     <StandingForm
       title={t('edit')}
       start={read.data}
-      onSave={(values) => write(standingOrderApi.updateStandingOrder, { ...values, id })}
+      onSave={(values, version) => write(standingOrderApi.updateStandingOrder, { ...values, id, version })}
     />
   );
 }

@@ -1,7 +1,7 @@
 // The store's name, look, charges, returns and contact details.
 import { storeApi, type StoreSettings } from '@pedhi/core/api/store';
 import { chargesGst } from '@pedhi/core/rules/pricing';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
@@ -9,12 +9,12 @@ import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
-import { changesFrom } from '@/src/components/form/changes';
 import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { MoneyField, NumberField } from '@/src/components/form/number-fields';
 import { PhoneField } from '@/src/components/form/party-fields';
 import { TextField } from '@/src/components/form/text-field';
+import type { Versioned } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
 import { ReadScreen } from '@/src/components/read-states';
@@ -67,19 +67,19 @@ function LookFields({ store }: { store: StoreSettings }): ReactElement {
   );
 }
 
-function SettingsForm({ store }: { store: StoreSettings }): ReactElement {
+function SettingsForm({ store }: { store: StoreSettings & Versioned }): ReactElement {
   const { t } = useTranslation(['store', 'common']);
   const { business } = useMember();
   const write = useWrite();
   const toast = useToast();
-  const [opened] = useState(store);
-  const form = useSchemaForm(settingsChange, opened);
+  const form = useSchemaForm(settingsChange, store);
   return (
     <FormScreen
       title={t('settings')}
       form={form}
-      onSubmit={async (values) => {
-        await write(storeApi.updateStoreSettings, changesFrom(opened, values));
+      editing={store}
+      onSubmit={async (values, version) => {
+        await write(storeApi.updateStoreSettings, { ...values, version });
         toast(t('saved'));
         goBack();
       }}
@@ -133,6 +133,6 @@ function SettingsForm({ store }: { store: StoreSettings }): ReactElement {
 
 export function StoreSettingsScreen(): ReactElement {
   const { t } = useTranslation('store');
-  const read = useRead(storeApi.getStoreSettings, {});
+  const read = useRead(storeApi.getStoreSettings, {}, { current: true });
   return read.data ? <SettingsForm store={read.data} /> : <ReadScreen title={t('settings')} read={read} />;
 }

@@ -35,6 +35,8 @@ export const routes = {
     en: 'Choose the outlets in the order they are to be visited.',
     hi: 'दुकानें उसी क्रम में चुनें जिसमें जाना है।',
   },
+  outletsAdded: { en: '• Added to the route: {{names}}', hi: '• रूट में जुड़े: {{names}}' },
+  outletsRemoved: { en: '• Taken off the route: {{names}}', hi: '• रूट से हटे: {{names}}' },
   moveHint: { en: 'Tap an outlet to move it or take it off.', hi: 'आगे-पीछे करने या हटाने के लिए दुकान पर टैप करें।' },
   moveUp: { en: 'Move up', hi: 'ऊपर करें' },
   moveDown: { en: 'Move down', hi: 'नीचे करें' },
