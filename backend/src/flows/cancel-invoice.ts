@@ -1,8 +1,10 @@
 // Cancelling an invoice voids its card links, turns its payments into an advance and frees its orders.
 import { refuseInvoice } from '@pedhi/core/api/invoices';
+import { monthOf } from '@pedhi/core/rules/calendar';
 import type { Scope } from '../db/scope.ts';
 import { voidCardLinks } from '../features/card-links/voiding.ts';
 import { lockLiveInvoice, markCancelled } from '../features/invoices/invoices.ts';
+import { countOddPaisa } from '../features/invoices/odd-paisa.ts';
 import { setOrderInvoice } from '../features/orders/orders.ts';
 import { releaseAllocations } from '../features/payments/allocations.ts';
 
@@ -18,4 +20,6 @@ export async function cancelInvoice(scope: Scope, id: string, reason: string): P
     invoice.orders.map((order) => order.id),
     null,
   );
+  // An earlier month's paisa is not made up in this one.
+  if (monthOf(invoice.issuedOn) === monthOf(scope.today)) await countOddPaisa(scope, 'cancellation', invoice);
 }

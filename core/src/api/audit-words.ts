@@ -39,6 +39,7 @@ export const AUDIT_WORDS = {
   'setting.phone': { en: 'Phone', hi: 'फ़ोन' },
   'setting.fyStartMonth': { en: 'Start of the financial year', hi: 'वित्त वर्ष की शुरुआत' },
   'setting.composition': { en: 'Composition scheme', hi: 'कंपोज़िशन स्कीम' },
+  'setting.equalHalves': { en: 'Equal CGST and SGST', hi: 'CGST और SGST बराबर' },
   'setting.gstRates': { en: 'GST rates', hi: 'GST दरें' },
   'setting.tradeFeatures': { en: 'Features for your trade', hi: 'धंधे की सुविधाएँ' },
   'setting.invoiceSettings': { en: 'Invoice settings', hi: 'इनवॉइस की सेटिंग' },

@@ -26,6 +26,8 @@ export const business = z.object({
   phone: z.string().nullable(),
   fyStartMonth: z.number(),
   composition: z.boolean(),
+  /** CGST and SGST are each rounded by themselves. */
+  equalHalves: z.boolean(),
   gstRates: z.array(z.number()),
   tradeFeatures: z.array(z.enum(TRADE_FEATURES)),
   apps: z.array(z.enum(APP_KEYS)),
@@ -44,6 +46,7 @@ const identity = z.object({
 const settings = identity.extend({
   fyStartMonth,
   composition: z.boolean(),
+  equalHalves: z.boolean(),
   gstRates: z.array(field.gstRate).min(1).max(20),
   tradeFeatures: z.array(z.enum(TRADE_FEATURES)).max(TRADE_FEATURES.length),
 });

@@ -13,6 +13,9 @@ const creditNote = creditNoteSummary.extend({
   seller,
   invoiceNumber: z.string(),
   invoiceIssuedOn: z.string(),
+  /** The shares of the invoice's that lie inside `subtotal`. */
+  billDiscount: z.number(),
+  shipping: z.number(),
   lines: z.array(documentLine.extend({ id: z.string(), invoiceLineId: z.string() })),
 });
 export type CreditNote = z.infer<typeof creditNote>;

@@ -93,12 +93,20 @@ export type BilledOrder = z.infer<typeof billedOrder>;
 const billedLine = documentLine.extend({ orderId: z.string().nullable() });
 const charges = { billDiscount: z.number(), shipping: z.number(), shipTo: shipTo.nullable() };
 
-/** What an invoice would say if it were issued now. */
-export const invoicePreview = sale.extend({
-  ...charges,
-  lines: z.array(billedLine),
-  orders: z.array(billedOrder),
+const bill = sale.extend({ ...charges, lines: z.array(billedLine), orders: z.array(billedOrder) });
+export type Bill = z.infer<typeof bill>;
+
+/** How the tax on an invoice differs from what its orders showed. */
+const sinceOrder = z.object({
+  formerPlace: z.string().nullable(),
+  rates: z.array(z.object({ description: z.string(), from: z.number(), to: z.number() })),
+  /** A store order's total stays as the shopper agreed it. */
+  keepsTotal: z.boolean(),
 });
+export type SinceOrder = z.infer<typeof sinceOrder>;
+
+/** What an invoice would say if it were issued now. */
+export const invoicePreview = bill.extend({ sinceOrder });
 export type InvoicePreview = z.infer<typeof invoicePreview>;
 
 export const invoice = invoiceSummary.extend({
@@ -107,6 +115,8 @@ export const invoice = invoiceSummary.extend({
   note: z.string().nullable(),
   cancelledAt: z.string().nullable(),
   cancelReason: z.string().nullable(),
+  /** The invoice that took a cancelled one's place. */
+  reissuedAs: z.object({ id: z.string(), number: z.string() }).nullable(),
   lines: z.array(billedLine.extend({ id: z.string(), creditedQty: z.number() })),
   orders: z.array(billedOrder),
   /** Of the order that `orderId` names. */
@@ -116,6 +126,25 @@ export const invoice = invoiceSummary.extend({
   filed: z.boolean(),
 });
 export type Invoice = z.infer<typeof invoice>;
+
+/** What the form for a cancelled invoice's replacement starts with. Only a blank invoice has `lines`. */
+const correction = z.object({
+  customerId: z.string(),
+  placeOfSupply: z.string().optional(),
+  dueOn: z.string().optional(),
+  note: z.string().nullable(),
+  billDiscount: z.number(),
+  shipping: z.number(),
+  lines: z.array(
+    billedItem.extend({
+      productId: z.string().nullable(),
+      qty: z.number(),
+      discount: z.number(),
+      listPrice: z.number().optional(),
+    }),
+  ),
+});
+export type Correction = z.infer<typeof correction>;
 
 export const WHOLE_UNITS = {
   en: 'Only kg and litre take decimals.',
@@ -153,6 +182,8 @@ export const invoiceTerms = z.object({
   placeOfSupply: field.stateCode.optional(),
   dueOn: field.day.nullish(),
   note: field.note,
+  /** A cancelled invoice that this one corrects. Each is corrected once. */
+  replacesInvoiceId: field.id.optional(),
 });
 export type InvoiceTerms = z.output<typeof invoiceTerms>;
 
@@ -224,6 +255,14 @@ export const invoiceApi = endpoints({
     input: field.byId.extend({ reason: field.reason }),
     output: invoice,
   },
+  getCorrection: {
+    ...BILLING,
+    method: 'GET',
+    path: '/invoices/:id/correction',
+    summary: "Read a cancelled invoice's terms and typed lines, with its products as they are today",
+    input: field.byId,
+    output: correction,
+  },
   listBilledItems: {
     ...BILLING,
     method: 'GET',
@@ -285,6 +324,16 @@ export const refuseInvoice = refusals({
     status: 409,
     en: "This invoice's month has been filed, so it cannot be cancelled. Issue a credit note instead.",
     hi: 'इस इनवॉइस के महीने का रिटर्न भरा जा चुका है, इसलिए यह रद्द नहीं हो सकता। क्रेडिट नोट बनाएँ।',
+  }),
+  invoice_stands: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Cancel invoice ${number} before issuing it again.`,
+    hi: `इनवॉइस ${number} को फिर बनाने से पहले उसे रद्द करें।`,
+  }),
+  already_reissued: ({ number, reissuedAs }: { number: string; reissuedAs: string }) => ({
+    status: 409,
+    en: `Invoice ${number} has already been reissued as ${reissuedAs}.`,
+    hi: `इनवॉइस ${number} की जगह ${reissuedAs} पहले ही बन चुका है।`,
   }),
   invoice_cancelled: ({ number }: { number: string }) => ({
     status: 409,

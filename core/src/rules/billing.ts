@@ -3,6 +3,7 @@ import type { Day } from './calendar.ts';
 import { sumBy } from './exact.ts';
 import type { SaleLine, Seller, TaxAmounts } from './pricing.ts';
 import { addQuantities, type Unit } from './quantity.ts';
+import { groupsOf, sumAmounts } from './tax-sums.ts';
 
 interface BilledLine extends Required<SaleLine>, TaxAmounts {
   productId: string | null;
@@ -23,40 +24,16 @@ export function withTax({ taxable, cgst, sgst, igst }: TaxAmounts): number {
   return taxable + cgst + sgst + igst;
 }
 
-/** Splits each line's tax again, giving an odd paisa to the half that is behind on this document. */
-export function levelHalves<Line extends TaxAmounts>(lines: readonly Line[], cgstAhead = false): Line[] {
-  let ahead = cgstAhead;
-  return lines.map((line) => {
-    const tax = line.cgst + line.sgst;
-    const sgst = ahead ? Math.ceil(tax / 2) : Math.floor(tax / 2);
-    if (tax % 2 === 1) ahead = !ahead;
-    return { ...line, cgst: tax - sgst, sgst };
-  });
-}
-
-/** In the order in which each group first appears. */
-export function groupsOf<Item>(
-  items: readonly Item[],
-  keyOf: (item: Item) => unknown[],
-): [Item, ...Item[]][] {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = JSON.stringify(keyOf(item));
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
-}
-
 /** Lines that sell the same thing on the same terms. */
 export function likeLines<Line extends BilledLine>(lines: readonly Line[]): [Line, ...Line[]][] {
-  return groupsOf(lines, (line) => [
-    line.productId ?? [line.description, line.hsn, line.unit],
-    line.unitPrice,
-    line.gstRate,
-    line.priceIncludesTax,
-  ]);
+  return groupsOf(lines, (line) =>
+    JSON.stringify([
+      line.productId ?? [line.description, line.hsn, line.unit],
+      line.unitPrice,
+      line.gstRate,
+      line.priceIncludesTax,
+    ]),
+  );
 }
 
 /** One row for each item, however many days it was supplied on. Stored amounts are added, never worked out again. */
@@ -65,10 +42,7 @@ export function mergeLines<Line extends BilledLine>(lines: readonly Line[]): Lin
     ...like[0],
     qty: addQuantities(...like.map((line) => line.qty)),
     discount: sumBy(like, (line) => line.discount),
-    taxable: sumBy(like, (line) => line.taxable),
-    cgst: sumBy(like, (line) => line.cgst),
-    sgst: sumBy(like, (line) => line.sgst),
-    igst: sumBy(like, (line) => line.igst),
+    ...sumAmounts(like),
   }));
 }
 
@@ -76,8 +50,11 @@ export function dayByDay<Line extends BilledLine & { orderId: string | null }>(i
   orders: readonly { id: string; number: string; day: Day }[];
   lines: readonly Line[];
 }): BilledDay<Line>[] {
-  return groupsOf(invoice.orders, ({ day }) => [day]).map((orders) => {
-    const lines = invoice.lines.filter(({ orderId }) => orders.some(({ id }) => id === orderId));
+  const byOrder = new Map(
+    groupsOf(invoice.lines, ({ orderId }) => orderId ?? '').map((lines) => [lines[0].orderId, lines]),
+  );
+  return groupsOf(invoice.orders, ({ day }) => day).map((orders) => {
+    const lines = orders.flatMap(({ id }): Line[] => byOrder.get(id) ?? []);
     return {
       day: orders[0].day,
       orderNumbers: orders.map(({ number }) => number),

@@ -1,8 +1,7 @@
 // What a credit note comes to. Every amount is the running share of what the invoice charged, less the share already
 // given, so parts never add up to more than the invoice and crediting every unit gives back exactly its total.
-import { levelHalves } from './billing.ts';
 import { scale, sumBy } from './exact.ts';
-import { type TaxAmounts, type Totals, totalsOf } from './pricing.ts';
+import { cgstLeadOf, levelHalves, type TaxAmounts, type Totals, totalsOf } from './pricing.ts';
 import { addQuantities, toThousandths } from './quantity.ts';
 
 interface CreditableLine extends TaxAmounts {
@@ -50,8 +49,6 @@ function partOf<Line extends CreditableLine>(line: Line, qty: number): Line {
   };
 }
 
-const cgstLead = ({ cgst, sgst }: Pick<Totals, 'cgst' | 'sgst'>): number => cgst - sgst;
-
 /** `quantities` is by line id, and none may be more than is left of its line. */
 export function priceCredit<Line extends CreditableLine>(
   invoice: CreditableInvoice<Line>,
@@ -63,8 +60,8 @@ export function priceCredit<Line extends CreditableLine>(
     return qty ? [partOf(line, qty)] : [];
   });
   // Each line gives back its own halves, unless that would part them by over a paisa here or on what remains.
-  const leadLeft = cgstLead(invoice) - sumBy(creditNotes, cgstLead);
-  const lead = sumBy(parts, cgstLead);
+  const leadLeft = cgstLeadOf(invoice) - sumBy(creditNotes, cgstLeadOf);
+  const lead = sumBy(parts, cgstLeadOf);
   const level = Math.abs(lead) <= 1 && Math.abs(leadLeft - lead) <= 1;
   const lines = level ? parts : levelHalves(parts, leadLeft < 0);
 

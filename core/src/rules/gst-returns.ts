@@ -77,15 +77,16 @@ export function supplyTables(supplies: BothWays<Supply>): SupplyTables {
     b2cs: summedBy(ofKind(net, 'b2cs'), (supply) => `${supply.placeOfSupply} ${supply.gstRate}`)
       .filter(hasAmounts)
       .sort(byPlaceAndRate),
-    nil: groupsOf(ofKind(net, 'nil'), (supply) => `${supply.taxMode} ${supply.buyerGstin !== null}`).map(
-      (group) => ({
-        interState: group[0].taxMode === 'inter',
-        registered: group[0].buyerGstin !== null,
-        exempt: untaxedValue(group, 'exempt'),
-        nil_rated: untaxedValue(group, 'nil_rated'),
-        non_gst: untaxedValue(group, 'non_gst'),
-      }),
-    ),
+    nil: groupsOf(
+      ofKind(net, 'nil'),
+      (supply) => `${supply.taxMode === 'inter'} ${supply.buyerGstin !== null}`,
+    ).map((group) => ({
+      interState: group[0].taxMode === 'inter',
+      registered: group[0].buyerGstin !== null,
+      exempt: untaxedValue(group, 'exempt'),
+      nil_rated: untaxedValue(group, 'nil_rated'),
+      non_gst: untaxedValue(group, 'non_gst'),
+    })),
   };
 }
 

@@ -8,14 +8,18 @@ export const DEFAULT_GST_RATES = [0, 5, 12, 18, 28, 40];
 export const UNTAXED_KINDS = ['exempt', 'nil_rated', 'non_gst'] as const;
 export type UntaxedKind = (typeof UNTAXED_KINDS)[number];
 
-/** `intra` splits tax into CGST and SGST, `inter` charges IGST, and `none` charges nothing. */
-export const TAX_MODES = ['intra', 'inter', 'none'] as const;
+/**
+ * `intra` rounds a line's tax once and splits it into CGST and SGST. `intra_equal` rounds each of the two by itself,
+ * so that they are equal. `inter` charges IGST, and `none` charges nothing.
+ */
+export const TAX_MODES = ['intra', 'intra_equal', 'inter', 'none'] as const;
 export type TaxMode = (typeof TAX_MODES)[number];
 
 export interface Seller {
   gstin: string | null;
   stateCode: string;
   composition: boolean;
+  equalHalves?: boolean;
 }
 
 export interface SaleLine {
@@ -68,7 +72,28 @@ export function chargesGst(seller: Omit<Seller, 'stateCode'>): boolean {
 
 export function taxModeFor(seller: Seller, placeOfSupply: string): TaxMode {
   if (!chargesGst(seller)) return 'none';
-  return seller.stateCode === placeOfSupply ? 'intra' : 'inter';
+  if (seller.stateCode !== placeOfSupply) return 'inter';
+  return seller.equalHalves ? 'intra_equal' : 'intra';
+}
+
+/** Quantity × price, less the line's own discount: the figure to show beside them. It has tax in it if the price has. */
+export function lineAmount({ qty, unitPrice, discount = 0 }: Omit<SaleLine, 'gstRate'>): number {
+  return Math.max(scale(unitPrice, toThousandths(qty), 1000) - discount, 0);
+}
+
+/** Splits each line's CGST and SGST afresh, giving an odd paisa to the half that is behind. */
+export function levelHalves<Line extends TaxAmounts>(lines: readonly Line[], cgstAhead = false): Line[] {
+  let ahead = cgstAhead;
+  return lines.map((line) => {
+    const tax = line.cgst + line.sgst;
+    const sgst = ahead ? Math.ceil(tax / 2) : Math.floor(tax / 2);
+    if (tax % 2 === 1) ahead = !ahead;
+    return { ...line, cgst: tax - sgst, sgst };
+  });
+}
+
+export function cgstLeadOf({ cgst, sgst }: Pick<Totals, 'cgst' | 'sgst'>): number {
+  return cgst - sgst;
 }
 
 /** Adds up lines that are already priced, and rounds the total to the rupee. */
@@ -86,6 +111,7 @@ export function totalsOf(lines: readonly TaxAmounts[]): Totals {
 function valueLine(
   line: SaleLine,
   gstRate: number,
+  taxMode: TaxMode,
 ): { taxable: number; overDiscounted: boolean; taxOn: (share: number) => number } {
   const rate = BigInt(Math.round(gstRate * 100));
   const divisor = BigInt(WHOLE_RATE) + (line.priceIncludesTax ? rate : 0n);
@@ -97,10 +123,11 @@ function valueLine(
       : BigInt(line.unitPrice) * BigInt(toThousandths(line.qty)) - BigInt(discount) * 1000n;
   const taxOn = (share: number): number => {
     const value = thousandths * BigInt(WHOLE_RATE) + BigInt(share) * 1000n * divisor;
-    const whole = 1000n * divisor * BigInt(WHOLE_RATE);
-    return value <= 0n ? 0 : Number((2n * value * rate + whole) / (2n * whole));
+    const parts = taxMode === 'intra_equal' ? 2n : 1n;
+    const whole = 1000n * divisor * BigInt(WHOLE_RATE) * parts;
+    return value <= 0n ? 0 : Number(((2n * value * rate + whole) / (2n * whole)) * parts);
   };
-  const net = Math.max(gross - discount, 0);
+  const net = lineAmount(line);
   return { taxable: line.priceIncludesTax ? net - taxOn(0) : net, overDiscounted: discount > gross, taxOn };
 }
 
@@ -108,23 +135,21 @@ export function priceSale<Line extends SaleLine>(sale: Sale<Line>): PricedSale<L
   const { taxMode, billDiscount = 0, shipping = 0 } = sale;
   const values = sale.lines.map((line) => {
     const gstRate = taxMode === 'none' ? 0 : line.gstRate;
-    return { line, gstRate, ...valueLine(line, gstRate) };
+    return { line, gstRate, ...valueLine(line, gstRate, taxMode) };
   });
   const weights = values.map((value) => value.taxable);
   const goods = sumBy(weights, (weight) => weight);
   const discounts = spread(Math.min(billDiscount, goods), weights);
   const charges = spread(shipping, weights);
 
-  let cgstAhead = false;
-  const lines = values.map(({ line, gstRate, taxable, taxOn }, index) => {
-    const share = (charges[index] ?? 0) - (discounts[index] ?? 0);
-    const tax = taxOn(share);
-    const priced = { ...line, gstRate, taxable: taxable + share, cgst: 0, sgst: 0, igst: tax };
-    if (taxMode !== 'intra') return priced;
-    const cgst = cgstAhead ? Math.floor(tax / 2) : Math.ceil(tax / 2);
-    if (tax % 2 === 1) cgstAhead = !cgstAhead;
-    return { ...priced, cgst, sgst: tax - cgst, igst: 0 };
-  });
+  const lines = levelHalves(
+    values.map(({ line, gstRate, taxable, taxOn }, index) => {
+      const share = (charges[index] ?? 0) - (discounts[index] ?? 0);
+      const tax = taxOn(share);
+      const igst = taxMode === 'inter' ? tax : 0;
+      return { ...line, gstRate, taxable: taxable + share, cgst: tax - igst, sgst: 0, igst };
+    }),
+  );
 
   const overDiscounted = billDiscount > goods || values.some((value) => value.overDiscounted);
   return { ...totalsOf(lines), lines, overDiscounted };

@@ -1,7 +1,8 @@
 // The lines and totals of an order, an invoice or a credit note.
 import { formatRupees } from '@pedhi/core/rules/money';
-import type { SaleLine, Totals } from '@pedhi/core/rules/pricing';
+import { lineAmount, type SaleLine, type Totals } from '@pedhi/core/rules/pricing';
 import type { Unit } from '@pedhi/core/rules/quantity';
+import { type ShownSale, stepsToSubtotal } from '@pedhi/core/rules/sale-steps';
 import { stateTaxName } from '@pedhi/core/rules/states';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,6 @@ interface ShownLine extends SaleLine {
   name: string;
   unit: Unit;
   packSize?: number | null;
-  taxable: number;
   /** Something amiss with the line, such as a part returned. */
   remark?: string;
 }
@@ -55,7 +55,9 @@ export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
           <Fragment key={index}>
             {index > 0 && <Divider />}
             <Beside
-              end={<Text type="value">{line.taxable > 0 ? formatRupees(line.taxable) : t('free')}</Text>}
+              end={
+                <Text type="value">{lineAmount(line) > 0 ? formatRupees(lineAmount(line)) : t('free')}</Text>
+              }
             >
               <Text type="value">{line.name}</Text>
               <Text type="caption" ink="secondary">
@@ -74,18 +76,15 @@ export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
   );
 }
 
-export function SaleTotals({
-  sale,
-}: {
-  sale: Totals & { placeOfSupply: string; billDiscount?: number; shipping?: number };
-}): ReactElement {
+export function SaleTotals({ sale }: { sale: Totals & ShownSale & { placeOfSupply: string } }): ReactElement {
   const { t } = useTranslation();
   const shown = (label: string, amount: number | undefined): ReactElement | null =>
     amount ? <Fact label={label} value={formatRupees(amount)} /> : null;
   return (
     <Card gap="sm">
-      {shown(t('billDiscountIncluded'), sale.billDiscount)}
-      {shown(t('shippingIncluded'), sale.shipping)}
+      {stepsToSubtotal(sale).map(({ kind, amount }) => (
+        <Fact key={kind} label={t(`saleStep.${kind}`)} value={formatRupees(amount)} />
+      ))}
       <Fact label={t(sale.taxTotal > 0 ? 'taxableValue' : 'subtotal')} value={formatRupees(sale.subtotal)} />
       {shown('CGST', sale.cgst)}
       {shown(stateTaxName(sale.placeOfSupply), sale.sgst)}

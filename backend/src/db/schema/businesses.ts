@@ -28,6 +28,7 @@ export const businesses = pgTable(
     phone: text(),
     fyStartMonth: integer().notNull(),
     composition: boolean().notNull().default(false),
+    equalHalves: boolean().notNull().default(false),
     gstRates: jsonb().$type<number[]>().notNull(),
     tradeFeatures: jsonb().$type<TradeFeature[]>().notNull().default([]),
     createdAt: moment().notNull(),

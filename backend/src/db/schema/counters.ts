@@ -4,6 +4,12 @@ import { owned, ownedBy } from './tenancy.ts';
 
 export const counters = pgTable(
   'counters',
-  { ...owned(), series: text().notNull(), last: integer().notNull() },
+  {
+    ...owned(),
+    series: text().notNull(),
+    last: integer().notNull(),
+    /** The paise by which the series' documents have put CGST ahead of SGST. */
+    cgstLead: integer().notNull().default(0),
+  },
   (table) => ownedBy(table, table.series),
 );

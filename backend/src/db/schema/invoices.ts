@@ -76,12 +76,17 @@ export const invoices = pgTable(
     credited: paise().notNull().default(0),
     cancelledAt: moment(),
     cancelReason: text(),
+    /** The cancelled invoice that this one corrects. */
+    replacesInvoiceId: uuid(),
   },
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.customerId, customers),
     refersTo(table, table.orderId, orders),
     uniqueIndex('invoices_by_number').on(table.businessId, table.number),
+    uniqueIndex('invoices_by_replaced')
+      .on(table.businessId, table.replacesInvoiceId)
+      .where(sql`replaces_invoice_id is not null`),
     index('invoices_newest').on(table.businessId, table.seq),
     index('invoices_by_day').on(table.businessId, table.issuedOn),
     index('invoices_by_customer').on(table.businessId, table.customerId, table.seq),

@@ -15,6 +15,7 @@ import { audit } from '../audit/audit.ts';
 import { postEntry } from '../balances/balances.ts';
 import { nextNumber } from '../businesses/counters.ts';
 import { type Issued, seriesOf, stamp } from '../invoices/numbers.ts';
+import { countOddPaisa } from '../invoices/odd-paisa.ts';
 import { addCredited } from '../invoices/settlement.ts';
 
 type CreditDraft = Totals & Pick<Invoice, 'lines'>;
@@ -61,6 +62,7 @@ export async function issueCredit(
       issuedOn,
     })),
   );
+  await countOddPaisa(scope, 'credit_note', totals);
   await addCredited(scope, invoiceId, totals.total);
   await postEntry(scope, {
     customerId,

@@ -1,5 +1,6 @@
 // Lists credit notes and reads one.
 import type { CreditNote } from '@pedhi/core/api/credit-notes';
+import { chargesCredited } from '@pedhi/core/rules/sale-steps';
 import { eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { customerMatches } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
@@ -23,7 +24,16 @@ export const pageOfCreditNotes = pagedList()({
 
 export async function getCreditNote({ db }: Scope, id: string): Promise<CreditNote> {
   const notes = await db
-    .select({ ...columns, invoiceNumber: invoices.number, invoiceIssuedOn: invoices.issuedOn })
+    .select({
+      ...columns,
+      invoiceNumber: invoices.number,
+      invoiceIssuedOn: invoices.issuedOn,
+      invoice: {
+        subtotal: invoices.subtotal,
+        billDiscount: invoices.billDiscount,
+        shipping: invoices.shipping,
+      },
+    })
     .from(creditNotes)
     .innerJoin(invoices, eq(invoices.id, creditNotes.invoiceId))
     .where(eq(creditNotes.id, id));
@@ -32,5 +42,6 @@ export async function getCreditNote({ db }: Scope, id: string): Promise<CreditNo
     .from(creditNoteLines)
     .where(eq(creditNoteLines.creditNoteId, id))
     .orderBy(creditNoteLines.position);
-  return { ...found(notes), lines };
+  const { invoice, ...note } = { ...found(notes), lines };
+  return { ...note, ...chargesCredited(note, invoice) };
 }

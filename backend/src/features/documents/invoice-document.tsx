@@ -8,8 +8,8 @@ import { formatAmount } from '@pedhi/core/rules/money';
 import type { Scope } from '../../db/scope.ts';
 import { getInvoice } from '../invoices/read-invoice.ts';
 import { invoiceSettingsOf } from '../invoices/settings.ts';
-import { type Block, flowing, printDocument } from './pages.tsx';
-import { beside, boxed, fact, fixed, label, type Maybe, type Part, stack, words } from './parts.tsx';
+import { printDocument } from './pages.tsx';
+import { beside, boxed, fact, fixed, label, type Part, stack, words } from './parts.tsx';
 import { partyBox, stateWithCode } from './party-parts.ts';
 import { amountColumn, hsnSummary, itemsTable, quantityOf, rupees, saleTotals } from './sale-parts.ts';
 import { table } from './table.tsx';
@@ -17,8 +17,6 @@ import { waysToPay } from './ways-to-pay.tsx';
 
 const COPIES = ['Original for recipient', 'Duplicate for transporter', 'Triplicate for supplier'];
 const COMPOSITION_WORDING = 'Composition taxable person, not eligible to collect tax on supplies';
-/** A page cannot end inside a row, so a day with very many items takes several. */
-const ITEMS_PER_ROW = 10;
 
 function parties(invoice: Invoice): Part {
   const { buyer, shipTo, orders, placeOfSupply, dueOn, taxMode } = invoice;
@@ -53,33 +51,21 @@ function remarks({ note, cancelledAt, cancelReason }: Invoice): Part {
   );
 }
 
-function daysTable(invoice: Invoice): Block {
-  const rows = dayByDay(invoice).flatMap(({ day, orderNumbers, lines, amount }) =>
-    Array.from({ length: Math.ceil(lines.length / ITEMS_PER_ROW) }, (_, index) => ({
-      lines: lines.slice(index * ITEMS_PER_ROW, (index + 1) * ITEMS_PER_ROW),
-      ...(index === 0 && { day: formatDay(day, 'weekday'), orders: orderNumbers.join(', '), amount }),
-    })),
-  );
+function daysTable(invoice: Invoice): Part {
   return table(
-    rows,
+    dayByDay(invoice),
     [
-      { head: 'Day', cell: ({ day = '' }) => day },
-      { head: 'Order', cell: ({ orders = '' }) => orders },
+      { head: 'Day', cell: ({ day }) => formatDay(day, 'weekday') },
       {
         head: 'Supplied',
         kind: 'wide',
         cell: ({ lines }) => lines.map((line) => `${line.description} × ${quantityOf(line)}`).join(', '),
+        remark: ({ orderNumbers }) => orderNumbers.join(', '),
       },
-      amountColumn('Amount', ({ amount = null }) => amount),
+      amountColumn(invoice.taxTotal > 0 ? 'With GST' : 'Amount', ({ amount }) => amount),
     ],
     'Day by day',
   );
-}
-
-function termsBlock(terms: string | null): Maybe<Block> {
-  if (!terms) return null;
-  const [first, ...rest] = terms.split('\n').map((line) => words(line, 'faint'));
-  return flowing([stack(label('Terms'), first), ...rest]);
 }
 
 export async function invoiceDocument(scope: Scope, id: string, allCopies = false): Promise<Download> {
@@ -101,7 +87,7 @@ export async function invoiceDocument(scope: Scope, id: string, allCopies = fals
       saleTotals(sale, { below: settlement(invoice), remarks: remarks(invoice) }),
       hsnSummary(sale),
       waysToPay(invoice.seller, settings, { due: amountDue(invoice), note: invoice.number }),
-      termsBlock(settings.terms),
+      settings.terms && stack(label('Terms'), words(settings.terms, 'faint')),
       forPeriod && daysTable(invoice),
     ],
   });

@@ -1,25 +1,13 @@
 // The items, totals and tax summary that an invoice, a credit note and a challan share.
 import type { DocumentLine } from '@pedhi/core/api/invoices';
 import { amountInWords } from '@pedhi/core/rules/amount-in-words';
-import { groupsOf, withTax } from '@pedhi/core/rules/billing';
-import { formatAmount, formatRupees } from '@pedhi/core/rules/money';
-import { type TaxMode, type Totals, totalsOf } from '@pedhi/core/rules/pricing';
+import { formatAmount } from '@pedhi/core/rules/money';
+import { lineAmount, type TaxMode, type Totals, totalsOf } from '@pedhi/core/rules/pricing';
 import { formatQuantity, type Unit } from '@pedhi/core/rules/quantity';
+import { type SaleStep, stepsToSubtotal } from '@pedhi/core/rules/sale-steps';
 import { stateTaxName } from '@pedhi/core/rules/states';
-import type { Block } from './pages.tsx';
-import {
-  beside,
-  boxed,
-  fact,
-  fixed,
-  label,
-  type Maybe,
-  type Part,
-  present,
-  sized,
-  stack,
-  words,
-} from './parts.tsx';
+import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { beside, boxed, fact, fixed, label, type Part, present, sized, stack, words } from './parts.tsx';
 import { type Column, table } from './table.tsx';
 
 type SoldLine = Omit<DocumentLine, 'untaxedKind' | 'productId'>;
@@ -40,7 +28,19 @@ const UNIT_NAMES: Record<Unit, [one: string, many: string]> = {
   crate: ['crate', 'crates'],
 };
 
-export const serialColumn: Column<unknown> = { head: '#', cell: (_row, index) => String(index + 1) };
+const STEP_NAMES: Record<SaleStep['kind'], string> = {
+  items: 'Items',
+  taxInPrices: 'GST included in rates',
+  lineRounding: 'Rounding of lines',
+  billDiscount: 'Bill discount',
+  shipping: 'Shipping',
+};
+
+export const serialColumn: Column<unknown> = {
+  head: '#',
+  kind: 'serial',
+  cell: (_row, index) => String(index + 1),
+};
 
 export function amountColumn<Row>(head: string, amountOf: (row: Row) => number | null): Column<Row> {
   return {
@@ -71,25 +71,27 @@ function taxesOf(sale: PrintedSale): { name: string; key: 'cgst' | 'sgst' | 'igs
   ];
 }
 
-function termsOf({ unitPrice, discount, priceIncludesTax, gstRate }: SoldLine): string {
-  return present([
-    unitPrice === 0 && 'Free',
-    unitPrice > 0 && priceIncludesTax && gstRate > 0 && 'Rate includes GST',
-    discount > 0 && `Discount ${formatRupees(discount)}`,
-  ]).join(' · ');
+function termsOf({ unitPrice, priceIncludesTax, gstRate }: SoldLine): string {
+  if (unitPrice === 0) return 'Free';
+  return priceIncludesTax && gstRate > 0 ? 'Rate includes GST' : '';
 }
 
-export function itemsTable(sale: PrintedSale): Block {
+/** Amount is quantity × rate less discount. The taxable value gets a column of its own only where it differs. */
+export function itemsTable(sale: PrintedSale): Part {
+  const { lines } = sale;
   const taxed = taxesOf(sale).length > 0;
-  return table<SoldLine>(sale.lines, [
+  return table<SoldLine>(lines, [
     serialColumn,
     { head: 'Item', kind: 'wide', cell: (line) => line.description, remark: termsOf },
-    sale.lines.some((line) => line.hsn) && { head: 'HSN/SAC', cell: (line) => line.hsn },
+    lines.some((line) => line.hsn) && { head: 'HSN/SAC', cell: (line) => line.hsn },
     { head: 'Quantity', kind: 'figures', cell: quantityOf },
     amountColumn('Rate', (line) => line.unitPrice),
-    taxed && amountColumn('Taxable', (line) => line.taxable),
+    lines.some((line) => line.discount > 0) && amountColumn('Discount', (line) => line.discount || null),
+    amountColumn('Amount', lineAmount),
+    taxed &&
+      lines.some((line) => line.taxable !== lineAmount(line)) &&
+      amountColumn('Taxable', (line) => line.taxable),
     taxed && { head: 'GST', kind: 'figures', cell: (line) => `${line.gstRate}%` },
-    amountColumn('Amount', withTax),
   ]);
 }
 
@@ -114,22 +116,23 @@ export function saleTotals(
   const taxes = taxesOf(sale);
   const spread = present([billDiscount > 0 && 'bill discount', shipping > 0 && 'shipping']).join(' and ');
   const above = stack(
-    spread && fact('Value of items', formatAmount(subtotal + billDiscount - shipping)),
-    billDiscount > 0 && fact('Bill discount', formatAmount(-billDiscount)),
-    shipping > 0 && fact('Shipping', formatAmount(shipping)),
+    ...stepsToSubtotal(sale).map(({ kind, amount }) => fact(STEP_NAMES[kind], formatAmount(amount))),
     fact(taxes.length > 0 ? 'Taxable value' : 'Subtotal', formatAmount(subtotal)),
     ...taxes.map(({ name, key }) => fact(name, formatAmount(sale[key]))),
     fact('Round-off', formatAmount(roundOff)),
     fixed(6),
   );
-  const explained = words(spread && `Each item's value above includes its share of the ${spread}.`, 'faint');
+  const explained = words(
+    taxes.length > 0 && spread && `Each item's taxable value includes its share of the ${spread}.`,
+    'faint',
+  );
   return totalPart('Total', sale.total, { above, below, remarks: stack(explained, remarks) });
 }
 
-export function hsnSummary(sale: PrintedSale): Maybe<Block> {
+export function hsnSummary(sale: PrintedSale): Part {
   const taxes = taxesOf(sale);
   if (taxes.length === 0) return null;
-  const rows = groupsOf(sale.lines, ({ hsn, gstRate }) => [hsn, gstRate])
+  const rows = groupsOf(sale.lines, ({ hsn, gstRate }) => `${hsn} ${gstRate}`)
     .map((lines) => ({ hsn: lines[0].hsn, gstRate: lines[0].gstRate, ...totalsOf(lines) }))
     .sort((a, b) => a.hsn.localeCompare(b.hsn) || a.gstRate - b.gstRate);
   type Row = (typeof rows)[number];

@@ -1,56 +1,66 @@
-// The measurements and style sheet of every printed document. Pages are split on the server, so both come from here.
-
-/** In CSS pixels. A sheet is a little under A4, so that no printer's rounding spills it onto a second page. */
-export const SHEET = { width: 792, height: 1110, margin: 36, footer: 24 };
-export const CONTENT_WIDTH = SHEET.width - 2 * SHEET.margin;
-export const GAP = 12;
-export const BOX_PADDING = 10;
-export const CELL_PADDING = { across: 6, down: 4 };
-export const RULE = 1;
-
-export const TYPE = {
-  title: { size: 17, leading: 22, bold: true },
-  large: { size: 14, leading: 20, bold: true },
-  strong: { size: 11, leading: 15, bold: true },
-  body: { size: 11, leading: 15, bold: false },
-  faint: { size: 10, leading: 15, bold: false },
-  label: { size: 9, leading: 15, bold: true },
-};
-export type TypeStyle = keyof typeof TYPE;
+// The style sheet of every document: A4 on paper, and one column on a phone's screen.
 
 /** For a route that serves a document as a page: it needs its own styles and fonts, and nothing else. */
 export const DOCUMENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
 
-const typeRules = Object.entries(TYPE).map(
-  ([name, { size, leading, bold }]) =>
-    `.${name} { font-size: ${size}px; line-height: ${leading}px; font-weight: ${bold ? 700 : 400} }`,
-);
+const FONTS = 'Latin, Rupee, Devanagari, sans-serif';
 
+/** The foot of each printed page. `name` is a title and a number of our own making, never a user's text. */
+export function pageFoot(name: string, numbered: boolean): string {
+  const look = `font: 10px ${FONTS}; color: #555; padding: 0 36px`;
+  const pages = numbered ? '"Page " counter(page) " of " counter(pages)' : 'none';
+  return `@page { @bottom-left { content: "${name}"; ${look} } @bottom-right { content: ${pages}; ${look} } }`;
+}
+
+// The side margins are padding, because iOS takes no margins from `@page`.
 export const STYLE_SHEET = `
-@page { size: A4; margin: 0 }
+@page { size: A4; margin: 36px 0 52px }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body { font-family: Latin, Rupee, Devanagari, sans-serif; color: #111; background: #fff; -webkit-text-size-adjust: none }
-p { white-space: pre }
-${typeRules.join('\n')}
-.faint, .label { color: #555 }
-.sheet { position: relative; display: flex; flex-direction: column; width: ${SHEET.width}px; min-height: ${SHEET.height}px;
-  margin: 0 auto; padding: ${SHEET.margin}px }
-.sheet + .sheet { page-break-before: always }
-.sheet > footer { display: flex; justify-content: space-between; align-items: flex-end; height: ${SHEET.footer}px; margin-top: auto }
-.block { margin-top: ${GAP}px }
-.beside { display: flex; justify-content: space-between }
-.beside > div { flex: none }
-.box { height: 100%; padding: ${BOX_PADDING}px; border: ${RULE}px solid #d0d5d2; border-radius: 6px }
-.box.washed { height: auto; background: #f0fff3; border-color: #9fdcb4 }
+html { font-size: 11px }
+body { font-family: ${FONTS}; line-height: 1.37; color: #111; background: #fff; overflow-wrap: anywhere;
+  -webkit-text-size-adjust: none }
+.title { font-size: 1.55rem; font-weight: 700 }
+.large { font-size: 1.27rem; font-weight: 700 }
+.strong { font-weight: 700 }
+.faint { font-size: 0.91rem; line-height: 1.5; color: #555; white-space: pre-line }
+.label, th { font-size: 0.82rem; line-height: 1.67; font-weight: 700; color: #555 }
+.label { break-after: avoid }
 .right { text-align: right }
-.figures { text-align: right; font-variant-numeric: tabular-nums }
 .green { color: #067647 }
-.rule { background: #00c853 }
-table { width: 100%; table-layout: fixed; border-spacing: 0 }
-th, td { padding: ${CELL_PADDING.down}px ${CELL_PADDING.across}px; border-bottom: ${RULE}px solid #dde1de; vertical-align: top }
-th { background: #f0f0f0 }
-th:not(.figures) { text-align: left }
-.qr { display: block }
-.mark { position: absolute; top: 330px; left: 0; right: 0; text-align: center; font-size: 84px; font-weight: 700;
-  color: rgba(217, 45, 32, 0.22); transform: rotate(-24deg) }
-@media screen { .sheet + .sheet { border-top: 1px dashed #aaa } }`;
+.copy { max-width: 794px; margin: 0 auto; padding: 0 36px }
+.copy + .copy { break-before: page }
+.copy > header { padding-bottom: 10px; border-bottom: 2px solid #00c853 }
+.copy > header ~ * { margin-top: 12px }
+.beside { display: flex; gap: 12px; break-inside: avoid }
+.beside > * { flex: 1; min-width: 0 }
+.fact { display: flex; justify-content: space-between; gap: 12px }
+.fact > :first-child { flex: none }
+.fact > :last-child { text-align: right }
+.box { padding: 10px; border: 1px solid #d0d5d2; border-radius: 6px }
+.box.washed { background: #f0fff3; border-color: #9fdcb4 }
+table { width: 100%; border-spacing: 0 }
+tr { break-inside: avoid }
+th, td { padding: 4px 6px; border-bottom: 1px solid #dde1de; text-align: left; vertical-align: top; white-space: nowrap }
+th { background: #f0f0f0; white-space: normal; overflow-wrap: normal }
+.wide { width: 100%; white-space: normal }
+.figures { text-align: right; font-variant-numeric: tabular-nums }
+.qr { display: block; width: 116px }
+.mark { position: fixed; top: 30%; left: 0; right: 0; text-align: center; font-size: 10vw; font-weight: 700;
+  color: rgba(217, 45, 32, 0.22); transform: rotate(-24deg); pointer-events: none }
+@media screen {
+  .copy { padding: 36px }
+  .copy + .copy { border-top: 1px dashed #aaa }
+}
+@media screen and (max-width: 700px) {
+  html { font-size: 15px }
+  .copy { padding: 16px }
+  .beside, table, tbody, tr { display: block }
+  .beside > * + * { margin-top: 12px }
+  .right { text-align: left }
+  thead, .serial, td:empty { display: none }
+  tr { padding: 8px 0; border-bottom: 1px solid #dde1de }
+  td { display: flex; justify-content: space-between; gap: 12px; padding: 0; border: 0 }
+  td.wide { display: block; font-weight: 700 }
+  td:not(.wide)::before { content: attr(data-head); color: #555 }
+  td .faint { font-weight: 400 }
+}`;

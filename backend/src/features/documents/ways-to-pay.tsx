@@ -28,8 +28,7 @@ export function waysToPay(
     words(`Account ${accountNumber}${ifsc ? ` · IFSC ${ifsc}` : ''}`, 'strong'),
   );
   return beside(
-    link &&
-      sized(QR_SIZE, fixed(QR_SIZE, <QrCode text={link} label={`UPI QR code for ${formatRupees(due)}`} />)),
+    link && sized(QR_SIZE, <QrCode text={link} label={`UPI QR code for ${formatRupees(due)}`} />),
     stack(link && upi, accountNumber && bank),
     signature(seller),
   );

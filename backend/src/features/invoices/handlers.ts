@@ -15,9 +15,11 @@ import {
 } from '../../flows/issue-invoice.ts';
 import { implement } from '../../http/route.ts';
 import { pageOfBilledItems } from './billed-items.ts';
-import { draftForOrders } from './drafts.ts';
+import { correctionOf } from './corrections.ts';
 import { filingOf, markFiled, reopenMonth } from './filed-months.ts';
 import { listInvoices } from './list-invoices.ts';
+import { withOddPaisa } from './odd-paisa.ts';
+import { draftForOrders } from './order-drafts.ts';
 import { draftForPeriod, listUnbilledCustomers } from './periods.ts';
 import { getInvoice } from './read-invoice.ts';
 import { changeSettings, describeSettings } from './settings.ts';
@@ -27,8 +29,10 @@ const billingHandlers = implement(invoiceApi, {
 
   getInvoice: (scope, { id }) => getInvoice(scope, id),
 
-  previewInvoice: async (scope, { orderId, placeOfSupply }) =>
-    draftForOrders(scope, await scope.db.select().from(orders).where(eq(orders.id, orderId)), placeOfSupply),
+  async previewInvoice(scope, { orderId, placeOfSupply }) {
+    const order = await scope.db.select().from(orders).where(eq(orders.id, orderId));
+    return withOddPaisa(scope, await draftForOrders(scope, order, placeOfSupply));
+  },
 
   async createInvoice(scope, { orderId, ...typed }) {
     // The input's own check has made sure that one without an order has a customer and lines.
@@ -42,6 +46,8 @@ const billingHandlers = implement(invoiceApi, {
     await cancelInvoice(scope, id, reason);
     return getInvoice(scope, id);
   },
+
+  getCorrection: (scope, { id }) => correctionOf(scope, id),
 
   listBilledItems: ({ db }, query) => pageOfBilledItems(db, query),
 });
@@ -60,7 +66,7 @@ const runHandlers = implement(invoiceRunApi, {
 
   listUnbilledCustomers,
 
-  previewPeriodInvoice: draftForPeriod,
+  previewPeriodInvoice: async (scope, period) => withOddPaisa(scope, await draftForPeriod(scope, period)),
 
   createPeriodInvoice: async (scope, period) => getInvoice(scope, (await invoicePeriod(scope, period)).id),
 

@@ -12,8 +12,10 @@ import type { Scope } from '../../db/scope.ts';
 import { audit } from '../audit/audit.ts';
 import { lockCustomer, postEntry } from '../balances/balances.ts';
 import { nextNumber } from '../businesses/counters.ts';
+import { requireCorrectable } from './corrections.ts';
 import type { Draft } from './drafts.ts';
 import { type Issued, seriesOf, stamp } from './numbers.ts';
+import { countOddPaisa, withOddPaisa } from './odd-paisa.ts';
 import { sellerOf } from './parties.ts';
 import { getInvoice, type StoredInvoice } from './read-invoice.ts';
 import { invoiceSettingsOf } from './settings.ts';
@@ -24,16 +26,18 @@ const insertLines = insertRows(invoiceLines);
 /** The caller has locked the customer and any orders. */
 export async function issueDraft(
   scope: Scope,
-  { lines, ...draft }: Draft,
-  { dueOn, note }: InvoiceTerms,
+  drafted: Draft,
+  { dueOn, note, replacesInvoiceId }: InvoiceTerms,
 ): Promise<Issued & { customerId: string }> {
   const { db, today } = scope;
-  const { customerId, total, orders } = draft;
+  const { customerId, total, orders } = drafted;
   if (total > MAX_PAISE) throw refuse.total_too_large();
   if (dueOn && dueOn < today) throw refuseInvoice.due_before_issue();
 
   const sequence = await nextNumber(scope, seriesOf(scope, 'invoice'));
-  // Read once the counter is held, so that the prefix cannot change under the year's first invoice.
+  // While the counter is held no other invoice is issued, so what is read here cannot change under this one.
+  if (replacesInvoiceId) await requireCorrectable(scope, replacesInvoiceId);
+  const { lines, ...draft } = await withOddPaisa(scope, drafted);
   const { prefix, dueDays } = await invoiceSettingsOf(scope);
   const stamped = stamp(scope, prefix, sequence);
   const { issuedOn, issuedAt: at } = stamped;
@@ -46,6 +50,7 @@ export async function issueDraft(
     status: total > 0 ? ('issued' as const) : ('paid' as const),
     dueOn: dueOn ?? addDays(issuedOn, dueDays),
     note: note ?? null,
+    replacesInvoiceId,
   };
   const { id, number } = invoice;
   await insertInvoices(db, [invoice]);
@@ -53,6 +58,7 @@ export async function issueDraft(
     db,
     lines.map((line, position) => ({ ...line, position, invoiceId: id, issuedOn })),
   );
+  await countOddPaisa(scope, 'invoice', invoice);
   await postEntry(scope, { customerId, kind: 'invoice', amount: total, recordId: id, reference: number, at });
   return { id, number, customerId };
 }

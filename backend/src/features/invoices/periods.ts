@@ -16,7 +16,7 @@ import { awaitsInvoice, orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import { hasEveryWord } from '../../db/word-search.ts';
 import { requireCustomer } from '../customers/customers.ts';
-import { type Draft, draftForOrders } from './drafts.ts';
+import { draftForOrders, type OrderDraft } from './order-drafts.ts';
 
 interface Span {
   since: Moment;
@@ -74,7 +74,7 @@ const findUnbilled = prepared<Span & { customerId: string }>()((db, slots) =>
     .limit(MAX_INVOICE_LINES + 1),
 );
 
-export async function draftForPeriod(scope: Scope, period: CustomerPeriod): Promise<Draft> {
+export async function draftForPeriod(scope: Scope, period: CustomerPeriod): Promise<OrderDraft> {
   const { customerId, placeOfSupply } = period;
   await requireCustomer(scope, customerId);
   const unbilled = await findUnbilled(scope.db, { customerId, ...spanOf(period) });

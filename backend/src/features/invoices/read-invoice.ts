@@ -44,11 +44,32 @@ const findCredited = prepared<{ noteIds: string[] }>()((db, { noteIds }) =>
     .groupBy(creditNoteLines.invoiceLineId),
 );
 
-export async function getInvoice({ db }: Scope, id: string): Promise<StoredInvoice> {
+/** The invoice that was issued to correct this one, or else the one that now bills its order. */
+async function replacementOf(
+  { db }: Scope,
+  { id, orders: [billed] }: Pick<Invoice, 'id' | 'orders'>,
+): Promise<Invoice['reissuedAs']> {
+  const named = { id: invoices.id, number: invoices.number };
+  const [correction] = await db.select(named).from(invoices).where(eq(invoices.replacesInvoiceId, id));
+  if (correction || !billed) return correction ?? null;
+  const [current] = await db
+    .select(named)
+    .from(orders)
+    .innerJoin(invoices, eq(invoices.id, orders.invoiceId))
+    .where(eq(orders.id, billed.id));
+  return current ?? null;
+}
+
+export async function getInvoice(scope: Scope, id: string): Promise<StoredInvoice> {
+  const { db } = scope;
   const invoice = found(await findInvoice(db, { id }));
   const lines = await findLines(db, { id });
   const noteIds = invoice.creditNotes.map((note) => note.id);
   const credited = noteIds.length > 0 ? await findCredited(db, { noteIds }) : [];
   const byLine = new Map(credited.map(({ lineId, qty }) => [lineId, qty]));
-  return { ...invoice, lines: lines.map((line) => ({ ...line, creditedQty: byLine.get(line.id) ?? 0 })) };
+  return {
+    ...invoice,
+    reissuedAs: invoice.status === 'cancelled' ? await replacementOf(scope, invoice) : null,
+    lines: lines.map((line) => ({ ...line, creditedQty: byLine.get(line.id) ?? 0 })),
+  };
 }

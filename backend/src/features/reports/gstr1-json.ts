@@ -100,7 +100,7 @@ export async function gstr1Json(
         inv: documents(sent, asInvoice),
       })),
       b2cs: gstr1.b2cs.map((row) => ({
-        sply_ty: row.taxMode.toUpperCase(),
+        sply_ty: row.taxMode === 'inter' ? 'INTER' : 'INTRA',
         pos: row.placeOfSupply,
         typ: 'OE',
         ...amounts(row),

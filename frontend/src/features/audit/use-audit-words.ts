@@ -44,6 +44,7 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     fyStartMonth: number((month) => monthName(format, month)),
     composition: named('audit:switch'),
     invoiceOnDispatch: named('audit:switch'),
+    equalHalves: named('audit:switch'),
     gstRates: listOf(percent),
     tradeFeatures: listOf(named('businesses:feature')),
   };

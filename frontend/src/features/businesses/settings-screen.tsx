@@ -88,6 +88,9 @@ function SettingsForm({
             {registered && (
               <SwitchField name="composition" label={t('composition')} hint={t('compositionHint')} />
             )}
+            {registered && (
+              <SwitchField name="equalHalves" label={t('equalHalves')} hint={t('equalHalvesHint')} />
+            )}
             <GstRatesField saved={business.gstRates} />
           </Card>
         </Section>

@@ -1,5 +1,5 @@
 // The parts that an invoice, its preview and a credit note all show.
-import type { DocumentLine, InvoicePreview } from '@pedhi/core/api/invoices';
+import type { Bill, DocumentLine } from '@pedhi/core/api/invoices';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { Totals } from '@pedhi/core/rules/pricing';
 import { router } from 'expo-router';
@@ -27,7 +27,7 @@ export function NumberAndDay({ bill }: { bill: { number: string; issuedOn: strin
   );
 }
 
-export function BuyerSection({ bill }: { bill: Pick<InvoicePreview, 'buyer' | 'customerId'> }): ReactElement {
+export function BuyerSection({ bill }: { bill: Pick<Bill, 'buyer' | 'customerId'> }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const format = useFormat();
   const { name, address, stateCode, gstin } = bill.buyer;

@@ -1,5 +1,5 @@
 // What an invoice bills. One for a period shows each item once, and then what was supplied day by day.
-import type { InvoicePreview } from '@pedhi/core/api/invoices';
+import type { Bill } from '@pedhi/core/api/invoices';
 import { dayByDay, mergeLines } from '@pedhi/core/rules/billing';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { Fragment, type ReactElement } from 'react';
@@ -10,7 +10,7 @@ import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 import { ItemsSection } from './bill-parts';
 
-export function InvoiceItems({ bill }: { bill: InvoicePreview }): ReactElement {
+export function InvoiceItems({ bill }: { bill: Bill }): ReactElement {
   const { t } = useTranslation('invoices');
   const format = useFormat();
   if (bill.orders.length <= 1) return <ItemsSection bill={bill} />;

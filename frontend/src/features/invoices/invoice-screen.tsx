@@ -46,6 +46,19 @@ function Details({ invoice }: { invoice: Invoice }): ReactElement {
   );
 }
 
+function ReissuedAs({ invoice: { reissuedAs } }: { invoice: Invoice }): ReactElement | null {
+  const { t } = useTranslation('invoices');
+  if (!reissuedAs) return null;
+  const { id, number } = reissuedAs;
+  return (
+    <ListRow
+      icon="receipt"
+      title={t('reissuedAs', { number })}
+      onPress={() => router.push(`/invoice/${id}`)}
+    />
+  );
+}
+
 function CreditNotes({ invoice }: { invoice: Invoice }): ReactElement | null {
   const { t } = useTranslation('invoices');
   const format = useFormat();
@@ -81,6 +94,7 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
       {(invoice) => (
         <>
           <InvoiceHead invoice={invoice} />
+          <ReissuedAs invoice={invoice} />
           {orderCancelled && (
             <Notice tone="warning" title={t('orderCancelled')} message={t('orderCancelledHint')} />
           )}

@@ -1,13 +1,10 @@
 // The lines of a blank invoice. Only the one being typed, and any with a mistake, shows its fields.
-import { customerPriceApi } from '@pedhi/core/api/customer-prices';
-import { MAX_PAGE_SIZE } from '@pedhi/core/api/paging';
 import { type Product, productApi } from '@pedhi/core/api/products';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { chargesGst, priceSale, type Seller, taxModeFor } from '@pedhi/core/rules/pricing';
+import { chargesGst, lineAmount, type Seller } from '@pedhi/core/rules/pricing';
 import { type ReactElement, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useList } from '@/src/api/use-read';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
@@ -18,6 +15,7 @@ import { ProductPicker } from '@/src/features/products/product-picker';
 import { useFormat } from '@/src/i18n/use-format';
 import { LineFields } from './line-fields';
 import { readableLine, type TypedInvoice, type TypedLine } from './typed-lines';
+import { useCustomerPrices } from './use-customer-prices';
 
 export function emptyLine(seller: Seller): TypedLine {
   return {
@@ -37,6 +35,7 @@ function productLine({ id, name, price, hsn, unit, gstRate, priceIncludesTax }: 
     productId: id,
     description: name,
     unitPrice: price,
+    listPrice: price,
     qty: 1,
     discount: 0,
     hsn,
@@ -44,19 +43,6 @@ function productLine({ id, name, price, hsn, unit, gstRate, priceIncludesTax }: 
     gstRate,
     priceIncludesTax,
   };
-}
-
-/** Gives a product the price agreed with the form's customer, where there is one. */
-function useCustomerPrice(): (product: Product) => Product {
-  const { business } = useMember();
-  const { listCustomerPrices } = customerPriceApi;
-  const offered = useCan()(listCustomerPrices) && business.tradeFeatures.includes('customer_prices');
-  const id = useWatch<TypedInvoice, 'customerId'>({ name: 'customerId' }) ?? '';
-  const agreed = useList(listCustomerPrices, { id, limit: MAX_PAGE_SIZE }, { enabled: offered && !!id });
-  return (product) => ({
-    ...product,
-    price: agreed.data?.find((priced) => priced.id === product.id)?.customerPrice ?? product.price,
-  });
 }
 
 interface LineCardProps {
@@ -69,26 +55,30 @@ interface LineCardProps {
 function LineCard({ index, open, onOpen, onRemove }: LineCardProps): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const format = useFormat();
-  const { business } = useMember();
   const path = `lines.${index}` as const;
   const line = useWatch<TypedInvoice, typeof path>({ name: path }) ?? {};
   const figures = readableLine(line);
-  const { subtotal } = priceSale({ lines: [figures], taxMode: taxModeFor(business, business.stateCode) });
+  const amount = formatRupees(lineAmount(figures));
   const numbered = t('itemNumber', { number: index + 1 });
 
   if (!open)
     return (
       <ListRow
         title={line.description || numbered}
-        subtitle={`${format.quantity(figures.qty, line.unit ?? 'pcs')} × ${formatRupees(figures.unitPrice)}`}
-        amount={formatRupees(subtotal)}
+        subtitle={[
+          `${format.quantity(figures.qty, line.unit ?? 'pcs')} × ${formatRupees(figures.unitPrice)}`,
+          figures.discount && t('common:amountOff', { amount: formatRupees(figures.discount) }),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+        amount={amount}
         onPress={onOpen}
       />
     );
   return (
     <Card>
       <Row gap="md">
-        <Beside grow align="center" end={<Text type="amount">{formatRupees(subtotal)}</Text>}>
+        <Beside grow align="center" end={<Text type="amount">{amount}</Text>}>
           <Text type="strong">{line.productId ? line.description : numbered}</Text>
         </Beside>
         <IconButton icon="trash-outline" label={`${t('common:remove')}: ${numbered}`} onPress={onRemove} />
@@ -102,8 +92,8 @@ export function LinesEditor(): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const { business } = useMember();
   const hasProducts = useCan()(productApi.listProducts);
-  const atCustomerPrice = useCustomerPrice();
   const { fields, append, remove } = useFieldArray<TypedInvoice>({ name: 'lines' });
+  useCustomerPrices(fields);
   const { errors } = useFormState<TypedInvoice>();
   const [open, setOpen] = useState([0]);
   const [picking, setPicking] = useState(false);
@@ -154,10 +144,7 @@ export function LinesEditor(): ReactElement {
         {t(hasProducts ? 'movesNoStockUseOrder' : 'movesNoStock')}
       </Text>
       {picking && (
-        <ProductPicker
-          onPick={(product) => add(productLine(atCustomerPrice(product)))}
-          onClose={() => setPicking(false)}
-        />
+        <ProductPicker onPick={(product) => add(productLine(product))} onClose={() => setPicking(false)} />
       )}
     </Section>
   );

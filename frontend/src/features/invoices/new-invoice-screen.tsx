@@ -1,4 +1,4 @@
-// A new invoice: for the order, the period or the invoice to copy that the address names, and otherwise blank.
+// A new invoice: for the order or the period that the address names, and otherwise blank. It may correct a cancelled one.
 import { invoiceRunApi } from '@pedhi/core/api/invoice-runs';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import type { ReactElement } from 'react';
@@ -7,24 +7,22 @@ import { useRead } from '@/src/api/use-read';
 import { ReadScreen } from '@/src/components/read-states';
 import { BlankInvoiceScreen } from './blank-invoice-screen';
 import { OrderInvoiceScreen } from './order-invoice-screen';
+import type { TypedInvoice } from './typed-lines';
 
-type Params = Partial<Record<'orderId' | 'customerId' | 'from' | 'to' | 'copyOf', string>>;
+type Params = Partial<Record<'orderId' | 'customerId' | 'from' | 'to' | 'replaces', string>>;
 
-function CopiedInvoiceScreen({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation('invoices');
-  const read = useRead(invoiceApi.getInvoice, { id });
-  if (!read.data) return <ReadScreen title={t('new')} read={read} />;
-  const { customerId, buyer, lines, billDiscount, shipping, note } = read.data;
-  // Unless it was chosen, it follows the customer, whose state may be the very thing that was corrected.
-  const placeOfSupply = read.data.placeOfSupply === buyer.stateCode ? undefined : read.data.placeOfSupply;
-  return <BlankInvoiceScreen start={{ customerId, lines, billDiscount, shipping, placeOfSupply, note }} />;
-}
-
-export function NewInvoiceScreen({ orderId, customerId, from, to, copyOf }: Params): ReactElement {
+function InvoiceForm({
+  orderId,
+  customerId,
+  from,
+  to,
+  start,
+}: Params & { start: Partial<TypedInvoice> }): ReactElement {
   if (orderId)
     return (
       <OrderInvoiceScreen
         billing={{ orderId }}
+        start={start}
         preview={invoiceApi.previewInvoice}
         create={invoiceApi.createInvoice}
       />
@@ -33,9 +31,33 @@ export function NewInvoiceScreen({ orderId, customerId, from, to, copyOf }: Para
     return (
       <OrderInvoiceScreen
         billing={{ customerId, from, to }}
+        start={start}
         preview={invoiceRunApi.previewPeriodInvoice}
         create={invoiceRunApi.createPeriodInvoice}
       />
     );
-  return copyOf ? <CopiedInvoiceScreen id={copyOf} /> : <BlankInvoiceScreen start={{ customerId }} />;
+  return <BlankInvoiceScreen start={{ customerId, ...start }} />;
+}
+
+function CorrectionForm({ id, ...params }: Params & { id: string }): ReactElement {
+  const { t } = useTranslation('invoices');
+  const read = useRead(invoiceApi.getCorrection, { id });
+  if (!read.data) return <ReadScreen title={t('new')} read={read} />;
+  const lines = read.data.lines.map((line) => ({ ...line, billedBefore: true }));
+  // A saved copy shows first, and the form starts again if a product has been corrected since.
+  return (
+    <InvoiceForm
+      key={JSON.stringify(read.data)}
+      {...params}
+      start={{ ...read.data, lines, replacesInvoiceId: id }}
+    />
+  );
+}
+
+export function NewInvoiceScreen(params: Params): ReactElement {
+  return params.replaces ? (
+    <CorrectionForm id={params.replaces} {...params} />
+  ) : (
+    <InvoiceForm {...params} start={{}} />
+  );
 }

@@ -12,20 +12,23 @@ import { Loaded, ReadScreen } from '@/src/components/read-states';
 import { BeforeIssuing } from './before-issuing';
 import { BuyerSection, PinnedTotal } from './bill-parts';
 import { InvoiceItems } from './invoice-items';
+import { SinceOrder } from './since-order';
 import { TermsFields } from './terms-fields';
+import type { TypedInvoice } from './typed-lines';
 import { useShowIssued } from './use-show-issued';
 
 interface OrderInvoiceProps {
   billing: { orderId: string } | CustomerPeriod;
+  start: Partial<TypedInvoice>;
   preview: typeof invoiceApi.previewInvoice | typeof invoiceRunApi.previewPeriodInvoice;
   create: typeof invoiceApi.createInvoice | typeof invoiceRunApi.createPeriodInvoice;
 }
 
-export function OrderInvoiceScreen({ billing, preview, create }: OrderInvoiceProps): ReactElement {
+export function OrderInvoiceScreen({ billing, start, preview, create }: OrderInvoiceProps): ReactElement {
   const { t } = useTranslation('invoices');
   const write = useWrite();
   const showIssued = useShowIssued();
-  const form = useSchemaForm(invoiceTerms, {});
+  const form = useSchemaForm(invoiceTerms, start);
   const chosenPlace = useWatch({ control: form.control, name: 'placeOfSupply' });
   const asOrdered = useRead(preview, billing);
   const usualPlace = asOrdered.data?.placeOfSupply;
@@ -50,9 +53,10 @@ export function OrderInvoiceScreen({ billing, preview, create }: OrderInvoicePro
       onSubmit={async (terms) => showIssued(await write(create, { ...billing, ...terms }))}
     >
       <BeforeIssuing />
+      <SinceOrder bill={asChosen.data ?? asOrdered.data} />
       <BuyerSection bill={asOrdered.data} />
       <Loaded read={asChosen}>{(bill) => <InvoiceItems bill={bill} />}</Loaded>
-      <TermsFields usualPlace={usualPlace} />
+      <TermsFields usualPlace={start.placeOfSupply ?? usualPlace} />
     </FormScreen>
   );
 }

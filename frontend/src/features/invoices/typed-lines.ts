@@ -4,7 +4,12 @@ import { MAX_PAISE } from '@pedhi/core/rules/money';
 import type { SaleLine } from '@pedhi/core/rules/pricing';
 import { z } from 'zod';
 
-export type TypedLine = Partial<z.input<typeof newInvoiceLine>>;
+export type TypedLine = Partial<z.input<typeof newInvoiceLine>> & {
+  /** Of the line's product. */
+  listPrice?: number;
+  /** It comes from a cancelled invoice, and starts at the price that was billed. */
+  billedBefore?: boolean;
+};
 
 export interface TypedInvoice {
   customerId?: string;
@@ -12,7 +17,9 @@ export interface TypedInvoice {
   placeOfSupply?: string;
   billDiscount?: number;
   shipping?: number;
+  dueOn?: string | null;
   note?: string | null;
+  replacesInvoiceId?: string;
 }
 
 const { qty, unitPrice, discount, gstRate, priceIncludesTax } = newInvoiceLine.shape;

@@ -5,15 +5,15 @@ import type { Href } from 'expo-router';
 import { useRead } from '@/src/api/use-read';
 import { isBillable } from '@/src/features/orders/order-actions';
 
-/** Null while the invoice stands, and once its order is called off or has another. */
+/** Null while the invoice stands, once it has been reissued, and once its order is called off. */
 export function useReissueForm(invoice: Invoice | undefined): Href | null {
-  const cancelled = invoice?.status === 'cancelled';
+  const cancelled = invoice?.status === 'cancelled' && !invoice.reissuedAs;
   const first = invoice?.orders[0];
   const order = useRead(orderApi.getOrder, { id: first?.id ?? '' }, { enabled: cancelled && !!first }).data;
   if (!cancelled) return null;
   const { id, customerId, orderId, orders } = invoice;
-  if (!first) return `/invoice/new?copyOf=${id}`;
-  if (!order || order.invoiceId || !isBillable(order)) return null;
+  if (!first) return `/invoice/new?replaces=${id}`;
+  if (!order || !isBillable(order)) return null;
   const params = orderId ? { orderId } : { customerId, from: first.day, to: orders.at(-1)?.day };
-  return { pathname: '/invoice/new', params };
+  return { pathname: '/invoice/new', params: { ...params, replaces: id } };
 }

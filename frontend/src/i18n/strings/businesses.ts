@@ -17,6 +17,11 @@ export const businesses = {
   fyStartMonth: { en: 'Financial year starts in', hi: 'वित्त वर्ष शुरू होने का महीना' },
   identity: { en: 'Printed on your invoices', hi: 'आपके इनवॉइस पर छपेगा' },
   tax: { en: 'GST', hi: 'GST' },
+  equalHalves: { en: 'Equal CGST and SGST', hi: 'CGST और SGST बराबर' },
+  equalHalvesHint: {
+    en: 'Rounds each half by itself, as Tally and the e-invoice portal do. Issued invoices do not change.',
+    hi: 'Tally और ई-इनवॉइस पोर्टल की तरह दोनों हिस्से अलग-अलग राउंड होते हैं। जारी हो चुके इनवॉइस नहीं बदलते।',
+  },
   composition: { en: 'Composition scheme', hi: 'कंपोज़िशन स्कीम' },
   compositionHint: {
     en: 'You charge no GST and issue a Bill of Supply.',

@@ -71,6 +71,20 @@ export const invoices = {
   create: { en: 'Create invoice', hi: 'इनवॉइस बनाएँ' },
   askAccountant: { en: 'Ask the accountant for the invoice', hi: 'अकाउंटेंट से इनवॉइस बनवाएँ' },
   issueAgain: { en: 'Correct and reissue', hi: 'सुधारकर फिर बनाएँ' },
+  reissuedAs: { en: 'Reissued as {{number}}', hi: 'इसकी जगह {{number}} बना' },
+  sinceOrder: { en: 'Changed since the order', hi: 'ऑर्डर के बाद बदला है' },
+  placeChanged: {
+    en: 'The place of supply is now {{to}}. It was {{from}}.',
+    hi: 'सप्लाई की जगह अब {{to}} है। पहले {{from}} थी।',
+  },
+  rateChanged: {
+    en: 'GST on {{description}} is now {{to}}%. It was {{from}}%.',
+    hi: '{{description}} पर GST अब {{to}}% है। पहले {{from}}% था।',
+  },
+  keepsTotal: {
+    en: 'The total stays as the shopper agreed to it.',
+    hi: 'कुल रकम वही रहेगी जो खरीदार ने मंज़ूर की थी।',
+  },
   firstOfYear: { en: 'This will be {{number}}', hi: 'इसका नंबर {{number}} होगा' },
   firstOfYearHint: {
     en: 'To carry on from your earlier bills, set the next number before issuing.',

@@ -1,0 +1,47 @@
+// Keeps the products on a blank invoice at the prices of whoever is its customer now.
+import { customerPriceApi } from '@pedhi/core/api/customer-prices';
+import { MAX_PAGE_SIZE } from '@pedhi/core/api/paging';
+import { priceFor } from '@pedhi/core/rules/customer-prices';
+import { useEffect, useMemo, useRef } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useList } from '@/src/api/use-read';
+import { useCan, useMember } from '@/src/auth/use-session';
+import type { TypedInvoice } from './typed-lines';
+
+/** By product id. Undefined until every page of them has arrived. */
+function useOwnPrices(customerId: string | undefined): Record<string, number> | undefined {
+  const { business } = useMember();
+  const { listCustomerPrices } = customerPriceApi;
+  const offered = useCan()(listCustomerPrices) && business.tradeFeatures.includes('customer_prices');
+  const enabled = offered && !!customerId;
+  const { data, hasMore, loadMore } = useList(
+    listCustomerPrices,
+    { id: customerId ?? '', limit: MAX_PAGE_SIZE },
+    { enabled },
+  );
+  useEffect(loadMore);
+  return useMemo(() => {
+    if (!enabled) return {};
+    if (!data || hasMore) return undefined;
+    return Object.fromEntries(data.map(({ id, customerPrice }) => [id, customerPrice]));
+  }, [enabled, data, hasMore]);
+}
+
+/** A price that was typed by hand stays. `rows` is the form's field array, whose ids outlast a removed line. */
+export function useCustomerPrices(rows: { id: string }[]): void {
+  const { getValues, setValue } = useFormContext<TypedInvoice>();
+  const ownPrices = useOwnPrices(useWatch<TypedInvoice, 'customerId'>({ name: 'customerId' }));
+  const lastOffered = useRef(new Map<string, number>());
+
+  useEffect(() => {
+    if (!ownPrices) return;
+    for (const [index, row] of rows.entries()) {
+      const { productId, listPrice, unitPrice, billedBefore } = getValues(`lines.${index}`) ?? {};
+      if (!productId || listPrice === undefined) continue;
+      const price = priceFor({ id: productId, price: listPrice }, ownPrices);
+      const offered = lastOffered.current.get(row.id) ?? (billedBefore ? price : listPrice);
+      if (unitPrice === offered && unitPrice !== price) setValue(`lines.${index}.unitPrice`, price);
+      lastOffered.current.set(row.id, price);
+    }
+  }, [ownPrices, rows, getValues, setValue]);
+}
