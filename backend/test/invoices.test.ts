@@ -1,3 +1,5 @@
+import { businessApi } from '@pedhi/core/api/businesses';
+import { reportApi } from '@pedhi/core/api/reports';
 import { customerApi } from '@pedhi/core/api/customers';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
@@ -220,4 +222,91 @@ test('a store manager sees whether an order is invoiced and paid, but not the in
     paid: 100_00,
   });
   expect((await manager.attempt(invoiceApi.getInvoice, { id: invoice.id })).status).toBe(403);
+});
+
+describe('the halves of tax', () => {
+  const small = line({ unitPrice: 10_10, gstRate: 5 });
+  const cancel = (owner, { id }) => owner.call(invoiceApi.cancelInvoice, { id, reason: 'Wrong price' });
+  const halvesIn = async (owner, { issuedOn }) =>
+    (await owner.call(reportApi.getGstReport, { month: issuedOn.slice(0, 7) })).rows;
+
+  test('stay level over twelve invoices of ₹10.10, and past a cancellation and a credit note', async () => {
+    const { owner, bill, tryToCredit } = await openBilling(server);
+    const [first] = await times(12, () => bill([small]));
+    expect(await halvesIn(owner, first)).toMatchObject([{ cgst: 3_06, sgst: 3_06 }]);
+
+    await cancel(owner, await bill([small]));
+    await tryToCredit(await bill([small]));
+    expect([await bill([small]), await bill([small])]).toMatchObject([{ cgst: 26 }, { sgst: 26 }]);
+    expect(await halvesIn(owner, first)).toMatchObject([{ cgst: 3_57, sgst: 3_57 }]);
+  });
+
+  test('are each rounded by themselves when the business chooses, and a credit note follows its invoice', async () => {
+    const { owner, bill, order, addProduct, tryToCredit } = await openBilling(server);
+    const once = await bill([small]);
+    await owner.call(businessApi.updateBusiness, { equalHalves: true });
+    const equal = await bill([small]);
+    expect(equal).toMatchObject({ taxMode: 'intra_equal', cgst: 25, sgst: 25 });
+    const { id: productId } = await addProduct({ price: 10_10, gstRate: 5 });
+    expect(await order([{ productId, qty: 1 }])).toMatchObject({ cgst: 25, sgst: 25 });
+    expect((await tryToCredit(once)).body).toMatchObject({ cgst: 26, sgst: 25 });
+
+    await owner.call(businessApi.updateBusiness, { equalHalves: false });
+    expect((await tryToCredit(equal)).body).toMatchObject({ taxMode: 'intra_equal', cgst: 25, sgst: 25 });
+  });
+});
+
+describe('a correction', () => {
+  test("to the customer's state or the product's rate reaches an order's invoice, and the preview says so", async () => {
+    const { owner, customer, order, addProduct } = await openBilling(server);
+    const { id: productId } = await addProduct();
+    const { id: orderId } = await order([{ productId, qty: 10 }]);
+    await owner.call(customerApi.updateCustomer, { id: customer.id, stateCode: '27' });
+    await owner.call(productApi.updateProduct, { id: productId, gstRate: 5, price: 999_00 });
+
+    expect((await owner.call(invoiceApi.previewInvoice, { orderId })).sinceOrder).toMatchObject({
+      formerPlace: '29',
+      rates: [{ description: 'Sandal Soap', from: 18, to: 5 }],
+    });
+    expect(await owner.call(invoiceApi.createInvoice, { orderId })).toMatchObject({
+      placeOfSupply: '27',
+      cgst: 0,
+      igst: 50_00,
+      total: 1050_00,
+    });
+  });
+
+  test("to a rate leaves a store order's total as it was agreed", async () => {
+    const { owner, order, addProduct } = await openBilling(server);
+    const { id: productId } = await addProduct();
+    const { id: orderId } = await order([{ productId, qty: 10 }]);
+    await server.sql("update orders set source = 'store' where id = $1", [orderId]);
+    await owner.call(productApi.updateProduct, { id: productId, gstRate: 5 });
+    expect(await owner.call(invoiceApi.createInvoice, { orderId })).toMatchObject({
+      subtotal: 1123_81,
+      taxTotal: 56_19,
+      total: 1180_00,
+      lines: [{ unitPrice: 118_00, priceIncludesTax: true, gstRate: 5 }],
+    });
+  });
+
+  test("of a blank invoice keeps what was chosen, takes the product's rate afresh, and is issued once", async () => {
+    const { owner, bill, tryToBill, reread, addProduct, balance } = await openBilling(server);
+    const { id: productId } = await addProduct();
+    const chosen = { placeOfSupply: '30', note: 'PO 17', dueOn: '2099-01-01' };
+    const { id } = await bill([line({ productId, qty: 10 })], chosen);
+    expect(await tryToBill([line()], { replacesInvoiceId: id })).toMatchObject(
+      refused(409, 'invoice_stands'),
+    );
+    await owner.call(invoiceApi.cancelInvoice, { id, reason: 'Wrong rate' });
+    await owner.call(productApi.updateProduct, { id: productId, gstRate: 5, hsn: '3402' });
+
+    const { lines, ...terms } = await owner.call(invoiceApi.getCorrection, { id });
+    const tries = await times(3, () => tryToBill(lines, { ...terms, replacesInvoiceId: id }));
+    const [issued, ...others] = tries.sort((a, b) => a.status - b.status);
+    expect(issued.body).toMatchObject({ ...chosen, total: 1050_00, lines: [{ hsn: '3402', gstRate: 5 }] });
+    expect(others).toMatchObject(Array(2).fill(refused(409, 'already_reissued')));
+    expect((await reread({ id })).reissuedAs).toEqual({ id: issued.body.id, number: issued.body.number });
+    expect(await balance()).toBe(1050_00);
+  });
 });

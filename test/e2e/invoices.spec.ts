@@ -209,6 +209,10 @@ test('a cancelled invoice is corrected and issued again without being typed twic
   await app.tap('Back');
   await expect(app.fact('Reason')).toBeVisible();
   await expect(app.button('Correct and reissue')).toBeHidden();
+
+  await app.openAs(owner, `/invoice/${typed.id}`);
+  await expect(app.text(/^Reissued as .+0002$/)).toBeVisible();
+  await expect(app.button('Correct and reissue')).toBeHidden();
 });
 
 test('with no signal an invoice is refused plainly and stays typed; a composition dealer then issues a Bill of Supply', async ({

@@ -79,6 +79,7 @@ const IN_A_BUSINESS = [
   // Invoices, ledger, reports
   [[ACCOUNTANT], NO_APP, 'getInvoiceSettings'],
   [[ACCOUNTANT], ANY_APP, 'listInvoices getInvoice createInvoice cancelInvoice printInvoice listBilledItems'],
+  [[ACCOUNTANT], ANY_APP, 'getCorrection'],
   [[ACCOUNTANT], GOODS, 'previewInvoice invoiceEachOrder listUnbilledCustomers'],
   [[ACCOUNTANT], GOODS, 'previewPeriodInvoice createPeriodInvoice invoiceEachCustomer'],
   [[ACCOUNTANT], ANY_APP, 'listCreditNotes getCreditNote createCreditNote printCreditNote'],

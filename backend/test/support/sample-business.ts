@@ -162,6 +162,7 @@ async function addBooks({ services }, { id: businessId, owner, customer, cardLin
   const { gatewayRef, amount } = await owner.call(api.getPayment, { id: cardLink.id });
   const report = { id: gatewayRef, status: 'paid', amount };
   return {
+    cancelledInvoice: await owner.call(api.cancelInvoice, { id: (await bill()).id, reason: 'Wrong price' }),
     invoice: await bill(),
     creditNote: await owner.call(api.createCreditNote, { invoiceId: credited.id, reason: 'Torn', lines }),
     handedIn: await owner.call(api.handInPayment, { amount: 30_00, method: 'upi' }),

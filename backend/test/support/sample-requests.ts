@@ -42,6 +42,7 @@ function ofAccounts({ accounts, invitation }, role) {
     updateBusiness: {
       ...business,
       composition: false,
+      equalHalves: true,
       gstRates: [5, 18],
       tradeFeatures: [...TRADE_FEATURES],
     },
@@ -184,10 +185,10 @@ function ofFieldWork(made, role) {
   };
 }
 
-function ofBilling({ product, customer, invoice, creditNote, confirmed }) {
+function ofBilling({ product, customer, invoice, cancelledInvoice, creditNote, confirmed }) {
   const customerId = customer.id;
   const placeOfSupply = '27';
-  const terms = { placeOfSupply, dueOn: NEXT_WEEK, note };
+  const terms = { replacesInvoiceId: cancelledInvoice.id, placeOfSupply, dueOn: NEXT_WEEK, note };
   const typed = {
     ...{
       productId: product.id,
@@ -204,6 +205,7 @@ function ofBilling({ product, customer, invoice, creditNote, confirmed }) {
   return {
     listInvoices: { ...page, status: 'unpaid', customerId },
     getInvoice: idOf(invoice),
+    getCorrection: idOf(cancelledInvoice),
     printInvoice: { id: invoice.id, allCopies: true },
     previewInvoice: { orderId: confirmed.id, placeOfSupply },
     createInvoice: [

@@ -93,7 +93,9 @@ export async function draftForOrders(
   );
   if (ordered.length > MAX_INVOICE_LINES) throw refuseInvoice.too_many_lines();
   const catalogue = await readCatalogue(scope, productIdsOf(ordered));
-  const byOrder = Map.groupBy(ordered, ({ orderId }) => orderId);
+  const byOrder = new Map(
+    groupsOf(ordered, ({ orderId }) => orderId).map((lines) => [lines[0].orderId, lines]),
+  );
   const sales = orders.map(({ order }) => priceKept(order, byOrder.get(order.id) ?? [], catalogue, taxMode));
   const lines = levelHalves(sales.flatMap((sale) => sale.lines));
   if (lines.length === 0) throw refuseInvoice.order_not_billable({ number: first.number });
