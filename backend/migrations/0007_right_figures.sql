@@ -11,4 +11,8 @@ CREATE TABLE "hsn_corrections" (
 );--> statement-breakpoint
 ALTER TABLE "hsn_corrections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE POLICY "own_business" ON "hsn_corrections" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
-ALTER TABLE "businesses" ADD COLUMN "closed_at" timestamp (3) with time zone;
+ALTER TABLE "businesses" ADD COLUMN "closed_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "businesses" ADD COLUMN "equal_halves" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "counters" ADD COLUMN "cgst_lead" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "invoices" ADD COLUMN "replaces_invoice_id" uuid;--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_by_replaced" ON "invoices" USING btree ("business_id","replaces_invoice_id") WHERE replaces_invoice_id is not null;

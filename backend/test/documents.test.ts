@@ -4,6 +4,7 @@ import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { documentApi } from '@pedhi/core/api/documents';
 import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
 import { invoiceApi } from '@pedhi/core/api/invoices';
+import { paymentApi } from '@pedhi/core/api/payments';
 import { returnApi } from '@pedhi/core/api/returns';
 import { expect, test } from 'vitest';
 import { line, openBilling } from './support/billing.ts';
@@ -102,6 +103,29 @@ test('each kind of document shows its figures, and a name that looks like markup
     expectAll(await print(endpoint, { id }), [...phrases, '&lt;b>x&lt;/b>']);
     expect(await html(endpoint, { id })).not.toContain('<b>');
   }
+});
+
+test('a cheque prints as a cheque, on its receipt and in the statement', async () => {
+  const { owner, customer, pay, print } = await openPress();
+  const cheque = await pay(100_00, { method: 'bank', cheque: true, reference: '004512' });
+  await owner.call(paymentApi.settlePayment, { id: cheque.id });
+  await pay(50_00, { method: 'bank' });
+  expect(await print(documentApi.printReceipt, cheque)).toContain('Paid by Cheque Cheque number 004512');
+  expectAll(await print(documentApi.printStatement, customer), [
+    'Payment · Cheque 100.00',
+    'Payment · Bank 50.00',
+  ]);
+});
+
+test("a credit note's line multiplies out, and its share of the bill discount is a step of its own", async () => {
+  const { bill, tryToCredit, print } = await openPress();
+  const { body: note } = await tryToCredit(
+    await bill([line({ qty: 2, unitPrice: 250_00 })], { billDiscount: 50_00 }),
+  );
+  expectAll(await print(documentApi.printCreditNote, note), [
+    '1 pc 250.00 250.00 225.00 18%',
+    'Items 250.00 Bill discount −25.00 Taxable value 225.00',
+  ]);
 });
 
 test("a salesperson gets no receipt for someone else's collection", async () => {

@@ -107,7 +107,8 @@ describe("an order's invoice", () => {
 
   test('says what the preview and the order said, and is frozen from then on', async () => {
     const { owner, customer, product, placed, issue, reread } = await withOrder();
-    const preview = await owner.call(invoiceApi.previewInvoice, { orderId: placed.id });
+    const { sinceOrder, ...preview } = await owner.call(invoiceApi.previewInvoice, { orderId: placed.id });
+    expect(sinceOrder).toMatchObject({ formerPlace: null, rates: [] });
     const { body: invoice } = await issue();
     expect(invoice).toMatchObject({ ...preview, orderId: placed.id, total: placed.total });
 

@@ -69,7 +69,9 @@ export async function checkOut(scope: Scope, checkout: Checkout): Promise<string
       .values({ ...shipTo, guest: true })
       .returning({ id: customers.id }),
   );
-  const order = await placeOrder(scope, {
+  // The cart was priced before the state was known, so with tax rounded once. Its invoice keeps that total.
+  const asInCart = { ...scope, business: { ...scope.business, equalHalves: false } };
+  const order = await placeOrder(asInCart, {
     source: 'store',
     customerId: guest.id,
     lines,

@@ -63,6 +63,8 @@ const statementLine = z.object({
   recordId: z.string().nullable(),
   /** A document's number, or a payment's or refund's method. */
   reference: z.string().nullable(),
+  /** The bank payment was a cheque. */
+  cheque: z.boolean(),
   at: z.string(),
   /** Positive when the customer came to owe more. */
   amount: z.number(),

@@ -41,8 +41,8 @@ export async function receiptDocument(scope: Scope, id: string): Promise<Downloa
   const seller = sellerOf(scope.business);
   const details = stack(
     label('Details'),
-    fact('Paid by', METHOD_NAMES[payment.method]),
-    fact('Reference', payment.reference),
+    fact('Paid by', payment.cheque ? 'Cheque' : METHOD_NAMES[payment.method]),
+    fact(payment.cheque ? 'Cheque number' : 'Reference', payment.reference),
     fact('Time', formatTime(payment.at)),
     fact('Received by', payment.collectedByName),
   );

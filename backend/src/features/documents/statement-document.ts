@@ -28,8 +28,11 @@ const KIND_NAMES: Record<LedgerKind, string> = {
   refund: 'Refund',
 };
 
-function particularsOf({ kind, reference }: StatementLine): string {
-  return present([KIND_NAMES[kind], METHOD_NAMES[reference as PaymentMethod] ?? reference]).join(' · ');
+function particularsOf({ kind, reference, cheque }: StatementLine): string {
+  return present([
+    KIND_NAMES[kind],
+    cheque ? 'Cheque' : (METHOD_NAMES[reference as PaymentMethod] ?? reference),
+  ]).join(' · ');
 }
 
 function balanceText(balance: number): string {

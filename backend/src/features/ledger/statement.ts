@@ -10,10 +10,13 @@ import { addDays, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
 import { ledgerEntries } from '../../db/schema/ledger.ts';
+import { payments } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
 import { requireCustomer } from '../customers/customers.ts';
 
 const { kind, recordId, reference, at, amount } = ledgerEntries;
+const cheque = sql<boolean>`case when ${reference} = 'bank' then
+  exists(select from ${payments} where payments.id = ledger_entries.record_id and payments.cheque) else false end`;
 
 const sumBefore = prepared<{ customerId: string; start: string }>()((db, { customerId, start }) =>
   db
@@ -25,7 +28,7 @@ const sumBefore = prepared<{ customerId: string; start: string }>()((db, { custo
 const entriesBetween = prepared<{ customerId: string; start?: string; end?: string }>()(
   (db, { customerId, start, end }) =>
     db
-      .select({ kind, recordId, reference, at, amount })
+      .select({ kind, recordId, reference, cheque, at, amount })
       .from(ledgerEntries)
       .where(and(eq(ledgerEntries.customerId, customerId), start && gte(at, start), end && lt(at, end)))
       .orderBy(at, ledgerEntries.seq)

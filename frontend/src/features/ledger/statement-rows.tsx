@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { Beside, Column } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
+import { useMethodName } from '@/src/features/payments/payment-row';
 import { useFormat } from '@/src/i18n/use-format';
 import { radius, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
@@ -34,10 +35,13 @@ export function signedRupees(amount: number): string {
 
 /** "Invoice · INV/26-27/0012" or "Payment · UPI". */
 export function useLineName(): (line: StatementLine) => string {
-  const { t } = useTranslation(['ledger', 'common']);
-  return ({ kind, reference }) => {
+  const { t } = useTranslation('ledger');
+  const methodName = useMethodName();
+  return ({ kind, reference, cheque }) => {
     const method = PAYMENT_METHODS.find((known) => known === reference);
-    return [t(`kind.${kind}`), method ? t(`common:method.${method}`) : reference].filter(Boolean).join(' · ');
+    return [t(`kind.${kind}`), method ? methodName({ method, cheque }) : reference]
+      .filter(Boolean)
+      .join(' · ');
   };
 }
 
