@@ -12,7 +12,7 @@ export function createApp(services: Services): Express {
   return express()
     .disable('x-powered-by')
     .disable('etag')
-    .set('trust proxy', services.settings.TRUSTED_PROXIES ?? false)
+    .set('trust proxy', services.settings.TRUSTED_PROXIES)
     .use(logRequests(services.log))
     .use('/store', storefrontRouter(services))
     .use(dataHeaders())

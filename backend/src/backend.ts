@@ -12,6 +12,7 @@ import { migrateDatabase } from './db/migrate.ts';
 import { allJobs } from './jobs/all-jobs.ts';
 import type { Adapters, Services } from './services.ts';
 import type { Settings } from './settings.ts';
+import { createTurns } from './turns.ts';
 
 // The same folder from src/ and from dist/.
 const MIGRATIONS = new URL('../migrations', import.meta.url);
@@ -37,7 +38,13 @@ export async function openBackend(settings: Settings, adapters: Adapters): Promi
   await requireDatabase(db);
   await migrateDatabase(db, fileURLToPath(MIGRATIONS));
   const jobs = await openJobQueue(db, adapters.log, allJobs);
-  const services: Services = { ...adapters, settings, db, jobs };
+  const services: Services = {
+    ...adapters,
+    settings,
+    db,
+    jobs,
+    turns: createTurns(settings.DATABASE_POOL_SIZE),
+  };
   for (const job of allJobs) await jobs.work(job.name, (data) => job.run(services, data));
   return {
     app: createApp(services),

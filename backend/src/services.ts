@@ -7,6 +7,7 @@ import type { SmsSender } from './adapters/sms.ts';
 import type { PooledDb } from './db/connection.ts';
 import type { JobQueue } from './db/job-queue.ts';
 import type { Settings } from './settings.ts';
+import type { Turns } from './turns.ts';
 
 export interface Adapters {
   clock: () => Moment;
@@ -23,6 +24,7 @@ export interface Services extends Adapters {
   /** Sees every business. Never use it while a transaction is open: it would wait for a second connection. */
   db: PooledDb;
   jobs: JobQueue;
+  turns: Turns;
 }
 
 /** Work that runs outside any request, and is retried until it succeeds. */

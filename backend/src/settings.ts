@@ -42,7 +42,7 @@ const environment = z.object({
       (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
       'must be addresses, ranges such as 10.0.0.0/8, loopback, linklocal or uniquelocal, separated by commas',
     )
-    .optional(),
+    .default('loopback'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   SMS_URL: webAddress.optional(),
   SMS_KEY: z.string().optional(),

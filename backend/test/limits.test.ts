@@ -167,9 +167,14 @@ describe('TRUSTED_PROXIES', () => {
     return (await ask(5)).status === 429;
   }
 
-  test('when unset, or naming another proxy, leaves X-Forwarded-For unread', async () => {
-    for (const url of [server.url, await anotherServer({ TRUSTED_PROXIES: '198.51.100.0/24' })])
-      expect(await countAsOne(url, (index) => `192.0.2.${index}`)).toBe(true);
+  test('when unset, believes a proxy on the same machine, and not what a caller told it', async () => {
+    expect(await countAsOne(server.url, (index) => `192.0.2.${index}`)).toBe(false);
+    expect(await countAsOne(server.url, (index) => `192.0.2.${index}, 203.0.113.9`)).toBe(true);
+  });
+
+  test('when naming another proxy, leaves X-Forwarded-For unread', async () => {
+    const url = await anotherServer({ TRUSTED_PROXIES: '198.51.100.0/24' });
+    expect(await countAsOne(url, (index) => `192.0.2.${index}`)).toBe(true);
   });
 
   test('believes what its proxies report, and not what a caller told them', async () => {

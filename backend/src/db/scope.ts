@@ -1,14 +1,18 @@
 // The transaction in which a request or job works for one business. Features are handed it and never begin one.
 import type { User } from '@pedhi/core/api/accounts';
 import type { Business } from '@pedhi/core/api/businesses';
+import { refuse } from '@pedhi/core/api/refusals';
 import { type Day, dayOf, type Moment } from '@pedhi/core/rules/calendar';
 import type { Language } from '@pedhi/core/rules/language';
 import type { Role } from '@pedhi/core/rules/roles';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { JobName, Services } from '../services.ts';
-import { type Db, inTransaction, type TransactionOptions } from './connection.ts';
+import { databaseError, type Db, inTransaction, type TransactionOptions } from './connection.ts';
 import { BUSINESS_ROLE } from './schema/businesses.ts';
+
+const LOCK_TIMEOUT = '3s';
+const LOCK_NOT_AVAILABLE = '55P03';
 
 export interface Actor {
   userId: string;
@@ -32,45 +36,69 @@ export interface UserScope extends Transaction {
   sessionId: string;
 }
 
+export interface HeavyTurn {
+  /** Tells the waiting user how much is done, from 0 to 1. */
+  report: (done: number) => void;
+}
+
 export interface Scope extends Transaction {
   business: Business;
   /** Null for a job or a shopper. */
   actor: Actor | null;
+  /** Set while a request has its turn in the queue for heavy work. */
+  heavy?: HeavyTurn;
 }
 
 export interface MemberScope extends Scope {
   actor: Actor;
 }
 
+/** Opens a transaction, does the work in it and commits. */
+type Begin = <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+
 export async function transact<Who extends { language: Language }, Result>(
   services: Services,
   who: Who,
   work: (scope: Transaction & Who) => Promise<Result>,
-  opening?: string,
-  options?: TransactionOptions,
+  begin: Begin = (inside) => inTransaction(services.db, inside),
 ): Promise<Result> {
-  const now = services.clock();
   const followUps: (() => void | Promise<void>)[] = [];
   const afterCommit: Transaction['afterCommit'] = (followUp) => void followUps.push(followUp);
-  const result = await inTransaction(
-    services.db,
-    (db) => work({ ...who, db, services, now, today: dayOf(now), afterCommit }),
-    opening,
-    options,
-  );
+  const result = await begin((db) => {
+    const now = services.clock();
+    return work({ ...who, db, services, now, today: dayOf(now), afterCommit });
+  });
   for (const followUp of followUps) await followUp();
   return result;
 }
 
-/** Inside it, row-level security hides every other business, whatever a query asks for. */
+/**
+ * Inside it, row-level security hides every other business, whatever a query asks for. It stays within the business's
+ * share of the connections, and is refused as busy sooner than wait long for a lock.
+ */
 export function inBusiness<Who extends Pick<Scope, 'business' | 'actor' | 'language'>, Result>(
   services: Services,
   who: Who,
   work: (scope: Transaction & Who) => Promise<Result>,
   options?: TransactionOptions,
 ): Promise<Result> {
-  const opening = `set local role ${BUSINESS_ROLE}; set local pedhi.business_id = ${pg.escapeLiteral(who.business.id)}`;
-  return transact(services, who, work, opening, options);
+  const { id } = who.business;
+  const opening = `set local role ${BUSINESS_ROLE}; set local pedhi.business_id = ${pg.escapeLiteral(id)};
+    set local lock_timeout = '${LOCK_TIMEOUT}'`;
+  return transact(services, who, work, (inside) =>
+    services.turns
+      .connection(id, (takeTurn) => takeTurn(() => inTransaction(services.db, inside, opening, options)))
+      .catch((fault: unknown) => {
+        throw databaseError(fault)?.code === LOCK_NOT_AVAILABLE ? refuse.busy({ seconds: 2 }) : fault;
+      }),
+  );
+}
+
+export class HeavyTurnNeeded extends Error {}
+
+/** For an endpoint that is heavy only for a rare large record. The request rolls back and starts again in the queue. */
+export function requireHeavyTurn({ heavy }: Scope): void {
+  if (!heavy) throw new HeavyTurnNeeded();
 }
 
 /** Adds a job that commits, or rolls back, with the transaction. */

@@ -31,6 +31,7 @@ import { stockHandlers } from '../features/stock/handlers.ts';
 import { storeHandlers } from '../features/store/handlers.ts';
 import { syncHandlers } from '../features/sync/handlers.ts';
 import { trackingHandlers } from '../features/tracking/handlers.ts';
+import { progressOf } from './heavy.ts';
 import { openApiDocument } from './openapi.ts';
 import { implement, type Route } from './route.ts';
 
@@ -42,6 +43,7 @@ const systemHandlers = implement(systemApi, {
     return DONE;
   },
   getOpenApi: () => (description ??= openApiDocument(allRoutes.map(({ endpoint }) => endpoint))),
+  getProgress: ({ services, user }) => progressOf(services, user.id),
 });
 
 export const allRoutes: Route[] = [

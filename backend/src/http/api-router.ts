@@ -1,19 +1,29 @@
-// Mounts every endpoint behind the same entrance: identity, limit, role, input, transaction, replay key, output.
+// Mounts every endpoint behind the same entrance: identity, limit, role, queue, input, transaction, replay key, output.
 import { ROLE_HEADER } from '@pedhi/core/api/endpoint';
 import { refuse } from '@pedhi/core/api/refusals';
 import type { Language } from '@pedhi/core/rules/language';
 import { type ErrorRequestHandler, type RequestHandler, Router } from 'express';
 import helmet from 'helmet';
 import { z } from 'zod';
-import { inBusiness, type MemberScope, transact, type UserScope } from '../db/scope.ts';
+import {
+  type HeavyTurn,
+  HeavyTurnNeeded,
+  inBusiness,
+  type MemberScope,
+  transact,
+  type UserScope,
+} from '../db/scope.ts';
 import type { Services } from '../services.ts';
 import { sendFault } from './faults.ts';
-import { admit, askedLanguage, identify } from './identity.ts';
+import { serveHeavy } from './heavy.ts';
+import { admit, askedLanguage, type Caller, identify } from './identity.ts';
 import { inputReader } from './input.ts';
 import { networkOf } from './network.ts';
 import { applyOnce } from './replay.ts';
 import { requestLimiter } from './request-limit.ts';
 import type { Route } from './route.ts';
+
+type Input = Record<string, unknown>;
 
 function entrance(
   services: Services,
@@ -30,35 +40,43 @@ function entrance(
   return async (request, response) => {
     let language: Language = askedLanguage(request) ?? 'en';
 
-    async function serve(): Promise<unknown> {
-      if (access === 'public') {
-        return answer(
-          { services, language, address: networkOf(request) },
-          await readInput(request, response, language),
-        );
-      }
-      const caller = await identify(services, request);
-      language = askedLanguage(request) ?? caller.user.language;
-      if (caller.member) response.setHeader(ROLE_HEADER, caller.member.actor.role);
-      await countRequest(caller.user.id);
-      const member = access === 'signed_in' ? null : admit(request, caller, access, endpoint.apps);
-      const input = await readInput(request, response, language);
+    const send = (output: unknown): void => void response.status(endpoint.creates ? 201 : 200).json(output);
+    const read = (): Promise<Input> => readInput(request, response, language);
+
+    function answerOnce(scope: MemberScope | UserScope, input: Input): Promise<unknown> {
       const key = endpoint.method === 'GET' ? undefined : request.get('idempotency-key');
-      const work = (scope: MemberScope | UserScope): Promise<unknown> =>
-        key
-          ? applyOnce(scope, { key, endpointName: endpoint.name, input }, () => answer(scope, input))
-          : answer(scope, input);
-      return member
-        ? inBusiness(services, { ...member, language }, work, { readsFirst: endpoint.method === 'GET' })
-        : transact(services, { user: caller.user, sessionId: caller.sessionId, language }, work);
+      return key
+        ? applyOnce(scope, { key, endpointName: endpoint.name, input }, () => answer(scope, input))
+        : answer(scope, input);
     }
 
-    try {
-      const output = await serve();
-      response.status(endpoint.creates ? 201 : 200).json(output);
-    } catch (fault) {
-      sendFault(services.log, response, fault, language);
+    async function serveMember(member: NonNullable<Caller['member']>): Promise<void> {
+      const serve = (input: Input, heavy?: HeavyTurn): Promise<void> =>
+        inBusiness(services, { ...member, language, heavy }, (scope) => answerOnce(scope, input), {
+          readsFirst: endpoint.method === 'GET',
+        }).then(send);
+      if (endpoint.heavy) return serveHeavy(services, { member, response, readInput: read, serve });
+      const input = await read();
+      await serve(input).catch((fault: unknown) => {
+        if (!(fault instanceof HeavyTurnNeeded)) throw fault;
+        return serveHeavy(services, { member, response, readInput: () => Promise.resolve(input), serve });
+      });
     }
+
+    async function serveCaller(): Promise<void> {
+      if (access === 'public')
+        return send(await answer({ services, language, address: networkOf(request) }, await read()));
+      const caller = await identify(services, request);
+      const { user, sessionId } = caller;
+      language = askedLanguage(request) ?? user.language;
+      if (caller.member) response.setHeader(ROLE_HEADER, caller.member.actor.role);
+      await countRequest(user.id);
+      if (access !== 'signed_in') return serveMember(admit(request, caller, access, endpoint.apps));
+      const input = await read();
+      send(await transact(services, { user, sessionId, language }, (scope) => answerOnce(scope, input)));
+    }
+
+    await serveCaller().catch((fault: unknown) => sendFault(services.log, response, fault, language));
   };
 }
 

@@ -54,7 +54,7 @@ function operation(endpoint: Endpoint): object {
   return {
     operationId: endpoint.name,
     summary: endpoint.summary,
-    description: whoMayCall(endpoint),
+    description: whoMayCall(endpoint) + (endpoint.heavy ? ' It waits in the queue for heavy work.' : ''),
     security: access === 'public' ? [] : [{ token: [] }],
     parameters,
     requestBody: bodyFields.length > 0 ? { content } : undefined,

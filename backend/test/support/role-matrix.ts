@@ -10,7 +10,7 @@ const GOODS = [...DISTRIBUTION, ...STORE];
 const ANY_APP = [...GOODS, 'gst_invoicing'];
 
 const PUBLIC = 'getHealth getOpenApi requestCode signIn beginPasskeySignIn signInWithPasskey takeCardNotice';
-const OWN_ACCOUNT = `signOut getAccount updateAccount requestPhoneCode verifyPhone removePhone listDevices
+const OWN_ACCOUNT = `getProgress signOut getAccount updateAccount requestPhoneCode verifyPhone removePhone listDevices
   requestEmailCode changeEmail signOutEverywhere
   signOutDevice deleteAccount beginPasskey addPasskey listPasskeys removePasskey listMemberships createBusiness`;
 

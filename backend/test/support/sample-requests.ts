@@ -22,7 +22,7 @@ function ofAccounts({ accounts, invitation }, role) {
   const business = { legalName: 'Asha Agencies', ...party, fyStartMonth: 4 };
   return {
     ...each('getHealth getOpenApi signOut getAccount removePhone beginPasskey beginPasskeySignIn', {}),
-    ...each('getBusiness getHome', {}),
+    ...each('getBusiness getHome getProgress', {}),
     ...each('listDevices listPasskeys listMemberships listMembers', page),
     requestCode: { email, alsoBySms: false },
     signIn: { email, code, deviceName },

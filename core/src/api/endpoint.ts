@@ -26,6 +26,8 @@ interface Declaration {
   creates?: true;
   /** The body is a file of at most this size, which is the input's `file`. */
   uploadBytes?: number;
+  /** It can take seconds or much memory. The server queues it, and the app waits longer and shows its progress. */
+  heavy?: true;
 }
 
 export interface Endpoint extends Declaration {

@@ -57,6 +57,7 @@ export const importApi = endpoints({
       stockKept: z.number(),
     }),
     uploadBytes: MAX_IMPORT_BYTES,
+    heavy: true,
   },
   importCustomers: {
     method: 'POST',
@@ -74,6 +75,7 @@ export const importApi = endpoints({
       openingAdvances: z.number(),
     }),
     uploadBytes: MAX_IMPORT_BYTES,
+    heavy: true,
   },
   getImportTemplate: {
     method: 'GET',
@@ -91,6 +93,7 @@ export const importApi = endpoints({
     access: 'business.manage',
     input: z.object({ kind: z.enum(IMPORT_KINDS) }),
     output: field.download,
+    heavy: true,
   },
   exportEverything: {
     method: 'GET',
@@ -99,6 +102,7 @@ export const importApi = endpoints({
     access: 'business.manage',
     input: pageQuery.pick({ cursor: true }),
     output: field.download.extend({ nextCursor: z.string().nullable() }),
+    heavy: true,
   },
 });
 

@@ -162,6 +162,11 @@ export const refuse = refusals({
       hi: `बहुत ज़्यादा कोशिशें हो गईं। ${wait.hi} बाद फिर कोशिश करें।`,
     };
   },
+  busy: (_wait: { seconds: number }) => ({
+    status: 429,
+    en: 'Pedhi is busy with other work, so this was not done. Try again in a moment.',
+    hi: 'Pedhi दूसरे काम में व्यस्त है, इसलिए यह काम नहीं हुआ। थोड़ी देर में फिर कोशिश करें।',
+  }),
   server_fault: () => ({
     status: 500,
     en: 'Something went wrong on the server. Please try again.',

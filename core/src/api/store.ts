@@ -122,6 +122,7 @@ export const storeApi = endpoints({
     input: z.object({ file: field.file }),
     output: versionedStoreSettings,
     uploadBytes: MAX_PICTURE_BYTES,
+    heavy: true,
   },
   removeStoreLogo: {
     ...STORE_WORK,
@@ -166,6 +167,7 @@ export const storeApi = endpoints({
     input: field.byId.extend({ file: field.file }),
     output: listingDetail,
     uploadBytes: MAX_PICTURE_BYTES,
+    heavy: true,
     creates: true,
   },
   makeCoverPhoto: {

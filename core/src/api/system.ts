@@ -3,6 +3,10 @@ import { z } from 'zod';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 
+/** `done` is from 0 to 1, for work that can tell. */
+const progress = z.object({ state: z.enum(['none', 'waiting', 'working']), done: z.number().nullable() });
+export type Progress = z.infer<typeof progress>;
+
 export const systemApi = endpoints({
   getHealth: {
     method: 'GET',
@@ -19,5 +23,13 @@ export const systemApi = endpoints({
     access: 'public',
     input: field.nothing,
     output: z.unknown(),
+  },
+  getProgress: {
+    method: 'GET',
+    path: '/progress',
+    summary: "See how far the caller's heavy request has got on this server",
+    access: 'signed_in',
+    input: field.nothing,
+    output: progress,
   },
 });

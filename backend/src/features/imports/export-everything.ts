@@ -6,16 +6,15 @@ import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import { Zip, ZipDeflate } from 'fflate';
 import { z } from 'zod';
-import { inBatches, STATEMENT_ROWS } from '../../batches.ts';
+import { STATEMENT_ROWS } from '../../batches.ts';
 import { databaseError } from '../../db/connection.ts';
 import { requirePosition, toCursor } from '../../db/cursors.ts';
 import type { MemberScope, Scope } from '../../db/scope.ts';
 import { type Cell, toCsv } from '../spreadsheets/csv.ts';
-import { exportList } from './export-lists.ts';
+import { listPages } from './export-lists.ts';
 import { EXPORTED_TABLES, WITHHELD_COLUMNS } from './exported-tables.ts';
 
 const ROWS_PER_PART = 250_000;
-const CHUNK_BYTES = 256 * 1024;
 const BOOKKEEPING = ['businessId', 'changedIn', 'editedIn', 'hasUnbilled', 'hasStandingOrder'];
 const DATA_EXCEPTION = '22';
 
@@ -84,6 +83,7 @@ export async function exportEverything(
   // So that every file of the part shows the same moment.
   await scope.db.execute(sql`set transaction isolation level repeatable read`);
   const start = cursor ? requirePosition(cursor, position) : undefined;
+  const tables = EXPORTED_TABLES.slice(start ? EXPORTED_TABLES.map(getTableName).indexOf(start.table) : 0);
   const packed: Uint8Array[] = [];
   const zip = new Zip((fault, chunk) => {
     if (fault) throw fault;
@@ -92,7 +92,7 @@ export async function exportEverything(
   let rowCount = 0;
   let next: Position | undefined;
 
-  async function addFile(name: string, content: AsyncIterable<string | Uint8Array>): Promise<void> {
+  async function addFile(name: string, content: AsyncIterable<string>): Promise<void> {
     const file = new ZipDeflate(name, { level: 3 });
     zip.add(file);
     for await (const chunk of content) file.push(Buffer.from(chunk));
@@ -107,18 +107,14 @@ export async function exportEverything(
         { bom: false },
       );
       rowCount += rows.length;
+      scope.heavy?.report(Math.min(Math.max(rowCount / ROWS_PER_PART, tables.indexOf(table) / tables.length), 1));
       if (rowCount < ROWS_PER_PART) continue;
       next = { table: getTableName(table), after: rows.at(-1)?.key ?? [] };
       return;
     }
   }
 
-  for (const kind of start ? [] : IMPORT_KINDS)
-    await addFile(
-      `${kind}.csv`,
-      inBatches(Buffer.from((await exportList(scope, kind)).content), CHUNK_BYTES),
-    );
-  const tables = EXPORTED_TABLES.slice(start ? EXPORTED_TABLES.map(getTableName).indexOf(start.table) : 0);
+  for (const kind of start ? [] : IMPORT_KINDS) await addFile(`${kind}.csv`, listPages(scope, kind));
   for (const table of tables)
     if (!next)
       await addFile(

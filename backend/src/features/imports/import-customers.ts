@@ -12,7 +12,7 @@ import type { CustomerRow } from '../balances/balances.ts';
 import { creditLimitChange } from '../customers/customers.ts';
 import { setOpeningDues } from '../ledger/opening-dues.ts';
 import { customerColumns, type CustomerFields } from './customer-columns.ts';
-import { matchCustomers } from './match-customers.ts';
+import { identityOf, matchCustomers } from './match-customers.ts';
 import { awaitTurn, carryOut, SAMPLE_ROWS, type Step, type Upload } from './plan.ts';
 import { type Entry, readEntries } from './reading.ts';
 import { upsertRows } from './upsert.ts';
@@ -40,7 +40,7 @@ export async function importCustomers(
 ): Promise<OutputOf<typeof importApi.importCustomers>> {
   await awaitTurn(scope);
   const reading = await readEntries(file, customerColumns(scope), scope.language);
-  const matches = await matchCustomers(scope, reading, { lock: !dryRun });
+  const matches = await matchCustomers(scope, reading);
 
   function stepOf(entry: Entry<CustomerFields>, before: CustomerRow | undefined): CustomerStep | undefined {
     const fields = reading.check(entry, newCustomer, before ?? { stateCode: scope.business.stateCode });
@@ -87,6 +87,9 @@ export async function importCustomers(
     dryRun,
     reading,
     matches,
+    table: customers,
+    read: (which) => scope.db.select().from(customers).where(which),
+    identityOf,
     stepOf,
     save,
   });

@@ -9,8 +9,8 @@ import type { Scope } from '../../db/scope.ts';
 import { audit } from '../audit/audit.ts';
 import { priceChanges, withFixedUnit } from '../products/products.ts';
 import { recordOpeningStock } from '../stock/stock.ts';
-import { matchProducts, type SavedProduct } from './match-products.ts';
-import { awaitTurn, carryOut, SAMPLE_ROWS, type Step, type Upload } from './plan.ts';
+import { matchProducts, readProducts, type SavedProduct } from './match-products.ts';
+import { awaitTurn, carryOut, overtaken, SAMPLE_ROWS, type Step, type Upload } from './plan.ts';
 import { productColumns, type ProductFields } from './product-columns.ts';
 import { type Entry, readEntries } from './reading.ts';
 import { upsertRows } from './upsert.ts';
@@ -49,7 +49,7 @@ export async function importProducts(
   const { gstRates, gstin, composition } = scope.business;
   const blank = gstin && !composition ? NEW : { ...NEW, gstRate: 0 };
   const reading = await readEntries(file, await productColumns(scope), scope.language);
-  const matches = await matchProducts(scope, reading, { lock: !dryRun });
+  const matches = await matchProducts(scope, reading);
   const fixedUnits = await withFixedUnit(
     scope,
     [...matches].flatMap(([{ given }, product]) =>
@@ -77,6 +77,8 @@ export async function importProducts(
   }
 
   async function save(batch: ProductStep[]): Promise<void> {
+    const changingUnit = batch.flatMap(({ before, after }) => (before && before.unit !== after.unit ? before : []));
+    if ((await withFixedUnit(scope, changingUnit)).size > 0) throw overtaken();
     await saveProducts(
       scope.db,
       batch.map(({ after }) => after),
@@ -93,6 +95,9 @@ export async function importProducts(
     dryRun,
     reading,
     matches,
+    table: products,
+    read: (which) => readProducts(scope, which),
+    identityOf: ({ name, sku }) => `${name}|${sku}`,
     stepOf,
     save,
   });

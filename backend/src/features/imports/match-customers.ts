@@ -17,7 +17,7 @@ type CustomerEntry = Entry<CustomerFields>;
 
 const MOST_NAMESAKES = 100;
 
-function identityOf({ name, phone, gstin, address }: Party): string {
+export function identityOf({ name, phone, gstin, address }: Party): string {
   return keyOf((phone ? [name, phone] : [name, gstin, address]).join('|'));
 }
 
@@ -43,14 +43,13 @@ async function withoutRepeats(reading: Reading<CustomerFields>): Promise<Custome
   return entries;
 }
 
-function candidatesFor(scope: Scope, entries: CustomerEntry[], lock: boolean): Promise<CustomerRow[]> {
+function candidatesFor(scope: Scope, entries: CustomerEntry[]): Promise<CustomerRow[]> {
   const ids = entries.flatMap(({ given: { id } }) => (id && field.id.safeParse(id).data) ?? []);
   const names = entries.map(({ given }) => given.name);
   const named = or(isAmong(customers.id, sql.param(ids)), spelledLike(customers.nameHash, names));
   return findCandidates(scope, {
     id: customers.id,
     where: and(named, not(customers.guest)),
-    lock,
     read: (which) => scope.db.select().from(customers).where(which),
   });
 }
@@ -59,10 +58,9 @@ function candidatesFor(scope: Scope, entries: CustomerEntry[], lock: boolean): P
 export async function matchCustomers(
   scope: Scope,
   reading: Reading<CustomerFields>,
-  { lock }: { lock: boolean },
 ): Promise<Map<CustomerEntry, CustomerRow>> {
   const entries = await withoutRepeats(reading);
-  const saved = await candidatesFor(scope, entries, lock);
+  const saved = await candidatesFor(scope, entries);
   const withId = await groupedBy(saved, ({ id }) => id);
   const withIdentity = await groupedBy(saved, identityOf);
   const namesakesOf = await byName(saved);

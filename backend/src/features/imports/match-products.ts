@@ -1,6 +1,6 @@
 // Decides which product each row of a file is: by its SKU, or by its name in a file that has no SKU column.
 import { MAX_SKU_LENGTH, refuseProduct } from '@pedhi/core/api/products';
-import { getTableColumns, or, sql } from 'drizzle-orm';
+import { getTableColumns, or, type SQL, sql } from 'drizzle-orm';
 import { eachInBatches } from '../../batches.ts';
 import { products } from '../../db/schema/products.ts';
 import { stockMovements } from '../../db/schema/stock.ts';
@@ -22,10 +22,13 @@ function skuFrom(name = 'item'): string {
   return [...name.toUpperCase().replace(/\s+/g, '-')].slice(-MAX_SKU_LENGTH).join('');
 }
 
+export function readProducts({ db }: Scope, which: SQL): Promise<SavedProduct[]> {
+  return db.select({ ...getTableColumns(products), hasMoved }).from(products).where(which);
+}
+
 async function candidatesFor(
   scope: Scope,
   reading: Reading<ProductFields>,
-  lock: boolean,
 ): Promise<SavedProduct[]> {
   const skus: (string | undefined)[] = [];
   const names: (string | undefined)[] = [];
@@ -37,12 +40,7 @@ async function candidatesFor(
   return findCandidates(scope, {
     id: products.id,
     where: or(spelledLike(products.skuHash, skus), spelledLike(products.nameHash, names)),
-    lock,
-    read: (which) =>
-      scope.db
-        .select({ ...getTableColumns(products), hasMoved })
-        .from(products)
-        .where(which),
+    read: (which) => readProducts(scope, which),
   });
 }
 
@@ -50,9 +48,8 @@ async function candidatesFor(
 export async function matchProducts(
   scope: Scope,
   reading: Reading<ProductFields>,
-  { lock }: { lock: boolean },
 ): Promise<Map<Entry<ProductFields>, SavedProduct>> {
-  const saved = await candidatesFor(scope, reading, lock);
+  const saved = await candidatesFor(scope, reading);
   const hasSkus = reading.hasColumn('sku');
   const withSku = await groupedBy(saved, ({ sku }) => keyOf(sku));
   const namesakesOf = await byName(hasSkus ? [] : saved);

@@ -2,9 +2,7 @@
 import { fork } from 'node:child_process';
 import { extname } from 'node:path';
 import { refuseImport } from '@pedhi/core/api/imports';
-import { Refusal } from '@pedhi/core/api/refusals';
-import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import { inBatches } from '../../batches.ts';
+import { oneAtATime } from '../../turns.ts';
 
 export type RawCell = string | number | boolean | Date | null;
 
@@ -13,15 +11,12 @@ export interface Sheet {
   data: RawCell[][];
 }
 
+/** What the parser's process sends: the next rows of a sheet or why there are none, and then `end`. */
+export type ParserMessage = Sheet | 'too_large' | 'end';
+
 /** Stands in for a formula that was saved without its result, as programs that only write workbooks do. */
 export const NO_RESULT = '#FORMULA';
 
-const MOST_UNPACKED_BYTES = 64 * 1024 * 1024;
-const MOST_PARTS = 2000;
-const MOST_CELLS = 5_000_000;
-const ROW_PAST_ANY_SHEET = /[<:]row r="\d{8}/;
-// Deflate grows at most about a thousandfold, so one chunk cannot overshoot the limit by more than 4 MB.
-const CHUNK_BYTES = 4096;
 const PARSER_HEAP_MEGABYTES = 384;
 const PARSER_TIMEOUT_MS = 60_000;
 
@@ -29,100 +24,36 @@ export function isZip(file: Uint8Array): boolean {
   return Buffer.from(file.subarray(0, 4)).equals(Buffer.from('PK\x03\x04'));
 }
 
-/** Counts the bytes as they come out, since the sizes in a ZIP's headers can lie. */
-async function unpackXml(file: Uint8Array): Promise<Map<string, Uint8Array[]>> {
-  const parts = new Map<string, Uint8Array[]>();
-  let [partCount, byteCount] = [0, 0];
-  let failure: Error | undefined;
-  const unzip = new Unzip((part) => {
-    if (++partCount > MOST_PARTS) failure ??= refuseImport.spreadsheet_too_large();
-    if (!/\.(xml|rels)$/.test(part.name)) return;
-    const chunks: Uint8Array[] = [];
-    parts.set(part.name, chunks);
-    part.ondata = (fault, chunk) => {
-      if (fault) return void (failure ??= fault);
-      chunks.push(chunk);
-      byteCount += chunk.length;
-      if (Math.max(byteCount, part.originalSize ?? 0) > MOST_UNPACKED_BYTES)
-        failure ??= refuseImport.spreadsheet_too_large();
-    };
-    part.start();
-  });
-  unzip.register(UnzipInflate);
-  for await (const chunk of inBatches(file, CHUNK_BYTES)) {
-    unzip.push(chunk);
-    if (failure) throw failure;
-  }
-  unzip.push(new Uint8Array(), true);
-  return parts;
-}
-
-/** The parser fills in the whole rectangle up to the farthest cell that holds something. */
-function cellsSpanned(xml: string): number {
-  let [rows, columns] = [0, 0];
-  for (const [, letters = '', row] of xml.matchAll(/[<:]c r="([A-Z]{1,9})(\d{1,12})"[^<>/]{0,99}>/g)) {
-    rows = Math.max(rows, Number(row));
-    columns = Math.max(
-      columns,
-      [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0),
-    );
-  }
-  return rows * columns;
-}
-
-const BARE_FORMULA =
-  /<((?:\w{1,9}:)?)c ([^<>/]{0,99})>\s*<\1f\b[^<>]{0,199}(?:\/>|>[^<]*<\/\1f>)\s*(<\1v ?\/>\s*|<\1v><\/\1v>\s*)?<\/\1c>/g;
-
-/** The parser would read an error such as #N/A, or a formula with no result, as an empty cell. Both become text. */
-function showFailedFormulas(xml: string): string {
-  return xml
-    .replace(BARE_FORMULA, (cell, prefix: string, attributes: string, emptyValue?: string) =>
-      emptyValue && attributes.includes('t="str"')
-        ? cell
-        : `<${prefix}c ${attributes.replace(/\bt="\w+"/, '')} t="str"><${prefix}v>${NO_RESULT}</${prefix}v></${prefix}c>`,
-    )
-    .replace(/ t="e"(?=[^<>]{0,99}>)/g, ' t="str"');
-}
-
-/** The parser is given only what was measured. */
-async function repack(file: Uint8Array): Promise<Uint8Array> {
-  const parts: Record<string, Uint8Array> = {};
-  for (const [name, chunks] of await unpackXml(file)) {
-    const xml = Buffer.concat(chunks).toString('latin1');
-    if (ROW_PAST_ANY_SHEET.test(xml) || cellsSpanned(xml) > MOST_CELLS)
-      throw refuseImport.spreadsheet_too_large();
-    parts[name] = Buffer.from(showFailedFormulas(xml), 'latin1');
-  }
-  return zipSync(parts, { level: 0 });
-}
-
 /** The library parses in one go and knows no limits, so it gets a process of its own that has them. */
 function parseApart(workbook: Uint8Array): Promise<Sheet[]> {
+  const sheets = new Map<string, Sheet>();
+  let tooLarge = false;
   return new Promise((resolve, reject) => {
-    fork(new URL(`xlsx-process${extname(import.meta.url)}`, import.meta.url), {
+    const parser = fork(new URL(`xlsx-process${extname(import.meta.url)}`, import.meta.url), {
       execArgv: [...process.execArgv, `--max-old-space-size=${PARSER_HEAP_MEGABYTES}`],
       serialization: 'advanced',
       stdio: 'ignore',
       timeout: PARSER_TIMEOUT_MS,
-    })
-      .once('message', (sheets: Sheet[]) => resolve(sheets))
+    });
+    parser
+      .on('message', (message: ParserMessage) => {
+        if (message === 'end') parser.disconnect();
+        else if (message === 'too_large') tooLarge = true;
+        else if (sheets.has(message.sheet)) sheets.get(message.sheet)?.data.push(...message.data);
+        else sheets.set(message.sheet, message);
+      })
       .on('error', reject)
-      .once('close', (code, signal) =>
-        reject(
-          signal
-            ? refuseImport.spreadsheet_too_large()
-            : new Error(`The XLSX parser ended with code ${code}.`),
-        ),
-      )
+      .once('exit', (code, signal) => {
+        if (signal || tooLarge) reject(refuseImport.spreadsheet_too_large());
+        else if (code === 0) resolve([...sheets.values()]);
+        else reject(new Error(`The XLSX parser ended with code ${code}.`));
+      })
       .send(workbook);
   });
 }
 
 export async function readXlsx(file: Uint8Array): Promise<Sheet[]> {
-  const workbook = await repack(file).catch((fault: unknown) => {
-    throw fault instanceof Refusal ? fault : refuseImport.unreadable_spreadsheet();
-  });
-  const sheets = await parseApart(workbook);
+  const sheets = await oneAtATime(() => parseApart(file));
   if (sheets.length === 0) throw refuseImport.unreadable_spreadsheet();
   return sheets;
 }

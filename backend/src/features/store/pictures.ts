@@ -4,10 +4,13 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
 import { storePictures } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
+import { oneAtATime } from '../../turns.ts';
 import type { PictureSize } from './links.ts';
 
 // Told by the first bytes, so that the readers of other formats, such as SVG, never see an upload.
 const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+const LONGEST_DECODING_SECONDS = 20;
 
 function unreadable(): never {
   throw refuseStore.not_a_picture();
@@ -18,18 +21,23 @@ export async function resizePicture(file: Uint8Array): Promise<Record<PictureSiz
   if (!JPEG_PNG_OR_WEBP.test(Buffer.from(file.subarray(0, 12)).toString('hex'))) unreadable();
   // Loaded on first use, as it takes 20 MB.
   const { default: sharp } = await import('sharp');
+  // No picture is opened twice, and the cache would keep its decoded pixels.
+  sharp.cache(false);
   const picture = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { width, height } = await picture.metadata().catch(unreadable);
   if (width * height > MAX_PICTURE_MEGAPIXELS * 1_000_000) throw refuseStore.picture_too_large();
 
   const within = (side: number) =>
     ({ width: side, height: side, fit: 'inside', withoutEnlargement: true }) as const;
-  const large = await picture
-    .resize(within(1200))
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 84, progressive: true })
-    .toBuffer()
-    .catch(unreadable);
+  const large = await oneAtATime(() =>
+    picture
+      .resize(within(1200))
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 84, progressive: true })
+      .timeout({ seconds: LONGEST_DECODING_SECONDS })
+      .toBuffer()
+      .catch(unreadable),
+  );
   return { large, small: await sharp(large).resize(within(520)).webp({ quality: 82 }).toBuffer() };
 }
 
