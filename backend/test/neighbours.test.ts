@@ -104,12 +104,15 @@ test('heavy work waits without a connection, shows its progress, and past its qu
   const [progress, others] = await Promise.all([
     owner.call(api.getProgress, {}),
     neighbour.owner.call(api.getProgress, {}),
-    neighbour.owner.call(api.exportList, { kind: 'products' }),
   ]);
+  await neighbour.owner.call(api.exportList, { kind: 'products' });
   expect([progress.state, others.state]).toEqual(['working', 'none']);
   await release();
   expect(await imported).toMatchObject({ updated: 1 });
-  expect((await Promise.all(exports)).map(({ status }) => status).sort()).toEqual([...Array(7).fill(200), 429]);
+  expect((await Promise.all(exports)).map(({ status }) => status).sort()).toEqual([
+    ...Array(7).fill(200),
+    429,
+  ]);
   expect(await owner.call(api.getProgress, {})).toEqual({ state: 'none', done: null });
 });
 
@@ -117,13 +120,20 @@ describe('while an import is at work', () => {
   /** Two products in order of id, and an import of new prices that has planned and is waiting to lock the first. */
   async function importUnderWay() {
     const business = await openTrader();
-    const [first, second] = (await Promise.all(['A', 'B'].map(business.add))).sort((a, b) => (a.id < b.id ? -1 : 1));
+    const [first, second] = (await Promise.all(['A', 'B'].map(business.add))).sort((a, b) =>
+      a.id < b.id ? -1 : 1,
+    );
     const release = await holdProduct(first);
     const file = Buffer.from('SKU,Price\nA,12\nB,12');
     const reply = business.owner.attempt(api.importProducts, { file });
     await untilWaiting(1);
     const finish = () => release().then(() => reply);
-    return { ...business, second, finish, read: () => business.owner.call(api.getProduct, { id: second.id }) };
+    return {
+      ...business,
+      second,
+      finish,
+      read: () => business.owner.call(api.getProduct, { id: second.id }),
+    };
   }
 
   test('stock can move, and is not overwritten', async () => {

@@ -89,7 +89,7 @@ export async function importCustomers(
     matches,
     table: customers,
     read: (which) => scope.db.select().from(customers).where(which),
-    identityOf,
+    identityOf: (customer: CustomerRow) => identityOf(customer),
     stepOf,
     save,
   });
