@@ -95,8 +95,8 @@ test('standing orders are listed and searched without reading the customers who 
     [id],
   );
   await server.sql(
-    `insert into standing_orders (business_id, customer_id, lines, starts_on)
-     select $1, id, '[]', current_date from customers where business_id = $1 and name like '%0'`,
+    `insert into standing_orders (business_id, customer_id, starts_on)
+     select $1, id, current_date from customers where business_id = $1 and name like '%0'`,
     [id],
   );
   await server.sql('vacuum analyze standing_orders, customers');

@@ -6,7 +6,14 @@ import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { product } from './products.ts';
 
-const pricedProduct = product.extend({ customerPrice: z.number() });
+/** A customer's own prices, and whether each includes GST, by product id. */
+export const ownPrices = z.object({
+  prices: z.record(z.string(), z.number()),
+  pricesIncludeTax: z.record(z.string(), z.boolean()).optional(),
+});
+
+const pricedProduct = product.extend({ customerPrice: z.number(), customerPriceIncludesTax: z.boolean() });
+export type PricedProduct = z.infer<typeof pricedProduct>;
 
 const priceKey = z.object({ id: field.id, productId: field.id });
 
@@ -23,10 +30,11 @@ export const customerPriceApi = endpoints({
   setCustomerPrice: {
     method: 'PUT',
     path: '/customers/:id/prices/:productId',
-    summary: 'Give a customer their own price for a product',
+    summary:
+      "Give a customer their own price for a product, by default with or without GST as the product's is",
     access: 'products.manage',
     apps: GOODS_APPS,
-    input: priceKey.extend({ price: field.paise }),
+    input: priceKey.extend({ price: field.paise, priceIncludesTax: z.boolean().optional() }),
     output: pricedProduct,
   },
   removeCustomerPrice: {

@@ -6,6 +6,7 @@ import { INVOICE_STATUSES } from '../rules/invoice-states.ts';
 import type { Wording } from '../rules/language.ts';
 import { ORDER_SOURCES, ORDER_STATUSES, type OrderStatus } from '../rules/order-states.ts';
 import { formatQuantity, UNITS } from '../rules/quantity.ts';
+import { ownPrices } from './customer-prices.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
@@ -27,6 +28,7 @@ const priceChange = z.object({
   position: z.number(),
   name: z.string(),
   quoted: z.number(),
+  quotedIncludesTax: z.boolean().optional(),
   current: z.number(),
 });
 
@@ -120,9 +122,7 @@ export const versionedOrder = versioned(order, ({ customerId, lines, billDiscoun
   { customerId, billDiscount, note, total },
 ]);
 
-const orderTerms = z.object({
-  /** The customer's own prices, by product id. */
-  prices: z.record(z.string(), z.number()),
+const orderTerms = ownPrices.extend({
   unbilled: z.number(),
   /** The last order without its free goods, and those of its products that are still sold. */
   lastLines: z.array(z.object({ productId: z.string(), qty: z.number() })),
@@ -135,6 +135,8 @@ const wantedLine = z.object({
   productId: field.id,
   qty: field.qty,
   unitPrice: field.paise.optional(),
+  /** The terms of the price given or quoted. Those of the customer's usual price unless given. */
+  priceIncludesTax: z.boolean().optional(),
   discount: field.paise.optional(),
 });
 export type WantedLine = z.infer<typeof wantedLine>;

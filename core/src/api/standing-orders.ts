@@ -36,6 +36,7 @@ const standingOrder = z.object({
   id: z.string(),
   customerId: z.string(),
   customerName: z.string(),
+  customerArchived: z.boolean(),
   assignedTo: z.string().nullable(),
   assigneeName: z.string().nullable(),
   startsOn: z.string(),
@@ -48,7 +49,10 @@ export type StandingOrder = z.infer<typeof standingOrder>;
 
 const comingDay = z.object({
   day: z.string(),
+  /** What the day gets. Once it has an order, that is what the order holds. */
   lines: z.array(namedGoods),
+  /** The order holds other than the standing order now asks for. */
+  differs: z.boolean(),
   order: z.object({ id: z.string(), number: z.string(), status: z.enum(ORDER_STATUSES) }).nullable(),
 });
 export type ComingDay = z.infer<typeof comingDay>;
@@ -73,8 +77,18 @@ const round = z.object({
   /** Confirmed, and never given to a driver. */
   unscheduled: z.number(),
   scheduled: z.number(),
-  /** Why a standing order's draft could not be made. `id` is the standing order's. */
+  /** Why a standing order's draft cannot be made or confirmed. `id` is the standing order's. */
   problems: bulkResult.shape.refused,
+  /** Prices that have changed since some of the day's orders were made, and how many orders have the old one. */
+  priceChanges: z.array(
+    z.object({
+      name: z.string(),
+      was: z.number(),
+      now: z.number(),
+      drafts: z.number(),
+      confirmed: z.number(),
+    }),
+  ),
   /** `qty` is the whole day's. `toOrder` is what unconfirmed orders need beyond the stock. */
   goods: z.array(
     namedGoods.extend({ packSize: z.number().nullable(), stock: z.number(), toOrder: z.number() }),
@@ -133,7 +147,7 @@ export const standingOrderApi = endpoints({
   updateStandingOrder: {
     method: 'PATCH',
     path: '/standing-orders/:id',
-    summary: 'Change, end or restart a standing order. Drafts already made follow it',
+    summary: 'Change, end or restart a standing order. Its drafts follow, unless edited by hand',
     ...managers,
     input: plan.partial().extend({ id: field.id, ended: z.boolean().optional(), ...seenVersion }),
     output: versionedStandingOrder,
@@ -193,9 +207,13 @@ export const standingOrderApi = endpoints({
     method: 'POST',
     path: '/rounds/:day/confirm',
     summary:
-      "Confirm and schedule the day's orders. `assignedTo` takes those that have no driver of their own",
+      "Confirm and schedule the day's orders, at today's prices unless `keepPrices`. `assignedTo` takes those that have no driver of their own",
     ...managers,
-    input: byDay.extend({ assignedTo: field.id.nullish(), ...seenVersion }),
+    input: byDay.extend({
+      assignedTo: field.id.nullish(),
+      keepPrices: z.boolean().optional(),
+      ...seenVersion,
+    }),
     output: bulkResult,
   },
   setCutOff: {

@@ -1,6 +1,7 @@
 // What a field phone fetches ahead so as to work with no signal. Each call gives only what has changed.
 import { z } from 'zod';
 import { DISTRIBUTION, GOODS_APPS } from '../rules/apps.ts';
+import { ownPrices } from './customer-prices.ts';
 import { customer } from './customers.ts';
 import { deliveryDetail } from './delivery-records.ts';
 import { endpoints } from './endpoint.ts';
@@ -12,8 +13,7 @@ import { duty } from './tracking.ts';
 export const MAX_OUTLETS_ASKED = 500;
 
 export const outlet = customer.extend({
-  /** The customer's own prices, by product id. */
-  prices: z.record(z.string(), z.number()),
+  ...ownPrices.shape,
   /** Ordered and not yet invoiced, which counts against the credit limit along with the balance. */
   unbilled: z.number(),
   /** Without its free lines. */

@@ -1,7 +1,39 @@
 // Which price a customer pays. The phone quotes by this rule, and the server charges by it.
+
+/** A price means nothing without its terms: ₹18 with GST is not ₹18 plus GST. */
+export interface Price {
+  unitPrice: number;
+  priceIncludesTax: boolean;
+}
+
+/** Both are by product id. An own price keeps the terms that it was agreed on, whatever becomes of the product's. */
+export interface OwnPrices {
+  prices: Readonly<Record<string, number>>;
+  pricesIncludeTax?: Readonly<Record<string, boolean>>;
+}
+
 export function priceFor(
-  product: { id: string; price: number },
-  ownPrices: Readonly<Record<string, number>> | undefined,
-): number {
-  return ownPrices?.[product.id] ?? product.price;
+  { id, price, priceIncludesTax }: { id: string; price: number; priceIncludesTax: boolean },
+  own: OwnPrices | undefined,
+): Price {
+  return {
+    unitPrice: own?.prices[id] ?? price,
+    priceIncludesTax: own?.pricesIncludeTax?.[id] ?? priceIncludesTax,
+  };
+}
+
+/** The line's price where it has one, else the usual. */
+export function priceOfLine({ unitPrice, priceIncludesTax }: Partial<Price>, usual: Price): Price {
+  return unitPrice === undefined
+    ? usual
+    : { unitPrice, priceIncludesTax: priceIncludesTax ?? usual.priceIncludesTax };
+}
+
+/** What a form keeps of a typed price. The usual price is not kept, so that the line follows a change of customer. */
+export function priceToKeep(typed: Price, usual: Price): Partial<Price> {
+  return samePrice(typed, usual) ? { unitPrice: undefined, priceIncludesTax: undefined } : typed;
+}
+
+export function samePrice(one: Price, other: Price): boolean {
+  return one.unitPrice === other.unitPrice && one.priceIncludesTax === other.priceIncludesTax;
 }

@@ -1,5 +1,5 @@
-// A price agreed with one customer. It includes tax or not as the product's own price does.
-import { pgTable, uuid } from 'drizzle-orm/pg-core';
+// A price agreed with one customer.
+import { boolean, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { paise } from './columns.ts';
 import { customers } from './customers.ts';
 import { products } from './products.ts';
@@ -7,7 +7,13 @@ import { owned, ownedBy, refersTo } from './tenancy.ts';
 
 export const customerPrices = pgTable(
   'customer_prices',
-  { ...owned(), customerId: uuid().notNull(), productId: uuid().notNull(), price: paise().notNull() },
+  {
+    ...owned(),
+    customerId: uuid().notNull(),
+    productId: uuid().notNull(),
+    price: paise().notNull(),
+    priceIncludesTax: boolean().notNull().default(false),
+  },
   (table) => [
     ...ownedBy(table, table.customerId, table.productId),
     refersTo(table, table.customerId, customers),

@@ -25,8 +25,6 @@ export const customers = pgTable(
     archived: boolean().notNull().default(false),
     /** Some delivered order waits for a period invoice. A trigger on `orders` keeps it. */
     hasUnbilled: boolean().notNull().default(false),
-    /** One that has ended counts too. A trigger on `standing_orders` sets it. */
-    hasStandingOrder: boolean().notNull().default(false),
     /** Lists are both sorted and searched by this. */
     searchText: text()
       .notNull()
@@ -43,9 +41,6 @@ export const customers = pgTable(
     index('customers_unbilled')
       .on(table.businessId, table.searchText, table.id)
       .where(sql`has_unbilled`),
-    index('customers_with_standing_order')
-      .on(table.businessId, table.searchText, table.id)
-      .where(sql`has_standing_order`),
     index('customers_by_balance')
       .on(table.businessId, table.balance, table.id)
       .where(sql`balance <> 0`),

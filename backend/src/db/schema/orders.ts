@@ -8,7 +8,7 @@ import {
   type OrderStatus,
 } from '@pedhi/core/rules/order-states';
 import { type SQL, sql } from 'drizzle-orm';
-import { date, index, pgTable, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, pgTable, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { arrival, changeStamp, moment, paise, quantity } from './columns.ts';
 import { customers } from './customers.ts';
 import { products } from './products.ts';
@@ -93,6 +93,8 @@ export const orderLines = pgTable(
     orderId: uuid().notNull(),
     productId: uuid().notNull(),
     ...pricedLineColumns(),
+    /** It was given other than the customer's usual price, and keeps it when a round is brought to today's prices. */
+    priceSetByHand: boolean().notNull().default(false),
     /** What the customer has kept is `qty` less these two: turned away at the door, and sent back later. */
     refusedQty: quantity().notNull().default(0),
     returnedQty: quantity().notNull().default(0),

@@ -1,10 +1,11 @@
 // Standing orders, the changes that customers ask for, and the order that each one made for each day.
 import type { Wording } from '@pedhi/core/rules/language';
-import { DEFAULT_CUT_OFF, type Wanted } from '@pedhi/core/rules/standing-orders';
-import { boolean, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { arrival } from './columns.ts';
+import { DEFAULT_CUT_OFF } from '@pedhi/core/rules/standing-orders';
+import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { arrival, quantity } from './columns.ts';
 import { customers } from './customers.ts';
 import { orders } from './orders.ts';
+import { products } from './products.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
 
 export const standingOrders = pgTable(
@@ -14,7 +15,6 @@ export const standingOrders = pgTable(
     seq: arrival(),
     customerId: uuid().notNull(),
     assignedTo: uuid(),
-    lines: jsonb().$type<(Wanted & { weekdays: number[] })[]>().notNull(),
     startsOn: date().notNull(),
     ended: boolean().notNull().default(false),
   },
@@ -26,6 +26,30 @@ export const standingOrders = pgTable(
   ],
 );
 
+const goodsColumns = () => ({
+  position: integer().notNull(),
+  productId: uuid().notNull(),
+  qty: quantity().notNull(),
+});
+
+export const standingLines = pgTable(
+  'standing_lines',
+  {
+    ...owned(),
+    standingOrderId: uuid().notNull(),
+    ...goodsColumns(),
+    /** 0 is Sunday. */
+    weekdays: integer().array().notNull(),
+  },
+  (table) => [
+    ...ownedBy(table, table.standingOrderId, table.position),
+    refersTo(table, table.standingOrderId, standingOrders),
+    refersTo(table, table.productId, products),
+    index('standing_lines_by_product').on(table.businessId, table.productId),
+  ],
+);
+
+/** One with no lines is a pause. */
 export const standingChanges = pgTable(
   'standing_changes',
   {
@@ -34,7 +58,6 @@ export const standingChanges = pgTable(
     standingOrderId: uuid().notNull(),
     from: date().notNull(),
     until: date(),
-    lines: jsonb().$type<Wanted[]>().notNull(),
   },
   (table) => [
     ...ownedBy(table, table.id),
@@ -43,11 +66,15 @@ export const standingChanges = pgTable(
   ],
 );
 
-/** The products that each standing order or change names. Triggers on both keep it. */
-export const standingProducts = pgTable(
-  'standing_products',
-  { ...owned(), productId: uuid().notNull(), namedBy: uuid().notNull() },
-  (table) => ownedBy(table, table.productId, table.namedBy),
+export const standingChangeLines = pgTable(
+  'standing_change_lines',
+  { ...owned(), changeId: uuid().notNull(), ...goodsColumns() },
+  (table) => [
+    ...ownedBy(table, table.changeId, table.position),
+    refersTo(table, table.changeId, standingChanges).onDelete('cascade'),
+    refersTo(table, table.productId, products),
+    index('standing_change_lines_by_product').on(table.businessId, table.productId),
+  ],
 );
 
 /** The key is what makes a day's order once. A row has the order, or else why it could not be made. */

@@ -1,17 +1,16 @@
 // What pricing an order needs of customers' own prices.
+import type { OwnPrices } from '@pedhi/core/rules/customer-prices';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
 import { customerPrices } from '../../db/schema/customer-prices.ts';
 import type { Scope } from '../../db/scope.ts';
 
-/** Paise by product id. */
-type Prices = Record<string, number>;
-
 const selectPrices = prepared<{ ids: string[] }>()((db, { ids }) =>
   db
     .select({
       customerId: customerPrices.customerId,
-      prices: sql<Prices>`json_object_agg(${customerPrices.productId}, ${customerPrices.price})`,
+      prices: sql<Record<string, number>>`json_object_agg(product_id, price)`,
+      pricesIncludeTax: sql<Record<string, boolean>>`json_object_agg(product_id, price_includes_tax)`,
     })
     .from(customerPrices)
     .where(sql`${customerPrices.customerId} = any(${ids})`)
@@ -22,8 +21,8 @@ const selectPrices = prepared<{ ids: string[] }>()((db, { ids }) =>
 export async function pricesFor(
   { db, business }: Scope,
   customerIds: string[],
-): Promise<Map<string, Prices>> {
+): Promise<Map<string, OwnPrices>> {
   if (!business.tradeFeatures.includes('customer_prices')) return new Map();
   const rows = await selectPrices(db, { ids: customerIds });
-  return new Map(rows.map(({ customerId, prices }) => [customerId, prices]));
+  return new Map(rows.map(({ customerId, ...own }) => [customerId, own]));
 }

@@ -16,7 +16,12 @@ import type { ProductRow } from '../stock/stock.ts';
 const pageOfPrices = pagedList<{ id: string }>()({
   select: (db, sortColumns) =>
     db
-      .select({ ...getTableColumns(products), customerPrice: customerPrices.price, ...sortColumns })
+      .select({
+        ...getTableColumns(products),
+        customerPrice: customerPrices.price,
+        customerPriceIncludesTax: customerPrices.priceIncludesTax,
+        ...sortColumns,
+      })
       .from(customerPrices)
       .innerJoin(products, eq(products.id, customerPrices.productId))
       .$dynamic(),
@@ -30,14 +35,17 @@ async function changePrice(
   customerId: string,
   productId: string,
   price: number | null,
-): Promise<ProductRow> {
+  includesTax?: boolean,
+): Promise<ProductRow & { customerPriceIncludesTax: boolean }> {
   const customer = await markCustomerChanged(scope, customerId);
   const product = await requireProduct(scope, productId);
   const [earlier] = await scope.db
     .delete(customerPrices)
     .where(and(eq(customerPrices.customerId, customerId), eq(customerPrices.productId, productId)))
     .returning();
-  if (price !== null) await scope.db.insert(customerPrices).values({ customerId, productId, price });
+  const priceIncludesTax = includesTax ?? product.priceIncludesTax;
+  if (price !== null)
+    await scope.db.insert(customerPrices).values({ customerId, productId, price, priceIncludesTax });
   await audit(scope, {
     action: 'customer_price_changed',
     recordId: customerId,
@@ -45,7 +53,7 @@ async function changePrice(
     before: earlier?.price ?? product.price,
     after: price ?? product.price,
   });
-  return product;
+  return { ...product, customerPriceIncludesTax: priceIncludesTax };
 }
 
 export const customerPriceHandlers = implement(customerPriceApi, {
@@ -54,8 +62,8 @@ export const customerPriceHandlers = implement(customerPriceApi, {
     return pageOfPrices(scope.db, query);
   },
 
-  setCustomerPrice: async (scope, { id, productId, price }) => ({
-    ...(await changePrice(scope, id, productId, price)),
+  setCustomerPrice: async (scope, { id, productId, price, priceIncludesTax }) => ({
+    ...(await changePrice(scope, id, productId, price, priceIncludesTax)),
     customerPrice: price,
   }),
 

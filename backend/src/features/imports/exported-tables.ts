@@ -23,7 +23,9 @@ import { returnRequests } from '../../db/schema/returns.ts';
 import { noOrderVisits, routeRepeats, routes } from '../../db/schema/routes.ts';
 import { shipments } from '../../db/schema/shipments.ts';
 import {
+  standingChangeLines,
   standingChanges,
+  standingLines,
   standingOrders,
   standingRuns,
   standingSettings,
@@ -68,7 +70,9 @@ export const EXPORTED_TABLES: PgTable[] = [
   noOrderVisits,
   shipments,
   standingOrders,
+  standingLines,
   standingChanges,
+  standingChangeLines,
   standingRuns,
   standingSettings,
   stockMovements,

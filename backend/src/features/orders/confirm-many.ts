@@ -6,7 +6,7 @@ import { sql } from 'drizzle-orm';
 import { orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import { type LockedProducts, productIn, shortagesOf } from '../stock/stock.ts';
-import { linesOfOrders, moveOrders, type OrderLineRow, type OrderRow, reserveStock } from './orders.ts';
+import { moveOrders, type OrderLineRow, type OrderRow, reserveStock } from './orders.ts';
 
 async function noteShortages({ db }: Scope, short: Map<string, Shortage[]>): Promise<void> {
   if (short.size === 0) return;
@@ -20,25 +20,17 @@ async function noteShortages({ db }: Scope, short: Map<string, Shortage[]>): Pro
 }
 
 /**
- * Serves the drafts among these locked orders in the order given, each whole or not at all. Those that are short
+ * Serves these locked drafts in the order given, each whole or not at all. Those that are short
  * stay drafts with a notice, and come back by id.
  */
 export async function confirmMany(
   scope: Scope,
-  locked: OrderRow[],
+  drafts: (OrderRow & { lines: OrderLineRow[] })[],
   goods: LockedProducts,
 ): Promise<Map<string, Shortage[]>> {
-  const drafts = new Map(
-    locked
-      .filter(({ status }) => status === 'draft')
-      .map((order) => [order.id, { order, lines: [] as OrderLineRow[] }]),
-  );
-  for (const line of await linesOfOrders(scope, [...drafts.keys()]))
-    drafts.get(line.orderId)?.lines.push(line);
-
   const left = structuredClone(goods);
   const short = new Map<string, Shortage[]>();
-  for (const [id, { lines }] of drafts) {
+  for (const { id, lines } of drafts) {
     const shortages = shortagesOf(left, lines);
     if (shortages.length > 0) short.set(id, shortages);
     else
@@ -48,17 +40,13 @@ export async function confirmMany(
       }
   }
 
-  const served = [...drafts.values()].filter(({ order }) => !short.has(order.id));
+  const served = drafts.filter(({ id }) => !short.has(id));
   await reserveStock(
     scope,
     served.flatMap(({ lines }) => lines),
     goods,
   );
-  await moveOrders(
-    scope,
-    served.map(({ order }) => order),
-    'confirmed',
-  );
+  await moveOrders(scope, served, 'confirmed');
   await noteShortages(scope, short);
   return short;
 }

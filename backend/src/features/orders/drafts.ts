@@ -5,11 +5,12 @@ import { eq } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
 import { orderLines, orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
+import { requireCustomer } from '../customers/customers.ts';
 import { lockProducts } from '../stock/stock.ts';
-import { moveOrders, reserveStock } from './orders.ts';
+import { linesOfOrders, moveOrders, reserveStock } from './orders.ts';
 import { insertOrderLines } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
-import { ownPricesOf, priceOrder, productIdsOf, readCatalogue } from './price-order.ts';
+import { objectionToDraft, ownPricesOf, priceOrder, productIdsOf, readCatalogue } from './price-order.ts';
 import { getOrder } from './read-orders.ts';
 
 interface DraftChanges {
@@ -38,10 +39,14 @@ export async function editDraft(scope: Scope, draft: Order, changes: DraftChange
   const { lines: wanted = draft.lines, billDiscount = draft.billDiscount, note = draft.note } = changes;
   const catalogue = await readCatalogue(scope, productIdsOf(wanted));
   const ownPrices = await ownPricesOf(scope, draft.customerId);
-  const { lines, ...totals } = priceOrder(scope, { ...draft, billDiscount }, wanted, {
-    catalogue,
-    ownPrices,
-  });
+  const earlier = await linesOfOrders(scope, [draft.id]);
+  const { lines, ...totals } = priceOrder(
+    scope,
+    { ...draft, billDiscount },
+    wanted,
+    { catalogue, ownPrices },
+    earlier,
+  );
   const changed = { ...totals, billDiscount, note, notices: changes.lines ? [] : draft.notices };
   await scope.db.update(orders).set(changed).where(eq(orders.id, draft.id));
   await scope.db.delete(orderLines).where(eq(orderLines.orderId, draft.id));
@@ -55,19 +60,22 @@ export async function editDraft(scope: Scope, draft: Order, changes: DraftChange
 export async function honourQuotes(scope: Scope, draft: Order): Promise<Order> {
   const quotes = draft.notices.flatMap((notice) => (notice.kind === 'price_changed' ? notice.lines : []));
   if (quotes.length === 0) return draft;
-  const quoted = new Map(quotes.map((quote) => [quote.position, quote.quoted]));
-  const lines = draft.lines.map((line) => ({
-    ...line,
-    unitPrice: quoted.get(line.position) ?? line.unitPrice,
-  }));
+  const lines = draft.lines.map((line) => {
+    const quote = quotes.find(({ position }) => position === line.position);
+    return quote ? { ...line, unitPrice: quote.quoted, priceIncludesTax: quote.quotedIncludesTax } : line;
+  });
   return editDraft(scope, draft, { lines });
 }
 
 export async function confirmDraft(scope: Scope, draft: Order): Promise<Order> {
+  const customer = await requireCustomer(scope, draft.customerId);
   const [locked] = await Promise.all([
     lockProducts(scope, productIdsOf(draft.lines)),
     moveOrders(scope, [draft], 'confirmed'),
   ]);
+  // An exchange replaces what was sold, even if it is sold no longer.
+  const objection = !draft.replacesOrderId && objectionToDraft(customer, draft.lines, locked);
+  if (objection) throw objection;
   await reserveStock(scope, draft.lines, locked);
   return { ...draft, notices: [] };
 }

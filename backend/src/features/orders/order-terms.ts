@@ -36,7 +36,7 @@ export async function orderTermsOf(scope: Scope, customerId: string): Promise<Or
     : [];
   const catalogue = await readCatalogue(scope, productIdsOf(lastLines));
   return {
-    prices: (await ownPricesOf(scope, customerId)) ?? {},
+    ...((await ownPricesOf(scope, customerId)) ?? { prices: {} }),
     unbilled: await unbilledOf(scope, customerId),
     lastLines,
     lastProducts: [...catalogue.values()].filter(({ archived }) => !archived),

@@ -82,6 +82,15 @@ export function linesOfOrders({ db }: Scope, ids: string[]): Promise<OrderLineRo
   return selectLines(db, { ids });
 }
 
+export async function withLines<Row extends { id: string }>(
+  scope: Scope,
+  rows: readonly Row[],
+): Promise<(Row & { lines: OrderLineRow[] })[]> {
+  const byId = new Map(rows.map((row) => [row.id, { ...row, lines: [] as OrderLineRow[] }]));
+  for (const line of await linesOfOrders(scope, [...byId.keys()])) byId.get(line.orderId)?.lines.push(line);
+  return [...byId.values()];
+}
+
 function requireMove({ number, status }: Movable, to: OrderStatus): void {
   if (!canMoveOrder(status, to)) throw refuseOrder.wrong_order_state({ number, status });
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { type OrderNotice, refuseOrder, type ShipTo, type WantedLine } from '@pedhi/core/api/orders';
 import type { Day, Moment } from '@pedhi/core/rules/calendar';
 import { creditExcess } from '@pedhi/core/rules/credit-limit';
+import { priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
 import type { OrderSource } from '@pedhi/core/rules/order-states';
 import { found } from '../../db/prepared.ts';
 import { insertRows } from '../../db/rows.ts';
@@ -103,9 +104,12 @@ export async function saveOrders(scope: Scope, unsaved: UnsavedOrder[]): Promise
 
 function noticesOn(order: UnsavedOrder, request: OrderRequest, locked: LockedProducts): OrderNotice[] {
   const short = shortagesOf(locked, order.lines);
-  const changed = order.lines.flatMap(({ position, name, unitPrice: current }) => {
-    const quoted = request.lines[position]?.quotedPrice ?? current;
-    return quoted === current ? [] : [{ position, name, quoted, current }];
+  const changed = order.lines.flatMap((line) => {
+    const { position, name, unitPrice: current } = line;
+    const asked = request.lines[position];
+    const quote = priceOfLine({ ...asked, unitPrice: asked?.quotedPrice }, line);
+    if (samePrice(quote, line)) return [];
+    return [{ position, name, quoted: quote.unitPrice, quotedIncludesTax: quote.priceIncludesTax, current }];
   });
   const notices: OrderNotice[] = [];
   if (short.length > 0) notices.push({ kind: 'short_stock', lines: short });

@@ -1,14 +1,16 @@
 // Prices the lines that someone wants from the catalogue, and refuses what cannot be sold.
 import { refuseOrder, type WantedLine } from '@pedhi/core/api/orders';
-import { refuse } from '@pedhi/core/api/refusals';
-import { priceFor } from '@pedhi/core/rules/customer-prices';
+import { type Refusal, refuse } from '@pedhi/core/api/refusals';
+import { type OwnPrices, priceFor, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { priceSale, taxModeFor, type Totals } from '@pedhi/core/rules/pricing';
 import { fitsUnit } from '@pedhi/core/rules/quantity';
 import { sql } from 'drizzle-orm';
 import { found, prepared } from '../../db/prepared.ts';
+import { customers } from '../../db/schema/customers.ts';
 import { products } from '../../db/schema/products.ts';
 import type { Scope } from '../../db/scope.ts';
+import type { CustomerRow } from '../balances/balances.ts';
 import { pricesFor } from '../customer-prices/customer-prices.ts';
 import type { ProductRow } from '../stock/stock.ts';
 import type { OrderLineRow, OrderRow } from './orders.ts';
@@ -18,8 +20,7 @@ export type Catalogue = Map<string, ProductRow>;
 
 export interface PriceList {
   catalogue: Catalogue;
-  /** The customer's own, by product id. */
-  ownPrices: Record<string, number> | undefined;
+  ownPrices: OwnPrices | undefined;
 }
 
 type BillTerms = Pick<OrderRow, 'id' | 'placeOfSupply' | 'billDiscount' | 'shipping' | 'replacesOrderId'>;
@@ -44,24 +45,61 @@ export async function ownPricesOf(scope: Scope, customerId: string): Promise<Pri
   return (await pricesFor(scope, [customerId])).get(customerId);
 }
 
+/** Reads at once the customers, products and own prices of many orders, and gives them by customer. */
+export async function readPriceLists(
+  scope: Scope,
+  wanted: readonly { customerId: string; lines: readonly { productId: string }[] }[],
+): Promise<(customerId: string) => PriceList & { customer: CustomerRow }> {
+  const ids = wanted.map(({ customerId }) => customerId);
+  const rows = await scope.db
+    .select()
+    .from(customers)
+    .where(sql`${customers.id} = any(${sql.param(ids)})`);
+  const buyers = new Map(rows.map((customer) => [customer.id, customer]));
+  const catalogue = await readCatalogue(scope, productIdsOf(wanted.flatMap(({ lines }) => lines)));
+  const prices = await pricesFor(scope, ids);
+  return (id) => ({ customer: found([buyers.get(id)]), catalogue, ownPrices: prices.get(id) });
+}
+
+/** Why a draft can no longer be confirmed: its customer or one of its products has been archived since. */
+export function objectionToDraft(
+  customer: CustomerRow,
+  lines: readonly { productId: string }[],
+  catalogue: Catalogue,
+): Refusal | undefined {
+  if (customer.archived) return refuseOrder.ordering_customer_archived({ name: customer.name });
+  const archived = lines.map(({ productId }) => catalogue.get(productId)).find((each) => each?.archived);
+  return archived && refuseOrder.ordered_product_archived({ name: archived.name });
+}
+
+/** A saved line, to be priced afresh: only a price that was set by hand stays. */
+export function atTodaysPrice({ unitPrice, ...line }: OrderLineRow): WantedLine {
+  return line.priceSetByHand ? { ...line, unitPrice } : line;
+}
+
 export function requireSaleable({ name, unit, archived }: ProductRow, qty: number): void {
   if (archived) throw refuseOrder.ordered_product_archived({ name });
   if (!fitsUnit(qty, unit)) throw refuse.whole_quantity_needed({ name });
 }
 
+/** `earlier` are the lines of the draft being edited. A price that stays as it was also keeps its terms. */
 export function priceOrder(
   { business }: Scope,
   order: BillTerms,
   wanted: readonly WantedLine[],
   { catalogue, ownPrices }: PriceList,
+  earlier: readonly OrderLineRow[] = [],
 ): Totals & { lines: PricedLine[] } {
-  const goods = wanted.map(({ productId, qty, unitPrice, discount = 0 }, position) => {
+  const goods = wanted.map((line, position) => {
+    const { productId, qty, unitPrice, discount = 0 } = line;
     const product = found([catalogue.get(productId)]);
-    const { name, hsn, unit, untaxedKind, packSize, containerId, priceIncludesTax, gstRate } = product;
+    const { name, hsn, unit, untaxedKind, packSize, containerId, gstRate } = product;
     // An exchange replaces what was sold, even if it is sold no longer.
     if (!order.replacesOrderId) requireSaleable(product, qty);
-    const usualPrice = priceFor(product, ownPrices);
-    if (qty * (unitPrice ?? usualPrice) > MAX_PAISE) throw refuse.total_too_large();
+    const usual = priceFor(product, ownPrices);
+    const kept = earlier.find((each) => each.productId === productId && each.unitPrice === unitPrice);
+    const price = priceOfLine(line, kept ?? usual);
+    if (qty * price.unitPrice > MAX_PAISE) throw refuse.total_too_large();
     return {
       businessId: business.id,
       orderId: order.id,
@@ -74,9 +112,9 @@ export function priceOrder(
       packSize,
       containerId,
       qty,
-      usualPrice,
-      unitPrice: unitPrice ?? usualPrice,
-      priceIncludesTax,
+      ...price,
+      usualPrice: usual.unitPrice,
+      priceSetByHand: kept?.priceSetByHand ?? !samePrice(price, usual),
       discount,
       gstRate,
       refusedQty: 0,

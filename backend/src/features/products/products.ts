@@ -1,10 +1,11 @@
 // What holds for a product however it is changed: by its form or by an import.
 import type { Product } from '@pedhi/core/api/products';
 import { eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { found, prepared } from '../../db/prepared.ts';
 import { orderLines } from '../../db/schema/orders.ts';
 import { products } from '../../db/schema/products.ts';
-import { standingProducts } from '../../db/schema/standing-orders.ts';
+import { standingChangeLines, standingLines } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import type { Change } from '../audit/audit.ts';
 import type { ProductRow } from '../stock/stock.ts';
@@ -33,12 +34,11 @@ export async function withFixedUnit(
   const others = candidates.map(({ id }) => id).filter((id) => !fixed.has(id));
   if (others.length === 0) return fixed;
   // The limit keeps each a look-up for one row, however many orders have the product.
-  const isOn = ({ productId }: typeof orderLines | typeof standingProducts): SQL =>
-    sql`(select true from ${productId.table} where product_id = asked.id limit 1)`;
+  const isOn = (lines: PgTable): SQL => sql`(select true from ${lines} where product_id = asked.id limit 1)`;
   const used = await db
     .select({ id: sql<string>`asked.id` })
     .from(sql`unnest(${sql.param(others)}::uuid[]) asked (id)`)
-    .where(or(isOn(orderLines), isOn(standingProducts)));
+    .where(or(...[orderLines, standingLines, standingChangeLines].map(isOn)));
   for (const { id } of used) fixed.add(id);
   return fixed;
 }

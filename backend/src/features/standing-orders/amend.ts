@@ -1,19 +1,26 @@
-// Changing a standing order. Drafts that it has already made follow the change; confirmed orders never do.
-import { isDeepStrictEqual } from 'node:util';
+// Changing a standing order, and carrying the change to the days that it reaches.
 import { refuseStanding, type StandingOrderDetail } from '@pedhi/core/api/standing-orders';
-import { covers, type PlanChange, type Wanted, wantedOn } from '@pedhi/core/rules/standing-orders';
+import type { Day } from '@pedhi/core/rules/calendar';
+import {
+  type Amendment,
+  covers,
+  goodsFor,
+  type PlanChange,
+  stepFor,
+  type Wanted,
+  withQuantities,
+} from '@pedhi/core/rules/standing-orders';
 import { and, eq } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { standingChanges, standingRuns } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import { editDraft } from '../orders/drafts.ts';
 import { lockOrders, moveOrders } from '../orders/orders.ts';
-import { productIdsOf, readCatalogue, requireSaleable } from '../orders/price-order.ts';
+import { atTodaysPrice, productIdsOf, readCatalogue, requireSaleable } from '../orders/price-order.ts';
 import { getOrder } from '../orders/read-orders.ts';
-import { takeTurn } from './plans.ts';
-import { getStandingOrder, type MadeOrder, ordersMadeBy, readPlan } from './reads.ts';
-
-const isFixed = ({ status }: MadeOrder): boolean => status !== 'draft' && status !== 'cancelled';
+import { makeDrafts } from './make-round.ts';
+import { type Plan, saveChange, takeTurn } from './plans.ts';
+import { comingDays, getStandingOrder, type MadeOrder, ordersMadeBy, readPlan } from './reads.ts';
 
 export async function requireGoods(scope: Scope, lines: readonly Wanted[]): Promise<void> {
   const catalogue = await readCatalogue(scope, productIdsOf(lines));
@@ -23,23 +30,35 @@ export async function requireGoods(scope: Scope, lines: readonly Wanted[]): Prom
   }
 }
 
-async function redraft(scope: Scope, id: string, order: MadeOrder, lines: Wanted[]): Promise<void> {
-  if (order.status === 'draft' && lines.length > 0) {
+async function carryToDay(
+  scope: Scope,
+  day: Day,
+  amendment: Amendment & { after: Plan },
+  order: MadeOrder | undefined,
+): Promise<void> {
+  const { id, customerId } = amendment.after;
+  const step = stepFor(day, amendment, order);
+  if (step === 'skip') await saveChange(scope, id, { from: day, until: day, lines: [] });
+  if (!order || step === 'leave') return;
+  const wanted = goodsFor(day, amendment.after);
+  if (step === 'redraft') {
+    const lines = withQuantities(order.lines.map(atTodaysPrice), wanted);
     await editDraft(scope, await getOrder(scope, order.id), { lines });
     return;
   }
-  if (order.status === 'draft') await moveOrders(scope, [order], 'cancelled');
-  // Forgetting the cancelled order lets the day be made again if goods are wanted after all.
+  // A day stays tied only to an order cancelled by hand. One that a pause cancels can be made again on resuming.
   await scope.db
     .delete(standingRuns)
-    .where(and(eq(standingRuns.day, order.day), eq(standingRuns.standingOrderId, id)));
+    .where(and(eq(standingRuns.day, day), eq(standingRuns.standingOrderId, id)));
+  if (step === 'cancel') await moveOrders(scope, [order], 'cancelled');
+  else await makeDrafts(scope, day, [{ id, customerId, lines: wanted }]);
 }
 
-/** `write` changes the standing order, and is told which of its orders can no longer follow. */
+/** `write` changes the standing order, and gives the days that the manager chose, if any. */
 export async function amend(
   scope: Scope,
   id: string,
-  write: (fixed: MadeOrder[]) => Promise<unknown>,
+  write: (before: Plan, made: MadeOrder[]) => Promise<Amendment['chosenDays']>,
 ): Promise<StandingOrderDetail> {
   await takeTurn(scope);
   const before = await readPlan(scope, id);
@@ -48,39 +67,35 @@ export async function amend(
     (await ordersMadeBy(scope, id)).map((order) => order.id),
   );
   const made = await ordersMadeBy(scope, id);
-  await write(made.filter(isFixed));
-  const after = await readPlan(scope, id);
-  for (const order of made.filter((each) => !isFixed(each))) {
-    const lines = wantedOn(order.day, after, after.changes);
-    if (!isDeepStrictEqual(lines, wantedOn(order.day, before, before.changes)))
-      await redraft(scope, id, order, lines);
+  const chosenDays = await write(before, made);
+  const amendment = { before, after: await readPlan(scope, id), today: scope.today, chosenDays };
+  for (const day of comingDays(scope)) {
+    const order = made.find((each) => each.day === day);
+    await carryToDay(scope, day, amendment, order);
   }
   return getStandingOrder(scope, id);
 }
 
-export function addChange(
-  scope: Scope,
-  id: string,
-  change: PlanChange & { lines: Wanted[] },
-): Promise<StandingOrderDetail> {
-  const { from, until } = change;
-  return amend(scope, id, async (fixed) => {
-    if (from < scope.today) throw refuseStanding.day_has_passed();
-    const clash = fixed.find(({ day }) => covers(change, day));
+export function addChange(scope: Scope, id: string, change: PlanChange): Promise<StandingOrderDetail> {
+  return amend(scope, id, async (_before, made) => {
+    if (change.from < scope.today) throw refuseStanding.day_has_passed();
+    const clash = made.find(
+      ({ day, status }) => covers(change, day) && status !== 'draft' && status !== 'cancelled',
+    );
     if (clash) throw refuseStanding.day_already_confirmed({ number: clash.number, day: clash.day });
     await requireGoods(scope, change.lines);
-    if (until)
-      await scope.db
-        .delete(standingChanges)
-        .where(
-          and(
-            eq(standingChanges.standingOrderId, id),
-            eq(standingChanges.from, from),
-            eq(standingChanges.until, until),
-          ),
-        );
-    await scope.db
-      .insert(standingChanges)
-      .values({ ...change, lines: change.lines.filter(({ qty }) => qty > 0), standingOrderId: id });
+    await saveChange(scope, id, change);
+    return change;
+  });
+}
+
+export function removeChange(scope: Scope, id: string, changeId: string): Promise<StandingOrderDetail> {
+  return amend(scope, id, async ({ changes }) => {
+    const change = found([changes.find((each) => each.id === changeId)]);
+    await scope.db.delete(standingChanges).where(eq(standingChanges.id, changeId));
+    // Taking back "nothing today" asks for today's goods. Taking back a longer pause does not.
+    const skipsToday =
+      change.lines.length === 0 && change.from === scope.today && change.until === scope.today;
+    return skipsToday ? change : undefined;
   });
 }

@@ -1,10 +1,10 @@
 // Confirms and schedules a day's standing orders. When goods run out, the oldest standing orders are served first.
 import type { BulkResult } from '@pedhi/core/api/bulk';
+import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { Refusal } from '@pedhi/core/api/refusals';
-import { refuseStanding, versionedRound } from '@pedhi/core/api/standing-orders';
+import { refuseStanding, type standingOrderApi, versionedRound } from '@pedhi/core/api/standing-orders';
 import { refuseStock } from '@pedhi/core/api/stock';
 import { requireVersion } from '@pedhi/core/api/versions';
-import type { Day } from '@pedhi/core/rules/calendar';
 import { may } from '@pedhi/core/rules/roles';
 import { eq, sql } from 'drizzle-orm';
 import { inBatches } from '../../batches.ts';
@@ -15,6 +15,7 @@ import { scheduleDeliveries } from '../deliveries/schedule.ts';
 import { lockOrdersOf, sortOut } from '../deliveries/stops.ts';
 import { requireAssignee } from '../members/members.ts';
 import { confirmMany } from '../orders/confirm-many.ts';
+import { repriceDrafts, reviewOrders } from '../orders/review-orders.ts';
 import { type LockedProducts, lockProducts } from '../stock/stock.ts';
 import { ORDERS_PER_BATCH, takeTurn } from './plans.ts';
 import { getRound, ordersOfRound } from './round.ts';
@@ -36,12 +37,13 @@ async function lockGoodsOf(scope: Scope, orderIds: string[]): Promise<LockedProd
   );
 }
 
-/** `done` holds the ids of the orders that were scheduled. A short one stays a draft with its notice. */
+/**
+ * `done` holds the ids of the orders that were scheduled. One that is short, or whose customer or product is
+ * archived, stays a draft.
+ */
 export async function confirmRound(
   scope: Scope,
-  day: Day,
-  standIn: string | null | undefined,
-  version?: number,
+  { day, assignedTo: standIn, keepPrices, version }: CheckedInputOf<typeof standingOrderApi.confirmRound>,
 ): Promise<BulkResult> {
   if (standIn) await requireAssignee(scope, standIn, 'deliveries.work');
   await takeTurn(scope);
@@ -67,12 +69,19 @@ export async function confirmRound(
       order: orderOf(id),
       driver: assignedTo && drivers.has(assignedTo) ? assignedTo : standIn,
     }));
+    const drafts = await reviewOrders(
+      scope,
+      stops.map(({ order }) => order).filter(({ status }) => status === 'draft'),
+    );
+    if (!keepPrices) await repriceDrafts(scope, drafts);
+    const objections = new Map(drafts.map(({ id, objection }) => [id, objection]));
     const short = await confirmMany(
       scope,
-      stops.map(({ order }) => order),
+      drafts.filter(({ objection }) => !objection),
       goods,
     );
     const { fit, refused } = await sortOut(scope, stops, ({ id, driver }): Refusal | undefined => {
+      if (objections.get(id)) return objections.get(id);
       const lines = short.get(id);
       if (lines) return refuseStock.short_stock({ lines });
       return driver ? undefined : refuseStanding.no_driver();

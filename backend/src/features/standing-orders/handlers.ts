@@ -4,15 +4,16 @@ import { refuseStanding, standingOrderApi, versionedStandingOrder } from '@pedhi
 import { requireVersion } from '@pedhi/core/api/versions';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { DAYS_AHEAD } from '@pedhi/core/rules/standing-orders';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
-import { standingChanges, standingOrders, standingSettings } from '../../db/schema/standing-orders.ts';
+import { standingOrders, standingSettings } from '../../db/schema/standing-orders.ts';
 import { implement } from '../../http/route.ts';
 import { requireCustomer } from '../customers/customers.ts';
 import { requireAssignee } from '../members/members.ts';
-import { addChange, amend, requireGoods } from './amend.ts';
+import { addChange, amend, removeChange, requireGoods } from './amend.ts';
 import { confirmRound } from './confirm-round.ts';
 import { makeRound } from './make-round.ts';
+import { setUsualLines } from './plans.ts';
 import { getStandingOrder, listStandingOrders } from './reads.ts';
 import { getRound } from './round.ts';
 
@@ -21,26 +22,33 @@ export const standingOrderHandlers = implement(standingOrderApi, {
 
   getStandingOrder: (scope, { id }) => getStandingOrder(scope, id),
 
-  async createStandingOrder(scope, { startsOn = addDays(scope.today, 1), ...plan }) {
+  async createStandingOrder(scope, { startsOn = addDays(scope.today, 1), lines, ...plan }) {
     const { name, archived } = await requireCustomer(scope, plan.customerId);
     if (archived) throw refuseOrder.ordering_customer_archived({ name });
     if (plan.assignedTo) await requireAssignee(scope, plan.assignedTo, 'deliveries.work');
-    await requireGoods(scope, plan.lines);
+    await requireGoods(scope, lines);
     const { id } = found(
       await scope.db
         .insert(standingOrders)
         .values({ ...plan, startsOn })
         .returning({ id: standingOrders.id }),
     );
+    await setUsualLines(scope, id, lines);
     return getStandingOrder(scope, id);
   },
 
-  updateStandingOrder: (scope, { version, ...plan }) =>
-    amend(scope, plan.id, async () => {
+  updateStandingOrder: (scope, { version, lines, ...plan }) =>
+    amend(scope, plan.id, async (before) => {
+      const { today } = scope;
       requireVersion(versionedStandingOrder, await getStandingOrder(scope, plan.id), version);
       if (plan.assignedTo) await requireAssignee(scope, plan.assignedTo, 'deliveries.work');
-      await requireGoods(scope, plan.lines ?? []);
+      if (lines) {
+        await requireGoods(scope, lines);
+        await setUsualLines(scope, plan.id, lines);
+      }
       await scope.db.update(standingOrders).set(plan).where(eq(standingOrders.id, plan.id));
+      if (plan.ended) return { from: today, until: null };
+      return plan.startsOn === today && before.startsOn > today ? { from: today, until: today } : undefined;
     }),
 
   pauseStandingOrder: (scope, { id, from, until }) =>
@@ -48,15 +56,7 @@ export const standingOrderHandlers = implement(standingOrderApi, {
 
   changeStandingDay: (scope, { id, day, lines }) => addChange(scope, id, { from: day, until: day, lines }),
 
-  removeStandingChange: (scope, { id, changeId }) =>
-    amend(scope, id, async () =>
-      found(
-        await scope.db
-          .delete(standingChanges)
-          .where(and(eq(standingChanges.id, changeId), eq(standingChanges.standingOrderId, id)))
-          .returning(),
-      ),
-    ),
+  removeStandingChange: (scope, { id, changeId }) => removeChange(scope, id, changeId),
 
   getRound: (scope, { day }) => getRound(scope, day),
 
@@ -66,7 +66,7 @@ export const standingOrderHandlers = implement(standingOrderApi, {
     return makeRound(scope, day);
   },
 
-  confirmRound: (scope, { day, assignedTo, version }) => confirmRound(scope, day, assignedTo, version),
+  confirmRound,
 
   async setCutOff({ db }, settings) {
     await db

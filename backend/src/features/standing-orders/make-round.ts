@@ -1,18 +1,15 @@
 // Makes a day's drafts from the standing orders, each once. One that cannot be made is recorded and the rest go on.
 import { Refusal } from '@pedhi/core/api/refusals';
 import type { Day } from '@pedhi/core/rules/calendar';
-import { type Wanted, wantedOn } from '@pedhi/core/rules/standing-orders';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { goodsFor, type Wanted } from '@pedhi/core/rules/standing-orders';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { inBatches } from '../../batches.ts';
-import { found } from '../../db/prepared.ts';
 import { insertRows } from '../../db/rows.ts';
-import { customers } from '../../db/schema/customers.ts';
 import { standingOrders, standingRuns } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
-import { pricesFor } from '../customer-prices/customer-prices.ts';
 import { draftOrder, saveOrders, type UnsavedOrder } from '../orders/place-order.ts';
-import { productIdsOf, readCatalogue } from '../orders/price-order.ts';
-import { ORDERS_PER_BATCH, takeTurn, withChanges } from './plans.ts';
+import { readPriceLists } from '../orders/price-order.ts';
+import { asPlans, ORDERS_PER_BATCH, takeTurn } from './plans.ts';
 
 export interface Due {
   id: string;
@@ -39,40 +36,43 @@ export async function dueOn(scope: Scope, day: Day): Promise<Due[]> {
     active.filter(({ id }) => !made.has(id)),
     ORDERS_PER_BATCH,
   ))
-    for (const plan of await withChanges(scope, batch, day))
-      due.push({ id: plan.id, customerId: plan.customerId, lines: wantedOn(day, plan, plan.changes) });
+    for (const plan of await asPlans(scope, batch, day))
+      due.push({ id: plan.id, customerId: plan.customerId, lines: goodsFor(day, plan) });
   return due.filter(({ lines }) => lines.length > 0);
 }
 
-async function makeBatch(scope: Scope, day: Day, batch: Due[]): Promise<number> {
-  const customerIds = batch.map(({ customerId }) => customerId);
-  const rows = await scope.db
-    .select()
-    .from(customers)
-    .where(sql`${customers.id} = any(${sql.param(customerIds)})`);
-  const buyers = new Map(rows.map((customer) => [customer.id, customer]));
-  const catalogue = await readCatalogue(scope, productIdsOf(batch.flatMap(({ lines }) => lines)));
-  const prices = await pricesFor(scope, customerIds);
+type Tried = Due & { customerName: string; draft?: UnsavedOrder; refusal?: Refusal };
 
-  const drafts: UnsavedOrder[] = [];
-  const runs = batch.map(({ id: standingOrderId, customerId, lines }) => {
+/** Each one's unsaved draft, or why it cannot have one. The round's screen shows this, and making the round saves it. */
+export async function tryDrafts(scope: Scope, day: Day, batch: Due[]): Promise<Tried[]> {
+  const priceListOf = await readPriceLists(scope, batch);
+  return batch.map((due) => {
+    const { customer, ...priceList } = priceListOf(due.customerId);
+    const tried = { ...due, customerName: customer.name };
     try {
-      const priceList = { catalogue, ownPrices: prices.get(customerId) };
-      const draft = draftOrder(
-        scope,
-        { source: 'manual', lines, standingDay: day },
-        found([buyers.get(customerId)]),
-        priceList,
-      );
-      drafts.push(draft);
-      return { day, standingOrderId, orderId: draft.id };
-    } catch (fault) {
-      if (!(fault instanceof Refusal)) throw fault;
-      return { day, standingOrderId, problem: { en: fault.reason.en, hi: fault.reason.hi } };
+      const request = { source: 'manual', lines: due.lines, standingDay: day } as const;
+      return { ...tried, draft: draftOrder(scope, request, customer, priceList) };
+    } catch (refusal) {
+      if (!(refusal instanceof Refusal)) throw refusal;
+      return { ...tried, refusal };
     }
   });
+}
+
+/** Gives how many it made. */
+export async function makeDrafts(scope: Scope, day: Day, batch: Due[]): Promise<number> {
+  const tried = await tryDrafts(scope, day, batch);
+  const drafts = tried.flatMap(({ draft }) => draft ?? []);
   await saveOrders(scope, drafts);
-  await insertRuns(scope.db, runs);
+  await insertRuns(
+    scope.db,
+    tried.map(({ id, draft, refusal }) => ({
+      day,
+      standingOrderId: id,
+      orderId: draft?.id,
+      problem: refusal && { en: refusal.reason.en, hi: refusal.reason.hi },
+    })),
+  );
   return drafts.length;
 }
 
@@ -81,6 +81,6 @@ export async function makeRound(scope: Scope, day: Day): Promise<{ made: number;
   await scope.db.delete(standingRuns).where(and(eq(standingRuns.day, day), isNull(standingRuns.orderId)));
   const due = await dueOn(scope, day);
   let made = 0;
-  for await (const batch of inBatches(due, ORDERS_PER_BATCH)) made += await makeBatch(scope, day, batch);
+  for await (const batch of inBatches(due, ORDERS_PER_BATCH)) made += await makeDrafts(scope, day, batch);
   return { made, problems: due.length - made };
 }

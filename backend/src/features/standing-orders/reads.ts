@@ -8,8 +8,8 @@ import type {
   StandingOrderDetail,
 } from '@pedhi/core/api/standing-orders';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
-import { DAYS_AHEAD, type Wanted, wantedOn } from '@pedhi/core/rules/standing-orders';
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { DAYS_AHEAD, goodsFor, sameGoods, type Wanted } from '@pedhi/core/rules/standing-orders';
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -18,16 +18,18 @@ import { standingOrders, standingRuns } from '../../db/schema/standing-orders.ts
 import type { Scope } from '../../db/scope.ts';
 import { hasEveryWord } from '../../db/word-search.ts';
 import { memberName } from '../members/members.ts';
+import { type OrderLineRow, withLines } from '../orders/orders.ts';
 import { type Catalogue, productIdsOf, readCatalogue } from '../orders/price-order.ts';
 import type { ProductRow } from '../stock/stock.ts';
-import { type Plan, withChanges } from './plans.ts';
+import { asPlans, type Plan } from './plans.ts';
 
-type NamedPlan = Plan & Pick<StandingOrder, 'customerName' | 'assigneeName'>;
-export type MadeOrder = NonNullable<ComingDay['order']> & { day: Day };
+type NamedPlan = Plan & Pick<StandingOrder, 'customerName' | 'customerArchived' | 'assigneeName'>;
+export type MadeOrder = NonNullable<ComingDay['order']> & { day: Day; lines: OrderLineRow[] };
 
 const columns = {
   ...getTableColumns(standingOrders),
   customerName: customers.name,
+  customerArchived: customers.archived,
   assigneeName: memberName(standingOrders.assignedTo),
 };
 const ofCustomer = eq(customers.id, standingOrders.customerId);
@@ -39,23 +41,18 @@ const pageOfPlans = pagedList<{ ended: boolean; customerId?: string }>()({
       .from(standingOrders)
       .innerJoin(customers, ofCustomer)
       .$dynamic(),
-  // The flag leaves out no row, but lets the walk by name skip the customers who have none.
   where: ({ ended, customerId }) =>
-    and(
-      sql`${customers.hasStandingOrder}`,
-      eq(standingOrders.ended, ended),
-      customerId && eq(standingOrders.customerId, customerId),
-    ),
+    and(eq(standingOrders.ended, ended), customerId && eq(standingOrders.customerId, customerId)),
   search: hasEveryWord(customers.searchText),
   sort: alphabetical(customers.searchText, standingOrders.id),
 });
 
-const comingDays = ({ today }: Scope): Day[] =>
+export const comingDays = ({ today }: Scope): Day[] =>
   Array.from({ length: DAYS_AHEAD + 1 }, (_, ahead) => addDays(today, ahead));
 
-function productsOf(scope: Scope, plans: Plan[]): Promise<Catalogue> {
-  const lines = plans.flatMap((plan) => [plan, ...plan.changes]).flatMap((part) => part.lines);
-  return readCatalogue(scope, productIdsOf(lines));
+function productsOf(scope: Scope, plans: Plan[], made: MadeOrder[] = []): Promise<Catalogue> {
+  const parts = [...plans, ...plans.flatMap(({ changes }) => changes), ...made];
+  return readCatalogue(scope, productIdsOf(parts.flatMap<Wanted>(({ lines }) => lines)));
 }
 
 function named<Line extends Wanted>(
@@ -78,7 +75,7 @@ export async function listStandingOrders(
   query: CheckedInputOf<typeof standingOrderApi.listStandingOrders>,
 ): Promise<Page<StandingOrder>> {
   const page = await pageOfPlans(scope.db, query);
-  const plans = await withChanges(scope, page.items, scope.today);
+  const plans = await asPlans(scope, page.items, scope.today);
   const catalogue = await productsOf(scope, plans);
   return { ...page, items: plans.map((plan) => describe(plan, catalogue)) };
 }
@@ -89,27 +86,29 @@ export async function readPlan(scope: Scope, id: string): Promise<NamedPlan> {
     .from(standingOrders)
     .innerJoin(customers, ofCustomer)
     .where(eq(standingOrders.id, id));
-  return found(await withChanges(scope, rows, scope.today));
+  return found(await asPlans(scope, rows, scope.today));
 }
 
 /** The orders that a standing order has made for today and later. */
-export function ordersMadeBy(scope: Scope, id: string): Promise<MadeOrder[]> {
-  return scope.db
+export async function ordersMadeBy(scope: Scope, id: string): Promise<MadeOrder[]> {
+  const made = await scope.db
     .select({ day: standingRuns.day, id: orders.id, number: orders.number, status: orders.status })
     .from(standingRuns)
     .innerJoin(orders, eq(orders.id, standingRuns.orderId))
     .where(and(inArray(standingRuns.day, comingDays(scope)), eq(standingRuns.standingOrderId, id)))
     .orderBy(standingRuns.day);
+  return withLines(scope, made);
 }
 
 export async function getStandingOrder(scope: Scope, id: string): Promise<StandingOrderDetail> {
   const plan = await readPlan(scope, id);
-  const catalogue = await productsOf(scope, [plan]);
   const made = await ordersMadeBy(scope, id);
-  const days = comingDays(scope).map((day) => ({
-    day,
-    lines: named(wantedOn(day, plan, plan.changes), catalogue),
-    order: made.find((order) => order.day === day) ?? null,
-  }));
+  const catalogue = await productsOf(scope, [plan], made);
+  const days = comingDays(scope).map((day) => {
+    const order = made.find((each) => each.day === day);
+    const lines = goodsFor(day, plan, order);
+    const differs = !sameGoods(lines, goodsFor(day, plan));
+    return { day, lines: named(lines, catalogue), differs, order: order ?? null };
+  });
   return { ...describe(plan, catalogue), days };
 }

@@ -1,20 +1,25 @@
 // How far a day's standing orders have got, and what they add up to.
+import type { Refusal } from '@pedhi/core/api/refusals';
 import type { Round } from '@pedhi/core/api/standing-orders';
 import type { Day } from '@pedhi/core/rules/calendar';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import type { Wanted } from '@pedhi/core/rules/standing-orders';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { inBatches } from '../../batches.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { deliveries } from '../../db/schema/deliveries.ts';
-import { orderLines, orders } from '../../db/schema/orders.ts';
+import { orders } from '../../db/schema/orders.ts';
 import { standingOrders, standingRuns } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import { readCatalogue } from '../orders/price-order.ts';
-import { dueOn } from './make-round.ts';
-import { cutOffOf } from './plans.ts';
+import { type Review, reviewOrders } from '../orders/review-orders.ts';
+import { dueOn, tryDrafts } from './make-round.ts';
+import { cutOffOf, ORDERS_PER_BATCH } from './plans.ts';
 
 export interface RoundOrder {
   id: string;
+  standingOrderId: string;
+  customerId: string;
   assignedTo: string | null;
   stage: 'draft' | 'unscheduled' | 'scheduled' | 'cancelled';
 }
@@ -28,6 +33,8 @@ export function ordersOfRound({ db }: Scope, day: Day): Promise<RoundOrder[]> {
   return db
     .select({
       id: sql<string>`${standingRuns.orderId}`,
+      standingOrderId: standingRuns.standingOrderId,
+      customerId: sql<string>`(select customer_id ${itsPlan})`,
       assignedTo: sql<string | null>`(select assigned_to ${itsPlan})`,
       stage: sql<RoundOrder['stage']>`(select case
         when status in ('draft', 'cancelled') then status
@@ -39,15 +46,8 @@ export function ordersOfRound({ db }: Scope, day: Day): Promise<RoundOrder[]> {
     .orderBy(oldestFirst);
 }
 
-function goodsOn({ db }: Scope, made: RoundOrder[]): Promise<Wanted[]> {
-  return db
-    .select({ productId: orderLines.productId, qty: sql<number>`sum(${orderLines.qty})` })
-    .from(orderLines)
-    .where(sql`${orderLines.orderId} = any(${sql.param(made.map(({ id }) => id))})`)
-    .groupBy(orderLines.productId);
-}
-
-function problemsOn({ db, language }: Scope, day: Day): Promise<Round['problems']> {
+/** What could not be made on a day that has passed. A day still to come is tried afresh instead. */
+function pastProblemsOn({ db, language }: Scope, day: Day): Promise<Round['problems']> {
   return db
     .select({
       id: standingRuns.standingOrderId,
@@ -55,9 +55,20 @@ function problemsOn({ db, language }: Scope, day: Day): Promise<Round['problems'
       message: sql<string>`${standingRuns.problem} ->> ${language}`,
     })
     .from(standingRuns)
-
     .where(and(eq(standingRuns.day, day), isNull(standingRuns.orderId)))
     .orderBy(oldestFirst);
+}
+
+function countPriceChanges(reviewed: (RoundOrder & Review)[]): Round['priceChanges'] {
+  const counts = new Map<string, Round['priceChanges'][number]>();
+  for (const { stage, priceChanges } of reviewed)
+    for (const change of priceChanges) {
+      const key = JSON.stringify(change);
+      const count = counts.get(key) ?? { ...change, drafts: 0, confirmed: 0 };
+      count[stage === 'draft' ? 'drafts' : 'confirmed']++;
+      counts.set(key, count);
+    }
+  return [...counts.values()];
 }
 
 /** Until the drafts are made the totals are a forecast, so the supplier can be told before the cut-off. */
@@ -66,17 +77,29 @@ export async function getRound(scope: Scope, day: Day): Promise<Round> {
   const at = (...stages: RoundOrder['stage'][]): RoundOrder[] =>
     made.filter(({ stage }) => stages.includes(stage));
   const due = day < scope.today ? [] : await dueOn(scope, day);
-  const stillDue = new Set(due.map(({ id }) => id));
-  const problems = (await problemsOn(scope, day)).filter(({ id }) => day < scope.today || stillDue.has(id));
+  const problems = day < scope.today ? await pastProblemsOn(scope, day) : [];
+  const noteProblem = (id: string, name: string, refusal: Refusal): number =>
+    problems.push({ id, name, message: refusal.toBody(scope.language).message });
+
+  const forecast: Wanted[] = [];
+  for await (const batch of inBatches(due, ORDERS_PER_BATCH))
+    for (const { id, customerName, lines, refusal } of await tryDrafts(scope, day, batch))
+      if (refusal) noteProblem(id, customerName, refusal);
+      else forecast.push(...lines);
+  const going: (RoundOrder & Review)[] = [];
+  for await (const batch of inBatches(at('draft', 'unscheduled', 'scheduled'), ORDERS_PER_BATCH))
+    for (const order of await reviewOrders(scope, batch))
+      if (order.stage === 'draft' && order.objection)
+        noteProblem(order.standingOrderId, order.customerName, order.objection);
+      else going.push(order);
 
   const needed = quantityByProduct([
-    ...due.flatMap(({ lines }) => lines),
-    ...(await goodsOn(scope, at('draft'))),
+    ...forecast,
+    ...going.flatMap(({ stage, lines }) => (stage === 'draft' ? lines : [])),
   ]);
-  const reserved = quantityByProduct(await goodsOn(scope, at('unscheduled', 'scheduled')));
+  const reserved = quantityByProduct(going.flatMap(({ stage, lines }) => (stage === 'draft' ? [] : lines)));
   const catalogue = await readCatalogue(scope, [...needed.keys(), ...reserved.keys()]);
   const goods = [...catalogue.values()]
-    .filter(({ id, archived }) => !archived || reserved.has(id))
     .map(({ id, name, unit, packSize, stock }) => ({
       ...{ productId: id, name, unit, packSize, stock },
       qty: addQuantities(needed.get(id) ?? 0, reserved.get(id) ?? 0),
@@ -92,6 +115,7 @@ export async function getRound(scope: Scope, day: Day): Promise<Round> {
     unscheduled: at('unscheduled').length,
     scheduled: at('scheduled').length,
     problems,
+    priceChanges: at('draft').length + due.length > 0 ? countPriceChanges(going) : [],
     goods,
   };
 }

@@ -79,7 +79,7 @@ export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]
   return rows.map(({ customer, unbilled, order }) => ({
     ...customer,
     unbilled,
-    prices: prices.get(customer.id) ?? {},
+    ...(prices.get(customer.id) ?? { prices: {} }),
     lastOrder: order && { ...order, lines: linesByOrder.get(order.id) ?? [] },
   }));
 }

@@ -1,13 +1,15 @@
 // The prices agreed with one customer.
-import { customerPriceApi } from '@pedhi/core/api/customer-prices';
+import { customerPriceApi, type PricedProduct } from '@pedhi/core/api/customer-prices';
 import type { Product } from '@pedhi/core/api/products';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useList } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
+import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField } from '@/src/components/form/number-fields';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
@@ -19,7 +21,7 @@ import { useCustomer } from './use-customers';
 
 interface PriceDialogProps {
   customerId: string;
-  product: Product & { customerPrice?: number };
+  product: Product & Partial<PricedProduct>;
   onClose: () => void;
 }
 
@@ -27,10 +29,13 @@ function PriceDialog({ customerId, product, onClose }: PriceDialogProps): ReactE
   const { t } = useTranslation(['customers', 'products', 'common']);
   const write = useWrite();
   const key = { id: customerId, productId: product.id };
+  const { customerPriceIncludesTax = product.priceIncludesTax } = product;
   const form = useSchemaForm(customerPriceApi.setCustomerPrice.input, {
     ...key,
     price: product.customerPrice,
+    priceIncludesTax: customerPriceIncludesTax,
   });
+  const price = useWatch({ control: form.control, name: 'price' });
   const terms = t(product.priceIncludesTax ? 'products:withGst' : 'products:beforeGst');
   return (
     <FormDialog
@@ -44,8 +49,12 @@ function PriceDialog({ customerId, product, onClose }: PriceDialogProps): ReactE
         name="price"
         label={t('theirPrice')}
         hint={`${t('listPrice', { price: formatRupees(product.price) })} · ${terms}`}
+        warning={price === 0 ? t('freeWarning', { name: product.name }) : undefined}
         autoFocus
       />
+      {customerPriceIncludesTax !== product.priceIncludesTax && (
+        <SwitchField name="priceIncludesTax" label={t('products:priceIncludesTax')} />
+      )}
       {product.customerPrice !== undefined && (
         <Button
           compact
@@ -77,7 +86,11 @@ export function CustomerPricesScreen({ id }: { id: string }): ReactElement {
           <ListRow
             icon="pricetag"
             title={priced.name}
-            subtitle={priced.sku}
+            subtitle={
+              priced.customerPriceIncludesTax === priced.priceIncludesTax
+                ? priced.sku
+                : `${priced.sku} · ${t(priced.customerPriceIncludesTax ? 'products:withGst' : 'products:beforeGst')}`
+            }
             amount={formatRupees(priced.customerPrice)}
             amountCaption={t('listPrice', { price: formatRupees(priced.price) })}
             onPress={manages ? () => setProduct(priced) : undefined}

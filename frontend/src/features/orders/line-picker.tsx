@@ -1,4 +1,5 @@
 // The body of the order form: the catalogue, or only what is in the order, with a quantity in every row.
+import { orderedLines } from '@pedhi/core/rules/free-goods';
 import { router } from 'expo-router';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { useProducts } from '@/src/features/products/use-products';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { LinePriceDialog } from './line-price-dialog';
 import { LineRow, type RowTools } from './line-row';
-import { isWanted, type OrderSheet, type SheetLine } from './use-order-sheet';
+import { type OrderSheet, type SheetLine } from './use-order-sheet';
 
 type Shown = 'catalogue' | 'order';
 
@@ -49,12 +50,16 @@ const Ordered = memo(function Ordered({
   const { t } = useTranslation('orders');
   const products = useStore(
     sheet.cart,
-    useShallow(({ lines }) => lines.map(({ product }) => product)),
+    useShallow(({ lines }) => {
+      const ordered = new Set(orderedLines(lines));
+      // A cleared line keeps its row, and the goods given free with it are hidden until it has a quantity again.
+      return lines.map((line) => (line.qty === 0 || ordered.has(line) ? line.product : undefined));
+    }),
   );
   return (
     <PagedList
       typedInto
-      list={localList(products.map((product, index) => ({ product, index })))}
+      list={localList(products.flatMap((product, index) => (product ? { product, index } : [])))}
       header={!!remark && <Notice tone="warning" message={remark} />}
       keyOf={({ index }) => String(index)}
       renderRow={(row) => <LineRow sheet={sheet} onPrice={onPrice} {...row} />}
@@ -80,12 +85,12 @@ export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): Re
   const [pricing, setPricing] = useState<SheetLine>();
   const tools = { sheet, onPrice: useCan()('orders.manage') ? setPricing : undefined };
   const shown = q ? 'catalogue' : chosen;
-  const count = useStore(cart, ({ lines }) => lines.filter(isWanted).length);
+  const count = useStore(cart, ({ lines }) => orderedLines(lines).length);
   const offersRepeat = count === 0 && lastLines.length > 0 && shown === 'catalogue';
 
   function show(next: Shown): void {
     if (next === 'order' && offersRepeat) changeLines(() => lastLines);
-    else if (count < cart.getState().lines.length) changeLines((lines) => lines.filter(isWanted));
+    else if (count < cart.getState().lines.length) changeLines(orderedLines);
     setText('');
     setChosen(next);
   }

@@ -1,15 +1,23 @@
 // A manager's terms for one line: its price, a discount, and goods given free with it.
 import * as field from '@pedhi/core/api/fields';
+import { priceOfLine, priceToKeep } from '@pedhi/core/rules/customer-prices';
+import { freeLineOf } from '@pedhi/core/rules/free-goods';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField, QuantityField } from '@/src/components/form/number-fields';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import type { OrderSheet, SheetLine } from './use-order-sheet';
 
-const lineTerms = z.object({ unitPrice: field.paise, discount: field.paise, freeQty: field.level });
+const lineTerms = z.object({
+  unitPrice: field.paise,
+  priceIncludesTax: z.boolean(),
+  discount: field.paise,
+  freeQty: field.level,
+});
 
 interface LinePriceDialogProps {
   sheet: OrderSheet;
@@ -18,20 +26,19 @@ interface LinePriceDialogProps {
 }
 
 export function LinePriceDialog({ sheet, line, onClose }: LinePriceDialogProps): ReactElement {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'products']);
   const { product, productId } = line;
   const usual = sheet.usualPrice(product);
-  // Free goods are a second line of the same product at no price.
-  const gift = sheet.cart
-    .getState()
-    .lines.find((other) => other !== line && other.productId === productId && other.unitPrice === 0);
+  const price = priceOfLine(line, usual);
+  const gift = freeLineOf(line, sheet.cart.getState().lines);
   const form = useSchemaForm(lineTerms, {
-    unitPrice: line.unitPrice ?? usual,
+    ...price,
     discount: line.discount ?? 0,
     freeQty: gift?.qty ?? 0,
   });
 
-  function apply({ freeQty, ...terms }: z.infer<typeof lineTerms>): void {
+  function apply({ freeQty, discount, ...typed }: z.infer<typeof lineTerms>): void {
+    const terms = { ...priceToKeep(typed, usual), discount };
     const free: SheetLine[] = freeQty > 0 ? [{ product, productId, qty: freeQty, unitPrice: 0 }] : [];
     sheet.changeLines((lines) =>
       lines
@@ -45,10 +52,13 @@ export function LinePriceDialog({ sheet, line, onClose }: LinePriceDialogProps):
       <MoneyField
         name="unitPrice"
         label={t('price')}
-        hint={t(product.priceIncludesTax ? 'usualPriceInclusive' : 'usualPrice', {
-          price: formatRupees(usual),
+        hint={t(usual.priceIncludesTax ? 'usualPriceInclusive' : 'usualPrice', {
+          price: formatRupees(usual.unitPrice),
         })}
       />
+      {price.priceIncludesTax !== usual.priceIncludesTax && (
+        <SwitchField name="priceIncludesTax" label={t('products:priceIncludesTax')} />
+      )}
       <MoneyField name="discount" label={t('lineDiscount')} blank={0} />
       <QuantityField
         name="freeQty"

@@ -1,8 +1,15 @@
 // A product in the order form, with its price, its stock and how many are wanted.
 import type { Product } from '@pedhi/core/api/products';
 import { scale } from '@pedhi/core/rules/exact';
+import { freeLineOf, orderedLines } from '@pedhi/core/rules/free-goods';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { fitsUnit, formatQuantity, isMeasured, toThousandths } from '@pedhi/core/rules/quantity';
+import {
+  fitsUnit,
+  formatQuantity,
+  isMeasured,
+  quantityByProduct,
+  toThousandths,
+} from '@pedhi/core/rules/quantity';
 import { stockLevelOf } from '@pedhi/core/rules/stock-level';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,15 +33,16 @@ export interface RowTools {
   onPrice?: (line: SheetLine) => void;
 }
 
-interface TermsProps extends Required<Omit<SheetLine, 'productId' | 'qty'>> {
-  /** More is wanted than is in stock. */
+interface TermsProps extends Required<Pick<SheetLine, 'product' | 'unitPrice' | 'discount'>> {
+  freeQty: number;
+  /** Its lines together, free goods included, want more than is in stock. */
   short: boolean;
   /** Price and stock share one line, when no stepper stands beside them. */
   wide: boolean;
   onPress?: () => void;
 }
 
-function Terms({ product, short, unitPrice, discount, wide, onPress }: TermsProps): ReactElement {
+function Terms({ product, short, unitPrice, discount, freeQty, wide, onPress }: TermsProps): ReactElement {
   'use memo';
   const { t } = useTranslation(['orders', 'common']);
   const level = stockLevelOf(product);
@@ -44,8 +52,14 @@ function Terms({ product, short, unitPrice, discount, wide, onPress }: TermsProp
       : t('common:free');
   const style = wide ? styles.wideTerms : styles.terms;
   const priceText = (
-    <Text ink={onPress ? 'accent' : 'secondary'}>
-      {discount > 0 ? `${price} · ${t('common:amountOff', { amount: formatRupees(discount) })}` : price}
+    <Text ink={onPress ? 'accent' : 'secondary'} style={styles.price}>
+      {[
+        price,
+        discount > 0 && t('common:amountOff', { amount: formatRupees(discount) }),
+        freeQty > 0 && t('plusFree', { qty: formatQuantity(freeQty) }),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
     </Text>
   );
   const words = (
@@ -89,7 +103,19 @@ export const LineRow = memo(function LineRow({
     index === undefined ? lines.find(({ productId }) => productId === product.id) : lines[index];
   const line = useStore(sheet.cart, ({ lines }) => lineIn(lines));
   const { qty = 0, discount = 0 } = line ?? {};
-  const unitPrice = line?.unitPrice ?? sheet.usualPrice(line?.product ?? product);
+  const unitPrice = line?.unitPrice ?? sheet.usualPrice(line?.product ?? product).unitPrice;
+  const inOrder = useStore(
+    sheet.cart,
+    ({ lines }) =>
+      quantityByProduct(orderedLines(lines.filter(({ productId }) => productId === product.id))).get(
+        product.id,
+      ) || 0,
+  );
+  // Among the ordered lines, free goods have a row of their own.
+  const freeQty = useStore(
+    sheet.cart,
+    ({ lines }) => (index === undefined && line?.qty && freeLineOf(line, lines)?.qty) || 0,
+  );
   const invalid = !(qty >= 0 && fitsUnit(qty, product.unit));
   const wanted = qty > 0;
 
@@ -132,7 +158,8 @@ export const LineRow = memo(function LineRow({
       )}
       <Terms
         product={product}
-        short={qty > product.stock}
+        short={inOrder > product.stock}
+        freeQty={freeQty}
         unitPrice={unitPrice}
         discount={discount}
         wide={!!packSize || largeText}
@@ -167,6 +194,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
+  price: { flexShrink: 1 },
   wholeLine: { width: '100%' },
   // As high when plain as when it can be tapped, so that the steppers stay under the thumb.
   terms: { flex: 1, minHeight: size.touch, justifyContent: 'center' },

@@ -38,10 +38,11 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
   async function save(values: OrderValues, sheet: OrderSheet): Promise<void> {
     const { id = randomUUID(), at = new Date().toISOString(), customerId, note } = values;
     const sale = sheet.price(sheet.cart.getState().lines);
-    const lines = sale.lines.map(({ productId, qty, unitPrice }) => ({
+    const lines = sale.lines.map(({ productId, qty, unitPrice, priceIncludesTax }) => ({
       productId,
       qty,
       quotedPrice: unitPrice,
+      priceIncludesTax,
     }));
     const goods = sale.lines.map(({ qty, unit, name }) => `${format.quantity(qty, unit)} × ${name}`);
     const order = await queue(

@@ -3,7 +3,8 @@ import type { Customer } from '@pedhi/core/api/customers';
 import type { InputOf } from '@pedhi/core/api/endpoint';
 import { orderApi, type OrderTerms, type WantedLine } from '@pedhi/core/api/orders';
 import type { Product } from '@pedhi/core/api/products';
-import { priceFor } from '@pedhi/core/rules/customer-prices';
+import { type Price, priceFor, priceOfLine } from '@pedhi/core/rules/customer-prices';
+import { orderedLines } from '@pedhi/core/rules/free-goods';
 import {
   type PricedSale,
   priceSale,
@@ -45,26 +46,24 @@ export interface OrderSheet {
   /** What can still be had of the customer's last order. */
   lastLines: SheetLine[];
   /** What this customer pays unless a manager sets a price. */
-  usualPrice: (product: Product) => number;
+  usualPrice: (product: Product) => Price;
   price: (lines: SheetLine[], billDiscount?: number) => SheetSale;
 }
 
 /** A line whose product is not to be had is left out. */
 export function withProducts(lines: WantedLine[], products: (Product | undefined)[]): SheetLine[] {
   const byId = new Map(products.map((product) => [product?.id, product]));
-  return lines.flatMap(({ productId, qty, unitPrice, discount }) => {
+  return lines.flatMap(({ productId, qty, unitPrice, priceIncludesTax, discount }) => {
     const product = byId.get(productId);
-    return product ? [{ productId, qty, unitPrice, discount, product }] : [];
+    return product ? [{ productId, qty, unitPrice, priceIncludesTax, discount, product }] : [];
   });
 }
 
 // A line whose quantity is cleared stays in the cart, so that its row does not vanish while it is being retyped.
-export const isWanted = ({ qty }: WantedLine): boolean => qty !== 0;
-
 function orderFrom(cart: OrderSheet['cart']): z.ZodType<OrderValues, Heading> {
   return z
     .custom<Heading>()
-    .transform((heading): OrderValues => ({ ...heading, lines: cart.getState().lines.filter(isWanted) }))
+    .transform((heading): OrderValues => ({ ...heading, lines: orderedLines(cart.getState().lines) }))
     .pipe(orderApi.createOrder.input);
 }
 
@@ -73,14 +72,15 @@ function pricingFor(
   placeOfSupply: string,
   terms: OrderTerms | undefined,
 ): Pick<OrderSheet, 'usualPrice' | 'price'> {
-  const usualPrice = (product: Product): number => priceFor(product, terms?.prices);
+  const usualPrice = (product: Product): Price => priceFor(product, terms);
   const price: OrderSheet['price'] = (wanted, typedDiscount) => {
     const billDiscount = Math.max(typedDiscount || 0, 0);
-    const lines = wanted
+    const lines = orderedLines(wanted)
       .filter(({ qty }) => qty > 0)
-      .map(({ product, productId, qty, unitPrice = usualPrice(product), discount }) => {
-        const { name, unit, packSize, gstRate, priceIncludesTax } = product;
-        return { productId, name, unit, packSize, qty, unitPrice, discount, gstRate, priceIncludesTax };
+      .map(({ product, productId, qty, discount, ...given }) => {
+        const { name, unit, packSize, gstRate } = product;
+        const price = priceOfLine(given, usualPrice(product));
+        return { productId, name, unit, packSize, qty, discount, gstRate, ...price };
       });
     return {
       ...priceSale({ lines, billDiscount, taxMode: taxModeFor(seller, placeOfSupply) }),

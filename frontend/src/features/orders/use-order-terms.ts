@@ -24,6 +24,7 @@ export function useOrderTerms(customerId: string | undefined): OrderTerms | unde
     const lastLines = (unsent.at(-1)?.input ?? outlet.lastOrder)?.lines ?? [];
     return {
       prices: outlet.prices,
+      pricesIncludeTax: outlet.pricesIncludeTax,
       unbilled: outlet.unbilled + sumBy(unsent, ({ amount = 0 }) => amount),
       lastLines,
       lastProducts: lastLines.flatMap(({ productId }) => lookUp(productId) ?? []),

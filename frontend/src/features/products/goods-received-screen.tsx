@@ -5,20 +5,17 @@ import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
-import { useMember } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
-import { useField } from '@/src/components/form/field';
 import { FormScreen } from '@/src/components/form/form-screen';
-import { QuantityField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Column, Row } from '@/src/components/layout';
 import { goBack } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
-import { LineSteppers } from '@/src/features/orders/line-steppers';
 import { useFormat } from '@/src/i18n/use-format';
+import { GoodsField } from './goods-field';
 import { ProductPicker } from './product-picker';
 
 interface ReceivedLineProps {
@@ -27,27 +24,10 @@ interface ReceivedLineProps {
   onRemove: () => void;
 }
 
-function CasesField({ name, ...goods }: { name: string; product: Product; packSize: number }): ReactElement {
-  const { value, setValue, error } = useField<number>(name);
-  return (
-    <>
-      <Row>
-        <LineSteppers {...goods} value={value ?? 0} onChange={setValue} invalid={!!error} />
-      </Row>
-      {!!error && (
-        <Text type="caption" role="alert" ink="danger">
-          {error}
-        </Text>
-      )}
-    </>
-  );
-}
-
 function ReceivedLine({ product, index, onRemove }: ReceivedLineProps): ReactElement {
   const { t } = useTranslation('products');
   const format = useFormat();
-  const sellsCases = useMember().business.tradeFeatures.includes('packs');
-  const { name, sku, stock, unit, packSize } = product;
+  const { name, sku, stock, unit } = product;
   return (
     <Column role="group" aria-label={name}>
       <Card gap="sm">
@@ -60,17 +40,13 @@ function ReceivedLine({ product, index, onRemove }: ReceivedLineProps): ReactEle
           </Column>
           <IconButton icon="trash-outline" label={t('removeLine', { name })} onPress={onRemove} />
         </Row>
-        {sellsCases && packSize ? (
-          <CasesField name={`lines.${index}.qty`} product={product} packSize={packSize} />
-        ) : (
-          <QuantityField
-            name={`lines.${index}.qty`}
-            label={t('quantityReceived')}
-            unit={unit}
-            blank={0}
-            autoFocus
-          />
-        )}
+        <GoodsField
+          name={`lines.${index}.qty`}
+          label={t('quantityReceived')}
+          product={product}
+          blank={0}
+          autoFocus
+        />
       </Card>
     </Column>
   );

@@ -10,13 +10,13 @@ import { useWrite } from '@/src/api/use-write';
 import { Button } from '@/src/components/button';
 import { ChoiceField } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
-import { QuantityField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { useToast } from '@/src/components/toast';
 import { useFormat } from '@/src/i18n/use-format';
+import { GoodsField } from './goods-field';
 
 interface StockDialogProps {
   product: Product;
@@ -53,7 +53,7 @@ function ReceiveDialog({ product, onSaved, ...dialog }: StockDialogProps): React
       form={form}
       onSubmit={(values) => write(stockApi.receiveGoods, values).then(onSaved)}
     >
-      <QuantityField name="lines.0.qty" label={t('quantityReceived')} unit={product.unit} autoFocus />
+      <GoodsField name="lines.0.qty" label={t('quantityReceived')} product={product} autoFocus />
       <TextField name="note" label={t('supplierNote')} optional />
     </FormDialog>
   );
@@ -81,10 +81,10 @@ function CountDialog({ product, onSaved, ...dialog }: StockDialogProps): ReactEl
       {!!reserved && (
         <Notice message={t('leaveOutReserved', { quantity: format.quantity(reserved, unit) })} />
       )}
-      <QuantityField
+      <GoodsField
         name="stock"
         label={t('counted')}
-        unit={unit}
+        product={product}
         warning={
           gap
             ? t(gap > 0 ? 'countOver' : 'countShort', { quantity: format.quantity(Math.abs(gap), unit) })
@@ -110,7 +110,7 @@ function WriteOffDialog({ product, onSaved, ...dialog }: StockDialogProps): Reac
       form={form}
       onSubmit={(values) => write(stockApi.writeOffStock, values).then(onSaved)}
     >
-      <QuantityField name="qty" label={t('common:quantity')} unit={product.unit} autoFocus />
+      <GoodsField name="qty" label={t('common:quantity')} product={product} autoFocus />
       <ReasonFields
         usual={[t('reason.damaged'), t('reason.expired'), t('reason.lost'), t('reason.sample')]}
       />

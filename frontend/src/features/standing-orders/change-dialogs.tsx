@@ -1,7 +1,7 @@
 // What a customer rings up to ask for: nothing for some days, or something else on one.
 import { type NamedGoods, standingOrderApi, type StandingOrderDetail } from '@pedhi/core/api/standing-orders';
 import type { Day } from '@pedhi/core/rules/calendar';
-import { type Wanted, wantedOn } from '@pedhi/core/rules/standing-orders';
+import { goodsFor, type Wanted } from '@pedhi/core/rules/standing-orders';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -66,9 +66,11 @@ export function ChangeDayDialog({
   const { t } = useTranslation(['standingOrders', 'common']);
   const write = useWrite();
   const [picking, setPicking] = useState(false);
-  const [goods, setGoods] = useState(() => eachOnce([plan, ...plan.changes].flatMap(({ lines }) => lines)));
+  const [goods, setGoods] = useState(() =>
+    eachOnce([plan, ...plan.changes, ...plan.days].flatMap(({ lines }) => lines)),
+  );
   const linesOn = (date: Day): Wanted[] => {
-    const wanted = wantedOn(date, plan, plan.changes);
+    const wanted = plan.days.find((coming) => coming.day === date)?.lines ?? goodsFor(date, plan);
     return goods.map(
       ({ productId }) => wanted.find((line) => line.productId === productId) ?? { productId, qty: 0 },
     );

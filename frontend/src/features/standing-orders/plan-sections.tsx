@@ -14,7 +14,8 @@ import { ListRow } from '@/src/components/list-row';
 import { Text } from '@/src/components/text';
 import { ORDER_TONES } from '@/src/features/orders/order-badges';
 import { today, useFormat } from '@/src/i18n/use-format';
-import { pauseOf, usePlanWords } from './use-plan-words';
+import { PlanBadges } from './plan-badges';
+import { usePlanWords } from './use-plan-words';
 
 export const canChange = ({ order }: ComingDay): boolean =>
   !order || order.status === 'draft' || order.status === 'cancelled';
@@ -23,15 +24,11 @@ export function Usual({ plan }: { plan: StandingOrderDetail }): ReactElement {
   const { t } = useTranslation('standingOrders');
   const format = useFormat();
   const words = usePlanWords();
-  const state = plan.ended ? 'ended' : pauseOf(plan) ? 'paused' : 'running';
   return (
     <>
       <Card lead gap="sm">
-        <Row>
-          <Badge
-            label={t(state)}
-            tone={state === 'running' ? 'accent' : state === 'paused' ? 'warning' : 'neutral'}
-          />
+        <Row wrap>
+          <PlanBadges plan={plan} />
         </Row>
         <Text type="figure">{plan.customerName}</Text>
         <Fact label={t('driver')} value={plan.assigneeName ?? t('noDriver')} />
@@ -95,14 +92,19 @@ export function ComingWeek({
   return (
     <Section title={t('comingWeek')}>
       {days.map((coming) => {
-        const { day, lines, order } = coming;
+        const { day, lines, differs, order } = coming;
         return (
           <ListRow
             key={day}
             title={words.day(day)}
-            subtitle={canChange(coming) ? words.goods(lines) : order?.number}
+            subtitle={canChange(coming) ? words.goods(lines) : `${words.goods(lines)} · ${order?.number}`}
             badges={
-              order && <Badge label={t(`orders:status.${order.status}`)} tone={ORDER_TONES[order.status]} />
+              order && (
+                <>
+                  <Badge label={t(`orders:status.${order.status}`)} tone={ORDER_TONES[order.status]} />
+                  {differs && order.status === 'draft' && <Badge label={t('editedByHand')} tone="info" />}
+                </>
+              )
             }
             onPress={() => (canChange(coming) ? onChange(day) : router.push(`/order/${order?.id}`))}
           />

@@ -4,19 +4,22 @@ import * as field from '@pedhi/core/api/fields';
 import { type Round, standingOrderApi } from '@pedhi/core/api/standing-orders';
 import { stockApi } from '@pedhi/core/api/stock';
 import { addMinutes, clockTimeOf, formatTime, startOfDay } from '@pedhi/core/rules/calendar';
+import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useWrite } from '@/src/api/use-write';
+import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
-import { QuantityField } from '@/src/components/form/number-fields';
 import { SelectField } from '@/src/components/form/picker-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useLineWords, type Versioned } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Notice } from '@/src/components/notice';
+import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
 import { StaffField } from '@/src/features/members/staff-field';
+import { GoodsField } from '@/src/features/products/goods-field';
 import { today } from '@/src/i18n/use-format';
 
 interface RoundDialogProps {
@@ -58,11 +61,11 @@ export function ReceiveDialog({ round, onClose }: RoundDialogProps): ReactElemen
         const goods = round.goods.find((item) => item.productId === productId);
         return (
           goods && (
-            <QuantityField
+            <GoodsField
               key={productId}
               name={`lines.${index}.qty`}
               label={goods.name}
-              unit={goods.unit}
+              product={goods}
               blank={0}
             />
           )
@@ -70,6 +73,26 @@ export function ReceiveDialog({ round, onClose }: RoundDialogProps): ReactElemen
       })}
       <TextField name="note" label={t('dairyNote')} optional />
     </FormDialog>
+  );
+}
+
+export function PriceChanges({ round: { priceChanges } }: { round: Round }): ReactElement | null {
+  const { t } = useTranslation('standingOrders');
+  if (priceChanges.length === 0) return null;
+  return (
+    <Notice tone="warning" title={t('pricesChanged')}>
+      {priceChanges.map(({ name, was, now, drafts, confirmed }, index) => (
+        <Text key={index}>
+          {[
+            t('priceNow', { name, was: formatRupees(was), now: formatRupees(now) }),
+            drafts > 0 && t('draftsAtOldPrice', { count: drafts }),
+            confirmed > 0 && t('confirmedAtOldPrice', { count: confirmed }),
+          ]
+            .filter(Boolean)
+            .join(' ')}
+        </Text>
+      ))}
+    </Notice>
   );
 }
 
@@ -96,6 +119,10 @@ export function ConfirmRoundDialog({
       onClose={onClose}
     >
       {round.goods.some(({ toOrder }) => toOrder > 0) && <Notice tone="warning" message={t('willBeShort')} />}
+      <PriceChanges round={round} />
+      {round.priceChanges.some(({ drafts }) => drafts > 0) && (
+        <SwitchField name="keepPrices" label={t('keepPrices')} hint={t('keepPricesHint')} />
+      )}
       <StaffField
         name="assignedTo"
         label={t('standIn')}

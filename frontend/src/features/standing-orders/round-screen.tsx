@@ -20,7 +20,7 @@ import { Tile, Tiles } from '@/src/components/tile';
 import { useToast } from '@/src/components/toast';
 import { LoadSheetButton } from '@/src/features/deliveries/load-sheet-button';
 import { today } from '@/src/i18n/use-format';
-import { ConfirmRoundDialog, CutOffDialog, formatCutOff, ReceiveDialog } from './round-dialogs';
+import { ConfirmRoundDialog, CutOffDialog, formatCutOff, PriceChanges, ReceiveDialog } from './round-dialogs';
 import { RoundGoods } from './round-goods';
 
 const SHOWN_AT_ONCE = 20;
@@ -139,6 +139,7 @@ export function RoundScreen({ day: firstDay }: { day: Day }): ReactElement {
         {(round) => (
           <>
             <Counts round={round} />
+            <PriceChanges round={round} />
             <Troubles title={t('leftBehind')} troubles={leftBehind} hrefOf={(id) => `/order/${id}`} />
             <Troubles
               title={t('notMade')}
@@ -148,7 +149,7 @@ export function RoundScreen({ day: firstDay }: { day: Day }): ReactElement {
             {round.goods.length > 0 ? (
               <RoundGoods round={round} />
             ) : (
-              toMake === 0 && (
+              toMake + drafts === 0 && (
                 <Empty icon="calendar" tone="neutral" title={t('nothingDue')} hint={t('nothingDueHint')} />
               )
             )}

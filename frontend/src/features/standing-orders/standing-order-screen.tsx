@@ -1,6 +1,7 @@
 // One standing order, and what can be done to it.
 import { standingOrderApi } from '@pedhi/core/api/standing-orders';
 import type { Day } from '@pedhi/core/rules/calendar';
+import { nextPause } from '@pedhi/core/rules/standing-orders';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { ReadScreen } from '@/src/components/read-states';
 import { today } from '@/src/i18n/use-format';
 import { ChangeDayDialog, PauseDialog } from './change-dialogs';
 import { canChange, Changes, ComingWeek, Usual } from './plan-sections';
-import { pauseOf, tomorrow } from './use-plan-words';
+import { tomorrow } from './use-plan-words';
 
 export function StandingOrderScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('standingOrders');
@@ -21,9 +22,10 @@ export function StandingOrderScreen({ id }: { id: string }): ReactElement {
   const read = useRead(standingOrderApi.getStandingOrder, { id });
   const [pausing, setPausing] = useState(false);
   const [changing, setChanging] = useState<Day>();
-  const pause = read.data && pauseOf(read.data);
   const nextOpenDay =
-    read.data?.days.find((coming) => coming.day > today() && canChange(coming))?.day ?? tomorrow();
+    read.data?.days.find((each) => each.day > today() && canChange(each))?.day ?? tomorrow();
+  const coming = read.data && nextPause(read.data.changes, nextOpenDay);
+  const pause = coming?.from === nextOpenDay ? coming.pause : undefined;
   const setEnded = (ended: boolean): Promise<unknown> =>
     write(standingOrderApi.updateStandingOrder, { id, ended });
 

@@ -12,8 +12,9 @@ import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
 import { Text } from '@/src/components/text';
 import { today } from '@/src/i18n/use-format';
+import { PlanBadges } from './plan-badges';
 import { StandingOrderScreen } from './standing-order-screen';
-import { pauseOf, tomorrow, usePlanWords } from './use-plan-words';
+import { tomorrow, usePlanWords } from './use-plan-words';
 
 const STAGES = ['toMake', 'drafts', 'unscheduled', 'scheduled'] as const;
 
@@ -98,10 +99,7 @@ export function StandingOrdersScreen({ customerId }: { customerId?: string }): R
           subtitle={words.goods(plan.lines)}
           badges={
             <>
-              {!plan.ended && pauseOf(plan) && <Badge tone="warning" label={t('paused')} />}
-              {plan.lines.some(({ archived }) => archived) && (
-                <Badge tone="danger" label={t('archivedProduct')} />
-              )}
+              <PlanBadges plan={plan} inList />
               <Text type="caption" ink="faint" numberOfLines={2}>
                 {`${words.weekdays([...new Set(plan.lines.flatMap(({ weekdays }) => weekdays))])} · ${plan.assigneeName ?? t('noDriver')}`}
               </Text>

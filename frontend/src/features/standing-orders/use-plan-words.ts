@@ -1,8 +1,7 @@
 // Goods, weekdays and changes of a standing order, in words.
-import type { NamedGoods, StandingChange, StandingOrder } from '@pedhi/core/api/standing-orders';
+import type { NamedGoods, StandingChange } from '@pedhi/core/api/standing-orders';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
-import { covers } from '@pedhi/core/rules/standing-orders';
 import { useTranslation } from 'react-i18next';
 import { WEEK } from '@/src/features/routes/repeat-badge';
 import { today, useFormat } from '@/src/i18n/use-format';
@@ -14,12 +13,6 @@ interface PlanWords {
   goods: (lines: NamedGoods[]) => string;
   weekdays: (weekdays: number[]) => string;
   span: (change: StandingChange) => string;
-}
-
-/** The pause that stops tomorrow's goods, tomorrow being the next day that orders are made for. */
-export function pauseOf({ changes }: StandingOrder): StandingChange | undefined {
-  const change = changes.find((each) => covers(each, tomorrow()));
-  return change?.lines.length === 0 ? change : undefined;
 }
 
 export function usePlanWords(): PlanWords {

@@ -90,6 +90,10 @@ export const customers = {
   },
   addPrice: { en: 'Add a price', hi: 'दाम जोड़ें' },
   theirPrice: { en: 'Their price', hi: 'इनका दाम' },
+  freeWarning: {
+    en: 'At ₹0 they get {{name}} free on every order.',
+    hi: '₹0 पर इन्हें हर ऑर्डर में {{name}} मुफ़्त मिलेगा।',
+  },
   listPrice: { en: 'List {{price}}', hi: 'सामान्य {{price}}' },
   useListPrice: { en: 'Use the list price', hi: 'सामान्य दाम लगाएँ' },
 } satisfies Record<string, Wording>;

@@ -166,6 +166,7 @@ export const orders = {
   },
   lineDiscount: { en: 'Discount on this line', hi: 'इस आइटम पर कुल छूट' },
   freeQty: { en: 'Extra given free', hi: 'साथ में मुफ़्त' },
+  plusFree: { en: '+ {{qty}} free', hi: '+ {{qty}} मुफ़्त' },
   freeQtyHint: { en: 'For a scheme such as 10 + 1.', hi: '10 + 1 जैसी स्कीम के लिए।' },
   apply: { en: 'Apply', hi: 'लागू करें' },
   discountAndNote: { en: 'Discount, note', hi: 'छूट, नोट' },
@@ -195,6 +196,11 @@ export const orders = {
   cases_one: { en: '{{cases}} case', hi: '{{cases}} पेटी' },
   cases_other: { en: '{{cases}} cases', hi: '{{cases}} पेटी' },
   casesAndLoose: { en: '{{cases}} and {{loose}}', hi: '{{cases}} और {{loose}}' },
+  casesUnit: { en: 'cases', hi: 'पेटी' },
+  casesInAll: {
+    en: 'Cases of {{packSize}} · {{quantity}} in all',
+    hi: '{{packSize}} की पेटी · कुल {{quantity}}',
+  },
   casesOf: { en: 'Cases of {{packSize}}', hi: 'पेटी ({{packSize}} की)' },
   casesOfProduct: { en: 'Cases of {{name}}', hi: '{{name}} की पेटी' },
 

@@ -14,6 +14,9 @@ export const standingOrders = {
   },
   running: { en: 'Running', hi: 'चालू' },
   paused: { en: 'Paused', hi: 'रुका हुआ' },
+  pausedFrom: { en: 'Paused from {{day}}', hi: '{{day}} से रुका' },
+  editedByHand: { en: 'Edited by hand', hi: 'हाथ से बदला' },
+  archivedCustomer: { en: 'Archived customer', hi: 'आर्काइव किया ग्राहक' },
   ended: { en: 'Ended', hi: 'बंद' },
   archivedProduct: { en: 'Archived product', hi: 'आर्काइव किया प्रोडक्ट' },
   driver: { en: 'Driver', hi: 'ड्राइवर' },
@@ -74,7 +77,7 @@ export const standingOrders = {
     en: 'No standing order asks for goods on this day.',
     hi: 'इस दिन किसी रोज़ के ऑर्डर में माल नहीं है।',
   },
-  notMade: { en: 'Could not be made', hi: 'नहीं बन सके' },
+  notMade: { en: 'Cannot be sent', hi: 'भेजे नहीं जा सकते' },
   leftBehind: { en: 'Not scheduled', hi: 'डिलीवरी तय नहीं हुई' },
   showMore: { en: 'Show more', hi: 'और दिखाएँ' },
   make: { en: 'Make drafts', hi: 'ड्राफ़्ट बनाएँ' },
@@ -106,6 +109,29 @@ export const standingOrders = {
   willBeShort: {
     en: 'Stock does not cover them all. The oldest standing orders are served first, and the rest stay drafts.',
     hi: 'स्टॉक सबके लिए पूरा नहीं है। पुराने रोज़ के ऑर्डर पहले पूरे होंगे, बाकी ड्राफ़्ट रहेंगे।',
+  },
+  pricesChanged: { en: 'Prices have changed', hi: 'दाम बदल गए हैं' },
+  priceNow: {
+    en: '{{name}} was {{was}} and is now {{now}}.',
+    hi: '{{name}} का दाम {{was}} था, अब {{now}} है।',
+  },
+  draftsAtOldPrice_one: { en: '{{count}} draft has the old price.', hi: '{{count}} ड्राफ़्ट में पुराना दाम है।' },
+  draftsAtOldPrice_other: {
+    en: '{{count}} drafts have the old price.',
+    hi: '{{count}} ड्राफ़्ट में पुराना दाम है।',
+  },
+  confirmedAtOldPrice_one: {
+    en: '{{count}} confirmed order stays at the old price.',
+    hi: '{{count}} पक्का ऑर्डर पुराने दाम पर रहेगा।',
+  },
+  confirmedAtOldPrice_other: {
+    en: '{{count}} confirmed orders stay at the old price.',
+    hi: '{{count}} पक्के ऑर्डर पुराने दाम पर रहेंगे।',
+  },
+  keepPrices: { en: 'Keep the old prices', hi: 'पुराने दाम ही रखें' },
+  keepPricesHint: {
+    en: "Otherwise every draft is confirmed at today's prices.",
+    hi: 'वरना हर ड्राफ़्ट आज के दाम पर पक्का होगा।',
   },
   standIn: { en: 'Driver for the rest', hi: 'बाकी के लिए ड्राइवर' },
   standInHint: {
