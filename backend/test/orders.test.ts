@@ -210,6 +210,28 @@ describe("a customer's terms", () => {
     expect((await draft(1)).subtotal).toBe(100_00);
   });
 
+  test('an own price, a draft and a quote keep their GST when the product stops including it', async () => {
+    const { owner, customer, soap, salesperson, draft, orderOf } = await openShop();
+    const reprice = (price, priceIncludesTax) =>
+      owner.call(productApi.updateProduct, { id: soap.id, price, priceIncludesTax });
+    await owner.call(businessApi.updateBusiness, { tradeFeatures: ['customer_prices'] });
+    await reprice(20_00, true);
+    const own = { id: customer.id, productId: soap.id };
+    await owner.call(customerPriceApi.setCustomerPrice, { ...own, price: 18_00 });
+    const { id } = await draft(24);
+    await reprice(16_95, false);
+    expect((await draft(24)).total).toBe(432_00);
+
+    await owner.call(customerPriceApi.removeCustomerPrice, own);
+    for (const change of [{ note: 'Back door' }, { lines: orderOf(24, { unitPrice: 18_00 }).lines }])
+      expect((await owner.call(orderApi.updateOrder, { id, ...change })).total).toBe(432_00);
+    const quote = orderOf(24, { quotedPrice: 20_00, priceIncludesTax: true });
+    const held = await (await salesperson()).call(orderApi.createOrder, quote);
+    expect((await owner.call(orderApi.confirmOrder, { id: held.id, atQuotedPrices: true })).total).toBe(
+      480_00,
+    );
+  });
+
   test('their credit limit holds back field orders that together would pass it, until they pay', async () => {
     const { owner, customer, salesperson, orderOf, stock } = await openShop();
     await owner.call(businessApi.updateBusiness, { tradeFeatures: ['credit_limits'] });

@@ -1,4 +1,6 @@
 import { businessApi } from '@pedhi/core/api/businesses';
+import { customerPriceApi } from '@pedhi/core/api/customer-prices';
+import { customerApi } from '@pedhi/core/api/customers';
 import { memberApi } from '@pedhi/core/api/members';
 import { orderApi } from '@pedhi/core/api/orders';
 import { productApi } from '@pedhi/core/api/products';
@@ -109,6 +111,7 @@ describe('the job', () => {
     });
 
     await owner.call(productApi.updateProduct, { id: curd.id, archived: false });
+    expect(await round()).toMatchObject({ toMake: 1, problems: [] });
     await runJob();
     expect(await round()).toMatchObject({ drafts: 300, toMake: 0, problems: [] });
     expect(await orders()).toHaveLength(300);
@@ -143,6 +146,48 @@ describe('a change after the drafts are made', () => {
     expect((await owner.call(api.listStandingOrders, { ended: true, q: 'dail' })).items).toMatchObject([
       { id },
     ]);
+  });
+
+  test('leaves a day that was cancelled by hand, until that day is asked for', async () => {
+    const { owner, milk, stand, orders, round } = await openDairy();
+    const { id } = await stand('Daily', 1);
+    await owner.call(api.makeRound, { day });
+    await owner.call(orderApi.cancelOrder, { id: (await orders())[0].id });
+    const lines = [{ productId: milk.id, qty: 2, weekdays: DAILY }];
+    const { days } = await owner.call(api.updateStandingOrder, { id, lines });
+    expect(days.slice(1, 3)).toMatchObject([{ lines: [] }, { lines: [{ qty: 2 }] }]);
+    expect(await round()).toMatchObject({ toMake: 0, goods: [] });
+
+    await owner.call(api.changeStandingDay, { id, day, lines });
+    expect(await orders()).toMatchObject([{ status: 'cancelled' }, { status: 'draft', total: 100_00 }]);
+  });
+
+  test("shows a draft's edits, and keeps them", async () => {
+    const { owner, milk, stand, orders } = await openDairy();
+    const { id } = await stand('Daily', 1);
+    await owner.call(api.makeRound, { day });
+    const [draft] = await orders();
+    const litres = (qty, more) => [{ productId: milk.id, qty, ...more }];
+    await owner.call(orderApi.updateOrder, { id: draft.id, lines: litres(3, { unitPrice: 40_00 }) });
+    const { days } = await owner.call(api.updateStandingOrder, { id, lines: litres(2, { weekdays: DAILY }) });
+    expect(days[1]).toMatchObject({ lines: [{ qty: 3 }], differs: true });
+
+    await owner.call(api.changeStandingDay, { id, day, lines: litres(4) });
+    expect(await orders()).toMatchObject([{ id: draft.id, total: 160_00 }]);
+  });
+
+  test('puts nothing on today when a pause is ended, unless today is then asked for', async () => {
+    const { owner, stand, orders, round } = await openDairy();
+    const { id } = await stand('Daily', 1, { startsOn: TODAY });
+    const paused = await owner.call(api.pauseStandingOrder, { id, from: TODAY });
+    const resumed = await owner.call(api.removeStandingChange, { id, changeId: paused.changes[0].id });
+    await runJob();
+    expect(await orders()).toEqual([]);
+    expect(resumed.days.slice(0, 2)).toMatchObject([{ lines: [] }, { lines: [{ qty: 1 }] }]);
+    expect(await round()).toMatchObject({ toMake: 1 });
+
+    await owner.call(api.removeStandingChange, { id, changeId: resumed.changes[0].id });
+    expect(await owner.call(api.getRound, { day: TODAY })).toMatchObject({ toMake: 1 });
   });
 
   test('is refused for a day that is confirmed or has passed', async () => {
@@ -191,6 +236,54 @@ describe('confirming a round', () => {
     await owner.call(stockApi.receiveGoods, { lines: [{ productId: milk.id, qty: 10 }] });
     expect(await owner.call(api.confirmRound, { day })).toEqual({ done: [hotel.id], refused: [] });
     expect(await round()).toMatchObject({ drafts: 0, scheduled: 3, goods: [{ stock: 0, toOrder: 0 }] });
+  });
+
+  test('holds back the drafts of an archived customer or product, and orders nothing for them', async () => {
+    const { owner, stand, addProduct, orders, round } = await openDairy(5);
+    const curd = await addProduct({ name: 'Curd' });
+    const gone = await stand('Gone', 20);
+    await stand('Hotel', 1, { productId: curd.id });
+    await stand('Stays', 1);
+    await owner.call(api.makeRound, { day });
+    await owner.call(customerApi.updateCustomer, { id: gone.customerId, archived: true });
+    await owner.call(productApi.updateProduct, { id: curd.id, archived: true });
+
+    const held = [{ name: 'Gone' }, { name: 'Hotel' }];
+    expect(await round()).toMatchObject({ problems: held, goods: [{ qty: 1, toOrder: 0 }] });
+    const [first, second, third] = await orders();
+    const assignedTo = owner.user.id;
+    expect(await owner.call(api.confirmRound, { day, assignedTo })).toMatchObject({
+      done: [third.id],
+      refused: held,
+    });
+    expect([
+      await owner.attempt(orderApi.confirmOrder, { id: first.id }),
+      await owner.attempt(orderApi.confirmOrder, { id: second.id }),
+    ]).toMatchObject([refused(409, 'ordering_customer_archived'), refused(409, 'ordered_product_archived')]);
+  });
+
+  test.each([
+    [false, [52_00, 45_00, 40_00, 52_00]],
+    [true, [50_00, 45_00, 40_00, 52_00]],
+  ])('after a price rise says so, and with keepPrices %s charges %j', async (keepPrices, totals) => {
+    const { owner, milk, stand, orders, round } = await openDairy(5);
+    await owner.call(businessApi.updateBusiness, { tradeFeatures: ['standing_orders', 'customer_prices'] });
+    await stand('Early', 1);
+    const { customerId } = await stand('Own price', 1);
+    await owner.call(customerPriceApi.setCustomerPrice, { id: customerId, productId: milk.id, price: 45_00 });
+    await stand('By hand', 1);
+    await owner.call(api.makeRound, { day });
+    const lines = [{ productId: milk.id, qty: 1, unitPrice: 40_00 }];
+    await owner.call(orderApi.updateOrder, { id: (await orders())[2].id, lines });
+    await owner.call(productApi.updateProduct, { id: milk.id, price: 52_00 });
+    await stand('Late', 1);
+    await owner.call(api.makeRound, { day });
+
+    expect((await round()).priceChanges).toEqual([
+      { name: 'Toned Milk', was: 50_00, now: 52_00, drafts: 1, confirmed: 0 },
+    ]);
+    await owner.call(api.confirmRound, { day, assignedTo: owner.user.id, keepPrices });
+    expect(await orders()).toMatchObject(totals.map((total) => ({ total, status: 'scheduled' })));
   });
 
   test('holds back an order whose driver has left until another is named', async () => {

@@ -30,11 +30,19 @@ async function firstMigrations(count) {
   return folder;
 }
 
+/** What the older database kept in another form. */
+const AS_RELEASED = {
+  'public.standing_orders': `(select *, (select json_agg(json_build_object('productId', product_id, 'qty', qty, 'weekdays', weekdays) order by position)
+    from standing_lines where standing_order_id = plan.id) as lines from standing_orders plan)`,
+  'public.standing_changes': `(select *, (select coalesce(json_agg(json_build_object('productId', product_id, 'qty', qty) order by position), '[]')
+    from standing_change_lines where change_id = change.id) as lines from standing_changes change)`,
+};
+
 /** Copies the sample businesses into the tables and columns that the older database has. */
 async function fill(url) {
   const tables = await runSql(url, TABLES);
   const [{ contents }] = await server.sql(
-    `select array[${tables.map(({ name }) => `(select json_agg(stored)::text from ${name} stored)`)}] as contents`,
+    `select array[${tables.map(({ name }) => `(select json_agg(stored)::text from ${AS_RELEASED[name] ?? name} stored)`)}] as contents`,
   );
   const inserts = tables.map(
     ({ name, columns }, index) => `step${index} as (insert into ${name} (${columns}) overriding system value
@@ -70,6 +78,12 @@ test('a database filled at 1.0 upgrades to the rows that this version would have
     id: standingOrder.id,
     day: TOMORROW,
     lines: [{ productId: product.id, qty: 3 }],
+  });
+  await owner.call(api.updateProduct, { id: product.id, priceIncludesTax: true });
+  await owner.call(api.setCustomerPrice, { id: customer.id, productId: product.id, price: 18_00 });
+  await owner.call(api.createOrder, {
+    customerId: customer.id,
+    lines: [{}, { unitPrice: 7_00 }].map((price) => ({ productId: product.id, qty: 1, ...price })),
   });
   const { db, ...old } = await databaseOf1_0();
   const { history, snapshot } = await readPresent(db);

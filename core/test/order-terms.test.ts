@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { creditExcess } from '../src/rules/credit-limit.ts';
+import { priceFor, priceOfLine, priceToKeep } from '../src/rules/customer-prices.ts';
+import { orderedLines } from '../src/rules/free-goods.ts';
 import { fromPacks, toPacks } from '../src/rules/packs.ts';
-import { wantedOn } from '../src/rules/standing-orders.ts';
 
 test('a quantity goes into cases and comes back unchanged', () => {
   expect(toPacks(53, 24)).toEqual({ cases: 2, loose: 5 });
@@ -23,29 +24,28 @@ test('an order may reach the credit limit and not pass it, and an advance makes 
   expect(creditExcess({ creditLimit: 0, balance: -500_00, unbilled: 0 }, 500_00)).toBeNull();
 });
 
-const milk = (qty) => [{ productId: 'milk', qty }];
-const plan = {
-  startsOn: '2027-03-02',
-  ended: false,
-  lines: [
-    { productId: 'milk', qty: 0.1, weekdays: [0, 1, 2, 3, 4, 5] },
-    { productId: 'milk', qty: 0.2, weekdays: [0] },
-  ],
-};
-
-test('a standing order follows its weekdays from its start to its end', () => {
-  expect(wantedOn('2027-03-01', plan, [])).toEqual([]);
-  expect(wantedOn('2027-03-02', plan, [])).toEqual(milk(0.1));
-  expect(wantedOn('2027-03-06', plan, [])).toEqual([]);
-  expect(wantedOn('2027-03-07', plan, [])).toEqual(milk(0.3));
-  expect(wantedOn('2027-03-07', { ...plan, ended: true }, [])).toEqual([]);
+test('a price keeps its terms, and only one that is not the usual stays on a line', () => {
+  const soap = { id: 'soap', price: 17_86, priceIncludesTax: false };
+  const own = priceFor(soap, { prices: { soap: 18_00 }, pricesIncludeTax: { soap: true } });
+  const list = priceFor(soap, undefined);
+  expect([own, list]).toEqual([
+    { unitPrice: 18_00, priceIncludesTax: true },
+    { unitPrice: 17_86, priceIncludesTax: false },
+  ]);
+  expect(priceOfLine(priceToKeep(own, own), list)).toEqual(list);
+  expect(priceOfLine(priceToKeep({ ...own, unitPrice: 15_00 }, own), list)).toEqual({
+    ...own,
+    unitPrice: 15_00,
+  });
 });
 
-test('the newest change that covers a day decides it', () => {
-  const pause = { from: '2027-03-03', until: null, lines: [] };
-  const party = { from: '2027-03-04', until: '2027-03-04', lines: milk(10) };
-  expect(wantedOn('2027-03-02', plan, [party, pause])).toEqual(milk(0.1));
-  expect(wantedOn('2027-03-04', plan, [party, pause])).toEqual(milk(10));
-  expect(wantedOn('2027-03-05', plan, [party, pause])).toEqual([]);
-  expect(wantedOn('2027-03-04', plan, [pause, party])).toEqual([]);
+test('free goods leave an order with the line that they came with', () => {
+  const [soap, free, dal] = [
+    { productId: 'soap', qty: 10 },
+    { productId: 'soap', qty: 1, unitPrice: 0 },
+    { productId: 'dal', qty: 2, unitPrice: 0 },
+  ];
+  expect(orderedLines([soap, free, dal])).toEqual([soap, free, dal]);
+  expect(orderedLines([{ ...soap, qty: 0 }, free, dal])).toEqual([dal]);
+  expect(orderedLines([soap, { ...free, qty: 0 }, dal])).toEqual([soap, dal]);
 });

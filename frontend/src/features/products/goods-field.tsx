@@ -1,6 +1,7 @@
 // A quantity of one product: as cases and loose units where it is sold by the case, else as one number.
+import type { Product } from '@pedhi/core/api/products';
 import { fromPacks, type Packs, toPacks } from '@pedhi/core/rules/packs';
-import { isMeasured, type Unit } from '@pedhi/core/rules/quantity';
+import { isMeasured } from '@pedhi/core/rules/quantity';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
@@ -11,7 +12,7 @@ import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 
 interface GoodsFieldProps extends Pick<FieldProps, 'name' | 'label' | 'warning'> {
-  product: { unit: Unit; packSize: number | null };
+  product: Pick<Product, 'name' | 'unit' | 'packSize'>;
   blank?: 0;
   autoFocus?: boolean;
 }
@@ -22,13 +23,14 @@ function CasesField({
   name,
   label,
   warning,
-  unit,
+  product,
   packSize,
   blank,
   autoFocus,
-}: Omit<GoodsFieldProps, 'product'> & { unit: Unit; packSize: number }): ReactElement {
+}: GoodsFieldProps & { packSize: number }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const format = useFormat();
+  const { unit } = product;
   const { value, setValue, error, attach } = useField<number>(name);
   // The boxes keep what was typed: 30 loose does not turn into a case and 6.
   const [typed, setTyped] = useState<Typed>(() => {
@@ -50,7 +52,7 @@ function CasesField({
       <Row gap="sm">
         <Column grow>
           <NumberBox
-            label={t('casesOfProduct', { name: label })}
+            label={t('casesOfProduct', { name: product.name })}
             after={<Text ink="faint">{t('casesUnit')}</Text>}
             inputMode="numeric"
             ref={attach}
@@ -75,10 +77,11 @@ function CasesField({
   );
 }
 
-export function GoodsField({ product: { unit, packSize }, ...field }: GoodsFieldProps): ReactElement {
+export function GoodsField({ product, ...field }: GoodsFieldProps): ReactElement {
+  const { unit, packSize } = product;
   const sellsCases = useMember().business.tradeFeatures.includes('packs');
   return sellsCases && packSize ? (
-    <CasesField {...field} unit={unit} packSize={packSize} />
+    <CasesField {...field} product={product} packSize={packSize} />
   ) : (
     <QuantityField {...field} unit={unit} />
   );
