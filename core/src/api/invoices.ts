@@ -140,7 +140,7 @@ const correction = z.object({
       productId: z.string().nullable(),
       qty: z.number(),
       discount: z.number(),
-      listPrice: z.number().optional(),
+      listPrice: z.object({ unitPrice: z.number(), priceIncludesTax: z.boolean() }).optional(),
     }),
   ),
 });

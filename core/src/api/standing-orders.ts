@@ -97,8 +97,9 @@ const round = z.object({
 export type Round = z.infer<typeof round>;
 
 /** What Confirm all was shown: how many orders, and their goods. */
-export const versionedRound = versioned(round, ({ drafts, unscheduled, goods }) => [
+export const versionedRound = versioned(round, ({ drafts, unscheduled, goods, priceChanges }) => [
   drafts + unscheduled,
+  priceChanges.map(({ was, now }) => [was, now]),
   goods.map(({ productId, qty }) => [productId, qty]),
 ]);
 

@@ -28,8 +28,9 @@ export async function correctionOf(scope: Scope, id: string): Promise<Correction
     lines: typed.map((line) => {
       const product = catalogue.get(line.productId ?? '');
       if (!product) return line;
-      const { name, hsn, gstRate, untaxedKind, price } = product;
-      return { ...line, description: name, hsn, gstRate, untaxedKind, listPrice: price };
+      const { name, hsn, gstRate, untaxedKind, price, priceIncludesTax } = product;
+      const listPrice = { unitPrice: price, priceIncludesTax };
+      return { ...line, description: name, hsn, gstRate, untaxedKind, listPrice };
     }),
   };
 }

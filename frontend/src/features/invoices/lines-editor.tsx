@@ -35,7 +35,7 @@ function productLine({ id, name, price, hsn, unit, gstRate, priceIncludesTax }: 
     productId: id,
     description: name,
     unitPrice: price,
-    listPrice: price,
+    listPrice: { unitPrice: price, priceIncludesTax },
     qty: 1,
     discount: 0,
     hsn,

@@ -2,11 +2,12 @@
 import { newInvoiceLine } from '@pedhi/core/api/invoices';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import type { SaleLine } from '@pedhi/core/rules/pricing';
+import type { Price } from '@pedhi/core/rules/customer-prices';
 import { z } from 'zod';
 
 export type TypedLine = Partial<z.input<typeof newInvoiceLine>> & {
   /** Of the line's product. */
-  listPrice?: number;
+  listPrice?: Partial<Price>;
   /** It comes from a cancelled invoice, and starts at the price that was billed. */
   billedBefore?: boolean;
 };

@@ -1,15 +1,15 @@
 // Keeps the products on a blank invoice at the prices of whoever is its customer now.
 import { customerPriceApi } from '@pedhi/core/api/customer-prices';
 import { MAX_PAGE_SIZE } from '@pedhi/core/api/paging';
-import { priceFor } from '@pedhi/core/rules/customer-prices';
+import { type OwnPrices, type Price, priceFor, samePrice } from '@pedhi/core/rules/customer-prices';
 import { useEffect, useMemo, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useList } from '@/src/api/use-read';
 import { useCan, useMember } from '@/src/auth/use-session';
 import type { TypedInvoice } from './typed-lines';
 
-/** By product id. Undefined until every page of them has arrived. */
-function useOwnPrices(customerId: string | undefined): Record<string, number> | undefined {
+/** Undefined until every page of them has arrived. */
+function useOwnPrices(customerId: string | undefined): OwnPrices | undefined {
   const { business } = useMember();
   const { listCustomerPrices } = customerPriceApi;
   const offered = useCan()(listCustomerPrices) && business.tradeFeatures.includes('customer_prices');
@@ -21,9 +21,12 @@ function useOwnPrices(customerId: string | undefined): Record<string, number> | 
   );
   useEffect(loadMore);
   return useMemo(() => {
-    if (!enabled) return {};
+    if (!enabled) return { prices: {} };
     if (!data || hasMore) return undefined;
-    return Object.fromEntries(data.map(({ id, customerPrice }) => [id, customerPrice]));
+    return {
+      prices: Object.fromEntries(data.map((each) => [each.id, each.customerPrice])),
+      pricesIncludeTax: Object.fromEntries(data.map((each) => [each.id, each.customerPriceIncludesTax])),
+    };
   }, [enabled, data, hasMore]);
 }
 
@@ -31,16 +34,22 @@ function useOwnPrices(customerId: string | undefined): Record<string, number> | 
 export function useCustomerPrices(rows: { id: string }[]): void {
   const { getValues, setValue } = useFormContext<TypedInvoice>();
   const ownPrices = useOwnPrices(useWatch<TypedInvoice, 'customerId'>({ name: 'customerId' }));
-  const lastOffered = useRef(new Map<string, number>());
+  const lastOffered = useRef(new Map<string, Price>());
 
   useEffect(() => {
     if (!ownPrices) return;
     for (const [index, row] of rows.entries()) {
-      const { productId, listPrice, unitPrice, billedBefore } = getValues(`lines.${index}`) ?? {};
-      if (!productId || listPrice === undefined) continue;
-      const price = priceFor({ id: productId, price: listPrice }, ownPrices);
-      const offered = lastOffered.current.get(row.id) ?? (billedBefore ? price : listPrice);
-      if (unitPrice === offered && unitPrice !== price) setValue(`lines.${index}.unitPrice`, price);
+      const { productId, listPrice, billedBefore, ...typed } = getValues(`lines.${index}`) ?? {};
+      if (!productId || listPrice?.unitPrice === undefined) continue;
+      const list = { unitPrice: listPrice.unitPrice, priceIncludesTax: !!listPrice.priceIncludesTax };
+      const price = priceFor({ ...list, id: productId, price: list.unitPrice }, ownPrices);
+      const offered = lastOffered.current.get(row.id) ?? (billedBefore ? price : list);
+      const untouched =
+        typed.unitPrice === offered.unitPrice && !!typed.priceIncludesTax === offered.priceIncludesTax;
+      if (untouched && !samePrice(offered, price)) {
+        setValue(`lines.${index}.unitPrice`, price.unitPrice);
+        setValue(`lines.${index}.priceIncludesTax`, price.priceIncludesTax);
+      }
       lastOffered.current.set(row.id, price);
     }
   }, [ownPrices, rows, getValues, setValue]);
