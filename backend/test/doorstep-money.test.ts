@@ -70,3 +70,20 @@ test('earlier dues paid at the door are settled at approval when billed goods we
   ]);
   expect(await payments()).toMatchObject([{ unallocated: 0 }]);
 });
+
+test.each(['billed', 'not yet billed'])(
+  'a reversed door payment is due again on an order that is %s',
+  async (state) => {
+    const { owner, driver, schedule, payments } = await openDepot(server);
+    const { id, orderId } = await schedule();
+    if (state === 'billed') await owner.call(invoiceApi.createInvoice, { orderId });
+    await driver.call(deliveryApi.deliver, { id, collected: 236_00 });
+    await owner.call(paymentApi.reversePayment, { id: (await payments())[0].id, reason: 'Never paid' });
+
+    const dueAgain = { collected: 0, method: null, reversed: 236_00, amountDue: 236_00 };
+    expect(await driver.call(deliveryApi.getDelivery, { id })).toMatchObject({ ...dueAgain, earlierDues: 0 });
+    expect((await owner.call(deliveryApi.listDeliveries, { status: 'delivered' })).items).toMatchObject([
+      dueAgain,
+    ]);
+  },
+);

@@ -1,6 +1,9 @@
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
 import { orderApi } from '@pedhi/core/api/orders';
+import { paymentApi } from '@pedhi/core/api/payments';
+import { refundApi } from '@pedhi/core/api/refunds';
+import { returnApi } from '@pedhi/core/api/returns';
 import { shipmentApi } from '@pedhi/core/api/shipments';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
@@ -89,4 +92,65 @@ test('shipping issues the invoice when the Owner has asked for that', async () =
   await store.owner.call(invoiceSettingsApi.updateInvoiceSettings, { invoiceOnDispatch: true });
   await step('ship', TRACKING);
   expect((await order.shopper.open(`${order.link}/invoice`)).html).toMatch(/Tax Invoice/i);
+});
+
+/** Three soaps at ₹118 each, to be paid for in cash on delivery. */
+async function cashOrder() {
+  const store = await openStore(server);
+  const { owner } = store;
+  const order = await store.sell([[await store.list(), 3]], { payBy: 'cod' });
+  const { id: orderId, customerId } = order;
+  return {
+    store,
+    order,
+    parcel: () => owner.call(shipmentApi.getShipment, { orderId }),
+    pay: () => owner.call(paymentApi.createPayment, { customerId, amount: 354_00, method: 'bank' }),
+    refund: (amount) => owner.call(refundApi.createRefund, { customerId, amount, method: 'upi' }),
+    async sendBack(qty, type = 'return') {
+      const lines = [{ position: 0, qty }];
+      const { id } = await owner.call(returnApi.requestReturn, { orderId, type, reason: 'Cracked', lines });
+      return owner.call(returnApi.approveReturn, { id });
+    },
+  };
+}
+
+test.each(['invoiced', 'not invoiced'])(
+  'a carrier owes all the cash that it took for an order that is %s, whatever comes back',
+  async (state) => {
+    const { store, order, parcel, pay, refund, sendBack } = await cashOrder();
+    if (state === 'invoiced') await store.invoice(order);
+    expect(await parcel()).toMatchObject({ amountDue: 354_00, withCarrier: 0 });
+    await store.deliver(order);
+
+    expect(await sendBack(1)).toMatchObject({ withCarrier: 354_00, refundDue: 118_00 });
+    expect(await order.page()).toContain('a refund of ₹118');
+    await sendBack(2);
+    expect(await parcel()).toMatchObject({ amountDue: 0, withCarrier: 354_00, owedBack: 354_00, paid: 0 });
+    await pay();
+    expect(await parcel()).toMatchObject({ unpaid: 0, owedBack: 354_00 });
+    await refund(354_00);
+    expect(await parcel()).toMatchObject({ unpaid: 0, owedBack: 0, refunded: 354_00 });
+    expect(await order.page()).toContain('₹354 has been refunded');
+  },
+);
+
+test('the shopper of a paid, invoiced order that is cancelled is told of the refund', async () => {
+  const { store, order, pay } = await cashOrder();
+  await store.invoice(order);
+  await pay();
+  await store.owner.call(orderApi.cancelOrder, { id: order.id });
+  expect(await order.page()).toContain('a refund of ₹354');
+});
+
+test("a free replacement does not repeat the first order's refund", async () => {
+  const { store, order, pay, sendBack } = await cashOrder();
+  await store.invoice(order);
+  await store.deliver(order);
+  await pay();
+  await sendBack(1);
+  const { replacement } = await sendBack(1, 'exchange');
+  const { orderUrl } = await store.owner.call(shipmentApi.getShipment, { orderId: replacement.id });
+  const { html } = await order.shopper.open(orderUrl);
+  expect(html).toContain(replacement.number);
+  expect(html).not.toContain('a refund of');
 });

@@ -14,6 +14,8 @@ export const delivery = z.object({
   scheduledFor: z.string(),
   status: z.enum(DELIVERY_STATUSES),
   collected: z.number(),
+  /** What was collected and has since been reversed, and so is not in `collected`. */
+  reversed: z.number(),
   /** Null when nothing was collected. */
   method: z.enum(DOOR_METHODS).nullable(),
   failReason: z.string().nullable(),
@@ -65,6 +67,12 @@ const lateReport = z.object({
   reporterName: z.string().nullable(),
   collected: z.number(),
   method: z.enum(DOOR_METHODS),
+  /** The part of `collected` that had been entered for this stop already, and was not recorded again. */
+  enteredBefore: z.number().default(0),
+  /** Its payment has since been reversed. */
+  reversed: z.boolean(),
+  refused: z.array(z.object({ position: z.number(), qty: z.number() })).default([]),
+  swaps: z.array(swap.partial({ fulls: true })).default([]),
   proofNote: z.string().nullish(),
   at: z.string(),
   decision: z.enum(LATE_DECISIONS).nullable(),
@@ -74,6 +82,7 @@ export type LateReport = z.infer<typeof lateReport>;
 export const deliveryDetail = delivery.extend({
   /** What the customer owes on other bills. */
   earlierDues: z.number(),
+  invoiced: z.boolean(),
   orderStatus: z.enum(ORDER_STATUSES),
   orderTotal: z.number(),
   orderNote: z.string().nullable(),

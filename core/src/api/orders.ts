@@ -9,6 +9,7 @@ import { formatQuantity, UNITS } from '../rules/quantity.ts';
 import { ownPrices } from './customer-prices.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
+import { owed } from './owed.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
 import { product } from './products.ts';
@@ -107,8 +108,7 @@ export const order = orderSummary.extend({
   cancelReason: z.string().nullable(),
   replacesOrderId: z.string().nullable(),
   invoiceNumber: z.string().nullable(),
-  /** Paid on its invoice or, until it has one, held for it. */
-  paid: z.number(),
+  ...owed.pick({ paid: true, withCarrier: true, owedBack: true }).shape,
   createdByName: z.string().nullable(),
   deliveredAt: z.string().nullable(),
   lines: z.array(orderLine),

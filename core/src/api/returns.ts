@@ -42,8 +42,10 @@ const returnDetail = returnRequest.extend({
   rejectReason: z.string().nullable(),
   creditNote: z.object({ id: z.string(), number: z.string(), total: z.number() }).nullable(),
   replacement: z.object({ id: z.string(), number: z.string(), status: z.enum(ORDER_STATUSES) }).nullable(),
-  /** What the customer has paid that no invoice is using. */
+  /** What the customer has paid beyond the goods that they keep. */
   refundDue: z.number(),
+  /** Cash on delivery that has to be recorded before it can be refunded. */
+  withCarrier: z.number(),
   /** Set while the goods that were kept have no invoice, before which no refund is known. */
   orderToInvoice: z.string().nullable(),
 });

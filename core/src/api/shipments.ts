@@ -6,6 +6,7 @@ import { SHIPMENT_STAGES, SHIPMENT_STATUSES } from '../rules/shipment-states.ts'
 import { WAYS_TO_PAY } from '../rules/store.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
+import { owed } from './owed.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { problem } from './problems.ts';
 import { refusals } from './refusals.ts';
@@ -30,6 +31,8 @@ const parcel = z.object({
   createdAt: z.string(),
   customerName: z.string(),
   total: z.number(),
+  ...owed.shape,
+  /** `amountDue` and `withCarrier` together. */
   unpaid: z.number(),
   payBy: z.enum(WAYS_TO_PAY).nullable(),
   replacesOrderId: z.string().nullable(),

@@ -68,7 +68,7 @@ export const lateReports = pgTable(
     seq: arrival(),
     deliveryId: uuid().notNull(),
     reportedBy: uuid().notNull(),
-    report: jsonb().$type<DoorReport & { at: Moment }>().notNull(),
+    report: jsonb().$type<DoorReport & { at: Moment; enteredBefore?: number }>().notNull(),
     decision: text({ enum: LATE_DECISIONS }),
   },
   (table) => [

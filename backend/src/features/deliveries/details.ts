@@ -11,14 +11,15 @@ import type { MemberScope, Scope } from '../../db/scope.ts';
 import { holdingsOf } from '../containers/holdings.ts';
 import { memberName } from '../members/members.ts';
 import { linesOfOrders } from '../orders/orders.ts';
-import { anyOf, earlierDues, summary } from './reads.ts';
+import { anyOf, asDelivery, isReversed, summary } from './reads.ts';
 
 const MOST_ON_A_PHONE = 2000;
 
 const reportsAsJson = sql<
   DeliveryDetail['lateReports']
 >`(select coalesce(jsonb_agg(report || jsonb_build_object(
-    'id', late_reports.id, 'decision', decision, 'reporterName', ${memberName(lateReports.reportedBy)}) order by seq), '[]')
+    'id', late_reports.id, 'decision', decision, 'reversed', ${isReversed(sql`(report->>'at')::timestamptz`)},
+    'reporterName', ${memberName(lateReports.reportedBy)}) order by seq), '[]')
   from ${lateReports} where delivery_id = deliveries.id)`;
 
 const selectDetails = prepared<{ id?: string; driverId?: string; today?: Day; dayStart?: Moment }>()((
@@ -30,7 +31,7 @@ const selectDetails = prepared<{ id?: string; driverId?: string; today?: Day; da
   return db
     .select({
       ...summary,
-      earlierDues,
+      invoiced: sql<boolean>`orders.invoice_id is not null`,
       orderStatus: orders.status,
       orderTotal: orders.total,
       orderNote: orders.note,
@@ -82,7 +83,7 @@ async function readDetails(
   return withContainers(
     scope,
     rows.map(({ terms, ...row }) => ({
-      ...row,
+      ...asDelivery(row),
       terms: { ...terms, taxMode: taxModeFor(scope.business, terms.placeOfSupply) },
       lines: linesOf.get(row.orderId) ?? [],
     })),

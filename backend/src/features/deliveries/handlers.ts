@@ -10,7 +10,7 @@ import { implement } from '../../http/route.ts';
 import { requireKinds } from '../containers/kinds.ts';
 import { readBroughtBack } from './brought-back.ts';
 import { getDelivery } from './details.ts';
-import { decideLateReport, isLate, keepLateReport } from './late-reports.ts';
+import { decideLateReport, takeLateReport } from './late-reports.ts';
 import { markFailed, takeMoney } from './outcomes.ts';
 import { getLoadSheet, listDeliveries } from './reads.ts';
 import { moveStop, scheduleDeliveries, scheduleDelivery } from './schedule.ts';
@@ -73,11 +73,12 @@ export const deliveryHandlers = implement(deliveryApi, {
   async deliver(scope, { id, ...report }) {
     const stop = await lockStop(scope, id);
     const objection = objectionTo(scope, stop, 'deliver');
-    if (objection && !(await isLate(scope, stop, report))) throw objection;
     // A late report is kept as JSON, where no foreign key checks it.
     await requireKinds(scope, report.swaps ?? []);
-    await takeMoney(scope, stop, report, objection ? scope.actor.userId : stop.assignedTo);
-    await (objection ? keepLateReport : deliverStop)(scope, stop, report);
+    if (!objection) {
+      await takeMoney(scope, stop, report, stop.assignedTo);
+      await deliverStop(scope, stop, report);
+    } else if (!(await takeLateReport(scope, stop, report))) throw objection;
     return getDelivery(scope, id);
   },
 

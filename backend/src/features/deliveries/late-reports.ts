@@ -5,30 +5,51 @@ import { found } from '../../db/prepared.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../db/schema/deliveries.ts';
 import { noLaterThanNow, type MemberScope } from '../../db/scope.ts';
 import { moveOrders, reinstateOrder } from '../orders/orders.ts';
+import { getDelivery } from './details.ts';
+import { takeMoney, valueAccepted } from './outcomes.ts';
 import { reassign, scheduleDelivery } from './schedule.ts';
 import { changeStops, lockStop, type Stop } from './stops.ts';
 
 export type LateReportRow = typeof lateReports.$inferSelect;
 
-/** Whether a "Delivered" that the stop no longer allows is news, rather than a repeat of what is recorded. */
-export async function isLate({ db, actor }: MemberScope, stop: Stop, report: DoorReport): Promise<boolean> {
-  const { userId } = actor;
+/** Whether a "Delivered" that the stop no longer allows comes from one of its drivers, who has not been heard yet. */
+async function isLate({ db, actor: { userId } }: MemberScope, stop: Stop): Promise<boolean> {
   if (![stop.assignedTo, ...stop.formerAssignees].includes(userId) || stop.finishedBy === userId)
     return false;
-  // A manager has entered this driver's delivery for them, so only money that the manager left out is new.
-  const enteredForThem =
-    stop.assignedTo === userId && (stop.status === 'delivered' || stop.status === 'approved');
-  if (enteredForThem && (stop.collected > 0 || report.collected === 0)) return false;
   const earlier = and(eq(lateReports.deliveryId, stop.id), eq(lateReports.reportedBy, userId));
   return (await db.$count(lateReports, earlier)) === 0;
 }
 
-export async function keepLateReport(scope: MemberScope, stop: Stop, report: DoorReport): Promise<void> {
+async function saysTheSame(scope: MemberScope, stop: Stop, report: DoorReport): Promise<boolean> {
+  return (
+    report.collected === stop.collected &&
+    (report.collected === 0 || report.method === stop.method) &&
+    (await valueAccepted(scope, stop, report)) === stop.order.total - stop.refusedValue
+  );
+}
+
+/**
+ * Takes a "Delivered" that the stop no longer allows, or gives false. Where the driver and a manager both enter one
+ * stop, its money counts once: a repeat changes nothing, and a report that differs adds only what was left out.
+ */
+export async function takeLateReport(scope: MemberScope, stop: Stop, report: DoorReport): Promise<boolean> {
+  const { userId } = scope.actor;
+  const late = await isLate(scope, stop);
+  const isDelivered = stop.status === 'delivered' || stop.status === 'approved';
+  const ofSameStop = isDelivered && (userId === stop.assignedTo || !stop.formerAssignees.includes(userId));
+  // A report with its own time has waited on a phone, where a refusal would lead to its money being handed in.
+  if (ofSameStop && (late || report.at) && (await saysTheSame(scope, stop, report))) return true;
+  if (!late) return false;
+
+  const entered = ofSameStop ? (await getDelivery(scope, stop.id)).collected : 0;
+  const enteredBefore = Math.min(entered, report.collected);
+  await takeMoney(scope, stop, { ...report, collected: report.collected - enteredBefore }, userId);
   await scope.db.insert(lateReports).values({
     deliveryId: stop.id,
-    reportedBy: scope.actor.userId,
-    report: { ...report, at: noLaterThanNow(scope, report.at) },
+    reportedBy: userId,
+    report: { ...report, at: noLaterThanNow(scope, report.at), enteredBefore },
   });
+  return true;
 }
 
 export async function decideLateReport(

@@ -25,7 +25,11 @@ export async function markStarted(scope: Scope, stops: Stop[], at?: Moment): Pro
 }
 
 /** What the order comes to without the goods that are turned away. */
-async function valueAccepted(scope: Scope, { order }: Stop, { refused = [] }: DoorReport): Promise<number> {
+export async function valueAccepted(
+  scope: Scope,
+  { order }: Stop,
+  { refused = [] }: DoorReport,
+): Promise<number> {
   if (!refused.some(({ qty }) => qty > 0)) return order.total;
   const terms = { ...order, taxMode: taxModeFor(scope.business, order.placeOfSupply) };
   return acceptedTotal(terms, withRefused(await linesOfOrders(scope, [order.id]), refused));

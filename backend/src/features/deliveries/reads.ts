@@ -6,18 +6,19 @@ import type { Page } from '@pedhi/core/api/paging';
 import { day } from '@pedhi/core/api/fields';
 import { type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import type { DeliveryStatus } from '@pedhi/core/rules/delivery-states';
+import type { Owed } from '@pedhi/core/rules/owed';
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { pagedList, type Sort } from '../../db/paging.ts';
 import { prepared, type Slots } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../db/schema/deliveries.ts';
-import { invoices } from '../../db/schema/invoices.ts';
-import { awaitsInvoice, orderLines, orders } from '../../db/schema/orders.ts';
+import { orderLines, orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
 import { products } from '../../db/schema/products.ts';
 import type { MemberScope } from '../../db/scope.ts';
 import { memberName } from '../members/members.ts';
+import { owedOnOrderOf, withOwed } from '../orders/owed.ts';
 import { searchByOrder } from '../orders/search.ts';
 import { driverIdOf } from './stops.ts';
 
@@ -38,31 +39,9 @@ const ofOrder = <Value>(value: SQL): SQL<Value> =>
 
 const reportedLate = sql`array(select delivery_id from ${lateReports} where decision is null)`;
 
-const heldFor = (orderId: SQL): SQL =>
-  sql`(select coalesce(sum(unallocated), 0) from ${payments} where payments.order_id = ${orderId})`;
-
-/** The customer's balance, leaving out money that waits for an order's invoice. */
-const billedBalance = sql`(select balance + (select coalesce(sum(unallocated), 0) from ${payments}
-    where payments.customer_id = customers.id and unallocated > 0 and held)
-  from ${customers} where customers.id = deliveries.customer_id)`;
-
-const turnOf = (stop: SQL): SQL =>
-  sql`(coalesce(${stop}.finished_at, 'infinity'), ${stop}.scheduled_for, ${stop}.seq)`;
-
-const unbilledBefore = sql`(select coalesce(sum(greatest(0, total - other.refused_value - ${heldFor(sql`unbilled.id`)})), 0)
-  from (select id, total from ${orders} where customer_id = deliveries.customer_id and ${awaitsInvoice}) unbilled
-  join ${deliveries} other on other.order_id = unbilled.id and other.status <> 'failed' and other.withdrawn_at is null
-  where ${turnOf(sql`other`)} < ${turnOf(sql`deliveries`)})`;
-
-/** An advance is spent only at invoicing, so the unbilled deliveries before this one have the first claim on it. */
-const advanceLeft = sql`case when ${billedBalance} < 0 then greatest(0, -${billedBalance} - ${unbilledBefore}) else 0 end`;
-
-// One invoice may bill many orders, so what is due on it can be more than this order.
-const dueIfBilled = sql`(select greatest(0, least(orders.total - refused_value - collected, invoices.total - paid - credited))
-  from ${invoices} where invoices.id = orders.invoice_id)`;
-
-export const earlierDues = ofOrder<number>(sql`greatest(0, ${billedBalance} - coalesce(
-  (select least(orders.total, invoices.total - paid - credited) from ${invoices} where invoices.id = orders.invoice_id), 0))`);
+/** Whether the money taken at this moment for a delivery's order has since been reversed. */
+export const isReversed = (takenAt: SQL): SQL => sql`exists (select from ${payments}
+  where payments.order_id = deliveries.order_id and payments.at = ${takenAt} and payments.failure = 'reversed')`;
 
 export const summary = {
   ...getTableColumns(deliveries),
@@ -70,10 +49,18 @@ export const summary = {
   assigneeName: memberName(deliveries.assignedTo),
   place: ofOrder<Delivery['place']>(sql`coalesce(ship_to, (select to_jsonb(own) from (
     select name, address, phone, lat, lng from ${customers} where customers.id = orders.customer_id) own))`),
-  amountDue: ofOrder<number>(sql`coalesce(${dueIfBilled},
-    greatest(0, orders.total - refused_value - ${heldFor(sql`orders.id`)} - ${advanceLeft}))`),
+  owed: owedOnOrderOf(sql`deliveries.order_id`),
+  reversed: sql<number>`case when deliveries.collected > 0 and ${isReversed(sql`deliveries.finished_at`)}
+    then deliveries.collected else 0 end`,
   reportedLate: sql<boolean>`deliveries.id = any(${reportedLate})`,
 };
+
+type MoneyRow = Pick<Delivery, 'collected' | 'reversed' | 'method'> & { owed: Owed };
+
+/** Turns a row of `summary` into a delivery. Money that was reversed does not count as collected. */
+export function asDelivery<Row extends MoneyRow>(row: Row): Omit<Row, 'owed'> & Owed {
+  return withOwed(row.reversed > 0 ? { ...row, collected: 0, method: null } : row);
+}
 
 /**
  * Each condition is a look-up of its own, by its own index, which one condition joined by OR would not be. It gives
@@ -132,15 +119,16 @@ function viewOf(scope: MemberScope, date: Day | undefined): Filters {
 }
 
 /** Work to be done reads in the order it was planned, and history from the latest back. */
-export function listDeliveries(
+export async function listDeliveries(
   scope: MemberScope,
   { status, date, ...query }: CheckedInputOf<typeof deliveryApi.listDeliveries>,
 ): Promise<Page<Delivery>> {
-  return (date || status === 'scheduled' ? earliestFirst : latestFirst)(scope.db, {
+  const page = await (date || status === 'scheduled' ? earliestFirst : latestFirst)(scope.db, {
     ...query,
     ...(status === 'late' ? { late: true } : status === 'scheduled' ? { open: true } : { status }),
     ...viewOf(scope, date),
   });
+  return { ...page, items: page.items.map(asDelivery) };
 }
 
 const selectLoad = prepared<Filters>()((db, filter) => {

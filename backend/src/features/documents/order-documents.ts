@@ -2,18 +2,19 @@
 import type { Download } from '@pedhi/core/api/fields';
 import type { Order } from '@pedhi/core/api/orders';
 import { dayOf } from '@pedhi/core/rules/calendar';
-import { amountDue } from '@pedhi/core/rules/invoice-states';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
 import { stateName } from '@pedhi/core/rules/states';
 import { and, eq, isNull } from 'drizzle-orm';
+import { found } from '../../db/prepared.ts';
+import { orders } from '../../db/schema/orders.ts';
 import { shipments } from '../../db/schema/shipments.ts';
 import { storeOrders } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
 import { buyerOf, sellerOf } from '../invoices/parties.ts';
-import { getInvoice } from '../invoices/read-invoice.ts';
 import { linesOfOrders } from '../orders/orders.ts';
+import { owedOnOrder } from '../orders/owed.ts';
 import { getOrder } from '../orders/read-orders.ts';
 import { type Printable, printDocument } from './pages.tsx';
 import { beside, boxed, fact, fixed, label, sized, stack, words } from './parts.tsx';
@@ -42,10 +43,15 @@ function headingOf(scope: Scope, order: Order, title: string): Omit<Printable, '
 }
 
 /** A shopper who chose UPI or a card is never asked for cash, even while their payment is being checked. */
-async function amountToCollect(scope: Scope, { id, invoiceId, total, paid }: Order): Promise<number> {
-  const [checkout] = await scope.db.select().from(storeOrders).where(eq(storeOrders.orderId, id));
-  if (checkout && checkout.payBy !== 'cod') return 0;
-  return invoiceId ? amountDue(await getInvoice(scope, invoiceId)) : total - paid;
+async function amountToCollect({ db }: Scope, orderId: string): Promise<number> {
+  const { owed, payBy } = found(
+    await db
+      .select({ owed: owedOnOrder, payBy: storeOrders.payBy })
+      .from(orders)
+      .leftJoin(storeOrders, eq(storeOrders.orderId, orders.id))
+      .where(eq(orders.id, orderId)),
+  );
+  return payBy && payBy !== 'cod' ? 0 : owed.amountDue + owed.withCarrier;
 }
 
 export async function packingSlipDocument(scope: Scope, orderId: string): Promise<Download> {
@@ -55,7 +61,7 @@ export async function packingSlipDocument(scope: Scope, orderId: string): Promis
     .select()
     .from(shipments)
     .where(and(eq(shipments.orderId, orderId), isNull(shipments.withdrawnAt)));
-  const toCollect = await amountToCollect(scope, order);
+  const toCollect = await amountToCollect(scope, orderId);
   const addressee = stack(
     label('Deliver to'),
     words(name, 'title'),

@@ -45,6 +45,8 @@ export const orderHandlers = implement(orderApi, {
       invoiceStatus: null,
       failReason: null,
       paid: 0,
+      withCarrier: 0,
+      owedBack: 0,
       deliveries: [],
     };
   },

@@ -11,10 +11,10 @@ import { customers } from '../../db/schema/customers.ts';
 import { deliveries } from '../../db/schema/deliveries.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { awaitsInvoice, isOpenOrder, orderLines, orders } from '../../db/schema/orders.ts';
-import { payments } from '../../db/schema/payments.ts';
 import { products } from '../../db/schema/products.ts';
 import type { Scope } from '../../db/scope.ts';
 import { memberName } from '../members/members.ts';
+import { owedOnOrder, withOwed } from './owed.ts';
 import { orderSearch } from './search.ts';
 
 interface Filters {
@@ -100,8 +100,7 @@ const findOrder = prepared<{ id: string; createdBy?: string }>()((db, { id, crea
       customerAddress: customers.address,
       invoiceNumber: invoices.number,
       invoiceStatus: invoices.status,
-      paid: sql<number>`coalesce(${invoices.paid}, (select sum(unallocated) from ${payments}
-        where payments.order_id = orders.id and payments.status = 'captured'), 0)`,
+      owed: owedOnOrder,
       createdByName: memberName(orders.createdBy),
       failReason,
       lines: linesAsJson,
@@ -114,6 +113,6 @@ const findOrder = prepared<{ id: string; createdBy?: string }>()((db, { id, crea
 );
 
 export async function getOrder(scope: Scope, id: string): Promise<Order> {
-  const order = found(await findOrder(scope.db, { id, createdBy: creatorLimit(scope) }));
+  const order = withOwed(found(await findOrder(scope.db, { id, createdBy: creatorLimit(scope) })));
   return scope.actor && !may(scope.actor.role, 'deliveries.manage') ? { ...order, deliveries: [] } : order;
 }

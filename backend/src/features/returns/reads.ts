@@ -10,6 +10,7 @@ import { customers } from '../../db/schema/customers.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { returnRequests } from '../../db/schema/returns.ts';
 import type { Scope } from '../../db/scope.ts';
+import { owedOnOrderOf } from '../orders/owed.ts';
 import { searchByOrder } from '../orders/search.ts';
 import { creditOfCustomer, saleId } from '../store/order-columns.ts';
 
@@ -35,15 +36,16 @@ export const pageOfReturns = pagedList<{ status?: ReturnStatus }>()({
 const replacement = alias(orders, 'replacement');
 const sale = alias(orders, 'sale');
 
-function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]> {
-  return db
+async function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]> {
+  const rows = await db
     .select({
       ...requestColumns,
       customerPhone: customers.phone,
       byShopper: sql<boolean>`${returnRequests.createdBy} is null`,
       creditNote: { id: creditNotes.id, number: creditNotes.number, total: creditNotes.total },
       replacement: { id: replacement.id, number: replacement.number, status: replacement.status },
-      refundDue: creditOfCustomer,
+      owed: owedOnOrderOf(sale.id),
+      credit: creditOfCustomer,
       orderToInvoice: sql<
         string | null
       >`case when ${sale.invoiceId} is null and ${sale.status} = 'delivered' then ${sale.id} end`,
@@ -56,6 +58,12 @@ function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]> {
     .leftJoin(replacement, eq(replacement.id, returnRequests.replacementOrderId))
     .where(which)
     .orderBy(returnRequests.seq);
+  // What a credit note frees of an account customer's payments belongs to no one order.
+  return rows.map(({ owed, credit, ...request }) => ({
+    ...request,
+    refundDue: Math.max(owed.owedBack, credit),
+    withCarrier: owed.withCarrier,
+  }));
 }
 
 export async function returnOf(scope: Scope, id: string): Promise<ReturnDetail> {

@@ -2,6 +2,7 @@
 import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { Page } from '@pedhi/core/api/paging';
 import type { Parcel, ParcelDetail, shipmentApi } from '@pedhi/core/api/shipments';
+import type { Owed } from '@pedhi/core/rules/owed';
 import type { ShipmentStatus } from '@pedhi/core/rules/shipment-states';
 import type { WayToPay } from '@pedhi/core/rules/store';
 import { and, desc, eq, sql } from 'drizzle-orm';
@@ -13,9 +14,9 @@ import { shipments } from '../../db/schema/shipments.ts';
 import { storeOrders } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
 import { linesOfOrders } from '../orders/orders.ts';
+import { owedOnOrder, withOwed } from '../orders/owed.ts';
 import { orderSearch, searchByOrder } from '../orders/search.ts';
 import { orderPath, publicUrl } from '../store/links.ts';
-import { unpaidOnOrder } from '../store/order-columns.ts';
 import { storeOf } from '../store/settings.ts';
 
 const RECENT_SHIPMENTS = 50;
@@ -27,10 +28,19 @@ const parcelColumns = {
   createdAt: orders.createdAt,
   total: orders.total,
   replacesOrderId: orders.replacesOrderId,
-  unpaid: unpaidOnOrder,
+  owed: owedOnOrder,
   customerName: sql<string>`(select name from ${customers} where customers.id = orders.customer_id)`,
   payBy: sql<WayToPay | null>`(select pay_by from ${storeOrders} where store_orders.order_id = orders.id)`,
 };
+
+function withMoney<Row extends { owed: Owed }>(row: Row): Omit<Row, 'owed'> & Owed & { unpaid: number } {
+  return { ...withOwed(row), unpaid: row.owed.amountDue + row.owed.withCarrier };
+}
+
+const asParcels = <Row extends { owed: Owed }>(page: Page<Row>): Page<ReturnType<typeof withMoney<Row>>> => ({
+  ...page,
+  items: page.items.map(withMoney),
+});
 
 const pageToPack = pagedList()({
   select: (db, sortColumns) =>
@@ -65,9 +75,11 @@ export async function listParcels(
   { db }: Scope,
   { q, status, ...page }: CheckedInputOf<typeof shipmentApi.listShipments>,
 ): Promise<Page<Parcel>> {
-  if (status === 'to_pack') return pageToPack(db, { ...page, q });
+  if (status === 'to_pack') return asParcels(await pageToPack(db, { ...page, q }));
   const isTrackingNo = q && (await db.$count(shipments, eq(shipments.trackingNo, q))) > 0;
-  return pageOfShipments(db, { ...page, status, ...(isTrackingNo ? { trackingNo: q } : { q }) });
+  return asParcels(
+    await pageOfShipments(db, { ...page, status, ...(isTrackingNo ? { trackingNo: q } : { q }) }),
+  );
 }
 
 export async function parcelOf(scope: Scope, orderId: string): Promise<ParcelDetail> {
@@ -91,7 +103,7 @@ export async function parcelOf(scope: Scope, orderId: string): Promise<ParcelDet
     .orderBy(desc(shipments.seq))
     .limit(RECENT_SHIPMENTS);
   return {
-    ...order,
+    ...withMoney(order),
     shipTo: order.shipTo ?? order.customer,
     lines: await linesOfOrders(scope, [orderId]),
     orderUrl:

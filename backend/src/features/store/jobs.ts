@@ -14,9 +14,9 @@ import { shopperOrder } from './shopper-orders.ts';
 
 async function cancelIfUnpaid(scope: Scope, orderId: string): Promise<void> {
   await lockOrder(scope, orderId);
-  const { status, unpaid, payUntil } = await shopperOrder(scope, orderId);
+  const { status, owed, payUntil } = await shopperOrder(scope, orderId);
   await scope.db.update(storeOrders).set({ payUntil: null }).where(eq(storeOrders.orderId, orderId));
-  if (!payUntil || status !== 'confirmed' || unpaid === 0) return;
+  if (!payUntil || status !== 'confirmed' || owed.amountDue === 0) return;
   await cancelOrder(scope, orderId, AUTOMATIC_REASONS.unpaid.en);
   await tellShopper(scope, orderId, 'timed_out');
 }

@@ -1,13 +1,11 @@
 // An order as its shopper may see it.
 import type { Moment } from '@pedhi/core/rules/calendar';
-import { keptSale } from '@pedhi/core/rules/kept-goods';
-import { priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
+import type { Owed } from '@pedhi/core/rules/owed';
 import { type Bill, billOf, type WayToPay } from '@pedhi/core/rules/store';
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { cardLinks } from '../../db/schema/card-links.ts';
 import { invoices } from '../../db/schema/invoices.ts';
-import { ledgerEntries } from '../../db/schema/ledger.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
 import { products } from '../../db/schema/products.ts';
@@ -15,17 +13,15 @@ import { shipments } from '../../db/schema/shipments.ts';
 import { storeOrders } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
 import { linesOfOrders, type OrderLineRow, type OrderRow } from '../orders/orders.ts';
+import { owedOnOrder } from '../orders/owed.ts';
 import { productIdsOf } from '../orders/price-order.ts';
 import { liveShipmentOf, type ShipmentRow } from '../shipments/shipments.ts';
-import { creditOfCustomer, unpaidOnOrder } from './order-columns.ts';
 import { coverPhotoId } from './pictures.ts';
 
 export interface ShopperOrder extends OrderRow {
   payBy: WayToPay | null;
   payUntil: Moment | null;
-  unpaid: number;
-  refundDue: number;
-  refunded: number;
+  owed: Owed;
   invoiceNumber: string | null;
   shipment: ShipmentRow | null;
 }
@@ -37,10 +33,7 @@ export function shopperOrders({ db }: Scope, ids: string[]): Promise<ShopperOrde
       ...getTableColumns(orders),
       payBy: storeOrders.payBy,
       payUntil: storeOrders.payUntil,
-      unpaid: unpaidOnOrder,
-      refundDue: creditOfCustomer,
-      refunded: sql<number>`(select coalesce(sum(entry.amount), 0) from ${ledgerEntries} entry
-        where entry.customer_id = orders.customer_id and entry.kind = 'refund')`,
+      owed: owedOnOrder,
       invoiceNumber: invoices.number,
       shipment: shipments,
     })
@@ -56,26 +49,18 @@ export async function shopperOrder(scope: Scope, id: string): Promise<ShopperOrd
   return found(await shopperOrders(scope, [id]));
 }
 
-export function awaitsMoney({ status, unpaid }: ShopperOrder): boolean {
-  return unpaid > 0 && status !== 'cancelled' && status !== 'returned';
+export function awaitsMoney({ owed }: ShopperOrder): boolean {
+  return owed.amountDue > 0;
 }
 
 /** Once the store has packed, billed or been paid, cancelling is the store's to do. */
-export function shopperMayCancel({
-  status,
-  invoiceId,
-  replacesOrderId,
-  unpaid,
-  total,
-}: ShopperOrder): boolean {
-  return status === 'confirmed' && !invoiceId && !replacesOrderId && unpaid === total;
+export function shopperMayCancel({ status, invoiceId, replacesOrderId, owed }: ShopperOrder): boolean {
+  return status === 'confirmed' && !invoiceId && !replacesOrderId && owed.paid === 0;
 }
 
 export interface OrderGoods {
   lines: (OrderLineRow & { photoId: string | null })[];
   bill: Bill;
-  /** What an invoice issued now would come to. */
-  keptTotal: number;
 }
 
 export async function goodsOf(scope: Scope, order: OrderRow): Promise<OrderGoods> {
@@ -84,14 +69,12 @@ export async function goodsOf(scope: Scope, order: OrderRow): Promise<OrderGoods
     .select({ id: products.id, photoId: coverPhotoId })
     .from(products)
     .where(inArray(products.id, productIdsOf(lines)));
-  const taxMode = taxModeFor(scope.business, order.placeOfSupply);
   return {
     lines: lines.map((line) => ({
       ...line,
       photoId: covers.find(({ id }) => id === line.productId)?.photoId ?? null,
     })),
     bill: billOf(lines, order.taxTotal > 0, order.shipping),
-    keptTotal: priceSale({ ...keptSale(order, lines), taxMode }).total,
   };
 }
 

@@ -7,7 +7,7 @@ import { orders } from '../../db/schema/orders.ts';
 import { storeOrders } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
 import { linesOfOrders } from '../orders/orders.ts';
-import { unpaidOnOrder } from './order-columns.ts';
+import { owedOnOrder } from '../orders/owed.ts';
 import type { StoreRow } from './settings.ts';
 
 const ORDERS_PER_PHONE = 5;
@@ -18,7 +18,7 @@ const MINUTES_LOOKED_BACK = 30 * 24 * 60;
 
 async function waitingOrderIds({ db, now }: Scope, from: SQL): Promise<string[]> {
   const waiting = await db
-    .select({ id: orders.id })
+    .select({ id: orders.id, owed: owedOnOrder })
     .from(storeOrders)
     .innerJoin(orders, eq(orders.id, storeOrders.orderId))
     .where(
@@ -26,10 +26,9 @@ async function waitingOrderIds({ db, now }: Scope, from: SQL): Promise<string[]>
         from,
         gt(storeOrders.createdAt, addMinutes(now, -MINUTES_LOOKED_BACK)),
         eq(orders.status, 'confirmed'),
-        gt(unpaidOnOrder, 0),
       ),
     );
-  return waiting.map(({ id }) => id);
+  return waiting.filter(({ owed }) => owed.amountDue > 0).map(({ id }) => id);
 }
 
 /** Call it once the new order is saved: it then counts too, and the order counter's lock makes checkouts take turns. */

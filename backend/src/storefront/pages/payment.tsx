@@ -3,12 +3,7 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { upiLink } from '@pedhi/core/rules/upi';
 import type { VNode } from 'preact';
 import { QrCode } from '../../features/documents/qr-code.tsx';
-import {
-  awaitsMoney,
-  type OpenCardLink,
-  type OrderGoods,
-  type ShopperOrder,
-} from '../../features/store/shopper-orders.ts';
+import type { OpenCardLink, OrderGoods, ShopperOrder } from '../../features/store/shopper-orders.ts';
 import { momentText, Notice } from './parts.tsx';
 import { useShop } from './shop-context.ts';
 
@@ -24,10 +19,10 @@ export interface PaymentProps {
 function PayByUpi({ order, upiId }: PaymentProps): VNode {
   const { business, t } = useShop();
   if (!upiId) return <p>{t('noWayToPay')}</p>;
-  const link = upiLink({ upiId, name: business.legalName, amount: order.unpaid, note: order.number });
+  const link = upiLink({ upiId, name: business.legalName, amount: order.owed.amountDue, note: order.number });
   return (
     <>
-      <QrCode text={link} label={t('upiQr', { amount: formatRupees(order.unpaid) })} />
+      <QrCode text={link} label={t('upiQr', { amount: formatRupees(order.owed.amountDue) })} />
       <b>{upiId}</b>
       <a class="button" href={link}>
         {t('openUpi')}
@@ -56,20 +51,16 @@ function PayByCard({ path, cardLink }: PaymentProps): VNode {
 
 export function Payment(props: PaymentProps): VNode | null {
   const { language, t } = useShop();
-  const { order, goods } = props;
-  const { status, payBy, payUntil, refunded } = order;
-  const isOver = status === 'cancelled' || status === 'returned';
-  // Until there is an invoice, the money is kept for it, and only what it will not bill is owed.
-  const refundDue =
-    isOver || order.invoiceId ? order.refundDue : order.total - order.unpaid - goods.keptTotal;
-  if (refundDue > 0)
-    return <Notice icon="undo">{t('refundDue', { amount: formatRupees(refundDue) })}</Notice>;
-  if (refunded > 0) return <Notice tone="done">{t('refunded', { amount: formatRupees(refunded) })}</Notice>;
-  if (!payBy || isOver) return null;
-  if (!awaitsMoney(order)) return <Notice tone="done">{t('paid')}</Notice>;
+  const { order } = props;
+  const { status, payBy, payUntil } = order;
+  const { amountDue, owedBack, refunded } = order.owed;
+  if (owedBack > 0) return <Notice icon="undo">{t('refundDue', { amount: formatRupees(owedBack) })}</Notice>;
+  if (refunded > 0 && amountDue === 0)
+    return <Notice tone="done">{t('refunded', { amount: formatRupees(refunded) })}</Notice>;
+  if (!payBy || status === 'cancelled' || status === 'returned') return null;
+  if (amountDue === 0) return <Notice tone="done">{t('paid')}</Notice>;
 
-  const amount = formatRupees(order.unpaid);
-  // A carrier hands its cash over days later, so a delivered order asks for none.
+  const amount = formatRupees(amountDue);
   if (payBy === 'cod')
     return order.deliveredAt ? null : <Notice icon="cash">{t('payOnDelivery', { amount })}</Notice>;
   return (

@@ -131,7 +131,7 @@ const showCreditNote = orderDocument(async (scope, { orderId, request }) => {
 const retryCard = orderAction(async (scope, { store }, orderId) => {
   const order = await shopperOrder(scope, orderId);
   if (order.payBy === 'card' && awaitsMoney(order) && !(await openCardLinkOf(scope, orderId)))
-    await askForCard(scope, store, order, order.unpaid);
+    await askForCard(scope, store, order, order.owed.amountDue);
 });
 
 const cancel = orderAction(async (scope, _shop, orderId) => {

@@ -1,8 +1,20 @@
 // What the server will make of a driver's report, worked out on the phone by the same rules.
 import type { DoorReport } from '@pedhi/core/api/deliveries';
-import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
+import type { DeliveryDetail, Swap } from '@pedhi/core/api/delivery-records';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import { acceptedTotal, swapsAt, withRefused } from '@pedhi/core/rules/doorstep';
+import { duesAfter, paidToAccount } from '@pedhi/core/rules/owed';
+
+/** A delivery as it shows while its outcome waits in the queue. */
+export type Reported = DeliveryDetail & { paidToAccount?: number };
+
+function afterSwaps({ containers }: DeliveryDetail, swaps: Swap[]): DeliveryDetail['containers'] {
+  return containers.map((kind) => {
+    const { fulls = 0, empties = 0 } =
+      swaps.find(({ containerId }) => containerId === kind.containerId) ?? {};
+    return { ...kind, held: kind.held + fulls - empties };
+  });
+}
 
 /** The delivery, and what is due on it, less the goods that the shop turns away. */
 export function lessRefused(delivery: DeliveryDetail, refused: DoorReport['refused'] = []): DeliveryDetail {
@@ -12,7 +24,7 @@ export function lessRefused(delivery: DeliveryDetail, refused: DoorReport['refus
   return { ...delivery, lines, refusedValue, amountDue: Math.max(delivery.amountDue - refusedValue, 0) };
 }
 
-export function asDelivered(delivery: DeliveryDetail, report: DoorReport & { at: Moment }): DeliveryDetail {
+export function asDelivered(delivery: DeliveryDetail, report: DoorReport & { at: Moment }): Reported {
   const { collected, method, proofNote = null, at } = report;
   const accepted = lessRefused(delivery, report.refused);
   const swaps = swapsAt(accepted.lines, report.swaps);
@@ -28,10 +40,13 @@ export function asDelivered(delivery: DeliveryDetail, report: DoorReport & { at:
     amountDue: Math.max(accepted.amountDue - collected, 0),
     earlierDues: Math.max(delivery.earlierDues - surplus, 0),
     swaps,
-    containers: delivery.containers.map((kind) => {
-      const { fulls = 0, empties = 0 } =
-        swaps.find(({ containerId }) => containerId === kind.containerId) ?? {};
-      return { ...kind, held: kind.held + fulls - empties };
-    }),
+    containers: afterSwaps(delivery, swaps),
+    paidToAccount: paidToAccount(accepted, collected),
   };
+}
+
+/** A stop, after the money and containers that changed hands at another stop of the same customer. */
+export function afterOtherStop(stop: DeliveryDetail, other: Reported): DeliveryDetail {
+  if (other.customerId !== stop.customerId) return stop;
+  return { ...stop, ...duesAfter(stop, other.paidToAccount ?? 0), containers: afterSwaps(stop, other.swaps) };
 }

@@ -54,7 +54,7 @@ export function PlaceCard({ delivery }: Props): ReactElement {
 
 export function MoneyTiles({ delivery }: Props): ReactElement {
   const { t } = useTranslation(['deliveries', 'common']);
-  const { orderTotal, refusedValue, amountDue, earlierDues, collected, method } = delivery;
+  const { orderTotal, refusedValue, amountDue, earlierDues, collected, reversed, method } = delivery;
   const paidOtherwise = orderTotal - refusedValue - collected - amountDue;
   return (
     <Tiles>
@@ -63,7 +63,7 @@ export function MoneyTiles({ delivery }: Props): ReactElement {
           tone={method ? 'accent' : undefined}
           label={t('collected')}
           value={formatRupees(collected)}
-          caption={method ? t(`common:method.${method}`) : t('onCredit')}
+          caption={method ? t(`common:method.${method}`) : t(reversed > 0 ? 'reversed' : 'onCredit')}
         />
       )}
       <Tile

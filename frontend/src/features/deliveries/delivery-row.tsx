@@ -29,6 +29,7 @@ export function DeliveryBadges({ delivery }: { delivery: Shown }): ReactElement 
       <Badge label={t(`stage.${stage}`)} tone={LOOKS[stage].tone} />
       {isOverdue(delivery, today()) && <Badge label={t('overdue')} tone="warning" />}
       {delivery.refusedValue > 0 && <Badge label={t('partAccepted')} tone="warning" />}
+      {delivery.reversed > 0 && <Badge label={t('reversed')} tone="warning" />}
       {delivery.reportedLate && <Badge label={t('view.late')} tone="warning" />}
       {delivery.pending && <PendingBadge state={delivery.pending} />}
     </>

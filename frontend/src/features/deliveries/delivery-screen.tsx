@@ -1,6 +1,7 @@
 // One delivery, with the next thing to do to it pinned below.
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import { allows, isOpen } from '@pedhi/core/rules/delivery-states';
+import { formatRupees } from '@pedhi/core/rules/money';
 import { router, useNavigation } from 'expo-router';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,6 +45,9 @@ function DeliveryBody({
       )}
       {!!withdrawnAt && !delivery.reportedLate && <Notice tone="neutral" message={t('withdrawnHint')} />}
       {!!orderNote && <Notice title={t('common:note')} message={orderNote} />}
+      {delivery.reversed > 0 && (
+        <Notice tone="warning" message={t('reversedHint', { amount: formatRupees(delivery.reversed) })} />
+      )}
       {!calledOff && <MoneyTiles delivery={delivery} />}
       {can('deliveries.manage') && <ManagerButtons delivery={delivery} />}
       {!calledOff && delivery.containers.length > 0 && (

@@ -5,6 +5,7 @@ import { allows, isOpen } from '@pedhi/core/rules/delivery-states';
 import { useMemo } from 'react';
 import type { EntryState } from '@/src/sync/entries';
 import { usePendingWrites } from '@/src/sync/use-queue';
+import type { Reported } from './as-delivered';
 
 export type Shown<Record extends Delivery = Delivery> = Record & { pending?: EntryState };
 
@@ -12,11 +13,13 @@ interface QueuedOutcomes {
   withQueue: <Record extends Delivery>(delivery: Record) => Shown<Record>;
   /** Whole, because a delivery that has been given to someone else is no longer in the phone's copy. */
   unsent: DeliveryDetail[];
+  /** Every "Delivered" in the queue, oldest first. */
+  reported: Reported[];
 }
 
 export function useQueuedOutcomes(): QueuedOutcomes {
   const trips = usePendingWrites(deliveryApi.startTrip);
-  const delivered = usePendingWrites<typeof deliveryApi.deliver, DeliveryDetail>(deliveryApi.deliver);
+  const delivered = usePendingWrites<typeof deliveryApi.deliver, Reported>(deliveryApi.deliver);
   const failed = usePendingWrites<typeof deliveryApi.failDelivery, DeliveryDetail>(deliveryApi.failDelivery);
 
   return useMemo(() => {
@@ -24,6 +27,7 @@ export function useQueuedOutcomes(): QueuedOutcomes {
     const outcomeOf = new Map([...delivered, ...failed].map((outcome) => [outcome.input.id, outcome]));
     return {
       unsent: [...outcomeOf.values()].filter(({ state }) => state !== 'landed').map(({ shown }) => shown),
+      reported: delivered.map(({ shown }) => shown),
       withQueue(delivery) {
         const outcome = outcomeOf.get(delivery.id);
         if (outcome && (outcome.state !== 'landed' || isOpen(delivery)))

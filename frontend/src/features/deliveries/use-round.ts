@@ -10,15 +10,23 @@ import { useCan } from '@/src/auth/use-session';
 import { localList } from '@/src/components/paged-list';
 import { today } from '@/src/i18n/use-format';
 import { useCopiedDeliveries } from '@/src/sync/use-copy';
+import { afterOtherStop } from './as-delivered';
 import { type Shown, useQueuedOutcomes } from './use-queued-outcomes';
 
 function useOwnDeliveries(): Read<Shown<DeliveryDetail>[]> {
   const { data: copied, ...read } = useCopiedDeliveries();
-  const { withQueue, unsent } = useQueuedOutcomes();
+  const { withQueue, unsent, reported } = useQueuedOutcomes();
   const data = useMemo(() => {
-    const held = new Set(copied?.map(({ id }) => id));
-    return copied && [...copied, ...unsent.filter(({ id }) => !held.has(id))].map(withQueue);
-  }, [copied, withQueue, unsent]);
+    if (!copied) return undefined;
+    const held = new Map(copied.map((stop) => [stop.id, stop]));
+    const notInCopy = reported.filter(({ id }) => {
+      const stop = held.get(id);
+      return stop && isOpen(stop);
+    });
+    return [...copied, ...unsent.filter(({ id }) => !held.has(id))]
+      .map(withQueue)
+      .map((stop) => (isOpen(stop) ? notInCopy.reduce(afterOtherStop, stop) : stop));
+  }, [copied, withQueue, unsent, reported]);
   return { ...read, data };
 }
 

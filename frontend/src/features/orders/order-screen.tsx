@@ -15,6 +15,7 @@ import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { SaleLines, SaleTotals } from '@/src/components/sale-summary';
 import { Text } from '@/src/components/text';
+import { CarrierCashRow } from '@/src/features/shipments/carrier-cash';
 import { useFormat } from '@/src/i18n/use-format';
 import { isBillable, RareActions, useNextActions } from './order-actions';
 import { OrderBadges } from './order-badges';
@@ -113,7 +114,8 @@ function Billing({ order }: { order: Order }): ReactElement | null {
         onPress={() => router.push(`/order/${replacesOrderId}`)}
       />
     );
-  if (!invoiceId && !isBillable(order)) return null;
+  const carrierCash = order.withCarrier > 0 && <CarrierCashRow {...order} />;
+  if (!invoiceId && !isBillable(order)) return carrierCash || null;
   return (
     <Section title={t('billing')}>
       <ListRow
@@ -123,6 +125,7 @@ function Billing({ order }: { order: Order }): ReactElement | null {
         subtitle={paid > 0 ? t('received', { amount: formatRupees(paid) }) : t('nothingReceived')}
         onPress={invoiceId && readsInvoices ? () => router.push(`/invoice/${invoiceId}`) : undefined}
       />
+      {carrierCash}
     </Section>
   );
 }

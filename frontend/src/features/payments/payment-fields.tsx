@@ -16,6 +16,7 @@ import { Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { CustomerField } from '@/src/features/customers/customer-field';
 import { useCustomer } from '@/src/features/customers/use-customers';
+import { useCarrierCash } from '@/src/features/shipments/carrier-cash';
 import { InvoiceField } from './invoice-field';
 
 interface Asked {
@@ -29,14 +30,24 @@ export interface Outstanding {
   invoice?: Invoice;
   /** On the chosen invoice, or else in all. Undefined until that is known. */
   due?: number;
+  /** A carrier passes on all that the shopper paid, whatever has come back since, so this is then `due`. */
+  withCarrier: number;
   excess: number;
 }
 
 export function useOutstanding({ customerId, invoiceId, amount }: Asked): Outstanding {
   const customer = useCustomer(customerId).data;
   const invoice = useRead(invoiceApi.getInvoice, { id: invoiceId ?? '' }, { enabled: !!invoiceId }).data;
-  const due = invoiceId ? invoice && amountDue(invoice) : customer && Math.max(0, customer.balance);
-  return { customer, invoice, due, excess: amount && due !== undefined ? Math.max(0, amount - due) : 0 };
+  const withCarrier = useCarrierCash(customer, invoiceId);
+  const billed = invoiceId ? invoice && amountDue(invoice) : customer && Math.max(0, customer.balance);
+  const due = withCarrier || billed;
+  return {
+    customer,
+    invoice,
+    withCarrier,
+    due,
+    excess: amount && due !== undefined ? Math.max(0, amount - due) : 0,
+  };
 }
 
 /** A balance as a sentence. */
@@ -49,12 +60,12 @@ function useBalanceText(): (balance: number) => string {
 }
 
 export function PayerFields({ outstanding }: { outstanding: Outstanding }): ReactElement {
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation(['payments', 'shipments']);
   const can = useCan();
   const balanceText = useBalanceText();
   const { control, setValue } = useFormContext<Asked>();
   const customerId = useWatch({ control, name: 'customerId' });
-  const { customer, invoice } = outstanding;
+  const { customer, invoice, withCarrier } = outstanding;
   return (
     <Card>
       <CustomerField
@@ -68,6 +79,9 @@ export function PayerFields({ outstanding }: { outstanding: Outstanding }): Reac
           number={invoice?.number}
           hint={invoice && t('dueOnInvoice', { amount: formatRupees(amountDue(invoice)) })}
         />
+      )}
+      {withCarrier > 0 && (
+        <Notice message={t('shipments:carrierCash', { amount: formatRupees(withCarrier) })} />
       )}
     </Card>
   );

@@ -114,7 +114,11 @@ function PaymentForm({
         <PendingPayments customerId={typed.customerId} />
       )}
       <Card>
-        <AmountField full={outstanding.due} prefill={!!typed.invoiceId || isLink} autoFocus={atTheCounter} />
+        <AmountField
+          full={outstanding.due}
+          prefill={!!typed.invoiceId || isLink || outstanding.withCarrier > 0}
+          autoFocus={atTheCounter}
+        />
         <ChoiceField
           name="way"
           label={t('method')}

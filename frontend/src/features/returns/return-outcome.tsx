@@ -13,6 +13,7 @@ import { ListRow } from '@/src/components/list-row';
 import { InvoiceWantedRow } from '@/src/features/invoices/invoice-wanted-row';
 import { ORDER_TONES } from '@/src/features/orders/order-badges';
 import { RefundRow } from '@/src/features/payments/refund-row';
+import { CarrierCashRow } from '@/src/features/shipments/carrier-cash';
 
 function Replacement({
   requestId,
@@ -50,7 +51,7 @@ function Replacement({
 export function ReturnOutcome({ request }: { request: ReturnDetail }): ReactElement | null {
   const { t } = useTranslation('returns');
   const mayInvoice = useCan()('invoices.manage');
-  const { status, replacement, creditNote, orderToInvoice, refundDue } = request;
+  const { status, replacement, creditNote, orderToInvoice, refundDue, withCarrier, customerId } = request;
   if (replacement) return <Replacement requestId={request.id} order={replacement} />;
   if (status !== 'completed' || !(creditNote || orderToInvoice || refundDue > 0)) return null;
   return (
@@ -65,7 +66,11 @@ export function ReturnOutcome({ request }: { request: ReturnDetail }): ReactElem
         />
       )}
       {!!orderToInvoice && <InvoiceWantedRow orderId={orderToInvoice} why={t('invoiceFirst')} />}
-      {refundDue > 0 && !orderToInvoice && <RefundRow customerId={request.customerId} amount={refundDue} />}
+      {withCarrier > 0 ? (
+        <CarrierCashRow customerId={customerId} withCarrier={withCarrier} owedBack={refundDue} />
+      ) : (
+        refundDue > 0 && !orderToInvoice && <RefundRow customerId={customerId} amount={refundDue} />
+      )}
     </Column>
   );
 }

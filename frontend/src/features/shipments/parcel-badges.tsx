@@ -19,13 +19,16 @@ export function stageOf({ shipment, orderStatus }: Parcel): ShipmentStage | null
 }
 
 /** The shopper chose to pay first, and the money has not been seen. */
-export function awaitsPayment({ payBy, unpaid }: Parcel): boolean {
-  return unpaid > 0 && (payBy === 'upi' || payBy === 'card');
+export function awaitsPayment({ payBy, amountDue }: Parcel): boolean {
+  return amountDue > 0 && (payBy === 'upi' || payBy === 'card');
 }
 
 function MoneyBadge({ parcel }: { parcel: Parcel }): ReactElement {
-  const { t } = useTranslation(['shipments', 'store']);
+  const { t } = useTranslation(['shipments', 'store', 'orders']);
   if (parcel.replacesOrderId) return <Badge label={t('replacement')} />;
+  if (parcel.withCarrier > 0) return <Badge label={t('dueFromCarrier')} tone="warning" />;
+  if (parcel.owedBack > 0) return <Badge label={t('refundDue')} tone="warning" />;
+  if (parcel.orderStatus === 'returned') return <Badge label={t('orders:status.returned')} />;
   if (parcel.unpaid === 0) return <Badge label={t('paid')} tone="accent" />;
   if (parcel.payBy === 'cod') return <Badge label={t('store:pay.cod')} />;
   return <Badge label={t('unpaid')} tone={awaitsPayment(parcel) ? 'danger' : 'neutral'} />;

@@ -10,6 +10,7 @@ import { Button } from '@/src/components/button';
 import { Notice } from '@/src/components/notice';
 import { InvoiceWantedRow } from '@/src/features/invoices/invoice-wanted-row';
 import { useFormat } from '@/src/i18n/use-format';
+import { CarrierCashRow } from './carrier-cash';
 import { awaitsPayment, stageOf } from './parcel-badges';
 
 function AwaitedMoney({ parcel: { id, customerId, payBy } }: { parcel: ParcelDetail }): ReactElement {
@@ -44,6 +45,7 @@ export function ParcelNotices({ parcel }: { parcel: ParcelDetail }): ReactElemen
         />
       )}
       {stage && awaitsPayment(parcel) && <AwaitedMoney parcel={parcel} />}
+      {parcel.withCarrier > 0 && <CarrierCashRow {...parcel} />}
       {shipment && !invoiceId && !replacesOrderId && orderStatus !== 'returned' && (
         <InvoiceWantedRow orderId={id} why={t('invoiceDue')} />
       )}

@@ -42,13 +42,16 @@ function Details({ parcel }: { parcel: ParcelDetail }): ReactElement {
         </Row>
         <Text type="figure">{parcel.number}</Text>
         <Fact label={t('ordered')} value={format.moment(parcel.createdAt)} />
-        {parcel.payBy === 'cod' && parcel.unpaid > 0 && stageOf(parcel) && (
-          <Fact
-            label={t(shipment?.deliveredAt ? 'dueFromCarrier' : 'toCollect')}
-            value={formatRupees(parcel.unpaid)}
-            ink="warning"
-          />
+        {parcel.payBy === 'cod' && parcel.amountDue > 0 && stageOf(parcel) && (
+          <Fact label={t('toCollect')} value={formatRupees(parcel.amountDue)} ink="warning" />
         )}
+        {parcel.withCarrier > 0 && (
+          <Fact label={t('dueFromCarrier')} value={formatRupees(parcel.withCarrier)} ink="warning" />
+        )}
+        {parcel.payBy && parcel.owedBack > 0 && (
+          <Fact label={t('owedBack')} value={formatRupees(parcel.owedBack)} ink="warning" />
+        )}
+        {parcel.refunded > 0 && <Fact label={t('refunded')} value={formatRupees(parcel.refunded)} />}
         {!!shipment?.carrier && <Fact label={t('carrier')} value={shipment.carrier} />}
         {!!shipment?.trackingNo && <Fact label={t('trackingNo')} value={shipment.trackingNo} />}
       </Card>

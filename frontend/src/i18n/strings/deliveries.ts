@@ -38,6 +38,11 @@ export const deliveries = {
   earlierDues: { en: 'Earlier dues', hi: 'पिछला बकाया' },
   withEarlierDues: { en: '{{amount}} with earlier dues', hi: 'पिछले बकाया समेत {{amount}}' },
   collected: { en: 'Collected', hi: 'वसूली' },
+  reversed: { en: 'Payment reversed', hi: 'भुगतान पलटा गया' },
+  reversedHint: {
+    en: 'The {{amount}} entered at this stop was reversed, and no longer counts as collected.',
+    hi: 'इस डिलीवरी पर दर्ज {{amount}} का भुगतान पलट दिया गया है, और अब वसूली में नहीं गिना जाता।',
+  },
   orderTotal: { en: 'Order total', hi: 'ऑर्डर का कुल' },
   openOrder: { en: 'Open order', hi: 'ऑर्डर खोलें' },
   map: { en: 'Map', hi: 'नक्शा' },
@@ -146,6 +151,15 @@ export const deliveries = {
     en: "{{amount}} ({{method}}) was taken, and is in the customer's account.",
     hi: '{{amount}} ({{method}}) लिए गए, जो ग्राहक के खाते में दर्ज हैं।',
   },
+  'late.reversed': {
+    en: '{{amount}} ({{method}}) was reported, and the payment has been reversed.',
+    hi: '{{amount}} ({{method}}) बताए गए थे, और वह भुगतान पलट दिया गया है।',
+  },
+  'late.enteredBefore': {
+    en: '{{amount}} ({{method}}) was taken. {{entered}} of it had been entered already, and is counted once.',
+    hi: '{{amount}} ({{method}}) लिए गए। इनमें से {{entered}} पहले से दर्ज थे, और एक ही बार गिने गए हैं।',
+  },
+  'late.noMoney': { en: 'No money was taken.', hi: 'कोई रकम नहीं ली गई।' },
   'late.waiting': {
     en: 'The report came after the delivery was cancelled, moved or closed, so a manager decides.',
     hi: 'यह रिपोर्ट डिलीवरी के रद्द होने, बदलने या बंद होने के बाद आई, इसलिए फ़ैसला मैनेजर करेंगे।',
