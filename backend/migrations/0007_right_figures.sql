@@ -64,4 +64,10 @@ DROP POLICY "own_business" ON "standing_products" CASCADE;--> statement-breakpoi
 DROP TABLE "standing_products" CASCADE;--> statement-breakpoint
 ALTER TABLE "customers" DROP COLUMN "has_standing_order";--> statement-breakpoint
 ALTER TABLE "standing_changes" DROP COLUMN "lines";--> statement-breakpoint
-ALTER TABLE "standing_orders" DROP COLUMN "lines";
+ALTER TABLE "standing_orders" DROP COLUMN "lines";--> statement-breakpoint
+DROP TRIGGER flag_unbilled ON orders;
+--> statement-breakpoint
+DROP FUNCTION flag_unbilled();--> statement-breakpoint
+DROP INDEX "customers_unbilled";--> statement-breakpoint
+CREATE INDEX "payments_pending_links" ON "payments" USING btree ("business_id","customer_id") WHERE method = 'card_link' and status = 'pending';--> statement-breakpoint
+ALTER TABLE "customers" DROP COLUMN "has_unbilled";

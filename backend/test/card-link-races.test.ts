@@ -72,7 +72,7 @@ const OTHER_STEPS = ['answerFirst', 'answerLast', 'loseAnswer', 'refuse', 'cance
 const story = fc.array(fc.constantFrom('check', 'check', 'check', ...OTHER_STEPS), { minLength: 3 });
 
 test('however calls to the gateway overlap, only a pending link can be paid, and a charge is credited once', async () => {
-  const books = await openBooks(server);
+  const books = await openBooks(server, {}, { openingDues: 100 * AMOUNT });
   await fc.assert(
     fc.asyncProperty(story, async (names) => {
       server.clock.set(null);
@@ -102,7 +102,7 @@ test('however calls to the gateway overlap, only a pending link can be paid, and
 });
 
 test('a link that has been made stays open when a second call to make it is refused', async () => {
-  const books = await openBooks(server);
+  const books = await openBooks(server, {}, { openingDues: 100 * AMOUNT });
   const { asked, steps } = await newLink(books);
   for (const name of ['check', 'check', 'answerFirst', 'refuse']) await steps[name]();
   expect(await books.payment(asked)).toMatchObject({ status: 'pending' });

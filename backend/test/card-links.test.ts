@@ -1,5 +1,6 @@
 import { cardLinkApi } from '@pedhi/core/api/card-links';
 import { creditNoteApi } from '@pedhi/core/api/credit-notes';
+import { customerApi } from '@pedhi/core/api/customers';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
 import { paymentApi } from '@pedhi/core/api/payments';
@@ -67,8 +68,9 @@ test('a declined card fails the payment, and nobody can settle a link by hand', 
 });
 
 test('a forged, altered, borrowed or wrong-amount notice changes nothing', async () => {
-  const { id, sent, pay, payment, balance } = await sendLink();
-  const other = await pay(500_00, { method: 'card_link' });
+  const { id, sent, bill, pay, payment, balance } = await sendLink();
+  await bill(100_00);
+  const other = await pay(100_00, { method: 'card_link' });
   for (const altered of [
     { signature: '0'.repeat(64) },
     { signature: 'é' },
@@ -81,7 +83,7 @@ test('a forged, altered, borrowed or wrong-amount notice changes nothing', async
   for (const said of [{ amount: 5_00 }, { id: 'another' }])
     expect(await notify(id, sent, said)).toMatchObject(refused(409, 'notice_differs'));
   expect(await payment(sent)).toMatchObject({ status: 'pending' });
-  expect(await balance()).toBe(500_00);
+  expect(await balance()).toBe(600_00);
 });
 
 test('repeated and out-of-order notices capture once, and never undo a reversal', async () => {
@@ -105,14 +107,14 @@ test('a link paid after its order timed out, with the notice doubled, is one adv
   const { id, owner, customerId, order, payment, balance } = await openBooks(server);
   const orderId = (await order('store')).id;
   const asked = await asBusiness(server.services, id, (scope) =>
-    requestCardLink(scope, { customerId, orderId, amount: 500_00 }),
+    requestCardLink(scope, { customerId, orderId, amount: 236_00 }),
   );
   await owner.call(orderApi.cancelOrder, { id: orderId });
   const sent = await payment(asked);
   expect(sent).toMatchObject({ status: 'failed' });
   await times(2, () => notify(id, sent));
-  expect(await payment(sent)).toMatchObject({ status: 'captured', unallocated: 500_00, refundDue: true });
-  expect(await balance()).toBe(-500_00);
+  expect(await payment(sent)).toMatchObject({ status: 'captured', unallocated: 236_00, refundDue: true });
+  expect(await balance()).toBe(-236_00);
 });
 
 test('cancelling an invoice voids its link at the gateway too', async () => {
@@ -160,12 +162,49 @@ test.each([
   },
 );
 
-test('a part payment leaves the link open, and so does settling another invoice', async () => {
+test('a part payment voids a link that now asks for too much, and no other', async () => {
   const { sent, issued, bill, pay, payment } = await sendLink();
-  const onAccount = await pay(100_00, { method: 'card_link' });
-  await pay(499_00, { invoiceId: issued.id });
-  await pay(200_00, { invoiceId: (await bill(200_00)).id });
-  for (const link of [sent, onAccount]) expect(await payment(link)).toMatchObject({ status: 'pending' });
+  const other = await bill(200_00);
+  const smaller = await pay(100_00, { method: 'card_link', invoiceId: other.id });
+  await pay(100_00, { invoiceId: other.id });
+  for (const link of [sent, smaller]) expect(await payment(link)).toMatchObject({ status: 'pending' });
+  await pay(300_00, { invoiceId: issued.id });
+  expect([await payment(sent), await payment(smaller)]).toMatchObject([
+    { status: 'failed' },
+    { status: 'pending' },
+  ]);
+});
+
+test('a new link replaces the open one for its invoice, and one above what is due is refused and replaces nothing', async () => {
+  const { owner, customerId, sent, issued, pay, payment } = await sendLink();
+  const ask = (amount, invoiceId) =>
+    owner.attempt(paymentApi.createPayment, { customerId, invoiceId, amount, method: 'card_link' });
+  expect(await ask(500_01, issued.id)).toMatchObject(refused(409, 'link_above_due'));
+  expect(await ask(1_00)).toMatchObject(refused(409, 'link_above_due'));
+  expect(await payment(sent)).toMatchObject({ status: 'pending' });
+  const next = await pay(300_00, { method: 'card_link', invoiceId: issued.id });
+  expect([await payment(sent), await payment(next)]).toMatchObject([
+    { status: 'failed' },
+    { status: 'pending' },
+  ]);
+});
+
+test.each([
+  ['cash', ({ pay }) => pay(1_00)],
+  [
+    'a cancelled invoice',
+    ({ owner }, { id }) => owner.call(invoiceApi.cancelInvoice, { id, reason: 'Mistake' }),
+  ],
+  [
+    'lower opening dues',
+    ({ owner, customerId }) => owner.call(customerApi.updateCustomer, { id: customerId, openingDues: 0 }),
+  ],
+])('a link on account is voided once %s leaves less due', async (_way, lower) => {
+  const books = await openBooks(server, {}, { openingDues: 100_00 });
+  const issued = await books.bill(400_00);
+  const sent = await books.pay(500_00, { method: 'card_link' });
+  await lower(books, issued);
+  expect(await books.payment(sent)).toMatchObject({ status: 'failed', failure: 'cancelled' });
 });
 
 test("a shopper's link is voided once the order's later invoice is paid another way", async () => {
@@ -216,7 +255,7 @@ test('a link that the gateway never reports on is given up, and can still be cap
 });
 
 test('the gateway is called only after the payment has committed, with no lock held', async () => {
-  const { customerId, pay } = await openBooks(server);
+  const { customerId, pay } = await openBooks(server, {}, { openingDues: 100 });
   const seen = [];
   vi.spyOn(server.services.gateway, 'createLink').mockImplementationOnce(async () => {
     const query =
@@ -229,7 +268,7 @@ test('the gateway is called only after the payment has committed, with no lock h
 });
 
 test('a merchant key is stored sealed, used at the gateway and never sent back', async () => {
-  const { id, owner, pay, payment } = await openBooks(server);
+  const { id, owner, pay, payment } = await openBooks(server, {}, { openingDues: 100 });
   const createLink = vi.spyOn(server.services.gateway, 'createLink');
   const saved = await owner.call(cardLinkApi.saveMerchantKey, { merchantKey: 'mk_live_4242' });
   await pay(100, { method: 'card_link' });

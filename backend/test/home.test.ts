@@ -115,3 +115,13 @@ test('a count stops at its cap, and says so', async () => {
   );
   expect((await figuresFor(owner)).lowStock).toMatchObject({ count: 999, more: true });
 });
+
+test('a money total is exact however many records it adds up', async () => {
+  const { id, owner } = await server.openBusiness();
+  await server.sql(
+    `insert into customers (business_id, name, state_code, address, balance)
+     select $1, 'Shop ' || n, '29', '', 100 from generate_series(1, 20500) n`,
+    [id],
+  );
+  expect((await figuresFor(owner)).toCollect).toEqual({ count: 20_500, amount: 20_500_00, more: false });
+});

@@ -1,5 +1,8 @@
+import { customerApi } from '@pedhi/core/api/customers';
+import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { ledgerApi } from '@pedhi/core/api/ledger';
+import { paymentApi } from '@pedhi/core/api/payments';
 import { addDays, addMinutes, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
 import { openBooks } from '../../test/support/books.ts';
@@ -108,4 +111,32 @@ test("a statement's period runs by Indian days, and a payment stands on the day 
   expect(await owner.attempt(ledgerApi.getStatement, { id, from: ago(1), to: ago(2) })).toMatchObject(
     refused(400, 'bad_input'),
   );
+});
+
+test('goods that are delivered and not billed show beside the balance, less what was refused, until they are billed', async () => {
+  const { owner, customerId, order, pay } = await openBooks(server);
+  const [kept, halfRefused] = [await order(), await order(), await order()];
+  for (const [{ id: orderId }, report] of [
+    [kept, {}],
+    [halfRefused, { refused: [{ position: 0, qty: 1 }] }],
+  ]) {
+    const stop = await owner.call(deliveryApi.createDelivery, {
+      orderId,
+      assignedTo: owner.user.id,
+      scheduledFor: dayOf(server.clock.now()),
+    });
+    await owner.call(deliveryApi.deliver, { id: stop.id, collected: 0, ...report });
+  }
+  await pay(54_00);
+  const everywhere = async () => [
+    await owner.call(customerApi.getCustomer, { id: customerId }),
+    (await owner.call(customerApi.listCustomers, {})).items[0],
+    await owner.call(ledgerApi.getStanding, { id: customerId }),
+    (await owner.call(ledgerApi.listLedger, {})).items[0],
+  ];
+  expect(await everywhere()).toMatchObject(Array(4).fill({ balance: -54_00, deliveredUnbilled: 354_00 }));
+  const link = await pay(300_00, { method: 'card_link' });
+  await owner.call(invoiceApi.createInvoice, { orderId: kept.id });
+  expect(await everywhere()).toMatchObject(Array(4).fill({ balance: 182_00, deliveredUnbilled: 118_00 }));
+  expect(await owner.call(paymentApi.getPayment, { id: link.id })).toMatchObject({ status: 'pending' });
 });

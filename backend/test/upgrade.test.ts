@@ -110,7 +110,7 @@ test('a database filled at 1.0 upgrades to the rows that this version would have
 }, 60_000);
 
 test('a cancelled link that 1.0 left unwatched, and that was then paid, is credited after the upgrade', async () => {
-  const { pay, payment } = await openBooks(server);
+  const { pay, payment } = await openBooks(server, {}, { openingDues: 500_00 });
   const { id, link } = await payment(await pay(500_00, { method: 'card_link' }));
   await fetch(link.url, { method: 'POST', body: new URLSearchParams({ outcome: 'paid', loseNotice: 'on' }) });
   const { url, db } = await databaseOf1_0();

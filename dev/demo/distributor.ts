@@ -5,6 +5,7 @@ import { filedMonthApi } from '@pedhi/core/api/filed-months';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { memberApi } from '@pedhi/core/api/members';
 import { orderApi } from '@pedhi/core/api/orders';
+import { ledgerApi } from '@pedhi/core/api/ledger';
 import { paymentApi } from '@pedhi/core/api/payments';
 import { refundApi } from '@pedhi/core/api/refunds';
 import { routeApi } from '@pedhi/core/api/routes';
@@ -131,9 +132,10 @@ async function workOffice(firm: Distributor): Promise<void> {
     method: 'bank',
     reference: 'NEFT48210937',
   });
+  const debtor = nth((await accountant.call(ledgerApi.listLedger, {})).items, 1);
   await accountant.call(paymentApi.createPayment, {
-    customerId: nth(nth(firm.beats, 2).outlets, 2).id,
-    amount: 4000_00,
+    customerId: debtor.id,
+    amount: Math.min(4000_00, debtor.balance),
     method: 'card_link',
   });
 }

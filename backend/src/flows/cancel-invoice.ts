@@ -2,7 +2,7 @@
 import { refuseInvoice } from '@pedhi/core/api/invoices';
 import { monthOf } from '@pedhi/core/rules/calendar';
 import type { Scope } from '../db/scope.ts';
-import { voidCardLinks } from '../features/card-links/voiding.ts';
+import { voidCardLinks, voidExcessLinks } from '../features/card-links/voiding.ts';
 import { lockLiveInvoice, markCancelled } from '../features/invoices/invoices.ts';
 import { countOddPaisa } from '../features/invoices/odd-paisa.ts';
 import { setOrderInvoice } from '../features/orders/orders.ts';
@@ -20,6 +20,7 @@ export async function cancelInvoice(scope: Scope, id: string, reason: string): P
     invoice.orders.map((order) => order.id),
     null,
   );
+  await voidExcessLinks(scope, [invoice.customerId]);
   // An earlier month's paisa is not made up in this one.
   if (monthOf(invoice.issuedOn) === monthOf(scope.today)) await countOddPaisa(scope, 'cancellation', invoice);
 }

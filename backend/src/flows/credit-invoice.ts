@@ -5,7 +5,7 @@ import { leftToCredit } from '@pedhi/core/rules/credit';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import type { Scope } from '../db/scope.ts';
-import { voidCardLinks } from '../features/card-links/voiding.ts';
+import { voidExcessLinks } from '../features/card-links/voiding.ts';
 import { draftCredit, issueCredit } from '../features/credit-notes/credit-notes.ts';
 import type { Issued } from '../features/invoices/numbers.ts';
 import { getInvoice } from '../features/invoices/read-invoice.ts';
@@ -23,10 +23,10 @@ export async function creditInvoice(
   reason: string,
 ): Promise<Issued> {
   const draft = draftCredit(invoice, wanted);
-  // An open link still asks for the old amount.
-  await voidCardLinks(scope, { invoiceId: invoice.id });
   await releaseAllocations(scope, invoice.id, invoice.total - invoice.credited - draft.total);
-  return issueCredit(scope, invoice, draft, reason);
+  const note = await issueCredit(scope, invoice, draft, reason);
+  await voidExcessLinks(scope, [invoice.customerId]);
+  return note;
 }
 
 /** Credits what the order's invoice still bills beyond what the customer has kept, so a repeat credits nothing. */
@@ -74,5 +74,6 @@ export async function creditGoodsBack(
   const sale = order.replacesOrderId ? await lockOrder(scope, order.replacesOrderId) : order;
   if (sale !== order) await takeBackGoods(scope, sale, 'returned', await sameGoodsOn(scope, sale, goods));
   if (sale.status === 'returned') await freeOrderMoney(scope, sale.id);
+  await voidExcessLinks(scope, [sale.customerId]);
   return creditUnkeptGoods(scope, sale, reason);
 }

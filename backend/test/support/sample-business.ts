@@ -76,7 +76,7 @@ async function addCatalogue({ owner, list, addCustomer }) {
   await owner.call(api.saveMerchantKey, { merchantKey });
   const container = await owner.call(api.createContainer, { name: 'Crate', deposit: 150_00 });
   const product = await list({ openingStock: 1000, containerId: container.id, category: 'Soaps' });
-  const customer = await addCustomer();
+  const customer = await addCustomer({ openingDues: 1000_00 });
   await owner.call(api.setCustomerPrice, { id: customer.id, productId: product.id, price: 95_00 });
   await owner.call(api.setHolding, { id: customer.id, containerId: container.id, count: 4 });
   return {
@@ -181,7 +181,11 @@ export async function openSampleBusiness(server) {
 
   // Closing asks for it.
   await owner.call(api.exportEverything, {});
-  const farOutlet = await store.addCustomer({ name: 'Zaveri Provisions', phone: '9123409876' });
+  const farOutlet = await store.addCustomer({
+    name: 'Zaveri Provisions',
+    phone: '9123409876',
+    openingDues: 1000_00,
+  });
   const ofColleagues = await addFieldWork(made, colleagues, farOutlet);
   await colleagues.salesperson.call(api.postPings, {
     pings: [{ lat: SECRETS.pingLat, lng: 77.6, accuracyM: 9, at: NOW }],

@@ -1,6 +1,7 @@
 // A business's card gateway, and what the gateway tells the server. `POST /payments` makes a link.
 import { z } from 'zod';
 import { ANY_APP } from '../rules/apps.ts';
+import { formatRupees } from '../rules/money.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { payment } from './payments.ts';
@@ -83,6 +84,12 @@ export const refuseCardLink = refusals({
     status: 409,
     en: 'No card gateway is set up for this business, so a card link cannot be sent.',
     hi: 'इस व्यापार के लिए कार्ड गेटवे सेट नहीं है, इसलिए कार्ड लिंक नहीं भेजा जा सकता।',
+  }),
+  link_above_due: ({ limit }: { limit: number }) => ({
+    status: 409,
+    field: 'amount',
+    en: `A card link cannot ask for more than is due. Leaving out other open links, that is ${formatRupees(limit)}.`,
+    hi: `कार्ड लिंक से बकाया से ज़्यादा नहीं माँगा जा सकता। दूसरे खुले लिंक छोड़कर बकाया ${formatRupees(limit)} है।`,
   }),
   bad_signature: () => ({
     status: 401,

@@ -20,6 +20,10 @@ export const customer = z.object({
   lng: z.number().nullable(),
   /** Owed to the business; negative is an advance. */
   balance: z.number(),
+  /** Goods delivered and not yet on an invoice, which `balance` leaves out. Given when customers are read. */
+  deliveredUnbilled: z.number().optional(),
+  /** All confirmed orders with no invoice, which the credit limit counts. Given when one customer is read. */
+  unbilled: z.number().optional(),
   creditLimit: z.number().nullable(),
   guest: z.boolean(),
   archived: z.boolean(),

@@ -27,7 +27,7 @@ export const FIGURE_NAMES = [
 ] as const;
 export type FigureName = (typeof FIGURE_NAMES)[number];
 
-/** How many records there are and what they come to. Counting stops at a cap, and `more` says that it did. */
+/** How many records there are and what they come to. One with no amount stops counting at a cap, and `more` says that it did. */
 const figure = z.object({ count: z.number(), amount: z.number(), more: z.boolean() });
 export type Figure = z.infer<typeof figure>;
 

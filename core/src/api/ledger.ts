@@ -32,6 +32,7 @@ const ledgerRow = z.object({
   name: z.string(),
   phone: z.string().nullable(),
   balance: z.number(),
+  deliveredUnbilled: z.number(),
   /** Of the unpaid invoice that fell, or falls, due first. */
   firstDueOn: z.string().nullable(),
 });
@@ -48,6 +49,8 @@ export type LedgerSummary = z.infer<typeof ledgerSummary>;
 
 const standing = z.object({
   balance: z.number(),
+  /** Goods delivered and not yet on an invoice, which the balance leaves out. */
+  deliveredUnbilled: z.number(),
   ageing,
   /** Paid, and free to be set against dues. */
   advance: z.number(),

@@ -23,8 +23,6 @@ export const customers = pgTable(
     /** A shopper who checked out in the store. */
     guest: boolean().notNull().default(false),
     archived: boolean().notNull().default(false),
-    /** Some delivered order waits for a period invoice. A trigger on `orders` keeps it. */
-    hasUnbilled: boolean().notNull().default(false),
     /** Lists are both sorted and searched by this. */
     searchText: text()
       .notNull()
@@ -38,9 +36,6 @@ export const customers = pgTable(
     index('customers_by_kind').on(table.businessId, table.guest, table.archived, table.searchText, table.id),
     index('customers_by_name_hash').on(table.businessId, table.nameHash),
     index('customers_by_change').on(table.businessId, table.changedIn),
-    index('customers_unbilled')
-      .on(table.businessId, table.searchText, table.id)
-      .where(sql`has_unbilled`),
     index('customers_by_balance')
       .on(table.businessId, table.balance, table.id)
       .where(sql`balance <> 0`),

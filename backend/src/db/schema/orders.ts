@@ -21,6 +21,7 @@ const statusIn = (statuses: readonly OrderStatus[]): SQL =>
 export const isOpenOrder: SQL = statusIn(OPEN_ORDER_STATUSES);
 export const reservesStock: SQL = statusIn(['confirmed', 'scheduled']);
 export const awaitsInvoice: SQL = sql`(orders.invoice_id is null and orders.replaces_order_id is null and ${statusIn(BILLABLE_ORDER_STATUSES)})`;
+export const deliveredUnbilled: SQL = sql`(orders.invoice_id is null and orders.replaces_order_id is null and ${statusIn(['delivered'])})`;
 
 export const orders = pgTable(
   'orders',

@@ -75,6 +75,9 @@ export const payments = pgTable(
     index('payments_unused')
       .on(table.businessId, table.customerId, table.seq)
       .where(sql`unallocated > 0`),
+    index('payments_pending_links')
+      .on(table.businessId, table.customerId)
+      .where(sql`method = 'card_link' and status = 'pending'`),
     index('payments_to_refund')
       .on(table.businessId, table.seq)
       .where(sql`refund_due`),

@@ -6,6 +6,7 @@ import type { Scope } from '../../db/scope.ts';
 import { type NewPayment, type PaymentRow, recordPayment } from '../payments/payments.ts';
 import { cardSettingsOf } from './merchant-keys.ts';
 import { syncCardLink } from './sync.ts';
+import { voidExcessLinks } from './voiding.ts';
 
 const WEEK_MINUTES = 7 * 24 * 60;
 
@@ -20,6 +21,7 @@ export async function hasGateway(scope: Scope): Promise<boolean> {
   return (await cardSettingsOf(scope)).ready;
 }
 
+/** It replaces any open link for the same invoice, order or account. */
 export async function requestCardLink(
   scope: Scope,
   { returnUrl, minutes = WEEK_MINUTES, ...asked }: NewCardLink,
@@ -30,6 +32,8 @@ export async function requestCardLink(
   await db
     .insert(cardLinks)
     .values({ paymentId: payment.id, returnUrl, expiresAt: addMinutes(now, minutes), nextCheckAt: now });
+  const excess = (await voidExcessLinks(scope, [asked.customerId])).find(({ id }) => id === payment.id);
+  if (excess) throw refuseCardLink.link_above_due({ limit: excess.limit });
   scope.afterCommit(() => syncCardLink(services, business.id, payment.id));
   return payment;
 }

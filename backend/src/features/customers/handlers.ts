@@ -13,6 +13,7 @@ import { hasEveryWord } from '../../db/word-search.ts';
 import { implement } from '../../http/route.ts';
 import { audit } from '../audit/audit.ts';
 import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
+import { deliveredUnbilledValue, withUnbilled } from '../balances/unbilled.ts';
 import { setOpeningDues } from '../ledger/opening-dues.ts';
 import { addToTodaysRoute } from '../routes/routes.ts';
 import { creditLimitChange, type Reach, reachOf, requireCustomer, withinReach } from './customers.ts';
@@ -22,7 +23,7 @@ const { searchText, changedIn, ...listColumns } = getTableColumns(customers);
 const pageOfCustomers = pagedList<Reach & { guest: boolean; archived: boolean; owingOver?: number }>()({
   select: (db, sortColumns) =>
     db
-      .select({ ...listColumns, ...sortColumns })
+      .select({ ...listColumns, deliveredUnbilled: deliveredUnbilledValue, ...sortColumns })
       .from(customers)
       .$dynamic(),
   where: (filters) =>
@@ -59,7 +60,7 @@ export const customerHandlers = implement(customerApi, {
     return withOpeningDues(scope, customer, openingDues);
   },
 
-  getCustomer: (scope, { id }) => requireCustomer(scope, id),
+  getCustomer: async (scope, { id }) => withUnbilled(scope, await requireCustomer(scope, id)),
 
   async updateCustomer(scope, { id, version, openingDues, ...changes }) {
     const before = await lockCustomer(scope, id);

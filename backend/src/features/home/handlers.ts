@@ -1,4 +1,4 @@
-// Home, in one statement whose cost does not grow with the business's history: every count stops at a cap.
+// Home, in one statement. Money totals are exact, and plain counts stop at a cap so that a long history costs nothing.
 import {
   type Figure,
   FIGURE_NAMES,
@@ -23,7 +23,6 @@ import { implement } from '../../http/route.ts';
 import { type Measure, MEASURES, type Viewpoint } from './measures.ts';
 
 const MOST_COUNTED = 999;
-const MOST_SUMMED = 20_000;
 
 const STEP_TABLES: Record<FirstStep, PgTable> = {
   product: products,
@@ -33,11 +32,14 @@ const STEP_TABLES: Record<FirstStep, PgTable> = {
 };
 
 function measure({ along, where, belongsTo, sum }: Measure, viewpoint: Slots<Viewpoint>): SQL<Figure> {
-  const cap = sql.raw(String(sum ? MOST_SUMMED : MOST_COUNTED));
   const condition = and(where(viewpoint), belongsTo && viewpoint.userId && eq(belongsTo, viewpoint.userId));
+  if (sum)
+    return sql`(select json_build_object('count', count(*), 'amount', coalesce(sum(${sum}), 0), 'more', false)
+      from ${along.table} where ${condition})`;
+  const cap = sql.raw(String(MOST_COUNTED));
   return sql`(
-    select json_build_object('count', least(count(*), ${cap}), 'amount', coalesce(sum(amount), 0), 'more', count(*) > ${cap})
-    from (select ${sum ?? sql`0`} as amount from ${along.table} where ${condition} order by ${along} desc limit ${cap} + 1) counted
+    select json_build_object('count', least(count(*), ${cap}), 'amount', 0, 'more', count(*) > ${cap})
+    from (select from ${along.table} where ${condition} order by ${along} desc limit ${cap} + 1) counted
   )`;
 }
 

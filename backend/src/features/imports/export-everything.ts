@@ -15,7 +15,7 @@ import { listPages } from './export-lists.ts';
 import { EXPORTED_TABLES, WITHHELD_COLUMNS } from './exported-tables.ts';
 
 const ROWS_PER_PART = 250_000;
-const BOOKKEEPING = ['businessId', 'changedIn', 'editedIn', 'hasUnbilled'];
+const BOOKKEEPING = ['businessId', 'changedIn', 'editedIn'];
 const DATA_EXCEPTION = '22';
 
 /** The table at which a part starts, and the primary key of the last row before it. */

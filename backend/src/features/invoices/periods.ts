@@ -54,7 +54,7 @@ const pageOfCustomers = pagedList<Span>()({
       .innerJoinLateral(unbilled, sql`${orderCount} <> 0`)
       .$dynamic();
   },
-  where: () => sql`${customers.hasUnbilled}`,
+  where: (span) => sql`${customers.id} in (select customer_id from ${orders} where ${unbilledIn(span)})`,
   search: hasEveryWord(customers.searchText),
   sort: alphabetical(customers.searchText, customers.id),
 });

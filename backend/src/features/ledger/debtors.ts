@@ -11,6 +11,7 @@ import { customers } from '../../db/schema/customers.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import type { Scope } from '../../db/scope.ts';
 import { hasEveryWord } from '../../db/word-search.ts';
+import { deliveredUnbilledValue } from '../balances/unbilled.ts';
 import { invoiceIsUnpaid } from '../payments/dues.ts';
 
 interface Filters {
@@ -31,7 +32,15 @@ function byBalance(
   return pagedList<Filters>()({
     select: (db, sortColumns) =>
       db
-        .select({ id: customers.id, name, phone, balance, firstDueOn, ...sortColumns })
+        .select({
+          id: customers.id,
+          name,
+          phone,
+          balance,
+          deliveredUnbilled: deliveredUnbilledValue,
+          firstDueOn,
+          ...sortColumns,
+        })
         .from(customers)
         .$dynamic(),
     where: ({ unsettled, inAdvance, dueBefore }) =>

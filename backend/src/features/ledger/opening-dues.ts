@@ -2,6 +2,7 @@
 import type { Scope } from '../../db/scope.ts';
 import { audit } from '../audit/audit.ts';
 import { lockCustomers, postOpeningDues } from '../balances/balances.ts';
+import { voidExcessLinks } from '../card-links/voiding.ts';
 
 const AUDITS_AT_A_TIME = 2000;
 
@@ -24,6 +25,10 @@ export async function setOpeningDues(
   await postOpeningDues(
     scope,
     changes.map(({ recordId, before, after }) => ({ customerId: recordId, amount: after - before })),
+  );
+  await voidExcessLinks(
+    scope,
+    changes.map(({ recordId }) => recordId),
   );
   // The first figures of an import would bury the rest of the trail.
   const notable = changes.filter(({ before }) => before !== 0 || dues.length === 1);

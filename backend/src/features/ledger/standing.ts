@@ -8,6 +8,7 @@ import { customers } from '../../db/schema/customers.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { payments } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
+import { withUnbilled } from '../balances/unbilled.ts';
 import { requireCustomer } from '../customers/customers.ts';
 import { paymentIsUnused } from '../payments/advances.ts';
 import { dueOnInvoice, invoiceIsUnpaid, uncoveredRefunds } from '../payments/dues.ts';
@@ -62,9 +63,17 @@ export async function ledgerSummary(scope: Scope): Promise<LedgerSummary> {
 }
 
 export async function standingOf(scope: Scope, customerId: string): Promise<Standing> {
-  const { balance, openingDues, openingPaid } = await requireCustomer(scope, customerId);
+  const customer = await withUnbilled(scope, await requireCustomer(scope, customerId));
+  const { balance, deliveredUnbilled, openingDues, openingPaid } = customer;
   const { held, free } = found(await unusedMoney(scope.db, { customerId }));
   const ageing = await ageingOf(scope, Math.max(0, openingDues - openingPaid), customerId);
   const advance = free + Math.max(0, openingPaid - openingDues);
-  return { balance, ageing, advance, held, refundable: Math.max(0, advance - totalAged(ageing)) };
+  return {
+    balance,
+    deliveredUnbilled,
+    ageing,
+    advance,
+    held,
+    refundable: Math.max(0, advance - totalAged(ageing)),
+  };
 }

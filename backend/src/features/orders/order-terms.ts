@@ -1,21 +1,15 @@
 // What a new order for a customer starts from: their own prices, their credit and their last order.
 import type { OrderTerms } from '@pedhi/core/api/orders';
-import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
-import { found, prepared } from '../../db/prepared.ts';
-import { awaitsInvoice, orders } from '../../db/schema/orders.ts';
+import { and, desc, eq, isNull, ne } from 'drizzle-orm';
+import { prepared } from '../../db/prepared.ts';
+import { orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
+import { withUnbilled } from '../balances/unbilled.ts';
 import { linesOfOrders } from './orders.ts';
 import { ownPricesOf, productIdsOf, readCatalogue } from './price-order.ts';
 
-const sumUnbilled = prepared<{ customerId: string }>()((db, { customerId }) =>
-  db
-    .select({ total: sql<number>`coalesce(sum(${orders.total}), 0)` })
-    .from(orders)
-    .where(and(eq(orders.customerId, customerId), awaitsInvoice)),
-);
-
-export async function unbilledOf({ db }: Scope, customerId: string): Promise<number> {
-  return found(await sumUnbilled(db, { customerId })).total;
+export async function unbilledOf(scope: Scope, id: string): Promise<number> {
+  return (await withUnbilled(scope, { id })).unbilled;
 }
 
 const findLastOrder = prepared<{ customerId: string }>()((db, { customerId }) =>

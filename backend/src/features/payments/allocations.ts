@@ -7,6 +7,7 @@ import { customers } from '../../db/schema/customers.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { allocations, payments, refunds } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
+import { voidExcessLinks } from '../card-links/voiding.ts';
 import { addPaid } from '../invoices/settlement.ts';
 import type { Due } from './dues.ts';
 
@@ -41,21 +42,28 @@ const coverRefund = prepared<{ id: string; amount: number }>()((db, { id, amount
     .where(eq(refunds.id, id)),
 );
 
+/** Totals by id, so that a row is written once: each further write of it in one transaction is slower than the last. */
+function totalsBy(pairs: Allocation[], key: 'paymentId' | 'invoiceId' | 'refundId'): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const { [key]: id, amount } of pairs) if (id) totals.set(id, (totals.get(id) ?? 0) + amount);
+  return totals;
+}
+
 /** For a payment whose own row already leaves these amounts out of `unallocated`. */
 export async function payDues(scope: Scope, customerId: string, pairs: Allocation[]): Promise<void> {
-  await insertAllocations(scope.db, pairs);
-  for (const { invoiceId, refundId, amount } of pairs) {
-    if (invoiceId) await addPaid(scope, invoiceId, amount);
-    else if (refundId) await coverRefund(scope.db, { id: refundId, amount });
-    else await addOpeningPaid(scope.db, { id: customerId, amount });
-  }
+  const { db } = scope;
+  await insertAllocations(db, pairs);
+  await addPaid(scope, totalsBy(pairs, 'invoiceId'));
+  for (const [id, amount] of totalsBy(pairs, 'refundId')) await coverRefund(db, { id, amount });
+  const toOpening = totalOf(pairs.filter(({ invoiceId, refundId }) => !invoiceId && !refundId));
+  if (toOpening !== 0) await addOpeningPaid(db, { id: customerId, amount: toOpening });
+  await voidExcessLinks(scope, [customerId]);
 }
 
 export async function allocate(scope: Scope, customerId: string, pairs: Allocation[]): Promise<void> {
-  for (const { paymentId, amount } of pairs) {
-    if (paymentId) await drawOnPayment(scope.db, { id: paymentId, amount });
-    else await addOpeningPaid(scope.db, { id: customerId, amount: -amount });
-  }
+  for (const [id, amount] of totalsBy(pairs, 'paymentId')) await drawOnPayment(scope.db, { id, amount });
+  const fromOpening = totalOf(pairs.filter(({ paymentId }) => !paymentId));
+  if (fromOpening !== 0) await addOpeningPaid(scope.db, { id: customerId, amount: -fromOpening });
   await payDues(scope, customerId, pairs);
 }
 

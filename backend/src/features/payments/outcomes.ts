@@ -48,7 +48,7 @@ export async function capturePayment(scope: Scope, payment: PaymentRow): Promise
     // A card link is only a request until it is paid.
     at: payment.method === 'card_link' ? scope.now : payment.at,
   });
-  // Last, because an invoice that this settles voids the links that are still pending.
+  // Last, because it voids links that ask for too much, and this one must not count as open.
   await payDues(scope, customerId, pairs);
   return captured;
 }

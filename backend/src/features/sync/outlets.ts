@@ -5,8 +5,9 @@ import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { prepared } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
-import { awaitsInvoice, orderLines, orders } from '../../db/schema/orders.ts';
+import { orderLines, orders } from '../../db/schema/orders.ts';
 import type { Scope } from '../../db/scope.ts';
+import { deliveredUnbilledValue, unbilledValue } from '../balances/unbilled.ts';
 import { pricesFor } from '../customer-prices/customer-prices.ts';
 import { type Reach, reachOf, withinReach } from '../customers/customers.ts';
 import { changedBetween, type Snapshot } from './snapshots.ts';
@@ -50,7 +51,8 @@ const selectOutlets = prepared<Reach & { ids: string[] }>()((db, slots) => {
   return db
     .select({
       customer: customers,
-      unbilled: sql<number>`(select coalesce(sum(${orders.total}), 0) from ${orders} where ${orders.customerId} = ${customers.id} and ${awaitsInvoice})`,
+      deliveredUnbilled: deliveredUnbilledValue,
+      unbilled: unbilledValue,
       order: { id: last.id, createdAt: last.createdAt, total: last.total },
     })
     .from(customers)
@@ -76,9 +78,9 @@ export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]
   const prices = await pricesFor(scope, ids);
   const ordered = await selectLines(scope.db, { orderIds: rows.flatMap(({ order }) => order?.id ?? []) });
   const linesByOrder = new Map(ordered.map(({ orderId, lines }) => [orderId, lines]));
-  return rows.map(({ customer, unbilled, order }) => ({
+  return rows.map(({ customer, order, ...unbilled }) => ({
     ...customer,
-    unbilled,
+    ...unbilled,
     ...(prices.get(customer.id) ?? { prices: {} }),
     lastOrder: order && { ...order, lines: linesByOrder.get(order.id) ?? [] },
   }));

@@ -22,6 +22,7 @@ import { Tile, Tiles } from '@/src/components/tile';
 import { HoldingsCard } from '@/src/features/containers/holdings-card';
 import { useFormat } from '@/src/i18n/use-format';
 import { PendingBadge } from '@/src/sync/pending-badge';
+import { useOnceBilledWords } from '@/src/features/ledger/balance-words';
 import { CustomerRecords, useCustomerActions } from './customer-links';
 import { OutletPin } from './outlet-pin';
 import { type KnownCustomer, useCustomer } from './use-customers';
@@ -53,8 +54,12 @@ function Identity({ customer }: { customer: KnownCustomer }): ReactElement {
   );
 }
 
-function Balance({ customer: { balance, creditLimit } }: { customer: Customer }): ReactElement {
-  const { t } = useTranslation('customers');
+function Balance({ customer }: { customer: Customer }): ReactElement {
+  const { t } = useTranslation(['customers', 'ledger']);
+  const onceBilled = useOnceBilledWords();
+  const { balance, deliveredUnbilled = 0, unbilled = deliveredUnbilled, creditLimit } = customer;
+  const used = balance + unbilled;
+  const settled = deliveredUnbilled > 0 ? 'ledger:standing.noBills' : 'settled';
   const hasLimit = useMember().business.tradeFeatures.includes('credit_limits') && creditLimit !== null;
   return (
     <Tiles>
@@ -63,16 +68,25 @@ function Balance({ customer: { balance, creditLimit } }: { customer: Customer })
         label={t('balance')}
         value={formatRupees(Math.abs(balance))}
         tone={balance === 0 ? undefined : balance > 0 ? 'warning' : 'accent'}
-        caption={t(balance === 0 ? 'settled' : balance > 0 ? 'owesYou' : 'paidAhead')}
+        caption={t(balance === 0 ? settled : balance > 0 ? 'owesYou' : 'paidAhead')}
       />
+      {deliveredUnbilled > 0 && (
+        <Tile
+          icon="cube"
+          label={t('ledger:unbilled')}
+          value={formatRupees(deliveredUnbilled)}
+          tone="info"
+          caption={onceBilled(balance, deliveredUnbilled)}
+        />
+      )}
       {hasLimit && (
         <Tile
           icon="speedometer"
           label={t('creditLimit')}
           value={formatRupees(creditLimit)}
-          tone={balance > creditLimit ? 'danger' : undefined}
-          caption={t(balance > creditLimit ? 'overLimit' : 'underLimit', {
-            amount: formatRupees(Math.abs(creditLimit - balance)),
+          tone={used > creditLimit ? 'danger' : undefined}
+          caption={t(used > creditLimit ? 'overLimit' : 'underLimit', {
+            amount: formatRupees(Math.abs(creditLimit - used)),
           })}
         />
       )}

@@ -1,4 +1,4 @@
-// Adds up and writes out the figures of Home. One that stopped at its cap ends in a plus.
+// Adds up and writes out the figures of Home. A count that stopped at its cap ends in a plus.
 import type { Figure, Home } from '@pedhi/core/api/home';
 import { formatRupees, groupDigits } from '@pedhi/core/rules/money';
 
@@ -6,7 +6,7 @@ export type FiguresProps = Pick<Home, 'figures'>;
 
 export const countText = ({ count, more }: Figure): string => groupDigits(count) + (more ? '+' : '');
 
-export const amountText = ({ amount, more }: Figure): string => formatRupees(amount) + (more ? '+' : '');
+export const amountText = ({ amount }: Figure): string => formatRupees(amount);
 
 export const addFigures = (a: Figure, b: Figure): Figure => ({
   count: a.count + b.count,

@@ -17,3 +17,12 @@ export function useBalanceWords(): (balance: number) => string {
   return (balance) =>
     balance === 0 ? formatRupees(0) : `${formatRupees(Math.abs(balance))} ${t(`side.${sideOf(balance)}`)}`;
 }
+
+/** Where an account will stand when its delivered goods are billed: "₹9,000 due once billed". */
+export function useOnceBilledWords(): (balance: number, deliveredUnbilled: number) => string {
+  const { t } = useTranslation('ledger');
+  return (balance, deliveredUnbilled) => {
+    const owed = balance + deliveredUnbilled;
+    return t(`unbilled.${sideOf(owed)}`, { amount: formatRupees(Math.abs(owed)) });
+  };
+}

@@ -24,6 +24,7 @@ import { Text } from '@/src/components/text';
 import { today } from '@/src/i18n/use-format';
 import { AgeingChart } from './ageing-chart';
 import { SIDE_TONES, sideOf } from './balance-words';
+import { UnbilledBadge } from './unbilled-badge';
 import { StatementScreen } from './statement-screen';
 
 function Totals({ summary }: { summary: LedgerSummary }): ReactElement {
@@ -54,7 +55,7 @@ function Totals({ summary }: { summary: LedgerSummary }): ReactElement {
 
 function CustomerRow({ customer, link }: { customer: LedgerRow; link: RowLink }): ReactElement {
   const { t } = useTranslation('ledger');
-  const { name, phone, balance, firstDueOn } = customer;
+  const { name, phone, balance, deliveredUnbilled, firstDueOn } = customer;
   const daysLate = balance > 0 && firstDueOn ? daysBetween(firstDueOn, today()) : 0;
   return (
     <ListRow
@@ -66,8 +67,13 @@ function CustomerRow({ customer, link }: { customer: LedgerRow; link: RowLink })
       amountInk={SIDE_TONES[sideOf(balance)]}
       amountCaption={t(`side.${sideOf(balance)}`)}
       badges={
-        daysLate > 0 && (
-          <Badge label={t('daysLate', { count: daysLate })} tone={daysLate > 90 ? 'danger' : 'warning'} />
+        (daysLate > 0 || deliveredUnbilled > 0) && (
+          <>
+            {daysLate > 0 && (
+              <Badge label={t('daysLate', { count: daysLate })} tone={daysLate > 90 ? 'danger' : 'warning'} />
+            )}
+            {deliveredUnbilled > 0 && <UnbilledBadge amount={deliveredUnbilled} />}
+          </>
         )
       }
     />

@@ -13,7 +13,7 @@ import { Fact } from '@/src/components/fact';
 import { Column } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { AgeingChart } from './ageing-chart';
-import { SIDE_TONES, sideOf } from './balance-words';
+import { SIDE_TONES, sideOf, useOnceBilledWords } from './balance-words';
 
 export function StandingCard({
   customerId,
@@ -24,7 +24,8 @@ export function StandingCard({
 }): ReactElement {
   const { t } = useTranslation(['ledger', 'payments']);
   const write = useWrite();
-  const { balance, ageing, advance, held, refundable } = standing;
+  const onceBilled = useOnceBilledWords();
+  const { balance, deliveredUnbilled, ageing, advance, held, refundable } = standing;
   const side = sideOf(balance);
   const dues = totalAged(ageing);
   const usable = Math.min(advance, dues);
@@ -32,10 +33,18 @@ export function StandingCard({
     <Card lead>
       <Column gap="none" role="group" aria-label={t('balance')}>
         <Text type="label" ink={SIDE_TONES[side]}>
-          {t(`standing.${side}`)}
+          {t(side === 'settled' && deliveredUnbilled > 0 ? 'standing.noBills' : `standing.${side}`)}
         </Text>
         <Text type="display">{formatRupees(Math.abs(balance))}</Text>
       </Column>
+      {deliveredUnbilled > 0 && (
+        <Column gap="none">
+          <Fact label={t('unbilled')} value={formatRupees(deliveredUnbilled)} />
+          <Text type="value" ink={SIDE_TONES[sideOf(balance + deliveredUnbilled)]}>
+            {onceBilled(balance, deliveredUnbilled)}
+          </Text>
+        </Column>
+      )}
       {dues > 0 && <AgeingChart ageing={ageing} owed={balance} />}
       {held > 0 && <Fact label={t('held')} value={formatRupees(held)} />}
       {usable > 0 && (

@@ -17,6 +17,7 @@ import { Row } from '@/src/components/layout';
 import { useToast } from '@/src/components/toast';
 import { ShareDocumentButton } from '@/src/features/documents/share-document-button';
 import { ReturnButton } from '@/src/features/returns/return-button';
+import { CreditWarning } from './credit-warning';
 import { DraftActions } from './draft-actions';
 import { liveDelivery } from './order-progress';
 
@@ -32,7 +33,13 @@ export function useNextActions(order: Order | undefined): ReactElement | null {
   const can = useCan();
   if (!order) return null;
   const { id, status } = order;
-  if (status === 'draft') return can(orderApi.confirmOrder) ? <DraftActions order={order} /> : null;
+  if (status === 'draft')
+    return can(orderApi.confirmOrder) ? (
+      <>
+        <CreditWarning order={order} />
+        <DraftActions order={order} />
+      </>
+    ) : null;
 
   const delivery = liveDelivery(order);
   const waiting = canMoveOrder(status, 'scheduled');

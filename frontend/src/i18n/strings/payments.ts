@@ -88,8 +88,8 @@ export const payments = {
   },
   'failure.cancelled': { en: 'Cancelled', hi: 'रद्द' },
   'failure.cancelled.hint': {
-    en: 'The link was cancelled before it was paid.',
-    hi: 'भुगतान से पहले लिंक रद्द कर दिया गया।',
+    en: 'The link was cancelled before it was paid: by hand, by a newer link, or because less was due.',
+    hi: 'भुगतान से पहले लिंक रद्द हो गया: हाथ से, नया लिंक भेजने से, या बकाया कम होने से।',
   },
   'failure.expired': { en: 'Expired', hi: 'समय खत्म' },
   'failure.expired.hint': {
