@@ -70,4 +70,5 @@ DROP TRIGGER flag_unbilled ON orders;
 DROP FUNCTION flag_unbilled();--> statement-breakpoint
 DROP INDEX "customers_unbilled";--> statement-breakpoint
 CREATE INDEX "payments_pending_links" ON "payments" USING btree ("business_id","customer_id") WHERE method = 'card_link' and status = 'pending';--> statement-breakpoint
-ALTER TABLE "customers" DROP COLUMN "has_unbilled";
+ALTER TABLE "customers" DROP COLUMN "has_unbilled";--> statement-breakpoint
+ALTER TABLE "routes" ADD COLUMN "former_assignees" uuid[] DEFAULT '{}' NOT NULL;

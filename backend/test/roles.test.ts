@@ -51,9 +51,10 @@ test('every endpoint has samples, which fill in each of its fields', () => {
   for (const { name, input } of Object.values(api)) {
     const filled = samples[name].flatMap((sample) => partsOf(sample).map(({ path }) => path.join('.')));
     const declared = fieldsOf(z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' }));
+    // A version must be the record's own, and versions.test.ts sends each.
     expect
       .soft(
-        declared.filter((field) => !filled.includes(field)),
+        declared.filter((field) => field !== 'version' && !filled.includes(field)),
         name,
       )
       .toEqual([]);

@@ -1,5 +1,11 @@
 import { customerApi } from '@pedhi/core/api/customers';
+import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { leftWorkApi } from '@pedhi/core/api/left-work';
+import { memberApi } from '@pedhi/core/api/members';
+import { orderApi } from '@pedhi/core/api/orders';
 import { routeApi } from '@pedhi/core/api/routes';
+import { standingOrderApi } from '@pedhi/core/api/standing-orders';
+import { syncApi } from '@pedhi/core/api/sync';
 import { beforeEach, expect, test } from 'vitest';
 import { openBeat } from '../../test/support/field.ts';
 import { planRoutes } from '../src/features/routes/jobs.ts';
@@ -109,4 +115,93 @@ test("an outlet that a salesperson adds joins today's route alone, or starts one
   server.clock.set('2027-02-02T09:00+05:30');
   const customerIds = [(await add()).id];
   expect(await on('02-02')).toMatchObject({ name: 'New outlets', customerIds });
+});
+
+test('after a route is stopped, saving one of its earlier days changes that day alone', async () => {
+  const { owner, join, on, days } = await repeatingBeat();
+  await owner.call(routeApi.deleteRoute, { id: (await on('02-22')).id, later: true });
+  const before = await days();
+  const assignedTo = (await join('salesperson', 'Farid Khan')).user.id;
+  await owner.call(routeApi.updateRoute, { ...(await on('02-04')), assignedTo });
+  expect(await days()).toEqual(before);
+  expect([await on('02-04'), await on('02-08')]).toMatchObject([
+    { assigneeName: 'Farid Khan' },
+    { assigneeName: 'Suresh Patil' },
+  ]);
+});
+
+const visitsOnPhone = async (person) =>
+  (await person.call(syncApi.syncWork, { routes: [], visits: [], deliveries: [] })).visits.map(
+    ({ record }) => record,
+  );
+
+test.each(['02-04', '02-01'])(
+  'a half-worked route keeps its visits when reassigned from %s on',
+  async (from) => {
+    const { owner, seller, join, outlet, product, on } = await repeatingBeat();
+    server.clock.set('2027-02-04T09:00+05:30');
+    await seller.call(orderApi.createOrder, {
+      customerId: outlet.id,
+      lines: [{ productId: product.id, qty: 1 }],
+    });
+    const next = await join('salesperson', 'Farid Khan');
+    await owner.call(routeApi.updateRoute, { ...(await on(from)), assignedTo: next.user.id });
+
+    const route = await on('02-04');
+    expect((await owner.call(routeApi.getRoute, route)).visits).toMatchObject([
+      { kind: 'order', amount: 118_00 },
+    ]);
+    const told = [{ kind: 'colleague', customerId: outlet.id, amount: 0 }];
+    expect((await next.call(routeApi.getRoute, route)).visits).toMatchObject(told);
+    expect(await visitsOnPhone(next)).toMatchObject(told);
+  },
+);
+
+test('a field order that stays a draft shows as held', async () => {
+  const { seller, outlet, product } = await repeatingBeat();
+  const order = (qty) =>
+    seller.call(orderApi.createOrder, { customerId: outlet.id, lines: [{ productId: product.id, qty }] });
+  const [placed, short] = [await order(1), await order(500)];
+  const held = Object.fromEntries((await visitsOnPhone(seller)).map((visit) => [visit.id, visit.held]));
+  expect(held).toEqual({ [placed.id]: false, [short.id]: true });
+});
+
+test('the work of people who left or changed role is listed, and handed on with the days yet to be planned', async () => {
+  const { owner, seller, join, outlet, product, on } = await repeatingBeat();
+  const [driver, next] = [await join('delivery'), await join('store_manager')];
+  const lines = [{ productId: product.id, qty: 1, weekdays: [0] }];
+  const wanted = { customerId: outlet.id, lines, assignedTo: driver.user.id };
+  await owner.call(standingOrderApi.createStandingOrder, wanted);
+  const [, started, done] = await times(3, async () => {
+    const { id } = await owner.call(orderApi.createOrder, { ...wanted, confirm: true });
+    return owner.call(deliveryApi.createDelivery, { ...wanted, orderId: id, scheduledFor: MONDAY });
+  });
+  await driver.call(deliveryApi.startDelivery, started);
+  await driver.call(deliveryApi.deliver, { id: done.id, collected: 0 });
+  const left = async () => (await next.call(leftWorkApi.listLeftWork, {})).items;
+  expect(await left()).toEqual([]);
+
+  server.clock.set('2027-02-02T09:00+05:30');
+  const { items } = await owner.call(memberApi.listMembers, {});
+  const memberOf = ({ user }) => items.find(({ userId }) => userId === user.id);
+  await owner.call(memberApi.removeMember, memberOf(seller));
+  await owner.call(memberApi.changeRole, { ...memberOf(driver), role: 'accountant' });
+  expect(await left()).toMatchObject([
+    { name: 'Dinesh Yadav', routes: 0, deliveries: 2, standingOrders: 1 },
+    { name: 'Suresh Patil', routes: 8, deliveries: 0 },
+  ]);
+
+  const handOn = ({ user }, to) => next.attempt(leftWorkApi.handOnWork, { id: user.id, ...to });
+  expect(await handOn(seller, { routesTo: driver.user.id })).toMatchObject(refused(400, 'wrong_assignee'));
+  await handOn(driver, { deliveriesTo: next.user.id });
+  await handOn(seller, { routesTo: owner.user.id });
+  expect(await left()).toEqual([]);
+  expect((await owner.call(deliveryApi.getDelivery, started)).assignedTo).toBe(next.user.id);
+  expect((await owner.call(deliveryApi.getDelivery, done)).assignedTo).toBe(driver.user.id);
+  server.clock.set('2027-02-08T00:10+05:30');
+  await planRoutes.run(server.services, {});
+  expect([await on('02-01'), await on('03-08')]).toMatchObject([
+    { assignedTo: seller.user.id },
+    { assignedTo: owner.user.id },
+  ]);
 });

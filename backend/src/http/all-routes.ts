@@ -17,6 +17,7 @@ import { homeHandlers } from '../features/home/handlers.ts';
 import { importHandlers } from '../features/imports/handlers.ts';
 import { invoiceHandlers } from '../features/invoices/handlers.ts';
 import { ledgerHandlers } from '../features/ledger/handlers.ts';
+import { leftWorkHandlers } from '../features/left-work/handlers.ts';
 import { memberHandlers } from '../features/members/handlers.ts';
 import { orderHandlers } from '../features/orders/handlers.ts';
 import { passkeyHandlers } from '../features/passkeys/handlers.ts';
@@ -63,6 +64,7 @@ export const allRoutes: Route[] = [
   importHandlers,
   invoiceHandlers,
   ledgerHandlers,
+  leftWorkHandlers,
   memberHandlers,
   orderHandlers,
   passkeyHandlers,

@@ -57,6 +57,7 @@ const IN_A_BUSINESS = [
   [[SELLER], DISTRIBUTION, 'startDuty setDutyLocation endDuty postPings recordNoOrder syncOutlets'],
 
   // Deliveries
+  [[MANAGER], GOODS, 'listLeftWork handOnWork'],
   [[MANAGER, DRIVER], GOODS, 'listDeliveries getDelivery getLoadSheet'],
   [[MANAGER, DRIVER], GOODS, 'startDelivery startTrip deliver failDelivery'],
   [[MANAGER], GOODS, 'createDelivery scheduleMany moveDelivery approveDelivery approveMany decideLateReport'],

@@ -156,6 +156,8 @@ function ofFieldWork(made, role) {
     createRoute: plan,
     updateRoute: { ...plan, id: route.id },
     deleteRoute: { id: route.id, later: true },
+    listLeftWork: {},
+    handOnWork: { id: made.colleagues.delivery.user.id, routesTo: seller.id, deliveriesTo: assignedTo },
     recordNoOrder: { id: NEW_ID, customerId: customer.id, reason, at },
     startDuty: { id: NEW_ID, locationOn: true, at },
     setDutyLocation: { ...duty, locationOn: false },

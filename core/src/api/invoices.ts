@@ -274,7 +274,7 @@ export const invoiceApi = endpoints({
 });
 
 export const refuseInvoice = refusals({
-  already_invoiced: ({ number }: { number: string }) => ({
+  already_invoiced: ({ number }: { number: string; invoiceId: string }) => ({
     status: 409,
     en: `Order ${number} already has an invoice.`,
     hi: `ऑर्डर ${number} का इनवॉइस पहले ही बन चुका है।`,

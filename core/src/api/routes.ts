@@ -43,6 +43,8 @@ export const visit = z.object({
   customerId: z.string(),
   amount: z.number(),
   reason: z.string().nullable(),
+  /** The order is still a draft, and waits for a manager. */
+  held: z.boolean().optional(),
   at: z.string(),
 });
 export type Visit = z.infer<typeof visit>;

@@ -43,6 +43,11 @@ export function isOpen(delivery: DeliveryProgress): boolean {
   return allows(delivery, 'deliver');
 }
 
+/** The driver has been there, whatever came of it. A delivery withdrawn with its order is neither open nor done. */
+export function isDone(delivery: DeliveryProgress): boolean {
+  return !isOpen(delivery) && stageOf(delivery) !== 'withdrawn';
+}
+
 export function isOverdue(delivery: DeliveryProgress & { scheduledFor: Day }, today: Day): boolean {
   return isOpen(delivery) && delivery.scheduledFor < today;
 }

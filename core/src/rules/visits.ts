@@ -1,7 +1,8 @@
 // What a day in the field adds up to.
 import { sumBy } from './exact.ts';
 
-export const VISIT_KINDS = ['order', 'payment', 'no_order'] as const;
+/** `colleague` is a visit by whoever had the route earlier that day. */
+export const VISIT_KINDS = ['order', 'payment', 'no_order', 'colleague'] as const;
 export type VisitKind = (typeof VISIT_KINDS)[number];
 
 /** In visiting order, each once. */
@@ -9,11 +10,12 @@ export function outletsOn(routes: readonly { customerIds: string[] }[]): string[
   return [...new Set(routes.flatMap(({ customerIds }) => customerIds))];
 }
 
+/** An order that the server refused was never placed. Money is counted all the same, since it was taken. */
 export function totalOf(
-  visits: readonly { kind: VisitKind; amount: number }[],
+  visits: readonly { kind: VisitKind; amount: number; refused?: boolean }[],
   kind: VisitKind,
 ): { count: number; amount: number } {
-  const ofKind = visits.filter((visit) => visit.kind === kind);
+  const ofKind = visits.filter((visit) => visit.kind === kind && !(kind === 'order' && visit.refused));
   return { count: ofKind.length, amount: sumBy(ofKind, ({ amount }) => amount) };
 }
 

@@ -27,7 +27,15 @@ export const routeRepeats = pgTable(
 
 export const routes = pgTable(
   'routes',
-  { ...record(), seq: arrival(), ...planColumns(), date: date().notNull(), repeatId: uuid() },
+  {
+    ...record(),
+    seq: arrival(),
+    ...planColumns(),
+    date: date().notNull(),
+    repeatId: uuid(),
+    /** Those who had the route earlier on its day, whose visits still count for it. */
+    formerAssignees: uuid().array().notNull().default([]),
+  },
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.repeatId, routeRepeats),

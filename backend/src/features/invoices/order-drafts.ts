@@ -36,7 +36,7 @@ type PricedOrder = PricedSale<OrderLineRow & { orderedRate: number }> & {
 function requireBillable({ number, status, invoiceId, replacesOrderId }: OrderRow): void {
   if (replacesOrderId) throw refuseInvoice.replacement_not_billable({ number });
   if (!BILLABLE_ORDER_STATUSES.includes(status)) throw refuseInvoice.order_not_billable({ number });
-  if (invoiceId) throw refuseInvoice.already_invoiced({ number });
+  if (invoiceId) throw refuseInvoice.already_invoiced({ number, invoiceId });
 }
 
 function asBilled({ id, number, deliveredAt, createdAt }: OrderRow): BilledOrder {

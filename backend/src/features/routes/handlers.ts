@@ -13,9 +13,9 @@ import { noLaterThanNow, type MemberScope } from '../../db/scope.ts';
 import { implement } from '../../http/route.ts';
 import { reachOf, requireCustomer } from '../customers/customers.ts';
 import { memberMatches, memberName, requireAssignee } from '../members/members.ts';
-import { repeatFrom, setDaysApart, stopRepeating } from './repeats.ts';
+import { formerAssigneesOf, repeatFrom, setDaysApart, stopRepeating } from './repeats.ts';
 import { stopsAt } from './stops.ts';
-import { visitsOf } from './visits.ts';
+import { visitsBeforeHandOver, visitsOf } from './visits.ts';
 
 const routeColumns = {
   ...getTableColumns(routes),
@@ -48,7 +48,10 @@ const findRoute = prepared<{ id: string; assignedTo?: string }>()((db, { id, ass
 async function readRoute(scope: MemberScope, id: string): Promise<z.input<typeof routeDetail>> {
   const route = found(await findRoute(scope.db, { id, assignedTo: reachOf(scope).salespersonId }));
   const stops = await stopsAt(scope, route.customerIds);
-  const visits = route.assignedTo ? await visitsOf(scope, route.assignedTo, route.date) : [];
+  const visits = [
+    ...(await visitsBeforeHandOver(scope, [route])),
+    ...(route.assignedTo ? await visitsOf(scope, route.assignedTo, route.date) : []),
+  ];
   return {
     ...route,
     stops: route.customerIds.flatMap((customerId) => stops.get(customerId) ?? []),
@@ -77,22 +80,25 @@ export const routeHandlers = implement(routeApi, {
   async createRoute(scope, { weekdays = [], ...plan }) {
     await checkPlan(scope, plan);
     const route = found(await scope.db.insert(routes).values(plan).returning());
-    await repeatFrom(scope, route, weekdays);
+    if (weekdays.length > 0) await repeatFrom(scope, route, weekdays);
     return readRoute(scope, route.id);
   },
 
-  async updateRoute(scope, { id, version, weekdays, ...changes }) {
+  async updateRoute(scope, { id, version, weekdays: sentDays, ...changes }) {
     const before = await lockRoute(scope, id);
-    if (version !== undefined) requireVersion(routeDetail, await readRoute(scope, id), version);
+    const shown = await readRoute(scope, id);
+    requireVersion(routeDetail, shown, version);
+    // No weekdays, for a route that no longer repeats, asks nothing of the days that are left of it.
+    const weekdays = sentDays?.length === 0 && shown.weekdays.length === 0 ? undefined : sentDays;
     await checkPlan(scope, changes);
-    const date = changes.date ?? before.date;
+    const { date, assignedTo } = { ...before, ...changes };
     // The pattern must not fill the day that a route was moved from.
     const staysInPattern = weekdays !== undefined && date === before.date;
     await setDaysApart(scope, before.repeatId, staysInPattern ? [] : [before.date, date]);
     const route = found(
       await scope.db
         .update(routes)
-        .set({ ...changes, date })
+        .set({ ...changes, formerAssignees: formerAssigneesOf(scope, before, assignedTo) })
         .where(eq(routes.id, id))
         .returning(),
     );

@@ -17,6 +17,14 @@ function lastDayKept({ today }: Scope, day: Day): Day {
   return day < today ? addDays(today, -1) : day;
 }
 
+/** Who has had `route` besides `assignedTo`. A day still to come has no visits to keep. */
+export function formerAssigneesOf({ today }: Scope, route: RouteRow, assignedTo: string | null): string[] {
+  const everyone = new Set([...route.formerAssignees, route.assignedTo]);
+  return route.date > today
+    ? []
+    : [...everyone].flatMap((userId) => (userId && userId !== assignedTo ? userId : []));
+}
+
 export function needsPlanning(today: Day): SQL | undefined {
   return and(
     sql`cardinality(${routeRepeats.weekdays}) > 0`,
@@ -46,7 +54,6 @@ export async function planAhead(scope: Scope, repeat: Repeat): Promise<void> {
 export async function repeatFrom(scope: Scope, route: RouteRow, chosenDays: number[]): Promise<void> {
   const { db } = scope;
   const { name, customerIds, assignedTo, date, repeatId } = route;
-  if (!repeatId && chosenDays.length === 0) return;
   const pattern = {
     name,
     customerIds,
@@ -63,7 +70,7 @@ export async function repeatFrom(scope: Scope, route: RouteRow, chosenDays: numb
           .returning(),
   );
   await db.update(routes).set({ repeatId: repeat.id }).where(eq(routes.id, route.id));
-  await db
+  const replaced = await db
     .delete(routes)
     .where(
       and(
@@ -71,8 +78,15 @@ export async function repeatFrom(scope: Scope, route: RouteRow, chosenDays: numb
         gt(routes.date, lastDayKept(scope, date)),
         notInArray(routes.date, repeat.exceptDays),
       ),
-    );
+    )
+    .returning();
   await planAhead(scope, repeat);
+  const todays = replaced.find((day) => day.date === scope.today);
+  if (todays)
+    await db
+      .update(routes)
+      .set({ formerAssignees: formerAssigneesOf(scope, todays, assignedTo) })
+      .where(and(eq(routes.repeatId, repeat.id), eq(routes.date, scope.today)));
 }
 
 /** Removes every day after `route`, even those set apart, and makes no more. */

@@ -2,11 +2,12 @@
 import type { Day } from '@pedhi/core/rules/calendar';
 import type { Wording } from '@pedhi/core/rules/language';
 import { outletsOn } from '@pedhi/core/rules/visits';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, gte, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared.ts';
-import { routes } from '../../db/schema/routes.ts';
+import { routeRepeats, routes } from '../../db/schema/routes.ts';
 import type { MemberScope, Scope } from '../../db/scope.ts';
-import { setDaysApart } from './repeats.ts';
+import { requireAssignee } from '../members/members.ts';
+import { formerAssigneesOf, setDaysApart } from './repeats.ts';
 
 const UNPLANNED_ROUTE: Wording = { en: 'New outlets', hi: 'नई दुकानें' };
 
@@ -48,4 +49,20 @@ export async function addToTodaysRoute(scope: MemberScope, customerId: string): 
     assignedTo: actor.userId,
     date: today,
   });
+}
+
+/** Gives one person's routes from today on, and the patterns that make more, to another. */
+export async function handOnRoutes(scope: Scope, from: string, to: string): Promise<void> {
+  const { db, today } = scope;
+  await requireAssignee(scope, to, 'duty.work');
+  await db.update(routeRepeats).set({ assignedTo: to }).where(eq(routeRepeats.assignedTo, from));
+  for (const route of await routesOf(scope, from, today))
+    await db
+      .update(routes)
+      .set({ formerAssignees: formerAssigneesOf(scope, route, to) })
+      .where(eq(routes.id, route.id));
+  await db
+    .update(routes)
+    .set({ assignedTo: to })
+    .where(and(eq(routes.assignedTo, from), gte(routes.date, today)));
 }

@@ -6,7 +6,7 @@ import { type AnyPgColumn, unionAll } from 'drizzle-orm/pg-core';
 import { prepared } from '../../db/prepared.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
-import { noOrderVisits } from '../../db/schema/routes.ts';
+import { noOrderVisits, type routes } from '../../db/schema/routes.ts';
 import type { Scope } from '../../db/scope.ts';
 
 const selectVisits = prepared<{ userId: string; from: Moment; until: Moment }>()((
@@ -24,6 +24,7 @@ const selectVisits = prepared<{ userId: string; from: Moment; until: Moment }>()
         customerId: noOrderVisits.customerId,
         amount: sql<number>`0::bigint`,
         reason: sql<string | null>`${noOrderVisits.reason}`,
+        held: sql<boolean>`false`,
       })
       .from(noOrderVisits)
       .where(thatDay(noOrderVisits.userId, noOrderVisits.at)),
@@ -35,6 +36,7 @@ const selectVisits = prepared<{ userId: string; from: Moment; until: Moment }>()
         customerId: orders.customerId,
         amount: orders.total,
         reason: sql<string | null>`null`,
+        held: sql<boolean>`${orders.status} = 'draft'`,
       })
       .from(orders)
       .where(and(thatDay(orders.createdBy, orders.createdAt), ne(orders.status, 'cancelled'))),
@@ -46,6 +48,7 @@ const selectVisits = prepared<{ userId: string; from: Moment; until: Moment }>()
         customerId: sql<string>`${payments.customerId}`,
         amount: payments.amount,
         reason: sql<string | null>`null`,
+        held: sql<boolean>`false`,
       })
       .from(payments)
       .where(
@@ -61,4 +64,25 @@ const selectVisits = prepared<{ userId: string; from: Moment; until: Moment }>()
 /** Earliest first. */
 export function visitsOf({ db }: Scope, userId: string, day: Day): Promise<Visit[]> {
   return selectVisits(db, { userId, from: startOfDay(day), until: startOfDay(addDays(day, 1)) });
+}
+
+/** What was done on these routes by those who had them earlier. A salesperson learns only where and when. */
+export async function visitsBeforeHandOver(
+  scope: Scope,
+  handedOver: (typeof routes.$inferSelect)[],
+): Promise<Visit[]> {
+  const visits = new Map<string, Visit>();
+  for (const { formerAssignees, customerIds, date } of handedOver)
+    for (const userId of formerAssignees)
+      for (const visit of await visitsOf(scope, userId, date))
+        if (customerIds.includes(visit.customerId)) visits.set(visit.id, visit);
+  if (scope.actor?.role !== 'salesperson') return [...visits.values()];
+  return [...visits.values()].map(({ id, customerId, at }) => ({
+    id,
+    customerId,
+    at,
+    kind: 'colleague',
+    amount: 0,
+    reason: null,
+  }));
 }

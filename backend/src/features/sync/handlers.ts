@@ -8,7 +8,7 @@ import { outletsOn } from '@pedhi/core/rules/visits';
 import { implement } from '../../http/route.ts';
 import { ownDeliveries } from '../deliveries/details.ts';
 import { routesOf } from '../routes/routes.ts';
-import { visitsOf } from '../routes/visits.ts';
+import { visitsBeforeHandOver, visitsOf } from '../routes/visits.ts';
 import { dutiesOf } from '../tracking/duties.ts';
 import { changedOutlets, readOutlets } from './outlets.ts';
 import { syncProducts } from './products.ts';
@@ -39,10 +39,14 @@ export const syncHandlers = implement(syncApi, {
     const routes = sells
       ? await routesOf(scope, userId, addDays(today, -REACH_DAYS), addDays(today, REACH_DAYS))
       : [];
+    const todays = routes.filter(({ date }) => date === today);
+    const visits = sells
+      ? [...(await visitsBeforeHandOver(scope, todays)), ...(await visitsOf(scope, userId, today))]
+      : [];
     return {
       cursor: writeCursor({ history: present.history, since: present.snapshot }),
       routes: changeTo(routes, held.routes),
-      visits: changeTo(sells ? await visitsOf(scope, userId, today) : [], held.visits),
+      visits: changeTo(visits, held.visits),
       deliveries: changeTo(may(role, 'deliveries.work') ? await ownDeliveries(scope) : [], held.deliveries),
       duty: (sells && (await dutiesOf(scope, [userId], today)).at(-1)) || null,
       changedOutletIds: since

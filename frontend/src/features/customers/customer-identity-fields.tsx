@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GstinField, PhoneField, StateField } from '@/src/components/form/party-fields';
 import { TextField } from '@/src/components/form/text-field';
+import { TwinNotice } from './twin-notice';
 
 export function CustomerIdentityFields(): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
@@ -10,6 +11,7 @@ export function CustomerIdentityFields(): ReactElement {
     <>
       <TextField name="name" label={t('common:name')} autoCapitalize="words" />
       <PhoneField optional hint={t('phoneHint')} />
+      <TwinNotice />
       <TextField name="address" label={t('common:address')} optional multiline />
       <GstinField setsState hint={t('gstinHint')} />
       <StateField />

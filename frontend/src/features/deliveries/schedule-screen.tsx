@@ -9,6 +9,7 @@ import { Chips } from '@/src/components/chips';
 import { DayStepper } from '@/src/components/day-picker';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
+import { useLeftWorkNotice } from '@/src/features/members/left-work-notice';
 import { today } from '@/src/i18n/use-format';
 import { DeliveryRow } from './delivery-row';
 import { DeliveryScreen } from './delivery-screen';
@@ -33,6 +34,7 @@ export function ScheduleScreen({ status }: { status?: string }): ReactElement {
     // The buttons below act on the rows in hand.
     limit: view === 'delivered' || (view === 'day' && assignedTo) ? MAX_AT_ONCE : undefined,
   });
+  const leftWork = useLeftWorkNotice();
   const hasLate = !!useDeliveries({ status: 'late', limit: 1 }).data?.length;
   const views = VIEWS.filter((each) => each !== 'late' || hasLate || each === view);
   const approving = useApproveMany(list.data ?? []);
@@ -64,7 +66,16 @@ export function ScheduleScreen({ status }: { status?: string }): ReactElement {
       search={search}
       searchPlaceholder={t('search')}
       filters={filters}
-      header={view === 'day' ? <DayStepper value={date} onChange={setDate} /> : approval?.header}
+      header={
+        view === 'day' ? (
+          <>
+            {leftWork}
+            <DayStepper value={date} onChange={setDate} />
+          </>
+        ) : (
+          (approval?.header ?? leftWork)
+        )
+      }
       list={list}
       empty={{ icon: 'car', title: t('none'), hint: t('noneHint') }}
       detail={{ href: (id) => `/delivery/${id}`, Screen: DeliveryScreen }}

@@ -1,5 +1,5 @@
 // A salesperson's or a driver's day, from the phone's own copy, so that it shows and leads on with no signal.
-import { isOpen } from '@pedhi/core/rules/delivery-states';
+import { isDone, isOpen } from '@pedhi/core/rules/delivery-states';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,7 @@ export function DriversDay(): ReactElement {
   const round = useRound(useToday());
   if (!round.data) return <NotLoaded read={round} />;
   const left = round.data.filter(isOpen);
-  const done = round.data.length - left.length;
+  const done = round.data.filter(isDone).length;
   return (
     <Card lead>
       <Row gap="md">
@@ -58,7 +58,9 @@ export function DriversDay(): ReactElement {
           </Text>
         </Column>
       </Row>
-      {round.data.length > 0 && <ShareBar shares={[{ size: done, tone: 'accent' }, { size: left.length }]} />}
+      {done + left.length > 0 && (
+        <ShareBar shares={[{ size: done, tone: 'accent' }, { size: left.length }]} />
+      )}
       {left[0] && <Fact label={t('nextStop')} value={left[0].place.name} />}
       <Button label={t('openDeliveries')} onPress={() => router.push('/deliveries')} />
     </Card>

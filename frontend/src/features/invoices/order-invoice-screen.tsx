@@ -1,14 +1,18 @@
 // Shows what the invoice for an order, or for a period's orders, will say, and issues it.
 import type { CustomerPeriod, invoiceRunApi } from '@pedhi/core/api/invoice-runs';
 import { type invoiceApi, invoiceTerms } from '@pedhi/core/api/invoices';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Refused } from '@/src/api/client';
 import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
+import { Button } from '@/src/components/button';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
-import { Loaded, ReadScreen } from '@/src/components/read-states';
+import { Empty, Loaded, ReadScreen } from '@/src/components/read-states';
+import { Screen } from '@/src/components/screen';
 import { BeforeIssuing } from './before-issuing';
 import { BuyerSection, PinnedTotal } from './bill-parts';
 import { InvoiceItems } from './invoice-items';
@@ -37,6 +41,20 @@ export function OrderInvoiceScreen({ billing, start, preview, create }: OrderInv
     placeOfSupply: chosenPlace === usualPlace ? undefined : chosenPlace,
   });
 
+  const { failure } = asOrdered;
+  if (failure instanceof Refused && failure.code === 'already_invoiced') {
+    const open = (): void => router.replace(`/invoice/${failure.details.invoiceId as string}`);
+    return (
+      <Screen title={t('new')}>
+        <Empty
+          icon="receipt"
+          tone="info"
+          title={failure.message}
+          action={<Button label={t('openExisting')} onPress={open} />}
+        />
+      </Screen>
+    );
+  }
   if (!asOrdered.data) return <ReadScreen title={t('new')} read={asOrdered} />;
   const { orders, total } = asChosen.data ?? asOrdered.data;
   return (

@@ -17,6 +17,7 @@ import { Column, Row } from '@/src/components/layout';
 import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
+import { useLeftWorkNotice } from './left-work-notice';
 import { MemberBadges } from './member-badges';
 import { RoleField } from './role-field';
 
@@ -34,6 +35,7 @@ export function MemberScreen({ id }: { id: string }): ReactElement {
 
 function MemberCard({ member }: { member: Membership }): ReactElement {
   const { t } = useTranslation('members');
+  const leftWork = useLeftWorkNotice(member.userId);
   return (
     <Card lead>
       <Row gap="md">
@@ -49,6 +51,7 @@ function MemberCard({ member }: { member: Membership }): ReactElement {
         <MemberBadges member={member} />
       </Row>
       {member.status !== 'active' && <Text ink="secondary">{t(`hint.${member.status}`)}</Text>}
+      {leftWork}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '@/src/components/button';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
+import { useLeftWorkNotice } from './left-work-notice';
 import { MemberBadges } from './member-badges';
 import { MemberScreen } from './member-screen';
 
@@ -33,6 +34,7 @@ export function TeamScreen(): ReactElement {
       }
       search={search}
       searchPlaceholder={t('search')}
+      header={useLeftWorkNotice()}
       list={useList(memberApi.listMembers, { q: search.q })}
       empty={{ icon: 'people', title: t('common:nothingYet') }}
       detail={{ href: (id) => `/member/${id}`, Screen: MemberScreen }}

@@ -39,6 +39,7 @@ function queuedVisit(entry: Entry): ShownVisit[] {
       reason,
       amount: entry.amount ?? 0,
       at: entry.queuedAt,
+      refused: entry.state === 'attention',
       pending: isUnsent(entry) ? entry.state : undefined,
     },
   ];

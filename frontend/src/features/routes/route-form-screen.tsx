@@ -20,6 +20,7 @@ import { StaffField } from '@/src/features/members/staff-field';
 import { today } from '@/src/i18n/use-format';
 import { MoveButtons } from './move-buttons';
 import { WEEK } from './repeat-badge';
+import { SecondRouteNotice } from './second-route-notice';
 import { StopsField } from './stops-field';
 import { WhichDays } from './which-days';
 
@@ -82,6 +83,7 @@ function RouteForm({
           <TextField name="name" label={t('name')} placeholder={t('nameExample')} autoCapitalize="words" />
           <StaffField name="assignedTo" label={t('common:role.salesperson')} work="duty.work" />
           <DayField name="date" label={t('common:date')} />
+          <SecondRouteNotice ownId={editing?.id} />
           {later && (
             <ManyChoicesField
               optional

@@ -10,6 +10,7 @@ import { DayStepper } from '@/src/components/day-picker';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
+import { useLeftWorkNotice } from '@/src/features/members/left-work-notice';
 import { today } from '@/src/i18n/use-format';
 import { RepeatBadge } from './repeat-badge';
 import { RouteScreen } from './route-screen';
@@ -36,6 +37,7 @@ export function RoutesScreen(): ReactElement {
       search={search}
       searchPlaceholder={t('search')}
       filters={<DayStepper value={date} onChange={setDate} />}
+      header={useLeftWorkNotice()}
       list={list}
       empty={{ icon: 'map', title: t('none'), hint: t('noneHint') }}
       detail={{ href: (id) => `/route/${id}`, Screen: RouteScreen }}

@@ -21,7 +21,7 @@ import { radius, type Tone } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 
 /** `pending` is set on a visit that the server does not have yet. */
-export type ShownVisit = Visit & { pending?: EntryState };
+export type ShownVisit = Visit & { pending?: EntryState; refused?: boolean };
 
 export type VisitedStop<Outlet extends Stop = Stop> = Outlet & {
   number: number;
@@ -33,23 +33,28 @@ const LOOKS: Record<VisitKind, { icon: IconName; tone: Tone }> = {
   order: { icon: 'cart', tone: 'info' },
   payment: { icon: 'wallet', tone: 'accent' },
   no_order: { icon: 'remove', tone: 'neutral' },
+  colleague: { icon: 'people', tone: 'neutral' },
 };
 
 export function toneOfVisits(visits: Visit[]): Tone {
   if (visits.length === 0) return 'info';
-  return visits.some(({ kind }) => kind !== 'no_order') ? 'accent' : 'neutral';
+  return visits.some(({ kind }) => kind === 'order' || kind === 'payment') ? 'accent' : 'neutral';
 }
 
 export function useVisitRow(): (visit: ShownVisit) => ListRowProps {
   const { t } = useTranslation('routes');
   const can = useCan();
-  return ({ id, kind, amount, pending }) => {
+  return ({ id, kind, amount, held, pending }) => {
     const opens = !pending && (kind === 'order' || (kind === 'payment' && can('payments.collect')));
     return {
       ...LOOKS[kind],
       title: t(`visit.${kind}`),
-      amount: kind === 'no_order' ? undefined : formatRupees(amount),
-      badges: pending && <PendingBadge state={pending} />,
+      amount: kind === 'order' || kind === 'payment' ? formatRupees(amount) : undefined,
+      badges: pending ? (
+        <PendingBadge state={pending} />
+      ) : (
+        held && <Badge tone="warning" label={t('waitsForManager')} />
+      ),
       onPress: opens ? () => router.push(`/${kind}/${id}`) : pending && (() => router.push('/sync')),
     };
   };
@@ -57,7 +62,14 @@ export function useVisitRow(): (visit: ShownVisit) => ListRowProps {
 
 function StopBadges({ stop: { visits, pending } }: { stop: VisitedStop }): ReactElement {
   const { t } = useTranslation('routes');
-  const ordered = totalOf(visits, 'order');
+  const ordered = totalOf(
+    visits.filter((visit) => !visit.held),
+    'order',
+  );
+  const held = totalOf(
+    visits.filter((visit) => visit.held),
+    'order',
+  );
   const paid = totalOf(visits, 'payment');
   const states = [pending, ...visits.map((visit) => visit.pending)];
   const unsent = (['attention', 'waiting'] as const).find((state) => states.includes(state));
@@ -66,7 +78,11 @@ function StopBadges({ stop: { visits, pending } }: { stop: VisitedStop }): React
       {ordered.count > 0 && (
         <Badge tone={LOOKS.order.tone} label={t('ordered', { amount: formatRupees(ordered.amount) })} />
       )}
-      {ordered.count === 0 && totalOf(visits, 'no_order').count > 0 && <Badge label={t('visit.no_order')} />}
+      {held.count > 0 && <Badge tone="warning" label={t('held', { amount: formatRupees(held.amount) })} />}
+      {totalOf(visits, 'colleague').count > 0 && <Badge label={t('visit.colleague')} />}
+      {ordered.count + held.count === 0 && totalOf(visits, 'no_order').count > 0 && (
+        <Badge label={t('visit.no_order')} />
+      )}
       {paid.count > 0 && (
         <Badge tone={LOOKS.payment.tone} label={t('paid', { amount: formatRupees(paid.amount) })} />
       )}
@@ -134,13 +150,14 @@ export function TakingsTiles({ visits }: { visits: Visit[] }): ReactElement {
     <>
       {(['order', 'payment'] as const).map((kind) => {
         const { count, amount } = totalOf(visits, kind);
+        const held = visits.filter((visit) => visit.kind === kind && visit.held).length;
         return (
           <Tile
             key={kind}
             {...LOOKS[kind]}
             label={t(`total.${kind}`)}
             value={formatRupees(amount)}
-            caption={t(`count.${kind}`, { count })}
+            caption={t(`count.${kind}`, { count }) + (held > 0 ? ` · ${t('heldCount', { held })}` : '')}
           />
         );
       })}

@@ -2,6 +2,7 @@
 import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { Product } from '@pedhi/core/api/products';
 import { type NamedGoods, type StandingOrder, standingOrderApi } from '@pedhi/core/api/standing-orders';
+import { mergeEdits } from '@pedhi/core/rules/merge-edits';
 import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -94,8 +95,16 @@ function StandingForm({ title, start, onSave }: StandingFormProps): ReactElement
     );
   }
 
-  function takeLines({ lines: now = [] }: typeof start, before: typeof start): string[] {
-    if (isSame(now, before.lines)) return [];
+  function takeLines({ lines: now = [] }: typeof start, { lines: before = [] }: typeof start): string[] {
+    if (isSame(now, before)) return [];
+    const lists = { before, mine: form.getValues('lines'), theirs: now };
+    lines.replace(
+      mergeEdits(
+        lists,
+        ({ productId }) => productId,
+        ({ qty, weekdays }) => [qty, weekdays],
+      ),
+    );
     setGoods(new Map([...goods, ...now.map((line) => [line.productId, line] as const)]));
     return [wordLines(t('usual'), now)];
   }

@@ -31,6 +31,10 @@ export const customers = {
   settled: { en: 'Nothing is due', hi: 'कुछ बकाया नहीं है' },
   shopper: { en: 'Store shopper', hi: 'स्टोर का खरीदार' },
   unregistered: { en: 'Not registered', hi: 'रजिस्टर्ड नहीं' },
+  twin: {
+    en: '{{name}} is already a customer, with this phone.',
+    hi: '{{name}} इसी फ़ोन नंबर के साथ पहले से ग्राहक है।',
+  },
   phoneHint: { en: 'Used only for orders, links and invoices.', hi: 'सिर्फ़ ऑर्डर, लिंक और इनवॉइस के लिए।' },
   gstinHint: { en: 'Leave it empty if they are not registered.', hi: 'GST में रजिस्टर्ड न हों तो खाली छोड़ दें।' },
   pin: { en: 'Location pin', hi: 'लोकेशन पिन' },

@@ -96,6 +96,7 @@ export const invoices = {
   },
   setUp: { en: 'Set number, UPI and bank', hi: 'नंबर, UPI और बैंक तय करें' },
   issue: { en: 'Issue invoice', hi: 'इनवॉइस जारी करें' },
+  openExisting: { en: 'Open the invoice', hi: 'इनवॉइस खोलें' },
   issued: { en: 'Invoice issued', hi: 'इनवॉइस जारी हो गया' },
   noGstin: {
     en: 'This business has no GSTIN, so it charges no GST.',

@@ -49,6 +49,14 @@ export const routes = {
   takeOff: { en: 'Take off the route', hi: 'रूट से हटाएँ' },
   noCustomers: { en: 'No customers yet', hi: 'अभी कोई ग्राहक नहीं' },
   noCustomersHint: { en: 'Add your outlets under Customers first.', hi: 'पहले ग्राहक में अपनी दुकानें जोड़ें।' },
+  secondRoute: {
+    en: '{{person}} already has “{{name}}” on this day, and will have both routes.',
+    hi: '{{person}} के पास इस दिन पहले से “{{name}}” है। उन्हें दोनों रूट मिलेंगे।',
+  },
+  sameRoute: {
+    en: 'This day already has a route called “{{name}}”.',
+    hi: 'इस दिन “{{name}}” नाम का रूट पहले से है।',
+  },
   repeatOn: { en: 'Repeat on', hi: 'इन दिनों दोहराएँ' },
   repeatHint: {
     en: 'A later day that was changed by itself stays as it is.',
@@ -81,6 +89,10 @@ export const routes = {
   'visit.order': { en: 'Order', hi: 'ऑर्डर' },
   'visit.payment': { en: 'Payment', hi: 'भुगतान' },
   'visit.no_order': { en: 'No order', hi: 'ऑर्डर नहीं' },
+  'visit.colleague': { en: 'Visited by a colleague', hi: 'साथी जा चुके हैं' },
+  held: { en: 'Held {{amount}}', hi: 'रुका {{amount}}' },
+  heldCount: { en: '{{held}} held', hi: '{{held}} रुका' },
+  waitsForManager: { en: 'Held for a manager', hi: 'मैनेजर के लिए रुका' },
   ordered: { en: 'Order {{amount}}', hi: 'ऑर्डर {{amount}}' },
   paid: { en: 'Paid {{amount}}', hi: 'मिले {{amount}}' },
   'total.order': { en: 'Ordered', hi: 'ऑर्डर' },
