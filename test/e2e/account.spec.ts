@@ -130,3 +130,17 @@ test('a screen that crashes is reported, and trying again brings the app back', 
   await app.go('Team');
   await expect(app.row('Asha Rao')).toBeVisible();
 });
+
+test('Hindi chosen on Welcome survives signing in to an English account', async ({ app, server }) => {
+  const { owner } = await server.openBusiness();
+  await app.page.goto(server.url);
+  await app.choose('हिन्दी');
+  await app.tap('साइन इन करें');
+  await app.fill('ईमेल', owner.user.email);
+  await app.tap('कोड भेजें');
+  await app.field('कोड').waitFor();
+  await app.fill('कोड', await newestCode(server.url, owner.user.email));
+  await app.tap('साइन इन करें');
+  await expect(app.page.getByRole('navigation')).toContainText('होम');
+  await expect.poll(() => owner.call(accountApi.getAccount, {})).toMatchObject({ language: 'hi' });
+});

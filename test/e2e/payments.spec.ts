@@ -1,4 +1,5 @@
 import { paymentApi } from '@pedhi/core/api/payments';
+import { addDays } from '@pedhi/core/rules/calendar';
 import { messagesTo } from '../../dev/server/client.ts';
 import { openBooks } from '../support/books.ts';
 import { sharedText } from './support/documents.ts';
@@ -156,4 +157,26 @@ test('the Owner saves a merchant key, which is not shown again, and removes it',
   await app.tap('Remove key');
   await app.tap('Remove key');
   await expect(app.text("They use this server's gateway account")).toBeVisible();
+});
+
+test('a filled-in amount follows its customer, and a new link asks for what the last one did', async ({
+  server,
+  app,
+}) => {
+  const { owner, addCustomer, customerId, bill, pay } = await openBooks(server);
+  await addCustomer({ name: 'Balaji Mart', phone: '9000000012' });
+  const invoice = await bill(5000_00);
+  const link = await pay(500_00, { method: 'card_link', invoiceId: invoice.id });
+  await app.openAs(owner, `/payment/new?customerId=${customerId}&invoiceId=${invoice.id}`);
+  await expect(app.field('Amount')).toHaveValue('5000');
+  await expect(app.row('Card link')).toContainText('₹500');
+  await app.pickDay('Received on', addDays(invoice.issuedOn, -1));
+  await expect(app.text('This is before the invoice')).toBeVisible();
+  await app.pick('Customer', 'Balaji');
+  await expect(app.field('Amount')).toHaveValue('');
+
+  await pay(1_00, { method: 'card_link', invoiceId: invoice.id });
+  await app.page.goto(`${server.url}/payment/${link.id}`);
+  await app.tap('Send a new link');
+  await expect(app.field('Amount')).toHaveValue('500');
 });

@@ -1,12 +1,13 @@
 // A statement as plain text, for a chat app.
 import { containerApi } from '@pedhi/core/api/containers';
-import type { Statement } from '@pedhi/core/api/ledger';
+import { ledgerApi, type Statement } from '@pedhi/core/api/ledger';
 import { dayOf } from '@pedhi/core/rules/calendar';
+import { formatRupees } from '@pedhi/core/rules/money';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
 import { useCountsContainers } from '@/src/features/containers/use-containers';
-import { useFormat } from '@/src/i18n/use-format';
+import { today, useFormat } from '@/src/i18n/use-format';
 import { useBalanceWords } from './balance-words';
 import { signedRupees, useLineName } from './statement-rows';
 
@@ -20,6 +21,7 @@ export function useStatementText(customerId: string): (statement: Statement) => 
   const lineName = useLineName();
   const balanceWords = useBalanceWords();
   const holder = useRead(containerApi.getHolder, { id: customerId }, { enabled: useCountsContainers() }).data;
+  const unbilled = useRead(ledgerApi.getStanding, { id: customerId }).data?.deliveredUnbilled;
   const empties = holder?.holdings.filter(({ held }) => held !== 0) ?? [];
   return ({ customer, from, to, opening, closing, lines }) => {
     const leftOut = Math.max(0, lines.length - MOST_LINES);
@@ -41,6 +43,7 @@ export function useStatementText(customerId: string): (statement: Statement) => 
         ),
       '',
       `${t('closing')}: ${balanceWords(closing)}`,
+      ...(unbilled && to >= today() ? [`${t('unbilled')}: ${formatRupees(unbilled)}`] : []),
       ...empties.map(({ name, held }) => t('text.holding', { name, held })),
     ].join('\n');
   };

@@ -37,13 +37,14 @@ export function OrderForm({
   const takeLines = useColleaguesLines(sheet);
   const [changing, setChanging] = useState(false);
   const { form, customer, terms, lastLines } = sheet;
+  const owed = customer ? customer.balance + (customer.deliveredUnbilled ?? 0) : 0;
   const leftOut = start.repeat && terms ? terms.lastLines.length - lastLines.length : 0;
   return (
     <FormScreen
       title={title}
       subtitle={
-        customer && customer.balance > 0
-          ? t('customerOwes', { name: customer.name, amount: formatRupees(customer.balance) })
+        customer && owed > 0
+          ? t('customerOwes', { name: customer.name, amount: formatRupees(owed) })
           : customer?.name
       }
       action={

@@ -127,7 +127,7 @@ export function useNextAction(payment: PaymentDetail | undefined): ReactElement 
   }
   if (status === 'failed') {
     if (!link || payment.orderId) return null;
-    const params = { customerId, invoiceId: invoiceId ?? undefined };
+    const params = { customerId, invoiceId: invoiceId ?? undefined, upTo: payment.amount };
     return (
       <Button
         icon="card"

@@ -3,7 +3,7 @@ import type { Customer } from '@pedhi/core/api/customers';
 import { type Invoice, invoiceApi } from '@pedhi/core/api/invoices';
 import { amountDue } from '@pedhi/core/rules/invoice-states';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
@@ -28,7 +28,7 @@ interface Asked {
 export interface Outstanding {
   customer?: Customer;
   invoice?: Invoice;
-  /** On the chosen invoice, or else in all. Undefined until that is known. */
+  /** On the chosen invoice, or else in all, delivered goods included. Undefined until that is known. */
   due?: number;
   /** A carrier passes on all that the shopper paid, whatever has come back since, so this is then `due`. */
   withCarrier: number;
@@ -39,8 +39,8 @@ export function useOutstanding({ customerId, invoiceId, amount }: Asked): Outsta
   const customer = useCustomer(customerId).data;
   const invoice = useRead(invoiceApi.getInvoice, { id: invoiceId ?? '' }, { enabled: !!invoiceId }).data;
   const withCarrier = useCarrierCash(customer, invoiceId);
-  const billed = invoiceId ? invoice && amountDue(invoice) : customer && Math.max(0, customer.balance);
-  const due = withCarrier || billed;
+  const inAll = customer && Math.max(0, customer.balance + (customer.deliveredUnbilled ?? 0));
+  const due = withCarrier || (invoiceId ? invoice && amountDue(invoice) : inAll);
   return {
     customer,
     invoice,
@@ -51,12 +51,15 @@ export function useOutstanding({ customerId, invoiceId, amount }: Asked): Outsta
 }
 
 /** A balance as a sentence. */
-function useBalanceText(): (balance: number) => string {
+function useBalanceText(): (customer: Customer) => string {
   const { t } = useTranslation('payments');
-  return (balance) =>
-    t(balance === 0 ? 'owesNothing' : balance > 0 ? 'owes' : 'hasAdvance', {
-      amount: formatRupees(Math.abs(balance)),
-    });
+  return ({ balance, deliveredUnbilled = 0 }) => {
+    const owed = balance + deliveredUnbilled;
+    const amount = formatRupees(Math.abs(owed));
+    const standing = t(owed === 0 ? 'owesNothing' : owed > 0 ? 'owes' : 'hasAdvance', { amount });
+    if (deliveredUnbilled === 0) return standing;
+    return `${standing} ${t('countsUnbilled', { amount: formatRupees(deliveredUnbilled) })}`;
+  };
 }
 
 export function PayerFields({ outstanding }: { outstanding: Outstanding }): ReactElement {
@@ -70,7 +73,7 @@ export function PayerFields({ outstanding }: { outstanding: Outstanding }): Reac
     <Card>
       <CustomerField
         name="customerId"
-        hint={customer && balanceText(customer.balance)}
+        hint={customer && balanceText(customer)}
         onPick={() => setValue('invoiceId', null)}
       />
       {!!customerId && can(invoiceApi.listInvoices) && (
@@ -90,17 +93,35 @@ export function PayerFields({ outstanding }: { outstanding: Outstanding }): Reac
 interface AmountFieldProps {
   full: number | undefined;
   prefill: boolean;
+  /** Fills in no more than this. */
+  upTo?: number;
   autoFocus?: boolean;
 }
 
-/** Offers the `full` amount in one tap. With `prefill` it is filled in for as long as no other has been typed. */
-export function AmountField({ full, prefill, autoFocus }: AmountFieldProps): ReactElement {
+/**
+ * Offers the `full` amount in one tap, and with `prefill` fills it in. An amount that came from here is dropped when
+ * another customer or invoice is chosen. A typed one stays.
+ */
+export function AmountField({ full, prefill, upTo = Infinity, autoFocus }: AmountFieldProps): ReactElement {
   const { t } = useTranslation(['payments', 'common']);
-  const { control, setValue, getFieldState } = useFormContext<Asked>();
-  const amount = useWatch({ control, name: 'amount' });
+  const { control, setValue, getValues } = useFormContext<Asked>();
+  const [amount, customerId, invoiceId] = useWatch({ control, name: ['amount', 'customerId', 'invoiceId'] });
+  const offered = useRef<number>(undefined);
   useEffect(() => {
-    if (prefill && full && !getFieldState('amount').isDirty) setValue('amount', full);
-  }, [prefill, full, getFieldState, setValue]);
+    if (offered.current && getValues('amount') === offered.current) setValue('amount', null);
+  }, [customerId, invoiceId, getValues, setValue]);
+  useEffect(() => {
+    const current = getValues('amount');
+    if (!prefill || !full || (typeof current === 'number' && current !== offered.current)) return;
+    offered.current = Math.min(full, upTo);
+    setValue('amount', offered.current);
+  }, [prefill, full, upTo, customerId, invoiceId, getValues, setValue]);
+
+  function takeFull(): void {
+    offered.current = full;
+    setValue('amount', full, { shouldValidate: true });
+  }
+
   return (
     <Column gap="xs">
       <MoneyField name="amount" label={t('common:amount')} autoFocus={autoFocus} />
@@ -109,7 +130,7 @@ export function AmountField({ full, prefill, autoFocus }: AmountFieldProps): Rea
           <Chip
             label={t('fullAmount', { amount: formatRupees(full) })}
             chosen={amount === full}
-            onPress={() => setValue('amount', full, { shouldValidate: true })}
+            onPress={takeFull}
           />
         </Row>
       )}
@@ -117,10 +138,10 @@ export function AmountField({ full, prefill, autoFocus }: AmountFieldProps): Rea
   );
 }
 
-export function ExcessWarning({ excess }: Pick<Outstanding, 'excess'>): ReactElement | null {
+export function ExcessWarning({ excess, isLink }: { excess: number; isLink: boolean }): ReactElement | null {
   const { t } = useTranslation('payments');
   return excess > 0 ? (
-    <Notice tone="warning" message={t('excess', { amount: formatRupees(excess) })} />
+    <Notice tone="warning" message={t(isLink ? 'excess.link' : 'excess', { amount: formatRupees(excess) })} />
   ) : null;
 }
 

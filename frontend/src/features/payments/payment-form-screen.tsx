@@ -21,7 +21,7 @@ import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 import { CardLinkAdvice } from '@/src/features/card-links/card-link-advice';
 import { payments as words } from '@/src/i18n/strings/payments';
-import { today } from '@/src/i18n/use-format';
+import { today, useFormat } from '@/src/i18n/use-format';
 import { useWriteToMend } from '@/src/sync/use-queue';
 import { AmountField, ExcessWarning, PayerFields, ReferenceField, useOutstanding } from './payment-fields';
 import { PendingPayments } from './pending-payments';
@@ -52,6 +52,8 @@ function toPayment(
 interface Params {
   customerId?: string;
   invoiceId?: string;
+  /** In paise: what the link that this one follows had asked for. */
+  upTo?: string;
   /** The refused entry of the offline queue that this corrects. */
   mend?: string;
 }
@@ -59,11 +61,13 @@ interface Params {
 function PaymentForm({
   customerId,
   invoiceId,
+  upTo,
   mend,
   way,
 }: Params & { way: 'cash' | 'card_link' }): ReactElement {
   const { t } = useTranslation(['payments', 'cardLinks', 'common']);
   const can = useCan();
+  const format = useFormat();
   const save = useSavePayment();
   const toast = useToast();
   const refused = useWriteToMend(paymentApi.createPayment, mend)?.input;
@@ -79,6 +83,9 @@ function PaymentForm({
   const changed = form.formState.dirtyFields;
   const outstanding = useOutstanding(typed);
   const isLink = typed.way === 'card_link';
+  const sameAsBefore = typed.customerId === customerId && (typed.invoiceId ?? undefined) === invoiceId;
+  const { invoice } = outstanding;
+  const beforeInvoice = invoice && typed.day && typed.day < invoice.issuedOn;
   const atTheCounter = !!customerId && !can('payments.manage');
   // While a payment is being saved, the balance may already count it.
   const excess = saving ? 0 : outstanding.excess;
@@ -105,18 +112,17 @@ function PaymentForm({
       title={t(isLink ? 'cardLinks:new' : 'new')}
       form={form}
       askBeforeLeaving={!!(changed.amount || changed.reference || changed.note)}
-      footer={<ExcessWarning excess={excess} />}
+      footer={<ExcessWarning excess={excess} isLink={isLink} />}
       submitLabel={t(isLink ? 'cardLinks:send' : excess > 0 ? 'recordWithAdvance' : 'record')}
       onSubmit={submit}
     >
       <PayerFields outstanding={outstanding} />
-      {!!typed.customerId && !saving && can('payments.manage') && (
-        <PendingPayments customerId={typed.customerId} />
-      )}
+      {!!typed.customerId && !saving && <PendingPayments customerId={typed.customerId} />}
       <Card>
         <AmountField
           full={outstanding.due}
           prefill={!!typed.invoiceId || isLink || outstanding.withCarrier > 0}
+          upTo={sameAsBefore ? Number(upTo) || undefined : undefined}
           autoFocus={atTheCounter}
         />
         <ChoiceField
@@ -132,7 +138,15 @@ function PaymentForm({
         ) : (
           <>
             {typed.way !== 'cash' && <ReferenceField cheque={typed.way === 'cheque'} />}
-            {can('payments.manage') && <DayField name="day" label={t('receivedOn')} />}
+            {can('payments.manage') && (
+              <DayField
+                name="day"
+                label={t('receivedOn')}
+                warning={
+                  beforeInvoice ? t('beforeInvoice', { day: format.day(invoice.issuedOn) }) : undefined
+                }
+              />
+            )}
           </>
         )}
         <TextField optional name="note" label={t('common:note')} />

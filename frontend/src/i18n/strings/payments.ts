@@ -198,4 +198,20 @@ export const payments = {
     hi: 'सर्वर ने यह भुगतान नहीं लिया। सिंक में जाकर इसे ठीक करें या जमा करें।',
   },
   'queued.openSync': { en: 'Open Sync', hi: 'सिंक खोलें' },
+  openLinksHint: {
+    en: 'An open link is cancelled when a payment leaves less due than it asks for, or a new link replaces it.',
+    hi: 'किसी भुगतान से बकाया लिंक की रकम से कम हो जाए, या उसकी जगह नया लिंक भेजा जाए, तो खुला लिंक रद्द हो जाता है।',
+  },
+  countsUnbilled: {
+    en: 'That counts {{amount}} delivered and not billed.',
+    hi: 'इसमें {{amount}} का वह माल शामिल है जिसका बिल बाकी है।',
+  },
+  'excess.link': {
+    en: 'This is {{amount}} more than is due. A card link cannot ask for that.',
+    hi: 'यह बकाया से {{amount}} ज़्यादा है। कार्ड लिंक से इतना नहीं माँगा जा सकता।',
+  },
+  beforeInvoice: {
+    en: 'This is before the invoice, which is dated {{day}}.',
+    hi: 'यह तारीख इनवॉइस से पहले की है। इनवॉइस {{day}} का है।',
+  },
 } satisfies Record<string, Wording>;
