@@ -71,4 +71,13 @@ DROP FUNCTION flag_unbilled();--> statement-breakpoint
 DROP INDEX "customers_unbilled";--> statement-breakpoint
 CREATE INDEX "payments_pending_links" ON "payments" USING btree ("business_id","customer_id") WHERE method = 'card_link' and status = 'pending';--> statement-breakpoint
 ALTER TABLE "customers" DROP COLUMN "has_unbilled";--> statement-breakpoint
-ALTER TABLE "routes" ADD COLUMN "former_assignees" uuid[] DEFAULT '{}' NOT NULL;
+ALTER TABLE "routes" ADD COLUMN "former_assignees" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+DROP INDEX "products_listed_by_category";--> statement-breakpoint
+DROP INDEX "shipments_by_tracking_no";--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "category_key" text GENERATED ALWAYS AS (lower(category)) STORED;--> statement-breakpoint
+ALTER TABLE "return_requests" ADD COLUMN "accepted_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "return_requests" ADD COLUMN "instructions" text;--> statement-breakpoint
+ALTER TABLE "return_requests" ADD COLUMN "credited_instead" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "shipments" ADD COLUMN "tracking_key" text GENERATED ALWAYS AS (lower(translate(tracking_no, ' -', ''))) STORED;--> statement-breakpoint
+CREATE INDEX "products_listed_by_category" ON "products" USING btree ("business_id","category_key","search_text","id") WHERE listed_in_store and not archived;--> statement-breakpoint
+CREATE INDEX "shipments_by_tracking_no" ON "shipments" USING btree ("business_id","tracking_key");

@@ -58,9 +58,44 @@ test('a request at the end of day 7 is taken, and one on day 8 is refused', asyn
     html: expect.stringContaining('The last day to return'),
   });
   expect(await ask('return', 1)).toMatchObject(refused(409, 'return_window_closed'));
+  expect(await order.page()).toContain('The last day to return');
   expect(
     (await owner.call(returnApi.listReturns, { status: 'requested', q: order.number })).items,
   ).toHaveLength(1);
+});
+
+const listed = async (owner, status) =>
+  (await owner.call(returnApi.listReturns, { status })).items.map(({ id }) => id);
+
+test('accepting tells the shopper how to send the goods back, and restocks nothing until they come', async () => {
+  const { store, owner, product, order, ask, approve } = await deliveredOrder();
+  const asked = await ask('return', 1);
+  const { id } = asked.body;
+  expect(await listed(owner, 'to_decide')).toEqual([id]);
+  const accept = () =>
+    owner.attempt(returnApi.acceptReturn, { id, instructions: 'Post it to <12 Market Road>' });
+  expect((await accept()).body).toMatchObject({ status: 'requested', creditNote: null });
+  expect(await order.page()).toMatch(/Send the items back.*Post it to &lt;12 Market Road/s);
+  expect(await store.stockOf(product)).toBe(7);
+  expect([await listed(owner, 'to_decide'), await listed(owner, 'accepted')]).toEqual([[], [id]]);
+
+  await approve(asked);
+  expect(await store.stockOf(product)).toBe(8);
+  expect(await order.page()).not.toContain('Send the items back');
+  expect(await listed(owner, 'accepted')).toEqual([]);
+  expect(await accept()).toMatchObject(refused(409, 'return_already_decided'));
+});
+
+test("a cancelled replacement waits on the manager's list, and the shopper is told of the credit", async () => {
+  const { owner, order, ask, approve } = await deliveredOrder();
+  const { id, replacement } = await approve(await ask('exchange', 1));
+  expect(await listed(owner, 'to_decide')).toEqual([]);
+  await owner.call(orderApi.cancelOrder, { id: replacement.id });
+  expect(await listed(owner, 'to_decide')).toEqual([id]);
+  expect(await order.page()).toContain('will credit you');
+  await owner.call(returnApi.creditExchange, { id });
+  expect(await listed(owner, 'to_decide')).toEqual([]);
+  expect(await order.page()).toContain('has credited you');
 });
 
 test('nothing is taken back before delivery, or by a store that takes no returns', async () => {

@@ -14,7 +14,7 @@ const server = testServer();
 
 const TRACKING = {
   carrier: 'Blue Dart',
-  trackingNo: '7700123456',
+  trackingNo: 'BD7700123456',
   trackingUrl: 'https://carrier.test/7700123456',
 };
 
@@ -45,7 +45,7 @@ test('packed, shipped and delivered move the order, and the shopper sees the tra
   await step('ship', TRACKING);
   expect(await store.statusOf(order)).toBe('out_for_delivery');
   expect(await order.page()).toContain(`<b>${TRACKING.trackingNo}`);
-  for (const q of [TRACKING.trackingNo, order.number, 'priya'])
+  for (const q of [TRACKING.trackingNo, 'bd7700123', '7700123', 'BD 7700-123', order.number, 'priya'])
     expect(await listed({ status: 'shipped', q })).toEqual([order.id]);
 
   expect((await step('deliver')).body).toMatchObject({ ...TRACKING, orderId: order.id, status: 'delivered' });
@@ -58,8 +58,11 @@ test('a parcel that comes back returns the order to confirmed, with its stock st
   await step('takeBack', { reason: 'Address not found' });
   expect(await store.statusOf(order)).toBe('confirmed');
   expect(await store.stockOf(product)).toBe(98);
+  expect(await order.page()).toContain('<h1>Could not be delivered');
+  expect((await order.shopper.open('/orders')).html).toContain('Could not be delivered');
 
   await store.deliver(order);
+  expect(await order.page()).toContain('<h1>Delivered');
   expect((await step('get')).body).toMatchObject({
     shipment: { carrier: 'India Post' },
     cameBack: [{ carrier: 'Blue Dart', reason: 'Address not found' }],

@@ -1,5 +1,6 @@
 import { businessApi } from '@pedhi/core/api/businesses';
 import { MAX_PHOTOS, MAX_PICTURE_BYTES, storeApi } from '@pedhi/core/api/store';
+import { addMinutes } from '@pedhi/core/rules/calendar';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { openStore } from '../../test/support/store.ts';
@@ -37,8 +38,56 @@ test("an old address leads to the new one, and never to another seller's store",
     );
 });
 
-test('products are listed one by one or all at once', async () => {
+test("a new address keeps a shopper's cart and orders, and the way back from the card page", async () => {
   const store = await openStore(server);
+  const product = await store.list();
+  const order = await store.sell([[product]]);
+  await order.shopper.add(product, 2);
+  const { url } = await store.owner.call(storeApi.updateStoreSettings, { slug: 'moved-house' });
+  expect((await order.shopper.open(`${url}/cart`)).html).toContain(product.name);
+  expect((await order.shopper.open(`${url}/orders`)).html).toContain(order.number);
+  expect((await order.shopper.open(`/orders/${order.id}`)).url).toBe(order.link.replace(store.url, url));
+  const other = await openStore(server);
+  expect((await order.shopper.open(`${other.url}/cart`)).html).not.toContain('taken out of your cart');
+});
+
+test('the merchant can look round a paused store for a day, and order nothing', async () => {
+  const store = await openStore(server, { open: false });
+  const product = await store.list();
+  const { previewUrl } = await store.owner.call(storeApi.getStoreSettings, {});
+  expect((await store.shopper().open('?preview=guess')).status).toBe(403);
+  const merchant = store.shopper();
+  expect((await merchant.open(previewUrl)).html).toContain(product.name);
+  expect((await merchant.add(product)).status).toBe(200);
+  expect((await merchant.checkOut()).status).toBe(403);
+  expect(await store.orders()).toEqual([]);
+  server.clock.set(addMinutes(server.clock.now(), 2 * 24 * 60));
+  expect((await merchant.open(previewUrl)).status).toBe(403);
+});
+
+test('removing a product that was just hidden leads to the cart without it', async () => {
+  const store = await openStore(server);
+  const product = await store.list();
+  const shopper = await store.shopperWith([product, 1]);
+  await store.owner.call(storeApi.setListed, { listed: false, productIds: [product.id] });
+  expect(await shopper.add(product, 0)).toMatchObject({
+    status: 200,
+    html: expect.stringContaining('Your cart is empty'),
+  });
+});
+
+test('categories that differ only in case are one', async () => {
+  const store = await openStore(server);
+  await store.list({ name: 'Cola', category: 'Drinks' });
+  await store.list({ name: 'Lassi', category: 'drinks' });
+  const { html } = await store.shopper().open('?category=DRINKS');
+  expect(html.match(/category=drinks" aria-current="true"/gi)).toHaveLength(1);
+  expect(html).toMatch(/Cola.*Lassi/s);
+});
+
+test('products are listed one by one, or all at once except those priced at 0', async () => {
+  const store = await openStore(server);
+  await store.addProduct({ price: 0 });
   const [first] = await times(3, () => store.addProduct());
   const listed = async () => (await store.owner.call(storeApi.listListings, { listed: true })).items;
   await store.owner.call(storeApi.setListed, { listed: true, productIds: [first.id] });

@@ -33,18 +33,22 @@ export function hiddenFields({ html }: StorePage): Fields {
 }
 
 export function newShopper(storeUrl: string, headers: Fields = {}): Shopper {
-  const cookies = new Map<string, string>();
+  const cookies = new Map<string, { pair: string; path: string }>();
   const shopper: Shopper = {
     async open(address, form) {
       const url = URL.canParse(address) ? address : storeUrl + address;
+      const sent = [...cookies.values()].filter(({ path }) => new URL(url).pathname.startsWith(path));
       const response = await fetch(url, {
         method: form ? 'POST' : 'GET',
         body: form && new URLSearchParams(form),
-        headers: { cookie: [...cookies.values()].join('; '), ...headers },
+        headers: { cookie: sent.map(({ pair }) => pair).join('; '), ...headers },
         redirect: 'manual',
       });
       for (const cookie of response.headers.getSetCookie())
-        cookies.set(cookie.replace(/=.*/, ''), cookie.replace(/;.*/, ''));
+        cookies.set(cookie.replace(/=.*/, ''), {
+          pair: cookie.replace(/;.*/, ''),
+          path: /Path=([^;]*)/.exec(cookie)?.[1] ?? '/',
+        });
       const page = { status: response.status, url, headers: response.headers, html: await response.text() };
       const next = response.headers.get('location');
       return next ? shopper.open(new URL(next, url).href) : page;

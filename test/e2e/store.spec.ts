@@ -29,12 +29,12 @@ test('a store is set up, bought from with JavaScript off, and its order shipped,
   await test.step('set up the store', async () => {
     await app.openAs(store.owner);
     await app.go('Storefront');
-    await app.tap(/^Store settings/);
-    await app.fill('Store name', 'Asha Pantry');
     await upload(app, 'Add logo', 'prices.jpg', Buffer.from('name,price'));
     await expect(app.text('That file is not a picture')).toBeVisible();
     await upload(app, 'Add logo', 'logo.jpg', picture);
     await expect(app.button('Change logo')).toBeVisible();
+    await app.tap(/^Store settings/);
+    await app.fill('Store name', 'Asha Pantry');
     await app.choose('Saffron');
     await app.fill('Shipping charge', '50');
     await app.tap('Save');
@@ -100,6 +100,11 @@ test('a store is set up, bought from with JavaScript off, and its order shipped,
     await app.go('Returns');
     await expect(app.row('Sandal Soap')).toContainText('Completed');
     await app.row('Filter Coffee').click();
+    await app.tap('Accept: send it back');
+    await app.tap('Send');
+    await expect(app.button('Change instructions')).toBeVisible();
+    await shopper.page.reload();
+    await expect(shopper.text(/write ORD-0001 on the parcel/)).toBeVisible();
     await app.tap('Approve');
     await app.tap('Approve');
     await expect(app.row('Credit note')).toContainText('₹662');

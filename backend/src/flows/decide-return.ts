@@ -54,6 +54,15 @@ async function replace(scope: Scope, order: OrderRow, { lines }: RequestRow): Pr
   return { status: 'approved', replacementOrderId: id };
 }
 
+/** Again with other words, it corrects the instructions and tells the shopper once more. */
+export async function acceptReturn(scope: Scope, id: string, instructions: string): Promise<void> {
+  const { request } = await lockRequest(scope, id);
+  if (request.status !== 'requested') throw refuseReturn.return_already_decided();
+  if (request.instructions === instructions) return;
+  await changeRequest(scope, id, { instructions, acceptedAt: request.acceptedAt ?? scope.now });
+  await tellShopper(scope, request.orderId, 'request_accepted');
+}
+
 export async function approveReturn(scope: Scope, id: string, damaged: Quantities): Promise<void> {
   const { request, order } = await lockRequest(scope, id);
   if (request.status !== 'requested') throw refuseReturn.return_already_decided();
@@ -85,6 +94,8 @@ export async function creditExchange(scope: Scope, id: string): Promise<void> {
   await changeRequest(scope, id, {
     type: 'return',
     replacementOrderId: null,
+    creditedInstead: true,
     ...(await credit(scope, order, request)),
   });
+  await tellShopper(scope, order.id, 'credited_instead');
 }

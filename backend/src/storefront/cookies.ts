@@ -3,21 +3,29 @@ import { randomUUID } from 'node:crypto';
 import { type Language, LANGUAGES } from '@pedhi/core/rules/language';
 import type { CookieOptions, Request, Response } from 'express';
 import type { Cart, CartLine } from '../features/store/cart.ts';
+import { opensPreview } from '../features/store/links.ts';
 import { askedLanguage } from '../http/identity.ts';
 import type { Shop } from './shop.ts';
 
 const MOST_ORDERS_KEPT = 10;
-const KEPT: CookieOptions = { httpOnly: true, sameSite: 'lax', maxAge: 90 * 24 * 60 * 60 * 1000 };
+const KEPT: CookieOptions = {
+  httpOnly: true,
+  sameSite: 'lax',
+  path: '/store',
+  maxAge: 90 * 24 * 60 * 60 * 1000,
+};
 
-const forStore = ({ home, url }: Shop): CookieOptions => ({
-  ...KEPT,
-  signed: true,
-  path: home,
-  secure: url.protocol === 'https:',
-});
+/** Named by the business and sent to every store, because a store's address can change. */
+const nameIn = ({ business }: Pick<Shop, 'business'>, kind: string): string => `${kind}-${business.id}`;
 
-function signedParts(request: Request, name: string): string[] {
-  const value: unknown = request.signedCookies[name];
+function keep(shop: Shop, response: Response, kind: string, parts: string[]): void {
+  const secure = shop.url.protocol === 'https:';
+  response.cookie(nameIn(shop, kind), parts.join('~'), { ...KEPT, signed: true, secure });
+}
+
+/** The first release kept these under their bare names, which browsers hold for 90 days. */
+function kept(shop: Pick<Shop, 'business'>, request: Request, kind: string): string[] {
+  const value: unknown = request.signedCookies[nameIn(shop, kind)] ?? request.signedCookies[kind];
   return typeof value === 'string' ? value.split('~') : [];
 }
 
@@ -25,12 +33,12 @@ function signedParts(request: Request, name: string): string[] {
 export function chosenLanguage(request: Request, response: Response): Language {
   const known = (value: unknown): Language | undefined => LANGUAGES.find((language) => language === value);
   const chosen = known(request.query.lang);
-  if (chosen) response.cookie('lang', chosen, { ...KEPT, path: '/store' });
+  if (chosen) response.cookie('lang', chosen, KEPT);
   return chosen ?? known(request.cookies.lang) ?? askedLanguage(request) ?? 'en';
 }
 
-export function readCart(request: Request): Cart {
-  const [key = '', ...lines] = signedParts(request, 'cart');
+export function readCart(shop: Pick<Shop, 'business'>, request: Request): Cart {
+  const [key = '', ...lines] = kept(shop, request, 'cart');
   return {
     key,
     lines: lines.map((line) => {
@@ -44,14 +52,23 @@ export function readCart(request: Request): Cart {
 export function saveCart(shop: Shop, response: Response, lines: CartLine[]): void {
   shop.cart = { key: randomUUID(), lines };
   const parts = lines.map(({ productId, qty, shownPrice }) => [productId, qty, shownPrice].join('_'));
-  response.cookie('cart', [shop.cart.key, ...parts].join('~'), forStore(shop));
+  keep(shop, response, 'cart', [shop.cart.key, ...parts]);
 }
 
-export function readOrderTokens(request: Request): string[] {
-  return signedParts(request, 'orders');
+export function readOrderTokens(shop: Pick<Shop, 'business'>, request: Request): string[] {
+  return kept(shop, request, 'orders');
 }
 
 export function rememberOrder(shop: Shop, response: Response, token: string): void {
   const tokens = [...new Set([token, ...shop.orderTokens])].slice(0, MOST_ORDERS_KEPT);
-  response.cookie('orders', tokens.join('~'), forStore(shop));
+  keep(shop, response, 'orders', tokens);
+}
+
+/** `?preview=` carries the merchant's key to a paused store, which is remembered for the pages that follow. */
+export function isPreviewing(shop: Shop, request: Request, response: Response): boolean {
+  const given = request.query.preview;
+  if (typeof given !== 'string' || !opensPreview(shop, given))
+    return kept(shop, request, 'preview').some((key) => opensPreview(shop, key));
+  keep(shop, response, 'preview', [given]);
+  return true;
 }

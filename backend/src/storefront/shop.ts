@@ -17,7 +17,7 @@ import type { Cart } from '../features/store/cart.ts';
 import { storePath } from '../features/store/links.ts';
 import type { StoreRow } from '../features/store/settings.ts';
 import type { Services } from '../services.ts';
-import { chosenLanguage, readCart, readOrderTokens } from './cookies.ts';
+import { chosenLanguage, isPreviewing, readCart, readOrderTokens } from './cookies.ts';
 import { type Translate, translatorFor } from './words.ts';
 
 export interface Shop {
@@ -33,6 +33,8 @@ export interface Shop {
   cart: Cart;
   /** Of the orders placed from this browser, newest first. */
   orderTokens: string[];
+  /** The merchant is looking round the store while it is paused. */
+  previewing?: boolean;
 }
 
 const findStore = prepared<{ slug: string }>()((db, { slug }) =>
@@ -53,16 +55,17 @@ export function enterShop(services: Services): RequestHandler<{ slug: string }> 
     if (request.baseUrl !== home) return response.redirect(307, home + request.url);
 
     const language = chosenLanguage(request, response);
+    const seller = { ...business, apps };
     response.locals.shop = {
       services,
-      business: { ...business, apps },
+      business: seller,
       store,
       home,
       url: new URL(services.settings.PUBLIC_URL + home + request.url),
       language,
       t: translatorFor(language),
-      cart: readCart(request),
-      orderTokens: readOrderTokens(request),
+      cart: readCart({ business: seller }, request),
+      orderTokens: readOrderTokens({ business: seller }, request),
     } satisfies Shop;
     if (!hasApp(apps, ECOMMERCE)) throw refuseShopper.store_closed();
     next();
@@ -78,7 +81,8 @@ export function always(handle: ShopHandler): RequestHandler {
 
 export function whileOpen(handle: ShopHandler): RequestHandler {
   return always((shop, request, response) => {
-    if (!shop.store.open) throw refuseShopper.store_closed();
+    shop.previewing = !shop.store.open && isPreviewing(shop, request, response);
+    if (!shop.store.open && !shop.previewing) throw refuseShopper.store_closed();
     return handle(shop, request, response);
   });
 }

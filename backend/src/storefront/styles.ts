@@ -102,9 +102,12 @@ const FRAME = `
 .top a { font-weight: 600; text-decoration: none }
 .top nav a { position: relative; display: grid; place-items: center; min-width: 2.75rem; height: 2.75rem; padding: 0 .25rem; font-size: .875rem }
 .top nav svg { font-size: 1.2rem }
-.name { min-height: 2.75rem; gap: .625rem }
-.name b { overflow: hidden; font-size: 1.0625rem; text-overflow: ellipsis; white-space: nowrap }
+.preview { padding: .625rem 1rem; background: #fff4d6; color: #5c4400; font-size: .875rem; font-weight: 600; text-align: center }
+/* Beside a wide logo, a name with no room left wraps out of sight. */
+.name { flex: 1; flex-wrap: wrap; height: 2.75rem; gap: .625rem; overflow: hidden }
+.name b { flex: 1 1 5rem; line-height: 2.75rem; overflow: hidden; font-size: 1.0625rem; text-overflow: ellipsis; white-space: nowrap }
 .logo { display: grid; flex: none; place-items: center; width: 2.5rem; height: 2.5rem; border-radius: .625rem; object-fit: contain }
+img.logo { width: auto; max-width: min(100%, 12rem); height: 2.75rem; border-radius: .375rem }
 span.logo, .bubble { background: var(--brand); color: var(--on-brand); box-shadow: inset 0 0 0 1px var(--edge) }
 .bubble { position: absolute; top: .125rem; right: 0; min-width: 1.125rem; padding: 0 .25rem; border-radius: 1rem; font-size: .6875rem; line-height: 1.125rem; text-align: center }
 .banner { padding: 2.25rem 0 3.5rem; color: var(--on-brand); background: radial-gradient(circle at 100% 0, var(--ornament) 0 5rem, transparent 5.04rem 7rem, var(--ornament) 7.04rem 8rem, transparent 8.04rem 10rem, var(--ornament) 10.04rem 10.4rem, transparent 10.44rem), radial-gradient(circle at 72% 135%, var(--ornament) 0 9rem, transparent 9.04rem), var(--brand) }

@@ -127,6 +127,11 @@ const WORDS = {
   'status.delivered': { en: 'Delivered', hi: 'डिलीवर हुआ' },
   'status.cancelled': { en: 'Cancelled', hi: 'रद्द हो गया' },
   'status.returned': { en: 'Returned', hi: 'वापस हो गया' },
+  'status.came_back': { en: 'Could not be delivered', hi: 'डिलीवर नहीं हो सका' },
+  cameBack: {
+    en: 'Your order has come back to the store, which will send it again or cancel it. If your address or number was wrong, please contact the store.',
+    hi: 'आपका ऑर्डर स्टोर में लौट आया है। स्टोर इसे दोबारा भेजेगा या रद्द करेगा। पता या नंबर गलत था तो कृपया स्टोर से संपर्क करें।',
+  },
   progress: { en: 'Progress', hi: 'कहाँ तक पहुँचा' },
   carrier: { en: 'Carrier', hi: 'कूरियर' },
   trackingNo: { en: 'Tracking number', hi: 'ट्रैकिंग नंबर' },
@@ -174,6 +179,29 @@ const WORDS = {
     en: "The store's answer will show here. Keep the items and their packing.",
     hi: 'स्टोर का जवाब यहीं दिखेगा। सामान और उसकी पैकिंग संभालकर रखें।',
   },
+  'request.accepted': { en: 'Accepted', hi: 'मान लिया गया' },
+  sendBack: { en: 'Send the items back', hi: 'सामान वापस भेजें' },
+  'afterSending.return': {
+    en: 'You are credited once they reach the store.',
+    hi: 'सामान स्टोर पहुँचने पर आपको रकम क्रेडिट होगी।',
+  },
+  'afterSending.exchange': {
+    en: 'Your replacement is sent once they reach the store.',
+    hi: 'सामान स्टोर पहुँचने पर बदले का सामान भेजा जाएगा।',
+  },
+  'request.replacement_cancelled': { en: 'Replacement cancelled', hi: 'बदले का ऑर्डर रद्द' },
+  willBeCredited: {
+    en: 'The store will credit you for these items instead. It will show here.',
+    hi: 'स्टोर इस सामान की रकम आपको क्रेडिट करेगा। वह यहीं दिखेगी।',
+  },
+  creditedInstead: {
+    en: 'The store could not replace these items, so it has credited you for them instead.',
+    hi: 'स्टोर यह सामान बदल नहीं सका, इसलिए इसकी रकम आपको क्रेडिट कर दी है।',
+  },
+  firstOrder: {
+    en: 'This is a free replacement. See the first order',
+    hi: 'यह बदले का मुफ़्त ऑर्डर है। पहला ऑर्डर देखें',
+  },
   'request.approved': { en: 'Approved', hi: 'मंज़ूर' },
   'request.rejected': { en: 'Not accepted', hi: 'मंज़ूर नहीं' },
   'request.completed': { en: 'Completed', hi: 'पूरा हुआ' },
@@ -196,6 +224,10 @@ const WORDS = {
   noReturns: {
     en: 'This store does not take returns or exchanges.',
     hi: 'यह स्टोर सामान वापस नहीं लेता और न बदलता है।',
+  },
+  previewing: {
+    en: 'Preview. Shoppers see “Closed for now”, and no order can be placed.',
+    hi: 'झलक। ग्राहकों को “अभी बंद है” दिखता है और कोई ऑर्डर नहीं हो सकता।',
   },
   closed: { en: 'Closed for now', hi: 'अभी बंद है' },
   notFound: { en: 'We could not find that page', hi: 'वह पेज नहीं मिला' },

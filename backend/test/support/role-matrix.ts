@@ -74,7 +74,7 @@ const IN_A_BUSINESS = [
   [
     [MANAGER],
     STORE,
-    'listReturns getReturn getReturnable requestReturn approveReturn rejectReturn creditExchange',
+    'listReturns getReturn getReturnable requestReturn acceptReturn approveReturn rejectReturn creditExchange',
   ],
 
   // Invoices, ledger, reports

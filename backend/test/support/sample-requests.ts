@@ -321,6 +321,7 @@ function ofStore({ product, photo, confirmed, packed, shipped, received, returnR
     getReturn: idOf(returnRequest),
     getReturnable: idOf(received),
     requestReturn: { orderId: received.id, type: 'return', reason, lines },
+    acceptReturn: { id: returnRequest.id, instructions: note },
     approveReturn: { id: returnRequest.id, damaged: lines },
     rejectReturn: { id: returnRequest.id, reason },
     creditExchange: idOf(exchange),

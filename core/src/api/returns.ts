@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type Day, formatDay } from '../rules/calendar.ts';
 import { ORDER_STATUSES } from '../rules/order-states.ts';
 import { formatQuantity, UNITS } from '../rules/quantity.ts';
-import { RETURN_STATUSES, RETURN_TYPES } from '../rules/returns.ts';
+import { RETURN_FILTERS, RETURN_STATUSES, RETURN_TYPES } from '../rules/returns.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
@@ -33,15 +33,20 @@ const returnRequest = z.object({
   reason: z.string(),
   lines: z.array(returnLine),
   createdAt: z.string(),
+  /** When the customer was told to send the goods back. The status stays `requested` until they arrive. */
+  acceptedAt: z.string().nullable(),
+  replacement: z.object({ id: z.string(), number: z.string(), status: z.enum(ORDER_STATUSES) }).nullable(),
 });
 
 const returnDetail = returnRequest.extend({
   customerPhone: z.string().nullable(),
   byShopper: z.boolean(),
+  instructions: z.string().nullable(),
   decidedAt: z.string().nullable(),
   rejectReason: z.string().nullable(),
   creditNote: z.object({ id: z.string(), number: z.string(), total: z.number() }).nullable(),
-  replacement: z.object({ id: z.string(), number: z.string(), status: z.enum(ORDER_STATUSES) }).nullable(),
+  /** It began as an exchange, whose replacement was cancelled. */
+  creditedInstead: z.boolean(),
   /** What the customer has paid beyond the goods that they keep. */
   refundDue: z.number(),
   /** Cash on delivery that has to be recorded before it can be refunded. */
@@ -88,7 +93,7 @@ export const returnApi = endpoints({
     method: 'GET',
     path: '/returns',
     summary: 'List return and exchange requests, newest first',
-    input: pageQuery.extend({ status: z.enum(RETURN_STATUSES).optional() }),
+    input: pageQuery.extend({ status: z.enum(RETURN_FILTERS).optional() }),
     output: pageOf(returnRequest),
   },
   getReturn: {
@@ -113,6 +118,12 @@ export const returnApi = endpoints({
     summary: 'Ask for a return or an exchange on behalf of a customer',
     input: newReturn,
     creates: true,
+  },
+  acceptReturn: {
+    ...DECISION,
+    path: '/returns/:id/accept',
+    summary: 'Tell the customer how to send the goods back; nothing is restocked or credited yet',
+    input: field.byId.extend({ instructions: field.text(1000) }),
   },
   approveReturn: {
     ...DECISION,

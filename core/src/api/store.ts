@@ -21,6 +21,8 @@ export const STORE_WORK = { access: 'store.manage', apps: ECOMMERCE } as const;
 const storeSettings = z.object({
   businessId: z.string(),
   url: z.string(),
+  /** Opens the store even while it is paused, until the end of tomorrow. */
+  previewUrl: z.string(),
   slug: z.string(),
   open: z.boolean(),
   storeName: z.string(),
@@ -144,7 +146,8 @@ export const storeApi = endpoints({
     ...STORE_WORK,
     method: 'PATCH',
     path: '/listings',
-    summary: 'Show or hide the named products in the store, or all of them',
+    summary:
+      'Show or hide the named products in the store, or all of them; showing all leaves out those priced at 0',
     input: z.object({
       listed: z.boolean(),
       productIds: z.union([z.array(field.id).min(1).max(field.MAX_LINES), z.literal('all')]),

@@ -1,5 +1,6 @@
 // Until when goods can be sent back, and how many of them.
 import { addDays, type Day, dayOf, type Moment } from './calendar.ts';
+import type { OrderStatus } from './order-states.ts';
 import { addQuantities } from './quantity.ts';
 
 export const RETURN_TYPES = ['return', 'exchange'] as const;
@@ -7,6 +8,24 @@ export type RequestType = (typeof RETURN_TYPES)[number];
 
 export const RETURN_STATUSES = ['requested', 'approved', 'rejected', 'completed'] as const;
 export type ReturnStatus = (typeof RETURN_STATUSES)[number];
+
+/** What a list can be narrowed to: a status, what waits for the store, or what waits for the customer's parcel. */
+export const RETURN_FILTERS = ['to_decide', 'accepted', ...RETURN_STATUSES] as const;
+export type ReturnFilter = (typeof RETURN_FILTERS)[number];
+
+export type ReturnStage = ReturnStatus | 'accepted' | 'replacement_cancelled';
+
+/** The status, told more finely where it hides whose turn it is. */
+export function returnStage(request: {
+  status: ReturnStatus;
+  acceptedAt: Moment | null;
+  replacement: { status: OrderStatus } | null;
+}): ReturnStage {
+  const { status, acceptedAt, replacement } = request;
+  if (status === 'requested' && acceptedAt) return 'accepted';
+  if (status === 'approved' && replacement?.status === 'cancelled') return 'replacement_cancelled';
+  return status;
+}
 
 export const DEFAULT_RETURN_WINDOW_DAYS = 7;
 

@@ -59,7 +59,7 @@ export async function dialogTours({ owner, seller, driver, dear, outlets }) {
       [`/shipment/${await parcel('scheduled')}`]: ['Ship'],
       [`/shipment/${await parcel('out_for_delivery')}`]: ['Edit tracking', 'Came back', 'Mark delivered'],
       '/returns': ['New'],
-      [`/return/${await idOf(returnApi.listReturns)}`]: ['Approve', 'Reject'],
+      [`/return/${await idOf(returnApi.listReturns)}`]: ['Accept: send it back', 'Approve', 'Reject'],
       [`/standing-order/${await idOf(standingOrderApi.listStandingOrders)}`]: [
         'Pause',
         'Change one day',

@@ -36,6 +36,8 @@ export const products = pgTable(
     skuKey: text()
       .notNull()
       .generatedAlwaysAs(sql`lower(sku)`),
+    /** The store groups by this, so that "Drinks" and "drinks" are one shelf. */
+    categoryKey: text().generatedAlwaysAs(sql`lower(category)`),
     /** Lists are both sorted and searched by this. */
     searchText: text()
       .notNull()
@@ -60,7 +62,7 @@ export const products = pgTable(
       .where(sql`low_on_stock`),
     index('products_listed').on(table.businessId, table.searchText, table.id).where(inStore),
     index('products_listed_by_category')
-      .on(table.businessId, table.category, table.searchText, table.id)
+      .on(table.businessId, table.categoryKey, table.searchText, table.id)
       .where(inStore),
     index('products_by_name_hash').on(table.businessId, table.nameHash),
     index('products_by_sku_hash').on(table.businessId, table.skuHash),

@@ -2,11 +2,16 @@
 import type { ReturnLine } from '@pedhi/core/api/returns';
 import { RETURN_STATUSES, RETURN_TYPES } from '@pedhi/core/rules/returns';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment } from './columns.ts';
 import { creditNotes } from './credit-notes.ts';
 import { orders } from './orders.ts';
 import { ownedBy, record, refersTo } from './tenancy.ts';
+
+/** A new request, or an exchange whose replacement was cancelled. */
+export const returnAwaitsDecision = sql`return_requests.status in ('requested', 'approved') and case return_requests.status
+  when 'requested' then return_requests.accepted_at is null
+  else (select sent.status = 'cancelled' from orders sent where sent.id = return_requests.replacement_order_id) end`;
 
 export const returnRequests = pgTable(
   'return_requests',
@@ -19,9 +24,13 @@ export const returnRequests = pgTable(
     status: text({ enum: RETURN_STATUSES }).notNull(),
     reason: text().notNull(),
     lines: jsonb().$type<ReturnLine[]>().notNull(),
+    acceptedAt: moment(),
+    /** How to send the goods back. */
+    instructions: text(),
     rejectReason: text(),
     creditNoteId: uuid(),
     replacementOrderId: uuid(),
+    creditedInstead: boolean().notNull().default(false),
     /** Null when the shopper asked. */
     createdBy: uuid(),
     createdAt: moment().notNull(),

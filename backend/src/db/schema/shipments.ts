@@ -16,6 +16,8 @@ export const shipments = pgTable(
     status: text({ enum: SHIPMENT_STATUSES }).notNull(),
     carrier: text(),
     trackingNo: text(),
+    /** What a search looks in. */
+    trackingKey: text().generatedAlwaysAs(sql`lower(translate(tracking_no, ' -', ''))`),
     trackingUrl: text(),
     packedAt: moment().notNull(),
     shippedAt: moment(),
@@ -30,7 +32,7 @@ export const shipments = pgTable(
     uniqueIndex('shipments_live')
       .on(table.businessId, table.orderId)
       .where(sql`withdrawn_at is null`),
-    index('shipments_by_tracking_no').on(table.businessId, table.trackingNo),
+    index('shipments_by_tracking_no').on(table.businessId, table.trackingKey),
     index('shipments_by_customer').on(table.businessId, table.customerId, table.orderId),
     index('shipments_newest').on(table.businessId, table.seq),
     index('shipments_by_status')

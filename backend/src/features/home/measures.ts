@@ -13,7 +13,7 @@ import { invoices } from '../../db/schema/invoices.ts';
 import { awaitsInvoice, orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
 import { products } from '../../db/schema/products.ts';
-import { returnRequests } from '../../db/schema/returns.ts';
+import { returnAwaitsDecision, returnRequests } from '../../db/schema/returns.ts';
 import { needsCancelOrCredit } from '../invoices/list-invoices.ts';
 import { invoiceIsUnpaid } from '../payments/dues.ts';
 import { isLowOnStock } from '../products/products.ts';
@@ -114,7 +114,7 @@ export const MEASURES: Record<FigureName, Measure> = {
     ...MANAGER,
     apps: ECOMMERCE,
     along: returnRequests.seq,
-    where: () => sql`status = 'requested'`,
+    where: () => returnAwaitsDecision,
   },
   unpaidInvoices: { ...ACCOUNTANT, along: invoices.seq, where: () => invoiceIsUnpaid },
   overdueInvoices: {

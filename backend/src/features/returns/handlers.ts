@@ -3,13 +3,13 @@ import { returnApi } from '@pedhi/core/api/returns';
 import { eq } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { orders } from '../../db/schema/orders.ts';
-import { approveReturn, creditExchange, rejectReturn } from '../../flows/decide-return.ts';
+import { acceptReturn, approveReturn, creditExchange, rejectReturn } from '../../flows/decide-return.ts';
 import { implement } from '../../http/route.ts';
 import { pageOfReturns, returnOf } from './reads.ts';
 import { requestReturn, returnableOf } from './requests.ts';
 
 export const returnHandlers = implement(returnApi, {
-  listReturns: ({ db }, query) => pageOfReturns(db, query),
+  listReturns: pageOfReturns,
 
   getReturn: (scope, { id }) => returnOf(scope, id),
 
@@ -17,6 +17,11 @@ export const returnHandlers = implement(returnApi, {
     returnableOf(scope, found(await scope.db.select().from(orders).where(eq(orders.id, id)))),
 
   requestReturn: async (scope, request) => returnOf(scope, await requestReturn(scope, request)),
+
+  async acceptReturn(scope, { id, instructions }) {
+    await acceptReturn(scope, id, instructions);
+    return returnOf(scope, id);
+  },
 
   async approveReturn(scope, { id, damaged }) {
     await approveReturn(scope, id, damaged);

@@ -1,39 +1,57 @@
 // The list of requests, and what came of each.
+import type { PageQuery } from '@pedhi/core/api/paging';
 import type { ReturnDetail } from '@pedhi/core/api/returns';
-import type { ReturnStatus } from '@pedhi/core/rules/returns';
-import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { ReturnFilter, ReturnStatus } from '@pedhi/core/rules/returns';
+import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { newestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { creditNotes } from '../../db/schema/credit-notes.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { orders } from '../../db/schema/orders.ts';
-import { returnRequests } from '../../db/schema/returns.ts';
+import { returnAwaitsDecision, returnRequests } from '../../db/schema/returns.ts';
 import type { Scope } from '../../db/scope.ts';
 import { owedOnOrderOf } from '../orders/owed.ts';
 import { searchByOrder } from '../orders/search.ts';
 import { creditOfCustomer, saleId } from '../store/order-columns.ts';
 
+const replacement = alias(orders, 'replacement');
+
 const requestColumns = {
   ...getTableColumns(returnRequests),
   orderNumber: orders.number,
   customerName: customers.name,
+  replacement: { id: replacement.id, number: replacement.number, status: replacement.status },
 };
 
-export const pageOfReturns = pagedList<{ status?: ReturnStatus }>()({
+const selectPage = pagedList<{ status?: ReturnStatus; toDecide?: true; accepted?: true }>()({
   select: (db, sortColumns) =>
     db
       .select({ ...requestColumns, ...sortColumns })
       .from(returnRequests)
       .innerJoin(orders, eq(orders.id, returnRequests.orderId))
       .innerJoin(customers, eq(customers.id, orders.customerId))
+      .leftJoin(replacement, eq(replacement.id, returnRequests.replacementOrderId))
       .$dynamic(),
-  where: ({ status }) => status && eq(returnRequests.status, status),
+  where: ({ status, toDecide, accepted }) =>
+    and(
+      status && eq(returnRequests.status, status),
+      toDecide && returnAwaitsDecision,
+      accepted && isNotNull(returnRequests.acceptedAt),
+    ),
   search: searchByOrder(returnRequests),
   sort: newestFirst(returnRequests.seq),
 });
 
-const replacement = alias(orders, 'replacement');
+export function pageOfReturns(
+  { db }: Scope,
+  { status, ...page }: PageQuery & { status?: ReturnFilter },
+): ReturnType<typeof selectPage> {
+  if (status === 'to_decide') return selectPage(db, { ...page, toDecide: true });
+  if (status === 'accepted') return selectPage(db, { ...page, status: 'requested', accepted: true });
+  return selectPage(db, { ...page, status });
+}
+
 const sale = alias(orders, 'sale');
 
 async function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]> {
@@ -43,7 +61,6 @@ async function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]>
       customerPhone: customers.phone,
       byShopper: sql<boolean>`${returnRequests.createdBy} is null`,
       creditNote: { id: creditNotes.id, number: creditNotes.number, total: creditNotes.total },
-      replacement: { id: replacement.id, number: replacement.number, status: replacement.status },
       owed: owedOnOrderOf(sale.id),
       credit: creditOfCustomer,
       orderToInvoice: sql<

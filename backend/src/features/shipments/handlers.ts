@@ -70,6 +70,9 @@ export const shipmentHandlers = implement(shipmentApi, {
   unpackShipment: async (scope, { orderId }) =>
     undoShipment(scope, await lockParcel(scope, orderId, 'packed')),
 
-  takeBackShipment: async (scope, { orderId, reason }) =>
-    undoShipment(scope, await lockParcel(scope, orderId, 'shipped'), reason),
+  async takeBackShipment(scope, { orderId, reason }) {
+    const order = await lockParcel(scope, orderId, 'shipped');
+    await tellShopper(scope, orderId, 'came_back');
+    return undoShipment(scope, order, reason);
+  },
 });

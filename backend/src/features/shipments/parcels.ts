@@ -5,8 +5,9 @@ import type { Parcel, ParcelDetail, shipmentApi } from '@pedhi/core/api/shipment
 import type { Owed } from '@pedhi/core/rules/owed';
 import type { ShipmentStatus } from '@pedhi/core/rules/shipment-states';
 import type { WayToPay } from '@pedhi/core/rules/store';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { newestFirst, oldestFirst, pagedList } from '../../db/paging.ts';
+import { and, desc, eq, ilike, like, or, sql } from 'drizzle-orm';
+import { customerMatches } from '../../db/customer-search.ts';
+import { containing, newestFirst, oldestFirst, pagedList } from '../../db/paging.ts';
 import { found } from '../../db/prepared.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { orders } from '../../db/schema/orders.ts';
@@ -53,7 +54,7 @@ const pageToPack = pagedList()({
   sort: oldestFirst(orders.seq),
 });
 
-const pageOfShipments = pagedList<{ status?: ShipmentStatus; trackingNo?: string }>()({
+const pageOfShipments = pagedList<{ status?: ShipmentStatus; tracking?: string; words?: string }>()({
   select: (db, sortColumns) =>
     db
       .select({ ...parcelColumns, shipment: shipments, ...sortColumns })
@@ -64,22 +65,44 @@ const pageOfShipments = pagedList<{ status?: ShipmentStatus; trackingNo?: string
     and(
       sql`shipments.withdrawn_at is null`,
       filter.status && eq(shipments.status, filter.status),
-      filter.trackingNo && eq(shipments.trackingNo, filter.trackingNo),
+      filter.tracking &&
+        filter.words &&
+        or(
+          like(shipments.trackingKey, filter.tracking),
+          customerMatches(shipments.customerId, filter.words),
+          ilike(orders.number, filter.words),
+        ),
     ),
   search: searchByOrder(shipments),
   sort: newestFirst(shipments.seq),
 });
 
-/** `q` is a whole tracking number, an order's number or part of a customer's name or phone. */
+/** Null when no parcel's tracking number holds `q`. Fewer than five characters must be the whole number. */
+async function trackingPattern({ db }: Scope, q = ''): Promise<string | null> {
+  const key = q
+    .toLowerCase()
+    .replace(/[\s-]/g, '')
+    .replace(/[\\%_]/g, '\\$&');
+  if (!key) return null;
+  const pattern = key.length < 5 ? key : `%${key}%`;
+  const hits = await db
+    .select({ seq: shipments.seq })
+    .from(shipments)
+    .where(like(shipments.trackingKey, pattern))
+    .limit(1);
+  return hits.length > 0 ? pattern : null;
+}
+
+/** `q` is an order's number, or part of a tracking number or of a customer's name or phone. */
 export async function listParcels(
-  { db }: Scope,
+  scope: Scope,
   { q, status, ...page }: CheckedInputOf<typeof shipmentApi.listShipments>,
 ): Promise<Page<Parcel>> {
+  const { db } = scope;
   if (status === 'to_pack') return asParcels(await pageToPack(db, { ...page, q }));
-  const isTrackingNo = q && (await db.$count(shipments, eq(shipments.trackingNo, q))) > 0;
-  return asParcels(
-    await pageOfShipments(db, { ...page, status, ...(isTrackingNo ? { trackingNo: q } : { q }) }),
-  );
+  const tracking = await trackingPattern(scope, q);
+  const wanted = q && tracking ? { tracking, words: containing(q) } : { q };
+  return asParcels(await pageOfShipments(db, { ...page, status, ...wanted }));
 }
 
 export async function parcelOf(scope: Scope, orderId: string): Promise<ParcelDetail> {

@@ -11,7 +11,7 @@ import type { Scope } from '../../db/scope.ts';
 import { implement } from '../../http/route.ts';
 import { audit } from '../audit/audit.ts';
 import { setListed } from '../products/listing.ts';
-import { publicUrl, storePath } from './links.ts';
+import { previewKey, publicUrl, storePath } from './links.ts';
 import { addPhoto, listingOf, makeCover, pageOfListings, removePhoto, thumbnailUrl } from './listings.ts';
 import { waysToPay } from './paying.ts';
 import { resizePicture } from './pictures.ts';
@@ -28,6 +28,7 @@ async function describeStore(scope: Scope): Promise<StoreSettings> {
   return {
     ...store,
     url: publicUrl(scope, storePath(store)),
+    previewUrl: publicUrl(scope, storePath(store) + (store.open ? '' : `?preview=${previewKey(scope)}`)),
     logoUrl: store.logoId && thumbnailUrl(scope, store.logoId),
     waysToPay: await waysToPay(scope, store),
     hasListings: listed.length > 0,

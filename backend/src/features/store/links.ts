@@ -1,5 +1,6 @@
 // The public addresses of a store, its pictures and each shopper's private order page.
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import type { Scope } from '../../db/scope.ts';
 
 type Seller = Pick<Scope, 'services' | 'business'>;
@@ -48,4 +49,14 @@ export function orderIdIn(seller: Seller, token: string): string | null {
 
 export function orderPath(seller: Seller, store: { slug: string }, orderId: string): string {
   return `${storePath(store)}/order/${orderToken(seller, orderId)}`;
+}
+
+/** Lets the merchant look round a paused store, until the end of the day after it is made. */
+export function previewKey(seller: Seller, daysAgo = 0): string {
+  const day = addDays(dayOf(seller.services.clock()), -daysAgo);
+  return keyedHash(seller, 'preview', day).toString('base64url', 0, SIGNATURE_BYTES);
+}
+
+export function opensPreview(seller: Seller, key: string): boolean {
+  return key === previewKey(seller) || key === previewKey(seller, 1);
 }

@@ -48,13 +48,15 @@ export interface Shelf {
 }
 
 // Hops along the index from one category to the next, where DISTINCT would read every product.
+// A category is spelt as its first product spells it.
 const CATEGORIES = sql`(
-  with recursive hop (name) as (
-    (select category from ${products} where ${inStore} and category is not null order by category limit 1)
+  with recursive hop (key, name) as (
+    (select category_key, category from ${products} where ${inStore} and category_key is not null
+      order by category_key, search_text limit 1)
     union all
-    select (select category from ${products} where ${inStore} and category > hop.name order by category limit 1)
-    from hop where hop.name is not null
-  ) select name from hop where name is not null limit ${MOST_CATEGORIES}) categories`;
+    select next.* from hop, lateral (select category_key, category from ${products}
+      where ${inStore} and category_key > hop.key order by category_key, search_text limit 1) next
+  ) select key, name from hop limit ${MOST_CATEGORIES}) categories`;
 
 const selectShelf = prepared<Omit<ShelfQuery, 'q'> & { patterns?: string[] }>()((db, slots) => {
   const { patterns, category, after, before } = slots;
@@ -67,10 +69,10 @@ const selectShelf = prepared<Omit<ShelfQuery, 'q'> & { patterns?: string[] }>()(
     .where(
       and(
         inStore,
-        category && eq(products.category, category),
+        category && eq(products.categoryKey, sql`lower(${category})`),
         patterns &&
-          sql`(${products.searchText} like all (${patterns}) or ${products.category} = any(array(
-            select name from ${CATEGORIES} where lower(name) like all (${patterns}))))`,
+          sql`(${products.searchText} like all (${patterns}) or ${products.categoryKey} = any(array(
+            select key from ${CATEGORIES} where key like all (${patterns}))))`,
         after && sql`${place} > ${placeOf(after)}`,
         before && sql`${place} < ${placeOf(before)}`,
       ),

@@ -24,6 +24,18 @@ const NEWS = {
     en: `We are sorry: your order ${order} has been cancelled.`,
     hi: `हमें खेद है: आपका ऑर्डर ${order} रद्द कर दिया गया है।`,
   }),
+  came_back: (order) => ({
+    en: `Your order ${order} could not be delivered, and has come back to us.`,
+    hi: `आपका ऑर्डर ${order} डिलीवर नहीं हो सका और हमारे पास लौट आया है।`,
+  }),
+  request_accepted: (order) => ({
+    en: `Your request for order ${order} is accepted. Please send the items back; the link says how.`,
+    hi: `ऑर्डर ${order} के लिए आपका अनुरोध मान लिया गया है। कृपया सामान वापस भेजें; तरीका लिंक में है।`,
+  }),
+  credited_instead: (order) => ({
+    en: `We could not replace your items from order ${order}, so we have credited you for them instead.`,
+    hi: `हम ऑर्डर ${order} का सामान बदल नहीं सके, इसलिए उसकी रकम आपको क्रेडिट कर दी है।`,
+  }),
   request_approved: (order) => ({
     en: `Your request for order ${order} is approved.`,
     hi: `ऑर्डर ${order} के लिए आपका अनुरोध मंज़ूर हो गया है।`,

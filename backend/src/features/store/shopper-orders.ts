@@ -1,10 +1,12 @@
 // An order as its shopper may see it.
 import type { Moment } from '@pedhi/core/rules/calendar';
+import type { OrderStatus } from '@pedhi/core/rules/order-states';
 import type { Owed } from '@pedhi/core/rules/owed';
 import { type Bill, billOf, type WayToPay } from '@pedhi/core/rules/store';
-import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { cardLinks } from '../../db/schema/card-links.ts';
+import { deliveries } from '../../db/schema/deliveries.ts';
 import { invoices } from '../../db/schema/invoices.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { payments } from '../../db/schema/payments.ts';
@@ -22,6 +24,8 @@ export interface ShopperOrder extends OrderRow {
   payBy: WayToPay | null;
   payUntil: Moment | null;
   owed: Owed;
+  /** A try at delivering it has failed. */
+  triedBefore: boolean;
   invoiceNumber: string | null;
   shipment: ShipmentRow | null;
 }
@@ -34,6 +38,8 @@ export function shopperOrders({ db }: Scope, ids: string[]): Promise<ShopperOrde
       payBy: storeOrders.payBy,
       payUntil: storeOrders.payUntil,
       owed: owedOnOrder,
+      triedBefore: sql<boolean>`exists (select from ${shipments} sent where sent.order_id = orders.id and sent.came_back_reason is not null)
+        or exists (select from ${deliveries} trip where trip.order_id = orders.id and trip.status = 'failed')`,
       invoiceNumber: invoices.number,
       shipment: shipments,
     })
@@ -47,6 +53,13 @@ export function shopperOrders({ db }: Scope, ids: string[]): Promise<ShopperOrde
 
 export async function shopperOrder(scope: Scope, id: string): Promise<ShopperOrder> {
   return found(await shopperOrders(scope, [id]));
+}
+
+export type ShownStatus = OrderStatus | 'came_back';
+
+/** An order that came back is `confirmed` again, which to its shopper would read as if it had never left. */
+export function shownStatus({ status, triedBefore }: ShopperOrder): ShownStatus {
+  return status === 'confirmed' && triedBefore ? 'came_back' : status;
 }
 
 export function awaitsMoney({ owed }: ShopperOrder): boolean {

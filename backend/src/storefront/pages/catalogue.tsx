@@ -103,7 +103,10 @@ export function CataloguePage({
               {t('all')}
             </a>
             {categories.map((name) => (
-              <a href={shelfLink(home, { category: name })} aria-current={name === category}>
+              <a
+                href={shelfLink(home, { category: name })}
+                aria-current={name.toLowerCase() === category?.toLowerCase()}
+              >
                 {name}
               </a>
             ))}

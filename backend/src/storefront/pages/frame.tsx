@@ -64,7 +64,7 @@ function Header({ logo }: { logo?: string }): VNode {
       <div class="wrap row spread">
         <a class="row name" href={home}>
           {logo ? (
-            <img class="logo" src={logo} alt="" width={40} height={40} />
+            <img class="logo" src={logo} alt="" height={40} />
           ) : (
             <span class="logo" aria-hidden="true">
               {[...store.storeName][0]?.toUpperCase()}
@@ -189,7 +189,7 @@ interface PageProps {
 }
 
 export function Page({ title, preview, children }: PageProps): VNode {
-  const { business, store, language } = useShop();
+  const { business, store, language, previewing, t } = useShop();
   const logo = store.logoId ? picturePath(business.id, store.logoId, 'small') : undefined;
   const fullTitle = title ? `${title} · ${store.storeName}` : store.storeName;
   const head = preview ? (
@@ -200,7 +200,10 @@ export function Page({ title, preview, children }: PageProps): VNode {
   return (
     <Document title={fullTitle} language={language} colour={store.bannerColour} icon={logo} head={head}>
       <Header logo={logo} />
-      <main id="content">{children}</main>
+      <main id="content">
+        {previewing && <p class="preview">{t('previewing')}</p>}
+        {children}
+      </main>
       <Footer />
     </Document>
   );

@@ -5,7 +5,13 @@ import type { OrderStatus } from '@pedhi/core/rules/order-states';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { stateName } from '@pedhi/core/rules/states';
 import type { VNode } from 'preact';
-import { shopperMayCancel, type ShopperOrder } from '../../features/store/shopper-orders.ts';
+import { orderPath } from '../../features/store/links.ts';
+import {
+  shopperMayCancel,
+  type ShopperOrder,
+  type ShownStatus,
+  shownStatus,
+} from '../../features/store/shopper-orders.ts';
 import { Summary } from './bill.tsx';
 import { Page } from './frame.tsx';
 import { Icon, type IconName } from './icon.tsx';
@@ -14,7 +20,8 @@ import { Payment, type PaymentProps } from './payment.tsx';
 import { Returns, type ReturnsProps } from './returns.tsx';
 import { useShop } from './shop-context.ts';
 
-const STATUS_ICONS: Record<OrderStatus, IconName> = {
+const STATUS_ICONS: Record<ShownStatus, IconName> = {
+  came_back: 'alert',
   draft: 'clock',
   confirmed: 'check',
   scheduled: 'box',
@@ -72,20 +79,22 @@ function Progress({
 }
 
 export function OrderPage(props: PaymentProps & ReturnsProps): VNode {
-  const { home, language, t } = useShop();
+  const shop = useShop();
+  const { home, language, t } = shop;
   const { order, goods, path } = props;
   const { shipTo, invoiceNumber } = order;
+  const status = shownStatus(order);
   const title = t('order', { number: order.number });
   return (
     <Page title={title}>
       <div class="wrap page stack">
         <div class="row">
           <span class="disc">
-            <Icon name={STATUS_ICONS[order.status]} />
+            <Icon name={STATUS_ICONS[status]} />
           </span>
           <div>
             <p class="muted">{title}</p>
-            <h1>{t(`status.${order.status}`)}</h1>
+            <h1>{t(`status.${status}`)}</h1>
           </div>
         </div>
         <div class="columns">
@@ -93,8 +102,15 @@ export function OrderPage(props: PaymentProps & ReturnsProps): VNode {
             {order.cancelReason === AUTOMATIC_REASONS.unpaid.en && (
               <Notice tone="alert">{t('timedOut')}</Notice>
             )}
+            {status === 'came_back' && <Notice icon="undo">{t('cameBack')}</Notice>}
+            {order.replacesOrderId && (
+              <a class="link" href={`${orderPath(shop, shop.store, order.replacesOrderId)}#returns`}>
+                <Icon name="receipt" />
+                {t('firstOrder')}
+              </a>
+            )}
             <Payment {...props} />
-            <Progress order={order} />
+            {status !== 'came_back' && <Progress order={order} />}
             {order.deliveredAt && <Returns {...props} />}
             {shipTo && (
               <div class="panel stack tight">

@@ -3,7 +3,7 @@ import { dayOf, formatDay } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { VNode } from 'preact';
 import { orderPath } from '../../features/store/links.ts';
-import type { ShopperOrder } from '../../features/store/shopper-orders.ts';
+import { type ShopperOrder, shownStatus } from '../../features/store/shopper-orders.ts';
 import { Page } from './frame.tsx';
 import { Icon } from './icon.tsx';
 import { BrowseButton, Empty } from './parts.tsx';
@@ -22,15 +22,15 @@ export function OrdersPage({ orders }: { orders: ShopperOrder[] }): VNode {
         <div class="wrap narrow page stack">
           <h1>{t('orders')}</h1>
           <div class="panel lines">
-            {orders.map(({ id, number, status, total, createdAt }) => (
-              <a class="row" href={orderPath(shop, store, id)}>
+            {orders.map((order) => (
+              <a class="row" href={orderPath(shop, store, order.id)}>
                 <span class="grow">
-                  <b>{number}</b>{' '}
+                  <b>{order.number}</b>{' '}
                   <small>
-                    {formatDay(dayOf(createdAt), 'medium', language)} · {formatRupees(total)}
+                    {formatDay(dayOf(order.createdAt), 'medium', language)} · {formatRupees(order.total)}
                   </small>
                 </span>
-                <span class="tag">{t(`status.${status}`)}</span>
+                <span class="tag">{t(`status.${shownStatus(order)}`)}</span>
                 <Icon name="right" />
               </a>
             ))}

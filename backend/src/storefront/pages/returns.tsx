@@ -4,7 +4,7 @@ import { Refusal } from '@pedhi/core/api/refusals';
 import type { Returnable, ReturnDetail } from '@pedhi/core/api/returns';
 import { formatDay } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { likelyQty, RETURN_TYPES } from '@pedhi/core/rules/returns';
+import { likelyQty, RETURN_TYPES, returnStage } from '@pedhi/core/rules/returns';
 import type { VNode } from 'preact';
 import { orderPath } from '../../features/store/links.ts';
 import { Choices, Field, type FormState, Problem, QuantityBox } from './form.tsx';
@@ -28,12 +28,13 @@ export interface ReturnsProps {
 function Request({ request }: { request: ReturnDetail }): VNode {
   const shop = useShop();
   const { t } = shop;
-  const { type, status, lines, rejectReason, creditNote, replacement } = request;
+  const { type, lines, rejectReason, creditNote, replacement } = request;
+  const stage = returnStage(request);
   return (
     <li class="stack tight">
       <div class="row spread">
         <h3>{t(`type.${type}`)}</h3>
-        <span class="tag">{t(`request.${status}`)}</span>
+        <span class="tag">{t(`request.${stage}`)}</span>
       </div>
       {lines.map(({ name, qty, unit }) => (
         <p>
@@ -41,7 +42,16 @@ function Request({ request }: { request: ReturnDetail }): VNode {
         </p>
       ))}
       <small class="prose">{request.reason}</small>
-      {status === 'requested' && <Notice icon="clock">{t('requestWaits')}</Notice>}
+      {stage === 'requested' && <Notice icon="clock">{t('requestWaits')}</Notice>}
+      {stage === 'accepted' && (
+        <Notice icon="box">
+          <b>{t('sendBack')}</b>
+          <p class="prose">{request.instructions}</p>
+          <small>{t(`afterSending.${type}`)}</small>
+        </Notice>
+      )}
+      {stage === 'replacement_cancelled' && <Notice icon="clock">{t('willBeCredited')}</Notice>}
+      {request.creditedInstead && <Notice icon="cash">{t('creditedInstead')}</Notice>}
       {rejectReason && (
         <p class="warn prose">
           {shop.store.storeName}: {rejectReason}
@@ -76,7 +86,7 @@ export function Returns({ path, requests, returnable }: ReturnsProps): VNode {
         </ul>
       )}
       {returnable instanceof Refusal ? (
-        requests.length === 0 && <p>{returnable.reason[language]}</p>
+        <p class="muted">{returnable.reason[language]}</p>
       ) : (
         <div class="stack tight">
           <a class="button plain" href={`${path}/return`}>

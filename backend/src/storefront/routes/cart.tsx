@@ -17,7 +17,7 @@ import { CheckoutPage } from '../pages/checkout.tsx';
 import { BLANK_FORM, type FormState, refusedForm } from '../pages/form.tsx';
 import { sendPage } from '../pages/frame.tsx';
 import { inShop, readForm, type Shop, whileOpen } from '../shop.ts';
-import { requireOnSale } from './catalogue.tsx';
+import { onSale } from './catalogue.tsx';
 
 /** What is shown becomes the cart, so each change is put to the shopper once. */
 async function cartToShow(shop: Shop, response: Response): Promise<ReviewedCart> {
@@ -33,7 +33,13 @@ const showCart = whileOpen(async (shop, _request, response) => {
 /** Sets a product's quantity outright, so that a form sent twice does no more than once. */
 const changeCart = whileOpen(async (shop, request, response) => {
   const { productId, qty: typedQty = '', back = '' } = await readForm(request, response);
-  const item = await inShop(shop, (scope) => requireOnSale(scope, productId));
+  const item = await inShop(shop, (scope) => onSale(scope, productId));
+  if (!item) {
+    // The cart's page takes out what has been withdrawn, and says so.
+    if (shop.cart.lines.some((line) => line.productId === productId))
+      return response.redirect(303, `${shop.home}/cart`);
+    throw refuseShopper.not_on_sale();
+  }
   const qty = parseQuantity(typedQty);
   if (!(qty >= 0)) throw refuseShopper.unreadable_form();
   if (!fitsUnit(qty, item.unit)) throw refuse.whole_quantity_needed(item);
@@ -63,6 +69,7 @@ const showCheckout = whileOpen((shop, _request, response) => sendCheckout(shop, 
 const placeOrder = whileOpen(async (shop, request, response) => {
   const typed = await readForm(request, response);
   try {
+    if (shop.previewing) throw refuseShopper.store_closed();
     await countForm(shop, request);
     const form = check(checkoutForm, typed, shop.language);
     const { store, cart } = shop;

@@ -19,10 +19,9 @@ const words = field.text(200).optional().catch(undefined);
 const place = field.id.optional().catch(undefined);
 const shelfQuery = z.object({ q: words, category: words, after: place, before: place });
 
-export async function requireOnSale(scope: Scope, given: unknown): Promise<DescribedItem> {
+export async function onSale(scope: Scope, given: unknown): Promise<DescribedItem | undefined> {
   const { data: id } = field.id.safeParse(given);
   const [item] = id ? await itemsOnSale(scope, [id]) : [];
-  if (!item) throw refuseShopper.not_on_sale();
   return item;
 }
 
@@ -37,7 +36,8 @@ const showShelf = whileOpen(async (shop, request, response) => {
 
 const showProduct = whileOpen(async (shop, request, response) => {
   const product = await inShop(shop, async (scope) => {
-    const item = await requireOnSale(scope, request.params.id);
+    const item = await onSale(scope, request.params.id);
+    if (!item) throw refuseShopper.not_on_sale();
     const { items } = await shelfOf(scope, { category: item.category ?? undefined });
     const related = items.filter(({ id, stock }) => id !== item.id && stock > 0).slice(0, RELATED_PRODUCTS);
     return { item, related, photos: await photosOf(scope, item.id) };

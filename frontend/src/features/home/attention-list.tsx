@@ -9,7 +9,7 @@ import { countText, type FiguresProps, withFigures } from './figures';
 const CONCERNS = [
   { name: 'lateReports', icon: 'help', tone: 'danger', href: '/deliveries?status=late' },
   { name: 'ordersToPack', icon: 'storefront', tone: 'violet', href: '/shipments' },
-  { name: 'returnRequests', icon: 'arrow-undo', tone: 'violet', href: '/returns?status=requested' },
+  { name: 'returnRequests', icon: 'arrow-undo', tone: 'violet', href: '/returns?status=to_decide' },
   { name: 'draftOrders', icon: 'create', tone: 'warning', href: '/orders?status=draft' },
   { name: 'deliveriesToApprove', icon: 'checkmark-done', tone: 'info', href: '/deliveries?status=delivered' },
   { name: 'leftWithoutInvoice', icon: 'document-text', tone: 'warning', href: '/invoice/many' },

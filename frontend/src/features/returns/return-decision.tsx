@@ -1,4 +1,4 @@
-// Approving a request, with what came back damaged, or rejecting it with a reason.
+// Accepting a request, approving it with what came back damaged, or rejecting it with a reason.
 import { returnApi, type ReturnDetail } from '@pedhi/core/api/returns';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +8,16 @@ import { FormDialog } from '@/src/components/form/form-dialog';
 import { QuantityField } from '@/src/components/form/number-fields';
 import { ReasonDialog } from '@/src/components/form/reason-dialog';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
-import { Row } from '@/src/components/layout';
+import { Column, Row } from '@/src/components/layout';
 import { useFormat } from '@/src/i18n/use-format';
+import { AcceptDialog } from './return-instructions';
 
 function ApproveDialog({ request, onClose }: { request: ReturnDetail; onClose: () => void }): ReactElement {
   const { t } = useTranslation('returns');
   const format = useFormat();
   const write = useWrite();
   const { id, type, lines } = request;
+  const outcome = type === 'exchange' ? 'willReplace' : request.orderToInvoice ? 'willNotBill' : 'willCredit';
   const form = useSchemaForm(returnApi.approveReturn.input, {
     id,
     damaged: lines.map(({ position }) => ({ position, qty: 0 })),
@@ -23,7 +25,7 @@ function ApproveDialog({ request, onClose }: { request: ReturnDetail; onClose: (
   return (
     <FormDialog
       title={t(`approve.${type}`)}
-      message={t(type === 'exchange' ? 'willReplace' : request.orderToInvoice ? 'willNotBill' : 'willCredit')}
+      message={`${t('onlyOnceBack')} ${t(outcome)}`}
       confirmLabel={t('approve')}
       form={form}
       onSubmit={(values) => write(returnApi.approveReturn, values)}
@@ -46,12 +48,23 @@ function ApproveDialog({ request, onClose }: { request: ReturnDetail; onClose: (
 export function ReturnDecision({ request }: { request: ReturnDetail }): ReactElement {
   const { t } = useTranslation('returns');
   const write = useWrite();
-  const [deciding, setDeciding] = useState<'approve' | 'reject'>();
+  const [deciding, setDeciding] = useState<'accept' | 'approve' | 'reject'>();
+  const accepted = request.acceptedAt !== null;
   const close = (): void => setDeciding(undefined);
   return (
-    <Row wrap>
-      <Button grow kind="danger" label={t('reject')} onPress={() => setDeciding('reject')} />
-      <Button grow icon="checkmark" label={t('approve')} onPress={() => setDeciding('approve')} />
+    <Column gap="sm">
+      {!accepted && <Button icon="arrow-undo" label={t('accept')} onPress={() => setDeciding('accept')} />}
+      <Row wrap>
+        <Button grow kind="danger" label={t('reject')} onPress={() => setDeciding('reject')} />
+        <Button
+          grow
+          kind={accepted ? 'main' : 'second'}
+          icon="checkmark"
+          label={t('approve')}
+          onPress={() => setDeciding('approve')}
+        />
+      </Row>
+      {deciding === 'accept' && <AcceptDialog request={request} onClose={close} />}
       {deciding === 'approve' && <ApproveDialog request={request} onClose={close} />}
       {deciding === 'reject' && (
         <ReasonDialog
@@ -63,6 +76,6 @@ export function ReturnDecision({ request }: { request: ReturnDetail }): ReactEle
           onClose={close}
         />
       )}
-    </Row>
+    </Column>
   );
 }

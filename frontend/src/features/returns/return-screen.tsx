@@ -15,6 +15,7 @@ import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { GoodsCard } from '@/src/features/shipments/goods-card';
 import { useFormat } from '@/src/i18n/use-format';
+import { Instructions } from './return-instructions';
 import { ReturnBadges } from './return-badges';
 import { ReturnDecision } from './return-decision';
 import { ReturnOutcome } from './return-outcome';
@@ -53,6 +54,7 @@ function Details({ request }: { request: ReturnDetail }): ReactElement {
         )}
       </Card>
       {!!rejectReason && <Notice tone="warning" title={t('whyRejected')} message={rejectReason} />}
+      {status === 'requested' && <Instructions request={request} />}
       <ReturnOutcome request={request} />
       <Section title={t('goods')}>
         <GoodsCard

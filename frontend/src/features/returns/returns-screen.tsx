@@ -3,7 +3,7 @@ import { orderApi } from '@pedhi/core/api/orders';
 import { returnApi } from '@pedhi/core/api/returns';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { RETURN_STATUSES } from '@pedhi/core/rules/returns';
+import { RETURN_FILTERS } from '@pedhi/core/rules/returns';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,9 +44,9 @@ export function ReturnsScreen(params: { status?: string }): ReactElement {
   const { t } = useTranslation(['returns', 'common', 'navigation']);
   const format = useFormat();
   const search = useSearch();
-  const [status, setStatus] = useState(RETURN_STATUSES.find((known) => known === params.status));
+  const [status, setStatus] = useState(RETURN_FILTERS.find((known) => known === params.status));
   const [picking, setPicking] = useState(false);
-  const statuses = [undefined, ...RETURN_STATUSES].map((value) => ({
+  const statuses = [undefined, ...RETURN_FILTERS.filter((filter) => filter !== 'requested')].map((value) => ({
     value,
     label: t(value ? `status.${value}` : 'common:all'),
   }));
@@ -67,7 +67,7 @@ export function ReturnsScreen(params: { status?: string }): ReactElement {
         searchPlaceholder={t('search')}
         filters={<Chips scroll label={t('status')} options={statuses} value={status} onChange={setStatus} />}
         list={useList(returnApi.listReturns, { q: search.q, status })}
-        filtered={!!status && status !== 'requested'}
+        filtered={!!status && status !== 'to_decide'}
         empty={{ icon: 'arrow-undo', title: t(status ? 'noneWaiting' : 'none'), hint: t('noneHint') }}
         detail={{ href: (id) => `/return/${id}`, Screen: ReturnScreen }}
         renderRow={(request, link) => (

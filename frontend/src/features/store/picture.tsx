@@ -1,4 +1,4 @@
-// A product's photo or the store's logo, and choosing one to upload.
+// A product's photo, and choosing a picture to upload.
 import { refuse } from '@pedhi/core/api/refusals';
 import { MAX_PICTURE_BYTES, MAX_PICTURE_MEGABYTES } from '@pedhi/core/api/store';
 import type { ReactElement } from 'react';

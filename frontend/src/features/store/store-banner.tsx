@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { radius, space } from '@/src/theme/tokens';
-import { Picture } from './picture';
+import { Logo } from './logo';
 
 interface StoreBannerProps {
   storeName?: string;
@@ -17,10 +17,10 @@ interface StoreBannerProps {
 export function StoreBanner({ storeName, tagline, bannerColour, logoUrl }: StoreBannerProps): ReactElement {
   const { brand, onBrand, ornament } = brandColours(bannerColour);
   return (
-    <Row gap="md" style={[styles.banner, { backgroundColor: brand }]}>
+    <Row gap="md" wrap style={[styles.banner, { backgroundColor: brand }]}>
       <View style={[styles.ornament, { borderColor: ornament }]} />
-      {!!logoUrl && <Picture url={logoUrl} size={60} />}
-      <Column gap="none" grow>
+      {!!logoUrl && <Logo url={logoUrl} />}
+      <Column gap="none" grow style={styles.words}>
         <Text type="figure" numberOfLines={2} style={{ color: onBrand }}>
           {storeName}
         </Text>
@@ -31,7 +31,14 @@ export function StoreBanner({ storeName, tagline, bannerColour, logoUrl }: Store
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: 108, padding: space.lg, borderRadius: radius.md, overflow: 'hidden' },
+  words: { minWidth: 160 },
+  banner: {
+    alignContent: 'center',
+    minHeight: 108,
+    padding: space.lg,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
   ornament: {
     position: 'absolute',
     top: -80,

@@ -14,11 +14,11 @@ export function StorePreviewScreen(): ReactElement {
   const { t } = useTranslation('store');
   const { WebPage } = useDevice();
   const read = useRead(storeApi.getStoreSettings, {});
-  const url = read.data?.url;
+  const url = read.data?.previewUrl;
   return (
     <ReadScreen
       title={t('preview')}
-      subtitle={t('previewHint')}
+      subtitle={t(read.data?.open === false ? 'previewPausedHint' : 'previewHint')}
       read={read}
       scroll={false}
       action={
@@ -27,7 +27,7 @@ export function StorePreviewScreen(): ReactElement {
     >
       {(store) => (
         <View style={styles.page}>
-          <WebPage url={store.url} title={store.storeName} />
+          <WebPage url={store.previewUrl} title={store.storeName} />
         </View>
       )}
     </ReadScreen>

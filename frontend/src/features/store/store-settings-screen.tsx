@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
-import { Button } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
 import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
@@ -16,43 +15,22 @@ import { PhoneField } from '@/src/components/form/party-fields';
 import { TextField } from '@/src/components/form/text-field';
 import type { Versioned } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
-import { Row } from '@/src/components/layout';
 import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 import { ColourField } from './colour-field';
-import { UploadButton } from './picture';
 import { StoreBanner } from './store-banner';
 
 const { input: settingsChange } = storeApi.updateStoreSettings;
 
 function LookFields({ store }: { store: StoreSettings }): ReactElement {
   const { t } = useTranslation('store');
-  const write = useWrite();
   const { storeName, tagline, bannerColour, slug = '' } = useWatch<StoreSettings>();
   const colour = settingsChange.shape.bannerColour.safeParse(bannerColour).data ?? store.bannerColour;
   const url = store.url.slice(0, -store.slug.length) + slug;
   return (
     <Card>
       <StoreBanner storeName={storeName} tagline={tagline} bannerColour={colour} logoUrl={store.logoUrl} />
-      <Row wrap>
-        <UploadButton
-          compact
-          grow
-          kind="second"
-          label={t(store.logoUrl ? 'changeLogo' : 'addLogo')}
-          upload={(file, options) => write(storeApi.setStoreLogo, { file }, options)}
-        />
-        {!!store.logoUrl && (
-          <Button
-            compact
-            grow
-            kind="quiet"
-            label={t('removeLogo')}
-            onPress={() => write(storeApi.removeStoreLogo, {})}
-          />
-        )}
-      </Row>
       <TextField name="storeName" label={t('storeName')} />
       <TextField name="tagline" label={t('tagline')} optional />
       <ColourField name="bannerColour" />

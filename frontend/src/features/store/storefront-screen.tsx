@@ -21,6 +21,7 @@ import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { useAction } from '@/src/components/use-action';
 import { useDevice } from '@/src/device/device';
+import { LogoButtons } from './logo';
 import { StoreBanner } from './store-banner';
 
 const SET_UP_AT: Record<WayToPay, { icon: IconName; href: Href }> = {
@@ -90,6 +91,7 @@ function Overview({ store }: { store: StoreSettings }): ReactElement {
     <>
       <Card lead>
         <StoreBanner {...store} />
+        <LogoButtons logoUrl={store.logoUrl} />
         <Text ink="secondary" selectable>
           {store.url}
         </Text>
