@@ -1,10 +1,12 @@
 import { businessApi } from '@pedhi/core/api/businesses';
 import { containerApi } from '@pedhi/core/api/containers';
+import { customerApi } from '@pedhi/core/api/customers';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { documentApi } from '@pedhi/core/api/documents';
 import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { paymentApi } from '@pedhi/core/api/payments';
+import { productApi } from '@pedhi/core/api/products';
 import { returnApi } from '@pedhi/core/api/returns';
 import { expect, test } from 'vitest';
 import { line, openBilling } from './support/billing.ts';
@@ -126,6 +128,20 @@ test("a credit note's line multiplies out, and its share of the bill discount is
     '1 pc 250.00 250.00 225.00 18%',
     'Items 250.00 Bill discount −25.00 Taxable value 225.00',
   ]);
+});
+
+test("a challan bears the tax that its order's invoice has or will have", async () => {
+  const { owner, customer, order, addProduct, print } = await openPress();
+  const { id: productId } = await addProduct();
+  const placed = await order([{ productId, qty: 10 }]);
+  await owner.call(customerApi.updateCustomer, { id: customer.id, stateCode: '27' });
+  await owner.call(productApi.updateProduct, { id: productId, gstRate: 5 });
+  const corrected = ['Place of supply Maharashtra (27)', 'IGST 50.00', 'Total ₹1,050.00'];
+  expectAll(await print(documentApi.printChallan, placed), corrected);
+
+  await owner.call(invoiceApi.createInvoice, { orderId: placed.id });
+  await owner.call(productApi.updateProduct, { id: productId, gstRate: 12 });
+  expectAll(await print(documentApi.printChallan, placed), corrected);
 });
 
 test("a salesperson gets no receipt for someone else's collection", async () => {

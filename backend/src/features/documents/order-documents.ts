@@ -4,7 +4,7 @@ import type { Order } from '@pedhi/core/api/orders';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
-import { priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
+import { type TaxMode, taxModeFor } from '@pedhi/core/rules/pricing';
 import { stateName } from '@pedhi/core/rules/states';
 import { and, eq, isNull } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
@@ -12,9 +12,12 @@ import { orders } from '../../db/schema/orders.ts';
 import { shipments } from '../../db/schema/shipments.ts';
 import { storeOrders } from '../../db/schema/store.ts';
 import type { Scope } from '../../db/scope.ts';
+import { priceKept } from '../invoices/order-drafts.ts';
 import { buyerOf, sellerOf } from '../invoices/parties.ts';
+import { getInvoice } from '../invoices/read-invoice.ts';
 import { linesOfOrders } from '../orders/orders.ts';
 import { owedOnOrder } from '../orders/owed.ts';
+import { productIdsOf, readCatalogue } from '../orders/price-order.ts';
 import { getOrder } from '../orders/read-orders.ts';
 import { type Printable, printDocument } from './pages.tsx';
 import { beside, boxed, fact, fixed, label, sized, stack, words } from './parts.tsx';
@@ -91,17 +94,32 @@ export async function packingSlipDocument(scope: Scope, orderId: string): Promis
   });
 }
 
+/** The place of supply and the GST rates that the order's invoice has, or would have if it were issued today. */
+async function taxOn(
+  scope: Scope,
+  order: Order,
+): Promise<{ placeOfSupply: string; taxMode: TaxMode; rates: Map<string | null, { gstRate: number }> }> {
+  if (order.invoiceId) {
+    const { placeOfSupply, taxMode, lines } = await getInvoice(scope, order.invoiceId);
+    return { placeOfSupply, taxMode, rates: new Map(lines.map((line) => [line.productId, line])) };
+  }
+  const placeOfSupply = (order.shipTo ?? (await buyerOf(scope, order))).stateCode;
+  const taxMode = order.replacesOrderId ? 'none' : taxModeFor(scope.business, placeOfSupply);
+  return { placeOfSupply, taxMode, rates: await readCatalogue(scope, productIdsOf(order.lines)) };
+}
+
 /** A replacement is free and bears no tax, but travels at the price that the goods it replaces were sold for. */
 async function goodsCarried(scope: Scope, order: Order): Promise<PrintedSale> {
-  const { id, replacesOrderId, placeOfSupply, billDiscount, shipping } = order;
+  const { id, replacesOrderId } = order;
   const replaced = replacesOrderId ? await linesOfOrders(scope, [replacesOrderId]) : [];
   const lines = (await linesOfOrders(scope, [id])).map((line) => {
     const sold = replaced.find(({ productId, unitPrice }) => productId === line.productId && unitPrice > 0);
-    return { ...line, description: line.name, unitPrice: (sold ?? line).unitPrice };
+    return { ...line, unitPrice: (sold ?? line).unitPrice, refusedQty: 0, returnedQty: 0 };
   });
-  const taxMode = replacesOrderId ? 'none' : taxModeFor(scope.business, placeOfSupply);
-  const terms = { taxMode, placeOfSupply, billDiscount, shipping };
-  return { ...terms, ...priceSale({ ...terms, lines }) };
+  const { rates, ...tax } = await taxOn(scope, order);
+  // Only a shopper's own order has a total to keep.
+  const sale = priceKept(replacesOrderId ? { ...order, source: 'manual' } : order, lines, rates, tax.taxMode);
+  return { ...sale, ...tax, lines: sale.lines.map((line) => ({ ...line, description: line.name })) };
 }
 
 export async function challanDocument(scope: Scope, orderId: string): Promise<Download> {
@@ -114,7 +132,7 @@ export async function challanDocument(scope: Scope, orderId: string): Promise<Do
     fact('Purpose', replaced ? `Free replacement for ${replaced.number}` : 'Supply of goods'),
     fact('Invoice', !replaced && (order.invoiceNumber ?? 'To follow')),
     fact('Original invoice', replaced && replaced.invoiceNumber),
-    fact('Place of supply', stateWithCode(order.placeOfSupply)),
+    fact('Place of supply', stateWithCode(sale.placeOfSupply)),
   );
   const remarks = words(
     replaced

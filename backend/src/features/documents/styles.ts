@@ -41,7 +41,7 @@ body { font-family: ${FONTS}; line-height: 1.37; color: #111; background: #fff; 
 table { width: 100%; border-spacing: 0 }
 tr { break-inside: avoid }
 th, td { padding: 4px 6px; border-bottom: 1px solid #dde1de; text-align: left; vertical-align: top; white-space: nowrap }
-th { background: #f0f0f0; white-space: normal; overflow-wrap: normal }
+th { background: #f0f0f0 }
 .wide { width: 100%; white-space: normal }
 .figures { text-align: right; font-variant-numeric: tabular-nums }
 .qr { display: block; width: 116px }

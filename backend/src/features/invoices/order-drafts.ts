@@ -22,7 +22,7 @@ import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { found } from '../../db/prepared.ts';
 import type { Scope } from '../../db/scope.ts';
 import { linesOfOrders, type OrderLineRow, type OrderRow } from '../orders/orders.ts';
-import { type Catalogue, productIdsOf, readCatalogue } from '../orders/price-order.ts';
+import { productIdsOf, readCatalogue } from '../orders/price-order.ts';
 import type { Draft } from './drafts.ts';
 import { buyerOf } from './parties.ts';
 
@@ -43,18 +43,18 @@ function asBilled({ id, number, deliveredAt, createdAt }: OrderRow): BilledOrder
   return { id, number, day: dayOf(deliveredAt ?? createdAt) };
 }
 
-/** Each order is priced by itself, with its own discounts and shipping. */
-function priceKept(
-  order: OrderRow,
+/** Prices one order by itself, with its own discounts and shipping. `rates` is by product id. */
+export function priceKept(
+  order: Pick<OrderRow, 'source' | 'taxTotal' | 'billDiscount' | 'shipping'>,
   ordered: OrderLineRow[],
-  catalogue: Catalogue,
+  rates: ReadonlyMap<string | null, { gstRate: number }>,
   taxMode: TaxMode,
 ): PricedOrder {
   const kept = keptSale(order, ordered);
   const lines = kept.lines.map((line) => ({
     ...line,
     orderedRate: line.gstRate,
-    gstRate: found([catalogue.get(line.productId)]).gstRate,
+    gstRate: (rates.get(line.productId) ?? line).gstRate,
   }));
   const sale = { ...kept, lines, taxMode };
   if (order.source !== 'store') return { ...kept, ...priceSale(sale) };
