@@ -1,5 +1,8 @@
 import { cashApi } from '@pedhi/core/api/cash';
+import { containerApi } from '@pedhi/core/api/containers';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
+import { documentApi } from '@pedhi/core/api/documents';
+import { syncApi } from '@pedhi/core/api/sync';
 import { paymentApi } from '@pedhi/core/api/payments';
 import { expect, test } from 'vitest';
 import { openDepot } from '../../test/support/deliveries.ts';
@@ -87,4 +90,75 @@ test('field staff see only their own cash, and a manager does not count their ow
   const count = { id, expected: 50_00, counted: 50_00 };
   expect(await manager.attempt(cashApi.receiveCash, count)).toMatchObject(refused(403, 'own_cash'));
   expect((await (await join('accountant')).attempt(cashApi.receiveCash, count)).status).toBe(201);
+});
+
+test.each([
+  ['the office', true],
+  ['the office', false],
+  ['the driver', true],
+  ['the driver', false],
+])(
+  'a payment that is counted, reversed and entered again by %s leaves nothing to hand over (carried: %s)',
+  async (who, carry) => {
+    const { owner, driver, customer, collect, held, receive, payments } = await openTill();
+    const atTheOffice = (amount) =>
+      owner.call(paymentApi.createPayment, { customerId: customer.id, amount, method: 'cash' });
+    await collect(2000_00);
+    await receive({ expected: 2000_00, counted: 200_00, carry });
+    await owner.call(paymentApi.reversePayment, {
+      id: (await payments())[0].id,
+      reason: 'One zero too many',
+    });
+    expect(await held()).toBe(-200_00);
+
+    await (who === 'the office' ? atTheOffice : collect)(200_00);
+    expect(await held()).toBe(0);
+    await atTheOffice(200_00);
+    await collect(50_00);
+    expect((await driver.call(syncApi.syncWork, {})).cash.held).toBe(50_00);
+    expect((await receive({ expected: 50_00, counted: 50_00 })).status).toBe(201);
+    expect(await held()).toBe(0);
+  },
+);
+
+test('a deposit in cash is with the manager who took it or in the office, and has a receipt', async () => {
+  const { owner, customer, join, addCustomer, collect } = await openTill();
+  const manager = await join('store_manager');
+  const { id: containerId } = await owner.call(containerApi.createContainer, {
+    name: 'Cylinder',
+    deposit: 2200_00,
+  });
+  const deposit = (direction, amount, method) =>
+    manager.call(containerApi.recordDeposit, { id: customer.id, containerId, direction, amount, method });
+  await deposit('taken', 900_00, 'upi');
+  await deposit('returned', 200_00, 'cash');
+  await deposit('taken', 2200_00, 'cash');
+
+  const { id } = manager.user;
+  expect((await owner.call(cashApi.getCashHolder, { id })).held).toBe(2000_00);
+  expect((await owner.call(cashApi.listCollections, { id })).items).toMatchObject([
+    { customerName: 'Lakshmi Stores', deposit: true, amount: 2200_00 },
+    { amount: -200_00 },
+  ]);
+  await owner.call(containerApi.recordDeposit, {
+    id: (await addCustomer({ name: 'Ganesh Bakery' })).id,
+    containerId,
+    direction: 'taken',
+    amount: 500_00,
+    method: 'cash',
+  });
+  await owner.call(paymentApi.createPayment, { customerId: customer.id, amount: 70_00, method: 'cash' });
+  await collect(236_00);
+  await owner.call(cashApi.receiveCash, { id, expected: 2000_00, counted: 2000_00 });
+  expect(await owner.call(cashApi.getOfficeCash, {})).toEqual({
+    total: 2570_00,
+    payments: 70_00,
+    handedOver: 2000_00,
+    deposits: 500_00,
+    refunded: 0,
+  });
+
+  const [{ seq }] = (await manager.call(containerApi.listDeposits, { id: customer.id })).items;
+  const { content } = await manager.call(documentApi.printDeposit, { id: customer.id, seq });
+  for (const words of [/Deposit Receipt/i, /Cylinder/, /2,200/, /2,900/]) expect(content).toMatch(words);
 });

@@ -2,8 +2,10 @@ import { creditNoteApi } from '@pedhi/core/api/credit-notes';
 import { deliveryApi } from '@pedhi/core/api/deliveries';
 import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
 import { invoiceApi } from '@pedhi/core/api/invoices';
+import { orderApi } from '@pedhi/core/api/orders';
+import { stockApi } from '@pedhi/core/api/stock';
 import { expect, test } from 'vitest';
-import { openDepot } from '../../test/support/deliveries.ts';
+import { openDepot, today } from '../../test/support/deliveries.ts';
 import { refused, testServer, times } from './support/server.ts';
 
 const server = testServer();
@@ -72,4 +74,33 @@ test('turning away everything, more than was ordered or half a piece is refused,
   expect(await turnAway(3)).toMatchObject(refused(409, 'more_than_kept'));
   expect(await turnAway(0.5)).toMatchObject(refused(400, 'whole_quantity_needed'));
   expect([(await orderOf(delivery)).status, await payments()]).toEqual(['scheduled', []]);
+});
+
+test.each([96, 97, 98])(
+  'two refused pieces are in stock once, after a count of %i and approval',
+  async (counted) => {
+    const { owner, driver, product, schedule, stock } = await openDepot(server);
+    const ids = [(await schedule()).id, (await schedule()).id];
+    for (const id of ids) await driver.call(deliveryApi.deliver, { id, collected: 0, refused: oneBack });
+    await owner.call(stockApi.countStock, { id: product.id, stock: counted, reason: 'Evening count' });
+    for (const id of ids) await owner.call(deliveryApi.approveDelivery, { id });
+    expect(await stock()).toBe(98);
+  },
+);
+
+test("coming back lists a failed order once and until it is delivered, and a late report's refused goods", async () => {
+  const { owner, driver, schedule } = await openDepot(server);
+  const back = async () => (await owner.call(deliveryApi.getLoadSheet, { date: today(), assignedTo })).back;
+  const { id, orderId, assignedTo, scheduledFor } = await schedule();
+  const again = (by) => owner.call(deliveryApi.createDelivery, { orderId, assignedTo: by, scheduledFor });
+  await driver.call(deliveryApi.failDelivery, { id, reason: 'Shut' });
+  await driver.call(deliveryApi.failDelivery, { id: (await again(assignedTo)).id, reason: 'Shut' });
+  expect((await back()).undelivered).toMatchObject([{ qty: 2 }]);
+  await owner.call(deliveryApi.deliver, { id: (await again(owner.user.id)).id, collected: 0 });
+  expect((await back()).undelivered).toEqual([]);
+
+  const cancelled = await schedule();
+  await owner.call(orderApi.cancelOrder, { id: cancelled.orderId });
+  await driver.call(deliveryApi.deliver, { id: cancelled.id, collected: 0, refused: oneBack });
+  expect((await back()).notAccepted).toMatchObject([{ qty: 1 }]);
 });

@@ -41,7 +41,7 @@ const IN_A_BUSINESS = [
   [[MANAGER, ACCOUNTANT], ANY_APP, 'updateCustomer importCustomers getImportTemplate'],
   [[MANAGER, ACCOUNTANT], DISTRIBUTION, 'listContainers createContainer updateContainer listHolders'],
   [[MANAGER, ACCOUNTANT], DISTRIBUTION, 'exportHoldings listContainerEntries setHolding takeEmpties'],
-  [[MANAGER, ACCOUNTANT], DISTRIBUTION, 'listDeposits recordDeposit'],
+  [[MANAGER, ACCOUNTANT], DISTRIBUTION, 'listDeposits recordDeposit printDeposit'],
 
   // Orders
   [[MANAGER, ACCOUNTANT, SELLER], GOODS, 'listOrders getOrder'],

@@ -79,7 +79,10 @@ async function addCatalogue({ owner, list, addCustomer }) {
   const customer = await addCustomer({ openingDues: 1000_00 });
   await owner.call(api.setCustomerPrice, { id: customer.id, productId: product.id, price: 95_00 });
   await owner.call(api.setHolding, { id: customer.id, containerId: container.id, count: 4 });
+  const deposit = { containerId: container.id, direction: 'taken', amount: 150_00, method: 'cash' };
+  await owner.call(api.recordDeposit, { id: customer.id, ...deposit });
   return {
+    deposit: (await owner.call(api.listDeposits, { id: customer.id })).items[0],
     container,
     product,
     customer,

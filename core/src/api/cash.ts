@@ -8,14 +8,14 @@ import * as field from './fields.ts';
 import { pageOf, pageQuery } from './paging.ts';
 import { refusals } from './refusals.ts';
 
-const cashHolder = z.object({
+export const cashHolder = z.object({
   /** The member's user id. */
   id: z.string(),
   name: z.string(),
   role: z.enum(ROLES),
   /** Collections not yet handed over, and `carried`. */
   held: z.number(),
-  /** Left over from the last hand-over. Negative when more was counted than expected. */
+  /** Left over from hand-overs, as since corrected. Negative when more was counted than expected. */
   carried: z.number(),
   lastHandoverAt: z.string().nullable(),
 });
@@ -26,17 +26,38 @@ const handover = z.object({
   expected: z.number(),
   counted: z.number(),
   carried: z.number(),
+  /** What `expected` has changed by since, because payments counted in it were reversed or entered again. */
+  corrected: z.number(),
   note: z.string().nullable(),
   receivedByName: z.string().nullable(),
   at: z.string(),
 });
 export type Handover = z.infer<typeof handover>;
 
+const officeCash = z.object({
+  total: z.number(),
+  payments: z.number(),
+  handedOver: z.number(),
+  /** Container deposits taken, less those returned. */
+  deposits: z.number(),
+  refunded: z.number(),
+});
+export type OfficeCash = z.infer<typeof officeCash>;
+
 export const cashApi = endpoints({
+  getOfficeCash: {
+    method: 'GET',
+    path: '/cash/office',
+    summary: "Add up today's cash in the office: payments, hand-overs and deposits, less refunds",
+    access: 'payments.manage',
+    apps: GOODS_APPS,
+    input: field.nothing,
+    output: officeCash,
+  },
   listCashHolders: {
     method: 'GET',
     path: '/cash',
-    summary: 'List field staff, and anyone else who holds cash, with what each holds',
+    summary: 'List field staff, store managers and anyone else who holds cash, with what each holds',
     access: 'cash.receive',
     apps: GOODS_APPS,
     input: pageQuery,
@@ -54,12 +75,18 @@ export const cashApi = endpoints({
   listCollections: {
     method: 'GET',
     path: '/cash/:id/collections',
-    summary: "List a member's cash payments that are not yet handed over",
+    summary: "List a member's cash payments and deposits that are not yet handed over",
     access: 'member',
     apps: GOODS_APPS,
     input: pageQuery.extend(field.byId.shape),
     output: pageOf(
-      z.object({ id: z.string(), customerName: z.string().nullable(), amount: z.number(), at: z.string() }),
+      z.object({
+        id: z.string(),
+        customerName: z.string().nullable(),
+        deposit: z.boolean(),
+        amount: z.number(),
+        at: z.string(),
+      }),
     ),
   },
   listHandovers: {

@@ -1,5 +1,6 @@
 // Printable documents. Each is a whole A4 page in HTML, which the phone turns into a PDF.
-import { ANY_APP, GOODS_APPS } from '../rules/apps.ts';
+import { z } from 'zod';
+import { ANY_APP, DISTRIBUTION, GOODS_APPS } from '../rules/apps.ts';
 import { endpoints } from './endpoint.ts';
 import * as field from './fields.ts';
 import { statementQuery } from './ledger.ts';
@@ -25,6 +26,14 @@ export const documentApi = endpoints({
     path: '/payments/:id/receipt',
     summary: "A payment's receipt; a salesperson gets only their own",
     access: 'payments.collect',
+  },
+  printDeposit: {
+    ...DOCUMENT,
+    path: '/holdings/:id/deposits/receipt',
+    summary: "The receipt for one of a customer's deposits, taken or returned",
+    access: 'customers.manage',
+    apps: DISTRIBUTION,
+    input: field.byId.extend({ seq: z.coerce.number().pipe(z.int().positive()) }),
   },
   printStatement: {
     ...DOCUMENT,

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { DISTRIBUTION, GOODS_APPS } from '../rules/apps.ts';
 import { ownPrices } from './customer-prices.ts';
+import { cashHolder } from './cash.ts';
 import { customer } from './customers.ts';
 import { deliveryDetail } from './delivery-records.ts';
 import { endpoints } from './endpoint.ts';
@@ -43,7 +44,7 @@ export const syncApi = endpoints({
     method: 'POST',
     path: '/sync/work',
     summary:
-      "Learn what has changed in one's own routes, outlets, visits, duty and deliveries. It changes nothing",
+      "Learn what has changed in one's own routes, outlets, visits, duty, deliveries and cash. It changes nothing",
     access: 'member',
     apps: GOODS_APPS,
     input: z.object({ cursor, routes: digests, visits: digests, deliveries: digests }),
@@ -53,6 +54,7 @@ export const syncApi = endpoints({
       visits: listChange(visit),
       deliveries: listChange(deliveryDetail),
       duty: duty.nullable(),
+      cash: cashHolder,
       /** Null when every outlet is to be fetched afresh. */
       changedOutletIds: z.array(z.string()).nullable(),
     }),

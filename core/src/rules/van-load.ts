@@ -1,5 +1,6 @@
 // What a van takes out, and what it should bring back.
 import type { DeliveryStatus } from './delivery-states.ts';
+import { type Count, withRefused } from './doorstep.ts';
 import { sumBy } from './exact.ts';
 import { addQuantities } from './quantity.ts';
 
@@ -10,6 +11,7 @@ interface Goods {
 }
 
 interface FinishedStop<Line> {
+  orderId: string;
   status: DeliveryStatus;
   lines: readonly Line[];
   swaps: readonly { containerId: string; empties: number }[];
@@ -30,12 +32,24 @@ export function sumByProduct<Line extends Goods>(lines: readonly Line[]): Line[]
   return [...sums.values()].sort(byName);
 }
 
+/** A stop as a late report tells it. Its goods and empties are on the van, whatever the manager decides. */
+export function asReported<Line extends Goods & { position: number }>(
+  { orderId, lines }: { orderId: string; lines: readonly Line[] },
+  { refused = [], swaps = [] }: { refused?: { position: number; qty: number }[]; swaps?: Count[] },
+): FinishedStop<Line & { refusedQty: number }> {
+  return { orderId, status: 'delivered', lines: withRefused(lines, refused), swaps };
+}
+
 export function broughtBack<Line extends Goods & { refusedQty: number }>(
   stops: readonly FinishedStop<Line>[],
   kinds: readonly { containerId: string; name: string }[],
 ): BroughtBack<Line> {
-  const linesAt = (...statuses: DeliveryStatus[]): Line[] =>
-    stops.flatMap(({ status, lines }) => (statuses.includes(status) ? lines : []));
+  const delivered = stops.filter(({ status }) => status === 'delivered' || status === 'approved');
+  // An order's goods come back once however often it failed, and not at all if another try delivered them.
+  const failed = new Map(
+    stops.flatMap(({ orderId, status, lines }) => (status === 'failed' ? [[orderId, lines]] : [])),
+  );
+  for (const { orderId } of delivered) failed.delete(orderId);
   const swaps = stops.flatMap((stop) => stop.swaps);
   const names = new Map(kinds.map(({ containerId, name }) => [containerId, name]));
   const empties = [...names].map(([containerId, name]) => ({
@@ -43,10 +57,10 @@ export function broughtBack<Line extends Goods & { refusedQty: number }>(
     name,
     count: sumBy(swaps, (swap) => (swap.containerId === containerId ? swap.empties : 0)),
   }));
-  const refused = linesAt('delivered', 'approved').map((line) => ({ ...line, qty: line.refusedQty }));
+  const refused = delivered.flatMap(({ lines }) => lines).map((line) => ({ ...line, qty: line.refusedQty }));
   return {
     notAccepted: sumByProduct(refused.filter(({ qty }) => qty > 0)),
-    undelivered: sumByProduct(linesAt('failed')),
+    undelivered: sumByProduct([...failed.values()].flat()),
     empties: empties.filter(({ count }) => count > 0).sort(byName),
   };
 }

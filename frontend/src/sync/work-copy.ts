@@ -1,10 +1,12 @@
-// The phone's copy of one person's work: routes with their outlets, today's visits and duty, and own deliveries.
+// The phone's copy of one person's work: routes with their outlets, today's visits and duty, own deliveries and cash.
+import type { CashHolder } from '@pedhi/core/api/cash';
 import type { Customer } from '@pedhi/core/api/customers';
 import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
 import type { Route, Visit } from '@pedhi/core/api/routes';
 import { type ListChange, MAX_OUTLETS_ASKED, type Outlet, syncApi } from '@pedhi/core/api/sync';
 import type { Duty } from '@pedhi/core/api/tracking';
 import { outletsOn } from '@pedhi/core/rules/visits';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { type Copy, type CopyParts, createCopy, shelfOf } from './copy';
 import { createRecordShelf, type Records } from './record-shelf';
 
@@ -15,6 +17,7 @@ export interface Work {
   visits: Visit[];
   duty: Duty | null;
   deliveries: DeliveryDetail[];
+  cash?: CashHolder;
 }
 
 interface HeldList<Item> {
@@ -26,6 +29,7 @@ interface HeldList<Item> {
 interface Held {
   cursor?: string;
   duty: Duty | null;
+  cash?: CashHolder;
   routes: HeldList<Route>;
   visits: HeldList<Visit>;
   deliveries: HeldList<DeliveryDetail>;
@@ -56,6 +60,7 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
     outlets: outlets.records(),
     visits: held.visits.records,
     duty: held.duty,
+    cash: held.cash,
     deliveries: held.deliveries.records,
   });
 
@@ -91,6 +96,7 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
       const next: Held = {
         cursor: reply.cursor,
         duty: reply.duty,
+        cash: replaceEqualDeep(held.cash, reply.cash),
         routes: changed(routes, reply.routes),
         visits: changed(visits, reply.visits),
         deliveries: changed(deliveries, reply.deliveries),

@@ -1,7 +1,8 @@
-// Who holds each cash payment taken in the field, and the hand-over at which it reached the office.
+// Who holds the cash taken outside the office, and the hand-over at which it reached the office.
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
+import { customers } from './customers.ts';
 import { payments } from './payments.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
 
@@ -27,9 +28,31 @@ export const cashHandovers = pgTable(
 
 export const cashCollections = pgTable(
   'cash_collections',
-  { ...owned(), paymentId: uuid().notNull(), seq: arrival(), holderId: uuid().notNull(), handoverId: uuid() },
+  {
+    ...owned(),
+    seq: arrival(),
+    holderId: uuid().notNull(),
+    /** Negative for cash paid out. A payment that failed before it was counted has zero. */
+    amount: paise().notNull(),
+    /** Null for a container deposit, which names its customer instead. */
+    paymentId: uuid(),
+    customerId: uuid(),
+    /** The hand-over that this puts right, after a payment counted at it was reversed. */
+    corrects: uuid(),
+    handoverId: uuid(),
+    at: moment().notNull(),
+  },
   (table) => [
-    ...ownedBy(table, table.paymentId),
+    ...ownedBy(table, table.seq),
+    refersTo(table, table.customerId, customers),
+    refersTo(table, table.corrects, cashHandovers),
+    index('cash_collections_deposits')
+      .on(table.businessId, table.at)
+      .where(sql`payment_id is null`),
+    index('cash_collections_by_payment').on(table.businessId, table.paymentId),
+    index('cash_collections_corrections')
+      .on(table.businessId, table.corrects)
+      .where(sql`corrects is not null`),
     refersTo(table, table.paymentId, payments),
     refersTo(table, table.handoverId, cashHandovers),
     index('cash_collections_in_hand')

@@ -2,9 +2,12 @@
 import { cashApi } from '@pedhi/core/api/cash';
 import { implement } from '../../http/route.ts';
 import { receiveCash } from './cash.ts';
+import { getOfficeCash } from './office.ts';
 import { getCashHolder, pageOfCollections, pageOfHandovers, pageOfHolders } from './reads.ts';
 
 export const cashHandlers = implement(cashApi, {
+  getOfficeCash,
+
   listCashHolders: ({ db }, query) => pageOfHolders(db, query),
 
   getCashHolder: (scope, { id }) => getCashHolder(scope, id),

@@ -2,29 +2,23 @@
 import type { CashHolder } from '@pedhi/core/api/cash';
 import { refuse } from '@pedhi/core/api/refusals';
 import { may } from '@pedhi/core/rules/roles';
-import { and, eq, getTableColumns, gt, inArray, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import { alphabetical, newestFirst, pagedList } from '../../db/paging.ts';
 import { found, prepared } from '../../db/prepared.ts';
 import { cashCollections, cashHandovers } from '../../db/schema/cash.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { memberships } from '../../db/schema/members.ts';
 import { payments } from '../../db/schema/payments.ts';
-import type { MemberScope } from '../../db/scope.ts';
+import type { MemberScope, Scope } from '../../db/scope.ts';
 import { memberName } from '../members/members.ts';
-
-const ofPayment = <Value>(value: SQL): SQL<Value> =>
-  sql`(select ${value} from ${payments} where payments.id = cash_collections.payment_id)`;
-
-/** A column of `cashCollections`. A payment that has been reversed is no longer expected. */
-export const collectedAmount = ofPayment<number>(
-  sql`case when payments.status = 'failed' then 0 else amount end`,
-);
 
 const ofLastHandover = (value: SQL): SQL =>
   sql`(select ${value} from ${cashHandovers} where holder_id = memberships.user_id order by seq desc limit 1)`;
-const carried = sql<number>`coalesce(${ofLastHandover(sql`carried`)}, 0)`;
-const held = sql<number>`${carried} + (select coalesce(sum(${collectedAmount}), 0) from ${cashCollections}
-  where holder_id = memberships.user_id and handover_id is null)`;
+const uncounted = (rows: SQL): SQL => sql`(select coalesce(sum(amount), 0) from ${cashCollections}
+  where holder_id = memberships.user_id and handover_id is null and ${rows})`;
+const leftOver = sql`coalesce(${ofLastHandover(sql`carried`)}, 0)`;
+const carried = sql<number>`${leftOver} + ${uncounted(sql`corrects is not null`)}`;
+const held = sql<number>`${leftOver} + ${uncounted(sql`true`)}`;
 
 const holder = {
   id: sql<string>`${memberships.userId}`,
@@ -36,9 +30,9 @@ const holder = {
 };
 
 const lowerName = sql`lower(${memberships.name})`;
-const worksInTheField = and(
+const collectsCash = and(
   eq(memberships.status, 'active'),
-  inArray(memberships.role, ['salesperson', 'delivery']),
+  inArray(memberships.role, ['salesperson', 'delivery', 'store_manager']),
 );
 
 export const pageOfHolders = pagedList()({
@@ -47,7 +41,7 @@ export const pageOfHolders = pagedList()({
       .select({ ...holder, ...sortColumns })
       .from(memberships)
       .$dynamic(),
-  where: () => or(worksInTheField, ne(held, 0)),
+  where: () => or(collectsCash, ne(held, 0)),
   search: lowerName,
   sort: alphabetical(lowerName, memberships.id),
 });
@@ -56,29 +50,39 @@ const findHolder = prepared<{ userId: string }>()((db, { userId }) =>
   db.select(holder).from(memberships).where(eq(memberships.userId, userId)),
 );
 
-export async function getCashHolder({ db, actor }: MemberScope, userId: string): Promise<CashHolder> {
-  if (userId !== actor.userId && !may(actor.role, 'cash.receive')) throw refuse.not_found();
+export async function holderOf({ db }: Scope, userId: string): Promise<CashHolder> {
   return found(await findHolder(db, { userId }));
 }
 
-const customerName = ofPayment<string | null>(
-  sql`(select name from ${customers} where customers.id = payments.customer_id)`,
-);
+export async function getCashHolder(scope: MemberScope, userId: string): Promise<CashHolder> {
+  if (userId !== scope.actor.userId && !may(scope.actor.role, 'cash.receive')) throw refuse.not_found();
+  return holderOf(scope, userId);
+}
+
+const payerId = sql`(select customer_id from ${payments} where payments.id = cash_collections.payment_id)`;
+const customerName = sql<string | null>`(select name from ${customers}
+  where customers.id = case when cash_collections.payment_id is null then cash_collections.customer_id else ${payerId} end)`;
 
 export const pageOfCollections = pagedList<{ id: string }>()({
   select: (db, sortColumns) =>
     db
       .select({
-        id: cashCollections.paymentId,
+        id: sql<string>`coalesce(payment_id::text, seq::text)`,
+        deposit: sql<boolean>`payment_id is null`,
         customerName,
-        amount: collectedAmount,
-        at: ofPayment(sql`at`).mapWith(payments.at),
+        amount: cashCollections.amount,
+        at: cashCollections.at,
         ...sortColumns,
       })
       .from(cashCollections)
       .$dynamic(),
   where: ({ id }) =>
-    and(eq(cashCollections.holderId, id), isNull(cashCollections.handoverId), gt(collectedAmount, 0)),
+    and(
+      eq(cashCollections.holderId, id),
+      isNull(cashCollections.handoverId),
+      isNull(cashCollections.corrects),
+      ne(cashCollections.amount, 0),
+    ),
   search: sql`lower(${customerName})`,
   sort: newestFirst(cashCollections.seq),
 });
@@ -88,6 +92,7 @@ export const pageOfHandovers = pagedList<{ id: string }>()({
     db
       .select({
         ...getTableColumns(cashHandovers),
+        corrected: sql<number>`(select coalesce(sum(amount), 0) from ${cashCollections} where corrects = cash_handovers.id)`,
         receivedByName: memberName(cashHandovers.receivedBy),
         ...sortColumns,
       })

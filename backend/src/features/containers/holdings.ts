@@ -12,6 +12,7 @@ import {
   isOutstanding,
 } from '../../db/schema/containers.ts';
 import type { Scope } from '../../db/scope.ts';
+import { holdDeposit } from '../cash/cash.ts';
 
 interface Key {
   customerId: string;
@@ -110,4 +111,5 @@ export async function recordDeposit(
   await scope.db
     .insert(depositEntries)
     .values({ ...given, amount, depositAfter: deposit, createdBy: scope.actor?.userId, at: scope.now });
+  if (given.method === 'cash') await holdDeposit(scope, given.customerId, amount);
 }

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import type { Db } from '../../db/connection.ts';
 import { customerMatches } from '../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../db/paging.ts';
+import { found } from '../../db/prepared.ts';
 import {
   containerEntries,
   containers,
@@ -101,6 +102,19 @@ export const pageOfEntries = pagedList<{ id: string }>()({
   search: sql`lower(${containerEntries.note})`,
   sort: newestFirst(containerEntries.seq),
 });
+
+export async function depositEntry(
+  { db }: Scope,
+  customerId: string,
+  seq: number,
+): Promise<typeof depositEntries.$inferSelect & { name: string; createdByName: string | null }> {
+  return found(
+    await db
+      .select({ ...getTableColumns(depositEntries), ...namesIn(depositEntries) })
+      .from(depositEntries)
+      .where(and(eq(depositEntries.customerId, customerId), eq(depositEntries.seq, seq))),
+  );
+}
 
 export const pageOfDeposits = pagedList<{ id: string }>()({
   select: (db, sortColumns) =>

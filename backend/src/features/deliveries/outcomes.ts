@@ -12,7 +12,8 @@ import { moveContainers } from '../containers/holdings.ts';
 import { linesOfOrders, moveOrders, type OrderLineRow, takeBackGoods } from '../orders/orders.ts';
 import { applySurplus } from '../payments/advances.ts';
 import { recordPayment } from '../payments/payments.ts';
-import { type Movement, moveStock } from '../stock/stock.ts';
+import type { Movement } from '../stock/stock.ts';
+import { restockRefused } from './restock.ts';
 import { changeStops, type Stop } from './stops.ts';
 
 export async function markStarted(scope: Scope, stops: Stop[], at?: Moment): Promise<void> {
@@ -120,18 +121,5 @@ export async function markFailed(scope: Scope, stop: Stop, failReason: string, a
 /** Puts what was turned away back in stock, and gives those movements. */
 export async function markApproved(scope: Scope, stops: Stop[]): Promise<Movement[]> {
   await changeStops(scope, stops, { status: 'approved', approvedAt: scope.now });
-  const lines = await linesOfOrders(
-    scope,
-    stops.map(({ orderId }) => orderId),
-  );
-  const back = lines
-    .filter(({ refusedQty }) => refusedQty > 0)
-    .map(({ productId, orderId, refusedQty: qty }): Movement => ({
-      productId,
-      orderId,
-      kind: 'returned',
-      qty,
-    }));
-  await moveStock(scope, back);
-  return back;
+  return restockRefused(scope, stops);
 }

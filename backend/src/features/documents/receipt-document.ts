@@ -1,10 +1,12 @@
-// The receipt for a payment, with the invoices that it went to.
+// Receipts: for a payment, with the invoices that it went to, and for a container deposit.
 import type { Download } from '@pedhi/core/api/fields';
 import type { PaymentDetail } from '@pedhi/core/api/payments';
 import { dayOf, formatTime } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
 import type { PaymentMethod, PaymentStatus } from '@pedhi/core/rules/payment-states';
+import { formatRupees } from '@pedhi/core/rules/money';
 import type { Scope } from '../../db/scope.ts';
+import { depositEntry } from '../containers/reads.ts';
 import { buyerOf, sellerOf } from '../invoices/parties.ts';
 import { paymentDetail } from '../payments/reads.ts';
 import { printDocument } from './pages.tsx';
@@ -65,6 +67,42 @@ export async function receiptDocument(scope: Scope, id: string): Promise<Downloa
           amountColumn('Amount', ({ amount }) => amount),
         ]),
       totalPart('Amount', payment.amount, { remarks }),
+      beside(stack(), signature(seller)),
+    ],
+  });
+}
+
+export async function depositDocument(scope: Scope, customerId: string, seq: number): Promise<Download> {
+  const { name, amount, method, depositAfter, note, createdByName, at } = await depositEntry(
+    scope,
+    customerId,
+    seq,
+  );
+  const taken = amount > 0;
+  const seller = sellerOf(scope.business);
+  const details = stack(
+    label('Details'),
+    fact('Deposit for', name),
+    fact('Paid by', METHOD_NAMES[method]),
+    fact('Time', formatTime(at)),
+    fact(taken ? 'Received by' : 'Returned by', createdByName),
+    fact('Deposit now held', formatRupees(depositAfter)),
+  );
+  const remarks = stack(
+    words(note),
+    words(taken && 'A refundable deposit. It pays no invoice and is not a sale.'),
+  );
+  return printDocument({
+    title: taken ? 'Deposit Receipt' : 'Deposit Refund',
+    number: `DEP-${seq}`,
+    day: dayOf(at),
+    seller,
+    content: [
+      beside(
+        partyBox(taken ? 'Received from' : 'Paid to', await buyerOf(scope, { customerId })),
+        boxed(details),
+      ),
+      totalPart('Amount', Math.abs(amount), { remarks }),
       beside(stack(), signature(seller)),
     ],
   });

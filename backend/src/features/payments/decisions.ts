@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { payments } from '../../db/schema/payments.ts';
 import type { Scope } from '../../db/scope.ts';
+import { releaseCash } from '../cash/corrections.ts';
 import type { PaymentRow } from './payments.ts';
 
 export async function decide(
@@ -20,11 +21,19 @@ export async function decide(
   );
 }
 
-export function markFailed(
+export async function markFailed(
   scope: Scope,
   id: string,
   failure: PaymentFailure,
   failReason?: string,
 ): Promise<PaymentRow> {
-  return decide(scope, id, { status: 'failed', unallocated: 0, held: false, failure, failReason });
+  const failed = await decide(scope, id, {
+    status: 'failed',
+    unallocated: 0,
+    held: false,
+    failure,
+    failReason,
+  });
+  await releaseCash(scope, failed);
+  return failed;
 }

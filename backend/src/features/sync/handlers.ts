@@ -6,6 +6,7 @@ import { addDays } from '@pedhi/core/rules/calendar';
 import { may } from '@pedhi/core/rules/roles';
 import { outletsOn } from '@pedhi/core/rules/visits';
 import { implement } from '../../http/route.ts';
+import { holderOf } from '../cash/reads.ts';
 import { ownDeliveries } from '../deliveries/details.ts';
 import { routesOf } from '../routes/routes.ts';
 import { visitsBeforeHandOver, visitsOf } from '../routes/visits.ts';
@@ -49,6 +50,7 @@ export const syncHandlers = implement(syncApi, {
       visits: changeTo(visits, held.visits),
       deliveries: changeTo(may(role, 'deliveries.work') ? await ownDeliveries(scope) : [], held.deliveries),
       duty: (sells && (await dutiesOf(scope, [userId], today)).at(-1)) || null,
+      cash: await holderOf(scope, userId),
       changedOutletIds: since
         ? await changedOutlets(scope, outletsOn(routes), since, present.snapshot)
         : null,

@@ -14,6 +14,7 @@ import { Screen } from '@/src/components/screen';
 import { Tile, Tiles } from '@/src/components/tile';
 import { useFormat } from '@/src/i18n/use-format';
 import { isUnsent } from '@/src/sync/entries';
+import { useCopiedWork } from '@/src/sync/use-copy';
 import { useEntries } from '@/src/sync/use-queue';
 import { HandoverDialog, HandoverRow } from './handover';
 
@@ -53,14 +54,17 @@ function UnsentTile(): ReactElement | null {
 }
 
 export function CashHolderScreen({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation('cash');
+  const { t } = useTranslation(['cash', 'containers']);
   const format = useFormat();
   const { user, business } = useMember();
   const isOwn = id === user.id;
   const receives = useCan()(cashApi.receiveCash) && (!isOwn || business.role === 'owner');
   const [tab, setTab] = useState<(typeof TABS)[number]>('collections');
   const [counting, setCounting] = useState(false);
-  const { data: holder, refresh } = useRead(cashApi.getCashHolder, { id });
+  const { data: read, failure, refresh } = useRead(cashApi.getCashHolder, { id });
+  const copied = useCopiedWork('cash').data;
+  // One's own figure comes with every sync, so with no signal it is newer than this screen's last read.
+  const holder = isOwn && (failure || !read) ? (copied ?? read) : read;
   const collections = useList(cashApi.listCollections, { id });
   const handovers = useList(cashApi.listHandovers, { id }, { enabled: tab === 'handovers' });
 
@@ -84,10 +88,7 @@ export function CashHolderScreen({ id }: { id: string }): ReactElement {
       subtitle={holder?.name}
       scroll={false}
       footer={
-        receives &&
-        (!!holder?.held || !!collections.data?.length) && (
-          <Button icon="cash" label={t('receive')} onPress={() => setCounting(true)} />
-        )
+        receives && holder && <Button icon="cash" label={t('receive')} onPress={() => setCounting(true)} />
       }
     >
       {tab === 'collections' ? (
@@ -100,11 +101,16 @@ export function CashHolderScreen({ id }: { id: string }): ReactElement {
             title: t(holder?.carried ? 'noneSince' : 'noCollections'),
             hint: t('noCollectionsHint'),
           }}
-          renderRow={({ customerName, amount, at }) => (
+          renderRow={({ customerName, deposit, amount, at }) => (
             <ListRow
               avatar
               title={customerName ?? t('unknownCustomer')}
-              subtitle={format.moment(at)}
+              subtitle={[
+                deposit && t(amount > 0 ? 'containers:depositTaken' : 'containers:depositReturned'),
+                format.moment(at),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
               amount={formatRupees(amount)}
             />
           )}

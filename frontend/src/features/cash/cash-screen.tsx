@@ -5,13 +5,28 @@ import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useList } from '@/src/api/use-read';
+import { useList, useRead } from '@/src/api/use-read';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
 import { Tile, Tiles } from '@/src/components/tile';
 import { CashHolderScreen } from './cash-holder-screen';
+
+const OFFICE_PARTS = ['deposits', 'refunded'] as const;
+
+function OfficeTile(): ReactElement | null {
+  const { t } = useTranslation('cash');
+  const enabled = useCan()(cashApi.getOfficeCash);
+  const { data } = useRead(cashApi.getOfficeCash, {}, { enabled });
+  if (!data) return null;
+  const parts = OFFICE_PARTS.filter((part) => data[part] !== 0).map((part) =>
+    t(`office.${part}`, { amount: formatRupees(data[part]) }),
+  );
+  return (
+    <Tile icon="business" label={t('office')} value={formatRupees(data.total)} caption={parts.join(' · ')} />
+  );
+}
 
 function TeamCashScreen(): ReactElement {
   const { t } = useTranslation(['cash', 'common']);
@@ -24,7 +39,7 @@ function TeamCashScreen(): ReactElement {
       search={search}
       searchPlaceholder={t('search')}
       header={
-        !!holders?.length &&
+        !!holders &&
         !search.q && (
           <Tiles>
             <Tile
@@ -33,6 +48,7 @@ function TeamCashScreen(): ReactElement {
               label={t('withTeam')}
               value={formatRupees(sumBy(holders, ({ held }) => Math.max(held, 0)))}
             />
+            <OfficeTile />
           </Tiles>
         )
       }

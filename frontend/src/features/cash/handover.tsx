@@ -40,6 +40,7 @@ export function HandoverDialog({
   return (
     <FormDialog
       title={t('receiveFrom', { name: holder.name })}
+      message={holder.held <= 0 ? t('unsyncedHint') : undefined}
       confirmLabel={t('receive')}
       form={form}
       onSubmit={async (values) => {
@@ -61,7 +62,8 @@ export function HandoverDialog({
 export function HandoverRow({ handover }: { handover: Handover }): ReactElement {
   const { t } = useTranslation('cash');
   const format = useFormat();
-  const { expected, counted, carried, note, receivedByName, at } = handover;
+  const { counted, carried, corrected, note, receivedByName, at } = handover;
+  const expected = handover.expected + (corrected || 0);
   const difference = useDifference(expected, counted);
   return (
     <ListRow
@@ -74,6 +76,7 @@ export function HandoverRow({ handover }: { handover: Handover }): ReactElement 
       badges={
         <>
           <Badge label={difference ?? t('exact')} tone={difference ? 'warning' : 'accent'} />
+          {!!corrected && <Badge label={t('corrected')} />}
           {!!difference && <Badge label={t(carried === 0 ? 'settled' : 'carried')} />}
         </>
       }

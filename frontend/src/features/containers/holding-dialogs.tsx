@@ -46,7 +46,9 @@ export function CountDialog({ action, holder, kinds, onClose }: EntryProps<Count
   const { t } = useTranslation(['containers', 'common']);
   const write = useWrite();
   const form = useSchemaForm(containerApi[action].input, likeliest(holder, kinds));
-  const containerId = useWatch({ control: form.control, name: 'containerId' });
+  const [containerId, count] = useWatch({ control: form.control, name: ['containerId', 'count'] });
+  const held = holder.holdings.find((holding) => holding.containerId === containerId)?.held ?? 0;
+  const holds = t('holds', figuresOf(holder, containerId));
   return (
     <FormDialog
       title={t(action)}
@@ -59,7 +61,10 @@ export function CountDialog({ action, holder, kinds, onClose }: EntryProps<Count
       <NumberField
         name="count"
         label={t(`${action}.count`)}
-        hint={t('holds', figuresOf(holder, containerId))}
+        hint={holds}
+        warning={
+          action === 'takeEmpties' && count > Math.max(held, 0) ? `${holds}. ${t('moreThanHeld')}` : undefined
+        }
         inputMode="numeric"
       />
       <TextField name="note" label={t('common:note')} optional />

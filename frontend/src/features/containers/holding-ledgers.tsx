@@ -1,5 +1,6 @@
 // A customer's two ledgers: containers in and out, and deposits.
 import { containerApi } from '@pedhi/core/api/containers';
+import { documentApi } from '@pedhi/core/api/documents';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { useList } from '@/src/api/use-read';
 import { ListRow } from '@/src/components/list-row';
 import { PagedList } from '@/src/components/paged-list';
 import { Text } from '@/src/components/text';
+import { ShareDocumentButton } from '@/src/features/documents/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
 
 interface LedgerProps {
@@ -64,7 +66,7 @@ export function DepositLedger({ id, header }: LedgerProps): ReactElement {
       header={header}
       keyOf={({ seq }) => String(seq)}
       empty={{ icon: 'lock-closed', title: t('noDeposits'), hint: t('depositHint') }}
-      renderRow={({ name, amount, method, depositAfter, ...entry }) => (
+      renderRow={({ seq, name, amount, method, depositAfter, ...entry }) => (
         <ListRow
           icon={amount > 0 ? 'arrow-down' : 'arrow-up'}
           tone={amount > 0 ? 'accent' : 'danger'}
@@ -72,7 +74,18 @@ export function DepositLedger({ id, header }: LedgerProps): ReactElement {
           subtitle={`${name} · ${t(`common:method.${method}`)}`}
           amount={formatRupees(amount)}
           amountCaption={t('depositAfter', { amount: formatRupees(depositAfter) })}
-          badges={<Byline {...entry} />}
+          badges={
+            <>
+              <Byline {...entry} />
+              <ShareDocumentButton
+                compact
+                kind="quiet"
+                document={documentApi.printDeposit}
+                input={{ id, seq }}
+                label={t('receipt')}
+              />
+            </>
+          }
         />
       )}
     />

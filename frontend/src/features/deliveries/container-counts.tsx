@@ -54,7 +54,14 @@ export function ContainerCounts({
         {counting ? (
           <Row gap="md" align="flex-end">
             {(['fulls', 'empties'] as const).map((side) => (
-              <Field key={side} grow label={t(side)}>
+              <Field
+                key={side}
+                grow
+                label={t(side)}
+                warning={
+                  side === 'empties' && swap.empties > Math.max(held, 0) ? t('moreThanHeld') : undefined
+                }
+              >
                 <QuantityStepper
                   label={`${t(side)}: ${name}`}
                   value={swap[side]}

@@ -5,6 +5,9 @@ export const cash = {
   title: { en: 'Cash in hand', hi: 'हाथ में नकद' },
   search: { en: 'Search by name', hi: 'नाम से खोजें' },
   withTeam: { en: 'With the team', hi: 'टीम के पास' },
+  office: { en: 'Into the office today', hi: 'आज दफ़्तर में आया' },
+  'office.deposits': { en: 'With {{amount}} of deposits', hi: '{{amount}} जमानत समेत' },
+  'office.refunded': { en: 'Less {{amount}} refunded', hi: 'लौटाए गए {{amount}} घटाकर' },
   noStaff: { en: 'No field staff yet', hi: 'अभी कोई फ़ील्ड स्टाफ़ नहीं है' },
   noStaffHint: {
     en: 'Cash that salespeople and delivery staff collect shows here until they hand it over.',
@@ -44,6 +47,11 @@ export const cash = {
   extra: { en: '{{amount}} extra', hi: '{{amount}} ज़्यादा' },
   carried: { en: 'Carried forward', hi: 'आगे जोड़ा' },
   settled: { en: 'Settled', hi: 'निपटा दिया' },
+  corrected: { en: 'A payment was reversed', hi: 'एक भुगतान पलटा गया' },
+  unsyncedHint: {
+    en: 'If their phone has not synced, count the cash now. It will not be asked for again.',
+    hi: 'उनका फ़ोन सिंक न हुआ हो, तो भी नकद अभी गिन लें। यह दोबारा नहीं माँगा जाएगा।',
+  },
   receive: { en: 'Receive cash', hi: 'नकद जमा करें' },
   receiveFrom: { en: 'Cash from {{name}}', hi: '{{name}} से नकद' },
   expected: { en: 'Expected', hi: 'हिसाब से' },

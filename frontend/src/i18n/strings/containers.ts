@@ -66,6 +66,8 @@ export const containers = {
   'takeEmpties.count': { en: 'Empties brought back', hi: 'कितने खाली लौटे' },
   'deposit.taken': { en: 'Take deposit', hi: 'जमानत लें' },
   'deposit.returned': { en: 'Return deposit', hi: 'जमानत लौटाएँ' },
+  moreThanHeld: { en: 'More than they hold. Count again.', hi: 'उनके पास इतने दर्ज नहीं हैं। फिर से गिनें।' },
+  receipt: { en: 'Receipt', hi: 'रसीद' },
   depositTaken: { en: 'Deposit taken', hi: 'जमानत ली' },
   depositReturned: { en: 'Deposit returned', hi: 'जमानत लौटाई' },
   depositAfter: { en: '{{amount}} held', hi: 'कुल {{amount}}' },
