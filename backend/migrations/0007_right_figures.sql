@@ -80,4 +80,26 @@ ALTER TABLE "return_requests" ADD COLUMN "instructions" text;--> statement-break
 ALTER TABLE "return_requests" ADD COLUMN "credited_instead" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "shipments" ADD COLUMN "tracking_key" text GENERATED ALWAYS AS (lower(translate(tracking_no, ' -', ''))) STORED;--> statement-breakpoint
 CREATE INDEX "products_listed_by_category" ON "products" USING btree ("business_id","category_key","search_text","id") WHERE listed_in_store and not archived;--> statement-breakpoint
-CREATE INDEX "shipments_by_tracking_no" ON "shipments" USING btree ("business_id","tracking_key");
+CREATE INDEX "shipments_by_tracking_no" ON "shipments" USING btree ("business_id","tracking_key");--> statement-breakpoint
+ALTER TABLE "cash_collections" DROP CONSTRAINT "cash_collections_pk";
+--> statement-breakpoint
+ALTER TABLE "cash_collections" ALTER COLUMN "payment_id" DROP NOT NULL,
+  ADD COLUMN "customer_id" uuid, ADD COLUMN "amount" bigint, ADD COLUMN "corrects" uuid,
+  ADD COLUMN "at" timestamp (3) with time zone,
+  ADD CONSTRAINT "cash_collections_pk" PRIMARY KEY("business_id","seq");
+--> statement-breakpoint
+UPDATE "cash_collections" SET "at" = payments.at,
+  "amount" = CASE WHEN payments.status = 'failed' THEN 0 ELSE payments.amount END
+FROM payments WHERE payments.business_id = cash_collections.business_id AND payments.id = cash_collections.payment_id;
+--> statement-breakpoint
+ALTER TABLE "cash_collections" ALTER COLUMN "amount" SET NOT NULL, ALTER COLUMN "at" SET NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_corrects_fk" FOREIGN KEY ("business_id","corrects") REFERENCES "public"."cash_handovers"("business_id","id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+CREATE INDEX "cash_collections_by_payment" ON "cash_collections" USING btree ("business_id","payment_id");
+--> statement-breakpoint
+CREATE INDEX "cash_collections_corrections" ON "cash_collections" USING btree ("business_id","corrects") WHERE corrects is not null;
+--> statement-breakpoint
+CREATE INDEX "cash_collections_deposits" ON "cash_collections" USING btree ("business_id","at") WHERE payment_id is null;

@@ -116,3 +116,28 @@ test("a driver's day with no signal reaches the manager, who settles a late repo
   await office.tap('Receive cash');
   await expect(office.fact('To hand over')).toContainText('Includes ₹4 short');
 });
+
+test("with no signal, a shop's earlier dues are asked for once, and cash in hand counts what has synced", async ({
+  app,
+  server,
+}) => {
+  const { driver, addCustomer, schedule } = await openDepot(server);
+  await driver.call(deliveryApi.deliver, { id: (await schedule()).id, collected: 236_00 });
+  const { id: customerId } = await addCustomer({ name: 'Hotel Udupi', openingDues: 400_00 });
+  await schedule({ customerId });
+  await schedule({ customerId });
+  await loseSignal(app, driver);
+
+  await app.go('Deliveries');
+  await expect(app.page.getByText('Earlier dues: ₹400')).toHaveCount(2);
+  await app.row('Hotel Udupi').first().click();
+  await app.tap('Delivered');
+  await app.fill('Amount collected', '636');
+  await app.tap('Mark delivered');
+  await expect(app.row('Pending sync')).toHaveCount(1);
+  await expect(app.page.getByText('Earlier dues: ₹400')).toHaveCount(0);
+
+  await app.go('Cash in hand');
+  await expect(app.fact('To hand over')).toContainText('₹236');
+  await expect(app.fact('Pending sync')).toContainText('₹636');
+});

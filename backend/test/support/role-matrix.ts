@@ -65,6 +65,7 @@ const IN_A_BUSINESS = [
   // One's own work and cash, and the office that counts that cash
   [EVERYONE, GOODS, 'syncWork getCashHolder listCollections listHandovers'],
   [[MANAGER, ACCOUNTANT], GOODS, 'listCashHolders receiveCash'],
+  [[ACCOUNTANT], GOODS, 'getOfficeCash'],
 
   // Store, shipments, returns
   [[MANAGER], STORE, 'getStoreSettings updateStoreSettings setStoreLogo removeStoreLogo'],

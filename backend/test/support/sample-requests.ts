@@ -55,7 +55,7 @@ function ofAccounts({ accounts, invitation }, role) {
   };
 }
 
-function ofCatalogue({ product, customer, container }, role) {
+function ofCatalogue({ product, customer, container, deposit }, role) {
   const containerId = container.id;
   const goods = {
     ...{ name: 'Neem Soap', sku: 'NEEM-1', hsn: '3401', unit: 'pcs', category: 'Soaps', description: note },
@@ -92,6 +92,7 @@ function ofCatalogue({ product, customer, container }, role) {
     listHolders: { ...page, containerId },
     exportHoldings: {},
     ...each('setHolding takeEmpties', { ...holding, count: 2 }),
+    printDeposit: { id: customer.id, seq: deposit.seq },
     recordDeposit: { ...holding, direction: 'taken', amount: 300_00, method: 'cash' },
     importProducts: upload(
       'Name,SKU,HSN,Unit,Price,GST %,Opening stock\nRose Soap,ROSE-1,3401,pcs,42.50,18,12',
@@ -180,6 +181,7 @@ function ofFieldWork(made, role) {
     approveDelivery: idOf(delivered),
     approveMany: { ids: [delivered.id] },
     decideLateReport: { id: reportedLate.id, reportId: reportedLate.lateReports[0].id, decision: 'accepted' },
+    getOfficeCash: {},
     listCashHolders: page,
     getCashHolder: holder,
     ...each('listCollections listHandovers', { ...page, ...holder }),
