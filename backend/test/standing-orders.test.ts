@@ -249,7 +249,7 @@ describe('confirming a round', () => {
     await owner.call(productApi.updateProduct, { id: curd.id, archived: true });
 
     const held = [{ name: 'Gone' }, { name: 'Hotel' }];
-    expect(await round()).toMatchObject({ problems: held, goods: [{ qty: 1, toOrder: 0 }] });
+    expect(await round()).toMatchObject({ drafts: 1, problems: held, goods: [{ qty: 1, toOrder: 0 }] });
     const [first, second, third] = await orders();
     const assignedTo = owner.user.id;
     expect(await owner.call(api.confirmRound, { day, assignedTo })).toMatchObject({

@@ -1,3 +1,5 @@
+import { businessApi } from '@pedhi/core/api/businesses';
+import { customerPriceApi } from '@pedhi/core/api/customer-prices';
 import { invoiceApi } from '@pedhi/core/api/invoices';
 import { orderApi } from '@pedhi/core/api/orders';
 import { productApi } from '@pedhi/core/api/products';
@@ -82,6 +84,32 @@ test('a manager picks lines, sets terms with a live total, then confirms and can
   await expect(app.text('No match')).toBeVisible();
   await app.choose('Cancelled');
   await expect(app.row('ORD-0001')).toBeVisible();
+});
+
+test('a line with free goods follows a change of customer, counts against the stock, and leaves whole', async ({
+  app,
+  server,
+}) => {
+  const { owner, addProduct, addCustomer } = await server.openBusiness();
+  await owner.call(businessApi.updateBusiness, { tradeFeatures: ['customer_prices'] });
+  const soap = await addProduct({ openingStock: 10 });
+  const { id } = await addCustomer();
+  await addCustomer({ name: 'Noor Kirana' });
+  await owner.call(customerPriceApi.setCustomerPrice, { id, productId: soap.id, price: 80_00 });
+  await app.openAs(owner, `/order/new?customerId=${id}`);
+  await app.fill('Sandal Soap', '10');
+  await expect(app.fact('Total')).toContainText('₹944');
+  await app.tap('Price and discount: Sandal Soap');
+  await app.fill('Extra given free', '1');
+  await app.tap('Apply');
+  await expect(app.text('Only 10 in stock')).toBeVisible();
+
+  await app.tap('Change customer');
+  await app.row('Noor Kirana').click();
+  await expect(app.text(/₹100 .* \+ 1 free/)).toBeVisible();
+  await expect(app.fact('Total')).toContainText('₹1,180');
+  await app.fill('Sandal Soap', '0');
+  await expect(app.fact('Total')).toContainText('0 items');
 });
 
 test('a manager narrows orders by state and source, sees which are invoiced, and is told the age of a saved list', async ({

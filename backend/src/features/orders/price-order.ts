@@ -23,6 +23,8 @@ export interface PriceList {
   ownPrices: OwnPrices | undefined;
 }
 
+export type CustomerPriceList = PriceList & { customer: CustomerRow };
+
 type BillTerms = Pick<OrderRow, 'id' | 'placeOfSupply' | 'billDiscount' | 'shipping' | 'replacesOrderId'>;
 
 const selectProducts = prepared<{ ids: string[] }>()((db, { ids }) =>
@@ -49,7 +51,7 @@ export async function ownPricesOf(scope: Scope, customerId: string): Promise<Pri
 export async function readPriceLists(
   scope: Scope,
   wanted: readonly { customerId: string; lines: readonly { productId: string }[] }[],
-): Promise<(customerId: string) => PriceList & { customer: CustomerRow }> {
+): Promise<(customerId: string) => CustomerPriceList> {
   const ids = wanted.map(({ customerId }) => customerId);
   const rows = await scope.db
     .select()

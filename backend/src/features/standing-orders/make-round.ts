@@ -8,7 +8,7 @@ import { insertRows } from '../../db/rows.ts';
 import { standingOrders, standingRuns } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
 import { draftOrder, saveOrders, type UnsavedOrder } from '../orders/place-order.ts';
-import { readPriceLists } from '../orders/price-order.ts';
+import { type CustomerPriceList, readPriceLists } from '../orders/price-order.ts';
 import { asPlans, ORDERS_PER_BATCH, takeTurn } from './plans.ts';
 
 export interface Due {
@@ -41,27 +41,25 @@ export async function dueOn(scope: Scope, day: Day): Promise<Due[]> {
   return due.filter(({ lines }) => lines.length > 0);
 }
 
-type Tried = Due & { customerName: string; draft?: UnsavedOrder; refusal?: Refusal };
-
-/** Each one's unsaved draft, or why it cannot have one. The round's screen shows this, and making the round saves it. */
-export async function tryDrafts(scope: Scope, day: Day, batch: Due[]): Promise<Tried[]> {
-  const priceListOf = await readPriceLists(scope, batch);
-  return batch.map((due) => {
-    const { customer, ...priceList } = priceListOf(due.customerId);
-    const tried = { ...due, customerName: customer.name };
-    try {
-      const request = { source: 'manual', lines: due.lines, standingDay: day } as const;
-      return { ...tried, draft: draftOrder(scope, request, customer, priceList) };
-    } catch (refusal) {
-      if (!(refusal instanceof Refusal)) throw refusal;
-      return { ...tried, refusal };
-    }
-  });
+/** The unsaved draft, or why there can be none. */
+export function tryDraft(
+  scope: Scope,
+  day: Day,
+  { lines }: Due,
+  { customer, ...priceList }: CustomerPriceList,
+): { draft?: UnsavedOrder; refusal?: Refusal } {
+  try {
+    return { draft: draftOrder(scope, { source: 'manual', lines, standingDay: day }, customer, priceList) };
+  } catch (refusal) {
+    if (!(refusal instanceof Refusal)) throw refusal;
+    return { refusal };
+  }
 }
 
 /** Gives how many it made. */
 export async function makeDrafts(scope: Scope, day: Day, batch: Due[]): Promise<number> {
-  const tried = await tryDrafts(scope, day, batch);
+  const priceListOf = await readPriceLists(scope, batch);
+  const tried = batch.map((due) => ({ ...due, ...tryDraft(scope, day, due, priceListOf(due.customerId)) }));
   const drafts = tried.flatMap(({ draft }) => draft ?? []);
   await saveOrders(scope, drafts);
   await insertRuns(

@@ -1,5 +1,4 @@
 // How far a day's standing orders have got, and what they add up to.
-import type { Refusal } from '@pedhi/core/api/refusals';
 import type { Round } from '@pedhi/core/api/standing-orders';
 import type { Day } from '@pedhi/core/rules/calendar';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
@@ -11,9 +10,9 @@ import { deliveries } from '../../db/schema/deliveries.ts';
 import { orders } from '../../db/schema/orders.ts';
 import { standingOrders, standingRuns } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
-import { readCatalogue } from '../orders/price-order.ts';
+import { objectionToDraft, readCatalogue, readPriceLists } from '../orders/price-order.ts';
 import { type Review, reviewOrders } from '../orders/review-orders.ts';
-import { dueOn, tryDrafts } from './make-round.ts';
+import { dueOn, tryDraft } from './make-round.ts';
 import { cutOffOf, ORDERS_PER_BATCH } from './plans.ts';
 
 export interface RoundOrder {
@@ -46,8 +45,8 @@ export function ordersOfRound({ db }: Scope, day: Day): Promise<RoundOrder[]> {
     .orderBy(oldestFirst);
 }
 
-/** What could not be made on a day that has passed. A day still to come is tried afresh instead. */
-function pastProblemsOn({ db, language }: Scope, day: Day): Promise<Round['problems']> {
+/** What could not be made when the day's drafts were last made. */
+function failuresOn({ db, language }: Scope, day: Day): Promise<Round['problems']> {
   return db
     .select({
       id: standingRuns.standingOrderId,
@@ -71,32 +70,49 @@ function countPriceChanges(reviewed: (RoundOrder & Review)[]): Round['priceChang
   return [...counts.values()];
 }
 
+/** What the standing orders with no order yet will need. A past failure is reported only while it would recur. */
+async function forecastFor(
+  scope: Scope,
+  day: Day,
+): Promise<Pick<Round, 'toMake' | 'problems'> & { lines: Wanted[] }> {
+  const failures = await failuresOn(scope, day);
+  if (day < scope.today) return { toMake: 0, problems: failures, lines: [] };
+  const failed = new Set(failures.map(({ id }) => id));
+  const allDue = await dueOn(scope, day);
+  const problems: Round['problems'] = [];
+  const lines: Wanted[] = [];
+  for await (const batch of inBatches(allDue, ORDERS_PER_BATCH)) {
+    const priceListOf = await readPriceLists(scope, batch);
+    for (const due of batch) {
+      const priceList = priceListOf(due.customerId);
+      const { customer, catalogue } = priceList;
+      const refusal = failed.has(due.id)
+        ? tryDraft(scope, day, due, priceList).refusal
+        : objectionToDraft(customer, due.lines, catalogue);
+      if (refusal)
+        problems.push({ id: due.id, name: customer.name, message: refusal.toBody(scope.language).message });
+      else lines.push(...due.lines);
+    }
+  }
+  return { toMake: allDue.length, problems, lines };
+}
+
 /** Until the drafts are made the totals are a forecast, so the supplier can be told before the cut-off. */
 export async function getRound(scope: Scope, day: Day): Promise<Round> {
   const made = await ordersOfRound(scope, day);
   const at = (...stages: RoundOrder['stage'][]): RoundOrder[] =>
     made.filter(({ stage }) => stages.includes(stage));
-  const due = day < scope.today ? [] : await dueOn(scope, day);
-  const problems = day < scope.today ? await pastProblemsOn(scope, day) : [];
-  const noteProblem = (id: string, name: string, refusal: Refusal): number =>
-    problems.push({ id, name, message: refusal.toBody(scope.language).message });
-
-  const forecast: Wanted[] = [];
-  for await (const batch of inBatches(due, ORDERS_PER_BATCH))
-    for (const { id, customerName, lines, refusal } of await tryDrafts(scope, day, batch))
-      if (refusal) noteProblem(id, customerName, refusal);
-      else forecast.push(...lines);
+  const { toMake, problems, lines: forecast } = await forecastFor(scope, day);
   const going: (RoundOrder & Review)[] = [];
   for await (const batch of inBatches(at('draft', 'unscheduled', 'scheduled'), ORDERS_PER_BATCH))
-    for (const order of await reviewOrders(scope, batch))
-      if (order.stage === 'draft' && order.objection)
-        noteProblem(order.standingOrderId, order.customerName, order.objection);
+    for (const order of await reviewOrders(scope, batch)) {
+      const message = order.stage === 'draft' && order.objection?.toBody(scope.language).message;
+      if (message) problems.push({ id: order.standingOrderId, name: order.customerName, message });
       else going.push(order);
+    }
 
-  const needed = quantityByProduct([
-    ...forecast,
-    ...going.flatMap(({ stage, lines }) => (stage === 'draft' ? lines : [])),
-  ]);
+  const drafts = going.filter(({ stage }) => stage === 'draft');
+  const needed = quantityByProduct([...forecast, ...drafts.flatMap(({ lines }) => lines)]);
   const reserved = quantityByProduct(going.flatMap(({ stage, lines }) => (stage === 'draft' ? [] : lines)));
   const catalogue = await readCatalogue(scope, [...needed.keys(), ...reserved.keys()]);
   const goods = [...catalogue.values()]
@@ -110,12 +126,12 @@ export async function getRound(scope: Scope, day: Day): Promise<Round> {
   return {
     day,
     cutOff: await cutOffOf(scope),
-    toMake: due.length,
-    drafts: at('draft').length,
+    toMake,
+    drafts: drafts.length,
     unscheduled: at('unscheduled').length,
     scheduled: at('scheduled').length,
     problems,
-    priceChanges: at('draft').length + due.length > 0 ? countPriceChanges(going) : [],
+    priceChanges: drafts.length + toMake > 0 ? countPriceChanges(going) : [],
     goods,
   };
 }

@@ -149,7 +149,7 @@ export function RoundScreen({ day: firstDay }: { day: Day }): ReactElement {
             {round.goods.length > 0 ? (
               <RoundGoods round={round} />
             ) : (
-              toMake + drafts === 0 && (
+              round.problems.length === 0 && (
                 <Empty icon="calendar" tone="neutral" title={t('nothingDue')} hint={t('nothingDueHint')} />
               )
             )}
