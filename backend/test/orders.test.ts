@@ -227,6 +227,7 @@ describe("a customer's terms", () => {
       expect((await owner.call(orderApi.updateOrder, { id, ...change })).total).toBe(432_00);
     const quote = orderOf(24, { quotedPrice: 20_00, priceIncludesTax: true });
     const held = await (await salesperson()).call(orderApi.createOrder, quote);
+    expect(held.notices).toMatchObject([{ lines: [{ quoted: 20_00, current: 16_95, wasWithTax: true }] }]);
     expect((await owner.call(orderApi.confirmOrder, { id: held.id, atQuotedPrices: true })).total).toBe(
       480_00,
     );

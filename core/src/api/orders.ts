@@ -29,8 +29,9 @@ const priceChange = z.object({
   position: z.number(),
   name: z.string(),
   quoted: z.number(),
-  quotedIncludesTax: z.boolean().optional(),
   current: z.number(),
+  /** Given only when one of the two prices includes GST and the other does not. */
+  wasWithTax: z.boolean().optional(),
 });
 
 /** Why the server left an order a draft instead of confirming it. */

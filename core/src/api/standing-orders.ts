@@ -85,6 +85,7 @@ const round = z.object({
       name: z.string(),
       was: z.number(),
       now: z.number(),
+      wasWithTax: z.boolean().optional(),
       drafts: z.number(),
       confirmed: z.number(),
     }),

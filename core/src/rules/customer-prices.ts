@@ -37,3 +37,8 @@ export function priceToKeep(typed: Price, usual: Price): Partial<Price> {
 export function samePrice(one: Price, other: Price): boolean {
   return one.unitPrice === other.unitPrice && one.priceIncludesTax === other.priceIncludesTax;
 }
+
+/** Whether a former price included GST, or undefined if the present one is on the same terms. */
+export function formerTerms(was: Price, now: Price): boolean | undefined {
+  return was.priceIncludesTax === now.priceIncludesTax ? undefined : was.priceIncludesTax;
+}

@@ -62,7 +62,8 @@ export async function honourQuotes(scope: Scope, draft: Order): Promise<Order> {
   if (quotes.length === 0) return draft;
   const lines = draft.lines.map((line) => {
     const quote = quotes.find(({ position }) => position === line.position);
-    return quote ? { ...line, unitPrice: quote.quoted, priceIncludesTax: quote.quotedIncludesTax } : line;
+    if (!quote) return line;
+    return { ...line, unitPrice: quote.quoted, priceIncludesTax: quote.wasWithTax ?? line.priceIncludesTax };
   });
   return editDraft(scope, draft, { lines });
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { type OrderNotice, refuseOrder, type ShipTo, type WantedLine } from '@pedhi/core/api/orders';
 import type { Day, Moment } from '@pedhi/core/rules/calendar';
 import { creditExcess } from '@pedhi/core/rules/credit-limit';
-import { priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
+import { formerTerms, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
 import type { OrderSource } from '@pedhi/core/rules/order-states';
 import { found } from '../../db/prepared.ts';
 import { insertRows } from '../../db/rows.ts';
@@ -109,7 +109,7 @@ function noticesOn(order: UnsavedOrder, request: OrderRequest, locked: LockedPro
     const asked = request.lines[position];
     const quote = priceOfLine({ ...asked, unitPrice: asked?.quotedPrice }, line);
     if (samePrice(quote, line)) return [];
-    return [{ position, name, quoted: quote.unitPrice, quotedIncludesTax: quote.priceIncludesTax, current }];
+    return [{ position, name, quoted: quote.unitPrice, current, wasWithTax: formerTerms(quote, line) }];
   });
   const notices: OrderNotice[] = [];
   if (short.length > 0) notices.push({ kind: 'short_stock', lines: short });

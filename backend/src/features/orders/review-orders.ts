@@ -1,6 +1,6 @@
 // What has changed under orders since they were written: an archived customer or product, or a new price.
 import type { Refusal } from '@pedhi/core/api/refusals';
-import { priceFor, samePrice } from '@pedhi/core/rules/customer-prices';
+import { formerTerms, priceFor, samePrice } from '@pedhi/core/rules/customer-prices';
 import { eq, sql } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { orderLines, orders } from '../../db/schema/orders.ts';
@@ -22,7 +22,7 @@ export interface Review {
   /** Why it could not be confirmed now. */
   objection: Refusal | undefined;
   /** Its lines that were at the usual price, where that has since changed. */
-  priceChanges: { name: string; was: number; now: number }[];
+  priceChanges: { name: string; was: number; now: number; wasWithTax?: boolean }[];
 }
 
 export async function reviewOrders<Row extends Pick<OrderRow, 'id' | 'customerId'>>(
@@ -36,7 +36,12 @@ export async function reviewOrders<Row extends Pick<OrderRow, 'id' | 'customerId
     const priceChanges = order.lines.flatMap((line) => {
       const usual = priceFor(found([priceList.catalogue.get(line.productId)]), priceList.ownPrices);
       if (line.priceSetByHand || samePrice(line, usual)) return [];
-      return { name: line.name, was: line.unitPrice, now: usual.unitPrice };
+      return {
+        name: line.name,
+        was: line.unitPrice,
+        now: usual.unitPrice,
+        wasWithTax: formerTerms(line, usual),
+      };
     });
     const objection = objectionToDraft(customer, order.lines, priceList.catalogue);
     return { ...order, customerName: customer.name, priceList, objection, priceChanges };

@@ -8,6 +8,7 @@ import { useCan } from '@/src/auth/use-session';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
+import { usePriceChange } from './use-price-change';
 
 export function ShortLines({ lines }: { lines: Shortage[] }): ReactElement[] {
   const { t } = useTranslation('orders');
@@ -25,14 +26,15 @@ export function ShortLines({ lines }: { lines: Shortage[] }): ReactElement[] {
 
 export function DraftNotice({ notice }: { notice: OrderNotice }): ReactElement {
   const { t } = useTranslation('orders');
+  const priceChange = usePriceChange();
   const manages = useCan()('orders.manage');
   return (
     <Notice tone="warning" title={t(`notice.${notice.kind}`)}>
       {notice.kind === 'short_stock' && <ShortLines lines={notice.lines} />}
       {notice.kind === 'price_changed' &&
-        notice.lines.map(({ position, name, quoted, current }) => (
+        notice.lines.map(({ position, name, quoted, current, wasWithTax }) => (
           <Text key={position}>
-            {t('changedPrice', { name, quoted: formatRupees(quoted), current: formatRupees(current) })}
+            {t('changedPrice', { name, ...priceChange(quoted, current, wasWithTax) })}
           </Text>
         ))}
       {notice.kind === 'credit_limit' && (

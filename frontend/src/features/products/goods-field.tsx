@@ -48,7 +48,12 @@ function CasesField({
 
   const total = value ? t('casesInAll', { packSize, quantity: format.quantity(value, unit) }) : undefined;
   return (
-    <Field label={label} hint={total ?? t('casesOf', { packSize })} warning={warning} error={error}>
+    <Field
+      label={label}
+      hint={total ?? t('casesOf', { packSize })}
+      warning={warning && total ? `${total} · ${warning}` : warning}
+      error={error}
+    >
       <Row gap="sm">
         <Column grow>
           <NumberBox

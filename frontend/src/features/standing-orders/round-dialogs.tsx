@@ -4,7 +4,6 @@ import * as field from '@pedhi/core/api/fields';
 import { type Round, standingOrderApi } from '@pedhi/core/api/standing-orders';
 import { stockApi } from '@pedhi/core/api/stock';
 import { addMinutes, clockTimeOf, formatTime, startOfDay } from '@pedhi/core/rules/calendar';
-import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -19,6 +18,7 @@ import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
 import { StaffField } from '@/src/features/members/staff-field';
+import { usePriceChange } from '@/src/features/orders/use-price-change';
 import { GoodsField } from '@/src/features/products/goods-field';
 import { today } from '@/src/i18n/use-format';
 
@@ -78,13 +78,14 @@ export function ReceiveDialog({ round, onClose }: RoundDialogProps): ReactElemen
 
 export function PriceChanges({ round: { priceChanges } }: { round: Round }): ReactElement | null {
   const { t } = useTranslation('standingOrders');
+  const priceChange = usePriceChange();
   if (priceChanges.length === 0) return null;
   return (
     <Notice tone="warning" title={t('pricesChanged')}>
-      {priceChanges.map(({ name, was, now, drafts, confirmed }, index) => (
+      {priceChanges.map(({ name, was, now, wasWithTax, drafts, confirmed }, index) => (
         <Text key={index}>
           {[
-            t('priceNow', { name, was: formatRupees(was), now: formatRupees(now) }),
+            t('priceNow', { name, ...priceChange(was, now, wasWithTax) }),
             drafts > 0 && t('draftsAtOldPrice', { count: drafts }),
             confirmed > 0 && t('confirmedAtOldPrice', { count: confirmed }),
           ]

@@ -59,9 +59,11 @@ export const orders = {
     en: '{{name}}: {{wanted}} needed, {{available}} in stock',
     hi: '{{name}}: {{wanted}} चाहिए, स्टॉक में {{available}}',
   },
+  priceWithGst: { en: '{{price}} with GST', hi: '{{price}} (GST सहित)' },
+  pricePlusGst: { en: '{{price}} plus GST', hi: '{{price}} (GST अलग से)' },
   changedPrice: {
-    en: '{{name}}: quoted {{quoted}}, now {{current}}',
-    hi: '{{name}}: बताया {{quoted}}, अब {{current}}',
+    en: '{{name}}: quoted {{was}}, now {{now}}',
+    hi: '{{name}}: बताया {{was}}, अब {{now}}',
   },
   blocked: {
     en: 'The order is still a draft. Lower these quantities, or receive the goods first.',
@@ -166,7 +168,7 @@ export const orders = {
   },
   lineDiscount: { en: 'Discount on this line', hi: 'इस आइटम पर कुल छूट' },
   freeQty: { en: 'Extra given free', hi: 'साथ में मुफ़्त' },
-  plusFree: { en: '+ {{qty}} free', hi: '+ {{qty}} मुफ़्त' },
+  plusFree: { en: '{{qty}} free with it', hi: 'साथ में {{qty}} मुफ़्त' },
   freeQtyHint: { en: 'For a scheme such as 10 + 1.', hi: '10 + 1 जैसी स्कीम के लिए।' },
   apply: { en: 'Apply', hi: 'लागू करें' },
   discountAndNote: { en: 'Discount, note', hi: 'छूट, नोट' },
