@@ -1,11 +1,12 @@
 import { orderApi } from '@pedhi/core/api/orders';
 import { paymentApi } from '@pedhi/core/api/payments';
 import { productApi } from '@pedhi/core/api/products';
+import { refuse } from '@pedhi/core/api/refusals';
 import { routeApi } from '@pedhi/core/api/routes';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { countUnsent } from '@/src/sync/entries';
 import { testServer } from '../backend/test/support/server.ts';
-import { FAULTS, openPhone } from './support/field-phone.ts';
+import { answerWith, FAULTS, openPhone } from './support/field-phone.ts';
 import { openBeat } from './support/field.ts';
 
 const server = testServer();
@@ -39,6 +40,39 @@ test('a sale whose reply is lost, and whose retries overlap, posts once', async 
   expect(await payments()).toMatchObject([{ amount: 500_00 }]);
   expect(await owner.call(productApi.getProduct, product)).toMatchObject({ stock: 98 });
   expect(phone.entries()).toEqual([]);
+});
+
+test('the queue sends nothing until the wait that the server named has passed', async () => {
+  const { phone, outlet, product, states, orders } = await offlineSeller();
+  await phone.order(outlet.id, product.id);
+  phone.faultFor = () => answerWith(refuse.too_many_requests({ seconds: 600 }));
+  await phone.reconnect();
+  phone.faultFor = () => undefined;
+  expect(await phone.sync.run()).toBe(false);
+  expect([states(), await orders()]).toEqual([['Order waiting'], []]);
+
+  const later = vi.spyOn(performance, 'now').mockReturnValue(performance.now() + 600_000);
+  onTestFinished(() => later.mockRestore());
+  expect(await phone.sync.run()).toBe(true);
+  expect(await orders()).toHaveLength(1);
+});
+
+test('a call that finds the server busy waits as told and goes again, unless that would take too long', async () => {
+  const { phone, outlet, product, orders } = await offlineSeller();
+  phone.offline = false;
+  const arrivals = [];
+  const place = (seconds) => {
+    const busy = answerWith(refuse.busy({ seconds }));
+    arrivals.length = 0;
+    phone.faultFor = () => (request, response, next) =>
+      arrivals.push(performance.now()) === 1 ? busy(request, response) : next();
+    const order = { customerId: outlet.id, lines: [{ productId: product.id, qty: 1 }] };
+    return phone.api.call(orderApi.createOrder, order, { replayKey: `order ${seconds}` });
+  };
+  await expect(place(60)).rejects.toMatchObject({ code: 'busy' });
+  await place(0.2);
+  expect(arrivals[1] - arrivals[0]).toBeGreaterThan(190);
+  expect(await orders()).toHaveLength(1);
 });
 
 test("a refused outlet holds back its own order, not another shop's payment, and both land once it is mended", async () => {

@@ -3,25 +3,30 @@ import { strToU8, zipSync } from 'fflate';
 
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-/** A cell is text, a number, null, `{error: '#N/A'}`, or `{formula, text?}` with the result that was saved. */
-function cellXml(value, address) {
+/** A formula's `text` is the result that was saved. */
+type Cell = string | number | null | { error: string } | { formula: string; text?: string };
+type Rows = Cell[][] | string;
+
+function cellXml(value: Cell, address: string): string {
   if (value === null) return '';
   if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
-  if (value.formula)
+  if (typeof value === 'string')
+    return `<c r="${address}" t="inlineStr"><is><t>${value.replace(/&/g, '&amp;').replace(/</g, '&lt;')}</t></is></c>`;
+  if ('formula' in value)
     return value.text === undefined
       ? `<c r="${address}"><f>${value.formula}</f><v></v></c>`
       : `<c r="${address}" t="str"><f>${value.formula}</f><v>${value.text}</v></c>`;
-  if (value.error) return `<c r="${address}" t="e"><v>${value.error}</v></c>`;
-  return `<c r="${address}" t="inlineStr"><is><t>${value.replace(/&/g, '&amp;').replace(/</g, '&lt;')}</t></is></c>`;
+  return `<c r="${address}" t="e"><v>${value.error}</v></c>`;
 }
 
-const rowXml = (cells, index) =>
+const rowXml = (cells: Cell[], index: number): string =>
   `<row r="${index + 1}">${cells.map((value, column) => cellXml(value, String.fromCharCode(65 + column) + (index + 1))).join('')}</row>`;
 
 /** Takes sheets by name, each as rows of cells or as the XML of its rows. */
-export function workbook(sheets) {
-  const each = (write) => Object.entries(sheets).map(([name, rows], index) => write(index + 1, name, rows));
-  const parts = [
+export function workbook(sheets: Record<string, Rows>): Buffer {
+  const each = <Part>(write: (n: number, name: string, rows: Rows) => Part): Part[] =>
+    Object.entries(sheets).map(([name, rows], index) => write(index + 1, name, rows));
+  const parts: [name: string, xml: string][] = [
     [
       'xl/workbook.xml',
       `<workbook xmlns:r="${RELATIONS}"><sheets>${each((n, name) => `<sheet name="${name}" sheetId="${n}" r:id="rId${n}"/>`).join('')}</sheets></workbook>`,
@@ -30,7 +35,7 @@ export function workbook(sheets) {
       'xl/_rels/workbook.xml.rels',
       `<Relationships>${each((n) => `<Relationship Id="rId${n}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${n}.xml"/>`).join('')}</Relationships>`,
     ],
-    ...each((n, _name, rows) => [
+    ...each((n, _name, rows): [string, string] => [
       `xl/worksheets/sheet${n}.xml`,
       `<worksheet><sheetData>${typeof rows === 'string' ? rows : rows.map(rowXml).join('')}</sheetData></worksheet>`,
     ]),

@@ -31,6 +31,19 @@ export class GatewayRefusal extends Error {}
 
 const gatewayLink = linkReport.extend({ url: z.url({ protocol: /^https?$/ }).max(2000) });
 
+const MOST_ANSWER_BYTES = 64 * 1024;
+
+async function smallJson({ body }: Response): Promise<unknown> {
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of (body ?? []) as AsyncIterable<Uint8Array>) {
+    size += chunk.length;
+    if (size > MOST_ANSWER_BYTES) throw new Error("The card gateway's answer is too long.");
+    chunks.push(chunk);
+  }
+  return new Response(Buffer.concat(chunks)).json();
+}
+
 export function httpCardGateway(url: string): CardGateway {
   async function call(key: string, method: string, path: string, body?: object): Promise<GatewayLink> {
     const response = await fetch(url + path, {
@@ -40,7 +53,7 @@ export function httpCardGateway(url: string): CardGateway {
       redirect: 'error',
       signal: AbortSignal.timeout(8000),
     });
-    if (response.ok) return gatewayLink.parse(await response.json());
+    if (response.ok) return gatewayLink.parse(await smallJson(response));
     await response.body?.cancel();
     const isFinal = response.status < 500 && response.status !== 408 && response.status !== 429;
     throw new (isFinal ? GatewayRefusal : Error)(`The card gateway answered ${response.status}.`);

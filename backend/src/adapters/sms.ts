@@ -18,6 +18,8 @@ export function httpSmsSender(url: string, key: string | undefined): SmsSender {
         method: 'POST',
         headers: { 'content-type': 'application/json', ...(key && { authorization: `Bearer ${key}` }) },
         body: JSON.stringify({ to: internationalPhone(to), text }),
+        // Followed, it would turn into a GET, whose 200 would pass for a sent message.
+        redirect: 'error',
         signal: AbortSignal.timeout(8000),
       });
       await response.body?.cancel();

@@ -8,12 +8,17 @@ import {
   toRequest,
 } from '@pedhi/core/api/endpoint';
 import { type FieldProblem, type RefusalBody, refusalBody } from '@pedhi/core/api/refusals';
+import type { Progress } from '@pedhi/core/api/system';
 import { type Role, ROLES } from '@pedhi/core/rules/roles';
 import { create } from 'axios';
 import { createStore, type StoreApi } from 'zustand';
 import type { SessionStore } from '@/src/auth/session';
+import { watchProgress } from './progress';
 
-export const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 20_000;
+/** Heavy work waits its turn, and its file may be going over a slow line. */
+const HEAVY_TIMEOUT_MS = 5 * 60_000;
+const SHORTEST_TRY_MS = 5000;
 
 /** The server answered, and said no. The message is in the user's language. */
 export class Refused extends Error {
@@ -31,6 +36,11 @@ export class Refused extends Error {
   /** Asking again would get the same answer. */
   get isFinal(): boolean {
     return this.status < 500 && this.status !== 429;
+  }
+
+  /** How long the server asks to be left alone: what it also sends as Retry-After. */
+  get waitMs(): number {
+    return this.status === 429 && typeof this.details.seconds === 'number' ? this.details.seconds * 1000 : 0;
   }
 }
 
@@ -51,12 +61,16 @@ export interface CallOptions {
   timeoutMs?: number;
   /** From 0 to 1. */
   onUploadProgress?: (fraction: number) => void;
+  /** For a screen that shows a heavy call's progress itself, in place of `longWork`. */
+  onProgress?: (progress: Progress | null) => void;
 }
 
 export interface Api {
   call<E extends Endpoint>(endpoint: E, input: InputOf<E>, options?: CallOptions): Promise<OutputOf<E>>;
   /** Whether the last call was answered. */
   connection: StoreApi<{ online: boolean }>;
+  /** How far a heavy call has got, once it has taken long enough to notice. */
+  longWork: StoreApi<{ progress: Progress | null }>;
 }
 
 /** Every reply passes here, so the first one after a sign-out, removal or change of role takes effect. */
@@ -77,7 +91,9 @@ export function createApi(serverUrl: string, session: SessionStore): Api {
   const http = create({ baseURL: serverUrl + API_ROOT, validateStatus: null });
   const connection = createStore(() => ({ online: true }));
 
-  const call: Api['call'] = async (
+  const longWork = createStore<{ progress: Progress | null }>(() => ({ progress: null }));
+
+  const callOnce: Api['call'] = async (
     endpoint,
     input,
     { replayKey, businessId, timeoutMs = TIMEOUT_MS, onUploadProgress } = {},
@@ -117,5 +133,32 @@ export function createApi(serverUrl: string, session: SessionStore): Api {
     throw new Refused(response.status, refusal);
   };
 
-  return { call, connection };
+  // A busy server has done nothing, so the call is safe to repeat for as long as its time lasts.
+  const call: Api['call'] = async (endpoint, input, options = {}) => {
+    const { token, business } = session.getState();
+    const { businessId = business?.id, onProgress = (progress) => longWork.setState({ progress }) } = options;
+    let { timeoutMs = endpoint.heavy ? HEAVY_TIMEOUT_MS : TIMEOUT_MS } = options;
+    const endsAt = performance.now() + timeoutMs;
+    const stopWatching = endpoint.heavy && watchProgress(callOnce, onProgress);
+    try {
+      for (;;) {
+        try {
+          return await callOnce(endpoint, input, { ...options, businessId, timeoutMs });
+        } catch (fault) {
+          if (!(fault instanceof Refused) || fault.code !== 'busy') throw fault;
+          // Spread out, so that those refused together do not come back together.
+          const waitMs = fault.waitMs * (1 + Math.random() / 2);
+          timeoutMs = endsAt - performance.now() - waitMs;
+          if (timeoutMs < SHORTEST_TRY_MS) throw fault;
+          if (endpoint.heavy) onProgress({ state: 'waiting', done: null });
+          await new Promise((resolve) => setTimeout(resolve, waitMs));
+          if (session.getState().token !== token) throw fault;
+        }
+      }
+    } finally {
+      stopWatching?.();
+    }
+  };
+
+  return { call, connection, longWork };
 }

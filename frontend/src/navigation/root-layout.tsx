@@ -3,6 +3,7 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useSession } from '@/src/auth/use-session';
+import { LongWork } from '@/src/components/long-work';
 import { ToastProvider } from '@/src/components/toast';
 import { useTheme } from '@/src/theme/use-theme';
 
@@ -27,6 +28,7 @@ export function RootLayout(): ReactElement {
             <Stack.Screen name="sign-in" />
           </Stack.Protected>
         </Stack>
+        <LongWork />
       </ToastProvider>
     </ThemeProvider>
   );

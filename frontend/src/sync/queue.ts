@@ -66,6 +66,8 @@ export function createQueue({ storage, api, owner, newId, onWork }: QueueParts):
   const mended = new Set<string>();
   const faults = new Map<string, number>();
   let lastPosition = 0;
+  /** Until when the server has asked to be left alone. */
+  let pausedUntil = 0;
 
   function publish(): void {
     mirror.setState({
@@ -130,6 +132,7 @@ export function createQueue({ storage, api, owner, newId, onWork }: QueueParts):
   /** False when the queue has to pause. */
   async function dealWith(entry: Entry, fault: unknown): Promise<boolean> {
     if (!(fault instanceof Refused) || fault.status === 401) return false;
+    pausedUntil = performance.now() + fault.waitMs;
     const final = fault.isFinal || (fault.status === 500 && (await keepsFailingAlone(entry)));
     if (!final) return false;
     const recovered = recoveredHandIn(entry, fault);
@@ -196,7 +199,7 @@ export function createQueue({ storage, api, owner, newId, onWork }: QueueParts):
     send: inTurn(async () => {
       await load();
       let entry = firstWaiting();
-      while (entry && (await sendOne(entry))) entry = firstWaiting();
+      while (entry && performance.now() >= pausedUntil && (await sendOne(entry))) entry = firstWaiting();
       for (const id of [...callers.keys()]) takeCaller(id)?.resolve(null);
       return !entry;
     }),

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
 import { Column, Row } from '@/src/components/layout';
+import { useProgressText } from '@/src/components/long-work';
 import { Notice } from '@/src/components/notice';
 import { Empty, Loading } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
@@ -47,14 +48,19 @@ function Guide({ kind }: { kind: ImportKind }): ReactElement {
   );
 }
 
-function Progress({ sent, saving }: { sent: number; saving: boolean }): ReactElement {
+function UnderWay({ sent = 0, progress, preview }: FileImport): ReactElement {
+  const progressText = useProgressText();
   const { t } = useTranslation('imports');
   return (
     <>
       <Steps
         steps={[
           { label: t('sending'), caption: `${Math.round(sent * 100)}%`, done: sent === 1 },
-          { label: t(saving ? 'saving' : 'checking'), done: false },
+          {
+            label: t(preview ? 'saving' : 'checking'),
+            caption: progress && progressText(progress),
+            done: false,
+          },
         ]}
       />
       <Loading />
@@ -87,7 +93,7 @@ export function ImportFileScreen(params: { kind: string }): ReactElement {
   const working = sent !== undefined;
 
   function body(): ReactElement {
-    if (working) return <Progress sent={sent} saving={!!preview} />;
+    if (working) return <UnderWay {...fileImport} />;
     if (preview)
       return preview.errorCount > 0 ? (
         <ImportErrors outcome={preview} />

@@ -14,10 +14,9 @@ import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
 import { useExport } from '@/src/features/documents/use-export';
-import { FILE_TIMEOUT_MS, IMPORTS } from './use-import';
+import { IMPORTS } from './use-import';
 
 const ICONS = { products: 'cube', customers: 'people' } as const;
-const PATIENTLY = { timeoutMs: FILE_TIMEOUT_MS };
 
 function ExportLists({ kinds }: { kinds: ImportKind[] }): ReactElement {
   const { t } = useTranslation('imports');
@@ -33,7 +32,7 @@ function ExportLists({ kinds }: { kinds: ImportKind[] }): ReactElement {
             compact
             kind="second"
             label={t(`export.${kind}`)}
-            onPress={() => exportFile(importApi.exportList, { kind }, PATIENTLY)}
+            onPress={() => exportFile(importApi.exportList, { kind })}
           />
         ))}
       </Row>
@@ -48,11 +47,7 @@ export function ExportEverything(): ReactElement {
   const [{ part, cursor }, setNext] = useState<{ part: number; cursor?: string }>({ part: 1 });
 
   async function sharePart(): Promise<void> {
-    const { nextCursor, fileName, ...file } = await api.call(
-      importApi.exportEverything,
-      { cursor },
-      PATIENTLY,
-    );
+    const { nextCursor, fileName, ...file } = await api.call(importApi.exportEverything, { cursor });
     await files.share({
       ...file,
       fileName: cursor || nextCursor ? fileName.replace('.zip', `-part-${part}.zip`) : fileName,

@@ -2,14 +2,12 @@
 import type { OutputOf } from '@pedhi/core/api/endpoint';
 import { importApi, type ImportKind, MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '@pedhi/core/api/imports';
 import { refuse } from '@pedhi/core/api/refusals';
+import type { Progress } from '@pedhi/core/api/system';
 import { useState } from 'react';
 import { useApi, useFailureText } from '@/src/api/use-api';
 import { useWrite } from '@/src/api/use-write';
 import { useDevice } from '@/src/device/device';
 import { useLanguage } from '@/src/i18n/use-format';
-
-/** A large file on a slow line needs far longer than an ordinary call is given. */
-export const FILE_TIMEOUT_MS = 5 * 60_000;
 
 export const IMPORTS = { products: importApi.importProducts, customers: importApi.importCustomers };
 
@@ -19,6 +17,7 @@ interface ImportState {
   file?: { name: string; bytes: Uint8Array };
   /** How much of the file has gone, from 0 to 1, while a call is under way. */
   sent?: number;
+  progress?: Progress | null;
   preview?: ImportOutcome;
   saved?: ImportOutcome;
   failure?: string;
@@ -42,12 +41,13 @@ export function useImport(kind: ImportKind): FileImport {
     const dryRun = !preview;
     const onUploadProgress = (sent: number): void =>
       setState((now) => (now.sent === undefined ? now : { ...now, sent }));
+    const onProgress = (progress: Progress | null): void => setState((now) => ({ ...now, progress }));
     setState({ file, preview, sent: 0 });
     try {
       const outcome = await (dryRun ? api.call : write)(
         IMPORTS[kind],
         { file: file.bytes, dryRun },
-        { timeoutMs: FILE_TIMEOUT_MS, onUploadProgress },
+        { onUploadProgress, onProgress },
       );
       setState(dryRun || outcome.errorCount > 0 ? { file, preview: outcome } : { file, saved: outcome });
     } catch (fault) {

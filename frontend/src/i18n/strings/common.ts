@@ -39,6 +39,12 @@ export const common = {
     en: 'The server took too long to answer. Please try again.',
     hi: 'सर्वर ने जवाब देने में बहुत देर लगाई। कृपया फिर कोशिश करें।',
   },
+  waitingForTurn: {
+    en: 'The server is busy. This will start by itself.',
+    hi: 'सर्वर व्यस्त है। यह काम अपने आप शुरू होगा।',
+  },
+  working: { en: 'Working on it…', hi: 'काम चल रहा है…' },
+  percentDone: { en: '{{percent}}% done', hi: '{{percent}}% पूरा हुआ' },
   unexpected: { en: 'Something went wrong. Please try again.', hi: 'कुछ गड़बड़ हो गई। कृपया फिर कोशिश करें।' },
   checkFields: { en: 'Some fields need your attention.', hi: 'कुछ खाने ठीक करने बाकी हैं।' },
   firstTrySaved: {
