@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createQueue } from '../src/turns.ts';
+import { line, openBilling } from './support/billing.ts';
 import { api } from './support/sample-business.ts';
 import { refused, testServer, times } from './support/server.ts';
 
@@ -114,6 +115,42 @@ test('heavy work waits without a connection, shows its progress, and past its qu
     429,
   ]);
   expect(await owner.call(api.getProgress, {})).toEqual({ state: 'none', done: null });
+});
+
+test('a long invoice prints in the queue for heavy work, and a short one does not wait for it', async () => {
+  const { id, owner, bill } = await openBilling(server);
+  const [short, long] = [await bill(), await bill(Array.from({ length: 201 }, () => line()))];
+  let finish;
+  const ahead = server.services.turns.heavy(id, (takeTurn) =>
+    takeTurn(() => new Promise((resolve) => (finish = resolve))),
+  );
+  const printed = owner.call(api.printInvoice, { id: long.id });
+  await expect.poll(() => owner.call(api.getProgress, {})).toMatchObject({ state: 'waiting' });
+  expect((await owner.call(api.printInvoice, { id: short.id })).content).toContain(short.number);
+  finish();
+  await ahead;
+  expect((await printed).content).toContain(long.number);
+});
+
+test('heavy work whose caller has gone is not done, and gives up its place', async () => {
+  const { id, owner } = await openTrader();
+  const { heavy, heavyWork } = server.services.turns;
+  let finish;
+  const ahead = heavy(id, (takeTurn) => takeTurn(() => new Promise((resolve) => (finish = resolve))));
+  const caller = new AbortController();
+  const abandoned = times(7, () =>
+    fetch(`${server.url}/api/v1/exports`, { headers: owner.headers, signal: caller.signal }).catch(() => {}),
+  );
+  await expect.poll(() => heavyWork.size, { timeout: 10_000 }).toBe(7);
+  caller.abort();
+  await abandoned;
+  await owner.call(api.getBusiness, {});
+  finish();
+  await ahead;
+  await expect.poll(() => heavyWork.size).toBe(0);
+  const exported = "select from audit_entries where business_id = $1 and action = 'records_exported'";
+  expect(await server.sql(exported, [id])).toEqual([]);
+  await times(8, () => owner.call(api.exportList, { kind: 'products' }));
 });
 
 describe('while an import is at work', () => {

@@ -113,6 +113,7 @@ export const reportApi = endpoints({
   getGstr1: {
     ...report,
     path: '/reports/gstr1',
+    heavy: true,
     summary: "Read a month's or quarter's GSTR-1 as the GST portal's JSON",
     input: ofPeriod,
     output: z.looseObject({ gstin: z.string(), fp: z.string() }),
@@ -120,6 +121,7 @@ export const reportApi = endpoints({
   getGstr1Summary: {
     ...report,
     path: '/reports/gstr1/summary',
+    heavy: true,
     summary: 'List what to mend before filing GSTR-1, and what its tables hold',
     input: ofPeriod,
     output: gstr1Summary,
@@ -127,6 +129,7 @@ export const reportApi = endpoints({
   getGstr1File: {
     ...report,
     path: '/reports/gstr1/file',
+    heavy: true,
     summary:
       'Get one table of GSTR-1 as CSV, or with no table the JSON; whole, or one part of at most 19,000 rows',
     input: ofPeriod.safeExtend({

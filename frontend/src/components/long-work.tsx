@@ -2,9 +2,14 @@
 import type { Progress } from '@pedhi/core/api/system';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useApi } from '@/src/api/use-api';
-import { FloatingNotice } from './toast';
+import { radius, space } from '@/src/theme/tokens';
+import { useTheme } from '@/src/theme/use-theme';
+import { Row } from './layout';
+import { Text } from './text';
 
 export function useProgressText(): (progress: Progress) => string {
   const { t } = useTranslation('common');
@@ -17,5 +22,28 @@ export function useProgressText(): (progress: Progress) => string {
 export function LongWork(): ReactElement | null {
   const progress = useStore(useApi().longWork, (state) => state.progress);
   const progressText = useProgressText();
-  return progress && <FloatingNotice tone="info" message={progressText(progress)} />;
+  const { solid, tones } = useTheme();
+  const { top } = useSafeAreaInsets();
+  if (!progress) return null;
+  return (
+    <Row style={[styles.pill, { top: top + space.sm, backgroundColor: solid, borderColor: tones.info.edge }]}>
+      <ActivityIndicator aria-hidden color={tones.info.ink} />
+      <Text type="value" style={styles.text}>
+        {progressText(progress)}
+      </Text>
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({
+  pill: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    pointerEvents: 'none',
+  },
+  text: { flexShrink: 1 },
+});

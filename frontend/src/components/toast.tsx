@@ -59,6 +59,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
 /** Only the layer that was mounted last shows the toast. */
 export function ToastLayer(): ReactElement | null {
+  const theme = useTheme();
+  const { top } = useSafeAreaInsets();
   const id = useId();
   const toasts = use(ToastContext);
   const toast = useStore(toasts, (state) => (state.layers.at(-1) === id ? state.toast : undefined));
@@ -67,16 +69,11 @@ export function ToastLayer(): ReactElement | null {
     return () => toasts.setState(({ layers }) => ({ layers: layers.filter((other) => other !== id) }));
   }, [toasts, id]);
 
-  return toast ? <FloatingNotice {...toast} /> : null;
-}
-
-export function FloatingNotice({ message, tone }: { message: string; tone: Tone }): ReactElement {
-  const theme = useTheme();
-  const { top } = useSafeAreaInsets();
+  if (!toast) return null;
   return (
     <View style={[styles.layer, { top: top + space.sm }]}>
       <View style={[styles.toast, { backgroundColor: theme.solid, boxShadow: `0 4px 24px ${theme.scrim}` }]}>
-        <Notice tone={tone} title={message} />
+        <Notice tone={toast.tone} title={toast.message} />
       </View>
     </View>
   );

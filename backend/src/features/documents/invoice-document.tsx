@@ -8,6 +8,7 @@ import { formatAmount } from '@pedhi/core/rules/money';
 import type { Scope } from '../../db/scope.ts';
 import { getInvoice } from '../invoices/read-invoice.ts';
 import { invoiceSettingsOf } from '../invoices/settings.ts';
+import { thenPause } from './long-documents.ts';
 import { printDocument } from './pages.tsx';
 import { beside, boxed, fact, fixed, label, type Part, stack, words } from './parts.tsx';
 import { partyBox, stateWithCode } from './party-parts.ts';
@@ -72,7 +73,9 @@ export async function invoiceDocument(scope: Scope, id: string, allCopies = fals
   const invoice = await getInvoice(scope, id);
   const settings = await invoiceSettingsOf(scope);
   const forPeriod = invoice.orders.length > 1;
-  const sale = forPeriod ? { ...invoice, lines: mergeLines(invoice.lines) } : invoice;
+  const sale = forPeriod
+    ? { ...invoice, lines: await thenPause(scope, () => mergeLines(invoice.lines)) }
+    : invoice;
   return printDocument({
     title: invoiceTitle(invoice),
     number: invoice.number,
@@ -83,12 +86,12 @@ export async function invoiceDocument(scope: Scope, id: string, allCopies = fals
     content: [
       invoice.seller.gstin && invoice.seller.composition && words(COMPOSITION_WORDING, 'strong'),
       parties(invoice),
-      itemsTable(sale),
+      await thenPause(scope, () => itemsTable(sale)),
       saleTotals(sale, { below: settlement(invoice), remarks: remarks(invoice) }),
       hsnSummary(sale),
       waysToPay(invoice.seller, settings, { due: amountDue(invoice), note: invoice.number }),
       settings.terms && stack(label('Terms'), words(settings.terms, 'faint')),
-      forPeriod && daysTable(invoice),
+      forPeriod && (await thenPause(scope, () => daysTable(invoice))),
     ],
   });
 }

@@ -5,11 +5,12 @@ import { dayOf, formatDay } from '@pedhi/core/rules/calendar';
 import { formatAmount } from '@pedhi/core/rules/money';
 import type { PaymentMethod } from '@pedhi/core/rules/payment-states';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
-import type { Scope } from '../../db/scope.ts';
+import { requireHeavyTurn, type Scope } from '../../db/scope.ts';
 import { holdingsOf } from '../containers/holdings.ts';
 import { sellerOf } from '../invoices/parties.ts';
 import { invoiceSettingsOf } from '../invoices/settings.ts';
 import { statementOf } from '../ledger/statement.ts';
+import { MANY_LINES } from './long-documents.ts';
 import { printDocument } from './pages.tsx';
 import { beside, boxed, fact, label, present, stack } from './parts.tsx';
 import { partyBox } from './party-parts.ts';
@@ -49,6 +50,7 @@ export async function statementDocument(
     customerId,
     period,
   );
+  if (lines.length > MANY_LINES) requireHeavyTurn(scope);
   const holdings = (await holdingsOf(scope, [customerId])).get(customerId) ?? [];
   const seller = sellerOf(scope.business);
   const closingName = closing < 0 ? 'In your favour' : 'Balance due';
