@@ -234,7 +234,7 @@ function ofBilling({ product, customer, invoice, cancelledInvoice, creditNote, c
     updateInvoiceSettings: {
       ...{
         prefix: 'INV',
-        firstNumber: 3,
+        firstNumber: 4,
         dueDays: 30,
         invoiceOnDispatch: true,
         terms: note,
