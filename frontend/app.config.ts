@@ -14,18 +14,15 @@ function serverAddress(): URL {
   return address;
 }
 
-// Firebase comes through Swift Package Manager, which needs dynamic frameworks.
-const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
-  '@react-native-firebase/app',
-  '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-];
+/** The stores refuse a build whose number is not above the last one's, so it counts the minutes since 1970. */
+const buildNumber = (): number => Math.floor(Date.now() / 60_000);
 
 export default function appConfig(): ExpoConfig {
   const server = serverAddress();
   const mapKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
   const firebase = { android: process.env.GOOGLE_SERVICES_JSON, ios: process.env.GOOGLE_SERVICES_PLIST };
   const hasFirebase = Boolean(firebase.android || firebase.ios);
+  const build = buildNumber();
   const locationReason =
     'Pedhi shares your location with your manager while you are on duty, and uses it to pin outlets.';
   return {
@@ -39,6 +36,7 @@ export default function appConfig(): ExpoConfig {
     userInterfaceStyle: 'automatic',
     android: {
       package: APP_ID,
+      versionCode: build,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/adaptive-icon.png',
@@ -46,12 +44,19 @@ export default function appConfig(): ExpoConfig {
       },
       // A restored copy would hold another phone's queue and location task, without its token.
       allowBackup: false,
-      // Location fixes travel as persisted jobs, and the first one crashes the app without this.
-      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      permissions: [
+        // Location fixes travel as persisted jobs, and the first one crashes the app without this.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        // From Android 13, the on-duty notice is hidden without this.
+        'android.permission.POST_NOTIFICATIONS',
+      ],
+      // Expo's template asks to draw over other apps, which Pedhi never does.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       googleServicesFile: firebase.android,
     },
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: String(build),
       supportsTablet: true,
       associatedDomains: [`webcredentials:${server.hostname}`],
       config: { usesNonExemptEncryption: false },
@@ -82,7 +87,18 @@ export default function appConfig(): ExpoConfig {
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
-      ...(hasFirebase ? FIREBASE_PLUGINS : []),
+      ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+      [
+        'expo-build-properties',
+        {
+          ios: {
+            // A build made with Xcode 27 crashes at launch without this.
+            enableSceneSupport: true,
+            // Firebase comes through Swift Package Manager, which needs dynamic frameworks.
+            ...(hasFirebase && { useFrameworks: 'dynamic' }),
+          },
+        },
+      ],
     ],
     experiments: { reactCompiler: true },
     extra: { serverUrl: server.href.replace(/\/+$/, ''), hasMapKey: Boolean(mapKey), hasFirebase },

@@ -1,4 +1,5 @@
 // The phone's storage on a real SQLite, beside the one in memory that other tests use in its place.
+import { setTimeout } from 'node:timers/promises';
 import initSqlJs from 'sql.js';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { memoryStorage } from './support/memory-storage.ts';
@@ -9,8 +10,9 @@ const { Database } = await initSqlJs();
 afterEach(() => vi.useRealTimers());
 
 /** Starts the app afresh on a database. */
-async function sqliteStorage(database = new Database()) {
+async function sqliteStorage(database = new Database(), delayOf = () => 0) {
   async function run(sql, values) {
+    await setTimeout(delayOf(sql));
     const rows = [];
     database.each(sql, values, (row) => rows.push(row));
     return rows;
@@ -19,7 +21,6 @@ async function sqliteStorage(database = new Database()) {
     execAsync: async (sql) => database.exec(sql),
     runAsync: run,
     getAllAsync: run,
-    getFirstAsync: async (sql, values) => (await run(sql, values))[0] ?? null,
   });
   vi.resetModules();
   return (await import('@/src/device/expo/storage')).storage;
@@ -78,6 +79,17 @@ describe.each([
     await storage.clear('cache/');
     expect(await contents()).toEqual([[], [], ['old'], ['old']]);
   });
+});
+
+test('a slow save cannot land after the clear or the read that followed it', async () => {
+  const storage = await sqliteStorage(new Database(), (sql) => (sql.startsWith('insert') ? 20 : 0));
+  const [, read] = await Promise.all([
+    storage.put('cache/reads', rows('orders')),
+    storage.get('cache/reads', 'orders'),
+    storage.clear('cache/'),
+  ]);
+  expect(read).toBe('value of orders');
+  expect(await storage.list('cache/reads')).toEqual([]);
 });
 
 test('a write that fills the disk changes none of its rows', async () => {

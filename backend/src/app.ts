@@ -1,6 +1,7 @@
-// The Express app: the API, the storefront and the files that phones look for.
+// The Express app: the API, the storefront, the public pages and the files that phones look for.
 import { API_ROOT } from '@pedhi/core/api/endpoint';
 import express, { type Express } from 'express';
+import { aboutRouter } from './about/router.tsx';
 import { wellKnownRouter } from './features/passkeys/well-known.ts';
 import { allRoutes } from './http/all-routes.ts';
 import { apiRouter, dataHeaders, refuseTheRest } from './http/api-router.ts';
@@ -15,6 +16,7 @@ export function createApp(services: Services): Express {
     .set('trust proxy', services.settings.TRUSTED_PROXIES)
     .use(logRequests(services.log))
     .use('/store', storefrontRouter(services))
+    .use('/about', aboutRouter(services))
     .use(dataHeaders())
     .use(API_ROOT, apiRouter(services, allRoutes))
     .use('/.well-known', wellKnownRouter(services))

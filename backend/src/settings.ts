@@ -33,6 +33,7 @@ const environment = z.object({
   APP_SECRET: z.string().min(16, 'must have at least 16 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),
+  CONTACT_EMAIL: z.email('must be an email address').optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(4000),
   RATE_LIMIT_PER_MINUTE: count.default(3000),

@@ -86,6 +86,32 @@ test("a user sees their own devices and signs any out, but not someone else's", 
   expect(await lost.attempt(accountApi.getAccount, {})).toMatchObject(refused(401, 'not_signed_in'));
 });
 
+test('the public page deletes an account by a mailed code, but not with a wrong one or for a last Owner', async () => {
+  const { owner, join } = await server.openBusiness();
+  const driver = await join('delivery');
+  async function post(fields) {
+    const body = new URLSearchParams(fields);
+    const reply = await fetch(`${server.url}/about/delete-account`, { method: 'POST', body });
+    return [reply.status, await reply.text()];
+  }
+  const page = (status, words) => [status, expect.stringContaining(words)];
+  async function codeFor(email) {
+    expect(await post({ email: ` ${email.toUpperCase()}` })).toEqual(page(200, `<b>${email}</b>`));
+    return { email, code: await newestCode(server.url, email) };
+  }
+
+  expect(await post({ email: '"><i>' })).toEqual(page(400, 'value="&quot;>&lt;i>"'));
+  expect(await post(await codeFor(newEmail()))).toEqual(page(200, 'has no account'));
+  expect(await post(await codeFor(owner.user.email))).toEqual(page(403, 'Asha Traders'));
+  const proof = await codeFor(driver.user.email);
+  const wrong = proof.code === '000000' ? '000001' : '000000';
+  expect(await post({ ...proof, code: wrong })).toEqual(page(401, 'That code is wrong'));
+  for (const person of [owner, driver]) await person.call(accountApi.getAccount, {});
+
+  expect(await post(proof)).toEqual(page(200, 'has been deleted'));
+  expect((await driver.attempt(accountApi.getAccount, {})).status).toBe(401);
+});
+
 test('the last Owner cannot delete their account; with another they can, and the business keeps its records', async () => {
   const { id, owner, join } = await server.openBusiness();
   const { email } = owner.user;

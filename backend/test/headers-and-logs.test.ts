@@ -48,6 +48,9 @@ test.each([
   ['GET', '/%', 404],
   ['GET', '/.well-known/assetlinks.json', 200],
   ['GET', '/.well-known/nothing', 404],
+  ['GET', '/about/privacy', 200],
+  ['GET', '/about/delete-account', 200],
+  ['POST', '/about/delete-account', 400],
   ['GET', '/store', 404],
   ['GET', '/store/%', 404],
   ['GET', '/store/asha', 200],
@@ -69,7 +72,7 @@ test.each([
       'x-frame-options': 'SAMEORIGIN',
       'referrer-policy': 'no-referrer',
       'x-request-id': expect.stringMatching(/^[0-9a-f-]{36}$/),
-      ...(!path.startsWith('/store') && {
+      ...(!/^\/(store|about)/.test(path) && {
         'cache-control': 'no-store',
         'content-type': expect.stringContaining('application/json'),
       }),

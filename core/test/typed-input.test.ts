@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { newCustomer } from '../src/api/customers.ts';
 import * as field from '../src/api/fields.ts';
 import { inLanguage } from '../src/api/problems.ts';
-import { hasRightCheckCharacter } from '../src/rules/gstin.ts';
+import { faultInGstin, GSTIN_PATTERN, hasRightCheckCharacter } from '../src/rules/gstin.ts';
 import { formatRupees, MAX_PAISE, parseRupees } from '../src/rules/money.ts';
 import { formatQuantity, parseQuantity } from '../src/rules/quantity.ts';
 
@@ -55,6 +55,25 @@ test('a GSTIN is cleaned, and must match its state even while other fields are e
     ['name', 'This is required.'],
     ['gstin', 'The first two digits of the GSTIN must match the state.'],
   ]);
+});
+
+test.each([
+  ['29ABCDE1234F1Z', 'A GSTIN has 15 characters, such as 29AABCR1718E1ZL. This has 14.'],
+  ['29ABC0E1234F1Z5', 'Character 6 of a GSTIN must be a letter, not "0".'],
+  ['29abcde12o4f1z5', 'Character 10 of a GSTIN must be a digit, not "O".'],
+  ['29ABCDE1234F0Z5', 'Character 13 of a GSTIN must be a letter or a digit from 1 to 9, not "0".'],
+  ['29ABCDE1234F125', 'Character 14 of a GSTIN must be Z, not "2".'],
+])('the GSTIN %s is told what is wrong with it', (gstin, message) => {
+  const { error } = newCustomer.safeParse({ name: 'A', stateCode: '29', gstin }, inLanguage('en'));
+  expect(error.issues).toMatchObject([{ path: ['gstin'], message }]);
+});
+
+test('a fault is named in just those GSTINs that miss the pattern', () => {
+  for (let place = 0; place < 15; place += 1)
+    for (const character of ['0', '1', 'A', 'Z', '/', 'क', '', '11']) {
+      const gstin = [...'29ABCDE1234F1Z5'].with(place, character).join('');
+      expect(!faultInGstin(gstin), gstin).toBe(GSTIN_PATTERN.test(gstin));
+    }
 });
 
 test('the check character catches a slip', () => {

@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { fakeBackend } from './support/backend';
@@ -29,3 +29,29 @@ test('a failure shows over the open dialog, and stays when the dialog closes', a
   fireEvent.press(screen.getByLabelText('Close'));
   expect(screen.getAllByText(/went wrong/).length).toBe(1);
 });
+
+test.each([
+  ['refused', 'denied', 0],
+  ['allowed', 'granted', 1],
+])(
+  'duty starts when location is %s, and the notice is asked for only with it',
+  async (_how, answer, asks) => {
+    const business = await backend.openBusiness();
+    let access = 'askable';
+    const location = {
+      access: async () => access,
+      ask: async () => (access = answer),
+      askToShowNotice: jest.fn(async () => {}),
+      startUpdates: async () => true,
+    };
+    await renderApp(backend, {
+      person: await business.join('salesperson'),
+      path: '/my-day',
+      device: { location },
+    });
+    await press('Start duty');
+    await press('Continue');
+    expect(await screen.findByRole('button', { name: 'End duty' })).toBeVisible();
+    expect(location.askToShowNotice).toHaveBeenCalledTimes(asks);
+  },
+);

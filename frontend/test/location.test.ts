@@ -2,7 +2,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { location } from '@/src/device/expo/location';
 
 let mockPhone;
@@ -91,6 +91,22 @@ test('a start that the system refuses, and a stop with nothing started, do not t
   expect(await location.startUpdates(notice)).toBe(false);
   await expect(location.stopUpdates()).resolves.toBeUndefined();
 });
+
+test.each([
+  [32, async () => 'never_ask_again'],
+  [33, async () => 'denied'],
+  [33, () => Promise.reject(new Error('No activity'))],
+])(
+  'the notice is asked for from Android 13, and tracking starts without it (API %i)',
+  async (version, answer) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    const request = jest.spyOn(PermissionsAndroid, 'request').mockReset().mockImplementation(answer);
+    await location.askToShowNotice();
+    const asks = Platform.OS === 'android' && version === 33;
+    expect(request.mock.calls).toEqual(asks ? [['android.permission.POST_NOTIFICATIONS']] : []);
+    expect(await location.startUpdates(notice)).toBe(true);
+  },
+);
 
 test('one fix is given up on when it fails or never comes', async () => {
   mockPhone.position = () => Promise.reject(new Error('Unavailable'));

@@ -40,6 +40,9 @@ test('acceptance check 2: a GSTIN of another state shows an inline error and blo
   expect(await server.sql("select 1 from businesses where gstin like '27%' and state_code = '29'")).toEqual(
     [],
   );
+
+  await app.pick('State', 'Maharashtra');
+  await expect(app.page.getByRole('alert')).toHaveCount(0);
 });
 
 test('acceptance check 4: an invited accountant sees Invoices, Payments and Reports, and no Team or Install', async ({

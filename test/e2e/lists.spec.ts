@@ -1,4 +1,3 @@
-import { KEYBOARD_HEIGHT, raiseKeyboard } from '../../dev/server/raise-keyboard.ts';
 import { expect, test } from './support/test.ts';
 
 const GAP = 8;
@@ -50,16 +49,11 @@ async function expectFilled(app, first) {
   }).toPass({ timeout: 20_000 });
 }
 
-test('a list has no gap as the keyboard comes and goes, the window grows and it is scrolled', async ({
-  app,
-  server,
-}) => {
+test('a list has no gap as it is searched, the window grows and it is scrolled', async ({ app, server }) => {
   const business = await withProducts(server, 70);
   await app.openAs(await business.join('salesperson'), '/products');
   await expectFilled(app, 1);
 
-  await app.field('Search').click();
-  await app.page.evaluate(raiseKeyboard, KEYBOARD_HEIGHT);
   await app.fill('Search', 'soapx');
   await expect(app.text('No match')).toBeVisible();
   await expect(app.row('Soap')).toHaveCount(0);
@@ -67,7 +61,6 @@ test('a list has no gap as the keyboard comes and goes, the window grows and it 
   await expectFilled(app, 1);
   await app.tap('Clear search');
   await expect(app.field('Search')).toHaveValue('');
-  await app.page.evaluate(raiseKeyboard, 0);
   await app.page.setViewportSize({ width: 390, height: 1200 });
   await expectFilled(app, 1);
 

@@ -7,7 +7,7 @@ import { leaveEveryBusiness } from '../features/members/members.ts';
 import { forgetMailTo } from '../features/messages/jobs.ts';
 import { forgetWhereabouts } from '../features/tracking/duties.ts';
 
-export async function deleteAccount(scope: UserScope): Promise<void> {
+export async function deleteAccount(scope: Omit<UserScope, 'sessionId'>): Promise<void> {
   const { db, user } = scope;
   await leaveEveryBusiness(scope);
   await forgetWhereabouts(scope, user.id);

@@ -11,7 +11,7 @@ import { notFound, showFault } from './routes/faults.tsx';
 import { orderRoutes } from './routes/orders.tsx';
 import { enterShop } from './shop.ts';
 
-const securityHeaders = helmet({
+export const securityHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {

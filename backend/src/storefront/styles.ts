@@ -53,6 +53,7 @@ small, .muted { color: var(--muted); font-size: .875rem; font-weight: 400 }
 .warn { color: var(--warn) }
 .wrap { width: 100%; max-width: 72rem; margin-inline: auto; padding-inline: 1rem }
 .narrow { max-width: 42rem }
+.to-copy { -webkit-user-select: all; user-select: all }
 .page { padding-top: 1.5rem }
 .stack { display: grid; gap: 1rem; align-content: start }
 .tight { gap: .375rem }

@@ -143,6 +143,10 @@ const WORDS = {
   payUntil: { en: 'Your items are held until {time}.', hi: 'आपका सामान {time} तक रोककर रखा गया है।' },
   upiQr: { en: 'UPI QR code for {amount}', hi: '{amount} का UPI QR कोड' },
   openUpi: { en: 'Pay with a UPI app', hi: 'UPI ऐप से भुगतान करें' },
+  upiByHand: {
+    en: 'If your app declines, send {amount} to this UPI ID yourself, with {number} as the note:',
+    hi: 'ऐप मना करे तो {amount} खुद इस UPI ID पर भेजें, और नोट में {number} लिखें:',
+  },
   upiWait: {
     en: 'Already paid? Do not pay again: it shows here once the store has seen the money.',
     hi: 'भुगतान कर चुके हैं? दोबारा न करें: स्टोर के पैसा देख लेने पर यहाँ दिख जाएगा।',

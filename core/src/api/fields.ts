@@ -1,7 +1,7 @@
 // The rules for each kind of input, declared once for forms, imports and the server.
 // Outputs use plain zod types instead, since they hold what these have already cleaned.
 import { z } from 'zod';
-import { cleanGstin, GSTIN_PATTERN, stateOfGstin } from '../rules/gstin.ts';
+import { cleanGstin, faultInGstin, stateOfGstin } from '../rules/gstin.ts';
 import { MAX_PAISE } from '../rules/money.ts';
 import { cleanPhone, isPhone } from '../rules/phone.ts';
 import { MAX_QUANTITY, toThousandths } from '../rules/quantity.ts';
@@ -70,13 +70,10 @@ export const stateCode = z
 export const gstin = z
   .string()
   .overwrite(cleanGstin)
-  .refine(
-    (value) => GSTIN_PATTERN.test(value),
-    problem({
-      en: 'A GSTIN has 15 characters, such as 29AABCR1718E1ZL.',
-      hi: 'GSTIN में 15 अक्षर होते हैं, जैसे 29AABCR1718E1ZL।',
-    }),
-  );
+  .superRefine((value, context) => {
+    const fault = faultInGstin(value);
+    if (fault) context.addIssue({ code: 'custom', ...problem(fault), path: [] });
+  });
 
 /** For `.check()` on an object that has both fields. It runs even while other fields are still wrong. */
 export const gstinMatchesState = z.refine<{ gstin?: string | null; stateCode?: string }>(

@@ -25,5 +25,6 @@ export function BrowserDatePicker({
         border: '1px solid grey',
       }}
     />,
+    value,
   );
 }

@@ -18,6 +18,8 @@ async function deliverFix(): Promise<void> {
 }
 
 export const location: LocationService = {
+  askToShowNotice: () => Promise.resolve(),
+
   access: async () => ACCESS[(await navigator.permissions.query({ name: 'geolocation' })).state],
 
   async ask() {

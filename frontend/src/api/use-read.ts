@@ -2,12 +2,11 @@
 import type { Endpoint, InputOf, OutputOf } from '@pedhi/core/api/endpoint';
 import type { Page } from '@pedhi/core/api/paging';
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useSession } from '@/src/auth/use-session';
 import { Refused } from './client';
 import { useApi } from './use-api';
-import { useOnFocus } from './use-on-focus';
 
 export interface Read<Data> {
   /** Undefined while loading, and when the server refuses. */
@@ -62,7 +61,7 @@ function useAsRead<Data>(
   enabled: boolean,
 ): Read<Data> {
   const { error, refetch } = query;
-  useOnFocus(useCallback(() => void (enabled && refetch({ cancelRefetch: false })), [enabled, refetch]));
+  useFocusEffect(useCallback(() => void (enabled && refetch({ cancelRefetch: false })), [enabled, refetch]));
   const refused = error instanceof Refused && error.isFinal;
   // The time is read only on failure, so that a refresh that changes nothing renders nothing.
   return {

@@ -4,7 +4,6 @@ import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-nati
 import { sharedStyle } from '@/src/theme/shared-style';
 import { radius, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
-import { RestLater } from './later';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -49,7 +48,6 @@ interface ChipsProps<Value> {
 
 /** How much of a sideways line shows on the narrowest phone. */
 const IN_SIGHT = 320;
-const CHIPS_IN_SIGHT = 5;
 
 export function Chips<Value>({ label, options, value, onChange, scroll }: ChipsProps<Value>): ReactElement {
   const line = useRef<ScrollView>(null);
@@ -60,24 +58,16 @@ export function Chips<Value>({ label, options, value, onChange, scroll }: ChipsP
   };
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.group, scroll ? styles.line : styles.wrapped]}>
-      <RestLater
-        inSight={
-          scroll
-            ? Math.max(CHIPS_IN_SIGHT, options.findIndex((option) => option.value === value) + 2)
-            : Infinity
-        }
-      >
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            chosen={option.value === value}
-            onPress={() => onChange(option.value)}
-            onLayout={scroll && option.value === firstValue ? reveal : undefined}
-          />
-        ))}
-      </RestLater>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+          onLayout={scroll && option.value === firstValue ? reveal : undefined}
+        />
+      ))}
     </View>
   );
   if (!scroll) return chips;

@@ -31,9 +31,8 @@ export function DayPicker({ title, value, earliest, onPick, onClose }: DayPicker
     onClose();
     onPick(day);
   }
-  // A calendar says nothing when the day it opened on is tapped, so Done takes that day.
-  const inDialog = (picker: ReactNode): ReactElement => (
-    <Dialog title={title} onClose={onClose} footer={<Button label={t('done')} onPress={() => pick(value)} />}>
+  const inDialog = (picker: ReactNode, shown: Day): ReactElement => (
+    <Dialog title={title} onClose={onClose} footer={<Button label={t('done')} onPress={() => pick(shown)} />}>
       {picker}
     </Dialog>
   );

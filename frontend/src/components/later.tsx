@@ -1,10 +1,7 @@
-// What starts out of sight on a long screen. It is drawn just after the rest has shown.
-import { type PropsWithChildren, type ReactNode, useDeferredValue } from 'react';
+// Shows the top of a long screen sooner, by drawing the rest of it one frame later.
+import { type ReactNode, useDeferredValue } from 'react';
 
-export function Later({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(true, false) && children;
-}
-
+/** With `inSight` 8, an order of 100 lines first paints 8 of them, and then all. */
 export function RestLater({ inSight, children }: { inSight: number; children: ReactNode[] }): ReactNode {
   return useDeferredValue(true, children.length <= inSight) ? children : children.slice(0, inSight);
 }

@@ -7,7 +7,7 @@ import { useWide } from './layout';
 import { PagedList, type PagedListProps } from './paged-list';
 import { Panes } from './panes';
 import { Screen, type ScreenProps } from './screen';
-import { type Search, SearchBox, SearchRoom } from './search-box';
+import { type Search, SearchBox } from './search-box';
 
 /** Spread these onto the row's `ListRow`. */
 export interface RowLink {
@@ -64,6 +64,7 @@ export function ListScreen<Item extends { id: string }>({
         </View>
         {filters}
         <PagedList
+          typedInto
           list={list}
           keyOf={({ id }) => id}
           renderRow={(item) => renderRow(item, linkTo(item))}
@@ -72,7 +73,6 @@ export function ListScreen<Item extends { id: string }>({
           filtered={filtered}
           header={header}
         />
-        <SearchRoom search={search} />
       </Screen>
     </Panes>
   );

@@ -1,6 +1,6 @@
 // The frame of every screen: backdrop, header, a scrolling body, and actions pinned within the thumb's reach.
 import { router } from 'expo-router';
-import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
+import { createContext, Fragment, type ReactElement, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,6 @@ import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { Backdrop } from './backdrop';
 import { IconButton, IconsOnlyContext } from './button';
-import { KeyboardRoom } from './keyboard-room';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { useAction } from './use-action';
@@ -57,10 +56,11 @@ export function Screen({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const placement = use(PlacementContext);
-  const { ScrollView } = useDevice().keyboard;
+  const { keyboard } = useDevice();
   const refresh = useAction(() => onRefresh?.());
   const largeText = useTextScale() > LARGE_TEXT;
   const ridesKeyboard = typedInto && scroll;
+  const FooterPlace = ridesKeyboard ? keyboard.Footer : Fragment;
   const [footerHeight, setFooterHeight] = useState(0);
   const hasBack = placement === 'pushed' || placement === 'outside';
 
@@ -93,7 +93,7 @@ export function Screen({
         </Row>
       )}
       {scroll ? (
-        <ScrollView
+        <keyboard.ScrollView
           tabIndex={0}
           footerHeight={footerHeight}
           keyboardShouldPersistTaps="handled"
@@ -105,23 +105,24 @@ export function Screen({
           }
         >
           {children}
-        </ScrollView>
+        </keyboard.ScrollView>
       ) : (
         <View style={[styles.page, styles.fill]}>{children}</View>
       )}
       {!!footer && (
-        <View
-          onLayout={
-            ridesKeyboard ? ({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height) : undefined
-          }
-          style={[styles.footer, { backgroundColor: theme.solid, borderColor: theme.hairline }]}
-        >
-          <Column gap="sm" style={styles.page}>
-            {footer}
-          </Column>
-        </View>
+        <FooterPlace>
+          <View
+            onLayout={
+              ridesKeyboard ? ({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height) : undefined
+            }
+            style={[styles.footer, { backgroundColor: theme.solid, borderColor: theme.hairline }]}
+          >
+            <Column gap="sm" style={styles.page}>
+              {footer}
+            </Column>
+          </View>
+        </FooterPlace>
       )}
-      {ridesKeyboard && <KeyboardRoom />}
     </View>
   );
 }
@@ -134,7 +135,7 @@ function BackButton({ onPress }: { onPress: () => void }): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { width: '100%', maxWidth: size.page, alignSelf: 'center', paddingHorizontal: space.lg },
-  header: { minHeight: 68, paddingVertical: 10 },
+  header: { minHeight: size.header, paddingVertical: 10 },
   body: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   footer: { paddingVertical: space.md, borderTopWidth: 1 },
 });

@@ -2,17 +2,13 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import { createStore, type StoreApi, useStore } from 'zustand';
 import { space } from '@/src/theme/tokens';
 import { useTextScale } from '@/src/theme/use-text-scale';
 import { Icon } from './icon';
 import { InputBox } from './input-box';
-import { KeyboardRoom } from './keyboard-room';
 import { Touchable } from './touchable';
 
 export interface Search {
-  /** Whether the box has the keyboard. A store, so that the screen is not drawn again for it. */
-  focused: StoreApi<boolean>;
   /** What is in the box. */
   text: string;
   setText: (text: string) => void;
@@ -25,7 +21,6 @@ const PAUSE_MS = 200;
 /** The server is asked once typing has paused. Records that are `onPhone` are searched at every key. */
 export function useSearch({ onPhone = false } = {}): Search {
   'use memo';
-  const [focused] = useState(() => createStore<boolean>(() => false));
   const [text, setText] = useState('');
   const [atPause, setAtPause] = useState<string>();
   const typed = text.trim() || undefined;
@@ -35,13 +30,13 @@ export function useSearch({ onPhone = false } = {}): Search {
     return () => clearTimeout(timer);
   }, [typed, onPhone]);
 
-  return { focused, text, setText, q: onPhone ? typed : atPause };
+  return { text, setText, q: onPhone ? typed : atPause };
 }
 
 export function SearchBox({ search, placeholder }: { search: Search; placeholder?: string }): ReactElement {
   'use memo';
   const { t } = useTranslation();
-  const { focused, text, setText } = search;
+  const { text, setText } = search;
   const typedInto = text !== '';
   // The box holds its own text, so that a key does not draw it again.
   const [firstText] = useState(text || undefined);
@@ -57,8 +52,6 @@ export function SearchBox({ search, placeholder }: { search: Search; placeholder
       ref={input}
       defaultValue={firstText}
       onChangeText={setText}
-      onFocus={() => focused.setState(true)}
-      onBlur={() => focused.setState(false)}
       maxLength={200}
       autoCapitalize="none"
       autoCorrect={false}
@@ -73,13 +66,6 @@ export function SearchBox({ search, placeholder }: { search: Search; placeholder
       }
     />
   );
-}
-
-/** Goes under the list, which then ends at the keyboard during a search and draws no rows behind it. */
-export function SearchRoom({ search }: { search: Search }): ReactElement | false {
-  'use memo';
-  const focused = useStore(search.focused);
-  return focused && <KeyboardRoom />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-// A short message over the top of the screen, which outlives the screen that raised it.
+// A short message under the screen's header, which outlives the screen that raised it.
 import {
   createContext,
   type PropsWithChildren,
@@ -11,7 +11,7 @@ import {
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import { radius, space, type Tone } from '@/src/theme/tokens';
+import { radius, size, space, type Tone } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 import { Notice } from './notice';
 
@@ -52,13 +52,13 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={toasts}>
       {children}
-      <ToastLayer />
+      <ToastLayer below={size.header + space.sm} />
     </ToastContext>
   );
 }
 
-/** Only the layer that was mounted last shows the toast. */
-export function ToastLayer(): ReactElement | null {
+/** Only the layer that was mounted last shows the toast. It keeps `below` that much of the window's top. */
+export function ToastLayer({ below = 0 }: { below?: number }): ReactElement | null {
   const theme = useTheme();
   const { top } = useSafeAreaInsets();
   const id = useId();
@@ -71,7 +71,7 @@ export function ToastLayer(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View style={[styles.layer, { top: top + space.sm }]}>
+    <View style={[styles.layer, { top: top + below + space.sm }]}>
       <View style={[styles.toast, { backgroundColor: theme.solid, boxShadow: `0 4px 24px ${theme.scrim}` }]}>
         <Notice tone={toast.tone} title={toast.message} />
       </View>

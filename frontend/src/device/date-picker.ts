@@ -8,8 +8,8 @@ export interface DatePickerProps {
   dark: boolean;
   onPick: (day: Day) => void;
   onDismiss: () => void;
-  /** Puts a picker that has no window of its own in the app's dialog. */
-  inDialog: (picker: ReactNode) => ReactElement;
+  /** Puts a picker that has no window of its own in the app's dialog, whose Done button picks the `shown` day. */
+  inDialog: (picker: ReactNode, shown: Day) => ReactElement;
 }
 
 /** Open for as long as it is mounted. */

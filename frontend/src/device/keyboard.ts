@@ -4,12 +4,10 @@ import type { ScrollViewProps, ViewProps } from 'react-native';
 
 export interface Keyboard {
   Provider: ComponentType<PropsWithChildren>;
-  /** Scrolls the focused field clear of the keyboard, and of a footer that stands on it. */
+  /** Makes room for the keyboard at its end, and scrolls the focused field clear of it and of a `Footer` on it. */
   ScrollView: ComponentType<ScrollViewProps & { footerHeight?: number }>;
-  /** Shrinks to the space that the keyboard leaves. */
+  /** Goes under a `ScrollView`, and slides up over it to stand on the keyboard. */
+  Footer: ComponentType<PropsWithChildren>;
+  /** Shrinks to the space that the keyboard leaves. Put no `ScrollView` of these inside it. */
   AvoidingView: ComponentType<ViewProps>;
-  /** How much of the window it covers, from when it starts to open until it has closed. */
-  height: () => number;
-  /** Gives a function that stops listening. */
-  onChange: (listener: () => void) => () => void;
 }

@@ -14,6 +14,8 @@ export interface LocationService {
   /** Never prompts. */
   access(): Promise<LocationAccess>;
   ask(): Promise<LocationAccess>;
+  /** Asks to show the tracking notice, where that needs permission. Tracking works without it, so it never throws. */
+  askToShowNotice(): Promise<void>;
   /** Opens whichever setting stands in the way. */
   openSettings(): Promise<void>;
   /** Null when no fix comes soon. */

@@ -1,4 +1,5 @@
-// The phone's own storage: rows of text, on named shelves. A write is on disk when its promise resolves.
+// The phone's own storage: rows of text, on named shelves. Calls take effect in the order they are made,
+// and a write is on disk when its promise resolves.
 export interface StoredRow {
   key: string;
   value: string;

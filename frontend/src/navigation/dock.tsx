@@ -2,17 +2,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { space } from '@/src/theme/tokens';
 import { LARGE_TEXT } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import type { MenuProps } from './menu';
 import { MenuLink } from './menu-link';
 
-const TEXT = {
-  type: 'tab',
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: LARGE_TEXT,
-} as const;
+const TEXT = { type: 'tab', numberOfLines: 1, maxFontSizeMultiplier: LARGE_TEXT } as const;
 
 export function Dock({ entries, current, onOpen }: MenuProps): ReactElement {
   const { t } = useTranslation('navigation');
@@ -42,7 +38,7 @@ const styles = StyleSheet.create({
   entry: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '17%',
+    paddingHorizontal: space.xs,
     height: 62,
     gap: 2,
     alignItems: 'center',

@@ -1,10 +1,9 @@
 // Many records kept on disk a row apiece, and in memory in the order and with the text that lists search.
 import type { Storage, StoredRow } from '@/src/device/storage';
-import { textSearch } from './text-search';
 
-interface Indexed {
+interface Indexed<Item> {
   text: string;
-  id: string;
+  record: Item;
 }
 
 export interface Records<Item> {
@@ -27,32 +26,16 @@ export interface RecordShelf<Item> {
 
 const CURSOR_KEY = 'cursor';
 
-/** Merging, because sorting a whole catalogue again for one changed price would stall a slow phone. */
-function merge(sorted: Indexed[], added: Indexed[]): Indexed[] {
-  const waiting = added.sort((a, b) => (a.text < b.text ? 1 : a.text > b.text ? -1 : 0));
-  const merged: Indexed[] = [];
-  let next = waiting.pop();
-  for (const row of sorted) {
-    for (; next && next.text < row.text; next = waiting.pop()) merged.push(next);
-    merged.push(row);
-  }
-  for (; next; next = waiting.pop()) merged.push(next);
-  return merged;
-}
-
-function recordsOf<Item>(rows: Indexed[], byId: Map<string, Item>): Records<Item> {
-  const nextHolding = textSearch(rows.map(({ text }) => text));
+function recordsOf<Item>(rows: Indexed<Item>[], byId: Map<string, Indexed<Item>>): Records<Item> {
   return {
     count: rows.length,
-    get: (id) => byId.get(id),
+    get: (id) => byId.get(id)?.record,
     search(q, limit, where) {
       const words = (q ?? '').toLowerCase().split(/\s+/).filter(Boolean);
       const found: Item[] = [];
-      for (let place = 0; found.length < limit; place += 1) {
-        place = nextHolding(words, place);
-        const record = byId.get(rows[place]?.id ?? '');
-        if (!record) break;
-        if (!where || where(record)) found.push(record);
+      for (const { text, record } of rows) {
+        if (found.length >= limit) break;
+        if (words.every((word) => text.includes(word)) && (!where || where(record))) found.push(record);
       }
       return found;
     },
@@ -64,43 +47,31 @@ export function toRecords<Item extends { id: string }>(
   items: Item[],
   textOf: (record: Item) => string,
 ): Records<Item> {
-  const rows = items.map((record) => ({ text: textOf(record), id: record.id }));
-  return recordsOf(rows, new Map(items.map((record) => [record.id, record])));
+  const rows = items.map((record) => ({ text: textOf(record), record }));
+  return recordsOf(rows, new Map(rows.map((row) => [row.record.id, row])));
 }
+
+const byText = <Item>(a: Indexed<Item>, b: Indexed<Item>): number =>
+  a.text < b.text ? -1 : a.text > b.text ? 1 : 0;
 
 export function createRecordShelf<Item extends { id: string }>(
   storage: Storage,
   shelf: string,
   textOf: (record: Item) => string,
 ): RecordShelf<Item> {
-  let byId = new Map<string, Item>();
-  let rows: Indexed[] = [];
-  let records = recordsOf(rows, byId);
+  let byId = new Map<string, Indexed<Item>>();
+  /** Sorted when first asked for, so that a catalogue that comes in many pages is sorted once. */
+  let records: Records<Item> | undefined;
 
   function remember(changed: Item[], removedIds: string[]): void {
-    if (changed.length + removedIds.length === 0) return;
     for (const id of removedIds) byId.delete(id);
-    const moved: Indexed[] = [];
-    for (const record of changed) {
-      const [text, known] = [textOf(record), byId.get(record.id)];
-      if (!known || textOf(known) !== text) moved.push({ text, id: record.id });
-      byId.set(record.id, record);
-    }
-    const gone = new Set([...removedIds, ...moved.map(({ id }) => id)]);
-    // A new stock figure or balance leaves the order and the text as they are.
-    if (gone.size === 0) records = { ...records };
-    else {
-      rows = merge(
-        rows.filter(({ id }) => !gone.has(id)),
-        moved,
-      );
-      records = recordsOf(rows, byId);
-    }
+    for (const record of changed) byId.set(record.id, { text: textOf(record), record });
+    if (changed.length + removedIds.length > 0) records = undefined;
   }
 
   return {
     ids: () => [...byId.keys()],
-    records: () => records,
+    records: () => (records ??= recordsOf([...byId.values()].sort(byText), byId)),
 
     async load() {
       const saved = await storage.list(shelf);
@@ -125,8 +96,7 @@ export function createRecordShelf<Item extends { id: string }>(
     async clear() {
       await storage.clear(shelf);
       byId = new Map();
-      rows = [];
-      records = recordsOf(rows, byId);
+      records = undefined;
     },
   };
 }

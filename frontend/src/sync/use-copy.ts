@@ -4,10 +4,10 @@ import type { Endpoint, InputOf } from '@pedhi/core/api/endpoint';
 import { DEFAULT_PAGE_SIZE } from '@pedhi/core/api/paging';
 import type { Product } from '@pedhi/core/api/products';
 import { refuse } from '@pedhi/core/api/refusals';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { Refused } from '@/src/api/client';
-import { useOnFocus } from '@/src/api/use-on-focus';
 import { type ItemOf, type ListRead, type Read, useList } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
 import { today, useLanguage } from '@/src/i18n/use-format';
@@ -55,7 +55,7 @@ function useCopy<Data, Part>({ mirror, refresh }: Copy<Data>, pick: (data: Data)
       updatedAt: failure ? updatedAt : 0,
     })),
   );
-  useOnFocus(
+  useFocusEffect(
     useCallback(() => {
       const { data, updatedAt } = mirror.getState();
       if (data && Date.now() - updatedAt > FRESH_FOR_MS) void refresh();

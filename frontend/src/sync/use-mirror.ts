@@ -1,4 +1,5 @@
-// Reads the queue or a copy. A covered screen is not drawn again for each change, and catches up when it is uncovered.
+// zustand's useStore for the queue and the phone's copy, but silent while its screen is covered by another.
+// Saving an order changes both several times, and would otherwise redraw My day and Orders under the form each time.
 import { useNavigation } from 'expo-router';
 import { useMemo } from 'react';
 import { type StoreApi, useStore } from 'zustand';

@@ -82,7 +82,15 @@ export type ThemeName = keyof typeof PALETTES;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, round: 999 } as const;
-export const size = { touch: 44, control: 48, listPane: 380, sidebar: 220, page: 760, wide: 900 } as const;
+export const size = {
+  header: 68,
+  touch: 44,
+  control: 48,
+  listPane: 380,
+  sidebar: 220,
+  page: 760,
+  wide: 900,
+} as const;
 
 export type Weight = 400 | 700 | 800;
 

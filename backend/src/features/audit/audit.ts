@@ -56,7 +56,7 @@ export function auditSettings<Name extends string>(
 
 /** For what a member, the `subject`, does to their own account. That happens outside any business, so one is named. */
 export async function auditIn(
-  { db, user, now }: UserScope,
+  { db, user, now }: Omit<UserScope, 'sessionId'>,
   businessId: string,
   change: Pick<Change, 'action' | 'recordId' | 'subject'> & { before?: string; after?: string },
 ): Promise<void> {

@@ -50,7 +50,7 @@ function sameMembership({ id, businessId }: MembershipKey): SQL | undefined {
 function activeMemberships({
   db,
   user,
-}: UserScope): Promise<(MembershipKey & { name: string; legalName: string })[]> {
+}: Omit<UserScope, 'sessionId'>): Promise<(MembershipKey & { name: string; legalName: string })[]> {
   return db
     .select({
       id: memberships.id,
@@ -127,7 +127,7 @@ export async function requireAnotherOwner(
 }
 
 /** For an account that is being deleted. Its memberships keep the name, for old records, and lose the email. */
-export async function leaveEveryBusiness(scope: UserScope): Promise<void> {
+export async function leaveEveryBusiness(scope: Omit<UserScope, 'sessionId'>): Promise<void> {
   const { db, user } = scope;
   for (const member of await activeMemberships(scope)) {
     await requireAnotherOwner(scope, member);

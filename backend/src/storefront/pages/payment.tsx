@@ -23,10 +23,11 @@ function PayByUpi({ order, upiId }: PaymentProps): VNode {
   return (
     <>
       <QrCode text={link} label={t('upiQr', { amount: formatRupees(order.owed.amountDue) })} />
-      <b>{upiId}</b>
       <a class="button" href={link}>
         {t('openUpi')}
       </a>
+      <p>{t('upiByHand', { amount: formatRupees(order.owed.amountDue), number: order.number })}</p>
+      <b class="to-copy">{upiId}</b>
       <small>{t('upiWait')}</small>
     </>
   );

@@ -22,9 +22,10 @@ export function GstinField({ hint, setsState }: { hint?: string; setsState?: boo
   const gstin = cleanGstin(value ?? '');
 
   function type(text: string): void {
-    setValue(text);
+    // The state first, so that the GSTIN is checked against the new one.
     if ((setsState || !form.getValues('stateCode')) && isStateCode(stateOfGstin(text)))
       form.setValue('stateCode', stateOfGstin(text), { shouldValidate: form.formState.isSubmitted });
+    setValue(text);
   }
 
   return (

@@ -1,7 +1,7 @@
 // The date picker: Android's own dialog, or iOS's calendar inside ours.
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import type { DatePicker, DatePickerProps } from '../date-picker';
 
@@ -34,13 +34,16 @@ function AndroidDatePicker(props: DatePickerProps): null {
   return null;
 }
 
+/** The calendar reports every turn of its month and year wheels as a change, so only Done picks the day. */
 function IosDatePicker(props: DatePickerProps): ReactElement {
+  const [shown, setShown] = useState(props.value);
   return props.inDialog(
     <DateTimePicker
-      {...nativeOptions(props)}
+      {...nativeOptions({ ...props, value: shown, onPick: setShown })}
       display="inline"
       themeVariant={props.dark ? 'dark' : 'light'}
     />,
+    shown,
   );
 }
 

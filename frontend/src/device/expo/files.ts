@@ -23,7 +23,8 @@ export const files: Files = {
   },
 
   async shareAsPdf({ fileName, content }) {
-    const printed = await printToFileAsync({ html: content, ...A4_POINTS });
+    // Without a textZoom, Android prints at the phone's font size and the page overflows.
+    const printed = await printToFileAsync({ html: content, ...A4_POINTS, textZoom: 100 });
     // The printed file has a random name, and sharing cannot rename it.
     const named = new File(Paths.cache, fileName.replace(/\.html$/, '.pdf'));
     await new File(printed.uri).move(named, { overwrite: true });

@@ -3,10 +3,11 @@ import type { Fix } from '@pedhi/core/rules/tracking';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import type { LocationAccess, LocationService } from '../location';
 
 const TASK = 'pedhi-duty-location';
+const ANDROID_13 = 33;
 const FIX_EVERY_MS = 30_000;
 const FIX_TIMEOUT_MS = 15_000;
 // Stands for "not known", which iOS reports as a negative figure and Android as none.
@@ -41,6 +42,11 @@ export const location: LocationService = {
   access: async () => accessBy(await Location.getForegroundPermissionsAsync()),
 
   ask: async () => accessBy(await Location.requestForegroundPermissionsAsync()),
+
+  async askToShowNotice() {
+    if (Platform.OS === 'android' && Platform.Version >= ANDROID_13)
+      await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS').catch(() => {});
+  },
 
   async openSettings() {
     const offersSwitch = Platform.OS === 'android' && (await location.access()) === 'switched_off';

@@ -22,23 +22,29 @@ function database(): Promise<SQLiteDatabase> {
   }));
 }
 
+let lastCall: Promise<unknown> = Promise.resolve();
+
+/** expo-sqlite prepares and runs a statement in separate steps on a pool of threads, so calls could overtake each other. */
+function inOrder<Result>(call: (opened: SQLiteDatabase) => Promise<Result>): Promise<Result> {
+  const result = lastCall.then(database).then(call);
+  lastCall = result.catch(() => {});
+  return result;
+}
+
 // Every write is one statement and so is atomic by itself. expo-sqlite's transactions let unrelated queries in.
 async function write(statement: string, ...values: (string | number)[]): Promise<void> {
-  await (await database()).runAsync(statement, values);
+  await inOrder((opened) => opened.runAsync(statement, values));
 }
+
+const read = (statement: string, ...values: string[]): Promise<StoredRow[]> =>
+  inOrder((opened) => opened.getAllAsync<StoredRow>(statement, values));
 
 export const storage: Storage = {
   async get(shelf, key) {
-    const row = await (
-      await database()
-    ).getFirstAsync<StoredRow>('select value from stored_rows where shelf = ? and key = ?', [shelf, key]);
+    const [row] = await read('select key, value from stored_rows where shelf = ? and key = ?', shelf, key);
     return row?.value ?? null;
   },
-  list: async (shelf) =>
-    (await database()).getAllAsync<StoredRow>(
-      'select key, value from stored_rows where shelf = ? order by key',
-      [shelf],
-    ),
+  list: (shelf) => read('select key, value from stored_rows where shelf = ? order by key', shelf),
   put: (shelf, rows) =>
     write(
       `insert or replace into stored_rows select ?, given.value ->> 'key', given.value ->> 'value', ? from json_each(?) as given`,

@@ -12,7 +12,6 @@ import { Card, Section } from '@/src/components/card';
 import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
-import { Later } from '@/src/components/later';
 import { Column } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ReadScreen } from '@/src/components/read-states';
@@ -82,26 +81,19 @@ function SettingsForm({
       <Section title={t('identity')}>
         <BusinessFields />
       </Section>
-      <Later>
-        <Section title={t('tax')}>
-          <Card>
-            {registered && (
-              <SwitchField name="composition" label={t('composition')} hint={t('compositionHint')} />
-            )}
-            {registered && (
-              <SwitchField name="equalHalves" label={t('equalHalves')} hint={t('equalHalvesHint')} />
-            )}
-            <GstRatesField saved={business.gstRates} />
-          </Card>
-        </Section>
-        <TradeFeaturesField />
-        <ListRow
-          icon="trash"
-          tone="danger"
-          title={t('close')}
-          onPress={() => router.push('/close-business')}
-        />
-      </Later>
+      <Section title={t('tax')}>
+        <Card>
+          {registered && (
+            <SwitchField name="composition" label={t('composition')} hint={t('compositionHint')} />
+          )}
+          {registered && (
+            <SwitchField name="equalHalves" label={t('equalHalves')} hint={t('equalHalvesHint')} />
+          )}
+          <GstRatesField saved={business.gstRates} />
+        </Card>
+      </Section>
+      <TradeFeaturesField />
+      <ListRow icon="trash" tone="danger" title={t('close')} onPress={() => router.push('/close-business')} />
     </FormScreen>
   );
 }

@@ -10,7 +10,6 @@ import { useRead } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
-import { Later } from '@/src/components/later';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
@@ -102,12 +101,10 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
           {stands && !orderCancelled && <OtherSteps invoice={invoice} />}
           <BuyerSection bill={invoice} />
           <InvoiceItems bill={invoice} />
-          <Later>
-            <CreditNotes invoice={invoice} />
-            <InvoicePayments invoiceId={id} />
-            <Details invoice={invoice} />
-            {stands && !orderCancelled && <Corrections invoice={invoice} />}
-          </Later>
+          <CreditNotes invoice={invoice} />
+          <InvoicePayments invoiceId={id} />
+          <Details invoice={invoice} />
+          {stands && !orderCancelled && <Corrections invoice={invoice} />}
         </>
       )}
     </ReadScreen>

@@ -37,6 +37,7 @@ export function StartDutyButton(): ReactElement {
   async function start(): Promise<void> {
     const id = randomUUID();
     const locationOn = (await location.access()) === 'granted';
+    if (locationOn) await location.askToShowNotice();
     await queue(
       trackingApi.startDuty,
       { id, locationOn, at: new Date().toISOString() },

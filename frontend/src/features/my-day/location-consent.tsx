@@ -59,6 +59,11 @@ export function LocationOff(): ReactElement {
   async function turnOn(): Promise<void> {
     if ((await location.access()) === 'askable') return setExplaining(true);
     await location.openSettings();
+    await track();
+  }
+
+  async function track(): Promise<void> {
+    if ((await location.access()) === 'granted') await location.askToShowNotice();
     void run();
   }
 
@@ -73,7 +78,7 @@ export function LocationOff(): ReactElement {
           {t('locationOffHint')}
         </Text>
       </Beside>
-      {explaining && <WhyLocation onAnswered={() => void run()} onClose={() => setExplaining(false)} />}
+      {explaining && <WhyLocation onAnswered={track} onClose={() => setExplaining(false)} />}
     </Row>
   );
 }

@@ -10,7 +10,7 @@ import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
 import { Notice } from '@/src/components/notice';
 import { localList, PagedList } from '@/src/components/paged-list';
-import { SearchBox, SearchRoom, useSearch } from '@/src/components/search-box';
+import { SearchBox, useSearch } from '@/src/components/search-box';
 import { useProducts } from '@/src/features/products/use-products';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { LinePriceDialog } from './line-price-dialog';
@@ -109,7 +109,6 @@ export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): Re
         onChange={show}
       />
       {shown === 'catalogue' ? <Catalogue {...tools} q={q} /> : <Ordered {...tools} remark={remark} />}
-      <SearchRoom search={search} />
       {pricing && <LinePriceDialog sheet={sheet} line={pricing} onClose={() => setPricing(undefined)} />}
     </>
   );

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
-import { Later } from '@/src/components/later';
 import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
@@ -148,11 +147,9 @@ export function OrderScreen({ id }: { id: string }): ReactElement {
           <Heading order={order} />
           <Items order={order} />
           <Billing order={order} />
-          <Later>
-            <DeliveryTries tries={order.deliveries} />
-            <OrderProgress order={order} />
-            <RareActions order={order} />
-          </Later>
+          <DeliveryTries tries={order.deliveries} />
+          <OrderProgress order={order} />
+          <RareActions order={order} />
         </>
       )}
     </ReadScreen>

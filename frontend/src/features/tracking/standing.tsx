@@ -1,9 +1,9 @@
 // How a person's duty and last point read, in the list and on their own page.
 import type { Whereabouts } from '@pedhi/core/api/tracking';
 import { formatTime } from '@pedhi/core/rules/calendar';
+import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnFocus } from '@/src/api/use-on-focus';
 import { usePolling } from '@/src/api/use-polling';
 import { Badge } from '@/src/components/badge';
 import type { Tone } from '@/src/theme/tokens';
@@ -18,7 +18,7 @@ export function useLive(refresh: () => unknown): number {
     const time = Date.now();
     setNow((shown) => (time - shown > POLL_MS / 2 ? time : shown));
   }, []);
-  useOnFocus(catchUp);
+  useFocusEffect(catchUp);
   usePolling(POLL_MS, () => {
     catchUp();
     refresh();

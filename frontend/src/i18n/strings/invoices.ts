@@ -204,8 +204,8 @@ export const invoices = {
   printed: { en: 'Printed on invoices', hi: 'इनवॉइस पर छपेगा' },
   upiId: { en: 'UPI ID', hi: 'UPI ID' },
   upiIdHint: {
-    en: 'Customers scan a QR code to pay what is due to this ID.',
-    hi: 'ग्राहक QR कोड स्कैन करके इस ID पर बकाया चुका सकेंगे।',
+    en: 'Customers scan a QR code to pay this ID. Use a merchant ID from your bank or a business UPI app: UPI apps often decline links to a personal one.',
+    hi: 'ग्राहक QR कोड स्कैन करके इस ID पर भुगतान करेंगे। बैंक या बिज़नेस UPI ऐप की मर्चेंट ID लिखें: निजी ID के लिंक UPI ऐप अक्सर मना कर देते हैं।',
   },
   accountNumber: { en: 'Bank account number', hi: 'बैंक खाता नंबर' },
   ifsc: { en: 'IFSC', hi: 'IFSC' },
