@@ -75,6 +75,11 @@ export function ContainerCounts({
             {t('swapped', swap)}
           </Text>
         )}
+        {counting && swap.empties > Math.max(held, 0) && (
+          <Text type="caption" ink="warning">
+            {t('moreThanHeld')}
+          </Text>
+        )}
       </Column>
     );
   });

@@ -66,7 +66,7 @@ export const containers = {
   'takeEmpties.count': { en: 'Empties brought back', hi: 'कितने खाली लौटे' },
   'deposit.taken': { en: 'Take deposit', hi: 'जमानत लें' },
   'deposit.returned': { en: 'Return deposit', hi: 'जमानत लौटाएँ' },
-  moreThanHeld: { en: 'More than they hold. Count again.', hi: 'उनके पास इतने दर्ज नहीं हैं। फिर से गिनें।' },
+  moreThanHeld: { en: 'That is more empties than they hold.', hi: 'उनके पास इतने खाली दर्ज नहीं हैं।' },
   receipt: { en: 'Receipt', hi: 'रसीद' },
   depositTaken: { en: 'Deposit taken', hi: 'जमानत ली' },
   depositReturned: { en: 'Deposit returned', hi: 'जमानत लौटाई' },
