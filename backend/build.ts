@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 import backend from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: { main: 'src/main.ts', 'xlsx-process': 'src/features/imports/xlsx-process.ts' },
+  entryPoints: { main: 'src/main.ts', 'xlsx-process': 'src/features/office/imports/xlsx-process.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

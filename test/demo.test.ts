@@ -1,13 +1,13 @@
 // The demo data that `npm run dev` starts with.
-import { cashApi } from '@pedhi/core/api/cash';
-import { customerApi } from '@pedhi/core/api/customers';
-import { invoiceApi } from '@pedhi/core/api/invoices';
-import { memberApi } from '@pedhi/core/api/members';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { productApi } from '@pedhi/core/api/products';
-import { routeApi } from '@pedhi/core/api/routes';
-import { trackingApi } from '@pedhi/core/api/tracking';
+import { cashApi } from '@pedhi/core/api/billing/cash';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { memberApi } from '@pedhi/core/api/team/members';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { routeApi } from '@pedhi/core/api/field/routes';
+import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { hasRightCheckCharacter } from '@pedhi/core/rules/gstin';
 import { expect, test } from 'vitest';
 import { testServer } from '../backend/test/support/server.ts';

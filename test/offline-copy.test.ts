@@ -1,8 +1,8 @@
-import { customerApi } from '@pedhi/core/api/customers';
-import { memberApi } from '@pedhi/core/api/members';
-import { orderApi } from '@pedhi/core/api/orders';
-import { productApi } from '@pedhi/core/api/products';
-import { routeApi } from '@pedhi/core/api/routes';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { memberApi } from '@pedhi/core/api/team/members';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { routeApi } from '@pedhi/core/api/field/routes';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import pg from 'pg';
 import { expect, test, vi } from 'vitest';

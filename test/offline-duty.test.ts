@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { cashApi } from '@pedhi/core/api/cash';
-import { trackingApi } from '@pedhi/core/api/tracking';
+import { cashApi } from '@pedhi/core/api/billing/cash';
+import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { addMinutes } from '@pedhi/core/rules/calendar';
 import { afterEach, expect, test, vi } from 'vitest';
 import { endOpenDuties } from '@/src/sync/open-duties';

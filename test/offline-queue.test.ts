@@ -1,8 +1,8 @@
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { productApi } from '@pedhi/core/api/products';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import { refuse } from '@pedhi/core/api/refusals';
-import { routeApi } from '@pedhi/core/api/routes';
+import { routeApi } from '@pedhi/core/api/field/routes';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { countUnsent } from '@/src/sync/entries';
 import { testServer } from '../backend/test/support/server.ts';

@@ -1,5 +1,5 @@
 // A long day on a bad network, from a seed. SEED tries another.
-import { productApi } from '@pedhi/core/api/products';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Refused } from '@/src/api/client';

@@ -1,10 +1,10 @@
 // Rows as release 1.0 leaves them on a phone. They are spelt out, so that no change to the app can change them.
 import { randomUUID } from 'node:crypto';
-import { customerApi } from '@pedhi/core/api/customers';
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { trackingApi } from '@pedhi/core/api/tracking';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { expect, test } from 'vitest';
 import { testServer } from '../backend/test/support/server.ts';
 import { openDepot } from './support/deliveries.ts';

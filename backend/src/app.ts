@@ -2,7 +2,7 @@
 import { API_ROOT } from '@pedhi/core/api/endpoint';
 import express, { type Express } from 'express';
 import { aboutRouter } from './about/router.tsx';
-import { wellKnownRouter } from './features/passkeys/well-known.ts';
+import { wellKnownRouter } from './features/team/passkeys/well-known.ts';
 import { allRoutes } from './http/all-routes.ts';
 import { apiRouter, dataHeaders, refuseTheRest } from './http/api-router.ts';
 import { logRequests } from './http/request-log.ts';

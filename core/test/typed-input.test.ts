@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { newCustomer } from '../src/api/customers.ts';
+import { newCustomer } from '../src/api/catalogue/customers.ts';
 import * as field from '../src/api/fields.ts';
 import { inLanguage } from '../src/api/problems.ts';
 import { faultInGstin, GSTIN_PATTERN, hasRightCheckCharacter } from '../src/rules/gstin.ts';

@@ -1,11 +1,11 @@
 // The demo distributor's last three months: each day's orders go out the next morning and are paid in time.
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { productApi } from '@pedhi/core/api/products';
-import { stockApi } from '@pedhi/core/api/stock';
-import { trackingApi } from '@pedhi/core/api/tracking';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { stockApi } from '@pedhi/core/api/catalogue/stock';
+import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { weekdayOf } from '@pedhi/core/rules/calendar';
-import { planRoutes } from '../../backend/src/features/routes/jobs.ts';
+import { planRoutes } from '../../backend/src/features/field/routes/jobs.ts';
 import { DISTRIBUTOR, type Distributor, packOf, PACKS_KEPT } from './distributor-setup.ts';
 import {
   basket,

@@ -1,10 +1,10 @@
 // The demo distributor's first day: its team, goods, outlets, routes and online store.
-import { businessApi } from '@pedhi/core/api/businesses';
-import { customerPriceApi } from '@pedhi/core/api/customer-prices';
-import { type Customer, customerApi } from '@pedhi/core/api/customers';
-import { type Product, productApi } from '@pedhi/core/api/products';
-import { routeApi } from '@pedhi/core/api/routes';
-import { storeApi } from '@pedhi/core/api/store';
+import { businessApi } from '@pedhi/core/api/team/businesses';
+import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
+import { type Customer, customerApi } from '@pedhi/core/api/catalogue/customers';
+import { type Product, productApi } from '@pedhi/core/api/catalogue/products';
+import { routeApi } from '@pedhi/core/api/field/routes';
+import { storeApi } from '@pedhi/core/api/store/store';
 import { weekdayOf } from '@pedhi/core/rules/calendar';
 import type { Point } from '@pedhi/core/rules/tracking';
 import type { Person } from '../server/client.ts';

@@ -1,7 +1,7 @@
 // The things that the demo distributor's people do every day.
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { type Order, orderApi, type WantedLine } from '@pedhi/core/api/orders';
-import { trackingApi } from '@pedhi/core/api/tracking';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { type Order, orderApi, type WantedLine } from '@pedhi/core/api/selling/orders';
+import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { weekdayOf } from '@pedhi/core/rules/calendar';
 import { hasPin, type Point } from '@pedhi/core/rules/tracking';
 import type { Person } from '../server/client.ts';

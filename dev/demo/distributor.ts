@@ -1,15 +1,15 @@
 // The main demo: a consumer-goods distributor, caught in the middle of a working day.
-import { creditNoteApi } from '@pedhi/core/api/credit-notes';
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { filedMonthApi } from '@pedhi/core/api/filed-months';
-import { invoiceApi } from '@pedhi/core/api/invoices';
-import { memberApi } from '@pedhi/core/api/members';
-import { orderApi } from '@pedhi/core/api/orders';
-import { ledgerApi } from '@pedhi/core/api/ledger';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { refundApi } from '@pedhi/core/api/refunds';
-import { routeApi } from '@pedhi/core/api/routes';
-import { stockApi } from '@pedhi/core/api/stock';
+import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { filedMonthApi } from '@pedhi/core/api/billing/filed-months';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { memberApi } from '@pedhi/core/api/team/members';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { ledgerApi } from '@pedhi/core/api/billing/ledger';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { refundApi } from '@pedhi/core/api/billing/refunds';
+import { routeApi } from '@pedhi/core/api/field/routes';
+import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { addMonths, monthOf } from '@pedhi/core/rules/calendar';
 import type { Person } from '../server/client.ts';
 import { RUNNING_OUT } from './distributor-goods.ts';

@@ -1,9 +1,9 @@
 // A demo gas agency: full cylinders go out to kitchens, empties come back, and deposits are held.
-import { businessApi } from '@pedhi/core/api/businesses';
-import { containerApi } from '@pedhi/core/api/containers';
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { orderApi } from '@pedhi/core/api/orders';
-import { productApi } from '@pedhi/core/api/products';
+import { businessApi } from '@pedhi/core/api/team/businesses';
+import { containerApi } from '@pedhi/core/api/field/containers';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import type { Person } from '../server/client.ts';
 import { addHolder, type Firm, gstinOf, hire, nth, OPENING_HOUR, type Stage, takeCash } from './stage.ts';
 

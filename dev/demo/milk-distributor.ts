@@ -1,12 +1,12 @@
 // A demo milk distributor: standing orders make each morning's round, and the week is billed at its end.
-import { businessApi } from '@pedhi/core/api/businesses';
-import { containerApi } from '@pedhi/core/api/containers';
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { invoiceRunApi } from '@pedhi/core/api/invoice-runs';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { productApi } from '@pedhi/core/api/products';
-import { type StandingOrder, standingOrderApi } from '@pedhi/core/api/standing-orders';
-import { stockApi } from '@pedhi/core/api/stock';
+import { businessApi } from '@pedhi/core/api/team/businesses';
+import { containerApi } from '@pedhi/core/api/field/containers';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { invoiceRunApi } from '@pedhi/core/api/billing/invoice-runs';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { type StandingOrder, standingOrderApi } from '@pedhi/core/api/field/standing-orders';
+import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { sumBy } from '@pedhi/core/rules/exact';
 import type { Person } from '../server/client.ts';
 import { addHolder, type Firm, gstinOf, hire, nth, type Stage } from './stage.ts';

@@ -1,5 +1,5 @@
 // Fills a dev database with the demo businesses, once, through the API.
-import { accountApi } from '@pedhi/core/api/accounts';
+import { accountApi } from '@pedhi/core/api/team/accounts';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import pg from 'pg';
 import { type Person, signIn } from '../server/client.ts';

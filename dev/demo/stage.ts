@@ -1,11 +1,11 @@
 // What every demo business is made with: its owner, the moving clock, and ways to open it and staff it.
-import { accountApi } from '@pedhi/core/api/accounts';
-import { businessApi, type TradeFeature } from '@pedhi/core/api/businesses';
-import { cashApi } from '@pedhi/core/api/cash';
-import { type Container, containerApi } from '@pedhi/core/api/containers';
-import { customerApi } from '@pedhi/core/api/customers';
-import { invoiceSettingsApi, type InvoiceSettingsChanges } from '@pedhi/core/api/invoice-settings';
-import { memberApi } from '@pedhi/core/api/members';
+import { accountApi } from '@pedhi/core/api/team/accounts';
+import { businessApi, type TradeFeature } from '@pedhi/core/api/team/businesses';
+import { cashApi } from '@pedhi/core/api/billing/cash';
+import { type Container, containerApi } from '@pedhi/core/api/field/containers';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { invoiceSettingsApi, type InvoiceSettingsChanges } from '@pedhi/core/api/billing/invoice-settings';
+import { memberApi } from '@pedhi/core/api/team/members';
 import { addDays, addMinutes, type Day, dayOf, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import { hasRightCheckCharacter } from '@pedhi/core/rules/gstin';
 import type { Role } from '@pedhi/core/rules/roles';

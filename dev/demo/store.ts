@@ -1,13 +1,13 @@
 // Stocks a demo online store, and has shoppers order from it over the last week.
-import { businessApi } from '@pedhi/core/api/businesses';
-import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
-import { invoiceApi } from '@pedhi/core/api/invoices';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { productApi } from '@pedhi/core/api/products';
-import { returnApi } from '@pedhi/core/api/returns';
-import { shipmentApi } from '@pedhi/core/api/shipments';
-import { storeApi } from '@pedhi/core/api/store';
+import { businessApi } from '@pedhi/core/api/team/businesses';
+import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { returnApi } from '@pedhi/core/api/store/returns';
+import { shipmentApi } from '@pedhi/core/api/store/shipments';
+import { storeApi } from '@pedhi/core/api/store/store';
 import { addDays, addMinutes, dayOf, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import type { Person } from '../server/client.ts';
 import type { DevServer } from '../server/dev-server.ts';

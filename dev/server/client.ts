@@ -1,5 +1,5 @@
 // A typed client of the API, for demo data, tests and benchmarks.
-import { accountApi, type User } from '@pedhi/core/api/accounts';
+import { accountApi, type User } from '@pedhi/core/api/team/accounts';
 import { API_ROOT, type Endpoint, type InputOf, type OutputOf, toRequest } from '@pedhi/core/api/endpoint';
 import type { RefusalBody } from '@pedhi/core/api/refusals';
 import type { Message } from './inbox.tsx';

@@ -1,2 +1,2 @@
-export { CrashScreen as ErrorBoundary } from '@/src/features/crash/crash-screen';
+export { CrashScreen as ErrorBoundary } from '@/src/features/team/crash/crash-screen';
 export { RootLayout as default } from '@/src/navigation/root-layout';

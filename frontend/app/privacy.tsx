@@ -1,1 +1,1 @@
-export { PrivacyScreen as default } from '@/src/features/accounts/privacy-screen';
+export { PrivacyScreen as default } from '@/src/features/team/accounts/privacy-screen';

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/src/features/accounts/sign-in-screen';
+export { SignInScreen as default } from '@/src/features/team/accounts/sign-in-screen';

@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/src/features/accounts/welcome-screen';
+export { WelcomeScreen as default } from '@/src/features/team/accounts/welcome-screen';

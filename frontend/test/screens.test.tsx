@@ -1,5 +1,5 @@
 import { beforeAll, expect, test } from '@jest/globals';
-import { businessApi, TRADE_FEATURES } from '@pedhi/core/api/businesses';
+import { businessApi, TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
 import { APP_KEYS } from '@pedhi/core/rules/apps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';

@@ -1,5 +1,5 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
-import { productApi } from '@pedhi/core/api/products';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createApi } from '@/src/api/client';
 import { createSession } from '@/src/auth/session';

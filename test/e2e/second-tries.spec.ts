@@ -1,4 +1,4 @@
-import { orderApi } from '@pedhi/core/api/orders';
+import { orderApi } from '@pedhi/core/api/selling/orders';
 import { expect, test } from './support/test.ts';
 
 test("a lost reply makes one draft, and a colleague's change to it is neither erased nor confirmed unseen", async ({

@@ -1,6 +1,6 @@
-import { businessApi } from '@pedhi/core/api/businesses';
-import { customerApi } from '@pedhi/core/api/customers';
-import { routeApi } from '@pedhi/core/api/routes';
+import { businessApi } from '@pedhi/core/api/team/businesses';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { routeApi } from '@pedhi/core/api/field/routes';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import { importList } from './support/import.ts';
 import { expect, test } from './support/test.ts';

@@ -1,8 +1,8 @@
 // One day at a distributor of soap, gas and milk, on the phones of its store manager, salesperson and driver.
-import { businessApi } from '@pedhi/core/api/businesses';
-import { containerApi } from '@pedhi/core/api/containers';
-import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
-import { standingOrderApi } from '@pedhi/core/api/standing-orders';
+import { businessApi } from '@pedhi/core/api/team/businesses';
+import { containerApi } from '@pedhi/core/api/field/containers';
+import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
+import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { JAYANAGAR } from '../support/field.ts';
 import { cutOffServer, sharedText } from './support/field.ts';
 import { expect, test } from './support/test.ts';

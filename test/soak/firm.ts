@@ -1,8 +1,8 @@
 // A business with few products and customers, so that its writers keep meeting on the same rows.
-import { businessApi } from '@pedhi/core/api/businesses';
-import { invoiceSettingsApi } from '@pedhi/core/api/invoice-settings';
-import { routeApi } from '@pedhi/core/api/routes';
-import { storeApi } from '@pedhi/core/api/store';
+import { businessApi } from '@pedhi/core/api/team/businesses';
+import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
+import { routeApi } from '@pedhi/core/api/field/routes';
+import { storeApi } from '@pedhi/core/api/store/store';
 import { openBusiness } from '../support/business.ts';
 import { today } from '../support/deliveries.ts';
 

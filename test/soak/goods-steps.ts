@@ -1,11 +1,11 @@
 // What people do with goods. A step takes records from the piles that earlier steps left, and leaves its own.
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { returnApi } from '@pedhi/core/api/returns';
-import { shipmentApi } from '@pedhi/core/api/shipments';
-import { stockApi } from '@pedhi/core/api/stock';
-import { syncApi } from '@pedhi/core/api/sync';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { returnApi } from '@pedhi/core/api/store/returns';
+import { shipmentApi } from '@pedhi/core/api/store/shipments';
+import { stockApi } from '@pedhi/core/api/catalogue/stock';
+import { syncApi } from '@pedhi/core/api/field/sync';
 import { hiddenFields, newShopper } from '../../dev/demo/shopper.ts';
 import { today } from '../support/deliveries.ts';
 import { newPhone } from '../support/store.ts';

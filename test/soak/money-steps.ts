@@ -1,11 +1,11 @@
 // What the office does: billing, taking money and handing it back, and inviting people.
-import { cardLinkApi } from '@pedhi/core/api/card-links';
-import { creditNoteApi } from '@pedhi/core/api/credit-notes';
-import { invoiceRunApi } from '@pedhi/core/api/invoice-runs';
-import { invoiceApi } from '@pedhi/core/api/invoices';
-import { memberApi } from '@pedhi/core/api/members';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { refundApi } from '@pedhi/core/api/refunds';
+import { cardLinkApi } from '@pedhi/core/api/billing/card-links';
+import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
+import { invoiceRunApi } from '@pedhi/core/api/billing/invoice-runs';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { memberApi } from '@pedhi/core/api/team/members';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { refundApi } from '@pedhi/core/api/billing/refunds';
 import { line } from '../../backend/test/support/billing.ts';
 import { newEmail } from '../support/business.ts';
 import { today } from '../support/deliveries.ts';

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
-import { customerApi } from '@pedhi/core/api/customers';
-import { syncApi } from '@pedhi/core/api/sync';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { syncApi } from '@pedhi/core/api/field/sync';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, onTestFailed, onTestFinished, test } from 'vitest';
 import { apiClient, messagesTo } from '../../dev/server/client.ts';

@@ -1,8 +1,8 @@
 // One customer's bills and payments, through the API.
-import { customerApi } from '@pedhi/core/api/customers';
-import { invoiceApi } from '@pedhi/core/api/invoices';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
 
 export async function openBooks(server, fields = {}, customerFields = {}) {
   const business = await server.openBusiness(fields);

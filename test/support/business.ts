@@ -1,10 +1,10 @@
 // Sets a business up through the API, for tests of the server and of the screens.
 import { randomUUID } from 'node:crypto';
-import { businessApi } from '@pedhi/core/api/businesses';
-import { customerApi } from '@pedhi/core/api/customers';
-import { memberApi } from '@pedhi/core/api/members';
-import { productApi } from '@pedhi/core/api/products';
-import { routeApi } from '@pedhi/core/api/routes';
+import { businessApi } from '@pedhi/core/api/team/businesses';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { memberApi } from '@pedhi/core/api/team/members';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { routeApi } from '@pedhi/core/api/field/routes';
 import { APP_KEYS } from '@pedhi/core/rules/apps';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import { signIn } from '../../dev/server/client.ts';

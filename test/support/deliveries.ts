@@ -1,9 +1,9 @@
 // A business with a driver, a product and a customer, for tests of deliveries.
-import { customerApi } from '@pedhi/core/api/customers';
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { productApi } from '@pedhi/core/api/products';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import { dayOf } from '@pedhi/core/rules/calendar';
 
 export const today = () => dayOf(new Date());

@@ -2,10 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import { businessApi } from '@pedhi/core/api/businesses';
-import { customerApi } from '@pedhi/core/api/customers';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
+import { businessApi } from '@pedhi/core/api/team/businesses';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { refuse } from '@pedhi/core/api/refusals';
 import express from 'express';
 import { onTestFinished } from 'vitest';

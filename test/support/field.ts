@@ -1,5 +1,5 @@
 // A business with a salesperson whose route today has two outlets.
-import { routeApi } from '@pedhi/core/api/routes';
+import { routeApi } from '@pedhi/core/api/field/routes';
 import { dayOf } from '@pedhi/core/rules/calendar';
 
 export const JAYANAGAR = { lat: 12.925, lng: 77.5938 };

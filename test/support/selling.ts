@@ -1,6 +1,6 @@
 // A business with one product and one customer, for tests of orders.
-import { orderApi } from '@pedhi/core/api/orders';
-import { productApi } from '@pedhi/core/api/products';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 
 export async function openSeller(server, product = {}, fields = {}) {
   const business = await server.openBusiness(fields);

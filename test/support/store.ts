@@ -1,11 +1,11 @@
 // A business with an open store, and the steps that its tests keep repeating.
 import { randomInt } from 'node:crypto';
-import { invoiceApi } from '@pedhi/core/api/invoices';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { productApi } from '@pedhi/core/api/products';
-import { shipmentApi } from '@pedhi/core/api/shipments';
-import { storeApi } from '@pedhi/core/api/store';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { shipmentApi } from '@pedhi/core/api/store/shipments';
+import { storeApi } from '@pedhi/core/api/store/store';
 import { newShopper } from '../../dev/demo/shopper.ts';
 
 export const newPhone = () => String(randomInt(9_000_000_000, 9_999_999_999));

@@ -1,5 +1,5 @@
 // Serves the privacy page, and the page where someone without the app deletes their account.
-import { accountApi } from '@pedhi/core/api/accounts';
+import { accountApi } from '@pedhi/core/api/team/accounts';
 import { check } from '@pedhi/core/api/problems';
 import { type FieldProblem, Refusal } from '@pedhi/core/api/refusals';
 import { type Language, LANGUAGES } from '@pedhi/core/rules/language';
@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import { type Request, Router } from 'express';
 import { users } from '../db/schema/accounts.ts';
 import { transact } from '../db/scope.ts';
-import { redeemSignInCode, sendSignInCode } from '../features/accounts/sign-in-codes.ts';
+import { redeemSignInCode, sendSignInCode } from '../features/team/accounts/sign-in-codes.ts';
 import { deleteAccount } from '../flows/delete-account.ts';
 import { withStatusOf } from '../http/faults.ts';
 import { askedLanguage } from '../http/identity.ts';

@@ -1,5 +1,5 @@
 // The card gateway, by three vendor-neutral HTTP calls. docs/gateway-and-sms.md describes them.
-import { type LinkReport, linkReport } from '@pedhi/core/api/card-links';
+import { type LinkReport, linkReport } from '@pedhi/core/api/billing/card-links';
 import { z } from 'zod';
 
 export interface LinkRequest {

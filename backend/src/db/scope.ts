@@ -1,6 +1,6 @@
 // The transaction in which a request or job works for one business. Features are handed it and never begin one.
-import type { User } from '@pedhi/core/api/accounts';
-import type { Business } from '@pedhi/core/api/businesses';
+import type { User } from '@pedhi/core/api/team/accounts';
+import type { Business } from '@pedhi/core/api/team/businesses';
 import { refuse } from '@pedhi/core/api/refusals';
 import { type Day, dayOf, type Moment } from '@pedhi/core/rules/calendar';
 import type { Language } from '@pedhi/core/rules/language';

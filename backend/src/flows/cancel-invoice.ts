@@ -1,12 +1,12 @@
 // Cancelling an invoice voids its card links, turns its payments into an advance and frees its orders.
-import { refuseInvoice } from '@pedhi/core/api/invoices';
+import { refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import { monthOf } from '@pedhi/core/rules/calendar';
 import type { Scope } from '../db/scope.ts';
-import { voidCardLinks, voidExcessLinks } from '../features/card-links/voiding.ts';
-import { lockLiveInvoice, markCancelled } from '../features/invoices/invoices.ts';
-import { countOddPaisa } from '../features/invoices/odd-paisa.ts';
-import { setOrderInvoice } from '../features/orders/orders.ts';
-import { releaseAllocations } from '../features/payments/allocations.ts';
+import { voidCardLinks, voidExcessLinks } from '../features/billing/card-links/voiding.ts';
+import { lockLiveInvoice, markCancelled } from '../features/billing/invoices/invoices.ts';
+import { countOddPaisa } from '../features/billing/invoices/odd-paisa.ts';
+import { setOrderInvoice } from '../features/selling/orders/orders.ts';
+import { releaseAllocations } from '../features/billing/payments/allocations.ts';
 
 export async function cancelInvoice(scope: Scope, id: string, reason: string): Promise<void> {
   const invoice = await lockLiveInvoice(scope, id);

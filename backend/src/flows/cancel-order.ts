@@ -1,12 +1,12 @@
 // Cancelling an order undoes what was set aside for it. Its invoice, if any, is left for the accountant.
 import type { Scope } from '../db/scope.ts';
-import { audit } from '../features/audit/audit.ts';
-import { voidCardLinks } from '../features/card-links/voiding.ts';
-import { withdrawDeliveries } from '../features/deliveries/withdraw.ts';
-import { linesOfOrders, lockOrder, moveOrders } from '../features/orders/orders.ts';
-import { freeOrderMoney } from '../features/payments/advances.ts';
-import { withdrawShipment } from '../features/shipments/shipments.ts';
-import { moveStock } from '../features/stock/stock.ts';
+import { audit } from '../features/team/audit/audit.ts';
+import { voidCardLinks } from '../features/billing/card-links/voiding.ts';
+import { withdrawDeliveries } from '../features/field/deliveries/withdraw.ts';
+import { linesOfOrders, lockOrder, moveOrders } from '../features/selling/orders/orders.ts';
+import { freeOrderMoney } from '../features/billing/payments/advances.ts';
+import { withdrawShipment } from '../features/store/shipments/shipments.ts';
+import { moveStock } from '../features/catalogue/stock/stock.ts';
 
 export async function cancelOrder(scope: Scope, id: string, reason?: string | null): Promise<void> {
   const order = await lockOrder(scope, id);

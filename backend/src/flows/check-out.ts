@@ -1,5 +1,5 @@
 // Turns a shopper's cart into a confirmed order at exactly the total they saw, or into nothing.
-import { type CheckoutForm, refuseShopper } from '@pedhi/core/api/checkout';
+import { type CheckoutForm, refuseShopper } from '@pedhi/core/api/store/checkout';
 import { addMinutes } from '@pedhi/core/rules/calendar';
 import { MINUTES_TO_PAY } from '@pedhi/core/rules/store';
 import { eq, sql } from 'drizzle-orm';
@@ -7,17 +7,17 @@ import { found } from '../db/prepared.ts';
 import { customers } from '../db/schema/customers.ts';
 import { storeOrders } from '../db/schema/store.ts';
 import type { Scope } from '../db/scope.ts';
-import { placeOrder } from '../features/orders/place-order.ts';
-import { productIdsOf } from '../features/orders/price-order.ts';
-import { recordPayment } from '../features/payments/payments.ts';
-import { lockProducts } from '../features/stock/stock.ts';
-import { type Cart, reviewCart, type ReviewedCart } from '../features/store/cart.ts';
-import { keyedHash } from '../features/store/links.ts';
-import { askForCard, waysToPay } from '../features/store/paying.ts';
-import type { StoreRow } from '../features/store/settings.ts';
-import { itemsOnSale } from '../features/store/shelves.ts';
-import { tellShopper } from '../features/store/shopper-news.ts';
-import { requireWithinCaps } from '../features/store/stock-caps.ts';
+import { placeOrder } from '../features/selling/orders/place-order.ts';
+import { productIdsOf } from '../features/selling/orders/price-order.ts';
+import { recordPayment } from '../features/billing/payments/payments.ts';
+import { lockProducts } from '../features/catalogue/stock/stock.ts';
+import { type Cart, reviewCart, type ReviewedCart } from '../features/store/store/cart.ts';
+import { keyedHash } from '../features/store/store/links.ts';
+import { askForCard, waysToPay } from '../features/store/store/paying.ts';
+import type { StoreRow } from '../features/store/store/settings.ts';
+import { itemsOnSale } from '../features/store/store/shelves.ts';
+import { tellShopper } from '../features/store/store/shopper-news.ts';
+import { requireWithinCaps } from '../features/store/store/stock-caps.ts';
 
 interface Checkout {
   store: StoreRow;

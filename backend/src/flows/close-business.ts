@@ -1,5 +1,5 @@
 // Closes a business: its team is removed, its store and card links stop, and a job later erases its records.
-import { refuseBusiness } from '@pedhi/core/api/businesses';
+import { refuseBusiness } from '@pedhi/core/api/team/businesses';
 import { addMinutes } from '@pedhi/core/rules/calendar';
 import { and, eq, gt } from 'drizzle-orm';
 import { installedApps } from '../db/schema/apps.ts';
@@ -7,7 +7,7 @@ import { auditEntries } from '../db/schema/audit.ts';
 import { businesses } from '../db/schema/businesses.ts';
 import { memberships } from '../db/schema/members.ts';
 import type { MemberScope } from '../db/scope.ts';
-import { voidEveryCardLink } from '../features/card-links/voiding.ts';
+import { voidEveryCardLink } from '../features/billing/card-links/voiding.ts';
 
 const EXPORT_FRESH_MINUTES = 24 * 60;
 

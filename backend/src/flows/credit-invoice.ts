@@ -1,17 +1,17 @@
 // A credit note lowers what is due, so what had been paid beyond that becomes the customer's advance.
-import type { WantedCredit } from '@pedhi/core/api/credit-notes';
-import type { Invoice } from '@pedhi/core/api/invoices';
+import type { WantedCredit } from '@pedhi/core/api/billing/credit-notes';
+import type { Invoice } from '@pedhi/core/api/billing/invoices';
 import { leftToCredit } from '@pedhi/core/rules/credit';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import type { Scope } from '../db/scope.ts';
-import { voidExcessLinks } from '../features/card-links/voiding.ts';
-import { draftCredit, issueCredit } from '../features/credit-notes/credit-notes.ts';
-import type { Issued } from '../features/invoices/numbers.ts';
-import { getInvoice } from '../features/invoices/read-invoice.ts';
-import { linesOfOrders, lockOrder, type OrderRow, takeBackGoods } from '../features/orders/orders.ts';
-import { freeOrderMoney } from '../features/payments/advances.ts';
-import { releaseAllocations } from '../features/payments/allocations.ts';
+import { voidExcessLinks } from '../features/billing/card-links/voiding.ts';
+import { draftCredit, issueCredit } from '../features/billing/credit-notes/credit-notes.ts';
+import type { Issued } from '../features/billing/invoices/numbers.ts';
+import { getInvoice } from '../features/billing/invoices/read-invoice.ts';
+import { linesOfOrders, lockOrder, type OrderRow, takeBackGoods } from '../features/selling/orders/orders.ts';
+import { freeOrderMoney } from '../features/billing/payments/advances.ts';
+import { releaseAllocations } from '../features/billing/payments/allocations.ts';
 
 type Goods = readonly { productId: string; qty: number }[];
 

@@ -1,13 +1,13 @@
 // Deciding a request. Goods that come back are restocked, and then either credited or replaced.
-import { refuseReturn, type ReturnLine } from '@pedhi/core/api/returns';
+import { refuseReturn, type ReturnLine } from '@pedhi/core/api/store/returns';
 import type { Scope } from '../db/scope.ts';
-import { audit } from '../features/audit/audit.ts';
-import { lockOrder, type OrderRow, takeBackGoods } from '../features/orders/orders.ts';
-import { placeOrder } from '../features/orders/place-order.ts';
-import { productIdsOf } from '../features/orders/price-order.ts';
-import { changeRequest, lockRequest, type RequestRow } from '../features/returns/requests.ts';
-import { lockProducts, moveStock, productIn } from '../features/stock/stock.ts';
-import { tellShopper } from '../features/store/shopper-news.ts';
+import { audit } from '../features/team/audit/audit.ts';
+import { lockOrder, type OrderRow, takeBackGoods } from '../features/selling/orders/orders.ts';
+import { placeOrder } from '../features/selling/orders/place-order.ts';
+import { productIdsOf } from '../features/selling/orders/price-order.ts';
+import { changeRequest, lockRequest, type RequestRow } from '../features/store/returns/requests.ts';
+import { lockProducts, moveStock, productIn } from '../features/catalogue/stock/stock.ts';
+import { tellShopper } from '../features/store/store/shopper-news.ts';
 import { creditGoodsBack } from './credit-invoice.ts';
 
 type Quantities = { position: number; qty: number }[];

@@ -3,9 +3,9 @@ import { eq } from 'drizzle-orm';
 import { users } from '../db/schema/accounts.ts';
 import { replays } from '../db/schema/replays.ts';
 import type { UserScope } from '../db/scope.ts';
-import { leaveEveryBusiness } from '../features/members/members.ts';
-import { forgetMailTo } from '../features/messages/jobs.ts';
-import { forgetWhereabouts } from '../features/tracking/duties.ts';
+import { leaveEveryBusiness } from '../features/team/members/members.ts';
+import { forgetMailTo } from '../features/team/messages/jobs.ts';
+import { forgetWhereabouts } from '../features/field/tracking/duties.ts';
 
 export async function deleteAccount(scope: Omit<UserScope, 'sessionId'>): Promise<void> {
   const { db, user } = scope;

@@ -1,21 +1,21 @@
 // The steps of a delivery that reach beyond it: to invoices, credit notes and exchanges.
 import { AUTOMATIC_REASONS } from '@pedhi/core/rules/automatic-reasons';
-import type { DoorReport } from '@pedhi/core/api/deliveries';
+import type { DoorReport } from '@pedhi/core/api/field/deliveries';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import { leftToCredit } from '@pedhi/core/rules/credit';
 import type { MemberScope, Scope } from '../db/scope.ts';
-import { type LateReportRow, reopenFor } from '../features/deliveries/late-reports.ts';
+import { type LateReportRow, reopenFor } from '../features/field/deliveries/late-reports.ts';
 import {
   markApproved,
   markDelivered,
   markStarted,
   passOnDoorMoney,
-} from '../features/deliveries/outcomes.ts';
-import type { Stop } from '../features/deliveries/stops.ts';
-import { getInvoice } from '../features/invoices/read-invoice.ts';
-import { type OrderRow, setOrderInvoice } from '../features/orders/orders.ts';
-import { applyCredit, holdOrderMoney } from '../features/payments/advances.ts';
-import { completeExchanges, requireStillOwed } from '../features/returns/exchanges.ts';
+} from '../features/field/deliveries/outcomes.ts';
+import type { Stop } from '../features/field/deliveries/stops.ts';
+import { getInvoice } from '../features/billing/invoices/read-invoice.ts';
+import { type OrderRow, setOrderInvoice } from '../features/selling/orders/orders.ts';
+import { applyCredit, holdOrderMoney } from '../features/billing/payments/advances.ts';
+import { completeExchanges, requireStillOwed } from '../features/store/returns/exchanges.ts';
 import { creditGoodsBack } from './credit-invoice.ts';
 import { invoiceIfAutomatic } from './issue-invoice.ts';
 

@@ -3,9 +3,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import { deliveries, isOpenDelivery } from '../db/schema/deliveries.ts';
 import { standingOrders } from '../db/schema/standing-orders.ts';
 import type { Scope } from '../db/scope.ts';
-import { lockOrdersOf } from '../features/deliveries/stops.ts';
-import { requireAssignee } from '../features/members/members.ts';
-import { takeTurn } from '../features/standing-orders/plans.ts';
+import { lockOrdersOf } from '../features/field/deliveries/stops.ts';
+import { requireAssignee } from '../features/team/members/members.ts';
+import { takeTurn } from '../features/field/standing-orders/plans.ts';
 
 export async function handOnDeliveries(scope: Scope, from: string, to: string): Promise<void> {
   const { db } = scope;

@@ -1,19 +1,19 @@
 // Issuing an invoice ties its orders to it and spends what the customer has already paid.
 import type { BulkResult } from '@pedhi/core/api/bulk';
-import type { CustomerPeriod, Period } from '@pedhi/core/api/invoice-runs';
-import type { BlankInvoice, InvoiceTerms } from '@pedhi/core/api/invoices';
+import type { CustomerPeriod, Period } from '@pedhi/core/api/billing/invoice-runs';
+import type { BlankInvoice, InvoiceTerms } from '@pedhi/core/api/billing/invoices';
 import { Refusal } from '@pedhi/core/api/refusals';
 import { type Scope, withSavepoint } from '../db/scope.ts';
-import { lockCustomer, lockCustomers } from '../features/balances/balances.ts';
-import { rememberItems } from '../features/invoices/billed-items.ts';
-import { type Draft, draftBlank } from '../features/invoices/drafts.ts';
-import { issueDraft } from '../features/invoices/invoices.ts';
-import type { Issued } from '../features/invoices/numbers.ts';
-import { draftForOrders } from '../features/invoices/order-drafts.ts';
-import { draftForPeriod } from '../features/invoices/periods.ts';
-import { invoiceSettingsOf } from '../features/invoices/settings.ts';
-import { lockOrders, setOrderInvoice } from '../features/orders/orders.ts';
-import { applyCredit } from '../features/payments/advances.ts';
+import { lockCustomer, lockCustomers } from '../features/catalogue/balances/balances.ts';
+import { rememberItems } from '../features/billing/invoices/billed-items.ts';
+import { type Draft, draftBlank } from '../features/billing/invoices/drafts.ts';
+import { issueDraft } from '../features/billing/invoices/invoices.ts';
+import type { Issued } from '../features/billing/invoices/numbers.ts';
+import { draftForOrders } from '../features/billing/invoices/order-drafts.ts';
+import { draftForPeriod } from '../features/billing/invoices/periods.ts';
+import { invoiceSettingsOf } from '../features/billing/invoices/settings.ts';
+import { lockOrders, setOrderInvoice } from '../features/selling/orders/orders.ts';
+import { applyCredit } from '../features/billing/payments/advances.ts';
 
 function keepRefusal(fault: unknown): Refusal {
   if (fault instanceof Refusal) return fault;

@@ -1,6 +1,6 @@
 // Who is calling, and as what in which business. It is read afresh for every request.
-import type { User } from '@pedhi/core/api/accounts';
-import type { Business } from '@pedhi/core/api/businesses';
+import type { User } from '@pedhi/core/api/team/accounts';
+import type { Business } from '@pedhi/core/api/team/businesses';
 import { id } from '@pedhi/core/api/fields';
 import { refuse } from '@pedhi/core/api/refusals';
 import { type AppKey, hasApp } from '@pedhi/core/rules/apps';
@@ -13,8 +13,8 @@ import { sessions, users } from '../db/schema/accounts.ts';
 import { businesses } from '../db/schema/businesses.ts';
 import { memberships } from '../db/schema/members.ts';
 import type { Actor } from '../db/scope.ts';
-import { hashToken, keepSessionAlive } from '../features/accounts/sessions.ts';
-import { activeApps } from '../features/businesses/businesses.ts';
+import { hashToken, keepSessionAlive } from '../features/team/accounts/sessions.ts';
+import { activeApps } from '../features/team/businesses/businesses.ts';
 import type { Services } from '../services.ts';
 
 export interface Caller {

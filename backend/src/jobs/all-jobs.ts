@@ -1,12 +1,12 @@
 // Every job that the server runs.
-import { accountJobs } from '../features/accounts/jobs.ts';
-import { businessJobs } from '../features/businesses/jobs.ts';
-import { cardLinkJobs } from '../features/card-links/jobs.ts';
-import { messageJobs } from '../features/messages/jobs.ts';
-import { routeJobs } from '../features/routes/jobs.ts';
-import { standingOrderJobs } from '../features/standing-orders/jobs.ts';
-import { storeJobs } from '../features/store/jobs.ts';
-import { trackingJobs } from '../features/tracking/jobs.ts';
+import { accountJobs } from '../features/team/accounts/jobs.ts';
+import { businessJobs } from '../features/team/businesses/jobs.ts';
+import { cardLinkJobs } from '../features/billing/card-links/jobs.ts';
+import { messageJobs } from '../features/team/messages/jobs.ts';
+import { routeJobs } from '../features/field/routes/jobs.ts';
+import { standingOrderJobs } from '../features/field/standing-orders/jobs.ts';
+import { storeJobs } from '../features/store/store/jobs.ts';
+import { trackingJobs } from '../features/field/tracking/jobs.ts';
 import type { Job } from '../services.ts';
 
 export const allJobs: Job[] = [

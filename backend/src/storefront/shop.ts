@@ -1,7 +1,7 @@
 // The entrance to a store: whose it is, and what this shopper has brought with them.
 import { promisify } from 'node:util';
-import type { Business } from '@pedhi/core/api/businesses';
-import { refuseShopper } from '@pedhi/core/api/checkout';
+import type { Business } from '@pedhi/core/api/team/businesses';
+import { refuseShopper } from '@pedhi/core/api/store/checkout';
 import { refuse } from '@pedhi/core/api/refusals';
 import { ECOMMERCE, hasApp } from '@pedhi/core/rules/apps';
 import type { Language } from '@pedhi/core/rules/language';
@@ -12,10 +12,10 @@ import { found, prepared } from '../db/prepared.ts';
 import { businesses } from '../db/schema/businesses.ts';
 import { storeAddresses, storeSettings } from '../db/schema/store.ts';
 import { inBusiness, type Scope } from '../db/scope.ts';
-import { activeApps } from '../features/businesses/businesses.ts';
-import type { Cart } from '../features/store/cart.ts';
-import { storePath } from '../features/store/links.ts';
-import type { StoreRow } from '../features/store/settings.ts';
+import { activeApps } from '../features/team/businesses/businesses.ts';
+import type { Cart } from '../features/store/store/cart.ts';
+import { storePath } from '../features/store/store/links.ts';
+import type { StoreRow } from '../features/store/store/settings.ts';
 import type { Services } from '../services.ts';
 import { chosenLanguage, isPreviewing, readCart, readOrderTokens } from './cookies.ts';
 import { type Translate, translatorFor } from './words.ts';

@@ -1,7 +1,7 @@
 // The storefront's one style sheet: phone first, light, and in the merchant's colour.
 import { createHash } from 'node:crypto';
 import { brandColours } from '@pedhi/core/rules/brand-colours';
-import { ASSETS_PATH } from '../features/store/links.ts';
+import { ASSETS_PATH } from '../features/store/store/links.ts';
 
 const SUBSETS = [
   { family: 'Inter', source: 'inter', subset: 'latin', range: 'U+0-FF, U+2000-206F, U+2122, U+2212' },

@@ -1,6 +1,11 @@
 // A passkey in software, which answers the server as a phone's would.
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
-import type { Assertion, CreationOptions, NewCredential, RequestOptions } from '@pedhi/core/api/passkeys';
+import type {
+  Assertion,
+  CreationOptions,
+  NewCredential,
+  RequestOptions,
+} from '@pedhi/core/api/team/passkeys';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 
 const [PRESENT, VERIFIED, HAS_KEY] = [0x01, 0x04, 0x40];

@@ -1,9 +1,9 @@
 // A business with one customer, and short ways to bill them.
-import { creditNoteApi } from '@pedhi/core/api/credit-notes';
-import { customerApi } from '@pedhi/core/api/customers';
-import { invoiceApi } from '@pedhi/core/api/invoices';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
+import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
 
 /** 1 × ₹100 at 18%. */
 export const line = (fields = {}) => ({

@@ -1,7 +1,7 @@
 // What the store, deliveries and imports do to a customer's money, without going through them.
-import { asBusiness } from '../../src/features/businesses/businesses.ts';
-import { setOpeningDues } from '../../src/features/ledger/opening-dues.ts';
-import { recordPayment } from '../../src/features/payments/payments.ts';
+import { asBusiness } from '../../src/features/team/businesses/businesses.ts';
+import { setOpeningDues } from '../../src/features/billing/ledger/opening-dues.ts';
+import { recordPayment } from '../../src/features/billing/payments/payments.ts';
 
 export const payForOrder = (server, business, { id, customerId }, amount, more = {}) =>
   asBusiness(server.services, business.id, (scope) =>

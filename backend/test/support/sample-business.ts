@@ -1,10 +1,10 @@
 // A business that has a member in every role, and a record in every state that some endpoint needs.
-import { TRADE_FEATURES } from '@pedhi/core/api/businesses';
+import { TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
 import sharp from 'sharp';
 import { apiClient, newestCode } from '../../../dev/server/client.ts';
 import { newEmail } from '../../../test/support/business.ts';
 import { newPhone, openStore } from '../../../test/support/store.ts';
-import { noticeSecret, signReport } from '../../src/features/card-links/secrets.ts';
+import { noticeSecret, signReport } from '../../src/features/billing/card-links/secrets.ts';
 import { allRoutes } from '../../src/http/all-routes.ts';
 import { softPasskey } from './authenticator.ts';
 import { line } from './billing.ts';

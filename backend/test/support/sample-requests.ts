@@ -1,5 +1,5 @@
 // A valid request for every endpoint, with every field filled in. One that has two forms has a list of them.
-import { TRADE_FEATURES } from '@pedhi/core/api/businesses';
+import { TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
 import { quarterOf } from '@pedhi/core/rules/tax-periods';
 import { EVERY_DAY, NEXT_WEEK, NOW, PICTURE, TODAY, TOMORROW } from './sample-business.ts';
 

@@ -4,7 +4,7 @@ import { afterAll, afterEach, beforeAll, inject, onTestFinished } from 'vitest';
 import { runSql, scratchDatabase } from '../../../dev/server/database.ts';
 import { startDevServer } from '../../../dev/server/dev-server.ts';
 import { openBusiness } from '../../../test/support/business.ts';
-import { asBusiness } from '../../src/features/businesses/businesses.ts';
+import { asBusiness } from '../../src/features/team/businesses/businesses.ts';
 
 /** Gives `url`, `clock`, `services`, `databaseUrl`, `openBusiness()` and `sql()`, which sees every business. */
 export function testServer(options = {}) {

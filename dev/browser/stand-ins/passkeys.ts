@@ -1,5 +1,5 @@
 // Passkeys by the browser's own WebAuthn.
-import type { Assertion, NewCredential } from '@pedhi/core/api/passkeys';
+import type { Assertion, NewCredential } from '@pedhi/core/api/team/passkeys';
 import type { Passkeys } from '@/src/device/passkeys';
 
 async function answerTo<Answer>(prompt: Promise<Credential | null>): Promise<Answer | null> {

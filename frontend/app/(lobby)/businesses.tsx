@@ -1,1 +1,1 @@
-export { BusinessPickerScreen as default } from '@/src/features/businesses/business-picker-screen';
+export { BusinessPickerScreen as default } from '@/src/features/team/businesses/business-picker-screen';

@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/src/features/accounts/account-screen';
+export { AccountScreen as default } from '@/src/features/team/accounts/account-screen';

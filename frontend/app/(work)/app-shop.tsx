@@ -1,1 +1,1 @@
-export { AppShopScreen as default } from '@/src/features/app-shop/app-shop-screen';
+export { AppShopScreen as default } from '@/src/features/team/app-shop/app-shop-screen';

@@ -1,1 +1,1 @@
-export { AuditScreen as default } from '@/src/features/audit/audit-screen';
+export { AuditScreen as default } from '@/src/features/team/audit/audit-screen';

@@ -1,1 +1,1 @@
-export { CardSettingsScreen as default } from '@/src/features/card-links/card-settings-screen';
+export { CardSettingsScreen as default } from '@/src/features/billing/card-links/card-settings-screen';

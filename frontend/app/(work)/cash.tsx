@@ -1,1 +1,1 @@
-export { CashScreen as default } from '@/src/features/cash/cash-screen';
+export { CashScreen as default } from '@/src/features/billing/cash/cash-screen';

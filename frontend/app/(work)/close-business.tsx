@@ -1,1 +1,1 @@
-export { CloseBusinessScreen as default } from '@/src/features/businesses/close-business-screen';
+export { CloseBusinessScreen as default } from '@/src/features/team/businesses/close-business-screen';

@@ -1,1 +1,1 @@
-export { ContainersScreen as default } from '@/src/features/containers/containers-screen';
+export { ContainersScreen as default } from '@/src/features/field/containers/containers-screen';

@@ -1,1 +1,1 @@
-export { CreditNotesScreen as default } from '@/src/features/credit-notes/credit-notes-screen';
+export { CreditNotesScreen as default } from '@/src/features/billing/credit-notes/credit-notes-screen';

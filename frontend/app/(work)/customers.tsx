@@ -1,1 +1,1 @@
-export { CustomersScreen as default } from '@/src/features/customers/customers-screen';
+export { CustomersScreen as default } from '@/src/features/catalogue/customers/customers-screen';

@@ -1,4 +1,4 @@
-import { DeliveriesScreen } from '@/src/features/deliveries/deliveries-screen';
+import { DeliveriesScreen } from '@/src/features/field/deliveries/deliveries-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(DeliveriesScreen);

@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/src/features/imports/import-screen';
+export { ImportScreen as default } from '@/src/features/office/imports/import-screen';

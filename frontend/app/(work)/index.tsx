@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/src/features/home/home-screen';
+export { HomeScreen as default } from '@/src/features/office/home/home-screen';

@@ -1,1 +1,1 @@
-export { InvoiceSettingsScreen as default } from '@/src/features/invoices/invoice-settings-screen';
+export { InvoiceSettingsScreen as default } from '@/src/features/billing/invoices/invoice-settings-screen';

@@ -1,4 +1,4 @@
-import { InvoicesScreen } from '@/src/features/invoices/invoices-screen';
+import { InvoicesScreen } from '@/src/features/billing/invoices/invoices-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(InvoicesScreen);

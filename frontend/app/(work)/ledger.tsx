@@ -1,1 +1,1 @@
-export { LedgerScreen as default } from '@/src/features/ledger/ledger-screen';
+export { LedgerScreen as default } from '@/src/features/billing/ledger/ledger-screen';

@@ -1,1 +1,1 @@
-export { ListingsScreen as default } from '@/src/features/store/listings-screen';
+export { ListingsScreen as default } from '@/src/features/store/store/listings-screen';

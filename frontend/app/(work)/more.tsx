@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/src/features/more/more-screen';
+export { MoreScreen as default } from '@/src/features/team/more/more-screen';

@@ -1,1 +1,1 @@
-export { MyDayScreen as default } from '@/src/features/my-day/my-day-screen';
+export { MyDayScreen as default } from '@/src/features/field/my-day/my-day-screen';

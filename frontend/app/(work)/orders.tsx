@@ -1,4 +1,4 @@
-import { OrdersScreen } from '@/src/features/orders/orders-screen';
+import { OrdersScreen } from '@/src/features/selling/orders/orders-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(OrdersScreen);

@@ -1,4 +1,4 @@
-import { ProductsScreen } from '@/src/features/products/products-screen';
+import { ProductsScreen } from '@/src/features/catalogue/products/products-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(ProductsScreen);

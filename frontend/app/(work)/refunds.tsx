@@ -1,4 +1,4 @@
-import { RefundsScreen } from '@/src/features/payments/refunds-screen';
+import { RefundsScreen } from '@/src/features/billing/payments/refunds-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(RefundsScreen);

@@ -1,1 +1,1 @@
-export { ReportsScreen as default } from '@/src/features/reports/reports-screen';
+export { ReportsScreen as default } from '@/src/features/office/reports/reports-screen';

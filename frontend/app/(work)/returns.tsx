@@ -1,4 +1,4 @@
-import { ReturnsScreen } from '@/src/features/returns/returns-screen';
+import { ReturnsScreen } from '@/src/features/store/returns/returns-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(ReturnsScreen);

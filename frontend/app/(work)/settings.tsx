@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/src/features/businesses/settings-screen';
+export { SettingsScreen as default } from '@/src/features/team/businesses/settings-screen';

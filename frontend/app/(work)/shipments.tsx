@@ -1,1 +1,1 @@
-export { ShipmentsScreen as default } from '@/src/features/shipments/shipments-screen';
+export { ShipmentsScreen as default } from '@/src/features/store/shipments/shipments-screen';

@@ -1,1 +1,1 @@
-export { StorePreviewScreen as default } from '@/src/features/store/store-preview-screen';
+export { StorePreviewScreen as default } from '@/src/features/store/store/store-preview-screen';

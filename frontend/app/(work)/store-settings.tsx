@@ -1,1 +1,1 @@
-export { StoreSettingsScreen as default } from '@/src/features/store/store-settings-screen';
+export { StoreSettingsScreen as default } from '@/src/features/store/store/store-settings-screen';

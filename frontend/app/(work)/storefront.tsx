@@ -1,1 +1,1 @@
-export { StorefrontScreen as default } from '@/src/features/store/storefront-screen';
+export { StorefrontScreen as default } from '@/src/features/store/store/storefront-screen';

@@ -1,1 +1,1 @@
-export { SyncScreen as default } from '@/src/features/sync/sync-screen';
+export { SyncScreen as default } from '@/src/features/field/sync/sync-screen';

@@ -1,1 +1,1 @@
-export { TeamScreen as default } from '@/src/features/members/team-screen';
+export { TeamScreen as default } from '@/src/features/team/members/team-screen';

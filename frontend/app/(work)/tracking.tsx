@@ -1,1 +1,1 @@
-export { TrackingScreen as default } from '@/src/features/tracking/tracking-screen';
+export { TrackingScreen as default } from '@/src/features/field/tracking/tracking-screen';

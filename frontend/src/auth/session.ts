@@ -1,6 +1,6 @@
 // Who is signed in, where they work and how they like the app. It is saved, so that the app opens offline.
-import type { User } from '@pedhi/core/api/accounts';
-import type { businessApi } from '@pedhi/core/api/businesses';
+import type { User } from '@pedhi/core/api/team/accounts';
+import type { businessApi } from '@pedhi/core/api/team/businesses';
 import type { OutputOf } from '@pedhi/core/api/endpoint';
 import type { Language } from '@pedhi/core/rules/language';
 import type { Role } from '@pedhi/core/rules/roles';

@@ -1,5 +1,5 @@
 // Hooks onto the session.
-import type { User } from '@pedhi/core/api/accounts';
+import type { User } from '@pedhi/core/api/team/accounts';
 import { type Endpoint, mayCall } from '@pedhi/core/api/endpoint';
 import type { Permission } from '@pedhi/core/rules/roles';
 import { createContext, use } from 'react';

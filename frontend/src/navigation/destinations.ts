@@ -1,5 +1,5 @@
 // Every place in the app, who may go there, and which places each role keeps on its dock.
-import type { TradeFeature } from '@pedhi/core/api/businesses';
+import type { TradeFeature } from '@pedhi/core/api/team/businesses';
 import { ANY_APP, type AppKey, DISTRIBUTION, ECOMMERCE, GOODS_APPS, hasApp } from '@pedhi/core/rules/apps';
 import { may, type Permission, type Role } from '@pedhi/core/rules/roles';
 import type { Workplace } from '@/src/auth/session';

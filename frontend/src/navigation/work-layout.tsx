@@ -1,5 +1,5 @@
 // The stack of a business's screens, and the member whom they serve.
-import { businessApi } from '@pedhi/core/api/businesses';
+import { businessApi } from '@pedhi/core/api/team/businesses';
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useRead } from '@/src/api/use-read';

@@ -1,5 +1,5 @@
 // One's own duty as the phone knows it, and keeping the tracking in step with it.
-import { type Duty, trackingApi } from '@pedhi/core/api/tracking';
+import { type Duty, trackingApi } from '@pedhi/core/api/field/tracking';
 import { type Day, dayOf, type Moment } from '@pedhi/core/rules/calendar';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/src/api/client';

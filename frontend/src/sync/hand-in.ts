@@ -1,6 +1,6 @@
 // Money that was taken and then refused goes to the accountant as a pending payment.
 import type { InputOf } from '@pedhi/core/api/endpoint';
-import { paymentApi } from '@pedhi/core/api/payments';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
 import type { Refused } from '@/src/api/client';
 import { type Entry, isCallTo } from './entries';
 

@@ -1,5 +1,5 @@
 // The duties that a user has open. They are noted on disk, so that signing out can end them in every business.
-import { trackingApi } from '@pedhi/core/api/tracking';
+import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { dayOf, type Moment } from '@pedhi/core/rules/calendar';
 import { type Api, Refused } from '@/src/api/client';
 import { CACHE_SHELVES, type SessionStore } from '@/src/auth/session';

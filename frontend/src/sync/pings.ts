@@ -1,5 +1,5 @@
 // Turns fixes into pings on disk, and sends them. It runs with the screen off, so all that it knows is on disk.
-import { MAX_PINGS, trackingApi } from '@pedhi/core/api/tracking';
+import { MAX_PINGS, trackingApi } from '@pedhi/core/api/field/tracking';
 import { dayOf, type Moment } from '@pedhi/core/rules/calendar';
 import { type Fix, fixesWorthKeeping } from '@pedhi/core/rules/tracking';
 import { type Api, Refused } from '@/src/api/client';

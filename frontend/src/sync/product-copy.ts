@@ -1,6 +1,6 @@
 // The phone's copy of the catalogue, refreshed by changes alone. A fetch that is cut off goes on from its last page.
-import type { Product } from '@pedhi/core/api/products';
-import { syncApi } from '@pedhi/core/api/sync';
+import type { Product } from '@pedhi/core/api/catalogue/products';
+import { syncApi } from '@pedhi/core/api/field/sync';
 import { type Copy, type CopyParts, createCopy, shelfOf } from './copy';
 import { createRecordShelf, type Records } from './record-shelf';
 

@@ -1,5 +1,5 @@
 // The offline queue. A write reaches the disk first, then the mirror that screens watch, then the server.
-import { businessApi } from '@pedhi/core/api/businesses';
+import { businessApi } from '@pedhi/core/api/team/businesses';
 import type { Endpoint, InputOf, OutputOf } from '@pedhi/core/api/endpoint';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Api, Refused } from '@/src/api/client';

@@ -1,6 +1,6 @@
 // Lays what is still in the queue over the phone's outlets: new ones, pins, and money taken.
-import { customerApi, type NewCustomer } from '@pedhi/core/api/customers';
-import type { Outlet } from '@pedhi/core/api/sync';
+import { customerApi, type NewCustomer } from '@pedhi/core/api/catalogue/customers';
+import type { Outlet } from '@pedhi/core/api/field/sync';
 import { type Day, dayOf } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { type Entry, type EntryState, isCallTo } from './entries';

@@ -1,6 +1,6 @@
 // The sender: it sends the queue, refreshes the copy, reports the duty, and decides when to do so again.
 import { DISTRIBUTION, GOODS_APPS, hasApp } from '@pedhi/core/rules/apps';
-import type { Product } from '@pedhi/core/api/products';
+import type { Product } from '@pedhi/core/api/catalogue/products';
 import { may } from '@pedhi/core/rules/roles';
 import type { Api } from '@/src/api/client';
 import type { SessionStore, Workplace } from '@/src/auth/session';

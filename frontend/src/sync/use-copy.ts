@@ -1,8 +1,8 @@
 // Hooks onto the phone's copy, shaped like reads from the server so that any screen can show either.
-import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
+import type { DeliveryDetail } from '@pedhi/core/api/field/delivery-records';
 import type { Endpoint, InputOf } from '@pedhi/core/api/endpoint';
 import { DEFAULT_PAGE_SIZE } from '@pedhi/core/api/paging';
-import type { Product } from '@pedhi/core/api/products';
+import type { Product } from '@pedhi/core/api/catalogue/products';
 import { refuse } from '@pedhi/core/api/refusals';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';

@@ -1,10 +1,10 @@
 // The phone's copy of one person's work: routes with their outlets, today's visits and duty, own deliveries and cash.
-import type { CashHolder } from '@pedhi/core/api/cash';
-import type { Customer } from '@pedhi/core/api/customers';
-import type { DeliveryDetail } from '@pedhi/core/api/delivery-records';
-import type { Route, Visit } from '@pedhi/core/api/routes';
-import { type ListChange, MAX_OUTLETS_ASKED, type Outlet, syncApi } from '@pedhi/core/api/sync';
-import type { Duty } from '@pedhi/core/api/tracking';
+import type { CashHolder } from '@pedhi/core/api/billing/cash';
+import type { Customer } from '@pedhi/core/api/catalogue/customers';
+import type { DeliveryDetail } from '@pedhi/core/api/field/delivery-records';
+import type { Route, Visit } from '@pedhi/core/api/field/routes';
+import { type ListChange, MAX_OUTLETS_ASKED, type Outlet, syncApi } from '@pedhi/core/api/field/sync';
+import type { Duty } from '@pedhi/core/api/field/tracking';
 import { outletsOn } from '@pedhi/core/rules/visits';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { type Copy, type CopyParts, createCopy, shelfOf } from './copy';

@@ -1,7 +1,7 @@
 // Renders the whole app, routes and all, on a device that lives in memory.
 import { dirname } from 'node:path';
 import { afterEach, jest } from '@jest/globals';
-import { businessApi } from '@pedhi/core/api/businesses';
+import { businessApi } from '@pedhi/core/api/team/businesses';
 import { configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';

@@ -1,5 +1,5 @@
 // Drives the app as a person does: by the names of the things on screen.
-import { businessApi } from '@pedhi/core/api/businesses';
+import { businessApi } from '@pedhi/core/api/team/businesses';
 import { newestCode } from '../../../dev/server/client.ts';
 
 const exactly = (name) => (typeof name === 'string' ? { name, exact: true } : { name });

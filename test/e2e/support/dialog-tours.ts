@@ -1,12 +1,12 @@
 // The app's dialogs in the outsized business: for each screen, how the names of the controls that open one begin.
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { invoiceApi } from '@pedhi/core/api/invoices';
-import { memberApi } from '@pedhi/core/api/members';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { returnApi } from '@pedhi/core/api/returns';
-import { routeApi } from '@pedhi/core/api/routes';
-import { standingOrderApi } from '@pedhi/core/api/standing-orders';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { memberApi } from '@pedhi/core/api/team/members';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { returnApi } from '@pedhi/core/api/store/returns';
+import { routeApi } from '@pedhi/core/api/field/routes';
+import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { first } from './screen-tours.ts';
 

@@ -1,16 +1,16 @@
 // Every screen of the app, as an address and the person who opens it.
-import { businessApi, TRADE_FEATURES } from '@pedhi/core/api/businesses';
-import { customerApi } from '@pedhi/core/api/customers';
-import { creditNoteApi } from '@pedhi/core/api/credit-notes';
-import { deliveryApi } from '@pedhi/core/api/deliveries';
-import { invoiceApi } from '@pedhi/core/api/invoices';
-import { memberApi } from '@pedhi/core/api/members';
-import { orderApi } from '@pedhi/core/api/orders';
-import { paymentApi } from '@pedhi/core/api/payments';
-import { productApi } from '@pedhi/core/api/products';
-import { returnApi } from '@pedhi/core/api/returns';
-import { routeApi } from '@pedhi/core/api/routes';
-import { standingOrderApi } from '@pedhi/core/api/standing-orders';
+import { businessApi, TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { memberApi } from '@pedhi/core/api/team/members';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { returnApi } from '@pedhi/core/api/store/returns';
+import { routeApi } from '@pedhi/core/api/field/routes';
+import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { signIn } from '../../../dev/server/client.ts';
 

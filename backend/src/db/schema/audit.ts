@@ -1,5 +1,5 @@
 // Who changed what, and when.
-import type { AuditAction } from '@pedhi/core/api/audit';
+import type { AuditAction } from '@pedhi/core/api/team/audit';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment } from './columns.ts';

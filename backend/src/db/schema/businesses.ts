@@ -1,5 +1,5 @@
 // The business itself, and the policy that keeps every business inside its own space.
-import type { TradeFeature } from '@pedhi/core/api/businesses';
+import type { TradeFeature } from '@pedhi/core/api/team/businesses';
 import { type SQL, sql } from 'drizzle-orm';
 import { boolean, integer, jsonb, type PgPolicy, pgPolicy, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from './columns.ts';

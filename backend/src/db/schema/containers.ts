@@ -1,5 +1,5 @@
 // Returnable containers, such as cylinders and crates: who holds them, and the deposits against them.
-import { CONTAINER_ENTRY_KINDS, DEPOSIT_METHODS } from '@pedhi/core/api/containers';
+import { CONTAINER_ENTRY_KINDS, DEPOSIT_METHODS } from '@pedhi/core/api/field/containers';
 import { sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,

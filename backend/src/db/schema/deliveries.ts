@@ -1,6 +1,6 @@
 // Each try at taking an order to its customer.
-import type { DoorReport } from '@pedhi/core/api/deliveries';
-import type { Swap } from '@pedhi/core/api/delivery-records';
+import type { DoorReport } from '@pedhi/core/api/field/deliveries';
+import type { Swap } from '@pedhi/core/api/field/delivery-records';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import { DELIVERY_STATUSES, DOOR_METHODS, LATE_DECISIONS } from '@pedhi/core/rules/delivery-states';
 import { sql } from 'drizzle-orm';

@@ -1,6 +1,6 @@
 // Invoices. Parties, lines and amounts are frozen at issue.
-import type { BilledOrder, Party } from '@pedhi/core/api/invoices';
-import type { ShipTo } from '@pedhi/core/api/orders';
+import type { BilledOrder, Party } from '@pedhi/core/api/billing/invoices';
+import type { ShipTo } from '@pedhi/core/api/selling/orders';
 import { INVOICE_STATUSES } from '@pedhi/core/rules/invoice-states';
 import { TAX_MODES, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
 import { UNITS } from '@pedhi/core/rules/quantity';

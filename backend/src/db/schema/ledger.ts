@@ -1,5 +1,5 @@
 // Every change to what a customer owes. A customer's entries add up to their balance.
-import { LEDGER_KINDS } from '@pedhi/core/api/ledger';
+import { LEDGER_KINDS } from '@pedhi/core/api/billing/ledger';
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
 import { customers } from './customers.ts';

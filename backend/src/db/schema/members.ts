@@ -1,5 +1,5 @@
 // A business's team. A row outlives the person's removal and account, so that old records keep their names.
-import { MEMBER_STATUSES } from '@pedhi/core/api/members';
+import { MEMBER_STATUSES } from '@pedhi/core/api/team/members';
 import { ROLES } from '@pedhi/core/rules/roles';
 import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ownedBy, record } from './tenancy.ts';

@@ -1,5 +1,5 @@
 // Orders and their priced lines.
-import type { OrderNotice, ShipTo } from '@pedhi/core/api/orders';
+import type { OrderNotice, ShipTo } from '@pedhi/core/api/selling/orders';
 import {
   BILLABLE_ORDER_STATUSES,
   OPEN_ORDER_STATUSES,

@@ -1,5 +1,5 @@
 // Requests to return or exchange delivered goods.
-import type { ReturnLine } from '@pedhi/core/api/returns';
+import type { ReturnLine } from '@pedhi/core/api/store/returns';
 import { RETURN_STATUSES, RETURN_TYPES } from '@pedhi/core/rules/returns';
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';

@@ -1,5 +1,5 @@
 // Every change to a product's stock. A product's movements add up to its stock.
-import { MOVEMENT_KINDS } from '@pedhi/core/api/stock';
+import { MOVEMENT_KINDS } from '@pedhi/core/api/catalogue/stock';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, changeStamp, moment, quantity } from './columns.ts';
 import { products } from './products.ts';

@@ -1,6 +1,6 @@
 // The store's first page, and the same shelves narrowed by a category or a search.
 import type { VNode } from 'preact';
-import type { Shelf, ShelfQuery } from '../../features/store/shelves.ts';
+import type { Shelf, ShelfQuery } from '../../features/store/store/shelves.ts';
 import { CartBar, Page } from './frame.tsx';
 import { Icon } from './icon.tsx';
 import { BrowseButton, Empty, Perks, Thumbnail } from './parts.tsx';

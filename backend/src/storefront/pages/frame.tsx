@@ -5,7 +5,7 @@ import { stateName } from '@pedhi/core/rules/states';
 import type { Response } from 'express';
 import type { ComponentChildren, VNode } from 'preact';
 import { render } from 'preact-render-to-string';
-import { picturePath, publicUrl } from '../../features/store/links.ts';
+import { picturePath, publicUrl } from '../../features/store/store/links.ts';
 import type { Shop } from '../shop.ts';
 import { styleSheetPath } from '../styles.ts';
 import { Icon } from './icon.tsx';

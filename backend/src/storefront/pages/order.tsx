@@ -5,13 +5,13 @@ import type { OrderStatus } from '@pedhi/core/rules/order-states';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { stateName } from '@pedhi/core/rules/states';
 import type { VNode } from 'preact';
-import { orderPath } from '../../features/store/links.ts';
+import { orderPath } from '../../features/store/store/links.ts';
 import {
   shopperMayCancel,
   type ShopperOrder,
   type ShownStatus,
   shownStatus,
-} from '../../features/store/shopper-orders.ts';
+} from '../../features/store/store/shopper-orders.ts';
 import { Summary } from './bill.tsx';
 import { Page } from './frame.tsx';
 import { Icon, type IconName } from './icon.tsx';

@@ -4,7 +4,7 @@ import type { Language } from '@pedhi/core/rules/language';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatQuantity, type Unit } from '@pedhi/core/rules/quantity';
 import type { ComponentChildren, VNode } from 'preact';
-import { picturePath } from '../../features/store/links.ts';
+import { picturePath } from '../../features/store/store/links.ts';
 import type { Translate } from '../words.ts';
 import { Icon, type IconName } from './icon.tsx';
 import { useShop } from './shop-context.ts';

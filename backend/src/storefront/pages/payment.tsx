@@ -2,8 +2,8 @@
 import { formatRupees } from '@pedhi/core/rules/money';
 import { upiLink } from '@pedhi/core/rules/upi';
 import type { VNode } from 'preact';
-import { QrCode } from '../../features/documents/qr-code.tsx';
-import type { OpenCardLink, OrderGoods, ShopperOrder } from '../../features/store/shopper-orders.ts';
+import { QrCode } from '../../features/office/documents/qr-code.tsx';
+import type { OpenCardLink, OrderGoods, ShopperOrder } from '../../features/store/store/shopper-orders.ts';
 import { momentText, Notice } from './parts.tsx';
 import { useShop } from './shop-context.ts';
 

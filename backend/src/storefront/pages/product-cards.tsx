@@ -2,8 +2,8 @@
 import { addQuantities } from '@pedhi/core/rules/quantity';
 import { shelfPrice } from '@pedhi/core/rules/store';
 import type { ComponentChildren, VNode } from 'preact';
-import { mostOf } from '../../features/store/cart.ts';
-import type { ShelfItem } from '../../features/store/shelves.ts';
+import { mostOf } from '../../features/store/store/cart.ts';
+import type { ShelfItem } from '../../features/store/store/shelves.ts';
 import { Icon } from './icon.tsx';
 import { Price, quantityText, Thumbnail } from './parts.tsx';
 import { useShop } from './shop-context.ts';

@@ -1,12 +1,12 @@
 // An order's requests for returns and exchanges, and the form that makes one.
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@pedhi/core/api/refusals';
-import type { Returnable, ReturnDetail } from '@pedhi/core/api/returns';
+import type { Returnable, ReturnDetail } from '@pedhi/core/api/store/returns';
 import { formatDay } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { likelyQty, RETURN_TYPES, returnStage } from '@pedhi/core/rules/returns';
 import type { VNode } from 'preact';
-import { orderPath } from '../../features/store/links.ts';
+import { orderPath } from '../../features/store/store/links.ts';
 import { Choices, Field, type FormState, Problem, QuantityBox } from './form.tsx';
 import { Page } from './frame.tsx';
 import { Icon } from './icon.tsx';

@@ -7,7 +7,7 @@ import { type Response, Router } from 'express';
 import { z } from 'zod';
 import { found } from '../../db/prepared.ts';
 import { storePictures } from '../../db/schema/store.ts';
-import { PICTURE_EXTENSIONS } from '../../features/store/links.ts';
+import { PICTURE_EXTENSIONS } from '../../features/store/store/links.ts';
 import type { Services } from '../../services.ts';
 import { FONTS, styleSheet } from '../styles.ts';
 

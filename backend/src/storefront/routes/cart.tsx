@@ -1,13 +1,13 @@
 // The cart and checkout.
-import { checkoutForm, refuseShopper } from '@pedhi/core/api/checkout';
+import { checkoutForm, refuseShopper } from '@pedhi/core/api/store/checkout';
 import { check } from '@pedhi/core/api/problems';
 import { refuse } from '@pedhi/core/api/refusals';
 import { fitsUnit, parseQuantity } from '@pedhi/core/rules/quantity';
 import { MAX_CART_LINES, shelfPrice } from '@pedhi/core/rules/store';
 import { type Response, Router } from 'express';
-import { mostOf, reviewCart, type ReviewedCart } from '../../features/store/cart.ts';
-import { orderPath, orderToken } from '../../features/store/links.ts';
-import { waysToPay } from '../../features/store/paying.ts';
+import { mostOf, reviewCart, type ReviewedCart } from '../../features/store/store/cart.ts';
+import { orderPath, orderToken } from '../../features/store/store/links.ts';
+import { waysToPay } from '../../features/store/store/paying.ts';
 import { checkOut } from '../../flows/check-out.ts';
 import { networkOf } from '../../http/network.ts';
 import { rememberOrder, saveCart } from '../cookies.ts';

@@ -1,10 +1,15 @@
 // Browsing: the shelves, one product, and the store's terms.
-import { refuseShopper } from '@pedhi/core/api/checkout';
+import { refuseShopper } from '@pedhi/core/api/store/checkout';
 import * as field from '@pedhi/core/api/fields';
 import { Router } from 'express';
 import { z } from 'zod';
-import { photosOf } from '../../features/store/pictures.ts';
-import { categoriesOnSale, type DescribedItem, itemsOnSale, shelfOf } from '../../features/store/shelves.ts';
+import { photosOf } from '../../features/store/store/pictures.ts';
+import {
+  categoriesOnSale,
+  type DescribedItem,
+  itemsOnSale,
+  shelfOf,
+} from '../../features/store/store/shelves.ts';
 import type { Scope } from '../../db/scope.ts';
 import { CataloguePage } from '../pages/catalogue.tsx';
 import { sendPage } from '../pages/frame.tsx';

@@ -1,23 +1,23 @@
 // A shopper's private order page, and what they can do from it. The token in the address is the only key.
 import { AUTOMATIC_REASONS } from '@pedhi/core/rules/automatic-reasons';
-import { refuseShopper } from '@pedhi/core/api/checkout';
+import { refuseShopper } from '@pedhi/core/api/store/checkout';
 import * as field from '@pedhi/core/api/fields';
 import { check } from '@pedhi/core/api/problems';
 import { Refusal } from '@pedhi/core/api/refusals';
-import { newReturn, type Returnable } from '@pedhi/core/api/returns';
+import { newReturn, type Returnable } from '@pedhi/core/api/store/returns';
 import { parseQuantity } from '@pedhi/core/rules/quantity';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import { found } from '../../db/prepared.ts';
 import type { Scope } from '../../db/scope.ts';
-import { creditNoteDocument } from '../../features/documents/credit-note-document.tsx';
-import { invoiceDocument } from '../../features/documents/invoice-document.tsx';
-import { DOCUMENT_POLICY } from '../../features/documents/styles.ts';
-import { lockOrder, type OrderRow } from '../../features/orders/orders.ts';
-import { returnsOfOrder } from '../../features/returns/reads.ts';
-import { requestReturn, returnableOf } from '../../features/returns/requests.ts';
-import { checkCardPayment } from '../../features/store/card-check.ts';
-import { orderIdIn, orderPath } from '../../features/store/links.ts';
-import { askForCard } from '../../features/store/paying.ts';
+import { creditNoteDocument } from '../../features/office/documents/credit-note-document.tsx';
+import { invoiceDocument } from '../../features/office/documents/invoice-document.tsx';
+import { DOCUMENT_POLICY } from '../../features/office/documents/styles.ts';
+import { lockOrder, type OrderRow } from '../../features/selling/orders/orders.ts';
+import { returnsOfOrder } from '../../features/store/returns/reads.ts';
+import { requestReturn, returnableOf } from '../../features/store/returns/requests.ts';
+import { checkCardPayment } from '../../features/store/store/card-check.ts';
+import { orderIdIn, orderPath } from '../../features/store/store/links.ts';
+import { askForCard } from '../../features/store/store/paying.ts';
 import {
   awaitsMoney,
   goodsOf,
@@ -25,8 +25,8 @@ import {
   shopperMayCancel,
   shopperOrder,
   shopperOrders,
-} from '../../features/store/shopper-orders.ts';
-import { invoiceSettingsOf } from '../../features/invoices/settings.ts';
+} from '../../features/store/store/shopper-orders.ts';
+import { invoiceSettingsOf } from '../../features/billing/invoices/settings.ts';
 import { cancelOrder } from '../../flows/cancel-order.ts';
 import { rememberOrder } from '../cookies.ts';
 import { countForm } from '../limits.ts';

@@ -1,1 +1,1 @@
-export { NewBusinessScreen as default } from '@/src/features/businesses/new-business-screen';
+export { NewBusinessScreen as default } from '@/src/features/team/businesses/new-business-screen';

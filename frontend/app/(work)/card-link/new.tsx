@@ -1,4 +1,4 @@
-import { CardLinkFormScreen } from '@/src/features/payments/payment-form-screen';
+import { CardLinkFormScreen } from '@/src/features/billing/payments/payment-form-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(CardLinkFormScreen);

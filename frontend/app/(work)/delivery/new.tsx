@@ -1,4 +1,4 @@
-import { NewDeliveryScreen } from '@/src/features/deliveries/new-delivery-screen';
+import { NewDeliveryScreen } from '@/src/features/field/deliveries/new-delivery-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(NewDeliveryScreen);

@@ -1,4 +1,4 @@
-import { ImportFileScreen } from '@/src/features/imports/import-file-screen';
+import { ImportFileScreen } from '@/src/features/office/imports/import-file-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(ImportFileScreen);

@@ -1,1 +1,1 @@
-export { InvoiceManyScreen as default } from '@/src/features/invoices/invoice-many-screen';
+export { InvoiceManyScreen as default } from '@/src/features/billing/invoices/invoice-many-screen';

@@ -1,4 +1,4 @@
-import { NewInvoiceScreen } from '@/src/features/invoices/new-invoice-screen';
+import { NewInvoiceScreen } from '@/src/features/billing/invoices/new-invoice-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(NewInvoiceScreen);

@@ -1,1 +1,1 @@
-export { PeriodInvoicesScreen as default } from '@/src/features/invoices/period-invoices-screen';
+export { PeriodInvoicesScreen as default } from '@/src/features/billing/invoices/period-invoices-screen';

@@ -1,1 +1,1 @@
-export { InviteScreen as default } from '@/src/features/members/invite-screen';
+export { InviteScreen as default } from '@/src/features/team/members/invite-screen';

@@ -1,4 +1,4 @@
-import { NewOrderScreen } from '@/src/features/orders/new-order-screen';
+import { NewOrderScreen } from '@/src/features/selling/orders/new-order-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(NewOrderScreen);

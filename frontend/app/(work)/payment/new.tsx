@@ -1,4 +1,4 @@
-import { PaymentFormScreen } from '@/src/features/payments/payment-form-screen';
+import { PaymentFormScreen } from '@/src/features/billing/payments/payment-form-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(PaymentFormScreen);

@@ -1,1 +1,1 @@
-export { ProductFormScreen as default } from '@/src/features/products/product-form-screen';
+export { ProductFormScreen as default } from '@/src/features/catalogue/products/product-form-screen';

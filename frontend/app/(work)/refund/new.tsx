@@ -1,4 +1,4 @@
-import { RefundFormScreen } from '@/src/features/payments/refund-form-screen';
+import { RefundFormScreen } from '@/src/features/billing/payments/refund-form-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(RefundFormScreen);

@@ -1,4 +1,4 @@
-import { NewRouteScreen } from '@/src/features/routes/route-form-screen';
+import { NewRouteScreen } from '@/src/features/field/routes/route-form-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(NewRouteScreen);

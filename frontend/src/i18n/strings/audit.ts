@@ -1,5 +1,5 @@
 // The words of the audit trail.
-import { AUDIT_WORDS } from '@pedhi/core/api/audit-words';
+import { AUDIT_WORDS } from '@pedhi/core/api/team/audit-words';
 import type { Wording } from '@pedhi/core/rules/language';
 
 export const audit = {

@@ -1,4 +1,4 @@
-import { CashHolderScreen } from '@/src/features/cash/cash-holder-screen';
+import { CashHolderScreen } from '@/src/features/billing/cash/cash-holder-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(CashHolderScreen);

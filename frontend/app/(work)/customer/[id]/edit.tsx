@@ -1,4 +1,4 @@
-import { CustomerFormScreen } from '@/src/features/customers/customer-form-screen';
+import { CustomerFormScreen } from '@/src/features/catalogue/customers/customer-form-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(CustomerFormScreen);

@@ -1,4 +1,4 @@
-import { CustomerScreen } from '@/src/features/customers/customer-screen';
+import { CustomerScreen } from '@/src/features/catalogue/customers/customer-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(CustomerScreen);

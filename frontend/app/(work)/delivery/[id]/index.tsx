@@ -1,4 +1,4 @@
-import { DeliveryScreen } from '@/src/features/deliveries/delivery-screen';
+import { DeliveryScreen } from '@/src/features/field/deliveries/delivery-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(DeliveryScreen);

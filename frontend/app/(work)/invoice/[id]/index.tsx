@@ -1,4 +1,4 @@
-import { InvoiceScreen } from '@/src/features/invoices/invoice-screen';
+import { InvoiceScreen } from '@/src/features/billing/invoices/invoice-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(InvoiceScreen);

@@ -1,4 +1,4 @@
-import { ListingScreen } from '@/src/features/store/listing-screen';
+import { ListingScreen } from '@/src/features/store/store/listing-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(ListingScreen);

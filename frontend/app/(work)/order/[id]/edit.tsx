@@ -1,4 +1,4 @@
-import { EditOrderScreen } from '@/src/features/orders/edit-order-screen';
+import { EditOrderScreen } from '@/src/features/selling/orders/edit-order-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(EditOrderScreen);

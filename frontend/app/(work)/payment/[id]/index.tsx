@@ -1,4 +1,4 @@
-import { PaymentScreen } from '@/src/features/payments/payment-screen';
+import { PaymentScreen } from '@/src/features/billing/payments/payment-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(PaymentScreen);

@@ -1,4 +1,4 @@
-import { ProductScreen } from '@/src/features/products/product-screen';
+import { ProductScreen } from '@/src/features/catalogue/products/product-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(ProductScreen);

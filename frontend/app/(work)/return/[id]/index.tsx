@@ -1,4 +1,4 @@
-import { ReturnScreen } from '@/src/features/returns/return-screen';
+import { ReturnScreen } from '@/src/features/store/returns/return-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(ReturnScreen);

@@ -1,4 +1,4 @@
-import { EditRouteScreen } from '@/src/features/routes/route-form-screen';
+import { EditRouteScreen } from '@/src/features/field/routes/route-form-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(EditRouteScreen);

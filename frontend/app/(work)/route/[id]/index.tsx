@@ -1,4 +1,4 @@
-import { RouteScreen } from '@/src/features/routes/route-screen';
+import { RouteScreen } from '@/src/features/field/routes/route-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(RouteScreen);

@@ -1,4 +1,4 @@
-import { EditStandingOrderScreen } from '@/src/features/standing-orders/standing-form-screen';
+import { EditStandingOrderScreen } from '@/src/features/field/standing-orders/standing-form-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(EditStandingOrderScreen);

@@ -1,4 +1,4 @@
-import { StandingOrderScreen } from '@/src/features/standing-orders/standing-order-screen';
+import { StandingOrderScreen } from '@/src/features/field/standing-orders/standing-order-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(StandingOrderScreen);

@@ -1,4 +1,4 @@
-import { StatementScreen } from '@/src/features/ledger/statement-screen';
+import { StatementScreen } from '@/src/features/billing/ledger/statement-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(StatementScreen);

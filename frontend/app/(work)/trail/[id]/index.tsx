@@ -1,4 +1,4 @@
-import { TrailScreen } from '@/src/features/tracking/trail-screen';
+import { TrailScreen } from '@/src/features/field/tracking/trail-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(TrailScreen);

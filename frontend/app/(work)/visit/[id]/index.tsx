@@ -1,4 +1,4 @@
-import { VisitScreen } from '@/src/features/my-day/visit-screen';
+import { VisitScreen } from '@/src/features/field/my-day/visit-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(VisitScreen);

@@ -1,0 +1,36 @@
+// Correcting a cancelled invoice: what its replacement starts from, and that it has only one.
+import { type Correction, refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import type { Scope } from '../../../db/scope.ts';
+import { readCatalogue } from '../../selling/orders/price-order.ts';
+import { getInvoice, type StoredInvoice } from './read-invoice.ts';
+
+export async function requireCorrectable(scope: Scope, id: string): Promise<StoredInvoice> {
+  const invoice = await getInvoice(scope, id);
+  const { number, status, reissuedAs } = invoice;
+  if (status !== 'cancelled') throw refuseInvoice.invoice_stands({ number });
+  if (reissuedAs) throw refuseInvoice.already_reissued({ number, reissuedAs: reissuedAs.number });
+  return invoice;
+}
+
+/** What was chosen or typed is kept. What was copied from a customer or a product is taken from them afresh. */
+export async function correctionOf(scope: Scope, id: string): Promise<Correction> {
+  const invoice = await requireCorrectable(scope, id);
+  const { placeOfSupply, shipTo, buyer, dueOn, orders } = invoice;
+  const typed = orders.length === 0 ? invoice.lines : [];
+  const catalogue = await readCatalogue(
+    scope,
+    typed.flatMap(({ productId }) => productId ?? []),
+  );
+  return {
+    ...invoice,
+    placeOfSupply: placeOfSupply === (shipTo ?? buyer).stateCode ? undefined : placeOfSupply,
+    dueOn: dueOn < scope.today ? undefined : dueOn,
+    lines: typed.map((line) => {
+      const product = catalogue.get(line.productId ?? '');
+      if (!product) return line;
+      const { name, hsn, gstRate, untaxedKind, price, priceIncludesTax } = product;
+      const listPrice = { unitPrice: price, priceIncludesTax };
+      return { ...line, description: name, hsn, gstRate, untaxedKind, listPrice };
+    }),
+  };
+}

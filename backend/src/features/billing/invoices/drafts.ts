@@ -1,0 +1,57 @@
+// Works out what a blank invoice will say. Nothing is written here.
+import {
+  type Bill,
+  type BlankInvoice,
+  type DocumentLine,
+  refuseInvoice,
+} from '@pedhi/core/api/billing/invoices';
+import { refuse } from '@pedhi/core/api/refusals';
+import { MAX_PAISE } from '@pedhi/core/rules/money';
+import { chargesGst, priceSale, taxModeFor, type UntaxedKind } from '@pedhi/core/rules/pricing';
+import { inArray } from 'drizzle-orm';
+import { products } from '../../../db/schema/products.ts';
+import type { Scope } from '../../../db/scope.ts';
+import type { CustomerRow } from '../../catalogue/balances/balances.ts';
+import { requireGstRate } from '../../team/businesses/businesses.ts';
+import { partyOf } from './parties.ts';
+
+export interface Draft extends Bill {
+  lines: (DocumentLine & { orderId: string | null; orderPosition: number | null })[];
+}
+
+async function untaxedKindsOf({ db }: Scope, productIds: string[]): Promise<Map<string | null, UntaxedKind>> {
+  if (productIds.length === 0) return new Map();
+  const named = await db
+    .select({ id: products.id, untaxedKind: products.untaxedKind })
+    .from(products)
+    .where(inArray(products.id, productIds));
+  if (named.length < new Set(productIds).size) throw refuse.not_found();
+  return new Map(named.map(({ id, untaxedKind }) => [id, untaxedKind]));
+}
+
+export async function draftBlank(scope: Scope, customer: CustomerRow, typed: BlankInvoice): Promise<Draft> {
+  const { business } = scope;
+  const { placeOfSupply = customer.stateCode, billDiscount = 0, shipping = 0 } = typed;
+  const untaxedKinds = await untaxedKindsOf(
+    scope,
+    typed.lines.flatMap(({ productId }) => productId ?? []),
+  );
+  const lines = typed.lines.map(({ productId = null, hsn, untaxedKind, ...line }) => {
+    if (business.gstin && !hsn) throw refuseInvoice.hsn_needed({ description: line.description });
+    if (chargesGst(business)) requireGstRate(business, line.gstRate);
+    if (line.qty * line.unitPrice > MAX_PAISE) throw refuse.total_too_large();
+    return {
+      ...line,
+      productId,
+      hsn: hsn ?? '',
+      untaxedKind: untaxedKind ?? untaxedKinds.get(productId) ?? 'exempt',
+      orderId: null,
+      orderPosition: null,
+    };
+  });
+  const terms = { taxMode: taxModeFor(business, placeOfSupply), billDiscount, shipping };
+  const { overDiscounted, ...priced } = priceSale({ ...terms, lines });
+  if (overDiscounted) throw refuse.discount_too_large();
+  const buyer = partyOf(customer);
+  return { ...terms, ...priced, customerId: customer.id, buyer, placeOfSupply, shipTo: null, orders: [] };
+}

@@ -1,0 +1,30 @@
+// Marks a month as filed, or takes the mark back.
+import { type Filing, refuseFiling } from '@pedhi/core/api/billing/filed-months';
+import { type Month, monthOf } from '@pedhi/core/rules/calendar';
+import { eq } from 'drizzle-orm';
+import { filedMonths } from '../../../db/schema/filed-months.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { audit } from '../../team/audit/audit.ts';
+
+export async function filingOf({ db }: Scope, month: Month): Promise<Filing> {
+  const [filed] = await db.select().from(filedMonths).where(eq(filedMonths.month, month));
+  return filed ?? { month, filedAt: null };
+}
+
+export async function markFiled(scope: Scope, month: Month): Promise<Filing> {
+  // New invoices and credit notes are dated today, and must not land in a month that is filed.
+  if (month >= monthOf(scope.today)) throw refuseFiling.month_not_over();
+  const [marked] = await scope.db
+    .insert(filedMonths)
+    .values({ month, filedAt: scope.now })
+    .onConflictDoNothing()
+    .returning();
+  if (marked) await audit(scope, { action: 'month_filed', subject: month });
+  return marked ?? filingOf(scope, month);
+}
+
+export async function reopenMonth(scope: Scope, month: Month): Promise<Filing> {
+  const [reopened] = await scope.db.delete(filedMonths).where(eq(filedMonths.month, month)).returning();
+  if (reopened) await audit(scope, { action: 'month_reopened', subject: month });
+  return { month, filedAt: null };
+}

@@ -1,0 +1,94 @@
+// Writes invoices: issues a draft under the next number, and marks one cancelled.
+import { randomUUID } from 'node:crypto';
+import { type InvoiceTerms, refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import { refuse } from '@pedhi/core/api/refusals';
+import { addDays } from '@pedhi/core/rules/calendar';
+import { MAX_PAISE } from '@pedhi/core/rules/money';
+import { eq } from 'drizzle-orm';
+import { found, prepared } from '../../../db/prepared.ts';
+import { insertRows } from '../../../db/rows.ts';
+import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { audit } from '../../team/audit/audit.ts';
+import { lockCustomer, postEntry } from '../../catalogue/balances/balances.ts';
+import { nextNumber } from '../../team/businesses/counters.ts';
+import { requireCorrectable } from './corrections.ts';
+import type { Draft } from './drafts.ts';
+import { type Issued, seriesOf, stamp } from './numbers.ts';
+import { countOddPaisa, withOddPaisa } from './odd-paisa.ts';
+import { sellerOf } from './parties.ts';
+import { getInvoice, type StoredInvoice } from './read-invoice.ts';
+import { invoiceSettingsOf } from './settings.ts';
+
+const insertInvoices = insertRows(invoices);
+const insertLines = insertRows(invoiceLines);
+
+/** The caller has locked the customer and any orders. */
+export async function issueDraft(
+  scope: Scope,
+  drafted: Draft,
+  { dueOn, note, replacesInvoiceId }: InvoiceTerms,
+): Promise<Issued & { customerId: string }> {
+  const { db, today } = scope;
+  const { customerId, total, orders } = drafted;
+  if (total > MAX_PAISE) throw refuse.total_too_large();
+  if (dueOn && dueOn < today) throw refuseInvoice.due_before_issue();
+
+  const sequence = await nextNumber(scope, seriesOf(scope, 'invoice'));
+  // While the counter is held no other invoice is issued, so what is read here cannot change under this one.
+  if (replacesInvoiceId) await requireCorrectable(scope, replacesInvoiceId);
+  const { lines, ...draft } = await withOddPaisa(scope, drafted);
+  const { prefix, dueDays } = await invoiceSettingsOf(scope);
+  const stamped = stamp(scope, prefix, sequence);
+  const { issuedOn, issuedAt: at } = stamped;
+  const invoice = {
+    ...draft,
+    ...stamped,
+    id: randomUUID(),
+    seller: sellerOf(scope.business),
+    orderId: orders.length === 1 ? found(orders).id : null,
+    status: total > 0 ? ('issued' as const) : ('paid' as const),
+    dueOn: dueOn ?? addDays(issuedOn, dueDays),
+    note: note ?? null,
+    replacesInvoiceId,
+  };
+  const { id, number } = invoice;
+  await insertInvoices(db, [invoice]);
+  await insertLines(
+    db,
+    lines.map((line, position) => ({ ...line, position, invoiceId: id, issuedOn })),
+  );
+  await countOddPaisa(scope, 'invoice', invoice);
+  await postEntry(scope, { customerId, kind: 'invoice', amount: total, recordId: id, reference: number, at });
+  return { id, number, customerId };
+}
+
+const findCustomerId = prepared<{ id: string }>()((db, { id }) =>
+  db.select({ customerId: invoices.customerId }).from(invoices).where(eq(invoices.id, id)),
+);
+
+/** An invoice changes only under its customer's lock, so this takes that and then reads it. */
+export async function lockLiveInvoice(scope: Scope, id: string): Promise<StoredInvoice> {
+  await lockCustomer(scope, found(await findCustomerId(scope.db, { id })).customerId);
+  const invoice = await getInvoice(scope, id);
+  if (invoice.status === 'cancelled') throw refuseInvoice.invoice_cancelled({ number: invoice.number });
+  return invoice;
+}
+
+export async function markCancelled(scope: Scope, invoice: StoredInvoice, reason: string): Promise<void> {
+  const { db, now } = scope;
+  const { id, number, customerId, total } = invoice;
+  await db
+    .update(invoices)
+    .set({ status: 'cancelled', cancelledAt: now, cancelReason: reason })
+    .where(eq(invoices.id, id));
+  await db.update(invoiceLines).set({ cancelled: true }).where(eq(invoiceLines.invoiceId, id));
+  await postEntry(scope, {
+    customerId,
+    kind: 'invoice_cancelled',
+    amount: -total,
+    recordId: id,
+    reference: number,
+  });
+  await audit(scope, { action: 'invoice_cancelled', recordId: id, subject: number, reason });
+}

@@ -1,0 +1,70 @@
+// The list of invoices, with its filters and its search by number or customer.
+import type { InvoiceFilter, InvoiceSummary } from '@pedhi/core/api/billing/invoices';
+import type { Page, PageQuery } from '@pedhi/core/api/paging';
+import type { Day } from '@pedhi/core/rules/calendar';
+import type { InvoiceStatus } from '@pedhi/core/rules/invoice-states';
+import { and, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
+import { customerSearch } from '../../../db/customer-search.ts';
+import { newestFirst, pagedList } from '../../../db/paging.ts';
+import { invoices } from '../../../db/schema/invoices.ts';
+import { orders } from '../../../db/schema/orders.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { invoiceIsUnpaid } from '../payments/dues.ts';
+
+/** The invoice still stands although its order was cancelled. */
+export const needsCancelOrCredit: SQL = sql`(invoices.credited < invoices.total and invoices.id = any(array(
+  select invoice_id from ${orders} where orders.status = 'cancelled' and invoice_id is not null)))`;
+
+interface Filters {
+  customerId?: string;
+  status?: InvoiceStatus;
+  unpaid?: true;
+  dueBefore?: Day;
+  orderCancelled?: true;
+}
+
+const {
+  seller,
+  orders: billedOrders,
+  shipTo,
+  note,
+  cancelReason,
+  ...listColumns
+} = getTableColumns(invoices);
+
+const pageOfInvoices = pagedList<Filters>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...listColumns, ...sortColumns })
+      .from(invoices)
+      .$dynamic(),
+  where: (filter) =>
+    and(
+      filter.customerId && eq(invoices.customerId, filter.customerId),
+      filter.status && eq(invoices.status, filter.status),
+      filter.unpaid && invoiceIsUnpaid,
+      filter.dueBefore && lt(invoices.dueOn, filter.dueBefore),
+      filter.orderCancelled && needsCancelOrCredit,
+    ),
+  search: customerSearch({
+    hit: invoices.seq,
+    customerId: invoices.customerId,
+    hasKey: (sequence) => eq(invoices.sequence, sequence),
+    read: (q) => ({ key: /\d{1,9}$/.exec(q)?.[0] }),
+    text: sql`lower(${invoices.number} collate "C")`,
+  }),
+  sort: newestFirst(invoices.seq),
+});
+
+function filterBy(status: InvoiceFilter | undefined, today: Day): Filters {
+  if (status === 'unpaid') return { unpaid: true };
+  if (status === 'overdue') return { unpaid: true, dueBefore: today };
+  return status === 'cancel_or_credit' ? { orderCancelled: true } : { status };
+}
+
+export function listInvoices(
+  { db, today }: Scope,
+  { status, ...query }: PageQuery & { status?: InvoiceFilter; customerId?: string },
+): Promise<Page<InvoiceSummary>> {
+  return pageOfInvoices(db, { ...query, ...filterBy(status, today) });
+}

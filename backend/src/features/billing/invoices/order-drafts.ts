@@ -1,0 +1,120 @@
+// Works out what the invoice for some orders will say: their prices, at today's place of supply and GST rates.
+import {
+  type BilledOrder,
+  MAX_INVOICE_LINES,
+  refuseInvoice,
+  type SinceOrder,
+} from '@pedhi/core/api/billing/invoices';
+import { priceAsAgreed } from '@pedhi/core/rules/agreed-total';
+import { dayOf } from '@pedhi/core/rules/calendar';
+import { sumBy } from '@pedhi/core/rules/exact';
+import { keptSale } from '@pedhi/core/rules/kept-goods';
+import { BILLABLE_ORDER_STATUSES } from '@pedhi/core/rules/order-states';
+import {
+  levelHalves,
+  type PricedSale,
+  priceSale,
+  type TaxMode,
+  taxModeFor,
+  totalsOf,
+} from '@pedhi/core/rules/pricing';
+import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { found } from '../../../db/prepared.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { linesOfOrders, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
+import { productIdsOf, readCatalogue } from '../../selling/orders/price-order.ts';
+import type { Draft } from './drafts.ts';
+import { buyerOf } from './parties.ts';
+
+export type OrderDraft = Draft & { sinceOrder: SinceOrder };
+
+type PricedOrder = PricedSale<OrderLineRow & { orderedRate: number }> & {
+  billDiscount: number;
+  shipping: number;
+};
+
+function requireBillable({ number, status, invoiceId, replacesOrderId }: OrderRow): void {
+  if (replacesOrderId) throw refuseInvoice.replacement_not_billable({ number });
+  if (!BILLABLE_ORDER_STATUSES.includes(status)) throw refuseInvoice.order_not_billable({ number });
+  if (invoiceId) throw refuseInvoice.already_invoiced({ number, invoiceId });
+}
+
+function asBilled({ id, number, deliveredAt, createdAt }: OrderRow): BilledOrder {
+  return { id, number, day: dayOf(deliveredAt ?? createdAt) };
+}
+
+/** Prices one order by itself, with its own discounts and shipping. `rates` is by product id. */
+export function priceKept(
+  order: Pick<OrderRow, 'source' | 'taxTotal' | 'billDiscount' | 'shipping'>,
+  ordered: OrderLineRow[],
+  rates: ReadonlyMap<string | null, { gstRate: number }>,
+  taxMode: TaxMode,
+): PricedOrder {
+  const kept = keptSale(order, ordered);
+  const lines = kept.lines.map((line) => ({
+    ...line,
+    orderedRate: line.gstRate,
+    gstRate: (rates.get(line.productId) ?? line).gstRate,
+  }));
+  const sale = { ...kept, lines, taxMode };
+  if (order.source !== 'store') return { ...kept, ...priceSale(sale) };
+  return { ...kept, ...priceAsAgreed(sale, { ...kept, taxMode: order.taxTotal > 0 ? 'inter' : 'none' }) };
+}
+
+function rateChangesIn(lines: PricedOrder['lines']): SinceOrder['rates'] {
+  const changed = lines.filter(({ orderedRate, gstRate }) => orderedRate !== gstRate);
+  return groupsOf(changed, ({ productId, orderedRate }) => `${productId} ${orderedRate}`).map(
+    ([{ name, orderedRate, gstRate }]) => ({ description: name, from: orderedRate, to: gstRate }),
+  );
+}
+
+export async function draftForOrders(
+  scope: Scope,
+  billed: OrderRow[],
+  chosenPlace?: string,
+): Promise<OrderDraft> {
+  const first = found(billed);
+  const buyer = await buyerOf(scope, first);
+  const placeOf = ({ shipTo }: OrderRow): string => chosenPlace ?? (shipTo ?? buyer).stateCode;
+  const placeOfSupply = placeOf(first);
+  for (const order of billed) {
+    requireBillable(order);
+    if (order.customerId !== first.customerId || placeOf(order) !== placeOfSupply)
+      throw refuseInvoice.orders_differ();
+  }
+
+  const taxMode = taxModeFor(scope.business, placeOfSupply);
+  const orders = billed
+    .map((order) => ({ order, named: asBilled(order) }))
+    .sort((a, b) => a.named.day.localeCompare(b.named.day) || a.order.seq - b.order.seq);
+  const ordered = await linesOfOrders(
+    scope,
+    billed.map(({ id }) => id),
+  );
+  if (ordered.length > MAX_INVOICE_LINES) throw refuseInvoice.too_many_lines();
+  const catalogue = await readCatalogue(scope, productIdsOf(ordered));
+  const byOrder = new Map(
+    groupsOf(ordered, ({ orderId }) => orderId).map((lines) => [lines[0].orderId, lines]),
+  );
+  const sales = orders.map(({ order }) => priceKept(order, byOrder.get(order.id) ?? [], catalogue, taxMode));
+  const lines = levelHalves(sales.flatMap((sale) => sale.lines));
+  if (lines.length === 0) throw refuseInvoice.order_not_billable({ number: first.number });
+
+  return {
+    ...totalsOf(lines),
+    customerId: first.customerId,
+    buyer,
+    shipTo: billed.length === 1 ? first.shipTo : null,
+    placeOfSupply,
+    taxMode,
+    billDiscount: sumBy(sales, (sale) => sale.billDiscount),
+    shipping: sumBy(sales, (sale) => sale.shipping),
+    lines: lines.map((line) => ({ ...line, description: line.name, orderPosition: line.position })),
+    orders: orders.map(({ named }) => named),
+    sinceOrder: {
+      formerPlace: billed.find((order) => order.placeOfSupply !== placeOfSupply)?.placeOfSupply ?? null,
+      rates: taxMode === 'none' ? [] : rateChangesIn(lines),
+      keepsTotal: first.source === 'store',
+    },
+  };
+}

@@ -1,0 +1,75 @@
+// Reads one invoice with its lines, and what has been credited against them.
+import type { Invoice } from '@pedhi/core/api/billing/invoices';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { found, prepared } from '../../../db/prepared.ts';
+import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
+import { filedMonths } from '../../../db/schema/filed-months.ts';
+import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
+import { orders } from '../../../db/schema/orders.ts';
+import type { Scope } from '../../../db/scope.ts';
+
+export interface StoredInvoice extends Invoice {
+  lines: (Invoice['lines'][number] & { orderPosition: number | null })[];
+}
+
+const notesAsJson = sql<
+  Invoice['creditNotes']
+>`(select coalesce(json_agg(credit order by credit.seq), '[]') from (
+  select seq, id, number, issued_on as "issuedOn", subtotal, cgst, sgst, igst, tax_total as "taxTotal",
+    round_off as "roundOff", total
+  from ${creditNotes} where credit_notes.invoice_id = invoices.id) credit)`;
+
+const findInvoice = prepared<{ id: string }>()((db, { id }) =>
+  db
+    .select({
+      ...getTableColumns(invoices),
+      orderStatus: orders.status,
+      creditNotes: notesAsJson,
+      filed: sql<boolean>`to_char(${invoices.issuedOn}, 'YYYY-MM') in (select month from ${filedMonths})`,
+    })
+    .from(invoices)
+    .leftJoin(orders, eq(orders.id, invoices.orderId))
+    .where(eq(invoices.id, id)),
+);
+
+const findLines = prepared<{ id: string }>()((db, { id }) =>
+  db.select().from(invoiceLines).where(eq(invoiceLines.invoiceId, id)).orderBy(invoiceLines.position),
+);
+
+const findCredited = prepared<{ noteIds: string[] }>()((db, { noteIds }) =>
+  db
+    .select({ lineId: creditNoteLines.invoiceLineId, qty: sql<number>`sum(${creditNoteLines.qty})` })
+    .from(creditNoteLines)
+    .where(sql`${creditNoteLines.creditNoteId} = any(${noteIds})`)
+    .groupBy(creditNoteLines.invoiceLineId),
+);
+
+/** The invoice that was issued to correct this one, or else the one that now bills its order. */
+async function replacementOf(
+  { db }: Scope,
+  { id, orders: [billed] }: Pick<Invoice, 'id' | 'orders'>,
+): Promise<Invoice['reissuedAs']> {
+  const named = { id: invoices.id, number: invoices.number };
+  const [correction] = await db.select(named).from(invoices).where(eq(invoices.replacesInvoiceId, id));
+  if (correction || !billed) return correction ?? null;
+  const [current] = await db
+    .select(named)
+    .from(orders)
+    .innerJoin(invoices, eq(invoices.id, orders.invoiceId))
+    .where(eq(orders.id, billed.id));
+  return current ?? null;
+}
+
+export async function getInvoice(scope: Scope, id: string): Promise<StoredInvoice> {
+  const { db } = scope;
+  const invoice = found(await findInvoice(db, { id }));
+  const lines = await findLines(db, { id });
+  const noteIds = invoice.creditNotes.map((note) => note.id);
+  const credited = noteIds.length > 0 ? await findCredited(db, { noteIds }) : [];
+  const byLine = new Map(credited.map(({ lineId, qty }) => [lineId, qty]));
+  return {
+    ...invoice,
+    reissuedAs: invoice.status === 'cancelled' ? await replacementOf(scope, invoice) : null,
+    lines: lines.map((line) => ({ ...line, creditedQty: byLine.get(line.id) ?? 0 })),
+  };
+}

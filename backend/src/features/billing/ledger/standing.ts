@@ -1,0 +1,79 @@
+// How much is owed and how old it is, for one customer or for all.
+import type { LedgerSummary, Standing } from '@pedhi/core/api/billing/ledger';
+import { ageDues, type Ageing, totalAged } from '@pedhi/core/rules/ageing';
+import { totalOf } from '@pedhi/core/rules/allocation';
+import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { found, prepared } from '../../../db/prepared.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { invoices } from '../../../db/schema/invoices.ts';
+import { payments } from '../../../db/schema/payments.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { withUnbilled } from '../../catalogue/balances/unbilled.ts';
+import { requireCustomer } from '../../catalogue/customers/customers.ts';
+import { paymentIsUnused } from '../payments/advances.ts';
+import { dueOnInvoice, invoiceIsUnpaid, uncoveredRefunds } from '../payments/dues.ts';
+
+const sumWhere = (amount: SQLWrapper, condition: SQL): SQL<number> =>
+  sql`coalesce(sum(${amount}) filter (where ${condition}), 0)`;
+
+const duesByDay = prepared<{ customerId?: string }>()((db, { customerId }) =>
+  db
+    .select({ dueOn: invoices.dueOn, amount: sql<number>`sum(${dueOnInvoice})` })
+    .from(invoices)
+    .where(and(invoiceIsUnpaid, customerId && eq(invoices.customerId, customerId)))
+    .groupBy(invoices.dueOn),
+);
+
+const allBalances = prepared<object>()((db) => {
+  const { balance } = customers;
+  const openingLeft = sql`${customers.openingDues} - ${customers.openingPaid}`;
+  return (
+    db
+      .select({
+        owed: sumWhere(balance, sql`${balance} > 0`),
+        owedBy: sql<number>`count(*) filter (where ${balance} > 0)`,
+        advances: sumWhere(sql`-${balance}`, sql`${balance} < 0`),
+        advancesOf: sql<number>`count(*) filter (where ${balance} < 0)`,
+        opening: sumWhere(openingLeft, sql`${openingLeft} > 0`),
+      })
+      .from(customers)
+      // Leaves out the store's settled shoppers, who can far outnumber the rest.
+      .where(sql`${balance} <> 0 or ${customers.guest} = false`)
+  );
+});
+
+const unusedMoney = prepared<{ customerId: string }>()((db, { customerId }) =>
+  db
+    .select({
+      held: sumWhere(payments.unallocated, sql`${payments.held}`),
+      free: sumWhere(payments.unallocated, sql`not ${payments.held}`),
+    })
+    .from(payments)
+    .where(and(eq(payments.customerId, customerId), paymentIsUnused)),
+);
+
+async function ageingOf({ db, today }: Scope, opening: number, customerId?: string): Promise<Ageing> {
+  const undated = opening + totalOf(await uncoveredRefunds(db, { customerId }));
+  return ageDues(await duesByDay(db, { customerId }), undated, today);
+}
+
+export async function ledgerSummary(scope: Scope): Promise<LedgerSummary> {
+  const { opening, ...totals } = found(await allBalances(scope.db, {}));
+  return { ...totals, ageing: await ageingOf(scope, opening) };
+}
+
+export async function standingOf(scope: Scope, customerId: string): Promise<Standing> {
+  const customer = await withUnbilled(scope, await requireCustomer(scope, customerId));
+  const { balance, deliveredUnbilled, openingDues, openingPaid } = customer;
+  const { held, free } = found(await unusedMoney(scope.db, { customerId }));
+  const ageing = await ageingOf(scope, Math.max(0, openingDues - openingPaid), customerId);
+  const advance = free + Math.max(0, openingPaid - openingDues);
+  return {
+    balance,
+    deliveredUnbilled,
+    ageing,
+    advance,
+    held,
+    refundable: Math.max(0, advance - totalAged(ageing)),
+  };
+}

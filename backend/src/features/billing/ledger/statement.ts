@@ -1,0 +1,65 @@
+// A customer's entries over a period, with a running balance.
+import {
+  MAX_STATEMENT_LINES,
+  refuseLedger,
+  type Statement,
+  type StatementPeriod,
+} from '@pedhi/core/api/billing/ledger';
+import { totalOf } from '@pedhi/core/rules/allocation';
+import { addDays, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { prepared } from '../../../db/prepared.ts';
+import { ledgerEntries } from '../../../db/schema/ledger.ts';
+import { payments } from '../../../db/schema/payments.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { requireCustomer } from '../../catalogue/customers/customers.ts';
+
+const { kind, recordId, reference, at, amount } = ledgerEntries;
+const cheque = sql<boolean>`case when ${reference} = 'bank' then
+  exists(select from ${payments} where payments.id = ledger_entries.record_id and payments.cheque) else false end`;
+
+const sumBefore = prepared<{ customerId: string; start: string }>()((db, { customerId, start }) =>
+  db
+    .select({ amount: sql<number>`coalesce(sum(${amount}), 0)` })
+    .from(ledgerEntries)
+    .where(and(eq(ledgerEntries.customerId, customerId), lt(at, start))),
+);
+
+const entriesBetween = prepared<{ customerId: string; start?: string; end?: string }>()(
+  (db, { customerId, start, end }) =>
+    db
+      .select({ kind, recordId, reference, cheque, at, amount })
+      .from(ledgerEntries)
+      .where(and(eq(ledgerEntries.customerId, customerId), start && gte(at, start), end && lt(at, end)))
+      .orderBy(at, ledgerEntries.seq)
+      .limit(MAX_STATEMENT_LINES + 1),
+);
+
+/** With no `from` it starts at the first entry, and with no `to` it runs to today. */
+export async function statementOf(
+  scope: Scope,
+  customerId: string,
+  { from, to }: StatementPeriod,
+): Promise<Statement> {
+  const { db, today } = scope;
+  const customer = await requireCustomer(scope, customerId);
+  const start = from && startOfDay(from);
+  const opening = start ? totalOf(await sumBefore(db, { customerId, start })) : 0;
+  const entries = await entriesBetween(db, { customerId, start, end: to && startOfDay(addDays(to, 1)) });
+  if (entries.length > MAX_STATEMENT_LINES) throw refuseLedger.statement_too_long();
+
+  let balance = opening;
+  const lines = entries.map((entry) => ({ ...entry, balance: (balance += entry.amount) }));
+  const debits = totalOf(entries.filter((entry) => entry.amount > 0));
+  const lastDay = to ?? (from && from > today ? from : today);
+  return {
+    customer,
+    from: from ?? (lines[0] ? dayOf(lines[0].at) : lastDay),
+    to: lastDay,
+    opening,
+    debits,
+    credits: opening + debits - balance,
+    closing: balance,
+    lines,
+  };
+}

@@ -1,0 +1,100 @@
+// Books money against dues and takes it back. No balance changes here, and the customer is already locked.
+import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
+import { desc, eq, type SQL, sql } from 'drizzle-orm';
+import { found, prepared } from '../../../db/prepared.ts';
+import { insertRows } from '../../../db/rows.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { invoices } from '../../../db/schema/invoices.ts';
+import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { voidExcessLinks } from '../card-links/voiding.ts';
+import { addPaid } from '../invoices/settlement.ts';
+import type { Due } from './dues.ts';
+
+/** One that names no payment is the opening advance. */
+export interface Credit {
+  paymentId: string | null;
+  amount: number;
+}
+
+export type Allocation = Credit & Due;
+
+const insertAllocations = insertRows(allocations);
+
+const addOpeningPaid = prepared<{ id: string; amount: number }>()((db, { id, amount }) =>
+  db
+    .update(customers)
+    .set({ openingPaid: sql`${customers.openingPaid} + ${amount}` })
+    .where(eq(customers.id, id)),
+);
+
+const drawOnPayment = prepared<{ id: string; amount: number }>()((db, { id, amount }) =>
+  db
+    .update(payments)
+    .set({ unallocated: sql`${payments.unallocated} - ${amount}` })
+    .where(eq(payments.id, id)),
+);
+
+const coverRefund = prepared<{ id: string; amount: number }>()((db, { id, amount }) =>
+  db
+    .update(refunds)
+    .set({ uncovered: sql`${refunds.uncovered} - ${amount}` })
+    .where(eq(refunds.id, id)),
+);
+
+/** Totals by id, so that a row is written once: each further write of it in one transaction is slower than the last. */
+function totalsBy(pairs: Allocation[], key: 'paymentId' | 'invoiceId' | 'refundId'): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const { [key]: id, amount } of pairs) if (id) totals.set(id, (totals.get(id) ?? 0) + amount);
+  return totals;
+}
+
+/** For a payment whose own row already leaves these amounts out of `unallocated`. */
+export async function payDues(scope: Scope, customerId: string, pairs: Allocation[]): Promise<void> {
+  const { db } = scope;
+  await insertAllocations(db, pairs);
+  await addPaid(scope, totalsBy(pairs, 'invoiceId'));
+  for (const [id, amount] of totalsBy(pairs, 'refundId')) await coverRefund(db, { id, amount });
+  const toOpening = totalOf(pairs.filter(({ invoiceId, refundId }) => !invoiceId && !refundId));
+  if (toOpening !== 0) await addOpeningPaid(db, { id: customerId, amount: toOpening });
+  await voidExcessLinks(scope, [customerId]);
+}
+
+export async function allocate(scope: Scope, customerId: string, pairs: Allocation[]): Promise<void> {
+  for (const [id, amount] of totalsBy(pairs, 'paymentId')) await drawOnPayment(scope.db, { id, amount });
+  const fromOpening = totalOf(pairs.filter(({ paymentId }) => !paymentId));
+  if (fromOpening !== 0) await addOpeningPaid(scope.db, { id: customerId, amount: -fromOpening });
+  await payDues(scope, customerId, pairs);
+}
+
+export function takeBack(scope: Scope, customerId: string, pairs: Allocation[]): Promise<void> {
+  const undone = pairs.map((pair) => ({ ...pair, amount: -pair.amount }));
+  return allocate(scope, customerId, undone);
+}
+
+/** The allocations that have not been taken back, newest first. */
+export function standingAllocations({ db }: Scope, which: SQL): Promise<Allocation[]> {
+  const { paymentId, invoiceId, refundId } = allocations;
+  const amount = sql<number>`sum(${allocations.amount})`;
+  return db
+    .select({ paymentId, invoiceId, refundId, amount })
+    .from(allocations)
+    .where(which)
+    .groupBy(paymentId, invoiceId, refundId)
+    .having(sql`${amount} > 0`)
+    .orderBy(desc(sql`min(${allocations.seq})`));
+}
+
+/** Turns what an invoice has been paid above `keep` paise into advance, the newest money first. */
+export async function releaseAllocations(scope: Scope, invoiceId: string, keep: number): Promise<void> {
+  const standing = await standingAllocations(scope, eq(allocations.invoiceId, invoiceId));
+  const released = matchUp(standing, [{ amount: totalOf(standing) - keep }]);
+  if (released.length === 0) return;
+  const { customerId } = found(
+    await scope.db
+      .select({ customerId: invoices.customerId })
+      .from(invoices)
+      .where(eq(invoices.id, invoiceId)),
+  );
+  await takeBack(scope, customerId, released);
+}

@@ -1,0 +1,86 @@
+// What a customer's money can be set against. Read these only with the customer locked.
+import { refusePayment } from '@pedhi/core/api/billing/payments';
+import { totalOf } from '@pedhi/core/rules/allocation';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { found, prepared } from '../../../db/prepared.ts';
+import { invoices } from '../../../db/schema/invoices.ts';
+import { refunds } from '../../../db/schema/payments.ts';
+import type { Scope } from '../../../db/scope.ts';
+import type { Account } from '../../catalogue/balances/balances.ts';
+
+/** One that names no record is the opening dues. */
+export interface Due {
+  invoiceId?: string | null;
+  refundId?: string | null;
+  amount: number;
+}
+
+export const ROWS_AT_A_TIME = 25;
+
+export const invoiceIsUnpaid = sql`${invoices.status} in ('issued', 'partly_paid')`;
+export const dueOnInvoice = sql<number>`${invoices.total} - ${invoices.paid} - ${invoices.credited}`;
+
+const findInvoice = prepared<{ id: string }>()((db, { id }) =>
+  db
+    .select({ customerId: invoices.customerId, status: invoices.status, amount: dueOnInvoice })
+    .from(invoices)
+    .where(eq(invoices.id, id)),
+);
+
+const oldestUnpaid = prepared<{ customerId: string; after: number }>()((db, { customerId, after }) =>
+  db
+    .select({ invoiceId: invoices.id, amount: dueOnInvoice, place: invoices.seq })
+    .from(invoices)
+    .where(and(eq(invoices.customerId, customerId), invoiceIsUnpaid, gt(invoices.seq, after)))
+    .orderBy(invoices.seq)
+    .limit(ROWS_AT_A_TIME),
+);
+
+export const uncoveredRefunds = prepared<{ customerId?: string }>()((db, { customerId }) =>
+  db
+    .select({ refundId: refunds.id, amount: refunds.uncovered })
+    .from(refunds)
+    .where(and(customerId && eq(refunds.customerId, customerId), sql`${refunds.uncovered} > 0`))
+    .orderBy(refunds.seq),
+);
+
+/** Nothing is due on a cancelled invoice. */
+export async function namedDue(
+  { db }: Scope,
+  customerId: string,
+  invoiceId: string,
+): Promise<Due & { cancelled: boolean }> {
+  const invoice = found(await findInvoice(db, { id: invoiceId }));
+  if (invoice.customerId !== customerId) throw refusePayment.invoice_of_another_customer();
+  const cancelled = invoice.status === 'cancelled';
+  return { invoiceId, amount: cancelled ? 0 : invoice.amount, cancelled };
+}
+
+/** Reads batches until they come to `enough` paise, so a long history costs no more than a short one. */
+export async function gather<Row extends { amount: number; place: number }>(
+  enough: number,
+  batchAfter: (place: number) => Promise<Row[]>,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  while (totalOf(rows) < enough) {
+    const batch = await batchAfter(rows.at(-1)?.place ?? 0);
+    rows.push(...batch);
+    if (batch.length < ROWS_AT_A_TIME) break;
+  }
+  return rows;
+}
+
+/** What is owed on no invoice and then invoices, oldest first, as far as `enough` paise reach. */
+export async function oldestDues({ db }: Scope, account: Account, enough: number): Promise<Due[]> {
+  const customerId = account.id;
+  const unbilled = [
+    openingDue(account),
+    ...(account.owesRefunds ? await uncoveredRefunds(db, { customerId }) : []),
+  ];
+  const billed = await gather(enough - totalOf(unbilled), (after) => oldestUnpaid(db, { customerId, after }));
+  return [...unbilled, ...billed];
+}
+
+export function openingDue({ openingDues, openingPaid }: Account): Due {
+  return { amount: Math.max(0, openingDues - openingPaid) };
+}

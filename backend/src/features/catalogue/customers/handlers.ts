@@ -1,0 +1,94 @@
+// The endpoints of the Customers screens.
+import {
+  customerApi,
+  customerDetail,
+  newCustomer,
+  refuseCustomer,
+} from '@pedhi/core/api/catalogue/customers';
+import { check } from '@pedhi/core/api/problems';
+import { refuse } from '@pedhi/core/api/refusals';
+import { requireVersion } from '@pedhi/core/api/versions';
+import { may } from '@pedhi/core/rules/roles';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { alphabetical, pagedList } from '../../../db/paging.ts';
+import { found } from '../../../db/prepared.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import type { MemberScope } from '../../../db/scope.ts';
+import { hasEveryWord } from '../../../db/word-search.ts';
+import { implement } from '../../../http/route.ts';
+import { audit } from '../../team/audit/audit.ts';
+import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
+import { deliveredUnbilledValue, withUnbilled } from '../balances/unbilled.ts';
+import { setOpeningDues } from '../../billing/ledger/opening-dues.ts';
+import { addToTodaysRoute } from '../../field/routes/routes.ts';
+import { creditLimitChange, type Reach, reachOf, requireCustomer, withinReach } from './customers.ts';
+
+const { searchText, changedIn, ...listColumns } = getTableColumns(customers);
+
+const pageOfCustomers = pagedList<Reach & { guest: boolean; archived: boolean; owingOver?: number }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...listColumns, deliveredUnbilled: deliveredUnbilledValue, ...sortColumns })
+      .from(customers)
+      .$dynamic(),
+  where: (filters) =>
+    and(
+      eq(customers.guest, filters.guest),
+      eq(customers.archived, filters.archived),
+      filters.owingOver && gt(customers.balance, filters.owingOver),
+      withinReach(filters),
+    ),
+  search: hasEveryWord(customers.searchText),
+  sort: alphabetical(customers.searchText, customers.id),
+});
+
+async function withOpeningDues(
+  scope: MemberScope,
+  customer: CustomerRow,
+  amount = customer.openingDues,
+): Promise<CustomerRow> {
+  if (amount === customer.openingDues) return customer;
+  if (!may(scope.actor.role, 'payments.manage')) throw refuseCustomer.opening_dues_forbidden();
+  await setOpeningDues(scope, [{ customerId: customer.id, amount }]);
+  return requireCustomer(scope, customer.id);
+}
+
+export const customerHandlers = implement(customerApi, {
+  listCustomers: (scope, { owing, ...query }) =>
+    pageOfCustomers(scope.db, { ...query, ...reachOf(scope), owingOver: owing ? 0 : undefined }),
+
+  async createCustomer(scope, { openingDues, ...fields }) {
+    const { role } = scope.actor;
+    if (typeof fields.creditLimit === 'number' && !may(role, 'customers.manage')) throw refuse.role_forbids();
+    const customer = found(await scope.db.insert(customers).values(fields).returning());
+    if (role === 'salesperson') await addToTodaysRoute(scope, customer.id);
+    return withOpeningDues(scope, customer, openingDues);
+  },
+
+  getCustomer: async (scope, { id }) => withUnbilled(scope, await requireCustomer(scope, id)),
+
+  async updateCustomer(scope, { id, version, openingDues, ...changes }) {
+    const before = await lockCustomer(scope, id);
+    requireVersion(customerDetail, before, version);
+    // A change may give the GSTIN or the state alone, and the two must still agree.
+    const { name, gstin, stateCode } = { ...before, ...changes };
+    check(newCustomer, { name, gstin, stateCode }, scope.language);
+    const after = found(
+      await scope.db
+        .update(customers)
+        .set({ ...changes, name })
+        .where(eq(customers.id, id))
+        .returning(),
+    );
+    await audit(scope, creditLimitChange(before, after.creditLimit));
+    return withOpeningDues(scope, after, openingDues);
+  },
+
+  async setCustomerPin(scope, { id, ...pin }) {
+    await requireCustomer(scope, id);
+    const { name, lat } = await lockCustomer(scope, id);
+    if (lat !== null && !may(scope.actor.role, 'customers.manage'))
+      throw refuseCustomer.pin_already_set({ name });
+    return found(await scope.db.update(customers).set(pin).where(eq(customers.id, id)).returning());
+  },
+});

@@ -1,0 +1,80 @@
+// The endpoints of the Products screens.
+import { productApi, productDetail, refuseProduct } from '@pedhi/core/api/catalogue/products';
+import { requireVersion } from '@pedhi/core/api/versions';
+import { and, eq, sql } from 'drizzle-orm';
+import { databaseError } from '../../../db/connection.ts';
+import { alphabetical, pagedList } from '../../../db/paging.ts';
+import { found } from '../../../db/prepared.ts';
+import { products } from '../../../db/schema/products.ts';
+import { hasEveryWord } from '../../../db/word-search.ts';
+import { implement } from '../../../http/route.ts';
+import { audit } from '../../team/audit/audit.ts';
+import { requireGstRate } from '../../team/businesses/businesses.ts';
+import { lockProducts, productIn, type ProductRow, recordOpeningStock } from '../stock/stock.ts';
+import {
+  isLowOnStock,
+  listedProductColumns,
+  priceChanges,
+  requireProduct,
+  withFixedUnit,
+} from './products.ts';
+
+const pageOfProducts = pagedList<{ archived: boolean; low?: true; out?: true }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...listedProductColumns, ...sortColumns })
+      .from(products)
+      .$dynamic(),
+  where: ({ archived, low, out }) =>
+    and(eq(products.archived, archived), (low ?? out) && isLowOnStock, out && sql`${products.stock} = 0`),
+  search: hasEveryWord(products.searchText),
+  sort: alphabetical(products.searchText, products.id),
+});
+
+async function withOwnSku(sku: string, write: PromiseLike<ProductRow[]>): Promise<ProductRow> {
+  try {
+    return found(await write);
+  } catch (fault) {
+    throw databaseError(fault)?.constraint === 'products_by_sku' ? refuseProduct.sku_taken({ sku }) : fault;
+  }
+}
+
+export const productHandlers = implement(productApi, {
+  listProducts: ({ db }, { stock, ...query }) =>
+    pageOfProducts(db, { ...query, ...(stock && { [stock]: true }) }),
+
+  getProduct: (scope, { id }) => requireProduct(scope, id),
+
+  async createProduct(scope, { openingStock, ...fields }) {
+    requireGstRate(scope.business, fields.gstRate);
+    const product = await withOwnSku(
+      fields.sku,
+      scope.db
+        .insert(products)
+        .values({ ...fields, stock: openingStock })
+        .returning(),
+    );
+    await recordOpeningStock(scope, [product]);
+    return product;
+  },
+
+  async updateProduct(scope, { id, version, ...changes }) {
+    const before = productIn(await lockProducts(scope, [id]), id);
+    requireVersion(productDetail, before, version);
+    const { sku, unit, gstRate } = { ...before, ...changes };
+    // A product keeps a rate that the business has since dropped until someone changes it.
+    if (gstRate !== before.gstRate) requireGstRate(scope.business, gstRate);
+    if (unit !== before.unit && (await withFixedUnit(scope, [before])).has(id))
+      throw refuseProduct.unit_fixed({ name: before.name });
+    const after = await withOwnSku(
+      sku,
+      scope.db
+        .update(products)
+        .set({ ...changes, sku })
+        .where(eq(products.id, id))
+        .returning(),
+    );
+    await audit(scope, ...priceChanges(before, after));
+    return after;
+  },
+});

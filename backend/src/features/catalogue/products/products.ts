@@ -1,0 +1,60 @@
+// What holds for a product however it is changed: by its form or by an import.
+import type { Product } from '@pedhi/core/api/catalogue/products';
+import { eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { found, prepared } from '../../../db/prepared.ts';
+import { orderLines } from '../../../db/schema/orders.ts';
+import { products } from '../../../db/schema/products.ts';
+import { standingChangeLines, standingLines } from '../../../db/schema/standing-orders.ts';
+import type { Scope } from '../../../db/scope.ts';
+import type { Change } from '../../team/audit/audit.ts';
+import type { ProductRow } from '../stock/stock.ts';
+
+/** Includes what has run out. */
+export const isLowOnStock = sql`${products.lowOnStock}`;
+
+const { description, lowOnStock, skuKey, searchText, nameHash, skuHash, changedIn, editedIn, ...listed } =
+  getTableColumns(products);
+export const listedProductColumns = listed;
+
+const findProduct = prepared<{ id: string }>()((db, { id }) =>
+  db.select().from(products).where(eq(products.id, id)),
+);
+
+export async function requireProduct({ db }: Scope, id: string): Promise<ProductRow> {
+  return found(await findProduct(db, { id }));
+}
+
+/** The ids of those whose stock or orders would mean something else in another unit. */
+export async function withFixedUnit(
+  { db }: Scope,
+  candidates: Pick<Product, 'id' | 'stock'>[],
+): Promise<Set<string>> {
+  const fixed = new Set(candidates.filter(({ stock }) => stock > 0).map(({ id }) => id));
+  const others = candidates.map(({ id }) => id).filter((id) => !fixed.has(id));
+  if (others.length === 0) return fixed;
+  // The limit keeps each a look-up for one row, however many orders have the product.
+  const isOn = (lines: PgTable): SQL => sql`(select true from ${lines} where product_id = asked.id limit 1)`;
+  const used = await db
+    .select({ id: sql<string>`asked.id` })
+    .from(sql`unnest(${sql.param(others)}::uuid[]) asked (id)`)
+    .where(or(...[orderLines, standingLines, standingChangeLines].map(isOn)));
+  for (const { id } of used) fixed.add(id);
+  return fixed;
+}
+
+type Priced = Pick<Product, 'id' | 'name' | 'price' | 'gstRate'> & { priceIncludesTax?: boolean };
+
+export function priceChanges(before: Priced, after: Priced): Change[] {
+  const about = { recordId: after.id, subject: after.name };
+  return [
+    { ...about, action: 'price_changed', before: before.price, after: after.price },
+    {
+      ...about,
+      action: 'price_includes_tax_changed',
+      before: before.priceIncludesTax,
+      after: after.priceIncludesTax ?? before.priceIncludesTax,
+    },
+    { ...about, action: 'gst_rate_changed', before: before.gstRate, after: after.gstRate },
+  ];
+}

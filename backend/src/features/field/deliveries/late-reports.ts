@@ -1,0 +1,86 @@
+// A driver with no signal may deliver an order that has meanwhile been cancelled, moved or closed. The report is kept.
+import { type DoorReport, refuseDelivery } from '@pedhi/core/api/field/deliveries';
+import { and, eq } from 'drizzle-orm';
+import { found } from '../../../db/prepared.ts';
+import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
+import { noLaterThanNow, type MemberScope } from '../../../db/scope.ts';
+import { moveOrders, reinstateOrder } from '../../selling/orders/orders.ts';
+import { getDelivery } from './details.ts';
+import { takeMoney, valueAccepted } from './outcomes.ts';
+import { reassign, scheduleDelivery } from './schedule.ts';
+import { changeStops, lockStop, type Stop } from './stops.ts';
+
+export type LateReportRow = typeof lateReports.$inferSelect;
+
+/** Whether a "Delivered" that the stop no longer allows comes from one of its drivers, who has not been heard yet. */
+async function isLate({ db, actor: { userId } }: MemberScope, stop: Stop): Promise<boolean> {
+  if (![stop.assignedTo, ...stop.formerAssignees].includes(userId) || stop.finishedBy === userId)
+    return false;
+  const earlier = and(eq(lateReports.deliveryId, stop.id), eq(lateReports.reportedBy, userId));
+  return (await db.$count(lateReports, earlier)) === 0;
+}
+
+async function saysTheSame(scope: MemberScope, stop: Stop, report: DoorReport): Promise<boolean> {
+  return (
+    report.collected === stop.collected &&
+    (report.collected === 0 || report.method === stop.method) &&
+    (await valueAccepted(scope, stop, report)) === stop.order.total - stop.refusedValue
+  );
+}
+
+/**
+ * Takes a "Delivered" that the stop no longer allows, or gives false. Where the driver and a manager both enter one
+ * stop, its money counts once: a repeat changes nothing, and a report that differs adds only what was left out.
+ */
+export async function takeLateReport(scope: MemberScope, stop: Stop, report: DoorReport): Promise<boolean> {
+  const { userId } = scope.actor;
+  const late = await isLate(scope, stop);
+  const isDelivered = stop.status === 'delivered' || stop.status === 'approved';
+  const ofSameStop = isDelivered && (userId === stop.assignedTo || !stop.formerAssignees.includes(userId));
+  // A report with its own time has waited on a phone, where a refusal would lead to its money being handed in.
+  if (ofSameStop && (late || report.at) && (await saysTheSame(scope, stop, report))) return true;
+  if (!late) return false;
+
+  const entered = ofSameStop ? (await getDelivery(scope, stop.id)).collected : 0;
+  const enteredBefore = Math.min(entered, report.collected);
+  await takeMoney(scope, stop, { ...report, collected: report.collected - enteredBefore }, userId);
+  await scope.db.insert(lateReports).values({
+    deliveryId: stop.id,
+    reportedBy: userId,
+    report: { ...report, at: noLaterThanNow(scope, report.at), enteredBefore },
+  });
+  return true;
+}
+
+export async function decideLateReport(
+  { db }: MemberScope,
+  stop: Stop,
+  reportId: string,
+  decision: LateReportRow['decision'],
+): Promise<LateReportRow> {
+  const thisReport = and(eq(lateReports.id, reportId), eq(lateReports.deliveryId, stop.id));
+  const late = found(await db.select().from(lateReports).where(thisReport));
+  if (late.decision) throw refuseDelivery.late_report_decided();
+  await db.update(lateReports).set({ decision }).where(thisReport);
+  return late;
+}
+
+/** Gives the driver an open delivery of the stop's order again. After a failure it is another, so the reason survives. */
+export async function reopenFor(scope: MemberScope, stop: Stop, driverId: string): Promise<Stop> {
+  const { order, orderId, scheduledFor } = stop;
+  if (order.status === 'cancelled') await reinstateOrder(scope, order);
+  if (stop.withdrawnAt) {
+    await moveOrders(scope, [order], 'scheduled');
+    await changeStops(scope, [stop], { withdrawnAt: null });
+  }
+  const [open] = await scope.db
+    .select({ id: deliveries.id })
+    .from(deliveries)
+    .where(and(eq(deliveries.orderId, orderId), isOpenDelivery));
+  // Booked to the manager first, because the driver may since have left the team.
+  const id =
+    open?.id ?? (await scheduleDelivery(scope, { orderId, assignedTo: scope.actor.userId, scheduledFor }));
+  const reopened = await lockStop(scope, id);
+  await reassign(scope, reopened, { assignedTo: driverId, scheduledFor });
+  return reopened;
+}

@@ -1,0 +1,125 @@
+// What each step of a delivery does to it, to its order, and to the customer's money and containers.
+import { type DoorReport, refuseDelivery } from '@pedhi/core/api/field/deliveries';
+import type { Moment } from '@pedhi/core/rules/calendar';
+import { acceptedTotal, swapsAt, withRefused } from '@pedhi/core/rules/doorstep';
+import { keptQty } from '@pedhi/core/rules/kept-goods';
+import { taxModeFor } from '@pedhi/core/rules/pricing';
+import { and, eq, not } from 'drizzle-orm';
+import { deliveries } from '../../../db/schema/deliveries.ts';
+import { payments } from '../../../db/schema/payments.ts';
+import { noLaterThanNow, type Scope } from '../../../db/scope.ts';
+import { moveContainers } from '../containers/holdings.ts';
+import { linesOfOrders, moveOrders, type OrderLineRow, takeBackGoods } from '../../selling/orders/orders.ts';
+import { applySurplus } from '../../billing/payments/advances.ts';
+import { recordPayment } from '../../billing/payments/payments.ts';
+import type { Movement } from '../../catalogue/stock/stock.ts';
+import { restockRefused } from './restock.ts';
+import { changeStops, type Stop } from './stops.ts';
+
+export async function markStarted(scope: Scope, stops: Stop[], at?: Moment): Promise<void> {
+  await moveOrders(
+    scope,
+    stops.map(({ order }) => order),
+    'out_for_delivery',
+  );
+  await changeStops(scope, stops, { startedAt: noLaterThanNow(scope, at) });
+}
+
+/** What the order comes to without the goods that are turned away. */
+export async function valueAccepted(
+  scope: Scope,
+  { order }: Stop,
+  { refused = [] }: DoorReport,
+): Promise<number> {
+  if (!refused.some(({ qty }) => qty > 0)) return order.total;
+  const terms = { ...order, taxMode: taxModeFor(scope.business, order.placeOfSupply) };
+  return acceptedTotal(terms, withRefused(await linesOfOrders(scope, [order.id]), refused));
+}
+
+/** Money beyond the price of the goods pays the customer's earlier dues. */
+export async function takeMoney(
+  scope: Scope,
+  stop: Stop,
+  report: DoorReport,
+  collectedBy: string,
+): Promise<void> {
+  const { customerId, orderId } = stop;
+  const { collected: amount, method, at } = report;
+  if (amount === 0) return;
+  const payment = await recordPayment(scope, { customerId, orderId, amount, method, collectedBy, at });
+  const keptForInvoice = payment.invoiceId ? 0 : await valueAccepted(scope, stop, report);
+  await applySurplus(scope, customerId, {
+    paymentId: payment.id,
+    amount: payment.unallocated - keptForInvoice,
+  });
+}
+
+/** Until its credit note, an invoice also takes the money that was meant for earlier dues. This passes that money on. */
+export async function passOnDoorMoney(scope: Scope, { customerId, orderId }: Stop): Promise<void> {
+  const taken = await scope.db
+    .select({ paymentId: payments.id, amount: payments.unallocated })
+    .from(payments)
+    .where(and(eq(payments.orderId, orderId), not(payments.refundDue)));
+  for (const surplus of taken) await applySurplus(scope, customerId, surplus);
+}
+
+async function swapContainers(
+  scope: Scope,
+  stop: Stop,
+  lines: OrderLineRow[],
+  report: DoorReport,
+): Promise<void> {
+  const swaps = swapsAt(lines, report.swaps);
+  if (swaps.length === 0) return;
+  const at = noLaterThanNow(scope, report.at);
+  for (const swap of swaps)
+    await moveContainers(scope, {
+      ...swap,
+      customerId: stop.customerId,
+      kind: 'delivery',
+      note: stop.order.number,
+      at,
+    });
+  await scope.db.update(deliveries).set({ swaps }).where(eq(deliveries.id, stop.id));
+}
+
+/** Goods turned away are off the bill from now, but stay out of stock until a manager approves. */
+export async function markDelivered(scope: Scope, stop: Stop, report: DoorReport): Promise<void> {
+  const { collected, method, proofNote, refused = [] } = report;
+  const { order } = stop;
+  const at = noLaterThanNow(scope, report.at);
+  if (!stop.startedAt) await markStarted(scope, [stop], at);
+
+  if (refused.some(({ qty }) => qty > 0)) await takeBackGoods(scope, order, 'refused', refused);
+  const lines = await linesOfOrders(scope, [order.id]);
+  if (lines.every((line) => keptQty(line) === 0)) throw refuseDelivery.nothing_accepted();
+
+  await moveOrders(scope, [order], 'delivered', { at });
+  await changeStops(scope, [stop], {
+    status: 'delivered',
+    collected,
+    method: collected > 0 ? method : null,
+    refusedValue: order.total - (await valueAccepted(scope, stop, report)),
+    proofNote,
+    finishedAt: at,
+    finishedBy: scope.actor?.userId,
+  });
+  await swapContainers(scope, stop, lines, report);
+}
+
+/** The order's stock stays held for the next try, which is a new delivery. */
+export async function markFailed(scope: Scope, stop: Stop, failReason: string, at?: Moment): Promise<void> {
+  await moveOrders(scope, [stop.order], 'confirmed');
+  await changeStops(scope, [stop], {
+    status: 'failed',
+    failReason,
+    finishedAt: noLaterThanNow(scope, at),
+    finishedBy: scope.actor?.userId,
+  });
+}
+
+/** Puts what was turned away back in stock, and gives those movements. */
+export async function markApproved(scope: Scope, stops: Stop[]): Promise<Movement[]> {
+  await changeStops(scope, stops, { status: 'approved', approvedAt: scope.now });
+  return restockRefused(scope, stops);
+}

@@ -1,0 +1,159 @@
+// The schedule, and what is to be loaded for a day of it.
+import type { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import type { Delivery } from '@pedhi/core/api/field/delivery-records';
+import type { CheckedInputOf, OutputOf } from '@pedhi/core/api/endpoint';
+import type { Page } from '@pedhi/core/api/paging';
+import { day } from '@pedhi/core/api/fields';
+import { type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
+import type { DeliveryStatus } from '@pedhi/core/rules/delivery-states';
+import type { Owed } from '@pedhi/core/rules/owed';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { pagedList, type Sort } from '../../../db/paging.ts';
+import { prepared, type Slots } from '../../../db/prepared.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
+import { orderLines, orders } from '../../../db/schema/orders.ts';
+import { payments } from '../../../db/schema/payments.ts';
+import { products } from '../../../db/schema/products.ts';
+import type { MemberScope } from '../../../db/scope.ts';
+import { memberName } from '../../team/members/members.ts';
+import { owedOnOrderOf, withOwed } from '../../selling/orders/owed.ts';
+import { searchByOrder } from '../../selling/orders/search.ts';
+import { driverIdOf } from './stops.ts';
+
+interface Filters {
+  driverId?: string;
+  assignedTo?: string;
+  status?: DeliveryStatus;
+  open?: true;
+  late?: true;
+  date?: Day;
+  /** Given when `date` is today. */
+  dayStart?: Moment;
+}
+
+/** Subqueries rather than joins, so that only the rows of a page are looked up. */
+const ofOrder = <Value>(value: SQL): SQL<Value> =>
+  sql`(select ${value} from ${orders} where orders.id = deliveries.order_id)`;
+
+const reportedLate = sql`array(select delivery_id from ${lateReports} where decision is null)`;
+
+/** Whether the money taken at this moment for a delivery's order has since been reversed. */
+export const isReversed = (takenAt: SQL): SQL => sql`exists (select from ${payments}
+  where payments.order_id = deliveries.order_id and payments.at = ${takenAt} and payments.failure = 'reversed')`;
+
+export const summary = {
+  ...getTableColumns(deliveries),
+  orderNumber: ofOrder<string>(sql`number`),
+  assigneeName: memberName(deliveries.assignedTo),
+  place: ofOrder<Delivery['place']>(sql`coalesce(ship_to, (select to_jsonb(own) from (
+    select name, address, phone, lat, lng from ${customers} where customers.id = orders.customer_id) own))`),
+  owed: owedOnOrderOf(sql`deliveries.order_id`),
+  reversed: sql<number>`case when deliveries.collected > 0 and ${isReversed(sql`deliveries.finished_at`)}
+    then deliveries.collected else 0 end`,
+  reportedLate: sql<boolean>`deliveries.id = any(${reportedLate})`,
+};
+
+type MoneyRow = Pick<Delivery, 'collected' | 'reversed' | 'method'> & { owed: Owed };
+
+/** Turns a row of `summary` into a delivery. Money that was reversed does not count as collected. */
+export function asDelivery<Row extends MoneyRow>(row: Row): Omit<Row, 'owed'> & Owed {
+  return withOwed(row.reversed > 0 ? { ...row, collected: 0, method: null } : row);
+}
+
+/**
+ * Each condition is a look-up of its own, by its own index, which one condition joined by OR would not be. It gives
+ * where its rows lie, so that they need no second look-up.
+ */
+export const anyOf = (...conditions: SQL[]): SQL =>
+  sql`deliveries.ctid = any(array(${sql.join(
+    conditions.map((condition) => sql`select ctid from ${deliveries} where ${condition}`),
+    sql` union all `,
+  )}))`;
+
+/** Today also holds what is overdue, and what was overdue until it was finished today. */
+function onDay(date: SQL, dayStart: SQL | undefined, whose: SQL | undefined): SQL {
+  const planned = eq(deliveries.scheduledFor, date);
+  if (!dayStart) return planned;
+  const kinds = [
+    planned,
+    sql`${isOpenDelivery} and scheduled_for < ${date}`,
+    sql`finished_at >= ${dayStart}`,
+  ];
+  return anyOf(...kinds.map((kind) => sql`${and(kind, whose)}`));
+}
+
+function matching(filter: Slots<Filters>): SQL | undefined {
+  const whose = and(
+    filter.driverId && eq(deliveries.assignedTo, filter.driverId),
+    filter.assignedTo && eq(deliveries.assignedTo, filter.assignedTo),
+  );
+  return and(
+    whose,
+    filter.status && eq(deliveries.status, filter.status),
+    filter.open && isOpenDelivery,
+    filter.late && sql`${deliveries.id} = any(${reportedLate})`,
+    filter.date && onDay(filter.date, filter.dayStart, whose),
+  );
+}
+
+const schedule = {
+  select: (db: MemberScope['db'], sortColumns: { sort0: SQL; sort1: SQL }) =>
+    db
+      .select({ ...summary, ...sortColumns })
+      .from(deliveries)
+      .$dynamic(),
+  where: matching,
+  search: searchByOrder(deliveries),
+};
+const byDay: Omit<Sort, 'direction'> = {
+  keys: [deliveries.scheduledFor, deliveries.seq],
+  cursor: z.tuple([day, z.int()]),
+};
+const earliestFirst = pagedList<Filters>()({ ...schedule, sort: { ...byDay, direction: 'asc' } });
+const latestFirst = pagedList<Filters>()({ ...schedule, sort: { ...byDay, direction: 'desc' } });
+
+function viewOf(scope: MemberScope, date: Day | undefined): Filters {
+  return { date, dayStart: date === scope.today ? startOfDay(date) : undefined, driverId: driverIdOf(scope) };
+}
+
+/** Work to be done reads in the order it was planned, and history from the latest back. */
+export async function listDeliveries(
+  scope: MemberScope,
+  { status, date, ...query }: CheckedInputOf<typeof deliveryApi.listDeliveries>,
+): Promise<Page<Delivery>> {
+  const page = await (date || status === 'scheduled' ? earliestFirst : latestFirst)(scope.db, {
+    ...query,
+    ...(status === 'late' ? { late: true } : status === 'scheduled' ? { open: true } : { status }),
+    ...viewOf(scope, date),
+  });
+  return { ...page, items: page.items.map(asDelivery) };
+}
+
+const selectLoad = prepared<Filters>()((db, filter) => {
+  const loaded = sql`array(select order_id from ${deliveries} where ${and(isOpenDelivery, matching(filter))})`;
+  const { id: productId, name, unit, packSize } = products;
+  return db
+    .select({
+      productId,
+      name,
+      unit,
+      packSize,
+      qty: sql<number>`sum(${orderLines.qty})`,
+      stops: sql<number>`cardinality(${loaded})`,
+    })
+    .from(orderLines)
+    .innerJoin(products, eq(productId, orderLines.productId))
+    .where(sql`${orderLines.orderId} = any(${loaded})`)
+    .groupBy(products.businessId, productId)
+    .orderBy(products.searchText);
+});
+
+export async function getLoadSheet(
+  scope: MemberScope,
+  { date, assignedTo }: CheckedInputOf<typeof deliveryApi.getLoadSheet>,
+): Promise<OutputOf<typeof deliveryApi.getLoadSheet>> {
+  const lines = await selectLoad(scope.db, { assignedTo, ...viewOf(scope, date) });
+  return { stops: lines[0]?.stops ?? 0, lines };
+}

@@ -1,0 +1,87 @@
+// Outlets as a salesperson's phone keeps them.
+import { refuse } from '@pedhi/core/api/refusals';
+import type { Outlet } from '@pedhi/core/api/field/sync';
+import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import { prepared } from '../../../db/prepared.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { orderLines, orders } from '../../../db/schema/orders.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { deliveredUnbilledValue, unbilledValue } from '../../catalogue/balances/unbilled.ts';
+import { pricesFor } from '../../selling/customer-prices/customer-prices.ts';
+import { type Reach, reachOf, withinReach } from '../../catalogue/customers/customers.ts';
+import { changedBetween, type Snapshot } from './snapshots.ts';
+
+/** Those of the outlets whose own row, or any of whose orders, was written between two snapshots. */
+export async function changedOutlets(
+  { db }: Scope,
+  ids: string[],
+  since: Snapshot,
+  upTo: Snapshot,
+): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const changed = await union(
+    db
+      .select({ id: customers.id })
+      .from(customers)
+      .where(changedBetween(customers.changedIn, since, upTo)),
+    db
+      .select({ id: orders.customerId })
+      .from(orders)
+      .where(changedBetween(orders.changedIn, since, upTo)),
+  );
+  const wanted = new Set(ids);
+  return changed.map(({ id }) => id).filter((id) => wanted.has(id));
+}
+
+const selectOutlets = prepared<Reach & { ids: string[] }>()((db, slots) => {
+  const last = db
+    .select({ id: orders.id, createdAt: orders.createdAt, total: orders.total })
+    .from(orders)
+    .where(
+      and(
+        eq(orders.customerId, customers.id),
+        ne(orders.status, 'cancelled'),
+        isNull(orders.replacesOrderId),
+      ),
+    )
+    .orderBy(desc(orders.seq))
+    .limit(1)
+    .as('last');
+  return db
+    .select({
+      customer: customers,
+      deliveredUnbilled: deliveredUnbilledValue,
+      unbilled: unbilledValue,
+      order: { id: last.id, createdAt: last.createdAt, total: last.total },
+    })
+    .from(customers)
+    .leftJoinLateral(last, sql`true`)
+    .where(and(sql`${customers.id} = any(${slots.ids})`, withinReach(slots)));
+});
+
+const selectLines = prepared<{ orderIds: string[] }>()((db, { orderIds }) =>
+  db
+    .select({
+      orderId: orderLines.orderId,
+      lines: sql<NonNullable<Outlet['lastOrder']>['lines']>`json_agg(
+        json_build_object('productId', ${orderLines.productId}, 'qty', ${orderLines.qty}) order by ${orderLines.position})`,
+    })
+    .from(orderLines)
+    .where(sql`${orderLines.orderId} = any(${orderIds}) and ${orderLines.unitPrice} > 0`)
+    .groupBy(orderLines.orderId),
+);
+
+export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]> {
+  const rows = await selectOutlets(scope.db, { ids, ...reachOf(scope) });
+  if (rows.length < new Set(ids).size) throw refuse.not_found();
+  const prices = await pricesFor(scope, ids);
+  const ordered = await selectLines(scope.db, { orderIds: rows.flatMap(({ order }) => order?.id ?? []) });
+  const linesByOrder = new Map(ordered.map(({ orderId, lines }) => [orderId, lines]));
+  return rows.map(({ customer, order, ...unbilled }) => ({
+    ...customer,
+    ...unbilled,
+    ...(prices.get(customer.id) ?? { prices: {} }),
+    lastOrder: order && { ...order, lines: linesByOrder.get(order.id) ?? [] },
+  }));
+}

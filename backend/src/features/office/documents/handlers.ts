@@ -1,0 +1,27 @@
+// The endpoints of printable documents.
+import { documentApi } from '@pedhi/core/api/office/documents';
+import { creditNoteLines } from '../../../db/schema/credit-notes.ts';
+import { invoiceLines } from '../../../db/schema/invoices.ts';
+import { implement } from '../../../http/route.ts';
+import { creditNoteDocument } from './credit-note-document.tsx';
+import { invoiceDocument } from './invoice-document.tsx';
+import { queueIfLong } from './long-documents.ts';
+import { challanDocument, packingSlipDocument } from './order-documents.ts';
+import { depositDocument, receiptDocument } from './receipt-document.ts';
+import { statementDocument } from './statement-document.ts';
+
+export const documentHandlers = implement(documentApi, {
+  async printInvoice(scope, { id, allCopies }) {
+    await queueIfLong(scope, invoiceLines.invoiceId, id);
+    return invoiceDocument(scope, id, allCopies);
+  },
+  async printCreditNote(scope, { id }) {
+    await queueIfLong(scope, creditNoteLines.creditNoteId, id);
+    return creditNoteDocument(scope, id);
+  },
+  printReceipt: (scope, { id }) => receiptDocument(scope, id),
+  printDeposit: (scope, { id, seq }) => depositDocument(scope, id, seq),
+  printStatement: (scope, { id, ...period }) => statementDocument(scope, id, period),
+  printPackingSlip: (scope, { id }) => packingSlipDocument(scope, id),
+  printChallan: (scope, { id }) => challanDocument(scope, id),
+});

@@ -1,0 +1,93 @@
+// Home, in one statement. Money totals are exact, and plain counts stop at a cap so that a long history costs nothing.
+import {
+  type Figure,
+  FIGURE_NAMES,
+  type FigureName,
+  FIRST_STEPS,
+  type FirstStep,
+  type Home,
+  homeApi,
+} from '@pedhi/core/api/office/home';
+import { GOODS_APPS, hasApp } from '@pedhi/core/rules/apps';
+import { startOfDay } from '@pedhi/core/rules/calendar';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { found, prepared, type Slots } from '../../../db/prepared.ts';
+import { businesses } from '../../../db/schema/businesses.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { invoices } from '../../../db/schema/invoices.ts';
+import { orders } from '../../../db/schema/orders.ts';
+import { products } from '../../../db/schema/products.ts';
+import type { MemberScope } from '../../../db/scope.ts';
+import { implement } from '../../../http/route.ts';
+import { type Measure, MEASURES, type Viewpoint } from './measures.ts';
+
+const MOST_COUNTED = 999;
+
+const STEP_TABLES: Record<FirstStep, PgTable> = {
+  product: products,
+  customer: customers,
+  order: orders,
+  invoice: invoices,
+};
+
+function measure({ along, where, belongsTo, sum }: Measure, viewpoint: Slots<Viewpoint>): SQL<Figure> {
+  const condition = and(where(viewpoint), belongsTo && viewpoint.userId && eq(belongsTo, viewpoint.userId));
+  if (sum)
+    return sql`(select json_build_object('count', count(*), 'amount', coalesce(sum(${sum}), 0), 'more', false)
+      from ${along.table} where ${condition})`;
+  const cap = sql.raw(String(MOST_COUNTED));
+  return sql`(
+    select json_build_object('count', least(count(*), ${cap}), 'amount', 0, 'more', count(*) > ${cap})
+    from (select from ${along.table} where ${condition} order by ${along} desc limit ${cap} + 1) counted
+  )`;
+}
+
+// Not EXISTS, which would scan every other business's rows to learn that a new one has none.
+function isTaken(step: FirstStep): SQL<boolean> {
+  return sql`(select id from ${STEP_TABLES[step]} order by id limit 1) is not null`;
+}
+
+function jsonOf<Name extends string, Value>(
+  names: Name[],
+  valueOf: (name: Name) => SQL<Value>,
+): SQL<Partial<Record<Name, Value>>> {
+  const pairs = names.map((name) => sql`${sql.raw(`'${name}'`)}, ${valueOf(name)}`);
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}
+
+type Wanted = Partial<Record<FigureName | FirstStep, true>>;
+
+const readHome = prepared<Viewpoint & Wanted>()((db, slots) =>
+  db
+    .select({
+      figures: jsonOf(
+        FIGURE_NAMES.filter((name) => slots[name]),
+        (name) => measure(MEASURES[name], slots),
+      ),
+      firstSteps: jsonOf(
+        FIRST_STEPS.filter((step) => slots[step]),
+        isTaken,
+      ),
+    })
+    .from(businesses),
+);
+
+function wantedBy({ actor: { role }, business: { apps } }: MemberScope): Wanted {
+  const figures = FIGURE_NAMES.filter(
+    (name) => (role === 'owner' || MEASURES[name].roles.includes(role)) && hasApp(apps, MEASURES[name].apps),
+  );
+  const steps = role !== 'owner' ? [] : hasApp(apps, GOODS_APPS) ? FIRST_STEPS : ['customer', 'invoice'];
+  return Object.fromEntries([...figures, ...steps].map((name) => [name, true]));
+}
+
+export const homeHandlers = implement(homeApi, {
+  async getHome(scope): Promise<Home> {
+    const { db, actor, today } = scope;
+    const userId = actor.role === 'salesperson' || actor.role === 'delivery' ? actor.userId : undefined;
+    return {
+      day: today,
+      ...found(await readHome(db, { today, dayStart: startOfDay(today), userId, ...wantedBy(scope) })),
+    };
+  },
+});

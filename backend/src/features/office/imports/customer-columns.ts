@@ -1,0 +1,147 @@
+// The columns of a list of customers.
+import type { NewCustomer } from '@pedhi/core/api/catalogue/customers';
+import { cleanGstin, stateOfGstin } from '@pedhi/core/rules/gstin';
+import { cleanPhone } from '@pedhi/core/rules/phone';
+import { may } from '@pedhi/core/rules/roles';
+import { isStateCode, stateName } from '@pedhi/core/rules/states';
+import type { MemberScope } from '../../../db/scope.ts';
+import type { CustomerRow } from '../../catalogue/balances/balances.ts';
+import { readAmount, readDigits, readState, required, sideNamed, withSuffix, wordOf } from './cells.ts';
+import { type Column, textColumn, yesNoColumn } from './columns.ts';
+import { Flaw, flaws } from './flaws.ts';
+
+export type CustomerFields = NewCustomer & { archived: boolean };
+type CustomerColumn = Column<CustomerFields, CustomerRow>;
+
+const IDENTITY: CustomerColumn[] = [
+  textColumn('name', 'Name', [
+    /^(party|customer|outlet|shop|retailer|client|ledger|account|buyer|dealer|consumer)name$|^name(party|customer|outlet|shop|ledger|firm)$|^नाम$/,
+    /^(display|firm|company|business|store|trade)name$/,
+    /^(party|customers?|outlets?|shop|retailer|client|ledger|particulars|ग्राहक|पार्टी)$/,
+  ]),
+  {
+    field: 'phone',
+    heading: 'Phone',
+    aliases: [
+      /^(party|customer|primary)?(mobile|mob|cell|phone|ph)(phone)?(no|number)?1?$|^(मोबाइल|फ़ोन|फोन)$/,
+      /^(contact|whatsapp|telephone|tel)(no|number)?$/,
+    ],
+    repeats: true,
+    read: (text, { phone }) =>
+      phone || /^(0|nil)$/i.test(text) ? {} : { phone: cleanPhone(readDigits(text)) },
+    write: ({ phone }) => phone,
+  },
+  {
+    field: 'gstin',
+    heading: 'GSTIN',
+    aliases: [/^(party|customer)?gst(in|n)?(uin|registration|identification)?(no|number)?(gstin)?$/],
+    read(text) {
+      if (/^(urp|urd|unregistered|notregistered|consumer|nil|no|0)$/.test(wordOf(text))) return {};
+      const gstin = cleanGstin(text.normalize('NFKC'));
+      return isStateCode(stateOfGstin(gstin)) ? { gstin, stateCode: stateOfGstin(gstin) } : { gstin };
+    },
+    write: ({ gstin }) => gstin,
+  },
+  {
+    field: 'stateCode',
+    heading: 'State',
+    aliases: [/^(billing|party|customer)?state(name|ut)?$|^राज्य$/, /^(gst)?statecode$/, /^placesupply$/],
+    read: (text) => ({ stateCode: readState(text) }),
+    write: ({ stateCode }) => stateName(stateCode),
+  },
+  {
+    field: 'address',
+    heading: 'Address',
+    aliases: [
+      /^(billing|party|customer|shop|full|mailing)?(address|addr)(line)?\d?$|^पता$/,
+      /^(street|area|locality)$/,
+      /^(billing)?(city|town)$/,
+      /^(pin|pincode|postalcode)$/,
+    ],
+    repeats: true,
+    read: (text, { address }) => ({ address: address ? `${address}, ${text}` : text }),
+    write: ({ address }) => address,
+  },
+];
+
+/** Accounts write an advance as "500 Cr" or "(500)". */
+function readBalance(text: string): number {
+  const [figure, suffix] = withSuffix(text);
+  const side = sideNamed(suffix);
+  const amount = readAmount((side ? figure : text).replace(/^\((.*)\)\s*$/, '-$1'));
+  if (side && amount < 0) throw new Flaw(flaws.twoDirections);
+  return side === 'advance' ? 0 - amount : amount;
+}
+
+const OPENING_DUES: CustomerColumn = {
+  field: 'openingDues',
+  heading: 'Opening dues',
+  aliases: [
+    /^(opening|op|closing|current|total|old|previous|pending|outstanding|receivable)?(balance|bal|dues?|outstanding|receivables?)(due|amount|amt)?(drcr)?$|^(amountdue|pendingamount|बकाया|बाकी)$/,
+    /^(opening|closing)?(balance)?(debit|dr)(amount|balance)?$/,
+  ],
+  read: (text) => ({ openingDues: readBalance(text) }),
+  write: ({ openingDues }) => openingDues / 100,
+};
+
+// Other programs give the direction of a balance in a column of its own, or advances in a second column.
+const DIRECTIONS: CustomerColumn[] = [
+  {
+    field: 'openingDues',
+    heading: 'Dr/Cr',
+    aliases: [/^(crdr|drorcr|debitcredit|(opening)?balancetype)$/],
+    read(text, { openingDues }) {
+      if (!openingDues) return {};
+      const side = required(sideNamed(text), 'Dr, Cr');
+      if (openingDues < 0 && side === 'due') throw new Flaw(flaws.twoDirections);
+      return side === 'advance' ? { openingDues: -Math.abs(openingDues) } : {};
+    },
+  },
+  {
+    field: 'openingDues',
+    heading: 'Advance',
+    aliases: [/^(opening|closing)?(balance)?(advance|payable|credit|cr)(amount|balance)?$/],
+    read(text, { openingDues = 0 }) {
+      const advance = readAmount(text);
+      if (advance < 0 || (advance > 0 && openingDues !== 0)) throw new Flaw(flaws.twoDirections);
+      return { openingDues: openingDues - advance };
+    },
+  },
+];
+
+const CREDIT_LIMIT: CustomerColumn = {
+  field: 'creditLimit',
+  heading: 'Credit limit',
+  aliases: [/^(cr|credit)?limit(amount)?$/],
+  read: (text) => ({ creditLimit: readAmount(text) }),
+  write: ({ creditLimit }) => creditLimit && creditLimit / 100,
+};
+
+const EXPORTED_ONLY: CustomerColumn[] = [
+  {
+    field: 'lat',
+    heading: 'Latitude',
+    aliases: [/^lat$/],
+    read: (text) => ({ lat: Number(text) }),
+    write: ({ lat }) => lat,
+  },
+  {
+    field: 'lng',
+    heading: 'Longitude',
+    aliases: [/^(lng|long?)$/],
+    read: (text) => ({ lng: Number(text) }),
+    write: ({ lng }) => lng,
+  },
+  yesNoColumn('archived', 'Archived'),
+  textColumn('id', 'Pedhi ID'),
+];
+
+export function customerColumns({ business, actor }: MemberScope): CustomerColumn[] {
+  return [
+    ...IDENTITY,
+    { ...OPENING_DUES, notInTemplate: !may(actor.role, 'payments.manage') },
+    ...DIRECTIONS,
+    ...(business.tradeFeatures.includes('credit_limits') ? [CREDIT_LIMIT] : []),
+    ...EXPORTED_ONLY.map((column) => ({ ...column, notInTemplate: true })),
+  ];
+}

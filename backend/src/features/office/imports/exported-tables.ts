@@ -1,0 +1,92 @@
+// What the Owner's export holds. A table is in it only by being named here, so that a secret never is by accident.
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { installedApps } from '../../../db/schema/apps.ts';
+import { auditEntries } from '../../../db/schema/audit.ts';
+import { businesses } from '../../../db/schema/businesses.ts';
+import { cardLinks } from '../../../db/schema/card-links.ts';
+import { cashCollections, cashHandovers } from '../../../db/schema/cash.ts';
+import { containerEntries, containers, depositEntries, holdings } from '../../../db/schema/containers.ts';
+import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
+import { customerPrices } from '../../../db/schema/customer-prices.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { deliveries, lateReports } from '../../../db/schema/deliveries.ts';
+import { filedMonths } from '../../../db/schema/filed-months.ts';
+import { hsnCorrections } from '../../../db/schema/hsn-corrections.ts';
+import { invoiceSettings } from '../../../db/schema/invoice-settings.ts';
+import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
+import { ledgerEntries } from '../../../db/schema/ledger.ts';
+import { memberships } from '../../../db/schema/members.ts';
+import { orderLines, orders } from '../../../db/schema/orders.ts';
+import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
+import { products } from '../../../db/schema/products.ts';
+import { returnRequests } from '../../../db/schema/returns.ts';
+import { noOrderVisits, routeRepeats, routes } from '../../../db/schema/routes.ts';
+import { shipments } from '../../../db/schema/shipments.ts';
+import {
+  standingChangeLines,
+  standingChanges,
+  standingLines,
+  standingOrders,
+  standingRuns,
+  standingSettings,
+} from '../../../db/schema/standing-orders.ts';
+import { stockMovements } from '../../../db/schema/stock.ts';
+import { storeAddresses, storeOrders, storeSettings } from '../../../db/schema/store.ts';
+import { duties, locationPings } from '../../../db/schema/tracking.ts';
+
+export const EXPORTED_TABLES: PgTable[] = [
+  installedApps,
+  auditEntries,
+  businesses,
+  cardLinks,
+  cashHandovers,
+  cashCollections,
+  containers,
+  holdings,
+  containerEntries,
+  depositEntries,
+  creditNotes,
+  creditNoteLines,
+  customerPrices,
+  customers,
+  deliveries,
+  lateReports,
+  filedMonths,
+  hsnCorrections,
+  invoiceSettings,
+  invoices,
+  invoiceLines,
+  ledgerEntries,
+  memberships,
+  orders,
+  orderLines,
+  payments,
+  refunds,
+  allocations,
+  products,
+  returnRequests,
+  routeRepeats,
+  routes,
+  noOrderVisits,
+  shipments,
+  standingOrders,
+  standingLines,
+  standingChanges,
+  standingChangeLines,
+  standingRuns,
+  standingSettings,
+  stockMovements,
+  storeSettings,
+  storeAddresses,
+  storeOrders,
+  duties,
+  locationPings,
+];
+
+/** Private links, and what identifies a shopper's browser or network. */
+export const WITHHELD_COLUMNS: PgColumn[] = [
+  cardLinks.url,
+  cardLinks.returnUrl,
+  storeOrders.cartHash,
+  storeOrders.networkHash,
+];

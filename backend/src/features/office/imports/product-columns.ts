@@ -1,0 +1,176 @@
+// The columns of a list of products.
+import type { newProduct } from '@pedhi/core/api/catalogue/products';
+import { UNITS } from '@pedhi/core/rules/quantity';
+import type { z } from 'zod';
+import { containers } from '../../../db/schema/containers.ts';
+import type { Scope } from '../../../db/scope.ts';
+import type { ProductRow } from '../../catalogue/stock/stock.ts';
+import {
+  readAmount,
+  readCode,
+  readHsn,
+  readQuantity,
+  readRate,
+  required,
+  unitNamed,
+  untaxedKindNamed,
+  withSuffix,
+} from './cells.ts';
+import { type Column, textColumn, yesNoColumn } from './columns.ts';
+import { Flaw, flaws } from './flaws.ts';
+import { keyOf } from './keys.ts';
+
+export type ProductFields = z.output<typeof newProduct> & { archived: boolean };
+type ProductColumn = Column<ProductFields, ProductRow>;
+
+const UNTAXED_NAMES = { exempt: 'Exempt', nil_rated: 'Nil-rated', non_gst: 'Non-GST' };
+
+const IDENTITY: ProductColumn[] = [
+  textColumn('name', 'Name', [
+    /^(item|product|stockitem|goods|material|article|sku)name$|^name(item|product|goods)$|^नाम$/,
+    /^(items?|products?|particulars|stockitem|title|आइटम|प्रोडक्ट)$/,
+    /^(item|product|material)?description$|^descriptiongoods$/,
+  ]),
+  {
+    field: 'sku',
+    heading: 'SKU',
+    aliases: [
+      /^(item|product|variant)?sku(code|id|no)?$/,
+      /^(item|product|part|article|material|stock)(code|no|number)$/,
+      /^(code|कोड)$/,
+      /^(item|product)id$/,
+    ],
+    verbatim: true,
+    read: (text) => ({ sku: readCode(text) }),
+    write: ({ sku }) => sku,
+  },
+  {
+    field: 'hsn',
+    heading: 'HSN',
+    aliases: [/^(item|product)?hsn(or)?(sac)?(code|no|number)?$/, /^(sac|hs)(code)?$/],
+    read: (text) => ({ hsn: readHsn(text) }),
+    write: ({ hsn }) => hsn,
+  },
+  {
+    field: 'unit',
+    heading: 'Unit',
+    aliases: [
+      /^(base|primary|main|stock|measuring|usage)?(units?|uom)(name|measure|measurement)?$|^इकाई$/,
+      /^(uqc|per)$/,
+    ],
+    read: (text) => ({ unit: required(unitNamed(text), UNITS.join(', ')) }),
+    write: ({ unit }) => unit,
+  },
+];
+
+/** Takes "42.50/kg" too. A heading such as "MRP" or "Rate incl. GST" says whether the price includes tax. */
+const readPrice: ProductColumn['read'] = (text, { unit }, heading) => {
+  const [figure, per] = withSuffix(text);
+  const isPerUnit = /(\/|per) ?$/.test(figure) && per !== '';
+  if (isPerUnit && (!unit || unitNamed(per) !== unit)) throw new Flaw(flaws.otherUnit);
+  const price = readAmount(isPerUnit ? figure.replace(/(\/|per) ?$/, '') : text);
+  if (/excl|without|before/i.test(heading)) return { price, priceIncludesTax: false };
+  return /m\W?r\W?p|incl|with/i.test(heading) ? { price, priceIncludesTax: true } : { price };
+};
+
+function priceColumns(gstRates: number[]): ProductColumn[] {
+  return [
+    {
+      field: 'price',
+      heading: 'Price',
+      aliases: [
+        /^(sales?|selling|unit|item|product|list|basic|standard)?(price|rate)((per)?unit)?((incl|including|inclusive|excl|excluding|exclusive|with|without|before)(gst|tax))?$|^(sp|दाम|भाव|रेट|कीमत)$/,
+        /^(wholesale|retail|dealer|trade)(price|rate)$|^mrp$/,
+      ],
+      read: readPrice,
+      write: ({ price }) => price / 100,
+    },
+    {
+      field: 'gstRate',
+      heading: 'GST %',
+      aliases: [
+        /^gst(tax)?(rate|slab)?(in)?(percent)?$|^rategst$|^जीएसटी$/,
+        /^tax(rate|slab)?(percent)?$|^rate(percent|tax)$/,
+        /^(igst|interstatetax)(rate)?(percent)?$/,
+      ],
+      read(text) {
+        const untaxedKind = untaxedKindNamed(text);
+        return untaxedKind ? { gstRate: 0, untaxedKind } : { gstRate: readRate(text, gstRates) };
+      },
+      write: ({ gstRate, untaxedKind }) =>
+        gstRate === 0 && untaxedKind !== 'exempt' ? UNTAXED_NAMES[untaxedKind] : gstRate,
+    },
+    yesNoColumn('priceIncludesTax', 'Price includes GST', [
+      /^(price|rate)?(incl|includes|including|inclusive)(gst|tax)$|^(gst|tax)(inclusive|included)$/,
+    ]),
+  ];
+}
+
+const STOCK: ProductColumn[] = [
+  {
+    field: 'openingStock',
+    heading: 'Opening stock',
+    aliases: [
+      /^(opening|op|closing|current|available|balance)?(stock|(stock)?(qty|quantity))([io]nhand)?$|^((opening|closing)balance|instock|स्टॉक|मात्रा)$/,
+    ],
+    read: (text, { unit }) => ({ openingStock: readQuantity(text, unit) }),
+    write: ({ stock }) => stock,
+  },
+  {
+    field: 'lowStockAt',
+    heading: 'Low stock level',
+    aliases: [
+      /^(low|min|minimum)stock(at|alert)?(level|qty|quantity)?$|^(reorder|min|minimum)(level|point)$/,
+    ],
+    read: (text, { unit }) => ({ lowStockAt: readQuantity(text, unit) }),
+    write: ({ lowStockAt }) => lowStockAt,
+  },
+];
+
+const PACK_SIZE: ProductColumn = {
+  field: 'packSize',
+  heading: 'Pack size',
+  aliases: [/^(pcs|pieces|units|qty)(per|in|ina)?(case|box|carton|pack)$|^(case|carton|box)(size|qty|pack)$/],
+  read(text, { unit }) {
+    const size = readQuantity(text, unit);
+    return { packSize: size === 0 || size === 1 ? null : size };
+  },
+  write: ({ packSize }) => packSize,
+};
+
+const STORE: ProductColumn[] = [
+  yesNoColumn('listedInStore', 'Listed in store', [/^(listed|(list|show)in(online)?store)$/]),
+  textColumn('category', 'Category', [
+    /^(item|product)category$|^categoryname$/,
+    /^(item|product|stock)?group$/,
+  ]),
+  textColumn('description', 'Description', [/^(item|product)description$/]),
+];
+
+async function containerColumn({ db }: Scope): Promise<ProductColumn> {
+  const known = await db.select().from(containers);
+  return {
+    field: 'containerId',
+    heading: 'Container',
+    aliases: [/^returnablecontainer$/],
+    read(text) {
+      const container = known.find(({ name }) => keyOf(name) === keyOf(text));
+      if (!container) throw new Flaw(flaws.unknownContainer);
+      return { containerId: container.id };
+    },
+    write: ({ containerId }) => known.find(({ id }) => id === containerId)?.name,
+  };
+}
+
+export async function productColumns(scope: Scope): Promise<ProductColumn[]> {
+  const { gstRates, tradeFeatures, apps } = scope.business;
+  return [
+    ...IDENTITY,
+    ...priceColumns(gstRates),
+    ...STOCK,
+    ...(tradeFeatures.includes('packs') || tradeFeatures.includes('containers') ? [PACK_SIZE] : []),
+    ...(tradeFeatures.includes('containers') ? [await containerColumn(scope)] : []),
+    ...STORE.map((column) => ({ ...column, notInTemplate: !apps.includes('ecommerce') })),
+    { ...yesNoColumn('archived', 'Archived'), notInTemplate: true },
+  ];
+}

@@ -1,0 +1,67 @@
+// The endpoints of orders.
+import { orderApi, refuseOrder } from '@pedhi/core/api/selling/orders';
+import { may } from '@pedhi/core/rules/roles';
+import { cancelOrder } from '../../../flows/cancel-order.ts';
+import { implement } from '../../../http/route.ts';
+import { requireCustomer } from '../../catalogue/customers/customers.ts';
+import { tellShopper } from '../../store/store/shopper-news.ts';
+import { confirmDraft, editDraft, honourQuotes, lockDraft } from './drafts.ts';
+import { orderTermsOf } from './order-terms.ts';
+import { placeOrder } from './place-order.ts';
+import { auditPrices } from './price-audit.ts';
+import { productIdsOf, readCatalogue } from './price-order.ts';
+import { getOrder, listOrders } from './read-orders.ts';
+
+export const orderHandlers = implement(orderApi, {
+  listOrders,
+
+  getOrder: (scope, { id }) => getOrder(scope, id),
+
+  async listOrderProducts(scope, { id }) {
+    const catalogue = await readCatalogue(scope, productIdsOf((await getOrder(scope, id)).lines));
+    return { items: [...catalogue.values()], nextCursor: null };
+  },
+
+  getOrderTerms: async (scope, { id }) => orderTermsOf(scope, (await requireCustomer(scope, id)).id),
+
+  async createOrder(scope, input) {
+    const manager = may(scope.actor.role, 'orders.manage');
+    const setsPrices =
+      input.billDiscount || input.lines.some((line) => line.unitPrice !== undefined || line.discount);
+    if (setsPrices && !manager) throw refuseOrder.only_manager_sets_prices();
+    const { customer, ...order } = await placeOrder(scope, {
+      ...input,
+      source: manager ? 'manual' : 'field',
+      confirm: manager && !input.confirm ? 'no' : 'if_possible',
+    });
+    await auditPrices(scope, order);
+    return {
+      ...order,
+      customerName: customer.name,
+      customerPhone: customer.phone,
+      customerAddress: customer.address,
+      createdByName: scope.actor.name,
+      invoiceNumber: null,
+      invoiceStatus: null,
+      failReason: null,
+      paid: 0,
+      withCarrier: 0,
+      owedBack: 0,
+      deliveries: [],
+    };
+  },
+
+  updateOrder: async (scope, { id, version, ...changes }) =>
+    editDraft(scope, await lockDraft(scope, id, version), changes),
+
+  async confirmOrder(scope, { id, version, atQuotedPrices }) {
+    const draft = await lockDraft(scope, id, version);
+    return confirmDraft(scope, atQuotedPrices ? await honourQuotes(scope, draft) : draft);
+  },
+
+  async cancelOrder(scope, { id, reason }) {
+    await cancelOrder(scope, id, reason);
+    await tellShopper(scope, id, 'cancelled');
+    return getOrder(scope, id);
+  },
+});

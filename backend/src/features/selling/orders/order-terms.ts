@@ -1,0 +1,38 @@
+// What a new order for a customer starts from: their own prices, their credit and their last order.
+import type { OrderTerms } from '@pedhi/core/api/selling/orders';
+import { and, desc, eq, isNull, ne } from 'drizzle-orm';
+import { prepared } from '../../../db/prepared.ts';
+import { orders } from '../../../db/schema/orders.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { withUnbilled } from '../../catalogue/balances/unbilled.ts';
+import { linesOfOrders } from './orders.ts';
+import { ownPricesOf, productIdsOf, readCatalogue } from './price-order.ts';
+
+export async function unbilledOf(scope: Scope, id: string): Promise<number> {
+  return (await withUnbilled(scope, { id })).unbilled;
+}
+
+const findLastOrder = prepared<{ customerId: string }>()((db, { customerId }) =>
+  db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(
+      and(eq(orders.customerId, customerId), ne(orders.status, 'cancelled'), isNull(orders.replacesOrderId)),
+    )
+    .orderBy(desc(orders.seq))
+    .limit(1),
+);
+
+export async function orderTermsOf(scope: Scope, customerId: string): Promise<OrderTerms> {
+  const [last] = await findLastOrder(scope.db, { customerId });
+  const lastLines = last
+    ? (await linesOfOrders(scope, [last.id])).filter(({ unitPrice }) => unitPrice > 0)
+    : [];
+  const catalogue = await readCatalogue(scope, productIdsOf(lastLines));
+  return {
+    ...((await ownPricesOf(scope, customerId)) ?? { prices: {} }),
+    unbilled: await unbilledOf(scope, customerId),
+    lastLines,
+    lastProducts: [...catalogue.values()].filter(({ archived }) => !archived),
+  };
+}

@@ -1,0 +1,156 @@
+// Makes new orders, from whatever source, and confirms them when asked to.
+import { randomUUID } from 'node:crypto';
+import { type OrderNotice, refuseOrder, type ShipTo, type WantedLine } from '@pedhi/core/api/selling/orders';
+import type { Day, Moment } from '@pedhi/core/rules/calendar';
+import { creditExcess } from '@pedhi/core/rules/credit-limit';
+import { formerTerms, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
+import type { OrderSource } from '@pedhi/core/rules/order-states';
+import { found } from '../../../db/prepared.ts';
+import { insertRows } from '../../../db/rows.ts';
+import { orderLines, orders } from '../../../db/schema/orders.ts';
+import { noLaterThanNow, type Scope } from '../../../db/scope.ts';
+import { type CustomerRow, lockCustomer } from '../../catalogue/balances/balances.ts';
+import { nextNumber } from '../../team/businesses/counters.ts';
+import { requireCustomer } from '../../catalogue/customers/customers.ts';
+import { type LockedProducts, lockProducts, shortagesOf } from '../../catalogue/stock/stock.ts';
+import { unbilledOf } from './order-terms.ts';
+import { type OrderRow, reserveStock } from './orders.ts';
+import {
+  ownPricesOf,
+  type PriceList,
+  type PricedLine,
+  priceOrder,
+  productIdsOf,
+  readCatalogue,
+} from './price-order.ts';
+
+export interface OrderRequest {
+  id?: string;
+  source: OrderSource;
+  /** `quotedPrice` is what the customer was told. */
+  lines: readonly (WantedLine & { quotedPrice?: number })[];
+  shipTo?: ShipTo | null;
+  shipping?: number;
+  billDiscount?: number;
+  note?: string | null;
+  replacesOrderId?: string;
+  standingDay?: Day;
+  /** When it was taken, if that was earlier than now. */
+  at?: Moment;
+}
+
+export type PlacedOrder = Omit<OrderRow, 'seq' | 'changedIn'> & {
+  lines: PricedLine[];
+  customer: CustomerRow;
+};
+export type UnsavedOrder = Omit<PlacedOrder, 'number'>;
+
+const insertOrders = insertRows(orders);
+export const insertOrderLines = insertRows(orderLines);
+
+export function orderNumber(sequence: number): string {
+  return `ORD-${String(sequence).padStart(4, '0')}`;
+}
+
+/** A priced draft, not yet saved. */
+export function draftOrder(
+  scope: Scope,
+  request: OrderRequest,
+  customer: CustomerRow,
+  priceList: PriceList,
+): UnsavedOrder {
+  const {
+    source,
+    shipTo = null,
+    shipping = 0,
+    billDiscount = 0,
+    note = null,
+    replacesOrderId = null,
+    at,
+  } = request;
+  if (customer.archived && !replacesOrderId)
+    throw refuseOrder.ordering_customer_archived({ name: customer.name });
+  const placeOfSupply = shipTo?.stateCode ?? customer.stateCode;
+  const terms = { id: request.id ?? randomUUID(), placeOfSupply, billDiscount, shipping, replacesOrderId };
+  return {
+    ...terms,
+    ...priceOrder(scope, terms, request.lines, priceList),
+    businessId: scope.business.id,
+    source,
+    status: 'draft',
+    customer,
+    customerId: customer.id,
+    shipTo,
+    note,
+    notices: [],
+    cancelReason: null,
+    standingDay: request.standingDay ?? null,
+    invoiceId: null,
+    createdBy: scope.actor?.userId ?? null,
+    createdAt: noLaterThanNow(scope, at),
+    deliveredAt: null,
+  };
+}
+
+/** Numbers and stores any number of orders. It takes the counter, so every other lock comes first. */
+export async function saveOrders(scope: Scope, unsaved: UnsavedOrder[]): Promise<PlacedOrder[]> {
+  if (unsaved.length === 0) return [];
+  const first = await nextNumber(scope, 'order', { count: unsaved.length });
+  const placed = unsaved.map((order, index) => ({ ...order, number: orderNumber(first + index) }));
+  const lines = placed.flatMap((order) => order.lines);
+  await Promise.all([insertOrders(scope.db, placed), insertOrderLines(scope.db, lines)]);
+  return placed;
+}
+
+function noticesOn(order: UnsavedOrder, request: OrderRequest, locked: LockedProducts): OrderNotice[] {
+  const short = shortagesOf(locked, order.lines);
+  const changed = order.lines.flatMap((line) => {
+    const { position, name, unitPrice: current } = line;
+    const asked = request.lines[position];
+    const quote = priceOfLine({ ...asked, unitPrice: asked?.quotedPrice }, line);
+    if (samePrice(quote, line)) return [];
+    return [{ position, name, quoted: quote.unitPrice, current, wasWithTax: formerTerms(quote, line) }];
+  });
+  const notices: OrderNotice[] = [];
+  if (short.length > 0) notices.push({ kind: 'short_stock', lines: short });
+  if (changed.length > 0) notices.push({ kind: 'price_changed', lines: changed });
+  return notices;
+}
+
+function hasCreditLimit(
+  { business }: Scope,
+  { source }: OrderRequest,
+  { creditLimit }: CustomerRow,
+): boolean {
+  return source === 'field' && creditLimit !== null && business.tradeFeatures.includes('credit_limits');
+}
+
+/**
+ * `if_possible` leaves a whole draft with its notices where `or_refuse` throws the shortage.
+ * It locks products and the counter, so a caller that goes on to move money locks the customer first.
+ */
+export async function placeOrder(
+  scope: Scope,
+  request: OrderRequest & { customerId: string; confirm: 'no' | 'if_possible' | 'or_refuse' },
+): Promise<PlacedOrder> {
+  const { confirm } = request;
+  const reached = await requireCustomer(scope, request.customerId);
+  // Locked, so that two orders cannot both fit in the same room under the limit.
+  const limited = hasCreditLimit(scope, request, reached);
+  const customer = limited ? await lockCustomer(scope, reached.id) : reached;
+  const ownPrices = await ownPricesOf(scope, customer.id);
+  const catalogue = await (confirm === 'no' ? readCatalogue : lockProducts)(
+    scope,
+    productIdsOf(request.lines),
+  );
+  const order = draftOrder(scope, request, customer, { catalogue, ownPrices });
+  if (confirm === 'if_possible') order.notices = noticesOn(order, request, catalogue);
+  const excess =
+    limited && creditExcess({ ...customer, unbilled: await unbilledOf(scope, customer.id) }, order.total);
+  if (excess) order.notices.push({ kind: 'credit_limit', ...excess });
+  if (confirm !== 'no' && order.notices.length === 0) {
+    await reserveStock(scope, order.lines, catalogue);
+    order.status = 'confirmed';
+  }
+  return found(await saveOrders(scope, [order]));
+}

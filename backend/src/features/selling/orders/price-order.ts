@@ -1,0 +1,137 @@
+// Prices the lines that someone wants from the catalogue, and refuses what cannot be sold.
+import { refuseOrder, type WantedLine } from '@pedhi/core/api/selling/orders';
+import { type Refusal, refuse } from '@pedhi/core/api/refusals';
+import { type OwnPrices, priceFor, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
+import { MAX_PAISE } from '@pedhi/core/rules/money';
+import { priceSale, taxModeFor, type Totals } from '@pedhi/core/rules/pricing';
+import { fitsUnit } from '@pedhi/core/rules/quantity';
+import { sql } from 'drizzle-orm';
+import { found, prepared } from '../../../db/prepared.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { products } from '../../../db/schema/products.ts';
+import type { Scope } from '../../../db/scope.ts';
+import type { CustomerRow } from '../../catalogue/balances/balances.ts';
+import { pricesFor } from '../customer-prices/customer-prices.ts';
+import type { ProductRow } from '../../catalogue/stock/stock.ts';
+import type { OrderLineRow, OrderRow } from './orders.ts';
+
+export type PricedLine = OrderLineRow & { usualPrice: number };
+export type Catalogue = Map<string, ProductRow>;
+
+export interface PriceList {
+  catalogue: Catalogue;
+  ownPrices: OwnPrices | undefined;
+}
+
+export type CustomerPriceList = PriceList & { customer: CustomerRow };
+
+type BillTerms = Pick<OrderRow, 'id' | 'placeOfSupply' | 'billDiscount' | 'shipping' | 'replacesOrderId'>;
+
+const selectProducts = prepared<{ ids: string[] }>()((db, { ids }) =>
+  db
+    .select()
+    .from(products)
+    .where(sql`${products.id} = any(${ids})`),
+);
+
+export function productIdsOf(lines: readonly { productId: string }[]): string[] {
+  return [...new Set(lines.map(({ productId }) => productId))];
+}
+
+/** Takes no lock, so that writing a draft never waits for a sale. */
+export async function readCatalogue({ db }: Scope, ids: string[]): Promise<Catalogue> {
+  return new Map((await selectProducts(db, { ids })).map((product) => [product.id, product]));
+}
+
+export async function ownPricesOf(scope: Scope, customerId: string): Promise<PriceList['ownPrices']> {
+  return (await pricesFor(scope, [customerId])).get(customerId);
+}
+
+/** Reads at once the customers, products and own prices of many orders, and gives them by customer. */
+export async function readPriceLists(
+  scope: Scope,
+  wanted: readonly { customerId: string; lines: readonly { productId: string }[] }[],
+): Promise<(customerId: string) => CustomerPriceList> {
+  const ids = wanted.map(({ customerId }) => customerId);
+  const rows = await scope.db
+    .select()
+    .from(customers)
+    .where(sql`${customers.id} = any(${sql.param(ids)})`);
+  const buyers = new Map(rows.map((customer) => [customer.id, customer]));
+  const catalogue = await readCatalogue(scope, productIdsOf(wanted.flatMap(({ lines }) => lines)));
+  const prices = await pricesFor(scope, ids);
+  return (id) => ({ customer: found([buyers.get(id)]), catalogue, ownPrices: prices.get(id) });
+}
+
+/** Why a draft can no longer be confirmed: its customer or one of its products has been archived since. */
+export function objectionToDraft(
+  customer: CustomerRow,
+  lines: readonly { productId: string }[],
+  catalogue: Catalogue,
+): Refusal | undefined {
+  if (customer.archived) return refuseOrder.ordering_customer_archived({ name: customer.name });
+  const archived = lines.map(({ productId }) => catalogue.get(productId)).find((each) => each?.archived);
+  return archived && refuseOrder.ordered_product_archived({ name: archived.name });
+}
+
+/** A saved line, to be priced afresh: only a price that was set by hand stays. */
+export function atTodaysPrice({ unitPrice, ...line }: OrderLineRow): WantedLine {
+  return line.priceSetByHand ? { ...line, unitPrice } : line;
+}
+
+export function requireSaleable({ name, unit, archived }: ProductRow, qty: number): void {
+  if (archived) throw refuseOrder.ordered_product_archived({ name });
+  if (!fitsUnit(qty, unit)) throw refuse.whole_quantity_needed({ name });
+}
+
+/** `earlier` are the lines of the draft being edited. A price that stays as it was also keeps its terms. */
+export function priceOrder(
+  { business }: Scope,
+  order: BillTerms,
+  wanted: readonly WantedLine[],
+  { catalogue, ownPrices }: PriceList,
+  earlier: readonly OrderLineRow[] = [],
+): Totals & { lines: PricedLine[] } {
+  const goods = wanted.map((line, position) => {
+    const { productId, qty, unitPrice, discount = 0 } = line;
+    const product = found([catalogue.get(productId)]);
+    const { name, hsn, unit, untaxedKind, packSize, containerId, gstRate } = product;
+    // An exchange replaces what was sold, even if it is sold no longer.
+    if (!order.replacesOrderId) requireSaleable(product, qty);
+    const usual = priceFor(product, ownPrices);
+    const kept = earlier.find((each) => each.productId === productId && each.unitPrice === unitPrice);
+    const price = priceOfLine(line, kept ?? usual);
+    if (qty * price.unitPrice > MAX_PAISE) throw refuse.total_too_large();
+    return {
+      businessId: business.id,
+      orderId: order.id,
+      position,
+      productId,
+      name,
+      hsn,
+      unit,
+      untaxedKind,
+      packSize,
+      containerId,
+      qty,
+      ...price,
+      usualPrice: usual.unitPrice,
+      priceSetByHand: kept?.priceSetByHand ?? !samePrice(price, usual),
+      discount,
+      gstRate,
+      refusedQty: 0,
+      returnedQty: 0,
+    };
+  });
+  const { overDiscounted, lines, ...totals } = priceSale({
+    lines: goods,
+    taxMode: taxModeFor(business, order.placeOfSupply),
+    billDiscount: order.billDiscount,
+    shipping: order.shipping,
+  });
+  if (overDiscounted) throw refuse.discount_too_large();
+  if (totals.total > MAX_PAISE) throw refuse.total_too_large();
+  // The product's own rate is kept, so that a seller who registers before invoicing still charges it.
+  for (const line of lines) line.gstRate = found([goods[line.position]]).gstRate;
+  return { ...totals, lines };
+}

@@ -1,0 +1,78 @@
+// Asking for a return or an exchange, which a shopper and a manager do by the same rules.
+import { refuse } from '@pedhi/core/api/refusals';
+import { type NewReturn, refuseReturn, type Returnable } from '@pedhi/core/api/store/returns';
+import { fitsUnit } from '@pedhi/core/rules/quantity';
+import { lastReturnDay, returnableQty } from '@pedhi/core/rules/returns';
+import { eq } from 'drizzle-orm';
+import { found } from '../../../db/prepared.ts';
+import { returnRequests } from '../../../db/schema/returns.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { linesOfOrders, lockOrder, type OrderRow } from '../../selling/orders/orders.ts';
+import { storeOf } from '../store/settings.ts';
+
+export type RequestRow = typeof returnRequests.$inferSelect;
+
+/** What can still be sent back of an order, or a refusal that says why nothing can. */
+export async function returnableOf(scope: Scope, order: OrderRow): Promise<Returnable> {
+  if (!order.deliveredAt) throw refuseReturn.not_delivered();
+  const lastDay = lastReturnDay(order.deliveredAt, (await storeOf(scope)).returnWindowDays);
+  if (!lastDay) throw refuseReturn.returns_not_taken();
+  if (scope.today > lastDay) throw refuseReturn.return_window_closed({ lastDay });
+
+  const requests = await scope.db.select().from(returnRequests).where(eq(returnRequests.orderId, order.id));
+  const lines = (await linesOfOrders(scope, [order.id]))
+    .map((line) => ({ ...line, qty: returnableQty(line, requests) }))
+    .filter(({ qty }) => qty > 0);
+  if (lines.length === 0) throw refuseReturn.nothing_left_to_return();
+  return { orderNumber: order.number, lastDay, lines };
+}
+
+/** Gives the request's id. */
+export async function requestReturn(
+  scope: Scope,
+  { lines: wanted, ...request }: NewReturn & { id?: string },
+): Promise<string> {
+  const order = await lockOrder(scope, request.orderId);
+  const returnable = await returnableOf(scope, order);
+  const lines = wanted
+    .filter(({ qty }) => qty > 0)
+    .map(({ position, qty }) => {
+      const line = returnable.lines.find((each) => each.position === position);
+      if (!line) throw refuseReturn.nothing_left_to_return();
+      const { productId, name, unit } = line;
+      if (!fitsUnit(qty, unit)) throw refuse.whole_quantity_needed({ name });
+      if (qty > line.qty) throw refuseReturn.more_than_returnable({ name, qty: line.qty });
+      return { position, productId, name, unit, qty, damagedQty: 0 };
+    });
+  const saved = await scope.db
+    .insert(returnRequests)
+    .values({
+      ...request,
+      lines,
+      customerId: order.customerId,
+      status: 'requested',
+      createdBy: scope.actor?.userId,
+      createdAt: scope.now,
+    })
+    .returning({ id: returnRequests.id });
+  return found(saved).id;
+}
+
+/** A request takes turns by its order's lock, so it is read again once that is held. */
+export async function lockRequest(
+  scope: Scope,
+  id: string,
+): Promise<{ request: RequestRow; order: OrderRow }> {
+  const read = async (): Promise<RequestRow> =>
+    found(await scope.db.select().from(returnRequests).where(eq(returnRequests.id, id)));
+  const order = await lockOrder(scope, (await read()).orderId);
+  return { request: await read(), order };
+}
+
+export async function changeRequest(
+  { db }: Scope,
+  id: string,
+  changes: Partial<Omit<RequestRow, 'seq'>>,
+): Promise<void> {
+  await db.update(returnRequests).set(changes).where(eq(returnRequests.id, id));
+}

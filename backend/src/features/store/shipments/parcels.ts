@@ -1,0 +1,140 @@
+// Orders as the packing table sees them.
+import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
+import type { Page } from '@pedhi/core/api/paging';
+import type { Parcel, ParcelDetail, shipmentApi } from '@pedhi/core/api/store/shipments';
+import type { Owed } from '@pedhi/core/rules/owed';
+import type { ShipmentStatus } from '@pedhi/core/rules/shipment-states';
+import type { WayToPay } from '@pedhi/core/rules/store';
+import { and, desc, eq, ilike, like, or, sql } from 'drizzle-orm';
+import { customerMatches } from '../../../db/customer-search.ts';
+import { containing, newestFirst, oldestFirst, pagedList } from '../../../db/paging.ts';
+import { found } from '../../../db/prepared.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { orders } from '../../../db/schema/orders.ts';
+import { shipments } from '../../../db/schema/shipments.ts';
+import { storeOrders } from '../../../db/schema/store.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { linesOfOrders } from '../../selling/orders/orders.ts';
+import { owedOnOrder, withOwed } from '../../selling/orders/owed.ts';
+import { orderSearch, searchByOrder } from '../../selling/orders/search.ts';
+import { orderPath, publicUrl } from '../store/links.ts';
+import { storeOf } from '../store/settings.ts';
+
+const RECENT_SHIPMENTS = 50;
+
+const parcelColumns = {
+  id: orders.id,
+  number: orders.number,
+  orderStatus: orders.status,
+  createdAt: orders.createdAt,
+  total: orders.total,
+  replacesOrderId: orders.replacesOrderId,
+  owed: owedOnOrder,
+  customerName: sql<string>`(select name from ${customers} where customers.id = orders.customer_id)`,
+  payBy: sql<WayToPay | null>`(select pay_by from ${storeOrders} where store_orders.order_id = orders.id)`,
+};
+
+function withMoney<Row extends { owed: Owed }>(row: Row): Omit<Row, 'owed'> & Owed & { unpaid: number } {
+  return { ...withOwed(row), unpaid: row.owed.amountDue + row.owed.withCarrier };
+}
+
+const asParcels = <Row extends { owed: Owed }>(page: Page<Row>): Page<ReturnType<typeof withMoney<Row>>> => ({
+  ...page,
+  items: page.items.map(withMoney),
+});
+
+const pageToPack = pagedList()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...parcelColumns, shipment: sql<null>`null`, ...sortColumns })
+      .from(orders)
+      .$dynamic(),
+  where: () => sql`orders.source = 'store' and orders.status = 'confirmed'`,
+  search: orderSearch,
+  sort: oldestFirst(orders.seq),
+});
+
+const pageOfShipments = pagedList<{ status?: ShipmentStatus; tracking?: string; words?: string }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...parcelColumns, shipment: shipments, ...sortColumns })
+      .from(shipments)
+      .innerJoin(orders, eq(orders.id, shipments.orderId))
+      .$dynamic(),
+  where: (filter) =>
+    and(
+      sql`shipments.withdrawn_at is null`,
+      filter.status && eq(shipments.status, filter.status),
+      filter.tracking &&
+        filter.words &&
+        or(
+          like(shipments.trackingKey, filter.tracking),
+          customerMatches(shipments.customerId, filter.words),
+          ilike(orders.number, filter.words),
+        ),
+    ),
+  search: searchByOrder(shipments),
+  sort: newestFirst(shipments.seq),
+});
+
+/** Null when no parcel's tracking number holds `q`. Fewer than five characters must be the whole number. */
+async function trackingPattern({ db }: Scope, q = ''): Promise<string | null> {
+  const key = q
+    .toLowerCase()
+    .replace(/[\s-]/g, '')
+    .replace(/[\\%_]/g, '\\$&');
+  if (!key) return null;
+  const pattern = key.length < 5 ? key : `%${key}%`;
+  const hits = await db
+    .select({ seq: shipments.seq })
+    .from(shipments)
+    .where(like(shipments.trackingKey, pattern))
+    .limit(1);
+  return hits.length > 0 ? pattern : null;
+}
+
+/** `q` is an order's number, or part of a tracking number or of a customer's name or phone. */
+export async function listParcels(
+  scope: Scope,
+  { q, status, ...page }: CheckedInputOf<typeof shipmentApi.listShipments>,
+): Promise<Page<Parcel>> {
+  const { db } = scope;
+  if (status === 'to_pack') return asParcels(await pageToPack(db, { ...page, q }));
+  const tracking = await trackingPattern(scope, q);
+  const wanted = q && tracking ? { tracking, words: containing(q) } : { q };
+  return asParcels(await pageOfShipments(db, { ...page, status, ...wanted }));
+}
+
+export async function parcelOf(scope: Scope, orderId: string): Promise<ParcelDetail> {
+  const { db } = scope;
+  const { source, shipTo, invoiceId, customerId } = orders;
+  const order = found(
+    await db
+      .select({ ...parcelColumns, source, shipTo, invoiceId, customerId, customer: customers })
+      .from(orders)
+      .innerJoin(customers, eq(customers.id, orders.customerId))
+      .where(eq(orders.id, orderId)),
+  );
+  const tries = await db
+    .select()
+    .from(shipments)
+    .where(eq(shipments.orderId, orderId))
+    .orderBy(shipments.seq);
+  const recent = await db
+    .select({ carrier: shipments.carrier })
+    .from(shipments)
+    .orderBy(desc(shipments.seq))
+    .limit(RECENT_SHIPMENTS);
+  return {
+    ...withMoney(order),
+    shipTo: order.shipTo ?? order.customer,
+    lines: await linesOfOrders(scope, [orderId]),
+    orderUrl:
+      order.source === 'store' ? publicUrl(scope, orderPath(scope, await storeOf(scope), orderId)) : null,
+    shipment: tries.find(({ withdrawnAt }) => !withdrawnAt) ?? null,
+    cameBack: tries.flatMap(({ withdrawnAt: at, carrier, cameBackReason: reason }) =>
+      at && reason ? [{ at, carrier, reason }] : [],
+    ),
+    recentCarriers: [...new Set(recent.flatMap(({ carrier }) => carrier ?? []))],
+  };
+}

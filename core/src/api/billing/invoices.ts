@@ -1,0 +1,343 @@
+// Invoices: from an order or blank, never edited once issued.
+import { z } from 'zod';
+import { ANY_APP, GOODS_APPS } from '../../rules/apps.ts';
+import { INVOICE_STATUSES } from '../../rules/invoice-states.ts';
+import { ORDER_STATUSES } from '../../rules/order-states.ts';
+import { TAX_MODES, UNTAXED_KINDS } from '../../rules/pricing.ts';
+import { fitsUnit, UNITS } from '../../rules/quantity.ts';
+import { endpoints } from '../endpoint.ts';
+import * as field from '../fields.ts';
+import { shipTo } from '../selling/orders.ts';
+import { pageOf, pageQuery } from '../paging.ts';
+import { problem } from '../problems.ts';
+import { refusals } from '../refusals.ts';
+
+/** A seller or buyer as they stood when a document was issued. */
+export const party = z.object({
+  name: z.string(),
+  gstin: z.string().nullable(),
+  stateCode: z.string(),
+  address: z.string(),
+  phone: z.string().nullable(),
+});
+export type Party = z.infer<typeof party>;
+
+/** A period invoice holds the lines of many orders. */
+export const MAX_INVOICE_LINES = 5000;
+
+const taxes = { cgst: z.number(), sgst: z.number(), igst: z.number() };
+
+/** Something sold, and its terms. */
+const billedItem = z.object({
+  description: z.string(),
+  hsn: z.string(),
+  unit: z.enum(UNITS),
+  unitPrice: z.number(),
+  priceIncludesTax: z.boolean(),
+  gstRate: z.number(),
+  untaxedKind: z.enum(UNTAXED_KINDS),
+});
+export type BilledItem = z.infer<typeof billedItem>;
+
+export const documentLine = billedItem.extend({
+  productId: z.string().nullable(),
+  qty: z.number(),
+  discount: z.number(),
+  taxable: z.number(),
+  ...taxes,
+});
+export type DocumentLine = z.infer<typeof documentLine>;
+
+const totals = z.object({
+  subtotal: z.number(),
+  ...taxes,
+  taxTotal: z.number(),
+  roundOff: z.number(),
+  total: z.number(),
+});
+
+const sale = totals.extend({
+  customerId: z.string(),
+  buyer: party,
+  placeOfSupply: z.string(),
+  taxMode: z.enum(TAX_MODES),
+});
+
+/** What an invoice and a credit note both have. */
+export const issuedDocument = sale.extend({
+  id: z.string(),
+  businessId: z.string(),
+  number: z.string(),
+  issuedOn: z.string(),
+  issuedAt: z.string(),
+});
+export const seller = party.extend({ composition: z.boolean() });
+
+const invoiceSummary = issuedDocument.extend({
+  orderId: z.string().nullable(),
+  status: z.enum(INVOICE_STATUSES),
+  dueOn: z.string(),
+  paid: z.number(),
+  credited: z.number(),
+});
+export type InvoiceSummary = z.infer<typeof invoiceSummary>;
+
+const billedOrder = z.object({
+  id: z.string(),
+  number: z.string(),
+  /** When it was delivered or, if it had not been yet, placed. */
+  day: z.string(),
+});
+export type BilledOrder = z.infer<typeof billedOrder>;
+
+const billedLine = documentLine.extend({ orderId: z.string().nullable() });
+const charges = { billDiscount: z.number(), shipping: z.number(), shipTo: shipTo.nullable() };
+
+const bill = sale.extend({ ...charges, lines: z.array(billedLine), orders: z.array(billedOrder) });
+export type Bill = z.infer<typeof bill>;
+
+/** How the tax on an invoice differs from what its orders showed. */
+const sinceOrder = z.object({
+  formerPlace: z.string().nullable(),
+  rates: z.array(z.object({ description: z.string(), from: z.number(), to: z.number() })),
+  /** A store order's total stays as the shopper agreed it. */
+  keepsTotal: z.boolean(),
+});
+export type SinceOrder = z.infer<typeof sinceOrder>;
+
+/** What an invoice would say if it were issued now. */
+export const invoicePreview = bill.extend({ sinceOrder });
+export type InvoicePreview = z.infer<typeof invoicePreview>;
+
+export const invoice = invoiceSummary.extend({
+  ...charges,
+  seller,
+  note: z.string().nullable(),
+  cancelledAt: z.string().nullable(),
+  cancelReason: z.string().nullable(),
+  /** The invoice that took a cancelled one's place. */
+  reissuedAs: z.object({ id: z.string(), number: z.string() }).nullable(),
+  lines: z.array(billedLine.extend({ id: z.string(), creditedQty: z.number() })),
+  orders: z.array(billedOrder),
+  /** Of the order that `orderId` names. */
+  orderStatus: z.enum(ORDER_STATUSES).nullable(),
+  creditNotes: z.array(totals.extend({ id: z.string(), number: z.string(), issuedOn: z.string() })),
+  /** Its month has been marked as filed. */
+  filed: z.boolean(),
+});
+export type Invoice = z.infer<typeof invoice>;
+
+/** What the form for a cancelled invoice's replacement starts with. Only a blank invoice has `lines`. */
+const correction = z.object({
+  customerId: z.string(),
+  placeOfSupply: z.string().optional(),
+  dueOn: z.string().optional(),
+  note: z.string().nullable(),
+  billDiscount: z.number(),
+  shipping: z.number(),
+  lines: z.array(
+    billedItem.extend({
+      productId: z.string().nullable(),
+      qty: z.number(),
+      discount: z.number(),
+      listPrice: z.object({ unitPrice: z.number(), priceIncludesTax: z.boolean() }).optional(),
+    }),
+  ),
+});
+export type Correction = z.infer<typeof correction>;
+
+export const WHOLE_UNITS = {
+  en: 'Only kg and litre take decimals.',
+  hi: 'दशमलव सिर्फ़ किलो और लीटर में चलता है।',
+};
+
+export const newInvoiceLine = z
+  .object({
+    productId: field.id.nullish(),
+    description: field.name,
+    hsn: field.optional(field.hsn),
+    unit: z.enum(UNITS),
+    qty: field.qty,
+    unitPrice: field.paise,
+    gstRate: field.gstRate,
+    untaxedKind: z.enum(UNTAXED_KINDS).optional(),
+    discount: field.paise.default(0),
+    priceIncludesTax: z.boolean().default(false),
+  })
+  .refine(({ qty, unit }) => fitsUnit(qty, unit), problem(WHOLE_UNITS, 'qty'));
+type LineSchema = z.ZodType<z.output<typeof newInvoiceLine>, z.input<typeof newInvoiceLine>>;
+
+export function invoiceLines(line: LineSchema): z.ZodArray<LineSchema> {
+  return z
+    .array(line)
+    .max(field.MAX_LINES)
+    .refine(
+      (lines) => lines.length > 0,
+      problem({ en: 'Add at least one item.', hi: 'कम से कम एक आइटम जोड़ें।' }),
+    );
+}
+
+/** What the accountant may choose on any invoice before it is issued. */
+export const invoiceTerms = z.object({
+  placeOfSupply: field.stateCode.optional(),
+  dueOn: field.day.nullish(),
+  note: field.note,
+  /** A cancelled invoice that this one corrects. Each is corrected once. */
+  replacesInvoiceId: field.id.optional(),
+});
+export type InvoiceTerms = z.output<typeof invoiceTerms>;
+
+export const blankInvoice = invoiceTerms.extend({
+  customerId: field.id,
+  lines: invoiceLines(newInvoiceLine),
+  billDiscount: field.paise.optional(),
+  shipping: field.paise.optional(),
+});
+export type BlankInvoice = z.output<typeof blankInvoice>;
+
+const newInvoice = blankInvoice
+  .partial()
+  .extend({ orderId: field.id.optional() })
+  .refine(
+    ({ orderId, customerId, lines, billDiscount, shipping }) =>
+      orderId ? !(customerId || lines || billDiscount || shipping) : customerId && lines,
+    problem({
+      en: 'Give either an orderId, or a customerId with lines.',
+      hi: 'या तो orderId दें, या lines के साथ customerId।',
+    }),
+  );
+
+export const INVOICE_FILTERS = [...INVOICE_STATUSES, 'unpaid', 'overdue', 'cancel_or_credit'] as const;
+export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
+
+export const BILLING = { access: 'invoices.manage', apps: ANY_APP } as const;
+
+export const invoiceApi = endpoints({
+  listInvoices: {
+    ...BILLING,
+    method: 'GET',
+    path: '/invoices',
+    summary: 'List invoices, newest first',
+    input: pageQuery.extend({ status: z.enum(INVOICE_FILTERS).optional(), customerId: field.id.optional() }),
+    output: pageOf(invoiceSummary),
+  },
+  getInvoice: {
+    ...BILLING,
+    method: 'GET',
+    path: '/invoices/:id',
+    summary: 'Read an invoice',
+    input: field.byId,
+    output: invoice,
+  },
+  previewInvoice: {
+    ...BILLING,
+    apps: GOODS_APPS,
+    method: 'GET',
+    path: '/orders/:orderId/invoice-preview',
+    summary: "See what an order's invoice would say",
+    input: z.object({ orderId: field.id, placeOfSupply: field.stateCode.optional() }),
+    output: invoicePreview,
+  },
+  createInvoice: {
+    ...BILLING,
+    method: 'POST',
+    path: '/invoices',
+    summary: 'Issue an invoice for an order, or a blank one that moves no stock',
+    input: newInvoice,
+    output: invoice,
+    creates: true,
+  },
+  cancelInvoice: {
+    ...BILLING,
+    method: 'POST',
+    path: '/invoices/:id/cancel',
+    summary: 'Cancel an invoice; it keeps its number and its payments become an advance',
+    input: field.byId.extend({ reason: field.reason }),
+    output: invoice,
+  },
+  getCorrection: {
+    ...BILLING,
+    method: 'GET',
+    path: '/invoices/:id/correction',
+    summary: "Read a cancelled invoice's terms and typed lines, with its products as they are today",
+    input: field.byId,
+    output: correction,
+  },
+  listBilledItems: {
+    ...BILLING,
+    method: 'GET',
+    path: '/billed-items',
+    summary: 'List what was typed on earlier blank invoices, at its latest terms',
+    input: pageQuery,
+    output: pageOf(billedItem),
+  },
+});
+
+export const refuseInvoice = refusals({
+  already_invoiced: ({ number }: { number: string; invoiceId: string }) => ({
+    status: 409,
+    en: `Order ${number} already has an invoice.`,
+    hi: `ऑर्डर ${number} का इनवॉइस पहले ही बन चुका है।`,
+  }),
+  order_not_billable: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Order ${number} cannot be invoiced: it is still a draft, or was cancelled or returned.`,
+    hi: `ऑर्डर ${number} का इनवॉइस नहीं बन सकता: यह अभी ड्राफ़्ट है, या रद्द या वापस हो चुका है।`,
+  }),
+  replacement_not_billable: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Order ${number} is a free replacement. It travels on a delivery challan and gets no invoice.`,
+    hi: `ऑर्डर ${number} मुफ़्त बदली का है। यह डिलीवरी चालान पर जाता है और इसका इनवॉइस नहीं बनता।`,
+  }),
+  orders_differ: () => ({
+    status: 409,
+    en: 'One invoice can bill only orders with the same customer and place of supply.',
+    hi: 'एक इनवॉइस में सिर्फ़ एक ही ग्राहक और एक ही सप्लाई की जगह के ऑर्डर आ सकते हैं।',
+  }),
+  hsn_needed: ({ description }: { description: string }) => ({
+    status: 400,
+    en: `${description} needs an HSN or SAC code, because this business has a GSTIN.`,
+    hi: `${description} के लिए HSN या SAC कोड चाहिए, क्योंकि इस व्यापार का GSTIN है।`,
+  }),
+  due_before_issue: () => ({
+    status: 400,
+    field: 'dueOn',
+    en: 'The due date cannot be before today.',
+    hi: 'भुगतान की तारीख आज से पहले की नहीं हो सकती।',
+  }),
+  numbers_used_up: () => ({
+    status: 409,
+    en: "This year's numbers are used up: the next one would be longer than the 16 characters GST allows.",
+    hi: 'इस साल के नंबर खत्म हो गए: अगला नंबर GST की 16 अक्षरों की सीमा से लंबा होगा।',
+  }),
+  too_many_lines: () => ({
+    status: 400,
+    en: `One invoice holds at most ${MAX_INVOICE_LINES} order lines. Choose a shorter period.`,
+    hi: `एक इनवॉइस में ऑर्डर की अधिकतम ${MAX_INVOICE_LINES} पंक्तियाँ आ सकती हैं। छोटी अवधि चुनें।`,
+  }),
+  invoice_has_credit_note: () => ({
+    status: 409,
+    en: 'An invoice that has a credit note cannot be cancelled. Credit the rest of it instead.',
+    hi: 'जिस इनवॉइस का क्रेडिट नोट बन चुका है वह रद्द नहीं हो सकता। बाकी का भी क्रेडिट नोट बनाएँ।',
+  }),
+  month_filed: () => ({
+    status: 409,
+    en: "This invoice's month has been filed, so it cannot be cancelled. Issue a credit note instead.",
+    hi: 'इस इनवॉइस के महीने का रिटर्न भरा जा चुका है, इसलिए यह रद्द नहीं हो सकता। क्रेडिट नोट बनाएँ।',
+  }),
+  invoice_stands: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Cancel invoice ${number} before issuing it again.`,
+    hi: `इनवॉइस ${number} को फिर बनाने से पहले उसे रद्द करें।`,
+  }),
+  already_reissued: ({ number, reissuedAs }: { number: string; reissuedAs: string }) => ({
+    status: 409,
+    en: `Invoice ${number} has already been reissued as ${reissuedAs}.`,
+    hi: `इनवॉइस ${number} की जगह ${reissuedAs} पहले ही बन चुका है।`,
+  }),
+  invoice_cancelled: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Invoice ${number} has been cancelled.`,
+    hi: `इनवॉइस ${number} रद्द हो चुका है।`,
+  }),
+});

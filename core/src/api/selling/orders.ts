@@ -1,0 +1,287 @@
+// Orders: taking them, and moving them as far as confirmed or cancelled.
+import { z } from 'zod';
+import { GOODS_APPS } from '../../rules/apps.ts';
+import { DELIVERY_STATUSES } from '../../rules/delivery-states.ts';
+import { INVOICE_STATUSES } from '../../rules/invoice-states.ts';
+import type { Wording } from '../../rules/language.ts';
+import { ORDER_SOURCES, ORDER_STATUSES, type OrderStatus } from '../../rules/order-states.ts';
+import { formatQuantity, UNITS } from '../../rules/quantity.ts';
+import { ownPrices } from './customer-prices.ts';
+import { endpoints } from '../endpoint.ts';
+import * as field from '../fields.ts';
+import { owed } from '../billing/owed.ts';
+import { pageOf, pageQuery } from '../paging.ts';
+import { problem } from '../problems.ts';
+import { product } from '../catalogue/products.ts';
+import { refusals } from '../refusals.ts';
+import { shortage } from '../catalogue/stock.ts';
+import { seenVersion, versioned } from '../versions.ts';
+
+export const shipTo = z.object({
+  name: z.string(),
+  phone: z.string(),
+  address: z.string(),
+  stateCode: z.string(),
+});
+export type ShipTo = z.infer<typeof shipTo>;
+
+const priceChange = z.object({
+  position: z.number(),
+  name: z.string(),
+  quoted: z.number(),
+  current: z.number(),
+  /** Given only when one of the two prices includes GST and the other does not. */
+  wasWithTax: z.boolean().optional(),
+});
+
+/** Why the server left an order a draft instead of confirming it. */
+const orderNotice = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('short_stock'), lines: z.array(shortage) }),
+  z.object({ kind: z.literal('price_changed'), lines: z.array(priceChange) }),
+  z.object({ kind: z.literal('credit_limit'), limit: z.number(), owed: z.number() }),
+]);
+export type OrderNotice = z.infer<typeof orderNotice>;
+
+const orderSummary = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  number: z.string(),
+  source: z.enum(ORDER_SOURCES),
+  status: z.enum(ORDER_STATUSES),
+  customerId: z.string(),
+  customerName: z.string(),
+  subtotal: z.number(),
+  taxTotal: z.number(),
+  total: z.number(),
+  notices: z.array(orderNotice),
+  /** Why its last delivery failed, while it waits for another try. */
+  failReason: z.string().nullable(),
+  /** The day that a standing order made it for. */
+  standingDay: z.string().nullable(),
+  invoiceId: z.string().nullable(),
+  invoiceStatus: z.enum(INVOICE_STATUSES).nullable(),
+  createdBy: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type OrderSummary = z.infer<typeof orderSummary>;
+
+const taxes = { cgst: z.number(), sgst: z.number(), igst: z.number() };
+
+const orderLine = z.object({
+  orderId: z.string(),
+  position: z.number(),
+  productId: z.string(),
+  name: z.string(),
+  unit: z.enum(UNITS),
+  packSize: z.number().nullable(),
+  qty: z.number(),
+  unitPrice: z.number(),
+  priceIncludesTax: z.boolean(),
+  discount: z.number(),
+  gstRate: z.number(),
+  taxable: z.number(),
+  ...taxes,
+  refusedQty: z.number(),
+  returnedQty: z.number(),
+});
+export type OrderLine = z.infer<typeof orderLine>;
+
+const deliveryTry = z.object({
+  id: z.string(),
+  status: z.enum(DELIVERY_STATUSES),
+  scheduledFor: z.string(),
+  assigneeName: z.string().nullable(),
+  failReason: z.string().nullable(),
+  withdrawn: z.boolean(),
+});
+export type DeliveryTry = z.infer<typeof deliveryTry>;
+
+export const order = orderSummary.extend({
+  customerPhone: z.string().nullable(),
+  customerAddress: z.string(),
+  shipTo: shipTo.nullable(),
+  placeOfSupply: z.string(),
+  billDiscount: z.number(),
+  shipping: z.number(),
+  ...taxes,
+  roundOff: z.number(),
+  note: z.string().nullable(),
+  cancelReason: z.string().nullable(),
+  replacesOrderId: z.string().nullable(),
+  invoiceNumber: z.string().nullable(),
+  ...owed.pick({ paid: true, withCarrier: true, owedBack: true }).shape,
+  createdByName: z.string().nullable(),
+  deliveredAt: z.string().nullable(),
+  lines: z.array(orderLine),
+  deliveries: z.array(deliveryTry),
+});
+export type Order = z.infer<typeof order>;
+
+/** The total counts, so that Confirm never confirms another amount than the one shown. */
+export const versionedOrder = versioned(order, ({ customerId, lines, billDiscount, note, total }) => [
+  lines.map(({ productId, qty, unitPrice, discount }) => [productId, qty, unitPrice, discount]),
+  { customerId, billDiscount, note, total },
+]);
+
+const orderTerms = ownPrices.extend({
+  unbilled: z.number(),
+  /** The last order without its free goods, and those of its products that are still sold. */
+  lastLines: z.array(z.object({ productId: z.string(), qty: z.number() })),
+  lastProducts: z.array(product),
+});
+export type OrderTerms = z.infer<typeof orderTerms>;
+
+/** Only a manager gives `unitPrice` (0 makes the line free) or `discount`. */
+const wantedLine = z.object({
+  productId: field.id,
+  qty: field.qty,
+  unitPrice: field.paise.optional(),
+  /** The terms of the price given or quoted. Those of the customer's usual price unless given. */
+  priceIncludesTax: z.boolean().optional(),
+  discount: field.paise.optional(),
+});
+export type WantedLine = z.infer<typeof wantedLine>;
+
+export function someLines<Line extends z.ZodType>(line: Line, most = field.MAX_LINES): z.ZodArray<Line> {
+  return z
+    .array(line)
+    .max(most)
+    .refine(
+      (lines) => lines.length > 0,
+      problem({ en: 'Add at least one product.', hi: 'कम से कम एक प्रोडक्ट जोड़ें।' }),
+    );
+}
+
+const terms = { billDiscount: field.paise.optional(), note: field.note };
+
+export const orderApi = endpoints({
+  listOrders: {
+    method: 'GET',
+    path: '/orders',
+    summary: 'List orders, newest first; a salesperson gets their own',
+    access: 'orders.read',
+    apps: GOODS_APPS,
+    input: pageQuery.extend({
+      status: z.enum([...ORDER_STATUSES, 'open']).optional(),
+      source: z.enum(ORDER_SOURCES).optional(),
+      customerId: field.id.optional(),
+      uninvoiced: field.flag.optional(),
+    }),
+    output: pageOf(orderSummary),
+  },
+  getOrder: {
+    method: 'GET',
+    path: '/orders/:id',
+    summary: 'Read an order with its lines and deliveries',
+    access: 'orders.read',
+    apps: GOODS_APPS,
+    input: field.byId,
+    output: versionedOrder,
+  },
+  listOrderProducts: {
+    method: 'GET',
+    path: '/orders/:id/products',
+    summary: "List an order's products with their present price and stock",
+    access: 'orders.manage',
+    apps: GOODS_APPS,
+    input: field.byId,
+    output: pageOf(product),
+  },
+  getOrderTerms: {
+    method: 'GET',
+    path: '/customers/:id/order-terms',
+    summary: "Read a customer's own prices, unbilled orders and last order",
+    access: 'orders.create',
+    apps: GOODS_APPS,
+    input: field.byId,
+    output: orderTerms,
+  },
+  createOrder: {
+    method: 'POST',
+    path: '/orders',
+    summary: "Take an order: a manager's is a draft, and a salesperson's is confirmed if it can be",
+    access: 'orders.create',
+    apps: GOODS_APPS,
+    input: z.object({
+      id: field.id.optional(),
+      customerId: field.id,
+      lines: someLines(wantedLine.extend({ quotedPrice: field.paise.optional() })),
+      ...terms,
+      /** A manager's order is confirmed in the same step, or left a draft with a notice. */
+      confirm: z.boolean().optional(),
+      at: field.moment.optional(),
+    }),
+    output: versionedOrder,
+    creates: true,
+  },
+  updateOrder: {
+    method: 'PATCH',
+    path: '/orders/:id',
+    summary: "Change a draft's lines, discount or note",
+    access: 'orders.manage',
+    apps: GOODS_APPS,
+    input: field.byId.extend({ lines: someLines(wantedLine).optional(), ...terms, ...seenVersion }),
+    output: versionedOrder,
+  },
+  confirmOrder: {
+    method: 'POST',
+    path: '/orders/:id/confirm',
+    summary: 'Confirm a draft and reserve its stock',
+    access: 'orders.manage',
+    apps: GOODS_APPS,
+    input: field.byId.extend({ atQuotedPrices: z.boolean().optional(), ...seenVersion }),
+    output: versionedOrder,
+  },
+  cancelOrder: {
+    method: 'POST',
+    path: '/orders/:id/cancel',
+    summary: 'Cancel an order that has not left, and release its stock',
+    access: 'orders.manage',
+    apps: GOODS_APPS,
+    input: field.byId.extend({ reason: field.note }),
+    output: versionedOrder,
+  },
+});
+
+const STATUS_WORDS: Record<OrderStatus, Wording> = {
+  draft: { en: 'is still a draft', hi: 'अभी ड्राफ़्ट है' },
+  confirmed: { en: 'is confirmed', hi: 'पक्का हो चुका है' },
+  scheduled: { en: 'is scheduled', hi: 'डिलीवरी के लिए तय हो चुका है' },
+  out_for_delivery: { en: 'is out for delivery', hi: 'डिलीवरी के लिए निकल चुका है' },
+  delivered: { en: 'has been delivered', hi: 'डिलीवर हो चुका है' },
+  cancelled: { en: 'has been cancelled', hi: 'रद्द हो चुका है' },
+  returned: { en: 'has been returned', hi: 'वापस आ चुका है' },
+};
+
+export const refuseOrder = refusals({
+  wrong_order_state: ({ number, status }: { number: string; status: OrderStatus }) => ({
+    status: 409,
+    en: `Order ${number} ${STATUS_WORDS[status].en}, so this cannot be done.`,
+    hi: `ऑर्डर ${number} ${STATUS_WORDS[status].hi}, इसलिए यह नहीं हो सकता।`,
+  }),
+  only_manager_sets_prices: () => ({
+    status: 403,
+    en: 'Only a manager can set a price or give a discount.',
+    hi: 'दाम बदलना या छूट देना सिर्फ़ मैनेजर कर सकते हैं।',
+  }),
+  ordered_product_archived: ({ name }: { name: string }) => ({
+    status: 409,
+    en: `${name} is archived and cannot be ordered.`,
+    hi: `${name} आर्काइव में है, इसलिए उसका ऑर्डर नहीं हो सकता।`,
+  }),
+  ordering_customer_archived: ({ name }: { name: string }) => ({
+    status: 409,
+    en: `${name} is archived. Restore the customer to take their order.`,
+    hi: `${name} आर्काइव में है। ऑर्डर लेने के लिए ग्राहक को वापस लाएँ।`,
+  }),
+  exchange_not_editable: () => ({
+    status: 409,
+    en: 'An order made by an exchange cannot be edited. Confirm it or cancel it.',
+    hi: 'बदली से बना ऑर्डर बदला नहीं जा सकता। उसे पक्का करें या रद्द करें।',
+  }),
+  more_than_kept: ({ name, kept }: { name: string; kept: number }) => ({
+    status: 409,
+    en: `At most ${formatQuantity(kept)} of ${name} can come back from this order.`,
+    hi: `इस ऑर्डर से ${name} अधिकतम ${formatQuantity(kept)} वापस आ सकता है।`,
+  }),
+});

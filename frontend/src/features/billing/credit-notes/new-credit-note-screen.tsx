@@ -1,0 +1,140 @@
+// Credits some or all of what is left of an invoice, showing the amount as quantities are typed.
+import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
+import { type Invoice, invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { priceCredit } from '@pedhi/core/rules/credit';
+import { amountDue } from '@pedhi/core/rules/invoice-states';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { router } from 'expo-router';
+import { Fragment, type ReactElement, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '@/src/api/use-read';
+import { useWrite } from '@/src/api/use-write';
+import { Button } from '@/src/components/button';
+import { Card, Section } from '@/src/components/card';
+import { ChoiceField } from '@/src/components/form/choice-fields';
+import { FormScreen } from '@/src/components/form/form-screen';
+import { QuantityField } from '@/src/components/form/number-fields';
+import { TextField } from '@/src/components/form/text-field';
+import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { Divider } from '@/src/components/layout';
+import { ReadScreen } from '@/src/components/read-states';
+import { Text } from '@/src/components/text';
+import { useToast } from '@/src/components/toast';
+import { PinnedTotal } from '@/src/features/billing/invoices/bill-parts';
+import { useFormat } from '@/src/i18n/use-format';
+import {
+  type CreditableItem,
+  creditableItems,
+  creditSchema,
+  linesToCredit,
+  type TypedCredit,
+} from './credit-form';
+
+const USUAL_REASONS = ['returned', 'damaged', 'notDelivered'] as const;
+
+function CreditTotal({ invoice, items }: { invoice: Invoice; items: CreditableItem[] }): ReactElement {
+  const { t } = useTranslation('creditNotes');
+  const quantities = useWatch<TypedCredit, 'quantities'>({ name: 'quantities' });
+  const { total } = priceCredit(invoice, linesToCredit(items, quantities));
+  const advance = total - amountDue(invoice);
+  return (
+    <PinnedTotal
+      label={advance > 0 ? t('becomesAdvance', { amount: formatRupees(advance) }) : t('comesOff')}
+      total={total}
+    />
+  );
+}
+
+function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation(['creditNotes', 'common']);
+  const format = useFormat();
+  const write = useWrite();
+  const toast = useToast();
+  const items = creditableItems(invoice);
+  const allLeft = Object.fromEntries(items.map(({ id, left }) => [id, left]));
+  const form = useSchemaForm(
+    creditSchema(items),
+    invoice.orderStatus === 'cancelled'
+      ? { reason: t('reason.orderCancelled'), quantities: allLeft }
+      : { reason: '', quantities: Object.fromEntries(items.map(({ id }) => [id, 0])) },
+  );
+
+  // A field checks only itself as it changes, which would leave "at least one item" standing.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: () => void (form.getFieldState('quantities').invalid && form.trigger('quantities')),
+      }),
+    [form],
+  );
+
+  async function issue({ reason, quantities }: TypedCredit): Promise<void> {
+    const lines = [...linesToCredit(items, quantities)].map(([invoiceLineId, qty]) => ({
+      invoiceLineId,
+      qty,
+    }));
+    const note = await write(creditNoteApi.createCreditNote, { invoiceId: invoice.id, reason, lines });
+    toast(t('issued'));
+    router.replace(`/credit-note/${note.id}`);
+  }
+
+  return (
+    <FormScreen
+      title={t('new')}
+      subtitle={t('against', { number: invoice.number })}
+      form={form}
+      footer={<CreditTotal invoice={invoice} items={items} />}
+      submitLabel={t('issue')}
+      onSubmit={issue}
+    >
+      <Section
+        title={t('howMuch')}
+        action={
+          <Button
+            compact
+            kind="second"
+            label={t('everything')}
+            onPress={() =>
+              form.setValue('quantities', allLeft, { shouldValidate: form.formState.isSubmitted })
+            }
+          />
+        }
+      >
+        <Card>
+          {items.map(({ id, description, unit, unitPrice, left }, index) => (
+            <Fragment key={id}>
+              {index > 0 && <Divider />}
+              <QuantityField
+                name={`quantities.${id}`}
+                label={description}
+                hint={t('upTo', { quantity: format.quantity(left, unit), price: formatRupees(unitPrice) })}
+                unit={unit}
+                blank={0}
+              />
+            </Fragment>
+          ))}
+        </Card>
+      </Section>
+      <Card>
+        <ChoiceField
+          quiet
+          name="reason"
+          label={t('common:usualReasons')}
+          options={USUAL_REASONS.map((key) => ({ value: t(`reason.${key}`), label: t(`reason.${key}`) }))}
+        />
+        <TextField name="reason" label={t('common:reason')} />
+      </Card>
+      <Text type="caption" ink="secondary">
+        {t('final')}
+      </Text>
+    </FormScreen>
+  );
+}
+
+export function NewCreditNoteScreen({ invoiceId }: { invoiceId: string }): ReactElement {
+  const { t } = useTranslation('creditNotes');
+  const read = useRead(invoiceApi.getInvoice, { id: invoiceId });
+  return read.data ? <CreditForm invoice={read.data} /> : <ReadScreen title={t('new')} read={read} />;
+}

@@ -1,0 +1,89 @@
+// An invoice with no order behind it: products or free-text lines, priced as they are typed.
+import * as field from '@pedhi/core/api/fields';
+import { blankInvoice, invoiceApi, invoiceLines, newInvoiceLine } from '@pedhi/core/api/billing/invoices';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
+import type { ComponentProps, ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '@/src/api/use-write';
+import { useCan, useMember } from '@/src/auth/use-session';
+import { Card } from '@/src/components/card';
+import { FormScreen } from '@/src/components/form/form-screen';
+import { MoneyField } from '@/src/components/form/number-fields';
+import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { Row } from '@/src/components/layout';
+import { SaleTotals } from '@/src/components/sale-summary';
+import { CustomerField } from '@/src/features/catalogue/customers/customer-field';
+import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
+import { BeforeIssuing } from './before-issuing';
+import { PinnedTotal } from './bill-parts';
+import { emptyLine, LinesEditor } from './lines-editor';
+import { TermsFields } from './terms-fields';
+import { readableAmount, readableLine, type TypedInvoice } from './typed-lines';
+import { useShowIssued } from './use-show-issued';
+
+const withHsn = blankInvoice.extend({ lines: invoiceLines(newInvoiceLine.safeExtend({ hsn: field.hsn })) });
+
+function useTypedSale(): ComponentProps<typeof SaleTotals>['sale'] & { count: number } {
+  const { business } = useMember();
+  const { lines = [], placeOfSupply = business.stateCode, ...typed } = useWatch<TypedInvoice>();
+  const terms = {
+    billDiscount: readableAmount.parse(typed.billDiscount),
+    shipping: readableAmount.parse(typed.shipping),
+    taxMode: taxModeFor(business, placeOfSupply),
+  };
+  return {
+    ...terms,
+    ...priceSale({ ...terms, lines: lines.map(readableLine) }),
+    placeOfSupply,
+    count: lines.length,
+  };
+}
+
+function LiveTotals(): ReactElement {
+  return <SaleTotals sale={useTypedSale()} />;
+}
+
+function RunningTotal(): ReactElement {
+  const { t } = useTranslation();
+  const { count, total } = useTypedSale();
+  return <PinnedTotal label={t('itemCount', { count })} total={total} />;
+}
+
+export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }): ReactElement {
+  const { t } = useTranslation('invoices');
+  const { business } = useMember();
+  const hasProducts = useCan()(productApi.listProducts);
+  const write = useWrite();
+  const showIssued = useShowIssued();
+  const form = useSchemaForm(business.gstin ? withHsn : blankInvoice, {
+    lines: hasProducts ? [] : [emptyLine(business)],
+    billDiscount: 0,
+    shipping: 0,
+    ...start,
+  });
+  const customer = useCustomer(useWatch({ control: form.control, name: 'customerId' })).data;
+  const chosenPlace = customer?.id === start.customerId ? start.placeOfSupply : undefined;
+  return (
+    <FormScreen
+      title={t('new')}
+      form={form}
+      footer={<RunningTotal />}
+      submitLabel={t('issue')}
+      onSubmit={async (typed) => showIssued(await write(invoiceApi.createInvoice, typed))}
+    >
+      <BeforeIssuing />
+      <CustomerField name="customerId" />
+      <LinesEditor />
+      <Card>
+        <Row wrap gap="md" align="flex-start">
+          <MoneyField grow name="billDiscount" label={t('billDiscount')} blank={0} />
+          <MoneyField grow name="shipping" label={t('shipping')} blank={0} />
+        </Row>
+      </Card>
+      <LiveTotals />
+      <TermsFields usualPlace={chosenPlace ?? customer?.stateCode} />
+    </FormScreen>
+  );
+}

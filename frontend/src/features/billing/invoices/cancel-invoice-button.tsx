@@ -1,0 +1,40 @@
+// Cancels an invoice, after asking why and saying what follows.
+import { type Invoice, invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '@/src/api/use-write';
+import { Button } from '@/src/components/button';
+import { ReasonDialog } from '@/src/components/form/reason-dialog';
+import { Notice } from '@/src/components/notice';
+
+export function CancelInvoiceButton({ invoice: { id, number, paid } }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation('invoices');
+  const write = useWrite();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        grow
+        kind="danger"
+        icon="close-circle-outline"
+        label={t('cancel')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ReasonDialog
+          title={t('cancelTitle', { number })}
+          message={t('cancelMessage')}
+          confirmLabel={t('cancel')}
+          suggestions={[t('reason.wrongAmount'), t('reason.wrongCustomer'), t('reason.saleCancelled')]}
+          onSubmit={(reason) => write(invoiceApi.cancelInvoice, { id, reason })}
+          onClose={() => setAsking(false)}
+        >
+          {paid > 0 && (
+            <Notice tone="warning" message={t('paidBecomesAdvance', { amount: formatRupees(paid) })} />
+          )}
+        </ReasonDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+// The list of invoices.
+import {
+  INVOICE_FILTERS,
+  invoiceApi,
+  type InvoiceFilter,
+  type InvoiceSummary,
+} from '@pedhi/core/api/billing/invoices';
+import { amountDue } from '@pedhi/core/rules/invoice-states';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useList } from '@/src/api/use-read';
+import { useCan } from '@/src/auth/use-session';
+import { Button } from '@/src/components/button';
+import { Chips } from '@/src/components/chips';
+import { ListRow } from '@/src/components/list-row';
+import { ListScreen, type RowLink } from '@/src/components/list-screen';
+import { useSearch } from '@/src/components/search-box';
+import { Text } from '@/src/components/text';
+import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
+import { useFormat } from '@/src/i18n/use-format';
+import { INVOICE_TONES, InvoiceBadges } from './invoice-badges';
+import { InvoiceScreen } from './invoice-screen';
+import { InvoicesMenu } from './invoices-menu';
+
+const USUAL_FILTERS: InvoiceFilter[] = ['unpaid', 'overdue', 'paid', 'cancelled'];
+
+function InvoiceRow({ invoice, link }: { invoice: InvoiceSummary; link: RowLink }): ReactElement {
+  const { t } = useTranslation('invoices');
+  const format = useFormat();
+  const due = amountDue(invoice);
+  return (
+    <ListRow
+      {...link}
+      icon="receipt"
+      tone={INVOICE_TONES[invoice.status]}
+      title={invoice.buyer.name}
+      subtitle={invoice.number}
+      amount={formatRupees(invoice.total)}
+      amountCaption={
+        due > 0 && due < invoice.total ? t('amountDue', { amount: formatRupees(due) }) : undefined
+      }
+      badges={
+        <>
+          <InvoiceBadges invoice={invoice} />
+          <Text type="caption" ink="faint">
+            {format.day(invoice.issuedOn)}
+          </Text>
+        </>
+      }
+    />
+  );
+}
+
+export function InvoicesScreen({
+  customerId,
+  ...asked
+}: {
+  status?: string;
+  customerId?: string;
+}): ReactElement {
+  const { t } = useTranslation(['invoices', 'common']);
+  const hasOrders = useCan()(invoiceApi.previewInvoice);
+  const search = useSearch();
+  const linked = INVOICE_FILTERS.find((filter) => filter === asked.status);
+  const [status, setStatus] = useState(linked);
+  const list = useList(invoiceApi.listInvoices, { q: search.q, status, customerId });
+  // A filter that a link asked for comes first, where it can be seen without scrolling.
+  const filters = new Set([undefined, linked, ...USUAL_FILTERS]);
+  if (hasOrders) filters.add('cancel_or_credit');
+
+  return (
+    <ListScreen
+      title={t('title')}
+      subtitle={useCustomer(customerId).data?.name}
+      action={
+        <>
+          <InvoicesMenu />
+          <Button
+            compact
+            icon="add"
+            label={t('common:new')}
+            spokenLabel={t('new')}
+            onPress={() => router.push({ pathname: '/invoice/new', params: { customerId } })}
+          />
+        </>
+      }
+      search={search}
+      searchPlaceholder={t('search')}
+      filters={
+        <Chips
+          scroll
+          label={t('filter')}
+          options={[...filters].map((value) => ({
+            value,
+            label: t(value ? `status.${value}` : 'common:all'),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      list={list}
+      filtered={!!status}
+      empty={{ icon: 'receipt', title: t('none'), hint: t(hasOrders ? 'noneHintWithOrders' : 'noneHint') }}
+      detail={{ href: (id) => `/invoice/${id}`, Screen: InvoiceScreen }}
+      renderRow={(invoice, link) => <InvoiceRow invoice={invoice} link={link} />}
+    />
+  );
+}

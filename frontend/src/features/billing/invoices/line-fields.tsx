@@ -1,0 +1,112 @@
+// The fields of one line of a blank invoice. A product's line takes its name, code, unit and rate from the product.
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { chargesGst, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
+import { UNITS } from '@pedhi/core/rules/quantity';
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useList } from '@/src/api/use-read';
+import { useMember } from '@/src/auth/use-session';
+import { ChoiceField, SwitchField } from '@/src/components/form/choice-fields';
+import { useField } from '@/src/components/form/field';
+import { MoneyField, QuantityField } from '@/src/components/form/number-fields';
+import { TextField } from '@/src/components/form/text-field';
+import { Column, Row } from '@/src/components/layout';
+import { ListRow } from '@/src/components/list-row';
+import { useSearch } from '@/src/components/search-box';
+import type { TypedInvoice, TypedLine } from './typed-lines';
+
+const MOST_SUGGESTIONS = 3;
+
+interface LineProps {
+  path: `lines.${number}`;
+  line: TypedLine;
+}
+
+/** Until the line has a price, earlier lines that match are offered, and one tap fills in all their terms. */
+function DescriptionField({ path, line }: LineProps): ReactElement {
+  const { t } = useTranslation('invoices');
+  const form = useFormContext<TypedInvoice>();
+  const name = `${path}.description`;
+  const { setValue } = useField<string>(name);
+  const search = useSearch();
+  const suggesting = typeof line.unitPrice !== 'number';
+  const earlier = useList(
+    invoiceApi.listBilledItems,
+    { q: search.q, limit: MOST_SUGGESTIONS },
+    { enabled: suggesting },
+  );
+
+  function type(text: string): void {
+    setValue(text);
+    search.setText(text);
+  }
+
+  return (
+    <Column gap="sm">
+      <TextField name={name} label={t('description')} maxLength={200} onChangeText={type} />
+      {suggesting &&
+        earlier.data?.map((item) => (
+          <ListRow
+            key={item.description}
+            icon="time-outline"
+            tone="neutral"
+            title={item.description}
+            amount={formatRupees(item.unitPrice)}
+            onPress={() =>
+              form.setValue(
+                path,
+                { ...line, ...item },
+                { shouldDirty: true, shouldValidate: form.formState.isSubmitted },
+              )
+            }
+          />
+        ))}
+    </Column>
+  );
+}
+
+export function LineFields({ path, line }: LineProps): ReactElement {
+  const { t } = useTranslation(['invoices', 'common']);
+  const { business } = useMember();
+  const freeText = !line.productId;
+  const taxed = chargesGst(business);
+  return (
+    <>
+      {freeText && <DescriptionField path={path} line={line} />}
+      <Row wrap gap="md" align="flex-start">
+        <QuantityField grow name={`${path}.qty`} label={t('common:quantity')} unit={line.unit ?? 'pcs'} />
+        <MoneyField grow name={`${path}.unitPrice`} label={t('price')} />
+      </Row>
+      {freeText && (
+        <ChoiceField
+          name={`${path}.unit`}
+          label={t('unit')}
+          options={UNITS.map((unit) => ({ value: unit, label: t(`common:unit.${unit}`) }))}
+        />
+      )}
+      {freeText && taxed && (
+        <ChoiceField
+          name={`${path}.gstRate`}
+          label={t('gstRate')}
+          options={business.gstRates.map((rate) => ({ value: rate, label: `${rate}%` }))}
+        />
+      )}
+      {freeText && taxed && line.gstRate === 0 && (
+        <ChoiceField
+          name={`${path}.untaxedKind`}
+          label={t('untaxedKind')}
+          options={UNTAXED_KINDS.map((kind) => ({ value: kind, label: t(`untaxed.${kind}`) }))}
+        />
+      )}
+      <Row wrap gap="md" align="flex-start">
+        {freeText && !!business.gstin && (
+          <TextField grow name={`${path}.hsn`} label={t('hsn')} inputMode="numeric" />
+        )}
+        <MoneyField grow name={`${path}.discount`} label={t('discount')} blank={0} />
+      </Row>
+      {taxed && <SwitchField name={`${path}.priceIncludesTax`} label={t('includesTax')} />}
+    </>
+  );
+}

@@ -1,0 +1,151 @@
+// The lines of a blank invoice. Only the one being typed, and any with a mistake, shows its fields.
+import { type Product, productApi } from '@pedhi/core/api/catalogue/products';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { chargesGst, lineAmount, type Seller } from '@pedhi/core/rules/pricing';
+import { type ReactElement, useState } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCan, useMember } from '@/src/auth/use-session';
+import { Button, IconButton } from '@/src/components/button';
+import { Card, Section } from '@/src/components/card';
+import { Beside, Row } from '@/src/components/layout';
+import { ListRow } from '@/src/components/list-row';
+import { Text } from '@/src/components/text';
+import { ProductPicker } from '@/src/features/catalogue/products/product-picker';
+import { useFormat } from '@/src/i18n/use-format';
+import { LineFields } from './line-fields';
+import { readableLine, type TypedInvoice, type TypedLine } from './typed-lines';
+import { useCustomerPrices } from './use-customer-prices';
+
+export function emptyLine(seller: Seller): TypedLine {
+  return {
+    description: '',
+    hsn: '',
+    unit: 'pcs',
+    qty: 1,
+    discount: 0,
+    priceIncludesTax: false,
+    untaxedKind: 'exempt',
+    gstRate: chargesGst(seller) ? undefined : 0,
+  };
+}
+
+function productLine({ id, name, price, hsn, unit, gstRate, priceIncludesTax }: Product): TypedLine {
+  return {
+    productId: id,
+    description: name,
+    unitPrice: price,
+    listPrice: { unitPrice: price, priceIncludesTax },
+    qty: 1,
+    discount: 0,
+    hsn,
+    unit,
+    gstRate,
+    priceIncludesTax,
+  };
+}
+
+interface LineCardProps {
+  index: number;
+  open: boolean;
+  onOpen: () => void;
+  onRemove: () => void;
+}
+
+function LineCard({ index, open, onOpen, onRemove }: LineCardProps): ReactElement {
+  const { t } = useTranslation(['invoices', 'common']);
+  const format = useFormat();
+  const path = `lines.${index}` as const;
+  const line = useWatch<TypedInvoice, typeof path>({ name: path }) ?? {};
+  const figures = readableLine(line);
+  const amount = formatRupees(lineAmount(figures));
+  const numbered = t('itemNumber', { number: index + 1 });
+
+  if (!open)
+    return (
+      <ListRow
+        title={line.description || numbered}
+        subtitle={[
+          `${format.quantity(figures.qty, line.unit ?? 'pcs')} × ${formatRupees(figures.unitPrice)}`,
+          figures.discount && t('common:amountOff', { amount: formatRupees(figures.discount) }),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+        amount={amount}
+        onPress={onOpen}
+      />
+    );
+  return (
+    <Card>
+      <Row gap="md">
+        <Beside grow align="center" end={<Text type="amount">{amount}</Text>}>
+          <Text type="strong">{line.productId ? line.description : numbered}</Text>
+        </Beside>
+        <IconButton icon="trash-outline" label={`${t('common:remove')}: ${numbered}`} onPress={onRemove} />
+      </Row>
+      <LineFields path={path} line={line} />
+    </Card>
+  );
+}
+
+export function LinesEditor(): ReactElement {
+  const { t } = useTranslation(['invoices', 'common']);
+  const { business } = useMember();
+  const hasProducts = useCan()(productApi.listProducts);
+  const { fields, append, remove } = useFieldArray<TypedInvoice>({ name: 'lines' });
+  useCustomerPrices(fields);
+  const { errors } = useFormState<TypedInvoice>();
+  const [open, setOpen] = useState([0]);
+  const [picking, setPicking] = useState(false);
+  // A line opened by a mistake stays open while it is being mended.
+  const mistaken = [...fields.keys()].filter((index) => errors.lines?.[index] && !open.includes(index));
+  if (mistaken.length > 0) setOpen([...open, ...mistaken]);
+
+  function add(line: TypedLine): void {
+    setOpen([fields.length]);
+    append(line, { focusName: `lines.${fields.length}.${line.productId ? 'qty' : 'description'}` });
+  }
+
+  function drop(index: number): void {
+    setOpen([]);
+    remove(index);
+  }
+
+  return (
+    <Section title={t('common:items')}>
+      {fields.map(({ id }, index) => (
+        <LineCard
+          key={id}
+          index={index}
+          open={open.includes(index)}
+          onOpen={() => setOpen([index])}
+          onRemove={() => drop(index)}
+        />
+      ))}
+      <Row wrap>
+        {hasProducts && (
+          <Button
+            grow
+            kind="second"
+            icon="cube-outline"
+            label={t('addProduct')}
+            onPress={() => setPicking(true)}
+          />
+        )}
+        <Button
+          grow
+          kind={hasProducts ? 'quiet' : 'second'}
+          icon="add"
+          label={t(hasProducts ? 'addOtherItem' : 'addItem')}
+          onPress={() => add(emptyLine(business))}
+        />
+      </Row>
+      <Text type="caption" ink="secondary">
+        {t(hasProducts ? 'movesNoStockUseOrder' : 'movesNoStock')}
+      </Text>
+      {picking && (
+        <ProductPicker onPick={(product) => add(productLine(product))} onClose={() => setPicking(false)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+// What the accountant may choose on any invoice before it is issued.
+import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
+import { addDays } from '@pedhi/core/rules/calendar';
+import { chargesGst } from '@pedhi/core/rules/pricing';
+import { type ReactElement, useEffect } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '@/src/api/use-read';
+import { useMember } from '@/src/auth/use-session';
+import { Card, Section } from '@/src/components/card';
+import { StateField } from '@/src/components/form/party-fields';
+import { DayField } from '@/src/components/form/picker-fields';
+import { TextField } from '@/src/components/form/text-field';
+import { Text } from '@/src/components/text';
+import { today, useFormat } from '@/src/i18n/use-format';
+
+/** `usualPlace` is the customer's or the order's own state, which the field follows whenever that changes. */
+export function TermsFields({ usualPlace }: { usualPlace: string | undefined }): ReactElement {
+  const { t } = useTranslation(['invoices', 'common']);
+  const format = useFormat();
+  const { business } = useMember();
+  const { setValue } = useFormContext<{ placeOfSupply?: string }>();
+  const settings = useRead(invoiceSettingsApi.getInvoiceSettings, {}).data;
+  useEffect(() => setValue('placeOfSupply', usualPlace), [setValue, usualPlace]);
+  return (
+    <Section title={t('details')}>
+      <Card>
+        {chargesGst(business) && (
+          <StateField name="placeOfSupply" label={t('placeOfSupply')} hint={t('placeOfSupplyHint')} />
+        )}
+        <DayField
+          name="dueOn"
+          label={t('dueDate')}
+          optional
+          earliest={today()}
+          hint={settings && t('dueDateHint', { day: format.day(addDays(today(), settings.dueDays)) })}
+        />
+        <TextField name="note" label={t('common:note')} hint={t('noteHint')} optional multiline />
+      </Card>
+      <Text type="caption" ink="secondary">
+        {t('neverEdited')}
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+// The lines of a blank invoice while they are being typed, when any figure may be missing or unreadable.
+import { newInvoiceLine } from '@pedhi/core/api/billing/invoices';
+import { MAX_PAISE } from '@pedhi/core/rules/money';
+import type { SaleLine } from '@pedhi/core/rules/pricing';
+import type { Price } from '@pedhi/core/rules/customer-prices';
+import { z } from 'zod';
+
+export type TypedLine = Partial<z.input<typeof newInvoiceLine>> & {
+  /** Of the line's product. */
+  listPrice?: Partial<Price>;
+  /** It comes from a cancelled invoice, and starts at the price that was billed. */
+  billedBefore?: boolean;
+};
+
+export interface TypedInvoice {
+  customerId?: string;
+  lines: TypedLine[];
+  placeOfSupply?: string;
+  billDiscount?: number;
+  shipping?: number;
+  dueOn?: string | null;
+  note?: string | null;
+  replacesInvoiceId?: string;
+}
+
+const { qty, unitPrice, discount, gstRate, priceIncludesTax } = newInvoiceLine.shape;
+
+export const readableAmount = discount.catch(0);
+
+const figures = z.object({
+  qty: qty.catch(0),
+  unitPrice: unitPrice.catch(0),
+  discount: readableAmount,
+  gstRate: gstRate.catch(0),
+  priceIncludesTax,
+});
+
+/** What cannot be read yet counts as nothing, so that there is always a total to show. */
+export function readableLine(line: TypedLine): SaleLine {
+  const readable = figures.parse(line);
+  return readable.qty * readable.unitPrice > MAX_PAISE ? { ...readable, qty: 0 } : readable;
+}

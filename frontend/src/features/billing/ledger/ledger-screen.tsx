@@ -1,0 +1,111 @@
+// Who owes most, and how old the dues are.
+import {
+  LEDGER_VIEWS,
+  ledgerApi,
+  type LedgerRow,
+  type LedgerSummary,
+  type LedgerView,
+} from '@pedhi/core/api/billing/ledger';
+import { daysBetween } from '@pedhi/core/rules/calendar';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { formatPhone } from '@pedhi/core/rules/phone';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useList, useRead } from '@/src/api/use-read';
+import { Badge } from '@/src/components/badge';
+import { Card } from '@/src/components/card';
+import { Chips } from '@/src/components/chips';
+import { Fact } from '@/src/components/fact';
+import { Column, Divider } from '@/src/components/layout';
+import { ListRow } from '@/src/components/list-row';
+import { ListScreen, type RowLink } from '@/src/components/list-screen';
+import { useSearch } from '@/src/components/search-box';
+import { Text } from '@/src/components/text';
+import { today } from '@/src/i18n/use-format';
+import { AgeingChart } from './ageing-chart';
+import { SIDE_TONES, sideOf } from './balance-words';
+import { UnbilledBadge } from './unbilled-badge';
+import { StatementScreen } from './statement-screen';
+
+function Totals({ summary }: { summary: LedgerSummary }): ReactElement {
+  const { t } = useTranslation('ledger');
+  const { owed, owedBy, advances, advancesOf, ageing } = summary;
+  return (
+    <Card lead>
+      <Column gap="none" role="group" aria-label={t('owed')}>
+        <Text type="label" ink="warning">
+          {`${t('owed')} · ${t('customerCount', { count: owedBy })}`}
+        </Text>
+        <Text type="display">{formatRupees(owed)}</Text>
+      </Column>
+      {owed > 0 && <AgeingChart ageing={ageing} owed={owed} />}
+      {advances > 0 && (
+        <>
+          <Divider />
+          <Fact
+            label={`${t('advances')} · ${t('customerCount', { count: advancesOf })}`}
+            value={formatRupees(advances)}
+            ink="accent"
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function CustomerRow({ customer, link }: { customer: LedgerRow; link: RowLink }): ReactElement {
+  const { t } = useTranslation('ledger');
+  const { name, phone, balance, deliveredUnbilled, firstDueOn } = customer;
+  const daysLate = balance > 0 && firstDueOn ? daysBetween(firstDueOn, today()) : 0;
+  return (
+    <ListRow
+      {...link}
+      avatar
+      title={name}
+      subtitle={phone && formatPhone(phone)}
+      amount={formatRupees(Math.abs(balance))}
+      amountInk={SIDE_TONES[sideOf(balance)]}
+      amountCaption={t(`side.${sideOf(balance)}`)}
+      badges={
+        (daysLate > 0 || deliveredUnbilled > 0) && (
+          <>
+            {daysLate > 0 && (
+              <Badge label={t('daysLate', { count: daysLate })} tone={daysLate > 90 ? 'danger' : 'warning'} />
+            )}
+            {deliveredUnbilled > 0 && <UnbilledBadge amount={deliveredUnbilled} />}
+          </>
+        )
+      }
+    />
+  );
+}
+
+export function LedgerScreen(): ReactElement {
+  const { t } = useTranslation(['ledger', 'common']);
+  const search = useSearch();
+  const [view, setView] = useState<LedgerView>();
+  const summary = useRead(ledgerApi.getLedgerSummary, {}).data;
+  const views = LEDGER_VIEWS.map((value) => ({ value, label: t(`view.${value}`) }));
+  return (
+    <ListScreen
+      title={t('title')}
+      search={search}
+      searchPlaceholder={t('search')}
+      filters={
+        <Chips
+          scroll
+          label={t('view')}
+          options={[{ value: undefined, label: t('common:all') }, ...views]}
+          value={view}
+          onChange={setView}
+        />
+      }
+      header={summary && !view && !search.q && <Totals summary={summary} />}
+      list={useList(ledgerApi.listLedger, { q: search.q, view })}
+      filtered={!!view}
+      empty={{ icon: 'book', title: t('none'), hint: t('noneHint') }}
+      detail={{ href: (id) => `/statement/${id}`, Screen: StatementScreen }}
+      renderRow={(customer, link) => <CustomerRow customer={customer} link={link} />}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+// Chooses the period of a statement.
+import { type StatementPeriod, statementPeriod } from '@pedhi/core/api/billing/ledger';
+import { addMonths, daysOfMonth, monthOf } from '@pedhi/core/rules/calendar';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMember } from '@/src/auth/use-session';
+import { Chips } from '@/src/components/chips';
+import { FormDialog } from '@/src/components/form/form-dialog';
+import { DayField } from '@/src/components/form/picker-fields';
+import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { today } from '@/src/i18n/use-format';
+
+const NAMES = ['recent', 'thisMonth', 'lastMonth', 'year', 'all', 'custom'] as const;
+
+export interface Period extends StatementPeriod {
+  name: (typeof NAMES)[number];
+}
+
+const monthsBack = (months: number): ReturnType<typeof daysOfMonth> =>
+  daysOfMonth(addMonths(monthOf(today()), -months));
+
+export function recentPeriod(): Period {
+  return { name: 'recent', from: monthsBack(2).first };
+}
+
+function periodNamed(name: Period['name'], fyStartMonth: number): Period {
+  if (name === 'recent') return recentPeriod();
+  if (name === 'thisMonth') return { name, from: monthsBack(0).first };
+  if (name === 'lastMonth') return { name, from: monthsBack(1).first, to: monthsBack(1).last };
+  if (name === 'year')
+    return { name, from: monthsBack((Number(today().slice(5, 7)) - fyStartMonth + 12) % 12).first };
+  return { name };
+}
+
+interface Props {
+  period: Period;
+  onChange: (period: Period) => void;
+}
+
+function DatesDialog({ period, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('ledger');
+  const form = useSchemaForm(statementPeriod, { from: period.from, to: period.to ?? today() });
+  return (
+    <FormDialog
+      title={t('period')}
+      confirmLabel={t('showPeriod')}
+      form={form}
+      onSubmit={(days) => onChange({ name: 'custom', ...days })}
+      onClose={onClose}
+    >
+      <DayField name="from" label={t('from')} />
+      <DayField name="to" label={t('to')} />
+    </FormDialog>
+  );
+}
+
+export function PeriodChips({ period, onChange }: Props): ReactElement {
+  const { t } = useTranslation('ledger');
+  const { fyStartMonth } = useMember().business;
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <Chips
+        scroll
+        label={t('period')}
+        options={NAMES.map((value) => ({ value, label: t(`period.${value}`) }))}
+        value={period.name}
+        onChange={(name) =>
+          name === 'custom' ? setPicking(true) : onChange(periodNamed(name, fyStartMonth))
+        }
+      />
+      {picking && <DatesDialog period={period} onChange={onChange} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

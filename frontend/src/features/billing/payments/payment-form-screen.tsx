@@ -1,0 +1,164 @@
+// Records a payment, or sends a card link.
+import * as field from '@pedhi/core/api/fields';
+import { newPayment, paymentApi } from '@pedhi/core/api/billing/payments';
+import { problem } from '@pedhi/core/api/problems';
+import { addMinutes, startOfDay } from '@pedhi/core/rules/calendar';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { DIRECT_METHODS } from '@pedhi/core/rules/payment-states';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useCan } from '@/src/auth/use-session';
+import { Card } from '@/src/components/card';
+import { ChoiceField } from '@/src/components/form/choice-fields';
+import { FormScreen } from '@/src/components/form/form-screen';
+import { DayField } from '@/src/components/form/picker-fields';
+import { TextField } from '@/src/components/form/text-field';
+import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { goBack } from '@/src/components/screen';
+import { useToast } from '@/src/components/toast';
+import { CardLinkAdvice } from '@/src/features/billing/card-links/card-link-advice';
+import { payments as words } from '@/src/i18n/strings/payments';
+import { today, useFormat } from '@/src/i18n/use-format';
+import { useWriteToMend } from '@/src/sync/use-queue';
+import { AmountField, ExcessWarning, PayerFields, ReferenceField, useOutstanding } from './payment-fields';
+import { PendingPayments } from './pending-payments';
+import { useSavePayment } from './use-save-payment';
+
+const NOON_MINUTES = 12 * 60;
+
+/** A cheque is a choice of its own here, and a bank payment to the server. */
+const WAYS = [...DIRECT_METHODS, 'cheque', 'card_link'] as const;
+
+const paymentForm = newPayment.omit({ method: true, cheque: true }).extend({
+  way: z.enum(WAYS),
+  day: field.day.refine((day) => day <= today(), problem(words.notInFuture)),
+});
+
+function toPayment(
+  { way, day, reference, at, ...payment }: z.output<typeof paymentForm>,
+  openedOn: string | undefined,
+): z.output<typeof newPayment> {
+  return {
+    ...payment,
+    ...(way === 'cheque' ? { method: 'bank', cheque: true } : { method: way }),
+    reference: way === 'cash' || way === 'card_link' ? undefined : reference,
+    at: day === openedOn ? at : addMinutes(startOfDay(day), NOON_MINUTES),
+  };
+}
+
+interface Params {
+  customerId?: string;
+  invoiceId?: string;
+  /** In paise: what the link that this one follows had asked for. */
+  upTo?: string;
+  /** The refused entry of the offline queue that this corrects. */
+  mend?: string;
+}
+
+function PaymentForm({
+  customerId,
+  invoiceId,
+  upTo,
+  mend,
+  way,
+}: Params & { way: 'cash' | 'card_link' }): ReactElement {
+  const { t } = useTranslation(['payments', 'cardLinks', 'common']);
+  const can = useCan();
+  const format = useFormat();
+  const save = useSavePayment();
+  const toast = useToast();
+  const refused = useWriteToMend(paymentApi.createPayment, mend)?.input;
+  const form = useSchemaForm(paymentForm, {
+    customerId,
+    invoiceId,
+    ...refused,
+    way: refused?.cheque ? 'cheque' : (refused?.method ?? way),
+    day: today(),
+  });
+  const [saving, setSaving] = useState(false);
+  const typed = useWatch({ control: form.control });
+  const changed = form.formState.dirtyFields;
+  const outstanding = useOutstanding(typed);
+  const isLink = typed.way === 'card_link';
+  const sameAsBefore = typed.customerId === customerId && (typed.invoiceId ?? undefined) === invoiceId;
+  const { invoice } = outstanding;
+  const beforeInvoice = invoice && typed.day && typed.day < invoice.issuedOn;
+  const atTheCounter = !!customerId && !can('payments.manage');
+  // While a payment is being saved, the balance may already count it.
+  const excess = saving ? 0 : outstanding.excess;
+  // Money that has been taken cannot be mended into a request for it.
+  const ways = WAYS.filter((value) => !mend || value !== 'card_link');
+
+  async function submit(values: z.output<typeof paymentForm>): Promise<void> {
+    const payment = toPayment(values, form.formState.defaultValues?.day);
+    setSaving(true);
+    const saved = await save(payment, { customerName: outstanding.customer?.name, replaces: mend }).catch(
+      (fault: unknown) => {
+        setSaving(false);
+        throw fault;
+      },
+    );
+    if (saved && isLink) return router.replace(`/payment/${saved.id}`);
+    const outcome = !saved ? 'queued.saved' : saved.cheque ? 'chequeRecorded' : 'recorded';
+    toast(t(outcome, { amount: formatRupees(payment.amount) }));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(isLink ? 'cardLinks:new' : 'new')}
+      form={form}
+      askBeforeLeaving={!!(changed.amount || changed.reference || changed.note)}
+      footer={<ExcessWarning excess={excess} isLink={isLink} />}
+      submitLabel={t(isLink ? 'cardLinks:send' : excess > 0 ? 'recordWithAdvance' : 'record')}
+      onSubmit={submit}
+    >
+      <PayerFields outstanding={outstanding} />
+      {!!typed.customerId && !saving && <PendingPayments customerId={typed.customerId} />}
+      <Card>
+        <AmountField
+          full={outstanding.due}
+          prefill={!!typed.invoiceId || isLink || outstanding.withCarrier > 0}
+          upTo={sameAsBefore ? Number(upTo) || undefined : undefined}
+          autoFocus={atTheCounter}
+        />
+        <ChoiceField
+          name="way"
+          label={t('method')}
+          options={ways.map((value) => ({
+            value,
+            label: t(value === 'cheque' ? value : `common:method.${value}`),
+          }))}
+        />
+        {isLink ? (
+          <CardLinkAdvice customer={outstanding.customer} />
+        ) : (
+          <>
+            {typed.way !== 'cash' && <ReferenceField cheque={typed.way === 'cheque'} />}
+            {can('payments.manage') && (
+              <DayField
+                name="day"
+                label={t('receivedOn')}
+                warning={
+                  beforeInvoice ? t('beforeInvoice', { day: format.day(invoice.issuedOn) }) : undefined
+                }
+              />
+            )}
+          </>
+        )}
+        <TextField optional name="note" label={t('common:note')} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function PaymentFormScreen(params: Params): ReactElement {
+  return <PaymentForm {...params} way="cash" />;
+}
+
+export function CardLinkFormScreen(params: Params): ReactElement {
+  return <PaymentForm {...params} way="card_link" />;
+}

@@ -1,0 +1,78 @@
+// The list of customers, with what each owes.
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCan } from '@/src/auth/use-session';
+import { Button } from '@/src/components/button';
+import { Chips } from '@/src/components/chips';
+import { ListRow } from '@/src/components/list-row';
+import { ListScreen } from '@/src/components/list-screen';
+import { useSearch } from '@/src/components/search-box';
+import { ImportButton } from '@/src/features/office/imports/import-button';
+import { useWorksFromCopy } from '@/src/sync/use-copy';
+import { useCustomerRow } from './customer-row';
+import { CustomerScreen } from './customer-screen';
+import { type CustomerQuery, useCustomers, useSeesShoppers } from './use-customers';
+
+const FILTERS = {
+  all: {},
+  owing: { owing: true },
+  guest: { guest: true },
+  archived: { archived: true },
+} satisfies Record<string, CustomerQuery>;
+type Filter = keyof typeof FILTERS;
+
+function FilterChips(chips: { value: Filter; onChange: (filter: Filter) => void }): ReactElement {
+  const { t } = useTranslation('customers');
+  const offered: Record<Filter, boolean> = {
+    all: true,
+    owing: true,
+    guest: useSeesShoppers(),
+    archived: useCan()(customerApi.updateCustomer),
+  };
+  const options = (Object.keys(FILTERS) as Filter[])
+    .filter((value) => offered[value])
+    .map((value) => ({ value, label: t(`filter.${value}`) }));
+  return <Chips scroll label={t('show')} options={options} {...chips} />;
+}
+
+export function CustomersScreen(): ReactElement {
+  'use memo';
+  const { t } = useTranslation(['customers', 'common']);
+  const can = useCan();
+  const manages = can(customerApi.updateCustomer);
+  const rowOf = useCustomerRow();
+  const search = useSearch({ onPhone: useWorksFromCopy() });
+  const [filter, setFilter] = useState<Filter>('all');
+  const list = useCustomers({ q: search.q, ...FILTERS[filter] });
+
+  return (
+    <ListScreen
+      title={t('title')}
+      action={
+        can(customerApi.createCustomer) && (
+          <Button
+            compact
+            icon="add"
+            label={t('common:new')}
+            spokenLabel={t('new')}
+            onPress={() => router.push('/customer/new')}
+          />
+        )
+      }
+      search={search}
+      searchPlaceholder={t('search')}
+      filters={<FilterChips value={filter} onChange={setFilter} />}
+      list={list}
+      empty={{
+        icon: 'people',
+        title: t(`none.${filter}`),
+        hint: filter === 'all' ? t(manages ? 'noneHint' : 'noneOnRoutes') : undefined,
+        action: filter === 'all' && <ImportButton kind="customers" />,
+      }}
+      detail={{ href: (id) => `/customer/${id}`, Screen: CustomerScreen }}
+      renderRow={(customer, link) => <ListRow {...rowOf(customer)} {...link} />}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+// The list of products.
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCan } from '@/src/auth/use-session';
+import { Button } from '@/src/components/button';
+import { Chips } from '@/src/components/chips';
+import { ListRow } from '@/src/components/list-row';
+import { ListScreen } from '@/src/components/list-screen';
+import { useSearch } from '@/src/components/search-box';
+import { ImportButton } from '@/src/features/office/imports/import-button';
+import { useWorksFromCopy } from '@/src/sync/use-copy';
+import { useProductRow } from './product-row';
+import { ProductScreen } from './product-screen';
+import { type ProductQuery, useProducts } from './use-products';
+
+const FILTERS = {
+  all: {},
+  low: { stock: 'low' },
+  out: { stock: 'out' },
+  archived: { archived: true },
+} satisfies Record<string, ProductQuery>;
+type Filter = keyof typeof FILTERS;
+
+export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
+  'use memo';
+  const { t } = useTranslation(['products', 'common']);
+  const manages = useCan()(productApi.createProduct);
+  const rowOf = useProductRow();
+  const search = useSearch({ onPhone: useWorksFromCopy() });
+  const [filter, setFilter] = useState<Filter>(stock === 'low' || stock === 'out' ? stock : 'all');
+  const list = useProducts({ q: search.q, ...FILTERS[filter] });
+  const offered: Filter[] = manages ? ['all', 'low', 'out', 'archived'] : ['all', 'low', 'out'];
+  const hasNone = filter === 'all' && !search.q && !list.data?.length;
+
+  return (
+    <ListScreen
+      title={t('title')}
+      action={
+        manages && (
+          <Button
+            compact
+            icon="add"
+            label={t('common:new')}
+            spokenLabel={t('new')}
+            onPress={() => router.push('/product/new')}
+          />
+        )
+      }
+      search={search}
+      searchPlaceholder={t('search')}
+      filters={
+        <Chips
+          scroll
+          label={t('show')}
+          options={offered.map((value) => ({ value, label: t(`filter.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      list={list}
+      empty={{
+        icon: 'cube',
+        title: t(`none.${filter}`),
+        hint: manages ? t(`noneHint.${filter}`) : undefined,
+        action: filter === 'all' && <ImportButton kind="products" />,
+      }}
+      detail={{ href: (id) => `/product/${id}`, Screen: ProductScreen }}
+      renderRow={(product, link) => <ListRow {...rowOf(product)} {...link} />}
+      footer={
+        manages &&
+        !hasNone && (
+          <Button
+            kind="second"
+            icon="download-outline"
+            label={t('goodsReceived')}
+            onPress={() => router.push('/goods-received')}
+          />
+        )
+      }
+    />
+  );
+}

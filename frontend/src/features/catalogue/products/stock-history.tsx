@@ -1,0 +1,94 @@
+// The changes to a product's stock: the latest few, and all of them.
+import type { Product } from '@pedhi/core/api/catalogue/products';
+import { stockApi, type StockMovement } from '@pedhi/core/api/catalogue/stock';
+import { formatQuantity } from '@pedhi/core/rules/quantity';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useList, useRead } from '@/src/api/use-read';
+import { Button } from '@/src/components/button';
+import { Section } from '@/src/components/card';
+import type { IconName } from '@/src/components/icon';
+import { ListRow } from '@/src/components/list-row';
+import { ListScreen } from '@/src/components/list-screen';
+import { NotLoaded } from '@/src/components/read-states';
+import { useSearch } from '@/src/components/search-box';
+import { Text } from '@/src/components/text';
+import { useFormat } from '@/src/i18n/use-format';
+import type { Tone } from '@/src/theme/tokens';
+import { useProduct } from './use-products';
+
+const RECENT = 5;
+
+const LOOKS: Record<StockMovement['kind'], { icon: IconName; tone: Tone }> = {
+  opening: { icon: 'flag', tone: 'neutral' },
+  received: { icon: 'download', tone: 'accent' },
+  count: { icon: 'clipboard', tone: 'violet' },
+  write_off: { icon: 'trash', tone: 'danger' },
+  reserved: { icon: 'cart', tone: 'info' },
+  released: { icon: 'close-circle', tone: 'neutral' },
+  returned: { icon: 'arrow-undo', tone: 'warning' },
+};
+
+function MovementRow({ movement }: { movement: StockMovement }): ReactElement {
+  const { t } = useTranslation('products');
+  const format = useFormat();
+  const { kind, qty, orderId } = movement;
+  return (
+    <ListRow
+      {...LOOKS[kind]}
+      title={t(`movement.${kind}`)}
+      subtitle={[movement.orderNumber, movement.reason].filter(Boolean).join(' · ')}
+      amount={`${qty > 0 ? '+' : ''}${formatQuantity(qty)}`}
+      amountInk={qty > 0 ? 'accent' : 'main'}
+      amountCaption={t('stockAfter', { stock: formatQuantity(movement.stockAfter) })}
+      badges={
+        <Text type="caption" ink="faint">
+          {[format.moment(movement.at), movement.createdByName].filter(Boolean).join(' · ')}
+        </Text>
+      }
+      onPress={orderId ? () => router.push(`/order/${orderId}`) : undefined}
+    />
+  );
+}
+
+export function RecentMovements({ product: { id } }: { product: Product }): ReactElement {
+  const { t } = useTranslation('products');
+  const read = useRead(stockApi.listMovements, { id, limit: RECENT });
+  return (
+    <Section
+      title={t('history')}
+      action={
+        !!read.data?.nextCursor && (
+          <Button
+            compact
+            kind="quiet"
+            label={t('seeAll')}
+            onPress={() => router.push(`/product/${id}/history`)}
+          />
+        )
+      }
+    >
+      {read.data?.items.map((movement) => <MovementRow key={movement.id} movement={movement} />) ?? (
+        <NotLoaded read={read} />
+      )}
+      {read.data?.items.length === 0 && <Text ink="secondary">{t('noMovements')}</Text>}
+    </Section>
+  );
+}
+
+export function StockHistoryScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('products');
+  const search = useSearch();
+  return (
+    <ListScreen
+      title={t('history')}
+      subtitle={useProduct(id).data?.name}
+      search={search}
+      searchPlaceholder={t('searchHistory')}
+      list={useList(stockApi.listMovements, { id, q: search.q })}
+      empty={{ icon: 'time', title: t('noMovements') }}
+      renderRow={(movement) => <MovementRow movement={movement} />}
+    />
+  );
+}

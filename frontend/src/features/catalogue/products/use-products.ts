@@ -1,0 +1,34 @@
+// How every screen reads products: a salesperson from the phone's copy, anyone else from the server.
+import { type Product, productApi } from '@pedhi/core/api/catalogue/products';
+import { stockLevelOf } from '@pedhi/core/rules/stock-level';
+import { type ListRead, type Read, useRead } from '@/src/api/use-read';
+import {
+  useCopiedOrListed,
+  useCopiedProductLookup,
+  useCopiedProducts,
+  useWorksFromCopy,
+} from '@/src/sync/use-copy';
+
+const HAS_STOCK = {
+  low: (product: Product) => stockLevelOf(product) !== 'in',
+  out: (product: Product) => stockLevelOf(product) === 'out',
+};
+
+export interface ProductQuery {
+  q?: string;
+  stock?: keyof typeof HAS_STOCK;
+  archived?: boolean;
+}
+
+export function useProducts(query: ProductQuery): ListRead<Product> {
+  const copied = useCopiedProducts({ q: query.q, where: query.stock && HAS_STOCK[query.stock] });
+  return useCopiedOrListed(copied, productApi.listProducts, query);
+}
+
+/** One that the copy lacks, such as an archived product, is asked of the server. */
+export function useProduct(id: string): Read<Product> {
+  const { data: lookUp, ...copy } = useCopiedProductLookup();
+  const copied = useWorksFromCopy() ? lookUp?.(id) : undefined;
+  const fetched = useRead(productApi.getProduct, { id }, { enabled: !copied });
+  return copied ? { ...copy, data: copied } : fetched;
+}

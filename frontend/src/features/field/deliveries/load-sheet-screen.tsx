@@ -1,0 +1,124 @@
+// What to put on the van in the morning, and what to count off it in the evening.
+import type { LoadLine, LoadSheet } from '@pedhi/core/api/field/deliveries';
+import type { Day } from '@pedhi/core/rules/calendar';
+import { formatQuantity } from '@pedhi/core/rules/quantity';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCan } from '@/src/auth/use-session';
+import { Badge } from '@/src/components/badge';
+import { IconButton } from '@/src/components/button';
+import { Chips } from '@/src/components/chips';
+import { DayStepper } from '@/src/components/day-picker';
+import { ListRow } from '@/src/components/list-row';
+import { localList, PagedList } from '@/src/components/paged-list';
+import { Screen } from '@/src/components/screen';
+import { usePacks } from '@/src/components/use-packs';
+import { useDevice } from '@/src/device/device';
+import { useStaff } from '@/src/features/team/members/staff-field';
+import { today, useFormat } from '@/src/i18n/use-format';
+import { PersonChips } from './person-chips';
+import { useLoadSheet } from './use-load-sheet';
+
+const SIDES = ['out', 'back'] as const;
+const WHY_BACK = { notAccepted: 'warning', undelivered: 'danger', empties: 'info' } as const;
+
+interface SheetRow {
+  id: string;
+  name: string;
+  quantity: string;
+  packs?: string | null;
+  why?: keyof typeof WHY_BACK;
+}
+
+function useRows(sheet: LoadSheet | undefined): Record<(typeof SIDES)[number], SheetRow[]> | undefined {
+  const format = useFormat();
+  const inPacks = usePacks();
+  if (!sheet) return undefined;
+  const goods = (lines: LoadLine[], why?: SheetRow['why']): SheetRow[] =>
+    lines.map((line) => ({
+      id: line.productId,
+      name: line.name,
+      quantity: format.quantity(line.qty, line.unit),
+      packs: inPacks(line.qty, line),
+      why,
+    }));
+  const { notAccepted = [], undelivered = [], empties = [] } = sheet.back ?? {};
+  return {
+    out: goods(sheet.lines),
+    back: [
+      ...goods(notAccepted, 'notAccepted'),
+      ...goods(undelivered, 'undelivered'),
+      ...empties.map(({ containerId, name, count }): SheetRow => ({
+        id: containerId,
+        name,
+        quantity: formatQuantity(count),
+        why: 'empties',
+      })),
+    ],
+  };
+}
+
+export function LoadSheetScreen(opened: { date?: Day; assignedTo?: string }): ReactElement {
+  const { t } = useTranslation(['deliveries', 'common']);
+  const format = useFormat();
+  const { files } = useDevice();
+  const manages = useCan()('deliveries.manage');
+  const [date, setDate] = useState(opened.date ?? today);
+  const [assignedTo, setAssignedTo] = useState(opened.assignedTo || undefined);
+  const [chosenSide, setSide] = useState<(typeof SIDES)[number]>();
+  const staff = useStaff('deliveries.work', { enabled: manages }).data;
+  const sheet = useLoadSheet(date, assignedTo);
+  const rows = useRows(sheet.data);
+  const side = chosenSide ?? (rows?.out.length === 0 && rows.back.length > 0 ? 'back' : 'out');
+  const shown = rows?.[side] ?? [];
+  const subtitle = [
+    format.day(date),
+    staff?.find(({ userId }) => userId === assignedTo)?.name,
+    side === 'out' ? t('count', { count: sheet.data?.stops ?? 0 }) : t('load.back'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  function share(): Promise<void> {
+    const lines = shown.map(
+      ({ name, quantity, packs, why }) =>
+        `${name}: ${packs ?? quantity}${why ? ` (${t(`back.${why}`)})` : ''}`,
+    );
+    return files.shareText([t('loadSheet'), subtitle, '', ...lines].join('\n'));
+  }
+
+  return (
+    <Screen
+      title={t('loadSheet')}
+      subtitle={subtitle}
+      scroll={false}
+      action={
+        shown.length > 0 && (
+          <IconButton icon="share-social-outline" label={t('common:share')} onPress={share} />
+        )
+      }
+    >
+      {manages && <DayStepper value={date} onChange={setDate} />}
+      {manages && <PersonChips value={assignedTo} onChange={setAssignedTo} />}
+      <Chips
+        label={t('view')}
+        options={SIDES.map((value) => ({ value, label: t(`load.${value}`) }))}
+        value={side}
+        onChange={setSide}
+      />
+      <PagedList
+        list={{ ...localList(shown), ...sheet, data: rows && shown }}
+        keyOf={({ id, why }) => `${id} ${why}`}
+        empty={{ icon: 'clipboard', title: t(`load.${side}.none`), hint: t(`load.${side}.noneHint`) }}
+        renderRow={({ name, packs, quantity, why }) => (
+          <ListRow
+            title={name}
+            subtitle={packs}
+            amount={quantity}
+            badges={why && <Badge label={t(`back.${why}`)} tone={WHY_BACK[why]} />}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

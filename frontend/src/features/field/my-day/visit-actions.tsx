@@ -1,0 +1,101 @@
+// What can be done at an outlet: order, order the same again, collect, or record that there was no order.
+import { routeApi } from '@pedhi/core/api/field/routes';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { type ReactElement, use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/src/components/button';
+import { ReasonDialog } from '@/src/components/form/reason-dialog';
+import { Row } from '@/src/components/layout';
+import { PlacementContext } from '@/src/components/screen';
+import type { PhoneOutlet } from '@/src/sync/queued-outlets';
+import { useQueuedWrite } from '@/src/sync/use-queue';
+import { useMyDay } from './use-my-day';
+
+const USUAL_REASONS = ['stocked', 'closed', 'away', 'dues', 'price'] as const;
+
+/** The first outlet after this one that has not been visited, or else one that was passed over. */
+function NextOutletButton({ afterId }: { afterId: string }): ReactElement | null {
+  const { t } = useTranslation('myDay');
+  const stops = useMyDay().data?.stops ?? [];
+  const here = stops.find(({ id }) => id === afterId)?.number ?? 0;
+  const unvisited = stops.filter(({ visits }) => visits.length === 0);
+  const next = unvisited.find(({ number }) => number > here) ?? unvisited[0];
+  if (use(PlacementContext) === 'pane' || !next) return null;
+  return (
+    <Button
+      compact
+      kind="second"
+      icon="arrow-forward"
+      label={t('nextOutlet')}
+      onPress={() => router.replace(`/visit/${next.id}`)}
+    />
+  );
+}
+
+/** `settled` says that today's visit has brought an order, or a reason for none. */
+export function VisitActions({
+  outlet: { id, name, lastOrder },
+  settled,
+}: {
+  outlet: PhoneOutlet;
+  settled: boolean;
+}): ReactElement {
+  const { t } = useTranslation(['myDay', 'common']);
+  const queue = useQueuedWrite();
+  const [asking, setAsking] = useState(false);
+
+  const recordNoOrder = (reason: string): Promise<unknown> =>
+    queue(
+      routeApi.recordNoOrder,
+      { id: randomUUID(), customerId: id, reason, at: new Date().toISOString() },
+      { title: t('noOrder'), subtitle: name, details: reason, dependsOn: [id] },
+    );
+
+  return (
+    <>
+      {settled ? (
+        <NextOutletButton afterId={id} />
+      ) : (
+        <Row wrap>
+          <Button grow compact kind="quiet" label={t('noOrder')} onPress={() => setAsking(true)} />
+          {lastOrder && (
+            <Button
+              grow
+              compact
+              kind="second"
+              icon="repeat"
+              label={t('repeat')}
+              onPress={() => router.push(`/order/new?customerId=${id}&repeat=1`)}
+            />
+          )}
+        </Row>
+      )}
+      <Row wrap>
+        <Button
+          grow
+          kind="second"
+          icon="wallet-outline"
+          label={t('collect')}
+          onPress={() => router.push(`/payment/new?customerId=${id}`)}
+        />
+        <Button
+          grow
+          icon="cart"
+          label={t('newOrder')}
+          onPress={() => router.push(`/order/new?customerId=${id}`)}
+        />
+      </Row>
+      {asking && (
+        <ReasonDialog
+          danger={false}
+          title={t('noOrderTitle')}
+          confirmLabel={t('common:save')}
+          suggestions={USUAL_REASONS.map((reason) => t(`reason.${reason}`))}
+          onSubmit={recordNoOrder}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+// The frame of a report: a period to step through, what was read for it, and its files.
+import type { Endpoint, InputOf, OutputOf } from '@pedhi/core/api/endpoint';
+import type { PeriodName } from '@pedhi/core/rules/tax-periods';
+import type { ReactElement, ReactNode } from 'react';
+import { useRead } from '@/src/api/use-read';
+import { Button } from '@/src/components/button';
+import { Loaded } from '@/src/components/read-states';
+import { Screen } from '@/src/components/screen';
+import { type FileEndpoint, useExport } from '@/src/features/office/documents/use-export';
+import { PeriodPicker } from './period-picker';
+import { useReportPeriod } from './use-report-period';
+
+interface PeriodReportScreenProps<E extends Endpoint> {
+  title: string;
+  report: E;
+  /** For a report that has no quarters. */
+  monthly?: boolean;
+  file: { endpoint: FileEndpoint; label: string; hidden?: (data: OutputOf<E>) => boolean };
+  children: (data: OutputOf<E>, period: PeriodName) => ReactNode;
+}
+
+export function PeriodReportScreen<E extends Endpoint>({
+  title,
+  report,
+  monthly,
+  file,
+  children,
+}: PeriodReportScreenProps<E>): ReactElement {
+  const chosen = useReportPeriod();
+  const period = monthly ? { month: chosen.month } : chosen.period;
+  const read = useRead(report, period as InputOf<E>);
+  const exportFile = useExport();
+  const footer = read.data !== undefined && !file.hidden?.(read.data) && (
+    <Button icon="share-outline" label={file.label} onPress={() => exportFile(file.endpoint, period)} />
+  );
+  return (
+    <Screen title={title} onRefresh={read.refresh} footer={footer}>
+      <PeriodPicker monthly={monthly} />
+      <Loaded read={read}>{(data) => children(data, period)}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+// Why an order is still a draft.
+import type { OrderNotice } from '@pedhi/core/api/selling/orders';
+import type { Shortage } from '@pedhi/core/api/catalogue/stock';
+import { formatRupees } from '@pedhi/core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCan } from '@/src/auth/use-session';
+import { Notice } from '@/src/components/notice';
+import { Text } from '@/src/components/text';
+import { useFormat } from '@/src/i18n/use-format';
+import { usePriceChange } from './use-price-change';
+
+export function ShortLines({ lines }: { lines: Shortage[] }): ReactElement[] {
+  const { t } = useTranslation('orders');
+  const format = useFormat();
+  return lines.map(({ productId, name, unit, wanted, available }) => (
+    <Text key={productId}>
+      {t('shortLine', {
+        name,
+        wanted: format.quantity(wanted, unit),
+        available: format.quantity(available, unit),
+      })}
+    </Text>
+  ));
+}
+
+export function DraftNotice({ notice }: { notice: OrderNotice }): ReactElement {
+  const { t } = useTranslation('orders');
+  const priceChange = usePriceChange();
+  const manages = useCan()('orders.manage');
+  return (
+    <Notice tone="warning" title={t(`notice.${notice.kind}`)}>
+      {notice.kind === 'short_stock' && <ShortLines lines={notice.lines} />}
+      {notice.kind === 'price_changed' &&
+        notice.lines.map(({ position, name, quoted, current, wasWithTax }) => (
+          <Text key={position}>
+            {t('changedPrice', { name, ...priceChange(quoted, current, wasWithTax) })}
+          </Text>
+        ))}
+      {notice.kind === 'credit_limit' && (
+        <Text>
+          {t('owedAndLimit', { owed: formatRupees(notice.owed), limit: formatRupees(notice.limit) })}
+        </Text>
+      )}
+      <Text type="caption" ink="secondary">
+        {t(manages ? `remedy.${notice.kind}` : 'managerDecides')}
+      </Text>
+    </Notice>
+  );
+}
