@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { ShownFields } from './use-schema-form';
 
 const MOST_NAMED = 6;
+const LONGEST_LINE = 160;
 
 export interface Versioned {
   version?: number;
@@ -37,16 +38,22 @@ export function useEditing<Values extends FieldValues, Checked, Edited extends V
       ([name, value]) => name in typed && !isSame(value, before[name as keyof Edited]),
     );
     const untouched = theirs.filter(([name]) => isSame(typed[name], opened[name]));
-    const changes = theirs.flatMap(([name, value]) => {
-      const { label, show = String } = shownFields.get(name) ?? {};
-      const shown = value === null || value === '' ? '' : show(value as never);
-      return label ? t('nowIs', { label, value: shown || t('leftEmpty') }) : [];
-    });
+    // Those that the next save would overwrite come first, since only so many fit above the button.
+    const changes = [...theirs.filter((change) => !untouched.includes(change)), ...untouched].flatMap(
+      ([name, value]) => {
+        const { label, show = String } = shownFields.get(name) ?? {};
+        const shown = value === null || value === '' ? '' : show(value as never);
+        return label ? t('nowIs', { label, value: shown || t('leftEmpty') }) : [];
+      },
+    );
     form.reset({ ...opened, ...Object.fromEntries(theirs) } as Values);
     form.reset({ ...typed, ...Object.fromEntries(untouched) }, { keepDefaultValues: true });
-    changes.push(...((await onChangedMeanwhile?.(now, before)) ?? []));
+    changes.unshift(...((await onChangedMeanwhile?.(now, before)) ?? []));
     setSeen(now);
-    return [t('changedMeanwhile'), ...changes, t('typedIsKept')].join('\n');
+    const listed = changes
+      .slice(0, MOST_NAMED)
+      .map((line) => (line.length > LONGEST_LINE ? `${line.slice(0, LONGEST_LINE)}…` : line));
+    return [t('changedMeanwhile'), ...listed, t('typedIsKept')].join('\n');
   }
 
   return { version: seen?.version, catchUp };

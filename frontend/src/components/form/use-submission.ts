@@ -20,6 +20,12 @@ export interface Submission {
   shownFields: ShownFields;
 }
 
+interface Try {
+  /** The form's values at the time, as JSON. */
+  typed: string;
+  save: () => unknown;
+}
+
 function problemsIn(errors: object, parent: string[] = []): { path: string; message: string }[] {
   if ('message' in errors && typeof errors.message === 'string')
     return [{ path: parent.join('.'), message: errors.message }];
@@ -39,15 +45,15 @@ export function useSubmission<Values extends FieldValues, Checked, Edited extend
   const [fault, setFault] = useState<unknown>();
   const [changes, setChanges] = useState<string>();
   const { version, catchUp } = useEditing(form, shownFields, edit);
-  const lostTry = useRef<() => unknown>(null);
+  const lostTry = useRef<Try>(null);
 
-  async function send(save: () => unknown): Promise<void> {
+  async function send(attempt: Try): Promise<void> {
     try {
-      await save();
+      await attempt.save();
       lostTry.current = null;
     } catch (thrown) {
       if (mayHaveLanded(thrown) || (thrown instanceof FirstTrySaved && !lostTry.current))
-        lostTry.current = save;
+        lostTry.current = attempt;
       if (!(thrown instanceof Refused)) return setFault(thrown);
       if (thrown.code === 'changed_meanwhile' && edit.editing)
         return catchUp(thrown.details.current as Edited).then(setChanges, setFault);
@@ -66,7 +72,17 @@ export function useSubmission<Values extends FieldValues, Checked, Edited extend
       fault.accept();
       return send(lostTry.current);
     }
-    return form.handleSubmit((values) => send(() => onSubmit(values, version)))();
+    const typed = JSON.stringify(form.getValues());
+    return form.handleSubmit(
+      (values) => send({ typed, save: () => onSubmit(values, version) }),
+      async (errors) => {
+        // Fields that passed before a lost try and fail unchanged have had their limits lowered, perhaps by that very try.
+        const lost = lostTry.current;
+        if (lost?.typed !== typed || problemsIn(errors).some(({ path }) => !shownFields.has(path))) return;
+        form.clearErrors();
+        await send(lost);
+      },
+    )();
   }
 
   const problems = problemsIn(form.formState.errors);
