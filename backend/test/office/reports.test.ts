@@ -254,9 +254,10 @@ test('a corrected HSN code reaches the return and later credit notes, and leaves
   expect((await read('getGstr1', february)).hsn.hsn_b2c).toMatchObject([{ hsn_sc: '3401', qty: -1 }]);
   expect((await read('getGstr1Summary', february)).flaws).toContainEqual({ kind: 'negative_rows', count: 2 });
   await owner.call(filedMonthApi.markMonthFiled, { month });
-  expect(await owner.attempt(reportApi.correctHsn, { month, ...wrong })).toMatchObject(
-    refused(409, 'period_filed'),
-  );
+  for (const period of [{ month }, { quarter: '2027-03' }])
+    expect(await owner.attempt(reportApi.correctHsn, { ...period, ...wrong })).toMatchObject(
+      refused(409, 'period_filed'),
+    );
 });
 
 test('a credit note after 30 November of the next financial year lowers no tax', async () => {

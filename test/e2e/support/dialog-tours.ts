@@ -50,6 +50,7 @@ export async function dialogTours({ owner, seller, driver, dear, outlets }) {
       [`/customer/${customer}/prices`]: ['Sunflower', 'Add a price'],
       [`/statement/${customer}`]: ['Other dates'],
       '/invoices': ['More billing'],
+      '/report/gstr1': ['Correct an HSN code'],
       [`/invoice/${invoice}`]: ['Cancel invoice'],
       [`/payment/${await payment('pending')}`]: ['Not received', 'Mark received'],
       [`/payment/${await payment('captured')}`]: ['Reverse payment'],

@@ -1,6 +1,7 @@
 // Reports. Each adds up the amounts that invoices and credit notes stored, and never works tax out again.
 import { z } from 'zod';
 import { ANY_APP } from '../../rules/apps.ts';
+import { formatMonth, type Month } from '../../rules/calendar.ts';
 import { GSTR1_TABLES } from '../../rules/gst-returns.ts';
 import { UNITS } from '../../rules/quantity.ts';
 import { quarterOf } from '../../rules/tax-periods.ts';
@@ -203,10 +204,10 @@ export const reportApi = endpoints({
 });
 
 export const refuseReport = refusals({
-  period_filed: () => ({
+  period_filed: ({ month }: { month: Month }) => ({
     status: 409,
-    en: 'This return is marked as filed. Reopen it to correct a code.',
-    hi: 'यह रिटर्न भरा हुआ दर्ज है। कोड सुधारने के लिए इसे फिर खोलें।',
+    en: `${formatMonth(month)} is marked as filed. Reopen it to correct a code.`,
+    hi: `${formatMonth(month, 'hi')} का रिटर्न भरा हुआ दर्ज है। कोड सुधारने के लिए इसे फिर खोलें।`,
   }),
   files_no_returns: () => ({
     status: 409,

@@ -4,6 +4,10 @@ import type { Wording } from '@pedhi/core/rules/language';
 export const creditNotes = {
   title: { en: 'Credit notes', hi: 'क्रेडिट नोट' },
   one: { en: 'Credit note', hi: 'क्रेडिट नोट' },
+  tooLateForTax: {
+    en: "It came after the 30 November that follows its invoice's financial year. The customer is credited in full, but your GST is not lowered.",
+    hi: 'यह इनवॉइस के वित्त वर्ष के बाद वाले 30 नवंबर के बाद बना है। ग्राहक को पूरा क्रेडिट मिलेगा, पर आपका GST नहीं घटेगा।',
+  },
   new: { en: 'New credit note', hi: 'नया क्रेडिट नोट' },
   none: { en: 'No credit notes yet', hi: 'अभी कोई क्रेडिट नोट नहीं' },
   noneHint: {

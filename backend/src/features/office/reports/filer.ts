@@ -1,6 +1,6 @@
 // Whose return it is, and which documents belong in it.
 import { refuseReport } from '@pedhi/core/api/office/reports';
-import type { Moment } from '@pedhi/core/rules/calendar';
+import type { Moment, Month } from '@pedhi/core/rules/calendar';
 import type { TaxPeriod } from '@pedhi/core/rules/tax-periods';
 import { and, inArray, type SQL, sql } from 'drizzle-orm';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
@@ -25,8 +25,15 @@ export const documentsOfReturn = (scope: Scope, source: Source, period: TaxPerio
 export const buyerGstinOf = ({ documents }: Source): SQL<string | null> =>
   sql`${documents.buyer} ->> 'gstin'`;
 
+export function filedMonthsOf(
+  { db }: Scope,
+  { months }: TaxPeriod,
+): Promise<{ month: Month; filedAt: Moment }[]> {
+  return db.select().from(filedMonths).where(inArray(filedMonths.month, months)).orderBy(filedMonths.month);
+}
+
 /** Null until every month of the period is marked as filed. */
-export async function filedAt({ db }: Scope, { months }: TaxPeriod): Promise<Moment | null> {
-  const filed = await db.select().from(filedMonths).where(inArray(filedMonths.month, months));
-  return filed[months.length - 1]?.filedAt ?? null;
+export async function filedAt(scope: Scope, period: TaxPeriod): Promise<Moment | null> {
+  const filed = await filedMonthsOf(scope, period);
+  return filed[period.months.length - 1]?.filedAt ?? null;
 }

@@ -12,7 +12,7 @@ import { hsnCorrections } from '../../../db/schema/hsn-corrections.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
-import { buyerGstinOf, documentsOfReturn, filedAt } from './filer.ts';
+import { buyerGstinOf, documentsOfReturn, filedMonthsOf } from './filer.ts';
 import { CREDITED, INVOICED, type Source, summedAmounts, taxLines, total } from './lines.ts';
 
 const monthOf = (day: SQLWrapper): SQL<Month> => sql`to_char(${day}, 'YYYY-MM')`;
@@ -85,7 +85,8 @@ export async function pageOfSoldItems(
 }
 
 export async function correctHsn(scope: Scope, period: TaxPeriod, item: SoldItem): Promise<SoldItem> {
-  if (await filedAt(scope, period)) throw refuseReport.period_filed();
+  const [filed] = await filedMonthsOf(scope, period);
+  if (filed) throw refuseReport.period_filed({ month: filed.month });
   const before = found((await soldItems(scope, period)).filter((sold) => keyOf(sold) === keyOf(item)));
   const { businessId, month, hsn, description } = hsnCorrections;
   await scope.db

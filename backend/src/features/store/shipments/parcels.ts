@@ -77,20 +77,19 @@ const pageOfShipments = pagedList<{ status?: ShipmentStatus; tracking?: string; 
   sort: newestFirst(shipments.seq),
 });
 
-/** Null when no parcel's tracking number holds `q`. Fewer than five characters must be the whole number. */
+/** A LIKE pattern for the tracking numbers that `q` finds, or null. A part has five characters or more, and a digit. */
 async function trackingPattern({ db }: Scope, q = ''): Promise<string | null> {
-  const key = q
-    .toLowerCase()
-    .replace(/[\s-]/g, '')
-    .replace(/[\\%_]/g, '\\$&');
+  const key = q.toLowerCase().replace(/[\s-]/g, '');
   if (!key) return null;
-  const pattern = key.length < 5 ? key : `%${key}%`;
-  const hits = await db
-    .select({ seq: shipments.seq })
+  const whole = key.replace(/[\\%_]/g, '\\$&');
+  const isPart = key.length >= 5 && /\d/.test(key);
+  const pattern = isPart ? `%${whole}%` : whole;
+  const [hit] = await db
+    .select({ key: shipments.trackingKey })
     .from(shipments)
-    .where(like(shipments.trackingKey, pattern))
+    .where(isPart ? like(shipments.trackingKey, pattern) : eq(shipments.trackingKey, key))
     .limit(1);
-  return hits.length > 0 ? pattern : null;
+  return hit ? pattern : null;
 }
 
 /** `q` is an order's number, or part of a tracking number or of a customer's name or phone. */

@@ -4,6 +4,7 @@ import { documentApi } from '@pedhi/core/api/office/documents';
 import { ledgerApi } from '@pedhi/core/api/billing/ledger';
 import { mergeLines } from '@pedhi/core/rules/billing';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { isTooLateForTax } from '@pedhi/core/rules/tax-periods';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { useRead } from '@/src/api/use-read';
 import { Card } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
 import { ListRow } from '@/src/components/list-row';
+import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { ShareDocumentButton } from '@/src/features/office/documents/share-document-button';
 import { BuyerSection, ItemsSection, NumberAndDay } from '@/src/features/billing/invoices/bill-parts';
@@ -43,6 +45,9 @@ export function CreditNoteScreen({ id }: { id: string }): ReactElement {
             <Fact label={t('invoices:credited')} value={formatRupees(note.total)} ink="warning" />
             <Fact label={t('common:reason')} value={format.reason(note.reason)} />
           </Card>
+          {note.taxTotal > 0 && isTooLateForTax(note) && (
+            <Notice tone="warning" message={t('tooLateForTax')} />
+          )}
           <CreditToRefund customerId={note.customerId} />
           <ListRow
             icon="receipt"
