@@ -3,6 +3,7 @@ import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { ledgerApi } from '@pedhi/core/api/billing/ledger';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { refundApi } from '@pedhi/core/api/billing/refunds';
 import { addDays, addMinutes, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
 import { openBooks } from '../../../test/support/books.ts';
@@ -135,6 +136,10 @@ test('goods that are delivered and not billed show beside the balance, less what
     (await owner.call(ledgerApi.listLedger, {})).items[0],
   ];
   expect(await everywhere()).toMatchObject(Array(4).fill({ balance: -54_00, deliveredUnbilled: 354_00 }));
+  const refund = { customerId, amount: 54_00, method: 'cash' };
+  expect(await owner.attempt(refundApi.createRefund, refund)).toMatchObject(
+    refused(409, 'refund_above_credit'),
+  );
   const link = await pay(300_00, { method: 'card_link' });
   await owner.call(invoiceApi.createInvoice, { orderId: kept.id });
   expect(await everywhere()).toMatchObject(Array(4).fill({ balance: 182_00, deliveredUnbilled: 118_00 }));

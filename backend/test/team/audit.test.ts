@@ -6,6 +6,7 @@ import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
+import { storeApi } from '@pedhi/core/api/store/store';
 import { expect, test } from 'vitest';
 import { refused, testServer } from '../support/server.ts';
 
@@ -99,4 +100,8 @@ test('a changed UPI ID or bank account shows the old and the new', async () => {
     { subject: 'upiId', before: 'asha@okaxis', after: 'other@ybl' },
   ]);
   expect(await trail(owner, { q: 'UPI ID' })).toHaveLength(2);
+  await owner.call(storeApi.updateStoreSettings, { shippingCharge: 40_00, open: true });
+  expect(await trail(owner, { limit: 1 })).toMatchObject([
+    { subject: 'shippingCharge', before: '0', after: '4000' },
+  ]);
 });

@@ -29,3 +29,11 @@ export function matchUp<Credit extends Sum, Due extends Sum>(
   }
   return pairs;
 }
+
+/** What can be handed back: the advance less all dues, and less what delivered goods will take of it once billed. */
+export function refundableOf(
+  advanceLessDues: number,
+  account: { balance: number; deliveredUnbilled: number },
+): number {
+  return Math.max(0, Math.min(advanceLessDues, -account.balance - account.deliveredUnbilled));
+}

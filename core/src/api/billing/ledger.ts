@@ -56,7 +56,7 @@ const standing = z.object({
   advance: z.number(),
   /** Paid for orders that have no invoice yet. */
   held: z.number(),
-  /** The advance that would be left once every due was met. */
+  /** The advance that would be left once every due was met and delivered goods were billed. */
   refundable: z.number(),
 });
 export type Standing = z.infer<typeof standing>;

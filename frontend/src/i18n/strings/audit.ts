@@ -23,6 +23,7 @@ export const audit = {
   'topic.business': { en: 'Business', hi: 'व्यापार' },
   'records.products': { en: 'Products', hi: 'प्रोडक्ट' },
   'records.customers': { en: 'Customers', hi: 'ग्राहक' },
+  'records.part': { en: 'Part of everything', hi: 'सारे रिकॉर्ड का एक हिस्सा' },
   'records.everything': { en: 'Everything', hi: 'सब कुछ' },
   ...AUDIT_WORDS,
 } satisfies Record<string, Wording>;

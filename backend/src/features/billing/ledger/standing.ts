@@ -1,7 +1,7 @@
 // How much is owed and how old it is, for one customer or for all.
 import type { LedgerSummary, Standing } from '@pedhi/core/api/billing/ledger';
 import { ageDues, type Ageing, totalAged } from '@pedhi/core/rules/ageing';
-import { totalOf } from '@pedhi/core/rules/allocation';
+import { refundableOf, totalOf } from '@pedhi/core/rules/allocation';
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { found, prepared } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
@@ -74,6 +74,6 @@ export async function standingOf(scope: Scope, customerId: string): Promise<Stan
     ageing,
     advance,
     held,
-    refundable: Math.max(0, advance - totalAged(ageing)),
+    refundable: refundableOf(advance - totalAged(ageing), customer),
   };
 }

@@ -1,6 +1,6 @@
 // Hands a customer's credit back.
 import { type NewRefund, refuseRefund } from '@pedhi/core/api/billing/refunds';
-import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
+import { matchUp, refundableOf, totalOf } from '@pedhi/core/rules/allocation';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { customerMatches } from '../../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
@@ -10,6 +10,7 @@ import { refunds } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { lockAccount, postEntry } from '../../catalogue/balances/balances.ts';
+import { withUnbilled } from '../../catalogue/balances/unbilled.ts';
 import { memberName } from '../../team/members/members.ts';
 import { freeCredits } from './advances.ts';
 import { allocate } from './allocations.ts';
@@ -32,13 +33,14 @@ export const pageOfRefunds = pagedList<{ customerId?: string }>()({
   sort: newestFirst(refunds.seq),
 });
 
-/** The customer's credit is the advance that would be left once every due was met. */
+/** The customer's credit is the advance that would be left once every due was met and delivered goods were billed. */
 export async function makeRefund(scope: Scope, given: NewRefund): Promise<typeof refunds.$inferSelect> {
   const { db, actor, now } = scope;
   const { customerId, amount, method, note } = given;
   const account = await lockAccount(scope, customerId);
   const credits = await freeCredits(scope, account);
-  const credit = Math.max(0, totalOf(credits) - totalOf(await oldestDues(scope, account, totalOf(credits))));
+  const dues = await oldestDues(scope, account, totalOf(credits));
+  const credit = refundableOf(totalOf(credits) - totalOf(dues), await withUnbilled(scope, account));
   if (amount > credit) throw refuseRefund.refund_above_credit({ credit });
 
   const refund = found(

@@ -19,7 +19,7 @@ export const importHandlers = implement(importApi, {
 
   async exportEverything(scope, { cursor }) {
     const part = await exportEverything(scope, cursor);
-    await audit(scope, { action: 'records_exported', subject: 'everything' });
+    await audit(scope, { action: 'records_exported', subject: part.nextCursor ? 'part' : 'everything' });
     return part;
   },
 });

@@ -14,7 +14,7 @@ import { inStore, products } from '../../../db/schema/products.ts';
 import { storePictures, storeSettings } from '../../../db/schema/store.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { implement } from '../../../http/route.ts';
-import { audit } from '../../team/audit/audit.ts';
+import { auditSettings } from '../../team/audit/audit.ts';
 import { setListed } from '../../catalogue/products/listing.ts';
 import { previewKey, publicUrl, storePath } from './links.ts';
 import { addPhoto, listingOf, makeCover, pageOfListings, removePhoto, thumbnailUrl } from './listings.ts';
@@ -52,12 +52,12 @@ export const storeHandlers = implement(storeApi, {
   getStoreSettings: describeStore,
 
   async updateStoreSettings(scope, { version, ...changes }) {
-    await scope.db.select().from(storeSettings).for('no key update');
+    const [before = {}] = await scope.db.select().from(storeSettings).for('no key update');
     requireVersion(versionedStoreSettings, await describeStore(scope), version);
     if (Object.keys(changes).length === 0) return describeStore(scope);
     if (changes.slug && !(await claimAddress(scope, changes.slug))) throw refuseStore.store_address_taken();
     await scope.db.update(storeSettings).set(changes);
-    await audit(scope, { action: 'settings_changed', subject: 'storeSettings' });
+    await auditSettings(scope, Object.keys(changes) as (keyof typeof changes)[], before, changes);
     return describeStore(scope);
   },
 

@@ -45,6 +45,10 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     composition: named('audit:switch'),
     invoiceOnDispatch: named('audit:switch'),
     equalHalves: named('audit:switch'),
+    open: named('audit:switch'),
+    cashOnDelivery: named('audit:switch'),
+    shippingCharge: rupees,
+    freeShippingAbove: rupees,
     gstRates: listOf(percent),
     tradeFeatures: listOf(named('businesses:feature')),
   };
