@@ -23,13 +23,18 @@ export function openTraffic(fleet) {
       answers[outcome] = (answers[outcome] ?? 0) + 1;
     },
 
-    /** Tries the servers in turn until `request(url)` gets something other than silence or a 5xx. */
+    /** Tries the servers in turn until `request(url)` gets something other than silence, a 5xx or "busy". */
     async insist(first, name, request) {
       for (let tries = 0; tries < MOST_TRIES; tries++) {
         const began = performance.now();
         const reply = await request(fleet.urls[(first + tries) % fleet.urls.length]).catch((fault) => {
           if (!fault.cause) throw fault;
         });
+        if (reply?.body?.code === 'busy') {
+          traffic.count('retries', 'after busy');
+          await setTimeout(reply.body.details.seconds * 1000);
+          continue;
+        }
         if (reply?.status < 500) return reply;
         traffic.count('retries', reply ? 'after a 5xx' : 'after no answer');
         if (reply && !fleet.wasCutSince(began)) traffic.surprises.push(`${name} answered ${reply.status}.`);

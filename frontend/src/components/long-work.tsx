@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useApi } from '@/src/api/use-api';
-import { radius, space } from '@/src/theme/tokens';
+import { radius, size, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 import { Row } from './layout';
 import { Text } from './text';
@@ -26,7 +26,12 @@ export function LongWork(): ReactElement | null {
   const { top } = useSafeAreaInsets();
   if (!progress) return null;
   return (
-    <Row style={[styles.pill, { top: top + space.sm, backgroundColor: solid, borderColor: tones.info.edge }]}>
+    <Row
+      style={[
+        styles.pill,
+        { top: top + size.header + space.sm, backgroundColor: solid, borderColor: tones.info.edge },
+      ]}
+    >
       <ActivityIndicator aria-hidden color={tones.info.ink} />
       <Text type="value" style={styles.text}>
         {progressText(progress)}
