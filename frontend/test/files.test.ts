@@ -65,7 +65,13 @@ test("a page is printed on A4 whatever the phone's font size, and shared under i
     return { uri: 'file:///cache/Print/random.pdf' };
   });
   for (const content of ['due', 'paid']) await files.shareAsPdf({ fileName: 'INV-0001.html', content });
-  expect(printToFileAsync).toHaveBeenLastCalledWith({ html: 'paid', width: 595, height: 842, textZoom: 100 });
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    html: 'paid',
+    width: 595,
+    height: 842,
+    margins: { top: 27, bottom: 27, left: 0, right: 0 },
+    textZoom: 100,
+  });
   expect(shared.at(-1)).toEqual(['file:///cache/INV-0001.pdf', 'application/pdf', 'paid']);
 });
 

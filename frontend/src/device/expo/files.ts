@@ -7,7 +7,8 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Files, PickedFile } from '../files';
 
-const A4_POINTS = { width: 595, height: 842 };
+// Only iOS reads `margins`. Android takes them from the document's `@page` rule.
+const A4_POINTS = { width: 595, height: 842, margins: { top: 27, bottom: 27, left: 0, right: 0 } };
 
 function picked(uri: string, name?: string): PickedFile {
   const file = new File(uri);
