@@ -8,7 +8,7 @@ import type { Language } from '@pedhi/core/rules/language';
 import { SLUG_PATTERN } from '@pedhi/core/rules/store';
 import { eq } from 'drizzle-orm';
 import { type Request, type RequestHandler, type Response, urlencoded } from 'express';
-import { found, prepared } from '../db/prepared.ts';
+import { found } from '../db/prepared.ts';
 import { businesses } from '../db/schema/businesses.ts';
 import { storeAddresses, storeSettings } from '../db/schema/store.ts';
 import { inBusiness, type Scope } from '../db/scope.ts';
@@ -37,20 +37,18 @@ export interface Shop {
   previewing?: boolean;
 }
 
-const findStore = prepared<{ slug: string }>()((db, { slug }) =>
-  db
-    .select({ store: storeSettings, business: businesses, apps: activeApps })
-    .from(storeAddresses)
-    .innerJoin(storeSettings, eq(storeSettings.businessId, storeAddresses.businessId))
-    .innerJoin(businesses, eq(businesses.id, storeAddresses.businessId))
-    .where(eq(storeAddresses.slug, slug)),
-);
-
 export function enterShop(services: Services): RequestHandler<{ slug: string }> {
   return async (request, response, next) => {
     const slug = request.params.slug.toLowerCase();
     if (!SLUG_PATTERN.test(slug)) throw refuse.not_found();
-    const { store, business, apps } = found(await findStore(services.db, { slug }));
+    const { store, business, apps } = found(
+      await services.db
+        .select({ store: storeSettings, business: businesses, apps: activeApps })
+        .from(storeAddresses)
+        .innerJoin(storeSettings, eq(storeSettings.businessId, storeAddresses.businessId))
+        .innerJoin(businesses, eq(businesses.id, storeAddresses.businessId))
+        .where(eq(storeAddresses.slug, slug)),
+    );
     const home = storePath(store);
     if (request.baseUrl !== home) return response.redirect(307, home + request.url);
 

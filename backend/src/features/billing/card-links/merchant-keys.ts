@@ -1,12 +1,9 @@
 // The key by which the gateway knows a business.
 import type { CardSettings } from '@pedhi/core/api/billing/card-links';
-import { prepared } from '../../../db/prepared.ts';
 import { gatewayKeys } from '../../../db/schema/card-links.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { sealKey, unsealKey } from './secrets.ts';
-
-const findKey = prepared<object>()((db) => db.select().from(gatewayKeys));
 
 /** A business that has entered a key never falls back to the server's, which would send its money elsewhere. */
 export async function merchantKeyOf({
@@ -14,7 +11,7 @@ export async function merchantKeyOf({
   services,
   business,
 }: Scope): Promise<{ key?: string; savedAt: string | null }> {
-  const [own] = await findKey(db, {});
+  const [own] = await db.select().from(gatewayKeys);
   if (!own) return { key: services.settings.GATEWAY_KEY, savedAt: null };
   return { key: unsealKey(services, business.id, own.sealedKey), savedAt: own.savedAt };
 }

@@ -8,7 +8,6 @@ import {
   GatewayRefusal,
   type LinkRequest,
 } from '../../../adapters/card-gateway.ts';
-import { prepared } from '../../../db/prepared.ts';
 import { cardLinks } from '../../../db/schema/card-links.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
@@ -31,22 +30,12 @@ interface Step extends Recipient {
   call(gateway: CardGateway): Promise<GatewayLink>;
 }
 
-const findOpenLink = prepared<{ paymentId: string }>()((db, { paymentId }) =>
-  db
-    .select({
-      link: cardLinks,
-      payment: payments,
-      phone: customers.phone,
-      document: sql<string | null>`coalesce(${invoices.number}, ${orders.number})`,
-    })
-    .from(cardLinks)
-    .innerJoin(payments, eq(payments.id, cardLinks.paymentId))
-    .innerJoin(customers, eq(customers.id, payments.customerId))
-    .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
-    .leftJoin(orders, eq(orders.id, payments.orderId))
-    .where(and(eq(cardLinks.paymentId, paymentId), isNotNull(cardLinks.nextCheckAt))),
-);
-type OpenLink = Awaited<ReturnType<typeof findOpenLink>>[number];
+interface OpenLink {
+  link: typeof cardLinks.$inferSelect;
+  payment: PaymentRow;
+  phone: string | null;
+  document: string | null;
+}
 
 /** Most links are paid soon, so the wait is a tenth of the link's age. */
 function nextCheck(askedAt: Moment, now: Moment): Moment {
@@ -71,7 +60,19 @@ function linkRequest({ services, business, now }: Scope, { link, payment, docume
 /** Also sets the next check, so that one follows whatever becomes of this call. */
 async function nextStep(scope: Scope, paymentId: string): Promise<Step | undefined> {
   const { db, now } = scope;
-  const [open] = await findOpenLink(db, { paymentId });
+  const [open] = await db
+    .select({
+      link: cardLinks,
+      payment: payments,
+      phone: customers.phone,
+      document: sql<string | null>`coalesce(${invoices.number}, ${orders.number})`,
+    })
+    .from(cardLinks)
+    .innerJoin(payments, eq(payments.id, cardLinks.paymentId))
+    .innerJoin(customers, eq(customers.id, payments.customerId))
+    .leftJoin(invoices, eq(invoices.id, payments.invoiceId))
+    .leftJoin(orders, eq(orders.id, payments.orderId))
+    .where(and(eq(cardLinks.paymentId, paymentId), isNotNull(cardLinks.nextCheckAt)));
   if (!open) return undefined;
   const { link, payment, document } = open;
   const { gatewayRef } = payment;

@@ -4,7 +4,7 @@ import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { may } from '@pedhi/core/rules/roles';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { cashCollections, cashHandovers } from '../../../db/schema/cash.ts';
 import { memberships } from '../../../db/schema/members.ts';
@@ -12,15 +12,16 @@ import type { MemberScope, Scope } from '../../../db/scope.ts';
 import { type CashPayment, explainCountedCash, lockHolder } from './corrections.ts';
 import { getCashHolder } from './reads.ts';
 
-const selectRole = prepared<{ userId: string }>()((db, { userId }) =>
-  db.select({ role: memberships.role }).from(memberships).where(eq(memberships.userId, userId)),
-);
-
 const insertCollections = insertRows(cashCollections);
 
 /** What the Owner or the accountant takes is in the office already. */
 async function isOffice({ db, actor }: Scope, userId: string): Promise<boolean> {
-  const { role } = userId === actor?.userId ? actor : found(await selectRole(db, { userId }));
+  const { role } =
+    userId === actor?.userId
+      ? actor
+      : found(
+          await db.select({ role: memberships.role }).from(memberships).where(eq(memberships.userId, userId)),
+        );
   return may(role, 'payments.manage');
 }
 

@@ -4,7 +4,7 @@ import { refuse } from '@pedhi/core/api/refusals';
 import { may } from '@pedhi/core/rules/roles';
 import { and, eq, getTableColumns, inArray, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import { alphabetical, newestFirst, pagedList } from '../../../db/paging.ts';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { cashCollections, cashHandovers } from '../../../db/schema/cash.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { memberships } from '../../../db/schema/members.ts';
@@ -46,12 +46,8 @@ export const pageOfHolders = pagedList()({
   sort: alphabetical(lowerName, memberships.id),
 });
 
-const findHolder = prepared<{ userId: string }>()((db, { userId }) =>
-  db.select(holder).from(memberships).where(eq(memberships.userId, userId)),
-);
-
 export async function holderOf({ db }: Scope, userId: string): Promise<CashHolder> {
-  return found(await findHolder(db, { userId }));
+  return found(await db.select(holder).from(memberships).where(eq(memberships.userId, userId)));
 }
 
 export async function getCashHolder(scope: MemberScope, userId: string): Promise<CashHolder> {

@@ -5,7 +5,7 @@ import { refuse } from '@pedhi/core/api/refusals';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { eq } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -63,13 +63,14 @@ export async function issueDraft(
   return { id, number, customerId };
 }
 
-const findCustomerId = prepared<{ id: string }>()((db, { id }) =>
-  db.select({ customerId: invoices.customerId }).from(invoices).where(eq(invoices.id, id)),
-);
-
 /** An invoice changes only under its customer's lock, so this takes that and then reads it. */
 export async function lockLiveInvoice(scope: Scope, id: string): Promise<StoredInvoice> {
-  await lockCustomer(scope, found(await findCustomerId(scope.db, { id })).customerId);
+  await lockCustomer(
+    scope,
+    found(
+      await scope.db.select({ customerId: invoices.customerId }).from(invoices).where(eq(invoices.id, id)),
+    ).customerId,
+  );
   const invoice = await getInvoice(scope, id);
   if (invoice.status === 'cancelled') throw refuseInvoice.invoice_cancelled({ number: invoice.number });
   return invoice;

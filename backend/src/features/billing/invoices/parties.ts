@@ -3,7 +3,7 @@ import type { Business } from '@pedhi/core/api/team/businesses';
 import type { Invoice, Party } from '@pedhi/core/api/billing/invoices';
 import type { ShipTo } from '@pedhi/core/api/selling/orders';
 import { eq } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import type { Scope } from '../../../db/scope.ts';
 
@@ -15,15 +15,11 @@ export function sellerOf(business: Business): Invoice['seller'] {
   return { ...partyOf({ ...business, name: business.legalName }), composition: business.composition };
 }
 
-const findCustomer = prepared<{ id: string }>()((db, { id }) =>
-  db.select().from(customers).where(eq(customers.id, id)),
-);
-
 /** A shopper is billed under the name and address typed for that order, since anyone may type a phone number. */
 export async function buyerOf(
   { db }: Scope,
   { customerId, shipTo }: { customerId: string; shipTo?: ShipTo | null },
 ): Promise<Party> {
-  const customer = found(await findCustomer(db, { id: customerId }));
+  const customer = found(await db.select().from(customers).where(eq(customers.id, customerId)));
   return partyOf(shipTo && customer.guest && !customer.gstin ? { ...shipTo, gstin: null } : customer);
 }

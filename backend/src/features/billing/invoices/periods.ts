@@ -10,7 +10,7 @@ import type { Page, PageQuery } from '@pedhi/core/api/paging';
 import { addDays, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import { and, count, eq, gte, lt, ne, type SQL, sql } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
-import { prepared, type Slots } from '../../../db/prepared.ts';
+import { type Slots } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { awaitsInvoice, orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -28,7 +28,7 @@ function spanOf({ from, to }: Period): Span {
 }
 
 /** A store order always gets an invoice of its own, which its shopper can open. */
-function unbilledIn({ since, before }: Slots<Span>): SQL | undefined {
+function unbilledIn({ since, before }: Span | Slots<Span>): SQL | undefined {
   return and(
     awaitsInvoice,
     ne(orders.source, 'store'),
@@ -66,18 +66,14 @@ export function listUnbilledCustomers(
   return pageOfCustomers(db, { ...query, ...spanOf({ from, to }) });
 }
 
-const findUnbilled = prepared<Span & { customerId: string }>()((db, slots) =>
-  db
-    .select()
-    .from(orders)
-    .where(and(eq(orders.customerId, slots.customerId), unbilledIn(slots)))
-    .limit(MAX_INVOICE_LINES + 1),
-);
-
 export async function draftForPeriod(scope: Scope, period: CustomerPeriod): Promise<OrderDraft> {
   const { customerId, placeOfSupply } = period;
   await requireCustomer(scope, customerId);
-  const unbilled = await findUnbilled(scope.db, { customerId, ...spanOf(period) });
+  const unbilled = await scope.db
+    .select()
+    .from(orders)
+    .where(and(eq(orders.customerId, customerId), unbilledIn(spanOf(period))))
+    .limit(MAX_INVOICE_LINES + 1);
   if (unbilled.length === 0) throw refuseInvoiceRun.nothing_to_invoice();
   return draftForOrders(scope, unbilled, placeOfSupply);
 }

@@ -1,7 +1,7 @@
 // Reads one invoice with its lines, and what has been credited against them.
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { found } from '../../../db/prepared.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
@@ -18,31 +18,6 @@ const notesAsJson = sql<
   select seq, id, number, issued_on as "issuedOn", subtotal, cgst, sgst, igst, tax_total as "taxTotal",
     round_off as "roundOff", total
   from ${creditNotes} where credit_notes.invoice_id = invoices.id) credit)`;
-
-const findInvoice = prepared<{ id: string }>()((db, { id }) =>
-  db
-    .select({
-      ...getTableColumns(invoices),
-      orderStatus: orders.status,
-      creditNotes: notesAsJson,
-      filed: sql<boolean>`to_char(${invoices.issuedOn}, 'YYYY-MM') in (select month from ${filedMonths})`,
-    })
-    .from(invoices)
-    .leftJoin(orders, eq(orders.id, invoices.orderId))
-    .where(eq(invoices.id, id)),
-);
-
-const findLines = prepared<{ id: string }>()((db, { id }) =>
-  db.select().from(invoiceLines).where(eq(invoiceLines.invoiceId, id)).orderBy(invoiceLines.position),
-);
-
-const findCredited = prepared<{ noteIds: string[] }>()((db, { noteIds }) =>
-  db
-    .select({ lineId: creditNoteLines.invoiceLineId, qty: sql<number>`sum(${creditNoteLines.qty})` })
-    .from(creditNoteLines)
-    .where(sql`${creditNoteLines.creditNoteId} = any(${noteIds})`)
-    .groupBy(creditNoteLines.invoiceLineId),
-);
 
 /** The invoice that was issued to correct this one, or else the one that now bills its order. */
 async function replacementOf(
@@ -62,10 +37,32 @@ async function replacementOf(
 
 export async function getInvoice(scope: Scope, id: string): Promise<StoredInvoice> {
   const { db } = scope;
-  const invoice = found(await findInvoice(db, { id }));
-  const lines = await findLines(db, { id });
+  const invoice = found(
+    await db
+      .select({
+        ...getTableColumns(invoices),
+        orderStatus: orders.status,
+        creditNotes: notesAsJson,
+        filed: sql<boolean>`to_char(${invoices.issuedOn}, 'YYYY-MM') in (select month from ${filedMonths})`,
+      })
+      .from(invoices)
+      .leftJoin(orders, eq(orders.id, invoices.orderId))
+      .where(eq(invoices.id, id)),
+  );
+  const lines = await db
+    .select()
+    .from(invoiceLines)
+    .where(eq(invoiceLines.invoiceId, id))
+    .orderBy(invoiceLines.position);
   const noteIds = invoice.creditNotes.map((note) => note.id);
-  const credited = noteIds.length > 0 ? await findCredited(db, { noteIds }) : [];
+  const credited =
+    noteIds.length > 0
+      ? await db
+          .select({ lineId: creditNoteLines.invoiceLineId, qty: sql<number>`sum(${creditNoteLines.qty})` })
+          .from(creditNoteLines)
+          .where(inArray(creditNoteLines.creditNoteId, noteIds))
+          .groupBy(creditNoteLines.invoiceLineId)
+      : [];
   const byLine = new Map(credited.map(({ lineId, qty }) => [lineId, qty]));
   return {
     ...invoice,

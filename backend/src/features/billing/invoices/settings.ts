@@ -6,10 +6,8 @@ import {
   versionedInvoiceSettings,
 } from '@pedhi/core/api/billing/invoice-settings';
 import { requireVersion } from '@pedhi/core/api/versions';
-import type { Day } from '@pedhi/core/rules/calendar';
 import { DEFAULT_INVOICE_PREFIX, documentNumber } from '@pedhi/core/rules/numbering';
 import { desc, eq, lte } from 'drizzle-orm';
-import { prepared } from '../../../db/prepared.ts';
 import { counters } from '../../../db/schema/counters.ts';
 import { invoiceSettings } from '../../../db/schema/invoice-settings.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
@@ -32,26 +30,20 @@ const DEFAULTS: StoredSettings = {
   terms: null,
 };
 
-const selectSettings = prepared()((db) => db.select().from(invoiceSettings));
-
-const selectLatest = prepared<{ today: Day }>()((db, { today }) =>
-  db
-    .select({ financialYear: invoices.financialYear })
-    .from(invoices)
-    .where(lte(invoices.issuedOn, today))
-    .orderBy(desc(invoices.issuedOn))
-    .limit(1),
-);
-
 export async function invoiceSettingsOf({ db }: Scope): Promise<StoredSettings> {
-  const [stored] = await selectSettings(db, {});
+  const [stored] = await db.select().from(invoiceSettings);
   return stored ?? DEFAULTS;
 }
 
 export async function describeSettings(scope: Scope): Promise<InvoiceSettings> {
   const { db, today } = scope;
   const financialYear = currentYear(scope);
-  const [latest] = await selectLatest(db, { today });
+  const [latest] = await db
+    .select({ financialYear: invoices.financialYear })
+    .from(invoices)
+    .where(lte(invoices.issuedOn, today))
+    .orderBy(desc(invoices.issuedOn))
+    .limit(1);
   const [counter] = await db
     .select()
     .from(counters)

@@ -3,7 +3,7 @@ import type { LedgerSummary, Standing } from '@pedhi/core/api/billing/ledger';
 import { ageDues, type Ageing, totalAged } from '@pedhi/core/rules/ageing';
 import { refundableOf, totalOf } from '@pedhi/core/rules/allocation';
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { payments } from '../../../db/schema/payments.ts';
@@ -16,56 +16,46 @@ import { dueOnInvoice, invoiceIsUnpaid, uncoveredRefunds } from '../payments/due
 const sumWhere = (amount: SQLWrapper, condition: SQL): SQL<number> =>
   sql`coalesce(sum(${amount}) filter (where ${condition}), 0)`;
 
-const duesByDay = prepared<{ customerId?: string }>()((db, { customerId }) =>
-  db
+async function ageingOf({ db, today }: Scope, opening: number, customerId?: string): Promise<Ageing> {
+  const undated = opening + totalOf(await uncoveredRefunds(db, customerId));
+  const duesByDay = await db
     .select({ dueOn: invoices.dueOn, amount: sql<number>`sum(${dueOnInvoice})` })
     .from(invoices)
-    .where(and(invoiceIsUnpaid, customerId && eq(invoices.customerId, customerId)))
-    .groupBy(invoices.dueOn),
-);
-
-const allBalances = prepared<object>()((db) => {
-  const { balance } = customers;
-  const openingLeft = sql`${customers.openingDues} - ${customers.openingPaid}`;
-  return (
-    db
-      .select({
-        owed: sumWhere(balance, sql`${balance} > 0`),
-        owedBy: sql<number>`count(*) filter (where ${balance} > 0)`,
-        advances: sumWhere(sql`-${balance}`, sql`${balance} < 0`),
-        advancesOf: sql<number>`count(*) filter (where ${balance} < 0)`,
-        opening: sumWhere(openingLeft, sql`${openingLeft} > 0`),
-      })
-      .from(customers)
-      // Leaves out the store's settled shoppers, who can far outnumber the rest.
-      .where(sql`${balance} <> 0 or ${customers.guest} = false`)
-  );
-});
-
-const unusedMoney = prepared<{ customerId: string }>()((db, { customerId }) =>
-  db
-    .select({
-      held: sumWhere(payments.unallocated, sql`${payments.held}`),
-      free: sumWhere(payments.unallocated, sql`not ${payments.held}`),
-    })
-    .from(payments)
-    .where(and(eq(payments.customerId, customerId), paymentIsUnused)),
-);
-
-async function ageingOf({ db, today }: Scope, opening: number, customerId?: string): Promise<Ageing> {
-  const undated = opening + totalOf(await uncoveredRefunds(db, { customerId }));
-  return ageDues(await duesByDay(db, { customerId }), undated, today);
+    .where(and(invoiceIsUnpaid, customerId ? eq(invoices.customerId, customerId) : undefined))
+    .groupBy(invoices.dueOn);
+  return ageDues(duesByDay, undated, today);
 }
 
 export async function ledgerSummary(scope: Scope): Promise<LedgerSummary> {
-  const { opening, ...totals } = found(await allBalances(scope.db, {}));
+  const { balance } = customers;
+  const openingLeft = sql`${customers.openingDues} - ${customers.openingPaid}`;
+  const sums = await scope.db
+    .select({
+      owed: sumWhere(balance, sql`${balance} > 0`),
+      owedBy: sql<number>`count(*) filter (where ${balance} > 0)`,
+      advances: sumWhere(sql`-${balance}`, sql`${balance} < 0`),
+      advancesOf: sql<number>`count(*) filter (where ${balance} < 0)`,
+      opening: sumWhere(openingLeft, sql`${openingLeft} > 0`),
+    })
+    .from(customers)
+    // Leaves out the store's settled shoppers, who can far outnumber the rest.
+    .where(sql`${balance} <> 0 or ${customers.guest} = false`);
+  const { opening, ...totals } = found(sums);
   return { ...totals, ageing: await ageingOf(scope, opening) };
 }
 
 export async function standingOf(scope: Scope, customerId: string): Promise<Standing> {
   const customer = await withUnbilled(scope, await requireCustomer(scope, customerId));
   const { balance, deliveredUnbilled, openingDues, openingPaid } = customer;
-  const { held, free } = found(await unusedMoney(scope.db, { customerId }));
+  const { held, free } = found(
+    await scope.db
+      .select({
+        held: sumWhere(payments.unallocated, sql`${payments.held}`),
+        free: sumWhere(payments.unallocated, sql`not ${payments.held}`),
+      })
+      .from(payments)
+      .where(and(eq(payments.customerId, customerId), paymentIsUnused)),
+  );
   const ageing = await ageingOf(scope, Math.max(0, openingDues - openingPaid), customerId);
   const advance = free + Math.max(0, openingPaid - openingDues);
   return {

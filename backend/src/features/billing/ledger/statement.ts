@@ -8,7 +8,6 @@ import {
 import { totalOf } from '@pedhi/core/rules/allocation';
 import { addDays, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
-import { prepared } from '../../../db/prepared.ts';
 import { ledgerEntries } from '../../../db/schema/ledger.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -17,23 +16,6 @@ import { requireCustomer } from '../../catalogue/customers/customers.ts';
 const { kind, recordId, reference, at, amount } = ledgerEntries;
 const cheque = sql<boolean>`case when ${reference} = 'bank' then
   exists(select from ${payments} where payments.id = ledger_entries.record_id and payments.cheque) else false end`;
-
-const sumBefore = prepared<{ customerId: string; start: string }>()((db, { customerId, start }) =>
-  db
-    .select({ amount: sql<number>`coalesce(sum(${amount}), 0)` })
-    .from(ledgerEntries)
-    .where(and(eq(ledgerEntries.customerId, customerId), lt(at, start))),
-);
-
-const entriesBetween = prepared<{ customerId: string; start?: string; end?: string }>()(
-  (db, { customerId, start, end }) =>
-    db
-      .select({ kind, recordId, reference, cheque, at, amount })
-      .from(ledgerEntries)
-      .where(and(eq(ledgerEntries.customerId, customerId), start && gte(at, start), end && lt(at, end)))
-      .orderBy(at, ledgerEntries.seq)
-      .limit(MAX_STATEMENT_LINES + 1),
-);
 
 /** With no `from` it starts at the first entry, and with no `to` it runs to today. */
 export async function statementOf(
@@ -44,8 +26,25 @@ export async function statementOf(
   const { db, today } = scope;
   const customer = await requireCustomer(scope, customerId);
   const start = from && startOfDay(from);
-  const opening = start ? totalOf(await sumBefore(db, { customerId, start })) : 0;
-  const entries = await entriesBetween(db, { customerId, start, end: to && startOfDay(addDays(to, 1)) });
+  const earlier = start
+    ? await db
+        .select({ amount: sql<number>`coalesce(sum(${amount}), 0)` })
+        .from(ledgerEntries)
+        .where(and(eq(ledgerEntries.customerId, customerId), lt(at, start)))
+    : [];
+  const opening = totalOf(earlier);
+  const entries = await db
+    .select({ kind, recordId, reference, cheque, at, amount })
+    .from(ledgerEntries)
+    .where(
+      and(
+        eq(ledgerEntries.customerId, customerId),
+        start ? gte(at, start) : undefined,
+        to ? lt(at, startOfDay(addDays(to, 1))) : undefined,
+      ),
+    )
+    .orderBy(at, ledgerEntries.seq)
+    .limit(MAX_STATEMENT_LINES + 1);
   if (entries.length > MAX_STATEMENT_LINES) throw refuseLedger.statement_too_long();
 
   let balance = opening;

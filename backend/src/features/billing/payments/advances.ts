@@ -1,7 +1,7 @@
 // Money that a customer has paid and nothing has used: held for an order, or an advance.
 import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
-import { and, desc, eq, gt, not, sql } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { and, desc, eq, gt, inArray, not, notInArray, sql } from 'drizzle-orm';
+import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { payments } from '../../../db/schema/payments.ts';
@@ -14,44 +14,15 @@ export const paymentIsUnused = sql`${payments.unallocated} > 0`;
 
 const asCredit = { paymentId: payments.id, amount: payments.unallocated, place: payments.seq };
 
-const findNewInvoice = prepared<{ id: string }>()((db, { id }) =>
-  db
-    .select({
-      due: dueOnInvoice,
-      account: accountColumns,
-      hasUnused: sql<boolean>`exists (select from ${payments} where ${payments.customerId} = ${customers.id} and ${paymentIsUnused})`,
-    })
-    .from(invoices)
-    .innerJoin(customers, eq(customers.id, invoices.customerId))
-    .where(eq(invoices.id, id)),
-);
+type PlacedCredit = Credit & { paymentId: string; place: number };
 
-const stopHolding = prepared<{ orderIds: string[] }>()((db, { orderIds }) =>
-  db
+function stopHolding({ db }: Scope, orderIds: string[]): Promise<PlacedCredit[]> {
+  return db
     .update(payments)
     .set({ held: false })
-    .where(and(sql`${payments.orderId} = any(${orderIds})`, paymentIsUnused))
-    .returning(asCredit),
-);
-
-const oldestAdvances = prepared<{ customerId: string; except: string[]; after: number }>()(
-  (db, { customerId, except, after }) =>
-    db
-      .select(asCredit)
-      .from(payments)
-      .where(
-        and(
-          eq(payments.customerId, customerId),
-          paymentIsUnused,
-          not(payments.held),
-          not(payments.refundDue),
-          sql`${payments.id} <> all(${except})`,
-          gt(payments.seq, after),
-        ),
-      )
-      .orderBy(payments.seq)
-      .limit(ROWS_AT_A_TIME),
-);
+    .where(and(inArray(payments.orderId, orderIds), paymentIsUnused))
+    .returning(asCredit);
+}
 
 function openingAdvance({ openingDues, openingPaid }: Account): Credit {
   return { paymentId: null, amount: Math.max(0, openingPaid - openingDues) };
@@ -64,20 +35,43 @@ export async function applyCredit(
   orderIds: string[],
 ): Promise<void> {
   const { db } = scope;
-  const { due, account, hasUnused } = found(await findNewInvoice(db, { id }));
-  const forOrders = hasUnused && orderIds.length > 0 ? await stopHolding(db, { orderIds }) : [];
+  const { due, account, hasUnused } = found(
+    await db
+      .select({
+        due: dueOnInvoice,
+        account: accountColumns,
+        hasUnused: sql<boolean>`exists (select from ${payments} where ${payments.customerId} = ${customers.id} and ${paymentIsUnused})`,
+      })
+      .from(invoices)
+      .innerJoin(customers, eq(customers.id, invoices.customerId))
+      .where(eq(invoices.id, id)),
+  );
+  const forOrders = hasUnused && orderIds.length > 0 ? await stopHolding(scope, orderIds) : [];
   const credits = [...forOrders.toSorted((a, b) => a.place - b.place), openingAdvance(account)];
   const except = forOrders.map(({ paymentId }) => paymentId);
-  if (hasUnused)
-    credits.push(
-      ...(await gather(due - totalOf(credits), (after) => oldestAdvances(db, { customerId, except, after }))),
-    );
+  const oldestAdvances = (after: number): Promise<PlacedCredit[]> =>
+    db
+      .select(asCredit)
+      .from(payments)
+      .where(
+        and(
+          eq(payments.customerId, customerId),
+          paymentIsUnused,
+          not(payments.held),
+          not(payments.refundDue),
+          notInArray(payments.id, except),
+          gt(payments.seq, after),
+        ),
+      )
+      .orderBy(payments.seq)
+      .limit(ROWS_AT_A_TIME);
+  if (hasUnused) credits.push(...(await gather(due - totalOf(credits), oldestAdvances)));
   await allocate(scope, customerId, matchUp(credits, [{ invoiceId: id, amount: due }]));
 }
 
 /** Money held for an order that will get no invoice becomes an advance. */
-export async function freeOrderMoney({ db }: Scope, orderId: string): Promise<void> {
-  await stopHolding(db, { orderIds: [orderId] });
+export async function freeOrderMoney(scope: Scope, orderId: string): Promise<void> {
+  await stopHolding(scope, [orderId]);
 }
 
 /** Undoes `freeOrderMoney`, for as much as nothing has used since. */

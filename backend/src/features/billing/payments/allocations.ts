@@ -1,7 +1,7 @@
 // Books money against dues and takes it back. No balance changes here, and the customer is already locked.
 import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
 import { desc, eq, type SQL, sql } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
@@ -21,26 +21,12 @@ export type Allocation = Credit & Due;
 
 const insertAllocations = insertRows(allocations);
 
-const addOpeningPaid = prepared<{ id: string; amount: number }>()((db, { id, amount }) =>
-  db
+async function addOpeningPaid({ db }: Scope, id: string, amount: number): Promise<void> {
+  await db
     .update(customers)
     .set({ openingPaid: sql`${customers.openingPaid} + ${amount}` })
-    .where(eq(customers.id, id)),
-);
-
-const drawOnPayment = prepared<{ id: string; amount: number }>()((db, { id, amount }) =>
-  db
-    .update(payments)
-    .set({ unallocated: sql`${payments.unallocated} - ${amount}` })
-    .where(eq(payments.id, id)),
-);
-
-const coverRefund = prepared<{ id: string; amount: number }>()((db, { id, amount }) =>
-  db
-    .update(refunds)
-    .set({ uncovered: sql`${refunds.uncovered} - ${amount}` })
-    .where(eq(refunds.id, id)),
-);
+    .where(eq(customers.id, id));
+}
 
 /** Totals by id, so that a row is written once: each further write of it in one transaction is slower than the last. */
 function totalsBy(pairs: Allocation[], key: 'paymentId' | 'invoiceId' | 'refundId'): Map<string, number> {
@@ -54,16 +40,24 @@ export async function payDues(scope: Scope, customerId: string, pairs: Allocatio
   const { db } = scope;
   await insertAllocations(db, pairs);
   await addPaid(scope, totalsBy(pairs, 'invoiceId'));
-  for (const [id, amount] of totalsBy(pairs, 'refundId')) await coverRefund(db, { id, amount });
+  for (const [id, amount] of totalsBy(pairs, 'refundId'))
+    await db
+      .update(refunds)
+      .set({ uncovered: sql`${refunds.uncovered} - ${amount}` })
+      .where(eq(refunds.id, id));
   const toOpening = totalOf(pairs.filter(({ invoiceId, refundId }) => !invoiceId && !refundId));
-  if (toOpening !== 0) await addOpeningPaid(db, { id: customerId, amount: toOpening });
+  if (toOpening !== 0) await addOpeningPaid(scope, customerId, toOpening);
   await voidExcessLinks(scope, [customerId]);
 }
 
 export async function allocate(scope: Scope, customerId: string, pairs: Allocation[]): Promise<void> {
-  for (const [id, amount] of totalsBy(pairs, 'paymentId')) await drawOnPayment(scope.db, { id, amount });
+  for (const [id, amount] of totalsBy(pairs, 'paymentId'))
+    await scope.db
+      .update(payments)
+      .set({ unallocated: sql`${payments.unallocated} - ${amount}` })
+      .where(eq(payments.id, id));
   const fromOpening = totalOf(pairs.filter(({ paymentId }) => !paymentId));
-  if (fromOpening !== 0) await addOpeningPaid(scope.db, { id: customerId, amount: -fromOpening });
+  if (fromOpening !== 0) await addOpeningPaid(scope, customerId, -fromOpening);
   await payDues(scope, customerId, pairs);
 }
 

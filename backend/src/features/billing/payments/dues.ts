@@ -20,13 +20,6 @@ export const ROWS_AT_A_TIME = 25;
 export const invoiceIsUnpaid = sql`${invoices.status} in ('issued', 'partly_paid')`;
 export const dueOnInvoice = sql<number>`${invoices.total} - ${invoices.paid} - ${invoices.credited}`;
 
-const findInvoice = prepared<{ id: string }>()((db, { id }) =>
-  db
-    .select({ customerId: invoices.customerId, status: invoices.status, amount: dueOnInvoice })
-    .from(invoices)
-    .where(eq(invoices.id, id)),
-);
-
 const oldestUnpaid = prepared<{ customerId: string; after: number }>()((db, { customerId, after }) =>
   db
     .select({ invoiceId: invoices.id, amount: dueOnInvoice, place: invoices.seq })
@@ -36,13 +29,13 @@ const oldestUnpaid = prepared<{ customerId: string; after: number }>()((db, { cu
     .limit(ROWS_AT_A_TIME),
 );
 
-export const uncoveredRefunds = prepared<{ customerId?: string }>()((db, { customerId }) =>
-  db
+export function uncoveredRefunds(db: Scope['db'], customerId?: string): Promise<Due[]> {
+  return db
     .select({ refundId: refunds.id, amount: refunds.uncovered })
     .from(refunds)
-    .where(and(customerId && eq(refunds.customerId, customerId), sql`${refunds.uncovered} > 0`))
-    .orderBy(refunds.seq),
-);
+    .where(and(customerId ? eq(refunds.customerId, customerId) : undefined, sql`${refunds.uncovered} > 0`))
+    .orderBy(refunds.seq);
+}
 
 /** Nothing is due on a cancelled invoice. */
 export async function namedDue(
@@ -50,7 +43,12 @@ export async function namedDue(
   customerId: string,
   invoiceId: string,
 ): Promise<Due & { cancelled: boolean }> {
-  const invoice = found(await findInvoice(db, { id: invoiceId }));
+  const invoice = found(
+    await db
+      .select({ customerId: invoices.customerId, status: invoices.status, amount: dueOnInvoice })
+      .from(invoices)
+      .where(eq(invoices.id, invoiceId)),
+  );
   if (invoice.customerId !== customerId) throw refusePayment.invoice_of_another_customer();
   const cancelled = invoice.status === 'cancelled';
   return { invoiceId, amount: cancelled ? 0 : invoice.amount, cancelled };
@@ -75,7 +73,7 @@ export async function oldestDues({ db }: Scope, account: Account, enough: number
   const customerId = account.id;
   const unbilled = [
     openingDue(account),
-    ...(account.owesRefunds ? await uncoveredRefunds(db, { customerId }) : []),
+    ...(account.owesRefunds ? await uncoveredRefunds(db, customerId) : []),
   ];
   const billed = await gather(enough - totalOf(unbilled), (after) => oldestUnpaid(db, { customerId, after }));
   return [...unbilled, ...billed];

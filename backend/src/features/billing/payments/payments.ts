@@ -46,41 +46,11 @@ interface Purpose {
   invoiceCancelled?: boolean;
 }
 
-const findOrder = prepared<{ id: string; customerId: string }>()((db, { id, customerId }) =>
-  db
-    .select({
-      status: orders.status,
-      source: orders.source,
-      invoiceId: orders.invoiceId,
-      replacesOrderId: orders.replacesOrderId,
-    })
-    .from(orders)
-    .where(and(eq(orders.id, id), eq(orders.customerId, customerId))),
-);
-
-/** A shopper's money is for their one store order, such as a carrier's cash for it, unless another bill has a claim. */
-const findShoppersOrder = prepared<{ customerId: string; invoiceId?: string }>()(
-  (db, { customerId, invoiceId }) =>
-    db
-      .select({ id: orders.id })
-      .from(orders)
-      .where(
-        and(
-          eq(orders.customerId, customerId),
-          eq(orders.source, 'store'),
-          isNull(orders.replacesOrderId),
-          invoiceId
-            ? and(eq(orders.invoiceId, invoiceId), ne(orders.status, 'cancelled'))
-            : sql`not exists (select from ${invoices} where invoices.customer_id = orders.customer_id
-              and ${invoiceIsUnpaid} and invoices.id is distinct from orders.invoice_id)`,
-        ),
-      ),
-);
-
 const insertPayment = prepared<typeof payments.$inferInsert>()((db, slots) =>
   db.insert(payments).values(slots).returning(),
 );
 
+/** A shopper's money is for their one store order, such as a carrier's cash for it, unless another bill has a claim. */
 async function orderPaidBy(
   { db }: Scope,
   money: Money,
@@ -88,7 +58,20 @@ async function orderPaidBy(
 ): Promise<string | null> {
   const { customerId, invoiceId, orderId } = money;
   if (orderId || !payer.guest) return orderId;
-  const [order] = await findShoppersOrder(db, { customerId, invoiceId: invoiceId ?? undefined });
+  const [order] = await db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(
+      and(
+        eq(orders.customerId, customerId),
+        eq(orders.source, 'store'),
+        isNull(orders.replacesOrderId),
+        invoiceId
+          ? and(eq(orders.invoiceId, invoiceId), ne(orders.status, 'cancelled'))
+          : sql`not exists (select from ${invoices} where invoices.customer_id = orders.customer_id
+              and ${invoiceIsUnpaid} and invoices.id is distinct from orders.invoice_id)`,
+      ),
+    );
   return order?.id ?? null;
 }
 
@@ -101,7 +84,17 @@ async function purposeOf(scope: Scope, money: Money, payer: Pick<Account, 'guest
     const due = await namedDue(scope, customerId, invoiceId);
     return { columns, dues: [due], invoiceCancelled: due.cancelled };
   }
-  const order = found(await findOrder(scope.db, { id: orderId, customerId }));
+  const order = found(
+    await scope.db
+      .select({
+        status: orders.status,
+        source: orders.source,
+        invoiceId: orders.invoiceId,
+        replacesOrderId: orders.replacesOrderId,
+      })
+      .from(orders)
+      .where(and(eq(orders.id, orderId), eq(orders.customerId, customerId))),
+  );
   const billedOn = order.status === 'cancelled' ? null : order.invoiceId;
   const getsInvoice = !order.replacesOrderId && order.status !== 'cancelled' && order.status !== 'returned';
   const held = getsInvoice && !billedOn;

@@ -19,12 +19,10 @@ export function reachOf({ actor, today }: Scope): Reach {
 }
 
 /** A salesperson reaches the outlets on their own routes, seven days either way. */
-export function withinReach({ salespersonId, today }: Slots<Reach>): SQL | undefined {
-  return (
-    salespersonId &&
-    sql`${customers.id} in (select unnest(${routes.customerIds}) from ${routes}
-      where ${routes.assignedTo} = ${salespersonId} and ${routes.date} between ${today}::date - 7 and ${today}::date + 7)`
-  );
+export function withinReach({ salespersonId, today }: Reach | Slots<Reach>): SQL | undefined {
+  if (!salespersonId) return undefined;
+  return sql`${customers.id} in (select unnest(${routes.customerIds}) from ${routes}
+      where ${routes.assignedTo} = ${salespersonId} and ${routes.date} between ${today}::date - 7 and ${today}::date + 7)`;
 }
 
 const findCustomer = prepared<Reach & { id: string }>()((db, slots) =>

@@ -2,7 +2,7 @@
 import type { Product } from '@pedhi/core/api/catalogue/products';
 import { eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { orderLines } from '../../../db/schema/orders.ts';
 import { products } from '../../../db/schema/products.ts';
 import { standingChangeLines, standingLines } from '../../../db/schema/standing-orders.ts';
@@ -17,12 +17,8 @@ const { description, lowOnStock, skuKey, searchText, nameHash, skuHash, changedI
   getTableColumns(products);
 export const listedProductColumns = listed;
 
-const findProduct = prepared<{ id: string }>()((db, { id }) =>
-  db.select().from(products).where(eq(products.id, id)),
-);
-
 export async function requireProduct({ db }: Scope, id: string): Promise<ProductRow> {
-  return found(await findProduct(db, { id }));
+  return found(await db.select().from(products).where(eq(products.id, id)));
 }
 
 /** The ids of those whose stock or orders would mean something else in another unit. */

@@ -1,8 +1,7 @@
 // The only code that changes a holding or its deposit. Every change is an entry in one of their two ledgers.
 import { type containerApi, type Holding, refuseContainer } from '@pedhi/core/api/field/containers';
 import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
-import { and, eq, sql } from 'drizzle-orm';
-import { prepared } from '../../../db/prepared.ts';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { insertRows } from '../../../db/rows.ts';
 import {
   containerEntries,
@@ -21,40 +20,19 @@ interface Key {
 type Figures = Pick<Holding, 'held' | 'deposit'>;
 type Move = Key & Pick<typeof containerEntries.$inferInsert, 'kind' | 'fulls' | 'empties' | 'note' | 'at'>;
 
-const selectHoldings = prepared<{ customerIds: string[] }>()((db, { customerIds }) => {
-  const { customerId, containerId, held, deposit } = holdings;
-  return db
-    .select({ customerId, containerId, name: containers.name, held, deposit })
-    .from(holdings)
-    .innerJoin(containers, eq(containers.id, containerId))
-    .where(and(sql`${customerId} = any(${customerIds})`, isOutstanding))
-    .orderBy(containers.name);
-});
-
 /** By customer id, with an empty list for one who holds nothing and has no deposit. */
 export async function holdingsOf({ db }: Scope, customerIds: string[]): Promise<Map<string, Holding[]>> {
   const byCustomer = new Map(customerIds.map((id): [string, Holding[]] => [id, []]));
-  for (const { customerId, ...holding } of await selectHoldings(db, { customerIds }))
-    byCustomer.get(customerId)?.push(holding);
+  const { containerId, held, deposit } = holdings;
+  const rows = await db
+    .select({ customerId: holdings.customerId, containerId, name: containers.name, held, deposit })
+    .from(holdings)
+    .innerJoin(containers, eq(containers.id, containerId))
+    .where(and(inArray(holdings.customerId, customerIds), isOutstanding))
+    .orderBy(containers.name);
+  for (const { customerId, ...holding } of rows) byCustomer.get(customerId)?.push(holding);
   return byCustomer;
 }
-
-const findFigures = prepared<Key>()((db, { customerId, containerId }) =>
-  db
-    .select({ held: holdings.held, deposit: holdings.deposit })
-    .from(holdings)
-    .where(and(eq(holdings.customerId, customerId), eq(holdings.containerId, containerId))),
-);
-
-const saveFigures = prepared<Key & Figures>()((db, { held, deposit, ...key }) =>
-  db
-    .insert(holdings)
-    .values({ ...key, held, deposit })
-    .onConflictDoUpdate({
-      target: [holdings.businessId, holdings.customerId, holdings.containerId],
-      set: { held, deposit },
-    }),
-);
 
 /** The caller holds the customer's lock, under which that customer's holdings take turns. */
 async function addToHolding(
@@ -62,10 +40,19 @@ async function addToHolding(
   { customerId, containerId }: Key,
   change: Partial<Figures>,
 ): Promise<Figures> {
-  const [before = { held: 0, deposit: 0 }] = await findFigures(db, { customerId, containerId });
+  const [before = { held: 0, deposit: 0 }] = await db
+    .select({ held: holdings.held, deposit: holdings.deposit })
+    .from(holdings)
+    .where(and(eq(holdings.customerId, customerId), eq(holdings.containerId, containerId)));
   const after = { held: before.held + (change.held ?? 0), deposit: before.deposit + (change.deposit ?? 0) };
   if (after.deposit < 0) throw refuseContainer.more_than_deposited({ deposit: before.deposit });
-  await saveFigures(db, { customerId, containerId, ...after });
+  await db
+    .insert(holdings)
+    .values({ customerId, containerId, ...after })
+    .onConflictDoUpdate({
+      target: [holdings.businessId, holdings.customerId, holdings.containerId],
+      set: after,
+    });
   return after;
 }
 

@@ -3,7 +3,6 @@ import type { DoorReport, LoadSheet } from '@pedhi/core/api/field/deliveries';
 import { addDays, type Day, dayOf, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import { asReported, broughtBack } from '@pedhi/core/rules/van-load';
 import { and, eq, gte, isNull, lt, type SQL, sql } from 'drizzle-orm';
-import { prepared } from '../../../db/prepared.ts';
 import { containers } from '../../../db/schema/containers.ts';
 import { deliveries, lateReports } from '../../../db/schema/deliveries.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
@@ -11,29 +10,9 @@ import type { MemberScope } from '../../../db/scope.ts';
 import { linesOfOrders } from '../../selling/orders/orders.ts';
 import { driverIdOf } from './stops.ts';
 
-const hasGoodsBack = (until: SQL): SQL<boolean> => sql`case when deliveries.status = 'failed'
+const hasGoodsBack = (until: Moment): SQL<boolean> => sql`case when deliveries.status = 'failed'
   then not exists (select from ${orders} where orders.id = deliveries.order_id and delivered_at < ${until})
   else (select bool_or(refused_qty > 0) from ${orderLines} where order_lines.order_id = deliveries.order_id) end`;
-
-const selectFinished = prepared<{ from: Moment; until: Moment; driverId?: string; assignedTo?: string }>()(
-  (db, { from, until, driverId, assignedTo }) =>
-    db
-      .select({
-        orderId: deliveries.orderId,
-        status: deliveries.status,
-        swaps: deliveries.swaps,
-        hasGoodsBack: hasGoodsBack(until),
-      })
-      .from(deliveries)
-      .where(
-        and(
-          gte(deliveries.finishedAt, from),
-          lt(deliveries.finishedAt, until),
-          driverId && eq(deliveries.assignedTo, driverId),
-          assignedTo && eq(deliveries.assignedTo, assignedTo),
-        ),
-      ),
-);
 
 /** Late reports that wait for a decision, of orders that nobody has entered as delivered. */
 function selectReported(
@@ -58,13 +37,25 @@ export async function readBroughtBack(
   scope: MemberScope,
   { date, assignedTo }: { date: Day; assignedTo?: string },
 ): Promise<LoadSheet['back']> {
-  const finished = await selectFinished(scope.db, {
-    from: startOfDay(date),
-    until: startOfDay(addDays(date, 1)),
-    driverId: driverIdOf(scope),
-    assignedTo,
-  });
-  const late = (await selectReported(scope, [driverIdOf(scope), assignedTo])).filter(
+  const driverId = driverIdOf(scope);
+  const until = startOfDay(addDays(date, 1));
+  const finished = await scope.db
+    .select({
+      orderId: deliveries.orderId,
+      status: deliveries.status,
+      swaps: deliveries.swaps,
+      hasGoodsBack: hasGoodsBack(until),
+    })
+    .from(deliveries)
+    .where(
+      and(
+        gte(deliveries.finishedAt, startOfDay(date)),
+        lt(deliveries.finishedAt, until),
+        driverId ? eq(deliveries.assignedTo, driverId) : undefined,
+        assignedTo ? eq(deliveries.assignedTo, assignedTo) : undefined,
+      ),
+    );
+  const late = (await selectReported(scope, [driverId, assignedTo])).filter(
     ({ report }) => dayOf(report.at) === date,
   );
   const orderIds = [...finished.filter((stop) => stop.hasGoodsBack), ...late].map(({ orderId }) => orderId);

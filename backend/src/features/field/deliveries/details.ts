@@ -1,9 +1,9 @@
 // A delivery with all that is needed at the door, so that a driver's phone can work from it with no signal.
 import type { DeliveryDetail } from '@pedhi/core/api/field/delivery-records';
-import { type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
+import { startOfDay } from '@pedhi/core/rules/calendar';
 import { taxModeFor } from '@pedhi/core/rules/pricing';
-import { and, eq, sql } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { found } from '../../../db/prepared.ts';
 import { containers } from '../../../db/schema/containers.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
 import { orders } from '../../../db/schema/orders.ts';
@@ -21,33 +21,6 @@ const reportsAsJson = sql<
     'id', late_reports.id, 'decision', decision, 'reversed', ${isReversed(sql`(report->>'at')::timestamptz`)},
     'reporterName', ${memberName(lateReports.reportedBy)}) order by seq), '[]')
   from ${lateReports} where delivery_id = deliveries.id)`;
-
-const selectDetails = prepared<{ id?: string; driverId?: string; today?: Day; dayStart?: Moment }>()((
-  db,
-  { id, driverId, today, dayStart },
-) => {
-  const own = driverId && eq(deliveries.assignedTo, driverId);
-  const current = [isOpenDelivery, sql`scheduled_for >= ${today}`, sql`finished_at >= ${dayStart}`];
-  return db
-    .select({
-      ...summary,
-      invoiced: sql<boolean>`orders.invoice_id is not null`,
-      orderStatus: orders.status,
-      orderTotal: orders.total,
-      orderNote: orders.note,
-      terms: {
-        billDiscount: orders.billDiscount,
-        shipping: orders.shipping,
-        placeOfSupply: orders.placeOfSupply,
-      },
-      lateReports: reportsAsJson,
-    })
-    .from(deliveries)
-    .innerJoin(orders, eq(orders.id, deliveries.orderId))
-    .where(id ? and(eq(deliveries.id, id), own) : anyOf(...current.map((each) => sql`${own} and ${each}`)))
-    .orderBy(deliveries.scheduledFor, deliveries.seq)
-    .limit(MOST_ON_A_PHONE);
-});
 
 async function withContainers(
   scope: Scope,
@@ -72,11 +45,26 @@ async function withContainers(
   }));
 }
 
-async function readDetails(
-  scope: Scope,
-  which: Parameters<typeof selectDetails>[1],
-): Promise<DeliveryDetail[]> {
-  const rows = await selectDetails(scope.db, which);
+async function readDetails(scope: Scope, which: SQL | undefined): Promise<DeliveryDetail[]> {
+  const rows = await scope.db
+    .select({
+      ...summary,
+      invoiced: sql<boolean>`orders.invoice_id is not null`,
+      orderStatus: orders.status,
+      orderTotal: orders.total,
+      orderNote: orders.note,
+      terms: {
+        billDiscount: orders.billDiscount,
+        shipping: orders.shipping,
+        placeOfSupply: orders.placeOfSupply,
+      },
+      lateReports: reportsAsJson,
+    })
+    .from(deliveries)
+    .innerJoin(orders, eq(orders.id, deliveries.orderId))
+    .where(which)
+    .orderBy(deliveries.scheduledFor, deliveries.seq)
+    .limit(MOST_ON_A_PHONE);
   if (rows.length === 0) return [];
   const linesOf = new Map(rows.map(({ orderId }) => [orderId, [] as DeliveryDetail['lines']]));
   for (const line of await linesOfOrders(scope, [...linesOf.keys()])) linesOf.get(line.orderId)?.push(line);
@@ -92,11 +80,20 @@ async function readDetails(
 
 /** Given a `driverId`, anyone else's delivery is a 404. */
 export async function getDelivery(scope: Scope, id: string, driverId?: string): Promise<DeliveryDetail> {
-  return found(await readDetails(scope, { id, driverId }));
+  const own = driverId ? eq(deliveries.assignedTo, driverId) : undefined;
+  return found(await readDetails(scope, and(eq(deliveries.id, id), own)));
 }
 
 /** The member's deliveries from today onward, with those overdue and those finished today. */
 export function ownDeliveries(scope: MemberScope): Promise<DeliveryDetail[]> {
   const { actor, today } = scope;
-  return readDetails(scope, { driverId: actor.userId, today, dayStart: startOfDay(today) });
+  const current = [
+    isOpenDelivery,
+    gte(deliveries.scheduledFor, today),
+    gte(deliveries.finishedAt, startOfDay(today)),
+  ];
+  return readDetails(
+    scope,
+    anyOf(...current.map((each) => sql`${eq(deliveries.assignedTo, actor.userId)} and ${each}`)),
+  );
 }

@@ -10,7 +10,7 @@ import type { Owed } from '@pedhi/core/rules/owed';
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { pagedList, type Sort } from '../../../db/paging.ts';
-import { prepared, type Slots } from '../../../db/prepared.ts';
+import { type Slots } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
@@ -73,7 +73,7 @@ export const anyOf = (...conditions: SQL[]): SQL =>
   )}))`;
 
 /** Today also holds what is overdue, and what was overdue until it was finished today. */
-function onDay(date: SQL, dayStart: SQL | undefined, whose: SQL | undefined): SQL {
+function onDay(date: Day | SQL, dayStart: Moment | SQL | undefined, whose: SQL | undefined): SQL {
   const planned = eq(deliveries.scheduledFor, date);
   if (!dayStart) return planned;
   const kinds = [
@@ -84,17 +84,17 @@ function onDay(date: SQL, dayStart: SQL | undefined, whose: SQL | undefined): SQ
   return anyOf(...kinds.map((kind) => sql`${and(kind, whose)}`));
 }
 
-function matching(filter: Slots<Filters>): SQL | undefined {
+function matching(filter: Filters | Slots<Filters>): SQL | undefined {
   const whose = and(
-    filter.driverId && eq(deliveries.assignedTo, filter.driverId),
-    filter.assignedTo && eq(deliveries.assignedTo, filter.assignedTo),
+    filter.driverId ? eq(deliveries.assignedTo, filter.driverId) : undefined,
+    filter.assignedTo ? eq(deliveries.assignedTo, filter.assignedTo) : undefined,
   );
   return and(
     whose,
     filter.status && eq(deliveries.status, filter.status),
     filter.open && isOpenDelivery,
     filter.late && sql`${deliveries.id} = any(${reportedLate})`,
-    filter.date && onDay(filter.date, filter.dayStart, whose),
+    filter.date ? onDay(filter.date, filter.dayStart, whose) : undefined,
   );
 }
 
@@ -131,10 +131,14 @@ export async function listDeliveries(
   return { ...page, items: page.items.map(asDelivery) };
 }
 
-const selectLoad = prepared<Filters>()((db, filter) => {
+export async function getLoadSheet(
+  scope: MemberScope,
+  { date, assignedTo }: CheckedInputOf<typeof deliveryApi.getLoadSheet>,
+): Promise<OutputOf<typeof deliveryApi.getLoadSheet>> {
+  const filter = { assignedTo, ...viewOf(scope, date) };
   const loaded = sql`array(select order_id from ${deliveries} where ${and(isOpenDelivery, matching(filter))})`;
   const { id: productId, name, unit, packSize } = products;
-  return db
+  const lines = await scope.db
     .select({
       productId,
       name,
@@ -148,12 +152,5 @@ const selectLoad = prepared<Filters>()((db, filter) => {
     .where(sql`${orderLines.orderId} = any(${loaded})`)
     .groupBy(products.businessId, productId)
     .orderBy(products.searchText);
-});
-
-export async function getLoadSheet(
-  scope: MemberScope,
-  { date, assignedTo }: CheckedInputOf<typeof deliveryApi.getLoadSheet>,
-): Promise<OutputOf<typeof deliveryApi.getLoadSheet>> {
-  const lines = await selectLoad(scope.db, { assignedTo, ...viewOf(scope, date) });
   return { stops: lines[0]?.stops ?? 0, lines };
 }

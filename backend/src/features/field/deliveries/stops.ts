@@ -4,8 +4,8 @@ import { refuseDelivery } from '@pedhi/core/api/field/deliveries';
 import { type Refusal, refuse } from '@pedhi/core/api/refusals';
 import { allows, type DeliveryAction, stageOf } from '@pedhi/core/rules/delivery-states';
 import { may } from '@pedhi/core/rules/roles';
-import { and, sql } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { and, inArray, sql } from 'drizzle-orm';
+import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries } from '../../../db/schema/deliveries.ts';
 import type { MemberScope, Scope } from '../../../db/scope.ts';
@@ -23,21 +23,18 @@ export function driverIdOf({ actor }: MemberScope): string | undefined {
   return may(actor.role, 'deliveries.manage') ? undefined : actor.userId;
 }
 
-const selectRows = prepared<{ ids: string[]; driverId?: string }>()((db, { ids, driverId }) =>
-  db
+async function requireRows(scope: MemberScope, ids: string[]): Promise<DeliveryRow[]> {
+  const driverId = driverIdOf(scope);
+  const rows = await scope.db
     .select()
     .from(deliveries)
     .where(
       and(
-        sql`${deliveries.id} = any(${ids})`,
-        driverId && sql`${driverId} = any(former_assignees || assigned_to)`,
+        inArray(deliveries.id, ids),
+        driverId ? sql`${driverId} = any(former_assignees || assigned_to)` : undefined,
       ),
     )
-    .orderBy(deliveries.seq),
-);
-
-async function requireRows(scope: MemberScope, ids: string[]): Promise<DeliveryRow[]> {
-  const rows = await selectRows(scope.db, { ids, driverId: driverIdOf(scope) });
+    .orderBy(deliveries.seq);
   if (rows.length < ids.length) throw refuse.not_found();
   return rows;
 }
@@ -74,13 +71,6 @@ export function objectionTo(scope: MemberScope, stop: Stop, action: DeliveryActi
     : refuseDelivery.wrong_delivery_state({ number, stage: stageOf(stop) });
 }
 
-const selectNames = prepared<{ ids: string[] }>()((db, { ids }) =>
-  db
-    .select({ id: customers.id, name: customers.name })
-    .from(customers)
-    .where(sql`${customers.id} = any(${ids})`),
-);
-
 /** Parts the items that may go ahead from those that may not, which it names by customer. */
 export async function sortOut<Item extends { id: string; order: OrderRow }>(
   { db, language }: Scope,
@@ -95,7 +85,15 @@ export async function sortOut<Item extends { id: string; order: OrderRow }>(
     else fit.push(item);
   }
   if (unfit.length === 0) return { fit, refused: [] };
-  const named = await selectNames(db, { ids: unfit.map(({ order }) => order.customerId) });
+  const named = await db
+    .select({ id: customers.id, name: customers.name })
+    .from(customers)
+    .where(
+      inArray(
+        customers.id,
+        unfit.map(({ order }) => order.customerId),
+      ),
+    );
   const names = new Map(named.map(({ id, name }) => [id, name]));
   const refused = unfit.map(({ id, order, message }) => ({
     id,
@@ -107,15 +105,17 @@ export async function sortOut<Item extends { id: string; order: OrderRow }>(
 
 type Changes = Partial<Omit<DeliveryRow, 'seq' | 'swaps'>>;
 
-const update = prepared<{ ids: string[] } & Changes>()((db, { ids, ...changes }) =>
-  db
-    .update(deliveries)
-    .set(changes)
-    .where(sql`${deliveries.id} = any(${ids})`),
-);
-
 /** Keeps the stops themselves current, so that steps can follow one another. */
 export async function changeStops({ db }: Scope, stops: Stop[], changes: Changes): Promise<void> {
-  if (stops.length > 0) await update(db, { ids: stops.map(({ id }) => id), ...changes });
+  if (stops.length > 0)
+    await db
+      .update(deliveries)
+      .set(changes)
+      .where(
+        inArray(
+          deliveries.id,
+          stops.map(({ id }) => id),
+        ),
+      );
   for (const stop of stops) Object.assign(stop, changes);
 }

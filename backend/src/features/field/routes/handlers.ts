@@ -7,7 +7,7 @@ import type { Day } from '@pedhi/core/rules/calendar';
 import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { pagedList } from '../../../db/paging.ts';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { noOrderVisits, routeRepeats, routes } from '../../../db/schema/routes.ts';
 import { noLaterThanNow, type MemberScope } from '../../../db/scope.ts';
 import { implement } from '../../../http/route.ts';
@@ -37,16 +37,15 @@ const pageOfRoutes = pagedList<{ date?: Day; assignedTo?: string }>()({
   sort: { direction: 'asc', keys: [routes.date, routes.seq], cursor: z.tuple([day, z.int()]) },
 });
 
-const findRoute = prepared<{ id: string; assignedTo?: string }>()((db, { id, assignedTo }) =>
-  db
-    .select(routeColumns)
-    .from(routes)
-    .leftJoin(routeRepeats, eq(routeRepeats.id, routes.repeatId))
-    .where(and(eq(routes.id, id), assignedTo && eq(routes.assignedTo, assignedTo))),
-);
-
 async function readRoute(scope: MemberScope, id: string): Promise<z.input<typeof routeDetail>> {
-  const route = found(await findRoute(scope.db, { id, assignedTo: reachOf(scope).salespersonId }));
+  const { salespersonId } = reachOf(scope);
+  const route = found(
+    await scope.db
+      .select(routeColumns)
+      .from(routes)
+      .leftJoin(routeRepeats, eq(routeRepeats.id, routes.repeatId))
+      .where(and(eq(routes.id, id), salespersonId ? eq(routes.assignedTo, salespersonId) : undefined)),
+  );
   const stops = await stopsAt(scope, route.customerIds);
   const visits = [
     ...(await visitsBeforeHandOver(scope, [route])),
@@ -61,7 +60,8 @@ async function readRoute(scope: MemberScope, id: string): Promise<z.input<typeof
 
 /** Its pattern is locked first. */
 async function lockRoute(scope: MemberScope, id: string): Promise<typeof routes.$inferSelect> {
-  await setDaysApart(scope, found(await findRoute(scope.db, { id })).repeatId, []);
+  const { repeatId } = found(await scope.db.select().from(routes).where(eq(routes.id, id)));
+  await setDaysApart(scope, repeatId, []);
   return found(await scope.db.select().from(routes).where(eq(routes.id, id)).for('no key update'));
 }
 
@@ -107,7 +107,7 @@ export const routeHandlers = implement(routeApi, {
   },
 
   async deleteRoute(scope, { id, later }) {
-    const route = found(await findRoute(scope.db, { id }));
+    const route = found(await scope.db.select().from(routes).where(eq(routes.id, id)));
     await (later ? stopRepeating(scope, route) : setDaysApart(scope, route.repeatId, [route.date]));
     await scope.db.delete(routes).where(eq(routes.id, id));
     return DONE;

@@ -3,7 +3,6 @@ import type { Day } from '@pedhi/core/rules/calendar';
 import type { Wording } from '@pedhi/core/rules/language';
 import { outletsOn } from '@pedhi/core/rules/visits';
 import { and, between, eq, gte, sql } from 'drizzle-orm';
-import { prepared } from '../../../db/prepared.ts';
 import { routeRepeats, routes } from '../../../db/schema/routes.ts';
 import type { MemberScope, Scope } from '../../../db/scope.ts';
 import { requireAssignee } from '../../team/members/members.ts';
@@ -11,21 +10,17 @@ import { formerAssigneesOf, setDaysApart } from './repeats.ts';
 
 const UNPLANNED_ROUTE: Wording = { en: 'New outlets', hi: 'नई दुकानें' };
 
-const selectRoutes = prepared<{ userId: string; first: Day; last: Day }>()((db, { userId, first, last }) =>
-  db
-    .select()
-    .from(routes)
-    .where(and(eq(routes.assignedTo, userId), between(routes.date, first, last)))
-    .orderBy(routes.date, routes.seq),
-);
-
 export function routesOf(
   { db }: Scope,
   userId: string,
   first: Day,
   last: Day = first,
 ): Promise<(typeof routes.$inferSelect)[]> {
-  return selectRoutes(db, { userId, first, last });
+  return db
+    .select()
+    .from(routes)
+    .where(and(eq(routes.assignedTo, userId), between(routes.date, first, last)))
+    .orderBy(routes.date, routes.seq);
 }
 
 /** Puts an outlet last on the actor's route for today alone, making a route if they have none. */

@@ -1,18 +1,16 @@
 // What a salesperson did at outlets in one day: orders, collections, and visits with no order.
 import type { Visit } from '@pedhi/core/api/field/routes';
-import { addDays, type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
+import { addDays, type Day, startOfDay } from '@pedhi/core/rules/calendar';
 import { and, eq, gte, isNotNull, lt, ne, type SQL, sql } from 'drizzle-orm';
 import { type AnyPgColumn, unionAll } from 'drizzle-orm/pg-core';
-import { prepared } from '../../../db/prepared.ts';
 import { orders } from '../../../db/schema/orders.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import { noOrderVisits, type routes } from '../../../db/schema/routes.ts';
 import type { Scope } from '../../../db/scope.ts';
 
-const selectVisits = prepared<{ userId: string; from: Moment; until: Moment }>()((
-  db,
-  { userId, from, until },
-) => {
+/** Earliest first. */
+export function visitsOf({ db }: Scope, userId: string, day: Day): Promise<Visit[]> {
+  const [from, until] = [startOfDay(day), startOfDay(addDays(day, 1))];
   const thatDay = (who: AnyPgColumn, when: AnyPgColumn): SQL | undefined =>
     and(eq(who, userId), gte(when, from), lt(when, until));
   return unionAll(
@@ -59,11 +57,6 @@ const selectVisits = prepared<{ userId: string; from: Moment; until: Moment }>()
         ),
       ),
   ).orderBy(sql`1, 2`);
-});
-
-/** Earliest first. */
-export function visitsOf({ db }: Scope, userId: string, day: Day): Promise<Visit[]> {
-  return selectVisits(db, { userId, from: startOfDay(day), until: startOfDay(addDays(day, 1)) });
 }
 
 /** What was done on these routes by those who had them earlier. A salesperson learns only where and when. */

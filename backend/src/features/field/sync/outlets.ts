@@ -1,15 +1,14 @@
 // Outlets as a salesperson's phone keeps them.
 import { refuse } from '@pedhi/core/api/refusals';
 import type { Outlet } from '@pedhi/core/api/field/sync';
-import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
-import { prepared } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { deliveredUnbilledValue, unbilledValue } from '../../catalogue/balances/unbilled.ts';
 import { pricesFor } from '../../selling/customer-prices/customer-prices.ts';
-import { type Reach, reachOf, withinReach } from '../../catalogue/customers/customers.ts';
+import { reachOf, withinReach } from '../../catalogue/customers/customers.ts';
 import { changedBetween, type Snapshot } from './snapshots.ts';
 
 /** Those of the outlets whose own row, or any of whose orders, was written between two snapshots. */
@@ -34,7 +33,8 @@ export async function changedOutlets(
   return changed.map(({ id }) => id).filter((id) => wanted.has(id));
 }
 
-const selectOutlets = prepared<Reach & { ids: string[] }>()((db, slots) => {
+export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]> {
+  const { db } = scope;
   const last = db
     .select({ id: orders.id, createdAt: orders.createdAt, total: orders.total })
     .from(orders)
@@ -48,7 +48,7 @@ const selectOutlets = prepared<Reach & { ids: string[] }>()((db, slots) => {
     .orderBy(desc(orders.seq))
     .limit(1)
     .as('last');
-  return db
+  const rows = await db
     .select({
       customer: customers,
       deliveredUnbilled: deliveredUnbilledValue,
@@ -57,26 +57,19 @@ const selectOutlets = prepared<Reach & { ids: string[] }>()((db, slots) => {
     })
     .from(customers)
     .leftJoinLateral(last, sql`true`)
-    .where(and(sql`${customers.id} = any(${slots.ids})`, withinReach(slots)));
-});
-
-const selectLines = prepared<{ orderIds: string[] }>()((db, { orderIds }) =>
-  db
+    .where(and(inArray(customers.id, ids), withinReach(reachOf(scope))));
+  if (rows.length < new Set(ids).size) throw refuse.not_found();
+  const prices = await pricesFor(scope, ids);
+  const orderIds = rows.flatMap(({ order }) => order?.id ?? []);
+  const ordered = await db
     .select({
       orderId: orderLines.orderId,
       lines: sql<NonNullable<Outlet['lastOrder']>['lines']>`json_agg(
         json_build_object('productId', ${orderLines.productId}, 'qty', ${orderLines.qty}) order by ${orderLines.position})`,
     })
     .from(orderLines)
-    .where(sql`${orderLines.orderId} = any(${orderIds}) and ${orderLines.unitPrice} > 0`)
-    .groupBy(orderLines.orderId),
-);
-
-export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]> {
-  const rows = await selectOutlets(scope.db, { ids, ...reachOf(scope) });
-  if (rows.length < new Set(ids).size) throw refuse.not_found();
-  const prices = await pricesFor(scope, ids);
-  const ordered = await selectLines(scope.db, { orderIds: rows.flatMap(({ order }) => order?.id ?? []) });
+    .where(and(inArray(orderLines.orderId, orderIds), sql`${orderLines.unitPrice} > 0`))
+    .groupBy(orderLines.orderId);
   const linesByOrder = new Map(ordered.map(({ orderId, lines }) => [orderId, lines]));
   return rows.map(({ customer, order, ...unbilled }) => ({
     ...customer,

@@ -1,8 +1,7 @@
 // What other features need of a person's duties and whereabouts.
 import type { Duty } from '@pedhi/core/api/field/tracking';
 import type { Day, Moment } from '@pedhi/core/rules/calendar';
-import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
-import { prepared } from '../../../db/prepared.ts';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import { memberships } from '../../../db/schema/members.ts';
 import { duties, locationPings } from '../../../db/schema/tracking.ts';
 import type { Scope, Transaction } from '../../../db/scope.ts';
@@ -13,17 +12,15 @@ export function toDuty({ endsAt, ...duty }: DutyRow, now: Moment): Duty {
   return { ...duty, endedAt: endsAt <= now ? endsAt : null };
 }
 
-const selectDuties = prepared<{ userIds: string[]; day: Day }>()((db, { userIds, day }) =>
-  db
-    .select()
-    .from(duties)
-    .where(and(sql`${duties.userId} = any(${userIds})`, eq(duties.day, day)))
-    .orderBy(duties.startedAt, duties.seq),
-);
-
 /** Earliest first. */
 export async function dutiesOf({ db, now }: Scope, userIds: string[], day: Day): Promise<Duty[]> {
-  return (await selectDuties(db, { userIds, day })).map((row) => toDuty(row, now));
+  return (
+    await db
+      .select()
+      .from(duties)
+      .where(and(inArray(duties.userId, userIds), eq(duties.day, day)))
+      .orderBy(duties.startedAt, duties.seq)
+  ).map((row) => toDuty(row, now));
 }
 
 /** For someone who can no longer end their own duty. */

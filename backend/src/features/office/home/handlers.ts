@@ -12,7 +12,7 @@ import { GOODS_APPS, hasApp } from '@pedhi/core/rules/apps';
 import { startOfDay } from '@pedhi/core/rules/calendar';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { found, prepared, type Slots } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { businesses } from '../../../db/schema/businesses.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
@@ -31,8 +31,11 @@ const STEP_TABLES: Record<FirstStep, PgTable> = {
   invoice: invoices,
 };
 
-function measure({ along, where, belongsTo, sum }: Measure, viewpoint: Slots<Viewpoint>): SQL<Figure> {
-  const condition = and(where(viewpoint), belongsTo && viewpoint.userId && eq(belongsTo, viewpoint.userId));
+function measure({ along, where, belongsTo, sum }: Measure, viewpoint: Viewpoint): SQL<Figure> {
+  const condition = and(
+    where(viewpoint),
+    belongsTo && viewpoint.userId ? eq(belongsTo, viewpoint.userId) : undefined,
+  );
   if (sum)
     return sql`(select json_build_object('count', count(*), 'amount', coalesce(sum(${sum}), 0), 'more', false)
       from ${along.table} where ${condition})`;
@@ -49,45 +52,37 @@ function isTaken(step: FirstStep): SQL<boolean> {
 }
 
 function jsonOf<Name extends string, Value>(
-  names: Name[],
+  names: readonly Name[],
   valueOf: (name: Name) => SQL<Value>,
 ): SQL<Partial<Record<Name, Value>>> {
   const pairs = names.map((name) => sql`${sql.raw(`'${name}'`)}, ${valueOf(name)}`);
   return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
 }
 
-type Wanted = Partial<Record<FigureName | FirstStep, true>>;
-
-const readHome = prepared<Viewpoint & Wanted>()((db, slots) =>
-  db
-    .select({
-      figures: jsonOf(
-        FIGURE_NAMES.filter((name) => slots[name]),
-        (name) => measure(MEASURES[name], slots),
-      ),
-      firstSteps: jsonOf(
-        FIRST_STEPS.filter((step) => slots[step]),
-        isTaken,
-      ),
-    })
-    .from(businesses),
-);
-
-function wantedBy({ actor: { role }, business: { apps } }: MemberScope): Wanted {
+function wantedBy({ actor: { role }, business: { apps } }: MemberScope): {
+  figures: FigureName[];
+  steps: readonly FirstStep[];
+} {
   const figures = FIGURE_NAMES.filter(
     (name) => (role === 'owner' || MEASURES[name].roles.includes(role)) && hasApp(apps, MEASURES[name].apps),
   );
-  const steps = role !== 'owner' ? [] : hasApp(apps, GOODS_APPS) ? FIRST_STEPS : ['customer', 'invoice'];
-  return Object.fromEntries([...figures, ...steps].map((name) => [name, true]));
+  const steps =
+    role !== 'owner' ? [] : hasApp(apps, GOODS_APPS) ? FIRST_STEPS : (['customer', 'invoice'] as const);
+  return { figures, steps };
 }
 
 export const homeHandlers = implement(homeApi, {
   async getHome(scope): Promise<Home> {
     const { db, actor, today } = scope;
     const userId = actor.role === 'salesperson' || actor.role === 'delivery' ? actor.userId : undefined;
-    return {
-      day: today,
-      ...found(await readHome(db, { today, dayStart: startOfDay(today), userId, ...wantedBy(scope) })),
-    };
+    const viewpoint = { today, dayStart: startOfDay(today), userId };
+    const { figures, steps } = wantedBy(scope);
+    const home = await db
+      .select({
+        figures: jsonOf(figures, (name) => measure(MEASURES[name], viewpoint)),
+        firstSteps: jsonOf(steps, isTaken),
+      })
+      .from(businesses);
+    return { day: today, ...found(home) };
   },
 });

@@ -6,7 +6,6 @@ import type { OrderStatus } from '@pedhi/core/rules/order-states';
 import type { Role } from '@pedhi/core/rules/roles';
 import { and, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Slots } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
@@ -31,7 +30,7 @@ export interface Measure {
   apps: readonly AppKey[];
   /** The column whose index the rows are read along, which also names their table. */
   along: PgColumn;
-  where(viewpoint: Slots<Viewpoint>): SQL | undefined;
+  where(viewpoint: Viewpoint): SQL | undefined;
   /** The column that says whose record it is. */
   belongsTo?: PgColumn;
   sum?: PgColumn;

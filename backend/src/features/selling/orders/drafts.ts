@@ -2,7 +2,6 @@
 import { type Order, refuseOrder, versionedOrder, type WantedLine } from '@pedhi/core/api/selling/orders';
 import { requireVersion } from '@pedhi/core/api/versions';
 import { eq } from 'drizzle-orm';
-import { prepared } from '../../../db/prepared.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
@@ -19,14 +18,11 @@ interface DraftChanges {
   note?: string | null;
 }
 
-// No money moves, so the customer is left unlocked.
-const lockRow = prepared<{ id: string }>()((db, { id }) =>
-  db.select({ id: orders.id }).from(orders).where(eq(orders.id, id)).for('no key update'),
-);
-
 /** The read follows the lock, so that it sees the lines of an edit that it waited for. */
 export async function lockDraft(scope: Scope, id: string, version?: number): Promise<Order> {
-  const [, draft] = await Promise.all([lockRow(scope.db, { id }), getOrder(scope, id)]);
+  // No money moves, so the customer is left unlocked.
+  await scope.db.select({ id: orders.id }).from(orders).where(eq(orders.id, id)).for('no key update');
+  const draft = await getOrder(scope, id);
   if (draft.status !== 'draft')
     throw refuseOrder.wrong_order_state({ number: draft.number, status: draft.status });
   requireVersion(versionedOrder, draft, version);

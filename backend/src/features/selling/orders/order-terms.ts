@@ -1,7 +1,6 @@
 // What a new order for a customer starts from: their own prices, their credit and their last order.
 import type { OrderTerms } from '@pedhi/core/api/selling/orders';
 import { and, desc, eq, isNull, ne } from 'drizzle-orm';
-import { prepared } from '../../../db/prepared.ts';
 import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { withUnbilled } from '../../catalogue/balances/unbilled.ts';
@@ -12,19 +11,15 @@ export async function unbilledOf(scope: Scope, id: string): Promise<number> {
   return (await withUnbilled(scope, { id })).unbilled;
 }
 
-const findLastOrder = prepared<{ customerId: string }>()((db, { customerId }) =>
-  db
+export async function orderTermsOf(scope: Scope, customerId: string): Promise<OrderTerms> {
+  const [last] = await scope.db
     .select({ id: orders.id })
     .from(orders)
     .where(
       and(eq(orders.customerId, customerId), ne(orders.status, 'cancelled'), isNull(orders.replacesOrderId)),
     )
     .orderBy(desc(orders.seq))
-    .limit(1),
-);
-
-export async function orderTermsOf(scope: Scope, customerId: string): Promise<OrderTerms> {
-  const [last] = await findLastOrder(scope.db, { customerId });
+    .limit(1);
   const lastLines = last
     ? (await linesOfOrders(scope, [last.id])).filter(({ unitPrice }) => unitPrice > 0)
     : [];

@@ -5,7 +5,7 @@ import type { Moment } from '@pedhi/core/rules/calendar';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { canMoveOrder, type OrderStatus } from '@pedhi/core/rules/order-states';
 import { addQuantities, fitsUnit } from '@pedhi/core/rules/quantity';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { found, prepared } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
@@ -52,34 +52,15 @@ export async function lockOrder(scope: Scope, id: string): Promise<OrderRow> {
   return found(await lockOrders(scope, [id]));
 }
 
-const selectLines = prepared<{ ids: string[] }>()((db, { ids }) => {
-  const { name, hsn, unit, untaxedKind, packSize, containerId } = products;
-  // The limit keeps this a look-up for each line. A join reads the whole catalogue for a few hundred lines.
-  const product = db
-    .select({ name, hsn, unit, untaxedKind, packSize, containerId })
-    .from(products)
-    .where(eq(products.id, orderLines.productId))
-    .limit(1)
-    .as('product');
-  return db
-    .select({
-      ...getTableColumns(orderLines),
-      name: product.name,
-      hsn: product.hsn,
-      unit: product.unit,
-      untaxedKind: product.untaxedKind,
-      packSize: product.packSize,
-      containerId: product.containerId,
-    })
-    .from(orderLines)
-    .crossJoinLateral(product)
-    .where(sql`${orderLines.orderId} = any(${ids})`)
-    .orderBy(orderLines.orderId, orderLines.position);
-});
-
 /** One flat list, by order id and then position. */
 export function linesOfOrders({ db }: Scope, ids: string[]): Promise<OrderLineRow[]> {
-  return selectLines(db, { ids });
+  const { name, hsn, unit, untaxedKind, packSize, containerId } = products;
+  return db
+    .select({ ...getTableColumns(orderLines), name, hsn, unit, untaxedKind, packSize, containerId })
+    .from(orderLines)
+    .innerJoin(products, eq(products.id, orderLines.productId))
+    .where(inArray(orderLines.orderId, ids))
+    .orderBy(orderLines.orderId, orderLines.position);
 }
 
 export async function withLines<Row extends { id: string }>(
@@ -148,19 +129,12 @@ export async function reinstateOrder(scope: Scope, order: Movable): Promise<void
   order.status = 'confirmed';
 }
 
-const setInvoice = prepared<{ ids: string[]; invoiceId: string | null }>()((db, { ids, invoiceId }) =>
-  db
-    .update(orders)
-    .set({ invoiceId })
-    .where(sql`${orders.id} = any(${ids})`),
-);
-
 export async function setOrderInvoice(
   { db }: Scope,
   orderIds: string[],
   invoiceId: string | null,
 ): Promise<void> {
-  if (orderIds.length > 0) await setInvoice(db, { ids: orderIds, invoiceId });
+  if (orderIds.length > 0) await db.update(orders).set({ invoiceId }).where(inArray(orders.id, orderIds));
 }
 
 /** Records goods that came back from a locked order, and says which products they were. It moves no stock. */

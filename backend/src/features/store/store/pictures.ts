@@ -1,7 +1,6 @@
 // Uploaded pictures. Only a fresh encoding of the pixels is kept, so location data and anything else in the file is lost.
 import { MAX_PICTURE_MEGAPIXELS, refuseStore } from '@pedhi/core/api/store/store';
 import { eq, type SQL, sql } from 'drizzle-orm';
-import { prepared } from '../../../db/prepared.ts';
 import { storePictures } from '../../../db/schema/store.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { oneAtATime } from '../../../turns.ts';
@@ -45,14 +44,10 @@ export async function resizePicture(file: Uint8Array): Promise<Record<PictureSiz
 export const coverPhotoId: SQL<string | null> = sql`(select picture.id from ${storePictures} picture
   where picture.product_id = products.id order by picture.position limit 1)`;
 
-const selectPhotos = prepared<{ productId: string }>()((db, { productId }) =>
-  db
+export function photosOf({ db }: Scope, productId: string): Promise<{ id: string; position: number }[]> {
+  return db
     .select({ id: storePictures.id, position: storePictures.position })
     .from(storePictures)
     .where(eq(storePictures.productId, productId))
-    .orderBy(storePictures.position),
-);
-
-export function photosOf({ db }: Scope, productId: string): Promise<{ id: string; position: number }[]> {
-  return selectPhotos(db, { productId });
+    .orderBy(storePictures.position);
 }

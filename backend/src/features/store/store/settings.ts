@@ -2,7 +2,7 @@
 import { randomInt } from 'node:crypto';
 import { refuseStore } from '@pedhi/core/api/store/store';
 import { slugOf } from '@pedhi/core/rules/store';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { storeAddresses, storeSettings } from '../../../db/schema/store.ts';
 import type { Scope } from '../../../db/scope.ts';
 
@@ -10,10 +10,8 @@ const MOST_ADDRESSES = 20;
 
 export type StoreRow = typeof storeSettings.$inferSelect;
 
-const selectStore = prepared<object>()((db) => db.select().from(storeSettings));
-
 export async function storeOf({ db }: Scope): Promise<StoreRow> {
-  return found(await selectStore(db, {}));
+  return found(await db.select().from(storeSettings));
 }
 
 /** False when the address is, or once was, another store's. */

@@ -1,8 +1,7 @@
 // What a store has on sale. Browsing walks an index of listed products, so its cost does not grow with their number.
 import type { Unit } from '@pedhi/core/rules/quantity';
-import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { containing } from '../../../db/paging.ts';
-import { prepared } from '../../../db/prepared.ts';
 import { inStore, products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { coverPhotoId } from './pictures.ts';
@@ -58,33 +57,28 @@ const CATEGORIES = sql`(
       where ${inStore} and category_key > hop.key order by category_key, search_text limit 1) next
   ) select key, name from hop limit ${MOST_CATEGORIES}) categories`;
 
-const selectShelf = prepared<Omit<ShelfQuery, 'q'> & { patterns?: string[] }>()((db, slots) => {
-  const { patterns, category, after, before } = slots;
+/** A search finds the products whose name or category has all of its words, in any order. */
+export async function shelfOf({ db }: Scope, { q, category, after, before }: ShelfQuery): Promise<Shelf> {
+  const patterns = q ? q.split(/\s+/).slice(0, MOST_SEARCH_WORDS).map(containing) : undefined;
   const place = sql`(${products.searchText}, ${products.id})`;
-  const placeOf = (id: SQL): SQL =>
+  const placeOf = (id: string): SQL =>
     sql`((select edge.search_text from ${products} edge where edge.id = ${id}), ${id})`;
-  return db
+  const rows = await db
     .select(shelfColumns)
     .from(products)
     .where(
       and(
         inStore,
-        category && eq(products.categoryKey, sql`lower(${category})`),
+        category ? eq(products.categoryKey, sql`lower(${category})`) : undefined,
         patterns &&
-          sql`(${products.searchText} like all (${patterns}) or ${products.categoryKey} = any(array(
-            select key from ${CATEGORIES} where key like all (${patterns}))))`,
-        after && sql`${place} > ${placeOf(after)}`,
-        before && sql`${place} < ${placeOf(before)}`,
+          sql`(${products.searchText} like all (${sql.param(patterns)}) or ${products.categoryKey} = any(array(
+            select key from ${CATEGORIES} where key like all (${sql.param(patterns)}))))`,
+        after ? sql`${place} > ${placeOf(after)}` : undefined,
+        before ? sql`${place} < ${placeOf(before)}` : undefined,
       ),
     )
     .orderBy(...[products.searchText, products.id].map(before ? desc : asc))
     .limit(PAGE_SIZE + 1);
-});
-
-/** A search finds the products whose name or category has all of its words, in any order. */
-export async function shelfOf({ db }: Scope, { q, category, after, before }: ShelfQuery): Promise<Shelf> {
-  const patterns = q ? q.split(/\s+/).slice(0, MOST_SEARCH_WORDS).map(containing) : undefined;
-  const rows = await selectShelf(db, { patterns, category, after, before });
   const items = rows.slice(0, PAGE_SIZE);
   const hasMore = rows.length > PAGE_SIZE;
   return before
@@ -92,22 +86,16 @@ export async function shelfOf({ db }: Scope, { q, category, after, before }: She
     : { items, hasEarlier: after !== undefined, hasLater: hasMore };
 }
 
-const selectCategories = prepared<object>()((db) => db.select({ name: sql<string>`name` }).from(CATEGORIES));
-
 export async function categoriesOnSale({ db }: Scope): Promise<string[]> {
-  return (await selectCategories(db, {})).map(({ name }) => name);
+  return (await db.select({ name: sql<string>`name` }).from(CATEGORIES)).map(({ name }) => name);
 }
 
 export type DescribedItem = ShelfItem & { category: string | null; description: string | null };
 
-const selectOnSale = prepared<{ ids: string[] }>()((db, { ids }) =>
-  db
-    .select({ ...shelfColumns, category: products.category, description: products.description })
-    .from(products)
-    .where(and(inStore, sql`${products.id} = any(${ids})`)),
-);
-
 /** Leaves out whatever is unlisted, archived or another store's. */
 export function itemsOnSale({ db }: Scope, ids: string[]): Promise<DescribedItem[]> {
-  return selectOnSale(db, { ids });
+  return db
+    .select({ ...shelfColumns, category: products.category, description: products.description })
+    .from(products)
+    .where(and(inStore, inArray(products.id, ids)));
 }

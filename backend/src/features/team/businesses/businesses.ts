@@ -3,7 +3,7 @@ import { type Business, refuseBusiness } from '@pedhi/core/api/team/businesses';
 import type { AppKey } from '@pedhi/core/rules/apps';
 import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../../db/connection.ts';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { installedApps } from '../../../db/schema/apps.ts';
 import { businesses } from '../../../db/schema/businesses.ts';
 import { inBusiness, type Scope } from '../../../db/scope.ts';
@@ -13,15 +13,13 @@ import type { Services } from '../../../services.ts';
 export const activeApps: SQL<AppKey[]> =
   sql`array(select app.app_key from ${installedApps} app where app.business_id = businesses.id and app.active order by 1)`;
 
-const findBusiness = prepared<{ id: string }>()((db, { id }) =>
-  db
-    .select({ ...getTableColumns(businesses), apps: activeApps })
-    .from(businesses)
-    .where(eq(businesses.id, id)),
-);
-
 export async function getBusiness(db: Db, id: string): Promise<Business> {
-  return found(await findBusiness(db, { id }));
+  return found(
+    await db
+      .select({ ...getTableColumns(businesses), apps: activeApps })
+      .from(businesses)
+      .where(eq(businesses.id, id)),
+  );
 }
 
 /** The transaction in which a job or a gateway's notice works for one business. */

@@ -2,7 +2,7 @@
 import { type Membership, refuseMember } from '@pedhi/core/api/team/members';
 import { may, type Permission } from '@pedhi/core/rules/roles';
 import { and, eq, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { businesses } from '../../../db/schema/businesses.ts';
 import { memberships } from '../../../db/schema/members.ts';
 import type { Scope, Transaction, UserScope } from '../../../db/scope.ts';
@@ -19,13 +19,9 @@ export function memberMatches(userId: SQLWrapper, pattern: SQL): SQL {
   return sql`${userId} in (select user_id from ${memberships} where lower(name) like ${pattern})`;
 }
 
-const findMember = prepared<{ userId: string }>()((db, { userId }) =>
-  db.select().from(memberships).where(eq(memberships.userId, userId)),
-);
-
 /** The member who is to be given work, who must be active and in a role that does it. */
 export async function requireAssignee({ db }: Scope, userId: string, work: Permission): Promise<Membership> {
-  const member = found(await findMember(db, { userId }));
+  const member = found(await db.select().from(memberships).where(eq(memberships.userId, userId)));
   if (member.status !== 'active' || !may(member.role, work))
     throw refuseMember.wrong_assignee({ name: member.name });
   return member;
