@@ -61,7 +61,7 @@ const Ordered = memo(function Ordered({
       typedInto
       list={localList(products.flatMap((product, index) => (product ? { product, index } : [])))}
       header={!!remark && <Notice tone="warning" message={remark} />}
-      keyOf={({ index }) => String(index)}
+      keyOf={({ index, product }) => `${index} ${product.id}`}
       renderRow={(row) => <LineRow sheet={sheet} onPrice={onPrice} {...row} />}
       empty={{ icon: 'cart', title: t('noLines'), hint: t('noLinesHint') }}
     />
