@@ -27,6 +27,10 @@ const GRANTS = {
   'reports.read': ['accountant'],
   'payments.collect': ['accountant', 'salesperson'],
   'payments.manage': ['accountant'],
+  'suppliers.read': ['store_manager', 'accountant'],
+  'goods.receive': ['store_manager', 'accountant'],
+  'purchases.manage': ['accountant'],
+  'costs.read': ['accountant'],
 } satisfies Record<string, Role[]>;
 
 export type Permission = keyof typeof GRANTS;

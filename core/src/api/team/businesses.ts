@@ -14,6 +14,7 @@ export const TRADE_FEATURES = [
   'credit_limits',
   'containers',
   'standing_orders',
+  'buying',
 ] as const;
 export type TradeFeature = (typeof TRADE_FEATURES)[number];
 

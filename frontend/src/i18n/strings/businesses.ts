@@ -63,6 +63,11 @@ export const businesses = {
     en: 'Count the cylinders and crates that customers hold, and their deposits.',
     hi: 'ग्राहकों के पास पड़े सिलेंडर, क्रेट और उनकी जमानत का हिसाब रखें।',
   },
+  'feature.buying': { en: 'Purchases and expenses', hi: 'खरीद और खर्च' },
+  'feature.buying.hint': {
+    en: 'Suppliers, their bills and what you spend, for profit and input credit.',
+    hi: 'सप्लायर, उनके बिल और आपके खर्च, ताकि मुनाफ़ा और इनपुट क्रेडिट पता चले।',
+  },
   'feature.standing_orders': { en: 'Standing orders', hi: 'रोज़ के ऑर्डर' },
   'feature.standing_orders.hint': {
     en: 'Orders that repeat on set days, such as daily milk.',

@@ -11,6 +11,7 @@ import { customerPrices } from '../../../db/schema/customer-prices.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries, lateReports } from '../../../db/schema/deliveries.ts';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
+import { goodsReceiptLines, goodsReceipts, purchaseOrders } from '../../../db/schema/goods-receipts.ts';
 import { hsnCorrections } from '../../../db/schema/hsn-corrections.ts';
 import { invoiceSettings } from '../../../db/schema/invoice-settings.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
@@ -19,6 +20,13 @@ import { memberships } from '../../../db/schema/members.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
+import {
+  purchaseBillLines,
+  purchaseBills,
+  purchaseReturnLines,
+  supplierNotes,
+  supplierPaymentBills,
+} from '../../../db/schema/purchase-bills.ts';
 import { returnRequests } from '../../../db/schema/returns.ts';
 import { noOrderVisits, routeRepeats, routes } from '../../../db/schema/routes.ts';
 import { shipments } from '../../../db/schema/shipments.ts';
@@ -32,6 +40,7 @@ import {
 } from '../../../db/schema/standing-orders.ts';
 import { stockMovements } from '../../../db/schema/stock.ts';
 import { storeAddresses, storeOrders, storeSettings } from '../../../db/schema/store.ts';
+import { supplierEmpties, supplierPayments, suppliers } from '../../../db/schema/suppliers.ts';
 import { duties, locationPings } from '../../../db/schema/tracking.ts';
 
 export const EXPORTED_TABLES: PgTable[] = [
@@ -81,6 +90,17 @@ export const EXPORTED_TABLES: PgTable[] = [
   storeOrders,
   duties,
   locationPings,
+  suppliers,
+  supplierPayments,
+  supplierEmpties,
+  purchaseBills,
+  purchaseBillLines,
+  supplierNotes,
+  purchaseReturnLines,
+  supplierPaymentBills,
+  purchaseOrders,
+  goodsReceipts,
+  goodsReceiptLines,
 ];
 
 /** Private links, and what identifies a shopper's browser or network. */

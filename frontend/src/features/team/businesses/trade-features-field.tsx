@@ -1,6 +1,6 @@
 // Switches for the ways of working that only some trades need.
 import { TRADE_FEATURES, type TradeFeature } from '@pedhi/core/api/team/businesses';
-import { type AppKey, DISTRIBUTION, GOODS_APPS, hasApp } from '@pedhi/core/rules/apps';
+import { ANY_APP, type AppKey, DISTRIBUTION, GOODS_APPS, hasApp } from '@pedhi/core/rules/apps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
@@ -14,6 +14,7 @@ const NEEDS: Record<TradeFeature, readonly AppKey[]> = {
   credit_limits: GOODS_APPS,
   containers: DISTRIBUTION,
   standing_orders: DISTRIBUTION,
+  buying: ANY_APP,
 };
 
 export function TradeFeaturesField(): ReactElement | null {

@@ -1,0 +1,266 @@
+CREATE TABLE "goods_receipt_lines" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"batch" jsonb,
+	CONSTRAINT "goods_receipt_lines_pk" PRIMARY KEY("business_id","receipt_id","position")
+);--> statement-breakpoint
+ALTER TABLE "goods_receipt_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "goods_receipts" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "goods_receipts_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"supplier_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	"number" text NOT NULL,
+	"reference" text,
+	"place_id" uuid,
+	"bill_id" uuid,
+	CONSTRAINT "goods_receipts_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "goods_receipts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "purchase_orders" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "purchase_orders_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"supplier_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	"number" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"arrived_at" timestamp (3) with time zone,
+	CONSTRAINT "purchase_orders_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "purchase_orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "purchase_bill_lines" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"untaxed_kind" text NOT NULL,
+	"position" integer NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"unit_price" bigint NOT NULL,
+	"price_includes_tax" boolean NOT NULL,
+	"discount" bigint NOT NULL,
+	"gst_rate" numeric(5, 2) NOT NULL,
+	"taxable" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"free_qty" numeric(15, 3) NOT NULL,
+	"batch" jsonb,
+	"input_credit" text NOT NULL,
+	"cost" bigint NOT NULL,
+	CONSTRAINT "purchase_bill_lines_pk" PRIMARY KEY("business_id","bill_id","position")
+);--> statement-breakpoint
+ALTER TABLE "purchase_bill_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "purchase_bills" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "purchase_bills_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"supplier_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	"supplier_gstin" text,
+	"tax_mode" text NOT NULL,
+	"claim_month" text NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"tax_total" bigint NOT NULL,
+	"round_off" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"number" text NOT NULL,
+	"number_key" text NOT NULL,
+	"financial_year" text NOT NULL,
+	"place_of_supply" text NOT NULL,
+	"received_on" date NOT NULL,
+	"place_id" uuid,
+	"due_on" date NOT NULL,
+	"bill_discount" bigint NOT NULL,
+	"freight" bigint NOT NULL,
+	"due" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "purchase_bills_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "purchase_bills" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "purchase_return_lines" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"note_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"bill_position" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"batch" jsonb,
+	"condition" text NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"gst_rate" numeric(5, 2) NOT NULL,
+	"taxable" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"input_credit" text NOT NULL,
+	"cost" bigint NOT NULL,
+	CONSTRAINT "purchase_return_lines_pk" PRIMARY KEY("business_id","note_id","position")
+);--> statement-breakpoint
+ALTER TABLE "purchase_return_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "supplier_notes" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "supplier_notes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"supplier_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	"supplier_gstin" text,
+	"tax_mode" text NOT NULL,
+	"claim_month" text NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"tax_total" bigint NOT NULL,
+	"round_off" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"bill_id" uuid,
+	"number" text,
+	"supplier_number" text,
+	"gst_rate" numeric(5, 2),
+	"credit_cgst" bigint NOT NULL,
+	"credit_sgst" bigint NOT NULL,
+	"credit_igst" bigint NOT NULL,
+	"cost" bigint NOT NULL,
+	CONSTRAINT "supplier_notes_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "supplier_notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "supplier_payment_bills" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "supplier_payment_bills_pk" PRIMARY KEY("business_id","payment_id","bill_id")
+);--> statement-breakpoint
+ALTER TABLE "supplier_payment_bills" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "supplier_empties" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "supplier_empties_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"supplier_id" uuid NOT NULL,
+	"container_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"empties" integer NOT NULL,
+	"created_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "supplier_empties_pk" PRIMARY KEY("business_id","supplier_id","seq")
+);--> statement-breakpoint
+ALTER TABLE "supplier_empties" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "supplier_payments" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "supplier_payments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"supplier_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	"amount" bigint NOT NULL,
+	"method" text NOT NULL,
+	"reference" text,
+	CONSTRAINT "supplier_payments_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "supplier_payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "suppliers" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"gstin" text,
+	"state_code" text NOT NULL,
+	"composition" boolean DEFAULT false NOT NULL,
+	"phone" text,
+	"address" text DEFAULT '' NOT NULL,
+	"credit_days" integer DEFAULT 0 NOT NULL,
+	"opening_dues" bigint DEFAULT 0 NOT NULL,
+	"balance" bigint DEFAULT 0 NOT NULL,
+	"opening_left" bigint DEFAULT 0 NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(name || '  ' || coalesce(phone, '') || '  ' || coalesce(gstin, ''))) STORED NOT NULL,
+	CONSTRAINT "suppliers_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "suppliers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "goods_receipt_lines" ADD CONSTRAINT "goods_receipt_lines_receipt_id_fk" FOREIGN KEY ("business_id","receipt_id") REFERENCES "public"."goods_receipts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goods_receipt_lines" ADD CONSTRAINT "goods_receipt_lines_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goods_receipts" ADD CONSTRAINT "goods_receipts_supplier_id_fk" FOREIGN KEY ("business_id","supplier_id") REFERENCES "public"."suppliers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goods_receipts" ADD CONSTRAINT "goods_receipts_bill_id_fk" FOREIGN KEY ("business_id","bill_id") REFERENCES "public"."purchase_bills"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_orders" ADD CONSTRAINT "purchase_orders_supplier_id_fk" FOREIGN KEY ("business_id","supplier_id") REFERENCES "public"."suppliers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_bill_lines" ADD CONSTRAINT "purchase_bill_lines_bill_id_fk" FOREIGN KEY ("business_id","bill_id") REFERENCES "public"."purchase_bills"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_bill_lines" ADD CONSTRAINT "purchase_bill_lines_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_bills" ADD CONSTRAINT "purchase_bills_supplier_id_fk" FOREIGN KEY ("business_id","supplier_id") REFERENCES "public"."suppliers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_return_lines" ADD CONSTRAINT "purchase_return_lines_note_id_fk" FOREIGN KEY ("business_id","note_id") REFERENCES "public"."supplier_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_return_lines" ADD CONSTRAINT "purchase_return_lines_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_notes" ADD CONSTRAINT "supplier_notes_supplier_id_fk" FOREIGN KEY ("business_id","supplier_id") REFERENCES "public"."suppliers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_notes" ADD CONSTRAINT "supplier_notes_bill_id_fk" FOREIGN KEY ("business_id","bill_id") REFERENCES "public"."purchase_bills"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_payment_bills" ADD CONSTRAINT "supplier_payment_bills_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."supplier_payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_payment_bills" ADD CONSTRAINT "supplier_payment_bills_bill_id_fk" FOREIGN KEY ("business_id","bill_id") REFERENCES "public"."purchase_bills"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_empties" ADD CONSTRAINT "supplier_empties_supplier_id_fk" FOREIGN KEY ("business_id","supplier_id") REFERENCES "public"."suppliers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_empties" ADD CONSTRAINT "supplier_empties_container_id_fk" FOREIGN KEY ("business_id","container_id") REFERENCES "public"."containers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_payments" ADD CONSTRAINT "supplier_payments_supplier_id_fk" FOREIGN KEY ("business_id","supplier_id") REFERENCES "public"."suppliers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "goods_receipts_newest" ON "goods_receipts" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "goods_receipts_by_supplier" ON "goods_receipts" USING btree ("business_id","supplier_id","seq");--> statement-breakpoint
+CREATE INDEX "goods_receipts_by_bill" ON "goods_receipts" USING btree ("business_id","bill_id");--> statement-breakpoint
+CREATE INDEX "purchase_orders_newest" ON "purchase_orders" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "purchase_orders_by_supplier" ON "purchase_orders" USING btree ("business_id","supplier_id","seq");--> statement-breakpoint
+CREATE INDEX "purchase_bill_lines_by_product" ON "purchase_bill_lines" USING btree ("business_id","product_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "purchase_bills_by_number" ON "purchase_bills" USING btree ("business_id","supplier_id","financial_year","number_key") WHERE cancelled_at is null;--> statement-breakpoint
+CREATE INDEX "purchase_bills_newest" ON "purchase_bills" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "purchase_bills_by_supplier" ON "purchase_bills" USING btree ("business_id","supplier_id","seq");--> statement-breakpoint
+CREATE INDEX "purchase_bills_by_month" ON "purchase_bills" USING btree ("business_id","claim_month");--> statement-breakpoint
+CREATE INDEX "purchase_bills_by_day" ON "purchase_bills" USING btree ("business_id","date");--> statement-breakpoint
+CREATE INDEX "purchase_bills_unpaid" ON "purchase_bills" USING btree ("business_id","seq") WHERE due > 0;--> statement-breakpoint
+CREATE INDEX "supplier_notes_newest" ON "supplier_notes" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "supplier_notes_by_supplier" ON "supplier_notes" USING btree ("business_id","supplier_id","seq");--> statement-breakpoint
+CREATE INDEX "supplier_notes_by_bill" ON "supplier_notes" USING btree ("business_id","bill_id");--> statement-breakpoint
+CREATE INDEX "supplier_notes_by_month" ON "supplier_notes" USING btree ("business_id","claim_month");--> statement-breakpoint
+CREATE INDEX "supplier_payment_bills_by_bill" ON "supplier_payment_bills" USING btree ("business_id","bill_id");--> statement-breakpoint
+CREATE INDEX "supplier_payments_newest" ON "supplier_payments" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "supplier_payments_by_day" ON "supplier_payments" USING btree ("business_id","date");--> statement-breakpoint
+CREATE INDEX "supplier_payments_by_supplier" ON "supplier_payments" USING btree ("business_id","supplier_id","seq");--> statement-breakpoint
+CREATE INDEX "suppliers_by_name" ON "suppliers" USING btree ("business_id","archived","search_text","id");--> statement-breakpoint
+CREATE POLICY "own_business" ON "goods_receipt_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "goods_receipts" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "purchase_orders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "purchase_bill_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "purchase_bills" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "purchase_return_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "supplier_notes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "supplier_payment_bills" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "supplier_empties" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "supplier_payments" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "suppliers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+REVOKE DELETE ON suppliers, supplier_payments, supplier_payment_bills, supplier_empties, purchase_bills, supplier_notes, purchase_return_lines, purchase_orders, goods_receipts FROM pedhi_business;
+--> statement-breakpoint
+REVOKE UPDATE ON supplier_payment_bills, supplier_empties, purchase_return_lines FROM pedhi_business;
