@@ -57,7 +57,9 @@ async function stockShelves(owner: Person): Promise<Map<string, string>> {
   const goods = Object.entries(STORE_GOODS).flatMap(([category, items]) =>
     items.map((item) => ({ ...item, category })),
   );
-  const stocked = goods.map(async ({ terms, drawing, ...words }) => {
+  const stocked = new Map<string, string>();
+  // One at a time, because the server refuses a burst of pictures.
+  for (const { terms, drawing, ...words } of goods) {
     const [sku, hsn, rupees, gstRate, openingStock, unit = 'pcs'] = terms;
     const product = { ...words, sku, hsn, unit, gstRate, openingStock, price: rupees * 100 };
     const { id } = await owner.call(productApi.createProduct, {
@@ -72,9 +74,9 @@ async function stockShelves(owner: Person): Promise<Map<string, string>> {
         id,
         file: await drawProduct({ shape, colour, accent, backdrop, label, brand: 'Malnad' }, view),
       });
-    return [sku, id] as const;
-  });
-  return new Map(await Promise.all(stocked));
+    stocked.set(sku, id);
+  }
+  return stocked;
 }
 
 export async function buy(
