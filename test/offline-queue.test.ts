@@ -163,6 +163,10 @@ test('a payment that landed unseen is not doubled by handing it in', async () =>
 
   phone.faultFor = () => undefined;
   await phone.sync.run();
+  // The reply that names the new role ends this sync, and the app starts another.
+  expect(states()).toEqual(['Payment waiting']);
+  await phone.restart();
+  await phone.sync.run();
   expect(states()).toEqual(['Payment attention']);
   await phone.sync.queue.giveUp(phone.entries()[0].id);
   await phone.sync.queue.send();

@@ -1,4 +1,5 @@
 // A typed client of the API, for demo data, tests and benchmarks.
+import { setTimeout } from 'node:timers/promises';
 import { accountApi, type User } from '@pedhi/core/api/team/accounts';
 import { API_ROOT, type Endpoint, type InputOf, type OutputOf, toRequest } from '@pedhi/core/api/endpoint';
 import type { RefusalBody } from '@pedhi/core/api/refusals';
@@ -30,6 +31,8 @@ export interface Person extends Client {
   in(businessId: string): Person;
 }
 
+const BUSY_TRIES = 30;
+
 export function apiClient(serverUrl: string, headers: Headers = {}): Client {
   const attempt: Client['attempt'] = async (endpoint, input, more) => {
     const { method, url, body } = toRequest(endpoint, input);
@@ -48,7 +51,12 @@ export function apiClient(serverUrl: string, headers: Headers = {}): Client {
     headers,
     attempt,
     async call(endpoint, input, more) {
-      const { status, body } = await attempt(endpoint, input, more);
+      let { status, body } = await attempt(endpoint, input, more);
+      // As the app does, it waits for a busy server.
+      for (let tries = 0; status === 429 && body.code === 'busy' && tries < BUSY_TRIES; tries++) {
+        await setTimeout(1000);
+        ({ status, body } = await attempt(endpoint, input, more));
+      }
       if (status >= 400) throw new Error(`${endpoint.name} answered ${status} ${body.code}: ${body.message}`);
       return body;
     },

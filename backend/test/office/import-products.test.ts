@@ -73,7 +73,11 @@ test('a later file changes only what it gives, never overwrites stock, and its p
     updated: 2,
     stockKept: 1,
   });
-  expect(await owner.call(productApi.getProduct, { id: soap.id })).toEqual({ ...soap, price: 120_00 });
+  expect(await owner.call(productApi.getProduct, { id: soap.id })).toEqual({
+    ...soap,
+    price: 120_00,
+    version: expect.any(Number),
+  });
   expect(await owner.call(productApi.getProduct, { id: tea.id })).toEqual({ ...tea, stock: 30 });
   expect(
     await server.sql(

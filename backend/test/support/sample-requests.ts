@@ -84,7 +84,7 @@ function ofCatalogue({ product, customer, container, deposit }, role) {
     updateCustomer: { ...outlet, id: customer.id, archived: false },
     setCustomerPin: { id: customer.id, ...pin },
     ...each('listCustomerPrices listContainerEntries listDeposits', { ...page, id: customer.id }),
-    setCustomerPrice: { id: customer.id, productId: product.id, price: 90_00 },
+    setCustomerPrice: { id: customer.id, productId: product.id, price: 90_00, priceIncludesTax: true },
     removeCustomerPrice: { id: customer.id, productId: product.id },
     listContainers: page,
     createContainer: { name: 'Can', deposit: 200_00 },
@@ -133,7 +133,7 @@ function ofOrders({ product, customer, order, draft, confirmed, standingOrder, p
     changeStandingDay: { id, day: TOMORROW, lines: [wanted] },
     removeStandingChange: { id, changeId: standingOrder.changes[0].id },
     ...each('getRound makeRound', { day: TOMORROW }),
-    confirmRound: { day: TODAY, assignedTo },
+    confirmRound: { day: TODAY, assignedTo, keepPrices: false },
     setCutOff: { cutOff: '21:30' },
   };
 }
@@ -252,7 +252,10 @@ function ofBilling({ product, customer, invoice, cancelledInvoice, creditNote, c
     ...each('getStatement printStatement', { ...period, id: customerId }),
     ...each('getGstReport getGstReportFile getGstr1 getGstr1Summary', [month, quarter]),
     ...each('getGstr3b getGstr3bFile printGstr3b', [month, quarter]),
-    listSoldItems: [{ ...page, ...month }, quarter],
+    listSoldItems: [
+      { ...page, ...month },
+      { ...page, ...quarter },
+    ],
     correctHsn: [month, quarter].map((when) => ({ ...when, hsn, description, reportedAs: '340111' })),
     ...each('getSalesReport getSalesReportFile', month),
     getGstr1File: [{ ...month, table: 'docs', part: 1 }, quarter],
