@@ -263,4 +263,70 @@ CREATE POLICY "own_business" ON "supplier_payments" AS PERMISSIVE FOR ALL TO "pe
 CREATE POLICY "own_business" ON "suppliers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 REVOKE DELETE ON suppliers, supplier_payments, supplier_payment_bills, supplier_empties, purchase_bills, supplier_notes, purchase_return_lines, purchase_orders, goods_receipts FROM pedhi_business;
 --> statement-breakpoint
-REVOKE UPDATE ON supplier_payment_bills, supplier_empties, purchase_return_lines FROM pedhi_business;
+REVOKE UPDATE ON supplier_payment_bills, supplier_empties, purchase_return_lines FROM pedhi_business;--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "expenses_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"date" date NOT NULL,
+	"category" text NOT NULL,
+	"paid_to" text,
+	"note" text,
+	"amount" bigint NOT NULL,
+	"method" text NOT NULL,
+	"bank_account_id" uuid,
+	"supplier_gstin" text,
+	"bill_number" text,
+	"gst_rate" numeric(5, 2) NOT NULL,
+	"taxable" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"input_credit" text NOT NULL,
+	"cost" bigint NOT NULL,
+	"claim_month" text NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	CONSTRAINT "expenses_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "expenses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "money_accounts" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "money_accounts_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text,
+	"opening" bigint DEFAULT 0 NOT NULL,
+	"opened_on" date,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "money_accounts_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "money_accounts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "money_transfers" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "money_transfers_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"from_id" uuid,
+	"to_id" uuid,
+	"amount" bigint NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	CONSTRAINT "money_transfers_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "money_transfers_sides" CHECK (amount > 0 and from_id is distinct from to_id)
+);--> statement-breakpoint
+ALTER TABLE "money_transfers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_bank_account_id_fk" FOREIGN KEY ("business_id","bank_account_id") REFERENCES "public"."money_accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "money_transfers" ADD CONSTRAINT "money_transfers_from_id_fk" FOREIGN KEY ("business_id","from_id") REFERENCES "public"."money_accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "money_transfers" ADD CONSTRAINT "money_transfers_to_id_fk" FOREIGN KEY ("business_id","to_id") REFERENCES "public"."money_accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "expenses_by_day" ON "expenses" USING btree ("business_id","date","seq");--> statement-breakpoint
+CREATE INDEX "expenses_by_month" ON "expenses" USING btree ("business_id","claim_month");--> statement-breakpoint
+CREATE UNIQUE INDEX "money_accounts_by_name" ON "money_accounts" USING btree ("business_id",lower(name));--> statement-breakpoint
+CREATE INDEX "money_transfers_by_day" ON "money_transfers" USING btree ("business_id","date");--> statement-breakpoint
+CREATE POLICY "own_business" ON "expenses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "money_accounts" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "money_transfers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));

@@ -10,6 +10,7 @@ import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts
 import { customerPrices } from '../../../db/schema/customer-prices.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries, lateReports } from '../../../db/schema/deliveries.ts';
+import { expenses } from '../../../db/schema/expenses.ts';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
 import { goodsReceiptLines, goodsReceipts, purchaseOrders } from '../../../db/schema/goods-receipts.ts';
 import { hsnCorrections } from '../../../db/schema/hsn-corrections.ts';
@@ -17,6 +18,7 @@ import { invoiceSettings } from '../../../db/schema/invoice-settings.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
 import { ledgerEntries } from '../../../db/schema/ledger.ts';
 import { memberships } from '../../../db/schema/members.ts';
+import { moneyAccounts, moneyTransfers } from '../../../db/schema/money-accounts.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
@@ -61,6 +63,9 @@ export const EXPORTED_TABLES: PgTable[] = [
   deliveries,
   lateReports,
   filedMonths,
+  expenses,
+  moneyAccounts,
+  moneyTransfers,
   hsnCorrections,
   invoiceSettings,
   invoices,
