@@ -329,4 +329,121 @@ CREATE UNIQUE INDEX "money_accounts_by_name" ON "money_accounts" USING btree ("b
 CREATE INDEX "money_transfers_by_day" ON "money_transfers" USING btree ("business_id","date");--> statement-breakpoint
 CREATE POLICY "own_business" ON "expenses" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "money_accounts" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
-CREATE POLICY "own_business" ON "money_transfers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));
+CREATE POLICY "own_business" ON "money_transfers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+-- Movements are written again below, with their place and source, and with the goods that left among them.
+CREATE TEMP TABLE released_movements AS SELECT * FROM stock_movements;
+--> statement-breakpoint
+TRUNCATE stock_movements;--> statement-breakpoint
+CREATE TABLE "batches" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "batches_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"product_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"mrp" bigint,
+	"expires_on" date,
+	"price" bigint,
+	CONSTRAINT "batches_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "batches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "places" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "places_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "places" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"place_id" uuid NOT NULL,
+	"batch_id" uuid,
+	"condition" text NOT NULL,
+	"batch_key" uuid GENERATED ALWAYS AS (coalesce(batch_id, product_id)) STORED NOT NULL,
+	"on_hand" numeric(15, 3) NOT NULL,
+	"reserved" numeric(15, 3) NOT NULL,
+	CONSTRAINT "stock_levels_pk" PRIMARY KEY("business_id","product_id","place_id","batch_key","condition"),
+	CONSTRAINT "stock_levels_not_negative" CHECK (reserved >= 0 and on_hand >= reserved)
+);--> statement-breakpoint
+ALTER TABLE "stock_levels" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+DROP INDEX "orders_reserving";--> statement-breakpoint
+ALTER TABLE "order_lines" ADD COLUMN "batch_id" uuid;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "place_id" uuid NOT NULL;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "batch_id" uuid;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "condition" text NOT NULL;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "on_hand_change" numeric(15, 3) NOT NULL;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "reserved_change" numeric(15, 3) NOT NULL;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "source_kind" text NOT NULL;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "source_id" uuid NOT NULL;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "source_number" text;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "invoice_id" uuid;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD COLUMN "day" date NOT NULL;--> statement-breakpoint
+ALTER TABLE "batches" ADD CONSTRAINT "batches_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_place_id_fk" FOREIGN KEY ("business_id","place_id") REFERENCES "public"."places"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_batch_id_fk" FOREIGN KEY ("business_id","batch_id") REFERENCES "public"."batches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "batches_by_number" ON "batches" USING btree ("business_id","product_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "places_by_name" ON "places" USING btree ("business_id",lower(name));--> statement-breakpoint
+CREATE INDEX "stock_levels_by_place" ON "stock_levels" USING btree ("business_id","place_id");--> statement-breakpoint
+CREATE INDEX "stock_levels_by_batch" ON "stock_levels" USING btree ("business_id","batch_id") WHERE batch_id is not null;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_batch_id_fk" FOREIGN KEY ("business_id","batch_id") REFERENCES "public"."batches"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "stock_movements_by_order" ON "stock_movements" USING btree ("business_id","order_id") WHERE order_id is not null;--> statement-breakpoint
+CREATE INDEX "stock_movements_by_invoice" ON "stock_movements" USING btree ("business_id","invoice_id") WHERE invoice_id is not null;--> statement-breakpoint
+CREATE INDEX "stock_movements_by_source" ON "stock_movements" USING btree ("business_id","source_id") WHERE source_kind <> 'order';--> statement-breakpoint
+CREATE POLICY "own_business" ON "batches" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "places" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "stock_levels" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+INSERT INTO places (business_id, id, name, kind) SELECT id, id, 'Main godown', 'godown' FROM businesses;
+--> statement-breakpoint
+CREATE TEMP TABLE goods_that_left AS
+SELECT o.business_id, o.id AS order_id, line.product_id, sum(line.qty) AS qty,
+  coalesce(trip.started_at, parcel.shipped_at, o.delivered_at, o.created_at) AS left_at, o.delivered_at,
+  CASE WHEN trip.status = 'delivered' THEN sum(line.refused_qty) ELSE 0 END AS awaiting_approval
+FROM orders o
+JOIN order_lines line ON (line.business_id, line.order_id) = (o.business_id, o.id)
+LEFT JOIN (
+  SELECT DISTINCT ON (business_id, order_id) business_id, order_id, started_at, status FROM deliveries
+  WHERE status <> 'failed' AND withdrawn_at IS NULL ORDER BY business_id, order_id, seq DESC
+) trip ON (trip.business_id, trip.order_id) = (o.business_id, o.id)
+LEFT JOIN (
+  SELECT business_id, order_id, max(shipped_at) AS shipped_at FROM shipments GROUP BY business_id, order_id
+) parcel ON (parcel.business_id, parcel.order_id) = (o.business_id, o.id)
+WHERE o.status IN ('out_for_delivery', 'delivered', 'returned')
+GROUP BY o.business_id, o.id, line.product_id, trip.started_at, trip.status, parcel.shipped_at;
+--> statement-breakpoint
+-- `turn` keeps the released order of a product's movements, and puts goods that left after their reservation.
+INSERT INTO stock_movements (business_id, product_id, place_id, condition, kind, on_hand_change, reserved_change, qty,
+  stock_after, source_kind, source_id, order_id, reason, created_by, day, at, changed_in)
+WITH kept AS (
+  SELECT *, max(at) OVER (PARTITION BY business_id, product_id ORDER BY seq) AS turn FROM released_movements
+), reservations AS (
+  SELECT business_id, order_id, product_id, max(turn) AS turn, max(changed_in) AS changed_in FROM kept
+  WHERE kind = 'reserved' GROUP BY business_id, order_id, product_id
+), together AS (
+  SELECT business_id, product_id, kind, CASE WHEN kind IN ('reserved', 'released') THEN 0 ELSE qty END AS on_hand,
+    CASE WHEN kind IN ('reserved', 'released') THEN -qty ELSE 0 END AS reserved, qty, order_id, reason, created_by, at,
+    changed_in, turn, 0 AS step, seq
+  FROM kept
+  UNION ALL
+  SELECT business_id, product_id, added.kind, added.qty, added.qty, 0, order_id, NULL, NULL, added.at,
+    changed_in, greatest(turn, left_at, added.at), added.step, 0
+  FROM goods_that_left JOIN reservations USING (business_id, order_id, product_id),
+  LATERAL (VALUES (1, 'sent', -qty, left_at), (2, 'brought_back', awaiting_approval, delivered_at)) added (step, kind, qty, at)
+  WHERE added.qty <> 0
+)
+SELECT business_id, product_id, business_id, 'saleable', kind, on_hand, reserved, qty,
+  sum(qty) OVER (PARTITION BY business_id, product_id ORDER BY turn, step, seq, order_id),
+  CASE WHEN order_id IS NOT NULL THEN 'order' WHEN kind = 'received' THEN 'goods_receipt' ELSE kind END,
+  coalesce(order_id, CASE WHEN kind = 'opening' THEN product_id ELSE md5(business_id || kind || at)::uuid END),
+  order_id, reason, created_by, (at AT TIME ZONE 'Asia/Kolkata')::date, at, changed_in
+FROM together ORDER BY turn, step, seq, order_id;
+--> statement-breakpoint
+INSERT INTO stock_levels (business_id, product_id, place_id, condition, on_hand, reserved)
+SELECT business_id, product_id, business_id, 'saleable', sum(on_hand_change), sum(reserved_change) FROM stock_movements
+GROUP BY business_id, product_id HAVING sum(on_hand_change) > 0;
+--> statement-breakpoint
+DROP TABLE released_movements, goods_that_left;
+--> statement-breakpoint
+REVOKE DELETE ON places, batches FROM pedhi_business;

@@ -6,19 +6,29 @@ const sum = (amount, from) => `(select coalesce(sum(${amount}), 0) from ${from})
 const outOfSequence = (table, series, number) => `select ${series} from ${table} group by ${series}
   having min(${number}) <> 1 or max(${number}) <> count(*) or count(distinct ${number}) <> count(*)`;
 
+const MOVED = 'stock_movements where (business_id, order_id) = (o.business_id, o.id)';
+const LINES = 'order_lines where (business_id, order_id) = (o.business_id, o.id)';
+
 const RULES = {
   'stock equals its movements': `select id from products p
     where stock < 0 or stock <> ${sum('qty', 'stock_movements where product_id = p.id')}`,
+  'each level equals its movements': `select product_id from (
+      select product_id, place_id, batch_id, condition, on_hand, reserved from stock_levels
+      union all select product_id, place_id, batch_id, condition, -on_hand_change, -reserved_change from stock_movements
+    ) lots group by product_id, place_id, batch_id, condition having sum(on_hand) <> 0 or sum(reserved) <> 0`,
+  'stock is what is free to sell in godowns': `select id from products p
+    where stock <> ${sum('on_hand - reserved', `stock_levels l join places on (places.business_id, places.id) = (l.business_id, place_id) where (l.business_id, product_id) = (p.business_id, p.id) and kind = 'godown' and condition = 'saleable'`)}`,
   'each movement follows from the one before': `select seq from (
       select seq, stock_after, sum(qty) over (partition by product_id order by seq) as running from stock_movements
     ) movements where stock_after <> running`,
-  'an order holds its goods once, and a draft or cancelled one holds none': `select id from orders o
-    where ${sum('-qty', `stock_movements where order_id = o.id and kind in ('reserved', 'released')`)}
-      <> ${sum('qty', `order_lines where (business_id, order_id) = (o.business_id, o.id) and o.status not in ('draft', 'cancelled')`)}`,
-  'goods that came back are restocked once': `select id from orders o
-    where ${sum('qty', `stock_movements where order_id = o.id and kind = 'returned'`)}
-      <> ${sum('refused_qty', `order_lines join deliveries d using (business_id, order_id) where (business_id, order_id) = (o.business_id, o.id) and d.status = 'approved'`)}
-      + ${sum(`(line ->> 'qty')::numeric`, `return_requests r, jsonb_array_elements(lines) line where order_id = o.id and r.status in ('approved', 'completed')`)}`,
+  'an order holds its goods until they leave, and what was turned away until that is approved': `select id from orders o
+    where ${sum('reserved_change', MOVED)} not between ${sum('qty', `${LINES} and o.status in ('confirmed', 'scheduled')`)}
+      and ${sum('qty', `${LINES} and o.status in ('confirmed', 'scheduled')`)}
+      + ${sum('refused_qty', `${LINES} and exists (select from deliveries d where (d.business_id, d.order_id) = (o.business_id, o.id) and d.status = 'delivered')`)}`,
+  'goods leave once, and those that came back are restocked once': `select id from orders o
+    where ${sum('-on_hand_change', `${MOVED} and kind <> 'write_off'`)}
+      <> ${sum('qty - refused_qty', `${LINES} and o.status in ('out_for_delivery', 'delivered', 'returned')`)}
+      - ${sum(`(line ->> 'qty')::numeric`, `return_requests r, jsonb_array_elements(lines) line where order_id = o.id and r.status in ('approved', 'completed')`)}`,
 
   'invoice numbers have no gap or repeat': outOfSequence(
     'invoices',

@@ -3,22 +3,16 @@ import type { Scope } from '../db/scope.ts';
 import { audit } from '../features/team/audit/audit.ts';
 import { voidCardLinks } from '../features/billing/card-links/voiding.ts';
 import { withdrawDeliveries } from '../features/field/deliveries/withdraw.ts';
-import { linesOfOrders, lockOrder, moveOrders } from '../features/selling/orders/orders.ts';
+import { lockOrder, moveOrders } from '../features/selling/orders/orders.ts';
 import { freeOrderMoney } from '../features/billing/payments/advances.ts';
 import { withdrawShipment } from '../features/store/shipments/shipments.ts';
-import { moveStock } from '../features/catalogue/stock/stock.ts';
+import { releaseStock } from '../features/selling/orders/order-stock.ts';
 
 export async function cancelOrder(scope: Scope, id: string, reason?: string | null): Promise<void> {
   const order = await lockOrder(scope, id);
   const holdsStock = order.status !== 'draft';
   await moveOrders(scope, [order], 'cancelled', { cancelReason: reason });
-  if (holdsStock) {
-    const lines = await linesOfOrders(scope, [id]);
-    await moveStock(
-      scope,
-      lines.map(({ productId, qty }) => ({ productId, kind: 'released', qty, orderId: id })),
-    );
-  }
+  if (holdsStock) await releaseStock(scope, id);
   await withdrawDeliveries(scope, id);
   await withdrawShipment(scope, id);
   await voidCardLinks(scope, { orderId: id });

@@ -1,38 +1,45 @@
 // Deciding a request. Goods that come back are restocked, and then either credited or replaced.
 import { refuseReturn, type ReturnLine } from '@pedhi/core/api/store/returns';
+import { addQuantities } from '@pedhi/core/rules/quantity';
 import type { Scope } from '../db/scope.ts';
 import { audit } from '../features/team/audit/audit.ts';
 import { lockOrder, type OrderRow, takeBackGoods } from '../features/selling/orders/orders.ts';
 import { placeOrder } from '../features/selling/orders/place-order.ts';
-import { productIdsOf } from '../features/selling/orders/price-order.ts';
+import { lockStockOf } from '../features/selling/orders/order-stock.ts';
 import { changeRequest, lockRequest, type RequestRow } from '../features/store/returns/requests.ts';
-import { lockProducts, moveStock, productIn } from '../features/catalogue/stock/stock.ts';
+import { takeBack } from '../features/catalogue/stock/sales.ts';
 import { tellShopper } from '../features/store/store/shopper-news.ts';
 import { creditGoodsBack } from './credit-invoice.ts';
 
 type Quantities = { position: number; qty: number }[];
 type Outcome = Partial<Pick<RequestRow, 'status' | 'creditNoteId' | 'replacementOrderId'>>;
 
-async function restock(scope: Scope, { orderId, reason }: RequestRow, lines: ReturnLine[]): Promise<void> {
-  const locked = await lockProducts(scope, productIdsOf(lines));
-  await moveStock(
-    scope,
-    lines.map(({ productId, qty }) => ({ productId, kind: 'returned', qty, orderId, reason })),
-    locked,
+/** Damaged goods are kept apart from saleable ones, and the Owner sees that in the audit trail. */
+async function restock(
+  scope: Scope,
+  { id, orderId, reason }: RequestRow,
+  lines: ReturnLine[],
+): Promise<void> {
+  await takeBack(
+    await lockStockOf(scope, lines),
+    { sourceKind: 'return', sourceId: id, orderId, reason },
+    lines.flatMap(({ productId, qty, damagedQty }) => [
+      { productId, qty: addQuantities(qty, -damagedQty) },
+      { productId, qty: damagedQty, condition: 'damaged' as const },
+    ]),
   );
-  for (const { productId, damagedQty } of lines) {
-    const { name, stock: before } = productIn(locked, productId);
-    await moveStock(scope, [{ productId, kind: 'write_off', qty: -damagedQty, orderId, reason }], locked);
-    const after = productIn(locked, productId).stock;
-    await audit(scope, {
-      action: 'stock_written_off',
-      recordId: productId,
-      subject: name,
-      before,
-      after,
-      reason,
-    });
-  }
+  await audit(
+    scope,
+    ...lines
+      .filter(({ damagedQty }) => damagedQty > 0)
+      .map(({ productId, name, damagedQty }) => ({
+        action: 'stock_set_aside' as const,
+        recordId: productId,
+        subject: name,
+        after: damagedQty,
+        reason,
+      })),
+  );
 }
 
 async function credit(scope: Scope, order: OrderRow, { lines, reason }: RequestRow): Promise<Outcome> {

@@ -5,6 +5,7 @@ import { cardLinkJobs } from '../features/billing/card-links/jobs.ts';
 import { messageJobs } from '../features/team/messages/jobs.ts';
 import { routeJobs } from '../features/field/routes/jobs.ts';
 import { standingOrderJobs } from '../features/field/standing-orders/jobs.ts';
+import { stockJobs } from '../features/catalogue/stock/jobs.ts';
 import { storeJobs } from '../features/store/store/jobs.ts';
 import { trackingJobs } from '../features/field/tracking/jobs.ts';
 import type { Job } from '../services.ts';
@@ -16,6 +17,7 @@ export const allJobs: Job[] = [
   messageJobs,
   routeJobs,
   standingOrderJobs,
+  stockJobs,
   storeJobs,
   trackingJobs,
 ].flat();

@@ -5,7 +5,8 @@ import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { syncApi } from '@pedhi/core/api/field/sync';
 import { expect, test } from 'vitest';
 import { asBusiness } from '../../src/features/team/businesses/businesses.ts';
-import { moveStock } from '../../src/features/catalogue/stock/stock.ts';
+import { lockStock } from '../../src/features/catalogue/stock/book.ts';
+import { takeOut } from '../../src/features/catalogue/stock/godown.ts';
 import { syncProducts } from '../../src/features/field/sync/products.ts';
 import { rowsRead, testServer } from '../support/server.ts';
 
@@ -55,7 +56,8 @@ test('a sale that commits after a refresh which it began before comes with the n
   const { id } = await business.addProduct();
   const { refresh } = await phoneIn(business);
   await asBusiness(server.services, business.id, async (scope) => {
-    await moveStock(scope, [{ productId: id, kind: 'reserved', qty: -1 }]);
+    const source = { sourceKind: 'write_off', sourceId: id };
+    await takeOut(await lockStock(scope, [id]), source, 'write_off', [{ productId: id, qty: 1 }]);
     await business.addCustomer();
     expect(await refresh()).toEqual([]);
   });

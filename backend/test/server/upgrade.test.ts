@@ -32,6 +32,7 @@ async function firstMigrations(count) {
 
 /** What the older database kept in another form. */
 const AS_RELEASED = {
+  'public.stock_movements': `(select * from stock_movements where kind not in ('sent', 'brought_back'))`,
   'public.standing_orders': `(select *, (select json_agg(json_build_object('productId', product_id, 'qty', qty, 'weekdays', weekdays) order by position)
     from standing_lines where standing_order_id = plan.id) as lines from standing_orders plan)`,
   'public.standing_changes': `(select *, (select coalesce(json_agg(json_build_object('productId', product_id, 'qty', qty) order by position), '[]')
@@ -64,10 +65,18 @@ async function databaseOf1_0() {
   return { url, db };
 }
 
+/** The older database kept no movement of goods that left, so those are known only by their sum. */
+const TO_COMPARE = {
+  'public.stock_movements': `(select business_id, product_id, place_id, order_id, sum(qty) as qty,
+    sum(on_hand_change) as on_hand, sum(reserved_change) as reserved,
+    array_agg(array[kind, qty::text, stock_after::text, reason, created_by::text, day::text] order by seq) filter (where qty <> 0) as history
+    from stock_movements group by 1, 2, 3, 4)`,
+};
+
 async function everyRow(url) {
   const selects = (await runSql(url, TABLES)).map(
     ({ name }) =>
-      `select '${name}' as name, to_jsonb(stored) - 'changed_in' - 'edited_in' as row from ${name} stored`,
+      `select '${name}' as name, to_jsonb(stored) - 'changed_in' - 'edited_in' as row from ${TO_COMPARE[name] ?? name} stored`,
   );
   return runSql(url, `${selects.join(' union all ')} order by 1, 2`);
 }

@@ -4,7 +4,6 @@ import type { Language, Wording } from './language.ts';
 export const AUTOMATIC_REASONS = {
   unpaid: { en: 'Not paid in time', hi: 'समय पर भुगतान नहीं हुआ' },
   cancelledByShopper: { en: 'Cancelled by the shopper', hi: 'खरीदार ने रद्द किया' },
-  alreadyCounted: { en: 'Already in an earlier count', hi: 'पिछली गिनती में पहले से शामिल' },
   refusedAtDoor: { en: 'Not accepted at delivery', hi: 'डिलीवरी पर माल नहीं लिया' },
 } satisfies Record<string, Wording>;
 

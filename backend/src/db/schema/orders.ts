@@ -13,13 +13,13 @@ import { arrival, changeStamp, moment, paise, quantity } from './columns.ts';
 import { customers } from './customers.ts';
 import { products } from './products.ts';
 import { pricedLineColumns, totalColumns } from './sale-columns.ts';
+import { batches } from './stock.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
 
 // Written out as literals, so that a query that uses one of these conditions can use its partial index.
 const statusIn = (statuses: readonly OrderStatus[]): SQL =>
   sql.raw(`orders.status in ('${statuses.join("', '")}')`);
 export const isOpenOrder: SQL = statusIn(OPEN_ORDER_STATUSES);
-export const reservesStock: SQL = statusIn(['confirmed', 'scheduled']);
 export const awaitsInvoice: SQL = sql`(orders.invoice_id is null and orders.replaces_order_id is null and ${statusIn(BILLABLE_ORDER_STATUSES)})`;
 export const deliveredUnbilled: SQL = sql`(orders.invoice_id is null and orders.replaces_order_id is null and ${statusIn(['delivered'])})`;
 
@@ -76,7 +76,6 @@ export const orders = pgTable(
       .where(sql`status = 'cancelled' and invoice_id is not null`),
     uniqueIndex('orders_by_number').on(table.businessId, table.number),
     index('orders_open').on(table.businessId, table.seq).where(isOpenOrder),
-    index('orders_reserving').on(table.businessId, table.id).where(reservesStock),
     index('orders_awaiting_invoice').on(table.businessId, table.seq).where(awaitsInvoice),
     index('orders_awaiting_invoice_by_customer')
       .on(table.businessId, table.customerId, table.seq)
@@ -93,6 +92,8 @@ export const orderLines = pgTable(
     ...owned(),
     orderId: uuid().notNull(),
     productId: uuid().notNull(),
+    /** Set when the line is of one batch: a manager chose it, or it has a price of its own. */
+    batchId: uuid(),
     ...pricedLineColumns(),
     /** It was given other than the customer's usual price, and keeps it when a round is brought to today's prices. */
     priceSetByHand: boolean().notNull().default(false),
@@ -104,7 +105,7 @@ export const orderLines = pgTable(
     ...ownedBy(table, table.orderId, table.position),
     refersTo(table, table.orderId, orders),
     refersTo(table, table.productId, products),
-    // It holds all that the reserved stock needs, since a product's lines lie scattered among the others.
+    refersTo(table, table.batchId, batches),
     index('order_lines_by_product').on(table.businessId, table.productId, table.orderId, table.qty),
   ],
 );

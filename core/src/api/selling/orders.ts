@@ -74,6 +74,7 @@ const orderLine = z.object({
   name: z.string(),
   unit: z.enum(UNITS),
   packSize: z.number().nullable(),
+  batchId: z.string().nullable(),
   qty: z.number(),
   unitPrice: z.number(),
   priceIncludesTax: z.boolean(),

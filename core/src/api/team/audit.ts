@@ -19,7 +19,14 @@ export const AUDIT_TOPICS = {
     'customer_price_changed',
     'order_price_set',
   ],
-  stock: ['stock_received', 'stock_counted', 'stock_written_off'],
+  stock: [
+    'stock_received',
+    'stock_counted',
+    'stock_written_off',
+    'stock_set_aside',
+    'stock_transferred',
+    'batch_changed',
+  ],
   cancellations: ['order_cancelled', 'invoice_cancelled', 'payment_reversed'],
   money: [
     'credit_limit_changed',

@@ -14,6 +14,8 @@ export const TRADE_FEATURES = [
   'credit_limits',
   'containers',
   'standing_orders',
+  'godowns',
+  'batches',
   'buying',
 ] as const;
 export type TradeFeature = (typeof TRADE_FEATURES)[number];

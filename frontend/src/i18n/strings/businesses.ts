@@ -68,6 +68,16 @@ export const businesses = {
     en: 'Suppliers, their bills and what you spend, for profit and input credit.',
     hi: 'सप्लायर, उनके बिल और आपके खर्च, ताकि मुनाफ़ा और इनपुट क्रेडिट पता चले।',
   },
+  'feature.godowns': { en: 'Godowns and vans', hi: 'गोदाम और गाड़ियाँ' },
+  'feature.godowns.hint': {
+    en: 'Keep stock in more than one place, and transfer it between them.',
+    hi: 'स्टॉक एक से ज़्यादा जगह रखें और एक से दूसरी जगह भेजें।',
+  },
+  'feature.batches': { en: 'Batches and expiry', hi: 'बैच और एक्सपायरी' },
+  'feature.batches.hint': {
+    en: 'Each batch has its own MRP and expiry. The earliest expiry is sold first.',
+    hi: 'हर बैच की अपनी MRP और एक्सपायरी। जो पहले एक्सपायर होगा, वह पहले बिकेगा।',
+  },
   'feature.standing_orders': { en: 'Standing orders', hi: 'रोज़ के ऑर्डर' },
   'feature.standing_orders.hint': {
     en: 'Orders that repeat on set days, such as daily milk.',

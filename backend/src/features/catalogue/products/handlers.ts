@@ -10,7 +10,8 @@ import { hasEveryWord } from '../../../db/word-search.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { requireGstRate } from '../../team/businesses/businesses.ts';
-import { lockProducts, productIn, type ProductRow, recordOpeningStock } from '../stock/stock.ts';
+import { openStock } from '../stock/godown.ts';
+import { lockProducts, productIn, type ProductRow } from '../stock/stock.ts';
 import {
   isLowOnStock,
   listedProductColumns,
@@ -47,15 +48,9 @@ export const productHandlers = implement(productApi, {
 
   async createProduct(scope, { openingStock, ...fields }) {
     requireGstRate(scope.business, fields.gstRate);
-    const product = await withOwnSku(
-      fields.sku,
-      scope.db
-        .insert(products)
-        .values({ ...fields, stock: openingStock })
-        .returning(),
-    );
-    await recordOpeningStock(scope, [product]);
-    return product;
+    const product = await withOwnSku(fields.sku, scope.db.insert(products).values(fields).returning());
+    await openStock(scope, openingStock > 0 ? [{ productId: product.id, qty: openingStock }] : []);
+    return { ...product, stock: openingStock };
   },
 
   async updateProduct(scope, { id, version, ...changes }) {

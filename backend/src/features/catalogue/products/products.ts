@@ -6,6 +6,7 @@ import { found } from '../../../db/prepared.ts';
 import { orderLines } from '../../../db/schema/orders.ts';
 import { products } from '../../../db/schema/products.ts';
 import { standingChangeLines, standingLines } from '../../../db/schema/standing-orders.ts';
+import { stockLevels } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { Change } from '../../team/audit/audit.ts';
 import type { ProductRow } from '../stock/stock.ts';
@@ -34,7 +35,7 @@ export async function withFixedUnit(
   const used = await db
     .select({ id: sql<string>`asked.id` })
     .from(sql`unnest(${sql.param(others)}::uuid[]) asked (id)`)
-    .where(or(...[orderLines, standingLines, standingChangeLines].map(isOn)));
+    .where(or(...[stockLevels, orderLines, standingLines, standingChangeLines].map(isOn)));
   for (const { id } of used) fixed.add(id);
   return fixed;
 }

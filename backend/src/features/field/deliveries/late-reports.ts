@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
 import { noLaterThanNow, type MemberScope } from '../../../db/scope.ts';
+import { reserveAgain } from '../../selling/orders/order-stock.ts';
 import { moveOrders, reinstateOrder } from '../../selling/orders/orders.ts';
 import { getDelivery } from './details.ts';
 import { takeMoney, valueAccepted } from './outcomes.ts';
@@ -68,7 +69,10 @@ export async function decideLateReport(
 /** Gives the driver an open delivery of the stop's order again. After a failure it is another, so the reason survives. */
 export async function reopenFor(scope: MemberScope, stop: Stop, driverId: string): Promise<Stop> {
   const { order, orderId, scheduledFor } = stop;
-  if (order.status === 'cancelled') await reinstateOrder(scope, order);
+  if (order.status === 'cancelled') {
+    await reserveAgain(scope, orderId);
+    await reinstateOrder(scope, order);
+  }
   if (stop.withdrawnAt) {
     await moveOrders(scope, [order], 'scheduled');
     await changeStops(scope, [stop], { withdrawnAt: null });

@@ -12,15 +12,21 @@ import { moveContainers } from '../containers/holdings.ts';
 import { linesOfOrders, moveOrders, type OrderLineRow, takeBackGoods } from '../../selling/orders/orders.ts';
 import { applySurplus } from '../../billing/payments/advances.ts';
 import { recordPayment } from '../../billing/payments/payments.ts';
-import type { Movement } from '../../catalogue/stock/stock.ts';
-import { restockRefused } from './restock.ts';
+import { bringBackStock, restockRefused, sendOutStock } from '../../selling/orders/order-stock.ts';
+import type { OrderedGoods } from '../../catalogue/stock/sales.ts';
 import { changeStops, type Stop } from './stops.ts';
 
-export async function markStarted(scope: Scope, stops: Stop[], at?: Moment): Promise<void> {
+/** `gone` is for a trip that is heard of only when its goods are delivered. */
+export async function markStarted(scope: Scope, stops: Stop[], at?: Moment, gone = false): Promise<void> {
   await moveOrders(
     scope,
     stops.map(({ order }) => order),
     'out_for_delivery',
+  );
+  await sendOutStock(
+    scope,
+    stops.map(({ orderId }) => orderId),
+    { at, gone },
   );
   await changeStops(scope, stops, { startedAt: noLaterThanNow(scope, at) });
 }
@@ -83,14 +89,17 @@ async function swapContainers(
   await scope.db.update(deliveries).set({ swaps }).where(eq(deliveries.id, stop.id));
 }
 
-/** Goods turned away are off the bill from now, but stay out of stock until a manager approves. */
+/** Goods turned away are off the bill from now, but are not free to sell until a manager approves. */
 export async function markDelivered(scope: Scope, stop: Stop, report: DoorReport): Promise<void> {
   const { collected, method, proofNote, refused = [] } = report;
   const { order } = stop;
   const at = noLaterThanNow(scope, report.at);
-  if (!stop.startedAt) await markStarted(scope, [stop], at);
+  if (!stop.startedAt) await markStarted(scope, [stop], at, true);
 
-  if (refused.some(({ qty }) => qty > 0)) await takeBackGoods(scope, order, 'refused', refused);
+  if (refused.some(({ qty }) => qty > 0)) {
+    await takeBackGoods(scope, order, 'refused', refused);
+    await bringBackStock(scope, order.id, 'refused', at);
+  }
   const lines = await linesOfOrders(scope, [order.id]);
   if (lines.every((line) => keptQty(line) === 0)) throw refuseDelivery.nothing_accepted();
 
@@ -110,6 +119,7 @@ export async function markDelivered(scope: Scope, stop: Stop, report: DoorReport
 /** The order's stock stays held for the next try, which is a new delivery. */
 export async function markFailed(scope: Scope, stop: Stop, failReason: string, at?: Moment): Promise<void> {
   await moveOrders(scope, [stop.order], 'confirmed');
+  if (stop.startedAt) await bringBackStock(scope, stop.orderId, 'all', at);
   await changeStops(scope, [stop], {
     status: 'failed',
     failReason,
@@ -118,8 +128,11 @@ export async function markFailed(scope: Scope, stop: Stop, failReason: string, a
   });
 }
 
-/** Puts what was turned away back in stock, and gives those movements. */
-export async function markApproved(scope: Scope, stops: Stop[]): Promise<Movement[]> {
+/** Frees what was turned away, and gives those goods. */
+export async function markApproved(scope: Scope, stops: Stop[]): Promise<OrderedGoods[]> {
   await changeStops(scope, stops, { status: 'approved', approvedAt: scope.now });
-  return restockRefused(scope, stops);
+  return restockRefused(
+    scope,
+    stops.map(({ orderId }) => orderId),
+  );
 }

@@ -16,7 +16,7 @@ import { lockOrdersOf, sortOut } from '../deliveries/stops.ts';
 import { requireAssignee } from '../../team/members/members.ts';
 import { confirmMany } from '../../selling/orders/confirm-many.ts';
 import { repriceDrafts, reviewOrders } from '../../selling/orders/review-orders.ts';
-import { type LockedProducts, lockProducts } from '../../catalogue/stock/stock.ts';
+import { lockStock, type StockBook } from '../../catalogue/stock/book.ts';
 import { ORDERS_PER_BATCH, takeTurn } from './plans.ts';
 import { getRound, ordersOfRound } from './round.ts';
 
@@ -26,12 +26,12 @@ async function presentDrivers({ db }: Scope): Promise<Set<string | null>> {
   return new Set(members.filter(({ role }) => may(role, 'deliveries.work')).map(({ userId }) => userId));
 }
 
-async function lockGoodsOf(scope: Scope, orderIds: string[]): Promise<LockedProducts> {
+async function lockGoodsOf(scope: Scope, orderIds: string[]): Promise<StockBook> {
   const goods = await scope.db
     .selectDistinct({ id: orderLines.productId })
     .from(orderLines)
     .where(sql`${orderLines.orderId} = any(${sql.param(orderIds)})`);
-  return lockProducts(
+  return lockStock(
     scope,
     goods.map(({ id }) => id),
   );

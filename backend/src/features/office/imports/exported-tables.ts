@@ -40,7 +40,7 @@ import {
   standingRuns,
   standingSettings,
 } from '../../../db/schema/standing-orders.ts';
-import { stockMovements } from '../../../db/schema/stock.ts';
+import { batches, places, stockLevels, stockMovements } from '../../../db/schema/stock.ts';
 import { storeAddresses, storeOrders, storeSettings } from '../../../db/schema/store.ts';
 import { supplierEmpties, supplierPayments, suppliers } from '../../../db/schema/suppliers.ts';
 import { duties, locationPings } from '../../../db/schema/tracking.ts';
@@ -89,6 +89,9 @@ export const EXPORTED_TABLES: PgTable[] = [
   standingChangeLines,
   standingRuns,
   standingSettings,
+  places,
+  batches,
+  stockLevels,
   stockMovements,
   storeSettings,
   storeAddresses,

@@ -8,7 +8,7 @@ import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { priceChanges, withFixedUnit } from '../../catalogue/products/products.ts';
-import { recordOpeningStock } from '../../catalogue/stock/stock.ts';
+import { openStock } from '../../catalogue/stock/godown.ts';
 import { matchProducts, readProducts, type SavedProduct } from './match-products.ts';
 import { awaitTurn, carryOut, overtaken, SAMPLE_ROWS, type Step, type Upload } from './plan.ts';
 import { productColumns, type ProductFields } from './product-columns.ts';
@@ -28,7 +28,6 @@ const WRITTEN = [
   'priceIncludesTax',
   'gstRate',
   'untaxedKind',
-  'stock',
   'lowStockAt',
   'listedInStore',
   'category',
@@ -71,21 +70,25 @@ export async function importProducts(
     return {
       before,
       after,
-      changes: !before || WRITTEN.some((field) => before[field] !== after[field]),
+      changes: !before || before.stock !== stock || WRITTEN.some((field) => before[field] !== after[field]),
       keepsStock: openingStock !== undefined && openingStock !== stock,
     };
   }
 
   async function save(batch: ProductStep[]): Promise<void> {
-    const changingUnit = batch.flatMap(({ before, after }) => (before && before.unit !== after.unit ? before : []));
+    const changingUnit = batch.flatMap(({ before, after }) =>
+      before && before.unit !== after.unit ? before : [],
+    );
     if ((await withFixedUnit(scope, changingUnit)).size > 0) throw overtaken();
     await saveProducts(
       scope.db,
       batch.map(({ after }) => after),
     );
-    await recordOpeningStock(
+    await openStock(
       scope,
-      batch.flatMap(({ before, after }) => (before?.hasMoved ? [] : after)),
+      batch.flatMap(({ before, after }) =>
+        before?.hasMoved || after.stock === 0 ? [] : { productId: after.id, qty: after.stock },
+      ),
     );
     await audit(scope, ...batch.flatMap(({ before, after }) => (before ? priceChanges(before, after) : [])));
   }

@@ -1,12 +1,13 @@
 // Confirms many drafts in the same few statements as one.
 import type { OrderNotice } from '@pedhi/core/api/selling/orders';
 import type { Shortage } from '@pedhi/core/api/catalogue/stock';
-import { addQuantities } from '@pedhi/core/rules/quantity';
 import { sql } from 'drizzle-orm';
 import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { type LockedProducts, productIn, shortagesOf } from '../../catalogue/stock/stock.ts';
-import { moveOrders, type OrderLineRow, type OrderRow, reserveStock } from './orders.ts';
+import { saveStock, type StockBook } from '../../catalogue/stock/book.ts';
+import { reserve } from '../../catalogue/stock/sales.ts';
+import { goodsOf, shortagesOf } from './order-stock.ts';
+import { moveOrders, type OrderLineRow, type OrderRow } from './orders.ts';
 
 async function noteShortages({ db }: Scope, short: Map<string, Shortage[]>): Promise<void> {
   if (short.size === 0) return;
@@ -26,26 +27,17 @@ async function noteShortages({ db }: Scope, short: Map<string, Shortage[]>): Pro
 export async function confirmMany(
   scope: Scope,
   drafts: (OrderRow & { lines: OrderLineRow[] })[],
-  goods: LockedProducts,
+  book: StockBook,
 ): Promise<Map<string, Shortage[]>> {
-  const left = structuredClone(goods);
   const short = new Map<string, Shortage[]>();
   for (const { id, lines } of drafts) {
-    const shortages = shortagesOf(left, lines);
+    const shortages = shortagesOf(book, lines);
     if (shortages.length > 0) short.set(id, shortages);
-    else
-      for (const { productId, qty } of lines) {
-        const product = productIn(left, productId);
-        product.stock = addQuantities(product.stock, -qty);
-      }
+    else reserve(book, goodsOf(lines));
   }
 
   const served = drafts.filter(({ id }) => !short.has(id));
-  await reserveStock(
-    scope,
-    served.flatMap(({ lines }) => lines),
-    goods,
-  );
+  await saveStock(book);
   await moveOrders(scope, served, 'confirmed');
   await noteShortages(scope, short);
   return short;

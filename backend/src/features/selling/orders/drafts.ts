@@ -5,8 +5,8 @@ import { eq } from 'drizzle-orm';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
-import { lockProducts } from '../../catalogue/stock/stock.ts';
-import { linesOfOrders, moveOrders, reserveStock } from './orders.ts';
+import { lockStockOf, reserveStock } from './order-stock.ts';
+import { linesOfOrders, moveOrders } from './orders.ts';
 import { insertOrderLines } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
 import { objectionToDraft, ownPricesOf, priceOrder, productIdsOf, readCatalogue } from './price-order.ts';
@@ -66,13 +66,13 @@ export async function honourQuotes(scope: Scope, draft: Order): Promise<Order> {
 
 export async function confirmDraft(scope: Scope, draft: Order): Promise<Order> {
   const customer = await requireCustomer(scope, draft.customerId);
-  const [locked] = await Promise.all([
-    lockProducts(scope, productIdsOf(draft.lines)),
+  const [book] = await Promise.all([
+    lockStockOf(scope, draft.lines),
     moveOrders(scope, [draft], 'confirmed'),
   ]);
   // An exchange replaces what was sold, even if it is sold no longer.
-  const objection = !draft.replacesOrderId && objectionToDraft(customer, draft.lines, locked);
+  const objection = !draft.replacesOrderId && objectionToDraft(customer, draft.lines, book.products);
   if (objection) throw objection;
-  await reserveStock(scope, draft.lines, locked);
+  await reserveStock(book, draft.lines);
   return { ...draft, notices: [] };
 }

@@ -11,7 +11,7 @@ import { customers } from '../../../db/schema/customers.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { type LockedProducts, moveStock, type ProductRow } from '../../catalogue/stock/stock.ts';
+import type { ProductRow } from '../../catalogue/stock/stock.ts';
 
 export type OrderRow = typeof orders.$inferSelect;
 /** `gstRate` is the product's rate when ordered, even where the seller charged none. */
@@ -107,24 +107,10 @@ export async function moveOrders(
   for (const order of locked) order.status = to;
 }
 
-/** Takes the lines' goods out of what is free to sell, or refuses naming the short ones. */
-export function reserveStock(
-  scope: Scope,
-  lines: readonly Pick<OrderLineRow, 'orderId' | 'productId' | 'qty'>[],
-  locked?: LockedProducts,
-): Promise<void> {
-  return moveStock(
-    scope,
-    lines.map(({ orderId, productId, qty }) => ({ productId, kind: 'reserved', qty: -qty, orderId })),
-    locked,
-  );
-}
-
-/** Brings a locked, cancelled order back as confirmed, for goods that turn out to have been delivered after all. */
+/** Brings a locked, cancelled order back as confirmed, for goods that turn out to have been delivered after all. It moves no stock. */
 export async function reinstateOrder(scope: Scope, order: Movable): Promise<void> {
   const { id, number, status } = order;
   if (status !== 'cancelled') throw refuseOrder.wrong_order_state({ number, status });
-  await reserveStock(scope, await linesOfOrders(scope, [id]));
   await setStatus(scope.db, { ids: [id], status: 'confirmed', cancelReason: null });
   order.status = 'confirmed';
 }

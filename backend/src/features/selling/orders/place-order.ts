@@ -12,9 +12,10 @@ import { noLaterThanNow, type Scope } from '../../../db/scope.ts';
 import { type CustomerRow, lockCustomer } from '../../catalogue/balances/balances.ts';
 import { nextNumber } from '../../team/businesses/counters.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
-import { type LockedProducts, lockProducts, shortagesOf } from '../../catalogue/stock/stock.ts';
+import type { StockBook } from '../../catalogue/stock/book.ts';
+import { lockStockOf, reserveStock, shortagesOf } from './order-stock.ts';
 import { unbilledOf } from './order-terms.ts';
-import { type OrderRow, reserveStock } from './orders.ts';
+import type { OrderRow } from './orders.ts';
 import {
   ownPricesOf,
   type PriceList,
@@ -35,6 +36,8 @@ export interface OrderRequest {
   note?: string | null;
   replacesOrderId?: string;
   standingDay?: Day;
+  /** The one place that it draws on, such as a van. Otherwise it draws on the godowns. */
+  placeId?: string;
   /** When it was taken, if that was earlier than now. */
   at?: Moment;
 }
@@ -102,8 +105,8 @@ export async function saveOrders(scope: Scope, unsaved: UnsavedOrder[]): Promise
   return placed;
 }
 
-function noticesOn(order: UnsavedOrder, request: OrderRequest, locked: LockedProducts): OrderNotice[] {
-  const short = shortagesOf(locked, order.lines);
+function noticesOn(order: UnsavedOrder, request: OrderRequest, book: StockBook): OrderNotice[] {
+  const short = shortagesOf(book, order.lines, request.placeId);
   const changed = order.lines.flatMap((line) => {
     const { position, name, unitPrice: current } = line;
     const asked = request.lines[position];
@@ -139,17 +142,15 @@ export async function placeOrder(
   const limited = hasCreditLimit(scope, request, reached);
   const customer = limited ? await lockCustomer(scope, reached.id) : reached;
   const ownPrices = await ownPricesOf(scope, customer.id);
-  const catalogue = await (confirm === 'no' ? readCatalogue : lockProducts)(
-    scope,
-    productIdsOf(request.lines),
-  );
+  const book = confirm === 'no' ? undefined : await lockStockOf(scope, request.lines);
+  const catalogue = book?.products ?? (await readCatalogue(scope, productIdsOf(request.lines)));
   const order = draftOrder(scope, request, customer, { catalogue, ownPrices });
-  if (confirm === 'if_possible') order.notices = noticesOn(order, request, catalogue);
+  if (book && confirm === 'if_possible') order.notices = noticesOn(order, request, book);
   const excess =
     limited && creditExcess({ ...customer, unbilled: await unbilledOf(scope, customer.id) }, order.total);
   if (excess) order.notices.push({ kind: 'credit_limit', ...excess });
-  if (confirm !== 'no' && order.notices.length === 0) {
-    await reserveStock(scope, order.lines, catalogue);
+  if (book && order.notices.length === 0) {
+    await reserveStock(book, order.lines, request.placeId);
     order.status = 'confirmed';
   }
   return found(await saveOrders(scope, [order]));

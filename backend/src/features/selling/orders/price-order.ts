@@ -107,6 +107,7 @@ export function priceOrder(
       orderId: order.id,
       position,
       productId,
+      batchId: null,
       name,
       hsn,
       unit,

@@ -80,7 +80,7 @@ export function listOrders(
 
 const linesAsJson = sql<OrderLine[]>`(select json_agg(line order by position) from (
   select order_id as "orderId", position, product_id as "productId", product.name, product.unit,
-    product.pack_size as "packSize", qty, unit_price as "unitPrice", sold.price_includes_tax as "priceIncludesTax",
+    product.pack_size as "packSize", sold.batch_id as "batchId", qty, unit_price as "unitPrice", sold.price_includes_tax as "priceIncludesTax",
     discount, sold.gst_rate as "gstRate", taxable, sold.cgst, sold.sgst, sold.igst,
     refused_qty as "refusedQty", returned_qty as "returnedQty"
   from ${orderLines} sold join ${products} product on product.id = sold.product_id

@@ -7,6 +7,7 @@ import { shipments } from '../../../db/schema/shipments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { invoiceIfAutomatic } from '../../../flows/issue-invoice.ts';
 import { implement } from '../../../http/route.ts';
+import { bringBackStock, sendOutStock } from '../../selling/orders/order-stock.ts';
 import { lockOrder, moveOrders, type OrderRow } from '../../selling/orders/orders.ts';
 import { completeExchanges } from '../returns/exchanges.ts';
 import { tellShopper } from '../store/shopper-news.ts';
@@ -31,6 +32,7 @@ async function changeShipment(
 
 /** The goods stay reserved, ready to be sent again. */
 async function undoShipment(scope: Scope, order: OrderRow, cameBackReason?: string): Promise<typeof DONE> {
+  if (order.status === ORDER_STATUS_WHEN.shipped) await bringBackStock(scope, order.id, 'all');
   await moveOrders(scope, [order], ORDER_STATUS_WHEN.to_pack);
   await withdrawShipment(scope, order.id, cameBackReason);
   return DONE;
@@ -56,6 +58,7 @@ export const shipmentHandlers = implement(shipmentApi, {
     const order = await lockParcel(scope, orderId, 'packed', 'shipped');
     if (order.status === ORDER_STATUS_WHEN.shipped) return changeShipment(scope, orderId, tracking);
     await moveOrders(scope, [order], ORDER_STATUS_WHEN.shipped);
+    await sendOutStock(scope, [orderId]);
     await invoiceIfAutomatic(scope, [orderId]);
     await tellShopper(scope, orderId, 'shipped');
     return changeShipment(scope, orderId, { ...tracking, status: 'shipped', shippedAt: scope.now });

@@ -17,6 +17,7 @@ import { installedApps } from '../../../db/schema/apps.ts';
 import { businesses } from '../../../db/schema/businesses.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { memberships } from '../../../db/schema/members.ts';
+import { places } from '../../../db/schema/stock.ts';
 import type { MemberScope } from '../../../db/scope.ts';
 import { closeBusiness } from '../../../flows/close-business.ts';
 import { prepareApp } from '../../../flows/prepare-app.ts';
@@ -55,6 +56,9 @@ export const businessHandlers = implement(businessApi, {
       role: 'owner',
       status: 'active',
     });
+    await db
+      .insert(places)
+      .values({ businessId: business.id, id: business.id, name: 'Main godown', kind: 'godown' });
     return { ...business, apps: [] };
   },
 

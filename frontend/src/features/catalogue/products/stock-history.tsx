@@ -28,6 +28,13 @@ const LOOKS: Record<StockMovement['kind'], { icon: IconName; tone: Tone }> = {
   reserved: { icon: 'cart', tone: 'info' },
   released: { icon: 'close-circle', tone: 'neutral' },
   returned: { icon: 'arrow-undo', tone: 'warning' },
+  sent: { icon: 'arrow-up-circle', tone: 'info' },
+  brought_back: { icon: 'arrow-undo', tone: 'neutral' },
+  exchanged: { icon: 'repeat', tone: 'neutral' },
+  transfer: { icon: 'swap-horizontal', tone: 'violet' },
+  set_aside: { icon: 'warning', tone: 'warning' },
+  sent_back: { icon: 'arrow-redo', tone: 'warning' },
+  receipt_undone: { icon: 'close-circle', tone: 'danger' },
 };
 
 function MovementRow({ movement }: { movement: StockMovement }): ReactElement {

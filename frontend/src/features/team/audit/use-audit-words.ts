@@ -63,6 +63,8 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     order_price_set: rupees,
     stock_received: quantity,
     stock_counted: quantity,
+    stock_set_aside: quantity,
+    stock_transferred: quantity,
     stock_written_off: quantity,
     payment_reversed: rupees,
     credit_limit_changed: rupees,

@@ -10,6 +10,8 @@ import { useField } from '@/src/components/form/field';
 
 const NEEDS: Record<TradeFeature, readonly AppKey[]> = {
   packs: GOODS_APPS,
+  godowns: GOODS_APPS,
+  batches: GOODS_APPS,
   customer_prices: GOODS_APPS,
   credit_limits: GOODS_APPS,
   containers: DISTRIBUTION,
