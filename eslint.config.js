@@ -1,4 +1,4 @@
-// Lint rules, among them who may import whom.
+// Lint rules, among them which layer may import which. Wings and import cycles are checked by dev/lint.
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -36,7 +36,6 @@ export default defineConfig(
       'import/resolver': { typescript: { project: 'frontend/tsconfig.json' } },
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/namespace': 'off',
       eqeqeq: 'error',
     },

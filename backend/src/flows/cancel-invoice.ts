@@ -2,7 +2,7 @@
 import { refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import { monthOf } from '@pedhi/core/rules/calendar';
 import type { Scope } from '../db/scope.ts';
-import { voidCardLinks, voidExcessLinks } from '../features/billing/card-links/voiding.ts';
+import { voidCardLinks, voidExcessLinks } from '../features/billing/payments/void-links.ts';
 import { lockLiveInvoice, markCancelled } from '../features/billing/invoices/invoices.ts';
 import { countOddPaisa } from '../features/billing/invoices/odd-paisa.ts';
 import { setOrderInvoice } from '../features/selling/orders/orders.ts';

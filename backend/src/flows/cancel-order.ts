@@ -1,7 +1,8 @@
 // Cancelling an order undoes what was set aside for it. Its invoice, if any, is left for the accountant.
 import type { Scope } from '../db/scope.ts';
+import { tellShopper } from '../features/store/store/shopper-news.ts';
 import { audit } from '../features/team/audit/audit.ts';
-import { voidCardLinks } from '../features/billing/card-links/voiding.ts';
+import { voidCardLinks } from '../features/billing/payments/void-links.ts';
 import { withdrawDeliveries } from '../features/field/deliveries/withdraw.ts';
 import { lockOrder, moveOrders } from '../features/selling/orders/orders.ts';
 import { freeOrderMoney } from '../features/billing/payments/advances.ts';
@@ -18,4 +19,13 @@ export async function cancelOrder(scope: Scope, id: string, reason?: string | nu
   await voidCardLinks(scope, { orderId: id });
   await freeOrderMoney(scope, id);
   await audit(scope, { action: 'order_cancelled', recordId: id, subject: order.number, reason });
+}
+
+export async function cancelOrderAndTellShopper(
+  scope: Scope,
+  id: string,
+  reason?: string | null,
+): Promise<void> {
+  await cancelOrder(scope, id, reason);
+  await tellShopper(scope, id, 'cancelled');
 }

@@ -11,7 +11,7 @@ import { placeOrder } from '../features/selling/orders/place-order.ts';
 import { productIdsOf } from '../features/selling/orders/price-order.ts';
 import { recordPayment } from '../features/billing/payments/payments.ts';
 import { lockProducts } from '../features/catalogue/stock/stock.ts';
-import { type Cart, reviewCart, type ReviewedCart } from '../features/store/store/cart.ts';
+import { type Cart, reviewCart, type ReviewedCart } from '../features/store/checkout/cart.ts';
 import { keyedHash } from '../features/store/store/links.ts';
 import { askForCard, waysToPay } from '../features/store/store/paying.ts';
 import type { StoreRow } from '../features/store/store/settings.ts';

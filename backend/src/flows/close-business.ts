@@ -7,7 +7,7 @@ import { auditEntries } from '../db/schema/audit.ts';
 import { businesses } from '../db/schema/businesses.ts';
 import { memberships } from '../db/schema/members.ts';
 import type { MemberScope } from '../db/scope.ts';
-import { voidEveryCardLink } from '../features/billing/card-links/voiding.ts';
+import { voidEveryCardLink } from '../features/billing/payments/void-links.ts';
 
 const EXPORT_FRESH_MINUTES = 24 * 60;
 

@@ -5,7 +5,7 @@ import { leftToCredit } from '@pedhi/core/rules/credit';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import type { Scope } from '../db/scope.ts';
-import { voidExcessLinks } from '../features/billing/card-links/voiding.ts';
+import { voidExcessLinks } from '../features/billing/payments/void-links.ts';
 import { draftCredit, issueCredit } from '../features/billing/credit-notes/credit-notes.ts';
 import type { Issued } from '../features/billing/invoices/numbers.ts';
 import { getInvoice } from '../features/billing/invoices/read-invoice.ts';

@@ -6,7 +6,7 @@ import { messageJobs } from '../features/team/messages/jobs.ts';
 import { routeJobs } from '../features/field/routes/jobs.ts';
 import { standingOrderJobs } from '../features/field/standing-orders/jobs.ts';
 import { stockJobs } from '../features/catalogue/stock/jobs.ts';
-import { storeJobs } from '../features/store/store/jobs.ts';
+import { storeJobs } from '../features/store/checkout/jobs.ts';
 import { trackingJobs } from '../features/field/tracking/jobs.ts';
 import type { Job } from '../services.ts';
 

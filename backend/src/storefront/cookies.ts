@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Language, LANGUAGES } from '@pedhi/core/rules/language';
 import type { CookieOptions, Request, Response } from 'express';
-import type { Cart, CartLine } from '../features/store/store/cart.ts';
+import type { Cart, CartLine } from '../features/store/checkout/cart.ts';
 import { opensPreview } from '../features/store/store/links.ts';
 import { askedLanguage } from '../http/identity.ts';
 import type { Shop } from './shop.ts';

@@ -13,7 +13,7 @@ import { businesses } from '../db/schema/businesses.ts';
 import { storeAddresses, storeSettings } from '../db/schema/store.ts';
 import { inBusiness, type Scope } from '../db/scope.ts';
 import { activeApps } from '../features/team/businesses/businesses.ts';
-import type { Cart } from '../features/store/store/cart.ts';
+import type { Cart } from '../features/store/checkout/cart.ts';
 import { storePath } from '../features/store/store/links.ts';
 import type { StoreRow } from '../features/store/store/settings.ts';
 import type { Services } from '../services.ts';

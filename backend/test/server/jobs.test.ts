@@ -6,7 +6,7 @@ import { openBeat } from '../../../test/support/field.ts';
 import { openStore } from '../../../test/support/store.ts';
 import { planRoutes } from '../../src/features/field/routes/jobs.ts';
 import { makeStandingDrafts } from '../../src/features/field/standing-orders/jobs.ts';
-import { cancelUnpaidOrders } from '../../src/features/store/store/jobs.ts';
+import { cancelUnpaidOrders } from '../../src/features/store/checkout/jobs.ts';
 import { testServer, times } from '../support/server.ts';
 
 const server = testServer();

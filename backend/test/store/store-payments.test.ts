@@ -5,7 +5,7 @@ import { shipmentApi } from '@pedhi/core/api/store/shipments';
 import { addMinutes } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
 import { openStore } from '../../../test/support/store.ts';
-import { cancelUnpaidOrders } from '../../src/features/store/store/jobs.ts';
+import { cancelUnpaidOrders } from '../../src/features/store/checkout/jobs.ts';
 import { testServer, times } from '../support/server.ts';
 
 const server = testServer();

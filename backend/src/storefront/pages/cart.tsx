@@ -2,7 +2,7 @@
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
 import type { VNode } from 'preact';
-import type { CartChange, ReviewedCart } from '../../features/store/store/cart.ts';
+import type { CartChange, ReviewedCart } from '../../features/store/checkout/cart.ts';
 import type { Translate } from '../words.ts';
 import { Summary } from './bill.tsx';
 import { Page } from './frame.tsx';

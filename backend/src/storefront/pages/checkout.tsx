@@ -3,7 +3,7 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { STATES } from '@pedhi/core/rules/states';
 import type { WayToPay } from '@pedhi/core/rules/store';
 import type { VNode } from 'preact';
-import type { ReviewedCart } from '../../features/store/store/cart.ts';
+import type { ReviewedCart } from '../../features/store/checkout/cart.ts';
 import { Summary } from './bill.tsx';
 import { CartChanges } from './cart.tsx';
 import { Choices, Field, type FormState } from './form.tsx';

@@ -11,7 +11,7 @@ import {
   type ShopperOrder,
   type ShownStatus,
   shownStatus,
-} from '../../features/store/store/shopper-orders.ts';
+} from '../../features/store/checkout/shopper-orders.ts';
 import { Summary } from './bill.tsx';
 import { Page } from './frame.tsx';
 import { Icon, type IconName } from './icon.tsx';

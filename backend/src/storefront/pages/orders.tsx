@@ -3,7 +3,7 @@ import { dayOf, formatDay } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { VNode } from 'preact';
 import { orderPath } from '../../features/store/store/links.ts';
-import { type ShopperOrder, shownStatus } from '../../features/store/store/shopper-orders.ts';
+import { type ShopperOrder, shownStatus } from '../../features/store/checkout/shopper-orders.ts';
 import { Page } from './frame.tsx';
 import { Icon } from './icon.tsx';
 import { BrowseButton, Empty } from './parts.tsx';

@@ -3,7 +3,7 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { upiLink } from '@pedhi/core/rules/upi';
 import type { VNode } from 'preact';
 import { QrCode } from '../../features/office/documents/qr-code.tsx';
-import type { OpenCardLink, OrderGoods, ShopperOrder } from '../../features/store/store/shopper-orders.ts';
+import type { OpenCardLink, OrderGoods, ShopperOrder } from '../../features/store/checkout/shopper-orders.ts';
 import { momentText, Notice } from './parts.tsx';
 import { useShop } from './shop-context.ts';
 

@@ -2,7 +2,7 @@
 import { addQuantities } from '@pedhi/core/rules/quantity';
 import { shelfPrice } from '@pedhi/core/rules/store';
 import type { ComponentChildren, VNode } from 'preact';
-import { mostOf } from '../../features/store/store/cart.ts';
+import { mostOf } from '../../features/store/checkout/cart.ts';
 import type { ShelfItem } from '../../features/store/store/shelves.ts';
 import { Icon } from './icon.tsx';
 import { Price, quantityText, Thumbnail } from './parts.tsx';

@@ -2,7 +2,7 @@
 import { formatRupees } from '@pedhi/core/rules/money';
 import { shelfPrice } from '@pedhi/core/rules/store';
 import type { VNode } from 'preact';
-import { mostOf } from '../../features/store/store/cart.ts';
+import { mostOf } from '../../features/store/checkout/cart.ts';
 import { picturePath } from '../../features/store/store/links.ts';
 import type { DescribedItem, ShelfItem } from '../../features/store/store/shelves.ts';
 import { shelfLink } from './catalogue.tsx';

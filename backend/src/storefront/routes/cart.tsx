@@ -5,7 +5,7 @@ import { refuse } from '@pedhi/core/api/refusals';
 import { fitsUnit, parseQuantity } from '@pedhi/core/rules/quantity';
 import { MAX_CART_LINES, shelfPrice } from '@pedhi/core/rules/store';
 import { type Response, Router } from 'express';
-import { mostOf, reviewCart, type ReviewedCart } from '../../features/store/store/cart.ts';
+import { mostOf, reviewCart, type ReviewedCart } from '../../features/store/checkout/cart.ts';
 import { orderPath, orderToken } from '../../features/store/store/links.ts';
 import { waysToPay } from '../../features/store/store/paying.ts';
 import { checkOut } from '../../flows/check-out.ts';

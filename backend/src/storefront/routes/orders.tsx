@@ -15,7 +15,7 @@ import { DOCUMENT_POLICY } from '../../features/office/documents/styles.ts';
 import { lockOrder, type OrderRow } from '../../features/selling/orders/orders.ts';
 import { returnsOfOrder } from '../../features/store/returns/reads.ts';
 import { requestReturn, returnableOf } from '../../features/store/returns/requests.ts';
-import { checkCardPayment } from '../../features/store/store/card-check.ts';
+import { checkCardPayment } from '../../features/store/checkout/card-check.ts';
 import { orderIdIn, orderPath } from '../../features/store/store/links.ts';
 import { askForCard } from '../../features/store/store/paying.ts';
 import {
@@ -25,7 +25,7 @@ import {
   shopperMayCancel,
   shopperOrder,
   shopperOrders,
-} from '../../features/store/store/shopper-orders.ts';
+} from '../../features/store/checkout/shopper-orders.ts';
 import { invoiceSettingsOf } from '../../features/billing/invoices/settings.ts';
 import { cancelOrder } from '../../flows/cancel-order.ts';
 import { rememberOrder } from '../cookies.ts';

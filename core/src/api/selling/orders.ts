@@ -9,7 +9,7 @@ import { formatQuantity, UNITS } from '../../rules/quantity.ts';
 import { ownPrices } from './customer-prices.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { owed } from '../billing/owed.ts';
+import { owed } from './owed.ts';
 import { pageOf, pageQuery } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { product } from '../catalogue/products.ts';

@@ -6,7 +6,7 @@ import { SHIPMENT_STAGES, SHIPMENT_STATUSES } from '../../rules/shipment-states.
 import { WAYS_TO_PAY } from '../../rules/store.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { owed } from '../billing/owed.ts';
+import { owed } from '../selling/owed.ts';
 import { pageOf, pageQuery } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';

@@ -6,7 +6,7 @@ import type { Scope } from '../../../db/scope.ts';
 import { type NewPayment, type PaymentRow, recordPayment } from '../payments/payments.ts';
 import { cardSettingsOf } from './merchant-keys.ts';
 import { syncCardLink } from './sync.ts';
-import { voidExcessLinks } from './voiding.ts';
+import { voidExcessLinks } from '../payments/void-links.ts';
 
 const WEEK_MINUTES = 7 * 24 * 60;
 

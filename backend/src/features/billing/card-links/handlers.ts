@@ -8,7 +8,7 @@ import { paymentDetail } from '../payments/reads.ts';
 import { cardSettingsOf, setMerchantKey } from './merchant-keys.ts';
 import { takeNotice } from './reports.ts';
 import { isSigned, noticeSecret } from './secrets.ts';
-import { voidCardLink } from './voiding.ts';
+import { voidCardLink } from '../payments/void-links.ts';
 
 export const cardLinkHandlers = implement(cardLinkApi, {
   getCardSettings: cardSettingsOf,

@@ -5,7 +5,7 @@ import { cardLinks } from '../../../db/schema/card-links.ts';
 import type { Job } from '../../../services.ts';
 import { workThrough } from '../../team/businesses/job-loop.ts';
 import { syncCardLink } from './sync.ts';
-import { type LinkKey, linkCheck } from './voiding.ts';
+import { type LinkKey, linkCheck } from '../payments/void-links.ts';
 
 const LINKS_PER_RUN = 2000;
 const CALLS_AT_ONCE = 4;

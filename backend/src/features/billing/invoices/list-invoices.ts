@@ -9,7 +9,7 @@ import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { invoiceIsUnpaid } from '../payments/dues.ts';
+import { invoiceIsUnpaid } from './settlement.ts';
 
 /** The invoice still stands although its order was cancelled. */
 export const needsCancelOrCredit: SQL = sql`(invoices.credited < invoices.total and invoices.id = any(array(

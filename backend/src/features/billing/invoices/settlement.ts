@@ -3,6 +3,9 @@ import { sql } from 'drizzle-orm';
 import { invoices } from '../../../db/schema/invoices.ts';
 import type { Scope } from '../../../db/scope.ts';
 
+export const invoiceIsUnpaid = sql`${invoices.status} in ('issued', 'partly_paid')`;
+export const dueOnInvoice = sql<number>`${invoices.total} - ${invoices.paid} - ${invoices.credited}`;
+
 async function settle(
   { db }: Scope,
   changes: { id: string; paid: number; credited: number }[],

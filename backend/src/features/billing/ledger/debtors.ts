@@ -12,7 +12,7 @@ import { invoices } from '../../../db/schema/invoices.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { hasEveryWord } from '../../../db/word-search.ts';
 import { deliveredUnbilledValue } from '../../catalogue/balances/unbilled.ts';
-import { invoiceIsUnpaid } from '../payments/dues.ts';
+import { invoiceIsUnpaid } from '../invoices/settlement.ts';
 
 interface Filters {
   unsettled?: true;

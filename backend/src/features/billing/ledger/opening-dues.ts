@@ -2,7 +2,7 @@
 import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { lockCustomers, postOpeningDues } from '../../catalogue/balances/balances.ts';
-import { voidExcessLinks } from '../card-links/voiding.ts';
+import { voidExcessLinks } from '../payments/void-links.ts';
 
 const AUDITS_AT_A_TIME = 2000;
 

@@ -11,7 +11,8 @@ import type { Scope } from '../../../db/scope.ts';
 import { withUnbilled } from '../../catalogue/balances/unbilled.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
 import { paymentIsUnused } from '../payments/advances.ts';
-import { dueOnInvoice, invoiceIsUnpaid, uncoveredRefunds } from '../payments/dues.ts';
+import { dueOnInvoice, invoiceIsUnpaid } from '../invoices/settlement.ts';
+import { uncoveredRefunds } from '../payments/dues.ts';
 
 const sumWhere = (amount: SQLWrapper, condition: SQL): SQL<number> =>
   sql`coalesce(sum(${amount}) filter (where ${condition}), 0)`;

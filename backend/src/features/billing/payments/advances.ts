@@ -6,9 +6,10 @@ import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
+import { dueOnInvoice } from '../invoices/settlement.ts';
 import { type Account, accountColumns, lockAccount } from '../../catalogue/balances/balances.ts';
 import { allocate, type Credit } from './allocations.ts';
-import { dueOnInvoice, gather, oldestDues, ROWS_AT_A_TIME } from './dues.ts';
+import { gather, oldestDues, ROWS_AT_A_TIME } from './dues.ts';
 
 export const paymentIsUnused = sql`${payments.unallocated} > 0`;
 

@@ -7,7 +7,7 @@ import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { voidExcessLinks } from '../card-links/voiding.ts';
+import { voidExcessLinks } from './void-links.ts';
 import { addPaid } from '../invoices/settlement.ts';
 import type { Due } from './dues.ts';
 

@@ -7,6 +7,7 @@ import { invoices } from '../../../db/schema/invoices.ts';
 import { refunds } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { Account } from '../../catalogue/balances/balances.ts';
+import { dueOnInvoice, invoiceIsUnpaid } from '../invoices/settlement.ts';
 
 /** One that names no record is the opening dues. */
 export interface Due {
@@ -16,9 +17,6 @@ export interface Due {
 }
 
 export const ROWS_AT_A_TIME = 25;
-
-export const invoiceIsUnpaid = sql`${invoices.status} in ('issued', 'partly_paid')`;
-export const dueOnInvoice = sql<number>`${invoices.total} - ${invoices.paid} - ${invoices.credited}`;
 
 const oldestUnpaid = prepared<{ customerId: string; after: number }>()((db, { customerId, after }) =>
   db

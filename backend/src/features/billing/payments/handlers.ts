@@ -1,12 +1,11 @@
 // The endpoints of payments and refunds.
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { refundApi } from '@pedhi/core/api/billing/refunds';
+import { takePayment } from '../../../flows/take-payment.ts';
 import { implement } from '../../../http/route.ts';
-import { requestCardLink } from '../card-links/card-links.ts';
-import { requireCustomer } from '../../catalogue/customers/customers.ts';
 import { markFailed } from './decisions.ts';
 import { lockPayment, requireAction, reversePayment, settlePayment } from './outcomes.ts';
-import { handInPayment, recordPayment } from './payments.ts';
+import { handInPayment } from './payments.ts';
 import { listPayments, paymentDetail } from './reads.ts';
 import { makeRefund, pageOfRefunds } from './refunds.ts';
 
@@ -17,11 +16,7 @@ export const paymentHandlers = implement(
 
     getPayment: (scope, { id }) => paymentDetail(scope, id),
 
-    async createPayment(scope, input) {
-      if (scope.actor.role === 'salesperson') await requireCustomer(scope, input.customerId);
-      if (input.method === 'card_link') return requestCardLink(scope, input);
-      return recordPayment(scope, { ...input, status: input.cheque ? 'pending' : 'captured' });
-    },
+    createPayment: takePayment,
 
     handInPayment,
 

@@ -12,8 +12,9 @@ import { payments } from '../../../db/schema/payments.ts';
 import { noLaterThanNow, type Scope } from '../../../db/scope.ts';
 import { type Account, lockCustomer, postEntry } from '../../catalogue/balances/balances.ts';
 import { holdCash } from '../cash/cash.ts';
+import { invoiceIsUnpaid } from '../invoices/settlement.ts';
 import { type Allocation, payDues } from './allocations.ts';
-import { type Due, invoiceIsUnpaid, namedDue, oldestDues } from './dues.ts';
+import { type Due, namedDue, oldestDues } from './dues.ts';
 
 export type PaymentRow = typeof payments.$inferSelect;
 

@@ -13,14 +13,12 @@ import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
-import type { MemberScope } from '../../../db/scope.ts';
 import { hasEveryWord } from '../../../db/word-search.ts';
+import { setUpNewCustomer, withOpeningDues } from '../../../flows/set-up-customer.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
-import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
+import { lockCustomer } from '../balances/balances.ts';
 import { deliveredUnbilledValue, withUnbilled } from '../balances/unbilled.ts';
-import { setOpeningDues } from '../../billing/ledger/opening-dues.ts';
-import { addToTodaysRoute } from '../../field/routes/routes.ts';
 import { creditLimitChange, type Reach, reachOf, requireCustomer, withinReach } from './customers.ts';
 
 const { searchText, changedIn, ...listColumns } = getTableColumns(customers);
@@ -42,17 +40,6 @@ const pageOfCustomers = pagedList<Reach & { guest: boolean; archived: boolean; o
   sort: alphabetical(customers.searchText, customers.id),
 });
 
-async function withOpeningDues(
-  scope: MemberScope,
-  customer: CustomerRow,
-  amount = customer.openingDues,
-): Promise<CustomerRow> {
-  if (amount === customer.openingDues) return customer;
-  if (!may(scope.actor.role, 'payments.manage')) throw refuseCustomer.opening_dues_forbidden();
-  await setOpeningDues(scope, [{ customerId: customer.id, amount }]);
-  return requireCustomer(scope, customer.id);
-}
-
 export const customerHandlers = implement(customerApi, {
   listCustomers: (scope, { owing, ...query }) =>
     pageOfCustomers(scope.db, { ...query, ...reachOf(scope), owingOver: owing ? 0 : undefined }),
@@ -61,8 +48,7 @@ export const customerHandlers = implement(customerApi, {
     const { role } = scope.actor;
     if (typeof fields.creditLimit === 'number' && !may(role, 'customers.manage')) throw refuse.role_forbids();
     const customer = found(await scope.db.insert(customers).values(fields).returning());
-    if (role === 'salesperson') await addToTodaysRoute(scope, customer.id);
-    return withOpeningDues(scope, customer, openingDues);
+    return setUpNewCustomer(scope, customer, openingDues);
   },
 
   getCustomer: async (scope, { id }) => withUnbilled(scope, await requireCustomer(scope, id)),

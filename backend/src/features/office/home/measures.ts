@@ -14,7 +14,7 @@ import { payments } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
 import { returnAwaitsDecision, returnRequests } from '../../../db/schema/returns.ts';
 import { needsCancelOrCredit } from '../../billing/invoices/list-invoices.ts';
-import { invoiceIsUnpaid } from '../../billing/payments/dues.ts';
+import { invoiceIsUnpaid } from '../../billing/invoices/settlement.ts';
 import { isLowOnStock } from '../../catalogue/products/products.ts';
 
 export interface Viewpoint {

@@ -1,10 +1,9 @@
 // The endpoints of orders.
 import { orderApi, refuseOrder } from '@pedhi/core/api/selling/orders';
 import { may } from '@pedhi/core/rules/roles';
-import { cancelOrder } from '../../../flows/cancel-order.ts';
+import { cancelOrderAndTellShopper } from '../../../flows/cancel-order.ts';
 import { implement } from '../../../http/route.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
-import { tellShopper } from '../../store/store/shopper-news.ts';
 import { confirmDraft, editDraft, honourQuotes, lockDraft } from './drafts.ts';
 import { orderTermsOf } from './order-terms.ts';
 import { placeOrder } from './place-order.ts';
@@ -60,8 +59,7 @@ export const orderHandlers = implement(orderApi, {
   },
 
   async cancelOrder(scope, { id, reason }) {
-    await cancelOrder(scope, id, reason);
-    await tellShopper(scope, id, 'cancelled');
+    await cancelOrderAndTellShopper(scope, id, reason);
     return getOrder(scope, id);
   },
 });

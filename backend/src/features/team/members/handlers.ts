@@ -1,20 +1,18 @@
 // The endpoints of the Team screen and the business picker.
-import { memberApi, type Membership, refuseMember, versionedMember } from '@pedhi/core/api/team/members';
-import { requireVersion } from '@pedhi/core/api/versions';
+import { memberApi, refuseMember } from '@pedhi/core/api/team/members';
 import { may, type Role, ROLES } from '@pedhi/core/rules/roles';
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
 import { businesses } from '../../../db/schema/businesses.ts';
 import { memberships } from '../../../db/schema/members.ts';
 import { enqueue, type MemberScope } from '../../../db/scope.ts';
+import { changeMember } from '../../../flows/change-member.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../audit/audit.ts';
 import { sendMail } from '../messages/jobs.ts';
-import { endDutyOf } from '../../field/tracking/duties.ts';
-import { acceptInvitations, requireAnotherOwner } from './members.ts';
+import { acceptInvitations, onTeam } from './members.ts';
 
-const onTeam = ne(memberships.status, 'removed');
 const lowerName = sql`lower(${memberships.name})`;
 const lowerLegalName = sql`lower(${businesses.legalName})`;
 
@@ -56,23 +54,6 @@ const pageOfStaff = pagedList<{ roles: Role[] }>()({
   search: lowerName,
   sort: alphabetical(lowerName, memberships.id),
 });
-
-async function changeMember(
-  scope: MemberScope,
-  id: string,
-  change: { role: Role } | { status: 'removed' },
-  version?: number,
-): Promise<[before: Membership, after: Membership]> {
-  const thisMember = and(eq(memberships.id, id), onTeam);
-  const before = found(await scope.db.select().from(memberships).where(thisMember));
-  if (!('role' in change && change.role === 'owner')) await requireAnotherOwner(scope, before);
-  if (before.userId && !('role' in change && may(change.role, 'duty.work')))
-    await endDutyOf(scope, before.userId);
-  // Locked only now, since the Owners are locked first.
-  const locked = found(await scope.db.select().from(memberships).where(thisMember).for('no key update'));
-  requireVersion(versionedMember, locked, version);
-  return [before, found(await scope.db.update(memberships).set(change).where(thisMember).returning())];
-}
 
 async function mailInvitation(scope: MemberScope, email: string): Promise<void> {
   const { actor, business } = scope;

@@ -8,6 +8,8 @@ import { memberships } from '../../../db/schema/members.ts';
 import type { Scope, Transaction, UserScope } from '../../../db/scope.ts';
 import { auditIn } from '../audit/audit.ts';
 
+export const onTeam = ne(memberships.status, 'removed');
+
 /** A column for any select in a business: the name of the member with this user id. */
 export function memberName(userId: SQLWrapper): SQL<string | null> {
   // Nested, because Drizzle drops the table's name from the top-level columns of a one-table select.

@@ -14,7 +14,7 @@ import { Fact } from '@/src/components/fact';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
-import { ShareDocumentButton } from '@/src/features/office/documents/share-document-button';
+import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { BuyerSection, ItemsSection, NumberAndDay } from '@/src/features/billing/invoices/bill-parts';
 import { RefundRow } from '@/src/features/billing/payments/refund-row';
 import { useFormat } from '@/src/i18n/use-format';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
 import { Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
-import { ShareDocumentButton } from '@/src/features/office/documents/share-document-button';
+import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { CancelInvoiceButton } from './cancel-invoice-button';
 import { useReissueForm } from './use-reissue-form';
 

@@ -24,7 +24,7 @@ import { Text } from '@/src/components/text';
 import { today } from '@/src/i18n/use-format';
 import { AgeingChart } from './ageing-chart';
 import { SIDE_TONES, sideOf } from './balance-words';
-import { UnbilledBadge } from './unbilled-badge';
+import { UnbilledBadge } from '@/src/features/catalogue/customers/unbilled-badge';
 import { StatementScreen } from './statement-screen';
 
 function Totals({ summary }: { summary: LedgerSummary }): ReactElement {

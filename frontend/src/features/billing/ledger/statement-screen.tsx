@@ -14,7 +14,7 @@ import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
 import { HoldingsCard } from '@/src/features/field/containers/holdings-card';
-import { ShareDocumentButton } from '@/src/features/office/documents/share-document-button';
+import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
 import { useTextScale } from '@/src/theme/use-text-scale';
 import { SIDE_TONES, sideOf, useBalanceWords } from './balance-words';

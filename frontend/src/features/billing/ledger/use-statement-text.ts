@@ -6,7 +6,7 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
-import { useCountsContainers } from '@/src/features/field/containers/use-containers';
+import { useCountsContainers } from '@/src/components/use-counts-containers';
 import { today, useFormat } from '@/src/i18n/use-format';
 import { useBalanceWords } from './balance-words';
 import { signedRupees, useLineName } from './statement-rows';

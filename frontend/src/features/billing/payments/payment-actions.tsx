@@ -17,7 +17,7 @@ import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Column, Row } from '@/src/components/layout';
 import { ShareLinkButton } from '@/src/features/billing/card-links/open-card-link';
 import { CustomerField } from '@/src/features/catalogue/customers/customer-field';
-import { ShareDocumentButton } from '@/src/features/office/documents/share-document-button';
+import { ShareDocumentButton } from '@/src/components/share-document-button';
 
 interface Props {
   payment: PaymentDetail;

@@ -16,7 +16,7 @@ import { Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { CustomerField } from '@/src/features/catalogue/customers/customer-field';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
-import { useCarrierCash } from '@/src/features/store/shipments/carrier-cash';
+import { useCarrierCash } from './carrier-cash';
 import { InvoiceField } from './invoice-field';
 
 interface Asked {

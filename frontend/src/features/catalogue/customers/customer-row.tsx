@@ -3,7 +3,7 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '@/src/components/list-row';
-import { UnbilledBadge } from '@/src/features/billing/ledger/unbilled-badge';
+import { UnbilledBadge } from './unbilled-badge';
 import { PendingBadge } from '@/src/sync/pending-badge';
 import type { KnownCustomer } from './use-customers';
 

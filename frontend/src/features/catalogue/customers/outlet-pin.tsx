@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
 import { MapCard } from '@/src/components/map-card';
 import { useToast } from '@/src/components/toast';
-import { LocateButton } from '@/src/features/field/tracking/locate-button';
+import { LocateButton } from './locate-button';
 import { useQueuedWrite } from '@/src/sync/use-queue';
 
 export function SetPinButton({ customer: { id, name } }: { customer: Customer }): ReactElement {

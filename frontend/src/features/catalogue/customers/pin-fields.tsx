@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Section } from '@/src/components/card';
 import { NumberField } from '@/src/components/form/number-fields';
 import { Row } from '@/src/components/layout';
-import { LocateButton } from '@/src/features/field/tracking/locate-button';
+import { LocateButton } from './locate-button';
 
 const parseDegrees = (text: string): number => Number(latinDigits(text));
 

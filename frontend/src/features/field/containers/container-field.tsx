@@ -6,7 +6,8 @@ import { Chips } from '@/src/components/chips';
 import { Field, useField } from '@/src/components/form/field';
 import { Column, Row } from '@/src/components/layout';
 import { ContainerDialog } from './container-dialog';
-import { useContainers, useCountsContainers } from './use-containers';
+import { useCountsContainers } from '@/src/components/use-counts-containers';
+import { useContainers } from './use-containers';
 
 function ContainerChoice({ name }: { name: string }): ReactElement {
   const { t } = useTranslation('containers');

@@ -9,7 +9,7 @@ import { useList } from '@/src/api/use-read';
 import { ListRow } from '@/src/components/list-row';
 import { PagedList } from '@/src/components/paged-list';
 import { Text } from '@/src/components/text';
-import { ShareDocumentButton } from '@/src/features/office/documents/share-document-button';
+import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
 
 interface LedgerProps {

@@ -10,7 +10,8 @@ import { Button } from '@/src/components/button';
 import { Section } from '@/src/components/card';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
-import { useCountsContainers, useDepositText } from './use-containers';
+import { useCountsContainers } from '@/src/components/use-counts-containers';
+import { useDepositText } from './use-containers';
 
 export function HoldingTiles({ holdings }: { holdings: Holding[] }): ReactElement {
   const { t } = useTranslation('containers');

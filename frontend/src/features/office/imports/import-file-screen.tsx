@@ -19,7 +19,7 @@ import { Screen } from '@/src/components/screen';
 import { Steps } from '@/src/components/steps';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
-import { useExport } from '@/src/features/office/documents/use-export';
+import { useExport } from '@/src/api/use-export';
 import { ImportCounts, ImportErrors, ImportPreview } from './import-preview';
 import { type FileImport, useImport } from './use-import';
 

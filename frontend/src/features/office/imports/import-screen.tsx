@@ -13,7 +13,7 @@ import { Notice } from '@/src/components/notice';
 import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
-import { useExport } from '@/src/features/office/documents/use-export';
+import { useExport } from '@/src/api/use-export';
 import { IMPORTS } from './use-import';
 
 const ICONS = { products: 'cube', customers: 'people' } as const;

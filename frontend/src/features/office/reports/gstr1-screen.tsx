@@ -14,7 +14,7 @@ import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { Empty } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
-import { useExport } from '@/src/features/office/documents/use-export';
+import { useExport } from '@/src/api/use-export';
 import { CorrectHsnButton } from './correct-hsn';
 import { FiledCard } from './filed-card';
 import { PeriodReportScreen } from './period-report-screen';

@@ -8,7 +8,7 @@ import { Fact } from '@/src/components/fact';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
-import { ShareDocumentButton } from '@/src/features/office/documents/share-document-button';
+import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
 import { PeriodReportScreen } from './period-report-screen';
 import { TaxCard } from './tax-card';

@@ -6,7 +6,7 @@ import { useRead } from '@/src/api/use-read';
 import { Button } from '@/src/components/button';
 import { Loaded } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
-import { type FileEndpoint, useExport } from '@/src/features/office/documents/use-export';
+import { type FileEndpoint, useExport } from '@/src/api/use-export';
 import { PeriodPicker } from './period-picker';
 import { useReportPeriod } from './use-report-period';
 

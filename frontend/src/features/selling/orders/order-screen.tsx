@@ -14,7 +14,7 @@ import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { SaleLines, SaleTotals } from '@/src/components/sale-summary';
 import { Text } from '@/src/components/text';
-import { CarrierCashRow } from '@/src/features/store/shipments/carrier-cash';
+import { CarrierCashRow } from '@/src/features/billing/payments/carrier-cash';
 import { useFormat } from '@/src/i18n/use-format';
 import { isBillable, RareActions, useNextActions } from './order-actions';
 import { OrderBadges } from './order-badges';

@@ -13,7 +13,7 @@ import { ListRow } from '@/src/components/list-row';
 import { InvoiceWantedRow } from '@/src/features/billing/invoices/invoice-wanted-row';
 import { ORDER_TONES } from '@/src/features/selling/orders/order-badges';
 import { RefundRow } from '@/src/features/billing/payments/refund-row';
-import { CarrierCashRow } from '@/src/features/store/shipments/carrier-cash';
+import { CarrierCashRow } from '@/src/features/billing/payments/carrier-cash';
 
 function Replacement({
   requestId,

@@ -10,7 +10,7 @@ import { Button } from '@/src/components/button';
 import { Notice } from '@/src/components/notice';
 import { InvoiceWantedRow } from '@/src/features/billing/invoices/invoice-wanted-row';
 import { useFormat } from '@/src/i18n/use-format';
-import { CarrierCashRow } from './carrier-cash';
+import { CarrierCashRow } from '@/src/features/billing/payments/carrier-cash';
 import { awaitsPayment, stageOf } from './parcel-badges';
 
 function AwaitedMoney({ parcel: { id, customerId, payBy } }: { parcel: ParcelDetail }): ReactElement {

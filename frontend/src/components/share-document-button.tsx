@@ -3,9 +3,9 @@ import type { InputOf } from '@pedhi/core/api/endpoint';
 import type { Download } from '@pedhi/core/api/fields';
 import type { ReactElement } from 'react';
 import { useApi } from '@/src/api/use-api';
-import { Button, type ButtonProps } from '@/src/components/button';
+import { Button, type ButtonProps } from './button';
 import { useDevice } from '@/src/device/device';
-import type { FileEndpoint } from './use-export';
+import type { FileEndpoint } from '@/src/api/use-export';
 
 export function ShareDocumentButton<Wanted extends FileEndpoint>({
   document,

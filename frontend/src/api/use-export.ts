@@ -1,8 +1,8 @@
 // Fetches a file and hands it to the share sheet.
 import type { Endpoint, InputOf } from '@pedhi/core/api/endpoint';
 import type { download, Download } from '@pedhi/core/api/fields';
-import type { CallOptions } from '@/src/api/client';
-import { useApi } from '@/src/api/use-api';
+import type { CallOptions } from './client';
+import { useApi } from './use-api';
 import { useDevice } from '@/src/device/device';
 
 export type FileEndpoint = Endpoint & { output: typeof download };

@@ -9,7 +9,7 @@ import { asBusiness } from '../../team/businesses/businesses.ts';
 import { workThrough } from '../../team/businesses/job-loop.ts';
 import { lockOrder } from '../../selling/orders/orders.ts';
 import { checkCardPayment } from './card-check.ts';
-import { sendShopperNews, tellShopper } from './shopper-news.ts';
+import { sendShopperNews, tellShopper } from '../store/shopper-news.ts';
 import { shopperOrder } from './shopper-orders.ts';
 
 async function cancelIfUnpaid(scope: Scope, orderId: string): Promise<void> {

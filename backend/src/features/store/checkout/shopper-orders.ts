@@ -18,7 +18,7 @@ import { linesOfOrders, type OrderLineRow, type OrderRow } from '../../selling/o
 import { owedOnOrder } from '../../selling/orders/owed.ts';
 import { productIdsOf } from '../../selling/orders/price-order.ts';
 import { liveShipmentOf, type ShipmentRow } from '../shipments/shipments.ts';
-import { coverPhotoId } from './pictures.ts';
+import { coverPhotoId } from '../store/pictures.ts';
 
 export interface ShopperOrder extends OrderRow {
   payBy: WayToPay | null;

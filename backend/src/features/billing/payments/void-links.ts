@@ -9,8 +9,8 @@ import { payments } from '../../../db/schema/payments.ts';
 import { enqueue, type Scope } from '../../../db/scope.ts';
 import type { JobName } from '../../../services.ts';
 import { deliveredUnbilledValue } from '../../catalogue/balances/unbilled.ts';
-import { markFailed } from '../payments/decisions.ts';
-import type { PaymentRow } from '../payments/payments.ts';
+import { markFailed } from './decisions.ts';
+import type { PaymentRow } from './payments.ts';
 
 export interface LinkKey {
   businessId: string;

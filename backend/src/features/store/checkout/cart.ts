@@ -2,8 +2,8 @@
 import { chargesGst } from '@pedhi/core/rules/pricing';
 import { type Bill, billOf, shelfPrice, shippingFor } from '@pedhi/core/rules/store';
 import type { Scope } from '../../../db/scope.ts';
-import type { StoreRow } from './settings.ts';
-import { itemsOnSale, type ShelfItem } from './shelves.ts';
+import type { StoreRow } from '../store/settings.ts';
+import { itemsOnSale, type ShelfItem } from '../store/shelves.ts';
 
 export interface CartLine {
   productId: string;
