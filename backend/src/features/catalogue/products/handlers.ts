@@ -11,14 +11,8 @@ import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { requireGstRate } from '../../team/businesses/businesses.ts';
 import { openStock } from '../stock/godown.ts';
-import { lockProducts, productIn, type ProductRow } from '../stock/stock.ts';
-import {
-  isLowOnStock,
-  listedProductColumns,
-  priceChanges,
-  requireProduct,
-  withFixedUnit,
-} from './products.ts';
+import { lockProducts, productIn, type ProductRow, requireProduct } from '../stock/stock.ts';
+import { isLowOnStock, listedProductColumns, priceChanges, withFixedUnit } from './products.ts';
 
 const pageOfProducts = pagedList<{ archived: boolean; low?: true; out?: true }>()({
   select: (db, sortColumns) =>

@@ -1,15 +1,13 @@
 // What holds for a product however it is changed: by its form or by an import.
 import type { Product } from '@pedhi/core/api/catalogue/products';
-import { eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, or, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { found } from '../../../db/prepared.ts';
 import { orderLines } from '../../../db/schema/orders.ts';
 import { products } from '../../../db/schema/products.ts';
 import { standingChangeLines, standingLines } from '../../../db/schema/standing-orders.ts';
 import { stockLevels } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { Change } from '../../team/audit/audit.ts';
-import type { ProductRow } from '../stock/stock.ts';
 
 /** Includes what has run out. */
 export const isLowOnStock = sql`${products.lowOnStock}`;
@@ -17,10 +15,6 @@ export const isLowOnStock = sql`${products.lowOnStock}`;
 const { description, lowOnStock, skuKey, searchText, nameHash, skuHash, changedIn, editedIn, ...listed } =
   getTableColumns(products);
 export const listedProductColumns = listed;
-
-export async function requireProduct({ db }: Scope, id: string): Promise<ProductRow> {
-  return found(await db.select().from(products).where(eq(products.id, id)));
-}
 
 /** The ids of those whose stock or orders would mean something else in another unit. */
 export async function withFixedUnit(

@@ -5,7 +5,7 @@ import { found } from '../../../db/prepared.ts';
 import { stockLevels } from '../../../db/schema/stock.ts';
 import { implement } from '../../../http/route.ts';
 import { reachOf } from '../customers/customers.ts';
-import { requireProduct } from '../products/products.ts';
+import { requireProduct } from './stock.ts';
 import { changeByHand } from './by-hand.ts';
 import { countFree } from './counts.ts';
 import { receive, takeOut } from './godown.ts';

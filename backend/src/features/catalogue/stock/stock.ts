@@ -1,6 +1,6 @@
-// Locks products. Whoever changes a product or its stock holds this lock.
+// Reads and locks products. Whoever changes a product or its stock holds this lock.
 import { refuse } from '@pedhi/core/api/refusals';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -9,6 +9,10 @@ export type ProductRow = typeof products.$inferSelect;
 
 /** Products by id, locked until the transaction ends. */
 export type LockedProducts = Map<string, ProductRow>;
+
+export async function requireProduct({ db }: Scope, id: string): Promise<ProductRow> {
+  return found(await db.select().from(products).where(eq(products.id, id)));
+}
 
 /** Lock all the products a transaction needs in one call: after its customer and order, before any counter. */
 export async function lockProducts({ db }: Scope, ids: string[]): Promise<LockedProducts> {

@@ -10,8 +10,7 @@ import { hasEveryWord } from '../../../db/word-search.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { markCustomerChanged, requireCustomer } from '../../catalogue/customers/customers.ts';
-import { requireProduct } from '../../catalogue/products/products.ts';
-import type { ProductRow } from '../../catalogue/stock/stock.ts';
+import { type ProductRow, requireProduct } from '../../catalogue/stock/stock.ts';
 
 const pageOfPrices = pagedList<{ id: string }>()({
   select: (db, sortColumns) =>
