@@ -446,4 +446,8 @@ GROUP BY business_id, product_id HAVING sum(on_hand_change) > 0;
 --> statement-breakpoint
 DROP TABLE released_movements, goods_that_left;
 --> statement-breakpoint
-REVOKE DELETE ON places, batches FROM pedhi_business;
+REVOKE DELETE ON places, batches FROM pedhi_business;--> statement-breakpoint
+ALTER TABLE "businesses" ADD COLUMN "fssai" text;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "company" text;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "mrp" bigint;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "barcode" text;

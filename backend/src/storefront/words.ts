@@ -1,5 +1,6 @@
 // Everything that the storefront says, in each language.
 import type { Language, Wording } from '@pedhi/core/rules/language';
+import { type Unit, UNIT_FACTS, UNITS } from '@pedhi/core/rules/units';
 
 const WORDS = {
   skip: { en: 'Skip to content', hi: 'सीधे मुख्य हिस्से पर जाएँ' },
@@ -30,8 +31,9 @@ const WORDS = {
   aboutProduct: { en: 'About this product', hi: 'इस प्रोडक्ट के बारे में' },
   related: { en: 'You may also like', hi: 'यह भी देखें' },
   youAreHere: { en: 'You are here', hi: 'आप यहाँ हैं' },
-  kg: { en: 'kg', hi: 'किलो' },
-  litre: { en: 'litre', hi: 'लीटर' },
+  ...(Object.fromEntries(
+    UNITS.map((unit) => [`unit.${unit}`, { en: UNIT_FACTS[unit].one, hi: UNIT_FACTS[unit].hi }]),
+  ) as Record<`unit.${Unit}`, Wording>),
 
   add: { en: 'Add', hi: 'जोड़ें' },
   addNamed: { en: 'Add {name}', hi: '{name} जोड़ें' },

@@ -27,6 +27,19 @@ test('a search matches its words in any order, as plain text', async () => {
   expect(await namesOf(owner, { q: 'soap mango' })).toEqual([]);
 });
 
+test('a whole barcode finds its product, and a company narrows the list however it is spelt', async () => {
+  const { owner, addProduct } = await server.openBusiness();
+  await addProduct({ name: 'Glucose', company: 'Parle', mrp: 500_00, barcode: '8 901719 100017' });
+  await addProduct({ name: 'Marie', company: ' Parle ' });
+  await addProduct({ name: 'Toffee', company: 'PARLE', barcode: '919876543210' });
+  await addProduct({ name: 'Soap 100g' });
+  expect(await namesOf(owner, { q: '8901719100017' })).toEqual(['Glucose']);
+  expect(await namesOf(owner, { q: '919876543210' })).toEqual(['Toffee']);
+  expect(await namesOf(owner, { q: '100' })).toEqual(['Soap 100g']);
+  expect(await namesOf(owner, { company: 'parle' })).toEqual(['Glucose', 'Marie', 'Toffee']);
+  expect((await owner.call(productApi.listCompanies, {})).items).toEqual([{ name: 'Parle', products: 3 }]);
+});
+
 test('lists narrow to low, finished and archived products', async () => {
   const { owner, addProduct } = await server.openBusiness();
   await addProduct({ name: 'Plenty', openingStock: 11, lowStockAt: 10 });

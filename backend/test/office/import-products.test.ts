@@ -140,7 +140,7 @@ S.No;ITEM NAME;item code;HSN/SAC;UOM;Purchase Rate;Rate (₹);MRP;gst%;Closing S
     ['a comma outside quotes', CLEAN.replace('1250', '1,250'), 3, 'more cells'],
     ['a quote left open', CLEAN.replace('loose"', 'loose'), 3, 'quotation mark'],
     ['a shortened barcode', CLEAN.replace('SOAP-1', '8.90123E+12'), 2, 'lost its last digits'],
-    ['an unknown unit', CLEAN.replace('pcs', 'Dozen'), 2, 'Unit "Dozen"'],
+    ['an unknown unit', CLEAN.replace('pcs', 'Furlong'), 2, 'Unit "Furlong"'],
     ['stock in another unit', CLEAN.replace('1200', '50 cases'), 2, 'own unit'],
     ['half a piece', CLEAN.replace('1200', '1.5'), 2, 'whole number'],
     ['a rate that is not offered', CLEAN.replace(',18,', ',9,'), 2, 'not one of'],

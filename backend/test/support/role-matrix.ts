@@ -29,7 +29,7 @@ const IN_A_BUSINESS = [
   [
     [MANAGER, ACCOUNTANT, SELLER],
     GOODS,
-    'listProducts getProduct getReservedStock listMovements syncProducts',
+    'listProducts listCompanies getProduct getReservedStock listMovements syncProducts',
   ],
   [[MANAGER], GOODS, 'createProduct updateProduct receiveGoods countStock writeOffStock importProducts'],
   [[MANAGER], GOODS, 'setCustomerPrice removeCustomerPrice'],

@@ -41,6 +41,7 @@ function ofAccounts({ accounts, invitation }, role) {
     createBusiness: business,
     updateBusiness: {
       ...business,
+      fssai: '11223344556677',
       composition: false,
       equalHalves: true,
       gstRates: [5, 18],
@@ -61,6 +62,7 @@ function ofCatalogue({ product, customer, container, deposit }, role) {
     ...{ name: 'Neem Soap', sku: 'NEEM-1', hsn: '3401', unit: 'pcs', category: 'Soaps', description: note },
     ...{ price: 40_00, priceIncludesTax: true, gstRate: 18, untaxedKind: 'exempt' },
     ...{ lowStockAt: 5, listedInStore: true, packSize: 12, containerId },
+    ...{ company: 'Neem Works', mrp: 5000_00, barcode: '8901719100017' },
   };
   const outlet = {
     ...{ name: 'Balaji Mart', ...party, ...pin },
@@ -70,7 +72,8 @@ function ofCatalogue({ product, customer, container, deposit }, role) {
   const holding = { id: customer.id, containerId, note };
   const upload = (text) => ({ file: Buffer.from(text), dryRun: false });
   return {
-    listProducts: [page, { ...page, archived: false, stock: 'low' }],
+    listProducts: [page, { ...page, archived: false, stock: 'low', company: 'Parle' }],
+    listCompanies: [{}],
     ...each('getProduct getReservedStock', idOf(product)),
     createProduct: { ...goods, openingStock: 10 },
     updateProduct: { ...goods, id: product.id, sku: 'NEEM-2', archived: false },

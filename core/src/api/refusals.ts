@@ -81,8 +81,8 @@ export const refuse = refusals({
   }),
   whole_quantity_needed: ({ name }: { name: string }) => ({
     status: 400,
-    en: `${name} is counted in whole units. Only kg and litre take decimals.`,
-    hi: `${name} की मात्रा पूरी संख्या में लिखें। दशमलव सिर्फ़ किलो और लीटर में चलता है।`,
+    en: `${name} is counted in whole units. Only weights, volumes and lengths take decimals.`,
+    hi: `${name} की मात्रा पूरी संख्या में लिखें। दशमलव सिर्फ़ वज़न और नाप में चलता है।`,
   }),
   discount_too_large: () => ({
     status: 400,

@@ -3,6 +3,7 @@ import type { Day } from './calendar.ts';
 import type { TaxAmounts, TaxMode, UntaxedKind } from './pricing.ts';
 import { addQuantities, type Unit } from './quantity.ts';
 import { groupsOf, negated, sumAmounts, summedBy } from './tax-sums.ts';
+import { UNIT_FACTS } from './units.ts';
 
 export const GSTR1_TABLES = [
   'b2b',
@@ -104,21 +105,13 @@ export interface HsnRow extends HsnSale {
   unitCode: string;
 }
 
-const UNIT_CODES: Record<Unit, string> = {
-  pcs: 'PCS-PIECES',
-  kg: 'KGS-KILOGRAMS',
-  litre: 'LTR-LITRES',
-  cylinder: 'NOS-NUMBERS',
-  crate: 'BOX-BOX',
-};
-
 /** One row per kind of buyer, HSN, unit and rate. Services, whose codes start with 99, have no unit or quantity. */
 export function hsnRows({ invoiced, credited }: BothWays<HsnSale>): HsnRow[] {
   const rows = netted({ invoiced, credited: credited.map((sale) => ({ ...sale, qty: -sale.qty })) }).map(
     (sale) =>
       sale.hsn.startsWith('99')
         ? { ...sale, unitCode: 'NA', qty: 0 }
-        : { ...sale, unitCode: UNIT_CODES[sale.unit] },
+        : { ...sale, unitCode: UNIT_FACTS[sale.unit].gstCode },
   );
   return groupsOf(rows, (row) => `${row.registered} ${row.hsn} ${row.unitCode} ${row.gstRate}`)
     .map((group) => ({

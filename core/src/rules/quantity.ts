@@ -1,10 +1,10 @@
-// Units and quantities. A quantity travels as a plain number and is added up in whole thousandths.
+// Quantities. A quantity travels as a plain number and is added up in whole thousandths.
 import { sumBy } from './exact.ts';
 import { groupDigits } from './money.ts';
 import { parseScaled } from './typed-number.ts';
+import { type Unit, UNIT_FACTS } from './units.ts';
 
-export const UNITS = ['pcs', 'kg', 'litre', 'cylinder', 'crate'] as const;
-export type Unit = (typeof UNITS)[number];
+export { type Unit, UNITS } from './units.ts';
 
 export const MAX_QUANTITY = 1_000_000_000;
 
@@ -18,10 +18,10 @@ export function addQuantities(...quantities: number[]): number {
 }
 
 export function isMeasured(unit: Unit): boolean {
-  return unit === 'kg' || unit === 'litre';
+  return UNIT_FACTS[unit].measured === true;
 }
 
-/** Only kg and litre come in fractions. */
+/** Only weights, volumes and lengths come in fractions. */
 export function fitsUnit(qty: number, unit: Unit): boolean {
   return isMeasured(unit) || Number.isInteger(qty);
 }

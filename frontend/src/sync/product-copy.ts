@@ -5,8 +5,11 @@ import { type Copy, type CopyParts, createCopy, shelfOf } from './copy';
 import { createRecordShelf, type Records } from './record-shelf';
 
 export function createProductCopy({ storage, api, owner }: CopyParts): Copy<Records<Product>> {
-  const shelf = createRecordShelf<Product>(storage, shelfOf(owner, 'products'), ({ name, sku }) =>
-    `${name}  ${sku}`.toLowerCase(),
+  const shelf = createRecordShelf<Product>(
+    storage,
+    shelfOf(owner, 'products'),
+    ({ name, sku }) => `${name}  ${sku}`.toLowerCase(),
+    ({ barcode }) => barcode,
   );
   let cursor: string | undefined;
 

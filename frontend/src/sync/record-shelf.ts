@@ -1,15 +1,17 @@
 // Many records kept on disk a row apiece, and in memory in the order and with the text that lists search.
+import { cleanBarcode } from '@pedhi/core/rules/names';
 import type { Storage, StoredRow } from '@/src/device/storage';
 
 interface Indexed<Item> {
   text: string;
+  barcode?: string | null;
   record: Item;
 }
 
 export interface Records<Item> {
   count: number;
   get: (id: string) => Item | undefined;
-  /** The first `limit` records, in order, that hold every word of `q`. */
+  /** The first `limit` records, in order, that hold every word of `q` or have it as their barcode. */
   search: (q: string | undefined, limit: number, where?: (record: Item) => boolean) => Item[];
 }
 
@@ -32,10 +34,12 @@ function recordsOf<Item>(rows: Indexed<Item>[], byId: Map<string, Indexed<Item>>
     get: (id) => byId.get(id)?.record,
     search(q, limit, where) {
       const words = (q ?? '').toLowerCase().split(/\s+/).filter(Boolean);
+      const scanned = cleanBarcode(q ?? '');
       const found: Item[] = [];
-      for (const { text, record } of rows) {
+      for (const { text, barcode, record } of rows) {
         if (found.length >= limit) break;
-        if (words.every((word) => text.includes(word)) && (!where || where(record))) found.push(record);
+        const matches = barcode === scanned || words.every((word) => text.includes(word));
+        if (matches && (!where || where(record))) found.push(record);
       }
       return found;
     },
@@ -58,6 +62,7 @@ export function createRecordShelf<Item extends { id: string }>(
   storage: Storage,
   shelf: string,
   textOf: (record: Item) => string,
+  barcodeOf?: (record: Item) => string | null,
 ): RecordShelf<Item> {
   let byId = new Map<string, Indexed<Item>>();
   /** Sorted when first asked for, so that a catalogue that comes in many pages is sorted once. */
@@ -65,7 +70,8 @@ export function createRecordShelf<Item extends { id: string }>(
 
   function remember(changed: Item[], removedIds: string[]): void {
     for (const id of removedIds) byId.delete(id);
-    for (const record of changed) byId.set(record.id, { text: textOf(record), record });
+    for (const record of changed)
+      byId.set(record.id, { text: textOf(record), barcode: barcodeOf?.(record), record });
     if (changed.length + removedIds.length > 0) records = undefined;
   }
 

@@ -89,11 +89,12 @@ export function useCopiedDeliveries(): Read<DeliveryDetail[]> {
   return useCopiedWork('deliveries');
 }
 
+export function useCopiedProductRecords(): Read<Records<Product>> {
+  return useCopy(useSync().products, (products) => products);
+}
+
 export function useCopiedProducts(query: CopyQuery<Product>): ListRead<Product> {
-  return useMatches(
-    useCopy(useSync().products, (products) => products),
-    query,
-  );
+  return useMatches(useCopiedProductRecords(), query);
 }
 
 /** An archived product is not in the copy. */

@@ -26,6 +26,7 @@ export const businesses = pgTable(
     stateCode: text().notNull(),
     address: text().notNull(),
     phone: text(),
+    fssai: text(),
     fyStartMonth: integer().notNull(),
     composition: boolean().notNull().default(false),
     equalHalves: boolean().notNull().default(false),

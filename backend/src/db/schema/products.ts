@@ -24,6 +24,11 @@ export const products = pgTable(
     stock: quantity().notNull().default(0),
     lowStockAt: quantity().notNull().default(0),
     listedInStore: boolean().notNull().default(false),
+    /** The maker or brand. Names that differ only in case are one company. */
+    company: text(),
+    /** Includes tax. A batch may have its own. */
+    mrp: paise(),
+    barcode: text(),
     category: text(),
     description: text(),
     packSize: integer(),

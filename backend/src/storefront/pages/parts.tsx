@@ -2,16 +2,16 @@
 import { dayOf, formatDay, formatTime, type Moment } from '@pedhi/core/rules/calendar';
 import type { Language } from '@pedhi/core/rules/language';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { formatQuantity, type Unit } from '@pedhi/core/rules/quantity';
+import { formatQuantity, isMeasured, type Unit } from '@pedhi/core/rules/quantity';
 import type { ComponentChildren, VNode } from 'preact';
 import { picturePath } from '../../features/store/store/links.ts';
 import type { Translate } from '../words.ts';
 import { Icon, type IconName } from './icon.tsx';
 import { useShop } from './shop-context.ts';
 
-/** Goods that are counted need no unit. */
+/** Goods that are counted one by one need no unit. */
 export function measureOf(t: Translate, unit: Unit): string {
-  return unit === 'kg' || unit === 'litre' ? t(unit) : '';
+  return isMeasured(unit) || unit === 'dozen' || unit === 'pair' ? t(`unit.${unit}`) : '';
 }
 
 export function quantityText(t: Translate, qty: number, unit: Unit): string {

@@ -19,6 +19,8 @@ export const party = z.object({
   stateCode: z.string(),
   address: z.string(),
   phone: z.string().nullable(),
+  /** Only a seller that has one. */
+  fssai: z.string().optional(),
 });
 export type Party = z.infer<typeof party>;
 
@@ -147,8 +149,8 @@ const correction = z.object({
 export type Correction = z.infer<typeof correction>;
 
 export const WHOLE_UNITS = {
-  en: 'Only kg and litre take decimals.',
-  hi: 'दशमलव सिर्फ़ किलो और लीटर में चलता है।',
+  en: 'Only weights, volumes and lengths take decimals.',
+  hi: 'दशमलव सिर्फ़ वज़न और नाप में चलता है।',
 };
 
 export const newInvoiceLine = z

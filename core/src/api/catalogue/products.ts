@@ -1,6 +1,7 @@
 // The goods a business sells.
 import { z } from 'zod';
 import { GOODS_APPS } from '../../rules/apps.ts';
+import { cleanBarcode } from '../../rules/names.ts';
 import { UNTAXED_KINDS } from '../../rules/pricing.ts';
 import { fitsUnit, UNITS } from '../../rules/quantity.ts';
 import { endpoints } from '../endpoint.ts';
@@ -26,12 +27,17 @@ export const product = z.object({
   stock: z.number(),
   lowStockAt: z.number(),
   listedInStore: z.boolean(),
+  company: z.string().nullable(),
+  mrp: z.number().nullable(),
+  barcode: z.string().nullable(),
   category: z.string().nullable(),
   packSize: z.number().nullable(),
   containerId: z.string().nullable(),
   archived: z.boolean(),
 });
 export type Product = z.infer<typeof product>;
+
+export const company = field.text(60).overwrite((name) => name.replace(/\s+/g, ' '));
 
 /** Stock is not among them: only a movement changes it. */
 const productFields = z.object({
@@ -45,6 +51,9 @@ const productFields = z.object({
   untaxedKind: z.enum(UNTAXED_KINDS).optional(),
   lowStockAt: field.level.optional(),
   listedInStore: z.boolean().optional(),
+  company: field.optional(company),
+  mrp: field.positivePaise.nullish(),
+  barcode: field.optional(field.text(48).overwrite(cleanBarcode)),
   category: field.optional(field.text(60)),
   description: field.optional(field.text(2000)),
   packSize: z.int().min(2).max(100_000).nullish(),
@@ -61,8 +70,8 @@ export const newProduct = productFields.extend({ openingStock: field.level.defau
   ({ openingStock, unit }) => fitsUnit(openingStock, unit),
   problem(
     {
-      en: 'Enter a whole number. Only kg and litre take decimals.',
-      hi: 'पूरी संख्या लिखें। दशमलव सिर्फ़ किलो और लीटर में चलता है।',
+      en: 'Enter a whole number. Only weights, volumes and lengths take decimals.',
+      hi: 'पूरी संख्या लिखें। दशमलव सिर्फ़ वज़न और नाप में चलता है।',
     },
     'openingStock',
   ),
@@ -72,14 +81,24 @@ export const productApi = endpoints({
   listProducts: {
     method: 'GET',
     path: '/products',
-    summary: 'List products by name. Low stock includes what has run out',
+    summary: 'List products by name. A whole barcode finds its product. Low stock includes what has run out',
     access: 'products.read',
     apps: GOODS_APPS,
     input: pageQuery.extend({
       archived: field.flag.default(false),
       stock: z.enum(['low', 'out']).optional(),
+      company: company.optional(),
     }),
     output: pageOf(product),
+  },
+  listCompanies: {
+    method: 'GET',
+    path: '/companies',
+    summary: 'List the companies that products name',
+    access: 'products.read',
+    apps: GOODS_APPS,
+    input: field.nothing,
+    output: z.object({ items: z.array(z.object({ name: z.string(), products: z.number() })) }),
   },
   getProduct: {
     method: 'GET',

@@ -40,6 +40,7 @@ export const AUDIT_WORDS = {
   'setting.stateCode': { en: 'State', hi: 'राज्य' },
   'setting.address': { en: 'Address', hi: 'पता' },
   'setting.phone': { en: 'Phone', hi: 'फ़ोन' },
+  'setting.fssai': { en: 'FSSAI number', hi: 'FSSAI नंबर' },
   'setting.fyStartMonth': { en: 'Start of the financial year', hi: 'वित्त वर्ष की शुरुआत' },
   'setting.composition': { en: 'Composition scheme', hi: 'कंपोज़िशन स्कीम' },
   'setting.equalHalves': { en: 'Equal CGST and SGST', hi: 'CGST और SGST बराबर' },

@@ -2,8 +2,10 @@
 import { z } from 'zod';
 import { APP_KEYS } from '../../rules/apps.ts';
 import { ROLES } from '../../rules/roles.ts';
+import { latinDigits } from '../../rules/typed-number.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
+import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 import { fieldsOf, seenVersion, versioned } from '../versions.ts';
 
@@ -27,6 +29,8 @@ export const business = z.object({
   stateCode: z.string(),
   address: z.string(),
   phone: z.string().nullable(),
+  /** The food licence or registration number, which a seller of food must print on its bills. */
+  fssai: z.string().nullable(),
   fyStartMonth: z.number(),
   composition: z.boolean(),
   /** CGST and SGST are each rounded by themselves. */
@@ -46,7 +50,15 @@ const identity = z.object({
   address: field.address,
   phone: field.optional(field.phone),
 });
+const fssai = z
+  .string()
+  .overwrite((typed) => latinDigits(typed).replace(/[\s-]/g, ''))
+  .refine(
+    (number) => /^\d{14}$/.test(number),
+    problem({ en: 'An FSSAI number has 14 digits.', hi: 'FSSAI नंबर में 14 अंक होते हैं।' }),
+  );
 const settings = identity.extend({
+  fssai: field.optional(fssai),
   fyStartMonth,
   composition: z.boolean(),
   equalHalves: z.boolean(),

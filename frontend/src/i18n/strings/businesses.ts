@@ -14,6 +14,11 @@ export const businesses = {
     en: 'Without a GSTIN, your invoices charge no GST.',
     hi: 'GSTIN के बिना आपके इनवॉइस में GST नहीं लगेगा।',
   },
+  fssai: { en: 'FSSAI number', hi: 'FSSAI नंबर' },
+  fssaiHint: {
+    en: 'If you sell food. It is printed on your bills.',
+    hi: 'खाने का सामान बेचते हों तो। यह आपके बिलों पर छपेगा।',
+  },
   fyStartMonth: { en: 'Financial year starts in', hi: 'वित्त वर्ष शुरू होने का महीना' },
   identity: { en: 'Printed on your invoices', hi: 'आपके इनवॉइस पर छपेगा' },
   tax: { en: 'GST', hi: 'GST' },

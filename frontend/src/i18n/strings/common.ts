@@ -1,5 +1,17 @@
 // Words that the component kit and many features share.
 import type { Wording } from '@pedhi/core/rules/language';
+import { type Unit, UNIT_FACTS, UNITS, unitTitle } from '@pedhi/core/rules/units';
+
+const unitWords = Object.fromEntries(
+  UNITS.flatMap((unit) => {
+    const { one, many, hi } = UNIT_FACTS[unit];
+    return [
+      [`unit.${unit}`, unitTitle(unit)],
+      [`units.${unit}_one`, { en: one, hi }],
+      [`units.${unit}_other`, { en: many, hi }],
+    ];
+  }),
+) as Record<`unit.${Unit}` | `units.${Unit}_${'one' | 'other'}`, Wording>;
 
 export const common = {
   save: { en: 'Save', hi: 'सेव करें' },
@@ -110,21 +122,8 @@ export const common = {
   'app.distribution': { en: 'Goods Distribution', hi: 'माल वितरण' },
   'app.ecommerce': { en: 'Ecommerce', hi: 'ई-कॉमर्स' },
   'app.gst_invoicing': { en: 'GST Invoicing', hi: 'GST इनवॉइसिंग' },
-  'unit.pcs': { en: 'Pieces', hi: 'नग' },
-  'unit.kg': { en: 'Kg', hi: 'किलो' },
-  'unit.litre': { en: 'Litre', hi: 'लीटर' },
-  'unit.cylinder': { en: 'Cylinder', hi: 'सिलेंडर' },
-  'unit.crate': { en: 'Crate', hi: 'क्रेट' },
-  'units.pcs_one': { en: 'pc', hi: 'नग' },
-  'units.pcs_other': { en: 'pcs', hi: 'नग' },
-  'units.kg_one': { en: 'kg', hi: 'किलो' },
-  'units.kg_other': { en: 'kg', hi: 'किलो' },
-  'units.litre_one': { en: 'litre', hi: 'लीटर' },
-  'units.litre_other': { en: 'litres', hi: 'लीटर' },
-  'units.cylinder_one': { en: 'cylinder', hi: 'सिलेंडर' },
-  'units.cylinder_other': { en: 'cylinders', hi: 'सिलेंडर' },
-  'units.crate_one': { en: 'crate', hi: 'क्रेट' },
-  'units.crate_other': { en: 'crates', hi: 'क्रेट' },
+  ...unitWords,
+  otherUnit: { en: 'Other…', hi: 'दूसरी…' },
   'method.cash': { en: 'Cash', hi: 'नकद' },
   'method.upi': { en: 'UPI', hi: 'UPI' },
   'method.card_link': { en: 'Card link', hi: 'कार्ड लिंक' },

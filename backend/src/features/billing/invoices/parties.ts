@@ -12,7 +12,8 @@ export function partyOf({ name, gstin, stateCode, address, phone }: Party): Part
 }
 
 export function sellerOf(business: Business): Invoice['seller'] {
-  return { ...partyOf({ ...business, name: business.legalName }), composition: business.composition };
+  const { fssai, composition, ...identity } = business;
+  return { ...partyOf({ ...identity, name: business.legalName }), composition, ...(fssai && { fssai }) };
 }
 
 /** A shopper is billed under the name and address typed for that order, since anyone may type a phone number. */

@@ -1,28 +1,41 @@
 // The endpoints of the Products screens.
 import { productApi, productDetail, refuseProduct } from '@pedhi/core/api/catalogue/products';
 import { requireVersion } from '@pedhi/core/api/versions';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import { databaseError } from '../../../db/connection.ts';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
 import { products } from '../../../db/schema/products.ts';
-import { hasEveryWord } from '../../../db/word-search.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { requireGstRate } from '../../team/businesses/businesses.ts';
 import { openStock } from '../stock/godown.ts';
 import { lockProducts, productIn, type ProductRow, requireProduct } from '../stock/stock.ts';
-import { isLowOnStock, listedProductColumns, priceChanges, withFixedUnit } from './products.ts';
+import {
+  companyGroup,
+  companyName,
+  isLowOnStock,
+  isOfCompany,
+  listedProductColumns,
+  priceChanges,
+  productSearch,
+  withFixedUnit,
+} from './products.ts';
 
-const pageOfProducts = pagedList<{ archived: boolean; low?: true; out?: true }>()({
+const pageOfProducts = pagedList<{ archived: boolean; low?: true; out?: true; company?: string }>()({
   select: (db, sortColumns) =>
     db
       .select({ ...listedProductColumns, ...sortColumns })
       .from(products)
       .$dynamic(),
-  where: ({ archived, low, out }) =>
-    and(eq(products.archived, archived), (low ?? out) && isLowOnStock, out && sql`${products.stock} = 0`),
-  search: hasEveryWord(products.searchText),
+  where: ({ archived, low, out, company }) =>
+    and(
+      eq(products.archived, archived),
+      (low ?? out) && isLowOnStock,
+      out && sql`${products.stock} = 0`,
+      company && isOfCompany(company),
+    ),
+  search: productSearch,
   sort: alphabetical(products.searchText, products.id),
 });
 
@@ -37,6 +50,15 @@ async function withOwnSku(sku: string, write: PromiseLike<ProductRow[]>): Promis
 export const productHandlers = implement(productApi, {
   listProducts: ({ db }, { stock, ...query }) =>
     pageOfProducts(db, { ...query, ...(stock && { [stock]: true }) }),
+
+  listCompanies: async ({ db }) => ({
+    items: await db
+      .select({ name: companyName.mapWith(String), products: count() })
+      .from(products)
+      .where(and(isNotNull(products.company), eq(products.archived, false)))
+      .groupBy(companyGroup)
+      .orderBy(companyGroup),
+  }),
 
   getProduct: (scope, { id }) => requireProduct(scope, id),
 

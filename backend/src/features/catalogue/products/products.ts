@@ -1,16 +1,34 @@
 // What holds for a product however it is changed: by its form or by an import.
 import type { Product } from '@pedhi/core/api/catalogue/products';
+import { cleanBarcode } from '@pedhi/core/rules/names';
 import { getTableColumns, or, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { containing, type Search } from '../../../db/paging.ts';
 import { orderLines } from '../../../db/schema/orders.ts';
 import { products } from '../../../db/schema/products.ts';
 import { standingChangeLines, standingLines } from '../../../db/schema/standing-orders.ts';
 import { stockLevels } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
+import { hasEveryWord } from '../../../db/word-search.ts';
 import type { Change } from '../../team/audit/audit.ts';
 
 /** Includes what has run out. */
 export const isLowOnStock = sql`${products.lowOnStock}`;
+
+/** Group by `companyGroup` and show `companyName`, the spelling that most of its products have. */
+export const companyGroup = sql<string | null>`lower(${products.company})`;
+export const companyName = sql<string | null>`mode() within group (order by ${products.company})`;
+
+export function isOfCompany(name: SQL | string): SQL {
+  return sql`${companyGroup} = lower(${name})`;
+}
+
+/** Words of the name or SKU, or a whole barcode. Part of a barcode would turn up in every search for a size. */
+export const productSearch: Search = {
+  lookUpIn: () => (_db, q) => ({ pattern: containing(q), hits: [cleanBarcode(q)] }),
+  where: ({ pattern, hits }) =>
+    pattern && or(hasEveryWord(products.searchText)(pattern), sql`${products.barcode} = any(${hits})`),
+};
 
 const { description, lowOnStock, skuKey, searchText, nameHash, skuHash, changedIn, editedIn, ...listed } =
   getTableColumns(products);

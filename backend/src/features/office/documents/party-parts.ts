@@ -14,11 +14,12 @@ export function oneLineAddress(address: string): string {
   return address.replace(/[,\s]*\n\s*/g, ', ');
 }
 
-export function partyDetails({ address, stateCode, phone, gstin }: Addressee): Part {
+export function partyDetails({ address, stateCode, phone, gstin, fssai }: Addressee): Part {
   return stack(
     words(oneLineAddress(address)),
     words(present([stateWithCode(stateCode), phone && `Phone ${formatPhone(phone)}`]).join(' · ')),
     words(gstin && `GSTIN ${gstin}`, 'strong'),
+    words(fssai && `FSSAI ${fssai}`),
   );
 }
 

@@ -7,6 +7,7 @@ import { formatQuantity, type Unit } from '@pedhi/core/rules/quantity';
 import { type SaleStep, stepsToSubtotal } from '@pedhi/core/rules/sale-steps';
 import { stateTaxName } from '@pedhi/core/rules/states';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { UNIT_FACTS } from '@pedhi/core/rules/units';
 import { beside, boxed, fact, fixed, label, type Part, present, sized, stack, words } from './parts.tsx';
 import { type Column, table } from './table.tsx';
 
@@ -19,14 +20,6 @@ export interface PrintedSale extends Totals {
   billDiscount?: number;
   shipping?: number;
 }
-
-const UNIT_NAMES: Record<Unit, [one: string, many: string]> = {
-  pcs: ['pc', 'pcs'],
-  kg: ['kg', 'kg'],
-  litre: ['litre', 'litres'],
-  cylinder: ['cylinder', 'cylinders'],
-  crate: ['crate', 'crates'],
-};
 
 const STEP_NAMES: Record<SaleStep['kind'], string> = {
   items: 'Items',
@@ -54,7 +47,7 @@ export function amountColumn<Row>(head: string, amountOf: (row: Row) => number |
 }
 
 export function quantityOf({ qty, unit }: { qty: number; unit: Unit }): string {
-  return `${formatQuantity(qty)} ${UNIT_NAMES[unit][qty === 1 ? 0 : 1]}`;
+  return `${formatQuantity(qty)} ${UNIT_FACTS[unit][qty === 1 ? 'one' : 'many']}`;
 }
 
 export function rupees(paise: number): string {

@@ -32,12 +32,36 @@ export function required<Value>(value: Value | undefined, choices: string): Valu
 
 // The optional endings are the GST portal's own spellings, such as "KGS-KILOGRAMS".
 export const unitNamed = meaningIn<Unit>({
-  pcs: /^(pcs?|pieces?|nos?|numbers?|units?|unt|each|ea|pkts?|packets?|pac|packs?|btls?|bottles?|pouch(es)?|नग|पीस)(pieces|numbers|units|packs|bottles)?$/,
+  pcs: /^(pcs?|pieces?|nos?|numbers?|units?|unt|each|ea|नग|पीस)(pieces|numbers|units)?$/,
   kg: /^(kgs?|kilos?|kilograms?|किलो|किलोग्राम)(kilograms)?$/,
   litre: /^(l|lts?|ltrs?|lit|litres?|liters?|लीटर)(litres)?$/,
   cylinder: /^(cyls?|cylinders?|सिलेंडर)$/,
   crate: /^(crts?|crates?|क्रेट)$/,
+  box: /^(box(es)?|boxbox|bx|डिब्बा)$/,
+  carton: /^(ctns?|cartons?|cases?|कार्टन|पेटी)(cartons)?$/,
+  dozen: /^(dz|dzn|doz|dozens?|दर्जन)(dozens)?$/,
+  bag: /^(bags?|sacks?|bori|बोरी|बैग)(bags)?$/,
+  packet: /^(pkts?|packets?|pac|packs?|pouch(es)?|पैकेट)(packs)?$/,
+  tin: /^(tins?|cans?|टिन)(cans)?$/,
+  bottle: /^(btls?|bottles?|बोतल)(bottles)?$/,
+  jar: /^(jars?|जार)$/,
+  drum: /^(drm|drums?|ड्रम)(drums)?$/,
+  bundle: /^(bdl|bndl|bundles?|बंडल)(bundles)?$/,
+  roll: /^(rol|rolls?|रोल)(rolls)?$/,
+  pair: /^(prs?|pairs?|जोड़ी)(pairs)?$/,
+  set: /^(sets?|सेट)(sets)?$/,
+  metre: /^(m|mtrs?|metres?|meters?|मीटर)(meters)?$/,
+  gram: /^(g|gms?|grams?|ग्राम)(grammes)?$/,
+  ml: /^(ml|mlt|mill?ilit(re|er)s?|मिलीलीटर)(mililitre)?$/,
+  quintal: /^(qtls?|quintals?|क्विंटल)(quintal)?$/,
+  tonne: /^(tons?|tonnes?|mts|टन)(tonnes|metricton)?$/,
 });
+
+/** Goods that are kept in pieces may be written as packets or bottles. */
+export function namesUnit(text: string, unit: Unit | undefined): boolean {
+  const named = unitNamed(text);
+  return !!unit && (named === unit || (unit === 'pcs' && (named === 'packet' || named === 'bottle')));
+}
 
 export const untaxedKindNamed = meaningIn<UntaxedKind>({
   exempt: /^exempt(ed)?$/,
@@ -90,7 +114,7 @@ export function readQuantity(text: string, unit: Unit | undefined): number {
   const [figure, suffix] = withSuffix(text);
   const qty = parseQuantity(plainNumber(figure));
   if (Number.isNaN(qty)) throw new Flaw(flaws.notAQuantity);
-  if (suffix && (!unit || unitNamed(suffix) !== unit)) throw new Flaw(flaws.otherUnit);
+  if (suffix && !namesUnit(suffix, unit)) throw new Flaw(flaws.otherUnit);
   return qty;
 }
 

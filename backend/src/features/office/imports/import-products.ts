@@ -9,6 +9,7 @@ import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { priceChanges, withFixedUnit } from '../../catalogue/products/products.ts';
 import { openStock } from '../../catalogue/stock/godown.ts';
+import { namesUnit } from './cells.ts';
 import { matchProducts, readProducts, type SavedProduct } from './match-products.ts';
 import { awaitTurn, carryOut, overtaken, SAMPLE_ROWS, type Step, type Upload } from './plan.ts';
 import { productColumns, type ProductFields } from './product-columns.ts';
@@ -49,6 +50,8 @@ export async function importProducts(
   const blank = gstin && !composition ? NEW : { ...NEW, gstRate: 0 };
   const reading = await readEntries(file, await productColumns(scope), scope.language);
   const matches = await matchProducts(scope, reading);
+  for (const [{ given }, { unit }] of matches)
+    if (given.unit && namesUnit(given.unit, unit)) given.unit = unit;
   const fixedUnits = await withFixedUnit(
     scope,
     [...matches].flatMap(([{ given }, product]) =>

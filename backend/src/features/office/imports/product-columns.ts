@@ -6,6 +6,7 @@ import { containers } from '../../../db/schema/containers.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { ProductRow } from '../../catalogue/stock/stock.ts';
 import {
+  namesUnit,
   readAmount,
   readCode,
   readHsn,
@@ -67,7 +68,7 @@ const IDENTITY: ProductColumn[] = [
 const readPrice: ProductColumn['read'] = (text, { unit }, heading) => {
   const [figure, per] = withSuffix(text);
   const isPerUnit = /(\/|per) ?$/.test(figure) && per !== '';
-  if (isPerUnit && (!unit || unitNamed(per) !== unit)) throw new Flaw(flaws.otherUnit);
+  if (isPerUnit && !namesUnit(per, unit)) throw new Flaw(flaws.otherUnit);
   const price = readAmount(isPerUnit ? figure.replace(/(\/|per) ?$/, '') : text);
   if (/excl|without|before/i.test(heading)) return { price, priceIncludesTax: false };
   return /m\W?r\W?p|incl|with/i.test(heading) ? { price, priceIncludesTax: true } : { price };

@@ -2,7 +2,6 @@
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { chargesGst, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
-import { UNITS } from '@pedhi/core/rules/quantity';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { ChoiceField, SwitchField } from '@/src/components/form/choice-fields';
 import { useField } from '@/src/components/form/field';
 import { MoneyField, QuantityField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
+import { UnitField } from '@/src/components/form/unit-field';
 import { Column, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { useSearch } from '@/src/components/search-box';
@@ -79,13 +79,7 @@ export function LineFields({ path, line }: LineProps): ReactElement {
         <QuantityField grow name={`${path}.qty`} label={t('common:quantity')} unit={line.unit ?? 'pcs'} />
         <MoneyField grow name={`${path}.unitPrice`} label={t('price')} />
       </Row>
-      {freeText && (
-        <ChoiceField
-          name={`${path}.unit`}
-          label={t('unit')}
-          options={UNITS.map((unit) => ({ value: unit, label: t(`common:unit.${unit}`) }))}
-        />
-      )}
+      {freeText && <UnitField name={`${path}.unit`} label={t('unit')} />}
       {freeText && taxed && (
         <ChoiceField
           name={`${path}.gstRate`}

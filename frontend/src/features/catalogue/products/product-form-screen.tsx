@@ -1,7 +1,6 @@
 // Adds or edits a product. Stock is asked for only once, as the opening figure.
 import { newProduct, productApi, type ProductDetail } from '@pedhi/core/api/catalogue/products';
 import { chargesGst, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
-import { UNITS } from '@pedhi/core/rules/quantity';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { ChoiceField, SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { MoneyField, NumberField, QuantityField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
+import { UnitField } from '@/src/components/form/unit-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
@@ -20,6 +20,7 @@ import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 import { ContainerField } from '@/src/features/field/containers/container-field';
+import { LabelFields } from './label-fields';
 
 const BLANK = { unit: 'pcs', untaxedKind: 'exempt', openingStock: 0, lowStockAt: 0 } as const;
 
@@ -126,11 +127,7 @@ function ProductForm({ product }: { product?: ProductDetail }): ReactElement {
           />
           <TextField grow name="hsn" label={t('hsn')} hint={t('hsnHint')} inputMode="numeric" />
         </Row>
-        <ChoiceField
-          name="unit"
-          label={t('unit')}
-          options={UNITS.map((value) => ({ value, label: t(`common:unit.${value}`) }))}
-        />
+        <UnitField name="unit" label={t('unit')} />
       </Card>
       <PriceFields taxed={taxed} savedRate={product?.gstRate} />
       <Section title={t('stock')}>
@@ -145,6 +142,7 @@ function ProductForm({ product }: { product?: ProductDetail }): ReactElement {
           />
         </Card>
       </Section>
+      <LabelFields product={product} />
       <PackingFields />
       {business.apps.includes('ecommerce') && <StoreFields />}
     </FormScreen>

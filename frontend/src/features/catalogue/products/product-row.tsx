@@ -20,7 +20,7 @@ export function useProductRow(): (product: Product) => ListRowProps {
       icon: 'cube',
       tone: product.archived ? 'neutral' : STOCK_TONES[level],
       title: product.name,
-      subtitle: product.sku,
+      subtitle: product.company ? `${product.sku} · ${product.company}` : product.sku,
       amount: formatRupees(product.price),
       amountCaption: format.quantity(product.stock, product.unit),
       badges: level !== 'in' && !product.archived && (

@@ -45,6 +45,9 @@ function ProductFacts({ product }: { product: Product }): ReactElement {
         <Text type="figure">{product.name}</Text>
         <Divider />
         <Fact label={t('sku')} value={product.sku} />
+        {!!product.company && <Fact label={t('company')} value={product.company} />}
+        {!!product.mrp && <Fact label={t('mrp')} value={formatRupees(product.mrp)} />}
+        {!!product.barcode && <Fact label={t('barcode')} value={product.barcode} />}
         <Fact label={t('hsn')} value={product.hsn} />
         <Fact
           label={t('gstRate')}

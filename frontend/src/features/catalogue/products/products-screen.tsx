@@ -11,6 +11,7 @@ import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
 import { ImportButton } from '@/src/features/office/imports/import-button';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
+import { CompanyFilter } from './company-filter';
 import { useProductRow } from './product-row';
 import { ProductScreen } from './product-screen';
 import { type ProductQuery, useProducts } from './use-products';
@@ -30,7 +31,8 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
   const rowOf = useProductRow();
   const search = useSearch({ onPhone: useWorksFromCopy() });
   const [filter, setFilter] = useState<Filter>(stock === 'low' || stock === 'out' ? stock : 'all');
-  const list = useProducts({ q: search.q, ...FILTERS[filter] });
+  const [company, setCompany] = useState<string>();
+  const list = useProducts({ q: search.q, company, ...FILTERS[filter] });
   const offered: Filter[] = manages ? ['all', 'low', 'out', 'archived'] : ['all', 'low', 'out'];
   const hasNone = filter === 'all' && !search.q && !list.data?.length;
 
@@ -51,13 +53,16 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
       search={search}
       searchPlaceholder={t('search')}
       filters={
-        <Chips
-          scroll
-          label={t('show')}
-          options={offered.map((value) => ({ value, label: t(`filter.${value}`) }))}
-          value={filter}
-          onChange={setFilter}
-        />
+        <>
+          <Chips
+            scroll
+            label={t('show')}
+            options={offered.map((value) => ({ value, label: t(`filter.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+          <CompanyFilter value={company} onChange={setCompany} />
+        </>
       }
       list={list}
       empty={{

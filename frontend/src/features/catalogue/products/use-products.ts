@@ -1,6 +1,8 @@
 // How every screen reads products: a salesperson from the phone's copy, anyone else from the server.
 import { type Product, productApi } from '@pedhi/core/api/catalogue/products';
+import { companyKey } from '@pedhi/core/rules/names';
 import { stockLevelOf } from '@pedhi/core/rules/stock-level';
+import { useCallback } from 'react';
 import { type ListRead, type Read, useRead } from '@/src/api/use-read';
 import {
   useCopiedOrListed,
@@ -18,10 +20,18 @@ export interface ProductQuery {
   q?: string;
   stock?: keyof typeof HAS_STOCK;
   archived?: boolean;
+  company?: string;
 }
 
 export function useProducts(query: ProductQuery): ListRead<Product> {
-  const copied = useCopiedProducts({ q: query.q, where: query.stock && HAS_STOCK[query.stock] });
+  const { q, stock, company } = query;
+  const where = useCallback(
+    (product: Product) =>
+      (!stock || HAS_STOCK[stock](product)) &&
+      (!company || companyKey(product.company ?? '') === companyKey(company)),
+    [stock, company],
+  );
+  const copied = useCopiedProducts({ q, where });
   return useCopiedOrListed(copied, productApi.listProducts, query);
 }
 

@@ -1,5 +1,5 @@
 // Who a business is: the fields that creating one and its settings share.
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/src/components/card';
 import { GstinField, PhoneField, StateField } from '@/src/components/form/party-fields';
@@ -11,7 +11,7 @@ export function monthName(format: Format, month: number): string {
   return format.month(`2000-${String(month).padStart(2, '0')}`).replace(' 2000', '');
 }
 
-export function BusinessFields(): ReactElement {
+export function BusinessFields({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation(['businesses', 'common']);
   const format = useFormat();
   const months = Array.from({ length: 12 }, (_, index) => ({
@@ -25,6 +25,7 @@ export function BusinessFields(): ReactElement {
       <StateField />
       <TextField name="address" label={t('common:address')} multiline />
       <PhoneField optional />
+      {children}
       <SelectField name="fyStartMonth" label={t('fyStartMonth')} icon="calendar-outline" options={months} />
     </Card>
   );

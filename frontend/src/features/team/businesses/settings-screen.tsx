@@ -11,6 +11,7 @@ import { useCan, useMember, useSession } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
 import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
+import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Column } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
@@ -79,7 +80,9 @@ function SettingsForm({
         </Column>
       )}
       <Section title={t('identity')}>
-        <BusinessFields />
+        <BusinessFields>
+          <TextField name="fssai" label={t('fssai')} hint={t('fssaiHint')} optional inputMode="numeric" />
+        </BusinessFields>
       </Section>
       <Section title={t('tax')}>
         <Card>
