@@ -109,7 +109,10 @@ function ofCatalogue({ product, customer, container, deposit }, role) {
 function ofOrders({ product, customer, order, draft, confirmed, standingOrder, people }, role) {
   const customerId = customer.id;
   const wanted = { productId: product.id, qty: 3 };
-  const priced = role === 'salesperson' ? wanted : { ...wanted, unitPrice: 90_00, discount: 5_00 };
+  const priced =
+    role === 'salesperson'
+      ? wanted
+      : { ...wanted, unitPrice: 90_00, priceIncludesTax: false, discount: 5_00 };
   const terms = role === 'salesperson' ? { note } : { note, billDiscount: 10_00 };
   const assignedTo = people.delivery.user.id;
   const plan = { lines: [{ ...wanted, weekdays: EVERY_DAY }], assignedTo, startsOn: TOMORROW };

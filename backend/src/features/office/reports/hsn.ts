@@ -6,6 +6,8 @@ import type { HsnSale } from '@pedhi/core/rules/gst-returns';
 import type { TaxPeriod } from '@pedhi/core/rules/tax-periods';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+import { requirePosition, toCursor } from '../../../db/cursors.ts';
 import { found } from '../../../db/prepared.ts';
 import { creditNotes } from '../../../db/schema/credit-notes.ts';
 import { hsnCorrections } from '../../../db/schema/hsn-corrections.ts';
@@ -73,15 +75,16 @@ async function soldItems(scope: Scope, period: TaxPeriod): Promise<SoldItem[]> {
 export async function pageOfSoldItems(
   scope: Scope,
   period: TaxPeriod,
-  { q = '', limit, cursor = '' }: PageQuery,
+  { q = '', limit, cursor }: PageQuery,
 ): Promise<Page<SoldItem>> {
+  const after = cursor ? requirePosition(cursor, z.string()) : '';
   const rest = (await soldItems(scope, period)).filter(
     (item) =>
-      keyOf(item).localeCompare(cursor) > 0 &&
+      keyOf(item).localeCompare(after) > 0 &&
       `${keyOf(item)} ${item.reportedAs}`.toLowerCase().includes(q.toLowerCase()),
   );
   const last = rest.length > limit ? rest[limit - 1] : undefined;
-  return { items: rest.slice(0, limit), nextCursor: last ? keyOf(last) : null };
+  return { items: rest.slice(0, limit), nextCursor: last ? toCursor(keyOf(last)) : null };
 }
 
 export async function correctHsn(scope: Scope, period: TaxPeriod, item: SoldItem): Promise<SoldItem> {
