@@ -6,6 +6,8 @@ import pLimit, { type LimitFunction } from 'p-limit';
 interface QueueLimits {
   /** How many may run at once for one business, and for all together. */
   running: { each: number; all: number };
+  /** Each business can always run one, which does not count towards `running.all`. */
+  firstIsFree?: boolean;
   /** How many may be running or waiting. Any more are refused at once. */
   places: { each: number; all: number };
   longestWaitMs: number;
@@ -27,21 +29,46 @@ export interface Turns {
   heavyWork: Set<{ userId: string } & Progress>;
 }
 
-export function createQueue({ running, places, longestWaitMs, retryAfterSeconds }: QueueLimits): Queue {
-  const limitAll = pLimit(running.all);
-  const businesses = new Map<string, { limit: LimitFunction; placesTaken: number }>();
+function inFirstLane(lanes: LimitFunction[], work: () => Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    let started = false;
+    for (const lane of lanes)
+      void lane(async () => {
+        if (started) return;
+        started = true;
+        await work().then(resolve, reject);
+      });
+  });
+}
+
+interface BusinessTurns {
+  limit: LimitFunction;
+  /** Its work runs in whichever of these has room first. */
+  lanes: LimitFunction[];
+  placesTaken: number;
+}
+
+export function createQueue(limits: QueueLimits): Queue {
+  const { running, firstIsFree, places, longestWaitMs, retryAfterSeconds } = limits;
+  const sharedLane = pLimit(running.all);
+  const businesses = new Map<string, BusinessTurns>();
   let placesTaken = 0;
   const busy = (): Error => refuse.busy({ seconds: retryAfterSeconds });
+  const newBusiness = (): BusinessTurns => ({
+    limit: pLimit(running.each),
+    lanes: firstIsFree ? [pLimit(1), sharedLane] : [sharedLane],
+    placesTaken: 0,
+  });
 
   // A business waits on its own limit first, so that its backlog is never ahead of another business.
-  function takeTurn<Result>(limit: LimitFunction, work: () => Promise<Result>): Promise<Result> {
+  function takeTurn<Result>({ limit, lanes }: BusinessTurns, work: () => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
       let gaveUp = false;
       const timer = setTimeout(() => {
         gaveUp = true;
         reject(busy());
       }, longestWaitMs);
-      limit(limitAll, async () => {
+      limit(inFirstLane, lanes, async () => {
         clearTimeout(timer);
         if (!gaveUp) resolve(await work());
       }).catch(reject);
@@ -49,13 +76,13 @@ export function createQueue({ running, places, longestWaitMs, retryAfterSeconds 
   }
 
   return async (businessId, visit) => {
-    const business = businesses.get(businessId) ?? { limit: pLimit(running.each), placesTaken: 0 };
+    const business = businesses.get(businessId) ?? newBusiness();
     if (business.placesTaken >= places.each || placesTaken >= places.all) throw busy();
     businesses.set(businessId, business);
     business.placesTaken++;
     placesTaken++;
     try {
-      return await visit((work) => takeTurn(business.limit, work));
+      return await visit((work) => takeTurn(business, work));
     } finally {
       placesTaken--;
       if (--business.placesTaken === 0) businesses.delete(businessId);
@@ -66,7 +93,9 @@ export function createQueue({ running, places, longestWaitMs, retryAfterSeconds 
 export function createTurns(poolSize: number): Turns {
   return {
     connection: createQueue({
-      running: { each: Math.ceil(poolSize / 2), all: Infinity },
+      // So a few businesses that wait for locks cannot fill the pool between them.
+      running: { each: Math.ceil(poolSize / 2), all: Math.ceil(poolSize / 2) },
+      firstIsFree: true,
       places: { each: 500, all: Infinity },
       longestWaitMs: 10_000,
       retryAfterSeconds: 2,

@@ -1,4 +1,4 @@
-// The steps of a delivery that reach beyond it: to invoices, credit notes and exchanges.
+// The steps of a delivery that reach beyond it: to invoices, credit notes, exchanges and shoppers.
 import { AUTOMATIC_REASONS } from '@pedhi/core/rules/automatic-reasons';
 import type { DoorReport } from '@pedhi/core/api/field/deliveries';
 import type { Moment } from '@pedhi/core/rules/calendar';
@@ -8,6 +8,7 @@ import { type LateReportRow, reopenFor } from '../features/field/deliveries/late
 import {
   markApproved,
   markDelivered,
+  markFailed,
   markStarted,
   passOnDoorMoney,
 } from '../features/field/deliveries/outcomes.ts';
@@ -16,6 +17,7 @@ import { getInvoice } from '../features/billing/invoices/read-invoice.ts';
 import { type OrderRow, setOrderInvoice } from '../features/selling/orders/orders.ts';
 import { applyCredit, holdOrderMoney } from '../features/billing/payments/advances.ts';
 import { completeExchanges, requireStillOwed } from '../features/store/returns/exchanges.ts';
+import { tellShopper } from '../features/store/store/shopper-news.ts';
 import { creditGoodsBack } from './credit-invoice.ts';
 import { invoiceIfAutomatic } from './issue-invoice.ts';
 
@@ -25,6 +27,12 @@ export async function setOut(scope: Scope, stops: Stop[], at?: Moment): Promise<
     scope,
     stops.map(({ orderId }) => orderId),
   );
+  for (const { order } of stops) if (order.source === 'store') await tellShopper(scope, order.id, 'shipped');
+}
+
+export async function failStop(scope: Scope, stop: Stop, reason: string, at?: Moment): Promise<void> {
+  await markFailed(scope, stop, reason, at);
+  await tellShopper(scope, stop.orderId, 'came_back');
 }
 
 export async function deliverStop(scope: Scope, stop: Stop, report: DoorReport): Promise<void> {

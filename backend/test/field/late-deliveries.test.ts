@@ -167,3 +167,21 @@ test('a stop that the driver and a manager both enter counts its money once, who
   ]);
   expect(await held()).toBe(590_00);
 });
+
+test.each([
+  [200_00, 236_00],
+  [300_00, 300_00],
+])(
+  "a manager's %i that waited on a phone is kept beside the driver's 23600, and the larger counts once",
+  async (collected, held) => {
+    const { owner, driver, join, schedule, balance } = await openDepot(server);
+    const { id } = await schedule();
+    await report(driver, { id });
+    for (const manager of [await join('store_manager'), owner])
+      await manager.call(deliveryApi.deliver, { id, collected, at: server.clock.now() });
+
+    expect((await driver.call(cashApi.getCashHolder, { id: driver.user.id })).held).toBe(held);
+    expect(await balance()).toBe(-held);
+    expect(await toDecide(owner)).toHaveLength(1);
+  },
+);

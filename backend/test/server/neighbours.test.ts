@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createQueue } from '../../src/turns.ts';
+import { createQueue, createTurns } from '../../src/turns.ts';
 import { line, openBilling } from '../support/billing.ts';
 import { api } from '../support/sample-business.ts';
 import { refused, testServer, times } from '../support/server.ts';
@@ -53,6 +53,20 @@ describe('a queue', () => {
     expect(outcomes).toEqual(['done', 'done', 'done', 'busy', 'done', 'busy']);
     expect(ran).toEqual(['a1', 'b1', 'a2', 'a3']);
     expect(await run('c2')).toBe('done');
+  });
+
+  test('leaves connections for others while three businesses are stuck', async () => {
+    const { connection } = createTurns(10);
+    let release;
+    const stuck = new Promise((resolve) => (release = resolve));
+    let held = 0;
+    const use = (id, work) => connection(id, (takeTurn) => takeTurn(work));
+    const blocked = times(30, (index) => use('abc'[index % 3], () => (held++, stuck)));
+    expect(await times(3, (index) => use('d', async () => index))).toEqual([0, 1, 2]);
+    await expect.poll(() => held).toBe(8);
+    release();
+    await blocked;
+    expect(held).toBe(30);
   });
 
   test('never runs what it refused for waiting too long, and lets running work finish', async () => {

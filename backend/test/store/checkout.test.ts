@@ -254,3 +254,23 @@ test('a shopper is told when the store cancels their order', async () => {
     .poll(async () => JSON.stringify(await messagesTo(server.url, `+91${phone}`)), { timeout: 60_000 })
     .toContain(`your order ${number} has been cancelled`);
 });
+
+test('with equal halves chosen, the shopper pays the total of the cart, and is billed it in equal halves', async () => {
+  const store = await openStore(server);
+  await store.owner.call(businessApi.updateBusiness, { equalHalves: true });
+  // Tax of 50.5 paise: rounded once the sale is ₹10.61, and by halves ₹10.60. With the other item, ₹11.50 or ₹11.49.
+  const [taxed, exempt] = [
+    await store.list({ price: 10_10, gstRate: 5 }),
+    await store.list({ name: 'Salt', price: 89, gstRate: 0 }),
+  ];
+  const order = await store.sell(
+    [
+      [taxed, 1],
+      [exempt, 1],
+    ],
+    { stateCode: '29' },
+  );
+  expect(order.total).toBe(12_00);
+  const invoice = await store.invoice(order);
+  expect(invoice).toMatchObject({ taxMode: 'intra_equal', total: 12_00, cgst: invoice.sgst });
+});

@@ -90,6 +90,20 @@ test("an order goes by a carrier or by the business's own staff, never both", as
   expect((await step('pack')).status).toBe(409);
 });
 
+test("a shopper is told when the business's own staff set out, and when they fail", async () => {
+  const store = await openStore(server);
+  const { id: orderId } = await store.sell([[await store.list(), 1]], { email: 'priya@example.com' });
+  const trip = { orderId, assignedTo: store.owner.user.id, scheduledFor: dayOf(server.clock.now()) };
+  const { id } = await store.owner.call(deliveryApi.createDelivery, trip);
+  await store.owner.call(deliveryApi.startDelivery, { id });
+  await store.owner.call(deliveryApi.failDelivery, { id, reason: 'No one at home' });
+
+  const inbox = () =>
+    fetch(`${server.url}/dev/inbox/messages?to=priya@example.com`).then((got) => got.text());
+  await expect.poll(inbox, { timeout: 10_000 }).toMatch('is on its way');
+  await expect.poll(inbox, { timeout: 10_000 }).toMatch('could not be delivered');
+});
+
 test('shipping issues the invoice when the Owner has asked for that', async () => {
   const { store, order, step } = await packedOrder();
   await store.owner.call(invoiceSettingsApi.updateInvoiceSettings, { invoiceOnDispatch: true });

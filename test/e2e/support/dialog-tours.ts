@@ -12,9 +12,22 @@ import { first } from './screen-tours.ts';
 
 const tour = (person, dialogs) => ({ person, dialogs, paths: Object.keys(dialogs) });
 
+async function leaveWorkBehind({ owner, join }, outlet, date) {
+  const name = 'Venkatanarasimha Rajuvaripeta Subrahmanyam';
+  const { user } = await join('salesperson', name);
+  await owner.call(routeApi.createRoute, {
+    name: 'Old beat',
+    date: addDays(date, 1),
+    assignedTo: user.id,
+    customerIds: [outlet.id],
+  });
+  await owner.call(memberApi.removeMember, await first(owner, memberApi.listMembers, { q: name }));
+}
+
 /** "A > B" taps A and then B. */
-export async function dialogTours({ owner, seller, driver, dear, outlets }) {
+export async function dialogTours({ store, owner, seller, driver, dear, outlets }) {
   const today = dayOf(new Date());
+  await leaveWorkBehind(store, outlets[0], today);
   const idOf = async (endpoint, query) => (await first(owner, endpoint, query)).id;
   const [customer, holder, , , unvisited] = outlets.map(({ id }) => id);
   const draft = await idOf(orderApi.listOrders, { status: 'draft', customerId: customer });
@@ -37,6 +50,7 @@ export async function dialogTours({ owner, seller, driver, dear, outlets }) {
       '/app-shop': ['Uninstall Ecommerce'],
       '/settings': ['State', 'Add another rate > Add'],
       [`/member/${await idOf(memberApi.listMembers)}`]: ['Withdraw invitation'],
+      '/team': ['Hand on'],
       '/order/new': ['Customer', 'Customer > New customer > Add customer'],
       [`/order/${draft}`]: ['Cancel order'],
       [`/order/${draft}/edit`]: ['Price and discount', 'Discount, note'],

@@ -68,6 +68,13 @@ export const versionedStandingOrder = versioned(
   ],
 );
 
+/** For a change to one day: what each of the days to come gets. */
+export const versionedDays = versioned(z.object({ plan: standingOrderDetail }), ({ plan }) =>
+  [plan, ...plan.changes, ...plan.days].map(({ lines }) =>
+    lines.map(({ productId, qty }) => [productId, qty]),
+  ),
+);
+
 const round = z.object({
   day: z.string(),
   cutOff: z.string(),
@@ -178,6 +185,7 @@ export const standingOrderApi = endpoints({
     input: byDay.extend({
       id: field.id,
       lines: z.array(z.object({ productId: field.id, qty: field.level })).max(MAX_STANDING_LINES),
+      ...seenVersion,
     }),
     output: versionedStandingOrder,
   },

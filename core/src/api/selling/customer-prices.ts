@@ -5,6 +5,7 @@ import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { pageOf, pageQuery } from '../paging.ts';
 import { product } from '../catalogue/products.ts';
+import { seenVersion, versioned } from '../versions.ts';
 
 /** A customer's own prices, and whether each includes GST, by product id. */
 export const ownPrices = z.object({
@@ -12,7 +13,14 @@ export const ownPrices = z.object({
   pricesIncludeTax: z.record(z.string(), z.boolean()).optional(),
 });
 
-const pricedProduct = product.extend({ customerPrice: z.number(), customerPriceIncludesTax: z.boolean() });
+const agreedPrice = z.object({ customerPrice: z.number(), customerPriceIncludesTax: z.boolean() });
+const termsOf = (agreed: AgreedPrice): unknown => [agreed.customerPrice, agreed.customerPriceIncludesTax];
+export type AgreedPrice = z.infer<typeof agreedPrice>;
+
+/** What one customer pays for one product, which is the list price until they have their own. */
+export const versionedPrice = versioned(agreedPrice, termsOf);
+
+const pricedProduct = versioned(product.extend(agreedPrice.shape), termsOf);
 export type PricedProduct = z.infer<typeof pricedProduct>;
 
 const priceKey = z.object({ id: field.id, productId: field.id });
@@ -34,7 +42,7 @@ export const customerPriceApi = endpoints({
       "Give a customer their own price for a product, by default with or without GST as the product's is",
     access: 'products.manage',
     apps: GOODS_APPS,
-    input: priceKey.extend({ price: field.paise, priceIncludesTax: z.boolean().optional() }),
+    input: priceKey.extend({ price: field.paise, priceIncludesTax: z.boolean().optional(), ...seenVersion }),
     output: pricedProduct,
   },
   removeCustomerPrice: {

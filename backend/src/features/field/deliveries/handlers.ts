@@ -5,13 +5,19 @@ import type { DeliveryDetail } from '@pedhi/core/api/field/delivery-records';
 import { requireVersion } from '@pedhi/core/api/versions';
 import type { DeliveryAction } from '@pedhi/core/rules/delivery-states';
 import type { MemberScope } from '../../../db/scope.ts';
-import { acceptLateReport, approveStops, deliverStop, setOut } from '../../../flows/deliver-orders.ts';
+import {
+  acceptLateReport,
+  approveStops,
+  deliverStop,
+  failStop,
+  setOut,
+} from '../../../flows/deliver-orders.ts';
 import { implement } from '../../../http/route.ts';
 import { requireKinds } from '../containers/kinds.ts';
 import { readBroughtBack } from './brought-back.ts';
 import { getDelivery } from './details.ts';
 import { decideLateReport, takeLateReport } from './late-reports.ts';
-import { markFailed, takeMoney } from './outcomes.ts';
+import { takeMoney } from './outcomes.ts';
 import { getLoadSheet, listDeliveries } from './reads.ts';
 import { moveStop, scheduleDeliveries, scheduleDelivery } from './schedule.ts';
 import { driverIdOf, lockStop, lockStops, objectionTo, sortOut, type Stop } from './stops.ts';
@@ -83,7 +89,7 @@ export const deliveryHandlers = implement(deliveryApi, {
   },
 
   failDelivery: (scope, { id, reason, at }) =>
-    actOnOne(scope, id, 'fail', (stop) => markFailed(scope, stop, reason, at)),
+    actOnOne(scope, id, 'fail', (stop) => failStop(scope, stop, reason, at)),
 
   approveDelivery: (scope, { id }) => actOnOne(scope, id, 'approve', (stop) => approveStops(scope, [stop])),
 

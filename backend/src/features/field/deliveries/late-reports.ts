@@ -13,12 +13,16 @@ import { changeStops, lockStop, type Stop } from './stops.ts';
 
 export type LateReportRow = typeof lateReports.$inferSelect;
 
-/** Whether a "Delivered" that the stop no longer allows comes from one of its drivers, who has not been heard yet. */
-async function isLate({ db, actor: { userId } }: MemberScope, stop: Stop): Promise<boolean> {
-  if (![stop.assignedTo, ...stop.formerAssignees].includes(userId) || stop.finishedBy === userId)
-    return false;
-  const earlier = and(eq(lateReports.deliveryId, stop.id), eq(lateReports.reportedBy, userId));
-  return (await db.$count(lateReports, earlier)) === 0;
+/** Its driver and the managers tell of the same visit. A former driver tells of another. */
+function speaksFor(stop: Stop, userId: string): boolean {
+  return userId === stop.assignedTo || !stop.formerAssignees.includes(userId);
+}
+
+/** The most that anyone has entered for this visit. Nothing, once its payment has been reversed. */
+async function moneyEntered(scope: MemberScope, stop: Stop, earlier: LateReportRow[]): Promise<number> {
+  const { collected, reversed } = await getDelivery(scope, stop.id);
+  const others = reversed > 0 ? [] : earlier.filter(({ reportedBy }) => speaksFor(stop, reportedBy));
+  return Math.max(collected, ...others.map(({ report }) => report.collected));
 }
 
 async function saysTheSame(scope: MemberScope, stop: Stop, report: DoorReport): Promise<boolean> {
@@ -35,16 +39,19 @@ async function saysTheSame(scope: MemberScope, stop: Stop, report: DoorReport): 
  */
 export async function takeLateReport(scope: MemberScope, stop: Stop, report: DoorReport): Promise<boolean> {
   const { userId } = scope.actor;
-  const late = await isLate(scope, stop);
-  const isDelivered = stop.status === 'delivered' || stop.status === 'approved';
-  const ofSameStop = isDelivered && (userId === stop.assignedTo || !stop.formerAssignees.includes(userId));
+  const earlier = await scope.db.select().from(lateReports).where(eq(lateReports.deliveryId, stop.id));
+  const isHeard = stop.finishedBy === userId || earlier.some(({ reportedBy }) => reportedBy === userId);
+  const isDriver = [stop.assignedTo, ...stop.formerAssignees].includes(userId);
+  const ofSameStop = (stop.status === 'delivered' || stop.status === 'approved') && speaksFor(stop, userId);
   // A report with its own time has waited on a phone, where a refusal would lead to its money being handed in.
-  if (ofSameStop && (late || report.at) && (await saysTheSame(scope, stop, report))) return true;
+  const hasWaited = ofSameStop && !!report.at;
+  const late = !isHeard && (isDriver || hasWaited);
+  if (ofSameStop && (late || hasWaited) && (await saysTheSame(scope, stop, report))) return true;
   if (!late) return false;
 
-  const entered = ofSameStop ? (await getDelivery(scope, stop.id)).collected : 0;
-  const enteredBefore = Math.min(entered, report.collected);
-  await takeMoney(scope, stop, { ...report, collected: report.collected - enteredBefore }, userId);
+  const enteredBefore = ofSameStop ? Math.min(await moneyEntered(scope, stop, earlier), report.collected) : 0;
+  const leftOut = { ...report, collected: report.collected - enteredBefore };
+  await takeMoney(scope, stop, leftOut, ofSameStop ? stop.assignedTo : userId);
   await scope.db.insert(lateReports).values({
     deliveryId: stop.id,
     reportedBy: userId,

@@ -1,5 +1,10 @@
 // Changing a standing order, and carrying the change to the days that it reaches.
-import { refuseStanding, type StandingOrderDetail } from '@pedhi/core/api/field/standing-orders';
+import {
+  refuseStanding,
+  type StandingOrderDetail,
+  versionedDays,
+} from '@pedhi/core/api/field/standing-orders';
+import { requireVersion } from '@pedhi/core/api/versions';
 import type { Day } from '@pedhi/core/rules/calendar';
 import {
   type Amendment,
@@ -81,8 +86,14 @@ export async function amend(
   return getStandingOrder(scope, id);
 }
 
-export function addChange(scope: Scope, id: string, change: PlanChange): Promise<StandingOrderDetail> {
+export function addChange(
+  scope: Scope,
+  id: string,
+  change: PlanChange,
+  version?: number,
+): Promise<StandingOrderDetail> {
   return amend(scope, id, async (_before, made) => {
+    requireVersion(versionedDays, { plan: await getStandingOrder(scope, id) }, version);
     if (change.from < scope.today) throw refuseStanding.day_has_passed();
     const clash = made.find(
       ({ day, status }) => covers(change, day) && status !== 'draft' && status !== 'cancelled',

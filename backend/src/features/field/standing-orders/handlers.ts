@@ -58,7 +58,8 @@ export const standingOrderHandlers = implement(standingOrderApi, {
   pauseStandingOrder: (scope, { id, from, until }) =>
     addChange(scope, id, { from, until: until ?? null, lines: [] }),
 
-  changeStandingDay: (scope, { id, day, lines }) => addChange(scope, id, { from: day, until: day, lines }),
+  changeStandingDay: (scope, { id, day, lines, version }) =>
+    addChange(scope, id, { from: day, until: day, lines }, version),
 
   removeStandingChange: (scope, { id, changeId }) => removeChange(scope, id, changeId),
 

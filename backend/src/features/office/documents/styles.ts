@@ -12,7 +12,11 @@ export function pageFoot(name: string, numbered: boolean): string {
   return `@page { @bottom-left { content: "${name}"; ${look} } @bottom-right { content: ${pages}; ${look} } }`;
 }
 
-// The side margins are padding, because iOS takes no margins from `@page`.
+/** True on iOS alone. */
+export const ON_IOS = '(-webkit-touch-callout: none)';
+
+// The side margins are padding, because iOS takes no margins from `@page`. Nor does it heed `break-inside`, so there a
+// row is an inline box, which like a line of text moves whole to the next page.
 export const STYLE_SHEET = `
 @page { size: A4; margin: 36px 0 52px }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
@@ -47,6 +51,13 @@ th { background: #f0f0f0 }
 .qr { display: block; width: 116px }
 .mark { position: fixed; top: 30%; left: 0; right: 0; text-align: center; font-size: 10vw; font-weight: 700;
   color: rgba(217, 45, 32, 0.22); transform: rotate(-24deg); pointer-events: none }
+@supports ${ON_IOS} {
+  @media print {
+    table, thead, tbody { display: block }
+    tr { display: inline-grid; grid-template-columns: var(--columns); width: 100%; vertical-align: top }
+    .beside { display: inline-flex; width: 100%; vertical-align: top }
+  }
+}
 @media screen {
   .copy { padding: 36px }
   .copy + .copy { border-top: 1px dashed #aaa }

@@ -10,13 +10,23 @@ export interface Column<Row> {
   remark?: (row: Row) => string;
 }
 
+/** For a printer that lays each row out by itself. A column is as wide as its longest text, and the cells' padding. */
+function columnWidths<Row>(rows: Row[], columns: Column<Row>[]): string {
+  const widthOf = ({ head, kind, cell }: Column<Row>): string => {
+    if (kind === 'wide') return 'minmax(12ch, 1fr)';
+    const letters = rows.reduce((most, row, index) => Math.max(most, cell(row, index).length), head.length);
+    return `minmax(min-content, calc(${letters}ch + 14px))`;
+  };
+  return columns.map(widthOf).join(' ');
+}
+
 export function table<Row>(rows: Row[], given: Maybe<Column<Row>>[], title = ''): Part {
   if (rows.length === 0) return null;
   const columns = present(given);
   return (
     <div>
       {label(title)}
-      <table>
+      <table style={{ '--columns': columnWidths(rows, columns) }}>
         <thead>
           <tr>
             {columns.map(({ head, kind }) => (

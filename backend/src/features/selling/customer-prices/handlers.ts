@@ -1,6 +1,7 @@
 // The endpoints of a customer's own prices.
-import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
+import { customerPriceApi, versionedPrice } from '@pedhi/core/api/selling/customer-prices';
 import { DONE } from '@pedhi/core/api/fields';
+import { requireVersion } from '@pedhi/core/api/versions';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
 import { customerPrices } from '../../../db/schema/customer-prices.ts';
@@ -35,6 +36,7 @@ async function changePrice(
   productId: string,
   price: number | null,
   includesTax?: boolean,
+  version?: number,
 ): Promise<ProductRow & { customerPriceIncludesTax: boolean }> {
   const customer = await markCustomerChanged(scope, customerId);
   const product = await requireProduct(scope, productId);
@@ -42,6 +44,12 @@ async function changePrice(
     .delete(customerPrices)
     .where(and(eq(customerPrices.customerId, customerId), eq(customerPrices.productId, productId)))
     .returning();
+  const was = earlier ?? product;
+  requireVersion(
+    versionedPrice,
+    { customerPrice: was.price, customerPriceIncludesTax: was.priceIncludesTax },
+    version,
+  );
   const priceIncludesTax = includesTax ?? product.priceIncludesTax;
   if (price !== null)
     await scope.db.insert(customerPrices).values({ customerId, productId, price, priceIncludesTax });
@@ -49,7 +57,7 @@ async function changePrice(
     action: 'customer_price_changed',
     recordId: customerId,
     subject: `${customer.name}: ${product.name}`,
-    before: earlier?.price ?? product.price,
+    before: was.price,
     after: price ?? product.price,
   });
   return { ...product, customerPriceIncludesTax: priceIncludesTax };
@@ -61,8 +69,8 @@ export const customerPriceHandlers = implement(customerPriceApi, {
     return pageOfPrices(scope.db, query);
   },
 
-  setCustomerPrice: async (scope, { id, productId, price, priceIncludesTax }) => ({
-    ...(await changePrice(scope, id, productId, price, priceIncludesTax)),
+  setCustomerPrice: async (scope, { id, productId, price, priceIncludesTax, version }) => ({
+    ...(await changePrice(scope, id, productId, price, priceIncludesTax, version)),
     customerPrice: price,
   }),
 

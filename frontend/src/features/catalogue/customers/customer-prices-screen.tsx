@@ -1,5 +1,9 @@
 // The prices agreed with one customer.
-import { customerPriceApi, type PricedProduct } from '@pedhi/core/api/selling/customer-prices';
+import {
+  customerPriceApi,
+  type PricedProduct,
+  versionedPrice,
+} from '@pedhi/core/api/selling/customer-prices';
 import type { Product } from '@pedhi/core/api/catalogue/products';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
@@ -29,7 +33,7 @@ function PriceDialog({ customerId, product, onClose }: PriceDialogProps): ReactE
   const { t } = useTranslation(['customers', 'products', 'common']);
   const write = useWrite();
   const key = { id: customerId, productId: product.id };
-  const { customerPriceIncludesTax = product.priceIncludesTax } = product;
+  const { customerPrice = product.price, customerPriceIncludesTax = product.priceIncludesTax } = product;
   const form = useSchemaForm(customerPriceApi.setCustomerPrice.input, {
     ...key,
     price: product.customerPrice,
@@ -42,7 +46,11 @@ function PriceDialog({ customerId, product, onClose }: PriceDialogProps): ReactE
       title={product.name}
       confirmLabel={t('common:save')}
       form={form}
-      onSubmit={(values) => write(customerPriceApi.setCustomerPrice, values)}
+      editing={versionedPrice.parse({ customerPrice, customerPriceIncludesTax })}
+      onChangedMeanwhile={(now) => [
+        t('common:nowIs', { label: t('theirPrice'), value: formatRupees(now.customerPrice) }),
+      ]}
+      onSubmit={(values, version) => write(customerPriceApi.setCustomerPrice, { ...values, version })}
       onClose={onClose}
     >
       <MoneyField

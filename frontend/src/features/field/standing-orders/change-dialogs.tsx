@@ -3,8 +3,10 @@ import {
   type NamedGoods,
   standingOrderApi,
   type StandingOrderDetail,
+  versionedDays,
 } from '@pedhi/core/api/field/standing-orders';
 import type { Day } from '@pedhi/core/rules/calendar';
+import { mergeEdits } from '@pedhi/core/rules/merge-edits';
 import { goodsFor, type Wanted } from '@pedhi/core/rules/standing-orders';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -15,6 +17,7 @@ import { Switch } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { QuantityField } from '@/src/components/form/number-fields';
 import { DayField } from '@/src/components/form/picker-fields';
+import { useLineWords } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { ProductPicker } from '@/src/features/catalogue/products/product-picker';
 import { today } from '@/src/i18n/use-format';
@@ -58,6 +61,19 @@ const eachOnce = (goods: Goods[]): Goods[] => [
   ...new Map(goods.map((item) => [item.productId, item])).values(),
 ];
 
+const goodsNamedIn = (plan: StandingOrderDetail): Goods[] =>
+  eachOnce([plan, ...plan.changes, ...plan.days].flatMap(({ lines }) => lines));
+
+const wantedOn = (day: Day, plan: StandingOrderDetail): readonly Wanted[] =>
+  plan.days.find((coming) => coming.day === day)?.lines ?? goodsFor(day, plan);
+
+/** A line for each of the goods, in their order. */
+const linesFor = (goods: Goods[], wanted: readonly Wanted[]): Wanted[] =>
+  goods.map(({ productId }) => ({
+    productId,
+    qty: wanted.find((line) => line.productId === productId)?.qty ?? 0,
+  }));
+
 export function ChangeDayDialog({
   plan,
   day,
@@ -70,15 +86,9 @@ export function ChangeDayDialog({
   const { t } = useTranslation(['standingOrders', 'common']);
   const write = useWrite();
   const [picking, setPicking] = useState(false);
-  const [goods, setGoods] = useState(() =>
-    eachOnce([plan, ...plan.changes, ...plan.days].flatMap(({ lines }) => lines)),
-  );
-  const linesOn = (date: Day): Wanted[] => {
-    const wanted = plan.days.find((coming) => coming.day === date)?.lines ?? goodsFor(date, plan);
-    return goods.map(
-      ({ productId }) => wanted.find((line) => line.productId === productId) ?? { productId, qty: 0 },
-    );
-  };
+  const lineWords = useLineWords();
+  const [goods, setGoods] = useState(() => goodsNamedIn(plan));
+  const linesOn = (date: Day): Wanted[] => linesFor(goods, wantedOn(date, plan));
   const form = useSchemaForm(standingOrderApi.changeStandingDay.input, {
     id: plan.id,
     day,
@@ -99,13 +109,37 @@ export function ChangeDayDialog({
     setGoods([...goods, { productId, name, unit }]);
   }
 
+  function takeInColleagues(now: StandingOrderDetail, before: StandingOrderDetail): string[] {
+    const typed = form.getValues();
+    const all = eachOnce([...goods, ...goodsNamedIn(now)]);
+    const theirs = linesFor(all, wantedOn(typed.day, now));
+    const lists = {
+      theirs,
+      mine: linesFor(all, typed.lines),
+      before: linesFor(all, wantedOn(typed.day, before)),
+    };
+    setGoods(all);
+    form.setValue(
+      'lines',
+      mergeEdits(
+        lists,
+        ({ productId }) => productId,
+        ({ qty }) => qty,
+      ),
+    );
+    const named = all.map(({ name }, index) => ({ name, qty: theirs[index]?.qty ?? 0 }));
+    return [lineWords(t('common:goodsOfDay'), named)];
+  }
+
   return (
     <FormDialog
       title={t('changeDay')}
       message={t('changeMessage')}
       confirmLabel={t('common:save')}
       form={form}
-      onSubmit={(values) => write(standingOrderApi.changeStandingDay, values)}
+      editing={versionedDays.parse({ plan })}
+      onChangedMeanwhile={(now, before) => takeInColleagues(now.plan, before.plan)}
+      onSubmit={(values, version) => write(standingOrderApi.changeStandingDay, { ...values, version })}
       onClose={onClose}
     >
       <DayField name="day" label={t('common:date')} earliest={today()} />
