@@ -450,4 +450,5 @@ REVOKE DELETE ON places, batches FROM pedhi_business;--> statement-breakpoint
 ALTER TABLE "businesses" ADD COLUMN "fssai" text;--> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "company" text;--> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "mrp" bigint;--> statement-breakpoint
-ALTER TABLE "products" ADD COLUMN "barcode" text;
+ALTER TABLE "products" ADD COLUMN "barcode" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "tax_when_ordered" jsonb;

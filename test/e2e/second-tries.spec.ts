@@ -46,3 +46,27 @@ test("a lost reply makes one draft, and a colleague's change to it is neither er
   await expect(app.text('This was changed after you opened it')).toBeVisible();
   await expect(app.fact('Total')).toContainText('₹2,360');
 });
+
+test('a form that is closed after a lost reply and filled in afresh makes no second order unasked', async ({
+  app,
+  server,
+}) => {
+  const { owner, addProduct, addCustomer } = await server.openBusiness();
+  await addProduct();
+  await app.openAs(owner, `/customer/${(await addCustomer()).id}`);
+  async function order(qty) {
+    await app.tap('New order');
+    await app.fill('Sandal Soap', qty);
+    await app.tap('Save order');
+  }
+  await app.page.route('**/api/v1/orders', (call) => call.fetch().then(() => call.abort()), { times: 1 });
+  await order('2');
+  await expect(app.text('This needs a connection')).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Discard');
+  await order('3');
+  await expect(app.text('Go on only if this is another')).toBeVisible();
+  expect((await owner.call(orderApi.listOrders, {})).items).toHaveLength(1);
+  await app.tap('Save order');
+  await expect(app.fact('Total')).toContainText('₹354');
+});

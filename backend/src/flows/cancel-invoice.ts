@@ -7,6 +7,7 @@ import { lockLiveInvoice, markCancelled } from '../features/billing/invoices/inv
 import { countOddPaisa } from '../features/billing/invoices/odd-paisa.ts';
 import { setOrderInvoice } from '../features/selling/orders/orders.ts';
 import { releaseAllocations } from '../features/billing/payments/allocations.ts';
+import { carryTaxToOrders } from './retax-orders.ts';
 
 export async function cancelInvoice(scope: Scope, id: string, reason: string): Promise<void> {
   const invoice = await lockLiveInvoice(scope, id);
@@ -20,6 +21,7 @@ export async function cancelInvoice(scope: Scope, id: string, reason: string): P
     invoice.orders.map((order) => order.id),
     null,
   );
+  if (invoice.orders.length > 0) await carryTaxToOrders(scope);
   await voidExcessLinks(scope, [invoice.customerId]);
   // An earlier month's paisa is not made up in this one.
   if (monthOf(invoice.issuedOn) === monthOf(scope.today)) await countOddPaisa(scope, 'cancellation', invoice);

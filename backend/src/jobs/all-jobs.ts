@@ -8,6 +8,7 @@ import { standingOrderJobs } from '../features/field/standing-orders/jobs.ts';
 import { stockJobs } from '../features/catalogue/stock/jobs.ts';
 import { storeJobs } from '../features/store/checkout/jobs.ts';
 import { trackingJobs } from '../features/field/tracking/jobs.ts';
+import { retaxOrders } from '../flows/retax-orders.ts';
 import type { Job } from '../services.ts';
 
 export const allJobs: Job[] = [
@@ -15,6 +16,7 @@ export const allJobs: Job[] = [
   businessJobs,
   cardLinkJobs,
   messageJobs,
+  retaxOrders,
   routeJobs,
   standingOrderJobs,
   stockJobs,

@@ -121,6 +121,25 @@ test.each([
   },
 );
 
+test('counted cash that was reversed is not explained by an unrelated payment, but by one that names it', async () => {
+  const { owner, customer, addCustomer, collect, held, receive, payments } = await openTill();
+  const other = await addCustomer({ name: 'Ganesh Bakery' });
+  const atTheOffice = ({ id }, amount, more) =>
+    owner.call(paymentApi.createPayment, { customerId: id, amount, method: 'cash', ...more });
+  await collect(200_00);
+  await receive({ expected: 200_00, counted: 200_00 });
+  const [{ id }] = await payments();
+  await owner.call(paymentApi.reversePayment, { id, reason: 'Wrong shop' });
+
+  await atTheOffice(other, 200_00);
+  await atTheOffice(customer, 5000_00);
+  await atTheOffice(customer, 50_00);
+  expect(await held()).toBe(-200_00);
+  await atTheOffice(other, 200_00, { reentryOf: id });
+  expect(await held()).toBe(0);
+  expect((await owner.call(cashApi.getOfficeCash, {})).total).toBe(5450_00);
+});
+
 test('a deposit in cash is with the manager who took it or in the office, and has a receipt', async () => {
   const { owner, customer, join, addCustomer, collect } = await openTill();
   const manager = await join('store_manager');

@@ -2,9 +2,12 @@ import { businessApi } from '@pedhi/core/api/team/businesses';
 import { reportApi } from '@pedhi/core/api/office/reports';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { importApi } from '@pedhi/core/api/office/imports';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { describe, expect, test } from 'vitest';
+import { openDepot } from '../../../test/support/deliveries.ts';
 import { line, openBilling } from '../support/billing.ts';
 import { refused, testServer, times } from '../support/server.ts';
 
@@ -258,12 +261,46 @@ describe('the halves of tax', () => {
 });
 
 describe('a correction', () => {
+  const SOON = { timeout: 10_000 };
+
+  test('reaches what a driver collects and what is unbilled, and an invoiced order once its invoice is cancelled', async () => {
+    const { owner, driver, customer, product, schedule, orderOf } = await openDepot(server);
+    const [billed, partly, open] = [await schedule(), await schedule(), await schedule()];
+    const invoice = await owner.call(invoiceApi.createInvoice, { orderId: billed.orderId });
+    await driver.call(deliveryApi.deliver, {
+      id: partly.id,
+      collected: 0,
+      refused: [{ position: 0, qty: 1 }],
+    });
+    const due = async ({ id }) => (await driver.call(deliveryApi.getDelivery, { id })).amountDue;
+
+    await owner.call(importApi.importProducts, { file: Buffer.from(`SKU,GST %\n${product.sku},5`) });
+    await expect.poll(() => due(open), SOON).toBe(210_00);
+    expect([await due(partly), await due(billed), (await orderOf(billed)).total]).toEqual([
+      105_00, 236_00, 236_00,
+    ]);
+    expect((await owner.call(customerApi.getCustomer, customer)).deliveredUnbilled).toBe(105_00);
+
+    await owner.call(invoiceApi.cancelInvoice, { id: invoice.id, reason: 'Wrong rate' });
+    await expect.poll(() => due(billed), SOON).toBe(210_00);
+    await owner.call(businessApi.updateBusiness, { composition: true });
+    await expect.poll(() => due(open), SOON).toBe(200_00);
+  });
+
   test("to the customer's state or the product's rate reaches an order's invoice, and the preview says so", async () => {
     const { owner, customer, order, addProduct } = await openBilling(server);
     const { id: productId } = await addProduct();
     const { id: orderId } = await order([{ productId, qty: 10 }]);
     await owner.call(customerApi.updateCustomer, { id: customer.id, stateCode: '27' });
     await owner.call(productApi.updateProduct, { id: productId, gstRate: 5, price: 999_00 });
+    await expect
+      .poll(() => owner.call(orderApi.getOrder, { id: orderId }), SOON)
+      .toMatchObject({
+        placeOfSupply: '27',
+        igst: 50_00,
+        total: 1050_00,
+        lines: [{ gstRate: 5, igst: 50_00 }],
+      });
 
     expect((await owner.call(invoiceApi.previewInvoice, { orderId })).sinceOrder).toMatchObject({
       formerPlace: '29',

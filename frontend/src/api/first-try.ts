@@ -15,3 +15,6 @@ export class FirstTrySaved extends Error {
     this.accept = accept;
   }
 }
+
+/** The same, where that try was made on a form that has since been closed. This one may be about something else. */
+export class ClosedFormSaved extends Error {}

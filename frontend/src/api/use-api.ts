@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import { I18nContext } from 'react-i18next';
 import { useStore } from 'zustand';
 import { type Api, NoAnswer, Refused } from './client';
-import { FirstTrySaved } from './first-try';
+import { ClosedFormSaved, FirstTrySaved } from './first-try';
 
 export const ApiContext = createContext<Api>(null as never);
 
@@ -23,6 +23,7 @@ export function useFailureText(): (failure: unknown) => string {
     if (failure instanceof Refused) return failure.message;
     if (failure instanceof NoAnswer) return i18n.t(failure.timedOut ? 'tooSlow' : 'noConnection');
     if (failure instanceof FirstTrySaved) return i18n.t('firstTrySaved');
+    if (failure instanceof ClosedFormSaved) return i18n.t('closedFormSaved');
     return i18n.t('unexpected');
   };
 }

@@ -4,13 +4,26 @@ import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type Api, type CallOptions, Refused } from './client';
-import { FirstTrySaved, mayHaveLanded } from './first-try';
+import { ClosedFormSaved, FirstTrySaved, mayHaveLanded } from './first-try';
 import { useApi } from './use-api';
 
 interface Attempt {
   replayKey: string;
   /** Set once the user has chosen to go on with an earlier try, whose reply this is. */
   accepted?: unknown;
+}
+
+/** After this long, the same thing sent from a new form is taken to be meant twice. */
+const RETRY_WITHIN_MS = 10 * 60_000;
+
+/** The newest POST that got no answer. It outlives its form, until any write succeeds. */
+const lastLost = new WeakMap<Api, { address: string; replayKey: string; at: number }>();
+
+function keyLeftBehind(api: Api, address: string): string | undefined {
+  const lost = lastLost.get(api);
+  if (lost?.address !== address) return undefined;
+  lastLost.delete(api);
+  return Date.now() - lost.at < RETRY_WITHIN_MS ? lost.replayKey : undefined;
 }
 
 /**
@@ -30,16 +43,23 @@ export function useWrite(): Api['call'] {
     const { method, url } = toRequest(endpoint, input);
     const address = `${method} ${url}`;
     const earlier = attempts.get(address);
-    const { replayKey, accepted } = earlier ?? { replayKey: randomUUID() };
+    const leftBehind = keyLeftBehind(api, address);
+    const { replayKey, accepted } = earlier ?? { replayKey: leftBehind ?? randomUUID() };
     // Taken out while it is under way, so that another write meanwhile has a key of its own.
     attempts.delete(address);
     try {
-      return accepted ?? (await api.call(endpoint, input, { replayKey, ...options }));
+      const output = accepted ?? (await api.call(endpoint, input, { replayKey, ...options }));
+      lastLost.delete(api);
+      return output;
     } catch (fault) {
       if (!(fault instanceof Refused && fault.code === 'replay_key_reused')) {
-        if (earlier || mayHaveLanded(fault)) attempts.set(address, { replayKey });
+        const isOwn = !!earlier || (!leftBehind && mayHaveLanded(fault));
+        if (isOwn) attempts.set(address, { replayKey });
+        if (method === 'POST' && (isOwn || leftBehind))
+          lastLost.set(api, { address, replayKey, at: Date.now() });
         throw fault;
       }
+      if (!earlier) throw new ClosedFormSaved();
       const reply = fault.details.reply as { version?: number };
       if (method === 'POST')
         throw new FirstTrySaved(() => attempts.set(address, { replayKey, accepted: reply }));

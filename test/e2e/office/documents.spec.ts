@@ -1,6 +1,7 @@
 import { documentApi } from '@pedhi/core/api/office/documents';
 import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { reportApi } from '@pedhi/core/api/office/reports';
+import { ON_IOS } from '../../../backend/src/features/office/documents/styles.ts';
 import { line, openBilling } from '../../../backend/test/support/billing.ts';
 import { sharedDocument, showDocument } from '../support/documents.ts';
 import { expect, test } from '../support/test.ts';
@@ -15,6 +16,13 @@ const NAMES = [
 
 /** How far the document reaches past the side of its page. */
 const overflow = () => document.documentElement.scrollWidth - document.documentElement.clientWidth;
+
+/** How many tables have cells that do not line up under their heads. */
+const raggedTables = () =>
+  [...document.querySelectorAll('table')].filter(
+    ({ rows }) =>
+      new Set([...rows].map(({ cells }) => [...cells].map((cell) => cell.offsetLeft).join())).size > 1,
+  ).length;
 
 test('an invoice prints on A4 at 1 line and at 200, in its own fonts, and fits a phone', async ({
   page,
@@ -45,7 +53,8 @@ test('an invoice prints on A4 at 1 line and at 200, in its own fonts, and fits a
         }),
       ),
     );
-    await showDocument(page, (await owner.call(documentApi.printInvoice, { id })).content);
+    const { content } = await owner.call(documentApi.printInvoice, { id });
+    await showDocument(page, content);
     for (const width of [320, 794]) {
       await page.setViewportSize({ width, height: 800 });
       await page.emulateMedia({ media: width === 320 ? 'screen' : 'print' });
@@ -57,6 +66,10 @@ test('an invoice prints on A4 at 1 line and at 200, in its own fonts, and fits a
     expect(pdf.match(/\/Type \/Page\b/g).length === 1).toBe(count === 1);
     const fonts = [...pdf.matchAll(/\/FontName \/\w+\+(\w+)/g)].map(([, family]) => family);
     expect(new Set(fonts)).toEqual(new Set(['Inter', 'NotoSansDevanagari']));
+
+    await showDocument(page, content.replace(ON_IOS, '(display: block)'));
+    await expect(page.locator('tr').first()).toHaveCSS('display', 'inline-grid');
+    expect([await page.evaluate(overflow), await page.evaluate(raggedTables)]).toEqual([0, 0]);
   }
 });
 

@@ -35,6 +35,8 @@ export const orders = pgTable(
     /** Where the goods go when that is not the customer's own address. */
     shipTo: jsonb().$type<ShipTo>(),
     placeOfSupply: text().notNull(),
+    /** The first place of supply and GST rates, by product id. Null until a correction has reached the order. */
+    taxWhenOrdered: jsonb().$type<{ place: string; rates: Record<string, number> }>(),
     billDiscount: paise().notNull().default(0),
     shipping: paise().notNull().default(0),
     ...totalColumns(),

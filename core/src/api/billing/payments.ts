@@ -82,6 +82,8 @@ export const newPayment = z.object({
   reference: field.optional(field.text(60).toUpperCase()),
   note: field.note,
   at: field.moment.optional(),
+  /** The reversed payment whose cash this enters again. */
+  reentryOf: field.id.optional(),
 });
 
 const chequeIsBank = z.refine<{ method: string; cheque?: boolean }>(
@@ -90,7 +92,7 @@ const chequeIsBank = z.refine<{ method: string; cheque?: boolean }>(
 );
 
 const handIn = newPayment
-  .omit({ invoiceId: true })
+  .omit({ invoiceId: true, reentryOf: true })
   .extend({ customerId: field.id.nullish(), method: z.enum(DIRECT_METHODS) })
   .check(chequeIsBank);
 export type HandIn = z.output<typeof handIn>;

@@ -63,6 +63,10 @@ export const common = {
     en: 'Your earlier try was saved, though its reply was lost. What you changed after it has not been saved.',
     hi: 'आपकी पिछली कोशिश सेव हो गई थी, बस उसका जवाब नहीं आया। उसके बाद किए बदलाव सेव नहीं हुए हैं।',
   },
+  closedFormSaved: {
+    en: 'The one that you tried a little earlier was saved, though its reply was lost. Go on only if this is another.',
+    hi: 'थोड़ी देर पहले की आपकी कोशिश सेव हो गई थी, बस उसका जवाब नहीं आया। यह उससे अलग है, तभी आगे बढ़ें।',
+  },
   showSaved: { en: 'Go on with what was saved', hi: 'जो सेव हुआ उसी के साथ बढ़ें' },
   changedMeanwhile: {
     en: 'Not saved: this was changed after you opened it.',

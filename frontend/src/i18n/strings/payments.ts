@@ -136,6 +136,7 @@ export const payments = {
     en: 'The payment stays on record as failed, and the balance does not change.',
     hi: 'भुगतान "नहीं मिला" के रूप में दर्ज रहेगा और बकाया नहीं बदलेगा।',
   },
+  enterAgain: { en: 'Enter again', hi: 'दोबारा दर्ज करें' },
   reverse: { en: 'Reverse payment', hi: 'भुगतान पलटें' },
   'reverse.confirm': { en: 'Reverse payment', hi: 'भुगतान पलटें' },
   'reverse.title': { en: 'Reverse {{amount}}?', hi: '{{amount}} का भुगतान पलटें?' },

@@ -26,10 +26,10 @@ async function isOffice({ db, actor }: Scope, userId: string): Promise<boolean> 
 }
 
 /** Does nothing unless the payment is cash. */
-export async function holdCash(scope: Scope, payment: CashPayment): Promise<void> {
+export async function holdCash(scope: Scope, payment: CashPayment, reentryOf?: string): Promise<void> {
   const { id: paymentId, method, amount, collectedBy: holderId, at } = payment;
   if (method !== 'cash' || !holderId) return;
-  if (await isOffice(scope, holderId)) return explainCountedCash(scope, payment);
+  if (await isOffice(scope, holderId)) return explainCountedCash(scope, payment, reentryOf);
   await insertCollections(scope.db, [{ paymentId, holderId, amount, at }]);
 }
 

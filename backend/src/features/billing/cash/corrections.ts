@@ -59,10 +59,15 @@ export async function releaseCash(scope: Scope, { id: paymentId, method }: CashP
 }
 
 /**
- * A reversal can leave counted cash that no payment explains. Until that person's next hand-over, the first cash that
- * the office enters for the same customer or amount explains it. This never makes the person owe anything.
+ * A reversal can leave counted cash that no payment explains. Until that person's next hand-over, the office
+ * explains it by a payment that names the reversed one, or that is from the same customer for just that cash.
+ * This never makes the person owe anything.
  */
-export async function explainCountedCash(scope: Scope, payment: CashPayment): Promise<void> {
+export async function explainCountedCash(
+  scope: Scope,
+  payment: CashPayment,
+  reentryOf?: string,
+): Promise<void> {
   const { db } = scope;
   const otherPayment = alias(payments, 'other_payment');
   const enteredSince = db
@@ -79,22 +84,31 @@ export async function explainCountedCash(scope: Scope, payment: CashPayment): Pr
       ),
     );
   const [reversal] = await db
-    .select({ holderId: cashCollections.holderId, corrects: cashCollections.corrects })
+    .select({
+      holderId: cashCollections.holderId,
+      corrects: cashCollections.corrects,
+      undone: cashCollections.amount,
+    })
     .from(cashCollections)
     .innerJoin(payments, eq(payments.id, cashCollections.paymentId))
     .where(
       and(
         isNull(cashCollections.handoverId),
         lt(cashCollections.amount, 0),
-        sql`(${payments.customerId} = ${payment.customerId} or ${payments.amount} = ${payment.amount})`,
-        notExists(enteredSince),
+        reentryOf
+          ? eq(payments.id, reentryOf)
+          : and(sql`${payments.customerId} = ${payment.customerId}`, notExists(enteredSince)),
       ),
     )
     .orderBy(desc(cashCollections.seq))
     .limit(1);
   if (!reversal) return;
-  await lockHolder(scope, reversal.holderId);
-  const amount = Math.min(payment.amount, -(await holderOf(scope, reversal.holderId)).carried);
-  if (amount > 0)
-    await db.insert(cashCollections).values({ ...reversal, paymentId: payment.id, amount, at: payment.at });
+  const { holderId, corrects, undone } = reversal;
+  await lockHolder(scope, holderId);
+  const unexplained = Math.min(-undone, -(await holderOf(scope, holderId)).carried);
+  if (unexplained <= 0 || (!reentryOf && payment.amount !== unexplained)) return;
+  const amount = Math.min(payment.amount, unexplained);
+  await db
+    .insert(cashCollections)
+    .values({ holderId, corrects, paymentId: payment.id, amount, at: payment.at });
 }

@@ -39,13 +39,16 @@ function requireBillable({ number, status, invoiceId, replacesOrderId }: OrderRo
   if (invoiceId) throw refuseInvoice.already_invoiced({ number, invoiceId });
 }
 
+const placeWhenOrdered = (order: OrderRow): string => order.taxWhenOrdered?.place ?? order.placeOfSupply;
+
 function asBilled({ id, number, deliveredAt, createdAt }: OrderRow): BilledOrder {
   return { id, number, day: dayOf(deliveredAt ?? createdAt) };
 }
 
 /** Prices one order by itself, with its own discounts and shipping. `rates` is by product id. */
 export function priceKept(
-  order: Pick<OrderRow, 'source' | 'taxTotal' | 'billDiscount' | 'shipping'>,
+  order: Pick<OrderRow, 'source' | 'taxTotal' | 'billDiscount' | 'shipping'> &
+    Partial<Pick<OrderRow, 'taxWhenOrdered'>>,
   ordered: OrderLineRow[],
   rates: ReadonlyMap<string | null, { gstRate: number }>,
   taxMode: TaxMode,
@@ -53,7 +56,7 @@ export function priceKept(
   const kept = keptSale(order, ordered);
   const lines = kept.lines.map((line) => ({
     ...line,
-    orderedRate: line.gstRate,
+    orderedRate: order.taxWhenOrdered?.rates[line.productId] ?? line.gstRate,
     gstRate: (rates.get(line.productId) ?? line).gstRate,
   }));
   const sale = { ...kept, lines, taxMode };
@@ -112,7 +115,7 @@ export async function draftForOrders(
     lines: lines.map((line) => ({ ...line, description: line.name, orderPosition: line.position })),
     orders: orders.map(({ named }) => named),
     sinceOrder: {
-      formerPlace: billed.find((order) => order.placeOfSupply !== placeOfSupply)?.placeOfSupply ?? null,
+      formerPlace: billed.map(placeWhenOrdered).find((place) => place !== placeOfSupply) ?? null,
       rates: taxMode === 'none' ? [] : rateChangesIn(lines),
       keepsTotal: first.source === 'store',
     },

@@ -34,6 +34,7 @@ export interface NewPayment {
   collectedBy?: string;
   /** When the money changed hands. A time later than now is read as now. */
   at?: Moment;
+  reentryOf?: string;
 }
 
 type Money = Pick<PaymentRow, 'id' | 'amount' | 'method' | 'invoiceId' | 'orderId' | 'at'> & {
@@ -163,7 +164,7 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
     }),
   );
   await payDues(scope, customerId, pairs);
-  await holdCash(scope, payment);
+  await holdCash(scope, payment, given.reentryOf);
   return payment;
 }
 

@@ -20,6 +20,7 @@ import { audit } from '../../team/audit/audit.ts';
 import { lockCustomer } from '../balances/balances.ts';
 import { deliveredUnbilledValue, withUnbilled } from '../balances/unbilled.ts';
 import { creditLimitChange, type Reach, reachOf, requireCustomer, withinReach } from './customers.ts';
+import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
 
 const { searchText, changedIn, ...listColumns } = getTableColumns(customers);
 
@@ -67,6 +68,7 @@ export const customerHandlers = implement(customerApi, {
         .returning(),
     );
     await audit(scope, creditLimitChange(before, after.creditLimit));
+    if (after.stateCode !== before.stateCode) await carryTaxToOrders(scope);
     return withOpeningDues(scope, after, openingDues);
   },
 

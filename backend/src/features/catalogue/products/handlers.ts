@@ -21,6 +21,7 @@ import {
   productSearch,
   withFixedUnit,
 } from './products.ts';
+import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
 
 const pageOfProducts = pagedList<{ archived: boolean; low?: true; out?: true; company?: string }>()({
   select: (db, sortColumns) =>
@@ -86,6 +87,7 @@ export const productHandlers = implement(productApi, {
         .returning(),
     );
     await audit(scope, ...priceChanges(before, after));
+    if (after.gstRate !== before.gstRate) await carryTaxToOrders(scope);
     return after;
   },
 });

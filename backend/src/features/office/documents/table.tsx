@@ -10,12 +10,12 @@ export interface Column<Row> {
   remark?: (row: Row) => string;
 }
 
-/** For a printer that lays each row out by itself. A column is as wide as its longest text, and the cells' padding. */
+/** For a printer that lays each row out by itself. A column fits its longest text, with a letter to spare. */
 function columnWidths<Row>(rows: Row[], columns: Column<Row>[]): string {
   const widthOf = ({ head, kind, cell }: Column<Row>): string => {
     if (kind === 'wide') return 'minmax(12ch, 1fr)';
     const letters = rows.reduce((most, row, index) => Math.max(most, cell(row, index).length), head.length);
-    return `minmax(min-content, calc(${letters}ch + 14px))`;
+    return `minmax(min-content, calc(${letters + 1}ch + 12px))`;
   };
   return columns.map(widthOf).join(' ');
 }

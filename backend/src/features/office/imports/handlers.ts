@@ -1,15 +1,29 @@
 // The endpoints of the Import and export screen.
 import { importApi } from '@pedhi/core/api/office/imports';
+import type { MemberScope } from '../../../db/scope.ts';
+import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { exportEverything } from './export-everything.ts';
 import { exportList, templateOf } from './export-lists.ts';
 import { importCustomers } from './import-customers.ts';
 import { importProducts } from './import-products.ts';
+import type { Upload } from './plan.ts';
+
+/** A file may correct a customer's state or a product's rate. */
+function reachingOrders<Result extends { updated: number }>(
+  run: (scope: MemberScope, upload: Upload) => Promise<Result>,
+): typeof run {
+  return async (scope, upload) => {
+    const result = await run(scope, upload);
+    if (!upload.dryRun && result.updated > 0) await carryTaxToOrders(scope);
+    return result;
+  };
+}
 
 export const importHandlers = implement(importApi, {
-  importProducts,
-  importCustomers,
+  importProducts: reachingOrders(importProducts),
+  importCustomers: reachingOrders(importCustomers),
   getImportTemplate: (scope, { kind }) => templateOf(scope, kind),
 
   async exportList(scope, { kind }) {

@@ -87,6 +87,7 @@ export function draftOrder(
     note,
     notices: [],
     cancelReason: null,
+    taxWhenOrdered: null,
     standingDay: request.standingDay ?? null,
     invoiceId: null,
     createdBy: scope.actor?.userId ?? null,

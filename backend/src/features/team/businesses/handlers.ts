@@ -23,6 +23,10 @@ import { closeBusiness } from '../../../flows/close-business.ts';
 import { prepareApp } from '../../../flows/prepare-app.ts';
 import { implement } from '../../../http/route.ts';
 import { audit, auditSettings } from '../audit/audit.ts';
+import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
+
+/** The settings that decide what tax a sale bears. */
+const SELLER_TERMS = ['gstin', 'stateCode', 'composition', 'equalHalves'] as const;
 
 async function switchApp(
   scope: MemberScope,
@@ -84,6 +88,8 @@ export const businessHandlers = implement(businessApi, {
         .returning(),
     );
     await auditSettings(scope, BUSINESS_SETTINGS, current, business);
+    if (SELLER_TERMS.some((term) => current[term] !== business[term]))
+      await carryTaxToOrders(scope, { everyOrder: true });
     return { ...business, apps: scope.business.apps };
   },
 

@@ -125,6 +125,14 @@ export function useNextAction(payment: PaymentDetail | undefined): ReactElement 
       </Row>
     );
   }
+  if (payment.failure === 'reversed' && payment.method === 'cash' && can('payments.manage'))
+    return (
+      <Button
+        kind="second"
+        label={t('enterAgain')}
+        onPress={() => router.push({ pathname: '/payment/new', params: { customerId, reentryOf: id } })}
+      />
+    );
   if (status === 'failed') {
     if (!link || payment.orderId) return null;
     const params = { customerId, invoiceId: invoiceId ?? undefined, upTo: payment.amount };

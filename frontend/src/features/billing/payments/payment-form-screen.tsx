@@ -54,6 +54,8 @@ interface Params {
   invoiceId?: string;
   /** In paise: what the link that this one follows had asked for. */
   upTo?: string;
+  /** The reversed payment whose cash this enters again. */
+  reentryOf?: string;
   /** The refused entry of the offline queue that this corrects. */
   mend?: string;
 }
@@ -62,6 +64,7 @@ function PaymentForm({
   customerId,
   invoiceId,
   upTo,
+  reentryOf,
   mend,
   way,
 }: Params & { way: 'cash' | 'card_link' }): ReactElement {
@@ -74,6 +77,7 @@ function PaymentForm({
   const form = useSchemaForm(paymentForm, {
     customerId,
     invoiceId,
+    reentryOf,
     ...refused,
     way: refused?.cheque ? 'cheque' : (refused?.method ?? way),
     day: today(),
