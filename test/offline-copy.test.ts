@@ -4,11 +4,11 @@ import { orderApi } from '@pedhi/core/api/selling/orders';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { dayOf } from '@pedhi/core/rules/calendar';
-import pg from 'pg';
 import { expect, test, vi } from 'vitest';
 import { outletsWithQueue } from '@/src/sync/queued-outlets';
 import { testServer } from '../backend/test/support/server.ts';
 import { FAULTS, openPhone } from './support/field-phone.ts';
+import { holdLock } from './support/locks.ts';
 import { openBeat } from './support/field.ts';
 
 const server = testServer();
@@ -82,13 +82,12 @@ test('it follows edits, archiving, a last order, and outlets joining and leaving
 
 test('a write that began before a refresh and committed after it is not missed', async () => {
   const { product, addProduct, products, refresh } = await syncedSeller();
-  const slow = new pg.Client({ connectionString: server.databaseUrl });
-  await slow.connect();
-  await slow.query('begin');
-  await slow.query('update products set price = 777 where id = $1', [product.id]);
+  const slow = await holdLock(server.databaseUrl, 'update products set price = 777 where id = $1', [
+    product.id,
+  ]);
   await addProduct({ name: 'Assam Tea' });
   await refresh();
-  await slow.query('commit').finally(() => slow.end());
+  await slow.release();
 
   expect(itemsSent(await refresh(), '/sync/products')).toHaveLength(1);
   expect(products().get(product.id).price).toBe(777);

@@ -6,12 +6,12 @@ import { accountApi } from '@pedhi/core/api/team/accounts';
 import { businessApi } from '@pedhi/core/api/team/businesses';
 import { memberApi } from '@pedhi/core/api/team/members';
 import { systemApi } from '@pedhi/core/api/system';
-import pg from 'pg';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { apiClient, messagesTo } from '../../dev/server/client.ts';
 import { runSql, scratchDatabase } from '../../dev/server/database.ts';
 import { devSettings } from '../../dev/server/dev-settings.ts';
 import { buildServer, startShippedServer } from '../../dev/server/shipped-server.ts';
+import { holdLock } from '../support/locks.ts';
 
 beforeAll(buildServer, 120_000);
 
@@ -34,21 +34,6 @@ async function holdPort(onConnection) {
   await once(holder, 'listening');
   onTestFinished(() => void holder.close());
   return { holder, port: holder.address().port };
-}
-
-/** Runs `statement` in a transaction that stays open, so that whatever needs the same rows has to wait. */
-async function holdLock(databaseUrl, statement) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query(`begin; ${statement}`);
-  const waiting = `from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  return {
-    awaitWaiter: () =>
-      expect.poll(() => runSql(databaseUrl, `select pid ${waiting}`), PATIENTLY).not.toEqual([]),
-    cutWaiter: () => runSql(databaseUrl, `select pg_terminate_backend(pid, 10000) ${waiting}`),
-    release: () => client.query('rollback'),
-  };
 }
 
 /** A server that has been told to stop while a request waits inside it. */

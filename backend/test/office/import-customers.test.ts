@@ -2,7 +2,8 @@ import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { importApi } from '@pedhi/core/api/office/imports';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { workbook } from '../../../test/support/workbook.ts';
-import { holdLock, refused, testServer, times } from '../support/server.ts';
+import { lockRecord } from '../../../test/support/locks.ts';
+import { refused, testServer, times } from '../support/server.ts';
 
 const server = testServer();
 
@@ -72,7 +73,7 @@ test('an import finds its customers however they are spelled, and waits for no o
   const { owner, addCustomer } = await server.openBusiness();
   await addCustomer({ name: 'Cafe\u0301 Noor', phone: null });
   await addCustomer({ name: '\u095eारूक स्टोर', phone: null });
-  await holdLock(server, 'customers', await addCustomer());
+  await lockRecord(server, 'customers', await addCustomer());
   const { body } = await send(owner, 'Name,Balance\nCAFÉ  NOOR,10\n\u092b\u093cारूक स्टोर,20\nCaféNoor,30');
   expect(body).toMatchObject({ created: 1, updated: 2 });
 });

@@ -4,7 +4,8 @@ import { productApi } from '@pedhi/core/api/catalogue/products';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { workbook } from '../../../test/support/workbook.ts';
-import { holdLock, refused, testServer, times } from '../support/server.ts';
+import { lockRecord } from '../../../test/support/locks.ts';
+import { refused, testServer, times } from '../support/server.ts';
 
 const server = testServer();
 
@@ -50,7 +51,7 @@ test('a preview saves nothing, and a file sent twice at once is saved once', asy
 test('an import finds its products however they are spelled, and waits for no other', async () => {
   const { owner, addProduct } = await server.openBusiness();
   await addProduct({ name: 'Cafe\u0301 Soap', sku: 'cafe\u0301\u00a0 1' });
-  await holdLock(server, 'products', await addProduct());
+  await lockRecord(server, 'products', await addProduct());
   for (const file of ['SKU,Price\nCAFÉ 1,10', 'Name,Price\nCAFÉ  SOAP,20'])
     expect((await send(owner, file)).body).toMatchObject({ created: 0, updated: 1, unchanged: 0 });
 });

@@ -1,6 +1,6 @@
-import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { runSql, scratchDatabase } from '../../../dev/server/database.ts';
+import { holdLock } from '../../../test/support/locks.ts';
 import { createLog } from '../../src/adapters/log.ts';
 import { connect } from '../../src/db/connection.ts';
 import { openJobQueue } from '../../src/db/job-queue.ts';
@@ -15,14 +15,12 @@ test('a job that is being fetched as the queue stops is done and recorded before
   const queue = await openJobQueue(db, log, [{ name: 'greet' }]);
   await queue.add(db, 'greet', { to: 'Asha' });
 
-  const holder = new pg.Client(url);
-  await holder.connect();
-  await holder.query('begin; lock table pgboss.job');
+  const lock = await holdLock(url, 'lock table pgboss.job');
   const greet = vi.fn(async () => void (await db.$client.query('select')));
   await queue.work('greet', greet);
   const closed = queue.stop().then(() => db.$client.end());
-  await holder.query('select pg_sleep(0.1)');
-  await holder.end();
+  await lock.awaitWaiter();
+  await lock.release();
   await closed;
 
   expect(greet.mock.calls).toEqual([[{ to: 'Asha' }]]);

@@ -1,14 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
-import pg from 'pg';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { holdLock, lockWaiters } from '../../../test/support/locks.ts';
 import { createQueue, createTurns } from '../../src/turns.ts';
 import { line, openBilling } from '../support/billing.ts';
 import { api } from '../support/sample-business.ts';
 import { refused, testServer, times } from '../support/server.ts';
 
 const server = testServer();
-const WAITING =
-  "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
 
 async function openTrader() {
   const business = await server.openBusiness({ apps: ['distribution'] });
@@ -25,18 +23,10 @@ async function openTrader() {
   return { ...business, add };
 }
 
-/** Runs a statement in a transaction that stays open until what this gives is called. */
-async function holding(statement, values) {
-  const client = new pg.Client(server.databaseUrl);
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query('begin');
-  await client.query(statement, values);
-  return () => client.query('commit');
-}
-const holdProduct = ({ id }) => holding('select from products where id = $1 for no key update', [id]);
+const holdProduct = ({ id }) =>
+  holdLock(server.databaseUrl, 'select from products where id = $1 for no key update', [id]);
 const untilWaiting = (count) =>
-  expect.poll(() => server.sql(WAITING), { timeout: 10_000 }).toHaveLength(count);
+  expect.poll(() => lockWaiters(server.databaseUrl), { timeout: 10_000 }).toHaveLength(count);
 
 describe('a queue', () => {
   const limits = { running: { each: 1, all: 1 }, places: { each: 3, all: 4 }, retryAfterSeconds: 1 };
@@ -87,7 +77,7 @@ describe('a queue', () => {
 test('writes that wait for a lock leave connections for other businesses, and are told to try again', async () => {
   const [{ owner, add }, neighbour] = await Promise.all([openTrader(), openTrader()]);
   const product = await add('A');
-  const release = await holdProduct(product);
+  const { release } = await holdProduct(product);
   const receive = (index) =>
     owner.attempt(
       api.receiveGoods,
@@ -97,7 +87,7 @@ test('writes that wait for a lock leave connections for other businesses, and ar
   const replies = Array.from({ length: 12 }, (_, index) => receive(index));
   await untilWaiting(5);
   await neighbour.owner.call(api.listProducts, {});
-  expect((await server.sql(WAITING)).length).toBeLessThanOrEqual(5);
+  expect((await lockWaiters(server.databaseUrl)).length).toBeLessThanOrEqual(5);
 
   expect(await Promise.race(replies)).toMatchObject(refused(429, 'busy'));
   await release();
@@ -108,7 +98,7 @@ test('writes that wait for a lock leave connections for other businesses, and ar
 
 test('heavy work waits without a connection, shows its progress, and past its queue is refused at once', async () => {
   const [{ owner, add }, neighbour] = await Promise.all([openTrader(), openTrader()]);
-  const release = await holdProduct(await add('A'));
+  const { release } = await holdProduct(await add('A'));
   const imported = owner.call(api.importProducts, { file: Buffer.from('SKU,Price\nA,12') });
   await untilWaiting(1);
   const exports = Array.from({ length: 8 }, () =>
@@ -174,7 +164,7 @@ describe('while an import is at work', () => {
     const [first, second] = (await Promise.all(['A', 'B'].map(business.add))).sort((a, b) =>
       a.id < b.id ? -1 : 1,
     );
-    const release = await holdProduct(first);
+    const { release } = await holdProduct(first);
     const file = Buffer.from('SKU,Price\nA,12\nB,12');
     const reply = business.owner.attempt(api.importProducts, { file });
     await untilWaiting(1);

@@ -1,6 +1,5 @@
 // A real server on a database of its own, for the tests of one file.
-import pg from 'pg';
-import { afterAll, afterEach, beforeAll, inject, onTestFinished } from 'vitest';
+import { afterAll, afterEach, beforeAll, inject } from 'vitest';
 import { runSql, scratchDatabase } from '../../../dev/server/database.ts';
 import { startDevServer } from '../../../dev/server/dev-server.ts';
 import { openBusiness } from '../../../test/support/business.ts';
@@ -31,15 +30,6 @@ export const times = (count, make) => Promise.all(Array.from({ length: count }, 
 
 /** For `expect(reply).toMatchObject(refused(409, 'short_stock'))`. */
 export const refused = (status, code) => ({ status, body: { code } });
-
-/** Keeps a record locked until the test ends, as a write that is still at work would. */
-export async function holdLock({ databaseUrl }, table, { id }) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query('begin');
-  await client.query(`select from ${table} where id = $1 for update`, [id]);
-}
 
 /** How many of a table's rows PostgreSQL reads for `work`, in a business's transaction. */
 export function rowsRead({ services }, businessId, table, work) {
