@@ -1,7 +1,7 @@
 // Long work is done a batch at a time, so that other requests are answered in between.
 import { setImmediate } from 'node:timers/promises';
 
-// A request takes about ten turns of the event loop, and each waits for a batch.
+// Small, because another request needs about ten turns of the event loop, and each turn waits for one batch.
 const BATCH_ROWS = 50;
 
 /** For a batch that is one statement, during which the server is free anyway. */

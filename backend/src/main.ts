@@ -15,7 +15,7 @@ async function serve(): Promise<void> {
   process.on('unhandledRejection', (fault) => log.error({ fault }, 'background work failed'));
   const backend = await openBackend(settings, adapters);
 
-  // These stay in place, because npm passes on a Ctrl-C that the terminal has already sent.
+  // The handlers stay after the first signal, because one Ctrl-C arrives twice: from the terminal, and again from npm.
   const askedToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   const listener = await listen(backend.app, settings.HOST, settings.PORT);
   log.info({ address: listener.address }, 'listening');

@@ -3,7 +3,10 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pino, { type DestinationStream, type Logger } from 'pino';
 import type { Settings } from '../settings.ts';
 
-/** Drizzle puts a query's values in its message and pg a row's in `detail`, so only the cause and frames are kept. */
+/**
+ * A failed query's values are in Drizzle's message and a row's in pg's `detail`, so only the cause and the stack are
+ * logged.
+ */
 function describeFault(fault: unknown): object {
   if (!(fault instanceof Error)) return { type: typeof fault };
   const cause = fault instanceof DrizzleQueryError && fault.cause ? fault.cause : fault;

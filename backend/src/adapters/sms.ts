@@ -18,7 +18,7 @@ export function httpSmsSender(url: string, key: string | undefined): SmsSender {
         method: 'POST',
         headers: { 'content-type': 'application/json', ...(key && { authorization: `Bearer ${key}` }) },
         body: JSON.stringify({ to: internationalPhone(to), text }),
-        // Followed, it would turn into a GET, whose 200 would pass for a sent message.
+        // A followed redirect would turn the POST into a GET, whose 200 would pass for a sent message.
         redirect: 'error',
         signal: AbortSignal.timeout(8000),
       });

@@ -18,7 +18,7 @@ export interface JobQueue {
 // minute is taken to have died with its server.
 const TRIES = { retryLimit: 14, retryDelay: 3, retryBackoff: true, expireInSeconds: 60 };
 const SECONDS_BETWEEN_LOOKS_FOR_DEAD_TRIES = 15;
-// pg-boss can leave twice this between two looks, and skips a run that it does not see within a minute.
+// pg-boss may check its schedules half as often as this, and skips a scheduled run that it finds over a minute late.
 const SECONDS_BETWEEN_LOOKS_AT_SCHEDULES = 10;
 
 const through = (db: Db): PgBoss.Db => ({ executeSql: (text, values) => db.$client.query(text, values) });

@@ -25,21 +25,21 @@ export function sharedCounter(db: PooledDb, limit: RateLimit): RateLimiterPostgr
   });
 }
 
-/** Turns the library's rejection into a 429. */
+/** Turns rate-limiter-flexible's rejection into a 429. */
 export function refuseIfSpent(rejection: unknown): never {
   throw rejection instanceof RateLimiterRes
     ? refuse.too_many_requests({ seconds: Math.ceil(rejection.msBeforeNext / 1000) })
     : rejection;
 }
 
-// Emails and addresses are not kept, and may be longer than the key column.
+// The key is a hash, so that no email or IP address is stored and every key fits the column.
 const keyFor = (who: string): string => createHash('sha256').update(who).digest('base64url');
 
 export async function spendTry(db: PooledDb, limit: RateLimit, who: string): Promise<void> {
   await sharedCounter(db, limit).consume(keyFor(who)).catch(refuseIfSpent);
 }
 
-/** Gives back a try that turned out honest. */
+/** Returns a try to the allowance, as when a sign-in code turns out to be right. */
 export async function refundTry(db: PooledDb, limit: RateLimit, who: string): Promise<void> {
   await sharedCounter(db, limit).reward(keyFor(who));
 }

@@ -26,7 +26,7 @@ interface Checkout {
   network: string;
 }
 
-/** A twin of this request waits here until the first has finished, and then finds its order. */
+/** The order already made from this cart, if any. A second copy of the request waits here for the first to finish. */
 async function orderMadeFrom({ db }: Scope, cartHash: string): Promise<string | undefined> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${cartHash}, 0))`);
   const [made] = await db
@@ -69,7 +69,8 @@ export async function checkOut(scope: Scope, checkout: Checkout): Promise<string
       .values({ ...shipTo, guest: true })
       .returning({ id: customers.id }),
   );
-  // The cart was priced before the state was known, so with tax rounded once. Its invoice keeps that total.
+  // The cart showed tax rounded once, before the shopper's state was known. The order keeps that total, even with
+  // `equalHalves` on.
   const asInCart = { ...scope, business: { ...scope.business, equalHalves: false } };
   const order = await placeOrder(asInCart, {
     source: 'store',

@@ -18,7 +18,7 @@ interface Key {
 const matches = (slots: Slots<Key>): SQL | undefined =>
   and(eq(replays.businessId, slots.businessId), eq(replays.userId, slots.userId), eq(replays.key, slots.key));
 
-// A twin request waits on this insert until the first has committed or rolled back.
+// A second request with the same key waits on this insert until the first has committed or rolled back.
 const claim = prepared<Key & { fingerprint: string; createdAt: string }>()((db, slots) =>
   db.insert(replays).values(slots).onConflictDoNothing(),
 );

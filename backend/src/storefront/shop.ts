@@ -31,7 +31,7 @@ export interface Shop {
   language: Language;
   t: Translate;
   cart: Cart;
-  /** Of the orders placed from this browser, newest first. */
+  /** The tokens of the orders placed from this browser, newest first. */
   orderTokens: string[];
   /** The merchant is looking round the store while it is paused. */
   previewing?: boolean;
@@ -72,7 +72,7 @@ export function enterShop(services: Services): RequestHandler<{ slug: string }> 
 
 type ShopHandler = (shop: Shop, request: Request, response: Response) => void | Promise<void>;
 
-/** For a page that stays up while the merchant has paused the store. */
+/** A handler that runs even while the merchant has paused the store. */
 export function always(handle: ShopHandler): RequestHandler {
   return (request, response) => handle(response.locals.shop as Shop, request, response);
 }

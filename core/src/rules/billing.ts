@@ -64,7 +64,7 @@ export function dayByDay<Line extends BilledLine & { orderId: string | null }>(i
   });
 }
 
-/** What the law calls the document. The last is Rule 46A's, for taxed and untaxed goods sold to a consumer. */
+/** The document's legal title. "Invoice-cum-Bill of Supply" (Rule 46A) is for taxed and untaxed goods sold to a consumer. */
 export function invoiceTitle(invoice: {
   seller: Seller;
   buyer: { gstin: string | null };

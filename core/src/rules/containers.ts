@@ -13,7 +13,10 @@ export interface PackedGoods {
 // Shares such as 1/3 are not exact, and must not tip a full crate over into a second.
 const SLACK = 1e-9;
 
-/** By container id. One holds a unit or, where goods have a pack size, a case; part-filled ones are shared. */
+/**
+ * The full containers that these goods fill, by container id. One holds a unit, or a case where there is a pack size;
+ * part-filled ones are shared.
+ */
 export function fullsOf(goods: readonly PackedGoods[]): Map<string, number> {
   const filled = new Map<string, number>();
   for (const { containerId, unit, packSize, qty } of goods) {

@@ -59,7 +59,8 @@ export function priceCredit<Line extends CreditableLine>(
     const qty = quantities.get(line.id);
     return qty ? [partOf(line, qty)] : [];
   });
-  // Each line gives back its own halves, unless that would part them by over a paisa here or on what remains.
+  // Each line gives back the CGST and SGST that it was charged, unless the two would then differ by over a paisa, on this
+  // note or on what remains.
   const leadLeft = cgstLeadOf(invoice) - sumBy(creditNotes, cgstLeadOf);
   const lead = sumBy(parts, cgstLeadOf);
   const level = Math.abs(lead) <= 1 && Math.abs(leadLeft - lead) <= 1;

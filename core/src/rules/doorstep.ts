@@ -10,7 +10,7 @@ interface Terms {
   taxMode: TaxMode;
 }
 
-/** No line gives back more than it holds. */
+/** A line's refused quantity is capped at its own quantity. */
 export function withRefused<Line extends { position: number; qty: number }>(
   lines: readonly Line[],
   refused: readonly { position: number; qty: number }[],

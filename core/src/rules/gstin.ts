@@ -6,7 +6,7 @@ export const GSTIN_PATTERN = /^[0-9]{2}[A-Z]{5}[0-9]{4}[A-Z][1-9A-Z]Z[0-9A-Z]$/;
 
 const DIGIT = { allows: /[0-9]/, en: 'a digit', hi: 'अंक' };
 const LETTER = { allows: /[A-Z]/, en: 'a letter', hi: 'अंग्रेज़ी अक्षर' };
-/** The pattern, a character at a time. */
+/** What each of a GSTIN's 15 characters may be. */
 const PLACES = [
   ...Array<typeof DIGIT>(2).fill(DIGIT),
   ...Array<typeof LETTER>(5).fill(LETTER),

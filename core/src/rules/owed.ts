@@ -60,7 +60,10 @@ function priceOf({ status, total, goodsBack, invoice }: MoneyFacts): number {
   return invoice.shared || goodsBack?.awaitsApproval ? Math.min(kept, invoice.net) : invoice.net;
 }
 
-/** On a shared invoice, an order has its own payments, and others' only when the rest of the invoice is paid. */
+/**
+ * What is paid of one order. On an invoice shared with other orders it is the order's own payments, and more only
+ * once the other orders' part is paid.
+ */
 function paidOnInvoice({ invoice, payments }: MoneyFacts, price: number): number {
   if (!invoice?.shared) return invoice?.paid ?? 0;
   const own = payments.total - payments.held - payments.free - payments.refunded;

@@ -1,7 +1,7 @@
 // The month or quarter that a GST return covers, and how long a credit note can lower tax.
 import { addMonths, type Day, daysOfMonth, type Month } from './calendar.ts';
 
-/** One of the two. A quarter is named by its last month. */
+/** A period has a month or a quarter. A quarter is named by its last month. */
 export type PeriodName = Partial<Record<'month' | 'quarter', Month>>;
 
 export interface TaxPeriod {

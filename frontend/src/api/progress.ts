@@ -4,7 +4,7 @@ import type { Api } from './client';
 
 const EVERY_MS = 1000;
 
-/** Reports until what it gives is called, and then reports null. */
+/** Polls the progress of heavy work. Call the function that it returns to stop, which reports null. */
 export function watchProgress(call: Api['call'], report: (progress: Progress | null) => void): () => void {
   let watching = true;
   let timer = setTimeout(() => void ask(), EVERY_MS);
@@ -12,7 +12,7 @@ export function watchProgress(call: Api['call'], report: (progress: Progress | n
   async function ask(): Promise<void> {
     const progress = await call(systemApi.getProgress, {}).catch(() => null);
     if (!watching) return;
-    // There is none while a file is on its way, or when another server has the work.
+    // The server knows of no progress while the file is still uploading, or when another server has the work.
     if (progress && progress.state !== 'none') report(progress);
     timer = setTimeout(() => void ask(), EVERY_MS);
   }

@@ -17,7 +17,7 @@ export function useOnline(): boolean {
 
 /** Words any failure for the user. */
 export function useFailureText(): (failure: unknown) => string {
-  // Every button calls this, and `useTranslation` would subscribe each.
+  // `useTranslation` would subscribe every button to language changes, since each calls this hook.
   const { i18n } = use(I18nContext);
   return (failure) => {
     if (failure instanceof Refused) return failure.message;

@@ -30,7 +30,7 @@ interface Options {
   enabled?: boolean;
 }
 
-/** A covered screen asks for nothing. */
+/** The options that every read shares. A screen that is covered by another does not fetch. */
 function useQueryBasis(
   endpoint: Endpoint,
   input: object,

@@ -63,7 +63,7 @@ export function useWrite(): Api['call'] {
       const reply = fault.details.reply as { version?: number };
       if (method === 'POST')
         throw new FirstTrySaved(() => attempts.set(address, { replayKey, accepted: reply }));
-      // An edit cannot double, so the second goes on top of the first.
+      // Applying an edit twice does no harm, so the second try is sent on top of the first.
       return send(endpoint, 'version' in input ? { ...input, version: reply.version } : input, options);
     }
   }

@@ -18,7 +18,7 @@ export const Icon = memo(function Icon({
   size?: number;
   ink?: Ink;
 }): ReactElement {
-  // The font is loaded at the start, so the set's own component, which waits for it, would only cost time.
+  // Drawn as text: the Ionicons component only adds a wait for its font, which the app has loaded at start.
   const look = sharedStyle({
     fontFamily: Ionicons.getFontFamily(),
     fontSize: size,

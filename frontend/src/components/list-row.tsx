@@ -39,7 +39,10 @@ const withSizesWhole = (title: string): string => title.replace(/(\d) (g|kg|ml|L
 
 type Words = Pick<ListRowProps, 'title' | 'subtitle' | 'amount' | 'amountCaption'>;
 
-/** The words go round the views that hold them, so a row that is reused for another record draws only its texts. */
+/**
+ * The row's texts come by context, so a row that is reused for another record redraws only them and not the views
+ * around them.
+ */
 const WordsContext = createContext<Words>({ title: '' });
 
 function Word({ of, ...text }: ComponentProps<typeof Text> & { of: keyof Words }): ReactNode {

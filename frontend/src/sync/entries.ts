@@ -30,7 +30,7 @@ export type EntryState = 'waiting' | 'attention' | 'landed';
 
 export interface Entry<Input = Record<string, unknown>, Shown = object> extends WriteNote<Shown> {
   format: number;
-  /** Its replay key too. */
+  /** The entry's id, which is also its replay key. */
   id: string;
   position: number;
   businessId: string;

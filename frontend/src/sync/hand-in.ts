@@ -35,10 +35,11 @@ export function asHandIn({ creates, dependsOn, mendHref, shown, ...entry }: Mone
   return { ...entry, endpoint: { method, path }, input };
 }
 
-/** What a refused hand-in becomes, where that needs no one to decide. */
+/** Recovers a hand-in that the server refused, where no one has to decide anything. Otherwise null. */
 export function recoveredHandIn(entry: Entry, { code }: Refused): Entry | null {
   if (!isHandIn(entry)) return null;
-  // It goes under the refused write's replay key. If that is taken, the write had landed after all.
+  // A hand-in uses the replay key of the write that was refused. If the server has that key, the write had landed after
+  // all.
   if (code === 'replay_key_reused') return { ...entry, state: 'landed' };
   // Its outlet never reached the server, so the accountant goes by the name in the note.
   const { customerId, ...input } = entry.input;

@@ -95,7 +95,7 @@ export function createQueue({ storage, api, owner, newId, onWork }: QueueParts):
     publish();
   });
 
-  /** Whoever takes a caller must answer it: its timer no longer will. */
+  /** Removes the caller who waits for this entry and stops its timeout, so whoever calls this must resolve or reject it. */
   function takeCaller(id: string): Caller | undefined {
     const caller = callers.get(id);
     callers.delete(id);

@@ -27,7 +27,7 @@ export interface Sync {
   run: () => Promise<boolean>;
   /** For when the app comes back to the front. */
   resume(): void;
-  /** Runs now, on reconnecting and on a timer, until what it gives is called. */
+  /** Syncs now, on reconnecting and on a timer. Call the function that it returns to stop. */
   start(): () => void;
 }
 

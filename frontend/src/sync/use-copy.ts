@@ -40,7 +40,7 @@ export function useCopiedOrListed<Item, E extends Endpoint>(
   input: InputOf<E>,
 ): ListRead<Item | ItemOf<E>> {
   const fromCopy = useWorksFromCopy();
-  // A read that is switched off would still be set up anew at every key.
+  // The unused server read gets a fixed input, or it would be set up again at every key typed in the search box.
   const listed = useList(endpoint, fromCopy ? ({} as InputOf<E>) : input, { enabled: !fromCopy });
   return fromCopy ? { ...copied, asked: input } : listed;
 }

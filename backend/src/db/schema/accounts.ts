@@ -48,7 +48,7 @@ export const passkeys = accounts.table(
     credentialId: text().notNull().unique('passkeys_credential_id'),
     publicKey: bytes().notNull(),
     counter: bigint({ mode: 'number' }).notNull(),
-    /** Where it was made. */
+    /** The device on which the passkey was made. */
     deviceName: text(),
     createdAt: moment().notNull(),
     lastUsedAt: moment(),

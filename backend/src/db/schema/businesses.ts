@@ -7,7 +7,7 @@ import { moment } from './columns.ts';
 /** The role that a business's transaction takes. Unlike the tables' owner, it cannot see past a policy. */
 export const BUSINESS_ROLE = 'pedhi_business';
 
-// The setting reads as '' once a transaction that set it has ended.
+// Once a transaction that set `pedhi.business_id` has ended, PostgreSQL gives '' for it instead of null.
 export const currentBusinessId: SQL = sql`nullif(current_setting('pedhi.business_id', true), '')::uuid`;
 
 export function ownBusinessOnly(column: string): PgPolicy {

@@ -18,7 +18,7 @@ export const cardLinks = pgTable(
     /** Set when the gateway says that another amount was paid than was asked for. */
     reportedAmount: paise(),
     expiresAt: moment().notNull(),
-    /** Null once the gateway has nothing more to say. */
+    /** When to ask the gateway about the link again. Null once the link is finished. */
     nextCheckAt: moment(),
   },
   (table) => [

@@ -37,7 +37,7 @@ export const cashCollections = pgTable(
     /** Null for a container deposit, which names its customer instead. */
     paymentId: uuid(),
     customerId: uuid(),
-    /** The hand-over that this puts right, after a payment counted at it was reversed. */
+    /** The hand-over that this row corrects, after a payment counted at that hand-over was reversed. */
     corrects: uuid(),
     handoverId: uuid(),
     at: moment().notNull(),

@@ -21,7 +21,7 @@ export const deliveries = pgTable(
     orderId: uuid().notNull(),
     customerId: uuid().notNull(),
     assignedTo: uuid().notNull(),
-    /** Their phones may not have heard of the change, so what they report is still kept. */
+    /** Drivers who had this delivery before. Their phones may not know that it moved, so their reports are still kept. */
     formerAssignees: uuid().array().notNull().default([]),
     scheduledFor: date().notNull(),
     status: text({ enum: DELIVERY_STATUSES }).notNull(),

@@ -17,7 +17,7 @@ export const routeRepeats = pgTable(
     ...planColumns(),
     /** Empty once the route has stopped repeating. */
     weekdays: integer().array().notNull(),
-    /** Its days exist as rows of `routes` up to this one. */
+    /** The last day for which this pattern has made its rows in `routes`. */
     plannedThrough: date().notNull(),
     /** Days that were changed or removed by themselves, which the pattern leaves alone. */
     exceptDays: text().array().notNull(),

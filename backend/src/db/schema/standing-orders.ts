@@ -49,7 +49,7 @@ export const standingLines = pgTable(
   ],
 );
 
-/** One with no lines is a pause. */
+/** A change with no lines is a pause. */
 export const standingChanges = pgTable(
   'standing_changes',
   {
@@ -77,7 +77,10 @@ export const standingChangeLines = pgTable(
   ],
 );
 
-/** The key is what makes a day's order once. A row has the order, or else why it could not be made. */
+/**
+ * The primary key keeps a standing order from making two orders for one day. A row has the order, or why it could not
+ * be made.
+ */
 export const standingRuns = pgTable(
   'standing_runs',
   {

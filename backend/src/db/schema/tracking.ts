@@ -11,7 +11,7 @@ export const duties = pgTable(
     userId: uuid().notNull(),
     day: date().notNull(),
     startedAt: moment().notNull(),
-    /** The day's midnight, until the person ends it sooner. So no job has to end it. */
+    /** Midnight, unless the person ends the duty sooner. So no job has to end a forgotten duty. */
     endsAt: moment().notNull(),
     locationOn: boolean().notNull(),
   },

@@ -28,7 +28,7 @@ export function Price({ amount, unit }: { amount: number; unit: Unit }): VNode {
   );
 }
 
-/** It always stands beside the product's name, so it needs no words of its own. */
+/** The picture always stands beside the product's name, so it needs no alt text. */
 export function Thumbnail({ id, eager }: { id: string | null; eager?: boolean }): VNode {
   const { business } = useShop();
   if (!id)
@@ -70,7 +70,7 @@ interface EmptyProps {
   icon: IconName;
   title: string;
   hint: string;
-  /** It is all that the page has to say. */
+  /** The notice is the page's only content. */
   main?: boolean;
   children?: ComponentChildren;
 }

@@ -10,7 +10,7 @@ import { useShop } from './shop-context.ts';
 export interface PaymentProps {
   order: ShopperOrder;
   goods: OrderGoods;
-  /** Of the order's page. */
+  /** The path of the order's page. */
   path: string;
   upiId: string | null;
   cardLink: OpenCardLink | undefined;

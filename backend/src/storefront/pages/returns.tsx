@@ -19,7 +19,7 @@ export const QUANTITY_FIELD = 'qty-';
 const TYPE_ICONS = { return: 'cash', exchange: 'box' } as const;
 
 export interface ReturnsProps {
-  /** Of the order's page. */
+  /** The path of the order's page. */
   path: string;
   requests: ReturnDetail[];
   returnable: Returnable | Refusal;

@@ -19,7 +19,7 @@ import { sendPage } from '../pages/frame.tsx';
 import { inShop, readForm, type Shop, whileOpen } from '../shop.ts';
 import { onSale } from './catalogue.tsx';
 
-/** What is shown becomes the cart, so each change is put to the shopper once. */
+/** Saves the reviewed cart too, so that a change of price or stock is shown to the shopper only once. */
 async function cartToShow(shop: Shop, response: Response): Promise<ReviewedCart> {
   const cart = await inShop(shop, (scope) => reviewCart(scope, shop.store, shop.cart));
   if (cart.changes.length > 0) saveCart(shop, response, cart.lines);

@@ -45,7 +45,7 @@ const returnForm = newReturn.extend({ id: field.id });
 interface OrderVisit {
   shop: Shop;
   orderId: string;
-  /** Of the order's own page. */
+  /** The path of the order's own page. */
   path: string;
   request: Request;
   response: Response;

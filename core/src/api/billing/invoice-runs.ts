@@ -12,7 +12,7 @@ import { refusals } from '../refusals.ts';
 /** Each customer may have a month of orders, so a run takes fewer of them than of single orders. */
 export const MAX_CUSTOMERS_AT_ONCE = 50;
 
-/** Both days count. */
+/** `from` and `to` are both included. */
 const period = statementPeriod.safeExtend({ from: field.day, to: field.day });
 export type Period = z.infer<typeof period>;
 

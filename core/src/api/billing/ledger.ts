@@ -33,7 +33,7 @@ const ledgerRow = z.object({
   phone: z.string().nullable(),
   balance: z.number(),
   deliveredUnbilled: z.number(),
-  /** Of the unpaid invoice that fell, or falls, due first. */
+  /** The earliest due date among the unpaid invoices. */
   firstDueOn: z.string().nullable(),
 });
 export type LedgerRow = z.infer<typeof ledgerRow>;

@@ -49,7 +49,7 @@ export type ListedPayment = z.infer<typeof listedPayment>;
 const paymentDetail = listedPayment.extend({
   invoiceNumber: z.string().nullable(),
   orderNumber: z.string().nullable(),
-  /** One that names no record went to opening dues. */
+  /** An allocation with neither an invoice nor a refund went to opening dues. */
   allocations: z.array(
     z.object({
       invoiceId: z.string().nullable(),

@@ -39,7 +39,7 @@ export type Product = z.infer<typeof product>;
 
 export const company = field.text(60).overwrite((name) => name.replace(/\s+/g, ' '));
 
-/** Stock is not among them: only a movement changes it. */
+/** `stock` is not among these fields: only a stock movement changes it. */
 const productFields = z.object({
   name: field.name,
   sku: field.text(MAX_SKU_LENGTH),

@@ -29,7 +29,7 @@ export const deviceName = field.optional(field.text(MAX_DEVICE_NAME));
 const device = z.object({
   id: z.string(),
   deviceName: z.string().nullable(),
-  /** The one that is asking. */
+  /** The device that made this request. */
   current: z.boolean(),
   createdAt: z.string(),
   /** To within an hour. */

@@ -52,7 +52,7 @@ export function FormScreen<Values extends FieldValues, Checked, Edited extends V
     },
     { editing, onChangedMeanwhile },
   );
-  // Read at every render, since the form follows only what has been read.
+  // Read at every render, because react-hook-form tracks only the parts of `formState` that a render has read.
   const changed = Object.keys(form.formState.dirtyFields).length > 0;
   usePreventRemove(askBeforeLeaving && changed, ({ data }) =>
     saving.current ? navigation.dispatch(data.action) : setLeaving(data.action),

@@ -76,7 +76,8 @@ export function useSubmission<Values extends FieldValues, Checked, Edited extend
     return form.handleSubmit(
       (values) => send({ typed, save: () => onSubmit(values, version) }),
       async (errors) => {
-        // Fields that passed before a lost try and fail unchanged have had their limits lowered, perhaps by that very try.
+        // If the same values were valid for a try whose reply was lost, that try may have landed and lowered the limits,
+        // as a credit note does. Send it again to find out.
         const lost = lostTry.current;
         if (lost?.typed !== typed || problemsIn(errors).some(({ path }) => !shownFields.has(path))) return;
         form.clearErrors();

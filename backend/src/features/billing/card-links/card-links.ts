@@ -21,7 +21,7 @@ export async function hasGateway(scope: Scope): Promise<boolean> {
   return (await cardSettingsOf(scope)).ready;
 }
 
-/** It replaces any open link for the same invoice, order or account. */
+/** The new link replaces any open link for the same invoice, order or account. */
 export async function requestCardLink(
   scope: Scope,
   { returnUrl, minutes = WEEK_MINUTES, ...asked }: NewCardLink,

@@ -48,10 +48,11 @@ async function announce(
 ): Promise<void> {
   const sentTo = scope.services.sms && payment.status === 'pending' && link.status === 'open' ? phone : null;
   await scope.db.update(payments).set({ gatewayRef: link.id }).where(eq(payments.id, payment.id));
-  // It may have been given up while the gateway was making it. Now it can be paid, so it is watched until it is closed.
+  // The payment may have been cancelled while the gateway was making its link. The link can still be paid, so it is polled
+  // until it closes.
   await updateLink(scope, payment.id, { url: link.url, sentTo, nextCheckAt: scope.now });
   if (!sentTo) return;
-  // The rupee sign would make it a Unicode message, which holds less than half as much.
+  // A ₹ would make the SMS a Unicode message, which holds 70 characters instead of 160.
   const sum = formatRupees(payment.amount).replace('₹', 'Rs ');
   const text = `${scope.business.legalName} requests ${sum}${document ? ` for ${document}` : ''}. Pay by card: ${link.url}`;
   await enqueue(scope, sendSms, { to: sentTo, text });

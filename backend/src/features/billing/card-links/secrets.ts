@@ -39,7 +39,7 @@ export function unsealKey(services: Services, businessId: string, sealed: Buffer
   }
 }
 
-/** Each link has its own, so a notice is good for that link alone and outlives a change of merchant key. */
+/** Each link has its own secret, so a notice is good for that link alone and outlives a change of merchant key. */
 export function noticeSecret(services: Services, businessId: string, paymentId: string): string {
   return derive(services, `card notice ${businessId} ${paymentId}`).toString('hex');
 }

@@ -14,7 +14,7 @@ import { getCashHolder } from './reads.ts';
 
 const insertCollections = insertRows(cashCollections);
 
-/** What the Owner or the accountant takes is in the office already. */
+/** Whether this is the Owner or the accountant, whose cash needs no hand-over. */
 async function isOffice({ db, actor }: Scope, userId: string): Promise<boolean> {
   const { role } =
     userId === actor?.userId

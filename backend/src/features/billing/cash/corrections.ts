@@ -14,7 +14,7 @@ export type CashPayment = Pick<
   'id' | 'method' | 'amount' | 'customerId' | 'collectedBy' | 'at'
 >;
 
-/** One person's hand-overs and corrections take turns. */
+/** Locks one person's cash, so that their hand-overs and corrections run one at a time. */
 export async function lockHolder({ db }: Scope, holderId: string): Promise<void> {
   await db
     .select({ id: memberships.id })

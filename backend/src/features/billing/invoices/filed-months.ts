@@ -12,7 +12,7 @@ export async function filingOf({ db }: Scope, month: Month): Promise<Filing> {
 }
 
 export async function markFiled(scope: Scope, month: Month): Promise<Filing> {
-  // New invoices and credit notes are dated today, and must not land in a month that is filed.
+  // The current month cannot be filed, because new invoices and credit notes are still being dated in it.
   if (month >= monthOf(scope.today)) throw refuseFiling.month_not_over();
   const [marked] = await scope.db
     .insert(filedMonths)

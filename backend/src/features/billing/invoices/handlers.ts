@@ -35,7 +35,7 @@ const billingHandlers = implement(invoiceApi, {
   },
 
   async createInvoice(scope, { orderId, ...typed }) {
-    // The input's own check has made sure that one without an order has a customer and lines.
+    // The input's schema has made sure that an invoice without an order has a customer and lines.
     const { id } = orderId
       ? await invoiceOrders(scope, [orderId], typed)
       : await issueBlankInvoice(scope, typed as BlankInvoice);

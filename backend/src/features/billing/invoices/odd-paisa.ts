@@ -5,7 +5,10 @@ import { counters } from '../../../db/schema/counters.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { seriesOf } from './numbers.ts';
 
-/** Gives the first odd paisa to the half that the year's documents have left behind. */
+/**
+ * Tax of 5 paise splits as 3 and 2. This gives the first such extra paisa to CGST or SGST, whichever is behind this
+ * year.
+ */
 export async function withOddPaisa<Bill extends Totals & { lines: TaxAmounts[] }>(
   scope: Scope,
   bill: Bill,

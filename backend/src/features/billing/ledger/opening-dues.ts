@@ -30,7 +30,7 @@ export async function setOpeningDues(
     scope,
     changes.map(({ recordId }) => recordId),
   );
-  // The first figures of an import would bury the rest of the trail.
+  // An import's first opening dues are not audited: thousands of entries would bury the rest of the audit trail.
   const notable = changes.filter(({ before }) => before !== 0 || dues.length === 1);
   for (let start = 0; start < notable.length; start += AUDITS_AT_A_TIME)
     await audit(scope, ...notable.slice(start, start + AUDITS_AT_A_TIME));

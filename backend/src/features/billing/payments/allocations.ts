@@ -11,7 +11,7 @@ import { voidExcessLinks } from './void-links.ts';
 import { addPaid } from '../invoices/settlement.ts';
 import type { Due } from './dues.ts';
 
-/** One that names no payment is the opening advance. */
+/** Money that can be set against dues. With no `paymentId` it is the customer's opening advance. */
 export interface Credit {
   paymentId: string | null;
   amount: number;
@@ -35,7 +35,10 @@ function totalsBy(pairs: Allocation[], key: 'paymentId' | 'invoiceId' | 'refundI
   return totals;
 }
 
-/** For a payment whose own row already leaves these amounts out of `unallocated`. */
+/**
+ * Saves allocations and lowers the dues they pay. Unlike `allocate`, it leaves the payment's `unallocated` to the
+ * caller.
+ */
 export async function payDues(scope: Scope, customerId: string, pairs: Allocation[]): Promise<void> {
   const { db } = scope;
   await insertAllocations(db, pairs);

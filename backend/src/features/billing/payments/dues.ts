@@ -9,7 +9,7 @@ import type { Scope } from '../../../db/scope.ts';
 import type { Account } from '../../catalogue/balances/balances.ts';
 import { dueOnInvoice, invoiceIsUnpaid } from '../invoices/settlement.ts';
 
-/** One that names no record is the opening dues. */
+/** Something that a customer owes. With neither `invoiceId` nor `refundId` it is their opening dues. */
 export interface Due {
   invoiceId?: string | null;
   refundId?: string | null;
@@ -66,7 +66,7 @@ export async function gather<Row extends { amount: number; place: number }>(
   return rows;
 }
 
-/** What is owed on no invoice and then invoices, oldest first, as far as `enough` paise reach. */
+/** Opening dues and uncovered refunds first, then invoices from the oldest, until they come to `enough` paise. */
 export async function oldestDues({ db }: Scope, account: Account, enough: number): Promise<Due[]> {
   const customerId = account.id;
   const unbilled = [

@@ -41,7 +41,7 @@ type Money = Pick<PaymentRow, 'id' | 'amount' | 'method' | 'invoiceId' | 'orderI
   customerId: string;
 };
 
-/** What a payment is for. With no `dues` it names nothing, and goes to the oldest. */
+/** What a payment is for. Without `dues`, the money goes to the customer's oldest dues. */
 interface Purpose {
   columns: Pick<PaymentRow, 'invoiceId' | 'orderId' | 'held' | 'fromStore'>;
   dues?: Due[];
@@ -168,7 +168,10 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
   return payment;
 }
 
-/** Money that was taken is never dropped, so this asks nothing about whose it is. The accountant settles that. */
+/**
+ * Saves a field payment that the server had refused, as pending. Its customer need not be known: the accountant
+ * settles that.
+ */
 export async function handInPayment(scope: Scope, given: HandIn): Promise<PaymentRow> {
   const taken = { at: noLaterThanNow(scope, given.at), collectedBy: scope.actor?.userId };
   const payment = found(

@@ -79,7 +79,7 @@ const findPayment = prepared<{ id: string; collectedBy?: string }>()((db, { id, 
       ...listColumns,
       invoiceNumber: invoices.number,
       orderNumber: orders.number,
-      // Drizzle reads a left-joined group as null when its first column is.
+      // Drizzle makes this whole object null when its first column is null, so a column that is never null comes first.
       link: {
         expiresAt: cardLinks.expiresAt,
         url: cardLinks.url,

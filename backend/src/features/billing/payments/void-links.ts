@@ -44,7 +44,7 @@ export async function voidExcessLinks(
   customerIds: string[],
 ): Promise<{ id: string; limit: number }[]> {
   const theirs = and(sql`${payments.customerId} = any(${sql.param(customerIds)})`, isPendingLink);
-  // Most customers have none, and planning the query below costs more than this look.
+  // Most customers have no open link, and this count is cheaper than planning the query below.
   if ((await scope.db.$count(payments, theirs)) === 0) return [];
   const links = await scope.db
     .select({

@@ -86,7 +86,8 @@ export async function lockCustomer(scope: Scope, id: string): Promise<CustomerRo
 }
 
 export async function lockAccount(scope: Scope, id: string): Promise<Account> {
-  // Read after the lock, because a statement that waited for it would see other tables as they were before.
+  // Lock first and read in a second statement: one that waited for the lock would still see the other tables as they were
+  // before the wait.
   await lockCustomer(scope, id);
   return found(await scope.db.select(accountColumns).from(customers).where(eq(customers.id, id)));
 }

@@ -4,7 +4,10 @@ import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { lockProducts } from '../stock/stock.ts';
 
-/** Without ids, every product that is not archived, though none is listed for nothing. Gives the number that changed. */
+/**
+ * Lists or unlists products in the store, and gives how many changed. Without ids it takes all that are not archived,
+ * but lists none priced at 0.
+ */
 export async function setListed(scope: Scope, listed: boolean, ids?: string[]): Promise<number> {
   if (ids) await lockProducts(scope, ids);
   const all = and(eq(products.archived, false), listed ? gt(products.price, 0) : undefined);

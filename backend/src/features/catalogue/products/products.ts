@@ -34,7 +34,7 @@ const { description, lowOnStock, skuKey, searchText, nameHash, skuHash, changedI
   getTableColumns(products);
 export const listedProductColumns = listed;
 
-/** The ids of those whose stock or orders would mean something else in another unit. */
+/** The ids of the products whose unit can no longer change, because stock or orders are counted in it. */
 export async function withFixedUnit(
   { db }: Scope,
   candidates: Pick<Product, 'id' | 'stock'>[],
@@ -42,7 +42,7 @@ export async function withFixedUnit(
   const fixed = new Set(candidates.filter(({ stock }) => stock > 0).map(({ id }) => id));
   const others = candidates.map(({ id }) => id).filter((id) => !fixed.has(id));
   if (others.length === 0) return fixed;
-  // The limit keeps each a look-up for one row, however many orders have the product.
+  // `limit 1` stops at the product's first line, however many orders have it.
   const isOn = (lines: PgTable): SQL => sql`(select true from ${lines} where product_id = asked.id limit 1)`;
   const used = await db
     .select({ id: sql<string>`asked.id` })

@@ -40,7 +40,8 @@ async function freeFromHolds(book: StockBook, level: Level, qty: number): Promis
   const { name } = productIn(book.products, level.productId);
   const refusal = refuseStock.counted_below_held({ name, held: level.reserved });
   for (const hold of draw(newestFirst, qty).drawn) {
-    // Hidden while the hold moves, so that what one order gives up is not picked for the next.
+    // The lot's free goods are hidden while the hold moves, so that the goods which one order gives up are not picked for
+    // the next.
     const { onHand } = level;
     level.onHand = level.reserved;
     const { shortages } = moveHold(book, hold);
@@ -79,7 +80,7 @@ export async function count(book: StockBook, source: Source, lines: readonly Cou
   await saveStock(book);
 }
 
-/** Goods that were turned away at a door and wait for approval are the first that a surplus can be. It frees them. */
+/** A surplus at a count is first taken to be goods refused at a door that still await approval. This frees those goods. */
 async function freeRefusedGoods(book: StockBook, productId: string, surplus: number): Promise<void> {
   const { held, broughtBack } = await lotsOfProduct(book.scope, productId);
   const back = held.filter(

@@ -29,7 +29,11 @@ export function reserve(book: StockBook, lines: readonly OrderedGoods[]): void {
 }
 
 /** Frees whatever these orders still hold, so a repeat frees nothing. `returned` is for goods turned away at the door. */
-export async function release(book: StockBook, orderIds: string[], kind: 'released' | 'returned'): Promise<void> {
+export async function release(
+  book: StockBook,
+  orderIds: string[],
+  kind: 'released' | 'returned',
+): Promise<void> {
   for (const lot of (await lotsOfOrders(book.scope, orderIds)).held)
     move(book, ofOrder(lot.saleId), kind, lot, { reserved: -lot.qty });
   await saveStock(book);
@@ -45,7 +49,9 @@ export function freshen(
   const stale: SaleLot[] = [];
   const lots = held.flatMap((hold) => {
     if (!isExpired(book, hold, day)) return hold;
-    const own = lines.filter(({ orderId, productId }) => orderId === hold.saleId && productId === hold.productId);
+    const own = lines.filter(
+      ({ orderId, productId }) => orderId === hold.saleId && productId === hold.productId,
+    );
     const moved = moveHold(book, hold, Math.max(0, ...own.map(({ soldAt = 0 }) => soldAt)));
     if (moved.shortages.length > 0) stale.push(hold);
     return moved.lots;
@@ -95,7 +101,8 @@ async function putBack(
       onHand: qty,
       reserved: kind === 'brought_back' ? qty : 0,
     });
-    // They first undo their own leaving, so that a sale's movements always tell which lots are still out.
+    // Goods first return to the lot that they left, and only then are transferred, so that a sale's movements show which
+    // lots are still out.
     move(book, source, kind, lot, change(lot.qty));
     const placeId =
       lot.toPlaceId ?? (closed.some(({ id }) => id === lot.placeId) ? mainGodownId(book.scope) : lot.placeId);
@@ -107,7 +114,10 @@ async function putBack(
 }
 
 /** Finds returning goods among those that left, the last to be picked first. No more comes back than went. */
-function lotsComingBack(gone: SaleLot[], goods: readonly GoodsBack[]): (LotQty & { toPlaceId?: string | null })[] {
+function lotsComingBack(
+  gone: SaleLot[],
+  goods: readonly GoodsBack[],
+): (LotQty & { toPlaceId?: string | null })[] {
   const pool = [...gone].reverse();
   return goods.flatMap(({ productId, qty, batchId, placeId, condition = 'saleable' }) => {
     const lots = pool
@@ -128,7 +138,12 @@ export async function bringBack(
   day?: Day,
 ): Promise<void> {
   const { gone } = await lotsOfOrders(book.scope, [orderId]);
-  await putBack(book, { ...ofOrder(orderId), day }, 'brought_back', goods === 'all' ? gone : lotsComingBack(gone, goods));
+  await putBack(
+    book,
+    { ...ofOrder(orderId), day },
+    'brought_back',
+    goods === 'all' ? gone : lotsComingBack(gone, goods),
+  );
 }
 
 /** Goods that a customer had, or all of them, come back in their own batches. The source names the order or typed invoice. */
@@ -138,7 +153,9 @@ export async function takeBack(
   goods: readonly GoodsBack[] | 'all',
 ): Promise<LotQty[]> {
   const { orderId, invoiceId = '' } = source;
-  const { gone } = await (orderId ? lotsOfOrders(book.scope, [orderId]) : lotsOfInvoice(book.scope, invoiceId));
+  const { gone } = await (orderId
+    ? lotsOfOrders(book.scope, [orderId])
+    : lotsOfInvoice(book.scope, invoiceId));
   const lots = goods === 'all' ? gone : lotsComingBack(gone, goods);
   await putBack(book, source, 'returned', lots);
   return lots;

@@ -16,7 +16,7 @@ import { bringBackStock, restockRefused, sendOutStock } from '../../selling/orde
 import type { OrderedGoods } from '../../catalogue/stock/sales.ts';
 import { changeStops, type Stop } from './stops.ts';
 
-/** `gone` is for a trip that is heard of only when its goods are delivered. */
+/** Pass `gone` when the server learns of the trip only from its "Delivered", so the goods have left already. */
 export async function markStarted(scope: Scope, stops: Stop[], at?: Moment, gone = false): Promise<void> {
   await moveOrders(
     scope,

@@ -71,7 +71,7 @@ export function objectionTo(scope: MemberScope, stop: Stop, action: DeliveryActi
     : refuseDelivery.wrong_delivery_state({ number, stage: stageOf(stop) });
 }
 
-/** Parts the items that may go ahead from those that may not, which it names by customer. */
+/** Splits items into those that may go ahead and those that are refused. A refused one is named by its customer. */
 export async function sortOut<Item extends { id: string; order: OrderRow }>(
   { db, language }: Scope,
   items: Item[],
@@ -105,7 +105,7 @@ export async function sortOut<Item extends { id: string; order: OrderRow }>(
 
 type Changes = Partial<Omit<DeliveryRow, 'seq' | 'swaps'>>;
 
-/** Keeps the stops themselves current, so that steps can follow one another. */
+/** Updates the rows and the `stops` objects too, so that the caller's next step sees the change. */
 export async function changeStops({ db }: Scope, stops: Stop[], changes: Changes): Promise<void> {
   if (stops.length > 0)
     await db

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { deliveries, isOpenDelivery } from '../../../db/schema/deliveries.ts';
 import type { Scope } from '../../../db/scope.ts';
 
-/** The caller holds the order's lock, which is what keeps its deliveries still. */
+/** The caller holds the order's lock, which also guards the order's deliveries. */
 export async function withdrawDeliveries({ db, now }: Scope, orderId: string): Promise<void> {
   await db
     .update(deliveries)

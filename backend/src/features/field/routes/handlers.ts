@@ -58,7 +58,7 @@ async function readRoute(scope: MemberScope, id: string): Promise<z.input<typeof
   };
 }
 
-/** Its pattern is locked first. */
+/** Locks the route's repeating pattern, and then the route. */
 async function lockRoute(scope: MemberScope, id: string): Promise<typeof routes.$inferSelect> {
   const { repeatId } = found(await scope.db.select().from(routes).where(eq(routes.id, id)));
   await setDaysApart(scope, repeatId, []);
@@ -67,7 +67,7 @@ async function lockRoute(scope: MemberScope, id: string): Promise<typeof routes.
 
 async function checkPlan(scope: MemberScope, { assignedTo, customerIds }: Partial<RoutePlan>): Promise<void> {
   if (assignedTo) await requireAssignee(scope, assignedTo, 'duty.work');
-  // An array cannot have a foreign key.
+  // The outlets are checked here, because an array column cannot have a foreign key.
   if (customerIds && (await stopsAt(scope, customerIds)).size < customerIds.length) throw refuse.not_found();
 }
 
@@ -88,7 +88,8 @@ export const routeHandlers = implement(routeApi, {
     const before = await lockRoute(scope, id);
     const shown = await readRoute(scope, id);
     requireVersion(routeDetail, shown, version);
-    // No weekdays, for a route that no longer repeats, asks nothing of the days that are left of it.
+    // The form of a route that has stopped repeating sends `weekdays: []` again. That must not remove the route's
+    // remaining days.
     const weekdays = sentDays?.length === 0 && shown.weekdays.length === 0 ? undefined : sentDays;
     await checkPlan(scope, changes);
     const { date, assignedTo } = { ...before, ...changes };

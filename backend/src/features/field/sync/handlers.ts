@@ -17,7 +17,10 @@ import { readCursor, readPresent, writeCursor } from './snapshots.ts';
 
 const REACH_DAYS = 7;
 
-/** For short lists whose records are made from many tables, so that no one stamp says when they changed. */
+/**
+ * Compares a short list with the phone's by digest. It is for records made from many tables, which have no one change
+ * stamp.
+ */
 function changeTo<Item>(records: Item[], held: string[]): ListChange<Item> {
   const onPhone = new Set(held);
   const list = records.map((record) => {

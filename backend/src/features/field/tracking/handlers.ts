@@ -67,7 +67,7 @@ export const trackingHandlers = implement(trackingApi, {
         .where(eq(duties.id, id))
         .returning(),
     );
-    // An end that was queued arrives late, and what was taken since was taken off duty.
+    // An end of duty that was queued offline arrives late. Pings taken after it were off duty, so they are deleted.
     await db
       .delete(locationPings)
       .where(

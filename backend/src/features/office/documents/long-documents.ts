@@ -13,7 +13,7 @@ export async function queueIfLong(scope: Scope, parent: PgColumn, id: string): P
   if ((await scope.db.$count(parent.table, eq(parent, id))) > MANY_LINES) requireHeavyTurn(scope);
 }
 
-/** Does a step that keeps the server to itself. After one of a long document, other requests go first. */
+/** Runs a step that blocks the event loop. For a long document it then pauses, so that other requests are answered. */
 export async function thenPause<Result>({ heavy }: Scope, step: () => Result): Promise<Result> {
   const result = step();
   if (heavy) await setTimeout(PAUSE_MS);

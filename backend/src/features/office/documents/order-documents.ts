@@ -117,7 +117,7 @@ async function goodsCarried(scope: Scope, order: Order): Promise<PrintedSale> {
     return { ...line, unitPrice: (sold ?? line).unitPrice, refusedQty: 0, returnedQty: 0 };
   });
   const { rates, ...tax } = await taxOn(scope, order);
-  // Only a shopper's own order has a total to keep.
+  // A replacement is priced as a manual order: only the shopper's original order has an agreed total to keep.
   const sale = priceKept(replacesOrderId ? { ...order, source: 'manual' } : order, lines, rates, tax.taxMode);
   return { ...sale, ...tax, lines: sale.lines.map((line) => ({ ...line, description: line.name })) };
 }

@@ -4,7 +4,7 @@ import type { VNode } from 'preact';
 export type Part = VNode | null;
 export type TypeStyle = 'title' | 'large' | 'strong' | 'body' | 'faint' | 'label';
 
-/** So that something can be left out with `&&`. */
+/** Lets a part be left out with `&&`, as in `hasGstin && gstinPart`. */
 export type Maybe<Thing> = Thing | false | null | undefined | '';
 
 export function present<Thing>(things: Maybe<Thing>[]): Thing[] {

@@ -66,7 +66,7 @@ function showFailedFormulas(xml: string): string {
     .replace(/ t="e"(?=[^<>]{0,99}>)/g, ' t="str"');
 }
 
-/** The parser is given only what was measured. */
+/** Zips again only the XML that was counted against the limits, so that the parser sees nothing else. */
 export async function repack(file: Uint8Array): Promise<Uint8Array> {
   const parts: Record<string, Uint8Array> = {};
   for (const [name, chunks] of await unpackXml(file)) {
@@ -77,4 +77,3 @@ export async function repack(file: Uint8Array): Promise<Uint8Array> {
   }
   return zipSync(parts, { level: 0 });
 }
-

@@ -12,7 +12,10 @@ import type { Gstr1 } from './return-figures.ts';
 const DOCUMENT_TABLES = ['b2b', 'b2cl', 'cdnr', 'cdnur'] as const;
 const NO_SUMMARIES = { b2cs: [], nil: [], hsn_b2b: [], hsn_b2c: [], docs: [] };
 
-/** The parts of the whole return, or of one table. The summaries go whole in the first, and a document in one. */
+/**
+ * Splits the return, or one table, into files that the portal takes. The summaries all go in the first, and no
+ * document is split.
+ */
 export function partsOf(gstr1: Gstr1, only?: Gstr1Table): Gstr1[] {
   const tables = DOCUMENT_TABLES.filter((table) => !only || table === only);
   const documents = tables.flatMap((table) =>

@@ -25,7 +25,10 @@ const invoice = sql`(select json_build_object('net', bill.total - bill.credited,
     'shared', bill.order_id is null)
   from ${invoices} bill where bill.id = orders.invoice_id)`;
 
-/** A guest has one order, so their money counts even if it does not name it. */
+/**
+ * The payments made for the order. A store guest has only one order, so a payment of theirs counts even without an
+ * `orderId`.
+ */
 const ownPayments = sql`(select json_build_object(
     'total', coalesce(sum(own.amount), 0),
     'held', coalesce(sum(own.unallocated) filter (where own.held), 0),
@@ -44,7 +47,10 @@ const isLive = (stop: SQL): SQL => sql`${stop}.status <> 'failed' and ${stop}.wi
 const turnOf = (stop: SQL): SQL =>
   sql`(coalesce(${stop}.finished_at, 'infinity'), ${stop}.scheduled_for, ${stop}.seq)`;
 
-/** Looked for only where there is an advance to claim. */
+/**
+ * What the customer's earlier unbilled deliveries will take of their advance. It is worked out only when there is an
+ * advance.
+ */
 const claimsAhead = sql`case when orders.invoice_id is null and ${balance} < 0 then (
   select coalesce(sum(greatest(0, unbilled.total - other.refused_value -
     (select coalesce(sum(unallocated), 0) from ${payments} where order_id = unbilled.id and held))), 0)
@@ -53,7 +59,7 @@ const claimsAhead = sql`case when orders.invoice_id is null and ${balance} < 0 t
   where not exists (select from ${deliveries} own where own.order_id = orders.id and ${isLive(sql`own`)}
     and ${turnOf(sql`own`)} <= ${turnOf(sql`other`)})) else 0 end`;
 
-/** The carrier asked for the price as it stood when the parcel left. */
+/** The cash on delivery that the carrier took: the order's total, less credit notes issued before the parcel left. */
 const paidAtHandover = sql`coalesce(case when orders.source = 'store' then (
   select orders.total - (select coalesce(sum(note.total), 0) from ${creditNotes} note
     where note.invoice_id = orders.invoice_id and note.issued_at < parcel.shipped_at)

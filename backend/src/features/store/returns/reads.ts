@@ -75,7 +75,8 @@ async function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]>
     .leftJoin(replacement, eq(replacement.id, returnRequests.replacementOrderId))
     .where(which)
     .orderBy(returnRequests.seq);
-  // What a credit note frees of an account customer's payments belongs to no one order.
+  // For a customer with an account, the refund is their spare credit: money that a credit note frees is tied to no one
+  // order.
   return rows.map(({ owed, credit, ...request }) => ({
     ...request,
     refundDue: Math.max(owed.owedBack, credit),

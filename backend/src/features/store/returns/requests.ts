@@ -58,7 +58,7 @@ export async function requestReturn(
   return found(saved).id;
 }
 
-/** A request takes turns by its order's lock, so it is read again once that is held. */
+/** Locks the request's order, which guards its requests, and then reads the request again. */
 export async function lockRequest(
   scope: Scope,
   id: string,

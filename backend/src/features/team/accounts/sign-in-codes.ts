@@ -6,15 +6,15 @@ import type { Visit } from '../../../http/route.ts';
 import { CODE_MINUTES, endCode, issueCode, tryCode } from './codes.ts';
 import { type Allowance, DAY, MINUTE, refundTries, spendTries } from './tries.ts';
 
-// A code that gets used gives its tries back, so a whole team can sign in from behind one address.
-// One address runs out well before the email does, so a stranger there cannot lock its owner out.
+// A code that gets used gives its tries back, so a whole team can sign in from behind one IP address.
+// One IP address runs out of tries well before the email does, so a stranger cannot lock the email's owner out.
 const codeAllowances = (email: string, address: string): Allowance[] => [
   { name: 'codes', who: `${email} ${address}`, tries: 5, seconds: 15 * MINUTE },
   { name: 'codes-per-email', who: email, tries: 30, seconds: 60 * MINUTE },
   { name: 'codes-per-address', who: address, tries: 300, seconds: 15 * MINUTE },
 ];
 
-// These span codes, so asking for new ones slowly buys no more guesses.
+// Guesses are counted across codes, so asking for a new code brings no more guesses.
 const guessAllowances = (email: string, address: string): Allowance[] => [
   { name: 'guesses', who: `${email} ${address}`, tries: 15, seconds: DAY },
   { name: 'guesses-per-email', who: email, tries: 35, seconds: DAY },
@@ -51,7 +51,7 @@ export async function sendSignInCode(visit: Visit, email: string, alsoBySms = fa
   const logFault = (fault: unknown): void => log.error({ fault }, 'sign-in code not sent');
 
   if (alsoBySms) {
-    // Waiting for the text would show that there is a number to send it to, and the text must not hang on the mail.
+    // The SMS is not awaited: the delay would reveal that the account has a phone. It is sent even if the mail fails.
     for (const sending of [mailing, textCode(visit, email, message.text)]) sending.catch(logFault);
     return;
   }

@@ -85,7 +85,7 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
   const { data } = read;
   const stands = !!data && data.status !== 'cancelled' && data.lines.some((line) => leftToCredit(line) > 0);
   const orderCancelled = stands && data.orderStatus === 'cancelled';
-  // Its money is for the invoice that takes its place.
+  // A cancelled invoice's payments are meant for the invoice that will replace it.
   const toReissue = !!useReissueForm(data);
   const Footer = orderCancelled ? Corrections : NextSteps;
   return (

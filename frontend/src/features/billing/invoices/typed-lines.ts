@@ -6,7 +6,7 @@ import type { Price } from '@pedhi/core/rules/customer-prices';
 import { z } from 'zod';
 
 export type TypedLine = Partial<z.input<typeof newInvoiceLine>> & {
-  /** Of the line's product. */
+  /** The price of the line's product. */
   listPrice?: Partial<Price>;
   /** It comes from a cancelled invoice, and starts at the price that was billed. */
   billedBefore?: boolean;

@@ -49,7 +49,7 @@ function InvoicePicker({ customerId, onPick, onClose }: InvoicePickerProps): Rea
 
 interface InvoiceFieldProps {
   customerId: string;
-  /** Of the chosen invoice, once it has loaded. */
+  /** The chosen invoice's number, once it has loaded. */
   number: string | undefined;
   hint: string | undefined;
 }

@@ -93,7 +93,7 @@ function PaymentForm({
   const atTheCounter = !!customerId && !can('payments.manage');
   // While a payment is being saved, the balance may already count it.
   const excess = saving ? 0 : outstanding.excess;
-  // Money that has been taken cannot be mended into a request for it.
+  // A refused payment is money already taken, so correcting it cannot turn it into a card link.
   const ways = WAYS.filter((value) => !mend || value !== 'card_link');
 
   async function submit(values: z.output<typeof paymentForm>): Promise<void> {

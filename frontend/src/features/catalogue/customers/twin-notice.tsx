@@ -16,7 +16,7 @@ function TwinWithPhone({ phone }: { phone: string }): ReactElement | null {
   const twin = useCustomers({ q: phone }).data?.find(
     (other) => other.id !== getValues('id') && other.phone === phone && isSameName(other.name, name),
   );
-  // While it is being saved, the customer would find itself.
+  // While the form is saving, the new customer could match itself as a duplicate.
   if (!twin || isSubmitting) return null;
   return <Notice tone="warning" title={t('twin', { name: twin.name })} message={twin.address} />;
 }

@@ -35,7 +35,7 @@ export function useProducts(query: ProductQuery): ListRead<Product> {
   return useCopiedOrListed(copied, productApi.listProducts, query);
 }
 
-/** One that the copy lacks, such as an archived product, is asked of the server. */
+/** A product that the phone's copy lacks, such as an archived one, is fetched from the server. */
 export function useProduct(id: string): Read<Product> {
   const { data: lookUp, ...copy } = useCopiedProductLookup();
   const copied = useWorksFromCopy() ? lookUp?.(id) : undefined;

@@ -21,7 +21,7 @@ export function SecondRouteNotice({ ownId }: { ownId?: string }): ReactElement |
   ).data?.filter(({ id }) => id !== ownId);
   const theirs = assignedTo ? others?.find((route) => route.assignedTo === assignedTo) : undefined;
   const namesake = others?.find((route) => isSameName(route.name, name ?? ''));
-  // While it is being saved, a new route would find itself.
+  // While the form is saving, the new route could be counted as the person's second route.
   if (isSubmitting) return null;
   if (theirs)
     return (

@@ -13,7 +13,7 @@ const POLL_MS = 20_000;
 /** Refreshes a read for as long as its screen is in front, and gives the time that ages are counted from. */
 export function useLive(refresh: () => unknown): number {
   const [now, setNow] = useState(Date.now);
-  // Only once it is behind, so that a screen that has just opened is not drawn twice.
+  // The time changes only when it is stale, so that a screen that has just opened is not drawn twice.
   const catchUp = useCallback(() => {
     const time = Date.now();
     setNow((shown) => (time - shown > POLL_MS / 2 ? time : shown));

@@ -196,7 +196,7 @@ const styles = StyleSheet.create({
   },
   price: { flexShrink: 1 },
   wholeLine: { width: '100%' },
-  // As high when plain as when it can be tapped, so that the steppers stay under the thumb.
+  // The price row has one height whether or not it can be tapped, so that the steppers below it do not jump.
   terms: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
   wideTerms: {
     width: '100%',

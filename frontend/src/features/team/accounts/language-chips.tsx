@@ -7,7 +7,7 @@ import { useWrite } from '@/src/api/use-write';
 import { useSession } from '@/src/auth/use-session';
 import { Chips, type Option } from '@/src/components/chips';
 
-// Each in its own script, so that it can be found from the other.
+// Each language is named in its own script, so that it can be found whichever one is showing.
 const OPTIONS: Option<Language>[] = [
   { value: 'en', label: 'English' },
   { value: 'hi', label: 'हिन्दी' },
