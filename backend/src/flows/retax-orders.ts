@@ -9,6 +9,7 @@ import { awaitsInvoice, orderLines, orders } from '../db/schema/orders.ts';
 import { products } from '../db/schema/products.ts';
 import { enqueue, type Scope } from '../db/scope.ts';
 import type { Job } from '../services.ts';
+import { voidExcessLinks } from '../features/billing/payments/void-links.ts';
 import { asBusiness } from '../features/team/businesses/businesses.ts';
 import {
   lockOrders,
@@ -91,6 +92,10 @@ export const retaxOrders: Job<Sweep> = {
       );
       const priceListOf = await readPriceLists(scope, unbilled);
       for (const order of unbilled) await retax(scope, order, priceListOf(order.customerId));
+      await voidExcessLinks(
+        scope,
+        unbilled.map(({ customerId }) => customerId),
+      );
       if (batch.length === ORDERS_AT_A_TIME)
         await enqueue(scope, retaxOrders, { ...sweep, afterSeq: last.seq });
     }),

@@ -1,6 +1,8 @@
 import { cardLinkApi } from '@pedhi/core/api/billing/card-links';
 import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
@@ -8,6 +10,7 @@ import { addMinutes } from '@pedhi/core/rules/calendar';
 import { afterEach, expect, test, vi } from 'vitest';
 import { apiClient, messagesTo } from '../../../dev/server/client.ts';
 import { openBooks } from '../../../test/support/books.ts';
+import { openDepot } from '../../../test/support/deliveries.ts';
 import { asBusiness } from '../../src/features/team/businesses/businesses.ts';
 import { requestCardLink } from '../../src/features/billing/card-links/card-links.ts';
 import { pollCardLinks } from '../../src/features/billing/card-links/jobs.ts';
@@ -296,4 +299,18 @@ test.each([
     await owner.attempt(paymentApi.createPayment, { customerId, amount: 100, method: 'card_link' }),
   ).toMatchObject(refused(409, 'no_card_gateway'));
   expect((await owner.call(paymentApi.listPayments, {})).items).toEqual([]);
+});
+
+test('a link for unbilled goods is voided when their GST rate is corrected downward', async () => {
+  const { owner, driver, customer, product, schedule } = await openDepot(server);
+  await driver.call(deliveryApi.deliver, { id: (await schedule()).id, collected: 0 });
+  const { id } = await owner.call(paymentApi.createPayment, {
+    customerId: customer.id,
+    amount: 236_00,
+    method: 'card_link',
+  });
+  await owner.call(productApi.updateProduct, { id: product.id, gstRate: 5 });
+  await expect
+    .poll(() => owner.call(paymentApi.getPayment, { id }), { timeout: 10_000 })
+    .toMatchObject({ failure: 'cancelled' });
 });

@@ -207,6 +207,10 @@ export const payments = {
     en: 'That counts {{amount}} delivered and not billed.',
     hi: 'इसमें {{amount}} का वह माल शामिल है जिसका बिल बाकी है।',
   },
+  countsUnbilledAndAdvance: {
+    en: 'That counts {{amount}} delivered and not billed, and {{advance}} already paid.',
+    hi: 'इसमें बिना बिल का {{amount}} का माल और पहले मिले {{advance}}, दोनों गिने गए हैं।',
+  },
   'excess.link': {
     en: 'This is {{amount}} more than is due. A card link cannot ask for that.',
     hi: 'यह बकाया से {{amount}} ज़्यादा है। कार्ड लिंक से इतना नहीं माँगा जा सकता।',

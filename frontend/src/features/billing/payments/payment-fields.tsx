@@ -58,7 +58,8 @@ function useBalanceText(): (customer: Customer) => string {
     const amount = formatRupees(Math.abs(owed));
     const standing = t(owed === 0 ? 'owesNothing' : owed > 0 ? 'owes' : 'hasAdvance', { amount });
     if (deliveredUnbilled === 0) return standing;
-    return `${standing} ${t('countsUnbilled', { amount: formatRupees(deliveredUnbilled) })}`;
+    const figures = { amount: formatRupees(deliveredUnbilled), advance: formatRupees(Math.abs(balance)) };
+    return `${standing} ${t(balance < 0 ? 'countsUnbilledAndAdvance' : 'countsUnbilled', figures)}`;
   };
 }
 

@@ -40,7 +40,9 @@ export function Gstr1Screen(): ReactElement {
           {parts > 1 && (
             <Section title={t('exportJson')}>
               <Text ink="secondary">{t('inParts', { parts })}</Text>
-              <PartButtons period={period} parts={parts} />
+              <Row wrap>
+                <PartButtons period={period} parts={parts} />
+              </Row>
             </Section>
           )}
           {tables.length > 0 ? (
@@ -98,7 +100,7 @@ function PartButtons({
   const { t } = useTranslation('reports');
   const exportFile = useExport();
   return (
-    <Row wrap>
+    <>
       {Array.from({ length: parts }, (_, index) => index + 1).map((part) => (
         <Button
           key={part}
@@ -109,7 +111,7 @@ function PartButtons({
           onPress={() => exportFile(reportApi.getGstr1File, { ...period, table, part })}
         />
       ))}
-    </Row>
+    </>
   );
 }
 
