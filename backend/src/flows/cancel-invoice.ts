@@ -1,8 +1,11 @@
-// Cancelling an invoice voids its card links, turns its payments into an advance and frees its orders.
+// Cancelling an invoice voids its card links, turns its payments into an advance and frees its orders or goods.
 import { refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import { monthOf } from '@pedhi/core/rules/calendar';
 import type { Scope } from '../db/scope.ts';
 import { voidCardLinks, voidExcessLinks } from '../features/billing/payments/void-links.ts';
+import { lockStock } from '../features/catalogue/stock/book.ts';
+import { ofInvoice } from '../features/catalogue/stock/holds.ts';
+import { takeBack } from '../features/catalogue/stock/sales.ts';
 import { lockLiveInvoice, markCancelled } from '../features/billing/invoices/invoices.ts';
 import { countOddPaisa } from '../features/billing/invoices/odd-paisa.ts';
 import { setOrderInvoice } from '../features/selling/orders/orders.ts';
@@ -13,6 +16,10 @@ export async function cancelInvoice(scope: Scope, id: string, reason: string): P
   const invoice = await lockLiveInvoice(scope, id);
   if (invoice.creditNotes.length > 0) throw refuseInvoice.invoice_has_credit_note();
   if (invoice.filed) throw refuseInvoice.month_filed();
+  if (invoice.fromStock) {
+    const productIds = invoice.lines.flatMap(({ productId }) => productId ?? []);
+    await takeBack(await lockStock(scope, productIds), { ...ofInvoice(invoice), reason }, 'all');
+  }
   await voidCardLinks(scope, { invoiceId: id });
   await releaseAllocations(scope, id, 0);
   await markCancelled(scope, invoice, reason);

@@ -1,11 +1,14 @@
 // A credit note lowers what is due, so what had been paid beyond that becomes the customer's advance.
-import type { WantedCredit } from '@pedhi/core/api/billing/credit-notes';
+import type { Restock, WantedCredit } from '@pedhi/core/api/billing/credit-notes';
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
 import { leftToCredit } from '@pedhi/core/rules/credit';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
+import { found } from '../db/prepared.ts';
 import type { Scope } from '../db/scope.ts';
 import { voidExcessLinks } from '../features/billing/payments/void-links.ts';
+import { lockStock } from '../features/catalogue/stock/book.ts';
+import { takeBack } from '../features/catalogue/stock/sales.ts';
 import { draftCredit, issueCredit } from '../features/billing/credit-notes/credit-notes.ts';
 import type { Issued } from '../features/billing/invoices/numbers.ts';
 import { getInvoice } from '../features/billing/invoices/read-invoice.ts';
@@ -26,6 +29,27 @@ export async function creditInvoice(
   await releaseAllocations(scope, invoice.id, invoice.total - invoice.credited - draft.total);
   const note = await issueCredit(scope, invoice, draft, reason);
   await voidExcessLinks(scope, [invoice.customerId]);
+  return note;
+}
+
+/** An accountant's credit note. Goods that the invoice itself took from stock go back, in the batches that it billed. */
+export async function creditByHand(
+  scope: Scope,
+  invoice: Invoice,
+  { lines, reason, restock = 'saleable' }: { lines: WantedCredit[]; reason: string; restock?: Restock },
+): Promise<Issued> {
+  if (!invoice.fromStock || restock === 'none') return creditInvoice(scope, invoice, lines, reason);
+  const goods = lines.flatMap(({ invoiceLineId, qty }) => {
+    const { productId, batches } = found([invoice.lines.find(({ id }) => id === invoiceLineId)]);
+    return productId && qty ? { productId, qty, batchId: batches.at(-1)?.batchId, condition: restock } : [];
+  });
+  const book = await lockStock(
+    scope,
+    goods.map(({ productId }) => productId),
+  );
+  const note = await creditInvoice(scope, invoice, lines, reason);
+  const source = { sourceKind: 'credit_note', sourceId: note.id, sourceNumber: note.number, reason } as const;
+  await takeBack(book, { ...source, invoiceId: invoice.id }, goods);
   return note;
 }
 

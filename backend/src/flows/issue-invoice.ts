@@ -6,6 +6,11 @@ import { Refusal } from '@pedhi/core/api/refusals';
 import { type Scope, withSavepoint } from '../db/scope.ts';
 import { lockCustomer, lockCustomers } from '../features/catalogue/balances/balances.ts';
 import { rememberItems } from '../features/billing/invoices/billed-items.ts';
+import { lockStock } from '../features/catalogue/stock/book.ts';
+import { ofInvoice } from '../features/catalogue/stock/holds.ts';
+import { sell } from '../features/catalogue/stock/sales.ts';
+import { readProducts } from '../features/catalogue/stock/stock.ts';
+import { pickTypedGoods, requireWithinMrp } from '../features/billing/invoices/billed-stock.ts';
 import { type Draft, draftBlank } from '../features/billing/invoices/drafts.ts';
 import { issueDraft } from '../features/billing/invoices/invoices.ts';
 import type { Issued } from '../features/billing/invoices/numbers.ts';
@@ -21,8 +26,14 @@ function keepRefusal(fault: unknown): Refusal {
 }
 
 export async function issueBlankInvoice(scope: Scope, typed: BlankInvoice): Promise<Issued> {
-  const draft = await draftBlank(scope, await lockCustomer(scope, typed.customerId), typed);
+  const priced = await draftBlank(scope, await lockCustomer(scope, typed.customerId), typed);
+  const productIds = typed.lines.flatMap(({ productId }) => productId ?? []);
+  const book = typed.fromStock ? await lockStock(scope, productIds) : undefined;
+  const { draft, lots } = book ? await pickTypedGoods(book, priced, typed) : { draft: priced, lots: [] };
+  if (productIds.length > 0)
+    requireWithinMrp(draft.lines, book?.products ?? (await readProducts(scope, productIds)));
   const invoice = await issueDraft(scope, draft, typed);
+  if (book) await sell(book, ofInvoice(invoice), lots);
   await applyCredit(scope, invoice, []);
   await rememberItems(
     scope,

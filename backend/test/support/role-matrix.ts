@@ -32,6 +32,8 @@ const IN_A_BUSINESS = [
     'listProducts listCompanies getProduct getReservedStock listMovements syncProducts',
   ],
   [[MANAGER], GOODS, 'createProduct updateProduct receiveGoods countStock writeOffStock importProducts'],
+  [[MANAGER, ACCOUNTANT, SELLER], GOODS, 'listPlaces listStock getProductStock listBatches getBatch'],
+  [[MANAGER], GOODS, 'createPlace updatePlace saveCount transferStock setAsideStock updateBatch'],
   [[MANAGER], GOODS, 'setCustomerPrice removeCustomerPrice'],
 
   // Customers, and the containers that they hold

@@ -69,7 +69,7 @@ async function addTeam(server, store) {
   };
 }
 
-async function addCatalogue({ owner, list, addCustomer }) {
+async function addCatalogue(server, { owner, list, addCustomer }) {
   const { merchantKey, accountNumber } = SECRETS;
   await owner.call(api.updateBusiness, { tradeFeatures: TRADE_FEATURES });
   await owner.call(api.updateInvoiceSettings, { upiId: 'asha@okbank', accountNumber });
@@ -81,7 +81,14 @@ async function addCatalogue({ owner, list, addCustomer }) {
   await owner.call(api.setHolding, { id: customer.id, containerId: container.id, count: 4 });
   const deposit = { containerId: container.id, direction: 'taken', amount: 150_00, method: 'cash' };
   await owner.call(api.recordDeposit, { id: customer.id, ...deposit });
+  await owner.call(api.saveCount, {
+    reason: 'Routine count',
+    lines: [{ productId: product.id, batch: { number: 'B1' }, counted: 0 }],
+  });
+  const [batch] = await server.sql('select id from batches where product_id = $1', [product.id]);
   return {
+    batch,
+    van: await owner.call(api.createPlace, { name: 'Van 1', kind: 'van' }),
     deposit: (await owner.call(api.listDeposits, { id: customer.id })).items[0],
     container,
     product,
@@ -176,7 +183,7 @@ async function addBooks({ services }, { id: businessId, owner, customer, cardLin
 /** The server's clock must stand at `NOW`. */
 export async function openSampleBusiness(server) {
   const store = await openStore(server);
-  const made = { ...store, ...(await addTeam(server, store)), ...(await addCatalogue(store)) };
+  const made = { ...store, ...(await addTeam(server, store)), ...(await addCatalogue(server, store)) };
   const { owner, people, colleagues, customer, product } = made;
   const wanted = { customerId: customer.id, lines: [{ productId: product.id, qty: 5, weekdays: EVERY_DAY }] };
   made.takeOrder = (confirm = true) => owner.call(api.createOrder, { ...wanted, confirm });

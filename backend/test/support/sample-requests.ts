@@ -56,7 +56,7 @@ function ofAccounts({ accounts, invitation }, role) {
   };
 }
 
-function ofCatalogue({ product, customer, container, deposit }, role) {
+function ofCatalogue({ id: placeId, van, batch, product, customer, container, deposit }, role) {
   const containerId = container.id;
   const goods = {
     ...{ name: 'Neem Soap', sku: 'NEEM-1', hsn: '3401', unit: 'pcs', category: 'Soaps', description: note },
@@ -69,6 +69,7 @@ function ofCatalogue({ product, customer, container, deposit }, role) {
     ...(role !== 'salesperson' && { creditLimit: 5000_00 }),
     ...(['owner', 'accountant'].includes(role) && { openingDues: 250_00 }),
   };
+  const label = { number: 'B2', mrp: 150_00, expiresOn: '2027-08-31', price: 100_00 };
   const holding = { id: customer.id, containerId, note };
   const upload = (text) => ({ file: Buffer.from(text), dryRun: false });
   return {
@@ -77,9 +78,24 @@ function ofCatalogue({ product, customer, container, deposit }, role) {
     ...each('getProduct getReservedStock', idOf(product)),
     createProduct: { ...goods, openingStock: 10 },
     updateProduct: { ...goods, id: product.id, sku: 'NEEM-2', archived: false },
-    receiveGoods: { lines: [{ productId: product.id, qty: 24 }], note },
+    receiveGoods: { placeId, lines: [{ productId: product.id, qty: 24, batch: label }], note },
+    listPlaces: {},
+    createPlace: { name: 'Back godown', kind: 'godown' },
+    updatePlace: { id: van.id, name: 'Tempo', archived: false },
+    listStock: { ...page, placeId, show: 'all' },
+    getProductStock: idOf(product),
+    saveCount: {
+      placeId: van.id,
+      reason,
+      lines: [{ productId: product.id, batchId: batch.id, condition: 'saleable', counted: 3, expected: 0 }],
+    },
+    transferStock: { fromPlaceId: placeId, toPlaceId: van.id, note, lines: [{ productId: product.id, qty: 1 }] },
+    setAsideStock: { id: product.id, placeId, qty: 1, condition: 'saleable', to: 'damaged', reason },
+    listBatches: { ...page, expiring: true },
+    getBatch: idOf(batch),
+    updateBatch: { id: batch.id, ...label },
     countStock: { id: product.id, stock: 500, reason },
-    writeOffStock: { id: product.id, qty: 1, reason },
+    writeOffStock: { id: product.id, placeId, qty: 1, condition: 'saleable', reason },
     listMovements: { ...page, id: product.id },
     listCustomers: { ...page, guest: false, archived: false, owing: false },
     createCustomer: { ...outlet, id: NEW_ID },

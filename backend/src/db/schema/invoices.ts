@@ -1,5 +1,5 @@
 // Invoices. Parties, lines and amounts are frozen at issue.
-import type { BilledOrder, Party } from '@pedhi/core/api/billing/invoices';
+import type { BilledBatch, BilledOrder, Party } from '@pedhi/core/api/billing/invoices';
 import type { ShipTo } from '@pedhi/core/api/selling/orders';
 import { INVOICE_STATUSES } from '@pedhi/core/rules/invoice-states';
 import { TAX_MODES, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
@@ -65,6 +65,7 @@ export const invoices = pgTable(
     /** Set when the invoice bills exactly one order. */
     orderId: uuid(),
     orders: jsonb().$type<BilledOrder[]>().notNull().default([]),
+    fromStock: boolean().notNull().default(false),
     shipTo: jsonb().$type<ShipTo>(),
     note: text(),
     billDiscount: paise().notNull(),
@@ -111,6 +112,7 @@ export const invoiceLines = pgTable(
     /** The order line that this bills. */
     orderId: uuid(),
     orderPosition: integer(),
+    batches: jsonb().$type<BilledBatch[]>().notNull().default([]),
     cancelled: boolean().notNull().default(false),
   },
   (table) => [

@@ -1,6 +1,7 @@
 // Credit notes: goods that were billed and then returned or refused, at the invoice's own prices.
 import { z } from 'zod';
 import { formatQuantity } from '../../rules/quantity.ts';
+import { CONDITIONS } from '../../rules/stock-lots.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { BILLING, documentLine, issuedDocument, MAX_INVOICE_LINES, seller } from './invoices.ts';
@@ -19,6 +20,9 @@ const creditNote = creditNoteSummary.extend({
   lines: z.array(documentLine.extend({ id: z.string(), invoiceLineId: z.string() })),
 });
 export type CreditNote = z.infer<typeof creditNote>;
+
+export const RESTOCK_CHOICES = [...CONDITIONS, 'none'] as const;
+export type Restock = (typeof RESTOCK_CHOICES)[number];
 
 const wantedCredit = z.object({ invoiceLineId: field.id, qty: field.qty });
 export type WantedCredit = z.infer<typeof wantedCredit>;
@@ -44,10 +48,12 @@ export const creditNoteApi = endpoints({
     ...BILLING,
     method: 'POST',
     path: '/credit-notes',
-    summary: 'Credit some or all of what is left of an invoice; it moves no stock',
+    summary: 'Credit some or all of what is left of an invoice; goods that it took from stock go back',
     input: z.object({
       invoiceId: field.id,
       reason: field.reason,
+      /** How goods that the invoice took from stock come back. Saleable, unless given. */
+      restock: z.enum(RESTOCK_CHOICES).optional(),
       lines: z.array(wantedCredit).min(1).max(MAX_INVOICE_LINES),
     }),
     output: creditNote,

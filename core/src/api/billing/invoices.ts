@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { ANY_APP, GOODS_APPS } from '../../rules/apps.ts';
 import { INVOICE_STATUSES } from '../../rules/invoice-states.ts';
+import { formatRupees } from '../../rules/money.ts';
 import { ORDER_STATUSES } from '../../rules/order-states.ts';
 import { TAX_MODES, UNTAXED_KINDS } from '../../rules/pricing.ts';
 import { fitsUnit, UNITS } from '../../rules/quantity.ts';
@@ -92,7 +93,17 @@ const billedOrder = z.object({
 });
 export type BilledOrder = z.infer<typeof billedOrder>;
 
-const billedLine = documentLine.extend({ orderId: z.string().nullable() });
+/** The part of a line that is of one batch, as the batch stood at issue. */
+const billedBatch = z.object({
+  batchId: z.string(),
+  number: z.string(),
+  mrp: z.number().nullable(),
+  expiresOn: z.string().nullable(),
+  qty: z.number(),
+});
+export type BilledBatch = z.infer<typeof billedBatch>;
+
+const billedLine = documentLine.extend({ orderId: z.string().nullable(), batches: z.array(billedBatch) });
 const charges = { billDiscount: z.number(), shipping: z.number(), shipTo: shipTo.nullable() };
 
 const bill = sale.extend({ ...charges, lines: z.array(billedLine), orders: z.array(billedOrder) });
@@ -115,6 +126,8 @@ export const invoice = invoiceSummary.extend({
   ...charges,
   seller,
   note: z.string().nullable(),
+  /** It has no order, and took its products from stock. */
+  fromStock: z.boolean(),
   cancelledAt: z.string().nullable(),
   cancelReason: z.string().nullable(),
   /** The invoice that took a cancelled one's place. */
@@ -132,6 +145,7 @@ export type Invoice = z.infer<typeof invoice>;
 /** What the form for a cancelled invoice's replacement starts with. Only a blank invoice has `lines`. */
 const correction = z.object({
   customerId: z.string(),
+  fromStock: z.boolean(),
   placeOfSupply: z.string().optional(),
   dueOn: z.string().optional(),
   note: z.string().nullable(),
@@ -156,6 +170,8 @@ export const WHOLE_UNITS = {
 export const newInvoiceLine = z
   .object({
     productId: field.id.nullish(),
+    /** For goods from stock. The earliest expiry goes first, unless a batch is chosen. */
+    batchId: field.id.nullish(),
     description: field.name,
     hsn: field.optional(field.hsn),
     unit: z.enum(UNITS),
@@ -192,6 +208,9 @@ export type InvoiceTerms = z.output<typeof invoiceTerms>;
 export const blankInvoice = invoiceTerms.extend({
   customerId: field.id,
   lines: invoiceLines(newInvoiceLine),
+  /** Takes the lines that name a product from stock: from the godowns, or from the one place named. */
+  fromStock: z.boolean().optional(),
+  placeId: field.id.nullish(),
   billDiscount: field.paise.optional(),
   shipping: field.paise.optional(),
 });
@@ -244,7 +263,7 @@ export const invoiceApi = endpoints({
     ...BILLING,
     method: 'POST',
     path: '/invoices',
-    summary: 'Issue an invoice for an order, or a blank one that moves no stock',
+    summary: 'Issue an invoice for an order, or a typed one, which moves stock only with fromStock',
     input: newInvoice,
     output: invoice,
     creates: true,
@@ -276,6 +295,16 @@ export const invoiceApi = endpoints({
 });
 
 export const refuseInvoice = refusals({
+  above_mrp: ({ description, price, mrp }: { description: string; price: number; mrp: number }) => ({
+    status: 409,
+    en: `${description} comes to ${formatRupees(price)} each with GST, which is above its MRP of ${formatRupees(mrp)}.`,
+    hi: `${description} का दाम GST सहित ${formatRupees(price)} बनता है, जो उसकी MRP ${formatRupees(mrp)} से ज़्यादा है।`,
+  }),
+  not_its_unit: ({ name }: { name: string }) => ({
+    status: 400,
+    en: `To take ${name} from stock, bill it in the unit that it is stocked in.`,
+    hi: `${name} को स्टॉक से लेने के लिए उसी इकाई में बिल करें जिसमें उसका स्टॉक है।`,
+  }),
   already_invoiced: ({ number }: { number: string; invoiceId: string }) => ({
     status: 409,
     en: `Order ${number} already has an invoice.`,

@@ -61,7 +61,7 @@ export const shortage = z.object({
   unit: z.enum(UNITS),
   wanted: z.number(),
   available: z.number(),
-  /** Set when more is in stock, in a batch with this MRP, which the line's price is above. */
+  /** Set when more is in stock with this MRP, which the line's price is above. */
   mrp: z.number().optional(),
 });
 export type Shortage = z.infer<typeof shortage>;

@@ -15,6 +15,7 @@ export const FIGURE_NAMES = [
   'deliveriesDue',
   'unpaidInvoices',
   'lowStock',
+  'expiringBatches',
   'deliveriesToApprove',
   'lateReports',
   'leftWithoutInvoice',

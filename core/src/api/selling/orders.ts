@@ -75,6 +75,7 @@ const orderLine = z.object({
   unit: z.enum(UNITS),
   packSize: z.number().nullable(),
   batchId: z.string().nullable(),
+  batchNumber: z.string().nullable(),
   qty: z.number(),
   unitPrice: z.number(),
   priceIncludesTax: z.boolean(),
@@ -120,7 +121,13 @@ export type Order = z.infer<typeof order>;
 
 /** The total counts, so that Confirm never confirms another amount than the one shown. */
 export const versionedOrder = versioned(order, ({ customerId, lines, billDiscount, note, total }) => [
-  lines.map(({ productId, qty, unitPrice, discount }) => [productId, qty, unitPrice, discount]),
+  lines.map(({ productId, batchId, qty, unitPrice, discount }) => [
+    productId,
+    batchId,
+    qty,
+    unitPrice,
+    discount,
+  ]),
   { customerId, billDiscount, note, total },
 ]);
 
@@ -132,10 +139,12 @@ const orderTerms = ownPrices.extend({
 });
 export type OrderTerms = z.infer<typeof orderTerms>;
 
-/** Only a manager gives `unitPrice` (0 makes the line free) or `discount`. */
+/** Only a manager gives `unitPrice` (0 makes the line free), `discount` or `batchId`. */
 const wantedLine = z.object({
   productId: field.id,
   qty: field.qty,
+  /** The earliest expiry goes first, unless a batch is chosen. */
+  batchId: field.id.nullish(),
   unitPrice: field.paise.optional(),
   /** The terms of the price given or quoted. Those of the customer's usual price unless given. */
   priceIncludesTax: z.boolean().optional(),

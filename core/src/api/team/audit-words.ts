@@ -12,7 +12,7 @@ export const AUDIT_WORDS = {
   customer_price_changed: { en: "Customer's price changed", hi: 'ग्राहक का दाम बदला' },
   order_price_set: { en: 'Price or discount set on an order', hi: 'ऑर्डर पर दाम या छूट बदली' },
   stock_received: { en: 'Goods received', hi: 'माल आया' },
-  stock_set_aside: { en: 'Set aside as unsaleable', hi: 'खराब माल अलग रखा' },
+  stock_set_aside: { en: 'Condition of goods changed', hi: 'माल की हालत बदली' },
   stock_transferred: { en: 'Stock transferred', hi: 'स्टॉक दूसरी जगह भेजा' },
   batch_changed: { en: 'Batch corrected', hi: 'बैच सुधारा' },
   stock_counted: { en: 'Stock counted', hi: 'स्टॉक गिना' },

@@ -83,6 +83,7 @@ export const home = {
   lateReports: { en: 'Deliveries to accept or dismiss', hi: 'मानने या खारिज करने वाली डिलीवरी' },
   leftWithoutInvoice: { en: 'Goods sent with no invoice', hi: 'बिना इनवॉइस गया माल' },
   overdueInvoices: { en: 'Overdue invoices', hi: 'तारीख निकल चुके इनवॉइस' },
+  expiringBatches: { en: 'Batches expired or expiring soon', hi: 'एक्सपायर या जल्द एक्सपायर होने वाले बैच' },
   lowStock: { en: 'Products low on stock', hi: 'कम स्टॉक वाले प्रोडक्ट' },
   ordersToPack: { en: 'Store orders to pack', hi: 'पैक करने के लिए स्टोर ऑर्डर' },
   returnRequests: { en: 'Return requests', hi: 'वापसी के अनुरोध' },

@@ -1,6 +1,6 @@
 // The endpoints of credit notes.
 import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
-import { creditInvoice } from '../../../flows/credit-invoice.ts';
+import { creditByHand } from '../../../flows/credit-invoice.ts';
 import { implement } from '../../../http/route.ts';
 import { lockLiveInvoice } from '../invoices/invoices.ts';
 import { getCreditNote, pageOfCreditNotes } from './read-credit-notes.ts';
@@ -10,8 +10,8 @@ export const creditNoteHandlers = implement(creditNoteApi, {
 
   getCreditNote: (scope, { id }) => getCreditNote(scope, id),
 
-  async createCreditNote(scope, { invoiceId, lines, reason }) {
-    const { id } = await creditInvoice(scope, await lockLiveInvoice(scope, invoiceId), lines, reason);
+  async createCreditNote(scope, { invoiceId, ...credit }) {
+    const { id } = await creditByHand(scope, await lockLiveInvoice(scope, invoiceId), credit);
     return getCreditNote(scope, id);
   },
 });

@@ -1,10 +1,5 @@
 // Works out what a blank invoice will say. Nothing is written here.
-import {
-  type Bill,
-  type BlankInvoice,
-  type DocumentLine,
-  refuseInvoice,
-} from '@pedhi/core/api/billing/invoices';
+import { type Bill, type BlankInvoice, refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import { refuse } from '@pedhi/core/api/refusals';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { chargesGst, priceSale, taxModeFor, type UntaxedKind } from '@pedhi/core/rules/pricing';
@@ -16,7 +11,8 @@ import { requireGstRate } from '../../team/businesses/businesses.ts';
 import { partyOf } from './parties.ts';
 
 export interface Draft extends Bill {
-  lines: (DocumentLine & { orderId: string | null; orderPosition: number | null })[];
+  lines: (Bill['lines'][number] & { orderPosition: number | null })[];
+  fromStock?: boolean;
 }
 
 async function untaxedKindsOf({ db }: Scope, productIds: string[]): Promise<Map<string | null, UntaxedKind>> {
@@ -47,6 +43,7 @@ export async function draftBlank(scope: Scope, customer: CustomerRow, typed: Bla
       untaxedKind: untaxedKind ?? untaxedKinds.get(productId) ?? 'exempt',
       orderId: null,
       orderPosition: null,
+      batches: [],
     };
   });
   const terms = { taxMode: taxModeFor(business, placeOfSupply), billDiscount, shipping };

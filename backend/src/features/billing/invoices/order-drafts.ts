@@ -23,6 +23,7 @@ import { found } from '../../../db/prepared.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { linesOfOrders, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
 import { productIdsOf, readCatalogue } from '../../selling/orders/price-order.ts';
+import { requireWithinMrp, withOrdersBatches } from './billed-stock.ts';
 import type { Draft } from './drafts.ts';
 import { buyerOf } from './parties.ts';
 
@@ -103,6 +104,13 @@ export async function draftForOrders(
   const lines = levelHalves(sales.flatMap((sale) => sale.lines));
   if (lines.length === 0) throw refuseInvoice.order_not_billable({ number: first.number });
 
+  const billedLines = (await withOrdersBatches(scope, billed, lines)).map((line) => ({
+    ...line,
+    description: line.name,
+    orderPosition: line.position,
+  }));
+  requireWithinMrp(billedLines, catalogue);
+
   return {
     ...totalsOf(lines),
     customerId: first.customerId,
@@ -112,7 +120,7 @@ export async function draftForOrders(
     taxMode,
     billDiscount: sumBy(sales, (sale) => sale.billDiscount),
     shipping: sumBy(sales, (sale) => sale.shipping),
-    lines: lines.map((line) => ({ ...line, description: line.name, orderPosition: line.position })),
+    lines: billedLines,
     orders: orders.map(({ named }) => named),
     sinceOrder: {
       formerPlace: billed.map(placeWhenOrdered).find((place) => place !== placeOfSupply) ?? null,

@@ -9,7 +9,7 @@ import { insertRows } from '../../../db/rows.ts';
 import { products } from '../../../db/schema/products.ts';
 import { batches, places, stockLevels, stockMovements } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { type LockedProducts, lockProducts, productIn } from './stock.ts';
+import { type LockedProducts, lockProducts, productIn, readProducts } from './stock.ts';
 
 export type BatchRow = typeof batches.$inferSelect;
 
@@ -57,7 +57,11 @@ export function batchOf(book: StockBook, { batchId }: { batchId?: string | null 
   return batchId ? book.batches.get(batchId) : undefined;
 }
 
-export function isExpired(book: StockBook, lot: { batchId?: string | null }, day = book.scope.today): boolean {
+export function isExpired(
+  book: StockBook,
+  lot: { batchId?: string | null },
+  day = book.scope.today,
+): boolean {
   return hasExpired(batchOf(book, lot)?.expiresOn, day);
 }
 
@@ -124,11 +128,14 @@ function setAsideExpired(book: StockBook, levels: Level[]): void {
   }
 }
 
-/** Lock all the products a transaction needs in one call: after its customer and order, before any counter. */
-export async function lockStock(scope: Scope, productIds: string[]): Promise<StockBook> {
+async function openBook(
+  scope: Scope,
+  productIds: string[],
+  read: (scope: Scope, ids: string[]) => Promise<LockedProducts>,
+): Promise<StockBook> {
   const { productId, placeId, batchId, condition, onHand, reserved } = stockLevels;
   const [locked, rows] = await Promise.all([
-    lockProducts(scope, productIds),
+    read(scope, productIds),
     scope.db
       .select({
         level: { productId, placeId, batchId, condition, onHand, reserved },
@@ -156,6 +163,16 @@ export async function lockStock(scope: Scope, productIds: string[]): Promise<Sto
   }
   setAsideExpired(book, [...book.levels.values()].flat());
   return book;
+}
+
+/** Lock all the products a transaction needs in one call: after its customer and order, before any counter. */
+export function lockStock(scope: Scope, productIds: string[]): Promise<StockBook> {
+  return openBook(scope, productIds, lockProducts);
+}
+
+/** A look that waits for no sale, for pricing a draft. Such a book is never saved. */
+export function peekAtStock(scope: Scope, productIds: string[]): Promise<StockBook> {
+  return openBook(scope, productIds, readProducts);
 }
 
 /** Learns the places and batches that the book has not met. An unknown one is a 404, and a closed place is refused. */

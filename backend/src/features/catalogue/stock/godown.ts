@@ -1,4 +1,5 @@
 // What other features do to stock that is no sale's: receive it, take it out, move it and set it aside.
+import { refuseBatch } from '@pedhi/core/api/catalogue/batches';
 import type { BatchDetails, MovementKind } from '@pedhi/core/api/catalogue/stock';
 import { addQuantities } from '@pedhi/core/rules/quantity';
 import { type Condition, lotKey, type LotQty } from '@pedhi/core/rules/stock-lots';
@@ -6,6 +7,7 @@ import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import type { Scope } from '../../../db/scope.ts';
 import { withBatchIds } from './batches.ts';
 import {
+  batchOf,
   isExpired,
   lockStock,
   mainGodownId,
@@ -15,6 +17,7 @@ import {
   type Source,
   type StockBook,
 } from './book.ts';
+import { exchangeExpiredHolds } from './holds.ts';
 import { requireGoods, type WantedGoods } from './picking.ts';
 
 export interface IncomingGoods {
@@ -46,6 +49,7 @@ export async function receive(
   for (const same of groupsOf(lots, lotKey))
     move(book, source, kind, same[0], { onHand: addQuantities(...same.map(({ qty }) => qty)) });
   await saveStock(book);
+  await exchangeExpiredHolds(book);
   return lots;
 }
 
@@ -125,6 +129,9 @@ export async function setAside(
   condition: Condition,
 ): Promise<void> {
   for (const lot of (await pickNamed(book, lines)).flatMap(({ lots }) => lots)) {
+    if (lot.condition === condition) continue;
+    if (condition === 'saleable' && isExpired(book, lot))
+      throw refuseBatch.batch_expired({ number: batchOf(book, lot)?.number ?? '' });
     move(book, source, 'set_aside', lot, { onHand: -lot.qty });
     move(book, source, 'set_aside', { ...lot, condition }, { onHand: lot.qty });
   }

@@ -1,4 +1,6 @@
-// The endpoints of goods received, counts, write-offs and the history of a product's stock.
+// The endpoints of stock: goods received, counts, write-offs and transfers, places, batches and history.
+import { batchApi } from '@pedhi/core/api/catalogue/batches';
+import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { eq, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
@@ -7,11 +9,14 @@ import { implement } from '../../../http/route.ts';
 import { reachOf } from '../customers/customers.ts';
 import { requireProduct } from './stock.ts';
 import { changeByHand } from './by-hand.ts';
-import { countFree } from './counts.ts';
-import { receive, takeOut } from './godown.ts';
+import { correctBatch } from './correct-batch.ts';
+import { count, countFree } from './counts.ts';
+import { receive, setAside, takeOut, transfer } from './godown.ts';
 import { pageOfMovements } from './history.ts';
+import { getBatch, getProductStock, lastWarningDay, pageOfBatches, pageOfStock } from './levels.ts';
+import { createPlace, listPlaces, updatePlace } from './places.ts';
 
-export const stockHandlers = implement(stockApi, {
+const productStockHandlers = implement(stockApi, {
   receiveGoods: async (scope, { placeId, lines, note }) => ({
     products: await changeByHand(
       scope,
@@ -56,3 +61,55 @@ export const stockHandlers = implement(stockApi, {
     return pageOfMovements(scope.db, { ...query, salespersonId: reachOf(scope).salespersonId });
   },
 });
+
+const godownHandlers = implement(godownApi, {
+  listPlaces: async (scope) => ({ items: await listPlaces(scope), nextCursor: null }),
+
+  createPlace,
+
+  updatePlace,
+
+  listStock: ({ db }, { show, ...query }) =>
+    pageOfStock(db, { ...query, ...(show !== 'on_hand' && { [show]: true }) }),
+
+  getProductStock: (scope, { id }) => getProductStock(scope, id),
+
+  saveCount: async (scope, { placeId, reason, lines }) => ({
+    products: await changeByHand(scope, { sourceKind: 'count', reason, lines }, (book, source) =>
+      count(
+        book,
+        source,
+        lines.map((line) => ({ ...line, placeId })),
+      ),
+    ),
+  }),
+
+  transferStock: async (scope, { note, lines, ...route }) => ({
+    products: await changeByHand(scope, { sourceKind: 'transfer', reason: note, lines }, (book, source) =>
+      transfer(book, source, route, lines),
+    ),
+  }),
+
+  async setAsideStock(scope, { id, to, reason, ...goods }) {
+    const lines = [{ ...goods, productId: id }];
+    return found(
+      await changeByHand(scope, { sourceKind: 'damage', reason, lines }, (book, source) =>
+        setAside(book, source, lines, to),
+      ),
+    );
+  },
+});
+
+const batchHandlers = implement(batchApi, {
+  listBatches: ({ db, today }, { expiring, ...query }) =>
+    pageOfBatches(db, { ...query, until: expiring ? lastWarningDay(today) : undefined }),
+
+  getBatch: (scope, { id }) => getBatch(scope, id),
+
+  async updateBatch(scope, changes) {
+    await correctBatch(scope, changes);
+    return getBatch(scope, changes.id);
+  },
+});
+
+export const stockHandlers = [...productStockHandlers, ...godownHandlers, ...batchHandlers];

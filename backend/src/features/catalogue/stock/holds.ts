@@ -4,8 +4,8 @@ import type { LotQty } from '@pedhi/core/rules/stock-lots';
 import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { stockMovements } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { batchOf, move, type Source, type StockBook } from './book.ts';
-import { pickGoods } from './picking.ts';
+import { isExpired, move, saveStock, type Source, type StockBook } from './book.ts';
+import { mrpOf, pickGoods } from './picking.ts';
 
 /** Goods of an order or of a typed invoice. */
 export interface SaleLot extends LotQty {
@@ -23,8 +23,13 @@ export interface SaleLots {
 
 export const ofOrder = (orderId: string): Source => ({ sourceKind: 'order', sourceId: orderId, orderId });
 
+export function ofInvoice({ id, number }: { id: string; number: string }): Source & { invoiceId: string } {
+  return { sourceKind: 'invoice', sourceId: id, sourceNumber: number, invoiceId: id };
+}
+
 async function readSaleLots({ db }: Scope, which: SQL | undefined): Promise<SaleLots> {
-  const { productId, placeId, batchId, orderId, invoiceId, kind, onHandChange, reservedChange } = stockMovements;
+  const { productId, placeId, batchId, orderId, invoiceId, kind, onHandChange, reservedChange } =
+    stockMovements;
   const rows = await db
     .select({
       saleId: sql<string>`coalesce(${orderId}, ${invoiceId})`,
@@ -79,12 +84,22 @@ export function moveHold(
 ): { lots: SaleLot[]; shortages: Shortage[] } {
   const { saleId, productId, qty } = hold;
   const placeId = book.placeKinds.get(hold.placeId) === 'van' ? hold.placeId : null;
-  // With the order's price unknown, only a batch with an MRP at least as high is sure to bear it.
-  const wanted = { productId, qty, placeId, soldAt: soldAt ?? batchOf(book, hold)?.mrp ?? undefined };
+  // With the order's price unknown, only goods with an MRP at least as high are sure to bear it.
+  const wanted = { productId, qty, placeId, soldAt: soldAt ?? mrpOf(book, hold) };
   const { picked, shortages } = pickGoods(book, [wanted]);
   if (shortages.length > 0) return { lots: [hold], shortages };
   const lots = picked.flatMap((line) => line.lots).map((lot) => ({ ...lot, saleId }));
   move(book, ofOrder(saleId), 'exchanged', hold, { reserved: -qty });
   for (const lot of lots) move(book, ofOrder(saleId), 'exchanged', lot, { reserved: lot.qty });
   return { lots, shortages };
+}
+
+/** Gives fresh goods, where there are enough, to the orders that hold expired ones. */
+export async function exchangeExpiredHolds(book: StockBook): Promise<void> {
+  for (const [productId, levels] of book.levels) {
+    if (!levels.some((level) => level.reserved > 0 && isExpired(book, level))) continue;
+    for (const hold of (await lotsOfProduct(book.scope, productId)).held)
+      if (isExpired(book, hold)) moveHold(book, hold);
+  }
+  await saveStock(book);
 }

@@ -15,7 +15,7 @@ export interface WantedGoods {
   batchId?: string | null;
   /** Saleable, unless named. */
   condition?: Condition;
-  /** What the buyer pays for one, with tax. A batch with a lower MRP is passed over. */
+  /** What the buyer pays for one, with tax. Goods with a lower MRP are passed over. */
   soldAt?: number;
 }
 
@@ -37,8 +37,8 @@ export function freeLots(book: StockBook, productId: string): LotQty[] {
   );
 }
 
-export function isAboveMrp(book: StockBook, lot: LotQty, { soldAt = 0 }: WantedGoods): boolean {
-  return soldAt > (batchOf(book, lot)?.mrp ?? Infinity);
+export function mrpOf(book: StockBook, lot: LotQty): number | undefined {
+  return batchOf(book, lot)?.mrp ?? productIn(book.products, lot.productId).mrp ?? undefined;
 }
 
 export function isOfKind(book: StockBook, lot: LotQty, wanted: WantedGoods): boolean {
@@ -71,13 +71,13 @@ export function pickGoods<Line extends WantedGoods>(
     for (const line of choosiestFirst(ofProduct)) {
       const lots = pool.filter((lot) => isOfKind(book, lot, line));
       const { drawn, missing } = draw(
-        lots.filter((lot) => !isAboveMrp(book, lot, line)),
+        lots.filter((lot) => (line.soldAt ?? 0) <= (mrpOf(book, lot) ?? Infinity)),
         line.qty,
       );
       line.lots = drawn;
       short = addQuantities(short, missing);
       const passedOver = missing > 0 && lots.find(({ qty }) => qty > 0);
-      if (passedOver) mrp = batchOf(book, passedOver)?.mrp ?? undefined;
+      if (passedOver) mrp = mrpOf(book, passedOver);
     }
     const wanted = totals.get(productId) ?? 0;
     if (short > 0)

@@ -1,6 +1,6 @@
 // Reads and locks products. Whoever changes a product or its stock holds this lock.
 import { refuse } from '@pedhi/core/api/refusals';
-import { eq, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -14,19 +14,23 @@ export async function requireProduct({ db }: Scope, id: string): Promise<Product
   return found(await db.select().from(products).where(eq(products.id, id)));
 }
 
+function byId(rows: ProductRow[], ids: string[]): LockedProducts {
+  const all = new Map(rows.map((product) => [product.id, product]));
+  if (ids.some((id) => !all.has(id))) throw refuse.not_found();
+  return all;
+}
+
+const among = (ids: string[]): SQL => sql`${products.id} = any(${sql.param(ids)})`;
+
+export async function readProducts({ db }: Scope, ids: string[]): Promise<Map<string, ProductRow>> {
+  return byId(await db.select().from(products).where(among(ids)).execute(), ids);
+}
+
 /** Lock all the products a transaction needs in one call: after its customer and order, before any counter. */
 export async function lockProducts({ db }: Scope, ids: string[]): Promise<LockedProducts> {
   // Sorted, and weaker than FOR UPDATE so that it does not fight the key-share locks of foreign keys: no deadlocks.
-  const rows = await db
-    .select()
-    .from(products)
-    .where(sql`${products.id} = any(${sql.param(ids)})`)
-    .orderBy(products.id)
-    .for('no key update')
-    .execute();
-  const locked = new Map(rows.map((product) => [product.id, product]));
-  if (ids.some((id) => !locked.has(id))) throw refuse.not_found();
-  return locked;
+  const locking = db.select().from(products).where(among(ids)).orderBy(products.id).for('no key update');
+  return byId(await locking.execute(), ids);
 }
 
 export function productIn(locked: LockedProducts, id: string): ProductRow {

@@ -13,6 +13,8 @@ import { awaitsInvoice, orders } from '../../../db/schema/orders.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
 import { returnAwaitsDecision, returnRequests } from '../../../db/schema/returns.ts';
+import { batches } from '../../../db/schema/stock.ts';
+import { expiresBy, lastWarningDay } from '../../catalogue/stock/levels.ts';
 import { needsCancelOrCredit } from '../../billing/invoices/list-invoices.ts';
 import { invoiceIsUnpaid } from '../../billing/invoices/settlement.ts';
 import { isLowOnStock } from '../../catalogue/products/products.ts';
@@ -95,6 +97,7 @@ export const MEASURES: Record<FigureName, Measure> = {
     along: products.searchText,
     where: () => sql`${isLowOnStock} and not archived`,
   },
+  expiringBatches: { ...MANAGER, along: batches.id, where: ({ today }) => expiresBy(lastWarningDay(today)) },
   leftWithoutInvoice: {
     ...ORDERS,
     roles: ['accountant'],

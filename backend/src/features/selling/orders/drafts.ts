@@ -5,11 +5,13 @@ import { eq } from 'drizzle-orm';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
+import { peekAtStock, readLots } from '../../catalogue/stock/book.ts';
+import { splitByBatchPrice } from './batch-prices.ts';
 import { lockStockOf, reserveStock } from './order-stock.ts';
 import { linesOfOrders, moveOrders } from './orders.ts';
 import { insertOrderLines } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
-import { objectionToDraft, ownPricesOf, priceOrder, productIdsOf, readCatalogue } from './price-order.ts';
+import { objectionToDraft, ownPricesOf, priceOrder, productIdsOf } from './price-order.ts';
 import { getOrder } from './read-orders.ts';
 
 interface DraftChanges {
@@ -33,14 +35,15 @@ export async function lockDraft(scope: Scope, id: string, version?: number): Pro
 export async function editDraft(scope: Scope, draft: Order, changes: DraftChanges): Promise<Order> {
   if (draft.replacesOrderId) throw refuseOrder.exchange_not_editable();
   const { lines: wanted = draft.lines, billDiscount = draft.billDiscount, note = draft.note } = changes;
-  const catalogue = await readCatalogue(scope, productIdsOf(wanted));
+  const book = await peekAtStock(scope, productIdsOf(wanted));
+  await readLots(book, wanted);
   const ownPrices = await ownPricesOf(scope, draft.customerId);
   const earlier = await linesOfOrders(scope, [draft.id]);
   const { lines, ...totals } = priceOrder(
     scope,
     { ...draft, billDiscount },
-    wanted,
-    { catalogue, ownPrices },
+    draft.standingDay || draft.source === 'store' ? wanted : await splitByBatchPrice(book, wanted, ownPrices),
+    { catalogue: book.products, batches: book.batches, ownPrices },
     earlier,
   );
   const changed = { ...totals, billDiscount, note, notices: changes.lines ? [] : draft.notices };

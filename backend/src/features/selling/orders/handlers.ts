@@ -26,7 +26,8 @@ export const orderHandlers = implement(orderApi, {
   async createOrder(scope, input) {
     const manager = may(scope.actor.role, 'orders.manage');
     const setsPrices =
-      input.billDiscount || input.lines.some((line) => line.unitPrice !== undefined || line.discount);
+      input.billDiscount ||
+      input.lines.some((line) => line.unitPrice !== undefined || line.discount || line.batchId);
     if (setsPrices && !manager) throw refuseOrder.only_manager_sets_prices();
     const { customer, ...order } = await placeOrder(scope, {
       ...input,

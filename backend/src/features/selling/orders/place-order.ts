@@ -12,18 +12,12 @@ import { noLaterThanNow, type Scope } from '../../../db/scope.ts';
 import { type CustomerRow, lockCustomer } from '../../catalogue/balances/balances.ts';
 import { nextNumber } from '../../team/businesses/counters.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
-import type { StockBook } from '../../catalogue/stock/book.ts';
-import { lockStockOf, reserveStock, shortagesOf } from './order-stock.ts';
+import { lockStock, peekAtStock, type StockBook } from '../../catalogue/stock/book.ts';
+import { splitByBatchPrice } from './batch-prices.ts';
+import { reserveStock, shortagesOf } from './order-stock.ts';
 import { unbilledOf } from './order-terms.ts';
 import type { OrderRow } from './orders.ts';
-import {
-  ownPricesOf,
-  type PriceList,
-  type PricedLine,
-  priceOrder,
-  productIdsOf,
-  readCatalogue,
-} from './price-order.ts';
+import { ownPricesOf, type PriceList, type PricedLine, priceOrder, productIdsOf } from './price-order.ts';
 
 export interface OrderRequest {
   id?: string;
@@ -135,22 +129,31 @@ function hasCreditLimit(
  */
 export async function placeOrder(
   scope: Scope,
-  request: OrderRequest & { customerId: string; confirm: 'no' | 'if_possible' | 'or_refuse' },
+  asked: OrderRequest & { customerId: string; confirm: 'no' | 'if_possible' | 'or_refuse' },
 ): Promise<PlacedOrder> {
-  const { confirm } = request;
-  const reached = await requireCustomer(scope, request.customerId);
+  const { confirm } = asked;
+  const reached = await requireCustomer(scope, asked.customerId);
   // Locked, so that two orders cannot both fit in the same room under the limit.
-  const limited = hasCreditLimit(scope, request, reached);
+  const limited = hasCreditLimit(scope, asked, reached);
   const customer = limited ? await lockCustomer(scope, reached.id) : reached;
   const ownPrices = await ownPricesOf(scope, customer.id);
-  const book = confirm === 'no' ? undefined : await lockStockOf(scope, request.lines);
-  const catalogue = book?.products ?? (await readCatalogue(scope, productIdsOf(request.lines)));
-  const order = draftOrder(scope, request, customer, { catalogue, ownPrices });
-  if (book && confirm === 'if_possible') order.notices = noticesOn(order, request, book);
+  const book = await (confirm === 'no' ? peekAtStock : lockStock)(scope, productIdsOf(asked.lines));
+  // A shopper pays the price that the store showed.
+  const lines =
+    asked.source === 'store'
+      ? asked.lines
+      : await splitByBatchPrice(book, asked.lines, ownPrices, asked.placeId);
+  const request = { ...asked, lines };
+  const order = draftOrder(scope, request, customer, {
+    catalogue: book.products,
+    batches: book.batches,
+    ownPrices,
+  });
+  if (confirm === 'if_possible') order.notices = noticesOn(order, request, book);
   const excess =
     limited && creditExcess({ ...customer, unbilled: await unbilledOf(scope, customer.id) }, order.total);
   if (excess) order.notices.push({ kind: 'credit_limit', ...excess });
-  if (book && order.notices.length === 0) {
+  if (confirm !== 'no' && order.notices.length === 0) {
     await reserveStock(book, order.lines, request.placeId);
     order.status = 'confirmed';
   }

@@ -1,7 +1,7 @@
 // Prices the lines that someone wants from the catalogue, and refuses what cannot be sold.
 import { refuseOrder, type WantedLine } from '@pedhi/core/api/selling/orders';
 import { type Refusal, refuse } from '@pedhi/core/api/refusals';
-import { type OwnPrices, priceFor, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
+import { type OwnPrices, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { priceSale, taxModeFor, type Totals } from '@pedhi/core/rules/pricing';
 import { fitsUnit } from '@pedhi/core/rules/quantity';
@@ -12,15 +12,19 @@ import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { CustomerRow } from '../../catalogue/balances/balances.ts';
 import { pricesFor } from '../customer-prices/customer-prices.ts';
+import type { BatchRow } from '../../catalogue/stock/book.ts';
+import { usualPriceOf } from './batch-prices.ts';
 import type { ProductRow } from '../../catalogue/stock/stock.ts';
 import type { OrderLineRow, OrderRow } from './orders.ts';
 
-export type PricedLine = OrderLineRow & { usualPrice: number };
+export type PricedLine = OrderLineRow & { usualPrice: number; batchNumber: string | null };
 export type Catalogue = Map<string, ProductRow>;
 
 export interface PriceList {
   catalogue: Catalogue;
   ownPrices: OwnPrices | undefined;
+  /** Those that the lines name. */
+  batches?: ReadonlyMap<string | null, BatchRow>;
 }
 
 export type CustomerPriceList = PriceList & { customer: CustomerRow };
@@ -74,9 +78,9 @@ export function objectionToDraft(
   return archived && refuseOrder.ordered_product_archived({ name: archived.name });
 }
 
-/** A saved line, to be priced afresh: only a price that was set by hand stays. */
+/** A saved line, to be priced afresh: only a price that was set by hand, or is its batch's, stays. */
 export function atTodaysPrice({ unitPrice, ...line }: OrderLineRow): WantedLine {
-  return line.priceSetByHand ? { ...line, unitPrice } : line;
+  return line.priceSetByHand || line.batchId ? { ...line, unitPrice } : line;
 }
 
 export function requireSaleable({ name, unit, archived }: ProductRow, qty: number): void {
@@ -89,16 +93,17 @@ export function priceOrder(
   { business }: Scope,
   order: BillTerms,
   wanted: readonly WantedLine[],
-  { catalogue, ownPrices }: PriceList,
+  { catalogue, ownPrices, batches }: PriceList,
   earlier: readonly OrderLineRow[] = [],
 ): Totals & { lines: PricedLine[] } {
   const goods = wanted.map((line, position) => {
-    const { productId, qty, unitPrice, discount = 0 } = line;
+    const { productId, batchId = null, qty, unitPrice, discount = 0 } = line;
     const product = found([catalogue.get(productId)]);
     const { name, hsn, unit, untaxedKind, packSize, containerId, gstRate } = product;
     // An exchange replaces what was sold, even if it is sold no longer.
     if (!order.replacesOrderId) requireSaleable(product, qty);
-    const usual = priceFor(product, ownPrices);
+    const batch = batches?.get(batchId);
+    const usual = usualPriceOf(product, batch, ownPrices);
     const kept = earlier.find((each) => each.productId === productId && each.unitPrice === unitPrice);
     const price = priceOfLine(line, kept ?? usual);
     if (qty * price.unitPrice > MAX_PAISE) throw refuse.total_too_large();
@@ -107,7 +112,8 @@ export function priceOrder(
       orderId: order.id,
       position,
       productId,
-      batchId: null,
+      batchId,
+      batchNumber: batch?.number ?? null,
       name,
       hsn,
       unit,

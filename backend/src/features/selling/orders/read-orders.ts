@@ -12,6 +12,7 @@ import { deliveries } from '../../../db/schema/deliveries.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { awaitsInvoice, isOpenOrder, orderLines, orders } from '../../../db/schema/orders.ts';
 import { products } from '../../../db/schema/products.ts';
+import { batches } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { memberName } from '../../team/members/members.ts';
 import { owedOnOrder, withOwed } from './owed.ts';
@@ -80,7 +81,8 @@ export function listOrders(
 
 const linesAsJson = sql<OrderLine[]>`(select json_agg(line order by position) from (
   select order_id as "orderId", position, product_id as "productId", product.name, product.unit,
-    product.pack_size as "packSize", sold.batch_id as "batchId", qty, unit_price as "unitPrice", sold.price_includes_tax as "priceIncludesTax",
+    product.pack_size as "packSize", sold.batch_id as "batchId",
+    (select number from ${batches} where batches.id = sold.batch_id) as "batchNumber", qty, unit_price as "unitPrice", sold.price_includes_tax as "priceIncludesTax",
     discount, sold.gst_rate as "gstRate", taxable, sold.cgst, sold.sgst, sold.igst,
     refused_qty as "refusedQty", returned_qty as "returnedQty"
   from ${orderLines} sold join ${products} product on product.id = sold.product_id

@@ -35,7 +35,7 @@ export async function reviewOrders<Row extends Pick<OrderRow, 'id' | 'customerId
     const { customer, ...priceList } = priceListOf(order.customerId);
     const priceChanges = order.lines.flatMap((line) => {
       const usual = priceFor(found([priceList.catalogue.get(line.productId)]), priceList.ownPrices);
-      if (line.priceSetByHand || samePrice(line, usual)) return [];
+      if (line.priceSetByHand || line.batchId || samePrice(line, usual)) return [];
       return {
         name: line.name,
         was: line.unitPrice,

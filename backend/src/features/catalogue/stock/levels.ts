@@ -1,0 +1,85 @@
+// Reads what is on hand: of one product, of a page of products, and by batch.
+import type { Batch } from '@pedhi/core/api/catalogue/batches';
+import type { StockedProduct, StockLevel } from '@pedhi/core/api/catalogue/godowns';
+import { addDays, type Day } from '@pedhi/core/rules/calendar';
+import { EXPIRY_WARNING_DAYS } from '@pedhi/core/rules/stock-lots';
+import { and, eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+import { alphabetical, pagedList } from '../../../db/paging.ts';
+import { found } from '../../../db/prepared.ts';
+import { products } from '../../../db/schema/products.ts';
+import { batches, places, stockLevels } from '../../../db/schema/stock.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { hasEveryWord } from '../../../db/word-search.ts';
+
+const levelsAsJson = (which: SQL | undefined): SQL<StockLevel[]> => sql`(
+  select coalesce(json_agg(lot order by "expiresOn", seq nulls first, "placeName", condition desc), '[]') from (
+    select place_id as "placeId", place.name as "placeName", batch_id as "batchId", batch.number as "batchNumber",
+      batch.seq, batch.mrp, batch.expires_on as "expiresOn", batch.price, condition, on_hand as "onHand", reserved
+    from ${stockLevels} join ${places} place on place.id = place_id left join ${batches} batch on batch.id = batch_id
+    where stock_levels.product_id = products.id and ${which ?? sql`true`}) lot)`;
+
+const { id, name, sku, unit, packSize } = products;
+
+export async function getProductStock({ db }: Scope, productId: string): Promise<StockedProduct> {
+  return found(
+    await db
+      .select({ id, name, sku, unit, packSize, levels: levelsAsJson(undefined) })
+      .from(products)
+      .where(eq(id, productId)),
+  );
+}
+
+const lotsShown = ({ placeId, unsaleable }: { placeId?: SQL; unsaleable?: SQL }): SQL | undefined =>
+  and(placeId && sql`place_id = ${placeId}`, unsaleable && sql`condition <> 'saleable'`);
+
+/** `all` adds the products that are still sold and have nothing on hand, which a count may yet find. */
+export const pageOfStock = pagedList<{ placeId?: string; unsaleable?: true; all?: true }>()({
+  select: (db, sortColumns, filters) =>
+    db
+      .select({ id, name, sku, unit, packSize, levels: levelsAsJson(lotsShown(filters)), ...sortColumns })
+      .from(products)
+      .$dynamic(),
+  where: (filters) =>
+    or(
+      filters.all && sql`not ${products.archived}`,
+      sql`exists (select from ${stockLevels} where stock_levels.product_id = products.id and ${lotsShown(filters) ?? sql`true`})`,
+    ),
+  search: hasEveryWord(products.searchText),
+  sort: alphabetical(products.searchText, products.id),
+});
+
+const hasGoods = sql`batches.id in (select batch_id from ${stockLevels} where batch_id is not null)`;
+
+export const lastWarningDay = (today: Day): Day => addDays(today, EXPIRY_WARNING_DAYS);
+
+/** Batches on hand that expire by that day, or have expired. */
+export const expiresBy = (day: Day | SQL): SQL => sql`${hasGoods} and batches.expires_on <= ${day}`;
+
+const batchColumns = {
+  ...getTableColumns(batches),
+  name,
+  unit,
+  onHand: sql<number>`(select coalesce(sum(on_hand), 0) from ${stockLevels} where batch_id = batches.id)`,
+};
+
+export const pageOfBatches = pagedList<{ until?: Day }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...batchColumns, ...sortColumns })
+      .from(batches)
+      .innerJoin(products, eq(id, batches.productId))
+      .$dynamic(),
+  where: ({ until }) => (until ? expiresBy(until) : hasGoods),
+  search: sql`(${products.searchText} || ' ' || lower(${batches.number}))`,
+  sort: alphabetical(sql`coalesce(${batches.expiresOn}::text, '9999-12-31')`, batches.id),
+});
+
+export async function getBatch({ db }: Scope, batchId: string): Promise<Omit<Batch, 'version'>> {
+  return found(
+    await db
+      .select(batchColumns)
+      .from(batches)
+      .innerJoin(products, eq(id, batches.productId))
+      .where(eq(batches.id, batchId)),
+  );
+}
