@@ -69,7 +69,7 @@ async function addTeam(server, store) {
   };
 }
 
-async function addCatalogue(server, { owner, list, addCustomer }) {
+async function addCatalogue({ owner, list, addCustomer }) {
   const { merchantKey, accountNumber } = SECRETS;
   await owner.call(api.updateBusiness, { tradeFeatures: TRADE_FEATURES });
   await owner.call(api.updateInvoiceSettings, { upiId: 'asha@okbank', accountNumber });
@@ -81,14 +81,16 @@ async function addCatalogue(server, { owner, list, addCustomer }) {
   await owner.call(api.setHolding, { id: customer.id, containerId: container.id, count: 4 });
   const deposit = { containerId: container.id, direction: 'taken', amount: 150_00, method: 'cash' };
   await owner.call(api.recordDeposit, { id: customer.id, ...deposit });
+  const van = await owner.call(api.createPlace, { name: 'Van 1', kind: 'van' });
   await owner.call(api.saveCount, {
+    placeId: van.id,
     reason: 'Routine count',
-    lines: [{ productId: product.id, batch: { number: 'B1' }, counted: 0 }],
+    lines: [{ productId: product.id, batch: { number: 'B1' }, counted: 50 }],
   });
-  const [batch] = await server.sql('select id from batches where product_id = $1', [product.id]);
+  const [batch] = (await owner.call(api.listBatches, {})).items;
   return {
     batch,
-    van: await owner.call(api.createPlace, { name: 'Van 1', kind: 'van' }),
+    van,
     deposit: (await owner.call(api.listDeposits, { id: customer.id })).items[0],
     container,
     product,
@@ -183,7 +185,7 @@ async function addBooks({ services }, { id: businessId, owner, customer, cardLin
 /** The server's clock must stand at `NOW`. */
 export async function openSampleBusiness(server) {
   const store = await openStore(server);
-  const made = { ...store, ...(await addTeam(server, store)), ...(await addCatalogue(server, store)) };
+  const made = { ...store, ...(await addTeam(server, store)), ...(await addCatalogue(store)) };
   const { owner, people, colleagues, customer, product } = made;
   const wanted = { customerId: customer.id, lines: [{ productId: product.id, qty: 5, weekdays: EVERY_DAY }] };
   made.takeOrder = (confirm = true) => owner.call(api.createOrder, { ...wanted, confirm });

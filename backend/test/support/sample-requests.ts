@@ -69,6 +69,7 @@ function ofCatalogue({ id: placeId, van, batch, product, customer, container, de
     ...(role !== 'salesperson' && { creditLimit: 5000_00 }),
     ...(['owner', 'accountant'].includes(role) && { openingDues: 250_00 }),
   };
+  const lot = { qty: 1, batchId: batch.id, condition: 'saleable' };
   const label = { number: 'B2', mrp: 150_00, expiresOn: '2027-08-31', price: 100_00 };
   const holding = { id: customer.id, containerId, note };
   const upload = (text) => ({ file: Buffer.from(text), dryRun: false });
@@ -87,15 +88,23 @@ function ofCatalogue({ id: placeId, van, batch, product, customer, container, de
     saveCount: {
       placeId: van.id,
       reason,
-      lines: [{ productId: product.id, batchId: batch.id, condition: 'saleable', counted: 3, expected: 0 }],
+      lines: [
+        { productId: product.id, batchId: batch.id, condition: 'saleable', counted: 3, expected: 50 },
+        { productId: product.id, batch: label, counted: 2 },
+      ],
     },
-    transferStock: { fromPlaceId: placeId, toPlaceId: van.id, note, lines: [{ productId: product.id, qty: 1 }] },
-    setAsideStock: { id: product.id, placeId, qty: 1, condition: 'saleable', to: 'damaged', reason },
+    transferStock: {
+      fromPlaceId: van.id,
+      toPlaceId: placeId,
+      note,
+      lines: [{ productId: product.id, ...lot }],
+    },
+    setAsideStock: { id: product.id, placeId: van.id, ...lot, to: 'damaged', reason },
     listBatches: { ...page, expiring: true },
     getBatch: idOf(batch),
     updateBatch: { id: batch.id, ...label },
     countStock: { id: product.id, stock: 500, reason },
-    writeOffStock: { id: product.id, placeId, qty: 1, condition: 'saleable', reason },
+    writeOffStock: { id: product.id, placeId: van.id, ...lot, reason },
     listMovements: { ...page, id: product.id },
     listCustomers: { ...page, guest: false, archived: false, owing: false },
     createCustomer: { ...outlet, id: NEW_ID },

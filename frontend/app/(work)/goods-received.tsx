@@ -1,1 +1,1 @@
-export { GoodsReceivedScreen as default } from '@/src/features/catalogue/products/goods-received-screen';
+export { GoodsReceivedScreen as default } from '@/src/features/catalogue/stock/goods-received-screen';

@@ -19,13 +19,15 @@ interface ShownLine extends SaleLine {
   unit: Unit;
   packSize?: number | null;
   /** Something amiss with the line, such as a part returned. */
+  batchNumber?: string | null;
+  batches?: { number: string }[];
   remark?: string;
 }
 
 const LINES_IN_SIGHT = 8;
 
 export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'stock']);
   const format = useFormat();
   const packs = usePacks();
   const termsOf = ({
@@ -36,12 +38,17 @@ export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
     discount,
     gstRate,
     priceIncludesTax,
+    batchNumber,
+    batches,
   }: ShownLine): string =>
     [
       unitPrice > 0
         ? `${format.quantity(qty, unit)} × ${formatRupees(unitPrice)}`
         : format.quantity(qty, unit),
       packs(qty, { unit, packSize }),
+      ...(batches?.map(({ number }) => number) ?? [batchNumber]).map(
+        (number) => number && t('stock:batchNamed', { number }),
+      ),
       discount && t('amountOff', { amount: formatRupees(discount) }),
       gstRate && t(priceIncludesTax ? 'inclusiveGstAt' : 'gstAt', { rate: gstRate }),
     ]

@@ -27,6 +27,7 @@ import { returns } from './strings/returns';
 import { routes } from './strings/routes';
 import { shipments } from './strings/shipments';
 import { standingOrders } from './strings/standing-orders';
+import { stock } from './strings/stock';
 import { store } from './strings/store';
 import { sync } from './strings/sync';
 import { tracking } from './strings/tracking';
@@ -60,6 +61,7 @@ export const STRINGS = {
   routes,
   shipments,
   standingOrders,
+  stock,
   store,
   sync,
   tracking,

@@ -32,7 +32,7 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
   ledger: ['statement'],
   cash: ['cash-holder'],
   reports: ['report'],
-  products: ['product', 'goods-received'],
+  products: ['product', 'goods-received', 'stock', 'stock-count', 'stock-transfer', 'godowns', 'batches'],
   customers: ['customer'],
   containers: ['holding'],
   storefront: ['store-settings', 'store-preview', 'listing', 'listings'],

@@ -59,6 +59,7 @@ export async function dialogTours({ store, owner, seller, driver, dear, outlets 
       '/route/new': ['Salesperson', 'Add outlets'],
       [`/route/${await idOf(routeApi.listRoutes, { date: today })}`]: ['Remove route'],
       [`/product/${dear.id}`]: ['Count', 'Write off', 'Add stock', 'Archive'],
+      '/godowns': ['New godown or van', 'Main godown'],
       '/customer/new': ['Use where I am standing'],
       [`/customer/${customer}`]: ['Archive'],
       [`/customer/${customer}/prices`]: ['Sunflower', 'Add a price'],

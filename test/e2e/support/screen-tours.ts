@@ -61,6 +61,7 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
         /delivery/new /delivery/new?orderId=${confirmed} /load-sheet
         /routes /route/new /route/${route.id} /route/${route.id}/edit /tracking /trail/${seller.user.id}
         /products /product/new /product/${product} /product/${product}/edit /product/${product}/history
+        /stock /stock-count /stock-transfer /godowns /batches
         /goods-received /customers /customer/new /customer/${customer} /customer/${customer}/edit
         /customer/${customer}/prices /ledger /statement/${customer}
         /invoices /invoice/${invoice.id} /invoice/new /invoice/new?orderId=${confirmed} /invoice/many
@@ -102,7 +103,7 @@ export async function emptyTours(server) {
       person: owner,
       paths: paths(`
         / /orders /order/new /deliveries /delivery/new /load-sheet /routes /route/new /tracking
-        /trail/${seller.user.id} /products /goods-received /customers /ledger /invoices /invoice/many
+        /trail/${seller.user.id} /products /goods-received /stock /stock-count /batches /customers /ledger /invoices /invoice/many
         /invoice/period /credit-notes /payments /payment/new /refunds /cash /cash-holder/${driver.user.id}
         /report/gst /report/gstr1 /report/gstr3b /report/sales /storefront /listings /shipments /returns
         /standing-orders /round/${addDays(dayOf(new Date()), 1)} /containers`),

@@ -68,7 +68,8 @@ const countedLot = z.object({
   expected: field.level.optional(),
 });
 
-const SOME_LINES = problem({ en: 'Give at least one quantity.', hi: 'कम से कम एक मात्रा लिखें।' });
+export const SOME_LINES = { en: 'Give at least one quantity.', hi: 'कम से कम एक मात्रा लिखें।' };
+export const ANOTHER_PLACE = { en: 'Choose another place.', hi: 'दूसरी जगह चुनें।' };
 
 const READ = { method: 'GET', access: 'products.read', apps: GOODS_APPS } as const;
 const MANAGE = { access: 'products.manage', apps: GOODS_APPS } as const;
@@ -128,7 +129,7 @@ export const godownApi = endpoints({
       lines: z
         .array(countedLot)
         .max(MAX_COUNTED_LINES)
-        .refine((lines) => lines.length > 0, SOME_LINES),
+        .refine((lines) => lines.length > 0, problem(SOME_LINES)),
     }),
     output: z.object({ products: z.array(product) }),
   },
@@ -145,12 +146,9 @@ export const godownApi = endpoints({
         lines: z
           .array(z.object({ productId: field.id, ...someGoods }).omit({ placeId: true }))
           .max(field.MAX_LINES)
-          .refine((lines) => lines.length > 0, SOME_LINES),
+          .refine((lines) => lines.length > 0, problem(SOME_LINES)),
       })
-      .refine(
-        ({ fromPlaceId, toPlaceId }) => fromPlaceId !== toPlaceId,
-        problem({ en: 'Choose another place.', hi: 'दूसरी जगह चुनें।' }, 'toPlaceId'),
-      ),
+      .refine(({ fromPlaceId, toPlaceId }) => fromPlaceId !== toPlaceId, problem(ANOTHER_PLACE, 'toPlaceId')),
     output: z.object({ products: z.array(product) }),
   },
   setAsideStock: {

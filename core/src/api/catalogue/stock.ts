@@ -190,10 +190,10 @@ export const refuseStock = refusals({
     en: `Orders hold ${formatQuantity(held)} of ${name}, which is more than was counted. Count packed goods and those back from deliveries too, or first cancel an order.`,
     hi: `ऑर्डरों के लिए ${formatQuantity(held)} ${name} रखा है, जो गिनती से ज़्यादा है। पैक किया और डिलीवरी से लौटा माल भी गिनें, या पहले कोई ऑर्डर रद्द करें।`,
   }),
-  moved_since_counted: ({ name }: { name: string }) => ({
+  moved_since_counted: ({ names }: { names: string[] }) => ({
     status: 409,
-    en: `Some ${name} has come in or gone out since this count was begun. Check its figure and save again.`,
-    hi: `गिनती शुरू होने के बाद ${name} आया या गया है। उसकी गिनती जाँचकर फिर सेव करें।`,
+    en: `Goods have come in or gone out since they were counted: ${names.join(', ')}. Check those figures and save again.`,
+    hi: `गिनती के बाद यह माल आया या गया है: ${names.join(', ')}। इनकी गिनती जाँचकर फिर सेव करें।`,
   }),
   stock_too_large: ({ name }: { name: string }) => ({
     status: 400,

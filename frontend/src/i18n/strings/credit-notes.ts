@@ -25,9 +25,10 @@ export const creditNotes = {
   comesOff: { en: 'Comes off what is due', hi: 'बकाया में से घटेगा' },
   becomesAdvance: { en: '{{amount}} of it becomes an advance', hi: 'इसमें से {{amount}} एडवांस बनेगा' },
   final: {
-    en: 'A credit note cannot be undone, and its invoice can no longer be cancelled. It moves no stock.',
-    hi: 'क्रेडिट नोट वापस नहीं लिया जा सकता, और उसके बाद इनवॉइस रद्द नहीं हो सकता। इससे स्टॉक नहीं बदलता।',
+    en: 'A credit note cannot be undone, and its invoice can no longer be cancelled.',
+    hi: 'क्रेडिट नोट वापस नहीं लिया जा सकता, और उसके बाद इनवॉइस रद्द नहीं हो सकता।',
   },
+  movesNoStock: { en: 'It moves no stock.', hi: 'इससे स्टॉक नहीं बदलता।' },
   issue: { en: 'Issue credit note', hi: 'क्रेडिट नोट जारी करें' },
   issued: { en: 'Credit note issued', hi: 'क्रेडिट नोट जारी हो गया' },
 } satisfies Record<string, Wording>;

@@ -106,11 +106,6 @@ export const invoices = {
     en: 'A composition dealer charges no GST and issues a Bill of Supply.',
     hi: 'कंपोज़िशन डीलर GST नहीं लेता और बिल ऑफ़ सप्लाई देता है।',
   },
-  movesNoStock: { en: 'This invoice moves no stock.', hi: 'इस इनवॉइस से स्टॉक नहीं बदलता।' },
-  movesNoStockUseOrder: {
-    en: 'This invoice moves no stock. To take goods out of stock, make an order and invoice that.',
-    hi: 'इस इनवॉइस से स्टॉक नहीं बदलता। स्टॉक घटाने के लिए ऑर्डर बनाकर उसका इनवॉइस बनाएँ।',
-  },
   neverEdited: {
     en: 'An invoice is dated the day it is issued and cannot be edited afterwards.',
     hi: 'इनवॉइस पर जारी होने के दिन की तारीख पड़ती है और बाद में उसे बदला नहीं जा सकता।',

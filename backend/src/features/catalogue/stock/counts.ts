@@ -61,10 +61,14 @@ export async function count(book: StockBook, source: Source, lines: readonly Cou
   }));
   const findings = groupsOf(lots, lotKey).map((same) => {
     const level = levelOf(book, same[0]);
-    if (same.some(({ expected = level.onHand }) => expected !== level.onHand))
-      throw refuseStock.moved_since_counted({ name: productIn(book.products, level.productId).name });
-    return { level, counted: addQuantities(...same.map(({ counted }) => counted)) };
+    const moved = same.some(({ expected = level.onHand }) => expected !== level.onHand);
+    return { level, moved, counted: addQuantities(...same.map(({ counted }) => counted)) };
   });
+
+  const names = findings.flatMap(({ level, moved }) =>
+    moved ? productIn(book.products, level.productId).name : [],
+  );
+  if (names.length > 0) throw refuseStock.moved_since_counted({ names: [...new Set(names)] });
 
   // Surpluses and the loss of free goods come first, so that a hold moves only to goods that are really there.
   for (const { level, counted } of findings)

@@ -1,5 +1,6 @@
 // What the credit note form offers and checks: the invoice's items, each with how much of it is left.
 import * as field from '@pedhi/core/api/fields';
+import { type Restock, RESTOCK_CHOICES } from '@pedhi/core/api/billing/credit-notes';
 import { type Invoice, WHOLE_UNITS } from '@pedhi/core/api/billing/invoices';
 import { problem } from '@pedhi/core/api/problems';
 import { SOME_QUANTITY } from '@pedhi/core/api/store/returns';
@@ -18,6 +19,7 @@ export interface CreditableItem extends Line {
 
 export interface TypedCredit {
   reason: string;
+  restock: Restock;
   /** By item id. */
   quantities: Record<string, number>;
 }
@@ -36,6 +38,7 @@ export function creditSchema(items: CreditableItem[]): z.ZodType<TypedCredit, Ty
   );
   return z.object({
     reason: field.reason,
+    restock: z.enum(RESTOCK_CHOICES),
     quantities: z
       .object(Object.fromEntries(quantities))
       .refine((typed) => Object.values(typed).some((qty) => qty > 0), problem(SOME_QUANTITY)),

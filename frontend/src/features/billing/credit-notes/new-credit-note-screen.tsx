@@ -1,5 +1,5 @@
 // Credits some or all of what is left of an invoice, showing the amount as quantities are typed.
-import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
+import { creditNoteApi, RESTOCK_CHOICES } from '@pedhi/core/api/billing/credit-notes';
 import { type Invoice, invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { priceCredit } from '@pedhi/core/rules/credit';
 import { amountDue } from '@pedhi/core/rules/invoice-states';
@@ -47,7 +47,7 @@ function CreditTotal({ invoice, items }: { invoice: Invoice; items: CreditableIt
 }
 
 function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
-  const { t } = useTranslation(['creditNotes', 'common']);
+  const { t } = useTranslation(['creditNotes', 'stock', 'common']);
   const format = useFormat();
   const write = useWrite();
   const toast = useToast();
@@ -56,8 +56,8 @@ function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
   const form = useSchemaForm(
     creditSchema(items),
     invoice.orderStatus === 'cancelled'
-      ? { reason: t('reason.orderCancelled'), quantities: allLeft }
-      : { reason: '', quantities: Object.fromEntries(items.map(({ id }) => [id, 0])) },
+      ? { reason: t('reason.orderCancelled'), restock: 'saleable', quantities: allLeft }
+      : { reason: '', restock: 'saleable', quantities: Object.fromEntries(items.map(({ id }) => [id, 0])) },
   );
 
   // A field checks only itself as it changes, which would leave "at least one item" standing.
@@ -70,12 +70,17 @@ function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
     [form],
   );
 
-  async function issue({ reason, quantities }: TypedCredit): Promise<void> {
+  async function issue({ reason, restock, quantities }: TypedCredit): Promise<void> {
     const lines = [...linesToCredit(items, quantities)].map(([invoiceLineId, qty]) => ({
       invoiceLineId,
       qty,
     }));
-    const note = await write(creditNoteApi.createCreditNote, { invoiceId: invoice.id, reason, lines });
+    const note = await write(creditNoteApi.createCreditNote, {
+      invoiceId: invoice.id,
+      reason,
+      restock,
+      lines,
+    });
     toast(t('issued'));
     router.replace(`/credit-note/${note.id}`);
   }
@@ -118,6 +123,16 @@ function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
         </Card>
       </Section>
       <Card>
+        {invoice.fromStock && (
+          <ChoiceField
+            name="restock"
+            label={t('stock:restock')}
+            options={RESTOCK_CHOICES.map((value) => ({
+              value,
+              label: t(value === 'none' ? 'stock:notBack' : `stock:condition.${value}`),
+            }))}
+          />
+        )}
         <ChoiceField
           quiet
           name="reason"
@@ -127,7 +142,7 @@ function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
         <TextField name="reason" label={t('common:reason')} />
       </Card>
       <Text type="caption" ink="secondary">
-        {t('final')}
+        {invoice.fromStock ? t('final') : `${t('final')} ${t('movesNoStock')}`}
       </Text>
     </FormScreen>
   );

@@ -59,6 +59,8 @@ export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }):
   const showIssued = useShowIssued();
   const form = useSchemaForm(business.gstin ? withHsn : blankInvoice, {
     lines: hasProducts ? [] : [emptyLine(business)],
+    fromStock: hasProducts,
+    placeId: null,
     billDiscount: 0,
     shipping: 0,
     ...start,

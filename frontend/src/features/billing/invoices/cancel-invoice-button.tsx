@@ -8,8 +8,12 @@ import { Button } from '@/src/components/button';
 import { ReasonDialog } from '@/src/components/form/reason-dialog';
 import { Notice } from '@/src/components/notice';
 
-export function CancelInvoiceButton({ invoice: { id, number, paid } }: { invoice: Invoice }): ReactElement {
-  const { t } = useTranslation('invoices');
+export function CancelInvoiceButton({
+  invoice: { id, number, paid, fromStock },
+}: {
+  invoice: Invoice;
+}): ReactElement {
+  const { t } = useTranslation(['invoices', 'stock']);
   const write = useWrite();
   const [asking, setAsking] = useState(false);
   return (
@@ -30,6 +34,7 @@ export function CancelInvoiceButton({ invoice: { id, number, paid } }: { invoice
           onSubmit={(reason) => write(invoiceApi.cancelInvoice, { id, reason })}
           onClose={() => setAsking(false)}
         >
+          {fromStock && <Notice message={t('stock:goesBack')} />}
           {paid > 0 && (
             <Notice tone="warning" message={t('paidBecomesAdvance', { amount: formatRupees(paid) })} />
           )}

@@ -3,7 +3,7 @@ import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { chargesGst, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useList } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
@@ -15,6 +15,7 @@ import { UnitField } from '@/src/components/form/unit-field';
 import { Column, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { useSearch } from '@/src/components/search-box';
+import { BatchChoiceField } from '@/src/features/catalogue/stock/batch-fields';
 import type { TypedInvoice, TypedLine } from './typed-lines';
 
 const MOST_SUGGESTIONS = 3;
@@ -72,6 +73,8 @@ export function LineFields({ path, line }: LineProps): ReactElement {
   const { business } = useMember();
   const freeText = !line.productId;
   const taxed = chargesGst(business);
+  const form = useFormContext<TypedInvoice>();
+  const fromStock = useWatch<TypedInvoice, 'fromStock'>({ name: 'fromStock' });
   return (
     <>
       {freeText && <DescriptionField path={path} line={line} />}
@@ -100,6 +103,13 @@ export function LineFields({ path, line }: LineProps): ReactElement {
         )}
         <MoneyField grow name={`${path}.discount`} label={t('discount')} blank={0} />
       </Row>
+      {fromStock && !!line.productId && (
+        <BatchChoiceField
+          name={`${path}.batchId`}
+          productId={line.productId}
+          onChosen={({ price }) => price !== null && form.setValue(`${path}.unitPrice`, price)}
+        />
+      )}
       {taxed && <SwitchField name={`${path}.priceIncludesTax`} label={t('includesTax')} />}
     </>
   );

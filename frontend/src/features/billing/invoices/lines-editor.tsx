@@ -8,10 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
+import { SwitchField } from '@/src/components/form/choice-fields';
 import { Beside, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Text } from '@/src/components/text';
 import { ProductPicker } from '@/src/features/catalogue/products/product-picker';
+import { PlaceField } from '@/src/features/catalogue/stock/places';
 import { useFormat } from '@/src/i18n/use-format';
 import { LineFields } from './line-fields';
 import { readableLine, type TypedInvoice, type TypedLine } from './typed-lines';
@@ -88,6 +90,17 @@ function LineCard({ index, open, onOpen, onRemove }: LineCardProps): ReactElemen
   );
 }
 
+function StockFields(): ReactElement {
+  const { t } = useTranslation('stock');
+  const fromStock = useWatch<TypedInvoice, 'fromStock'>({ name: 'fromStock' });
+  return (
+    <Card>
+      <SwitchField name="fromStock" label={t('fromStock')} hint={t('fromStockHint')} />
+      {fromStock && <PlaceField name="placeId" label={t('takenFrom')} none={t('anyGodown')} />}
+    </Card>
+  );
+}
+
 export function LinesEditor(): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const { business } = useMember();
@@ -140,9 +153,7 @@ export function LinesEditor(): ReactElement {
           onPress={() => add(emptyLine(business))}
         />
       </Row>
-      <Text type="caption" ink="secondary">
-        {t(hasProducts ? 'movesNoStockUseOrder' : 'movesNoStock')}
-      </Text>
+      {fields.some(({ productId }) => productId) && <StockFields />}
       {picking && (
         <ProductPicker onPick={(product) => add(productLine(product))} onClose={() => setPicking(false)} />
       )}

@@ -15,6 +15,8 @@ export type TypedLine = Partial<z.input<typeof newInvoiceLine>> & {
 export interface TypedInvoice {
   customerId?: string;
   lines: TypedLine[];
+  fromStock?: boolean;
+  placeId?: string | null;
   placeOfSupply?: string;
   billDiscount?: number;
   shipping?: number;

@@ -11,7 +11,7 @@ import { Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 
-interface GoodsFieldProps extends Pick<FieldProps, 'name' | 'label' | 'warning'> {
+interface GoodsFieldProps extends Pick<FieldProps, 'name' | 'label' | 'hint' | 'warning'> {
   product: Pick<Product, 'name' | 'unit' | 'packSize'>;
   blank?: 0;
   autoFocus?: boolean;
@@ -22,6 +22,7 @@ type Typed = Record<keyof Packs, number | null>;
 function CasesField({
   name,
   label,
+  hint,
   warning,
   product,
   packSize,
@@ -50,7 +51,7 @@ function CasesField({
   return (
     <Field
       label={label}
-      hint={total ?? t('casesOf', { packSize })}
+      hint={[total ?? t('casesOf', { packSize }), hint].filter(Boolean).join(' · ')}
       warning={warning && total ? `${total} · ${warning}` : warning}
       error={error}
     >

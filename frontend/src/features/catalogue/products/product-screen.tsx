@@ -19,10 +19,11 @@ import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
 import { usePacks } from '@/src/components/use-packs';
+import { ProductLevels } from '@/src/features/catalogue/stock/product-levels';
+import { StockActions } from '@/src/features/catalogue/stock/stock-actions';
+import { RecentMovements } from '@/src/features/catalogue/stock/stock-history';
 import { useFormat } from '@/src/i18n/use-format';
 import { STOCK_TONES } from './product-row';
-import { StockActions } from './stock-actions';
-import { RecentMovements } from './stock-history';
 import { useProduct } from './use-products';
 
 function ProductFacts({ product }: { product: Product }): ReactElement {
@@ -118,6 +119,7 @@ export function ProductScreen({ id }: { id: string }): ReactElement {
       {(product) => (
         <>
           <ProductFacts product={product} />
+          {role !== 'salesperson' && <ProductLevels id={id} />}
           {can({ access: 'store.manage', apps: ECOMMERCE }) && !product.archived && (
             <ListRow
               icon="storefront"

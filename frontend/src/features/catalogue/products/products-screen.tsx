@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
+import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
@@ -29,7 +30,8 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
   const { t } = useTranslation(['products', 'common']);
   const manages = useCan()(productApi.createProduct);
   const rowOf = useProductRow();
-  const search = useSearch({ onPhone: useWorksFromCopy() });
+  const fromCopy = useWorksFromCopy();
+  const search = useSearch({ onPhone: fromCopy });
   const [filter, setFilter] = useState<Filter>(stock === 'low' || stock === 'out' ? stock : 'all');
   const [company, setCompany] = useState<string>();
   const list = useProducts({ q: search.q, company, ...FILTERS[filter] });
@@ -74,14 +76,26 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
       detail={{ href: (id) => `/product/${id}`, Screen: ProductScreen }}
       renderRow={(product, link) => <ListRow {...rowOf(product)} {...link} />}
       footer={
-        manages &&
-        !hasNone && (
-          <Button
-            kind="second"
-            icon="download-outline"
-            label={t('goodsReceived')}
-            onPress={() => router.push('/goods-received')}
-          />
+        !hasNone &&
+        !fromCopy && (
+          <Row wrap>
+            <Button
+              grow
+              kind="quiet"
+              icon="layers-outline"
+              label={t('stock')}
+              onPress={() => router.push('/stock')}
+            />
+            {manages && (
+              <Button
+                grow
+                kind="second"
+                icon="download-outline"
+                label={t('goodsReceived')}
+                onPress={() => router.push('/goods-received')}
+              />
+            )}
+          </Row>
         )
       }
     />

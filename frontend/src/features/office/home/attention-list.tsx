@@ -17,6 +17,7 @@ const CONCERNS = [
   { name: 'refundsDue', icon: 'return-down-back', tone: 'danger', href: '/payments?status=refund_due' },
   { name: 'cancelOrCredit', icon: 'close-circle', tone: 'danger', href: '/invoices?status=cancel_or_credit' },
   { name: 'overdueInvoices', icon: 'alarm', tone: 'danger', href: '/invoices?status=overdue' },
+  { name: 'expiringBatches', icon: 'hourglass', tone: 'warning', href: '/batches?show=expiring' },
   { name: 'lowStock', icon: 'cube', tone: 'warning', href: '/products?stock=low' },
 ] as const;
 

@@ -1,4 +1,4 @@
-// A manager's terms for one line: its price, a discount, and goods given free with it.
+// A manager's terms for one line: its batch, its price, a discount, and goods given free with it.
 import * as field from '@pedhi/core/api/fields';
 import { priceOfLine, priceToKeep } from '@pedhi/core/rules/customer-prices';
 import { freeLineOf } from '@pedhi/core/rules/free-goods';
@@ -10,9 +10,11 @@ import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField, QuantityField } from '@/src/components/form/number-fields';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { BatchChoiceField } from '@/src/features/catalogue/stock/batch-fields';
 import type { OrderSheet, SheetLine } from './use-order-sheet';
 
 const lineTerms = z.object({
+  batchId: field.id.nullish(),
   unitPrice: field.paise,
   priceIncludesTax: z.boolean(),
   discount: field.paise,
@@ -33,12 +35,13 @@ export function LinePriceDialog({ sheet, line, onClose }: LinePriceDialogProps):
   const gift = freeLineOf(line, sheet.cart.getState().lines);
   const form = useSchemaForm(lineTerms, {
     ...price,
+    batchId: line.batchId,
     discount: line.discount ?? 0,
     freeQty: gift?.qty ?? 0,
   });
 
-  function apply({ freeQty, discount, ...typed }: z.infer<typeof lineTerms>): void {
-    const terms = { ...priceToKeep(typed, usual), discount };
+  function apply({ freeQty, discount, batchId, ...typed }: z.infer<typeof lineTerms>): void {
+    const terms = { ...(batchId ? typed : priceToKeep(typed, usual)), discount, batchId };
     const free: SheetLine[] = freeQty > 0 ? [{ product, productId, qty: freeQty, unitPrice: 0 }] : [];
     sheet.changeLines((lines) =>
       lines
@@ -49,6 +52,11 @@ export function LinePriceDialog({ sheet, line, onClose }: LinePriceDialogProps):
 
   return (
     <FormDialog title={product.name} confirmLabel={t('apply')} form={form} onSubmit={apply} onClose={onClose}>
+      <BatchChoiceField
+        name="batchId"
+        productId={productId}
+        onChosen={(batch) => form.setValue('unitPrice', batch.price ?? usual.unitPrice)}
+      />
       <MoneyField
         name="unitPrice"
         label={t('price')}

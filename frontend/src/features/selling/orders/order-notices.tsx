@@ -11,15 +11,16 @@ import { useFormat } from '@/src/i18n/use-format';
 import { usePriceChange } from './use-price-change';
 
 export function ShortLines({ lines }: { lines: Shortage[] }): ReactElement[] {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'stock']);
   const format = useFormat();
-  return lines.map(({ productId, name, unit, wanted, available }) => (
+  return lines.map(({ productId, name, unit, wanted, available, mrp }) => (
     <Text key={productId}>
       {t('shortLine', {
         name,
         wanted: format.quantity(wanted, unit),
         available: format.quantity(available, unit),
       })}
+      {!!mrp && `. ${t('stock:aboveMrp', { amount: formatRupees(mrp) })}`}
     </Text>
   ));
 }

@@ -18,7 +18,7 @@ export function useColleaguesLines({ cart }: OrderSheet): (now: Order, before: O
     const lines = mergeEdits(
       { before: withProducts(before.lines, products), mine, theirs: withProducts(now.lines, products) },
       ({ productId }) => productId,
-      ({ qty, unitPrice, discount }) => [qty, unitPrice, discount ?? 0],
+      ({ batchId, qty, unitPrice, discount }) => [batchId ?? null, qty, unitPrice, discount ?? 0],
     );
     cart.setState({ lines });
     return [wordLines(t('theOrder', { total: formatRupees(now.total) }), now.lines)];

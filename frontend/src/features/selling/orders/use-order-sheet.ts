@@ -53,9 +53,9 @@ export interface OrderSheet {
 /** A line whose product is not to be had is left out. */
 export function withProducts(lines: WantedLine[], products: (Product | undefined)[]): SheetLine[] {
   const byId = new Map(products.map((product) => [product?.id, product]));
-  return lines.flatMap(({ productId, qty, unitPrice, priceIncludesTax, discount }) => {
+  return lines.flatMap(({ productId, batchId, qty, unitPrice, priceIncludesTax, discount }) => {
     const product = byId.get(productId);
-    return product ? [{ productId, qty, unitPrice, priceIncludesTax, discount, product }] : [];
+    return product ? [{ productId, batchId, qty, unitPrice, priceIncludesTax, discount, product }] : [];
   });
 }
 

@@ -2,10 +2,11 @@
 import type { Product } from '@pedhi/core/api/catalogue/products';
 import { stockApi, type StockMovement } from '@pedhi/core/api/catalogue/stock';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList, useRead } from '@/src/api/use-read';
+import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Section } from '@/src/components/card';
 import type { IconName } from '@/src/components/icon';
@@ -14,9 +15,10 @@ import { ListScreen } from '@/src/components/list-screen';
 import { NotLoaded } from '@/src/components/read-states';
 import { useSearch } from '@/src/components/search-box';
 import { Text } from '@/src/components/text';
+import { useProduct } from '@/src/features/catalogue/products/use-products';
 import { useFormat } from '@/src/i18n/use-format';
 import type { Tone } from '@/src/theme/tokens';
-import { useProduct } from './use-products';
+import { joined, useLotWords } from './lot-words';
 
 const RECENT = 5;
 
@@ -40,12 +42,23 @@ const LOOKS: Record<StockMovement['kind'], { icon: IconName; tone: Tone }> = {
 function MovementRow({ movement }: { movement: StockMovement }): ReactElement {
   const { t } = useTranslation('products');
   const format = useFormat();
-  const { kind, qty, orderId } = movement;
+  const words = useLotWords();
+  const readsInvoices = useCan()('invoices.manage');
+  const { kind, onHandChange, orderId, sourceKind, sourceId } = movement;
+  // Where goods were only held or freed, that is the change to show.
+  const qty = onHandChange || -movement.reservedChange;
+  const bill: Href | undefined =
+    sourceKind === 'invoice'
+      ? `/invoice/${sourceId}`
+      : sourceKind === 'credit_note'
+        ? `/credit-note/${sourceId}`
+        : undefined;
+  const href: Href | undefined = orderId ? `/order/${orderId}` : readsInvoices ? bill : undefined;
   return (
     <ListRow
       {...LOOKS[kind]}
       title={t(`movement.${kind}`)}
-      subtitle={[movement.orderNumber, movement.reason].filter(Boolean).join(' · ')}
+      subtitle={joined(movement.sourceNumber, words.name(movement), movement.reason)}
       amount={`${qty > 0 ? '+' : ''}${formatQuantity(qty)}`}
       amountInk={qty > 0 ? 'accent' : 'main'}
       amountCaption={t('stockAfter', { stock: formatQuantity(movement.stockAfter) })}
@@ -54,7 +67,7 @@ function MovementRow({ movement }: { movement: StockMovement }): ReactElement {
           {[format.moment(movement.at), movement.createdByName].filter(Boolean).join(' · ')}
         </Text>
       }
-      onPress={orderId ? () => router.push(`/order/${orderId}`) : undefined}
+      onPress={href && (() => router.push(href))}
     />
   );
 }

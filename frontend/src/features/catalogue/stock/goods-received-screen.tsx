@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
+import { useMember } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
 import { FormScreen } from '@/src/components/form/form-screen';
@@ -14,9 +15,11 @@ import { Column, Row } from '@/src/components/layout';
 import { goBack } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
+import { GoodsField } from '@/src/features/catalogue/products/goods-field';
+import { ProductPicker } from '@/src/features/catalogue/products/product-picker';
 import { useFormat } from '@/src/i18n/use-format';
-import { GoodsField } from './goods-field';
-import { ProductPicker } from './product-picker';
+import { BatchFields, useKeepsBatches } from './batch-fields';
+import { PlaceField } from './places';
 
 interface ReceivedLineProps {
   product: Product;
@@ -47,23 +50,26 @@ function ReceivedLine({ product, index, onRemove }: ReceivedLineProps): ReactEle
           blank={0}
           autoFocus
         />
+        <BatchFields name={`lines.${index}.batch`} />
       </Card>
     </Column>
   );
 }
 
 export function GoodsReceivedScreen(): ReactElement {
-  const { t } = useTranslation(['products', 'common']);
+  const { t } = useTranslation(['products', 'stock', 'common']);
   const write = useWrite();
   const toast = useToast();
-  const form = useSchemaForm(stockApi.receiveGoods.input, { lines: [] });
+  const form = useSchemaForm(stockApi.receiveGoods.input, { placeId: useMember().business.id, lines: [] });
+  const keepsBatches = useKeepsBatches();
   const lines = useFieldArray({ control: form.control, name: 'lines' });
   const [picked, setPicked] = useState<Record<string, Product>>({});
   const [picking, setPicking] = useState(false);
 
   function add(product: Product): void {
     const index = lines.fields.findIndex(({ productId }) => productId === product.id);
-    if (index >= 0) return form.setFocus(`lines.${index}.qty`);
+    // Each batch of a product has a line of its own.
+    if (index >= 0 && !keepsBatches) return form.setFocus(`lines.${index}.qty`);
     setPicked({ ...picked, [product.id]: product });
     lines.append({ productId: product.id, qty: 0 });
   }
@@ -81,6 +87,7 @@ export function GoodsReceivedScreen(): ReactElement {
       }}
     >
       <Card>
+        <PlaceField name="placeId" label={t('stock:receivedInto')} />
         <TextField name="note" label={t('supplierNote')} optional />
       </Card>
       <Section title={t('common:itemCount', { count: lines.fields.length })}>

@@ -1,0 +1,1 @@
+export { GodownsScreen as default } from '@/src/features/catalogue/stock/godowns-screen';

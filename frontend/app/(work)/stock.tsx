@@ -1,0 +1,1 @@
+export { StockScreen as default } from '@/src/features/catalogue/stock/stock-screen';
