@@ -451,4 +451,6 @@ ALTER TABLE "businesses" ADD COLUMN "fssai" text;--> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "company" text;--> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "mrp" bigint;--> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "barcode" text;--> statement-breakpoint
-ALTER TABLE "orders" ADD COLUMN "tax_when_ordered" jsonb;
+ALTER TABLE "orders" ADD COLUMN "tax_when_ordered" jsonb;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD COLUMN "batches" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "invoices" ADD COLUMN "from_stock" boolean DEFAULT false NOT NULL;

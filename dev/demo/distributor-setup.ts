@@ -20,7 +20,7 @@ export const DISTRIBUTOR: Firm = {
     address: '27 New Tharagupet, Chamarajpet, Bengaluru 560002',
     phone: '9000010001',
   },
-  tradeFeatures: ['packs', 'customer_prices', 'credit_limits'],
+  tradeFeatures: ['packs', 'customer_prices', 'credit_limits', 'godowns', 'batches'],
   invoicing: {
     prefix: 'KD',
     dueDays: 15,

@@ -13,6 +13,7 @@ import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { addMonths, monthOf } from '@pedhi/core/rules/calendar';
 import type { Person } from '../server/client.ts';
 import { RUNNING_OUT } from './distributor-goods.ts';
+import { keepGodowns } from './distributor-godowns.ts';
 import { liveThroughHistory } from './distributor-history.ts';
 import { type Distributor, setUpDistributor } from './distributor-setup.ts';
 import {
@@ -144,6 +145,7 @@ export async function seedDistributor(stage: Stage, owner: Person): Promise<void
   const firm = await setUpDistributor(stage, owner);
   const yesterdays = await liveThroughHistory(firm);
   await tidyBooks(firm);
+  await keepGodowns(firm);
   await workOffice(firm);
   await sellOnline(firm, 0, 9.5);
   await sendVans(firm, yesterdays);

@@ -254,7 +254,7 @@ test("a new store's first day, in which the Owner, a manager, an accountant and 
   });
 
   await test.step('stock, the ledger and the GST report add up', async () => {
-    // Coffee: 20, less 5 + 1 + 1 sold, and 2 back. Soap: 50, less 2 + 1 sold and 1 replaced; the torn one is written off.
+    // Coffee: 20, less 5 + 1 + 1 sold, and 2 back. Soap: 50, less 2 + 1 sold and 1 replaced; the torn one is kept apart.
     await manager.go('Products');
     await expect(manager.row('Filter Coffee')).toContainText('15 pcs');
     await expect(manager.row('Sandal Soap')).toContainText('46 pcs');

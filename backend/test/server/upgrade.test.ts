@@ -31,8 +31,6 @@ const DROPPED = ['public.standing_products'];
 
 /** Replies that differ on purpose, by the end of their path: each takes the released reply and gives today's. */
 const CHANGED_SINCE = {
-  // One unit was refused at the door, and stays reserved until the delivery is approved.
-  '/reserved': ({ qty }) => ({ qty: qty + 1 }),
   // Nothing is due at a delivery whose order was cancelled.
   '/deliveries': ({ items }) => ({
     items: items.map((item) => (item.withdrawnAt ? { ...item, amountDue: 0 } : item)),

@@ -85,14 +85,10 @@ function ofCatalogue({ id: placeId, van, batch, product, customer, container, de
     updatePlace: { id: van.id, name: 'Tempo', archived: false },
     listStock: { ...page, placeId, show: 'all' },
     getProductStock: idOf(product),
-    saveCount: {
-      placeId: van.id,
-      reason,
-      lines: [
-        { productId: product.id, batchId: batch.id, condition: 'saleable', counted: 3, expected: 50 },
-        { productId: product.id, batch: label, counted: 2 },
-      ],
-    },
+    saveCount: [
+      { batchId: batch.id, condition: 'saleable', counted: 3, expected: 50 },
+      { batch: label, counted: 2 },
+    ].map((counted) => ({ placeId: van.id, reason, lines: [{ productId: product.id, ...counted }] })),
     transferStock: {
       fromPlaceId: van.id,
       toPlaceId: placeId,
@@ -131,13 +127,13 @@ function ofCatalogue({ id: placeId, van, batch, product, customer, container, de
   };
 }
 
-function ofOrders({ product, customer, order, draft, confirmed, standingOrder, people }, role) {
+function ofOrders({ batch, product, customer, order, draft, confirmed, standingOrder, people }, role) {
   const customerId = customer.id;
   const wanted = { productId: product.id, qty: 3 };
   const priced =
     role === 'salesperson'
       ? wanted
-      : { ...wanted, unitPrice: 90_00, priceIncludesTax: false, discount: 5_00 };
+      : { ...wanted, batchId: batch.id, unitPrice: 90_00, priceIncludesTax: false, discount: 5_00 };
   const terms = role === 'salesperson' ? { note } : { note, billDiscount: 10_00 };
   const assignedTo = people.delivery.user.id;
   const plan = { lines: [{ ...wanted, weekdays: EVERY_DAY }], assignedTo, startsOn: TOMORROW };
@@ -220,7 +216,7 @@ function ofFieldWork(made, role) {
   };
 }
 
-function ofBilling({ product, customer, invoice, cancelledInvoice, creditNote, confirmed }) {
+function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, creditNote, confirmed }) {
   const customerId = customer.id;
   const placeOfSupply = '27';
   const terms = { replacesInvoiceId: cancelledInvoice.id, placeOfSupply, dueOn: NEXT_WEEK, note };
@@ -245,6 +241,7 @@ function ofBilling({ product, customer, invoice, cancelledInvoice, creditNote, c
     previewInvoice: { orderId: confirmed.id, placeOfSupply },
     createInvoice: [
       { ...terms, customerId, lines: [typed], billDiscount: 5_00, shipping: 20_00 },
+      { customerId, fromStock: true, placeId: van.id, lines: [{ ...typed, batchId: batch.id }] },
       { ...terms, orderId: confirmed.id },
     ],
     cancelInvoice: { id: invoice.id, reason },
@@ -258,6 +255,7 @@ function ofBilling({ product, customer, invoice, cancelledInvoice, creditNote, c
     createCreditNote: {
       invoiceId: invoice.id,
       reason,
+      restock: 'saleable',
       lines: [{ invoiceLineId: invoice.lines[0].id, qty: 1 }],
     },
     ...each('getFiledMonth markMonthFiled reopenMonth', { month: '2026-07' }),

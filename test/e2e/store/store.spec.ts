@@ -92,7 +92,7 @@ test('a store is set up, bought from with JavaScript off, and its order shipped,
     await app.tap('Approve');
     await app.fill('Damaged: Sandal Soap', '1');
     await app.tap('Approve');
-    await expect(app.text('1 written off')).toBeVisible();
+    await expect(app.text('1 damaged')).toBeVisible();
     await app.tap(/^Replacement ORD-0002/);
     expect(await sharedText(app, 'Delivery challan')).toMatch(/Delivery Challan/i);
     await sendParcel(app, '7700123999');

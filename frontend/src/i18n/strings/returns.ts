@@ -69,7 +69,7 @@ export const returns = {
     hi: 'सामान स्टॉक में लौटेगा और बदले का मुफ़्त ऑर्डर बनेगा।',
   },
   damagedOf: { en: 'Damaged: {{name}}', hi: 'खराब: {{name}}' },
-  damagedHint: { en: 'Out of {{qty}}. These are written off.', hi: '{{qty}} में से। ये स्टॉक से घटा दिए जाएँगे।' },
+  damagedHint: { en: 'Out of {{qty}}. These are kept apart.', hi: '{{qty}} में से। ये अलग रखे जाएँगे।' },
   reject: { en: 'Reject', hi: 'नामंज़ूर करें' },
   'reject.title': { en: 'Reject this request?', hi: 'यह अनुरोध नामंज़ूर करें?' },
   'reject.message': {
@@ -81,7 +81,7 @@ export const returns = {
   'reject.policy': { en: 'Not covered by our policy', hi: 'हमारी नीति में शामिल नहीं' },
   whyRejected: { en: 'Why it was rejected', hi: 'नामंज़ूर करने का कारण' },
   restocked: { en: '{{qty}} restocked', hi: '{{qty}} स्टॉक में लौटा' },
-  writtenOff: { en: '{{qty}} written off', hi: '{{qty}} खराब, घटाया गया' },
+  damagedQty: { en: '{{qty}} damaged', hi: '{{qty}} खराब' },
   creditNote: { en: 'Credit note', hi: 'क्रेडिट नोट' },
   invoiceFirst: {
     en: 'It bills what was kept. Any refund shows after that.',

@@ -2,9 +2,9 @@
 import { batchApi } from '@pedhi/core/api/catalogue/batches';
 import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
-import { stockLevels } from '../../../db/schema/stock.ts';
+import { orderLines, orders } from '../../../db/schema/orders.ts';
 import { implement } from '../../../http/route.ts';
 import { reachOf } from '../customers/customers.ts';
 import { requireProduct } from './stock.ts';
@@ -50,9 +50,10 @@ const productStockHandlers = implement(stockApi, {
     await requireProduct(scope, id);
     return found(
       await scope.db
-        .select({ qty: sql<number>`coalesce(sum(${stockLevels.reserved}), 0)` })
-        .from(stockLevels)
-        .where(eq(stockLevels.productId, id)),
+        .select({ qty: sql<number>`coalesce(sum(${orderLines.qty}), 0)` })
+        .from(orders)
+        .innerJoin(orderLines, eq(orderLines.orderId, orders.id))
+        .where(and(inArray(orders.status, ['confirmed', 'scheduled']), eq(orderLines.productId, id))),
     );
   },
 

@@ -67,7 +67,7 @@ function MovementRow({ movement }: { movement: StockMovement }): ReactElement {
           {[format.moment(movement.at), movement.createdByName].filter(Boolean).join(' · ')}
         </Text>
       }
-      onPress={href && (() => router.push(href))}
+      onPress={href ? () => router.push(href) : undefined}
     />
   );
 }

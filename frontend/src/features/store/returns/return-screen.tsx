@@ -28,7 +28,7 @@ function Details({ request }: { request: ReturnDetail }): ReactElement {
   const fateOf = ({ qty, damagedQty }: ReturnLine): string =>
     [
       qty > damagedQty && t('restocked', { qty: formatQuantity(addQuantities(qty, -damagedQty)) }),
-      damagedQty > 0 && t('writtenOff', { qty: formatQuantity(damagedQty) }),
+      damagedQty > 0 && t('damagedQty', { qty: formatQuantity(damagedQty) }),
     ]
       .filter(Boolean)
       .join(' · ');
