@@ -1,0 +1,76 @@
+// Brings what a buying document has put in stock into line with what it now says.
+import { refusePurchase } from '@pedhi/core/api/buying/purchase-bills';
+import type { BatchDetails } from '@pedhi/core/api/catalogue/stock';
+import { addQuantities } from '@pedhi/core/rules/quantity';
+import { draw, type LotQty } from '@pedhi/core/rules/stock-lots';
+import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { and, eq, sql } from 'drizzle-orm';
+import { stockMovements } from '../../../db/schema/stock.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { withBatchIds } from '../../catalogue/stock/batches.ts';
+import { lockStock, mainGodownId, move, type Source, type StockBook } from '../../catalogue/stock/book.ts';
+import { receive } from '../../catalogue/stock/godown.ts';
+import { freeLots } from '../../catalogue/stock/picking.ts';
+import { productIn } from '../../catalogue/stock/stock.ts';
+
+interface Goods {
+  productId: string;
+  qty: number;
+  batch?: BatchDetails | null;
+}
+
+/** The change that a document's movements have made so far, by lot. */
+export function movedBy({ db }: Scope, sourceId: string): Promise<LotQty[]> {
+  const { productId, placeId, batchId, condition } = stockMovements;
+  return db
+    .select({ productId, placeId, batchId, condition, qty: sql<number>`sum(on_hand_change)` })
+    .from(stockMovements)
+    .where(and(eq(stockMovements.sourceId, sourceId), sql`source_kind <> 'order'`))
+    .groupBy(productId, placeId, batchId, condition);
+}
+
+/** Locks the products of every list given. */
+export function lockGoods(scope: Scope, ...lists: (readonly { productId: string }[])[]): Promise<StockBook> {
+  return lockStock(scope, [...new Set(lists.flat().map(({ productId }) => productId))]);
+}
+
+/** Free goods of that very batch, those in the document's own place first. Damaged ones are not taken for them. */
+function takeAway(
+  book: StockBook,
+  source: Source,
+  { productId, batchId, placeId, qty }: Omit<LotQty, 'condition'>,
+): void {
+  const lots = freeLots(book, productId)
+    .filter((lot) => lot.batchId === batchId && lot.condition !== 'damaged')
+    .sort((a, b) => Number(b.placeId === placeId) - Number(a.placeId === placeId));
+  const { drawn, missing } = draw(lots, qty);
+  if (missing > 0)
+    throw refusePurchase.goods_already_gone({ name: productIn(book.products, productId).name, qty: missing });
+  for (const lot of drawn) move(book, source, 'receipt_undone', lot, { onHand: -lot.qty });
+}
+
+/** Only the difference moves, so a price can be corrected after the goods are sold. */
+export async function restock(
+  book: StockBook,
+  source: Source & { placeId?: string | null },
+  goods: readonly Goods[],
+): Promise<void> {
+  const { placeId: named, ...document } = source;
+  const placeId = named ?? mainGodownId(book.scope);
+  const before = (await movedBy(book.scope, source.sourceId)).map((lot) => ({ ...lot, qty: -lot.qty }));
+  const changes = groupsOf(
+    [...(await withBatchIds(book, goods)), ...before],
+    ({ productId, batchId }) => `${productId} ${batchId}`,
+  ).map((lines) => ({
+    productId: lines[0].productId,
+    batchId: lines[0].batchId,
+    placeId,
+    qty: addQuantities(...lines.map(({ qty }) => qty)),
+  }));
+  for (const change of changes) if (change.qty < 0) takeAway(book, document, { ...change, qty: -change.qty });
+  await receive(
+    book,
+    document,
+    changes.filter(({ qty }) => qty > 0),
+  );
+}

@@ -1,0 +1,84 @@
+// What every write for a supplier shares: the supplier's lock, and the rules of dates and filed months.
+import { refuseSupplier } from '@pedhi/core/api/buying/suppliers';
+import {
+  addMonths,
+  type Day,
+  formatMonth,
+  type Moment,
+  type Month,
+  monthOf,
+} from '@pedhi/core/rules/calendar';
+import { type TaxMode, taxModeFor } from '@pedhi/core/rules/pricing';
+import { eq, gte } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { found } from '../../../db/prepared.ts';
+import { filedMonths } from '../../../db/schema/filed-months.ts';
+import { suppliers } from '../../../db/schema/suppliers.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { filingOf } from '../../billing/invoices/filed-months.ts';
+
+export type SupplierRow = typeof suppliers.$inferSelect;
+
+export async function requireSupplier({ db }: Scope, id: string): Promise<SupplierRow> {
+  return found(await db.select().from(suppliers).where(eq(suppliers.id, id)));
+}
+
+/** It guards all of the supplier's documents. Take it first: before products and counters. */
+export async function lockSupplier({ db }: Scope, id: string): Promise<SupplierRow> {
+  return found(await db.select().from(suppliers).where(eq(suppliers.id, id)).for('no key update'));
+}
+
+/** Locks the supplier of a document, which must be read only afterwards. */
+export async function lockSupplierOf(
+  scope: Scope,
+  documents: { id: PgColumn; supplierId: PgColumn },
+  id: string,
+): Promise<SupplierRow> {
+  const { supplierId } = found(
+    await scope.db
+      .select({ supplierId: documents.supplierId })
+      .from(documents.id.table)
+      .where(eq(documents.id, id)),
+  );
+  return lockSupplier(scope, supplierId as string);
+}
+
+export function requireInUse({ archived, name }: SupplierRow): void {
+  if (archived) throw refuseSupplier.supplier_archived({ name });
+}
+
+export function requireLive({ cancelledAt }: { cancelledAt: Moment | null }): void {
+  if (cancelledAt) throw refuseSupplier.document_cancelled();
+}
+
+export function requireNotFuture({ today }: Scope, ...days: (Day | null | undefined)[]): void {
+  if (days.some((day) => day && day > today)) throw refuseSupplier.dated_in_future();
+}
+
+export function taxModeOf({ business }: Scope, supplier: SupplierRow): TaxMode {
+  return taxModeFor({ ...supplier, equalHalves: true }, business.stateCode);
+}
+
+export function madeNow({ actor, now }: Scope): { createdBy: string | undefined; createdAt: Moment } {
+  return { createdBy: actor?.userId, createdAt: now };
+}
+
+/** The day itself or, for a document that comes late, the first day after it in a month that is not filed. */
+export async function firstOpenDay({ db }: Scope, day: Day): Promise<Day> {
+  const filed = await db
+    .select()
+    .from(filedMonths)
+    .where(gte(filedMonths.month, monthOf(day)));
+  let open = day;
+  while (filed.some(({ month }) => month === monthOf(open))) open = `${addMonths(monthOf(open), 1)}-01`;
+  return open;
+}
+
+export async function isFiled(scope: Scope, month: Month): Promise<boolean> {
+  return (await filingOf(scope, month)).filedAt !== null;
+}
+
+export async function requireUnfiled(scope: Scope, { claimMonth }: { claimMonth: Month }): Promise<void> {
+  if (await isFiled(scope, claimMonth))
+    throw refuseSupplier.claim_month_filed({ month: formatMonth(claimMonth, scope.language) });
+}
