@@ -14,7 +14,13 @@ import { customerHandlers } from '../features/catalogue/customers/handlers.ts';
 import { deliveryHandlers } from '../features/field/deliveries/handlers.ts';
 import { documentHandlers } from '../features/office/documents/handlers.ts';
 import { homeHandlers } from '../features/office/home/handlers.ts';
-import { importHandlers } from '../features/office/imports/handlers.ts';
+import { goodsReceiptHandlers } from '../features/buying/goods-receipts/handlers.ts';
+import { purchaseBillHandlers } from '../features/buying/purchase-bills/handlers.ts';
+import { purchaseOrderHandlers } from '../features/buying/purchase-orders/handlers.ts';
+import { supplierNoteHandlers } from '../features/buying/supplier-notes/handlers.ts';
+import { supplierPaymentHandlers } from '../features/buying/supplier-payments/handlers.ts';
+import { supplierHandlers } from '../features/buying/suppliers/handlers.ts';
+import { importHandlers, purchaseFileHandlers } from '../features/office/imports/handlers.ts';
 import { invoiceHandlers } from '../features/billing/invoices/handlers.ts';
 import { ledgerHandlers } from '../features/billing/ledger/handlers.ts';
 import { leftWorkHandlers } from '../features/field/left-work/handlers.ts';
@@ -60,6 +66,7 @@ export const allRoutes: Route[] = [
   customerHandlers,
   deliveryHandlers,
   documentHandlers,
+  goodsReceiptHandlers,
   homeHandlers,
   importHandlers,
   invoiceHandlers,
@@ -70,6 +77,9 @@ export const allRoutes: Route[] = [
   passkeyHandlers,
   paymentHandlers,
   productHandlers,
+  purchaseBillHandlers,
+  purchaseFileHandlers,
+  purchaseOrderHandlers,
   reportHandlers,
   returnHandlers,
   routeHandlers,
@@ -77,6 +87,9 @@ export const allRoutes: Route[] = [
   standingOrderHandlers,
   stockHandlers,
   storeHandlers,
+  supplierHandlers,
+  supplierNoteHandlers,
+  supplierPaymentHandlers,
   syncHandlers,
   trackingHandlers,
 ].flat();

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { apiClient } from '../../../dev/server/client.ts';
 import { EXPECTATIONS, OWN_RECORDS_ONLY } from '../support/role-matrix.ts';
 import { api, SECRETS, TODAY } from '../support/sample-business.ts';
+import { SECRET_COST } from '../support/sample-buying.ts';
 import { sampleRequests } from '../support/sample-requests.ts';
 import { partsOf, sampleServer } from '../support/sample-server.ts';
 import { refused } from '../support/server.ts';
@@ -71,6 +72,8 @@ function hiddenFrom(role) {
     made.handedIn.id,
     SECRETS.accountNumber,
     '"toCollect"',
+    '"toPay"',
+    `:${SECRET_COST}`,
     '"billedToday"',
     '"unpaidInvoices"',
   ];

@@ -80,6 +80,26 @@ const IN_A_BUSINESS = [
     'listReturns getReturn getReturnable requestReturn acceptReturn approveReturn rejectReturn creditExchange',
   ],
 
+  // Buying. A store manager receives and orders goods, and sees no money.
+  [[MANAGER, ACCOUNTANT], ANY_APP, 'listSuppliers getSupplier createSupplier'],
+  [[MANAGER, ACCOUNTANT], DISTRIBUTION, 'getSupplierEmpties recordSupplierEmpties'],
+  [[MANAGER, ACCOUNTANT], GOODS, 'listGoodsReceipts getGoodsReceipt createGoodsReceipt'],
+  [[MANAGER, ACCOUNTANT], GOODS, 'correctGoodsReceipt cancelGoodsReceipt getWhatToOrder listPurchaseOrders'],
+  [[MANAGER, ACCOUNTANT], GOODS, 'getPurchaseOrder createPurchaseOrder cancelPurchaseOrder'],
+  [[ACCOUNTANT], ANY_APP, 'updateSupplier getSupplierDues getSupplierStatement listSupplierPayments'],
+  [[ACCOUNTANT], ANY_APP, 'getSupplierPayment createSupplierPayment reverseSupplierPayment'],
+  [[ACCOUNTANT], GOODS, 'listPurchaseBills getPurchaseBill createPurchaseBill correctPurchaseBill'],
+  [
+    [ACCOUNTANT],
+    GOODS,
+    'cancelPurchaseBill listLastCosts readPurchaseLines listSupplierNotes getSupplierNote',
+  ],
+  [
+    [ACCOUNTANT],
+    GOODS,
+    'createPurchaseReturn numberPurchaseReturn createSupplierCreditNote cancelSupplierNote',
+  ],
+
   // Invoices, ledger, reports
   [[ACCOUNTANT], NO_APP, 'getInvoiceSettings'],
   [[ACCOUNTANT], ANY_APP, 'listInvoices getInvoice createInvoice cancelInvoice printInvoice listBilledItems'],

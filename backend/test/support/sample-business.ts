@@ -8,6 +8,7 @@ import { noticeSecret, signReport } from '../../src/features/billing/card-links/
 import { allRoutes } from '../../src/http/all-routes.ts';
 import { softPasskey } from './authenticator.ts';
 import { line } from './billing.ts';
+import { addBuying } from './sample-buying.ts';
 
 /** Every endpoint, by name. */
 export const api = Object.fromEntries(allRoutes.map(({ endpoint }) => [endpoint.name, endpoint]));
@@ -209,6 +210,7 @@ export async function openSampleBusiness(server) {
     ...(await addDeliveries(made)),
     ...(await addStoreWork(made)),
     ...(await addBooks(server, made)),
+    ...(await addBuying(api, made, TODAY)),
     ofColleagues,
     draft: await made.takeOrder(false),
     confirmed: await made.takeOrder(),

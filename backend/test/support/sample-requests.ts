@@ -2,6 +2,7 @@
 import { TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
 import { quarterOf } from '@pedhi/core/rules/tax-periods';
 import { EVERY_DAY, NEXT_WEEK, NOW, PICTURE, TODAY, TOMORROW } from './sample-business.ts';
+import { ofBuying } from './sample-buying.ts';
 
 /** The id that a phone has made up for a new record. */
 export const NEW_ID = '0b6f1c1e-52d4-4f0a-9d57-3a8e7c94b210';
@@ -364,7 +365,7 @@ function ofStore({ product, photo, confirmed, packed, shipped, received, returnR
 
 /** By endpoint name, the requests as the sample business's member in `role` would send them. */
 export function sampleRequests(made, role = 'owner') {
-  const groups = [ofAccounts, ofCatalogue, ofOrders, ofFieldWork, ofBilling, ofPayments, ofStore];
+  const groups = [ofAccounts, ofCatalogue, ofOrders, ofFieldWork, ofBilling, ofBuying, ofPayments, ofStore];
   const samples = groups.flatMap((group) => Object.entries(group(made, role)));
   return Object.fromEntries(samples.map(([name, inputs]) => [name, [inputs].flat()]));
 }

@@ -1,9 +1,10 @@
 // Goods ordered from suppliers, and goods that came before their bill. Neither carries money.
+import type { BatchDetails } from '@pedhi/core/api/catalogue/stock';
 import type { Unit } from '@pedhi/core/rules/quantity';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, quantity } from './columns.ts';
 import { products } from './products.ts';
-import { type BatchAsPrinted, purchaseBills } from './purchase-bills.ts';
+import { purchaseBills } from './purchase-bills.ts';
 import { supplierDocumentColumns, suppliers } from './suppliers.ts';
 import { owned, ownedBy, refersTo } from './tenancy.ts';
 
@@ -55,7 +56,7 @@ export const goodsReceiptLines = pgTable(
     position: integer().notNull(),
     productId: uuid().notNull(),
     qty: quantity().notNull(),
-    batch: jsonb().$type<BatchAsPrinted>(),
+    batch: jsonb().$type<BatchDetails>(),
   },
   (table) => [
     ...ownedBy(table, table.receiptId, table.position),

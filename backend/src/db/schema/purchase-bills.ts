@@ -1,6 +1,9 @@
 // Suppliers' bills, the returns and credit notes that lower them, and the payments that name them.
+import type { BatchDetails } from '@pedhi/core/api/catalogue/stock';
 import { TAX_MODES, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
+import { INPUT_CREDITS } from '@pedhi/core/rules/purchases';
 import { UNITS } from '@pedhi/core/rules/quantity';
+import { CONDITIONS } from '@pedhi/core/rules/stock-lots';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { paise, percent, quantity } from './columns.ts';
@@ -8,15 +11,6 @@ import { products } from './products.ts';
 import { pricedLineColumns, totalColumns } from './sale-columns.ts';
 import { supplierDocumentColumns, supplierPayments, suppliers } from './suppliers.ts';
 import { owned, ownedBy, refersTo } from './tenancy.ts';
-
-/** `none` is for a business that can take no credit at all. The tax on a `blocked` or `none` line is part of its cost. */
-const INPUT_CREDITS = ['eligible', 'blocked', 'none'] as const;
-
-export interface BatchAsPrinted {
-  number: string;
-  mrp?: number | null;
-  expiresOn?: string | null;
-}
 
 const taxDocumentColumns = () => ({
   ...supplierDocumentColumns(),
@@ -75,9 +69,11 @@ export const purchaseBillLines = pgTable(
     unit: text({ enum: UNITS }).notNull(),
     untaxedKind: text({ enum: UNTAXED_KINDS }).notNull(),
     ...pricedLineColumns(),
+    /** How many units `unitPrice` is for: 1, or those in a case. */
+    pricedPer: integer().notNull().default(1),
     /** Came on top of `qty`, at no charge. */
     freeQty: quantity().notNull(),
-    batch: jsonb().$type<BatchAsPrinted>(),
+    batch: jsonb().$type<BatchDetails>(),
     inputCredit: text({ enum: INPUT_CREDITS }).notNull(),
     /** Landed cost of `qty` and `freeQty` together: after discounts, with freight, and with tax that gives no credit. */
     cost: paise().notNull(),
@@ -134,9 +130,9 @@ export const purchaseReturnLines = pgTable(
     description: text().notNull(),
     hsn: text().notNull(),
     unit: text({ enum: UNITS }).notNull(),
-    batch: jsonb().$type<BatchAsPrinted>(),
+    batch: jsonb().$type<BatchDetails>(),
     /** Whether the goods were taken from the damaged or expired ones. */
-    condition: text({ enum: ['saleable', 'damaged', 'expired'] }).notNull(),
+    condition: text({ enum: CONDITIONS }).notNull(),
     qty: quantity().notNull(),
     gstRate: percent().notNull(),
     taxable: paise().notNull(),

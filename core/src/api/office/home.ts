@@ -5,6 +5,8 @@ import * as field from '../fields.ts';
 
 export const FIGURE_NAMES = [
   'toCollect',
+  'toPay',
+  'goodsAwaitingBill',
   'billedToday',
   'collectedToday',
   'orderedToday',

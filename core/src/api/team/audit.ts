@@ -37,6 +37,15 @@ export const AUDIT_TOPICS = {
     'month_reopened',
     'hsn_corrected',
   ],
+  purchases: [
+    'purchase_bill_corrected',
+    'purchase_bill_cancelled',
+    'goods_receipt_corrected',
+    'goods_receipt_cancelled',
+    'supplier_note_cancelled',
+    'supplier_payment_reversed',
+    'supplier_opening_changed',
+  ],
   business: ['app_installed', 'app_uninstalled', 'settings_changed', 'records_imported', 'records_exported'],
 } as const;
 export type AuditTopic = keyof typeof AUDIT_TOPICS;

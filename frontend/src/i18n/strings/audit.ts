@@ -20,6 +20,7 @@ export const audit = {
   'topic.stock': { en: 'Stock', hi: 'स्टॉक' },
   'topic.cancellations': { en: 'Cancellations', hi: 'रद्द' },
   'topic.money': { en: 'Money', hi: 'पैसा' },
+  'topic.purchases': { en: 'Purchases', hi: 'खरीद' },
   'topic.business': { en: 'Business', hi: 'व्यापार' },
   'records.products': { en: 'Products', hi: 'प्रोडक्ट' },
   'records.customers': { en: 'Customers', hi: 'ग्राहक' },

@@ -59,13 +59,18 @@ function jsonOf<Name extends string, Value>(
   return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
 }
 
-function wantedBy({ actor: { role }, business: { apps } }: MemberScope): {
+function wantedBy({ actor: { role }, business: { apps, tradeFeatures } }: MemberScope): {
   figures: FigureName[];
   steps: readonly FirstStep[];
 } {
-  const figures = FIGURE_NAMES.filter(
-    (name) => (role === 'owner' || MEASURES[name].roles.includes(role)) && hasApp(apps, MEASURES[name].apps),
-  );
+  const figures = FIGURE_NAMES.filter((name) => {
+    const { roles, feature, apps: needed } = MEASURES[name];
+    return (
+      (role === 'owner' || roles.includes(role)) &&
+      hasApp(apps, needed) &&
+      (!feature || tradeFeatures.includes(feature))
+    );
+  });
   const steps =
     role !== 'owner' ? [] : hasApp(apps, GOODS_APPS) ? FIRST_STEPS : (['customer', 'invoice'] as const);
   return { figures, steps };

@@ -1,5 +1,6 @@
 // Which rows each figure on Home counts, and who may see it. Statuses are literals, so that partial indexes apply.
 import type { FigureName } from '@pedhi/core/api/office/home';
+import type { TradeFeature } from '@pedhi/core/api/team/businesses';
 import { ANY_APP, type AppKey, ECOMMERCE, GOODS_APPS } from '@pedhi/core/rules/apps';
 import type { Day, Moment } from '@pedhi/core/rules/calendar';
 import type { OrderStatus } from '@pedhi/core/rules/order-states';
@@ -8,6 +9,7 @@ import { and, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
+import { goodsReceipts } from '../../../db/schema/goods-receipts.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { awaitsInvoice, orders } from '../../../db/schema/orders.ts';
 import { payments } from '../../../db/schema/payments.ts';
@@ -15,6 +17,7 @@ import { products } from '../../../db/schema/products.ts';
 import { returnAwaitsDecision, returnRequests } from '../../../db/schema/returns.ts';
 import { batches } from '../../../db/schema/stock.ts';
 import { expiresBy, lastWarningDay } from '../../catalogue/stock/levels.ts';
+import { suppliers } from '../../../db/schema/suppliers.ts';
 import { needsCancelOrCredit } from '../../billing/invoices/list-invoices.ts';
 import { invoiceIsUnpaid } from '../../billing/invoices/settlement.ts';
 import { isLowOnStock } from '../../catalogue/products/products.ts';
@@ -30,6 +33,8 @@ export interface Measure {
   /** Besides the Owner. */
   roles: Role[];
   apps: readonly AppKey[];
+  /** It is left out while this switch is off. */
+  feature?: TradeFeature;
   /** The column whose index the rows are read along, which also names their table. */
   along: PgColumn;
   where(viewpoint: Viewpoint): SQL | undefined;
@@ -58,6 +63,20 @@ export const MEASURES: Record<FigureName, Measure> = {
     along: customers.balance,
     where: () => sql`balance > 0`,
     sum: customers.balance,
+  },
+  toPay: {
+    ...ACCOUNTANT,
+    feature: 'buying',
+    along: suppliers.balance,
+    where: () => sql`balance > 0`,
+    sum: suppliers.balance,
+  },
+  goodsAwaitingBill: {
+    ...ACCOUNTANT,
+    apps: GOODS_APPS,
+    feature: 'buying',
+    along: goodsReceipts.seq,
+    where: () => sql`bill_id is null and cancelled_at is null`,
   },
   billedToday: {
     ...ACCOUNTANT,

@@ -14,6 +14,8 @@ export interface Column<Fields, Saved> {
   repeats?: true;
   /** "NA" or "-" is a value here, where elsewhere it stands for an empty cell. */
   verbatim?: true;
+  /** Elsewhere, a cell that a spreadsheet has made a date is a flaw. */
+  takesDates?: true;
   /** `earlier` is what the columns before it have read from the row. */
   read(text: string, earlier: Partial<Fields>, heading: string): Partial<Fields>;
   /** Without it the column is only ever read. */

@@ -1,4 +1,5 @@
 // The endpoints of the Import and export screen.
+import { purchaseFileApi } from '@pedhi/core/api/buying/purchase-files';
 import { importApi } from '@pedhi/core/api/office/imports';
 import type { MemberScope } from '../../../db/scope.ts';
 import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
@@ -20,6 +21,9 @@ function reachingOrders<Result extends { updated: number }>(
     return result;
   };
 }
+import { readPurchaseLines } from './read-purchase-lines.ts';
+
+export const purchaseFileHandlers = implement(purchaseFileApi, { readPurchaseLines });
 
 export const importHandlers = implement(importApi, {
   importProducts: reachingOrders(importProducts),

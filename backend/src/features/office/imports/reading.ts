@@ -42,7 +42,7 @@ function readCell<Fields>(
 ): Partial<Fields> {
   const text = textOf(cells[index]).slice(0, LONGEST_CELL);
   if (text === '' || (NOTHING.test(text) && !column.verbatim)) return {};
-  if (cells[index] instanceof Date) throw new Flaw(flaws.madeADate);
+  if (cells[index] instanceof Date && !column.takesDates) throw new Flaw(flaws.madeADate);
   if (text === NO_RESULT) throw new Flaw(flaws.formulaWithoutResult);
   if (FORMULA_ERROR.test(text)) throw new Flaw(flaws.formulaError);
   if (/(^|\s)\?{3}/.test(text)) throw new Flaw(flaws.lostLetters);

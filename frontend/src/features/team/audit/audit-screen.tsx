@@ -28,6 +28,7 @@ const LOOKS: Record<AuditTopic, { icon: IconName; tone: Tone }> = {
   stock: { icon: 'cube', tone: 'warning' },
   cancellations: { icon: 'close-circle', tone: 'danger' },
   money: { icon: 'wallet', tone: 'accent' },
+  purchases: { icon: 'bag-handle', tone: 'info' },
   business: { icon: 'settings', tone: 'neutral' },
 };
 

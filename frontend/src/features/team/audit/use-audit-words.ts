@@ -71,6 +71,11 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     opening_dues_changed: rupees,
     credit_note_issued: rupees,
     refund_made: rupees,
+    purchase_bill_corrected: rupees,
+    purchase_bill_cancelled: rupees,
+    supplier_note_cancelled: rupees,
+    supplier_payment_reversed: rupees,
+    supplier_opening_changed: rupees,
     records_imported: number((count) => t('rows', { count })),
   };
 

@@ -1,0 +1,152 @@
+// The columns of a supplier's bill.
+import { type Day, daysOfMonth } from '@pedhi/core/rules/calendar';
+import type { Wording } from '@pedhi/core/rules/language';
+import { latinDigits, parseRate } from '@pedhi/core/rules/typed-number';
+import { readAmount, readCode, readQuantity, readRate, untaxedKindNamed } from './cells.ts';
+import { type Column, textColumn } from './columns.ts';
+import { Flaw, flaws } from './flaws.ts';
+
+export interface PurchaseRow {
+  name: string;
+  code: string;
+  barcode: string;
+  cases: number;
+  qty: number;
+  freeQty: number;
+  unitPrice: number;
+  /** What the heading says that the price is for. */
+  per: 'unit' | 'case' | undefined;
+  priceIncludesTax: boolean;
+  discountPercent: number;
+  discount: number;
+  gstRate: number;
+  batch: string;
+  mrp: number;
+  expiresOn: Day;
+}
+
+const NOT_A_DATE: Wording = {
+  en: 'Write the day first, as 31-12-2027, or the month alone, as 12/2027 or Dec 2027.',
+  hi: 'पहले दिन लिखें, जैसे 31-12-2027, या सिर्फ़ महीना, जैसे 12/2027।',
+};
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+
+/** A month alone means its last day. Whether the day exists is left to the form's check. */
+function readExpiry(text: string): Day {
+  const parts =
+    latinDigits(text.normalize('NFKC'))
+      .toLowerCase()
+      .replace(/[t ]\d\d?:.*/, '')
+      .match(/\d+|[a-z]+/g) ?? [];
+  const yearFirst = /^\d{4}$/.test(parts[0] ?? '');
+  const monthFirst = parts.length === 3 && /^[a-z]/.test(parts[0] ?? '');
+  const [year = '', name = '', day] = yearFirst
+    ? parts
+    : monthFirst
+      ? [parts[2], parts[0], parts[1]]
+      : [...parts].reverse();
+  const number = Number(name) || MONTHS.indexOf(name.slice(0, 3)) + 1;
+  if (parts.length > 3 || !/^(20)?\d\d$/.test(year) || number < 1 || number > 12) throw new Flaw(NOT_A_DATE);
+  const month = `20${year.slice(-2)}-${String(number).padStart(2, '0')}`;
+  return day ? `${month}-${day.padStart(2, '0')}` : daysOfMonth(month).last;
+}
+
+/** Takes "10+1" for ten with one free. */
+function readBought(text: string): Partial<PurchaseRow> {
+  const [qty = '', free, more] = text.split('+');
+  if (more !== undefined) throw new Flaw(flaws.notAQuantity);
+  return { qty: readQuantity(qty, undefined), ...(free && { freeQty: readQuantity(free, undefined) }) };
+}
+
+function readPercent(text: string): Partial<PurchaseRow> {
+  const discountPercent = parseRate(text.normalize('NFKC'));
+  if (Number.isNaN(discountPercent)) throw new Flaw(flaws.notARate);
+  return { discountPercent };
+}
+
+function readPrice(text: string, _earlier: unknown, heading: string): Partial<PurchaseRow> {
+  const per = /case|ctn|carton|\bcs\b/i.test(heading)
+    ? 'case'
+    : /unit|pc|piece/i.test(heading)
+      ? 'unit'
+      : undefined;
+  return { unitPrice: readAmount(text), per, priceIncludesTax: /incl|with(?!out)/i.test(heading) };
+}
+
+const codeColumn = (
+  field: 'code' | 'barcode' | 'batch',
+  heading: string,
+  aliases: RegExp[],
+): Column<PurchaseRow, never> => ({
+  field,
+  heading,
+  aliases,
+  read: (text) => ({ [field]: readCode(text) }),
+});
+
+export function purchaseColumns(gstRates: number[]): Column<PurchaseRow, never>[] {
+  return [
+    textColumn('name', 'Product', [
+      /^(item|product|material|article|sku)?name$|^name(item|product|goods)$|^नाम$/,
+      /^(items?|products|particulars|आइटम|प्रोडक्ट)$|^(item|product|material)?description(goods)?$/,
+    ]),
+    codeColumn('code', 'SKU', [/^(item|product|part|article|material|sku)(code|no|number)$|^(code|कोड)$/]),
+    {
+      field: 'qty',
+      heading: 'Quantity',
+      aliases: [
+        /^(billed|bill|invoice|total)?(qty|quantity)(pcs|units)?$|^मात्रा$/,
+        /^(pcs|pieces|units|loose)(qty)?$/,
+      ],
+      read: readBought,
+    },
+    {
+      field: 'unitPrice',
+      heading: 'Rate',
+      aliases: [
+        /^(purchase|unit|basic|case|pur)?(rate|price|cost)((per)?(unit|pcs?|piece|case|cs|ctn|carton))?((incl|including|inclusive|excl|excluding|exclusive|with|without|before)(gst|tax))?$|^(दाम|भाव|रेट)$/,
+      ],
+      read: readPrice,
+    },
+    {
+      field: 'gstRate',
+      heading: 'GST %',
+      aliases: [/^gst(tax)?(rate|slab)?(percent)?$|^जीएसटी$/, /^(tax|igst)(rate|percent|ratepercent)$/],
+      read: (text) => ({ gstRate: untaxedKindNamed(text) ? 0 : readRate(text, gstRates) }),
+    },
+    codeColumn('barcode', 'Barcode', [/^(ean|upc|gtin)(code)?$/]),
+    {
+      field: 'cases',
+      heading: 'Cases',
+      aliases: [/^(case|cs|ctns?|cartons?|पेटी)(qty)?$/],
+      read: (text) => ({ cases: readQuantity(text, undefined) }),
+    },
+    {
+      field: 'freeQty',
+      heading: 'Free',
+      aliases: [/^(free|scheme|bonus)(qty|quantity|pcs|units|goods)$|^(fqty|मुफ़्त)$/],
+      read: (text, { freeQty = 0 }) => ({ freeQty: readQuantity(text, undefined) || freeQty }),
+    },
+    {
+      field: 'discountPercent',
+      heading: 'Discount %',
+      aliases: [/^(trade)?(dis|disc|discount)percent$/],
+      read: readPercent,
+    },
+    {
+      field: 'discount',
+      heading: 'Discount',
+      aliases: [/^(dis|disc|discount|छूट)(amount|amt|value)?$/],
+      read: (text) => (text.includes('%') ? readPercent(text) : { discount: readAmount(text) }),
+    },
+    codeColumn('batch', 'Batch', [/^(batch|lot|b)(no|number|code)$|^(lot|बैच)$/]),
+    { field: 'mrp', heading: 'MRP', read: (text) => (readAmount(text) > 0 ? { mrp: readAmount(text) } : {}) },
+    {
+      field: 'expiresOn',
+      heading: 'Expiry',
+      aliases: [/^(exp|expiry|expires)(date|dt|on)?$|^(bestbefore|useby|एक्सपायरी)$/],
+      takesDates: true,
+      read: (text) => ({ expiresOn: readExpiry(text) }),
+    },
+  ];
+}

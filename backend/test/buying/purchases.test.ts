@@ -1,0 +1,290 @@
+import { describe, expect, test } from 'vitest';
+import { api } from '../support/sample-business.ts';
+import { refused, testServer, times } from '../support/server.ts';
+
+const server = testServer();
+const TODAY = '2026-08-12';
+const reason = 'Mistake';
+
+async function open(fields = {}, supplierFields = {}) {
+  server.clock.set(`${TODAY}T05:30:00.000Z`);
+  const business = await server.openBusiness(fields);
+  const { owner } = business;
+  const product = await business.addProduct({ openingStock: 0, packSize: 12 });
+  const productId = product.id;
+  const party = { name: 'Mysore Soap Works', gstin: '29AABCR1718E1ZL', stateCode: '29', ...supplierFields };
+  const supplierId = (await owner.call(api.createSupplier, party)).id;
+  let count = 0;
+  /** ₹590 unless told otherwise. */
+  const billOf = (line = {}, more = {}) => ({
+    ...{ supplierId, number: `S-${++count}`, date: TODAY, ...more },
+    lines: [line].flat().map((each) => ({ productId, qty: 10, unitPrice: 50_00, gstRate: 18, ...each })),
+  });
+  return {
+    ...business,
+    ...{ product, productId, supplierId, billOf },
+    buy: (line, more) => owner.call(api.createPurchaseBill, billOf(line, more)),
+    pay: (amount, more) =>
+      owner.call(api.createSupplierPayment, { supplierId, amount, method: 'bank', ...more }),
+    async sell(qty) {
+      const { id: customerId } = await business.addCustomer();
+      await owner.call(api.createOrder, { customerId, lines: [{ productId, qty }], confirm: true });
+    },
+    stock: async () => (await owner.call(api.getProduct, { id: productId })).stock,
+    owed: async () => (await owner.call(api.getSupplier, { id: supplierId })).balance,
+    dueOn: async ({ id }) => (await owner.call(api.getPurchaseBill, { id })).due,
+  };
+}
+
+describe('a bill', () => {
+  test('stocks its free goods too, lands its freight in the cost, and is owed', async () => {
+    const { buy, stock, owed, owner, supplierId } = await open({}, { openingDues: 100_00, creditDays: 15 });
+    const batch = { number: 'b1', mrp: 150_00, expiresOn: '2027-01-31' };
+    const bill = await buy(
+      [
+        { qty: 24, freeQty: 2, unitPrice: 500_00, pricedPer: 12, discountPercent: 10, batch },
+        { qty: 2, creditBlocked: true },
+      ],
+      { freight: 100_00, printed: { cgst: 99_02, sgst: 99_02, total: 1298_04 } },
+    );
+    expect(bill).toMatchObject({
+      subtotal: 1100_00,
+      cgst: 99_02,
+      total: 1298_04,
+      roundOff: 0,
+      due: 1298_04,
+      dueOn: '2026-08-27',
+    });
+    expect(bill.lines.map(({ cost }) => cost)).toEqual([990_00, 129_80]);
+    expect([await stock(), await owed()]).toEqual([28, 1398_04]);
+    expect((await owner.call(api.getHome, {})).figures.toPay).toMatchObject({ amount: 1398_04, count: 1 });
+    expect((await owner.call(api.listLastCosts, { id: supplierId })).items).toHaveLength(1);
+  });
+
+  test.each([
+    [
+      'from another state has IGST',
+      {},
+      { gstin: '27AAPFU0939F1ZV', stateCode: '27' },
+      { igst: 90_00, total: 590_00 },
+      500_00,
+    ],
+    ['from an unregistered supplier has no tax', {}, { gstin: null }, { taxTotal: 0, total: 500_00 }, 500_00],
+    [
+      'costs its tax too for a buyer with no GSTIN',
+      { gstin: null },
+      {},
+      { cgst: 45_00, total: 590_00 },
+      590_00,
+    ],
+  ])('%s', async (_name, buyer, supplier, totals, cost) => {
+    expect(await (await open(buyer, supplier)).buy()).toMatchObject({ ...totals, lines: [{ cost }] });
+  });
+
+  test('is entered once, even by two people at once, and its number is free again when cancelled', async () => {
+    const { owner, billOf, buy, stock } = await open();
+    const numbers = ['MSW/26-27/0042', 'msw 42', 'MSW-042'];
+    const replies = await times(3, (at) =>
+      owner.attempt(api.createPurchaseBill, billOf({}, { number: numbers[at] })),
+    );
+    expect(replies.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
+    expect(await stock()).toBe(10);
+    await buy({}, { number: 'MSW 42', date: '2026-03-31' });
+    await owner.call(api.cancelPurchaseBill, {
+      id: replies.find(({ status }) => status === 201).body.id,
+      reason,
+    });
+    await buy({}, { number: 'MSW 42' });
+    expect(await stock()).toBe(20);
+  });
+
+  test('is corrected by the difference, and never takes out goods that are sold', async () => {
+    const { owner, billOf, buy, sell, stock, owed } = await open();
+    const { id, version } = await buy();
+    await sell(7);
+    const correct = (line, more) => owner.attempt(api.correctPurchaseBill, { ...billOf(line), id, ...more });
+    expect(await correct({ qty: 8, unitPrice: 100_00 }, { version })).toMatchObject({
+      body: { total: 944_00 },
+    });
+    expect([await stock(), await owed()]).toEqual([1, 944_00]);
+    expect(await correct({}, { version })).toMatchObject(refused(409, 'changed_meanwhile'));
+    expect(await correct({ qty: 6 })).toMatchObject(refused(409, 'goods_already_gone'));
+    expect(await owner.attempt(api.cancelPurchaseBill, { id, reason })).toMatchObject(
+      refused(409, 'goods_already_gone'),
+    );
+    expect(await correct({}, { printed: { total: 600_00 } })).toMatchObject(
+      refused(400, 'printed_figure_differs'),
+    );
+    const { items } = await owner.call(api.listAuditEntries, { topic: 'purchases' });
+    expect(items).toMatchObject([{ action: 'purchase_bill_corrected', before: '59000', after: '94400' }]);
+  });
+
+  test('is locked with its month, and one that comes late is claimed in the next open month', async () => {
+    const { owner, buy, billOf } = await open();
+    const { id } = await buy({}, { date: '2026-07-10' });
+    await owner.call(api.markMonthFiled, { month: '2026-07' });
+    expect(await owner.attempt(api.cancelPurchaseBill, { id, reason })).toMatchObject(
+      refused(409, 'claim_month_filed'),
+    );
+    expect(await owner.attempt(api.correctPurchaseBill, { ...billOf(), id })).toMatchObject(
+      refused(409, 'claim_month_filed'),
+    );
+    expect(await buy({}, { date: '2026-07-20' })).toMatchObject({
+      claimMonth: '2026-08',
+      receivedOn: '2026-08-01',
+    });
+  });
+});
+
+test('goods received before their bill are stocked once, and their manager sees no money', async () => {
+  const { owner, join, supplierId, productId, billOf, buy, stock } = await open({}, { openingDues: 100_00 });
+  const manager = await join('store_manager');
+  const lines = [{ productId, qty: 10, batch: { number: 'B1' } }];
+  const { id } = await manager.call(api.createGoodsReceipt, { supplierId, lines });
+  const seen = [
+    await manager.call(api.getSupplier, { id: supplierId }),
+    await manager.call(api.listSuppliers, {}),
+    await manager.call(api.getHome, {}),
+  ];
+  expect(JSON.stringify(seen)).not.toMatch(/balance|opening|toPay/);
+
+  const receiptIds = [id];
+  const send = (line, more) => owner.attempt(api.createPurchaseBill, billOf(line, more));
+  expect(await send()).toMatchObject(refused(409, 'receipts_waiting'));
+  expect(await send({ qty: 9 }, { receiptIds })).toMatchObject(refused(409, 'received_not_billed'));
+  const bill = await buy({ freeQty: 1 }, { receiptIds });
+  expect(await stock()).toBe(11);
+  expect(await send({}, { receiptIds })).toMatchObject(refused(409, 'receipt_not_open'));
+  expect(await manager.attempt(api.cancelGoodsReceipt, { id, reason })).toMatchObject(
+    refused(409, 'receipt_not_open'),
+  );
+
+  await owner.call(api.cancelPurchaseBill, { id: bill.id, reason });
+  expect(await stock()).toBe(10);
+  await manager.call(api.correctGoodsReceipt, {
+    id,
+    lines: [{ productId, qty: 4, batch: { number: 'B2' } }],
+  });
+  expect(await stock()).toBe(4);
+  await manager.call(api.cancelGoodsReceipt, { id, reason });
+  expect(await stock()).toBe(0);
+});
+
+test('returns take back exactly their bill, and a cancelled one puts its goods back', async () => {
+  const { owner, productId, supplierId, buy, stock, owed } = await open();
+  const bill = await buy({ qty: 6, freeQty: 1, unitPrice: 33_33, batch: { number: 'B1' } });
+  const give = (qty) =>
+    owner.attempt(api.createPurchaseReturn, { purchaseBillId: bill.id, lines: [{ productId, qty }] });
+  const { body: first } = await give(3);
+  expect(first).toMatchObject({ number: 'PR-1', subtotal: 85_71, total: 101_00 });
+  expect(await give(5)).toMatchObject(refused(409, 'more_than_bought'));
+  expect(await owner.attempt(api.cancelPurchaseBill, { id: bill.id, reason })).toMatchObject(
+    refused(409, 'bill_has_returns'),
+  );
+  await owner.call(api.numberPurchaseReturn, { id: first.id, number: 'CN/9' });
+  const again = { supplierId, number: 'cn 09', date: TODAY, amount: 85_71 };
+  expect(await owner.attempt(api.createSupplierCreditNote, again)).toMatchObject(
+    refused(409, 'duplicate_number'),
+  );
+  await give(4);
+  expect([await stock(), await owed()]).toEqual([0, 0]);
+  await owner.call(api.cancelSupplierNote, { id: first.id, reason });
+  expect([await stock(), await owed()]).toEqual([3, 101_00]);
+});
+
+test('payments and credit notes go to the bill named, else to the oldest, and the statement agrees', async () => {
+  const { owner, supplierId, buy, pay, owed, dueOn } = await open({}, { openingDues: 100_00 });
+  const [older, newer] = [await buy({}, { date: '2026-06-20' }), await buy()];
+  const dues = async () => [await dueOn(older), await dueOn(newer), await owed()];
+  const payment = await pay(800_00, { billIds: [newer.id] });
+  expect(await dues()).toEqual([480_00, 0, 480_00]);
+  const twice = { supplierId, amount: 590_00, method: 'cash', billIds: [newer.id] };
+  expect(await owner.attempt(api.createSupplierPayment, twice)).toMatchObject(
+    refused(409, 'bill_already_paid'),
+  );
+
+  const note = (number, gstRate) =>
+    owner.call(api.createSupplierCreditNote, { supplierId, number, date: TODAY, amount: 100_50, gstRate });
+  expect(await note('C1', 0)).toMatchObject({ total: 100_50, taxTotal: 0 });
+  expect(await note('C2', 18)).toMatchObject({ total: 118_60, cgst: 9_05 });
+  await owner.call(api.reverseSupplierPayment, { id: payment.id, reason });
+  expect(await dues()).toEqual([470_90, 590_00, 1060_90]);
+  expect((await owner.call(api.getSupplierDues, {})).ageing).toMatchObject({
+    notDue: 590_00,
+    upTo60: 470_90,
+    undated: 0,
+  });
+  const statement = await owner.call(api.getSupplierStatement, { id: supplierId, from: '2026-08-01' });
+  expect(statement).toMatchObject({ opening: 690_00, closing: 1060_90, lines: { length: 3 } });
+
+  await pay(1100_00);
+  const refund = { supplierId, method: 'cash', refund: true };
+  expect(await owner.attempt(api.createSupplierPayment, { ...refund, amount: 39_11 })).toMatchObject(
+    refused(409, 'more_than_advance'),
+  );
+  await pay(39_10, refund);
+  expect(await dues()).toEqual([0, 0, 0]);
+});
+
+test("tomorrow's standing orders are suggested in cases, less what is on order, and crates are counted", async () => {
+  const { owner, supplierId, productId, addCustomer, buy } = await open();
+  const { id: containerId } = await owner.call(api.createContainer, { name: 'Crate', deposit: 0 });
+  await owner.call(api.updateProduct, { id: productId, containerId });
+  await buy({ qty: 24 });
+  const lines = [{ productId, qty: 50, weekdays: [0, 1, 2, 3, 4, 5, 6] }];
+  await owner.call(api.createStandingOrder, { customerId: (await addCustomer()).id, lines, startsOn: TODAY });
+  const suggested = async () =>
+    (await owner.call(api.getWhatToOrder, { id: supplierId, days: 1 })).items[0].qty;
+  expect(await suggested()).toBe(36);
+  await owner.call(api.createPurchaseOrder, { supplierId, lines: [{ productId, qty: 36 }] });
+  expect(await suggested()).toBe(0);
+  await owner.call(api.createGoodsReceipt, { supplierId, lines: [{ productId, qty: 24 }] });
+  expect(await suggested()).toBe(12);
+  const empties = await owner.call(api.recordSupplierEmpties, {
+    id: supplierId,
+    containerId,
+    kind: 'sent',
+    count: 3,
+  });
+  expect(empties.items).toMatchObject([{ held: 1 }]);
+});
+
+describe("a bill's spreadsheet", () => {
+  const read = (owner, text) => owner.call(api.readPurchaseLines, { file: Buffer.from(text) });
+
+  test('is read as suppliers write it', async () => {
+    const { owner, product } = await open();
+    const { lines, errors } = await read(
+      owner,
+      `Tax invoice\n\nSl,Item Code,Description,Cases,Qty,Rate/Case,Disc %,GST%,Batch No,Exp,Amount
+1,X9,sandal  soap,2,3+1,"1,200.00",2.5,18%,b1,02/28,2632.5
+2,${product.sku},,1,12,600,,,B2,5-Mar-2027,600\n,,Total,,,,,,,,3232.5`,
+    );
+    expect(errors).toEqual([]);
+    expect(lines).toMatchObject([
+      {
+        qty: 27,
+        freeQty: 1,
+        unitPrice: 1200_00,
+        pricedPer: 12,
+        discountPercent: 2.5,
+        batch: { number: 'B1', expiresOn: '2028-02-29' },
+      },
+      { qty: 12, gstRate: 18, batch: { expiresOn: '2027-03-05' } },
+    ]);
+  });
+
+  test.each([
+    ['Product,Qty,Rate\nNeem Soap,1,5', /No product has/],
+    ['Product,Cases,Rate\nSandal Soap,1,5', /Rate per case/],
+    ['Product,Qty,Rate\nSandal Soap,1.5,5', /whole/],
+    ['Product,Qty,Rate\nSandal Soap,1,', /Rate: This is required/],
+    ['Product,Qty,Rate,Batch,Expiry\nSandal Soap,1,5,B,12/31/2027', /day first/],
+    ['Product,Qty,MRP\nSandal Soap,1,5', /Rate/],
+  ])('names the row and the cause in %j', async (text, cause) => {
+    expect(await read((await open()).owner, text)).toMatchObject({
+      lines: [],
+      errors: [{ row: 2, message: expect.stringMatching(cause) }],
+    });
+  });
+});
