@@ -12,7 +12,7 @@ import { creditNoteHandlers } from '../features/billing/credit-notes/handlers.ts
 import { customerPriceHandlers } from '../features/selling/customer-prices/handlers.ts';
 import { customerHandlers } from '../features/catalogue/customers/handlers.ts';
 import { deliveryHandlers } from '../features/field/deliveries/handlers.ts';
-import { documentHandlers } from '../features/office/documents/handlers.ts';
+import { documentHandlers, purchaseDocumentHandlers } from '../features/office/documents/handlers.ts';
 import { homeHandlers } from '../features/office/home/handlers.ts';
 import { goodsReceiptHandlers } from '../features/buying/goods-receipts/handlers.ts';
 import { purchaseBillHandlers } from '../features/buying/purchase-bills/handlers.ts';
@@ -78,6 +78,7 @@ export const allRoutes: Route[] = [
   paymentHandlers,
   productHandlers,
   purchaseBillHandlers,
+  purchaseDocumentHandlers,
   purchaseFileHandlers,
   purchaseOrderHandlers,
   reportHandlers,

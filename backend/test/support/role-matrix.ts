@@ -85,7 +85,11 @@ const IN_A_BUSINESS = [
   [[MANAGER, ACCOUNTANT], DISTRIBUTION, 'getSupplierEmpties recordSupplierEmpties'],
   [[MANAGER, ACCOUNTANT], GOODS, 'listGoodsReceipts getGoodsReceipt createGoodsReceipt'],
   [[MANAGER, ACCOUNTANT], GOODS, 'correctGoodsReceipt cancelGoodsReceipt getWhatToOrder listPurchaseOrders'],
-  [[MANAGER, ACCOUNTANT], GOODS, 'getPurchaseOrder createPurchaseOrder cancelPurchaseOrder'],
+  [
+    [MANAGER, ACCOUNTANT],
+    GOODS,
+    'getPurchaseOrder createPurchaseOrder cancelPurchaseOrder printPurchaseOrder',
+  ],
   [[ACCOUNTANT], ANY_APP, 'updateSupplier getSupplierDues getSupplierStatement listSupplierPayments'],
   [[ACCOUNTANT], ANY_APP, 'getSupplierPayment createSupplierPayment reverseSupplierPayment'],
   [[ACCOUNTANT], GOODS, 'listPurchaseBills getPurchaseBill createPurchaseBill correctPurchaseBill'],

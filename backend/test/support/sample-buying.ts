@@ -119,6 +119,8 @@ export function ofBuying(made) {
     listPurchaseOrders: theirs,
     createPurchaseOrder: { supplierId, lines: [{ productId, qty: 12 }], note },
     getPurchaseOrder: { id: purchaseOrder.id },
+    printPurchaseOrder: { id: purchaseOrder.id },
+    printPurchaseReturn: { id: purchaseReturn.id },
     cancelPurchaseOrder: { id: purchaseOrder.id, reason },
   };
 }

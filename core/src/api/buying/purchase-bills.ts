@@ -19,7 +19,7 @@ export const supplierNumber = field.text(40).overwrite((number) => number.replac
 
 /** The supplier's own figures, where their rounding differs from Pedhi's. */
 export const printed = z
-  .object({
+  .strictObject({
     cgst: field.paise.nullish(),
     sgst: field.paise.nullish(),
     igst: field.paise.nullish(),

@@ -1,49 +1,21 @@
 // The endpoints of "What to order" and purchase orders.
-import { type PurchaseOrder, purchaseOrderApi } from '@pedhi/core/api/buying/purchase-orders';
+import { purchaseOrderApi } from '@pedhi/core/api/buying/purchase-orders';
 import { refuse } from '@pedhi/core/api/refusals';
 import { fitsUnit, quantityByProduct } from '@pedhi/core/rules/quantity';
-import { eq, getTableColumns, inArray } from 'drizzle-orm';
-import { newestFirst, pagedList } from '../../../db/paging.ts';
+import { eq, inArray } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { purchaseOrders } from '../../../db/schema/goods-receipts.ts';
 import { products } from '../../../db/schema/products.ts';
-import { suppliers } from '../../../db/schema/suppliers.ts';
-import type { Scope } from '../../../db/scope.ts';
 import { suggestPurchase } from '../../../flows/suggest-purchase.ts';
 import { implement } from '../../../http/route.ts';
 import { nextNumber } from '../../team/businesses/counters.ts';
-import { bySupplierOr, supplierName } from '../suppliers/document-lists.ts';
 import { lockSupplier, lockSupplierOf, madeNow, requireInUse, requireLive } from '../suppliers/suppliers.ts';
-
-const columns = { ...getTableColumns(purchaseOrders), supplierName };
-const itsSupplier = eq(suppliers.id, purchaseOrders.supplierId);
-
-const pageOfOrders = pagedList<{ supplierId?: string }>()({
-  select: (db, sortColumns) =>
-    db
-      .select({ ...columns, ...sortColumns })
-      .from(purchaseOrders)
-      .innerJoin(suppliers, itsSupplier)
-      .$dynamic(),
-  where: ({ supplierId }) => supplierId && eq(purchaseOrders.supplierId, supplierId),
-  search: bySupplierOr(purchaseOrders.number),
-  sort: newestFirst(purchaseOrders.seq),
-});
-
-async function readOrder({ db }: Scope, id: string): Promise<PurchaseOrder> {
-  return found(
-    await db
-      .select(columns)
-      .from(purchaseOrders)
-      .innerJoin(suppliers, itsSupplier)
-      .where(eq(purchaseOrders.id, id)),
-  );
-}
+import { pageOfOrders, readPurchaseOrder } from './purchase-orders.ts';
 
 export const purchaseOrderHandlers = implement(purchaseOrderApi, {
   getWhatToOrder: async (scope, { id, days }) => ({ items: await suggestPurchase(scope, id, days) }),
   listPurchaseOrders: ({ db }, query) => pageOfOrders(db, query),
-  getPurchaseOrder: (scope, { id }) => readOrder(scope, id),
+  getPurchaseOrder: (scope, { id }) => readPurchaseOrder(scope, id),
 
   async createPurchaseOrder(scope, { supplierId, note, ...order }) {
     const { db, today } = scope;
@@ -69,11 +41,11 @@ export const purchaseOrderHandlers = implement(purchaseOrderApi, {
 
   async cancelPurchaseOrder(scope, { id, reason }) {
     await lockSupplierOf(scope, purchaseOrders, id);
-    requireLive(await readOrder(scope, id));
+    requireLive(await readPurchaseOrder(scope, id));
     await scope.db
       .update(purchaseOrders)
       .set({ cancelledAt: scope.now, cancelReason: reason })
       .where(eq(purchaseOrders.id, id));
-    return readOrder(scope, id);
+    return readPurchaseOrder(scope, id);
   },
 });

@@ -100,7 +100,10 @@ export const supplierHandlers = implement(supplierApi, {
     return after;
   },
 
-  getSupplierDues: (scope, { supplierId }) => duesOf(scope, supplierId),
+  async getSupplierDues(scope, { supplierId }) {
+    if (supplierId) await requireSupplier(scope, supplierId);
+    return duesOf(scope, supplierId);
+  },
   getSupplierStatement: (scope, { id, ...period }) => supplierStatement(scope, id, period),
 
   async getSupplierEmpties(scope, { id }) {

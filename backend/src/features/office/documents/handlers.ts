@@ -1,4 +1,5 @@
 // The endpoints of printable documents.
+import { purchaseDocumentApi } from '@pedhi/core/api/buying/purchase-documents';
 import { documentApi } from '@pedhi/core/api/office/documents';
 import { creditNoteLines } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines } from '../../../db/schema/invoices.ts';
@@ -7,6 +8,7 @@ import { creditNoteDocument } from './credit-note-document.tsx';
 import { invoiceDocument } from './invoice-document.tsx';
 import { queueIfLong } from './long-documents.ts';
 import { challanDocument, packingSlipDocument } from './order-documents.ts';
+import { purchaseOrderDocument, purchaseReturnDocument } from './purchase-documents.ts';
 import { depositDocument, receiptDocument } from './receipt-document.ts';
 import { statementDocument } from './statement-document.ts';
 
@@ -24,4 +26,9 @@ export const documentHandlers = implement(documentApi, {
   printStatement: (scope, { id, ...period }) => statementDocument(scope, id, period),
   printPackingSlip: (scope, { id }) => packingSlipDocument(scope, id),
   printChallan: (scope, { id }) => challanDocument(scope, id),
+});
+
+export const purchaseDocumentHandlers = implement(purchaseDocumentApi, {
+  printPurchaseOrder: (scope, { id }) => purchaseOrderDocument(scope, id),
+  printPurchaseReturn: (scope, { id }) => purchaseReturnDocument(scope, id),
 });
