@@ -453,4 +453,5 @@ ALTER TABLE "products" ADD COLUMN "mrp" bigint;--> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "barcode" text;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "tax_when_ordered" jsonb;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD COLUMN "batches" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
-ALTER TABLE "invoices" ADD COLUMN "from_stock" boolean DEFAULT false NOT NULL;
+ALTER TABLE "invoices" ADD COLUMN "from_stock" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "purchase_bill_lines" ADD COLUMN "priced_per" integer DEFAULT 1 NOT NULL;

@@ -96,7 +96,7 @@ const IN_A_BUSINESS = [
   [
     [ACCOUNTANT],
     GOODS,
-    'cancelPurchaseBill listLastCosts readPurchaseLines listSupplierNotes getSupplierNote',
+    'cancelPurchaseBill listLastCosts readPurchaseLines listSupplierNotes getSupplierNote printPurchaseReturn',
   ],
   [
     [ACCOUNTANT],

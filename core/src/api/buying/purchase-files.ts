@@ -22,6 +22,7 @@ const billFile = z.object({
   ),
   /** While there is any, there are no lines. `row` is the spreadsheet's own number. */
   errors: z.array(z.object({ row: z.number(), message: z.string() })),
+  errorCount: z.number(),
   /** Each of the file's headings, and what it was taken for. */
   columns: z.array(z.object({ heading: z.string(), readAs: z.string().nullable() })),
 });

@@ -10,6 +10,7 @@ import { exportList, templateOf } from './export-lists.ts';
 import { importCustomers } from './import-customers.ts';
 import { importProducts } from './import-products.ts';
 import type { Upload } from './plan.ts';
+import { readPurchaseLines } from './read-purchase-lines.ts';
 
 /** A file may correct a customer's state or a product's rate. */
 function reachingOrders<Result extends { updated: number }>(
@@ -21,7 +22,6 @@ function reachingOrders<Result extends { updated: number }>(
     return result;
   };
 }
-import { readPurchaseLines } from './read-purchase-lines.ts';
 
 export const purchaseFileHandlers = implement(purchaseFileApi, { readPurchaseLines });
 

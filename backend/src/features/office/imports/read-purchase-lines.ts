@@ -139,6 +139,6 @@ export async function readPurchaseLines(scope: Scope, { file }: { file: Uint8Arr
       return [];
     }
   });
-  const { errors, columns } = reading.report();
-  return { lines: errors.length > 0 ? [] : lines, errors, columns };
+  const report = reading.report();
+  return { ...report, lines: report.errorCount > 0 ? [] : lines };
 }
