@@ -96,6 +96,15 @@ test('writes that wait for a lock leave connections for other businesses, and ar
   expect(await owner.call(api.getProduct, { id: product.id })).toMatchObject({ stock: 112 });
 });
 
+test('confirming a draft whose product stays locked is told to try again', async () => {
+  const { owner, add, addCustomer } = await openTrader();
+  const product = await add('A');
+  const lines = [{ productId: product.id, qty: 1 }];
+  const { id } = await owner.call(api.createOrder, { customerId: (await addCustomer()).id, lines });
+  await holdProduct(product);
+  expect(await owner.attempt(api.confirmOrder, { id })).toMatchObject(refused(429, 'busy'));
+});
+
 test('heavy work waits without a connection, shows its progress, and past its queue is refused at once', async () => {
   const [{ owner, add }, neighbour] = await Promise.all([openTrader(), openTrader()]);
   const { release } = await holdProduct(await add('A'));

@@ -134,20 +134,18 @@ async function openBook(
   read: (scope: Scope, ids: string[]) => Promise<LockedProducts>,
 ): Promise<StockBook> {
   const { productId, placeId, batchId, condition, onHand, reserved } = stockLevels;
-  const [locked, rows] = await Promise.all([
-    read(scope, productIds),
-    scope.db
-      .select({
-        level: { productId, placeId, batchId, condition, onHand, reserved },
-        placeKind: places.kind,
-        batch: batches,
-      })
-      .from(stockLevels)
-      .innerJoin(places, eq(places.id, placeId))
-      .leftJoin(batches, eq(batches.id, batchId))
-      .where(sql`${productId} = any(${sql.param(productIds)})`)
-      .execute(),
-  ]);
+  // Awaited by itself: if the lock times out, a statement sent along with it fails too and would hide the cause.
+  const locked = await read(scope, productIds);
+  const rows = await scope.db
+    .select({
+      level: { productId, placeId, batchId, condition, onHand, reserved },
+      placeKind: places.kind,
+      batch: batches,
+    })
+    .from(stockLevels)
+    .innerJoin(places, eq(places.id, placeId))
+    .leftJoin(batches, eq(batches.id, batchId))
+    .where(sql`${productId} = any(${sql.param(productIds)})`);
   const book: StockBook = {
     scope,
     products: locked,

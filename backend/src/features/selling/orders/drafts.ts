@@ -69,10 +69,8 @@ export async function honourQuotes(scope: Scope, draft: Order): Promise<Order> {
 
 export async function confirmDraft(scope: Scope, draft: Order): Promise<Order> {
   const customer = await requireCustomer(scope, draft.customerId);
-  const [book] = await Promise.all([
-    lockStockOf(scope, draft.lines),
-    moveOrders(scope, [draft], 'confirmed'),
-  ]);
+  const book = await lockStockOf(scope, draft.lines);
+  await moveOrders(scope, [draft], 'confirmed');
   // An exchange replaces what was sold, even if it is sold no longer.
   const objection = !draft.replacesOrderId && objectionToDraft(customer, draft.lines, book.products);
   if (objection) throw objection;
