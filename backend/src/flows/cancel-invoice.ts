@@ -30,6 +30,7 @@ export async function cancelInvoice(scope: Scope, id: string, reason: string): P
   );
   if (invoice.orders.length > 0) await carryTaxToOrders(scope);
   await voidExcessLinks(scope, [invoice.customerId]);
-  // An earlier month's paisa is not made up in this one.
+  // Cancelling an earlier month's invoice leaves the count of odd paise alone, so that this month's CGST and SGST stay
+  // level.
   if (monthOf(invoice.issuedOn) === monthOf(scope.today)) await countOddPaisa(scope, 'cancellation', invoice);
 }

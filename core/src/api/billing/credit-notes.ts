@@ -14,7 +14,7 @@ const creditNote = creditNoteSummary.extend({
   seller,
   invoiceNumber: z.string(),
   invoiceIssuedOn: z.string(),
-  /** The shares of the invoice's that lie inside `subtotal`. */
+  /** This note's shares of the invoice's bill discount and shipping, which are inside `subtotal`. */
   billDiscount: z.number(),
   shipping: z.number(),
   lines: z.array(documentLine.extend({ id: z.string(), invoiceLineId: z.string() })),

@@ -134,7 +134,7 @@ export const invoice = invoiceSummary.extend({
   reissuedAs: z.object({ id: z.string(), number: z.string() }).nullable(),
   lines: z.array(billedLine.extend({ id: z.string(), creditedQty: z.number() })),
   orders: z.array(billedOrder),
-  /** Of the order that `orderId` names. */
+  /** The status of the order that `orderId` names. */
   orderStatus: z.enum(ORDER_STATUSES).nullable(),
   creditNotes: z.array(totals.extend({ id: z.string(), number: z.string(), issuedOn: z.string() })),
   /** Its month has been marked as filed. */

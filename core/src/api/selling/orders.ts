@@ -146,7 +146,7 @@ const wantedLine = z.object({
   /** The earliest expiry goes first, unless a batch is chosen. */
   batchId: field.id.nullish(),
   unitPrice: field.paise.optional(),
-  /** The terms of the price given or quoted. Those of the customer's usual price unless given. */
+  /** Whether the price given or quoted includes tax. Left out, it follows the customer's usual price. */
   priceIncludesTax: z.boolean().optional(),
   discount: field.paise.optional(),
 });

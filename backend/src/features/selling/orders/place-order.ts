@@ -133,7 +133,7 @@ export async function placeOrder(
 ): Promise<PlacedOrder> {
   const { confirm } = asked;
   const reached = await requireCustomer(scope, asked.customerId);
-  // Locked, so that two orders cannot both fit in the same room under the limit.
+  // The customer is locked, so that two orders at once cannot each fit under the credit limit and together pass it.
   const limited = hasCreditLimit(scope, asked, reached);
   const customer = limited ? await lockCustomer(scope, reached.id) : reached;
   const ownPrices = await ownPricesOf(scope, customer.id);

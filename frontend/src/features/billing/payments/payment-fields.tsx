@@ -30,7 +30,10 @@ export interface Outstanding {
   invoice?: Invoice;
   /** On the chosen invoice, or else in all, delivered goods included. Undefined until that is known. */
   due?: number;
-  /** A carrier passes on all that the shopper paid, whatever has come back since, so this is then `due`. */
+  /**
+   * Cash on delivery that a carrier holds. When there is any it is also `due`, since a carrier passes on all of it
+   * even after a return.
+   */
   withCarrier: number;
   excess: number;
 }
