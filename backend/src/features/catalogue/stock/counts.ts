@@ -3,7 +3,7 @@ import { type BatchDetails, refuseStock } from '@pedhi/core/api/catalogue/stock'
 import { addQuantities } from '@pedhi/core/rules/quantity';
 import { type Condition, draw, type Lot, lotKey } from '@pedhi/core/rules/stock-lots';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import { orders } from '../../../db/schema/orders.ts';
 import { withBatchIds } from './batches.ts';
 import {
