@@ -1,24 +1,13 @@
 // The pool of connections to PostgreSQL, and transactions on it.
-import { Socket } from 'node:net';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { PLANNER_SETTINGS, replanOnGrowth } from './plans.ts';
 
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 export type PooledDb = NodePgDatabase & { $client: pg.Pool };
 
 const OPTIONS = { casing: 'snake_case' } as const;
-
-/** All that is sent in response to one answer leaves as one packet, which wakes PostgreSQL once. */
-function gatheringSocket(): Socket {
-  const socket = new Socket();
-  return socket.on('data', () => {
-    socket.cork();
-    setImmediate(() => socket.uncork());
-  });
-}
 
 export function connect(url: string, poolSize: number, log: Logger): PooledDb {
   // Paise, counts and quantities all fit a double exactly, so sums read as numbers just as columns do.
@@ -29,7 +18,6 @@ export function connect(url: string, poolSize: number, log: Logger): PooledDb {
     max: poolSize,
     // A statement goes out without waiting for the answer to the one before. They still run in order.
     pipeline: true,
-    stream: gatheringSocket,
     connectionTimeoutMillis: 15_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
@@ -39,8 +27,8 @@ export function connect(url: string, poolSize: number, log: Logger): PooledDb {
   });
   // A cut connection fails the query that is using it. Without these listeners it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
-  // It fails only on a lost connection, which the query behind it then reports.
-  pool.on('connect', (client) => void client.query(PLANNER_SETTINGS).catch(() => {}));
+  // Compiling a query takes longer than it saves. This fails only on a lost connection, which the next query reports.
+  pool.on('connect', (client) => void client.query('set jit = off').catch(() => {}));
   pool.on('error', (fault) => log.warn({ fault }, 'database connection lost'));
   return drizzle(pool, OPTIONS);
 }
@@ -57,28 +45,18 @@ export async function requireDatabase(pooled: PooledDb): Promise<void> {
 // One Drizzle instance per connection, so that its prepared queries last as long as it does.
 const instances = new WeakMap<pg.PoolClient, Db>();
 
-export interface TransactionOptions {
-  /** The work starts with a read, which may then go out with BEGIN. A write waits until BEGIN is certain. */
-  readsFirst?: boolean;
-}
-
 /** `opening` goes out with BEGIN in one round trip, which Drizzle's own `transaction` cannot do. */
 export async function inTransaction<Result>(
   pooled: PooledDb,
   work: (db: Db) => Promise<Result>,
   opening = '',
-  { readsFirst }: TransactionOptions = {},
 ): Promise<Result> {
   const client = await pooled.$client.connect();
   const db = instances.get(client) ?? drizzle(client, OPTIONS);
   instances.set(client, db);
   let broken = false;
   try {
-    await replanOnGrowth(db, 'transactions', 1);
-    const begun = client.query(`begin; ${opening}`);
-    // Closing the connection fails every later statement and the commit, so what was read goes nowhere.
-    if (readsFirst) begun.catch(() => client.end());
-    else await begun;
+    await client.query(`begin; ${opening}`);
     const result = await work(db);
     const { command } = await client.query('commit');
     // PostgreSQL answers COMMIT with ROLLBACK, and no error, when a failed statement was swallowed.

@@ -3,7 +3,7 @@ import { anyText, id } from '@pedhi/core/api/fields';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
 import { cleanPhone, isPhone } from '@pedhi/core/rules/phone';
 import { latinDigits } from '@pedhi/core/rules/typed-number';
-import { and, asc, Column, desc, is, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, Column, desc, is, like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Db } from './connection.ts';
@@ -56,34 +56,32 @@ export function containing(q: string): string {
     .replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** What `q` has been found to mean: rows that were looked up, and those that match a LIKE pattern. */
-interface Matches {
-  hits?: (number | string)[];
-  pattern?: string;
-}
-
-/** Which rows a list holds under the filters given, and in what order. */
-export interface Listing {
-  where(filters: object): SQL | undefined;
+/** What a page would hold with no search: which rows, in what order, and how many. */
+interface Listing {
+  where: SQL | undefined;
   order: SQL[];
+  take: number;
 }
 
 /** A search that looks something up before the page is fetched. */
 export interface Search {
-  lookUpIn(listing: Listing): (db: Db, q: string, filters: object) => Matches | Promise<Matches>;
-  where(matches: Slots<Matches>): SQL | undefined;
-}
-
-function asSearch(search: List<object, unknown>['search']): Search {
-  if ('lookUpIn' in search) return search;
-  return {
-    lookUpIn: () => (_db, q) => ({ pattern: containing(q) }),
-    where: ({ pattern }) =>
-      pattern && (typeof search === 'function' ? search(pattern) : sql`${search} like ${pattern}`),
-  };
+  conditionFor(db: Db, q: string, listing: Listing): Promise<SQL | undefined>;
 }
 
 type SortColumns = { sort0: SQL; sort1: SQL };
+
+interface Asked {
+  pattern?: string;
+  after0?: string | number;
+  after1?: string | number;
+  take: number;
+}
+
+/** Each value that is given becomes a parameter, so that a filter is written `status && eq(orders.status, status)`. */
+function slotsOf(asked: Asked): Slots<Asked> {
+  const given = Object.entries(asked).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(given.map(([name, value]) => [name, sql`${sql.param(value)}`])) as Slots<Asked>;
+}
 
 interface List<Filters, Row> {
   /** A `$dynamic()` select with its joins, whose columns include `...sortColumns`. */
@@ -92,40 +90,47 @@ interface List<Filters, Row> {
   /** Lower-case text that `q` is looked for in, a condition on the LIKE pattern, or a whole `Search`. */
   search: SQLWrapper | ((pattern: SQL) => SQL | undefined) | Search;
   sort: Sort;
+  /** For the busiest lists alone, whose pages are then `prepared`. */
+  hot?: true;
 }
 
-/** `pagedList<Filters>()({select, where, search, sort})` gives `(db, query) => page`, prepared. */
+/** `pagedList<Filters>()({select, where, search, sort})` gives `(db, query) => page`. */
 export function pagedList<Filters extends object = object>() {
   return <Row extends Record<keyof SortColumns, unknown>>(
     list: List<Filters, Row>,
   ): ((db: Db, query: PageQuery & Filters) => Promise<Page<Row>>) => {
-    const { sort } = list;
-    const search = asSearch(list.search);
-    const listing: Listing = {
-      where: (filters) => list.where?.(filters as Slots<Filters>),
-      order: sort.keys.map(sort.direction === 'asc' ? asc : desc),
-    };
-    const lookUp = search.lookUpIn(listing);
+    const { sort, search } = list;
+    const order = sort.keys.map(sort.direction === 'asc' ? asc : desc);
     const sortColumns = { sort0: sql`${sort.keys[0]}`, sort1: sql`${sort.keys[1] ?? sql`null`}` };
+    const whereOf = (slots: Slots<Asked>): SQL | undefined =>
+      and(
+        list.where?.(slots as unknown as Slots<Filters>),
+        slots.after0 && isPast(sort, [slots.after0, slots.after1]),
+      );
+    const select = (db: Db, slots: Slots<Asked>, matching: SQL | undefined): PgSelect =>
+      (list.select(db, sortColumns, slots as unknown as Slots<Filters>) as unknown as PgSelect)
+        .where(and(whereOf(slots), matching))
+        .orderBy(...order);
+    const like = (pattern: SQL): SQL | undefined =>
+      typeof search === 'function' ? search(pattern) : sql`${search} like ${pattern}`;
+    const fetchPrepared = prepared<Asked>()((db, slots) =>
+      select(db, slots, slots.pattern && like(slots.pattern)).limit(sql.placeholder('take')),
+    );
 
-    const fetch = prepared<Matches & { after0?: unknown; after1?: unknown; take: number }>()((db, slots) => {
-      const { after0, after1 } = slots;
-      const filters = slots as unknown as Slots<Filters>;
-      return (list.select(db, sortColumns, filters) as unknown as PgSelect)
-        .where(and(listing.where(filters), search.where(slots), after0 && isPast(sort, [after0, after1])))
-        .orderBy(...listing.order)
-        .limit(sql.placeholder('take'));
-    });
+    async function fetch(db: Db, asked: Asked, q?: string): Promise<unknown[]> {
+      const looksUp = q && 'conditionFor' in search;
+      const values = { ...asked, pattern: q && !looksUp ? containing(q) : undefined };
+      if (list.hot && !looksUp) return fetchPrepared(db, values);
+      const slots = slotsOf(values);
+      const matching = looksUp
+        ? await search.conditionFor(db, q, { where: whereOf(slots), order, take: asked.take })
+        : slots.pattern && like(slots.pattern);
+      return select(db, slots, matching).limit(asked.take);
+    }
 
     return async (db, { q, cursor, limit, ...filters }) => {
       const [after0, after1] = cursor ? requirePosition(cursor, sort.cursor) : [];
-      const rows = (await fetch(db, {
-        ...filters,
-        ...(q ? await lookUp(db, q, filters) : {}),
-        after0,
-        after1,
-        take: limit + 1,
-      })) as Row[];
+      const rows = (await fetch(db, { ...filters, after0, after1, take: limit + 1 }, q)) as Row[];
       const last = rows.length > limit ? rows[limit - 1] : undefined;
       return {
         items: rows.slice(0, limit),

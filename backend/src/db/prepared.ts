@@ -1,4 +1,5 @@
-// Hot queries are built and planned once per connection instead of once per request.
+// A prepared query is built and planned once per connection instead of once per request. It is for the hot paths alone:
+// who is calling, the product and order lists, one order, and placing, confirming and paying it. The rest is plain Drizzle.
 import { refuse } from '@pedhi/core/api/refusals';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from './connection.ts';

@@ -1,11 +1,16 @@
 // Inserts any number of rows as one prepared statement with one parameter.
 // Drizzle's `values` builds a new statement for every row count, slowly, and stops at 65,535 parameters.
 import { createHash } from 'node:crypto';
-import { getTableColumns, getTableName } from 'drizzle-orm';
+import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './connection.ts';
-import { replanOnGrowth } from './plans.ts';
+import { replanAfterInsert } from './plans.ts';
+
+/** `inArray` for thousands of ids, which go as one parameter. */
+export function isAmong(column: PgColumn, ids: string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)})`;
+}
 
 /** Rows go in in the order given. A column that no row gives takes its default. */
 export function insertRows<Table extends PgTable>(
@@ -33,6 +38,6 @@ export function insertRows<Table extends PgTable>(
       ),
     );
     await db.$client.query({ ...statement, values: [JSON.stringify(records)] });
-    await replanOnGrowth(db, getTableName(table), rows.length);
+    await replanAfterInsert(db, rows.length);
   };
 }

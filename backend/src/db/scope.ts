@@ -8,7 +8,8 @@ import type { Role } from '@pedhi/core/rules/roles';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { JobName, Services } from '../services.ts';
-import { databaseError, type Db, inTransaction, type TransactionOptions } from './connection.ts';
+import { databaseError, type Db, inTransaction } from './connection.ts';
+import { READ_BY_INDEX } from './plans.ts';
 import { BUSINESS_ROLE } from './schema/businesses.ts';
 
 const LOCK_TIMEOUT = '3s';
@@ -80,14 +81,13 @@ export function inBusiness<Who extends Pick<Scope, 'business' | 'actor' | 'langu
   services: Services,
   who: Who,
   work: (scope: Transaction & Who) => Promise<Result>,
-  options?: TransactionOptions,
 ): Promise<Result> {
   const { id } = who.business;
   const opening = `set local role ${BUSINESS_ROLE}; set local pedhi.business_id = ${pg.escapeLiteral(id)};
-    set local lock_timeout = '${LOCK_TIMEOUT}'`;
+    set local lock_timeout = '${LOCK_TIMEOUT}'; ${READ_BY_INDEX}`;
   return transact(services, who, work, (inside) =>
     services.turns
-      .connection(id, (takeTurn) => takeTurn(() => inTransaction(services.db, inside, opening, options)))
+      .connection(id, (takeTurn) => takeTurn(() => inTransaction(services.db, inside, opening)))
       .catch((fault: unknown) => {
         throw databaseError(fault)?.code === LOCK_NOT_AVAILABLE ? refuse.busy({ seconds: 2 }) : fault;
       }),

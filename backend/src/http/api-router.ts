@@ -52,9 +52,7 @@ function entrance(
 
     async function serveMember(member: NonNullable<Caller['member']>): Promise<void> {
       const serve = (input: Input, heavy?: HeavyTurn): Promise<void> =>
-        inBusiness(services, { ...member, language, heavy }, (scope) => answerOnce(scope, input), {
-          readsFirst: endpoint.method === 'GET',
-        }).then(send);
+        inBusiness(services, { ...member, language, heavy }, (scope) => answerOnce(scope, input)).then(send);
       if (endpoint.heavy) return serveHeavy(services, { member, response, readInput: read, serve });
       const input = await read();
       await serve(input).catch((fault: unknown) => {
@@ -91,26 +89,17 @@ export function dataHeaders(): RequestHandler[] {
   ];
 }
 
-const firstWord = (path: string): string | undefined => path.split('/', 2)[1];
-
-/** Express tries routes one by one, so a request is shown only those whose path starts with the same word. */
 export function apiRouter(services: Services, routes: Route[]): RequestHandler {
-  const routers = new Map<string | undefined, Router>();
+  const router = Router();
   const countRequest = requestLimiter(services);
   // Fixed paths go first, so that /orders/:id never swallows /orders/summary.
   const parameters = ({ endpoint }: Route): number => endpoint.path.split(':').length;
   for (const route of routes.toSorted((a, b) => parameters(a) - parameters(b))) {
     const { method, path } = route.endpoint;
-    const router = routers.get(firstWord(path)) ?? Router();
     router[method.toLowerCase() as Lowercase<typeof method>](path, entrance(services, route, countRequest));
-    routers.set(firstWord(path), router);
   }
   // A router that ends without a refusal would answer OPTIONS by itself, in plain text.
-  for (const router of routers.values()) router.use(refuseTheRest(services));
-  return (request, response, next) => {
-    const router = routers.get(firstWord(request.path));
-    return router ? router(request, response, next) : next();
-  };
+  return router.use(refuseTheRest(services));
 }
 
 /** Goes last, and answers whatever no route has, or could read, as a refusal. */

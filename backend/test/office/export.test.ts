@@ -100,7 +100,6 @@ test("the export holds every table of the business's own records, in rupees and 
     'billed_items',
     'counters',
     'gateway_keys',
-    'holders',
     'replays',
     'store_pictures',
   ]);

@@ -54,16 +54,6 @@ export const holdings = pgTable(
   ],
 );
 
-/** Each customer with an outstanding holding, and what they hold of all kinds together. A trigger on `holdings` keeps it. */
-export const holders = pgTable(
-  'holders',
-  { ...owned(), customerId: uuid().notNull(), held: count() },
-  (table) => [
-    ...ownedBy(table, table.customerId),
-    index('holders_by_count').on(table.businessId, table.held, table.customerId),
-  ],
-);
-
 export const containerEntries = pgTable(
   'container_entries',
   {

@@ -59,8 +59,11 @@ export async function voidExcessLinks(
     .innerJoin(cardLinks, eq(cardLinks.paymentId, payments.id))
     .innerJoin(customers, eq(customers.id, payments.customerId))
     .leftJoin(orders, eq(orders.id, payments.orderId))
-    // A shopper's link names only the order, if that had no invoice yet.
-    .leftJoin(invoices, sql`invoices.id = coalesce(orders.invoice_id, payments.invoice_id)`)
+    // A shopper's link names only the order, if that had no invoice yet. A join on `coalesce` would use no index.
+    .leftJoin(
+      invoices,
+      sql`invoices.id = orders.invoice_id or (orders.invoice_id is null and invoices.id = payments.invoice_id)`,
+    )
     // A link that was paid with another amount stays pending for the accountant to see.
     .where(and(theirs, isNull(cardLinks.reportedAmount)))
     .orderBy(desc(payments.seq));

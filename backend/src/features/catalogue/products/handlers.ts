@@ -38,6 +38,7 @@ const pageOfProducts = pagedList<{ archived: boolean; low?: true; out?: true; co
     ),
   search: productSearch,
   sort: alphabetical(products.searchText, products.id),
+  hot: true,
 });
 
 async function withOwnSku(sku: string, write: PromiseLike<ProductRow[]>): Promise<ProductRow> {

@@ -5,20 +5,18 @@ import * as field from '@pedhi/core/api/fields';
 import type { Page } from '@pedhi/core/api/paging';
 import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Db } from '../../../db/connection.ts';
-import { customerMatches } from '../../../db/customer-search.ts';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
 import {
   containerEntries,
   containers,
   depositEntries,
-  holders,
   holdings,
   isOutstanding,
 } from '../../../db/schema/containers.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import type { Scope } from '../../../db/scope.ts';
+import { hasEveryWord } from '../../../db/word-search.ts';
 import { memberName } from '../../team/members/members.ts';
 import { csvDownload } from '../../../spreadsheets/csv.ts';
 import { holdingsOf } from './holdings.ts';
@@ -35,31 +33,30 @@ export async function withHoldings(scope: Scope, named: Named[]): Promise<Holder
 
 type HolderQuery = CheckedInputOf<typeof containerApi.listHolders>;
 
-function mostFirst(
-  table: typeof holders | typeof holdings,
-): (db: Db, query: HolderQuery) => Promise<Page<Named>> {
-  const { customerId, held } = table;
-  return pagedList<{ containerId?: string }>()({
-    select: (db, sortColumns) =>
-      db
-        .select({
-          id: customerId,
-          name: sql<string>`(select name from ${customers} where id = ${customerId})`,
-          ...sortColumns,
-        })
-        .from(table)
-        .$dynamic(),
-    where: ({ containerId }) => containerId && and(isOutstanding, eq(holdings.containerId, containerId)),
-    search: (pattern) => customerMatches(customerId, pattern),
-    sort: { direction: 'desc', keys: [held, customerId], cursor: z.tuple([z.int(), field.id]) },
-  });
-}
-
-const holdersOfAnyKind = mostFirst(holders);
-const holdersOfOneKind = mostFirst(holdings);
+const pageOfHolders = pagedList<{ containerId?: string }>()({
+  select(db, sortColumns, { containerId }) {
+    const holders = db
+      .select({ customerId: holdings.customerId, held: sql`sum(${holdings.held})`.as('held') })
+      .from(holdings)
+      .where(and(isOutstanding, containerId && eq(holdings.containerId, containerId)))
+      .groupBy(holdings.customerId)
+      .as('holders');
+    return db
+      .select({ id: customers.id, name: customers.name, ...sortColumns })
+      .from(holders)
+      .innerJoin(customers, eq(customers.id, holders.customerId))
+      .$dynamic();
+  },
+  search: hasEveryWord(customers.searchText),
+  sort: {
+    direction: 'desc',
+    keys: [sql`holders.held`, sql`holders.customer_id`],
+    cursor: z.tuple([z.int(), field.id]),
+  },
+});
 
 export async function listHolders(scope: Scope, query: HolderQuery): Promise<Page<Holder>> {
-  const page = await (query.containerId ? holdersOfOneKind : holdersOfAnyKind)(scope.db, query);
+  const page = await pageOfHolders(scope.db, query);
   return { ...page, items: await withHoldings(scope, page.items) };
 }
 

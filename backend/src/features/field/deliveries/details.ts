@@ -2,7 +2,7 @@
 import type { DeliveryDetail } from '@pedhi/core/api/field/delivery-records';
 import { startOfDay } from '@pedhi/core/rules/calendar';
 import { taxModeFor } from '@pedhi/core/rules/pricing';
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, or, sql, type SQL } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { containers } from '../../../db/schema/containers.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
@@ -11,7 +11,7 @@ import type { MemberScope, Scope } from '../../../db/scope.ts';
 import { holdingsOf } from '../containers/holdings.ts';
 import { memberName } from '../../team/members/members.ts';
 import { linesOfOrders } from '../../selling/orders/orders.ts';
-import { anyOf, asDelivery, isReversed, summary } from './reads.ts';
+import { asDelivery, isReversed, summary } from './reads.ts';
 
 const MOST_ON_A_PHONE = 2000;
 
@@ -92,8 +92,5 @@ export function ownDeliveries(scope: MemberScope): Promise<DeliveryDetail[]> {
     gte(deliveries.scheduledFor, today),
     gte(deliveries.finishedAt, startOfDay(today)),
   ];
-  return readDetails(
-    scope,
-    anyOf(...current.map((each) => sql`${eq(deliveries.assignedTo, actor.userId)} and ${each}`)),
-  );
+  return readDetails(scope, and(eq(deliveries.assignedTo, actor.userId), or(...current)));
 }

@@ -7,7 +7,7 @@ import { day } from '@pedhi/core/api/fields';
 import { type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import type { DeliveryStatus } from '@pedhi/core/rules/delivery-states';
 import type { Owed } from '@pedhi/core/rules/owed';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { pagedList, type Sort } from '../../../db/paging.ts';
 import { type Slots } from '../../../db/prepared.ts';
@@ -39,8 +39,8 @@ const ofOrder = <Value>(value: SQL): SQL<Value> =>
 
 const reportedLate = sql`array(select delivery_id from ${lateReports} where decision is null)`;
 
-/** Whether the money taken at this moment for a delivery's order has since been reversed. */
-export const isReversed = (takenAt: SQL): SQL => sql`exists (select from ${payments}
+/** Whether the money taken at this moment for a delivery's order has since been reversed. EXISTS would read every payment. */
+export const isReversed = (takenAt: SQL): SQL => sql`(select count(*) > 0 from ${payments}
   where payments.order_id = deliveries.order_id and payments.at = ${takenAt} and payments.failure = 'reversed')`;
 
 export const summary = {
@@ -62,26 +62,17 @@ export function asDelivery<Row extends MoneyRow>(row: Row): Omit<Row, 'owed'> & 
   return withOwed(row.reversed > 0 ? { ...row, collected: 0, method: null } : row);
 }
 
-/**
- * Each condition is a look-up of its own, by its own index, which one condition joined by OR would not be. It gives
- * where its rows lie, so that they need no second look-up.
- */
-export const anyOf = (...conditions: SQL[]): SQL =>
-  sql`deliveries.ctid = any(array(${sql.join(
-    conditions.map((condition) => sql`select ctid from ${deliveries} where ${condition}`),
-    sql` union all `,
-  )}))`;
-
 /** Today also holds what is overdue, and what was overdue until it was finished today. */
 function onDay(date: Day | SQL, dayStart: Moment | SQL | undefined, whose: SQL | undefined): SQL {
   const planned = eq(deliveries.scheduledFor, date);
   if (!dayStart) return planned;
-  const kinds = [
+  const today = or(
     planned,
     sql`${isOpenDelivery} and scheduled_for < ${date}`,
     sql`finished_at >= ${dayStart}`,
-  ];
-  return anyOf(...kinds.map((kind) => sql`${and(kind, whose)}`));
+  );
+  // Gathered first. Otherwise PostgreSQL looks for them in order of day, starting from the oldest delivery of all.
+  return sql`deliveries.id = any(array(select id from ${deliveries} where ${and(today, whose)}))`;
 }
 
 function matching(filter: Filters | Slots<Filters>): SQL | undefined {

@@ -1,10 +1,10 @@
 // The catalogue as a field phone keeps it: all of it at first, and then what has changed.
 import type { OutputOf } from '@pedhi/core/api/endpoint';
 import type { syncApi } from '@pedhi/core/api/field/sync';
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Db } from '../../../db/connection.ts';
-import { isAmong } from '../../../db/plans.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { products } from '../../../db/schema/products.ts';
 import { stockMovements } from '../../../db/schema/stock.ts';
 import { listedProductColumns } from '../../catalogue/products/products.ts';
@@ -30,7 +30,10 @@ async function touchedBetween(db: Db, since: Snapshot, now: Snapshot): Promise<S
   ).limit(FEW_CHANGES + 1);
   return touched.length > FEW_CHANGES
     ? undefined
-    : isAmong(products.id, sql.param(touched.map(({ id }) => id)));
+    : isAmong(
+        products.id,
+        touched.map(({ id }) => id),
+      );
 }
 
 export async function syncProducts(

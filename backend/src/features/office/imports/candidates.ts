@@ -2,7 +2,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { inBatches, STATEMENT_ROWS } from '../../../batches.ts';
-import { isAmong } from '../../../db/plans.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { spellingHash } from '../../../db/schema/columns.ts';
 import type { customers } from '../../../db/schema/customers.ts';
 import type { products } from '../../../db/schema/products.ts';
@@ -23,15 +23,15 @@ interface Wanted<Row> {
   read(which: SQL): Promise<Row[]>;
 }
 
-export async function findCandidates<Row>(
-  { db }: Scope,
-  { id, where, read }: Wanted<Row>,
-): Promise<Row[]> {
-  const found = await db.select({ id: sql<string>`${id}` }).from(id.table).where(where).orderBy(id);
+export async function findCandidates<Row>({ db }: Scope, { id, where, read }: Wanted<Row>): Promise<Row[]> {
+  const found = await db
+    .select({ id: sql<string>`${id}` })
+    .from(id.table)
+    .where(where)
+    .orderBy(id);
   const ids = found.map((row) => row.id);
   const rows: Row[] = [];
-  for await (const batch of inBatches(ids, STATEMENT_ROWS))
-    rows.push(...(await read(isAmong(id, sql.param(batch)))));
+  for await (const batch of inBatches(ids, STATEMENT_ROWS)) rows.push(...(await read(isAmong(id, batch))));
   return rows;
 }
 
@@ -50,7 +50,7 @@ export async function lockAndCompare(
   const locked = await db
     .select({ id: table.id, changedIn: table.changedIn })
     .from(table)
-    .where(isAmong(table.id, sql.param([...stamps.keys()])))
+    .where(isAmong(table.id, [...stamps.keys()]))
     .orderBy(table.id)
     .for('no key update');
   return locked.filter(({ id, changedIn }) => changedIn !== stamps.get(id)).map(({ id }) => id);

@@ -3,7 +3,7 @@ import type { Download } from '@pedhi/core/api/fields';
 import type { ImportKind } from '@pedhi/core/api/office/imports';
 import { not, type SQL, sql } from 'drizzle-orm';
 import { STATEMENT_ROWS } from '../../../batches.ts';
-import { isAmong } from '../../../db/plans.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { products } from '../../../db/schema/products.ts';
 import type { MemberScope } from '../../../db/scope.ts';
@@ -41,7 +41,12 @@ async function* pagesOf<Saved>(
     const { rows } = await db.execute<{ id: string }>(sql.raw(`fetch ${STATEMENT_ROWS} from listed`));
     if (rows.length === 0) break;
     report?.(Math.min(done / total, 1));
-    const records = await list.read(isAmong(table.id, sql.param(rows.map(({ id }) => id))));
+    const records = await list.read(
+      isAmong(
+        table.id,
+        rows.map(({ id }) => id),
+      ),
+    );
     yield toCsv(
       records.map((record) => written.map(({ write }) => write?.(record))),
       { bom: false },

@@ -1,8 +1,8 @@
 // Decides which customer each row of a file is. Shops share names, so a name alone proves little.
 import * as field from '@pedhi/core/api/fields';
-import { and, not, or, sql } from 'drizzle-orm';
+import { and, not, or } from 'drizzle-orm';
 import { eachInBatches } from '../../../batches.ts';
-import { isAmong } from '../../../db/plans.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { CustomerRow } from '../../catalogue/balances/balances.ts';
@@ -46,7 +46,7 @@ async function withoutRepeats(reading: Reading<CustomerFields>): Promise<Custome
 function candidatesFor(scope: Scope, entries: CustomerEntry[]): Promise<CustomerRow[]> {
   const ids = entries.flatMap(({ given: { id } }) => (id && field.id.safeParse(id).data) ?? []);
   const names = entries.map(({ given }) => given.name);
-  const named = or(isAmong(customers.id, sql.param(ids)), spelledLike(customers.nameHash, names));
+  const named = or(isAmong(customers.id, ids), spelledLike(customers.nameHash, names));
   return findCandidates(scope, {
     id: customers.id,
     where: and(named, not(customers.guest)),

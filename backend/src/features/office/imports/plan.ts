@@ -3,7 +3,7 @@ import type { ImportKind, ImportResult } from '@pedhi/core/api/office/imports';
 import { type Refusal, refuse } from '@pedhi/core/api/refusals';
 import { type SQL, sql } from 'drizzle-orm';
 import { eachInBatches, inBatches, STATEMENT_ROWS } from '../../../batches.ts';
-import { isAmong } from '../../../db/plans.ts';
+import { isAmong } from '../../../db/rows.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { lockAndCompare, type Stamped } from './candidates.ts';
@@ -55,9 +55,13 @@ async function lockAndUpdate<Fields, Saved extends Stamped, Planned extends Step
   plan: Plan<Fields, Saved, Planned>,
   batch: { entry: Entry<Fields>; step: Planned; before: Saved }[],
 ): Promise<void> {
-  const changedIds = await lockAndCompare(scope, plan.table, batch.map(({ before }) => before));
+  const changedIds = await lockAndCompare(
+    scope,
+    plan.table,
+    batch.map(({ before }) => before),
+  );
   if (changedIds.length === 0) return;
-  const changed = await plan.read(isAmong(plan.table.id, sql.param(changedIds)));
+  const changed = await plan.read(isAmong(plan.table.id, changedIds));
   for (const { entry, step, before } of batch) {
     const current = changed.find(({ id }) => id === before.id);
     if (!current) continue;

@@ -3,7 +3,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../../../db/connection.ts';
-import { replanOnGrowth } from '../../../db/plans.ts';
+import { replanAfterInsert } from '../../../db/plans.ts';
 
 /** Only the named fields are written, and one that a row leaves out becomes null. */
 export function upsertRows<Field extends string>(
@@ -21,6 +21,6 @@ export function upsertRows<Field extends string>(
       .join()}`;
   return async (db, rows) => {
     await db.$client.query(text, [JSON.stringify(rows, keys)]);
-    await replanOnGrowth(db, getTableName(table), rows.length);
+    await replanAfterInsert(db, rows.length);
   };
 }

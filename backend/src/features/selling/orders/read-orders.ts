@@ -65,6 +65,7 @@ const pageOfOrders = pagedList<Filters>()({
     ),
   search: orderSearch,
   sort: newestFirst(orders.seq),
+  hot: true,
 });
 
 export function listOrders(

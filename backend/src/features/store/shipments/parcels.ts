@@ -5,7 +5,7 @@ import type { Parcel, ParcelDetail, shipmentApi } from '@pedhi/core/api/store/sh
 import type { Owed } from '@pedhi/core/rules/owed';
 import type { ShipmentStatus } from '@pedhi/core/rules/shipment-states';
 import type { WayToPay } from '@pedhi/core/rules/store';
-import { and, desc, eq, ilike, like, or, sql } from 'drizzle-orm';
+import { and, desc, eq, like, or, sql } from 'drizzle-orm';
 import { customerMatches } from '../../../db/customer-search.ts';
 import { containing, newestFirst, oldestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
@@ -21,6 +21,8 @@ import { orderPath, publicUrl } from '../store/links.ts';
 import { storeOf } from '../store/settings.ts';
 
 const RECENT_SHIPMENTS = 50;
+/** What could be a part of an order's number, such as ORD-12345. */
+const PART_OF_NUMBER = /^(o?r?d?-)?\d{1,9}$/i;
 
 const parcelColumns = {
   id: orders.id,
@@ -54,7 +56,12 @@ const pageToPack = pagedList()({
   sort: oldestFirst(orders.seq),
 });
 
-const pageOfShipments = pagedList<{ status?: ShipmentStatus; tracking?: string; words?: string }>()({
+const pageOfShipments = pagedList<{
+  status?: ShipmentStatus;
+  tracking?: string;
+  words?: string;
+  maybeNumber?: true;
+}>()({
   select: (db, sortColumns) =>
     db
       .select({ ...parcelColumns, shipment: shipments, ...sortColumns })
@@ -70,7 +77,8 @@ const pageOfShipments = pagedList<{ status?: ShipmentStatus; tracking?: string; 
         or(
           like(shipments.trackingKey, filter.tracking),
           customerMatches(shipments.customerId, filter.words),
-          ilike(orders.number, filter.words),
+          filter.maybeNumber &&
+            sql`(select number from ${orders} where id = shipments.order_id) ilike ${filter.words}`,
         ),
     ),
   search: searchByOrder(shipments),
@@ -100,7 +108,10 @@ export async function listParcels(
   const { db } = scope;
   if (status === 'to_pack') return asParcels(await pageToPack(db, { ...page, q }));
   const tracking = await trackingPattern(scope, q);
-  const wanted = q && tracking ? { tracking, words: containing(q) } : { q };
+  const wanted =
+    q && tracking
+      ? { tracking, words: containing(q), maybeNumber: PART_OF_NUMBER.test(q) || undefined }
+      : { q };
   return asParcels(await pageOfShipments(db, { ...page, status, ...wanted }));
 }
 
