@@ -454,4 +454,9 @@ ALTER TABLE "products" ADD COLUMN "barcode" text;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "tax_when_ordered" jsonb;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD COLUMN "batches" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "invoices" ADD COLUMN "from_stock" boolean DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE "purchase_bill_lines" ADD COLUMN "priced_per" integer DEFAULT 1 NOT NULL;
+ALTER TABLE "purchase_bill_lines" ADD COLUMN "priced_per" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+DROP TRIGGER count_holder ON holdings;
+--> statement-breakpoint
+DROP FUNCTION count_holder();--> statement-breakpoint
+DROP POLICY "own_business" ON "holders" CASCADE;--> statement-breakpoint
+DROP TABLE "holders" CASCADE;

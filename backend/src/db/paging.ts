@@ -88,7 +88,7 @@ interface List<Filters, Row> {
   select(db: Db, sortColumns: SortColumns, filters: Slots<Filters>): PromiseLike<Row[]>;
   where?(filters: Slots<Filters>): SQL | undefined;
   /** Lower-case text that `q` is looked for in, a condition on the LIKE pattern, or a whole `Search`. */
-  search: SQLWrapper | ((pattern: SQL) => SQL | undefined) | Search;
+  search: SQLWrapper | ((pattern: SQL, filters: Slots<Filters>) => SQL | undefined) | Search;
   sort: Sort;
   /** For the busiest lists alone, whose pages are then `prepared`. */
   hot?: true;
@@ -111,10 +111,13 @@ export function pagedList<Filters extends object = object>() {
       (list.select(db, sortColumns, slots as unknown as Slots<Filters>) as unknown as PgSelect)
         .where(and(whereOf(slots), matching))
         .orderBy(...order);
-    const like = (pattern: SQL): SQL | undefined =>
-      typeof search === 'function' ? search(pattern) : sql`${search} like ${pattern}`;
+    const like = ({ pattern, ...filters }: Slots<Asked>): SQL | undefined =>
+      pattern &&
+      (typeof search === 'function'
+        ? search(pattern, filters as unknown as Slots<Filters>)
+        : sql`${search} like ${pattern}`);
     const fetchPrepared = prepared<Asked>()((db, slots) =>
-      select(db, slots, slots.pattern && like(slots.pattern)).limit(sql.placeholder('take')),
+      select(db, slots, like(slots)).limit(sql.placeholder('take')),
     );
 
     async function fetch(db: Db, asked: Asked, q?: string): Promise<unknown[]> {
@@ -124,7 +127,7 @@ export function pagedList<Filters extends object = object>() {
       const slots = slotsOf(values);
       const matching = looksUp
         ? await search.conditionFor(db, q, { where: whereOf(slots), order, take: asked.take })
-        : slots.pattern && like(slots.pattern);
+        : like(slots);
       return select(db, slots, matching).limit(asked.take);
     }
 

@@ -27,7 +27,7 @@ const RESHAPED = {
   'public.stock_movements': ['id', 'seq'],
 };
 /** Tables that only sped up a look-up. */
-const DROPPED = ['public.standing_products'];
+const DROPPED = ['public.holders', 'public.standing_products'];
 
 /** Replies that differ on purpose, by the end of their path: each takes the released reply and gives today's. */
 const CHANGED_SINCE = {

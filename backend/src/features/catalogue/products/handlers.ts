@@ -1,6 +1,7 @@
 // The endpoints of the Products screens.
 import { productApi, productDetail, refuseProduct } from '@pedhi/core/api/catalogue/products';
 import { requireVersion } from '@pedhi/core/api/versions';
+import { cleanBarcode } from '@pedhi/core/rules/names';
 import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import { databaseError } from '../../../db/connection.ts';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
@@ -23,7 +24,13 @@ import {
 } from './products.ts';
 import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
 
-const pageOfProducts = pagedList<{ archived: boolean; low?: true; out?: true; company?: string }>()({
+const pageOfProducts = pagedList<{
+  archived: boolean;
+  low?: true;
+  out?: true;
+  company?: string;
+  barcode?: string;
+}>()({
   select: (db, sortColumns) =>
     db
       .select({ ...listedProductColumns, ...sortColumns })
@@ -51,7 +58,11 @@ async function withOwnSku(sku: string, write: PromiseLike<ProductRow[]>): Promis
 
 export const productHandlers = implement(productApi, {
   listProducts: ({ db }, { stock, ...query }) =>
-    pageOfProducts(db, { ...query, ...(stock && { [stock]: true }) }),
+    pageOfProducts(db, {
+      ...query,
+      barcode: query.q && cleanBarcode(query.q),
+      ...(stock && { [stock]: true }),
+    }),
 
   listCompanies: async ({ db }) => ({
     items: await db

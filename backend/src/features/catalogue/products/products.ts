@@ -1,9 +1,7 @@
 // What holds for a product however it is changed: by its form or by an import.
 import type { Product } from '@pedhi/core/api/catalogue/products';
-import { cleanBarcode } from '@pedhi/core/rules/names';
-import { getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { containing, type Search } from '../../../db/paging.ts';
 import { orderLines } from '../../../db/schema/orders.ts';
 import { products } from '../../../db/schema/products.ts';
 import { standingChangeLines, standingLines } from '../../../db/schema/standing-orders.ts';
@@ -24,11 +22,9 @@ export function isOfCompany(name: SQL | string): SQL {
 }
 
 /** Words of the name or SKU, or a whole barcode. Part of a barcode would turn up in every search for a size. */
-export const productSearch: Search = {
-  lookUpIn: () => (_db, q) => ({ pattern: containing(q), hits: [cleanBarcode(q)] }),
-  where: ({ pattern, hits }) =>
-    pattern && or(hasEveryWord(products.searchText)(pattern), sql`${products.barcode} = any(${hits})`),
-};
+export function productSearch(pattern: SQL, { barcode }: { barcode?: SQL }): SQL | undefined {
+  return or(hasEveryWord(products.searchText)(pattern), barcode && eq(products.barcode, barcode));
+}
 
 const { description, lowOnStock, skuKey, searchText, nameHash, skuHash, changedIn, editedIn, ...listed } =
   getTableColumns(products);
