@@ -1,0 +1,57 @@
+// The endpoints of stock value, profit, margins and given costs.
+import { DONE } from '@pedhi/core/api/fields';
+import { MOST_ROWS, profitApi } from '@pedhi/core/api/office/profit';
+import { daysOfMonth, monthOf } from '@pedhi/core/rules/calendar';
+import { implement } from '../../../http/route.ts';
+import { giveCosts, pageOfCosts } from './given-costs.ts';
+import { marginsFile, marginsOf } from './margins.ts';
+import { profitOf } from './profit.ts';
+import { recost } from './recost.ts';
+import { stockValueFile, stockValueOn } from './stock-value.ts';
+
+export const profitHandlers = implement(profitApi, {
+  async getStockValue(scope, { on = scope.today }) {
+    await recost(scope);
+    return stockValueOn(scope, on);
+  },
+
+  async getStockValueFile(scope, { on = scope.today }) {
+    await recost(scope);
+    return stockValueFile(scope, on);
+  },
+
+  async getProfit(scope, days) {
+    await recost(scope);
+    return profitOf(scope, days);
+  },
+
+  async getMargins(scope, wanted) {
+    await recost(scope);
+    const rows = await marginsOf(scope, wanted);
+    return { count: rows.length, rows: rows.slice(0, MOST_ROWS) };
+  },
+
+  async getMarginsFile(scope, wanted) {
+    await recost(scope);
+    return marginsFile(scope, wanted);
+  },
+
+  async getProfitSoFar(scope) {
+    const { today } = scope;
+    await recost(scope);
+    return {
+      today: await profitOf(scope, { from: today, to: today }),
+      month: await profitOf(scope, { from: daysOfMonth(monthOf(today)).first, to: today }),
+    };
+  },
+
+  async listCosts(scope, query) {
+    await recost(scope);
+    return pageOfCosts(scope, query);
+  },
+
+  async giveCosts(scope, { lines }) {
+    await giveCosts(scope, lines);
+    return DONE;
+  },
+});
