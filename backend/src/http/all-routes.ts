@@ -29,6 +29,7 @@ import { orderHandlers } from '../features/selling/orders/handlers.ts';
 import { passkeyHandlers } from '../features/team/passkeys/handlers.ts';
 import { paymentHandlers } from '../features/billing/payments/handlers.ts';
 import { productHandlers } from '../features/catalogue/products/handlers.ts';
+import { profitHandlers } from '../features/office/profit/handlers.ts';
 import { reportHandlers } from '../features/office/reports/handlers.ts';
 import { returnHandlers } from '../features/store/returns/handlers.ts';
 import { routeHandlers } from '../features/field/routes/handlers.ts';
@@ -81,6 +82,7 @@ export const allRoutes: Route[] = [
   purchaseDocumentHandlers,
   purchaseFileHandlers,
   purchaseOrderHandlers,
+  profitHandlers,
   reportHandlers,
   returnHandlers,
   routeHandlers,

@@ -3,6 +3,7 @@ import { accountJobs } from '../features/team/accounts/jobs.ts';
 import { businessJobs } from '../features/team/businesses/jobs.ts';
 import { cardLinkJobs } from '../features/billing/card-links/jobs.ts';
 import { messageJobs } from '../features/team/messages/jobs.ts';
+import { profitJobs } from '../features/office/profit/jobs.ts';
 import { routeJobs } from '../features/field/routes/jobs.ts';
 import { standingOrderJobs } from '../features/field/standing-orders/jobs.ts';
 import { stockJobs } from '../features/catalogue/stock/jobs.ts';
@@ -17,6 +18,7 @@ export const allJobs: Job[] = [
   cardLinkJobs,
   messageJobs,
   retaxOrders,
+  profitJobs,
   routeJobs,
   standingOrderJobs,
   stockJobs,

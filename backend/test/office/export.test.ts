@@ -98,9 +98,11 @@ test("the export holds every table of the business's own records, in rupees and 
   );
   expect(tables.map((row) => row.table_name).filter((name) => !files[`records/${name}.csv`])).toEqual([
     'billed_items',
+    'cost_entries',
     'counters',
     'gateway_keys',
     'replays',
+    'stale_costs',
     'store_pictures',
   ]);
   for (const file of Object.values(files))

@@ -71,6 +71,7 @@ function hiddenFrom(role) {
     made.creditNote.id,
     made.handedIn.id,
     SECRETS.accountNumber,
+    ...[String(SECRETS.cost), '"cost"', '"costOfGoods"', '"margin"', '"profit"'],
     '"toCollect"',
     '"toPay"',
     `:${SECRET_COST}`,

@@ -116,6 +116,8 @@ const IN_A_BUSINESS = [
   [[ACCOUNTANT], ANY_APP, 'getGstReport getGstReportFile getGstr1 getGstr1Summary getGstr1File getGstr3b'],
   [[ACCOUNTANT], ANY_APP, 'listSoldItems correctHsn getGstr3bFile printGstr3b'],
   [[ACCOUNTANT], ANY_APP, 'getSalesReport getSalesReportFile getRecentSales'],
+  [[ACCOUNTANT], ANY_APP, 'getProfit getProfitSoFar getMargins getMarginsFile'],
+  [[ACCOUNTANT], GOODS, 'getStockValue getStockValueFile listCosts giveCosts'],
 
   // Payments. Any active member may hand in money that could not be recorded.
   [[ACCOUNTANT, SELLER], ANY_APP, 'listPayments getPayment createPayment printReceipt'],

@@ -25,6 +25,7 @@ export const SECRETS = {
   merchantKey: 'merchant-key-7f3a',
   accountNumber: '50100234567891',
   pingLat: 12.918273,
+  cost: 61_379_137,
 };
 
 /** Unused codes and passkey answers, for the endpoints of one's own account. */
@@ -77,6 +78,7 @@ async function addCatalogue({ owner, list, addCustomer }) {
   await owner.call(api.saveMerchantKey, { merchantKey });
   const container = await owner.call(api.createContainer, { name: 'Crate', deposit: 150_00 });
   const product = await list({ openingStock: 1000, containerId: container.id, category: 'Soaps' });
+  await owner.call(api.giveCosts, { lines: [{ productId: product.id, cost: SECRETS.cost }] });
   const customer = await addCustomer({ openingDues: 1000_00 });
   await owner.call(api.setCustomerPrice, { id: customer.id, productId: product.id, price: 95_00 });
   await owner.call(api.setHolding, { id: customer.id, containerId: container.id, count: 4 });

@@ -76,6 +76,7 @@ function ofCatalogue({ id: placeId, van, batch, product, customer, container, de
   const upload = (text) => ({ file: Buffer.from(text), dryRun: false });
   return {
     listProducts: [page, { ...page, archived: false, stock: 'low', company: 'Parle' }],
+    giveCosts: { lines: [{ productId: product.id, cost: 61_37, through: 1 }] },
     listCompanies: [{}],
     ...each('getProduct getReservedStock', idOf(product)),
     createProduct: { ...goods, openingStock: 10 },
@@ -288,6 +289,11 @@ function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, c
     ],
     correctHsn: [month, quarter].map((when) => ({ ...when, hsn, description, reportedAs: '340111' })),
     ...each('getSalesReport getSalesReportFile', month),
+    getProfit: period,
+    getProfitSoFar: {},
+    ...each('getMargins getMarginsFile', { ...period, by: 'company' }),
+    ...each('getStockValue getStockValueFile', { on: TODAY }),
+    listCosts: { ...page, given: false },
     getGstr1File: [{ ...month, table: 'docs', part: 1 }, quarter],
   };
 }

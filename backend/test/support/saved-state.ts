@@ -3,6 +3,8 @@ import pg from 'pg';
 
 /** A refused request still uses up tries. */
 const COUNTS_OF_TRIES = ['accounts.rate_limits', 'accounts.codes', 'accounts.passkey_challenges'];
+/** A read of costs brings these up to date. */
+const WORKED_OUT = ['public.cost_entries', 'public.stale_costs'];
 
 export async function saveState(databaseUrl) {
   const client = new pg.Client({ connectionString: databaseUrl });
@@ -49,7 +51,9 @@ export async function saveState(databaseUrl) {
   return {
     /** The rows that have come or gone since, each after its table's name. */
     changes: async () =>
-      (await differences()).filter((row) => !COUNTS_OF_TRIES.some((table) => row.startsWith(table))),
+      (await differences()).filter(
+        (row) => ![...COUNTS_OF_TRIES, ...WORKED_OUT].some((table) => row.startsWith(table)),
+      ),
     restore,
     close: () => client.end(),
   };

@@ -88,7 +88,7 @@ function comingIn({ kind, qty, cost }: CostEvent, stock: Goods, sold: Goods | nu
 }
 
 /** Goods with a cost go first. Those sent back go at what they were bought for, as far as the stock's value allows. */
-function goingOut({ kind, qty, cost }: CostEvent, stock: Goods): Goods {
+function goingOut({ kind, qty, cost }: Pick<CostEvent, 'kind' | 'qty' | 'cost'>, stock: Goods): Goods {
   const held = costedQty(stock);
   const taken = Math.min(qty, held);
   const value =
@@ -109,7 +109,7 @@ function makeGood(shortfalls: Shortfall[], arrival: Goods): Goods {
   let left = arrival;
   for (let first = shortfalls[0]; first && left.qty > 0; first = shortfalls[0]) {
     const qty = Math.min(first.qty, left.qty);
-    const given = goingOut({ kind: 'sale', qty } as CostEvent, left);
+    const given = goingOut({ kind: 'sale', qty }, left);
     first.change.value += given.value;
     first.change.uncosted = addQuantities(first.change.uncosted, -costedQty(given));
     first.qty = addQuantities(first.qty, -qty);

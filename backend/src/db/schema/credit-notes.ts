@@ -22,6 +22,7 @@ export const creditNoteLines = pgTable(
   (table) => [
     ...ownedBy(table, table.creditNoteId, table.position),
     refersTo(table, table.creditNoteId, creditNotes),
+    index('credit_note_lines_by_product').on(table.businessId, table.productId),
     index('credit_note_lines_by_day').on(table.businessId, table.issuedOn),
   ],
 );

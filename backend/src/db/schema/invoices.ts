@@ -119,6 +119,7 @@ export const invoiceLines = pgTable(
     ...ownedBy(table, table.invoiceId, table.position),
     refersTo(table, table.invoiceId, invoices),
     index('invoice_lines_by_day').on(table.businessId, table.issuedOn),
+    index('invoice_lines_by_product').on(table.businessId, table.productId, table.issuedOn),
   ],
 );
 

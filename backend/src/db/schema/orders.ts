@@ -77,6 +77,9 @@ export const orders = pgTable(
       .on(table.businessId, table.invoiceId)
       .where(sql`status = 'cancelled' and invoice_id is not null`),
     uniqueIndex('orders_by_number').on(table.businessId, table.number),
+    index('orders_by_replaced')
+      .on(table.businessId, table.replacesOrderId)
+      .where(sql`replaces_order_id is not null`),
     index('orders_open').on(table.businessId, table.seq).where(isOpenOrder),
     index('orders_awaiting_invoice').on(table.businessId, table.seq).where(awaitsInvoice),
     index('orders_awaiting_invoice_by_customer')

@@ -145,6 +145,7 @@ export const purchaseReturnLines = pgTable(
   (table) => [
     ...ownedBy(table, table.noteId, table.position),
     refersTo(table, table.noteId, supplierNotes),
+    index('purchase_return_lines_by_product').on(table.businessId, table.productId),
     refersTo(table, table.productId, products),
   ],
 );

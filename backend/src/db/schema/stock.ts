@@ -107,6 +107,11 @@ export const stockMovements = pgTable(
     ...ownedBy(table, table.productId, table.seq),
     refersTo(table, table.productId, products),
     index('stock_movements_by_change').on(table.businessId, table.changedIn),
+    index('stock_movements_for_costs')
+      .on(table.businessId, table.productId, table.day)
+      .where(
+        sql`kind in ('opening', 'received', 'receipt_undone', 'count', 'write_off', 'returned', 'released')`,
+      ),
     index('stock_movements_by_order')
       .on(table.businessId, table.orderId)
       .where(sql`order_id is not null`),

@@ -97,6 +97,7 @@ const costToGive = z.object({
   name: z.string(),
   sku: z.string(),
   unit: z.enum(UNITS),
+  /** The selling price before GST. */
   price: z.number(),
   /** Send it back with the cost, so that the cost reaches only the goods that had come by then. */
   through: z.number(),

@@ -9,6 +9,7 @@ export const AUDIT_WORDS = {
   account_deleted: { en: 'Member deleted their account', hi: 'सदस्य ने अपना अकाउंट मिटाया' },
   price_changed: { en: 'Price changed', hi: 'दाम बदला' },
   gst_rate_changed: { en: 'GST rate changed', hi: 'GST दर बदली' },
+  cost_given: { en: 'Cost given', hi: 'लागत लिखी' },
   customer_price_changed: { en: "Customer's price changed", hi: 'ग्राहक का दाम बदला' },
   order_price_set: { en: 'Price or discount set on an order', hi: 'ऑर्डर पर दाम या छूट बदली' },
   stock_received: { en: 'Goods received', hi: 'माल आया' },

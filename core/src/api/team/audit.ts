@@ -18,6 +18,7 @@ export const AUDIT_TOPICS = {
     'gst_rate_changed',
     'customer_price_changed',
     'order_price_set',
+    'cost_given',
   ],
   stock: [
     'stock_received',

@@ -6,6 +6,7 @@ import { businesses } from '../../../db/schema/businesses.ts';
 import { cardLinks } from '../../../db/schema/card-links.ts';
 import { cashCollections, cashHandovers } from '../../../db/schema/cash.ts';
 import { containerEntries, containers, depositEntries, holdings } from '../../../db/schema/containers.ts';
+import { givenCosts } from '../../../db/schema/costs.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { customerPrices } from '../../../db/schema/customer-prices.ts';
 import { customers } from '../../../db/schema/customers.ts';
@@ -56,6 +57,7 @@ export const EXPORTED_TABLES: PgTable[] = [
   holdings,
   containerEntries,
   depositEntries,
+  givenCosts,
   creditNotes,
   creditNoteLines,
   customerPrices,

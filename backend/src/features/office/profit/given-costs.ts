@@ -2,6 +2,7 @@
 import { anyText, id } from '@pedhi/core/api/fields';
 import type { CostLine, CostToGive } from '@pedhi/core/api/office/profit';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
+import { chargesGst } from '@pedhi/core/rules/pricing';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { requirePosition, toCursor } from '../../../db/cursors.ts';
@@ -20,6 +21,8 @@ const LAST_BOUGHT = sql<number | null>`(
   select round(line.cost / (line.qty + line.free_qty))
   from purchase_bill_lines line join purchase_bills bill on bill.id = line.bill_id and bill.cancelled_at is null
   where line.product_id = products.id and line.cost > 0 order by bill.date desc, bill.seq desc limit 1)`;
+const PRICE_BEFORE_GST = sql<number>`case when products.price_includes_tax
+  then round(products.price * 100 / (100 + products.gst_rate)) else products.price end`;
 const ARRIVED_UNCOSTED = sql`from ${costEntries}
   where product_id = products.id and uncosted <> 0 and kind in ('opening', 'purchase', 'found')`;
 
@@ -27,7 +30,7 @@ const position = z.tuple([z.string().refine((text) => anyText(1000).safeParse(te
 
 /** The caller has run `recost`. */
 export async function pageOfCosts(
-  { db }: Scope,
+  { db, business }: Scope,
   { given, q, cursor, limit }: PageQuery & { given: boolean },
 ): Promise<Page<CostToGive>> {
   const [text, productId, through] = cursor ? requirePosition(cursor, position) : [];
@@ -38,7 +41,7 @@ export async function pageOfCosts(
       name: products.name,
       sku: products.sku,
       unit: products.unit,
-      price: products.price,
+      price: chargesGst(business) ? PRICE_BEFORE_GST : products.price,
       searchText: products.searchText,
       turn,
       through: given ? turn : LATEST_MOVEMENT,

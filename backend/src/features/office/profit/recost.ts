@@ -1,7 +1,7 @@
 // Brings the stored cost entries up to date, by replaying only the products and days that have changed.
 import { type Goods, replayCosts } from '@pedhi/core/rules/costing';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
-import { and, eq, gte, min, type SQL, sql } from 'drizzle-orm';
+import { min, type SQL, sql } from 'drizzle-orm';
 import { inBatches } from '../../../batches.ts';
 import type { Db } from '../../../db/connection.ts';
 import { isAmong } from '../../../db/plans.ts';
@@ -53,15 +53,11 @@ async function recostProducts(db: Db, productIds: string[]): Promise<void> {
       product.since = THE_BEGINNING;
     }
 
-  const outdated = db
-    .select({ row: sql`ctid` })
-    .from(costEntries)
-    .where(and(eq(costEntries.productId, sql`stale.product_id`), gte(costEntries.day, sql`stale.since`)));
-  await db
-    .delete(costEntries)
-    .where(
-      sql`ctid = any(array(select ctid from ${staleTable(stale)}, lateral (${outdated} offset 0) outdated))`,
-    );
+  // As a plain join, PostgreSQL may read all the business's entries to find these.
+  await db.delete(costEntries).where(sql`ctid = any(array(
+    select outdated.ctid from ${staleTable(stale)},
+    lateral (select ctid from ${costEntries} where product_id = stale.product_id and day >= stale.since offset 0) outdated
+  ))`);
 
   const entries = groupsOf(await readEvents(db, stale), ({ productId }) => productId).flatMap((events) =>
     replayCosts(events, before.get(events[0].productId)).map(({ event, kind, change, after }, position) => ({

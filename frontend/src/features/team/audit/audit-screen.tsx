@@ -39,6 +39,7 @@ const RECORDS: Partial<Record<AuditAction, string>> = {
   member_renamed: 'member',
   email_changed: 'member',
   price_changed: 'product',
+  cost_given: 'product',
   price_includes_tax_changed: 'product',
   gst_rate_changed: 'product',
   stock_received: 'product',

@@ -57,6 +57,7 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     role_changed: role,
     member_removed: role,
     price_changed: rupees,
+    cost_given: rupees,
     price_includes_tax_changed: named('audit:switch'),
     gst_rate_changed: percent,
     customer_price_changed: rupees,

@@ -1,0 +1,177 @@
+import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { stockApi } from '@pedhi/core/api/catalogue/stock';
+import { profitApi } from '@pedhi/core/api/office/profit';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { returnApi } from '@pedhi/core/api/store/returns';
+import { expect, test } from 'vitest';
+import { today } from '../../../test/support/deliveries.ts';
+import { openSeller } from '../../../test/support/selling.ts';
+import { openStore } from '../../../test/support/store.ts';
+import { keepCostsFresh } from '../../src/features/office/profit/jobs.ts';
+import { refused, testServer, times } from '../support/server.ts';
+
+const server = testServer();
+
+const june = (day) => `2026-06-${String(day).padStart(2, '0')}`;
+const goTo = (day) => server.clock.set(`${june(day)}T06:00:00Z`);
+
+function reportsOf({ owner }) {
+  return {
+    profit: (from = 1, to = 30) => owner.call(profitApi.getProfit, { from: june(from), to: june(to) }),
+    worth: (day) => owner.call(profitApi.getStockValue, { on: day && june(day) }),
+    lacking: async (query) => (await owner.call(profitApi.listCosts, { ...query })).items,
+    give: ({ id }, cost, through) =>
+      owner.call(profitApi.giveCosts, { lines: [{ productId: id, cost, through }] }),
+  };
+}
+
+/** Soap sells at ₹100. */
+async function openTrade(product) {
+  goTo(1);
+  const seller = await openSeller(server, product);
+  const { owner, orderOf } = seller;
+  const order = (qty, line) => owner.call(orderApi.createOrder, { ...orderOf(qty, line), confirm: true });
+  const invoice = ({ id }) => owner.call(invoiceApi.createInvoice, { orderId: id });
+  const credit = ({ id, lines }, qty) =>
+    owner.call(creditNoteApi.createCreditNote, {
+      invoiceId: id,
+      reason: 'Agreed',
+      restock: 'none',
+      lines: [{ invoiceLineId: lines[0].id, qty }],
+    });
+  const sell = async (qty, line) => invoice(await order(qty, line));
+  return { ...seller, ...reportsOf(seller), order, invoice, sell, credit };
+}
+
+test('stock with no cost is named until it is given one, which reaches only the goods that had come', async () => {
+  const { owner, soap, sell, profit, worth, lacking, give } = await openTrade();
+  goTo(2);
+  await sell(10);
+  expect(await profit()).toMatchObject({ sales: 1000_00, costOfGoods: 0, uncostedProducts: 1 });
+  expect(await worth()).toMatchObject({
+    uncostedProducts: 1,
+    rows: [{ qty: 90, value: null, uncostedQty: 90 }],
+  });
+
+  const [listed] = await lacking();
+  expect(listed).toMatchObject({ productId: soap.id, qty: 100, cost: null });
+  goTo(3);
+  await owner.call(stockApi.receiveGoods, { lines: [{ productId: soap.id, qty: 10 }] });
+  await times(2, () => give(soap, 60_00, listed.through));
+  expect(await profit()).toMatchObject({ costOfGoods: 600_00, profit: 400_00, uncostedProducts: 0 });
+  expect(await worth()).toMatchObject({ total: 5400_00, rows: [{ qty: 100, uncostedQty: 10 }] });
+  expect(await worth(1)).toMatchObject({ total: 6000_00, uncostedProducts: 0 });
+  expect(await lacking()).toMatchObject([{ qty: 10 }]);
+
+  await give(soap, 80_00);
+  await give(soap, 50_00, listed.through);
+  expect(await lacking()).toEqual([]);
+  expect(await lacking({ given: true })).toMatchObject([{ cost: 50_00 }, { cost: 80_00 }]);
+  expect((await worth()).total).toBe(90 * 50_00 + 10 * 80_00);
+});
+
+test("a sale's cost falls on its invoice's day, and goes with a cancelled invoice", async () => {
+  const { owner, soap, order, invoice, sell, profit, worth, give } = await openTrade();
+  await give(soap, 60_00);
+  const waiting = await order(10);
+  await sell(1, { unitPrice: 0 });
+  goTo(3);
+  const billed = await invoice(waiting);
+  expect(await profit(1, 2)).toMatchObject({ sales: 0, costOfGoods: 60_00 });
+  expect(await profit(3, 3)).toMatchObject({ sales: 1000_00, costOfGoods: 600_00 });
+  expect(await owner.call(profitApi.getProfitSoFar, {})).toMatchObject({
+    today: { profit: 400_00 },
+    month: { profit: 340_00 },
+  });
+  goTo(4);
+  await owner.call(invoiceApi.cancelInvoice, { id: billed.id, reason: 'Wrong party' });
+  expect(await profit(3, 30)).toMatchObject({ sales: 0, costOfGoods: 0 });
+  expect((await worth()).total).toBe(99 * 60_00);
+});
+
+test('a credit note gives cost back only once its goods are back', async () => {
+  const { owner, soap, sell, credit, profit, give } = await openTrade();
+  await give(soap, 60_00);
+  const billed = await sell(10);
+  goTo(2);
+  await credit(billed, 10);
+  expect(await profit(2, 2)).toMatchObject({ sales: -1000_00, costOfGoods: 0, parts: { credited: 1000_00 } });
+  goTo(3);
+  await owner.call(orderApi.cancelOrder, { id: billed.orderId, reason: 'Not wanted' });
+  expect(await profit(3, 3)).toMatchObject({ sales: 0, costOfGoods: -600_00 });
+  expect(await profit()).toMatchObject({ sales: 0, profit: 0 });
+});
+
+test('an exchange costs nothing until the damaged piece is written off, and unbilled goods stay in the value', async () => {
+  goTo(1);
+  const store = await openStore(server);
+  const { owner } = store;
+  const { profit, worth, give } = reportsOf(store);
+  const soap = await store.list();
+  await give(soap, 60_00);
+  const order = await store.sell([[soap, 3]]);
+  const pages = [await order.page(), (await order.shopper.open(store.url)).html];
+  for (const page of pages) expect(page).not.toMatch(/₹60\b|\b6000\b/);
+  await store.deliver(order);
+  expect(await worth()).toMatchObject({ total: 6000_00, unbilled: 180_00 });
+  await store.invoice(order);
+
+  const sendBack = async (type) => {
+    const wanted = { orderId: order.id, type, reason: 'Cracked', lines: [{ position: 0, qty: 1 }] };
+    const { id } = await owner.call(returnApi.requestReturn, wanted);
+    await owner.call(returnApi.approveReturn, { id });
+  };
+  goTo(2);
+  await sendBack('exchange');
+  expect(await profit(2, 2)).toMatchObject({ sales: 0, costOfGoods: 0 });
+  await sendBack('return');
+  await owner.call(stockApi.writeOffStock, { id: soap.id, qty: 1, reason: 'Cracked' });
+  expect(await profit(2, 2)).toMatchObject({ sales: -100_00, costOfGoods: -60_00, expenses: 60_00 });
+  expect(await worth()).toMatchObject({ total: 97 * 60_00, unbilled: 0 });
+});
+
+test('margins add up to the sales, and say where a cost is lacking', async () => {
+  const { owner, soap, customer, sell, invoice, orderOf, give, salesperson } = await openTrade();
+  server.clock.set(null);
+  const days = { from: today(), to: today() };
+  await owner.call(productApi.updateProduct, { id: soap.id, company: 'Mysore' });
+  await give(soap, 60_00);
+  await sell(1);
+  await invoice(await (await salesperson()).call(orderApi.createOrder, orderOf(5)));
+  await owner.call(invoiceApi.createInvoice, {
+    customerId: customer.id,
+    lines: [{ description: 'Cartage', hsn: '9965', unit: 'pcs', qty: 1, unitPrice: 50_00, gstRate: 18 }],
+  });
+  const by = async (group) =>
+    (await owner.call(profitApi.getMargins, { ...days, by: group })).rows.map(
+      ({ name, sales, margin, lacksCost }) => [name, sales, margin, lacksCost],
+    );
+  expect(await by('company')).toEqual([
+    ['Mysore', 600_00, 240_00, false],
+    [null, 50_00, 50_00, true],
+  ]);
+  expect((await by('product'))[0]).toEqual(['Sandal Soap', 600_00, 240_00, false]);
+  expect(await by('outlet')).toEqual([['Lakshmi Stores', 650_00, 290_00, true]]);
+  expect(await by('salesperson')).toEqual([
+    ['Suresh Patil', 500_00, 200_00, false],
+    [null, 150_00, 90_00, true],
+  ]);
+  expect(await owner.call(profitApi.getProfit, days)).toMatchObject({ sales: 650_00, unstockedSales: 50_00 });
+  expect(await owner.attempt(profitApi.getProfit, { from: june(2), to: june(1) })).toMatchObject({
+    status: 400,
+  });
+});
+
+test('sales and reports at once, and the job, all come to the same figures', async () => {
+  const { id, soap, sell, profit, give, join } = await openTrade();
+  await give(soap, 33_33);
+  await times(8, (n) => (n % 2 ? sell(3) : profit()));
+  await keepCostsFresh.run(server.services);
+  expect(await server.sql('select from stale_costs where business_id = $1', [id])).toEqual([]);
+  expect(await profit()).toMatchObject({ sales: 1200_00, costOfGoods: 12 * 33_33 });
+  expect(await (await join('store_manager')).attempt(profitApi.getStockValue, {})).toMatchObject(
+    refused(403, 'role_forbids'),
+  );
+});
