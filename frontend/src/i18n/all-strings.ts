@@ -22,6 +22,7 @@ import { navigation } from './strings/navigation';
 import { orders } from './strings/orders';
 import { payments } from './strings/payments';
 import { products } from './strings/products';
+import { profit } from './strings/profit';
 import { reports } from './strings/reports';
 import { returns } from './strings/returns';
 import { routes } from './strings/routes';
@@ -56,6 +57,7 @@ export const STRINGS = {
   orders,
   payments,
   products,
+  profit,
   reports,
   returns,
   routes,

@@ -69,7 +69,7 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
         /credit-note/new?invoiceId=${invoice.id}
         /payments /payment/${await idOf(paymentApi.listPayments, { status: 'pending', customerId: customer })}
         /payment/new?${bill} /card-link/new?${bill} /card-settings /close-business /refunds /refund/new
-        /cash /cash-holder/${driver.user.id} /reports /report/gst /report/gstr1 /report/gstr3b /report/sales
+        /cash /cash-holder/${driver.user.id} /reports /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs
         /storefront /store-settings /store-preview /listings /listing/${product} /shipments /shipment/${parcel}
         /returns /return/${await idOf(returnApi.listReturns)} /return/new?orderId=${delivered}`),
     },
@@ -105,7 +105,7 @@ export async function emptyTours(server) {
         / /orders /order/new /deliveries /delivery/new /load-sheet /routes /route/new /tracking
         /trail/${seller.user.id} /products /goods-received /stock /stock-count /batches /customers /ledger /invoices /invoice/many
         /invoice/period /credit-notes /payments /payment/new /refunds /cash /cash-holder/${driver.user.id}
-        /report/gst /report/gstr1 /report/gstr3b /report/sales /storefront /listings /shipments /returns
+        /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs /storefront /listings /shipments /returns
         /standing-orders /round/${addDays(dayOf(new Date()), 1)} /containers`),
     },
     {

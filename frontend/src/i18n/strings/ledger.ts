@@ -50,6 +50,7 @@ export const ledger = {
     hi: 'सबसे पुराना बकाया पहले चुकेगा। कुल बकाया वही रहेगा।',
   },
   period: { en: 'Period', hi: 'अवधि' },
+  'period.today': { en: 'Today', hi: 'आज' },
   'period.recent': { en: '3 months', hi: '3 महीने' },
   'period.thisMonth': { en: 'This month', hi: 'यह महीना' },
   'period.lastMonth': { en: 'Last month', hi: 'पिछला महीना' },

@@ -13,7 +13,7 @@ import { today } from '@/src/i18n/use-format';
 const NAMES = ['recent', 'thisMonth', 'lastMonth', 'year', 'all', 'custom'] as const;
 
 export interface Period extends StatementPeriod {
-  name: (typeof NAMES)[number];
+  name: (typeof NAMES)[number] | 'today';
 }
 
 const monthsBack = (months: number): ReturnType<typeof daysOfMonth> =>
@@ -23,7 +23,8 @@ export function recentPeriod(): Period {
   return { name: 'recent', from: monthsBack(2).first };
 }
 
-function periodNamed(name: Period['name'], fyStartMonth: number): Period {
+export function periodNamed(name: Period['name'], fyStartMonth: number): Period {
+  if (name === 'today') return { name, from: today() };
   if (name === 'recent') return recentPeriod();
   if (name === 'thisMonth') return { name, from: monthsBack(0).first };
   if (name === 'lastMonth') return { name, from: monthsBack(1).first, to: monthsBack(1).last };
@@ -54,7 +55,11 @@ function DatesDialog({ period, onChange, onClose }: Props & { onClose: () => voi
   );
 }
 
-export function PeriodChips({ period, onChange }: Props): ReactElement {
+export function PeriodChips({
+  period,
+  onChange,
+  names = NAMES,
+}: Props & { names?: readonly Period['name'][] }): ReactElement {
   const { t } = useTranslation('ledger');
   const { fyStartMonth } = useMember().business;
   const [picking, setPicking] = useState(false);
@@ -63,7 +68,7 @@ export function PeriodChips({ period, onChange }: Props): ReactElement {
       <Chips
         scroll
         label={t('period')}
-        options={NAMES.map((value) => ({ value, label: t(`period.${value}`) }))}
+        options={names.map((value) => ({ value, label: t(`period.${value}`) }))}
         value={period.name}
         onChange={(name) =>
           name === 'custom' ? setPicking(true) : onChange(periodNamed(name, fyStartMonth))

@@ -11,6 +11,7 @@ import { Empty, Loaded } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
 import { useToday } from '@/src/features/field/my-day/use-my-day';
 import { PasskeyOffer } from '@/src/features/team/passkeys/passkey-offer';
+import { ProfitTiles } from '@/src/features/office/profit/profit-tiles';
 import { SalesHeadline } from '@/src/features/office/reports/sales-headline';
 import { SyncNotice } from '@/src/features/field/sync/sync-notice';
 import { dockOf } from '@/src/navigation/destinations';
@@ -31,6 +32,7 @@ function Overview({ day, figures, firstSteps }: Home): ReactElement {
     <>
       <NextStep firstSteps={firstSteps} />
       {(hasMoney || !settingUp) && <MoneyTiles figures={figures} />}
+      {!settingUp && <ProfitTiles />}
       <QuickActions />
       <TodayCard day={day} figures={figures} />
       <AttentionList figures={figures} />

@@ -6,6 +6,9 @@ import { Column, useWide } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Panes } from '@/src/components/panes';
 import { Screen } from '@/src/components/screen';
+import { ProfitScreen } from '@/src/features/office/profit/profit-screen';
+import { useSeesCosts } from '@/src/features/office/profit/profit-tiles';
+import { StockValueScreen } from '@/src/features/office/profit/stock-value-screen';
 import { LostScreen } from '@/src/navigation/lost-screen';
 import { GstReportScreen } from './gst-report-screen';
 import { Gstr1Screen } from './gstr1-screen';
@@ -21,22 +24,29 @@ const REPORTS = [
   { name: 'sales', icon: 'bar-chart', Report: SalesScreen },
 ] as const;
 
-export function ReportScreen({ name }: { name: string }): ReactElement {
-  const Report = REPORTS.find((report) => report.name === name)?.Report ?? LostScreen;
-  return <Report />;
+const COST_REPORTS = [
+  { name: 'profit', icon: 'trending-up', Report: ProfitScreen },
+  { name: 'stock-value', icon: 'cube', Report: StockValueScreen },
+] as const;
+
+export function ReportScreen({ name, period }: { name: string; period?: string }): ReactElement {
+  const Report: (props: { period?: string }) => ReactElement =
+    [...REPORTS, ...COST_REPORTS].find((report) => report.name === name)?.Report ?? LostScreen;
+  return <Report period={period} />;
 }
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const wide = useWide();
   const { month, by } = useReportPeriod();
+  const offered = [...REPORTS, ...(useSeesCosts() ? COST_REPORTS : [])];
   const [open, setOpen] = useState<string>('gst');
   return (
     <Panes detail={wide && <ReportScreen name={open} />}>
       <Screen title={t('title')}>
         {!wide && <PeriodPicker />}
         <Column gap="sm">
-          {REPORTS.map(({ name, icon }) => (
+          {offered.map(({ name, icon }) => (
             <ListRow
               key={name}
               icon={icon}

@@ -1,0 +1,1 @@
+export { CostsScreen as default } from '@/src/features/office/profit/costs-screen';
