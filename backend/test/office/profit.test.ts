@@ -28,9 +28,9 @@ function reportsOf({ owner }) {
 }
 
 /** Soap sells at ₹100. */
-async function openTrade(product) {
-  goTo(1);
-  const seller = await openSeller(server, product);
+async function openTrade({ inJune = true } = {}) {
+  if (inJune) goTo(1);
+  const seller = await openSeller(server);
   const { owner, orderOf } = seller;
   const order = (qty, line) => owner.call(orderApi.createOrder, { ...orderOf(qty, line), confirm: true });
   const invoice = ({ id }) => owner.call(invoiceApi.createInvoice, { orderId: id });
@@ -133,8 +133,9 @@ test('an exchange costs nothing until the damaged piece is written off, and unbi
 });
 
 test('margins add up to the sales, and say where a cost is lacking', async () => {
-  const { owner, soap, customer, sell, invoice, orderOf, give, salesperson } = await openTrade();
-  server.clock.set(null);
+  const { owner, soap, customer, sell, invoice, orderOf, give, salesperson } = await openTrade({
+    inJune: false,
+  });
   const days = { from: today(), to: today() };
   await owner.call(productApi.updateProduct, { id: soap.id, company: 'Mysore' });
   await give(soap, 60_00);

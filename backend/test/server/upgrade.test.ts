@@ -162,6 +162,20 @@ describe.each(RELEASES)('a database of %s, upgraded', (file) => {
     expect(items).toMatchObject([{ id: ids.product }]);
   });
 
+  test('says that its stock has no cost yet, and counts every sale in its profit', async () => {
+    const profit = await owner.call(api.getProfit, { from: '2000-01-01', to: '2099-12-31' });
+    const { id } = await owner.call(api.getBusiness, {});
+    const total = (table) =>
+      before(table)
+        .filter((row) => row.business_id === id && row.status !== 'cancelled')
+        .reduce((sum, row) => sum + row.subtotal, 0);
+    expect(profit).toMatchObject({ sales: total('invoices') - total('credit_notes'), costOfGoods: 0 });
+    expect(profit.uncostedProducts).toBeGreaterThan(0);
+    expect((await owner.call(api.listCosts, {})).items.map(({ productId }) => productId)).toContain(
+      ids.product,
+    );
+  });
+
   test('issues the next invoice as the release would have', async () => {
     const { number, subtotal, taxTotal, total } = released.nextInvoice;
     const invoice = await owner.call(api.createInvoice, { orderId: ids.confirmed });

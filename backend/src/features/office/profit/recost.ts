@@ -39,7 +39,8 @@ async function takeStale(db: Db, productIds: string[]): Promise<Stale[]> {
     .groupBy(taken.productId);
 }
 
-async function recostProducts(db: Db, productIds: string[]): Promise<void> {
+/** No other transaction may be recosting these products. */
+export async function recostProducts(db: Db, productIds: string[]): Promise<void> {
   const stale = await takeStale(db, productIds);
   const { rows } = await db.execute<{ productId: string } & Pick<Goods, keyof Goods>>(
     sql`select stale.product_id as "productId", stock.* from ${staleTable(stale)},
