@@ -1,11 +1,15 @@
 import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { goodsReceiptApi } from '@pedhi/core/api/buying/goods-receipts';
+import { purchaseBillApi } from '@pedhi/core/api/buying/purchase-bills';
+import { supplierNoteApi } from '@pedhi/core/api/buying/supplier-notes';
+import { supplierApi } from '@pedhi/core/api/buying/suppliers';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { profitApi } from '@pedhi/core/api/office/profit';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { returnApi } from '@pedhi/core/api/store/returns';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { today } from '../../../test/support/deliveries.ts';
 import { openSeller } from '../../../test/support/selling.ts';
 import { openStore } from '../../../test/support/store.ts';
@@ -28,9 +32,9 @@ function reportsOf({ owner }) {
 }
 
 /** Soap sells at ₹100. */
-async function openTrade({ inJune = true } = {}) {
+async function openTrade({ inJune = true, ...product } = {}) {
   if (inJune) goTo(1);
-  const seller = await openSeller(server);
+  const seller = await openSeller(server, product);
   const { owner, orderOf } = seller;
   const order = (qty, line) => owner.call(orderApi.createOrder, { ...orderOf(qty, line), confirm: true });
   const invoice = ({ id }) => owner.call(invoiceApi.createInvoice, { orderId: id });
@@ -175,4 +179,89 @@ test('sales and reports at once, and the job, all come to the same figures', asy
   expect(await (await join('store_manager')).attempt(profitApi.getStockValue, {})).toMatchObject(
     refused(403, 'role_forbids'),
   );
+});
+
+describe('with purchase bills', () => {
+  async function openBuying() {
+    const trade = await openTrade({ openingStock: 0 });
+    const { owner, soap } = trade;
+    const mill = { name: 'Mysore Mills', gstin: '29AABCR1718E1ZL', stateCode: '29' };
+    const { id: supplierId } = await owner.call(supplierApi.createSupplier, mill);
+    const billOf = (day, qty, unitPrice, line) => ({
+      supplierId,
+      number: `M-${day}-${unitPrice}`,
+      date: june(day),
+      lines: [{ productId: soap.id, qty, unitPrice, gstRate: 18, ...line }],
+    });
+    const buy = (...terms) => owner.call(purchaseBillApi.createPurchaseBill, billOf(...terms));
+    return { ...trade, supplierId, billOf, buy };
+  }
+
+  test('a late, corrected or cancelled bill recosts what was already sold', async () => {
+    const { owner, buy, billOf, sell, profit, worth } = await openBuying();
+    await buy(1, 8, 50_00, { freeQty: 2 });
+    goTo(3);
+    await sell(5);
+    const figures = async () => [(await profit(3, 3)).costOfGoods, (await worth()).total];
+    expect(await figures()).toEqual([200_00, 200_00]);
+
+    goTo(9);
+    const { id } = await buy(2, 10, 80_00);
+    expect(await figures()).toEqual([300_00, 900_00]);
+    await owner.call(purchaseBillApi.correctPurchaseBill, { ...billOf(2, 10, 60_00), id });
+    expect(await figures()).toEqual([250_00, 750_00]);
+    await owner.call(purchaseBillApi.correctPurchaseBill, {
+      ...billOf(5, 10, 60_00),
+      receivedOn: june(5),
+      id,
+    });
+    expect(await figures()).toEqual([200_00, 800_00]);
+    await owner.call(purchaseBillApi.cancelPurchaseBill, { id, reason: 'Not ours' });
+    expect(await figures()).toEqual([200_00, 200_00]);
+  });
+
+  test('goods that came before their bill lack a cost, or have the one given, until the bill comes', async () => {
+    const { owner, soap, supplierId, billOf, sell, profit, lacking, give } = await openBuying();
+    const lines = [{ productId: soap.id, qty: 10 }];
+    const receipt = await owner.call(goodsReceiptApi.createGoodsReceipt, { supplierId, lines });
+    goTo(2);
+    await sell(4);
+    expect(await profit()).toMatchObject({ costOfGoods: 0, uncostedProducts: 1 });
+    await give(soap, 70_00);
+    expect(await profit()).toMatchObject({ costOfGoods: 280_00, uncostedProducts: 0 });
+
+    goTo(6);
+    await owner.call(purchaseBillApi.createPurchaseBill, {
+      ...billOf(5, 10, 65_00),
+      receiptIds: [receipt.id],
+    });
+    expect(await profit(1, 2)).toMatchObject({ costOfGoods: 260_00, parts: { purchases: 650_00 } });
+    const mistaken = await owner.call(goodsReceiptApi.createGoodsReceipt, { supplierId, lines });
+    expect(await lacking()).toMatchObject([{ qty: 10, lastBought: 65_00 }]);
+    goTo(7);
+    await owner.call(goodsReceiptApi.cancelGoodsReceipt, { id: mistaken.id, reason: 'Entered twice' });
+    expect(await lacking()).toEqual([]);
+  });
+
+  test("sending back the last goods leaves no value, and a supplier's credit note adds to the profit", async () => {
+    const { owner, soap, supplierId, buy, sell, profit, worth } = await openBuying();
+    await buy(1, 10, 40_00);
+    const dear = await buy(1, 10, 80_00);
+    goTo(2);
+    await sell(15);
+    goTo(3);
+    const sent = await owner.call(supplierNoteApi.createPurchaseReturn, {
+      purchaseBillId: dear.id,
+      lines: [{ productId: soap.id, qty: 5 }],
+    });
+    const rebate = { supplierId, number: 'CN-1', date: june(3), amount: 30_00, gstRate: 0 };
+    await owner.call(supplierNoteApi.createSupplierCreditNote, rebate);
+    expect(await worth()).toMatchObject({ total: 0, rows: [] });
+    expect(await profit()).toMatchObject({
+      costOfGoods: 770_00,
+      parts: { purchases: 1200_00, returns: 400_00, costOfSales: 900_00, lossOnReturns: -100_00 },
+    });
+    await owner.call(supplierNoteApi.cancelSupplierNote, { id: sent.id, reason: 'Kept after all' });
+    expect((await worth()).total).toBe(300_00);
+  });
 });
