@@ -459,4 +459,118 @@ DROP TRIGGER count_holder ON holdings;
 --> statement-breakpoint
 DROP FUNCTION count_holder();--> statement-breakpoint
 DROP POLICY "own_business" ON "holders" CASCADE;--> statement-breakpoint
-DROP TABLE "holders" CASCADE;
+DROP TABLE "holders" CASCADE;--> statement-breakpoint
+CREATE TABLE "cost_entries" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"position" integer NOT NULL,
+	"value" bigint NOT NULL,
+	"amount" bigint NOT NULL,
+	"value_after" bigint NOT NULL,
+	"kind" text NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"uncosted" numeric(15, 3) NOT NULL,
+	"qty_after" numeric(15, 3) NOT NULL,
+	"uncosted_after" numeric(15, 3) NOT NULL,
+	"sale_id" uuid,
+	"customer_id" uuid,
+	"channel" text,
+	"seller_id" uuid,
+	CONSTRAINT "cost_entries_pk" PRIMARY KEY("business_id","product_id","day","position")
+);--> statement-breakpoint
+ALTER TABLE "cost_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "given_costs" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"through" bigint NOT NULL,
+	"cost" bigint NOT NULL,
+	"given_by" uuid,
+	"given_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "given_costs_pk" PRIMARY KEY("business_id","product_id","through")
+);--> statement-breakpoint
+ALTER TABLE "given_costs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stale_costs" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stale_costs_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"product_id" uuid NOT NULL,
+	"since" date NOT NULL,
+	CONSTRAINT "stale_costs_pk" PRIMARY KEY("business_id","product_id","seq")
+);--> statement-breakpoint
+ALTER TABLE "stale_costs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "given_costs" ADD CONSTRAINT "given_costs_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "cost_entries_by_day" ON "cost_entries" USING btree ("business_id","day");--> statement-breakpoint
+CREATE INDEX "cost_entries_uncosted" ON "cost_entries" USING btree ("business_id","product_id") WHERE uncosted <> 0;--> statement-breakpoint
+CREATE INDEX "credit_note_lines_by_product" ON "credit_note_lines" USING btree ("business_id","product_id");--> statement-breakpoint
+CREATE INDEX "invoice_lines_by_product" ON "invoice_lines" USING btree ("business_id","product_id","issued_on");--> statement-breakpoint
+CREATE INDEX "orders_by_replaced" ON "orders" USING btree ("business_id","replaces_order_id") WHERE replaces_order_id is not null;--> statement-breakpoint
+CREATE INDEX "purchase_return_lines_by_product" ON "purchase_return_lines" USING btree ("business_id","product_id");--> statement-breakpoint
+CREATE INDEX "stock_movements_for_costs" ON "stock_movements" USING btree ("business_id","product_id","day") WHERE kind in ('opening', 'received', 'receipt_undone', 'count', 'write_off', 'returned', 'released');--> statement-breakpoint
+CREATE POLICY "own_business" ON "cost_entries" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "given_costs" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "stale_costs" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+-- Whatever changes a fact that costs are worked from notes the product and the day in stale_costs.
+CREATE FUNCTION stale_costs_of_sale() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO stale_costs (business_id, product_id, since)
+  SELECT business_id, coalesce(product_id, '00000000-0000-0000-0000-000000000000'), min(issued_on) FROM lines GROUP BY 1, 2;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER stale_costs AFTER INSERT ON invoice_lines REFERENCING NEW TABLE AS lines
+  FOR EACH STATEMENT EXECUTE FUNCTION stale_costs_of_sale();
+--> statement-breakpoint
+CREATE TRIGGER stale_costs_again AFTER UPDATE ON invoice_lines REFERENCING NEW TABLE AS lines
+  FOR EACH STATEMENT EXECUTE FUNCTION stale_costs_of_sale();
+--> statement-breakpoint
+CREATE TRIGGER stale_costs AFTER INSERT ON credit_note_lines REFERENCING NEW TABLE AS lines
+  FOR EACH STATEMENT EXECUTE FUNCTION stale_costs_of_sale();
+--> statement-breakpoint
+CREATE FUNCTION stale_costs_of_movement() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO stale_costs (business_id, product_id, since) VALUES (NEW.business_id, NEW.product_id, NEW.day);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER stale_costs AFTER INSERT ON stock_movements FOR EACH ROW
+  WHEN (NEW.kind IN ('opening', 'received', 'receipt_undone', 'count', 'write_off', 'returned', 'released'))
+  EXECUTE FUNCTION stale_costs_of_movement();
+--> statement-breakpoint
+-- Its arguments are the document's table, its day, the table of its lines, and the column by which a line names it.
+CREATE FUNCTION stale_costs_of_purchase() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_TABLE_NAME = TG_ARGV[0] THEN
+    EXECUTE format('INSERT INTO stale_costs (business_id, product_id, since)
+      SELECT business_id, product_id, least(($1).%2$I, ($2).%2$I) FROM %3$I WHERE business_id = ($1).business_id AND %4$I = ($1).id',
+      VARIADIC TG_ARGV[0:3]) USING OLD, NEW;
+  ELSE
+    EXECUTE format('INSERT INTO stale_costs (business_id, product_id, since)
+      SELECT DISTINCT lines.business_id, product_id, document.%2$I
+      FROM lines JOIN %1$I document ON document.business_id = lines.business_id AND document.id = lines.%4$I',
+      VARIADIC TG_ARGV[0:3]);
+  END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER stale_costs AFTER UPDATE OF received_on, cancelled_at ON purchase_bills FOR EACH ROW
+  EXECUTE FUNCTION stale_costs_of_purchase('purchase_bills', 'received_on', 'purchase_bill_lines', 'bill_id');
+--> statement-breakpoint
+CREATE TRIGGER stale_costs AFTER INSERT ON purchase_bill_lines REFERENCING NEW TABLE AS lines FOR EACH STATEMENT
+  EXECUTE FUNCTION stale_costs_of_purchase('purchase_bills', 'received_on', 'purchase_bill_lines', 'bill_id');
+--> statement-breakpoint
+CREATE TRIGGER stale_costs_again AFTER DELETE ON purchase_bill_lines REFERENCING OLD TABLE AS lines FOR EACH STATEMENT
+  EXECUTE FUNCTION stale_costs_of_purchase('purchase_bills', 'received_on', 'purchase_bill_lines', 'bill_id');
+--> statement-breakpoint
+CREATE TRIGGER stale_costs AFTER UPDATE OF date, cancelled_at ON supplier_notes FOR EACH ROW
+  EXECUTE FUNCTION stale_costs_of_purchase('supplier_notes', 'date', 'purchase_return_lines', 'note_id');
+--> statement-breakpoint
+CREATE TRIGGER stale_costs AFTER INSERT ON purchase_return_lines REFERENCING NEW TABLE AS lines FOR EACH STATEMENT
+  EXECUTE FUNCTION stale_costs_of_purchase('supplier_notes', 'date', 'purchase_return_lines', 'note_id');
+--> statement-breakpoint
+CREATE TRIGGER stale_costs AFTER UPDATE OF date, bill_id, cancelled_at ON goods_receipts FOR EACH ROW
+  EXECUTE FUNCTION stale_costs_of_purchase('goods_receipts', 'date', 'goods_receipt_lines', 'receipt_id');
+--> statement-breakpoint
+INSERT INTO stale_costs (business_id, product_id, since)
+SELECT business_id, id, date '2000-01-01' FROM products
+UNION ALL
+SELECT id, '00000000-0000-0000-0000-000000000000', date '2000-01-01' FROM businesses;

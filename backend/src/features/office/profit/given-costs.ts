@@ -3,11 +3,10 @@ import { anyText, id } from '@pedhi/core/api/fields';
 import type { CostLine, CostToGive } from '@pedhi/core/api/office/profit';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
 import { chargesGst } from '@pedhi/core/rules/pricing';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { requirePosition, toCursor } from '../../../db/cursors.ts';
 import { containing } from '../../../db/paging.ts';
-import { isAmong } from '../../../db/plans.ts';
 import { costEntries, givenCosts, staleCosts } from '../../../db/schema/costs.ts';
 import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -76,14 +75,8 @@ export async function giveCosts(scope: Scope, lines: readonly CostLine[]): Promi
   const ids = [...new Set(lines.map(({ productId }) => productId))];
   const locked = await lockProducts(scope, ids);
   const [moved, earlier] = await Promise.all([
-    db
-      .select({ id: products.id, latest: LATEST_MOVEMENT })
-      .from(products)
-      .where(isAmong(products.id, sql.param(ids))),
-    db
-      .select()
-      .from(givenCosts)
-      .where(isAmong(givenCosts.productId, sql.param(ids))),
+    db.select({ id: products.id, latest: LATEST_MOVEMENT }).from(products).where(inArray(products.id, ids)),
+    db.select().from(givenCosts).where(inArray(givenCosts.productId, ids)),
   ]);
   const latest = new Map(moved.map((product) => [product.id, product.latest]));
   const keyOf = (line: { productId: string; through: number }): string => `${line.productId} ${line.through}`;

@@ -1,10 +1,9 @@
 // Brings the stored cost entries up to date, by replaying only the products and days that have changed.
 import { type Goods, replayCosts } from '@pedhi/core/rules/costing';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
-import { min, type SQL, sql } from 'drizzle-orm';
+import { inArray, min, type SQL, sql } from 'drizzle-orm';
 import { inBatches } from '../../../batches.ts';
 import type { Db } from '../../../db/connection.ts';
-import { isAmong } from '../../../db/plans.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { costEntries, staleCosts } from '../../../db/schema/costs.ts';
 import { requireHeavyTurn, type Scope } from '../../../db/scope.ts';
@@ -26,12 +25,9 @@ export function stockAtEndOf(productId: SQL, day: SQL): SQL {
 
 /** The rows go before anything is read, so a write that commits meanwhile leaves its own row for next time. */
 async function takeStale(db: Db, productIds: string[]): Promise<Stale[]> {
-  const taken = db.$with('taken').as(
-    db
-      .delete(staleCosts)
-      .where(isAmong(staleCosts.productId, sql.param(productIds)))
-      .returning(),
-  );
+  const taken = db
+    .$with('taken')
+    .as(db.delete(staleCosts).where(inArray(staleCosts.productId, productIds)).returning());
   return db
     .with(taken)
     .select({ productId: taken.productId, since: min(taken.since).mapWith(String) })
