@@ -573,4 +573,62 @@ CREATE TRIGGER stale_costs AFTER UPDATE OF date, bill_id, cancelled_at ON goods_
 INSERT INTO stale_costs (business_id, product_id, since)
 SELECT business_id, id, date '2000-01-01' FROM products
 UNION ALL
-SELECT id, '00000000-0000-0000-0000-000000000000', date '2000-01-01' FROM businesses;
+SELECT id, '00000000-0000-0000-0000-000000000000', date '2000-01-01' FROM businesses;--> statement-breakpoint
+CREATE TABLE "gstr2b_decisions" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"reported_key" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"same" boolean NOT NULL,
+	CONSTRAINT "gstr2b_decisions_pk" PRIMARY KEY("business_id","reported_key","record_id")
+);--> statement-breakpoint
+ALTER TABLE "gstr2b_decisions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "gstr2b_documents" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"month" text NOT NULL,
+	"key" text NOT NULL,
+	"amends" text,
+	"part" uuid NOT NULL,
+	"gstin" text NOT NULL,
+	"supplier_name" text NOT NULL,
+	"kind" text NOT NULL,
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"taxable" bigint NOT NULL,
+	"igst" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	"no_credit" text,
+	CONSTRAINT "gstr2b_documents_pk" PRIMARY KEY("business_id","month","key")
+);--> statement-breakpoint
+ALTER TABLE "gstr2b_documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "gstr2b_months" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"month" text NOT NULL,
+	"generated_on" date,
+	CONSTRAINT "gstr2b_months_pk" PRIMARY KEY("business_id","month")
+);--> statement-breakpoint
+ALTER TABLE "gstr2b_months" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "opening_credits" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"month" text NOT NULL,
+	"igst" bigint NOT NULL,
+	"cgst" bigint NOT NULL,
+	"sgst" bigint NOT NULL,
+	CONSTRAINT "opening_credits_pk" PRIMARY KEY("business_id","month")
+);--> statement-breakpoint
+ALTER TABLE "opening_credits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "filed_months" ADD COLUMN "credit" jsonb;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "bank_account_id" uuid;--> statement-breakpoint
+ALTER TABLE "refunds" ADD COLUMN "bank_account_id" uuid;--> statement-breakpoint
+ALTER TABLE "supplier_payments" ADD COLUMN "bank_account_id" uuid;--> statement-breakpoint
+CREATE INDEX "gstr2b_documents_by_key" ON "gstr2b_documents" USING btree ("business_id","key");--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_bank_account_id_fk" FOREIGN KEY ("business_id","bank_account_id") REFERENCES "public"."money_accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_bank_account_id_fk" FOREIGN KEY ("business_id","bank_account_id") REFERENCES "public"."money_accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_payments" ADD CONSTRAINT "supplier_payments_bank_account_id_fk" FOREIGN KEY ("business_id","bank_account_id") REFERENCES "public"."money_accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "payments_by_decision" ON "payments" USING btree ("business_id","decided_at") WHERE decided_at is not null;--> statement-breakpoint
+CREATE INDEX "stock_movements_losses" ON "stock_movements" USING btree ("business_id","day") WHERE kind in ('write_off', 'count');--> statement-breakpoint
+CREATE POLICY "own_business" ON "gstr2b_decisions" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "gstr2b_documents" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "gstr2b_months" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "opening_credits" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+REVOKE DELETE ON expenses, money_accounts, money_transfers FROM pedhi_business;

@@ -7,6 +7,7 @@ import type { DevServer } from '../server/dev-server.ts';
 import { TEAM } from './distributor-people.ts';
 import { DISTRIBUTOR } from './distributor-setup.ts';
 import { seedDistributor } from './distributor.ts';
+import { seedExpenses } from './expenses.ts';
 import { GAS_AGENCY, seedGasAgency } from './gas-agency.ts';
 import { MILK_DISTRIBUTOR, seedMilkDistributor } from './milk-distributor.ts';
 import { type Firm, openFirm, setStage, type Stage } from './stage.ts';
@@ -74,7 +75,11 @@ export async function seedDemo(server: DevServer): Promise<void> {
   const stage = setStage(server, server.clock.now());
   const founder = await signIn(server.url, OWNER.email);
   await founder.call(accountApi.updateAccount, { name: OWNER.name });
-  for (const [firm, seed] of DEMOS) await seed(stage, await openFirm(stage, founder, firm));
+  for (const [firm, seed] of DEMOS) {
+    const owner = await openFirm(stage, founder, firm);
+    await seed(stage, owner);
+    await seedExpenses(stage, owner, firm);
+  }
   for (const person of [founder, ...stage.cast]) await person.call(accountApi.signOut, {});
   server.clock.set(null);
   // An empty schema is a mark that nothing done in the app can undo.

@@ -39,6 +39,9 @@ import { stockHandlers } from '../features/catalogue/stock/handlers.ts';
 import { storeHandlers } from '../features/store/store/handlers.ts';
 import { syncHandlers } from '../features/field/sync/handlers.ts';
 import { trackingHandlers } from '../features/field/tracking/handlers.ts';
+import { expenseHandlers } from '../features/buying/expenses/handlers.ts';
+import { moneyAccountHandlers } from '../features/buying/money-accounts/handlers.ts';
+import { gstr2bHandlers } from '../features/office/gstr2b/handlers.ts';
 import { progressOf } from './heavy.ts';
 import { openApiDocument } from './openapi.ts';
 import { implement, type Route } from './route.ts';
@@ -68,12 +71,15 @@ export const allRoutes: Route[] = [
   deliveryHandlers,
   documentHandlers,
   goodsReceiptHandlers,
+  expenseHandlers,
+  gstr2bHandlers,
   homeHandlers,
   importHandlers,
   invoiceHandlers,
   ledgerHandlers,
   leftWorkHandlers,
   memberHandlers,
+  moneyAccountHandlers,
   orderHandlers,
   passkeyHandlers,
   paymentHandlers,

@@ -18,6 +18,9 @@ const OWN_ACCOUNT = `getProgress signOut getAccount updateAccount requestPhoneCo
 const IN_A_BUSINESS = [
   [EVERYONE, NO_APP, 'getBusiness getHome'],
 
+  // Before the sample that changes the business's GSTIN, which the file must bear.
+  [[ACCOUNTANT], ANY_APP, 'importGstr2b'],
+
   // Team, installing apps, business settings
   [[], NO_APP, 'listMembers getMember inviteMember changeRole removeMember installApp uninstallApp'],
   [[], NO_APP, 'updateBusiness updateInvoiceSettings listAuditEntries exportList exportEverything'],
@@ -118,6 +121,16 @@ const IN_A_BUSINESS = [
   [[ACCOUNTANT], ANY_APP, 'getSalesReport getSalesReportFile getRecentSales'],
   [[ACCOUNTANT], ANY_APP, 'getProfit getProfitSoFar getMargins getMarginsFile'],
   [[ACCOUNTANT], GOODS, 'getStockValue getStockValueFile listCosts giveCosts'],
+
+  // Expenses, cash and bank books, input credit
+  [
+    [ACCOUNTANT],
+    ANY_APP,
+    'listExpenses getExpenseTotals getExpense createExpense correctExpense cancelExpense',
+  ],
+  [[ACCOUNTANT], ANY_APP, 'listMoneyAccounts getMoneyBalances createBankAccount updateMoneyAccount'],
+  [[ACCOUNTANT], ANY_APP, 'getBookTotals listBookEntries moveBookEntry createTransfer cancelTransfer'],
+  [[ACCOUNTANT], ANY_APP, 'setOpeningCredit getGstr2b listGstr2bRows decideGstr2bMatch'],
 
   // Payments. Any active member may hand in money that could not be recorded.
   [[ACCOUNTANT, SELLER], ANY_APP, 'listPayments getPayment createPayment printReceipt'],

@@ -9,6 +9,7 @@ import { allRoutes } from '../../src/http/all-routes.ts';
 import { softPasskey } from './authenticator.ts';
 import { line } from './billing.ts';
 import { addBuying } from './sample-buying.ts';
+import { addMoneyRecords } from './sample-books.ts';
 
 /** Every endpoint, by name. */
 export const api = Object.fromEntries(allRoutes.map(({ endpoint }) => [endpoint.name, endpoint]));
@@ -213,6 +214,7 @@ export async function openSampleBusiness(server) {
     ...(await addStoreWork(made)),
     ...(await addBooks(server, made)),
     ...(await addBuying(api, made, TODAY)),
+    ...(await addMoneyRecords(owner)),
     ofColleagues,
     draft: await made.takeOrder(false),
     confirmed: await made.takeOrder(),

@@ -111,7 +111,7 @@ export function ofBuying(made) {
     listSupplierPayments: theirs,
     createSupplierPayment: {
       ...{ supplierId, amount: 300_00, method: 'bank', date, reference: 'UTR 77', note },
-      ...{ billIds: [purchaseBillId], refund: false },
+      ...{ billIds: [purchaseBillId], refund: false, bankAccountId: made.bankAccount.id },
     },
     getSupplierPayment: { id: supplierPayment.id },
     reverseSupplierPayment: { id: supplierPayment.id, reason },

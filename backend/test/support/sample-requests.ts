@@ -1,6 +1,7 @@
 // A valid request for every endpoint, with every field filled in. One that has two forms has a list of them.
 import { TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
 import { quarterOf } from '@pedhi/core/rules/tax-periods';
+import { booksRequests as ofBooks } from './sample-books.ts';
 import { EVERY_DAY, NEXT_WEEK, NOW, PICTURE, TODAY, TOMORROW } from './sample-business.ts';
 import { ofBuying } from './sample-buying.ts';
 
@@ -299,7 +300,14 @@ function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, c
 }
 
 function ofPayments({ id: businessId, customer, customerInAdvance, invoice, payment, handedIn, ...made }) {
-  const money = { customerId: customer.id, amount: 60_00, method: 'bank', reference: 'CHQ 104', note };
+  const money = {
+    customerId: customer.id,
+    amount: 60_00,
+    method: 'bank',
+    reference: 'CHQ 104',
+    note,
+    bankAccountId: made.bankAccount.id,
+  };
   const taken = { ...money, id: NEW_ID, cheque: false, at };
   return {
     listPayments: [
@@ -371,7 +379,7 @@ function ofStore({ product, photo, confirmed, packed, shipped, received, returnR
 
 /** By endpoint name, the requests as the sample business's member in `role` would send them. */
 export function sampleRequests(made, role = 'owner') {
-  const groups = [ofAccounts, ofCatalogue, ofOrders, ofFieldWork, ofBilling, ofBuying, ofPayments, ofStore];
+  const groups = [ofAccounts, ofCatalogue, ofOrders, ofFieldWork, ofBilling, ofBuying, ofPayments, ofBooks, ofStore];
   const samples = groups.flatMap((group) => Object.entries(group(made, role)));
   return Object.fromEntries(samples.map(([name, inputs]) => [name, [inputs].flat()]));
 }

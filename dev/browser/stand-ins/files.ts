@@ -33,5 +33,6 @@ export const files: Files = {
   shareText: (content) =>
     download({ fileName: 'shared.txt', mimeType: 'text/plain', encoding: 'utf8', content }),
   pickSpreadsheet: () => pick('.csv,.tsv,.txt,.xlsx'),
+  pickPortalFile: () => pick('.json,.zip'),
   pickPicture: () => pick('image/*'),
 };

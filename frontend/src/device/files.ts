@@ -15,5 +15,7 @@ export interface Files {
   shareAsPdf(page: Download): Promise<void>;
   shareText(text: string): Promise<void>;
   pickSpreadsheet(): Promise<PickedFile | null>;
+  /** JSON or a zip of it, as the GST portal gives them. */
+  pickPortalFile(): Promise<PickedFile | null>;
   pickPicture(): Promise<PickedFile | null>;
 }

@@ -2,6 +2,7 @@
 import { accounts } from './strings/accounts';
 import { appShop } from './strings/app-shop';
 import { audit } from './strings/audit';
+import { books } from './strings/books';
 import { businesses } from './strings/businesses';
 import { cardLinks } from './strings/card-links';
 import { cash } from './strings/cash';
@@ -11,8 +12,10 @@ import { crash } from './strings/crash';
 import { creditNotes } from './strings/credit-notes';
 import { customers } from './strings/customers';
 import { deliveries } from './strings/deliveries';
+import { expenses } from './strings/expenses';
 import { home } from './strings/home';
 import { imports } from './strings/imports';
+import { inputCredit } from './strings/input-credit';
 import { invoices } from './strings/invoices';
 import { ledger } from './strings/ledger';
 import { members } from './strings/members';
@@ -37,6 +40,7 @@ export const STRINGS = {
   accounts,
   appShop,
   audit,
+  books,
   businesses,
   cardLinks,
   cash,
@@ -46,8 +50,10 @@ export const STRINGS = {
   creditNotes,
   customers,
   deliveries,
+  expenses,
   home,
   imports,
+  inputCredit,
   invoices,
   ledger,
   members,

@@ -36,6 +36,13 @@ const RULES = {
   payments: { icon: 'wallet', group: 'money', needs: 'payments.collect', apps: ANY_APP },
   ledger: { icon: 'book', group: 'money', needs: 'reports.read', apps: ANY_APP },
   cash: { icon: 'cash', group: 'money', needs: 'member', apps: GOODS_APPS },
+  'cash-and-bank': {
+    icon: 'business',
+    group: 'money',
+    needs: 'costs.read',
+    apps: ANY_APP,
+    feature: 'buying',
+  },
   reports: { icon: 'bar-chart', group: 'money', needs: 'reports.read', apps: ANY_APP },
   products: { icon: 'cube', group: 'catalogue', needs: 'products.read', apps: GOODS_APPS },
   customers: { icon: 'people', group: 'catalogue', needs: 'customers.read', apps: ANY_APP },

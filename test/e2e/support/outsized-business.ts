@@ -20,6 +20,11 @@ import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { addDays, addMinutes, dayOf } from '@pedhi/core/rules/calendar';
 import { JAYANAGAR } from '../../support/field.ts';
 import { openStore } from '../../support/store.ts';
+import { expenseApi } from '@pedhi/core/api/buying/expenses';
+import { moneyAccountApi } from '@pedhi/core/api/buying/money-accounts';
+import { gstr2bApi } from '@pedhi/core/api/office/gstr2b';
+import { CASH_BOX } from '@pedhi/core/rules/money-accounts';
+import { gstr2bFile, reportedBill, SUPPLIER_GSTIN } from '../../support/gstr2b.ts';
 
 const PADDING = ' Sri Venkateshwara Wholesale and Retail Provision Merchants'.repeat(40);
 const longest = (start, most = 200) => (start + PADDING).slice(0, most).trim();
@@ -207,6 +212,33 @@ async function runStore({ store, owner, dear }) {
   await sell();
 }
 
+async function spend({ owner }, date) {
+  const { id } = await owner.call(moneyAccountApi.createBankAccount, {
+    name: longest('Canara'),
+    opening: 98_76_54_321_05,
+  });
+  const bill = { gstRate: 18, supplierGstin: SUPPLIER_GSTIN, billNumber: 'RENT/'.padEnd(40, '48') };
+  await owner.call(expenseApi.createExpense, {
+    ...{
+      category: 'rent',
+      amount: 11_80_00_000_00,
+      method: 'cash',
+      paidTo: longest('Shetty'),
+      note: reason,
+      ...bill,
+    },
+  });
+  await owner.call(moneyAccountApi.createTransfer, {
+    fromId: id,
+    toId: CASH_BOX,
+    amount: 12_34_56_789_05,
+    note: reason,
+  });
+  const [year, month, day] = date.split('-');
+  const b2b = [reportedBill('RENT-48', `${day}-${month}-${year}`, 10_00_00_000)];
+  await owner.call(gstr2bApi.importGstr2b, { file: gstr2bFile(month + year, { b2b }) });
+}
+
 export async function openOutsizedBusiness(server) {
   const today = dayOf(new Date());
   const firm = await setUp(server);
@@ -215,5 +247,6 @@ export async function openOutsizedBusiness(server) {
   const route = await workBeat(firm, today);
   await supplyDaily(firm, addDays(today, 1));
   await runStore(firm);
+  await spend(firm, today);
   return { ...firm, route };
 }

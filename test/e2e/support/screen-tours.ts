@@ -12,6 +12,8 @@ import { returnApi } from '@pedhi/core/api/store/returns';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
+import { expenseApi } from '@pedhi/core/api/buying/expenses';
+import { CASH_BOX } from '@pedhi/core/rules/money-accounts';
 import { signIn } from '../../../dev/server/client.ts';
 
 export const first = async (person, endpoint, query = {}) => (await person.call(endpoint, query)).items[0];
@@ -46,6 +48,7 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
   const invoice = await first(owner, invoiceApi.listInvoices, { status: 'overdue' });
   const bill = `customerId=${invoice.customerId}&invoiceId=${invoice.id}`;
   const stop = await first(driver, deliveryApi.listDeliveries, { status: 'scheduled' });
+  const expense = await idOf(expenseApi.listExpenses, { category: 'rent' });
   const plan = await first(milkman, standingOrderApi.listStandingOrders, { q: 'Gokul' });
 
   return [
@@ -70,6 +73,7 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
         /payments /payment/${await idOf(paymentApi.listPayments, { status: 'pending', customerId: customer })}
         /payment/new?${bill} /card-link/new?${bill} /card-settings /close-business /refunds /refund/new
         /cash /cash-holder/${driver.user.id} /reports /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs
+        /cash-and-bank /book/${CASH_BOX} /expenses /expense/new /expense/${expense} /expense/${expense}/edit /report/gstr2b
         /storefront /store-settings /store-preview /listings /listing/${product} /shipments /shipment/${parcel}
         /returns /return/${await idOf(returnApi.listReturns)} /return/new?orderId=${delivered}`),
     },
@@ -106,6 +110,7 @@ export async function emptyTours(server) {
         /trail/${seller.user.id} /products /goods-received /stock /stock-count /batches /customers /ledger /invoices /invoice/many
         /invoice/period /credit-notes /payments /payment/new /refunds /cash /cash-holder/${driver.user.id}
         /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs /storefront /listings /shipments /returns
+        /cash-and-bank /book/${CASH_BOX} /expenses /report/gstr2b
         /standing-orders /round/${addDays(dayOf(new Date()), 1)} /containers`),
     },
     {

@@ -10,6 +10,7 @@ import { boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { arrival, moment, paise } from './columns.ts';
 import { customers } from './customers.ts';
 import { invoices } from './invoices.ts';
+import { moneyAccounts } from './money-accounts.ts';
 import { orders } from './orders.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
 
@@ -33,6 +34,8 @@ export const payments = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`from_store and not held and unallocated > 0`),
     method: text({ enum: PAYMENT_METHODS }).notNull(),
+    /** Null for cash, and for the main bank account. */
+    bankAccountId: uuid(),
     status: text({ enum: PAYMENT_STATUSES }).notNull(),
     cheque: boolean().notNull().default(false),
     handedIn: boolean().notNull().default(false),
@@ -51,6 +54,10 @@ export const payments = pgTable(
     refersTo(table, table.customerId, customers),
     refersTo(table, table.invoiceId, invoices),
     refersTo(table, table.orderId, orders),
+    refersTo(table, table.bankAccountId, moneyAccounts),
+    index('payments_by_decision')
+      .on(table.businessId, table.decidedAt)
+      .where(sql`decided_at is not null`),
     index('payments_newest').on(table.businessId, table.seq),
     index('payments_by_day').on(table.businessId, table.at),
     index('payments_by_status').on(table.businessId, table.status, table.seq),
@@ -99,6 +106,7 @@ export const refunds = pgTable(
     /** The part that came out of a payment since reversed, which the customer therefore owes. */
     uncovered: paise().notNull(),
     method: text({ enum: DIRECT_METHODS }).notNull(),
+    bankAccountId: uuid(),
     reference: text(),
     note: text(),
     madeBy: uuid(),
@@ -107,6 +115,7 @@ export const refunds = pgTable(
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.customerId, customers),
+    refersTo(table, table.bankAccountId, moneyAccounts),
     index('refunds_newest').on(table.businessId, table.seq),
     index('refunds_by_customer').on(table.businessId, table.customerId, table.seq),
     index('refunds_uncovered')

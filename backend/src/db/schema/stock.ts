@@ -106,6 +106,9 @@ export const stockMovements = pgTable(
   (table) => [
     ...ownedBy(table, table.productId, table.seq),
     refersTo(table, table.productId, products),
+    index('stock_movements_losses')
+      .on(table.businessId, table.day)
+      .where(sql`kind in ('write_off', 'count')`),
     index('stock_movements_by_change').on(table.businessId, table.changedIn),
     index('stock_movements_for_costs')
       .on(table.businessId, table.productId, table.day)

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
 import { containers } from './containers.ts';
+import { moneyAccounts } from './money-accounts.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
 
 export const suppliers = pgTable(
@@ -55,12 +56,15 @@ export const supplierPayments = pgTable(
     /** Negative when the supplier handed money back. */
     amount: paise().notNull(),
     method: text({ enum: DIRECT_METHODS }).notNull(),
+    /** Null for cash, and for the main bank account. */
+    bankAccountId: uuid(),
     /** A UPI or bank reference, or a cheque's number. */
     reference: text(),
   },
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.supplierId, suppliers),
+    refersTo(table, table.bankAccountId, moneyAccounts),
     index('supplier_payments_newest').on(table.businessId, table.seq),
     index('supplier_payments_by_day').on(table.businessId, table.date),
     index('supplier_payments_by_supplier').on(table.businessId, table.supplierId, table.seq),

@@ -1,6 +1,7 @@
 // Money received from customers.
 import { z } from 'zod';
 import { ANY_APP } from '../../rules/apps.ts';
+import { CASH_BOX, MAIN_BANK } from '../../rules/money-accounts.ts';
 import {
   DIRECT_METHODS,
   PAYMENT_FAILURES,
@@ -71,12 +72,19 @@ const paymentDetail = listedPayment.extend({
 });
 export type PaymentDetail = z.infer<typeof paymentDetail>;
 
+/** For money that is not cash. Left out, it is the main bank account. */
+export const bankAccountId = field.id
+  .refine((id) => id !== CASH_BOX, problem({ en: 'Choose a bank account.', hi: 'बैंक खाता चुनें।' }))
+  .transform((id) => (id === MAIN_BANK ? null : id))
+  .nullish();
+
 export const newPayment = z.object({
   id: field.id.optional(),
   customerId: field.id,
   invoiceId: field.id.nullish(),
   amount: field.positivePaise,
   method: z.enum(PAYMENT_METHODS),
+  bankAccountId,
   /** Keeps a bank payment pending until it is settled. */
   cheque: z.boolean().optional(),
   reference: field.optional(field.text(60).toUpperCase()),

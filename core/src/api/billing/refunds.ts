@@ -20,7 +20,7 @@ const refund = z.object({
 });
 
 export const newRefund = newPayment
-  .pick({ customerId: true, amount: true, reference: true, note: true })
+  .pick({ customerId: true, amount: true, bankAccountId: true, reference: true, note: true })
   .extend({ method: z.enum(DIRECT_METHODS) });
 export type NewRefund = z.output<typeof newRefund>;
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ANY_APP } from '../../rules/apps.ts';
 import { formatRupees } from '../../rules/money.ts';
 import { DIRECT_METHODS } from '../../rules/payment-states.ts';
+import { bankAccountId } from '../billing/payments.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { pageOf } from '../paging.ts';
@@ -42,6 +43,7 @@ export const supplierPaymentApi = endpoints({
       supplierId: field.id,
       amount: field.positivePaise,
       method: z.enum(DIRECT_METHODS),
+      bankAccountId,
       date: field.day.optional(),
       reference: field.optional(field.text(100)),
       note: field.note,

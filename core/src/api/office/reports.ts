@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { ANY_APP } from '../../rules/apps.ts';
 import { formatMonth, type Month } from '../../rules/calendar.ts';
 import { GSTR1_TABLES } from '../../rules/gst-returns.ts';
+import { CREDIT_PARTS, UNTAXED_PURCHASES } from '../../rules/input-credit.ts';
 import { UNITS } from '../../rules/quantity.ts';
+import { HEADS } from '../../rules/set-off.ts';
 import { quarterOf } from '../../rules/tax-periods.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
@@ -21,14 +23,19 @@ const quarter = field.month.refine(
     hi: 'तिमाही का आखिरी महीना दें: मार्च, जून, सितंबर या दिसंबर।',
   }),
 );
-const ofPeriod = z
+export const ofPeriod = z
   .object({ month: field.month.optional(), quarter: quarter.optional() })
   .refine(
     (period) => !period.month !== !period.quarter,
     problem({ en: 'Give either a month or a quarter.', hi: 'महीना या तिमाही में से एक दें।' }, 'month'),
   );
 
-const taxAmounts = z.object({ taxable: z.number(), cgst: z.number(), sgst: z.number(), igst: z.number() });
+export const taxAmounts = z.object({
+  taxable: z.number(),
+  cgst: z.number(),
+  sgst: z.number(),
+  igst: z.number(),
+});
 const rateRows = z.array(z.object({ gstRate: z.number(), ...taxAmounts.shape }));
 
 /** `rows` is `invoiced` less `credited`. */
@@ -74,12 +81,35 @@ export type Gstr1Summary = z.infer<typeof gstr1Summary>;
 const soldItem = z.object({ hsn: z.string(), description: z.string(), reportedAs: z.string() });
 export type SoldItem = z.infer<typeof soldItem>;
 
+const byHead = z.object({ igst: z.number(), cgst: z.number(), sgst: z.number() });
+export const openingCredit = z.object({ igst: field.paise, cgst: field.paise, sgst: field.paise });
+
 const gstr3b = z.object({
   taxed: taxAmounts,
   nilOrExempt: z.number(),
   nonGst: z.number(),
   toUnregistered: z.array(z.object({ placeOfSupply: z.string(), taxable: z.number(), igst: z.number() })),
+  /** Table 4: rows A(5), B(1), B(2), C and D(1), and what they are made of. */
+  credit: z.record(z.enum(['available', 'reversedForGood', 'reversedForNow', 'net', 'reclaimed']), byHead),
+  creditParts: z.record(z.enum(CREDIT_PARTS), byHead),
+  /** Table 5. */
+  untaxedPurchases: z.record(z.enum(UNTAXED_PURCHASES), z.number()),
+  /** Taxed products that were written off with no purchase bill to say what credit they gave. */
+  writtenOffUnbilled: z.number(),
+  broughtForward: byHead,
+  /** `broughtForward` was typed in, not worked out from earlier months. */
+  openingGiven: z.boolean(),
+  /** Tax that earlier credit notes took below nil. */
+  overpaidEarlier: byHead,
+  /** Tax on sales, less `overpaidEarlier`, with any credit reversed beyond what there was. */
+  due: byHead,
+  /** By the head of the credit, what it paid of each tax. */
+  used: z.record(z.enum(HEADS), byHead),
+  cashToPay: byHead,
+  creditLeft: byHead,
+  filedAt: z.string().nullable(),
 });
+export type Gstr3bFigures = z.infer<typeof gstr3b>;
 
 /** Sales are what was invoiced less what was credited, before GST. */
 const salesByDay = z.array(z.object({ day: z.string(), sales: z.number() }));
@@ -162,9 +192,19 @@ export const reportApi = endpoints({
   getGstr3b: {
     ...report,
     path: '/reports/gstr3b',
-    summary: "Read a month's or quarter's figures for GSTR-3B tables 3.1 and 3.2",
+    summary: "Read a month's or quarter's GSTR-3B: sales, input credit, cash to pay and credit left",
     input: ofPeriod,
     output: gstr3b,
+  },
+  setOpeningCredit: {
+    method: 'PUT',
+    access: 'purchases.manage',
+    apps: ANY_APP,
+    path: '/opening-credit/:month',
+    summary:
+      "Give the input credit at a month's start, as the portal's ledger has it, or null to take the figure back",
+    input: ofMonth.extend({ credit: openingCredit.nullable() }),
+    output: field.done,
   },
   getGstr3bFile: {
     ...report,
@@ -208,6 +248,11 @@ export const refuseReport = refusals({
     status: 409,
     en: `${formatMonth(month)} is marked as filed. Reopen it to correct a code.`,
     hi: `${formatMonth(month, 'hi')} का रिटर्न भरा हुआ दर्ज है। कोड सुधारने के लिए इसे फिर खोलें।`,
+  }),
+  credit_filed: ({ month }: { month: Month }) => ({
+    status: 409,
+    en: `${formatMonth(month)} is marked as filed. Give the credit for a month after it, or reopen it.`,
+    hi: `${formatMonth(month, 'hi')} का रिटर्न भरा हुआ दर्ज है। उसके बाद के महीने का क्रेडिट लिखें, या उसे फिर खोलें।`,
   }),
   files_no_returns: () => ({
     status: 409,

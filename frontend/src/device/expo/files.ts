@@ -15,6 +15,12 @@ function picked(uri: string, name?: string): PickedFile {
   return { name: name ?? file.name, size: file.size, read: () => file.bytes() };
 }
 
+async function pickAnyFile(): Promise<PickedFile | null> {
+  // Apps label CSV and JSON files with many different types, so the server decides by content.
+  const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
+  return asset ? picked(asset.uri, asset.name) : null;
+}
+
 export const files: Files = {
   async share({ fileName, mimeType, encoding, content }) {
     const file = new File(Paths.cache, fileName);
@@ -36,11 +42,9 @@ export const files: Files = {
     await Share.share({ message });
   },
 
-  async pickSpreadsheet() {
-    // Apps label CSV files with many different types, so the server decides by content.
-    const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
-    return asset ? picked(asset.uri, asset.name) : null;
-  },
+  pickSpreadsheet: pickAnyFile,
+
+  pickPortalFile: pickAnyFile,
 
   async pickPicture() {
     // "Compatible" has iOS hand over a JPEG in place of HEIC.

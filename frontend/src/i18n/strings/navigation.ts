@@ -45,6 +45,8 @@ export const navigation = {
   'ledger.hint': { en: 'Who owes what, and statements', hi: 'किस पर कितना बकाया, और स्टेटमेंट' },
   cash: { en: 'Cash in hand', hi: 'हाथ में नकद' },
   'cash.hint': { en: 'Cash collected and handed over', hi: 'वसूला और जमा किया गया नकद' },
+  'cash-and-bank': { en: 'Cash and bank', hi: 'नकद और बैंक' },
+  'cash-and-bank.hint': { en: 'Expenses, cash book and bank books', hi: 'खर्च, रोकड़ बही और बैंक के खाते' },
   reports: { en: 'Reports', hi: 'रिपोर्ट' },
   'reports.hint': { en: 'GST returns and sales', hi: 'GST रिटर्न और बिक्री' },
   storefront: { en: 'Storefront', hi: 'स्टोरफ़्रंट' },

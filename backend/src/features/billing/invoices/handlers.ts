@@ -13,10 +13,11 @@ import {
   invoicePeriod,
   issueBlankInvoice,
 } from '../../../flows/issue-invoice.ts';
+import { fileMonth } from '../../../flows/file-month.ts';
 import { implement } from '../../../http/route.ts';
 import { pageOfBilledItems } from './billed-items.ts';
 import { correctionOf } from './corrections.ts';
-import { filingOf, markFiled, reopenMonth } from './filed-months.ts';
+import { filingOf, reopenMonth } from './filed-months.ts';
 import { listInvoices } from './list-invoices.ts';
 import { withOddPaisa } from './odd-paisa.ts';
 import { draftForOrders } from './order-drafts.ts';
@@ -76,7 +77,7 @@ const runHandlers = implement(invoiceRunApi, {
 const filingHandlers = implement(filedMonthApi, {
   getFiledMonth: (scope, { month }) => filingOf(scope, month),
 
-  markMonthFiled: (scope, { month }) => markFiled(scope, month),
+  markMonthFiled: (scope, { month }) => fileMonth(scope, month),
 
   reopenMonth: (scope, { month }) => reopenMonth(scope, month),
 });

@@ -23,6 +23,7 @@ export interface NewPayment {
   customerId: string;
   amount: number;
   method: PaymentMethod;
+  bankAccountId?: string | null;
   /** A pending payment changes no balance until it is captured. */
   status?: 'pending' | 'captured';
   invoiceId?: string | null;
@@ -157,6 +158,7 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
       ...columns,
       status,
       unallocated: status === 'captured' ? amount - totalOf(pairs) : 0,
+      bankAccountId: given.bankAccountId ?? null,
       cheque,
       reference,
       note,

@@ -9,13 +9,13 @@ import {
   monthOf,
 } from '@pedhi/core/rules/calendar';
 import { type TaxMode, taxModeFor } from '@pedhi/core/rules/pricing';
-import { eq, gte } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { found } from '../../../db/prepared.ts';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
 import { suppliers } from '../../../db/schema/suppliers.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { filingOf } from '../../billing/invoices/filed-months.ts';
+import { filingOf, holdMonthsOpen } from '../../billing/invoices/filed-months.ts';
 
 export type SupplierRow = typeof suppliers.$inferSelect;
 
@@ -63,18 +63,15 @@ export function madeNow({ actor, now }: Scope): { createdBy: string | undefined;
   return { createdBy: actor?.userId, createdAt: now };
 }
 
-/** The day itself or, for a document that comes late, the first day after it in a month that is not filed. */
-export async function firstOpenDay({ db }: Scope, day: Day): Promise<Day> {
-  const filed = await db
-    .select()
-    .from(filedMonths)
-    .where(gte(filedMonths.month, monthOf(day)));
-  let open = day;
-  while (filed.some(({ month }) => month === monthOf(open))) open = `${addMonths(monthOf(open), 1)}-01`;
-  return open;
+/** The day itself or, for a document that comes late, the first day after the filed months, whose credit is settled. */
+export async function firstOpenDay(scope: Scope, day: Day): Promise<Day> {
+  await holdMonthsOpen(scope);
+  const { month } = found(await scope.db.select({ month: max(filedMonths.month) }).from(filedMonths));
+  return month && month >= monthOf(day) ? `${addMonths(month, 1)}-01` : day;
 }
 
 export async function isFiled(scope: Scope, month: Month): Promise<boolean> {
+  await holdMonthsOpen(scope);
   return (await filingOf(scope, month)).filedAt !== null;
 }
 

@@ -15,6 +15,12 @@ import { expenses } from '../../../db/schema/expenses.ts';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
 import { goodsReceiptLines, goodsReceipts, purchaseOrders } from '../../../db/schema/goods-receipts.ts';
 import { hsnCorrections } from '../../../db/schema/hsn-corrections.ts';
+import {
+  gstr2bDecisions,
+  gstr2bDocuments,
+  gstr2bMonths,
+  openingCredits,
+} from '../../../db/schema/input-credit.ts';
 import { invoiceSettings } from '../../../db/schema/invoice-settings.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
 import { ledgerEntries } from '../../../db/schema/ledger.ts';
@@ -68,6 +74,10 @@ export const EXPORTED_TABLES: PgTable[] = [
   expenses,
   moneyAccounts,
   moneyTransfers,
+  openingCredits,
+  gstr2bMonths,
+  gstr2bDocuments,
+  gstr2bDecisions,
   hsnCorrections,
   invoiceSettings,
   invoices,

@@ -1,9 +1,20 @@
-// The sales side of GSTR-3B in the GST portal's JSON. Money is in rupees.
+// GSTR-3B in the GST portal's JSON. Money is in rupees.
 import type { Download } from '@pedhi/core/api/fields';
+import { type ByHead, NO_TAX } from '@pedhi/core/rules/set-off';
 import { portalPeriod } from '@pedhi/core/rules/tax-periods';
 import { rupees } from './gstr1-json.ts';
 import type { Gstr3bReturn } from './gstr3b-figures.ts';
 import { jsonDownload } from './json-download.ts';
+
+const heads = ({ igst, cgst, sgst }: ByHead): object => ({
+  iamt: rupees(igst),
+  camt: rupees(cgst),
+  samt: rupees(sgst),
+  csamt: 0,
+});
+
+const rowsOf = (byType: Record<string, ByHead>): object[] =>
+  Object.entries(byType).map(([ty, tax]) => ({ ty, ...heads(tax) }));
 
 export function gstr3bFile({
   gstin,
@@ -12,18 +23,14 @@ export function gstr3bFile({
   nilOrExempt,
   nonGst,
   toUnregistered,
+  credit,
+  untaxedPurchases: bought,
 }: Gstr3bReturn): Download {
   return jsonDownload(`GSTR3B-${period.label}`, {
     gstin,
     ret_period: portalPeriod(period),
     sup_details: {
-      osup_det: {
-        txval: rupees(taxed.taxable),
-        iamt: rupees(taxed.igst),
-        camt: rupees(taxed.cgst),
-        samt: rupees(taxed.sgst),
-        csamt: 0,
-      },
+      osup_det: { txval: rupees(taxed.taxable), ...heads(taxed) },
       osup_zero: { txval: 0, iamt: 0, csamt: 0 },
       osup_nil_exmp: { txval: rupees(nilOrExempt) },
       isup_rev: { txval: 0, iamt: 0, camt: 0, samt: 0, csamt: 0 },
@@ -40,6 +47,18 @@ export function gstr3bFile({
         })),
       comp_details: [],
       uin_details: [],
+    },
+    itc_elg: {
+      itc_avl: rowsOf({ IMPG: NO_TAX, IMPS: NO_TAX, ISRC: NO_TAX, ISD: NO_TAX, OTH: credit.available }),
+      itc_rev: rowsOf({ RUL: credit.reversedForGood, OTH: credit.reversedForNow }),
+      itc_net: heads(credit.net),
+      itc_inelg: rowsOf({ RUL: credit.reclaimed, OTH: NO_TAX }),
+    },
+    inward_sup: {
+      isup_details: [
+        { ty: 'GST', inter: rupees(bought.exemptInter), intra: rupees(bought.exemptIntra) },
+        { ty: 'NONGST', inter: rupees(bought.nonGstInter), intra: rupees(bought.nonGstIntra) },
+      ],
     },
   });
 }

@@ -1,4 +1,5 @@
 // The endpoints of the Reports screens.
+import { DONE } from '@pedhi/core/api/fields';
 import { reportApi } from '@pedhi/core/api/office/reports';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
@@ -6,6 +7,7 @@ import { type Gstr1Table, GSTR1_TABLES } from '@pedhi/core/rules/gst-returns';
 import { taxPeriod } from '@pedhi/core/rules/tax-periods';
 import { sumAmounts } from '@pedhi/core/rules/tax-sums';
 import { implement } from '../../../http/route.ts';
+import { setOpeningCredit } from './credit-ledger.ts';
 import { filedAt } from './filer.ts';
 import { flawsOf } from './flaws.ts';
 import { gstReport, gstReportFile } from './gst-report.ts';
@@ -56,6 +58,11 @@ export const reportHandlers = implement(reportApi, {
   correctHsn: (scope, { month, quarter, ...item }) => correctHsn(scope, taxPeriod({ month, quarter }), item),
 
   getGstr3b: (scope, period) => gstr3bOf(scope, taxPeriod(period)),
+
+  async setOpeningCredit(scope, { month, credit }) {
+    await setOpeningCredit(scope, month, credit);
+    return DONE;
+  },
 
   getGstr3bFile: async (scope, period) => gstr3bFile(await gstr3bOf(scope, taxPeriod(period))),
 

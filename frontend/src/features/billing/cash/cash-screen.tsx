@@ -1,8 +1,11 @@
 // Cash in hand: everyone's for those who receive it, and one's own for field staff.
 import { cashApi } from '@pedhi/core/api/billing/cash';
+import { moneyAccountApi } from '@pedhi/core/api/buying/money-accounts';
 import { MAX_PAGE_SIZE } from '@pedhi/core/api/paging';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { CASH_BOX } from '@pedhi/core/rules/money-accounts';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList, useRead } from '@/src/api/use-read';
@@ -15,11 +18,25 @@ import { CashHolderScreen } from './cash-holder-screen';
 
 const OFFICE_PARTS = ['deposits', 'refunded'] as const;
 
+/** The cash book's balance or, for a business that keeps none, what came in today. */
 function OfficeTile(): ReactElement | null {
-  const { t } = useTranslation('cash');
-  const enabled = useCan()(cashApi.getOfficeCash);
+  const { t } = useTranslation(['cash', 'books']);
+  const allowed = useCan()(cashApi.getOfficeCash);
+  const keepsCashBook = useMember().business.tradeFeatures.includes('buying');
+  const enabled = allowed && !keepsCashBook;
   const { data } = useRead(cashApi.getOfficeCash, {}, { enabled });
-  if (!data) return null;
+  const balances = useRead(moneyAccountApi.getMoneyBalances, {}, { enabled: allowed && keepsCashBook }).data;
+  const inOffice = balances?.accounts.find(({ id }) => id === CASH_BOX)?.balance;
+  if (keepsCashBook && inOffice !== undefined)
+    return (
+      <Tile
+        icon="business"
+        label={t('books:cashBox')}
+        value={formatRupees(inOffice)}
+        onPress={() => router.push(`/book/${CASH_BOX}`)}
+      />
+    );
+  if (!enabled || !data) return null;
   const parts = OFFICE_PARTS.filter((part) => data[part] !== 0).map((part) =>
     t(`office.${part}`, { amount: formatRupees(data[part]) }),
   );

@@ -23,6 +23,7 @@ import { CardLinkAdvice } from '@/src/features/billing/card-links/card-link-advi
 import { payments as words } from '@/src/i18n/strings/payments';
 import { today, useFormat } from '@/src/i18n/use-format';
 import { useWriteToMend } from '@/src/sync/use-queue';
+import { BankAccountField } from './bank-account-field';
 import { AmountField, ExcessWarning, PayerFields, ReferenceField, useOutstanding } from './payment-fields';
 import { PendingPayments } from './pending-payments';
 import { useSavePayment } from './use-save-payment';
@@ -141,6 +142,7 @@ function PaymentForm({
           <CardLinkAdvice customer={outstanding.customer} />
         ) : (
           <>
+            {typed.way !== 'cash' && <BankAccountField />}
             {typed.way !== 'cash' && <ReferenceField cheque={typed.way === 'cheque'} />}
             {can('payments.manage') && (
               <DayField

@@ -20,6 +20,7 @@ import { Notice } from '@/src/components/notice';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 import { CustomerField } from '@/src/features/catalogue/customers/customer-field';
+import { BankAccountField } from './bank-account-field';
 import { AmountField, ReferenceField } from './payment-fields';
 
 export function RefundFormScreen(params: { customerId?: string }): ReactElement {
@@ -85,6 +86,7 @@ export function RefundFormScreen(params: { customerId?: string }): ReactElement 
           hint={t('refund.methodHint')}
           options={DIRECT_METHODS.map((value) => ({ value, label: t(`common:method.${value}`) }))}
         />
+        {method !== 'cash' && <BankAccountField />}
         {method !== 'cash' && <ReferenceField />}
         <TextField optional name="note" label={t('common:note')} />
       </Card>

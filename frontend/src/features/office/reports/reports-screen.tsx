@@ -1,7 +1,9 @@
 // The reports hub, and the route of one report.
+import { chargesGst } from '@pedhi/core/rules/pricing';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMember } from '@/src/auth/use-session';
 import { Column, useWide } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Panes } from '@/src/components/panes';
@@ -12,6 +14,7 @@ import { StockValueScreen } from '@/src/features/office/profit/stock-value-scree
 import { LostScreen } from '@/src/navigation/lost-screen';
 import { GstReportScreen } from './gst-report-screen';
 import { Gstr1Screen } from './gstr1-screen';
+import { Gstr2bScreen } from './gstr2b-screen';
 import { Gstr3bScreen } from './gstr3b-screen';
 import { PeriodPicker } from './period-picker';
 import { SalesScreen } from './sales-screen';
@@ -29,9 +32,11 @@ const COST_REPORTS = [
   { name: 'stock-value', icon: 'cube', Report: StockValueScreen },
 ] as const;
 
+const GSTR_2B = { name: 'gstr2b', icon: 'git-compare', Report: Gstr2bScreen } as const;
+
 export function ReportScreen({ name, period }: { name: string; period?: string }): ReactElement {
   const Report: (props: { period?: string }) => ReactElement =
-    [...REPORTS, ...COST_REPORTS].find((report) => report.name === name)?.Report ?? LostScreen;
+    [...REPORTS, GSTR_2B, ...COST_REPORTS].find((report) => report.name === name)?.Report ?? LostScreen;
   return <Report period={period} />;
 }
 
@@ -39,7 +44,9 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const wide = useWide();
   const { month, by } = useReportPeriod();
-  const offered = [...REPORTS, ...(useSeesCosts() ? COST_REPORTS : [])];
+  const { business } = useMember();
+  const claimsCredit = chargesGst(business) && business.tradeFeatures.includes('buying');
+  const offered = [...REPORTS, ...(claimsCredit ? [GSTR_2B] : []), ...(useSeesCosts() ? COST_REPORTS : [])];
   const [open, setOpen] = useState<string>('gst');
   return (
     <Panes detail={wide && <ReportScreen name={open} />}>

@@ -36,6 +36,11 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     settings_changed: named('audit:setting'),
     records_imported: named('audit:records'),
     records_exported: named('audit:records'),
+    expense_corrected: named('expenses:category'),
+    expense_cancelled: named('expenses:category'),
+    transfer_cancelled: format.day,
+    opening_balance_changed: named('common:method'),
+    opening_credit_changed: format.month,
     month_filed: format.month,
     month_reopened: format.month,
   };
@@ -77,6 +82,11 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     supplier_note_cancelled: rupees,
     supplier_payment_reversed: rupees,
     supplier_opening_changed: rupees,
+    expense_corrected: rupees,
+    expense_cancelled: rupees,
+    transfer_cancelled: rupees,
+    opening_balance_changed: rupees,
+    opening_credit_changed: rupees,
     records_imported: number((count) => t('rows', { count })),
   };
 

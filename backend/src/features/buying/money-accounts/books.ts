@@ -1,0 +1,123 @@
+// Reads the cash book and the bank books from the records of payments, hand-overs, expenses and transfers.
+import type { StatementPeriod } from '@pedhi/core/api/billing/ledger';
+import type { BookEntry, moneyAccountApi } from '@pedhi/core/api/buying/money-accounts';
+import type { OutputOf } from '@pedhi/core/api/endpoint';
+import { moment } from '@pedhi/core/api/fields';
+import type { Page, PageQuery } from '@pedhi/core/api/paging';
+import { addDays, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
+import { BOOK_ENTRY_KINDS, CASH_BOX, MAIN_BANK } from '@pedhi/core/rules/money-accounts';
+import { and, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { requirePosition, toCursor } from '../../../db/cursors.ts';
+import { containing } from '../../../db/paging.ts';
+import { found } from '../../../db/prepared.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { expenses } from '../../../db/schema/expenses.ts';
+import { moneyAccounts, moneyTransfers } from '../../../db/schema/money-accounts.ts';
+import { supplierPayments, suppliers } from '../../../db/schema/suppliers.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { customerMoney } from '../../billing/cash/customer-money.ts';
+import { memberName } from '../../team/members/members.ts';
+import { type Account, accountsOf } from './accounts.ts';
+
+type BookPeriod = StatementPeriod & { id: string };
+type Totals = OutputOf<typeof moneyAccountApi.getBookTotals>;
+
+/** A record that has only a day goes in at the time of day that it was entered. */
+const onItsDay = sql`(date + (created_at at time zone interval '05:30')::time) at time zone interval '05:30'`;
+
+// A transfer's side is given as the bank account, whichever account it is.
+const everyEntry = sql`(select *,
+    case when method = 'cash' then ${CASH_BOX}::uuid else coalesce(bank_account_id, ${MAIN_BANK}::uuid) end as account_id
+  from (${customerMoney}
+    union all select 'supplier_payment', id, seq, ${onItsDay}, -amount, method, bank_account_id, supplier_id, null,
+      coalesce(reference, note) from ${supplierPayments} where cancelled_at is null
+    union all select 'expense', id, seq, ${onItsDay}, -amount, method, bank_account_id, null::uuid, category,
+      nullif(concat_ws(' · ', paid_to, note), '') from ${expenses} where cancelled_at is null
+    union all select 'transfer', id, seq, ${onItsDay}, -amount, 'bank', from_id, null::uuid, to_id::text, note
+      from ${moneyTransfers} where cancelled_at is null and from_id is not null
+    union all select 'transfer', id, seq, ${onItsDay}, amount, 'bank', to_id, null::uuid, from_id::text, note
+      from ${moneyTransfers} where cancelled_at is null and to_id is not null
+  ) money)`;
+
+const partyName = sql`case kind
+  when 'handover' then ${memberName(sql`party_id`)}
+  when 'supplier_payment' then (select name from ${suppliers} where id = party_id)
+  else (select name from ${customers} where id = party_id) end`;
+
+function entriesOf({ id, openedOn }: Account, { from, to }: StatementPeriod): SQL {
+  const since = [openedOn, from].flatMap((day) => (day ? sql`at >= ${startOfDay(day)}` : []));
+  const until = to ? sql`at < ${startOfDay(addDays(to, 1))}` : undefined;
+  return sql`${everyEntry} entries where ${and(sql`account_id = ${id}`, ...since, until)}`;
+}
+
+async function accountOf(scope: Scope, id: string): Promise<Account> {
+  return found((await accountsOf(scope)).filter((account) => account.id === id));
+}
+
+async function balanceBefore(
+  { db }: Scope,
+  account: Account,
+  { from, to }: StatementPeriod,
+): Promise<number> {
+  if (to && account.openedOn && to < account.openedOn) return 0;
+  if (!from) return account.opening;
+  const { rows } = await db.execute<{ moved: number }>(
+    sql`select coalesce(sum(amount), 0) as moved from ${entriesOf(account, { to: addDays(from, -1) })}`,
+  );
+  return account.opening + found(rows).moved;
+}
+
+export async function balancesOf(scope: Scope): Promise<{ id: string; balance: number }[]> {
+  const { rows } = await scope.db.execute<{ id: string; moved: number }>(sql`
+    select account_id as id, sum(amount) as moved
+    from ${everyEntry} entries left join ${moneyAccounts} account on account.id = account_id
+    where opened_on is null or at >= opened_on::timestamp at time zone interval '05:30'
+    group by account_id`);
+  return (await accountsOf(scope)).map(({ id, opening }) => ({
+    id,
+    balance: opening + (rows.find((row) => row.id === id)?.moved ?? 0),
+  }));
+}
+
+export async function getBookTotals(scope: Scope, { id, ...period }: BookPeriod): Promise<Totals> {
+  const account = await accountOf(scope, id);
+  const opening = await balanceBefore(scope, account, period);
+  const { rows } = await scope.db.execute<{ moneyIn: number; moneyOut: number }>(sql`
+    select coalesce(sum(greatest(amount, 0)), 0) as "moneyIn", coalesce(sum(greatest(-amount, 0)), 0) as "moneyOut"
+    from ${entriesOf(account, period)}`);
+  const { moneyIn, moneyOut } = found(rows);
+  return { opening, moneyIn, moneyOut, closing: opening + moneyIn - moneyOut };
+}
+
+const position = z.tuple([moment, z.enum(BOOK_ENTRY_KINDS), z.int()]);
+
+export async function listBookEntries(
+  scope: Scope,
+  { id, q, cursor, limit, ...period }: BookPeriod & PageQuery,
+): Promise<Page<BookEntry>> {
+  const account = await accountOf(scope, id);
+  const [at, kind, seq] = cursor ? requirePosition(cursor, position) : [];
+  const opening = await balanceBefore(scope, account, period);
+  const wanted = and(
+    at ? sql`(at, kind, seq) < (${at}, ${kind}, ${seq})` : sql`true`,
+    q ? sql`lower(concat_ws(' ', ${partyName}, note)) like ${containing(q)}` : undefined,
+  );
+  const { rows } = await scope.db.execute<
+    Omit<BookEntry, 'id' | 'day'> & { seq: number; millis: number }
+  >(sql`
+    select kind, seq, record_id as "recordId", (extract(epoch from at) * 1000)::bigint as millis, amount, detail, note,
+      moved + ${opening} as balance, ${partyName} as party
+    from (
+      select * from (
+        select *, sum(amount) over (order by at, kind, seq) as moved from ${entriesOf(account, period)}
+      ) book where ${wanted} order by at desc, kind desc, seq desc limit ${limit + 1}
+    ) page order by at desc, kind desc, seq desc`);
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows
+      .slice(0, limit)
+      .map((row) => ({ ...row, id: `${row.kind}-${row.seq}`, day: dayOf(new Date(row.millis)) })),
+    nextCursor: last ? toCursor([new Date(last.millis), last.kind, last.seq]) : null,
+  };
+}
