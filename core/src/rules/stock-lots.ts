@@ -22,6 +22,12 @@ export interface LotQty extends Lot {
   qty: number;
 }
 
+export interface Level extends Lot {
+  onHand: number;
+  /** The part of `onHand` that is held for orders. */
+  reserved: number;
+}
+
 export function lotKey({ productId, placeId, batchId, condition }: Lot): string {
   return `${productId} ${placeId} ${batchId} ${condition}`;
 }
@@ -78,5 +84,7 @@ interface BilledLine {
 /** What one unit of a priced line costs its buyer, after the line's discount and with tax. An MRP limits this. */
 export function unitPriceWithTax(line: BilledLine): number {
   const addsTax = !line.priceIncludesTax && line.cgst + line.sgst + line.igst > 0;
-  return Math.round(((line.unitPrice - line.discount / line.qty) * (addsTax ? 100 + line.gstRate : 100)) / 100);
+  return Math.round(
+    ((line.unitPrice - line.discount / line.qty) * (addsTax ? 100 + line.gstRate : 100)) / 100,
+  );
 }

@@ -83,8 +83,11 @@ export const stock = {
   alreadyExpired: { en: 'Already expired: it will not be sold.', hi: 'एक्सपायर हो चुका है: यह नहीं बिकेगा।' },
   mrp: { en: 'MRP', hi: 'MRP' },
   mrpOf: { en: 'MRP {{amount}}', hi: 'MRP {{amount}}' },
-  batchPrice: { en: 'Selling price', hi: 'बिक्री का दाम' },
-  batchPriceHint: { en: "If not the product's", hi: 'अगर प्रोडक्ट के दाम से अलग हो' },
+  batchPrice: { en: 'Price', hi: 'दाम' },
+  batchPriceHint: {
+    en: "Selling price, if not the product's",
+    hi: 'बिक्री का दाम, अगर प्रोडक्ट के दाम से अलग हो',
+  },
   sellsAt: { en: 'Sells at {{amount}}', hi: 'दाम {{amount}}' },
   expires: { en: 'Expiry {{day}}', hi: 'एक्सपायरी {{day}}' },
   expiresToday: { en: 'Expires today', hi: 'आज आखिरी दिन' },

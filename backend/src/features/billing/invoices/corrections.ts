@@ -1,7 +1,7 @@
 // Correcting a cancelled invoice: what its replacement starts from, and that it has only one.
 import { type Correction, refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import type { Scope } from '../../../db/scope.ts';
-import { readCatalogue } from '../../selling/orders/price-order.ts';
+import { readProducts } from '../../catalogue/stock/stock.ts';
 import { getInvoice, type StoredInvoice } from './read-invoice.ts';
 
 export async function requireCorrectable(scope: Scope, id: string): Promise<StoredInvoice> {
@@ -17,7 +17,7 @@ export async function correctionOf(scope: Scope, id: string): Promise<Correction
   const invoice = await requireCorrectable(scope, id);
   const { placeOfSupply, shipTo, buyer, dueOn, orders } = invoice;
   const typed = orders.length === 0 ? invoice.lines : [];
-  const catalogue = await readCatalogue(
+  const catalogue = await readProducts(
     scope,
     typed.flatMap(({ productId }) => productId ?? []),
   );

@@ -22,7 +22,8 @@ import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { found } from '../../../db/prepared.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { linesOfOrders, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
-import { productIdsOf, readCatalogue } from '../../selling/orders/price-order.ts';
+import { productIdsOf } from '../../selling/orders/price-order.ts';
+import { readProducts } from '../../catalogue/stock/stock.ts';
 import { requireWithinMrp, withOrdersBatches } from './billed-stock.ts';
 import type { Draft } from './drafts.ts';
 import { buyerOf } from './parties.ts';
@@ -96,7 +97,7 @@ export async function draftForOrders(
     billed.map(({ id }) => id),
   );
   if (ordered.length > MAX_INVOICE_LINES) throw refuseInvoice.too_many_lines();
-  const catalogue = await readCatalogue(scope, productIdsOf(ordered));
+  const catalogue = await readProducts(scope, productIdsOf(ordered));
   const byOrder = new Map(
     groupsOf(ordered, ({ orderId }) => orderId).map((lines) => [lines[0].orderId, lines]),
   );

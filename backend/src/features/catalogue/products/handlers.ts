@@ -6,6 +6,7 @@ import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import { databaseError } from '../../../db/connection.ts';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
+import { productSearch } from '../../../db/product-search.ts';
 import { products } from '../../../db/schema/products.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
@@ -19,7 +20,6 @@ import {
   isOfCompany,
   listedProductColumns,
   priceChanges,
-  productSearch,
   withFixedUnit,
 } from './products.ts';
 import { carryTaxToOrders } from '../../../flows/retax-orders.ts';

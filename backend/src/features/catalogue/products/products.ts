@@ -1,13 +1,12 @@
 // What holds for a product however it is changed: by its form or by an import.
 import type { Product } from '@pedhi/core/api/catalogue/products';
-import { eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, or, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { orderLines } from '../../../db/schema/orders.ts';
 import { products } from '../../../db/schema/products.ts';
 import { standingChangeLines, standingLines } from '../../../db/schema/standing-orders.ts';
 import { stockLevels } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { hasEveryWord } from '../../../db/word-search.ts';
 import type { Change } from '../../team/audit/audit.ts';
 
 /** Includes what has run out. */
@@ -19,11 +18,6 @@ export const companyName = sql<string | null>`mode() within group (order by ${pr
 
 export function isOfCompany(name: SQL | string): SQL {
   return sql`${companyGroup} = lower(${name})`;
-}
-
-/** Words of the name or SKU, or a whole barcode. Part of a barcode would turn up in every search for a size. */
-export function productSearch(pattern: SQL, { barcode }: { barcode?: SQL }): SQL | undefined {
-  return or(hasEveryWord(products.searchText)(pattern), barcode && eq(products.barcode, barcode));
 }
 
 const { description, lowOnStock, skuKey, searchText, nameHash, skuHash, changedIn, editedIn, ...listed } =

@@ -3,20 +3,21 @@ import { type MovementKind, refuseStock, type SourceKind } from '@pedhi/core/api
 import { refuse } from '@pedhi/core/api/refusals';
 import type { Day } from '@pedhi/core/rules/calendar';
 import { addQuantities, fitsUnit, MAX_QUANTITY } from '@pedhi/core/rules/quantity';
-import { freeOf, hasExpired, type Lot, lotKey, type PlaceKind } from '@pedhi/core/rules/stock-lots';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { insertRows } from '../../../db/rows.ts';
-import { products } from '../../../db/schema/products.ts';
-import { batches, places, stockLevels, stockMovements } from '../../../db/schema/stock.ts';
+import {
+  freeOf,
+  hasExpired,
+  type Level,
+  type Lot,
+  lotKey,
+  type PlaceKind,
+} from '@pedhi/core/rules/stock-lots';
+import { inArray } from 'drizzle-orm';
+import { batches, places, type stockMovements } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
+import { dropEmptyLevels, insertMovements, selectLevels, writeLevels, writeStock } from './book-queries.ts';
 import { type LockedProducts, lockProducts, productIn, readProducts } from './stock.ts';
 
 export type BatchRow = typeof batches.$inferSelect;
-
-export interface Level extends Lot {
-  onHand: number;
-  reserved: number;
-}
 
 /** The stock of some products, locked until the transaction ends. It stays current, so verbs can follow one another. */
 export interface StockBook {
@@ -42,8 +43,6 @@ export interface Source {
   /** Today, unless the document is dated earlier. */
   day?: Day;
 }
-
-const insertMovements = insertRows(stockMovements);
 
 export function mainGodownId({ business }: Scope): string {
   return business.id;
@@ -133,19 +132,11 @@ async function openBook(
   productIds: string[],
   read: (scope: Scope, ids: string[]) => Promise<LockedProducts>,
 ): Promise<StockBook> {
-  const { productId, placeId, batchId, condition, onHand, reserved } = stockLevels;
-  // Awaited by itself: if the lock times out, a statement sent along with it fails too and would hide the cause.
-  const locked = await read(scope, productIds);
-  const rows = await scope.db
-    .select({
-      level: { productId, placeId, batchId, condition, onHand, reserved },
-      placeKind: places.kind,
-      batch: batches,
-    })
-    .from(stockLevels)
-    .innerJoin(places, eq(places.id, placeId))
-    .leftJoin(batches, eq(batches.id, batchId))
-    .where(sql`${productId} = any(${sql.param(productIds)})`);
+  const reading = read(scope, productIds);
+  const readingLevels = selectLevels(scope.db, { productIds });
+  // They share a round trip. If the lock times out both fail, and the lock's fault is the one to tell.
+  await Promise.allSettled([reading, readingLevels]);
+  const [locked, rows] = [await reading, await readingLevels];
   const book: StockBook = {
     scope,
     products: locked,
@@ -157,7 +148,7 @@ async function openBook(
   for (const { level, placeKind, batch } of rows) {
     book.levels.set(level.productId, [...levelsOf(book, level.productId), level]);
     book.placeKinds.set(level.placeId, placeKind);
-    if (batch) book.batches.set(batch.id, batch);
+    if (batch?.id) book.batches.set(batch.id, batch);
   }
   setAsideExpired(book, [...book.levels.values()].flat());
   return book;
@@ -205,34 +196,6 @@ export async function readLots(
   }
 }
 
-function writeLevels({ db }: Scope, levels: Level[]): Promise<unknown> {
-  return db
-    .execute(
-      sql`insert into ${stockLevels} (product_id, place_id, batch_id, condition, on_hand, reserved)
-        select * from json_to_recordset(${JSON.stringify(levels)}) as given
-          ("productId" uuid, "placeId" uuid, "batchId" uuid, condition text, "onHand" numeric, reserved numeric)
-        on conflict on constraint stock_levels_pk do update set on_hand = excluded.on_hand, reserved = excluded.reserved`,
-    )
-    .execute();
-}
-
-function dropEmptyLevels({ db }: Scope, productIds: string[]): Promise<unknown> {
-  return db
-    .delete(stockLevels)
-    .where(and(sql`${stockLevels.productId} = any(${sql.param(productIds)})`, eq(stockLevels.onHand, 0)))
-    .execute();
-}
-
-function writeStock({ scope, products: locked }: StockBook, ids: string[]): Promise<unknown> {
-  const figures = ids.map((id) => productIn(locked, id).stock);
-  return scope.db
-    .update(products)
-    .set({ stock: sql`changed.stock` })
-    .from(sql`unnest(${sql.param(ids)}::uuid[], ${sql.param(figures)}::numeric[]) as changed (id, stock)`)
-    .where(eq(products.id, sql`changed.id`))
-    .execute();
-}
-
 /** Writes the movements made so far, in one round trip. */
 export async function saveStock(book: StockBook): Promise<void> {
   const { scope, unsaved } = book;
@@ -243,11 +206,12 @@ export async function saveStock(book: StockBook): Promise<void> {
 
   const levels = [...unsaved.levels];
   const emptied = levels.filter(({ onHand }) => onHand === 0).map(({ productId }) => productId);
-  const changed = [...new Set(movements.filter(({ qty }) => qty !== 0).map(({ productId }) => productId))];
+  const ids = [...new Set(movements.filter(({ qty }) => qty !== 0).map(({ productId }) => productId))];
   await Promise.all([
-    writeLevels(scope, levels),
-    emptied.length > 0 && dropEmptyLevels(scope, emptied),
-    changed.length > 0 && writeStock(book, changed),
+    writeLevels(scope.db, levels),
+    emptied.length > 0 && dropEmptyLevels(scope.db, emptied),
+    ids.length > 0 &&
+      writeStock(scope.db, { ids, figures: ids.map((id) => productIn(book.products, id).stock) }),
     insertMovements(scope.db, movements),
   ]);
 }

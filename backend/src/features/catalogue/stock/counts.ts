@@ -1,14 +1,13 @@
 // Brings stock to what a count has found.
 import { type BatchDetails, refuseStock } from '@pedhi/core/api/catalogue/stock';
 import { addQuantities } from '@pedhi/core/rules/quantity';
-import { type Condition, draw, type Lot, lotKey } from '@pedhi/core/rules/stock-lots';
+import { type Condition, draw, type Level, type Lot, lotKey } from '@pedhi/core/rules/stock-lots';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { and, inArray } from 'drizzle-orm';
 import { orders } from '../../../db/schema/orders.ts';
 import { withBatchIds } from './batches.ts';
 import {
   isExpired,
-  type Level,
   levelOf,
   mainGodownId,
   move,

@@ -2,6 +2,7 @@
 import { batchApi } from '@pedhi/core/api/catalogue/batches';
 import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
+import { cleanBarcode } from '@pedhi/core/rules/names';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
@@ -71,7 +72,11 @@ const godownHandlers = implement(godownApi, {
   updatePlace,
 
   listStock: ({ db }, { show, ...query }) =>
-    pageOfStock(db, { ...query, ...(show !== 'on_hand' && { [show]: true }) }),
+    pageOfStock(db, {
+      ...query,
+      barcode: query.q && cleanBarcode(query.q),
+      ...(show !== 'on_hand' && { [show]: true }),
+    }),
 
   getProductStock: (scope, { id }) => getProductStock(scope, id),
 

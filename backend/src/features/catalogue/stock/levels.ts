@@ -6,10 +6,10 @@ import { EXPIRY_WARNING_DAYS } from '@pedhi/core/rules/stock-lots';
 import { and, eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
+import { productSearch } from '../../../db/product-search.ts';
 import { products } from '../../../db/schema/products.ts';
 import { batches, places, stockLevels } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { hasEveryWord } from '../../../db/word-search.ts';
 
 const levelsAsJson = (which: SQL | undefined): SQL<StockLevel[]> => sql`(
   select coalesce(json_agg(lot order by "expiresOn", seq nulls first, "placeName", condition desc), '[]') from (
@@ -33,20 +33,22 @@ const lotsShown = ({ placeId, unsaleable }: { placeId?: SQL; unsaleable?: SQL })
   and(placeId && sql`place_id = ${placeId}`, unsaleable && sql`condition <> 'saleable'`);
 
 /** `all` adds the products that are still sold and have nothing on hand, which a count may yet find. */
-export const pageOfStock = pagedList<{ placeId?: string; unsaleable?: true; all?: true }>()({
-  select: (db, sortColumns, filters) =>
-    db
-      .select({ id, name, sku, unit, packSize, levels: levelsAsJson(lotsShown(filters)), ...sortColumns })
-      .from(products)
-      .$dynamic(),
-  where: (filters) =>
-    or(
-      filters.all && sql`not ${products.archived}`,
-      sql`exists (select from ${stockLevels} where stock_levels.product_id = products.id and ${lotsShown(filters) ?? sql`true`})`,
-    ),
-  search: hasEveryWord(products.searchText),
-  sort: alphabetical(products.searchText, products.id),
-});
+export const pageOfStock = pagedList<{ placeId?: string; unsaleable?: true; all?: true; barcode?: string }>()(
+  {
+    select: (db, sortColumns, filters) =>
+      db
+        .select({ id, name, sku, unit, packSize, levels: levelsAsJson(lotsShown(filters)), ...sortColumns })
+        .from(products)
+        .$dynamic(),
+    where: (filters) =>
+      or(
+        filters.all && sql`not ${products.archived}`,
+        sql`exists (select from ${stockLevels} where stock_levels.product_id = products.id and ${lotsShown(filters) ?? sql`true`})`,
+      ),
+    search: productSearch,
+    sort: alphabetical(products.searchText, products.id),
+  },
+);
 
 const hasGoods = sql`batches.id in (select batch_id from ${stockLevels} where batch_id is not null)`;
 

@@ -1,7 +1,7 @@
 // Reads and locks products. Whoever changes a product or its stock holds this lock.
 import { refuse } from '@pedhi/core/api/refusals';
-import { eq, type SQL, sql } from 'drizzle-orm';
-import { found } from '../../../db/prepared.ts';
+import { eq, sql } from 'drizzle-orm';
+import { found, prepared } from '../../../db/prepared.ts';
 import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 
@@ -20,17 +20,31 @@ function byId(rows: ProductRow[], ids: string[]): LockedProducts {
   return all;
 }
 
-const among = (ids: string[]): SQL => sql`${products.id} = any(${sql.param(ids)})`;
+const selectProducts = prepared<{ ids: string[] }>()((db, { ids }) =>
+  db
+    .select()
+    .from(products)
+    .where(sql`${products.id} = any(${ids})`),
+);
 
+// Sorted, and weaker than FOR UPDATE so that it does not fight the key-share locks of foreign keys: no deadlocks.
+const selectLocked = prepared<{ ids: string[] }>()((db, { ids }) =>
+  db
+    .select()
+    .from(products)
+    .where(sql`${products.id} = any(${ids})`)
+    .orderBy(products.id)
+    .for('no key update'),
+);
+
+/** Takes no lock, so that writing a draft never waits for a sale. */
 export async function readProducts({ db }: Scope, ids: string[]): Promise<Map<string, ProductRow>> {
-  return byId(await db.select().from(products).where(among(ids)).execute(), ids);
+  return byId(await selectProducts(db, { ids }), ids);
 }
 
 /** Lock all the products a transaction needs in one call: after its customer and order, before any counter. */
 export async function lockProducts({ db }: Scope, ids: string[]): Promise<LockedProducts> {
-  // Sorted, and weaker than FOR UPDATE so that it does not fight the key-share locks of foreign keys: no deadlocks.
-  const locking = db.select().from(products).where(among(ids)).orderBy(products.id).for('no key update');
-  return byId(await locking.execute(), ids);
+  return byId(await selectLocked(db, { ids }), ids);
 }
 
 export function productIn(locked: LockedProducts, id: string): ProductRow {

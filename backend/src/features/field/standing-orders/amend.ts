@@ -21,19 +21,15 @@ import { standingChanges, standingRuns } from '../../../db/schema/standing-order
 import type { Scope } from '../../../db/scope.ts';
 import { editDraft } from '../../selling/orders/drafts.ts';
 import { lockOrders, moveOrders } from '../../selling/orders/orders.ts';
-import {
-  atTodaysPrice,
-  productIdsOf,
-  readCatalogue,
-  requireSaleable,
-} from '../../selling/orders/price-order.ts';
+import { atTodaysPrice, productIdsOf, requireSaleable } from '../../selling/orders/price-order.ts';
+import { readProducts } from '../../catalogue/stock/stock.ts';
 import { getOrder } from '../../selling/orders/read-orders.ts';
 import { makeDrafts } from './make-round.ts';
 import { type Plan, saveChange, takeTurn } from './plans.ts';
 import { comingDays, getStandingOrder, type MadeOrder, ordersMadeBy, readPlan } from './reads.ts';
 
 export async function requireGoods(scope: Scope, lines: readonly Wanted[]): Promise<void> {
-  const catalogue = await readCatalogue(scope, productIdsOf(lines));
+  const catalogue = await readProducts(scope, productIdsOf(lines));
   for (const { productId, qty } of lines) {
     const product = found([catalogue.get(productId)]);
     if (qty > 0) requireSaleable(product, qty);

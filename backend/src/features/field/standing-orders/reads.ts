@@ -19,8 +19,8 @@ import type { Scope } from '../../../db/scope.ts';
 import { hasEveryWord } from '../../../db/word-search.ts';
 import { memberName } from '../../team/members/members.ts';
 import { type OrderLineRow, withLines } from '../../selling/orders/orders.ts';
-import { type Catalogue, productIdsOf, readCatalogue } from '../../selling/orders/price-order.ts';
-import type { ProductRow } from '../../catalogue/stock/stock.ts';
+import { type Catalogue, productIdsOf } from '../../selling/orders/price-order.ts';
+import { type ProductRow, readProducts } from '../../catalogue/stock/stock.ts';
 import { asPlans, type Plan } from './plans.ts';
 
 type NamedPlan = Plan & Pick<StandingOrder, 'customerName' | 'customerArchived' | 'assigneeName'>;
@@ -52,7 +52,7 @@ export const comingDays = ({ today }: Scope): Day[] =>
 
 function productsOf(scope: Scope, plans: Plan[], made: MadeOrder[] = []): Promise<Catalogue> {
   const parts = [...plans, ...plans.flatMap(({ changes }) => changes), ...made];
-  return readCatalogue(scope, productIdsOf(parts.flatMap<Wanted>(({ lines }) => lines)));
+  return readProducts(scope, productIdsOf(parts.flatMap<Wanted>(({ lines }) => lines)));
 }
 
 function named<Line extends Wanted>(

@@ -10,7 +10,8 @@ import { deliveries } from '../../../db/schema/deliveries.ts';
 import { orders } from '../../../db/schema/orders.ts';
 import { standingOrders, standingRuns } from '../../../db/schema/standing-orders.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { objectionToDraft, readCatalogue, readPriceLists } from '../../selling/orders/price-order.ts';
+import { objectionToDraft, readPriceLists } from '../../selling/orders/price-order.ts';
+import { readProducts } from '../../catalogue/stock/stock.ts';
 import { type Review, reviewOrders } from '../../selling/orders/review-orders.ts';
 import { dueOn, tryDraft } from './make-round.ts';
 import { cutOffOf, ORDERS_PER_BATCH } from './plans.ts';
@@ -114,7 +115,7 @@ export async function getRound(scope: Scope, day: Day): Promise<Round> {
   const drafts = going.filter(({ stage }) => stage === 'draft');
   const needed = quantityByProduct([...forecast, ...drafts.flatMap(({ lines }) => lines)]);
   const reserved = quantityByProduct(going.flatMap(({ stage, lines }) => (stage === 'draft' ? [] : lines)));
-  const catalogue = await readCatalogue(scope, [...needed.keys(), ...reserved.keys()]);
+  const catalogue = await readProducts(scope, [...needed.keys(), ...reserved.keys()]);
   const goods = [...catalogue.values()]
     .map(({ id, name, unit, packSize, stock }) => ({
       ...{ productId: id, name, unit, packSize, stock },

@@ -17,7 +17,8 @@ import { buyerOf, sellerOf } from '../../billing/invoices/parties.ts';
 import { getInvoice } from '../../billing/invoices/read-invoice.ts';
 import { linesOfOrders } from '../../selling/orders/orders.ts';
 import { owedOnOrder } from '../../selling/orders/owed.ts';
-import { productIdsOf, readCatalogue } from '../../selling/orders/price-order.ts';
+import { productIdsOf } from '../../selling/orders/price-order.ts';
+import { readProducts } from '../../catalogue/stock/stock.ts';
 import { getOrder } from '../../selling/orders/read-orders.ts';
 import { type Printable, printDocument } from './pages.tsx';
 import { beside, boxed, fact, fixed, label, sized, stack, words } from './parts.tsx';
@@ -105,7 +106,7 @@ async function taxOn(
   }
   const placeOfSupply = (order.shipTo ?? (await buyerOf(scope, order))).stateCode;
   const taxMode = order.replacesOrderId ? 'none' : taxModeFor(scope.business, placeOfSupply);
-  return { placeOfSupply, taxMode, rates: await readCatalogue(scope, productIdsOf(order.lines)) };
+  return { placeOfSupply, taxMode, rates: await readProducts(scope, productIdsOf(order.lines)) };
 }
 
 /** A replacement is free and bears no tax, but travels at the price that the goods it replaces were sold for. */

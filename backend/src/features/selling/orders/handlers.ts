@@ -8,7 +8,8 @@ import { confirmDraft, editDraft, honourQuotes, lockDraft } from './drafts.ts';
 import { orderTermsOf } from './order-terms.ts';
 import { placeOrder } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
-import { productIdsOf, readCatalogue } from './price-order.ts';
+import { productIdsOf } from './price-order.ts';
+import { readProducts } from '../../catalogue/stock/stock.ts';
 import { getOrder, listOrders } from './read-orders.ts';
 
 export const orderHandlers = implement(orderApi, {
@@ -17,7 +18,7 @@ export const orderHandlers = implement(orderApi, {
   getOrder: (scope, { id }) => getOrder(scope, id),
 
   async listOrderProducts(scope, { id }) {
-    const catalogue = await readCatalogue(scope, productIdsOf((await getOrder(scope, id)).lines));
+    const catalogue = await readProducts(scope, productIdsOf((await getOrder(scope, id)).lines));
     return { items: [...catalogue.values()], nextCursor: null };
   },
 

@@ -5,7 +5,8 @@ import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { withUnbilled } from '../../catalogue/balances/unbilled.ts';
 import { linesOfOrders } from './orders.ts';
-import { ownPricesOf, productIdsOf, readCatalogue } from './price-order.ts';
+import { ownPricesOf, productIdsOf } from './price-order.ts';
+import { readProducts } from '../../catalogue/stock/stock.ts';
 
 export async function unbilledOf(scope: Scope, id: string): Promise<number> {
   return (await withUnbilled(scope, { id })).unbilled;
@@ -23,7 +24,7 @@ export async function orderTermsOf(scope: Scope, customerId: string): Promise<Or
   const lastLines = last
     ? (await linesOfOrders(scope, [last.id])).filter(({ unitPrice }) => unitPrice > 0)
     : [];
-  const catalogue = await readCatalogue(scope, productIdsOf(lastLines));
+  const catalogue = await readProducts(scope, productIdsOf(lastLines));
   return {
     ...((await ownPricesOf(scope, customerId)) ?? { prices: {} }),
     unbilled: await unbilledOf(scope, customerId),

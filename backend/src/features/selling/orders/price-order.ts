@@ -6,15 +6,14 @@ import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { priceSale, taxModeFor, type Totals } from '@pedhi/core/rules/pricing';
 import { fitsUnit } from '@pedhi/core/rules/quantity';
 import { sql } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
-import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { CustomerRow } from '../../catalogue/balances/balances.ts';
 import { pricesFor } from '../customer-prices/customer-prices.ts';
 import type { BatchRow } from '../../catalogue/stock/book.ts';
 import { usualPriceOf } from './batch-prices.ts';
-import type { ProductRow } from '../../catalogue/stock/stock.ts';
+import { type ProductRow, readProducts } from '../../catalogue/stock/stock.ts';
 import type { OrderLineRow, OrderRow } from './orders.ts';
 
 export type PricedLine = OrderLineRow & { usualPrice: number; batchNumber: string | null };
@@ -31,20 +30,8 @@ export type CustomerPriceList = PriceList & { customer: CustomerRow };
 
 type BillTerms = Pick<OrderRow, 'id' | 'placeOfSupply' | 'billDiscount' | 'shipping' | 'replacesOrderId'>;
 
-const selectProducts = prepared<{ ids: string[] }>()((db, { ids }) =>
-  db
-    .select()
-    .from(products)
-    .where(sql`${products.id} = any(${ids})`),
-);
-
 export function productIdsOf(lines: readonly { productId: string }[]): string[] {
   return [...new Set(lines.map(({ productId }) => productId))];
-}
-
-/** Takes no lock, so that writing a draft never waits for a sale. */
-export async function readCatalogue({ db }: Scope, ids: string[]): Promise<Catalogue> {
-  return new Map((await selectProducts(db, { ids })).map((product) => [product.id, product]));
 }
 
 export async function ownPricesOf(scope: Scope, customerId: string): Promise<PriceList['ownPrices']> {
@@ -62,7 +49,7 @@ export async function readPriceLists(
     .from(customers)
     .where(sql`${customers.id} = any(${sql.param(ids)})`);
   const buyers = new Map(rows.map((customer) => [customer.id, customer]));
-  const catalogue = await readCatalogue(scope, productIdsOf(wanted.flatMap(({ lines }) => lines)));
+  const catalogue = await readProducts(scope, productIdsOf(wanted.flatMap(({ lines }) => lines)));
   const prices = await pricesFor(scope, ids);
   return (id) => ({ customer: found([buyers.get(id)]), catalogue, ownPrices: prices.get(id) });
 }
