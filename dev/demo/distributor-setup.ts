@@ -20,6 +20,7 @@ export const DISTRIBUTOR: Firm = {
     address: '27 New Tharagupet, Chamarajpet, Bengaluru 560002',
     phone: '9000010001',
   },
+  fssai: '11225333000417',
   tradeFeatures: ['packs', 'customer_prices', 'credit_limits', 'godowns', 'batches'],
   invoicing: {
     prefix: 'KD',
@@ -50,6 +51,11 @@ export interface Distributor extends Stage, Team {
 export const packOf = ({ packSize }: Pick<Product, 'packSize'>): number => packSize ?? 25;
 export const PACKS_KEPT = 60;
 
+const companyOf = (name: string): string => nth(/^(Manju Hills|\S+)/.exec(name) ?? [], 0);
+/** Leaves the shop a fifth, and ends in a round ₹5. */
+const mrpOf = (rupees: number, gstRate: number): number =>
+  Math.ceil((rupees * (1 + gstRate / 100) * 1.2) / 5) * 5_00;
+
 function addGoods(manager: Person): Promise<Product[]> {
   const adding = Object.entries(GOODS).flatMap(([category, goods]) =>
     goods.map(async ([sku, name, hsn, rupees, gstRate, packSize]) => {
@@ -58,6 +64,7 @@ function addGoods(manager: Person): Promise<Product[]> {
         ...{ sku, name, hsn, gstRate, packSize, category },
         unit: packSize ? 'pcs' : 'kg',
         price: rupees * 100,
+        ...(packSize && { company: companyOf(name), mrp: mrpOf(rupees, gstRate) }),
         openingStock: packOf({ packSize }) * PACKS_KEPT,
         lowStockAt: packOf({ packSize }) * 3,
         listedInStore: look !== undefined,

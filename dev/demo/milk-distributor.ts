@@ -18,6 +18,7 @@ export const MILK_DISTRIBUTOR: Firm = {
     address: '9 Dairy Circle, Hosur Road, Bengaluru 560029',
     phone: '9000010003',
   },
+  fssai: '21225187002093',
   tradeFeatures: ['containers', 'standing_orders'],
   invoicing: { prefix: 'MM', dueDays: 5, upiId: 'munjanemilk@example' },
   age: 11,

@@ -15,6 +15,7 @@ import { type Random, seededRandom } from './random.ts';
 
 export interface Firm {
   identity: { legalName: string; gstin: string; address: string; phone: string };
+  fssai?: string;
   tradeFeatures: TradeFeature[];
   invoicing: InvoiceSettingsChanges;
   /** How many days ago it began to use Pedhi. */
@@ -72,7 +73,7 @@ export async function openFirm(stage: Stage, founder: Person, firm: Firm): Promi
   const { id } = await founder.call(businessApi.createBusiness, { ...firm.identity, stateCode: '29' });
   const owner = founder.in(id);
   await owner.call(businessApi.installApp, { appKey: 'gst_invoicing' });
-  await owner.call(businessApi.updateBusiness, { tradeFeatures: firm.tradeFeatures });
+  await owner.call(businessApi.updateBusiness, { fssai: firm.fssai, tradeFeatures: firm.tradeFeatures });
   await owner.call(invoiceSettingsApi.updateInvoiceSettings, firm.invoicing);
   return owner;
 }

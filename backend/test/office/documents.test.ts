@@ -7,6 +7,8 @@ import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { productApi } from '@pedhi/core/api/catalogue/products';
+import { stockApi } from '@pedhi/core/api/catalogue/stock';
+import { orderApi } from '@pedhi/core/api/selling/orders';
 import { returnApi } from '@pedhi/core/api/store/returns';
 import { expect, test } from 'vitest';
 import { line, openBilling } from '../support/billing.ts';
@@ -191,4 +193,26 @@ test("an exchange's replacement travels at its real value on a challan, and gets
   expect(await owner.attempt(invoiceApi.createInvoice, { orderId: replacement.id })).toMatchObject(
     refused(409, 'replacement_not_billable'),
   );
+});
+
+test('a trade bill shows the FSSAI number, and the MRP, cases and batches as they stood at issue', async () => {
+  const { owner, customer, addProduct, print } = await openPress();
+  await owner.call(businessApi.updateBusiness, { fssai: '1122 3344 5566 77' });
+  const { id: productId } = await addProduct({ mrp: 150_00, packSize: 12, openingStock: 0, unit: 'packet' });
+  await owner.call(stockApi.receiveGoods, {
+    lines: [
+      { productId, qty: 20, batch: { number: 'a1', mrp: 140_00, expiresOn: '2090-03-31' } },
+      { productId, qty: 20, batch: { number: 'b2' } },
+    ],
+  });
+  const wanted = { customerId: customer.id, lines: [{ productId, qty: 29 }], confirm: true };
+  const { id: orderId } = await owner.call(orderApi.createOrder, wanted);
+  const invoice = await owner.call(invoiceApi.createInvoice, { orderId });
+  await owner.call(productApi.updateProduct, { id: productId, mrp: 160_00, packSize: 6 });
+  await owner.call(businessApi.updateBusiness, { fssai: null });
+  expectAll(await print(documentApi.printInvoice, invoice), [
+    'FSSAI 11223344556677',
+    'Batch A1 × 20, expiry 31 March 2090, MRP 140.00; Batch B2 × 9',
+    '140.00 / 150.00 29 packets 2 cases + 5',
+  ]);
 });

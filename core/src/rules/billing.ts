@@ -10,6 +10,7 @@ interface BilledLine extends Required<SaleLine>, TaxAmounts {
   description: string;
   hsn: string;
   unit: Unit;
+  batches?: { batchId: string; qty: number }[];
 }
 
 export interface BilledDay<Line> {
@@ -22,6 +23,13 @@ export interface BilledDay<Line> {
 
 export function withTax({ taxable, cgst, sgst, igst }: TaxAmounts): number {
   return taxable + cgst + sgst + igst;
+}
+
+function mergeBatches<Batch extends { batchId: string; qty: number }>(batches: Batch[]): Batch[] {
+  return groupsOf(batches, ({ batchId }) => batchId).map((same) => ({
+    ...same[0],
+    qty: addQuantities(...same.map(({ qty }) => qty)),
+  }));
 }
 
 /** Lines that sell the same thing on the same terms. */
@@ -42,6 +50,7 @@ export function mergeLines<Line extends BilledLine>(lines: readonly Line[]): Lin
     ...like[0],
     qty: addQuantities(...like.map((line) => line.qty)),
     discount: sumBy(like, (line) => line.discount),
+    ...(like[0].batches && { batches: mergeBatches(like.flatMap(({ batches = [] }) => batches)) }),
     ...sumAmounts(like),
   }));
 }

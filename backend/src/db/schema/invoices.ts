@@ -112,6 +112,9 @@ export const invoiceLines = pgTable(
     /** The order line that this bills. */
     orderId: uuid(),
     orderPosition: integer(),
+    /** The product's, at issue. */
+    mrp: paise(),
+    packSize: integer(),
     batches: jsonb().$type<BilledBatch[]>().notNull().default([]),
     cancelled: boolean().notNull().default(false),
   },

@@ -103,7 +103,12 @@ const billedBatch = z.object({
 });
 export type BilledBatch = z.infer<typeof billedBatch>;
 
-const billedLine = documentLine.extend({ orderId: z.string().nullable(), batches: z.array(billedBatch) });
+const billedLine = documentLine.extend({
+  orderId: z.string().nullable(),
+  mrp: z.number().nullable(),
+  packSize: z.number().nullable(),
+  batches: z.array(billedBatch),
+});
 const charges = { billDiscount: z.number(), shipping: z.number(), shipTo: shipTo.nullable() };
 
 const bill = sale.extend({ ...charges, lines: z.array(billedLine), orders: z.array(billedOrder) });

@@ -2,11 +2,10 @@
 import { type Bill, type BlankInvoice, refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import { refuse } from '@pedhi/core/api/refusals';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
-import { chargesGst, priceSale, taxModeFor, type UntaxedKind } from '@pedhi/core/rules/pricing';
-import { inArray } from 'drizzle-orm';
-import { products } from '../../../db/schema/products.ts';
+import { chargesGst, priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
 import type { Scope } from '../../../db/scope.ts';
 import type { CustomerRow } from '../../catalogue/balances/balances.ts';
+import { type ProductRow, readProducts } from '../../catalogue/stock/stock.ts';
 import { requireGstRate } from '../../team/businesses/businesses.ts';
 import { partyOf } from './parties.ts';
 
@@ -15,20 +14,20 @@ export interface Draft extends Bill {
   fromStock?: boolean;
 }
 
-async function untaxedKindsOf({ db }: Scope, productIds: string[]): Promise<Map<string | null, UntaxedKind>> {
+async function namedProducts(
+  scope: Scope,
+  productIds: string[],
+): Promise<ReadonlyMap<string | null, ProductRow>> {
   if (productIds.length === 0) return new Map();
-  const named = await db
-    .select({ id: products.id, untaxedKind: products.untaxedKind })
-    .from(products)
-    .where(inArray(products.id, productIds));
-  if (named.length < new Set(productIds).size) throw refuse.not_found();
-  return new Map(named.map(({ id, untaxedKind }) => [id, untaxedKind]));
+  const named = await readProducts(scope, productIds);
+  if (named.size < new Set(productIds).size) throw refuse.not_found();
+  return named;
 }
 
 export async function draftBlank(scope: Scope, customer: CustomerRow, typed: BlankInvoice): Promise<Draft> {
   const { business } = scope;
   const { placeOfSupply = customer.stateCode, billDiscount = 0, shipping = 0 } = typed;
-  const untaxedKinds = await untaxedKindsOf(
+  const named = await namedProducts(
     scope,
     typed.lines.flatMap(({ productId }) => productId ?? []),
   );
@@ -36,13 +35,17 @@ export async function draftBlank(scope: Scope, customer: CustomerRow, typed: Bla
     if (business.gstin && !hsn) throw refuseInvoice.hsn_needed({ description: line.description });
     if (chargesGst(business)) requireGstRate(business, line.gstRate);
     if (line.qty * line.unitPrice > MAX_PAISE) throw refuse.total_too_large();
+    const product = named.get(productId);
+    const inItsUnit = product?.unit === line.unit ? product : undefined;
     return {
       ...line,
       productId,
       hsn: hsn ?? '',
-      untaxedKind: untaxedKind ?? untaxedKinds.get(productId) ?? 'exempt',
+      untaxedKind: untaxedKind ?? product?.untaxedKind ?? 'exempt',
       orderId: null,
       orderPosition: null,
+      mrp: inItsUnit?.mrp ?? null,
+      packSize: inItsUnit?.packSize ?? null,
       batches: [],
     };
   });

@@ -8,10 +8,11 @@ import { type SaleStep, stepsToSubtotal } from '@pedhi/core/rules/sale-steps';
 import { stateTaxName } from '@pedhi/core/rules/states';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { UNIT_FACTS } from '@pedhi/core/rules/units';
+import { batchesOf, casesOf, mrpsOf, type Packets } from './packet-parts.ts';
 import { beside, boxed, fact, fixed, label, type Part, present, sized, stack, words } from './parts.tsx';
 import { type Column, table } from './table.tsx';
 
-type SoldLine = Omit<DocumentLine, 'untaxedKind' | 'productId'>;
+type SoldLine = Omit<DocumentLine, 'untaxedKind' | 'productId'> & Packets;
 
 export interface PrintedSale extends Totals {
   lines: SoldLine[];
@@ -75,9 +76,15 @@ export function itemsTable(sale: PrintedSale): Part {
   const taxed = taxesOf(sale).length > 0;
   return table<SoldLine>(lines, [
     serialColumn,
-    { head: 'Item', kind: 'wide', cell: (line) => line.description, remark: termsOf },
+    {
+      head: 'Item',
+      kind: 'wide',
+      cell: (line) => line.description,
+      remark: (line) => [batchesOf(line), termsOf(line)].filter(Boolean).join(' · '),
+    },
     lines.some((line) => line.hsn) && { head: 'HSN/SAC', cell: (line) => line.hsn },
-    { head: 'Quantity', kind: 'figures', cell: quantityOf },
+    lines.some((line) => mrpsOf(line)) && { head: 'MRP (₹)', kind: 'figures', cell: mrpsOf },
+    { head: 'Quantity', kind: 'figures', cell: quantityOf, remark: casesOf },
     amountColumn('Rate', (line) => line.unitPrice),
     lines.some((line) => line.discount > 0) && amountColumn('Discount', (line) => line.discount || null),
     amountColumn('Amount', lineAmount),
