@@ -631,4 +631,6 @@ CREATE POLICY "own_business" ON "gstr2b_decisions" AS PERMISSIVE FOR ALL TO "ped
 CREATE POLICY "own_business" ON "gstr2b_documents" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "gstr2b_months" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "opening_credits" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
-REVOKE DELETE ON expenses, money_accounts, money_transfers FROM pedhi_business;
+REVOKE DELETE ON expenses, money_accounts, money_transfers FROM pedhi_business;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD COLUMN "mrp" bigint;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD COLUMN "pack_size" integer;

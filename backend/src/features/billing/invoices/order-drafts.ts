@@ -109,6 +109,7 @@ export async function draftForOrders(
     ...line,
     description: line.name,
     orderPosition: line.position,
+    mrp: catalogue.get(line.productId)?.mrp ?? null,
   }));
   requireWithinMrp(billedLines, catalogue);
 

@@ -16,7 +16,7 @@ import type { ProductRow } from '../../catalogue/stock/stock.ts';
 export type OrderRow = typeof orders.$inferSelect;
 /** `gstRate` is the product's rate when ordered, even where the seller charged none. */
 export type OrderLineRow = typeof orderLines.$inferSelect &
-  Pick<ProductRow, 'name' | 'hsn' | 'unit' | 'untaxedKind' | 'mrp' | 'packSize' | 'containerId'>;
+  Pick<ProductRow, 'name' | 'hsn' | 'unit' | 'untaxedKind' | 'packSize' | 'containerId'>;
 
 type Movable = Pick<OrderRow, 'id' | 'number' | 'status'>;
 
@@ -54,9 +54,9 @@ export async function lockOrder(scope: Scope, id: string): Promise<OrderRow> {
 
 /** One flat list, by order id and then position. */
 export function linesOfOrders({ db }: Scope, ids: string[]): Promise<OrderLineRow[]> {
-  const { name, hsn, unit, untaxedKind, mrp, packSize, containerId } = products;
+  const { name, hsn, unit, untaxedKind, packSize, containerId } = products;
   return db
-    .select({ ...getTableColumns(orderLines), name, hsn, unit, untaxedKind, mrp, packSize, containerId })
+    .select({ ...getTableColumns(orderLines), name, hsn, unit, untaxedKind, packSize, containerId })
     .from(orderLines)
     .innerJoin(products, eq(products.id, orderLines.productId))
     .where(inArray(orderLines.orderId, ids))
