@@ -633,4 +633,108 @@ CREATE POLICY "own_business" ON "gstr2b_months" AS PERMISSIVE FOR ALL TO "pedhi_
 CREATE POLICY "own_business" ON "opening_credits" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 REVOKE DELETE ON expenses, money_accounts, money_transfers FROM pedhi_business;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD COLUMN "mrp" bigint;--> statement-breakpoint
-ALTER TABLE "invoice_lines" ADD COLUMN "pack_size" integer;
+ALTER TABLE "invoice_lines" ADD COLUMN "pack_size" integer;--> statement-breakpoint
+CREATE TABLE "outlet_return_lines" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"return_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"reported_qty" numeric(15, 3) NOT NULL,
+	"reported_condition" text NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"condition" text NOT NULL,
+	"unmatched_qty" numeric(15, 3) DEFAULT 0 NOT NULL,
+	"value" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "outlet_return_lines_pk" PRIMARY KEY("business_id","return_id","position")
+);--> statement-breakpoint
+ALTER TABLE "outlet_return_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "outlet_returns" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "outlet_returns_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"number" text NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"note" text,
+	"trip_id" uuid,
+	"created_by" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"reject_reason" text,
+	"place_id" uuid,
+	"credits" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "outlet_returns_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "outlet_returns" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "van_loads" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "van_loads_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"trip_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"seller" jsonb NOT NULL,
+	"vehicle_number" text,
+	"lines" jsonb NOT NULL,
+	"value" bigint NOT NULL,
+	"created_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "van_loads_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "van_loads" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "van_sales" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "van_sales_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"trip_id" uuid NOT NULL,
+	"note_number" text NOT NULL,
+	"usual_total" bigint NOT NULL,
+	"collected" bigint NOT NULL,
+	"method" text NOT NULL,
+	"swaps" jsonb NOT NULL,
+	"late" boolean NOT NULL,
+	CONSTRAINT "van_sales_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "van_sales" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "van_trips" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "van_trips_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"number" text NOT NULL,
+	"van_id" uuid NOT NULL,
+	"salesperson_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"settled_at" timestamp (3) with time zone,
+	"settled_by" uuid,
+	"counts" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"empties" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"handover_id" uuid,
+	"left_at_place_id" uuid,
+	CONSTRAINT "van_trips_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "van_trips" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "outlet_return_lines" ADD CONSTRAINT "outlet_return_lines_return_id_fk" FOREIGN KEY ("business_id","return_id") REFERENCES "public"."outlet_returns"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlet_return_lines" ADD CONSTRAINT "outlet_return_lines_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlet_returns" ADD CONSTRAINT "outlet_returns_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlet_returns" ADD CONSTRAINT "outlet_returns_trip_id_fk" FOREIGN KEY ("business_id","trip_id") REFERENCES "public"."van_trips"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlet_returns" ADD CONSTRAINT "outlet_returns_place_id_fk" FOREIGN KEY ("business_id","place_id") REFERENCES "public"."places"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "van_loads" ADD CONSTRAINT "van_loads_trip_id_fk" FOREIGN KEY ("business_id","trip_id") REFERENCES "public"."van_trips"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "van_sales" ADD CONSTRAINT "van_sales_id_fk" FOREIGN KEY ("business_id","id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "van_sales" ADD CONSTRAINT "van_sales_trip_id_fk" FOREIGN KEY ("business_id","trip_id") REFERENCES "public"."van_trips"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "van_trips" ADD CONSTRAINT "van_trips_van_id_fk" FOREIGN KEY ("business_id","van_id") REFERENCES "public"."places"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "van_trips" ADD CONSTRAINT "van_trips_left_at_place_id_fk" FOREIGN KEY ("business_id","left_at_place_id") REFERENCES "public"."places"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "van_trips" ADD CONSTRAINT "van_trips_handover_id_fk" FOREIGN KEY ("business_id","handover_id") REFERENCES "public"."cash_handovers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "outlet_returns_newest" ON "outlet_returns" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "outlet_returns_by_status" ON "outlet_returns" USING btree ("business_id","status","seq");--> statement-breakpoint
+CREATE INDEX "outlet_returns_by_trip" ON "outlet_returns" USING btree ("business_id","trip_id") WHERE trip_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "van_loads_by_number" ON "van_loads" USING btree ("business_id","number");--> statement-breakpoint
+CREATE INDEX "van_loads_by_trip" ON "van_loads" USING btree ("business_id","trip_id");--> statement-breakpoint
+CREATE INDEX "van_sales_by_trip" ON "van_sales" USING btree ("business_id","trip_id");--> statement-breakpoint
+CREATE INDEX "van_trips_newest" ON "van_trips" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "van_trips_out_by_van" ON "van_trips" USING btree ("business_id","van_id") WHERE settled_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "van_trips_out_by_salesperson" ON "van_trips" USING btree ("business_id","salesperson_id") WHERE settled_at is null;--> statement-breakpoint
+CREATE POLICY "own_business" ON "outlet_return_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "outlet_returns" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "van_loads" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "van_sales" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "van_trips" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));

@@ -18,6 +18,7 @@ const GRANTS = {
   'routes.read': ['store_manager', 'salesperson'],
   'routes.manage': ['store_manager'],
   'duty.work': ['salesperson'],
+  'returns.record': ['store_manager', 'salesperson', 'delivery'],
   'tracking.read': ['store_manager'],
   'deliveries.work': ['store_manager', 'delivery'],
   'deliveries.manage': ['store_manager'],

@@ -27,6 +27,7 @@ import { ledgerEntries } from '../../../db/schema/ledger.ts';
 import { memberships } from '../../../db/schema/members.ts';
 import { moneyAccounts, moneyTransfers } from '../../../db/schema/money-accounts.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
+import { outletReturnLines, outletReturns } from '../../../db/schema/outlet-returns.ts';
 import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
 import {
@@ -51,6 +52,7 @@ import { batches, places, stockLevels, stockMovements } from '../../../db/schema
 import { storeAddresses, storeOrders, storeSettings } from '../../../db/schema/store.ts';
 import { supplierEmpties, supplierPayments, suppliers } from '../../../db/schema/suppliers.ts';
 import { duties, locationPings } from '../../../db/schema/tracking.ts';
+import { vanLoads, vanSales, vanTrips } from '../../../db/schema/van-sales.ts';
 
 export const EXPORTED_TABLES: PgTable[] = [
   installedApps,
@@ -110,6 +112,11 @@ export const EXPORTED_TABLES: PgTable[] = [
   storeOrders,
   duties,
   locationPings,
+  vanTrips,
+  vanLoads,
+  vanSales,
+  outletReturns,
+  outletReturnLines,
   suppliers,
   supplierPayments,
   supplierEmpties,
