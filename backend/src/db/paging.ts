@@ -3,7 +3,7 @@ import { anyText, id } from '@pedhi/core/api/fields';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
 import { cleanPhone, isPhone } from '@pedhi/core/rules/phone';
 import { latinDigits } from '@pedhi/core/rules/typed-number';
-import { and, asc, Column, desc, is, like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, Column, desc, is, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Db } from './connection.ts';
