@@ -1,5 +1,6 @@
 // A business with few products and customers, so that its writers keep meeting on the same rows.
 import { businessApi } from '@pedhi/core/api/team/businesses';
+import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { storeApi } from '@pedhi/core/api/store/store';
@@ -33,6 +34,7 @@ export async function openFirm(serverUrl, inboxServerUrl, invoiceOnDispatch) {
     Promise.all(CUSTOMERS.map((customer, index) => addCustomer({ ...customer, name: `Outlet ${index}` }))),
     owner.call(storeApi.updateStoreSettings, { shippingCharge: 40_00 }),
   ]);
+  const van = await owner.call(godownApi.createPlace, { name: 'Van', kind: 'van' });
   const customerIds = customers.map((customer) => customer.id);
   await owner.call(routeApi.createRoute, {
     name: 'Beat',
@@ -45,6 +47,7 @@ export async function openFirm(serverUrl, inboxServerUrl, invoiceOnDispatch) {
     owner,
     seller,
     driver,
+    van,
     products,
     customerIds,
     storePath: new URL(store.url).pathname,

@@ -1,4 +1,6 @@
 // What people do with goods. A step takes records from the piles that earlier steps left, and leaves its own.
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
@@ -178,6 +180,33 @@ export const GOODS_STEPS = {
     (turn) => {
       const lines = someLines(turn).map((line) => ({ ...line, qty: line.qty * 4 }));
       return turn.send(stockApi.receiveGoods, { lines, note: mark() });
+    },
+  ],
+  moveGoods: [
+    2,
+    (turn) => {
+      const { chance, firm, send } = turn;
+      const [fromPlaceId, toPlaceId] = chance.oneIn(3) ? [firm.van.id, firm.id] : [firm.id, firm.van.id];
+      return send(godownApi.transferStock, { fromPlaceId, toPlaceId, lines: someLines(turn) });
+    },
+  ],
+  sellOverCounter: [
+    2,
+    async ({ chance, firm, customerId, send, put }) => {
+      const {
+        id: productId,
+        name: description,
+        hsn,
+        unit,
+        price: unitPrice,
+        gstRate,
+      } = chance.pick(firm.products);
+      const lines = [{ productId, description, hsn, unit, unitPrice, gstRate, qty: 3 }];
+      const placeId = chance.oneIn(2) ? firm.van.id : null;
+      put(
+        'invoices',
+        await send(invoiceApi.createInvoice, { customerId, lines, fromStock: true, placeId, note: mark() }),
+      );
     },
   ],
   // Everything else moves rice by the half kilo, so a count with grams of its own always changes the stock.

@@ -25,6 +25,10 @@ const RULES = {
     where ${sum('reserved_change', MOVED)} not between ${sum('qty', `${LINES} and o.status in ('confirmed', 'scheduled')`)}
       and ${sum('qty', `${LINES} and o.status in ('confirmed', 'scheduled')`)}
       + ${sum('refused_qty', `${LINES} and exists (select from deliveries d where (d.business_id, d.order_id) = (o.business_id, o.id) and d.status = 'delivered')`)}`,
+  'a typed invoice has taken from stock what it still bills': `select id from invoices i where from_stock
+    and ${sum('-on_hand_change', 'stock_movements where (business_id, invoice_id) = (i.business_id, i.id)')}
+      not between ${sum('qty', `invoice_lines where invoice_id = i.id and product_id is not null and not cancelled and i.credited = 0`)}
+      and ${sum('qty', 'invoice_lines where invoice_id = i.id and product_id is not null and not cancelled')}`,
   'goods leave once, and those that came back are restocked once': `select id from orders o
     where ${sum('-on_hand_change', `${MOVED} and kind <> 'write_off'`)}
       <> ${sum('qty - refused_qty', `${LINES} and o.status in ('out_for_delivery', 'delivered', 'returned')`)}

@@ -133,7 +133,7 @@ test("a van's goods are not for the godown's orders, and only an empty place clo
 });
 
 test('the earliest expiry goes first unless a manager chooses, and the invoice keeps the batches that it billed', async () => {
-  const { owner, receive, order, levels, shelf } = await openGodown();
+  const { owner, receive, order, schedule, levels, shelf } = await openGodown();
   await receive(5, batch('LATE', 90, { mrp: 130_00 }));
   await receive(3, batch('SOON', 20, { mrp: 120_00 }));
   expect((await owner.call(homeApi.getHome, {})).figures.expiringBatches.count).toBe(1);
@@ -141,7 +141,11 @@ test('the earliest expiry goes first unless a manager chooses, and the invoice k
     { number: 'SOON', onHand: 3 },
   ]);
   const [soon, late] = await levels();
-  await order(1, { batchId: late.batchId });
+  const chosen = await order(1, { batchId: late.batchId });
+  await schedule(chosen);
+  const toPull = [{ placeName: 'Main godown', batchNumber: 'LATE', qty: 1 }];
+  expect((await owner.call(godownApi.listGoodsToPick, { id: chosen.id })).items).toMatchObject(toPull);
+  expect((await owner.call(deliveryApi.getLoadSheet, { date: today() })).lots).toMatchObject(toPull);
   const invoice = await owner.call(invoiceApi.createInvoice, { orderId: (await order(4)).id });
   expect(await shelf()).toEqual(['SOON saleable 3/3', 'LATE saleable 5/2']);
   await owner.call(batchApi.updateBatch, { id: soon.batchId, number: 'S-1', mrp: 125_00 });

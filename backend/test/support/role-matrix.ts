@@ -36,7 +36,11 @@ const IN_A_BUSINESS = [
   ],
   [[MANAGER], GOODS, 'createProduct updateProduct receiveGoods countStock writeOffStock importProducts'],
   [[MANAGER, ACCOUNTANT, SELLER], GOODS, 'listPlaces listStock getProductStock listBatches getBatch'],
-  [[MANAGER], GOODS, 'createPlace updatePlace saveCount transferStock setAsideStock updateBatch'],
+  [
+    [MANAGER],
+    GOODS,
+    'listGoodsToPick createPlace updatePlace saveCount transferStock setAsideStock updateBatch',
+  ],
   [[MANAGER], GOODS, 'setCustomerPrice removeCustomerPrice'],
 
   // Customers, and the containers that they hold

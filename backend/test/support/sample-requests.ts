@@ -143,7 +143,7 @@ function ofOrders({ batch, product, customer, order, draft, confirmed, standingO
   const { id } = standingOrder;
   return {
     listOrders: [page, { ...page, status: 'open', source: 'field', customerId, uninvoiced: true }],
-    ...each('getOrder listOrderProducts printPackingSlip printChallan', idOf(order)),
+    ...each('getOrder listOrderProducts listGoodsToPick printPackingSlip printChallan', idOf(order)),
     createOrder: {
       id: NEW_ID,
       customerId,
@@ -379,7 +379,17 @@ function ofStore({ product, photo, confirmed, packed, shipped, received, returnR
 
 /** By endpoint name, the requests as the sample business's member in `role` would send them. */
 export function sampleRequests(made, role = 'owner') {
-  const groups = [ofAccounts, ofCatalogue, ofOrders, ofFieldWork, ofBilling, ofBuying, ofPayments, ofBooks, ofStore];
+  const groups = [
+    ofAccounts,
+    ofCatalogue,
+    ofOrders,
+    ofFieldWork,
+    ofBilling,
+    ofBuying,
+    ofPayments,
+    ofBooks,
+    ofStore,
+  ];
   const samples = groups.flatMap((group) => Object.entries(group(made, role)));
   return Object.fromEntries(samples.map(([name, inputs]) => [name, [inputs].flat()]));
 }

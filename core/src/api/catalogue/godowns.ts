@@ -54,6 +54,16 @@ const stockedProduct = z.object({
 });
 export type StockedProduct = z.infer<typeof stockedProduct>;
 
+export const pickedLot = z.object({
+  productId: z.string(),
+  name: z.string(),
+  unit: z.enum(UNITS),
+  placeName: z.string(),
+  batchNumber: z.string().nullable(),
+  qty: z.number(),
+});
+export type PickedLot = z.infer<typeof pickedLot>;
+
 export const STOCK_FILTERS = ['on_hand', 'unsaleable', 'all'] as const;
 
 const countedLot = z.object({
@@ -116,6 +126,14 @@ export const godownApi = endpoints({
     summary: 'Read what is on hand and reserved of one product, by place, batch and condition',
     input: field.byId,
     output: stockedProduct,
+  },
+  listGoodsToPick: {
+    ...READ,
+    access: 'orders.manage',
+    path: '/orders/:id/goods',
+    summary: "List the places and batches that an order's goods come from",
+    input: field.byId,
+    output: pageOf(pickedLot),
   },
   saveCount: {
     ...MANAGE,

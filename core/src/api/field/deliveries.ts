@@ -12,6 +12,7 @@ import { UNITS } from '../../rules/quantity.ts';
 import { bulkResult, manyIds } from '../bulk.ts';
 import { containerCount, MAX_CONTAINER_KINDS } from './containers.ts';
 import { delivery, deliveryDetail } from './delivery-records.ts';
+import { pickedLot } from '../catalogue/godowns.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { pageOf, pageQuery } from '../paging.ts';
@@ -54,6 +55,8 @@ export type LoadLine = z.infer<typeof loadLine>;
 const loadSheet = z.object({
   stops: z.number(),
   lines: z.array(loadLine),
+  /** Where the lines' goods are pulled from, in a business with godowns or batches. */
+  lots: z.array(pickedLot).optional(),
   /** From the deliveries that were finished that day. A sheet that release 1.0 gave, or saved on a phone, has none. */
   back: z
     .object({

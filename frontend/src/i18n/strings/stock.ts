@@ -61,6 +61,7 @@ export const stock = {
   anotherBatch: { en: 'Found another batch', hi: 'दूसरा बैच मिला' },
   countedInBatch: { en: 'Counted in this batch', hi: 'इस बैच में निकला' },
 
+  toPick: { en: 'Goods to pull', hi: 'कौन-सा माल निकालें' },
   whichGoods: { en: 'Which goods', hi: 'कौन-सा माल' },
   whatToDo: { en: 'What to do with them', hi: 'इसका क्या करें' },
   'do.write_off': { en: 'Take out of stock', hi: 'स्टॉक से निकालें' },

@@ -15,6 +15,7 @@ import { count, countFree } from './counts.ts';
 import { receive, setAside, takeOut, transfer } from './godown.ts';
 import { pageOfMovements } from './history.ts';
 import { getBatch, getProductStock, lastWarningDay, pageOfBatches, pageOfStock } from './levels.ts';
+import { pickList } from './pick-list.ts';
 import { createPlace, listPlaces, updatePlace } from './places.ts';
 
 const productStockHandlers = implement(stockApi, {
@@ -79,6 +80,11 @@ const godownHandlers = implement(godownApi, {
     }),
 
   getProductStock: (scope, { id }) => getProductStock(scope, id),
+
+  async listGoodsToPick(scope, { id }) {
+    found(await scope.db.select({ id: orders.id }).from(orders).where(eq(orders.id, id)));
+    return { items: await pickList(scope, sql`array[${id}::uuid]`), nextCursor: null };
+  },
 
   saveCount: async (scope, { placeId, reason, lines }) => ({
     products: await changeByHand(scope, { sourceKind: 'count', reason, lines }, (book, source) =>

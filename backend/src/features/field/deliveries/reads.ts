@@ -16,6 +16,7 @@ import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deli
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
+import { pickList } from '../../catalogue/stock/pick-list.ts';
 import type { MemberScope } from '../../../db/scope.ts';
 import { memberName } from '../../team/members/members.ts';
 import { owedOnOrderOf, withOwed } from '../../selling/orders/owed.ts';
@@ -143,5 +144,8 @@ export async function getLoadSheet(
     .where(sql`${orderLines.orderId} = any(${loaded})`)
     .groupBy(products.businessId, productId)
     .orderBy(products.searchText);
-  return { stops: lines[0]?.stops ?? 0, lines };
+  const hasLots = scope.business.tradeFeatures.some(
+    (feature) => feature === 'godowns' || feature === 'batches',
+  );
+  return { stops: lines[0]?.stops ?? 0, lines, lots: hasLots ? await pickList(scope, loaded) : undefined };
 }

@@ -15,6 +15,7 @@ import { Screen } from '@/src/components/screen';
 import { usePacks } from '@/src/components/use-packs';
 import { useDevice } from '@/src/device/device';
 import { useStaff } from '@/src/features/team/members/staff-field';
+import { usePickWords } from '@/src/features/catalogue/stock/goods-to-pick';
 import { today, useFormat } from '@/src/i18n/use-format';
 import { PersonChips } from './person-chips';
 import { useLoadSheet } from './use-load-sheet';
@@ -27,19 +28,28 @@ interface SheetRow {
   name: string;
   quantity: string;
   packs?: string | null;
+  /** The places and batches to pull it from. */
+  from?: string;
   why?: keyof typeof WHY_BACK;
 }
 
 function useRows(sheet: LoadSheet | undefined): Record<(typeof SIDES)[number], SheetRow[]> | undefined {
   const format = useFormat();
   const inPacks = usePacks();
+  const pickWords = usePickWords();
   if (!sheet) return undefined;
+  const pulledFrom = (productId: string): string =>
+    (sheet.lots ?? [])
+      .filter((lot) => lot.productId === productId && pickWords(lot))
+      .map((lot) => `${pickWords(lot)}: ${formatQuantity(lot.qty)}`)
+      .join(', ');
   const goods = (lines: LoadLine[], why?: SheetRow['why']): SheetRow[] =>
     lines.map((line) => ({
       id: line.productId,
       name: line.name,
       quantity: format.quantity(line.qty, line.unit),
       packs: inPacks(line.qty, line),
+      from: why ? undefined : pulledFrom(line.productId),
       why,
     }));
   const { notAccepted = [], undelivered = [], empties = [] } = sheet.back ?? {};
@@ -81,8 +91,8 @@ export function LoadSheetScreen(opened: { date?: Day; assignedTo?: string }): Re
 
   function share(): Promise<void> {
     const lines = shown.map(
-      ({ name, quantity, packs, why }) =>
-        `${name}: ${packs ?? quantity}${why ? ` (${t(`back.${why}`)})` : ''}`,
+      ({ name, quantity, packs, from, why }) =>
+        `${name}: ${packs ?? quantity}${from ? ` (${from})` : ''}${why ? ` (${t(`back.${why}`)})` : ''}`,
     );
     return files.shareText([t('loadSheet'), subtitle, '', ...lines].join('\n'));
   }
@@ -110,10 +120,10 @@ export function LoadSheetScreen(opened: { date?: Day; assignedTo?: string }): Re
         list={{ ...localList(shown), ...sheet, data: rows && shown }}
         keyOf={({ id, why }) => `${id} ${why}`}
         empty={{ icon: 'clipboard', title: t(`load.${side}.none`), hint: t(`load.${side}.noneHint`) }}
-        renderRow={({ name, packs, quantity, why }) => (
+        renderRow={({ name, packs, from, quantity, why }) => (
           <ListRow
             title={name}
-            subtitle={packs}
+            subtitle={[packs, from].filter(Boolean).join(' · ')}
             amount={quantity}
             badges={why && <Badge label={t(`back.${why}`)} tone={WHY_BACK[why]} />}
           />

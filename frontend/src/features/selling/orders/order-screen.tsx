@@ -15,6 +15,7 @@ import { ReadScreen } from '@/src/components/read-states';
 import { SaleLines, SaleTotals } from '@/src/components/sale-summary';
 import { Text } from '@/src/components/text';
 import { CarrierCashRow } from '@/src/features/billing/payments/carrier-cash';
+import { GoodsToPick } from '@/src/features/catalogue/stock/goods-to-pick';
 import { useFormat } from '@/src/i18n/use-format';
 import { isBillable, RareActions, useNextActions } from './order-actions';
 import { OrderBadges } from './order-badges';
@@ -146,6 +147,7 @@ export function OrderScreen({ id }: { id: string }): ReactElement {
         <>
           <Heading order={order} />
           <Items order={order} />
+          {['confirmed', 'scheduled'].includes(order.status) && <GoodsToPick orderId={order.id} />}
           <Billing order={order} />
           <DeliveryTries tries={order.deliveries} />
           <OrderProgress order={order} />

@@ -1,0 +1,22 @@
+// Tells whoever packs or loads some orders which batch to pull, and from where.
+import type { PickedLot } from '@pedhi/core/api/catalogue/godowns';
+import { eq, type SQL, sql } from 'drizzle-orm';
+import { products } from '../../../db/schema/products.ts';
+import { batches, places, stockMovements } from '../../../db/schema/stock.ts';
+import type { Scope } from '../../../db/scope.ts';
+
+/** What the orders in that array hold or have sent out. */
+export function pickList({ db }: Scope, orderIds: SQL): Promise<PickedLot[]> {
+  const qty = sql<number>`sum(${stockMovements.reservedChange} - ${stockMovements.onHandChange})`;
+  const { id: productId, name, unit } = products;
+  return db
+    .select({ productId, name, unit, placeName: places.name, batchNumber: batches.number, qty })
+    .from(stockMovements)
+    .innerJoin(products, eq(productId, stockMovements.productId))
+    .innerJoin(places, eq(places.id, stockMovements.placeId))
+    .leftJoin(batches, eq(batches.id, stockMovements.batchId))
+    .where(sql`${stockMovements.orderId} = any(${orderIds})`)
+    .groupBy(products.businessId, productId, places.name, batches.number, batches.expiresOn)
+    .having(sql`${qty} > 0`)
+    .orderBy(products.searchText, batches.expiresOn, places.name);
+}
