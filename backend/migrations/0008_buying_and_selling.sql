@@ -737,4 +737,7 @@ CREATE POLICY "own_business" ON "outlet_return_lines" AS PERMISSIVE FOR ALL TO "
 CREATE POLICY "own_business" ON "outlet_returns" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "van_loads" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "van_sales" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
-CREATE POLICY "own_business" ON "van_trips" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));
+CREATE POLICY "own_business" ON "van_trips" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+ALTER TABLE "credit_notes" ADD COLUMN "without_gst" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "invoices" ADD COLUMN "debited_invoice_id" uuid;--> statement-breakpoint
+CREATE INDEX "invoices_by_debited" ON "invoices" USING btree ("business_id","debited_invoice_id") WHERE debited_invoice_id is not null;

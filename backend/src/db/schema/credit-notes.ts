@@ -1,11 +1,17 @@
-// Credit notes, in positive figures, against the lines of an invoice.
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+// Credit notes, in positive figures, against the lines of an invoice. A line with no quantity credits an amount.
+import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { documentColumns, documentLineColumns, invoices } from './invoices.ts';
 import { ownedBy, refersTo } from './tenancy.ts';
 
 export const creditNotes = pgTable(
   'credit_notes',
-  { ...documentColumns(), invoiceId: uuid().notNull(), reason: text().notNull() },
+  {
+    ...documentColumns(),
+    invoiceId: uuid().notNull(),
+    reason: text().notNull(),
+    /** A financial credit note: it lowers what is owed and no tax, so it is in no GST return. Its `taxMode` is `none`. */
+    withoutGst: boolean().notNull().default(false),
+  },
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.invoiceId, invoices),

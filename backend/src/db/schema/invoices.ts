@@ -1,4 +1,4 @@
-// Invoices. Parties, lines and amounts are frozen at issue.
+// Invoices, and debit notes, which fall due and are paid in the same way. Parties, lines and amounts are frozen at issue.
 import type { BilledBatch, BilledOrder, Party } from '@pedhi/core/api/billing/invoices';
 import type { ShipTo } from '@pedhi/core/api/selling/orders';
 import { INVOICE_STATUSES } from '@pedhi/core/rules/invoice-states';
@@ -79,6 +79,8 @@ export const invoices = pgTable(
     cancelReason: text(),
     /** The cancelled invoice that this one corrects. */
     replacesInvoiceId: uuid(),
+    /** Set on a debit note: the invoice that charged too little. Its lines have no quantity, and `note` is its reason. */
+    debitedInvoiceId: uuid(),
   },
   (table) => [
     ...ownedBy(table, table.id),
@@ -88,6 +90,9 @@ export const invoices = pgTable(
     uniqueIndex('invoices_by_replaced')
       .on(table.businessId, table.replacesInvoiceId)
       .where(sql`replaces_invoice_id is not null`),
+    index('invoices_by_debited')
+      .on(table.businessId, table.debitedInvoiceId)
+      .where(sql`debited_invoice_id is not null`),
     index('invoices_newest').on(table.businessId, table.seq),
     index('invoices_by_day').on(table.businessId, table.issuedOn),
     index('invoices_by_customer').on(table.businessId, table.customerId, table.seq),
