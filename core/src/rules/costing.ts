@@ -3,7 +3,7 @@ import { type Day, dayOf, type Moment } from './calendar.ts';
 import { scale } from './exact.ts';
 import { addQuantities, toThousandths } from './quantity.ts';
 
-/** `credit` and `unstocked` move no goods. They are a credit note's money, and a sale that took nothing from stock. */
+/** An `adjustment` is a credit or debit note's money, and `unstocked` a sale that took nothing from stock. Neither moves goods. */
 export const COST_KINDS = [
   'opening',
   'purchase',
@@ -12,7 +12,7 @@ export const COST_KINDS = [
   'write_off',
   'sale',
   'came_back',
-  'credit',
+  'adjustment',
   'unstocked',
 ] as const;
 export type CostKind = (typeof COST_KINDS)[number];
@@ -130,7 +130,7 @@ export function replayCosts<Event extends CostEvent>(
 
   function changeBy(event: Event): Goods {
     const { kind, key, qty } = event;
-    if (kind === 'credit' || kind === 'unstocked') return NO_GOODS;
+    if (kind === 'adjustment' || kind === 'unstocked') return NO_GOODS;
     if (kind === 'sale' || kind === 'write_off' || kind === 'sent_back') {
       const there = Math.min(qty, stock.qty);
       const change = goingOut(event, stock);

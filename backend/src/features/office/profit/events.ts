@@ -42,9 +42,10 @@ const FROM_STOCK = sql`(line.order_id is not null or (
   select true from stock_movements where invoice_id = line.invoice_id and product_id = line.product_id limit 1
 ) is not null)`;
 
-/** One product on several lines of a sale counts together. */
+/** One product on several lines of a sale counts together. A debit note's lines have no quantity. */
 const sales = (stale: SQL): SQL => sql`
-  select stale.product_id as "productId", case when ${FROM_STOCK} then 'sale' else 'unstocked' end as kind,
+  select stale.product_id as "productId", 
+    case when line.qty = 0 then 'adjustment' when ${FROM_STOCK} then 'sale' else 'unstocked' end as kind,
     line.issued_on as day, ${momentOf('invoice.issued_at')} as at, line.qty, line.amount, ${SALE}
   from ${stale}
   cross join lateral (
@@ -110,8 +111,8 @@ const creditedSales = (stale: SQL): SQL => sql`
       from (
         select * from stock_movements where invoice_id = line.invoice_id and line.order_id is null
         union all
-        select * from stock_movements
-        where order_id = any(array(select id from orders where replaces_order_id = line.order_id) || line.order_id)
+        select of_order.* from (select line.order_id as id union all select id from orders where replaces_order_id = line.order_id) family,
+          lateral (select * from stock_movements where order_id = family.id offset 0) of_order
         offset 0
       ) moved where product_id = line.product_id) as taken,
     (select json_build_object('qty', qty, 'value', value, 'uncosted', uncosted) from cost_entries
@@ -143,7 +144,7 @@ function eventsOfCredits({
   taken,
   ...sale
 }: CreditedSale): ProductEvent[] {
-  const kind = fromStock ? 'credit' : 'unstocked';
+  const kind = fromStock || billed === 0 ? 'adjustment' : 'unstocked';
   const back = fromStock ? goodsCameBack(billed, credits, taken ?? []) : [];
   return [
     ...credits.map((credit): ProductEvent => ({ ...sale, ...credit, kind, amount: -credit.amount })),

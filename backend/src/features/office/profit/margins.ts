@@ -37,7 +37,7 @@ export async function marginsOf({ db }: Scope, { from, to, by }: Wanted): Promis
     .where(
       and(
         between(costEntries.day, from, to),
-        inArray(costEntries.kind, ['sale', 'came_back', 'credit', 'unstocked']),
+        inArray(costEntries.kind, ['sale', 'came_back', 'adjustment', 'unstocked']),
       ),
     )
     .groupBy(KEYS[by], channel)

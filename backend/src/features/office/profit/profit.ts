@@ -60,8 +60,8 @@ export async function profitOf({ db }: Scope, { from, to }: Days): Promise<Profi
   const total = (figure: 'value' | 'amount' | 'credited', ...wanted: CostKind[]): number =>
     sumBy(kinds, (row) => (wanted.includes(row.kind) ? row[figure] : 0));
 
-  const sales = total('amount', 'sale', 'credit', 'unstocked');
-  const credited = total('credited', 'credit', 'unstocked');
+  const sales = total('amount', 'sale', 'adjustment', 'unstocked');
+  const credited = total('credited', 'adjustment', 'unstocked');
   const returns = total('amount', 'sent_back');
   const parts = {
     invoiced: sales + credited,
