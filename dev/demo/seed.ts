@@ -4,6 +4,7 @@ import { dayOf } from '@pedhi/core/rules/calendar';
 import pg from 'pg';
 import { type Person, signIn } from '../server/client.ts';
 import type { DevServer } from '../server/dev-server.ts';
+import { giveDemoCosts } from './costs.ts';
 import { TEAM } from './distributor-people.ts';
 import { DISTRIBUTOR } from './distributor-setup.ts';
 import { seedDistributor } from './distributor.ts';
@@ -79,6 +80,7 @@ export async function seedDemo(server: DevServer): Promise<void> {
     const owner = await openFirm(stage, founder, firm);
     await seed(stage, owner);
     await seedExpenses(stage, owner, firm);
+    await giveDemoCosts(owner);
   }
   for (const person of [founder, ...stage.cast]) await person.call(accountApi.signOut, {});
   server.clock.set(null);

@@ -2,6 +2,7 @@
 import { businessApi } from '@pedhi/core/api/team/businesses';
 import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
+import { profitApi } from '@pedhi/core/api/office/profit';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { storeApi } from '@pedhi/core/api/store/store';
 import { openBusiness } from '../support/business.ts';
@@ -35,6 +36,9 @@ export async function openFirm(serverUrl, inboxServerUrl, invoiceOnDispatch) {
     owner.call(storeApi.updateStoreSettings, { shippingCharge: 40_00 }),
   ]);
   const van = await owner.call(godownApi.createPlace, { name: 'Van', kind: 'van' });
+  await owner.call(profitApi.giveCosts, {
+    lines: products.map(({ id: productId, price }) => ({ productId, cost: Math.round(price * 0.83) })),
+  });
   const customerIds = customers.map((customer) => customer.id);
   await owner.call(routeApi.createRoute, {
     name: 'Beat',

@@ -4,6 +4,7 @@ import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { invoiceRunApi } from '@pedhi/core/api/billing/invoice-runs';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { memberApi } from '@pedhi/core/api/team/members';
+import { profitApi } from '@pedhi/core/api/office/profit';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { refundApi } from '@pedhi/core/api/billing/refunds';
 import { line } from '../../backend/test/support/billing.ts';
@@ -34,6 +35,7 @@ async function payByCard({ chance, traffic, send, take, put }) {
 
 /** Each is `[weight, step]`. */
 export const MONEY_STEPS = {
+  readProfit: [1, ({ send }) => send(profitApi.getProfitSoFar, {})],
   invoiceOrder: [
     4,
     async ({ send, take, put }) =>

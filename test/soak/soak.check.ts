@@ -7,6 +7,7 @@ import { apiClient, messagesTo } from '../../dev/server/client.ts';
 import { runSql, scratchDatabase } from '../../dev/server/database.ts';
 import { buildServer } from '../../dev/server/shipped-server.ts';
 import { seededChance } from './chance.ts';
+import { expectCostsToAddUp } from './costs.ts';
 import { openFirm } from './firm.ts';
 import { startFleet } from './fleet.ts';
 import { runLoad } from './load.ts';
@@ -123,6 +124,11 @@ describe('after the faults', () => {
 
   test('stock, numbers and balances add up', async () => {
     expect(await brokenRules(soaked.databaseUrl)).toEqual({});
+  });
+
+  test("the stock's value and the profit add up", async () => {
+    for (const { id, owner } of firms)
+      await expectCostsToAddUp(apiClient(soaked.fleet.urls[0], owner.headers), id, soaked.databaseUrl);
   });
 
   test('every card that was charged is credited once, also where its notice was lost', async () => {

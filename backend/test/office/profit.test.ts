@@ -1,5 +1,6 @@
 import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { expenseApi } from '@pedhi/core/api/buying/expenses';
 import { goodsReceiptApi } from '@pedhi/core/api/buying/goods-receipts';
 import { purchaseBillApi } from '@pedhi/core/api/buying/purchase-bills';
 import { supplierNoteApi } from '@pedhi/core/api/buying/supplier-notes';
@@ -256,9 +257,13 @@ describe('with purchase bills', () => {
     });
     const rebate = { supplierId, number: 'CN-1', date: june(3), amount: 30_00, gstRate: 0 };
     await owner.call(supplierNoteApi.createSupplierCreditNote, rebate);
+    const fuel = { date: june(3), category: 'fuel', amount: 100_00, method: 'cash' };
+    await owner.call(expenseApi.createExpense, fuel);
     expect(await worth()).toMatchObject({ total: 0, rows: [] });
     expect(await profit()).toMatchObject({
       costOfGoods: 770_00,
+      expenses: 100_00,
+      profit: 630_00,
       parts: { purchases: 1200_00, returns: 400_00, costOfSales: 900_00, lossOnReturns: -100_00 },
     });
     await owner.call(supplierNoteApi.cancelSupplierNote, { id: sent.id, reason: 'Kept after all' });

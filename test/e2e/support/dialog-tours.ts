@@ -68,6 +68,7 @@ export async function dialogTours({ store, owner, seller, driver, dear, outlets 
       '/cash-and-bank': ['Transfer', 'Add a bank account'],
       '/report/gstr3b': ['Enter the portal'],
       '/report/gstr2b': ['Shetty'],
+      '/costs': ['Fill in from prices'],
       '/report/gstr1': ['Correct an HSN code'],
       [`/invoice/${invoice}`]: ['Cancel invoice'],
       [`/payment/${await payment('pending')}`]: ['Not received', 'Mark received'],

@@ -1,6 +1,5 @@
 // The profit of any range of days, how it is made up, and where the margin comes from.
 import { type Profit, profitApi } from '@pedhi/core/api/office/profit';
-import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +33,7 @@ function Step({
 }
 
 function Statement({ sales, costOfGoods, profit, parts }: Profit): ReactElement {
-  const { t } = useTranslation('profit');
+  const { t } = useTranslation(['profit', 'expenses']);
   return (
     <Card>
       <Step always label={t('invoiced')} amount={parts.invoiced} />
@@ -46,7 +45,10 @@ function Statement({ sales, costOfGoods, profit, parts }: Profit): ReactElement 
       <Fact label={t('grossProfit')} value={formatRupees(sales - costOfGoods)} />
       <Divider />
       <Step label={t(parts.writeOffs < 0 ? 'found' : 'writeOffs')} amount={-parts.writeOffs} />
-      <Step always label={t('spent')} amount={0 - sumBy(parts.spent, ({ amount }) => amount)} />
+      {parts.spent.length === 0 && <Step always label={t('spent')} amount={0} />}
+      {parts.spent.map(({ category, amount }) => (
+        <Step key={category} label={t(`expenses:category.${category}`)} amount={-amount} />
+      ))}
       <Divider />
       <Fact
         label={t(profit < 0 ? 'netLoss' : 'netProfit')}
