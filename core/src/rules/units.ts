@@ -63,8 +63,10 @@ export const UNIT_FACTS: Record<Unit, UnitFacts> = {
   tonne: { one: 'tonne', many: 'tonnes', hi: 'टन', gstCode: 'TON-TONNES', measured: true },
 };
 
+const TITLES: Partial<Record<Unit, string>> = { pcs: 'Pieces', ml: 'Millilitre' };
+
 /** The unit's name as a choice on a form. */
 export function unitTitle(unit: Unit): Wording {
   const { one, hi } = UNIT_FACTS[unit];
-  return { en: unit === 'pcs' ? 'Pieces' : one.replace(/^./, (first) => first.toUpperCase()), hi };
+  return { en: TITLES[unit] ?? one.replace(/^./, (first) => first.toUpperCase()), hi };
 }
