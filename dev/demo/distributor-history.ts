@@ -1,12 +1,11 @@
 // The demo distributor's last three months: each day's orders go out the next morning and are paid in time.
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
-import { productApi } from '@pedhi/core/api/catalogue/products';
-import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { weekdayOf } from '@pedhi/core/rules/calendar';
 import { planRoutes } from '../../backend/src/features/field/routes/jobs.ts';
-import { DISTRIBUTOR, type Distributor, packOf, PACKS_KEPT } from './distributor-setup.ts';
+import { type Buying, restock } from './distributor-buying.ts';
+import { DISTRIBUTOR, type Distributor } from './distributor-setup.ts';
 import {
   basket,
   beatsOn,
@@ -22,17 +21,6 @@ import { nth, OPENING_HOUR, takeCash } from './stage.ts';
 
 /** Before these last days, orders are fewer and larger, which keeps the first start short. */
 const BUSY_DAYS = 16;
-
-async function restock({ manager, random }: Distributor): Promise<void> {
-  const { items } = await manager.call(productApi.listProducts, { limit: 50 });
-  const lines = items
-    .map((product) => ({
-      productId: product.id,
-      qty: packOf(product) * (PACKS_KEPT - Math.ceil(product.stock / packOf(product))),
-    }))
-    .filter(({ qty }) => qty > 0);
-  await manager.call(stockApi.receiveGoods, { lines, note: `Depot bill ${random.between(4000, 9000)}` });
-}
 
 async function takeOrders(firm: Distributor, daysAgo: number): Promise<Sale[]> {
   const { random } = firm;
@@ -81,14 +69,14 @@ async function collect({ accountant, random }: Distributor, { outlet, total }: S
 }
 
 /** Gives yesterday's orders, which are still to be delivered. */
-export async function liveThroughHistory(firm: Distributor): Promise<Sale[]> {
+export async function liveThroughHistory(firm: Distributor, buying: Buying): Promise<Sale[]> {
   const bills: { sale: Sale; paidDaysAgo: number }[] = [];
   let waiting: Sale[] = [];
   for (let daysAgo = DISTRIBUTOR.age - 1; daysAgo > 0; daysAgo--) {
     firm.moveTo(daysAgo, OPENING_HOUR);
     if (daysAgo % 7 === 2) {
       await planRoutes.run(firm.server.services, {});
-      await restock(firm);
+      await restock(firm, buying, daysAgo);
     }
     if (waiting.length > 0) await deliver(firm, waiting, daysAgo);
     for (const sale of waiting.filter(({ outlet }) => outlet.creditDays > 0))

@@ -12,6 +12,7 @@ import { routeApi } from '@pedhi/core/api/field/routes';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { addMonths, monthOf } from '@pedhi/core/rules/calendar';
 import type { Person } from '../server/client.ts';
+import { beginBuying, tieUpBuying } from './distributor-buying.ts';
 import { RUNNING_OUT } from './distributor-goods.ts';
 import { keepGodowns } from './distributor-godowns.ts';
 import { liveThroughHistory } from './distributor-history.ts';
@@ -143,7 +144,9 @@ async function workOffice(firm: Distributor): Promise<void> {
 
 export async function seedDistributor(stage: Stage, owner: Person): Promise<void> {
   const firm = await setUpDistributor(stage, owner);
-  const yesterdays = await liveThroughHistory(firm);
+  const buying = await beginBuying(firm);
+  const yesterdays = await liveThroughHistory(firm, buying);
+  await tieUpBuying(firm, buying);
   await tidyBooks(firm);
   await keepGodowns(firm);
   await workOffice(firm);

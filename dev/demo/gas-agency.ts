@@ -1,10 +1,12 @@
 // A demo gas agency: full cylinders go out to kitchens, empties come back, and deposits are held.
 import { businessApi } from '@pedhi/core/api/team/businesses';
+import { supplierApi } from '@pedhi/core/api/buying/suppliers';
 import { containerApi } from '@pedhi/core/api/field/containers';
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import type { Person } from '../server/client.ts';
+import { addSupplier, buyGoods, payBill } from './buying.ts';
 import { addHolder, type Firm, gstinOf, hire, nth, OPENING_HOUR, type Stage, takeCash } from './stage.ts';
 
 export const GAS_AGENCY: Firm = {
@@ -87,8 +89,33 @@ export async function seedGasAgency(stage: Stage, owner: Person): Promise<void> 
     role: 'delivery',
   });
   const kitchens = await addKitchens(owner);
+  const plant = await addSupplier(owner, {
+    name: 'Jyothi Gas Bottling Plant',
+    pan: 'AACCJ7741B',
+    prefix: 'JG',
+    share: 0.9,
+    creditDays: 5,
+    address: 'Solur, Magadi Road',
+    openingDues: 48_500_00,
+  });
 
   for (let daysAgo = GAS_AGENCY.age - 1; daysAgo >= 0; daysAgo--) {
+    if (daysAgo % 6 === 2) {
+      stage.moveTo(daysAgo, OPENING_HOUR);
+      const lorry = [nth(kitchens, 0), nth(kitchens, 1), nth(kitchens, 4)].map((kind) => ({
+        ...kind,
+        qty: kind.held * 3,
+      }));
+      const bill = await buyGoods(owner, plant, stage.day(daysAgo), lorry);
+      if (daysAgo > 2) await payBill(owner, bill);
+      for (const { containerId, qty } of lorry)
+        await owner.call(supplierApi.recordSupplierEmpties, {
+          id: plant.id,
+          containerId,
+          kind: 'sent',
+          count: qty - 1,
+        });
+    }
     const callers = random.some(kitchens, daysAgo === 0 ? 5 : 2);
     for (const [position, { customerId, productId, containerId, held }] of callers.entries()) {
       stage.moveTo(daysAgo, OPENING_HOUR + position);

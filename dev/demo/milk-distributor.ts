@@ -6,9 +6,10 @@ import { invoiceRunApi } from '@pedhi/core/api/billing/invoice-runs';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { type StandingOrder, standingOrderApi } from '@pedhi/core/api/field/standing-orders';
-import { stockApi } from '@pedhi/core/api/catalogue/stock';
+import { supplierApi } from '@pedhi/core/api/buying/suppliers';
 import { sumBy } from '@pedhi/core/rules/exact';
 import type { Person } from '../server/client.ts';
+import { addSupplier, buyGoods, payBill, type Seller } from './buying.ts';
 import { addHolder, type Firm, gstinOf, hire, nth, type Stage } from './stage.ts';
 
 export const MILK_DISTRIBUTOR: Firm = {
@@ -82,6 +83,7 @@ interface Dairy extends Stage {
   driver: Person;
   containerId: string;
   plans: StandingOrder[];
+  union: Seller;
 }
 
 async function setUp(stage: Stage, owner: Person): Promise<Dairy> {
@@ -121,7 +123,15 @@ async function setUp(stage: Stage, owner: Person): Promise<Dairy> {
     });
     plans.push(plan);
   }
-  return { ...stage, owner, driver, containerId: crate.id, plans };
+  const union = await addSupplier(owner, {
+    name: 'Gauri Milk Union',
+    pan: 'AAAAG3057D',
+    prefix: 'GMU',
+    share: 0.94,
+    creditDays: 2,
+    address: 'Dairy Circle, Bengaluru',
+  });
+  return { ...stage, owner, driver, containerId: crate.id, plans, union };
 }
 
 function cratesOf(plans: StandingOrder[]): number {
@@ -132,14 +142,22 @@ function cratesOf(plans: StandingOrder[]): number {
 }
 
 async function runRound(
-  { owner, driver, containerId, plans, ...stage }: Dairy,
+  { owner, driver, containerId, plans, union, ...stage }: Dairy,
   daysAgo: number,
 ): Promise<void> {
   const day = stage.day(daysAgo);
   stage.moveTo(daysAgo, 4.5);
   await owner.call(standingOrderApi.makeRound, { day });
   const { goods } = await owner.call(standingOrderApi.getRound, { day });
-  await owner.call(stockApi.receiveGoods, { lines: goods, note: 'Morning van from the dairy' });
+  const bill = await buyGoods(owner, union, day, goods);
+  if (daysAgo > 1) await payBill(owner, bill);
+  if (daysAgo < MILK_DISTRIBUTOR.age - 1)
+    await owner.call(supplierApi.recordSupplierEmpties, {
+      id: union.id,
+      containerId,
+      kind: 'sent',
+      count: cratesOf(plans),
+    });
   await owner.call(standingOrderApi.confirmRound, { day });
   const { items: stops } = await driver.call(deliveryApi.listDeliveries, { date: day });
   const ids = stops.map(({ id }) => id);

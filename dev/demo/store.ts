@@ -11,6 +11,7 @@ import { storeApi } from '@pedhi/core/api/store/store';
 import { addDays, addMinutes, dayOf, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import type { Person } from '../server/client.ts';
 import type { DevServer } from '../server/dev-server.ts';
+import { addSupplier, buyGoods } from './buying.ts';
 import { newShopper } from './shopper.ts';
 import { type Firm, gstinOf } from './stage.ts';
 import { STORE_GOODS } from './store-goods.ts';
@@ -142,6 +143,22 @@ export async function seedStore(owner: Person, { clock }: DevServer, now = clock
   clock.set(daysAgo(14));
   const storeUrl = await dressStore(owner);
   const productIds = await stockShelves(owner);
+  const estate = await addSupplier(owner, {
+    name: 'Baba Budan Growers',
+    pan: 'AAKFB5520H',
+    prefix: 'BBG',
+    share: 0.6,
+    creditDays: 30,
+    address: 'Mallandur Road, Chikkamagaluru',
+  });
+  const { items } = await owner.call(productApi.listProducts, {});
+  const wellStocked = items.filter(({ stock, lowStockAt }) => stock > 2 * lowStockAt);
+  await buyGoods(
+    owner,
+    estate,
+    dayOf(clock.now()),
+    wellStocked.map(({ id }) => ({ productId: id, qty: 12 })),
+  );
   for (const purchase of PURCHASES) {
     clock.set(daysAgo(purchase.daysAgo));
     await buy(storeUrl, productIds, purchase);

@@ -1,6 +1,7 @@
 // A business with few products and customers, so that its writers keep meeting on the same rows.
 import { businessApi } from '@pedhi/core/api/team/businesses';
 import { godownApi } from '@pedhi/core/api/catalogue/godowns';
+import { supplierApi } from '@pedhi/core/api/buying/suppliers';
 import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { profitApi } from '@pedhi/core/api/office/profit';
 import { routeApi } from '@pedhi/core/api/field/routes';
@@ -22,6 +23,10 @@ const CUSTOMERS = [
   { openingDues: -700_00 },
   { creditLimit: 2000_00 },
 ];
+const SUPPLIERS = [
+  { name: 'Depot', gstin: '29AABCR1718E1ZL', stateCode: '29', openingDues: 900_00 },
+  { name: 'Mill', gstin: '27AAPFU0939F1ZV', stateCode: '27', openingDues: -300_00 },
+];
 
 export async function openFirm(serverUrl, inboxServerUrl, invoiceOnDispatch) {
   const { id, owner, join, addProduct, addCustomer } = await openBusiness(serverUrl, { inboxServerUrl });
@@ -39,6 +44,7 @@ export async function openFirm(serverUrl, inboxServerUrl, invoiceOnDispatch) {
   await owner.call(profitApi.giveCosts, {
     lines: products.map(({ id: productId, price }) => ({ productId, cost: Math.round(price * 0.83) })),
   });
+  const suppliers = await Promise.all(SUPPLIERS.map((each) => owner.call(supplierApi.createSupplier, each)));
   const customerIds = customers.map((customer) => customer.id);
   await owner.call(routeApi.createRoute, {
     name: 'Beat',
@@ -54,6 +60,7 @@ export async function openFirm(serverUrl, inboxServerUrl, invoiceOnDispatch) {
     van,
     products,
     customerIds,
+    supplierIds: suppliers.map((supplier) => supplier.id),
     storePath: new URL(store.url).pathname,
     piles: {},
   };

@@ -1,10 +1,11 @@
 // Many people at once, each taking one random step after another in any of the businesses.
+import { BUYING_STEPS } from './buying-steps.ts';
 import { seededChance } from './chance.ts';
 import { GOODS_STEPS } from './goods-steps.ts';
 import { MONEY_STEPS } from './money-steps.ts';
 
 const PEOPLE = 16;
-const STEPS = Object.values({ ...GOODS_STEPS, ...MONEY_STEPS }).flatMap(([weight, step]) =>
+const STEPS = Object.values({ ...GOODS_STEPS, ...MONEY_STEPS, ...BUYING_STEPS }).flatMap(([weight, step]) =>
   Array(weight).fill(step),
 );
 

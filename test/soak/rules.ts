@@ -8,6 +8,8 @@ const outOfSequence = (table, series, number) => `select ${series} from ${table}
 
 const MOVED = 'stock_movements where (business_id, order_id) = (o.business_id, o.id)';
 const LINES = 'order_lines where (business_id, order_id) = (o.business_id, o.id)';
+const THEIRS = 'supplier_id = s.id and cancelled_at is null';
+const ITS_LIVE = 'product_id = p.id and cancelled_at is null';
 
 const RULES = {
   'stock equals its movements': `select id from products p
@@ -52,6 +54,16 @@ const RULES = {
     ) select order_id from billed join order_lines line using (order_id, position)
     where billed.qty > line.qty - returned_qty
       - case when order_id in (select order_id from deliveries where status = 'approved') then refused_qty else 0 end`,
+
+  "a supplier's balance equals their documents, and what is left on them": `select id from suppliers s
+    where balance <> opening_dues + ${sum('total', `purchase_bills where ${THEIRS}`)}
+        - ${sum('total', `supplier_notes where ${THEIRS}`)} - ${sum('amount', `supplier_payments where ${THEIRS}`)}
+      or greatest(balance, 0) <> opening_left + ${sum('due', 'purchase_bills where supplier_id = s.id')}`,
+  'goods that were bought are stocked once': `select id from products p
+    where ${sum('on_hand_change', `stock_movements where product_id = p.id and source_kind in ('goods_receipt', 'purchase_bill', 'purchase_return')`)}
+      <> ${sum('qty + free_qty', `purchase_bill_lines join purchase_bills on id = bill_id where ${ITS_LIVE}`)}
+      + ${sum('qty', `goods_receipt_lines join goods_receipts on id = receipt_id where bill_id is null and ${ITS_LIVE}`)}
+      - ${sum('qty', `purchase_return_lines join supplier_notes on id = note_id where ${ITS_LIVE}`)}`,
 
   'a balance equals its ledger': `select id from customers c
     where balance <> ${sum('amount', 'ledger_entries where (business_id, customer_id) = (c.business_id, c.id)')}`,

@@ -26,6 +26,7 @@ import { orders } from './strings/orders';
 import { payments } from './strings/payments';
 import { products } from './strings/products';
 import { profit } from './strings/profit';
+import { purchases } from './strings/purchases';
 import { reports } from './strings/reports';
 import { returns } from './strings/returns';
 import { routes } from './strings/routes';
@@ -64,6 +65,7 @@ export const STRINGS = {
   payments,
   products,
   profit,
+  purchases,
   reports,
   returns,
   routes,

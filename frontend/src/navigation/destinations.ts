@@ -34,6 +34,13 @@ const RULES = {
   tracking: { icon: 'navigate', group: 'sales', needs: 'tracking.read', apps: DISTRIBUTION },
   invoices: { icon: 'receipt', group: 'money', needs: 'invoices.manage', apps: ANY_APP },
   payments: { icon: 'wallet', group: 'money', needs: 'payments.collect', apps: ANY_APP },
+  purchases: {
+    icon: 'bag-handle',
+    group: 'money',
+    needs: 'goods.receive',
+    apps: GOODS_APPS,
+    feature: 'buying',
+  },
   ledger: { icon: 'book', group: 'money', needs: 'reports.read', apps: ANY_APP },
   cash: { icon: 'cash', group: 'money', needs: 'member', apps: GOODS_APPS },
   'cash-and-bank': {

@@ -8,6 +8,7 @@ import { returnApi } from '@pedhi/core/api/store/returns';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
+import { buyingDialogs } from './buying.ts';
 import { first } from './screen-tours.ts';
 
 const tour = (person, dialogs) => ({ person, dialogs, paths: Object.keys(dialogs) });
@@ -46,6 +47,7 @@ export async function dialogTours({ store, owner, seller, driver, dear, outlets 
         'Sign out everywhere',
         'Delete account',
       ],
+      ...(await buyingDialogs(owner)),
       '/close-business': ['Close business'],
       '/app-shop': ['Uninstall Ecommerce'],
       '/settings': ['State', 'Add another rate > Add'],

@@ -15,6 +15,7 @@ import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { expenseApi } from '@pedhi/core/api/buying/expenses';
 import { CASH_BOX } from '@pedhi/core/rules/money-accounts';
 import { signIn } from '../../../dev/server/client.ts';
+import { buyingPaths } from './buying.ts';
 
 export const first = async (person, endpoint, query = {}) => (await person.call(endpoint, query)).items[0];
 const paths = (text) => text.trim().split(/\s+/);
@@ -77,6 +78,7 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
         /storefront /store-settings /store-preview /listings /listing/${product} /shipments /shipment/${parcel}
         /returns /return/${await idOf(returnApi.listReturns)} /return/new?orderId=${delivered}`),
     },
+    { person: owner, paths: await buyingPaths(owner) },
     {
       person: milkman,
       paths: paths(`
@@ -111,6 +113,7 @@ export async function emptyTours(server) {
         /invoice/period /credit-notes /payments /payment/new /refunds /cash /cash-holder/${driver.user.id}
         /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs /storefront /listings /shipments /returns
         /cash-and-bank /book/${CASH_BOX} /expenses /report/gstr2b
+        /purchases /purchase-bill/new /suppliers /goods-receipts /supplier-notes /supplier-payments /purchase-orders
         /standing-orders /round/${addDays(dayOf(new Date()), 1)} /containers`),
     },
     {

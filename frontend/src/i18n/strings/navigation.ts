@@ -32,6 +32,8 @@ export const navigation = {
   'products.hint': { en: 'Prices and stock', hi: 'दाम और स्टॉक' },
   customers: { en: 'Customers', hi: 'ग्राहक' },
   'customers.hint': { en: 'Outlets, contacts and dues', hi: 'दुकानें, संपर्क और बकाया' },
+  purchases: { en: 'Purchases', hi: 'खरीद' },
+  'purchases.hint': { en: 'Suppliers, their goods and what to order', hi: 'सप्लायर, उनका माल और क्या मँगाना है' },
   containers: { en: 'Empties', hi: 'खाली सिलेंडर-क्रेट' },
   'containers.hint': {
     en: 'Cylinders and crates held, and deposits',

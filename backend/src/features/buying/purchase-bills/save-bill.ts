@@ -153,7 +153,7 @@ export async function saveBill(
     ...{ taxMode, billDiscount, freight, receivedOn, claimMonth },
     supplierGstin: supplier.gstin,
     placeOfSupply: scope.business.stateCode,
-    placeId: placeId ?? firstReceipt?.placeId ?? null,
+    placeId: firstReceipt?.placeId ?? placeId,
     dueOn: fields.dueOn ?? addDays(date, supplier.creditDays),
     note: fields.note ?? null,
   };

@@ -1,7 +1,8 @@
 // The columns of a supplier's bill.
-import { type Day, daysOfMonth } from '@pedhi/core/rules/calendar';
+import type { Day } from '@pedhi/core/rules/calendar';
 import type { Wording } from '@pedhi/core/rules/language';
-import { latinDigits, parseRate } from '@pedhi/core/rules/typed-number';
+import { parseExpiry } from '@pedhi/core/rules/typed-expiry';
+import { parseRate } from '@pedhi/core/rules/typed-number';
 import { readAmount, readCode, readQuantity, readRate, untaxedKindNamed } from './cells.ts';
 import { type Column, textColumn } from './columns.ts';
 import { Flaw, flaws } from './flaws.ts';
@@ -31,24 +32,18 @@ const NOT_A_DATE: Wording = {
 };
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
-/** A month alone means its last day. Whether the day exists is left to the form's check. */
+/** As the form reads it, and also with the month's name or a time of day. */
 function readExpiry(text: string): Day {
-  const parts =
-    latinDigits(text.normalize('NFKC'))
-      .toLowerCase()
-      .replace(/[t ]\d\d?:.*/, '')
-      .match(/\d+|[a-z]+/g) ?? [];
-  const yearFirst = /^\d{4}$/.test(parts[0] ?? '');
-  const monthFirst = parts.length === 3 && /^[a-z]/.test(parts[0] ?? '');
-  const [year = '', name = '', day] = yearFirst
-    ? parts
-    : monthFirst
-      ? [parts[2], parts[0], parts[1]]
-      : [...parts].reverse();
-  const number = Number(name) || MONTHS.indexOf(name.slice(0, 3)) + 1;
-  if (parts.length > 3 || !/^(20)?\d\d$/.test(year) || number < 1 || number > 12) throw new Flaw(NOT_A_DATE);
-  const month = `20${year.slice(-2)}-${String(number).padStart(2, '0')}`;
-  return day ? `${month}-${day.padStart(2, '0')}` : daysOfMonth(month).last;
+  const numberOf = (name: string): string => ` ${MONTHS.indexOf(name.slice(0, 3)) + 1} `;
+  const typed = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[t ]\d\d?:.*/, '')
+    .replace(/^([a-z]+)\W*(\d\d?),? (\d{4})$/, '$2 $1 $3')
+    .replace(/[a-z]+/, numberOf);
+  const day = parseExpiry(typed);
+  if (!day) throw new Flaw(NOT_A_DATE);
+  return day;
 }
 
 /** Takes "10+1" for ten with one free. */

@@ -10,7 +10,13 @@ import { MoneyField } from '@/src/components/form/number-fields';
 import { Column } from '@/src/components/layout';
 
 /** A phone's number pad has no minus sign, so the direction is a choice of its own. */
-function OpeningDuesField(): ReactElement {
+export function OpeningDuesField({
+  sides,
+  hint,
+}: {
+  sides: [owed: string, ahead: string];
+  hint: string;
+}): ReactElement {
   const { t } = useTranslation('customers');
   const form = useFormContext<{ openingDues: number }>();
   const [sign, setSign] = useState(form.getValues('openingDues') < 0 ? -1 : 1);
@@ -25,8 +31,8 @@ function OpeningDuesField(): ReactElement {
       <Chips
         label={t('openingSide')}
         options={[
-          { value: 1, label: t('theyOwe') },
-          { value: -1, label: t('theyPaidAhead') },
+          { value: 1, label: sides[0] },
+          { value: -1, label: sides[1] },
         ]}
         value={sign}
         onChange={turn}
@@ -34,7 +40,7 @@ function OpeningDuesField(): ReactElement {
       <MoneyField
         name="openingDues"
         label={t(sign > 0 ? 'openingDues' : 'openingAdvance')}
-        hint={t('openingDuesHint')}
+        hint={hint}
         blank={0}
         parse={(text) => (sign > 0 ? parseRupees(text) : 0 - Math.abs(parseRupees(text)))}
         show={(paise) => String(Math.abs(paise) / 100)}
@@ -52,7 +58,9 @@ export function AccountFields(): ReactElement | null {
   return (
     <Section title={t('account')}>
       <Card>
-        {setsDues && <OpeningDuesField />}
+        {setsDues && (
+          <OpeningDuesField sides={[t('theyOwe'), t('theyPaidAhead')]} hint={t('openingDuesHint')} />
+        )}
         {setsLimit && (
           <MoneyField name="creditLimit" label={t('creditLimit')} hint={t('creditLimitHint')} optional />
         )}

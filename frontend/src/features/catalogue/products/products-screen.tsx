@@ -3,7 +3,7 @@ import { productApi } from '@pedhi/core/api/catalogue/products';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan } from '@/src/auth/use-session';
+import { useCan, useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
 import { Row } from '@/src/components/layout';
@@ -29,6 +29,8 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
   'use memo';
   const { t } = useTranslation(['products', 'common']);
   const manages = useCan()(productApi.createProduct);
+  // A business that enters its suppliers' bills names the supplier, so that the bill does not stock the goods again.
+  const buys = useMember().business.tradeFeatures.includes('buying');
   const rowOf = useProductRow();
   const fromCopy = useWorksFromCopy();
   const search = useSearch({ onPhone: fromCopy });
@@ -92,7 +94,7 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
                 kind="second"
                 icon="download-outline"
                 label={t('goodsReceived')}
-                onPress={() => router.push('/goods-received')}
+                onPress={() => router.push(buys ? '/goods-receipt/new' : '/goods-received')}
               />
             )}
           </Row>

@@ -13,6 +13,7 @@ const CONCERNS = [
   { name: 'draftOrders', icon: 'create', tone: 'warning', href: '/orders?status=draft' },
   { name: 'deliveriesToApprove', icon: 'checkmark-done', tone: 'info', href: '/deliveries?status=delivered' },
   { name: 'leftWithoutInvoice', icon: 'document-text', tone: 'warning', href: '/invoice/many' },
+  { name: 'goodsAwaitingBill', icon: 'download', tone: 'warning', href: '/goods-receipts?show=unbilled' },
   { name: 'pendingPayments', icon: 'hourglass', tone: 'info', href: '/payments?status=pending' },
   { name: 'refundsDue', icon: 'return-down-back', tone: 'danger', href: '/payments?status=refund_due' },
   { name: 'cancelOrCredit', icon: 'close-circle', tone: 'danger', href: '/invoices?status=cancel_or_credit' },

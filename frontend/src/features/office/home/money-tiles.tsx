@@ -1,4 +1,4 @@
-// What is owed to the business, and what today has brought.
+// What is owed to the business and by it, and what today has brought.
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +11,14 @@ export function MoneyTiles({ figures }: FiguresProps): ReactElement | null {
   const can = useCan();
   const tiles = withFigures(
     [
+      { name: 'toCollect', icon: 'time', tone: 'warning', href: '/ledger' },
+      { name: 'toPay', icon: 'arrow-up-circle', tone: 'danger', href: '/suppliers?show=owed' },
       {
         name: 'collectedToday',
         icon: 'arrow-down-circle',
         tone: 'accent',
         href: can('payments.collect') ? '/payments' : '/cash',
       },
-      { name: 'toCollect', icon: 'time', tone: 'warning', href: '/ledger' },
       {
         name: 'orderedToday',
         icon: 'cart',

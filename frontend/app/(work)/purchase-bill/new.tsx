@@ -1,0 +1,4 @@
+import { NewBillScreen } from '@/src/features/buying/purchase-bills/bill-form-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(NewBillScreen);

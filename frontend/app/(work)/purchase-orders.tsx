@@ -1,0 +1,1 @@
+export { PurchaseOrdersScreen as default } from '@/src/features/buying/purchase-orders/purchase-orders-screen';
