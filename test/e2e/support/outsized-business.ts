@@ -20,15 +20,12 @@ import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { addDays, addMinutes, dayOf } from '@pedhi/core/rules/calendar';
 import { JAYANAGAR } from '../../support/field.ts';
 import { openStore } from '../../support/store.ts';
-<<<<<<< HEAD
 import { expenseApi } from '@pedhi/core/api/buying/expenses';
 import { moneyAccountApi } from '@pedhi/core/api/buying/money-accounts';
 import { gstr2bApi } from '@pedhi/core/api/office/gstr2b';
 import { CASH_BOX } from '@pedhi/core/rules/money-accounts';
 import { gstr2bFile, reportedBill, SUPPLIER_GSTIN } from '../../support/gstr2b.ts';
-=======
 import { buyOutsized } from './buying.ts';
->>>>>>> ced782a (Add the screens of buying, and buy in the demo, the soak and the benchmark)
 
 const PADDING = ' Sri Venkateshwara Wholesale and Retail Provision Merchants'.repeat(40);
 const longest = (start, most = 200) => (start + PADDING).slice(0, most).trim();
@@ -251,10 +248,7 @@ export async function openOutsizedBusiness(server) {
   const route = await workBeat(firm, today);
   await supplyDaily(firm, addDays(today, 1));
   await runStore(firm);
-<<<<<<< HEAD
   await spend(firm, today);
-=======
   await buyOutsized(firm, longest, today);
->>>>>>> ced782a (Add the screens of buying, and buy in the demo, the soak and the benchmark)
   return { ...firm, route };
 }
