@@ -26,6 +26,7 @@ import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
+import { BankAccountField } from '@/src/features/billing/payments/bank-account-field';
 import { SupplierField, useSupplier } from '@/src/features/buying/suppliers/supplier-field';
 import { today, useFormat } from '@/src/i18n/use-format';
 
@@ -139,6 +140,7 @@ function PaymentForm({ start }: { start: Partial<TypedPayment> }): ReactElement 
           label={t('method')}
           options={DIRECT_METHODS.map((value) => ({ value, label: t(`common:method.${value}`) }))}
         />
+        {method !== 'cash' && <BankAccountField />}
         {method !== 'cash' && <TextField name="reference" label={t('reference')} optional />}
         <DayField name="date" label={t('common:date')} />
         <TextField name="note" label={t('common:note')} optional />
