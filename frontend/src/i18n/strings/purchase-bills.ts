@@ -13,7 +13,7 @@ export const purchaseBills = {
     hi: 'सप्लायर का बिल दर्ज करें; उसका माल लागत के साथ स्टॉक में आ जाएगा।',
   },
   unpaid: { en: 'Unpaid', hi: 'भुगतान बाकी' },
-  partlyPaid: { en: 'Partly paid', hi: 'कुछ भुगतान हुआ' },
+  partlyPaid: { en: 'Partly settled', hi: 'कुछ बाकी' },
   paid: { en: 'Paid', hi: 'भुगतान हुआ' },
   overdue: { en: 'Overdue', hi: 'तारीख निकल गई' },
   billNumber: { en: 'Their bill number', hi: 'उनका बिल नंबर' },

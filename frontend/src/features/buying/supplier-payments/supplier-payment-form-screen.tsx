@@ -128,6 +128,9 @@ function PaymentForm({ start }: { start: Partial<TypedPayment> }): ReactElement 
     >
       <Card>
         <SupplierField onChange={startAfresh} />
+      </Card>
+      {!!supplierId && <BillsField supplierId={supplierId} />}
+      <Card>
         {((balance ?? 0) < 0 || refund) && <SwitchField name="refund" label={t('isRefund')} />}
         <MoneyField
           name="amount"
@@ -145,7 +148,6 @@ function PaymentForm({ start }: { start: Partial<TypedPayment> }): ReactElement 
         <DayField name="date" label={t('common:date')} />
         <TextField name="note" label={t('common:note')} optional />
       </Card>
-      {!!supplierId && <BillsField supplierId={supplierId} />}
     </FormScreen>
   );
 }
