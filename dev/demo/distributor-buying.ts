@@ -5,6 +5,7 @@ import { purchaseOrderApi } from '@pedhi/core/api/buying/purchase-orders';
 import { supplierNoteApi } from '@pedhi/core/api/buying/supplier-notes';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { addSupplier, buyGoods, payBill, type Seller } from './buying.ts';
+import { RUNNING_OUT } from './distributor-goods.ts';
 import { type Distributor, packOf, PACKS_KEPT } from './distributor-setup.ts';
 import { nth, OPENING_HOUR } from './stage.ts';
 
@@ -81,9 +82,35 @@ export async function restock(
   }
 }
 
+/** Returns the goods that are to run out, newest bill first, so that they are not written off as a loss. */
+async function sendBackScarce({ accountant }: Distributor, bills: PurchaseBill[]): Promise<void> {
+  const { items } = await accountant.call(productApi.listProducts, { limit: 50 });
+  const spare = new Map(
+    Object.entries(RUNNING_OUT).flatMap(([sku, kept]) =>
+      items.filter((each) => each.sku === sku).map(({ id, stock }) => [id, stock - kept] as const),
+    ),
+  );
+  for (const bill of [...bills].reverse()) {
+    const lines = bill.lines
+      .map(({ productId, qty, freeQty }) => ({
+        productId,
+        qty: Math.min(qty + freeQty, spare.get(productId) ?? 0),
+      }))
+      .filter(({ qty }) => qty > 0);
+    if (lines.length === 0) continue;
+    for (const { productId, qty } of lines) spare.set(productId, (spare.get(productId) ?? 0) - qty);
+    await accountant.call(supplierNoteApi.createPurchaseReturn, {
+      purchaseBillId: bill.id,
+      lines,
+      note: 'Old batch called back',
+    });
+  }
+}
+
 export async function tieUpBuying(firm: Distributor, { bills }: Buying): Promise<void> {
   const { manager, accountant } = firm;
   firm.moveTo(0, OPENING_HOUR);
+  await sendBackScarce(firm, bills);
   const [last, before] = [nth(bills, bills.length - 1), nth(bills, bills.length - 2)];
   await accountant.call(supplierNoteApi.createPurchaseReturn, {
     purchaseBillId: last.id,
