@@ -23,6 +23,7 @@ export default function appConfig(): ExpoConfig {
   const firebase = { android: process.env.GOOGLE_SERVICES_JSON, ios: process.env.GOOGLE_SERVICES_PLIST };
   const hasFirebase = Boolean(firebase.android || firebase.ios);
   const build = buildNumber();
+  const cameraReason = "Pedhi uses the camera to read a product's barcode.";
   const locationReason =
     'Pedhi shares your location with your manager while you are on duty, and uses it to pin outlets.';
   return {
@@ -71,9 +72,13 @@ export default function appConfig(): ExpoConfig {
         'expo-image-picker',
         {
           photosPermission: 'Pedhi uses the photos you choose as product pictures and your store logo.',
-          cameraPermission: false,
+          cameraPermission: cameraReason,
           microphonePermission: false,
         },
+      ],
+      [
+        'expo-camera',
+        { cameraPermission: cameraReason, microphonePermission: false, recordAudioAndroid: false },
       ],
       [
         'expo-location',

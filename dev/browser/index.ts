@@ -1,6 +1,7 @@
 // Runs the phone app in a browser, handing it stand-ins for what only a phone has.
 import { start } from '@/src/start';
 import './stand-ins/phone-layout.css';
+import { TypedBarcodeScanner } from './stand-ins/barcode-scanner';
 import { BrowserDatePicker } from './stand-ins/date-picker';
 import { files } from './stand-ins/files';
 import { keyboard } from './stand-ins/keyboard';
@@ -19,6 +20,7 @@ start({
   location,
   passkeys,
   crashReports: { report: (error) => console.error(error) },
+  BarcodeScanner: TypedBarcodeScanner,
   DatePicker: BrowserDatePicker,
   Map: BrowserMap,
   WebPage: BrowserWebPage,

@@ -9,6 +9,7 @@ import { storeOrders } from '../db/schema/store.ts';
 import type { Scope } from '../db/scope.ts';
 import { placeOrder } from '../features/selling/orders/place-order.ts';
 import { productIdsOf } from '../features/selling/orders/price-order.ts';
+import { giftsOf, schemesFor } from '../features/selling/schemes/schemes.ts';
 import { recordPayment } from '../features/billing/payments/payments.ts';
 import { lockProducts } from '../features/catalogue/stock/stock.ts';
 import { type Cart, reviewCart, type ReviewedCart } from '../features/store/checkout/cart.ts';
@@ -41,10 +42,9 @@ async function agreedSale(scope: Scope, { store, cart, form }: Checkout): Promis
   if (cart.key !== form.cartKey || cart.lines.length === 0) throw refuseShopper.cart_changed();
   if (!(await waysToPay(scope, store)).includes(form.payBy)) throw refuseShopper.way_to_pay_not_offered();
   const onSale = await itemsOnSale(scope, productIdsOf(cart.lines));
-  await lockProducts(
-    scope,
-    onSale.map(({ id }) => id),
-  );
+  const ids = onSale.map(({ id }) => id);
+  const gifts = giftsOf(await schemesFor(scope, ids, scope.today, { inStore: true }));
+  await lockProducts(scope, [...new Set([...ids, ...productIdsOf(gifts)])]);
   const sale = await reviewCart(scope, store, cart);
   if (sale.changes.length > 0) throw refuseShopper.cart_changed();
   if (sale.bill.total !== form.total) throw refuseShopper.total_changed({ total: sale.bill.total });
@@ -60,7 +60,7 @@ export async function checkOut(scope: Scope, checkout: Checkout): Promise<string
   const earlier = await orderMadeFrom(scope, cartHash);
   if (earlier) return earlier;
 
-  const { lines, shipping } = await agreedSale(scope, checkout);
+  const { lines, shipping, bill } = await agreedSale(scope, checkout);
   const shipTo = { name, phone, stateCode, address: `${form.address}, ${form.city} ${form.pinCode}` };
   // A typed phone number proves nothing, so every order gets a customer of its own. Being new, it needs no lock.
   const guest = found(
@@ -80,6 +80,8 @@ export async function checkOut(scope: Scope, checkout: Checkout): Promise<string
     shipping,
     confirm: 'or_refuse',
   });
+  // A scheme takes no lock, so one may have changed since the cart was priced.
+  if (order.total !== bill.total) throw refuseShopper.total_changed({ total: order.total });
 
   const paysFirst = payBy !== 'cod' && order.total > 0;
   const networkHash = keyedHash(scope, 'network', network).toString('base64url');

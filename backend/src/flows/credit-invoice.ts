@@ -10,8 +10,9 @@ import { voidExcessLinks } from '../features/billing/payments/void-links.ts';
 import { lockStock } from '../features/catalogue/stock/book.ts';
 import { takeBack } from '../features/catalogue/stock/sales.ts';
 import { draftCredit, issueCredit } from '../features/billing/credit-notes/credit-notes.ts';
+import { freeGoodsToCredit } from '../features/billing/credit-notes/free-goods.ts';
 import type { Issued } from '../features/billing/invoices/numbers.ts';
-import { getInvoice } from '../features/billing/invoices/read-invoice.ts';
+import { getInvoice, type StoredInvoice } from '../features/billing/invoices/read-invoice.ts';
 import { linesOfOrders, lockOrder, type OrderRow, takeBackGoods } from '../features/selling/orders/orders.ts';
 import { freeOrderMoney } from '../features/billing/payments/advances.ts';
 import { releaseAllocations } from '../features/billing/payments/allocations.ts';
@@ -35,10 +36,11 @@ export async function creditInvoice(
 /** An accountant's credit note. Goods that the invoice itself took from stock go back, in the batches that it billed. */
 export async function creditByHand(
   scope: Scope,
-  invoice: Invoice,
+  invoice: StoredInvoice,
   { lines, reason, restock = 'saleable' }: { lines: WantedCredit[]; reason: string; restock?: Restock },
 ): Promise<Issued> {
-  if (!invoice.fromStock || restock === 'none') return creditInvoice(scope, invoice, lines, reason);
+  if (!invoice.fromStock || restock === 'none')
+    return creditInvoice(scope, invoice, [...lines, ...freeGoodsToCredit(invoice, lines)], reason);
   const goods = lines.flatMap(({ invoiceLineId, qty }) => {
     const { productId, batches } = found([invoice.lines.find(({ id }) => id === invoiceLineId)]);
     return productId && qty ? { productId, qty, batchId: batches.at(-1)?.batchId, condition: restock } : [];

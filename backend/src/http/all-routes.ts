@@ -33,6 +33,9 @@ import { profitHandlers } from '../features/office/profit/handlers.ts';
 import { reportHandlers } from '../features/office/reports/handlers.ts';
 import { returnHandlers } from '../features/store/returns/handlers.ts';
 import { routeHandlers } from '../features/field/routes/handlers.ts';
+import { priceListHandlers } from '../features/selling/price-lists/handlers.ts';
+import { schemeHandlers } from '../features/selling/schemes/handlers.ts';
+import { targetHandlers } from '../features/office/targets/handlers.ts';
 import { shipmentHandlers } from '../features/store/shipments/handlers.ts';
 import { standingOrderHandlers } from '../features/field/standing-orders/handlers.ts';
 import { stockHandlers } from '../features/catalogue/stock/handlers.ts';
@@ -83,6 +86,7 @@ export const allRoutes: Route[] = [
   orderHandlers,
   passkeyHandlers,
   paymentHandlers,
+  priceListHandlers,
   productHandlers,
   purchaseBillHandlers,
   purchaseDocumentHandlers,
@@ -92,6 +96,7 @@ export const allRoutes: Route[] = [
   reportHandlers,
   returnHandlers,
   routeHandlers,
+  schemeHandlers,
   shipmentHandlers,
   standingOrderHandlers,
   stockHandlers,
@@ -100,5 +105,6 @@ export const allRoutes: Route[] = [
   supplierNoteHandlers,
   supplierPaymentHandlers,
   syncHandlers,
+  targetHandlers,
   trackingHandlers,
 ].flat();

@@ -120,7 +120,7 @@ export const level = z
   );
 export const qty = level.positive();
 
-export const gstRate = z
+export const percent = z
   .number()
   .min(0)
   .max(100)
@@ -128,6 +128,8 @@ export const gstRate = z
     (rate) => Math.round(rate * 100) / 100 === rate,
     problem({ en: 'Use at most 2 decimals.', hi: 'दशमलव के बाद अधिकतम 2 अंक लिखें।' }),
   );
+
+export const gstRate = percent;
 
 const inThisCentury = z.refine<string>(
   (value) => value.startsWith('20'),

@@ -1,4 +1,5 @@
 // Which price a customer pays. The phone quotes by this rule, and the server charges by it.
+import { percentOf } from './pricing.ts';
 
 /** A price means nothing without its terms: ₹18 with GST is not ₹18 plus GST. */
 export interface Price {
@@ -7,18 +8,31 @@ export interface Price {
 }
 
 /** Both are by product id. An own price keeps the terms that it was agreed on, whatever becomes of the product's. */
-export interface OwnPrices {
+interface PriceTable {
   prices: Readonly<Record<string, number>>;
   pricesIncludeTax?: Readonly<Record<string, boolean>>;
 }
 
+export interface ListPrices extends PriceTable {
+  /** Off the price of a product that the list does not name. */
+  percentOff: number;
+}
+
+export interface OwnPrices extends PriceTable {
+  /** The price list that the customer is on. */
+  list?: ListPrices;
+}
+
+/** The customer's own price, else their list's, else the product's. */
 export function priceFor(
   { id, price, priceIncludesTax }: { id: string; price: number; priceIncludesTax: boolean },
   own: OwnPrices | undefined,
 ): Price {
+  const table = own?.prices[id] === undefined ? own?.list : own;
+  const percentOff = own?.list?.percentOff;
   return {
-    unitPrice: own?.prices[id] ?? price,
-    priceIncludesTax: own?.pricesIncludeTax?.[id] ?? priceIncludesTax,
+    unitPrice: table?.prices[id] ?? (percentOff ? percentOf(price, 100 - percentOff) : price),
+    priceIncludesTax: table?.pricesIncludeTax?.[id] ?? priceIncludesTax,
   };
 }
 

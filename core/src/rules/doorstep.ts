@@ -1,5 +1,6 @@
 // What follows from the goods that a shop accepts: their price, and the containers left with them.
 import { fullsOf, type PackedGoods } from './containers.ts';
+import { freeGoodsBack, type SoldGoods } from './free-goods.ts';
 import { keptSale } from './kept-goods.ts';
 import { priceSale, type SaleLine, type TaxMode } from './pricing.ts';
 import { addQuantities } from './quantity.ts';
@@ -10,14 +11,19 @@ interface Terms {
   taxMode: TaxMode;
 }
 
-/** A line's refused quantity is capped at its own quantity. */
-export function withRefused<Line extends { position: number; qty: number }>(
+/** A line's refused quantity is capped at its own quantity. A scheme's free goods come back in proportion, unless named. */
+export function withRefused<Line extends SoldGoods & { position: number }>(
   lines: readonly Line[],
   refused: readonly { position: number; qty: number }[],
 ): (Line & { refusedQty: number })[] {
   const qtyAt = new Map<number, number>();
   for (const { position, qty } of refused) qtyAt.set(position, addQuantities(qtyAt.get(position) ?? 0, qty));
-  return lines.map((line) => ({ ...line, refusedQty: Math.min(line.qty, qtyAt.get(line.position) ?? 0) }));
+  const named = (line: Line): number => Math.min(line.qty, qtyAt.get(line.position) ?? 0);
+  const free = freeGoodsBack(lines, named);
+  return lines.map((line) => ({
+    ...line,
+    refusedQty: qtyAt.has(line.position) ? named(line) : (free.get(line) ?? 0),
+  }));
 }
 
 /** The driver's phone and the server both ask this, so the amount taken at the door is the invoice's. */

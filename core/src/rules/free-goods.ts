@@ -1,11 +1,16 @@
-// Goods given free with a line are a later line of the same product at no price, as in 10 + 1.
+// Goods given free, by a manager or by a scheme, are a later line at no price. So stock, deliveries and tax need
+// know nothing more of them.
+import { sumBy } from './exact.ts';
+import type { TaxAmounts } from './pricing.ts';
+import { addQuantities, floorToUnit, toThousandths, type Unit } from './quantity.ts';
+
 interface Line {
   productId: string;
   qty: number;
   unitPrice?: number;
 }
 
-/** The line of goods given free with this one. Only a product's first line has any. */
+/** The line of goods that a manager gave free with this one. Only a product's first line has any. */
 export function freeLineOf<L extends Line>(line: L, lines: readonly L[]): L | undefined {
   const [first, ...later] = lines.filter(({ productId }) => productId === line.productId);
   return first === line ? later.find(({ unitPrice }) => unitPrice === 0) : undefined;
@@ -62,8 +67,8 @@ export function freeGoodsBack<L extends SoldGoods>(
 /** For a bill's Free column. Free goods join the paid row of their product, or stand in a row with no quantity. */
 export function withFreeColumn<L extends SoldGoods & TaxAmounts>(
   lines: readonly L[],
-): (L & { freeQty: number })[] {
-  const rows = lines.map((line) => ({ ...line, freeQty: 0 }));
+): (L & { freeQty: number; joined: L[] })[] {
+  const rows = lines.map((line) => ({ ...line, freeQty: 0, joined: [] as L[] }));
   const paid = new Map(
     rows.flatMap((row) => (row.unitPrice > 0 ? [[row.productId, row] as const] : [])).reverse(),
   );
@@ -71,8 +76,9 @@ export function withFreeColumn<L extends SoldGoods & TaxAmounts>(
     // Free goods alone on a bill may bear its shipping, which must stay in sight.
     if (row.unitPrice > 0 || row.taxable > 0 || !row.productId) return row;
     const beside = paid.get(row.productId);
-    if (!beside) return row.earnedBy ? { ...row, qty: 0, freeQty: row.qty } : row;
+    if (!beside) return paid.size > 0 ? { ...row, qty: 0, freeQty: row.qty } : row;
     beside.freeQty = addQuantities(beside.freeQty, row.qty);
+    beside.joined.push(row);
     return [];
   });
 }

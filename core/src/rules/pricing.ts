@@ -154,3 +154,19 @@ export function priceSale<Line extends SaleLine>(sale: Sale<Line>): PricedSale<L
   const overDiscounted = billDiscount > goods || values.some((value) => value.overDiscounted);
   return { ...totalsOf(lines), lines, overDiscounted };
 }
+
+/** In whole paise, with .5 going up. */
+export function percentOf(amount: number, percent: number): number {
+  return scale(amount, Math.round(percent * 100), WHOLE_RATE);
+}
+
+/** The discount on a whole bill in paise, whichever way it was given. A percentage is of the goods before tax. */
+export function billDiscountOf(
+  lines: readonly SaleLine[],
+  taxMode: TaxMode,
+  { billDiscount, billDiscountPercent }: { billDiscount: number; billDiscountPercent?: number | null },
+): number {
+  return billDiscountPercent
+    ? percentOf(priceSale({ lines, taxMode }).subtotal, billDiscountPercent)
+    : billDiscount;
+}

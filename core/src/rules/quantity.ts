@@ -26,6 +26,10 @@ export function fitsUnit(qty: number, unit: Unit): boolean {
   return isMeasured(unit) || Number.isInteger(qty);
 }
 
+export function floorToUnit(qty: number, unit: Unit): number {
+  return isMeasured(unit) ? qty : Math.floor(qty);
+}
+
 /** One product on several lines counts together. */
 export function quantityByProduct(lines: readonly { productId: string; qty: number }[]): Map<string, number> {
   const totals = new Map<string, number>();

@@ -73,9 +73,12 @@ export function schemeBook(schemes: readonly SchemeTerms[], day: Day, groupId?: 
   return book;
 }
 
-function schemesOn(book: SchemeBook, { productId, company }: SchemeLine): SchemeTerms[] {
+export function schemesOn(
+  book: SchemeBook,
+  { productId, company }: Pick<SchemeLine, 'productId' | 'company'>,
+): SchemeTerms[] {
   return [productId, company && keyOfCompany(company), WHOLE_BILL].flatMap((key) =>
-    key === null ? [] : (book.get(key) ?? []),
+    typeof key !== 'string' ? [] : (book.get(key) ?? []),
   );
 }
 
@@ -140,7 +143,8 @@ function addBillDiscounts(covered: ReadonlyMap<SchemeTerms, Earning[]>): void {
   }
 }
 
-const earns = ({ qty, unitPrice, noScheme }: SchemeLine): boolean => qty > 0 && unitPrice > 0 && !noScheme;
+export const earns = ({ qty, unitPrice, noScheme }: SchemeLine): boolean =>
+  qty > 0 && unitPrice > 0 && !noScheme;
 
 /** A benefit for each line, in the same order. One product on two lines counts together. */
 export function applySchemes(lines: readonly SchemeLine[], book: SchemeBook): Benefit[] {
@@ -208,14 +212,6 @@ export function nextStep(book: SchemeBook, line: SchemeLine): NextStep | undefin
     return [{ more: moreFor(qty), free, gift: then.scheme.gift?.name }];
   });
   return best(steps, ({ more }) => 1 / more);
-}
-
-export function sameBenefit(one: Omit<Benefit, 'names'>, other: Omit<Benefit, 'names'>): boolean {
-  return (
-    one.discount === other.discount &&
-    one.free?.qty === other.free?.qty &&
-    one.free?.productId === other.free?.productId
-  );
 }
 
 /** All that comes off a line: the scheme first, then the manager's discount in rupees or as a percentage of the rest. */

@@ -22,6 +22,8 @@ interface ShownLine extends SaleLine {
   batchNumber?: string | null;
   batches?: { number: string }[];
   remark?: string;
+  /** The names of the schemes that it met. */
+  schemes?: string;
 }
 
 const LINES_IN_SIGHT = 8;
@@ -70,6 +72,11 @@ export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
               <Text type="caption" ink="secondary">
                 {termsOf(line)}
               </Text>
+              {!!line.schemes && (
+                <Text type="caption" ink="accent">
+                  {line.schemes}
+                </Text>
+              )}
               {!!line.remark && (
                 <Text type="caption" ink="warning">
                   {line.remark}

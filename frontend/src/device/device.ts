@@ -1,5 +1,6 @@
 // Everything the app needs of the phone. The entry point hands these in.
 import { createContext, use } from 'react';
+import type { BarcodeScanner } from './barcode-scanner';
 import type { CrashReports } from './crash-reports';
 import type { DatePicker } from './date-picker';
 import type { Files } from './files';
@@ -21,6 +22,8 @@ export interface Device {
   location: LocationService;
   passkeys: Passkeys;
   crashReports: CrashReports;
+  /** Null where there is no camera to read with. */
+  BarcodeScanner: BarcodeScanner | null;
   DatePicker: DatePicker;
   /** Null where the build has no map key. */
   Map: OutletMap | null;

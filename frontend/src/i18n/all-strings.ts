@@ -30,11 +30,13 @@ import { purchases } from './strings/purchases';
 import { reports } from './strings/reports';
 import { returns } from './strings/returns';
 import { routes } from './strings/routes';
+import { schemes } from './strings/schemes';
 import { shipments } from './strings/shipments';
 import { standingOrders } from './strings/standing-orders';
 import { stock } from './strings/stock';
 import { store } from './strings/store';
 import { sync } from './strings/sync';
+import { targets } from './strings/targets';
 import { tracking } from './strings/tracking';
 
 export const STRINGS = {
@@ -69,10 +71,12 @@ export const STRINGS = {
   reports,
   returns,
   routes,
+  schemes,
   shipments,
   standingOrders,
   stock,
   store,
   sync,
+  targets,
   tracking,
 };

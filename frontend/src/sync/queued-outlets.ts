@@ -26,7 +26,7 @@ export function queuedOutlet({
     lat = null,
     lng = null,
   } = input as NewCustomer;
-  const account = { balance: 0, unbilled: 0, creditLimit: null, prices: {}, lastOrder: null };
+  const account = { balance: 0, unbilled: 0, creditLimit: null, prices: {}, lastOrder: null, usual: [] };
   return {
     id,
     businessId,
@@ -38,6 +38,8 @@ export function queuedOutlet({
     lat,
     lng,
     ...account,
+    groupId: null,
+    priceListId: null,
     guest: false,
     archived: false,
     pending: state,

@@ -1,10 +1,13 @@
-// The phone's copy of one person's work: routes with their outlets, today's visits and duty, own deliveries and cash.
+// The phone's copy of one person's work: routes with their outlets, today's visits and duty, own deliveries and cash,
+// and the schemes and price lists that their orders are priced by.
 import type { CashHolder } from '@pedhi/core/api/billing/cash';
 import type { Customer } from '@pedhi/core/api/catalogue/customers';
 import type { DeliveryDetail } from '@pedhi/core/api/field/delivery-records';
 import type { Route, Visit } from '@pedhi/core/api/field/routes';
 import { type ListChange, MAX_OUTLETS_ASKED, type Outlet, syncApi } from '@pedhi/core/api/field/sync';
 import type { Duty } from '@pedhi/core/api/field/tracking';
+import type { PriceListTerms } from '@pedhi/core/api/selling/customer-prices';
+import type { SchemeTerms } from '@pedhi/core/rules/schemes';
 import { outletsOn } from '@pedhi/core/rules/visits';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { type Copy, type CopyParts, createCopy, shelfOf } from './copy';
@@ -17,6 +20,8 @@ export interface Work {
   visits: Visit[];
   duty: Duty | null;
   deliveries: DeliveryDetail[];
+  schemes: SchemeTerms[];
+  priceLists: PriceListTerms[];
   cash?: CashHolder;
 }
 
@@ -33,6 +38,8 @@ interface Held {
   routes: HeldList<Route>;
   visits: HeldList<Visit>;
   deliveries: HeldList<DeliveryDetail>;
+  schemes: HeldList<SchemeTerms>;
+  priceLists: HeldList<PriceListTerms>;
 }
 
 const EMPTY = { digests: [], records: [] };
@@ -53,7 +60,14 @@ function changed<Item>(list: HeldList<Item>, change: ListChange<Item>): HeldList
 export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
   const shelf = shelfOf(owner, 'work');
   const outlets = createRecordShelf<Outlet>(storage, shelfOf(owner, 'outlets'), outletText);
-  let held: Held = { duty: null, routes: EMPTY, visits: EMPTY, deliveries: EMPTY };
+  let held: Held = {
+    duty: null,
+    routes: EMPTY,
+    visits: EMPTY,
+    deliveries: EMPTY,
+    schemes: EMPTY,
+    priceLists: EMPTY,
+  };
 
   const work = (): Work => ({
     routes: held.routes.records,
@@ -62,6 +76,8 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
     duty: held.duty,
     cash: held.cash,
     deliveries: held.deliveries.records,
+    schemes: held.schemes.records,
+    priceLists: held.priceLists.records,
   });
 
   /** An outlet that joins a route has not itself changed, so those not held are fetched too. */
@@ -86,12 +102,14 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
     },
 
     async fetch() {
-      const { cursor, routes, visits, deliveries } = held;
+      const { cursor, routes, visits, deliveries, schemes, priceLists } = held;
       const reply = await api.call(syncApi.syncWork, {
         cursor,
         routes: routes.digests,
         visits: visits.digests,
         deliveries: deliveries.digests,
+        schemes: schemes.digests,
+        priceLists: priceLists.digests,
       });
       const next: Held = {
         cursor: reply.cursor,
@@ -100,6 +118,8 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
         routes: changed(routes, reply.routes),
         visits: changed(visits, reply.visits),
         deliveries: changed(deliveries, reply.deliveries),
+        schemes: changed(schemes, reply.schemes),
+        priceLists: changed(priceLists, reply.priceLists),
       };
       // The cursor moves last, so a refresh that is cut off is simply done again.
       await fetchOutlets(next.routes.records, reply.changedOutletIds);

@@ -1,8 +1,9 @@
 // The outlets and people a business sells to. Only a ledger entry changes `balance`.
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { changeStamp, paise, spellingOf } from './columns.ts';
-import { ownedBy, record } from './tenancy.ts';
+import { outletGroups, priceLists } from './outlet-terms.ts';
+import { ownedBy, record, refersTo } from './tenancy.ts';
 
 export const customers = pgTable(
   'customers',
@@ -20,6 +21,8 @@ export const customers = pgTable(
     openingDues: paise().notNull().default(0),
     openingPaid: paise().notNull().default(0),
     creditLimit: paise(),
+    groupId: uuid(),
+    priceListId: uuid(),
     /** A shopper who checked out in the store. */
     guest: boolean().notNull().default(false),
     archived: boolean().notNull().default(false),
@@ -32,6 +35,8 @@ export const customers = pgTable(
   },
   (table) => [
     ...ownedBy(table, table.id),
+    refersTo(table, table.groupId, outletGroups),
+    refersTo(table, table.priceListId, priceLists),
     index('customers_by_name').on(table.businessId, table.searchText, table.id),
     index('customers_by_kind').on(table.businessId, table.guest, table.archived, table.searchText, table.id),
     index('customers_by_name_hash').on(table.businessId, table.nameHash),

@@ -1,6 +1,7 @@
 // Invoices, and debit notes, which fall due and are paid in the same way. Parties, lines and amounts are frozen at issue.
 import type { BilledBatch, BilledOrder, Party } from '@pedhi/core/api/billing/invoices';
 import type { ShipTo } from '@pedhi/core/api/selling/orders';
+import type { EarnedBy } from '@pedhi/core/rules/free-goods';
 import { INVOICE_STATUSES } from '@pedhi/core/rules/invoice-states';
 import { TAX_MODES, UNTAXED_KINDS } from '@pedhi/core/rules/pricing';
 import { UNITS } from '@pedhi/core/rules/quantity';
@@ -120,6 +121,8 @@ export const invoiceLines = pgTable(
     /** The product's, at issue. */
     mrp: paise(),
     packSize: integer(),
+    /** Set on a scheme's free goods. */
+    earnedBy: jsonb().$type<EarnedBy>(),
     batches: jsonb().$type<BilledBatch[]>().notNull().default([]),
     cancelled: boolean().notNull().default(false),
   },

@@ -1,5 +1,6 @@
 // Orders and their priced lines.
 import type { OrderNotice, ShipTo } from '@pedhi/core/api/selling/orders';
+import type { EarnedBy } from '@pedhi/core/rules/free-goods';
 import {
   BILLABLE_ORDER_STATUSES,
   OPEN_ORDER_STATUSES,
@@ -9,7 +10,7 @@ import {
 } from '@pedhi/core/rules/order-states';
 import { type SQL, sql } from 'drizzle-orm';
 import { boolean, date, index, pgTable, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { arrival, changeStamp, moment, paise, quantity } from './columns.ts';
+import { arrival, changeStamp, moment, paise, percent, quantity } from './columns.ts';
 import { customers } from './customers.ts';
 import { products } from './products.ts';
 import { pricedLineColumns, totalColumns } from './sale-columns.ts';
@@ -38,6 +39,7 @@ export const orders = pgTable(
     /** The first place of supply and GST rates, by product id. Null until a correction has reached the order. */
     taxWhenOrdered: jsonb().$type<{ place: string; rates: Record<string, number> }>(),
     billDiscount: paise().notNull().default(0),
+    billDiscountPercent: percent(),
     shipping: paise().notNull().default(0),
     ...totalColumns(),
     note: text(),
@@ -102,6 +104,13 @@ export const orderLines = pgTable(
     ...pricedLineColumns(),
     /** It was given other than the customer's usual price, and keeps it when a round is brought to today's prices. */
     priceSetByHand: boolean().notNull().default(false),
+    /** The part of `discount` that schemes gave. The rest is the manager's, who may have given it in percent. */
+    schemeDiscount: paise().notNull().default(0),
+    discountPercent: percent(),
+    noScheme: boolean().notNull().default(false),
+    schemeNames: jsonb().$type<string[]>().notNull().default([]),
+    /** Set on a scheme's free goods, which come after all other lines. */
+    earnedBy: jsonb().$type<EarnedBy>(),
     /** What the customer has kept is `qty` less these two: turned away at the door, and sent back later. */
     refusedQty: quantity().notNull().default(0),
     returnedQty: quantity().notNull().default(0),

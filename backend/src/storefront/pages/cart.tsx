@@ -55,11 +55,11 @@ function FreeShippingGap({ cart: { shipping, bill } }: CartProps): VNode | null 
   );
 }
 
-function CartLines({ cart: { lines, bill } }: CartProps): VNode {
+function CartLines({ cart: { lines, freeGoods, bill } }: CartProps): VNode {
   const { home, t } = useShop();
   return (
     <ul class="panel lines roomy">
-      {lines.map(({ item, qty, shownPrice }, index) => (
+      {lines.map(({ item, qty, shownPrice, schemeNames = [] }, index) => (
         <li class="row" id={item.id}>
           <Thumbnail id={item.photoId} />
           <div class="stack tight grow">
@@ -70,6 +70,7 @@ function CartLines({ cart: { lines, bill } }: CartProps): VNode {
               </small>
               <span class="amount">{formatRupees(bill.lineAmounts[index] ?? 0)}</span>
             </div>
+            {schemeNames.length > 0 && <small class="good">{schemeNames.join(' · ')}</small>}
             <CartForm item={item} class="row spread loose">
               <Stepper item={item} qty={qty} />
               <button
@@ -82,6 +83,14 @@ function CartLines({ cart: { lines, bill } }: CartProps): VNode {
               </button>
             </CartForm>
           </div>
+        </li>
+      ))}
+      {freeGoods.map(({ name, unit, qty }) => (
+        <li class="row spread loose">
+          <span>
+            {name} × {quantityText(t, qty, unit)}
+          </span>
+          <b class="good">{t('free')}</b>
         </li>
       ))}
     </ul>

@@ -25,6 +25,8 @@ export const customer = z.object({
   /** All confirmed orders with no invoice, which the credit limit counts. Given when one customer is read. */
   unbilled: z.number().optional(),
   creditLimit: z.number().nullable(),
+  groupId: z.string().nullable(),
+  priceListId: z.string().nullable(),
   guest: z.boolean(),
   archived: z.boolean(),
 });
@@ -40,6 +42,9 @@ const customerFields = z.object({
   lat: field.latitude.nullish(),
   lng: field.longitude.nullish(),
   creditLimit: field.paise.nullish(),
+  /** The group of outlets whose schemes they get. */
+  groupId: field.id.nullish(),
+  priceListId: field.id.nullish(),
   /** Owed from before Pedhi; negative is an advance. */
   openingDues: field.signedPaise.optional(),
 });

@@ -4,6 +4,7 @@ import { DELIVERY_STATUSES, DOOR_METHODS, LATE_DECISIONS } from '../../rules/del
 import { ORDER_STATUSES } from '../../rules/order-states.ts';
 import { TAX_MODES } from '../../rules/pricing.ts';
 import { UNITS } from '../../rules/quantity.ts';
+import { earnedBy } from '../selling/schemes.ts';
 
 export const delivery = z.object({
   id: z.string(),
@@ -51,6 +52,7 @@ const deliveryLine = z.object({
   containerId: z.string().nullable(),
   qty: z.number(),
   refusedQty: z.number(),
+  earnedBy,
   unitPrice: z.number(),
   priceIncludesTax: z.boolean(),
   discount: z.number(),

@@ -1,7 +1,9 @@
 // What a field phone fetches ahead so as to work with no signal. Each call gives only what has changed.
 import { z } from 'zod';
 import { DISTRIBUTION, GOODS_APPS } from '../../rules/apps.ts';
-import { ownPrices } from '../selling/customer-prices.ts';
+import { listPrices, ownPrices } from '../selling/customer-prices.ts';
+import { usualGoods } from '../selling/orders.ts';
+import { schemeTerms } from '../selling/schemes.ts';
 import { cashHolder } from '../billing/cash.ts';
 import { customer } from '../catalogue/customers.ts';
 import { deliveryDetail } from './delivery-records.ts';
@@ -26,6 +28,7 @@ export const outlet = customer.extend({
       lines: z.array(z.object({ productId: z.string(), qty: z.number() })),
     })
     .nullable(),
+  usual: usualGoods,
 });
 export type Outlet = z.infer<typeof outlet>;
 
@@ -44,15 +47,24 @@ export const syncApi = endpoints({
     method: 'POST',
     path: '/sync/work',
     summary:
-      "Learn what has changed in one's own routes, outlets, visits, duty, deliveries and cash. It changes nothing",
+      "Learn what has changed in one's own routes, outlets, visits, duty, deliveries and cash, and in schemes and price lists. It changes nothing",
     access: 'member',
     apps: GOODS_APPS,
-    input: z.object({ cursor, routes: digests, visits: digests, deliveries: digests }),
+    input: z.object({
+      cursor,
+      routes: digests,
+      visits: digests,
+      deliveries: digests,
+      schemes: digests,
+      priceLists: digests,
+    }),
     output: z.object({
       cursor: z.string(),
       routes: listChange(route),
       visits: listChange(visit),
       deliveries: listChange(deliveryDetail),
+      schemes: listChange(schemeTerms),
+      priceLists: listChange(listPrices),
       duty: duty.nullable(),
       cash: cashHolder,
       /** Null when every outlet is to be fetched afresh. */

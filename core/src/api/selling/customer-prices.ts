@@ -13,6 +13,9 @@ export const ownPrices = z.object({
   pricesIncludeTax: z.record(z.string(), z.boolean()).optional(),
 });
 
+export const listPrices = ownPrices.extend({ id: z.string(), percentOff: z.number() });
+export type PriceListTerms = z.infer<typeof listPrices>;
+
 const agreedPrice = z.object({ customerPrice: z.number(), customerPriceIncludesTax: z.boolean() });
 const termsOf = (agreed: AgreedPrice): unknown => [agreed.customerPrice, agreed.customerPriceIncludesTax];
 export type AgreedPrice = z.infer<typeof agreedPrice>;

@@ -6,7 +6,8 @@ import { INVOICE_STATUSES } from '../../rules/invoice-states.ts';
 import type { Wording } from '../../rules/language.ts';
 import { ORDER_SOURCES, ORDER_STATUSES, type OrderStatus } from '../../rules/order-states.ts';
 import { formatQuantity, UNITS } from '../../rules/quantity.ts';
-import { ownPrices } from './customer-prices.ts';
+import { listPrices, ownPrices } from './customer-prices.ts';
+import { earnedBy } from './schemes.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { owed } from './owed.ts';
@@ -34,10 +35,33 @@ const priceChange = z.object({
   wasWithTax: z.boolean().optional(),
 });
 
+const quotedGrant = z.object({
+  productId: field.id,
+  /** Paise off all of the product's lines. */
+  discount: field.paise,
+  /** `forQty` is as much of the product as it took to earn them. */
+  free: z.object({ productId: field.id, qty: field.qty, forQty: field.qty }).nullable(),
+});
+export type QuotedGrant = z.infer<typeof quotedGrant>;
+
+const namedGrant = z.object({
+  productId: z.string(),
+  discount: z.number(),
+  free: z.object({ productId: z.string(), qty: z.number(), forQty: z.number() }).nullable(),
+  /** The name of the free product, when it is another. */
+  gift: z.string().nullable(),
+});
+const schemeChange = z.object({ name: z.string(), quoted: namedGrant, current: namedGrant });
+
 /** Why the server left an order a draft instead of confirming it. */
 const orderNotice = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('short_stock'), lines: z.array(shortage) }),
-  z.object({ kind: z.literal('price_changed'), lines: z.array(priceChange) }),
+  z.object({
+    kind: z.literal('price_changed'),
+    lines: z.array(priceChange),
+    quotedSchemes: z.array(namedGrant.omit({ gift: true })).optional(),
+  }),
+  z.object({ kind: z.literal('scheme_changed'), lines: z.array(schemeChange) }),
   z.object({ kind: z.literal('credit_limit'), limit: z.number(), owed: z.number() }),
 ]);
 export type OrderNotice = z.infer<typeof orderNotice>;
@@ -79,7 +103,15 @@ const orderLine = z.object({
   qty: z.number(),
   unitPrice: z.number(),
   priceIncludesTax: z.boolean(),
+  /** All that comes off the line, of which schemes gave `schemeDiscount`. */
   discount: z.number(),
+  schemeDiscount: z.number(),
+  discountPercent: z.number().nullable(),
+  noScheme: z.boolean(),
+  schemeNames: z.array(z.string()),
+  /** What a scheme gives free for this product. The goods themselves are in the order's `freeLines`. */
+  freeQty: z.number(),
+  earnedBy,
   gstRate: z.number(),
   taxable: z.number(),
   ...taxes,
@@ -104,6 +136,7 @@ export const order = orderSummary.extend({
   shipTo: shipTo.nullable(),
   placeOfSupply: z.string(),
   billDiscount: z.number(),
+  billDiscountPercent: z.number().nullable(),
   shipping: z.number(),
   ...taxes,
   roundOff: z.number(),
@@ -115,31 +148,42 @@ export const order = orderSummary.extend({
   createdByName: z.string().nullable(),
   deliveredAt: z.string().nullable(),
   lines: z.array(orderLine),
+  freeLines: z.array(orderLine),
   deliveries: z.array(deliveryTry),
 });
 export type Order = z.infer<typeof order>;
 
 /** The total counts, so that Confirm never confirms another amount than the one shown. */
-export const versionedOrder = versioned(order, ({ customerId, lines, billDiscount, note, total }) => [
-  lines.map(({ productId, batchId, qty, unitPrice, discount }) => [
-    productId,
-    batchId,
-    qty,
-    unitPrice,
-    discount,
-  ]),
-  { customerId, billDiscount, note, total },
-]);
+export const versionedOrder = versioned(
+  order,
+  ({ customerId, lines, freeLines, billDiscount, note, total }) => [
+    [...lines, ...freeLines].map(({ productId, batchId, qty, unitPrice, discount }) => [
+      productId,
+      batchId,
+      qty,
+      unitPrice,
+      discount,
+    ]),
+    { customerId, billDiscount, note, total },
+  ],
+);
+
+/** The most often bought first, each with the quantity last ordered. */
+export const usualGoods = z.array(z.object({ productId: z.string(), qty: z.number() }));
+export type UsualGoods = z.infer<typeof usualGoods>;
 
 const orderTerms = ownPrices.extend({
+  list: listPrices.optional(),
+  usual: usualGoods,
   unbilled: z.number(),
-  /** The last order without its free goods, and those of its products that are still sold. */
+  /** The last order without its free goods. */
   lastLines: z.array(z.object({ productId: z.string(), qty: z.number() })),
+  /** The products of `usual` and `lastLines` that are still sold. */
   lastProducts: z.array(product),
 });
 export type OrderTerms = z.infer<typeof orderTerms>;
 
-/** Only a manager gives `unitPrice` (0 makes the line free), `discount` or `batchId`. */
+/** Only a manager gives `unitPrice` (0 makes the line free), a discount, `noScheme` or `batchId`. */
 const wantedLine = z.object({
   productId: field.id,
   qty: field.qty,
@@ -149,6 +193,9 @@ const wantedLine = z.object({
   /** Whether the price given or quoted includes tax. Left out, it follows the customer's usual price. */
   priceIncludesTax: z.boolean().optional(),
   discount: field.paise.optional(),
+  /** In place of `discount`. It is of what is left after schemes. */
+  discountPercent: field.percent.nullish(),
+  noScheme: z.boolean().optional(),
 });
 export type WantedLine = z.infer<typeof wantedLine>;
 
@@ -162,7 +209,12 @@ export function someLines<Line extends z.ZodType>(line: Line, most = field.MAX_L
     );
 }
 
-const terms = { billDiscount: field.paise.optional(), note: field.note };
+const terms = {
+  billDiscount: field.paise.optional(),
+  /** In place of `billDiscount`. */
+  billDiscountPercent: field.percent.nullish(),
+  note: field.note,
+};
 
 export const orderApi = endpoints({
   listOrders: {
@@ -200,7 +252,7 @@ export const orderApi = endpoints({
   getOrderTerms: {
     method: 'GET',
     path: '/customers/:id/order-terms',
-    summary: "Read a customer's own prices, unbilled orders and last order",
+    summary: "Read a customer's prices, unbilled orders, last order and usual products",
     access: 'orders.create',
     apps: GOODS_APPS,
     input: field.byId,
@@ -217,6 +269,8 @@ export const orderApi = endpoints({
       customerId: field.id,
       lines: someLines(wantedLine.extend({ quotedPrice: field.paise.optional() })),
       ...terms,
+      /** What the outlet was told that schemes give. If that has changed, the order is held as for a changed price. */
+      quotedSchemes: z.array(quotedGrant).max(field.MAX_LINES).optional(),
       /** A manager's order is confirmed in the same step, or left a draft with a notice. */
       confirm: z.boolean().optional(),
       at: field.moment.optional(),
@@ -227,7 +281,7 @@ export const orderApi = endpoints({
   updateOrder: {
     method: 'PATCH',
     path: '/orders/:id',
-    summary: "Change a draft's lines, discount or note",
+    summary: "Change an order's lines, discount or note until it is invoiced or has left",
     access: 'orders.manage',
     apps: GOODS_APPS,
     input: field.byId.extend({ lines: someLines(wantedLine).optional(), ...terms, ...seenVersion }),
@@ -288,6 +342,16 @@ export const refuseOrder = refusals({
     status: 409,
     en: 'An order made by an exchange cannot be edited. Confirm it or cancel it.',
     hi: 'बदली से बना ऑर्डर बदला नहीं जा सकता। उसे पक्का करें या रद्द करें।',
+  }),
+  invoiced_not_editable: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Order ${number} has been invoiced. It can be edited once that invoice is cancelled.`,
+    hi: `ऑर्डर ${number} का इनवॉइस बन चुका है। इनवॉइस रद्द होने पर ही इसे बदला जा सकता है।`,
+  }),
+  store_order_not_editable: () => ({
+    status: 409,
+    en: 'A store order keeps the total that its shopper agreed to, so it cannot be edited.',
+    hi: 'स्टोर का ऑर्डर उसी रकम पर रहता है जिस पर खरीदार राज़ी हुए, इसलिए बदला नहीं जा सकता।',
   }),
   more_than_kept: ({ name, kept }: { name: string; kept: number }) => ({
     status: 409,

@@ -38,6 +38,8 @@ export const schemeTerms = z.object({
   ),
 });
 
+export const earnedBy = z.object({ productId: z.string(), qty: z.number(), free: z.number() }).nullable();
+
 const slab = z.object({
   from: z.number().positive().max(1e12),
   percent: field.percent.optional(),

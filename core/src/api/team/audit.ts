@@ -19,6 +19,12 @@ export const AUDIT_TOPICS = {
     'customer_price_changed',
     'order_price_set',
     'cost_given',
+    'scheme_saved',
+    'scheme_removed',
+    'list_price_changed',
+    'list_percent_changed',
+    'customer_list_changed',
+    'order_changed',
   ],
   stock: [
     'stock_received',

@@ -13,6 +13,7 @@ import { fieldsOf, seenVersion, versioned } from '../versions.ts';
 export const TRADE_FEATURES = [
   'packs',
   'customer_prices',
+  'schemes',
   'credit_limits',
   'containers',
   'standing_orders',

@@ -71,6 +71,10 @@ export function MoneyField(props: NumberFieldProps): ReactElement {
   return <NumberField parse={parseRupees} show={showRupees} before={symbol} {...props} />;
 }
 
+export function PercentField(props: NumberFieldProps): ReactElement {
+  return <NumberField after={<Text ink="faint">%</Text>} maxLength={6} {...props} />;
+}
+
 export function QuantityField({ unit, ...props }: NumberFieldProps & { unit: Unit }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -1,6 +1,7 @@
 // The phone's real services.
 import Constants from 'expo-constants';
 import type { Device } from '../device';
+import { PhoneBarcodeScanner } from './barcode-scanner';
 import { startCrashReports } from './crash-reports';
 import { PhoneDatePicker } from './date-picker';
 import { files } from './files';
@@ -22,6 +23,7 @@ export function expoDevice(): Device {
     location,
     passkeys,
     crashReports: startCrashReports(),
+    BarcodeScanner: PhoneBarcodeScanner,
     DatePicker: PhoneDatePicker,
     Map: PhoneMap,
     WebPage: PhoneWebPage,

@@ -68,6 +68,11 @@ export const businesses = {
     en: 'Count the cylinders and crates that customers hold, and their deposits.',
     hi: 'ग्राहकों के पास पड़े सिलेंडर, क्रेट और उनकी जमानत का हिसाब रखें।',
   },
+  'feature.schemes': { en: 'Schemes and price lists', hi: 'स्कीम और रेट लिस्ट' },
+  'feature.schemes.hint': {
+    en: '10 + 1, slabs and wholesale prices. None applies while this is off.',
+    hi: '10 + 1, स्लैब और थोक के दाम। यह बंद हो तो कोई लागू नहीं होता।',
+  },
   'feature.buying': { en: 'Purchases and expenses', hi: 'खरीद और खर्च' },
   'feature.buying.hint': {
     en: 'Suppliers, their bills and what you spend, for profit and input credit.',

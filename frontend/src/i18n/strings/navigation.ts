@@ -24,6 +24,8 @@ export const navigation = {
     en: "Daily supply, pauses and tomorrow's total",
     hi: 'रोज़ की सप्लाई, छुट्टी और कल का कुल',
   },
+  schemes: { en: 'Schemes', hi: 'स्कीम' },
+  'schemes.hint': { en: 'Free goods, slabs and price lists', hi: 'मुफ़्त माल, स्लैब और रेट लिस्ट' },
   routes: { en: 'Routes', hi: 'रूट' },
   'routes.hint': { en: 'Who visits which outlets', hi: 'कौन किस दुकान पर जाएगा' },
   tracking: { en: 'Live tracking', hi: 'लाइव ट्रैकिंग' },

@@ -34,6 +34,7 @@ export const orders = {
 
   'notice.short_stock': { en: 'Not enough stock', hi: 'स्टॉक कम है' },
   'notice.price_changed': { en: 'Price changed', hi: 'दाम बदल गया' },
+  'notice.scheme_changed': { en: 'Scheme changed', hi: 'स्कीम बदल गई' },
   'notice.credit_limit': { en: 'Over the credit limit', hi: 'उधार की सीमा से ऊपर' },
   'remedy.short_stock': {
     en: 'That was the stock when the order arrived. Receive goods or edit the order, then confirm it.',
@@ -42,6 +43,10 @@ export const orders = {
   'remedy.price_changed': {
     en: 'Choose below which prices the customer pays.',
     hi: 'नीचे चुनें कि ग्राहक से कौन-सा दाम लेना है।',
+  },
+  'remedy.scheme_changed': {
+    en: 'Choose below whether the customer gets what was quoted.',
+    hi: 'नीचे चुनें कि ग्राहक को वही देना है या नहीं जो बताया गया था।',
   },
   'remedy.credit_limit': {
     en: 'Collect some dues first, or confirm it anyway.',
@@ -134,7 +139,7 @@ export const orders = {
   saved: { en: 'Order saved', hi: 'ऑर्डर सेव हो गया' },
   customerOwes: { en: '{{amount}} due · {{name}}', hi: '{{amount}} बकाया · {{name}}' },
   changeCustomer: { en: 'Change customer', hi: 'ग्राहक बदलें' },
-  searchProducts: { en: 'Search products by name or SKU', hi: 'प्रोडक्ट को नाम या SKU से खोजें' },
+  searchProducts: { en: 'Name, SKU or barcode', hi: 'नाम, SKU या बारकोड' },
   show: { en: 'Show', hi: 'दिखाएँ' },
   allProducts: { en: 'All products', hi: 'सभी प्रोडक्ट' },
   inThisOrder: { en: 'In this order ({{count}})', hi: 'इस ऑर्डर में ({{count}})' },
@@ -168,8 +173,17 @@ export const orders = {
   },
   lineDiscount: { en: 'Discount on this line', hi: 'इस आइटम पर कुल छूट' },
   freeQty: { en: 'Extra given free', hi: 'साथ में मुफ़्त' },
+  mrp: { en: 'MRP {{price}}', hi: 'MRP {{price}}' },
+  lastQty: { en: 'Last {{qty}}', hi: 'पिछली बार {{qty}}' },
+  casesShort: { en: '×{{packSize}}', hi: '×{{packSize}}' },
+  scan: { en: 'Scan a barcode', hi: 'बारकोड स्कैन करें' },
+  scanHint: { en: "Hold the packet's barcode in the frame.", hi: 'पैकेट का बारकोड फ़्रेम में रखें।' },
+  noCamera: {
+    en: "Allow Pedhi to use the camera in the phone's settings, or type the barcode in the search box.",
+    hi: 'फ़ोन की सेटिंग में Pedhi को कैमरे की इजाज़त दें, या बारकोड खोज में लिखें।',
+  },
   plusFree: { en: '{{qty}} free with it', hi: 'साथ में {{qty}} मुफ़्त' },
-  freeQtyHint: { en: 'For a scheme such as 10 + 1.', hi: '10 + 1 जैसी स्कीम के लिए।' },
+  freeQtyHint: { en: 'On top of what any scheme gives.', hi: 'स्कीम में जो मिले, उसके अलावा।' },
   apply: { en: 'Apply', hi: 'लागू करें' },
   discountAndNote: { en: 'Discount, note', hi: 'छूट, नोट' },
   billDiscount: { en: 'Discount on the bill', hi: 'पूरे बिल पर छूट' },

@@ -1,5 +1,6 @@
 // Reads one invoice with its lines, and what has been credited against them.
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
+import type { EarnedBy } from '@pedhi/core/rules/free-goods';
 import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
@@ -9,7 +10,7 @@ import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 
 export interface StoredInvoice extends Invoice {
-  lines: (Invoice['lines'][number] & { orderPosition: number | null })[];
+  lines: (Invoice['lines'][number] & { orderPosition: number | null; earnedBy: EarnedBy | null })[];
 }
 
 const notesAsJson = sql<

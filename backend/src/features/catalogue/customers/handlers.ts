@@ -13,11 +13,13 @@ import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
+import { priceLists } from '../../../db/schema/outlet-terms.ts';
+import type { Scope } from '../../../db/scope.ts';
 import { hasEveryWord } from '../../../db/word-search.ts';
 import { setUpNewCustomer, withOpeningDues } from '../../../flows/set-up-customer.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
-import { lockCustomer } from '../balances/balances.ts';
+import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
 import { deliveredUnbilledValue, withUnbilled } from '../balances/unbilled.ts';
 import { creditLimitChange, type Reach, reachOf, requireCustomer, withinReach } from './customers.ts';
 import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
@@ -41,14 +43,31 @@ const pageOfCustomers = pagedList<Reach & { guest: boolean; archived: boolean; o
   sort: alphabetical(customers.searchText, customers.id),
 });
 
+async function auditPriceList(scope: Scope, customer: CustomerRow, earlierId: string | null): Promise<void> {
+  if (customer.priceListId === earlierId) return;
+  const lists = await scope.db.select().from(priceLists);
+  const [before, after] = [earlierId, customer.priceListId].map(
+    (id) => lists.find((list) => list.id === id)?.name ?? null,
+  );
+  await audit(scope, {
+    action: 'customer_list_changed',
+    recordId: customer.id,
+    subject: customer.name,
+    before,
+    after,
+  });
+}
+
 export const customerHandlers = implement(customerApi, {
   listCustomers: (scope, { owing, ...query }) =>
     pageOfCustomers(scope.db, { ...query, ...reachOf(scope), owingOver: owing ? 0 : undefined }),
 
   async createCustomer(scope, { openingDues, ...fields }) {
     const { role } = scope.actor;
-    if (typeof fields.creditLimit === 'number' && !may(role, 'customers.manage')) throw refuse.role_forbids();
+    const setsTerms = typeof fields.creditLimit === 'number' || fields.groupId || fields.priceListId;
+    if (setsTerms && !may(role, 'customers.manage')) throw refuse.role_forbids();
     const customer = found(await scope.db.insert(customers).values(fields).returning());
+    await auditPriceList(scope, customer, null);
     return setUpNewCustomer(scope, customer, openingDues);
   },
 
@@ -68,6 +87,7 @@ export const customerHandlers = implement(customerApi, {
         .returning(),
     );
     await audit(scope, creditLimitChange(before, after.creditLimit));
+    await auditPriceList(scope, after, before.priceListId);
     if (after.stateCode !== before.stateCode) await carryTaxToOrders(scope);
     return withOpeningDues(scope, after, openingDues);
   },

@@ -2,6 +2,7 @@
 import type { Product } from '@pedhi/core/api/catalogue/products';
 import { getTableColumns, or, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { schemes } from '../../../db/schema/schemes.ts';
 import { orderLines } from '../../../db/schema/orders.ts';
 import { products } from '../../../db/schema/products.ts';
 import { standingChangeLines, standingLines } from '../../../db/schema/standing-orders.ts';
@@ -37,7 +38,7 @@ export async function withFixedUnit(
   const used = await db
     .select({ id: sql<string>`asked.id` })
     .from(sql`unnest(${sql.param(others)}::uuid[]) asked (id)`)
-    .where(or(...[stockLevels, orderLines, standingLines, standingChangeLines].map(isOn)));
+    .where(or(...[stockLevels, orderLines, schemes, standingLines, standingChangeLines].map(isOn)));
   for (const { id } of used) fixed.add(id);
   return fixed;
 }

@@ -97,7 +97,10 @@ export async function markDelivered(scope: Scope, stop: Stop, report: DoorReport
   if (!stop.startedAt) await markStarted(scope, [stop], at, true);
 
   if (refused.some(({ qty }) => qty > 0)) {
-    await takeBackGoods(scope, order, 'refused', refused);
+    const sent = withRefused(await linesOfOrders(scope, [order.id]), refused);
+    const free = sent.filter(({ position }) => !refused.some((named) => named.position === position));
+    const back = [...refused, ...free.map(({ position, refusedQty }) => ({ position, qty: refusedQty }))];
+    await takeBackGoods(scope, order, 'refused', back);
     await bringBackStock(scope, order.id, 'refused', at);
   }
   const lines = await linesOfOrders(scope, [order.id]);

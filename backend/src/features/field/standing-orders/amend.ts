@@ -19,9 +19,9 @@ import { and, eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { standingChanges, standingRuns } from '../../../db/schema/standing-orders.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { editDraft } from '../../selling/orders/drafts.ts';
+import { editOrder } from '../../selling/orders/edit-order.ts';
 import { lockOrders, moveOrders } from '../../selling/orders/orders.ts';
-import { atTodaysPrice, productIdsOf, requireSaleable } from '../../selling/orders/price-order.ts';
+import { atTodaysPrices, productIdsOf, requireSaleable } from '../../selling/orders/price-order.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
 import { getOrder } from '../../selling/orders/read-orders.ts';
 import { makeDrafts } from './make-round.ts';
@@ -48,8 +48,8 @@ async function carryToDay(
   if (!order || step === 'leave') return;
   const wanted = goodsFor(day, amendment.after);
   if (step === 'redraft') {
-    const lines = withQuantities(order.lines.map(atTodaysPrice), wanted);
-    await editDraft(scope, await getOrder(scope, order.id), { lines });
+    const lines = withQuantities(atTodaysPrices(order), wanted);
+    await editOrder(scope, await getOrder(scope, order.id), { lines });
     return;
   }
   // A day stays tied only to an order cancelled by hand. One that a pause cancels can be made again on resuming.

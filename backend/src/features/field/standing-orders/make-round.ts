@@ -58,7 +58,7 @@ export function tryDraft(
 
 /** Gives how many it made. */
 export async function makeDrafts(scope: Scope, day: Day, batch: Due[]): Promise<number> {
-  const priceListOf = await readPriceLists(scope, batch);
+  const priceListOf = await readPriceLists(scope, batch, day);
   const tried = batch.map((due) => ({ ...due, ...tryDraft(scope, day, due, priceListOf(due.customerId)) }));
   const drafts = tried.flatMap(({ draft }) => draft ?? []);
   await saveOrders(scope, drafts);

@@ -83,7 +83,7 @@ async function forecastFor(
   const problems: Round['problems'] = [];
   const lines: Wanted[] = [];
   for await (const batch of inBatches(allDue, ORDERS_PER_BATCH)) {
-    const priceListOf = await readPriceLists(scope, batch);
+    const priceListOf = await readPriceLists(scope, batch, day);
     for (const due of batch) {
       const priceList = priceListOf(due.customerId);
       const { customer, catalogue } = priceList;

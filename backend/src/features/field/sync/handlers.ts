@@ -2,11 +2,15 @@
 import { createHash } from 'node:crypto';
 import { mayCall } from '@pedhi/core/api/endpoint';
 import { type ListChange, syncApi } from '@pedhi/core/api/field/sync';
+import type { PriceListTerms } from '@pedhi/core/api/selling/customer-prices';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { may } from '@pedhi/core/rules/roles';
 import { outletsOn } from '@pedhi/core/rules/visits';
+import type { Scope } from '../../../db/scope.ts';
 import { implement } from '../../../http/route.ts';
 import { holderOf } from '../../billing/cash/reads.ts';
+import { listRevisions, readListPrices } from '../../selling/price-lists/price-lists.ts';
+import { schemesNotEnded } from '../../selling/schemes/schemes.ts';
 import { ownDeliveries } from '../deliveries/details.ts';
 import { routesOf } from '../routes/routes.ts';
 import { visitsBeforeHandOver, visitsOf } from '../routes/visits.ts';
@@ -28,6 +32,21 @@ function changeTo<Item>(records: Item[], held: string[]): ListChange<Item> {
     return onPhone.has(digest) ? { digest } : { digest, record };
   });
   return list.map(({ digest }) => digest).join() === held.join() ? null : list;
+}
+
+/** A list may be long, so its revision is compared and its prices are read only if that has moved. */
+async function changeToPriceLists(scope: Scope, held: string[]): Promise<ListChange<PriceListTerms>> {
+  const change = changeTo(await listRevisions(scope), held);
+  if (!change) return null;
+  const lists = await readListPrices(
+    scope,
+    change.map(({ record }) => record?.id ?? null),
+  );
+  // One that was removed between the two reads is left out.
+  return change.flatMap(({ digest, record }) => {
+    const list = record && lists.get(record.id);
+    return record && !list ? [] : { digest, record: list };
+  });
 }
 
 export const syncHandlers = implement(syncApi, {
@@ -52,6 +71,8 @@ export const syncHandlers = implement(syncApi, {
       routes: changeTo(routes, held.routes),
       visits: changeTo(visits, held.visits),
       deliveries: changeTo(may(role, 'deliveries.work') ? await ownDeliveries(scope) : [], held.deliveries),
+      schemes: changeTo(sells ? await schemesNotEnded(scope) : [], held.schemes),
+      priceLists: sells ? await changeToPriceLists(scope, held.priceLists) : changeTo([], held.priceLists),
       duty: (sells && (await dutiesOf(scope, [userId], today)).at(-1)) || null,
       cash: await holderOf(scope, userId),
       changedOutletIds: since

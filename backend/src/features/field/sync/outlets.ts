@@ -8,6 +8,7 @@ import { orderLines, orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { deliveredUnbilledValue, unbilledValue } from '../../catalogue/balances/unbilled.ts';
 import { pricesFor } from '../../selling/customer-prices/customer-prices.ts';
+import { usualGoodsOf } from '../../selling/orders/usual-goods.ts';
 import { reachOf, withinReach } from '../../catalogue/customers/customers.ts';
 import { changedBetween, type Snapshot } from './snapshots.ts';
 
@@ -60,6 +61,7 @@ export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]
     .where(and(inArray(customers.id, ids), withinReach(reachOf(scope))));
   if (rows.length < new Set(ids).size) throw refuse.not_found();
   const prices = await pricesFor(scope, ids);
+  const usual = await usualGoodsOf(scope, ids);
   const orderIds = rows.flatMap(({ order }) => order?.id ?? []);
   const ordered = await db
     .select({
@@ -75,6 +77,7 @@ export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]
     ...customer,
     ...unbilled,
     ...(prices.get(customer.id) ?? { prices: {} }),
+    usual: usual.get(customer.id) ?? [],
     lastOrder: order && { ...order, lines: linesByOrder.get(order.id) ?? [] },
   }));
 }

@@ -84,12 +84,20 @@ export async function packingSlipDocument(scope: Scope, orderId: string): Promis
     ...headingOf(scope, order, 'Packing Slip'),
     content: [
       beside(boxed(addressee), sized(280, boxed(details))),
-      table<Order['lines'][number]>(order.lines, [
-        serialColumn,
-        { head: 'Item', kind: 'wide', cell: (line) => line.name },
-        { head: 'Quantity', kind: 'figures', cell: quantityOf },
-        { head: 'Packed', kind: 'figures', cell: () => '____' },
-      ]),
+      table<Order['lines'][number]>(
+        [...order.lines, ...order.freeLines],
+        [
+          serialColumn,
+          {
+            head: 'Item',
+            kind: 'wide',
+            cell: (line) => line.name,
+            remark: (line) => (line.earnedBy ? 'Free' : ''),
+          },
+          { head: 'Quantity', kind: 'figures', cell: quantityOf },
+          { head: 'Packed', kind: 'figures', cell: () => '____' },
+        ],
+      ),
       order.note && words(`Note: ${order.note}`),
     ],
   });
@@ -106,7 +114,11 @@ async function taxOn(
   }
   const placeOfSupply = (order.shipTo ?? (await buyerOf(scope, order))).stateCode;
   const taxMode = order.replacesOrderId ? 'none' : taxModeFor(scope.business, placeOfSupply);
-  return { placeOfSupply, taxMode, rates: await readProducts(scope, productIdsOf(order.lines)) };
+  return {
+    placeOfSupply,
+    taxMode,
+    rates: await readProducts(scope, productIdsOf([...order.lines, ...order.freeLines])),
+  };
 }
 
 /** A replacement is free and bears no tax, but travels at the price that the goods it replaces were sold for. */

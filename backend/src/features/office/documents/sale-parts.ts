@@ -1,6 +1,7 @@
 // The items, totals and tax summary that an invoice, a credit note and a challan share.
 import type { DocumentLine } from '@pedhi/core/api/billing/invoices';
 import { amountInWords } from '@pedhi/core/rules/amount-in-words';
+import { withFreeColumn } from '@pedhi/core/rules/free-goods';
 import { formatAmount } from '@pedhi/core/rules/money';
 import { lineAmount, type TaxMode, type Totals, totalsOf } from '@pedhi/core/rules/pricing';
 import { formatQuantity, type Unit } from '@pedhi/core/rules/quantity';
@@ -12,7 +13,7 @@ import { batchesOf, casesOf, mrpsOf, type Packets } from './packet-parts.ts';
 import { beside, boxed, fact, fixed, label, type Part, present, sized, stack, words } from './parts.tsx';
 import { type Column, table } from './table.tsx';
 
-type SoldLine = Omit<DocumentLine, 'untaxedKind' | 'productId'> & Packets;
+type SoldLine = Omit<DocumentLine, 'untaxedKind'> & Packets;
 
 export interface PrintedSale extends Totals {
   lines: SoldLine[];
@@ -72,19 +73,24 @@ function termsOf({ unitPrice, priceIncludesTax, gstRate }: SoldLine): string {
 
 /** Amount is quantity × rate less discount. The taxable value gets a column of its own only where it differs. */
 export function itemsTable(sale: PrintedSale): Part {
-  const { lines } = sale;
+  const lines = withFreeColumn(sale.lines);
   const taxed = taxesOf(sale).length > 0;
-  return table<SoldLine>(lines, [
+  return table<(typeof lines)[number]>(lines, [
     serialColumn,
     {
       head: 'Item',
       kind: 'wide',
       cell: (line) => line.description,
-      remark: (line) => [batchesOf(line), termsOf(line)].filter(Boolean).join(' · '),
+      remark: (line) => [...new Set([line, ...line.joined].map(batchesOf)), termsOf(line)].filter(Boolean).join(' · '),
     },
     lines.some((line) => line.hsn) && { head: 'HSN/SAC', cell: (line) => line.hsn },
     lines.some((line) => mrpsOf(line)) && { head: 'MRP (₹)', kind: 'figures', cell: mrpsOf },
-    { head: 'Quantity', kind: 'figures', cell: quantityOf, remark: casesOf },
+    { head: 'Quantity', kind: 'figures', cell: (line) => (line.qty > 0 ? quantityOf(line) : ''), remark: casesOf },
+    lines.some((line) => line.freeQty > 0) && {
+      head: 'Free',
+      kind: 'figures',
+      cell: ({ freeQty, unit }) => (freeQty > 0 ? quantityOf({ qty: freeQty, unit }) : ''),
+    },
     amountColumn('Rate', (line) => line.unitPrice),
     lines.some((line) => line.discount > 0) && amountColumn('Discount', (line) => line.discount || null),
     amountColumn('Amount', lineAmount),

@@ -28,6 +28,7 @@ import { memberships } from '../../../db/schema/members.ts';
 import { moneyAccounts, moneyTransfers } from '../../../db/schema/money-accounts.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import { outletReturnLines, outletReturns } from '../../../db/schema/outlet-returns.ts';
+import { listPrices, outletGroups, priceLists } from '../../../db/schema/outlet-terms.ts';
 import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
 import {
@@ -39,6 +40,7 @@ import {
 } from '../../../db/schema/purchase-bills.ts';
 import { returnRequests } from '../../../db/schema/returns.ts';
 import { noOrderVisits, routeRepeats, routes } from '../../../db/schema/routes.ts';
+import { schemes } from '../../../db/schema/schemes.ts';
 import { shipments } from '../../../db/schema/shipments.ts';
 import {
   standingChangeLines,
@@ -51,6 +53,7 @@ import {
 import { batches, places, stockLevels, stockMovements } from '../../../db/schema/stock.ts';
 import { storeAddresses, storeOrders, storeSettings } from '../../../db/schema/store.ts';
 import { supplierEmpties, supplierPayments, suppliers } from '../../../db/schema/suppliers.ts';
+import { targets } from '../../../db/schema/targets.ts';
 import { duties, locationPings } from '../../../db/schema/tracking.ts';
 import { vanLoads, vanSales, vanTrips } from '../../../db/schema/van-sales.ts';
 
@@ -69,6 +72,11 @@ export const EXPORTED_TABLES: PgTable[] = [
   creditNotes,
   creditNoteLines,
   customerPrices,
+  priceLists,
+  listPrices,
+  outletGroups,
+  schemes,
+  targets,
   customers,
   deliveries,
   lateReports,

@@ -63,7 +63,10 @@ async function salesByProduct({ db }: Scope, month: Month): Promise<SalesReport[
     .sort(bestFirst);
 }
 
-async function salesBySeller({ db }: Scope, month: Month): Promise<SalesReport['sellers']> {
+export async function salesBySeller(
+  { db }: Scope,
+  month: Month,
+): Promise<(SalesReport['sellers'][number] & { userId: string | null })[]> {
   const byOrder = db
     .select({ orderId: invoiceLines.orderId, sales: signedTotal(INVOICED, invoiceLines.taxable).as('sales') })
     .from(invoiceLines)
@@ -103,7 +106,12 @@ async function salesBySeller({ db }: Scope, month: Month): Promise<SalesReport['
     .groupBy(channel, sellerId)
     .as('by_seller');
   const sellers = await db
-    .select({ channel: bySeller.channel, name: memberName(bySeller.sellerId), sales: bySeller.sales })
+    .select({
+      channel: bySeller.channel,
+      userId: sql<string | null>`${bySeller.sellerId}`,
+      name: memberName(bySeller.sellerId),
+      sales: bySeller.sales,
+    })
     .from(bySeller);
   return sellers.sort(bestFirst);
 }

@@ -9,7 +9,7 @@ import { productIn, type ProductRow } from '../../catalogue/stock/stock.ts';
 
 type Line = WantedLine & { quotedPrice?: number };
 
-/** A customer with a price of their own pays that or the batch's, whichever is lower. */
+/** A customer with a price of their own, or on a price list, pays that or the batch's, whichever is lower. */
 export function usualPriceOf(
   product: ProductRow,
   batch: BatchRow | undefined,
@@ -17,7 +17,7 @@ export function usualPriceOf(
 ): Price {
   const usual = priceFor(product, ownPrices);
   const unitPrice = batch?.price ?? null;
-  const hasOwn = ownPrices?.prices[product.id] !== undefined;
+  const hasOwn = ownPrices?.prices[product.id] !== undefined || !!ownPrices?.list;
   if (unitPrice === null || (hasOwn && usual.unitPrice <= unitPrice)) return usual;
   return { unitPrice, priceIncludesTax: product.priceIncludesTax };
 }

@@ -4,13 +4,14 @@ import { may } from '@pedhi/core/rules/roles';
 import { cancelOrderAndTellShopper } from '../../../flows/cancel-order.ts';
 import { implement } from '../../../http/route.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
-import { confirmDraft, editDraft, honourQuotes, lockDraft } from './drafts.ts';
+import { confirmDraft, honourQuotes, lockDraft } from './drafts.ts';
+import { editOrder, lockEditable } from './edit-order.ts';
 import { orderTermsOf } from './order-terms.ts';
 import { placeOrder } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
 import { productIdsOf } from './price-order.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
-import { getOrder, listOrders } from './read-orders.ts';
+import { getOrder, listOrders, withFreeLinesApart } from './read-orders.ts';
 
 export const orderHandlers = implement(orderApi, {
   listOrders,
@@ -22,13 +23,21 @@ export const orderHandlers = implement(orderApi, {
     return { items: [...catalogue.values()], nextCursor: null };
   },
 
-  getOrderTerms: async (scope, { id }) => orderTermsOf(scope, (await requireCustomer(scope, id)).id),
+  getOrderTerms: async (scope, { id }) => orderTermsOf(scope, await requireCustomer(scope, id)),
 
   async createOrder(scope, input) {
     const manager = may(scope.actor.role, 'orders.manage');
     const setsPrices =
       input.billDiscount ||
-      input.lines.some((line) => line.unitPrice !== undefined || line.discount || line.batchId);
+      input.billDiscountPercent ||
+      input.lines.some(
+        (line) =>
+          line.unitPrice !== undefined ||
+          line.discount ||
+          line.discountPercent ||
+          line.noScheme ||
+          line.batchId,
+      );
     if (setsPrices && !manager) throw refuseOrder.only_manager_sets_prices();
     const { customer, ...order } = await placeOrder(scope, {
       ...input,
@@ -37,7 +46,7 @@ export const orderHandlers = implement(orderApi, {
     });
     await auditPrices(scope, order);
     return {
-      ...order,
+      ...withFreeLinesApart(order),
       customerName: customer.name,
       customerPhone: customer.phone,
       customerAddress: customer.address,
@@ -53,7 +62,7 @@ export const orderHandlers = implement(orderApi, {
   },
 
   updateOrder: async (scope, { id, version, ...changes }) =>
-    editDraft(scope, await lockDraft(scope, id, version), changes),
+    editOrder(scope, await lockEditable(scope, id, version), changes),
 
   async confirmOrder(scope, { id, version, atQuotedPrices }) {
     const draft = await lockDraft(scope, id, version);

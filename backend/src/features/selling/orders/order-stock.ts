@@ -2,9 +2,11 @@
 import type { Shortage } from '@pedhi/core/api/catalogue/stock';
 import { addMinutes, dayOf, type Moment } from '@pedhi/core/rules/calendar';
 import { unitPriceWithTax } from '@pedhi/core/rules/stock-lots';
+import { found } from '../../../db/prepared.ts';
 import { noLaterThanNow, type Scope } from '../../../db/scope.ts';
 import type { orderLines } from '../../../db/schema/orders.ts';
-import { lockStock, saveStock, type StockBook } from '../../catalogue/stock/book.ts';
+import { lockStock, move, saveStock, type StockBook } from '../../catalogue/stock/book.ts';
+import { lotsOfOrders, ofOrder } from '../../catalogue/stock/holds.ts';
 import { pickGoods } from '../../catalogue/stock/picking.ts';
 import { bringBack, type OrderedGoods, release, reserve, sendOut } from '../../catalogue/stock/sales.ts';
 import { linesOfOrders } from './orders.ts';
@@ -37,6 +39,26 @@ export function reserveStock(
 ): Promise<void> {
   reserve(book, goodsOf(lines, placeId));
   return saveStock(book);
+}
+
+/** Holds what an edited order now needs, or refuses. A product whose lines are unchanged keeps the very lots that it has. */
+export async function followEdit(
+  book: StockBook,
+  before: readonly Line[],
+  after: readonly Line[],
+): Promise<void> {
+  const askedOf = (lines: readonly Line[], id: string): string =>
+    JSON.stringify(goodsOf(lines.filter(({ productId }) => productId === id)));
+  const changed = new Set(
+    [...book.products.keys()].filter((id) => askedOf(before, id) !== askedOf(after, id)),
+  );
+  const { held } = await lotsOfOrders(book.scope, [found(before).orderId]);
+  for (const lot of held.filter(({ productId }) => changed.has(productId)))
+    move(book, ofOrder(lot.saleId), 'released', lot, { reserved: -lot.qty });
+  await reserveStock(
+    book,
+    after.filter(({ productId }) => changed.has(productId)),
+  );
 }
 
 /** For a cancelled order that is brought back. */

@@ -5,14 +5,19 @@ import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { withUnbilled } from '../../catalogue/balances/unbilled.ts';
 import { linesOfOrders } from './orders.ts';
-import { ownPricesOf, productIdsOf } from './price-order.ts';
+import { productIdsOf } from './price-order.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
+import type { CustomerRow } from '../../catalogue/balances/balances.ts';
+import { pricesFor } from '../customer-prices/customer-prices.ts';
+import { readListPrices } from '../price-lists/price-lists.ts';
+import { usualGoodsOf } from './usual-goods.ts';
 
 export async function unbilledOf(scope: Scope, id: string): Promise<number> {
   return (await withUnbilled(scope, { id })).unbilled;
 }
 
-export async function orderTermsOf(scope: Scope, customerId: string): Promise<OrderTerms> {
+export async function orderTermsOf(scope: Scope, customer: CustomerRow): Promise<OrderTerms> {
+  const customerId = customer.id;
   const [last] = await scope.db
     .select({ id: orders.id })
     .from(orders)
@@ -24,9 +29,12 @@ export async function orderTermsOf(scope: Scope, customerId: string): Promise<Or
   const lastLines = last
     ? (await linesOfOrders(scope, [last.id])).filter(({ unitPrice }) => unitPrice > 0)
     : [];
-  const catalogue = await readProducts(scope, productIdsOf(lastLines));
+  const usual = (await usualGoodsOf(scope, [customerId])).get(customerId) ?? [];
+  const catalogue = await readProducts(scope, productIdsOf([...lastLines, ...usual]));
   return {
-    ...((await ownPricesOf(scope, customerId)) ?? { prices: {} }),
+    ...((await pricesFor(scope, [customerId])).get(customerId) ?? { prices: {} }),
+    list: (await readListPrices(scope, [customer.priceListId])).get(customer.priceListId),
+    usual,
     unbilled: await unbilledOf(scope, customerId),
     lastLines,
     lastProducts: [...catalogue.values()].filter(({ archived }) => !archived),

@@ -1,9 +1,15 @@
 // Makes new orders, from whatever source, and confirms them when asked to.
 import { randomUUID } from 'node:crypto';
-import { type OrderNotice, refuseOrder, type ShipTo, type WantedLine } from '@pedhi/core/api/selling/orders';
+import {
+  type OrderNotice,
+  type QuotedGrant,
+  refuseOrder,
+  type ShipTo,
+  type WantedLine,
+} from '@pedhi/core/api/selling/orders';
 import type { Day, Moment } from '@pedhi/core/rules/calendar';
 import { creditExcess } from '@pedhi/core/rules/credit-limit';
-import { formerTerms, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
+import { formerTerms, priceFor, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
 import type { OrderSource } from '@pedhi/core/rules/order-states';
 import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
@@ -17,7 +23,8 @@ import { splitByBatchPrice } from './batch-prices.ts';
 import { reserveStock, shortagesOf } from './order-stock.ts';
 import { unbilledOf } from './order-terms.ts';
 import type { OrderRow } from './orders.ts';
-import { ownPricesOf, type PriceList, type PricedLine, priceOrder, productIdsOf } from './price-order.ts';
+import { type PriceList, type PricedLine, priceOrder, productIdsOf, termsFor } from './price-order.ts';
+import { schemeNotice } from './scheme-quotes.ts';
 
 export interface OrderRequest {
   id?: string;
@@ -27,6 +34,9 @@ export interface OrderRequest {
   shipTo?: ShipTo | null;
   shipping?: number;
   billDiscount?: number;
+  billDiscountPercent?: number | null;
+  /** What the customer was told that schemes give. */
+  quotedSchemes?: QuotedGrant[];
   note?: string | null;
   replacesOrderId?: string;
   standingDay?: Day;
@@ -61,6 +71,7 @@ export function draftOrder(
     shipTo = null,
     shipping = 0,
     billDiscount = 0,
+    billDiscountPercent = null,
     note = null,
     replacesOrderId = null,
     at,
@@ -68,7 +79,14 @@ export function draftOrder(
   if (customer.archived && !replacesOrderId)
     throw refuseOrder.ordering_customer_archived({ name: customer.name });
   const placeOfSupply = shipTo?.stateCode ?? customer.stateCode;
-  const terms = { id: request.id ?? randomUUID(), placeOfSupply, billDiscount, shipping, replacesOrderId };
+  const terms = {
+    id: request.id ?? randomUUID(),
+    placeOfSupply,
+    billDiscount,
+    billDiscountPercent,
+    shipping,
+    replacesOrderId,
+  };
   return {
     ...terms,
     ...priceOrder(scope, terms, request.lines, priceList),
@@ -111,7 +129,8 @@ function noticesOn(order: UnsavedOrder, request: OrderRequest, book: StockBook):
   });
   const notices: OrderNotice[] = [];
   if (short.length > 0) notices.push({ kind: 'short_stock', lines: short });
-  if (changed.length > 0) notices.push({ kind: 'price_changed', lines: changed });
+  if (changed.length > 0)
+    notices.push({ kind: 'price_changed', lines: changed, quotedSchemes: request.quotedSchemes });
   return notices;
 }
 
@@ -136,8 +155,14 @@ export async function placeOrder(
   // The customer is locked, so that two orders at once cannot each fit under the credit limit and together pass it.
   const limited = hasCreditLimit(scope, asked, reached);
   const customer = limited ? await lockCustomer(scope, reached.id) : reached;
-  const ownPrices = await ownPricesOf(scope, customer.id);
-  const book = await (confirm === 'no' ? peekAtStock : lockStock)(scope, productIdsOf(asked.lines));
+  const { gifts, ownPrices, schemes } = await termsFor(scope, customer, asked.lines, {
+    inStore: asked.source === 'store',
+  });
+  const quotedGoods = asked.quotedSchemes?.flatMap((grant) => [grant, grant.free ?? grant]) ?? [];
+  const book = await (confirm === 'no' ? peekAtStock : lockStock)(
+    scope,
+    productIdsOf([...asked.lines, ...gifts, ...quotedGoods]),
+  );
   // A shopper pays the price that the store showed.
   const lines =
     asked.source === 'store'
@@ -148,8 +173,15 @@ export async function placeOrder(
     catalogue: book.products,
     batches: book.batches,
     ownPrices,
+    schemes,
   });
   if (confirm === 'if_possible') order.notices = noticesOn(order, request, book);
+  const usualPrice = (id: string): number => priceFor(found([book.products.get(id)]), ownPrices).unitPrice;
+  const changed =
+    confirm === 'if_possible' &&
+    asked.quotedSchemes &&
+    schemeNotice(asked.lines, asked.quotedSchemes, { catalogue: book.products, schemes }, usualPrice);
+  if (changed) order.notices.push(changed);
   const excess =
     limited && creditExcess({ ...customer, unbilled: await unbilledOf(scope, customer.id) }, order.total);
   if (excess) order.notices.push({ kind: 'credit_limit', ...excess });

@@ -7,15 +7,19 @@ import type { PricedLine } from './price-order.ts';
 
 type Sold = Pick<Order, 'id' | 'number' | 'subtotal' | 'billDiscount'> & { lines: PricedLine[] };
 
-const discountsOn = (order: Pick<Order, 'billDiscount' | 'lines'>): number =>
-  order.billDiscount + sumBy(order.lines, (line) => line.discount);
+const discountsOn = (order: Order | Sold): number =>
+  order.billDiscount +
+  sumBy<{ discount: number; schemeDiscount: number }>(
+    order.lines,
+    (line) => line.discount - line.schemeDiscount,
+  );
 
 /** Each price is an entry, and all discounts together are one more. What `earlier` already had is not repeated. */
 export function auditPrices(scope: Scope, order: Sold, earlier?: Order): Promise<void> {
   const known = new Set(earlier?.lines.map((line) => `${line.productId} ${line.unitPrice}`));
   const entry = { action: 'order_price_set', recordId: order.id } as const;
   const changes: Change[] = order.lines
-    .filter((line) => !known.has(`${line.productId} ${line.unitPrice}`))
+    .filter((line) => !line.earnedBy && !known.has(`${line.productId} ${line.unitPrice}`))
     .map((line) => ({
       ...entry,
       subject: `${order.number} · ${line.name}`,

@@ -80,11 +80,13 @@ export function listOrders(
   });
 }
 
-const linesAsJson = sql<OrderLine[]>`(select json_agg(line order by position) from (
+const linesAsJson = sql<Omit<OrderLine, 'freeQty'>[]>`(select json_agg(line order by position) from (
   select order_id as "orderId", position, product_id as "productId", product.name, product.unit,
     product.pack_size as "packSize", sold.batch_id as "batchId",
     (select number from ${batches} where batches.id = sold.batch_id) as "batchNumber", qty, unit_price as "unitPrice", sold.price_includes_tax as "priceIncludesTax",
     discount, sold.gst_rate as "gstRate", taxable, sold.cgst, sold.sgst, sold.igst,
+    scheme_discount as "schemeDiscount", discount_percent as "discountPercent", no_scheme as "noScheme",
+    scheme_names as "schemeNames", earned_by as "earnedBy",
     refused_qty as "refusedQty", returned_qty as "returnedQty"
   from ${orderLines} sold join ${products} product on product.id = sold.product_id
   where sold.order_id = orders.id) line)`;
@@ -115,7 +117,24 @@ const findOrder = prepared<{ id: string; createdBy?: string }>()((db, { id, crea
     .where(and(eq(orders.id, id), createdBy && eq(orders.createdBy, createdBy))),
 );
 
+/** As the API gives an order: `lines` are what was asked for, each saying how much it earned free. */
+export function withFreeLinesApart<Read extends { lines: Omit<OrderLine, 'freeQty'>[] }>(
+  order: Read,
+): Omit<Read, 'lines' | 'freeLines'> & Pick<Order, 'lines' | 'freeLines'> {
+  const given = order.lines.filter(({ earnedBy }) => earnedBy);
+  const earned = new Map(given.map(({ earnedBy, qty }) => [earnedBy?.productId, qty]));
+  const lines = order.lines.flatMap((line) => {
+    if (line.earnedBy) return [];
+    const earns = line.unitPrice > 0 && !line.noScheme;
+    const freeQty = (earns && earned.get(line.productId)) || 0;
+    if (earns) earned.delete(line.productId);
+    return { ...line, freeQty };
+  });
+  return { ...order, lines, freeLines: given.map((line) => ({ ...line, freeQty: 0 })) };
+}
+
 export async function getOrder(scope: Scope, id: string): Promise<Order> {
-  const order = withOwed(found(await findOrder(scope.db, { id, createdBy: creatorLimit(scope) })));
+  const read = withOwed(found(await findOrder(scope.db, { id, createdBy: creatorLimit(scope) })));
+  const order = withFreeLinesApart(read);
   return scope.actor && !may(scope.actor.role, 'deliveries.manage') ? { ...order, deliveries: [] } : order;
 }

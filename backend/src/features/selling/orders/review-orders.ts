@@ -8,7 +8,7 @@ import type { Scope } from '../../../db/scope.ts';
 import { type OrderLineRow, type OrderRow, withLines } from './orders.ts';
 import { insertOrderLines } from './place-order.ts';
 import {
-  atTodaysPrice,
+  atTodaysPrices,
   objectionToDraft,
   type PriceList,
   priceOrder,
@@ -25,17 +25,18 @@ export interface Review {
   priceChanges: { name: string; was: number; now: number; wasWithTax?: boolean }[];
 }
 
-export async function reviewOrders<Row extends Pick<OrderRow, 'id' | 'customerId'>>(
+/** The orders are of one day. */
+export async function reviewOrders<Row extends Pick<OrderRow, 'id' | 'customerId' | 'standingDay'>>(
   scope: Scope,
   rows: readonly Row[],
 ): Promise<(Row & Review)[]> {
   const written = await withLines(scope, rows);
-  const priceListOf = await readPriceLists(scope, written);
+  const priceListOf = await readPriceLists(scope, written, rows[0]?.standingDay ?? undefined);
   return written.map((order) => {
     const { customer, ...priceList } = priceListOf(order.customerId);
     const priceChanges = order.lines.flatMap((line) => {
       const usual = priceFor(found([priceList.catalogue.get(line.productId)]), priceList.ownPrices);
-      if (line.priceSetByHand || line.batchId || samePrice(line, usual)) return [];
+      if (line.earnedBy || line.priceSetByHand || line.batchId || samePrice(line, usual)) return [];
       return {
         name: line.name,
         was: line.unitPrice,
@@ -54,7 +55,7 @@ export async function repriceDrafts(scope: Scope, drafts: readonly (OrderRow & R
     .filter(({ objection, priceChanges }) => !objection && priceChanges.length > 0)
     .map((draft) => ({
       id: draft.id,
-      ...priceOrder(scope, draft, draft.lines.map(atTodaysPrice), draft.priceList, draft.lines),
+      ...priceOrder(scope, draft, atTodaysPrices(draft), draft.priceList, draft.lines),
     }));
   if (repriced.length === 0) return;
   for (const { id, lines, ...totals } of repriced)

@@ -1,7 +1,12 @@
 // Holds a shopper's cart against today's prices and stock, and says what has changed since they last saw it.
-import { chargesGst } from '@pedhi/core/rules/pricing';
+import { chargesGst, type SaleLine } from '@pedhi/core/rules/pricing';
+import { addQuantities, quantityByProduct, type Unit } from '@pedhi/core/rules/quantity';
+import { applySchemes, schemeBook, type SchemeLine } from '@pedhi/core/rules/schemes';
 import { type Bill, billOf, shelfPrice, shippingFor } from '@pedhi/core/rules/store';
 import type { Scope } from '../../../db/scope.ts';
+import { readProducts } from '../../catalogue/stock/stock.ts';
+import { productIdsOf } from '../../selling/orders/price-order.ts';
+import { schemesFor } from '../../selling/schemes/schemes.ts';
 import type { StoreRow } from '../store/settings.ts';
 import { itemsOnSale, type ShelfItem } from '../store/shelves.ts';
 
@@ -26,7 +31,9 @@ export type CartChange =
 
 export interface ReviewedCart {
   /** What can be bought now. */
-  lines: (CartLine & { item: ShelfItem })[];
+  lines: (CartLine & { item: ShelfItem; noScheme?: boolean; schemeNames?: string[] })[];
+  /** What schemes add to the parcel. */
+  freeGoods: { name: string; unit: Unit; qty: number }[];
   changes: CartChange[];
   /** Before tax, as an order takes it. */
   shipping: number;
@@ -35,6 +42,37 @@ export interface ReviewedCart {
 
 export function mostOf(store: StoreRow, item: ShelfItem): number {
   return Math.min(item.stock, store.maxQtyPerItem);
+}
+
+/** Marks each line with its schemes. One whose free goods are short goes without, so that it can still be bought. */
+async function withSchemes(
+  scope: Scope,
+  lines: ReviewedCart['lines'],
+): Promise<{ sale: SaleLine[]; freeGoods: ReviewedCart['freeGoods'] }> {
+  const { today } = scope;
+  const book = schemeBook(await schemesFor(scope, productIdsOf(lines), today, { inStore: true }), today);
+  const goods = (): (SchemeLine & SaleLine)[] =>
+    lines.map(({ item, ...line }) => ({ ...item, ...line, unitPrice: item.price }));
+  const earned = applySchemes(goods(), book).map(({ free }) => free);
+  const given = earned.filter((free) => free !== null);
+  const gifts = given.length > 0 ? await readProducts(scope, productIdsOf(given)) : undefined;
+  const taken = quantityByProduct(lines);
+  const freeGoods = lines.flatMap((line, index) => {
+    const free = earned[index];
+    const gift = free && gifts?.get(free.productId);
+    if (!free || !gift) return [];
+    const needed = addQuantities(taken.get(gift.id) ?? 0, free.qty);
+    line.noScheme = needed > gift.stock;
+    if (line.noScheme) return [];
+    taken.set(gift.id, needed);
+    return { name: gift.name, unit: gift.unit, qty: free.qty };
+  });
+  const benefits = applySchemes(goods(), book);
+  for (const [index, line] of lines.entries()) line.schemeNames = benefits[index]?.names;
+  return {
+    sale: goods().map((line, index) => ({ ...line, discount: benefits[index]?.discount })),
+    freeGoods,
+  };
 }
 
 export async function reviewCart(scope: Scope, store: StoreRow, cart: Cart): Promise<ReviewedCart> {
@@ -58,8 +96,8 @@ export async function reviewCart(scope: Scope, store: StoreRow, cart: Cart): Pro
     lines.push({ productId: item.id, qty, shownPrice: price, item });
   }
 
-  const sale = lines.map(({ item, qty }) => ({ ...item, qty, unitPrice: item.price }));
+  const { sale, freeGoods } = await withSchemes(scope, lines);
   const taxed = chargesGst(scope.business);
   const shipping = shippingFor(store, billOf(sale, taxed).goods);
-  return { lines, changes, shipping, bill: billOf(sale, taxed, shipping) };
+  return { lines, freeGoods, changes, shipping, bill: billOf(sale, taxed, shipping) };
 }

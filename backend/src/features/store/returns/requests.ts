@@ -1,13 +1,14 @@
 // Asking for a return or an exchange, which a shopper and a manager do by the same rules.
 import { refuse } from '@pedhi/core/api/refusals';
 import { type NewReturn, refuseReturn, type Returnable } from '@pedhi/core/api/store/returns';
-import { fitsUnit } from '@pedhi/core/rules/quantity';
+import { freeGoodsBack } from '@pedhi/core/rules/free-goods';
+import { addQuantities, fitsUnit } from '@pedhi/core/rules/quantity';
 import { lastReturnDay, returnableQty } from '@pedhi/core/rules/returns';
 import { eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { returnRequests } from '../../../db/schema/returns.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { linesOfOrders, lockOrder, type OrderRow } from '../../selling/orders/orders.ts';
+import { linesOfOrders, lockOrder, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
 import { storeOf } from '../store/settings.ts';
 
 export type RequestRow = typeof returnRequests.$inferSelect;
@@ -27,6 +28,25 @@ export async function returnableOf(scope: Scope, order: OrderRow): Promise<Retur
   return { orderNumber: order.number, lastDay, lines };
 }
 
+/** A scheme's free goods go back in proportion, unless the request itself says how many do. */
+async function freeGoodsToReturn(
+  scope: Scope,
+  order: OrderRow,
+  wanted: NewReturn['lines'],
+): Promise<NewReturn['lines']> {
+  const lines = await linesOfOrders(scope, [order.id]);
+  const requests = await scope.db.select().from(returnRequests).where(eq(returnRequests.orderId, order.id));
+  const returns = requests.filter(({ type }) => type === 'return');
+  const asked = ({ position }: OrderLineRow): number =>
+    wanted.find((line) => line.position === position)?.qty ?? 0;
+  const due = freeGoodsBack(lines, (line) =>
+    addQuantities(line.qty, -returnableQty(line, returns), asked(line)),
+  );
+  return [...due]
+    .filter(([line]) => asked(line) === 0)
+    .map(([line, qty]) => ({ position: line.position, qty: Math.min(qty, returnableQty(line, requests)) }));
+}
+
 /** Gives the request's id. */
 export async function requestReturn(
   scope: Scope,
@@ -34,7 +54,8 @@ export async function requestReturn(
 ): Promise<string> {
   const order = await lockOrder(scope, request.orderId);
   const returnable = await returnableOf(scope, order);
-  const lines = wanted
+  const free = request.type === 'return' ? await freeGoodsToReturn(scope, order, wanted) : [];
+  const lines = [...wanted, ...free]
     .filter(({ qty }) => qty > 0)
     .map(({ position, qty }) => {
       const line = returnable.lines.find((each) => each.position === position);

@@ -14,6 +14,7 @@ export interface ShelfItem {
   id: string;
   name: string;
   unit: Unit;
+  company: string | null;
   price: number;
   priceIncludesTax: boolean;
   gstRate: number;
@@ -25,6 +26,7 @@ export const shelfColumns = {
   id: products.id,
   name: products.name,
   unit: products.unit,
+  company: products.company,
   price: products.price,
   priceIncludesTax: products.priceIncludesTax,
   gstRate: products.gstRate,

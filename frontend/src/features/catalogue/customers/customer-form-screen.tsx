@@ -12,6 +12,7 @@ import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
+import { OutletTermsFields } from '@/src/features/selling/schemes/outlet-terms-fields';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { useWriteToMend } from '@/src/sync/use-queue';
 import { AccountFields } from './account-fields';
@@ -51,6 +52,7 @@ function CustomerForm({ customer, mend }: { customer?: CustomerDetail; mend?: st
         <CustomerIdentityFields />
       </Card>
       <AccountFields />
+      <OutletTermsFields />
       <PinFields />
     </FormScreen>
   );

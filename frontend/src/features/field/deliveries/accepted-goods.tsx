@@ -16,7 +16,7 @@ interface AcceptedGoodsProps {
 }
 
 export function AcceptedGoods({ lines, onChange }: AcceptedGoodsProps): ReactElement[] {
-  const { t } = useTranslation('deliveries');
+  const { t } = useTranslation(['deliveries', 'schemes']);
   const format = useFormat();
 
   function accept(changed: DeliveryLine, typed: number): void {
@@ -24,11 +24,16 @@ export function AcceptedGoods({ lines, onChange }: AcceptedGoodsProps): ReactEle
       Math.max((isMeasured(changed.unit) ? typed : Math.floor(typed)) || 0, 0),
       changed.qty,
     );
-    const refused = lines.map((line) => ({
+    // Free goods that the report does not name follow the goods that earned them.
+    const named = lines.filter(
+      ({ earnedBy }) => changed.earnedBy || earnedBy?.productId !== changed.productId,
+    );
+    const refused = named.map((line) => ({
+      free: !!line.earnedBy,
       position: line.position,
       qty: line === changed ? addQuantities(line.qty, -accepted) : line.refusedQty,
     }));
-    onChange(refused.filter(({ qty }) => qty > 0));
+    onChange(refused.flatMap(({ free, ...back }) => (free || back.qty > 0 ? back : [])));
   }
 
   return lines.map((line) => (
@@ -50,7 +55,7 @@ export function AcceptedGoods({ lines, onChange }: AcceptedGoodsProps): ReactEle
         {line.name}
       </Text>
       <Text type="caption" ink={line.refusedQty > 0 ? 'warning' : 'secondary'}>
-        {t('ordered', { qty: format.quantity(line.qty, line.unit) })}
+        {t(line.earnedBy ? 'schemes:freeGoods' : 'ordered', { qty: format.quantity(line.qty, line.unit) })}
       </Text>
     </Beside>
   ));

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '@/src/api/use-read';
 import { Badge } from '@/src/components/badge';
-import { Button } from '@/src/components/button';
+import { Button, IconButton } from '@/src/components/button';
 import { DayStepper } from '@/src/components/day-picker';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
@@ -16,7 +16,7 @@ import { RepeatBadge } from './repeat-badge';
 import { RouteScreen } from './route-screen';
 
 export function RoutesScreen(): ReactElement {
-  const { t } = useTranslation(['routes', 'common', 'navigation']);
+  const { t } = useTranslation(['routes', 'common', 'navigation', 'targets']);
   const search = useSearch();
   const [date, setDate] = useState(today);
   const list = useList(routeApi.listRoutes, { q: search.q, date });
@@ -26,13 +26,20 @@ export function RoutesScreen(): ReactElement {
       key={date}
       title={t('navigation:routes')}
       action={
-        <Button
-          compact
-          icon="add"
-          label={t('common:new')}
-          spokenLabel={t('new')}
-          onPress={() => router.push(`/route/new?date=${date}`)}
-        />
+        <>
+          <IconButton
+            icon="flag-outline"
+            label={t('targets:title')}
+            onPress={() => router.push('/targets')}
+          />
+          <Button
+            compact
+            icon="add"
+            label={t('common:new')}
+            spokenLabel={t('new')}
+            onPress={() => router.push(`/route/new?date=${date}`)}
+          />
+        </>
       }
       search={search}
       searchPlaceholder={t('search')}

@@ -2,6 +2,7 @@
 import { businessApi } from '@pedhi/core/api/team/businesses';
 import { type Home, homeApi } from '@pedhi/core/api/office/home';
 import { reportApi } from '@pedhi/core/api/office/reports';
+import { targetApi } from '@pedhi/core/api/office/targets';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { useToday } from '@/src/features/field/my-day/use-my-day';
 import { PasskeyOffer } from '@/src/features/team/passkeys/passkey-offer';
 import { ProfitTiles } from '@/src/features/office/profit/profit-tiles';
 import { SalesHeadline } from '@/src/features/office/reports/sales-headline';
+import { TargetsCard } from '@/src/features/office/targets/targets-card';
 import { SyncNotice } from '@/src/features/field/sync/sync-notice';
 import { dockOf } from '@/src/navigation/destinations';
 import { useCopiedWork, useWorksFromCopy } from '@/src/sync/use-copy';
@@ -36,6 +38,7 @@ function Overview({ day, figures, firstSteps }: Home): ReactElement {
       <QuickActions />
       <TodayCard day={day} figures={figures} />
       <AttentionList figures={figures} />
+      {can(targetApi.setTarget) && <TargetsCard />}
       {!settingUp && can(reportApi.getRecentSales) && <SalesHeadline />}
     </>
   );
@@ -57,6 +60,7 @@ function Work(): ReactElement {
   return onARoute ? (
     <>
       <SalespersonsDay />
+      <TargetsCard />
       {live && <TodayCard {...live} />}
       {live && <AttentionList {...live} />}
     </>

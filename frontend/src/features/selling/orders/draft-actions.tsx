@@ -23,7 +23,7 @@ export function DraftActions({
   const write = useWrite();
   const toast = useToast();
   const [short, setShort] = useState<Shortage[]>();
-  const priceChanged = notices.some(({ kind }) => kind === 'price_changed');
+  const priceChanged = notices.some(({ kind }) => kind === 'price_changed' || kind === 'scheme_changed');
   const edit = (): void => router.push(`/order/${id}/edit`);
 
   async function confirm(atQuotedPrices: boolean): Promise<void> {

@@ -1,5 +1,7 @@
-// Changes a draft. Its lines keep the prices that they were written at.
+// Changes an order. Its lines keep the prices that they were written at.
 import { orderApi } from '@pedhi/core/api/selling/orders';
+import { schemeDayOf, wantedLinesOf } from '@pedhi/core/rules/order-edits';
+import { promisedOn } from '@pedhi/core/rules/scheme-grants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
@@ -17,7 +19,7 @@ export function EditOrderScreen({ id }: { id: string }): ReactElement {
   const orderRead = useRead(orderApi.getOrder, { id }, { current: true });
   const productsRead = useRead(orderApi.listOrderProducts, { id }, { current: true });
   const order = orderRead.data;
-  const lines = withProducts(order?.lines ?? [], productsRead.data?.items ?? []);
+  const lines = withProducts(order ? wantedLinesOf(order) : [], productsRead.data?.items ?? []);
   if (!order || !productsRead.data)
     return (
       <Screen title={t('edit')}>
@@ -25,12 +27,18 @@ export function EditOrderScreen({ id }: { id: string }): ReactElement {
       </Screen>
     );
 
-  const { customerId, billDiscount, note } = order;
+  const { customerId, billDiscountPercent, note } = order;
+  const billDiscount = billDiscountPercent ? 0 : order.billDiscount;
   return (
     <OrderForm
       fixedCustomer
       title={t('editNumbered', { number: order.number })}
-      start={{ values: { customerId, billDiscount, note: note ?? '' }, lines }}
+      start={{
+        values: { customerId, billDiscount, billDiscountPercent, note: note ?? '' },
+        lines,
+        schemeDay: schemeDayOf(order),
+        promised: promisedOn(order),
+      }}
       editing={order}
       onSave={async (values, _sheet, version) => {
         await write(orderApi.updateOrder, { ...values, id, version });

@@ -1,5 +1,6 @@
 // The body of the order form: the catalogue, or only what is in the order, with a quantity in every row.
 import { orderedLines } from '@pedhi/core/rules/free-goods';
+import { companyKey } from '@pedhi/core/rules/names';
 import { router } from 'expo-router';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,35 +9,49 @@ import { useShallow } from 'zustand/shallow';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
+import { Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { localList, PagedList } from '@/src/components/paged-list';
 import { SearchBox, useSearch } from '@/src/components/search-box';
+import { useCompanies } from '@/src/features/catalogue/products/company-filter';
 import { useProducts } from '@/src/features/catalogue/products/use-products';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { LinePriceDialog } from './line-price-dialog';
 import { LineRow, type RowTools } from './line-row';
-import { type OrderSheet, type SheetLine } from './use-order-sheet';
+import { ScanButton } from './scan-button';
+import type { SheetLine } from './sheet-pricing';
+import type { OrderSheet } from './use-order-sheet';
 
-type Shown = 'catalogue' | 'order';
+/** A company's name follows the colon. */
+type Shown = 'catalogue' | 'order' | `company:${string}`;
 
 const Catalogue = memo(function Catalogue({
   q,
+  company,
   sheet,
   onPrice,
-}: RowTools & { q: string | undefined }): ReactElement {
+}: RowTools & { q: string | undefined; company: string | undefined }): ReactElement {
   'use memo';
   const { t } = useTranslation('orders');
+  const list = useProducts({ q, company });
+  const usual = q
+    ? []
+    : sheet.usual.products.filter(
+        (product) => !company || companyKey(product.company ?? '') === companyKey(company),
+      );
+  const first = new Set(usual.map(({ id }) => id));
+  const data = list.data && [...usual, ...list.data.filter(({ id }) => !first.has(id))];
   const action = useCan()('products.manage') && (
     <Button kind="second" icon="add" label={t('addProduct')} onPress={() => router.push('/product/new')} />
   );
   return (
     <PagedList
       typedInto
-      list={useProducts({ q })}
+      list={{ ...list, data }}
       keyOf={({ id }) => id}
       renderRow={(product) => <LineRow sheet={sheet} onPrice={onPrice} product={product} />}
       empty={{ icon: 'cube', title: t('noProducts'), hint: action ? undefined : t('noProductsHint'), action }}
-      filtered={!!q}
+      filtered={!!q || !!company}
     />
   );
 });
@@ -84,9 +99,12 @@ export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): Re
   const [chosen, setChosen] = useState<Shown>(startsFilled ? 'order' : 'catalogue');
   const [pricing, setPricing] = useState<SheetLine>();
   const tools = { sheet, onPrice: useCan()('orders.manage') ? setPricing : undefined };
+  // A search looks through every company's products.
   const shown = q ? 'catalogue' : chosen;
+  const companies = useCompanies();
+  const [scans, setScans] = useState(0);
   const count = useStore(cart, ({ lines }) => orderedLines(lines).length);
-  const offersRepeat = count === 0 && lastLines.length > 0 && shown === 'catalogue';
+  const offersRepeat = count === 0 && lastLines.length > 0 && shown !== 'order';
 
   function show(next: Shown): void {
     if (next === 'order' && offersRepeat) changeLines(() => lastLines);
@@ -97,18 +115,34 @@ export function LinePicker({ sheet, startsFilled, remark }: LinePickerProps): Re
 
   return (
     <>
-      <SearchBox search={search} placeholder={t('searchProducts')} />
+      <Row>
+        <Column grow>
+          {/* The box holds its own text, so a scan gives it a fresh start. */}
+          <SearchBox key={scans} search={search} placeholder={t('searchProducts')} />
+        </Column>
+        <ScanButton
+          onRead={(barcode) => {
+            setText(barcode);
+            setScans(scans + 1);
+          }}
+        />
+      </Row>
       <Chips<Shown>
         scroll
         label={t('show')}
         options={[
           { value: 'catalogue', label: t('allProducts') },
           { value: 'order', label: offersRepeat ? t('repeatLast') : t('inThisOrder', { count }) },
+          ...companies.map((name) => ({ value: `company:${name}` as const, label: name })),
         ]}
         value={shown}
         onChange={show}
       />
-      {shown === 'catalogue' ? <Catalogue {...tools} q={q} /> : <Ordered {...tools} remark={remark} />}
+      {shown === 'order' ? (
+        <Ordered {...tools} remark={remark} />
+      ) : (
+        <Catalogue {...tools} q={q} company={companies.find((name) => shown === `company:${name}`)} />
+      )}
       {pricing && <LinePriceDialog sheet={sheet} line={pricing} onClose={() => setPricing(undefined)} />}
     </>
   );

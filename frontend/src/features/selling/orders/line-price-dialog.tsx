@@ -11,13 +11,17 @@ import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField, QuantityField } from '@/src/components/form/number-fields';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { BatchChoiceField } from '@/src/features/catalogue/stock/batch-fields';
-import type { OrderSheet, SheetLine } from './use-order-sheet';
+import { DiscountField } from './discount-field';
+import type { SheetLine } from './sheet-pricing';
+import type { OrderSheet } from './use-order-sheet';
 
 const lineTerms = z.object({
   batchId: field.id.nullish(),
   unitPrice: field.paise,
   priceIncludesTax: z.boolean(),
   discount: field.paise,
+  discountPercent: field.percent.nullish(),
+  noScheme: z.boolean(),
   freeQty: field.level,
 });
 
@@ -28,20 +32,36 @@ interface LinePriceDialogProps {
 }
 
 export function LinePriceDialog({ sheet, line, onClose }: LinePriceDialogProps): ReactElement {
-  const { t } = useTranslation(['orders', 'products']);
+  const { t } = useTranslation(['orders', 'products', 'schemes']);
   const { product, productId } = line;
   const usual = sheet.usualPrice(product);
   const price = priceOfLine(line, usual);
   const gift = freeLineOf(line, sheet.cart.getState().lines);
+  const metScheme = !!sheet.benefits(sheet.cart.getState().lines).get(line)?.names.length;
   const form = useSchemaForm(lineTerms, {
     ...price,
     batchId: line.batchId,
     discount: line.discount ?? 0,
+    discountPercent: line.discountPercent,
+    noScheme: !!line.noScheme,
     freeQty: gift?.qty ?? 0,
   });
 
-  function apply({ freeQty, discount, batchId, ...typed }: z.infer<typeof lineTerms>): void {
-    const terms = { ...(batchId ? typed : priceToKeep(typed, usual)), discount, batchId };
+  function apply({
+    freeQty,
+    discount,
+    discountPercent,
+    noScheme,
+    batchId,
+    ...typed
+  }: z.infer<typeof lineTerms>): void {
+    const terms = {
+      ...(batchId ? typed : priceToKeep(typed, usual)),
+      discount,
+      discountPercent,
+      noScheme,
+      batchId,
+    };
     const free: SheetLine[] = freeQty > 0 ? [{ product, productId, qty: freeQty, unitPrice: 0 }] : [];
     sheet.changeLines((lines) =>
       lines
@@ -67,7 +87,7 @@ export function LinePriceDialog({ sheet, line, onClose }: LinePriceDialogProps):
       {price.priceIncludesTax !== usual.priceIncludesTax && (
         <SwitchField name="priceIncludesTax" label={t('products:priceIncludesTax')} />
       )}
-      <MoneyField name="discount" label={t('lineDiscount')} blank={0} />
+      <DiscountField name="discount" label={t('lineDiscount')} />
       <QuantityField
         name="freeQty"
         label={t('freeQty')}
@@ -75,6 +95,7 @@ export function LinePriceDialog({ sheet, line, onClose }: LinePriceDialogProps):
         unit={product.unit}
         blank={0}
       />
+      {(line.noScheme || metScheme) && <SwitchField name="noScheme" label={t('schemes:noScheme')} />}
     </FormDialog>
   );
 }

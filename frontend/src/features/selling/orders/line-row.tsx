@@ -1,31 +1,28 @@
-// A product in the order form, with its price, its stock and how many are wanted.
+// A product in the order form. It is three short lines until some of it is wanted.
 import type { Product } from '@pedhi/core/api/catalogue/products';
-import { scale } from '@pedhi/core/rules/exact';
 import { freeLineOf, orderedLines } from '@pedhi/core/rules/free-goods';
 import { formatRupees } from '@pedhi/core/rules/money';
-import {
-  fitsUnit,
-  formatQuantity,
-  isMeasured,
-  quantityByProduct,
-  toThousandths,
-} from '@pedhi/core/rules/quantity';
-import { stockLevelOf } from '@pedhi/core/rules/stock-level';
+import { lineAmount } from '@pedhi/core/rules/pricing';
+import { addQuantities, fitsUnit, isMeasured } from '@pedhi/core/rules/quantity';
+import { discountOn } from '@pedhi/core/rules/schemes';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { useMember } from '@/src/auth/use-session';
 import { Icon } from '@/src/components/icon';
-import { Beside, Row } from '@/src/components/layout';
+import { Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
 import { sharedStyle } from '@/src/theme/shared-style';
-import { radius, size, space } from '@/src/theme/tokens';
+import { radius, space } from '@/src/theme/tokens';
 import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { LineSteppers } from './line-steppers';
-import type { OrderSheet, SheetLine } from './use-order-sheet';
+import { type LineFacts, LineTerms } from './line-terms';
+import type { SheetLine } from './sheet-pricing';
+import type { OrderSheet } from './use-order-sheet';
 
 export interface RowTools {
   sheet: OrderSheet;
@@ -33,58 +30,31 @@ export interface RowTools {
   onPrice?: (line: SheetLine) => void;
 }
 
-interface TermsProps extends Required<Pick<SheetLine, 'product' | 'unitPrice' | 'discount'>> {
-  freeQty: number;
-  /** Its lines together, free goods included, want more than is in stock. */
-  short: boolean;
-  /** Price and stock share one line, when no stepper stands beside them. */
-  wide: boolean;
-  onPress?: () => void;
-}
-
-function Terms({ product, short, unitPrice, discount, freeQty, wide, onPress }: TermsProps): ReactElement {
-  'use memo';
-  const { t } = useTranslation(['orders', 'common']);
-  const level = stockLevelOf(product);
-  const price =
-    unitPrice > 0
-      ? `${formatRupees(unitPrice)} / ${t(`common:units.${product.unit}_one`)}`
-      : t('common:free');
-  const style = wide ? styles.wideTerms : styles.terms;
-  const priceText = (
-    <Text ink={onPress ? 'accent' : 'secondary'} style={styles.price}>
-      {[
-        price,
-        discount > 0 && t('common:amountOff', { amount: formatRupees(discount) }),
-        freeQty > 0 && t('plusFree', { qty: formatQuantity(freeQty) }),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
-    </Text>
-  );
-  const words = (
-    <>
-      {onPress ? (
-        <Row gap="xs">
-          {priceText}
-          <Icon name="create-outline" size={14} ink="accent" />
-        </Row>
-      ) : (
-        priceText
-      )}
-      <Text type="caption" ink={short || level === 'out' ? 'danger' : level === 'low' ? 'warning' : 'faint'}>
-        {t(level === 'out' ? 'outOfStock' : short ? 'onlyInStock' : 'inStock', {
-          stock: formatQuantity(product.stock),
-        })}
-      </Text>
-    </>
-  );
-  if (!onPress) return <View style={style}>{words}</View>;
-  return (
-    <Touchable aria-label={t('priceOf', { name: product.name })} onPress={onPress} style={style}>
-      {words}
-    </Touchable>
-  );
+function factsOf(
+  sheet: OrderSheet,
+  lines: SheetLine[],
+  line: SheetLine | undefined,
+  product: Product,
+): LineFacts {
+  const qty = line?.qty ?? 0;
+  const unitPrice = line?.unitPrice ?? sheet.usualPrice(line?.product ?? product).unitPrice;
+  const benefits = sheet.benefits(lines);
+  const benefit = line && benefits.get(line);
+  const own = orderedLines(lines.filter(({ productId }) => productId === product.id));
+  const given = [...benefits.values()].flatMap(({ free }) => (free?.productId === product.id ? free : []));
+  const total = (goods: { qty: number }[]): number => addQuantities(...goods.map((each) => each.qty || 0));
+  return {
+    qty,
+    unitPrice,
+    noScheme: !!line?.noScheme,
+    discount: benefit ? discountOn({ ...line, unitPrice }, benefit.discount) : 0,
+    schemeDiscount: benefit?.discount ?? 0,
+    schemeFree: benefit?.free?.qty ?? 0,
+    giftId: benefit?.free?.productId,
+    freeByHand: (line?.qty && freeLineOf(line, lines)?.qty) || 0,
+    paidQty: total(own.filter((each) => each.unitPrice !== 0)),
+    inOrder: total([...own, ...given]),
+  };
 }
 
 /** With no `index`, the row stands for the product's first line, and adds one when given a quantity. */
@@ -101,23 +71,15 @@ export const LineRow = memo(function LineRow({
   const packSize = useMember().business.tradeFeatures.includes('packs') ? product.packSize : null;
   const lineIn = (lines: SheetLine[]): SheetLine | undefined =>
     index === undefined ? lines.find(({ productId }) => productId === product.id) : lines[index];
-  const line = useStore(sheet.cart, ({ lines }) => lineIn(lines));
-  const { qty = 0, discount = 0 } = line ?? {};
-  const unitPrice = line?.unitPrice ?? sheet.usualPrice(line?.product ?? product).unitPrice;
-  const inOrder = useStore(
+  const facts = useStore(
     sheet.cart,
-    ({ lines }) =>
-      quantityByProduct(orderedLines(lines.filter(({ productId }) => productId === product.id))).get(
-        product.id,
-      ) || 0,
+    useShallow(({ lines }) => factsOf(sheet, lines, lineIn(lines), product)),
   );
-  // Among the ordered lines, free goods have a row of their own.
-  const freeQty = useStore(
-    sheet.cart,
-    ({ lines }) => (index === undefined && line?.qty && freeLineOf(line, lines)?.qty) || 0,
-  );
+  const { qty } = facts;
   const invalid = !(qty >= 0 && fitsUnit(qty, product.unit));
   const wanted = qty > 0;
+  // Once opened it stays so, and does not move under the thumb while its quantity is retyped.
+  const open = useStore(sheet.cart, ({ lines }) => !!lineIn(lines));
 
   function setQuantity(value: number): void {
     sheet.changeLines((lines) => {
@@ -132,16 +94,28 @@ export const LineRow = memo(function LineRow({
     if (own) onPrice?.(own);
   }
 
-  const name = (
-    <Text type="strong" numberOfLines={3} style={styles.wholeLine}>
-      {product.name}
-    </Text>
+  const words = (
+    <>
+      <Text type="value" numberOfLines={3}>
+        {product.name}
+      </Text>
+      {/* Among the ordered lines, goods given by hand have a row of their own. */}
+      <LineTerms
+        sheet={sheet}
+        product={product}
+        facts={index === undefined ? facts : { ...facts, freeByHand: 0 }}
+      />
+      {wanted && (
+        <Row gap="xs">
+          <Text type="amount" ink={onPrice ? 'accent' : 'main'}>
+            {formatRupees(lineAmount(facts))}
+          </Text>
+          {onPrice && <Icon name="create-outline" size={14} ink="accent" />}
+        </Row>
+      )}
+    </>
   );
-  const amount = wanted && (
-    <Text type="amount">
-      {formatRupees(Math.max(scale(unitPrice, toThousandths(qty), 1000) - discount, 0))}
-    </Text>
-  );
+  const wordsStyle = largeText || (open && packSize) ? styles.wholeLine : styles.beside;
   return (
     <View
       style={[
@@ -149,27 +123,19 @@ export const LineRow = memo(function LineRow({
         sharedStyle({ backgroundColor: card, borderColor: wanted ? tones.accent.ink : cardEdge }),
       ]}
     >
-      {amount ? (
-        <View style={styles.wholeLine}>
-          <Beside end={amount}>{name}</Beside>
-        </View>
+      {wanted && onPrice ? (
+        <Touchable aria-label={t('priceOf', { name: product.name })} onPress={openPrice} style={wordsStyle}>
+          {words}
+        </Touchable>
       ) : (
-        name
+        <View style={wordsStyle}>{words}</View>
       )}
-      <Terms
-        product={product}
-        short={inOrder > product.stock}
-        freeQty={freeQty}
-        unitPrice={unitPrice}
-        discount={discount}
-        wide={!!packSize || largeText}
-        onPress={wanted && onPrice ? openPrice : undefined}
-      />
       <LineSteppers
         product={product}
         packSize={packSize}
         value={qty}
         invalid={invalid}
+        narrow={!open && !largeText}
         onChange={setQuantity}
       />
       {invalid && (
@@ -185,29 +151,14 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    // So that the step up stays under the thumb when the words beside it grow.
+    alignItems: 'flex-start',
     justifyContent: 'flex-end',
-    columnGap: space.sm,
-    rowGap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    gap: space.xs,
+    padding: space.xs,
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  price: { flexShrink: 1 },
-  wholeLine: { width: '100%' },
-  // The price row has one height whether or not it can be tapped, so that the steppers below it do not jump.
-  terms: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
-  wideTerms: {
-    width: '100%',
-    minHeight: size.touch,
-    marginVertical: -space.sm,
-    paddingVertical: space.sm,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-  },
+  beside: { flex: 1, paddingLeft: space.xs },
+  wholeLine: { width: '100%', paddingLeft: space.xs },
 });

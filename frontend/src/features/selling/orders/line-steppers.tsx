@@ -11,8 +11,9 @@ import { size, space } from '@/src/theme/tokens';
 import { useTextScale } from '@/src/theme/use-text-scale';
 import { QuantityStepper } from './quantity-stepper';
 
-/** Room for "1250.125". */
-const DIGITS_WIDTH = 76;
+/** Room for "1250", and for "1250.125". */
+const DIGITS_WIDTH = { whole: 52, measured: 76 };
+const BARE_BOX_WIDTH = 58;
 
 interface LineSteppersProps {
   product: Product;
@@ -20,6 +21,8 @@ interface LineSteppersProps {
   value: number;
   onChange: (qty: number) => void;
   invalid: boolean;
+  /** Nothing is wanted yet, so it takes as little room as it can. */
+  narrow: boolean;
 }
 
 export function LineSteppers({
@@ -28,10 +31,15 @@ export function LineSteppers({
   value,
   onChange,
   invalid,
+  narrow,
 }: LineSteppersProps): ReactElement {
   'use memo';
   const { t } = useTranslation(['orders', 'common']);
-  const alone = sharedStyle({ width: 2 * size.touch + DIGITS_WIDTH * useTextScale() });
+  const textScale = useTextScale();
+  const digits = DIGITS_WIDTH[isMeasured(unit) && !narrow ? 'measured' : 'whole'] * textScale;
+  const alone = sharedStyle({ width: (narrow ? 1 : 2) * size.touch + digits + space.xs });
+  const half = narrow ? sharedStyle({ width: BARE_BOX_WIDTH * textScale }) : styles.half;
+  const steps = !narrow ? 'both' : packSize ? 'none' : 'up';
   const [typed, setTyped] = useState<Packs>({ cases: 0, loose: 0 });
   // 30 loose stays as typed, rather than turning into a case and 6 under the thumb.
   const packs = !packSize
@@ -48,20 +56,24 @@ export function LineSteppers({
   return (
     <>
       {!!packSize && (
-        <View style={styles.half}>
-          <Text type="label" ink="secondary">
-            {t('casesOf', { packSize })}
-          </Text>
+        <View style={half}>
+          {!narrow && (
+            <Text type="label" ink="secondary">
+              {t('casesOf', { packSize })}
+            </Text>
+          )}
           <QuantityStepper
             label={t('casesOfProduct', { name })}
             value={packs.cases}
             onChange={(cases) => change({ ...packs, cases })}
             invalid={invalid}
+            steps={steps}
+            placeholder={narrow ? t('casesShort', { packSize }) : undefined}
           />
         </View>
       )}
-      <View style={packSize ? styles.half : alone}>
-        {!!packSize && (
+      <View style={packSize ? half : alone}>
+        {!!packSize && !narrow && (
           <Text type="label" ink="secondary">
             {t(`common:unit.${unit}`)}
           </Text>
@@ -71,6 +83,8 @@ export function LineSteppers({
           value={packs.loose}
           onChange={(loose) => change({ ...packs, loose })}
           decimals={isMeasured(unit)}
+          steps={steps}
+          placeholder={narrow && packSize ? t('casesShort', { packSize: 1 }) : undefined}
           invalid={invalid}
         />
       </View>

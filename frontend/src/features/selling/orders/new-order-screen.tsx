@@ -44,10 +44,12 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
       quotedPrice: unitPrice,
       priceIncludesTax,
     }));
-    const goods = sale.lines.map(({ qty, unit, name }) => `${format.quantity(qty, unit)} × ${name}`);
+    const goods = [...sale.lines, ...(sale.freeLines ?? [])].map(
+      ({ qty, unit, name }) => `${format.quantity(qty, unit)} × ${name}`,
+    );
     const order = await queue(
       orderApi.createOrder,
-      { id, at, customerId, lines, note },
+      { id, at, customerId, lines, note, quotedSchemes: sale.grants },
       {
         title: t('one'),
         subtitle: sheet.customer?.name ?? refused?.subtitle,

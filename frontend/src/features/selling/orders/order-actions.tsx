@@ -3,13 +3,14 @@ import { documentApi } from '@pedhi/core/api/office/documents';
 import { type Order, orderApi } from '@pedhi/core/api/selling/orders';
 import { ECOMMERCE } from '@pedhi/core/rules/apps';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { isEditable } from '@pedhi/core/rules/order-edits';
 import { BILLABLE_ORDER_STATUSES, canMoveOrder } from '@pedhi/core/rules/order-states';
 import { type Href, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
 import { useCan } from '@/src/auth/use-session';
-import { Button } from '@/src/components/button';
+import { Button, IconButton } from '@/src/components/button';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
@@ -67,6 +68,20 @@ export function useNextActions(order: Order | undefined): ReactElement | null {
         />
       ))}
     </Row>
+  );
+}
+
+/** A draft has its own Edit, beside Confirm. */
+export function EditButton({ order }: { order: Order }): ReactElement | null {
+  const { t } = useTranslation('orders');
+  const can = useCan();
+  if (order.status === 'draft' || !isEditable(order) || !can(orderApi.updateOrder)) return null;
+  return (
+    <IconButton
+      icon="create-outline"
+      label={t('edit')}
+      onPress={() => router.push(`/order/${order.id}/edit`)}
+    />
   );
 }
 

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useCan } from '@/src/auth/use-session';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
+import { useSchemeWords } from '@/src/features/selling/schemes/use-scheme-words';
 import { useFormat } from '@/src/i18n/use-format';
 import { usePriceChange } from './use-price-change';
 
@@ -26,7 +27,8 @@ export function ShortLines({ lines }: { lines: Shortage[] }): ReactElement[] {
 }
 
 export function DraftNotice({ notice }: { notice: OrderNotice }): ReactElement {
-  const { t } = useTranslation('orders');
+  const { t } = useTranslation(['orders', 'schemes']);
+  const words = useSchemeWords();
   const priceChange = usePriceChange();
   const manages = useCan()('orders.manage');
   return (
@@ -38,6 +40,13 @@ export function DraftNotice({ notice }: { notice: OrderNotice }): ReactElement {
             {t('changedPrice', { name, ...priceChange(quoted, current, wasWithTax) })}
           </Text>
         ))}
+      {notice.kind === 'scheme_changed' &&
+        notice.lines.map(({ name, quoted, current }) => {
+          const [was, now] = [quoted, current].map(
+            (grant) => words.given({ ...grant, freeQty: grant.free?.qty ?? 0 }) || t('schemes:nothing'),
+          );
+          return <Text key={quoted.productId}>{t('schemes:changed', { name, was, now })}</Text>;
+        })}
       {notice.kind === 'credit_limit' && (
         <Text>
           {t('owedAndLimit', { owed: formatRupees(notice.owed), limit: formatRupees(notice.limit) })}

@@ -17,7 +17,7 @@ import { Text } from '@/src/components/text';
 import { CarrierCashRow } from '@/src/features/billing/payments/carrier-cash';
 import { GoodsToPick } from '@/src/features/catalogue/stock/goods-to-pick';
 import { useFormat } from '@/src/i18n/use-format';
-import { isBillable, RareActions, useNextActions } from './order-actions';
+import { EditButton, isBillable, RareActions, useNextActions } from './order-actions';
 import { OrderBadges } from './order-badges';
 import { DraftNotice } from './order-notices';
 import { DeliveryTries, OrderProgress } from './order-progress';
@@ -90,8 +90,9 @@ function Items({ order }: { order: Order }): ReactElement {
   return (
     <Section title={t('common:itemCount', { count: order.lines.length })}>
       <SaleLines
-        lines={order.lines.map((line) => ({
+        lines={[...order.lines, ...order.freeLines].map((line) => ({
           ...line,
+          schemes: line.schemeNames.join(' · '),
           gstRate: order.taxTotal > 0 ? line.gstRate : 0,
           remark: remarkOn(line),
         }))}
@@ -140,7 +141,14 @@ export function OrderScreen({ id }: { id: string }): ReactElement {
     <ReadScreen
       title={t('one')}
       read={read}
-      action={read.data && <ShareButton order={read.data} />}
+      action={
+        read.data && (
+          <>
+            <EditButton order={read.data} />
+            <ShareButton order={read.data} />
+          </>
+        )
+      }
       footer={actions}
     >
       {(order) => (

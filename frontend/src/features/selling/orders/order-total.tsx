@@ -10,12 +10,12 @@ import { useStore } from 'zustand';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Button, IconButton } from '@/src/components/button';
 import { Dialog } from '@/src/components/dialog';
-import { MoneyField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { SaleTotals } from '@/src/components/sale-summary';
 import { Text } from '@/src/components/text';
+import { DiscountField } from './discount-field';
 import type { OrderSheet } from './use-order-sheet';
 
 export function OrderTotal({
@@ -32,11 +32,11 @@ export function OrderTotal({
   const manages = useCan()('orders.manage');
   const [open, setOpen] = useState(false);
   const lines = useStore(sheet.cart, (cart) => cart.lines);
-  const [billDiscount, note] = useWatch({
+  const [billDiscount, billDiscountPercent, note] = useWatch({
     control: sheet.form.control,
-    name: ['billDiscount', 'note'],
+    name: ['billDiscount', 'billDiscountPercent', 'note'],
   });
-  const sale = sheet.price(lines, billDiscount);
+  const sale = sheet.price(lines, { billDiscount, billDiscountPercent });
   const extras = t(manages ? 'discountAndNote' : 'common:note');
   const overDiscounted = sale.overDiscounted && <Notice tone="warning" message={t('overDiscounted')} />;
   const { customer, terms } = sheet;
@@ -65,7 +65,7 @@ export function OrderTotal({
         <Row style={styles.buttons}>
           <IconButton
             icon={manages ? 'pricetag-outline' : 'chatbox-outline'}
-            kind={billDiscount || note ? 'second' : 'quiet'}
+            kind={sale.billDiscount || note ? 'second' : 'quiet'}
             label={extras}
             onPress={() => setOpen(true)}
           />
@@ -75,12 +75,10 @@ export function OrderTotal({
       {open && (
         <Dialog title={extras} onClose={close} footer={<Button label={t('common:done')} onPress={close} />}>
           {manages && (
-            <MoneyField
+            <DiscountField
               name="billDiscount"
               label={t('billDiscount')}
               hint={taxed ? t('billDiscountHint') : undefined}
-              blank={0}
-              maxLength={14}
             />
           )}
           {overDiscounted}

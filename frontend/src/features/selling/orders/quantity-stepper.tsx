@@ -15,6 +15,9 @@ interface QuantityStepperProps {
   onChange: (value: number) => void;
   decimals?: boolean;
   invalid?: boolean;
+  /** For a narrow place: only the step up, or the box alone. */
+  steps?: 'both' | 'up' | 'none';
+  placeholder?: string;
 }
 
 const NoneToTake = memo(function NoneToTake(): ReactElement {
@@ -31,6 +34,8 @@ export function QuantityStepper({
   onChange,
   decimals,
   invalid,
+  steps = 'both',
+  placeholder = '0',
 }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation('orders');
   const box = useRef<TextInput>(null);
@@ -48,8 +53,9 @@ export function QuantityStepper({
       maxLength={9}
       textAlign="center"
       invalid={invalid}
+      placeholder={placeholder}
       before={
-        value === 0 ? (
+        steps !== 'both' ? null : value === 0 ? (
           <NoneToTake />
         ) : (
           <Touchable
@@ -62,13 +68,15 @@ export function QuantityStepper({
         )
       }
       after={
-        <Touchable
-          aria-label={t('oneMore', { label })}
-          onPress={() => step(1)}
-          style={[styles.step, styles.more]}
-        >
-          <Icon name="add" size={22} ink="accent" />
-        </Touchable>
+        steps !== 'none' && (
+          <Touchable
+            aria-label={t('oneMore', { label })}
+            onPress={() => step(1)}
+            style={[styles.step, styles.more]}
+          >
+            <Icon name="add" size={22} ink="accent" />
+          </Touchable>
+        )
       }
     />
   );

@@ -16,7 +16,7 @@ import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 import { PendingBadge } from '@/src/sync/pending-badge';
 import { type PendingWrite, usePendingWrites } from '@/src/sync/use-queue';
-import type { SheetSale } from './use-order-sheet';
+import type { SheetSale } from './sheet-pricing';
 
 export type QueuedOrder = PendingWrite<typeof orderApi.createOrder, SheetSale>;
 
@@ -59,7 +59,7 @@ export function QueuedOrderScreen({ order }: { order: QueuedOrder }): ReactEleme
       {state === 'attention' && <Notice tone="danger" message={problem?.message ?? t('waitsForOutlet')} />}
       {!!input.note && <Notice icon="chatbox-ellipses" title={t('common:note')} message={input.note} />}
       <Section title={t('common:itemCount', { count: sale.lines.length })}>
-        <SaleLines lines={sale.lines} />
+        <SaleLines lines={[...sale.lines, ...(sale.freeLines ?? [])]} />
         <SaleTotals sale={sale} />
       </Section>
     </Screen>

@@ -24,6 +24,9 @@ export function ShareButton({ order }: { order: Order }): ReactElement {
       ...order.lines.map(
         (line) => `${line.name}: ${packs(line.qty, line) ?? format.quantity(line.qty, line.unit)}`,
       ),
+      ...order.freeLines.map(
+        (line) => `${line.name}: ${format.quantity(line.qty, line.unit)} · ${t('free')}`,
+      ),
       '',
       `${t('total')}: ${formatRupees(order.total)}`,
     ].join('\n');

@@ -1,7 +1,8 @@
-// Brings into the order form what a colleague did to the draft's lines while it was open.
+// Brings into the order form what a colleague did to the order's lines while it was open.
 import { type Order, orderApi } from '@pedhi/core/api/selling/orders';
 import { mergeEdits } from '@pedhi/core/rules/merge-edits';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { wantedLinesOf } from '@pedhi/core/rules/order-edits';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '@/src/api/use-api';
 import { useLineWords } from '@/src/components/form/use-editing';
@@ -16,9 +17,20 @@ export function useColleaguesLines({ cart }: OrderSheet): (now: Order, before: O
     const mine = cart.getState().lines;
     const products = [...mine.map(({ product }) => product), ...items];
     const lines = mergeEdits(
-      { before: withProducts(before.lines, products), mine, theirs: withProducts(now.lines, products) },
+      {
+        before: withProducts(wantedLinesOf(before), products),
+        mine,
+        theirs: withProducts(wantedLinesOf(now), products),
+      },
       ({ productId }) => productId,
-      ({ batchId, qty, unitPrice, discount }) => [batchId ?? null, qty, unitPrice, discount ?? 0],
+      ({ batchId, qty, unitPrice, discount, discountPercent, noScheme }) => [
+        batchId ?? null,
+        qty,
+        unitPrice,
+        discount ?? 0,
+        discountPercent ?? null,
+        !!noScheme,
+      ],
     );
     cart.setState({ lines });
     return [wordLines(t('theOrder', { total: formatRupees(now.total) }), now.lines)];

@@ -3,15 +3,9 @@ import type { Customer } from '@pedhi/core/api/catalogue/customers';
 import type { InputOf } from '@pedhi/core/api/endpoint';
 import { orderApi, type OrderTerms, type WantedLine } from '@pedhi/core/api/selling/orders';
 import type { Product } from '@pedhi/core/api/catalogue/products';
-import { type Price, priceFor, priceOfLine } from '@pedhi/core/rules/customer-prices';
+import type { Day } from '@pedhi/core/rules/calendar';
+import type { Promised } from '@pedhi/core/rules/scheme-grants';
 import { orderedLines } from '@pedhi/core/rules/free-goods';
-import {
-  type PricedSale,
-  priceSale,
-  type SaleLine,
-  type Seller,
-  taxModeFor,
-} from '@pedhi/core/rules/pricing';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -19,13 +13,10 @@ import { createStore, type StoreApi } from 'zustand';
 import { useMember } from '@/src/auth/use-session';
 import { type Form, useSchemaForm } from '@/src/components/form/use-schema-form';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
-import { useOrderTerms } from './use-order-terms';
+import { pricingFor, type SheetLine, type SheetPricing } from './sheet-pricing';
+import { useOrderTerms, useSchemeBook } from './use-order-terms';
 
 export type OrderValues = InputOf<typeof orderApi.createOrder>;
-export type SheetLine = WantedLine & { product: Product };
-export type SheetSale = PricedSale<
-  SaleLine & Pick<Product, 'name' | 'unit' | 'packSize'> & { productId: string }
-> & { placeOfSupply: string; billDiscount: number };
 
 type Heading = Omit<OrderValues, 'lines'> & { linesChanged: boolean };
 
@@ -34,9 +25,12 @@ export interface SheetStart {
   lines?: SheetLine[];
   /** Fills the lines from the customer's last order. */
   repeat?: boolean;
+  /** For an order that is being edited: the day of its schemes, and what they gave it. */
+  schemeDay?: Day;
+  promised?: Promised;
 }
 
-export interface OrderSheet {
+export interface OrderSheet extends SheetPricing {
   form: Form<Heading, OrderValues>;
   /** The lines are kept beside the form, so that a keystroke draws only its own row and the total. */
   cart: StoreApi<{ lines: SheetLine[] }>;
@@ -45,18 +39,33 @@ export interface OrderSheet {
   terms: OrderTerms | undefined;
   /** What can still be had of the customer's last order. */
   lastLines: SheetLine[];
-  /** What this customer pays unless a manager sets a price. */
-  usualPrice: (product: Product) => Price;
-  price: (lines: SheetLine[], billDiscount?: number) => SheetSale;
+  /** What this customer usually buys, and how much of each they last ordered. */
+  usual: { products: Product[]; lastQty: ReadonlyMap<string, number> };
 }
 
 /** A line whose product is not to be had is left out. */
 export function withProducts(lines: WantedLine[], products: (Product | undefined)[]): SheetLine[] {
   const byId = new Map(products.map((product) => [product?.id, product]));
-  return lines.flatMap(({ productId, batchId, qty, unitPrice, priceIncludesTax, discount }) => {
-    const product = byId.get(productId);
-    return product ? [{ productId, batchId, qty, unitPrice, priceIncludesTax, discount, product }] : [];
-  });
+  return lines.flatMap(
+    ({ productId, batchId, qty, unitPrice, priceIncludesTax, discount, discountPercent, noScheme }) => {
+      const product = byId.get(productId);
+      return product
+        ? [
+            {
+              productId,
+              batchId,
+              qty,
+              unitPrice,
+              priceIncludesTax,
+              discount,
+              discountPercent,
+              noScheme,
+              product,
+            },
+          ]
+        : [];
+    },
+  );
 }
 
 // A line whose quantity is cleared stays in the cart, so that its row does not vanish while it is being retyped.
@@ -67,36 +76,13 @@ function orderFrom(cart: OrderSheet['cart']): z.ZodType<OrderValues, Heading> {
     .pipe(orderApi.createOrder.input);
 }
 
-function pricingFor(
-  seller: Seller,
-  placeOfSupply: string,
-  terms: OrderTerms | undefined,
-): Pick<OrderSheet, 'usualPrice' | 'price'> {
-  const usualPrice = (product: Product): Price => priceFor(product, terms);
-  const price: OrderSheet['price'] = (wanted, typedDiscount) => {
-    const billDiscount = Math.max(typedDiscount || 0, 0);
-    const lines = orderedLines(wanted)
-      .filter(({ qty }) => qty > 0)
-      .map(({ product, productId, qty, discount, ...given }) => {
-        const { name, unit, packSize, gstRate } = product;
-        const price = priceOfLine(given, usualPrice(product));
-        return { productId, name, unit, packSize, qty, discount, gstRate, ...price };
-      });
-    return {
-      ...priceSale({ lines, billDiscount, taxMode: taxModeFor(seller, placeOfSupply) }),
-      placeOfSupply,
-      billDiscount,
-    };
-  };
-  return { usualPrice, price };
-}
-
 /** The sheet keeps its identity until the customer or their terms change. */
 export function useOrderSheet(start: SheetStart): OrderSheet {
   const { business } = useMember();
   const [cart] = useState(() => createStore(() => ({ lines: start.lines ?? [] })));
   const form = useSchemaForm(orderFrom(cart), {
     billDiscount: 0,
+    billDiscountPercent: null,
     note: '',
     linesChanged: false,
     ...start.values,
@@ -105,15 +91,21 @@ export function useOrderSheet(start: SheetStart): OrderSheet {
   const customerId = useWatch({ control: form.control, name: 'customerId' });
   const customer = useCustomer(customerId).data;
   const terms = useOrderTerms(customerId);
+  const schemes = useSchemeBook(customer?.groupId, start.schemeDay);
+  const [promised] = useState(start.promised);
 
   const sheet = useMemo<OrderSheet>(
     () => ({
-      ...pricingFor(business, customer?.stateCode ?? business.stateCode, terms),
+      ...pricingFor(business, customer?.stateCode ?? business.stateCode, { terms, schemes, promised }),
       form,
       cart,
       customer,
       terms,
       lastLines: terms ? withProducts(terms.lastLines, terms.lastProducts) : [],
+      usual: {
+        products: withProducts(terms?.usual ?? [], terms?.lastProducts ?? []).map(({ product }) => product),
+        lastQty: new Map(terms?.usual?.map(({ productId, qty }) => [productId, qty])),
+      },
       changeLines(change) {
         cart.setState(({ lines }) => ({ lines: change(lines) }));
         if (isSubmitted || !form.getValues('linesChanged'))
@@ -122,7 +114,7 @@ export function useOrderSheet(start: SheetStart): OrderSheet {
           );
       },
     }),
-    [business, customer, terms, form, cart, isSubmitted],
+    [business, customer, terms, schemes, promised, form, cart, isSubmitted],
   );
 
   // A saved copy shows first, so the lines follow the last order until someone changes them.

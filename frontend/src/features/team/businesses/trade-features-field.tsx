@@ -13,6 +13,7 @@ const NEEDS: Record<TradeFeature, readonly AppKey[]> = {
   godowns: GOODS_APPS,
   batches: GOODS_APPS,
   customer_prices: GOODS_APPS,
+  schemes: GOODS_APPS,
   credit_limits: GOODS_APPS,
   containers: DISTRIBUTION,
   standing_orders: DISTRIBUTION,

@@ -1,0 +1,1 @@
+export { GroupsScreen as default } from '@/src/features/selling/schemes/groups-screen';

@@ -1,0 +1,1 @@
+export { PriceListsScreen as default } from '@/src/features/selling/price-lists/price-lists-screen';

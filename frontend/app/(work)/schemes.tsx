@@ -1,0 +1,1 @@
+export { SchemesScreen as default } from '@/src/features/selling/schemes/schemes-screen';

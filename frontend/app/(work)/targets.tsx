@@ -1,0 +1,1 @@
+export { TargetsScreen as default } from '@/src/features/office/targets/targets-screen';
