@@ -60,6 +60,21 @@ const IN_A_BUSINESS = [
   [[MANAGER], DISTRIBUTION, 'pauseStandingOrder changeStandingDay removeStandingChange'],
   [[MANAGER], DISTRIBUTION, 'getRound makeRound confirmRound setCutOff'],
 
+  // Schemes, price lists and targets
+  [
+    [MANAGER, ACCOUNTANT, SELLER],
+    GOODS,
+    'listSchemes listLiveSchemes getScheme listOutletGroups listPriceLists listListPrices',
+  ],
+  [
+    [MANAGER],
+    GOODS,
+    'createScheme updateScheme removeScheme createOutletGroup updateOutletGroup removeOutletGroup',
+  ],
+  [[MANAGER], GOODS, 'createPriceList updatePriceList removePriceList setListPrice removeListPrice'],
+  [[MANAGER, SELLER], DISTRIBUTION, 'listTargets'],
+  [[MANAGER], DISTRIBUTION, 'setTarget'],
+
   // Routes and tracking
   [[MANAGER, SELLER], DISTRIBUTION, 'listRoutes getRoute'],
   [[MANAGER], DISTRIBUTION, 'createRoute updateRoute deleteRoute listWhereabouts getTrail'],

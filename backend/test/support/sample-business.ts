@@ -92,7 +92,13 @@ async function addCatalogue({ owner, list, addCustomer }) {
     lines: [{ productId: product.id, batch: { number: 'B1' }, counted: 50 }],
   });
   const [batch] = (await owner.call(api.listBatches, {})).items;
+  const offer = { name: 'Bulk', productId: product.id, buy: 900, free: 1, from: TODAY, to: NEXT_WEEK };
+  const priceList = await owner.call(api.createPriceList, { name: 'Wholesale' });
+  await owner.call(api.setListPrice, { id: priceList.id, productId: product.id, price: 92_00 });
   return {
+    scheme: await owner.call(api.createScheme, offer),
+    outletGroup: await owner.call(api.createOutletGroup, { name: 'Chemists' }),
+    priceList,
     batch,
     van,
     deposit: (await owner.call(api.listDeposits, { id: customer.id })).items[0],

@@ -58,7 +58,10 @@ function ofAccounts({ accounts, invitation }, role) {
   };
 }
 
-function ofCatalogue({ id: placeId, van, batch, product, customer, container, deposit }, role) {
+function ofCatalogue(
+  { id: placeId, van, batch, product, customer, container, deposit, outletGroup, priceList },
+  role,
+) {
   const containerId = container.id;
   const goods = {
     ...{ name: 'Neem Soap', sku: 'NEEM-1', hsn: '3401', unit: 'pcs', category: 'Soaps', description: note },
@@ -68,7 +71,11 @@ function ofCatalogue({ id: placeId, van, batch, product, customer, container, de
   };
   const outlet = {
     ...{ name: 'Balaji Mart', ...party, ...pin },
-    ...(role !== 'salesperson' && { creditLimit: 5000_00 }),
+    ...(role !== 'salesperson' && {
+      creditLimit: 5000_00,
+      groupId: outletGroup.id,
+      priceListId: priceList.id,
+    }),
     ...(['owner', 'accountant'].includes(role) && { openingDues: 250_00 }),
   };
   const lot = { qty: 1, batchId: batch.id, condition: 'saleable' };
@@ -130,14 +137,52 @@ function ofCatalogue({ id: placeId, van, batch, product, customer, container, de
   };
 }
 
+function ofSchemes({ product, scheme, outletGroup, priceList, people }) {
+  const about = { name: 'Diwali', groupId: outletGroup.id, inStore: false, from: TODAY, to: NEXT_WEEK };
+  const schemes = [
+    { kind: 'free_goods', productId: product.id, buy: 10, free: 1, freeProductId: product.id },
+    { kind: 'bill_value', productId: null, company: 'Neem Works', slabs: [{ from: 900_00, percent: 2 }] },
+    { kind: 'bill_value', slabs: [{ from: 900_00, amount: 20_00 }] },
+  ].map((terms) => ({ ...about, ...terms }));
+  const list = { name: 'Retail', percentOff: 2.5 };
+  const priced = { id: priceList.id, productId: product.id };
+  return {
+    listSchemes: { ...page, when: 'live' },
+    listLiveSchemes: { on: TODAY },
+    ...each('getScheme removeScheme', idOf(scheme)),
+    createScheme: schemes,
+    updateScheme: schemes.map((terms) => ({ ...terms, id: scheme.id })),
+    ...each('listOutletGroups listPriceLists', {}),
+    createOutletGroup: { name: 'Grocers' },
+    updateOutletGroup: { id: outletGroup.id, name: 'Medicals' },
+    removeOutletGroup: idOf(outletGroup),
+    createPriceList: list,
+    updatePriceList: { ...list, id: priceList.id },
+    removePriceList: idOf(priceList),
+    listListPrices: { ...page, id: priceList.id },
+    setListPrice: { ...priced, price: 91_00, priceIncludesTax: false },
+    removeListPrice: priced,
+    listTargets: { ...month, everyone: true },
+    setTarget: { ...month, userId: people.salesperson.user.id, sales: 9000_00, collections: 8000_00 },
+  };
+}
+
 function ofOrders({ batch, product, customer, order, draft, confirmed, standingOrder, people }, role) {
   const customerId = customer.id;
   const wanted = { productId: product.id, qty: 3 };
   const priced =
     role === 'salesperson'
       ? wanted
-      : { ...wanted, batchId: batch.id, unitPrice: 90_00, priceIncludesTax: false, discount: 5_00 };
-  const terms = role === 'salesperson' ? { note } : { note, billDiscount: 10_00 };
+      : {
+          ...wanted,
+          batchId: batch.id,
+          unitPrice: 90_00,
+          priceIncludesTax: false,
+          discount: 5_00,
+          discountPercent: 2,
+          noScheme: false,
+        };
+  const terms = role === 'salesperson' ? { note } : { note, billDiscount: 10_00, billDiscountPercent: 1 };
   const assignedTo = people.delivery.user.id;
   const plan = { lines: [{ ...wanted, weekdays: EVERY_DAY }], assignedTo, startsOn: TOMORROW };
   const { id } = standingOrder;
@@ -148,6 +193,7 @@ function ofOrders({ batch, product, customer, order, draft, confirmed, standingO
       id: NEW_ID,
       customerId,
       lines: [{ ...priced, quotedPrice: 95_00 }],
+      quotedSchemes: [{ productId: product.id, discount: 1_00, free: { ...wanted, forQty: 3 } }],
       ...terms,
       confirm: true,
       at,
@@ -195,7 +241,14 @@ function ofFieldWork(made, role) {
     endDuty: { ...duty, at },
     postPings: { pings: [{ ...pin, accuracyM: 12.5, at }] },
     getTrail: { ...seller, date: TODAY },
-    syncWork: { cursor: '', routes: ['0dXk3Qzp'], visits: ['0dXk3Qzp'], deliveries: ['0dXk3Qzp'] },
+    syncWork: {
+      cursor: '',
+      routes: ['0dXk3Qzp'],
+      visits: ['0dXk3Qzp'],
+      deliveries: ['0dXk3Qzp'],
+      schemes: ['0dXk3Qzp'],
+      priceLists: ['0dXk3Qzp'],
+    },
     syncOutlets: { customerIds },
     syncProducts: { cursor: '' },
     listDeliveries: [page, { ...page, date: TODAY, assignedTo, status: 'scheduled' }],
@@ -383,6 +436,7 @@ export function sampleRequests(made, role = 'owner') {
     ofAccounts,
     ofCatalogue,
     ofOrders,
+    ofSchemes,
     ofFieldWork,
     ofBilling,
     ofBuying,

@@ -3,6 +3,7 @@ import type { DeliveryStatus } from './delivery-states.ts';
 import { type Count, withRefused } from './doorstep.ts';
 import { sumBy } from './exact.ts';
 import { addQuantities } from './quantity.ts';
+import type { SoldGoods } from './free-goods.ts';
 
 interface Goods {
   productId: string;
@@ -33,7 +34,7 @@ export function sumByProduct<Line extends Goods>(lines: readonly Line[]): Line[]
 }
 
 /** A stop as a late report tells it. Its goods and empties are on the van, whatever the manager decides. */
-export function asReported<Line extends Goods & { position: number }>(
+export function asReported<Line extends Goods & SoldGoods & { position: number }>(
   { orderId, lines }: { orderId: string; lines: readonly Line[] },
   { refused = [], swaps = [] }: { refused?: { position: number; qty: number }[]; swaps?: Count[] },
 ): FinishedStop<Line & { refusedQty: number }> {

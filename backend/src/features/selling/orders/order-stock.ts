@@ -52,7 +52,7 @@ export async function followEdit(
   const changed = new Set(
     [...book.products.keys()].filter((id) => askedOf(before, id) !== askedOf(after, id)),
   );
-  const { held } = await lotsOfOrders(book.scope, [found(before).orderId]);
+  const { held } = await lotsOfOrders(book.scope, [found([before[0]]).orderId]);
   for (const lot of held.filter(({ productId }) => changed.has(productId)))
     move(book, ofOrder(lot.saleId), 'released', lot, { reserved: -lot.qty });
   await reserveStock(

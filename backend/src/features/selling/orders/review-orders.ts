@@ -1,5 +1,6 @@
 // What has changed under orders since they were written: an archived customer or product, or a new price.
 import type { Refusal } from '@pedhi/core/api/refusals';
+import type { Day } from '@pedhi/core/rules/calendar';
 import { formerTerms, priceFor, samePrice } from '@pedhi/core/rules/customer-prices';
 import { eq, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
@@ -26,11 +27,11 @@ export interface Review {
 }
 
 /** The orders are of one day. */
-export async function reviewOrders<Row extends Pick<OrderRow, 'id' | 'customerId' | 'standingDay'>>(
+export async function reviewOrders<Row extends Pick<OrderRow, 'id' | 'customerId'>>(
   scope: Scope,
-  rows: readonly Row[],
+  rows: readonly (Row & { standingDay?: Day | null })[],
 ): Promise<(Row & Review)[]> {
-  const written = await withLines(scope, rows);
+  const written = await withLines<Row>(scope, rows);
   const priceListOf = await readPriceLists(scope, written, rows[0]?.standingDay ?? undefined);
   return written.map((order) => {
     const { customer, ...priceList } = priceListOf(order.customerId);
