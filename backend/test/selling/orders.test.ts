@@ -74,7 +74,7 @@ describe("a manager's order", () => {
       { before: '90000', after: '80000' },
     ]);
 
-    await owner.call(orderApi.confirmOrder, { id });
+    await owner.call(orderApi.cancelOrder, { id });
     expect(await owner.attempt(orderApi.updateOrder, { id, lines })).toMatchObject(
       refused(409, 'wrong_order_state'),
     );

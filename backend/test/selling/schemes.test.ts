@@ -39,7 +39,7 @@ describe('free goods', () => {
 
     const invoice = await owner.call(invoiceApi.createInvoice, { orderId: order.id });
     expect((await owner.call(documentApi.printInvoice, invoice)).content).toMatch(
-      />Free<.*>25 pcs<.*>2 pcs</s,
+      /data-head="Quantity"[^>]*>25 [^<]*<\/td><td[^>]*data-head="Free"[^>]*>2 /,
     );
     const credit = async (qty) => {
       const lines = [{ invoiceLineId: invoice.lines[0].id, qty }];
