@@ -740,4 +740,82 @@ CREATE POLICY "own_business" ON "van_sales" AS PERMISSIVE FOR ALL TO "pedhi_busi
 CREATE POLICY "own_business" ON "van_trips" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 ALTER TABLE "credit_notes" ADD COLUMN "without_gst" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "invoices" ADD COLUMN "debited_invoice_id" uuid;--> statement-breakpoint
-CREATE INDEX "invoices_by_debited" ON "invoices" USING btree ("business_id","debited_invoice_id") WHERE debited_invoice_id is not null;
+CREATE INDEX "invoices_by_debited" ON "invoices" USING btree ("business_id","debited_invoice_id") WHERE debited_invoice_id is not null;--> statement-breakpoint
+CREATE TABLE "list_prices" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"price_list_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"price" bigint NOT NULL,
+	"price_includes_tax" boolean NOT NULL,
+	CONSTRAINT "list_prices_pk" PRIMARY KEY("business_id","price_list_id","product_id")
+);--> statement-breakpoint
+ALTER TABLE "list_prices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "outlet_groups" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "outlet_groups_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "outlet_groups" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "price_lists" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"percent_off" numeric(5, 2) DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "price_lists_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "price_lists" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "schemes" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "schemes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"kind" text DEFAULT 'free_goods' NOT NULL,
+	"product_id" uuid,
+	"company" text,
+	"group_id" uuid,
+	"in_store" boolean DEFAULT true NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
+	"buy" numeric(15, 3),
+	"free" numeric(15, 3),
+	"free_product_id" uuid,
+	"slabs" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "schemes_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "schemes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "targets" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"month" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sales" bigint NOT NULL,
+	"collections" bigint NOT NULL,
+	CONSTRAINT "targets_pk" PRIMARY KEY("business_id","month","user_id")
+);--> statement-breakpoint
+ALTER TABLE "targets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "customers" ADD COLUMN "group_id" uuid;--> statement-breakpoint
+ALTER TABLE "customers" ADD COLUMN "price_list_id" uuid;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD COLUMN "earned_by" jsonb;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD COLUMN "scheme_discount" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD COLUMN "discount_percent" numeric(5, 2);--> statement-breakpoint
+ALTER TABLE "order_lines" ADD COLUMN "no_scheme" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD COLUMN "scheme_names" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD COLUMN "earned_by" jsonb;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "bill_discount_percent" numeric(5, 2);--> statement-breakpoint
+ALTER TABLE "list_prices" ADD CONSTRAINT "list_prices_price_list_id_fk" FOREIGN KEY ("business_id","price_list_id") REFERENCES "public"."price_lists"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_prices" ADD CONSTRAINT "list_prices_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schemes" ADD CONSTRAINT "schemes_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schemes" ADD CONSTRAINT "schemes_free_product_id_fk" FOREIGN KEY ("business_id","free_product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schemes" ADD CONSTRAINT "schemes_group_id_fk" FOREIGN KEY ("business_id","group_id") REFERENCES "public"."outlet_groups"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "outlet_groups_by_name" ON "outlet_groups" USING btree ("business_id",lower(name));--> statement-breakpoint
+CREATE UNIQUE INDEX "price_lists_by_name" ON "price_lists" USING btree ("business_id",lower(name));--> statement-breakpoint
+CREATE INDEX "schemes_newest" ON "schemes" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE INDEX "schemes_by_last_day" ON "schemes" USING btree ("business_id","last_day");--> statement-breakpoint
+ALTER TABLE "customers" ADD CONSTRAINT "customers_group_id_fk" FOREIGN KEY ("business_id","group_id") REFERENCES "public"."outlet_groups"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customers" ADD CONSTRAINT "customers_price_list_id_fk" FOREIGN KEY ("business_id","price_list_id") REFERENCES "public"."price_lists"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE POLICY "own_business" ON "list_prices" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "outlet_groups" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "price_lists" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "schemes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "targets" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));

@@ -39,7 +39,7 @@ describe('free goods', () => {
 
     const invoice = await owner.call(invoiceApi.createInvoice, { orderId: order.id });
     expect((await owner.call(documentApi.printInvoice, invoice)).content).toMatch(
-      /data-head="Quantity"[^>]*>25 [^<]*<\/td><td[^>]*data-head="Free"[^>]*>2 /,
+      /data-head="Quantity">25\s.*data-head="Free">2\s/s,
     );
     const credit = async (qty) => {
       const lines = [{ invoiceLineId: invoice.lines[0].id, qty }];

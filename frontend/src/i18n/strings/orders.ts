@@ -174,6 +174,7 @@ export const orders = {
   lineDiscount: { en: 'Discount on this line', hi: 'इस आइटम पर कुल छूट' },
   freeQty: { en: 'Extra given free', hi: 'साथ में मुफ़्त' },
   mrp: { en: 'MRP {{price}}', hi: 'MRP {{price}}' },
+  stockAsOf: { en: 'Prices and stock as of {{time}}', hi: 'दाम और स्टॉक {{time}} के हैं' },
   lastQty: { en: 'Last {{qty}}', hi: 'पिछली बार {{qty}}' },
   casesShort: { en: '×{{packSize}}', hi: '×{{packSize}}' },
   scan: { en: 'Scan a barcode', hi: 'बारकोड स्कैन करें' },

@@ -13,8 +13,10 @@ import { Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { localList, PagedList } from '@/src/components/paged-list';
 import { SearchBox, useSearch } from '@/src/components/search-box';
+import { Text } from '@/src/components/text';
 import { useCompanies } from '@/src/features/catalogue/products/company-filter';
 import { useProducts } from '@/src/features/catalogue/products/use-products';
+import { useFormat } from '@/src/i18n/use-format';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { LinePriceDialog } from './line-price-dialog';
 import { LineRow, type RowTools } from './line-row';
@@ -41,13 +43,23 @@ const Catalogue = memo(function Catalogue({
       );
   const first = new Set(usual.map(({ id }) => id));
   const data = list.data && [...usual, ...list.data.filter(({ id }) => !first.has(id))];
+  const format = useFormat();
+  // One short line in place of the list's own notice, which would push a product out of sight.
+  const savedAt = data && list.failure && list.updatedAt > 0 && new Date(list.updatedAt).toISOString();
   const action = useCan()('products.manage') && (
     <Button kind="second" icon="add" label={t('addProduct')} onPress={() => router.push('/product/new')} />
   );
   return (
     <PagedList
       typedInto
-      list={{ ...list, data }}
+      list={{ ...list, data, failure: data ? null : list.failure }}
+      header={
+        savedAt && (
+          <Text type="caption" ink="warning">
+            {t('stockAsOf', { time: format.moment(savedAt) })}
+          </Text>
+        )
+      }
       keyOf={({ id }) => id}
       renderRow={(product) => <LineRow sheet={sheet} onPrice={onPrice} product={product} />}
       empty={{ icon: 'cube', title: t('noProducts'), hint: action ? undefined : t('noProductsHint'), action }}
