@@ -76,11 +76,11 @@ test('an expense is corrected or cancelled until its month is filed, and its bil
     { id: rent.id },
   ]);
 
+  const older = await call('createExpense', { ...RENT, billNumber: 'R-6', date: '2026-07-05' });
   goTo('2026-09-02');
   await call('markMonthFiled', { month: '2026-08' });
-  expect(await attempt('cancelExpense', { id: rent.id, reason: 'No' })).toMatchObject(
-    refused(409, 'expense_filed'),
-  );
+  for (const { id } of [rent, older])
+    expect(await attempt('cancelExpense', { id, reason: 'No' })).toMatchObject(refused(409, 'expense_filed'));
   for (const date of ['2026-08-20', '2026-07-20'])
     expect(await call('createExpense', { ...RENT, billNumber: date, date })).toMatchObject({
       date,

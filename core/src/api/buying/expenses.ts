@@ -139,8 +139,8 @@ export const expenseApi = endpoints({
 export const refuseExpense = refusals({
   expense_filed: ({ month }: { month: Month }) => ({
     status: 409,
-    en: `This expense belongs to ${formatMonth(month)}, which is marked as filed. Reopen that month to change it.`,
-    hi: `यह खर्च ${formatMonth(month, 'hi')} का है, जिसका रिटर्न भरा हुआ दर्ज है। इसे बदलने के लिए वह महीना फिर खोलें।`,
+    en: `Returns are marked as filed up to ${formatMonth(month)}, so this expense is locked. Reopen that month to change it.`,
+    hi: `${formatMonth(month, 'hi')} तक के रिटर्न भरे हुए दर्ज हैं, इसलिए यह खर्च बदल नहीं सकता। इसे बदलने के लिए वह महीना फिर खोलें।`,
   }),
   expense_cancelled: () => ({
     status: 409,

@@ -13,7 +13,7 @@ import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { switchOnFeature } from '../../team/businesses/trade-features.ts';
 import { requirePastDay } from '../money-accounts/accounts.ts';
-import { firstOpenDay, isFiled, madeNow } from '../suppliers/suppliers.ts';
+import { filedThrough, firstOpenDay, madeNow } from '../suppliers/suppliers.ts';
 
 type ExpenseRow = typeof expenses.$inferSelect;
 type Columns = Omit<typeof expenses.$inferInsert, 'createdAt'>;
@@ -66,7 +66,8 @@ async function requireNewBill({ db, business }: Scope, columns: Columns, id?: st
 async function lockExpense(scope: Scope, id: string): Promise<ExpenseRow> {
   const row = found(await scope.db.select().from(expenses).where(eq(expenses.id, id)).for('no key update'));
   if (row.cancelledAt) throw refuseExpense.expense_cancelled();
-  if (await isFiled(scope, row.claimMonth)) throw refuseExpense.expense_filed({ month: row.claimMonth });
+  const filed = await filedThrough(scope, row.claimMonth);
+  if (filed) throw refuseExpense.expense_filed({ month: filed });
   return row;
 }
 

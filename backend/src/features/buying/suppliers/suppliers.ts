@@ -15,7 +15,7 @@ import { found } from '../../../db/prepared.ts';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
 import { suppliers } from '../../../db/schema/suppliers.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { filingOf, holdMonthsOpen } from '../../billing/invoices/filed-months.ts';
+import { holdMonthsOpen } from '../../billing/invoices/filed-months.ts';
 
 export type SupplierRow = typeof suppliers.$inferSelect;
 
@@ -63,19 +63,24 @@ export function madeNow({ actor, now }: Scope): { createdBy: string | undefined;
   return { createdBy: actor?.userId, createdAt: now };
 }
 
-/** The day itself or, for a document that comes late, the first day after the filed months, whose credit is settled. */
-export async function firstOpenDay(scope: Scope, day: Day): Promise<Day> {
+/** The last filed month, if it is `month` or a later one. Its return has carried forward the credit of all before it. */
+export async function filedThrough(scope: Scope, month: Month): Promise<Month | null> {
   await holdMonthsOpen(scope);
-  const { month } = found(await scope.db.select({ month: max(filedMonths.month) }).from(filedMonths));
-  return month && month >= monthOf(day) ? `${addMonths(month, 1)}-01` : day;
+  const { last } = found(await scope.db.select({ last: max(filedMonths.month) }).from(filedMonths));
+  return last && last >= month ? last : null;
+}
+
+/** The day itself or, for a document that comes late, the first day after the filed months. */
+export async function firstOpenDay(scope: Scope, day: Day): Promise<Day> {
+  const filed = await filedThrough(scope, monthOf(day));
+  return filed ? `${addMonths(filed, 1)}-01` : day;
 }
 
 export async function isFiled(scope: Scope, month: Month): Promise<boolean> {
-  await holdMonthsOpen(scope);
-  return (await filingOf(scope, month)).filedAt !== null;
+  return (await filedThrough(scope, month)) !== null;
 }
 
 export async function requireUnfiled(scope: Scope, { claimMonth }: { claimMonth: Month }): Promise<void> {
-  if (await isFiled(scope, claimMonth))
-    throw refuseSupplier.claim_month_filed({ month: formatMonth(claimMonth, scope.language) });
+  const filed = await filedThrough(scope, claimMonth);
+  if (filed) throw refuseSupplier.claim_month_filed({ month: formatMonth(filed, scope.language) });
 }

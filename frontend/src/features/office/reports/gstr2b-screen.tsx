@@ -73,7 +73,7 @@ export function Gstr2bScreen(): ReactElement {
   const status = present.find((each) => each === wanted);
   const options = [
     { value: undefined, label: t('common:all') },
-    ...present.map((value) => ({ value, label: `${t(`status.${value}`)} ${summary?.counts[value]}` })),
+    ...present.map((value) => ({ value, label: `${t(`status.${value}`)} · ${summary?.counts[value]}` })),
   ];
   return (
     <Screen
