@@ -49,7 +49,10 @@ export function booksRequests({ bankAccount: { id }, expense, moneyTransfer, rep
     setOpeningCredit: { month, credit: { igst: 100_00, cgst: 50_00, sgst: 50_00 } },
     importGstr2b: { file },
     getGstr2b: [{ month }, { quarter }],
-    listGstr2bRows: [{ ...page, month, status: 'suggested' }, { quarter }],
+    listGstr2bRows: [
+      { ...page, month, status: 'suggested' },
+      { ...page, quarter },
+    ],
     decideGstr2bMatch: { reportedKey, recordId: expense.id, same: true },
   };
 }

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { ANY_APP } from '../../rules/apps.ts';
 import { formatMonth, type Month } from '../../rules/calendar.ts';
-import { EXPENSE_CATEGORIES, taxInside } from '../../rules/expenses.ts';
+import { EXPENSE_CATEGORIES } from '../../rules/expenses.ts';
 import { DIRECT_METHODS } from '../../rules/payment-states.ts';
 import { statementPeriod } from '../billing/ledger.ts';
 import { bankAccountId } from '../billing/payments.ts';
@@ -39,8 +39,7 @@ export const expenseFields = z
   })
   .refine(
     ({ amount, gstRate, tax }) =>
-      !tax ||
-      (tax < amount && !!gstRate && tax <= taxInside({ amount, gstRate, interState: true }).igst + ROUNDING),
+      !tax || (tax < amount && !!gstRate && tax <= (amount * gstRate) / (100 + gstRate) + ROUNDING),
     problem(
       {
         en: 'That is more GST than this amount can hold at this rate.',
