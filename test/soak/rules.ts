@@ -60,7 +60,7 @@ const RULES = {
         - ${sum('total', `supplier_notes where ${THEIRS}`)} - ${sum('amount', `supplier_payments where ${THEIRS}`)}
       or greatest(balance, 0) <> opening_left + ${sum('due', 'purchase_bills where supplier_id = s.id')}`,
   'goods that were bought are stocked once': `select id from products p
-    where ${sum('on_hand_change', `stock_movements where product_id = p.id and source_kind in ('goods_receipt', 'purchase_bill', 'purchase_return')`)}
+    where ${sum('on_hand_change', `stock_movements where product_id = p.id and source_id in (select id from goods_receipts union all select id from purchase_bills union all select id from supplier_notes)`)}
       <> ${sum('qty + free_qty', `purchase_bill_lines join purchase_bills on id = bill_id where ${ITS_LIVE}`)}
       + ${sum('qty', `goods_receipt_lines join goods_receipts on id = receipt_id where bill_id is null and ${ITS_LIVE}`)}
       - ${sum('qty', `purchase_return_lines join supplier_notes on id = note_id where ${ITS_LIVE}`)}`,
