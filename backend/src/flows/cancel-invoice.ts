@@ -1,4 +1,5 @@
 // Cancelling an invoice voids its card links, turns its payments into an advance and frees its orders or goods.
+import { refuseDebitNote } from '@pedhi/core/api/billing/debit-notes';
 import { refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import { monthOf } from '@pedhi/core/rules/calendar';
 import type { Scope } from '../db/scope.ts';
@@ -16,6 +17,8 @@ export async function cancelInvoice(scope: Scope, id: string, reason: string): P
   const invoice = await lockLiveInvoice(scope, id);
   if (invoice.creditNotes.length > 0) throw refuseInvoice.invoice_has_credit_note();
   if (invoice.filed) throw refuseInvoice.month_filed();
+  const [debitNote] = invoice.debitNotes;
+  if (debitNote) throw refuseDebitNote.invoice_has_debit_note({ number: debitNote.number });
   if (invoice.fromStock) {
     const productIds = invoice.lines.flatMap(({ productId }) => productId ?? []);
     await takeBack(await lockStock(scope, productIds), { ...ofInvoice(invoice), reason }, 'all');

@@ -19,14 +19,22 @@ import { releaseAllocations } from '../features/billing/payments/allocations.ts'
 
 type Goods = readonly { productId: string; qty: number }[];
 
+interface ByHand {
+  lines: WantedCredit[];
+  reason: string;
+  restock?: Restock;
+  withoutGst?: boolean;
+}
+
 /** The invoice was read under its customer's lock. */
 export async function creditInvoice(
   scope: Scope,
   invoice: Invoice,
   wanted: WantedCredit[],
   reason: string,
+  withoutGst = false,
 ): Promise<Issued> {
-  const draft = draftCredit(invoice, wanted);
+  const draft = draftCredit(invoice, wanted, withoutGst);
   await releaseAllocations(scope, invoice.id, invoice.total - invoice.credited - draft.total);
   const note = await issueCredit(scope, invoice, draft, reason);
   await voidExcessLinks(scope, [invoice.customerId]);
@@ -37,8 +45,10 @@ export async function creditInvoice(
 export async function creditByHand(
   scope: Scope,
   invoice: StoredInvoice,
-  { lines, reason, restock = 'saleable' }: { lines: WantedCredit[]; reason: string; restock?: Restock },
+  { lines, reason, restock = 'saleable', withoutGst }: ByHand,
 ): Promise<Issued> {
+  if (withoutGst || lines.every(({ qty }) => !qty))
+    return creditInvoice(scope, invoice, lines, reason, withoutGst);
   if (!invoice.fromStock || restock === 'none')
     return creditInvoice(scope, invoice, [...lines, ...freeGoodsToCredit(invoice, lines)], reason);
   const goods = lines.flatMap(({ invoiceLineId, qty }) => {

@@ -9,6 +9,7 @@ import { cardLinkHandlers } from '../features/billing/card-links/handlers.ts';
 import { cashHandlers } from '../features/billing/cash/handlers.ts';
 import { containerHandlers } from '../features/field/containers/handlers.ts';
 import { creditNoteHandlers } from '../features/billing/credit-notes/handlers.ts';
+import { debitNoteHandlers } from '../features/billing/debit-notes/handlers.ts';
 import { customerPriceHandlers } from '../features/selling/customer-prices/handlers.ts';
 import { customerHandlers } from '../features/catalogue/customers/handlers.ts';
 import { deliveryHandlers } from '../features/field/deliveries/handlers.ts';
@@ -69,6 +70,7 @@ export const allRoutes: Route[] = [
   cashHandlers,
   containerHandlers,
   creditNoteHandlers,
+  debitNoteHandlers,
   customerPriceHandlers,
   customerHandlers,
   deliveryHandlers,

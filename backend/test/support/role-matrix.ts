@@ -132,7 +132,7 @@ const IN_A_BUSINESS = [
   [[ACCOUNTANT], ANY_APP, 'getCorrection'],
   [[ACCOUNTANT], GOODS, 'previewInvoice invoiceEachOrder listUnbilledCustomers'],
   [[ACCOUNTANT], GOODS, 'previewPeriodInvoice createPeriodInvoice invoiceEachCustomer'],
-  [[ACCOUNTANT], ANY_APP, 'listCreditNotes getCreditNote createCreditNote printCreditNote'],
+  [[ACCOUNTANT], ANY_APP, 'listCreditNotes getCreditNote createCreditNote printCreditNote createDebitNote'],
   [[ACCOUNTANT], ANY_APP, 'getFiledMonth markMonthFiled reopenMonth'],
   [[ACCOUNTANT], ANY_APP, 'listLedger getLedgerSummary getStanding getStatement printStatement'],
   [[ACCOUNTANT], ANY_APP, 'getGstReport getGstReportFile getGstr1 getGstr1Summary getGstr1File getGstr3b'],

@@ -312,7 +312,16 @@ function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, c
       invoiceId: invoice.id,
       reason,
       restock: 'saleable',
-      lines: [{ invoiceLineId: invoice.lines[0].id, qty: 1 }],
+      withoutGst: false,
+      lines: [
+        { invoiceLineId: invoice.lines[0].id, qty: 1 },
+        { invoiceLineId: invoice.lines[0].id, amount: 1_00 },
+      ],
+    },
+    createDebitNote: {
+      invoiceId: invoice.id,
+      reason,
+      lines: [{ invoiceLineId: invoice.lines[0].id, amount: 2_00 }],
     },
     ...each('getFiledMonth markMonthFiled reopenMonth', { month: '2026-07' }),
     ...each('getInvoiceSettings getLedgerSummary getRecentSales', {}),

@@ -40,6 +40,7 @@ export function likeLines<Line extends BilledLine>(lines: readonly Line[]): [Lin
       line.unitPrice,
       line.gstRate,
       line.priceIncludesTax,
+      line.qty === 0,
     ]),
   );
 }
@@ -78,7 +79,9 @@ export function invoiceTitle(invoice: {
   seller: Seller;
   buyer: { gstin: string | null };
   lines: readonly { gstRate: number }[];
+  debitedInvoiceId?: string | null;
 }): string {
+  if (invoice.debitedInvoiceId) return 'Debit Note';
   const { seller, buyer, lines } = invoice;
   const untaxed = lines.filter(({ gstRate }) => gstRate === 0).length;
   if (!seller.gstin) return 'Invoice';

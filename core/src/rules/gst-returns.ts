@@ -18,12 +18,14 @@ export const GSTR1_TABLES = [
 ] as const;
 export type Gstr1Table = (typeof GSTR1_TABLES)[number];
 
-/** What one invoice or credit note holds at one rate, in positive figures. */
+/** What one invoice or note holds at one rate, in positive figures. */
 export interface Supply extends TaxAmounts {
+  /** A debit note adds to sales as an invoice does, and is listed with the notes. */
+  debit?: boolean;
   number: string;
   issuedOn: Day;
   total: number;
-  /** A credit note goes where its invoice went, so this is that invoice's total. */
+  /** A note goes where its invoice went, so this is that invoice's total. */
   invoiceTotal: number;
   buyerGstin: string | null;
   buyerName: string;
@@ -70,11 +72,13 @@ export const byPlaceAndRate = (a: Supply, b: Supply): number =>
 
 export function supplyTables(supplies: BothWays<Supply>): SupplyTables {
   const net = netted(supplies);
+  const invoices = supplies.invoiced.filter(({ debit }) => !debit);
+  const notes = [...supplies.credited, ...supplies.invoiced.filter(({ debit }) => debit)];
   return {
-    b2b: ofKind(supplies.invoiced, 'b2b'),
-    b2cl: ofKind(supplies.invoiced, 'b2cl'),
-    cdnr: ofKind(supplies.credited, 'b2b'),
-    cdnur: ofKind(supplies.credited, 'b2cl'),
+    b2b: ofKind(invoices, 'b2b'),
+    b2cl: ofKind(invoices, 'b2cl'),
+    cdnr: ofKind(notes, 'b2b'),
+    cdnur: ofKind(notes, 'b2cl'),
     b2cs: summedBy(ofKind(net, 'b2cs'), (supply) => `${supply.placeOfSupply} ${supply.gstRate}`)
       .filter(hasAmounts)
       .sort(byPlaceAndRate),

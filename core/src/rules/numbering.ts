@@ -1,7 +1,14 @@
-// Invoices and credit notes are numbered prefix/year/sequence, within the 16 characters that GST allows.
+// Invoices and notes are numbered prefix/year/sequence, within the 16 characters that GST allows.
 const MAX_NUMBER_LENGTH = 16;
 export const DEFAULT_INVOICE_PREFIX = 'INV';
 export const CREDIT_NOTE_PREFIX = 'CN';
+/** Notes without GST have a series of their own, so that the one which GSTR-1 reports has no gaps. */
+export const FINANCIAL_NOTE_PREFIX = 'FCN';
+
+/** Debit notes are kept with invoices, so the two cannot share a prefix. */
+export function debitNotePrefix(invoicePrefix: string): string {
+  return invoicePrefix === 'DN' ? 'DBN' : 'DN';
+}
 
 const SEQUENCE_DIGITS = 4;
 

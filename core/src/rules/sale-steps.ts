@@ -1,7 +1,8 @@
 // How a sale is set out so that a reader can check it: each line multiplies out, and named steps lead from their sum
 // to the taxable value.
 import { scale, sumBy } from './exact.ts';
-import { lineAmount, priceSale, type SaleLine, type TaxMode } from './pricing.ts';
+import { isAmountOnly, shownAmount } from './note-amounts.ts';
+import { priceSale, type SaleLine, type TaxMode } from './pricing.ts';
 
 interface Charges {
   billDiscount: number;
@@ -9,7 +10,7 @@ interface Charges {
 }
 
 export interface ShownSale extends Partial<Charges> {
-  lines: readonly SaleLine[];
+  lines: readonly (SaleLine & { taxable?: number })[];
   subtotal: number;
   taxTotal: number;
 }
@@ -23,7 +24,7 @@ export interface SaleStep {
 /** The steps add up to `subtotal`. There are none when the lines already do. */
 export function stepsToSubtotal(sale: ShownSale): SaleStep[] {
   const { lines, subtotal, taxTotal, billDiscount = 0, shipping = 0 } = sale;
-  const items = sumBy(lines, lineAmount);
+  const items = sumBy(lines, shownAmount);
   const inclusive = taxTotal > 0 && lines.some((line) => line.priceIncludesTax && line.gstRate > 0);
   const steps: SaleStep[] = [
     { kind: inclusive ? 'taxInPrices' : 'lineRounding', amount: subtotal + billDiscount - shipping - items },
@@ -39,9 +40,10 @@ export function chargesCredited(
   note: ShownSale & { taxMode: TaxMode },
   invoice: Charges & { subtotal: number },
 ): Charges {
-  const net = note.subtotal - priceSale({ lines: note.lines, taxMode: note.taxMode }).subtotal;
+  const subtotal = note.subtotal - sumBy(note.lines.filter(isAmountOnly), shownAmount);
+  const net = subtotal - priceSale({ lines: note.lines, taxMode: note.taxMode }).subtotal;
   if (invoice.billDiscount === 0) return { billDiscount: 0, shipping: invoice.shipping && Math.max(net, 0) };
-  const share = invoice.subtotal && scale(invoice.shipping, note.subtotal, invoice.subtotal);
+  const share = invoice.subtotal && scale(invoice.shipping, subtotal, invoice.subtotal);
   const shipping = invoice.shipping && Math.max(share, net);
   return { billDiscount: Math.max(shipping - net, 0), shipping };
 }

@@ -1,6 +1,7 @@
 // The lines and totals of an order, an invoice or a credit note.
 import { formatRupees } from '@pedhi/core/rules/money';
-import { lineAmount, type SaleLine, type Totals } from '@pedhi/core/rules/pricing';
+import { shownAmount } from '@pedhi/core/rules/note-amounts';
+import { type SaleLine, type Totals } from '@pedhi/core/rules/pricing';
 import type { Unit } from '@pedhi/core/rules/quantity';
 import { type ShownSale, stepsToSubtotal } from '@pedhi/core/rules/sale-steps';
 import { stateTaxName } from '@pedhi/core/rules/states';
@@ -16,6 +17,7 @@ import { usePacks } from './use-packs';
 
 interface ShownLine extends SaleLine {
   name: string;
+  taxable?: number;
   unit: Unit;
   packSize?: number | null;
   /** Something amiss with the line, such as a part returned. */
@@ -46,8 +48,8 @@ export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
     [
       unitPrice > 0
         ? `${format.quantity(qty, unit)} × ${formatRupees(unitPrice)}`
-        : format.quantity(qty, unit),
-      packs(qty, { unit, packSize }),
+        : qty > 0 && format.quantity(qty, unit),
+      qty > 0 && packs(qty, { unit, packSize }),
       ...(batches?.map(({ number }) => number) ?? [batchNumber]).map(
         (number) => number && t('stock:batchNamed', { number }),
       ),
@@ -65,7 +67,9 @@ export function SaleLines({ lines }: { lines: ShownLine[] }): ReactElement {
             {index > 0 && <Divider />}
             <Beside
               end={
-                <Text type="value">{lineAmount(line) > 0 ? formatRupees(lineAmount(line)) : t('free')}</Text>
+                <Text type="value">
+                  {shownAmount(line) > 0 ? formatRupees(shownAmount(line)) : t('free')}
+                </Text>
               }
             >
               <Text type="value">{line.name}</Text>

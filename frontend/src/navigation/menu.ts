@@ -27,7 +27,7 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
   'standing-orders': ['standing-order', 'round'],
   routes: ['route'],
   tracking: ['trail'],
-  invoices: ['invoice', 'credit-note', 'credit-notes'],
+  invoices: ['invoice', 'credit-note', 'credit-notes', 'debit-note'],
   payments: ['payment', 'card-link', 'refund', 'refunds'],
   purchases: [
     'purchase-bill',

@@ -82,6 +82,8 @@ const invoiceSummary = issuedDocument.extend({
   dueOn: z.string(),
   paid: z.number(),
   credited: z.number(),
+  /** Set on a debit note, whose `note` is its reason. */
+  debitedInvoiceId: z.string().nullable(),
 });
 export type InvoiceSummary = z.infer<typeof invoiceSummary>;
 
@@ -127,6 +129,8 @@ export type SinceOrder = z.infer<typeof sinceOrder>;
 export const invoicePreview = bill.extend({ sinceOrder });
 export type InvoicePreview = z.infer<typeof invoicePreview>;
 
+const relatedDocument = issuedDocument.pick({ id: true, number: true, issuedOn: true, total: true });
+
 export const invoice = invoiceSummary.extend({
   ...charges,
   seller,
@@ -137,11 +141,21 @@ export const invoice = invoiceSummary.extend({
   cancelReason: z.string().nullable(),
   /** The invoice that took a cancelled one's place. */
   reissuedAs: z.object({ id: z.string(), number: z.string() }).nullable(),
-  lines: z.array(billedLine.extend({ id: z.string(), creditedQty: z.number() })),
+  lines: z.array(
+    billedLine.extend({
+      id: z.string(),
+      creditedQty: z.number(),
+      /** What the line is still worth, once an amount has been credited on it. */
+      valueLeft: z.object({ taxable: z.number(), tax: z.number() }).nullable(),
+    }),
+  ),
   orders: z.array(billedOrder),
   /** The status of the order that `orderId` names. */
   orderStatus: z.enum(ORDER_STATUSES).nullable(),
   creditNotes: z.array(totals.extend({ id: z.string(), number: z.string(), issuedOn: z.string() })),
+  /** The invoice that a debit note adds to, and an invoice's live debit notes. */
+  debitedInvoice: relatedDocument.nullable(),
+  debitNotes: z.array(relatedDocument),
   /** Its month has been marked as filed. */
   filed: z.boolean(),
 });

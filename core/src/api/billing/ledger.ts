@@ -14,6 +14,8 @@ export const LEDGER_KINDS = [
   'invoice',
   'invoice_cancelled',
   'credit_note',
+  'debit_note',
+  'debit_note_cancelled',
   'payment',
   'payment_reversed',
   'refund',

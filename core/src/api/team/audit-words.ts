@@ -29,6 +29,7 @@ export const AUDIT_WORDS = {
   payment_reversed: { en: 'Payment reversed', hi: 'भुगतान पलटा' },
   credit_limit_changed: { en: 'Credit limit changed', hi: 'उधार की सीमा बदली' },
   opening_dues_changed: { en: 'Opening dues changed', hi: 'पुराना बकाया बदला' },
+  debit_note_issued: { en: 'Debit note issued', hi: 'डेबिट नोट जारी किया' },
   credit_note_issued: { en: 'Credit note issued', hi: 'क्रेडिट नोट जारी किया' },
   refund_made: { en: 'Money refunded', hi: 'पैसे लौटाए' },
   purchase_bill_corrected: { en: 'Purchase bill corrected', hi: 'खरीद का बिल सुधारा' },

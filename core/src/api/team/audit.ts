@@ -39,6 +39,7 @@ export const AUDIT_TOPICS = {
     'credit_limit_changed',
     'opening_dues_changed',
     'credit_note_issued',
+    'debit_note_issued',
     'refund_made',
     'expense_corrected',
     'expense_cancelled',

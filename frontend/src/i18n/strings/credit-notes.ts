@@ -1,4 +1,4 @@
-// The words of credit notes.
+// The words of credit and debit notes.
 import type { Wording } from '@pedhi/core/rules/language';
 
 export const creditNotes = {
@@ -11,8 +11,8 @@ export const creditNotes = {
   new: { en: 'New credit note', hi: 'नया क्रेडिट नोट' },
   none: { en: 'No credit notes yet', hi: 'अभी कोई क्रेडिट नोट नहीं' },
   noneHint: {
-    en: 'When billed goods come back, open their invoice and tap Credit note.',
-    hi: 'बिल किया हुआ माल लौटे तो उसका इनवॉइस खोलकर “क्रेडिट नोट” दबाएँ।',
+    en: 'When goods come back or a price is lowered, open the invoice and tap Credit note.',
+    hi: 'माल लौटे या दाम घटे तो उसका इनवॉइस खोलकर “क्रेडिट नोट” दबाएँ।',
   },
   against: { en: 'Against {{number}}', hi: '{{number}} पर' },
   howMuch: { en: 'Quantity to credit', hi: 'कितना क्रेडिट करना है' },
@@ -31,4 +31,42 @@ export const creditNotes = {
   movesNoStock: { en: 'It moves no stock.', hi: 'इससे स्टॉक नहीं बदलता।' },
   issue: { en: 'Issue credit note', hi: 'क्रेडिट नोट जारी करें' },
   issued: { en: 'Credit note issued', hi: 'क्रेडिट नोट जारी हो गया' },
+  by: { en: 'What to credit', hi: 'क्या क्रेडिट करना है' },
+  'by.goods': { en: 'Goods', hi: 'माल' },
+  'by.amount': { en: 'An amount', hi: 'रकम' },
+  amountOff: { en: 'Amount off', hi: 'घटाने की रकम' },
+  amountMore: { en: 'Amount to add', hi: 'बढ़ाने की रकम' },
+  perUnit: { en: 'For each unit', hi: 'हर नग पर' },
+  inAll: { en: 'In all', hi: 'कुल' },
+  worth: { en: 'worth {{amount}}', hi: 'कीमत {{amount}}' },
+  gstOnTop: { en: '{{rate}}% GST is added', hi: '{{rate}}% GST जुड़ेगा' },
+  withoutGst: { en: 'Without GST', hi: 'बिना GST' },
+  withoutGstHint: {
+    en: 'For a discount that was not agreed before the sale. It lowers no tax.',
+    hi: 'उस छूट के लिए जो बिक्री से पहले तय नहीं थी। इससे टैक्स नहीं घटता।',
+  },
+  lowersNoGst: {
+    en: 'It lowers what the customer owes and no GST, so it is in no return.',
+    hi: 'इससे ग्राहक का बकाया घटता है, GST नहीं। इसलिए यह किसी रिटर्न में नहीं आता।',
+  },
+  'reason.rate': { en: 'Rate difference', hi: 'रेट का फ़र्क' },
+  'reason.discount': { en: 'Discount', hi: 'छूट' },
+  'reason.scheme': { en: 'Scheme', hi: 'स्कीम' },
+  'reason.discountLost': { en: 'Discount withdrawn', hi: 'छूट वापस ली' },
+  debit: { en: 'Debit note', hi: 'डेबिट नोट' },
+  debits: { en: 'Debit notes', hi: 'डेबिट नोट' },
+  newDebit: { en: 'New debit note', hi: 'नया डेबिट नोट' },
+  addsTo: { en: 'Against invoice', hi: 'इस इनवॉइस पर' },
+  addsToDue: { en: 'Adds to what is due', hi: 'बकाया में जुड़ेगा' },
+  debitFallsDue: {
+    en: 'A debit note falls due and is paid like an invoice.',
+    hi: 'डेबिट नोट का बकाया और भुगतान इनवॉइस की तरह होता है।',
+  },
+  issueDebit: { en: 'Issue debit note', hi: 'डेबिट नोट जारी करें' },
+  debitIssued: { en: 'Debit note issued', hi: 'डेबिट नोट जारी हो गया' },
+  cancelDebit: { en: 'Cancel debit note', hi: 'डेबिट नोट रद्द करें' },
+  debitedSoStays: {
+    en: 'To cancel this invoice, first cancel its debit notes.',
+    hi: 'यह इनवॉइस रद्द करने से पहले इसके डेबिट नोट रद्द करें।',
+  },
 } satisfies Record<string, Wording>;

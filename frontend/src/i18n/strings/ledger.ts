@@ -74,6 +74,8 @@ export const ledger = {
   },
   'kind.opening': { en: 'Opening dues', hi: 'पुराना बकाया' },
   'kind.invoice': { en: 'Invoice', hi: 'इनवॉइस' },
+  'kind.debit_note': { en: 'Debit note', hi: 'डेबिट नोट' },
+  'kind.debit_note_cancelled': { en: 'Debit note cancelled', hi: 'डेबिट नोट रद्द' },
   'kind.invoice_cancelled': { en: 'Invoice cancelled', hi: 'इनवॉइस रद्द' },
   'kind.credit_note': { en: 'Credit note', hi: 'क्रेडिट नोट' },
   'kind.payment': { en: 'Payment', hi: 'भुगतान' },

@@ -1,4 +1,5 @@
 // Correcting a cancelled invoice: what its replacement starts from, and that it has only one.
+import { refuseDebitNote } from '@pedhi/core/api/billing/debit-notes';
 import { type Correction, refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import type { Scope } from '../../../db/scope.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
@@ -7,6 +8,7 @@ import { getInvoice, type StoredInvoice } from './read-invoice.ts';
 export async function requireCorrectable(scope: Scope, id: string): Promise<StoredInvoice> {
   const invoice = await getInvoice(scope, id);
   const { number, status, reissuedAs } = invoice;
+  if (invoice.debitedInvoiceId) throw refuseDebitNote.is_a_debit_note({ number });
   if (status !== 'cancelled') throw refuseInvoice.invoice_stands({ number });
   if (reissuedAs) throw refuseInvoice.already_reissued({ number, reissuedAs: reissuedAs.number });
   return invoice;

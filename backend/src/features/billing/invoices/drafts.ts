@@ -1,5 +1,5 @@
 // Works out what a blank invoice will say. Nothing is written here.
-import { type Bill, type BlankInvoice, refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import { type Bill, type BlankInvoice, type Invoice, refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import { refuse } from '@pedhi/core/api/refusals';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { chargesGst, priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
@@ -12,6 +12,9 @@ import { partyOf } from './parties.ts';
 export interface Draft extends Bill {
   lines: (Bill['lines'][number] & { orderPosition: number | null })[];
   fromStock?: boolean;
+  /** A debit note names its invoice, and keeps that invoice's seller. */
+  debitedInvoiceId?: string;
+  seller?: Invoice['seller'];
 }
 
 async function namedProducts(

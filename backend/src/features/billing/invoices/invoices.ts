@@ -4,6 +4,7 @@ import { type InvoiceTerms, refuseInvoice } from '@pedhi/core/api/billing/invoic
 import { refuse } from '@pedhi/core/api/refusals';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
+import { debitNotePrefix } from '@pedhi/core/rules/numbering';
 import { eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
@@ -34,18 +35,19 @@ export async function issueDraft(
   if (total > MAX_PAISE) throw refuse.total_too_large();
   if (dueOn && dueOn < today) throw refuseInvoice.due_before_issue();
 
-  const sequence = await nextNumber(scope, seriesOf(scope, 'invoice'));
+  const kind = drafted.debitedInvoiceId ? 'debit_note' : 'invoice';
+  const sequence = await nextNumber(scope, seriesOf(scope, kind));
   // While the counter is held no other invoice is issued, so what is read here cannot change under this one.
   if (replacesInvoiceId) await requireCorrectable(scope, replacesInvoiceId);
   const { lines, ...draft } = await withOddPaisa(scope, drafted);
   const { prefix, dueDays } = await invoiceSettingsOf(scope);
-  const stamped = stamp(scope, prefix, sequence);
+  const stamped = stamp(scope, kind === 'invoice' ? prefix : debitNotePrefix(prefix), sequence);
   const { issuedOn, issuedAt: at } = stamped;
   const invoice = {
     ...draft,
     ...stamped,
     id: randomUUID(),
-    seller: sellerOf(scope.business),
+    seller: draft.seller ?? sellerOf(scope.business),
     orderId: orders.length === 1 ? found(orders).id : null,
     status: total > 0 ? ('issued' as const) : ('paid' as const),
     dueOn: dueOn ?? addDays(issuedOn, dueDays),
@@ -59,7 +61,7 @@ export async function issueDraft(
     lines.map((line, position) => ({ ...line, position, invoiceId: id, issuedOn })),
   );
   await countOddPaisa(scope, 'invoice', invoice);
-  await postEntry(scope, { customerId, kind: 'invoice', amount: total, recordId: id, reference: number, at });
+  await postEntry(scope, { customerId, kind, amount: total, recordId: id, reference: number, at });
   return { id, number, customerId };
 }
 
@@ -86,7 +88,7 @@ export async function markCancelled(scope: Scope, invoice: StoredInvoice, reason
   await db.update(invoiceLines).set({ cancelled: true }).where(eq(invoiceLines.invoiceId, id));
   await postEntry(scope, {
     customerId,
-    kind: 'invoice_cancelled',
+    kind: invoice.debitedInvoiceId ? 'debit_note_cancelled' : 'invoice_cancelled',
     amount: -total,
     recordId: id,
     reference: number,

@@ -1,4 +1,4 @@
-// Gives invoices and credit notes their numbers: one series of each for every financial year.
+// Gives invoices and notes their numbers: one series of each for every financial year.
 import { refuseInvoice } from '@pedhi/core/api/billing/invoices';
 import { dayOf, financialYearOf } from '@pedhi/core/rules/calendar';
 import { documentNumber } from '@pedhi/core/rules/numbering';
@@ -19,7 +19,10 @@ export function currentYear({ today, business }: Scope): string {
   return financialYearOf(today, business.fyStartMonth);
 }
 
-export function seriesOf(scope: Scope, kind: 'invoice' | 'credit_note'): string {
+export function seriesOf(
+  scope: Scope,
+  kind: 'invoice' | 'credit_note' | 'financial_note' | 'debit_note',
+): string {
   return `${kind}/${currentYear(scope)}`;
 }
 

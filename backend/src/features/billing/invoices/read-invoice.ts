@@ -1,7 +1,8 @@
 // Reads one invoice with its lines, and what has been credited against them.
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
 import type { EarnedBy } from '@pedhi/core/rules/free-goods';
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { valueAfter } from '@pedhi/core/rules/credit';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
@@ -19,6 +20,33 @@ const notesAsJson = sql<
   select seq, id, number, issued_on as "issuedOn", subtotal, cgst, sgst, igst, tax_total as "taxTotal",
     round_off as "roundOff", total
   from ${creditNotes} where credit_notes.invoice_id = invoices.id) credit)`;
+
+const RELATED = sql`json_build_object('id', other.id, 'number', other.number, 'issuedOn', other.issued_on, 'total', other.total)`;
+const debitedAsJson = sql<Invoice['debitedInvoice']>`(
+  select ${RELATED} from ${invoices} other where other.id = invoices.debited_invoice_id)`;
+const debitsAsJson = sql<
+  Invoice['debitNotes']
+>`(select coalesce(json_agg(${RELATED} order by other.seq), '[]')
+  from ${invoices} other where other.debited_invoice_id = invoices.id and other.status <> 'cancelled')`;
+
+type Credited = Parameters<typeof valueAfter>[1] & { lineId: string; qty: number; byAmount: boolean };
+
+function creditedOn({ db }: Scope, invoiceId: string): Promise<Credited[]> {
+  const { invoiceLineId, qty, taxable, cgst, sgst, igst } = creditNoteLines;
+  return db
+    .select({
+      lineId: invoiceLineId,
+      qty: sql<number>`sum(${qty})`,
+      taxable: sql<number>`coalesce(sum(${taxable}) filter (where not ${creditNotes.withoutGst}), 0)`,
+      tax: sql<number>`sum(${cgst} + ${sgst} + ${igst})`,
+      withoutGst: sql<number>`coalesce(sum(${taxable}) filter (where ${creditNotes.withoutGst}), 0)`,
+      byAmount: sql<boolean>`bool_or(${qty} = 0)`,
+    })
+    .from(creditNotes)
+    .innerJoin(creditNoteLines, eq(creditNoteLines.creditNoteId, creditNotes.id))
+    .where(eq(creditNotes.invoiceId, invoiceId))
+    .groupBy(invoiceLineId);
+}
 
 /** The invoice that was issued to correct this one, or else the one that now bills its order. */
 async function replacementOf(
@@ -44,6 +72,8 @@ export async function getInvoice(scope: Scope, id: string): Promise<StoredInvoic
         ...getTableColumns(invoices),
         orderStatus: orders.status,
         creditNotes: notesAsJson,
+        debitedInvoice: debitedAsJson,
+        debitNotes: debitsAsJson,
         filed: sql<boolean>`to_char(${invoices.issuedOn}, 'YYYY-MM') in (select month from ${filedMonths})`,
       })
       .from(invoices)
@@ -55,19 +85,15 @@ export async function getInvoice(scope: Scope, id: string): Promise<StoredInvoic
     .from(invoiceLines)
     .where(eq(invoiceLines.invoiceId, id))
     .orderBy(invoiceLines.position);
-  const noteIds = invoice.creditNotes.map((note) => note.id);
-  const credited =
-    noteIds.length > 0
-      ? await db
-          .select({ lineId: creditNoteLines.invoiceLineId, qty: sql<number>`sum(${creditNoteLines.qty})` })
-          .from(creditNoteLines)
-          .where(inArray(creditNoteLines.creditNoteId, noteIds))
-          .groupBy(creditNoteLines.invoiceLineId)
-      : [];
-  const byLine = new Map(credited.map(({ lineId, qty }) => [lineId, qty]));
+  const credits = invoice.creditNotes.length > 0 ? await creditedOn(scope, id) : [];
+  const byLine = new Map(credits.map((credited) => [credited.lineId, credited]));
   return {
     ...invoice,
     reissuedAs: invoice.status === 'cancelled' ? await replacementOf(scope, invoice) : null,
-    lines: lines.map((line) => ({ ...line, creditedQty: byLine.get(line.id) ?? 0 })),
+    lines: lines.map((line) => {
+      const credited = byLine.get(line.id);
+      const valueLeft = credited?.byAmount ? valueAfter(line, credited, invoice.taxMode) : null;
+      return { ...line, creditedQty: credited?.qty ?? 0, valueLeft };
+    }),
   };
 }

@@ -13,6 +13,8 @@ import { hsnSummary, itemsTable, saleTotals } from './sale-parts.ts';
 const TOO_LATE =
   'Financial credit note. It is issued after the time allowed by section 34 of the CGST Act, so it lowers no GST and the buyer reverses no input credit. Any tax shown is part of the price given back.';
 
+const WITHOUT_GST = 'Financial credit note. It lowers no GST, and the buyer reverses no input credit.';
+
 export async function creditNoteDocument(scope: Scope, id: string): Promise<Download> {
   const note = await getCreditNote(scope, id);
   const sale = { ...note, lines: mergeLines(note.lines) };
@@ -32,6 +34,7 @@ export async function creditNoteDocument(scope: Scope, id: string): Promise<Down
       itemsTable(sale),
       saleTotals(sale, { remarks: words(`Reason: ${note.reason}`) }),
       note.taxTotal > 0 && isTooLateForTax(note) ? words(TOO_LATE, 'strong') : hsnSummary(sale),
+      note.withoutGst && words(WITHOUT_GST, 'strong'),
       beside(stack(), signature(note.seller)),
     ],
   });

@@ -1,4 +1,4 @@
-// An invoice as Rule 46 asks for it, with the ways to pay what is still due.
+// An invoice as Rule 46 asks for it, or a debit note as Rule 53 does, with the ways to pay what is still due.
 import type { Download } from '@pedhi/core/api/fields';
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
 import { dayByDay, invoiceTitle, mergeLines } from '@pedhi/core/rules/billing';
@@ -20,11 +20,13 @@ const COPIES = ['Original for recipient', 'Duplicate for transporter', 'Triplica
 const COMPOSITION_WORDING = 'Composition taxable person, not eligible to collect tax on supplies';
 
 function parties(invoice: Invoice): Part {
-  const { buyer, shipTo, orders, placeOfSupply, dueOn, taxMode } = invoice;
+  const { buyer, shipTo, orders, placeOfSupply, dueOn, taxMode, debitedInvoice } = invoice;
   const [first, last] = [orders[0], orders.at(-1)];
   const elsewhere = shipTo && (shipTo.address !== buyer.address || shipTo.stateCode !== buyer.stateCode);
   const details = stack(
     label('Details'),
+    fact('Against invoice', debitedInvoice?.number),
+    fact('Invoice date', !!debitedInvoice && formatDay(debitedInvoice.issuedOn, 'long')),
     fact('Place of supply', stateWithCode(placeOfSupply)),
     fact('Reverse charge', taxMode !== 'none' && 'No'),
     fact('Order', first === last && first?.number),
@@ -45,9 +47,9 @@ function settlement(invoice: Invoice): Part | undefined {
   );
 }
 
-function remarks({ note, cancelledAt, cancelReason }: Invoice): Part {
+function remarks({ note, cancelledAt, cancelReason, debitedInvoice }: Invoice): Part {
   return stack(
-    words(note && `Note: ${note}`),
+    words(note && `${debitedInvoice ? 'Reason' : 'Note'}: ${note}`),
     words(cancelledAt && `Cancelled on ${formatDay(dayOf(cancelledAt), 'long')}: ${cancelReason}`, 'strong'),
   );
 }

@@ -3,7 +3,8 @@ import type { DocumentLine } from '@pedhi/core/api/billing/invoices';
 import { amountInWords } from '@pedhi/core/rules/amount-in-words';
 import { withFreeColumn } from '@pedhi/core/rules/free-goods';
 import { formatAmount } from '@pedhi/core/rules/money';
-import { lineAmount, type TaxMode, type Totals, totalsOf } from '@pedhi/core/rules/pricing';
+import { isAmountOnly, shownAmount } from '@pedhi/core/rules/note-amounts';
+import { type TaxMode, type Totals, totalsOf } from '@pedhi/core/rules/pricing';
 import { formatQuantity, type Unit } from '@pedhi/core/rules/quantity';
 import { type SaleStep, stepsToSubtotal } from '@pedhi/core/rules/sale-steps';
 import { stateTaxName } from '@pedhi/core/rules/states';
@@ -66,7 +67,8 @@ function taxesOf(sale: PrintedSale): { name: string; key: 'cgst' | 'sgst' | 'igs
   ];
 }
 
-function termsOf({ unitPrice, priceIncludesTax, gstRate }: SoldLine): string {
+function termsOf({ unitPrice, priceIncludesTax, gstRate, ...line }: SoldLine): string {
+  if (isAmountOnly(line)) return 'Difference in value. No goods moved';
   if (unitPrice === 0) return 'Free';
   return priceIncludesTax && gstRate > 0 ? 'Rate includes GST' : '';
 }
@@ -91,11 +93,11 @@ export function itemsTable(sale: PrintedSale): Part {
       kind: 'figures',
       cell: ({ freeQty, unit }) => (freeQty > 0 ? quantityOf({ qty: freeQty, unit }) : ''),
     },
-    amountColumn('Rate', (line) => line.unitPrice),
+    amountColumn('Rate', (line) => (isAmountOnly(line) ? null : line.unitPrice)),
     lines.some((line) => line.discount > 0) && amountColumn('Discount', (line) => line.discount || null),
-    amountColumn('Amount', lineAmount),
+    amountColumn('Amount', shownAmount),
     taxed &&
-      lines.some((line) => line.taxable !== lineAmount(line)) &&
+      lines.some((line) => line.taxable !== shownAmount(line)) &&
       amountColumn('Taxable', (line) => line.taxable),
     taxed && { head: 'GST', kind: 'figures', cell: (line) => `${line.gstRate}%` },
   ]);

@@ -23,6 +23,8 @@ const KIND_NAMES: Record<LedgerKind, string> = {
   opening: 'Brought forward',
   invoice: 'Invoice',
   invoice_cancelled: 'Invoice cancelled',
+  debit_note: 'Debit note',
+  debit_note_cancelled: 'Debit note cancelled',
   credit_note: 'Credit note',
   payment: 'Payment',
   payment_reversed: 'Payment reversed',

@@ -32,20 +32,22 @@ const linesOfProduct = (table: string, where: SQL): SQL => sql`(
 
 // These three take an invoice's line as `line`.
 const INVOICE_AND_ORDER = sql`
-  cross join lateral (select customer_id, issued_at from invoices where id = line.invoice_id offset 0) invoice
+  cross join lateral (
+    select customer_id, issued_at, coalesce(debited_invoice_id, id) as sold_by from invoices where id = line.invoice_id offset 0
+  ) invoice
   left join lateral (select source, created_by from orders where id = line.order_id offset 0) placed on true`;
 const SALE = sql`coalesce(line.order_id, line.invoice_id) as "saleId", coalesce(line.order_id, line.invoice_id) as key,
   invoice.customer_id as "customerId",
   case when placed.source in ('field', 'store') then placed.source else 'office' end as channel,
   case when placed.source = 'field' then placed.created_by end as "sellerId"`;
 const FROM_STOCK = sql`(line.order_id is not null or (
-  select true from stock_movements where invoice_id = line.invoice_id and product_id = line.product_id limit 1
+  select true from stock_movements where invoice_id = invoice.sold_by and product_id = line.product_id limit 1
 ) is not null)`;
 
 /** One product on several lines of a sale counts together. A debit note's lines have no quantity. */
 const sales = (stale: SQL): SQL => sql`
   select stale.product_id as "productId", 
-    case when line.qty = 0 then 'adjustment' when ${FROM_STOCK} then 'sale' else 'unstocked' end as kind,
+    case when not ${FROM_STOCK} then 'unstocked' when line.qty = 0 then 'adjustment' else 'sale' end as kind,
     line.issued_on as day, ${momentOf('invoice.issued_at')} as at, line.qty, line.amount, ${SALE}
   from ${stale}
   cross join lateral (

@@ -27,7 +27,11 @@ const BUYER: Columns<Supply> = {
   'Receiver Name': (supply) => supply.buyerName,
 };
 const INVOICE: Columns<Supply> = { 'Invoice Number': number, 'Invoice date': date, 'Invoice Value': value };
-const NOTE: Columns<Supply> = { 'Note Number': number, 'Note Date': date, 'Note Type': 'C' };
+const NOTE: Columns<Supply> = {
+  'Note Number': number,
+  'Note Date': date,
+  'Note Type': ({ debit }) => (debit ? 'D' : 'C'),
+};
 const PLACE: Columns<Supply> = {
   'Place Of Supply': ({ placeOfSupply: code }) => `${code}-${UTILITY_STATE_NAMES[code] ?? stateName(code)}`,
 };
@@ -60,6 +64,12 @@ const NIL: Columns<NilRow> = {
   'Non-GST Supplies': (row) => rupees(row.non_gst),
 };
 
+const DOCUMENT_NAMES = {
+  invoiced: 'Invoices for outward supply',
+  debited: 'Debit Note',
+  credited: 'Credit Note',
+};
+
 const SHEETS: { [Table in Gstr1Table]: Columns<Gstr1[Table][number]> } = {
   b2b: {
     ...BUYER,
@@ -90,7 +100,7 @@ const SHEETS: { [Table in Gstr1Table]: Columns<Gstr1[Table][number]> } = {
   hsn_b2b: HSN,
   hsn_b2c: HSN,
   docs: {
-    'Nature of Document': ({ kind }) => (kind === 'invoiced' ? 'Invoices for outward supply' : 'Credit Note'),
+    'Nature of Document': ({ kind }) => DOCUMENT_NAMES[kind],
     'Sr. No. From': (series) => series.first,
     'Sr. No. To': (series) => series.last,
     'Total Number': (series) => series.issued,

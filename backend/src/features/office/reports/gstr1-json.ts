@@ -9,7 +9,7 @@ import { inBatches } from '../../../batches.ts';
 import type { Gstr1 } from './return-figures.ts';
 
 const BUYERS_PER_BATCH = 200;
-const DOCUMENT_CODES = { invoiced: 1, credited: 5 };
+const DOCUMENT_CODES = { invoiced: 1, debited: 4, credited: 5 };
 
 export const rupees = (paise: number): number => paise / 100;
 export const portalQuantity = (qty: number): number => Math.round(toThousandths(qty) / 10) / 100;
@@ -30,8 +30,8 @@ function amounts(row: AtRate): object {
 }
 
 const asInvoice = ({ number, issuedOn }: Supply): object => ({ inum: number, idt: portalDate(issuedOn) });
-const asNote = ({ number, issuedOn }: Supply): object => ({
-  ntty: 'C',
+const asNote = ({ number, issuedOn, debit }: Supply): object => ({
+  ntty: debit ? 'D' : 'C',
   nt_num: number,
   nt_dt: portalDate(issuedOn),
 });
@@ -42,7 +42,7 @@ const toRegistered = ({ placeOfSupply }: Supply): object => ({
 });
 
 function documents(supplies: Supply[], headOf: (supply: Supply) => object): object[] {
-  return groupsOf(supplies, ({ number }) => number).map((rates) => ({
+  return groupsOf(supplies, ({ number, debit }) => `${number} ${debit}`).map((rates) => ({
     ...headOf(rates[0]),
     val: rupees(rates[0].total),
     itms: rates.map((rate, index) => ({

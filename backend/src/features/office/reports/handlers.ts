@@ -24,6 +24,9 @@ const BEST_PRODUCTS = 20;
 
 function valueOf(gstr1: Gstr1, table: Gstr1Table): number | null {
   if (table === 'docs') return null;
+  // The notes' tables show what they credit, so debit notes count against that.
+  if (table === 'cdnr' || table === 'cdnur')
+    return sumBy(gstr1[table], ({ debit, taxable }) => (debit ? -taxable : taxable));
   return table === 'nil'
     ? sumBy(gstr1.nil, (row) => row.exempt + row.nil_rated + row.non_gst)
     : sumAmounts(gstr1[table]).taxable;

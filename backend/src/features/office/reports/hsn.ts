@@ -9,28 +9,22 @@ import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { requirePosition, toCursor } from '../../../db/cursors.ts';
 import { found } from '../../../db/prepared.ts';
-import { creditNotes } from '../../../db/schema/credit-notes.ts';
 import { hsnCorrections } from '../../../db/schema/hsn-corrections.ts';
-import { invoices } from '../../../db/schema/invoices.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { buyerGstinOf, documentsOfReturn, filedMonthsOf } from './filer.ts';
-import { CREDITED, INVOICED, type Source, summedAmounts, taxLines, total } from './lines.ts';
+import { CREDITED, INVOICED, ofFirstInvoice, type Source, summedAmounts, taxLines, total } from './lines.ts';
 
 const monthOf = (day: SQLWrapper): SQL<Month> => sql`to_char(${day}, 'YYYY-MM')`;
 const keyOf = ({ hsn, description }: Omit<SoldItem, 'reportedAs'>): string => `${description} ${hsn}`;
 
-/** `hsn` is the code to report. A credit note takes its invoice's correction, unless its own month has one. */
+/** `hsn` is the code to report. A note takes its invoice's correction, unless its own month has one. */
 export async function readHsnSales(
   scope: Scope,
   source: Source,
   period: TaxPeriod,
 ): Promise<(HsnSale & { billedAs: string })[]> {
   const { documents, lines, documentId } = source;
-  const soldOn =
-    source === INVOICED
-      ? lines.issuedOn
-      : sql`(select ${invoices.issuedOn} from ${invoices} where ${invoices.id} = ${creditNotes.invoiceId})`;
   const keys = {
     description: lines.description,
     registered: sql<boolean>`${buyerGstinOf(source)} is not null`,
@@ -38,7 +32,7 @@ export async function readHsnSales(
     unit: lines.unit,
     gstRate: lines.gstRate,
     month: monthOf(lines.issuedOn).as('month'),
-    soldIn: monthOf(soldOn).as('sold_in'),
+    soldIn: monthOf(ofFirstInvoice(source, 'issued_on')).as('sold_in'),
   };
   const sales = await scope.db
     .select({ ...keys, qty: total(lines.qty), ...summedAmounts(source) })

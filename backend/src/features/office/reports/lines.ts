@@ -1,4 +1,4 @@
-// The two sources of every report: the lines of live invoices, and the lines of credit notes.
+// The two sources of every report: the lines of live invoices and debit notes, and the lines of credit notes.
 import { daysOfMonth } from '@pedhi/core/rules/calendar';
 import type { TaxAmounts } from '@pedhi/core/rules/pricing';
 import { oldestSaleCreditableIn, type TaxPeriod } from '@pedhi/core/rules/tax-periods';
@@ -48,13 +48,19 @@ export function lateNotes({ months }: TaxPeriod): SQL {
     ),
   );
   return sql`(select ${creditNotes.id} from ${creditNotes}
-    join ${invoices} on ${invoices.id} = ${creditNotes.invoiceId} where ${or(...late)})`;
+    join ${invoices} on ${invoices.id} = ${creditNotes.invoiceId} where ${or(...late)} and not ${creditNotes.withoutGst})`;
 }
 
 /** The lines that count towards a period's tax. */
 export function taxLines(source: Source, period: TaxPeriod): SQL | undefined {
-  const inTime = source === CREDITED ? notInArray(source.documentId, lateNotes(period)) : undefined;
-  return and(linesWithin(source, period), inTime);
+  if (source !== CREDITED) return linesWithin(source, period);
+  const withoutGst = sql`(select ${creditNotes.id} from ${creditNotes}
+    where ${and(within(creditNotes.issuedOn, period), creditNotes.withoutGst)})`;
+  return and(
+    linesWithin(source, period),
+    notInArray(source.documentId, lateNotes(period)),
+    notInArray(source.documentId, withoutGst),
+  );
 }
 
 export const total = (column: SQLWrapper): SQL<number> => sql`sum(${column})`;
@@ -67,3 +73,16 @@ export function summedAmounts({ lines }: Source): Record<keyof TaxAmounts, SQL<n
     igst: total(lines.igst),
   };
 }
+
+/** A column of the invoice that made the sale: the document itself, or the one that a note leads back to. */
+export function ofFirstInvoice(source: Source, column: 'total' | 'issued_on'): SQL {
+  const name = sql.identifier(column);
+  const ofInvoice = sql`coalesce(
+    (select sale.${name} from ${invoices} sale where sale.id = invoices.debited_invoice_id), invoices.${name})`;
+  return source === INVOICED
+    ? ofInvoice
+    : sql`(select ${ofInvoice} from ${invoices} where invoices.id = credit_notes.invoice_id)`;
+}
+
+export const isDebit = (source: Source): SQL<boolean> =>
+  source === INVOICED ? sql`invoices.debited_invoice_id is not null` : sql`false`;

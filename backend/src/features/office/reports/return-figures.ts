@@ -10,14 +10,13 @@ import {
 } from '@pedhi/core/rules/gst-returns';
 import type { TaxPeriod } from '@pedhi/core/rules/tax-periods';
 import { and, count, eq, sql } from 'drizzle-orm';
-import { creditNotes } from '../../../db/schema/credit-notes.ts';
-import { invoices } from '../../../db/schema/invoices.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { buyerGstinOf, documentsOfReturn, filingGstin, underThisGstin } from './filer.ts';
 import { readHsnSales } from './hsn.ts';
-import { CREDITED, INVOICED, type Source, taxLines, within } from './lines.ts';
+import { CREDITED, INVOICED, isDebit, ofFirstInvoice, type Source, taxLines, within } from './lines.ts';
 
 export interface Series {
+  debit: boolean;
   first: string;
   last: string;
   issued: number;
@@ -29,19 +28,16 @@ export interface Gstr1 extends SupplyTables {
   period: TaxPeriod;
   hsn_b2b: HsnRow[];
   hsn_b2c: HsnRow[];
-  docs: (Series & { kind: keyof BothWays<Series> })[];
+  docs: (Series & { kind: 'invoiced' | 'debited' | 'credited' })[];
 }
 
 /** Plain SQL, because Drizzle takes longer to map a month's rows than PostgreSQL does to find them. */
 async function suppliesOn(scope: Scope, source: Source, period: TaxPeriod, day: Day): Promise<Supply[]> {
   const { documents, lines, documentId } = source;
-  const invoiceTotal =
-    source === INVOICED
-      ? documents.total
-      : sql`(select ${invoices.total} from ${invoices} where ${invoices.id} = ${creditNotes.invoiceId})`;
   const { rows } = await scope.db.execute<Supply & Record<string, unknown>>(sql`
     select number, issued_on as "issuedOn", place_of_supply as "placeOfSupply", tax_mode as "taxMode", total,
-      ${invoiceTotal} as "invoiceTotal", ${buyerGstinOf(source)} as "buyerGstin", buyer ->> 'name' as "buyerName",
+      ${isDebit(source)} as debit, ${ofFirstInvoice(source, 'total')} as "invoiceTotal",
+      ${buyerGstinOf(source)} as "buyerGstin", buyer ->> 'name' as "buyerName",
       "gstRate", "untaxedKind", taxable, rates.cgst, rates.sgst, rates.igst
     from ${documents} join (
       select ${documentId} as id, gst_rate as "gstRate", case when gst_rate = 0 then untaxed_kind end as "untaxedKind",
@@ -70,6 +66,7 @@ function readSeries(scope: Scope, source: Source, period: TaxPeriod): Promise<Se
   const series = sql`rtrim(${number}, '0123456789')`;
   return scope.db
     .select({
+      debit: sql<boolean>`bool_or(${isDebit(source)})`,
       first: sql<string>`(array_agg(${number} order by ${sequence}))[1]`,
       last: sql<string>`(array_agg(${number} order by ${sequence} desc))[1]`,
       issued: count(),
@@ -103,8 +100,12 @@ export async function gstr1Of(scope: Scope, period: TaxPeriod): Promise<Gstr1> {
     period,
     hsn_b2b: hsn.filter(({ registered }) => registered),
     hsn_b2c: hsn.filter(({ registered }) => !registered),
-    docs: (['invoiced', 'credited'] as const).flatMap((kind) =>
-      series[kind].map((numbers) => ({ ...numbers, kind })),
-    ),
+    docs: [
+      ...series.invoiced
+        .filter(({ debit }) => !debit)
+        .map((each) => ({ ...each, kind: 'invoiced' as const })),
+      ...series.invoiced.filter(({ debit }) => debit).map((each) => ({ ...each, kind: 'debited' as const })),
+      ...series.credited.map((each) => ({ ...each, kind: 'credited' as const })),
+    ],
   };
 }

@@ -48,6 +48,7 @@ export function CreditNoteScreen({ id }: { id: string }): ReactElement {
           {note.taxTotal > 0 && isTooLateForTax(note) && (
             <Notice tone="warning" message={t('tooLateForTax')} />
           )}
+          {note.withoutGst && <Notice message={t('lowersNoGst')} />}
           <CreditToRefund customerId={note.customerId} />
           <ListRow
             icon="receipt"

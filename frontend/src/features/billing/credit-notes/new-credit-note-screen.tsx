@@ -1,17 +1,17 @@
-// Credits some or all of what is left of an invoice, showing the amount as quantities are typed.
+// Credits some or all of what is left of an invoice, as goods or as an amount, showing the total as it is typed.
 import { creditNoteApi, RESTOCK_CHOICES } from '@pedhi/core/api/billing/credit-notes';
 import { type Invoice, invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { priceCredit } from '@pedhi/core/rules/credit';
-import { amountDue } from '@pedhi/core/rules/invoice-states';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
-import { Fragment, type ReactElement, useEffect } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { Button } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
+import { Chips } from '@/src/components/chips';
 import { ChoiceField } from '@/src/components/form/choice-fields';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { QuantityField } from '@/src/components/form/number-fields';
@@ -21,8 +21,8 @@ import { Divider } from '@/src/components/layout';
 import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
-import { PinnedTotal } from '@/src/features/billing/invoices/bill-parts';
 import { useFormat } from '@/src/i18n/use-format';
+import { AmountNoteForm } from './amount-note-form';
 import {
   type CreditableItem,
   creditableItems,
@@ -30,23 +30,17 @@ import {
   linesToCredit,
   type TypedCredit,
 } from './credit-form';
+import { NoteTotal } from './note-total';
 
 const USUAL_REASONS = ['returned', 'damaged', 'notDelivered'] as const;
 
 function CreditTotal({ invoice, items }: { invoice: Invoice; items: CreditableItem[] }): ReactElement {
-  const { t } = useTranslation('creditNotes');
   const quantities = useWatch<TypedCredit, 'quantities'>({ name: 'quantities' });
   const { total } = priceCredit(invoice, linesToCredit(items, quantities));
-  const advance = total - amountDue(invoice);
-  return (
-    <PinnedTotal
-      label={advance > 0 ? t('becomesAdvance', { amount: formatRupees(advance) }) : t('comesOff')}
-      total={total}
-    />
-  );
+  return <NoteTotal invoice={invoice} total={total} />;
 }
 
-function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
+function GoodsForm({ invoice, children }: { invoice: Invoice; children: ReactNode }): ReactElement {
   const { t } = useTranslation(['creditNotes', 'stock', 'common']);
   const format = useFormat();
   const write = useWrite();
@@ -94,6 +88,7 @@ function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
       submitLabel={t('issue')}
       onSubmit={issue}
     >
+      {children}
       <Section
         title={t('howMuch')}
         action={
@@ -151,5 +146,16 @@ function CreditForm({ invoice }: { invoice: Invoice }): ReactElement {
 export function NewCreditNoteScreen({ invoiceId }: { invoiceId: string }): ReactElement {
   const { t } = useTranslation('creditNotes');
   const read = useRead(invoiceApi.getInvoice, { id: invoiceId });
-  return read.data ? <CreditForm invoice={read.data} /> : <ReadScreen title={t('new')} read={read} />;
+  const [by, setBy] = useState<'goods' | 'amount'>('goods');
+  const invoice = read.data;
+  if (!invoice) return <ReadScreen title={t('new')} read={read} />;
+  if (invoice.debitedInvoiceId) return <AmountNoteForm invoice={invoice} kind="credit" />;
+  const options = (['goods', 'amount'] as const).map((value) => ({ value, label: t(`by.${value}`) }));
+  const choice = <Chips label={t('by')} options={options} value={by} onChange={setBy} />;
+  if (by === 'goods') return <GoodsForm invoice={invoice}>{choice}</GoodsForm>;
+  return (
+    <AmountNoteForm invoice={invoice} kind="credit">
+      {choice}
+    </AmountNoteForm>
+  );
 }

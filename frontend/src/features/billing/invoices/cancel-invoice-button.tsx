@@ -9,27 +9,22 @@ import { ReasonDialog } from '@/src/components/form/reason-dialog';
 import { Notice } from '@/src/components/notice';
 
 export function CancelInvoiceButton({
-  invoice: { id, number, paid, fromStock },
+  invoice: { id, number, paid, fromStock, debitedInvoiceId },
 }: {
   invoice: Invoice;
 }): ReactElement {
-  const { t } = useTranslation(['invoices', 'stock']);
+  const { t } = useTranslation(['invoices', 'stock', 'creditNotes']);
   const write = useWrite();
   const [asking, setAsking] = useState(false);
+  const cancel = t(debitedInvoiceId ? 'creditNotes:cancelDebit' : 'cancel');
   return (
     <>
-      <Button
-        grow
-        kind="danger"
-        icon="close-circle-outline"
-        label={t('cancel')}
-        onPress={() => setAsking(true)}
-      />
+      <Button grow kind="danger" icon="close-circle-outline" label={cancel} onPress={() => setAsking(true)} />
       {asking && (
         <ReasonDialog
           title={t('cancelTitle', { number })}
           message={t('cancelMessage')}
-          confirmLabel={t('cancel')}
+          confirmLabel={cancel}
           suggestions={[t('reason.wrongAmount'), t('reason.wrongCustomer'), t('reason.saleCancelled')]}
           onSubmit={(reason) => write(invoiceApi.cancelInvoice, { id, reason })}
           onClose={() => setAsking(false)}

@@ -70,7 +70,9 @@ export function OtherSteps({ invoice }: { invoice: Invoice }): ReactElement {
 export function Corrections({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation(['invoices', 'creditNotes']);
   const whyNotCancel =
-    invoice.creditNotes.length > 0 ? t('creditedSoStays') : invoice.filed && t('filedSoStays');
+    (invoice.creditNotes.length > 0 && t('creditedSoStays')) ||
+    (invoice.filed && t('filedSoStays')) ||
+    (invoice.debitNotes.length > 0 && t('creditNotes:debitedSoStays'));
   return (
     <Column gap="sm">
       <Row wrap>
@@ -81,6 +83,15 @@ export function Corrections({ invoice }: { invoice: Invoice }): ReactElement {
           label={t('creditNotes:one')}
           onPress={() => router.push({ pathname: '/credit-note/new', params: { invoiceId: invoice.id } })}
         />
+        {!invoice.debitedInvoiceId && invoice.orderStatus !== 'cancelled' && (
+          <Button
+            grow
+            kind="quiet"
+            icon="arrow-redo-outline"
+            label={t('creditNotes:debit')}
+            onPress={() => router.push({ pathname: '/debit-note/new', params: { invoiceId: invoice.id } })}
+          />
+        )}
         {!whyNotCancel && <CancelInvoiceButton invoice={invoice} />}
       </Row>
       {!!whyNotCancel && (

@@ -1,7 +1,7 @@
 // One invoice.
 import { type Invoice, invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { orderApi } from '@pedhi/core/api/selling/orders';
-import { leftToCredit } from '@pedhi/core/rules/credit';
+import { amountLeft, leftToCredit } from '@pedhi/core/rules/credit';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -32,7 +32,9 @@ function Details({ invoice }: { invoice: Invoice }): ReactElement {
       <Card gap="sm">
         <Fact label={t('placeOfSupply')} value={format.state(placeOfSupply)} />
         {shipTo && <Fact label={t('shipTo')} value={`${shipTo.name}, ${shipTo.address}`} />}
-        {!!note && <Fact label={t('common:note')} value={note} />}
+        {!!note && (
+          <Fact label={t(invoice.debitedInvoiceId ? 'common:reason' : 'common:note')} value={note} />
+        )}
       </Card>
       {order && (
         <ListRow
@@ -79,17 +81,46 @@ function CreditNotes({ invoice }: { invoice: Invoice }): ReactElement | null {
   );
 }
 
+/** An invoice's debit notes, or a debit note's invoice. */
+function Debits({ invoice: { debitNotes, debitedInvoice } }: { invoice: Invoice }): ReactElement | null {
+  const { t } = useTranslation('creditNotes');
+  const format = useFormat();
+  const related = debitedInvoice ? [debitedInvoice] : debitNotes;
+  if (related.length === 0) return null;
+  return (
+    <Section title={t(debitedInvoice ? 'addsTo' : 'debits')}>
+      {related.map(({ id, number, issuedOn, total }) => (
+        <ListRow
+          key={id}
+          icon={debitedInvoice ? 'receipt' : 'arrow-redo'}
+          title={number}
+          subtitle={format.day(issuedOn)}
+          amount={formatRupees(total)}
+          onPress={() => router.push(`/invoice/${id}`)}
+        />
+      ))}
+    </Section>
+  );
+}
+
 export function InvoiceScreen({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation('invoices');
+  const { t } = useTranslation(['invoices', 'creditNotes']);
   const read = useRead(invoiceApi.getInvoice, { id });
   const { data } = read;
-  const stands = !!data && data.status !== 'cancelled' && data.lines.some((line) => leftToCredit(line) > 0);
+  const stands =
+    !!data &&
+    data.status !== 'cancelled' &&
+    data.lines.some((line) => leftToCredit(line) + amountLeft(line) > 0);
   const orderCancelled = stands && data.orderStatus === 'cancelled';
   // A cancelled invoice's payments are meant for the invoice that will replace it.
   const toReissue = !!useReissueForm(data);
   const Footer = orderCancelled ? Corrections : NextSteps;
   return (
-    <ReadScreen title={t('one')} read={read} footer={data && <Footer invoice={data} />}>
+    <ReadScreen
+      title={t(data?.debitedInvoiceId ? 'creditNotes:debit' : 'one')}
+      read={read}
+      footer={data && <Footer invoice={data} />}
+    >
       {(invoice) => (
         <>
           <InvoiceHead invoice={invoice} />
@@ -102,6 +133,7 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
           <BuyerSection bill={invoice} />
           <InvoiceItems bill={invoice} />
           <CreditNotes invoice={invoice} />
+          <Debits invoice={invoice} />
           <InvoicePayments invoiceId={id} />
           <Details invoice={invoice} />
           {stands && !orderCancelled && <Corrections invoice={invoice} />}

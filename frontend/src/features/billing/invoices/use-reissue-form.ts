@@ -7,7 +7,7 @@ import { isBillable } from '@/src/features/selling/orders/order-actions';
 
 /** Null while the invoice stands, once it has been reissued, and once its order is called off. */
 export function useReissueForm(invoice: Invoice | undefined): Href | null {
-  const cancelled = invoice?.status === 'cancelled' && !invoice.reissuedAs;
+  const cancelled = invoice?.status === 'cancelled' && !invoice.reissuedAs && !invoice.debitedInvoiceId;
   const first = invoice?.orders[0];
   const order = useRead(orderApi.getOrder, { id: first?.id ?? '' }, { enabled: cancelled && !!first }).data;
   if (!cancelled) return null;

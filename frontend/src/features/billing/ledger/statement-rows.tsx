@@ -21,6 +21,8 @@ function addressOf({ kind, recordId }: StatementLine, customerId: string): strin
     opening: `/customer/${customerId}`,
     invoice: `/invoice/${recordId}`,
     invoice_cancelled: `/invoice/${recordId}`,
+    debit_note: `/invoice/${recordId}`,
+    debit_note_cancelled: `/invoice/${recordId}`,
     credit_note: `/credit-note/${recordId}`,
     payment: `/payment/${recordId}`,
     payment_reversed: `/payment/${recordId}`,

@@ -52,6 +52,7 @@ const RECORDS: Partial<Record<AuditAction, string>> = {
   order_cancelled: 'order',
   invoice_cancelled: 'invoice',
   credit_note_issued: 'credit-note',
+  debit_note_issued: 'invoice',
   payment_reversed: 'payment',
   credit_limit_changed: 'customer',
   opening_dues_changed: 'customer',

@@ -79,6 +79,7 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     credit_limit_changed: rupees,
     opening_dues_changed: rupees,
     credit_note_issued: rupees,
+    debit_note_issued: rupees,
     refund_made: rupees,
     purchase_bill_corrected: rupees,
     purchase_bill_cancelled: rupees,
