@@ -70,7 +70,7 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
         /customer/${customer}/prices /ledger /statement/${customer}
         /invoices /invoice/${invoice.id} /invoice/new /invoice/new?orderId=${confirmed} /invoice/many
         /invoice-settings /credit-notes /credit-note/${await idOf(creditNoteApi.listCreditNotes)}
-        /credit-note/new?invoiceId=${invoice.id}
+        /credit-note/new?invoiceId=${invoice.id} /debit-note/new?invoiceId=${invoice.id}
         /payments /payment/${await idOf(paymentApi.listPayments, { status: 'pending', customerId: customer })}
         /payment/new?${bill} /card-link/new?${bill} /card-settings /close-business /refunds /refund/new
         /cash /cash-holder/${driver.user.id} /reports /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs
