@@ -6,7 +6,7 @@ import { runSql } from '../../dev/server/database.ts';
 import { today } from '../support/deliveries.ts';
 
 export async function expectCostsToAddUp(owner, businessId, databaseUrl) {
-  const days = { from: addDays(today(), -60), to: today() };
+  const days = { from: addDays(today(), -365), to: today() };
   const read = async () => ({
     opening: (await owner.call(profitApi.getStockValue, { on: addDays(days.from, -1) })).total,
     closing: (await owner.call(profitApi.getStockValue, {})).total,
