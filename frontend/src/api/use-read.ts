@@ -1,7 +1,13 @@
 // Reads from the server. What was last seen shows at once, and refreshes on focus and after any write.
 import type { Endpoint, InputOf, OutputOf } from '@pedhi/core/api/endpoint';
 import type { Page } from '@pedhi/core/api/paging';
-import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryClient,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useSession } from '@/src/auth/use-session';
@@ -54,6 +60,18 @@ function useQueryBasis(
 const forBusiness = ([businessId]: readonly unknown[]): { businessId?: string } => ({
   businessId: businessId as string | undefined,
 });
+
+/** Refreshes the screen under an edit form, so that going back never shows the record as it was before the edit. */
+export async function refreshCoveredReads(queries: QueryClient, id: unknown): Promise<void> {
+  const covered = queries
+    .getQueryCache()
+    .findAll({ type: 'inactive' })
+    .filter((query) => {
+      const [, , , kind, input] = query.queryKey as [unknown, unknown, string, string, { id?: string }];
+      return kind === 'one' && !!id && input.id === id && query.getObserversCount() > 0;
+    });
+  await Promise.all(covered.map(({ options, queryKey }) => queries.prefetchQuery({ ...options, queryKey })));
+}
 
 function useAsRead<Data>(
   data: Data | undefined,

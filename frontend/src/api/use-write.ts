@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { type Api, type CallOptions, Refused } from './client';
 import { ClosedFormSaved, FirstTrySaved, mayHaveLanded } from './first-try';
 import { useApi } from './use-api';
+import { refreshCoveredReads } from './use-read';
 
 interface Attempt {
   replayKey: string;
@@ -72,6 +73,7 @@ export function useWrite(): Api['call'] {
     try {
       const output = await send(endpoint, input, options);
       void queries.invalidateQueries();
+      if (endpoint.method === 'PATCH') await refreshCoveredReads(queries, input.id);
       return output as never;
     } catch (fault) {
       // A refusal often means that the screen was out of date. But a form must not shift under a record that it may

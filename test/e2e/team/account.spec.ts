@@ -58,14 +58,14 @@ test('with no business, a user verifies a number, signs in by SMS, and deletes t
   app,
   server,
 }) => {
-  const [email, number] = [newEmail(), '+919845012345'];
+  const [email, number] = [newEmail(), '+919845067890'];
   await signInByCode(app, server, email);
   await app.tap('Account');
   await app.tap('Change your name');
   await app.fill('Name', 'Asha Hegde');
   await app.tap('Save');
   await app.row('Add a mobile number').click();
-  await app.fill('Phone', '98450 12345');
+  await app.fill('Phone', '98450 67890');
   await app.tap('Send code');
   await app.field('Code').waitFor();
   const code = await newestCode(server.url, number);
@@ -74,7 +74,7 @@ test('with no business, a user verifies a number, signs in by SMS, and deletes t
   await expect(app.text('That code is wrong or has expired.')).toBeVisible();
   await app.fill('Code', code);
   await app.tap('Verify');
-  await expect(app.row('98450 12345')).toContainText('Verified');
+  await expect(app.row('98450 67890')).toContainText('Verified');
 
   await app.tap('Sign out');
   await app.tap('Sign in');
