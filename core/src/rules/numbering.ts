@@ -2,6 +2,7 @@
 const MAX_NUMBER_LENGTH = 16;
 export const DEFAULT_INVOICE_PREFIX = 'INV';
 export const CREDIT_NOTE_PREFIX = 'CN';
+export const VAN_CHALLAN_PREFIX = 'VAN';
 /** Notes without GST have a series of their own, so that the one which GSTR-1 reports has no gaps. */
 export const FINANCIAL_NOTE_PREFIX = 'FCN';
 

@@ -11,7 +11,7 @@ import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { pageOf, pageQuery } from '../paging.ts';
 import { refusals } from '../refusals.ts';
-import { someLines } from '../selling/orders.ts';
+import { quotedGrant, someLines } from '../selling/orders.ts';
 import { MAX_CONTAINER_KINDS } from './containers.ts';
 
 export const VAN_TRIP_STATUSES = ['out', 'settled'] as const;
@@ -37,7 +37,7 @@ export const vanSale = z.object({
   lines: z.array(soldLine),
   swaps: z.array(z.object({ containerId: z.string(), fulls: z.number(), empties: z.number() })),
   total: z.number(),
-  /** What the same goods came to at the prices and schemes in force when the sale arrived. */
+  /** What the same goods came to at the server's prices and schemes. */
   usualTotal: z.number(),
   collected: z.number(),
   method: z.enum(DOOR_METHODS),
@@ -155,16 +155,16 @@ export const vanApi = endpoints({
       tripId: field.id,
       customerId: field.id,
       noteNumber: field.text(30),
-      /** As the outlet was charged. A line with no price is free. */
+      /** These two are as the outlet was charged. Free goods are among the schemes, and not the lines. */
       lines: someLines(
         z.object({
           productId: field.id,
           qty: field.qty,
           unitPrice: field.paise,
           priceIncludesTax: z.boolean().optional(),
-          discount: field.paise.optional(),
         }),
       ),
+      schemes: z.array(quotedGrant).max(field.MAX_LINES).default([]),
       swaps: z
         .array(z.object({ containerId: field.id, fulls: containerCount.optional(), empties: containerCount }))
         .max(MAX_CONTAINER_KINDS)
@@ -221,12 +221,6 @@ export const vanDocumentApi = endpoints({
 export const refuseVan = refusals({
   not_a_van: () => ({ status: 400, field: 'vanId', en: 'Choose a van.', hi: 'वैन चुनें।' }),
   not_a_godown: () => ({ status: 400, en: 'Choose a godown.', hi: 'गोदाम चुनें।' }),
-  not_a_seller: () => ({
-    status: 400,
-    field: 'salespersonId',
-    en: 'Choose a salesperson.',
-    hi: 'सेल्सपर्सन चुनें।',
-  }),
   nothing_to_load: () => ({
     status: 400,
     en: 'Give a quantity for at least one product.',
