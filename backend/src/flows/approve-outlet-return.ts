@@ -8,7 +8,6 @@ import {
 } from '@pedhi/core/api/field/outlet-returns';
 import { refuse } from '@pedhi/core/api/refusals';
 import { addQuantities, fitsUnit } from '@pedhi/core/rules/quantity';
-import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { and, eq } from 'drizzle-orm';
 import { found } from '../db/prepared.ts';
 import { creditNotes } from '../db/schema/credit-notes.ts';
@@ -26,7 +25,7 @@ import {
   usualPlaceOf,
 } from '../features/field/outlet-returns/reads.ts';
 import { lockWaitingReturn, markDecided, type ReturnRow } from '../features/field/outlet-returns/returns.ts';
-import type { OutletSale } from '../features/field/outlet-returns/sales.ts';
+import { byBill, type OutletSale } from '../features/field/outlet-returns/sales.ts';
 import { lockStockOf } from '../features/selling/orders/order-stock.ts';
 import { lockOrders, type OrderRow, takeBackGoods } from '../features/selling/orders/orders.ts';
 import { creditGoodsBack, creditInvoice } from './credit-invoice.ts';
@@ -71,17 +70,22 @@ async function restock(
   await saveStock(book);
 }
 
-/** `order` is undefined for a typed invoice. */
-async function creditSale(
+/** An order with no invoice yet gets no credit note: its invoice will bill what was kept. */
+async function creditBill(
   scope: Scope,
-  order: OrderRow | undefined,
+  orders: OrderRow[],
   goods: OutletSale[],
   reason: string,
 ): Promise<Issued | null> {
-  if (order)
-    return creditGoodsBack(scope, order, await takeBackGoods(scope, order, 'returned', goods), reason);
-  const wanted = goods.map(({ invoiceLineId, qty }) => ({ invoiceLineId: invoiceLineId ?? '', qty }));
-  return creditInvoice(scope, await getInvoice(scope, found(goods).saleId), wanted, reason);
+  const { invoiceId } = found(goods);
+  for (const order of orders.filter(({ id }) => goods.some(({ saleId }) => saleId === id))) {
+    const own = goods.filter(({ saleId }) => saleId === order.id);
+    await takeBackGoods(scope, order, 'returned', own);
+    if (!invoiceId) await creditGoodsBack(scope, order, own, reason);
+  }
+  if (!invoiceId) return null;
+  const wanted = goods.flatMap(({ invoiceLineId, qty }) => (invoiceLineId ? { invoiceLineId, qty } : []));
+  return creditInvoice(scope, await getInvoice(scope, invoiceId), wanted, reason);
 }
 
 export async function approveOutletReturn(scope: MemberScope, approval: Approval): Promise<void> {
@@ -90,13 +94,10 @@ export async function approveOutletReturn(scope: MemberScope, approval: Approval
   const { id, number, customerId } = request;
   const accepted = asAccepted(await linesOfReturn(scope, id), approval.lines);
   const lines = await matchLines(scope, customerId, accepted);
-  const sales = groupsOf(
-    lines.flatMap(({ matches }) => matches),
-    ({ saleId }) => saleId,
-  );
+  const matched = lines.flatMap(({ matches }) => matches);
   const orders = await lockOrders(
     scope,
-    sales.flatMap(([{ typed, saleId }]) => (typed ? [] : saleId)),
+    matched.flatMap(({ typed, saleId }) => (typed ? [] : saleId)),
   );
   const usualPlaceId = await usualPlaceOf(scope, request);
   const placeId = approval.placeId ?? usualPlaceId;
@@ -112,9 +113,8 @@ export async function approveOutletReturn(scope: MemberScope, approval: Approval
   }
 
   const credits: ReturnCredit[] = [];
-  for (const goods of sales) {
-    const order = orders.find((each) => each.id === goods[0].saleId);
-    const issued = await creditSale(scope, order, goods, `Goods returned, ${number}`);
+  for (const goods of byBill(matched)) {
+    const issued = await creditBill(scope, orders, goods, `Goods returned, ${number}`);
     const [note] = issued ? await db.select().from(creditNotes).where(eq(creditNotes.id, issued.id)) : [];
     credits.push({
       ...toBeCredited(goods[0]),

@@ -103,8 +103,13 @@ export async function invoiceEachCustomer(
   return issueEach(scope, locked, ({ id }) => draftForPeriod(scope, { ...period, customerId: id }));
 }
 
-/** Call when goods leave. An order that cannot be invoiced still leaves, and stays on the accountant's list. */
-export async function invoiceIfAutomatic(scope: Scope, orderIds: string[]): Promise<void> {
-  if (orderIds.length === 0 || !(await invoiceSettingsOf(scope)).invoiceOnDispatch) return;
+/** An order that cannot be invoiced stays on the accountant's list. */
+export async function invoiceIfPossible(scope: Scope, orderIds: string[]): Promise<void> {
   await withSavepoint(scope, () => invoiceEachOrder(scope, orderIds)).catch(keepRefusal);
+}
+
+/** Call when goods leave. */
+export async function invoiceIfAutomatic(scope: Scope, orderIds: string[]): Promise<void> {
+  if (orderIds.length > 0 && (await invoiceSettingsOf(scope)).invoiceOnDispatch)
+    await invoiceIfPossible(scope, orderIds);
 }

@@ -27,6 +27,8 @@ export const FIGURE_NAMES = [
   'refundsDue',
   'ordersToPack',
   'returnRequests',
+  'outletReturns',
+  'vansOut',
 ] as const;
 export type FigureName = (typeof FIGURE_NAMES)[number];
 

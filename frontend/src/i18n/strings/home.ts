@@ -91,6 +91,8 @@ export const home = {
   expiringBatches: { en: 'Batches expired or expiring soon', hi: 'एक्सपायर या जल्द एक्सपायर होने वाले बैच' },
   lowStock: { en: 'Products low on stock', hi: 'कम स्टॉक वाले प्रोडक्ट' },
   ordersToPack: { en: 'Store orders to pack', hi: 'पैक करने के लिए स्टोर ऑर्डर' },
+  outletReturns: { en: 'Returns from outlets to approve', hi: 'दुकानों की वापसी मंज़ूर करनी है' },
+  vansOut: { en: 'Vans to settle', hi: 'वैन का हिसाब बाकी' },
   returnRequests: { en: 'Return requests', hi: 'वापसी के अनुरोध' },
   pendingPayments: { en: 'Pending payments', hi: 'अटके हुए भुगतान' },
   cancelOrCredit: { en: 'Invoices to cancel or credit', hi: 'रद्द या क्रेडिट करने वाले इनवॉइस' },

@@ -8,7 +8,6 @@ import type {
 import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
 import { matchToSales, type OutletReturnStatus } from '@pedhi/core/rules/outlet-returns';
 import { may } from '@pedhi/core/rules/roles';
-import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { and, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
@@ -24,7 +23,7 @@ import { mainGodownId } from '../../catalogue/stock/book.ts';
 import { memberName } from '../../team/members/members.ts';
 import { holdTrip, isOut } from '../van-sales/trips.ts';
 import { isOwnStop, type ReturnRow } from './returns.ts';
-import { type OutletSale, salesTo, valueOf } from './sales.ts';
+import { byBill, type OutletSale, salesTo, valueOf } from './sales.ts';
 
 const DAYS_ON_A_SHELF = 730;
 
@@ -119,10 +118,7 @@ export async function getOutletReturn(scope: MemberScope, id: string): Promise<O
   const shown = { ...request, lines, placeId, placeName: place?.name ?? null };
   if (!waits) return shown;
   const matched = await matchLines(scope, request.customerId, lines);
-  const sales = groupsOf(
-    matched.flatMap(({ matches }) => matches),
-    ({ saleId }) => saleId,
-  );
+  const sales = byBill(matched.flatMap(({ matches }) => matches));
   return { ...shown, lines: matched, credits: sales.map(([sale]) => toBeCredited(sale)) };
 }
 

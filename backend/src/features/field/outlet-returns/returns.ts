@@ -57,11 +57,12 @@ export async function recordReturn(
   }
   const trip = await holdTripOf(scope, actor.userId);
   const takenAt = noLaterThanNow(scope, at);
+  const tripId = trip && trip.startedAt <= takenAt ? trip.id : null;
   const number = `RET-${String(await nextNumber(scope, 'outlet_return')).padStart(4, '0')}`;
   const { id } = found(
     await db
       .insert(outletReturns)
-      .values({ ...given, number, status: 'waiting', tripId: trip?.id, createdBy: actor.userId, at: takenAt })
+      .values({ ...given, number, status: 'waiting', tripId, createdBy: actor.userId, at: takenAt })
       .returning(),
   );
   await db.insert(outletReturnLines).values(

@@ -4,6 +4,7 @@ import { scale, sumBy } from '@pedhi/core/rules/exact';
 import type { SoldLine } from '@pedhi/core/rules/outlet-returns';
 import { toThousandths } from '@pedhi/core/rules/quantity';
 import { EXPIRY_WARNING_DAYS } from '@pedhi/core/rules/stock-lots';
+import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
@@ -15,6 +16,7 @@ export interface OutletSale extends SoldLine {
   typed: boolean;
   /** The invoice's number, or the order's while it has none. */
   saleNumber: string;
+  invoiceId: string | null;
   invoiceLineId: string | null;
   position: number;
   /** The batch that makes it `old`. */
@@ -30,6 +32,11 @@ export function valueOf(matches: readonly OutletSale[]): number {
   );
 }
 
+/** A group for each invoice, which may bill many orders, and for each order that has none. */
+export function byBill(matches: readonly OutletSale[]): [OutletSale, ...OutletSale[]][] {
+  return groupsOf(matches, ({ invoiceId, saleId }) => invoiceId ?? saleId);
+}
+
 const creditedQty = sql`(select coalesce(sum(credited.qty), 0) from ${creditNotes} note
   join ${creditNoteLines} credited on credited.credit_note_id = note.id
   where note.invoice_id = invoice_lines.invoice_id and credited.invoice_line_id = invoice_lines.id)`;
@@ -40,7 +47,7 @@ export async function salesTo(
   customerId: string,
   productIds: string[],
 ): Promise<OutletSale[]> {
-  const billed = { invoiceLineId: invoiceLines.id, batches: invoiceLines.batches };
+  const billed = { invoiceId: invoices.id, invoiceLineId: invoiceLines.id, batches: invoiceLines.batches };
   const ordered = await db
     .select({
       ...billed,

@@ -1,5 +1,6 @@
 // The endpoints of printable documents.
 import { purchaseDocumentApi } from '@pedhi/core/api/buying/purchase-documents';
+import { vanDocumentApi } from '@pedhi/core/api/field/van-sales';
 import { documentApi } from '@pedhi/core/api/office/documents';
 import { creditNoteLines } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines } from '../../../db/schema/invoices.ts';
@@ -11,6 +12,7 @@ import { challanDocument, packingSlipDocument } from './order-documents.ts';
 import { purchaseOrderDocument, purchaseReturnDocument } from './purchase-documents.ts';
 import { depositDocument, receiptDocument } from './receipt-document.ts';
 import { statementDocument } from './statement-document.ts';
+import { vanChallanDocument } from './van-challan.ts';
 
 export const documentHandlers = implement(documentApi, {
   async printInvoice(scope, { id, allCopies }) {
@@ -31,4 +33,8 @@ export const documentHandlers = implement(documentApi, {
 export const purchaseDocumentHandlers = implement(purchaseDocumentApi, {
   printPurchaseOrder: (scope, { id }) => purchaseOrderDocument(scope, id),
   printPurchaseReturn: (scope, { id }) => purchaseReturnDocument(scope, id),
+});
+
+export const vanDocumentHandlers = implement(vanDocumentApi, {
+  printVanChallan: (scope, { id }) => vanChallanDocument(scope, id),
 });

@@ -33,7 +33,11 @@ import {
 } from './sale-parts.ts';
 import { table } from './table.tsx';
 
-const CHALLAN_COPIES = ['Original for consignee', 'Duplicate for transporter', 'Triplicate for consigner'];
+export const CHALLAN_COPIES = [
+  'Original for consignee',
+  'Duplicate for transporter',
+  'Triplicate for consigner',
+];
 
 function headingOf(scope: Scope, order: Order, title: string): Omit<Printable, 'content'> {
   return {

@@ -1,7 +1,7 @@
 // Which rows each figure on Home counts, and who may see it. Statuses are literals, so that partial indexes apply.
 import type { FigureName } from '@pedhi/core/api/office/home';
 import type { TradeFeature } from '@pedhi/core/api/team/businesses';
-import { ANY_APP, type AppKey, ECOMMERCE, GOODS_APPS } from '@pedhi/core/rules/apps';
+import { ANY_APP, type AppKey, DISTRIBUTION, ECOMMERCE, GOODS_APPS } from '@pedhi/core/rules/apps';
 import type { Day, Moment } from '@pedhi/core/rules/calendar';
 import type { OrderStatus } from '@pedhi/core/rules/order-states';
 import type { Role } from '@pedhi/core/rules/roles';
@@ -12,6 +12,8 @@ import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deli
 import { goodsReceipts } from '../../../db/schema/goods-receipts.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { awaitsInvoice, orders } from '../../../db/schema/orders.ts';
+import { outletReturns } from '../../../db/schema/outlet-returns.ts';
+import { vanTrips } from '../../../db/schema/van-sales.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
 import { returnAwaitsDecision, returnRequests } from '../../../db/schema/returns.ts';
@@ -137,6 +139,13 @@ export const MEASURES: Record<FigureName, Measure> = {
     along: returnRequests.seq,
     where: () => returnAwaitsDecision,
   },
+  outletReturns: {
+    ...MANAGER,
+    apps: DISTRIBUTION,
+    along: outletReturns.seq,
+    where: () => sql`status = 'waiting'`,
+  },
+  vansOut: { ...MANAGER, apps: DISTRIBUTION, along: vanTrips.vanId, where: () => sql`settled_at is null` },
   unpaidInvoices: { ...ACCOUNTANT, along: invoices.seq, where: () => invoiceIsUnpaid },
   overdueInvoices: {
     ...ACCOUNTANT,

@@ -10,6 +10,8 @@ const CONCERNS = [
   { name: 'lateReports', icon: 'help', tone: 'danger', href: '/deliveries?status=late' },
   { name: 'ordersToPack', icon: 'storefront', tone: 'violet', href: '/shipments' },
   { name: 'returnRequests', icon: 'arrow-undo', tone: 'violet', href: '/returns?status=to_decide' },
+  { name: 'outletReturns', icon: 'arrow-undo', tone: 'warning', href: '/outlet-returns?status=waiting' },
+  { name: 'vansOut', icon: 'bus', tone: 'info', href: '/vans' },
   { name: 'draftOrders', icon: 'create', tone: 'warning', href: '/orders?status=draft' },
   { name: 'deliveriesToApprove', icon: 'checkmark-done', tone: 'info', href: '/deliveries?status=delivered' },
   { name: 'leftWithoutInvoice', icon: 'document-text', tone: 'warning', href: '/invoice/many' },
