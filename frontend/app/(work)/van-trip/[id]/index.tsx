@@ -1,0 +1,4 @@
+import { TripScreen } from '@/src/features/field/van-sales/trip-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(TripScreen);

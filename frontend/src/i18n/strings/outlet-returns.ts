@@ -1,0 +1,57 @@
+// The words of returns from outlets.
+import type { Wording } from '@pedhi/core/rules/language';
+
+export const outletReturns = {
+  title: { en: 'Returns from outlets', hi: 'दुकानों से वापसी' },
+  one: { en: 'Return', hi: 'वापसी' },
+  search: { en: 'Search by outlet or number', hi: 'दुकान या नंबर से खोजें' },
+  status: { en: 'Status', hi: 'स्थिति' },
+  'status.waiting': { en: 'To approve', hi: 'मंज़ूरी बाकी' },
+  'status.approved': { en: 'Approved', hi: 'मंज़ूर' },
+  'status.rejected': { en: 'Rejected', hi: 'नामंज़ूर' },
+  none: { en: 'No returns', hi: 'कोई वापसी नहीं' },
+  noneHint: {
+    en: 'Goods that an outlet hands back are recorded at the outlet, and need no old bill.',
+    hi: 'दुकान का लौटाया माल वहीं दर्ज होता है। पुराना बिल नहीं चाहिए।',
+  },
+  takeBack: { en: 'Take goods back', hi: 'माल वापस लें' },
+  takeBackHint: { en: 'Saleable, damaged or expired', hi: 'बिकने लायक, खराब या एक्सपायर' },
+  addProduct: { en: 'Add a product', hi: 'प्रोडक्ट जोड़ें' },
+  remove: { en: 'Remove {{name}}', hi: '{{name}} हटाएँ' },
+  condition: { en: 'Condition', hi: 'हालत' },
+  creditComesLater: {
+    en: 'The outlet is credited at the price it was billed, once a manager approves.',
+    hi: 'मैनेजर की मंज़ूरी के बाद दुकान को बिल वाले दाम पर क्रेडिट मिलेगा।',
+  },
+  save: { en: 'Save return', hi: 'वापसी सेव करें' },
+  saved: { en: 'Return saved for approval', hi: 'वापसी मंज़ूरी के लिए सेव हुई' },
+  recordedBy: { en: 'Recorded by', hi: 'दर्ज करने वाले' },
+  goesTo: { en: 'Goods go to', hi: 'माल कहाँ जाएगा' },
+  wentTo: { en: 'Goods went to', hi: 'माल कहाँ गया' },
+  goods: { en: 'Goods', hi: 'माल' },
+  recordedAs: { en: 'Recorded as {{quantity}}, {{condition}}', hi: 'दर्ज था: {{quantity}}, {{condition}}' },
+  beforeTax: { en: '{{amount}} before GST', hi: 'GST से पहले {{amount}}' },
+  noBill: { en: 'No bill for {{quantity}}', hi: '{{quantity}} का बिल नहीं' },
+  noBillHint: {
+    en: 'Some of these goods are on no bill of this outlet. They go into stock, and earn no credit.',
+    hi: 'कुछ माल इस दुकान के किसी बिल में नहीं है। वह स्टॉक में जाएगा, पर उसका क्रेडिट नहीं मिलेगा।',
+  },
+  bills: { en: 'Set against', hi: 'किन बिलों में घटेगा' },
+  willCredit: { en: 'Gets a credit note', hi: 'क्रेडिट नोट बनेगा' },
+  billedLess: { en: 'Not invoiced yet, so billed for less', hi: 'इनवॉइस बाकी है, इसलिए कम का बनेगा' },
+  approve: { en: 'Approve', hi: 'मंज़ूर करें' },
+  approveTitle: { en: 'Approve this return?', hi: 'यह वापसी मंज़ूर करें?' },
+  approveHint: {
+    en: 'Check the goods first. Credit notes are issued at once and cannot be undone.',
+    hi: 'पहले माल जाँच लें। क्रेडिट नोट तुरंत बनेंगे और पलटे नहीं जा सकते।',
+  },
+  reject: { en: 'Reject', hi: 'नामंज़ूर करें' },
+  rejectTitle: { en: 'Reject this return?', hi: 'यह वापसी नामंज़ूर करें?' },
+  rejectHint: {
+    en: "Stock and the outlet's dues stay as they are.",
+    hi: 'स्टॉक और दुकान का बकाया नहीं बदलेगा।',
+  },
+  'why.notOurs': { en: 'Not bought from us', hi: 'हमसे नहीं खरीदा' },
+  'why.notReceived': { en: 'Goods did not arrive', hi: 'माल नहीं पहुँचा' },
+  'why.twice': { en: 'Recorded twice', hi: 'दो बार दर्ज हुई' },
+} satisfies Record<string, Wording>;
