@@ -1,4 +1,4 @@
-// The demo distributor's second godown and van, and the batches that have lately come in.
+// The demo distributor's second godown, and the batches that have lately come in.
 import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { type Distributor, packOf } from './distributor-setup.ts';
@@ -29,7 +29,6 @@ export async function keepGodowns(firm: Distributor): Promise<void> {
   firm.moveTo(0, OPENING_HOUR);
   const main = nth((await manager.call(godownApi.listPlaces, {})).items, 0);
   const peenya = await manager.call(godownApi.createPlace, { name: 'Peenya godown', kind: 'godown' });
-  const van = await manager.call(godownApi.createPlace, { name: 'Tempo KA-02 4471', kind: 'van' });
   await manager.call(stockApi.receiveGoods, {
     placeId: peenya.id,
     note: 'Depot delivery',
@@ -37,12 +36,6 @@ export async function keepGodowns(firm: Distributor): Promise<void> {
       ...packs(sku, count),
       batch: { number, expiresOn: firm.day(-daysLeft), mrp: mrp * 100, price: rupees && rupees * 100 },
     })),
-  });
-  await manager.call(godownApi.transferStock, {
-    fromPlaceId: peenya.id,
-    toPlaceId: van.id,
-    note: 'Morning load',
-    lines: [packs('DRK-MAN', 4), packs('SNK-BHU', 2), packs('OIL-SUN', 2)],
   });
   await manager.call(godownApi.setAsideStock, {
     id: packs('OIL-SUN', 0).productId,

@@ -17,6 +17,7 @@ import { RUNNING_OUT } from './distributor-goods.ts';
 import { keepGodowns } from './distributor-godowns.ts';
 import { liveThroughHistory } from './distributor-history.ts';
 import { type Distributor, setUpDistributor } from './distributor-setup.ts';
+import { sellFromVans, takeGoodsBack } from './distributor-vans.ts';
 import {
   basket,
   beatsOn,
@@ -149,8 +150,10 @@ export async function seedDistributor(stage: Stage, owner: Person): Promise<void
   await tieUpBuying(firm, buying);
   await tidyBooks(firm);
   await keepGodowns(firm);
+  await sellFromVans(firm);
   await workOffice(firm);
   await sellOnline(firm, 0, 9.5);
   await sendVans(firm, yesterdays);
   await workBeats(firm);
+  await takeGoodsBack(firm);
 }

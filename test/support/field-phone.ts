@@ -6,6 +6,8 @@ import { businessApi } from '@pedhi/core/api/team/businesses';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
+import { vanApi } from '@pedhi/core/api/field/van-sales';
 import { refuse } from '@pedhi/core/api/refusals';
 import express from 'express';
 import { onTestFinished } from 'vitest';
@@ -143,6 +145,25 @@ export async function openPhone(server, person) {
         title: 'Payment',
         amount,
         money,
+        dependsOn: [customerId],
+      });
+      return input.id;
+    },
+    /** Sells one at ₹100 plus 18%, for cash. */
+    async sellFromVan(tripId, customerId, productId) {
+      const [id, amount, money] = [randomUUID(), 118_00, { customerId, method: 'cash' }];
+      const lines = [{ productId, qty: 1, unitPrice: 100_00 }];
+      await phone.sync.queue.add(
+        vanApi.sellFromVan,
+        { id, tripId, noteNumber: id.slice(0, 8), lines, collected: amount, ...money },
+        { title: 'Van sale', amount, money, dependsOn: [customerId] },
+      );
+      return id;
+    },
+    async takeBack(customerId, productId) {
+      const input = { id: randomUUID(), customerId, lines: [{ productId, qty: 1, condition: 'expired' }] };
+      await phone.sync.queue.add(outletReturnApi.recordOutletReturn, input, {
+        title: 'Return',
         dependsOn: [customerId],
       });
       return input.id;

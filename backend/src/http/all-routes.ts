@@ -13,7 +13,11 @@ import { debitNoteHandlers } from '../features/billing/debit-notes/handlers.ts';
 import { customerPriceHandlers } from '../features/selling/customer-prices/handlers.ts';
 import { customerHandlers } from '../features/catalogue/customers/handlers.ts';
 import { deliveryHandlers } from '../features/field/deliveries/handlers.ts';
-import { documentHandlers, purchaseDocumentHandlers } from '../features/office/documents/handlers.ts';
+import {
+  vanDocumentHandlers,
+  documentHandlers,
+  purchaseDocumentHandlers,
+} from '../features/office/documents/handlers.ts';
 import { homeHandlers } from '../features/office/home/handlers.ts';
 import { goodsReceiptHandlers } from '../features/buying/goods-receipts/handlers.ts';
 import { purchaseBillHandlers } from '../features/buying/purchase-bills/handlers.ts';
@@ -27,6 +31,8 @@ import { ledgerHandlers } from '../features/billing/ledger/handlers.ts';
 import { leftWorkHandlers } from '../features/field/left-work/handlers.ts';
 import { memberHandlers } from '../features/team/members/handlers.ts';
 import { orderHandlers } from '../features/selling/orders/handlers.ts';
+import { outletReturnHandlers } from '../features/field/outlet-returns/handlers.ts';
+import { vanHandlers } from '../features/field/van-sales/handlers.ts';
 import { passkeyHandlers } from '../features/team/passkeys/handlers.ts';
 import { paymentHandlers } from '../features/billing/payments/handlers.ts';
 import { productHandlers } from '../features/catalogue/products/handlers.ts';
@@ -86,6 +92,7 @@ export const allRoutes: Route[] = [
   memberHandlers,
   moneyAccountHandlers,
   orderHandlers,
+  outletReturnHandlers,
   passkeyHandlers,
   paymentHandlers,
   priceListHandlers,
@@ -109,4 +116,6 @@ export const allRoutes: Route[] = [
   syncHandlers,
   targetHandlers,
   trackingHandlers,
+  vanDocumentHandlers,
+  vanHandlers,
 ].flat();

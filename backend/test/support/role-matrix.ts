@@ -80,6 +80,13 @@ const IN_A_BUSINESS = [
   [[MANAGER], DISTRIBUTION, 'createRoute updateRoute deleteRoute listWhereabouts getTrail'],
   [[SELLER], DISTRIBUTION, 'startDuty setDutyLocation endDuty postPings recordNoOrder syncOutlets'],
 
+  // Van sales, and returns from outlets
+  [[MANAGER, SELLER], DISTRIBUTION, 'listVanTrips getVanTrip printVanChallan'],
+  [[MANAGER], DISTRIBUTION, 'loadVan settleVan approveOutletReturn rejectOutletReturn'],
+  [[SELLER], DISTRIBUTION, 'sellFromVan'],
+  [[MANAGER, SELLER, DRIVER], DISTRIBUTION, 'listOutletReturns getOutletReturn recordOutletReturn'],
+  [[MANAGER, SELLER, DRIVER], DISTRIBUTION, 'listReturnableProducts'],
+
   // Deliveries
   [[MANAGER], GOODS, 'listLeftWork handOnWork'],
   [[MANAGER, DRIVER], GOODS, 'listDeliveries getDelivery getLoadSheet'],
@@ -172,7 +179,8 @@ export const EXPECTATIONS = [
 export const OWN_RECORDS_ONLY = {
   [SELLER]: `getCustomer setCustomerPin listCustomerPrices getHolder getOrderTerms syncOutlets recordNoOrder
     getOrder createOrder getRoute setDutyLocation endDuty getPayment createPayment printReceipt cancelCardLink
+    getVanTrip printVanChallan sellFromVan getOutletReturn recordOutletReturn
     getCashHolder listCollections listHandovers`.split(/\s+/),
   [DRIVER]: `getDelivery startDelivery startTrip deliver failDelivery
-    getCashHolder listCollections listHandovers`.split(/\s+/),
+    getOutletReturn recordOutletReturn getCashHolder listCollections listHandovers`.split(/\s+/),
 };

@@ -8,6 +8,7 @@ import { noticeSecret, signReport } from '../../src/features/billing/card-links/
 import { allRoutes } from '../../src/http/all-routes.ts';
 import { softPasskey } from './authenticator.ts';
 import { line } from './billing.ts';
+import { addVanWork } from './sample-vans.ts';
 import { addBuying } from './sample-buying.ts';
 import { addMoneyRecords } from './sample-books.ts';
 
@@ -120,14 +121,16 @@ async function addFieldWork({ owner, product }, { salesperson, delivery: driver 
     lines: [{ productId: product.id, qty: 5 }],
   });
   const booking = { orderId: order.id, assignedTo: driver.user.id, scheduledFor: TODAY };
+  const delivery = await owner.call(api.createDelivery, booking);
   return {
+    ...(await addVanWork(api, { owner, product, salesperson, driver, customerId })),
     customer,
     route,
     order,
     duty: await salesperson.call(api.startDuty, { locationOn: true }),
     payment: await salesperson.call(api.createPayment, { customerId, amount: 50_00, method: 'cash' }),
     cardLink: await salesperson.call(api.createPayment, { customerId, amount: 70_00, method: 'card_link' }),
-    delivery: await owner.call(api.createDelivery, booking),
+    delivery,
   };
 }
 

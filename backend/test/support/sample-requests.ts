@@ -4,6 +4,7 @@ import { quarterOf } from '@pedhi/core/rules/tax-periods';
 import { booksRequests as ofBooks } from './sample-books.ts';
 import { EVERY_DAY, NEXT_WEEK, NOW, PICTURE, TODAY, TOMORROW } from './sample-business.ts';
 import { ofBuying } from './sample-buying.ts';
+import { ofVans } from './sample-vans.ts';
 
 /** The id that a phone has made up for a new record. */
 export const NEW_ID = '0b6f1c1e-52d4-4f0a-9d57-3a8e7c94b210';
@@ -452,6 +453,7 @@ export function sampleRequests(made, role = 'owner') {
     ofPayments,
     ofBooks,
     ofStore,
+    (all, who) => ofVans(all, who, { id: NEW_ID, at }),
   ];
   const samples = groups.flatMap((group) => Object.entries(group(made, role)));
   return Object.fromEntries(samples.map(([name, inputs]) => [name, [inputs].flat()]));

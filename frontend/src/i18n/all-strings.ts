@@ -23,6 +23,7 @@ import { more } from './strings/more';
 import { myDay } from './strings/my-day';
 import { navigation } from './strings/navigation';
 import { orders } from './strings/orders';
+import { outletReturns } from './strings/outlet-returns';
 import { payments } from './strings/payments';
 import { products } from './strings/products';
 import { profit } from './strings/profit';
@@ -38,6 +39,7 @@ import { store } from './strings/store';
 import { sync } from './strings/sync';
 import { targets } from './strings/targets';
 import { tracking } from './strings/tracking';
+import { vans } from './strings/vans';
 
 export const STRINGS = {
   accounts,
@@ -64,6 +66,7 @@ export const STRINGS = {
   myDay,
   navigation,
   orders,
+  outletReturns,
   payments,
   products,
   profit,
@@ -79,4 +82,5 @@ export const STRINGS = {
   sync,
   targets,
   tracking,
+  vans,
 };

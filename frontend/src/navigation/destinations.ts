@@ -31,6 +31,7 @@ const RULES = {
     feature: 'standing_orders',
   },
   schemes: { icon: 'gift', group: 'sales', needs: 'products.read', apps: GOODS_APPS, feature: 'schemes' },
+  vans: { icon: 'bus', group: 'sales', needs: 'routes.manage', apps: DISTRIBUTION, feature: 'godowns' },
   routes: { icon: 'map', group: 'sales', needs: 'routes.manage', apps: DISTRIBUTION },
   tracking: { icon: 'navigate', group: 'sales', needs: 'tracking.read', apps: DISTRIBUTION },
   invoices: { icon: 'receipt', group: 'money', needs: 'invoices.manage', apps: ANY_APP },

@@ -21,10 +21,11 @@ export interface MenuProps {
 /** The screens that belong to each place, by the first part of their address. */
 const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
   index: ['apps'],
-  'my-day': ['visit'],
-  orders: ['order'],
+  'my-day': ['visit', 'my-van', 'van-sale'],
+  orders: ['order', 'outlet-returns', 'outlet-return'],
   deliveries: ['delivery', 'load-sheet'],
   'standing-orders': ['standing-order', 'round'],
+  vans: ['van-load', 'van-trip'],
   routes: ['route'],
   tracking: ['trail'],
   invoices: ['invoice', 'credit-note', 'credit-notes', 'debit-note'],

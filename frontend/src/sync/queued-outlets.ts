@@ -1,6 +1,7 @@
-// Lays what is still in the queue over the phone's outlets: new ones, pins, and money taken.
+// Lays what is still in the queue over the phone's outlets: new ones, pins, money taken and a van's sales.
 import { customerApi, type NewCustomer } from '@pedhi/core/api/catalogue/customers';
 import type { Outlet } from '@pedhi/core/api/field/sync';
+import { vanApi, type VanSale } from '@pedhi/core/api/field/van-sales';
 import { type Day, dayOf } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { type Entry, type EntryState, isCallTo } from './entries';
@@ -65,11 +66,15 @@ export function outletsWithQueue(
   const taken = accepted
     .filter(holdsMoney)
     .filter((entry) => entry.money.method !== 'bank' && !isHandIn(entry) && !counted(entry));
+  const sales = accepted
+    .filter((entry) => isCallTo(vanApi.sellFromVan, entry) && !counted(entry))
+    .map(({ shown }) => shown as VanSale);
 
   function current(outlet: PhoneOutlet): PhoneOutlet {
     const pin = pins.find(({ input }) => input.id === outlet.id)?.input;
     const paid = sumBy(taken, ({ money, amount }) => (money.customerId === outlet.id ? amount : 0));
-    return pin || paid > 0 ? { ...outlet, ...pin, balance: outlet.balance - paid } : outlet;
+    const sold = sumBy(sales, ({ customerId, total }) => (customerId === outlet.id ? total : 0));
+    return pin || paid !== sold ? { ...outlet, ...pin, balance: outlet.balance + sold - paid } : outlet;
   }
 
   return {

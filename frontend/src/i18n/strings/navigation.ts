@@ -26,6 +26,8 @@ export const navigation = {
   },
   schemes: { en: 'Schemes', hi: 'स्कीम' },
   'schemes.hint': { en: 'Free goods, slabs and price lists', hi: 'मुफ़्त माल, स्लैब और रेट लिस्ट' },
+  vans: { en: 'Van sales', hi: 'वैन से बिक्री' },
+  'vans.hint': { en: 'Load vans and settle them', hi: 'वैन में माल भरें और हिसाब करें' },
   routes: { en: 'Routes', hi: 'रूट' },
   'routes.hint': { en: 'Who visits which outlets', hi: 'कौन किस दुकान पर जाएगा' },
   tracking: { en: 'Live tracking', hi: 'लाइव ट्रैकिंग' },

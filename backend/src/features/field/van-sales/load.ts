@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CheckedInputOf, OutputOf } from '@pedhi/core/api/endpoint';
 import { refuseVan, type vanApi } from '@pedhi/core/api/field/van-sales';
+import { refuseMember } from '@pedhi/core/api/team/members';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { VAN_CHALLAN_PREFIX } from '@pedhi/core/rules/numbering';
 import { priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
@@ -31,7 +32,9 @@ async function lockTripToJoin(scope: Scope, { vanId, salespersonId }: Load): Pro
   const van = found(await db.select().from(places).where(eq(places.id, vanId)).for('no key update'));
   if (van.kind !== 'van') throw refuseVan.not_a_van();
   await db.select().from(memberships).where(eq(memberships.userId, salespersonId)).for('no key update');
-  await requireAssignee(scope, salespersonId, 'duty.work');
+  // Only a salesperson's phone holds the catalogue that selling with no signal needs.
+  const { role, name } = await requireAssignee(scope, salespersonId, 'duty.work');
+  if (role !== 'salesperson') throw refuseMember.wrong_assignee({ name });
 
   const out = await db
     .select({ trip: vanTrips, van: places.name, person: memberName(vanTrips.salespersonId) })

@@ -24,7 +24,7 @@ import { audit } from '../../team/audit/audit.ts';
 import { moveContainers } from '../containers/holdings.ts';
 import { requireKinds } from '../containers/kinds.ts';
 import { sendFromVan } from './sold-stock.ts';
-import { holdTrip } from './trips.ts';
+import { holdTrip, isOwnTrip } from './trips.ts';
 
 export type Sale = CheckedInputOf<typeof vanApi.sellFromVan>;
 
@@ -67,8 +67,7 @@ export async function recordVanSale(scope: MemberScope, sale: Sale): Promise<Pla
   const { tripId, noteNumber, collected, method } = sale;
   const at = noLaterThanNow(scope, sale.at);
   const customer = await lockCustomer(scope, sale.customerId);
-  const isOwn = and(eq(vanTrips.id, tripId), eq(vanTrips.salespersonId, scope.actor.userId));
-  const trip = found([await holdTrip(scope, isOwn)]);
+  const trip = found([await holdTrip(scope, and(eq(vanTrips.id, tripId), isOwnTrip(scope)))]);
   await requireKinds(scope, sale.swaps ?? []);
   const { gifts, ...terms } = await termsFor(scope, customer, sale.lines, { day: dayOf(at) });
   const given = sale.schemes.flatMap((grant) => [grant, grant.free ?? grant]);

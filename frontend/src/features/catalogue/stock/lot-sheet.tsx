@@ -120,7 +120,16 @@ export function LotFields({
   ));
 }
 
-export function LotSheet({ placeId, seen }: SheetProps): ReactElement {
+const saleableOf = (product: StockedProduct): StockedProduct => ({
+  ...product,
+  levels: product.levels.filter(({ condition }) => condition === 'saleable'),
+});
+
+export function LotSheet({
+  placeId,
+  seen,
+  onlySaleable,
+}: SheetProps & { onlySaleable?: boolean }): ReactElement {
   const { t } = useTranslation(['stock', 'products']);
   const search = useSearch();
   const list = useList(godownApi.listStock, {
@@ -136,7 +145,7 @@ export function LotSheet({ placeId, seen }: SheetProps): ReactElement {
         <Column key={product.id} role="group" aria-label={product.name}>
           <Card gap="sm">
             <Text type="strong">{product.name}</Text>
-            <LotFields product={product} placeId={placeId} seen={seen} />
+            <LotFields product={onlySaleable ? saleableOf(product) : product} placeId={placeId} seen={seen} />
           </Card>
         </Column>
       )) ?? <NotLoaded read={list} />}

@@ -28,8 +28,12 @@ export function usePlaces(): Place[] {
 }
 
 /** Shows nothing where there is only one place. The main godown's id is the business's. `none` names the choice of no place. */
-export function PlaceField({ none, ...field }: FieldProps & { none?: string }): ReactElement | null {
-  const places = usePlaces();
+export function PlaceField({
+  none,
+  kind,
+  ...field
+}: FieldProps & { none?: string; kind?: Place['kind'] }): ReactElement | null {
+  const places = usePlaces().filter((place) => !kind || place.kind === kind);
   if (places.length === 0) return null;
   const options: Option<string | null>[] = [
     ...(none ? [{ value: null, label: none }] : []),

@@ -12,6 +12,7 @@ import { MapCard } from '@/src/components/map-card';
 import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { goBack, PlacementContext } from '@/src/components/screen';
+import { ReturnsAtOutlet } from '@/src/features/field/outlet-returns/return-parts';
 import { useFormat } from '@/src/i18n/use-format';
 import { ContainerCounts, type Counting } from './container-counts';
 import { DeliveredDialog } from './delivered-dialog';
@@ -58,6 +59,7 @@ function DeliveryBody({
         </Section>
       )}
       <GoodsCard delivery={delivery} />
+      <ReturnsAtOutlet customerId={delivery.customerId} />
       {isOpen(delivery) && lat !== null && lng !== null && (
         <MapCard label={t('map')} pins={[{ id, lat, lng, title: name }]} />
       )}

@@ -9,6 +9,7 @@ import { DayStepper } from '@/src/components/day-picker';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
 import { Tile, Tiles } from '@/src/components/tile';
+import { useReturnableProducts } from '@/src/features/field/outlet-returns/returnable-picker';
 import { SyncNotice } from '@/src/features/field/sync/sync-notice';
 import { today } from '@/src/i18n/use-format';
 import { DeliveryRow } from './delivery-row';
@@ -43,6 +44,7 @@ export function RoundScreen(): ReactElement {
   const isPast = date < today();
   const history = useDeliveries({ date, q: search.q }, { enabled: isPast });
   const round = useRound(date);
+  useReturnableProducts();
   const stops = (!isPast && round.data) || [];
   const open = stops.filter(isOpen);
   const unstarted = open.filter((stop) => allows(stop, 'start'));

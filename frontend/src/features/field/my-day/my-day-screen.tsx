@@ -13,6 +13,7 @@ import { useDevice } from '@/src/device/device';
 import { useCustomerRow } from '@/src/features/catalogue/customers/customer-row';
 import { stopRow, StopsMap, TakingsTiles, VisitProgress } from '@/src/features/field/routes/visit-parts';
 import { SyncNotice } from '@/src/features/field/sync/sync-notice';
+import { MyVanRow } from '@/src/features/field/van-sales/van-parts';
 import { useFormat } from '@/src/i18n/use-format';
 import { toRecords } from '@/src/sync/record-shelf';
 import { useMatches, useWorksFromCopy } from '@/src/sync/use-copy';
@@ -68,6 +69,7 @@ export function MyDayScreen(): ReactElement {
         <DutyStatus duty={duty} />
         <VisitProgress stops={stops} />
       </Card>
+      <MyVanRow />
       {visits.length > 0 && (
         <Tiles>
           <TakingsTiles visits={visits} />

@@ -3,6 +3,7 @@ import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { routeApi } from '@pedhi/core/api/field/routes';
+import { vanApi, type VanSale } from '@pedhi/core/api/field/van-sales';
 import { type Day, dayOf } from '@pedhi/core/rules/calendar';
 import { byOutlet, outletsOn } from '@pedhi/core/rules/visits';
 import { useMemo } from 'react';
@@ -21,6 +22,7 @@ const VISIT_CALLS = [
   [paymentApi.createPayment, 'payment'],
   [paymentApi.handInPayment, 'payment'],
   [routeApi.recordNoOrder, 'no_order'],
+  [vanApi.sellFromVan, 'order'],
 ] as const;
 
 function queuedVisit(entry: Entry): ShownVisit[] {
@@ -31,18 +33,20 @@ function queuedVisit(entry: Entry): ShownVisit[] {
     customerId,
     reason = null,
   } = entry.input as { id: string; customerId: string; reason?: string };
-  return [
-    {
-      id,
-      kind,
-      customerId,
-      reason,
-      amount: entry.amount ?? 0,
-      at: entry.queuedAt,
-      refused: entry.state === 'attention',
-      pending: isUnsent(entry) ? entry.state : undefined,
-    },
-  ];
+  const visit = {
+    id,
+    kind,
+    customerId,
+    reason,
+    amount: entry.amount ?? 0,
+    at: entry.queuedAt,
+    refused: entry.state === 'attention',
+    pending: isUnsent(entry) ? entry.state : undefined,
+  };
+  if (!isCallTo(vanApi.sellFromVan, entry)) return [visit];
+  // A van's sale is an order and the money taken for it.
+  const sale = { ...visit, amount: (entry.shown as VanSale).total };
+  return visit.amount > 0 ? [sale, { ...visit, kind: 'payment' }] : [sale];
 }
 
 /** Looked at after every round of sync, so that a screen left open overnight turns to the new day. */

@@ -1,13 +1,14 @@
-// What can be done at an outlet: order, order the same again, collect, or record that there was no order.
+// What can be done at an outlet: order or sell from the van, do the same again, collect, or record that there was no order.
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/src/components/button';
+import { Button, IconButton } from '@/src/components/button';
 import { ReasonDialog } from '@/src/components/form/reason-dialog';
 import { Row } from '@/src/components/layout';
 import { PlacementContext } from '@/src/components/screen';
+import { useOwnVan } from '@/src/features/field/van-sales/use-own-van';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
 import { useQueuedWrite } from '@/src/sync/use-queue';
 import { useMyDay } from './use-my-day';
@@ -41,8 +42,10 @@ export function VisitActions({
   outlet: PhoneOutlet;
   settled: boolean;
 }): ReactElement {
-  const { t } = useTranslation(['myDay', 'common']);
+  const { t } = useTranslation(['myDay', 'vans', 'common']);
   const queue = useQueuedWrite();
+  const hasVan = !!useOwnVan();
+  const form = `${hasVan ? '/van-sale' : '/order'}/new?customerId=${id}` as const;
   const [asking, setAsking] = useState(false);
 
   const recordNoOrder = (reason: string): Promise<unknown> =>
@@ -65,8 +68,8 @@ export function VisitActions({
               compact
               kind="second"
               icon="repeat"
-              label={t('repeat')}
-              onPress={() => router.push(`/order/new?customerId=${id}&repeat=1`)}
+              label={t(hasVan ? 'vans:repeat' : 'repeat')}
+              onPress={() => router.push(`${form}&repeat=1`)}
             />
           )}
         </Row>
@@ -79,11 +82,18 @@ export function VisitActions({
           label={t('collect')}
           onPress={() => router.push(`/payment/new?customerId=${id}`)}
         />
+        {hasVan && (
+          <IconButton
+            icon="cart-outline"
+            label={t('vans:orderForLater')}
+            onPress={() => router.push(`/order/new?customerId=${id}`)}
+          />
+        )}
         <Button
           grow
-          icon="cart"
-          label={t('newOrder')}
-          onPress={() => router.push(`/order/new?customerId=${id}`)}
+          icon={hasVan ? 'bus' : 'cart'}
+          label={t(hasVan ? 'vans:sell' : 'newOrder')}
+          onPress={() => router.push(form)}
         />
       </Row>
       {asking && (

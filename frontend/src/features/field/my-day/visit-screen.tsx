@@ -21,6 +21,8 @@ import { MapButton } from '@/src/features/catalogue/customers/map-button';
 import { SetPinButton } from '@/src/features/catalogue/customers/outlet-pin';
 import { useOrderTerms } from '@/src/features/selling/orders/use-order-terms';
 import { useVisitRow } from '@/src/features/field/routes/visit-parts';
+import { ReturnsAtOutlet } from '@/src/features/field/outlet-returns/return-parts';
+import { NotesAtOutlet } from '@/src/features/field/van-sales/van-parts';
 import { useFormat } from '@/src/i18n/use-format';
 import { PendingBadge } from '@/src/sync/pending-badge';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
@@ -118,13 +120,14 @@ export function VisitScreen({ id }: { id: string }): ReactElement {
             <Section title={t('common:today')}>
               {visits.map((visit) => (
                 <ListRow
-                  key={visit.id}
+                  key={visit.kind + visit.id}
                   {...visitRow(visit)}
                   subtitle={[formatTime(visit.at), visit.reason].filter(Boolean).join(' · ')}
                 />
               ))}
             </Section>
           )}
+          <NotesAtOutlet customerId={id} />
           {!hasPin(outlet) && (
             <Card>
               <Text ink="secondary">{t('noPin')}</Text>
@@ -133,6 +136,7 @@ export function VisitScreen({ id }: { id: string }): ReactElement {
           )}
           {!outlet.pending && <HoldingsCard customerId={id} />}
           {outlet.lastOrder && <LastOrder order={outlet.lastOrder} />}
+          <ReturnsAtOutlet customerId={id} />
         </>
       )}
     </ReadScreen>

@@ -10,6 +10,7 @@ import { ListScreen } from '@/src/components/list-screen';
 import { Notice } from '@/src/components/notice';
 import { useSearch } from '@/src/components/search-box';
 import { type OrderFilter, OrderFilters } from './order-filters';
+import { ReturnsButton } from '@/src/features/field/outlet-returns/return-parts';
 import { OrderRow } from './order-row';
 import { OrderScreen } from './order-screen';
 import { type QueuedOrder, QueuedOrderRow, useQueuedOrders } from './queued-order';
@@ -47,17 +48,20 @@ export function OrdersScreen({ status, source, customerId, uninvoiced }: OrdersP
     <ListScreen
       title={t('title')}
       action={
-        takesOrders && (
-          <Button
-            compact
-            icon="add"
-            label={t('common:new')}
-            spokenLabel={t('new')}
-            onPress={() =>
-              router.push(filter.customerId ? `/order/new?customerId=${filter.customerId}` : '/order/new')
-            }
-          />
-        )
+        <>
+          <ReturnsButton />
+          {takesOrders && (
+            <Button
+              compact
+              icon="add"
+              label={t('common:new')}
+              spokenLabel={t('new')}
+              onPress={() =>
+                router.push(filter.customerId ? `/order/new?customerId=${filter.customerId}` : '/order/new')
+              }
+            />
+          )}
+        </>
       }
       search={search}
       searchPlaceholder={t('search')}

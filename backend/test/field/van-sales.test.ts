@@ -1,0 +1,299 @@
+import { cashApi } from '@pedhi/core/api/billing/cash';
+import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { godownApi } from '@pedhi/core/api/catalogue/godowns';
+import { productApi } from '@pedhi/core/api/catalogue/products';
+import { stockApi } from '@pedhi/core/api/catalogue/stock';
+import { containerApi } from '@pedhi/core/api/field/containers';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
+import { vanApi, vanDocumentApi } from '@pedhi/core/api/field/van-sales';
+import { profitApi } from '@pedhi/core/api/office/profit';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
+import { afterEach, describe, expect, test } from 'vitest';
+import { brokenRules } from '../../../test/soak/rules.ts';
+import { today } from '../../../test/support/deliveries.ts';
+import { openBeat } from '../../../test/support/field.ts';
+import { line } from '../support/billing.ts';
+import { testServer } from '../support/server.ts';
+
+const server = testServer();
+const codeOf = (promise) =>
+  promise.then(
+    () => 'accepted',
+    (fault) => fault.code ?? fault.body?.code ?? fault,
+  );
+
+afterEach(async () => {
+  server.clock.set(null);
+  expect(await brokenRules(server.sql)).toEqual([]);
+});
+
+/** A beat with a van. Its product is ₹100 plus 18%, with 100 in stock. */
+async function openVan() {
+  const beat = await openBeat(server);
+  const { owner, seller, product, outlet } = beat;
+  const van = await owner.call(godownApi.createPlace, { name: 'Tempo', kind: 'van' });
+  const [productId, customerId] = [product.id, outlet.id];
+  const firm = {
+    ...beat,
+    van,
+    productId,
+    customerId,
+    async load(qty, more) {
+      const lines = qty ? [{ productId, qty }] : [];
+      const load = await owner.call(vanApi.loadVan, {
+        vanId: van.id,
+        salespersonId: seller.user.id,
+        lines,
+        ...more,
+      });
+      firm.tripId = load.tripId;
+      return load;
+    },
+    sell: (qty, more) =>
+      seller.call(vanApi.sellFromVan, {
+        ...{ tripId: firm.tripId, customerId, noteNumber: 'N-1', collected: qty * 118_00 },
+        lines: [{ productId, qty, unitPrice: 100_00 }],
+        ...more,
+      }),
+    trip: (id = firm.tripId) => owner.call(vanApi.getVanTrip, { id }),
+    async settle(counted, more) {
+      const goods = (await firm.trip()).goods.map((row, index) => ({
+        ...row,
+        counted: (index === 0 ? counted : undefined) ?? row.expected,
+      }));
+      return owner.call(vanApi.settleVan, { id: firm.tripId, goods, ...more });
+    },
+    async levels(id = productId) {
+      const { levels } = await owner.call(godownApi.getProductStock, { id });
+      return levels.map(({ placeName, condition, onHand }) => `${placeName} ${condition} ${onHand}`).sort();
+    },
+    balance: async () => (await owner.call(customerApi.getCustomer, outlet)).balance,
+    takeBack: (lines, who = seller) =>
+      who.call(outletReturnApi.recordOutletReturn, {
+        customerId,
+        lines: lines.map(([qty, condition]) => ({ productId, qty, condition })),
+      }),
+    approve: ({ id }, more) => owner.call(outletReturnApi.approveOutletReturn, { id, ...more }),
+  };
+  return firm;
+}
+
+describe('van sales', () => {
+  test('a day: two challans, sales with their invoices, a return, and a settlement that is short', async () => {
+    const firm = await openVan();
+    const { owner, seller, productId } = firm;
+    const crate = await owner.call(containerApi.createContainer, { name: 'Crate', deposit: 0 });
+    await owner.call(profitApi.giveCosts, { lines: [{ productId, cost: 60_00 }] });
+    const [first, second] = [await firm.load(30), await firm.load(10, { vehicleNumber: 'ka02 <b>' })];
+    expect([first.number.slice(-4), second.number.slice(-4), second.tripId]).toEqual([
+      '0001',
+      '0002',
+      first.tripId,
+    ]);
+    const { content } = await seller.call(vanDocumentApi.printVanChallan, second);
+    for (const text of [second.number, 'KA02 &lt;B>', '1,000.00', 'Triplicate'])
+      expect(content).toContain(text);
+
+    const swaps = [{ containerId: crate.id, fulls: 2, empties: 3 }];
+    const sale = await firm.sell(10, { swaps });
+    await firm.sell(5, { collected: 0 });
+    expect(await owner.call(orderApi.getOrder, sale)).toMatchObject({
+      status: 'delivered',
+      invoiceStatus: 'paid',
+    });
+    expect(await firm.balance()).toBe(590_00);
+
+    const goodsBack = await firm.takeBack([[2, 'damaged']]);
+    expect(await codeOf(firm.settle())).toBe('van_returns_wait');
+    await firm.approve(goodsBack);
+    const settled = await firm.settle(24, {
+      cash: { expected: 1180_00, counted: 1100_00 },
+      empties: [{ containerId: crate.id, counted: 2 }],
+    });
+    expect(settled).toMatchObject({
+      status: 'settled',
+      soldFor: 1770_00,
+      goods: [
+        { condition: 'saleable', loaded: 40, sold: 15, other: 0, expected: 25, counted: 24 },
+        { condition: 'damaged', returned: 2, other: 0, expected: 2, counted: 2 },
+      ],
+      cash: { expected: 1180_00, counted: 1100_00 },
+      empties: [{ expected: 3, counted: 2 }],
+    });
+    expect(await firm.levels()).toEqual(['Main godown damaged 2', 'Main godown saleable 84']);
+    expect((await owner.call(cashApi.getCashHolder, seller.user)).held).toBe(80_00);
+    expect((await owner.call(profitApi.getStockValue, { on: today() })).total).toBe(86 * 60_00);
+    expect(await codeOf(firm.settle())).toBe('van_settled');
+  });
+
+  test('a sale stands as it was made, though price, scheme, stock, product and outlet have all changed', async () => {
+    const firm = await openVan();
+    const { owner, productId, customerId } = firm;
+    await firm.load(8);
+    await owner.call(productApi.updateProduct, { id: productId, price: 200_00, archived: true });
+    await owner.call(customerApi.updateCustomer, { id: customerId, archived: true });
+    const schemes = [{ productId, discount: 100_00, free: { productId, qty: 1, forQty: 10 } }];
+    const sale = await firm.sell(10, { schemes, collected: 1062_00 });
+    expect(sale).toMatchObject({ total: 1062_00, usualTotal: 2596_00, invoiceNumber: expect.any(String) });
+    expect(await firm.balance()).toBe(0);
+    expect((await firm.trip()).goods).toMatchObject([{ loaded: 8, sold: 11, other: 3, expected: 0 }]);
+    expect(await firm.levels()).toEqual(['Main godown saleable 92']);
+  });
+
+  test('a sale that cannot be invoiced keeps its goods and its money', async () => {
+    const firm = await openVan();
+    await firm.load(8);
+    await firm.owner.call(productApi.updateProduct, { id: firm.productId, price: 50_00, mrp: 60_00 });
+    expect(await firm.sell(2)).toMatchObject({ total: 236_00, invoiceNumber: null });
+    expect(await firm.balance()).toBe(-236_00);
+    expect(await firm.levels()).toContain('Tempo saleable 6');
+  });
+
+  test("a sale that arrives after settling explains the shortage, and leaves the next trip's goods alone", async () => {
+    const firm = await openVan();
+    const { tripId } = await firm.load(20);
+    await firm.settle(16);
+    await firm.load(10);
+    await firm.sell(3, { tripId });
+    expect(await firm.levels()).toEqual(['Main godown saleable 86', 'Tempo saleable 10']);
+    expect(await firm.trip(tripId)).toMatchObject({ goods: [{ sold: 3, expected: 17, counted: 16 }] });
+    expect(await firm.sell(3, { tripId })).toMatchObject({ late: true });
+    expect(await firm.levels()).toEqual(['Main godown saleable 84', 'Tempo saleable 10']);
+  });
+
+  test('goods sold on their last day leave the van, though the sale arrives after they expired', async () => {
+    const firm = await openVan();
+    const { id: productId } = await firm.addProduct({ openingStock: 0 });
+    const [day, at] = [today(), new Date().toISOString()];
+    await firm.owner.call(stockApi.receiveGoods, {
+      lines: [{ productId, qty: 5, batch: { number: 'B1', expiresOn: day } }],
+    });
+    await firm.load(0, { lines: [{ productId, qty: 5 }] });
+    server.clock.set(startOfDay(addDays(day, 1)));
+    const sale = await firm.sell(2, { at, lines: [{ productId, qty: 2, unitPrice: 100_00 }] });
+    expect(sale.invoiceNumber).not.toBeNull();
+    expect(await firm.levels(productId)).toEqual(['Tempo expired 3']);
+  });
+
+  test('a count made before a sale arrived is refused, and goods kept in the van go on its next challan', async () => {
+    const firm = await openVan();
+    await firm.load(20);
+    const goods = (await firm.trip()).goods.map((row) => ({ ...row, counted: 18 }));
+    await firm.sell(2);
+    const stale = firm.owner.call(vanApi.settleVan, { id: firm.tripId, goods });
+    expect(await codeOf(stale)).toBe('moved_since_counted');
+    await firm.settle(18, { keepLoaded: true });
+    await firm.load(0);
+    expect((await firm.trip()).goods).toMatchObject([{ loaded: 18, sold: 0, other: 0, expected: 18 }]);
+  });
+
+  test('of two loads at once for different people, and of two settlements, one goes through', async () => {
+    const firm = await openVan();
+    const other = await firm.join('salesperson', 'Farid Khan');
+    const loads = [firm.load(5), firm.load(5, { salespersonId: other.user.id })];
+    expect((await Promise.all(loads.map(codeOf))).sort()).toEqual(['accepted', 'van_is_out']);
+    const settlements = await Promise.all([firm.settle(4), firm.settle(4)].map(codeOf));
+    expect(settlements.sort()).toEqual(['accepted', 'van_settled']);
+    expect(await firm.levels()).toEqual(['Main godown saleable 99']);
+    expect(await codeOf(firm.load(0))).toBe('nothing_to_load');
+    expect(await codeOf(firm.load(100))).toBe('short_stock');
+  });
+});
+
+describe('returns from outlets', () => {
+  /** A delivered order at this price, invoiced unless told otherwise. */
+  async function deliver(
+    { owner, customerId, productId },
+    qty,
+    unitPrice,
+    { invoiced = true, driver = owner } = {},
+  ) {
+    const lines = [{ productId, qty, unitPrice }];
+    const order = await owner.call(orderApi.createOrder, { customerId, lines, confirm: true });
+    const booking = { orderId: order.id, assignedTo: driver.user.id, scheduledFor: today() };
+    const { id } = await owner.call(deliveryApi.createDelivery, booking);
+    await driver.call(deliveryApi.deliver, { id, collected: 0 });
+    return {
+      order,
+      invoice: invoiced && (await owner.call(invoiceApi.createInvoice, { orderId: order.id })),
+    };
+  }
+
+  test('goods are credited on the bills that sold them, at their prices, and stocked in their condition', async () => {
+    const firm = await openVan();
+    const { owner, customerId, productId } = firm;
+    const driver = await firm.join('delivery');
+    expect(await codeOf(firm.takeBack([[1, 'damaged']], driver))).toBe('not_found');
+    const typed = await owner.call(invoiceApi.createInvoice, {
+      customerId,
+      fromStock: true,
+      lines: [line({ productId, qty: 2, unit: 'pcs', unitPrice: 50_00, gstRate: 18 })],
+    });
+    const { invoice } = await deliver(firm, 4, 100_00, { driver });
+    const { order: unbilled } = await deliver(firm, 3, 200_00, { invoiced: false });
+    await owner.call(orderApi.createOrder, { customerId, lines: [{ productId, qty: 9 }], confirm: true });
+    expect((await driver.call(outletReturnApi.listReturnableProducts, {})).items).toMatchObject([
+      { id: productId },
+    ]);
+
+    const request = await firm.takeBack(
+      [
+        [2, 'saleable'],
+        [9, 'damaged'],
+      ],
+      driver,
+    );
+    expect(await firm.balance()).toBe(590_00);
+    const preview = await owner.call(outletReturnApi.getOutletReturn, request);
+    expect(preview.lines).toMatchObject([
+      { value: 400_00, unmatchedQty: 0 },
+      { value: 700_00, unmatchedQty: 2 },
+    ]);
+
+    const approved = await firm.approve(request, { lines: [{ position: 1, qty: 8, condition: 'expired' }] });
+    expect(approved.credits).toMatchObject([
+      { saleNumber: unbilled.number, total: null },
+      { saleNumber: invoice.number, total: 472_00 },
+      { saleNumber: typed.number, total: 118_00 },
+    ]);
+    expect(approved.lines[1]).toMatchObject({
+      reportedQty: 9,
+      qty: 8,
+      unmatchedQty: 1,
+      condition: 'expired',
+    });
+    expect(await firm.balance()).toBe(0);
+    expect(await firm.levels()).toEqual(['Main godown expired 8', 'Main godown saleable 93']);
+    expect((await owner.call(orderApi.getOrder, unbilled)).status).toBe('returned');
+    expect((await driver.call(outletReturnApi.getOutletReturn, request)).credits).toEqual([]);
+  });
+
+  test('a bill is never credited beyond what is left, whoever has credited it and however many approve', async () => {
+    const firm = await openVan();
+    const { owner } = firm;
+    const { invoice } = await deliver(firm, 10, 100_00);
+    await owner.call(creditNoteApi.createCreditNote, {
+      invoiceId: invoice.id,
+      reason: 'Short supply',
+      lines: [{ invoiceLineId: invoice.lines[0].id, qty: 2 }],
+    });
+    const [first, second] = [await firm.takeBack([[5, 'damaged']]), await firm.takeBack([[5, 'damaged']])];
+    expect(
+      await codeOf(firm.approve(first, { lines: [{ position: 0, qty: 6, condition: 'damaged' }] })),
+    ).toBe('more_than_reported');
+    const outcomes = await Promise.all(
+      [first, first, second].map((request) => codeOf(firm.approve(request))),
+    );
+    expect(outcomes.sort()).toEqual(['accepted', 'accepted', 'outlet_return_decided']);
+    expect(await owner.call(invoiceApi.getInvoice, invoice)).toMatchObject({ credited: 1180_00 });
+
+    const { id } = await firm.takeBack([[1, 'saleable']]);
+    await owner.call(outletReturnApi.rejectOutletReturn, { id, reason: 'Recorded twice' });
+    expect(await codeOf(firm.approve({ id }))).toBe('outlet_return_decided');
+    expect(await firm.levels()).toEqual(['Main godown damaged 10', 'Main godown saleable 90']);
+  });
+});
