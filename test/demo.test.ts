@@ -7,6 +7,8 @@ import { orderApi } from '@pedhi/core/api/selling/orders';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { routeApi } from '@pedhi/core/api/field/routes';
+import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
+import { vanApi } from '@pedhi/core/api/field/van-sales';
 import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { hasRightCheckCharacter } from '@pedhi/core/rules/gstin';
 import { expect, test } from 'vitest';
@@ -49,7 +51,7 @@ test(
     expect(await demoState(server)).toBe('fresh');
     const people = await Promise.all(DEMO_LOGINS.map(({ email }) => signIn(server.url, email)));
     const workplaces = await Promise.all(people.map((person) => person.call(memberApi.listMemberships, {})));
-    expect(workplaces.map(({ items }) => items.length)).toEqual([4, 1, 1, 1, 1]);
+    expect(workplaces.map(({ items }) => items.length)).toEqual([4, 1, 1, 1, 1, 1]);
 
     const owner = people[0].in(workplaces[1].items[0].businessId);
     const list = async (endpoint, query = {}) => (await owner.call(endpoint, query)).items;
@@ -62,9 +64,14 @@ test(
     expect(await list(productApi.listProducts, { stock: 'low' })).toHaveLength(4);
     expect(await list(invoiceApi.listInvoices, { status: 'overdue' })).not.toEqual([]);
     expect(await list(paymentApi.listPayments, { status: 'pending' })).toEqual(including({ cheque: true }));
-    expect(await list(routeApi.listRoutes, { date: DAY })).toHaveLength(2);
+    expect(await list(routeApi.listRoutes, { date: DAY })).toHaveLength(3);
+    expect(await list(vanApi.listVanTrips)).toMatchObject([{ status: 'out' }, { status: 'settled' }]);
+    expect(await list(outletReturnApi.listOutletReturns)).toMatchObject([
+      { status: 'waiting' },
+      { status: 'approved' },
+    ]);
     expect(await list(trackingApi.listWhereabouts)).toEqual(including({ onDuty: true, stale: false }));
-    expect((await list(cashApi.listCashHolders)).filter(({ held }) => held > 0)).toHaveLength(2);
+    expect((await list(cashApi.listCashHolders)).filter(({ held }) => held > 0)).toHaveLength(3);
     const gstins = (await list(customerApi.listCustomers)).flatMap(({ gstin }) => gstin ?? []);
     expect(gstins.filter((gstin) => !hasRightCheckCharacter(gstin))).toEqual([]);
   },

@@ -1,4 +1,6 @@
 // A long day on a bad network, from a seed. SEED tries another.
+import { godownApi } from '@pedhi/core/api/catalogue/godowns';
+import { vanApi } from '@pedhi/core/api/field/van-sales';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -10,6 +12,7 @@ import { openBeat } from './support/field.ts';
 const server = testServer();
 const WRITES = 400;
 const STOCK = 10_000;
+const LOADED = 500;
 
 function seededDice() {
   const rolls = fc.sample(fc.noBias(fc.nat(1_000_000)), 50_000);
@@ -20,6 +23,12 @@ function seededDice() {
 test('through lost replies, timeouts, 5xx, expired sign-ins and restarts, each write lands once and in order, or needs attention', async () => {
   const { id: businessId, owner, seller, outlet, otherOutlet, addProduct } = await openBeat(server);
   const product = await addProduct({ openingStock: STOCK });
+  const van = await owner.call(godownApi.createPlace, { name: 'Tempo', kind: 'van' });
+  const { tripId } = await owner.call(vanApi.loadVan, {
+    vanId: van.id,
+    salespersonId: seller.user.id,
+    lines: [{ productId: product.id, qty: LOADED }],
+  });
   const phone = await openPhone(server, seller);
   const { roll, oneIn, pick } = seededDice();
   const outletIds = [outlet.id, otherOutlet.id];
@@ -37,9 +46,12 @@ test('through lost replies, timeouts, 5xx, expired sign-ins and restarts, each w
   async function write() {
     const customerId = pick(outletIds);
     if (!oneIn(8)) {
-      const id = await (oneIn(2)
-        ? phone.order(customerId, product.id)
-        : phone.collect(customerId, 100 + roll(90_000)));
+      const id = await pick([
+        () => phone.order(customerId, product.id),
+        () => phone.collect(customerId, 100 + roll(90_000)),
+        () => phone.sellFromVan(tripId, customerId, product.id),
+        () => phone.takeBack(customerId, product.id),
+      ])();
       return { id, refusable: doomedOutlets.has(customerId) };
     }
     const refusable = oneIn(5);
@@ -74,8 +86,12 @@ test('through lost replies, timeouts, 5xx, expired sign-ins and restarts, each w
     `select reply->>'id' as id from replays where business_id = $1 order by xmin::text::bigint`,
     [businessId],
   );
-  const idsIn = (table) => server.sql(`select id from ${table} where business_id = $1`, [businessId]);
-  const [orders, payments, customers] = await Promise.all(['orders', 'payments', 'customers'].map(idsIn));
+  const idsIn = (table, where = 'true') =>
+    server.sql(`select id from ${table} where business_id = $1 and ${where}`, [businessId]);
+  const [orders, customers, returns, sales] = await Promise.all(
+    ['orders', 'customers', 'outlet_returns', 'van_sales'].map((table) => idsIn(table)),
+  );
+  const payments = await idsIn('payments', 'order_id is null');
   const setAside = phone
     .entries()
     .filter(({ state }) => state === 'attention')
@@ -86,8 +102,16 @@ test('through lost replies, timeouts, 5xx, expired sign-ins and restarts, each w
   expect(setAside).toEqual(expect.arrayContaining(doomed));
   expect(expected.length).toBeGreaterThan(WRITES / 2);
   expect(applied.map(({ id }) => id)).toEqual(expected);
-  expect([...orders, ...payments, ...customers].map(({ id }) => id).sort()).toEqual(
+  expect([...orders, ...payments, ...customers, ...returns].map(({ id }) => id).sort()).toEqual(
     [outlet.id, otherOutlet.id, ...expected].sort(),
   );
-  expect(await owner.call(productApi.getProduct, product)).toMatchObject({ stock: STOCK - orders.length });
+  expect(await owner.call(productApi.getProduct, product)).toMatchObject({
+    stock: STOCK - LOADED - (orders.length - sales.length),
+  });
+  expect(Math.min(sales.length, returns.length)).toBeGreaterThan(WRITES / 20);
+  expect(await idsIn('payments', 'order_id is not null')).toHaveLength(sales.length);
+  expect(await idsIn('invoices')).toHaveLength(sales.length);
+  expect((await owner.call(vanApi.getVanTrip, { id: tripId })).goods).toMatchObject([
+    { sold: sales.length, expected: LOADED - sales.length },
+  ]);
 }, 300_000);

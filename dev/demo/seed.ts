@@ -7,6 +7,7 @@ import type { DevServer } from '../server/dev-server.ts';
 import { giveDemoCosts } from './costs.ts';
 import { TEAM } from './distributor-people.ts';
 import { DISTRIBUTOR } from './distributor-setup.ts';
+import { VAN_SELLER } from './distributor-vans.ts';
 import { seedDistributor } from './distributor.ts';
 import { seedExpenses } from './expenses.ts';
 import { GAS_AGENCY, seedGasAgency } from './gas-agency.ts';
@@ -24,6 +25,7 @@ export const DEMO_LOGINS = [
   { email: TEAM.manager.email, description: 'Store manager' },
   { email: TEAM.accountant.email, description: 'Accountant' },
   { email: TEAM.seller.email, description: 'Salesperson' },
+  { email: VAN_SELLER.email, description: 'Salesperson with a van' },
   { email: TEAM.driver.email, description: 'Delivery staff' },
 ];
 

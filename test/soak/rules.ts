@@ -34,7 +34,11 @@ const RULES = {
   'goods leave once, and those that came back are restocked once': `select id from orders o
     where ${sum('-on_hand_change', `${MOVED} and kind <> 'write_off'`)}
       <> ${sum('qty - refused_qty', `${LINES} and o.status in ('out_for_delivery', 'delivered', 'returned')`)}
-      - ${sum(`(line ->> 'qty')::numeric`, `return_requests r, jsonb_array_elements(lines) line where order_id = o.id and r.status in ('approved', 'completed')`)}`,
+      - ${sum(`(line ->> 'qty')::numeric`, `return_requests r, jsonb_array_elements(lines) line where order_id = o.id and r.status in ('approved', 'completed')`)}
+      + ${sum('-on_hand_change', `${MOVED} and source_id in (select id from outlet_returns)`)}`,
+  "an outlet's return is stocked once, as it was accepted": `select id from outlet_returns r
+    where ${sum('on_hand_change', 'stock_movements where (business_id, source_id) = (r.business_id, r.id)')}
+      <> ${sum('qty', `outlet_return_lines where return_id = r.id and r.status = 'approved'`)}`,
 
   'invoice numbers have no gap or repeat': outOfSequence(
     'invoices',

@@ -1,4 +1,4 @@
-// The phone's copy of one person's work: routes with their outlets, today's visits and duty, own deliveries and cash,
+// The phone's copy of one person's work: routes with their outlets, today's visits and duty, own deliveries, van and cash,
 // and the schemes and price lists that their orders are priced by.
 import type { CashHolder } from '@pedhi/core/api/billing/cash';
 import type { Customer } from '@pedhi/core/api/catalogue/customers';
@@ -6,6 +6,7 @@ import type { DeliveryDetail } from '@pedhi/core/api/field/delivery-records';
 import type { Route, Visit } from '@pedhi/core/api/field/routes';
 import { type ListChange, MAX_OUTLETS_ASKED, type Outlet, syncApi } from '@pedhi/core/api/field/sync';
 import type { Duty } from '@pedhi/core/api/field/tracking';
+import type { OwnVan, VanSale } from '@pedhi/core/api/field/van-sales';
 import type { PriceListTerms } from '@pedhi/core/api/selling/customer-prices';
 import type { SchemeTerms } from '@pedhi/core/rules/schemes';
 import { outletsOn } from '@pedhi/core/rules/visits';
@@ -22,6 +23,8 @@ export interface Work {
   deliveries: DeliveryDetail[];
   schemes: SchemeTerms[];
   priceLists: PriceListTerms[];
+  vans: OwnVan[];
+  vanSales: VanSale[];
   cash?: CashHolder;
 }
 
@@ -40,6 +43,8 @@ interface Held {
   deliveries: HeldList<DeliveryDetail>;
   schemes: HeldList<SchemeTerms>;
   priceLists: HeldList<PriceListTerms>;
+  vans: HeldList<OwnVan>;
+  vanSales: HeldList<VanSale>;
 }
 
 const EMPTY = { digests: [], records: [] };
@@ -67,6 +72,8 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
     deliveries: EMPTY,
     schemes: EMPTY,
     priceLists: EMPTY,
+    vans: EMPTY,
+    vanSales: EMPTY,
   };
 
   const work = (): Work => ({
@@ -78,6 +85,8 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
     deliveries: held.deliveries.records,
     schemes: held.schemes.records,
     priceLists: held.priceLists.records,
+    vans: held.vans.records,
+    vanSales: held.vanSales.records,
   });
 
   /** An outlet that joins a route has not itself changed, so those not held are fetched too. */
@@ -102,7 +111,7 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
     },
 
     async fetch() {
-      const { cursor, routes, visits, deliveries, schemes, priceLists } = held;
+      const { cursor, routes, visits, deliveries, schemes, priceLists, vans, vanSales } = held;
       const reply = await api.call(syncApi.syncWork, {
         cursor,
         routes: routes.digests,
@@ -110,6 +119,8 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
         deliveries: deliveries.digests,
         schemes: schemes.digests,
         priceLists: priceLists.digests,
+        vans: vans.digests,
+        vanSales: vanSales.digests,
       });
       const next: Held = {
         cursor: reply.cursor,
@@ -120,6 +131,8 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
         deliveries: changed(deliveries, reply.deliveries),
         schemes: changed(schemes, reply.schemes),
         priceLists: changed(priceLists, reply.priceLists),
+        vans: changed(vans, reply.vans),
+        vanSales: changed(vanSales, reply.vanSales),
       };
       // The cursor moves last, so a refresh that is cut off is simply done again.
       await fetchOutlets(next.routes.records, reply.changedOutletIds);

@@ -7,6 +7,7 @@ import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { returnApi } from '@pedhi/core/api/store/returns';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
+import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { buyingDialogs } from './buying.ts';
 import { first } from './screen-tours.ts';
@@ -26,7 +27,7 @@ async function leaveWorkBehind({ owner, join }, outlet, date) {
 }
 
 /** "A > B" taps A and then B. */
-export async function dialogTours({ store, owner, seller, driver, dear, outlets }) {
+export async function dialogTours({ store, owner, seller, vanSeller, driver, dear, outlets }) {
   const today = dayOf(new Date());
   await leaveWorkBehind(store, outlets[0], today);
   const idOf = async (endpoint, query) => (await first(owner, endpoint, query)).id;
@@ -80,6 +81,8 @@ export async function dialogTours({ store, owner, seller, driver, dear, outlets 
       '/listings': ['List all'],
       [`/shipment/${await parcel('scheduled')}`]: ['Ship'],
       [`/shipment/${await parcel('out_for_delivery')}`]: ['Edit tracking', 'Came back', 'Mark delivered'],
+      [`/outlet-return/${await idOf(outletReturnApi.listOutletReturns)}`]: ['Approve', 'Reject'],
+      '/outlet-return/new': ['Add a product'],
       '/returns': ['New'],
       [`/return/${await idOf(returnApi.listReturns)}`]: ['Accept: send it back', 'Approve', 'Reject'],
       [`/standing-order/${await idOf(standingOrderApi.listStandingOrders)}`]: [
@@ -95,6 +98,7 @@ export async function dialogTours({ store, owner, seller, driver, dear, outlets 
       '/my-day': ['End duty', 'Turn on'],
       [`/visit/${unvisited}`]: ['No order'],
     }),
+    tour(vanSeller, { [`/van-sale/new?customerId=${outlets[3].id}&repeat=1`]: ['Take money'] }),
     tour(driver, {
       '/deliveries': ['Start trip'],
       [`/delivery/${stop}`]: ['Failed', 'Delivered', 'Delivered > Some goods'],

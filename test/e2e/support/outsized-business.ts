@@ -17,6 +17,9 @@ import { shipmentApi } from '@pedhi/core/api/store/shipments';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { trackingApi } from '@pedhi/core/api/field/tracking';
+import { godownApi } from '@pedhi/core/api/catalogue/godowns';
+import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
+import { vanApi } from '@pedhi/core/api/field/van-sales';
 import { addDays, addMinutes, dayOf } from '@pedhi/core/rules/calendar';
 import { JAYANAGAR } from '../../support/field.ts';
 import { openStore } from '../../support/store.ts';
@@ -240,6 +243,27 @@ async function spend({ owner }, date) {
   await owner.call(gstr2bApi.importGstr2b, { file: gstr2bFile(month + year, { b2b }) });
 }
 
+async function sellFromVan({ store, owner, outlets, lines: [, line] }, date) {
+  const vanSeller = await store.join('salesperson', longest('Imran'));
+  const [salespersonId, customerId] = [vanSeller.user.id, outlets[3].id];
+  await owner.call(routeApi.createRoute, {
+    name: 'Van',
+    date,
+    assignedTo: salespersonId,
+    customerIds: [customerId],
+  });
+  const { id: vanId } = await owner.call(godownApi.createPlace, { name: longest('Tempo'), kind: 'van' });
+  const load = { vanId, salespersonId, lines: [{ ...line, qty: 12_345.125 }] };
+  const { tripId, number } = await owner.call(vanApi.loadVan, load);
+  await vanSeller.call(vanApi.sellFromVan, {
+    ...{ tripId, customerId, noteNumber: `${number}-1`, collected: 12_34_56_789_05 },
+    lines: [{ ...line, unitPrice: 98_765_00 }],
+  });
+  const goods = [{ ...line, qty: 9876.125, condition: 'expired' }];
+  await vanSeller.call(outletReturnApi.recordOutletReturn, { customerId, lines: goods, note: reason });
+  return vanSeller;
+}
+
 export async function openOutsizedBusiness(server) {
   const today = dayOf(new Date());
   const firm = await setUp(server);
@@ -250,5 +274,5 @@ export async function openOutsizedBusiness(server) {
   await runStore(firm);
   await spend(firm, today);
   await buyOutsized(firm, longest, today);
-  return { ...firm, route };
+  return { ...firm, route, vanSeller: await sellFromVan(firm, today) };
 }

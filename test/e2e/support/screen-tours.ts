@@ -11,6 +11,8 @@ import { productApi } from '@pedhi/core/api/catalogue/products';
 import { returnApi } from '@pedhi/core/api/store/returns';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
+import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
+import { vanApi } from '@pedhi/core/api/field/van-sales';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { expenseApi } from '@pedhi/core/api/buying/expenses';
 import { CASH_BOX } from '@pedhi/core/rules/money-accounts';
@@ -30,11 +32,12 @@ export async function demoTeam(serverUrl) {
     owner: await member(serverUrl, 'owner', 'Kaveri'),
     milkman: await member(serverUrl, 'owner', 'Milk'),
     seller: await member(serverUrl, 'sales'),
+    vanSeller: await member(serverUrl, 'van'),
     driver: await member(serverUrl, 'delivery'),
   };
 }
 
-export async function toursOf({ owner, milkman = owner, seller, driver }) {
+export async function toursOf({ owner, milkman = owner, seller, vanSeller = seller, driver }) {
   const today = dayOf(new Date());
   const idOf = async (endpoint, query) => (await first(owner, endpoint, query)).id;
 
@@ -51,6 +54,11 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
   const stop = await first(driver, deliveryApi.listDeliveries, { status: 'scheduled' });
   const expense = await idOf(expenseApi.listExpenses, { category: 'rent' });
   const plan = await first(milkman, standingOrderApi.listStandingOrders, { q: 'Gokul' });
+  const trip = await owner.call(
+    vanApi.getVanTrip,
+    await first(owner, vanApi.listVanTrips, { status: 'out' }),
+  );
+  const [vanSale] = trip.sales;
 
   return [
     { paths: paths('/welcome /sign-in /privacy /no-such-screen') },
@@ -63,6 +71,8 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
         /orders /order/new /order/${draft} /order/${confirmed} /order/${draft}/edit
         /deliveries /delivery/${await idOf(deliveryApi.listDeliveries, { status: 'delivered' })}
         /delivery/new /delivery/new?orderId=${confirmed} /load-sheet
+        /vans /van-load /van-trip/${trip.id} /van-trip/${trip.id}/settle
+        /outlet-returns /outlet-return/new /outlet-return/${await idOf(outletReturnApi.listOutletReturns)}
         /routes /route/new /route/${route.id} /route/${route.id}/edit /tracking /trail/${seller.user.id}
         /products /product/new /product/${product} /product/${product}/edit /product/${product}/history
         /stock /stock-count /stock-transfer /godowns /batches
@@ -89,6 +99,10 @@ export async function toursOf({ owner, milkman = owner, seller, driver }) {
       person: seller,
       paths: paths(`/ /my-day /visit/${visited} /order/new?customerId=${unvisited}&repeat=1 /sync`),
     },
+    {
+      person: vanSeller,
+      paths: paths(`/my-van /van-sale/${vanSale.id} /van-sale/new?customerId=${vanSale.customerId}&repeat=1`),
+    },
     { person: driver, paths: paths(`/ /deliveries /delivery/${stop.id} /cash`) },
   ];
 }
@@ -109,7 +123,7 @@ export async function emptyTours(server) {
       person: owner,
       paths: paths(`
         / /orders /order/new /deliveries /delivery/new /load-sheet /routes /route/new /tracking
-        /trail/${seller.user.id} /products /goods-received /stock /stock-count /batches /customers /ledger /invoices /invoice/many
+        /vans /van-load /outlet-returns /trail/${seller.user.id} /products /goods-received /stock /stock-count /batches /customers /ledger /invoices /invoice/many
         /invoice/period /credit-notes /payments /payment/new /refunds /cash /cash-holder/${driver.user.id}
         /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs /storefront /listings /shipments /returns
         /cash-and-bank /book/${CASH_BOX} /expenses /report/gstr2b
@@ -122,7 +136,7 @@ export async function emptyTours(server) {
         /customer/${customer} /customer/${customer}/prices /statement/${customer} /holding/${customer}
         /product/${product} /product/${product}/history /listing/${product}`),
     },
-    { person: seller, paths: paths('/ /my-day /orders /customers /cash') },
+    { person: seller, paths: paths('/ /my-day /my-van /orders /customers /cash') },
     { person: driver, paths: paths('/ /deliveries /load-sheet') },
   ];
 }

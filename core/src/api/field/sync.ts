@@ -12,6 +12,7 @@ import * as field from '../fields.ts';
 import { product } from '../catalogue/products.ts';
 import { route, visit } from './routes.ts';
 import { duty } from './tracking.ts';
+import { ownVan, vanSale } from './van-sales.ts';
 
 export const MAX_OUTLETS_ASKED = 500;
 
@@ -47,7 +48,7 @@ export const syncApi = endpoints({
     method: 'POST',
     path: '/sync/work',
     summary:
-      "Learn what has changed in one's own routes, outlets, visits, duty, deliveries and cash, and in schemes and price lists. It changes nothing",
+      "Learn what has changed in one's own routes, outlets, visits, duty, deliveries, van and cash, and in schemes and price lists. It changes nothing",
     access: 'member',
     apps: GOODS_APPS,
     input: z.object({
@@ -57,6 +58,8 @@ export const syncApi = endpoints({
       deliveries: digests,
       schemes: digests,
       priceLists: digests,
+      vans: digests,
+      vanSales: digests,
     }),
     output: z.object({
       cursor: z.string(),
@@ -65,6 +68,9 @@ export const syncApi = endpoints({
       deliveries: listChange(deliveryDetail),
       schemes: listChange(schemeTerms),
       priceLists: listChange(listPrices),
+      /** One van or none, and the sales of the trip that it is on. */
+      vans: listChange(ownVan),
+      vanSales: listChange(vanSale),
       duty: duty.nullable(),
       cash: cashHolder,
       /** Null when every outlet is to be fetched afresh. */

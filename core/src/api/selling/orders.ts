@@ -35,7 +35,7 @@ const priceChange = z.object({
   wasWithTax: z.boolean().optional(),
 });
 
-const quotedGrant = z.object({
+export const quotedGrant = z.object({
   productId: field.id,
   /** Paise off all of the product's lines. */
   discount: field.paise,

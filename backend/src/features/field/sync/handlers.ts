@@ -15,6 +15,7 @@ import { ownDeliveries } from '../deliveries/details.ts';
 import { routesOf } from '../routes/routes.ts';
 import { visitsBeforeHandOver, visitsOf } from '../routes/visits.ts';
 import { dutiesOf } from '../tracking/duties.ts';
+import { vanOf } from '../van-sales/reads.ts';
 import { changedOutlets, readOutlets } from './outlets.ts';
 import { syncProducts } from './products.ts';
 import { readCursor, readPresent, writeCursor } from './snapshots.ts';
@@ -66,6 +67,7 @@ export const syncHandlers = implement(syncApi, {
     const visits = sells
       ? [...(await visitsBeforeHandOver(scope, todays)), ...(await visitsOf(scope, userId, today))]
       : [];
+    const van = sells ? await vanOf(scope, userId) : { vans: [], sales: [] };
     return {
       cursor: writeCursor({ history: present.history, since: present.snapshot }),
       routes: changeTo(routes, held.routes),
@@ -73,6 +75,8 @@ export const syncHandlers = implement(syncApi, {
       deliveries: changeTo(may(role, 'deliveries.work') ? await ownDeliveries(scope) : [], held.deliveries),
       schemes: changeTo(sells ? await schemesNotEnded(scope) : [], held.schemes),
       priceLists: sells ? await changeToPriceLists(scope, held.priceLists) : changeTo([], held.priceLists),
+      vans: changeTo(van.vans, held.vans),
+      vanSales: changeTo(van.sales, held.vanSales),
       duty: (sells && (await dutiesOf(scope, [userId], today)).at(-1)) || null,
       cash: await holderOf(scope, userId),
       changedOutletIds: since
