@@ -249,6 +249,8 @@ function ofFieldWork(made, role) {
       deliveries: ['0dXk3Qzp'],
       schemes: ['0dXk3Qzp'],
       priceLists: ['0dXk3Qzp'],
+      vans: ['0dXk3Qzp'],
+      vanSales: ['0dXk3Qzp'],
     },
     syncOutlets: { customerIds },
     syncProducts: { cursor: '' },

@@ -41,7 +41,7 @@ test('a van is loaded, repeats a sale for cash in 5 taps and takes a return with
     document.addEventListener('pointerdown', () => window.taps++, true);
   });
   await app.row('Lakshmi Stores').click();
-  await app.tap('Repeat from van');
+  await app.tap('Repeat sale');
   await app.tap('Take money');
   await app.tap('Finish sale');
   const note = await sharedText(app, 'Share note');

@@ -75,7 +75,7 @@ export const vans = {
   empty: { en: 'The van is empty', hi: 'वैन खाली है' },
   sale: { en: 'Van sale', hi: 'वैन से बिक्री' },
   sell: { en: 'Sell from van', hi: 'वैन से बेचें' },
-  repeat: { en: 'Repeat from van', hi: 'वैन से दोहराएँ' },
+  repeat: { en: 'Repeat sale', hi: 'बिक्री दोहराएँ' },
   orderForLater: { en: 'Order for later', hi: 'बाद का ऑर्डर' },
   notAllOnBoard: {
     en: 'The van does not have all of the last order.',

@@ -103,6 +103,7 @@ export async function salesTo(
       and(
         eq(invoices.customerId, customerId),
         ne(invoices.status, 'cancelled'),
+        isNull(invoices.debitedInvoiceId),
         isNull(invoiceLines.orderId),
         inArray(invoiceLines.productId, productIds),
       ),

@@ -25,6 +25,7 @@ function NextOutletButton({ afterId }: { afterId: string }): ReactElement | null
   if (use(PlacementContext) === 'pane' || !next) return null;
   return (
     <Button
+      grow
       compact
       kind="second"
       icon="arrow-forward"
@@ -57,23 +58,32 @@ export function VisitActions({
 
   return (
     <>
-      {settled ? (
-        <NextOutletButton afterId={id} />
-      ) : (
-        <Row wrap>
-          <Button grow compact kind="quiet" label={t('noOrder')} onPress={() => setAsking(true)} />
-          {lastOrder && (
-            <Button
-              grow
-              compact
-              kind="second"
-              icon="repeat"
-              label={t(hasVan ? 'vans:repeat' : 'repeat')}
-              onPress={() => router.push(`${form}&repeat=1`)}
-            />
-          )}
-        </Row>
-      )}
+      <Row wrap>
+        {settled ? (
+          <NextOutletButton afterId={id} />
+        ) : (
+          <>
+            <Button grow compact kind="quiet" label={t('noOrder')} onPress={() => setAsking(true)} />
+            {lastOrder && (
+              <Button
+                grow
+                compact
+                kind="second"
+                icon="repeat"
+                label={t(hasVan ? 'vans:repeat' : 'repeat')}
+                onPress={() => router.push(`${form}&repeat=1`)}
+              />
+            )}
+          </>
+        )}
+        {hasVan && (
+          <IconButton
+            icon="cart-outline"
+            label={t('vans:orderForLater')}
+            onPress={() => router.push(`/order/new?customerId=${id}`)}
+          />
+        )}
+      </Row>
       <Row wrap>
         <Button
           grow
@@ -82,13 +92,6 @@ export function VisitActions({
           label={t('collect')}
           onPress={() => router.push(`/payment/new?customerId=${id}`)}
         />
-        {hasVan && (
-          <IconButton
-            icon="cart-outline"
-            label={t('vans:orderForLater')}
-            onPress={() => router.push(`/order/new?customerId=${id}`)}
-          />
-        )}
         <Button
           grow
           icon={hasVan ? 'bus' : 'cart'}

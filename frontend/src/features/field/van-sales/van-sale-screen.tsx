@@ -8,6 +8,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Refused } from '@/src/api/client';
+import { Button } from '@/src/components/button';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { Column, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
@@ -43,8 +44,8 @@ function lastOrderOnBoard({ outlet, products }: SaleFormProps): { lines: SheetLi
   return { lines, whole };
 }
 
-function Total({ sheet, button }: { sheet: OrderSheet; button: ReactElement }): ReactElement {
-  const { t } = useTranslation();
+function Total({ sheet, onPress }: { sheet: OrderSheet; onPress: () => Promise<void> }): ReactElement {
+  const { t } = useTranslation(['common', 'vans']);
   const sale = sheet.price(useStore(sheet.cart, ({ lines }) => lines));
   return (
     <Row wrap spread>
@@ -54,7 +55,7 @@ function Total({ sheet, button }: { sheet: OrderSheet; button: ReactElement }): 
           {t('itemCount', { count: sale.lines.length })}
         </Text>
       </Column>
-      {button}
+      <Button label={t('vans:takeMoney')} onPress={() => onPress()} />
     </Row>
   );
 }
@@ -109,8 +110,8 @@ function SaleForm(props: SaleFormProps & { onSold: (id: string) => void }): Reac
         subtitle={outlet.name}
         scroll={false}
         form={sheet.form}
-        submitLabel={t('takeMoney')}
-        footer={(button) => <Total sheet={sheet} button={button} />}
+        // The form's own button would take the sale as saved, and let its lines be left without a question.
+        footer={() => <Total sheet={sheet} onPress={sheet.form.handleSubmit(askForMoney)} />}
         onSubmit={askForMoney}
       >
         <SearchBox search={search} placeholder={t('orders:searchProducts')} />
