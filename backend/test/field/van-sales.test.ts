@@ -95,7 +95,7 @@ describe('van sales', () => {
       first.tripId,
     ]);
     const { content } = await seller.call(vanDocumentApi.printVanChallan, second);
-    for (const text of [second.number, 'KA02 AB 4471', '1,000.00', 'Triplicate'])
+    for (const text of [second.number, 'KA02 AB 4471', '1,000.00', 'TRIPLICATE'])
       expect(content.split('<body>')[1]).toContain(text);
 
     const swaps = [{ containerId: crate.id, fulls: 2, empties: 3 }];
