@@ -21,7 +21,7 @@ export const DISTRIBUTOR: Firm = {
     phone: '9000010001',
   },
   fssai: '11225333000417',
-  tradeFeatures: ['packs', 'customer_prices', 'credit_limits', 'godowns', 'batches'],
+  tradeFeatures: ['packs', 'customer_prices', 'schemes', 'credit_limits', 'godowns', 'batches'],
   invoicing: {
     prefix: 'KD',
     dueDays: 15,

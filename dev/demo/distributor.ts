@@ -16,6 +16,7 @@ import { beginBuying, tieUpBuying } from './distributor-buying.ts';
 import { RUNNING_OUT } from './distributor-goods.ts';
 import { keepGodowns } from './distributor-godowns.ts';
 import { liveThroughHistory } from './distributor-history.ts';
+import { launchSchemes } from './distributor-schemes.ts';
 import { type Distributor, setUpDistributor } from './distributor-setup.ts';
 import { sellFromVans, takeGoodsBack } from './distributor-vans.ts';
 import {
@@ -151,6 +152,7 @@ export async function seedDistributor(stage: Stage, owner: Person): Promise<void
   await tidyBooks(firm);
   await keepGodowns(firm);
   await sellFromVans(firm);
+  await launchSchemes(firm, (sku) => idOf(firm, sku));
   await workOffice(firm);
   await sellOnline(firm, 0, 9.5);
   await sendVans(firm, yesterdays);

@@ -155,6 +155,8 @@ test("a group's slab, a price list and discounts in percent add up, and reach th
   expect((await owner.call(orderApi.updateOrder, { id: order.id, billDiscount: 4_00 })).subtotal).toBe(
     680_00,
   );
+  const sentBack = { id: order.id, ...orderOf(10, { discount: 216_00 }) };
+  expect((await owner.call(orderApi.updateOrder, sentBack)).subtotal).toBe(680_00);
   expect(await owner.attempt(priceListApi.removePriceList, list)).toMatchObject(refused(409, 'still_in_use'));
 
   const seller = await salesperson();

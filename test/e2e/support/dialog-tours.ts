@@ -67,6 +67,8 @@ export async function dialogTours({ store, owner, seller, vanSeller, driver, dea
       [`/customer/${customer}`]: ['Archive'],
       [`/customer/${customer}/prices`]: ['Sunflower', 'Add a price'],
       [`/statement/${customer}`]: ['Other dates'],
+      '/outlet-groups': ['New group'],
+      '/price-lists': ['New price list'],
       '/invoices': ['More billing'],
       '/cash-and-bank': ['Transfer', 'Add a bank account'],
       '/report/gstr3b': ['Enter the portal'],

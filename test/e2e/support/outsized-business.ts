@@ -14,6 +14,8 @@ import { refundApi } from '@pedhi/core/api/billing/refunds';
 import { returnApi } from '@pedhi/core/api/store/returns';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { shipmentApi } from '@pedhi/core/api/store/shipments';
+import { priceListApi } from '@pedhi/core/api/selling/price-lists';
+import { schemeApi } from '@pedhi/core/api/selling/schemes';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { trackingApi } from '@pedhi/core/api/field/tracking';
@@ -125,6 +127,18 @@ async function keepBooks(server, { store: { invoice }, owner, dear, outlets, sel
   const advance = { customerId: outlets[3].id, method: 'upi' };
   await owner.call(paymentApi.createPayment, { ...advance, amount: 98_76_54_321_05 });
   await owner.call(refundApi.createRefund, { ...advance, amount: 12_34_56_789_05, note: reason });
+  const name = 'Festival season offer for supermarkets and large chemists';
+  const slabs = [{ from: 1_00_00_000_00, amount: 1_00_000_00 }];
+  const day = dayOf(new Date());
+  await owner.call(schemeApi.createScheme, {
+    name,
+    kind: 'bill_value',
+    slabs,
+    from: day,
+    to: day,
+    groupId: (await owner.call(schemeApi.createOutletGroup, { name })).id,
+  });
+  await owner.call(priceListApi.createPriceList, { name, percentOff: 12.25 });
   await owner.call(customerPriceApi.setCustomerPrice, {
     id: customerId,
     productId: dear.id,

@@ -10,6 +10,8 @@ import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { returnApi } from '@pedhi/core/api/store/returns';
 import { routeApi } from '@pedhi/core/api/field/routes';
+import { priceListApi } from '@pedhi/core/api/selling/price-lists';
+import { schemeApi } from '@pedhi/core/api/selling/schemes';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
 import { vanApi } from '@pedhi/core/api/field/van-sales';
@@ -68,6 +70,8 @@ export async function toursOf({ owner, milkman = owner, seller, vanSeller = sell
       paths: paths(`
         / /more /account /app-shop /apps/distribution /settings /audit /import /import-file/products
         /team /member/new /member/${await idOf(memberApi.listMembers)}
+        /schemes /scheme/new /scheme/${await idOf(schemeApi.listSchemes)}/edit /outlet-groups /targets
+        /price-lists /price-list/${await idOf(priceListApi.listPriceLists)}
         /orders /order/new /order/${draft} /order/${confirmed} /order/${draft}/edit
         /deliveries /delivery/${await idOf(deliveryApi.listDeliveries, { status: 'delivered' })}
         /delivery/new /delivery/new?orderId=${confirmed} /load-sheet
@@ -128,6 +132,7 @@ export async function emptyTours(server) {
         /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs /storefront /listings /shipments /returns
         /cash-and-bank /book/${CASH_BOX} /expenses /report/gstr2b
         /purchases /purchase-bill/new /suppliers /goods-receipts /supplier-notes /supplier-payments /purchase-orders
+        /schemes /outlet-groups /price-lists /targets
         /standing-orders /round/${addDays(dayOf(new Date()), 1)} /containers`),
     },
     {

@@ -5,7 +5,7 @@ import { cancelOrderAndTellShopper } from '../../../flows/cancel-order.ts';
 import { implement } from '../../../http/route.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
 import { confirmDraft, honourQuotes, lockDraft } from './drafts.ts';
-import { editOrder, lockEditable } from './edit-order.ts';
+import { editOrder, lockEditable, withoutSchemesPart } from './edit-order.ts';
 import { orderTermsOf } from './order-terms.ts';
 import { placeOrder } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
@@ -61,8 +61,10 @@ export const orderHandlers = implement(orderApi, {
     };
   },
 
-  updateOrder: async (scope, { id, version, ...changes }) =>
-    editOrder(scope, await lockEditable(scope, id, version), changes),
+  async updateOrder(scope, { id, version, lines, ...changes }) {
+    const order = await lockEditable(scope, id, version);
+    return editOrder(scope, order, { ...changes, lines: lines && withoutSchemesPart(order, lines) });
+  },
 
   async confirmOrder(scope, { id, version, atQuotedPrices }) {
     const draft = await lockDraft(scope, id, version);
