@@ -1,5 +1,6 @@
 // The demo distributor's schemes, wholesale price list and targets.
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import { targetApi } from '@pedhi/core/api/office/targets';
 import { priceListApi } from '@pedhi/core/api/selling/price-lists';
 import { schemeApi } from '@pedhi/core/api/selling/schemes';
@@ -10,6 +11,7 @@ import { nth, OPENING_HOUR } from './stage.ts';
 export async function launchSchemes(firm: Distributor, idOf: (sku: string) => string): Promise<void> {
   const { manager, beats, wholesalers } = firm;
   firm.moveTo(0, OPENING_HOUR);
+  await manager.call(productApi.updateProduct, { id: idOf('BIS-GLU'), barcode: '2001905000014' });
   const group = await manager.call(schemeApi.createOutletGroup, { name: 'Key outlets' });
   for (const { id } of beats.flatMap(({ outlets }) => outlets.slice(0, 2)))
     await manager.call(customerApi.updateCustomer, { id, groupId: group.id });

@@ -8,7 +8,7 @@ export function TypedBarcodeScanner({ onRead }: BarcodeScannerProps): ReactEleme
       aria-label="Barcode in view"
       placeholder="Type a barcode, then Enter"
       style={{ margin: 'auto', width: '80%', minHeight: 44, fontSize: 16, textAlign: 'center' }}
-      onKeyDown={({ key, currentTarget }) => key === 'Enter' && onRead(currentTarget.value)}
+      onKeyUp={({ key, currentTarget }) => key === 'Enter' && onRead(currentTarget.value)}
     />
   );
 }
