@@ -170,6 +170,40 @@ test('goods received before their bill are stocked once, and their manager sees 
   expect(await stock()).toBe(0);
 });
 
+test.each([
+  ['no batch take the one on their bill', undefined, { number: 'B1', expiresOn: '2027-01-31' }, 'B1'],
+  ['a batch keep it when their bill prints another', { number: 'B-1' }, { number: 'B1' }, 'B-1'],
+  ['a batch keep it when their bill prints none', { number: 'B1' }, undefined, 'B1'],
+])('goods received with %s, and are returned from it', async (_, received, printed, kept) => {
+  const { owner, supplierId, productId, buy, billOf } = await open();
+  await buy({ qty: 5, batch: { number: 'OLD', expiresOn: '2026-12-31' } });
+  const lines = [{ productId, qty: 10, batch: received }];
+  const { id } = await owner.call(api.createGoodsReceipt, { supplierId, lines });
+  const bill = await buy({ batch: printed }, { receiptIds: [id] });
+  await owner.call(api.correctPurchaseBill, { ...billOf({ batch: printed, unitPrice: 60_00 }), id: bill.id });
+  await owner.call(api.createPurchaseReturn, { purchaseBillId: bill.id, lines: [{ productId, qty: 2 }] });
+  expect((await owner.call(api.getProductStock, { id: productId })).levels).toMatchObject([
+    { batchNumber: 'OLD', onHand: 5 },
+    { batchNumber: kept, onHand: 8 },
+  ]);
+});
+
+test.each([
+  ['2026-10', 'eligible', 500_00],
+  ['2026-11', 'blocked', 590_00],
+])("with months filed to %s, the credit on last March's bill is %s", async (month, inputCredit, cost) => {
+  const { owner, buy } = await open();
+  server.clock.set('2026-12-05T05:30:00.000Z');
+  await owner.call(api.markMonthFiled, { month });
+  const date = '2026-03-31';
+  expect((await buy({}, { date })).lines).toMatchObject([{ inputCredit, cost }]);
+  const rent = { category: 'rent', amount: 590_00, method: 'bank', gstRate: 18, billNumber: 'R-7', date };
+  expect(await owner.call(api.createExpense, { ...rent, supplierGstin: '29AAKFS4471M1Z2' })).toMatchObject({
+    inputCredit,
+    cost,
+  });
+});
+
 test('returns take back exactly their bill, and a cancelled one puts its goods back', async () => {
   const { owner, productId, supplierId, buy, stock, owed } = await open();
   const bill = await buy({ qty: 6, freeQty: 1, unitPrice: 33_33, batch: { number: 'B1' } });

@@ -47,3 +47,8 @@ export function oldestSaleCreditableIn(month: Month): Day {
 export function isTooLateForTax(note: { issuedOn: Day; invoiceIssuedOn: Day }): boolean {
   return note.invoiceIssuedOn < oldestSaleCreditableIn(note.issuedOn.slice(0, 7));
 }
+
+/** Input credit on a supplier's bill has the same last month (section 16). */
+export function isTooLateForCredit(bill: { date: Day; claimMonth: Month }): boolean {
+  return bill.date < oldestSaleCreditableIn(bill.claimMonth);
+}

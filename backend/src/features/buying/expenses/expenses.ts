@@ -6,6 +6,7 @@ import { monthOf } from '@pedhi/core/rules/calendar';
 import { isAlwaysBlocked, taxInside } from '@pedhi/core/rules/expenses';
 import { stateOfGstin } from '@pedhi/core/rules/gstin';
 import { chargesGst } from '@pedhi/core/rules/pricing';
+import { isTooLateForCredit } from '@pedhi/core/rules/tax-periods';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { expenses } from '../../../db/schema/expenses.ts';
@@ -26,7 +27,9 @@ async function columnsOf(scope: Scope, fields: ExpenseFields): Promise<Columns> 
   const interState = !!supplierGstin && stateOfGstin(supplierGstin) !== business.stateCode;
   const amounts = taxInside({ amount, gstRate, tax, interState });
   const mayClaim = gstRate > 0 && chargesGst(business);
-  const inputCredit = !mayClaim ? 'none' : blocked || isAlwaysBlocked(category) ? 'blocked' : 'eligible';
+  const claimMonth = monthOf(await firstOpenDay(scope, date));
+  const isBarred = blocked || isAlwaysBlocked(category) || isTooLateForCredit({ date, claimMonth });
+  const inputCredit = !mayClaim ? 'none' : isBarred ? 'blocked' : 'eligible';
   return {
     ...{
       date,
@@ -43,7 +46,7 @@ async function columnsOf(scope: Scope, fields: ExpenseFields): Promise<Columns> 
     },
     bankAccountId: method === 'cash' ? null : (fields.bankAccountId ?? null),
     cost: inputCredit === 'eligible' ? amounts.taxable : amount,
-    claimMonth: monthOf(await firstOpenDay(scope, date)),
+    claimMonth,
   };
 }
 

@@ -8,7 +8,14 @@ import { and, eq, sql } from 'drizzle-orm';
 import { stockMovements } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { withBatchIds } from '../../catalogue/stock/batches.ts';
-import { lockStock, mainGodownId, move, type Source, type StockBook } from '../../catalogue/stock/book.ts';
+import {
+  lockStock,
+  mainGodownId,
+  move,
+  saveStock,
+  type Source,
+  type StockBook,
+} from '../../catalogue/stock/book.ts';
 import { receive } from '../../catalogue/stock/godown.ts';
 import { freeLots } from '../../catalogue/stock/picking.ts';
 import { productIn } from '../../catalogue/stock/stock.ts';
@@ -17,6 +24,16 @@ interface Goods {
   productId: string;
   qty: number;
   batch?: BatchDetails | null;
+}
+
+type InBatch = Pick<LotQty, 'productId' | 'batchId' | 'qty'>;
+
+function byBatch(lots: readonly InBatch[]): InBatch[] {
+  return groupsOf(lots, ({ productId, batchId }) => `${productId} ${batchId}`).map((same) => ({
+    productId: same[0].productId,
+    batchId: same[0].batchId,
+    qty: addQuantities(...same.map(({ qty }) => qty)),
+  }));
 }
 
 /** The change that a document's movements have made so far, by lot. */
@@ -58,14 +75,9 @@ export async function restock(
   const { placeId: named, ...document } = source;
   const placeId = named ?? mainGodownId(book.scope);
   const before = (await movedBy(book.scope, source.sourceId)).map((lot) => ({ ...lot, qty: -lot.qty }));
-  const changes = groupsOf(
-    [...(await withBatchIds(book, goods)), ...before],
-    ({ productId, batchId }) => `${productId} ${batchId}`,
-  ).map((lines) => ({
-    productId: lines[0].productId,
-    batchId: lines[0].batchId,
+  const changes = byBatch([...(await withBatchIds(book, goods)), ...before]).map((change) => ({
+    ...change,
     placeId,
-    qty: addQuantities(...lines.map(({ qty }) => qty)),
   }));
   for (const change of changes) if (change.qty < 0) takeAway(book, document, { ...change, qty: -change.qty });
   await receive(
@@ -73,4 +85,40 @@ export async function restock(
     document,
     changes.filter(({ qty }) => qty > 0),
   );
+}
+
+/** What a bill and its receipts have put in stock between them. */
+export async function broughtBy(scope: Scope, documents: readonly { id: string }[]): Promise<InBatch[]> {
+  const lots = await Promise.all(documents.map(({ id }) => movedBy(scope, id)));
+  return byBatch(lots.flat()).filter(({ qty }) => qty > 0);
+}
+
+/** Goods that were received with no batch take the one on their bill, and so its expiry, as far as they are still free. */
+export async function giveBilledBatches(
+  book: StockBook,
+  billId: string,
+  billed: readonly Goods[],
+  receipts: readonly { id: string; number: string }[],
+): Promise<void> {
+  const batched = billed.filter(({ batch }) => batch);
+  if (receipts.length === 0 || batched.length === 0) return;
+  const brought = await broughtBy(book.scope, [{ id: billId }, ...receipts]);
+  const lacking = (await withBatchIds(book, batched)).map(({ productId, batchId, qty }) => {
+    const there = brought.filter((lot) => lot.batchId === batchId);
+    return { productId, batchId, qty: draw(there, qty).missing };
+  });
+  for (const { id, number } of receipts) {
+    const source = { sourceKind: 'goods_receipt', sourceId: id, sourceNumber: number } as const;
+    for (const { productId, batchId, qty } of await broughtBy(book.scope, [{ id }])) {
+      if (batchId) continue;
+      const free = freeLots(book, productId).filter((lot) => !lot.batchId);
+      const ofProduct = lacking.filter((line) => line.productId === productId);
+      for (const line of draw(ofProduct, qty).drawn)
+        for (const lot of draw(free, line.qty).drawn) {
+          move(book, source, 'exchanged', lot, { onHand: -lot.qty });
+          move(book, source, 'exchanged', { ...lot, batchId: line.batchId }, { onHand: lot.qty });
+        }
+    }
+  }
+  await saveStock(book);
 }

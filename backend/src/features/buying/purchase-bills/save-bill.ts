@@ -15,13 +15,14 @@ import {
   type Purchase,
 } from '@pedhi/core/rules/purchases';
 import { addQuantities, fitsUnit } from '@pedhi/core/rules/quantity';
+import { isTooLateForCredit } from '@pedhi/core/rules/tax-periods';
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import { insertRows } from '../../../db/rows.ts';
 import { purchaseBillLines, purchaseBills } from '../../../db/schema/purchase-bills.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { readLots, type Source, type StockBook } from '../../catalogue/stock/book.ts';
 import { productIn } from '../../catalogue/stock/stock.ts';
-import { lockGoods, restock } from '../goods-receipts/stocking.ts';
+import { giveBilledBatches, lockGoods, restock } from '../goods-receipts/stocking.ts';
 import { markArrived } from '../purchase-orders/purchase-orders.ts';
 import { settleSupplier } from '../suppliers/dues.ts';
 import {
@@ -80,17 +81,17 @@ async function requireNewNumber(
 
 function linesToStore(
   book: StockBook,
-  billId: string,
+  bill: Pick<BillRow, 'id' | 'date' | 'claimMonth'>,
   lines: PricedPurchase<BillFields['lines'][number]>['lines'],
 ): (typeof purchaseBillLines.$inferInsert)[] {
   return lines.map((line, position) => {
     const { name, hsn, unit, untaxedKind } = productIn(book.products, line.productId);
     if (!fitsUnit(line.qty, unit) || !fitsUnit(line.freeQty, unit))
       throw refuse.whole_quantity_needed({ name });
-    const inputCredit = inputCreditOf(book.scope, line.creditBlocked);
+    const inputCredit = inputCreditOf(book.scope, line.creditBlocked || isTooLateForCredit(bill));
     return {
       ...line,
-      billId,
+      billId: bill.id,
       position,
       description: name,
       hsn,
@@ -161,9 +162,10 @@ export async function saveBill(
     await scope.db.update(purchaseBills).set(bill).where(eq(purchaseBills.id, id));
     await scope.db.delete(purchaseBillLines).where(eq(purchaseBillLines.billId, id));
   } else await scope.db.insert(purchaseBills).values({ ...bill, ...madeNow(scope) });
-  await insertLines(scope.db, linesToStore(book, id, lines));
+  await insertLines(scope.db, linesToStore(book, bill, lines));
   await tieReceipts(scope, id, receiptIds);
   await restock(book, billAsSource(bill), extra);
+  await giveBilledBatches(book, id, billed, received.receipts);
   if (!before && !firstReceipt) await markArrived(scope, { supplierId, day: receivedOn, goods: lines });
   await settleSupplier(scope, supplier);
 }

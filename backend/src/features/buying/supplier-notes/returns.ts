@@ -14,10 +14,10 @@ import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { purchaseBills, purchaseReturnLines, supplierNotes } from '../../../db/schema/purchase-bills.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { withBatchIds } from '../../catalogue/stock/batches.ts';
+import { batchOf, readLots, type StockBook } from '../../catalogue/stock/book.ts';
 import { takeOut } from '../../catalogue/stock/godown.ts';
 import { nextNumber } from '../../team/businesses/counters.ts';
-import { lockGoods } from '../goods-receipts/stocking.ts';
+import { broughtBy, lockGoods } from '../goods-receipts/stocking.ts';
 import { type Bill, readBill } from '../purchase-bills/read-bills.ts';
 import { settleSupplier } from '../suppliers/dues.ts';
 import { lockSupplierOf, madeNow, requireLive } from '../suppliers/suppliers.ts';
@@ -57,6 +57,21 @@ function sharesOf(
   };
 }
 
+/** A line's goods may lie in another batch than it prints: their receipt named one, or the batch was renamed since. */
+async function batchFinder(book: StockBook, bill: Bill): Promise<(line: PurchaseBillLine) => string | null> {
+  const brought = await broughtBy(book.scope, [bill, ...bill.receipts]);
+  await readLots(book, brought);
+  const prints = ({ productId, batch }: PurchaseBillLine, lot: (typeof brought)[number]): boolean =>
+    productId === lot.productId && batch?.number === batchOf(book, lot)?.number;
+  const unprinted = brought.filter((lot) => !bill.lines.some((line) => prints(line, lot)));
+  return (line) => {
+    const lot =
+      brought.find((each) => prints(line, each)) ??
+      unprinted.find(({ productId }) => productId === line.productId);
+    return lot?.batchId ?? null;
+  };
+}
+
 /** Gives the return's id. */
 export async function returnGoods(
   scope: Scope,
@@ -79,17 +94,14 @@ export async function returnGoods(
     );
 
   const book = await lockGoods(scope, shares);
-  // By its number alone, since the batch's other details may have been corrected since the bill.
-  const goods = await withBatchIds(
-    book,
-    shares.map((share) => ({
-      share,
-      productId: share.productId,
-      qty: share.qty,
-      condition,
-      batch: share.batch && { number: share.batch.number },
-    })),
-  );
+  const batchIdOf = await batchFinder(book, bill);
+  const goods = shares.map((share) => ({
+    share,
+    productId: share.productId,
+    qty: share.qty,
+    condition,
+    batchId: batchIdOf(share),
+  }));
   const id = randomUUID();
   const number = `PR-${await nextNumber(scope, 'purchase_return')}`;
   const sent = await takeOut(

@@ -32,6 +32,8 @@ export async function getProductStock({ db }: Scope, productId: string): Promise
 const lotsShown = ({ placeId, unsaleable }: { placeId?: SQL; unsaleable?: SQL }): SQL | undefined =>
   and(placeId && sql`place_id = ${placeId}`, unsaleable && sql`condition <> 'saleable'`);
 
+const isOurs = (placeId: SQL): SQL => sql`exists (select from ${places} where places.id = ${placeId})`;
+
 /** `all` adds the products that are still sold and have nothing on hand, which a count may yet find. */
 export const pageOfStock = pagedList<{ placeId?: string; unsaleable?: true; all?: true; barcode?: string }>()(
   {
@@ -42,7 +44,7 @@ export const pageOfStock = pagedList<{ placeId?: string; unsaleable?: true; all?
         .$dynamic(),
     where: (filters) =>
       or(
-        filters.all && sql`not ${products.archived}`,
+        filters.all && and(sql`not ${products.archived}`, filters.placeId && isOurs(filters.placeId)),
         sql`exists (select from ${stockLevels} where stock_levels.product_id = products.id and ${lotsShown(filters) ?? sql`true`})`,
       ),
     search: productSearch,
