@@ -1,8 +1,11 @@
-// What buying does: goods come, bills are entered and mended, goods go back, and suppliers are paid.
+// What buying does: goods come, bills are entered and mended, goods go back, suppliers are paid, and money is spent.
+import { expenseApi } from '@pedhi/core/api/buying/expenses';
 import { goodsReceiptApi } from '@pedhi/core/api/buying/goods-receipts';
+import { moneyAccountApi } from '@pedhi/core/api/buying/money-accounts';
 import { purchaseBillApi } from '@pedhi/core/api/buying/purchase-bills';
 import { supplierNoteApi } from '@pedhi/core/api/buying/supplier-notes';
 import { supplierPaymentApi } from '@pedhi/core/api/buying/supplier-payments';
+import { CASH_BOX, MAIN_BANK } from '@pedhi/core/rules/money-accounts';
 import { today } from '../support/deliveries.ts';
 
 const reason = 'Entered by mistake';
@@ -22,6 +25,17 @@ const billFor = ({ chance }, goods) => ({
     unitPrice: chance.between(9_00, 40_00),
     gstRate: 18,
   })),
+});
+
+const expenseFor = ({ chance }) => ({
+  category: chance.pick(['rent', 'food']),
+  amount: chance.between(50_00, 900_00),
+  method: chance.pick(['cash', 'bank']),
+  ...(chance.oneIn(2) && {
+    gstRate: 18,
+    supplierGstin: '29AAKFS4471M1Z2',
+    billNumber: `R-${chance.between(1, 100)}`,
+  }),
 });
 
 /** Each is `[weight, step]`. */
@@ -82,6 +96,24 @@ export const BUYING_STEPS = {
       });
       if (payment && chance.oneIn(4))
         await send(supplierPaymentApi.reverseSupplierPayment, { id: payment.id, reason });
+    },
+  ],
+  spend: [
+    1,
+    async (turn) => {
+      turn.put('expenses', await turn.send(expenseApi.createExpense, expenseFor(turn)));
+      const { id } = turn.peek('expenses');
+      if (turn.chance.oneIn(3)) await turn.send(expenseApi.correctExpense, { ...expenseFor(turn), id });
+      if (turn.chance.oneIn(5)) await turn.send(expenseApi.cancelExpense, { id, reason });
+    },
+  ],
+  bankCash: [
+    1,
+    async ({ chance, send }) => {
+      const deposit = { fromId: CASH_BOX, toId: MAIN_BANK, amount: chance.between(100_00, 900_00) };
+      const transfer = await send(moneyAccountApi.createTransfer, deposit);
+      if (transfer && chance.oneIn(3))
+        await send(moneyAccountApi.cancelTransfer, { id: transfer.id, reason });
     },
   ],
 };

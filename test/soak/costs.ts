@@ -24,10 +24,13 @@ export async function expectCostsToAddUp(owner, businessId, databaseUrl) {
     databaseUrl,
     `select (select sum(subtotal) from invoices where business_id = $1 and status <> 'cancelled')
         - (select coalesce(sum(subtotal), 0) from credit_notes where business_id = $1) as sales,
+      (select coalesce(sum(amount - case when input_credit = 'eligible' then igst + cgst + sgst else 0 end), 0)
+        from expenses where business_id = $1 and cancelled_at is null) as spent,
       (select count(*) from cost_entries where business_id = $1 and qty_after = 0 and value_after <> 0) as valued_nothing`,
     [businessId],
   );
   expect([Number(books.sales), Number(books.valued_nothing)]).toEqual([sales, 0]);
+  expect(figures.expenses).toBe(Number(books.spent) + parts.writeOffs);
 
   await runSql(
     databaseUrl,

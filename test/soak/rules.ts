@@ -63,6 +63,8 @@ const RULES = {
     where balance <> opening_dues + ${sum('total', `purchase_bills where ${THEIRS}`)}
         - ${sum('total', `supplier_notes where ${THEIRS}`)} - ${sum('amount', `supplier_payments where ${THEIRS}`)}
       or greatest(balance, 0) <> opening_left + ${sum('due', 'purchase_bills where supplier_id = s.id')}`,
+  'an expense claims its bill once': `select min(id::text) as id from expenses where bill_number is not null and cancelled_at is null
+    group by business_id, supplier_gstin, bill_number having count(*) > 1`,
   'goods that were bought are stocked once': `select id from products p
     where ${sum('on_hand_change', `stock_movements where product_id = p.id and source_id in (select id from goods_receipts union all select id from purchase_bills union all select id from supplier_notes)`)}
       <> ${sum('qty + free_qty', `purchase_bill_lines join purchase_bills on id = bill_id where ${ITS_LIVE}`)}

@@ -88,6 +88,11 @@ test("a month's stock, dues, profit, tax and cash all agree, and stay so once it
     ),
   ).toMatchObject([{ stock: 60 }, { stock: 0 }, { balance: 6139_00 }, { balance: 8610_00 }]);
 
+  expect((await send('GET /stock-entries?kind=write_off')).items).toMatchObject([
+    { productName: 'Ghee', batchNumber: 'G1', onHandChange: -10 },
+    { productName: soap.name, onHandChange: -4 },
+  ]);
+
   async function expectJune() {
     const [worth, midway, profit, tax, cash] = await read(
       `/reports/stock-value?on=${june(30)}`,

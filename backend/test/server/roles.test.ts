@@ -193,6 +193,7 @@ describe('own records only', () => {
     expect(await colleagues.delivery.call(api.getLoadSheet, asked)).toEqual({
       stops: 0,
       lines: [],
+      lots: [],
       back: { notAccepted: [], undelivered: [], empties: [] },
     });
   });

@@ -35,6 +35,7 @@ const IN_A_BUSINESS = [
     'listProducts listCompanies getProduct getReservedStock listMovements syncProducts',
   ],
   [[MANAGER], GOODS, 'createProduct updateProduct receiveGoods countStock writeOffStock importProducts'],
+  [[MANAGER, ACCOUNTANT], GOODS, 'listStockEntries'],
   [[MANAGER, ACCOUNTANT, SELLER], GOODS, 'listPlaces listStock getProductStock listBatches getBatch'],
   [
     [MANAGER],

@@ -112,6 +112,7 @@ function ofCatalogue(
     updateBatch: { id: batch.id, ...label },
     countStock: { id: product.id, stock: 500, reason },
     writeOffStock: { id: product.id, placeId: van.id, ...lot, reason },
+    listStockEntries: { ...page, kind: 'count' },
     listMovements: { ...page, id: product.id },
     listCustomers: { ...page, guest: false, archived: false, owing: false },
     createCustomer: { ...outlet, id: NEW_ID },
@@ -311,16 +312,13 @@ function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, c
     createPeriodInvoice: { ...period, ...terms, customerId },
     invoiceEachCustomer: { ...period, customerIds: [customerId] },
     ...each('getCreditNote printCreditNote', idOf(creditNote)),
-    createCreditNote: {
+    createCreditNote: [{ qty: 1 }, { amount: 1_00 }].map((credited) => ({
       invoiceId: invoice.id,
       reason,
       restock: 'saleable',
       withoutGst: false,
-      lines: [
-        { invoiceLineId: invoice.lines[0].id, qty: 1 },
-        { invoiceLineId: invoice.lines[0].id, amount: 1_00 },
-      ],
-    },
+      lines: [{ invoiceLineId: invoice.lines[0].id, ...credited }],
+    })),
     createDebitNote: {
       invoiceId: invoice.id,
       reason,
@@ -380,7 +378,7 @@ function ofPayments({ id: businessId, customer, customerInAdvance, invoice, paym
       { ...page, status: 'captured', customerId: customer.id, invoiceId: made.creditNote.invoiceId },
     ],
     ...each('getPayment printReceipt', idOf(payment)),
-    createPayment: { ...taken, invoiceId: invoice.id },
+    createPayment: { ...taken, invoiceId: invoice.id, reentryOf: payment.id },
     handInPayment: taken,
     settlePayment: { id: handedIn.id, customerId: customer.id },
     failPayment: { id: handedIn.id, reason },

@@ -79,7 +79,7 @@ export async function toursOf({ owner, milkman = owner, seller, vanSeller = sell
         /outlet-returns /outlet-return/new /outlet-return/${await idOf(outletReturnApi.listOutletReturns)}
         /routes /route/new /route/${route.id} /route/${route.id}/edit /tracking /trail/${seller.user.id}
         /products /product/new /product/${product} /product/${product}/edit /product/${product}/history
-        /stock /stock-count /stock-transfer /godowns /batches
+        /stock /stock-count /stock-transfer /stock-entries /godowns /batches
         /goods-received /customers /customer/new /customer/${customer} /customer/${customer}/edit
         /customer/${customer}/prices /ledger /statement/${customer}
         /invoices /invoice/${invoice.id} /invoice/new /invoice/new?orderId=${confirmed} /invoice/many

@@ -109,6 +109,9 @@ export const stockMovements = pgTable(
     index('stock_movements_losses')
       .on(table.businessId, table.day)
       .where(sql`kind in ('write_off', 'count')`),
+    index('stock_movements_entries')
+      .on(table.businessId, table.kind, table.seq)
+      .where(sql`kind in ('transfer', 'count', 'write_off')`),
     index('stock_movements_by_change').on(table.businessId, table.changedIn),
     index('stock_movements_for_costs')
       .on(table.businessId, table.productId, table.day)

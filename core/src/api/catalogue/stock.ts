@@ -92,6 +92,9 @@ const movement = z.object({
 });
 export type StockMovement = z.infer<typeof movement>;
 
+/** The changes that people make to stock with no document of their own. */
+export const ENTRY_KINDS = ['count', 'transfer', 'write_off'] as const satisfies MovementKind[];
+
 /** Saleable goods in any godown, earliest expiry first, unless the place, batch or condition is named. */
 export const someGoods = {
   qty: field.qty,
@@ -152,6 +155,15 @@ export const stockApi = endpoints({
     apps: GOODS_APPS,
     input: pageQuery.extend({ id: field.id }),
     output: pageOf(movement),
+  },
+  listStockEntries: {
+    method: 'GET',
+    path: '/stock-entries',
+    summary: 'List the movements of transfers, counts or write-offs over all products, newest first',
+    access: 'goods.receive',
+    apps: GOODS_APPS,
+    input: pageQuery.extend({ kind: z.enum(ENTRY_KINDS) }),
+    output: pageOf(movement.extend({ productId: z.string(), productName: z.string() })),
   },
 });
 

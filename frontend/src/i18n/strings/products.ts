@@ -132,7 +132,7 @@ export const products = {
   'movement.returned': { en: 'Came back', hi: 'माल वापस आया' },
   'movement.sent': { en: 'Went out', hi: 'माल गया' },
   'movement.brought_back': { en: 'Brought back undelivered', hi: 'बिना डिलीवरी लौटा' },
-  'movement.exchanged': { en: 'Order given other goods', hi: 'ऑर्डर का माल बदला' },
+  'movement.exchanged': { en: 'Batch or place changed', hi: 'बैच या जगह बदली' },
   'movement.transfer': { en: 'Transferred', hi: 'जगह बदली' },
   'movement.set_aside': { en: 'Condition changed', hi: 'माल की हालत बदली' },
   'movement.sent_back': { en: 'Returned to supplier', hi: 'सप्लायर को लौटाया' },

@@ -8,6 +8,7 @@ import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { cashCollections, cashHandovers } from '../../../db/schema/cash.ts';
 import { memberships } from '../../../db/schema/members.ts';
+import { payments } from '../../../db/schema/payments.ts';
 import type { MemberScope, Scope } from '../../../db/scope.ts';
 import { type CashPayment, explainCountedCash, lockHolder } from './corrections.ts';
 import { getCashHolder } from './reads.ts';
@@ -28,6 +29,7 @@ async function isOffice({ db, actor }: Scope, userId: string): Promise<boolean> 
 /** Does nothing unless the payment is cash. */
 export async function holdCash(scope: Scope, payment: CashPayment, reentryOf?: string): Promise<void> {
   const { id: paymentId, method, amount, collectedBy: holderId, at } = payment;
+  if (reentryOf) found(await scope.db.select().from(payments).where(eq(payments.id, reentryOf)));
   if (method !== 'cash' || !holderId) return;
   if (await isOffice(scope, holderId)) return explainCountedCash(scope, payment, reentryOf);
   await insertCollections(scope.db, [{ paymentId, holderId, amount, at }]);

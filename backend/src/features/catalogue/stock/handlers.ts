@@ -13,7 +13,7 @@ import { changeByHand } from './by-hand.ts';
 import { correctBatch } from './correct-batch.ts';
 import { count, countFree } from './counts.ts';
 import { receive, setAside, takeOut, transfer } from './godown.ts';
-import { pageOfMovements } from './history.ts';
+import { pageOfEntries, pageOfMovements } from './history.ts';
 import { getBatch, getProductStock, lastWarningDay, pageOfBatches, pageOfStock } from './levels.ts';
 import { pickList } from './pick-list.ts';
 import { createPlace, listPlaces, updatePlace } from './places.ts';
@@ -63,6 +63,8 @@ const productStockHandlers = implement(stockApi, {
     await requireProduct(scope, query.id);
     return pageOfMovements(scope.db, { ...query, salespersonId: reachOf(scope).salespersonId });
   },
+
+  listStockEntries: ({ db }, query) => pageOfEntries(db, query),
 });
 
 const godownHandlers = implement(godownApi, {

@@ -1,19 +1,30 @@
-// Lists a product's movements.
+// Lists movements: a product's, or those of transfers, counts or write-offs.
+import type { MovementKind } from '@pedhi/core/api/catalogue/stock';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { orders } from '../../../db/schema/orders.ts';
+import { products } from '../../../db/schema/products.ts';
 import { batches, places, stockMovements } from '../../../db/schema/stock.ts';
 import { memberName } from '../../team/members/members.ts';
 
 const { sourceKind, sourceId, sourceNumber, reason } = stockMovements;
+
+const columns = {
+  ...getTableColumns(stockMovements),
+  id: sql<string>`${stockMovements.seq}::text`,
+  placeName: sql<string>`(select name from ${places} where places.id = stock_movements.place_id)`,
+  batchNumber: sql<
+    string | null
+  >`(select number from ${batches} where batches.id = stock_movements.batch_id)`,
+  createdByName: memberName(stockMovements.createdBy),
+};
 
 // A salesperson sees every movement, and is told its document only when that is their own order.
 export const pageOfMovements = pagedList<{ id: string; salespersonId?: string }>()({
   select: (db, sortColumns, { salespersonId }) =>
     db
       .select({
-        ...getTableColumns(stockMovements),
-        id: sql<string>`${stockMovements.seq}::text`,
+        ...columns,
         orderId: orders.id,
         orderNumber: orders.number,
         sourceId: sql<
@@ -22,11 +33,6 @@ export const pageOfMovements = pagedList<{ id: string; salespersonId?: string }>
         sourceNumber: sql<
           string | null
         >`coalesce(${salespersonId ? sql`null` : sourceNumber}, ${orders.number})`,
-        placeName: sql<string>`(select name from ${places} where places.id = stock_movements.place_id)`,
-        batchNumber: sql<
-          string | null
-        >`(select number from ${batches} where batches.id = stock_movements.batch_id)`,
-        createdByName: memberName(stockMovements.createdBy),
         ...sortColumns,
       })
       .from(stockMovements)
@@ -37,5 +43,18 @@ export const pageOfMovements = pagedList<{ id: string; salespersonId?: string }>
       .$dynamic(),
   where: ({ id }) => eq(stockMovements.productId, id),
   search: sql`lower(concat_ws(' ', ${orders.number}, ${reason}))`,
+  sort: newestFirst(stockMovements.seq),
+});
+
+export const pageOfEntries = pagedList<{ kind: MovementKind }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...columns, productName: products.name, orderNumber: orders.number, ...sortColumns })
+      .from(stockMovements)
+      .innerJoin(products, eq(products.id, stockMovements.productId))
+      .leftJoin(orders, eq(orders.id, stockMovements.orderId))
+      .$dynamic(),
+  where: ({ kind }) => eq(stockMovements.kind, kind),
+  search: sql`concat_ws(' ', ${products.searchText}, lower(${reason}))`,
   sort: newestFirst(stockMovements.seq),
 });

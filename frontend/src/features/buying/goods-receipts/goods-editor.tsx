@@ -86,7 +86,7 @@ export function GoodsEditor<Line extends TypedGoods>({
   const { t } = useTranslation(['purchases', 'common']);
   const { fields, append, remove } = useFieldArray<{ lines: TypedGoods[] }>({ name: 'lines' });
   const { errors } = useFormState<{ lines: TypedGoods[] }>();
-  const [open, setOpen] = useState<number[]>([]);
+  const [open, setOpen] = useState(() => fields.flatMap(({ qty }, index) => (qty ? [] : index)));
   const [picking, setPicking] = useState(false);
   // A line opened by a mistake stays open while it is being mended.
   const mistaken = [...fields.keys()].filter((index) => errors.lines?.[index] && !open.includes(index));

@@ -1,6 +1,7 @@
 // Takes a supplier's goods into stock before their bill comes, or corrects such a receipt.
 import { type GoodsReceipt, goodsReceiptApi, newGoodsReceipt } from '@pedhi/core/api/buying/goods-receipts';
 import { purchaseOrderApi } from '@pedhi/core/api/buying/purchase-orders';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,10 +70,12 @@ export function ReceiptFormScreen({
   id,
   supplierId,
   orderId,
+  productId,
 }: {
   id?: string;
   supplierId?: string;
   orderId?: string;
+  productId?: string;
 }): ReactElement {
   const { t } = useTranslation('purchases');
   const receipt = useRead(
@@ -81,11 +84,13 @@ export function ReceiptFormScreen({
     { enabled: !!id, current: true },
   );
   const order = useRead(purchaseOrderApi.getPurchaseOrder, { id: orderId ?? '' }, { enabled: !!orderId });
+  const product = useRead(productApi.getProduct, { id: productId ?? '' }, { enabled: !!productId });
   if (id && !receipt.data) return <ReadScreen title={t('correctReceipt')} read={receipt} />;
   if (orderId && !order.data) return <ReadScreen title={t('newReceipt')} read={order} />;
+  if (productId && !product.data) return <ReadScreen title={t('newReceipt')} read={product} />;
   const start = receipt.data ?? {
     supplierId: order.data?.supplierId ?? supplierId,
-    lines: order.data?.lines ?? [],
+    lines: order.data?.lines ?? (product.data ? [goodsOf(product.data)] : []),
   };
   return <ReceiptForm saved={receipt.data} start={start} />;
 }

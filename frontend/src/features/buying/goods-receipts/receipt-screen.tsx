@@ -9,6 +9,7 @@ import { useWrite } from '@/src/api/use-write';
 import { useCan } from '@/src/auth/use-session';
 import { Badge } from '@/src/components/badge';
 import { Button } from '@/src/components/button';
+import { EditButton } from '@/src/components/edit-button';
 import { Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
 import { ListRow } from '@/src/components/list-row';
@@ -35,17 +36,7 @@ export function ReceiptScreen({ id }: { id: string }): ReactElement {
     <ReadScreen
       title={t('receipt')}
       read={read}
-      action={
-        isOpen && (
-          <Button
-            compact
-            kind="second"
-            icon="create-outline"
-            label={t('correct')}
-            onPress={() => router.push(`/goods-receipt/${id}/edit`)}
-          />
-        )
-      }
+      action={isOpen && <EditButton label={t('correct')} href={`/goods-receipt/${id}/edit`} />}
       footer={
         isOpen &&
         bills && (

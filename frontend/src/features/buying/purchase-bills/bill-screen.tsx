@@ -18,6 +18,7 @@ import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
 import { Badge } from '@/src/components/badge';
 import { Button } from '@/src/components/button';
+import { EditButton } from '@/src/components/edit-button';
 import { Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
 import { Row } from '@/src/components/layout';
@@ -113,17 +114,7 @@ export function BillScreen({ id }: { id: string }): ReactElement {
     <ReadScreen
       title={t('bill')}
       read={read}
-      action={
-        isOpen && (
-          <Button
-            compact
-            kind="second"
-            icon="create-outline"
-            label={t('correct')}
-            onPress={() => router.push(`/purchase-bill/${id}/edit`)}
-          />
-        )
-      }
+      action={isOpen && <EditButton label={t('correct')} href={`/purchase-bill/${id}/edit`} />}
       footer={
         !!live?.due && (
           <Button

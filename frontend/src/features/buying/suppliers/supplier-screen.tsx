@@ -15,6 +15,7 @@ import { useWrite } from '@/src/api/use-write';
 import { useCan } from '@/src/auth/use-session';
 import { Badge } from '@/src/components/badge';
 import { Button } from '@/src/components/button';
+import { EditButton } from '@/src/components/edit-button';
 import { CallButton } from '@/src/components/call-button';
 import { Card, Section } from '@/src/components/card';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
@@ -124,17 +125,7 @@ export function SupplierScreen({ id }: { id: string }): ReactElement {
     <ReadScreen
       title={t('supplier')}
       read={read}
-      action={
-        manages && (
-          <Button
-            compact
-            kind="second"
-            icon="create-outline"
-            label={t('common:edit')}
-            onPress={() => router.push(`/supplier/${id}/edit`)}
-          />
-        )
-      }
+      action={manages && <EditButton label={t('common:edit')} href={`/supplier/${id}/edit`} />}
       footer={read.data && !read.data.archived && actions}
     >
       {(supplier) => (

@@ -10,6 +10,7 @@ import { useWrite } from '@/src/api/use-write';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Badge } from '@/src/components/badge';
 import { Button } from '@/src/components/button';
+import { EditButton } from '@/src/components/edit-button';
 import { Card } from '@/src/components/card';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
 import { Fact } from '@/src/components/fact';
@@ -96,17 +97,7 @@ export function ProductScreen({ id }: { id: string }): ReactElement {
     <ReadScreen
       title={t('one')}
       read={read}
-      action={
-        managed && (
-          <Button
-            compact
-            kind="second"
-            icon="create-outline"
-            label={t('common:edit')}
-            onPress={() => router.push(`/product/${id}/edit`)}
-          />
-        )
-      }
+      action={managed && <EditButton label={t('common:edit')} href={`/product/${id}/edit`} />}
       footer={
         managed &&
         (managed.archived ? (

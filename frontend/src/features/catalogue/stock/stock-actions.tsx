@@ -4,6 +4,7 @@ import { godownApi, type StockedProduct } from '@pedhi/core/api/catalogue/godown
 import type { Product } from '@pedhi/core/api/catalogue/products';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { CONDITIONS, freeOf } from '@pedhi/core/rules/stock-lots';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -129,12 +130,16 @@ export function StockActions({ product }: { product: Product }): ReactElement {
   const [open, setOpen] = useState<keyof typeof DIALOGS>();
   const StockDialog = open && DIALOGS[open];
   const close = (): void => setOpen(undefined);
+  const buys = useMember().business.tradeFeatures.includes('buying');
+  // Goods are tied to their supplier, so that the bill does not put them in stock again.
+  const addStock = (): void =>
+    buys ? router.push(`/goods-receipt/new?productId=${product.id}`) : setOpen('receive');
   const hasFreeGoods = product.stock > 0 || read.data?.levels.some((level) => freeOf(level) > 0);
   return (
     <Row wrap>
       <Button grow kind="quiet" label={t('count')} onPress={() => setOpen('count')} />
       {hasFreeGoods && <Button grow kind="quiet" label={t('writeOff')} onPress={() => setOpen('writeOff')} />}
-      <Button grow label={t('addStock')} onPress={() => setOpen('receive')} />
+      <Button grow label={t('addStock')} onPress={addStock} />
       {StockDialog &&
         (read.data ? (
           <StockDialog

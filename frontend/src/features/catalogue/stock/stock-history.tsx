@@ -1,14 +1,15 @@
-// The changes to a product's stock: the latest few, and all of them.
+// The changes to a product's stock: the latest few, and all of them. Also all products' transfers, counts and write-offs.
 import type { Product } from '@pedhi/core/api/catalogue/products';
-import { stockApi, type StockMovement } from '@pedhi/core/api/catalogue/stock';
+import { ENTRY_KINDS, stockApi, type StockMovement } from '@pedhi/core/api/catalogue/stock';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
 import { type Href, router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList, useRead } from '@/src/api/use-read';
-import { useCan } from '@/src/auth/use-session';
+import { useCan, useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Section } from '@/src/components/card';
+import { Chips } from '@/src/components/chips';
 import type { IconName } from '@/src/components/icon';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
@@ -39,7 +40,7 @@ const LOOKS: Record<StockMovement['kind'], { icon: IconName; tone: Tone }> = {
   receipt_undone: { icon: 'close-circle', tone: 'danger' },
 };
 
-function MovementRow({ movement }: { movement: StockMovement }): ReactElement {
+function MovementRow({ movement, title }: { movement: StockMovement; title?: string }): ReactElement {
   const { t } = useTranslation('products');
   const format = useFormat();
   const words = useLotWords();
@@ -57,7 +58,7 @@ function MovementRow({ movement }: { movement: StockMovement }): ReactElement {
   return (
     <ListRow
       {...LOOKS[kind]}
-      title={t(`movement.${kind}`)}
+      title={title ?? t(`movement.${kind}`)}
       subtitle={joined(movement.sourceNumber, words.name(movement), movement.reason)}
       amount={`${qty > 0 ? '+' : ''}${formatQuantity(qty)}`}
       amountInk={qty > 0 ? 'accent' : 'main'}
@@ -109,6 +110,33 @@ export function StockHistoryScreen({ id }: { id: string }): ReactElement {
       list={useList(stockApi.listMovements, { id, q: search.q })}
       empty={{ icon: 'time', title: t('noMovements') }}
       renderRow={(movement) => <MovementRow movement={movement} />}
+    />
+  );
+}
+
+export function StockEntriesScreen(): ReactElement {
+  const { t } = useTranslation(['stock', 'products']);
+  const search = useSearch();
+  const [kind, setKind] = useState<(typeof ENTRY_KINDS)[number]>('count');
+  const hasPlaces = useMember().business.tradeFeatures.includes('godowns');
+  const kinds = ENTRY_KINDS.filter((each) => each !== 'transfer' || hasPlaces);
+  return (
+    <ListScreen
+      title={t('products:history')}
+      search={search}
+      searchPlaceholder={t('searchEntries')}
+      filters={
+        <Chips
+          scroll
+          label={t('products:show')}
+          options={kinds.map((value) => ({ value, label: t(`entries.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      }
+      list={useList(stockApi.listStockEntries, { kind, q: search.q })}
+      empty={{ icon: 'time', title: t('products:noMovements') }}
+      renderRow={(entry) => <MovementRow movement={entry} title={entry.productName} />}
     />
   );
 }

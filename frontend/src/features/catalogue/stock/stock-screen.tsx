@@ -1,5 +1,6 @@
 // What is on hand in each place, and the way to counts, transfers, places and batches.
 import { godownApi } from '@pedhi/core/api/catalogue/godowns';
+import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { addQuantities, formatQuantity } from '@pedhi/core/rules/quantity';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -24,7 +25,8 @@ export function StockScreen(): ReactElement {
   const format = useFormat();
   const inPacks = usePacks();
   const { tradeFeatures } = useMember().business;
-  const manages = useCan()(godownApi.saveCount);
+  const can = useCan();
+  const manages = can(godownApi.saveCount);
   const places = usePlaces();
   const search = useSearch();
   const [placeId, setPlaceId] = useState<string>();
@@ -36,6 +38,13 @@ export function StockScreen(): ReactElement {
       subtitle={t('subtitle')}
       action={
         <>
+          {can(stockApi.listStockEntries) && (
+            <IconButton
+              icon="time-outline"
+              label={t('products:history')}
+              onPress={() => router.push('/stock-entries')}
+            />
+          )}
           {tradeFeatures.includes('batches') && (
             <IconButton
               icon="hourglass-outline"

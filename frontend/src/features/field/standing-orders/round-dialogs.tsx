@@ -1,5 +1,6 @@
 // The three questions of a round: what came from the dairy, who drives, and when drafts are made.
 import type { BulkResult } from '@pedhi/core/api/bulk';
+import { goodsReceiptApi } from '@pedhi/core/api/buying/goods-receipts';
 import * as field from '@pedhi/core/api/fields';
 import { type Round, standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
@@ -8,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useWrite } from '@/src/api/use-write';
+import { useMember } from '@/src/auth/use-session';
 import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { SelectField } from '@/src/components/form/picker-fields';
@@ -17,6 +19,7 @@ import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
+import { SupplierField } from '@/src/features/buying/suppliers/supplier-field';
 import { StaffField } from '@/src/features/team/members/staff-field';
 import { usePriceChange } from '@/src/features/selling/orders/use-price-change';
 import { GoodsField } from '@/src/features/catalogue/products/goods-field';
@@ -31,20 +34,27 @@ interface RoundDialogProps {
 const arrivals = z.object({
   lines: z.array(z.object({ productId: field.id, qty: field.level })),
   note: field.note,
+  supplierId: field.id.optional(),
 });
+type Arrivals = z.output<typeof arrivals>;
+// Goods are tied to their supplier, so that the bill does not put them in stock again.
+const arrivalsToBill = arrivals.extend({ supplierId: field.id });
 
 export function ReceiveDialog({ round, onClose }: RoundDialogProps): ReactElement {
   const { t } = useTranslation('standingOrders');
   const write = useWrite();
   const toast = useToast();
-  const form = useSchemaForm(arrivals, {
+  const buys = useMember().business.tradeFeatures.includes('buying');
+  const schema: z.ZodType<Arrivals, z.input<typeof arrivals>> = buys ? arrivalsToBill : arrivals;
+  const form = useSchemaForm(schema, {
     lines: round.goods.map(({ productId, toOrder }) => ({ productId, qty: toOrder })),
   });
 
-  async function receive({ lines, note }: z.infer<typeof arrivals>): Promise<void> {
+  async function receive({ lines, note, supplierId }: Arrivals): Promise<void> {
     const arrived = lines.filter(({ qty }) => qty > 0);
     if (arrived.length === 0) return;
-    await write(stockApi.receiveGoods, { lines: arrived, note });
+    if (supplierId) await write(goodsReceiptApi.createGoodsReceipt, { supplierId, lines: arrived, note });
+    else await write(stockApi.receiveGoods, { lines: arrived, note });
     toast(t('received'));
   }
 
@@ -57,6 +67,7 @@ export function ReceiveDialog({ round, onClose }: RoundDialogProps): ReactElemen
       onSubmit={receive}
       onClose={onClose}
     >
+      {buys && <SupplierField />}
       {form.getValues('lines').map(({ productId }, index) => {
         const goods = round.goods.find((item) => item.productId === productId);
         return (

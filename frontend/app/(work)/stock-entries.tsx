@@ -1,0 +1,1 @@
+export { StockEntriesScreen as default } from '@/src/features/catalogue/stock/stock-history';
