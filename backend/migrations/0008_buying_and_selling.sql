@@ -818,4 +818,5 @@ CREATE POLICY "own_business" ON "list_prices" AS PERMISSIVE FOR ALL TO "pedhi_bu
 CREATE POLICY "own_business" ON "outlet_groups" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "price_lists" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "schemes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
-CREATE POLICY "own_business" ON "targets" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));
+CREATE POLICY "own_business" ON "targets" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE INDEX "stock_movements_entries" ON "stock_movements" USING btree ("business_id","kind","seq") WHERE kind in ('transfer', 'count', 'write_off');

@@ -82,8 +82,8 @@ export async function restock(
   }
 }
 
-/** Returns the goods that are to run out, newest bill first, so that they are not written off as a loss. */
-async function sendBackScarce({ accountant }: Distributor, bills: PurchaseBill[]): Promise<void> {
+/** Returns the goods that are to run out, newest bill first, so that they are not written off as a loss. Gives their ids. */
+async function sendBackScarce({ accountant }: Distributor, bills: PurchaseBill[]): Promise<string[]> {
   const { items } = await accountant.call(productApi.listProducts, { limit: 50 });
   const spare = new Map(
     Object.entries(RUNNING_OUT).flatMap(([sku, kept]) =>
@@ -105,12 +105,13 @@ async function sendBackScarce({ accountant }: Distributor, bills: PurchaseBill[]
       note: 'Old batch called back',
     });
   }
+  return [...spare.keys()];
 }
 
 export async function tieUpBuying(firm: Distributor, { bills }: Buying): Promise<void> {
   const { manager, accountant } = firm;
   firm.moveTo(0, OPENING_HOUR);
-  await sendBackScarce(firm, bills);
+  const scarce = await sendBackScarce(firm, bills);
   const [last, before] = [nth(bills, bills.length - 1), nth(bills, bills.length - 2)];
   await accountant.call(supplierNoteApi.createPurchaseReturn, {
     purchaseBillId: last.id,
@@ -127,7 +128,7 @@ export async function tieUpBuying(firm: Distributor, { bills }: Buying): Promise
   await manager.call(goodsReceiptApi.createGoodsReceipt, {
     supplierId: before.supplierId,
     reference: 'DC 2291',
-    lines: before.lines.slice(0, 3),
+    lines: before.lines.filter(({ productId }) => !scarce.includes(productId)).slice(0, 3),
   });
   await manager.call(purchaseOrderApi.createPurchaseOrder, {
     supplierId: last.supplierId,

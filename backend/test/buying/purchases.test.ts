@@ -6,8 +6,8 @@ const server = testServer();
 const TODAY = '2026-08-12';
 const reason = 'Mistake';
 
-async function open(fields = {}, supplierFields = {}) {
-  server.clock.set(`${TODAY}T05:30:00.000Z`);
+async function open(fields = {}, supplierFields = {}, today = TODAY) {
+  server.clock.set(`${today}T05:30:00.000Z`);
   const business = await server.openBusiness(fields);
   const { owner } = business;
   const product = await business.addProduct({ openingStock: 0, packSize: 12 });
@@ -192,8 +192,7 @@ test.each([
   ['2026-10', 'eligible', 500_00],
   ['2026-11', 'blocked', 590_00],
 ])("with months filed to %s, the credit on last March's bill is %s", async (month, inputCredit, cost) => {
-  const { owner, buy } = await open();
-  server.clock.set('2026-12-05T05:30:00.000Z');
+  const { owner, buy } = await open({}, {}, '2026-12-05');
   await owner.call(api.markMonthFiled, { month });
   const date = '2026-03-31';
   expect((await buy({}, { date })).lines).toMatchObject([{ inputCredit, cost }]);

@@ -46,7 +46,8 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
   ],
   ledger: ['statement'],
   cash: ['cash-holder'],
-  reports: ['report'],
+  'cash-and-bank': ['book', 'expense', 'expenses'],
+  reports: ['report', 'costs'],
   products: [
     'product',
     'goods-received',

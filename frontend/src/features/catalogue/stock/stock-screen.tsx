@@ -99,9 +99,13 @@ export function StockScreen(): ReactElement {
             icon="cube"
             tone={unsaleable.some(Boolean) ? 'warning' : 'accent'}
             title={name}
-            subtitle={joined(sku, inPacks(onHand, product), ...unsaleable)}
+            subtitle={joined(
+              sku,
+              inPacks(onHand, product),
+              held > 0 && t('held', { quantity: formatQuantity(held) }),
+              ...unsaleable,
+            )}
             amount={format.quantity(onHand, unit)}
-            amountCaption={held > 0 ? t('held', { quantity: formatQuantity(held) }) : undefined}
             onPress={() => router.push(`/product/${id}`)}
           />
         );
