@@ -1,7 +1,9 @@
-// The Express app: the API, the storefront, the public pages and the files that phones look for.
+// The Express app: the API, the storefront, customers' own pages, the public pages and the files that phones look for.
 import { API_ROOT } from '@pedhi/core/api/endpoint';
 import express, { type Express } from 'express';
 import { aboutRouter } from './about/router.tsx';
+import { customerPagesRouter } from './customer-pages/router.tsx';
+import { CUSTOMER_PATH } from './features/catalogue/customers/links.ts';
 import { wellKnownRouter } from './features/team/passkeys/well-known.ts';
 import { allRoutes } from './http/all-routes.ts';
 import { apiRouter, dataHeaders, refuseTheRest } from './http/api-router.ts';
@@ -17,6 +19,7 @@ export function createApp(services: Services): Express {
     .use(logRequests(services.log))
     .use('/store', storefrontRouter(services))
     .use('/about', aboutRouter(services))
+    .use(CUSTOMER_PATH, customerPagesRouter(services))
     .use(dataHeaders())
     .use(API_ROOT, apiRouter(services, allRoutes))
     .use('/.well-known', wellKnownRouter(services))

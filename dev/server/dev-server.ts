@@ -12,7 +12,7 @@ import { devSettings } from './dev-settings.ts';
 import { openInbox } from './inbox.tsx';
 
 /** The server answers every path that reaches it, so it is given only its own. */
-const SERVER_PATHS = /^\/(api|store|about|\.well-known)(\/|$)/i;
+const SERVER_PATHS = /^\/(api|store|about|c|\.well-known)(\/|$)/i;
 
 export interface DevServerOptions {
   databaseUrl: string;

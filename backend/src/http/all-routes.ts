@@ -7,6 +7,9 @@ import { auditHandlers } from '../features/team/audit/handlers.ts';
 import { businessHandlers } from '../features/team/businesses/handlers.ts';
 import { cardLinkHandlers } from '../features/billing/card-links/handlers.ts';
 import { cashHandlers } from '../features/billing/cash/handlers.ts';
+import { chequeHandlers } from '../features/billing/cheques/handlers.ts';
+import { daySummaryHandlers } from '../features/office/day-summary/handlers.ts';
+import { reminderHandlers } from '../features/billing/reminders/handlers.ts';
 import { containerHandlers } from '../features/field/containers/handlers.ts';
 import { creditNoteHandlers } from '../features/billing/credit-notes/handlers.ts';
 import { debitNoteHandlers } from '../features/billing/debit-notes/handlers.ts';
@@ -74,11 +77,13 @@ export const allRoutes: Route[] = [
   businessHandlers,
   cardLinkHandlers,
   cashHandlers,
+  chequeHandlers,
   containerHandlers,
   creditNoteHandlers,
   debitNoteHandlers,
   customerPriceHandlers,
   customerHandlers,
+  daySummaryHandlers,
   deliveryHandlers,
   documentHandlers,
   goodsReceiptHandlers,
@@ -102,6 +107,7 @@ export const allRoutes: Route[] = [
   purchaseFileHandlers,
   purchaseOrderHandlers,
   profitHandlers,
+  reminderHandlers,
   reportHandlers,
   returnHandlers,
   routeHandlers,

@@ -2,6 +2,8 @@
 import { accountJobs } from '../features/team/accounts/jobs.ts';
 import { businessJobs } from '../features/team/businesses/jobs.ts';
 import { cardLinkJobs } from '../features/billing/card-links/jobs.ts';
+import { daySummaryJobs } from '../features/office/day-summary/jobs.ts';
+import { reminderJobs } from '../features/billing/reminders/jobs.ts';
 import { messageJobs } from '../features/team/messages/jobs.ts';
 import { profitJobs } from '../features/office/profit/jobs.ts';
 import { routeJobs } from '../features/field/routes/jobs.ts';
@@ -16,7 +18,9 @@ export const allJobs: Job[] = [
   accountJobs,
   businessJobs,
   cardLinkJobs,
+  daySummaryJobs,
   messageJobs,
+  reminderJobs,
   retaxOrders,
   profitJobs,
   routeJobs,

@@ -50,7 +50,7 @@ button:disabled { opacity: .35; cursor: default }
 small, .muted { color: var(--muted); font-size: .875rem; font-weight: 400 }
 .prose { white-space: pre-line }
 .good { color: var(--good) }
-.warn { color: var(--warn) }
+.warn, small.warn { color: var(--warn) }
 .wrap { width: 100%; max-width: 72rem; margin-inline: auto; padding-inline: 1rem }
 .narrow { max-width: 42rem }
 .to-copy { -webkit-user-select: all; user-select: all }

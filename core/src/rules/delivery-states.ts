@@ -4,7 +4,7 @@ import type { Day, Moment } from './calendar.ts';
 export const DELIVERY_STATUSES = ['scheduled', 'delivered', 'failed', 'approved'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 
-/** The ways in which a driver can take money. */
+/** The methods that a delivery's money can name by itself. A cheque or a split comes as parts. */
 export const DOOR_METHODS = ['cash', 'upi'] as const;
 
 /** What a manager may decide about a "Delivered" that came after the delivery was taken from the driver. */

@@ -1,1 +1,4 @@
-export { LedgerScreen as default } from '@/src/features/billing/ledger/ledger-screen';
+import { LedgerScreen } from '@/src/features/billing/ledger/ledger-screen';
+import { withParams } from '@/src/navigation/with-params';
+
+export default withParams(LedgerScreen);

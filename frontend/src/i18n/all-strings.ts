@@ -6,6 +6,7 @@ import { books } from './strings/books';
 import { businesses } from './strings/businesses';
 import { cardLinks } from './strings/card-links';
 import { cash } from './strings/cash';
+import { collecting } from './strings/collecting';
 import { common } from './strings/common';
 import { containers } from './strings/containers';
 import { crash } from './strings/crash';
@@ -49,6 +50,7 @@ export const STRINGS = {
   businesses,
   cardLinks,
   cash,
+  collecting,
   common,
   containers,
   crash,

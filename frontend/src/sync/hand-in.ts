@@ -1,6 +1,6 @@
 // Money that was taken and then refused goes to the accountant as a pending payment.
 import type { InputOf } from '@pedhi/core/api/endpoint';
-import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { paymentApi, type PaymentPart } from '@pedhi/core/api/billing/payments';
 import type { Refused } from '@/src/api/client';
 import { type Entry, isCallTo } from './entries';
 
@@ -13,17 +13,26 @@ export function holdsMoney(entry: Entry): entry is MoneyEntry {
   return entry.money !== undefined && (entry.amount ?? 0) > 0;
 }
 
+/** The money of an entry, method by method. */
+export function partsOf({ input, money, amount }: MoneyEntry): PaymentPart[] {
+  const { parts, cheque } = input as Partial<HandIn>;
+  return (parts as PaymentPart[] | undefined) ?? [{ amount, method: money.method, cheque }];
+}
+
 export function isHandIn(entry: Entry): boolean {
   return isCallTo(paymentApi.handInPayment, entry);
 }
 
 export function asHandIn({ creates, dependsOn, mendHref, shown, ...entry }: MoneyEntry): Entry {
   const { method, path } = paymentApi.handInPayment;
-  const { cheque, reference } = entry.input as Partial<HandIn>;
+  const { cheque, reference, chequeBank, chequeDate, parts } = entry.input as Partial<HandIn>;
   const input: HandIn = {
     ...entry.money,
     cheque,
     reference,
+    chequeBank,
+    chequeDate,
+    parts,
     id: entry.id,
     amount: entry.amount,
     at: entry.queuedAt,

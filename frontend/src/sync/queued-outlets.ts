@@ -1,11 +1,15 @@
 // Lays what is still in the queue over the phone's outlets: new ones, pins, money taken and a van's sales.
+import type { PaymentPart } from '@pedhi/core/api/billing/payments';
 import { customerApi, type NewCustomer } from '@pedhi/core/api/catalogue/customers';
 import type { Outlet } from '@pedhi/core/api/field/sync';
 import { vanApi, type VanSale } from '@pedhi/core/api/field/van-sales';
 import { type Day, dayOf } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
+import { totalOf } from '@pedhi/core/rules/allocation';
+import { creditedAtOnce } from '@pedhi/core/rules/payment-parts';
+import { billsAfter } from '@pedhi/core/rules/unpaid-bills';
 import { type Entry, type EntryState, isCallTo } from './entries';
-import { holdsMoney, isHandIn } from './hand-in';
+import { holdsMoney, isHandIn, partsOf } from './hand-in';
 import { type Records, toRecords } from './record-shelf';
 import { outletText, type Work } from './work-copy';
 
@@ -41,9 +45,31 @@ export function queuedOutlet({
     ...account,
     groupId: null,
     priceListId: null,
+    email: null,
+    creditDays: null,
+    bills: [],
+    chequesPending: 0,
     guest: false,
     archived: false,
     pending: state,
+  };
+}
+
+/** `forSale` is the price of a sale that came with the money, and is met before any bill. */
+function afterPayment(
+  outlet: PhoneOutlet,
+  parts: PaymentPart[],
+  billIds: string[] = [],
+  forSale = 0,
+): PhoneOutlet {
+  // A copy that an earlier release saved has neither, until its next refresh.
+  const { bills = [], chequesPending = 0 } = outlet;
+  const paid = creditedAtOnce(parts);
+  return {
+    ...outlet,
+    balance: outlet.balance - paid,
+    bills: billsAfter(bills, Math.max(0, paid - forSale), billIds),
+    chequesPending: chequesPending + totalOf(parts) - paid,
   };
 }
 
@@ -62,19 +88,28 @@ export function outletsWithQueue(
   // The copy's dues count a payment once its visits list it. Those of earlier days are never listed.
   const counted = ({ input, state, queuedAt }: Entry): boolean =>
     visits.some(({ id }) => id === input.id) || (state === 'landed' && dayOf(queuedAt) !== today);
-  // A bank payment may be a cheque, which like a hand-in lowers no dues until it is settled.
-  const taken = accepted
-    .filter(holdsMoney)
-    .filter((entry) => entry.money.method !== 'bank' && !isHandIn(entry) && !counted(entry));
-  const sales = accepted
-    .filter((entry) => isCallTo(vanApi.sellFromVan, entry) && !counted(entry))
-    .map(({ shown }) => shown as VanSale);
+  // A hand-in lowers no dues until it is settled.
+  const unlisted = accepted.filter((entry) => !isHandIn(entry) && !counted(entry));
+  const taken = unlisted.filter(holdsMoney);
+  const saleIn = (entry: Entry): VanSale | undefined =>
+    isCallTo(vanApi.sellFromVan, entry) ? (entry.shown as VanSale) : undefined;
+  const sales = unlisted.flatMap((entry) => saleIn(entry) ?? []);
 
   function current(outlet: PhoneOutlet): PhoneOutlet {
     const pin = pins.find(({ input }) => input.id === outlet.id)?.input;
-    const paid = sumBy(taken, ({ money, amount }) => (money.customerId === outlet.id ? amount : 0));
     const sold = sumBy(sales, ({ customerId, total }) => (customerId === outlet.id ? total : 0));
-    return pin || paid !== sold ? { ...outlet, ...pin, balance: outlet.balance + sold - paid } : outlet;
+    return taken
+      .filter(({ money }) => money.customerId === outlet.id)
+      .reduce(
+        (before, entry) =>
+          afterPayment(
+            before,
+            partsOf(entry),
+            entry.input.billIds as string[] | undefined,
+            saleIn(entry)?.total,
+          ),
+        pin || sold > 0 ? { ...outlet, ...pin, balance: outlet.balance + sold } : outlet,
+      );
   }
 
   return {

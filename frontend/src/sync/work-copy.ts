@@ -26,6 +26,7 @@ export interface Work {
   vans: OwnVan[];
   vanSales: VanSale[];
   cash?: CashHolder;
+  upiId?: string | null;
 }
 
 interface HeldList<Item> {
@@ -38,6 +39,7 @@ interface Held {
   cursor?: string;
   duty: Duty | null;
   cash?: CashHolder;
+  upiId?: string | null;
   routes: HeldList<Route>;
   visits: HeldList<Visit>;
   deliveries: HeldList<DeliveryDetail>;
@@ -82,6 +84,7 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
     visits: held.visits.records,
     duty: held.duty,
     cash: held.cash,
+    upiId: held.upiId,
     deliveries: held.deliveries.records,
     schemes: held.schemes.records,
     priceLists: held.priceLists.records,
@@ -125,6 +128,7 @@ export function createWorkCopy({ storage, api, owner }: CopyParts): Copy<Work> {
       const next: Held = {
         cursor: reply.cursor,
         duty: reply.duty,
+        upiId: reply.upiId,
         cash: replaceEqualDeep(held.cash, reply.cash),
         routes: changed(routes, reply.routes),
         visits: changed(visits, reply.visits),

@@ -1,6 +1,6 @@
 // The outlets and people a business sells to. Only a ledger entry changes `balance`.
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { changeStamp, paise, spellingOf } from './columns.ts';
 import { outletGroups, priceLists } from './outlet-terms.ts';
 import { ownedBy, record, refersTo } from './tenancy.ts';
@@ -13,6 +13,7 @@ export const customers = pgTable(
     gstin: text(),
     stateCode: text().notNull(),
     phone: text(),
+    email: text(),
     address: text().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
@@ -20,6 +21,7 @@ export const customers = pgTable(
     /** What was owed before Pedhi, and how much of it has been paid. */
     openingDues: paise().notNull().default(0),
     openingPaid: paise().notNull().default(0),
+    creditDays: integer(),
     creditLimit: paise(),
     groupId: uuid(),
     priceListId: uuid(),

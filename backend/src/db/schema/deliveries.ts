@@ -2,7 +2,8 @@
 import type { DoorReport } from '@pedhi/core/api/field/deliveries';
 import type { Swap } from '@pedhi/core/api/field/delivery-records';
 import type { Moment } from '@pedhi/core/rules/calendar';
-import { DELIVERY_STATUSES, DOOR_METHODS, LATE_DECISIONS } from '@pedhi/core/rules/delivery-states';
+import { DELIVERY_STATUSES, LATE_DECISIONS } from '@pedhi/core/rules/delivery-states';
+import { DOOR_WAYS } from '@pedhi/core/rules/payment-parts';
 import { sql } from 'drizzle-orm';
 import { date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
@@ -26,7 +27,8 @@ export const deliveries = pgTable(
     scheduledFor: date().notNull(),
     status: text({ enum: DELIVERY_STATUSES }).notNull(),
     collected: paise().notNull().default(0),
-    method: text({ enum: DOOR_METHODS }),
+    method: text({ enum: DOOR_WAYS }),
+    parts: jsonb().$type<DoorReport['parts']>(),
     refusedValue: paise().notNull().default(0),
     swaps: jsonb().$type<Swap[]>().notNull().default([]),
     failReason: text(),

@@ -5,14 +5,39 @@ import {
   PAYMENT_METHODS,
   PAYMENT_STATUSES,
 } from '@pedhi/core/rules/payment-states';
+import type { SlipLine } from '@pedhi/core/api/billing/cheques';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
 import { customers } from './customers.ts';
 import { invoices } from './invoices.ts';
 import { moneyAccounts } from './money-accounts.ts';
 import { orders } from './orders.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
+import { openingBills } from './opening-bills.ts';
+
+/** The cheques taken to the bank together, as they were printed. */
+export const depositSlips = pgTable(
+  'deposit_slips',
+  {
+    ...record(),
+    seq: arrival(),
+    number: text().notNull(),
+    date: date().notNull(),
+    /** Null for the main bank account. */
+    bankAccountId: uuid(),
+    count: integer().notNull(),
+    total: paise().notNull(),
+    lines: jsonb().$type<SlipLine[]>().notNull(),
+    madeBy: uuid(),
+    cancelledAt: moment(),
+  },
+  (table) => [
+    ...ownedBy(table, table.id),
+    refersTo(table, table.bankAccountId, moneyAccounts),
+    index('deposit_slips_newest').on(table.businessId, table.seq),
+  ],
+);
 
 export const payments = pgTable(
   'payments',
@@ -23,6 +48,8 @@ export const payments = pgTable(
     customerId: uuid(),
     invoiceId: uuid(),
     orderId: uuid(),
+    /** The bills that it was collected against, which it meets first. */
+    billIds: uuid().array(),
     amount: paise().notNull(),
     /** The part of a captured payment that nothing has used yet. */
     unallocated: paise().notNull(),
@@ -38,6 +65,10 @@ export const payments = pgTable(
     bankAccountId: uuid(),
     status: text({ enum: PAYMENT_STATUSES }).notNull(),
     cheque: boolean().notNull().default(false),
+    chequeBank: text(),
+    chequeDate: date(),
+    depositSlipId: uuid(),
+    bouncedAt: moment(),
     handedIn: boolean().notNull().default(false),
     failure: text({ enum: PAYMENT_FAILURES }),
     failReason: text(),
@@ -85,6 +116,13 @@ export const payments = pgTable(
     index('payments_pending_links')
       .on(table.businessId, table.customerId)
       .where(sql`method = 'card_link' and status = 'pending'`),
+    refersTo(table, table.depositSlipId, depositSlips),
+    index('payments_cheques')
+      .on(table.businessId, table.status, table.seq)
+      .where(sql`cheque`),
+    index('payments_pending_cheques')
+      .on(table.businessId, table.customerId)
+      .where(sql`cheque and status = 'pending'`),
     index('payments_to_refund')
       .on(table.businessId, table.seq)
       .where(sql`refund_due`),
@@ -125,6 +163,31 @@ export const refunds = pgTable(
   ],
 );
 
+/** What a customer is charged for a bounced cheque. It is no supply, so it has no invoice and no GST. */
+export const bounceCharges = pgTable(
+  'bounce_charges',
+  {
+    ...record(),
+    seq: arrival(),
+    customerId: uuid().notNull(),
+    paymentId: uuid().notNull(),
+    amount: paise().notNull(),
+    unpaid: paise().notNull(),
+    date: date().notNull(),
+    waivedAt: moment(),
+  },
+  (table) => [
+    ...ownedBy(table, table.id),
+    refersTo(table, table.customerId, customers),
+    refersTo(table, table.paymentId, payments),
+    index('bounce_charges_by_payment').on(table.businessId, table.paymentId),
+    index('bounce_charges_unpaid')
+      .on(table.businessId, table.customerId)
+      .where(sql`unpaid > 0`),
+    check('bounce_charges_amounts', sql`amount > 0 and unpaid between 0 and amount`),
+  ],
+);
+
 /** Rows are only added: a negative one takes an earlier one back, so read them summed. */
 export const allocations = pgTable(
   'allocations',
@@ -133,9 +196,12 @@ export const allocations = pgTable(
     seq: arrival(),
     /** Null when the money is an advance that the customer came to Pedhi with. */
     paymentId: uuid(),
-    /** Both are null when the money went to opening dues. */
+    /** All three are null when the money went to opening dues. */
     invoiceId: uuid(),
     refundId: uuid(),
+    chargeId: uuid(),
+    /** The bill among the opening dues, where the payment chose one. */
+    openingBillId: uuid(),
     amount: paise().notNull(),
   },
   (table) => [
@@ -143,6 +209,11 @@ export const allocations = pgTable(
     refersTo(table, table.paymentId, payments),
     refersTo(table, table.invoiceId, invoices),
     refersTo(table, table.refundId, refunds),
+    refersTo(table, table.chargeId, bounceCharges),
+    refersTo(table, table.openingBillId, openingBills),
+    index('allocations_by_charge')
+      .on(table.businessId, table.chargeId)
+      .where(sql`charge_id is not null`),
     index('allocations_by_payment').on(table.businessId, table.paymentId),
     index('allocations_by_invoice').on(table.businessId, table.invoiceId),
   ],

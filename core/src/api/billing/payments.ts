@@ -13,6 +13,9 @@ import * as field from '../fields.ts';
 import { pageOf, pageQuery } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
+import { totalOf } from '../../rules/allocation.ts';
+import { MAX_PARTS } from '../../rules/payment-parts.ts';
+import { formatDay } from '../../rules/calendar.ts';
 
 export const payment = z.object({
   id: z.string(),
@@ -27,6 +30,10 @@ export const payment = z.object({
   method: z.enum(PAYMENT_METHODS),
   status: z.enum(PAYMENT_STATUSES),
   cheque: z.boolean(),
+  chequeBank: z.string().nullable(),
+  chequeDate: z.string().nullable(),
+  depositSlipId: z.string().nullable(),
+  bouncedAt: z.string().nullable(),
   /** Taken in the field, refused by the server, and left for the accountant to settle. */
   handedIn: z.boolean(),
   failure: z.enum(PAYMENT_FAILURES).nullable(),
@@ -41,7 +48,7 @@ export const payment = z.object({
 });
 export type Payment = z.infer<typeof payment>;
 
-const listedPayment = payment.extend({
+export const listedPayment = payment.extend({
   customerName: z.string().nullable(),
   collectedByName: z.string().nullable(),
 });
@@ -50,15 +57,19 @@ export type ListedPayment = z.infer<typeof listedPayment>;
 const paymentDetail = listedPayment.extend({
   invoiceNumber: z.string().nullable(),
   orderNumber: z.string().nullable(),
-  /** An allocation with neither an invoice nor a refund went to opening dues. */
+  /** An allocation with no invoice, refund or charge went to opening dues. */
   allocations: z.array(
     z.object({
       invoiceId: z.string().nullable(),
       invoiceNumber: z.string().nullable(),
       refundId: z.string().nullable(),
+      chargeId: z.string().nullable(),
+      openingBillNumber: z.string().nullable(),
       amount: z.number(),
     }),
   ),
+  /** What the customer was charged when this cheque bounced, unless that has been waived. */
+  bounceCharge: z.number(),
   link: z
     .object({
       /** Null until the gateway has answered. */
@@ -78,20 +89,13 @@ export const bankAccountId = field.id
   .transform((id) => (id === MAIN_BANK ? null : id))
   .nullish();
 
-export const newPayment = z.object({
-  id: field.id.optional(),
-  customerId: field.id,
-  invoiceId: field.id.nullish(),
-  amount: field.positivePaise,
-  method: z.enum(PAYMENT_METHODS),
-  bankAccountId,
-  /** Keeps a bank payment pending until it is settled. */
-  cheque: z.boolean().optional(),
+export const MAX_BILLS_CHOSEN = 200;
+
+/** `reference` is a UPI or bank reference, or a cheque's number. */
+export const chequeFields = z.object({
   reference: field.optional(field.text(60).toUpperCase()),
-  note: field.note,
-  at: field.moment.optional(),
-  /** The reversed payment whose cash this enters again. */
-  reentryOf: field.id.optional(),
+  chequeBank: field.optional(field.text(60)),
+  chequeDate: field.day.nullish(),
 });
 
 const chequeIsBank = z.refine<{ method: string; cheque?: boolean }>(
@@ -99,10 +103,66 @@ const chequeIsBank = z.refine<{ method: string; cheque?: boolean }>(
   problem({ en: "A cheque's method is bank.", hi: 'चेक का तरीका बैंक होता है।' }, 'method'),
 );
 
-const handIn = newPayment
-  .omit({ invoiceId: true, reentryOf: true })
-  .extend({ customerId: field.id.nullish(), method: z.enum(DIRECT_METHODS) })
+const paymentPart = chequeFields
+  .extend({ amount: field.positivePaise, method: z.enum(DIRECT_METHODS), cheque: z.boolean().optional() })
   .check(chequeIsBank);
+export type PaymentPart = z.output<typeof paymentPart>;
+
+/** How the amount was split between methods. Given, they stand in for the request's own method and reference. */
+export const paymentParts = z.array(paymentPart).min(1).max(MAX_PARTS).optional();
+
+/** For `.check()` on an object that has `parts` and their total. */
+export function partsAddUpTo<Total extends string>(
+  total: Total,
+): z.core.$ZodCheck<Record<Total, number> & { parts?: PaymentPart[] }> {
+  return z.refine(
+    (money) => !money.parts || totalOf(money.parts) === money[total],
+    problem(
+      { en: 'The parts must add up to the amount.', hi: 'हिस्सों का जोड़ रकम के बराबर होना चाहिए।' },
+      total,
+    ),
+  );
+}
+
+export const newPayment = z.object({
+  id: field.id.optional(),
+  customerId: field.id,
+  invoiceId: field.id.nullish(),
+  /** The unpaid bills to meet first. What is left goes to the oldest of the others. */
+  billIds: z.array(field.id).max(MAX_BILLS_CHOSEN).optional(),
+  amount: field.positivePaise,
+  method: z.enum(PAYMENT_METHODS),
+  bankAccountId,
+  /** Keeps a bank payment pending until it is settled. */
+  cheque: z.boolean().optional(),
+  ...chequeFields.shape,
+  parts: paymentParts,
+  note: field.note,
+  at: field.moment.optional(),
+  /** The reversed payment whose cash this enters again. */
+  reentryOf: field.id.optional(),
+});
+
+const linkIsWhole = z.refine<z.output<typeof newPayment>>(
+  ({ method, parts, billIds }) => method !== 'card_link' || !(parts ?? billIds?.length),
+  problem(
+    {
+      en: 'A card link cannot be split, and is for one invoice or the whole account.',
+      hi: 'कार्ड लिंक बाँटा नहीं जा सकता, और वह एक इनवॉइस या पूरे खाते के लिए होता है।',
+    },
+    'method',
+  ),
+);
+
+const invoiceOrBills = z.refine<z.output<typeof newPayment>>(
+  ({ invoiceId, billIds }) => !invoiceId || !billIds?.length,
+  problem({ en: 'Give an invoice or bills, not both.', hi: 'इनवॉइस या बिल में से एक ही दें।' }, 'billIds'),
+);
+
+const handIn = newPayment
+  .omit({ invoiceId: true, billIds: true, reentryOf: true })
+  .extend({ customerId: field.id.nullish(), method: z.enum(DIRECT_METHODS) })
+  .check(chequeIsBank, partsAddUpTo('amount'));
 export type HandIn = z.output<typeof handIn>;
 
 export const PAYMENT_FILTERS = [...PAYMENT_STATUSES, 'refund_due'] as const;
@@ -135,8 +195,9 @@ export const paymentApi = endpoints({
     ...COLLECTING,
     method: 'POST',
     path: '/payments',
-    summary: 'Record a payment, or send a card link. What is above the amount due becomes an advance',
-    input: newPayment.check(chequeIsBank),
+    summary:
+      'Record a payment, or one for each part, or send a card link. What is above the amount due becomes an advance',
+    input: newPayment.check(chequeIsBank, partsAddUpTo('amount'), linkIsWhole, invoiceOrBills),
     output: payment,
     creates: true,
   },
@@ -182,6 +243,17 @@ export const refusePayment = refusals({
     field: 'invoiceId',
     en: 'That invoice is cancelled, so it takes no payment.',
     hi: 'यह इनवॉइस रद्द हो चुका है, इसलिए इस पर भुगतान नहीं लिया जा सकता।',
+  }),
+  bill_of_another_customer: () => ({
+    status: 400,
+    field: 'billIds',
+    en: 'One of those bills belongs to another customer.',
+    hi: 'इनमें से एक बिल किसी और ग्राहक का है।',
+  }),
+  cheque_post_dated: ({ day }: { day: string }) => ({
+    status: 409,
+    en: `This cheque is dated ${formatDay(day)}, and cannot be banked before then.`,
+    hi: `इस चेक की तारीख ${formatDay(day, undefined, 'hi')} है, उससे पहले यह बैंक में नहीं लग सकता।`,
   }),
   wrong_payment_state: () => ({
     status: 409,

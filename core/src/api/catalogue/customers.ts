@@ -15,6 +15,7 @@ export const customer = z.object({
   gstin: z.string().nullable(),
   stateCode: z.string(),
   phone: z.string().nullable(),
+  email: z.string().nullable(),
   address: z.string(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -22,6 +23,8 @@ export const customer = z.object({
   balance: z.number(),
   /** Goods delivered and not yet on an invoice, which `balance` leaves out. Given when customers are read. */
   deliveredUnbilled: z.number().optional(),
+  /** Days to pay an invoice. Null follows the invoice settings. */
+  creditDays: z.number().nullable(),
   /** All confirmed orders with no invoice, which the credit limit counts. Given when one customer is read. */
   unbilled: z.number().optional(),
   creditLimit: z.number().nullable(),
@@ -38,9 +41,11 @@ const customerFields = z.object({
   gstin: field.optional(field.gstin),
   stateCode: field.stateCode,
   phone: field.optional(field.phone),
+  email: field.optional(field.email),
   address,
   lat: field.latitude.nullish(),
   lng: field.longitude.nullish(),
+  creditDays: z.int().min(0).max(365).nullish(),
   creditLimit: field.paise.nullish(),
   /** The group of outlets whose schemes they get. */
   groupId: field.id.nullish(),

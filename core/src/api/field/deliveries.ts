@@ -18,6 +18,7 @@ import * as field from '../fields.ts';
 import { pageOf, pageQuery } from '../paging.ts';
 import { refusals } from '../refusals.ts';
 import { fieldsOf, seenVersion, versioned } from '../versions.ts';
+import { partsAddUpTo, paymentParts } from '../billing/payments.ts';
 
 export const assignment = z.object({ assignedTo: field.id, scheduledFor: field.day });
 export type Assignment = z.infer<typeof assignment>;
@@ -28,6 +29,8 @@ const at = field.moment.optional();
 const doorReport = z.object({
   collected: field.paise,
   method: z.enum(DOOR_METHODS).default('cash'),
+  /** For a cheque, or money taken in more than one way. */
+  parts: paymentParts,
   proofNote: field.note,
   /** What the shop turned away, by the position of the order's line. */
   refused: z
@@ -155,7 +158,7 @@ export const deliveryApi = endpoints({
     summary: 'Mark a delivery delivered; from a driver who no longer has it, this is kept as a late report',
     access: 'deliveries.work',
     apps: GOODS_APPS,
-    input: field.byId.extend(doorReport.shape),
+    input: field.byId.extend(doorReport.shape).check(partsAddUpTo('collected')),
     output: versionedDelivery,
   },
   failDelivery: {

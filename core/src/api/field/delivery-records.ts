@@ -5,6 +5,8 @@ import { ORDER_STATUSES } from '../../rules/order-states.ts';
 import { TAX_MODES } from '../../rules/pricing.ts';
 import { UNITS } from '../../rules/quantity.ts';
 import { earnedBy } from '../selling/schemes.ts';
+import { DOOR_WAYS } from '../../rules/payment-parts.ts';
+import { DIRECT_METHODS } from '../../rules/payment-states.ts';
 
 export const delivery = z.object({
   id: z.string(),
@@ -15,10 +17,10 @@ export const delivery = z.object({
   scheduledFor: z.string(),
   status: z.enum(DELIVERY_STATUSES),
   collected: z.number(),
-  /** What was collected and has since been reversed, and so is not in `collected`. */
+  /** What was collected and has since been reversed or has bounced, and so is not in `collected`. */
   reversed: z.number(),
   /** Null when nothing was collected. */
-  method: z.enum(DOOR_METHODS).nullable(),
+  method: z.enum(DOOR_WAYS).nullable(),
   failReason: z.string().nullable(),
   proofNote: z.string().nullable(),
   startedAt: z.string().nullable(),
@@ -64,11 +66,16 @@ export type DeliveryLine = z.infer<typeof deliveryLine>;
 const swap = z.object({ containerId: z.string(), fulls: z.number(), empties: z.number() });
 export type Swap = z.infer<typeof swap>;
 
+const parts = z.array(
+  z.object({ amount: z.number(), method: z.enum(DIRECT_METHODS), cheque: z.boolean().optional() }),
+);
+
 const lateReport = z.object({
   id: z.string(),
   reporterName: z.string().nullable(),
   collected: z.number(),
   method: z.enum(DOOR_METHODS),
+  parts: parts.optional(),
   /** The part of `collected` that had been entered for this stop already, and was not recorded again. */
   enteredBefore: z.number().default(0),
   /** Its payment has since been reversed. */
@@ -85,6 +92,8 @@ export const deliveryDetail = delivery.extend({
   /** What the customer owes on other bills. */
   earlierDues: z.number(),
   invoiced: z.boolean(),
+  /** How the money was split, or that it was a cheque. Otherwise null. */
+  parts: parts.nullish(),
   orderStatus: z.enum(ORDER_STATUSES),
   orderTotal: z.number(),
   orderNote: z.string().nullable(),

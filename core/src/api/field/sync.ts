@@ -10,6 +10,7 @@ import { deliveryDetail } from './delivery-records.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { product } from '../catalogue/products.ts';
+import { unpaidBills } from '../billing/ledger.ts';
 import { route, visit } from './routes.ts';
 import { duty } from './tracking.ts';
 import { ownVan, vanSale } from './van-sales.ts';
@@ -18,6 +19,7 @@ export const MAX_OUTLETS_ASKED = 500;
 
 export const outlet = customer.extend({
   ...ownPrices.shape,
+  ...unpaidBills.shape,
   /** Ordered and not yet invoiced, which counts against the credit limit along with the balance. */
   unbilled: z.number(),
   /** Without its free lines. */
@@ -73,6 +75,8 @@ export const syncApi = endpoints({
       vanSales: listChange(vanSale),
       duty: duty.nullable(),
       cash: cashHolder,
+      /** The business's, for the QR code shown at the door. */
+      upiId: z.string().nullable(),
       /** Null when every outlet is to be fetched afresh. */
       changedOutletIds: z.array(z.string()).nullable(),
     }),

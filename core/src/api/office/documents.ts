@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { ANY_APP, DISTRIBUTION, GOODS_APPS } from '../../rules/apps.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { statementQuery } from '../billing/ledger.ts';
+import { ledgerPart, statementQuery } from '../billing/ledger.ts';
+import { problem } from '../problems.ts';
 
 const DOCUMENT = { method: 'GET', apps: ANY_APP, input: field.byId, output: field.download } as const;
 
@@ -41,6 +42,23 @@ export const documentApi = endpoints({
     summary: "A customer's statement to print",
     access: 'reports.read',
     input: statementQuery,
+  },
+  printCollectionSheet: {
+    ...DOCUMENT,
+    path: '/ledger/collection-sheet',
+    summary: "The unpaid bills of a route's or a salesperson's outlets, with room to write what is collected",
+    access: 'reports.read',
+    apps: DISTRIBUTION,
+    input: ledgerPart.refine(
+      ({ routeId, salespersonId }) => !!(routeId ?? salespersonId),
+      problem({ en: 'Choose a route or a salesperson.', hi: 'रूट या सेल्समैन चुनें।' }, 'routeId'),
+    ),
+  },
+  printDepositSlip: {
+    ...DOCUMENT,
+    path: '/deposit-slips/:id/document',
+    summary: 'A deposit slip of cheques, to take to the bank',
+    access: 'payments.manage',
   },
   printPackingSlip: {
     ...DOCUMENT,

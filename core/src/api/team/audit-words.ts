@@ -26,6 +26,8 @@ export const AUDIT_WORDS = {
   stock_written_off: { en: 'Stock written off', hi: 'स्टॉक बट्टे खाते डाला' },
   order_cancelled: { en: 'Order cancelled', hi: 'ऑर्डर रद्द किया' },
   invoice_cancelled: { en: 'Invoice cancelled', hi: 'इनवॉइस रद्द किया' },
+  bounce_charge_waived: { en: 'Bounce charge waived', hi: 'चेक बाउंस का शुल्क माफ़ किया' },
+  customer_link_withdrawn: { en: "Customer's link withdrawn", hi: 'ग्राहक का लिंक बंद किया' },
   payment_reversed: { en: 'Payment reversed', hi: 'भुगतान पलटा' },
   credit_limit_changed: { en: 'Credit limit changed', hi: 'उधार की सीमा बदली' },
   opening_dues_changed: { en: 'Opening dues changed', hi: 'पुराना बकाया बदला' },

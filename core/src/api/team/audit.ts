@@ -41,6 +41,8 @@ export const AUDIT_TOPICS = {
     'credit_note_issued',
     'debit_note_issued',
     'refund_made',
+    'bounce_charge_waived',
+    'customer_link_withdrawn',
     'expense_corrected',
     'expense_cancelled',
     'transfer_cancelled',

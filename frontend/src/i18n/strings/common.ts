@@ -131,5 +131,7 @@ export const common = {
   'method.cash': { en: 'Cash', hi: 'नकद' },
   'method.upi': { en: 'UPI', hi: 'UPI' },
   'method.card_link': { en: 'Card link', hi: 'कार्ड लिंक' },
+  'method.cheque': { en: 'Cheque', hi: 'चेक' },
+  'method.split': { en: 'Split', hi: 'बाँटकर' },
   'method.bank': { en: 'Bank', hi: 'बैंक' },
 } satisfies Record<string, Wording>;

@@ -69,6 +69,15 @@ export const customers = {
   setPinHere: { en: 'Set the pin where I am standing', hi: 'जहाँ मैं हूँ, वहीं दुकान का पिन लगाएँ' },
   pinSaved: { en: 'Pin saved', hi: 'पिन सेव हो गया' },
   account: { en: 'Account', hi: 'हिसाब' },
+  creditDays: { en: 'Credit days', hi: 'उधार के दिन' },
+  creditDaysHint: {
+    en: 'Days to pay each new invoice. Left empty, the invoice settings decide.',
+    hi: 'हर नया इनवॉइस चुकाने के दिन। खाली छोड़ने पर इनवॉइस की सेटिंग लागू होगी।',
+  },
+  email: { en: 'Email', hi: 'ईमेल' },
+  emailHint: { en: 'For reminders of overdue bills.', hi: 'तारीख निकले बिलों के रिमाइंडर के लिए।' },
+  openingBills: { en: 'Opening dues by bill', hi: 'पुराना बकाया, बिल के हिसाब से' },
+  linkAndReminders: { en: 'Link and reminders', hi: 'लिंक और रिमाइंडर' },
   openingDues: { en: 'Opening dues', hi: 'पुराना बकाया' },
   openingAdvance: { en: 'Opening advance', hi: 'पुराना एडवांस' },
   openingDuesHint: {

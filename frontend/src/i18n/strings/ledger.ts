@@ -1,4 +1,5 @@
 // The words of ledger.
+import { LEDGER_KIND_NAMES } from '@pedhi/core/api/billing/ledger';
 import type { Wording } from '@pedhi/core/rules/language';
 
 export const ledger = {
@@ -72,15 +73,7 @@ export const ledger = {
     en: 'Choose a longer period to see earlier ones.',
     hi: 'पुरानी एंट्री देखने के लिए लंबी अवधि चुनें।',
   },
-  'kind.opening': { en: 'Opening dues', hi: 'पुराना बकाया' },
-  'kind.invoice': { en: 'Invoice', hi: 'इनवॉइस' },
-  'kind.debit_note': { en: 'Debit note', hi: 'डेबिट नोट' },
-  'kind.debit_note_cancelled': { en: 'Debit note cancelled', hi: 'डेबिट नोट रद्द' },
-  'kind.invoice_cancelled': { en: 'Invoice cancelled', hi: 'इनवॉइस रद्द' },
-  'kind.credit_note': { en: 'Credit note', hi: 'क्रेडिट नोट' },
-  'kind.payment': { en: 'Payment', hi: 'भुगतान' },
-  'kind.payment_reversed': { en: 'Payment reversed', hi: 'भुगतान पलटा' },
-  'kind.refund': { en: 'Refund', hi: 'रिफ़ंड' },
+  ...LEDGER_KIND_NAMES,
   sharePdf: { en: 'Share as PDF', hi: 'PDF शेयर करें' },
   shareText: { en: 'Share as text', hi: 'टेक्स्ट शेयर करें' },
   'text.heading': { en: 'Statement for {{name}}', hi: '{{name}} का स्टेटमेंट' },

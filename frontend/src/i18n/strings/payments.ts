@@ -59,7 +59,6 @@ export const payments = {
   record: { en: 'Record payment', hi: 'भुगतान दर्ज करें' },
   recordWithAdvance: { en: 'Record with advance', hi: 'एडवांस के साथ दर्ज करें' },
   recorded: { en: 'Payment of {{amount}} recorded', hi: '{{amount}} का भुगतान दर्ज हो गया' },
-  cheque: { en: 'Cheque', hi: 'चेक' },
   chequeNumber: { en: 'Cheque number', hi: 'चेक नंबर' },
   chequeHint: {
     en: 'A cheque stays pending until the accountant marks it received.',
@@ -144,7 +143,6 @@ export const payments = {
     en: 'The customer will owe this amount again. The payment stays on record, and this cannot be undone.',
     hi: 'यह रकम ग्राहक पर फिर बकाया हो जाएगी। भुगतान रिकॉर्ड में रहेगा और इसे वापस नहीं बदला जा सकता।',
   },
-  'reason.bounced': { en: 'Cheque bounced', hi: 'चेक बाउंस हुआ' },
   'reason.missing': { en: 'Not in the bank', hi: 'बैंक में नहीं आया' },
   'reason.twice': { en: 'Entered twice', hi: 'दो बार दर्ज हुआ' },
   'reason.amount': { en: 'Wrong amount', hi: 'गलत रकम' },

@@ -13,6 +13,7 @@ import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { lockCustomer, postEntry } from '../../catalogue/balances/balances.ts';
 import { nextNumber } from '../../team/businesses/counters.ts';
+import { customers } from '../../../db/schema/customers.ts';
 import { requireCorrectable } from './corrections.ts';
 import type { Draft } from './drafts.ts';
 import { type Issued, seriesOf, stamp } from './numbers.ts';
@@ -40,7 +41,10 @@ export async function issueDraft(
   // While the counter is held no other invoice is issued, so what is read here cannot change under this one.
   if (replacesInvoiceId) await requireCorrectable(scope, replacesInvoiceId);
   const { lines, ...draft } = await withOddPaisa(scope, drafted);
-  const { prefix, dueDays } = await invoiceSettingsOf(scope);
+  const [{ prefix, dueDays }, [buyer]] = await Promise.all([
+    invoiceSettingsOf(scope),
+    db.select({ creditDays: customers.creditDays }).from(customers).where(eq(customers.id, customerId)),
+  ]);
   const stamped = stamp(scope, kind === 'invoice' ? prefix : debitNotePrefix(prefix), sequence);
   const { issuedOn, issuedAt: at } = stamped;
   const invoice = {
@@ -50,7 +54,7 @@ export async function issueDraft(
     seller: draft.seller ?? sellerOf(scope.business),
     orderId: orders.length === 1 ? found(orders).id : null,
     status: total > 0 ? ('issued' as const) : ('paid' as const),
-    dueOn: dueOn ?? addDays(issuedOn, dueDays),
+    dueOn: dueOn ?? addDays(issuedOn, buyer?.creditDays ?? dueDays),
     note: note ?? null,
     replacesInvoiceId,
   };

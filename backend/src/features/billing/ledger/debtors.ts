@@ -1,5 +1,5 @@
 // Customers in order of what they owe.
-import type { LedgerRow, LedgerView } from '@pedhi/core/api/billing/ledger';
+import type { LedgerPart, LedgerRow, LedgerView } from '@pedhi/core/api/billing/ledger';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
 import { id } from '@pedhi/core/api/fields';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
@@ -8,27 +8,26 @@ import { z } from 'zod';
 import type { Db } from '../../../db/connection.ts';
 import { pagedList, type Sort } from '../../../db/paging.ts';
 import { customers } from '../../../db/schema/customers.ts';
-import { invoices } from '../../../db/schema/invoices.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { hasEveryWord } from '../../../db/word-search.ts';
-import { deliveredUnbilledValue } from '../../catalogue/balances/unbilled.ts';
-import { invoiceIsUnpaid } from '../invoices/settlement.ts';
+import { deliveredUnbilledValue, hasUnbilledGoods } from '../../catalogue/balances/unbilled.ts';
+import { theirDatedBills } from '../payments/bills.ts';
+import { outletsIn } from './by-route.ts';
+import { firstDueOn } from './overdue.ts';
 
 interface Filters {
   unsettled?: true;
   inAdvance?: true;
   dueBefore?: Day;
+  among?: string[];
 }
 
 const DAYS_LATE = { overdue: 0, over30: 30, over60: 60, over90: 90 };
-
-const theirUnpaidInvoices = sql`from ${invoices} where ${invoices.customerId} = ${customers.id} and ${invoiceIsUnpaid}`;
 
 function byBalance(
   direction: Sort['direction'],
 ): (db: Db, query: PageQuery & Filters) => Promise<Page<LedgerRow>> {
   const { name, phone, balance } = customers;
-  const firstDueOn = sql<Day | null>`(select min(due_on)::text ${theirUnpaidInvoices})`;
   return pagedList<Filters>()({
     select: (db, sortColumns) =>
       db
@@ -43,12 +42,13 @@ function byBalance(
         })
         .from(customers)
         .$dynamic(),
-    where: ({ unsettled, inAdvance, dueBefore }) =>
+    where: ({ unsettled, inAdvance, dueBefore, among }) =>
       and(
-        unsettled && sql`${balance} <> 0`,
+        among && sql`${customers.id} = any(${among})`,
+        unsettled && sql`(${balance} <> 0 or ${hasUnbilledGoods})`,
         inAdvance && sql`${balance} < 0`,
         dueBefore &&
-          sql`${balance} > 0 and exists (select ${theirUnpaidInvoices} and ${invoices.dueOn} < ${dueBefore})`,
+          sql`${balance} > 0 and exists (select from ${theirDatedBills} bills where due_on < ${dueBefore})`,
       ),
     search: hasEveryWord(customers.searchText),
     sort: { direction, keys: [balance, customers.id], cursor: z.tuple([z.int(), id]) },
@@ -58,10 +58,12 @@ function byBalance(
 const mostOwedFirst = byBalance('desc');
 const largestAdvanceFirst = byBalance('asc');
 
-export function listLedger(
-  { db, today }: Scope,
-  { view, ...query }: PageQuery & { view?: LedgerView },
+export async function listLedger(
+  scope: Scope,
+  { view, routeId, salespersonId, ...page }: PageQuery & LedgerPart & { view?: LedgerView },
 ): Promise<Page<LedgerRow>> {
+  const { db, today } = scope;
+  const query = { ...page, among: (await outletsIn(scope, { routeId, salespersonId }))?.customerIds };
   if (view === 'advance') return largestAdvanceFirst(db, { ...query, inAdvance: true });
   if (view) return mostOwedFirst(db, { ...query, dueBefore: addDays(today, -DAYS_LATE[view]) });
   return mostOwedFirst(db, { ...query, unsettled: query.q ? undefined : true });

@@ -2,29 +2,29 @@
 import type { LedgerSummary, Standing } from '@pedhi/core/api/billing/ledger';
 import { ageDues, type Ageing, totalAged } from '@pedhi/core/rules/ageing';
 import { refundableOf, totalOf } from '@pedhi/core/rules/allocation';
+import type { Day } from '@pedhi/core/rules/calendar';
+import type { BillKind } from '@pedhi/core/rules/unpaid-bills';
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
-import { invoices } from '../../../db/schema/invoices.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { withUnbilled } from '../../catalogue/balances/unbilled.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
 import { paymentIsUnused } from '../payments/advances.ts';
-import { dueOnInvoice, invoiceIsUnpaid } from '../invoices/settlement.ts';
+import { datedBills } from '../payments/bills.ts';
 import { uncoveredRefunds } from '../payments/dues.ts';
 
 const sumWhere = (amount: SQLWrapper, condition: SQL): SQL<number> =>
   sql`coalesce(sum(${amount}) filter (where ${condition}), 0)`;
 
 async function ageingOf({ db, today }: Scope, opening: number, customerId?: string): Promise<Ageing> {
-  const undated = opening + totalOf(await uncoveredRefunds(db, customerId));
-  const duesByDay = await db
-    .select({ dueOn: invoices.dueOn, amount: sql<number>`sum(${dueOnInvoice})` })
-    .from(invoices)
-    .where(and(invoiceIsUnpaid, customerId ? eq(invoices.customerId, customerId) : undefined))
-    .groupBy(invoices.dueOn);
-  return ageDues(duesByDay, undated, today);
+  const whose = customerId ? sql`customer_id = ${customerId}` : sql`true`;
+  const { rows } = await db.execute<{ kind: BillKind; dueOn: Day; amount: number }>(
+    sql`select kind, due_on::text as "dueOn", sum(amount)::bigint as amount from ${datedBills(whose)} bills group by 1, 2`,
+  );
+  const openingUndated = opening - totalOf(rows.filter(({ kind }) => kind === 'opening'));
+  return ageDues(rows, openingUndated + totalOf(await uncoveredRefunds(db, customerId)), today);
 }
 
 export async function ledgerSummary(scope: Scope): Promise<LedgerSummary> {

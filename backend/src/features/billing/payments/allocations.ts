@@ -5,11 +5,12 @@ import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
-import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
+import { allocations, bounceCharges, payments, refunds } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { voidExcessLinks } from './void-links.ts';
 import { addPaid } from '../invoices/settlement.ts';
-import type { Due } from './dues.ts';
+import { openingBills } from '../../../db/schema/opening-bills.ts';
+import { type Due, isOpening } from './dues.ts';
 
 /** Money that can be set against dues. With no `paymentId` it is the customer's opening advance. */
 export interface Credit {
@@ -29,7 +30,7 @@ async function addOpeningPaid({ db }: Scope, id: string, amount: number): Promis
 }
 
 /** Totals by id, so that a row is written once: each further write of it in one transaction is slower than the last. */
-function totalsBy(pairs: Allocation[], key: 'paymentId' | 'invoiceId' | 'refundId'): Map<string, number> {
+function totalsBy(pairs: Allocation[], key: Exclude<keyof Allocation, 'amount'>): Map<string, number> {
   const totals = new Map<string, number>();
   for (const { [key]: id, amount } of pairs) if (id) totals.set(id, (totals.get(id) ?? 0) + amount);
   return totals;
@@ -48,7 +49,17 @@ export async function payDues(scope: Scope, customerId: string, pairs: Allocatio
       .update(refunds)
       .set({ uncovered: sql`${refunds.uncovered} - ${amount}` })
       .where(eq(refunds.id, id));
-  const toOpening = totalOf(pairs.filter(({ invoiceId, refundId }) => !invoiceId && !refundId));
+  for (const [id, amount] of totalsBy(pairs, 'chargeId'))
+    await db
+      .update(bounceCharges)
+      .set({ unpaid: sql`${bounceCharges.unpaid} - ${amount}` })
+      .where(eq(bounceCharges.id, id));
+  for (const [id, amount] of totalsBy(pairs, 'openingBillId'))
+    await db
+      .update(openingBills)
+      .set({ paid: sql`${openingBills.paid} + ${amount}` })
+      .where(eq(openingBills.id, id));
+  const toOpening = totalOf(pairs.filter(isOpening));
   if (toOpening !== 0) await addOpeningPaid(scope, customerId, toOpening);
   await voidExcessLinks(scope, [customerId]);
 }
@@ -71,13 +82,13 @@ export function takeBack(scope: Scope, customerId: string, pairs: Allocation[]):
 
 /** The allocations that have not been taken back, newest first. */
 export function standingAllocations({ db }: Scope, which: SQL): Promise<Allocation[]> {
-  const { paymentId, invoiceId, refundId } = allocations;
+  const { paymentId, invoiceId, refundId, chargeId, openingBillId } = allocations;
   const amount = sql<number>`sum(${allocations.amount})`;
   return db
-    .select({ paymentId, invoiceId, refundId, amount })
+    .select({ paymentId, invoiceId, refundId, chargeId, openingBillId, amount })
     .from(allocations)
     .where(which)
-    .groupBy(paymentId, invoiceId, refundId)
+    .groupBy(paymentId, invoiceId, refundId, chargeId, openingBillId)
     .having(sql`${amount} > 0`)
     .orderBy(desc(sql`min(${allocations.seq})`));
 }

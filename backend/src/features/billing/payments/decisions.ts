@@ -5,6 +5,7 @@ import { found } from '../../../db/prepared.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { releaseCash } from '../cash/corrections.ts';
+import { markCustomerChanged } from '../../catalogue/customers/customers.ts';
 import type { PaymentRow } from './payments.ts';
 
 export async function decide(
@@ -35,5 +36,7 @@ export async function markFailed(
     failReason,
   });
   await releaseCash(scope, failed);
+  // Phones show an outlet's pending cheques.
+  if (failed.cheque && failed.customerId) await markCustomerChanged(scope, failed.customerId);
   return failed;
 }

@@ -4,16 +4,22 @@ import { totalOf } from '@pedhi/core/rules/allocation';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { found, prepared } from '../../../db/prepared.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
-import { refunds } from '../../../db/schema/payments.ts';
+import { bounceCharges, refunds } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { Account } from '../../catalogue/balances/balances.ts';
 import { dueOnInvoice, invoiceIsUnpaid } from '../invoices/settlement.ts';
 
-/** Something that a customer owes. With neither `invoiceId` nor `refundId` it is their opening dues. */
+/** Something that a customer owes. With no invoice, refund or charge it is their opening dues, or a bill among them. */
 export interface Due {
   invoiceId?: string | null;
   refundId?: string | null;
+  chargeId?: string | null;
+  openingBillId?: string | null;
   amount: number;
+}
+
+export function isOpening({ invoiceId, refundId, chargeId }: Due): boolean {
+  return !invoiceId && !refundId && !chargeId;
 }
 
 export const ROWS_AT_A_TIME = 25;
@@ -33,6 +39,14 @@ export function uncoveredRefunds(db: Scope['db'], customerId?: string): Promise<
     .from(refunds)
     .where(and(customerId ? eq(refunds.customerId, customerId) : undefined, sql`${refunds.uncovered} > 0`))
     .orderBy(refunds.seq);
+}
+
+function unpaidCharges(db: Scope['db'], customerId: string): Promise<Due[]> {
+  return db
+    .select({ chargeId: bounceCharges.id, amount: bounceCharges.unpaid })
+    .from(bounceCharges)
+    .where(and(eq(bounceCharges.customerId, customerId), sql`${bounceCharges.unpaid} > 0`))
+    .orderBy(bounceCharges.seq);
 }
 
 /** Nothing is due on a cancelled invoice. */
@@ -66,12 +80,13 @@ export async function gather<Row extends { amount: number; place: number }>(
   return rows;
 }
 
-/** Opening dues and uncovered refunds first, then invoices from the oldest, until they come to `enough` paise. */
+/** Opening dues, uncovered refunds and charges first, then invoices from the oldest, until they come to `enough` paise. */
 export async function oldestDues({ db }: Scope, account: Account, enough: number): Promise<Due[]> {
   const customerId = account.id;
   const unbilled = [
     openingDue(account),
     ...(account.owesRefunds ? await uncoveredRefunds(db, customerId) : []),
+    ...(account.owesCharges ? await unpaidCharges(db, customerId) : []),
   ];
   const billed = await gather(enough - totalOf(unbilled), (after) => oldestUnpaid(db, { customerId, after }));
   return [...unbilled, ...billed];

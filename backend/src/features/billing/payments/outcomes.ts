@@ -7,11 +7,13 @@ import { found } from '../../../db/prepared.ts';
 import { allocations, payments } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
-import { lockCustomer, postEntry } from '../../catalogue/balances/balances.ts';
-import { freeCredits } from './advances.ts';
+import { type Entry, lockCustomer, postEntry } from '../../catalogue/balances/balances.ts';
+import { orders } from '../../../db/schema/orders.ts';
+import { owedOnOrder } from '../../selling/orders/owed.ts';
+import { applySurplus, freeCredits } from './advances.ts';
 import { allocate, payDues, standingAllocations, takeBack } from './allocations.ts';
 import { decide, markFailed } from './decisions.ts';
-import { openingDue } from './dues.ts';
+import { isOpening, openingDue } from './dues.ts';
 import { type PaymentRow, receive } from './payments.ts';
 
 /** Locks the customer, or `payerId` where the payment is about to become theirs, and then the payment. */
@@ -29,7 +31,7 @@ export function requireAction(payment: PaymentRow, action: PaymentAction): void 
   if (!paymentAllows(payment, action)) throw refusePayment.wrong_payment_state();
 }
 
-function payerOf({ customerId }: PaymentRow): string {
+export function payerOf({ customerId }: PaymentRow): string {
   if (!customerId) throw refusePayment.payer_needed();
   return customerId;
 }
@@ -45,6 +47,7 @@ export async function capturePayment(scope: Scope, payment: PaymentRow): Promise
     unallocated: payment.amount - totalOf(pairs),
     failure: null,
     failReason: null,
+    bouncedAt: null,
     // A card link is only a request until it is paid.
     at: payment.method === 'card_link' ? scope.now : payment.at,
   });
@@ -58,11 +61,36 @@ export async function settlePayment(scope: Scope, id: string, payerId?: string):
   requireAction(payment, 'settle');
   const customerId = payerId ?? payment.customerId;
   if (customerId !== payment.customerId && !payment.handedIn) throw refusePayment.payer_fixed();
-  return capturePayment(scope, { ...payment, customerId });
+  requireBankable(scope, payment);
+  const captured = await capturePayment(scope, { ...payment, customerId });
+  return captured.cheque ? passOnSurplus(scope, captured) : captured;
+}
+
+export function requireBankable({ today }: Scope, { chequeDate }: PaymentRow): void {
+  if (chequeDate && chequeDate > today) throw refusePayment.cheque_post_dated({ day: chequeDate });
+}
+
+/** A cheque taken at a delivery may be for earlier dues as well as the order. */
+async function passOnSurplus(scope: Scope, payment: PaymentRow): Promise<PaymentRow> {
+  const { id, orderId, unallocated, refundDue } = payment;
+  if (!orderId || unallocated === 0 || refundDue) return payment;
+  const { owed } = found(
+    await scope.db.select({ owed: owedOnOrder }).from(orders).where(eq(orders.id, orderId)),
+  );
+  await applySurplus(scope, payerOf(payment), {
+    paymentId: id,
+    amount: Math.min(unallocated, owed.owedBack),
+  });
+  return found(await scope.db.select().from(payments).where(eq(payments.id, id)));
 }
 
 /** Whatever the payment had met, a refund included, is due again, and takes any other advance the customer has. */
-export async function reversePayment(scope: Scope, id: string, reason: string): Promise<PaymentRow> {
+export async function reversePayment(
+  scope: Scope,
+  id: string,
+  reason: string,
+  shownAs?: Pick<Entry, 'kind' | 'reference'>,
+): Promise<PaymentRow> {
   const payment = await lockPayment(scope, id);
   requireAction(payment, 'reverse');
   const { amount, method } = payment;
@@ -76,12 +104,14 @@ export async function reversePayment(scope: Scope, id: string, reason: string): 
     amount,
     recordId: id,
     reference: method,
+    ...shownAs,
   });
 
   // The opening dues may have been changed since the payment met them.
-  const dueAgain = met
-    .toReversed()
-    .map(({ paymentId, ...due }) => (due.invoiceId || due.refundId ? due : openingDue(account)));
+  const dueAgain = [
+    ...(met.some(isOpening) ? [openingDue(account)] : []),
+    ...met.toReversed().flatMap(({ paymentId, ...due }) => (isOpening(due) ? [] : due)),
+  ];
   await allocate(scope, customerId, matchUp(await freeCredits(scope, account), dueAgain));
   await audit(scope, {
     action: 'payment_reversed',

@@ -1,8 +1,8 @@
 // Records a payment, and decides where its money goes.
 import { randomUUID } from 'node:crypto';
-import { type HandIn, refusePayment } from '@pedhi/core/api/billing/payments';
+import { type HandIn, type PaymentPart, refusePayment } from '@pedhi/core/api/billing/payments';
 import { matchUp, totalOf } from '@pedhi/core/rules/allocation';
-import type { Moment } from '@pedhi/core/rules/calendar';
+import type { Day, Moment } from '@pedhi/core/rules/calendar';
 import type { PaymentMethod } from '@pedhi/core/rules/payment-states';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { found, prepared } from '../../../db/prepared.ts';
@@ -13,8 +13,10 @@ import { noLaterThanNow, type Scope } from '../../../db/scope.ts';
 import { type Account, lockCustomer, postEntry } from '../../catalogue/balances/balances.ts';
 import { holdCash } from '../cash/cash.ts';
 import { invoiceIsUnpaid } from '../invoices/settlement.ts';
+import { markCustomerChanged } from '../../catalogue/customers/customers.ts';
 import { type Allocation, payDues } from './allocations.ts';
 import { type Due, namedDue, oldestDues } from './dues.ts';
+import { chosenDues, requireOwnBills } from './bills.ts';
 
 export type PaymentRow = typeof payments.$inferSelect;
 
@@ -27,8 +29,11 @@ export interface NewPayment {
   /** A pending payment changes no balance until it is captured. */
   status?: 'pending' | 'captured';
   invoiceId?: string | null;
+  billIds?: string[];
   orderId?: string | null;
   cheque?: boolean;
+  chequeBank?: string | null;
+  chequeDate?: Day | null;
   reference?: string | null;
   note?: string | null;
   /** The actor, unless given. */
@@ -38,11 +43,11 @@ export interface NewPayment {
   reentryOf?: string;
 }
 
-type Money = Pick<PaymentRow, 'id' | 'amount' | 'method' | 'invoiceId' | 'orderId' | 'at'> & {
+type Money = Pick<PaymentRow, 'id' | 'amount' | 'method' | 'invoiceId' | 'billIds' | 'orderId' | 'at'> & {
   customerId: string;
 };
 
-/** What a payment is for. Without `dues`, the money goes to the customer's oldest dues. */
+/** What a payment is for. Without `dues`, the money goes to its chosen bills and the customer's oldest dues. */
 interface Purpose {
   columns: Pick<PaymentRow, 'invoiceId' | 'orderId' | 'held' | 'fromStore'>;
   dues?: Due[];
@@ -109,7 +114,7 @@ async function purposeOf(scope: Scope, money: Money, payer: Pick<Account, 'guest
 
 /** Credits the customer and works out the allocations, which the caller books once the payment's row is written. */
 export async function receive(scope: Scope, money: Money): Promise<Purpose & { pairs: Allocation[] }> {
-  const { id, customerId, amount, method, at } = money;
+  const { id, customerId, billIds, amount, method, at } = money;
   const account = await postEntry(scope, {
     customerId,
     kind: 'payment',
@@ -119,13 +124,22 @@ export async function receive(scope: Scope, money: Money): Promise<Purpose & { p
     at,
   });
   const purpose = await purposeOf(scope, money, account);
-  const dues = purpose.dues ?? (await oldestDues(scope, account, amount));
+  const dues =
+    purpose.dues ??
+    (await (billIds ? chosenDues(scope, customerId, billIds) : oldestDues(scope, account, amount)));
   return { ...purpose, pairs: matchUp([{ paymentId: id, amount }], dues) };
 }
 
 async function awaitMoney(scope: Scope, money: Money): Promise<Purpose & { pairs: Allocation[] }> {
   const payer = await lockCustomer(scope, money.customerId);
   return { ...(await purposeOf(scope, money, payer)), pairs: [] };
+}
+
+function chequeColumns(
+  given: Pick<NewPayment, 'cheque' | 'chequeBank' | 'chequeDate'>,
+): Pick<PaymentRow, 'chequeBank' | 'chequeDate'> {
+  const { chequeBank = null, chequeDate = null } = given.cheque ? given : {};
+  return { chequeBank, chequeDate };
 }
 
 export async function recordPayment(scope: Scope, given: NewPayment): Promise<PaymentRow> {
@@ -144,9 +158,11 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
     amount,
     method,
     invoiceId: given.invoiceId ?? null,
+    billIds: given.billIds?.length ? given.billIds : null,
     orderId: given.orderId ?? null,
     at: noLaterThanNow(scope, given.at),
   };
+  if (money.billIds) await requireOwnBills(scope, customerId, money.billIds);
   const { columns, pairs, invoiceCancelled } = await (status === 'captured' ? receive : awaitMoney)(
     scope,
     money,
@@ -160,6 +176,7 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
       unallocated: status === 'captured' ? amount - totalOf(pairs) : 0,
       bankAccountId: given.bankAccountId ?? null,
       cheque,
+      ...chequeColumns(given),
       reference,
       note,
       collectedBy: given.collectedBy ?? scope.actor?.userId ?? null,
@@ -167,7 +184,23 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
   );
   await payDues(scope, customerId, pairs);
   await holdCash(scope, payment, given.reentryOf);
+  if (cheque) await markCustomerChanged(scope, customerId);
   return payment;
+}
+
+/** One payment for each part, of which the first has the id that was given. */
+export function eachPart<Whole extends { id?: string; parts?: PaymentPart[] }>({
+  parts,
+  ...whole
+}: Whole): Omit<Whole, 'parts'>[] {
+  if (!parts) return [whole];
+  const blank = { cheque: false, reference: null, chequeBank: null, chequeDate: null };
+  return parts.map((part, place) => ({
+    ...whole,
+    ...blank,
+    ...part,
+    id: place === 0 ? whole.id : undefined,
+  }));
 }
 
 /**
@@ -176,12 +209,19 @@ export async function recordPayment(scope: Scope, given: NewPayment): Promise<Pa
  */
 export async function handInPayment(scope: Scope, given: HandIn): Promise<PaymentRow> {
   const taken = { at: noLaterThanNow(scope, given.at), collectedBy: scope.actor?.userId };
-  const payment = found(
-    await scope.db
-      .insert(payments)
-      .values({ ...given, ...taken, status: 'pending', handedIn: true, unallocated: 0 })
-      .returning(),
-  );
-  await holdCash(scope, payment);
-  return payment;
+  const handedIn = await scope.db
+    .insert(payments)
+    .values(
+      eachPart(given).map((part) => ({
+        ...part,
+        ...chequeColumns(part),
+        ...taken,
+        status: 'pending' as const,
+        handedIn: true,
+        unallocated: 0,
+      })),
+    )
+    .returning();
+  for (const payment of handedIn) await holdCash(scope, payment);
+  return found(handedIn);
 }

@@ -12,9 +12,10 @@ import { cardLinks } from '../../../db/schema/card-links.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { orders } from '../../../db/schema/orders.ts';
-import { allocations, payments } from '../../../db/schema/payments.ts';
+import { allocations, bounceCharges, payments } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { memberName } from '../../team/members/members.ts';
+import { openingBills } from '../../../db/schema/opening-bills.ts';
 
 interface Filters {
   collectedBy?: string;
@@ -24,7 +25,7 @@ interface Filters {
   invoiceId?: string;
 }
 
-const listColumns = {
+export const listColumns = {
   ...getTableColumns(payments),
   customerName: sql<
     string | null
@@ -79,6 +80,8 @@ const findPayment = prepared<{ id: string; collectedBy?: string }>()((db, { id, 
       ...listColumns,
       invoiceNumber: invoices.number,
       orderNumber: orders.number,
+      bounceCharge: sql<number>`(select coalesce(sum(charge.amount), 0)::bigint from ${bounceCharges} charge
+        where charge.payment_id = payments.id and charge.waived_at is null)`,
       // Drizzle makes this whole object null when its first column is null, so a column that is never null comes first.
       link: {
         expiresAt: cardLinks.expiresAt,
@@ -95,14 +98,22 @@ const findPayment = prepared<{ id: string; collectedBy?: string }>()((db, { id, 
 );
 
 const usesOf = prepared<{ id: string }>()((db, { id }) => {
-  const { invoiceId, refundId } = allocations;
+  const { invoiceId, refundId, chargeId } = allocations;
   const amount = sql<number>`sum(${allocations.amount})`;
   return db
-    .select({ invoiceId, refundId, invoiceNumber: invoices.number, amount })
+    .select({
+      invoiceId,
+      refundId,
+      chargeId,
+      invoiceNumber: invoices.number,
+      openingBillNumber: openingBills.number,
+      amount,
+    })
     .from(allocations)
     .leftJoin(invoices, eq(invoices.id, invoiceId))
+    .leftJoin(openingBills, eq(openingBills.id, allocations.openingBillId))
     .where(eq(allocations.paymentId, id))
-    .groupBy(invoiceId, refundId, invoices.number)
+    .groupBy(invoiceId, refundId, chargeId, invoices.number, openingBills.number)
     .having(sql`${amount} > 0`)
     .orderBy(sql`min(${allocations.seq})`);
 });

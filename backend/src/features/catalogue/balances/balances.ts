@@ -7,7 +7,7 @@ import { found, prepared } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { ledgerEntries } from '../../../db/schema/ledger.ts';
-import { refunds } from '../../../db/schema/payments.ts';
+import { bounceCharges, refunds } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 
 export type CustomerRow = typeof customers.$inferSelect;
@@ -31,6 +31,7 @@ export type Account = Pick<
 > & {
   /** Money was refunded out of a payment that has since been reversed. */
   owesRefunds: boolean;
+  owesCharges: boolean;
 };
 
 /** An `Account`, for a query on `customers`. */
@@ -44,6 +45,10 @@ export const accountColumns = {
   owesRefunds:
     sql<boolean>`exists (select from ${refunds} where customer_id = customers.id and uncovered > 0)`.as(
       'owes_refunds',
+    ),
+  owesCharges:
+    sql<boolean>`exists (select from ${bounceCharges} where customer_id = customers.id and unpaid > 0)`.as(
+      'owes_charges',
     ),
 };
 

@@ -22,6 +22,14 @@ export const deliveredUnbilledValue: SQL<number> = valueOf(deliveredUnbilled);
 /** The same with confirmed orders that are still to be delivered, as the credit limit counts them. */
 export const unbilledValue: SQL<number> = valueOf(awaitsInvoice);
 
+/** A condition on `customers`. Few have such goods, so it finds them from the orders. */
+export const hasUnbilledGoods: SQL = sql`customers.id = any(array(
+  select distinct customer_id from ${orders} where ${deliveredUnbilled}))`;
+
+/** A condition on `customers`: they owe something now, or will once their delivered goods are billed. */
+export const owesWithUnbilled: SQL = sql`(customers.balance > 0
+  or (${hasUnbilledGoods} and customers.balance + ${deliveredUnbilledValue} > 0))`;
+
 export async function withUnbilled<Customer extends { id: string }>(
   { db }: Scope,
   customer: Customer,

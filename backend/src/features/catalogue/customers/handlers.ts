@@ -9,7 +9,7 @@ import { check } from '@pedhi/core/api/problems';
 import { refuse } from '@pedhi/core/api/refusals';
 import { requireVersion } from '@pedhi/core/api/versions';
 import { may } from '@pedhi/core/rules/roles';
-import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { alphabetical, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
@@ -20,13 +20,13 @@ import { setUpNewCustomer, withOpeningDues } from '../../../flows/set-up-custome
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
-import { deliveredUnbilledValue, withUnbilled } from '../balances/unbilled.ts';
+import { deliveredUnbilledValue, owesWithUnbilled, withUnbilled } from '../balances/unbilled.ts';
 import { creditLimitChange, type Reach, reachOf, requireCustomer, withinReach } from './customers.ts';
 import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
 
 const { searchText, changedIn, ...listColumns } = getTableColumns(customers);
 
-const pageOfCustomers = pagedList<Reach & { guest: boolean; archived: boolean; owingOver?: number }>()({
+const pageOfCustomers = pagedList<Reach & { guest: boolean; archived: boolean; owing?: true }>()({
   select: (db, sortColumns) =>
     db
       .select({ ...listColumns, deliveredUnbilled: deliveredUnbilledValue, ...sortColumns })
@@ -36,7 +36,7 @@ const pageOfCustomers = pagedList<Reach & { guest: boolean; archived: boolean; o
     and(
       eq(customers.guest, filters.guest),
       eq(customers.archived, filters.archived),
-      filters.owingOver && gt(customers.balance, filters.owingOver),
+      filters.owing && owesWithUnbilled,
       withinReach(filters),
     ),
   search: hasEveryWord(customers.searchText),
@@ -60,11 +60,11 @@ async function auditPriceList(scope: Scope, customer: CustomerRow, earlierId: st
 
 export const customerHandlers = implement(customerApi, {
   listCustomers: (scope, { owing, ...query }) =>
-    pageOfCustomers(scope.db, { ...query, ...reachOf(scope), owingOver: owing ? 0 : undefined }),
+    pageOfCustomers(scope.db, { ...query, ...reachOf(scope), owing: owing || undefined }),
 
   async createCustomer(scope, { openingDues, ...fields }) {
     const { role } = scope.actor;
-    const setsTerms = typeof fields.creditLimit === 'number' || fields.groupId || fields.priceListId;
+    const setsTerms = typeof (fields.creditLimit ?? fields.creditDays) === 'number' || fields.groupId || fields.priceListId;
     if (setsTerms && !may(role, 'customers.manage')) throw refuse.role_forbids();
     const customer = found(await scope.db.insert(customers).values(fields).returning());
     await auditPriceList(scope, customer, null);

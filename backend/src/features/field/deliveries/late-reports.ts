@@ -1,5 +1,6 @@
 // A driver with no signal may deliver an order that has meanwhile been cancelled, moved or closed. The report is kept.
 import { type DoorReport, refuseDelivery } from '@pedhi/core/api/field/deliveries';
+import { doorWay, partsWorth } from '@pedhi/core/rules/payment-parts';
 import { and, eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
@@ -28,7 +29,7 @@ async function moneyEntered(scope: MemberScope, stop: Stop, earlier: LateReportR
 async function saysTheSame(scope: MemberScope, stop: Stop, report: DoorReport): Promise<boolean> {
   return (
     report.collected === stop.collected &&
-    (report.collected === 0 || report.method === stop.method) &&
+    doorWay(report) === stop.method &&
     (await valueAccepted(scope, stop, report)) === stop.order.total - stop.refusedValue
   );
 }
@@ -50,7 +51,8 @@ export async function takeLateReport(scope: MemberScope, stop: Stop, report: Doo
   if (!late) return false;
 
   const enteredBefore = ofSameStop ? Math.min(await moneyEntered(scope, stop, earlier), report.collected) : 0;
-  const leftOut = { ...report, collected: report.collected - enteredBefore };
+  const collected = report.collected - enteredBefore;
+  const leftOut = { ...report, collected, parts: report.parts && partsWorth(report.parts, collected) };
   await takeMoney(scope, stop, leftOut, ofSameStop ? stop.assignedTo : userId);
   await scope.db.insert(lateReports).values({
     deliveryId: stop.id,

@@ -4,6 +4,7 @@ import type { Moment } from '@pedhi/core/rules/calendar';
 import { acceptedTotal, swapsAt, withRefused } from '@pedhi/core/rules/doorstep';
 import { keptQty } from '@pedhi/core/rules/kept-goods';
 import { taxModeFor } from '@pedhi/core/rules/pricing';
+import { doorParts, doorWay } from '@pedhi/core/rules/payment-parts';
 import { and, eq, not } from 'drizzle-orm';
 import { deliveries } from '../../../db/schema/deliveries.ts';
 import { payments } from '../../../db/schema/payments.ts';
@@ -50,14 +51,22 @@ export async function takeMoney(
   collectedBy: string,
 ): Promise<void> {
   const { customerId, orderId } = stop;
-  const { collected: amount, method, at } = report;
-  if (amount === 0) return;
-  const payment = await recordPayment(scope, { customerId, orderId, amount, method, collectedBy, at });
-  const keptForInvoice = payment.invoiceId ? 0 : await valueAccepted(scope, stop, report);
-  await applySurplus(scope, customerId, {
-    paymentId: payment.id,
-    amount: payment.unallocated - keptForInvoice,
-  });
+  let toHold: number | undefined;
+  for (const part of doorParts(report)) {
+    const status = part.cheque ? 'pending' : 'captured';
+    const payment = await recordPayment(scope, {
+      ...part,
+      customerId,
+      orderId,
+      status,
+      collectedBy,
+      at: report.at,
+    });
+    toHold ??= payment.invoiceId ? 0 : await valueAccepted(scope, stop, report);
+    const held = Math.min(toHold, payment.unallocated);
+    toHold -= held;
+    await applySurplus(scope, customerId, { paymentId: payment.id, amount: payment.unallocated - held });
+  }
 }
 
 /** Until its credit note, an invoice also takes the money that was meant for earlier dues. This passes that money on. */
@@ -91,7 +100,7 @@ async function swapContainers(
 
 /** Goods turned away are off the bill from now, but are not free to sell until a manager approves. */
 export async function markDelivered(scope: Scope, stop: Stop, report: DoorReport): Promise<void> {
-  const { collected, method, proofNote, refused = [] } = report;
+  const { collected, parts, proofNote, refused = [] } = report;
   const { order } = stop;
   const at = noLaterThanNow(scope, report.at);
   if (!stop.startedAt) await markStarted(scope, [stop], at, true);
@@ -110,7 +119,8 @@ export async function markDelivered(scope: Scope, stop: Stop, report: DoorReport
   await changeStops(scope, [stop], {
     status: 'delivered',
     collected,
-    method: collected > 0 ? method : null,
+    method: doorWay(report),
+    parts,
     refusedValue: order.total - (await valueAccepted(scope, stop, report)),
     proofNote,
     finishedAt: at,

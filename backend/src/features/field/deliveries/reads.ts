@@ -40,9 +40,11 @@ const ofOrder = <Value>(value: SQL): SQL<Value> =>
 
 const reportedLate = sql`array(select delivery_id from ${lateReports} where decision is null)`;
 
-/** Whether the money taken at this moment for a delivery's order has since been reversed. EXISTS would read every payment. */
-export const isReversed = (takenAt: SQL): SQL => sql`(select count(*) > 0 from ${payments}
-  where payments.order_id = deliveries.order_id and payments.at = ${takenAt} and payments.failure = 'reversed')`;
+const undone = (takenAt: SQL): SQL => sql`from ${payments} where payments.order_id = deliveries.order_id
+  and payments.at = ${takenAt} and (payments.failure = 'reversed' or (payments.cheque and payments.status = 'failed'))`;
+
+/** Whether any money taken at this moment for a delivery's order has since been reversed, or has bounced. */
+export const isReversed = (takenAt: SQL): SQL => sql`exists (select ${undone(takenAt)})`;
 
 export const summary = {
   ...getTableColumns(deliveries),
@@ -51,7 +53,9 @@ export const summary = {
   place: ofOrder<Delivery['place']>(sql`coalesce(ship_to, (select to_jsonb(own) from (
     select name, address, phone, lat, lng from ${customers} where customers.id = orders.customer_id) own))`),
   owed: owedOnOrderOf(sql`deliveries.order_id`),
-  reversed: sql<number>`case when deliveries.collected > 0 and ${isReversed(sql`deliveries.finished_at`)}
+  reversed: sql<number>`case when deliveries.method = 'split'
+    then (select least(coalesce(sum(amount), 0), deliveries.collected)::bigint ${undone(sql`deliveries.finished_at`)})
+    when deliveries.collected > 0 and ${isReversed(sql`deliveries.finished_at`)}
     then deliveries.collected else 0 end`,
   reportedLate: sql<boolean>`deliveries.id = any(${reportedLate})`,
 };
@@ -60,7 +64,8 @@ type MoneyRow = Pick<Delivery, 'collected' | 'reversed' | 'method'> & { owed: Ow
 
 /** Turns a row of `summary` into a delivery. Money that was reversed does not count as collected. */
 export function asDelivery<Row extends MoneyRow>(row: Row): Omit<Row, 'owed'> & Owed {
-  return withOwed(row.reversed > 0 ? { ...row, collected: 0, method: null } : row);
+  const collected = row.collected - row.reversed;
+  return withOwed({ ...row, collected, method: collected > 0 ? row.method : null });
 }
 
 /** Today also holds what is overdue, and what was overdue until it was finished today. */

@@ -11,6 +11,7 @@ import { implement } from '../../../http/route.ts';
 import { holderOf } from '../../billing/cash/reads.ts';
 import { listRevisions, readListPrices } from '../../selling/price-lists/price-lists.ts';
 import { schemesNotEnded } from '../../selling/schemes/schemes.ts';
+import { invoiceSettingsOf } from '../../billing/invoices/settings.ts';
 import { ownDeliveries } from '../deliveries/details.ts';
 import { routesOf } from '../routes/routes.ts';
 import { visitsBeforeHandOver, visitsOf } from '../routes/visits.ts';
@@ -79,6 +80,7 @@ export const syncHandlers = implement(syncApi, {
       vanSales: changeTo(van.sales, held.vanSales),
       duty: (sells && (await dutiesOf(scope, [userId], today)).at(-1)) || null,
       cash: await holderOf(scope, userId),
+      upiId: (await invoiceSettingsOf(scope)).upiId,
       changedOutletIds: since
         ? await changedOutlets(scope, outletsOn(routes), since, present.snapshot)
         : null,

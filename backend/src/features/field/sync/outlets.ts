@@ -10,6 +10,7 @@ import { deliveredUnbilledValue, unbilledValue } from '../../catalogue/balances/
 import { pricesFor } from '../../selling/customer-prices/customer-prices.ts';
 import { usualGoodsOf } from '../../selling/orders/usual-goods.ts';
 import { reachOf, withinReach } from '../../catalogue/customers/customers.ts';
+import { unpaidBillColumns } from '../../billing/payments/bills.ts';
 import { changedBetween, type Snapshot } from './snapshots.ts';
 
 /** Those of the outlets whose own row, or any of whose orders, was written between two snapshots. */
@@ -54,6 +55,7 @@ export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]
       customer: customers,
       deliveredUnbilled: deliveredUnbilledValue,
       unbilled: unbilledValue,
+      ...unpaidBillColumns,
       order: { id: last.id, createdAt: last.createdAt, total: last.total },
     })
     .from(customers)
@@ -73,9 +75,9 @@ export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]
     .where(and(inArray(orderLines.orderId, orderIds), sql`${orderLines.unitPrice} > 0`))
     .groupBy(orderLines.orderId);
   const linesByOrder = new Map(ordered.map(({ orderId, lines }) => [orderId, lines]));
-  return rows.map(({ customer, order, ...unbilled }) => ({
+  return rows.map(({ customer, order, ...dues }) => ({
     ...customer,
-    ...unbilled,
+    ...dues,
     ...(prices.get(customer.id) ?? { prices: {} }),
     usual: usual.get(customer.id) ?? [],
     lastOrder: order && { ...order, lines: linesByOrder.get(order.id) ?? [] },

@@ -5,6 +5,7 @@ import { documentApi } from '@pedhi/core/api/office/documents';
 import { creditNoteLines } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines } from '../../../db/schema/invoices.ts';
 import { implement } from '../../../http/route.ts';
+import { collectionSheetDocument, depositSlipDocument } from './collection-documents.ts';
 import { creditNoteDocument } from './credit-note-document.tsx';
 import { invoiceDocument } from './invoice-document.tsx';
 import { queueIfLong } from './long-documents.ts';
@@ -26,6 +27,8 @@ export const documentHandlers = implement(documentApi, {
   printReceipt: (scope, { id }) => receiptDocument(scope, id),
   printDeposit: (scope, { id, seq }) => depositDocument(scope, id, seq),
   printStatement: (scope, { id, ...period }) => statementDocument(scope, id, period),
+  printCollectionSheet: collectionSheetDocument,
+  printDepositSlip: (scope, { id }) => depositSlipDocument(scope, id),
   printPackingSlip: (scope, { id }) => packingSlipDocument(scope, id),
   printChallan: (scope, { id }) => challanDocument(scope, id),
 });

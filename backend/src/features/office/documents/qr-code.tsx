@@ -1,15 +1,9 @@
 // A QR code as inline SVG, with the quiet border that scanners need.
+import { qrDrawing } from '@pedhi/core/rules/qr-code';
 import type { VNode } from 'preact';
-import qrcode from 'qrcode';
-
-const BORDER = 4;
 
 export function QrCode({ text, label }: { text: string; label: string }): VNode {
-  const { size, data } = qrcode.create(text).modules;
-  const squares = [...data].map((dark, index) =>
-    dark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',
-  );
-  const side = size + 2 * BORDER;
+  const { side, path } = qrDrawing(text);
   return (
     <svg
       class="qr"
@@ -19,7 +13,7 @@ export function QrCode({ text, label }: { text: string; label: string }): VNode 
       shape-rendering="crispEdges"
     >
       <rect width={side} height={side} fill="#fff" />
-      <path transform={`translate(${BORDER} ${BORDER})`} d={squares.join('')} />
+      <path d={path} />
     </svg>
   );
 }

@@ -1,7 +1,7 @@
 // Receipts: for a payment, with the invoices that it went to, and for a container deposit.
 import type { Download } from '@pedhi/core/api/fields';
 import type { PaymentDetail } from '@pedhi/core/api/billing/payments';
-import { dayOf, formatTime } from '@pedhi/core/rules/calendar';
+import { dayOf, formatDay, formatTime } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
 import type { PaymentMethod, PaymentStatus } from '@pedhi/core/rules/payment-states';
 import { formatRupees } from '@pedhi/core/rules/money';
@@ -10,7 +10,7 @@ import { depositEntry } from '../../field/containers/reads.ts';
 import { buyerOf, sellerOf } from '../../billing/invoices/parties.ts';
 import { paymentDetail } from '../../billing/payments/reads.ts';
 import { printDocument } from './pages.tsx';
-import { beside, boxed, fact, label, stack, words } from './parts.tsx';
+import { beside, boxed, fact, label, present, stack, words } from './parts.tsx';
 import { partyBox, signature } from './party-parts.ts';
 import { amountColumn, totalPart } from './sale-parts.ts';
 import { table } from './table.tsx';
@@ -27,8 +27,10 @@ const MARKS: Record<PaymentStatus, string | null> = { captured: null, pending: '
 function usesOf(payment: PaymentDetail): { name: string; amount: number }[] {
   const { allocations, unallocated, held, orderNumber } = payment;
   const uses = [
-    ...allocations.map(({ invoiceNumber, amount }) => ({
-      name: invoiceNumber ? `Invoice ${invoiceNumber}` : 'Opening dues',
+    ...allocations.map(({ invoiceNumber, openingBillNumber, chargeId, amount }) => ({
+      name: invoiceNumber
+        ? `Invoice ${invoiceNumber}`
+        : present([chargeId ? 'Bounce charge' : 'Opening dues', openingBillNumber]).join(' · '),
       amount,
     })),
     { name: held ? `Order ${orderNumber}` : 'Advance', amount: unallocated },
@@ -45,6 +47,8 @@ export async function receiptDocument(scope: Scope, id: string): Promise<Downloa
     label('Details'),
     fact('Paid by', payment.cheque ? 'Cheque' : METHOD_NAMES[payment.method]),
     fact(payment.cheque ? 'Cheque number' : 'Reference', payment.reference),
+    fact('Bank', payment.chequeBank),
+    fact('Cheque date', payment.chequeDate && formatDay(payment.chequeDate)),
     fact('Time', formatTime(payment.at)),
     fact('Received by', payment.collectedByName),
   );

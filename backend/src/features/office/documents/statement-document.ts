@@ -10,6 +10,7 @@ import { holdingsOf } from '../../field/containers/holdings.ts';
 import { sellerOf } from '../../billing/invoices/parties.ts';
 import { invoiceSettingsOf } from '../../billing/invoices/settings.ts';
 import { statementOf } from '../../billing/ledger/statement.ts';
+import { withUnbilled } from '../../catalogue/balances/unbilled.ts';
 import { MANY_LINES } from './long-documents.ts';
 import { printDocument } from './pages.tsx';
 import { beside, boxed, fact, label, present, stack } from './parts.tsx';
@@ -29,6 +30,10 @@ const KIND_NAMES: Record<LedgerKind, string> = {
   payment: 'Payment',
   payment_reversed: 'Payment reversed',
   refund: 'Refund',
+  cheque_presented: 'Cheque',
+  cheque_bounced: 'Cheque bounced',
+  bounce_charge: 'Bounce charge',
+  bounce_charge_waived: 'Bounce charge waived',
 };
 
 function particularsOf({ kind, reference, cheque }: StatementLine): string {
@@ -54,6 +59,8 @@ export async function statementDocument(
   );
   if (lines.length > MANY_LINES) requireHeavyTurn(scope);
   const holdings = (await holdingsOf(scope, [customerId])).get(customerId) ?? [];
+  // It is today's figure, so an old period's statement leaves it out.
+  const unbilled = to >= scope.today ? (await withUnbilled(scope, customer)).deliveredUnbilled : 0;
   const seller = sellerOf(scope.business);
   const closingName = closing < 0 ? 'In your favour' : 'Balance due';
   const rows = [
@@ -66,6 +73,8 @@ export async function statementDocument(
     fact('Debits', formatAmount(debits)),
     fact('Credits', formatAmount(credits)),
     fact(closingName, rupees(Math.abs(closing)), 'strong'),
+    fact('Delivered, not yet billed', unbilled > 0 && formatAmount(unbilled)),
+    fact('Balance once billed', unbilled > 0 && balanceText(closing + unbilled)),
   );
   // A QR code for an old period's balance would ask for the wrong amount.
   const due = closing === customer.balance ? closing : 0;

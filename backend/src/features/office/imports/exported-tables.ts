@@ -29,7 +29,7 @@ import { moneyAccounts, moneyTransfers } from '../../../db/schema/money-accounts
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import { outletReturnLines, outletReturns } from '../../../db/schema/outlet-returns.ts';
 import { listPrices, outletGroups, priceLists } from '../../../db/schema/outlet-terms.ts';
-import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
+import { allocations, bounceCharges, depositSlips, payments, refunds } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
 import {
   purchaseBillLines,
@@ -56,6 +56,8 @@ import { supplierEmpties, supplierPayments, suppliers } from '../../../db/schema
 import { targets } from '../../../db/schema/targets.ts';
 import { duties, locationPings } from '../../../db/schema/tracking.ts';
 import { vanLoads, vanSales, vanTrips } from '../../../db/schema/van-sales.ts';
+import { openingBills } from '../../../db/schema/opening-bills.ts';
+import { customerLinks, reminders, summaryReaders } from '../../../db/schema/reminders.ts';
 
 export const EXPORTED_TABLES: PgTable[] = [
   installedApps,
@@ -99,6 +101,12 @@ export const EXPORTED_TABLES: PgTable[] = [
   payments,
   refunds,
   allocations,
+  bounceCharges,
+  depositSlips,
+  openingBills,
+  customerLinks,
+  reminders,
+  summaryReaders,
   products,
   returnRequests,
   routeRepeats,
@@ -140,6 +148,7 @@ export const EXPORTED_TABLES: PgTable[] = [
 
 /** Private links, and what identifies a shopper's browser or network. */
 export const WITHHELD_COLUMNS: PgColumn[] = [
+  customerLinks.key,
   cardLinks.url,
   cardLinks.returnUrl,
   storeOrders.cartHash,

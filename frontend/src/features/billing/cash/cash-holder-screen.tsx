@@ -16,6 +16,7 @@ import { useFormat } from '@/src/i18n/use-format';
 import { isUnsent } from '@/src/sync/entries';
 import { useCopiedWork } from '@/src/sync/use-copy';
 import { useEntries } from '@/src/sync/use-queue';
+import { holdsMoney, partsOf } from '@/src/sync/hand-in';
 import { HandoverDialog, HandoverRow } from './handover';
 
 const TABS = ['collections', 'handovers'] as const;
@@ -40,14 +41,18 @@ function HeldTile({ holder: { held, carried, lastHandoverAt } }: { holder: CashH
 
 function UnsentTile(): ReactElement | null {
   const { t } = useTranslation('cash');
-  const unsent = useEntries().filter((entry) => isUnsent(entry) && entry.money?.method === 'cash');
+  const unsent = useEntries()
+    .filter(isUnsent)
+    .filter(holdsMoney)
+    .flatMap(partsOf)
+    .filter(({ method }) => method === 'cash');
   if (unsent.length === 0) return null;
   return (
     <Tile
       icon="sync"
       tone="warning"
       label={t('unsent')}
-      value={formatRupees(sumBy(unsent, ({ amount = 0 }) => amount))}
+      value={formatRupees(sumBy(unsent, ({ amount }) => amount))}
       caption={t('unsentHint')}
     />
   );

@@ -13,14 +13,22 @@ import { DayField } from '@/src/components/form/picker-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { Text } from '@/src/components/text';
 import { today, useFormat } from '@/src/i18n/use-format';
+import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 
 /** `usualPlace` is the customer's or the order's own state, which the field follows whenever that changes. */
-export function TermsFields({ usualPlace }: { usualPlace: string | undefined }): ReactElement {
+export function TermsFields({
+  usualPlace,
+  customerId,
+}: {
+  usualPlace: string | undefined;
+  customerId: string | undefined;
+}): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const format = useFormat();
   const { business } = useMember();
   const { setValue } = useFormContext<{ placeOfSupply?: string }>();
   const settings = useRead(invoiceSettingsApi.getInvoiceSettings, {}).data;
+  const creditDays = useCustomer(customerId).data?.creditDays;
   useEffect(() => setValue('placeOfSupply', usualPlace), [setValue, usualPlace]);
   return (
     <Section title={t('details')}>
@@ -33,7 +41,10 @@ export function TermsFields({ usualPlace }: { usualPlace: string | undefined }):
           label={t('dueDate')}
           optional
           earliest={today()}
-          hint={settings && t('dueDateHint', { day: format.day(addDays(today(), settings.dueDays)) })}
+          hint={
+            settings &&
+            t('dueDateHint', { day: format.day(addDays(today(), creditDays ?? settings.dueDays)) })
+          }
         />
         <TextField name="note" label={t('common:note')} hint={t('noteHint')} optional multiline />
       </Card>

@@ -2,6 +2,7 @@
 import {
   LEDGER_VIEWS,
   ledgerApi,
+  type LedgerPart,
   type LedgerRow,
   type LedgerSummary,
   type LedgerView,
@@ -9,14 +10,16 @@ import {
 import { daysBetween } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
+import { documentApi } from '@pedhi/core/api/office/documents';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { router } from 'expo-router';
 import { useList, useRead } from '@/src/api/use-read';
 import { Badge } from '@/src/components/badge';
 import { Card } from '@/src/components/card';
 import { Chips } from '@/src/components/chips';
 import { Fact } from '@/src/components/fact';
-import { Column, Divider } from '@/src/components/layout';
+import { Column, Divider, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen, type RowLink } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
@@ -25,6 +28,9 @@ import { today } from '@/src/i18n/use-format';
 import { AgeingChart } from './ageing-chart';
 import { SIDE_TONES, sideOf } from './balance-words';
 import { UnbilledBadge } from '@/src/features/catalogue/customers/unbilled-badge';
+import { useCan } from '@/src/auth/use-session';
+import { Button } from '@/src/components/button';
+import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { StatementScreen } from './statement-screen';
 
 function Totals({ summary }: { summary: LedgerSummary }): ReactElement {
@@ -65,7 +71,7 @@ function CustomerRow({ customer, link }: { customer: LedgerRow; link: RowLink })
       subtitle={phone && formatPhone(phone)}
       amount={formatRupees(Math.abs(balance))}
       amountInk={SIDE_TONES[sideOf(balance)]}
-      amountCaption={t(`side.${sideOf(balance)}`)}
+      amountCaption={balance === 0 && deliveredUnbilled > 0 ? undefined : t(`side.${sideOf(balance)}`)}
       badges={
         (daysLate > 0 || deliveredUnbilled > 0) && (
           <>
@@ -80,15 +86,57 @@ function CustomerRow({ customer, link }: { customer: LedgerRow; link: RowLink })
   );
 }
 
-export function LedgerScreen(): ReactElement {
-  const { t } = useTranslation(['ledger', 'common']);
+function Tools(): ReactElement {
+  const { t } = useTranslation('collecting');
+  const can = useCan();
+  return (
+    <Row wrap>
+      {can(ledgerApi.getLedgerByRoute) && (
+        <Button
+          compact
+          grow
+          kind="second"
+          icon="map"
+          label={t('byRoute')}
+          onPress={() => router.push('/ledger-by-route')}
+        />
+      )}
+      <Button
+        compact
+        grow
+        icon="notifications"
+        label={t('reminders')}
+        onPress={() => router.push('/reminders')}
+      />
+    </Row>
+  );
+}
+
+export function LedgerScreen({ routeId, salespersonId }: LedgerPart): ReactElement {
+  const { t } = useTranslation(['ledger', 'collecting', 'common']);
+  const partId = routeId ?? salespersonId;
+  const parts = useRead(ledgerApi.getLedgerByRoute, {}, { enabled: !!partId }).data;
+  const part = parts?.[routeId ? 'routes' : 'salespeople'].find(({ id }) => id === partId);
   const search = useSearch();
   const [view, setView] = useState<LedgerView>();
-  const summary = useRead(ledgerApi.getLedgerSummary, {}).data;
+  const summary = useRead(ledgerApi.getLedgerSummary, {}, { enabled: !partId }).data;
   const views = LEDGER_VIEWS.map((value) => ({ value, label: t(`view.${value}`) }));
   return (
     <ListScreen
       title={t('title')}
+      subtitle={part && `${part.name} · ${formatRupees(part.owed)}`}
+      footer={
+        partId ? (
+          <ShareDocumentButton
+            icon="print"
+            document={documentApi.printCollectionSheet}
+            input={{ routeId, salespersonId }}
+            label={t('collecting:collectionSheet')}
+          />
+        ) : (
+          <Tools />
+        )
+      }
       search={search}
       searchPlaceholder={t('search')}
       filters={
@@ -100,8 +148,8 @@ export function LedgerScreen(): ReactElement {
           onChange={setView}
         />
       }
-      header={summary && !view && !search.q && <Totals summary={summary} />}
-      list={useList(ledgerApi.listLedger, { q: search.q, view })}
+      header={summary && !partId && !view && !search.q && <Totals summary={summary} />}
+      list={useList(ledgerApi.listLedger, { q: search.q, view, routeId, salespersonId })}
       filtered={!!view}
       empty={{ icon: 'book', title: t('none'), hint: t('noneHint') }}
       detail={{ href: (id) => `/statement/${id}`, Screen: StatementScreen }}

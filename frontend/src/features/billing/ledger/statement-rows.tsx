@@ -26,6 +26,10 @@ function addressOf({ kind, recordId }: StatementLine, customerId: string): strin
     credit_note: `/credit-note/${recordId}`,
     payment: `/payment/${recordId}`,
     payment_reversed: `/payment/${recordId}`,
+    cheque_presented: `/payment/${recordId}`,
+    cheque_bounced: `/payment/${recordId}`,
+    bounce_charge: `/payment/${recordId}`,
+    bounce_charge_waived: `/payment/${recordId}`,
     refund: `/refunds?customerId=${customerId}`,
   };
   return addresses[kind];

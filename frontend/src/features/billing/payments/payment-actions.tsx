@@ -65,8 +65,7 @@ function UndoButton({ payment, action }: Props & { action: 'fail' | 'reverse' })
   const { t } = useTranslation('payments');
   const write = useWrite();
   const [asking, setAsking] = useState(false);
-  const atTheBank =
-    payment.method === 'cash' ? [] : [t(payment.cheque ? 'reason.bounced' : 'reason.missing')];
+  const atTheBank = payment.method === 'cash' || payment.cheque ? [] : [t('reason.missing')];
   return (
     <>
       <Button grow kind="danger" label={t(action)} onPress={() => setAsking(true)} />

@@ -22,6 +22,7 @@ import { InvoiceField } from './invoice-field';
 interface Asked {
   customerId?: string;
   invoiceId?: string | null;
+  billIds?: string[];
   amount?: number | null;
 }
 
@@ -78,7 +79,10 @@ export function PayerFields({ outstanding }: { outstanding: Outstanding }): Reac
       <CustomerField
         name="customerId"
         hint={customer && balanceText(customer)}
-        onPick={() => setValue('invoiceId', null)}
+        onPick={() => {
+          setValue('invoiceId', null);
+          setValue('billIds', undefined);
+        }}
       />
       {!!customerId && can(invoiceApi.listInvoices) && (
         <InvoiceField
@@ -104,22 +108,26 @@ interface AmountFieldProps {
 
 /**
  * Offers the `full` amount in one tap, and with `prefill` fills it in. An amount that came from here is dropped when
- * another customer or invoice is chosen. A typed one stays.
+ * another customer, invoice or bill is chosen. A typed one stays.
  */
 export function AmountField({ full, prefill, upTo = Infinity, autoFocus }: AmountFieldProps): ReactElement {
   const { t } = useTranslation(['payments', 'common']);
   const { control, setValue, getValues } = useFormContext<Asked>();
-  const [amount, customerId, invoiceId] = useWatch({ control, name: ['amount', 'customerId', 'invoiceId'] });
+  const [amount, customerId, invoiceId, billIds] = useWatch({
+    control,
+    name: ['amount', 'customerId', 'invoiceId', 'billIds'],
+  });
+  const bills = billIds?.join();
   const offered = useRef<number>(undefined);
   useEffect(() => {
     if (offered.current && getValues('amount') === offered.current) setValue('amount', null);
-  }, [customerId, invoiceId, getValues, setValue]);
+  }, [customerId, invoiceId, bills, getValues, setValue]);
   useEffect(() => {
     const current = getValues('amount');
     if (!prefill || !full || (typeof current === 'number' && current !== offered.current)) return;
     offered.current = Math.min(full, upTo);
     setValue('amount', offered.current);
-  }, [prefill, full, upTo, customerId, invoiceId, getValues, setValue]);
+  }, [prefill, full, upTo, customerId, invoiceId, bills, getValues, setValue]);
 
   function takeFull(): void {
     offered.current = full;

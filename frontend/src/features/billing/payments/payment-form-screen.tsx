@@ -4,7 +4,8 @@ import { newPayment, paymentApi } from '@pedhi/core/api/billing/payments';
 import { problem } from '@pedhi/core/api/problems';
 import { addMinutes, startOfDay } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { DIRECT_METHODS } from '@pedhi/core/rules/payment-states';
+import { totalOf } from '@pedhi/core/rules/allocation';
+import { DOOR_WAYS } from '@pedhi/core/rules/payment-parts';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -27,25 +28,35 @@ import { BankAccountField } from './bank-account-field';
 import { AmountField, ExcessWarning, PayerFields, ReferenceField, useOutstanding } from './payment-fields';
 import { PendingPayments } from './pending-payments';
 import { useSavePayment } from './use-save-payment';
+import { BillsField, useUnpaidBills } from './unpaid-bills';
+import { WayFields } from './way-fields';
+import { fromParts, splitFits, toParts, wayFields } from './ways';
 
 const NOON_MINUTES = 12 * 60;
 
 /** A cheque is a choice of its own here, and a bank payment to the server. */
-const WAYS = [...DIRECT_METHODS, 'cheque', 'card_link'] as const;
+const WAYS = [...DOOR_WAYS, 'card_link'] as const;
 
-const paymentForm = newPayment.omit({ method: true, cheque: true }).extend({
-  way: z.enum(WAYS),
-  day: field.day.refine((day) => day <= today(), problem(words.notInFuture)),
-});
+const paymentForm = newPayment
+  .omit({ method: true, cheque: true, parts: true })
+  .extend({
+    ...wayFields.shape,
+    way: z.enum(WAYS),
+    day: field.day.refine((day) => day <= today(), problem(words.notInFuture)),
+  })
+  .check(splitFits('amount'));
 
 function toPayment(
-  { way, day, reference, at, ...payment }: z.output<typeof paymentForm>,
+  values: z.output<typeof paymentForm>,
   openedOn: string | undefined,
 ): z.output<typeof newPayment> {
+  const { way, day, at, billIds, reference, chequeBank, chequeDate, byUpi, byCheque, ...payment } = values;
+  const parts = toParts(values, payment.amount);
+  const [first] = parts;
   return {
     ...payment,
-    ...(way === 'cheque' ? { method: 'bank', cheque: true } : { method: way }),
-    reference: way === 'cash' || way === 'card_link' ? undefined : reference,
+    ...(parts.length > 1 ? { method: 'cash', parts } : (first ?? { method: 'card_link' })),
+    billIds: first && !payment.invoiceId ? billIds : undefined,
     at: day === openedOn ? at : addMinutes(startOfDay(day), NOON_MINUTES),
   };
 }
@@ -53,6 +64,8 @@ function toPayment(
 interface Params {
   customerId?: string;
   invoiceId?: string;
+  /** The unpaid bill to start with ticked. */
+  billId?: string;
   /** In paise: what the link that this one follows had asked for. */
   upTo?: string;
   /** The reversed payment whose cash this enters again. */
@@ -64,6 +77,7 @@ interface Params {
 function PaymentForm({
   customerId,
   invoiceId,
+  billId,
   upTo,
   reentryOf,
   mend,
@@ -78,9 +92,12 @@ function PaymentForm({
   const form = useSchemaForm(paymentForm, {
     customerId,
     invoiceId,
+    billIds: billId ? [billId] : undefined,
     reentryOf,
+    chequeDate: today(),
     ...refused,
     way: refused?.cheque ? 'cheque' : (refused?.method ?? way),
+    ...(refused?.parts && fromParts(refused.parts)),
     day: today(),
   });
   const [saving, setSaving] = useState(false);
@@ -88,10 +105,15 @@ function PaymentForm({
   const changed = form.formState.dirtyFields;
   const outstanding = useOutstanding(typed);
   const isLink = typed.way === 'card_link';
+  const unpaid = useUnpaidBills(typed.customerId);
+  const choosesBills = !typed.invoiceId && !isLink;
+  const onChosenBills = choosesBills
+    ? totalOf(unpaid.bills.filter(({ id }) => typed.billIds?.includes(id)))
+    : 0;
   const sameAsBefore = typed.customerId === customerId && (typed.invoiceId ?? undefined) === invoiceId;
   const { invoice } = outstanding;
   const beforeInvoice = invoice && typed.day && typed.day < invoice.issuedOn;
-  const atTheCounter = !!customerId && !can('payments.manage');
+  const atTheCounter = !!customerId && !billId && !can('payments.manage');
   // While a payment is being saved, the balance may already count it.
   const excess = saving ? 0 : outstanding.excess;
   // A refused payment is money already taken, so correcting it cannot turn it into a card link.
@@ -123,10 +145,11 @@ function PaymentForm({
     >
       <PayerFields outstanding={outstanding} />
       {!!typed.customerId && !saving && <PendingPayments customerId={typed.customerId} />}
+      {choosesBills && !saving && <BillsField unpaid={unpaid} folded={can('payments.manage')} />}
       <Card>
         <AmountField
-          full={outstanding.due}
-          prefill={!!typed.invoiceId || isLink || outstanding.withCarrier > 0}
+          full={onChosenBills || outstanding.due}
+          prefill={!!typed.invoiceId || onChosenBills > 0 || isLink || outstanding.withCarrier > 0}
           upTo={sameAsBefore ? Number(upTo) || undefined : undefined}
           autoFocus={atTheCounter}
         />
@@ -135,7 +158,7 @@ function PaymentForm({
           label={t('method')}
           options={ways.map((value) => ({
             value,
-            label: t(value === 'cheque' ? value : `common:method.${value}`),
+            label: t(`common:method.${value}`),
           }))}
         />
         {isLink ? (
@@ -143,7 +166,8 @@ function PaymentForm({
         ) : (
           <>
             {typed.way !== 'cash' && <BankAccountField />}
-            {typed.way !== 'cash' && <ReferenceField cheque={typed.way === 'cheque'} />}
+            <WayFields total={typed.amount ?? 0} payer={outstanding.customer?.name ?? ''} />
+            {(typed.way === 'upi' || typed.way === 'bank') && <ReferenceField />}
             {can('payments.manage') && (
               <DayField
                 name="day"

@@ -1,5 +1,6 @@
 // How a payment and its state read in a list.
 import type { ListedPayment, Payment } from '@pedhi/core/api/billing/payments';
+import { chequeStage } from '@pedhi/core/rules/cheques';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { PaymentMethod, PaymentStatus } from '@pedhi/core/rules/payment-states';
 import type { ReactElement } from 'react';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/src/components/badge';
 import type { IconName } from '@/src/components/icon';
 import { ListRow, type ListRowProps } from '@/src/components/list-row';
-import { useFormat } from '@/src/i18n/use-format';
+import { today, useFormat } from '@/src/i18n/use-format';
 import type { Tone } from '@/src/theme/tokens';
 
 export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
@@ -20,12 +21,25 @@ export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
 const TONES: Record<PaymentStatus, Tone> = { pending: 'warning', captured: 'accent', failed: 'danger' };
 
 export function PaymentBadges({ payment }: { payment: Payment }): ReactElement {
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation(['payments', 'collecting']);
+  const stage = payment.cheque && chequeStage(payment, today());
   const { status, failure, handedIn, unallocated, held, refundDue } = payment;
   const unused = held ? 'badge.held' : refundDue ? 'badge.refundDue' : 'badge.advance';
   return (
     <>
-      <Badge label={t(failure ? `failure.${failure}` : `status.${status}`)} tone={TONES[status]} />
+      <Badge
+        label={t(
+          stage === 'bounced'
+            ? 'collecting:stage.bounced'
+            : failure
+              ? `failure.${failure}`
+              : `status.${status}`,
+        )}
+        tone={TONES[status]}
+      />
+      {(stage === 'post_dated' || stage === 'deposited') && (
+        <Badge label={t(`collecting:stage.${stage}`)} tone="info" />
+      )}
       {handedIn && status === 'pending' && <Badge label={t('badge.handedIn')} tone="violet" />}
       {unallocated > 0 && (
         <Badge
@@ -37,9 +51,20 @@ export function PaymentBadges({ payment }: { payment: Payment }): ReactElement {
   );
 }
 
-export function useMethodName(): (payment: { method: PaymentMethod; cheque?: boolean }) => string {
-  const { t } = useTranslation(['payments', 'common']);
-  return ({ method, cheque }) => t(cheque ? 'cheque' : `common:method.${method}`);
+interface Way {
+  method: PaymentMethod;
+  cheque?: boolean;
+}
+
+export function useMethodName(): (payment: Way & { parts?: unknown[] }) => string {
+  const { t } = useTranslation('common');
+  return ({ method, cheque, parts }) => t(`method.${parts ? 'split' : cheque ? 'cheque' : method}`);
+}
+
+/** "Cash ₹200 + UPI ₹300". */
+export function usePartsText(): (parts: (Way & { amount: number })[]) => string {
+  const methodName = useMethodName();
+  return (parts) => parts.map((part) => `${methodName(part)} ${formatRupees(part.amount)}`).join(' + ');
 }
 
 export function usePaymentRow(): (payment: ListedPayment) => ListRowProps {

@@ -16,13 +16,14 @@ import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { OpenCardLink } from '@/src/features/billing/card-links/open-card-link';
 import { useFormat } from '@/src/i18n/use-format';
+import { ChequeActions } from './cheque-actions';
 import { PaymentActions, useNextAction } from './payment-actions';
 import { PaymentBadges, useMethodName } from './payment-row';
 import { PaymentUses } from './payment-uses';
 import { QueuedPaymentScreen, useQueuedPayments } from './queued-payments';
 
 function Summary({ payment }: { payment: PaymentDetail }): ReactElement {
-  const { t } = useTranslation(['payments', 'common']);
+  const { t } = useTranslation(['payments', 'collecting', 'common']);
   const format = useFormat();
   const methodName = useMethodName();
   return (
@@ -36,13 +37,26 @@ function Summary({ payment }: { payment: PaymentDetail }): ReactElement {
       <Fact label={t('common:date')} value={format.moment(payment.at)} />
       {!!payment.decidedAt && payment.decidedAt !== payment.at && (
         <Fact
-          label={t(payment.failure ? `failure.${payment.failure}` : 'settledAt')}
+          label={t(
+            payment.bouncedAt
+              ? 'collecting:stage.bounced'
+              : payment.failure
+                ? `failure.${payment.failure}`
+                : 'settledAt',
+          )}
           value={format.moment(payment.decidedAt)}
         />
       )}
       {!!payment.gatewayRef && <Fact label={t('gatewayRef')} value={payment.gatewayRef} />}
       {!!payment.reference && (
         <Fact label={t(payment.cheque ? 'chequeNumber' : 'reference')} value={payment.reference} />
+      )}
+      {!!payment.chequeBank && <Fact label={t('collecting:chequeBank')} value={payment.chequeBank} />}
+      {!!payment.chequeDate && (
+        <Fact label={t('collecting:chequeDate')} value={format.day(payment.chequeDate)} />
+      )}
+      {payment.bounceCharge > 0 && (
+        <Fact label={t('collecting:charge')} value={formatRupees(payment.bounceCharge)} />
       )}
       {!!payment.collectedByName && (
         <Fact
@@ -92,13 +106,19 @@ function RelatedRecords({ payment }: { payment: PaymentDetail }): ReactElement {
 
 /** Why the money is not in the books. */
 function Explanation({ payment }: { payment: PaymentDetail }): ReactElement | null {
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation(['payments', 'collecting']);
   const { status, failure, failReason, link, handedIn, cheque } = payment;
   if (status === 'captured') return null;
   if (link && link.reportedAmount !== null)
     return <Notice tone="danger" message={t('wrongAmount', { amount: formatRupees(link.reportedAmount) })} />;
   if (failure)
-    return <Notice tone="danger" title={failReason ?? undefined} message={t(`failure.${failure}.hint`)} />;
+    return (
+      <Notice
+        tone="danger"
+        title={failReason ?? undefined}
+        message={t(payment.bouncedAt ? 'collecting:bouncedHint' : `failure.${failure}.hint`)}
+      />
+    );
   if (link) return <OpenCardLink link={link} />;
   return (
     <Notice
@@ -119,6 +139,7 @@ function SavedPaymentScreen({ id }: { id: string }): ReactElement {
           <Explanation payment={payment} />
           <RelatedRecords payment={payment} />
           {payment.status === 'captured' && <PaymentUses payment={payment} />}
+          {payment.cheque && <ChequeActions payment={payment} />}
           <PaymentActions payment={payment} />
         </>
       )}

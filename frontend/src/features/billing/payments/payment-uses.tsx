@@ -9,20 +9,26 @@ import { Section } from '@/src/components/card';
 import { ListRow } from '@/src/components/list-row';
 
 export function PaymentUses({ payment }: { payment: PaymentDetail }): ReactElement {
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation(['payments', 'collecting']);
   const opensInvoices = useCan()('invoices.manage');
   const unused = payment.held ? 'held' : payment.refundDue ? 'refundDue' : 'advance';
   return (
     <Section title={t('uses')}>
-      {payment.allocations.map(({ invoiceId, invoiceNumber, refundId, amount }) => (
-        <ListRow
-          key={invoiceId ?? refundId ?? 'opening'}
-          icon={invoiceId ? 'receipt' : refundId ? 'return-up-back' : 'book'}
-          title={invoiceNumber ?? t(refundId ? 'refunded' : 'openingDues')}
-          amount={formatRupees(amount)}
-          onPress={invoiceId && opensInvoices ? () => router.push(`/invoice/${invoiceId}`) : undefined}
-        />
-      ))}
+      {payment.allocations.map(
+        ({ invoiceId, invoiceNumber, refundId, chargeId, openingBillNumber, amount }) => (
+          <ListRow
+            key={invoiceId ?? refundId ?? chargeId ?? openingBillNumber ?? 'opening'}
+            icon={invoiceId ? 'receipt' : refundId ? 'return-up-back' : 'book'}
+            title={
+              invoiceNumber ??
+              openingBillNumber ??
+              t(refundId ? 'refunded' : chargeId ? 'collecting:charge' : 'openingDues')
+            }
+            amount={formatRupees(amount)}
+            onPress={invoiceId && opensInvoices ? () => router.push(`/invoice/${invoiceId}`) : undefined}
+          />
+        ),
+      )}
       {payment.unallocated > 0 && (
         <ListRow
           icon="hourglass"

@@ -17,7 +17,7 @@ import { PaymentScreen } from './payment-screen';
 import { type QueuedPayment, useQueuedPayments } from './queued-payments';
 
 export function PaymentsScreen(params: { status?: string; customerId?: string }): ReactElement {
-  const { t } = useTranslation(['payments', 'common']);
+  const { t } = useTranslation(['payments', 'collecting', 'common']);
   const can = useCan();
   const { customerId } = params;
   const status = PAYMENT_FILTERS.find((known) => known === params.status);
@@ -40,6 +40,7 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
   );
   const options = [
     { value: undefined, label: t('common:all') },
+    ...(can('payments.manage') ? [{ value: 'cheques', label: t('collecting:cheques') }] : []),
     ...filters.map((value) => ({ value, label: t(`status.${value}`) })),
     ...(can('payments.manage') ? [{ value: 'refunds', label: t('refunds') }] : []),
   ];
@@ -67,7 +68,9 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
           onChange={(chosen) =>
             chosen === 'refunds'
               ? router.push({ pathname: '/refunds', params: { customerId } })
-              : router.setParams({ status: chosen })
+              : chosen === 'cheques'
+                ? router.push('/cheques')
+                : router.setParams({ status: chosen })
           }
         />
       }

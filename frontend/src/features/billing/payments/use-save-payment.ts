@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
 import { useCan } from '@/src/auth/use-session';
 import { useQueuedWrite } from '@/src/sync/use-queue';
-import { useMethodName } from './payment-row';
+import { useMethodName, usePartsText } from './payment-row';
 
 /** Gives null while the payment is only on this phone. `replaces` is the queue's entry that it mends. */
 type SavePayment = (
@@ -20,6 +20,7 @@ export function useSavePayment(): SavePayment {
   const write = useWrite();
   const queue = useQueuedWrite();
   const methodName = useMethodName();
+  const partsText = usePartsText();
   return (payment, { customerName, replaces }) => {
     const { customerId, amount, method } = payment;
     if (atTheOffice || method === 'card_link') return write(paymentApi.createPayment, payment);
@@ -31,6 +32,7 @@ export function useSavePayment(): SavePayment {
         title: t('queued.title', { method: methodName(payment) }),
         subtitle: customerName,
         amount,
+        details: payment.parts && partsText(payment.parts),
         money: { customerId, method },
         dependsOn: [customerId],
         mendHref: '/payment/new',

@@ -1,4 +1,4 @@
-// A customer's opening dues and credit limit, each for those who may set it.
+// A customer's opening dues, terms of credit and email, each for those who may set it.
 import { parseRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
 import { Chips } from '@/src/components/chips';
-import { MoneyField } from '@/src/components/form/number-fields';
+import { MoneyField, NumberField } from '@/src/components/form/number-fields';
+import { TextField } from '@/src/components/form/text-field';
 import { Column } from '@/src/components/layout';
 
 /** A phone's number pad has no minus sign, so the direction is a choice of its own. */
@@ -53,17 +54,32 @@ export function AccountFields(): ReactElement | null {
   const { t } = useTranslation('customers');
   const can = useCan();
   const setsDues = can('payments.manage');
-  const setsLimit = useMember().business.tradeFeatures.includes('credit_limits') && can('customers.manage');
-  if (!setsDues && !setsLimit) return null;
+  const setsLimit = useMember().business.tradeFeatures.includes('credit_limits');
+  if (!can('customers.manage')) return null;
   return (
     <Section title={t('account')}>
       <Card>
         {setsDues && (
           <OpeningDuesField sides={[t('theyOwe'), t('theyPaidAhead')]} hint={t('openingDuesHint')} />
         )}
+        <NumberField
+          name="creditDays"
+          label={t('creditDays')}
+          hint={t('creditDaysHint')}
+          optional
+          inputMode="numeric"
+        />
         {setsLimit && (
           <MoneyField name="creditLimit" label={t('creditLimit')} hint={t('creditLimitHint')} optional />
         )}
+        <TextField
+          name="email"
+          label={t('email')}
+          hint={t('emailHint')}
+          optional
+          inputMode="email"
+          autoCapitalize="none"
+        />
       </Card>
     </Section>
   );

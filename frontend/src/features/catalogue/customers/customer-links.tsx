@@ -62,6 +62,18 @@ export function CustomerRecords({ customer }: { customer: Customer }): ReactElem
     { shown: can('invoices.manage'), icon: 'receipt', label: t('invoices'), href: `/invoices${query}` },
     { shown: can('payments.collect'), icon: 'wallet', label: t('payments'), href: `/payments${query}` },
     {
+      shown: can('payments.manage'),
+      icon: 'link',
+      label: t('linkAndReminders'),
+      href: `/reminder/${customer.id}`,
+    },
+    {
+      shown: isOutlet && can('payments.manage'),
+      icon: 'time',
+      label: t('openingBills'),
+      href: `/customer/${customer.id}/opening-bills`,
+    },
+    {
       shown: can('invoices.manage') && can(TAKES_ORDERS) && !customer.archived,
       icon: 'document-text',
       label: t('new.invoice'),

@@ -44,9 +44,13 @@ function Identity({ customer }: { customer: KnownCustomer }): ReactElement {
       </Row>
       <Divider />
       <Fact label={t('common:phone')} value={phone && formatPhone(phone)} />
+      {!!customer.email && <Fact label={t('email')} value={customer.email} />}
       <Fact label={t('common:address')} value={customer.address} />
       <Fact label={t('common:state')} value={format.state(customer.stateCode)} />
       <Fact label={t('common:gstin')} value={customer.gstin ?? t('unregistered')} />
+      {typeof customer.creditDays === 'number' && (
+        <Fact label={t('creditDays')} value={String(customer.creditDays)} />
+      )}
       {lat !== null && lng !== null && (
         <Fact label={t('pin')} value={`${lat.toFixed(5)}, ${lng.toFixed(5)}`} />
       )}

@@ -19,7 +19,7 @@ export interface CustomerQuery {
   archived?: boolean;
 }
 
-const owes = ({ balance }: Customer): boolean => balance > 0;
+const owes = ({ balance, deliveredUnbilled = 0 }: Customer): boolean => balance + deliveredUnbilled > 0;
 
 export function useCustomers(query: CustomerQuery): ListRead<KnownCustomer> {
   const copied = useCopiedOutlets({ q: query.q, where: query.owing ? owes : undefined });

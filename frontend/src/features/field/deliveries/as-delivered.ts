@@ -4,6 +4,7 @@ import type { DeliveryDetail, Swap } from '@pedhi/core/api/field/delivery-record
 import type { Moment } from '@pedhi/core/rules/calendar';
 import { acceptedTotal, swapsAt, withRefused } from '@pedhi/core/rules/doorstep';
 import { duesAfter, paidToAccount } from '@pedhi/core/rules/owed';
+import { creditedAtOnce, doorParts, doorWay } from '@pedhi/core/rules/payment-parts';
 
 /** A delivery as it shows while its outcome waits in the queue. */
 export type Reported = DeliveryDetail & { paidToAccount?: number };
@@ -25,23 +26,25 @@ export function lessRefused(delivery: DeliveryDetail, refused: DoorReport['refus
 }
 
 export function asDelivered(delivery: DeliveryDetail, report: DoorReport & { at: Moment }): Reported {
-  const { collected, method, proofNote = null, at } = report;
+  const { collected, parts, proofNote = null, at } = report;
   const accepted = lessRefused(delivery, report.refused);
   const swaps = swapsAt(accepted.lines, report.swaps);
-  const surplus = Math.max(collected - accepted.amountDue, 0);
+  const credited = creditedAtOnce(doorParts(report));
+  const surplus = Math.max(credited - accepted.amountDue, 0);
   return {
     ...accepted,
     status: 'delivered',
     collected,
-    method: collected > 0 ? method : null,
+    method: doorWay(report),
+    parts,
     proofNote,
     startedAt: delivery.startedAt ?? at,
     finishedAt: at,
-    amountDue: Math.max(accepted.amountDue - collected, 0),
+    amountDue: Math.max(accepted.amountDue - credited, 0),
     earlierDues: Math.max(delivery.earlierDues - surplus, 0),
     swaps,
     containers: afterSwaps(delivery, swaps),
-    paidToAccount: paidToAccount(accepted, collected),
+    paidToAccount: paidToAccount(accepted, credited),
   };
 }
 

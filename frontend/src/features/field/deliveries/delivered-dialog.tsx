@@ -1,12 +1,13 @@
 // Marks a delivery delivered: the goods accepted, the empties, the money taken and a note of proof.
-import { deliveryApi, type DoorReport, refuseDelivery } from '@pedhi/core/api/field/deliveries';
+import { type DoorReport, refuseDelivery } from '@pedhi/core/api/field/deliveries';
 import type { DeliveryDetail } from '@pedhi/core/api/field/delivery-records';
-import { DOOR_METHODS } from '@pedhi/core/rules/delivery-states';
 import { usualCounts } from '@pedhi/core/rules/doorstep';
 import { formatRupees } from '@pedhi/core/rules/money';
+import * as field from '@pedhi/core/api/fields';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { Refused } from '@/src/api/client';
 import { Chip } from '@/src/components/chips';
 import { ChoiceField, Switch } from '@/src/components/form/choice-fields';
@@ -15,11 +16,30 @@ import { MoneyField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Divider, Row } from '@/src/components/layout';
-import { useLanguage } from '@/src/i18n/use-format';
+import { today, useLanguage } from '@/src/i18n/use-format';
+import { WayFields } from '@/src/features/billing/payments/way-fields';
+import { splitFits, toParts, wayFields } from '@/src/features/billing/payments/ways';
 import { AcceptedGoods } from './accepted-goods';
 import { lessRefused } from './as-delivered';
 import { ContainerCounts, type Counting } from './container-counts';
 import { useOutcomes } from './use-outcomes';
+
+const WAYS = ['cash', 'upi', 'cheque', 'split'] as const;
+
+const doorForm = wayFields
+  .extend({ collected: field.paise, way: z.enum(WAYS), proofNote: field.note })
+  .check(splitFits('collected'));
+
+function toReport(values: z.output<typeof doorForm>): DoorReport {
+  const { collected, way, proofNote } = values;
+  if (way === 'cash' || way === 'upi') return { collected, method: way, proofNote };
+  return {
+    collected,
+    method: 'cash',
+    parts: collected > 0 ? toParts(values, collected) : undefined,
+    proofNote,
+  };
+}
 
 interface DeliveredDialogProps {
   delivery: DeliveryDetail;
@@ -32,10 +52,10 @@ export function DeliveredDialog({ delivery, counting, onDone, onClose }: Deliver
   const { t } = useTranslation(['deliveries', 'common']);
   const language = useLanguage();
   const { deliver } = useOutcomes(onDone);
-  const form = useSchemaForm(deliveryApi.deliver.input, {
-    id: delivery.id,
+  const form = useSchemaForm(doorForm, {
     collected: delivery.amountDue,
-    method: 'cash',
+    way: 'cash',
+    chequeDate: today(),
   });
   const collected = useWatch({ control: form.control, name: 'collected' });
   const [refused, setRefused] = useState<DoorReport['refused']>();
@@ -50,11 +70,11 @@ export function DeliveredDialog({ delivery, counting, onDone, onClose }: Deliver
       form.setValue('collected', collected - due + lessRefused(delivery, goods).amountDue);
   }
 
-  function submit(report: DoorReport): Promise<void> {
+  function submit(values: z.output<typeof doorForm>): Promise<void> {
     // Said here, because with no signal the server would say it only hours later.
     if (accepted.lines.every(({ qty, refusedQty }) => refusedQty === qty))
       throw new Refused(400, refuseDelivery.nothing_accepted().toBody(language));
-    return deliver(delivery, { ...report, refused, swaps: usualCounts(accepted, counting.counts) });
+    return deliver(delivery, { ...toReport(values), refused, swaps: usualCounts(accepted, counting.counts) });
   }
 
   const amountChip = (label: string, amount: number): ReactElement => (
@@ -92,11 +112,14 @@ export function DeliveredDialog({ delivery, counting, onDone, onClose }: Deliver
         </Row>
       )}
       {collected > 0 && (
-        <ChoiceField
-          name="method"
-          label={t('paidBy')}
-          options={DOOR_METHODS.map((value) => ({ value, label: t(`common:method.${value}`) }))}
-        />
+        <>
+          <ChoiceField
+            name="way"
+            label={t('paidBy')}
+            options={WAYS.map((value) => ({ value, label: t(`common:method.${value}`) }))}
+          />
+          <WayFields total={collected} payer={`${delivery.orderNumber} ${delivery.place.name}`} />
+        </>
       )}
       <TextField name="proofNote" label={t('proofNote')} hint={t('proofExample')} optional />
     </FormDialog>

@@ -16,6 +16,7 @@ import { Tile, Tiles } from '@/src/components/tile';
 import { usePacks } from '@/src/components/use-packs';
 import { MapButton } from '@/src/features/catalogue/customers/map-button';
 import { useFormat } from '@/src/i18n/use-format';
+import { usePartsText } from '@/src/features/billing/payments/payment-row';
 import { DeliveryBadges } from './delivery-row';
 
 interface Props {
@@ -54,7 +55,8 @@ export function PlaceCard({ delivery }: Props): ReactElement {
 
 export function MoneyTiles({ delivery }: Props): ReactElement {
   const { t } = useTranslation(['deliveries', 'common']);
-  const { orderTotal, refusedValue, amountDue, earlierDues, collected, reversed, method } = delivery;
+  const { orderTotal, refusedValue, amountDue, earlierDues, collected, reversed, method, parts } = delivery;
+  const partsText = usePartsText();
   const paidOtherwise = orderTotal - refusedValue - collected - amountDue;
   return (
     <Tiles>
@@ -63,7 +65,13 @@ export function MoneyTiles({ delivery }: Props): ReactElement {
           tone={method ? 'accent' : undefined}
           label={t('collected')}
           value={formatRupees(collected)}
-          caption={method ? t(`common:method.${method}`) : t(reversed > 0 ? 'reversed' : 'onCredit')}
+          caption={
+            method === 'split' && parts && reversed === 0
+              ? partsText(parts)
+              : method
+                ? t(`common:method.${method}`)
+                : t(reversed > 0 ? 'reversed' : 'onCredit')
+          }
         />
       )}
       <Tile

@@ -17,7 +17,7 @@ import { OrderRow } from '@/src/features/selling/orders/order-row';
 import { today } from '@/src/i18n/use-format';
 import { AssignmentDialog } from './assignment-fields';
 import { TakenByChips, takerOf } from './taken-by-chips';
-import { useChoice } from './use-choice';
+import { useChoice } from '@/src/components/use-choice';
 
 export function DispatchScreen(): ReactElement {
   const { t } = useTranslation('deliveries');

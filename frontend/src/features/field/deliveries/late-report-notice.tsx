@@ -3,6 +3,7 @@ import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import type { DeliveryDetail, LateReport } from '@pedhi/core/api/field/delivery-records';
 import { swapsAt, withRefused } from '@pedhi/core/rules/doorstep';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { doorWay } from '@pedhi/core/rules/payment-parts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
@@ -25,7 +26,7 @@ export function LateReportNotice({
   const can = useCan();
   const write = useWrite();
   const { id, orderStatus } = delivery;
-  const { reporterName, at, collected, method, proofNote, reversed, enteredBefore } = report;
+  const { reporterName, at, collected, proofNote, reversed, enteredBefore } = report;
   const money = reversed ? 'late.reversed' : enteredBefore > 0 ? 'late.enteredBefore' : 'late.money';
   // A report that an earlier release saved on the phone names no goods.
   const lines = withRefused(delivery.lines, report.refused ?? []);
@@ -51,7 +52,7 @@ export function LateReportNotice({
           ? t(money, {
               amount: formatRupees(collected),
               entered: formatRupees(enteredBefore ?? 0),
-              method: t(`common:method.${method}`),
+              method: t(`common:method.${doorWay(report) ?? report.method}`),
             })
           : t('late.noMoney')
       }

@@ -12,7 +12,7 @@ import { ConfirmButton } from '@/src/components/confirm-dialog';
 import { Row } from '@/src/components/layout';
 import { RefusedNotice } from '@/src/components/refused-notice';
 import { useToast } from '@/src/components/toast';
-import { type Choice, useChoice } from './use-choice';
+import { type Choice, useChoice } from '@/src/components/use-choice';
 
 interface ApproveMany {
   header: ReactElement | false;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/src/components/toast';
 import { useFormat } from '@/src/i18n/use-format';
 import { useQueuedWrite } from '@/src/sync/use-queue';
+import { usePartsText } from '@/src/features/billing/payments/payment-row';
 import { asDelivered } from './as-delivered';
 
 interface Outcomes {
@@ -18,11 +19,13 @@ export function useOutcomes(onDone?: () => void): Outcomes {
   const { t } = useTranslation(['deliveries', 'containers', 'common']);
   const format = useFormat();
   const queue = useQueuedWrite();
+  const partsText = usePartsText();
   const toast = useToast();
 
   function detailsOf({
     orderNumber,
     method,
+    parts,
     lines,
     swaps,
     containers,
@@ -45,7 +48,7 @@ export function useOutcomes(onDone?: () => void): Outcomes {
       ...swapped,
       proofNote,
       failReason,
-      method && t(`common:method.${method}`),
+      parts ? partsText(parts) : method && t(`common:method.${method}`),
     ]
       .filter(Boolean)
       .join('\n');

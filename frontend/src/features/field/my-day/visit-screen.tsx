@@ -3,6 +3,7 @@ import { dayOf, formatTime } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { hasPin } from '@pedhi/core/rules/tracking';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
@@ -27,6 +28,7 @@ import { useFormat } from '@/src/i18n/use-format';
 import { PendingBadge } from '@/src/sync/pending-badge';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
 import { useCopiedOutlet, useCopiedProductLookup } from '@/src/sync/use-copy';
+import { BillList, useUnpaidBills } from '@/src/features/billing/payments/unpaid-bills';
 import { useTodaysVisits } from './use-my-day';
 import { VisitActions } from './visit-actions';
 
@@ -104,6 +106,7 @@ function LastOrder({ order }: { order: NonNullable<PhoneOutlet['lastOrder']> }):
 export function VisitScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation(['myDay', 'common']);
   const read = useCopiedOutlet(id);
+  const unpaid = useUnpaidBills(id);
   const visitRow = useVisitRow();
   const visits = useTodaysVisits().filter(({ customerId }) => customerId === id);
   const settled = visits.some(({ kind }) => kind !== 'payment');
@@ -128,6 +131,12 @@ export function VisitScreen({ id }: { id: string }): ReactElement {
             </Section>
           )}
           <NotesAtOutlet customerId={id} />
+          <BillList
+            {...unpaid}
+            actionOf={(bill) => ({
+              onPress: () => router.push(`/payment/new?customerId=${id}&billId=${bill.id}`),
+            })}
+          />
           {!hasPin(outlet) && (
             <Card>
               <Text ink="secondary">{t('noPin')}</Text>

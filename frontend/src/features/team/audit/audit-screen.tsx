@@ -54,6 +54,8 @@ const RECORDS: Partial<Record<AuditAction, string>> = {
   credit_note_issued: 'credit-note',
   debit_note_issued: 'invoice',
   payment_reversed: 'payment',
+  bounce_charge_waived: 'payment',
+  customer_link_withdrawn: 'customer',
   credit_limit_changed: 'customer',
   opening_dues_changed: 'customer',
 };

@@ -76,6 +76,7 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     stock_transferred: quantity,
     stock_written_off: quantity,
     payment_reversed: rupees,
+    bounce_charge_waived: rupees,
     credit_limit_changed: rupees,
     opening_dues_changed: rupees,
     credit_note_issued: rupees,

@@ -18,6 +18,7 @@ import { ListRow } from '@/src/components/list-row';
 import { ReadScreen } from '@/src/components/read-states';
 import { useToast } from '@/src/components/toast';
 import { LostScreen } from '@/src/navigation/lost-screen';
+import { DaySummarySwitch } from '@/src/features/office/home/day-summary-switch';
 import { BusinessFields } from './business-fields';
 import { GstRatesField } from './gst-rates-field';
 import { TradeFeaturesField } from './trade-features-field';
@@ -77,6 +78,7 @@ function SettingsForm({
             subtitle={t('cardSettingsHint')}
             onPress={() => router.push('/card-settings')}
           />
+          <DaySummarySwitch />
         </Column>
       )}
       <Section title={t('identity')}>

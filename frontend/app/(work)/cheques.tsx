@@ -1,0 +1,1 @@
+export { ChequesScreen as default } from '@/src/features/billing/cheques/cheques-screen';

@@ -1,0 +1,1 @@
+export { DepositSlipsScreen as default } from '@/src/features/billing/cheques/deposit-slips-screen';

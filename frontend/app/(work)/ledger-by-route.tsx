@@ -1,0 +1,1 @@
+export { LedgerByRouteScreen as default } from '@/src/features/billing/ledger/by-route-screen';
