@@ -92,7 +92,6 @@ async function addBeat({ random, day }: Stage, team: Team, plan: BeatPlan): Prom
   const { area, start, weekdays } = plan;
   const outlets = await Promise.all(
     plan.outlets.map(async ([name, street, creditDays, pan], index) => ({
-      creditDays,
       ...(await team.owner.call(customerApi.createCustomer, {
         name,
         stateCode: '29',
@@ -102,7 +101,11 @@ async function addBeat({ random, day }: Stage, team: Team, plan: BeatPlan): Prom
         ...pinOnLoop(start, (index + 1) / (plan.outlets.length + 1), random.between(70, 110)),
         creditLimit: pan ? 4_00_000_00 : null,
         openingDues: creditDays > 40 ? random.between(60, 140) * 100_00 : 0,
+        creditDays: pan ? 21 : null,
+        email: pan && `outlet${index + 1}.${area.toLowerCase().replace(/\W/g, '')}@pedhi.test`,
       })),
+      // How long the outlet really takes to pay, whatever its terms.
+      creditDays,
     })),
   );
   const seller = team[plan.seller];

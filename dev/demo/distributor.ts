@@ -13,6 +13,7 @@ import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { addMonths, monthOf } from '@pedhi/core/rules/calendar';
 import type { Person } from '../server/client.ts';
 import { beginBuying, tieUpBuying } from './distributor-buying.ts';
+import { collectDues } from './distributor-collecting.ts';
 import { RUNNING_OUT } from './distributor-goods.ts';
 import { keepGodowns } from './distributor-godowns.ts';
 import { liveThroughHistory } from './distributor-history.ts';
@@ -83,7 +84,10 @@ async function sendVans(firm: Distributor, sales: Sale[]): Promise<void> {
   await driver.call(deliveryApi.deliver, {
     id: nth(drops, 1).deliveryId,
     collected: 1500_00,
-    method: 'upi',
+    parts: [
+      { method: 'upi', amount: 1000_00 },
+      { method: 'bank', cheque: true, amount: 500_00, reference: '220871', chequeBank: 'Canara Bank' },
+    ],
     proofNote: 'Left with Ramesh at the counter',
   });
   firm.moveTo(0, 11.2);
@@ -129,6 +133,8 @@ async function workOffice(firm: Distributor): Promise<void> {
     method: 'bank',
     cheque: true,
     reference: '004512',
+    chequeBank: 'Apex Co-operative Bank',
+    chequeDate: firm.day(0),
   });
   await accountant.call(paymentApi.createPayment, {
     customerId: interState.id,
@@ -149,6 +155,7 @@ export async function seedDistributor(stage: Stage, owner: Person): Promise<void
   const buying = await beginBuying(firm);
   const yesterdays = await liveThroughHistory(firm, buying);
   await tieUpBuying(firm, buying);
+  await collectDues(firm);
   await tidyBooks(firm);
   await keepGodowns(firm);
   await sellFromVans(firm);

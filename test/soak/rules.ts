@@ -77,6 +77,7 @@ const RULES = {
     where balance <> opening_dues - opening_paid
       + ${sum('total - paid - credited', `invoices where customer_id = c.id and status <> 'cancelled'`)}
       + ${sum('uncovered', 'refunds where customer_id = c.id')}
+      + ${sum('unpaid', 'bounce_charges where customer_id = c.id')}
       - ${sum('unallocated', 'payments where customer_id = c.id')}`,
   'an invoice agrees with its allocations and credit notes': `select id from invoices i
     where paid <> ${sum('amount', 'allocations where (business_id, invoice_id) = (i.business_id, i.id)')}

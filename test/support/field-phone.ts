@@ -138,9 +138,9 @@ export async function openPhone(server, person) {
       await phone.sync.queue.add(orderApi.createOrder, input, { title: 'Order', dependsOn: [customerId] });
       return input.id;
     },
-    async collect(customerId, amount) {
+    async collect(customerId, amount, more) {
       const money = { customerId, method: 'cash' };
-      const input = { id: randomUUID(), ...money, amount };
+      const input = { id: randomUUID(), ...money, amount, ...more };
       await phone.sync.queue.add(paymentApi.createPayment, input, {
         title: 'Payment',
         amount,

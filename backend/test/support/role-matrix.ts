@@ -164,6 +164,23 @@ const IN_A_BUSINESS = [
   [[ACCOUNTANT, SELLER], ANY_APP, 'getCardSettings cancelCardLink'],
   [[ACCOUNTANT], ANY_APP, 'settlePayment failPayment reversePayment applyAdvance listRefunds createRefund'],
   [EVERYONE, ANY_APP, 'handInPayment'],
+
+  // Collecting
+  [[ACCOUNTANT, SELLER], ANY_APP, 'getUnpaidBills'],
+  [[ACCOUNTANT], DISTRIBUTION, 'getLedgerByRoute printCollectionSheet'],
+  [
+    [ACCOUNTANT],
+    ANY_APP,
+    'getOpeningBills setOpeningBills listCheques correctCheque clearCheques bounceCheque',
+  ],
+  [
+    [ACCOUNTANT],
+    ANY_APP,
+    'waiveBounceCharge listDepositSlips createDepositSlip cancelDepositSlip printDepositSlip',
+  ],
+  [[ACCOUNTANT], ANY_APP, 'listOverdue getReminderSettings sendReminders listReminders shareReminder'],
+  [[ACCOUNTANT], ANY_APP, 'getCustomerLink makeCustomerLink withdrawCustomerLink'],
+  [[], ANY_APP, 'getDaySummary setDaySummary'],
 ];
 
 const named = (names, expected) => names.split(/\s+/).map((name) => ({ name, ...expected }));
@@ -180,7 +197,7 @@ export const EXPECTATIONS = [
 export const OWN_RECORDS_ONLY = {
   [SELLER]: `getCustomer setCustomerPin listCustomerPrices getHolder getOrderTerms syncOutlets recordNoOrder
     getOrder createOrder getRoute setDutyLocation endDuty getPayment createPayment printReceipt cancelCardLink
-    getVanTrip printVanChallan sellFromVan getOutletReturn recordOutletReturn
+    getUnpaidBills getVanTrip printVanChallan sellFromVan getOutletReturn recordOutletReturn
     getCashHolder listCollections listHandovers`.split(/\s+/),
   [DRIVER]: `getDelivery startDelivery startTrip deliver failDelivery
     getOutletReturn recordOutletReturn getCashHolder listCollections listHandovers`.split(/\s+/),

@@ -9,6 +9,7 @@ import { allRoutes } from '../../src/http/all-routes.ts';
 import { softPasskey } from './authenticator.ts';
 import { line } from './billing.ts';
 import { addVanWork } from './sample-vans.ts';
+import { addCollecting } from './sample-collecting.ts';
 import { addBuying } from './sample-buying.ts';
 import { addMoneyRecords } from './sample-books.ts';
 
@@ -224,6 +225,7 @@ export async function openSampleBusiness(server) {
     ...(await addBooks(server, made)),
     ...(await addBuying(api, made, TODAY)),
     ...(await addMoneyRecords(owner)),
+    ...(await addCollecting(api, made, TODAY)),
     ofColleagues,
     draft: await made.takeOrder(false),
     confirmed: await made.takeOrder(),

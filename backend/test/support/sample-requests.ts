@@ -5,6 +5,7 @@ import { booksRequests as ofBooks } from './sample-books.ts';
 import { EVERY_DAY, NEXT_WEEK, NOW, PICTURE, TODAY, TOMORROW } from './sample-business.ts';
 import { ofBuying } from './sample-buying.ts';
 import { ofVans } from './sample-vans.ts';
+import { ofCollecting, sampleParts } from './sample-collecting.ts';
 
 /** The id that a phone has made up for a new record. */
 export const NEW_ID = '0b6f1c1e-52d4-4f0a-9d57-3a8e7c94b210';
@@ -71,9 +72,10 @@ function ofCatalogue(
     ...{ company: 'Neem Works', mrp: 5000_00, barcode: '8901719100017' },
   };
   const outlet = {
-    ...{ name: 'Balaji Mart', ...party, ...pin },
+    ...{ name: 'Balaji Mart', email: 'balaji@example.test', ...party, ...pin },
     ...(role !== 'salesperson' && {
       creditLimit: 5000_00,
+      creditDays: 30,
       groupId: outletGroup.id,
       priceListId: priceList.id,
     }),
@@ -228,6 +230,7 @@ function ofFieldWork(made, role) {
   const doorReport = {
     ...{ collected: 100_00, method: 'upi', proofNote: note, at, refused: [{ position: 0, qty: 1 }] },
     swaps: [{ containerId: made.container.id, fulls: 4, empties: 2 }],
+    parts: [...sampleParts(TODAY), { method: 'upi', amount: 40_00 }],
   };
   return {
     ...each('listRoutes listWhereabouts', { ...page, date: TODAY }),
@@ -342,7 +345,6 @@ function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, c
         ifsc: 'CNRB0000412',
       },
     },
-    listLedger: { ...page, view: 'advance' },
     ...each('getStanding applyAdvance', idOf(customer)),
     ...each('getStatement printStatement', { ...period, id: customerId }),
     ...each('getGstReport getGstReportFile getGstr1 getGstr1Summary', [month, quarter]),
@@ -371,15 +373,19 @@ function ofPayments({ id: businessId, customer, customerInAdvance, invoice, paym
     note,
     bankAccountId: made.bankAccount.id,
   };
-  const taken = { ...money, id: NEW_ID, cheque: false, at };
+  const taken = { ...money, id: NEW_ID, cheque: false, chequeBank: 'Canara Bank', chequeDate: TODAY, at };
+  const parts = sampleParts(TODAY);
   return {
     listPayments: [
       page,
       { ...page, status: 'captured', customerId: customer.id, invoiceId: made.creditNote.invoiceId },
     ],
     ...each('getPayment printReceipt', idOf(payment)),
-    createPayment: { ...taken, invoiceId: invoice.id, reentryOf: payment.id },
-    handInPayment: taken,
+    createPayment: [
+      { ...taken, invoiceId: invoice.id, reentryOf: payment.id },
+      { ...money, billIds: [invoice.id], parts },
+    ],
+    handInPayment: [taken, { ...money, parts }],
     settlePayment: { id: handedIn.id, customerId: customer.id },
     failPayment: { id: handedIn.id, reason },
     reversePayment: { id: payment.id, reason },
@@ -450,6 +456,7 @@ export function sampleRequests(made, role = 'owner') {
     ofFieldWork,
     ofBilling,
     ofBuying,
+    ofCollecting,
     ofPayments,
     ofBooks,
     ofStore,

@@ -44,7 +44,9 @@ const undone = (takenAt: SQL): SQL => sql`from ${payments} where payments.order_
   and payments.at = ${takenAt} and (payments.failure = 'reversed' or (payments.cheque and payments.status = 'failed'))`;
 
 /** Whether any money taken at this moment for a delivery's order has since been reversed, or has bounced. */
-export const isReversed = (takenAt: SQL): SQL => sql`exists (select ${undone(takenAt)})`;
+export const isReversed = (takenAt: SQL): SQL =>
+  // EXISTS would read every payment.
+  sql`(select count(*) > 0 ${undone(takenAt)})`;
 
 export const summary = {
   ...getTableColumns(deliveries),

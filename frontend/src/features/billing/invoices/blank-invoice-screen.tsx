@@ -85,7 +85,7 @@ export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }):
         </Row>
       </Card>
       <LiveTotals />
-      <TermsFields usualPlace={chosenPlace ?? customer?.stateCode} />
+      <TermsFields customerId={customer?.id} usualPlace={chosenPlace ?? customer?.stateCode} />
     </FormScreen>
   );
 }

@@ -74,7 +74,7 @@ export function OrderInvoiceScreen({ billing, start, preview, create }: OrderInv
       <SinceOrder bill={asChosen.data ?? asOrdered.data} />
       <BuyerSection bill={asOrdered.data} />
       <Loaded read={asChosen}>{(bill) => <InvoiceItems bill={bill} />}</Loaded>
-      <TermsFields usualPlace={start.placeOfSupply ?? usualPlace} />
+      <TermsFields customerId={asOrdered.data?.customerId} usualPlace={start.placeOfSupply ?? usualPlace} />
     </FormScreen>
   );
 }
