@@ -2,6 +2,11 @@
 import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { vanApi } from '@pedhi/core/api/field/van-sales';
 import { productApi } from '@pedhi/core/api/catalogue/products';
+import { ledgerApi } from '@pedhi/core/api/billing/ledger';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { totalOf } from '@pedhi/core/rules/allocation';
+import { dayOf } from '@pedhi/core/rules/calendar';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Refused } from '@/src/api/client';
@@ -115,3 +120,68 @@ test('through lost replies, timeouts, 5xx, expired sign-ins and restarts, each w
     { sold: sales.length, expected: LOADED - sales.length },
   ]);
 }, 300_000);
+
+test('on the same network, each part of a split lands once, from a counter or a door, or is handed in whole', async () => {
+  const { id: businessId, owner, seller, outlet, product, join, addCustomer } = await openBeat(server);
+  const driver = await join('delivery');
+  const offRoute = await addCustomer({ name: 'Off Route' });
+  const today = dayOf(new Date());
+  const { bills } = await owner.call(ledgerApi.setOpeningBills, {
+    id: outlet.id,
+    bills: ['A', 'B', 'C'].map((number) => ({ number, date: today, amount: 500_00 })),
+  });
+  const [counter, door] = [await openPhone(server, seller), await openPhone(server, driver)];
+  const { roll, oneIn, pick } = seededDice();
+  const cheque = { method: 'bank', cheque: true, chequeBank: 'Canara Bank', chequeDate: today };
+  const taken = [];
+
+  async function deliver(collected, parts) {
+    const lines = [{ productId: product.id, qty: 1 }];
+    const order = await owner.call(orderApi.createOrder, { customerId: outlet.id, lines, confirm: true });
+    const booking = { orderId: order.id, assignedTo: driver.user.id, scheduledFor: today };
+    const { id } = await owner.call(deliveryApi.createDelivery, booking);
+    const note = { title: 'Delivered', amount: collected, money: { customerId: outlet.id, method: 'cash' } };
+    await door.sync.queue.add(
+      deliveryApi.deliver,
+      { id, collected, parts, at: new Date().toISOString() },
+      note,
+    );
+  }
+
+  async function sendAll(phone) {
+    phone.offline = false;
+    do if (!phone.session.getState().user) await phone.signIn();
+    while (!(await phone.sync.queue.send()));
+  }
+
+  for (const phone of [counter, door])
+    phone.faultFor = () => (oneIn(2) ? pick(Object.values(FAULTS)) : undefined);
+  for (let turn = 0; turn < 30; turn++) {
+    const parts = [{ method: 'cash' }, { method: 'upi' }, { ...cheque, reference: String(turn) }]
+      .slice(roll(3))
+      .map((part) => ({ ...part, amount: 100 + roll(9000) }));
+    const phone = turn % 3 === 0 ? door : counter;
+    const billIds = [pick(bills).id];
+    phone.offline = true;
+    await phone.sync.run();
+    if (phone === door) await deliver(totalOf(parts), parts);
+    else await phone.collect((turn % 10 === 1 ? offRoute : outlet).id, totalOf(parts), { parts, billIds });
+    taken.push(...parts);
+    if (oneIn(4)) await phone.restart();
+    if (oneIn(2)) await sendAll(phone);
+  }
+  for (const phone of [counter, door]) {
+    await sendAll(phone);
+    for (const { id } of phone.entries()) await phone.sync.queue.giveUp(id);
+    await sendAll(phone);
+  }
+
+  const stored = await server.sql(
+    `select amount::int, method, cheque_bank as "chequeBank", handed_in from payments where business_id = $1`,
+    [businessId],
+  );
+  const words = (parts) =>
+    parts.map(({ amount, method, chequeBank }) => [amount, method, chequeBank].join()).sort();
+  expect(words(stored)).toEqual(words(taken));
+  expect(stored.some((payment) => payment.handed_in)).toBe(true);
+}, 120_000);

@@ -82,6 +82,8 @@ export async function toursOf({ owner, milkman = owner, seller, vanSeller = sell
         /stock /stock-count /stock-transfer /stock-entries /godowns /batches
         /goods-received /customers /customer/new /customer/${customer} /customer/${customer}/edit
         /customer/${customer}/prices /ledger /statement/${customer}
+        /ledger-by-route /ledger?routeId=${route.id} /reminders /reminder/${customer} /cheques /deposit-slips
+        /customer/${customer}/opening-bills
         /invoices /invoice/${invoice.id} /invoice/new /invoice/new?orderId=${confirmed} /invoice/many
         /invoice-settings /credit-notes /credit-note/${await idOf(creditNoteApi.listCreditNotes)}
         /credit-note/new?invoiceId=${invoice.id} /debit-note/new?invoiceId=${invoice.id}
@@ -128,6 +130,7 @@ export async function emptyTours(server) {
       paths: paths(`
         / /orders /order/new /deliveries /delivery/new /load-sheet /routes /route/new /tracking
         /vans /van-load /outlet-returns /trail/${seller.user.id} /products /goods-received /stock /stock-count /batches /customers /ledger /invoices /invoice/many
+        /ledger-by-route /reminders /cheques /deposit-slips
         /invoice/period /credit-notes /payments /payment/new /refunds /cash /cash-holder/${driver.user.id}
         /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs /storefront /listings /shipments /returns
         /cash-and-bank /book/${CASH_BOX} /expenses /report/gstr2b
