@@ -819,4 +819,110 @@ CREATE POLICY "own_business" ON "outlet_groups" AS PERMISSIVE FOR ALL TO "pedhi_
 CREATE POLICY "own_business" ON "price_lists" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "schemes" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "targets" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
-CREATE INDEX "stock_movements_entries" ON "stock_movements" USING btree ("business_id","kind","seq") WHERE kind in ('transfer', 'count', 'write_off');
+CREATE INDEX "stock_movements_entries" ON "stock_movements" USING btree ("business_id","kind","seq") WHERE kind in ('transfer', 'count', 'write_off');--> statement-breakpoint
+CREATE TABLE "opening_bills" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"due_on" date NOT NULL,
+	"amount" bigint NOT NULL,
+	"paid" bigint DEFAULT 0 NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "opening_bills_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "opening_bills" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bounce_charges" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bounce_charges_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"customer_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"unpaid" bigint NOT NULL,
+	"date" date NOT NULL,
+	"waived_at" timestamp (3) with time zone,
+	CONSTRAINT "bounce_charges_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "bounce_charges_amounts" CHECK (amount > 0 and unpaid between 0 and amount)
+);--> statement-breakpoint
+ALTER TABLE "bounce_charges" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "deposit_slips" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "deposit_slips_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"bank_account_id" uuid,
+	"count" integer NOT NULL,
+	"total" bigint NOT NULL,
+	"lines" jsonb NOT NULL,
+	"made_by" uuid,
+	"cancelled_at" timestamp (3) with time zone,
+	CONSTRAINT "deposit_slips_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "deposit_slips" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "customer_links" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "customer_links_pk" PRIMARY KEY("business_id","customer_id")
+);--> statement-breakpoint
+ALTER TABLE "customer_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reminders_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"customer_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"sent_by" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reminders_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "reminders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "summary_readers" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"language" text NOT NULL,
+	"sent_through" date NOT NULL,
+	CONSTRAINT "summary_readers_pk" PRIMARY KEY("business_id","user_id")
+);--> statement-breakpoint
+ALTER TABLE "summary_readers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "customers" ADD COLUMN "email" text;--> statement-breakpoint
+ALTER TABLE "customers" ADD COLUMN "credit_days" integer;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD COLUMN "parts" jsonb;--> statement-breakpoint
+ALTER TABLE "allocations" ADD COLUMN "charge_id" uuid;--> statement-breakpoint
+ALTER TABLE "allocations" ADD COLUMN "opening_bill_id" uuid;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "bill_ids" uuid[];--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "cheque_bank" text;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "cheque_date" date;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "deposit_slip_id" uuid;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "bounced_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "opening_bills" ADD CONSTRAINT "opening_bills_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bounce_charges" ADD CONSTRAINT "bounce_charges_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bounce_charges" ADD CONSTRAINT "bounce_charges_payment_id_fk" FOREIGN KEY ("business_id","payment_id") REFERENCES "public"."payments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deposit_slips" ADD CONSTRAINT "deposit_slips_bank_account_id_fk" FOREIGN KEY ("business_id","bank_account_id") REFERENCES "public"."money_accounts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_links" ADD CONSTRAINT "customer_links_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "opening_bills_by_customer" ON "opening_bills" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE INDEX "bounce_charges_by_payment" ON "bounce_charges" USING btree ("business_id","payment_id");--> statement-breakpoint
+CREATE INDEX "bounce_charges_unpaid" ON "bounce_charges" USING btree ("business_id","customer_id") WHERE unpaid > 0;--> statement-breakpoint
+CREATE INDEX "deposit_slips_newest" ON "deposit_slips" USING btree ("business_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "customer_links_by_key" ON "customer_links" USING btree ("key");--> statement-breakpoint
+CREATE INDEX "reminders_by_customer" ON "reminders" USING btree ("business_id","customer_id","seq");--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_charge_id_fk" FOREIGN KEY ("business_id","charge_id") REFERENCES "public"."bounce_charges"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_opening_bill_id_fk" FOREIGN KEY ("business_id","opening_bill_id") REFERENCES "public"."opening_bills"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_deposit_slip_id_fk" FOREIGN KEY ("business_id","deposit_slip_id") REFERENCES "public"."deposit_slips"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "allocations_by_charge" ON "allocations" USING btree ("business_id","charge_id") WHERE charge_id is not null;--> statement-breakpoint
+CREATE INDEX "payments_cheques" ON "payments" USING btree ("business_id","status","seq") WHERE cheque;--> statement-breakpoint
+CREATE INDEX "payments_pending_cheques" ON "payments" USING btree ("business_id","customer_id") WHERE cheque and status = 'pending';--> statement-breakpoint
+CREATE POLICY "own_business" ON "opening_bills" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "bounce_charges" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "deposit_slips" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "customer_links" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "reminders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "summary_readers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+REVOKE DELETE ON deposit_slips, bounce_charges, opening_bills, reminders FROM pedhi_business;--> statement-breakpoint
+REVOKE UPDATE ON reminders FROM pedhi_business;
