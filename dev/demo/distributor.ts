@@ -15,6 +15,7 @@ import type { Person } from '../server/client.ts';
 import { beginBuying, tieUpBuying } from './distributor-buying.ts';
 import { collectDues } from './distributor-collecting.ts';
 import { RUNNING_OUT } from './distributor-goods.ts';
+import { claimOnCompanies, correctPrices } from './distributor-notes.ts';
 import { keepGodowns } from './distributor-godowns.ts';
 import { liveThroughHistory } from './distributor-history.ts';
 import { launchSchemes } from './distributor-schemes.ts';
@@ -160,6 +161,8 @@ export async function seedDistributor(stage: Stage, owner: Person): Promise<void
   await keepGodowns(firm);
   await sellFromVans(firm);
   await launchSchemes(firm, (sku) => idOf(firm, sku));
+  await correctPrices(firm);
+  await claimOnCompanies(firm, buying);
   await workOffice(firm);
   await sellOnline(firm, 0, 9.5);
   await sendVans(firm, yesterdays);

@@ -25,6 +25,7 @@ import { homeHandlers } from '../features/office/home/handlers.ts';
 import { goodsReceiptHandlers } from '../features/buying/goods-receipts/handlers.ts';
 import { purchaseBillHandlers } from '../features/buying/purchase-bills/handlers.ts';
 import { purchaseOrderHandlers } from '../features/buying/purchase-orders/handlers.ts';
+import { claimHandlers } from '../features/buying/claims/handlers.ts';
 import { supplierNoteHandlers } from '../features/buying/supplier-notes/handlers.ts';
 import { supplierPaymentHandlers } from '../features/buying/supplier-payments/handlers.ts';
 import { supplierHandlers } from '../features/buying/suppliers/handlers.ts';
@@ -118,6 +119,7 @@ export const allRoutes: Route[] = [
   storeHandlers,
   supplierHandlers,
   supplierNoteHandlers,
+  claimHandlers,
   supplierPaymentHandlers,
   syncHandlers,
   targetHandlers,

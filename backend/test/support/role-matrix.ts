@@ -122,6 +122,8 @@ const IN_A_BUSINESS = [
   ],
   [[ACCOUNTANT], ANY_APP, 'updateSupplier getSupplierDues getSupplierStatement listSupplierPayments'],
   [[ACCOUNTANT], ANY_APP, 'getSupplierPayment createSupplierPayment reverseSupplierPayment'],
+  [[ACCOUNTANT], GOODS, 'listClaims previewClaim createClaim getClaim printClaim'],
+  [[ACCOUNTANT], GOODS, 'linkClaimNote closeClaim cancelClaim'],
   [[ACCOUNTANT], GOODS, 'listPurchaseBills getPurchaseBill createPurchaseBill correctPurchaseBill'],
   [
     [ACCOUNTANT],

@@ -16,7 +16,24 @@ export async function addBuying(api, { owner, product }, date) {
   const bill = (number) => owner.call(api.createPurchaseBill, { supplierId, number, date, lines });
   const [purchaseBill, returnedBill] = [await bill('S-1'), await bill('S-2')];
   const lender = await owner.call(api.createSupplier, { name: 'Nandi Traders', stateCode: '29' });
+  const { id: spoiltId } = await owner.call(api.createProduct, {
+    ...{ name: 'Neem Paste', sku: 'NEEM', hsn: '3306', unit: 'pcs', price: 40_00, gstRate: 18 },
+    ...{ company: 'Neem', openingStock: 9 },
+  });
+  const spoil = () => owner.call(api.setAsideStock, { id: spoiltId, qty: 2, to: 'damaged', reason: 'Torn' });
+  const claimed = { supplierId, company: 'Neem', from: date, to: date };
+  const rates = [{ productId: spoiltId, rate: SECRET_COST }];
+  await spoil();
+  const claim = await owner.call(api.createClaim, { ...claimed, rates });
+  await spoil();
   return {
+    claim,
+    supplierCreditNote: await owner.call(api.createSupplierCreditNote, {
+      supplierId,
+      number: 'CN 1',
+      date,
+      amount: 5_00,
+    }),
     supplier,
     purchaseBill,
     purchaseReturn: await owner.call(api.createPurchaseReturn, { ...goods, purchaseBillId: returnedBill.id }),
@@ -67,6 +84,12 @@ export function ofBuying(made) {
       },
     ],
   };
+  const {
+    id: claimId,
+    company,
+    lines: [{ productId: spoiltId }],
+  } = made.claim;
+  const claimed = { supplierId, company, from: date, to: date };
   return {
     listSuppliers: { ...page, archived: false, owed: false },
     createSupplier: party,
@@ -103,8 +126,17 @@ export function ofBuying(made) {
       gstRate: 18,
       printed,
       purchaseBillId,
+      claimId,
       note,
     },
+    listClaims: { ...theirs, awaited: true },
+    previewClaim: claimed,
+    createClaim: { ...claimed, kinds: ['damaged'], rates: [{ productId: spoiltId, rate: 30_00 }], note },
+    getClaim: { id: claimId },
+    printClaim: { id: claimId },
+    linkClaimNote: { id: claimId, noteId: made.supplierCreditNote.id, settles: true },
+    closeClaim: { id: claimId, reason },
+    cancelClaim: { id: claimId, reason },
     getSupplierNote: { id: purchaseReturn.id },
     numberPurchaseReturn: { id: purchaseReturn.id, number: 'CN 5' },
     cancelSupplierNote: { id: purchaseReturn.id, reason },

@@ -10,6 +10,7 @@ import { collecting } from './strings/collecting';
 import { common } from './strings/common';
 import { containers } from './strings/containers';
 import { crash } from './strings/crash';
+import { claims } from './strings/claims';
 import { creditNotes } from './strings/credit-notes';
 import { customers } from './strings/customers';
 import { deliveries } from './strings/deliveries';
@@ -54,6 +55,7 @@ export const STRINGS = {
   common,
   containers,
   crash,
+  claims,
   creditNotes,
   customers,
   deliveries,

@@ -41,6 +41,8 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
     'suppliers',
     'supplier-note',
     'supplier-notes',
+    'claim',
+    'claims',
     'supplier-payment',
     'supplier-payments',
   ],

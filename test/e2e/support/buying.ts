@@ -1,4 +1,7 @@
 // Buying in the tours: outsized records, and the screens and dialogs that show them.
+import { claimApi } from '@pedhi/core/api/buying/claims';
+import { godownApi } from '@pedhi/core/api/catalogue/godowns';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import { goodsReceiptApi } from '@pedhi/core/api/buying/goods-receipts';
 import { purchaseBillApi } from '@pedhi/core/api/buying/purchase-bills';
 import { purchaseOrderApi } from '@pedhi/core/api/buying/purchase-orders';
@@ -26,6 +29,10 @@ export async function buyOutsized({ owner, dear }, longest, date) {
   });
   await owner.call(goodsReceiptApi.createGoodsReceipt, goods);
   await owner.call(purchaseOrderApi.createPurchaseOrder, goods);
+  const company = longest('Sandal', 40);
+  await owner.call(productApi.updateProduct, { id: dear.id, company });
+  await owner.call(godownApi.setAsideStock, { id: dear.id, qty: 2, to: 'damaged', reason: 'Torn' });
+  await owner.call(claimApi.createClaim, { supplierId, company, from: date, to: date, note: goods.note });
 }
 
 async function newest(owner) {
@@ -37,26 +44,29 @@ async function newest(owner) {
     receipt: (await of(goodsReceiptApi.listGoodsReceipts)).id,
     note: (await of(supplierNoteApi.listSupplierNotes, { awaitingNote: true })).id,
     payment: (await of(supplierPaymentApi.listSupplierPayments)).id,
+    claim: (await of(claimApi.listClaims)).id,
     order: (await of(purchaseOrderApi.listPurchaseOrders)).id,
   };
 }
 
 export async function buyingPaths(owner) {
-  const { bill, supplier, receipt, note, payment, order } = await newest(owner);
+  const { bill, supplier, receipt, note, payment, order, claim } = await newest(owner);
   const theirs = `supplierId=${supplier}`;
   return `/purchases /purchase-bill/${bill} /purchase-bill/${bill}/edit /purchase-bill/new?receiptId=${receipt}
     /suppliers /supplier/new /supplier/${supplier} /supplier/${supplier}/edit /supplier/${supplier}/statement
     /goods-receipts /goods-receipt/new /goods-receipt/${receipt} /goods-receipt/${receipt}/edit
     /supplier-notes /supplier-note/${note} /supplier-note/new?${theirs} /purchase-return/new?billId=${bill}
+    /claims /claim/${claim} /claim/new?${theirs}
     /supplier-payments /supplier-payment/${payment} /supplier-payment/new?${theirs}
     /purchase-orders /purchase-order/${order} /purchase-order/new?${theirs}`.split(/\s+/);
 }
 
 export async function buyingDialogs(owner) {
-  const { bill, note } = await newest(owner);
+  const { bill, note, claim } = await newest(owner);
   return {
     '/purchase-bill/new': ['Supplier', 'Supplier > New supplier > Add supplier', 'From a spreadsheet'],
     [`/purchase-bill/${bill}`]: ['Cancel bill'],
     [`/supplier-note/${note}`]: ['Their credit note'],
+    [`/claim/${claim}`]: ['Give up the rest'],
   };
 }

@@ -134,8 +134,8 @@ export async function emptyTours(server) {
         /invoice/period /credit-notes /payments /payment/new /refunds /cash /cash-holder/${driver.user.id}
         /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs /storefront /listings /shipments /returns
         /cash-and-bank /book/${CASH_BOX} /expenses /report/gstr2b
-        /purchases /purchase-bill/new /suppliers /goods-receipts /supplier-notes /supplier-payments /purchase-orders
         /schemes /outlet-groups /price-lists /targets
+        /purchases /purchase-bill/new /suppliers /goods-receipts /supplier-notes /claims /claim/new /supplier-payments /purchase-orders
         /standing-orders /round/${addDays(dayOf(new Date()), 1)} /containers`),
     },
     {

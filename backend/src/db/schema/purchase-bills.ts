@@ -6,6 +6,7 @@ import { UNITS } from '@pedhi/core/rules/quantity';
 import { CONDITIONS } from '@pedhi/core/rules/stock-lots';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { claims } from './claims.ts';
 import { paise, percent, quantity } from './columns.ts';
 import { products } from './products.ts';
 import { pricedLineColumns, totalColumns } from './sale-columns.ts';
@@ -94,6 +95,8 @@ export const supplierNotes = pgTable(
     kind: text({ enum: ['return', 'credit_note'] }).notNull(),
     /** A return always has one. */
     billId: uuid(),
+    /** The claim that a credit note settles. */
+    claimId: uuid(),
     /** Our own number, which only a return has. */
     number: text(),
     /** The number on the supplier's credit note, as GSTR-2B shows it. A return gets it when that note comes. */
@@ -111,6 +114,8 @@ export const supplierNotes = pgTable(
     ...ownedBy(table, table.id),
     refersTo(table, table.supplierId, suppliers),
     refersTo(table, table.billId, purchaseBills),
+    refersTo(table, table.claimId, claims),
+    index('supplier_notes_by_claim').on(table.businessId, table.claimId),
     index('supplier_notes_newest').on(table.businessId, table.seq),
     index('supplier_notes_by_supplier').on(table.businessId, table.supplierId, table.seq),
     index('supplier_notes_by_bill').on(table.businessId, table.billId),

@@ -112,6 +112,9 @@ export const stockMovements = pgTable(
     index('stock_movements_entries')
       .on(table.businessId, table.kind, table.seq)
       .where(sql`kind in ('transfer', 'count', 'write_off')`),
+    index('stock_movements_spoilt')
+      .on(table.businessId, table.productId)
+      .where(sql`condition <> 'saleable'`),
     index('stock_movements_by_change').on(table.businessId, table.changedIn),
     index('stock_movements_for_costs')
       .on(table.businessId, table.productId, table.day)

@@ -12,6 +12,12 @@ export const purchaseDocumentApi = endpoints({
     summary: 'A purchase order to print',
     access: 'goods.receive',
   },
+  printClaim: {
+    ...DOCUMENT,
+    path: '/claims/:id/document',
+    summary: 'A claim to print',
+    access: 'costs.read',
+  },
   printPurchaseReturn: {
     ...DOCUMENT,
     path: '/purchase-returns/:id/document',

@@ -21,6 +21,7 @@ const listedNote = taxDocument.extend({
   kind: z.enum(['return', 'credit_note']),
   billId: z.string().nullable(),
   billNumber: z.string().nullable(),
+  claimId: z.string().nullable(),
   /** The business's own, which only a return has. */
   number: z.string().nullable(),
   /** On the supplier's credit note. A return gets it when that note comes. */
@@ -94,6 +95,8 @@ export const supplierNoteApi = endpoints({
       gstRate: field.gstRate.default(0),
       printed,
       purchaseBillId: field.id.nullish(),
+      /** The claim that it settles, wholly or in part. */
+      claimId: field.id.nullish(),
       note: field.note,
     }),
     output: supplierNote,

@@ -38,6 +38,8 @@ export const AUDIT_WORDS = {
   purchase_bill_cancelled: { en: 'Purchase bill cancelled', hi: 'खरीद का बिल रद्द किया' },
   goods_receipt_corrected: { en: 'Goods receipt corrected', hi: 'माल की रसीद सुधारी' },
   goods_receipt_cancelled: { en: 'Goods receipt cancelled', hi: 'माल की रसीद रद्द की' },
+  claim_closed: { en: 'Rest of a claim given up', hi: 'क्लेम की बाकी रकम छोड़ी' },
+  claim_cancelled: { en: 'Claim cancelled', hi: 'क्लेम रद्द किया' },
   supplier_note_cancelled: {
     en: "Purchase return or supplier's note cancelled",
     hi: 'माल वापसी या सप्लायर का नोट रद्द किया',

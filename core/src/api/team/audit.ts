@@ -58,6 +58,8 @@ export const AUDIT_TOPICS = {
     'goods_receipt_corrected',
     'goods_receipt_cancelled',
     'supplier_note_cancelled',
+    'claim_closed',
+    'claim_cancelled',
     'supplier_payment_reversed',
     'supplier_opening_changed',
   ],

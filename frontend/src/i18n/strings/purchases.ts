@@ -76,6 +76,8 @@ export const purchases = {
   },
   'empties.howMany': { en: 'How many', hi: 'कितने' },
 
+  claims: { en: 'Claims', hi: 'क्लेम' },
+  settlesClaim: { en: 'Against a claim', hi: 'क्लेम पर' },
   notes: { en: 'Returns and credit notes', hi: 'वापसी और क्रेडिट नोट' },
   noNotes: { en: 'No returns or credit notes yet', hi: 'अभी कोई वापसी या क्रेडिट नोट नहीं' },
   noNotesHint: {

@@ -6,6 +6,7 @@ import { monthOf } from '@pedhi/core/rules/calendar';
 import { found } from '../../../db/prepared.ts';
 import { supplierNotes } from '../../../db/schema/purchase-bills.ts';
 import type { Scope } from '../../../db/scope.ts';
+import { requireUnsettledClaim } from '../claims/claims.ts';
 import { readBill } from '../purchase-bills/read-bills.ts';
 import { inputCreditOf, requirePriced } from '../purchase-bills/save-bill.ts';
 import { settleSupplier } from '../suppliers/dues.ts';
@@ -24,13 +25,24 @@ type NewCreditNote = CheckedInputOf<typeof supplierNoteApi.createSupplierCreditN
 
 /** Gives the note's id. */
 export async function enterCreditNote(scope: Scope, fields: NewCreditNote): Promise<string> {
-  const { supplierId, number, date, amount, gstRate, printed, purchaseBillId: billId, note } = fields;
+  const {
+    supplierId,
+    number,
+    date,
+    amount,
+    gstRate,
+    printed,
+    purchaseBillId: billId,
+    claimId,
+    note,
+  } = fields;
   const supplier = await lockSupplier(scope, supplierId);
   requireInUse(supplier);
   requireNotFuture(scope, date);
   const bill = billId ? await readBill(scope, billId) : undefined;
   if (bill && bill.supplierId !== supplierId) throw refuse.not_found();
   if (bill) requireLive(bill);
+  if (claimId) await requireUnsettledClaim(scope, claimId, supplierId);
   await requireNewNoteNumber(scope, fields, ['credit_note', 'return']);
 
   const taxMode = bill?.taxMode ?? taxModeOf(scope, supplier);
@@ -47,7 +59,7 @@ export async function enterCreditNote(scope: Scope, fields: NewCreditNote): Prom
   const saved = await scope.db
     .insert(supplierNotes)
     .values({
-      ...{ kind: 'credit_note', supplierId, billId, date, note, gstRate, taxMode },
+      ...{ kind: 'credit_note', supplierId, billId, claimId, date, note, gstRate, taxMode },
       ...{ subtotal, cgst, sgst, igst, taxTotal, total, roundOff: total - subtotal - taxTotal },
       supplierNumber: number,
       supplierGstin: supplier.gstin,

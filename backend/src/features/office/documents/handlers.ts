@@ -6,6 +6,7 @@ import { creditNoteLines } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines } from '../../../db/schema/invoices.ts';
 import { implement } from '../../../http/route.ts';
 import { collectionSheetDocument, depositSlipDocument } from './collection-documents.ts';
+import { claimDocument } from './claim-document.ts';
 import { creditNoteDocument } from './credit-note-document.tsx';
 import { invoiceDocument } from './invoice-document.tsx';
 import { queueIfLong } from './long-documents.ts';
@@ -35,6 +36,7 @@ export const documentHandlers = implement(documentApi, {
 
 export const purchaseDocumentHandlers = implement(purchaseDocumentApi, {
   printPurchaseOrder: (scope, { id }) => purchaseOrderDocument(scope, id),
+  printClaim: (scope, { id }) => claimDocument(scope, id),
   printPurchaseReturn: (scope, { id }) => purchaseReturnDocument(scope, id),
 });
 

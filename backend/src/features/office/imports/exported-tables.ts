@@ -38,6 +38,7 @@ import {
   supplierNotes,
   supplierPaymentBills,
 } from '../../../db/schema/purchase-bills.ts';
+import { claimLines, claims } from '../../../db/schema/claims.ts';
 import { returnRequests } from '../../../db/schema/returns.ts';
 import { noOrderVisits, routeRepeats, routes } from '../../../db/schema/routes.ts';
 import { schemes } from '../../../db/schema/schemes.ts';
@@ -138,6 +139,8 @@ export const EXPORTED_TABLES: PgTable[] = [
   supplierEmpties,
   purchaseBills,
   purchaseBillLines,
+  claims,
+  claimLines,
   supplierNotes,
   purchaseReturnLines,
   supplierPaymentBills,

@@ -42,7 +42,12 @@ function ReturnsWaiting({ supplierId }: { supplierId: string }): ReactElement | 
   );
 }
 
-export function SupplierCreditNoteFormScreen(start: { supplierId?: string; billId?: string }): ReactElement {
+export function SupplierCreditNoteFormScreen(start: {
+  supplierId?: string;
+  billId?: string;
+  claimId?: string;
+  amount?: string;
+}): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const write = useWrite();
   const toast = useToast();
@@ -51,6 +56,8 @@ export function SupplierCreditNoteFormScreen(start: { supplierId?: string; billI
   const form = useSchemaForm(createSupplierCreditNote.input, {
     supplierId: start.supplierId,
     purchaseBillId: start.billId,
+    claimId: start.claimId,
+    amount: Number(start.amount) || undefined,
     date: today(),
     gstRate: 0,
   });
@@ -79,7 +86,7 @@ export function SupplierCreditNoteFormScreen(start: { supplierId?: string; billI
   return (
     <FormScreen
       title={t('newCreditNote')}
-      subtitle={bill && `${bill.supplierName} · ${bill.number}`}
+      subtitle={start.claimId ? t('settlesClaim') : bill && `${bill.supplierName} · ${bill.number}`}
       form={form}
       footer={<PinnedTotal label={t('common:total')} total={(gstRate > 0 && printed?.total) || total} />}
       onSubmit={async (fields) => {
@@ -88,12 +95,13 @@ export function SupplierCreditNoteFormScreen(start: { supplierId?: string; billI
           printed: fields.gstRate > 0 ? fields.printed : undefined,
         });
         toast(t('noteSaved'));
-        router.replace(`/supplier-note/${id}`);
+        if (start.claimId) router.dismissTo(`/claim/${start.claimId}`);
+        else router.replace(`/supplier-note/${id}`);
       }}
     >
       {!!supplierId && <ReturnsWaiting supplierId={supplierId} />}
       <Card>
-        {!start.billId && <SupplierField onChange={startAfresh} />}
+        {!start.billId && !start.claimId && <SupplierField onChange={startAfresh} />}
         <TextField name="number" label={t('noteNumber')} autoCapitalize="characters" autoCorrect={false} />
         <DayField name="date" label={t('common:date')} />
         <MoneyField name="amount" label={t(gstRate > 0 ? 'common:taxableValue' : 'common:amount')} />

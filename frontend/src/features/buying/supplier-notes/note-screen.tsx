@@ -109,6 +109,13 @@ export function NoteScreen({ id }: { id: string }): ReactElement {
               onPress={() => router.push(`/purchase-bill/${note.billId}`)}
             />
           )}
+          {!!note.claimId && (
+            <ListRow
+              icon="flag"
+              title={t('settlesClaim')}
+              onPress={() => router.push(`/claim/${note.claimId}`)}
+            />
+          )}
           {note.lines.length > 0 && (
             <GoodsList
               lines={note.lines}

@@ -12,6 +12,7 @@ const ENTRIES = [
   { name: 'receipts', icon: 'download-outline', href: '/goods-receipts', needs: 'costs.read' },
   { name: 'payments', icon: 'wallet-outline', href: '/supplier-payments', needs: 'costs.read' },
   { name: 'notes', icon: 'arrow-undo-outline', href: '/supplier-notes', needs: 'costs.read' },
+  { name: 'claims', icon: 'flag-outline', href: '/claims', needs: 'costs.read' },
 ] as const;
 
 export function PurchasesMenu(): ReactElement {

@@ -53,6 +53,8 @@ const RECORDS: Partial<Record<AuditAction, string>> = {
   invoice_cancelled: 'invoice',
   credit_note_issued: 'credit-note',
   debit_note_issued: 'invoice',
+  claim_closed: 'claim',
+  claim_cancelled: 'claim',
   payment_reversed: 'payment',
   bounce_charge_waived: 'payment',
   customer_link_withdrawn: 'customer',

@@ -85,6 +85,8 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     purchase_bill_corrected: rupees,
     purchase_bill_cancelled: rupees,
     supplier_note_cancelled: rupees,
+    claim_closed: rupees,
+    claim_cancelled: rupees,
     supplier_payment_reversed: rupees,
     supplier_opening_changed: rupees,
     expense_corrected: rupees,
