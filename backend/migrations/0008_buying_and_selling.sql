@@ -925,4 +925,53 @@ CREATE POLICY "own_business" ON "customer_links" AS PERMISSIVE FOR ALL TO "pedhi
 CREATE POLICY "own_business" ON "reminders" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "summary_readers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 REVOKE DELETE ON deposit_slips, bounce_charges, opening_bills, reminders FROM pedhi_business;--> statement-breakpoint
-REVOKE UPDATE ON reminders FROM pedhi_business;
+REVOKE UPDATE ON reminders FROM pedhi_business;--> statement-breakpoint
+CREATE TABLE "claim_lines" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"claim_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"kind" text NOT NULL,
+	"product_id" uuid NOT NULL,
+	"for_product_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"unit" text NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"rate" bigint,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "claim_lines_pk" PRIMARY KEY("business_id","claim_id","position")
+);--> statement-breakpoint
+ALTER TABLE "claim_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "claims" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "claims_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"supplier_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	"number" text NOT NULL,
+	"company" text NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
+	"total" bigint NOT NULL,
+	"accepted" bigint,
+	CONSTRAINT "claims_pk" PRIMARY KEY("business_id","id")
+);--> statement-breakpoint
+ALTER TABLE "claims" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "supplier_notes" ADD COLUMN "claim_id" uuid;--> statement-breakpoint
+ALTER TABLE "claim_lines" ADD CONSTRAINT "claim_lines_claim_id_fk" FOREIGN KEY ("business_id","claim_id") REFERENCES "public"."claims"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_lines" ADD CONSTRAINT "claim_lines_product_id_fk" FOREIGN KEY ("business_id","product_id") REFERENCES "public"."products"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_supplier_id_fk" FOREIGN KEY ("business_id","supplier_id") REFERENCES "public"."suppliers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "claim_lines_by_product" ON "claim_lines" USING btree ("business_id","for_product_id");--> statement-breakpoint
+CREATE INDEX "claims_newest" ON "claims" USING btree ("business_id","seq");--> statement-breakpoint
+ALTER TABLE "supplier_notes" ADD CONSTRAINT "supplier_notes_claim_id_fk" FOREIGN KEY ("business_id","claim_id") REFERENCES "public"."claims"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "supplier_notes_by_claim" ON "supplier_notes" USING btree ("business_id","claim_id");--> statement-breakpoint
+CREATE INDEX "stock_movements_spoilt" ON "stock_movements" USING btree ("business_id","product_id") WHERE condition <> 'saleable';--> statement-breakpoint
+CREATE POLICY "own_business" ON "claim_lines" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "claims" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+REVOKE DELETE ON claims, claim_lines FROM pedhi_business;
+--> statement-breakpoint
+REVOKE UPDATE ON claim_lines FROM pedhi_business;

@@ -4,9 +4,7 @@ import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { businessApi } from '@pedhi/core/api/team/businesses';
 import { expect, test } from '../support/test.ts';
 
-const shot = (page, name) => page.screenshot({ path: `/tmp/team/shots/notes/${name}.png` }); //SHOT
-
-test('damaged goods are claimed, and a credit note settles a part', async ({ app, server, page }) => {
+test('damaged goods are claimed, and a credit note settles a part', async ({ app, server }) => {
   const { owner, join, addProduct } = await server.openBusiness();
   await owner.call(businessApi.updateBusiness, { tradeFeatures: ['buying'] });
   await owner.call(supplierApi.createSupplier, { name: 'Soap Works', stateCode: '29' });
@@ -19,7 +17,6 @@ test('damaged goods are claimed, and a credit note settles a part', async ({ app
   await app.pick('Supplier', 'Soap');
   await app.choose('Mysore');
   await app.fill('Sandal Soap', '50');
-  await shot(page, 'claim-form'); //SHOT
   await app.tap('Make claim');
   await app.tap('Enter credit note');
   await app.fill(/number/i, 'CN/7');
@@ -27,19 +24,11 @@ test('damaged goods are claimed, and a credit note settles a part', async ({ app
   await app.tap('Save');
   await expect(app.text('Partly settled')).toBeVisible();
   await expect(app.text('₹200')).toBeVisible();
-  await shot(page, 'claim'); //SHOT
-  await page.setViewportSize({ width: 1280, height: 800 }); //SHOT
-  await page.goBack();
-  await page.waitForTimeout(800);
-  await app.row('CL-1').click();
-  await page.waitForTimeout(800); //SHOT
-  await shot(page, 'claims-wide'); //SHOT
 });
 
 test('₹2 comes off each unit by a credit note, and ₹1 goes back on by a debit note', async ({
   app,
   server,
-  page,
 }) => {
   const { owner, addCustomer } = await server.openBusiness();
   const soap = {
@@ -64,10 +53,7 @@ test('₹2 comes off each unit by a credit note, and ₹1 goes back on by a debi
   await expect(app.text('more than the ₹5,000 that is left')).toBeVisible();
   await app.fill('Sandal Soap', '2');
   await expect(app.text('₹236')).toBeVisible();
-  await shot(page, 'credit-form'); //SHOT
   await app.tap('Issue credit note');
-  await expect(app.row('Against INV')).toBeVisible(); //SHOT
-  await shot(page, 'credit'); //SHOT
   await app.row('Against INV').click();
   await app.tap('Debit note');
   await app.fill('Sandal Soap', '1');
@@ -75,5 +61,4 @@ test('₹2 comes off each unit by a credit note, and ₹1 goes back on by a debi
   await app.tap('Issue debit note');
   await expect(app.text(/^DN\//)).toBeVisible();
   await expect(app.text('₹118').first()).toBeVisible();
-  await shot(page, 'debit'); //SHOT
 });
