@@ -182,6 +182,20 @@ test('sales and reports at once, and the job, all come to the same figures', asy
   );
 });
 
+test('Home does not wait for the costs of many products to be worked out afresh', async () => {
+  const { id, owner, soap, sell, give } = await openTrade();
+  await give(soap, 60_00);
+  await sell(10);
+  await server.sql(
+    `insert into stale_costs (business_id, product_id, since)
+    select $1, gen_random_uuid(), '2000-01-01' from generate_series(1, 150)`,
+    [id],
+  );
+  expect(await owner.call(profitApi.getProfitSoFar, {})).toEqual({ today: null, month: null });
+  await keepCostsFresh.run(server.services);
+  expect(await owner.call(profitApi.getProfitSoFar, {})).toMatchObject({ today: { profit: 400_00 } });
+});
+
 describe('with purchase bills', () => {
   async function openBuying() {
     const trade = await openTrade({ openingStock: 0 });

@@ -162,7 +162,8 @@ export const profitApi = endpoints({
     access: 'costs.read',
     apps: ANY_APP,
     input: field.nothing,
-    output: z.object({ today: profit, month: profit }),
+    /** Both are null while the costs of many products are being worked out from their beginning. */
+    output: z.object({ today: profit.nullable(), month: profit.nullable() }),
   },
   listCosts: {
     ...REPORT,

@@ -1,8 +1,8 @@
 // Puts a person's cash right when a payment that they took is reversed, and when the office enters it again.
 import { sumBy } from '@pedhi/core/rules/exact';
-import { and, desc, eq, gt, isNull, lt, notExists, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, lt, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { found } from '../../../db/prepared.ts';
+import { found, prepared } from '../../../db/prepared.ts';
 import { cashCollections, cashHandovers } from '../../../db/schema/cash.ts';
 import { memberships } from '../../../db/schema/members.ts';
 import { payments } from '../../../db/schema/payments.ts';
@@ -58,6 +58,14 @@ export async function releaseCash(scope: Scope, { id: paymentId, method }: CashP
     .values({ paymentId, holderId, amount: undone, corrects: handoverId, at: now });
 }
 
+const anyOpenCorrection = prepared<object>()((db) =>
+  db
+    .select({ seq: cashCollections.seq })
+    .from(cashCollections)
+    .where(and(isNotNull(cashCollections.corrects), isNull(cashCollections.handoverId)))
+    .limit(1),
+);
+
 /**
  * A reversal can leave counted cash that no payment explains. Until that person's next hand-over, the office
  * explains it by a payment that names the reversed one, or that is from the same customer for just that cash.
@@ -69,6 +77,8 @@ export async function explainCountedCash(
   reentryOf?: string,
 ): Promise<void> {
   const { db } = scope;
+  // There is seldom one, and this look is cheaper than planning the query below.
+  if ((await anyOpenCorrection(db, {})).length === 0) return;
   const otherPayment = alias(payments, 'other_payment');
   const enteredSince = db
     .select({ seq: other.seq })

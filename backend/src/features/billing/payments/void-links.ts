@@ -1,6 +1,7 @@
 // Withdraws card links. The gateway hears of it only once the transaction has committed.
 import { excessLinks, type OpenLink } from '@pedhi/core/rules/card-links';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { prepared } from '../../../db/prepared.ts';
 import { cardLinks } from '../../../db/schema/card-links.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
@@ -29,6 +30,14 @@ const dueOnBill = sql`case when invoices.id is not null and invoices.status <> '
       where paid.order_id = orders.id and paid.status = 'captured')
   else 0 end`;
 
+const anyPendingLink = prepared<{ customerIds: string[] }>()((db, { customerIds }) =>
+  db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(and(sql`${payments.customerId} = any(${customerIds})`, isPendingLink))
+    .limit(1),
+);
+
 /** If the customer pays before the gateway hears of this, the money is still captured. */
 export async function voidCardLink(scope: Scope, paymentId: string): Promise<PaymentRow> {
   await enqueue(scope, linkCheck, { businessId: scope.business.id, paymentId });
@@ -43,9 +52,9 @@ export async function voidExcessLinks(
   scope: Scope,
   customerIds: string[],
 ): Promise<{ id: string; limit: number }[]> {
+  // Most customers have no open link, and this look is cheaper than planning the query below.
+  if ((await anyPendingLink(scope.db, { customerIds })).length === 0) return [];
   const theirs = and(sql`${payments.customerId} = any(${sql.param(customerIds)})`, isPendingLink);
-  // Most customers have no open link, and this count is cheaper than planning the query below.
-  if ((await scope.db.$count(payments, theirs)) === 0) return [];
   const links = await scope.db
     .select({
       id: payments.id,

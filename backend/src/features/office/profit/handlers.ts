@@ -6,7 +6,7 @@ import { implement } from '../../../http/route.ts';
 import { giveCosts, pageOfCosts } from './given-costs.ts';
 import { marginsFile, marginsOf } from './margins.ts';
 import { profitOf } from './profit.ts';
-import { recost } from './recost.ts';
+import { isFarBehind, recost } from './recost.ts';
 import { stockValueFile, stockValueOn } from './stock-value.ts';
 
 export const profitHandlers = implement(profitApi, {
@@ -38,6 +38,7 @@ export const profitHandlers = implement(profitApi, {
 
   async getProfitSoFar(scope) {
     const { today } = scope;
+    if (await isFarBehind(scope)) return { today: null, month: null };
     await recost(scope);
     return {
       today: await profitOf(scope, { from: today, to: today }),

@@ -16,7 +16,7 @@ const MS_BETWEEN_TURNS = 20;
 
 export const keepCostsFresh: Job = {
   name: 'keep-costs-fresh',
-  schedule: '*/10 * * * *',
+  schedule: '* * * * *',
   async run(services) {
     const runEnds = performance.now() + MS_FOR_A_RUN;
     const due = await services.db

@@ -1,9 +1,10 @@
 // Brings the stored cost entries up to date, by replaying only the products and days that have changed.
 import { type Goods, replayCosts } from '@pedhi/core/rules/costing';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
-import { inArray, min, type SQL, sql } from 'drizzle-orm';
+import { countDistinct, eq, inArray, min, type SQL, sql } from 'drizzle-orm';
 import { inBatches } from '../../../batches.ts';
 import type { Db } from '../../../db/connection.ts';
+import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { costEntries, staleCosts } from '../../../db/schema/costs.ts';
 import { requireHeavyTurn, type Scope } from '../../../db/scope.ts';
@@ -76,6 +77,15 @@ async function lockStaleProducts({ db, business }: Scope): Promise<string[]> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`costs ${business.id}`}, 0))`);
   const stale = await db.selectDistinct({ productId: staleCosts.productId }).from(staleCosts);
   return stale.map(({ productId }) => productId);
+}
+
+/** Whether many products await a replay of their whole history, as after an upgrade. It waits for no lock. */
+export async function isFarBehind({ db }: Scope): Promise<boolean> {
+  const waiting = await db
+    .select({ products: countDistinct(staleCosts.productId) })
+    .from(staleCosts)
+    .where(eq(staleCosts.since, THE_BEGINNING));
+  return found(waiting).products > PRODUCTS_AT_ONCE;
 }
 
 /** Call it before reading `costEntries`. */

@@ -4,6 +4,7 @@ import { requireVersion } from '@pedhi/core/api/versions';
 import { wantedLinesOf } from '@pedhi/core/rules/order-edits';
 import { promisedOn } from '@pedhi/core/rules/scheme-grants';
 import { eq } from 'drizzle-orm';
+import { prepared } from '../../../db/prepared.ts';
 import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
@@ -13,10 +14,14 @@ import { moveOrders } from './orders.ts';
 import { objectionToDraft } from './price-order.ts';
 import { getOrder } from './read-orders.ts';
 
+const lockRow = prepared<{ id: string }>()((db, { id }) =>
+  db.select({ id: orders.id }).from(orders).where(eq(orders.id, id)).for('no key update'),
+);
+
 /** The read follows the lock, so that it sees the lines of an edit that it waited for. */
 export async function lockDraft(scope: Scope, id: string, version?: number): Promise<Order> {
   // No money moves, so the customer is left unlocked.
-  await scope.db.select({ id: orders.id }).from(orders).where(eq(orders.id, id)).for('no key update');
+  await lockRow(scope.db, { id });
   const draft = await getOrder(scope, id);
   if (draft.status !== 'draft')
     throw refuseOrder.wrong_order_state({ number: draft.number, status: draft.status });
@@ -48,8 +53,8 @@ export async function honourQuotes(scope: Scope, draft: Order): Promise<Order> {
 export async function confirmDraft(scope: Scope, draft: Order): Promise<Order> {
   const customer = await requireCustomer(scope, draft.customerId);
   const lines = [...draft.lines, ...draft.freeLines];
-  const book = await lockStockOf(scope, lines);
   await moveOrders(scope, [draft], 'confirmed');
+  const book = await lockStockOf(scope, lines);
   // An exchange replaces what was sold, even if it is sold no longer.
   const objection = !draft.replacesOrderId && objectionToDraft(customer, lines, book.products);
   if (objection) throw objection;

@@ -17,8 +17,9 @@ export function useSeesCosts(): boolean {
 export function ProfitTiles(): ReactElement | null {
   const { t } = useTranslation('profit');
   const enabled = useSeesCosts();
-  const soFar = useRead(profitApi.getProfitSoFar, {}, { enabled }).data;
-  if (!enabled || !soFar) return null;
+  const { today, month } = useRead(profitApi.getProfitSoFar, {}, { enabled }).data ?? {};
+  if (!enabled || !today || !month) return null;
+  const soFar = { today, month };
   return (
     <Tiles>
       {(['today', 'month'] as const).map((period) => {
