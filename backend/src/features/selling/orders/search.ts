@@ -15,6 +15,11 @@ function read(q: string): Terms | undefined {
   return /^\d{5,}$/.test(q) ? { key } : { key, pattern: undefined };
 }
 
+/** The order number that `q` could be. */
+export function orderNumberIn(q: string): string | undefined {
+  return read(q)?.key;
+}
+
 export const orderSearch = customerSearch({
   hit: orders.seq,
   customerId: orders.customerId,

@@ -16,13 +16,11 @@ import { storeOrders } from '../../../db/schema/store.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { linesOfOrders } from '../../selling/orders/orders.ts';
 import { owedOnOrder, withOwed } from '../../selling/orders/owed.ts';
-import { orderSearch, searchByOrder } from '../../selling/orders/search.ts';
+import { orderNumberIn, orderSearch, searchByOrder } from '../../selling/orders/search.ts';
 import { orderPath, publicUrl } from '../store/links.ts';
 import { storeOf } from '../store/settings.ts';
 
 const RECENT_SHIPMENTS = 50;
-/** What could be a part of an order's number, such as ORD-12345. */
-const PART_OF_NUMBER = /^(o?r?d?-)?\d{1,9}$/i;
 
 const parcelColumns = {
   id: orders.id,
@@ -60,7 +58,7 @@ const pageOfShipments = pagedList<{
   status?: ShipmentStatus;
   tracking?: string;
   words?: string;
-  maybeNumber?: true;
+  number?: string;
 }>()({
   select: (db, sortColumns) =>
     db
@@ -77,8 +75,8 @@ const pageOfShipments = pagedList<{
         or(
           like(shipments.trackingKey, filter.tracking),
           customerMatches(shipments.customerId, filter.words),
-          filter.maybeNumber &&
-            sql`(select number from ${orders} where id = shipments.order_id) ilike ${filter.words}`,
+          filter.number &&
+            sql`shipments.order_id = (select id from ${orders} where number = ${filter.number})`,
         ),
     ),
   search: searchByOrder(shipments),
@@ -108,10 +106,7 @@ export async function listParcels(
   const { db } = scope;
   if (status === 'to_pack') return asParcels(await pageToPack(db, { ...page, q }));
   const tracking = await trackingPattern(scope, q);
-  const wanted =
-    q && tracking
-      ? { tracking, words: containing(q), maybeNumber: PART_OF_NUMBER.test(q) || undefined }
-      : { q };
+  const wanted = q && tracking ? { tracking, words: containing(q), number: orderNumberIn(q) } : { q };
   return asParcels(await pageOfShipments(db, { ...page, status, ...wanted }));
 }
 
