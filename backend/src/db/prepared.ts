@@ -1,7 +1,7 @@
 // A prepared query is built and planned once per connection instead of once per request. It is for the hot paths alone:
 // who is calling, the product and order lists, one order, and placing, confirming and paying it. The rest is plain Drizzle.
 import { refuse } from '@pedhi/core/api/refusals';
-import { type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from './connection.ts';
 
 /** A placeholder for each value given, and undefined for each left out. */
@@ -43,6 +43,11 @@ export function prepared<Values extends object>() {
       return statement.execute(values as Record<string, unknown>);
     };
   };
+}
+
+/** PostgreSQL plans a prepared query again for each short array that it is given. The subquery hides the array's length. */
+export function isAnyOf(column: SQLWrapper, ids: SQL): SQL {
+  return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
 }
 
 /** The first row, or a 404. Another business's record is no row at all. */

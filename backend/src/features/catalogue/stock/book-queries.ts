@@ -2,7 +2,7 @@
 import type { Level } from '@pedhi/core/rules/stock-lots';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../../db/connection.ts';
-import { prepared } from '../../../db/prepared.ts';
+import { isAnyOf, prepared } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';
 import { products } from '../../../db/schema/products.ts';
 import { batches, places, stockLevels, stockMovements } from '../../../db/schema/stock.ts';
@@ -36,7 +36,7 @@ export const selectLevels = prepared<{ productIds: string[] }>()((db, { productI
     .from(stockLevels)
     .crossJoinLateral(place)
     .leftJoinLateral(batch, sql`true`)
-    .where(sql`${productId} = any(${productIds})`);
+    .where(isAnyOf(productId, productIds));
 });
 
 export function writeLevels(db: Db, levels: Level[]): Promise<unknown> {

@@ -1,7 +1,7 @@
 // Reads and locks products. Whoever changes a product or its stock holds this lock.
 import { refuse } from '@pedhi/core/api/refusals';
-import { eq, sql } from 'drizzle-orm';
-import { found, prepared } from '../../../db/prepared.ts';
+import { eq } from 'drizzle-orm';
+import { found, isAnyOf, prepared } from '../../../db/prepared.ts';
 import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 
@@ -21,20 +21,12 @@ function byId(rows: ProductRow[], ids: string[]): LockedProducts {
 }
 
 const selectProducts = prepared<{ ids: string[] }>()((db, { ids }) =>
-  db
-    .select()
-    .from(products)
-    .where(sql`${products.id} = any(${ids})`),
+  db.select().from(products).where(isAnyOf(products.id, ids)),
 );
 
 // Sorted, and weaker than FOR UPDATE so that it does not fight the key-share locks of foreign keys: no deadlocks.
 const selectLocked = prepared<{ ids: string[] }>()((db, { ids }) =>
-  db
-    .select()
-    .from(products)
-    .where(sql`${products.id} = any(${ids})`)
-    .orderBy(products.id)
-    .for('no key update'),
+  db.select().from(products).where(isAnyOf(products.id, ids)).orderBy(products.id).for('no key update'),
 );
 
 /** Takes no lock, so that writing a draft never waits for a sale. */
