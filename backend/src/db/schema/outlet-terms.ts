@@ -1,9 +1,8 @@
 // What a customer can be put in: a group, for schemes, and a price list.
 import { sql } from 'drizzle-orm';
-import { boolean, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { paise, percent } from './columns.ts';
-import { products } from './products.ts';
-import { owned, ownedBy, record, refersTo } from './tenancy.ts';
+import { integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { percent } from './columns.ts';
+import { ownedBy, record } from './tenancy.ts';
 
 export const outletGroups = pgTable('outlet_groups', { ...record(), name: text().notNull() }, (table) => [
   ...ownedBy(table, table.id),
@@ -22,21 +21,5 @@ export const priceLists = pgTable(
   (table) => [
     ...ownedBy(table, table.id),
     uniqueIndex('price_lists_by_name').on(table.businessId, sql`lower(name)`),
-  ],
-);
-
-export const listPrices = pgTable(
-  'list_prices',
-  {
-    ...owned(),
-    priceListId: uuid().notNull(),
-    productId: uuid().notNull(),
-    price: paise().notNull(),
-    priceIncludesTax: boolean().notNull(),
-  },
-  (table) => [
-    ...ownedBy(table, table.priceListId, table.productId),
-    refersTo(table, table.priceListId, priceLists),
-    refersTo(table, table.productId, products),
   ],
 );

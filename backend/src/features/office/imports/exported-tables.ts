@@ -28,7 +28,8 @@ import { memberships } from '../../../db/schema/members.ts';
 import { moneyAccounts, moneyTransfers } from '../../../db/schema/money-accounts.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import { outletReturnLines, outletReturns } from '../../../db/schema/outlet-returns.ts';
-import { listPrices, outletGroups, priceLists } from '../../../db/schema/outlet-terms.ts';
+import { listPrices } from '../../../db/schema/list-prices.ts';
+import { outletGroups, priceLists } from '../../../db/schema/outlet-terms.ts';
 import { allocations, bounceCharges, depositSlips, payments, refunds } from '../../../db/schema/payments.ts';
 import { products } from '../../../db/schema/products.ts';
 import {

@@ -1,7 +1,8 @@
 // What pricing an order needs of price lists.
 import type { ListPrices } from '@pedhi/core/rules/customer-prices';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { listPrices, priceLists } from '../../../db/schema/outlet-terms.ts';
+import { listPrices } from '../../../db/schema/list-prices.ts';
+import { priceLists } from '../../../db/schema/outlet-terms.ts';
 import type { Scope } from '../../../db/scope.ts';
 
 const isOn = ({ business }: Scope): boolean => business.tradeFeatures.includes('schemes');
