@@ -1,7 +1,11 @@
 // Cancelling an invoice voids its card links, turns its payments into an advance and frees its orders or goods.
 import { refuseDebitNote } from '@pedhi/core/api/billing/debit-notes';
 import { refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import { refusePortalFile } from '@pedhi/core/api/office/portal-files';
 import { monthOf } from '@pedhi/core/rules/calendar';
+import { irnCancellableUntil } from '@pedhi/core/rules/e-invoice';
+import { eq } from 'drizzle-orm';
+import { eInvoices } from '../db/schema/portal-records.ts';
 import type { Scope } from '../db/scope.ts';
 import { voidCardLinks, voidExcessLinks } from '../features/billing/payments/void-links.ts';
 import { lockStock } from '../features/catalogue/stock/book.ts';
@@ -19,6 +23,8 @@ export async function cancelInvoice(scope: Scope, id: string, reason: string): P
   if (invoice.filed) throw refuseInvoice.month_filed();
   const [debitNote] = invoice.debitNotes;
   if (debitNote) throw refuseDebitNote.invoice_has_debit_note({ number: debitNote.number });
+  const [signed] = await scope.db.select().from(eInvoices).where(eq(eInvoices.documentId, id));
+  if (signed && scope.now > irnCancellableUntil(signed.ackAt)) throw refusePortalFile.irn_too_old();
   if (invoice.fromStock) {
     const productIds = invoice.lines.flatMap(({ productId }) => productId ?? []);
     await takeBack(await lockStock(scope, productIds), { ...ofInvoice(invoice), reason }, 'all');

@@ -61,7 +61,8 @@ export async function checkOut(scope: Scope, checkout: Checkout): Promise<string
   if (earlier) return earlier;
 
   const { lines, shipping, bill } = await agreedSale(scope, checkout);
-  const shipTo = { name, phone, stateCode, address: `${form.address}, ${form.city} ${form.pinCode}` };
+  const { city: town, pinCode: pincode } = form;
+  const shipTo = { name, phone, stateCode, address: `${form.address}, ${town} ${pincode}`, town, pincode };
   // A typed phone number proves nothing, so every order gets a customer of its own. Being new, it needs no lock.
   const guest = found(
     await db

@@ -21,6 +21,10 @@ const IN_A_BUSINESS = [
   // Before the sample that changes the business's GSTIN, which the file must bear.
   [[ACCOUNTANT], ANY_APP, 'importGstr2b'],
 
+  // E-invoices, e-way bills and Tally
+  [[ACCOUNTANT], ANY_APP, 'listNeedingIrn getEInvoiceFile uploadEInvoiceResult getPortalStanding'],
+  [[ACCOUNTANT], ANY_APP, 'listNeedingEWayBill makeEWayBillFile recordEWayBill'],
+
   // Team, installing apps, business settings
   [[], NO_APP, 'listMembers getMember inviteMember changeRole removeMember installApp uninstallApp'],
   [[], NO_APP, 'updateBusiness updateInvoiceSettings listAuditEntries exportList exportEverything'],

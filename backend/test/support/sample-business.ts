@@ -182,6 +182,9 @@ async function addStoreWork({ owner, takeOrder, deliver }) {
 
 async function addBooks({ services }, { id: businessId, owner, customer, cardLink }) {
   const customerId = customer.id;
+  const place = { town: 'Bengaluru', pincode: '560041' };
+  await owner.call(api.updateBusiness, place);
+  await owner.call(api.updateCustomer, { id: customerId, ...place });
   const bill = () => owner.call(api.createInvoice, { customerId, lines: [line({ qty: 5 })] });
   const credited = await bill();
   const lines = [{ invoiceLineId: credited.lines[0].id, qty: 1 }];

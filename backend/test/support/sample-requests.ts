@@ -3,6 +3,7 @@ import { TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
 import { quarterOf } from '@pedhi/core/rules/tax-periods';
 import { booksRequests as ofBooks } from './sample-books.ts';
 import { EVERY_DAY, NEXT_WEEK, NOW, PICTURE, TODAY, TOMORROW } from './sample-business.ts';
+import { ofFiles } from './sample-files.ts';
 import { ofBuying } from './sample-buying.ts';
 import { ofVans } from './sample-vans.ts';
 import { ofCollecting, sampleParts } from './sample-collecting.ts';
@@ -13,7 +14,14 @@ export const NEW_ID = '0b6f1c1e-52d4-4f0a-9d57-3a8e7c94b210';
 const page = { q: '', limit: 100, cursor: '' };
 const [reason, note, at] = ['Entered by mistake', 'Ring before coming', NOW];
 const pin = { lat: 12.925, lng: 77.5938 };
-const party = { gstin: '29AABCR1718E1ZL', stateCode: '29', address: '7 Temple Street', phone: '9845098450' };
+const party = {
+  gstin: '29AABCR1718E1ZL',
+  stateCode: '29',
+  address: '7 Temple Street',
+  town: 'Bengaluru',
+  pincode: '560041',
+  phone: '9845098450',
+};
 const period = { from: '2026-08-01', to: TODAY };
 const month = { month: '2026-08' };
 
@@ -335,6 +343,7 @@ function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, c
         firstNumber: 4,
         dueDays: 30,
         invoiceOnDispatch: true,
+        eInvoicing: true,
         terms: note,
         upiId: 'asha@upi',
       },
@@ -459,6 +468,7 @@ export function sampleRequests(made, role = 'owner') {
     ofCollecting,
     ofPayments,
     ofBooks,
+    ofFiles,
     ofStore,
     (all, who) => ofVans(all, who, { id: NEW_ID, at }),
   ];

@@ -6,6 +6,7 @@ import { MAX_PAISE } from '../rules/money.ts';
 import { cleanPhone, isPhone } from '../rules/phone.ts';
 import { MAX_QUANTITY, toThousandths } from '../rules/quantity.ts';
 import { isStateCode } from '../rules/states.ts';
+import { latinDigits } from '../rules/typed-number.ts';
 import { problem } from './problems.ts';
 
 export const MAX_LINES = 500;
@@ -50,6 +51,17 @@ export function optional<Value extends string>(
 
 export const name = text(200).overwrite((value) => value.replace(/\s+/g, ' '));
 export const address = text(500);
+export const town = text(80);
+export const pincode = z
+  .string()
+  .overwrite((code) => latinDigits(code).replace(/\s/g, ''))
+  .refine(
+    (code) => /^[1-9]\d{5}$/.test(code),
+    problem({ en: 'Enter a 6-digit PIN code.', hi: '6 अंकों का पिन कोड लिखें।' }),
+  );
+/** The parts of an address that the e-invoice and e-way bill portals want apart: as given, and as shown. */
+export const locality = { town: optional(town), pincode: optional(pincode) };
+export const shownLocality = { town: z.string().nullish(), pincode: z.string().nullish() };
 export const reason = text(500);
 export const note = optional(text(500));
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());

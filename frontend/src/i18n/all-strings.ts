@@ -17,6 +17,7 @@ import { deliveries } from './strings/deliveries';
 import { expenses } from './strings/expenses';
 import { home } from './strings/home';
 import { imports } from './strings/imports';
+import { portalFiles } from './strings/portal-files';
 import { inputCredit } from './strings/input-credit';
 import { invoices } from './strings/invoices';
 import { ledger } from './strings/ledger';
@@ -63,6 +64,7 @@ export const STRINGS = {
   home,
   imports,
   inputCredit,
+  portalFiles,
   invoices,
   ledger,
   members,

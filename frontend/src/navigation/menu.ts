@@ -28,7 +28,7 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
   vans: ['van-load', 'van-trip'],
   routes: ['route'],
   tracking: ['trail'],
-  invoices: ['invoice', 'credit-note', 'credit-notes', 'debit-note'],
+  invoices: ['invoice', 'credit-note', 'credit-notes', 'debit-note', 'needs-irn', 'e-way-bills'],
   payments: ['payment', 'card-link', 'refund', 'refunds'],
   purchases: [
     'purchase-bill',

@@ -25,6 +25,8 @@ export const businesses = pgTable(
     gstin: text(),
     stateCode: text().notNull(),
     address: text().notNull(),
+    town: text(),
+    pincode: text(),
     phone: text(),
     fssai: text(),
     fyStartMonth: integer().notNull(),

@@ -15,6 +15,8 @@ export const customers = pgTable(
     phone: text(),
     email: text(),
     address: text().notNull(),
+    town: text(),
+    pincode: text(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     balance: paise().notNull().default(0),

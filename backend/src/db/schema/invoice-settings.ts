@@ -1,5 +1,6 @@
 // A business's invoice settings. It has no row until the Owner first changes one.
 import { boolean, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { moment } from './columns.ts';
 import { owned, ownedBy } from './tenancy.ts';
 
 export const invoiceSettings = pgTable(
@@ -9,6 +10,9 @@ export const invoiceSettings = pgTable(
     prefix: text().notNull(),
     dueDays: integer().notNull(),
     invoiceOnDispatch: boolean().notNull(),
+    eInvoicing: boolean().notNull().default(false),
+    /** The start of the day on which it was first switched on. Earlier documents need no IRN. */
+    eInvoicingSince: moment(),
     upiId: text(),
     bankName: text(),
     accountName: text(),

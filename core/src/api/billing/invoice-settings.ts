@@ -12,6 +12,7 @@ const invoiceSettings = z.object({
   prefix: z.string(),
   dueDays: z.number(),
   invoiceOnDispatch: z.boolean(),
+  eInvoicing: z.boolean(),
   upiId: z.string().nullable(),
   bankName: z.string().nullable(),
   accountName: z.string().nullable(),
@@ -72,6 +73,8 @@ const settingsChanges = z
     firstNumber: z.int().min(1).max(999_999_999),
     dueDays: z.int().min(0).max(365),
     invoiceOnDispatch: z.boolean(),
+    /** Switching it on also sets the business's `equalHalves`. */
+    eInvoicing: z.boolean(),
     upiId: field.optional(upiId),
     bankName: field.optional(field.text(100)),
     accountName: field.optional(field.text(100)),

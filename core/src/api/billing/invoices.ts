@@ -19,6 +19,7 @@ export const party = z.object({
   gstin: z.string().nullable(),
   stateCode: z.string(),
   address: z.string(),
+  ...field.shownLocality,
   phone: z.string().nullable(),
   /** Only a seller that has one. */
   fssai: z.string().optional(),

@@ -17,6 +17,7 @@ export const customer = z.object({
   phone: z.string().nullable(),
   email: z.string().nullable(),
   address: z.string(),
+  ...field.shownLocality,
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   /** Owed to the business; negative is an advance. */
@@ -43,6 +44,7 @@ const customerFields = z.object({
   phone: field.optional(field.phone),
   email: field.optional(field.email),
   address,
+  ...field.locality,
   lat: field.latitude.nullish(),
   lng: field.longitude.nullish(),
   creditDays: z.int().min(0).max(365).nullish(),

@@ -21,7 +21,9 @@ import { seenVersion, versioned } from '../versions.ts';
 export const shipTo = z.object({
   name: z.string(),
   phone: z.string(),
+  /** Whole, for a label: it ends with the town and PIN code. */
   address: z.string(),
+  ...field.shownLocality,
   stateCode: z.string(),
 });
 export type ShipTo = z.infer<typeof shipTo>;

@@ -2,9 +2,7 @@
 import { z } from 'zod';
 import { formatRupees } from '../../rules/money.ts';
 import { MAX_CART_LINES, WAYS_TO_PAY } from '../../rules/store.ts';
-import { latinDigits } from '../../rules/typed-number.ts';
 import * as field from '../fields.ts';
-import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 
 export const checkoutForm = z.object({
@@ -12,14 +10,8 @@ export const checkoutForm = z.object({
   phone: field.phone,
   email: field.optional(field.email),
   address: field.text(300),
-  city: field.text(80),
-  pinCode: z
-    .string()
-    .overwrite((code) => latinDigits(code).replace(/\s/g, ''))
-    .refine(
-      (code) => /^[1-9]\d{5}$/.test(code),
-      problem({ en: 'Enter a 6-digit PIN code.', hi: '6 अंकों का पिन कोड लिखें।' }),
-    ),
+  city: field.town,
+  pinCode: field.pincode,
   stateCode: field.text(2).pipe(field.stateCode),
   payBy: z.enum(WAYS_TO_PAY),
   /** Names the cart that was on show, so that it becomes one order however often it is sent. */

@@ -29,6 +29,7 @@ export const business = z.object({
   gstin: z.string().nullable(),
   stateCode: z.string(),
   address: z.string(),
+  ...field.shownLocality,
   phone: z.string().nullable(),
   /** The food licence or registration number, which a seller of food must print on its bills. */
   fssai: z.string().nullable(),
@@ -49,6 +50,7 @@ const identity = z.object({
   gstin: field.optional(field.gstin),
   stateCode: field.stateCode,
   address: field.address,
+  ...field.locality,
   phone: field.optional(field.phone),
 });
 const fssai = z
@@ -138,6 +140,12 @@ export const refuseBusiness = refusals({
     field: 'fyStartMonth',
     en: 'The financial year cannot change once an invoice has been issued.',
     hi: 'इनवॉइस जारी होने के बाद वित्त वर्ष नहीं बदला जा सकता।',
+  }),
+  e_invoicing_needs_equal_halves: () => ({
+    status: 409,
+    field: 'equalHalves',
+    en: 'E-invoices need equal CGST and SGST. Switch e-invoicing off first, in Invoice settings.',
+    hi: 'ई-इनवॉइस में CGST और SGST बराबर चाहिए। पहले इनवॉइस की सेटिंग में ई-इनवॉइस बंद करें।',
   }),
   not_business_name: () => ({
     status: 400,

@@ -1,10 +1,11 @@
-// The fields that a business and a customer both have: GSTIN, state and phone.
+// The fields that a business and a customer both have: GSTIN, state, town and phone.
 import { cleanGstin, GSTIN_PATTERN, hasRightCheckCharacter, stateOfGstin } from '@pedhi/core/rules/gstin';
 import { isStateCode, STATES } from '@pedhi/core/rules/states';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/src/i18n/use-format';
+import { Row } from '../layout';
 import { type FieldProps, useField } from './field';
 import { SelectField } from './picker-fields';
 import { TextField } from './text-field';
@@ -56,4 +57,14 @@ export function StateField(props: Partial<FieldProps>): ReactElement {
 export function PhoneField(props: Partial<FieldProps>): ReactElement {
   const { t } = useTranslation();
   return <TextField name="phone" label={t('phone')} mask={PHONE_MASK} inputMode="tel" {...props} />;
+}
+
+export function LocalityFields(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="md" align="flex-start">
+      <TextField grow name="town" label={t('town')} optional autoCapitalize="words" />
+      <TextField grow name="pincode" label={t('pincode')} optional inputMode="numeric" />
+    </Row>
+  );
 }

@@ -89,6 +89,8 @@ export const common = {
   email: { en: 'Email', hi: 'ईमेल' },
   phone: { en: 'Phone', hi: 'फ़ोन' },
   address: { en: 'Address', hi: 'पता' },
+  town: { en: 'Town', hi: 'शहर' },
+  pincode: { en: 'PIN code', hi: 'पिन कोड' },
   state: { en: 'State', hi: 'राज्य' },
   gstin: { en: 'GSTIN', hi: 'GSTIN' },
   gstinSlip: {

@@ -24,6 +24,7 @@ import { draftForOrders } from './order-drafts.ts';
 import { draftForPeriod, listUnbilledCustomers } from './periods.ts';
 import { getInvoice } from './read-invoice.ts';
 import { changeSettings, describeSettings } from './settings.ts';
+import { makeHalvesEqual } from '../../../flows/equal-halves.ts';
 
 const billingHandlers = implement(invoiceApi, {
   listInvoices,
@@ -57,6 +58,7 @@ const settingsHandlers = implement(invoiceSettingsApi, {
   getInvoiceSettings: describeSettings,
 
   async updateInvoiceSettings(scope, changes) {
+    if (changes.eInvoicing) await makeHalvesEqual(scope);
     await changeSettings(scope, changes);
     return describeSettings(scope);
   },

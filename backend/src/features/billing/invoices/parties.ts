@@ -7,8 +7,8 @@ import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import type { Scope } from '../../../db/scope.ts';
 
-export function partyOf({ name, gstin, stateCode, address, phone }: Party): Party {
-  return { name, gstin, stateCode, address, phone };
+export function partyOf({ name, gstin, stateCode, address, town, pincode, phone }: Party): Party {
+  return { name, gstin, stateCode, address, phone, ...(town && { town }), ...(pincode && { pincode }) };
 }
 
 export function sellerOf(business: Business): Invoice['seller'] {

@@ -6,6 +6,7 @@ import {
   versionedInvoiceSettings,
 } from '@pedhi/core/api/billing/invoice-settings';
 import { requireVersion } from '@pedhi/core/api/versions';
+import { startOfDay } from '@pedhi/core/rules/calendar';
 import { DEFAULT_INVOICE_PREFIX, documentNumber } from '@pedhi/core/rules/numbering';
 import { desc, eq, lte } from 'drizzle-orm';
 import { counters } from '../../../db/schema/counters.ts';
@@ -22,6 +23,8 @@ const DEFAULTS: StoredSettings = {
   prefix: DEFAULT_INVOICE_PREFIX,
   dueDays: 15,
   invoiceOnDispatch: false,
+  eInvoicing: false,
+  eInvoicingSince: null,
   upiId: null,
   bankName: null,
   accountName: null,
@@ -35,7 +38,7 @@ export async function invoiceSettingsOf({ db }: Scope): Promise<StoredSettings> 
   return stored ?? DEFAULTS;
 }
 
-export async function describeSettings(scope: Scope): Promise<InvoiceSettings> {
+export async function describeSettings(scope: Scope): Promise<InvoiceSettings & StoredSettings> {
   const { db, today } = scope;
   const financialYear = currentYear(scope);
   const [latest] = await db
@@ -65,7 +68,7 @@ export async function changeSettings(
   await nextNumber(scope, series, { count: 0 });
   const current = await describeSettings(scope);
   requireVersion(versionedInvoiceSettings, current, version);
-  const { financialYear, nextSequence, numberingFixed, ...stored } = current;
+  const { financialYear, nextSequence, numberingFixed, eInvoicingSince, ...stored } = current;
   const { firstNumber = nextSequence, ...settings } = { ...stored, ...changes };
 
   if (settings.prefix !== stored.prefix || firstNumber !== nextSequence) {
@@ -74,10 +77,14 @@ export async function changeSettings(
       throw refuseInvoiceSettings.number_too_long();
     await nextNumber(scope, series, { count: firstNumber - nextSequence });
   }
+  const saved = {
+    ...settings,
+    eInvoicingSince: eInvoicingSince ?? (settings.eInvoicing ? startOfDay(scope.today) : null),
+  };
   await scope.db
     .insert(invoiceSettings)
-    .values(settings)
-    .onConflictDoUpdate({ target: invoiceSettings.businessId, set: settings });
+    .values(saved)
+    .onConflictDoUpdate({ target: invoiceSettings.businessId, set: saved });
   const names = [...(Object.keys(stored) as (keyof typeof stored)[]), 'firstNumber' as const];
   await auditSettings(scope, names, { ...stored, firstNumber: nextSequence }, { ...settings, firstNumber });
 }

@@ -15,6 +15,7 @@ import { partyBox, stateWithCode } from './party-parts.ts';
 import { amountColumn, hsnSummary, itemsTable, quantityOf, rupees, saleTotals } from './sale-parts.ts';
 import { table } from './table.tsx';
 import { waysToPay } from './ways-to-pay.tsx';
+import { portalParts } from './portal-parts.tsx';
 
 const COPIES = ['Original for recipient', 'Duplicate for transporter', 'Triplicate for supplier'];
 const COMPOSITION_WORDING = 'Composition taxable person, not eligible to collect tax on supplies';
@@ -88,6 +89,7 @@ export async function invoiceDocument(scope: Scope, id: string, allCopies = fals
     content: [
       invoice.seller.gstin && invoice.seller.composition && words(COMPOSITION_WORDING, 'strong'),
       parties(invoice),
+      await portalParts(scope, id),
       await thenPause(scope, () => itemsTable(sale)),
       saleTotals(sale, { below: settlement(invoice), remarks: remarks(invoice) }),
       hsnSummary(sale),

@@ -1,5 +1,6 @@
 // How a seller or a buyer is set out on a document.
 import type { Party } from '@pedhi/core/api/billing/invoices';
+import { fullAddress } from '@pedhi/core/rules/address';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { stateName } from '@pedhi/core/rules/states';
 import { boxed, fixed, label, type Part, present, sized, stack, styled, words } from './parts.tsx';
@@ -14,9 +15,9 @@ export function oneLineAddress(address: string): string {
   return address.replace(/[,\s]*\n\s*/g, ', ');
 }
 
-export function partyDetails({ address, stateCode, phone, gstin, fssai }: Addressee): Part {
+export function partyDetails({ stateCode, phone, gstin, fssai, ...place }: Addressee): Part {
   return stack(
-    words(oneLineAddress(address)),
+    words(oneLineAddress(fullAddress(place))),
     words(present([stateWithCode(stateCode), phone && `Phone ${formatPhone(phone)}`]).join(' · ')),
     words(gstin && `GSTIN ${gstin}`, 'strong'),
     words(fssai && `FSSAI ${fssai}`),

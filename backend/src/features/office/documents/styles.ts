@@ -49,6 +49,8 @@ th { background: #f0f0f0 }
 .wide { width: 100%; white-space: normal }
 .figures { text-align: right; font-variant-numeric: tabular-nums }
 .qr { display: block; width: 116px }
+.beside > .signed { flex: none }
+.signed .qr { width: 48mm; max-width: 100% }
 .mark { position: fixed; top: 30%; left: 0; right: 0; text-align: center; font-size: 10vw; font-weight: 700;
   color: rgba(217, 45, 32, 0.22); transform: rotate(-24deg); pointer-events: none }
 @supports ${ON_IOS} {

@@ -31,6 +31,8 @@ import { outletReturnLines, outletReturns } from '../../../db/schema/outlet-retu
 import { listPrices } from '../../../db/schema/list-prices.ts';
 import { outletGroups, priceLists } from '../../../db/schema/outlet-terms.ts';
 import { allocations, bounceCharges, depositSlips, payments, refunds } from '../../../db/schema/payments.ts';
+import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
+import { eInvoices, eWayBills } from '../../../db/schema/portal-records.ts';
 import { products } from '../../../db/schema/products.ts';
 import {
   purchaseBillLines,
@@ -85,6 +87,8 @@ export const EXPORTED_TABLES: PgTable[] = [
   deliveries,
   lateReports,
   filedMonths,
+  eInvoices,
+  eWayBills,
   expenses,
   moneyAccounts,
   moneyTransfers,

@@ -15,6 +15,7 @@ import { eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { installedApps } from '../../../db/schema/apps.ts';
 import { businesses } from '../../../db/schema/businesses.ts';
+import { invoiceSettings } from '../../../db/schema/invoice-settings.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { memberships } from '../../../db/schema/members.ts';
 import { places } from '../../../db/schema/stock.ts';
@@ -78,6 +79,8 @@ export const businessHandlers = implement(businessApi, {
       const [issued] = await db.select({ id: invoices.id }).from(invoices).orderBy(invoices.id).limit(1);
       if (issued) throw refuseBusiness.financial_year_fixed();
     }
+    if (!settings.equalHalves && (await db.$count(invoiceSettings, eq(invoiceSettings.eInvoicing, true))) > 0)
+      throw refuseBusiness.e_invoicing_needs_equal_halves();
     const gstRates = [...new Set(settings.gstRates)].sort((a, b) => a - b);
     const tradeFeatures = TRADE_FEATURES.filter((feature) => settings.tradeFeatures?.includes(feature));
     const business = found(

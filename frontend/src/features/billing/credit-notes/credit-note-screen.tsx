@@ -18,6 +18,7 @@ import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { BuyerSection, ItemsSection, NumberAndDay } from '@/src/features/billing/invoices/bill-parts';
 import { RefundRow } from '@/src/features/billing/payments/refund-row';
 import { useFormat } from '@/src/i18n/use-format';
+import { PortalStandingCards } from '@/src/features/office/portal-files/portal-standing';
 
 function CreditToRefund({ customerId }: { customerId: string }): ReactElement | null {
   const amount = useRead(ledgerApi.getStanding, { id: customerId }).data?.refundable;
@@ -49,6 +50,7 @@ export function CreditNoteScreen({ id }: { id: string }): ReactElement {
             <Notice tone="warning" message={t('tooLateForTax')} />
           )}
           {note.withoutGst && <Notice message={t('lowersNoGst')} />}
+          <PortalStandingCards id={note.id} />
           <CreditToRefund customerId={note.customerId} />
           <ListRow
             icon="receipt"

@@ -20,6 +20,7 @@ import { Corrections, NextSteps, OtherSteps } from './invoice-actions';
 import { InvoiceHead } from './invoice-head';
 import { InvoiceItems } from './invoice-items';
 import { useReissueForm } from './use-reissue-form';
+import { PortalStandingCards } from '@/src/features/office/portal-files/portal-standing';
 
 function Details({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
@@ -125,6 +126,7 @@ export function InvoiceScreen({ id }: { id: string }): ReactElement {
         <>
           <InvoiceHead invoice={invoice} />
           <ReissuedAs invoice={invoice} />
+          <PortalStandingCards id={id} cancelled={invoice.status === 'cancelled'} />
           {orderCancelled && (
             <Notice tone="warning" title={t('orderCancelled')} message={t('orderCancelledHint')} />
           )}

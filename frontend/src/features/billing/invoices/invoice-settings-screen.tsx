@@ -2,12 +2,13 @@
 import { type InvoiceSettings, invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { documentNumber, isPrefix } from '@pedhi/core/rules/numbering';
+import { chargesGst } from '@pedhi/core/rules/pricing';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
-import { useCan } from '@/src/auth/use-session';
+import { useCan, useMember } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
 import { SwitchField } from '@/src/components/form/choice-fields';
@@ -86,7 +87,8 @@ function Printed(): ReactElement {
 }
 
 function SettingsForm({ settings }: { settings: InvoiceSettings & Versioned }): ReactElement {
-  const { t } = useTranslation('invoices');
+  const { t } = useTranslation(['invoices', 'portalFiles']);
+  const taxed = chargesGst(useMember().business) || settings.eInvoicing;
   const write = useWrite();
   const toast = useToast();
   const hasOrders = useCan()(orderApi.listOrders);
@@ -127,6 +129,13 @@ function SettingsForm({ settings }: { settings: InvoiceSettings & Versioned }): 
           />
           {hasOrders && (
             <SwitchField name="invoiceOnDispatch" label={t('onDispatch')} hint={t('onDispatchHint')} />
+          )}
+          {taxed && (
+            <SwitchField
+              name="eInvoicing"
+              label={t('portalFiles:eInvoicing')}
+              hint={t('portalFiles:eInvoicingHint')}
+            />
           )}
         </Card>
       </Section>

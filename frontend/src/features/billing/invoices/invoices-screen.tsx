@@ -23,6 +23,7 @@ import { useFormat } from '@/src/i18n/use-format';
 import { INVOICE_TONES, InvoiceBadges } from './invoice-badges';
 import { InvoiceScreen } from './invoice-screen';
 import { InvoicesMenu } from './invoices-menu';
+import { PortalLinks } from '@/src/features/office/portal-files/portal-links';
 
 const USUAL_FILTERS: InvoiceFilter[] = ['unpaid', 'overdue', 'paid', 'cancelled'];
 
@@ -89,16 +90,19 @@ export function InvoicesScreen({
       search={search}
       searchPlaceholder={t('search')}
       filters={
-        <Chips
-          scroll
-          label={t('filter')}
-          options={[...filters].map((value) => ({
-            value,
-            label: t(value ? `status.${value}` : 'common:all'),
-          }))}
-          value={status}
-          onChange={setStatus}
-        />
+        <>
+          <PortalLinks />
+          <Chips
+            scroll
+            label={t('filter')}
+            options={[...filters].map((value) => ({
+              value,
+              label: t(value ? `status.${value}` : 'common:all'),
+            }))}
+            value={status}
+            onChange={setStatus}
+          />
+        </>
       }
       list={list}
       filtered={!!status}

@@ -49,7 +49,7 @@ function CustomerForm({ customer, mend }: { customer?: CustomerDetail; mend?: st
       }}
     >
       <Card>
-        <CustomerIdentityFields />
+        <CustomerIdentityFields whole />
       </Card>
       <AccountFields />
       <OutletTermsFields />

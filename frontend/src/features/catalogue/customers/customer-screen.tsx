@@ -1,4 +1,5 @@
 // One customer: who they are, what they owe, and the way to everything done with them.
+import { fullAddress } from '@pedhi/core/rules/address';
 import { type Customer, customerApi } from '@pedhi/core/api/catalogue/customers';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
@@ -46,6 +47,7 @@ function Identity({ customer }: { customer: KnownCustomer }): ReactElement {
       <Fact label={t('common:phone')} value={phone && formatPhone(phone)} />
       {!!customer.email && <Fact label={t('email')} value={customer.email} />}
       <Fact label={t('common:address')} value={customer.address} />
+      <Fact label={t('common:address')} value={fullAddress(customer)} />
       <Fact label={t('common:state')} value={format.state(customer.stateCode)} />
       <Fact label={t('common:gstin')} value={customer.gstin ?? t('unregistered')} />
       {typeof customer.creditDays === 'number' && (

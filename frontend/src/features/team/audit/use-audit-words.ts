@@ -49,6 +49,7 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
     fyStartMonth: number((month) => monthName(format, month)),
     composition: named('audit:switch'),
     invoiceOnDispatch: named('audit:switch'),
+    eInvoicing: named('audit:switch'),
     equalHalves: named('audit:switch'),
     open: named('audit:switch'),
     cashOnDelivery: named('audit:switch'),

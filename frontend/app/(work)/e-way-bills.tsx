@@ -1,0 +1,1 @@
+export { EWayBillsScreen as default } from '@/src/features/office/portal-files/e-way-bills-screen';

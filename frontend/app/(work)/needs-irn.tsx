@@ -1,0 +1,1 @@
+export { NeedsIrnScreen as default } from '@/src/features/office/portal-files/needs-irn-screen';
