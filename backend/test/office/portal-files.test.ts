@@ -100,7 +100,7 @@ test('a result for another total or number is not taken, and an IRN can be cance
   const { owner, bill, file, upload } = await open();
   const [early, late] = [await bill([soap()]), await bill([soap()])];
   const bulk = await file();
-  const altered = bulk.replace('"TotInvVal":118', '"TotInvVal":119').replace('0002', '0009');
+  const altered = bulk.replace('"TotInvVal":118', '"TotInvVal":119').replace('/0002', '/0009');
   expect(await upload(jsonFile(portalResults(altered)))).toMatchObject({
     recorded: 0,
     problems: [{ kind: 'differs' }, { kind: 'unknown' }],

@@ -16,6 +16,7 @@ import { useToast } from '@/src/components/toast';
 import { today } from '@/src/i18n/use-format';
 import { AssignmentFields } from './assignment-fields';
 import { DispatchScreen } from './dispatch-screen';
+import { EWayNotice } from '@/src/features/selling/orders/e-way-notice';
 
 function ScheduleOrderScreen({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation('deliveries');
@@ -46,6 +47,7 @@ function ScheduleOrderScreen({ orderId }: { orderId: string }): ReactElement {
           />
         )}
       </Loaded>
+      {read.data && <EWayNotice order={read.data} />}
       <Card>
         <AssignmentFields />
       </Card>

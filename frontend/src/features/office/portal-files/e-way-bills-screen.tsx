@@ -20,7 +20,7 @@ export function EWayBillsScreen(): ReactElement {
   const [loading, setLoading] = useState(false);
   const [numbering, setNumbering] = useState<string>();
   const list = useList(portalFileApi.listNeedingEWayBill, { from: period.from, to: period.to });
-  const load = ticked.filter((id) => list.items?.some((each) => each.id === id));
+  const load = ticked.filter((id) => list.data?.some((each) => each.id === id));
   const toggle = (id: string): void =>
     setTicked((ids) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]));
   function unload(): void {

@@ -69,7 +69,7 @@ export function NeedsIrnScreen(): ReactElement {
 
   const footer = (
     <Row wrap>
-      {!!list.items?.length && (
+      {!!list.data?.length && (
         <Button
           grow
           icon="download-outline"

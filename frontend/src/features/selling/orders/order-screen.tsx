@@ -23,6 +23,7 @@ import { DraftNotice } from './order-notices';
 import { DeliveryTries, OrderProgress } from './order-progress';
 import { QueuedOrderScreen, useQueuedOrders } from './queued-order';
 import { ShareButton } from './share-button';
+import { EWayNotice } from './e-way-notice';
 
 function Heading({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
@@ -53,6 +54,7 @@ function Heading({ order }: { order: Order }): ReactElement {
       {order.notices.map((notice) => (
         <DraftNotice key={notice.kind} notice={notice} />
       ))}
+      <EWayNotice order={order} />
       {!!order.failReason && (
         <Notice tone="warning" message={t('deliveryFailed', { reason: order.failReason })} />
       )}
