@@ -55,6 +55,7 @@ import { syncHandlers } from '../features/field/sync/handlers.ts';
 import { trackingHandlers } from '../features/field/tracking/handlers.ts';
 import { expenseHandlers } from '../features/buying/expenses/handlers.ts';
 import { moneyAccountHandlers } from '../features/buying/money-accounts/handlers.ts';
+import { tallyHandlers } from '../features/office/tally/handlers.ts';
 import { portalFileHandlers } from '../features/office/portal-files/handlers.ts';
 import { gstr2bHandlers } from '../features/office/gstr2b/handlers.ts';
 import { progressOf } from './heavy.ts';
@@ -92,6 +93,7 @@ export const allRoutes: Route[] = [
   expenseHandlers,
   gstr2bHandlers,
   portalFileHandlers,
+  tallyHandlers,
   homeHandlers,
   importHandlers,
   invoiceHandlers,

@@ -24,6 +24,7 @@ const IN_A_BUSINESS = [
   // E-invoices, e-way bills and Tally
   [[ACCOUNTANT], ANY_APP, 'listNeedingIrn getEInvoiceFile uploadEInvoiceResult getPortalStanding'],
   [[ACCOUNTANT], ANY_APP, 'listNeedingEWayBill makeEWayBillFile recordEWayBill'],
+  [[ACCOUNTANT], ANY_APP, 'getTallyMasters getTallyVouchers listTallyLedgers nameTallyLedger'],
 
   // Team, installing apps, business settings
   [[], NO_APP, 'listMembers getMember inviteMember changeRole removeMember installApp uninstallApp'],

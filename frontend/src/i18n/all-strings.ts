@@ -17,6 +17,7 @@ import { deliveries } from './strings/deliveries';
 import { expenses } from './strings/expenses';
 import { home } from './strings/home';
 import { imports } from './strings/imports';
+import { tally } from './strings/tally';
 import { portalFiles } from './strings/portal-files';
 import { inputCredit } from './strings/input-credit';
 import { invoices } from './strings/invoices';
@@ -65,6 +66,7 @@ export const STRINGS = {
   imports,
   inputCredit,
   portalFiles,
+  tally,
   invoices,
   ledger,
   members,

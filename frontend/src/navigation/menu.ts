@@ -49,7 +49,7 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
   ledger: ['statement'],
   cash: ['cash-holder'],
   'cash-and-bank': ['book', 'expense', 'expenses'],
-  reports: ['report', 'costs'],
+  reports: ['report', 'tally-ledgers', 'costs'],
   products: [
     'product',
     'goods-received',

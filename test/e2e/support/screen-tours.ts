@@ -85,7 +85,7 @@ export async function toursOf({ owner, milkman = owner, seller, vanSeller = sell
         /ledger-by-route /ledger?routeId=${route.id} /reminders /reminder/${customer} /cheques /deposit-slips
         /customer/${customer}/opening-bills
         /invoices /invoice/${invoice.id} /invoice/new /invoice/new?orderId=${confirmed} /invoice/many
-        /needs-irn /e-way-bills /invoice-settings /credit-notes /credit-note/${await idOf(creditNoteApi.listCreditNotes)}
+        /report/tally /tally-ledgers /needs-irn /e-way-bills /invoice-settings /credit-notes /credit-note/${await idOf(creditNoteApi.listCreditNotes)}
         /credit-note/new?invoiceId=${invoice.id} /debit-note/new?invoiceId=${invoice.id}
         /payments /payment/${await idOf(paymentApi.listPayments, { status: 'pending', customerId: customer })}
         /payment/new?${bill} /card-link/new?${bill} /card-settings /close-business /refunds /refund/new

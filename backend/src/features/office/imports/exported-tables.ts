@@ -57,6 +57,7 @@ import {
 import { batches, places, stockLevels, stockMovements } from '../../../db/schema/stock.ts';
 import { storeAddresses, storeOrders, storeSettings } from '../../../db/schema/store.ts';
 import { supplierEmpties, supplierPayments, suppliers } from '../../../db/schema/suppliers.ts';
+import { tallyLedgers } from '../../../db/schema/tally-ledgers.ts';
 import { targets } from '../../../db/schema/targets.ts';
 import { duties, locationPings } from '../../../db/schema/tracking.ts';
 import { vanLoads, vanSales, vanTrips } from '../../../db/schema/van-sales.ts';
@@ -89,6 +90,7 @@ export const EXPORTED_TABLES: PgTable[] = [
   filedMonths,
   eInvoices,
   eWayBills,
+  tallyLedgers,
   expenses,
   moneyAccounts,
   moneyTransfers,

@@ -5,8 +5,9 @@ import { mergeLines } from '@pedhi/core/rules/billing';
 import { monthOf } from '@pedhi/core/rules/calendar';
 import type { PortalDocument, PortalParty } from '@pedhi/core/rules/portal-documents';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { among } from '../../../db/among.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { hsnCorrections } from '../../../db/schema/hsn-corrections.ts';
@@ -16,8 +17,6 @@ import type { Scope } from '../../../db/scope.ts';
 const corrected = alias(invoices, 'corrected');
 const against = { number: corrected.number, issuedOn: corrected.issuedOn };
 const customer = { address: customers.address, town: customers.town, pincode: customers.pincode };
-
-const among = (column: SQLWrapper, ids: string[]): SQL => sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
 function only<Table, Name extends keyof Table>(table: Table, names: readonly Name[]): Pick<Table, Name> {
   return Object.fromEntries(names.map((name) => [name, table[name]])) as Pick<Table, Name>;

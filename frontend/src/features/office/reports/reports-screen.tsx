@@ -11,6 +11,7 @@ import { Screen } from '@/src/components/screen';
 import { ProfitScreen } from '@/src/features/office/profit/profit-screen';
 import { useSeesCosts } from '@/src/features/office/profit/profit-tiles';
 import { StockValueScreen } from '@/src/features/office/profit/stock-value-screen';
+import { TallyScreen } from '@/src/features/office/tally/tally-screen';
 import { LostScreen } from '@/src/navigation/lost-screen';
 import { GstReportScreen } from './gst-report-screen';
 import { Gstr1Screen } from './gstr1-screen';
@@ -34,9 +35,12 @@ const COST_REPORTS = [
 
 const GSTR_2B = { name: 'gstr2b', icon: 'git-compare', Report: Gstr2bScreen } as const;
 
+const TALLY = { name: 'tally', icon: 'swap-horizontal', Report: TallyScreen } as const;
+
 export function ReportScreen({ name, period }: { name: string; period?: string }): ReactElement {
   const Report: (props: { period?: string }) => ReactElement =
-    [...REPORTS, GSTR_2B, ...COST_REPORTS].find((report) => report.name === name)?.Report ?? LostScreen;
+    [...REPORTS, GSTR_2B, ...COST_REPORTS, TALLY].find((report) => report.name === name)?.Report ??
+    LostScreen;
   return <Report period={period} />;
 }
 
@@ -46,7 +50,12 @@ export function ReportsScreen(): ReactElement {
   const { month, by } = useReportPeriod();
   const { business } = useMember();
   const claimsCredit = chargesGst(business) && business.tradeFeatures.includes('buying');
-  const offered = [...REPORTS, ...(claimsCredit ? [GSTR_2B] : []), ...(useSeesCosts() ? COST_REPORTS : [])];
+  const offered = [
+    ...REPORTS,
+    ...(claimsCredit ? [GSTR_2B] : []),
+    ...(useSeesCosts() ? COST_REPORTS : []),
+    TALLY,
+  ];
   const [open, setOpen] = useState<string>('gst');
   return (
     <Panes detail={wide && <ReportScreen name={open} />}>

@@ -1,0 +1,161 @@
+// The vouchers of everything that moves a customer's balance.
+import type { LedgerKind } from '@pedhi/core/api/billing/ledger';
+import { dayOf } from '@pedhi/core/rules/calendar';
+import {
+  bounceChargeEntries,
+  creditNoteEntries,
+  invoiceEntries,
+  receiptEntries,
+} from '@pedhi/core/rules/entries';
+import type { Voucher } from '@pedhi/core/rules/tally-xml';
+import { isTooLateForTax } from '@pedhi/core/rules/tax-periods';
+import { and, eq, gt, notInArray, sql } from 'drizzle-orm';
+import { among } from '../../../db/among.ts';
+import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
+import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
+import { ledgerEntries } from '../../../db/schema/ledger.ts';
+import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
+import {
+  byRecord,
+  dated,
+  datedOrCancelled,
+  during,
+  idsOf,
+  type Source,
+  toRead,
+  unlessCancelled,
+} from './sources.ts';
+
+const saleColumns = <Table extends typeof invoices | typeof creditNotes>(table: Table) => {
+  const { id, number, issuedOn, customerId, placeOfSupply, cgst, sgst, igst, roundOff, total } = table;
+  const gstin = sql<string | null>`${table.buyer} ->> 'gstin'`;
+  return { id, number, date: issuedOn, customerId, placeOfSupply, cgst, sgst, igst, roundOff, total, gstin };
+};
+
+export const invoiceVouchers: Source = async ({ db }, period) => {
+  const { id, issuedOn, cancelledAt, debitedInvoiceId, note, seq } = invoices;
+  const wanted = await db
+    .select({ id })
+    .from(invoices)
+    .where(datedOrCancelled(issuedOn, cancelledAt, period))
+    .orderBy(seq);
+  return toRead(wanted, async (batch) => {
+    const { invoiceId, gstRate, taxable } = invoiceLines;
+    const [heads, lines] = await Promise.all([
+      db
+        .select({ ...saleColumns(invoices), cancelledAt, debitedInvoiceId, note })
+        .from(invoices)
+        .where(among(id, idsOf(batch)))
+        .orderBy(seq),
+      db
+        .select({ of: invoiceId, gstRate, taxable: sql<number>`sum(${taxable})` })
+        .from(invoiceLines)
+        .where(among(invoiceId, idsOf(batch)))
+        .groupBy(invoiceId, gstRate)
+        .orderBy(gstRate),
+    ]);
+    const linesOf = byRecord(lines);
+    return heads.map((head) =>
+      unlessCancelled(head, {
+        ...head,
+        type: head.debitedInvoiceId ? 'Debit Note' : 'Sales',
+        narration: head.note,
+        entries: invoiceEntries({ ...head, lines: linesOf(head.id) }),
+      }),
+    );
+  });
+};
+
+export const creditNoteVouchers: Source = async ({ db }, period) => {
+  const { id, issuedOn, withoutGst, reason, seq } = creditNotes;
+  const wanted = await db.select({ id }).from(creditNotes).where(dated(issuedOn, period)).orderBy(seq);
+  return toRead(wanted, async (batch) => {
+    const { creditNoteId, gstRate, taxable, position } = creditNoteLines;
+    const [heads, lines] = await Promise.all([
+      db
+        .select({
+          ...saleColumns(creditNotes),
+          withoutGst,
+          reason,
+          invoiceNumber: invoices.number,
+          invoiceIssuedOn: invoices.issuedOn,
+        })
+        .from(creditNotes)
+        .innerJoin(invoices, eq(invoices.id, creditNotes.invoiceId))
+        .where(among(id, idsOf(batch)))
+        .orderBy(seq),
+      db
+        .select({ of: creditNoteId, gstRate, taxable })
+        .from(creditNoteLines)
+        .where(among(creditNoteId, idsOf(batch)))
+        .orderBy(position),
+    ]);
+    const linesOf = byRecord(lines);
+    return heads.map((head) => {
+      const lowersGst = !head.withoutGst && !isTooLateForTax({ ...head, issuedOn: head.date });
+      const entries = creditNoteEntries({ ...head, lowersGst, lines: linesOf(head.id) });
+      return { ...head, type: 'Credit Note', reference: head.invoiceNumber, narration: head.reason, entries };
+    });
+  });
+};
+
+/** Opening dues go with the masters, and the others are the documents above. */
+const NOT_MONEY: LedgerKind[] = [
+  'opening',
+  'invoice',
+  'invoice_cancelled',
+  'debit_note',
+  'debit_note_cancelled',
+  'credit_note',
+];
+
+/** Read from the customers' ledger, so a payment and its reversal each fall on their own day, as on a statement. */
+export const customerMoneyVouchers: Source = async ({ db }, period) => {
+  const { seq, kind, customerId, amount, recordId, at } = ledgerEntries;
+  const wanted = await db
+    .select({ seq, kind, customerId, amount, recordId, at })
+    .from(ledgerEntries)
+    .where(and(during(at, period), notInArray(kind, NOT_MONEY)))
+    .orderBy(seq);
+  return toRead(wanted, async (batch) => {
+    const ids = batch.flatMap((entry) => entry.recordId ?? []);
+    const allocated = sql<number>`sum(${allocations.amount})`;
+    const [met, ...records] = await Promise.all([
+      db
+        .select({ of: allocations.paymentId, number: invoices.number, amount: allocated })
+        .from(allocations)
+        .innerJoin(invoices, eq(invoices.id, allocations.invoiceId))
+        .where(among(allocations.paymentId, ids))
+        .groupBy(allocations.paymentId, invoices.number)
+        .having(gt(allocated, 0))
+        .orderBy(invoices.number),
+      ...[payments, refunds].map((table) =>
+        db
+          .select({
+            of: table.id,
+            method: table.method,
+            bankAccountId: table.bankAccountId,
+            reference: table.reference,
+            note: table.note,
+          })
+          .from(table)
+          .where(among(table.id, ids)),
+      ),
+    ]);
+    const [billsOf, recordOf] = [byRecord(met), byRecord(records.flat())];
+    return batch.map((entry): Voucher => {
+      const [record] = recordOf(entry.recordId);
+      const narration = [entry.kind.replaceAll('_', ' '), record?.reference, record?.note]
+        .filter(Boolean)
+        .join(', ');
+      const head = { id: `${entry.recordId}-${entry.seq}`, date: dayOf(entry.at), narration };
+      if (entry.kind.startsWith('bounce_charge'))
+        return { ...head, type: 'Journal', entries: bounceChargeEntries(entry) };
+      if (!record) throw new Error(`Ledger entry ${entry.seq} (${entry.kind}) has no payment or refund.`);
+      const received = -entry.amount;
+      const bills = entry.kind === 'payment' ? billsOf(entry.recordId) : [];
+      const entries = receiptEntries({ ...entry, ...record, amount: received, bills });
+      return { ...head, type: received > 0 ? 'Receipt' : 'Payment', entries };
+    });
+  });
+};

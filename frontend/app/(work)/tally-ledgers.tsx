@@ -1,0 +1,1 @@
+export { TallyLedgersScreen as default } from '@/src/features/office/tally/tally-ledgers-screen';
