@@ -974,4 +974,39 @@ CREATE POLICY "own_business" ON "claim_lines" AS PERMISSIVE FOR ALL TO "pedhi_bu
 CREATE POLICY "own_business" ON "claims" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 REVOKE DELETE ON claims, claim_lines FROM pedhi_business;
 --> statement-breakpoint
-REVOKE UPDATE ON claim_lines FROM pedhi_business;
+REVOKE UPDATE ON claim_lines FROM pedhi_business;--> statement-breakpoint
+CREATE TABLE "e_invoices" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"irn" text NOT NULL,
+	"ack_number" text,
+	"ack_at" timestamp (3) with time zone NOT NULL,
+	"signed_qr" text NOT NULL,
+	CONSTRAINT "e_invoices_pk" PRIMARY KEY("business_id","document_id")
+);--> statement-breakpoint
+ALTER TABLE "e_invoices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "e_way_bills" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"vehicle" text,
+	"number" text,
+	CONSTRAINT "e_way_bills_pk" PRIMARY KEY("business_id","invoice_id")
+);--> statement-breakpoint
+ALTER TABLE "e_way_bills" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "tally_ledgers" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"account" text NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "tally_ledgers_pk" PRIMARY KEY("business_id","account")
+);--> statement-breakpoint
+ALTER TABLE "tally_ledgers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "businesses" ADD COLUMN "town" text;--> statement-breakpoint
+ALTER TABLE "businesses" ADD COLUMN "pincode" text;--> statement-breakpoint
+ALTER TABLE "customers" ADD COLUMN "town" text;--> statement-breakpoint
+ALTER TABLE "customers" ADD COLUMN "pincode" text;--> statement-breakpoint
+ALTER TABLE "invoice_settings" ADD COLUMN "e_invoicing" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "invoice_settings" ADD COLUMN "e_invoicing_since" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "e_way_bills" ADD CONSTRAINT "e_way_bills_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE POLICY "own_business" ON "e_invoices" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "e_way_bills" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_business" ON "tally_ledgers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));

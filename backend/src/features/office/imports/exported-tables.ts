@@ -31,7 +31,6 @@ import { outletReturnLines, outletReturns } from '../../../db/schema/outlet-retu
 import { listPrices } from '../../../db/schema/list-prices.ts';
 import { outletGroups, priceLists } from '../../../db/schema/outlet-terms.ts';
 import { allocations, bounceCharges, depositSlips, payments, refunds } from '../../../db/schema/payments.ts';
-import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
 import { eInvoices, eWayBills } from '../../../db/schema/portal-records.ts';
 import { products } from '../../../db/schema/products.ts';
 import {

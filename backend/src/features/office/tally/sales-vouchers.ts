@@ -1,5 +1,5 @@
 // The vouchers of everything that moves a customer's balance.
-import type { LedgerKind } from '@pedhi/core/api/billing/ledger';
+import { LEDGER_KIND_NAMES, type LedgerKind } from '@pedhi/core/api/billing/ledger';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import {
   bounceChargeEntries,
@@ -145,11 +145,11 @@ export const customerMoneyVouchers: Source = async ({ db }, period) => {
     const [billsOf, recordOf] = [byRecord(met), byRecord(records.flat())];
     return batch.map((entry): Voucher => {
       const [record] = recordOf(entry.recordId);
-      const narration = [entry.kind.replaceAll('_', ' '), record?.reference, record?.note]
+      const narration = [LEDGER_KIND_NAMES[`kind.${entry.kind}`].en, record?.reference, record?.note]
         .filter(Boolean)
         .join(', ');
       const head = { id: `${entry.recordId}-${entry.seq}`, date: dayOf(entry.at), narration };
-      if (entry.kind.startsWith('bounce_charge'))
+      if (entry.kind === 'bounce_charge' || entry.kind === 'bounce_charge_waived')
         return { ...head, type: 'Journal', entries: bounceChargeEntries(entry) };
       if (!record) throw new Error(`Ledger entry ${entry.seq} (${entry.kind}) has no payment or refund.`);
       const received = -entry.amount;

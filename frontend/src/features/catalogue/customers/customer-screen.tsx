@@ -46,7 +46,6 @@ function Identity({ customer }: { customer: KnownCustomer }): ReactElement {
       <Divider />
       <Fact label={t('common:phone')} value={phone && formatPhone(phone)} />
       {!!customer.email && <Fact label={t('email')} value={customer.email} />}
-      <Fact label={t('common:address')} value={customer.address} />
       <Fact label={t('common:address')} value={fullAddress(customer)} />
       <Fact label={t('common:state')} value={format.state(customer.stateCode)} />
       <Fact label={t('common:gstin')} value={customer.gstin ?? t('unregistered')} />
