@@ -203,6 +203,39 @@ test.each([
   });
 });
 
+test('a mistyped expiry is mended by correcting its bill, or by entering the bill again', async () => {
+  const { owner, productId, buy, billOf } = await open();
+  const batch = (expiresOn) => ({ batch: { number: 'B1', expiresOn } });
+  const levels = async () => (await owner.call(api.getProductStock, { id: productId })).levels;
+  const { id } = await buy(batch('2026-01-31'));
+  await owner.call(api.correctPurchaseBill, { ...billOf(batch('2027-01-31')), id });
+  const [level] = await levels();
+  expect(level).toMatchObject({ expiresOn: '2027-01-31', condition: 'saleable', onHand: 10 });
+
+  await owner.call(api.updateBatch, { id: level.batchId, expiresOn: '2027-02-28' });
+  await owner.call(api.correctPurchaseBill, { ...billOf({ ...batch('2027-01-31'), qty: 12 }), id });
+  expect(await levels()).toMatchObject([{ expiresOn: '2027-02-28', onHand: 12 }]);
+  const other = billOf(batch('2027-03-31'));
+  expect(await owner.attempt(api.createPurchaseBill, other)).toMatchObject(refused(409, 'batch_differs'));
+
+  await owner.call(api.cancelPurchaseBill, { id, reason });
+  await owner.call(api.createPurchaseBill, other);
+  expect(await levels()).toMatchObject([{ expiresOn: '2027-03-31', onHand: 10 }]);
+});
+
+test("one bill for several days' receipts values each from its own day, and is claimed after the last", async () => {
+  const { owner, supplierId, productId, buy } = await open({}, {}, '2026-07-30');
+  const receive = async (qty) =>
+    (await owner.call(api.createGoodsReceipt, { supplierId, lines: [{ productId, qty }] })).id;
+  const worth = async (on) => (await owner.call(api.getStockValue, { on })).total;
+  const first = await receive(4);
+  server.clock.set('2026-08-02T05:30:00.000Z');
+  const bill = await buy({}, { date: '2026-07-30', receiptIds: [first, await receive(6)] });
+  expect([bill.claimMonth, await worth('2026-07-31'), await worth()]).toEqual(['2026-08', 200_00, 500_00]);
+  await owner.call(api.writeOffStock, { id: productId, qty: 1, reason });
+  expect(await worth()).toBe(450_00);
+});
+
 test('returns take back exactly their bill, and a cancelled one puts its goods back', async () => {
   const { owner, productId, supplierId, buy, stock, owed } = await open();
   const bill = await buy({ qty: 6, freeQty: 1, unitPrice: 33_33, batch: { number: 'B1' } });

@@ -61,7 +61,7 @@ export async function dialogTours({ store, owner, seller, vanSeller, driver, dea
       [`/delivery/${stop}`]: ['Change person or day'],
       '/route/new': ['Salesperson', 'Add outlets'],
       [`/route/${await idOf(routeApi.listRoutes, { date: today })}`]: ['Remove route'],
-      [`/product/${dear.id}`]: ['Count', 'Write off', 'Add stock', 'Archive'],
+      [`/product/${dear.id}`]: ['Count', 'Write off', 'Archive'],
       '/godowns': ['New godown or van', 'Main godown'],
       '/customer/new': ['Use where I am standing'],
       [`/customer/${customer}`]: ['Archive'],

@@ -100,8 +100,11 @@ export async function giveBilledBatches(
   billed: readonly Goods[],
   receipts: readonly { id: string; number: string }[],
 ): Promise<void> {
-  const batched = billed.filter(({ batch }) => batch);
-  if (receipts.length === 0 || batched.length === 0) return;
+  const unbatched = (await broughtBy(book.scope, receipts)).filter(({ batchId }) => !batchId);
+  const batched = billed.filter(
+    (line) => line.batch && unbatched.some((lot) => lot.productId === line.productId),
+  );
+  if (batched.length === 0) return;
   const brought = await broughtBy(book.scope, [{ id: billId }, ...receipts]);
   const lacking = (await withBatchIds(book, batched)).map(({ productId, batchId, qty }) => {
     const there = brought.filter((lot) => lot.batchId === batchId);

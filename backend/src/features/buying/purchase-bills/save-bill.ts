@@ -21,7 +21,7 @@ import { insertRows } from '../../../db/rows.ts';
 import { purchaseBillLines, purchaseBills } from '../../../db/schema/purchase-bills.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { readLots, type Source, type StockBook } from '../../catalogue/stock/book.ts';
-import { productIn } from '../../catalogue/stock/stock.ts';
+import { lockProducts, productIn } from '../../catalogue/stock/stock.ts';
 import { giveBilledBatches, lockGoods, restock } from '../goods-receipts/stocking.ts';
 import { markArrived } from '../purchase-orders/purchase-orders.ts';
 import { settleSupplier } from '../suppliers/dues.ts';
@@ -32,6 +32,7 @@ import {
   type SupplierRow,
   taxModeOf,
 } from '../suppliers/suppliers.ts';
+import { correctBatches } from './bill-batches.ts';
 import type { Bill, BillRow } from './read-bills.ts';
 import { readReceived, requireNoneWaiting, tieReceipts } from './receipts.ts';
 
@@ -133,21 +134,30 @@ export async function saveBill(
     );
   const receiptIds = fields.receiptIds ?? before?.receipts.map((receipt) => receipt.id) ?? [];
   const received = await readReceived(scope, identity, receiptIds);
-  const book = await lockGoods(scope, lines, received.lines, before?.lines ?? []);
-  await readLots(book, before ? [] : lines.slice(0, 1).map(({ productId }) => ({ productId, placeId })));
-  const billed = lines.map(({ productId, batch, qty, freeQty }) => ({
+  const concerned = [...lines, ...received.lines, ...(before?.lines ?? [])];
+  let billed = lines.map(({ productId, batch, qty, freeQty }) => ({
     productId,
     batch,
     qty: addQuantities(qty, freeQty),
   }));
+  if (before) {
+    await lockProducts(
+      scope,
+      concerned.map(({ productId }) => productId),
+    );
+    billed = await correctBatches(scope, before, billed);
+  }
+  const book = await lockGoods(scope, concerned);
+  await readLots(book, before ? [] : lines.slice(0, 1).map(({ productId }) => ({ productId, placeId })));
   const { extra, unbilled } = beyondReceived(billed, received.lines);
   for (const { productId, qty } of unbilled)
     throw refusePurchase.received_not_billed({ name: productIn(book.products, productId).name, qty });
 
   const [firstReceipt] = received.receipts;
   const receivedOn = firstReceipt?.date ?? (await firstOpenDay(scope, fields.receivedOn ?? date));
-  // Credit needs both the bill and the goods.
-  const claimMonth = monthOf(await firstOpenDay(scope, receivedOn > date ? receivedOn : date));
+  // Credit needs both the bill and the last of its goods.
+  const allCameOn = received.receipts.at(-1)?.date ?? receivedOn;
+  const claimMonth = monthOf(await firstOpenDay(scope, allCameOn > date ? allCameOn : date));
   const bill = {
     ...identity,
     ...totals,

@@ -5,7 +5,7 @@ import { eq, sql } from 'drizzle-orm';
 import { insertRows } from '../../../db/rows.ts';
 import { batches } from '../../../db/schema/stock.ts';
 import { switchOnFeature } from '../../team/businesses/trade-features.ts';
-import type { BatchRow, StockBook } from './book.ts';
+import { type BatchRow, levelsOf, type StockBook } from './book.ts';
 import { productIn } from './stock.ts';
 
 interface Batched {
@@ -19,7 +19,10 @@ const insertBatches = insertRows(batches);
 const keyOf = (productId: string, { number }: { number: string }): string =>
   `${productId} ${number.toUpperCase()}`;
 
-async function readNamed(book: StockBook, named: (Batched & { batch: BatchDetails })[]): Promise<Map<string, BatchRow>> {
+async function readNamed(
+  book: StockBook,
+  named: (Batched & { batch: BatchDetails })[],
+): Promise<Map<string, BatchRow>> {
   const productIds = named.map(({ productId }) => productId);
   const numbers = named.map(({ batch }) => batch.number.toUpperCase());
   const rows = await book.scope.db
@@ -33,12 +36,22 @@ async function readNamed(book: StockBook, named: (Batched & { batch: BatchDetail
 }
 
 /** A batch has one MRP and one expiry. More goods of it may fill in what it lacks, and bring a new selling price. */
-async function addDetails(book: StockBook, known: BatchRow, given: BatchDetails): Promise<void> {
-  const mrp = known.mrp ?? given.mrp ?? null;
-  const expiresOn = known.expiresOn ?? given.expiresOn ?? null;
+async function addDetails(
+  book: StockBook,
+  known: BatchRow,
+  given: BatchDetails,
+  isEmpty: boolean,
+): Promise<void> {
+  // An empty batch is on no screen to be corrected, as after its mistaken bill was cancelled.
+  const [first, second] = isEmpty ? [given, known] : [known, given];
+  const mrp = first.mrp ?? second.mrp ?? null;
+  const expiresOn = first.expiresOn ?? second.expiresOn ?? null;
   const price = given.price ?? known.price;
   if ((given.mrp ?? mrp) !== mrp || (given.expiresOn ?? expiresOn) !== expiresOn)
-    throw refuseStock.batch_differs({ name: productIn(book.products, known.productId).name, number: known.number });
+    throw refuseStock.batch_differs({
+      name: productIn(book.products, known.productId).name,
+      number: known.number,
+    });
   if (mrp === known.mrp && expiresOn === known.expiresOn && price === known.price) return;
   Object.assign(known, { mrp, expiresOn, price });
   await book.scope.db.update(batches).set({ mrp, expiresOn, price }).where(eq(batches.id, known.id));
@@ -67,9 +80,15 @@ export async function withBatchIds<Line extends Batched>(
     }
   }
   const batched = [];
+  const inUse = new Set(
+    named.flatMap(({ productId }) => levelsOf(book, productId).map(({ batchId }) => batchId)),
+  );
   for (const line of lines) {
     const known = line.batch && saved.get(keyOf(line.productId, line.batch));
-    if (known && line.batch) await addDetails(book, known, line.batch);
+    if (known && line.batch) {
+      await addDetails(book, known, line.batch, !inUse.has(known.id));
+      inUse.add(known.id);
+    }
     batched.push({ ...line, batchId: known?.id ?? line.batchId ?? null });
   }
   return batched;

@@ -1,7 +1,8 @@
 // Gathers, from documents and movements, the events that some products' costs are worked from.
 // A new source of events needs a trigger that adds to `stale_costs`, like those in the migrations.
 import type { Day } from '@pedhi/core/rules/calendar';
-import { type CostEvent, type Goods, goodsCameBack } from '@pedhi/core/rules/costing';
+import { type CostEvent, type Goods, goodsCameBack, shareOf } from '@pedhi/core/rules/costing';
+import { addQuantities } from '@pedhi/core/rules/quantity';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../../db/connection.ts';
 import { type costEntries, NO_PRODUCT } from '../../../db/schema/costs.ts';
@@ -12,6 +13,7 @@ export interface Stale {
 }
 
 type Sale = Pick<typeof costEntries.$inferInsert, 'saleId' | 'customerId' | 'channel' | 'sellerId'>;
+type Dated = Pick<CostEvent, 'day' | 'at' | 'qty'>;
 export type ProductEvent = CostEvent & Sale & { productId: string; amount?: number };
 
 /** A table of the products, named `stale`. */
@@ -57,17 +59,43 @@ const sales = (stale: SQL): SQL => sql`
   ) line
   ${INVOICE_AND_ORDER}`;
 
+interface Bought extends Stale, Dated {
+  key: string;
+  cost: number;
+  receipts: Dated[] | null;
+}
+
 /** A bill stands for its goods from the day they came, so that a late one recosts what was sold meanwhile. */
 const purchases = (stale: SQL): SQL => sql`
-  select stale.product_id as "productId", 'purchase' as kind, bill.received_on as day,
+  select stale.product_id as "productId", stale.since, bill.received_on as day, bill.id as key,
     ${momentOf('least(bill.created_at, (select min(created_at) from goods_receipts where bill_id = bill.id))')} as at,
-    concat(bill.id, line.position) as key, line.qty + line.free_qty as qty, line.cost, 0 as amount
+    sum(line.qty + line.free_qty) as qty, sum(line.cost) as cost,
+    (select json_agg(json_build_object('day', date, 'at', ${momentOf('created_at')}, 'qty', qty) order by seq, position)
+      from goods_receipts join goods_receipt_lines on receipt_id = id
+      where bill_id = bill.id and product_id = stale.product_id) as receipts
   from ${stale}
   join purchase_bill_lines line on line.product_id = stale.product_id
-  join purchase_bills bill on bill.id = line.bill_id and bill.cancelled_at is null and bill.received_on >= stale.since
-  union all
-  select stale.product_id, 'sent_back', note.date, ${momentOf('note.created_at')}, concat(note.id, line.position),
-    line.qty, line.cost, line.cost
+  join purchase_bills bill on bill.id = line.bill_id and bill.cancelled_at is null
+  where bill.received_on >= stale.since or exists (select from goods_receipts where bill_id = bill.id and date >= stale.since)
+  group by stale.product_id, stale.since, bill.id, bill.received_on, bill.created_at`;
+
+/** One bill may be for many days' receipts, as a dairy's is. Each takes its share of the cost on its own day. */
+function eventsOfBill({ since, receipts, ...bought }: Bought): ProductEvent[] {
+  const left = { ...bought };
+  const received = (receipts ?? []).map((receipt) => {
+    const cost = shareOf(left.cost, receipt.qty, left.qty);
+    left.cost -= cost;
+    left.qty = addQuantities(left.qty, -receipt.qty);
+    return { ...bought, ...receipt, cost };
+  });
+  return [...received, left]
+    .filter(({ day, qty }) => day >= since && qty > 0)
+    .map((goods) => ({ ...goods, kind: 'purchase' }));
+}
+
+const sentBack = (stale: SQL): SQL => sql`
+  select stale.product_id as "productId", 'sent_back' as kind, note.date as day, ${momentOf('note.created_at')} as at,
+    concat(note.id, line.position) as key, line.qty, line.cost, line.cost as amount
   from ${stale}
   join purchase_return_lines line on line.product_id = stale.product_id
   join supplier_notes note on note.id = line.note_id and note.cancelled_at is null and note.date >= stale.since`;
@@ -92,8 +120,6 @@ const unbilled = (stale: SQL): SQL => sql`
   ) moved
   where case when moved.source_kind <> 'goods_receipt' then moved.qty <> 0
     else moved.qty > 0 and (select bill_id from goods_receipts where id = moved.source_id) is null end`;
-
-type Dated = Pick<CostEvent, 'day' | 'at' | 'qty'>;
 
 interface CreditedSale extends Sale, Stale {
   key: string;
@@ -158,9 +184,10 @@ function eventsOfCredits({
 export async function readEvents(db: Db, products: readonly Stale[]): Promise<ProductEvent[]> {
   const read = async <Row>(query: (stale: SQL) => SQL): Promise<Row[]> =>
     (await db.execute(query(staleTable(products)))).rows as Row[];
-  const [credited, ...others] = await Promise.all([
+  const [credited, bought, ...others] = await Promise.all([
     read<CreditedSale>(creditedSales),
-    ...[sales, purchases, unbilled].map(read<ProductEvent>),
+    read<Bought>(purchases),
+    ...[sales, sentBack, unbilled].map(read<ProductEvent>),
   ]);
-  return [...others.flat(), ...credited.flatMap(eventsOfCredits)];
+  return [...others.flat(), ...bought.flatMap(eventsOfBill), ...credited.flatMap(eventsOfCredits)];
 }
