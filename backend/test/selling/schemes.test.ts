@@ -170,6 +170,28 @@ test("a group's slab, a price list and discounts in percent add up, and reach th
   expect(items[0].usual).toEqual([{ productId: soap.id, qty: 10 }]);
 });
 
+test('lines sent back as they were read count a scheme once, in an edit and in a new order', async () => {
+  const { owner, soap, orderOf } = await openSeller(server);
+  await addScheme(owner, { kind: 'quantity_slabs', productId: soap.id, slabs: [{ from: 10, percent: 5 }] });
+  const { id, customerId, lines } = await owner.call(orderApi.createOrder, orderOf(10, { discount: 7_00 }));
+  const discountAfter = async (endpoint, input) => (await owner.call(endpoint, input)).lines[0].discount;
+  expect(await discountAfter(orderApi.updateOrder, { id, lines })).toBe(57_00);
+  expect(await discountAfter(orderApi.createOrder, { customerId, lines })).toBe(57_00);
+  expect(await discountAfter(orderApi.updateOrder, { id, lines: [{ ...lines[0], qty: 20 }] })).toBe(107_00);
+});
+
+test("a list's price is not saved over a colleague's", async () => {
+  const { owner, soap } = await openSeller(server);
+  const { id } = await owner.call(priceListApi.createPriceList, { name: 'Wholesale' });
+  const key = { id, productId: soap.id };
+  const { version } = await owner.call(priceListApi.setListPrice, { ...key, price: 90_00 });
+  await owner.call(priceListApi.setListPrice, { ...key, price: 85_00, version });
+  expect(await owner.attempt(priceListApi.setListPrice, { ...key, price: 80_00, version })).toMatchObject(
+    refused(409, 'changed_meanwhile'),
+  );
+  expect((await owner.call(priceListApi.listListPrices, { id })).items).toMatchObject([{ listPrice: 85_00 }]);
+});
+
 test('a scheduled order can be edited until it leaves or is invoiced, and stock follows all or nothing', async () => {
   const { owner, driver, product, addProduct, schedule, takeOrder, stock, orderOf } = await openDepot(server);
   await tenPlusOne(owner, product);

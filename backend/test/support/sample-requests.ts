@@ -191,6 +191,7 @@ function ofOrders({ batch, product, customer, order, draft, confirmed, standingO
           unitPrice: 90_00,
           priceIncludesTax: false,
           discount: 5_00,
+          schemeDiscount: 1_00,
           discountPercent: 2,
           noScheme: false,
         };

@@ -195,6 +195,8 @@ const wantedLine = z.object({
   /** Whether the price given or quoted includes tax. Left out, it follows the customer's usual price. */
   priceIncludesTax: z.boolean().optional(),
   discount: field.paise.optional(),
+  /** For a line sent back as it was read: the part of `discount` that schemes gave, which is worked out afresh. */
+  schemeDiscount: field.paise.optional(),
   /** In place of `discount`. It is of what is left after schemes. */
   discountPercent: field.percent.nullish(),
   noScheme: z.boolean().optional(),

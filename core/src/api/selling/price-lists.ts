@@ -19,7 +19,16 @@ export const priceList = versioned(
 );
 export type PriceListHead = z.infer<typeof priceList>;
 
-const listedProduct = product.extend({ listPrice: z.number(), listPriceIncludesTax: z.boolean() });
+const listedPrice = z.object({ listPrice: z.number(), listPriceIncludesTax: z.boolean() });
+const termsOf = (listed: z.infer<typeof listedPrice>): unknown => [
+  listed.listPrice,
+  listed.listPriceIncludesTax,
+];
+
+/** One product's price in one list. Until the list names it, this is the product's own. */
+export const versionedListPrice = versioned(listedPrice, termsOf);
+
+const listedProduct = versioned(product.extend(listedPrice.shape), termsOf);
 export type ListedProduct = z.infer<typeof listedProduct>;
 
 const priceKey = z.object({ id: field.id, productId: field.id });
@@ -73,7 +82,7 @@ export const priceListApi = endpoints({
     path: '/price-lists/:id/prices/:productId',
     summary: "Set a product's price in a list, by default with or without GST as the product's is",
     ...manage,
-    input: priceKey.extend({ price: field.paise, priceIncludesTax: z.boolean().optional() }),
+    input: priceKey.extend({ price: field.paise, priceIncludesTax: z.boolean().optional(), ...seenVersion }),
     output: listedProduct,
   },
   removeListPrice: {

@@ -41,18 +41,6 @@ function whyFixed({ number, status, replacesOrderId, invoiceId }: Order): Error 
   return invoiceId ? refuseOrder.invoiced_not_editable({ number }) : refuseOrder.store_order_not_editable();
 }
 
-/** A caller that knows nothing of schemes sends a line's whole discount back, and the scheme's part must not count twice. */
-export function withoutSchemesPart(order: Order, lines: readonly WantedLine[]): WantedLine[] {
-  return lines.map((line) => {
-    const read = order.lines.find(
-      ({ productId, discount }) => productId === line.productId && discount === line.discount,
-    );
-    return read && line.noScheme === undefined
-      ? { ...line, discount: read.discount - read.schemeDiscount }
-      : line;
-  });
-}
-
 /** The order is locked. New lines answer whatever the notices said about the old ones. */
 export async function editOrder(scope: Scope, order: Order, changes: OrderChanges): Promise<Order> {
   const {

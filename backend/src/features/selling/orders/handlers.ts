@@ -1,11 +1,12 @@
 // The endpoints of orders.
 import { orderApi, refuseOrder } from '@pedhi/core/api/selling/orders';
+import { withoutSchemesPart } from '@pedhi/core/rules/order-edits';
 import { may } from '@pedhi/core/rules/roles';
 import { cancelOrderAndTellShopper } from '../../../flows/cancel-order.ts';
 import { implement } from '../../../http/route.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
 import { confirmDraft, honourQuotes, lockDraft } from './drafts.ts';
-import { editOrder, lockEditable, withoutSchemesPart } from './edit-order.ts';
+import { editOrder, lockEditable } from './edit-order.ts';
 import { orderTermsOf } from './order-terms.ts';
 import { placeOrder } from './place-order.ts';
 import { auditPrices } from './price-audit.ts';
@@ -41,6 +42,7 @@ export const orderHandlers = implement(orderApi, {
     if (setsPrices && !manager) throw refuseOrder.only_manager_sets_prices();
     const { customer, ...order } = await placeOrder(scope, {
       ...input,
+      lines: withoutSchemesPart(input.lines),
       source: manager ? 'manual' : 'field',
       confirm: manager && !input.confirm ? 'no' : 'if_possible',
     });
@@ -63,7 +65,7 @@ export const orderHandlers = implement(orderApi, {
 
   async updateOrder(scope, { id, version, lines, ...changes }) {
     const order = await lockEditable(scope, id, version);
-    return editOrder(scope, order, { ...changes, lines: lines && withoutSchemesPart(order, lines) });
+    return editOrder(scope, order, { ...changes, lines: lines && withoutSchemesPart(lines, order.lines) });
   },
 
   async confirmOrder(scope, { id, version, atQuotedPrices }) {

@@ -1,6 +1,11 @@
 // The endpoints of price lists.
 import { DONE } from '@pedhi/core/api/fields';
-import { priceList, priceListApi, type PriceListHead } from '@pedhi/core/api/selling/price-lists';
+import {
+  priceList,
+  priceListApi,
+  type PriceListHead,
+  versionedListPrice,
+} from '@pedhi/core/api/selling/price-lists';
 import { refuseScheme } from '@pedhi/core/api/selling/schemes';
 import { requireVersion } from '@pedhi/core/api/versions';
 import { priceFor } from '@pedhi/core/rules/customer-prices';
@@ -64,7 +69,7 @@ async function requireNewName({ db }: Scope, name: string, id?: string): Promise
 
 async function changePrice(
   scope: Scope,
-  { id, productId, price, priceIncludesTax: withTax }: PriceChange,
+  { id, productId, price, priceIncludesTax: withTax, version }: PriceChange,
 ): Promise<ProductRow & { listPriceIncludesTax: boolean }> {
   const list = await reviseList(scope, id);
   const product = await requireProduct(scope, productId);
@@ -72,6 +77,12 @@ async function changePrice(
     .delete(listPrices)
     .where(and(eq(listPrices.priceListId, id), eq(listPrices.productId, productId)))
     .returning();
+  const was = earlier ?? product;
+  requireVersion(
+    versionedListPrice,
+    { listPrice: was.price, listPriceIncludesTax: was.priceIncludesTax },
+    version,
+  );
   const priceIncludesTax = withTax ?? product.priceIncludesTax;
   if (price !== undefined)
     await scope.db.insert(listPrices).values({ priceListId: id, productId, price, priceIncludesTax });
@@ -91,6 +102,7 @@ interface PriceChange {
   /** Left out to remove it. */
   price?: number;
   priceIncludesTax?: boolean;
+  version?: number;
 }
 
 export const priceListHandlers = implement(priceListApi, {

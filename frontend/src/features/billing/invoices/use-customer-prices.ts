@@ -1,11 +1,13 @@
 // Keeps the products on a blank invoice at the prices of whoever is its customer now.
 import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
+import { priceListApi } from '@pedhi/core/api/selling/price-lists';
 import { MAX_PAGE_SIZE } from '@pedhi/core/api/paging';
 import { type OwnPrices, type Price, priceFor, samePrice } from '@pedhi/core/rules/customer-prices';
 import { useEffect, useMemo, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useList } from '@/src/api/use-read';
+import { useList, useRead } from '@/src/api/use-read';
 import { useCan, useMember } from '@/src/auth/use-session';
+import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 import type { TypedInvoice } from './typed-lines';
 
 /** Undefined until every page of them has arrived. */
@@ -30,19 +32,42 @@ function useOwnPrices(customerId: string | undefined): OwnPrices | undefined {
   }, [enabled, data, hasMore]);
 }
 
+/** `list` is the price list that the customer is on. Undefined until all of it has arrived. */
+function usePriceList(customerId: string | undefined): Pick<OwnPrices, 'list'> | undefined {
+  const { business } = useMember();
+  const { listPriceLists, listListPrices } = priceListApi;
+  const offered = useCan()(listListPrices) && business.tradeFeatures.includes('schemes') && !!customerId;
+  const customer = useCustomer(offered ? customerId : undefined).data;
+  const id = customer?.priceListId ?? '';
+  const enabled = offered && !!id;
+  const head = useRead(listPriceLists, {}, { enabled }).data?.items.find((each) => each.id === id);
+  const { data, hasMore, loadMore } = useList(listListPrices, { id, limit: MAX_PAGE_SIZE }, { enabled });
+  useEffect(loadMore);
+  const onNone = !offered || (!!customer && !id);
+  return useMemo(() => {
+    if (onNone) return {};
+    if (!head || !data || hasMore) return undefined;
+    const prices = Object.fromEntries(data.map((each) => [each.id, each.listPrice]));
+    const pricesIncludeTax = Object.fromEntries(data.map((each) => [each.id, each.listPriceIncludesTax]));
+    return { list: { percentOff: head.percentOff, prices, pricesIncludeTax } };
+  }, [onNone, head, data, hasMore]);
+}
+
 /** A price that was typed by hand stays. `rows` is the form's field array, whose ids outlast a removed line. */
 export function useCustomerPrices(rows: { id: string }[]): void {
   const { getValues, setValue } = useFormContext<TypedInvoice>();
-  const ownPrices = useOwnPrices(useWatch<TypedInvoice, 'customerId'>({ name: 'customerId' }));
+  const customerId = useWatch<TypedInvoice, 'customerId'>({ name: 'customerId' });
+  const ownPrices = useOwnPrices(customerId);
+  const onList = usePriceList(customerId);
   const lastOffered = useRef(new Map<string, Price>());
 
   useEffect(() => {
-    if (!ownPrices) return;
+    if (!ownPrices || !onList) return;
     for (const [index, row] of rows.entries()) {
       const { productId, listPrice, billedBefore, ...typed } = getValues(`lines.${index}`) ?? {};
       if (!productId || listPrice?.unitPrice === undefined) continue;
       const list = { unitPrice: listPrice.unitPrice, priceIncludesTax: !!listPrice.priceIncludesTax };
-      const price = priceFor({ ...list, id: productId, price: list.unitPrice }, ownPrices);
+      const price = priceFor({ ...list, id: productId, price: list.unitPrice }, { ...ownPrices, ...onList });
       const offered = lastOffered.current.get(row.id) ?? (billedBefore ? price : list);
       const untouched =
         typed.unitPrice === offered.unitPrice && !!typed.priceIncludesTax === offered.priceIncludesTax;
@@ -52,5 +77,5 @@ export function useCustomerPrices(rows: { id: string }[]): void {
       }
       lastOffered.current.set(row.id, price);
     }
-  }, [ownPrices, rows, getValues, setValue]);
+  }, [ownPrices, onList, rows, getValues, setValue]);
 }

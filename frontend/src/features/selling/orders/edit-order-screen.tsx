@@ -1,6 +1,7 @@
 // Changes an order. Its lines keep the prices that they were written at.
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { schemeDayOf, wantedLinesOf } from '@pedhi/core/rules/order-edits';
+import { quantityByProduct } from '@pedhi/core/rules/quantity';
 import { promisedOn } from '@pedhi/core/rules/scheme-grants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +39,7 @@ export function EditOrderScreen({ id }: { id: string }): ReactElement {
         lines,
         schemeDay: schemeDayOf(order),
         promised: promisedOn(order),
+        held: quantityByProduct(order.status === 'draft' ? [] : [...order.lines, ...order.freeLines]),
       }}
       editing={order}
       onSave={async (values, _sheet, version) => {

@@ -63,11 +63,12 @@ export function LineTerms({
         ])
       : offer && words.terms({ ...offer, slabs: offer.slabs.slice(0, 1) });
 
-  const level = stockLevelOf(product);
-  const short = facts.inOrder > product.stock;
+  const available = sheet.stockOf(product);
+  const level = stockLevelOf({ ...product, stock: available });
+  const short = facts.inOrder > available;
   const lastQty = sheet.usual.lastQty.get(product.id);
   const stock = t(level === 'out' ? 'outOfStock' : short ? 'onlyInStock' : 'inStock', {
-    stock: formatQuantity(product.stock),
+    stock: formatQuantity(available),
   });
   return (
     <>

@@ -6,6 +6,7 @@ import type { Product } from '@pedhi/core/api/catalogue/products';
 import type { Day } from '@pedhi/core/rules/calendar';
 import type { Promised } from '@pedhi/core/rules/scheme-grants';
 import { orderedLines } from '@pedhi/core/rules/free-goods';
+import { addQuantities } from '@pedhi/core/rules/quantity';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -28,6 +29,8 @@ export interface SheetStart {
   /** For an order that is being edited: the day of its schemes, and what they gave it. */
   schemeDay?: Day;
   promised?: Promised;
+  /** What the order already holds, by product. */
+  held?: ReadonlyMap<string, number>;
 }
 
 export interface OrderSheet extends SheetPricing {
@@ -37,6 +40,8 @@ export interface OrderSheet extends SheetPricing {
   changeLines: (change: (lines: SheetLine[]) => SheetLine[]) => void;
   customer: Customer | undefined;
   terms: OrderTerms | undefined;
+  /** What this order can have of a product: what is free to sell, and what it holds itself. */
+  stockOf: (product: Product) => number;
   /** What can still be had of the customer's last order. */
   lastLines: SheetLine[];
   /** What this customer usually buys, and how much of each they last ordered. */
@@ -92,7 +97,7 @@ export function useOrderSheet(start: SheetStart): OrderSheet {
   const customer = useCustomer(customerId).data;
   const terms = useOrderTerms(customerId);
   const schemes = useSchemeBook(customer?.groupId, start.schemeDay);
-  const [promised] = useState(start.promised);
+  const [{ promised, held }] = useState(start);
 
   const sheet = useMemo<OrderSheet>(
     () => ({
@@ -101,6 +106,7 @@ export function useOrderSheet(start: SheetStart): OrderSheet {
       cart,
       customer,
       terms,
+      stockOf: ({ id, stock }) => addQuantities(stock, held?.get(id) ?? 0),
       lastLines: terms ? withProducts(terms.lastLines, terms.lastProducts) : [],
       usual: {
         products: withProducts(terms?.usual ?? [], terms?.lastProducts ?? []).map(({ product }) => product),
@@ -114,7 +120,7 @@ export function useOrderSheet(start: SheetStart): OrderSheet {
           );
       },
     }),
-    [business, customer, terms, schemes, promised, form, cart, isSubmitted],
+    [business, customer, terms, schemes, promised, held, form, cart, isSubmitted],
   );
 
   // A saved copy shows first, so the lines follow the last order until someone changes them.

@@ -1,6 +1,6 @@
 // The prices in one price list.
 import type { Product } from '@pedhi/core/api/catalogue/products';
-import { type ListedProduct, priceListApi } from '@pedhi/core/api/selling/price-lists';
+import { type ListedProduct, priceListApi, versionedListPrice } from '@pedhi/core/api/selling/price-lists';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -48,7 +48,11 @@ function PriceDialog({
       title={product.name}
       confirmLabel={t('common:save')}
       form={form}
-      onSubmit={(values) => write(priceListApi.setListPrice, values)}
+      editing={versionedListPrice.parse({ listPrice: listPrice ?? product.price, listPriceIncludesTax })}
+      onChangedMeanwhile={(now) => [
+        t('common:nowIs', { label: t('priceInList'), value: formatRupees(now.listPrice) }),
+      ]}
+      onSubmit={(values, version) => write(priceListApi.setListPrice, { ...values, version })}
       onClose={onClose}
     >
       <MoneyField
