@@ -4,6 +4,7 @@ import type { DoorReport } from '@pedhi/core/api/field/deliveries';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import { leftToCredit } from '@pedhi/core/rules/credit';
 import type { MemberScope, Scope } from '../db/scope.ts';
+import { asOrderStands } from '../features/field/deliveries/edited-orders.ts';
 import { type LateReportRow, reopenFor } from '../features/field/deliveries/late-reports.ts';
 import {
   markApproved,
@@ -70,5 +71,6 @@ async function resumeBilling(
 /** The report's money was recorded when it arrived. */
 export async function acceptLateReport(scope: MemberScope, stop: Stop, late: LateReportRow): Promise<void> {
   if (stop.order.status === 'cancelled') await resumeBilling(scope, stop.order);
-  await deliverStop(scope, await reopenFor(scope, stop, late.reportedBy), late.report);
+  const { report } = await asOrderStands(scope, stop, late.report);
+  await deliverStop(scope, await reopenFor(scope, stop, late.reportedBy), report);
 }

@@ -11,6 +11,7 @@ import { priceListApi } from '@pedhi/core/api/selling/price-lists';
 import { schemeApi } from '@pedhi/core/api/selling/schemes';
 import { returnApi } from '@pedhi/core/api/store/returns';
 import { monthOf } from '@pedhi/core/rules/calendar';
+import { seenAtDoor } from '@pedhi/core/rules/seen-at-door';
 import { describe, expect, test } from 'vitest';
 import { openDepot, today } from '../../../test/support/deliveries.ts';
 import { openSeller } from '../../../test/support/selling.ts';
@@ -219,6 +220,52 @@ test('a scheduled order can be edited until it leaves or is invoiced, and stock 
   const { id: orderId } = await takeOrder();
   await owner.call(invoiceApi.createInvoice, { orderId });
   expect(await edit(1, 1, orderId)).toMatchObject(refused(409, 'invoiced_not_editable'));
+});
+
+describe('a driver with no signal', () => {
+  /** The phone shows 20 + 2 soaps, of which the shop turns 10 away. */
+  async function deliverAfter(edit) {
+    const { owner, driver, product, addProduct, schedule, stock } = await openDepot(server);
+    await tenPlusOne(owner, product);
+    const tea = await addProduct({ name: 'Assam Tea', openingStock: 5 });
+    const { id, orderId } = await schedule({ lines: [{ productId: product.id, qty: 20 }] });
+    const shown = await driver.call(deliveryApi.getDelivery, { id });
+    const lines = edit?.({ soap: product.id, tea: tea.id }).map(([productId, qty]) => ({ productId, qty }));
+    await owner.call(orderApi.updateOrder, { id: orderId, lines });
+    const refused = [{ position: 0, qty: 10 }];
+    const seen = seenAtDoor(shown.orderTotal, shown.lines, refused);
+    await driver.call(deliveryApi.startTrip, { ids: [id] });
+    const stop = await driver.call(deliveryApi.deliver, { id, collected: 1180_00, refused, seen });
+    await owner.call(deliveryApi.approveMany, { ids: [id] });
+    return { ...stop, back: stop.lines.map(({ refusedQty }) => refusedQty), stock: await stock() };
+  }
+
+  test('raises no report when the order stands as they saw it', async () => {
+    expect(await deliverAfter()).toMatchObject({ back: [10, 1], stock: 89, amountDue: 0, lateReports: [] });
+  });
+
+  test('delivers what they handed over, though lines were added and moved', async () => {
+    const stop = await deliverAfter(({ soap, tea }) => [
+      [tea, 5],
+      [soap, 30],
+    ]);
+    expect(stop).toMatchObject({ back: [5, 20, 2], stock: 89, amountDue: 0, reportedLate: true });
+  });
+
+  test('has goods beyond a lowered order named to the manager', async () => {
+    expect(await deliverAfter(({ soap }) => [[soap, 8]])).toMatchObject({
+      status: 'delivered',
+      back: [0],
+      lateReports: [{ edited: { seenTotal: 2360_00, beyond: [{ qty: 3 }] } }],
+    });
+  });
+
+  test('keeps their money and leaves the stop open when none of its goods is on the order any more', async () => {
+    expect(await deliverAfter(({ tea }) => [[tea, 5]])).toMatchObject({
+      status: 'scheduled',
+      lateReports: [{ collected: 1180_00, edited: { beyond: [{ qty: 11 }] } }],
+    });
+  });
 });
 
 test('a target is met by invoiced sales and captured money, and a salesperson sees only their own', async () => {

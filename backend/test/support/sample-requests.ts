@@ -238,6 +238,7 @@ function ofFieldWork(made, role) {
   const assignment = { assignedTo, scheduledFor: TOMORROW };
   const doorReport = {
     ...{ collected: 100_00, method: 'upi', proofNote: note, at, refused: [{ position: 0, qty: 1 }] },
+    seen: { total: 100_00, accepted: [{ productId: made.product.id, unitPrice: 100_00, qty: 1 }] },
     swaps: [{ containerId: made.container.id, fulls: 4, empties: 2 }],
     parts: [...sampleParts(TODAY), { method: 'upi', amount: 40_00 }],
   };

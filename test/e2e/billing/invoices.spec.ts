@@ -1,4 +1,5 @@
 import { businessApi } from '@pedhi/core/api/team/businesses';
+import { priceListApi } from '@pedhi/core/api/selling/price-lists';
 import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { orderApi } from '@pedhi/core/api/selling/orders';
@@ -158,6 +159,8 @@ test("a blank invoice takes the customer's own price, discounts and another plac
   });
 
   await addCustomer({ name: 'Balaji Mart', phone: '9845011111' });
+  const list = await owner.call(priceListApi.createPriceList, { name: 'Wholesale', percentOff: 5 });
+  await addCustomer({ name: 'Ganesh Traders', phone: '9845022222', priceListId: list.id });
 
   await app.openAs(owner, `/invoice/new?customerId=${customer.id}`);
   await app.tap('Issue invoice');
@@ -171,6 +174,8 @@ test("a blank invoice takes the customer's own price, discounts and another plac
 
   await app.row('Sandal Soap').click();
   await expect(app.field('Price')).toHaveValue('90');
+  await app.pick('Customer', 'Ganesh');
+  await expect(app.field('Price')).toHaveValue('95');
   await app.pick('Customer', 'Balaji');
   await expect(app.field('Price')).toHaveValue('100');
   await app.pick('Customer', 'Lakshmi');

@@ -60,4 +60,9 @@ test('a scheme is set up, and met with no signal and no extra tap on a form that
   await expect
     .poll(async () => (await owner.call(productApi.getProduct, product)).stock, { timeout: 60_000 })
     .toBe(78);
+
+  const [taken] = (await owner.call(orderApi.listOrders, {})).items;
+  await app.openAs(owner, `/order/${taken.id}/edit`);
+  await app.fill('Sandal Soap', '90');
+  await expect(app.text(/9 free.* · 100 in stock/)).toBeVisible();
 });

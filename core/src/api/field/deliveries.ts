@@ -37,6 +37,15 @@ const doorReport = z.object({
     .array(z.object({ position: z.int().min(0), qty: field.level }))
     .max(field.MAX_LINES)
     .optional(),
+  /** The order as the phone showed it. If it has been edited since, these goods count and not `refused`. */
+  seen: z
+    .object({
+      total: field.paise,
+      accepted: z
+        .array(z.object({ productId: field.id, unitPrice: field.paise, qty: field.qty }))
+        .max(2 * field.MAX_LINES),
+    })
+    .optional(),
   /** `fulls` follows from the goods accepted, unless the driver counted otherwise. */
   swaps: z
     .array(z.object({ containerId: field.id, fulls: containerCount.optional(), empties: containerCount }))

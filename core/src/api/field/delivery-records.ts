@@ -81,6 +81,13 @@ const lateReport = z.object({
   /** Its payment has since been reversed. */
   reversed: z.boolean(),
   refused: z.array(z.object({ position: z.number(), qty: z.number() })).default([]),
+  /** The driver had not seen an edit of the order. `beyond` was handed over, and is on it no longer. */
+  edited: z
+    .object({
+      seenTotal: z.number(),
+      beyond: z.array(z.object({ name: z.string(), unit: z.enum(UNITS), qty: z.number() })),
+    })
+    .optional(),
   swaps: z.array(swap.partial({ fulls: true })).default([]),
   proofNote: z.string().nullish(),
   at: z.string(),

@@ -160,6 +160,14 @@ export const deliveries = {
     hi: '{{amount}} ({{method}}) लिए गए। इनमें से {{entered}} पहले से दर्ज थे, और एक ही बार गिने गए हैं।',
   },
   'late.noMoney': { en: 'No money was taken.', hi: 'कोई रकम नहीं ली गई।' },
+  'late.edited': {
+    en: 'The order was changed to {{total}} while their phone still showed {{seen}}. Only goods that they marked as accepted count as delivered.',
+    hi: 'ऑर्डर बदलकर {{total}} का हो गया था, पर उनके फ़ोन पर {{seen}} ही दिख रहा था। सिर्फ़ वही माल डिलीवर माना गया है जो उन्होंने दिया हुआ दर्ज किया।',
+  },
+  'late.beyond': {
+    en: '{{name}}: {{qty}} handed over beyond the order. Bill it on a new order, or fetch it back.',
+    hi: '{{name}}: ऑर्डर से {{qty}} ज़्यादा दिया गया। इसका नया ऑर्डर बनाएँ, या माल वापस मँगाएँ।',
+  },
   'late.waiting': {
     en: 'The report came after the delivery was cancelled, moved or closed, so a manager decides.',
     hi: 'यह रिपोर्ट डिलीवरी के रद्द होने, बदलने या बंद होने के बाद आई, इसलिए फ़ैसला मैनेजर करेंगे।',

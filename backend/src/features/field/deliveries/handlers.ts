@@ -16,6 +16,7 @@ import { implement } from '../../../http/route.ts';
 import { requireKinds } from '../containers/kinds.ts';
 import { readBroughtBack } from './brought-back.ts';
 import { getDelivery } from './details.ts';
+import { asOrderStands, keepForManager } from './edited-orders.ts';
 import { decideLateReport, takeLateReport } from './late-reports.ts';
 import { takeMoney } from './outcomes.ts';
 import { getLoadSheet, listDeliveries } from './reads.ts';
@@ -76,14 +77,16 @@ export const deliveryHandlers = implement(deliveryApi, {
 
   startTrip: (scope, { ids, at }) => actOnMany(scope, ids, 'start', (stops) => setOut(scope, stops, at)),
 
-  async deliver(scope, { id, ...report }) {
+  async deliver(scope, { id, ...given }) {
     const stop = await lockStop(scope, id);
+    const { report, fits } = await asOrderStands(scope, stop, given);
     const objection = objectionTo(scope, stop, 'deliver');
     // A late report is kept as JSON, where no foreign key checks it.
     await requireKinds(scope, report.swaps ?? []);
     if (!objection) {
       await takeMoney(scope, stop, report, stop.assignedTo);
-      await deliverStop(scope, stop, report);
+      if (fits) await deliverStop(scope, stop, report);
+      if (report.edited) await keepForManager(scope, stop, report);
     } else if (!(await takeLateReport(scope, stop, report))) throw objection;
     return getDelivery(scope, id);
   },

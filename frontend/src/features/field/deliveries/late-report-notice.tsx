@@ -26,7 +26,7 @@ export function LateReportNotice({
   const can = useCan();
   const write = useWrite();
   const { id, orderStatus } = delivery;
-  const { reporterName, at, collected, proofNote, reversed, enteredBefore } = report;
+  const { reporterName, at, collected, proofNote, reversed, enteredBefore, edited } = report;
   const money = reversed ? 'late.reversed' : enteredBefore > 0 ? 'late.enteredBefore' : 'late.money';
   // A report that an earlier release saved on the phone names no goods.
   const lines = withRefused(delivery.lines, report.refused ?? []);
@@ -75,7 +75,20 @@ export function LateReportNotice({
         );
       })}
       {!!proofNote && <Text>{proofNote}</Text>}
-      <Text ink="secondary">{t(`late.${report.decision ?? 'waiting'}`)}</Text>
+      {edited?.beyond.map(({ name, qty, unit }) => (
+        <Text key={name}>{t('late.beyond', { name, qty: format.quantity(qty, unit) })}</Text>
+      ))}
+      {edited && (
+        <Text ink="secondary">
+          {t('late.edited', {
+            seen: formatRupees(edited.seenTotal),
+            total: formatRupees(delivery.orderTotal),
+          })}
+        </Text>
+      )}
+      {(report.decision ?? !edited) && (
+        <Text ink="secondary">{t(`late.${report.decision ?? 'waiting'}`)}</Text>
+      )}
       {!report.decision && can(deliveryApi.decideLateReport) && (
         <Row wrap>
           {choice('dismissed')}

@@ -1,6 +1,7 @@
 // What a driver reports: setting out, delivered and failed. Each goes through the queue, so none needs a signal.
 import { deliveryApi, type DoorReport } from '@pedhi/core/api/field/deliveries';
 import type { Delivery, DeliveryDetail } from '@pedhi/core/api/field/delivery-records';
+import { seenAtDoor } from '@pedhi/core/rules/seen-at-door';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/src/components/toast';
 import { useFormat } from '@/src/i18n/use-format';
@@ -65,7 +66,8 @@ export function useOutcomes(onDone?: () => void): Outcomes {
 
     async deliver(delivery, given) {
       const { id, customerId, place } = delivery;
-      const report = { ...given, at: new Date().toISOString() };
+      const seen = seenAtDoor(delivery.orderTotal, delivery.lines, given.refused);
+      const report = { ...given, seen, at: new Date().toISOString() };
       const shown = asDelivered(delivery, report);
       await queue(
         deliveryApi.deliver,
