@@ -1009,4 +1009,6 @@ ALTER TABLE "invoice_settings" ADD COLUMN "e_invoicing_since" timestamp (3) with
 ALTER TABLE "e_way_bills" ADD CONSTRAINT "e_way_bills_invoice_id_fk" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE POLICY "own_business" ON "e_invoices" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "e_way_bills" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
-CREATE POLICY "own_business" ON "tally_ledgers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));
+CREATE POLICY "own_business" ON "tally_ledgers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
+ALTER TABLE "van_sales" ADD COLUMN "parts" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "van_sales" DROP COLUMN "method";

@@ -144,6 +144,18 @@ describe('van sales', () => {
     expect(await firm.levels()).toEqual(['Main godown saleable 92']);
   });
 
+  test('a sale is paid in parts, of which a cheque waits and only the cash is settled', async () => {
+    const firm = await openVan();
+    await firm.load(8);
+    const parts = [
+      { amount: 36_00, method: 'cash' },
+      { amount: 80_00, method: 'upi' },
+      { amount: 120_00, method: 'bank', cheque: true },
+    ];
+    expect(await firm.sell(2, { parts })).toMatchObject({ parts });
+    expect([await firm.balance(), (await firm.trip()).cash.expected]).toEqual([120_00, 36_00]);
+  });
+
   test('a sale that cannot be invoiced keeps its goods and its money', async () => {
     const firm = await openVan();
     await firm.load(8);

@@ -1,7 +1,7 @@
 // A van's trips, the challans on which it was loaded, and the sales made from it.
 import type { Party } from '@pedhi/core/api/billing/invoices';
 import type { Swap } from '@pedhi/core/api/field/delivery-records';
-import { DOOR_METHODS } from '@pedhi/core/rules/delivery-states';
+import type { VanSale } from '@pedhi/core/api/field/van-sales';
 import type { Unit } from '@pedhi/core/rules/quantity';
 import type { Condition } from '@pedhi/core/rules/stock-lots';
 import { sql } from 'drizzle-orm';
@@ -98,7 +98,7 @@ export const vanSales = pgTable(
     noteNumber: text().notNull(),
     usualTotal: paise().notNull(),
     collected: paise().notNull(),
-    method: text({ enum: DOOR_METHODS }).notNull(),
+    parts: jsonb().$type<VanSale['parts']>().notNull().default([]),
     swaps: jsonb().$type<Swap[]>().notNull(),
     late: boolean().notNull(),
   },

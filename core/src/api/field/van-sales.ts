@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { DISTRIBUTION } from '../../rules/apps.ts';
 import { MAX_CONTAINERS } from '../../rules/containers.ts';
 import { DOOR_METHODS } from '../../rules/delivery-states.ts';
+import { DIRECT_METHODS } from '../../rules/payment-states.ts';
 import { UNITS } from '../../rules/quantity.ts';
 import { CONDITIONS } from '../../rules/stock-lots.ts';
 import { cashApi } from '../billing/cash.ts';
+import { partsAddUpTo, paymentParts } from '../billing/payments.ts';
 import { MAX_COUNTED_LINES } from '../catalogue/godowns.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
@@ -40,7 +42,10 @@ export const vanSale = z.object({
   /** What the same goods came to at the server's prices and schemes. */
   usualTotal: z.number(),
   collected: z.number(),
-  method: z.enum(DOOR_METHODS),
+  /** How `collected` was paid. */
+  parts: z.array(
+    z.object({ amount: z.number(), method: z.enum(DIRECT_METHODS), cheque: z.boolean().optional() }),
+  ),
   /** Null when the invoice could not be issued, which leaves the order on the accountant's list. */
   invoiceNumber: z.string().nullable(),
   /** It arrived after the van was settled. */
@@ -150,29 +155,35 @@ export const vanApi = endpoints({
     summary: 'Record goods handed over from a van and the money taken, and issue their invoice',
     access: 'duty.work',
     apps: DISTRIBUTION,
-    input: z.object({
-      id: field.id.optional(),
-      tripId: field.id,
-      customerId: field.id,
-      noteNumber: field.text(30),
-      /** These two are as the outlet was charged. Free goods are among the schemes, and not the lines. */
-      lines: someLines(
-        z.object({
-          productId: field.id,
-          qty: field.qty,
-          unitPrice: field.paise,
-          priceIncludesTax: z.boolean().optional(),
-        }),
-      ),
-      schemes: z.array(quotedGrant).max(field.MAX_LINES).default([]),
-      swaps: z
-        .array(z.object({ containerId: field.id, fulls: containerCount.optional(), empties: containerCount }))
-        .max(MAX_CONTAINER_KINDS)
-        .optional(),
-      collected: field.paise,
-      method: z.enum(DOOR_METHODS).default('cash'),
-      at: field.moment.optional(),
-    }),
+    input: z
+      .object({
+        id: field.id.optional(),
+        tripId: field.id,
+        customerId: field.id,
+        noteNumber: field.text(30),
+        /** These two are as the outlet was charged. Free goods are among the schemes, and not the lines. */
+        lines: someLines(
+          z.object({
+            productId: field.id,
+            qty: field.qty,
+            unitPrice: field.paise,
+            priceIncludesTax: z.boolean().optional(),
+          }),
+        ),
+        schemes: z.array(quotedGrant).max(field.MAX_LINES).default([]),
+        swaps: z
+          .array(
+            z.object({ containerId: field.id, fulls: containerCount.optional(), empties: containerCount }),
+          )
+          .max(MAX_CONTAINER_KINDS)
+          .optional(),
+        collected: field.paise,
+        method: z.enum(DOOR_METHODS).default('cash'),
+        /** For a cheque, or money taken in more than one way. */
+        parts: paymentParts,
+        at: field.moment.optional(),
+      })
+      .check(partsAddUpTo('collected')),
     output: vanSale,
     creates: true,
   },

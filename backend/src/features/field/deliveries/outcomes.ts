@@ -12,7 +12,7 @@ import { noLaterThanNow, type Scope } from '../../../db/scope.ts';
 import { moveContainers } from '../containers/holdings.ts';
 import { linesOfOrders, moveOrders, type OrderLineRow, takeBackGoods } from '../../selling/orders/orders.ts';
 import { applySurplus } from '../../billing/payments/advances.ts';
-import { recordPayment } from '../../billing/payments/payments.ts';
+import { takeOrderMoney } from '../../billing/payments/order-money.ts';
 import { bringBackStock, restockRefused, sendOutStock } from '../../selling/orders/order-stock.ts';
 import type { OrderedGoods } from '../../catalogue/stock/sales.ts';
 import { changeStops, type Stop } from './stops.ts';
@@ -43,7 +43,6 @@ export async function valueAccepted(
   return acceptedTotal(terms, withRefused(await linesOfOrders(scope, [order.id]), refused));
 }
 
-/** Money beyond the price of the goods pays the customer's earlier dues. */
 export async function takeMoney(
   scope: Scope,
   stop: Stop,
@@ -51,22 +50,8 @@ export async function takeMoney(
   collectedBy: string,
 ): Promise<void> {
   const { customerId, orderId } = stop;
-  let toHold: number | undefined;
-  for (const part of doorParts(report)) {
-    const status = part.cheque ? 'pending' : 'captured';
-    const payment = await recordPayment(scope, {
-      ...part,
-      customerId,
-      orderId,
-      status,
-      collectedBy,
-      at: report.at,
-    });
-    toHold ??= payment.invoiceId ? 0 : await valueAccepted(scope, stop, report);
-    const held = Math.min(toHold, payment.unallocated);
-    toHold -= held;
-    await applySurplus(scope, customerId, { paymentId: payment.id, amount: payment.unallocated - held });
-  }
+  const taken = { customerId, orderId, collectedBy, at: report.at };
+  await takeOrderMoney(scope, taken, doorParts(report), () => valueAccepted(scope, stop, report));
 }
 
 /** Until its credit note, an invoice also takes the money that was meant for earlier dues. This passes that money on. */

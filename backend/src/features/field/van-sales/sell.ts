@@ -3,13 +3,12 @@ import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { vanApi } from '@pedhi/core/api/field/van-sales';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import { swapsAt } from '@pedhi/core/rules/doorstep';
+import { doorParts } from '@pedhi/core/rules/payment-parts';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import { and, eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { vanSales, vanTrips } from '../../../db/schema/van-sales.ts';
 import { type MemberScope, noLaterThanNow } from '../../../db/scope.ts';
-import { applySurplus } from '../../billing/payments/advances.ts';
-import { recordPayment } from '../../billing/payments/payments.ts';
 import { type CustomerRow, lockCustomer } from '../../catalogue/balances/balances.ts';
 import { lockStock } from '../../catalogue/stock/book.ts';
 import {
@@ -64,7 +63,7 @@ function priceAsSold(
 
 /** The outlet need not be on the seller's route any longer, nor the trip still out. */
 export async function recordVanSale(scope: MemberScope, sale: Sale): Promise<PlacedOrder> {
-  const { tripId, noteNumber, collected, method } = sale;
+  const { tripId, noteNumber, collected } = sale;
   const at = noLaterThanNow(scope, sale.at);
   const customer = await lockCustomer(scope, sale.customerId);
   const trip = found([await holdTrip(scope, and(eq(vanTrips.id, tripId), isOwnTrip(scope)))]);
@@ -90,7 +89,16 @@ export async function recordVanSale(scope: MemberScope, sale: Sale): Promise<Pla
     });
   await scope.db
     .insert(vanSales)
-    .values({ id, tripId, noteNumber, usualTotal, collected, method, swaps, late: !!trip.settledAt });
+    .values({
+      id,
+      tripId,
+      noteNumber,
+      usualTotal,
+      collected,
+      parts: doorParts(sale),
+      swaps,
+      late: !!trip.settledAt,
+    });
   await audit(scope, {
     action: 'order_price_set',
     recordId: id,
@@ -99,19 +107,4 @@ export async function recordVanSale(scope: MemberScope, sale: Sale): Promise<Pla
     after: total,
   });
   return order;
-}
-
-/** Money beyond the price of the goods pays the outlet's earlier dues. */
-export async function takeVanMoney(
-  scope: MemberScope,
-  { id: orderId, customerId, total }: PlacedOrder,
-  { collected: amount, method, at }: Sale,
-): Promise<void> {
-  if (amount === 0) return;
-  const payment = await recordPayment(scope, { customerId, orderId, amount, method, at });
-  const keptForInvoice = payment.invoiceId ? 0 : total;
-  await applySurplus(scope, customerId, {
-    paymentId: payment.id,
-    amount: payment.unallocated - keptForInvoice,
-  });
 }

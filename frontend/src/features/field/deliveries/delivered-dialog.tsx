@@ -7,39 +7,23 @@ import * as field from '@pedhi/core/api/fields';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { Refused } from '@/src/api/client';
 import { Chip } from '@/src/components/chips';
-import { ChoiceField, Switch } from '@/src/components/form/choice-fields';
+import { Switch } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Divider, Row } from '@/src/components/layout';
 import { today, useLanguage } from '@/src/i18n/use-format';
-import { WayFields } from '@/src/features/billing/payments/way-fields';
-import { splitFits, toParts, wayFields } from '@/src/features/billing/payments/ways';
+import { doorMoney, DoorWayFields, toDoorMoney } from '@/src/features/billing/payments/door-money';
 import { AcceptedGoods } from './accepted-goods';
 import { lessRefused } from './as-delivered';
 import { ContainerCounts, type Counting } from './container-counts';
 import { useOutcomes } from './use-outcomes';
 
-const WAYS = ['cash', 'upi', 'cheque', 'split'] as const;
-
-const doorForm = wayFields
-  .extend({ collected: field.paise, way: z.enum(WAYS), proofNote: field.note })
-  .check(splitFits('collected'));
-
-function toReport(values: z.output<typeof doorForm>): DoorReport {
-  const { collected, way, proofNote } = values;
-  if (way === 'cash' || way === 'upi') return { collected, method: way, proofNote };
-  return {
-    collected,
-    method: 'cash',
-    parts: collected > 0 ? toParts(values, collected) : undefined,
-    proofNote,
-  };
-}
+const doorForm = doorMoney.safeExtend({ proofNote: field.note });
 
 interface DeliveredDialogProps {
   delivery: DeliveryDetail;
@@ -74,7 +58,12 @@ export function DeliveredDialog({ delivery, counting, onDone, onClose }: Deliver
     // Said here, because with no signal the server would say it only hours later.
     if (accepted.lines.every(({ qty, refusedQty }) => refusedQty === qty))
       throw new Refused(400, refuseDelivery.nothing_accepted().toBody(language));
-    return deliver(delivery, { ...toReport(values), refused, swaps: usualCounts(accepted, counting.counts) });
+    return deliver(delivery, {
+      ...toDoorMoney(values),
+      proofNote: values.proofNote,
+      refused,
+      swaps: usualCounts(accepted, counting.counts),
+    });
   }
 
   const amountChip = (label: string, amount: number): ReactElement => (
@@ -111,16 +100,7 @@ export function DeliveredDialog({ delivery, counting, onDone, onClose }: Deliver
           {allDue > due && amountChip(t('withEarlierDues', { amount: formatRupees(allDue) }), allDue)}
         </Row>
       )}
-      {collected > 0 && (
-        <>
-          <ChoiceField
-            name="way"
-            label={t('paidBy')}
-            options={WAYS.map((value) => ({ value, label: t(`common:method.${value}`) }))}
-          />
-          <WayFields total={collected} payer={`${delivery.orderNumber} ${delivery.place.name}`} />
-        </>
-      )}
+      <DoorWayFields collected={collected} payer={`${delivery.orderNumber} ${delivery.place.name}`} />
       <TextField name="proofNote" label={t('proofNote')} hint={t('proofExample')} optional />
     </FormDialog>
   );

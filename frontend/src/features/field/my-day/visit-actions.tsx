@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/src/components/button';
+import { Button } from '@/src/components/button';
 import { ReasonDialog } from '@/src/components/form/reason-dialog';
 import { Row } from '@/src/components/layout';
 import { PlacementContext } from '@/src/components/screen';
@@ -77,7 +77,11 @@ export function VisitActions({
           </>
         )}
         {hasVan && (
-          <IconButton
+          <Button
+            compact
+            grow={settled}
+            iconOnly={!settled}
+            kind="quiet"
             icon="cart-outline"
             label={t('vans:orderForLater')}
             onPress={() => router.push(`/order/new?customerId=${id}`)}

@@ -11,7 +11,7 @@ export function useNoteLines(): (sale: VanSale) => { label: string; value: strin
   const { t } = useTranslation(['vans', 'containers', 'common']);
   const format = useFormat();
   const kinds = useCopiedWork('vans').data?.[0]?.containers ?? [];
-  return ({ lines, swaps, total, collected, method }) => {
+  return ({ lines, swaps, total, collected, parts }) => {
     const goods = lines.map((line) => {
       const { name, qty, unit, unitPrice, discount } = line;
       const quantity = format.quantity(qty, unit);
@@ -26,7 +26,10 @@ export function useNoteLines(): (sale: VanSale) => { label: string; value: strin
     const amounts = [
       added !== 0 && { label: t('taxAndRounding'), amount: added },
       { label: t('common:total'), amount: total },
-      collected > 0 && { label: t('paidBy', { method: t(`common:method.${method}`) }), amount: collected },
+      ...parts.map(({ method, cheque, amount }) => ({
+        label: t('paidBy', { method: t(`common:method.${cheque ? 'cheque' : method}`) }),
+        amount,
+      })),
       collected < total && { label: t('leftToPay'), amount: total - collected },
     ].flatMap((row) => (row ? { label: row.label, value: formatRupees(row.amount) } : []));
     const swapped = kinds.flatMap(({ containerId, name }) => {

@@ -1,9 +1,9 @@
 // Finishes a van's sale with the money taken and the empties. It goes through the queue, so it needs no signal.
 import { vanApi, type VanSale } from '@pedhi/core/api/field/van-sales';
 import { MAX_CONTAINERS } from '@pedhi/core/rules/containers';
-import { DOOR_METHODS } from '@pedhi/core/rules/delivery-states';
 import { type Count, swapsAt, usualCounts } from '@pedhi/core/rules/doorstep';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { doorParts } from '@pedhi/core/rules/payment-parts';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,21 +11,20 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useMember } from '@/src/auth/use-session';
 import { Chip } from '@/src/components/chips';
-import { ChoiceField } from '@/src/components/form/choice-fields';
 import { Field } from '@/src/components/form/field';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { MoneyField } from '@/src/components/form/number-fields';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
+import { doorMoney, DoorWayFields, toDoorMoney } from '@/src/features/billing/payments/door-money';
 import { QuantityStepper } from '@/src/features/selling/orders/quantity-stepper';
 import type { SheetSale } from '@/src/features/selling/orders/sheet-pricing';
+import { today } from '@/src/i18n/use-format';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
 import { useCopiedProductLookup } from '@/src/sync/use-copy';
 import { useQueuedWrite } from '@/src/sync/use-queue';
 import { useNoteLines } from './delivery-note';
 import type { PhoneVan } from './use-own-van';
-
-const money = vanApi.sellFromVan.input.pick({ collected: true, method: true });
 
 interface TakeMoneyProps {
   sale: SheetSale;
@@ -47,7 +46,7 @@ export function TakeMoneyDialog({ sale, outlet, van, onSold, onClose }: TakeMone
   const noteLines = useNoteLines();
   const lookUp = useCopiedProductLookup().data;
   const { total } = sale;
-  const form = useSchemaForm(money, { collected: total, method: 'cash' });
+  const form = useSchemaForm(doorMoney, { collected: total, way: 'cash', chequeDate: today() });
   const collected = useWatch({ control: form.control, name: 'collected' });
   const [counted, setCounted] = useState<Partial<Count>[]>([]);
 
@@ -69,7 +68,8 @@ export function TakeMoneyDialog({ sale, outlet, van, onSold, onClose }: TakeMone
   const limit = tradeFeatures.includes('credit_limits') ? (outlet.creditLimit ?? Infinity) : Infinity;
   const overLimit = collected < total ? outlet.balance + outlet.unbilled + total - collected - limit : 0;
 
-  async function finish(taken: z.output<typeof money>): Promise<void> {
+  async function finish(values: z.output<typeof doorMoney>): Promise<void> {
+    const taken = toDoorMoney(values);
     const customerId = outlet.id;
     const facts = {
       ...taken,
@@ -83,6 +83,7 @@ export function TakeMoneyDialog({ sale, outlet, van, onSold, onClose }: TakeMone
     const shown: VanSale = {
       ...facts,
       customerName: outlet.name,
+      parts: doorParts(taken),
       lines: goods.map(({ productId, name, unit, qty, unitPrice, discount = 0 }) => ({
         productId,
         name,
@@ -160,13 +161,7 @@ export function TakeMoneyDialog({ sale, outlet, van, onSold, onClose }: TakeMone
         {allDue > total &&
           amountChip(t('deliveries:withEarlierDues', { amount: formatRupees(allDue) }), allDue)}
       </Row>
-      {collected > 0 && (
-        <ChoiceField
-          name="method"
-          label={t('deliveries:paidBy')}
-          options={DOOR_METHODS.map((value) => ({ value, label: t(`common:method.${value}`) }))}
-        />
-      )}
+      <DoorWayFields collected={collected} payer={`${nextNoteNumber(van)} ${outlet.name}`} />
       {kinds.map(({ containerId, name }, index) => (
         <Field key={containerId} label={t('emptiesOf', { name })}>
           <QuantityStepper

@@ -33,7 +33,10 @@ export function useGapWords(): (
 
 export function TripTiles({ trip: { sales, soldFor } }: { trip: VanTrip }): ReactElement {
   const { t } = useTranslation('vans');
-  const byUpi = sumBy(sales, ({ collected, method }) => (method === 'upi' ? collected : 0));
+  const byUpi = sumBy(
+    sales.flatMap(({ parts }) => parts),
+    ({ amount, method }) => (method === 'upi' ? amount : 0),
+  );
   return (
     <Tiles>
       <Tile
