@@ -57,12 +57,11 @@ export function dropEmptyLevels(db: Db, productIds: string[]): Promise<unknown> 
     .execute();
 }
 
-export const writeStock = prepared<{ ids: string[]; figures: number[] }>()((db, { ids, figures }) =>
+export const writeStock = prepared<{ ids: string[]; byId: Record<string, number> }>()((db, { ids, byId }) =>
   db
     .update(products)
-    .set({ stock: sql`changed.stock` })
-    .from(sql`unnest(${ids}::uuid[], ${figures}::numeric[]) as changed (id, stock)`)
-    .where(eq(products.id, sql`changed.id`)),
+    .set({ stock: sql`(${byId}::jsonb ->> ${products.id}::text)::numeric` })
+    .where(isAnyOf(products.id, ids)),
 );
 
 export const insertMovements = insertRows(stockMovements);

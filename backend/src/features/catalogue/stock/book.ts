@@ -207,11 +207,11 @@ export async function saveStock(book: StockBook): Promise<void> {
   const levels = [...unsaved.levels];
   const emptied = levels.filter(({ onHand }) => onHand === 0).map(({ productId }) => productId);
   const ids = [...new Set(movements.filter(({ qty }) => qty !== 0).map(({ productId }) => productId))];
+  const byId = Object.fromEntries(ids.map((id) => [id, productIn(book.products, id).stock]));
   await Promise.all([
     writeLevels(scope.db, levels),
     emptied.length > 0 && dropEmptyLevels(scope.db, emptied),
-    ids.length > 0 &&
-      writeStock(scope.db, { ids, figures: ids.map((id) => productIn(book.products, id).stock) }),
+    ids.length > 0 && writeStock(scope.db, { ids, byId }),
     insertMovements(scope.db, movements),
   ]);
 }
