@@ -51,6 +51,7 @@ function checkBills({ today }: Scope, { bills, undated = 0 }: OpeningAccount): v
 /** For each bill, the id of the stored one that it is: by its id, or else by its number. */
 function storedIds(bills: OpeningBill[], stored: BillRow[]): (string | undefined)[] {
   const free = new Map(stored.map((row) => [row.id, row]));
+  if (bills.some(({ id }) => id && !free.has(id))) throw refuse.not_found();
   const byId = bills.map(({ id }) => (id && free.delete(id) ? id : undefined));
   const byNumber = new Map([...free.values()].map((row) => [keyOf(row), row.id]));
   return bills.map((bill, place) => byId[place] ?? byNumber.get(keyOf(bill)));
