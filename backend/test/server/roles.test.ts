@@ -111,10 +111,13 @@ describe('every endpoint', () => {
       const outcomeOf = (expected) => (allows(expected, role) ? 'done' : '403 role_forbids');
       const replies = await walk(server.ours.people[role], EXPECTATIONS, outcomeOf, { role });
       const hidden = [...hiddenFrom(role), 'Hash"', '"sealedKey"', '"publicKey"'];
+      // The ledger names routes to the accountant, with their dues and nothing of their day's work.
+      const routeIds = [server.ours.route.id, server.ours.ofColleagues.route.id];
+      const isMeant = (name, text) => name === 'getLedgerByRoute' && routeIds.includes(text);
       for (const { name, body } of replies.filter((reply) => reply.name !== 'getOpenApi'))
         expect
           .soft(
-            hidden.filter((text) => JSON.stringify(body).includes(text)),
+            hidden.filter((text) => !isMeant(name, text) && JSON.stringify(body).includes(text)),
             name,
           )
           .toEqual([]);

@@ -24,7 +24,7 @@ export async function addCollecting(api, { owner, addCustomer }, today) {
 export const sampleParts = (chequeDate) => [{ ...cheque, chequeDate, amount: 60_00 }];
 
 export function ofCollecting({ debtor, chequeInHand, bouncedCheque, depositSlip, openingBill, ...made }) {
-  const page = { q: 'a', limit: 20 };
+  const page = { q: '', limit: 100, cursor: '' };
   const { id, chequeDate } = chequeInHand;
   const theDebtor = { id: debtor.id };
   const parts = [{ routeId: made.route.id }, { salespersonId: made.people.salesperson.user.id }];

@@ -3,7 +3,6 @@ import type { LedgerPart, PartDues } from '@pedhi/core/api/billing/ledger';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { and, between, desc, eq, sql } from 'drizzle-orm';
-import { found } from '../../../db/prepared.ts';
 import { isAmong } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { memberships } from '../../../db/schema/members.ts';
@@ -54,15 +53,17 @@ function outletsOfPerson(all: Route[], userId: string): string[] {
   ];
 }
 
-/** Undefined when the whole ledger is meant. A route wins over a salesperson. */
+/** Undefined when there is no such route or person. A route wins over a salesperson. */
 export async function outletsIn(
   scope: Scope,
   { routeId, salespersonId }: LedgerPart,
 ): Promise<Outlets | undefined> {
   const { db } = scope;
-  if (routeId) return found(await db.select(routeColumns).from(routes).where(eq(routes.id, routeId)));
+  if (routeId) return (await db.select(routeColumns).from(routes).where(eq(routes.id, routeId)))[0];
   if (!salespersonId) return undefined;
-  const { name } = found(await db.select().from(memberships).where(eq(memberships.userId, salespersonId)));
+  const [member] = await db.select().from(memberships).where(eq(memberships.userId, salespersonId));
+  if (!member) return undefined;
+  const { name } = member;
   return {
     name,
     salespersonName: null,

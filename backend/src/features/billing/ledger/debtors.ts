@@ -63,7 +63,8 @@ export async function listLedger(
   { view, routeId, salespersonId, ...page }: PageQuery & LedgerPart & { view?: LedgerView },
 ): Promise<Page<LedgerRow>> {
   const { db, today } = scope;
-  const query = { ...page, among: (await outletsIn(scope, { routeId, salespersonId }))?.customerIds };
+  const outlets = await outletsIn(scope, { routeId, salespersonId });
+  const query = { ...page, among: (routeId ?? salespersonId) ? (outlets?.customerIds ?? []) : undefined };
   if (view === 'advance') return largestAdvanceFirst(db, { ...query, inAdvance: true });
   if (view) return mostOwedFirst(db, { ...query, dueBefore: addDays(today, -DAYS_LATE[view]) });
   return mostOwedFirst(db, { ...query, unsettled: query.q ? undefined : true });
