@@ -43,6 +43,10 @@ export const flaws = {
     en: 'This looks like a note or a group heading, since only one cell is filled. Remove the row or, if it belongs in the list, fill in another cell. A dash (-) will do.',
     hi: 'सिर्फ़ एक खाना भरा है, इसलिए यह कोई नोट या समूह का शीर्षक लगता है। पंक्ति हटाएँ या, अगर यह सूची का हिस्सा है, तो एक और खाना भरें। डैश (-) भी चलेगा।',
   },
+  unnamedTotal: {
+    en: 'This last row is the sum of the rows above, so it looks like a total. Remove it or, if it belongs in the list, move it up.',
+    hi: 'यह आखिरी पंक्ति ऊपर की पंक्तियों का जोड़ है, इसलिए कुल योग लगती है। इसे हटाएँ या, अगर यह सूची का हिस्सा है, तो ऊपर ले जाएँ।',
+  },
   repeated: (row: number) => ({
     en: `Row ${row} has the same. Keep one of the two, or tell them apart.`,
     hi: `पंक्ति ${row} में भी यही है। दोनों में से एक रखें, या उनमें फ़र्क करें।`,

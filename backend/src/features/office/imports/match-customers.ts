@@ -21,13 +21,17 @@ export function identityOf({ name, phone, gstin, address }: Party): string {
   return keyOf((phone ? [name, phone] : [name, gstin, address]).join('|'));
 }
 
-/** For two of the same name: nothing tells them apart, or more details agree than differ. */
+const DETAILS = ['phone', 'gstin', 'address'] as const;
+const hasOnlyAName = (party: Party): boolean => DETAILS.every((detail) => !party[detail]);
+
+/** For two of the same name: one has nothing but the name, or more details agree than differ. */
 function looksLike(given: Party, saved: Party): boolean {
-  const comparisons = (['phone', 'gstin', 'address'] as const).flatMap((detail) => {
+  if (hasOnlyAName(given) || hasOnlyAName(saved)) return true;
+  const comparisons = DETAILS.flatMap((detail) => {
     const [ours, theirs] = [given[detail], saved[detail]];
     return ours && theirs ? keyOf(ours) === keyOf(theirs) : [];
   });
-  return comparisons.length === 0 || comparisons.filter(Boolean).length * 2 > comparisons.length;
+  return comparisons.filter(Boolean).length * 2 > comparisons.length;
 }
 
 async function withoutRepeats(reading: Reading<CustomerFields>): Promise<CustomerEntry[]> {

@@ -22,20 +22,22 @@ function skuFrom(name = 'item'): string {
   return [...name.toUpperCase().replace(/\s+/g, '-')].slice(-MAX_SKU_LENGTH).join('');
 }
 
+const isNumber = (sku = ''): boolean => /^\d+$/.test(sku);
+
 export function readProducts({ db }: Scope, which: SQL): Promise<SavedProduct[]> {
-  return db.select({ ...getTableColumns(products), hasMoved }).from(products).where(which);
+  return db
+    .select({ ...getTableColumns(products), hasMoved })
+    .from(products)
+    .where(which);
 }
 
-async function candidatesFor(
-  scope: Scope,
-  reading: Reading<ProductFields>,
-): Promise<SavedProduct[]> {
+async function candidatesFor(scope: Scope, reading: Reading<ProductFields>): Promise<SavedProduct[]> {
   const skus: (string | undefined)[] = [];
   const names: (string | undefined)[] = [];
   const hasSkus = reading.hasColumn('sku');
   await eachInBatches(reading.entries, ({ given }) => {
     skus.push(hasSkus ? given.sku : skuFrom(given.name));
-    if (!hasSkus) names.push(given.name);
+    if (!hasSkus || isNumber(given.sku)) names.push(given.name);
   });
   return findCandidates(scope, {
     id: products.id,
@@ -52,13 +54,17 @@ export async function matchProducts(
   const saved = await candidatesFor(scope, reading);
   const hasSkus = reading.hasColumn('sku');
   const withSku = await groupedBy(saved, ({ sku }) => keyOf(sku));
-  const namesakesOf = await byName(hasSkus ? [] : saved);
+  const namesakesOf = await byName(saved);
   const firstRows = new Map<string, number>();
   const matches = new Map<Entry<ProductFields>, SavedProduct>();
   await eachInBatches(reading.entries, (entry) => {
     const { given, row } = entry;
-    const [namesake, another] = namesakesOf(given.name ?? '');
+    const namesakes = namesakesOf(given.name ?? '');
+    const [namesake, another] = hasSkus ? [] : namesakes;
     if (!hasSkus) given.sku = namesake?.sku ?? skuFrom(given.name);
+    // A spreadsheet saves the SKU 00053 as 53. The name then says which product is meant.
+    else if (isNumber(given.sku) && !namesakes.some(({ sku }) => sku === given.sku))
+      given.sku = namesakes.find(({ sku }) => sku.replace(/^0+(?=\d)/, '') === given.sku)?.sku ?? given.sku;
     if (!given.sku || !(hasSkus || given.name)) return;
     const key = keyOf(given.sku);
     const [match, firstRow] = [withSku(key).at(-1), firstRows.get(key)];

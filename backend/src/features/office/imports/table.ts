@@ -6,6 +6,7 @@ import { type Column, countHeadings, placeColumns, type PlacedColumn } from './c
 import { Flaw, flaws } from './flaws.ts';
 import { readCsv } from './read-csv.ts';
 import { isZip, type RawCell, readXlsx, type Sheet } from './read-xlsx.ts';
+import { totalFinder } from './totals.ts';
 
 export interface Row {
   row: number;
@@ -27,8 +28,6 @@ const MOST_HEADINGS = 500;
 const LONGEST_HEADING = 100;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const RULED_LINE = /^[-–—_=*`~.\s]+$/;
-const TOTAL = /^((grand|sub)[ -]?)?totals?\s?:?$|^कुल$/i;
-const FIGURE = /^(₹|rs\.?)?[-\d\s,.()%]+(dr|cr|nos|pcs|kgs?)?$/i;
 
 /** Undoes the two ways in which a file keeps a spreadsheet from reading text as a number or a formula. */
 export function textOf(cell: RawCell | undefined): string {
@@ -76,24 +75,28 @@ async function recordRows(
   let row = headingIndex + 1;
   let afterGap = false;
   let usualLength = Infinity;
+  const kindOfRow = totalFinder();
+  let endsOnSum = false;
   const lone: Row[] = [];
   await eachInBatches(data.slice(row), (cells) => {
     row += 1;
-    const filled = cells.map(textOf).filter(Boolean);
+    const texts = cells.map(textOf);
+    const filled = texts.filter(Boolean);
     const isLone = filled.length === 1 && headingLine.length > 1;
     const standsOut = isLone && afterGap;
     afterGap = filled.every((text) => RULED_LINE.test(text));
-    const isTotal =
-      filled.some((text) => TOTAL.test(text)) &&
-      filled.every((text) => TOTAL.test(text) || FIGURE.test(text));
     // A printed report repeats its headings on every page.
-    if (afterGap || isTotal || filled.join() === headingLine.join()) return;
+    if (afterGap || filled.join() === headingLine.join()) return;
+    const kind = kindOfRow(texts);
+    if (kind === 'total') return;
+    endsOnSum = kind === 'sum';
     usualLength = Math.min(usualLength, cells.length);
     const overflows = cells.length > Math.max(width, usualLength) || cells.slice(width).some(Boolean);
     const record = { row, cells, standsOut, overflows };
     if (isLone) lone.push(record);
     if (rows.push(record) > MAX_IMPORT_ROWS) throw refuseImport.too_many_rows();
   });
+  if (endsOnSum) throw new Flaw(flaws.unnamedTotal, rows.at(-1)?.row);
   if (lone.length * 2 <= rows.length) for (const record of lone) record.standsOut = true;
   return rows;
 }
