@@ -46,7 +46,7 @@ test('a store manager imports customers, and not their dues', async () => {
 test('shops that share a name are told apart, and a row that fits two of them is an error', async () => {
   const { owner, addCustomer } = await server.openBusiness();
   await addCustomer({ name: 'Lakshmi Stores', phone: '9000000001' });
-  await addCustomer({ name: 'Om Traders', phone: null });
+  await addCustomer({ name: 'Om Traders', phone: null, address: null });
   const file =
     'Name,Mobile,Address,City\nLakshmi Stores,9000000002,MG Road,Mysuru\nLAKSHMI STORES,9000000001,,\nOm Traders,9000000003,,';
   expect((await send(owner, file)).body).toMatchObject({ created: 1, updated: 2 });
@@ -58,6 +58,31 @@ test('shops that share a name are told apart, and a row that fits two of them is
   expect((await send(owner, 'Name,Balance\nLakshmi Stores,500')).body.errors).toEqual([
     { row: 2, message: expect.stringContaining('More than one customer') },
   ]);
+});
+
+test('a shop known by its address and a namesake known by its phone are two shops', async () => {
+  const { owner } = await server.openBusiness();
+  await send(owner, 'Name,Address,Balance\nGanesh Stores,Hebbal,5000');
+  await send(owner, 'Name,Phone,Balance\nGanesh Stores,9000000009,1200');
+  expect((await customersOf(owner)).map(({ balance }) => balance).sort()).toEqual([1200_00, 5000_00]);
+});
+
+test('a total is no customer, whatever it is called', async () => {
+  const { owner } = await server.openBusiness();
+  const shops = 'Name,Phone,Balance\nAsha,,100\nBala,,200\nChand,,300\nDevi,,400\n';
+  const preview = async (last) => (await send(owner, shops + last, true)).body;
+  for (const total of ['Total Outstanding,,1000', 'Net dues as on 31 March,,"1,000.00"'])
+    expect(await preview(total)).toMatchObject({ errors: [], created: 4, openingDues: 1000_00 });
+  expect((await preview('All parties,,1000')).errors).toEqual([
+    { row: 6, message: expect.stringContaining('looks like a total') },
+  ]);
+  expect(await preview('Total Gas Agency,,700')).toMatchObject({ errors: [], created: 5 });
+});
+
+test("Zoho's Place of Contact is the state", async () => {
+  const { owner } = await server.openBusiness();
+  await send(owner, 'Display Name,Place of Contact,Opening Balance\nDistant Mart,MH,0');
+  expect(await customersOf(owner)).toMatchObject([{ stateCode: '27' }]);
 });
 
 test('a name alone is a customer if it is one already, has a dash beside it, or is what most rows are', async () => {

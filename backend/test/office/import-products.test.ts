@@ -66,6 +66,17 @@ test('a 7-digit HSN is reported with its row and the likely cause, and nothing i
   expect(await productsOf(owner)).toEqual([]);
 });
 
+test("today's stock is taken before the opening stock, and a SKU that lost its zeros is still matched", async () => {
+  const { owner } = await server.openBusiness();
+  const file = (sku, price) =>
+    `Item Name,SKU,HSN,Unit,Rate,GST %,Opening Stock,Stock On Hand\nSoda,${sku},2202,pcs,${price},18,100,40`;
+  await send(owner, file('00053', 20));
+  expect((await send(owner, file('53', 25))).body).toMatchObject({ created: 0, updated: 1 });
+  expect((await owner.call(productApi.listProducts, {})).items).toMatchObject([
+    { sku: '00053', price: 25_00, stock: 40 },
+  ]);
+});
+
 test('a later file changes only what it gives, never overwrites stock, and its prices are audited', async () => {
   const { id, owner, addProduct } = await server.openBusiness();
   const soap = await addProduct({ name: 'Soap', sku: 'SOAP', lowStockAt: 9 });

@@ -10,6 +10,8 @@ export interface Column<Fields, Saved> {
   heading: string;
   /** Its other usual headings, as `headingWord` spells them, likeliest first. */
   aliases?: RegExp[];
+  /** A heading that is taken before even its own, as today's stock is before the year's opening stock. */
+  preferred?: RegExp;
   /** Takes every column that fits, in turn, such as the lines of an address. */
   repeats?: true;
   /** "NA" or "-" is a value here, where elsewhere it stands for an empty cell. */
@@ -42,10 +44,10 @@ function headingWord(heading: string): string {
   );
 }
 
-type Headed = Pick<Column<unknown, never>, 'heading' | 'aliases'>;
+type Headed = Pick<Column<unknown, never>, 'heading' | 'aliases' | 'preferred'>;
 
-function testsOf({ heading, aliases = [] }: Headed): RegExp[] {
-  return [new RegExp(`^${headingWord(heading)}$`), ...aliases];
+function testsOf({ heading, aliases = [], preferred }: Headed): RegExp[] {
+  return [...(preferred ? [preferred] : []), new RegExp(`^${headingWord(heading)}$`), ...aliases];
 }
 
 export function countHeadings(columns: Headed[], cells: string[]): number {

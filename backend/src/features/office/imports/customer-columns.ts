@@ -45,7 +45,11 @@ const IDENTITY: CustomerColumn[] = [
   {
     field: 'stateCode',
     heading: 'State',
-    aliases: [/^(billing|party|customer)?state(name|ut)?$|^राज्य$/, /^(gst)?statecode$/, /^placesupply$/],
+    aliases: [
+      /^(billing|party|customer)?state(name|ut)?$|^राज्य$/,
+      /^(gst)?statecode$/,
+      /^place(supply|contact)$/,
+    ],
     read: (text) => ({ stateCode: readState(text) }),
     write: ({ stateCode }) => stateName(stateCode),
   },

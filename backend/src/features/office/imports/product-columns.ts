@@ -111,6 +111,7 @@ const STOCK: ProductColumn[] = [
   {
     field: 'openingStock',
     heading: 'Opening stock',
+    preferred: /^(closing|current)(stock|(stock)?(qty|quantity))$|^(stock|qty|quantity)[io]nhand$/,
     aliases: [
       /^(opening|op|closing|current|available|balance)?(stock|(stock)?(qty|quantity))([io]nhand)?$|^((opening|closing)balance|instock|स्टॉक|मात्रा)$/,
     ],
