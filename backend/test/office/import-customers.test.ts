@@ -46,7 +46,7 @@ test('a store manager imports customers, and not their dues', async () => {
 test('shops that share a name are told apart, and a row that fits two of them is an error', async () => {
   const { owner, addCustomer } = await server.openBusiness();
   await addCustomer({ name: 'Lakshmi Stores', phone: '9000000001' });
-  await addCustomer({ name: 'Om Traders', phone: null, address: null });
+  await addCustomer({ name: 'Om Traders', phone: null, address: undefined });
   const file =
     'Name,Mobile,Address,City\nLakshmi Stores,9000000002,MG Road,Mysuru\nLAKSHMI STORES,9000000001,,\nOm Traders,9000000003,,';
   expect((await send(owner, file)).body).toMatchObject({ created: 1, updated: 2 });
