@@ -1,5 +1,6 @@
 // The phone app's entry point.
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { expoDevice } from './src/device/expo/expo-device';
 import { start } from './src/start';
 
-start(expoDevice());
+start(expoDevice(), require.context('./app', true, /\.tsx$/), GestureHandlerRootView);

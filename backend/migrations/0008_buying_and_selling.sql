@@ -1011,4 +1011,12 @@ CREATE POLICY "own_business" ON "e_invoices" AS PERMISSIVE FOR ALL TO "pedhi_bus
 CREATE POLICY "own_business" ON "e_way_bills" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_business" ON "tally_ledgers" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));--> statement-breakpoint
 ALTER TABLE "van_sales" ADD COLUMN "parts" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
-ALTER TABLE "van_sales" DROP COLUMN "method";
+ALTER TABLE "van_sales" DROP COLUMN "method";--> statement-breakpoint
+CREATE TABLE "letterhead_pictures" (
+	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
+	"kind" text NOT NULL,
+	"webp" "bytea" NOT NULL,
+	CONSTRAINT "letterhead_pictures_pk" PRIMARY KEY("business_id","kind")
+);--> statement-breakpoint
+ALTER TABLE "letterhead_pictures" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE POLICY "own_business" ON "letterhead_pictures" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));

@@ -8,10 +8,11 @@ import { wellKnownRouter } from './features/team/passkeys/well-known.ts';
 import { allRoutes } from './http/all-routes.ts';
 import { apiRouter, dataHeaders, refuseTheRest } from './http/api-router.ts';
 import { logRequests } from './http/request-log.ts';
+import { webAppRouter } from './http/web-app.ts';
 import type { Services } from './services.ts';
 import { storefrontRouter } from './storefront/router.ts';
 
-export function createApp(services: Services): Express {
+export function createApp(services: Services, webAppFolder: string): Express {
   return express()
     .disable('x-powered-by')
     .disable('etag')
@@ -20,8 +21,8 @@ export function createApp(services: Services): Express {
     .use('/store', storefrontRouter(services))
     .use('/about', aboutRouter(services))
     .use(CUSTOMER_PATH, customerPagesRouter(services))
-    .use(dataHeaders())
-    .use(API_ROOT, apiRouter(services, allRoutes))
-    .use('/.well-known', wellKnownRouter(services))
-    .use(refuseTheRest(services));
+    .use(API_ROOT, dataHeaders(), apiRouter(services, allRoutes))
+    .use('/.well-known', dataHeaders(), wellKnownRouter(services))
+    .use(webAppRouter(webAppFolder))
+    .use(dataHeaders(), refuseTheRest(services));
 }

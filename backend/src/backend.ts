@@ -14,8 +14,9 @@ import type { Adapters, Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { createTurns } from './turns.ts';
 
-// The same folder from src/ and from dist/.
+// The same folders from src/ and from dist/.
 const MIGRATIONS = new URL('../migrations', import.meta.url);
+const WEB_APP = new URL('../../web/client/dist', import.meta.url);
 
 export interface Backend {
   app: Express;
@@ -47,7 +48,7 @@ export async function openBackend(settings: Settings, adapters: Adapters): Promi
   };
   for (const job of allJobs) await jobs.work(job.name, (data) => job.run(services, data));
   return {
-    app: createApp(services),
+    app: createApp(services, fileURLToPath(WEB_APP)),
     services,
     async close() {
       await jobs.stop();

@@ -27,6 +27,8 @@ export interface DevServer {
   url: string;
   clock: MovableClock;
   services: Services;
+  /** The server alone, which also serves the web app as it ships. */
+  app: Express;
   /** Whatever is added to this answers the paths that the server does not. */
   front: Express;
   listener: Server;
@@ -75,6 +77,7 @@ export async function startDevServer({
     url,
     clock,
     services: backend.services,
+    app: backend.app,
     front,
     listener,
     async close() {

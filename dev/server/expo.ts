@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 export const BROWSER_PROJECT = fileURLToPath(new URL('../browser', import.meta.url));
+export const WEB_PROJECT = fileURLToPath(new URL('../../web/client', import.meta.url));
 export const PHONE_PROJECT = fileURLToPath(new URL('../../frontend', import.meta.url));
 
 export function runExpo(

@@ -26,8 +26,9 @@ export interface ShippedServer {
   close(): Promise<void>;
 }
 
+/** Without the web app, which takes far longer. */
 export function buildServer(): void {
-  execSync('npm run build', { cwd: ROOT });
+  execSync('npm run build --workspace backend', { cwd: ROOT });
 }
 
 async function listen(app?: RequestListener): Promise<{ listener: Server; url: string }> {

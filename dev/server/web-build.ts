@@ -7,9 +7,10 @@ import { BROWSER_PROJECT, runExpo } from './expo.ts';
 
 const WEB_BUILD = join(BROWSER_PROJECT, 'dist');
 
-export async function buildWebApp(): Promise<void> {
+/** The app with stand-ins, unless another project is named. */
+export async function buildWebApp(project = BROWSER_PROJECT): Promise<void> {
   const [code] = (await once(
-    runExpo(BROWSER_PROJECT, ['export', '--platform', 'web'], {}, ['ignore', 'ignore', 'inherit']),
+    runExpo(project, ['export', '--platform', 'web'], {}, ['ignore', 'ignore', 'inherit']),
     'exit',
   )) as [number];
   if (code !== 0) throw new Error('The web bundle did not build.');

@@ -29,7 +29,7 @@ export function createRuntime(device: Device): Runtime {
     device,
     session,
     translations,
-    api: createApi(device.serverUrl, session),
+    api: createApi(device.serverUrl, session, device.isBrowser),
     queries: createQueryClient(device.storage, session),
   };
 }

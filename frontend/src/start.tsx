@@ -9,16 +9,23 @@ import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactElement, useEffect } from 'react';
+import {
+  type ComponentProps,
+  type ComponentType,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+} from 'react';
 import { AppState } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Device } from './device/device';
 import { Providers } from './providers';
 import { createRuntime, type Runtime } from './runtime';
 import { listenForFixes } from './sync/pings';
 import { FONTS } from './theme/fonts';
 
-const routes = require.context('../app', true, /\.tsx$/);
+/** The files in `frontend/app`. An entry point chooses whether they load at once or when needed. */
+export type Routes = ComponentProps<typeof ExpoRoot>['context'];
 
 function watchConnection({ device, api }: Runtime): void {
   // Before any listener, since configuring drops them. The probe goes to our own server and no one else's.
@@ -35,7 +42,7 @@ function watchConnection({ device, api }: Runtime): void {
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 }
 
-function Routes(): ReactElement | null {
+function Screens({ routes }: { routes: Routes }): ReactElement | null {
   const [loaded, failure] = useFonts({ ...FONTS, ...Ionicons.font });
   const ready = loaded || failure !== null;
   useEffect(() => {
@@ -44,18 +51,23 @@ function Routes(): ReactElement | null {
   return ready ? <ExpoRoot context={routes} /> : null;
 }
 
-export function start(device: Device): void {
+export function start(
+  device: Device,
+  routes: Routes,
+  Root: ComponentType<PropsWithChildren> = Fragment,
+): Runtime {
   void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(device);
   watchConnection(runtime);
   listenForFixes(runtime);
   registerRootComponent(() => (
-    <GestureHandlerRootView>
+    <Root>
       <device.keyboard.Provider>
         <Providers runtime={runtime}>
-          <Routes />
+          <Screens routes={routes} />
         </Providers>
       </device.keyboard.Provider>
-    </GestureHandlerRootView>
+    </Root>
   ));
+  return runtime;
 }

@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { PHONE_PROJECT } from '../../dev/server/expo.ts';
-import { DEV_ONLY, expo } from './support.ts';
+import { DEV_ONLY } from './dev-only.ts';
+import { expo } from './support.ts';
 
 test("the Android and iOS bundles build, with the phone's own services and no stand-in or test login", async () => {
   // Hermes ships no compiler for Arm Linux.

@@ -1,9 +1,10 @@
-import { execSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { beforeAll, expect, test } from 'vitest';
-import { DEV_ONLY } from './support.ts';
+import { buildServer } from '../../dev/server/shipped-server.ts';
+import { DEV_ONLY } from './dev-only.ts';
 
-beforeAll(() => void execSync('npm run build'), 120_000);
+beforeAll(buildServer, 120_000);
 
 test('the shipped server holds no stand-in or test login', () => {
   const code = readdirSync('backend/dist')

@@ -16,11 +16,7 @@ import { debitNoteHandlers } from '../features/billing/debit-notes/handlers.ts';
 import { customerPriceHandlers } from '../features/selling/customer-prices/handlers.ts';
 import { customerHandlers } from '../features/catalogue/customers/handlers.ts';
 import { deliveryHandlers } from '../features/field/deliveries/handlers.ts';
-import {
-  vanDocumentHandlers,
-  documentHandlers,
-  purchaseDocumentHandlers,
-} from '../features/office/documents/handlers.ts';
+import { documentHandlers } from '../features/office/documents/handlers.ts';
 import { homeHandlers } from '../features/office/home/handlers.ts';
 import { goodsReceiptHandlers } from '../features/buying/goods-receipts/handlers.ts';
 import { purchaseBillHandlers } from '../features/buying/purchase-bills/handlers.ts';
@@ -108,7 +104,6 @@ export const allRoutes: Route[] = [
   priceListHandlers,
   productHandlers,
   purchaseBillHandlers,
-  purchaseDocumentHandlers,
   purchaseFileHandlers,
   purchaseOrderHandlers,
   profitHandlers,
@@ -128,6 +123,5 @@ export const allRoutes: Route[] = [
   syncHandlers,
   targetHandlers,
   trackingHandlers,
-  vanDocumentHandlers,
   vanHandlers,
 ].flat();

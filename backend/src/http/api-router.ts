@@ -2,6 +2,7 @@
 import { ROLE_HEADER } from '@pedhi/core/api/endpoint';
 import { refuse } from '@pedhi/core/api/refusals';
 import type { Language } from '@pedhi/core/rules/language';
+import cookieParser from 'cookie-parser';
 import { type ErrorRequestHandler, type RequestHandler, Router } from 'express';
 import helmet from 'helmet';
 import { z } from 'zod';
@@ -14,6 +15,7 @@ import {
   type UserScope,
 } from '../db/scope.ts';
 import type { Services } from '../services.ts';
+import { withSessionCookie } from './browser-session.ts';
 import { sendFault } from './faults.ts';
 import { serveHeavy } from './heavy.ts';
 import { admit, askedLanguage, type Caller, identify } from './identity.ts';
@@ -40,7 +42,10 @@ function entrance(
   return async (request, response) => {
     let language: Language = askedLanguage(request) ?? 'en';
 
-    const send = (output: unknown): void => void response.status(endpoint.creates ? 201 : 200).json(output);
+    const send = (output: unknown): void =>
+      void response
+        .status(endpoint.creates ? 201 : 200)
+        .json(withSessionCookie(services.settings, endpoint, response, output));
     const read = (): Promise<Input> => readInput(request, response, language);
 
     function answerOnce(scope: MemberScope | UserScope, input: Input): Promise<unknown> {
@@ -78,7 +83,7 @@ function entrance(
   };
 }
 
-/** The headers of every reply that is not a store's page. */
+/** The headers of every reply that is not a page. */
 export function dataHeaders(): RequestHandler[] {
   return [
     helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } } }),
@@ -90,7 +95,7 @@ export function dataHeaders(): RequestHandler[] {
 }
 
 export function apiRouter(services: Services, routes: Route[]): RequestHandler {
-  const router = Router();
+  const router = Router().use(cookieParser());
   const countRequest = requestLimiter(services);
   // Fixed paths go first, so that /orders/:id never swallows /orders/summary.
   const parameters = ({ endpoint }: Route): number => endpoint.path.split(':').length;

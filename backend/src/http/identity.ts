@@ -16,6 +16,7 @@ import type { Actor } from '../db/scope.ts';
 import { hashToken, keepSessionAlive } from '../features/team/accounts/sessions.ts';
 import { activeApps } from '../features/team/businesses/businesses.ts';
 import type { Services } from '../services.ts';
+import { tokenOf } from './browser-session.ts';
 
 export interface Caller {
   user: User;
@@ -54,7 +55,7 @@ const findCaller = prepared<{ tokenHash: string; businessId: string | null }>()(
 );
 
 export async function identify(services: Services, request: Request): Promise<Caller> {
-  const token = /^Bearer +(\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
+  const token = tokenOf(services.settings, request);
   if (!token) throw refuse.not_signed_in();
   const businessId = id.safeParse(request.get('x-business-id')).data ?? null;
   const [row] = await findCaller(services.db, { tokenHash: hashToken(token), businessId });

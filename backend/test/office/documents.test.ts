@@ -3,6 +3,8 @@ import { containerApi } from '@pedhi/core/api/field/containers';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { documentApi } from '@pedhi/core/api/office/documents';
+import { letterheadApi, printRunApi } from '@pedhi/core/api/office/printing';
+import { invoiceRunApi } from '@pedhi/core/api/billing/invoice-runs';
 import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
@@ -10,8 +12,10 @@ import { productApi } from '@pedhi/core/api/catalogue/products';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { returnApi } from '@pedhi/core/api/store/returns';
+import { dayOf } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
 import { line, openBilling } from '../support/billing.ts';
+import { PICTURE } from '../support/sample-business.ts';
 import { refused, testServer } from '../support/server.ts';
 
 const server = testServer();
@@ -215,4 +219,37 @@ test('a trade bill shows the FSSAI number, and the MRP, cases and batches as the
     'Batch A1 × 20, expiry 31 March 2090, MRP 140.00; Batch B2 × 9',
     '140.00 / 150.00 29 packets 2 cases + 5',
   ]);
+});
+
+test("many bills print in the van's order, without cancelled ones, and hold the logo once", async () => {
+  const { owner, html, order, addProduct, join } = await openPress();
+  const [product, driver, today] = [await addProduct(), await join('delivery'), dayOf(new Date())];
+  const orderIds = [];
+  for (let count = 0; count < 4; count++)
+    orderIds.push((await order([{ productId: product.id, qty: 2 }])).id);
+  expect(await owner.attempt(printRunApi.printInvoices, { orderIds })).toMatchObject(
+    refused(404, 'nothing_to_print'),
+  );
+  const van = { assignedTo: driver.user.id };
+  for (const orderId of [orderIds[3], orderIds[1]])
+    await owner.call(deliveryApi.createDelivery, { orderId, ...van, scheduledFor: today });
+  await owner.call(invoiceRunApi.invoiceEachOrder, { orderIds });
+  const { invoiceId } = await owner.call(orderApi.getOrder, { id: orderIds[2] });
+  await owner.call(invoiceApi.cancelInvoice, { id: invoiceId, reason: 'Wrong rate' });
+  await owner.call(letterheadApi.setLetterheadPicture, { kind: 'logo', file: PICTURE });
+
+  const numbersIn = (page) => page.match(/(?<=>INV\/\d\d-\d\d\/)\d+/g).map(Number);
+  const all = await html(printRunApi.printInvoices, { orderIds, paper: 'roll58' });
+  expect(numbersIn(all)).toEqual([4, 2, 1]);
+  expect(all.match(/data:image\/webp/g)).toHaveLength(1);
+  expect(all).toContain('size: 58mm');
+  expect(numbersIn(await html(printRunApi.printInvoices, { issuedOn: today }))).toEqual([4, 2, 1]);
+  expect(numbersIn(await html(printRunApi.printInvoices, { loadedOn: today, ...van }))).toEqual([4, 2]);
+  expect(await html(printRunApi.printLoadSheet, { date: today, ...van })).toMatch(
+    /Dinesh Yadav.*Sandal Soap.*>4 p/s,
+  );
+  expect((await html(printRunApi.printPackingSlips, { orderIds })).match(/>Packing Slip</g)).toHaveLength(4);
+
+  await owner.call(letterheadApi.removeLetterheadPicture, { kind: 'logo' });
+  expect(await html(documentApi.printInvoice, { id: invoiceId })).not.toContain('data:image');
 });

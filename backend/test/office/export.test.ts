@@ -101,6 +101,7 @@ test("the export holds every table of the business's own records, in rupees and 
     'cost_entries',
     'counters',
     'gateway_keys',
+    'letterhead_pictures',
     'replays',
     'stale_costs',
     'store_pictures',

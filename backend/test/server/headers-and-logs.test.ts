@@ -17,7 +17,7 @@ let listener;
 beforeAll(async () => {
   store = await openStore(server, { slug: 'asha' });
   // The app alone, as it ships, with no dev pages in front of it.
-  listener = createApp(server.services).listen(0, '127.0.0.1');
+  listener = createApp(server.services, 'no-web-app').listen(0, '127.0.0.1');
   await once(listener, 'listening');
 });
 afterAll(() => listener.close().closeAllConnections());

@@ -37,7 +37,7 @@ function mixedRequests() {
 }
 
 const isFilter = ({ method, path, name }) =>
-  method === 'GET' && !path.includes(':') && /^list|LoadSheet/.test(name);
+  method === 'GET' && !path.includes(':') && /^(list|getLoadSheet)/.test(name);
 
 test("another business's id is refused in any field, or as a filter matches nothing, and changes nothing", async () => {
   const requests = mixedRequests();

@@ -95,7 +95,10 @@ const IN_A_BUSINESS = [
 
   // Deliveries
   [[MANAGER], GOODS, 'listLeftWork handOnWork'],
-  [[MANAGER, DRIVER], GOODS, 'listDeliveries getDelivery getLoadSheet'],
+  [[MANAGER, DRIVER], GOODS, 'listDeliveries getDelivery getLoadSheet printLoadSheet'],
+  [[MANAGER], GOODS, 'printPackingSlips'],
+  [[ACCOUNTANT], ANY_APP, 'printInvoices'],
+  [[], ANY_APP, 'getLetterhead setLetterheadPicture removeLetterheadPicture'],
   [[MANAGER, DRIVER], GOODS, 'startDelivery startTrip deliver failDelivery'],
   [[MANAGER], GOODS, 'createDelivery scheduleMany moveDelivery approveDelivery approveMany decideLateReport'],
 

@@ -151,7 +151,10 @@ async function addDeliveries({ owner, people, takeOrder }) {
     await owner.call(api.cancelOrder, { id: orderId });
     return { id };
   }
+  const billedDelivery = await schedule();
+  await owner.call(api.createInvoice, { orderId: billedDelivery.orderId });
   return {
+    billedDelivery,
     delivered: await driver.call(api.deliver, { id: (await schedule()).id, collected: 0 }),
     reportedLate: await driver.call(api.deliver, { id: (await withdraw()).id, collected: 0 }),
     withdrawn: await withdraw(),

@@ -138,7 +138,7 @@ function ofCatalogue(
     listHolders: { ...page, containerId },
     exportHoldings: {},
     ...each('setHolding takeEmpties', { ...holding, count: 2 }),
-    printDeposit: { id: customer.id, seq: deposit.seq },
+    printDeposit: { id: customer.id, seq: deposit.seq, paper: 'a5' },
     recordDeposit: { ...holding, direction: 'taken', amount: 300_00, method: 'cash' },
     importProducts: upload(
       'Name,SKU,HSN,Unit,Price,GST %,Opening stock\nRose Soap,ROSE-1,3401,pcs,42.50,18,12',
@@ -201,7 +201,9 @@ function ofOrders({ batch, product, customer, order, draft, confirmed, standingO
   const { id } = standingOrder;
   return {
     listOrders: [page, { ...page, status: 'open', source: 'field', customerId, uninvoiced: true }],
-    ...each('getOrder listOrderProducts listGoodsToPick printPackingSlip printChallan', idOf(order)),
+    ...each('getOrder listOrderProducts listGoodsToPick printChallan', idOf(order)),
+    printPackingSlip: { id: order.id, paper: 'a5' },
+    printPackingSlips: { orderIds: [confirmed.id], paper: 'a5' },
     createOrder: {
       id: NEW_ID,
       customerId,
@@ -269,7 +271,7 @@ function ofFieldWork(made, role) {
     syncOutlets: { customerIds },
     syncProducts: { cursor: '' },
     listDeliveries: [page, { ...page, date: TODAY, assignedTo, status: 'scheduled' }],
-    getLoadSheet: { date: TODAY, assignedTo },
+    ...each('getLoadSheet printLoadSheet', { date: TODAY, assignedTo }),
     getDelivery: idOf(delivery),
     createDelivery: { ...assignment, orderId: confirmed.id },
     scheduleMany: { ...assignment, orderIds: [confirmed.id] },
@@ -289,7 +291,17 @@ function ofFieldWork(made, role) {
   };
 }
 
-function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, creditNote, confirmed }) {
+function ofBilling({
+  billedDelivery,
+  van,
+  batch,
+  product,
+  customer,
+  invoice,
+  cancelledInvoice,
+  creditNote,
+  confirmed,
+}) {
   const customerId = customer.id;
   const placeOfSupply = '27';
   const terms = { replacesInvoiceId: cancelledInvoice.id, placeOfSupply, dueOn: NEXT_WEEK, note };
@@ -310,7 +322,17 @@ function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, c
     listInvoices: { ...page, status: 'unpaid', customerId },
     getInvoice: idOf(invoice),
     getCorrection: idOf(cancelledInvoice),
-    printInvoice: { id: invoice.id, allCopies: true },
+    printInvoice: { id: invoice.id, allCopies: true, paper: 'roll58' },
+    printInvoices: {
+      orderIds: [billedDelivery.orderId],
+      issuedOn: TODAY,
+      loadedOn: TODAY,
+      assignedTo: billedDelivery.assignedTo,
+      paper: 'a5',
+    },
+    getLetterhead: {},
+    setLetterheadPicture: { kind: 'logo', file: PICTURE },
+    removeLetterheadPicture: { kind: 'logo' },
     previewInvoice: { orderId: confirmed.id, placeOfSupply },
     createInvoice: [
       { ...terms, customerId, lines: [typed], billDiscount: 5_00, shipping: 20_00 },
@@ -324,7 +346,8 @@ function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, c
     previewPeriodInvoice: { ...period, customerId, placeOfSupply },
     createPeriodInvoice: { ...period, ...terms, customerId },
     invoiceEachCustomer: { ...period, customerIds: [customerId] },
-    ...each('getCreditNote printCreditNote', idOf(creditNote)),
+    getCreditNote: idOf(creditNote),
+    printCreditNote: { id: creditNote.id, paper: 'a5' },
     createCreditNote: [{ qty: 1 }, { amount: 1_00 }].map((credited) => ({
       invoiceId: invoice.id,
       reason,
@@ -342,7 +365,7 @@ function ofBilling({ van, batch, product, customer, invoice, cancelledInvoice, c
     updateInvoiceSettings: {
       ...{
         prefix: 'INV',
-        firstNumber: 4,
+        firstNumber: 5,
         dueDays: 30,
         invoiceOnDispatch: true,
         eInvoicing: true,
@@ -391,7 +414,8 @@ function ofPayments({ id: businessId, customer, customerInAdvance, invoice, paym
       page,
       { ...page, status: 'captured', customerId: customer.id, invoiceId: made.creditNote.invoiceId },
     ],
-    ...each('getPayment printReceipt', idOf(payment)),
+    getPayment: idOf(payment),
+    printReceipt: { id: payment.id, paper: 'roll80' },
     createPayment: [
       { ...taken, invoiceId: invoice.id, reentryOf: payment.id },
       { ...money, billIds: [invoice.id], parts },

@@ -1,4 +1,5 @@
 import { accountApi } from '@pedhi/core/api/team/accounts';
+import { API_ROOT } from '@pedhi/core/api/endpoint';
 import { addMinutes } from '@pedhi/core/rules/calendar';
 import { expect, test, vi } from 'vitest';
 import { apiClient, messagesTo, newestCode, signIn } from '../../../dev/server/client.ts';
@@ -104,4 +105,29 @@ test('a session lasts while it is used, and ends after 60 idle days', async () =
   }
   wait(61 * 24 * 60);
   expect(await person.attempt(accountApi.getAccount, {})).toMatchObject(refused(401, 'not_signed_in'));
+});
+
+test("a browser's session needs both its cookie and its token, and signing out ends it", async () => {
+  const email = newEmail();
+  const asBrowser = { 'x-session': 'cookie', 'content-type': 'application/json' };
+  const body = JSON.stringify({ email, code: await codeFor(email) });
+  const reply = await fetch(server.url + API_ROOT + accountApi.signIn.path, {
+    method: 'POST',
+    headers: asBrowser,
+    body,
+  });
+  expect(reply.headers.get('set-cookie')).toMatch(/HttpOnly; SameSite=Strict/);
+  const cookie = reply.headers.get('set-cookie').split(';')[0];
+  const authorization = `Bearer ${(await reply.json()).token}`;
+  const statusWith = async (headers) =>
+    (await apiClient(server.url, headers).attempt(accountApi.getAccount, {})).status;
+
+  const whole = { ...asBrowser, cookie, authorization };
+  expect(await statusWith(whole)).toBe(200);
+  for (const missing of ['cookie', 'authorization', 'x-session'])
+    expect(
+      await statusWith(Object.fromEntries(Object.entries(whole).filter(([name]) => name !== missing))),
+    ).toBe(401);
+  await apiClient(server.url, whole).call(accountApi.signOut, {});
+  expect(await statusWith(whole)).toBe(401);
 });

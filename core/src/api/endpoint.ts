@@ -9,6 +9,9 @@ export const API_ROOT = '/api/v1';
 /** Every reply to a member names their role, so that the app notices a change at once. */
 export const ROLE_HEADER = 'x-role';
 
+/** A browser sends this as `cookie`, to have half of its token kept where scripts cannot read it. */
+export const SESSION_HEADER = 'x-session';
+
 export type Access = 'public' | 'signed_in' | Permission;
 
 interface Declaration {

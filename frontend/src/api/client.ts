@@ -5,6 +5,7 @@ import {
   type InputOf,
   type OutputOf,
   ROLE_HEADER,
+  SESSION_HEADER,
   toRequest,
 } from '@pedhi/core/api/endpoint';
 import { type FieldProblem, type RefusalBody, refusalBody } from '@pedhi/core/api/refusals';
@@ -87,7 +88,7 @@ async function followAccess(
   if (told.role && told.role !== business.role) return changeAccess(told.role);
 }
 
-export function createApi(serverUrl: string, session: SessionStore): Api {
+export function createApi(serverUrl: string, session: SessionStore, sessionInCookie = false): Api {
   const http = create({ baseURL: serverUrl + API_ROOT, validateStatus: null });
   const connection = createStore(() => ({ online: true }));
 
@@ -115,6 +116,7 @@ export function createApi(serverUrl: string, session: SessionStore): Api {
           'Accept-Language': language,
           'Content-Type': endpoint.uploadBytes ? 'application/octet-stream' : 'application/json',
           Authorization: token && `Bearer ${token}`,
+          [SESSION_HEADER]: sessionInCookie ? 'cookie' : undefined,
           'X-Business-Id': asked.businessId,
           'Idempotency-Key': replayKey,
         },

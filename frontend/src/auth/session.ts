@@ -3,6 +3,7 @@ import type { User } from '@pedhi/core/api/team/accounts';
 import type { businessApi } from '@pedhi/core/api/team/businesses';
 import type { OutputOf } from '@pedhi/core/api/endpoint';
 import type { Language } from '@pedhi/core/rules/language';
+import type { Paper } from '@pedhi/core/rules/paper';
 import type { Role } from '@pedhi/core/rules/roles';
 import { createStore, type StoreApi } from 'zustand';
 import type { Device } from '@/src/device/device';
@@ -18,6 +19,8 @@ interface Saved {
   /** Picked while signed out, so it wins over the account's at the next sign-in. */
   languagePicked: boolean;
   theme: ThemeName;
+  /** What this device's printer holds. */
+  paper: Paper;
 }
 
 export interface Session extends Saved {
@@ -54,6 +57,7 @@ export function createSession({ storage, tokenStore }: Pick<Device, 'storage' | 
     language: 'en',
     languagePicked: false,
     theme: 'dark',
+    paper: 'a4',
     accessVersion: 0,
     removedFrom: null,
     intent: 'pick',
@@ -90,8 +94,8 @@ export function createSession({ storage, tokenStore }: Pick<Device, 'storage' | 
 
     async remember(changes) {
       set({ ...changes, ...(changes.business && { removedFrom: null }) });
-      const { user, business, language, languagePicked, theme } = get();
-      const saved: Saved = { user, business, language, languagePicked, theme };
+      const { user, business, language, languagePicked, theme, paper } = get();
+      const saved: Saved = { user, business, language, languagePicked, theme, paper };
       await storage.put(SHELF, [{ key: KEY, value: JSON.stringify(saved) }]);
     },
   }));

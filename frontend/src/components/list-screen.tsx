@@ -1,5 +1,5 @@
 // A searchable list. On a phone a row opens its detail; on a tablet the detail shows beside the list.
-import { type Href, router } from 'expo-router';
+import { type Href, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/src/theme/tokens';
@@ -43,14 +43,21 @@ export function ListScreen<Item extends { id: string }>({
   'use memo';
   const twoPanes = useWide() && detail !== undefined;
   // The open record stays open when acting on it takes it out of the filtered list.
-  const [openId, setOpenId] = useState<string>();
+  const { openRecord } = useLocalSearchParams<{ openRecord?: string }>();
+  const [openId, setOpenId] = useState(openRecord);
   const firstId = list.data?.[0]?.id;
   if (twoPanes && !openId && firstId) setOpenId(firstId);
+
+  function open(id: string): void {
+    setOpenId(id);
+    // In the address too, so that a reload or a copied link shows the same record.
+    router.setParams({ openRecord: id });
+  }
 
   function linkTo({ id }: Item): RowLink {
     if (!detail) return {};
     return twoPanes
-      ? { selected: id === openId, onPress: () => setOpenId(id) }
+      ? { selected: id === openId, onPress: () => open(id) }
       : { onPress: () => router.push(detail.href(id)) };
   }
 

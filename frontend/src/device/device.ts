@@ -1,4 +1,4 @@
-// Everything the app needs of the phone. The entry point hands these in.
+// Everything the app needs of the phone or the browser. The entry point hands these in.
 import { createContext, use } from 'react';
 import type { BarcodeScanner } from './barcode-scanner';
 import type { CrashReports } from './crash-reports';
@@ -13,6 +13,8 @@ import type { TokenStore } from './token-store';
 import type { WebPage } from './web-page';
 
 export interface Device {
+  /** True in the web app. Its session is a cookie, it tracks no one, and signing out leaves no work behind. */
+  isBrowser: boolean;
   /** The server's address, without a trailing slash. */
   serverUrl: string;
   tokenStore: TokenStore;

@@ -1,5 +1,6 @@
-// Sharing documents with other apps, and choosing files to upload.
+// Printing documents, sharing them with other apps, and choosing files to upload.
 import type { Download } from '@pedhi/core/api/fields';
+import type { Paper } from '@pedhi/core/rules/paper';
 
 export interface PickedFile {
   name: string;
@@ -11,8 +12,10 @@ export interface PickedFile {
 /** Sharing resolves even when the person cancels, so never say "sent". Picking gives null on cancel. */
 export interface Files {
   share(file: Download): Promise<void>;
-  /** Prints an HTML page to an A4 PDF of the same name and shares that. */
-  shareAsPdf(page: Download): Promise<void>;
+  /** Opens the system's print dialog on an HTML page. */
+  print(page: Download, paper: Paper): Promise<void>;
+  /** Makes the page an A4 PDF of the same name and shares that. Null where only the print dialog makes PDFs. */
+  shareAsPdf: ((page: Download) => Promise<void>) | null;
   shareText(text: string): Promise<void>;
   pickSpreadsheet(): Promise<PickedFile | null>;
   /** JSON or a zip of it, as the GST portal gives them. */

@@ -14,4 +14,6 @@ export interface Storage {
   remove(shelf: string, keys: string[]): Promise<void>;
   /** Empties every shelf whose name starts with `prefix`, or drops only rows last written before a time in ms. */
   clear(prefix: string, writtenBefore?: number): Promise<void>;
+  /** Given where several tabs share the storage. It runs `work` while no other tab runs work of that name. */
+  exclusively?<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
 }

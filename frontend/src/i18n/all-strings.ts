@@ -29,6 +29,7 @@ import { navigation } from './strings/navigation';
 import { orders } from './strings/orders';
 import { outletReturns } from './strings/outlet-returns';
 import { payments } from './strings/payments';
+import { printing } from './strings/printing';
 import { products } from './strings/products';
 import { profit } from './strings/profit';
 import { purchases } from './strings/purchases';
@@ -76,6 +77,7 @@ export const STRINGS = {
   orders,
   outletReturns,
   payments,
+  printing,
   products,
   profit,
   purchases,

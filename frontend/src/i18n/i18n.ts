@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { type Language, LANGUAGES, type Wording } from '@pedhi/core/rules/language';
 import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 import { STRINGS } from './all-strings';
 
 declare module 'i18next' {
@@ -21,7 +22,7 @@ function stringsIn(language: Language): ResourceLanguage {
 }
 
 export function createI18n(): i18n {
-  const instance = createInstance();
+  const instance = createInstance().use(initReactI18next);
   void instance.init({
     lng: 'en',
     resources: Object.fromEntries(LANGUAGES.map((language) => [language, stringsIn(language)])),

@@ -58,6 +58,8 @@ export function createDutyFollower({ device, api, owner, queue, work, notice }: 
   let noted: { id: string | undefined } | undefined;
 
   const follow = inTurn(async () => {
+    // A duty belongs to the phone that tracks it, so the web app neither reports on it nor ends it at sign-out.
+    if (device.isBrowser) return;
     await Promise.all([queue.load(), work.load()]);
     const duty = latestDuty(
       work.mirror.getState().data?.duty,

@@ -65,6 +65,10 @@ export function removeEntries(storage: Storage, { userId }: Owner, ids: string[]
   return storage.remove(shelfOf(userId), ids);
 }
 
+export function removeAllEntries(storage: Storage, userId: string): Promise<void> {
+  return storage.clear(shelfOf(userId));
+}
+
 export function isUnsent({ state }: Entry): boolean {
   return state !== 'landed';
 }

@@ -10,7 +10,7 @@ import type { Storage } from '@/src/device/storage';
 import { isUnsent, readEntries } from './entries';
 import { apiOf, type Owner } from './owner';
 
-export type Tracker = Pick<Device, 'storage' | 'location'>;
+export type Tracker = Pick<Device, 'storage' | 'location' | 'isBrowser'>;
 
 interface Tracked extends Owner {
   dutyId: string;

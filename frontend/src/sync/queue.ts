@@ -87,13 +87,17 @@ export function createQueue({ storage, api, owner, newId, onWork }: QueueParts):
     publish();
   }
 
-  const load = once(async () => {
-    for (const entry of await readEntries(storage, owner)) {
-      stored.set(entry.id, entry);
-      lastPosition = entry.position;
-    }
+  async function readFromDisk(): Promise<void> {
+    const entries = await readEntries(storage, owner);
+    if (entries.length === 0 && stored.size === 0) return;
+    stored.clear();
+    for (const entry of entries) stored.set(entry.id, entry);
+    lastPosition = Math.max(lastPosition, entries.at(-1)?.position ?? 0);
     publish();
-  });
+  }
+
+  // Where tabs share the storage, another may have added or sent entries since the last read.
+  const load = storage.exclusively ? readFromDisk : once(readFromDisk);
 
   /** Removes the caller who waits for this entry and stops its timeout, so whoever calls this must resolve or reject it. */
   function takeCaller(id: string): Caller | undefined {
@@ -161,6 +165,14 @@ export function createQueue({ storage, api, owner, newId, onWork }: QueueParts):
   const firstWaiting = (): Entry | undefined =>
     mirror.getState().entries.find(({ state }) => state === 'waiting');
 
+  async function sendWaiting(): Promise<boolean> {
+    await load();
+    let entry = firstWaiting();
+    while (entry && performance.now() >= pausedUntil && (await sendOne(entry))) entry = firstWaiting();
+    for (const id of [...callers.keys()]) takeCaller(id)?.resolve(null);
+    return !entry;
+  }
+
   return {
     mirror,
     load,
@@ -196,13 +208,7 @@ export function createQueue({ storage, api, owner, newId, onWork }: QueueParts):
       });
     },
 
-    send: inTurn(async () => {
-      await load();
-      let entry = firstWaiting();
-      while (entry && performance.now() >= pausedUntil && (await sendOne(entry))) entry = firstWaiting();
-      for (const id of [...callers.keys()]) takeCaller(id)?.resolve(null);
-      return !entry;
-    }),
+    send: inTurn(() => storage.exclusively?.(`queue/${owner.businessId}`, sendWaiting) ?? sendWaiting()),
 
     async retry(id) {
       const entry = needingAttention(id);

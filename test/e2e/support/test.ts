@@ -26,6 +26,7 @@ export const test = base.extend({
         openBusiness: (fields) => openBusiness(url, fields),
         sql: (text, values) => runSql(databaseUrl, text, values),
         setClock: (moment) => ask({ moment }),
+        serveShippedApp: (shipped = true) => ask({ shipped }),
         seedDemo: () => ask({ demo: true }),
       });
       child.disconnect();
@@ -37,6 +38,7 @@ export const test = base.extend({
   async server({ workerServer }, provide) {
     await provide(workerServer);
     await workerServer.setClock(null);
+    await workerServer.serveShippedApp(false);
   },
 
   async drive({ server }, provide) {

@@ -1,10 +1,15 @@
-// Printable documents. Each is a whole A4 page in HTML, which the phone turns into a PDF.
+// Printable documents. Each is a whole page in HTML, which the app prints or turns into a PDF.
 import { z } from 'zod';
 import { ANY_APP, DISTRIBUTION, GOODS_APPS } from '../../rules/apps.ts';
+import { PAPERS } from '../../rules/paper.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { ledgerPart, statementQuery } from '../billing/ledger.ts';
 import { problem } from '../problems.ts';
+
+/** A4 unless it is given. */
+export const onPaper = { paper: z.enum(PAPERS).optional() };
+const byIdOnPaper = field.byId.extend(onPaper);
 
 const DOCUMENT = { method: 'GET', apps: ANY_APP, input: field.byId, output: field.download } as const;
 
@@ -14,18 +19,20 @@ export const documentApi = endpoints({
     path: '/invoices/:id/document',
     summary: "An invoice's original, or all three copies",
     access: 'invoices.manage',
-    input: field.byId.extend({ allCopies: field.flag.optional() }),
+    input: byIdOnPaper.extend({ allCopies: field.flag.optional() }),
   },
   printCreditNote: {
     ...DOCUMENT,
     path: '/credit-notes/:id/document',
     summary: 'A credit note to print',
+    input: byIdOnPaper,
     access: 'invoices.manage',
   },
   printReceipt: {
     ...DOCUMENT,
     path: '/payments/:id/receipt',
     summary: "A payment's receipt; a salesperson gets only their own",
+    input: byIdOnPaper,
     access: 'payments.collect',
   },
   printDeposit: {
@@ -34,7 +41,7 @@ export const documentApi = endpoints({
     summary: "The receipt for one of a customer's deposits, taken or returned",
     access: 'customers.manage',
     apps: DISTRIBUTION,
-    input: field.byId.extend({ seq: z.coerce.number().pipe(z.int().positive()) }),
+    input: byIdOnPaper.extend({ seq: z.coerce.number().pipe(z.int().positive()) }),
   },
   printStatement: {
     ...DOCUMENT,
@@ -64,6 +71,7 @@ export const documentApi = endpoints({
     ...DOCUMENT,
     path: '/orders/:id/packing-slip',
     summary: "An order's packing slip",
+    input: byIdOnPaper,
     access: 'orders.manage',
     apps: GOODS_APPS,
   },

@@ -15,6 +15,7 @@ import { PhoneWebPage } from './web-page';
 
 export function expoDevice(): Device {
   return {
+    isBrowser: false,
     serverUrl: Constants.expoConfig?.extra?.serverUrl as string,
     tokenStore,
     storage,

@@ -1,14 +1,16 @@
 // Files by expo-file-system, expo-print, expo-sharing and the two pickers.
+import { PAPER_SIZES } from '@pedhi/core/rules/paper';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
-import { printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Files, PickedFile } from '../files';
 
 // Only iOS reads `margins`. Android takes them from the document's `@page` rule.
 const A4_POINTS = { width: 595, height: 842, margins: { top: 27, bottom: 27, left: 0, right: 0 } };
+const POINTS_PER_MM = 72 / 25.4;
 
 function picked(uri: string, name?: string): PickedFile {
   const file = new File(uri);
@@ -27,6 +29,15 @@ export const files: Files = {
     file.create({ overwrite: true });
     file.write(content, { encoding });
     await shareAsync(file.uri, { mimeType });
+  },
+
+  async print({ content }, paper) {
+    const { width, height } = PAPER_SIZES[paper];
+    const size = { width: Math.round(width * POINTS_PER_MM), height: Math.round(height * POINTS_PER_MM) };
+    await printAsync({ html: content, ...A4_POINTS, ...size }).catch((fault: { code?: string }) => {
+      // iOS reports a closed dialog as a failure.
+      if (fault.code !== 'ERR_PRINT_INCOMPLETE') throw fault;
+    });
   },
 
   async shareAsPdf({ fileName, content }) {

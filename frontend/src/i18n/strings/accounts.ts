@@ -39,6 +39,10 @@ export const accounts = {
     en: 'The office cannot see unsent work. It stays on this phone, and is sent only when you sign in here again.',
     hi: 'बिना भेजा काम ऑफ़िस को नहीं दिखता। यह इसी फ़ोन में रहेगा और तभी जाएगा जब आप यहाँ दोबारा साइन इन करेंगे।',
   },
+  'unsent.deleted': {
+    en: 'Signing out deletes unsent work from this computer, payments included. To keep it, stay signed in and open Sync.',
+    hi: 'साइन आउट करने पर बिना भेजा काम, पेमेंट समेत, इस कंप्यूटर से मिट जाएगा। उसे बचाने के लिए साइन इन रहें और सिंक खोलें।',
+  },
   signOutAnyway: { en: 'Sign out anyway', hi: 'फिर भी साइन आउट करें' },
   account: { en: 'Account', hi: 'अकाउंट' },
   'name.change': { en: 'Change your name', hi: 'अपना नाम बदलें' },
@@ -65,7 +69,7 @@ export const accounts = {
     hi: 'पासकी से आप फ़िंगरप्रिंट, चेहरे या स्क्रीन लॉक से साइन इन करते हैं।',
   },
   'passkey.unsupported': {
-    en: 'This phone cannot make passkeys, so it signs in by code.',
+    en: 'This device cannot make passkeys, so it signs in by code.',
     hi: 'इस फ़ोन में पासकी नहीं बन सकती, इसलिए यह कोड से साइन इन करता है।',
   },
   'passkey.add': { en: 'Add a passkey', hi: 'पासकी जोड़ें' },
@@ -73,11 +77,11 @@ export const accounts = {
   'passkey.use': { en: 'Use a passkey', hi: 'पासकी इस्तेमाल करें' },
   'passkey.madeOn': { en: 'Made on {{device}}', hi: '{{device}} पर बनी' },
   'passkey.notMade': {
-    en: 'No passkey was made. This phone may have one already, or may need a screen lock.',
+    en: 'No passkey was made. This device may have one already, or may need a screen lock.',
     hi: 'पासकी नहीं बनी। शायद इस फ़ोन में पहले से है, या स्क्रीन लॉक लगाना होगा।',
   },
   'passkey.notFound': {
-    en: 'No passkey could be used on this phone. Sign in with a code instead.',
+    en: 'No passkey could be used on this device. Sign in with a code instead.',
     hi: 'इस फ़ोन पर कोई पासकी नहीं चली। कोड से साइन इन करें।',
   },
   'passkey.remove': { en: 'Remove passkey', hi: 'पासकी हटाएँ' },

@@ -39,7 +39,6 @@ export const collecting = {
   searchCheques: { en: 'Search by customer, number or bank', hi: 'ग्राहक, नंबर या बैंक से खोजें' },
   show: { en: 'Show', hi: 'दिखाएँ' },
   select: { en: 'Select', hi: 'चुनें' },
-  print: { en: 'Print', hi: 'प्रिंट करें' },
   details: { en: 'Details', hi: 'विवरण' },
   notCleared: { en: 'Not cleared', hi: 'पास नहीं हुए' },
   'stage.to_deposit': { en: 'To deposit', hi: 'जमा करना है' },

@@ -16,6 +16,11 @@ export const myDay = {
   addOutlet: { en: 'Add an outlet', hi: 'दुकान जोड़ें' },
   showMap: { en: 'Show the map', hi: 'नक्शा दिखाएँ' },
   hideMap: { en: 'Hide the map', hi: 'नक्शा छिपाएँ' },
+  phoneOnly: { en: 'Start duty in the phone app', hi: 'ड्यूटी फ़ोन ऐप में शुरू करें' },
+  phoneOnlyWhy: {
+    en: 'Duty shares your location as you travel, which a browser cannot do.',
+    hi: 'ड्यूटी में चलते-फिरते आपकी लोकेशन शेयर होती है, जो ब्राउज़र से नहीं हो सकता।',
+  },
   startDuty: { en: 'Start duty', hi: 'ड्यूटी शुरू करें' },
   endDuty: { en: 'End duty', hi: 'ड्यूटी खत्म करें' },
   offDuty: { en: 'Off duty', hi: 'ड्यूटी पर नहीं' },

@@ -130,12 +130,19 @@ export async function listDeliveries(
   return { ...page, items: page.items.map(asDelivery) };
 }
 
+type LoadQuery = CheckedInputOf<typeof deliveryApi.getLoadSheet>;
+
+/** An array of the orders that a load sheet adds up. With `driverId`, only that person's own. */
+export function loadedOrderIds(scope: MemberScope, { date, assignedTo }: LoadQuery, driverId?: string): SQL {
+  const filter = { assignedTo, ...viewOf(scope, date), driverId };
+  return sql`array(select order_id from ${deliveries} where ${and(isOpenDelivery, matching(filter))})`;
+}
+
 export async function getLoadSheet(
   scope: MemberScope,
-  { date, assignedTo }: CheckedInputOf<typeof deliveryApi.getLoadSheet>,
+  query: LoadQuery,
 ): Promise<OutputOf<typeof deliveryApi.getLoadSheet>> {
-  const filter = { assignedTo, ...viewOf(scope, date) };
-  const loaded = sql`array(select order_id from ${deliveries} where ${and(isOpenDelivery, matching(filter))})`;
+  const loaded = loadedOrderIds(scope, query, driverIdOf(scope));
   const { id: productId, name, unit, packSize } = products;
   const lines = await scope.db
     .select({

@@ -9,7 +9,7 @@ import type { Scope } from '../../../db/scope.ts';
 import { getInvoice } from '../../billing/invoices/read-invoice.ts';
 import { invoiceSettingsOf } from '../../billing/invoices/settings.ts';
 import { thenPause } from './long-documents.ts';
-import { printDocument } from './pages.tsx';
+import { type Printable, printDocument } from './pages.tsx';
 import { beside, boxed, fact, fixed, label, type Part, stack, words } from './parts.tsx';
 import { partyBox, stateWithCode } from './party-parts.ts';
 import { amountColumn, hsnSummary, itemsTable, quantityOf, rupees, saleTotals } from './sale-parts.ts';
@@ -72,14 +72,14 @@ function daysTable(invoice: Invoice): Part {
   );
 }
 
-export async function invoiceDocument(scope: Scope, id: string, allCopies = false): Promise<Download> {
+export async function invoicePrintable(scope: Scope, id: string, allCopies = false): Promise<Printable> {
   const invoice = await getInvoice(scope, id);
   const settings = await invoiceSettingsOf(scope);
   const forPeriod = invoice.orders.length > 1;
   const sale = forPeriod
     ? { ...invoice, lines: await thenPause(scope, () => mergeLines(invoice.lines)) }
     : invoice;
-  return printDocument({
+  return {
     title: invoiceTitle(invoice),
     number: invoice.number,
     day: invoice.issuedOn,
@@ -97,5 +97,9 @@ export async function invoiceDocument(scope: Scope, id: string, allCopies = fals
       settings.terms && stack(label('Terms'), words(settings.terms, 'faint')),
       forPeriod && (await thenPause(scope, () => daysTable(invoice))),
     ],
-  });
+  };
+}
+
+export async function invoiceDocument(scope: Scope, id: string, allCopies = false): Promise<Download> {
+  return printDocument(await invoicePrintable(scope, id, allCopies));
 }

@@ -13,9 +13,10 @@ export async function queueIfLong(scope: Scope, parent: PgColumn, id: string): P
   if ((await scope.db.$count(parent.table, eq(parent, id))) > MANY_LINES) requireHeavyTurn(scope);
 }
 
-/** Runs a step that blocks the event loop. For a long document it then pauses, so that other requests are answered. */
+/** Runs a step that blocks the event loop. After a long one it pauses, so that other requests are answered. */
 export async function thenPause<Result>({ heavy }: Scope, step: () => Result): Promise<Result> {
+  const startedAt = performance.now();
   const result = step();
-  if (heavy) await setTimeout(PAUSE_MS);
+  if (heavy && performance.now() - startedAt > PAUSE_MS) await setTimeout(PAUSE_MS);
   return result;
 }

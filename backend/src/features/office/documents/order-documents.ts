@@ -62,7 +62,7 @@ async function amountToCollect({ db }: Scope, orderId: string): Promise<number> 
   return payBy && payBy !== 'cod' ? 0 : owed.amountDue + owed.withCarrier;
 }
 
-export async function packingSlipDocument(scope: Scope, orderId: string): Promise<Download> {
+export async function packingSlipPrintable(scope: Scope, orderId: string): Promise<Printable> {
   const order = await getOrder(scope, orderId);
   const { name, address, stateCode, phone } = order.shipTo ?? (await buyerOf(scope, order));
   const [parcel] = await scope.db
@@ -84,7 +84,7 @@ export async function packingSlipDocument(scope: Scope, orderId: string): Promis
     fact('Carrier', parcel?.carrier),
     fact('Tracking number', parcel?.trackingNo),
   );
-  return printDocument({
+  return {
     ...headingOf(scope, order, 'Packing Slip'),
     content: [
       beside(boxed(addressee), sized(280, boxed(details))),
@@ -104,7 +104,11 @@ export async function packingSlipDocument(scope: Scope, orderId: string): Promis
       ),
       order.note && words(`Note: ${order.note}`),
     ],
-  });
+  };
+}
+
+export async function packingSlipDocument(scope: Scope, orderId: string): Promise<Download> {
+  return printDocument(await packingSlipPrintable(scope, orderId));
 }
 
 /** The place of supply and the GST rates that the order's invoice has, or would have if it were issued today. */

@@ -35,10 +35,10 @@ function letterhead({ title, number, day, seller }: Printable, copy: string): Pa
   );
 }
 
-export function printDocument(document: Printable): Download {
-  const { title, number, name = number ?? title, copies = [''], mark, content } = document;
-  // The body is rendered, and so escaped, first, because its text decides which fonts go in the head.
-  const body = render(
+/** The document's part of a page's body, with all of its text escaped. */
+export function renderDocument(document: Printable): string {
+  const { copies = [''], mark, content } = document;
+  return render(
     <>
       {mark && <p class="mark">{mark.toUpperCase()}</p>}
       {copies.map((copy) => (
@@ -49,8 +49,9 @@ export function printDocument(document: Printable): Download {
       ))}
     </>,
   );
-  // CSS counts the pages of the whole file, which would mislead someone who holds one of its copies.
-  const foot = pageFoot(present([title, number]).join(' '), copies.length === 1);
+}
+
+function fileOf(name: string, body: string, foot: string): Download {
   const page = (
     <html lang="en">
       <head>
@@ -69,4 +70,19 @@ export function printDocument(document: Printable): Download {
     encoding: 'utf8',
     content: `<!doctype html>${render(page)}`,
   };
+}
+
+export function printDocument(document: Printable): Download {
+  const { title, number, name = number ?? title, copies = [''] } = document;
+  // CSS counts the pages of the whole file, which would mislead someone who holds one of its copies.
+  return fileOf(
+    name,
+    renderDocument(document),
+    pageFoot(present([title, number]).join(' '), copies.length === 1),
+  );
+}
+
+/** A foot or a mark would be on every page of the file, so it has no foot, and its documents must have no mark. */
+export function joinDocuments(name: string, rendered: string[]): Download {
+  return fileOf(name, rendered.join(''), '');
 }

@@ -29,7 +29,7 @@ export function sized(width: number, part: Part): Part {
   return <div style={{ flex: `0 1 ${width}px` }}>{part}</div>;
 }
 
-export function styled(className: 'right' | 'green', part: Part): Part {
+export function styled(className: 'right' | 'green' | 'signature', part: Part): Part {
   return <div class={className}>{part}</div>;
 }
 

@@ -31,7 +31,7 @@ export function partyBox(role: string, party: Addressee): Part {
 export function signature(seller: Party): Part {
   const lines = stack(
     words(`For ${seller.name}`, 'strong'),
-    fixed(52),
+    styled('signature', fixed(52)),
     words('Authorised signatory', 'faint'),
   );
   return sized(190, styled('right', lines));

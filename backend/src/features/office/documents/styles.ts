@@ -48,6 +48,7 @@ th, td { padding: 4px 6px; border-bottom: 1px solid #dde1de; text-align: left; v
 th { background: #f0f0f0 }
 .wide { width: 100%; white-space: normal }
 .figures { text-align: right; font-variant-numeric: tabular-nums }
+.figures .faint { white-space: nowrap }
 .qr { display: block; width: 116px }
 .beside > .signed { flex: none }
 .signed .qr { width: 48mm; max-width: 100% }

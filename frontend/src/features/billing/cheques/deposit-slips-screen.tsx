@@ -34,8 +34,9 @@ function SlipRow({ slip }: { slip: DepositSlip }): ReactElement {
               compact
               document={documentApi.printDepositSlip}
               input={{ id }}
-              label={t('print')}
-              spokenLabel={`${t('print')}: ${number}`}
+              named
+              label={t('slip')}
+              spokenLabel={`${t('slip')} ${number}`}
             />
             <ConfirmButton
               compact

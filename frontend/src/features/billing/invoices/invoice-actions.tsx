@@ -48,9 +48,9 @@ export function OtherSteps({ invoice }: { invoice: Invoice }): ReactElement {
         grow
         compact
         kind="quiet"
-        icon="print-outline"
         document={documentApi.printInvoice}
         input={{ id, allCopies: true }}
+        named
         label={t('threeCopies')}
       />
       {amountDue(invoice) > 0 && (

@@ -1,6 +1,7 @@
 // The orders that have no invoice yet, to be ticked and invoiced together.
 import { type BulkResult, MAX_AT_ONCE } from '@pedhi/core/api/bulk';
 import { invoiceRunApi } from '@pedhi/core/api/billing/invoice-runs';
+import { printRunApi } from '@pedhi/core/api/office/printing';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,17 +12,20 @@ import { ConfirmButton } from '@/src/components/confirm-dialog';
 import { ListScreen } from '@/src/components/list-screen';
 import { RefusedNotice } from '@/src/components/refused-notice';
 import { useSearch } from '@/src/components/search-box';
+import { PrintButton } from '@/src/components/share-document-button';
 import { useToast } from '@/src/components/toast';
 import { OrderRow } from '@/src/features/selling/orders/order-row';
+import { today } from '@/src/i18n/use-format';
 
 export function InvoiceManyScreen(): ReactElement {
-  const { t } = useTranslation('invoices');
+  const { t } = useTranslation(['invoices', 'printing']);
   const write = useWrite();
   const toast = useToast();
   const search = useSearch();
   const list = useList(orderApi.listOrders, { q: search.q, uninvoiced: true, limit: MAX_AT_ONCE });
   const [ticked, setTicked] = useState<string[]>([]);
   const [refused, setRefused] = useState<BulkResult['refused']>([]);
+  const [issued, setIssued] = useState<string[]>([]);
   const shown = list.data?.map(({ id }) => id) ?? [];
   const count = ticked.length;
   const tick = (ids: string[]): void => setTicked(ids.slice(0, MAX_AT_ONCE));
@@ -30,6 +34,7 @@ export function InvoiceManyScreen(): ReactElement {
     const result = await write(invoiceRunApi.invoiceEachOrder, { orderIds: ticked });
     setTicked([]);
     setRefused(result.refused);
+    setIssued(result.done);
     if (result.done.length > 0) toast(t('issuedMany', { count: result.done.length }));
   }
 
@@ -61,12 +66,25 @@ export function InvoiceManyScreen(): ReactElement {
         />
       )}
       footer={
-        count > 0 && (
+        count > 0 ? (
           <ConfirmButton
             label={t('issueMany', { count })}
             title={t('eachOrderQuestion')}
             message={t('neverEdited')}
             onPress={issue}
+          />
+        ) : issued.length > 0 ? (
+          <PrintButton
+            kind="main"
+            document={printRunApi.printInvoices}
+            input={{ orderIds: issued }}
+            label={t('printing:bills', { count: issued.length })}
+          />
+        ) : (
+          <PrintButton
+            document={printRunApi.printInvoices}
+            input={{ issuedOn: today() }}
+            label={t('printing:todaysBills')}
           />
         )
       }

@@ -22,6 +22,7 @@ import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useToast } from '@/src/components/toast';
+import { LetterheadSection } from '@/src/features/office/documents/letterhead-section';
 
 function Numbering({ settings }: { settings: InvoiceSettings }): ReactElement {
   const { t } = useTranslation('invoices');
@@ -140,6 +141,7 @@ function SettingsForm({ settings }: { settings: InvoiceSettings & Versioned }): 
         </Card>
       </Section>
       <Printed />
+      <LetterheadSection />
     </FormScreen>
   );
 }

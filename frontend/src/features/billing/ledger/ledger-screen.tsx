@@ -128,9 +128,9 @@ export function LedgerScreen({ routeId, salespersonId }: LedgerPart): ReactEleme
       footer={
         partId ? (
           <ShareDocumentButton
-            icon="print"
             document={documentApi.printCollectionSheet}
             input={{ routeId, salespersonId }}
+            named
             label={t('collecting:collectionSheet')}
           />
         ) : (

@@ -90,6 +90,7 @@ export function ChequeActions({ payment }: { payment: PaymentDetail }): ReactEle
         <ShareDocumentButton
           document={documentApi.printDepositSlip}
           input={{ id: depositSlipId }}
+          named
           label={t('slip')}
         />
       )}

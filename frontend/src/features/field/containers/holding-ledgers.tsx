@@ -82,6 +82,7 @@ export function DepositLedger({ id, header }: LedgerProps): ReactElement {
                 kind="quiet"
                 document={documentApi.printDeposit}
                 input={{ id, seq }}
+                named
                 label={t('receipt')}
               />
             </>

@@ -1,5 +1,6 @@
 // What to put on the van in the morning, and what to count off it in the evening.
 import type { LoadLine, LoadSheet } from '@pedhi/core/api/field/deliveries';
+import { printRunApi } from '@pedhi/core/api/office/printing';
 import type { Day } from '@pedhi/core/rules/calendar';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
 import { type ReactElement, useState } from 'react';
@@ -9,9 +10,11 @@ import { Badge } from '@/src/components/badge';
 import { IconButton } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
 import { DayStepper } from '@/src/components/day-picker';
+import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { localList, PagedList } from '@/src/components/paged-list';
 import { Screen } from '@/src/components/screen';
+import { PrintButton } from '@/src/components/share-document-button';
 import { usePacks } from '@/src/components/use-packs';
 import { useDevice } from '@/src/device/device';
 import { useStaff } from '@/src/features/team/members/staff-field';
@@ -69,10 +72,11 @@ function useRows(sheet: LoadSheet | undefined): Record<(typeof SIDES)[number], S
 }
 
 export function LoadSheetScreen(opened: { date?: Day; assignedTo?: string }): ReactElement {
-  const { t } = useTranslation(['deliveries', 'common']);
+  const { t } = useTranslation(['deliveries', 'common', 'printing']);
   const format = useFormat();
   const { files } = useDevice();
-  const manages = useCan()('deliveries.manage');
+  const can = useCan();
+  const manages = can('deliveries.manage');
   const [date, setDate] = useState(opened.date ?? today);
   const [assignedTo, setAssignedTo] = useState(opened.assignedTo || undefined);
   const [chosenSide, setSide] = useState<(typeof SIDES)[number]>();
@@ -102,6 +106,26 @@ export function LoadSheetScreen(opened: { date?: Day; assignedTo?: string }): Re
       title={t('loadSheet')}
       subtitle={subtitle}
       scroll={false}
+      footer={
+        shown.length > 0 && (
+          <Row wrap>
+            <PrintButton
+              grow
+              document={printRunApi.printLoadSheet}
+              input={{ date, assignedTo }}
+              label={t('printing:loadSheet')}
+            />
+            {side === 'out' && can(printRunApi.printInvoices) && (
+              <PrintButton
+                grow
+                document={printRunApi.printInvoices}
+                input={{ loadedOn: date, assignedTo }}
+                label={t('printing:vanBills')}
+              />
+            )}
+          </Row>
+        )
+      }
       action={
         shown.length > 0 && (
           <IconButton icon="share-social-outline" label={t('common:share')} onPress={share} />

@@ -30,7 +30,7 @@ export function useDuty(): OwnDuty | null {
 
 export function StartDutyButton(): ReactElement {
   const { t } = useTranslation('myDay');
-  const { location } = useDevice();
+  const { location, isBrowser } = useDevice();
   const queue = useQueuedWrite();
   const [explaining, setExplaining] = useState(false);
 
@@ -45,6 +45,7 @@ export function StartDutyButton(): ReactElement {
     );
   }
 
+  if (isBrowser) return <Notice tone="info" title={t('phoneOnly')} message={t('phoneOnlyWhy')} />;
   return (
     <>
       <Button

@@ -95,7 +95,6 @@ function Details({ trip }: { trip: VanTrip }): ReactElement {
             trailing={
               <ShareDocumentButton
                 iconOnly
-                icon="print-outline"
                 label={t('shareChallan', { number })}
                 document={vanDocumentApi.printVanChallan}
                 input={{ id }}

@@ -140,6 +140,7 @@ export function RareActions({ order }: { order: Order }): ReactElement {
             kind="quiet"
             document={documentApi.printChallan}
             input={{ id: order.id }}
+            named
             label={t('challan')}
           />
         )}

@@ -81,6 +81,7 @@ function Details({ parcel }: { parcel: ParcelDetail }): ReactElement {
             kind="second"
             document={documentApi.printPackingSlip}
             input={{ id }}
+            named
             label={t('packingSlip')}
           />
           {!!parcel.replacesOrderId && (
@@ -89,6 +90,7 @@ function Details({ parcel }: { parcel: ParcelDetail }): ReactElement {
               kind="second"
               document={documentApi.printChallan}
               input={{ id }}
+              named
               label={t('challan')}
             />
           )}

@@ -1,4 +1,6 @@
 // Store orders to pack, oldest first, and the parcels at each later stage.
+import { MAX_AT_ONCE } from '@pedhi/core/api/bulk';
+import { printRunApi } from '@pedhi/core/api/office/printing';
 import { type Parcel, shipmentApi } from '@pedhi/core/api/store/shipments';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { dayOf } from '@pedhi/core/rules/calendar';
@@ -10,6 +12,7 @@ import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
+import { PrintButton } from '@/src/components/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
 import { ParcelBadges } from './parcel-badges';
 import { ShipmentScreen } from './shipment-screen';
@@ -24,11 +27,14 @@ function useParcels(status: ShipmentStage, q: string | undefined): ListRead<Parc
 }
 
 export function ShipmentsScreen(): ReactElement {
-  const { t } = useTranslation(['shipments', 'navigation']);
+  const { t } = useTranslation(['shipments', 'navigation', 'printing']);
   const format = useFormat();
   const search = useSearch();
   const [status, setStatus] = useState<ShipmentStage>('to_pack');
   const stages = SHIPMENT_STAGES.map((value) => ({ value, label: t(`stage.${value}`) }));
+  const parcels = useParcels(status, search.q);
+  const toPack = status === 'to_pack' && !search.q ? (parcels.data ?? []) : [];
+  const orderIds = toPack.slice(0, MAX_AT_ONCE).map(({ id }) => id);
   return (
     <ListScreen
       title={t('navigation:shipments')}
@@ -37,7 +43,16 @@ export function ShipmentsScreen(): ReactElement {
       filters={
         !search.q && <Chips scroll label={t('stage')} options={stages} value={status} onChange={setStatus} />
       }
-      list={useParcels(status, search.q)}
+      list={parcels}
+      footer={
+        orderIds.length > 1 && (
+          <PrintButton
+            document={printRunApi.printPackingSlips}
+            input={{ orderIds }}
+            label={t('printing:slips', { count: orderIds.length })}
+          />
+        )
+      }
       empty={{
         icon: 'paper-plane',
         title: t(`none.${status}`),

@@ -1,4 +1,4 @@
-// Signs this phone out and ends any duty, after a warning if it still holds work that has not been sent.
+// Signs this device out and ends any duty, after a warning if it still holds work that has not been sent.
 import { accountApi } from '@pedhi/core/api/team/accounts';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, use, useState } from 'react';
@@ -9,7 +9,7 @@ import { Button } from '@/src/components/button';
 import { ConfirmDialog } from '@/src/components/confirm-dialog';
 import { useToast } from '@/src/components/toast';
 import { useDevice } from '@/src/device/device';
-import { countUnsent } from '@/src/sync/entries';
+import { countUnsent, removeAllEntries } from '@/src/sync/entries';
 import { endOpenDuties } from '@/src/sync/open-duties';
 
 export function SignOutButton({ everywhere = false }: { everywhere?: boolean }): ReactElement {
@@ -17,7 +17,7 @@ export function SignOutButton({ everywhere = false }: { everywhere?: boolean }):
   const api = useApi();
   const session = use(SessionContext);
   const toast = useToast();
-  const { storage } = useDevice();
+  const { storage, isBrowser } = useDevice();
   const { user, signOut } = useSession((session) => session);
   const [unsent, setUnsent] = useState<number>();
 
@@ -27,6 +27,8 @@ export function SignOutButton({ everywhere = false }: { everywhere?: boolean }):
     // With no connection the phone still forgets its token, and the server's copy expires unused.
     else await api.call(accountApi.signOut, {}, { timeoutMs: 3000 }).catch(() => {});
     await signOut();
+    // A computer may be shared, and the next person could read whatever stayed.
+    if (isBrowser && user) await removeAllEntries(storage, user.id);
     if (ends.includes('waiting')) toast(t('myDay:endedUnsent'), 'warning');
     else if (ends.length > 0) toast(t('myDay:ended'));
   }
@@ -49,7 +51,10 @@ export function SignOutButton({ everywhere = false }: { everywhere?: boolean }):
         <ConfirmDialog
           danger
           title={unsent > 0 ? t('unsent', { count: unsent }) : t('everywhere.title')}
-          message={[unsent > 0 && t('unsent.message'), everywhere && t('everywhere.message')]
+          message={[
+            unsent > 0 && t(isBrowser ? 'unsent.deleted' : 'unsent.message'),
+            everywhere && t('everywhere.message'),
+          ]
             .filter(Boolean)
             .join(' ')}
           confirmLabel={t(unsent > 0 ? 'signOutAnyway' : 'signOut')}

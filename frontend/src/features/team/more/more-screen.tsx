@@ -1,8 +1,9 @@
 // Who is signed in, every place their role may go, and their own preferences.
+import { PAPERS } from '@pedhi/core/rules/paper';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMember, useSession } from '@/src/auth/use-session';
+import { useCan, useMember, useSession } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
 import { Chips } from '@/src/components/chips';
 import { Field } from '@/src/components/form/field';
@@ -17,13 +18,15 @@ import { useMenu } from '@/src/navigation/menu';
 import { PlaceSections } from './place-sections';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['more', 'navigation', 'common']);
+  const { t } = useTranslation(['more', 'navigation', 'common', 'printing']);
   const { user, business } = useMember();
-  const { theme, remember } = useSession((session) => session);
+  const { theme, paper, remember } = useSession((session) => session);
   const [switching, setSwitching] = useState(false);
   const menu = useMenu();
   const elsewhere = destinationsOf(business).filter(({ name }) => !menu.some(({ route }) => route === name));
   const themes = (['dark', 'daylight'] as const).map((value) => ({ value, label: t(`theme.${value}`) }));
+  const papers = PAPERS.map((value) => ({ value, label: t(`printing:paper.${value}`) }));
+  const can = useCan();
 
   return (
     <Screen title={t('navigation:more')}>
@@ -51,6 +54,16 @@ export function MoreScreen(): ReactElement {
               onChange={(chosen) => void remember({ theme: chosen })}
             />
           </Field>
+          {(can('payments.collect') || can('orders.manage')) && (
+            <Field label={t('printing:paper')}>
+              <Chips
+                label={t('printing:paper')}
+                options={papers}
+                value={paper}
+                onChange={(chosen) => void remember({ paper: chosen })}
+              />
+            </Field>
+          )}
         </Card>
       </Section>
       <SignOutButton />

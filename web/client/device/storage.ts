@@ -1,4 +1,4 @@
-// IndexedDB in place of SQLite and the keychain.
+// Storage in IndexedDB, which all of the browser's tabs share.
 import { type DBSchema, openDB } from 'idb';
 import type { Storage, StoredRow } from '@/src/device/storage';
 import type { TokenStore } from '@/src/device/token-store';
@@ -38,8 +38,11 @@ export const storage: Storage = {
       done,
     ]);
   },
+  // Web Locks are missing from a page served by plain http on a network address.
+  exclusively: navigator.locks && ((name, work) => navigator.locks.request(name, work)),
 };
 
+/** The web app is given only half of its token. The other half is in a cookie that scripts cannot read. */
 export const tokenStore: TokenStore = {
   read: () => storage.get('keychain', 'token'),
   write: (token) => storage.put('keychain', [{ key: 'token', value: token }]),

@@ -1,4 +1,4 @@
-// A frame in place of the phone's web view.
+// Shows a page of our own in a frame.
 import type { ReactElement } from 'react';
 import type { WebPageProps } from '@/src/device/web-page';
 

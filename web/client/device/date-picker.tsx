@@ -1,5 +1,6 @@
-// The browser's date input in place of the phone's picker.
+// The browser's date input.
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { DatePickerProps } from '@/src/device/date-picker';
 
 export function BrowserDatePicker({
@@ -9,10 +10,11 @@ export function BrowserDatePicker({
   onPick,
   inDialog,
 }: DatePickerProps): ReactElement {
+  const { t } = useTranslation('common');
   return inDialog(
     <input
       type="date"
-      aria-label="Day"
+      aria-label={t('day')}
       required
       defaultValue={value}
       min={earliest ?? '2000-01-01'}

@@ -1,0 +1,1 @@
+module.exports = require('@pedhi/frontend/babel.config.js');
