@@ -30,7 +30,7 @@ export default function appConfig(): ExpoConfig {
     name: 'Pedhi',
     slug: 'pedhi',
     scheme: 'pedhi',
-    version: '1.0.0',
+    version: '1.2.0',
     platforms: ['android', 'ios'],
     icon: './assets/icon.png',
     backgroundColor: CANVAS,

@@ -12,14 +12,13 @@ import { bankAccountId, chequeFields, listedPayment, payment } from './payments.
 export const CHEQUE_VIEWS = ['to_deposit', 'deposited', 'post_dated', 'cleared', 'bounced'] as const;
 export type ChequeView = (typeof CHEQUE_VIEWS)[number];
 
-const slipLine = z.object({
-  customerName: z.string().nullable(),
-  reference: z.string().nullable(),
-  chequeBank: z.string().nullable(),
-  chequeDate: z.string().nullable(),
-  amount: z.number(),
-});
-export type SlipLine = z.infer<typeof slipLine>;
+export interface SlipLine {
+  customerName: string | null;
+  reference: string | null;
+  chequeBank: string | null;
+  chequeDate: string | null;
+  amount: number;
+}
 
 const depositSlip = z.object({
   id: z.string(),

@@ -7,7 +7,6 @@ import { useCan } from '@/src/auth/use-session';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { Screen } from '@/src/components/screen';
 import { useSearch } from '@/src/components/search-box';
 import { forSupplier, NewButton } from '@/src/features/buying/suppliers/document-parts';
 import { PurchasesMenu } from '@/src/features/buying/suppliers/purchases-menu';

@@ -10,7 +10,6 @@ import { useCan } from '@/src/auth/use-session';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { Screen } from '@/src/components/screen';
 import { useSearch } from '@/src/components/search-box';
 import { Tile, Tiles } from '@/src/components/tile';
 import { ReceiptsScreen } from '@/src/features/buying/goods-receipts/receipts-screen';

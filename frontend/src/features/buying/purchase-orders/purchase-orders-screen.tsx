@@ -14,7 +14,6 @@ import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { ReadScreen } from '@/src/components/read-states';
-import { Screen } from '@/src/components/screen';
 import { useSearch } from '@/src/components/search-box';
 import { useDevice } from '@/src/device/device';
 import {

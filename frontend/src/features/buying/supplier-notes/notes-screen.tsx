@@ -6,7 +6,6 @@ import { useList } from '@/src/api/use-read';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { Screen } from '@/src/components/screen';
 import { useSearch } from '@/src/components/search-box';
 import { forSupplier, NewButton } from '@/src/features/buying/suppliers/document-parts';
 import { useSupplier } from '@/src/features/buying/suppliers/supplier-field';

@@ -12,7 +12,6 @@ import { Fact } from '@/src/components/fact';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { ReadScreen } from '@/src/components/read-states';
-import { Screen } from '@/src/components/screen';
 import { useSearch } from '@/src/components/search-box';
 import {
   CancelButton,

@@ -11,7 +11,6 @@ import { Fact } from '@/src/components/fact';
 import { Column } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { Screen } from '@/src/components/screen';
 import { useSearch } from '@/src/components/search-box';
 import { Text } from '@/src/components/text';
 import { AgeingChart } from '@/src/features/billing/ledger/ageing-chart';
