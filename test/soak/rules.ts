@@ -40,14 +40,14 @@ const RULES = {
     where ${sum('on_hand_change', 'stock_movements where (business_id, source_id) = (r.business_id, r.id)')}
       <> ${sum('qty', `outlet_return_lines where return_id = r.id and r.status = 'approved'`)}`,
 
-  'invoice numbers have no gap or repeat': outOfSequence(
+  'invoice and debit note numbers have no gap or repeat': outOfSequence(
     'invoices',
-    'business_id, financial_year',
+    'business_id, financial_year, debited_invoice_id is null',
     'sequence',
   ),
   'credit note numbers have no gap or repeat': outOfSequence(
     'credit_notes',
-    'business_id, financial_year',
+    'business_id, financial_year, without_gst',
     'sequence',
   ),
   'order numbers have no gap or repeat': outOfSequence('orders', 'business_id', 'substr(number, 5)::int'),

@@ -109,7 +109,11 @@ function EntryRow({ visit, line }: { visit: CustomerVisit; line: StatementLine }
   return (
     <li class="row spread">
       <div>
-        <InvoiceLink visit={visit} id={kind === 'invoice' ? recordId : null} text={text} />
+        <InvoiceLink
+          visit={visit}
+          id={kind === 'invoice' || kind === 'debit_note' ? recordId : null}
+          text={text}
+        />
         <small>
           {formatDay(dayOf(at), 'medium', language)} · {WORDS.balance[language]} {formatRupees(balance)}
         </small>

@@ -5,6 +5,7 @@ import { found } from '../db/prepared.ts';
 import type { MemberScope } from '../db/scope.ts';
 import { requestCardLink } from '../features/billing/card-links/card-links.ts';
 import { eachPart, type PaymentRow, recordPayment } from '../features/billing/payments/payments.ts';
+import { refuseRepeatedCheque } from '../features/billing/payments/repeated-cheques.ts';
 import { requireCustomer } from '../features/catalogue/customers/customers.ts';
 
 export async function takePayment(
@@ -16,5 +17,6 @@ export async function takePayment(
   const recorded: PaymentRow[] = [];
   for (const part of eachPart(input))
     recorded.push(await recordPayment(scope, { ...part, status: part.cheque ? 'pending' : 'captured' }));
+  for (const payment of recorded) await refuseRepeatedCheque(scope, payment, ['pending', 'captured']);
   return found(recorded);
 }

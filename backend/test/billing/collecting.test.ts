@@ -1,12 +1,17 @@
 import { chequeApi } from '@pedhi/core/api/billing/cheques';
+import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
+import { debitNoteApi } from '@pedhi/core/api/billing/debit-notes';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { ledgerApi } from '@pedhi/core/api/billing/ledger';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { reminderApi } from '@pedhi/core/api/billing/reminders';
+import { moneyAccountApi } from '@pedhi/core/api/buying/money-accounts';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { syncApi } from '@pedhi/core/api/field/sync';
 import { documentApi } from '@pedhi/core/api/office/documents';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
+import { MAIN_BANK } from '@pedhi/core/rules/money-accounts';
 import { afterAll, expect, test } from 'vitest';
 import { brokenRules } from '../../../test/soak/rules.ts';
 import { openBooks } from '../../../test/support/books.ts';
@@ -161,6 +166,63 @@ test('cheques go on one slip, wait for their date, and clear once', async () => 
   expect(await owner.attempt(chequeApi.cancelDepositSlip, slip)).toMatchObject(refused(409, 'slip_closed'));
   await owner.call(chequeApi.correctCheque, { ...CHEQUE, id: later.id });
   expect(await listed('to_deposit')).toEqual([later.id]);
+});
+
+test('a cheque that is entered twice is credited and banked once', async () => {
+  const books = await openBooks(server, {}, { openingDues: 1000_00 });
+  const { owner, customerId } = books;
+  const enter = (more) =>
+    owner.attempt(paymentApi.createPayment, { customerId, amount: 300_00, ...CHEQUE, ...more });
+  const tries = await Promise.all([enter(), enter({ reference: '45 12' })]);
+  expect(tries.find(({ status }) => status !== 201)).toMatchObject(refused(409, 'cheque_repeated'));
+  const first = tries.find(({ status }) => status === 201).body;
+
+  await owner.call(chequeApi.bounceCheque, { id: first.id, reason: 'No funds' });
+  const presentedAgain = (await enter()).body;
+  const mistyped = (await enter({ reference: '004521' })).body;
+  await owner.call(chequeApi.correctCheque, { ...CHEQUE, id: mistyped.id });
+  expect(await owner.call(chequeApi.clearCheques, { ids: [presentedAgain.id, mistyped.id] })).toMatchObject({
+    done: [presentedAgain.id],
+    refused: [{ id: mistyped.id }],
+  });
+  expect(await owner.attempt(paymentApi.settlePayment, { id: first.id })).toMatchObject(
+    refused(409, 'cheque_repeated'),
+  );
+  expect(await books.balance()).toBe(700_00);
+
+  const banked = () => owner.call(moneyAccountApi.getBookTotals, { id: MAIN_BANK });
+  expect(await banked()).toMatchObject({ moneyIn: 300_00, moneyOut: 0 });
+  await owner.call(chequeApi.bounceCheque, { id: presentedAgain.id, reason: 'No funds', charge: 30_00 });
+  expect(await banked()).toMatchObject({ moneyIn: 300_00, moneyOut: 300_00 });
+});
+
+test('one cheque can be entered in equal parts for two invoices', async () => {
+  const books = await openBooks(server);
+  const ids = [];
+  for (const { id } of [await books.bill(100_00), await books.bill(100_00)])
+    ids.push((await books.pay(100_00, { ...CHEQUE, invoiceId: id })).id);
+  await books.owner.call(chequeApi.clearCheques, { ids });
+  expect(await books.balance()).toBe(0);
+});
+
+test("notes of every series reach the unpaid bills, and a debit note opens from the customer's link", async () => {
+  const books = await openBooks(server);
+  const { owner, customerId } = books;
+  const { id, number, lines } = await books.bill(1180_00);
+  const note = { invoiceId: id, reason: 'Rate', lines: [{ invoiceLineId: lines[0].id, amount: 100_00 }] };
+  await owner.call(creditNoteApi.createCreditNote, note);
+  await owner.call(creditNoteApi.createCreditNote, { ...note, withoutGst: true });
+  const debit = await owner.call(debitNoteApi.createDebitNote, note);
+  expect(await unpaid(books)).toEqual([
+    [number, 962_00],
+    [debit.number, 118_00],
+  ]);
+
+  await books.pay(118_00, { billIds: [debit.id] });
+  expect(await unpaid(books)).toEqual([[number, 962_00]]);
+  const { url } = await owner.call(reminderApi.makeCustomerLink, { id: customerId });
+  const page = await fetch(url);
+  expect(await page.text()).toContain(`/invoice/${debit.id}`);
 });
 
 test.each([

@@ -3,9 +3,19 @@ const cheque = { method: 'bank', cheque: true, reference: '004512', chequeBank: 
 
 export async function addCollecting(api, { owner, addCustomer }, today) {
   const debtor = await addCustomer({ name: 'Late Payer', email: 'late@example.test', openingDues: 9000_00 });
-  const take = () =>
-    owner.call(api.createPayment, { ...cheque, customerId: debtor.id, amount: 100_00, chequeDate: today });
-  const [chequeInHand, deposited, bouncedCheque] = [await take(), await take(), await take()];
+  const take = (reference) =>
+    owner.call(api.createPayment, {
+      ...cheque,
+      reference,
+      customerId: debtor.id,
+      amount: 100_00,
+      chequeDate: today,
+    });
+  const [chequeInHand, deposited, bouncedCheque] = [
+    await take('004501'),
+    await take('004502'),
+    await take('004503'),
+  ];
   await owner.call(api.bounceCheque, { id: bouncedCheque.id, reason: 'No funds', charge: 50_00 });
   const bills = [{ number: 'OLD-1', date: '2025-04-01', amount: 4000_00 }];
   const opening = await owner.call(api.setOpeningBills, { id: debtor.id, bills, undated: 5000_00 });

@@ -255,6 +255,11 @@ export const refusePayment = refusals({
     en: `This cheque is dated ${formatDay(day)}, and cannot be banked before then.`,
     hi: `इस चेक की तारीख ${formatDay(day, undefined, 'hi')} है, उससे पहले यह बैंक में नहीं लग सकता।`,
   }),
+  cheque_repeated: ({ number }: { number: string }) => ({
+    status: 409,
+    en: `Cheque ${number} is already recorded for this customer, for the same amount.`,
+    hi: `इस ग्राहक का चेक ${number} इसी रकम के साथ पहले से दर्ज है।`,
+  }),
   wrong_payment_state: () => ({
     status: 409,
     en: 'This cannot be done to the payment as it now stands.',

@@ -20,6 +20,7 @@ import { isPendingCheque } from '../payments/bills.ts';
 import { payerOf, requireBankable, settlePayment } from '../payments/outcomes.ts';
 import type { PaymentRow } from '../payments/payments.ts';
 import { listColumns } from '../payments/reads.ts';
+import { refuseRepeatedCheque } from '../payments/repeated-cheques.ts';
 
 export type ChequeRow = PaymentRow & { customerName: string | null };
 
@@ -106,6 +107,7 @@ export async function clearCheques(scope: Scope, ids: string[]): Promise<BulkRes
       if (cheque.status !== 'pending') throw refusePayment.wrong_payment_state();
       payerOf(cheque);
       requireBankable(scope, cheque);
+      await refuseRepeatedCheque(scope, cheque, ['captured']);
     } catch (fault) {
       if (!(fault instanceof Refusal)) throw fault;
       result.refused.push({ id, name: nameOf(cheque), message: fault.reason[scope.language] });

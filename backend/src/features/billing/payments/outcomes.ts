@@ -15,6 +15,7 @@ import { allocate, payDues, standingAllocations, takeBack } from './allocations.
 import { decide, markFailed } from './decisions.ts';
 import { isOpening, openingDue } from './dues.ts';
 import { type PaymentRow, receive } from './payments.ts';
+import { refuseRepeatedCheque } from './repeated-cheques.ts';
 
 /** Locks the customer, or `payerId` where the payment is about to become theirs, and then the payment. */
 export async function lockPayment(scope: Scope, id: string, payerId?: string): Promise<PaymentRow> {
@@ -62,6 +63,7 @@ export async function settlePayment(scope: Scope, id: string, payerId?: string):
   const customerId = payerId ?? payment.customerId;
   if (customerId !== payment.customerId && !payment.handedIn) throw refusePayment.payer_fixed();
   requireBankable(scope, payment);
+  await refuseRepeatedCheque(scope, { ...payment, customerId }, ['captured']);
   const captured = await capturePayment(scope, { ...payment, customerId });
   return captured.cheque ? passOnSurplus(scope, captured) : captured;
 }
