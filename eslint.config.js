@@ -70,7 +70,7 @@ export default defineConfig(
   },
   // Server code never passes through Metro, and its pages are Preact, rendered once to a string.
   {
-    files: ['{backend,bench,test,dev/server,dev/demo}/**'],
+    files: ['{backend,bench,test,dev/server,dev/demo,dev/screenshots}/**'],
     rules: {
       'expo/no-env-var-destructuring': 'off',
       'react/jsx-key': 'off',

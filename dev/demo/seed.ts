@@ -15,7 +15,7 @@ import { MILK_DISTRIBUTOR, seedMilkDistributor } from './milk-distributor.ts';
 import { type Firm, openFirm, setStage, type Stage } from './stage.ts';
 import { seedStore, STORE } from './store.ts';
 
-const OWNER = { email: 'owner@pedhi.test', name: 'Meera Hegde' };
+export const OWNER = { email: 'owner@pedhi.test', name: 'Meera Hegde' };
 
 export const DEMO_LOGINS = [
   {
