@@ -13,6 +13,7 @@ export const TEAM = {
 
 export interface BeatPlan {
   area: string;
+  pincode: string;
   seller: 'seller' | 'secondSeller';
   weekdays: number[];
   start: Point;
@@ -26,6 +27,7 @@ const ODD_DAYS = [1, 3, 5];
 export const BEATS: BeatPlan[] = [
   {
     area: 'Jayanagar',
+    pincode: '560011',
     seller: 'seller',
     weekdays: ODD_DAYS,
     start: { lat: 12.9352, lng: 77.5801 },
@@ -42,6 +44,7 @@ export const BEATS: BeatPlan[] = [
   },
   {
     area: 'Basavanagudi',
+    pincode: '560004',
     seller: 'seller',
     weekdays: EVEN_DAYS,
     start: { lat: 12.9489, lng: 77.5662 },
@@ -58,6 +61,7 @@ export const BEATS: BeatPlan[] = [
   },
   {
     area: 'BTM Layout',
+    pincode: '560076',
     seller: 'secondSeller',
     weekdays: ODD_DAYS,
     start: { lat: 12.9188, lng: 77.6046 },
@@ -70,6 +74,7 @@ export const BEATS: BeatPlan[] = [
   },
   {
     area: 'JP Nagar',
+    pincode: '560078',
     seller: 'secondSeller',
     weekdays: EVEN_DAYS,
     start: { lat: 12.9124, lng: 77.5809 },
@@ -84,12 +89,21 @@ export const BEATS: BeatPlan[] = [
 
 /** They order by phone, and in bulk. */
 export const WHOLESALERS = [
-  { name: 'Murugan Agencies', stateCode: '33', pan: 'AAPFM6152G', address: '14 Bagalur Road, Hosur 635109' },
+  {
+    name: 'Murugan Agencies',
+    stateCode: '33',
+    pan: 'AAPFM6152G',
+    address: '14 Bagalur Road',
+    town: 'Hosur',
+    pincode: '635109',
+  },
   {
     name: 'Sri Venkateshwara Consumer Co-operative Society Limited',
     stateCode: '29',
     pan: 'AABAS7740N',
-    address: '1 Sahakara Bhavan, Kanakapura Road, Bengaluru 560062',
+    address: '1 Sahakara Bhavan, Kanakapura Road',
+    town: 'Bengaluru',
+    pincode: '560062',
   },
 ];
 

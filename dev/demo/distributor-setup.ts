@@ -17,7 +17,9 @@ export const DISTRIBUTOR: Firm = {
   identity: {
     legalName: 'Kaveri Distributors',
     gstin: gstinOf('29', 'AAKFK4127P'),
-    address: '27 New Tharagupet, Chamarajpet, Bengaluru 560002',
+    address: '27 New Tharagupet, Chamarajpet',
+    town: 'Bengaluru',
+    pincode: '560002',
     phone: '9000010001',
   },
   fssai: '11225333000417',
@@ -89,7 +91,7 @@ function pinOnLoop(start: Point, share: number, width: number): Point {
 }
 
 async function addBeat({ random, day }: Stage, team: Team, plan: BeatPlan): Promise<Beat> {
-  const { area, start, weekdays } = plan;
+  const { area, pincode, start, weekdays } = plan;
   const outlets = await Promise.all(
     plan.outlets.map(async ([name, street, creditDays, pan], index) => ({
       ...(await team.owner.call(customerApi.createCustomer, {
@@ -97,7 +99,9 @@ async function addBeat({ random, day }: Stage, team: Team, plan: BeatPlan): Prom
         stateCode: '29',
         gstin: pan && gstinOf('29', pan),
         phone: `90000${random.between(40_000, 99_999)}`,
-        address: `${street}, ${area}, Bengaluru`,
+        address: `${street}, ${area}`,
+        town: 'Bengaluru',
+        pincode,
         ...pinOnLoop(start, (index + 1) / (plan.outlets.length + 1), random.between(70, 110)),
         creditLimit: pan ? 4_00_000_00 : null,
         openingDues: creditDays > 40 ? random.between(60, 140) * 100_00 : 0,

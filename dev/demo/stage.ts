@@ -14,7 +14,14 @@ import type { DevServer } from '../server/dev-server.ts';
 import { type Random, seededRandom } from './random.ts';
 
 export interface Firm {
-  identity: { legalName: string; gstin: string; address: string; phone: string };
+  identity: {
+    legalName: string;
+    gstin: string;
+    address: string;
+    town?: string;
+    pincode?: string;
+    phone: string;
+  };
   fssai?: string;
   tradeFeatures: TradeFeature[];
   invoicing: InvoiceSettingsChanges;

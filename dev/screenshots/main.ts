@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { memberApi } from '@pedhi/core/api/team/members';
 import { chromium } from '@playwright/test';
 import { TEAM } from '../demo/distributor-people.ts';
@@ -69,7 +70,10 @@ async function takeAs(email: string | undefined, scenes: Scene[]): Promise<void>
   await visitor.page.close();
 }
 
-const all = await scenesOf(await member(OWNER.email), await member(TEAM.seller.email));
+const owner = await member(OWNER.email);
+// The demo leaves e-invoicing off, as most businesses do.
+await owner.call(invoiceSettingsApi.updateInvoiceSettings, { eInvoicing: true });
+const all = await scenesOf(owner, await member(TEAM.seller.email));
 const wanted = all.filter(({ name }) => names.length === 0 || names.includes(name));
 await Promise.all(
   [...new Set(wanted.map(({ email }) => email))].map((email) =>
