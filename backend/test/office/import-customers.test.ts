@@ -52,7 +52,7 @@ test('shops that share a name are told apart, and a row that fits two of them is
   expect((await send(owner, file)).body).toMatchObject({ created: 1, updated: 2 });
   expect(await customersOf(owner)).toMatchObject([
     { phone: '9000000001', address: '4th Cross, Jayanagar' },
-    { phone: '9000000002', address: 'MG Road, Mysuru' },
+    { phone: '9000000002', address: 'MG Road, Mysuru', town: 'Mysuru' },
     { phone: '9000000003', name: 'Om Traders' },
   ]);
   expect((await send(owner, 'Name,Balance\nLakshmi Stores,500')).body.errors).toEqual([

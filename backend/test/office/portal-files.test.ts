@@ -86,7 +86,7 @@ test('a problem is named and holds its bill back until the customer is mended', 
   await bill([soap()]);
   await bill([line()]);
   const { body } = await owner.attempt(api.getEInvoiceFile, {});
-  expect(body.message).toContain('INV/26-27/0001: Lakshmi Stores needs a town, a PIN code.');
+  expect(body.message).toContain('INV/26-27/0001: Lakshmi Stores needs a town and a PIN code.');
   await owner.call(customerApi.updateCustomer, { id: customer.id, ...place });
   const held = (await waiting()).map(({ problems }) => problems.filter(({ holdsBack }) => holdsBack));
   expect(held).toMatchObject([

@@ -88,6 +88,11 @@ const STEPS = {
     attempt(api.createCreditNote, { ...lineOf(33), withoutGst: other }),
   debit: ({ attempt, lineOf }, { amount }) => attempt(api.createDebitNote, lineOf(amount)),
   pay: ({ pay }, { amount, other }) => pay(amount, { method: other ? 'upi' : 'cash' }),
+  cheque: ({ pay }, { amount }) =>
+    pay(amount, { method: 'bank', cheque: true, reference: String(100000 + amount) }),
+  clear: ({ owner, last }) => last.cheque && owner.attempt(api.clearCheques, { ids: [last.cheque.id] }),
+  bounce: ({ attempt, last }) => attempt(api.bounceCheque, { id: last.cheque?.id, reason, charge: 25_00 }),
+  waive: ({ attempt, last }) => attempt(api.waiveBounceCharge, { id: last.cheque?.id }),
   reverse: ({ attempt, last }) => attempt(api.reversePayment, { id: last.pay?.id, reason }),
   refund: ({ attempt, customer }) =>
     attempt(api.createRefund, { customerId: customer.id, amount: 1_01, method: 'cash' }),

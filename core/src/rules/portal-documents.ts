@@ -87,8 +87,8 @@ function partyProblems(party: PortalParty, mendIn: PortalProblem['mendIn']): Por
   return [
     problemIn(
       mendIn,
-      `${party.name} needs ${en.join(', ')}.`,
-      `${party.name} के लिए चाहिए: ${hi.join(', ')}।`,
+      `${party.name} needs ${en.join(' and ')}.`,
+      `${party.name} के लिए चाहिए: ${hi.join(' और ')}।`,
     ),
   ];
 }

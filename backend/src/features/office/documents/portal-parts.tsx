@@ -1,7 +1,7 @@
 // What a document shows of its e-invoice and e-way bill.
 import { dayOf, formatDay, formatTime } from '@pedhi/core/rules/calendar';
 import type { Scope } from '../../../db/scope.ts';
-import { portalStandingOf } from '../portal-files/waiting.ts';
+import { portalStandingOf } from './portal-standing.ts';
 import { beside, boxed, fact, label, type Part, stack, words } from './parts.tsx';
 import { QrCode } from './qr-code.tsx';
 

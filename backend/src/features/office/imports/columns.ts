@@ -35,7 +35,7 @@ export interface PlacedColumn<Fields> {
 const NOISE = /\b(in )?(rs|inr|rupees)\b|\bin ₹|\b(of|the|optional|required|mandatory)\b|['’]s\b/gi;
 
 /** "Price (in Rs.)" becomes "price", and "GST %" becomes "gstpercent". */
-function headingWord(heading: string): string {
+export function headingWord(heading: string): string {
   return wordOf(
     heading
       .replace(/_/g, ' ')

@@ -1,5 +1,6 @@
 // The columns of a list of customers.
 import type { NewCustomer } from '@pedhi/core/api/catalogue/customers';
+import * as field from '@pedhi/core/api/fields';
 import { cleanGstin, stateOfGstin } from '@pedhi/core/rules/gstin';
 import { cleanPhone } from '@pedhi/core/rules/phone';
 import { may } from '@pedhi/core/rules/roles';
@@ -7,11 +8,22 @@ import { isStateCode, stateName } from '@pedhi/core/rules/states';
 import type { MemberScope } from '../../../db/scope.ts';
 import type { CustomerRow } from '../../catalogue/balances/balances.ts';
 import { readAmount, readDigits, readState, required, sideNamed, withSuffix, wordOf } from './cells.ts';
-import { type Column, textColumn, yesNoColumn } from './columns.ts';
+import { type Column, headingWord, textColumn, yesNoColumn } from './columns.ts';
 import { Flaw, flaws } from './flaws.ts';
 
 export type CustomerFields = NewCustomer & { archived: boolean };
 type CustomerColumn = Column<CustomerFields, CustomerRow>;
+
+const TOWN = /^(billing)?(city|town)$/;
+const PIN_CODE = /^(pin|pincode|postalcode)$/;
+
+/** A town or PIN code in its own column is also kept apart, for the portals. One that is not valid stays in the address alone. */
+function localityIn(text: string, heading: string): Partial<CustomerFields> {
+  const word = headingWord(heading);
+  const town = TOWN.test(word) && field.town.safeParse(text).data;
+  const pincode = PIN_CODE.test(word) && field.pincode.safeParse(text).data;
+  return { ...(town && { town }), ...(pincode && { pincode }) };
+}
 
 const IDENTITY: CustomerColumn[] = [
   textColumn('name', 'Name', [
@@ -59,11 +71,14 @@ const IDENTITY: CustomerColumn[] = [
     aliases: [
       /^(billing|party|customer|shop|full|mailing)?(address|addr)(line)?\d?$|^पता$/,
       /^(street|area|locality)$/,
-      /^(billing)?(city|town)$/,
-      /^(pin|pincode|postalcode)$/,
+      TOWN,
+      PIN_CODE,
     ],
     repeats: true,
-    read: (text, { address }) => ({ address: address ? `${address}, ${text}` : text }),
+    read: (text, { address }, heading) => ({
+      address: address ? `${address}, ${text}` : text,
+      ...localityIn(text, heading),
+    }),
     write: ({ address }) => address,
   },
 ];

@@ -27,6 +27,8 @@ const WRITTEN = [
   'stateCode',
   'phone',
   'address',
+  'town',
+  'pincode',
   'lat',
   'lng',
   'creditLimit',

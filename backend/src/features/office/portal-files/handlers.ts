@@ -20,7 +20,7 @@ import { jsonDownload } from '../reports/json-download.ts';
 import { readPortalDocuments } from './read-documents.ts';
 import { readResult } from './read-result.ts';
 import { recordResult } from './record-result.ts';
-import { idsNeedingEWayBill, idsNeedingIrn, portalStandingOf } from './waiting.ts';
+import { idsNeedingEWayBill, idsNeedingIrn, portalStandingOf } from '../documents/portal-standing.ts';
 
 const UPLOAD_BYTES = 1_000_000;
 const DOCUMENTS_AT_ONCE = 200;

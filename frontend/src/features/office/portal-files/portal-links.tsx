@@ -5,10 +5,12 @@ import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRead } from '@/src/api/use-read';
 import { Button } from '@/src/components/button';
 import { Row } from '@/src/components/layout';
 import { today } from '@/src/i18n/use-format';
+import { space } from '@/src/theme/tokens';
 
 export const lastWeek = (): Day => addDays(today(), -7);
 
@@ -19,7 +21,7 @@ export function PortalLinks(): ReactElement | null {
     .length;
   if (!eInvoicing && !toCarry) return null;
   return (
-    <Row wrap>
+    <Row wrap style={styles.links}>
       {eInvoicing && (
         <Button
           compact
@@ -41,3 +43,5 @@ export function PortalLinks(): ReactElement | null {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ links: { marginVertical: space.xs } });
