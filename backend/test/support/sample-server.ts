@@ -5,7 +5,8 @@ import { saveState } from './saved-state.ts';
 import { testServer } from './server.ts';
 
 /** An export is a read that leaves an entry in the audit trail. */
-export const mayWrite = ({ method, path }) => method !== 'GET' || path.startsWith('/exports');
+/** An export is audited, and one for Tally keeps its ledgers' names. */
+export const mayWrite = ({ method, path }) => method !== 'GET' || /^\/(exports|tally)/.test(path);
 
 /** Adds `ours`, with `neighbour` also `theirs`, the saved `state`, and `tryOut`. */
 export function sampleServer({ neighbour = false, ...options } = {}) {
