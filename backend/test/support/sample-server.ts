@@ -4,8 +4,7 @@ import { NOW, openSampleBusiness } from './sample-business.ts';
 import { saveState } from './saved-state.ts';
 import { testServer } from './server.ts';
 
-/** An export is a read that leaves an entry in the audit trail. */
-/** An export is audited, and one for Tally keeps its ledgers' names. */
+/** An export is a read that leaves an entry in the audit trail or, for Tally, keeps its ledgers' names. */
 export const mayWrite = ({ method, path }) => method !== 'GET' || /^\/(exports|tally)/.test(path);
 
 /** Adds `ours`, with `neighbour` also `theirs`, the saved `state`, and `tryOut`. */
