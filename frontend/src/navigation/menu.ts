@@ -29,7 +29,7 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
   routes: ['route'],
   tracking: ['trail'],
   invoices: ['invoice', 'credit-note', 'credit-notes', 'debit-note', 'needs-irn', 'e-way-bills'],
-  payments: ['payment', 'card-link', 'refund', 'refunds'],
+  payments: ['payment', 'card-link', 'refund', 'refunds', 'cheques', 'deposit-slips'],
   purchases: [
     'purchase-bill',
     'purchase-return',
@@ -46,7 +46,7 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
     'supplier-payment',
     'supplier-payments',
   ],
-  ledger: ['statement'],
+  ledger: ['statement', 'ledger-by-route', 'reminder', 'reminders'],
   cash: ['cash-holder'],
   'cash-and-bank': ['book', 'expense', 'expenses'],
   reports: ['report', 'tally-ledgers', 'costs'],
