@@ -38,6 +38,12 @@ const given = (lines, ...schemes) => applySchemes(lines, schemeBook(schemes, DAY
 const freeOn = (qty, ...schemes) => given([line(qty)], ...schemes)[0].free?.qty ?? 0;
 
 describe('worked figures', () => {
+  test('two schemes on one bill give the better one and not a paisa more', () => {
+    const lines = [6, 6, 2].map((qty) => line(qty));
+    const both = [offBill({ from: 1_00, amount: 10 }), offBill({ from: 1_00, amount: 11 }, { id: 'b' })];
+    expect(given(lines, ...both).map(({ discount }) => discount)).toEqual([5, 5, 1]);
+  });
+
   test('10 + 1 gives one for each whole ten, over all lines of the product', () => {
     expect([9, 10, 25].map((qty) => freeOn(qty, deal(10, 1)))).toEqual([0, 1, 2]);
     expect(

@@ -73,13 +73,14 @@ export function schemeBook(schemes: readonly SchemeTerms[], day: Day, groupId?: 
   return book;
 }
 
-export function schemesOn(
-  book: SchemeBook,
-  { productId, company }: Pick<SchemeLine, 'productId' | 'company'>,
-): SchemeTerms[] {
-  return [productId, company && keyOfCompany(company), WHOLE_BILL].flatMap((key) =>
-    typeof key !== 'string' ? [] : (book.get(key) ?? []),
-  );
+type Goods = Pick<SchemeLine, 'productId' | 'company'>;
+
+function keysOf({ productId, company }: Goods): string[] {
+  return company ? [productId, keyOfCompany(company), WHOLE_BILL] : [productId, WHOLE_BILL];
+}
+
+export function schemesOn(book: SchemeBook, goods: Goods): SchemeTerms[] {
+  return ([] as SchemeTerms[]).concat(...keysOf(goods).map((key) => book.get(key) ?? []));
 }
 
 /** The first of those that are worth most, if any is worth anything. */
@@ -97,14 +98,16 @@ function percentAt(scheme: SchemeTerms, qty: number): number {
   return Math.max(0, ...slabsReached(scheme, qty).map(({ percent = 0 }) => percent));
 }
 
+const givesGoods = (scheme: SchemeTerms): scheme is SchemeTerms & { buy: number; free: number } =>
+  !!scheme.buy && !!scheme.free;
+
 function freeGoodsOn(
   schemes: readonly SchemeTerms[],
   line: SchemeLine,
   qty: number,
 ): { scheme: SchemeTerms; free: NonNullable<Benefit['free']>; worth: number } | undefined {
-  const offers = schemes.flatMap((scheme) => {
+  const offers = schemes.filter(givesGoods).map((scheme) => {
     const { buy, free, gift } = scheme;
-    if (!buy || !free) return [];
     const lots = Math.floor(toThousandths(qty) / toThousandths(buy));
     const given = floorToUnit((lots * toThousandths(free)) / 1000, (gift ?? line).unit);
     const forQty = (lots * toThousandths(buy)) / 1000;
@@ -122,16 +125,26 @@ interface Earning {
   value: number;
 }
 
-/** Where two schemes by bill value cover one line, it takes the larger of its two shares. */
-function addBillDiscounts(covered: ReadonlyMap<SchemeTerms, Earning[]>): void {
+function offBill(scheme: SchemeTerms, whole: number): number {
+  if (scheme.kind !== 'bill_value') return 0;
+  const offs = slabsReached(scheme, whole).map(
+    ({ percent = 0, amount }) => amount ?? percentOf(whole, percent),
+  );
+  return Math.min(Math.max(0, ...offs), whole);
+}
+
+/**
+ * `covered` has the book's keys. Of the schemes by bill value on the same goods only the best counts, and a line that is
+ * under two keys takes the larger of its two shares.
+ */
+function addBillDiscounts(book: SchemeBook, covered: ReadonlyMap<string, Earning[]>): void {
   const largest = new Map<Earning, { share: number; name: string }>();
-  for (const [scheme, earnings] of covered) {
+  for (const [key, earnings] of covered) {
     const values = earnings.map(({ value }) => value);
     const whole = sumBy(values, (value) => value);
-    const offs = slabsReached(scheme, whole).map(
-      ({ percent = 0, amount }) => amount ?? percentOf(whole, percent),
-    );
-    const shares = spread(Math.min(Math.max(0, ...offs), whole), values);
+    const scheme = best(book.get(key) ?? [], (each) => offBill(each, whole));
+    if (!scheme) continue;
+    const shares = spread(offBill(scheme, whole), values);
     for (const [index, earning] of earnings.entries()) {
       const share = shares[index] ?? 0;
       if (share > (largest.get(earning)?.share ?? 0)) largest.set(earning, { share, name: scheme.name });
@@ -155,7 +168,7 @@ export function applySchemes(lines: readonly SchemeLine[], book: SchemeBook): Be
     bought.set(line.productId, { first, thousandths: thousandths + toThousandths(line.qty) });
   }
 
-  const covered = new Map<SchemeTerms, Earning[]>();
+  const covered = new Map<string, Earning[]>();
   const benefits = lines.map((line, index) => {
     const benefit: Benefit = { discount: 0, free: null, names: [] };
     const together = earns(line) && bought.get(line.productId);
@@ -168,14 +181,15 @@ export function applySchemes(lines: readonly SchemeLine[], book: SchemeBook): Be
     const slab = best(schemes, (scheme) => percentAt(scheme, qty));
     benefit.free = goods?.free ?? null;
     benefit.discount = slab ? percentOf(gross, percentAt(slab, qty)) : 0;
-    benefit.names = [goods?.scheme, slab].flatMap((scheme) => scheme?.name ?? []);
+    if (goods) benefit.names.push(goods.scheme.name);
+    if (slab) benefit.names.push(slab.name);
 
     const earning = { line, benefit, value: gross - benefit.discount };
-    for (const scheme of schemes)
-      if (scheme.kind === 'bill_value' && !covered.get(scheme)?.push(earning)) covered.set(scheme, [earning]);
+    for (const key of keysOf(line))
+      if (book.has(key) && !covered.get(key)?.push(earning)) covered.set(key, [earning]);
     return benefit;
   });
-  addBillDiscounts(covered);
+  addBillDiscounts(book, covered);
   return benefits;
 }
 

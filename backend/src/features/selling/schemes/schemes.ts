@@ -2,6 +2,7 @@
 import type { Day } from '@pedhi/core/rules/calendar';
 import type { SchemeTerms } from '@pedhi/core/rules/schemes';
 import { and, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { prepared } from '../../../db/prepared.ts';
 import { products } from '../../../db/schema/products.ts';
 import { schemes } from '../../../db/schema/schemes.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -18,12 +19,13 @@ export const termsColumns = {
 };
 
 /** No scheme runs while the feature is switched off, since nobody could see it. */
-async function readSchemes({ db, business }: Scope, which: SQL | undefined): Promise<SchemeTerms[]> {
-  if (!business.tradeFeatures.includes('schemes')) return [];
-  return db.select(termsColumns).from(schemes).where(which).orderBy(schemes.seq);
+const isOn = ({ business }: Scope): boolean => business.tradeFeatures.includes('schemes');
+
+async function readSchemes(scope: Scope, which: SQL | undefined): Promise<SchemeTerms[]> {
+  return isOn(scope) ? scope.db.select(termsColumns).from(schemes).where(which).orderBy(schemes.seq) : [];
 }
 
-const runsOn = (day: Day): SQL | undefined => and(lte(firstDay, day), gte(lastDay, day));
+const runsOn = (day: Day | SQL): SQL | undefined => and(lte(firstDay, day), gte(lastDay, day));
 
 export function schemesRunningOn(scope: Scope, day: Day): Promise<SchemeTerms[]> {
   return readSchemes(scope, runsOn(day));
@@ -34,15 +36,27 @@ export function schemesNotEnded(scope: Scope): Promise<SchemeTerms[]> {
   return readSchemes(scope, gte(lastDay, scope.today));
 }
 
+const findBearing = prepared<{ productIds: string[]; day: Day; inStore?: true }>()((db, given) =>
+  db
+    .select(termsColumns)
+    .from(schemes)
+    .where(
+      and(
+        runsOn(given.day),
+        sql`(${productId} is null or ${productId} in (select unnest(${given.productIds}::uuid[])))`,
+        given.inStore && eq(schemes.inStore, given.inStore),
+      ),
+    ),
+);
+
 /** Those that may bear on these products on that day. */
-export function schemesFor(
+export async function schemesFor(
   scope: Scope,
   productIds: string[],
   day: Day,
   { inStore = false } = {},
 ): Promise<SchemeTerms[]> {
-  const bears = sql`(${productId} is null or ${productId} = any(${sql.param(productIds)}))`;
-  return readSchemes(scope, and(runsOn(day), bears, inStore ? eq(schemes.inStore, true) : undefined));
+  return isOn(scope) ? findBearing(scope.db, { productIds, day, inStore: inStore || undefined }) : [];
 }
 
 export function giftsOf(terms: readonly SchemeTerms[]): { productId: string }[] {
