@@ -3,6 +3,7 @@ import { MAX_AT_ONCE } from '@pedhi/core/api/bulk';
 import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { Download } from '@pedhi/core/api/fields';
 import { MAX_LINES_AT_ONCE, type printRunApi, refusePrinting } from '@pedhi/core/api/office/printing';
+import { refuse } from '@pedhi/core/api/refusals';
 import { and, eq, inArray, ne, notInArray, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { deliveries } from '../../../db/schema/deliveries.ts';
@@ -34,6 +35,10 @@ async function printRun(scope: MemberScope, { name, ids, lineParent, printable }
   return joinDocuments(`${name} ${scope.today}`, bodies);
 }
 
+async function requireOrders({ db }: MemberScope, ids: string[]): Promise<void> {
+  if ((await db.$count(orders, inArray(orders.id, ids))) < ids.length) throw refuse.not_found();
+}
+
 /** By day, then van by van, then stop by stop. Null, and so last, for an invoice with no delivery. */
 const placeOnVan = sql`(select row(scheduled_for, assigned_to, deliveries.seq) from ${deliveries}
   join ${orders} on orders.id = deliveries.order_id
@@ -48,6 +53,7 @@ export async function invoiceRun(
     loadedOn = assignedTo && scope.today,
   }: CheckedInputOf<typeof printRunApi.printInvoices>,
 ): Promise<Download> {
+  if (orderIds) await requireOrders(scope, orderIds);
   const billing = (which: SQL): SQL =>
     sql`invoices.id = any(array(select invoice_id from ${orders} where ${which}))`;
   const chosen = await scope.db
@@ -76,6 +82,7 @@ export async function invoiceRun(
 
 /** In the order that they are asked for. */
 export async function packingSlipRun(scope: MemberScope, orderIds: string[]): Promise<Download> {
+  await requireOrders(scope, orderIds);
   const live = await scope.db
     .select({ id: orders.id })
     .from(orders)
