@@ -7,7 +7,7 @@ const MANUAL_HEIGHT = 1040;
 export async function saveForManual(screenshot: Buffer, file: string): Promise<void> {
   await sharp(screenshot)
     .resize({ height: MANUAL_HEIGHT })
-    .webp({ quality: 78, smartSubsample: true })
+    .webp({ quality: 70, smartSubsample: true })
     .toFile(file);
 }
 

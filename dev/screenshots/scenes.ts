@@ -87,7 +87,7 @@ export async function scenesOf(owner: Person, seller: Person): Promise<Scene[]> 
     ]),
     ...by(TEAM.accountant.email, [
       { name: 'invoices', path: `/invoice/new?orderId=${order.id}` },
-      { name: 'payments', path: `/payment/new?customerId=${invoice.customerId}&invoiceId=${invoice.id}` },
+      { name: 'payments', path: `/payment/new?customerId=${nth(route.customerIds, 3)}` },
       { name: 'buying', path: `/purchase-bill/${bill.id}` },
       {
         name: 'cash-and-bank',

@@ -33,6 +33,8 @@ export async function openWindow(
     viewport,
     deviceScaleFactor: SHARPNESS,
     timezoneId: 'Asia/Kolkata',
+    permissions: ['geolocation'],
+    geolocation: { latitude: 12.9422, longitude: 77.5738 },
   });
   // An open dialog takes all taps.
   const front = (): Locator => page.locator('[role=dialog], body:not(:has([aria-modal=true]))').last();

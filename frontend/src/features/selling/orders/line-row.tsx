@@ -115,11 +115,13 @@ export const LineRow = memo(function LineRow({
       )}
     </>
   );
-  const wordsStyle = largeText || (open && packSize) ? styles.wholeLine : styles.beside;
+  const stacked = largeText || (open && !!packSize);
+  const wordsStyle = stacked ? styles.wholeLine : styles.beside;
   return (
     <View
       style={[
         styles.row,
+        stacked && styles.stacked,
         sharedStyle({ backgroundColor: card, borderColor: wanted ? tones.accent.ink : cardEdge }),
       ]}
     >
@@ -160,5 +162,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   beside: { flex: 1, paddingLeft: space.xs },
-  wholeLine: { width: '100%', paddingLeft: space.xs },
+  stacked: { padding: space.sm },
+  wholeLine: { width: '100%' },
 });
