@@ -58,7 +58,7 @@ export async function scenesOf(owner: Person, seller: Person): Promise<Scene[]> 
     scenes.map((scene) => ({ ...scene, email }));
   return [
     ...by(undefined, [
-      { name: 'account', path: '/sign-in', prepare: (visitor) => visitor.fill('Email', OWNER.email) },
+      { name: 'account', path: '/sign-in', prepare: (visitor) => visitor.fill('Email', 'meera@example.com') },
       { name: 'storefront', path: `/store/${STORE_SLUG}` },
     ]),
     ...by(OWNER.email, [

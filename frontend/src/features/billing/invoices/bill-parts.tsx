@@ -1,4 +1,5 @@
 // The parts that an invoice, its preview and a credit note all show.
+import { fullAddress } from '@pedhi/core/rules/address';
 import type { Bill, DocumentLine } from '@pedhi/core/api/billing/invoices';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { Totals } from '@pedhi/core/rules/pricing';
@@ -30,13 +31,13 @@ export function NumberAndDay({ bill }: { bill: { number: string; issuedOn: strin
 export function BuyerSection({ bill }: { bill: Pick<Bill, 'buyer' | 'customerId'> }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const format = useFormat();
-  const { name, address, stateCode, gstin } = bill.buyer;
+  const { name, stateCode, gstin } = bill.buyer;
   return (
     <Section title={t('common:customer')}>
       <ListRow
         avatar
         title={name}
-        subtitle={[address, format.state(stateCode)].filter(Boolean).join(', ')}
+        subtitle={[fullAddress(bill.buyer), format.state(stateCode)].filter(Boolean).join(', ')}
         badges={
           gstin && (
             <Text type="caption" ink="secondary">
