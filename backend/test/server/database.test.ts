@@ -61,10 +61,14 @@ describe("every table of a business's data", () => {
     ).toEqual([]);
   });
 
-  test("has the business in each unique key but a store's public address", async () => {
+  test("has the business in each unique key but a store's address and a customer's link", async () => {
     const shared = await server.sql(`select tablename from pg_indexes
       where schemaname = 'public' and indexdef like 'CREATE UNIQUE%' and indexdef !~ '\\(.*business_id' order by 1`);
-    expect(shared.map(({ tablename }) => tablename)).toEqual(['businesses', 'store_addresses']);
+    expect(shared.map(({ tablename }) => tablename)).toEqual([
+      'businesses',
+      'customer_links',
+      'store_addresses',
+    ]);
   });
 
   test('shows a query with no filter only its own rows, and none when no business is named', async () => {

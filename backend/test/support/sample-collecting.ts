@@ -39,7 +39,7 @@ export function ofCollecting({ debtor, chequeInHand, bouncedCheque, depositSlip,
   const theDebtor = { id: debtor.id };
   const parts = [{ routeId: made.route.id }, { salespersonId: made.people.salesperson.user.id }];
   return {
-    listLedger: [{ ...page, view: 'advance' }, ...parts],
+    listLedger: [{ ...page, view: 'advance' }, ...parts.map((part) => ({ ...page, ...part }))],
     getLedgerByRoute: {},
     printCollectionSheet: parts,
     getUnpaidBills: { id: made.customer.id },

@@ -38,7 +38,6 @@ export function ofVans(made, role, queued) {
       lines: [{ productId, qty: 2, unitPrice: 95_00, priceIncludesTax: false }],
       schemes: [{ productId, discount: 5_00, free: { productId, qty: 1, forQty: 2 } }],
       parts: [
-        { amount: 50_00, method: 'cash' },
         {
           amount: 150_00,
           method: 'bank',
@@ -47,6 +46,7 @@ export function ofVans(made, role, queued) {
           chequeBank: 'Canara Bank',
           chequeDate: queued.at.slice(0, 10),
         },
+        { amount: 50_00, method: 'cash' },
       ],
       swaps: [{ containerId, fulls: 3, empties: 2 }],
     },

@@ -42,7 +42,8 @@ function listChange<Item, Row>(record: z.ZodType<Item, Row>): z.ZodType<ListChan
   return z.array(z.object({ digest: z.string(), record: record.optional() })).nullable();
 }
 
-const digests = z.array(field.anyText(16)).max(10_000).default([]);
+const digests = (most: number): z.ZodDefault<z.ZodArray<ReturnType<typeof field.anyText>>> =>
+  z.array(field.anyText(16)).max(most).default([]);
 const cursor = field.anyText(10_000).nullish();
 
 export const syncApi = endpoints({
@@ -55,13 +56,13 @@ export const syncApi = endpoints({
     apps: GOODS_APPS,
     input: z.object({
       cursor,
-      routes: digests,
-      visits: digests,
-      deliveries: digests,
-      schemes: digests,
-      priceLists: digests,
-      vans: digests,
-      vanSales: digests,
+      routes: digests(10_000),
+      visits: digests(10_000),
+      deliveries: digests(10_000),
+      schemes: digests(5000),
+      priceLists: digests(1000),
+      vans: digests(10),
+      vanSales: digests(3000),
     }),
     output: z.object({
       cursor: z.string(),

@@ -27,7 +27,7 @@ export const reports = {
   'stock-value': { en: 'Stock value', hi: 'स्टॉक की कीमत' },
   'stock-value.hint': { en: 'On any day, at average cost', hi: 'किसी भी दिन की, औसत लागत पर' },
   'gstr3b.hint': { en: 'The tax to pay, as JSON or PDF', hi: 'भरने का टैक्स, JSON या PDF में' },
-  tally: { en: 'Tally', hi: 'Tally' },
+  tally: { en: 'Tally', hi: 'टैली' },
   'tally.hint': { en: 'Files for your accountant to import', hi: 'आपके अकाउंटेंट के इम्पोर्ट के लिए फ़ाइलें' },
   gstr2b: { en: 'GSTR-2B', hi: 'GSTR-2B' },
   'gstr2b.hint': { en: 'Match your bills with the portal', hi: 'अपने बिल पोर्टल से मिलाएँ' },
