@@ -11,7 +11,7 @@ import { invoices } from '../db/schema/invoices.ts';
 import type { Scope } from '../db/scope.ts';
 import { invoiceSettingsOf } from '../features/billing/invoices/settings.ts';
 import { statementOf } from '../features/billing/ledger/statement.ts';
-import { unpaidBillColumns } from '../features/billing/payments/bills.ts';
+import { chequesThatCanClear, unpaidBillColumns } from '../features/billing/payments/bills.ts';
 import { deliveredUnbilledValue } from '../features/catalogue/balances/unbilled.ts';
 import { invoiceDocument } from '../features/office/documents/invoice-document.tsx';
 import { DOCUMENT_POLICY } from '../features/office/documents/styles.ts';
@@ -36,7 +36,11 @@ const keepPrivate: RequestHandler = (_request, response, next) => {
 
 async function accountOf(scope: Scope, customerId: string, to: Day = scope.today): Promise<Account> {
   const dues = await scope.db
-    .select({ ...unpaidBillColumns, deliveredUnbilled: deliveredUnbilledValue })
+    .select({
+      ...unpaidBillColumns,
+      chequesPending: chequesThatCanClear(scope.today),
+      deliveredUnbilled: deliveredUnbilledValue,
+    })
     .from(customers)
     .where(eq(customers.id, customerId));
   return {

@@ -168,6 +168,25 @@ test('cheques go on one slip, wait for their date, and clear once', async () => 
   expect(await listed('to_deposit')).toEqual([later.id]);
 });
 
+test('a cheque that is out of date goes on no slip, and its money is asked for again', async () => {
+  const books = await openBooks(server, {}, { openingDues: 1000_00 });
+  const { owner, customerId } = books;
+  const stale = await books.pay(100_00, { ...CHEQUE, chequeDate: ago(95) });
+  const good = await books.pay(200_00, { ...CHEQUE, chequeDate: ago(85) });
+  const listed = async (view) =>
+    (await owner.call(chequeApi.listCheques, { view })).items.map(({ id }) => id);
+  expect([await listed(), await listed('to_deposit')]).toEqual([[stale.id, good.id], [good.id]]);
+  expect(await owner.attempt(chequeApi.createDepositSlip, { ids: [stale.id, good.id] })).toMatchObject(
+    refused(409, 'cheque_out_of_date'),
+  );
+  expect((await owner.call(reminderApi.listOverdue, { reminded: false })).items).toMatchObject([
+    { overdue: 800_00 },
+  ]);
+  await owner.call(reminderApi.shareReminder, { id: customerId });
+  const { url } = await owner.call(reminderApi.makeCustomerLink, { id: customerId });
+  expect(await (await fetch(url)).text()).toMatch(/Cheques not yet cleared[^₹]*₹200/);
+});
+
 test('a cheque that is entered twice is credited and banked once', async () => {
   const books = await openBooks(server, {}, { openingDues: 1000_00 });
   const { owner, customerId } = books;

@@ -1,5 +1,5 @@
 // Where a cheque stands between the shop and the bank.
-import { addMonths, type Day, type Moment, monthOf } from './calendar.ts';
+import { addMonths, type Day, dayOf, type Moment, monthOf } from './calendar.ts';
 import type { PaymentStatus } from './payment-states.ts';
 
 export type ChequeStage = 'post_dated' | 'to_deposit' | 'deposited' | 'cleared' | 'bounced' | 'void';
@@ -23,4 +23,9 @@ export function chequeStage(cheque: ChequeState, today: Day): ChequeStage {
 /** Banks honour a cheque for three months from its date. */
 export function isStale(chequeDate: Day, today: Day): boolean {
   return today >= addMonths(monthOf(chequeDate), 3) + chequeDate.slice(-3);
+}
+
+/** One that is already at the bank went in time. One with no date goes by the day that it was taken. */
+export function isStaleInHand(cheque: ChequeState & { at: Moment }, today: Day): boolean {
+  return chequeStage(cheque, today) === 'to_deposit' && isStale(cheque.chequeDate ?? dayOf(cheque.at), today);
 }

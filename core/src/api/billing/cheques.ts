@@ -102,6 +102,11 @@ export const refuseCheque = refusals({
     en: `The cheque of ${name} is no longer in hand: it has been deposited, cleared or returned.`,
     hi: `${name} का चेक अब हाथ में नहीं है: वह जमा, पास या वापस हो चुका है।`,
   }),
+  cheque_out_of_date: ({ name }: { name: string }) => ({
+    status: 409,
+    en: `The cheque of ${name} is over three months old, so the bank will not take it. Ask for a new one.`,
+    hi: `${name} का चेक तीन महीने से पुराना है, इसलिए बैंक इसे नहीं लेगा। नया चेक माँगें।`,
+  }),
   slip_closed: () => ({
     status: 409,
     en: 'This slip is cancelled already, or the bank has cleared or returned a cheque on it.',

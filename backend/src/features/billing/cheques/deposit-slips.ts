@@ -2,6 +2,7 @@
 import { type chequeApi, refuseCheque } from '@pedhi/core/api/billing/cheques';
 import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import { totalOf } from '@pedhi/core/rules/allocation';
+import { isStaleInHand } from '@pedhi/core/rules/cheques';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
@@ -10,7 +11,7 @@ import { depositSlips, payments } from '../../../db/schema/payments.ts';
 import type { MemberScope, Scope } from '../../../db/scope.ts';
 import { nextNumber } from '../../team/businesses/counters.ts';
 import { requireBankable } from '../payments/outcomes.ts';
-import { lockCheques, requireInHand } from './register.ts';
+import { lockCheques, nameOf, requireInHand } from './register.ts';
 
 type SlipRow = typeof depositSlips.$inferSelect;
 
@@ -35,6 +36,7 @@ export async function createDepositSlip(
   for (const cheque of cheques) {
     requireInHand(cheque);
     requireBankable(scope, cheque);
+    if (isStaleInHand(cheque, today)) throw refuseCheque.cheque_out_of_date({ name: nameOf(cheque) });
   }
   const sequence = await nextNumber(scope, 'deposit slip');
   const slip = found(

@@ -16,7 +16,7 @@ import { isAmong } from '../../../db/rows.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { lockCustomers } from '../../catalogue/balances/balances.ts';
-import { isPendingCheque } from '../payments/bills.ts';
+import { bankableOn, isInDate, isPendingCheque } from '../payments/bills.ts';
 import { payerOf, requireBankable, settlePayment } from '../payments/outcomes.ts';
 import type { PaymentRow } from '../payments/payments.ts';
 import { listColumns } from '../payments/reads.ts';
@@ -24,10 +24,10 @@ import { refuseRepeatedCheque } from '../payments/repeated-cheques.ts';
 
 export type ChequeRow = PaymentRow & { customerName: string | null };
 
-const bankableOn = sql`coalesce(payments.cheque_date, (payments.at at time zone 'Asia/Kolkata')::date)`;
 const inHand = sql`${isPendingCheque} and payments.deposit_slip_id is null`;
 
-export const isToDeposit = (today: Day | SQL): SQL => sql`${inHand} and ${bankableOn} <= ${today}`;
+export const isToDeposit = (today: Day | SQL): SQL =>
+  sql`${inHand} and ${bankableOn} <= ${today} and ${isInDate(today)}`;
 
 const byDate: Sort = {
   direction: 'asc',

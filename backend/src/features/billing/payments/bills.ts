@@ -2,6 +2,7 @@
 import type { UnpaidBills } from '@pedhi/core/api/billing/ledger';
 import { MAX_BILLS_CHOSEN, refusePayment } from '@pedhi/core/api/billing/payments';
 import { refuse } from '@pedhi/core/api/refusals';
+import type { Day } from '@pedhi/core/rules/calendar';
 import { BILL_KINDS, chosenFirst, type UnpaidBill } from '@pedhi/core/rules/unpaid-bills';
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
@@ -15,6 +16,11 @@ import { dueOnInvoice, invoiceIsUnpaid } from '../invoices/settlement.ts';
 import type { Due } from './dues.ts';
 
 export const isPendingCheque = sql`payments.cheque and payments.status = 'pending'`;
+
+export const bankableOn = sql`coalesce(payments.cheque_date, (payments.at at time zone 'Asia/Kolkata')::date)`;
+
+/** The opposite of the rule `isStale`. */
+export const isInDate = (today: Day | SQL): SQL => sql`${bankableOn} > ${today}::date - interval '3 months'`;
 
 /**
  * The opening bills with what is unpaid of each. Money that chose no bill has met the undated part and then the oldest,
@@ -59,9 +65,16 @@ function billsColumn(most: number | null): SQL<UnpaidBill[]> {
     where amount > 0 order by array_position(${sql.param(BILL_KINDS)}::text[], kind), place, number limit ${most}))`;
 }
 
-/** A column for a select from `customers`. */
-export const chequesPending: SQL<number> = sql`(select coalesce(sum(amount), 0)::bigint from ${payments}
-  where payments.customer_id = customers.id and ${isPendingCheque})`;
+const theirCheques = (
+  which: SQL,
+): SQL<number> => sql`(select coalesce(sum(amount), 0)::bigint from ${payments}
+  where payments.customer_id = customers.id and ${which})`;
+
+const chequesPending = theirCheques(isPendingCheque);
+
+/** A column for a select from `customers`: their pending cheques, less those that went out of date in hand. */
+export const chequesThatCanClear = (today: Day | SQL): SQL<number> =>
+  theirCheques(sql`${isPendingCheque} and (payments.deposit_slip_id is not null or ${isInDate(today)})`);
 
 /** Columns for a select from `customers`. */
 export const unpaidBillColumns = { bills: billsColumn(MAX_BILLS_CHOSEN), chequesPending };

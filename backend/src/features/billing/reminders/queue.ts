@@ -19,10 +19,11 @@ import type { Scope } from '../../../db/scope.ts';
 import { hasEveryWord } from '../../../db/word-search.ts';
 import { memberMatches, memberName } from '../../team/members/members.ts';
 import { firstDueOn, overdueOn } from '../ledger/overdue.ts';
-import { chequesPending } from '../payments/bills.ts';
+import { chequesThatCanClear } from '../payments/bills.ts';
 
-/** No one is chased for money that they have already given a cheque for. */
-const toChase = (today: Day | SQL): SQL<number> => sql`greatest(0, ${overdueOn(today)} - ${chequesPending})`;
+/** No one is chased for money that they have already given a good cheque for. */
+const toChase = (today: Day | SQL): SQL<number> =>
+  sql`greatest(0, ${overdueOn(today)} - ${chequesThatCanClear(today)})`;
 
 const theirReminders = sql`from ${reminders} where reminders.customer_id = customers.id`;
 

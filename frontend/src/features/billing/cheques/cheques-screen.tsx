@@ -3,7 +3,7 @@ import { CHEQUE_VIEWS, chequeApi, type ChequeView } from '@pedhi/core/api/billin
 import type { ListedPayment } from '@pedhi/core/api/billing/payments';
 import { MAX_AT_ONCE } from '@pedhi/core/api/bulk';
 import { dayOf } from '@pedhi/core/rules/calendar';
-import { type ChequeStage, chequeStage, isStale } from '@pedhi/core/rules/cheques';
+import { type ChequeStage, chequeStage, isStaleInHand } from '@pedhi/core/rules/cheques';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -44,10 +44,11 @@ function ChequeRow({
       subtitle={[cheque.reference, cheque.chequeBank, format.day(date, 'short')].filter(Boolean).join(' · ')}
       amount={formatRupees(cheque.amount)}
       badges={
-        <>
+        isStaleInHand(cheque, today()) ? (
+          <Badge label={t('stale')} tone="danger" />
+        ) : (
           <Badge label={t(`stage.${stage}`)} tone={TONES[stage]} />
-          {stage === 'to_deposit' && isStale(date, today()) && <Badge label={t('stale')} tone="danger" />}
-        </>
+        )
       }
     />
   );

@@ -3,7 +3,7 @@ import { chequeApi } from '@pedhi/core/api/billing/cheques';
 import type { ListedPayment } from '@pedhi/core/api/billing/payments';
 import { type BulkResult, MAX_AT_ONCE } from '@pedhi/core/api/bulk';
 import { totalOf } from '@pedhi/core/rules/allocation';
-import { type ChequeStage, chequeStage } from '@pedhi/core/rules/cheques';
+import { type ChequeStage, chequeStage, isStaleInHand } from '@pedhi/core/rules/cheques';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -27,6 +27,9 @@ function inStage(cheques: ListedPayment[], ...stages: ChequeStage[]): ListedPaym
   const day = today();
   return cheques.filter((cheque) => stages.includes(chequeStage(cheque, day))).slice(0, MAX_AT_ONCE);
 }
+
+const inDate = (cheques: ListedPayment[]): ListedPayment[] =>
+  cheques.filter((cheque) => !isStaleInHand(cheque, today()));
 
 function DepositDialog({
   cheques,
@@ -60,7 +63,7 @@ function StageTiles({ cheques }: { cheques: ListedPayment[] }): ReactElement {
   return (
     <Tiles>
       {(['to_deposit', 'deposited'] as const).map((stage) => {
-        const these = inStage(cheques, stage);
+        const these = inStage(inDate(cheques), stage);
         return (
           these.length > 0 && (
             <Tile
@@ -94,7 +97,7 @@ export function useChequeWork(listed: ListedPayment[]): ChequeWork {
   const [refused, setRefused] = useState<BulkResult['refused']>([]);
   const ready = inStage(listed, 'to_deposit', 'deposited');
   const chosen = ticking ? ready.filter(({ id }) => choice.ids.includes(id)) : ready;
-  const toDeposit = inStage(chosen, 'to_deposit');
+  const toDeposit = inStage(inDate(chosen), 'to_deposit');
   // A cheque that went to the bank with no slip is cleared only by ticking it.
   const toClear = ticking ? chosen : inStage(chosen, 'deposited');
 
