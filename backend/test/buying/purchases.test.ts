@@ -315,6 +315,21 @@ test("tomorrow's standing orders are suggested in cases, less what is on order, 
   expect(empties.items).toMatchObject([{ held: 1 }]);
 });
 
+test('a purchase order is on its way again once no standing receipt or bill has brought its goods', async () => {
+  const { owner, supplierId, productId, buy } = await open();
+  const goods = { supplierId, lines: [{ productId, qty: 12 }] };
+  const order = await owner.call(api.createPurchaseOrder, goods);
+  const receive = () => owner.call(api.createGoodsReceipt, goods);
+  async function arrivalAfter(endpoint, { id }) {
+    await owner.call(endpoint, { id, reason: 'Entered by mistake' });
+    return (await owner.call(api.getPurchaseOrder, order)).arrivedAt;
+  }
+  expect(await arrivalAfter(api.cancelGoodsReceipt, await receive())).toBeNull();
+  const [mistaken, billed] = [await receive(), await buy({ qty: 12 }, { receiptIds: [] })];
+  expect(await arrivalAfter(api.cancelGoodsReceipt, mistaken)).toEqual(expect.any(String));
+  expect(await arrivalAfter(api.cancelPurchaseBill, billed)).toBeNull();
+});
+
 describe("a bill's spreadsheet", () => {
   const read = (owner, text) => owner.call(api.readPurchaseLines, { file: Buffer.from(text) });
 

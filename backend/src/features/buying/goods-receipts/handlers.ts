@@ -19,7 +19,7 @@ import { implement } from '../../../http/route.ts';
 import type { StockBook } from '../../catalogue/stock/book.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { nextNumber } from '../../team/businesses/counters.ts';
-import { markArrived } from '../purchase-orders/purchase-orders.ts';
+import { markArrived, undoArrival } from '../purchase-orders/purchase-orders.ts';
 import { bySupplierOr, supplierName } from '../suppliers/document-lists.ts';
 import { lockSupplier, lockSupplierOf, madeNow, requireInUse } from '../suppliers/suppliers.ts';
 import { lockGoods, restock } from './stocking.ts';
@@ -132,6 +132,7 @@ export const goodsReceiptHandlers = implement(goodsReceiptApi, {
       .update(goodsReceipts)
       .set({ cancelledAt: scope.now, cancelReason: reason })
       .where(eq(goodsReceipts.id, id));
+    await undoArrival(scope, receipt);
     await audit(scope, {
       action: 'goods_receipt_cancelled',
       recordId: id,

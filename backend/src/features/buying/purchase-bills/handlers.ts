@@ -7,6 +7,7 @@ import { purchaseBills } from '../../../db/schema/purchase-bills.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
+import { undoArrival } from '../purchase-orders/purchase-orders.ts';
 import { lockGoods, restock } from '../goods-receipts/stocking.ts';
 import { settleSupplier } from '../suppliers/dues.ts';
 import {
@@ -73,6 +74,7 @@ export const purchaseBillHandlers = implement(purchaseBillApi, {
       .update(purchaseBills)
       .set({ cancelledAt: scope.now, cancelReason: reason })
       .where(eq(purchaseBills.id, id));
+    await undoArrival(scope, bill);
     await settleSupplier(scope, supplier);
     await audit(scope, { action: 'purchase_bill_cancelled', ...about(bill), before: bill.total, reason });
     return readBill(scope, id);

@@ -1,10 +1,11 @@
 // Reads purchase orders, and marks their arrival.
 import type { PurchaseOrder } from '@pedhi/core/api/buying/purchase-orders';
-import type { Day } from '@pedhi/core/rules/calendar';
-import { and, eq, getTableColumns, isNull, lte } from 'drizzle-orm';
+import type { Day, Moment } from '@pedhi/core/rules/calendar';
+import { and, eq, getTableColumns, gte, inArray, isNull, lte, type SQL } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
-import { purchaseOrders } from '../../../db/schema/goods-receipts.ts';
+import { goodsReceiptLines, goodsReceipts, purchaseOrders } from '../../../db/schema/goods-receipts.ts';
+import { purchaseBillLines, purchaseBills } from '../../../db/schema/purchase-bills.ts';
 import { suppliers } from '../../../db/schema/suppliers.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { bySupplierOr, supplierName } from '../suppliers/document-lists.ts';
@@ -55,4 +56,59 @@ export async function markArrived(
     .orderBy(purchaseOrders.seq);
   const order = open.find(({ lines }) => lines.some(({ productId }) => came.has(productId)));
   if (order) await db.update(purchaseOrders).set({ arrivedAt: now }).where(eq(purchaseOrders.id, order.id));
+}
+
+interface Delivery {
+  supplierId: string;
+  createdAt: Moment;
+}
+
+/** When the supplier's next standing receipt or bill with any of these goods was entered. */
+async function nextDeliveryAt({ db }: Scope, after: Delivery, productIds: string[]): Promise<Moment | null> {
+  const isLater = (table: typeof goodsReceipts | typeof purchaseBills): SQL | undefined =>
+    and(
+      eq(table.supplierId, after.supplierId),
+      gte(table.createdAt, after.createdAt),
+      isNull(table.cancelledAt),
+    );
+  const later = await Promise.all([
+    db
+      .select({ at: goodsReceipts.createdAt })
+      .from(goodsReceipts)
+      .innerJoin(goodsReceiptLines, eq(goodsReceiptLines.receiptId, goodsReceipts.id))
+      .where(and(isLater(goodsReceipts), inArray(goodsReceiptLines.productId, productIds))),
+    db
+      .select({ at: purchaseBills.createdAt })
+      .from(purchaseBills)
+      .innerJoin(purchaseBillLines, eq(purchaseBillLines.billId, purchaseBills.id))
+      .where(and(isLater(purchaseBills), inArray(purchaseBillLines.productId, productIds))),
+  ]);
+  return (
+    later
+      .flat()
+      .map(({ at }) => at)
+      .sort()[0] ?? null
+  );
+}
+
+/** Reopens the order that a cancelled delivery closed, known by their common moment, unless its goods have come since. */
+export async function undoArrival(scope: Scope, cancelled: Delivery): Promise<void> {
+  const { db } = scope;
+  const closed = await db
+    .select()
+    .from(purchaseOrders)
+    .where(
+      and(
+        eq(purchaseOrders.supplierId, cancelled.supplierId),
+        eq(purchaseOrders.arrivedAt, cancelled.createdAt),
+      ),
+    );
+  for (const { id, lines } of closed) {
+    const arrivedAt = await nextDeliveryAt(
+      scope,
+      cancelled,
+      lines.map(({ productId }) => productId),
+    );
+    await db.update(purchaseOrders).set({ arrivedAt }).where(eq(purchaseOrders.id, id));
+  }
 }
