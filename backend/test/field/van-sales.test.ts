@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { cashApi } from '@pedhi/core/api/billing/cash';
 import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
@@ -162,6 +163,39 @@ describe('van sales', () => {
     await firm.owner.call(productApi.updateProduct, { id: firm.productId, price: 50_00, mrp: 60_00 });
     expect(await firm.sell(2)).toMatchObject({ total: 236_00, invoiceNumber: null });
     expect(await firm.balance()).toBe(-236_00);
+    expect(await firm.levels()).toContain('Tempo saleable 6');
+  });
+
+  test("a sale is not billed above the MRP of the van's batch, though its product's is higher", async () => {
+    const firm = await openVan();
+    const { id: productId } = await firm.addProduct({ openingStock: 0, mrp: 125_00 });
+    const batch = { number: 'OLD', mrp: 110_00, price: 90_00, expiresOn: addDays(today(), 40) };
+    await firm.owner.call(stockApi.receiveGoods, { lines: [{ productId, qty: 5, batch }] });
+    await firm.load(0, { lines: [{ productId, qty: 5 }] });
+    const sellAt = (unitPrice) => firm.sell(1, { collected: 0, lines: [{ productId, qty: 1, unitPrice }] });
+    const above = await sellAt(100_00);
+    expect(above.invoiceNumber).toBeNull();
+    expect(await codeOf(firm.owner.call(invoiceApi.createInvoice, { orderId: above.id }))).toBe('above_mrp');
+    expect((await sellAt(90_00)).invoiceNumber).toEqual(expect.any(String));
+
+    const newer = { number: 'NEW', expiresOn: addDays(today(), 80) };
+    await firm.owner.call(stockApi.receiveGoods, { lines: [{ productId, qty: 5, batch: newer }] });
+    await firm.load(0, { lines: [{ productId, qty: 5 }] });
+    expect((await sellAt(100_00)).invoiceNumber).toEqual(expect.any(String));
+  });
+
+  test('a sale that is sent again takes its goods and its money once', async () => {
+    const firm = await openVan();
+    const { seller, customerId, productId } = firm;
+    const { tripId } = await firm.load(8);
+    const lines = [{ productId, qty: 2, unitPrice: 100_00 }];
+    const sale = { id: randomUUID(), tripId, customerId, noteNumber: 'N-1', collected: 100_00, lines };
+    const send = (key) => seller.attempt(vanApi.sellFromVan, sale, { 'idempotency-key': key });
+    const first = await send('sale');
+    expect(first.body).toMatchObject({ id: sale.id, total: 236_00 });
+    expect(await send('sale')).toEqual(first);
+    expect((await send('another key')).status).toBe(409);
+    expect([await firm.balance(), (await firm.trip()).cash.expected]).toEqual([136_00, 100_00]);
     expect(await firm.levels()).toContain('Tempo saleable 6');
   });
 

@@ -1,12 +1,13 @@
 // Takes a van's sale out of stock. The goods have been handed over, so this is never refused, whatever the books say.
 import { type Day, dayOf } from '@pedhi/core/rules/calendar';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
-import { draw, type LotQty } from '@pedhi/core/rules/stock-lots';
+import { draw, type LotQty, unitPriceWithTax } from '@pedhi/core/rules/stock-lots';
 import { eq } from 'drizzle-orm';
 import { vanLoads } from '../../../db/schema/van-sales.ts';
 import { isExpired, move, saveStock, type StockBook } from '../../catalogue/stock/book.ts';
 import { ofOrder } from '../../catalogue/stock/holds.ts';
-import { freeLots } from '../../catalogue/stock/picking.ts';
+import { freeLots, mrpOf } from '../../catalogue/stock/picking.ts';
+import type { PlacedOrder } from '../../selling/orders/place-order.ts';
 import { soldOnTrip } from './tally.ts';
 import type { TripRow } from './trips.ts';
 
@@ -37,11 +38,7 @@ function goodsOn(book: StockBook, day: Day, placeId: string, productId: string):
  * Goods come from the van. Once it is settled they first undo the loss that its count booked, and then come from where
  * it was unloaded. What the books still lack is booked as found. Call it before the sale is saved with its trip.
  */
-export async function sendFromVan(
-  book: StockBook,
-  trip: TripRow,
-  order: { id: string; createdAt: string; lines: readonly { productId: string; qty: number }[] },
-): Promise<void> {
+export async function sendFromVan(book: StockBook, trip: TripRow, order: PlacedOrder): Promise<void> {
   const day = dayOf(order.createdAt);
   const losses = await unexplainedLosses(book, trip);
   const loads = await book.scope.db.select().from(vanLoads).where(eq(vanLoads.tripId, trip.id));
@@ -57,7 +54,14 @@ export async function sendFromVan(
 
   for (const [productId, qty] of quantityByProduct(order.lines)) {
     const lost = Math.min(qty, Math.max(losses.get(productId) ?? 0, 0));
-    const there = goodsOn(book, day, trip.leftAtPlaceId ?? trip.vanId, productId);
+    const soldAt = Math.max(
+      ...order.lines.filter((line) => line.productId === productId).map(unitPriceWithTax),
+    );
+    // Goods with an MRP below the price go last, since they cannot be invoiced at it.
+    const unfitness = (lot: LotQty): number => Number(soldAt > (mrpOf(book, lot) ?? Infinity));
+    const there = goodsOn(book, day, trip.leftAtPlaceId ?? trip.vanId, productId).sort(
+      (a, b) => unfitness(a) - unfitness(b),
+    );
     const { drawn, missing } = draw(there, addQuantities(qty, -lost));
     for (const lot of drawn) {
       const saleable = { ...lot, condition: 'saleable' } as const;
