@@ -1,5 +1,7 @@
+import { chequeApi } from '@pedhi/core/api/billing/cheques';
 import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { expenseApi } from '@pedhi/core/api/buying/expenses';
 import { goodsReceiptApi } from '@pedhi/core/api/buying/goods-receipts';
 import { purchaseBillApi } from '@pedhi/core/api/buying/purchase-bills';
@@ -8,7 +10,9 @@ import { supplierApi } from '@pedhi/core/api/buying/suppliers';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { profitApi } from '@pedhi/core/api/office/profit';
+import { reportApi } from '@pedhi/core/api/office/reports';
 import { orderApi } from '@pedhi/core/api/selling/orders';
+import { schemeApi } from '@pedhi/core/api/selling/schemes';
 import { returnApi } from '@pedhi/core/api/store/returns';
 import { describe, expect, test } from 'vitest';
 import { today } from '../../../test/support/deliveries.ts';
@@ -75,6 +79,49 @@ test('stock with no cost is named until it is given one, which reaches only the 
   expect(await lacking()).toEqual([]);
   expect(await lacking({ given: true })).toMatchObject([{ cost: 50_00 }, { cost: 80_00 }]);
   expect((await worth()).total).toBe(90 * 50_00 + 10 * 80_00);
+});
+
+test('a bounce charge adds to the profit of its day, and waiving it lowers the profit of that day', async () => {
+  const { owner, customer, profit } = await openTrade();
+  const { id } = await owner.call(paymentApi.createPayment, {
+    customerId: customer.id,
+    amount: 500_00,
+    method: 'bank',
+    cheque: true,
+  });
+  goTo(2);
+  await owner.call(chequeApi.bounceCheque, { id, reason: 'No funds', charge: 30_00 });
+  goTo(4);
+  await owner.call(chequeApi.waiveBounceCharge, { id });
+  expect([await profit(1, 3), await profit(4, 4), await profit()]).toMatchObject([
+    { sales: 0, profit: 30_00, parts: { bounceCharges: 30_00 } },
+    { profit: -30_00 },
+    { profit: 0 },
+  ]);
+});
+
+test("a scheme's free goods cost once, and add quantity but no value to GSTR-1", async () => {
+  const { owner, soap, sell, give, profit, worth } = await openTrade();
+  await give(soap, 60_00);
+  await owner.call(schemeApi.createScheme, {
+    name: 'Offer',
+    from: june(1),
+    to: june(30),
+    productId: soap.id,
+    buy: 10,
+    free: 1,
+  });
+  await sell(20);
+  expect(await profit()).toMatchObject({
+    sales: 2000_00,
+    costOfGoods: 22 * 60_00,
+    expenses: 0,
+    profit: 680_00,
+  });
+  expect((await worth()).total).toBe(78 * 60_00);
+  const gstr1 = await owner.call(reportApi.getGstr1, { month: '2026-06' });
+  expect(gstr1.b2cs).toMatchObject([{ rt: 18, txval: 2000, camt: 180, samt: 180 }]);
+  expect(gstr1.hsn.hsn_b2c).toMatchObject([{ qty: 22, txval: 2000, camt: 180, samt: 180 }]);
 });
 
 test("a sale's cost falls on its invoice's day, and goes with a cancelled invoice", async () => {

@@ -30,7 +30,7 @@ const profit = z.object({
   sales: z.number(),
   /** `costOfSales` + `lossOnReturns` − `supplierCredits` */
   costOfGoods: z.number(),
-  /** `spent` + `writeOffs` */
+  /** `spent` + `writeOffs` − `bounceCharges` */
   expenses: z.number(),
   profit: z.number(),
   parts: z.object({
@@ -43,6 +43,8 @@ const profit = z.object({
     spent: z.array(z.object({ category: z.enum(EXPENSE_CATEGORIES), amount: z.number() })),
     /** Written off or missing at a count, less what counts found over. */
     writeOffs: z.number(),
+    /** Charged to customers for bounced cheques, less charges waived, each on its own day. */
+    bounceCharges: z.number(),
     /** These change the stock's value and not the profit. */
     openingStock: z.number(),
     purchases: z.number(),

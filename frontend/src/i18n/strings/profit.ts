@@ -17,6 +17,7 @@ export const profit = {
   costOfSales: { en: 'Cost of goods sold', hi: 'बिके माल की लागत' },
   lossOnReturns: { en: 'Difference on purchase returns', hi: 'खरीद वापसी का अंतर' },
   supplierCredits: { en: "Suppliers' credit notes", hi: 'सप्लायरों के क्रेडिट नोट' },
+  bounceCharges: { en: 'Cheque bounce charges', hi: 'चेक बाउंस के शुल्क' },
   grossProfit: { en: 'Gross profit', hi: 'खर्च से पहले मुनाफ़ा' },
   writeOffs: { en: 'Stock written off or short', hi: 'खराब या कम निकला माल' },
   found: { en: 'Stock found over', hi: 'गिनती में ज़्यादा निकला माल' },

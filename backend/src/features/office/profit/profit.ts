@@ -17,6 +17,7 @@ import {
 import { found } from '../../../db/prepared.ts';
 import { costEntries } from '../../../db/schema/costs.ts';
 import { expenses } from '../../../db/schema/expenses.ts';
+import { bounceCharges } from '../../../db/schema/payments.ts';
 import { supplierNotes } from '../../../db/schema/purchase-bills.ts';
 import type { Scope } from '../../../db/scope.ts';
 
@@ -25,7 +26,7 @@ export const sumOf = (column: SQLWrapper): SQL<number> => sql`coalesce(sum(${col
 /** The caller has run `recost`. */
 export async function profitOf({ db }: Scope, { from, to }: Days): Promise<Profit> {
   const inRange = between(costEntries.day, from, to);
-  const [kinds, uncosted, spent, notes] = await Promise.all([
+  const [kinds, uncosted, spent, notes, charged, waived] = await Promise.all([
     db
       .select({
         kind: costEntries.kind,
@@ -56,6 +57,14 @@ export async function profitOf({ db }: Scope, { from, to }: Days): Promise<Profi
           isNull(supplierNotes.cancelledAt),
         ),
       ),
+    db
+      .select({ amount: sumOf(bounceCharges.amount) })
+      .from(bounceCharges)
+      .where(between(bounceCharges.date, from, to)),
+    db
+      .select({ amount: sumOf(bounceCharges.amount) })
+      .from(bounceCharges)
+      .where(between(sql`(${bounceCharges.waivedAt} at time zone 'Asia/Kolkata')::date`, from, to)),
   ]);
   const total = (figure: 'value' | 'amount' | 'credited', ...wanted: CostKind[]): number =>
     sumBy(kinds, (row) => (wanted.includes(row.kind) ? row[figure] : 0));
@@ -71,12 +80,13 @@ export async function profitOf({ db }: Scope, { from, to }: Days): Promise<Profi
     supplierCredits: found(notes).cost,
     spent,
     writeOffs: 0 - total('value', 'write_off', 'found'),
+    bounceCharges: found(charged).amount - found(waived).amount,
     openingStock: total('value', 'opening'),
     purchases: total('value', 'purchase'),
     returns,
   };
   const costOfGoods = parts.costOfSales + parts.lossOnReturns - parts.supplierCredits;
-  const allExpenses = sumBy(spent, ({ amount }) => amount) + parts.writeOffs;
+  const allExpenses = sumBy(spent, ({ amount }) => amount) + parts.writeOffs - parts.bounceCharges;
   return {
     sales,
     costOfGoods,

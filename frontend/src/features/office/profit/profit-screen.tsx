@@ -49,6 +49,7 @@ function Statement({ sales, costOfGoods, profit, parts }: Profit): ReactElement 
       {parts.spent.map(({ category, amount }) => (
         <Step key={category} label={t(`expenses:category.${category}`)} amount={-amount} />
       ))}
+      <Step label={t('bounceCharges')} amount={parts.bounceCharges} />
       <Divider />
       <Fact
         label={t(profit < 0 ? 'netLoss' : 'netProfit')}
