@@ -2,6 +2,7 @@
 import { accountApi } from '@pedhi/core/api/team/accounts';
 import { businessApi, TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
 import { cashApi } from '@pedhi/core/api/billing/cash';
+import { chequeApi } from '@pedhi/core/api/billing/cheques';
 import { containerApi } from '@pedhi/core/api/field/containers';
 import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
@@ -124,6 +125,9 @@ async function keepBooks(server, { store: { invoice }, owner, dear, outlets, sel
   const payment = { customerId, amount: 12_34_56_789_05, method: 'bank', reference: 'UTR'.padEnd(60, '48') };
   await owner.call(paymentApi.createPayment, { ...payment, invoiceId: bill.id });
   await owner.call(paymentApi.createPayment, { ...payment, cheque: true, reference: '004512' });
+  const banked = { ...payment, customerId: outlets[1].id, cheque: true, reference: '004513' };
+  const cheque = await owner.call(paymentApi.createPayment, banked);
+  await owner.call(chequeApi.createDepositSlip, { ids: [cheque.id] });
   const advance = { customerId: outlets[3].id, method: 'upi' };
   await owner.call(paymentApi.createPayment, { ...advance, amount: 98_76_54_321_05 });
   await owner.call(refundApi.createRefund, { ...advance, amount: 12_34_56_789_05, note: reason });

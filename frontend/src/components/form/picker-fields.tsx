@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { today, useFormat } from '@/src/i18n/use-format';
 import { space } from '@/src/theme/tokens';
+import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 import { IconButton } from '../button';
 import type { Option } from '../chips';
 import { DayPicker } from '../day-picker';
@@ -38,6 +39,7 @@ export function PickerField({
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const lines = useTextScale() > LARGE_TEXT ? 3 : 2;
   const boxStyle = useBoxStyle({ invalid: !!field.error });
   return (
     <Field {...field}>
@@ -50,7 +52,7 @@ export function PickerField({
           >
             {icon && <Icon name={icon} size={18} ink="accent" />}
             <Column grow>
-              <Text type="input" ink={shown ? 'main' : 'faint'} numberOfLines={2}>
+              <Text type="input" ink={shown ? 'main' : 'faint'} numberOfLines={lines}>
                 {shown ?? t('choose')}
               </Text>
             </Column>

@@ -117,10 +117,10 @@ export const reports = {
   'table.b2b': { en: 'To registered buyers (B2B)', hi: 'रजिस्टर्ड खरीदारों को (B2B)' },
   'table.b2cl': { en: 'Large, to other states (B2CL)', hi: 'दूसरे राज्यों में बड़ी बिक्री (B2CL)' },
   'table.b2cs': { en: 'To consumers (B2CS)', hi: 'उपभोक्ताओं को (B2CS)' },
-  'table.cdnr': { en: 'Credit and debit notes, registered (CDNR)', hi: 'क्रेडिट और डेबिट नोट, रजिस्टर्ड (CDNR)' },
+  'table.cdnr': { en: 'Notes, registered (CDNR)', hi: 'नोट, रजिस्टर्ड (CDNR)' },
   'table.cdnur': {
-    en: 'Credit and debit notes, unregistered (CDNUR)',
-    hi: 'क्रेडिट और डेबिट नोट, अनरजिस्टर्ड (CDNUR)',
+    en: 'Notes, unregistered (CDNUR)',
+    hi: 'नोट, अनरजिस्टर्ड (CDNUR)',
   },
   'table.nil': { en: 'Nil-rated, exempt and non-GST', hi: 'शून्य दर, छूट वाली और गैर-GST' },
   'table.hsn_b2b': { en: 'HSN summary, B2B', hi: 'HSN सारांश, B2B' },

@@ -124,7 +124,7 @@ export function LedgerScreen({ routeId, salespersonId }: LedgerPart): ReactEleme
   return (
     <ListScreen
       title={t('title')}
-      subtitle={part && `${part.name} · ${formatRupees(part.owed)}`}
+      subtitle={part && `${formatRupees(part.owed)} · ${part.name}`}
       footer={
         partId ? (
           <ShareDocumentButton

@@ -39,8 +39,8 @@ export function ClaimsScreen({ supplierId }: { supplierId?: string }): ReactElem
         <ListRow
           {...link}
           icon="flag"
-          title={`${company} · ${number}`}
-          subtitle={t('days', { from: format.day(from), to: format.day(to) })}
+          title={company}
+          subtitle={`${number} · ${t('days', { from: format.day(from), to: format.day(to) })}`}
           amount={formatRupees(total)}
           badges={<ClaimBadge status={status} />}
         />

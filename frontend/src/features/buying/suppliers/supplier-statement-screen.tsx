@@ -102,8 +102,8 @@ export function SupplierStatementScreen({ id }: { id: string }): ReactElement {
           <ListRow
             icon={KINDS[line.kind].icon}
             tone={line.amount < 0 ? 'accent' : 'neutral'}
-            title={lineName(line)}
-            subtitle={format.day(line.date)}
+            title={t(`kind.${line.kind}`)}
+            subtitle={[line.reference, format.day(line.date)].filter(Boolean).join(' · ')}
             amount={signedRupees(line.amount)}
             amountInk={line.amount < 0 ? 'accent' : 'main'}
             amountCaption={balanceWords(line.balance)}

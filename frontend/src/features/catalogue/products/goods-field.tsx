@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
 import { Field, type FieldProps, useField } from '@/src/components/form/field';
 import { NumberBox, QuantityField } from '@/src/components/form/number-fields';
-import { Column, Row } from '@/src/components/layout';
+import { Column, Row, useShareOfRow } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 
@@ -31,6 +31,7 @@ function CasesField({
 }: GoodsFieldProps & { packSize: number }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const format = useFormat();
+  const share = useShareOfRow();
   const { unit } = product;
   const { value, setValue, error, attach } = useField<number>(name);
   // The boxes keep what was typed: 30 loose does not turn into a case and 6.
@@ -55,8 +56,8 @@ function CasesField({
       warning={warning && total ? `${total} · ${warning}` : warning}
       error={error}
     >
-      <Row gap="sm">
-        <Column grow>
+      <Row wrap>
+        <Column style={share}>
           <NumberBox
             label={t('casesOfProduct', { name: product.name })}
             after={<Text ink="faint">{t('casesUnit')}</Text>}
@@ -68,7 +69,7 @@ function CasesField({
             autoFocus={autoFocus}
           />
         </Column>
-        <Column grow>
+        <Column style={share}>
           <NumberBox
             label={label}
             after={<Text ink="faint">{t(`common:units.${unit}`, { count: 2 })}</Text>}

@@ -12,6 +12,7 @@ import { PickerField, SelectField } from '@/src/components/form/picker-fields';
 import { Row } from '@/src/components/layout';
 import { useCompanies } from '@/src/features/catalogue/products/company-filter';
 import { ProductPicker } from '@/src/features/catalogue/products/product-picker';
+import { LARGE_TEXT, useTextScale } from '@/src/theme/use-text-scale';
 
 export type TypedScheme = z.input<typeof newScheme>;
 
@@ -113,6 +114,7 @@ export function SlabFields(): ReactElement {
   const byValue = useKind() === 'bill_value';
   const { fields, append, remove, replace } = useFieldArray({ control: form.control, name: 'slabs' });
   const [rupees, setRupees] = useState(fields.some(({ amount }) => amount));
+  const largeText = useTextScale() > LARGE_TEXT;
   const From = byValue ? MoneyField : NumberField;
 
   function chooseRupees(next: boolean): void {
@@ -136,7 +138,7 @@ export function SlabFields(): ReactElement {
         </Field>
       )}
       {fields.map(({ id }, index) => (
-        <Row key={id} align="flex-end">
+        <Row key={id} wrap={largeText} align="flex-end">
           <From grow name={`slabs.${index}.from`} label={t(byValue ? 'slabValue' : 'slabQty')} />
           {rupees ? (
             <MoneyField grow name={`slabs.${index}.amount`} label={t('slabOff')} />
