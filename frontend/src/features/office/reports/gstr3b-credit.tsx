@@ -20,6 +20,7 @@ import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
 import { useFormat } from '@/src/i18n/use-format';
+import { LARGE_TEXT } from '@/src/theme/use-text-scale';
 
 const ROWS_OF_TABLE_4 = [
   ['available', ['goods', 'expenses', 'blocked', 'reclaimed', 'notes']],
@@ -48,7 +49,9 @@ function HeadsCard({
       <Column gap="sm" role="group" aria-label={label}>
         <Row spread wrap>
           <Text type="value">{label}</Text>
-          <Text type="amount">{formatRupees(allHeads(tax))}</Text>
+          <Text type="amount" maxFontSizeMultiplier={LARGE_TEXT}>
+            {formatRupees(allHeads(tax))}
+          </Text>
         </Row>
         {HEADS.some((head) => tax[head]) &&
           HEADS.map((head) => <Fact key={head} label={headName(head)} value={formatRupees(tax[head])} />)}
