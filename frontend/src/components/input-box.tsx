@@ -56,6 +56,7 @@ export function InputBox({
     style: [
       styles.input,
       rest.multiline && styles.multiline,
+      textAlign === 'center' && !before && !after && styles.edgeToEdge,
       sharedStyle({ color: theme.main, fontFamily, fontSize, textAlign }),
     ],
     onFocus(event) {
@@ -100,5 +101,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // Centred text needs no side padding, so the whole of a narrow box takes the tap.
+  edgeToEdge: { marginHorizontal: -space.md },
   multiline: { minHeight: 72, paddingVertical: space.md, textAlignVertical: 'top' },
 });
