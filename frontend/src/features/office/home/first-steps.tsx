@@ -55,13 +55,14 @@ function Step({ step }: { step: FirstStep }): ReactElement {
 }
 
 /** Goes straight to the invoice of an order that is ready for one, or else to the draft that is to be confirmed. */
-function InvoiceFromOrder(): ReactElement {
+function InvoiceFromOrder(): ReactElement | null {
   const { t } = useTranslation('home');
   const toInvoice = useList(orderApi.listOrders, { uninvoiced: true, limit: 1 }).data;
   const drafts = useList(orderApi.listOrders, { status: 'draft', limit: 1 }).data;
-  if (toInvoice?.length === 0 && drafts?.length === 0) return <Step step="invoice" />;
-  const [ready, draft] = [toInvoice?.[0], drafts?.[0]];
-  const href = ready ? `/invoice/new?orderId=${ready.id}` : draft ? `/order/${draft.id}` : '/orders';
+  if (!toInvoice || !drafts) return null;
+  const [ready, draft] = [toInvoice[0], drafts[0]];
+  const href = ready ? `/invoice/new?orderId=${ready.id}` : draft && `/order/${draft.id}`;
+  if (!href) return <Step step="invoice" />;
   return (
     <>
       <Text type="input">{t(draft && !ready ? 'step.invoice.fromDraft' : 'step.invoice.fromOrder')}</Text>
