@@ -55,9 +55,7 @@ export function QuantityStepper({
       invalid={invalid}
       placeholder={placeholder}
       before={
-        steps === 'none' ? (
-          <View style={styles.less} />
-        ) : steps === 'up' ? null : value === 0 ? (
+        steps !== 'both' ? null : value === 0 ? (
           <NoneToTake />
         ) : (
           <Touchable
@@ -70,9 +68,7 @@ export function QuantityStepper({
         )
       }
       after={
-        steps === 'none' ? (
-          <View style={styles.more} />
-        ) : (
+        steps !== 'none' && (
           <Touchable
             aria-label={t('oneMore', { label })}
             onPress={() => step(1)}
@@ -88,7 +84,6 @@ export function QuantityStepper({
 
 const styles = StyleSheet.create({
   step: { width: size.touch, alignItems: 'center', justifyContent: 'center' },
-  // These take up the box's padding, so that a box with no steps can be tapped from edge to edge.
   less: { marginLeft: -space.md, marginRight: -space.sm },
   more: { marginLeft: -space.sm, marginRight: -space.md },
 });
