@@ -87,7 +87,7 @@ export default defineConfig(
   serverLayer('**'),
   serverLayer('features/*/**/!(handlers|jobs).{ts,tsx}', above('flows', 'storefront', 'jobs', 'http')),
   serverLayer('{db,adapters}/**', above('features', 'flows', 'storefront', 'jobs', 'http')),
-  layer(['web/**'], notTheServer, notExpoDevice),
+  layer(['web/**/*.{ts,tsx}'], notTheServer, notExpoDevice),
   appLayer('{app,src}/**'),
   appLayer('src/{sync,api,auth,components}/**', above('features', 'navigation')),
   appLayer(
