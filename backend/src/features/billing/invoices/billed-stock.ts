@@ -104,7 +104,10 @@ export async function pickTypedGoods(
 }
 
 /** Goods with no batch, or whose batch has no MRP, go by their product's. */
-export function requireWithinMrp(lines: Draft['lines'], products: ReadonlyMap<string | null, ProductRow>): void {
+export function requireWithinMrp(
+  lines: Draft['lines'],
+  products: ReadonlyMap<string | null, ProductRow>,
+): void {
   for (const line of lines) {
     const { description, productId, qty, batches: billed } = line;
     const own = products.get(productId)?.mrp ?? Infinity;

@@ -64,7 +64,8 @@ export const customerHandlers = implement(customerApi, {
 
   async createCustomer(scope, { openingDues, ...fields }) {
     const { role } = scope.actor;
-    const setsTerms = typeof (fields.creditLimit ?? fields.creditDays) === 'number' || fields.groupId || fields.priceListId;
+    const setsTerms =
+      typeof (fields.creditLimit ?? fields.creditDays) === 'number' || fields.groupId || fields.priceListId;
     if (setsTerms && !may(role, 'customers.manage')) throw refuse.role_forbids();
     const customer = found(await scope.db.insert(customers).values(fields).returning());
     await auditPriceList(scope, customer, null);

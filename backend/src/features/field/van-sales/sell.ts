@@ -87,18 +87,16 @@ export async function recordVanSale(scope: MemberScope, sale: Sale): Promise<Pla
       note: order.number,
       at,
     });
-  await scope.db
-    .insert(vanSales)
-    .values({
-      id,
-      tripId,
-      noteNumber,
-      usualTotal,
-      collected,
-      parts: doorParts(sale),
-      swaps,
-      late: !!trip.settledAt,
-    });
+  await scope.db.insert(vanSales).values({
+    id,
+    tripId,
+    noteNumber,
+    usualTotal,
+    collected,
+    parts: doorParts(sale),
+    swaps,
+    late: !!trip.settledAt,
+  });
   await audit(scope, {
     action: 'order_price_set',
     recordId: id,

@@ -83,11 +83,17 @@ export function itemsTable(sale: PrintedSale): Part {
       head: 'Item',
       kind: 'wide',
       cell: (line) => line.description,
-      remark: (line) => [...new Set([line, ...line.joined].map(batchesOf)), termsOf(line)].filter(Boolean).join(' · '),
+      remark: (line) =>
+        [...new Set([line, ...line.joined].map(batchesOf)), termsOf(line)].filter(Boolean).join(' · '),
     },
     lines.some((line) => line.hsn) && { head: 'HSN/SAC', cell: (line) => line.hsn },
     lines.some((line) => mrpsOf(line)) && { head: 'MRP (₹)', kind: 'figures', cell: mrpsOf },
-    { head: 'Quantity', kind: 'figures', cell: (line) => (line.qty > 0 ? quantityOf(line) : ''), remark: casesOf },
+    {
+      head: 'Quantity',
+      kind: 'figures',
+      cell: (line) => (line.qty > 0 ? quantityOf(line) : ''),
+      remark: casesOf,
+    },
     lines.some((line) => line.freeQty > 0) && {
       head: 'Free',
       kind: 'figures',

@@ -107,7 +107,9 @@ export async function exportEverything(
         { bom: false },
       );
       rowCount += rows.length;
-      scope.heavy?.report(Math.min(Math.max(rowCount / ROWS_PER_PART, tables.indexOf(table) / tables.length), 1));
+      scope.heavy?.report(
+        Math.min(Math.max(rowCount / ROWS_PER_PART, tables.indexOf(table) / tables.length), 1),
+      );
       if (rowCount < ROWS_PER_PART) continue;
       next = { table: getTableName(table), after: rows.at(-1)?.key ?? [] };
       return;

@@ -9,7 +9,11 @@ export async function switchOnFeature({ db, business }: Scope, feature: TradeFea
   if (business.tradeFeatures.includes(feature)) return;
   const thisBusiness = eq(businesses.id, business.id);
   const { on } = found(
-    await db.select({ on: businesses.tradeFeatures }).from(businesses).where(thisBusiness).for('no key update'),
+    await db
+      .select({ on: businesses.tradeFeatures })
+      .from(businesses)
+      .where(thisBusiness)
+      .for('no key update'),
   );
   const tradeFeatures = TRADE_FEATURES.filter((each) => each === feature || on.includes(each));
   await db.update(businesses).set({ tradeFeatures }).where(thisBusiness);
