@@ -9,7 +9,7 @@ import {
 } from '@pedhi/core/rules/entries';
 import type { Voucher } from '@pedhi/core/rules/tally-xml';
 import { isTooLateForTax } from '@pedhi/core/rules/tax-periods';
-import { and, eq, gt, notInArray, sql } from 'drizzle-orm';
+import { and, eq, gt, notInArray, type SQL, sql } from 'drizzle-orm';
 import { among } from '../../../db/among.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
@@ -26,7 +26,13 @@ import {
   unlessCancelled,
 } from './sources.ts';
 
-const saleColumns = <Table extends typeof invoices | typeof creditNotes>(table: Table) => {
+type SaleTable = typeof invoices | typeof creditNotes;
+type SaleColumns<Table extends SaleTable> = Pick<
+  Table,
+  'id' | 'number' | 'customerId' | 'placeOfSupply' | 'cgst' | 'sgst' | 'igst' | 'roundOff' | 'total'
+> & { date: Table['issuedOn']; gstin: SQL<string | null> };
+
+const saleColumns = <Table extends SaleTable>(table: Table): SaleColumns<Table> => {
   const { id, number, issuedOn, customerId, placeOfSupply, cgst, sgst, igst, roundOff, total } = table;
   const gstin = sql<string | null>`${table.buyer} ->> 'gstin'`;
   return { id, number, date: issuedOn, customerId, placeOfSupply, cgst, sgst, igst, roundOff, total, gstin };
