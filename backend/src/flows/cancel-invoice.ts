@@ -1,6 +1,6 @@
 // Cancelling an invoice voids its card links, turns its payments into an advance and frees its orders or goods.
 import { refuseDebitNote } from '@pedhi/core/api/billing/debit-notes';
-import { refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
 import { refusePortalFile } from '@pedhi/core/api/office/portal-files';
 import { monthOf } from '@pedhi/core/rules/calendar';
 import { irnCancellableUntil } from '@pedhi/core/rules/e-invoice';

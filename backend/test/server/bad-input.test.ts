@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { badRequests, ODD_TEXT, oddRequests, passesCheck, stretchAll } from '../support/bad-input.ts';
 import { api } from '../support/sample-business.ts';
-import { NEW_ID, sampleRequests } from '../support/sample-requests.ts';
+import { NEW_ID } from '../support/sample-values.ts';
+import { sampleRequests } from '../support/sample-requests.ts';
 import { mayWrite, partsOf, sampleServer, withPart } from '../support/sample-server.ts';
 
 const server = sampleServer();

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { api } from '../support/sample-business.ts';
-import { NEW_ID, sampleRequests } from '../support/sample-requests.ts';
+import { NEW_ID } from '../support/sample-values.ts';
+import { sampleRequests } from '../support/sample-requests.ts';
 import { mayWrite, partsOf, sampleServer, withPart } from '../support/sample-server.ts';
 
 const server = sampleServer({ neighbour: true });

@@ -5,7 +5,7 @@ import { catalogueRoutes } from '../../src/storefront/routes/catalogue.tsx';
 import { orderRoutes } from '../../src/storefront/routes/orders.tsx';
 import { longText, ODD_TEXT } from '../support/bad-input.ts';
 import { api } from '../support/sample-business.ts';
-import { NEW_ID } from '../support/sample-requests.ts';
+import { NEW_ID } from '../support/sample-values.ts';
 import { sampleServer } from '../support/sample-server.ts';
 
 const server = sampleServer();

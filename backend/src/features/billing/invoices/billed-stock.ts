@@ -1,5 +1,6 @@
 // The stock behind an invoice: which batches each line bills, and that no line is billed above its MRP.
-import { type BilledBatch, type BlankInvoice, refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
+import type { BilledBatch, BlankInvoice } from '@pedhi/core/api/billing/invoices';
 import { refuseStock } from '@pedhi/core/api/catalogue/stock';
 import { addQuantities } from '@pedhi/core/rules/quantity';
 import { byExpiry, draw, hasExpired, type LotQty, unitPriceWithTax } from '@pedhi/core/rules/stock-lots';

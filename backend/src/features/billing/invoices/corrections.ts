@@ -1,6 +1,7 @@
 // Correcting a cancelled invoice: what its replacement starts from, and that it has only one.
 import { refuseDebitNote } from '@pedhi/core/api/billing/debit-notes';
-import { type Correction, refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
+import type { Correction } from '@pedhi/core/api/billing/invoices';
 import type { Scope } from '../../../db/scope.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
 import { getInvoice, type StoredInvoice } from './read-invoice.ts';

@@ -1,5 +1,6 @@
 // Works out what a blank invoice will say. Nothing is written here.
-import { type Bill, type BlankInvoice, type Invoice, refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
+import type { Bill, BlankInvoice, Invoice } from '@pedhi/core/api/billing/invoices';
 import { refuse } from '@pedhi/core/api/refusals';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { chargesGst, priceSale, taxModeFor } from '@pedhi/core/rules/pricing';

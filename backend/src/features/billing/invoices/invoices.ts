@@ -1,6 +1,7 @@
 // Writes invoices: issues a draft under the next number, and marks one cancelled.
 import { randomUUID } from 'node:crypto';
-import { type InvoiceTerms, refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
+import type { InvoiceTerms } from '@pedhi/core/api/billing/invoices';
 import { refuse } from '@pedhi/core/api/refusals';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { MAX_PAISE } from '@pedhi/core/rules/money';

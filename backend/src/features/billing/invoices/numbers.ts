@@ -1,5 +1,5 @@
 // Gives invoices and notes their numbers: one series of each for every financial year.
-import { refuseInvoice } from '@pedhi/core/api/billing/invoices';
+import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
 import { dayOf, financialYearOf } from '@pedhi/core/rules/calendar';
 import { documentNumber } from '@pedhi/core/rules/numbering';
 import type { invoices } from '../../../db/schema/invoices.ts';

@@ -1,10 +1,6 @@
 // Works out what the invoice for some orders will say: their prices, at today's place of supply and GST rates.
-import {
-  type BilledOrder,
-  MAX_INVOICE_LINES,
-  refuseInvoice,
-  type SinceOrder,
-} from '@pedhi/core/api/billing/invoices';
+import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
+import { type BilledOrder, MAX_INVOICE_LINES, type SinceOrder } from '@pedhi/core/api/billing/invoices';
 import { priceAsAgreed } from '@pedhi/core/rules/agreed-total';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';

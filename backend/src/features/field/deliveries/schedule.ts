@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { BulkResult } from '@pedhi/core/api/bulk';
 import type { Assignment } from '@pedhi/core/api/field/deliveries';
-import { refuseOrder } from '@pedhi/core/api/selling/orders';
+import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
 import { canMoveOrder } from '@pedhi/core/rules/order-states';
 import { found } from '../../../db/prepared.ts';
 import { insertRows } from '../../../db/rows.ts';

@@ -1,5 +1,5 @@
 // The endpoints of standing orders.
-import { refuseOrder } from '@pedhi/core/api/selling/orders';
+import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
 import {
   refuseStanding,
   standingOrderApi,

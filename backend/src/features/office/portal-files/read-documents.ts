@@ -7,7 +7,7 @@ import type { PortalDocument, PortalParty } from '@pedhi/core/rules/portal-docum
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { among } from '../../../db/among.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { hsnCorrections } from '../../../db/schema/hsn-corrections.ts';
@@ -57,22 +57,22 @@ export async function readPortalDocuments({ db, business }: Scope, ids: string[]
       .from(invoices)
       .innerJoin(customers, eq(customers.id, invoices.customerId))
       .leftJoin(corrected, eq(corrected.id, invoices.debitedInvoiceId))
-      .where(among(invoices.id, ids)),
+      .where(isAmong(invoices.id, ids)),
     db
       .select({ ...only(creditNotes, HEAD), against, customer })
       .from(creditNotes)
       .innerJoin(customers, eq(customers.id, creditNotes.customerId))
       .innerJoin(corrected, eq(corrected.id, creditNotes.invoiceId))
-      .where(among(creditNotes.id, ids)),
+      .where(isAmong(creditNotes.id, ids)),
     db
       .select({ ...only(invoiceLines, LINE), documentId: invoiceLines.invoiceId })
       .from(invoiceLines)
-      .where(among(invoiceLines.invoiceId, ids))
+      .where(isAmong(invoiceLines.invoiceId, ids))
       .orderBy(invoiceLines.position),
     db
       .select({ ...only(creditNoteLines, LINE), documentId: creditNoteLines.creditNoteId })
       .from(creditNoteLines)
-      .where(among(creditNoteLines.creditNoteId, ids))
+      .where(isAmong(creditNoteLines.creditNoteId, ids))
       .orderBy(creditNoteLines.position),
     db.select().from(hsnCorrections),
   ]);

@@ -9,7 +9,7 @@ import {
   transferEntries,
 } from '@pedhi/core/rules/entries';
 import { eq, getTableColumns } from 'drizzle-orm';
-import { among } from '../../../db/among.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { depositEntries } from '../../../db/schema/containers.ts';
 import { expenses } from '../../../db/schema/expenses.ts';
 import { moneyTransfers } from '../../../db/schema/money-accounts.ts';
@@ -43,7 +43,7 @@ export const purchaseVouchers: Source = async ({ db }, period) => {
       await db
         .select({ of: billId, gstRate, taxable, cgst, sgst, igst, inputCredit })
         .from(purchaseBillLines)
-        .where(among(billId, idsOf(batch)))
+        .where(isAmong(billId, idsOf(batch)))
         .orderBy(position),
     );
     return batch.map((bill) =>
@@ -97,7 +97,7 @@ export const supplierPaymentVouchers: Source = async ({ db }, period) => {
       .select({ of: paymentId, number: purchaseBills.number, amount, cancelledAt: purchaseBills.cancelledAt })
       .from(supplierPaymentBills)
       .innerJoin(purchaseBills, eq(purchaseBills.id, billId))
-      .where(among(paymentId, idsOf(batch)))
+      .where(isAmong(paymentId, idsOf(batch)))
       .orderBy(purchaseBills.seq);
     const billsOf = byRecord(shares.filter((bill) => !bill.cancelledAt));
     return batch.map((payment) =>

@@ -10,7 +10,7 @@ import {
 import type { Voucher } from '@pedhi/core/rules/tally-xml';
 import { isTooLateForTax } from '@pedhi/core/rules/tax-periods';
 import { and, eq, gt, notInArray, type SQL, sql } from 'drizzle-orm';
-import { among } from '../../../db/among.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
 import { ledgerEntries } from '../../../db/schema/ledger.ts';
@@ -51,12 +51,12 @@ export const invoiceVouchers: Source = async ({ db }, period) => {
       db
         .select({ ...saleColumns(invoices), cancelledAt, debitedInvoiceId, note })
         .from(invoices)
-        .where(among(id, idsOf(batch)))
+        .where(isAmong(id, idsOf(batch)))
         .orderBy(seq),
       db
         .select({ of: invoiceId, gstRate, taxable: sql<number>`sum(${taxable})` })
         .from(invoiceLines)
-        .where(among(invoiceId, idsOf(batch)))
+        .where(isAmong(invoiceId, idsOf(batch)))
         .groupBy(invoiceId, gstRate)
         .orderBy(gstRate),
     ]);
@@ -88,12 +88,12 @@ export const creditNoteVouchers: Source = async ({ db }, period) => {
         })
         .from(creditNotes)
         .innerJoin(invoices, eq(invoices.id, creditNotes.invoiceId))
-        .where(among(id, idsOf(batch)))
+        .where(isAmong(id, idsOf(batch)))
         .orderBy(seq),
       db
         .select({ of: creditNoteId, gstRate, taxable })
         .from(creditNoteLines)
-        .where(among(creditNoteId, idsOf(batch)))
+        .where(isAmong(creditNoteId, idsOf(batch)))
         .orderBy(position),
     ]);
     const linesOf = byRecord(lines);
@@ -131,7 +131,7 @@ export const customerMoneyVouchers: Source = async ({ db }, period) => {
         .select({ of: allocations.paymentId, number: invoices.number, amount: allocated })
         .from(allocations)
         .innerJoin(invoices, eq(invoices.id, allocations.invoiceId))
-        .where(among(allocations.paymentId, ids))
+        .where(isAmong(allocations.paymentId, ids))
         .groupBy(allocations.paymentId, invoices.number)
         .having(gt(allocated, 0))
         .orderBy(invoices.number),
@@ -145,7 +145,7 @@ export const customerMoneyVouchers: Source = async ({ db }, period) => {
             note: table.note,
           })
           .from(table)
-          .where(among(table.id, ids)),
+          .where(isAmong(table.id, ids)),
       ),
     ]);
     const [billsOf, recordOf] = [byRecord(met), byRecord(records.flat())];

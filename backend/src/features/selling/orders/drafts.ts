@@ -1,5 +1,6 @@
 // Confirming a draft, as it stands or as it was quoted.
-import { type Order, refuseOrder, versionedOrder } from '@pedhi/core/api/selling/orders';
+import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
+import { type Order, versionedOrder } from '@pedhi/core/api/selling/orders';
 import { requireVersion } from '@pedhi/core/api/versions';
 import { wantedLinesOf } from '@pedhi/core/rules/order-edits';
 import { promisedOn } from '@pedhi/core/rules/scheme-grants';

@@ -1,5 +1,6 @@
 // Changes an order until it is invoiced or has left. What it holds in stock follows, all or nothing.
-import { type Order, refuseOrder, versionedOrder, type WantedLine } from '@pedhi/core/api/selling/orders';
+import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
+import { type Order, versionedOrder, type WantedLine } from '@pedhi/core/api/selling/orders';
 import { requireVersion } from '@pedhi/core/api/versions';
 import { isEditable, schemeDayOf, wantedLinesOf } from '@pedhi/core/rules/order-edits';
 import { type Grant, promisedOn } from '@pedhi/core/rules/scheme-grants';

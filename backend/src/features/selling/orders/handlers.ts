@@ -1,5 +1,6 @@
 // The endpoints of orders.
-import { orderApi, refuseOrder } from '@pedhi/core/api/selling/orders';
+import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
+import { orderApi } from '@pedhi/core/api/selling/orders';
 import { withoutSchemesPart } from '@pedhi/core/rules/order-edits';
 import { may } from '@pedhi/core/rules/roles';
 import { cancelOrderAndTellShopper } from '../../../flows/cancel-order.ts';

@@ -1,5 +1,5 @@
 // What other features may do to an order that exists: lock it, read its lines, move it and take goods back.
-import { refuseOrder } from '@pedhi/core/api/selling/orders';
+import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
 import { refuse } from '@pedhi/core/api/refusals';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import { keptQty } from '@pedhi/core/rules/kept-goods';

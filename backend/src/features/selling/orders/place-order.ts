@@ -1,12 +1,7 @@
 // Makes new orders, from whatever source, and confirms them when asked to.
 import { randomUUID } from 'node:crypto';
-import {
-  type OrderNotice,
-  type QuotedGrant,
-  refuseOrder,
-  type ShipTo,
-  type WantedLine,
-} from '@pedhi/core/api/selling/orders';
+import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
+import type { OrderNotice, QuotedGrant, ShipTo, WantedLine } from '@pedhi/core/api/selling/orders';
 import type { Day, Moment } from '@pedhi/core/rules/calendar';
 import { creditExcess } from '@pedhi/core/rules/credit-limit';
 import { formerTerms, priceFor, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';

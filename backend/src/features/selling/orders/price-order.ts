@@ -1,5 +1,6 @@
 // Prices the lines that someone wants from the catalogue, and refuses what cannot be sold.
-import { refuseOrder, type WantedLine } from '@pedhi/core/api/selling/orders';
+import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
+import type { WantedLine } from '@pedhi/core/api/selling/orders';
 import { type Refusal, refuse } from '@pedhi/core/api/refusals';
 import { type OwnPrices, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
