@@ -33,6 +33,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False when the body is a list or map that fills the screen and scrolls by itself. */
   scroll?: boolean;
+  /** Takes the window's whole width, for a table. */
+  broad?: boolean;
   /** A scrolling form, whose footer rides on the keyboard. */
   typedInto?: boolean;
   /** Null hides the back button. */
@@ -47,6 +49,7 @@ export function Screen({
   action,
   footer,
   scroll = true,
+  broad,
   typedInto,
   onBack = goBack,
   onRefresh,
@@ -63,6 +66,7 @@ export function Screen({
   const FooterPlace = ridesKeyboard ? keyboard.Footer : Fragment;
   const [footerHeight, setFooterHeight] = useState(0);
   const hasBack = placement === 'pushed' || placement === 'outside';
+  const page = broad ? styles.broadPage : styles.page;
 
   return (
     <View
@@ -73,7 +77,7 @@ export function Screen({
     >
       <Backdrop />
       {title !== undefined && (
-        <Row gap="md" style={[styles.page, styles.header]}>
+        <Row gap="md" style={[page, styles.header]}>
           {hasBack && onBack && <BackButton onPress={onBack} />}
           <Column gap="none" grow>
             <Text type={placement === 'top' ? 'display' : 'title'} role="heading" numberOfLines={2}>
@@ -97,7 +101,7 @@ export function Screen({
           tabIndex={0}
           footerHeight={footerHeight}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.page, styles.body]}
+          contentContainerStyle={[page, styles.body]}
           refreshControl={
             onRefresh && (
               <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} tintColor={theme.action} />
@@ -107,7 +111,7 @@ export function Screen({
           {children}
         </keyboard.ScrollView>
       ) : (
-        <View style={[styles.page, styles.fill]}>{children}</View>
+        <View style={[page, styles.fill]}>{children}</View>
       )}
       {!!footer && (
         <FooterPlace>
@@ -117,7 +121,7 @@ export function Screen({
             }
             style={[styles.footer, { backgroundColor: theme.solid, borderColor: theme.hairline }]}
           >
-            <Column gap="sm" style={styles.page}>
+            <Column gap="sm" style={page}>
               {footer}
             </Column>
           </View>
@@ -135,6 +139,7 @@ function BackButton({ onPress }: { onPress: () => void }): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { width: '100%', maxWidth: size.page, alignSelf: 'center', paddingHorizontal: space.lg },
+  broadPage: { width: '100%', paddingHorizontal: space.lg },
   header: { minHeight: size.header, paddingVertical: 10 },
   body: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   footer: { paddingVertical: space.md, borderTopWidth: 1 },

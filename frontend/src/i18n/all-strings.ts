@@ -42,6 +42,7 @@ import { standingOrders } from './strings/standing-orders';
 import { stock } from './strings/stock';
 import { store } from './strings/store';
 import { sync } from './strings/sync';
+import { tables } from './strings/tables';
 import { targets } from './strings/targets';
 import { tracking } from './strings/tracking';
 import { vans } from './strings/vans';
@@ -90,6 +91,7 @@ export const STRINGS = {
   stock,
   store,
   sync,
+  tables,
   targets,
   tracking,
   vans,

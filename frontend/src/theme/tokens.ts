@@ -86,6 +86,7 @@ export const size = {
   header: 68,
   touch: 44,
   control: 48,
+  tableRow: 26,
   listPane: 380,
   sidebar: 220,
   page: 760,

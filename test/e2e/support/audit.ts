@@ -43,6 +43,8 @@ export function screenOpener(page) {
 
 function controlAndValueFaults(front) {
   const TOUCH = 44;
+  // WCAG's least target, for the dense rows of a table at a computer.
+  const POINTER = 24;
   const CONTROLS =
     'a[href], button, input, textarea, select, [role=button], [role=link], [role=radio], [role=checkbox], [role=switch]';
   const RAW = {
@@ -64,7 +66,8 @@ function controlAndValueFaults(front) {
   for (const control of shown(CONTROLS)) {
     const { width, height } = control.getBoundingClientRect();
     if (!/[\p{L}\d]/u.test(nameOf(control))) faults.push(`no name: ${control.outerHTML.slice(0, 80)}`);
-    if (Math.round(Math.min(width, height)) < TOUCH) faults.push(`${width} by ${height}: ${nameOf(control)}`);
+    const least = innerWidth >= 900 && control.closest('[role=table]') ? POINTER : TOUCH;
+    if (Math.round(Math.min(width, height)) < least) faults.push(`${width} by ${height}: ${nameOf(control)}`);
   }
   for (const element of shown('*')) {
     const own = [...element.childNodes]
