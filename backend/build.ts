@@ -3,7 +3,11 @@ import { build } from 'esbuild';
 import backend from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: { main: 'src/main.ts', 'xlsx-process': 'src/features/office/imports/xlsx-process.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    'xlsx-process': 'src/features/office/imports/xlsx-process.ts',
+    'workbook-process': 'src/spreadsheets/workbook-process.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

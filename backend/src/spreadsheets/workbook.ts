@@ -1,33 +1,59 @@
-// Writes Excel workbooks. Text goes in text cells, so `00053` keeps its zeros and `=1+1` is no formula.
+// An Excel workbook to download, written in bounded time and memory while other requests are answered.
+import { fork } from 'node:child_process';
+import { extname } from 'node:path';
 import type { Download } from '@pedhi/core/api/fields';
-import writeExcelFile, { type Cell as WrittenCell } from 'write-excel-file/node';
-import type { Cell } from './csv.ts';
+import { MAX_WORKBOOK_ROWS, refuseWorkbook } from '@pedhi/core/api/workbooks';
+import { inBatches, STATEMENT_ROWS } from '../batches.ts';
+import { oneAtATime } from '../turns.ts';
+import type { WriterMessage } from './workbook-process.ts';
+import { type Sheet, writeXlsx } from './write-xlsx.ts';
 
-export interface SheetColumn {
-  heading: string;
-  /** `money` cells are given in paise, and `day` cells as YYYY-MM-DD. */
-  kind: 'text' | 'number' | 'money' | 'day';
+export type { Sheet, SheetColumn } from './write-xlsx.ts';
+
+/** A sheet this small is written in a few milliseconds, far less than a process takes to start. */
+const MOST_CELLS_IN_PLACE = 2000;
+const WRITER_HEAP_MEGABYTES = 384;
+const WRITER_TIMEOUT_MS = 60_000;
+
+/** The library writes in one go, so it gets a process of its own. */
+function writeApart({ columns, rows }: Sheet): Promise<Buffer> {
+  const writer = fork(new URL(`workbook-process${extname(import.meta.url)}`, import.meta.url), {
+    execArgv: [...process.execArgv, `--max-old-space-size=${WRITER_HEAP_MEGABYTES}`],
+    serialization: 'advanced',
+    stdio: 'ignore',
+    timeout: WRITER_TIMEOUT_MS,
+  });
+  // A message fails only if the writer has ended, which its exit reports.
+  const send = (message: WriterMessage): Promise<unknown> =>
+    new Promise((resolve) => writer.send(message, resolve));
+
+  async function sendSheet(): Promise<void> {
+    for await (const batch of inBatches(rows, STATEMENT_ROWS)) await send({ rows: batch });
+    await send({ columns });
+  }
+
+  return new Promise((resolve, reject) => {
+    let file: Buffer | undefined;
+    writer
+      .once('message', (written: Buffer) => {
+        file = written;
+        writer.disconnect();
+      })
+      .on('error', reject)
+      .once('exit', (code, signal) => {
+        if (file) resolve(file);
+        else if (signal) reject(refuseWorkbook.workbook_too_large());
+        else reject(new Error(`The workbook writer ended with code ${code}.`));
+      });
+    sendSheet().catch(reject);
+  });
 }
 
-export interface Sheet {
-  columns: SheetColumn[];
-  rows: Cell[][];
-}
-
-function written(value: Cell, kind?: SheetColumn['kind']): WrittenCell {
-  if (value === null || value === undefined || value === '') return null;
-  if (typeof value === 'number') return kind === 'money' ? { value: value / 100, format: '#,##0.00' } : value;
-  const isDay = kind === 'day' && /^\d{4}-\d\d-\d\d$/.test(value);
-  return isDay ? { value: new Date(value), format: 'dd-mm-yyyy' } : { value, format: '@' };
-}
-
-export async function workbookDownload(fileName: string, { columns, rows }: Sheet): Promise<Download> {
-  const headings = columns.map(({ heading }): WrittenCell => ({ value: heading, fontWeight: 'bold' }));
-  const body = rows.map((row) => row.map((value, at) => written(value, columns[at]?.kind)));
-  const file = await writeExcelFile([headings, ...body], {
-    stickyRowsCount: 1,
-    columns: columns.map(({ kind }) => ({ width: kind === 'text' ? 24 : 14 })),
-  }).toBuffer();
+/** An endpoint whose sheet can be long is declared `heavy`, and reads at most one row past `MAX_WORKBOOK_ROWS`. */
+export async function workbookDownload(fileName: string, sheet: Sheet): Promise<Download> {
+  if (sheet.rows.length > MAX_WORKBOOK_ROWS) throw refuseWorkbook.workbook_too_long();
+  const isSmall = sheet.rows.length * sheet.columns.length <= MOST_CELLS_IN_PLACE;
+  const file = await (isSmall ? writeXlsx(sheet) : oneAtATime(() => writeApart(sheet)));
   return {
     fileName,
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
