@@ -5,6 +5,7 @@ import { groupDigits } from '../../rules/money.ts';
 import { customer } from '../catalogue/customers.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
+import { choicesAsJson } from './import-choices.ts';
 import { pageQuery } from '../paging.ts';
 import { product } from '../catalogue/products.ts';
 import { refusals } from '../refusals.ts';
@@ -16,7 +17,16 @@ export const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 50_000;
 
-const upload = z.object({ file: field.file, dryRun: field.flag.default(false) });
+const upload = z.object({
+  file: field.file,
+  dryRun: field.flag.default(false),
+  choices: choicesAsJson.optional(),
+  /** Asks a dry run for every row. */
+  withRows: field.flag.default(false),
+  /** A dry run's `fingerprint`. The file is saved only if it would still do just that. */
+  previewed: z.string().max(100).optional(),
+});
+export type Upload = z.output<typeof upload>;
 
 /** While there is any error nothing is saved, and the counts are zero. */
 const importResult = z.object({

@@ -1,4 +1,5 @@
 // How a list's columns are declared, and how a file's headings are matched to them.
+import type { Wording } from '@pedhi/core/rules/language';
 import type { Cell } from '../../../spreadsheets/csv.ts';
 import { readYesNo, wordOf } from './cells.ts';
 import { Flaw, flaws } from './flaws.ts';
@@ -18,9 +19,20 @@ export interface Column<Fields, Saved> {
   verbatim?: true;
   /** Elsewhere, a cell that a spreadsheet has made a date is a flaw. */
   takesDates?: true;
-  /** `earlier` is what the columns before it have read from the row. */
-  read(text: string, earlier: Partial<Fields>, heading: string): Partial<Fields>;
-  /** Without it the column is only ever read. */
+  /** Every saved record has it, so one value given for the whole file goes to new records alone. */
+  needed?: true;
+  /** What a new record takes where its cell is empty. */
+  whenEmpty?: string;
+  /** The values that the preview offers, where they are few. */
+  options?: readonly string[];
+  /** `earlier` is what the columns before it have read from the row. A `remark` is listed, and stops nothing. */
+  read(
+    text: string,
+    earlier: Partial<Fields>,
+    heading: string,
+    remark: (wording: Wording) => void,
+  ): Partial<Fields>;
+  /** Also how the preview shows a value and its change. Without it the column is only ever read, and shown as typed. */
   write?(record: Saved): Cell;
   notInTemplate?: boolean;
 }

@@ -38,10 +38,10 @@ const saveCustomers = upsertRows(customers, WRITTEN);
 
 export async function importCustomers(
   scope: MemberScope,
-  { file, dryRun }: Upload,
+  upload: Upload,
 ): Promise<OutputOf<typeof importApi.importCustomers>> {
   await awaitTurn(scope);
-  const reading = await readEntries(file, customerColumns(scope), scope.language);
+  const reading = await readEntries(upload, customerColumns(scope), scope.language);
   const matches = await matchCustomers(scope, reading);
 
   function stepOf(entry: Entry<CustomerFields>, before: CustomerRow | undefined): CustomerStep | undefined {
@@ -86,7 +86,7 @@ export async function importCustomers(
 
   const { steps, ...result } = await carryOut(scope, {
     kind: 'customers',
-    dryRun,
+    dryRun: upload.dryRun,
     reading,
     matches,
     table: customers,

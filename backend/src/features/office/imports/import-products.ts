@@ -43,12 +43,12 @@ const NEW = { priceIncludesTax: false, untaxedKind: 'exempt', lowStockAt: 0, lis
 
 export async function importProducts(
   scope: Scope,
-  { file, dryRun }: Upload,
+  upload: Upload,
 ): Promise<OutputOf<typeof importApi.importProducts>> {
   await awaitTurn(scope);
   const { gstRates, gstin, composition } = scope.business;
   const blank = gstin && !composition ? NEW : { ...NEW, gstRate: 0 };
-  const reading = await readEntries(file, await productColumns(scope), scope.language);
+  const reading = await readEntries(upload, await productColumns(scope), scope.language);
   const matches = await matchProducts(scope, reading);
   for (const [{ given }, { unit }] of matches)
     if (given.unit && namesUnit(given.unit, unit)) given.unit = unit;
@@ -98,7 +98,7 @@ export async function importProducts(
 
   const { steps, ...result } = await carryOut(scope, {
     kind: 'products',
-    dryRun,
+    dryRun: upload.dryRun,
     reading,
     matches,
     table: products,

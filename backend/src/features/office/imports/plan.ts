@@ -15,12 +15,12 @@ export const SAMPLE_ROWS = 3;
 /** Roughly how much of an import's time has passed at each point. */
 const PROGRESS = { matched: 0.3, planned: 0.4 };
 
-export interface Upload {
-  file: Uint8Array;
-  dryRun: boolean;
-}
+export type { Upload } from '@pedhi/core/api/office/imports';
 
-/** What one row does. `before` is the record that it matched, if any. */
+/**
+ * What one row does. `before` is the record that it matched, if any. The preview shows each column's `write` of `before`,
+ * and of `after` laid over it, so `after` names things as a saved record does.
+ */
 export interface Step<Saved, Fields> {
   before: Saved | undefined;
   after: Fields;

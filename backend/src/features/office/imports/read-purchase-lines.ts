@@ -83,7 +83,7 @@ function measure(
 
 export async function readPurchaseLines(scope: Scope, { file }: { file: Uint8Array }): Promise<BillFile> {
   const { db, business, language } = scope;
-  const reading = await readEntries(file, purchaseColumns(business.gstRates), language);
+  const reading = await readEntries({ file }, purchaseColumns(business.gstRates), language);
   // A note or a group's heading under the list buys nothing.
   const rows = reading.entries.filter(
     ({ standsOut, flawed, given }) => !standsOut || flawed.length > 0 || given.qty,

@@ -1,5 +1,5 @@
 // A file read into the form's fields, row by row, with everything that is found wrong on the way.
-import type { ImportResult } from '@pedhi/core/api/office/imports';
+import type { ImportResult, Upload } from '@pedhi/core/api/office/imports';
 import { inLanguage } from '@pedhi/core/api/problems';
 import type { Language, Wording } from '@pedhi/core/rules/language';
 import type { z } from 'zod';
@@ -46,11 +46,11 @@ function readCell<Fields>(
   if (text === NO_RESULT) throw new Flaw(flaws.formulaWithoutResult);
   if (FORMULA_ERROR.test(text)) throw new Flaw(flaws.formulaError);
   if (/(^|\s)\?{3}/.test(text)) throw new Flaw(flaws.lostLetters);
-  return column.read(text, given, heading);
+  return column.read(text, given, heading, () => {});
 }
 
 export async function readEntries<Fields>(
-  file: Uint8Array,
+  { file }: Pick<Upload, 'file'> & Partial<Upload>,
   columns: Column<Fields, never>[],
   language: Language,
 ): Promise<Reading<Fields>> {
