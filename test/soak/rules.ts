@@ -60,7 +60,7 @@ const RULES = {
       - case when order_id in (select order_id from deliveries where status = 'approved') then refused_qty else 0 end`,
 
   "a supplier's balance equals their documents, and what is left on them": `select id from suppliers s
-    where balance <> opening_dues + ${sum('total', `purchase_bills where ${THEIRS}`)}
+    where balance <> opening_dues + ${sum('total', `purchase_bills where ${THEIRS} and not opening`)}
         - ${sum('total', `supplier_notes where ${THEIRS}`)} - ${sum('amount', `supplier_payments where ${THEIRS}`)}
       or greatest(balance, 0) <> opening_left + ${sum('due', 'purchase_bills where supplier_id = s.id')}`,
   'an expense claims its bill once': `select min(id::text) as id from expenses where bill_number is not null and cancelled_at is null

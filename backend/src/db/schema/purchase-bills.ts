@@ -5,7 +5,7 @@ import { INPUT_CREDITS } from '@pedhi/core/rules/purchases';
 import { UNITS } from '@pedhi/core/rules/quantity';
 import { CONDITIONS } from '@pedhi/core/rules/stock-lots';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { claims } from './claims.ts';
 import { paise, percent, quantity } from './columns.ts';
 import { products } from './products.ts';
@@ -39,6 +39,8 @@ export const purchaseBills = pgTable(
     dueOn: date().notNull(),
     billDiscount: paise().notNull(),
     freight: paise().notNull(),
+    /** From before Pedhi. It has no lines and is no purchase: its total is a part of the supplier's `openingDues`. */
+    opening: boolean().notNull().default(false),
     /** What is still to pay. Only `settleSupplier` writes it. */
     due: paise().notNull().default(0),
   },

@@ -125,6 +125,8 @@ const listedBill = taxDocument.extend({
   dueOn: z.string(),
   /** What is left to pay. */
   due: z.number(),
+  /** Imported as unpaid from before Pedhi. It has no lines, and is a part of the supplier's opening dues. */
+  opening: z.boolean(),
 });
 export type ListedBill = z.infer<typeof listedBill>;
 
@@ -215,6 +217,11 @@ export const refusePurchase = refusals({
     field: 'number',
     en: `This supplier's number is already entered, as ${number} of ${formatDay(date)}.`,
     hi: `इस सप्लायर का यह नंबर पहले से दर्ज है: ${number}, ${formatDay(date, 'medium', 'hi')}।`,
+  }),
+  opening_bill_has_no_lines: () => ({
+    status: 409,
+    en: 'This bill is from before Pedhi and has no items. To correct it, import it again.',
+    hi: 'यह बिल Pedhi से पहले का है और इसमें आइटम नहीं हैं। सुधारने के लिए इसे फिर से इंपोर्ट करें।',
   }),
   printed_figure_differs: ({ figure, worked }: { figure: string; worked: number }) => ({
     status: 400,

@@ -7,7 +7,7 @@ import * as field from '../fields.ts';
 import { pageOf, pageQuery } from '../paging.ts';
 import { fieldsOf, seenVersion, versioned } from '../versions.ts';
 
-const MAX_STOPS = 5000;
+export const MAX_STOPS = 5000;
 /** How far ahead a repeating route's days exist. */
 export const PLANNED_DAYS = 28;
 

@@ -38,6 +38,14 @@ export const purchases = {
   creditDays: { en: 'Days of credit', hi: 'उधार के दिन' },
   youOwe: { en: 'You owe them', hi: 'आपको देना है' },
   youPaidAhead: { en: 'You paid ahead', hi: 'आपने एडवांस दिया है' },
+  openingBill: {
+    en: 'This bill was unpaid when you began with Pedhi, and is a part of the opening dues. It adds no stock and no GST credit.',
+    hi: 'Pedhi शुरू करते समय यह बिल बाकी था, और पुराने बकाया का हिस्सा है। इससे न स्टॉक बढ़ता है, न GST क्रेडिट।',
+  },
+  cancelOpeningBillMessage: {
+    en: "Its amount comes off the supplier's opening dues.",
+    hi: 'इसकी रकम सप्लायर के पुराने बकाया में से घट जाएगी।',
+  },
   openingHint: { en: 'From before you began with Pedhi.', hi: 'Pedhi शुरू करने से पहले का।' },
   toPay: { en: 'To pay', hi: 'देना है' },
   advance: { en: 'Advance', hi: 'एडवांस' },

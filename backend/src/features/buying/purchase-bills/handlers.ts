@@ -19,6 +19,7 @@ import {
   requireUnfiled,
   type SupplierRow,
 } from '../suppliers/suppliers.ts';
+import { saveOpeningBills } from './opening-bills.ts';
 import { type Bill, lastCostsOf, pageOfBills, readBill } from './read-bills.ts';
 import { tieReceipts } from './receipts.ts';
 import { billAsSource, saveBill } from './save-bill.ts';
@@ -27,7 +28,7 @@ async function lockOpenBill(scope: Scope, id: string): Promise<{ supplier: Suppl
   const supplier = await lockSupplierOf(scope, purchaseBills, id);
   const bill = await readBill(scope, id);
   requireLive(bill);
-  await requireUnfiled(scope, bill);
+  if (!bill.opening) await requireUnfiled(scope, bill);
   if (bill.returned.length > 0) throw refusePurchase.bill_has_returns();
   return { supplier, bill };
 }
@@ -57,6 +58,7 @@ export const purchaseBillHandlers = implement(purchaseBillApi, {
 
   async correctPurchaseBill(scope, { version, ...fields }) {
     const { supplier, bill } = await lockOpenBill(scope, fields.id);
+    if (bill.opening) throw refusePurchase.opening_bill_has_no_lines();
     requireVersion(purchaseBill, bill, version);
     await saveBill(scope, supplier, { ...fields, placeId: bill.placeId }, bill);
     const after = await readBill(scope, bill.id);
@@ -75,7 +77,9 @@ export const purchaseBillHandlers = implement(purchaseBillApi, {
       .set({ cancelledAt: scope.now, cancelReason: reason })
       .where(eq(purchaseBills.id, id));
     await undoArrival(scope, bill);
-    await settleSupplier(scope, supplier);
+    await (bill.opening
+      ? saveOpeningBills(scope, supplier, { bills: [], openingDues: supplier.openingDues - bill.total })
+      : settleSupplier(scope, supplier));
     await audit(scope, { action: 'purchase_bill_cancelled', ...about(bill), before: bill.total, reason });
     return readBill(scope, id);
   },

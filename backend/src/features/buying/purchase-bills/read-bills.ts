@@ -72,7 +72,7 @@ export async function readBill(scope: Scope, id: string): Promise<Bill> {
     addQuantities(...returned.filter(({ billPosition }) => billPosition === position).map(({ qty }) => qty));
   return {
     ...bill,
-    filed: await isFiled(scope, bill.claimMonth),
+    filed: !bill.opening && (await isFiled(scope, bill.claimMonth)),
     lines: lines.map((line) => ({ ...line, returnedQty: returnedOf(line.position) })),
     returned,
     receipts,

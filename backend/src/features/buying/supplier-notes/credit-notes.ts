@@ -55,7 +55,8 @@ export async function enterCreditNote(scope: Scope, fields: NewCreditNote): Prom
   });
   // Unlike a bill, it is rounded only where its printed total says so.
   const total = printed?.total ?? subtotal + taxTotal;
-  const inputCredit = inputCreditOf(scope, !!bill?.lines.every((line) => line.inputCredit !== 'eligible'));
+  const isBlocked = !!bill && !bill.opening && bill.lines.every((line) => line.inputCredit !== 'eligible');
+  const inputCredit = inputCreditOf(scope, isBlocked);
   const saved = await scope.db
     .insert(supplierNotes)
     .values({

@@ -2,12 +2,14 @@
 import type { SupplierDues } from '@pedhi/core/api/buying/suppliers';
 import { ageDues } from '@pedhi/core/rules/ageing';
 import { totalOf } from '@pedhi/core/rules/allocation';
+import { sumBy } from '@pedhi/core/rules/exact';
 import { settleDues } from '@pedhi/core/rules/supplier-dues';
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { purchaseBills, supplierNotes, supplierPaymentBills } from '../../../db/schema/purchase-bills.ts';
 import { supplierPayments, suppliers } from '../../../db/schema/suppliers.ts';
 import type { Scope } from '../../../db/scope.ts';
+import { audit } from '../../team/audit/audit.ts';
 import type { SupplierRow } from './suppliers.ts';
 
 /** Call it last, under the supplier's lock. A supplier whose account opens again is no longer archived. */
@@ -22,6 +24,7 @@ export async function settleSupplier(
         id: purchaseBills.id,
         total: sql<number>`case when cancelled_at is null then total else 0 end`,
         due: purchaseBills.due,
+        opening: purchaseBills.opening,
       })
       .from(purchaseBills)
       .where(
@@ -50,7 +53,7 @@ export async function settleSupplier(
     named.set(billId, (named.get(billId) ?? 0) + amount);
 
   const { balance, openingLeft, ...settled } = settleDues({
-    openingDues,
+    openingDues: openingDues - sumBy(bills, ({ opening, total }) => (opening ? total : 0)),
     bills: bills.map((bill) => ({ ...bill, named: named.get(bill.id) ?? 0 })),
     credited: totalOf([...notes, ...paid]),
   });
@@ -69,6 +72,19 @@ export async function settleSupplier(
       .where(eq(suppliers.id, id))
       .returning(),
   );
+}
+
+/** For a supplier whose opening dues were `before` until this write. */
+export async function settleOpening(scope: Scope, saved: SupplierRow, before: number): Promise<SupplierRow> {
+  if (saved.openingDues === before) return saved;
+  await audit(scope, {
+    action: 'supplier_opening_changed',
+    recordId: saved.id,
+    subject: saved.name,
+    before,
+    after: saved.openingDues,
+  });
+  return settleSupplier(scope, saved);
 }
 
 export async function duesOf({ db, today }: Scope, supplierId?: string): Promise<SupplierDues> {

@@ -12,9 +12,8 @@ import { suppliers } from '../../../db/schema/suppliers.ts';
 import type { MemberScope } from '../../../db/scope.ts';
 import { hasEveryWord } from '../../../db/word-search.ts';
 import { implement } from '../../../http/route.ts';
-import { audit } from '../../team/audit/audit.ts';
 import { switchOnFeature } from '../../team/businesses/trade-features.ts';
-import { duesOf, settleSupplier } from './dues.ts';
+import { duesOf, settleOpening } from './dues.ts';
 import { emptiesOf, recordEmpties } from './empties.ts';
 import { supplierStatement } from './statement.ts';
 import { lockSupplier, requireSupplier, type SupplierRow } from './suppliers.ts';
@@ -50,18 +49,6 @@ async function requireNoTwin({ db }: MemberScope, { id, name, gstin }: SupplierR
     sql`id <> ${id} and lower(name) = lower(${name}) and gstin is not distinct from ${gstin}`,
   );
   if (twins > 0) throw refuseSupplier.supplier_exists({ name });
-}
-
-async function settleOpening(scope: MemberScope, saved: SupplierRow, before: number): Promise<SupplierRow> {
-  if (saved.openingDues === before) return saved;
-  await audit(scope, {
-    action: 'supplier_opening_changed',
-    recordId: saved.id,
-    subject: saved.name,
-    before,
-    after: saved.openingDues,
-  });
-  return settleSupplier(scope, saved);
 }
 
 export const supplierHandlers = implement(supplierApi, {

@@ -19,7 +19,8 @@ export async function supplierStatement(
   const theirs = sql`supplier_id = ${supplierId} and cancelled_at is null and date <= ${to}`;
   const { rows } = await scope.db.execute<Entry>(sql`
     select kind, id, date::text, reference, amount from (
-      select 'bill' as kind, id, date, created_at, number as reference, total as amount from ${purchaseBills} where ${theirs}
+      select 'bill' as kind, id, date, created_at, number as reference, total as amount from ${purchaseBills}
+      where ${theirs} and not opening
       union all
       select kind, id, date, created_at, coalesce(number, supplier_number), -total from ${supplierNotes} where ${theirs}
       union all

@@ -70,7 +70,11 @@ export async function pageOfCosts(
 }
 
 /** Without `through`, a cost reaches all the product's goods so far that have none. */
-export async function giveCosts(scope: Scope, lines: readonly CostLine[]): Promise<void> {
+export async function giveCosts(
+  scope: Scope,
+  lines: readonly CostLine[],
+  { auditFirstCosts = true }: { auditFirstCosts?: boolean } = {},
+): Promise<void> {
   const { db, actor, now } = scope;
   const ids = [...new Set(lines.map(({ productId }) => productId))];
   const locked = await lockProducts(scope, ids);
@@ -100,12 +104,14 @@ export async function giveCosts(scope: Scope, lines: readonly CostLine[]): Promi
   await db.insert(staleCosts).values(ids.map((productId) => ({ productId, since: THE_BEGINNING })));
   await audit(
     scope,
-    ...given.map((line) => ({
-      action: 'cost_given' as const,
-      recordId: line.productId,
-      subject: productIn(locked, line.productId).name,
-      before: before.get(keyOf(line)),
-      after: line.cost,
-    })),
+    ...given
+      .filter((line) => auditFirstCosts || before.has(keyOf(line)))
+      .map((line) => ({
+        action: 'cost_given' as const,
+        recordId: line.productId,
+        subject: productIn(locked, line.productId).name,
+        before: before.get(keyOf(line)),
+        after: line.cost,
+      })),
   );
 }

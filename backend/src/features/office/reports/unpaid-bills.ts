@@ -39,7 +39,8 @@ async function billsOn({ db }: Scope, day: Day): Promise<BillOnDay[]> {
         select supplier_id, amount from notes union all select supplier_id, amount from paid
       ) parts group by 1)
     select bill.id, supplier_id as "supplierId", date, claim_month as "claimMonth", total, coalesce(named, 0) as named,
-      opening_dues as "openingDues", coalesce(credited, 0) as credited
+      opening_dues - sum(case when opening then total else 0 end) over (partition by supplier_id) as "openingDues",
+      coalesce(credited, 0) as credited
     from ${purchaseBills} bill left join to_suppliers using (supplier_id) left join to_bills on bill_id = bill.id
       join ${suppliers} on suppliers.id = supplier_id
     where ${byThen} order by date, seq`);

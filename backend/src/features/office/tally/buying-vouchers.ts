@@ -8,7 +8,7 @@ import {
   supplierPaymentEntries,
   transferEntries,
 } from '@pedhi/core/rules/entries';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, not } from 'drizzle-orm';
 import { isAmong } from '../../../db/rows.ts';
 import { depositEntries } from '../../../db/schema/containers.ts';
 import { expenses } from '../../../db/schema/expenses.ts';
@@ -35,7 +35,7 @@ export const purchaseVouchers: Source = async ({ db }, period) => {
   const bills = await db
     .select()
     .from(purchaseBills)
-    .where(datedOrCancelled(date, cancelledAt, period))
+    .where(and(datedOrCancelled(date, cancelledAt, period), not(purchaseBills.opening)))
     .orderBy(seq);
   return toRead(bills, async (batch) => {
     const { billId, position, gstRate, taxable, cgst, sgst, igst, inputCredit } = purchaseBillLines;

@@ -114,7 +114,9 @@ export function BillScreen({ id }: { id: string }): ReactElement {
     <ReadScreen
       title={t('bill')}
       read={read}
-      action={isOpen && <EditButton label={t('correct')} href={`/purchase-bill/${id}/edit`} />}
+      action={
+        isOpen && !live.opening && <EditButton label={t('correct')} href={`/purchase-bill/${id}/edit`} />
+      }
       footer={
         !!live?.due && (
           <Button
@@ -139,16 +141,18 @@ export function BillScreen({ id }: { id: string }): ReactElement {
             )}
           </DocumentHead>
           <Related bill={bill} />
-          <Items bill={bill} />
+          {bill.opening ? <Notice tone="neutral" message={t('openingBill')} /> : <Items bill={bill} />}
           {live && (
             <Row wrap>
-              <Button
-                grow
-                kind="second"
-                icon="arrow-undo-outline"
-                label={t('newReturn')}
-                onPress={open('/purchase-return/new')}
-              />
+              {!bill.opening && (
+                <Button
+                  grow
+                  kind="second"
+                  icon="arrow-undo-outline"
+                  label={t('newReturn')}
+                  onPress={open('/purchase-return/new')}
+                />
+              )}
               <Button
                 grow
                 kind="second"
@@ -168,7 +172,7 @@ export function BillScreen({ id }: { id: string }): ReactElement {
           {isOpen && (
             <CancelButton
               label={t('cancelBill')}
-              message={t('cancelBillMessage')}
+              message={t(bill.opening ? 'cancelOpeningBillMessage' : 'cancelBillMessage')}
               onCancel={(reason) => write(purchaseBillApi.cancelPurchaseBill, { id, reason })}
             />
           )}
