@@ -11,6 +11,7 @@ import { voidCardLinks, voidExcessLinks } from '../features/billing/payments/voi
 import { lockStock } from '../features/catalogue/stock/book.ts';
 import { ofInvoice } from '../features/catalogue/stock/holds.ts';
 import { takeBack } from '../features/catalogue/stock/sales.ts';
+import { holdMonthsOpen } from '../features/billing/invoices/filed-months.ts';
 import { lockLiveInvoice, markCancelled } from '../features/billing/invoices/invoices.ts';
 import { countOddPaisa } from '../features/billing/invoices/odd-paisa.ts';
 import { setOrderInvoice } from '../features/selling/orders/orders.ts';
@@ -18,6 +19,7 @@ import { releaseAllocations } from '../features/billing/payments/allocations.ts'
 import { carryTaxToOrders } from './retax-orders.ts';
 
 export async function cancelInvoice(scope: Scope, id: string, reason: string): Promise<void> {
+  await holdMonthsOpen(scope);
   const invoice = await lockLiveInvoice(scope, id);
   if (invoice.creditNotes.length > 0) throw refuseInvoice.invoice_has_credit_note();
   if (invoice.filed) throw refuseInvoice.month_filed();

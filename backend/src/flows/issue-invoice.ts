@@ -12,6 +12,7 @@ import { sell } from '../features/catalogue/stock/sales.ts';
 import { readProducts } from '../features/catalogue/stock/stock.ts';
 import { pickTypedGoods, requireWithinMrp } from '../features/billing/invoices/billed-stock.ts';
 import { type Draft, draftBlank } from '../features/billing/invoices/drafts.ts';
+import { requirePeriodOver } from '../features/billing/invoices/earlier-days.ts';
 import { issueDraft } from '../features/billing/invoices/invoices.ts';
 import type { Issued } from '../features/billing/invoices/numbers.ts';
 import { draftForOrders } from '../features/billing/invoices/order-drafts.ts';
@@ -33,7 +34,7 @@ export async function issueBlankInvoice(scope: Scope, typed: BlankInvoice): Prom
   if (productIds.length > 0)
     requireWithinMrp(draft.lines, book?.products ?? (await readProducts(scope, productIds)));
   const invoice = await issueDraft(scope, draft, typed);
-  if (book) await sell(book, ofInvoice(invoice), lots);
+  if (book) await sell(book, { ...ofInvoice(invoice), day: invoice.issuedOn }, lots);
   await applyCredit(scope, invoice, []);
   await rememberItems(
     scope,
@@ -62,6 +63,7 @@ export async function invoiceOrders(
 
 /** Orders change only under their customer's lock, so holding that keeps each from being billed twice. */
 export async function invoicePeriod(scope: Scope, period: CustomerPeriod & InvoiceTerms): Promise<Issued> {
+  requirePeriodOver(scope, period);
   await lockCustomer(scope, period.customerId);
   return issueForOrders(scope, await draftForPeriod(scope, period), period);
 }
@@ -71,6 +73,7 @@ async function issueEach<Each extends { id: string; name: string }>(
   scope: Scope,
   records: Each[],
   draftFor: (record: Each) => Promise<Draft>,
+  terms?: InvoiceTerms,
 ): Promise<BulkResult> {
   const result: BulkResult = { done: [], refused: [] };
   for (const record of records) {
@@ -79,7 +82,7 @@ async function issueEach<Each extends { id: string; name: string }>(
     if (draft instanceof Refusal) {
       result.refused.push({ id, name, message: draft.reason[scope.language] });
     } else {
-      await issueForOrders(scope, draft);
+      await issueForOrders(scope, draft, terms);
       result.done.push(id);
     }
   }
@@ -96,11 +99,14 @@ export async function invoiceEachOrder(scope: Scope, orderIds: string[]): Promis
 export async function invoiceEachCustomer(
   scope: Scope,
   customerIds: string[],
-  period: Period,
+  { issuedOn, ...period }: Period & Pick<InvoiceTerms, 'issuedOn'>,
 ): Promise<BulkResult> {
+  requirePeriodOver(scope, { ...period, issuedOn });
   const locked = await lockCustomers(scope, customerIds);
   locked.sort((a, b) => a.name.localeCompare(b.name));
-  return issueEach(scope, locked, ({ id }) => draftForPeriod(scope, { ...period, customerId: id }));
+  return issueEach(scope, locked, ({ id }) => draftForPeriod(scope, { ...period, customerId: id }), {
+    issuedOn,
+  });
 }
 
 /** An order that cannot be invoiced stays on the accountant's list. */

@@ -17,7 +17,13 @@ export function ofBilling({
 }) {
   const customerId = customer.id;
   const placeOfSupply = '27';
-  const terms = { replacesInvoiceId: cancelledInvoice.id, placeOfSupply, dueOn: NEXT_WEEK, note };
+  const terms = {
+    replacesInvoiceId: cancelledInvoice.id,
+    placeOfSupply,
+    issuedOn: TODAY,
+    dueOn: NEXT_WEEK,
+    note,
+  };
   const typed = {
     ...{
       productId: product.id,
@@ -58,7 +64,7 @@ export function ofBilling({
     listUnbilledCustomers: { ...page, ...period },
     previewPeriodInvoice: { ...period, customerId, placeOfSupply },
     createPeriodInvoice: { ...period, ...terms, customerId },
-    invoiceEachCustomer: { ...period, customerIds: [customerId] },
+    invoiceEachCustomer: { ...period, issuedOn: TODAY, customerIds: [customerId] },
     getCreditNote: idOf(creditNote),
     printCreditNote: { id: creditNote.id, paper: 'a5' },
     createCreditNote: [{ qty: 1 }, { amount: 1_00 }].map((credited) => ({

@@ -41,6 +41,10 @@ export function startOfDay(day: Day): Moment {
   return dayjs.utc(day).subtract(INDIA_OFFSET_MINUTES, 'minute').toISOString();
 }
 
+export function endOfDay(day: Day): Moment {
+  return dayjs.utc(startOfDay(day)).add(1, 'day').subtract(1, 'millisecond').toISOString();
+}
+
 export function addMinutes(moment: Moment, minutes: number): Moment {
   return dayjs.utc(moment).add(minutes, 'minute').toISOString();
 }

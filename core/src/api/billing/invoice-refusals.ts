@@ -42,8 +42,8 @@ export const refuseInvoice = refusals({
   due_before_issue: () => ({
     status: 400,
     field: 'dueOn',
-    en: 'The due date cannot be before today.',
-    hi: 'भुगतान की तारीख आज से पहले की नहीं हो सकती।',
+    en: 'The due date cannot be before the date of the invoice.',
+    hi: 'भुगतान की तारीख इनवॉइस की तारीख से पहले की नहीं हो सकती।',
   }),
   numbers_used_up: () => ({
     status: 409,

@@ -71,7 +71,10 @@ export const invoiceRunApi = endpoints({
     method: 'POST',
     path: '/period-invoices/bulk',
     summary: 'Issue a period invoice for each of many customers',
-    input: period.safeExtend({ customerIds: manyIds.max(MAX_CUSTOMERS_AT_ONCE) }),
+    input: period.safeExtend({
+      customerIds: manyIds.max(MAX_CUSTOMERS_AT_ONCE),
+      issuedOn: invoiceTerms.shape.issuedOn,
+    }),
     output: bulkResult,
   },
 });

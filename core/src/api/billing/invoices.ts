@@ -216,6 +216,8 @@ export function invoiceLines(line: LineSchema): z.ZodArray<LineSchema> {
 /** What the accountant may choose on any invoice before it is issued. */
 export const invoiceTerms = z.object({
   placeOfSupply: field.stateCode.optional(),
+  /** Today, unless an earlier day of this financial year is given, after the last filed month. */
+  issuedOn: field.day.nullish(),
   dueOn: field.day.nullish(),
   note: field.note,
   /** A cancelled invoice that this one corrects. Each is corrected once. */

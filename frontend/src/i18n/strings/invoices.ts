@@ -107,9 +107,19 @@ export const invoices = {
     hi: 'कंपोज़िशन डीलर GST नहीं लेता और बिल ऑफ़ सप्लाई देता है।',
   },
   neverEdited: {
-    en: 'An invoice is dated the day it is issued and cannot be edited afterwards.',
-    hi: 'इनवॉइस पर जारी होने के दिन की तारीख पड़ती है और बाद में उसे बदला नहीं जा सकता।',
+    en: 'An invoice cannot be edited once it is issued.',
+    hi: 'जारी होने के बाद इनवॉइस बदला नहीं जा सकता।',
   },
+  date: { en: 'Invoice date', hi: 'इनवॉइस की तारीख' },
+  dateHint: {
+    en: 'Today, unless you choose an earlier day of this financial year whose month is not filed.',
+    hi: 'आज की, जब तक आप इस वित्त वर्ष के किसी ऐसे महीने की पिछली तारीख न चुनें जिसका रिटर्न नहीं भरा गया।',
+  },
+  datedEarlier: {
+    en: 'An invoice dated earlier still takes the next number, so numbers will not be in date order. No other invoice is renumbered.',
+    hi: 'पिछली तारीख के इनवॉइस को भी अगला नंबर ही मिलता है, इसलिए नंबर तारीख के क्रम में नहीं रहेंगे। किसी और इनवॉइस का नंबर नहीं बदलता।',
+  },
+  enteredOn: { en: 'Entered on', hi: 'दर्ज हुआ' },
   addProduct: { en: 'Add product', hi: 'प्रोडक्ट जोड़ें' },
   addItem: { en: 'Add item', hi: 'आइटम जोड़ें' },
   addOtherItem: { en: 'Other item', hi: 'अन्य आइटम' },

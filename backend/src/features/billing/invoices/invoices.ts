@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
 import type { InvoiceTerms } from '@pedhi/core/api/billing/invoices';
 import { refuse } from '@pedhi/core/api/refusals';
-import { addDays } from '@pedhi/core/rules/calendar';
+import { addDays, type Day, endOfDay } from '@pedhi/core/rules/calendar';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { debitNotePrefix } from '@pedhi/core/rules/numbering';
 import { eq } from 'drizzle-orm';
@@ -17,6 +17,7 @@ import { nextNumber } from '../../team/businesses/counters.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { requireCorrectable } from './corrections.ts';
 import type { Draft } from './drafts.ts';
+import { requireOpenDay } from './earlier-days.ts';
 import { type Issued, seriesOf, stamp } from './numbers.ts';
 import { countOddPaisa, withOddPaisa } from './odd-paisa.ts';
 import { sellerOf } from './parties.ts';
@@ -30,27 +31,31 @@ const insertLines = insertRows(invoiceLines);
 export async function issueDraft(
   scope: Scope,
   drafted: Draft,
-  { dueOn, note, replacesInvoiceId }: InvoiceTerms,
-): Promise<Issued & { customerId: string }> {
+  { issuedOn: askedDay, dueOn, note, replacesInvoiceId }: InvoiceTerms,
+): Promise<Issued & { customerId: string; issuedOn: Day }> {
   const { db, today } = scope;
   const { customerId, total, orders } = drafted;
   if (total > MAX_PAISE) throw refuse.total_too_large();
-  if (dueOn && dueOn < today) throw refuseInvoice.due_before_issue();
+  const earlierDay = await requireOpenDay(scope, askedDay);
+  if (dueOn && dueOn < (earlierDay ?? today)) throw refuseInvoice.due_before_issue();
 
   const kind = drafted.debitedInvoiceId ? 'debit_note' : 'invoice';
   const sequence = await nextNumber(scope, seriesOf(scope, kind));
   // While the counter is held no other invoice is issued, so what is read here cannot change under this one.
   if (replacesInvoiceId) await requireCorrectable(scope, replacesInvoiceId);
-  const { lines, ...draft } = await withOddPaisa(scope, drafted);
+  const { lines, ...draft } = await withOddPaisa(scope, drafted, earlierDay);
   const [{ prefix, dueDays }, [buyer]] = await Promise.all([
     invoiceSettingsOf(scope),
     db.select({ creditDays: customers.creditDays }).from(customers).where(eq(customers.id, customerId)),
   ]);
   const stamped = stamp(scope, kind === 'invoice' ? prefix : debitNotePrefix(prefix), sequence);
-  const { issuedOn, issuedAt: at } = stamped;
+  const issuedOn = earlierDay ?? stamped.issuedOn;
+  // In the ledger, an invoice that is dated earlier comes last in its day.
+  const at = earlierDay ? endOfDay(earlierDay) : stamped.issuedAt;
   const invoice = {
     ...draft,
     ...stamped,
+    issuedOn,
     id: randomUUID(),
     seller: draft.seller ?? sellerOf(scope.business),
     orderId: orders.length === 1 ? found(orders).id : null,
@@ -65,9 +70,9 @@ export async function issueDraft(
     db,
     lines.map((line, position) => ({ ...line, position, invoiceId: id, issuedOn })),
   );
-  await countOddPaisa(scope, 'invoice', invoice);
+  await countOddPaisa(scope, 'invoice', invoice, earlierDay);
   await postEntry(scope, { customerId, kind, amount: total, recordId: id, reference: number, at });
-  return { id, number, customerId };
+  return { id, number, customerId, issuedOn };
 }
 
 /** An invoice changes only under its customer's lock, so this takes that and then reads it. */

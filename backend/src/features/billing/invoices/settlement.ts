@@ -5,6 +5,8 @@ import type { Scope } from '../../../db/scope.ts';
 
 export const invoiceIsUnpaid = sql`${invoices.status} in ('issued', 'partly_paid')`;
 export const dueOnInvoice = sql<number>`${invoices.total} - ${invoices.paid} - ${invoices.credited}`;
+/** One number that puts invoices in the order in which money meets them: by date, and then as they were issued. */
+export const placeByAge = sql<number>`((${invoices.issuedOn} - date '2000-01-01') * 100000000000 + ${invoices.seq})`;
 
 async function settle(
   { db }: Scope,

@@ -12,7 +12,7 @@ import { invoices } from '../../../db/schema/invoices.ts';
 import { openingBills } from '../../../db/schema/opening-bills.ts';
 import { bounceCharges, payments, refunds } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { dueOnInvoice, invoiceIsUnpaid } from '../invoices/settlement.ts';
+import { dueOnInvoice, invoiceIsUnpaid, placeByAge } from '../invoices/settlement.ts';
 import type { Due } from './dues.ts';
 
 export const isPendingCheque = sql`payments.cheque and payments.status = 'pending'`;
@@ -41,7 +41,7 @@ function openingLeft(whose: SQL): SQL {
  */
 export function datedBills(whose: SQL): SQL {
   return sql`(
-    select customer_id, 'invoice' as kind, id, number, issued_on as date, due_on, total, ${dueOnInvoice} as amount, seq as place
+    select customer_id, 'invoice' as kind, id, number, issued_on as date, due_on, total, ${dueOnInvoice} as amount, ${placeByAge} as place
       from ${invoices} where ${whose} and ${invoiceIsUnpaid}
     union all select customer_id, 'opening', id, number, date, due_on, total, amount, date - date '2000-01-01'
       from ${openingLeft(whose)} left_over where amount > 0

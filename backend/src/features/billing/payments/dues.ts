@@ -7,7 +7,7 @@ import { invoices } from '../../../db/schema/invoices.ts';
 import { bounceCharges, refunds } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { Account } from '../../catalogue/balances/balances.ts';
-import { dueOnInvoice, invoiceIsUnpaid } from '../invoices/settlement.ts';
+import { dueOnInvoice, invoiceIsUnpaid, placeByAge } from '../invoices/settlement.ts';
 
 /** Something that a customer owes. With no invoice, refund or charge it is their opening dues, or a bill among them. */
 export interface Due {
@@ -26,10 +26,10 @@ export const ROWS_AT_A_TIME = 25;
 
 const oldestUnpaid = prepared<{ customerId: string; after: number }>()((db, { customerId, after }) =>
   db
-    .select({ invoiceId: invoices.id, amount: dueOnInvoice, place: invoices.seq })
+    .select({ invoiceId: invoices.id, amount: dueOnInvoice, place: placeByAge })
     .from(invoices)
-    .where(and(eq(invoices.customerId, customerId), invoiceIsUnpaid, gt(invoices.seq, after)))
-    .orderBy(invoices.seq)
+    .where(and(eq(invoices.customerId, customerId), invoiceIsUnpaid, gt(placeByAge, after)))
+    .orderBy(placeByAge)
     .limit(ROWS_AT_A_TIME),
 );
 

@@ -61,21 +61,33 @@ async function readSupplies(scope: Scope, source: Source, period: TaxPeriod): Pr
   return supplies.flat();
 }
 
+/** Each unbroken run of numbers. An invoice that was dated earlier breaks the run of the month that it was issued in. */
 function readSeries(scope: Scope, source: Source, period: TaxPeriod): Promise<Series[]> {
   const { number, sequence } = source.documents;
   const series = sql`rtrim(${number}, '0123456789')`;
-  return scope.db
+  const numbered = scope.db
     .select({
-      debit: sql<boolean>`bool_or(${isDebit(source)})`,
-      first: sql<string>`(array_agg(${number} order by ${sequence}))[1]`,
-      last: sql<string>`(array_agg(${number} order by ${sequence} desc))[1]`,
-      issued: count(),
-      cancelled: sql<number>`count(*) filter (where not (${source.liveDocument ?? sql`true`}))`,
+      number,
+      sequence,
+      series: sql`${series}`.as('series'),
+      run: sql`${sequence} - row_number() over (partition by ${series} order by ${sequence})`.as('run'),
+      debit: sql`${isDebit(source)}`.as('debit'),
+      live: sql`${source.liveDocument ?? sql`true`}`.as('live'),
     })
     .from(source.documents)
     .where(documentsOfReturn(scope, source, period))
-    .groupBy(series)
-    .orderBy(series);
+    .as('numbered');
+  return scope.db
+    .select({
+      debit: sql<boolean>`bool_or(debit)`,
+      first: sql<string>`(array_agg(number order by sequence))[1]`,
+      last: sql<string>`(array_agg(number order by sequence desc))[1]`,
+      issued: count(),
+      cancelled: sql<number>`count(*) filter (where not live)`,
+    })
+    .from(numbered)
+    .groupBy(sql`series, run`)
+    .orderBy(sql`series, run`);
 }
 
 async function bothWays<Row>(

@@ -1,5 +1,6 @@
 // The card that opens an invoice: its number, status and what is still due.
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
+import { dayOf } from '@pedhi/core/rules/calendar';
 import { amountDue } from '@pedhi/core/rules/invoice-states';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
@@ -22,6 +23,9 @@ export function InvoiceHead({ invoice }: { invoice: Invoice }): ReactElement {
         <InvoiceBadges invoice={invoice} />
       </Row>
       <NumberAndDay bill={invoice} />
+      {dayOf(invoice.issuedAt) > invoice.issuedOn && (
+        <Fact label={t('enteredOn')} value={format.moment(invoice.issuedAt)} />
+      )}
       <Fact label={t('billed')} value={formatRupees(invoice.total)} />
       {invoice.credited > 0 && <Fact label={t('credited')} value={formatRupees(invoice.credited)} />}
       {invoice.paid > 0 && <Fact label={t('received')} value={formatRupees(invoice.paid)} ink="accent" />}

@@ -1,6 +1,7 @@
 // The customers with deliveries to bill between two days: one at a time after a look, or all at once.
 import type { BulkResult } from '@pedhi/core/api/bulk';
 import { invoiceRunApi, MAX_CUSTOMERS_AT_ONCE, type Period } from '@pedhi/core/api/billing/invoice-runs';
+import { type InvoiceTerms, invoiceTerms } from '@pedhi/core/api/billing/invoices';
 import { MAX_PAGE_SIZE } from '@pedhi/core/api/paging';
 import { addDays, type Day, daysOfMonth, monthOf } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
@@ -10,8 +11,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useList } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
-import { ConfirmButton } from '@/src/components/confirm-dialog';
+import { Button } from '@/src/components/button';
 import { DayPicker } from '@/src/components/day-picker';
+import { FormDialog } from '@/src/components/form/form-dialog';
+import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { PickerField } from '@/src/components/form/picker-fields';
 import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
@@ -21,6 +24,7 @@ import { useSearch } from '@/src/components/search-box';
 import { useToast } from '@/src/components/toast';
 import { today, useFormat } from '@/src/i18n/use-format';
 import { space } from '@/src/theme/tokens';
+import { InvoiceDateField } from './invoice-date-field';
 
 /** In a month's first days it is the month before that is being billed. */
 const BILLING_DAYS = 5;
@@ -50,6 +54,36 @@ function DayBox({
   );
 }
 
+function IssueAllButton({
+  count,
+  onIssue,
+}: {
+  count: number;
+  onIssue: (terms: InvoiceTerms) => Promise<void>;
+}): ReactElement {
+  const { t } = useTranslation('invoices');
+  const form = useSchemaForm(invoiceTerms, {});
+  const [asking, setAsking] = useState(false);
+  const label = t('issueMany', { count });
+  return (
+    <>
+      <Button label={label} onPress={() => setAsking(true)} />
+      {asking && (
+        <FormDialog
+          title={t('eachCustomerQuestion')}
+          message={t('neverEdited')}
+          confirmLabel={label}
+          form={form}
+          onSubmit={onIssue}
+          onClose={() => setAsking(false)}
+        >
+          <InvoiceDateField />
+        </FormDialog>
+      )}
+    </>
+  );
+}
+
 export function PeriodInvoicesScreen(): ReactElement {
   const { t } = useTranslation('invoices');
   const write = useWrite();
@@ -60,12 +94,12 @@ export function PeriodInvoicesScreen(): ReactElement {
   const list = useList(invoiceRunApi.listUnbilledCustomers, { from, to, q: search.q, limit: MAX_PAGE_SIZE });
   const shown = list.data?.map(({ id }) => id) ?? [];
 
-  async function issueAll(): Promise<void> {
+  async function issueAll({ issuedOn }: InvoiceTerms): Promise<void> {
     let count = 0;
     setRefused([]);
     for (let start = 0; start < shown.length; start += MAX_CUSTOMERS_AT_ONCE) {
       const customerIds = shown.slice(start, start + MAX_CUSTOMERS_AT_ONCE);
-      const result = await write(invoiceRunApi.invoiceEachCustomer, { from, to, customerIds });
+      const result = await write(invoiceRunApi.invoiceEachCustomer, { from, to, customerIds, issuedOn });
       setRefused((earlier) => [...earlier, ...result.refused]);
       count += result.done.length;
     }
@@ -103,16 +137,7 @@ export function PeriodInvoicesScreen(): ReactElement {
           onPress={() => router.push({ pathname: '/invoice/new', params: { customerId: id, from, to } })}
         />
       )}
-      footer={
-        shown.length > 0 && (
-          <ConfirmButton
-            label={t('issueMany', { count: shown.length })}
-            title={t('eachCustomerQuestion')}
-            message={t('neverEdited')}
-            onPress={issueAll}
-          />
-        )
-      }
+      footer={shown.length > 0 && <IssueAllButton count={shown.length} onIssue={issueAll} />}
     />
   );
 }

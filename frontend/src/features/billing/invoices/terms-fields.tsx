@@ -3,7 +3,7 @@ import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { chargesGst } from '@pedhi/core/rules/pricing';
 import { type ReactElement, useEffect } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
@@ -14,6 +14,8 @@ import { TextField } from '@/src/components/form/text-field';
 import { Text } from '@/src/components/text';
 import { today, useFormat } from '@/src/i18n/use-format';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
+import { InvoiceDateField } from './invoice-date-field';
+import type { TypedInvoice } from './typed-lines';
 
 /** `usualPlace` is the customer's or the order's own state, which the field follows whenever that changes. */
 export function TermsFields({
@@ -29,6 +31,7 @@ export function TermsFields({
   const { setValue } = useFormContext<{ placeOfSupply?: string }>();
   const settings = useRead(invoiceSettingsApi.getInvoiceSettings, {}).data;
   const creditDays = useCustomer(customerId).data?.creditDays;
+  const issuedOn = useWatch<TypedInvoice, 'issuedOn'>({ name: 'issuedOn' }) ?? today();
   useEffect(() => setValue('placeOfSupply', usualPlace), [setValue, usualPlace]);
   return (
     <Section title={t('details')}>
@@ -36,14 +39,15 @@ export function TermsFields({
         {chargesGst(business) && (
           <StateField name="placeOfSupply" label={t('placeOfSupply')} hint={t('placeOfSupplyHint')} />
         )}
+        <InvoiceDateField />
         <DayField
           name="dueOn"
           label={t('dueDate')}
           optional
-          earliest={today()}
+          earliest={issuedOn}
           hint={
             settings &&
-            t('dueDateHint', { day: format.day(addDays(today(), creditDays ?? settings.dueDays)) })
+            t('dueDateHint', { day: format.day(addDays(issuedOn, creditDays ?? settings.dueDays)) })
           }
         />
         <TextField name="note" label={t('common:note')} hint={t('noteHint')} optional multiline />

@@ -20,6 +20,7 @@ export interface TypedInvoice {
   placeOfSupply?: string;
   billDiscount?: number;
   shipping?: number;
+  issuedOn?: string | null;
   dueOn?: string | null;
   note?: string | null;
   replacesInvoiceId?: string;

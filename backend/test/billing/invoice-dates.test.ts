@@ -1,0 +1,96 @@
+import { filedMonthApi } from '@pedhi/core/api/billing/filed-months';
+import { invoiceRunApi } from '@pedhi/core/api/billing/invoice-runs';
+import { ledgerApi } from '@pedhi/core/api/billing/ledger';
+import { profitApi } from '@pedhi/core/api/office/profit';
+import { reportApi } from '@pedhi/core/api/office/reports';
+import { beforeEach, expect, test } from 'vitest';
+import { line, openBilling } from '../support/billing.ts';
+import { refused, testServer, times } from '../support/server.ts';
+
+const server = testServer();
+const on = (day) => server.clock.set(`${day}T06:00:00Z`);
+beforeEach(() => on('2026-12-01'));
+
+async function rangesIn(owner, month) {
+  const { doc_issue } = await owner.call(reportApi.getGstr1, { month });
+  return doc_issue.doc_det[0].docs.map(({ from, to, totnum }) =>
+    [from.slice(-1), to.slice(-1), totnum].join(),
+  );
+}
+
+test('an invoice dated earlier takes the next number, and counts on its own day everywhere', async () => {
+  const { owner, customer, bill, pay, reread } = await openBilling(server);
+  await bill();
+  await pay(118_00);
+  on('2027-01-03');
+  const january = await bill();
+  const late = await bill([line({ qty: 2 })], { issuedOn: '2026-12-30' });
+  await bill();
+  expect(late).toMatchObject({ number: 'INV/26-27/0003', issuedOn: '2026-12-30', dueOn: '2027-01-14' });
+
+  expect(await rangesIn(owner, '2026-12')).toEqual(['1,1,1', '3,3,1']);
+  expect(await rangesIn(owner, '2027-01')).toEqual(['2,2,1', '4,4,1']);
+  const december = { from: '2026-12-01', to: '2026-12-31' };
+  expect(await owner.call(profitApi.getProfit, december)).toMatchObject({ sales: 300_00 });
+  const statement = (period) => owner.call(ledgerApi.getStatement, { id: customer.id, ...period });
+  expect(await statement(december)).toMatchObject({ closing: 236_00 });
+  expect((await statement()).lines.map(({ balance }) => balance / 100)).toEqual([118, 0, 236, 354, 472]);
+
+  await pay(236_00);
+  expect([(await reread(late)).status, (await reread(january)).status]).toEqual(['paid', 'issued']);
+});
+
+test('its goods leave stock on its day', async () => {
+  const { bill, addProduct } = await openBilling(server);
+  const { id: productId } = await addProduct();
+  on('2026-12-20');
+  const { id } = await bill([line({ productId })], { fromStock: true, issuedOn: '2026-12-18' });
+  const moved = await server.sql('select day::text from stock_movements where invoice_id = $1', [id]);
+  expect(moved).toEqual([{ day: '2026-12-18' }]);
+});
+
+test('the future, another year and a filed month are refused, and use no number', async () => {
+  const { owner, customer, bill, tryToBill } = await openBilling(server);
+  const dated = (issuedOn, terms) => tryToBill([line()], { issuedOn, ...terms });
+  await owner.call(filedMonthApi.markMonthFiled, { month: '2026-10' });
+  expect(await dated('2026-12-02')).toMatchObject(refused(400, 'dated_in_future'));
+  expect(await dated('2026-03-31')).toMatchObject(refused(400, 'dated_in_another_year'));
+  expect(await dated('2026-10-31')).toMatchObject(refused(409, 'dated_in_filed_month'));
+  expect(await dated('2026-09-30')).toMatchObject(refused(409, 'dated_in_filed_month'));
+  expect(await dated('2026-11-05', { dueOn: '2026-11-04' })).toMatchObject(refused(400, 'due_before_issue'));
+  const period = { from: '2026-11-01', to: '2026-11-30', customerIds: [customer.id], issuedOn: '2026-11-29' };
+  expect(await owner.attempt(invoiceRunApi.invoiceEachCustomer, period)).toMatchObject(
+    refused(400, 'dated_within_period'),
+  );
+  expect(await bill([line()], { issuedOn: '2026-11-01', dueOn: '2026-11-02' })).toMatchObject({
+    number: 'INV/26-27/0001',
+  });
+});
+
+test('an invoice that waits for its month to be filed is then refused', async () => {
+  const { id, tryToBill } = await openBilling(server);
+  const filing = server.sql(`do $$ begin
+    perform pg_advisory_xact_lock(hashtext('${id}'), hashtext('filing'));
+    while not exists (select from pg_locks where locktype = 'advisory' and not granted and classid = hashtext('${id}')::oid)
+      loop perform pg_sleep(0.01); end loop;
+    insert into filed_months (business_id, month, filed_at) values ('${id}', '2026-11', now());
+  end $$`);
+  const held = () =>
+    server.sql(`select from pg_locks where locktype = 'advisory' and classid = hashtext('${id}')::oid`);
+  await expect.poll(held).toHaveLength(1);
+  expect(await tryToBill([line()], { issuedOn: '2026-11-30' })).toMatchObject(
+    refused(409, 'dated_in_filed_month'),
+  );
+  await filing;
+});
+
+test("neither month's halves drift apart when the two are billed in turn", async () => {
+  const { owner, bill } = await openBilling(server);
+  const odd = [line({ unitPrice: 10_10, gstRate: 5 })];
+  for (let turn = 0; turn < 4; turn++)
+    await times(2, (late) => bill(odd, late ? { issuedOn: '2026-11-30' } : {}));
+  for (const month of ['2026-11', '2026-12'])
+    expect((await owner.call(reportApi.getGstReport, { month })).rows).toMatchObject([
+      { cgst: 1_02, sgst: 1_02 },
+    ]);
+});
