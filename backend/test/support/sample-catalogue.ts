@@ -25,7 +25,12 @@ export function ofCatalogue(
   const lot = { qty: 1, batchId: batch.id, condition: 'saleable' };
   const label = { number: 'B2', mrp: 150_00, expiresOn: '2027-08-31', price: 100_00 };
   const holding = { id: customer.id, containerId, note };
-  const upload = (text) => ({ file: Buffer.from(text), dryRun: false });
+  const upload = (text) => ({
+    file: Buffer.from(text),
+    dryRun: false,
+    withRows: false,
+    choices: '{"headingRow":1}',
+  });
   return {
     listProducts: [page, { ...page, archived: false, stock: 'low', company: 'Parle' }],
     giveCosts: { lines: [{ productId: product.id, cost: 61_37, through: 1 }] },

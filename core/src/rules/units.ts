@@ -24,6 +24,10 @@ export const UNITS = [
   'ml',
   'quintal',
   'tonne',
+  'foot',
+  'sqft',
+  'sqm',
+  'tablet',
 ] as const;
 export type Unit = (typeof UNITS)[number];
 
@@ -61,9 +65,19 @@ export const UNIT_FACTS: Record<Unit, UnitFacts> = {
   ml: { one: 'ml', many: 'ml', hi: 'मिलीलीटर', gstCode: 'MLT-MILILITRE', measured: true },
   quintal: { one: 'quintal', many: 'quintals', hi: 'क्विंटल', gstCode: 'QTL-QUINTAL', measured: true },
   tonne: { one: 'tonne', many: 'tonnes', hi: 'टन', gstCode: 'TON-TONNES', measured: true },
+  foot: { one: 'ft', many: 'ft', hi: 'फ़ुट', gstCode: 'OTH-OTHERS', measured: true },
+  sqft: { one: 'sq ft', many: 'sq ft', hi: 'वर्ग फ़ुट', gstCode: 'SQF-SQUARE FEET', measured: true },
+  sqm: { one: 'sq m', many: 'sq m', hi: 'वर्ग मीटर', gstCode: 'SQM-SQUARE METERS', measured: true },
+  tablet: { one: 'tablet', many: 'tablets', hi: 'गोली', gstCode: 'TBS-TABLETS' },
 };
 
-const TITLES: Partial<Record<Unit, string>> = { pcs: 'Pieces', ml: 'Millilitre' };
+const TITLES: Partial<Record<Unit, string>> = {
+  pcs: 'Pieces',
+  ml: 'Millilitre',
+  foot: 'Foot',
+  sqft: 'Square foot',
+  sqm: 'Square metre',
+};
 
 /** The unit's name as a choice on a form. */
 export function unitTitle(unit: Unit): Wording {

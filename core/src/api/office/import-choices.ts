@@ -11,7 +11,8 @@ const rowNumber = z.int().min(1).max(9_999_999);
 
 export const importChoices = z.strictObject({
   sheet: heading.optional(),
-  headingRow: rowNumber.optional(),
+  /** Zero for a list that has no headings. */
+  headingRow: z.int().min(0).max(50).optional(),
   /** What the file's column at each index is. Null leaves it unread. */
   columns: z.record(numbered, heading.nullable()).optional(),
   /** One value for a column that is missing, or for its empty cells. */

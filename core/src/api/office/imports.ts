@@ -6,6 +6,7 @@ import { customer } from '../catalogue/customers.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { choicesAsJson } from './import-choices.ts';
+import { importPreview } from './import-preview.ts';
 import { pageQuery } from '../paging.ts';
 import { product } from '../catalogue/products.ts';
 import { refusals } from '../refusals.ts';
@@ -37,6 +38,12 @@ const importResult = z.object({
   /** The first of `errorCount`. `row` is the spreadsheet's own number. */
   errors: z.array(z.object({ row: z.number(), message: z.string() })),
   errorCount: z.number(),
+  /** The first of `noteCount` things to know of rows that are saved all the same, such as stock below zero. */
+  notes: z.array(z.object({ row: z.number(), message: z.string() })),
+  noteCount: z.number(),
+  /** Rows that are not saved: totals, and those left out by choice. */
+  leftOut: z.number(),
+  preview: importPreview.optional(),
   /** Each of the file's headings, and the template's heading that it was taken for. */
   columns: z.array(z.object({ heading: z.string(), readAs: z.string().nullable() })),
 });
@@ -121,6 +128,11 @@ export const refuseImport = refusals({
     status: 400,
     en: 'This file is neither UTF-8 text nor an Excel workbook that can be read. Open it and save it as "Excel Workbook (.xlsx)" or "CSV UTF-8", with no password.',
     hi: 'यह फ़ाइल न UTF-8 टेक्स्ट है, न पढ़ी जा सकने वाली Excel वर्कबुक। इसे खोलकर बिना पासवर्ड के "Excel Workbook (.xlsx)" या "CSV UTF-8" में सेव करें।',
+  }),
+  preview_outdated: () => ({
+    status: 409,
+    en: 'Some of these records have changed since the preview, so nothing was saved. Read the preview again.',
+    hi: 'प्रीव्यू के बाद इनमें से कुछ रिकॉर्ड बदल गए हैं, इसलिए कुछ सेव नहीं हुआ। प्रीव्यू फिर से देख लें।',
   }),
   too_many_rows: () => ({
     status: 413,

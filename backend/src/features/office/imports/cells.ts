@@ -1,10 +1,12 @@
 // Reads values as people and other programs write them. What is unclear is a flaw, never a guess.
 import { parseRupees } from '@pedhi/core/rules/money';
+import type { Wording } from '@pedhi/core/rules/language';
+import { cleanPhone, isPhone } from '@pedhi/core/rules/phone';
 import type { UntaxedKind } from '@pedhi/core/rules/pricing';
 import { parseQuantity, type Unit } from '@pedhi/core/rules/quantity';
 import { STATES } from '@pedhi/core/rules/states';
 import { latinDigits, parseRate } from '@pedhi/core/rules/typed-number';
-import { Flaw, flaws } from './flaws.ts';
+import { Flaw, flaws, remarks } from './flaws.ts';
 
 /** Letters and digits alone, in lower case: "Ltr." and "ltr" are the same word. */
 export function wordOf(text: string): string {
@@ -31,7 +33,7 @@ export function required<Value>(value: Value | undefined, choices: string): Valu
 }
 
 // The optional endings are the GST portal's own spellings, such as "KGS-KILOGRAMS".
-export const unitNamed = meaningIn<Unit>({
+const unitCalled = meaningIn<Unit>({
   pcs: /^(pcs?|pieces?|nos?|numbers?|units?|unt|each|ea|नग|पीस)(pieces|numbers|units)?$/,
   kg: /^(kgs?|kilos?|kilograms?|किलो|किलोग्राम)(kilograms)?$/,
   litre: /^(l|lts?|ltrs?|lit|litres?|liters?|लीटर)(litres)?$/,
@@ -55,7 +57,16 @@ export const unitNamed = meaningIn<Unit>({
   ml: /^(ml|mlt|mill?ilit(re|er)s?|मिलीलीटर)(mililitre)?$/,
   quintal: /^(qtls?|quintals?|क्विंटल)(quintal)?$/,
   tonne: /^(tons?|tonnes?|mts|टन)(tonnes|metricton)?$/,
+  foot: /^(ft|rft|foot|feet|फ़ुट|फुट|फीट)$/,
+  sqft: /^(sqf|sft|sq(uare)?(ft|foot|feet))(squarefeet)?$/,
+  sqm: /^(sqm|sq(uare)?(mtrs?|metres?|meters?))(squaremeters)?$/,
+  tablet: /^(tbs|tabs?|tablets?|गोली)(tablets)?$/,
 });
+
+/** Also takes "BOTTLES (Btl)". */
+export function unitNamed(text: string): Unit | undefined {
+  return unitCalled(text) ?? unitCalled(text.split('(')[0] ?? '');
+}
 
 /** Goods that are kept in pieces may be written as packets or bottles. */
 export function namesUnit(text: string, unit: Unit | undefined): boolean {
@@ -83,6 +94,8 @@ export function readYesNo(text: string): boolean {
   return required(answerNamed(text), 'Yes, No') === 'yes';
 }
 
+/** With its country code. */
+const LONGEST_PHONE = 12;
 const EXPONENT = /^-?\d(?:\.(\d+))?e([+-]?\d+)$/i;
 
 /** As many digits as a spreadsheet shows, so that its 42.499999999999996 is 42.5. */
@@ -92,7 +105,11 @@ export function digitsOf(number: number): string {
 
 // A space between digits is held to the rule for commas, so that "12 50" is not read as 1250.
 function plainNumber(text: string): string {
-  const typed = text.normalize('NFKC').trim();
+  // Accounts programs write a figure below zero as "300-", "(300)" or "(-)300".
+  const typed = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/^\(-\)(.*)$|^\((.*)\)$|^(.*\d) ?-$/, '-$1$2$3');
   return EXPONENT.test(typed) ? digitsOf(Number(typed)) : typed.replace(/(?<=\d)\s+(?=\d)/g, ',');
 }
 
@@ -143,6 +160,17 @@ export function readCode(text: string): string {
 /** A code of digits alone, such as a phone number. */
 export function readDigits(text: string): string {
   return readCode(latinDigits(text.normalize('NFKC'))).replace(/^(\d+)\.0$|^(\d{5,})\.00$/, '$1$2');
+}
+
+/** Of several numbers in a cell, the first that is whole. Anything else is left for the form's check to refuse. */
+export function readPhone(text: string, remark: (wording: Wording) => void): string {
+  const whole = cleanPhone(readDigits(text));
+  if (isPhone(whole)) return whole;
+  const typed = latinDigits(text);
+  const kept = [...typed.split(/[^\d +().-]+/), ...typed.split(/[^\d+]+/)].map(cleanPhone).find(isPhone);
+  if (!kept) return whole;
+  if (typed.replace(/\D/g, '').length > LONGEST_PHONE) remark(remarks.secondPhone(text.slice(0, 60), kept));
+  return kept;
 }
 
 export function readHsn(text: string): string {

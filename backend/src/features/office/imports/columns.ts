@@ -2,7 +2,6 @@
 import type { Wording } from '@pedhi/core/rules/language';
 import type { Cell } from '../../../spreadsheets/csv.ts';
 import { readYesNo, wordOf } from './cells.ts';
-import { Flaw, flaws } from './flaws.ts';
 
 /** One declaration serves the template, the import and the export. */
 export interface Column<Fields, Saved> {
@@ -21,6 +20,10 @@ export interface Column<Fields, Saved> {
   takesDates?: true;
   /** Every saved record has it, so one value given for the whole file goes to new records alone. */
   needed?: true;
+  /** No two records share it, so one value cannot be given for the whole file. */
+  unique?: true;
+  /** It writes rupees. */
+  money?: true;
   /** What a new record takes where its cell is empty. */
   whenEmpty?: string;
   /** The values that the preview offers, where they are few. */
@@ -37,14 +40,7 @@ export interface Column<Fields, Saved> {
   notInTemplate?: boolean;
 }
 
-export interface PlacedColumn<Fields> {
-  column: Column<Fields, never>;
-  index: number;
-  /** As the file has it. */
-  heading: string;
-}
-
-const NOISE = /\b(in )?(rs|inr|rupees)\b|\bin ₹|\b(of|the|optional|required|mandatory)\b|['’]s\b/gi;
+const NOISE = /\b(in )?(rs|inr|rupees)\b|\bin ₹|\b(of|the|optional|required|mandatory)\b|['’]s\b|\([xy]\)/gi;
 
 /** "Price (in Rs.)" becomes "price", and "GST %" becomes "gstpercent". */
 export function headingWord(heading: string): string {
@@ -56,33 +52,20 @@ export function headingWord(heading: string): string {
   );
 }
 
-type Headed = Pick<Column<unknown, never>, 'heading' | 'aliases' | 'preferred'>;
+export type Headed = Pick<Column<unknown, never>, 'heading' | 'aliases' | 'preferred'>;
 
-function testsOf({ heading, aliases = [], preferred }: Headed): RegExp[] {
+/** Likeliest first. */
+export function testsOf({ heading, aliases = [], preferred }: Headed): RegExp[] {
   return [...(preferred ? [preferred] : []), new RegExp(`^${headingWord(heading)}$`), ...aliases];
 }
 
-export function countHeadings(columns: Headed[], cells: string[]): number {
+/** Tells whether a cell is a heading of any of the columns. */
+export function headingTest(columns: Headed[]): (cell: string) => boolean {
   const tests = columns.flatMap(testsOf);
-  return cells.map(headingWord).filter((word) => tests.some((test) => test.test(word))).length;
-}
-
-/** In the order in which the columns are declared. Two headings that fit equally well are a flaw. */
-export function placeColumns<Fields>(
-  columns: Column<Fields, never>[],
-  headings: string[],
-  row: number,
-): PlacedColumn<Fields>[] {
-  let free = headings.map((heading, index) => ({ heading, index, word: headingWord(heading) }));
-  return columns.flatMap((column) => {
-    const ranks = testsOf(column).map((test) => free.filter(({ word }) => test.test(word)));
-    const taken = column.repeats ? [...new Set(ranks.flat())] : (ranks.find((rank) => rank.length > 0) ?? []);
-    const [first, second] = taken;
-    if (first && second && !column.repeats)
-      throw new Flaw(flaws.twoColumns(first.heading, second.heading, column.heading), row);
-    free = free.filter((candidate) => !taken.includes(candidate));
-    return taken.map(({ heading, index }) => ({ column, heading, index }));
-  });
+  return (cell) => {
+    const word = cell && headingWord(cell);
+    return !!word && tests.some((test) => test.test(word));
+  };
 }
 
 export function textColumn<Field extends string>(
@@ -108,6 +91,7 @@ export function yesNoColumn<Field extends string>(
     field,
     heading,
     aliases,
+    options: ['Yes', 'No'],
     read: (text) => ({ [field]: readYesNo(text) }) as Record<Field, boolean>,
     write: (record) => (record[field] ? 'Yes' : 'No'),
   };

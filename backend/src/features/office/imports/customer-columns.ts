@@ -2,20 +2,20 @@
 import type { NewCustomer } from '@pedhi/core/api/catalogue/customers';
 import * as field from '@pedhi/core/api/fields';
 import { cleanGstin, stateOfGstin } from '@pedhi/core/rules/gstin';
-import { cleanPhone } from '@pedhi/core/rules/phone';
+import { isPhone } from '@pedhi/core/rules/phone';
 import { may } from '@pedhi/core/rules/roles';
 import { isStateCode, stateName } from '@pedhi/core/rules/states';
 import type { MemberScope } from '../../../db/scope.ts';
 import type { CustomerRow } from '../../catalogue/balances/balances.ts';
-import { readAmount, readDigits, readState, required, sideNamed, withSuffix, wordOf } from './cells.ts';
+import { readAmount, readPhone, readState, required, sideNamed, withSuffix, wordOf } from './cells.ts';
 import { type Column, headingWord, textColumn, yesNoColumn } from './columns.ts';
 import { Flaw, flaws } from './flaws.ts';
 
-export type CustomerFields = NewCustomer & { archived: boolean };
+export type CustomerFields = NewCustomer & { archived: boolean; firstName?: string };
 type CustomerColumn = Column<CustomerFields, CustomerRow>;
 
-const TOWN = /^(billing)?(city|town)$/;
-const PIN_CODE = /^(pin|pincode|postalcode)$/;
+const TOWN = /^(billing|defaultaddress)?(city|town)$/;
+const PIN_CODE = /^(billing|defaultaddress)?(pin|pincode|post(al)?code|zip(code)?)$|^billingcode$/;
 
 /** A town or PIN code in its own column is also kept apart, for the portals. One that is not valid stays in the address alone. */
 function localityIn(text: string, heading: string): Partial<CustomerFields> {
@@ -31,16 +31,32 @@ const IDENTITY: CustomerColumn[] = [
     /^(display|firm|company|business|store|trade)name$/,
     /^(party|customers?|outlets?|shop|retailer|client|ledger|particulars|ग्राहक|पार्टी)$/,
   ]),
+  // Online stores keep a buyer's name in two parts.
+  {
+    field: 'name',
+    heading: 'First name',
+    aliases: [/^billingfirstname$/],
+    read: (text, { name }) => (name ? {} : { name: text, firstName: text }),
+  },
+  {
+    field: 'name',
+    heading: 'Last name',
+    aliases: [/^(billinglastname|surname)$/],
+    read: (text, { name, firstName }) => (name && !firstName ? {} : { name: `${name ?? ''} ${text}`.trim() }),
+  },
   {
     field: 'phone',
     heading: 'Phone',
     aliases: [
       /^(party|customer|primary)?(mobile|mob|cell|phone|ph)(phone)?(no|number)?1?$|^(मोबाइल|फ़ोन|फोन)$/,
-      /^(contact|whatsapp|telephone|tel)(no|number)?$/,
+      /^(contact|whatsapp|telephone|tel)(no|number)?$|^(billing|defaultaddress)phone$/,
     ],
     repeats: true,
-    read: (text, { phone }) =>
-      phone || /^(0|nil)$/i.test(text) ? {} : { phone: cleanPhone(readDigits(text)) },
+    read(text, { phone }, _heading, remark) {
+      if ((phone && isPhone(phone)) || /^(0|nil)$/i.test(text)) return {};
+      const read = readPhone(text, remark);
+      return phone && !isPhone(read) ? {} : { phone: read };
+    },
     write: ({ phone }) => phone,
   },
   {
@@ -60,8 +76,10 @@ const IDENTITY: CustomerColumn[] = [
     aliases: [
       /^(billing|party|customer)?state(name|ut)?$|^राज्य$/,
       /^(gst)?statecode$/,
-      /^place(supply|contact)$/,
+      /^place(supply|contact)(withstatecode)?$/,
+      /^(defaultaddress)?province(code)?$/,
     ],
+    needed: true,
     read: (text) => ({ stateCode: readState(text) }),
     write: ({ stateCode }) => stateName(stateCode),
   },
@@ -69,8 +87,8 @@ const IDENTITY: CustomerColumn[] = [
     field: 'address',
     heading: 'Address',
     aliases: [
-      /^(billing|party|customer|shop|full|mailing)?(address|addr)(line)?\d?$|^पता$/,
-      /^(street|area|locality)$/,
+      /^(billing|party|customer|shop|full|mailing|defaultaddress)?(address|addr)(line)?\d?$|^पता$/,
+      /^((billing)?street\d?|area|locality|place|location|village)$/,
       TOWN,
       PIN_CODE,
     ],
@@ -87,7 +105,7 @@ const IDENTITY: CustomerColumn[] = [
 function readBalance(text: string): number {
   const [figure, suffix] = withSuffix(text);
   const side = sideNamed(suffix);
-  const amount = readAmount((side ? figure : text).replace(/^\((.*)\)\s*$/, '-$1'));
+  const amount = readAmount(side ? figure : text);
   if (side && amount < 0) throw new Flaw(flaws.twoDirections);
   return side === 'advance' ? 0 - amount : amount;
 }
@@ -99,6 +117,7 @@ const OPENING_DUES: CustomerColumn = {
     /^(opening|op|closing|current|total|old|previous|pending|outstanding|receivable)?(balance|bal|dues?|outstanding|receivables?)(due|amount|amt)?(drcr)?$|^(amountdue|pendingamount|बकाया|बाकी)$/,
     /^(opening|closing)?(balance)?(debit|dr)(amount|balance)?$/,
   ],
+  money: true,
   read: (text) => ({ openingDues: readBalance(text) }),
   write: ({ openingDues }) => openingDues / 100,
 };
@@ -132,6 +151,7 @@ const CREDIT_LIMIT: CustomerColumn = {
   field: 'creditLimit',
   heading: 'Credit limit',
   aliases: [/^(cr|credit)?limit(amount)?$/],
+  money: true,
   read: (text) => ({ creditLimit: readAmount(text) }),
   write: ({ creditLimit }) => creditLimit && creditLimit / 100,
 };

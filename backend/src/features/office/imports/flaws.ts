@@ -15,49 +15,65 @@ export class Flaw extends Error {
 
 export const flaws = {
   openQuote: {
-    en: 'A quotation mark (") in this row is not closed properly. Remove it or save the file again from a spreadsheet.',
+    en: 'A quotation mark (") in this row is never closed. Remove it or save the file again from a spreadsheet.',
     hi: 'इस पंक्ति में उद्धरण चिह्न (") ठीक से बंद नहीं हुआ है। उसे हटाएँ या फ़ाइल को स्प्रेडशीट से फिर सेव करें।',
   },
   noHeadings: (examples: string) => ({
-    en: `No row of headings was found. Above the list, put headings such as ${examples}.`,
-    hi: `शीर्षकों की पंक्ति नहीं मिली। सूची के ऊपर ${examples} जैसे शीर्षक लिखें।`,
+    en: `No row of headings such as ${examples} was found. Choose what each column is.`,
+    hi: `${examples} जैसे शीर्षकों की पंक्ति नहीं मिली। चुनें कि कौन सा कॉलम क्या है।`,
   }),
   noRows: { en: 'There are no rows under the headings.', hi: 'शीर्षकों के नीचे कोई पंक्ति नहीं है।' },
   twoSheets: (first: string, second: string) => ({
-    en: `The sheets "${first}" and "${second}" both hold such a list. Keep one in each file.`,
-    hi: `"${first}" और "${second}" दोनों शीट में ऐसी सूची है। एक फ़ाइल में एक ही रखें।`,
+    en: `The sheets "${first}" and "${second}" both hold such a list. Choose which to import.`,
+    hi: `"${first}" और "${second}" दोनों शीट में ऐसी सूची है। चुनें कि कौन सी इंपोर्ट करनी है।`,
+  }),
+  noSuchSheet: (name: string) => ({
+    en: `There is no sheet "${name}".`,
+    hi: `"${name}" नाम की कोई शीट नहीं है।`,
   }),
   twoColumns: (first: string, second: string, heading: string) => ({
-    en: `The columns "${first}" and "${second}" could both be the ${heading}. Remove the one that is not.`,
-    hi: `"${first}" और "${second}" दोनों कॉलम ${heading} हो सकते हैं। जो नहीं है उसे हटा दें।`,
+    en: `The columns "${first}" and "${second}" could both be the ${heading}. Choose which it is.`,
+    hi: `"${first}" और "${second}" दोनों कॉलम ${heading} हो सकते हैं। चुनें कि कौन सा है।`,
   }),
   missingColumn: (heading: string) => ({
-    en: `There is no "${heading}" column. Add it, or give the column that heading.`,
-    hi: `"${heading}" का कॉलम नहीं है। उसे जोड़ें, या उस कॉलम का शीर्षक यही रखें।`,
+    en: `There is no "${heading}" column. Choose which column it is, or give one value for every row.`,
+    hi: `"${heading}" का कॉलम नहीं है। चुनें कि वह कौन सा कॉलम है, या सभी पंक्तियों के लिए एक मान दें।`,
   }),
+  noSuchColumn: (heading: string, known: string) => ({
+    en: `This list has no column "${heading}". Its columns are: ${known}.`,
+    hi: `इस सूची में "${heading}" कॉलम नहीं होता। इसके कॉलम ये हैं: ${known}।`,
+  }),
+  noSuchRecord: {
+    en: 'The record that was chosen for this row is not there. Choose again.',
+    hi: 'इस पंक्ति के लिए चुना गया रिकॉर्ड मौजूद नहीं है। फिर से चुनें।',
+  },
   extraCells: {
     en: 'This row has more cells than there are headings. A value with a comma in it needs quotation marks around it.',
     hi: 'इस पंक्ति में शीर्षकों से ज़्यादा खाने हैं। जिस मान में कॉमा हो उसे उद्धरण चिह्नों में रखें।',
   },
   strayNote: {
-    en: 'This looks like a note or a group heading, since only one cell is filled. Remove the row or, if it belongs in the list, fill in another cell. A dash (-) will do.',
-    hi: 'सिर्फ़ एक खाना भरा है, इसलिए यह कोई नोट या समूह का शीर्षक लगता है। पंक्ति हटाएँ या, अगर यह सूची का हिस्सा है, तो एक और खाना भरें। डैश (-) भी चलेगा।',
+    en: 'This looks like a note or a group heading, since only one cell is filled. Leave it out, or keep it if it belongs in the list.',
+    hi: 'सिर्फ़ एक खाना भरा है, इसलिए यह कोई नोट या समूह का शीर्षक लगता है। इसे छोड़ दें, या सूची का हिस्सा हो तो रखें।',
   },
   unnamedTotal: {
-    en: 'This last row is the sum of the rows above, so it looks like a total. Remove it or, if it belongs in the list, move it up.',
-    hi: 'यह आखिरी पंक्ति ऊपर की पंक्तियों का जोड़ है, इसलिए कुल योग लगती है। इसे हटाएँ या, अगर यह सूची का हिस्सा है, तो ऊपर ले जाएँ।',
+    en: 'This last row is the sum of the rows above, so it looks like a total. Leave it out, or keep it if it belongs in the list.',
+    hi: 'यह आखिरी पंक्ति ऊपर की पंक्तियों का जोड़ है, इसलिए कुल योग लगती है। इसे छोड़ दें, या सूची का हिस्सा हो तो रखें।',
   },
   repeated: (row: number) => ({
     en: `Row ${row} has the same. Keep one of the two, or tell them apart.`,
     hi: `पंक्ति ${row} में भी यही है। दोनों में से एक रखें, या उनमें फ़र्क करें।`,
   }),
   severalProducts: {
-    en: 'More than one product has this name. Add a SKU column to say which is meant.',
-    hi: 'इस नाम के एक से ज़्यादा प्रोडक्ट हैं। SKU का कॉलम जोड़कर बताएँ कि कौन सा है।',
+    en: 'More than one product has this name. Choose which is meant, or give its SKU.',
+    hi: 'इस नाम के एक से ज़्यादा प्रोडक्ट हैं। चुनें कि कौन सा है, या उसका SKU लिखें।',
   },
+  lostZeros: (sku: string) => ({
+    en: `This may be the product with SKU ${sku}, since spreadsheets drop leading zeros. Choose whether it is that one or a new one.`,
+    hi: `यह SKU ${sku} वाला प्रोडक्ट हो सकता है, क्योंकि स्प्रेडशीट आगे के शून्य हटा देती है। चुनें कि यह वही है या नया।`,
+  }),
   severalCustomers: {
-    en: 'More than one customer fits this row. Give the phone number, or the Pedhi ID from an export.',
-    hi: 'इस पंक्ति से एक से ज़्यादा ग्राहक मिलते हैं। फ़ोन नंबर, या एक्सपोर्ट वाली Pedhi ID लिखें।',
+    en: 'More than one customer fits this row. Choose which is meant, or give the phone number.',
+    hi: 'इस पंक्ति से एक से ज़्यादा ग्राहक मिलते हैं। चुनें कि कौन सा है, या फ़ोन नंबर लिखें।',
   },
   formulaError: {
     en: "This is a spreadsheet's error. Mend the formula or type the value.",
@@ -106,4 +122,22 @@ export const flaws = {
     en: 'It is not clear who owes whom. Write dues as a plain amount and an advance with a minus sign or Cr, not both.',
     hi: 'साफ़ नहीं है कि किसे किससे लेना है। बकाया सीधी रकम में लिखें, और एडवांस माइनस या Cr में से किसी एक के साथ।',
   },
+} satisfies Record<string, Wording | ((...details: never[]) => Wording)>;
+
+/** What a person should know of a row, though nothing is wrong with the file. */
+export const remarks = {
+  total: { en: 'This row is a total.', hi: 'यह पंक्ति कुल योग है।' },
+  onlyAPicture: { en: 'This row only adds a picture.', hi: 'इस पंक्ति में सिर्फ़ एक तस्वीर है।' },
+  onlyAListing: {
+    en: 'This row only groups other rows, each of which is a product.',
+    hi: 'यह पंक्ति सिर्फ़ दूसरी पंक्तियों का समूह है। उनमें से हर एक अलग प्रोडक्ट है।',
+  },
+  belowZero: (typed: string) => ({
+    en: `The stock of ${typed} is below zero, so it is taken as 0.`,
+    hi: `स्टॉक ${typed} शून्य से कम है, इसलिए 0 लिया गया है।`,
+  }),
+  secondPhone: (typed: string, kept: string) => ({
+    en: `Of the numbers "${typed}", only ${kept} is kept.`,
+    hi: `"${typed}" में से सिर्फ़ ${kept} रखा गया है।`,
+  }),
 } satisfies Record<string, Wording | ((...details: never[]) => Wording)>;

@@ -10,9 +10,10 @@ import { findCandidates, spelledLike } from './candidates.ts';
 import type { CustomerFields } from './customer-columns.ts';
 import { flaws } from './flaws.ts';
 import { byName, groupedBy, keyOf } from './keys.ts';
+import { chosenMatches } from './matches.ts';
 import type { Entry, Reading } from './reading.ts';
 
-type Party = Partial<Pick<CustomerFields, 'name' | 'phone' | 'gstin' | 'address'>>;
+type Party = Partial<Pick<CustomerFields, 'name' | 'phone' | 'gstin' | 'address' | 'openingDues'>>;
 type CustomerEntry = Entry<CustomerFields>;
 
 const MOST_NAMESAKES = 100;
@@ -24,9 +25,14 @@ export function identityOf({ name, phone, gstin, address }: Party): string {
 const DETAILS = ['phone', 'gstin', 'address'] as const;
 const hasOnlyAName = (party: Party): boolean => DETAILS.every((detail) => !party[detail]);
 
-/** For two of the same name: one has nothing but the name, or more details agree than differ. */
+/**
+ * For two of the same name: one has nothing but the name, or more details agree than differ. A row that has details does
+ * not replace the dues of a customer known by name alone, since nothing says that they are one shop.
+ */
 function looksLike(given: Party, saved: Party): boolean {
-  if (hasOnlyAName(given) || hasOnlyAName(saved)) return true;
+  if (hasOnlyAName(given)) return true;
+  if (hasOnlyAName(saved))
+    return !saved.openingDues || (given.openingDues ?? saved.openingDues) === saved.openingDues;
   const comparisons = DETAILS.flatMap((detail) => {
     const [ours, theirs] = [given[detail], saved[detail]];
     return ours && theirs ? keyOf(ours) === keyOf(theirs) : [];
@@ -38,7 +44,7 @@ async function withoutRepeats(reading: Reading<CustomerFields>): Promise<Custome
   const firstRows = new Map<string, number>();
   const entries: CustomerEntry[] = [];
   await eachInBatches(reading.entries, (entry) => {
-    const key = entry.given.id?.toLowerCase() ?? identityOf(entry.given);
+    const key = entry.sameAs ?? entry.given.id?.toLowerCase() ?? identityOf(entry.given);
     const firstRow = (entry.given.id ?? entry.given.name) && firstRows.get(key);
     if (firstRow) return reading.reject(entry, entry.given.id ? 'id' : 'name', flaws.repeated(firstRow));
     firstRows.set(key, entry.row);
@@ -48,7 +54,9 @@ async function withoutRepeats(reading: Reading<CustomerFields>): Promise<Custome
 }
 
 function candidatesFor(scope: Scope, entries: CustomerEntry[]): Promise<CustomerRow[]> {
-  const ids = entries.flatMap(({ given: { id } }) => (id && field.id.safeParse(id).data) ?? []);
+  const ids = entries.flatMap(
+    ({ given: { id }, sameAs }) => sameAs ?? (id && field.id.safeParse(id).data) ?? [],
+  );
   const names = entries.map(({ given }) => given.name);
   const named = or(isAmong(customers.id, ids), spelledLike(customers.nameHash, names));
   return findCandidates(scope, {
@@ -58,7 +66,7 @@ function candidatesFor(scope: Scope, entries: CustomerEntry[]): Promise<Customer
   });
 }
 
-/** By Pedhi ID, then by name and phone, then by name and likeness. No customer is matched twice. */
+/** By a person's word, then by Pedhi ID, then by name and phone, then by name and likeness. No customer is matched twice. */
 export async function matchCustomers(
   scope: Scope,
   reading: Reading<CustomerFields>,
@@ -77,17 +85,21 @@ export async function matchCustomers(
         .filter((customer) => looksLike(given, customer)),
   ];
 
-  const matches = new Map<CustomerEntry, CustomerRow>();
-  const taken = new Set<CustomerRow>();
+  const matches = chosenMatches(reading, saved);
   for (const candidatesOf of rounds) {
     await eachInBatches(entries, (entry) => {
-      if (matches.has(entry)) return;
-      const [match, another] = candidatesOf(entry.given).filter((customer) => !taken.has(customer));
+      if (matches.all.has(entry) || entry.sameAs !== undefined) return;
+      const [match, another] = matches.free(candidatesOf(entry.given));
       if (another) reading.reject(entry, 'name', flaws.severalCustomers);
-      if (another || !match) return;
-      matches.set(entry, match);
-      taken.add(match);
+      else matches.take(entry, match);
     });
   }
-  return matches;
+  await eachInBatches(entries, (entry) => {
+    // A second record cannot have the id that an export gave the first.
+    if (entry.sameAs === null) delete entry.given.id;
+    const match = matches.all.get(entry);
+    const namesakes = matches.free(namesakesOf(entry.given.name ?? '').slice(0, MOST_NAMESAKES));
+    entry.like = match ? [match, ...namesakes] : namesakes;
+  });
+  return matches.all;
 }

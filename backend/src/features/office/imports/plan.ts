@@ -1,5 +1,6 @@
 // What an import would do, worked out in full before anything is locked or written.
-import type { ImportKind, ImportResult } from '@pedhi/core/api/office/imports';
+import { isDeepStrictEqual } from 'node:util';
+import { type ImportKind, type ImportResult, refuseImport } from '@pedhi/core/api/office/imports';
 import { type Refusal, refuse } from '@pedhi/core/api/refusals';
 import { type SQL, sql } from 'drizzle-orm';
 import { eachInBatches, inBatches, STATEMENT_ROWS } from '../../../batches.ts';
@@ -8,6 +9,7 @@ import type { Scope } from '../../../db/scope.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { lockAndCompare, type Stamped } from './candidates.ts';
 import { flaws } from './flaws.ts';
+import { changesOf, fingerprintOf, previewOf } from './preview.ts';
 import type { Entry, Reading } from './reading.ts';
 
 export const SAMPLE_ROWS = 3;
@@ -67,8 +69,31 @@ async function lockAndUpdate<Fields, Saved extends Stamped, Planned extends Step
     if (!current) continue;
     const updated = plan.identityOf(current) === plan.identityOf(before) && plan.stepOf(entry, current);
     if (!updated) throw overtaken();
+    const { columns, upload } = plan.reading;
+    if (upload.previewed && !isDeepStrictEqual(changesOf(columns, updated), changesOf(columns, step)))
+      throw refuseImport.preview_outdated();
     Object.assign(step, updated);
   }
+}
+
+/** The step of each row that has no error. */
+async function stepsOf<Fields, Saved, Planned>(
+  scope: Scope,
+  plan: Plan<Fields, Saved, Planned>,
+  progressAtEnd: number,
+): Promise<{ entry: Entry<Fields>; step: Planned }[]> {
+  const { reading } = plan;
+  const planned: { entry: Entry<Fields>; step: Planned }[] = [];
+  await eachInBatches(reading.entries, (entry) => {
+    const before = plan.matches.get(entry);
+    if (entry.standsOut && !before) return reading.rejectRow(entry, flaws.strayNote);
+    if (!before) reading.fillNew(entry);
+    const step = plan.stepOf(entry, before);
+    if (step) planned.push({ entry, step });
+    const done = planned.length / reading.entries.length;
+    scope.heavy?.report(PROGRESS.matched + (progressAtEnd - PROGRESS.matched) * done);
+  });
+  return planned.filter(({ entry }) => !reading.findings.isWrong(entry.row));
 }
 
 /** Saves every step that changes something or, on a dry run or with any error, none. */
@@ -76,24 +101,25 @@ export async function carryOut<Fields, Saved extends Stamped, Planned extends St
   scope: Scope,
   plan: Plan<Fields, Saved, Planned>,
 ): Promise<ImportResult & { steps: Planned[] }> {
-  const steps: Planned[] = [];
-  const additions: Planned[] = [];
-  const updates: { entry: Entry<Fields>; step: Planned; before: Saved }[] = [];
-  const { entries } = plan.reading;
+  const { reading } = plan;
+  const { withRows, previewed } = reading.upload;
   const planned = plan.dryRun ? 1 : PROGRESS.planned;
-  await eachInBatches(entries, (entry) => {
-    const before = plan.matches.get(entry);
-    if (entry.standsOut && !before) return plan.reading.rejectRow(entry, flaws.strayNote);
-    const step = plan.stepOf(entry, before);
-    if (!step) return;
-    steps.push(step);
-    scope.heavy?.report(PROGRESS.matched + ((planned - PROGRESS.matched) * steps.length) / entries.length);
-    if (!before) additions.push(step);
-    else if (step.changes) updates.push({ entry, step, before });
-  });
-  const report = plan.reading.report();
-  if (report.errorCount > 0) return { ...report, steps: [], created: 0, updated: 0, unchanged: 0 };
+  const sound = await stepsOf(scope, plan, planned);
+  const byRow = new Map(sound.map(({ entry, step }) => [entry.row, step]));
+  if (!plan.dryRun && previewed && previewed !== (await fingerprintOf(reading.columns, byRow)))
+    throw refuseImport.preview_outdated();
+  const report = {
+    ...reading.report(),
+    preview: plan.dryRun && withRows ? await previewOf(reading, byRow) : undefined,
+  };
+  if (report.errorCount > 0)
+    return { ...report, steps: [], created: 0, updated: 0, unchanged: 0, leftOut: 0 };
 
+  const steps = sound.map(({ step }) => step);
+  const additions = steps.filter(({ before }) => !before);
+  const updates = sound.flatMap(({ entry, step }) =>
+    step.before && step.changes ? { entry, step, before: step.before } : [],
+  );
   const changing = additions.length + updates.length;
   if (!plan.dryRun && changing > 0) {
     let saved = 0;
@@ -118,5 +144,6 @@ export async function carryOut<Fields, Saved extends Stamped, Planned extends St
     created: steps.length - updated,
     updated,
     unchanged: steps.length - changing,
+    leftOut: reading.table.rows.length - steps.length,
   };
 }

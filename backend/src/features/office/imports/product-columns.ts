@@ -18,7 +18,7 @@ import {
   withSuffix,
 } from './cells.ts';
 import { type Column, textColumn, yesNoColumn } from './columns.ts';
-import { Flaw, flaws } from './flaws.ts';
+import { Flaw, flaws, remarks } from './flaws.ts';
 import { keyOf } from './keys.ts';
 
 export type ProductFields = z.output<typeof newProduct> & { archived: boolean };
@@ -42,13 +42,18 @@ const IDENTITY: ProductColumn[] = [
       /^(item|product)id$/,
     ],
     verbatim: true,
+    unique: true,
     read: (text) => ({ sku: readCode(text) }),
     write: ({ sku }) => sku,
   },
   {
     field: 'hsn',
     heading: 'HSN',
-    aliases: [/^(item|product)?hsn(or)?(sac)?(code|no|number)?$/, /^(sac|hs)(code)?$/],
+    aliases: [
+      /^(item|product)?hsn(or)?(sac)?(code|no|number)?$/,
+      /^(variant)?(sac|hs)(code)?$|^meta(product)?hsn/,
+    ],
+    needed: true,
     read: (text) => ({ hsn: readHsn(text) }),
     write: ({ hsn }) => hsn,
   },
@@ -59,6 +64,9 @@ const IDENTITY: ProductColumn[] = [
       /^(base|primary|main|stock|measuring|usage)?(units?|uom)(name|measure|measurement)?$|^इकाई$/,
       /^(uqc|per)$/,
     ],
+    needed: true,
+    whenEmpty: 'pcs',
+    options: UNITS,
     read: (text) => ({ unit: required(unitNamed(text), UNITS.join(', ')) }),
     write: ({ unit }) => unit,
   },
@@ -79,8 +87,12 @@ function priceColumns(gstRates: number[]): ProductColumn[] {
     {
       field: 'price',
       heading: 'Price',
+      // WooCommerce's sale price lasts only for a sale.
+      preferred: /^regularprice$/,
+      needed: true,
+      money: true,
       aliases: [
-        /^(sales?|selling|unit|item|product|list|basic|standard)?(price|rate)((per)?unit)?((incl|including|inclusive|excl|excluding|exclusive|with|without|before)(gst|tax))?$|^(sp|दाम|भाव|रेट|कीमत)$/,
+        /^(sales?|selling|variant|unit|item|product|list|basic|standard)?(price|rate)((per)?unit)?((incl|including|inclusive|excl|excluding|exclusive|with|without|before)(gst|tax))?$|^(sp|दाम|भाव|रेट|कीमत)$/,
         /^(wholesale|retail|dealer|trade)(price|rate)$|^mrp$/,
       ],
       read: readPrice,
@@ -93,7 +105,10 @@ function priceColumns(gstRates: number[]): ProductColumn[] {
         /^gst(tax)?(rate|slab)?(in)?(percent)?$|^rategst$|^जीएसटी$/,
         /^tax(rate|slab)?(percent)?$|^rate(percent|tax)$/,
         /^(igst|interstatetax)(rate)?(percent)?$/,
+        /^intrastatetax(rate)?(percent)?$/,
       ],
+      needed: true,
+      options: [...gstRates.map(String), ...Object.values(UNTAXED_NAMES)],
       read(text) {
         const untaxedKind = untaxedKindNamed(text);
         return untaxedKind ? { gstRate: 0, untaxedKind } : { gstRate: readRate(text, gstRates) };
@@ -114,15 +129,22 @@ const STOCK: ProductColumn[] = [
     preferred: /^(closing|current)(stock|(stock)?(qty|quantity))$|^(stock|qty|quantity)[io]nhand$/,
     aliases: [
       /^(opening|op|closing|current|available|balance)?(stock|(stock)?(qty|quantity))([io]nhand)?$|^((opening|closing)balance|instock|स्टॉक|मात्रा)$/,
+      /^(variant)?inventory(qty|quantity)$/,
     ],
-    read: (text, { unit }) => ({ openingStock: readQuantity(text, unit) }),
+    read(text, earlier, _heading, remark) {
+      // Tally gives a product's unit only after its quantity.
+      const unit = earlier.unit ?? unitNamed(withSuffix(text)[1]);
+      const stock = readQuantity(text, unit);
+      if (stock < 0) remark(remarks.belowZero(text));
+      return { openingStock: Math.max(stock, 0), ...(unit && { unit }) };
+    },
     write: ({ stock }) => stock,
   },
   {
     field: 'lowStockAt',
     heading: 'Low stock level',
     aliases: [
-      /^(low|min|minimum)stock(at|alert)?(level|qty|quantity)?$|^(reorder|min|minimum)(level|point)$/,
+      /^(low|min|minimum)stock(at|alert)?(level|qty|quantity|amount)?$|^(reorder|min|minimum)(level|point)$/,
     ],
     read: (text, { unit }) => ({ lowStockAt: readQuantity(text, unit) }),
     write: ({ lowStockAt }) => lowStockAt,
@@ -143,10 +165,10 @@ const PACK_SIZE: ProductColumn = {
 const STORE: ProductColumn[] = [
   yesNoColumn('listedInStore', 'Listed in store', [/^(listed|(list|show)in(online)?store)$/]),
   textColumn('category', 'Category', [
-    /^(item|product)category$|^categoryname$/,
+    /^(item|product)category$|^categoryname$|^categories$/,
     /^(item|product|stock)?group$/,
   ]),
-  textColumn('description', 'Description', [/^(item|product)description$/]),
+  textColumn('description', 'Description', [/^(item|product)description$|^bodyhtml$/]),
 ];
 
 async function containerColumn({ db }: Scope): Promise<ProductColumn> {

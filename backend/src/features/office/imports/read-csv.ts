@@ -20,6 +20,9 @@ function decode(file: Uint8Array): string {
   }
 }
 
+const unquoted = (cell: string): string =>
+  (cell.startsWith('"') ? cell.replace(/^"([^"]*)"\s+$/, '$1') : cell).trimEnd();
+
 /** The separator is the one that splits some line near the top into the most known headings. */
 export async function readCsv(
   file: Uint8Array,
@@ -35,10 +38,11 @@ export async function readCsv(
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
-    trim: true,
+    // Trimming on the right would refuse `"Lux" Soap`. So `"Soap" ,` keeps its marks, which are taken off below.
+    ltrim: true,
     on_record(cells) {
       if (cells.length > MOST_COLUMNS) throw refuseImport.spreadsheet_too_large();
-      if (rows.push(cells) > MOST_LINES) throw refuseImport.too_many_rows();
+      if (rows.push(cells.map(unquoted)) > MOST_LINES) throw refuseImport.too_many_rows();
       return null;
     },
   });

@@ -1,11 +1,15 @@
-// Finds the list in a file: its row of headings, and the rows under it that hold records.
+// Finds the list in a file: its sheet, its headings, and the rows under them.
+import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
 import { MAX_IMPORT_ROWS, refuseImport } from '@pedhi/core/api/office/imports';
+import type { Wording } from '@pedhi/core/rules/language';
 import { eachInBatches } from '../../../batches.ts';
-import { digitsOf } from './cells.ts';
-import { type Column, countHeadings, placeColumns, type PlacedColumn } from './columns.ts';
-import { Flaw, flaws } from './flaws.ts';
+import { textOf } from './cell-text.ts';
+import type { Headed } from './columns.ts';
+import { flaws, remarks } from './flaws.ts';
+import { findHeadings, type Headings, topOf } from './headings.ts';
 import { readCsv } from './read-csv.ts';
 import { isZip, type RawCell, readXlsx, type Sheet } from './read-xlsx.ts';
+import { unfoldListings } from './shop-layouts.ts';
 import { totalFinder } from './totals.ts';
 
 export interface Row {
@@ -13,125 +17,110 @@ export interface Row {
   cells: RawCell[];
   /** It has one filled cell, after a gap or in a list whose rows mostly have more, as a group heading or a note does. */
   standsOut: boolean;
+  /** Why it is no record, such as a total. */
+  skipped?: Wording;
+  /** Why it cannot be taken as it stands. */
+  flaw?: Wording;
 }
 
-export interface Table<Fields> {
-  headingRow: number;
-  headings: string[];
-  columns: PlacedColumn<Fields>[];
-  rows: (Row & { overflows: boolean })[];
+export interface Table extends Pick<Headings, 'headingRow' | 'headings'> {
+  sheets: string[];
+  sheet: string;
+  top: string[][];
+  rows: Row[];
+  /** What only a person can settle. */
+  doubts: Wording[];
 }
 
-const TOP_ROWS = 50;
-const NARROW_LIST = 3;
-const MOST_HEADINGS = 500;
-const LONGEST_HEADING = 100;
-const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+export const NO_TABLE: Table = {
+  sheets: [],
+  sheet: '',
+  top: [],
+  headingRow: 1,
+  headings: [],
+  rows: [],
+  doubts: [],
+};
+
 const RULED_LINE = /^[-–—_=*`~.\s]+$/;
+const EXAMPLE_HEADINGS = 5;
 
-/** Undoes the two ways in which a file keeps a spreadsheet from reading text as a number or a formula. */
-export function textOf(cell: RawCell | undefined): string {
-  if (typeof cell === 'number') return digitsOf(cell);
-  if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#VALUE!';
-  return String(cell ?? '')
-    .normalize()
-    .replace(INVISIBLE, '')
-    .replace(/\u00a0/g, ' ')
-    .replace(/^="(.*)"$|^'(?=\s*[=+\-@＝＋－＠])/, '$1')
-    .trim();
-}
-
-/** The row near the top with the most known headings. One is enough only above a list of very few columns. */
-function findHeadings<Fields>(
-  columns: Column<Fields, never>[],
-  data: RawCell[][],
-): { index: number; headings: string[]; count: number } {
-  const top = data
-    .slice(0, TOP_ROWS)
-    .map((cells) =>
-      cells
-        .slice(0, MOST_HEADINGS)
-        .map((cell) => textOf(cell).slice(0, LONGEST_HEADING).replace(/\p{C}/gu, ' ')),
-    );
-  const widths = top.map((cells) => cells.filter(Boolean).length);
-  const widest = Math.max(...widths);
-  const counts = top.map((cells, index) => {
-    const known = countHeadings(columns, cells);
-    return known > 1 || (widths[index] === widest && widest <= NARROW_LIST) ? known : 0;
-  });
-  const count = Math.max(0, ...counts);
-  const index = counts.indexOf(count);
-  return { index, headings: top[index] ?? [], count };
-}
-
-async function recordRows(
-  data: RawCell[][],
-  headingIndex: number,
-  headings: string[],
-): Promise<Table<never>['rows']> {
-  const rows: Table<never>['rows'] = [];
-  const width = data[headingIndex]?.length ?? 0;
-  const headingLine = headings.filter(Boolean);
-  let row = headingIndex + 1;
+async function rowsUnder(data: RawCell[][], { headingRow, headings }: Headings): Promise<Row[]> {
+  const rows: Row[] = [];
+  const headingCells = data[headingRow - 1] ?? [];
+  const width = Math.max(headingCells.length, headings.length);
+  const headingLine = headingCells.map(textOf).filter(Boolean).join();
+  const isWide = headings.filter(Boolean).length > 1;
+  let row = headingRow;
   let afterGap = false;
   let usualLength = Infinity;
   const kindOfRow = totalFinder();
-  let endsOnSum = false;
+  let records = 0;
+  let lastSum: Row | undefined;
   const lone: Row[] = [];
   await eachInBatches(data.slice(row), (cells) => {
     row += 1;
     const texts = cells.map(textOf);
     const filled = texts.filter(Boolean);
-    const isLone = filled.length === 1 && headingLine.length > 1;
-    const standsOut = isLone && afterGap;
+    const isLone = filled.length === 1 && isWide;
+    const record: Row = { row, cells, standsOut: isLone && afterGap };
     afterGap = filled.every((text) => RULED_LINE.test(text));
     // A printed report repeats its headings on every page.
-    if (afterGap || filled.join() === headingLine.join()) return;
+    if (afterGap || filled.join() === headingLine) return;
+    rows.push(record);
     const kind = kindOfRow(texts);
-    if (kind === 'total') return;
-    endsOnSum = kind === 'sum';
+    if (kind === 'total') return void (record.skipped = remarks.total);
+    lastSum = kind === 'sum' ? record : undefined;
     usualLength = Math.min(usualLength, cells.length);
-    const overflows = cells.length > Math.max(width, usualLength) || cells.slice(width).some(Boolean);
-    const record = { row, cells, standsOut, overflows };
+    if (cells.length > Math.max(width, usualLength) || texts.slice(width).some(Boolean))
+      record.flaw = flaws.extraCells;
     if (isLone) lone.push(record);
-    if (rows.push(record) > MAX_IMPORT_ROWS) throw refuseImport.too_many_rows();
+    records += 1;
+    if (records > MAX_IMPORT_ROWS) throw refuseImport.too_many_rows();
   });
-  if (endsOnSum) throw new Flaw(flaws.unnamedTotal, rows.at(-1)?.row);
-  if (lone.length * 2 <= rows.length) for (const record of lone) record.standsOut = true;
+  if (lastSum) lastSum.flaw = flaws.unnamedTotal;
+  if (lone.length * 2 <= records) for (const record of lone) record.standsOut = true;
+  await unfoldListings(headings, rows);
   return rows;
 }
 
-export async function readTable<Fields>(
-  file: Uint8Array,
-  columns: Column<Fields, never>[],
-): Promise<Table<Fields>> {
-  const sheets: Sheet[] = isZip(file)
-    ? await readXlsx(file)
-    : [{ sheet: '', data: await readCsv(file, (top) => findHeadings(columns, top).count) }];
-  const lists = sheets
-    .map((sheet) => ({ ...sheet, ...findHeadings(columns, sheet.data) }))
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => b.count - a.count);
-  const [list = lists[0], rival] = lists.filter(({ data, index }) => data.length > index + 1);
-  if (!list)
-    throw new Flaw(
-      flaws.noHeadings(
-        columns
-          .slice(0, 5)
-          .map(({ heading }) => heading)
-          .join(', '),
-      ),
-    );
-  const headingRow = list.index + 1;
-  if (rival && rival.count * 2 > list.count)
-    throw new Flaw(flaws.twoSheets(list.sheet, rival.sheet), headingRow);
+async function sheetsOf(file: Uint8Array, columns: Headed[]): Promise<Sheet[]> {
+  if (isZip(file)) return readXlsx(file);
+  // Where no separator gives a known heading, the one that gives the most cells wins.
+  const data = await readCsv(file, (top) => {
+    const { count, headings } = findHeadings(columns, top);
+    return count || 1 - 1 / Math.max(1, headings.length);
+  });
+  return [{ sheet: '', data }];
+}
 
-  const rows = await recordRows(list.data, list.index, list.headings);
-  if (rows.length === 0) throw new Flaw(flaws.noRows, headingRow);
+export async function readTable(file: Uint8Array, columns: Headed[], choices: ImportChoices): Promise<Table> {
+  const sheets = await sheetsOf(file, columns);
+  const chosen = sheets.filter(({ sheet }) => sheet === choices.sheet);
+  const lists = (chosen.length > 0 ? chosen : sheets)
+    .map((sheet) => ({ ...sheet, ...findHeadings(columns, sheet.data, choices.headingRow) }))
+    .sort((a, b) => b.count - a.count);
+  const [list = lists[0], rival] = lists.filter(({ data, headingRow }) => data.length > headingRow);
+  if (!list) throw refuseImport.unreadable_spreadsheet();
+  const rows = await rowsUnder(list.data, list);
+
+  function doubt(found: Sheet & Headings): Wording | undefined {
+    if (choices.sheet !== undefined && chosen.length === 0) return flaws.noSuchSheet(choices.sheet);
+    if (found.count === 0 && !Object.values(choices.columns ?? {}).some(Boolean)) {
+      const examples = columns.slice(0, EXAMPLE_HEADINGS).map(({ heading }) => heading);
+      return flaws.noHeadings(examples.join(', '));
+    }
+    if (rival && rival.count * 2 > found.count) return flaws.twoSheets(found.sheet, rival.sheet);
+    return rows.every(({ skipped }) => skipped) ? flaws.noRows : undefined;
+  }
+
   return {
-    headingRow,
+    sheets: sheets.map(({ sheet }) => sheet),
+    sheet: list.sheet,
+    top: topOf(list.data),
+    headingRow: list.headingRow,
     headings: list.headings,
-    columns: placeColumns(columns, list.headings, headingRow),
     rows,
+    doubts: [doubt(list) ?? []].flat(),
   };
 }
