@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays } from '../src/rules/calendar.ts';
-import { goodsFor, nextPause, sameGoods, stepFor, withQuantities } from '../src/rules/standing-orders.ts';
+import { addDays, weekdayOf } from '../src/rules/calendar.ts';
+import {
+  firstOpenDay,
+  goodsFor,
+  nextPause,
+  sameGoods,
+  stepFor,
+  withQuantities,
+} from '../src/rules/standing-orders.ts';
 
 const milk = (qty) => (qty ? [{ productId: 'milk', qty }] : []);
 const march = (date) => addDays('2027-02-28', date);
@@ -23,6 +30,53 @@ test('a standing order follows its weekdays from its start to its end', () => {
   const plan = { ...daily(1), startsOn: march(2), lines };
   expect([1, 2, 6, 7].map((date) => goodsFor(march(date), plan))).toEqual([[], milk(0.1), [], milk(0.3)]);
   expect(goodsFor(march(7), { ...plan, ended: true })).toEqual([]);
+});
+
+const anyDay = fc.integer({ min: -400, max: 1200 }).map(march);
+const alternate = (qty, everyOtherDayFrom, weekdays = [0, 1, 2, 3, 4, 5, 6]) => ({
+  ...milk(qty)[0],
+  weekdays,
+  everyOtherDayFrom,
+});
+const planOf = (lines, ...changes) => ({ startsOn: '2020-01-01', ended: false, lines, changes });
+const daysFrom = (first, count) => Array.from({ length: count }, (_, ahead) => addDays(first, ahead));
+
+test('every other day alternates from its first day, across months, years and leap days', () => {
+  fc.assert(
+    fc.property(anyDay, (first) => {
+      const sent = daysFrom(addDays(first, -3), 73).map(
+        (day) => goodsFor(day, planOf([alternate(1, first)])).length,
+      );
+      expect(sent.join('')).toBe(`000${'10'.repeat(35)}`);
+    }),
+  );
+});
+
+test('two lines a day apart take turns, and neither a pause nor a weekday left out shifts them', () => {
+  fc.assert(
+    fc.property(
+      anyDay,
+      fc.nat(20),
+      fc.nat(9),
+      fc.subarray([0, 1, 2, 3, 4, 5, 6]),
+      (first, wait, length, weekdays) => {
+        const pause = { from: addDays(first, wait), until: addDays(first, wait + length), lines: [] };
+        const plan = planOf(
+          [alternate(1, first, weekdays), alternate(2, addDays(first, 1), weekdays)],
+          pause,
+        );
+        for (const [ahead, day] of daysFrom(first, 40).entries()) {
+          const off = (ahead >= wait && ahead <= wait + length) || !weekdays.includes(weekdayOf(day));
+          expect(goodsFor(day, plan)).toEqual(milk(off ? 0 : 1 + (ahead % 2)));
+        }
+      },
+    ),
+  );
+});
+
+test('tomorrow is open to a customer until the cut-off, in Indian time', () => {
+  const openAt = (time) => firstOpenDay(new Date(`${march(1)}T${time}:00+05:30`).toISOString(), '18:00');
+  expect(['00:00', '17:59', '18:00', '23:59'].map(openAt)).toEqual([2, 2, 3, 3].map(march));
 });
 
 test("a day's order decides it, or else the newest change that covers it", () => {

@@ -29,11 +29,11 @@ function kept(shop: Pick<Shop, 'business'>, request: Request, kind: string): str
   return typeof value === 'string' ? value.split('~') : [];
 }
 
-/** `?lang=` chooses, and is remembered. */
-export function chosenLanguage(request: Request, response: Response): Language {
+/** `?lang=` chooses, and is remembered for the pages under `path`. */
+export function chosenLanguage(request: Request, response: Response, path = KEPT.path): Language {
   const known = (value: unknown): Language | undefined => LANGUAGES.find((language) => language === value);
   const chosen = known(request.query.lang);
-  if (chosen) response.cookie('lang', chosen, KEPT);
+  if (chosen) response.cookie('lang', chosen, { ...KEPT, path });
   return chosen ?? known(request.cookies.lang) ?? askedLanguage(request) ?? 'en';
 }
 

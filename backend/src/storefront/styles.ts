@@ -188,6 +188,25 @@ progress::-moz-progress-bar { background: var(--ink) }
 .qr { justify-self: center; width: 12rem; height: 12rem }
 .pay { gap: .75rem; border-color: var(--ink); text-align: center }`;
 
+/** What only the pages behind a customer's own link use. */
+const ACCOUNTS = `
+.tabs { display: flex; margin-inline: -.5rem }
+.top .tabs { margin-right: -.5rem }
+.top .tabs a { flex: 1 1 auto; border-bottom: 3px solid transparent; color: var(--muted); white-space: nowrap }
+.top .tabs a[aria-current=page] { border-color: var(--ink); color: var(--ink) }
+.top .tabs .bubble { position: static; margin-left: .375rem; display: inline-block }
+.top.account .wrap.row { min-height: 3rem }
+.goods .grow { display: grid; gap: .125rem; justify-items: start }
+.goods label { display: grid; flex: none; justify-items: center; color: var(--muted); font-size: .75rem }
+.goods .box.count { width: 4.25rem; padding-inline: .25rem; color: var(--text); font-size: 1rem; text-align: center; scroll-margin-block: 8rem }
+.goods .box.count:not(:placeholder-shown) { border-color: var(--ink); background: var(--wash); font-weight: 600 }
+.goods li { gap: .5rem }
+.goods .tag, .tag.wraps { flex: initial }
+.tag.warn { background: #fff4e0; color: var(--warn) }
+.next-step { position: sticky; bottom: 0; z-index: 1; display: grid; margin-inline: -1rem; padding: .75rem 1rem; background: #fff; box-shadow: 0 -1px var(--line) }
+.next-step + * { margin-top: 0 }
+summary.link { cursor: pointer }`;
+
 const WIDE = `
 @media (min-width: 52rem) {
   .wrap { padding-inline: 2rem }
@@ -204,7 +223,7 @@ const WIDE = `
   .product h1, .page h1 { font-size: 2rem }
 }`;
 
-const RULES = [FONT_FACES, BASICS, CONTROLS, FRAME, SHELVES, ORDERS, WIDE].join('');
+const RULES = [FONT_FACES, BASICS, CONTROLS, FRAME, SHELVES, ORDERS, ACCOUNTS, WIDE].join('');
 
 export function styleSheet(bannerColour: string): string {
   const { brand, onBrand, ornament, wash, ink, edge } = brandColours(bannerColour);

@@ -247,7 +247,10 @@ const WORDS = {
 export type Word = keyof typeof WORDS;
 export type Translate = (word: Word, values?: Record<string, string | number>) => string;
 
+export function fillIn(words: string, values?: Record<string, string | number>): string {
+  return words.replace(/\{(\w+)\}/g, (_slot, name: string) => String(values?.[name]));
+}
+
 export function translatorFor(language: Language): Translate {
-  return (word, values) =>
-    WORDS[word][language].replace(/\{(\w+)\}/g, (_slot, name: string) => String(values?.[name]));
+  return (word, values) => fillIn(WORDS[word][language], values);
 }

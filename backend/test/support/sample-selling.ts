@@ -50,7 +50,11 @@ export function ofOrders({ batch, product, customer, order, draft, confirmed, st
         };
   const terms = role === 'salesperson' ? { note } : { note, billDiscount: 10_00, billDiscountPercent: 1 };
   const assignedTo = people.delivery.user.id;
-  const plan = { lines: [{ ...wanted, weekdays: EVERY_DAY }], assignedTo, startsOn: TOMORROW };
+  const plan = {
+    lines: [{ ...wanted, weekdays: EVERY_DAY, everyOtherDayFrom: TOMORROW }],
+    assignedTo,
+    startsOn: TOMORROW,
+  };
   const { id } = standingOrder;
   return {
     listOrders: [page, { ...page, status: 'open', source: 'field', customerId, uninvoiced: true }],

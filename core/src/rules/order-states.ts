@@ -10,7 +10,8 @@ export const ORDER_STATUSES = [
 ] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
-export const ORDER_SOURCES = ['field', 'store', 'manual'] as const;
+/** A `link` order is one that the customer placed through their own private link. */
+export const ORDER_SOURCES = ['field', 'store', 'manual', 'link'] as const;
 export type OrderSource = (typeof ORDER_SOURCES)[number];
 
 const MOVES: Record<OrderStatus, readonly OrderStatus[]> = {

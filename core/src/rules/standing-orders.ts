@@ -1,5 +1,5 @@
 // What a standing order sends on a given day, and what changing it does to the orders that it has made.
-import { addDays, type Day, weekdayOf } from './calendar.ts';
+import { addDays, clockTimeOf, type Day, dayOf, daysBetween, type Moment, weekdayOf } from './calendar.ts';
 import type { OrderStatus } from './order-states.ts';
 import { addQuantities, quantityByProduct } from './quantity.ts';
 
@@ -12,11 +12,19 @@ export interface Wanted {
   qty: number;
 }
 
+/** The days on which a usual line is sent. */
+export interface Rhythm {
+  /** 0 is Sunday. */
+  weekdays: readonly number[];
+  /** With it, only this day and every second day after it count. A pause does not shift them. */
+  everyOtherDayFrom?: Day | null;
+}
+
 export interface StandingPlan {
   startsOn: Day;
   ended: boolean;
-  /** 0 is Sunday. A product may be on two lines, for different quantities on different days. */
-  lines: readonly (Wanted & { weekdays: readonly number[] })[];
+  /** A product may be on two lines, for different quantities on different days. */
+  lines: readonly (Wanted & Rhythm)[];
   /** Newest first. The newest that covers a day decides it. */
   changes: readonly PlanChange[];
 }
@@ -38,6 +46,15 @@ export function covers({ from, until }: Omit<PlanChange, 'lines'>, day: Day): bo
   return from <= day && (until === null || day <= until);
 }
 
+function fallsOn(day: Day, { weekdays, everyOtherDayFrom: first }: Rhythm): boolean {
+  return weekdays.includes(weekdayOf(day)) && (!first || (first <= day && daysBetween(first, day) % 2 === 0));
+}
+
+/** The first day that a customer may still change: tomorrow until the cut-off, and then the day after. */
+export function firstOpenDay(now: Moment, cutOff: string): Day {
+  return addDays(dayOf(now), clockTimeOf(now) < cutOff ? 1 : 2);
+}
+
 const eachProductOnce = (lines: readonly Wanted[]): Wanted[] =>
   [...quantityByProduct(lines)].map(([productId, qty]) => ({ productId, qty }));
 
@@ -50,8 +67,7 @@ export function sameGoods(some: readonly Wanted[], others: readonly Wanted[]): b
 export function goodsFor(day: Day, plan: StandingPlan, order?: DayOrder): Wanted[] {
   if (order) return order.status === 'cancelled' ? [] : eachProductOnce(order.lines);
   if (plan.ended) return [];
-  const weekday = weekdayOf(day);
-  const usual = day < plan.startsOn ? [] : plan.lines.filter(({ weekdays }) => weekdays.includes(weekday));
+  const usual = day < plan.startsOn ? [] : plan.lines.filter((line) => fallsOn(day, line));
   return eachProductOnce(plan.changes.find((change) => covers(change, day))?.lines ?? usual);
 }
 

@@ -1,10 +1,17 @@
 // Each customer's private link, the reminders sent with it, and who has the day's summary mailed.
 import { REMINDER_CHANNELS } from '@pedhi/core/api/billing/reminders';
 import { LANGUAGES } from '@pedhi/core/rules/language';
-import { date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
 import { customers } from './customers.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
+
+/** The order that a customer is putting together. `id` becomes the order's, so that it is placed once. */
+export interface Basket {
+  id: string;
+  /** `shownPrice` is the unit price that they last saw beside the product. */
+  lines: { productId: string; qty: number; shownPrice: number }[];
+}
 
 /** Withdrawing a link deletes its row. */
 export const customerLinks = pgTable(
@@ -15,6 +22,7 @@ export const customerLinks = pgTable(
     /** The first part of the address. The rest is a signature, so a copy of the database opens no page. */
     key: text().notNull(),
     createdAt: moment().notNull(),
+    basket: jsonb().$type<Basket>(),
   },
   (table) => [
     ...ownedBy(table, table.customerId),

@@ -40,6 +40,7 @@ export const standingLines = pgTable(
     ...goodsColumns(),
     /** 0 is Sunday. */
     weekdays: integer().array().notNull(),
+    everyOtherDayFrom: date(),
   },
   (table) => [
     ...ownedBy(table, table.standingOrderId, table.position),
@@ -58,6 +59,7 @@ export const standingChanges = pgTable(
     standingOrderId: uuid().notNull(),
     from: date().notNull(),
     until: date(),
+    byCustomer: boolean().notNull().default(false),
   },
   (table) => [
     ...ownedBy(table, table.id),

@@ -29,6 +29,8 @@ const planChange = z.object({
   from: z.string(),
   until: z.string().nullable(),
   lines: z.array(namedGoods),
+  /** The customer made it themselves, on their link. */
+  byCustomer: z.boolean(),
 });
 export type StandingChange = z.infer<typeof planChange>;
 
@@ -41,7 +43,13 @@ const standingOrder = z.object({
   assigneeName: z.string().nullable(),
   startsOn: z.string(),
   ended: z.boolean(),
-  lines: z.array(namedGoods.extend({ weekdays: z.array(z.number()), archived: z.boolean() })),
+  lines: z.array(
+    namedGoods.extend({
+      weekdays: z.array(z.number()),
+      everyOtherDayFrom: z.string().nullable(),
+      archived: z.boolean(),
+    }),
+  ),
   /** Those that are not yet over, newest first. One with no lines is a pause. */
   changes: z.array(planChange),
 });
@@ -63,7 +71,12 @@ export type StandingOrderDetail = z.infer<typeof standingOrderDetail>;
 export const versionedStandingOrder = versioned(
   standingOrderDetail,
   ({ lines, assignedTo, startsOn, ended }) => [
-    lines.map(({ productId, qty, weekdays }) => [productId, qty, weekdays]),
+    lines.map(({ productId, qty, weekdays, everyOtherDayFrom }) => [
+      productId,
+      qty,
+      weekdays,
+      ...(everyOtherDayFrom ? [everyOtherDayFrom] : []),
+    ]),
     { assignedTo, startsOn, ended },
   ],
 );
@@ -117,8 +130,16 @@ const weekdays = z
   .overwrite((days) => [...new Set(days)])
   .refine((days) => days.length > 0, problem({ en: 'Choose at least one day.', hi: 'कम से कम एक दिन चुनें।' }));
 
+const usualLine = z.object({
+  productId: field.id,
+  qty: field.qty,
+  weekdays,
+  /** Sends it only on this day and every second day after, where that is one of `weekdays`. */
+  everyOtherDayFrom: field.day.nullish(),
+});
+
 const plan = z.object({
-  lines: someLines(z.object({ productId: field.id, qty: field.qty, weekdays }), MAX_STANDING_LINES),
+  lines: someLines(usualLine, MAX_STANDING_LINES),
   assignedTo: field.id.nullish(),
   /** Tomorrow unless given. */
   startsOn: field.day.optional(),

@@ -8,7 +8,14 @@ import * as field from '../fields.ts';
 import { pageOf, pageQuery } from '../paging.ts';
 import { problem } from '../problems.ts';
 
-export const SALES_CHANNELS = ['field', 'store', 'office'] as const;
+export const SALES_CHANNELS = ['field', 'store', 'office', 'link'] as const;
+/** What a download calls the sales that no salesperson made. */
+export const CHANNEL_NAMES = {
+  field: 'Office',
+  store: 'Online store',
+  office: 'Office',
+  link: "Customers' links",
+};
 export const MARGIN_GROUPS = ['company', 'product', 'outlet', 'salesperson'] as const;
 export type MarginGroup = (typeof MARGIN_GROUPS)[number];
 

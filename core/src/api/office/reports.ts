@@ -118,7 +118,7 @@ const salesReport = z.object({
   products: z.array(z.object({ name: z.string(), unit: z.enum(UNITS), qty: z.number(), sales: z.number() })),
   sellers: z.array(
     z.object({
-      channel: z.enum(['field', 'store', 'office']),
+      channel: z.enum(['field', 'store', 'office', 'link']),
       name: z.string().nullable(),
       sales: z.number(),
     }),

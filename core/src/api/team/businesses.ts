@@ -17,6 +17,7 @@ export const TRADE_FEATURES = [
   'credit_limits',
   'containers',
   'standing_orders',
+  'link_orders',
   'godowns',
   'batches',
   'buying',

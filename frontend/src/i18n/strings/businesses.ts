@@ -88,6 +88,11 @@ export const businesses = {
     en: 'Each batch has its own MRP and expiry. The earliest expiry is sold first.',
     hi: 'हर बैच की अपनी MRP और एक्सपायरी। जो पहले एक्सपायर होगा, वह पहले बिकेगा।',
   },
+  'feature.link_orders': { en: 'Customers order by their link', hi: 'ग्राहक अपने लिंक से ऑर्डर करें' },
+  'feature.link_orders.hint': {
+    en: 'Every link, those already sent too, then takes orders and shows your products at that customer’s prices.',
+    hi: 'फिर हर लिंक, पहले भेजे हुए भी, ऑर्डर लेता है और आपके प्रोडक्ट उसी ग्राहक के दाम पर दिखाता है।',
+  },
   'feature.standing_orders': { en: 'Standing orders', hi: 'रोज़ के ऑर्डर' },
   'feature.standing_orders.hint': {
     en: 'Orders that repeat on set days, such as daily milk.',

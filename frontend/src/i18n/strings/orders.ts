@@ -23,6 +23,8 @@ export const orders = {
   'source.field': { en: 'Field', hi: 'फ़ील्ड' },
   'source.store': { en: 'Store', hi: 'स्टोर' },
   'source.manual': { en: 'Manual', hi: 'ऑफ़िस' },
+  'source.link': { en: "Customer's link", hi: 'ग्राहक का लिंक' },
+  'origin.link': { en: 'Ordered by the customer, on their link', hi: 'ग्राहक ने अपने लिंक से ऑर्डर किया' },
   'origin.field': { en: 'Field order', hi: 'फ़ील्ड का ऑर्डर' },
   'origin.store': { en: 'Online store order', hi: 'ऑनलाइन स्टोर का ऑर्डर' },
   'origin.manual': { en: 'Manual order', hi: 'ऑफ़िस का ऑर्डर' },

@@ -149,6 +149,7 @@ export const reports = {
   bySeller: { en: 'By salesperson', hi: 'सेल्सपर्सन के हिसाब से' },
   'channel.field': { en: 'Field', hi: 'फ़ील्ड' },
   'channel.store': { en: 'Online store', hi: 'ऑनलाइन स्टोर' },
+  'channel.link': { en: "Customers' links", hi: 'ग्राहकों के लिंक' },
   'channel.office': { en: 'Office', hi: 'ऑफ़िस' },
   lastWeek: { en: 'Sales, last 7 days', hi: 'पिछले 7 दिन की बिक्री' },
   weekBefore: { en: '7 days before: {{amount}}', hi: 'उससे पहले के 7 दिन: {{amount}}' },

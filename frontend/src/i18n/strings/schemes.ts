@@ -54,8 +54,6 @@ export const schemes = {
     hi: 'लिए जा चुके ऑर्डर में जो मिला है वह बना रहेगा।',
   },
 
-  deal: { en: '{{buy}} + {{free}}', hi: '{{buy}} + {{free}}' },
-  slab: { en: '{{off}} off from {{from}}', hi: '{{from}} से {{off}} छूट' },
   moreForFree: { en: '{{more}} more for {{free}} free', hi: '{{more}} और लें, {{free}} मुफ़्त' },
   moreForPercent: { en: '{{more}} more for {{percent}}% off', hi: '{{more}} और लें, {{percent}}% छूट' },
   gotFree: { en: '{{free}} free', hi: '{{free}} मुफ़्त' },

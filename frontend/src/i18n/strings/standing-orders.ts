@@ -24,6 +24,10 @@ export const standingOrders = {
   startsOn: { en: 'Start date', hi: 'शुरू होने की तारीख' },
   usual: { en: 'Usual order', hi: 'आम मात्रा' },
   days: { en: 'Days', hi: 'दिन' },
+  everyOtherDay: { en: 'Every other day', hi: 'एक दिन छोड़कर' },
+  everyOtherDayFrom: { en: 'Every other day from {{day}}', hi: '{{day}} से एक दिन छोड़कर' },
+  butNot: { en: '{{rhythm}}, but not {{days}}', hi: '{{rhythm}}, पर {{days}} को नहीं' },
+  byCustomer: { en: 'By the customer', hi: 'ग्राहक ने खुद किया' },
   addProduct: { en: 'Add product', hi: 'प्रोडक्ट जोड़ें' },
   removeLine: { en: 'Remove {{name}}', hi: '{{name}} हटाएँ' },
   twiceHint: {

@@ -5,7 +5,7 @@ import {
   versionedDays,
 } from '@pedhi/core/api/field/standing-orders';
 import { requireVersion } from '@pedhi/core/api/versions';
-import type { Day } from '@pedhi/core/rules/calendar';
+import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import {
   type Amendment,
   covers,
@@ -85,7 +85,7 @@ export async function amend(
 export function addChange(
   scope: Scope,
   id: string,
-  change: PlanChange,
+  change: PlanChange & { byCustomer?: boolean },
   version?: number,
 ): Promise<StandingOrderDetail> {
   return amend(scope, id, async (_before, made) => {
@@ -98,6 +98,26 @@ export function addChange(
     await requireGoods(scope, change.lines);
     await saveChange(scope, id, change);
     return change;
+  });
+}
+
+/** Takes back what a change says of `day` and later. The days before stay as it made them. */
+export function endChange(
+  scope: Scope,
+  id: string,
+  changeId: string,
+  day: Day,
+): Promise<StandingOrderDetail> {
+  return amend(scope, id, async ({ changes }) => {
+    const change = changes.find((each) => each.id === changeId);
+    const itsRow = eq(standingChanges.id, changeId);
+    if (change && change.from >= day) await scope.db.delete(standingChanges).where(itsRow);
+    else if (change && covers(change, day))
+      await scope.db
+        .update(standingChanges)
+        .set({ until: addDays(day, -1) })
+        .where(itsRow);
+    return undefined;
   });
 }
 

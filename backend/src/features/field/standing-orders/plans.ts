@@ -12,7 +12,7 @@ import {
 } from '../../../db/schema/standing-orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 
-type UsualLine = Wanted & { weekdays: number[] };
+type UsualLine = Wanted & { weekdays: number[]; everyOtherDayFrom: Day | null };
 type Change = typeof standingChanges.$inferSelect & { lines: Wanted[] };
 type Parts = { lines: UsualLine[]; changes: Change[] };
 export type Plan = typeof standingOrders.$inferSelect & Parts;
@@ -48,9 +48,9 @@ export async function asPlans<Row extends { id: string }>(
 ): Promise<(Row & Parts)[]> {
   const plans = new Map<string, Row & Parts>(rows.map((row) => [row.id, { ...row, lines: [], changes: [] }]));
   const ids = sql.param([...plans.keys()]);
-  const { standingOrderId, productId, qty, weekdays } = standingLines;
+  const { standingOrderId, productId, qty, weekdays, everyOtherDayFrom } = standingLines;
   const lines = await db
-    .select({ standingOrderId, productId, qty, weekdays })
+    .select({ standingOrderId, productId, qty, weekdays, everyOtherDayFrom })
     .from(standingLines)
     .where(sql`${standingOrderId} = any(${ids})`)
     .orderBy(standingOrderId, standingLines.position);
@@ -72,7 +72,7 @@ export async function asPlans<Row extends { id: string }>(
 export async function setUsualLines(
   { db }: Scope,
   standingOrderId: string,
-  lines: UsualLine[],
+  lines: (Wanted & Pick<typeof standingLines.$inferInsert, 'weekdays' | 'everyOtherDayFrom'>)[],
 ): Promise<void> {
   await db.delete(standingLines).where(eq(standingLines.standingOrderId, standingOrderId));
   await db
@@ -84,7 +84,7 @@ export async function setUsualLines(
 export async function saveChange(
   { db }: Scope,
   standingOrderId: string,
-  { from, until, lines }: PlanChange,
+  { from, until, lines, byCustomer }: PlanChange & { byCustomer?: boolean },
 ): Promise<void> {
   await db
     .delete(standingChanges)
@@ -95,7 +95,9 @@ export async function saveChange(
         until ? eq(standingChanges.until, until) : isNull(standingChanges.until),
       ),
     );
-  const { id } = found(await db.insert(standingChanges).values({ standingOrderId, from, until }).returning());
+  const { id } = found(
+    await db.insert(standingChanges).values({ standingOrderId, from, until, byCustomer }).returning(),
+  );
   const rows = lines
     .filter(({ qty }) => qty > 0)
     .map((line, position) => ({ ...line, changeId: id, position }));

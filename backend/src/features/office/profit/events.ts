@@ -40,7 +40,7 @@ const INVOICE_AND_ORDER = sql`
   left join lateral (select source, created_by from orders where id = line.order_id offset 0) placed on true`;
 const SALE = sql`coalesce(line.order_id, line.invoice_id) as "saleId", coalesce(line.order_id, line.invoice_id) as key,
   invoice.customer_id as "customerId",
-  case when placed.source in ('field', 'store') then placed.source else 'office' end as channel,
+  case when placed.source in ('field', 'store', 'link') then placed.source else 'office' end as channel,
   case when placed.source = 'field' then placed.created_by end as "sellerId"`;
 const FROM_STOCK = sql`(line.order_id is not null or (
   select true from stock_movements where invoice_id = invoice.sold_by and product_id = line.product_id limit 1

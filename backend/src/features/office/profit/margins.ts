@@ -1,6 +1,6 @@
 // Sales less the cost of their goods, by company, product, outlet or salesperson.
 import type { Download } from '@pedhi/core/api/fields';
-import type { Days, Margin, MarginGroup } from '@pedhi/core/api/office/profit';
+import { CHANNEL_NAMES, type Days, type Margin, type MarginGroup } from '@pedhi/core/api/office/profit';
 import { and, between, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { costEntries } from '../../../db/schema/costs.ts';
 import { customers } from '../../../db/schema/customers.ts';
@@ -68,7 +68,7 @@ const HEADINGS = { company: 'Company', product: 'Product', outlet: 'Outlet', sal
 
 function nameOf({ name, channel }: Margin, by: MarginGroup): string {
   if (name) return name;
-  if (by === 'salesperson') return channel === 'store' ? 'Online store' : 'Office';
+  if (by === 'salesperson') return CHANNEL_NAMES[channel ?? 'office'];
   return by === 'company' ? 'No company' : 'Typed lines';
 }
 

@@ -1,4 +1,5 @@
 // Sales by day, product and salesperson: what was invoiced less what was credited, before GST.
+import { CHANNEL_NAMES } from '@pedhi/core/api/office/profit';
 import type { Download } from '@pedhi/core/api/fields';
 import type { SalesReport } from '@pedhi/core/api/office/reports';
 import { addDays, type Day, daysBetween, daysOfMonth, type Month } from '@pedhi/core/rules/calendar';
@@ -131,7 +132,7 @@ export async function salesReportFile(scope: Scope, month: Month): Promise<Downl
     ...days.map(({ day, sales }) => ['Day', day, null, null, sales / 100]),
     ...sellers.map(({ channel, name, sales }) => [
       'Salesperson',
-      name ?? (channel === 'store' ? 'Online store' : 'Office'),
+      name ?? CHANNEL_NAMES[channel],
       null,
       null,
       sales / 100,

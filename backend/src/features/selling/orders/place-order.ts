@@ -134,17 +134,17 @@ function hasCreditLimit(
   { source }: OrderRequest,
   { creditLimit }: CustomerRow,
 ): boolean {
-  return source === 'field' && creditLimit !== null && business.tradeFeatures.includes('credit_limits');
+  const needsApproval = source === 'field' || source === 'link';
+  return needsApproval && creditLimit !== null && business.tradeFeatures.includes('credit_limits');
 }
 
-/**
- * `if_possible` leaves a whole draft with its notices where `or_refuse` throws the shortage.
- * It locks products and the counter, so a caller that goes on to move money locks the customer first.
- */
-export async function placeOrder(
+type Asked = OrderRequest & { customerId: string; confirm: 'no' | 'if_possible' | 'or_refuse' };
+
+/** Prices the order and notes what holds it back. It writes nothing. */
+async function workOut(
   scope: Scope,
-  asked: OrderRequest & { customerId: string; confirm: 'no' | 'if_possible' | 'or_refuse' },
-): Promise<PlacedOrder> {
+  asked: Asked,
+): Promise<{ order: UnsavedOrder; request: OrderRequest; book: StockBook }> {
   const { confirm } = asked;
   const reached = await requireCustomer(scope, asked.customerId);
   // The customer is locked, so that two orders at once cannot each fit under the credit limit and together pass it.
@@ -180,8 +180,23 @@ export async function placeOrder(
   const excess =
     limited && creditExcess({ ...customer, unbilled: await unbilledOf(scope, customer.id) }, order.total);
   if (excess) order.notices.push({ kind: 'credit_limit', ...excess });
-  if (confirm !== 'no' && order.notices.length === 0) {
-    await reserveStock(book, order.lines, request.placeId);
+  return { order, request, book };
+}
+
+/** The order as `placeOrder` would make it now, with the notices that would keep it a draft. */
+export async function previewOrder(scope: Scope, asked: Omit<Asked, 'confirm'>): Promise<UnsavedOrder> {
+  const { order, request, book } = await workOut(scope, { ...asked, confirm: 'no' });
+  return { ...order, notices: [...noticesOn(order, request, book), ...order.notices] };
+}
+
+/**
+ * `if_possible` leaves a whole draft with its notices where `or_refuse` throws the shortage.
+ * It locks products and the counter, so a caller that goes on to move money locks the customer first.
+ */
+export async function placeOrder(scope: Scope, asked: Asked): Promise<PlacedOrder> {
+  const { order, book } = await workOut(scope, asked);
+  if (asked.confirm !== 'no' && order.notices.length === 0) {
+    await reserveStock(book, order.lines, asked.placeId);
     order.status = 'confirmed';
   }
   return found(await saveOrders(scope, [order]));

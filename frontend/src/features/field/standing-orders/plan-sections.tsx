@@ -39,11 +39,11 @@ export function Usual({ plan }: { plan: StandingOrderDetail }): ReactElement {
         <Fact label={t('startsOn')} value={format.day(plan.startsOn)} />
       </Card>
       <Section title={t('usual')}>
-        {plan.lines.map(({ name, qty, unit, weekdays, archived }, index) => (
+        {plan.lines.map(({ name, qty, unit, archived, ...line }, index) => (
           <ListRow
             key={index}
             title={name}
-            subtitle={words.weekdays(weekdays)}
+            subtitle={words.rhythm([line])}
             amount={format.quantity(qty, unit)}
             badges={archived && <Badge tone="danger" label={t('archivedProduct')} />}
           />
@@ -67,6 +67,7 @@ export function Changes({ plan: { id, changes } }: { plan: StandingOrderDetail }
           tone="warning"
           title={words.span(change)}
           subtitle={words.goods(change.lines)}
+          badges={change.byCustomer && <Badge tone="info" label={t('byCustomer')} />}
           trailing={
             <IconButton
               icon="trash-outline"

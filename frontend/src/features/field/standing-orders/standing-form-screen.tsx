@@ -2,15 +2,17 @@
 import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { Product } from '@pedhi/core/api/catalogue/products';
 import { type NamedGoods, type StandingOrder, standingOrderApi } from '@pedhi/core/api/field/standing-orders';
+import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import { mergeEdits } from '@pedhi/core/rules/merge-edits';
 import { type ReactElement, useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { Button, IconButton } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
-import { ManyChoicesField } from '@/src/components/form/choice-fields';
+import { ManyChoicesField, Switch } from '@/src/components/form/choice-fields';
+import { useField } from '@/src/components/form/field';
 import { FormScreen } from '@/src/components/form/form-screen';
 import { QuantityField } from '@/src/components/form/number-fields';
 import { DayField } from '@/src/components/form/picker-fields';
@@ -25,9 +27,23 @@ import { CustomerField } from '@/src/features/catalogue/customers/customer-field
 import { StaffField } from '@/src/features/team/members/staff-field';
 import { ProductPicker } from '@/src/features/catalogue/products/product-picker';
 import { WEEK } from '@/src/features/field/routes/repeat-badge';
+import { useFormat } from '@/src/i18n/use-format';
 import { tomorrow } from './use-plan-words';
 
 type Goods = Pick<NamedGoods, 'name' | 'unit'>;
+
+function EveryOtherDayFields({ name }: { name: string }): ReactElement {
+  const { t } = useTranslation('standingOrders');
+  const { value, setValue } = useField<Day>(name, { label: t('everyOtherDay'), show: useFormat().day });
+  const startsOn = useWatch({ name: 'startsOn' }) as Day;
+  const first = startsOn > tomorrow() ? startsOn : tomorrow();
+  return (
+    <>
+      <Switch label={t('everyOtherDay')} value={!!value} onChange={(on) => setValue(on ? first : null)} />
+      {!!value && <DayField name={name} label={t('firstDay')} />}
+    </>
+  );
+}
 
 function LineCard({
   goods: { name, unit },
@@ -52,6 +68,7 @@ function LineCard({
           label={t('days')}
           options={WEEK.map((value) => ({ value, label: t(`routes:weekday.${value}`) }))}
         />
+        <EveryOtherDayFields name={`lines.${index}.everyOtherDayFrom`} />
       </Card>
     </Column>
   );
@@ -85,14 +102,14 @@ function StandingForm({ title, start, onSave }: StandingFormProps): ReactElement
 
   // A product added again is for the days that its other lines leave free.
   function add(product: Product): void {
-    const taken = form
-      .getValues('lines')
-      .flatMap((line) => (line.productId === product.id ? line.weekdays : []));
+    const others = form.getValues('lines').filter(({ productId }) => productId === product.id);
+    const taken = others.flatMap(({ weekdays }) => weekdays);
+    const alternate = others.find(({ everyOtherDayFrom }) => everyOtherDayFrom);
+    const rhythm = alternate?.everyOtherDayFrom
+      ? { weekdays: alternate.weekdays, everyOtherDayFrom: addDays(alternate.everyOtherDayFrom, 1) }
+      : { weekdays: WEEK.filter((weekday) => !taken.includes(weekday)), everyOtherDayFrom: null };
     setGoods(new Map(goods).set(product.id, product));
-    lines.append(
-      { productId: product.id, qty: 1, weekdays: WEEK.filter((weekday) => !taken.includes(weekday)) },
-      { shouldFocus: false },
-    );
+    lines.append({ productId: product.id, qty: 1, ...rhythm }, { shouldFocus: false });
   }
 
   function takeLines({ lines: now = [] }: typeof start, { lines: before = [] }: typeof start): string[] {
@@ -102,7 +119,7 @@ function StandingForm({ title, start, onSave }: StandingFormProps): ReactElement
       mergeEdits(
         lists,
         ({ productId }) => productId,
-        ({ qty, weekdays }) => [qty, weekdays],
+        ({ qty, weekdays, everyOtherDayFrom }) => [qty, weekdays, everyOtherDayFrom ?? null],
       ),
     );
     setGoods(new Map([...goods, ...now.map((line) => [line.productId, line] as const)]));

@@ -101,7 +101,7 @@ export function StandingOrdersScreen({ customerId }: { customerId?: string }): R
             <>
               <PlanBadges plan={plan} inList />
               <Text type="caption" ink="faint" numberOfLines={2}>
-                {`${words.weekdays([...new Set(plan.lines.flatMap(({ weekdays }) => weekdays))])} · ${plan.assigneeName ?? t('noDriver')}`}
+                {`${words.rhythm(plan.lines)} · ${plan.assigneeName ?? t('noDriver')}`}
               </Text>
             </>
           }

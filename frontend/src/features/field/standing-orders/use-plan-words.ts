@@ -2,6 +2,7 @@
 import type { NamedGoods, StandingChange } from '@pedhi/core/api/field/standing-orders';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
+import type { Rhythm } from '@pedhi/core/rules/standing-orders';
 import { useTranslation } from 'react-i18next';
 import { WEEK } from '@/src/features/field/routes/repeat-badge';
 import { today, useFormat } from '@/src/i18n/use-format';
@@ -11,7 +12,8 @@ export const tomorrow = (): Day => addDays(today(), 1);
 interface PlanWords {
   day: (day: Day) => string;
   goods: (lines: NamedGoods[]) => string;
-  weekdays: (weekdays: number[]) => string;
+  /** The days on which any of these lines is sent. */
+  rhythm: (lines: readonly Rhythm[]) => string;
   span: (change: StandingChange) => string;
 }
 
@@ -20,6 +22,8 @@ export function usePlanWords(): PlanWords {
   const format = useFormat();
   const day = (date: Day): string =>
     date === today() ? t('common:today') : date === tomorrow() ? t('tomorrow') : format.day(date, 'weekday');
+  const named = (weekdays: (typeof WEEK)[number][]): string =>
+    weekdays.map((weekday) => t(`routes:weekday.${weekday}`)).join(', ');
   return {
     day,
     goods(lines) {
@@ -31,12 +35,18 @@ export function usePlanWords(): PlanWords {
       });
       return parts.join(' · ') || t('nothing');
     },
-    weekdays: (weekdays) =>
-      weekdays.length === WEEK.length
-        ? t('routes:everyDay')
-        : WEEK.filter((weekday) => weekdays.includes(weekday))
-            .map((weekday) => t(`routes:weekday.${weekday}`))
-            .join(', '),
+    rhythm(lines) {
+      const weekly = lines.filter(({ everyOtherDayFrom }) => !everyOtherDayFrom);
+      const days = WEEK.filter((weekday) => weekly.some(({ weekdays }) => weekdays.includes(weekday)));
+      if (days.length === WEEK.length) return t('routes:everyDay');
+      const alternate = lines.flatMap(({ everyOtherDayFrom: first, weekdays }) => {
+        if (!first) return [];
+        const words = t('everyOtherDayFrom', { day: format.day(first, 'short') });
+        const without = WEEK.filter((weekday) => !weekdays.includes(weekday));
+        return without.length > 0 ? t('butNot', { rhythm: words, days: named(without) }) : words;
+      });
+      return [named(days), ...new Set(alternate)].filter(Boolean).join(' · ');
+    },
     span({ from, until }) {
       if (from === until) return day(from);
       const first = format.day(from, 'short');

@@ -30,7 +30,7 @@ export function OrderFilters({
   onChange: (filter: OrderFilter) => void;
 }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
-  const { role, apps } = useMember().business;
+  const { role, apps, tradeFeatures } = useMember().business;
   const [picking, setPicking] = useState(false);
   const customer = useCustomer(filter.customerId).data;
   const change = (part: OrderFilter): void => onChange({ ...filter, ...part });
@@ -38,10 +38,13 @@ export function OrderFilters({
     value,
     label: t(`status.${value}`),
   }));
-  const sources =
-    role === 'salesperson'
-      ? []
-      : ORDER_SOURCES.filter((source) => source !== 'store' || hasApp(apps, ECOMMERCE));
+  const used = {
+    field: true,
+    manual: true,
+    store: hasApp(apps, ECOMMERCE),
+    link: tradeFeatures.includes('link_orders'),
+  };
+  const sources = role === 'salesperson' ? [] : ORDER_SOURCES.filter((source) => used[source]);
 
   return (
     <>

@@ -11,7 +11,12 @@ import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 import { ORDER_TONES, OrderBadges } from './order-badges';
 
-const SOURCE_ICONS: Record<OrderSource, IconName> = { field: 'walk', store: 'storefront', manual: 'cart' };
+const SOURCE_ICONS: Record<OrderSource, IconName> = {
+  field: 'walk',
+  store: 'storefront',
+  manual: 'cart',
+  link: 'link',
+};
 
 export function OrderRow({
   order,

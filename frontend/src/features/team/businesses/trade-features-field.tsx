@@ -17,6 +17,7 @@ const NEEDS: Record<TradeFeature, readonly AppKey[]> = {
   credit_limits: GOODS_APPS,
   containers: DISTRIBUTION,
   standing_orders: DISTRIBUTION,
+  link_orders: DISTRIBUTION,
   buying: ANY_APP,
 };
 
