@@ -147,7 +147,8 @@ export function priceSale<Line extends SaleLine>(sale: Sale<Line>): PricedSale<L
       const share = (charges[index] ?? 0) - (discounts[index] ?? 0);
       const tax = taxOn(share);
       const igst = taxMode === 'inter' ? tax : 0;
-      return { ...line, gstRate, taxable: taxable + share, cgst: tax - igst, sgst: 0, igst };
+      // Not `{ ...line, taxable }`: V8 is slow to add fields to a spread, which took a quarter of pricing a long order.
+      return Object.assign({}, line, { gstRate, taxable: taxable + share, cgst: tax - igst, sgst: 0, igst });
     }),
   );
 

@@ -4,7 +4,7 @@ import type { Day } from './calendar.ts';
 import { spread, sumBy } from './exact.ts';
 import { companyKey } from './names.ts';
 import { lineAmount, percentOf } from './pricing.ts';
-import { floorToUnit, toThousandths, type Unit } from './quantity.ts';
+import { floorToUnit, quantityByProduct, toThousandths, type Unit } from './quantity.ts';
 
 export const SCHEME_KINDS = ['free_goods', 'quantity_slabs', 'bill_value'] as const;
 export type SchemeKind = (typeof SCHEME_KINDS)[number];
@@ -85,9 +85,13 @@ export function schemesOn(book: SchemeBook, goods: Goods): SchemeTerms[] {
 
 /** The first of those that are worth most, if any is worth anything. */
 function best<Item>(items: readonly Item[], worth: (item: Item) => number): Item | undefined {
-  let top: { item?: Item; worth: number } = { worth: 0 };
-  for (const item of items) if (worth(item) > top.worth) top = { item, worth: worth(item) };
-  return top.item;
+  let top: Item | undefined;
+  let most = 0;
+  for (const item of items) {
+    const value = worth(item);
+    if (value > most) [top, most] = [item, value];
+  }
+  return top;
 }
 
 const slabsReached = ({ slabs }: SchemeTerms, reached: number): Slab[] =>
@@ -118,15 +122,16 @@ function freeGoodsOn(
   return best(offers, ({ worth }) => worth);
 }
 
+const isByValue = ({ kind }: SchemeTerms): boolean => kind === 'bill_value';
+
 interface Earning {
-  line: SchemeLine;
   benefit: Benefit;
   /** What is left to pay after its slab. */
   value: number;
 }
 
 function offBill(scheme: SchemeTerms, whole: number): number {
-  if (scheme.kind !== 'bill_value') return 0;
+  if (!isByValue(scheme)) return 0;
   const offs = slabsReached(scheme, whole).map(
     ({ percent = 0, amount }) => amount ?? percentOf(whole, percent),
   );
@@ -161,33 +166,32 @@ export const earns = ({ qty, unitPrice, noScheme }: SchemeLine): boolean =>
 
 /** A benefit for each line, in the same order. One product on two lines counts together. */
 export function applySchemes(lines: readonly SchemeLine[], book: SchemeBook): Benefit[] {
-  const bought = new Map<string, { first: number; thousandths: number }>();
-  for (const [index, line] of book.size > 0 ? lines.entries() : []) {
-    if (!earns(line)) continue;
-    const { first = index, thousandths = 0 } = bought.get(line.productId) ?? {};
-    bought.set(line.productId, { first, thousandths: thousandths + toThousandths(line.qty) });
-  }
-
+  const benefits = lines.map((): Benefit => ({ discount: 0, free: null, names: [] }));
+  if (book.size === 0) return benefits;
+  const bought = quantityByProduct(lines.filter(earns));
+  const met = new Set<string>();
   const covered = new Map<string, Earning[]>();
-  const benefits = lines.map((line, index) => {
-    const benefit: Benefit = { discount: 0, free: null, names: [] };
-    const together = earns(line) && bought.get(line.productId);
-    const schemes = together ? schemesOn(book, line) : [];
-    if (!together || schemes.length === 0) return benefit;
-    const qty = together.thousandths / 1000;
-    const gross = lineAmount({ qty: line.qty, unitPrice: line.unitPrice });
+  lines.forEach((line, index) => {
+    const benefit = benefits[index];
+    if (!benefit || !earns(line)) return;
+    const earning = { benefit, value: lineAmount({ qty: line.qty, unitPrice: line.unitPrice }) };
+    const byQuantity: SchemeTerms[] = [];
+    for (const key of keysOf(line)) {
+      const schemes = book.get(key) ?? [];
+      for (const scheme of schemes) if (!isByValue(scheme)) byQuantity.push(scheme);
+      if (schemes.some(isByValue) && !covered.get(key)?.push(earning)) covered.set(key, [earning]);
+    }
+    if (byQuantity.length === 0) return;
 
-    const goods = together.first === index ? freeGoodsOn(schemes, line, qty) : undefined;
-    const slab = best(schemes, (scheme) => percentAt(scheme, qty));
+    const qty = bought.get(line.productId) ?? 0;
+    const goods = met.has(line.productId) ? undefined : freeGoodsOn(byQuantity, line, qty);
+    const slab = best(byQuantity, (scheme) => percentAt(scheme, qty));
+    met.add(line.productId);
     benefit.free = goods?.free ?? null;
-    benefit.discount = slab ? percentOf(gross, percentAt(slab, qty)) : 0;
+    benefit.discount = slab ? percentOf(earning.value, percentAt(slab, qty)) : 0;
+    earning.value -= benefit.discount;
     if (goods) benefit.names.push(goods.scheme.name);
     if (slab) benefit.names.push(slab.name);
-
-    const earning = { line, benefit, value: gross - benefit.discount };
-    for (const key of keysOf(line))
-      if (book.has(key) && !covered.get(key)?.push(earning)) covered.set(key, [earning]);
-    return benefit;
   });
   addBillDiscounts(book, covered);
   return benefits;

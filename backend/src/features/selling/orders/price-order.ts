@@ -186,14 +186,14 @@ export function priceOrder(
   const goods = wanted.map(goodsFor);
   for (const [index, { discount, free, names }] of benefitsOf(goods, schemes, promised).entries()) {
     const line = found([goods[index]]);
-    Object.assign(line, {
-      discount: discountOn(line, discount),
-      schemeDiscount: discount,
-      schemeNames: names,
-    });
+    line.discount = discountOn(line, discount);
+    line.schemeDiscount = discount;
+    line.schemeNames = names;
     if (!free) continue;
-    const earnedBy = { productId: line.productId, qty: free.forQty, free: free.qty };
-    goods.push({ ...goodsFor({ ...free, unitPrice: 0 }, goods.length), priceSetByHand: false, earnedBy });
+    const given = goodsFor({ productId: free.productId, qty: free.qty, unitPrice: 0 }, goods.length);
+    given.priceSetByHand = false;
+    given.earnedBy = { productId: line.productId, qty: free.forQty, free: free.qty };
+    goods.push(given);
   }
   const taxMode = taxModeFor(business, order.placeOfSupply);
   const billDiscount = billDiscountOf(goods, taxMode, order);
