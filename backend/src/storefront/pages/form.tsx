@@ -20,7 +20,7 @@ export const BLANK_FORM: FormState = { typed: {}, problems: [] };
 
 /** Gives the response the refusal's status. Any other fault is thrown on. */
 export function refusedForm(
-  { language, t }: Shop,
+  { language, t }: Pick<Shop, 'language'> & { t: (word: 'checkFields') => string },
   response: Response,
   typed: Typed,
   fault: unknown,

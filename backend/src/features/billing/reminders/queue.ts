@@ -58,9 +58,12 @@ export function listOverdue(
   });
 }
 
-export function overdueOf({ db, today }: Scope, customerIds: string[]): Promise<OverdueCustomer[]> {
+export function overdueOf(
+  { db, today }: Scope,
+  customerIds: string[],
+): Promise<(OverdueCustomer & { archived: boolean })[]> {
   return db
-    .select({ ...columns, overdue: toChase(today) })
+    .select({ ...columns, archived: customers.archived, overdue: toChase(today) })
     .from(customers)
     .where(isAmong(customers.id, customerIds));
 }

@@ -1,12 +1,13 @@
 // The one private link of each customer, which opens their own pages with no sign-in.
 import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
-import { customerLinks } from '../../../db/schema/reminders.ts';
+import { customers } from '../../../db/schema/customers.ts';
+import { type Basket, customerLinks } from '../../../db/schema/reminders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { Services } from '../../../services.ts';
 import { audit } from '../../team/audit/audit.ts';
-import { lockCustomer } from '../balances/balances.ts';
+import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
 
 /** Short, because the link travels in text messages. */
 export const CUSTOMER_PATH = '/c';
@@ -52,13 +53,20 @@ export async function withdrawLink(scope: Scope, customerId: string): Promise<vo
     await audit(scope, { action: 'customer_link_withdrawn', recordId: customerId, subject: name });
 }
 
-/** Whose link this is, in any business. Call it outside a transaction. */
+/** Whose link this is, in any business, unless they are archived. Call it outside a transaction. */
 export async function holderOfLink(
   services: Services,
   token: string,
-): Promise<{ businessId: string; customerId: string } | undefined> {
+): Promise<{ customer: CustomerRow; basket: Basket | null } | undefined> {
   const key = TOKEN.exec(token)?.groups?.key;
   if (!key || !timingSafeEqual(Buffer.from(token), Buffer.from(tokenOf(services, key)))) return undefined;
-  const [link] = await services.db.select().from(customerLinks).where(eq(customerLinks.key, key));
+  const [link] = await services.db
+    .select({ customer: customers, basket: customerLinks.basket })
+    .from(customerLinks)
+    .innerJoin(
+      customers,
+      and(eq(customers.businessId, customerLinks.businessId), eq(customers.id, customerLinks.customerId)),
+    )
+    .where(and(eq(customerLinks.key, key), eq(customers.archived, false)));
   return link;
 }
