@@ -23,7 +23,15 @@ export const DISTRIBUTOR: Firm = {
     phone: '9000010001',
   },
   fssai: '11225333000417',
-  tradeFeatures: ['packs', 'customer_prices', 'schemes', 'credit_limits', 'godowns', 'batches'],
+  tradeFeatures: [
+    'packs',
+    'customer_prices',
+    'schemes',
+    'credit_limits',
+    'link_orders',
+    'godowns',
+    'batches',
+  ],
   invoicing: {
     prefix: 'KD',
     dueDays: 15,

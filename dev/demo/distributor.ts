@@ -12,6 +12,7 @@ import { routeApi } from '@pedhi/core/api/field/routes';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { addMonths, monthOf } from '@pedhi/core/rules/calendar';
 import type { Person } from '../server/client.ts';
+import { orderByLink, visitLink } from './customer.ts';
 import { beginBuying, tieUpBuying } from './distributor-buying.ts';
 import { collectDues } from './distributor-collecting.ts';
 import { RUNNING_OUT } from './distributor-goods.ts';
@@ -121,6 +122,11 @@ async function workOffice(firm: Distributor): Promise<void> {
   const twice = await sell(manager, interState, basket(firm));
   await manager.call(orderApi.cancelOrder, { id: twice.id, reason: 'Replaced by a larger order' });
   await schedule(firm, [await sell(manager, interState, basket(firm, 8))], firm.secondDriver, -1);
+  firm.moveTo(0, 9.1);
+  await orderByLink(
+    await visitLink(firm.server.url, firm.owner, nth(nth(firm.beats, 0).outlets, 5).id),
+    basket(firm),
+  );
   firm.moveTo(0, 9.3);
   await manager.call(orderApi.createOrder, {
     customerId: society.id,

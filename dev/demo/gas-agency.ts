@@ -7,6 +7,7 @@ import { orderApi } from '@pedhi/core/api/selling/orders';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import type { Person } from '../server/client.ts';
 import { addSupplier, buyGoods, payBill } from './buying.ts';
+import { orderByLink, visitLink } from './customer.ts';
 import { addHolder, type Firm, gstinOf, hire, nth, OPENING_HOUR, type Stage, takeCash } from './stage.ts';
 
 export const GAS_AGENCY: Firm = {
@@ -16,7 +17,7 @@ export const GAS_AGENCY: Firm = {
     address: '4 Industrial Suburb, Yeshwanthpur, Bengaluru 560022',
     phone: '9000010002',
   },
-  tradeFeatures: ['containers'],
+  tradeFeatures: ['containers', 'link_orders'],
   invoicing: { prefix: 'NG', dueDays: 7, invoiceOnDispatch: true, upiId: 'nandadeepagas@example' },
   age: 15,
 };
@@ -142,4 +143,6 @@ export async function seedGasAgency(stage: Stage, owner: Person): Promise<void> 
     }
     if (daysAgo % 4 === 1) await takeCash(owner, driver);
   }
+  const { customerId, productId } = nth(kitchens, 1);
+  await orderByLink(await visitLink(stage.server.url, owner, customerId), [{ productId, qty: 2 }]);
 }

@@ -10,6 +10,7 @@ import { supplierApi } from '@pedhi/core/api/buying/suppliers';
 import { sumBy } from '@pedhi/core/rules/exact';
 import type { Person } from '../server/client.ts';
 import { addSupplier, buyGoods, payBill, type Seller } from './buying.ts';
+import { quantityFields, visitLink } from './customer.ts';
 import { addHolder, type Firm, gstinOf, hire, nth, type Stage } from './stage.ts';
 
 export const MILK_DISTRIBUTOR: Firm = {
@@ -20,7 +21,7 @@ export const MILK_DISTRIBUTOR: Firm = {
     phone: '9000010003',
   },
   fssai: '21225187002093',
-  tradeFeatures: ['containers', 'standing_orders'],
+  tradeFeatures: ['containers', 'standing_orders', 'link_orders'],
   invoicing: { prefix: 'MM', dueDays: 5, upiId: 'munjanemilk@example' },
   age: 11,
 };
@@ -78,6 +79,10 @@ const BUYERS: [name: string, address: string, quantities: number[]][] = [
   ['Vidya Niketan Hostel', '40 SG Palya', [4, 0, 40, 5]],
 ];
 
+/** This shop takes curd every other day. */
+const ALTERNATE_BUYER = 'Lakkasandra Daily Needs';
+const CURD = GOODS.findIndex(({ sku }) => sku === 'CRD-500');
+
 interface Dairy extends Stage {
   owner: Person;
   driver: Person;
@@ -114,7 +119,12 @@ async function setUp(stage: Stage, owner: Person): Promise<Dairy> {
     );
     const id = await addHolder(owner, { name, street, phone: `900001300${index}` }, crate, crates);
     const lines = goods
-      .map((good, place) => ({ ...good, qty: nth(quantities, place) }))
+      .map((good, place) => ({
+        ...good,
+        qty: nth(quantities, place),
+        everyOtherDayFrom:
+          name === ALTERNATE_BUYER && place === CURD ? stage.day(MILK_DISTRIBUTOR.age - 1) : null,
+      }))
       .filter(({ qty }) => qty > 0);
     const plan = await owner.call(standingOrderApi.createStandingOrder, {
       customerId: id,
@@ -200,9 +210,7 @@ export async function seedMilkDistributor(stage: Stage, owner: Person): Promise<
     from: stage.day(-1),
     until: stage.day(-4),
   });
-  await owner.call(standingOrderApi.changeStandingDay, {
-    id: sweetShop.id,
-    day: stage.day(-2),
-    lines: sweetShop.lines.map(({ productId, qty }) => ({ productId, qty: qty * 2 })),
-  });
+  const open = await visitLink(stage.server.url, owner, sweetShop.customerId);
+  const doubled = sweetShop.lines.map(({ productId, qty }) => ({ productId, qty: qty * 2 }));
+  await open(`/daily/${sweetShop.id}/${stage.day(-2)}`, quantityFields(doubled));
 }

@@ -1,5 +1,6 @@
 // What each picture shows. One that is named after a page of docs/using opens that page.
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { reminderApi } from '@pedhi/core/api/billing/reminders';
 import { purchaseBillApi } from '@pedhi/core/api/buying/purchase-bills';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
@@ -53,12 +54,14 @@ export async function scenesOf(owner: Person, seller: Person): Promise<Scene[]> 
   const goodsBack = await first(owner.call(outletReturnApi.listOutletReturns, {}));
   const trip = await first(owner.call(vanApi.listVanTrips, { status: 'out' }));
   const vanSale = nth((await owner.call(vanApi.getVanTrip, trip)).sales, 0);
+  const link = await owner.call(reminderApi.makeCustomerLink, { id: order.customerId });
 
   const by = (email: string | undefined, scenes: Scene[]): Scene[] =>
     scenes.map((scene) => ({ ...scene, email }));
   return [
     ...by(undefined, [
       { name: 'account', path: '/sign-in', prepare: (visitor) => visitor.fill('Email', 'meera@example.com') },
+      { name: 'customer-link', path: `${new URL(link.url).pathname}/goods` },
       { name: 'storefront', path: `/store/${STORE_SLUG}` },
     ]),
     ...by(OWNER.email, [

@@ -148,6 +148,20 @@ export const collecting = {
     en: 'It opens their own bills and statement with no sign-in, for anyone who has it.',
     hi: 'इससे बिना साइन-इन उनके अपने बिल और स्टेटमेंट खुलते हैं। जिसके पास लिंक है वह देख सकता है।',
   },
+  linkOrdersHint: {
+    en: 'With no sign-in they can order at their own prices, see their bills and pay. So can anyone who has the link.',
+    hi: 'बिना साइन-इन वे अपने दाम पर ऑर्डर कर सकते हैं, बिल देख सकते हैं और भुगतान कर सकते हैं। जिसके पास लिंक है वह भी।',
+  },
+  linkArchived: {
+    en: 'The link opens nothing while this customer is archived.',
+    hi: 'जब तक यह ग्राहक आर्काइव में है, लिंक से कुछ नहीं खुलता।',
+  },
+  linkTakesNoOrders: {
+    en: 'Links take no orders until the Owner switches that on in Business settings.',
+    hi: 'जब तक मालिक व्यापार की सेटिंग में चालू न करें, लिंक से ऑर्डर नहीं आते।',
+  },
+  linkSettings: { en: 'Business settings', hi: 'व्यापार की सेटिंग' },
+  openLink: { en: 'See what they see', hi: 'देखें उन्हें क्या दिखता है' },
   shareLink: { en: 'Share link', hi: 'लिंक शेयर करें' },
   withdraw: { en: 'Withdraw link', hi: 'लिंक बंद करें' },
   'withdraw.title': { en: 'Withdraw this link?', hi: 'यह लिंक बंद करें?' },
