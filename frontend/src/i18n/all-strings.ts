@@ -16,6 +16,7 @@ import { customers } from './strings/customers';
 import { deliveries } from './strings/deliveries';
 import { expenses } from './strings/expenses';
 import { home } from './strings/home';
+import { importPreview } from './strings/import-preview';
 import { imports } from './strings/imports';
 import { tally } from './strings/tally';
 import { portalFiles } from './strings/portal-files';
@@ -65,6 +66,7 @@ export const STRINGS = {
   deliveries,
   expenses,
   home,
+  importPreview,
   imports,
   inputCredit,
   portalFiles,

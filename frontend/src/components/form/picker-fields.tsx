@@ -76,7 +76,12 @@ interface OptionPickerProps<Value> {
   onClose: () => void;
 }
 
-function OptionPicker<Value>({ options, value, onPick, ...dialog }: OptionPickerProps<Value>): ReactElement {
+export function OptionPicker<Value>({
+  options,
+  value,
+  onPick,
+  ...dialog
+}: OptionPickerProps<Value>): ReactElement {
   const search = useSearch();
   const wanted = search.text.trim().toLowerCase();
   return (

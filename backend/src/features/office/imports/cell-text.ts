@@ -17,7 +17,7 @@ export function textOf(cell: RawCell | undefined): string {
     .normalize()
     .replace(INVISIBLE, '')
     .replace(/\u00a0/g, ' ')
-    .replace(/^="(.*)"\s*$|^'(?=\s*[=+\-@＝＋－＠])/, '$1')
+    .replace(/^="(.*)"\s*$|^'(?=\s*[=+\-@＝＋－＠]|\d+$)/, '$1')
     .trim();
 }
 

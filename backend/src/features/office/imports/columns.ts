@@ -12,6 +12,8 @@ export interface Column<Fields, Saved> {
   aliases?: RegExp[];
   /** A heading that is taken before even its own, as today's stock is before the year's opening stock. */
   preferred?: RegExp;
+  /** A heading that often means something else, and is taken last and only if most of its values fit. */
+  perhaps?: { heading: RegExp; fits(text: string): boolean };
   /** Takes every column that fits, in turn, such as the lines of an address. */
   repeats?: true;
   /** "NA" or "-" is a value here, where elsewhere it stands for an empty cell. */

@@ -28,7 +28,8 @@ function localityIn(text: string, heading: string): Partial<CustomerFields> {
 const IDENTITY: CustomerColumn[] = [
   textColumn('name', 'Name', [
     /^(party|customer|outlet|shop|retailer|client|ledger|account|buyer|dealer|consumer)name$|^name(party|customer|outlet|shop|ledger|firm)$|^नाम$/,
-    /^(display|firm|company|business|store|trade)name$/,
+    /^displayname$/,
+    /^(firm|company|business|store|trade)name$/,
     /^(party|customers?|outlets?|shop|retailer|client|ledger|particulars|ग्राहक|पार्टी)$/,
   ]),
   // Online stores keep a buyer's name in two parts.
@@ -79,6 +80,7 @@ const IDENTITY: CustomerColumn[] = [
       /^place(supply|contact)(withstatecode)?$/,
       /^(defaultaddress)?province(code)?$/,
     ],
+    perhaps: { heading: /^region$/, fits: (text) => isStateCode(readState(text)) },
     needed: true,
     read: (text) => ({ stateCode: readState(text) }),
     write: ({ stateCode }) => stateName(stateCode),

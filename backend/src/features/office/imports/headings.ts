@@ -45,8 +45,13 @@ function headingsAt(top: string[][], index: number, isKnown: (cell: string) => b
     (heading, at) => heading || (above.map((cells) => cells[at] ?? '').find(isKnown) ?? ''),
   );
   const inherited = stacked.filter((heading, at) => heading && !own[at]).length;
-  const headings = inherited > own.filter(isKnown).length ? own : stacked;
-  return { headingRow: index + 1, headings, count: headings.filter(isKnown).length };
+  const known = own.filter(isKnown).length;
+  const isStack = inherited <= known;
+  return {
+    headingRow: index + 1,
+    headings: isStack ? stacked : own,
+    count: isStack ? known + inherited : known,
+  };
 }
 
 /**

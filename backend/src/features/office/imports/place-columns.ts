@@ -56,6 +56,16 @@ function valuesRead<Fields>(
   });
 }
 
+function fitsByValues<Fields>(
+  { perhaps }: Column<Fields, never>,
+  { word, index }: Candidate,
+  rows: Rows,
+): boolean {
+  if (!perhaps?.heading.test(word)) return false;
+  const texts = sampleOf(rows).flatMap(({ cells }) => textOf(cells[index]) || []);
+  return texts.filter((text) => perhaps.fits(text)).length * 2 > texts.length;
+}
+
 /** Of headings that are equally likely, the one with the most values that fit, and any that fits as well but disagrees. */
 function bestOf<Fields>(
   column: Column<Fields, never>,
@@ -94,6 +104,8 @@ export function placeColumns<Fields>(
     const open = free.filter(({ heading }) => !heading.endsWith('?') || column.options?.includes('Yes'));
     const ranks = testsOf(column).map((test) => open.filter(({ word }) => test.test(word)));
     const fitting = [...new Set(ranks.flat())];
+    if (fitting.length === 0)
+      return open.filter((candidate) => fitsByValues(column, candidate, rows)).slice(0, 1);
     if (column.repeats || fitting.length < 2) return fitting;
 
     // An empty column gives way to a less likely one, unless that is another field's, as a description is.

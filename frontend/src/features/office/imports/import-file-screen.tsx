@@ -1,5 +1,7 @@
-// Imports one file: choose it, read the preview, save.
+// Imports one file: pick it, read and mend the preview, save.
+import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
 import {
+  IMPORT_KINDS,
   importApi,
   type ImportKind,
   MAX_IMPORT_MEGABYTES,
@@ -7,7 +9,7 @@ import {
 } from '@pedhi/core/api/office/imports';
 import { groupDigits } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
@@ -20,7 +22,9 @@ import { Steps } from '@/src/components/steps';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
 import { useExport } from '@/src/api/use-export';
-import { ImportCounts, ImportErrors, ImportPreview } from './import-preview';
+import { ColumnChoices } from './column-choices';
+import { ImportCounts } from './import-counts';
+import { RowsPreview } from './rows-preview';
 import { type FileImport, useImport } from './use-import';
 
 function Guide({ kind }: { kind: ImportKind }): ReactElement {
@@ -53,7 +57,7 @@ function Guide({ kind }: { kind: ImportKind }): ReactElement {
   );
 }
 
-function UnderWay({ sent = 0, progress, preview }: FileImport): ReactElement {
+function UnderWay({ sent = 0, progress, working }: FileImport): ReactElement {
   const progressText = useProgressText();
   const { t } = useTranslation('imports');
   return (
@@ -62,7 +66,7 @@ function UnderWay({ sent = 0, progress, preview }: FileImport): ReactElement {
         steps={[
           { label: t('sending'), caption: `${Math.round(sent * 100)}%`, done: sent === 1 },
           {
-            label: t(preview ? 'saving' : 'checking'),
+            label: t(working ?? 'checking'),
             caption: progress && progressText(progress),
             done: false,
           },
@@ -73,37 +77,62 @@ function UnderWay({ sent = 0, progress, preview }: FileImport): ReactElement {
   );
 }
 
-function NextStep({ kind, preview, saved, choose, save }: FileImport & { kind: ImportKind }): ReactElement {
+function NextStep({ kind, ...fileImport }: FileImport & { kind: ImportKind }): ReactElement {
   const { t } = useTranslation('imports');
   const { files } = useDevice();
+  const { draft, checked, saved, working, pickFile, choose, save } = fileImport;
   if (saved) return <Button label={t(`see.${kind}`)} onPress={() => router.dismissTo(`/${kind}`)} />;
-  if (!preview) return <Button icon="document-attach-outline" label={t('chooseFile')} onPress={choose} />;
-  const errorList = preview.errors.map(({ row, message }) => `${t('row', { row })}: ${message}`).join('\n');
+  if (!draft || !checked)
+    return <Button icon="document-attach-outline" label={t('chooseFile')} onPress={pickFile} />;
+  const { errors, created, updated } = checked.outcome;
+  const errorList = errors.map(({ row, message }) => `${t('row', { row })}: ${message}`).join('\n');
+
+  function mainButton(choices: ImportChoices): ReactElement {
+    if (working) return <Button grow busy label={t('checkingAgain')} onPress={() => {}} />;
+    if (checked?.draft !== draft)
+      return <Button grow label={t('checkAgain')} onPress={() => choose(choices)} />;
+    if (errorList)
+      return <Button grow kind="quiet" label={t('shareErrors')} onPress={() => files.shareText(errorList)} />;
+    return <Button grow label={t('import')} disabled={created + updated === 0} onPress={save} />;
+  }
+
   return (
     <Row wrap>
-      {!!errorList && (
-        <Button grow kind="quiet" label={t('shareErrors')} onPress={() => files.shareText(errorList)} />
-      )}
-      <Button grow kind={errorList ? 'main' : 'quiet'} label={t('chooseAgain')} onPress={choose} />
-      {!errorList && <Button grow label={t('import')} onPress={save} />}
+      <Button grow kind="quiet" label={t('chooseAgain')} onPress={pickFile} />
+      {mainButton(draft.choices)}
     </Row>
   );
 }
 
 export function ImportFileScreen(params: { kind: string }): ReactElement {
   const { t } = useTranslation('imports');
-  const kind = params.kind === 'products' ? 'products' : 'customers';
+  const kind = IMPORT_KINDS.find((known) => known === params.kind) ?? 'customers';
   const fileImport = useImport(kind);
-  const { file, sent, preview, saved, failure } = fileImport;
-  const working = sent !== undefined;
+  const { draft, checked, saved, working, failure, choose } = fileImport;
+  const [columnsOpen, setColumnsOpen] = useState(false);
+  const preview = checked?.outcome.preview;
+  const waiting = working === 'saving' || (!!working && !preview);
+  const editing = draft && preview && { preview, choices: draft.choices, choose };
+  // A file whose columns are in doubt has no rows to show.
+  const inDoubt = !!preview && preview.problems.length > 0;
+  const showsRows = !waiting && !!editing && !inDoubt && !columnsOpen;
+
+  function chooseAndStay(choices: ImportChoices): Promise<void> {
+    setColumnsOpen(true);
+    return choose(choices);
+  }
 
   function body(): ReactElement {
-    if (working) return <UnderWay {...fileImport} />;
-    if (preview)
-      return preview.errorCount > 0 ? (
-        <ImportErrors outcome={preview} />
-      ) : (
-        <ImportPreview outcome={preview} />
+    if (waiting) return <UnderWay {...fileImport} />;
+    if (editing && !showsRows) return <ColumnChoices {...editing} choose={chooseAndStay} />;
+    if (editing && checked)
+      return (
+        <RowsPreview
+          {...editing}
+          kind={kind}
+          outcome={checked.outcome}
+          onColumns={() => setColumnsOpen(true)}
+        />
       );
     if (!saved) return <Guide kind={kind} />;
     return (
@@ -117,13 +146,18 @@ export function ImportFileScreen(params: { kind: string }): ReactElement {
   return (
     <Screen
       title={t(`import.${kind}`)}
-      subtitle={file?.name}
-      scroll={working || !preview?.errorCount}
+      subtitle={draft?.file.name}
+      scroll={!showsRows}
+      onBack={columnsOpen && !inDoubt ? () => setColumnsOpen(false) : undefined}
       footer={
-        !working && (
+        !waiting && (
           <>
             {!!failure && <Notice tone="danger" message={failure} />}
-            <NextStep kind={kind} {...fileImport} />
+            {editing && columnsOpen && !inDoubt ? (
+              <Button busy={!!working} label={t('seeRows')} onPress={() => setColumnsOpen(false)} />
+            ) : (
+              <NextStep kind={kind} {...fileImport} />
+            )}
           </>
         )
       }

@@ -1,5 +1,6 @@
-// Takes one file from picking, through its preview, to saved.
+// Takes one file from picking, through its preview and a person's choices, to saved.
 import type { OutputOf } from '@pedhi/core/api/endpoint';
+import { type ImportChoices, MAX_CHOICES_LENGTH } from '@pedhi/core/api/office/import-choices';
 import {
   importApi,
   type ImportKind,
@@ -8,7 +9,9 @@ import {
 } from '@pedhi/core/api/office/imports';
 import { refuse } from '@pedhi/core/api/refusals';
 import type { Progress } from '@pedhi/core/api/system';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type CallOptions, Refused } from '@/src/api/client';
 import { useApi, useFailureText } from '@/src/api/use-api';
 import { useWrite } from '@/src/api/use-write';
 import { useDevice } from '@/src/device/device';
@@ -18,55 +21,99 @@ export const IMPORTS = { products: importApi.importProducts, customers: importAp
 
 export type ImportOutcome = OutputOf<(typeof IMPORTS)[ImportKind]>;
 
+interface Draft {
+  file: { name: string; bytes: Uint8Array };
+  choices: ImportChoices;
+}
+
 interface ImportState {
-  file?: { name: string; bytes: Uint8Array };
+  draft?: Draft;
+  /** The last dry run, and the draft that it was of. */
+  checked?: { draft: Draft; outcome: ImportOutcome };
+  saved?: ImportOutcome;
+  working?: 'checking' | 'saving';
   /** How much of the file has gone, from 0 to 1, while a call is under way. */
   sent?: number;
   progress?: Progress | null;
-  preview?: ImportOutcome;
-  saved?: ImportOutcome;
   failure?: string;
 }
 
 export interface FileImport extends ImportState {
-  choose: () => Promise<void>;
+  pickFile: () => Promise<void>;
+  /** Checks the file again with these choices. The preview stays on show meanwhile. */
+  choose: (choices: ImportChoices) => Promise<void>;
   save: () => Promise<void>;
 }
 
 export function useImport(kind: ImportKind): FileImport {
+  const { t } = useTranslation('importPreview');
   const { files } = useDevice();
   const api = useApi();
   const write = useWrite();
   const language = useLanguage();
   const failureText = useFailureText();
   const [state, setState] = useState<ImportState>({});
+  const update = (change: ImportState): void => setState((now) => ({ ...now, ...change }));
+  const newest = useRef<Draft>(undefined);
+  const lastCheck = useRef(Promise.resolve());
 
-  async function send({ file, preview }: ImportState): Promise<void> {
-    if (!file) return;
-    const dryRun = !preview;
-    const onUploadProgress = (sent: number): void =>
-      setState((now) => (now.sent === undefined ? now : { ...now, sent }));
-    const onProgress = (progress: Progress | null): void => setState((now) => ({ ...now, progress }));
-    setState({ file, preview, sent: 0 });
-    try {
-      const outcome = await (dryRun ? api.call : write)(
-        IMPORTS[kind],
-        { file: file.bytes, dryRun },
-        { onUploadProgress, onProgress },
-      );
-      setState(dryRun || outcome.errorCount > 0 ? { file, preview: outcome } : { file, saved: outcome });
-    } catch (fault) {
-      setState({ file, preview, failure: failureText(fault) });
-    }
+  const watched: CallOptions = {
+    onUploadProgress: (sent) => update({ sent }),
+    onProgress: (progress) => update({ progress }),
+  };
+  const inputOf = ({ file, choices }: Draft): { file: Uint8Array; choices: string } => ({
+    file: file.bytes,
+    choices: JSON.stringify(choices),
+  });
+
+  /** Checks go one at a time, and one that newer choices have overtaken is dropped. */
+  function check(draft: Draft, failure?: string): Promise<void> {
+    newest.current = draft;
+    update({ draft, failure, working: 'checking', sent: 0, progress: null });
+    lastCheck.current = lastCheck.current.then(async () => {
+      if (newest.current !== draft) return;
+      const result = await api
+        .call(IMPORTS[kind], { ...inputOf(draft), dryRun: true, withRows: true }, watched)
+        .then(
+          (outcome) => ({ checked: { draft, outcome } }),
+          (fault: unknown) => ({ failure: failureText(fault) }),
+        );
+      if (newest.current === draft) update({ ...result, working: undefined });
+    });
+    return lastCheck.current;
   }
 
-  async function choose(): Promise<void> {
+  async function pickFile(): Promise<void> {
     const picked = await files.pickSpreadsheet();
     if (!picked) return;
     if (picked.size > MAX_IMPORT_BYTES)
-      return setState({ failure: refuse.too_large({ megabytes: MAX_IMPORT_MEGABYTES }).reason[language] });
-    await send({ file: { name: picked.name, bytes: await picked.read() } });
+      return update({ failure: refuse.too_large({ megabytes: MAX_IMPORT_MEGABYTES }).reason[language] });
+    const file = { name: picked.name, bytes: await picked.read() };
+    setState({});
+    await check({ file, choices: {} });
   }
 
-  return { ...state, choose, save: () => send(state) };
+  async function choose(choices: ImportChoices): Promise<void> {
+    if (encodeURIComponent(JSON.stringify(choices)).length > MAX_CHOICES_LENGTH)
+      return update({ failure: t('tooManyChoices') });
+    if (state.draft) await check({ ...state.draft, choices });
+  }
+
+  async function save(): Promise<void> {
+    if (!state.checked) return;
+    const { draft, outcome } = state.checked;
+    update({ working: 'saving', sent: 0, progress: null, failure: undefined });
+    try {
+      const previewed = outcome.preview?.fingerprint;
+      const saved = await write(IMPORTS[kind], { ...inputOf(draft), previewed }, watched);
+      if (saved.errorCount > 0) await check(draft);
+      else setState({ draft, saved });
+    } catch (fault) {
+      if (fault instanceof Refused && fault.code === 'preview_outdated')
+        await check(draft, failureText(fault));
+      else update({ working: undefined, failure: failureText(fault) });
+    }
+  }
+
+  return { ...state, pickFile, choose, save };
 }
