@@ -3,7 +3,7 @@ import type { Cell } from './csv.ts';
 import { type Sheet, writeXlsx } from './write-xlsx.ts';
 
 /** The rows come in pieces, and the columns come last. */
-export type WriterMessage = Pick<Sheet, 'rows'> | Pick<Sheet, 'columns'>;
+export type WriterMessage = Pick<Sheet, 'rows'> | Omit<Sheet, 'rows'>;
 
 const rows: Cell[][] = [];
 

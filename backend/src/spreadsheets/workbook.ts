@@ -16,7 +16,7 @@ const WRITER_HEAP_MEGABYTES = 384;
 const WRITER_TIMEOUT_MS = 60_000;
 
 /** The library writes in one go, so it gets a process of its own. */
-function writeApart({ columns, rows }: Sheet): Promise<Buffer> {
+function writeApart({ rows, ...layout }: Sheet): Promise<Buffer> {
   const writer = fork(new URL(`workbook-process${extname(import.meta.url)}`, import.meta.url), {
     execArgv: [...process.execArgv, `--max-old-space-size=${WRITER_HEAP_MEGABYTES}`],
     serialization: 'advanced',
@@ -29,7 +29,7 @@ function writeApart({ columns, rows }: Sheet): Promise<Buffer> {
 
   async function sendSheet(): Promise<void> {
     for await (const batch of inBatches(rows, STATEMENT_ROWS)) await send({ rows: batch });
-    await send({ columns });
+    await send(layout);
   }
 
   return new Promise((resolve, reject) => {
@@ -52,7 +52,7 @@ function writeApart({ columns, rows }: Sheet): Promise<Buffer> {
 /** An endpoint whose sheet can be long is declared `heavy`, and reads at most one row past `MAX_WORKBOOK_ROWS`. */
 export async function workbookDownload(fileName: string, sheet: Sheet): Promise<Download> {
   if (sheet.rows.length > MAX_WORKBOOK_ROWS) throw refuseWorkbook.workbook_too_long();
-  const isSmall = sheet.rows.length * sheet.columns.length <= MOST_CELLS_IN_PLACE;
+  const isSmall = (sheet.rows.length + (sheet.blankRows ?? 0)) * sheet.columns.length <= MOST_CELLS_IN_PLACE;
   const file = await (isSmall ? writeXlsx(sheet) : oneAtATime(() => writeApart(sheet)));
   return {
     fileName,

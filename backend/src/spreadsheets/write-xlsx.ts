@@ -11,6 +11,8 @@ export interface SheetColumn {
 export interface Sheet {
   columns: SheetColumn[];
   rows: Cell[][];
+  /** How many empty rows follow, to be typed in. Their text columns are formatted as text. */
+  blankRows?: number;
 }
 
 /** Excel calls a workbook damaged if a cell holds more. */
@@ -28,10 +30,13 @@ function written(value: Cell, kind?: SheetColumn['kind']): WrittenCell {
 }
 
 /** Does nothing else until the whole file is made. */
-export function writeXlsx({ columns, rows }: Sheet): Promise<Buffer> {
+export function writeXlsx({ columns, rows, blankRows = 0 }: Sheet): Promise<Buffer> {
   const headings = columns.map(({ heading }): WrittenCell => ({ value: heading, fontWeight: 'bold' }));
   const body = rows.map((row) => row.map((value, at) => written(value, columns[at]?.kind)));
-  return writeExcelFile([headings, ...body], {
+  const blank = columns.map(({ kind }): WrittenCell =>
+    kind === 'text' ? { type: String, format: '@' } : null,
+  );
+  return writeExcelFile([headings, ...body, ...Array.from({ length: blankRows }, () => blank)], {
     stickyRowsCount: 1,
     columns: columns.map(({ kind }) => ({ width: kind === 'text' ? 24 : 14 })),
   }).toBuffer();

@@ -1,4 +1,4 @@
-// Bringing products and customers in from a spreadsheet, and taking every record out.
+// Bringing lists in from a spreadsheet, and taking every record out.
 import { z } from 'zod';
 import { ANY_APP, GOODS_APPS } from '../../rules/apps.ts';
 import { groupDigits } from '../../rules/money.ts';
@@ -10,8 +10,12 @@ import { importPreview } from './import-preview.ts';
 import { pageQuery } from '../paging.ts';
 import { product } from '../catalogue/products.ts';
 import { refusals } from '../refusals.ts';
+import { MAX_WORKBOOK_ROWS } from '../workbooks.ts';
 
-export const IMPORT_KINDS = ['products', 'customers'] as const;
+export const EXPORT_KINDS = ['products', 'customers', 'suppliers'] as const;
+export type ExportKind = (typeof EXPORT_KINDS)[number];
+
+export const IMPORT_KINDS = [...EXPORT_KINDS, 'customer-bills', 'supplier-bills'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const MAX_IMPORT_MEGABYTES = 10;
@@ -49,6 +53,24 @@ const importResult = z.object({
 });
 export type ImportResult = z.infer<typeof importResult>;
 
+const duesImportResult = importResult.extend({
+  /** The totals of the file's rows, to compare with the old books. */
+  openingDues: z.number(),
+  openingAdvances: z.number(),
+});
+export type DuesImportResult = z.infer<typeof duesImportResult>;
+
+const DUES_IMPORT = {
+  method: 'POST',
+  input: upload,
+  output: duesImportResult,
+  uploadBytes: MAX_IMPORT_BYTES,
+  heavy: true,
+} as const;
+
+const fileFormat = z.enum(['csv', 'xlsx']).default('csv');
+export type FileFormat = z.output<typeof fileFormat>;
+
 export const importApi = endpoints({
   importProducts: {
     method: 'POST',
@@ -83,32 +105,50 @@ export const importApi = endpoints({
     access: 'customers.manage',
     apps: ANY_APP,
     input: upload,
-    output: importResult.extend({
+    output: duesImportResult.extend({
       sample: z.array(
         customer.pick({ name: true, phone: true, stateCode: true }).extend({ openingDues: z.number() }),
       ),
-      /** The totals of the file's customers, to compare with the old books. */
-      openingDues: z.number(),
-      openingAdvances: z.number(),
     }),
     uploadBytes: MAX_IMPORT_BYTES,
     heavy: true,
   },
+  importSuppliers: {
+    ...DUES_IMPORT,
+    path: '/imports/suppliers',
+    summary: 'Add and update suppliers and their opening dues from a CSV or XLSX file, all or nothing',
+    access: 'purchases.manage',
+    apps: ANY_APP,
+  },
+  importCustomerBills: {
+    ...DUES_IMPORT,
+    path: '/imports/customer-bills',
+    summary: "Give customers' opening dues their bills and dates from a CSV or XLSX file, all or nothing",
+    access: 'payments.manage',
+    apps: ANY_APP,
+  },
+  importSupplierBills: {
+    ...DUES_IMPORT,
+    path: '/imports/supplier-bills',
+    summary: "Give suppliers' opening dues their bills and dates from a CSV or XLSX file, all or nothing",
+    access: 'purchases.manage',
+    apps: GOODS_APPS,
+  },
   getImportTemplate: {
     method: 'GET',
     path: '/imports/:kind/template',
-    summary: 'Get an empty CSV file with the headings that an import reads',
+    summary: 'Get an empty CSV file or workbook with the headings that an import reads',
     access: 'customers.manage',
     apps: ANY_APP,
-    input: z.object({ kind: z.enum(IMPORT_KINDS) }),
+    input: z.object({ kind: z.enum(IMPORT_KINDS), format: fileFormat }),
     output: field.download,
   },
   exportList: {
     method: 'GET',
     path: '/exports/:kind',
-    summary: 'Export products or customers as a CSV file that an import reads',
+    summary: 'Export products, customers or suppliers as a CSV file or workbook that an import reads',
     access: 'business.manage',
-    input: z.object({ kind: z.enum(IMPORT_KINDS) }),
+    input: z.object({ kind: z.enum(EXPORT_KINDS), format: fileFormat }),
     output: field.download,
     heavy: true,
   },
@@ -133,6 +173,11 @@ export const refuseImport = refusals({
     status: 409,
     en: 'Some of these records have changed since the preview, so nothing was saved. Read the preview again.',
     hi: 'प्रीव्यू के बाद इनमें से कुछ रिकॉर्ड बदल गए हैं, इसलिए कुछ सेव नहीं हुआ। प्रीव्यू फिर से देख लें।',
+  }),
+  list_too_long: () => ({
+    status: 413,
+    en: `This list has more than the ${groupDigits(MAX_WORKBOOK_ROWS)} rows that a workbook can have. "Export all records" has all of it.`,
+    hi: `इस सूची में एक वर्कबुक की सीमा, ${groupDigits(MAX_WORKBOOK_ROWS)} पंक्तियों, से ज़्यादा हैं। "सभी रिकॉर्ड एक्सपोर्ट करें" में पूरी सूची मिलेगी।`,
   }),
   too_many_rows: () => ({
     status: 413,

@@ -7,8 +7,10 @@ import * as field from '../fields.ts';
 import { pageOf, pageQuery } from '../paging.ts';
 import { fieldsOf, seenVersion, versioned } from '../versions.ts';
 
+export const listName = field.text(60).overwrite((name) => name.replace(/\s+/g, ' '));
+
 const listFields = z.object({
-  name: field.text(60).overwrite((name) => name.replace(/\s+/g, ' ')),
+  name: listName,
   /** Off the price of every product that has no price of its own in the list. */
   percentOff: field.percent.lt(100).optional(),
 });

@@ -24,7 +24,8 @@ export interface OpeningAccount {
 type BillRow = typeof openingBills.$inferSelect;
 
 const insertBills = insertRows(openingBills);
-const keyOf = ({ number }: { number: string }): string => number.toUpperCase().replace(/\s/g, '');
+export const openingBillKey = ({ number }: { number: string }): string =>
+  number.toUpperCase().replace(/\s/g, '');
 
 export async function openingBillsOf(
   { db }: Scope,
@@ -42,8 +43,8 @@ function checkBills({ today }: Scope, { bills, undated = 0 }: OpeningAccount): v
   const seen = new Set<string>();
   for (const bill of bills) {
     if (bill.date > today) throw refuseLedger.opening_bill_in_future(bill);
-    if (seen.has(keyOf(bill))) throw refuseLedger.opening_bill_twice(bill);
-    seen.add(keyOf(bill));
+    if (seen.has(openingBillKey(bill))) throw refuseLedger.opening_bill_twice(bill);
+    seen.add(openingBillKey(bill));
   }
   if (totalOf(bills) + undated > MAX_PAISE) throw refuse.total_too_large();
 }
@@ -53,8 +54,8 @@ function storedIds(bills: OpeningBill[], stored: BillRow[]): (string | undefined
   const free = new Map(stored.map((row) => [row.id, row]));
   if (bills.some(({ id }) => id && !free.has(id))) throw refuse.not_found();
   const byId = bills.map(({ id }) => (id && free.delete(id) ? id : undefined));
-  const byNumber = new Map([...free.values()].map((row) => [keyOf(row), row.id]));
-  return bills.map((bill, place) => byId[place] ?? byNumber.get(keyOf(bill)));
+  const byNumber = new Map([...free.values()].map((row) => [openingBillKey(row), row.id]));
+  return bills.map((bill, place) => byId[place] ?? byNumber.get(openingBillKey(bill)));
 }
 
 /**

@@ -31,13 +31,7 @@ export interface IncomingGoods {
   condition?: Condition;
 }
 
-/** Goods come in. It gives the lot of each line. Those already past their expiry are set aside at once. */
-export async function receive(
-  book: StockBook,
-  source: Source,
-  lines: readonly IncomingGoods[],
-  kind: Extract<MovementKind, 'received' | 'opening' | 'returned'> = 'received',
-): Promise<LotQty[]> {
+async function lotsFor(book: StockBook, lines: readonly IncomingGoods[]): Promise<LotQty[]> {
   const lots = (await withBatchIds(book, lines)).map(({ productId, placeId, batchId, condition, qty }) => ({
     productId,
     placeId: placeId ?? mainGodownId(book.scope),
@@ -46,6 +40,17 @@ export async function receive(
     qty,
   }));
   await readLots(book, lots);
+  return lots;
+}
+
+/** Goods come in. It gives the lot of each line. Those already past their expiry are set aside at once. */
+export async function receive(
+  book: StockBook,
+  source: Source,
+  lines: readonly IncomingGoods[],
+  kind: Extract<MovementKind, 'received' | 'opening' | 'returned'> = 'received',
+): Promise<LotQty[]> {
+  const lots = await lotsFor(book, lines);
   for (const same of groupsOf(lots, lotKey))
     move(book, source, kind, same[0], { onHand: addQuantities(...same.map(({ qty }) => qty)) });
   await saveStock(book);
@@ -54,19 +59,12 @@ export async function receive(
 }
 
 /** The first stock of products that have never had any. */
-export async function openStock(
-  scope: Scope,
-  lines: readonly { productId: string; qty: number }[],
-): Promise<void> {
+export async function openStock(scope: Scope, lines: readonly IncomingGoods[]): Promise<void> {
   if (lines.length === 0) return;
-  const book = await lockStock(
-    scope,
-    lines.map(({ productId }) => productId),
-  );
-  for (const { productId, qty } of lines) {
-    const lot = { productId, placeId: mainGodownId(scope), batchId: null, condition: 'saleable' } as const;
-    move(book, { sourceKind: 'opening', sourceId: productId }, 'opening', lot, { onHand: qty });
-  }
+  const book = await lockStock(scope, [...new Set(lines.map(({ productId }) => productId))]);
+  const lots = await lotsFor(book, lines);
+  for (const lot of lots)
+    move(book, { sourceKind: 'opening', sourceId: lot.productId }, 'opening', lot, { onHand: lot.qty });
   await saveStock(book);
 }
 

@@ -9,7 +9,8 @@ import type { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 
 // PostgreSQL takes no NUL and no half of a surrogate pair, so no record has one.
-const isStorable = (text: string | undefined): boolean => text !== undefined && !/[\0\p{Cs}]/u.test(text);
+export const isStorable = (text: string | undefined): boolean =>
+  text !== undefined && !/[\0\p{Cs}]/u.test(text);
 
 /** `hash` is a column made by `spellingOf`. This lets through every text with the same `keyOf`, and a few more. */
 export function spelledLike(hash: PgColumn, texts: (string | undefined)[]): SQL {

@@ -1,38 +1,37 @@
 // The columns of a list of customers.
 import type { NewCustomer } from '@pedhi/core/api/catalogue/customers';
 import * as field from '@pedhi/core/api/fields';
+import { DISTRIBUTION, hasApp } from '@pedhi/core/rules/apps';
 import { cleanGstin, stateOfGstin } from '@pedhi/core/rules/gstin';
 import { isPhone } from '@pedhi/core/rules/phone';
 import { may } from '@pedhi/core/rules/roles';
 import { isStateCode, stateName } from '@pedhi/core/rules/states';
 import type { MemberScope } from '../../../db/scope.ts';
 import type { CustomerRow } from '../../catalogue/balances/balances.ts';
-import { readAmount, readPhone, readState, required, sideNamed, withSuffix, wordOf } from './cells.ts';
-import { type Column, headingWord, textColumn, yesNoColumn } from './columns.ts';
-import { Flaw, flaws } from './flaws.ts';
+import { BEAT_COLUMNS, type BeatFields } from './beat-columns.ts';
+import { readAmount, readPhone, readState, wordOf } from './cells.ts';
+import { type Column, textColumn, yesNoColumn } from './columns.ts';
+import { duesColumns } from './dues-columns.ts';
+import { CREDIT_DAYS, type Locality, LOCALITY, PARTY_TYPE, type Typed } from './party-columns.ts';
+import { type NamedList, PRICE_LIST } from './price-lists.ts';
+import { said, withheld } from './remarks.ts';
 
-export type CustomerFields = NewCustomer & { archived: boolean; firstName?: string };
-type CustomerColumn = Column<CustomerFields, CustomerRow>;
+export type CustomerFields = NewCustomer &
+  BeatFields &
+  Locality &
+  Typed & { archived: boolean; firstName?: string; priceList?: string };
+export type ListedCustomer = CustomerRow & BeatFields & { priceList?: string };
+type CustomerColumn = Column<CustomerFields, ListedCustomer>;
 
-const TOWN = /^(billing|defaultaddress)?(city|town)$/;
-const PIN_CODE = /^(billing|defaultaddress)?(pin|pincode|post(al)?code|zip(code)?)$|^billingcode$/;
+export const NAME = textColumn('name', 'Name', [
+  /^(party|customer|outlet|shop|retailer|client|ledger|account|buyer|dealer|consumer)name$|^name(party|customer|outlet|shop|ledger|firm)$|^नाम$/,
+  /^displayname$/,
+  /^(firm|company|business|store|trade)name$/,
+  /^(party|customers?|outlets?|shop|retailer|client|ledger|particulars|ग्राहक|पार्टी)$/,
+]);
 
-/** A town or PIN code in its own column is also kept apart, for the portals. One that is not valid stays in the address alone. */
-function localityIn(text: string, heading: string): Partial<CustomerFields> {
-  const word = headingWord(heading);
-  const town = TOWN.test(word) && field.town.safeParse(text).data;
-  const pincode = PIN_CODE.test(word) && field.pincode.safeParse(text).data;
-  return { ...(town && { town }), ...(pincode && { pincode }) };
-}
-
-const IDENTITY: CustomerColumn[] = [
-  textColumn('name', 'Name', [
-    /^(party|customer|outlet|shop|retailer|client|ledger|account|buyer|dealer|consumer)name$|^name(party|customer|outlet|shop|ledger|firm)$|^नाम$/,
-    /^displayname$/,
-    /^(firm|company|business|store|trade)name$/,
-    /^(party|customers?|outlets?|shop|retailer|client|ledger|particulars|ग्राहक|पार्टी)$/,
-  ]),
-  // Online stores keep a buyer's name in two parts.
+// Online stores keep a buyer's name in two parts.
+const NAME_PARTS: CustomerColumn[] = [
   {
     field: 'name',
     heading: 'First name',
@@ -45,6 +44,12 @@ const IDENTITY: CustomerColumn[] = [
     aliases: [/^(billinglastname|surname)$/],
     read: (text, { name, firstName }) => (name && !firstName ? {} : { name: `${name ?? ''} ${text}`.trim() }),
   },
+];
+
+type Contact = Pick<CustomerRow, 'phone' | 'gstin' | 'stateCode' | 'address'>;
+
+/** A supplier has these too. */
+export const CONTACT: Column<Contact, Contact>[] = [
   {
     field: 'phone',
     heading: 'Phone',
@@ -91,63 +96,25 @@ const IDENTITY: CustomerColumn[] = [
     aliases: [
       /^(billing|party|customer|shop|full|mailing|defaultaddress)?(address|addr)(line)?\d?$|^पता$/,
       /^((billing)?street\d?|area|locality|place|location|village)$/,
-      TOWN,
-      PIN_CODE,
     ],
     repeats: true,
-    read: (text, { address }, heading) => ({
-      address: address ? `${address}, ${text}` : text,
-      ...localityIn(text, heading),
-    }),
+    read: (text, { address }) => ({ address: address ? `${address}, ${text}` : text }),
     write: ({ address }) => address,
   },
 ];
 
-/** Accounts write an advance as "500 Cr" or "(500)". */
-function readBalance(text: string): number {
-  const [figure, suffix] = withSuffix(text);
-  const side = sideNamed(suffix);
-  const amount = readAmount(side ? figure : text);
-  if (side && amount < 0) throw new Flaw(flaws.twoDirections);
-  return side === 'advance' ? 0 - amount : amount;
-}
-
-const OPENING_DUES: CustomerColumn = {
-  field: 'openingDues',
-  heading: 'Opening dues',
-  aliases: [
-    /^(opening|op|closing|current|total|old|previous|pending|outstanding|receivable)?(balance|bal|dues?|outstanding|receivables?)(due|amount|amt)?(drcr)?$|^(amountdue|pendingamount|बकाया|बाकी)$/,
-    /^(opening|closing)?(balance)?(debit|dr)(amount|balance)?$/,
-  ],
-  money: true,
-  read: (text) => ({ openingDues: readBalance(text) }),
-  write: ({ openingDues }) => openingDues / 100,
+const EMAIL: CustomerColumn = {
+  field: 'email',
+  heading: 'Email',
+  aliases: [/^(party|customer|billing|primary)?e?mail(id|address)?$|^ईमेल$/],
+  unique: true,
+  read(text, _earlier, _heading, remark) {
+    const [email] = text.split(/[\s,;/]+/).flatMap((each) => field.email.safeParse(each).data ?? []);
+    if (!email) remark(said.notAnEmail);
+    return email ? { email } : {};
+  },
+  write: ({ email }) => email,
 };
-
-// Other programs give the direction of a balance in a column of its own, or advances in a second column.
-const DIRECTIONS: CustomerColumn[] = [
-  {
-    field: 'openingDues',
-    heading: 'Dr/Cr',
-    aliases: [/^(crdr|drorcr|debitcredit|(opening)?balancetype)$/],
-    read(text, { openingDues }) {
-      if (!openingDues) return {};
-      const side = required(sideNamed(text), 'Dr, Cr');
-      if (openingDues < 0 && side === 'due') throw new Flaw(flaws.twoDirections);
-      return side === 'advance' ? { openingDues: -Math.abs(openingDues) } : {};
-    },
-  },
-  {
-    field: 'openingDues',
-    heading: 'Advance',
-    aliases: [/^(opening|closing)?(balance)?(advance|payable|credit|cr)(amount|balance)?$/],
-    read(text, { openingDues = 0 }) {
-      const advance = readAmount(text);
-      if (advance < 0 || (advance > 0 && openingDues !== 0)) throw new Flaw(flaws.twoDirections);
-      return { openingDues: openingDues - advance };
-    },
-  },
-];
 
 const CREDIT_LIMIT: CustomerColumn = {
   field: 'creditLimit',
@@ -177,12 +144,29 @@ const EXPORTED_ONLY: CustomerColumn[] = [
   textColumn('id', 'Pedhi ID'),
 ];
 
-export function customerColumns({ business, actor }: MemberScope): CustomerColumn[] {
+export function customerColumns({ business, actor }: MemberScope, lists: NamedList[]): CustomerColumn[] {
+  const { apps, tradeFeatures } = business;
+  const plansRoutes = hasApp(apps, DISTRIBUTION) && may(actor.role, 'routes.manage');
+  const priceList: CustomerColumn = {
+    ...PRICE_LIST,
+    write: (customer) => customer.priceList ?? lists.find(({ id }) => id === customer.priceListId)?.name,
+    notInTemplate: !tradeFeatures.includes('schemes'),
+  };
   return [
-    ...IDENTITY,
-    { ...OPENING_DUES, notInTemplate: !may(actor.role, 'payments.manage') },
-    ...DIRECTIONS,
-    ...(business.tradeFeatures.includes('credit_limits') ? [CREDIT_LIMIT] : []),
+    NAME,
+    ...NAME_PARTS,
+    ...CONTACT,
+    ...duesColumns('customer').map((column) => ({
+      ...column,
+      notInTemplate: !may(actor.role, 'payments.manage'),
+    })),
+    tradeFeatures.includes('credit_limits') ? CREDIT_LIMIT : withheld(CREDIT_LIMIT, said.limitsAreOff),
     ...EXPORTED_ONLY.map((column) => ({ ...column, notInTemplate: true })),
+    EMAIL,
+    ...LOCALITY,
+    CREDIT_DAYS,
+    priceList,
+    ...BEAT_COLUMNS.map((column) => (plansRoutes ? column : withheld(column, said.beatsWithheld))),
+    PARTY_TYPE,
   ];
 }

@@ -1,6 +1,6 @@
 // All of a business's records as a ZIP of CSV files, in parts small enough for a phone to hold.
 import type { OutputOf } from '@pedhi/core/api/endpoint';
-import { IMPORT_KINDS, type importApi } from '@pedhi/core/api/office/imports';
+import { EXPORT_KINDS, type importApi } from '@pedhi/core/api/office/imports';
 import { refuse } from '@pedhi/core/api/refusals';
 import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
@@ -116,7 +116,7 @@ export async function exportEverything(
     }
   }
 
-  for (const kind of start ? [] : IMPORT_KINDS) await addFile(`${kind}.csv`, listPages(scope, kind));
+  for (const kind of start ? [] : EXPORT_KINDS) await addFile(`${kind}.csv`, listPages(scope, kind));
   for (const table of tables)
     if (!next)
       await addFile(

@@ -5,10 +5,13 @@ import type { MemberScope } from '../../../db/scope.ts';
 import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
+import { CUSTOMER_BILLS, SUPPLIER_BILLS } from './bill-books.ts';
 import { exportEverything } from './export-everything.ts';
 import { exportList, templateOf } from './export-lists.ts';
+import { importBills } from './import-bills.ts';
 import { importCustomers } from './import-customers.ts';
 import { importProducts } from './import-products.ts';
+import { importSuppliers } from './import-suppliers.ts';
 import type { Upload } from './plan.ts';
 import { readPurchaseLines } from './read-purchase-lines.ts';
 
@@ -28,11 +31,14 @@ export const purchaseFileHandlers = implement(purchaseFileApi, { readPurchaseLin
 export const importHandlers = implement(importApi, {
   importProducts: reachingOrders(importProducts),
   importCustomers: reachingOrders(importCustomers),
-  getImportTemplate: (scope, { kind }) => templateOf(scope, kind),
+  importSuppliers,
+  importCustomerBills: (scope, upload) => importBills(scope, upload, CUSTOMER_BILLS),
+  importSupplierBills: (scope, upload) => importBills(scope, upload, SUPPLIER_BILLS),
+  getImportTemplate: (scope, { kind, format }) => templateOf(scope, kind, format),
 
-  async exportList(scope, { kind }) {
+  async exportList(scope, { kind, format }) {
     await audit(scope, { action: 'records_exported', subject: kind });
-    return exportList(scope, kind);
+    return exportList(scope, kind, format);
   },
 
   async exportEverything(scope, { cursor }) {

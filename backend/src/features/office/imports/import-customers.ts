@@ -1,23 +1,29 @@
-// Imports customers and their opening dues.
+// Imports customers with their opening dues, their terms and their beats.
 import { randomUUID } from 'node:crypto';
 import { newCustomer, refuseCustomer } from '@pedhi/core/api/catalogue/customers';
 import type { OutputOf } from '@pedhi/core/api/endpoint';
 import type { importApi } from '@pedhi/core/api/office/imports';
-import { sumBy } from '@pedhi/core/rules/exact';
+import { listName } from '@pedhi/core/api/selling/price-lists';
 import { may } from '@pedhi/core/rules/roles';
 import { customers } from '../../../db/schema/customers.ts';
 import type { MemberScope } from '../../../db/scope.ts';
-import { audit } from '../../team/audit/audit.ts';
+import { audit, type Change } from '../../team/audit/audit.ts';
 import type { CustomerRow } from '../../catalogue/balances/balances.ts';
 import { creditLimitChange } from '../../catalogue/customers/customers.ts';
 import { setOpeningDues } from '../../billing/ledger/opening-dues.ts';
-import { customerColumns, type CustomerFields } from './customer-columns.ts';
+import { type Move, planBeats } from './beat-plan.ts';
+import { CUSTOMER_BILLS, respectBills } from './bill-books.ts';
+import { customerColumns, type CustomerFields, type ListedCustomer } from './customer-columns.ts';
 import { identityOf, matchCustomers } from './match-customers.ts';
+import { duesTotals } from './parties.ts';
+import { leaveOutOtherParties, wholeAddress } from './party-columns.ts';
+import { listFinder, readLists } from './price-lists.ts';
 import { awaitTurn, carryOut, SAMPLE_ROWS, type Step, type Upload } from './plan.ts';
 import { type Entry, readEntries } from './reading.ts';
 import { upsertRows } from './upsert.ts';
 
-type CustomerStep = Step<CustomerRow, CustomerFields & { id: string; openingDues: number }> & {
+type CustomerStep = Step<ListedCustomer, CustomerFields & { id: string; openingDues: number }> & {
+  move?: Move;
   changesDues: boolean;
 };
 
@@ -26,14 +32,18 @@ const WRITTEN = [
   'gstin',
   'stateCode',
   'phone',
+  'email',
   'address',
   'town',
   'pincode',
   'lat',
   'lng',
+  'creditDays',
   'creditLimit',
+  'priceListId',
   'archived',
 ] as const;
+const customerOnList = newCustomer.safeExtend({ priceList: listName.optional() });
 const saveCustomers = upsertRows(customers, WRITTEN);
 
 export async function importCustomers(
@@ -41,15 +51,31 @@ export async function importCustomers(
   upload: Upload,
 ): Promise<OutputOf<typeof importApi.importCustomers>> {
   await awaitTurn(scope);
-  const reading = await readEntries(upload, customerColumns(scope), scope.language);
+  const savedLists = await readLists(scope);
+  const reading = await readEntries(upload, customerColumns(scope, savedLists), scope.language);
+  leaveOutOtherParties(reading, 'customer');
+  // An export's addresses are whole already.
+  for (const { given } of reading.entries)
+    if (given.address && !given.id) given.address = wholeAddress(given);
   const matches = await matchCustomers(scope, reading);
+  await respectBills(scope, CUSTOMER_BILLS, reading, matches);
+  const lists = listFinder(scope, savedLists, reading);
+  const beats = await planBeats(scope, reading, matches);
 
-  function stepOf(entry: Entry<CustomerFields>, before: CustomerRow | undefined): CustomerStep | undefined {
-    const fields = reading.check(entry, newCustomer, before ?? { stateCode: scope.business.stateCode });
+  function stepOf(entry: Entry<CustomerFields>, saved: CustomerRow | undefined): CustomerStep | undefined {
+    const { given } = entry;
+    const before = saved && { ...saved, ...beats.cellsOf(saved.id) };
+    const blank = { stateCode: scope.business.stateCode, address: given.id ? '' : wholeAddress(given) };
+    const fields = reading.check(entry, customerOnList, before ?? blank);
     if (!fields) return undefined;
-    const { archived = before?.archived ?? false } = entry.given;
+    const { archived = before?.archived ?? false } = given;
+    const list = fields.priceList ? lists.named(fields.priceList, entry) : undefined;
+    const move = beats.moveOf(entry);
     const after = {
       ...fields,
+      ...move?.cells,
+      priceList: list?.name,
+      priceListId: list?.id ?? before?.priceListId ?? null,
       id: before?.id ?? fields.id ?? randomUUID(),
       openingDues: fields.openingDues ?? 0,
       archived,
@@ -61,11 +87,24 @@ export async function importCustomers(
       before,
       after,
       changesDues,
-      changes: !before || changesDues || WRITTEN.some((field) => before[field] !== after[field]),
+      move,
+      changes: !before || !!move || changesDues || WRITTEN.some((field) => before[field] !== after[field]),
     };
   }
 
+  const listChange = (before: CustomerRow, { name, priceList }: CustomerStep['after']): Change => {
+    const earlier = savedLists.find(({ id }) => id === before.priceListId)?.name ?? null;
+    return {
+      action: 'customer_list_changed',
+      recordId: before.id,
+      subject: name,
+      before: earlier,
+      after: priceList ?? earlier,
+    };
+  };
+
   async function save(batch: CustomerStep[]): Promise<void> {
+    await lists.use(batch.flatMap(({ after }) => after.priceListId ?? []));
     await saveCustomers(
       scope.db,
       batch.map(({ after }) => after),
@@ -79,7 +118,7 @@ export async function importCustomers(
     await audit(
       scope,
       ...batch.flatMap(({ before, after }) =>
-        before ? creditLimitChange(before, after.creditLimit ?? null) : [],
+        before ? [creditLimitChange(before, after.creditLimit ?? null), listChange(before, after)] : [],
       ),
     );
   }
@@ -89,16 +128,19 @@ export async function importCustomers(
     dryRun: upload.dryRun,
     reading,
     matches,
-    table: customers,
-    read: (which) => scope.db.select().from(customers).where(which),
-    identityOf: (customer: CustomerRow) => identityOf(customer),
+    lateLock: {
+      table: customers,
+      read: (which) => scope.db.select().from(customers).where(which),
+      stampOf: (customer) => customer,
+      identityOf: (customer: CustomerRow) => identityOf(customer),
+    },
     stepOf,
     save,
+    saveWhole: (all) => beats.save(all.map(({ after, move }) => ({ id: after.id, move }))),
   });
   return {
     ...result,
     sample: steps.slice(0, SAMPLE_ROWS).map(({ after }) => ({ ...after, phone: after.phone ?? null })),
-    openingDues: sumBy(steps, ({ after }) => Math.max(after.openingDues, 0)),
-    openingAdvances: sumBy(steps, ({ after }) => Math.max(-after.openingDues, 0)),
+    ...duesTotals(steps.map(({ after }) => after.openingDues)),
   };
 }

@@ -27,6 +27,8 @@ export interface Step<Saved, Fields> {
   before: Saved | undefined;
   after: Fields;
   changes: boolean;
+  /** A further row of the record that an earlier row stands for. It is shown, and neither counted nor saved. */
+  further?: true;
 }
 
 /** A business's imports take turns, so that a file sent twice at once meets its own records the second time. */
@@ -34,40 +36,51 @@ export async function awaitTurn({ db, business }: Scope): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('pedhi.import'), hashtext(${business.id}))`);
 }
 
+interface LateLock<Saved> {
+  table: Parameters<typeof lockAndCompare>[1];
+  read(which: SQL): Promise<Saved[]>;
+  stampOf(saved: Saved): Stamped;
+  /** What a row is matched by. */
+  identityOf(saved: Saved): string;
+}
+
 interface Plan<Fields, Saved, Planned> {
   kind: ImportKind;
   dryRun: boolean;
   reading: Reading<Fields>;
   matches: Map<Entry<Fields>, Saved>;
-  table: Parameters<typeof lockAndCompare>[1];
-  read(which: SQL): Promise<Saved[]>;
-  /** What a row is matched by. */
-  identityOf(saved: Saved): string;
+  /** Left out by a kind whose records are locked as they are read. */
+  lateLock?: LateLock<Saved>;
   /** Undefined for a row that has been rejected. */
   stepOf(entry: Entry<Fields>, before: Saved | undefined): Planned | undefined;
-  save(batch: Planned[]): Promise<void>;
+  save?(batch: Planned[]): Promise<void>;
+  /** Saves what spans rows, last. It is given every step, in the file's order. */
+  saveWhole?(steps: Planned[]): Promise<void>;
 }
 
 /** Someone has changed a record so that the plan no longer holds. Sent again, the file is planned afresh. */
 export const overtaken = (): Refusal => refuse.busy({ seconds: 1 });
 
 /** Locks a batch's records, and plans again for those that have changed meanwhile, as stock does with each order. */
-async function lockAndUpdate<Fields, Saved extends Stamped, Planned extends Step<Saved, unknown>>(
+async function lockAndUpdate<Fields, Saved extends { id: string }, Planned extends Step<Saved, unknown>>(
   scope: Scope,
   plan: Plan<Fields, Saved, Planned>,
   batch: { entry: Entry<Fields>; step: Planned; before: Saved }[],
 ): Promise<void> {
+  const { lateLock } = plan;
+  if (!lateLock) return;
   const changedIds = await lockAndCompare(
     scope,
-    plan.table,
-    batch.map(({ before }) => before),
+    lateLock.table,
+    batch.map(({ before }) => lateLock.stampOf(before)),
   );
   if (changedIds.length === 0) return;
-  const changed = await plan.read(isAmong(plan.table.id, changedIds));
+  const changed = await lateLock.read(isAmong(lateLock.table.id, changedIds));
   for (const { entry, step, before } of batch) {
     const current = changed.find(({ id }) => id === before.id);
     if (!current) continue;
-    const updated = plan.identityOf(current) === plan.identityOf(before) && plan.stepOf(entry, current);
+    const updated =
+      lateLock.identityOf(current) === lateLock.identityOf(before) && plan.stepOf(entry, current);
     if (!updated) throw overtaken();
     const { columns, upload } = plan.reading;
     if (upload.previewed && !isDeepStrictEqual(changesOf(columns, updated), changesOf(columns, step)))
@@ -97,7 +110,7 @@ async function stepsOf<Fields, Saved, Planned>(
 }
 
 /** Saves every step that changes something or, on a dry run or with any error, none. */
-export async function carryOut<Fields, Saved extends Stamped, Planned extends Step<Saved, unknown>>(
+export async function carryOut<Fields, Saved extends { id: string }, Planned extends Step<Saved, unknown>>(
   scope: Scope,
   plan: Plan<Fields, Saved, Planned>,
 ): Promise<ImportResult & { steps: Planned[] }> {
@@ -115,16 +128,17 @@ export async function carryOut<Fields, Saved extends Stamped, Planned extends St
   if (report.errorCount > 0)
     return { ...report, steps: [], created: 0, updated: 0, unchanged: 0, leftOut: 0 };
 
-  const steps = sound.map(({ step }) => step);
+  const counted = sound.filter(({ step }) => !step.further);
+  const steps = counted.map(({ step }) => step);
   const additions = steps.filter(({ before }) => !before);
-  const updates = sound.flatMap(({ entry, step }) =>
+  const updates = counted.flatMap(({ entry, step }) =>
     step.before && step.changes ? { entry, step, before: step.before } : [],
   );
   const changing = additions.length + updates.length;
   if (!plan.dryRun && changing > 0) {
     let saved = 0;
     const save = async (batch: Planned[]): Promise<void> => {
-      await plan.save(batch);
+      await plan.save?.(batch);
       saved += batch.length;
       scope.heavy?.report(planned + ((1 - planned) * saved) / changing);
     };
@@ -135,6 +149,7 @@ export async function carryOut<Fields, Saved extends Stamped, Planned extends St
       await lockAndUpdate(scope, plan, batch);
       await save(batch.map(({ step }) => step));
     }
+    await plan.saveWhole?.(steps);
     await audit(scope, { action: 'records_imported', subject: plan.kind, after: changing });
   }
   const updated = steps.filter(({ before }) => before).length;
@@ -144,6 +159,6 @@ export async function carryOut<Fields, Saved extends Stamped, Planned extends St
     created: steps.length - updated,
     updated,
     unchanged: steps.length - changing,
-    leftOut: reading.table.rows.length - steps.length,
+    leftOut: reading.table.rows.length - sound.length,
   };
 }

@@ -155,7 +155,12 @@ export async function previewOf<Fields>(
           .map(({ heading, message }) => ({ heading, message })),
       ),
       lacks: some(lacks),
-      notes: row.skipped && !entries.has(row.row) ? [row.skipped[language]] : undefined,
+      notes:
+        row.skipped && !entries.has(row.row)
+          ? [row.skipped[language]]
+          : isWrong
+            ? undefined
+            : some(findings.ofRows.get(row.row)?.notes),
     };
   }
 

@@ -1,9 +1,11 @@
 // The columns of a list of products.
 import type { newProduct } from '@pedhi/core/api/catalogue/products';
+import type { TradeFeature } from '@pedhi/core/api/team/businesses';
 import { UNITS } from '@pedhi/core/rules/quantity';
+import { may } from '@pedhi/core/rules/roles';
 import type { z } from 'zod';
 import { containers } from '../../../db/schema/containers.ts';
-import type { Scope } from '../../../db/scope.ts';
+import type { MemberScope, Scope } from '../../../db/scope.ts';
 import type { ProductRow } from '../../catalogue/stock/stock.ts';
 import {
   namesUnit,
@@ -19,10 +21,18 @@ import {
 } from './cells.ts';
 import { type Column, textColumn, yesNoColumn } from './columns.ts';
 import { Flaw, flaws, remarks } from './flaws.ts';
+import { BATCH, COST, type CostFields, GODOWN, LABEL, type LotFields } from './goods-columns.ts';
 import { keyOf } from './keys.ts';
+import { type ListFields, listPriceColumns, type NamedList } from './price-lists.ts';
+import type { ProductDetails } from './product-details.ts';
+import { said, withheld } from './remarks.ts';
 
-export type ProductFields = z.output<typeof newProduct> & { archived: boolean };
-type ProductColumn = Column<ProductFields, ProductRow>;
+export type ProductFields = z.output<typeof newProduct> &
+  CostFields &
+  ListFields &
+  LotFields & { archived: boolean };
+export type ListedProduct = ProductRow & ProductDetails & LotFields;
+type ProductColumn = Column<ProductFields, ListedProduct>;
 
 const UNTAXED_NAMES = { exempt: 'Exempt', nil_rated: 'Nil-rated', non_gst: 'Non-GST' };
 
@@ -93,7 +103,7 @@ function priceColumns(gstRates: number[]): ProductColumn[] {
       money: true,
       aliases: [
         /^(sales?|selling|variant|unit|item|product|list|basic|standard)?(price|rate)((per)?unit)?((incl|including|inclusive|excl|excluding|exclusive|with|without|before)(gst|tax))?$|^(sp|दाम|भाव|रेट|कीमत)$/,
-        /^(wholesale|retail|dealer|trade)(price|rate)$|^mrp$/,
+        /^(wholesale|retail|dealer|trade)(price|rate)$|^ratea$/,
       ],
       read: readPrice,
       write: ({ price }) => price / 100,
@@ -186,15 +196,25 @@ async function containerColumn({ db }: Scope): Promise<ProductColumn> {
   };
 }
 
-export async function productColumns(scope: Scope): Promise<ProductColumn[]> {
+/** The template has a feature's columns only while it is on. A file may have them all the same. */
+export async function productColumns(scope: MemberScope, lists: NamedList[]): Promise<ProductColumn[]> {
   const { gstRates, tradeFeatures, apps } = scope.business;
+  const isOn = (feature: TradeFeature): boolean => tradeFeatures.includes(feature);
+  const inTemplateIf = (isShown: boolean, columns: ProductColumn[]): ProductColumn[] =>
+    isShown ? columns : columns.map((column) => ({ ...column, notInTemplate: true }));
+  const container = await containerColumn(scope);
   return [
     ...IDENTITY,
     ...priceColumns(gstRates),
     ...STOCK,
-    ...(tradeFeatures.includes('packs') || tradeFeatures.includes('containers') ? [PACK_SIZE] : []),
-    ...(tradeFeatures.includes('containers') ? [await containerColumn(scope)] : []),
-    ...STORE.map((column) => ({ ...column, notInTemplate: !apps.includes('ecommerce') })),
+    ...inTemplateIf(isOn('packs') || isOn('containers'), [PACK_SIZE]),
+    isOn('containers') ? container : withheld(container, said.containersAreOff),
+    ...inTemplateIf(apps.includes('ecommerce'), STORE),
     { ...yesNoColumn('archived', 'Archived'), notInTemplate: true },
+    ...LABEL,
+    may(scope.actor.role, 'costs.read') ? COST : withheld(COST, said.costsWithheld),
+    ...inTemplateIf(isOn('batches'), BATCH),
+    ...inTemplateIf(isOn('godowns'), [GODOWN]),
+    ...inTemplateIf(isOn('schemes'), listPriceColumns(lists)),
   ];
 }

@@ -1,10 +1,9 @@
 // The columns of a supplier's bill.
 import type { Day } from '@pedhi/core/rules/calendar';
-import type { Wording } from '@pedhi/core/rules/language';
-import { parseExpiry } from '@pedhi/core/rules/typed-expiry';
 import { parseRate } from '@pedhi/core/rules/typed-number';
 import { readAmount, readCode, readQuantity, readRate, untaxedKindNamed } from './cells.ts';
 import { type Column, textColumn } from './columns.ts';
+import { readExpiry } from './day-cells.ts';
 import { Flaw, flaws } from './flaws.ts';
 
 export interface PurchaseRow {
@@ -24,26 +23,6 @@ export interface PurchaseRow {
   batch: string;
   mrp: number;
   expiresOn: Day;
-}
-
-const NOT_A_DATE: Wording = {
-  en: 'Write the day first, as 31-12-2027, or the month alone, as 12/2027 or Dec 2027.',
-  hi: 'पहले दिन लिखें, जैसे 31-12-2027, या सिर्फ़ महीना, जैसे 12/2027।',
-};
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-
-/** As the form reads it, and also with the month's name or a time of day. */
-function readExpiry(text: string): Day {
-  const numberOf = (name: string): string => ` ${MONTHS.indexOf(name.slice(0, 3)) + 1} `;
-  const typed = text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[t ]\d\d?:.*/, '')
-    .replace(/^([a-z]+)\W*(\d\d?),? (\d{4})$/, '$2 $1 $3')
-    .replace(/[a-z]+/, numberOf);
-  const day = parseExpiry(typed);
-  if (!day) throw new Flaw(NOT_A_DATE);
-  return day;
 }
 
 /** Takes "10+1" for ten with one free. */

@@ -43,6 +43,8 @@ export interface Reading<Fields> extends Placing<Fields> {
   rejectRow(row: Row, wording: Wording): void;
   /** Lists something that the person should know of a row, which is still saved. */
   remark(row: Row, wording: Wording): void;
+  /** Takes the rows that are none of this list's out of `entries`, each with its reason. A mended row stays. */
+  leaveOut(reasonFor: (entry: Entry<Fields>) => Wording | false): void;
   /** Puts the row, over the values it starts from, through the form's own checks. Undefined if anything is wrong. */
   check<Checked>(
     entry: Entry<Fields>,
@@ -210,6 +212,14 @@ export async function readEntries<Fields>(
     hasColumn: (field) =>
       !!placeOf(field) || withValues.some((column) => column.field === field && valueOf(column)),
     reject: (entry, field, wording) => note(entry, field, wording[language]),
+
+    leaveOut(reasonFor) {
+      for (const entry of entries.splice(0)) {
+        const reason = !choices.cells?.[entry.row] && reasonFor(entry);
+        if (reason) findings.ofRows.set(entry.row, { problems: [], lacks: [], notes: [reason[language]] });
+        else entries.push(entry);
+      }
+    },
 
     fillNew(entry) {
       for (const column of withValues)
