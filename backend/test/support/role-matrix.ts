@@ -130,6 +130,8 @@ const IN_A_BUSINESS = [
   ],
   [[ACCOUNTANT], ANY_APP, 'updateSupplier getSupplierDues getSupplierStatement listSupplierPayments'],
   [[ACCOUNTANT], ANY_APP, 'getSupplierPayment createSupplierPayment reverseSupplierPayment'],
+  [[ACCOUNTANT], ANY_APP, 'importSuppliers importCustomerBills'],
+  [[ACCOUNTANT], GOODS, 'importSupplierBills'],
   [[ACCOUNTANT], GOODS, 'listClaims previewClaim createClaim getClaim printClaim'],
   [[ACCOUNTANT], GOODS, 'linkClaimNote closeClaim cancelClaim'],
   [[ACCOUNTANT], GOODS, 'listPurchaseBills getPurchaseBill createPurchaseBill correctPurchaseBill'],

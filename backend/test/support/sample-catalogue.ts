@@ -82,7 +82,12 @@ export function ofCatalogue(
       'Name,SKU,HSN,Unit,Price,GST %,Opening stock\nRose Soap,ROSE-1,3401,pcs,42.50,18,12',
     ),
     importCustomers: upload('Name,Phone,State,Address,Credit limit\nSri Medicals,9811122233,29,MG Road,5000'),
-    ...each('getImportTemplate exportList', { kind: 'customers' }),
+    importSuppliers: upload('Name,Phone,Credit days,Opening dues\nHill Leaf Tea,9811122244,21,900'),
+    ...each(
+      'importCustomerBills importSupplierBills',
+      upload('Name,Bill number,Bill date,Unpaid amount\nOld Party,A-1,01-04-2020,0'),
+    ),
+    ...each('getImportTemplate exportList', { kind: 'customers', format: 'xlsx' }),
     exportEverything: { cursor: '' },
   };
 }

@@ -1,7 +1,9 @@
 // The words of importing and exporting.
 import type { Wording } from '@pedhi/core/rules/language';
+import { importKinds } from './import-kinds';
 
 export const imports = {
+  ...importKinds,
   title: { en: 'Import and export', hi: 'इंपोर्ट और एक्सपोर्ट' },
   bringIn: { en: 'Bring your lists in', hi: 'अपनी सूचियाँ लाएँ' },
   takeOut: { en: 'Take your records out', hi: 'अपने रिकॉर्ड बाहर लें' },
@@ -28,12 +30,12 @@ export const imports = {
   },
   welcome: { en: 'If you have them', hi: 'हों तो ये भी' },
   'welcome.products': {
-    en: 'SKU, Opening stock and Low stock level.',
-    hi: 'SKU, Opening stock और Low stock level।',
+    en: 'SKU, Opening stock, Company, MRP, Cost, Barcode and prices in price lists. With Batch, Expiry or Godown, a product can have several rows.',
+    hi: 'SKU, Opening stock, Company, MRP, Cost, Barcode और रेट लिस्ट के दाम। Batch, Expiry या Godown हो, तो एक प्रोडक्ट की कई पंक्तियाँ हो सकती हैं।',
   },
   'welcome.customers': {
-    en: 'Phone, GSTIN, State, Address and Opening dues. Write an advance with a minus sign or Cr.',
-    hi: 'Phone, GSTIN, State, Address और Opening dues। एडवांस को माइनस या Cr के साथ लिखें।',
+    en: 'Phone, GSTIN, State, Address, Credit days, Price list and Opening dues, with a minus sign or Cr for an advance. Beat, Beat days and Salesperson put each outlet on its route.',
+    hi: 'Phone, GSTIN, State, Address, Credit days, Price list और Opening dues (एडवांस माइनस या Cr के साथ)। Beat, Beat days और Salesperson से हर दुकान अपने रूट पर आ जाती है।',
   },
   again: { en: 'Importing again is safe', hi: 'दोबारा इंपोर्ट करना सुरक्षित है' },
   'again.products': {

@@ -40,6 +40,13 @@ export async function tidyBillRows(reading: Reading<BillFields>): Promise<void> 
     given.number = formatDay(given.date) + (nth > 1 ? ` (${nth})` : '');
   });
   reading.leaveOut((entry) => {
+    // Such as a subtotal, or the second line of Tally's headings.
+    if (
+      (['name', 'number', 'date'] as const).every(
+        (part) => !entry.given[part] && !entry.flawed.includes(part),
+      )
+    )
+      return said.namesNoBill;
     if (headings.has(entry)) return said.namesTheParty;
     return (entry.given.isClosed === true || entry.given.amount === 0) && said.nothingUnpaid;
   });

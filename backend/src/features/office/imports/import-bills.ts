@@ -100,7 +100,7 @@ function planAccount(
   const excess = rows.find(({ given }) => given.excess)?.given.excess;
   if (listedDues > standing && changed.length > 0 && !excess) {
     for (const entry of rows.filter((row) => steps.delete(row) || isOnAccount(row.given))) {
-      reading.reject(entry, 'excess', said.billsAboveDues(party.name, standing, listedDues));
+      reading.rejectRow(entry, said.billsAboveDues(party.name, standing, listedDues));
       reading.findings.at(entry.row).lacks.push(EXCESS_HEADING);
     }
     return undefined;

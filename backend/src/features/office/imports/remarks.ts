@@ -107,6 +107,10 @@ export const said = {
     en: 'The rows below are the bills of this party.',
     hi: 'नीचे की पंक्तियाँ इसी पार्टी के बिल हैं।',
   },
+  namesNoBill: {
+    en: 'Left out, since it names no party and no bill.',
+    hi: 'इसमें न पार्टी है न बिल, इसलिए छोड़ दिया गया है।',
+  },
   sameBillAs: (row: number) => ({
     en: `The same bill as row ${row}, so it counts once.`,
     hi: `यह पंक्ति ${row} वाला ही बिल है, इसलिए एक बार गिना गया है।`,

@@ -33,7 +33,8 @@ export function totalFinder(): (cells: string[]) => 'total' | 'sum' | 'record' {
       labels.length <= 1 &&
       figures.length > 0 &&
       figures.every(({ figure, above }) => figure === above.sum && above.count >= fewest);
-    if (NAMES_A_TOTAL.test(labels[0] ?? '') && addsUp(2)) return 'total';
+    const isUnnamed = labels.length === 0 && !cells[0];
+    if ((isUnnamed || NAMES_A_TOTAL.test(labels[0] ?? '')) && addsUp(2)) return 'total';
     const kind = addsUp(FEWEST_IN_A_SUM) ? 'sum' : 'record';
     for (const { figure, above } of figures) {
       above.sum += figure;

@@ -14,6 +14,7 @@ import { ListScreen } from '@/src/components/list-screen';
 import { useSearch } from '@/src/components/search-box';
 import { Text } from '@/src/components/text';
 import { AgeingChart } from '@/src/features/billing/ledger/ageing-chart';
+import { ImportButton } from '@/src/features/office/imports/import-button';
 import { NewButton } from './document-parts';
 import { useSupplierRow } from './supplier-field';
 import { SupplierScreen } from './supplier-screen';
@@ -67,7 +68,12 @@ export function SuppliersScreen({ show = 'all' }: { show?: Filter }): ReactEleme
         archived: filter === 'archived',
       })}
       filtered={filter !== 'all'}
-      empty={{ icon: 'business', title: t('noSuppliers'), hint: t('noSuppliersHint') }}
+      empty={{
+        icon: 'business',
+        title: t('noSuppliers'),
+        hint: t('noSuppliersHint'),
+        action: filter === 'all' && <ImportButton kind="suppliers" />,
+      }}
       detail={{ href: (id) => `/supplier/${id}`, Screen: SupplierScreen }}
       renderRow={(supplier, link) => <ListRow {...rowOf(supplier)} {...link} />}
     />

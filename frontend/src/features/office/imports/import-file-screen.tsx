@@ -27,6 +27,11 @@ import { ImportCounts } from './import-counts';
 import { RowsPreview } from './rows-preview';
 import { type FileImport, useImport } from './use-import';
 
+const SHOWN_AT: Partial<Record<ImportKind, string>> = {
+  'customer-bills': '/ledger',
+  'supplier-bills': '/suppliers',
+};
+
 function Guide({ kind }: { kind: ImportKind }): ReactElement {
   const { t } = useTranslation('imports');
   const exportFile = useExport();
@@ -49,7 +54,7 @@ function Guide({ kind }: { kind: ImportKind }): ReactElement {
             kind="second"
             icon="download-outline"
             label={t('template')}
-            onPress={() => exportFile(importApi.getImportTemplate, { kind })}
+            onPress={() => exportFile(importApi.getImportTemplate, { kind, format: 'xlsx' })}
           />
         </Card>
       </Section>
@@ -81,7 +86,8 @@ function NextStep({ kind, ...fileImport }: FileImport & { kind: ImportKind }): R
   const { t } = useTranslation('imports');
   const { files } = useDevice();
   const { draft, checked, saved, working, pickFile, choose, save } = fileImport;
-  if (saved) return <Button label={t(`see.${kind}`)} onPress={() => router.dismissTo(`/${kind}`)} />;
+  if (saved)
+    return <Button label={t(`see.${kind}`)} onPress={() => router.dismissTo(SHOWN_AT[kind] ?? `/${kind}`)} />;
   if (!draft || !checked)
     return <Button icon="document-attach-outline" label={t('chooseFile')} onPress={pickFile} />;
   const { errors, created, updated } = checked.outcome;

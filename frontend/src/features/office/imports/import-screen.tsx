@@ -1,10 +1,16 @@
 // The way to each import and, for the Owner, to the exports.
-import { IMPORT_KINDS, importApi, type ImportKind } from '@pedhi/core/api/office/imports';
+import {
+  EXPORT_KINDS,
+  type ExportKind,
+  IMPORT_KINDS,
+  importApi,
+  type ImportKind,
+} from '@pedhi/core/api/office/imports';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '@/src/api/use-api';
-import { useCan } from '@/src/auth/use-session';
+import { useCan, useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
 import { Row } from '@/src/components/layout';
@@ -16,9 +22,15 @@ import { useDevice } from '@/src/device/device';
 import { useExport } from '@/src/api/use-export';
 import { IMPORTS } from './use-import';
 
-const ICONS = { products: 'cube', customers: 'people' } as const;
+const ICONS = {
+  products: 'cube',
+  customers: 'people',
+  suppliers: 'business',
+  'customer-bills': 'receipt',
+  'supplier-bills': 'document-text',
+} as const;
 
-function ExportLists({ kinds }: { kinds: ImportKind[] }): ReactElement {
+function ExportLists({ kinds }: { kinds: ExportKind[] }): ReactElement {
   const { t } = useTranslation('imports');
   const exportFile = useExport();
   return (
@@ -32,7 +44,7 @@ function ExportLists({ kinds }: { kinds: ImportKind[] }): ReactElement {
             compact
             kind="second"
             label={t(`export.${kind}`)}
-            onPress={() => exportFile(importApi.exportList, { kind })}
+            onPress={() => exportFile(importApi.exportList, { kind, format: 'xlsx' })}
           />
         ))}
       </Row>
@@ -73,23 +85,27 @@ export function ExportEverything(): ReactElement {
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation('imports');
   const can = useCan();
-  const kinds = IMPORT_KINDS.filter((kind) => can(IMPORTS[kind]));
+  const buys = useMember().business.tradeFeatures.includes('buying');
+  const lists = EXPORT_KINDS.filter((kind) => can(IMPORTS[kind]));
+  // Importing suppliers switches buying on, and with it the way to their bills and their export.
+  const isInUse = (kind: ImportKind): boolean => buys || !kind.startsWith('supplier');
+  const bills = IMPORT_KINDS.filter((kind) => kind.endsWith('-bills') && can(IMPORTS[kind]) && isInUse(kind));
+  const rowOf = (kind: ImportKind): ReactElement => (
+    <ListRow
+      key={kind}
+      icon={ICONS[kind]}
+      title={t(`import.${kind}`)}
+      subtitle={t(`importHint.${kind}`)}
+      onPress={() => router.push(`/import-file/${kind}`)}
+    />
+  );
   return (
     <Screen title={t('title')}>
-      <Section title={t('bringIn')}>
-        {kinds.map((kind) => (
-          <ListRow
-            key={kind}
-            icon={ICONS[kind]}
-            title={t(`import.${kind}`)}
-            subtitle={t(`importHint.${kind}`)}
-            onPress={() => router.push(`/import-file/${kind}`)}
-          />
-        ))}
-      </Section>
+      <Section title={t('bringIn')}>{lists.map(rowOf)}</Section>
+      {bills.length > 0 && <Section title={t('bringBills')}>{bills.map(rowOf)}</Section>}
       {can(importApi.exportEverything) && (
         <Section title={t('takeOut')}>
-          <ExportLists kinds={kinds} />
+          <ExportLists kinds={lists.filter(isInUse)} />
           <ExportEverything />
         </Section>
       )}

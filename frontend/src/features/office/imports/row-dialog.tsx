@@ -21,7 +21,11 @@ type Picker = (props: {
 }) => ReactElement;
 
 /** The kinds whose rows can be said to be any saved record, however it is spelled. */
-const PICKERS: Partial<Record<ImportKind, Picker>> = { customers: CustomerPicker, products: ProductPicker };
+const PICKERS: Partial<Record<ImportKind, Picker>> = {
+  customers: CustomerPicker,
+  'customer-bills': CustomerPicker,
+  products: ProductPicker,
+};
 
 interface WhichRecordProps {
   kind: ImportKind;

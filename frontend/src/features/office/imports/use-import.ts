@@ -17,7 +17,13 @@ import { useWrite } from '@/src/api/use-write';
 import { useDevice } from '@/src/device/device';
 import { useLanguage } from '@/src/i18n/use-format';
 
-export const IMPORTS = { products: importApi.importProducts, customers: importApi.importCustomers };
+export const IMPORTS = {
+  products: importApi.importProducts,
+  customers: importApi.importCustomers,
+  suppliers: importApi.importSuppliers,
+  'customer-bills': importApi.importCustomerBills,
+  'supplier-bills': importApi.importSupplierBills,
+};
 
 export type ImportOutcome = OutputOf<(typeof IMPORTS)[ImportKind]>;
 
