@@ -40,7 +40,7 @@ interface Searched {
 export function customerSearch({ hit, customerId, hasKey, read, text }: Searched): Search {
   const { table } = hit;
   return {
-    async conditionFor(db, q, { where, order, take }) {
+    async conditionFor(db, q, { where, order, take, whole }) {
       const given = read(q);
       if (!given) return undefined;
       const terms = { pattern: containing(q), ...given };
@@ -57,14 +57,15 @@ export function customerSearch({ hit, customerId, hasKey, read, text }: Searched
       const { rows } = await db.execute<{ common: boolean }>(sql`select
         exists (select from (select ${matches} as matches ${listed} limit ${sampled}) sample where matches offset ${take - 1})
         or not exists (select ${listed} offset ${sampled}) as common`);
-      if (found(rows).common) return matches;
+      if (found(rows).common)
+        return whole ? or(byKey, byText, customerMatches(customerId, pattern)) : matches;
 
       // The matches are rare, so they are gathered by index. `offset 0` and `array(…)` make PostgreSQL
       // finish each step before the next, where it might otherwise go back to reading the list in order.
       const named = sql`${customerId} = any(array(select id from ${customers} where ${isNamed(pattern)}))`;
       const recent = sql`select ${hit} as hit, ${byText} as matches from ${table} order by seq desc limit ${RECENT_ROWS}`;
       const hits = [
-        sql`(select ${hit} from (select * from ${table} where ${and(named, where)} offset 0) ${table} ${inOrder} limit ${take})`,
+        sql`(select ${hit} from (select * from ${table} where ${and(named, where)} offset 0) ${table} ${whole ? undefined : sql`${inOrder} limit ${take}`})`,
         byKey && sql`select ${hit} from ${table} where ${byKey}`,
         byText && sql`select hit from (${recent}) recent where matches`,
       ];

@@ -42,6 +42,7 @@ import { returnHandlers } from '../features/store/returns/handlers.ts';
 import { routeHandlers } from '../features/field/routes/handlers.ts';
 import { priceListHandlers } from '../features/selling/price-lists/handlers.ts';
 import { schemeHandlers } from '../features/selling/schemes/handlers.ts';
+import { tableExports } from '../features/office/tables/handlers.ts';
 import { targetHandlers } from '../features/office/targets/handlers.ts';
 import { shipmentHandlers } from '../features/store/shipments/handlers.ts';
 import { standingOrderHandlers } from '../features/field/standing-orders/handlers.ts';
@@ -69,7 +70,7 @@ const systemHandlers = implement(systemApi, {
   getProgress: ({ services, user }) => progressOf(services, user.id),
 });
 
-export const allRoutes: Route[] = [
+const featureRoutes: Route[] = [
   systemHandlers,
   accountHandlers,
   auditHandlers,
@@ -125,3 +126,5 @@ export const allRoutes: Route[] = [
   trackingHandlers,
   vanHandlers,
 ].flat();
+
+export const allRoutes: Route[] = [...featureRoutes, ...tableExports(featureRoutes)];

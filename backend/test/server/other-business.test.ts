@@ -1,3 +1,4 @@
+import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 import { api } from '../support/sample-business.ts';
 import { NEW_ID } from '../support/sample-values.ts';
@@ -47,6 +48,8 @@ test("another business's id is refused in any field, or as a filter matches noth
     const where = `${endpoint.name} ${field}`;
     const { status, body } = await server.ours.owner.attempt(endpoint, input);
     if (isFilter(endpoint)) expect.soft(body.items ?? body.lines, where).toEqual([]);
+    else if (endpoint.path.startsWith('/workbooks/') && status === 200)
+      expect.soft((await readSheet(Buffer.from(body.content, 'base64'))).slice(1), where).toEqual([]);
     else expect.soft([400, 401, 404], where).toContain(status);
     if (!mayWrite(endpoint)) continue;
     expect.soft(await server.state.changes(), where).toEqual([]);

@@ -21,6 +21,17 @@ const IN_A_BUSINESS = [
   // Before the sample that changes the business's GSTIN, which the file must bear.
   [[ACCOUNTANT], ANY_APP, 'importGstr2b'],
 
+  // Tables as workbooks, each for whoever may read its list
+  [[MANAGER, ACCOUNTANT, SELLER], GOODS, 'exportOrdersTable exportProductsTable'],
+  [[MANAGER, ACCOUNTANT, SELLER], ANY_APP, 'exportCustomersTable'],
+  [[MANAGER, DRIVER], GOODS, 'exportDeliveriesTable'],
+  [[MANAGER], STORE, 'exportShipmentsTable'],
+  [[MANAGER, ACCOUNTANT], ANY_APP, 'exportSuppliersTable'],
+  [[ACCOUNTANT, SELLER], ANY_APP, 'exportPaymentsTable'],
+  [[ACCOUNTANT], GOODS, 'exportPurchaseBillsTable'],
+  [[ACCOUNTANT], ANY_APP, 'exportInvoicesTable exportCreditNotesTable exportLedgerTable'],
+  [[ACCOUNTANT], ANY_APP, 'exportSupplierPaymentsTable exportExpensesTable'],
+
   // E-invoices, e-way bills and Tally
   [[ACCOUNTANT], ANY_APP, 'listNeedingIrn getEInvoiceFile uploadEInvoiceResult getPortalStanding'],
   [[ACCOUNTANT], ANY_APP, 'listNeedingEWayBill makeEWayBillFile recordEWayBill'],

@@ -42,13 +42,16 @@ export function ofBilling({
     getInvoice: idOf(invoice),
     getCorrection: idOf(cancelledInvoice),
     printInvoice: { id: invoice.id, allCopies: true, paper: 'roll58' },
-    printInvoices: {
-      orderIds: [billedDelivery.orderId],
-      issuedOn: TODAY,
-      loadedOn: TODAY,
-      assignedTo: billedDelivery.assignedTo,
-      paper: 'a5',
-    },
+    printInvoices: [
+      { ids: [invoice.id] },
+      {
+        orderIds: [billedDelivery.orderId],
+        issuedOn: TODAY,
+        loadedOn: TODAY,
+        assignedTo: billedDelivery.assignedTo,
+        paper: 'a5',
+      },
+    ],
     getLetterhead: {},
     setLetterheadPicture: { kind: 'logo', file: PICTURE },
     removeLetterheadPicture: { kind: 'logo' },

@@ -8,6 +8,7 @@ import { ofFieldWork } from './sample-field.ts';
 import { ofFiles } from './sample-files.ts';
 import { ofOrders, ofSchemes } from './sample-selling.ts';
 import { ofStore } from './sample-store.ts';
+import { ofTables } from './sample-tables.ts';
 import { ofAccounts } from './sample-team.ts';
 import { NEW_ID } from './sample-values.ts';
 import { at } from './sample-values.ts';
@@ -31,5 +32,6 @@ export function sampleRequests(made, role = 'owner') {
     (all, who) => ofVans(all, who, { id: NEW_ID, at }),
   ];
   const samples = groups.flatMap((group) => Object.entries(group(made, role)));
-  return Object.fromEntries(samples.map(([name, inputs]) => [name, [inputs].flat()]));
+  const byName = Object.fromEntries(samples.map(([name, inputs]) => [name, [inputs].flat()]));
+  return { ...byName, ...ofTables(made, byName) };
 }

@@ -1,5 +1,6 @@
 // What a business spends on, and the GST inside an amount that it paid.
 import { scale } from './exact.ts';
+import type { Wording } from './language.ts';
 import type { TaxAmounts } from './pricing.ts';
 
 export const EXPENSE_CATEGORIES = [
@@ -20,6 +21,24 @@ export const EXPENSE_CATEGORIES = [
   'other',
 ] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
+
+export const EXPENSE_CATEGORY_NAMES = {
+  'category.wages': { en: 'Salaries and wages', hi: 'तनख्वाह और मज़दूरी' },
+  'category.rent': { en: 'Rent', hi: 'किराया' },
+  'category.fuel': { en: 'Fuel', hi: 'ईंधन' },
+  'category.vehicle': { en: 'Vehicle upkeep', hi: 'गाड़ी का रखरखाव' },
+  'category.freight': { en: 'Freight and courier', hi: 'भाड़ा और कूरियर' },
+  'category.electricity': { en: 'Electricity and water', hi: 'बिजली और पानी' },
+  'category.phone': { en: 'Phone and internet', hi: 'फ़ोन और इंटरनेट' },
+  'category.packing': { en: 'Packing', hi: 'पैकिंग' },
+  'category.repairs': { en: 'Repairs', hi: 'मरम्मत' },
+  'category.office': { en: 'Office and stationery', hi: 'दफ़्तर और स्टेशनरी' },
+  'category.food': { en: 'Tea and food', hi: 'चाय और खाना' },
+  'category.advertising': { en: 'Advertising', hi: 'विज्ञापन' },
+  'category.fees': { en: 'Fees and licences', hi: 'फ़ीस और लाइसेंस' },
+  'category.bank_charges': { en: 'Bank charges and interest', hi: 'बैंक चार्ज और ब्याज' },
+  'category.other': { en: 'Other', hi: 'अन्य' },
+} satisfies Record<`category.${ExpenseCategory}`, Wording>;
 
 /** Section 17(5) gives no credit on food and drink, whatever the bill says. */
 export const isAlwaysBlocked = (category: ExpenseCategory): boolean => category === 'food';

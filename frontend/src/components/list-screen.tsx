@@ -1,4 +1,4 @@
-// A searchable list. On a phone a row opens its detail; on a tablet the detail shows beside the list.
+// A searchable list. On a phone a row opens its detail. On a wide screen it is a table, if given one, or stands beside its detail.
 import { type Href, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { PagedList, type PagedListProps } from './paged-list';
 import { Panes } from './panes';
 import { Screen, type ScreenProps } from './screen';
 import { type Search, SearchBox } from './search-box';
+import { type TableProps, TableScreen } from './table/table-screen';
 
 /** Spread these onto the row's `ListRow`. */
 export interface RowLink {
@@ -15,7 +16,7 @@ export interface RowLink {
   onPress?: () => void;
 }
 
-interface ListScreenProps<Item>
+export interface ListScreenProps<Item>
   extends
     Pick<ScreenProps, 'title' | 'subtitle' | 'action' | 'footer' | 'onBack'>,
     Pick<PagedListProps<Item>, 'list' | 'empty' | 'filtered' | 'header'> {
@@ -28,7 +29,15 @@ interface ListScreenProps<Item>
   detail?: { href: (id: string) => Href; Screen: (props: { id: string }) => ReactNode };
 }
 
-export function ListScreen<Item extends { id: string }>({
+/** `useTable` gives a `table` only on a wide screen. */
+export function ListScreen<Item extends { id: string }, Row extends { id: string } = Item>({
+  table,
+  ...screen
+}: ListScreenProps<Item> & { table?: TableProps<Row> | false }): ReactElement {
+  return table ? <TableScreen {...screen} table={table} /> : <CardsScreen {...screen} />;
+}
+
+function CardsScreen<Item extends { id: string }>({
   list,
   empty,
   filtered,

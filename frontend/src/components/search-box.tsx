@@ -19,10 +19,10 @@ export interface Search {
 const PAUSE_MS = 200;
 
 /** The server is asked once typing has paused. Records that are `onPhone` are searched at every key. */
-export function useSearch({ onPhone = false } = {}): Search {
+export function useSearch({ onPhone = false, startsAs = '' } = {}): Search {
   'use memo';
-  const [text, setText] = useState('');
-  const [atPause, setAtPause] = useState<string>();
+  const [text, setText] = useState(startsAs);
+  const [atPause, setAtPause] = useState(startsAs || undefined);
   const typed = text.trim() || undefined;
   useEffect(() => {
     if (onPhone) return;

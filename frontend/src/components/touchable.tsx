@@ -1,13 +1,20 @@
 // Anything that can be tapped: thumb-sized, and dimmed while pressed.
-import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { size } from '@/src/theme/tokens';
 
 export function Touchable({
   style,
   role = 'button',
   ...rest
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
+}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle>; ref?: Ref<View> }): ReactElement {
   return (
     <Pressable
       role={role}

@@ -9,8 +9,7 @@ export interface Choice {
   checkbox: (id: string) => { checked: boolean; onPress: () => void };
 }
 
-export function useChoice(): Choice {
-  const [ids, setIds] = useState<string[]>([]);
+export function choiceOf(ids: string[], setIds: (ids: string[]) => void): Choice {
   const set = (wanted: string[]): void => setIds([...new Set(wanted)].slice(0, MAX_AT_ONCE));
   return {
     ids,
@@ -20,4 +19,8 @@ export function useChoice(): Choice {
       return { checked, onPress: () => set(checked ? ids.filter((other) => other !== id) : [...ids, id]) };
     },
   };
+}
+
+export function useChoice(): Choice {
+  return choiceOf(...useState<string[]>([]));
 }

@@ -88,6 +88,7 @@ export const size = {
   control: 48,
   tableRow: 26,
   listPane: 380,
+  recordPane: 520,
   sidebar: 220,
   page: 760,
   wide: 900,

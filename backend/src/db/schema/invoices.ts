@@ -95,6 +95,16 @@ export const invoices = pgTable(
       .on(table.businessId, table.debitedInvoiceId)
       .where(sql`debited_invoice_id is not null`),
     index('invoices_newest').on(table.businessId, table.seq),
+    // It serves the table's sort by amount, and holds all that its totals read.
+    index('invoices_by_total').on(
+      table.businessId,
+      table.total,
+      table.seq,
+      table.status,
+      table.issuedOn,
+      table.paid,
+      table.credited,
+    ),
     index('invoices_by_day').on(table.businessId, table.issuedOn),
     index('invoices_by_customer').on(table.businessId, table.customerId, table.seq),
     index('invoices_by_sequence').on(table.businessId, table.sequence),

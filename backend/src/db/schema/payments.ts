@@ -90,6 +90,8 @@ export const payments = pgTable(
       .on(table.businessId, table.decidedAt)
       .where(sql`decided_at is not null`),
     index('payments_newest').on(table.businessId, table.seq),
+    // It serves the table's sort by amount, and holds all that its totals read.
+    index('payments_by_amount').on(table.businessId, table.amount, table.seq, table.status, table.at),
     index('payments_by_day').on(table.businessId, table.at),
     index('payments_by_status').on(table.businessId, table.status, table.seq),
     index('payments_by_customer').on(table.businessId, table.customerId, table.seq, table.collectedBy),

@@ -6,7 +6,7 @@ import { CONDITIONS } from '../../rules/stock-lots.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { BILLING, documentLine, issuedDocument, MAX_INVOICE_LINES, seller } from './invoices.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { datedTableQuery, tablePageOf } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 
@@ -50,8 +50,8 @@ export const creditNoteApi = endpoints({
     method: 'GET',
     path: '/credit-notes',
     summary: 'List credit notes, newest first',
-    input: pageQuery,
-    output: pageOf(creditNoteSummary),
+    input: datedTableQuery('number', 'customer', 'amount'),
+    output: tablePageOf(creditNoteSummary),
   },
   getCreditNote: {
     ...BILLING,

@@ -8,7 +8,7 @@ import { fitsUnit, UNITS } from '../../rules/quantity.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { shipTo } from '../selling/orders.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { datedTableQuery, pageOf, pageQuery, tablePageOf } from '../paging.ts';
 import { problem } from '../problems.ts';
 
 /** A seller or buyer as they stood when a document was issued. */
@@ -259,8 +259,11 @@ export const invoiceApi = endpoints({
     method: 'GET',
     path: '/invoices',
     summary: 'List invoices, newest first',
-    input: pageQuery.extend({ status: z.enum(INVOICE_FILTERS).optional(), customerId: field.id.optional() }),
-    output: pageOf(invoiceSummary),
+    input: datedTableQuery('number', 'customer', 'amount').safeExtend({
+      status: z.enum(INVOICE_FILTERS).optional(),
+      customerId: field.id.optional(),
+    }),
+    output: tablePageOf(invoiceSummary),
   },
   getInvoice: {
     ...BILLING,

@@ -5,7 +5,7 @@ import { ANY_APP, DISTRIBUTION } from '../../rules/apps.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { party } from './invoices.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { dateRange, tablePageOf, tableQuery } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 import { BILL_KINDS } from '../../rules/unpaid-bills.ts';
@@ -113,15 +113,7 @@ const statement = z.object({
 });
 export type Statement = z.infer<typeof statement>;
 
-export const statementPeriod = z
-  .object({ from: field.day.optional(), to: field.day.optional() })
-  .refine(
-    ({ from, to }) => !from || !to || from <= to,
-    problem(
-      { en: 'The last day cannot be before the first.', hi: 'आखिरी दिन पहले दिन से पहले नहीं हो सकता।' },
-      'to',
-    ),
-  );
+export const statementPeriod = dateRange;
 export type StatementPeriod = z.infer<typeof statementPeriod>;
 export const statementQuery = statementPeriod.safeExtend({ id: field.id });
 
@@ -205,8 +197,11 @@ export const ledgerApi = endpoints({
     ...READING,
     path: '/ledger',
     summary: 'List customers by what they owe, most first. A search finds those who owe nothing too',
-    input: pageQuery.extend({ view: z.enum(LEDGER_VIEWS).optional(), ...ledgerPart.shape }),
-    output: pageOf(ledgerRow),
+    input: tableQuery('name', 'balance').extend({
+      view: z.enum(LEDGER_VIEWS).optional(),
+      ...ledgerPart.shape,
+    }),
+    output: tablePageOf(ledgerRow),
   },
   getLedgerSummary: {
     ...READING,

@@ -10,7 +10,7 @@ import {
 } from '../../rules/payment-states.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { datedTableQuery, tablePageOf } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 import { totalOf } from '../../rules/allocation.ts';
@@ -176,12 +176,12 @@ export const paymentApi = endpoints({
     method: 'GET',
     path: '/payments',
     summary: 'List payments, newest first',
-    input: pageQuery.extend({
+    input: datedTableQuery('amount').safeExtend({
       status: z.enum(PAYMENT_FILTERS).optional(),
       customerId: field.id.optional(),
       invoiceId: field.id.optional(),
     }),
-    output: pageOf(listedPayment),
+    output: tablePageOf(listedPayment),
   },
   getPayment: {
     ...COLLECTING,

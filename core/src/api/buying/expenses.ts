@@ -8,7 +8,7 @@ import { statementPeriod } from '../billing/ledger.ts';
 import { bankAccountId } from '../billing/payments.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { datedTableQuery, tablePageOf } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 import { fieldsOf, seenVersion, versioned } from '../versions.ts';
@@ -94,8 +94,8 @@ export const expenseApi = endpoints({
     ...READING,
     path: '/expenses',
     summary: 'List expenses, latest day first',
-    input: statementPeriod.safeExtend({ ...pageQuery.shape, category: category.optional() }),
-    output: pageOf(expense),
+    input: datedTableQuery('paidTo', 'amount').safeExtend({ category: category.optional() }),
+    output: tablePageOf(expense),
   },
   getExpenseTotals: {
     ...READING,

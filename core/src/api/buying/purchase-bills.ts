@@ -9,11 +9,11 @@ import { formatQuantity, UNITS } from '../../rules/quantity.ts';
 import { batchDetails } from '../catalogue/stock.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { pageOf } from '../paging.ts';
+import { datedTableQuery, tablePageOf } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 import { seenVersion, versioned } from '../versions.ts';
-import { documentsQuery, supplierDocument, withReason } from './suppliers.ts';
+import { supplierDocument, withReason } from './suppliers.ts';
 
 export const supplierNumber = field.text(40).overwrite((number) => number.replace(/\s+/g, ' '));
 
@@ -160,8 +160,11 @@ export const purchaseBillApi = endpoints({
     summary: "List suppliers' bills, the last entered first",
     access: 'costs.read',
     apps: GOODS_APPS,
-    input: documentsQuery.extend({ show: z.enum(['unpaid', 'overdue', 'cancelled']).optional() }),
-    output: pageOf(listedBill),
+    input: datedTableQuery('supplier', 'dueOn', 'amount', 'due').safeExtend({
+      supplierId: field.id.optional(),
+      show: z.enum(['unpaid', 'overdue', 'cancelled']).optional(),
+    }),
+    output: tablePageOf(listedBill),
   },
   createPurchaseBill: {
     method: 'POST',

@@ -6,9 +6,9 @@ import { DIRECT_METHODS } from '../../rules/payment-states.ts';
 import { bankAccountId } from '../billing/payments.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { pageOf } from '../paging.ts';
+import { datedTableQuery, tablePageOf } from '../paging.ts';
 import { refusals } from '../refusals.ts';
-import { documentsQuery, supplierDocument, withReason } from './suppliers.ts';
+import { supplierDocument, withReason } from './suppliers.ts';
 
 const listedPayment = supplierDocument.extend({
   /** Negative when the supplier handed money back. */
@@ -30,8 +30,8 @@ export const supplierPaymentApi = endpoints({
     summary: 'List payments to suppliers, the last entered first',
     access: 'costs.read',
     apps: ANY_APP,
-    input: documentsQuery,
-    output: pageOf(listedPayment),
+    input: datedTableQuery('supplier', 'amount').safeExtend({ supplierId: field.id.optional() }),
+    output: tablePageOf(listedPayment),
   },
   createSupplierPayment: {
     method: 'POST',

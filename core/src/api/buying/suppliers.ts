@@ -5,7 +5,7 @@ import { ANY_APP, DISTRIBUTION } from '../../rules/apps.ts';
 import { statementQuery } from '../billing/ledger.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { pageQuery, tablePageOf, tableQuery } from '../paging.ts';
 import { refusals } from '../refusals.ts';
 import { fieldsOf, seenVersion, versioned } from '../versions.ts';
 
@@ -101,8 +101,11 @@ export const supplierApi = endpoints({
     summary: 'List suppliers by name',
     access: 'suppliers.read',
     apps: ANY_APP,
-    input: pageQuery.extend({ archived: field.flag.default(false), owed: field.flag.default(false) }),
-    output: pageOf(supplier),
+    input: tableQuery('name', 'balance').extend({
+      archived: field.flag.default(false),
+      owed: field.flag.default(false),
+    }),
+    output: tablePageOf(supplier),
   },
   createSupplier: {
     method: 'POST',

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ANY_APP } from '../../rules/apps.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { tablePageOf, tableQuery } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 import { fieldsOf, seenVersion, versioned } from '../versions.ts';
@@ -82,12 +82,12 @@ export const customerApi = endpoints({
     summary: 'List customers by name. Shoppers who checked out in the store are listed only with guest=true',
     access: 'customers.read',
     apps: ANY_APP,
-    input: pageQuery.extend({
+    input: tableQuery('name', 'town', 'balance').extend({
       guest: field.flag.default(false),
       archived: field.flag.default(false),
       owing: field.flag.default(false),
     }),
-    output: pageOf(customerDetail),
+    output: tablePageOf(customerDetail),
   },
   createCustomer: {
     method: 'POST',

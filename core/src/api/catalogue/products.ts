@@ -6,7 +6,7 @@ import { UNTAXED_KINDS } from '../../rules/pricing.ts';
 import { fitsUnit, UNITS } from '../../rules/quantity.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { tablePageOf, tableQuery } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 import { fieldsOf, seenVersion, versioned } from '../versions.ts';
@@ -84,12 +84,12 @@ export const productApi = endpoints({
     summary: 'List products by name. A whole barcode finds its product. Low stock includes what has run out',
     access: 'products.read',
     apps: GOODS_APPS,
-    input: pageQuery.extend({
+    input: tableQuery('name', 'sku', 'company', 'price', 'stock').extend({
       archived: field.flag.default(false),
       stock: z.enum(['low', 'out']).optional(),
       company: company.optional(),
     }),
-    output: pageOf(product),
+    output: tablePageOf(product),
   },
   listCompanies: {
     method: 'GET',

@@ -15,7 +15,7 @@ import { delivery, deliveryDetail } from './delivery-records.ts';
 import { pickedLot } from '../catalogue/godowns.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { datedTableQuery, tablePageOf } from '../paging.ts';
 import { refusals } from '../refusals.ts';
 import { fieldsOf, seenVersion, versioned } from '../versions.ts';
 import { partsAddUpTo, paymentParts } from '../billing/payments.ts';
@@ -90,12 +90,12 @@ export const deliveryApi = endpoints({
     summary: "List deliveries; today's include the overdue, and delivery staff get their own",
     access: 'deliveries.work',
     apps: GOODS_APPS,
-    input: pageQuery.extend({
+    input: datedTableQuery('customer').safeExtend({
       date: field.day.optional(),
       assignedTo: field.id.optional(),
       status: z.enum([...DELIVERY_STATUSES, 'late']).optional(),
     }),
-    output: pageOf(delivery),
+    output: tablePageOf(delivery),
   },
   getDelivery: {
     method: 'GET',

@@ -19,6 +19,7 @@ export const printRunApi = endpoints({
     access: 'invoices.manage',
     apps: ANY_APP,
     input: z.object({
+      ids: manyIds.optional(),
       orderIds: manyIds.optional(),
       issuedOn: field.day.optional(),
       /** The day of a load sheet. */

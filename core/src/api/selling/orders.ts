@@ -10,7 +10,7 @@ import { earnedBy } from './schemes.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { owed } from './owed.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { datedTableQuery, pageOf, tablePageOf } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { product } from '../catalogue/products.ts';
 import { shortage } from '../catalogue/stock.ts';
@@ -225,13 +225,13 @@ export const orderApi = endpoints({
     summary: 'List orders, newest first; a salesperson gets their own',
     access: 'orders.read',
     apps: GOODS_APPS,
-    input: pageQuery.extend({
+    input: datedTableQuery('number', 'customer', 'amount').safeExtend({
       status: z.enum([...ORDER_STATUSES, 'open']).optional(),
       source: z.enum(ORDER_SOURCES).optional(),
       customerId: field.id.optional(),
       uninvoiced: field.flag.optional(),
     }),
-    output: pageOf(orderSummary),
+    output: tablePageOf(orderSummary),
   },
   getOrder: {
     method: 'GET',

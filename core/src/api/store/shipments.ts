@@ -7,7 +7,7 @@ import { WAYS_TO_PAY } from '../../rules/store.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
 import { owed } from '../selling/owed.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { datedTableQuery, tablePageOf } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 import { STORE_WORK } from './store.ts';
@@ -72,9 +72,10 @@ export const shipmentApi = endpoints({
     ...STORE_WORK,
     method: 'GET',
     path: '/shipments',
-    summary: 'List shipments, or with status=to_pack the store orders that wait for one',
-    input: pageQuery.extend({ status: z.enum(SHIPMENT_STAGES).optional() }),
-    output: pageOf(parcel),
+    summary:
+      'List shipments, or with status=to_pack the store orders that wait for one, or with status=any both',
+    input: datedTableQuery('amount').safeExtend({ status: z.enum([...SHIPMENT_STAGES, 'any']).optional() }),
+    output: tablePageOf(parcel),
   },
   getShipment: {
     ...STORE_WORK,

@@ -27,7 +27,7 @@ export interface TableSort {
 
 type Shape = Pick<TableColumn<never>, 'kind' | 'width'>;
 
-const WIDTHS = { text: 150, number: 96, money: 140, day: 104 };
+const WIDTHS = { text: 150, number: 96, money: 150, day: 104 };
 
 export const widthOf = ({ kind, width }: Shape): number => width ?? WIDTHS[kind];
 

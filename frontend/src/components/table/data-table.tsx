@@ -10,6 +10,7 @@ import { Empty, type EmptyProps, NotLoaded, SavedCopyNotice } from '../read-stat
 import type { Choice } from '../use-choice';
 import { type CellValue, type TableColumn, type TableSort, widthOf } from './columns';
 import { HeadingRow, RecordRow, TotalsRow, useRowHeight } from './table-rows';
+import { useRowFocus } from './use-row-focus';
 
 export interface DataTableProps<Item> {
   /** Read out as the table's name. */
@@ -32,7 +33,6 @@ export interface DataTableProps<Item> {
 }
 
 const ROWS_AT_FIRST = 30;
-const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
 export function DataTable<Item>({
   label,
@@ -58,17 +58,7 @@ export function DataTable<Item>({
   const asked = JSON.stringify([list.asked, sort]);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
 
-  const openers = useRef<(View | null)[]>([]);
-  const focusedAt = useRef(-1);
-  function stepByArrow(event: { nativeEvent: { key: string }; preventDefault: () => void }): void {
-    const step = ARROW_STEPS[event.nativeEvent.key];
-    const next = step && openers.current[focusedAt.current + step];
-    if (!next) return;
-    event.preventDefault();
-    next.focus();
-  }
-  // Only a browser sends keys to a view.
-  const keys = { onKeyDown: stepByArrow };
+  const { focusOf, keys } = useRowFocus(rows.findIndex((item) => keyOf(item) === openKey));
 
   const tickAll = choice && {
     checked: choice.ids.length > 0 && (choice.ids.length >= rows.length || ('mixed' as const)),
@@ -117,8 +107,7 @@ export function DataTable<Item>({
                     selected={keyOf(item) === openKey}
                     tick={choice?.checkbox(keyOf(item))}
                     onOpen={onOpen && (() => onOpen(item))}
-                    openerRef={(opener) => void (openers.current[index] = opener)}
-                    onFocus={() => (focusedAt.current = index)}
+                    focusOf={focusOf}
                   />
                 )}
               />

@@ -1,5 +1,5 @@
 // The three kinds of row in a table: its headings, a record, and its totals.
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useFormat } from '@/src/i18n/use-format';
@@ -19,6 +19,7 @@ import {
   type TableColumn,
   type TableSort,
 } from './columns';
+import { type Control, type Focus, onKey } from './use-row-focus';
 
 /** Rows are dense at a computer, and thumb-sized on a phone or tablet. */
 export function useRowHeight(): number {
@@ -31,9 +32,18 @@ interface Tick {
   onPress: () => void;
 }
 
-function TickBox({ label, checked, onPress }: Tick & { label: string }): ReactElement {
+function TickBox({
+  label,
+  checked,
+  onPress,
+  ...focus
+}: Tick & Partial<Focus> & { label: string }): ReactElement {
+  // React Native Web presses only buttons with Space.
+  const keys = onKey(' ', onPress);
   return (
     <Pressable
+      {...focus}
+      {...keys}
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
@@ -122,9 +132,7 @@ interface RecordRowProps<Item> {
   selected: boolean;
   tick?: Tick;
   onOpen?: () => void;
-  /** The button in the first cell, by which a keyboard or a screen reader opens the row. */
-  openerRef: Ref<View>;
-  onFocus: () => void;
+  focusOf: (control: Control, index: number) => Focus;
 }
 
 export function RecordRow<Item>({
@@ -134,8 +142,7 @@ export function RecordRow<Item>({
   selected,
   tick,
   onOpen,
-  openerRef,
-  onFocus,
+  focusOf,
 }: RecordRowProps<Item>): ReactElement {
   'use memo';
   const { t } = useTranslation('tables');
@@ -150,7 +157,7 @@ export function RecordRow<Item>({
     <>
       {tick && (
         <View role="cell">
-          <TickBox label={t('tick', { name })} {...tick} />
+          <TickBox label={t('tick', { name })} {...tick} {...focusOf('tick', index)} />
         </View>
       )}
       {columns.map((column, at) => {
@@ -168,7 +175,7 @@ export function RecordRow<Item>({
         return at === 0 && onOpen ? (
           <View key={column.key} role="cell" style={roomFor(column, scale)}>
             <Pressable
-              ref={openerRef}
+              {...focusOf('opener', index)}
               role="button"
               aria-label={name}
               onPress={onOpen}
@@ -185,7 +192,7 @@ export function RecordRow<Item>({
       })}
     </>
   );
-  const row = { role: 'row', 'aria-rowindex': index + 2, onFocus } as const;
+  const row = { role: 'row', 'aria-rowindex': index + 2 } as const;
   const look = (backgroundColor: string | undefined): ViewStyle[] => [
     styles.row,
     sharedStyle({ height, backgroundColor, boxShadow: `inset 0 -1px 0 ${hairline}` }),

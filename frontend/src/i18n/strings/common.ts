@@ -1,6 +1,7 @@
 // Words that the component kit and many features share.
 import type { Wording } from '@pedhi/core/rules/language';
 import { type Unit, UNIT_FACTS, UNITS, unitTitle } from '@pedhi/core/rules/units';
+import { METHOD_WORDS } from '@pedhi/core/rules/state-names';
 
 const unitWords = Object.fromEntries(
   UNITS.flatMap((unit) => {
@@ -138,10 +139,5 @@ export const common = {
   'app.gst_invoicing': { en: 'GST Invoicing', hi: 'GST इनवॉइसिंग' },
   ...unitWords,
   otherUnit: { en: 'Other…', hi: 'दूसरी…' },
-  'method.cash': { en: 'Cash', hi: 'नकद' },
-  'method.upi': { en: 'UPI', hi: 'UPI' },
-  'method.card_link': { en: 'Card link', hi: 'कार्ड लिंक' },
-  'method.cheque': { en: 'Cheque', hi: 'चेक' },
-  'method.split': { en: 'Split', hi: 'बाँटकर' },
-  'method.bank': { en: 'Bank', hi: 'बैंक' },
+  ...METHOD_WORDS,
 } satisfies Record<string, Wording>;

@@ -1,5 +1,6 @@
 // The words of deliveries.
 import type { Wording } from '@pedhi/core/rules/language';
+import { DELIVERY_WORDS } from '@pedhi/core/rules/state-names';
 
 export const deliveries = {
   title: { en: 'Deliveries', hi: 'डिलीवरी' },
@@ -22,12 +23,7 @@ export const deliveries = {
   },
   noneForYou: { en: 'No deliveries for you on this day', hi: 'इस दिन आपकी कोई डिलीवरी नहीं है' },
   noneForYouHint: { en: 'They show here once a manager gives them to you.', hi: 'मैनेजर के देने पर वे यहाँ दिखेंगी।' },
-  'stage.scheduled': { en: 'Scheduled', hi: 'तय' },
-  'stage.on_the_way': { en: 'On the way', hi: 'रास्ते में' },
-  'stage.delivered': { en: 'Delivered', hi: 'डिलीवर हुआ' },
-  'stage.approved': { en: 'Approved', hi: 'मंज़ूर' },
-  'stage.failed': { en: 'Failed', hi: 'नहीं हो सकी' },
-  'stage.withdrawn': { en: 'Order cancelled', hi: 'ऑर्डर रद्द' },
+  ...DELIVERY_WORDS,
   overdue: { en: 'Overdue', hi: 'देर हो गई' },
   due: { en: 'due', hi: 'लेना है' },
   onCredit: { en: 'On credit', hi: 'उधार' },

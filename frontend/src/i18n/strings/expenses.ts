@@ -1,4 +1,5 @@
 // The words of expenses.
+import { EXPENSE_CATEGORY_NAMES } from '@pedhi/core/rules/expenses';
 import type { Wording } from '@pedhi/core/rules/language';
 
 export const expenses = {
@@ -12,21 +13,7 @@ export const expenses = {
     hi: 'तनख्वाह, किराया, ईंधन जैसे खर्च लिखें, ताकि मुनाफ़ा और नकद सही रहें।',
   },
   category: { en: 'Spent on', hi: 'किस पर खर्च' },
-  'category.wages': { en: 'Salaries and wages', hi: 'तनख्वाह और मज़दूरी' },
-  'category.rent': { en: 'Rent', hi: 'किराया' },
-  'category.fuel': { en: 'Fuel', hi: 'ईंधन' },
-  'category.vehicle': { en: 'Vehicle upkeep', hi: 'गाड़ी का रखरखाव' },
-  'category.freight': { en: 'Freight and courier', hi: 'भाड़ा और कूरियर' },
-  'category.electricity': { en: 'Electricity and water', hi: 'बिजली और पानी' },
-  'category.phone': { en: 'Phone and internet', hi: 'फ़ोन और इंटरनेट' },
-  'category.packing': { en: 'Packing', hi: 'पैकिंग' },
-  'category.repairs': { en: 'Repairs', hi: 'मरम्मत' },
-  'category.office': { en: 'Office and stationery', hi: 'दफ़्तर और स्टेशनरी' },
-  'category.food': { en: 'Tea and food', hi: 'चाय और खाना' },
-  'category.advertising': { en: 'Advertising', hi: 'विज्ञापन' },
-  'category.fees': { en: 'Fees and licences', hi: 'फ़ीस और लाइसेंस' },
-  'category.bank_charges': { en: 'Bank charges and interest', hi: 'बैंक चार्ज और ब्याज' },
-  'category.other': { en: 'Other', hi: 'अन्य' },
+  ...EXPENSE_CATEGORY_NAMES,
   amountPaid: { en: 'Amount paid', hi: 'चुकाई गई रकम' },
   paidBy: { en: 'Paid by', hi: 'भुगतान का तरीका' },
   paidTo: { en: 'Paid to', hi: 'किसे दिया' },

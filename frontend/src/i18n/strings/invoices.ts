@@ -1,5 +1,6 @@
 // The words of invoices.
 import type { Wording } from '@pedhi/core/rules/language';
+import { INVOICE_WORDS } from '@pedhi/core/rules/state-names';
 
 export const invoices = {
   title: { en: 'Invoices', hi: 'इनवॉइस' },
@@ -13,14 +14,7 @@ export const invoices = {
     en: 'Invoice a confirmed order, or tap New for a blank invoice.',
     hi: 'किसी पक्के ऑर्डर का इनवॉइस बनाएँ, या बिना ऑर्डर के इनवॉइस के लिए “नया” दबाएँ।',
   },
-  'status.issued': { en: 'Issued', hi: 'जारी' },
-  'status.partly_paid': { en: 'Partly paid', hi: 'कुछ भुगतान हुआ' },
-  'status.paid': { en: 'Paid', hi: 'भुगतान हुआ' },
-  'status.cancelled': { en: 'Cancelled', hi: 'रद्द' },
-  'status.unpaid': { en: 'Unpaid', hi: 'बकाया' },
-  'status.overdue': { en: 'Overdue', hi: 'तारीख निकली' },
-  'status.cancel_or_credit': { en: 'Cancel or credit', hi: 'रद्द या क्रेडिट करें' },
-  creditedInFull: { en: 'Credited in full', hi: 'पूरा क्रेडिट हुआ' },
+  ...INVOICE_WORDS,
   daysLate_one: { en: '{{count}} day overdue', hi: '{{count}} दिन की देरी' },
   daysLate_other: { en: '{{count}} days overdue', hi: '{{count}} दिन की देरी' },
   amountDue: { en: '{{amount}} due', hi: '{{amount}} बाकी' },

@@ -1,5 +1,6 @@
 // The words of orders.
 import type { Wording } from '@pedhi/core/rules/language';
+import { ORDER_WORDS } from '@pedhi/core/rules/state-names';
 
 export const orders = {
   title: { en: 'Orders', hi: 'ऑर्डर' },
@@ -12,32 +13,14 @@ export const orders = {
   state: { en: 'Order state', hi: 'ऑर्डर की स्थिति' },
   oneCustomer: { en: 'Customer…', hi: 'ग्राहक…' },
   notInvoiced: { en: 'Not invoiced', hi: 'इनवॉइस नहीं बना' },
-  'status.open': { en: 'Open', hi: 'चालू' },
-  'status.draft': { en: 'Draft', hi: 'ड्राफ़्ट' },
-  'status.confirmed': { en: 'Confirmed', hi: 'पक्का' },
-  'status.scheduled': { en: 'Scheduled', hi: 'डिलीवरी तय' },
-  'status.out_for_delivery': { en: 'Out for delivery', hi: 'रास्ते में' },
-  'status.delivered': { en: 'Delivered', hi: 'डिलीवर हुआ' },
-  'status.cancelled': { en: 'Cancelled', hi: 'रद्द' },
-  'status.returned': { en: 'Returned', hi: 'वापस आया' },
-  'source.field': { en: 'Field', hi: 'फ़ील्ड' },
-  'source.store': { en: 'Store', hi: 'स्टोर' },
-  'source.manual': { en: 'Manual', hi: 'ऑफ़िस' },
-  'source.link': { en: "Customer's link", hi: 'ग्राहक का लिंक' },
+  ...ORDER_WORDS,
   'origin.link': { en: 'Ordered by the customer, on their link', hi: 'ग्राहक ने अपने लिंक से ऑर्डर किया' },
   'origin.field': { en: 'Field order', hi: 'फ़ील्ड का ऑर्डर' },
   'origin.store': { en: 'Online store order', hi: 'ऑनलाइन स्टोर का ऑर्डर' },
   'origin.manual': { en: 'Manual order', hi: 'ऑफ़िस का ऑर्डर' },
   forDay: { en: 'For {{day}}', hi: '{{day}} के लिए' },
   standingFor: { en: 'Standing order for {{day}}', hi: 'रोज़ का ऑर्डर, {{day}} के लिए' },
-  'billing.issued': { en: 'Invoiced', hi: 'इनवॉइस बना' },
-  'billing.partly_paid': { en: 'Partly paid', hi: 'कुछ भुगतान हुआ' },
-  'billing.paid': { en: 'Paid', hi: 'भुगतान हुआ' },
 
-  'notice.short_stock': { en: 'Not enough stock', hi: 'स्टॉक कम है' },
-  'notice.price_changed': { en: 'Price changed', hi: 'दाम बदल गया' },
-  'notice.scheme_changed': { en: 'Scheme changed', hi: 'स्कीम बदल गई' },
-  'notice.credit_limit': { en: 'Over the credit limit', hi: 'उधार की सीमा से ऊपर' },
   'remedy.short_stock': {
     en: 'That was the stock when the order arrived. Receive goods or edit the order, then confirm it.',
     hi: 'ऑर्डर आते समय इतना स्टॉक था। माल चढ़ाएँ या ऑर्डर बदलें, फिर पक्का करें।',

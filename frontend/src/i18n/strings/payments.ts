@@ -1,5 +1,6 @@
 // The words of payments.
 import type { Wording } from '@pedhi/core/rules/language';
+import { PAYMENT_WORDS } from '@pedhi/core/rules/state-names';
 
 export const payments = {
   title: { en: 'Payments', hi: 'भुगतान' },
@@ -15,16 +16,13 @@ export const payments = {
   },
   showMore: { en: 'Show more', hi: 'और दिखाएँ' },
   status: { en: 'Status', hi: 'स्थिति' },
-  'status.pending': { en: 'Pending', hi: 'पेंडिंग' },
-  'status.captured': { en: 'Captured', hi: 'मिल गया' },
-  'status.failed': { en: 'Failed', hi: 'नहीं मिला' },
+  ...PAYMENT_WORDS,
   'badge.advance': { en: '{{amount}} advance', hi: '{{amount}} एडवांस' },
   'badge.held': { en: 'Held for order', hi: 'ऑर्डर के लिए रखा' },
   'badge.refundDue': { en: '{{amount}} to refund', hi: '{{amount}} लौटाना है' },
   method: { en: 'Method', hi: 'तरीका' },
   reference: { en: 'Reference', hi: 'रेफ़रेंस' },
   referenceHint: { en: 'The UTR or transaction number.', hi: 'UTR या ट्रांज़ैक्शन नंबर।' },
-  collectedBy: { en: 'Collected by', hi: 'लेने वाले' },
   forOrder: { en: 'The order it is for', hi: 'इस ऑर्डर के लिए' },
   forInvoice: { en: 'The invoice it is for', hi: 'इस इनवॉइस के लिए' },
   uses: { en: 'Where it went', hi: 'पैसा कहाँ लगा' },
@@ -68,39 +66,31 @@ export const payments = {
     en: 'Cheque of {{amount}} recorded as pending',
     hi: '{{amount}} का चेक पेंडिंग में दर्ज हो गया',
   },
-  unknownPayer: { en: 'Customer not known', hi: 'अनजान ग्राहक' },
   sentBy: { en: 'Sent by', hi: 'भेजने वाले' },
   settledAt: { en: 'Settled', hi: 'मिलने की पुष्टि' },
   gatewayRef: { en: 'Gateway reference', hi: 'गेटवे रेफ़रेंस' },
   refunded: { en: 'Refunded', hi: 'लौटाया गया' },
-  'status.refund_due': { en: 'To refund', hi: 'लौटाना है' },
   'badge.handedIn': { en: 'Handed in', hi: 'फ़ील्ड से जमा' },
-  'failure.reversed': { en: 'Reversed', hi: 'पलटा गया' },
   'failure.reversed.hint': {
     en: 'This payment was undone, and what it had paid is due again.',
     hi: 'यह भुगतान पलट दिया गया है, और इससे जो चुका था वह फिर बकाया है।',
   },
-  'failure.not_received': { en: 'Not received', hi: 'नहीं मिला' },
   'failure.not_received.hint': {
     en: 'The money did not arrive, so the balance has not changed.',
     hi: 'पैसा नहीं आया, इसलिए बकाया नहीं बदला।',
   },
-  'failure.cancelled': { en: 'Cancelled', hi: 'रद्द' },
   'failure.cancelled.hint': {
     en: 'The link was cancelled before it was paid: by hand, by a newer link, or because less was due.',
     hi: 'भुगतान से पहले लिंक रद्द हो गया: हाथ से, नया लिंक भेजने से, या बकाया कम होने से।',
   },
-  'failure.expired': { en: 'Expired', hi: 'समय खत्म' },
   'failure.expired.hint': {
     en: 'The link ran out before it was paid.',
     hi: 'भुगतान से पहले लिंक का समय खत्म हो गया।',
   },
-  'failure.declined': { en: 'Declined', hi: 'कार्ड नहीं चला' },
   'failure.declined.hint': {
     en: "The customer's card was declined.",
     hi: 'ग्राहक के कार्ड से भुगतान नहीं हो सका।',
   },
-  'failure.gateway_refused': { en: 'Not sent', hi: 'नहीं भेजा गया' },
   'failure.gateway_refused.hint': {
     en: 'The gateway would not make the link. The Owner should check the merchant key under Card payments.',
     hi: 'गेटवे ने लिंक नहीं बनाया। मालिक "कार्ड से भुगतान" में मर्चेंट कुंजी जाँच लें।',

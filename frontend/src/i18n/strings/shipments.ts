@@ -1,14 +1,12 @@
 // The words of the Shipments screens.
 import type { Wording } from '@pedhi/core/rules/language';
+import { SHIPMENT_WORDS } from '@pedhi/core/rules/state-names';
 
 export const shipments = {
   one: { en: 'Shipment', hi: 'शिपमेंट' },
   search: { en: 'Search by name, order or tracking', hi: 'नाम, ऑर्डर या ट्रैकिंग से खोजें' },
   stage: { en: 'Stage', hi: 'चरण' },
-  'stage.to_pack': { en: 'To pack', hi: 'पैक करना है' },
-  'stage.packed': { en: 'Packed', hi: 'पैक हुआ' },
-  'stage.shipped': { en: 'Shipped', hi: 'भेजा गया' },
-  'stage.delivered': { en: 'Delivered', hi: 'डिलीवर हुआ' },
+  ...SHIPMENT_WORDS,
   'none.to_pack': { en: 'Nothing to pack', hi: 'पैक करने को कुछ नहीं' },
   'none.packed': { en: 'No parcel is waiting for a carrier', hi: 'कोई पार्सल कूरियर के इंतज़ार में नहीं' },
   'none.shipped': { en: 'No parcel is on its way', hi: 'कोई पार्सल रास्ते में नहीं' },

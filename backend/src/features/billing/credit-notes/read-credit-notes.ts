@@ -8,6 +8,7 @@ import { found } from '../../../db/prepared.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import type { Scope } from '../../../db/scope.ts';
+import { byAmount, byCustomer, byDate } from '../../../db/table-list.ts';
 
 const columns = getTableColumns(creditNotes);
 
@@ -20,6 +21,17 @@ export const pageOfCreditNotes = pagedList()({
   search: (pattern) =>
     or(customerMatches(creditNotes.customerId, pattern), sql`${creditNotes.number} like upper(${pattern})`),
   sort: newestFirst(creditNotes.seq),
+  table: {
+    id: creditNotes.id,
+    dated: creditNotes.issuedOn,
+    sorts: {
+      number: newestFirst(creditNotes.seq),
+      date: byDate(creditNotes.issuedOn, creditNotes.seq),
+      customer: byCustomer(creditNotes.customerId, creditNotes.seq),
+      amount: byAmount(creditNotes.total, creditNotes.seq),
+    },
+    sums: { tax: creditNotes.taxTotal, amount: creditNotes.total },
+  },
 });
 
 export async function getCreditNote({ db }: Scope, id: string): Promise<CreditNote> {

@@ -10,6 +10,7 @@ import { invoices } from '../../../db/schema/invoices.ts';
 import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { invoiceIsUnpaid } from './settlement.ts';
+import { byAmount, byCustomer, byDate } from '../../../db/table-list.ts';
 
 /** The invoice still stands although its order was cancelled. */
 export const needsCancelOrCredit: SQL = sql`(invoices.credited < invoices.total and invoices.id = any(array(
@@ -54,6 +55,18 @@ const pageOfInvoices = pagedList<Filters>()({
     text: sql`lower(${invoices.number} collate "C")`,
   }),
   sort: newestFirst(invoices.seq),
+  table: {
+    id: invoices.id,
+    dated: invoices.issuedOn,
+    sorts: {
+      number: newestFirst(invoices.seq),
+      date: byDate(invoices.issuedOn, invoices.seq),
+      customer: byCustomer(invoices.customerId, invoices.seq),
+      amount: byAmount(invoices.total, invoices.seq),
+    },
+    sums: { amount: invoices.total, due: sql`invoices.total - invoices.paid - invoices.credited` },
+    voided: sql`invoices.status = 'cancelled'`,
+  },
 });
 
 function filterBy(status: InvoiceFilter | undefined, today: Day): Filters {

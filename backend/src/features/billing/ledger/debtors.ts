@@ -4,16 +4,20 @@ import type { Page, PageQuery } from '@pedhi/core/api/paging';
 import { id } from '@pedhi/core/api/fields';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import { and, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Db } from '../../../db/connection.ts';
 import { pagedList, type Sort } from '../../../db/paging.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { hasEveryWord } from '../../../db/word-search.ts';
-import { deliveredUnbilledValue, hasUnbilledGoods } from '../../catalogue/balances/unbilled.ts';
+import {
+  deliveredUnbilledValue,
+  hasUnbilledGoods,
+  unbilledOfMany,
+} from '../../catalogue/balances/unbilled.ts';
 import { theirDatedBills } from '../payments/bills.ts';
 import { outletsIn } from './by-route.ts';
 import { firstDueOn } from './overdue.ts';
+import { byAmount, bySearchText } from '../../../db/table-list.ts';
 
 interface Filters {
   unsettled?: true;
@@ -51,7 +55,15 @@ function byBalance(
           sql`${balance} > 0 and exists (select from ${theirDatedBills} bills where due_on < ${dueBefore})`,
       ),
     search: hasEveryWord(customers.searchText),
-    sort: { direction, keys: [balance, customers.id], cursor: z.tuple([z.int(), id]) },
+    sort: { ...byAmount(balance, customers.id), direction },
+    table: {
+      id: customers.id,
+      sorts: {
+        name: bySearchText(customers.searchText, customers.id),
+        balance: byAmount(balance, customers.id),
+      },
+      sums: { balance, unbilled: unbilledOfMany },
+    },
   });
 }
 

@@ -16,6 +16,7 @@ import { allocations, bounceCharges, payments } from '../../../db/schema/payment
 import type { Scope } from '../../../db/scope.ts';
 import { memberName } from '../../team/members/members.ts';
 import { openingBills } from '../../../db/schema/opening-bills.ts';
+import { byAmount, byDate } from '../../../db/table-list.ts';
 
 interface Filters {
   collectedBy?: string;
@@ -61,6 +62,13 @@ const pageOfPayments = pagedList<Filters>()({
     text: sql`lower(${payments.reference})`,
   }),
   sort: newestFirst(payments.seq),
+  table: {
+    id: payments.id,
+    dated: payments.at,
+    sorts: { date: byDate(payments.at, payments.seq), amount: byAmount(payments.amount, payments.seq) },
+    sums: { amount: payments.amount },
+    voided: sql`payments.status = 'failed'`,
+  },
 });
 
 export function listPayments(

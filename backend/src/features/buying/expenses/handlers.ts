@@ -1,28 +1,40 @@
 // The endpoints of expenses.
 import type { StatementPeriod } from '@pedhi/core/api/billing/ledger';
 import { expenseApi } from '@pedhi/core/api/buying/expenses';
-import { day } from '@pedhi/core/api/fields';
 import type { ExpenseCategory } from '@pedhi/core/rules/expenses';
-import { and, desc, eq, getTableColumns, gte, isNull, lte, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { pagedList } from '../../../db/paging.ts';
-import { found, type Slots } from '../../../db/prepared.ts';
+import { found } from '../../../db/prepared.ts';
 import { expenses } from '../../../db/schema/expenses.ts';
 import { implement } from '../../../http/route.ts';
 import { cancelExpense, correctExpense, createExpense } from './expenses.ts';
+import { byAmount, byDate, byText } from '../../../db/table-list.ts';
 
-const paidWithin = ({ from, to }: StatementPeriod | Slots<StatementPeriod>): SQL | undefined =>
+const paidWithin = ({ from, to }: StatementPeriod): SQL | undefined =>
   and(from ? gte(expenses.date, from) : undefined, to ? lte(expenses.date, to) : undefined);
 
-const pageOfExpenses = pagedList<StatementPeriod & { category?: ExpenseCategory }>()({
+const byDay = byDate(expenses.date, expenses.seq);
+
+const pageOfExpenses = pagedList<{ category?: ExpenseCategory }>()({
   select: (db, sortColumns) =>
     db
       .select({ ...getTableColumns(expenses), ...sortColumns })
       .from(expenses)
       .$dynamic(),
-  where: (filters) => and(paidWithin(filters), filters.category && eq(expenses.category, filters.category)),
+  where: ({ category }) => category && eq(expenses.category, category),
   search: sql`lower(concat_ws(' ', category, paid_to, note, bill_number, supplier_gstin))`,
-  sort: { direction: 'desc', keys: [expenses.date, expenses.seq], cursor: z.tuple([day, z.int()]) },
+  sort: { ...byDay, direction: 'desc' },
+  table: {
+    id: expenses.id,
+    dated: expenses.date,
+    sorts: {
+      date: byDay,
+      paidTo: byText(expenses.paidTo, expenses.seq),
+      amount: byAmount(expenses.amount, expenses.seq),
+    },
+    sums: { amount: expenses.amount },
+    voided: isNotNull(expenses.cancelledAt),
+  },
 });
 
 export const expenseHandlers = implement(expenseApi, {

@@ -16,6 +16,7 @@ import { suppliers } from '../../../db/schema/suppliers.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { bySupplierOr, supplierName } from '../suppliers/document-lists.ts';
 import { isFiled } from '../suppliers/suppliers.ts';
+import { byAmount, byDate, byText } from '../../../db/table-list.ts';
 
 export type BillRow = typeof purchaseBills.$inferSelect;
 export type Bill = BillRow &
@@ -48,6 +49,19 @@ export const pageOfBills = pagedList<{
     ),
   search: bySupplierOr(purchaseBills.number),
   sort: newestFirst(purchaseBills.seq),
+  table: {
+    id: purchaseBills.id,
+    dated: purchaseBills.date,
+    sorts: {
+      date: byDate(purchaseBills.date, purchaseBills.seq),
+      supplier: byText(suppliers.name, purchaseBills.seq),
+      dueOn: byDate(purchaseBills.dueOn, purchaseBills.seq),
+      amount: byAmount(purchaseBills.total, purchaseBills.seq),
+      due: byAmount(purchaseBills.due, purchaseBills.seq),
+    },
+    sums: { amount: purchaseBills.total, due: purchaseBills.due },
+    voided: isNotNull(purchaseBills.cancelledAt),
+  },
 });
 
 export async function readBill(scope: Scope, id: string): Promise<Bill> {

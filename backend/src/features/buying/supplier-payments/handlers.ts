@@ -5,7 +5,7 @@ import {
   supplierPaymentApi,
 } from '@pedhi/core/api/buying/supplier-payments';
 import { matchUp } from '@pedhi/core/rules/allocation';
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
 import { purchaseBills, supplierPaymentBills } from '../../../db/schema/purchase-bills.ts';
@@ -22,6 +22,7 @@ import {
   requireLive,
   requireNotFuture,
 } from '../suppliers/suppliers.ts';
+import { byAmount, byDate, byText } from '../../../db/table-list.ts';
 
 const columns = { ...getTableColumns(supplierPayments), supplierName };
 const itsSupplier = eq(suppliers.id, supplierPayments.supplierId);
@@ -36,6 +37,17 @@ const pageOfPayments = pagedList<{ supplierId?: string }>()({
   where: ({ supplierId }) => supplierId && eq(supplierPayments.supplierId, supplierId),
   search: bySupplierOr(supplierPayments.reference),
   sort: newestFirst(supplierPayments.seq),
+  table: {
+    id: supplierPayments.id,
+    dated: supplierPayments.date,
+    sorts: {
+      date: byDate(supplierPayments.date, supplierPayments.seq),
+      supplier: byText(suppliers.name, supplierPayments.seq),
+      amount: byAmount(supplierPayments.amount, supplierPayments.seq),
+    },
+    sums: { amount: supplierPayments.amount },
+    voided: isNotNull(supplierPayments.cancelledAt),
+  },
 });
 
 async function readPayment({ db }: Scope, id: string): Promise<SupplierPayment> {

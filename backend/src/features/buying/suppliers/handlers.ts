@@ -17,6 +17,7 @@ import { duesOf, settleOpening } from './dues.ts';
 import { emptiesOf, recordEmpties } from './empties.ts';
 import { supplierStatement } from './statement.ts';
 import { lockSupplier, requireSupplier, type SupplierRow } from './suppliers.ts';
+import { byAmount, bySearchText } from '../../../db/table-list.ts';
 
 type Money = 'balance' | 'openingDues';
 
@@ -40,6 +41,14 @@ const pageOfSuppliers = pagedList<{ archived: boolean; owedOver?: number }>()({
     and(eq(suppliers.archived, archived), owedOver && gt(suppliers.balance, owedOver)),
   search: hasEveryWord(suppliers.searchText),
   sort: alphabetical(suppliers.searchText, suppliers.id),
+  table: {
+    id: suppliers.id,
+    sorts: {
+      name: bySearchText(suppliers.searchText, suppliers.id),
+      balance: byAmount(suppliers.balance, suppliers.id),
+    },
+    sums: { balance: suppliers.balance },
+  },
 });
 
 /** A supplier entered twice would let one bill be entered twice. A company's divisions may share a GSTIN, under their own names. */
@@ -53,9 +62,10 @@ async function requireNoTwin({ db }: MemberScope, { id, name, gstin }: SupplierR
 
 export const supplierHandlers = implement(supplierApi, {
   async listSuppliers(scope, { owed, ...query }) {
-    if (owed && !seesMoney(scope)) throw refuse.role_forbids();
+    if ((owed || query.sort?.endsWith('balance')) && !seesMoney(scope)) throw refuse.role_forbids();
     const page = await pageOfSuppliers(scope.db, { ...query, owedOver: owed ? 0 : undefined });
-    return { ...page, items: page.items.map((row) => shownTo(scope, row)) };
+    const totals = page.totals && !seesMoney(scope) ? { ...page.totals, sums: {} } : page.totals;
+    return { ...page, totals, items: page.items.map((row) => shownTo(scope, row)) };
   },
 
   async createSupplier(scope, fields) {

@@ -26,6 +26,10 @@ export const unbilledValue: SQL<number> = valueOf(awaitsInvoice);
 export const hasUnbilledGoods: SQL = sql`customers.id = any(array(
   select distinct customer_id from ${orders} where ${deliveredUnbilled}))`;
 
+/** `deliveredUnbilledValue` for adding up over thousands of customers, of whom it looks up only the few. */
+export const unbilledOfMany: SQL = sql`case when (customers.id in (select customer_id from ${orders} where ${deliveredUnbilled}))
+  then ${deliveredUnbilledValue} else 0 end`;
+
 /** A condition on `customers`: they owe something now, or will once their delivered goods are billed. */
 export const owesWithUnbilled: SQL = sql`(customers.balance > 0
   or (${hasUnbilledGoods} and customers.balance + ${deliveredUnbilledValue} > 0))`;

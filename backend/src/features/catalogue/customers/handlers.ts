@@ -20,9 +20,15 @@ import { setUpNewCustomer, withOpeningDues } from '../../../flows/set-up-custome
 import { implement } from '../../../http/route.ts';
 import { audit } from '../../team/audit/audit.ts';
 import { type CustomerRow, lockCustomer } from '../balances/balances.ts';
-import { deliveredUnbilledValue, owesWithUnbilled, withUnbilled } from '../balances/unbilled.ts';
+import {
+  deliveredUnbilledValue,
+  owesWithUnbilled,
+  unbilledOfMany,
+  withUnbilled,
+} from '../balances/unbilled.ts';
 import { creditLimitChange, type Reach, reachOf, requireCustomer, withinReach } from './customers.ts';
 import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
+import { byAmount, bySearchText, byText } from '../../../db/table-list.ts';
 
 const { searchText, changedIn, ...listColumns } = getTableColumns(customers);
 
@@ -41,6 +47,15 @@ const pageOfCustomers = pagedList<Reach & { guest: boolean; archived: boolean; o
     ),
   search: hasEveryWord(customers.searchText),
   sort: alphabetical(customers.searchText, customers.id),
+  table: {
+    id: customers.id,
+    sorts: {
+      name: bySearchText(customers.searchText, customers.id),
+      town: byText(customers.town, customers.id),
+      balance: byAmount(customers.balance, customers.id),
+    },
+    sums: { balance: customers.balance, unbilled: unbilledOfMany },
+  },
 });
 
 async function auditPriceList(scope: Scope, customer: CustomerRow, earlierId: string | null): Promise<void> {

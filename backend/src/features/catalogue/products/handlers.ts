@@ -23,6 +23,7 @@ import {
   withFixedUnit,
 } from './products.ts';
 import { carryTaxToOrders } from '../../../flows/retax-orders.ts';
+import { byAmount, byQuantity, bySearchText, byText } from '../../../db/table-list.ts';
 
 const pageOfProducts = pagedList<{
   archived: boolean;
@@ -45,6 +46,16 @@ const pageOfProducts = pagedList<{
     ),
   search: productSearch,
   sort: alphabetical(products.searchText, products.id),
+  table: {
+    id: products.id,
+    sorts: {
+      name: bySearchText(products.searchText, products.id),
+      sku: byText(products.sku, products.id),
+      company: byText(products.company, products.id),
+      price: byAmount(products.price, products.id),
+      stock: byQuantity(products.stock, products.id),
+    },
+  },
   hot: true,
 });
 

@@ -8,8 +8,7 @@ import { type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import type { DeliveryStatus } from '@pedhi/core/rules/delivery-states';
 import type { Owed } from '@pedhi/core/rules/owed';
 import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { pagedList, type Sort } from '../../../db/paging.ts';
+import { pagedList } from '../../../db/paging.ts';
 import { type Slots } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
@@ -22,6 +21,7 @@ import { memberName } from '../../team/members/members.ts';
 import { owedOnOrderOf, withOwed } from '../../selling/orders/owed.ts';
 import { searchByOrder } from '../../selling/orders/search.ts';
 import { driverIdOf } from './stops.ts';
+import { byCustomer, byDate } from '../../../db/table-list.ts';
 
 interface Filters {
   driverId?: string;
@@ -97,6 +97,13 @@ function matching(filter: Filters | Slots<Filters>): SQL | undefined {
   );
 }
 
+const byDay = byDate(deliveries.scheduledFor, deliveries.seq);
+
+/** As `asDelivery` gives it. Few orders have a failed payment, so only theirs are looked up. */
+const stillCollected = sql`deliveries.collected - case
+  when deliveries.order_id in (select order_id from ${payments} where payments.status = 'failed')
+  then ${summary.reversed} else 0 end`;
+
 const schedule = {
   select: (db: MemberScope['db'], sortColumns: { sort0: SQL; sort1: SQL }) =>
     db
@@ -105,10 +112,12 @@ const schedule = {
       .$dynamic(),
   where: matching,
   search: searchByOrder(deliveries),
-};
-const byDay: Omit<Sort, 'direction'> = {
-  keys: [deliveries.scheduledFor, deliveries.seq],
-  cursor: z.tuple([day, z.int()]),
+  table: {
+    id: deliveries.id,
+    dated: deliveries.scheduledFor,
+    sorts: { date: byDay, customer: byCustomer(deliveries.customerId, deliveries.seq) },
+    sums: { collected: stillCollected },
+  },
 };
 const earliestFirst = pagedList<Filters>()({ ...schedule, sort: { ...byDay, direction: 'asc' } });
 const latestFirst = pagedList<Filters>()({ ...schedule, sort: { ...byDay, direction: 'desc' } });

@@ -47,6 +47,7 @@ const placeOnVan = sql`(select row(scheduled_for, assigned_to, deliveries.seq) f
 export async function invoiceRun(
   scope: MemberScope,
   {
+    ids: ticked,
     orderIds,
     issuedOn,
     assignedTo,
@@ -54,6 +55,8 @@ export async function invoiceRun(
   }: CheckedInputOf<typeof printRunApi.printInvoices>,
 ): Promise<Download> {
   if (orderIds) await requireOrders(scope, orderIds);
+  if (ticked && (await scope.db.$count(invoices, inArray(invoices.id, ticked))) < ticked.length)
+    throw refuse.not_found();
   const billing = (which: SQL): SQL =>
     sql`invoices.id = any(array(select invoice_id from ${orders} where ${which}))`;
   const chosen = await scope.db
@@ -62,6 +65,7 @@ export async function invoiceRun(
     .where(
       and(
         ne(invoices.status, 'cancelled'),
+        ticked && inArray(invoices.id, ticked),
         orderIds && billing(inArray(orders.id, orderIds)),
         issuedOn ? eq(invoices.issuedOn, issuedOn) : undefined,
         loadedOn

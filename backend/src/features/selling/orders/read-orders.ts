@@ -17,6 +17,7 @@ import type { Scope } from '../../../db/scope.ts';
 import { memberName } from '../../team/members/members.ts';
 import { owedOnOrder, withOwed } from './owed.ts';
 import { orderSearch } from './search.ts';
+import { byAmount, byCustomer, byDate } from '../../../db/table-list.ts';
 
 interface Filters {
   createdBy?: string;
@@ -65,6 +66,18 @@ const pageOfOrders = pagedList<Filters>()({
     ),
   search: orderSearch,
   sort: newestFirst(orders.seq),
+  table: {
+    id: orders.id,
+    dated: orders.createdAt,
+    sorts: {
+      number: newestFirst(orders.seq),
+      date: byDate(orders.createdAt, orders.seq),
+      customer: byCustomer(orders.customerId, orders.seq),
+      amount: byAmount(orders.total, orders.seq),
+    },
+    sums: { amount: orders.total },
+    voided: sql`orders.status = 'cancelled'`,
+  },
   hot: true,
 });
 

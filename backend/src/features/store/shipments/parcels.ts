@@ -19,6 +19,7 @@ import { owedOnOrder, withOwed } from '../../selling/orders/owed.ts';
 import { orderNumberIn, orderSearch, searchByOrder } from '../../selling/orders/search.ts';
 import { orderPath, publicUrl } from '../store/links.ts';
 import { storeOf } from '../store/settings.ts';
+import { byAmount, byDate } from '../../../db/table-list.ts';
 
 const RECENT_SHIPMENTS = 50;
 
@@ -43,15 +44,25 @@ const asParcels = <Row extends { owed: Owed }>(page: Page<Row>): Page<ReturnType
   items: page.items.map(withMoney),
 });
 
+const table = {
+  id: orders.id,
+  dated: orders.createdAt,
+  sorts: { date: byDate(orders.createdAt, orders.seq), amount: byAmount(orders.total, orders.seq) },
+  sums: { amount: orders.total },
+};
+
+const isToPack = sql`orders.source = 'store' and orders.status = 'confirmed'`;
+
 const pageToPack = pagedList()({
   select: (db, sortColumns) =>
     db
       .select({ ...parcelColumns, shipment: sql<null>`null`, ...sortColumns })
       .from(orders)
       .$dynamic(),
-  where: () => sql`orders.source = 'store' and orders.status = 'confirmed'`,
+  where: () => isToPack,
   search: orderSearch,
   sort: oldestFirst(orders.seq),
+  table,
 });
 
 const pageOfShipments = pagedList<{
@@ -81,6 +92,31 @@ const pageOfShipments = pagedList<{
     ),
   search: searchByOrder(shipments),
   sort: newestFirst(shipments.seq),
+  table,
+});
+
+const isLive = and(eq(shipments.orderId, orders.id), sql`shipments.withdrawn_at is null`);
+
+/** Packed or not. With `tracking`, only the parcels that it finds. */
+const pageAtAnyStage = pagedList<{ tracking?: string; number?: string }>()({
+  select: (db, sortColumns) =>
+    db
+      .select({ ...parcelColumns, shipment: shipments, ...sortColumns })
+      .from(orders)
+      .leftJoin(shipments, isLive)
+      .$dynamic(),
+  where: ({ tracking, number }) =>
+    and(
+      sql`(${isToPack} or (select true from ${shipments} where ${isLive}))`,
+      tracking &&
+        or(
+          sql`orders.id = any(array(select order_id from ${shipments} where tracking_key like ${tracking} and withdrawn_at is null))`,
+          number && eq(orders.number, number),
+        ),
+    ),
+  search: orderSearch,
+  sort: newestFirst(orders.seq),
+  table,
 });
 
 /** A LIKE pattern for the tracking numbers that `q` finds, or null. A part has five characters or more, and a digit. */
@@ -106,6 +142,10 @@ export async function listParcels(
   const { db } = scope;
   if (status === 'to_pack') return asParcels(await pageToPack(db, { ...page, q }));
   const tracking = await trackingPattern(scope, q);
+  if (status === 'any') {
+    const asked = q && tracking ? { tracking, number: orderNumberIn(q) } : { q };
+    return asParcels(await pageAtAnyStage(db, { ...page, ...asked }));
+  }
   const wanted = q && tracking ? { tracking, words: containing(q), number: orderNumberIn(q) } : { q };
   return asParcels(await pageOfShipments(db, { ...page, status, ...wanted }));
 }
