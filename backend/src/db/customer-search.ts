@@ -57,13 +57,18 @@ export function customerSearch({ hit, customerId, hasKey, read, text }: Searched
       const { rows } = await db.execute<{ common: boolean }>(sql`select
         exists (select from (select ${matches} as matches ${listed} limit ${sampled}) sample where matches offset ${take - 1})
         or not exists (select ${listed} offset ${sampled}) as common`);
-      if (found(rows).common)
-        return whole ? or(byKey, byText, customerMatches(customerId, pattern)) : matches;
+      const recent = sql`select ${hit} as hit, ${byText} as matches from ${table} order by seq desc limit ${RECENT_ROWS}`;
+      if (found(rows).common) {
+        if (!whole) return matches;
+        // A name is seldom in a row's own text, and looking for it there would read every row whole.
+        const inText =
+          byText && (await db.execute(sql`select from (${recent}) recent where matches limit 1`)).rowCount;
+        return or(byKey, inText ? byText : undefined, customerMatches(customerId, pattern));
+      }
 
       // The matches are rare, so they are gathered by index. `offset 0` and `array(…)` make PostgreSQL
       // finish each step before the next, where it might otherwise go back to reading the list in order.
       const named = sql`${customerId} = any(array(select id from ${customers} where ${isNamed(pattern)}))`;
-      const recent = sql`select ${hit} as hit, ${byText} as matches from ${table} order by seq desc limit ${RECENT_ROWS}`;
       const hits = [
         sql`(select ${hit} from (select * from ${table} where ${and(named, where)} offset 0) ${table} ${whole ? undefined : sql`${inOrder} limit ${take}`})`,
         byKey && sql`select ${hit} from ${table} where ${byKey}`,

@@ -1,4 +1,1 @@
-import { DeliveriesScreen } from '@/src/features/field/deliveries/deliveries-screen';
-import { withParams } from '@/src/navigation/with-params';
-
-export default withParams(DeliveriesScreen);
+export { DeliveriesScreen as default } from '@/src/features/field/deliveries/deliveries-screen';

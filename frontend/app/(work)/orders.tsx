@@ -1,4 +1,1 @@
-import { OrdersScreen } from '@/src/features/selling/orders/orders-screen';
-import { withParams } from '@/src/navigation/with-params';
-
-export default withParams(OrdersScreen);
+export { OrdersScreen as default } from '@/src/features/selling/orders/orders-screen';

@@ -1,4 +1,1 @@
-import { ProductsScreen } from '@/src/features/catalogue/products/products-screen';
-import { withParams } from '@/src/navigation/with-params';
-
-export default withParams(ProductsScreen);
+export { ProductsScreen as default } from '@/src/features/catalogue/products/products-screen';

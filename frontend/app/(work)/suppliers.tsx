@@ -1,4 +1,1 @@
-import { SuppliersScreen } from '@/src/features/buying/suppliers/suppliers-screen';
-import { withParams } from '@/src/navigation/with-params';
-
-export default withParams(SuppliersScreen);
+export { SuppliersScreen as default } from '@/src/features/buying/suppliers/suppliers-screen';

@@ -58,7 +58,9 @@ export function DataTable<Item>({
   const asked = JSON.stringify([list.asked, sort]);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
 
-  const { focusOf, keys } = useRowFocus(rows.findIndex((item) => keyOf(item) === openKey));
+  const { focusOf, keys } = useRowFocus(
+    openKey === undefined ? undefined : rows.findIndex((item) => keyOf(item) === openKey),
+  );
 
   const tickAll = choice && {
     checked: choice.ids.length > 0 && (choice.ids.length >= rows.length || ('mixed' as const)),

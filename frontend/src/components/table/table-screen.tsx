@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useExport } from '@/src/api/use-export';
 import { type ListRead, useRead } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
-import { today, useLanguage } from '@/src/i18n/use-format';
+import { today, useFormat, useLanguage } from '@/src/i18n/use-format';
 import { useSetParams } from '@/src/navigation/use-address';
 import { space } from '@/src/theme/tokens';
 import { Button } from '../button';
@@ -24,6 +24,7 @@ import type { TableColumn, TableSort } from './columns';
 import { DataTable } from './data-table';
 import { RangeChip } from './range-chip';
 import { RecordPane } from './record-pane';
+import { onKey } from './use-row-focus';
 import type { TableView } from './use-table';
 import { useTicks } from './use-ticks';
 
@@ -73,6 +74,7 @@ export function TableScreen<Item extends { id: string }>({
 }: Omit<ListScreenProps<never>, 'list'> & { table: TableProps<Item> }): ReactElement {
   const { t } = useTranslation(['tables', 'common']);
   const language = useLanguage();
+  const format = useFormat();
   const { declared, query, list, setRange } = table;
   const columns = useColumns(table);
   const { choice, ticked, gathering } = useTicks(list);
@@ -89,10 +91,16 @@ export function TableScreen<Item extends { id: string }>({
     totals.voided > 0 &&
       t('notAdded', { what: declared.voided?.[language], number: groupDigits(totals.voided) }),
   ];
+  const [from, to] = [query.from, query.to].map((day) => day && format.day(day));
+  const dates =
+    from && to
+      ? [...new Set([from, to])].join(' – ')
+      : from
+        ? t('since', { day: from })
+        : to && t('until', { day: to });
   const hasSums = !!totals && Object.keys(totals.sums).length > 0;
 
   const narrowed = filtered || !!(search.text.trim() || search.q || query.from || query.to);
-  const escapeCloses = { onKeyUp: ({ key }: { key: string }) => key === 'Escape' && open() };
 
   const tickedBar = ticked.length > 0 && (
     <Row wrap>
@@ -122,7 +130,7 @@ export function TableScreen<Item extends { id: string }>({
       broad
       scroll={false}
       title={title}
-      subtitle={[subtitle, ...(counts ?? [])].filter(Boolean).join(' · ') || ' '}
+      subtitle={[subtitle, dates, ...(counts ?? [])].filter(Boolean).join(' · ') || ' '}
       onBack={onBack}
       footer={tickedBar}
       action={
@@ -150,7 +158,7 @@ export function TableScreen<Item extends { id: string }>({
           {table.tools}
         </InToolbarContext>
       </Row>
-      <Column gap="xs" grow {...escapeCloses}>
+      <Column gap="xs" grow {...onKey('Escape', () => open())}>
         {table.notice}
         <View style={styles.fill}>
           <DataTable

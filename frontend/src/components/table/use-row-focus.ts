@@ -13,6 +13,8 @@ export interface Focus {
 
 interface KeyEvent {
   key: string;
+  target: unknown;
+  currentTarget: { contains: (target: unknown) => boolean };
   preventDefault: () => void;
 }
 
@@ -24,7 +26,8 @@ export interface Keys {
 export function onKey(key: string, act: () => void): Keys {
   return {
     onKeyDown(event) {
-      if (event.key !== key) return;
+      // A dialog's keys reach the views that it was opened from.
+      if (event.key !== key || !event.currentTarget.contains(event.target)) return;
       event.preventDefault();
       act();
     },
@@ -33,8 +36,8 @@ export function onKey(key: string, act: () => void): Keys {
 
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
-/** `openAt` is the row whose record is open, or -1. Closing the record gives that row the focus again. */
-export function useRowFocus(openAt: number): {
+/** `openAt` is the row whose record is open, or -1 if it is not among them. Closing the record gives that row the focus again. */
+export function useRowFocus(openAt: number | undefined): {
   focusOf: (control: Control, index: number) => Focus;
   keys: Keys;
 } {
@@ -43,7 +46,7 @@ export function useRowFocus(openAt: number): {
 
   const wasOpenAt = useRef(openAt);
   useEffect(() => {
-    if (openAt < 0) views.current.opener[wasOpenAt.current]?.focus();
+    if (openAt === undefined) views.current.opener[wasOpenAt.current ?? -1]?.focus();
     wasOpenAt.current = openAt;
   }, [openAt]);
 

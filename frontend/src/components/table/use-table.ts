@@ -10,7 +10,7 @@ import { useWide } from '../layout';
 export interface TableView<Row> {
   declared: ListTable<Endpoint, Row>;
   /** The whole of what the list is asked: search, filters, dates and sort. */
-  query: DateRange & { sort?: string };
+  query: DateRange & { q?: string; sort?: string };
   sorts: string[];
   setSort: (sort: string) => void;
   /** Left out when the rows have no date to go by. */
@@ -25,11 +25,11 @@ interface Options {
 }
 
 /** Ask the list for `query`. On a narrow screen there is no `view`, and `query` is just the `filters`. */
-export function useTable<List extends Endpoint, Row>(
+export function useTable<List extends Endpoint, Row, const Filters extends InputOf<List>>(
   declared: ListTable<List, Row>,
-  filters: InputOf<List>,
+  filters: Filters,
   { enabled = true, dated = 'from' in declared.list.input.shape }: Options = {},
-): { query: InputOf<List>; view?: TableView<Row> } {
+): { query: Filters & DateRange; view?: TableView<Row> } {
   const sorts = (declared.list.input.shape.sort as z.ZodOptional<z.ZodEnum>).unwrap().options.map(String);
   const [sort, setSort] = useParam('sort', sorts);
   const [from] = useParam('from', day);

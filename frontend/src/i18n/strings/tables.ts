@@ -14,6 +14,8 @@ export const tables = {
   rows_one: { en: '{{number}} row', hi: '{{number}} पंक्ति' },
   rows_other: { en: '{{number}} rows', hi: '{{number}} पंक्तियाँ' },
   notAdded: { en: '{{what}}, and not in the total: {{number}}', hi: '{{what}}, जो कुल में नहीं हैं: {{number}}' },
+  since: { en: 'From {{day}}', hi: '{{day}} से' },
+  until: { en: 'Up to {{day}}', hi: '{{day}} तक' },
   openRecord: { en: 'The open record', hi: 'खुला हुआ रिकॉर्ड' },
   closeRecord: { en: 'Close the record', hi: 'रिकॉर्ड बंद करें' },
   waiting_one: { en: '{{count}} more has not been sent yet.', hi: '{{count}} और अभी भेजा नहीं गया है।' },

@@ -65,12 +65,15 @@ const pageToPack = pagedList()({
   table,
 });
 
-const pageOfShipments = pagedList<{
-  status?: ShipmentStatus;
+const isLive = sql`shipments.withdrawn_at is null`;
+
+interface Sought {
   tracking?: string;
   words?: string;
   number?: string;
-}>()({
+}
+
+const pageOfShipments = pagedList<Sought & { status?: ShipmentStatus }>()({
   select: (db, sortColumns) =>
     db
       .select({ ...parcelColumns, shipment: shipments, ...sortColumns })
@@ -79,7 +82,7 @@ const pageOfShipments = pagedList<{
       .$dynamic(),
   where: (filter) =>
     and(
-      sql`shipments.withdrawn_at is null`,
+      isLive,
       filter.status && eq(shipments.status, filter.status),
       filter.tracking &&
         filter.words &&
@@ -95,25 +98,24 @@ const pageOfShipments = pagedList<{
   table,
 });
 
-const isLive = and(eq(shipments.orderId, orders.id), sql`shipments.withdrawn_at is null`);
-
-/** Packed or not. With `tracking`, only the parcels that it finds. */
-const pageAtAnyStage = pagedList<{ tracking?: string; number?: string }>()({
+/** Packed or not. Both kinds are gathered by their own indexes, since most orders are neither. */
+const pageAtAnyStage = pagedList<Sought>()({
   select: (db, sortColumns) =>
     db
       .select({ ...parcelColumns, shipment: shipments, ...sortColumns })
       .from(orders)
-      .leftJoin(shipments, isLive)
+      .leftJoin(shipments, and(eq(shipments.orderId, orders.id), isLive))
       .$dynamic(),
-  where: ({ tracking, number }) =>
-    and(
-      sql`(${isToPack} or (select true from ${shipments} where ${isLive}))`,
-      tracking &&
-        or(
-          sql`orders.id = any(array(select order_id from ${shipments} where tracking_key like ${tracking} and withdrawn_at is null))`,
-          number && eq(orders.number, number),
-        ),
-    ),
+  where({ tracking, words, number }) {
+    const packed = [
+      words ? customerMatches(shipments.customerId, words) : !number && sql`true`,
+      tracking && like(shipments.trackingKey, tracking),
+      number && sql`shipments.order_id = (select id from ${orders} where number = ${number})`,
+    ].flatMap((match) => (match ? sql`select order_id from ${shipments} where ${isLive} and ${match}` : []));
+    const named = or(words && customerMatches(orders.customerId, words), number && eq(orders.number, number));
+    const unpacked = sql`select id from ${orders} where ${and(isToPack, named)}`;
+    return sql`orders.id = any(array(${sql.join([...packed, unpacked], sql` union all `)}))`;
+  },
   search: orderSearch,
   sort: newestFirst(orders.seq),
   table,
@@ -143,8 +145,11 @@ export async function listParcels(
   if (status === 'to_pack') return asParcels(await pageToPack(db, { ...page, q }));
   const tracking = await trackingPattern(scope, q);
   if (status === 'any') {
-    const asked = q && tracking ? { tracking, number: orderNumberIn(q) } : { q };
-    return asParcels(await pageAtAnyStage(db, { ...page, ...asked }));
+    const number = q && orderNumberIn(q);
+    // A short number names an order, and would be part of a great many phone numbers.
+    const words = q && (!number || /^\d{5,}$/.test(q)) ? containing(q) : undefined;
+    const sought = { tracking: tracking ?? undefined, words, number: number || undefined };
+    return asParcels(await pageAtAnyStage(db, { ...page, ...sought }));
   }
   const wanted = q && tracking ? { tracking, words: containing(q), number: orderNumberIn(q) } : { q };
   return asParcels(await pageOfShipments(db, { ...page, status, ...wanted }));

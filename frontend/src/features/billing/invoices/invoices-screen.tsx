@@ -7,6 +7,8 @@ import {
 } from '@pedhi/core/api/billing/invoices';
 import { amountDue } from '@pedhi/core/rules/invoice-states';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { INVOICES_TABLE } from '@pedhi/core/api/office/tables/billing';
+import { printRunApi } from '@pedhi/core/api/office/printing';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +18,9 @@ import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen, type RowLink } from '@/src/components/list-screen';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { PrintButton } from '@/src/components/share-document-button';
+import { useParam, useSearchParam } from '@/src/navigation/use-address';
 import { Text } from '@/src/components/text';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 import { useFormat } from '@/src/i18n/use-format';
@@ -54,19 +58,29 @@ function InvoiceRow({ invoice, link }: { invoice: InvoiceSummary; link: RowLink 
   );
 }
 
-export function InvoicesScreen({
-  customerId,
-  ...asked
-}: {
-  status?: string;
-  customerId?: string;
-}): ReactElement {
+function PrintTicked({ invoices }: { invoices: InvoiceSummary[] }): ReactElement | null {
+  const { t } = useTranslation('printing');
+  const ids = invoices.filter(({ status }) => status !== 'cancelled').map(({ id }) => id);
+  if (ids.length === 0) return null;
+  return (
+    <PrintButton
+      compact
+      kind="main"
+      document={printRunApi.printInvoices}
+      input={{ ids }}
+      label={t('bills', { count: ids.length })}
+    />
+  );
+}
+
+export function InvoicesScreen({ customerId }: { customerId?: string }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const hasOrders = useCan()(invoiceApi.previewInvoice);
-  const search = useSearch();
-  const linked = INVOICE_FILTERS.find((filter) => filter === asked.status);
-  const [status, setStatus] = useState(linked);
-  const list = useList(invoiceApi.listInvoices, { q: search.q, status, customerId });
+  const search = useSearchParam();
+  const [status, setStatus] = useParam('status', INVOICE_FILTERS);
+  const [linked] = useState(status);
+  const { query, view } = useTable(INVOICES_TABLE, { q: search.q, status, customerId });
+  const list = useList(invoiceApi.listInvoices, query);
   // A filter that a link asked for comes first, where it can be seen without scrolling.
   const filters = new Set([undefined, linked, ...USUAL_FILTERS]);
   if (hasOrders) filters.add('cancel_or_credit');
@@ -105,6 +119,7 @@ export function InvoicesScreen({
         </>
       }
       list={list}
+      table={view && { ...view, list, actions: (ticked) => <PrintTicked invoices={ticked} /> }}
       filtered={!!status}
       empty={{ icon: 'receipt', title: t('none'), hint: t(hasOrders ? 'noneHintWithOrders' : 'noneHint') }}
       detail={{ href: (id) => `/invoice/${id}`, Screen: InvoiceScreen }}

@@ -5,13 +5,13 @@ import {
   type LedgerPart,
   type LedgerRow,
   type LedgerSummary,
-  type LedgerView,
 } from '@pedhi/core/api/billing/ledger';
 import { daysBetween } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { documentApi } from '@pedhi/core/api/office/documents';
-import { type ReactElement, useState } from 'react';
+import { LEDGER_TABLE } from '@pedhi/core/api/office/tables/billing';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { router } from 'expo-router';
 import { useList, useRead } from '@/src/api/use-read';
@@ -22,7 +22,9 @@ import { Fact } from '@/src/components/fact';
 import { Column, Divider, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen, type RowLink } from '@/src/components/list-screen';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { AgeingButton } from '@/src/components/table/table-tools';
+import { useParam, useSearchParam } from '@/src/navigation/use-address';
 import { Text } from '@/src/components/text';
 import { today } from '@/src/i18n/use-format';
 import { AgeingChart } from './ageing-chart';
@@ -117,26 +119,33 @@ export function LedgerScreen({ routeId, salespersonId }: LedgerPart): ReactEleme
   const partId = routeId ?? salespersonId;
   const parts = useRead(ledgerApi.getLedgerByRoute, {}, { enabled: !!partId }).data;
   const part = parts?.[routeId ? 'routes' : 'salespeople'].find(({ id }) => id === partId);
-  const search = useSearch();
-  const [view, setView] = useState<LedgerView>();
+  const search = useSearchParam();
+  const [view, setView] = useParam('view', LEDGER_VIEWS);
   const summary = useRead(ledgerApi.getLedgerSummary, {}, { enabled: !partId }).data;
   const views = LEDGER_VIEWS.map((value) => ({ value, label: t(`view.${value}`) }));
+  const { query, view: table } = useTable(LEDGER_TABLE, { q: search.q, view, routeId, salespersonId });
+  const list = useList(ledgerApi.listLedger, query);
+  const tools = partId ? (
+    <ShareDocumentButton
+      compact={!!table}
+      document={documentApi.printCollectionSheet}
+      input={{ routeId, salespersonId }}
+      named
+      label={t('collecting:collectionSheet')}
+    />
+  ) : (
+    <Tools />
+  );
+  const ageing = summary && !partId && (
+    <AgeingButton>
+      <Totals summary={summary} />
+    </AgeingButton>
+  );
   return (
     <ListScreen
       title={t('title')}
       subtitle={part && `${formatRupees(part.owed)} · ${part.name}`}
-      footer={
-        partId ? (
-          <ShareDocumentButton
-            document={documentApi.printCollectionSheet}
-            input={{ routeId, salespersonId }}
-            named
-            label={t('collecting:collectionSheet')}
-          />
-        ) : (
-          <Tools />
-        )
-      }
+      footer={tools}
       search={search}
       searchPlaceholder={t('search')}
       filters={
@@ -149,7 +158,19 @@ export function LedgerScreen({ routeId, salespersonId }: LedgerPart): ReactEleme
         />
       }
       header={summary && !partId && !view && !search.q && <Totals summary={summary} />}
-      list={useList(ledgerApi.listLedger, { q: search.q, view, routeId, salespersonId })}
+      list={list}
+      table={
+        table && {
+          ...table,
+          list,
+          tools: (
+            <>
+              {ageing}
+              {tools}
+            </>
+          ),
+        }
+      }
       filtered={!!view}
       empty={{ icon: 'book', title: t('none'), hint: t('noneHint') }}
       detail={{ href: (id) => `/statement/${id}`, Screen: StatementScreen }}

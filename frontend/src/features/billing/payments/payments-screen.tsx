@@ -1,6 +1,7 @@
 // The list of payments, with those that are still on this phone above the rest.
 import { type ListedPayment, PAYMENT_FILTERS, paymentApi } from '@pedhi/core/api/billing/payments';
 import { ECOMMERCE } from '@pedhi/core/rules/apps';
+import { PAYMENTS_TABLE } from '@pedhi/core/api/office/tables/billing';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,9 @@ import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { WaitingLine } from '@/src/components/table/table-tools';
+import { useSearchParam } from '@/src/navigation/use-address';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 import { usePaymentRow } from './payment-row';
 import { PaymentScreen } from './payment-screen';
@@ -22,9 +25,10 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
   const { customerId } = params;
   const status = PAYMENT_FILTERS.find((known) => known === params.status);
   const toClear = status === 'pending' || status === 'refund_due';
-  const search = useSearch();
+  const search = useSearchParam();
   const rowOf = usePaymentRow();
-  const list = useList(paymentApi.listPayments, { q: search.q, status, customerId });
+  const { query, view } = useTable(PAYMENTS_TABLE, { q: search.q, status, customerId });
+  const list = useList(paymentApi.listPayments, query);
   const queued = useQueuedPayments().filter(
     (payment) =>
       !status &&
@@ -75,6 +79,7 @@ export function PaymentsScreen(params: { status?: string; customerId?: string })
         />
       }
       list={{ ...list, data }}
+      table={view && { ...view, list, notice: <WaitingLine count={queued.length} /> }}
       filtered={!!status && !toClear}
       empty={
         toClear

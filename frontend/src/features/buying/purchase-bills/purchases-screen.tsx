@@ -2,15 +2,17 @@
 import { purchaseBillApi } from '@pedhi/core/api/buying/purchase-bills';
 import { supplierApi } from '@pedhi/core/api/buying/suppliers';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { PURCHASE_BILLS_TABLE } from '@pedhi/core/api/office/tables/buying';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList, useRead } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { useParam, useSearchParam } from '@/src/navigation/use-address';
 import { Tile, Tiles } from '@/src/components/tile';
 import { ReceiptsScreen } from '@/src/features/buying/goods-receipts/receipts-screen';
 import { forSupplier, NewButton } from '@/src/features/buying/suppliers/document-parts';
@@ -46,8 +48,10 @@ function Overview(): ReactElement {
 function BillsScreen({ supplierId }: { supplierId?: string }): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const format = useFormat();
-  const search = useSearch();
-  const [show, setShow] = useState<(typeof FILTERS)[number]>();
+  const search = useSearchParam();
+  const [show, setShow] = useParam('show', FILTERS);
+  const { query, view } = useTable(PURCHASE_BILLS_TABLE, { q: search.q, supplierId, show });
+  const list = useList(purchaseBillApi.listPurchaseBills, query);
   const filters = [
     { value: undefined, label: t('common:all') },
     ...FILTERS.map((value) => ({ value, label: t(value) })),
@@ -61,7 +65,8 @@ function BillsScreen({ supplierId }: { supplierId?: string }): ReactElement {
       searchPlaceholder={t('search')}
       filters={<Chips scroll label={t('show')} options={filters} value={show} onChange={setShow} />}
       header={!supplierId && !show && !search.q && <Overview />}
-      list={useList(purchaseBillApi.listPurchaseBills, { q: search.q, supplierId, show })}
+      list={list}
+      table={view && { ...view, list, notice: !supplierId && <PurchasesMenu /> }}
       filtered={!!show}
       empty={{ icon: 'bag-handle', title: t('noBills'), hint: t('noBillsHint') }}
       detail={{ href: (id) => `/purchase-bill/${id}`, Screen: BillScreen }}

@@ -2,6 +2,7 @@
 import { type ListedSupplierPayment, supplierPaymentApi } from '@pedhi/core/api/buying/supplier-payments';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { SUPPLIER_PAYMENTS_TABLE } from '@pedhi/core/api/office/tables/buying';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,8 @@ import { Fact } from '@/src/components/fact';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { ReadScreen } from '@/src/components/read-states';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { useSearchParam } from '@/src/navigation/use-address';
 import {
   CancelButton,
   DocumentHead,
@@ -76,7 +78,9 @@ export function SupplierPaymentScreen({ id }: { id: string }): ReactElement {
 export function SupplierPaymentsScreen({ supplierId }: { supplierId?: string }): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const format = useFormat();
-  const search = useSearch();
+  const search = useSearchParam();
+  const { query, view } = useTable(SUPPLIER_PAYMENTS_TABLE, { q: search.q, supplierId });
+  const list = useList(supplierPaymentApi.listSupplierPayments, query);
   return (
     <ListScreen
       title={t('payments')}
@@ -84,7 +88,8 @@ export function SupplierPaymentsScreen({ supplierId }: { supplierId?: string }):
       action={<NewButton label={t('newPayment')} href={forSupplier('/supplier-payment/new', supplierId)} />}
       search={search}
       searchPlaceholder={t('search')}
-      list={useList(supplierPaymentApi.listSupplierPayments, { q: search.q, supplierId })}
+      list={list}
+      table={view && { ...view, list }}
       empty={{ icon: 'wallet', title: t('noPayments'), hint: t('noPaymentsHint') }}
       detail={{ href: (id) => `/supplier-payment/${id}`, Screen: SupplierPaymentScreen }}
       renderRow={(payment, link) => (

@@ -1,7 +1,8 @@
 // The list of suppliers, with what is owed to each and how old it is.
 import { supplierApi, type SupplierDues } from '@pedhi/core/api/buying/suppliers';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { type ReactElement, useState } from 'react';
+import { SUPPLIERS_TABLE } from '@pedhi/core/api/office/tables/buying';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList, useRead } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
@@ -11,7 +12,9 @@ import { Fact } from '@/src/components/fact';
 import { Column } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { AgeingButton } from '@/src/components/table/table-tools';
+import { useParam, useSearchParam } from '@/src/navigation/use-address';
 import { Text } from '@/src/components/text';
 import { AgeingChart } from '@/src/features/billing/ledger/ageing-chart';
 import { ImportButton } from '@/src/features/office/imports/import-button';
@@ -19,7 +22,8 @@ import { NewButton } from './document-parts';
 import { useSupplierRow } from './supplier-field';
 import { SupplierScreen } from './supplier-screen';
 
-type Filter = 'all' | 'owed' | 'archived';
+const FILTERS = ['all', 'owed', 'archived'] as const;
+type Filter = (typeof FILTERS)[number];
 
 function Totals({ dues }: { dues: SupplierDues }): ReactElement {
   const { t } = useTranslation('purchases');
@@ -38,18 +42,25 @@ function Totals({ dues }: { dues: SupplierDues }): ReactElement {
   );
 }
 
-export function SuppliersScreen({ show = 'all' }: { show?: Filter }): ReactElement {
+export function SuppliersScreen(): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const seesMoney = useCan()('costs.read');
-  const search = useSearch();
+  const search = useSearchParam();
   const rowOf = useSupplierRow();
-  const [filter, setFilter] = useState(show);
+  const [filter = 'all', setFilter] = useParam('show', FILTERS);
+  const { query, view } = useTable(SUPPLIERS_TABLE, {
+    q: search.q,
+    owed: filter === 'owed',
+    archived: filter === 'archived',
+  });
+  const list = useList(supplierApi.listSuppliers, query);
   const dues = useRead(supplierApi.getSupplierDues, {}, { enabled: seesMoney }).data;
   const filters: { value: Filter; label: string }[] = [
     { value: 'all', label: t('common:all') },
     { value: 'owed', label: t('toPay') },
     { value: 'archived', label: t('archived') },
   ];
+  const totals = dues && dues.owed + dues.advances > 0 && <Totals dues={dues} />;
   return (
     <ListScreen
       title={t('suppliers')}
@@ -59,14 +70,9 @@ export function SuppliersScreen({ show = 'all' }: { show?: Filter }): ReactEleme
       filters={
         seesMoney && <Chips scroll label={t('show')} options={filters} value={filter} onChange={setFilter} />
       }
-      header={
-        dues && filter !== 'archived' && !search.q && dues.owed + dues.advances > 0 && <Totals dues={dues} />
-      }
-      list={useList(supplierApi.listSuppliers, {
-        q: search.q,
-        owed: filter === 'owed',
-        archived: filter === 'archived',
-      })}
+      header={filter !== 'archived' && !search.q && totals}
+      list={list}
+      table={view && { ...view, list, tools: totals && <AgeingButton>{totals}</AgeingButton> }}
       filtered={filter !== 'all'}
       empty={{
         icon: 'business',

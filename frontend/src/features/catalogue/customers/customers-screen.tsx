@@ -1,14 +1,16 @@
 // The list of customers, with what each owes.
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { CUSTOMERS_TABLE } from '@pedhi/core/api/office/tables/catalogue';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { useParam, useSearchParam } from '@/src/navigation/use-address';
 import { ImportButton } from '@/src/features/office/imports/import-button';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { useCustomerRow } from './customer-row';
@@ -22,6 +24,7 @@ const FILTERS = {
   archived: { archived: true },
 } satisfies Record<string, CustomerQuery>;
 type Filter = keyof typeof FILTERS;
+const FILTER_NAMES = Object.keys(FILTERS) as Filter[];
 
 function FilterChips(chips: { value: Filter; onChange: (filter: Filter) => void }): ReactElement {
   const { t } = useTranslation('customers');
@@ -31,9 +34,10 @@ function FilterChips(chips: { value: Filter; onChange: (filter: Filter) => void 
     guest: useSeesShoppers(),
     archived: useCan()(customerApi.updateCustomer),
   };
-  const options = (Object.keys(FILTERS) as Filter[])
-    .filter((value) => offered[value])
-    .map((value) => ({ value, label: t(`filter.${value}`) }));
+  const options = FILTER_NAMES.filter((value) => offered[value]).map((value) => ({
+    value,
+    label: t(`filter.${value}`),
+  }));
   return <Chips scroll label={t('show')} options={options} {...chips} />;
 }
 
@@ -43,9 +47,12 @@ export function CustomersScreen(): ReactElement {
   const can = useCan();
   const manages = can(customerApi.updateCustomer);
   const rowOf = useCustomerRow();
-  const search = useSearch({ onPhone: useWorksFromCopy() });
-  const [filter, setFilter] = useState<Filter>('all');
-  const list = useCustomers({ q: search.q, ...FILTERS[filter] });
+  const fromCopy = useWorksFromCopy();
+  const search = useSearchParam({ onPhone: fromCopy });
+  const [filter = 'all', setFilter] = useParam('show', FILTER_NAMES);
+  const filters: CustomerQuery = { q: search.q, ...FILTERS[filter] };
+  const { query, view } = useTable(CUSTOMERS_TABLE, filters, { enabled: !fromCopy });
+  const list = useCustomers(query);
 
   return (
     <ListScreen
@@ -65,6 +72,7 @@ export function CustomersScreen(): ReactElement {
       searchPlaceholder={t('search')}
       filters={<FilterChips value={filter} onChange={setFilter} />}
       list={list}
+      table={view && { ...view, list }}
       empty={{
         icon: 'people',
         title: t(`none.${filter}`),

@@ -1,7 +1,8 @@
 // The list of products.
-import { productApi } from '@pedhi/core/api/catalogue/products';
+import { company as companyName, productApi } from '@pedhi/core/api/catalogue/products';
+import { PRODUCTS_TABLE } from '@pedhi/core/api/office/tables/catalogue';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
@@ -9,7 +10,8 @@ import { Chips } from '@/src/components/chips';
 import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { useParam, useSearchParam } from '@/src/navigation/use-address';
 import { ImportButton } from '@/src/features/office/imports/import-button';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { CompanyFilter } from './company-filter';
@@ -25,7 +27,7 @@ const FILTERS = {
 } satisfies Record<string, ProductQuery>;
 type Filter = keyof typeof FILTERS;
 
-export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
+export function ProductsScreen(): ReactElement {
   'use memo';
   const { t } = useTranslation(['products', 'common']);
   const manages = useCan()(productApi.createProduct);
@@ -33,12 +35,36 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
   const buys = useMember().business.tradeFeatures.includes('buying');
   const rowOf = useProductRow();
   const fromCopy = useWorksFromCopy();
-  const search = useSearch({ onPhone: fromCopy });
-  const [filter, setFilter] = useState<Filter>(stock === 'low' || stock === 'out' ? stock : 'all');
-  const [company, setCompany] = useState<string>();
-  const list = useProducts({ q: search.q, company, ...FILTERS[filter] });
+  const search = useSearchParam({ onPhone: fromCopy });
+  const [filter = 'all', setFilter] = useParam('stock', Object.keys(FILTERS) as Filter[]);
+  const [company, setCompany] = useParam('company', companyName);
+  const filters: ProductQuery = { q: search.q, company, ...FILTERS[filter] };
+  const { query, view } = useTable(PRODUCTS_TABLE, filters, { enabled: !fromCopy });
+  const list = useProducts(query);
   const offered: Filter[] = manages ? ['all', 'low', 'out', 'archived'] : ['all', 'low', 'out'];
   const hasNone = filter === 'all' && !search.q && !list.data?.length;
+  const stockButtons = (compact: boolean): ReactElement => (
+    <>
+      <Button
+        grow={!compact}
+        compact={compact}
+        kind="quiet"
+        icon="layers-outline"
+        label={t('stock')}
+        onPress={() => router.push('/stock')}
+      />
+      {manages && (
+        <Button
+          grow={!compact}
+          compact={compact}
+          kind="second"
+          icon="download-outline"
+          label={t('goodsReceived')}
+          onPress={() => router.push(buys ? '/goods-receipt/new' : '/goods-received')}
+        />
+      )}
+    </>
+  );
 
   return (
     <ListScreen
@@ -69,6 +95,7 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
         </>
       }
       list={list}
+      table={view && { ...view, list, tools: !hasNone && stockButtons(true) }}
       empty={{
         icon: 'cube',
         title: t(`none.${filter}`),
@@ -77,29 +104,7 @@ export function ProductsScreen({ stock }: { stock?: string }): ReactElement {
       }}
       detail={{ href: (id) => `/product/${id}`, Screen: ProductScreen }}
       renderRow={(product, link) => <ListRow {...rowOf(product)} {...link} />}
-      footer={
-        !hasNone &&
-        !fromCopy && (
-          <Row wrap>
-            <Button
-              grow
-              kind="quiet"
-              icon="layers-outline"
-              label={t('stock')}
-              onPress={() => router.push('/stock')}
-            />
-            {manages && (
-              <Button
-                grow
-                kind="second"
-                icon="download-outline"
-                label={t('goodsReceived')}
-                onPress={() => router.push(buys ? '/goods-receipt/new' : '/goods-received')}
-              />
-            )}
-          </Row>
-        )
-      }
+      footer={!hasNone && !fromCopy && <Row wrap>{stockButtons(false)}</Row>}
     />
   );
 }

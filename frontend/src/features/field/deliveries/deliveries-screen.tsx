@@ -4,6 +4,6 @@ import { useCan } from '@/src/auth/use-session';
 import { RoundScreen } from './round-screen';
 import { ScheduleScreen } from './schedule-screen';
 
-export function DeliveriesScreen({ status }: { status?: string }): ReactElement {
-  return useCan()('deliveries.manage') ? <ScheduleScreen status={status} /> : <RoundScreen />;
+export function DeliveriesScreen(): ReactElement {
+  return useCan()('deliveries.manage') ? <ScheduleScreen /> : <RoundScreen />;
 }

@@ -1,14 +1,18 @@
 // The manager's schedule, by day and person, or across all days by what needs doing.
 import { MAX_AT_ONCE } from '@pedhi/core/api/bulk';
 import { allows } from '@pedhi/core/rules/delivery-states';
+import { DELIVERIES_TABLE } from '@pedhi/core/api/office/tables/selling';
+import * as field from '@pedhi/core/api/fields';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/button';
 import { Chips } from '@/src/components/chips';
 import { DayStepper } from '@/src/components/day-picker';
 import { ListScreen } from '@/src/components/list-screen';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { useParam, useSearchParam } from '@/src/navigation/use-address';
 import { useLeftWorkNotice } from '@/src/features/team/members/left-work-notice';
 import { today } from '@/src/i18n/use-format';
 import { DeliveryRow } from './delivery-row';
@@ -21,19 +25,24 @@ import { useDeliveries } from './use-round';
 
 const VIEWS = ['day', 'late', 'delivered', 'failed', 'scheduled', 'approved'] as const;
 
-export function ScheduleScreen({ status }: { status?: string }): ReactElement {
+export function ScheduleScreen(): ReactElement {
   const { t } = useTranslation('deliveries');
-  const search = useSearch();
-  const [view, setView] = useState(VIEWS.find((each) => each === status) ?? 'day');
-  const [date = today(), setDate] = useState<string>();
-  const [assignedTo, setAssignedTo] = useState<string>();
-  const list = useDeliveries({
-    ...(view === 'day' ? { date } : { status: view }),
-    assignedTo,
-    q: search.q,
-    // The buttons below act on the rows in hand.
-    limit: view === 'delivered' || (view === 'day' && assignedTo) ? MAX_AT_ONCE : undefined,
-  });
+  const search = useSearchParam();
+  const [view = 'day', setView] = useParam('status', VIEWS);
+  const [date = today(), setDate] = useParam('date', field.day);
+  const [assignedTo, setAssignedTo] = useParam('assignedTo', field.id);
+  const { query, view: table } = useTable(
+    DELIVERIES_TABLE,
+    {
+      ...(view === 'day' ? { date } : { status: view }),
+      assignedTo,
+      q: search.q,
+      // The buttons below act on the rows in hand.
+      limit: view === 'delivered' || (view === 'day' && assignedTo) ? MAX_AT_ONCE : undefined,
+    },
+    { dated: view !== 'day' },
+  );
+  const list = useDeliveries(query);
   const leftWork = useLeftWorkNotice();
   const hasLate = !!useDeliveries({ status: 'late', limit: 1 }).data?.length;
   const views = VIEWS.filter((each) => each !== 'late' || hasLate || each === view);
@@ -77,6 +86,29 @@ export function ScheduleScreen({ status }: { status?: string }): ReactElement {
         )
       }
       list={list}
+      table={
+        table && {
+          ...table,
+          list,
+          tools: (
+            <>
+              {view === 'day' && (
+                <View style={styles.day}>
+                  <DayStepper value={date} onChange={setDate} />
+                </View>
+              )}
+              {unstarted.length > 0 && <StartTripButton compact unstarted={unstarted} />}
+            </>
+          ),
+          notice: (
+            <>
+              {approving.header}
+              {leftWork}
+            </>
+          ),
+          actions: approving.tickedButton,
+        }
+      }
       empty={{ icon: 'car', title: t('none'), hint: t('noneHint') }}
       detail={{ href: (id) => `/delivery/${id}`, Screen: DeliveryScreen }}
       renderRow={(delivery, link) => (
@@ -86,3 +118,5 @@ export function ScheduleScreen({ status }: { status?: string }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ day: { width: 250 } });

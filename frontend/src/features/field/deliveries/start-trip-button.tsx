@@ -6,12 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '@/src/components/confirm-dialog';
 import { useOutcomes } from './use-outcomes';
 
-export function StartTripButton({ unstarted }: { unstarted: Delivery[] }): ReactElement {
+export function StartTripButton({
+  unstarted,
+  compact,
+}: {
+  unstarted: Delivery[];
+  compact?: boolean;
+}): ReactElement {
   const { t } = useTranslation('deliveries');
   const { startTrip } = useOutcomes();
   const load = unstarted.slice(0, MAX_AT_ONCE);
   return (
     <ConfirmButton
+      compact={compact}
       icon="car"
       label={t('startTrip')}
       title={t('startTripTitle', { count: load.length })}

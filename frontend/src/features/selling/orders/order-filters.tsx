@@ -1,4 +1,5 @@
 // The chips above the list of orders.
+import * as field from '@pedhi/core/api/fields';
 import { ECOMMERCE, hasApp } from '@pedhi/core/rules/apps';
 import {
   ORDER_SOURCES,
@@ -6,13 +7,14 @@ import {
   type OrderSource,
   type OrderStatus,
 } from '@pedhi/core/rules/order-states';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useMember } from '@/src/auth/use-session';
-import { Chip, Chips } from '@/src/components/chips';
+import { Chip, Chips, InToolbarContext } from '@/src/components/chips';
 import { CustomerPicker } from '@/src/features/catalogue/customers/customer-field';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
+import { useParam, useSetParams } from '@/src/navigation/use-address';
 import { space } from '@/src/theme/tokens';
 
 export interface OrderFilter {
@@ -20,6 +22,36 @@ export interface OrderFilter {
   source?: OrderSource;
   customerId?: string;
   uninvoiced?: true;
+}
+
+const STATUSES = ['open', ...ORDER_STATUSES] as const;
+
+export function useOrderFilter(): [OrderFilter, (filter: OrderFilter) => void] {
+  const [status] = useParam('status', STATUSES);
+  const [source] = useParam('source', ORDER_SOURCES);
+  const [customerId] = useParam('customerId', field.id);
+  const [uninvoiced] = useParam('uninvoiced', ['true']);
+  const setParams = useSetParams();
+  return [
+    { status, source, customerId, uninvoiced: uninvoiced && true },
+    (filter) => setParams({ ...filter, uninvoiced: filter.uninvoiced && 'true' }),
+  ];
+}
+
+/** A second line of chips on a phone. A table's toolbar takes them as they are. */
+function ChipLine({ children }: { children: ReactNode }): ReactNode {
+  if (use(InToolbarContext)) return children;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 export function OrderFilters({
@@ -34,7 +66,7 @@ export function OrderFilters({
   const [picking, setPicking] = useState(false);
   const customer = useCustomer(filter.customerId).data;
   const change = (part: OrderFilter): void => onChange({ ...filter, ...part });
-  const statuses = (['open', ...ORDER_STATUSES] as const).map((value) => ({
+  const statuses = STATUSES.map((value) => ({
     value,
     label: t(`status.${value}`),
   }));
@@ -55,13 +87,7 @@ export function OrderFilters({
         value={filter.status}
         onChange={(status) => change({ status })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.line}
-      >
+      <ChipLine>
         <Chip
           label={customer?.name ?? t('oneCustomer')}
           chosen={!!filter.customerId}
@@ -80,7 +106,7 @@ export function OrderFilters({
             onPress={() => change({ source: filter.source === source ? undefined : source })}
           />
         ))}
-      </ScrollView>
+      </ChipLine>
       {picking && (
         <CustomerPicker onPick={({ id }) => change({ customerId: id })} onClose={() => setPicking(false)} />
       )}

@@ -1,21 +1,23 @@
 // The list of orders.
 import { orderApi } from '@pedhi/core/api/selling/orders';
+import { ORDERS_TABLE } from '@pedhi/core/api/office/tables/selling';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
 import { ListScreen } from '@/src/components/list-screen';
 import { Notice } from '@/src/components/notice';
-import { useSearch } from '@/src/components/search-box';
-import { type OrderFilter, OrderFilters } from './order-filters';
+import { useTable } from '@/src/components/table/use-table';
+import { WaitingLine } from '@/src/components/table/table-tools';
+import { useOrderActions } from '@/src/features/office/tables/use-order-actions';
+import { useSearchParam } from '@/src/navigation/use-address';
+import { type OrderFilter, OrderFilters, useOrderFilter } from './order-filters';
 import { ReturnsButton } from '@/src/features/field/outlet-returns/return-parts';
 import { OrderRow } from './order-row';
 import { OrderScreen } from './order-screen';
 import { type QueuedOrder, QueuedOrderRow, useQueuedOrders } from './queued-order';
-
-type OrdersParams = Omit<OrderFilter, 'uninvoiced'> & { uninvoiced?: string };
 
 /** An order still on the phone is an open, uninvoiced field order with no number. */
 function passes({ input, subtitle = '' }: QueuedOrder, filter: OrderFilter, q = ''): boolean {
@@ -28,17 +30,14 @@ function passes({ input, subtitle = '' }: QueuedOrder, filter: OrderFilter, q = 
   );
 }
 
-export function OrdersScreen({ status, source, customerId, uninvoiced }: OrdersParams): ReactElement {
+export function OrdersScreen(): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const takesOrders = useCan()(orderApi.createOrder);
-  const search = useSearch();
-  const [filter, setFilter] = useState<OrderFilter>({
-    status,
-    source,
-    customerId,
-    uninvoiced: uninvoiced === 'true' || undefined,
-  });
-  const list = useList(orderApi.listOrders, { ...filter, q: search.q });
+  const search = useSearchParam();
+  const [filter, setFilter] = useOrderFilter();
+  const { query, view } = useTable(ORDERS_TABLE, { ...filter, q: search.q });
+  const list = useList(orderApi.listOrders, query);
+  const { actions, notice } = useOrderActions();
   const queued = useQueuedOrders()
     .filter((order) => passes(order, filter, search.q) && !list.data?.some(({ id }) => id === order.input.id))
     .map((order) => ({ id: order.input.id ?? order.id, queued: order }))
@@ -68,6 +67,19 @@ export function OrdersScreen({ status, source, customerId, uninvoiced }: OrdersP
       filters={<OrderFilters filter={filter} onChange={setFilter} />}
       filtered={Object.values(filter).some(Boolean)}
       list={{ ...list, data: rows }}
+      table={
+        view && {
+          ...view,
+          list,
+          actions,
+          notice: (
+            <>
+              <WaitingLine count={queued.length} />
+              {notice}
+            </>
+          ),
+        }
+      }
       header={
         rows &&
         !list.data &&

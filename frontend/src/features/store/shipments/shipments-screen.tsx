@@ -4,37 +4,44 @@ import { printRunApi } from '@pedhi/core/api/office/printing';
 import { type Parcel, shipmentApi } from '@pedhi/core/api/store/shipments';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { dayOf } from '@pedhi/core/rules/calendar';
-import { SHIPMENT_STAGES, type ShipmentStage } from '@pedhi/core/rules/shipment-states';
-import { type ReactElement, useState } from 'react';
+import { SHIPMENT_STAGES } from '@pedhi/core/rules/shipment-states';
+import { SHIPMENTS_TABLE } from '@pedhi/core/api/office/tables/selling';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ListRead, useList } from '@/src/api/use-read';
+import { useList } from '@/src/api/use-read';
 import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
-import { useSearch } from '@/src/components/search-box';
+import { useTable } from '@/src/components/table/use-table';
+import { useParam, useSearchParam } from '@/src/navigation/use-address';
 import { PrintButton } from '@/src/components/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
 import { ParcelBadges } from './parcel-badges';
 import { ShipmentScreen } from './shipment-screen';
 
-/** A search looks through every stage, since whoever asks after a parcel does not know where it is. */
-function useParcels(status: ShipmentStage, q: string | undefined): ListRead<Parcel> {
-  const parcels = useList(shipmentApi.listShipments, q ? { q } : { status });
-  const unpacked = useList(shipmentApi.listShipments, { q, status: 'to_pack' }, { enabled: !!q });
-  if (!q || !parcels.data) return parcels;
-  const found = new Map([...(unpacked.data ?? []), ...parcels.data].map((parcel) => [parcel.id, parcel]));
-  return { ...parcels, data: [...found.values()] };
+function SlipsButton({ parcels, compact }: { parcels: Parcel[]; compact?: boolean }): ReactElement {
+  const { t } = useTranslation('printing');
+  const orderIds = parcels.slice(0, MAX_AT_ONCE).map(({ id }) => id);
+  return (
+    <PrintButton
+      compact={compact}
+      document={printRunApi.printPackingSlips}
+      input={{ orderIds }}
+      label={t('slips', { count: orderIds.length })}
+    />
+  );
 }
 
 export function ShipmentsScreen(): ReactElement {
-  const { t } = useTranslation(['shipments', 'navigation', 'printing']);
+  const { t } = useTranslation(['shipments', 'navigation']);
   const format = useFormat();
-  const search = useSearch();
-  const [status, setStatus] = useState<ShipmentStage>('to_pack');
+  const search = useSearchParam();
+  const [status = 'to_pack', setStatus] = useParam('status', SHIPMENT_STAGES);
   const stages = SHIPMENT_STAGES.map((value) => ({ value, label: t(`stage.${value}`) }));
-  const parcels = useParcels(status, search.q);
+  // A search looks through every stage, since whoever asks after a parcel does not know where it is.
+  const { query, view } = useTable(SHIPMENTS_TABLE, { q: search.q, status: search.q ? 'any' : status });
+  const parcels = useList(shipmentApi.listShipments, query);
   const toPack = status === 'to_pack' && !search.q ? (parcels.data ?? []) : [];
-  const orderIds = toPack.slice(0, MAX_AT_ONCE).map(({ id }) => id);
   return (
     <ListScreen
       title={t('navigation:shipments')}
@@ -44,15 +51,10 @@ export function ShipmentsScreen(): ReactElement {
         !search.q && <Chips scroll label={t('stage')} options={stages} value={status} onChange={setStatus} />
       }
       list={parcels}
-      footer={
-        orderIds.length > 1 && (
-          <PrintButton
-            document={printRunApi.printPackingSlips}
-            input={{ orderIds }}
-            label={t('printing:slips', { count: orderIds.length })}
-          />
-        )
+      table={
+        view && { ...view, list: parcels, actions: (ticked) => <SlipsButton compact parcels={ticked} /> }
       }
+      footer={toPack.length > 1 && <SlipsButton parcels={toPack} />}
       empty={{
         icon: 'paper-plane',
         title: t(`none.${status}`),
