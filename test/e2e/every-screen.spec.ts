@@ -107,13 +107,19 @@ test(
   },
 );
 
-test('on a tablet lists open beside their detail, and both fit', RELEASE, async ({ server, walk }) => {
+test('on a wide screen lists open beside their detail, and both fit', RELEASE, async ({ server, walk }) => {
   const tours = (await toursOf(await openOutsizedBusiness(server)))
     .map((tour) => ({ ...tour, paths: tour.paths.filter((path) => BESIDE_THEIR_DETAIL.test(path)) }))
     .filter(({ paths }) => paths.length > 0);
   await walk(tours, { viewport: TABLET }, async ({ page }) => {
+    const rows = page.getByRole('rowgroup').getByRole('row');
+    const isTable = (await page.getByRole('table').count()) > 0;
+    // A table gives a name one line, and its record gives the rest.
+    const found = (await faultsOn(page)).filter((fault) => !isTable || !/^shortened: [^₹]*$/.test(fault));
+    if (isTable && (await rows.count()) === 0) return found;
+    if (isTable) await rows.first().getByRole('button').click();
     await expect(page.getByRole('heading', { level: 1 })).toHaveCount(2);
-    return faultsOn(page);
+    return found;
   });
 });
 

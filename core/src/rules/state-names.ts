@@ -14,6 +14,7 @@ export const ORDER_WORDS = {
   'status.delivered': { en: 'Delivered', hi: 'डिलीवर हुआ' },
   'status.cancelled': { en: 'Cancelled', hi: 'रद्द' },
   'status.returned': { en: 'Returned', hi: 'वापस आया' },
+  source: { en: 'Source', hi: 'कहाँ से' },
   'source.field': { en: 'Field', hi: 'फ़ील्ड' },
   'source.store': { en: 'Store', hi: 'स्टोर' },
   'source.manual': { en: 'Manual', hi: 'ऑफ़िस' },

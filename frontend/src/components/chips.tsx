@@ -90,6 +90,8 @@ interface ChipsProps<Value> {
   onChange: (value: Value) => void;
   /** One sideways line, as filters above a list are, instead of wrapping. */
   scroll?: boolean;
+  /** In a table's toolbar it is a menu, however short its options. */
+  menu?: boolean;
 }
 
 /** How much of a sideways line shows on the narrowest phone. */
@@ -100,10 +102,10 @@ const LETTERS_IN_TOOLBAR = 56;
 const LETTERS_PER_GAP = 5;
 
 export function Chips<Value>(props: ChipsProps<Value>): ReactElement {
-  const { label, options, value, onChange, scroll } = props;
+  const { label, options, value, onChange, scroll, menu } = props;
   const inToolbar = use(InToolbarContext) && scroll;
   if (!inToolbar) return <ChipGroup {...props} />;
-  if (sumBy(options, (option) => option.label.length + LETTERS_PER_GAP) <= LETTERS_IN_TOOLBAR)
+  if (!menu && sumBy(options, (option) => option.label.length + LETTERS_PER_GAP) <= LETTERS_IN_TOOLBAR)
     return <ChipGroup {...props} scroll={false} />;
   const at = options.findIndex((option) => option.value === value);
   return (

@@ -27,7 +27,7 @@ export interface TableSort {
 
 type Shape = Pick<TableColumn<never>, 'kind' | 'width'>;
 
-const WIDTHS = { text: 150, number: 96, money: 150, day: 104 };
+const WIDTHS = { text: 150, number: 96, money: 120, day: 104 };
 
 export const widthOf = ({ kind, width }: Shape): number => width ?? WIDTHS[kind];
 
@@ -46,6 +46,24 @@ const NUMBER = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 3 });
 export function cellText({ kind }: Shape, value: CellValue, format: Format): string {
   if (typeof value === 'number') return kind === 'money' ? formatRupees(value) : NUMBER.format(value);
   return kind === 'day' && value && /^\d{4}-\d\d-\d\d$/.test(value) ? format.day(value) : (value ?? '');
+}
+
+const DIGIT_WIDTH = 8;
+const CELL_PADDING = 16;
+
+/** Widens a column of figures to hold the longest of them, so that none is cut short. */
+export function fitted<Item>(
+  column: TableColumn<Item>,
+  rows: Item[],
+  total: CellValue,
+  format: Format,
+): TableColumn<Item> {
+  if (!holdsFigures(column)) return column;
+  const letters = [total, ...rows.map(column.cell)].reduce<number>(
+    (most, value) => Math.max(most, cellText(column, value, format).length),
+    0,
+  );
+  return { ...column, width: Math.max(widthOf(column), letters * DIGIT_WIDTH + CELL_PADDING) };
 }
 
 /** Words begin from A, and dates and figures from the greatest. A second press turns the order round. */

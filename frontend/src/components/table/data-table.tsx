@@ -1,14 +1,15 @@
 // A table of any length, which fills the room it is given. Where that is too narrow it slides sideways.
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { ListRead } from '@/src/api/use-read';
+import { useFormat } from '@/src/i18n/use-format';
 import { radius, size, space } from '@/src/theme/tokens';
 import { useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { Empty, type EmptyProps, NotLoaded, SavedCopyNotice } from '../read-states';
 import type { Choice } from '../use-choice';
-import { type CellValue, type TableColumn, type TableSort, widthOf } from './columns';
+import { type CellValue, fitted, type TableColumn, type TableSort, widthOf } from './columns';
 import { HeadingRow, RecordRow, TotalsRow, useRowHeight } from './table-rows';
 import { useRowFocus } from './use-row-focus';
 
@@ -36,7 +37,7 @@ const ROWS_AT_FIRST = 30;
 
 export function DataTable<Item>({
   label,
-  columns,
+  columns: given,
   list,
   keyOf,
   empty,
@@ -51,8 +52,13 @@ export function DataTable<Item>({
   const { card, cardEdge } = useTheme();
   const height = useRowHeight();
   const scale = useTextScale();
+  const format = useFormat();
+  const rows = useMemo(() => list.data ?? [], [list.data]);
+  const columns = useMemo(
+    () => given.map((column) => fitted(column, rows, totals?.[column.key], format)),
+    [given, rows, totals, format],
+  );
   const minWidth = columns.reduce((sum, column) => sum + widthOf(column) * scale, choice ? size.touch : 0);
-  const rows = list.data ?? [];
 
   const scroller = useRef<FlatList<Item>>(null);
   const asked = JSON.stringify([list.asked, sort]);

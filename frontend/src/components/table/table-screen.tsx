@@ -197,5 +197,5 @@ export function TableScreen<Item extends { id: string }>({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   toolbar: { rowGap: 0, paddingBottom: space.xs },
-  search: { width: 280 },
+  search: { width: 320 },
 });

@@ -12,6 +12,7 @@ import { found } from '../../../db/prepared.ts';
 import type { MemberScope } from '../../../db/scope.ts';
 import type { Route } from '../../../http/route.ts';
 import { type Sheet, workbookDownload } from '../../../spreadsheets/workbook.ts';
+import { audit } from '../../team/audit/audit.ts';
 
 type AnyTable = ListTable<Endpoint, never>;
 
@@ -33,6 +34,8 @@ async function exportTable(
   const count = (await read({ limit: 1, totals: true })).totals?.count ?? 0;
   if (count < (query.ids?.length ?? 0)) throw refuseTable.ticked_rows_gone();
   if (count > MAX_WORKBOOK_ROWS) throw refuseWorkbook.workbook_too_long();
+
+  if (count > 0) await audit(scope, { action: 'records_exported', subject: table.list.path.slice(1) });
 
   const rows: Sheet['rows'] = [];
   let cursor: string | undefined;

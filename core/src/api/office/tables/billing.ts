@@ -11,7 +11,7 @@ import type { ListColumn, ListTable } from '../../list-tables.ts';
 import { CANCELLED, day, figure, IN_WORKBOOK, money, PHONE, TAXES, text } from './columns.ts';
 
 const ISSUED: ListColumn<Pick<InvoiceSummary, 'number' | 'issuedOn' | 'buyer'>>[] = [
-  text('number', (document) => document.number, { width: 160 }),
+  text('number', (document) => document.number, { width: 150 }),
   day('date', (document) => document.issuedOn),
   text('customer', (document) => document.buyer.name),
   text('gstin', (document) => document.buyer.gstin, IN_WORKBOOK),
@@ -105,7 +105,7 @@ export const LEDGER_TABLE: ListTable<typeof ledgerApi.listLedger> = {
   columns: [
     text('name', (customer) => customer.name),
     PHONE,
-    day(['firstDueOn', { en: 'Due since', hi: 'कब से बकाया' }], ({ balance, firstDueOn }) =>
+    day(['firstDueOn', { en: 'First due', hi: 'पहली देय तारीख' }], ({ balance, firstDueOn }) =>
       balance > 0 ? firstDueOn : null,
     ),
     figure(

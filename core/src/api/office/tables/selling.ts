@@ -25,19 +25,23 @@ export const ORDERS_TABLE: ListTable<typeof orderApi.listOrders> = {
     text('number', (order) => order.number, { width: 116 }),
     day('date', (order) => dayOf(order.createdAt)),
     text('customer', (order) => order.customerName),
-    text(['source', { en: 'Source', hi: 'कहाँ से' }], (order) => ORDER_WORDS[`source.${order.source}`], {
-      width: 80,
+    text(['source', ORDER_WORDS.source], (order) => ORDER_WORDS[`source.${order.source}`], {
+      width: 116,
     }),
     text(
       'status',
       ({ status, failReason, notices: [notice] }) =>
         failReason
           ? { en: 'Delivery failed', hi: 'डिलीवरी नहीं हुई' }
-          : ORDER_WORDS[notice ? (`notice.${notice.kind}` as const) : (`status.${status}` as const)],
+          : ORDER_WORDS[
+              notice && status === 'draft'
+                ? (`notice.${notice.kind}` as const)
+                : (`status.${status}` as const)
+            ],
       {
         width: 150,
         tone: ({ status, failReason, notices }) =>
-          failReason || notices.length > 0 ? 'warning' : ORDER_TONES[status],
+          failReason || (notices.length > 0 && status === 'draft') ? 'warning' : ORDER_TONES[status],
       },
     ),
     text(
@@ -71,14 +75,14 @@ export const DELIVERIES_TABLE: ListTable<typeof deliveryApi.listDeliveries> = {
     text('customer', (stop) => stop.place.name),
     text('address', (stop) => stop.place.address, IN_WORKBOOK),
     text(['assignee', { en: 'Delivered by', hi: 'कौन पहुँचाएगा' }], (stop) => stop.assigneeName, {
-      width: 130,
+      width: 120,
     }),
     text('status', (stop) => DELIVERY_WORDS[`stage.${stageOf(stop)}`], {
       width: 110,
       tone: (stop) => DELIVERY_TONES[stageOf(stop)],
     }),
     text('note', (stop) => stop.failReason ?? stop.proofNote, IN_WORKBOOK),
-    money('due', (stop) => (stop.status !== 'failed' && stop.amountDue) || null, { width: 120 }),
+    money('due', (stop) => (stop.status !== 'failed' && stop.amountDue) || null, { width: 100 }),
     text('method', ({ method }) => method && METHOD_WORDS[`method.${method}`], { width: 80 }),
     money(['collected', { en: 'Collected', hi: 'वसूली' }], (stop) => stop.collected || null),
   ],
@@ -100,7 +104,7 @@ export const SHIPMENTS_TABLE: ListTable<typeof shipmentApi.listShipments> = {
     }),
     // Red when the shopper chose to pay first, and the money has not been seen.
     money('due', (parcel) => parcel.unpaid || null, {
-      width: 110,
+      width: 90,
       tone: ({ payBy, amountDue }) =>
         amountDue > 0 && (payBy === 'upi' || payBy === 'card') ? 'danger' : undefined,
     }),

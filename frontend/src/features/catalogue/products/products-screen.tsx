@@ -70,15 +70,18 @@ export function ProductsScreen(): ReactElement {
     <ListScreen
       title={t('title')}
       action={
-        manages && (
-          <Button
-            compact
-            icon="add"
-            label={t('common:new')}
-            spokenLabel={t('new')}
-            onPress={() => router.push('/product/new')}
-          />
-        )
+        <>
+          {view && !hasNone && stockButtons(true)}
+          {manages && (
+            <Button
+              compact
+              icon="add"
+              label={t('common:new')}
+              spokenLabel={t('new')}
+              onPress={() => router.push('/product/new')}
+            />
+          )}
+        </>
       }
       search={search}
       searchPlaceholder={t('search')}
@@ -95,7 +98,7 @@ export function ProductsScreen(): ReactElement {
         </>
       }
       list={list}
-      table={view && { ...view, list, tools: !hasNone && stockButtons(true) }}
+      table={view && { ...view, list }}
       empty={{
         icon: 'cube',
         title: t(`none.${filter}`),

@@ -63,6 +63,7 @@ export function OrderFilters({
 }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const { role, apps, tradeFeatures } = useMember().business;
+  const inToolbar = use(InToolbarContext);
   const [picking, setPicking] = useState(false);
   const customer = useCustomer(filter.customerId).data;
   const change = (part: OrderFilter): void => onChange({ ...filter, ...part });
@@ -98,14 +99,28 @@ export function OrderFilters({
           chosen={!!filter.uninvoiced}
           onPress={() => change({ uninvoiced: filter.uninvoiced ? undefined : true })}
         />
-        {sources.map((source) => (
-          <Chip
-            key={source}
-            label={t(`source.${source}`)}
-            chosen={filter.source === source}
-            onPress={() => change({ source: filter.source === source ? undefined : source })}
+        {inToolbar && sources.length > 0 && (
+          <Chips<OrderFilter['source']>
+            scroll
+            menu
+            label={t('source')}
+            options={[
+              { value: undefined, label: t('common:all') },
+              ...sources.map((value) => ({ value, label: t(`source.${value}`) })),
+            ]}
+            value={filter.source}
+            onChange={(source) => change({ source })}
           />
-        ))}
+        )}
+        {!inToolbar &&
+          sources.map((source) => (
+            <Chip
+              key={source}
+              label={t(`source.${source}`)}
+              chosen={filter.source === source}
+              onPress={() => change({ source: filter.source === source ? undefined : source })}
+            />
+          ))}
       </ChipLine>
       {picking && (
         <CustomerPicker onPick={({ id }) => change({ customerId: id })} onClose={() => setPicking(false)} />
