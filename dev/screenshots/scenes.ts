@@ -76,7 +76,7 @@ export async function scenesOf(owner: Person, seller: Person): Promise<Scene[]> 
         },
       },
       { name: 'profit', path: '/report/profit' },
-      { name: 'web-app', path: `/invoice/${invoice.id}`, onComputer: true },
+      { name: 'web-app', path: `/invoices?openRecord=${invoice.id}`, onComputer: true },
     ]),
     ...by(TEAM.manager.email, [
       { name: 'orders', path: `/order/new?customerId=${order.customerId}&repeat=1` },
