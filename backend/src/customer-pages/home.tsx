@@ -71,9 +71,9 @@ function LastOrder({ order }: { order: OrderWithGoods }): VNode {
         <small>
           {formatDay(dayOf(order.createdAt), 'medium', language)} · {formatRupees(order.total)}
         </small>
-        <p>
+        <p class="prose">
           {goodsText(visit, lines.slice(0, GOODS_NAMED))}
-          {rest > 0 && ` · ${t('andMore', { count: rest })}`}
+          {rest > 0 && `\n${t('andMore', { count: rest })}`}
         </p>
       </div>
       <RepeatButton orderId={order.id} label={t('repeatLast')} />

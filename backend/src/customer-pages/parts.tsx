@@ -24,13 +24,17 @@ export function quantityText(visit: CustomerVisit, qty: number, unit: Unit): str
   return `${formatQuantity(qty)} ${unitName(visit, unit, qty)}`;
 }
 
-/** "2 litres Toned Milk · 1 kg Paneer". */
+/** A line for each product, such as "2 litres Toned Milk", to show as `.prose`. */
 export function goodsText(visit: CustomerVisit, lines: { name: string; qty: number; unit: Unit }[]): string {
-  return lines.map(({ name, qty, unit }) => `${quantityText(visit, qty, unit)} ${name}`).join(' · ');
+  return lines.map(({ name, qty, unit }) => `${quantityText(visit, qty, unit)} ${name}`).join('\n');
 }
 
-export function priceText({ t }: CustomerVisit, unitPrice: number, taxOnTop: boolean): string {
-  return taxOnTop ? t('plusGst', { price: formatRupees(unitPrice) }) : formatRupees(unitPrice);
+export function priceText(
+  visit: CustomerVisit,
+  { unitPrice, unit }: { unitPrice: number; unit: Unit },
+  taxOnTop: boolean,
+): string {
+  return `${formatRupees(unitPrice)}/${unitName(visit, unit)}${taxOnTop ? '\u00a0+\u00a0GST' : ''}`;
 }
 
 export function Refused({ form }: { form: FormState }): VNode | null {

@@ -55,7 +55,7 @@ const WORDS = {
 
   payAndBills: { en: 'Pay, or see bills and statement', hi: 'भुगतान करें, या बिल और स्टेटमेंट देखें' },
   seeBills: { en: 'See bills and statement', hi: 'बिल और स्टेटमेंट देखें' },
-  toPrint: { en: 'Copy to print', hi: 'प्रिंट के लिए' },
+  toPrint: { en: 'Print', hi: 'प्रिंट' },
   payByCard: { en: 'Pay by card', hi: 'कार्ड से भुगतान करें' },
   openCardPage: { en: 'Go to the card page', hi: 'कार्ड वाले पेज पर जाएँ' },
   preparingCard: { en: 'The card page is being prepared…', hi: 'कार्ड वाला पेज तैयार हो रहा है…' },
@@ -95,7 +95,6 @@ const WORDS = {
   noProductsHint: { en: 'Please call the seller to order.', hi: 'ऑर्डर के लिए विक्रेता को फ़ोन करें।' },
   moreProducts: { en: 'More products', hi: 'और प्रोडक्ट' },
   toStart: { en: 'Start of list', hi: 'सूची की शुरुआत' },
-  plusGst: { en: '{price} + GST', hi: '{price} + GST' },
   mrp: { en: 'MRP {price}', hi: 'MRP {price}' },
   lastTime: { en: 'Last time {qty}', hi: 'पिछली बार {qty}' },
   casesOf: { en: 'cases of {size}', hi: '{size} की पेटी' },

@@ -195,17 +195,20 @@ const ACCOUNTS = `
 .top .tabs a { flex: 1 1 auto; border-bottom: 3px solid transparent; color: var(--muted); white-space: nowrap }
 .top .tabs a[aria-current=page] { border-color: var(--ink); color: var(--ink) }
 .top .tabs .bubble { position: static; margin-left: .375rem; display: inline-block }
-.top.account .wrap.row { min-height: 3rem }
+.top.account { position: static }
+.top.account .wrap { min-height: 3rem }
+.top.account .tabs a { height: 3rem }
+.top.account + main .search { max-width: none; margin-top: 0 }
 .goods .grow { display: grid; gap: .125rem; justify-items: start }
 .goods label { display: grid; flex: none; justify-items: center; color: var(--muted); font-size: .75rem }
-.goods .box.count { width: 4.25rem; padding-inline: .25rem; color: var(--text); font-size: 1rem; text-align: center; scroll-margin-block: 8rem }
+.goods .box.count { width: 4.25rem; padding-inline: .25rem; color: var(--text); font-size: 1rem; text-align: center; scroll-margin-block: 8rem; appearance: textfield }
+.goods .count::-webkit-inner-spin-button { appearance: none }
 .goods .box.count:not(:placeholder-shown) { border-color: var(--ink); background: var(--wash); font-weight: 600 }
 .goods li { gap: .5rem }
-.goods .tag, .tag.wraps { flex: initial }
+.goods .tag { flex: initial }
 .tag.warn { background: #fff4e0; color: var(--warn) }
 .next-step { position: sticky; bottom: 0; z-index: 1; display: grid; margin-inline: -1rem; padding: .75rem 1rem; background: #fff; box-shadow: 0 -1px var(--line) }
-.next-step + * { margin-top: 0 }
-summary.link { cursor: pointer }`;
+.buttons > * { flex: auto }`;
 
 const WIDE = `
 @media (min-width: 52rem) {

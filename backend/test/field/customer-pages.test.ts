@@ -61,7 +61,7 @@ describe('ordering', () => {
       from: TODAY,
       to: TODAY,
     });
-    expect(textOf(await open('/goods?q=soap rose'))).toMatch(/Rose Soap ₹90 \+ GST 10 \+ 1/);
+    expect(textOf(await open('/goods?q=soap rose'))).toMatch(/Rose Soap ₹90\/pc \+ GST 10 \+ 1/);
 
     const review = await choose(soap, ' ८ ', { [`cases-${soap.id}`]: '1' });
     expect(textOf(review)).toMatch(/20 pcs.*₹2,124.*2 pcs.*Free.*Total ₹2,124/);

@@ -70,7 +70,7 @@ function OtherAmount({ form }: { form: FormState }): VNode {
   return (
     <details open={!!form.refusal}>
       <summary class="link">{t('otherAmount')}</summary>
-      <form class="row" action={`${home}/account#pay`}>
+      <form class="row" action={`${home}/account`}>
         <input
           class="box"
           name="amount"
@@ -96,7 +96,7 @@ export function Paying(props: PayingProps): VNode {
         <Notice tone="done">{t('cardPaid', { amount: formatRupees(cardTry.amount) })}</Notice>
       )}
       {amount > 0 && (upiId || takesCards) && (
-        <section id="pay" class="panel stack pay">
+        <section class="panel stack pay">
           <Refused form={form} />
           {open?.url && (
             <a class="button" href={open.url} rel="noreferrer">

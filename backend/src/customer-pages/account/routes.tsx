@@ -83,7 +83,7 @@ const payByCard = forCustomer(async (visit, request, response) => {
     await visit.inBusiness((scope) => askForCard(scope, visit.customer.id, parseRupees(typed.amount ?? '')));
     const secure = visit.url.protocol === 'https:';
     response.cookie(WAY_BACK, visit.token, { ...KEPT, secure, maxAge: 2 * MINUTES_TO_PAY * 60_000 });
-    response.redirect(303, `${visit.home}/account#pay`);
+    response.redirect(303, `${visit.home}/account`);
   } catch (fault) {
     await sendAccount(visit, request, response, refusedForm(visit, response, typed, fault));
   }

@@ -41,7 +41,7 @@ function LineRow({ line, warnings }: { line: Line; warnings: (string | false)[] 
         <small>
           {quantityText(visit, qty, unit)}
           {inCases && ` (${inCases})`}
-          {unitPrice > 0 && ` · ${priceText(visit, unitPrice, tax > 0 && !priceIncludesTax)}`}
+          {unitPrice > 0 && ` · ${priceText(visit, line, tax > 0 && !priceIncludesTax)}`}
         </small>
         {given.length > 0 && <small class="good">{given.join(' · ')}</small>}
         {[...warnings, sentBack > 0 && t('sentBack', { qty: quantityText(visit, sentBack, unit) })].map(

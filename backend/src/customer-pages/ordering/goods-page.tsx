@@ -34,15 +34,12 @@ export function OfferRow({ product, qty, lastQty, form }: OfferRowProps): VNode 
   const visit = useVisit();
   const { language, t } = visit;
   const { id, unit, unitPrice, taxOnTop, mrp, inStock, schemes } = product;
-  const facts = [
-    mrp && t('mrp', { price: formatRupees(mrp) }),
-    lastQty && t('lastTime', { qty: quantityText(visit, lastQty, unit) }),
-  ].filter(Boolean);
   return (
     <QuantityRow product={product} qty={qty} form={form}>
       <input type="hidden" name={shownField(id)} value={unitPrice} />
-      <span>{priceText(visit, unitPrice, taxOnTop)}</span>
-      {facts.length > 0 && <small>{facts.join(' · ')}</small>}
+      <span>{priceText(visit, product, taxOnTop)}</span>
+      {!!mrp && <small>{t('mrp', { price: formatRupees(mrp) })}</small>}
+      {!!lastQty && <small>{t('lastTime', { qty: quantityText(visit, lastQty, unit) })}</small>}
       {schemes.filter(isOnProduct).map((scheme) => (
         <span class="tag">
           {scheme.kind === 'bill_value' && scheme.company && `${scheme.company}: `}

@@ -33,15 +33,15 @@ export function Tomorrow({ plan }: { plan: OwnPlan }): VNode | null {
   return (
     <section class="panel stack tight">
       <h2>{dayName(visit, plan, coming.day)}</h2>
-      <p>{goodsText(visit, coming.lines) || t('nothingComes')}</p>
+      <p class="prose">{goodsText(visit, coming.lines) || t('nothingComes')}</p>
       <CutOff plan={plan} />
       {isOpen(plan, coming) && (
-        <form class="row" method="post" action={`${path}/${coming.day}`}>
-          <a class="button grow" href={`${path}/${coming.day}`}>
+        <form class="row buttons" method="post" action={`${path}/${coming.day}`}>
+          <a class="button" href={`${path}/${coming.day}`}>
             {t('change')}
           </a>
           {coming.lines.length > 0 && (
-            <button class="button plain grow" name="skip" value="yes">
+            <button class="button plain" name="skip" value="yes">
               {t('skipDay')}
             </button>
           )}
@@ -66,7 +66,7 @@ function ChangeRow({ plan, change }: { plan: OwnPlan; change: StandingChange }):
     <li class="row spread">
       <div>
         <b>{from === until ? dayName(visit, plan, from) : span}</b>
-        <small>{goodsText(visit, lines) || t('nothingComes')}</small>
+        <small class="prose">{goodsText(visit, lines) || t('nothingComes')}</small>
       </div>
       <button class="link amount" name="takeBack" value={id}>
         {t(from === until ? 'undo' : 'resume')}
@@ -138,7 +138,7 @@ export function PlanPage({ plan, form, saved }: { plan: OwnPlan; form: FormState
               <li class="row spread">
                 <div>
                   <b>{dayName(visit, plan, coming.day)}</b>
-                  <small>{goodsText(visit, coming.lines) || t('nothingComes')}</small>
+                  <small class="prose">{goodsText(visit, coming.lines) || t('nothingComes')}</small>
                 </div>
                 {isOpen(plan, coming) && (
                   <a class="link amount" href={`${path}/${coming.day}`}>
@@ -188,7 +188,7 @@ export function DayPage({
           </button>
         </form>
       ) : (
-        <p class="panel">{goodsText(visit, coming.lines) || t('nothingComes')}</p>
+        <p class="panel prose">{goodsText(visit, coming.lines) || t('nothingComes')}</p>
       )}
       <a class="link centre" href={path}>
         {t('weekAndPauses')}

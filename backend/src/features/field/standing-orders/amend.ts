@@ -89,7 +89,8 @@ export function addChange(
   version?: number,
 ): Promise<StandingOrderDetail> {
   return amend(scope, id, async (_before, made) => {
-    requireVersion(versionedDays, { plan: await getStandingOrder(scope, id) }, version);
+    if (version !== undefined)
+      requireVersion(versionedDays, { plan: await getStandingOrder(scope, id) }, version);
     if (change.from < scope.today) throw refuseStanding.day_has_passed();
     const clash = made.find(
       ({ day, status }) => covers(change, day) && status !== 'draft' && status !== 'cancelled',
