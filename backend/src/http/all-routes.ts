@@ -47,6 +47,7 @@ import { targetHandlers } from '../features/office/targets/handlers.ts';
 import { shipmentHandlers } from '../features/store/shipments/handlers.ts';
 import { standingOrderHandlers } from '../features/field/standing-orders/handlers.ts';
 import { stockHandlers } from '../features/catalogue/stock/handlers.ts';
+import { choiceHandlers } from '../features/store/choices/handlers.ts';
 import { storeHandlers } from '../features/store/store/handlers.ts';
 import { syncHandlers } from '../features/field/sync/handlers.ts';
 import { trackingHandlers } from '../features/field/tracking/handlers.ts';
@@ -117,6 +118,7 @@ const featureRoutes: Route[] = [
   standingOrderHandlers,
   stockHandlers,
   storeHandlers,
+  choiceHandlers,
   supplierHandlers,
   supplierNoteHandlers,
   claimHandlers,

@@ -139,7 +139,7 @@ const SHELVES = `
 .chips :is(:first-child, [aria-current=true]) { order: -1 }
 .grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(44%, 14rem), 1fr)); gap: 1.75rem .875rem }
 .card { display: flex; flex-direction: column; gap: .125rem; scroll-margin-top: 30vh }
-.card > a { position: relative; flex: 1; text-decoration: none }
+.card > a:first-child { position: relative; flex: 1; text-decoration: none }
 .card h3 { display: -webkit-box; margin-top: .625rem; overflow: hidden; font-size: .9375rem; font-weight: 400; line-height: 1.35; -webkit-box-orient: vertical; -webkit-line-clamp: 2 }
 .card a:hover h3 { text-decoration: underline }
 .card .tag { position: absolute; top: .5rem; left: .5rem; background: #fff; color: var(--warn) }
@@ -157,7 +157,12 @@ const SHELVES = `
 .thumbs a, .lines .photo { flex: none; width: 4rem }
 .price { font-size: 1.75rem; letter-spacing: -.02em }
 .product .perks { display: grid; gap: .625rem; padding: 1rem; border-radius: .875rem; background: var(--ground) }
-#buy { scroll-margin-top: 50vh }
+.options { display: flex; flex-wrap: wrap; gap: .5rem }
+.options a { display: grid; place-content: center; min-width: 3.25rem; min-height: 3rem; padding: .125rem .875rem; border: 1px solid #8b8d96; border-radius: .75rem; font-weight: 600; line-height: 1.2; text-align: center; text-decoration: none }
+.options a:has(s) { border-style: dashed; color: var(--muted) }
+.options small { font-size: .6875rem }
+.options [aria-current=true] { border-color: var(--ink); background: var(--wash); color: var(--ink); box-shadow: 0 0 0 1px var(--ink) }
+#buy, #choices { scroll-margin-top: 50vh }
 .related { margin-top: 1.5rem }`;
 
 const ORDERS = `

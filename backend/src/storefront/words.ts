@@ -30,6 +30,13 @@ const WORDS = {
   photo: { en: 'Photo {number} of {name}', hi: '{name} की फ़ोटो {number}' },
   aboutProduct: { en: 'About this product', hi: 'इस प्रोडक्ट के बारे में' },
   related: { en: 'You may also like', hi: 'यह भी देखें' },
+  size: { en: 'Size', hi: 'साइज़' },
+  colour: { en: 'Colour', hi: 'रंग' },
+  sizes: { en: '{count} sizes', hi: '{count} साइज़' },
+  colours: { en: '{count} colours', hi: '{count} रंग' },
+  onwards: { en: 'onwards', hi: 'से शुरू' },
+  chooseOne: { en: 'Choose', hi: 'चुनें' },
+  chooseNamed: { en: 'Choose: {name}', hi: 'चुनें: {name}' },
   youAreHere: { en: 'You are here', hi: 'आप यहाँ हैं' },
   ...(Object.fromEntries(
     UNITS.map((unit) => [`unit.${unit}`, { en: UNIT_FACTS[unit].one, hi: UNIT_FACTS[unit].hi }]),

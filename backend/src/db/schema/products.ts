@@ -9,6 +9,11 @@ import { ownedBy, record, refersTo } from './tenancy.ts';
 
 export const inStore = sql`listed_in_store and not archived`;
 
+/** One listing in the store. Its sizes and colours are the products that name it. */
+export const styles = pgTable('styles', { ...record(), name: text().notNull() }, (table) =>
+  ownedBy(table, table.id),
+);
+
 export const products = pgTable(
   'products',
   {
@@ -33,6 +38,11 @@ export const products = pgTable(
     description: text(),
     packSize: integer(),
     containerId: uuid(),
+    /** These four are set on a product that is one choice of a listing. */
+    styleId: uuid(),
+    size: text(),
+    colour: text(),
+    choicePosition: integer(),
     archived: boolean().notNull().default(false),
     /** Includes what has run out. A column, so that its index is untouched by a sale that does not change it. */
     lowOnStock: boolean()
@@ -56,6 +66,7 @@ export const products = pgTable(
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.containerId, containers),
+    refersTo(table, table.styleId, styles),
     // Partial, so that PostgreSQL does not take it for a key. The stamp trigger makes a generated column count as
     // changed by every update, and a changed key takes a lock that deadlocks with the foreign keys of order lines.
     uniqueIndex('products_by_sku')
@@ -69,6 +80,9 @@ export const products = pgTable(
     index('products_listed_by_category')
       .on(table.businessId, table.categoryKey, table.searchText, table.id)
       .where(inStore),
+    index('products_by_style')
+      .on(table.businessId, table.styleId, table.searchText, table.id)
+      .where(sql`style_id is not null`),
     index('products_by_name_hash').on(table.businessId, table.nameHash),
     index('products_by_sku_hash').on(table.businessId, table.skuHash),
     index('products_by_edit').on(table.businessId, table.editedIn),

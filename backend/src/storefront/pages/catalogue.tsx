@@ -1,6 +1,6 @@
 // The store's first page, and the same shelves narrowed by a category or a search.
 import type { VNode } from 'preact';
-import type { Shelf, ShelfQuery } from '../../features/store/store/shelves.ts';
+import { isInStock, type Shelf, type ShelfQuery } from '../../features/store/store/shelves.ts';
 import { CartBar, Page } from './frame.tsx';
 import { Icon } from './icon.tsx';
 import { BrowseButton, Empty, Perks, Thumbnail } from './parts.tsx';
@@ -16,7 +16,7 @@ export function shelfLink(home: string, query: ShelfQuery): string {
 
 function Banner({ items }: Shelf): VNode {
   const { store } = useShop();
-  const shown = items.filter(({ photoId, stock }) => photoId && stock > 0).slice(0, SHOWCASE_SIZE);
+  const shown = items.filter((item) => item.photoId && isInStock(item)).slice(0, SHOWCASE_SIZE);
   return (
     <div class="banner">
       <div class="wrap row spread">

@@ -1,9 +1,11 @@
 // Products in a grid, and the buttons that put them in the cart.
+import { optionsOf, wordKey } from '@pedhi/core/rules/choices';
 import { addQuantities } from '@pedhi/core/rules/quantity';
 import { shelfPrice } from '@pedhi/core/rules/store';
 import type { ComponentChildren, VNode } from 'preact';
 import { mostOf } from '../../features/store/checkout/cart.ts';
-import type { ShelfItem } from '../../features/store/store/shelves.ts';
+import type { Style } from '../../features/store/store/choices-on-sale.ts';
+import type { ShelfItem, ShelfListing } from '../../features/store/store/shelves.ts';
 import { Icon } from './icon.tsx';
 import { Price, quantityText, Thumbnail } from './parts.tsx';
 import { useShop } from './shop-context.ts';
@@ -99,12 +101,48 @@ function ProductCard({ item, eager }: { item: ShelfItem; eager: boolean }): VNod
   );
 }
 
-export function ProductGrid({ items }: { items: ShelfItem[] }): VNode {
+/** It leads to a choice that is in stock, in the colour of its picture if there is one. */
+function StyleCard({ item, style, eager }: { item: ShelfItem; style: Style; eager: boolean }): VNode {
+  const { business, home, t } = useShop();
+  const inStock = style.choices.filter(({ stock }) => stock > 0);
+  const first = inStock.find(({ colour }) => wordKey(colour) === wordKey(item.colour)) ?? inStock[0];
+  const path = `${home}/product/${(first ?? item).id}`;
+  const prices = (first ? inStock : style.choices).map((choice) => shelfPrice(business, choice));
+  const lowest = Math.min(...prices);
+  const { sizes, colours } = optionsOf(style.choices);
+  const counts = [
+    colours.length > 1 && t('colours', { count: colours.length }),
+    sizes.length > 1 && t('sizes', { count: sizes.length }),
+  ];
+  return (
+    <li class="card" id={item.id}>
+      <a href={path}>
+        <Thumbnail id={item.photoId} eager={eager} />
+        <h3>{style.name}</h3>
+        <small>{counts.filter(Boolean).join(' · ')}</small>
+      </a>
+      <p>
+        <Price amount={lowest} unit={item.unit} />
+        {lowest < Math.max(...prices) && <small> {t('onwards')}</small>}
+      </p>
+      {first ? (
+        <a class="button plain" href={path} aria-label={t('chooseNamed', { name: style.name })}>
+          {t('chooseOne')}
+        </a>
+      ) : (
+        <p class="button gone">{t('soldOut')}</p>
+      )}
+    </li>
+  );
+}
+
+export function ProductGrid({ items }: { items: ShelfListing[] }): VNode {
   return (
     <ul class="grid">
-      {items.map((item, index) => (
-        <ProductCard item={item} eager={index < PHOTOS_IN_FIRST_VIEW} />
-      ))}
+      {items.map((item, index) => {
+        const card = { item, eager: index < PHOTOS_IN_FIRST_VIEW };
+        return item.style ? <StyleCard {...card} style={item.style} /> : <ProductCard {...card} />;
+      })}
     </ul>
   );
 }

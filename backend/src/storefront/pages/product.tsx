@@ -4,8 +4,10 @@ import { shelfPrice } from '@pedhi/core/rules/store';
 import type { VNode } from 'preact';
 import { mostOf } from '../../features/store/checkout/cart.ts';
 import { picturePath } from '../../features/store/store/links.ts';
-import type { DescribedItem, ShelfItem } from '../../features/store/store/shelves.ts';
+import type { Style } from '../../features/store/store/choices-on-sale.ts';
+import type { DescribedItem, ShelfItem, ShelfListing } from '../../features/store/store/shelves.ts';
 import { shelfLink } from './catalogue.tsx';
+import { StyleChoices } from './choices.tsx';
 import { QuantityBox } from './form.tsx';
 import { CartBar, Page } from './frame.tsx';
 import { Icon } from './icon.tsx';
@@ -79,7 +81,12 @@ function BuyForm({ item }: { item: ShelfItem }): VNode {
   );
 }
 
-export function ProductPage({ item, photos, related }: ProductProps & { related: ShelfItem[] }): VNode {
+export function ProductPage({
+  item,
+  style,
+  photos,
+  related,
+}: ProductProps & { style?: Style; related: ShelfListing[] }): VNode {
   const { business, store, home, t } = useShop();
   const { name, category, description } = item;
   const inCart = useQtyInCart(item);
@@ -112,13 +119,14 @@ export function ProductPage({ item, photos, related }: ProductProps & { related:
         <div class="columns product">
           <Gallery item={item} photos={photos} />
           <div class="stack">
-            <h1>{name}</h1>
+            <h1>{style?.name ?? name}</h1>
             <div>
               <p class="price">
                 <Price amount={price} unit={item.unit} />
               </p>
               <small>{t('withTax')}</small>
             </div>
+            {style && <StyleChoices style={style} current={item} />}
             {item.stock > 0 ? <BuyForm item={item} /> : <p class="button gone">{t('soldOut')}</p>}
             <Perks />
             {description && (

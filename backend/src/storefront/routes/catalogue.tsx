@@ -3,10 +3,12 @@ import { refuseShopper } from '@pedhi/core/api/store/checkout';
 import * as field from '@pedhi/core/api/fields';
 import { Router } from 'express';
 import { z } from 'zod';
-import { photosOf } from '../../features/store/store/pictures.ts';
+import { stylesOf } from '../../features/store/store/choices-on-sale.ts';
+import { galleryOf } from '../../features/store/store/pictures.ts';
 import {
   categoriesOnSale,
   type DescribedItem,
+  isInStock,
   itemsOnSale,
   shelfOf,
 } from '../../features/store/store/shelves.ts';
@@ -44,8 +46,13 @@ const showProduct = whileOpen(async (shop, request, response) => {
     const item = await onSale(scope, request.params.id);
     if (!item) throw refuseShopper.not_on_sale();
     const { items } = await shelfOf(scope, { category: item.category ?? undefined });
-    const related = items.filter(({ id, stock }) => id !== item.id && stock > 0).slice(0, RELATED_PRODUCTS);
-    return { item, related, photos: await photosOf(scope, item.id) };
+    const others = items.filter(({ id, styleId }) => (styleId ?? id) !== (item.styleId ?? item.id));
+    return {
+      item,
+      style: (await stylesOf(scope, [item])).get(item.styleId),
+      related: others.filter(isInStock).slice(0, RELATED_PRODUCTS),
+      photos: await galleryOf(scope, item),
+    };
   });
   sendPage(shop, response, <ProductPage {...product} />);
 });

@@ -21,8 +21,9 @@ export function isOfCompany(name: SQL | string): SQL {
   return sql`${companyGroup} = lower(${name})`;
 }
 
+const { styleId, size, colour, choicePosition, ...unstyled } = getTableColumns(products);
 const { description, lowOnStock, skuKey, searchText, nameHash, skuHash, changedIn, editedIn, ...listed } =
-  getTableColumns(products);
+  unstyled;
 export const listedProductColumns = listed;
 
 /** The ids of the products whose unit can no longer change, because stock or orders are counted in it. */

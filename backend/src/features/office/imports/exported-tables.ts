@@ -32,7 +32,7 @@ import { listPrices } from '../../../db/schema/list-prices.ts';
 import { outletGroups, priceLists } from '../../../db/schema/outlet-terms.ts';
 import { allocations, bounceCharges, depositSlips, payments, refunds } from '../../../db/schema/payments.ts';
 import { eInvoices, eWayBills } from '../../../db/schema/portal-records.ts';
-import { products } from '../../../db/schema/products.ts';
+import { products, styles } from '../../../db/schema/products.ts';
 import {
   purchaseBillLines,
   purchaseBills,
@@ -115,6 +115,7 @@ export const EXPORTED_TABLES: PgTable[] = [
   reminders,
   summaryReaders,
   products,
+  styles,
   returnRequests,
   routeRepeats,
   routes,

@@ -1,6 +1,7 @@
 // Uploaded pictures. Only a fresh encoding of the pixels is kept, so location data and anything else in the file is lost.
 import { MAX_PICTURE_MEGAPIXELS, refuseStore } from '@pedhi/core/api/store/store';
 import { eq, type SQL, sql } from 'drizzle-orm';
+import { products } from '../../../db/schema/products.ts';
 import { storePictures } from '../../../db/schema/store.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { oneAtATime } from '../../../turns.ts';
@@ -40,14 +41,35 @@ export async function resizePicture(file: Uint8Array): Promise<Record<PictureSiz
   return { large, small: await sharp(large).resize(within(520)).webp({ quality: 82 }).toBuffer() };
 }
 
-/** A column for a select from `products`. */
-export const coverPhotoId: SQL<string | null> = sql`(select picture.id from ${storePictures} picture
-  where picture.product_id = products.id order by picture.position limit 1)`;
+/** A size or colour with no photos of its own shows another's, of the same colour if there is one. */
+const borrowedCover = sql`(select picture.id from ${products} other
+  join ${storePictures} picture on picture.product_id = other.id where other.style_id = products.style_id
+  order by lower(other.colour) is distinct from lower(products.colour), other.choice_position, picture.position limit 1)`;
 
-export function photosOf({ db }: Scope, productId: string): Promise<{ id: string; position: number }[]> {
+/** A column for a select from `products`. */
+export const coverPhotoId: SQL<string | null> = sql`coalesce((select picture.id from ${storePictures} picture
+  where picture.product_id = products.id order by picture.position limit 1),
+  case when products.style_id is not null then ${borrowedCover} end)`;
+
+export function photosOf(
+  { db }: Scope,
+  productId: string | SQL,
+): Promise<{ id: string; position: number }[]> {
   return db
     .select({ id: storePictures.id, position: storePictures.position })
     .from(storePictures)
     .where(eq(storePictures.productId, productId))
     .orderBy(storePictures.position);
+}
+
+/** The photos that shoppers see of a product: those that its cover is the first of. */
+export async function galleryOf(
+  scope: Scope,
+  { photoId }: { photoId: string | null },
+): Promise<{ id: string }[]> {
+  if (!photoId) return [];
+  return photosOf(
+    scope,
+    sql`(select cover.product_id from ${storePictures} cover where cover.id = ${photoId})`,
+  );
 }

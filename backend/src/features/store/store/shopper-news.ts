@@ -1,10 +1,12 @@
 // Tells a shopper about their order by text message and mail. The job holds no link: it is made as the message goes out.
 import type { Wording } from '@pedhi/core/rules/language';
+import { formatQuantity } from '@pedhi/core/rules/quantity';
 import { eq } from 'drizzle-orm';
 import { orders } from '../../../db/schema/orders.ts';
 import { storeOrders } from '../../../db/schema/store.ts';
 import { enqueue, type Scope } from '../../../db/scope.ts';
 import type { Job } from '../../../services.ts';
+import { linesOfOrders } from '../../selling/orders/orders.ts';
 import { asBusiness } from '../../team/businesses/businesses.ts';
 import { orderPath, publicUrl } from './links.ts';
 import { saleId } from './order-columns.ts';
@@ -47,6 +49,9 @@ const NEWS = {
 } satisfies Record<string, (orderNumber: string) => Wording>;
 
 type News = keyof typeof NEWS;
+/** The mails that are about the whole order, and so say what is in it. */
+const LISTS_GOODS: News[] = ['placed', 'shipped', 'timed_out', 'cancelled', 'came_back'];
+
 type Shopper = typeof storeOrders.$inferSelect & { orderNumber: string };
 
 /** A replacement goes to the shopper of the order it replaces. Orders taken by staff have none. */
@@ -62,19 +67,21 @@ async function shopperOf(scope: Scope, orderId: string): Promise<Shopper | undef
 export const sendShopperNews: Job<{ businessId: string; orderId: string; news: News; by: 'sms' | 'mail' }> = {
   name: 'send-shopper-news',
   async run(services, { businessId, orderId, news, by }) {
-    const { shopper, storeName, link } = await asBusiness(services, businessId, async (scope) => {
+    const { shopper, storeName, link, lines } = await asBusiness(services, businessId, async (scope) => {
       const store = await storeOf(scope);
       return {
         shopper: await shopperOf(scope, orderId),
+        lines: by === 'mail' && LISTS_GOODS.includes(news) ? await linesOfOrders(scope, [orderId]) : [],
         storeName: store.storeName,
         link: publicUrl(scope, orderPath(scope, store, orderId)),
       };
     });
     if (!shopper) return;
     const subject = `${storeName}: ${NEWS[news](shopper.orderNumber)[shopper.language]}`;
+    const goods = lines.map(({ name, qty }) => `${formatQuantity(qty)} × ${name}`).join('\n');
+    const text = [subject, goods, link].filter(Boolean).join('\n\n');
     if (by === 'sms') await services.sms?.send({ to: shopper.phone, text: `${subject} ${link}` });
-    else if (shopper.email)
-      await services.mail.send({ to: shopper.email, subject, text: `${subject}\n\n${link}` });
+    else if (shopper.email) await services.mail.send({ to: shopper.email, subject, text });
   },
 };
 
