@@ -34,8 +34,9 @@ export async function openStore(server, settings = {}, businessFields = {}) {
     },
 
     /** Gives the order, with its `shopper`, its private `link` and `page()`, which reads that. */
-    async sell(lines, details) {
+    async sell(lines, details, couponCode) {
       const shopper = await store.shopperWith(...lines);
+      if (couponCode) await shopper.open('/coupon', { code: couponCode });
       const { status, url: link } = await shopper.checkOut({ phone: newPhone(), ...details });
       if (status !== 200) throw new Error(`Checkout answered ${status}.`);
       const [order] = await store.orders();

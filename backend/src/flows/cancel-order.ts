@@ -1,5 +1,6 @@
 // Cancelling an order undoes what was set aside for it. Its invoice, if any, is left for the accountant.
 import type { Scope } from '../db/scope.ts';
+import { countCouponUse } from '../features/store/coupons/coupons.ts';
 import { tellShopper } from '../features/store/store/shopper-news.ts';
 import { audit } from '../features/team/audit/audit.ts';
 import { voidCardLinks } from '../features/billing/payments/void-links.ts';
@@ -14,6 +15,7 @@ export async function cancelOrder(scope: Scope, id: string, reason?: string | nu
   const holdsStock = order.status !== 'draft';
   await moveOrders(scope, [order], 'cancelled', { cancelReason: reason });
   if (holdsStock) await releaseStock(scope, id);
+  if (order.source === 'store') await countCouponUse(scope, id, -1);
   await withdrawDeliveries(scope, id);
   await withdrawShipment(scope, id);
   await voidCardLinks(scope, { orderId: id });

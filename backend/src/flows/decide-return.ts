@@ -1,6 +1,7 @@
 // Deciding a request. Goods that come back are restocked, and then either credited or replaced.
 import { refuseReturn, type ReturnLine } from '@pedhi/core/api/store/returns';
 import { addQuantities } from '@pedhi/core/rules/quantity';
+import { isSwap } from '@pedhi/core/rules/returns';
 import type { Scope } from '../db/scope.ts';
 import { audit } from '../features/team/audit/audit.ts';
 import { lockOrder, type OrderRow, takeBackGoods } from '../features/selling/orders/orders.ts';
@@ -10,6 +11,7 @@ import { changeRequest, lockRequest, type RequestRow } from '../features/store/r
 import { takeBack } from '../features/catalogue/stock/sales.ts';
 import { tellShopper } from '../features/store/store/shopper-news.ts';
 import { creditGoodsBack } from './credit-invoice.ts';
+import { prepareSwap, sellSwap, undoSwap } from './exchange-choice.ts';
 
 type Quantities = { position: number; qty: number }[];
 type Outcome = Partial<Pick<RequestRow, 'status' | 'creditNoteId' | 'replacementOrderId'>>;
@@ -61,6 +63,12 @@ async function replace(scope: Scope, order: OrderRow, { lines }: RequestRow): Pr
   return { status: 'approved', replacementOrderId: id };
 }
 
+async function swap(scope: Scope, order: OrderRow, request: RequestRow): Promise<Outcome> {
+  const { creditNoteId } = await credit(scope, order, request);
+  const replacementOrderId = await sellSwap(scope, order, request, creditNoteId);
+  return { status: 'approved', creditNoteId, replacementOrderId };
+}
+
 /** Again with other words, it corrects the instructions and tells the shopper once more. */
 export async function acceptReturn(scope: Scope, id: string, instructions: string): Promise<void> {
   const { request } = await lockRequest(scope, id);
@@ -70,7 +78,11 @@ export async function acceptReturn(scope: Scope, id: string, instructions: strin
   await tellShopper(scope, request.orderId, 'request_accepted');
 }
 
-export async function approveReturn(scope: Scope, id: string, damaged: Quantities): Promise<void> {
+export async function approveReturn(
+  scope: Scope,
+  id: string,
+  { damaged, asReturn }: { damaged: Quantities; asReturn?: boolean },
+): Promise<void> {
   const { request, order } = await lockRequest(scope, id);
   if (request.status !== 'requested') throw refuseReturn.return_already_decided();
   const qtyAt = (lines: Quantities, position: number): number =>
@@ -79,10 +91,16 @@ export async function approveReturn(scope: Scope, id: string, damaged: Quantitie
     throw refuseReturn.more_damaged_than_returned();
 
   const lines = request.lines.map((line) => ({ ...line, damagedQty: qtyAt(damaged, line.position) }));
+  const creditedInstead = !!asReturn && request.type === 'exchange';
+  const type = creditedInstead ? 'return' : request.type;
+  const settle = isSwap({ type, lines }) ? swap : type === 'return' ? credit : replace;
+  if (settle === swap) await prepareSwap(scope, order, request);
   await restock(scope, request, lines);
-  const outcome = await (request.type === 'return' ? credit : replace)(scope, order, request);
-  await changeRequest(scope, id, { ...outcome, lines, decidedAt: scope.now });
-  await tellShopper(scope, order.id, 'request_approved');
+  const outcome = await settle(scope, order, request);
+  await changeRequest(scope, id, { ...outcome, type, creditedInstead, lines, decidedAt: scope.now });
+  await tellShopper(scope, order.id, creditedInstead ? 'credited_instead' : 'request_approved');
+  if (settle === swap && outcome.replacementOrderId)
+    await tellShopper(scope, outcome.replacementOrderId, 'placed');
 }
 
 export async function rejectReturn(scope: Scope, id: string, rejectReason: string): Promise<void> {
@@ -98,11 +116,13 @@ export async function creditExchange(scope: Scope, id: string): Promise<void> {
   const replacement = request.replacementOrderId ? await lockOrder(scope, request.replacementOrderId) : null;
   if (request.status !== 'approved' || replacement?.status !== 'cancelled')
     throw refuseReturn.replacement_not_cancelled();
+  if (isSwap(request)) await undoSwap(scope, replacement, request.reason);
   await changeRequest(scope, id, {
+    status: 'completed',
     type: 'return',
     replacementOrderId: null,
     creditedInstead: true,
-    ...(await credit(scope, order, request)),
+    ...(!isSwap(request) && (await credit(scope, order, request))),
   });
   await tellShopper(scope, order.id, 'credited_instead');
 }

@@ -17,6 +17,7 @@ import type { Stop } from '../features/field/deliveries/stops.ts';
 import { getInvoice } from '../features/billing/invoices/read-invoice.ts';
 import { type OrderRow, setOrderInvoice } from '../features/selling/orders/orders.ts';
 import { applyCredit, holdOrderMoney } from '../features/billing/payments/advances.ts';
+import { countCouponUse } from '../features/store/coupons/coupons.ts';
 import { completeExchanges, requireStillOwed } from '../features/store/returns/exchanges.ts';
 import { tellShopper } from '../features/store/store/shopper-news.ts';
 import { creditGoodsBack } from './credit-invoice.ts';
@@ -39,7 +40,7 @@ export async function failStop(scope: Scope, stop: Stop, reason: string, at?: Mo
 export async function deliverStop(scope: Scope, stop: Stop, report: DoorReport): Promise<void> {
   const leavesNow = !stop.startedAt;
   await markDelivered(scope, stop, report);
-  if (stop.order.replacesOrderId) await completeExchanges(scope, [stop.orderId]);
+  await completeExchanges(scope, [stop.orderId]);
   if (leavesNow) await invoiceIfAutomatic(scope, [stop.orderId]);
 }
 
@@ -70,7 +71,9 @@ async function resumeBilling(
 
 /** The report's money was recorded when it arrived. */
 export async function acceptLateReport(scope: MemberScope, stop: Stop, late: LateReportRow): Promise<void> {
-  if (stop.order.status === 'cancelled') await resumeBilling(scope, stop.order);
+  const wasCancelled = stop.order.status === 'cancelled';
+  if (wasCancelled) await resumeBilling(scope, stop.order);
   const { report } = await asOrderStands(scope, stop, late.report);
   await deliverStop(scope, await reopenFor(scope, stop, late.reportedBy), report);
+  if (wasCancelled) await countCouponUse(scope, stop.orderId, 1);
 }

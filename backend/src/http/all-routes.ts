@@ -48,6 +48,7 @@ import { shipmentHandlers } from '../features/store/shipments/handlers.ts';
 import { standingOrderHandlers } from '../features/field/standing-orders/handlers.ts';
 import { stockHandlers } from '../features/catalogue/stock/handlers.ts';
 import { choiceHandlers } from '../features/store/choices/handlers.ts';
+import { couponHandlers } from '../features/store/coupons/handlers.ts';
 import { storeHandlers } from '../features/store/store/handlers.ts';
 import { syncHandlers } from '../features/field/sync/handlers.ts';
 import { trackingHandlers } from '../features/field/tracking/handlers.ts';
@@ -119,6 +120,7 @@ const featureRoutes: Route[] = [
   stockHandlers,
   storeHandlers,
   choiceHandlers,
+  couponHandlers,
   supplierHandlers,
   supplierNoteHandlers,
   claimHandlers,

@@ -1,5 +1,6 @@
-// What a shopper's browser keeps: their language and, for each store, a signed cart and the orders they placed.
+// What a shopper's browser keeps: their language and PIN code and, for each store, a signed cart, its coupon and the orders they placed.
 import { randomUUID } from 'node:crypto';
+import * as field from '@pedhi/core/api/fields';
 import { type Language, LANGUAGES } from '@pedhi/core/rules/language';
 import type { CookieOptions, Request, Response } from 'express';
 import type { Cart, CartLine } from '../features/store/checkout/cart.ts';
@@ -37,10 +38,20 @@ export function chosenLanguage(request: Request, response: Response, path = KEPT
   return chosen ?? known(request.cookies.lang) ?? askedLanguage(request) ?? 'en';
 }
 
+/** `?pin=` chooses, and is remembered if it could be one. */
+export function chosenPinCode(request: Request, response: Response): string | undefined {
+  const [given, remembered]: unknown[] = [request.query.pin, request.cookies.pin];
+  if (typeof given !== 'string') return typeof remembered === 'string' ? remembered : undefined;
+  const { data: pinCode } = field.pincode.safeParse(given);
+  if (pinCode) response.cookie('pin', pinCode, KEPT);
+  return given;
+}
+
 export function readCart(shop: Pick<Shop, 'business'>, request: Request): Cart {
   const [key = '', ...lines] = kept(shop, request, 'cart');
   return {
     key,
+    couponId: kept(shop, request, 'coupon')[0] || undefined,
     lines: lines.map((line) => {
       const [productId = '', qty, shownPrice] = line.split('_');
       return { productId, qty: Number(qty), shownPrice: Number(shownPrice) };
@@ -50,9 +61,14 @@ export function readCart(shop: Pick<Shop, 'business'>, request: Request): Cart {
 
 /** Keeps `shop.cart` current too, for the page that follows. */
 export function saveCart(shop: Shop, response: Response, lines: CartLine[]): void {
-  shop.cart = { key: randomUUID(), lines };
+  shop.cart = { ...shop.cart, key: randomUUID(), lines };
   const parts = lines.map(({ productId, qty, shownPrice }) => [productId, qty, shownPrice].join('_'));
   keep(shop, response, 'cart', [shop.cart.key, ...parts]);
+}
+
+/** It keeps the coupon's id, which only typing the right code can bring. */
+export function saveCoupon(shop: Shop, response: Response, couponId?: string): void {
+  if (couponId !== shop.cart.couponId) keep(shop, response, 'coupon', [couponId ?? '']);
 }
 
 export function readOrderTokens(shop: Pick<Shop, 'business'>, request: Request): string[] {

@@ -73,6 +73,11 @@ const CONTROLS = `
 .link { display: inline-flex; align-items: center; gap: .5rem; min-height: 2.75rem; color: var(--ink); font-weight: 600; text-decoration: none }
 .link:hover { text-decoration: underline }
 .link.muted { color: var(--muted); font-weight: 400; text-decoration: underline }
+.beside { flex: none }
+.notice .beside { margin-block: -.75rem }
+.panel.folded { padding-block: .375rem }
+.folded > div { padding: .375rem 0 .875rem }
+form:has([name=type][value=return]:checked) .swaps { display: none }
 .centre { justify-self: center }
 .stepper { display: flex; align-items: center; justify-content: space-between; border-radius: .75rem; background: var(--brand); color: var(--on-brand); box-shadow: inset 0 0 0 1px var(--edge); font-weight: 600; white-space: nowrap }
 .stepper button { display: grid; flex: none; place-items: center; width: 2.75rem; height: 2.75rem }
@@ -162,7 +167,7 @@ const SHELVES = `
 .options a:has(s) { border-style: dashed; color: var(--muted) }
 .options small { font-size: .6875rem }
 .options [aria-current=true] { border-color: var(--ink); background: var(--wash); color: var(--ink); box-shadow: 0 0 0 1px var(--ink) }
-#buy, #choices { scroll-margin-top: 50vh }
+#buy, #choices, #delivery { scroll-margin-top: 50vh }
 .related { margin-top: 1.5rem }`;
 
 const ORDERS = `

@@ -60,7 +60,7 @@ test('every page, form and asset refuses a spoiled address with a page, and chan
 test('every page copes with a spoiled query or cookie', async () => {
   const { shopper, orderPath } = await regularShopper();
   const before = await server.state.changes();
-  const keys = ['q', 'category', 'after', 'before', 'lang'];
+  const keys = ['q', 'category', 'after', 'before', 'lang', 'pin'];
   const queries = [...BAD_ESCAPES.map((value) => value.slice(0, 300)), NEW_ID].map((value) =>
     keys.map((key) => `${key}=${value}`),
   );
@@ -81,6 +81,7 @@ test('every page copes with a spoiled query or cookie', async () => {
 /** For each form, its fields as a browser would send them. */
 const FORMS = {
   '/cart': () => ({ productId: server.ours.product.id, qty: '2', back: '' }),
+  '/coupon': () => ({ code: 'WELCOME' }),
   '/checkout': async (shopper) => {
     await shopper.add(server.ours.product);
     return shopper.fillCheckout({ email: 'priya@example.test' });

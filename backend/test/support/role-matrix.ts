@@ -121,6 +121,7 @@ const IN_A_BUSINESS = [
   // Store, shipments, returns
   [[MANAGER], STORE, 'getStoreSettings updateStoreSettings setStoreLogo removeStoreLogo'],
   [[MANAGER], STORE, 'getChoices setChoices groupByName'],
+  [[MANAGER], STORE, 'listCoupons getCoupon createCoupon updateCoupon removeCoupon'],
   [[MANAGER], STORE, 'listListings setListed getListing addPhoto makeCoverPhoto removePhoto'],
   [[MANAGER], STORE, 'listShipments getShipment packShipment shipShipment deliverShipment'],
   [[MANAGER], STORE, 'unpackShipment takeBackShipment'],

@@ -175,6 +175,12 @@ async function addStoreWork({ owner, takeOrder, deliver }) {
   const exchange = await owner.call(api.approveReturn, await ask('exchange'));
   await owner.call(api.cancelOrder, { id: exchange.replacement.id });
   return {
+    coupon: await owner.call(api.createCoupon, {
+      code: 'WELCOME',
+      amount: 50_00,
+      from: TODAY,
+      to: NEXT_WEEK,
+    }),
     received,
     exchange,
     returnRequest: await ask('return'),

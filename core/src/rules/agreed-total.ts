@@ -4,7 +4,7 @@ import { lineAmount, type PricedSale, priceSale, type Sale, type SaleLine, total
 import { toThousandths } from './quantity.ts';
 
 /** The same line at a price that includes tax and comes to `amount`. A price between two paise is evened by a discount. */
-function atInclusivePrice<Line extends SaleLine>(line: Line, amount: number): Line {
+export function atInclusivePrice<Line extends SaleLine>(line: Line, amount: number): Line {
   const unitPrice = Math.ceil((amount * 1000) / toThousandths(line.qty));
   const discount = lineAmount({ qty: line.qty, unitPrice }) - amount;
   return { ...line, unitPrice, discount, priceIncludesTax: true };

@@ -22,6 +22,12 @@ export function choiceSku(stem: string, { size, colour }: Choice): string {
   return [stem, ...codes].filter(Boolean).join('-');
 }
 
+/** Undoes `choiceSku`, so that a new size of KURTA-RED-S is not KURTA-RED-S-RED-M. */
+export function skuStem(sku: string, choice: Choice): string {
+  const ending = `-${choiceSku('', choice)}`;
+  return ending.length > 1 && sku.toUpperCase().endsWith(ending) ? sku.slice(0, -ending.length) : sku;
+}
+
 /** Sizes and colours that differ only in case or spacing are the same. */
 export const wordKey = (word: string | null | undefined): string =>
   word?.toLowerCase().replace(/\s+/g, '') ?? '';
@@ -104,4 +110,24 @@ export function choiceWith<Each extends Choice & { stock: number }>(
   const having = choices.filter((choice) => wordKey(choice[kind]) === wordKey(change[kind]));
   const exact = having.find((choice) => choiceKey(choice) === choiceKey({ ...current, ...change }));
   return exact ?? having.find(({ stock }) => stock > 0) ?? having[0];
+}
+
+/**
+ * Fills a list up to every size in every colour. A row that lacks a size or a colour takes the first combination that
+ * fits it, and the combinations left over are `missing`.
+ */
+export function fillCombinations<Row extends Choice>(
+  rows: readonly Row[],
+  sizes: readonly string[],
+  colours: readonly string[],
+): { rows: Row[]; missing: Required<Choice>[] } {
+  const taken = new Set(rows.map(choiceKey));
+  const missing = combinations(sizes, colours).filter((choice) => !taken.has(choiceKey(choice)));
+  const filled = rows.map((row) => {
+    const fits = (choice: Choice): boolean =>
+      choiceKey({ size: row.size || choice.size, colour: row.colour || choice.colour }) === choiceKey(choice);
+    const at = missing.findIndex(fits);
+    return at < 0 ? row : { ...row, ...missing.splice(at, 1)[0] };
+  });
+  return { rows: filled, missing };
 }

@@ -32,6 +32,8 @@ export interface MoneyFacts {
   claimsAhead: number;
   /** The cash that a carrier took on delivering the parcel, counting anything that was paid beforehand. */
   paidAtHandover: number;
+  /** What was paid with the money of an earlier order, in an exchange for another size. */
+  carriedOver?: number;
 }
 
 export interface Owed {
@@ -75,7 +77,9 @@ export function owedOn(facts: MoneyFacts): Owed {
   const price = priceOf(facts);
   const onInvoice = paidOnInvoice(facts, price);
   const paid = onInvoice + payments.held + payments.free;
-  const withCarrier = atLeastZero(facts.paidAtHandover - paid - payments.refunded);
+  // Money that an exchange has since moved to another order was received all the same.
+  const received = Math.max(paid + payments.refunded, payments.total + (facts.carriedOver ?? 0));
+  const withCarrier = atLeastZero(facts.paidAtHandover - received);
   const unpaid = price - paid - withCarrier;
   // An advance is spent only at invoicing. The order's own free money is part of it, and is counted already.
   const advance = invoice ? 0 : atLeastZero(-balance - facts.claimsAhead - payments.free);

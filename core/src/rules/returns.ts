@@ -27,6 +27,11 @@ export function returnStage(request: {
   return status;
 }
 
+/** An exchange in which some goods are wanted in another size or colour. */
+export function isSwap({ type, lines }: { type: RequestType; lines: readonly { swap?: object }[] }): boolean {
+  return type === 'exchange' && lines.some(({ swap }) => swap);
+}
+
 export const DEFAULT_RETURN_WINDOW_DAYS = 7;
 
 /** Requests are taken through the end of this day. A window of 0 days means that the store takes none. */

@@ -16,10 +16,11 @@ export interface ShippingTerms {
   freeShippingAbove: number | null;
 }
 
-/** A sale as a shopper reads it, with tax inside every figure: goods, shipping and round-off add up to the total. */
+/** A sale as a shopper reads it, with tax inside every figure: goods less any coupon, shipping and round-off add up to the total. */
 export interface Bill {
   lineAmounts: number[];
   goods: number;
+  coupon?: { code: string; off: number };
   shipping: number;
   roundOff: number;
   total: number;

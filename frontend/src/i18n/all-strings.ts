@@ -41,6 +41,8 @@ import { schemes } from './strings/schemes';
 import { shipments } from './strings/shipments';
 import { standingOrders } from './strings/standing-orders';
 import { stock } from './strings/stock';
+import { choices } from './strings/choices';
+import { coupons } from './strings/coupons';
 import { store } from './strings/store';
 import { sync } from './strings/sync';
 import { tables } from './strings/tables';
@@ -92,6 +94,8 @@ export const STRINGS = {
   standingOrders,
   stock,
   store,
+  choices,
+  coupons,
   sync,
   tables,
   targets,

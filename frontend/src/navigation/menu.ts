@@ -62,7 +62,7 @@ const SCREENS_OF: Partial<Record<DestinationName | 'index', string[]>> = {
   ],
   customers: ['customer'],
   containers: ['holding'],
-  storefront: ['store-settings', 'store-preview', 'listing', 'listings'],
+  storefront: ['store-settings', 'store-preview', 'listing', 'listings', 'coupon', 'coupons'],
   shipments: ['shipment'],
   returns: ['return'],
   team: ['member'],

@@ -1,10 +1,10 @@
-// A business's storefront: its settings, addresses and pictures, and what checkout adds to an order.
+// A business's storefront: its settings, addresses, pictures and coupons, and what checkout adds to an order.
 import { LANGUAGES } from '@pedhi/core/rules/language';
 import { DEFAULT_RETURN_WINDOW_DAYS } from '@pedhi/core/rules/returns';
 import { WAYS_TO_PAY } from '@pedhi/core/rules/store';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { bytes, moment, paise } from './columns.ts';
+import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { arrival, bytes, moment, paise, percent } from './columns.ts';
 import { orders } from './orders.ts';
 import { products } from './products.ts';
 import { owned, ownedBy, record, refersTo } from './tenancy.ts';
@@ -24,6 +24,8 @@ export const storeSettings = pgTable(
     cashOnDelivery: boolean().notNull().default(true),
     maxQtyPerItem: integer().notNull().default(10),
     returnWindowDays: integer().notNull().default(DEFAULT_RETURN_WINDOW_DAYS),
+    /** It has `store_pin_ranges`, and delivers only within them. */
+    limitsDelivery: boolean().notNull().default(false),
     returnPolicy: text(),
     contactPhone: text(),
     contactEmail: text(),
@@ -36,6 +38,36 @@ export const storeAddresses = pgTable('store_addresses', { ...owned(), slug: tex
   ...ownedBy(table, table.slug),
   uniqueIndex('store_addresses_by_slug').on(table.slug),
 ]);
+
+/** No two overlap. */
+export const storePinRanges = pgTable(
+  'store_pin_ranges',
+  { ...owned(), first: integer().notNull(), last: integer().notNull() },
+  (table) => ownedBy(table, table.first),
+);
+
+export const coupons = pgTable(
+  'coupons',
+  {
+    ...record(),
+    seq: arrival(),
+    code: text().notNull(),
+    percent: percent(),
+    amount: paise(),
+    minimum: paise().notNull().default(0),
+    firstDay: date().notNull(),
+    lastDay: date().notNull(),
+    maxUses: integer(),
+    oncePerPhone: boolean().notNull().default(false),
+    used: integer().notNull().default(0),
+  },
+  (table) => [
+    ...ownedBy(table, table.id),
+    uniqueIndex('coupons_by_code').on(table.businessId, table.code),
+    index('coupons_newest').on(table.businessId, table.seq),
+    index('coupons_by_last_day').on(table.businessId, table.lastDay),
+  ],
+);
 
 export const storePictures = pgTable(
   'store_pictures',
@@ -68,6 +100,13 @@ export const storeOrders = pgTable(
     payBy: text({ enum: WAYS_TO_PAY }).notNull(),
     /** When to cancel the order if it is neither paid nor packed. Cleared once that has been looked into. */
     payUntil: moment(),
+    /** The coupon may have been changed or removed since. What it took off, with tax, is in the lines' discounts. */
+    couponId: uuid(),
+    couponCode: text(),
+    couponOff: paise().notNull().default(0),
+    /** On the order of an exchange for another size: the order that the goods came back from, and what its money paid. */
+    exchangedFromId: uuid(),
+    carriedOver: paise().notNull().default(0),
     createdAt: moment().notNull(),
   },
   (table) => [

@@ -38,6 +38,11 @@ export function Summary({ bill, lines, children }: SummaryProps): VNode {
       <div class="bill">
         <dl class="facts">
           <Fact label={t('goods')}>{orFree(bill.goods)}</Fact>
+          {bill.coupon && (
+            <Fact label={t('coupon', { code: bill.coupon.code })}>
+              <b class="good">{formatRupees(-bill.coupon.off)}</b>
+            </Fact>
+          )}
           <Fact label={t('shipping')}>{orFree(bill.shipping)}</Fact>
           {bill.roundOff !== 0 && <Fact label={t('roundOff')}>{formatRupees(bill.roundOff)}</Fact>}
           <div class="row spread total">

@@ -3,12 +3,17 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
 import type { VNode } from 'preact';
 import type { CartChange, ReviewedCart } from '../../features/store/checkout/cart.ts';
+import type { Delivery } from '../delivery.ts';
 import type { Translate } from '../words.ts';
 import { Summary } from './bill.tsx';
+import { CouponForm, type CouponView } from './coupon.tsx';
+import { DeliveryCheck } from './delivery.tsx';
 import { Page } from './frame.tsx';
 import { BrowseButton, Empty, Notice, quantityText, Thumbnail } from './parts.tsx';
 import { CartForm, Stepper } from './product-cards.tsx';
 import { useShop } from './shop-context.ts';
+
+export type CartView = CouponView & { delivery: Delivery };
 
 interface CartProps {
   cart: ReviewedCart;
@@ -47,10 +52,11 @@ export function CartChanges({ cart: { changes }, refusal }: CartProps): VNode | 
 function FreeShippingGap({ cart: { shipping, bill } }: CartProps): VNode | null {
   const { store, t } = useShop();
   if (shipping === 0 || !store.freeShippingAbove) return null;
+  const goods = bill.goods - (bill.coupon?.off ?? 0);
   return (
     <Notice icon="truck">
-      {t('toFreeShipping', { amount: formatRupees(store.freeShippingAbove - bill.goods) })}
-      <progress value={bill.goods} max={store.freeShippingAbove} aria-label={t('freeShipping')} />
+      {t('toFreeShipping', { amount: formatRupees(store.freeShippingAbove - goods) })}
+      <progress value={goods} max={store.freeShippingAbove} aria-label={t('freeShipping')} />
     </Notice>
   );
 }
@@ -97,7 +103,8 @@ function CartLines({ cart: { lines, freeGoods, bill } }: CartProps): VNode {
   );
 }
 
-export function CartPage({ cart, refusal }: CartProps): VNode {
+export function CartPage({ refusal, ...view }: CartView & CartProps): VNode {
+  const { cart, delivery } = view;
   const { home, t } = useShop();
   return (
     <Page title={t('cart')}>
@@ -114,6 +121,8 @@ export function CartPage({ cart, refusal }: CartProps): VNode {
               <div class="stack">
                 <FreeShippingGap cart={cart} />
                 <CartLines cart={cart} />
+                <DeliveryCheck {...delivery} />
+                <CouponForm {...view} on="cart" />
               </div>
               <Summary bill={cart.bill}>
                 <div class="stack tight">

@@ -1,11 +1,13 @@
 // Checkout on one page, with no account to make.
 import { formatRupees } from '@pedhi/core/rules/money';
+import { chargesGst } from '@pedhi/core/rules/pricing';
 import { STATES } from '@pedhi/core/rules/states';
 import type { WayToPay } from '@pedhi/core/rules/store';
 import type { VNode } from 'preact';
-import type { ReviewedCart } from '../../features/store/checkout/cart.ts';
 import { Summary } from './bill.tsx';
-import { CartChanges } from './cart.tsx';
+import { CartChanges, type CartView } from './cart.tsx';
+import { CouponForm } from './coupon.tsx';
+import { DeliveryAnswer } from './delivery.tsx';
 import { Choices, Field, type FormState } from './form.tsx';
 import { Page } from './frame.tsx';
 import type { IconName } from './icon.tsx';
@@ -57,16 +59,35 @@ function ShopperFields({ form }: { form: FormState }): VNode {
   );
 }
 
+function BusinessFields({ form }: { form: FormState }): VNode {
+  const { t } = useShop();
+  const { gstin, businessName, doubtedGstin } = form.typed;
+  return (
+    <details class="panel folded" open={!!gstin || !!businessName}>
+      <summary class="link">{t('forBusiness')}</summary>
+      <div class="stack">
+        {doubtedGstin && <input type="hidden" name="doubtedGstin" value={doubtedGstin} />}
+        <Field form={form} name="gstin" hint={t('gstinHint')}>
+          <input maxLength={24} autocapitalize="characters" autocomplete="off" spellcheck={false} />
+        </Field>
+        <Field form={form} name="businessName">
+          <input maxLength={200} autocomplete="organization" />
+        </Field>
+      </div>
+    </details>
+  );
+}
+
 export function CheckoutPage({
-  cart,
   ways,
   form,
-}: {
-  cart: ReviewedCart;
-  ways: WayToPay[];
-  form: FormState;
-}): VNode {
+  ...view
+}: CartView & { ways: WayToPay[]; form: FormState }): VNode {
+  const { cart, delivery } = view;
+  const isFresh = form.typed.pinCode === undefined;
   const {
+    business,
+    store,
     home,
     cart: { key },
     t,
@@ -82,6 +103,11 @@ export function CheckoutPage({
       <div class="wrap page stack">
         <CartChanges cart={cart} refusal={form.refusal} />
         <h1>{t('checkout')}</h1>
+        {isFresh && <DeliveryAnswer {...delivery} />}
+        {isFresh && store.limitsDelivery && !delivery.answer && (
+          <Notice icon="pin">{t('somePinCodes')}</Notice>
+        )}
+        <CouponForm {...view} on="checkout" />
         {ways.length === 0 ? (
           <Notice tone="alert">{t('noWayToPay')}</Notice>
         ) : (
@@ -89,7 +115,8 @@ export function CheckoutPage({
             <input type="hidden" name="cartKey" value={key} />
             <input type="hidden" name="total" value={cart.bill.total} />
             <div class="stack">
-              <ShopperFields form={form} />
+              <ShopperFields form={{ ...form, typed: { pinCode: delivery.pinCode, ...form.typed } }} />
+              {chargesGst(business) && <BusinessFields form={form} />}
               <div class="panel">
                 <Choices form={form} name="payBy" legend={t('payment')} choices={choices} />
               </div>

@@ -2,6 +2,7 @@
 import { AUTOMATIC_REASONS } from '@pedhi/core/rules/automatic-reasons';
 import type { Moment } from '@pedhi/core/rules/calendar';
 import type { OrderStatus } from '@pedhi/core/rules/order-states';
+import { formatRupees } from '@pedhi/core/rules/money';
 import { formatPhone } from '@pedhi/core/rules/phone';
 import { stateName } from '@pedhi/core/rules/states';
 import type { VNode } from 'preact';
@@ -82,7 +83,7 @@ export function OrderPage(props: PaymentProps & ReturnsProps): VNode {
   const shop = useShop();
   const { home, language, t } = shop;
   const { order, goods, path } = props;
-  const { shipTo, invoiceNumber } = order;
+  const { shipTo, billedTo, invoiceNumber } = order;
   const status = shownStatus(order);
   const title = t('order', { number: order.number });
   return (
@@ -109,6 +110,12 @@ export function OrderPage(props: PaymentProps & ReturnsProps): VNode {
                 {t('firstOrder')}
               </a>
             )}
+            {order.exchangedFromId && (
+              <a class="link" href={`${orderPath(shop, shop.store, order.exchangedFromId)}#returns`}>
+                <Icon name="receipt" />
+                {t('exchangedFrom', { amount: formatRupees(order.carriedOver ?? 0) })}
+              </a>
+            )}
             <Payment {...props} />
             {status !== 'came_back' && <Progress order={order} />}
             {order.deliveredAt && <Returns {...props} />}
@@ -116,6 +123,12 @@ export function OrderPage(props: PaymentProps & ReturnsProps): VNode {
               <div class="panel stack tight">
                 <h2>{t('deliveryAddress')}</h2>
                 <p class="prose">{`${shipTo.name}\n${shipTo.address}\n${stateName(shipTo.stateCode, language)}\n${formatPhone(shipTo.phone)}`}</p>
+              </div>
+            )}
+            {billedTo.gstin && (
+              <div class="panel stack tight">
+                <h2>{t('billedTo')}</h2>
+                <p class="prose">{`${billedTo.name}\nGSTIN ${billedTo.gstin}`}</p>
               </div>
             )}
           </div>

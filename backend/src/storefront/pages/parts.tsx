@@ -113,6 +113,7 @@ export function Perks(): VNode | null {
   if (store.shippingCharge === 0 || store.freeShippingAbove === 0) perks.push(['truck', t('freeShipping')]);
   else if (store.freeShippingAbove)
     perks.push(['truck', t('freeShippingFrom', { amount: formatRupees(store.freeShippingAbove) })]);
+  if (store.limitsDelivery) perks.push(['pin', t('somePinCodes')]);
   if (store.returnWindowDays > 0) perks.push(['undo', t('returnDays', { days: store.returnWindowDays })]);
   if (store.cashOnDelivery) perks.push(['cash', t('pay.cod')]);
   if (perks.length === 0) return null;

@@ -3,10 +3,12 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { chargesGst } from '@pedhi/core/rules/pricing';
 import { shippingFor } from '@pedhi/core/rules/store';
 import type { VNode } from 'preact';
+import type { Delivery } from '../delivery.ts';
+import { DeliveryCheck } from './delivery.tsx';
 import { Page } from './frame.tsx';
 import { useShop } from './shop-context.ts';
 
-export function PoliciesPage(): VNode {
+export function PoliciesPage({ delivery }: { delivery: Delivery }): VNode {
   const { business, store, t } = useShop();
   const { freeShippingAbove, returnWindowDays: days, returnPolicy } = store;
   const charge = shippingFor(store, 0);
@@ -26,6 +28,8 @@ export function PoliciesPage(): VNode {
           {charge > 0 && freeShippingAbove !== null && (
             <b class="good">{t('freeShippingFrom', { amount: formatRupees(freeShippingAbove) })}</b>
           )}
+          {store.limitsDelivery && <p>{t('somePinCodes')}</p>}
+          <DeliveryCheck {...delivery} />
         </div>
         <div class="panel stack tight">
           <h2>{t('returns')}</h2>

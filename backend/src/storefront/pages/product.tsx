@@ -6,8 +6,10 @@ import { mostOf } from '../../features/store/checkout/cart.ts';
 import { picturePath } from '../../features/store/store/links.ts';
 import type { Style } from '../../features/store/store/choices-on-sale.ts';
 import type { DescribedItem, ShelfItem, ShelfListing } from '../../features/store/store/shelves.ts';
+import type { Delivery } from '../delivery.ts';
 import { shelfLink } from './catalogue.tsx';
 import { StyleChoices } from './choices.tsx';
+import { DeliveryCheck } from './delivery.tsx';
 import { QuantityBox } from './form.tsx';
 import { CartBar, Page } from './frame.tsx';
 import { Icon } from './icon.tsx';
@@ -86,7 +88,8 @@ export function ProductPage({
   style,
   photos,
   related,
-}: ProductProps & { style?: Style; related: ShelfListing[] }): VNode {
+  delivery,
+}: ProductProps & { style?: Style; related: ShelfListing[]; delivery: Delivery }): VNode {
   const { business, store, home, t } = useShop();
   const { name, category, description } = item;
   const inCart = useQtyInCart(item);
@@ -128,6 +131,7 @@ export function ProductPage({
             </div>
             {style && <StyleChoices style={style} current={item} />}
             {item.stock > 0 ? <BuyForm item={item} /> : <p class="button gone">{t('soldOut')}</p>}
+            <DeliveryCheck {...delivery} />
             <Perks />
             {description && (
               <div class="stack tight">

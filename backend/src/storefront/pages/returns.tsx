@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@pedhi/core/api/refusals';
 import type { Returnable, ReturnDetail } from '@pedhi/core/api/store/returns';
 import { formatDay } from '@pedhi/core/rules/calendar';
+import { differenceOf } from '@pedhi/core/rules/exchanges';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { likelyQty, RETURN_TYPES, returnStage } from '@pedhi/core/rules/returns';
+import { isSwap, likelyQty, RETURN_TYPES, returnStage } from '@pedhi/core/rules/returns';
 import type { VNode } from 'preact';
 import { orderPath } from '../../features/store/store/links.ts';
 import { Choices, Field, type FormState, Problem, QuantityBox } from './form.tsx';
@@ -15,6 +16,8 @@ import { useShop } from './shop-context.ts';
 
 /** Followed by the position of the order's line. */
 export const QUANTITY_FIELD = 'qty-';
+/** Likewise. Its value is the wanted product's id and the extra that was shown, joined by an underscore. */
+export const SWAP_FIELD = 'for-';
 
 const TYPE_ICONS = { return: 'cash', exchange: 'box' } as const;
 
@@ -30,17 +33,27 @@ function Request({ request }: { request: ReturnDetail }): VNode {
   const { t } = shop;
   const { type, lines, rejectReason, creditNote, replacement } = request;
   const stage = returnStage(request);
+  const swaps = isSwap(request);
+  const difference = differenceOf(lines);
   return (
     <li class="stack tight">
       <div class="row spread">
         <h3>{t(`type.${type}`)}</h3>
         <span class="tag">{t(`request.${stage}`)}</span>
       </div>
-      {lines.map(({ name, qty, unit }) => (
+      {lines.map(({ name, qty, unit, swap }) => (
         <p>
           {quantityText(t, qty, unit)} × {name}
+          {swaps && swap && <small>{t('inExchangeFor', { name: swap.name })}</small>}
         </p>
       ))}
+      {swaps && stage !== 'rejected' && (
+        <b>
+          {difference === 0
+            ? t('noDifference')
+            : t(difference > 0 ? 'youPayMore' : 'youGetBack', { amount: formatRupees(Math.abs(difference)) })}
+        </b>
+      )}
       <small class="prose">{request.reason}</small>
       {stage === 'requested' && <Notice icon="clock">{t('requestWaits')}</Notice>}
       {stage === 'accepted' && (
@@ -99,12 +112,36 @@ export function Returns({ path, requests, returnable }: ReturnsProps): VNode {
   );
 }
 
+function SwapBox({ line, form }: { line: Returnable['lines'][number]; form: FormState }): VNode {
+  const { t } = useShop();
+  const name = SWAP_FIELD + line.position;
+  return (
+    <div class="field stack tight">
+      <label for={name}>{t('exchangeFor', { name: line.name })}</label>
+      <select class="box" id={name} name={name} value={form.typed[name]}>
+        <option value="">{t('sameAgain')}</option>
+        {line.swaps.map(({ productId, label, extra, stock }) => {
+          const amount = formatRupees(Math.abs(extra));
+          const remark =
+            stock === 0 ? t('soldOut') : extra !== 0 && t(extra > 0 ? 'costsMore' : 'costsLess', { amount });
+          return (
+            <option value={`${productId}_${extra}`} disabled={stock === 0}>
+              {remark ? `${label} (${remark})` : label}
+            </option>
+          );
+        })}
+      </select>
+    </div>
+  );
+}
+
 function ReturnForm({ returnable, form }: { returnable: Returnable; form: FormState }): VNode {
   const { store, t } = useShop();
+  const withSwaps = returnable.lines.filter(({ swaps }) => swaps.length > 0);
   const choices = RETURN_TYPES.map((value) => ({
     value,
     label: t(`type.${value}`),
-    hint: t(`type.${value}.hint`),
+    hint: t(value === 'exchange' && withSwaps.length > 0 ? 'type.swap.hint' : `type.${value}.hint`),
     icon: TYPE_ICONS[value],
   }));
   return (
@@ -132,6 +169,13 @@ function ReturnForm({ returnable, form }: { returnable: Returnable; form: FormSt
       </div>
       <div class="panel stack">
         <Choices form={form} name="type" legend={t('whatInstead')} choices={choices} />
+        {withSwaps.length > 0 && (
+          <div class="stack swaps">
+            {withSwaps.map((line) => (
+              <SwapBox line={line} form={form} />
+            ))}
+          </div>
+        )}
         <Field form={form} name="reason">
           <textarea required rows={3} maxLength={500} />
         </Field>

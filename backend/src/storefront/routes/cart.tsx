@@ -1,18 +1,21 @@
 // The cart and checkout.
 import { checkoutForm, refuseShopper } from '@pedhi/core/api/store/checkout';
 import { check } from '@pedhi/core/api/problems';
-import { refuse } from '@pedhi/core/api/refusals';
+import { Refusal, refuse } from '@pedhi/core/api/refusals';
+import { cleanGstin } from '@pedhi/core/rules/gstin';
 import { fitsUnit, parseQuantity } from '@pedhi/core/rules/quantity';
 import { MAX_CART_LINES, shelfPrice } from '@pedhi/core/rules/store';
-import { type Response, Router } from 'express';
-import { mostOf, reviewCart, type ReviewedCart } from '../../features/store/checkout/cart.ts';
+import { type Request, type Response, Router } from 'express';
+import { mostOf, reviewCart } from '../../features/store/checkout/cart.ts';
+import { hasRunningCoupons, requireCoupon } from '../../features/store/coupons/coupons.ts';
 import { orderPath, orderToken } from '../../features/store/store/links.ts';
 import { waysToPay } from '../../features/store/store/paying.ts';
 import { checkOut } from '../../flows/check-out.ts';
 import { networkOf } from '../../http/network.ts';
-import { rememberOrder, saveCart } from '../cookies.ts';
-import { countForm } from '../limits.ts';
-import { CartPage } from '../pages/cart.tsx';
+import { rememberOrder, saveCart, saveCoupon } from '../cookies.ts';
+import { deliveryFor } from '../delivery.ts';
+import { countForm, countGuess } from '../limits.ts';
+import { CartPage, type CartView } from '../pages/cart.tsx';
 import { CheckoutPage } from '../pages/checkout.tsx';
 import { BLANK_FORM, type FormState, refusedForm } from '../pages/form.tsx';
 import { sendPage } from '../pages/frame.tsx';
@@ -20,14 +23,17 @@ import { inShop, readForm, type Shop, whileOpen } from '../shop.ts';
 import { onSale } from './catalogue.tsx';
 
 /** Saves the reviewed cart too, so that a change of price or stock is shown to the shopper only once. */
-async function cartToShow(shop: Shop, response: Response): Promise<ReviewedCart> {
-  const cart = await inShop(shop, (scope) => reviewCart(scope, shop.store, shop.cart));
-  if (cart.changes.length > 0) saveCart(shop, response, cart.lines);
-  return cart;
+async function cartToShow(shop: Shop, request: Request, response: Response): Promise<CartView> {
+  const view = await inShop(shop, async (scope) => ({
+    cart: await reviewCart(scope, shop.store, shop.cart),
+    takesCoupons: await hasRunningCoupons(scope),
+  }));
+  if (view.cart.changes.length > 0) saveCart(shop, response, view.cart.lines);
+  return { ...view, delivery: await deliveryFor(shop, request, response) };
 }
 
-const showCart = whileOpen(async (shop, _request, response) => {
-  sendPage(shop, response, <CartPage cart={await cartToShow(shop, response)} />);
+const showCart = whileOpen(async (shop, request, response) => {
+  sendPage(shop, response, <CartPage {...await cartToShow(shop, request, response)} />);
 });
 
 /** Sets a product's quantity outright, so that a form sent twice does no more than once. */
@@ -56,15 +62,37 @@ const changeCart = whileOpen(async (shop, request, response) => {
   response.redirect(303, goesBack ? back : `${shop.home}/cart`);
 });
 
-async function sendCheckout(shop: Shop, response: Response, form: FormState): Promise<void> {
-  const cart = await cartToShow(shop, response);
-  if (cart.lines.length === 0)
-    return sendPage(shop, response, <CartPage cart={cart} refusal={form.refusal} />);
+async function sendCheckout(shop: Shop, response: Response, view: CartView, form: FormState): Promise<void> {
+  if (view.cart.lines.length === 0)
+    return sendPage(shop, response, <CartPage {...view} refusal={form.refusal} />);
   const ways = await inShop(shop, (scope) => waysToPay(scope, shop.store));
-  sendPage(shop, response, <CheckoutPage cart={cart} ways={ways} form={form} />);
+  sendPage(shop, response, <CheckoutPage {...view} ways={ways} form={form} />);
 }
 
-const showCheckout = whileOpen((shop, _request, response) => sendCheckout(shop, response, BLANK_FORM));
+const showCheckout = whileOpen(async (shop, request, response) =>
+  sendCheckout(shop, response, await cartToShow(shop, request, response), BLANK_FORM),
+);
+
+/** With no code it takes the coupon off. */
+const changeCoupon = whileOpen(async (shop, request, response) => {
+  const typed = await readForm(request, response);
+  const { code } = typed;
+  const on = typed.on === 'checkout' ? 'checkout' : 'cart';
+  try {
+    const coupon = code
+      ? await countGuess(shop, request, () => inShop(shop, (scope) => requireCoupon(scope, code)))
+      : undefined;
+    saveCoupon(shop, response, coupon?.id);
+    response.redirect(303, `${shop.home}/${on}`);
+  } catch (fault) {
+    const couponForm = refusedForm(shop, response, typed, fault);
+    // The page's links and forms lead back to its own address.
+    shop.url.pathname = `${shop.home}/${on}`;
+    const view = { ...(await cartToShow(shop, request, response)), couponForm };
+    if (on === 'cart') sendPage(shop, response, <CartPage {...view} />);
+    else await sendCheckout(shop, response, view, BLANK_FORM);
+  }
+});
 
 const placeOrder = whileOpen(async (shop, request, response) => {
   const typed = await readForm(request, response);
@@ -76,11 +104,17 @@ const placeOrder = whileOpen(async (shop, request, response) => {
     const orderId = await inShop(shop, (scope) =>
       checkOut(scope, { store, cart, form, network: networkOf(request) }),
     );
-    if (cart.key === form.cartKey) saveCart(shop, response, []);
+    if (cart.key === form.cartKey) {
+      saveCart(shop, response, []);
+      saveCoupon(shop, response);
+    }
     rememberOrder(shop, response, orderToken(shop, orderId));
     response.redirect(303, orderPath(shop, store, orderId));
   } catch (fault) {
-    await sendCheckout(shop, response, refusedForm(shop, response, typed, fault));
+    const doubted =
+      fault instanceof Refusal && fault.code === 'doubtful_gstin' && cleanGstin(typed.gstin ?? '');
+    const form = refusedForm(shop, response, { ...typed, ...(doubted && { doubtedGstin: doubted }) }, fault);
+    await sendCheckout(shop, response, await cartToShow(shop, request, response), form);
   }
 });
 
@@ -88,6 +122,7 @@ export function cartRoutes(): Router {
   return Router()
     .get('/cart', showCart)
     .post('/cart', changeCart)
+    .post('/coupon', changeCoupon)
     .get('/checkout', showCheckout)
     .post('/checkout', placeOrder);
 }

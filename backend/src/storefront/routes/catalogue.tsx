@@ -13,6 +13,7 @@ import {
   shelfOf,
 } from '../../features/store/store/shelves.ts';
 import type { Scope } from '../../db/scope.ts';
+import { deliveryFor } from '../delivery.ts';
 import { CataloguePage } from '../pages/catalogue.tsx';
 import { sendPage } from '../pages/frame.tsx';
 import { PoliciesPage } from '../pages/policies.tsx';
@@ -54,10 +55,16 @@ const showProduct = whileOpen(async (shop, request, response) => {
       photos: await galleryOf(scope, item),
     };
   });
-  sendPage(shop, response, <ProductPage {...product} />);
+  sendPage(
+    shop,
+    response,
+    <ProductPage {...product} delivery={await deliveryFor(shop, request, response)} />,
+  );
 });
 
-const showPolicies = always((shop, _request, response) => sendPage(shop, response, <PoliciesPage />));
+const showPolicies = always(async (shop, request, response) =>
+  sendPage(shop, response, <PoliciesPage delivery={await deliveryFor(shop, request, response)} />),
+);
 
 export function catalogueRoutes(): Router {
   return Router().get('/', showShelf).get('/product/:id', showProduct).get('/policies', showPolicies);

@@ -34,7 +34,7 @@ import { BLANK_FORM, type FormState, refusedForm } from '../pages/form.tsx';
 import { sendPage } from '../pages/frame.tsx';
 import { OrderPage } from '../pages/order.tsx';
 import { OrdersPage } from '../pages/orders.tsx';
-import { QUANTITY_FIELD, ReturnFormPage } from '../pages/returns.tsx';
+import { QUANTITY_FIELD, ReturnFormPage, SWAP_FIELD } from '../pages/returns.tsx';
 import { always, inShop, readForm, type Shop } from '../shop.ts';
 
 const SECONDS_BETWEEN_LOOKS = 5;
@@ -153,10 +153,15 @@ const askForReturn = forOrder(async (visit) => {
   const typed = await readForm(request, response);
   const lines = Object.entries(typed)
     .filter(([name, qty]) => name.startsWith(QUANTITY_FIELD) && qty)
-    .map(([name, qty = '']) => ({
-      position: Number(name.slice(QUANTITY_FIELD.length)),
-      qty: parseQuantity(qty),
-    }));
+    .map(([name, qty = '']) => {
+      const position = Number(name.slice(QUANTITY_FIELD.length));
+      const [forProductId, extra] = typed[SWAP_FIELD + position]?.split('_') ?? [];
+      return {
+        position,
+        qty: parseQuantity(qty),
+        ...(forProductId && { forProductId, shownExtra: Number(extra) }),
+      };
+    });
   try {
     await countForm(shop, request);
     const asked = check(returnForm, { ...typed, orderId, lines }, shop.language);

@@ -1,24 +1,59 @@
 // What a shopper types at checkout, and the reasons for which a store turns an order down.
 import { z } from 'zod';
+import { stateOfGstin } from '../../rules/gstin.ts';
 import { formatRupees } from '../../rules/money.ts';
 import { MAX_CART_LINES, WAYS_TO_PAY } from '../../rules/store.ts';
 import * as field from '../fields.ts';
+import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 
-export const checkoutForm = z.object({
-  name: field.name,
-  phone: field.phone,
-  email: field.optional(field.email),
-  address: field.text(300),
-  city: field.town,
-  pinCode: field.pincode,
-  stateCode: field.text(2).pipe(field.stateCode),
-  payBy: z.enum(WAYS_TO_PAY),
-  /** Names the cart that was on show, so that it becomes one order however often it is sent. */
-  cartKey: field.id,
-  /** What the shopper agreed to. It is compared with the server's total, and never charged. */
-  total: z.coerce.number(),
-});
+export const checkoutForm = z
+  .object({
+    name: field.name,
+    phone: field.phone,
+    email: field.optional(field.email),
+    address: field.text(300),
+    city: field.town,
+    pinCode: field.pincode,
+    stateCode: field.text(2).pipe(field.stateCode),
+    gstin: field.optional(field.gstin),
+    businessName: field.optional(field.name),
+    /** The GSTIN whose check character the shopper has been warned of. */
+    doubtedGstin: z.string().optional(),
+    payBy: z.enum(WAYS_TO_PAY),
+    /** Names the cart that was on show, so that it becomes one order however often it is sent. */
+    cartKey: field.id,
+    /** What the shopper agreed to. It is compared with the server's total, and never charged. */
+    total: z.coerce.number(),
+  })
+  .refine(
+    ({ gstin, businessName }) => !gstin || businessName,
+    problem(
+      { en: 'Enter the name that the GSTIN is registered under.', hi: 'वह नाम लिखें जिस पर GSTIN रजिस्टर है।' },
+      'businessName',
+    ),
+  )
+  .refine(
+    ({ gstin, businessName }) => gstin || !businessName,
+    problem(
+      {
+        en: 'Enter the GSTIN, or leave the business name empty.',
+        hi: 'GSTIN लिखें, या व्यापार का नाम खाली छोड़ें।',
+      },
+      'gstin',
+    ),
+  )
+  // The goods' destination is the place of supply, and a buyer gets no credit for another state's tax.
+  .refine(
+    ({ gstin, stateCode }) => !gstin || stateOfGstin(gstin) === stateCode,
+    problem(
+      {
+        en: 'This GSTIN is of another state than the delivery address. Give your GSTIN for that state, or an address in its own.',
+        hi: 'यह GSTIN डिलीवरी के पते वाले राज्य का नहीं है। उस राज्य का GSTIN लिखें, या GSTIN वाले राज्य का पता दें।',
+      },
+      'gstin',
+    ),
+  );
 export type CheckoutForm = z.output<typeof checkoutForm>;
 
 export const refuseShopper = refusals({
@@ -52,6 +87,24 @@ export const refuseShopper = refusals({
     field: 'payBy',
     en: 'This store does not take that kind of payment. Choose another.',
     hi: 'यह स्टोर इस तरह का भुगतान नहीं लेता। दूसरा तरीका चुनें।',
+  }),
+  not_delivered_there: ({ pinCode }: { pinCode: string }) => ({
+    status: 409,
+    field: 'pinCode',
+    en: `This store does not deliver to ${pinCode}.`,
+    hi: `यह स्टोर ${pinCode} पर डिलीवरी नहीं करता।`,
+  }),
+  doubtful_gstin: () => ({
+    status: 409,
+    field: 'gstin',
+    en: 'This GSTIN seems to have a typing slip. Check it, and if it is right, place the order again.',
+    hi: 'इस GSTIN में टाइपिंग की गलती लगती है। इसे जाँचें, और सही हो तो फिर से ऑर्डर करें।',
+  }),
+  sellers_own_gstin: () => ({
+    status: 409,
+    field: 'gstin',
+    en: "This is the store's own GSTIN. Enter your business's, or leave it empty.",
+    hi: 'यह स्टोर का अपना GSTIN है। अपने व्यापार का लिखें, या खाली छोड़ें।',
   }),
   too_many_waiting_orders: () => ({
     status: 429,

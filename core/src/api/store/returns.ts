@@ -1,6 +1,7 @@
 // Requests to return or exchange delivered goods.
 import { z } from 'zod';
 import { type Day, formatDay } from '../../rules/calendar.ts';
+import { formatRupees } from '../../rules/money.ts';
 import { ORDER_STATUSES } from '../../rules/order-states.ts';
 import { formatQuantity, UNITS } from '../../rules/quantity.ts';
 import { RETURN_FILTERS, RETURN_STATUSES, RETURN_TYPES } from '../../rules/returns.ts';
@@ -19,7 +20,12 @@ const goods = z.object({
   unit: z.enum(UNITS),
   qty: z.number(),
 });
-const returnLine = goods.extend({ damagedQty: z.number() });
+/** Another size or colour. `extra` is what one unit costs more, with tax, and is below zero for a cheaper one. */
+const chosenSwap = z.object({ productId: z.string(), name: z.string(), extra: z.number() });
+const swap = chosenSwap.extend({ label: z.string(), stock: z.number() });
+export type Swap = z.infer<typeof swap>;
+
+const returnLine = goods.extend({ damagedQty: z.number(), swap: chosenSwap.optional() });
 export type ReturnLine = z.infer<typeof returnLine>;
 
 const returnRequest = z.object({
@@ -60,17 +66,25 @@ const returnable = z.object({
   orderNumber: z.string(),
   lastDay: z.string(),
   /** Each line's `qty` is the most that can still be asked for. */
-  lines: z.array(goods),
+  lines: z.array(goods.extend({ swaps: z.array(swap) })),
 });
 export type Returnable = z.infer<typeof returnable>;
 
-const quantities = z
-  .array(z.object({ position: z.int().min(0).max(field.MAX_LINES), qty: field.level }))
-  .max(field.MAX_LINES)
-  .refine(
-    (lines) => new Set(lines.map(({ position }) => position)).size === lines.length,
-    problem({ en: 'Name each line once.', hi: 'हर पंक्ति एक ही बार दें।' }),
-  );
+const quantity = z.object({ position: z.int().min(0).max(field.MAX_LINES), qty: field.level });
+
+const wantedLine = quantity.extend({
+  /** In an exchange, the size or colour that is wanted instead. Left out, it is the same product. */
+  forProductId: field.id.nullish(),
+  /** That choice's `extra` as it was shown. The request is refused if it has changed. */
+  shownExtra: field.signedPaise.nullish(),
+});
+
+const eachLineOnce = z.refine<{ position: number }[]>(
+  (lines) => new Set(lines.map(({ position }) => position)).size === lines.length,
+  problem({ en: 'Name each line once.', hi: 'हर पंक्ति एक ही बार दें।' }),
+);
+
+const quantities = z.array(quantity).max(field.MAX_LINES).check(eachLineOnce);
 
 export const SOME_QUANTITY = {
   en: 'Enter a quantity for at least one item.',
@@ -81,7 +95,11 @@ export const newReturn = z.object({
   orderId: field.id,
   type: z.enum(RETURN_TYPES),
   reason: field.reason,
-  lines: quantities.refine((lines) => lines.some(({ qty }) => qty > 0), problem(SOME_QUANTITY)),
+  lines: z
+    .array(wantedLine)
+    .max(field.MAX_LINES)
+    .check(eachLineOnce)
+    .refine((lines) => lines.some(({ qty }) => qty > 0), problem(SOME_QUANTITY)),
 });
 export type NewReturn = z.output<typeof newReturn>;
 
@@ -129,7 +147,11 @@ export const returnApi = endpoints({
     ...DECISION,
     path: '/returns/:id/approve',
     summary: 'Restock the goods, write off the damaged, and credit or replace them',
-    input: field.byId.extend({ damaged: quantities.default([]) }),
+    input: field.byId.extend({
+      damaged: quantities.default([]),
+      /** Credits an exchange's goods and sends nothing, as when the size that is wanted has sold out. */
+      asReturn: z.boolean().optional(),
+    }),
   },
   rejectReturn: {
     ...DECISION,
@@ -175,6 +197,26 @@ export const refuseReturn = refusals({
     status: 409,
     en: `At most ${formatQuantity(qty)} of ${name} can still be sent back.`,
     hi: `${name} अब अधिकतम ${formatQuantity(qty)} ही लौटाया जा सकता है।`,
+  }),
+  swap_not_offered: ({ name }: { name: string }) => ({
+    status: 409,
+    en: `That size or colour of ${name} is sold out or no longer on sale. Choose another.`,
+    hi: `${name} का वह साइज़ या रंग खत्म हो गया है या अब बिक्री में नहीं है। कोई दूसरा चुनें।`,
+  }),
+  swap_repriced: ({ name }: { name: string }) => ({
+    status: 409,
+    en: `The price of ${name} has changed. Check the difference and choose it again.`,
+    hi: `${name} का दाम बदल गया है। अंतर देखकर इसे फिर से चुनें।`,
+  }),
+  first_order_unpaid: ({ number, amount }: { number: string; amount: number }) => ({
+    status: 409,
+    en: `${formatRupees(amount)} for ${number} has not been recorded yet. That money pays for the new goods, so it must be recorded first.`,
+    hi: `${number} के ${formatRupees(amount)} अभी दर्ज नहीं हुए हैं। नए सामान का भुगतान उसी पैसे से होगा, इसलिए पहले उसे दर्ज करें।`,
+  }),
+  already_credited: () => ({
+    status: 409,
+    en: 'These goods have a credit note already. Approve this as a return, and make a new order for the others.',
+    hi: 'इस सामान का क्रेडिट नोट पहले ही बन चुका है। इसे वापसी मानकर मंज़ूर करें और दूसरे सामान का नया ऑर्डर बनाएँ।',
   }),
   more_damaged_than_returned: () => ({
     status: 400,

@@ -1,6 +1,7 @@
 // The storefront's settings, the products it lists and their pictures.
 import { z } from 'zod';
 import { ECOMMERCE } from '../../rules/apps.ts';
+import { readPinCodes } from '../../rules/pin-codes.ts';
 import { UNITS } from '../../rules/quantity.ts';
 import { SLUG_PATTERN, WAYS_TO_PAY } from '../../rules/store.ts';
 import { endpoints } from '../endpoint.ts';
@@ -33,6 +34,8 @@ const storeSettings = z.object({
   freeShippingAbove: z.number().nullable(),
   cashOnDelivery: z.boolean(),
   maxQtyPerItem: z.number(),
+  /** Null when the store delivers everywhere. */
+  pinCodes: z.string().nullable(),
   returnWindowDays: z.number(),
   returnPolicy: z.string().nullable(),
   contactPhone: z.string().nullable(),
@@ -42,6 +45,20 @@ const storeSettings = z.object({
   hasListings: z.boolean(),
 });
 export type StoreSettings = z.infer<typeof storeSettings>;
+
+/** Room for every PIN code in India, one to a line. */
+const MOST_PIN_CHARACTERS = 200_000;
+
+const pinCodes = field.text(MOST_PIN_CHARACTERS).superRefine((text, context) => {
+  const read = text.length > MOST_PIN_CHARACTERS ? {} : readPinCodes(text);
+  if (!('unreadable' in read)) return;
+  const entry = String(read.unreadable).slice(0, 30);
+  const wording = {
+    en: `“${entry}” is not a PIN code. Write 560001, a range as 560001-560100, or 560* for all that begin with 560.`,
+    hi: `“${entry}” पिन कोड नहीं है। 560001 लिखें, रेंज के लिए 560001-560100, या 560 से शुरू होने वाले सभी के लिए 560*।`,
+  };
+  context.addIssue({ code: 'custom', ...problem(wording), path: [] });
+});
 
 const settingsChange = z
   .object({
@@ -70,6 +87,7 @@ const settingsChange = z
     freeShippingAbove: field.paise.nullable(),
     cashOnDelivery: z.boolean(),
     maxQtyPerItem: z.int().min(1).max(10_000),
+    pinCodes: field.optional(pinCodes),
     returnWindowDays: z.int().min(0).max(365),
     returnPolicy: field.optional(field.text(2000)),
     contactPhone: field.optional(field.phone),

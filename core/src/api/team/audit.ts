@@ -21,6 +21,8 @@ export const AUDIT_TOPICS = {
     'cost_given',
     'scheme_saved',
     'scheme_removed',
+    'coupon_saved',
+    'coupon_removed',
     'list_price_changed',
     'list_percent_changed',
     'customer_list_changed',

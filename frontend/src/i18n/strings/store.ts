@@ -90,6 +90,17 @@ export const store = {
     en: 'Keeps a stranger from tying up your stock.',
     hi: 'ताकि कोई अनजान व्यक्ति आपका स्टॉक न रोक ले।',
   },
+  deliveryArea: { en: 'Where you deliver', hi: 'डिलीवरी कहाँ' },
+  somePinCodes: { en: 'Chosen PIN codes', hi: 'चुने हुए पिन कोड' },
+  pinCodes: { en: 'Only to these PIN codes', hi: 'सिर्फ़ इन पिन कोड पर' },
+  pinCodesHint: {
+    en: 'Empty means everywhere. Paste a list: 560001, a range as 560001-560100, or 560* for all that begin with 560.',
+    hi: 'खाली का मतलब हर जगह। सूची पेस्ट करें: 560001, रेंज के लिए 560001-560100, या 560 से शुरू होने वाले सभी के लिए 560*।',
+  },
+  pinCodesCover: {
+    en: 'PIN codes covered: {{total}}. 560* means all that begin with 560.',
+    hi: 'शामिल पिन कोड: {{total}}। 560* का मतलब 560 से शुरू होने वाले सभी।',
+  },
   returns: { en: 'Returns', hi: 'वापसी' },
   returnWindow: { en: 'Return window in days', hi: 'वापसी की अवधि (दिन)' },
   returnWindowHint: {

@@ -54,7 +54,13 @@ import {
   standingSettings,
 } from '../../../db/schema/standing-orders.ts';
 import { batches, places, stockLevels, stockMovements } from '../../../db/schema/stock.ts';
-import { storeAddresses, storeOrders, storeSettings } from '../../../db/schema/store.ts';
+import {
+  coupons,
+  storeAddresses,
+  storeOrders,
+  storePinRanges,
+  storeSettings,
+} from '../../../db/schema/store.ts';
 import { supplierEmpties, supplierPayments, suppliers } from '../../../db/schema/suppliers.ts';
 import { tallyLedgers } from '../../../db/schema/tally-ledgers.ts';
 import { targets } from '../../../db/schema/targets.ts';
@@ -134,6 +140,8 @@ export const EXPORTED_TABLES: PgTable[] = [
   storeSettings,
   storeAddresses,
   storeOrders,
+  storePinRanges,
+  coupons,
   duties,
   locationPings,
   vanTrips,

@@ -66,9 +66,12 @@ const paidAtHandover = sql`coalesce(case when orders.source = 'store' then (
   from ${shipments} parcel join ${storeOrders} checkout on checkout.order_id = parcel.order_id
   where parcel.order_id = orders.id and parcel.status = 'delivered' and checkout.pay_by = 'cod') end, 0)`;
 
+const carriedOver = sql`case when orders.source = 'store' then (
+  select carried_over from ${storeOrders} checkout where checkout.order_id = orders.id) end`;
+
 const facts = sql`(select json_build_object('status', orders.status, 'total', orders.total, 'goodsBack', ${goodsBack},
     'invoice', ${invoice}, 'payments', ${ownPayments}, 'balance', ${balance}, 'claimsAhead', ${claimsAhead},
-    'paidAtHandover', ${paidAtHandover})
+    'paidAtHandover', ${paidAtHandover}, 'carriedOver', ${carriedOver})
   from ${customers} buyer where buyer.id = orders.customer_id)`;
 
 /** For a select from `orders`. */

@@ -1,4 +1,6 @@
 // Holds a shopper's cart against today's prices and stock, and says what has changed since they last saw it.
+import type { Refusal } from '@pedhi/core/api/refusals';
+import { applyCoupon, showingCoupon } from '@pedhi/core/rules/coupons';
 import { chargesGst, type SaleLine } from '@pedhi/core/rules/pricing';
 import { addQuantities, quantityByProduct, type Unit } from '@pedhi/core/rules/quantity';
 import { applySchemes, schemeBook, type SchemeLine } from '@pedhi/core/rules/schemes';
@@ -7,6 +9,7 @@ import type { Scope } from '../../../db/scope.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
 import { productIdsOf } from '../../selling/orders/price-order.ts';
 import { schemesFor } from '../../selling/schemes/schemes.ts';
+import { couponById, type CouponRow, objectionTo } from '../coupons/coupons.ts';
 import type { StoreRow } from '../store/settings.ts';
 import { itemsOnSale, type ShelfItem } from '../store/shelves.ts';
 
@@ -21,6 +24,8 @@ export interface Cart {
   /** Random, and new whenever the cart changes. */
   key: string;
   lines: CartLine[];
+  /** The coupon whose code the shopper has typed. */
+  couponId?: string;
 }
 
 export type CartChange =
@@ -30,14 +35,16 @@ export type CartChange =
   | { kind: 'repriced'; name: string; from: number; to: number };
 
 export interface ReviewedCart {
-  /** What can be bought now. */
-  lines: (CartLine & { item: ShelfItem; noScheme?: boolean; schemeNames?: string[] })[];
+  /** What can be bought now. `discount` is the line's part of the coupon. */
+  lines: (CartLine & { item: ShelfItem; noScheme?: boolean; schemeNames?: string[]; discount?: number })[];
   /** What schemes add to the parcel. */
   freeGoods: { name: string; unit: Unit; qty: number }[];
   changes: CartChange[];
   /** Before tax, as an order takes it. */
   shipping: number;
   bill: Bill;
+  /** The shopper's coupon, which the bill names only if it gave something. */
+  coupon?: CouponRow & { objection?: Refusal };
 }
 
 export function mostOf(store: StoreRow, item: ShelfItem): number {
@@ -98,6 +105,20 @@ export async function reviewCart(scope: Scope, store: StoreRow, cart: Cart): Pro
 
   const { sale, freeGoods } = await withSchemes(scope, lines);
   const taxed = chargesGst(scope.business);
-  const shipping = shippingFor(store, billOf(sale, taxed).goods);
-  return { lines, freeGoods, changes, shipping, bill: billOf(sale, taxed, shipping) };
+  const before = billOf(sale, taxed);
+  const held = cart.couponId ? await couponById(scope, cart.couponId) : undefined;
+  const coupon = held && { ...held, objection: objectionTo(held, scope.today) };
+  const { off = 0, discounts = [] } =
+    coupon && !coupon.objection ? applyCoupon(coupon, sale, taxed, scope.today) : {};
+  for (const [index, line] of lines.entries()) line.discount = discounts[index];
+  const charged = sale.map((line, index) => ({
+    ...line,
+    discount: (line.discount ?? 0) + (discounts[index] ?? 0),
+  }));
+  const shipping = shippingFor(store, before.goods - off);
+  const bill = billOf(charged, taxed, shipping);
+  return {
+    ...{ lines, freeGoods, changes, shipping, coupon },
+    bill: coupon && off > 0 ? showingCoupon(bill, before, { code: coupon.code, off }) : bill,
+  };
 }

@@ -1,11 +1,13 @@
 // An order as its shopper may see it.
 import type { Moment } from '@pedhi/core/rules/calendar';
+import { showingCoupon } from '@pedhi/core/rules/coupons';
 import type { OrderStatus } from '@pedhi/core/rules/order-states';
 import type { Owed } from '@pedhi/core/rules/owed';
 import { type Bill, billOf, type WayToPay } from '@pedhi/core/rules/store';
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { cardLinks } from '../../../db/schema/card-links.ts';
+import { customers } from '../../../db/schema/customers.ts';
 import { deliveries } from '../../../db/schema/deliveries.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { orders } from '../../../db/schema/orders.ts';
@@ -23,6 +25,12 @@ import { coverPhotoId } from '../store/pictures.ts';
 export interface ShopperOrder extends OrderRow {
   payBy: WayToPay | null;
   payUntil: Moment | null;
+  couponCode: string | null;
+  couponOff: number | null;
+  exchangedFromId: string | null;
+  carriedOver: number | null;
+  /** The business that the shopper asked to have billed. */
+  billedTo: { name: string; gstin: string | null };
   owed: Owed;
   /** A try at delivering it has failed. */
   triedBefore: boolean;
@@ -37,6 +45,11 @@ export function shopperOrders({ db }: Scope, ids: string[]): Promise<ShopperOrde
       ...getTableColumns(orders),
       payBy: storeOrders.payBy,
       payUntil: storeOrders.payUntil,
+      couponCode: storeOrders.couponCode,
+      couponOff: storeOrders.couponOff,
+      exchangedFromId: storeOrders.exchangedFromId,
+      carriedOver: storeOrders.carriedOver,
+      billedTo: { name: customers.name, gstin: customers.gstin },
       owed: owedOnOrder,
       triedBefore: sql<boolean>`exists (select from ${shipments} sent where sent.order_id = orders.id and sent.came_back_reason is not null)
         or exists (select from ${deliveries} trip where trip.order_id = orders.id and trip.status = 'failed')`,
@@ -44,6 +57,7 @@ export function shopperOrders({ db }: Scope, ids: string[]): Promise<ShopperOrde
       shipment: shipments,
     })
     .from(orders)
+    .innerJoin(customers, eq(customers.id, orders.customerId))
     .leftJoin(storeOrders, eq(storeOrders.orderId, orders.id))
     .leftJoin(invoices, eq(invoices.id, orders.invoiceId))
     .leftJoin(shipments, liveShipmentOf(orders.id))
@@ -76,7 +90,20 @@ export interface OrderGoods {
   bill: Bill;
 }
 
-export async function goodsOf(scope: Scope, order: OrderRow): Promise<OrderGoods> {
+/** A store order's lines have no discount but its schemes' and its coupon's. */
+function billOfOrder(
+  { taxTotal, shipping, couponCode, couponOff }: ShopperOrder,
+  lines: OrderLineRow[],
+): Bill {
+  const bill = billOf(lines, taxTotal > 0, shipping);
+  if (!couponCode || !couponOff) return bill;
+  const before = lines.map((line) => ({ ...line, discount: line.schemeDiscount }));
+  // A coupon that took everything left no tax, which would otherwise say whether the seller charges any.
+  const taxed = taxTotal > 0 || billOf(before, false).goods < couponOff;
+  return showingCoupon(bill, billOf(before, taxed), { code: couponCode, off: couponOff });
+}
+
+export async function goodsOf(scope: Scope, order: ShopperOrder): Promise<OrderGoods> {
   const lines = await linesOfOrders(scope, [order.id]);
   const covers = await scope.db
     .select({ id: products.id, photoId: coverPhotoId })
@@ -87,7 +114,7 @@ export async function goodsOf(scope: Scope, order: OrderRow): Promise<OrderGoods
       ...line,
       photoId: covers.find(({ id }) => id === line.productId)?.photoId ?? null,
     })),
-    bill: billOf(lines, order.taxTotal > 0, order.shipping),
+    bill: billOfOrder(order, lines),
   };
 }
 

@@ -23,8 +23,8 @@ export const returnHandlers = implement(returnApi, {
     return returnOf(scope, id);
   },
 
-  async approveReturn(scope, { id, damaged }) {
-    await approveReturn(scope, id, damaged);
+  async approveReturn(scope, { id, ...decision }) {
+    await approveReturn(scope, id, decision);
     return returnOf(scope, id);
   },
 

@@ -1,6 +1,11 @@
 // Asking for a return or an exchange, which a shopper and a manager do by the same rules.
 import { refuse } from '@pedhi/core/api/refusals';
-import { type NewReturn, refuseReturn, type Returnable } from '@pedhi/core/api/store/returns';
+import {
+  type NewReturn,
+  refuseReturn,
+  type Returnable,
+  type ReturnLine,
+} from '@pedhi/core/api/store/returns';
 import { freeGoodsBack } from '@pedhi/core/rules/free-goods';
 import { addQuantities, fitsUnit } from '@pedhi/core/rules/quantity';
 import { lastReturnDay, returnableQty } from '@pedhi/core/rules/returns';
@@ -10,6 +15,7 @@ import { returnRequests } from '../../../db/schema/returns.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { linesOfOrders, lockOrder, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
 import { storeOf } from '../store/settings.ts';
+import { withSwaps } from './swaps.ts';
 
 export type RequestRow = typeof returnRequests.$inferSelect;
 
@@ -25,7 +31,7 @@ export async function returnableOf(scope: Scope, order: OrderRow): Promise<Retur
     .map((line) => ({ ...line, qty: returnableQty(line, requests) }))
     .filter(({ qty }) => qty > 0);
   if (lines.length === 0) throw refuseReturn.nothing_left_to_return();
-  return { orderNumber: order.number, lastDay, lines };
+  return { orderNumber: order.number, lastDay, lines: await withSwaps(scope, order, lines) };
 }
 
 /** A scheme's free goods go back in proportion, unless the request itself says how many do. */
@@ -47,6 +53,19 @@ async function freeGoodsToReturn(
     .map(([line, qty]) => ({ position: line.position, qty: Math.min(qty, returnableQty(line, requests)) }));
 }
 
+/** The difference is fixed here, so the customer pays what they were shown whenever the request is approved. */
+function swapFor(
+  line: Returnable['lines'][number],
+  { qty, forProductId, shownExtra }: NewReturn['lines'][number],
+): ReturnLine['swap'] {
+  if (!forProductId || forProductId === line.productId) return undefined;
+  const swap = line.swaps.find(({ productId }) => productId === forProductId);
+  if (!swap || swap.stock < qty) throw refuseReturn.swap_not_offered({ name: line.name });
+  const { productId, name, extra } = swap;
+  if ((shownExtra ?? extra) !== extra) throw refuseReturn.swap_repriced({ name });
+  return { productId, name, extra };
+}
+
 /** Gives the request's id. */
 export async function requestReturn(
   scope: Scope,
@@ -57,13 +76,15 @@ export async function requestReturn(
   const free = request.type === 'return' ? await freeGoodsToReturn(scope, order, wanted) : [];
   const lines = [...wanted, ...free]
     .filter(({ qty }) => qty > 0)
-    .map(({ position, qty }) => {
+    .map((asked) => {
+      const { position, qty } = asked;
       const line = returnable.lines.find((each) => each.position === position);
       if (!line) throw refuseReturn.nothing_left_to_return();
       const { productId, name, unit } = line;
       if (!fitsUnit(qty, unit)) throw refuse.whole_quantity_needed({ name });
       if (qty > line.qty) throw refuseReturn.more_than_returnable({ name, qty: line.qty });
-      return { position, productId, name, unit, qty, damagedQty: 0 };
+      const swap = request.type === 'exchange' ? swapFor(line, asked) : undefined;
+      return { position, productId, name, unit, qty, damagedQty: 0, swap };
     });
   const saved = await scope.db
     .insert(returnRequests)

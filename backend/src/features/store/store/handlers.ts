@@ -8,6 +8,7 @@ import {
   versionedStoreSettings,
 } from '@pedhi/core/api/store/store';
 import { requireVersion } from '@pedhi/core/api/versions';
+import { readPinCodes } from '@pedhi/core/rules/pin-codes';
 import { shelfPrice } from '@pedhi/core/rules/store';
 import { isNull } from 'drizzle-orm';
 import { inStore, products } from '../../../db/schema/products.ts';
@@ -20,7 +21,10 @@ import { previewKey, publicUrl, storePath } from './links.ts';
 import { addPhoto, listingOf, makeCover, pageOfListings, removePhoto, thumbnailUrl } from './listings.ts';
 import { waysToPay } from './paying.ts';
 import { resizePicture } from './pictures.ts';
+import { pinCodesOf, setPinRanges } from './pin-codes.ts';
 import { claimAddress, storeOf } from './settings.ts';
+
+const LONGEST_AUDITED = 200;
 
 async function describeStore(scope: Scope): Promise<StoreSettings> {
   const store = await storeOf(scope);
@@ -35,6 +39,7 @@ async function describeStore(scope: Scope): Promise<StoreSettings> {
     url: publicUrl(scope, storePath(store)),
     previewUrl: publicUrl(scope, storePath(store) + (store.open ? '' : `?preview=${previewKey(scope)}`)),
     logoUrl: store.logoId && thumbnailUrl(scope, store.logoId),
+    pinCodes: await pinCodesOf(scope, store),
     waysToPay: await waysToPay(scope, store),
     hasListings: listed.length > 0,
   };
@@ -48,12 +53,28 @@ async function replaceLogo(scope: Scope, file: Uint8Array | null): Promise<Store
   return describeStore(scope);
 }
 
+async function changePinCodes(scope: Scope, before: string | null, typed: string | null): Promise<void> {
+  if (typed === before) return;
+  const read = readPinCodes(typed ?? '');
+  if ('ranges' in read) await setPinRanges(scope, read.ranges);
+  const after = await pinCodesOf(scope, await storeOf(scope));
+  const inShort = (list: string | null): { pinCodes: string | null } => ({
+    pinCodes:
+      list && list.length > LONGEST_AUDITED
+        ? `${list.slice(0, LONGEST_AUDITED)}… (${list.split(',').length})`
+        : list,
+  });
+  await auditSettings(scope, ['pinCodes'], inShort(before), inShort(after));
+}
+
 export const storeHandlers = implement(storeApi, {
   getStoreSettings: describeStore,
 
-  async updateStoreSettings(scope, { version, ...changes }) {
+  async updateStoreSettings(scope, { version, pinCodes, ...changes }) {
     const [before = {}] = await scope.db.select().from(storeSettings).for('no key update');
-    requireVersion(versionedStoreSettings, await describeStore(scope), version);
+    const current = await describeStore(scope);
+    requireVersion(versionedStoreSettings, current, version);
+    if (pinCodes !== undefined) await changePinCodes(scope, current.pinCodes, pinCodes);
     if (Object.keys(changes).length === 0) return describeStore(scope);
     if (changes.slug && !(await claimAddress(scope, changes.slug))) throw refuseStore.store_address_taken();
     await scope.db.update(storeSettings).set(changes);

@@ -3,6 +3,7 @@ import { MINUTES_TO_PAY, WAYS_TO_PAY, type WayToPay } from '@pedhi/core/rules/st
 import type { Scope } from '../../../db/scope.ts';
 import { hasGateway, requestCardLink } from '../../billing/card-links/card-links.ts';
 import { invoiceSettingsOf } from '../../billing/invoices/settings.ts';
+import { recordPayment } from '../../billing/payments/payments.ts';
 import { publicUrl, storePath } from './links.ts';
 import type { StoreRow } from './settings.ts';
 
@@ -26,4 +27,19 @@ export async function askForCard(
     minutes: MINUTES_TO_PAY.card,
     returnUrl: publicUrl(scope, `${storePath(store)}/orders/${order.id}`),
   });
+}
+
+/** A UPI payment waits as `pending` until someone has seen the money. Cash needs nothing beforehand. */
+export async function askForMoney(
+  scope: Scope,
+  store: StoreRow,
+  order: { id: string; customerId: string },
+  payBy: WayToPay,
+  amount: number,
+): Promise<void> {
+  const { id: orderId, customerId } = order;
+  if (amount === 0) return;
+  if (payBy === 'card') await askForCard(scope, store, order, amount);
+  if (payBy === 'upi')
+    await recordPayment(scope, { customerId, orderId, amount, method: 'upi', status: 'pending' });
 }

@@ -13,8 +13,8 @@ import { ListRow } from '@/src/components/list-row';
 export function useCarrierCash(customer: Customer | undefined, invoiceId?: string | null): number {
   const enabled = useCan()(orderApi.listOrders) && !!customer?.guest;
   const orders = useList(orderApi.listOrders, { customerId: customer?.id, source: 'store' }, { enabled });
-  // The oldest is the sale, and any later ones are its replacements.
-  const id = enabled ? orders.data?.at(-1)?.id : undefined;
+  // Replacements are free, and a sale is paid for before it is exchanged for another size, so only the newest sale counts.
+  const id = enabled ? orders.data?.find(({ total }) => total > 0)?.id : undefined;
   const sale = useRead(orderApi.getOrder, { id: id ?? '' }, { enabled: !!id }).data;
   return sale && (!invoiceId || sale.invoiceId === invoiceId) ? sale.withCarrier : 0;
 }

@@ -3,6 +3,7 @@ import { returnApi, type Returnable } from '@pedhi/core/api/store/returns';
 import { likelyQty, RETURN_TYPES } from '@pedhi/core/rules/returns';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
@@ -14,6 +15,7 @@ import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { ReadScreen } from '@/src/components/read-states';
 import { useFormat } from '@/src/i18n/use-format';
+import { SwapField } from './swap-field';
 
 function ReturnForm({
   orderId,
@@ -28,9 +30,20 @@ function ReturnForm({
   const form = useSchemaForm(returnApi.requestReturn.input, {
     orderId,
     type: 'return',
-    lines: lines.map(({ position }) => ({ position, qty: likelyQty(lines) })),
+    lines: lines.map(({ position, productId }) => ({
+      position,
+      qty: likelyQty(lines),
+      forProductId: productId,
+    })),
   });
-  const reasons = [t('reason.damaged'), t('reason.wrong'), t('reason.unwanted')];
+  const [type, asked] = useWatch({ control: form.control, name: ['type', 'lines'] });
+  const hasSizes = lines.some(({ swaps }) => swaps.length > 0);
+  const reasons = [
+    ...(hasSizes ? [t('reason.size')] : []),
+    t('reason.damaged'),
+    t('reason.wrong'),
+    t('reason.unwanted'),
+  ];
   return (
     <FormScreen
       title={t('new')}
@@ -38,7 +51,11 @@ function ReturnForm({
       form={form}
       submitLabel={t('saveRequest')}
       onSubmit={async (values) => {
-        const { id } = await write(returnApi.requestReturn, values);
+        const asShown = values.lines.map((line, index) => ({
+          ...line,
+          shownExtra: lines[index]?.swaps.find(({ productId }) => productId === line.forProductId)?.extra,
+        }));
+        const { id } = await write(returnApi.requestReturn, { ...values, lines: asShown });
         router.replace(`/return/${id}`);
       }}
     >
@@ -62,6 +79,14 @@ function ReturnForm({
           label={t('wants')}
           options={RETURN_TYPES.map((value) => ({ value, label: t(`type.${value}`) }))}
         />
+        {lines.map(
+          (line, index) =>
+            type === 'exchange' &&
+            line.swaps.length > 0 &&
+            !!asked[index]?.qty && (
+              <SwapField key={line.position} name={`lines.${index}.forProductId`} line={line} />
+            ),
+        )}
         <ChoiceField
           quiet
           name="reason"

@@ -1,9 +1,12 @@
 // Accepting a request, approving it with what came back damaged, or rejecting it with a reason.
 import { returnApi, type ReturnDetail } from '@pedhi/core/api/store/returns';
+import { isSwap } from '@pedhi/core/rules/returns';
 import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
 import { Button } from '@/src/components/button';
+import { SwitchField } from '@/src/components/form/choice-fields';
 import { FormDialog } from '@/src/components/form/form-dialog';
 import { QuantityField } from '@/src/components/form/number-fields';
 import { ReasonDialog } from '@/src/components/form/reason-dialog';
@@ -17,11 +20,14 @@ function ApproveDialog({ request, onClose }: { request: ReturnDetail; onClose: (
   const format = useFormat();
   const write = useWrite();
   const { id, type, lines } = request;
-  const outcome = type === 'exchange' ? 'willReplace' : request.orderToInvoice ? 'willNotBill' : 'willCredit';
   const form = useSchemaForm(returnApi.approveReturn.input, {
     id,
     damaged: lines.map(({ position }) => ({ position, qty: 0 })),
   });
+  const asReturn = useWatch({ control: form.control, name: 'asReturn' });
+  const ifReplaced = isSwap(request) ? 'willSwap' : 'willReplace';
+  const ifCredited = request.orderToInvoice ? 'willNotBill' : 'willCredit';
+  const outcome = type === 'exchange' && !asReturn ? ifReplaced : ifCredited;
   return (
     <FormDialog
       title={t(`approve.${type}`)}
@@ -41,6 +47,7 @@ function ApproveDialog({ request, onClose }: { request: ReturnDetail; onClose: (
           blank={0}
         />
       ))}
+      {isSwap(request) && <SwitchField name="asReturn" label={t('asReturn')} hint={t('asReturnHint')} />}
     </FormDialog>
   );
 }

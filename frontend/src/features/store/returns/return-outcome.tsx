@@ -1,6 +1,7 @@
 // What came of an approved request: a replacement order, or a credit note and the way to the refund.
 import { returnApi, type ReturnDetail } from '@pedhi/core/api/store/returns';
 import { formatRupees } from '@pedhi/core/rules/money';
+import { isSwap } from '@pedhi/core/rules/returns';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,10 +17,10 @@ import { RefundRow } from '@/src/features/billing/payments/refund-row';
 import { CarrierCashRow } from '@/src/features/billing/payments/carrier-cash';
 
 function Replacement({
-  requestId,
+  request,
   order,
 }: {
-  requestId: string;
+  request: ReturnDetail;
   order: NonNullable<ReturnDetail['replacement']>;
 }): ReactElement {
   const { t } = useTranslation(['returns', 'orders']);
@@ -30,7 +31,9 @@ function Replacement({
       <ListRow
         icon="swap-horizontal"
         title={t('replacement', { number })}
-        subtitle={t(status === 'draft' ? 'replacementShort' : 'replacementHint')}
+        subtitle={t(
+          isSwap(request) ? 'swapOrderHint' : status === 'draft' ? 'replacementShort' : 'replacementHint',
+        )}
         badges={<Badge label={t(`orders:status.${status}`)} tone={ORDER_TONES[status]} />}
         onPress={() =>
           router.push(status === 'draft' || status === 'cancelled' ? `/order/${id}` : `/shipment/${id}`)
@@ -41,7 +44,7 @@ function Replacement({
           label={t('creditInstead')}
           title={t('creditInstead.title')}
           message={t('creditInstead.message')}
-          onPress={() => write(returnApi.creditExchange, { id: requestId })}
+          onPress={() => write(returnApi.creditExchange, { id: request.id })}
         />
       )}
     </Column>
@@ -52,10 +55,12 @@ export function ReturnOutcome({ request }: { request: ReturnDetail }): ReactElem
   const { t } = useTranslation('returns');
   const mayInvoice = useCan()('invoices.manage');
   const { status, replacement, creditNote, orderToInvoice, refundDue, withCarrier, customerId } = request;
-  if (replacement) return <Replacement requestId={request.id} order={replacement} />;
-  if (status !== 'completed' || !(creditNote || orderToInvoice || refundDue > 0)) return null;
+  const sent = replacement && <Replacement request={request} order={replacement} />;
+  const wasCredited = replacement ? isSwap(request) : status === 'completed';
+  if (!wasCredited || !(creditNote || orderToInvoice || refundDue > 0)) return sent;
   return (
     <Column gap="sm">
+      {sent}
       {creditNote && (
         <ListRow
           icon="receipt"

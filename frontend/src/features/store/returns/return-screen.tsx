@@ -1,6 +1,8 @@
 // One request: what is coming back and why, the decision, and what followed.
 import { returnApi, type ReturnDetail, type ReturnLine } from '@pedhi/core/api/store/returns';
+import { differenceOf } from '@pedhi/core/rules/exchanges';
 import { addQuantities, formatQuantity } from '@pedhi/core/rules/quantity';
+import { isSwap } from '@pedhi/core/rules/returns';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,21 +15,28 @@ import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
+import { CarrierCashRow } from '@/src/features/billing/payments/carrier-cash';
 import { GoodsCard } from '@/src/features/store/shipments/goods-card';
 import { useFormat } from '@/src/i18n/use-format';
 import { Instructions } from './return-instructions';
 import { ReturnBadges } from './return-badges';
 import { ReturnDecision } from './return-decision';
 import { ReturnOutcome } from './return-outcome';
+import { useDifferenceWords } from './swap-field';
 
 function Details({ request }: { request: ReturnDetail }): ReactElement {
   const { t } = useTranslation(['returns', 'shipments']);
   const format = useFormat();
   const { status, decidedAt, rejectReason } = request;
   const cameBack = status === 'approved' || status === 'completed';
-  const fateOf = ({ qty, damagedQty }: ReturnLine): string =>
+  const differenceWords = useDifferenceWords();
+  const swaps = isSwap(request);
+  const fateOf = ({ qty, damagedQty, swap }: ReturnLine): string =>
     [
-      qty > damagedQty && t('restocked', { qty: formatQuantity(addQuantities(qty, -damagedQty)) }),
+      swaps && swap && t('swapFor', { name: swap.name }),
+      cameBack &&
+        qty > damagedQty &&
+        t('restocked', { qty: formatQuantity(addQuantities(qty, -damagedQty)) }),
       damagedQty > 0 && t('damagedQty', { qty: formatQuantity(damagedQty) }),
     ]
       .filter(Boolean)
@@ -46,6 +55,7 @@ function Details({ request }: { request: ReturnDetail }): ReactElement {
           label={t(request.byShopper ? 'askedByShopper' : 'askedByStaff')}
           value={format.moment(request.createdAt)}
         />
+        {swaps && <Fact label={t('difference')} value={differenceWords(differenceOf(request.lines))} />}
         {!!decidedAt && (
           <Fact
             label={t(cameBack ? 'status.approved' : 'status.rejected')}
@@ -55,11 +65,12 @@ function Details({ request }: { request: ReturnDetail }): ReactElement {
       </Card>
       {!!rejectReason && <Notice tone="warning" title={t('whyRejected')} message={rejectReason} />}
       {status === 'requested' && <Instructions request={request} />}
+      {status === 'requested' && swaps && request.withCarrier > 0 && (
+        <CarrierCashRow customerId={request.customerId} withCarrier={request.withCarrier} owedBack={0} />
+      )}
       <ReturnOutcome request={request} />
       <Section title={t('goods')}>
-        <GoodsCard
-          lines={request.lines.map((line) => ({ ...line, remark: cameBack ? fateOf(line) : undefined }))}
-        />
+        <GoodsCard lines={request.lines.map((line) => ({ ...line, remark: fateOf(line) }))} />
       </Section>
       <ListRow
         icon="cart"

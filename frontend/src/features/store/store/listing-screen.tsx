@@ -18,6 +18,7 @@ import { ReadScreen } from '@/src/components/read-states';
 import { Text } from '@/src/components/text';
 import { useAction } from '@/src/components/use-action';
 import { useDevice } from '@/src/device/device';
+import { ChoicesSection } from '../choices/choices-section';
 import { Picture, UploadButton } from './picture';
 
 export function ListingBadge({
@@ -93,6 +94,7 @@ function Details({ listing }: { listing: Listing }): ReactElement {
         )}
       </Card>
       <Photos photos={listing.photos} />
+      {!listing.archived && <ChoicesSection id={id} />}
       <Section
         title={t('description')}
         action={

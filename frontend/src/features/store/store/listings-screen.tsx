@@ -17,6 +17,7 @@ import { useSearch } from '@/src/components/search-box';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
 import { space } from '@/src/theme/tokens';
+import { GroupByNameButton } from '../choices/group-by-name';
 import { ListingBadge, ListingScreen } from './listing-screen';
 import { Picture } from './picture';
 
@@ -90,6 +91,7 @@ export function ListingsScreen(): ReactElement {
           ]}
         />
       }
+      header={!search.q && (list.data?.length ?? 0) > 1 && <GroupByNameButton />}
       list={list}
       filtered={listed !== undefined}
       empty={{

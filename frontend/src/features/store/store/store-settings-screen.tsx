@@ -1,6 +1,9 @@
 // The store's name, look, charges, returns and contact details.
 import { storeApi, type StoreSettings } from '@pedhi/core/api/store/store';
+import { sumBy } from '@pedhi/core/rules/exact';
+import { readPinCodes } from '@pedhi/core/rules/pin-codes';
 import { chargesGst } from '@pedhi/core/rules/pricing';
+import { formatQuantity } from '@pedhi/core/rules/quantity';
 import { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -45,6 +48,22 @@ function LookFields({ store }: { store: StoreSettings }): ReactElement {
   );
 }
 
+function PinCodesField(): ReactElement {
+  const { t } = useTranslation('store');
+  const read = readPinCodes(useWatch<StoreSettings, 'pinCodes'>({ name: 'pinCodes' }) ?? '');
+  const total = 'ranges' in read ? sumBy(read.ranges, ({ first, last }) => last - first + 1) : 0;
+  return (
+    <TextField
+      name="pinCodes"
+      label={t('pinCodes')}
+      hint={total > 0 ? t('pinCodesCover', { total: formatQuantity(total) }) : t('pinCodesHint')}
+      optional
+      multiline
+      autoCorrect={false}
+    />
+  );
+}
+
 function SettingsForm({ store }: { store: StoreSettings & Versioned }): ReactElement {
   const { t } = useTranslation(['store', 'common']);
   const { business } = useMember();
@@ -79,6 +98,11 @@ function SettingsForm({ store }: { store: StoreSettings & Versioned }): ReactEle
           />
           <NumberField name="maxQtyPerItem" label={t('maxQty')} hint={t('maxQtyHint')} inputMode="numeric" />
           <SwitchField name="cashOnDelivery" label={t('pay.cod')} />
+        </Card>
+      </Section>
+      <Section title={t('deliveryArea')}>
+        <Card>
+          <PinCodesField />
         </Card>
       </Section>
       <Section title={t('returns')}>

@@ -77,7 +77,7 @@ function WaysToPay({ offered }: { offered: WayToPay[] }): ReactElement {
 }
 
 function Overview({ store }: { store: StoreSettings }): ReactElement {
-  const { t } = useTranslation('store');
+  const { t } = useTranslation(['store', 'coupons']);
   const { files } = useDevice();
   const write = useWrite();
   const toggleOpen = useAction(() => write(storeApi.updateStoreSettings, { open: !store.open }));
@@ -86,6 +86,7 @@ function Overview({ store }: { store: StoreSettings }): ReactElement {
       ? t('shippingOf', { amount: formatRupees(store.shippingCharge) })
       : t('freeShipping'),
     store.returnWindowDays > 0 ? t('returnsWithin', { days: store.returnWindowDays }) : t('noReturns'),
+    ...(store.pinCodes ? [t('somePinCodes')] : []),
   ];
   return (
     <>
@@ -124,6 +125,12 @@ function Overview({ store }: { store: StoreSettings }): ReactElement {
           title={t('listings')}
           subtitle={t('listingsHint')}
           onPress={() => router.push('/listings')}
+        />
+        <ListRow
+          icon="ticket"
+          title={t('coupons:title')}
+          subtitle={t('coupons:hint')}
+          onPress={() => router.push('/coupons')}
         />
         <ListRow
           icon="color-palette"

@@ -1,0 +1,1 @@
+export { CouponsScreen as default } from '@/src/features/store/coupons/coupons-screen';
