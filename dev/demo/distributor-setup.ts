@@ -5,12 +5,13 @@ import { type Customer, customerApi } from '@pedhi/core/api/catalogue/customers'
 import { type Product, productApi } from '@pedhi/core/api/catalogue/products';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { storeApi } from '@pedhi/core/api/store/store';
-import { weekdayOf } from '@pedhi/core/rules/calendar';
+import { dayOf, weekdayOf } from '@pedhi/core/rules/calendar';
 import type { Point } from '@pedhi/core/rules/tracking';
 import type { Person } from '../server/client.ts';
 import { GOODS, ONLINE } from './distributor-goods.ts';
 import { type BeatPlan, BEATS, TEAM, WHOLESALERS } from './distributor-people.ts';
 import { type Firm, gstinOf, hire, nth, type Stage } from './stage.ts';
+import { addCoupons } from './store-clothes.ts';
 import { drawProduct } from './store-pictures.ts';
 
 export const DISTRIBUTOR: Firm = {
@@ -167,6 +168,7 @@ export async function setUpDistributor(stage: Stage, owner: Person): Promise<Dis
     returnPolicy: 'Sealed packs can be sent back for a refund.',
     contactPhone: DISTRIBUTOR.identity.phone,
   });
+  await addCoupons(team.manager, dayOf(stage.server.clock.now()));
   const products = await addGoods(team.manager);
   const beats: Beat[] = [];
   for (const plan of BEATS) beats.push(await addBeat(stage, team, plan));

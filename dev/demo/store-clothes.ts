@@ -56,7 +56,7 @@ export async function stockClothes(owner: Person): Promise<[sku: string, id: str
 
 export async function addCoupons(owner: Person, from: Day): Promise<void> {
   for (const coupon of [
-    { code: 'HARVEST150', amount: 150_00, minimum: 1200_00, to: addDays(from, 45), maxUses: 200 },
+    { code: 'HARVEST150', amount: 150_00, minimum: 1200_00, to: addDays(from, 180), maxUses: 200 },
     { code: 'WELCOME10', percent: 10, to: addDays(from, 365), oncePerPhone: true },
   ])
     await owner.call(couponApi.createCoupon, { ...coupon, from });

@@ -3,7 +3,7 @@ import { mixColours } from '@pedhi/core/rules/brand-colours';
 import sharp from 'sharp';
 
 export interface Look {
-  shape: 'pouch' | 'jar' | 'bottle' | 'tin' | 'bowl' | 'filter';
+  shape: 'pouch' | 'jar' | 'bottle' | 'tin' | 'bowl' | 'filter' | 'kurta';
   /** Of the pack, or of what shows through it. */
   colour: string;
   accent: string;
@@ -90,6 +90,14 @@ const SHAPES = {
     ${block(-34, 240, 40, 18, darker(look.accent))}${solid('path d="M-320-270A320 80 0 0 0 320-270C316-90 190-12 0-12S-316-90-320-270Z"', look.accent)}
     <path d="M-318-270A318 80 0 0 0 318-270" fill="none" stroke="${lighter(look.accent, 0.35)}" stroke-width="12" stroke-linecap="round"/>
     <g transform="translate(250 56)">${grains(13, 100, 26, 15, look.colour)}</g>`,
+  kurta: ({
+    colour,
+    accent,
+  }: Look): string => `${solid('path d="M-150-670L-215-640L-320-300L-245-276L-170-480L170-480L245-276L320-300L215-640L150-670Z"', darker(colour, 0.12))}
+    ${solid('path d="M-62-700Q0-650 62-700L168-662L160-440L196-20Q0 8-196-20L-160-440L-168-662Z"', colour)}
+    <path d="M-62-700Q0-724 62-700Q0-636-62-700" fill="${darker(colour, 0.45)}"/><rect x="-15" y="-668" width="30" height="230" rx="4" fill="${darker(colour, 0.22)}"/>
+    ${repeat(4, (index) => `<circle cy="${index * 52 - 632}" r="7" fill="${accent}"/>`)}
+    ${repeat(3, (index) => `<path d="M-188 ${index * 16 - 92}Q0 ${index * 16 - 66} 188 ${index * 16 - 92}" fill="none" stroke="${accent}" stroke-width="4" stroke-dasharray="${index === 1 ? '10 8' : 'none'}" opacity=".8"/>`)}`,
   filter: ({
     colour,
   }: Look): string => `<g transform="translate(-140 0)">${block(-590, 44, 50, 22, colour)}${block(-552, 210, 60, 36, colour)}${block(-510, 230, 250, 8, colour)}

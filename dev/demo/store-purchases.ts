@@ -1,22 +1,35 @@
 // What the demo store's shoppers bought, oldest first, and how far each order has got.
 import type { RequestType } from '@pedhi/core/rules/returns';
 import type { WayToPay } from '@pedhi/core/rules/store';
+import { gstinOf } from './stage.ts';
 
 export interface Purchase {
   shopper: [name: string, phone: string, address: string, city: string, pinCode: string, stateCode: string];
   /** Quantities by SKU. */
   cart: Record<string, number>;
+  coupon?: string;
+  business?: { gstin: string; businessName: string };
   payBy: WayToPay;
   daysAgo: number;
   reaches: 'placed' | 'paid' | 'packed' | 'shipped' | 'delivered';
-  /** For one unit of the first line. */
-  request?: { type: RequestType; reason: string; approved: boolean };
+  /** For one unit of the first line. `forSku` is the size that is wanted instead. */
+  request?: { type: RequestType; reason: string; approved: boolean; forSku?: string };
 }
 
 export const PURCHASES: Purchase[] = [
   {
+    shopper: ['Vikram Rao', '9000020010', '44 Temple Road, Jayalakshmipuram', 'Mysuru', '570012', '29'],
+    cart: { 'KUR-RUST-L': 1 },
+    coupon: 'HARVEST150',
+    payBy: 'upi',
+    daysAgo: 8,
+    reaches: 'delivered',
+    request: { type: 'exchange', reason: 'Tight at the shoulders.', approved: true, forSku: 'KUR-RUST-XL' },
+  },
+  {
     shopper: ['Ananya Iyer', '9000020001', '18 Luz Avenue, Mylapore', 'Chennai', '600004', '33'],
     cart: { 'COF-FLT-500': 2, 'KIT-FLT-SET': 1 },
+    business: { gstin: gstinOf('33', 'AAJFL4821M'), businessName: 'Luz Design Studio' },
     payBy: 'upi',
     daysAgo: 7,
     reaches: 'delivered',

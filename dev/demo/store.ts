@@ -14,6 +14,7 @@ import type { DevServer } from '../server/dev-server.ts';
 import { addSupplier, buyGoods } from './buying.ts';
 import { newShopper } from './shopper.ts';
 import { type Firm, gstinOf } from './stage.ts';
+import { addCoupons, stockClothes } from './store-clothes.ts';
 import { STORE_GOODS } from './store-goods.ts';
 import { drawLogo, drawProduct } from './store-pictures.ts';
 import { type Purchase, PURCHASES } from './store-purchases.ts';
@@ -45,6 +46,7 @@ async function dressStore(owner: Person): Promise<string> {
     bannerColour: COLOUR,
     shippingCharge: 60_00,
     freeShippingAbove: 999_00,
+    pinCodes: '11*-17*, 2*-6*, 70*-77*, 8*',
     returnPolicy:
       'Send back any sealed pack for a refund. If something arrives broken or leaking, we replace it free.',
     contactPhone: '9000012345',
@@ -83,12 +85,22 @@ async function stockShelves(owner: Person): Promise<Map<string, string>> {
 export async function buy(
   storeUrl: string,
   productIds: Map<string, string>,
-  { shopper: who, cart, payBy }: Purchase,
+  { shopper: who, cart, coupon, business, payBy }: Purchase,
 ): Promise<void> {
   const shopper = newShopper(storeUrl);
   for (const [sku, qty] of Object.entries(cart)) await shopper.add({ id: productIds.get(sku) ?? sku }, qty);
+  if (coupon) await shopper.open('/coupon', { code: coupon });
   const [name, phone, address, city, pinCode, stateCode] = who;
-  const { status } = await shopper.checkOut({ name, phone, address, city, pinCode, stateCode, payBy });
+  const { status } = await shopper.checkOut({
+    name,
+    phone,
+    address,
+    city,
+    pinCode,
+    stateCode,
+    payBy,
+    ...business,
+  });
   if (status !== 200) throw new Error(`The demo store answered ${status} to ${name}'s checkout.`);
 }
 
@@ -125,10 +137,13 @@ export async function fulfil(
     });
   if (!request) return;
   nextDay();
+  const wanted = request.forSku
+    ? await owner.call(productApi.listProducts, { q: request.forSku })
+    : undefined;
   const { id } = await owner.call(returnApi.requestReturn, {
     ...request,
     orderId,
-    lines: [{ position: 0, qty: 1 }],
+    lines: [{ position: 0, qty: 1, forProductId: wanted?.items[0]?.id }],
   });
   if (request.approved) await owner.call(returnApi.approveReturn, { id });
 }
@@ -142,7 +157,8 @@ export async function seedStore(owner: Person, { clock }: DevServer, now = clock
       : addMinutes(startOfDay(addDays(dayOf(now), -days)), 10 * 60 + days * 37);
   clock.set(daysAgo(14));
   const storeUrl = await dressStore(owner);
-  const productIds = await stockShelves(owner);
+  const productIds = new Map([...(await stockShelves(owner)), ...(await stockClothes(owner))]);
+  await addCoupons(owner, dayOf(clock.now()));
   const estate = await addSupplier(owner, {
     name: 'Baba Budan Growers',
     pan: 'AAKFB5520H',

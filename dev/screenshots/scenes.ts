@@ -63,6 +63,11 @@ export async function scenesOf(owner: Person, seller: Person): Promise<Scene[]> 
       { name: 'account', path: '/sign-in', prepare: (visitor) => visitor.fill('Email', 'meera@example.com') },
       { name: 'customer-link', path: `${new URL(link.url).pathname}/goods` },
       { name: 'storefront', path: `/store/${STORE_SLUG}` },
+      {
+        name: 'store-sizes',
+        path: `/store/${STORE_SLUG}?q=kurta`,
+        prepare: ({ page }) => page.getByRole('link', { name: /^Choose/ }).click(),
+      },
     ]),
     ...by(OWNER.email, [
       { name: 'home', path: '/' },
@@ -84,6 +89,7 @@ export async function scenesOf(owner: Person, seller: Person): Promise<Scene[]> 
       { name: 'stock', path: '/stock-count' },
       { name: 'schemes', path: '/schemes' },
       { name: 'outlet-returns', path: `/outlet-return/${goodsBack.id}` },
+      { name: 'coupons', path: '/coupons' },
       { name: 'store', path: `/shipment/${parcel.id}` },
       { name: 'import', path: '/import-file/products', prepare: choosePriceList },
       { name: 'round', path: '/deliveries' },

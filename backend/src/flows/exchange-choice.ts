@@ -5,11 +5,11 @@ import { matchUp } from '@pedhi/core/rules/allocation';
 import { leftToCredit } from '@pedhi/core/rules/credit';
 import { differenceOf, exchangeSale, extraOn } from '@pedhi/core/rules/exchanges';
 import { chargesGst } from '@pedhi/core/rules/pricing';
+import { addQuantities } from '@pedhi/core/rules/quantity';
 import { eq } from 'drizzle-orm';
-import { found } from '../db/prepared.ts';
-import { creditNotes } from '../db/schema/credit-notes.ts';
 import { storeOrders } from '../db/schema/store.ts';
 import type { Scope } from '../db/scope.ts';
+import { getCreditNote } from '../features/billing/credit-notes/read-credit-notes.ts';
 import { getInvoice } from '../features/billing/invoices/read-invoice.ts';
 import { freeCredits } from '../features/billing/payments/advances.ts';
 import { allocate } from '../features/billing/payments/allocations.ts';
@@ -67,6 +67,18 @@ async function keepShopper(scope: Scope, first: OrderRow, order: PlacedOrder, du
   await askForMoney(scope, await storeOf(scope), order, payBy, due);
 }
 
+/** The credit note's total. It covers less than the request if the accountant had credited some of the goods by hand. */
+async function creditedFor(
+  scope: Scope,
+  { lines }: RequestRow,
+  noteId: string | null | undefined,
+): Promise<number> {
+  const note = noteId ? await getCreditNote(scope, noteId) : undefined;
+  const units = (goods: { qty: number }[]): number => addQuantities(...goods.map(({ qty }) => qty));
+  if (!note || units(note.lines) < units(lines)) throw refuseReturn.already_credited();
+  return note.total;
+}
+
 /** Sells the wanted goods for what the credit note gave back, plus the difference that was agreed. Gives the order's id. */
 export async function sellSwap(
   scope: Scope,
@@ -74,9 +86,7 @@ export async function sellSwap(
   request: RequestRow,
   creditNoteId: string | null | undefined,
 ): Promise<string> {
-  // The accountant may have credited these goods by hand, after which there is nothing to exchange them against.
-  if (!creditNoteId) throw refuseReturn.already_credited();
-  const note = found(await scope.db.select().from(creditNotes).where(eq(creditNotes.id, creditNoteId)));
+  const credited = await creditedFor(scope, request, creditNoteId);
   const sale = await lockOrder(scope, first.replacesOrderId ?? first.id);
   const paidFor = await amountsPaid(scope, first);
   const wanted = await lockProducts(scope, productIdsOf(request.lines.map((line) => line.swap ?? line)));
@@ -86,7 +96,7 @@ export async function sellSwap(
     return { productId, qty: line.qty, gstRate, amount, noScheme: true };
   });
   const priced = exchangeSale(goods, {
-    total: Math.max(note.total + differenceOf(request.lines), 0),
+    total: Math.max(credited + differenceOf(request.lines), 0),
     taxed: chargesGst(scope.business),
     shipped: sale.shipping > 0,
   });

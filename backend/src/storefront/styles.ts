@@ -164,7 +164,7 @@ const SHELVES = `
 .product .perks { display: grid; gap: .625rem; padding: 1rem; border-radius: .875rem; background: var(--ground) }
 .options { display: flex; flex-wrap: wrap; gap: .5rem }
 .options a { display: grid; place-content: center; min-width: 3.25rem; min-height: 3rem; padding: .125rem .875rem; border: 1px solid #8b8d96; border-radius: .75rem; font-weight: 600; line-height: 1.2; text-align: center; text-decoration: none }
-.options a:has(s) { border-style: dashed; color: var(--muted) }
+.options a:has(small) { border-style: dashed; color: var(--muted) }
 .options small { font-size: .6875rem }
 .options [aria-current=true] { border-color: var(--ink); background: var(--wash); color: var(--ink); box-shadow: 0 0 0 1px var(--ink) }
 #buy, #choices, #delivery { scroll-margin-top: 50vh }

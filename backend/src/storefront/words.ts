@@ -219,7 +219,7 @@ const WORDS = {
   sameAgain: { en: 'The same again', hi: 'वही दोबारा' },
   costsMore: { en: '{amount} more each', hi: 'हर एक पर {amount} ज़्यादा' },
   costsLess: { en: '{amount} back on each', hi: 'हर एक पर {amount} वापस' },
-  inExchangeFor: { en: 'For {name}', hi: 'बदले में {name}' },
+  inExchangeFor: { en: 'In exchange: {name}', hi: 'बदले में {name}' },
   noDifference: { en: 'Nothing more to pay', hi: 'और कुछ नहीं देना है' },
   youPayMore: { en: 'You pay {amount} more', hi: 'आपको {amount} और देने हैं' },
   youGetBack: { en: 'You get {amount} back', hi: 'आपको {amount} वापस मिलेंगे' },

@@ -36,7 +36,7 @@ const LARGE = [1e308, 2 ** 53 - 1, 1e12, 2 ** 31, 1e9, 1e9 - 1, 1e6, 1e5, 1e4, 5
 const SMALL = [-1e12, -180, -90, 0, 5e-324, 0.001, 1, 2];
 const TEXTS = [2000, 1500, 500, 300, 200, 140, 100, 64, 60, 16].map(longText);
 const LIST_LENGTHS = [10_000, 5000, 500, 200, 50, 20, 7, 5];
-const MAY_BE_NEGATIVE = ['lat', 'lng', 'openingDues', 'opening', 'undated', 'expected'];
+const MAY_BE_NEGATIVE = ['lat', 'lng', 'openingDues', 'opening', 'undated', 'expected', 'shownExtra'];
 
 const timeOf = (value) =>
   Object.values(TIMES).find(({ like }) => typeof value === 'string' && like.test(value));

@@ -37,7 +37,7 @@ function Options({
             href={`${home}/product/${choiceWith(choices, current, { [kind]: word })?.id}#choices`}
             aria-current={wordKey(word) === wordKey(current[kind])}
           >
-            {canBeHad(word) ? word : <s>{word}</s>}
+            {word}
             {!canBeHad(word) && <small>{t('soldOut')}</small>}
           </a>
         ))}

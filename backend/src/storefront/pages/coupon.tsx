@@ -42,8 +42,7 @@ export function CouponForm({
   const { home, t } = useShop();
   if (!cart.coupon && !takesCoupons && !form.refusal) return null;
   return (
-    <form method="post" action={`${home}/coupon`}>
-      <input type="hidden" name="on" value={on} />
+    <form method="post" action={`${home}/coupon?on=${on}`}>
       {cart.coupon && !form.refusal ? (
         <HeldCoupon cart={cart} />
       ) : (

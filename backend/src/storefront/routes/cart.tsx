@@ -73,11 +73,19 @@ const showCheckout = whileOpen(async (shop, request, response) =>
   sendCheckout(shop, response, await cartToShow(shop, request, response), BLANK_FORM),
 );
 
+const pageOfCouponForm = ({ query }: Request): 'cart' | 'checkout' =>
+  query.on === 'checkout' ? 'checkout' : 'cart';
+
+/** A refused code leaves the browser at the form's address, from which the language may be switched. */
+const leaveCouponForm = whileOpen(({ home }, request, response) =>
+  response.redirect(`${home}/${pageOfCouponForm(request)}`),
+);
+
 /** With no code it takes the coupon off. */
 const changeCoupon = whileOpen(async (shop, request, response) => {
   const typed = await readForm(request, response);
   const { code } = typed;
-  const on = typed.on === 'checkout' ? 'checkout' : 'cart';
+  const on = pageOfCouponForm(request);
   try {
     const coupon = code
       ? await countGuess(shop, request, () => inShop(shop, (scope) => requireCoupon(scope, code)))
@@ -122,6 +130,7 @@ export function cartRoutes(): Router {
   return Router()
     .get('/cart', showCart)
     .post('/cart', changeCart)
+    .get('/coupon', leaveCouponForm)
     .post('/coupon', changeCoupon)
     .get('/checkout', showCheckout)
     .post('/checkout', placeOrder);

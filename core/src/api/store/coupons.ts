@@ -39,8 +39,8 @@ export const newCoupon = couponFields.superRefine(({ percent, amount, from, to }
     context.addIssue({ code: 'custom', ...problem({ en, hi }, name) });
   if (to < from)
     fault('to', 'The last day cannot be before the first.', 'आख़िरी दिन पहले दिन से पहले नहीं हो सकता।');
-  if (!percent === !amount)
-    fault('percent', 'Give either a percentage or an amount.', 'प्रतिशत या रकम, इनमें से एक लिखें।');
+  for (const name of !percent === !amount ? ['percent', 'amount'] : [])
+    fault(name, 'Give either a percentage or an amount.', 'प्रतिशत या रकम, इनमें से एक लिखें।');
 });
 
 export const coupon = versioned(

@@ -77,7 +77,7 @@ export const returns = {
   inPlaceOf: { en: 'In place of {{name}}', hi: '{{name}} के बदले' },
   sameAgain: { en: 'The same again', hi: 'वही दोबारा' },
   soldOutLeftOut: { en: 'What is sold out is not offered.', hi: 'जो खत्म हो गया है वह सूची में नहीं है।' },
-  swapFor: { en: 'For {{name}}', hi: 'बदले में {{name}}' },
+  swapFor: { en: 'In exchange: {{name}}', hi: 'बदले में {{name}}' },
   difference: { en: 'Price difference', hi: 'दाम का अंतर' },
   samePrice: { en: 'Same price', hi: 'वही दाम' },
   paysMore: { en: 'Pays {{amount}} more', hi: '{{amount}} और देने हैं' },

@@ -13,6 +13,7 @@ import { eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { returnRequests } from '../../../db/schema/returns.ts';
 import type { Scope } from '../../../db/scope.ts';
+import { readProducts } from '../../catalogue/stock/stock.ts';
 import { linesOfOrders, lockOrder, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
 import { storeOf } from '../store/settings.ts';
 import { withSwaps } from './swaps.ts';
@@ -74,6 +75,11 @@ export async function requestReturn(
   const order = await lockOrder(scope, request.orderId);
   const returnable = await returnableOf(scope, order);
   const free = request.type === 'return' ? await freeGoodsToReturn(scope, order, wanted) : [];
+  // An unknown product is not found, where a known one may only be not on offer.
+  await readProducts(
+    scope,
+    wanted.flatMap(({ forProductId }) => forProductId ?? []),
+  );
   const lines = [...wanted, ...free]
     .filter(({ qty }) => qty > 0)
     .map((asked) => {

@@ -22,7 +22,7 @@ export function GroupByNameButton(): ReactElement {
 
   return (
     <>
-      <Button compact kind="second" icon="albums-outline" label={t('group')} onPress={look} />
+      <Button compact kind="quiet" icon="albums-outline" label={t('group')} onPress={look} />
       {plan && (
         <ConfirmDialog
           title={t('group.title', { products: plan.products })}
