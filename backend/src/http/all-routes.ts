@@ -43,6 +43,9 @@ import { routeHandlers } from '../features/field/routes/handlers.ts';
 import { priceListHandlers } from '../features/selling/price-lists/handlers.ts';
 import { schemeHandlers } from '../features/selling/schemes/handlers.ts';
 import { tableExports } from '../features/office/tables/handlers.ts';
+import { counterSaleHandlers } from '../features/billing/counter-sales/handlers.ts';
+import { productMatchHandlers } from '../features/catalogue/product-matches/handlers.ts';
+import { searchHandlers } from '../features/office/search/handlers.ts';
 import { targetHandlers } from '../features/office/targets/handlers.ts';
 import { shipmentHandlers } from '../features/store/shipments/handlers.ts';
 import { standingOrderHandlers } from '../features/field/standing-orders/handlers.ts';
@@ -126,6 +129,9 @@ const featureRoutes: Route[] = [
   claimHandlers,
   supplierPaymentHandlers,
   syncHandlers,
+  counterSaleHandlers,
+  productMatchHandlers,
+  searchHandlers,
   targetHandlers,
   trackingHandlers,
   vanHandlers,

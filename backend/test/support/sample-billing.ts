@@ -24,6 +24,11 @@ export function ofBilling({
     dueOn: NEXT_WEEK,
     note,
   };
+  const overCounter = {
+    ...{ customerId, placeId: van.id, placeOfSupply, issuedOn: TODAY, dueOn: NEXT_WEEK, note },
+    ...{ billDiscount: 0, shipping: 0 },
+    lines: [{ productId: product.id, qty: 1, unitPrice: 0, discountPercent: 5 }],
+  };
   const typed = {
     ...{
       productId: product.id,
@@ -61,6 +66,9 @@ export function ofBilling({
       { customerId, fromStock: true, placeId: van.id, lines: [{ ...typed, batchId: batch.id }] },
       { ...terms, orderId: confirmed.id },
     ],
+    quoteCounterSale: overCounter,
+    createCounterSale: { ...overCounter, quotedTotal: 0 },
+    ...each('searchEverything listProductMatches', { q: '1' }),
     cancelInvoice: { id: invoice.id, reason },
     ...each('listBilledItems listCreditNotes', page),
     invoiceEachOrder: { orderIds: [confirmed.id] },

@@ -16,6 +16,7 @@ export const creditNotes = pgTable(
     ...ownedBy(table, table.id),
     refersTo(table, table.invoiceId, invoices),
     uniqueIndex('credit_notes_by_number').on(table.businessId, table.number),
+    index('credit_notes_by_sequence').on(table.businessId, table.sequence),
     index('credit_notes_newest').on(table.businessId, table.seq),
     index('credit_notes_by_day').on(table.businessId, table.issuedOn),
     index('credit_notes_by_invoice').on(table.businessId, table.invoiceId),

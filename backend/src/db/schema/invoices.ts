@@ -133,6 +133,8 @@ export const invoiceLines = pgTable(
     packSize: integer(),
     /** Set on a scheme's free goods. */
     earnedBy: jsonb().$type<EarnedBy>(),
+    /** The part of `discount` that schemes gave. A line that bills an order goes by that order's. */
+    schemeDiscount: paise(),
     batches: jsonb().$type<BilledBatch[]>().notNull().default([]),
     cancelled: boolean().notNull().default(false),
   },

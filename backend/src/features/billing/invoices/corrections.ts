@@ -1,9 +1,10 @@
 // Correcting a cancelled invoice: what its replacement starts from, and that it has only one.
 import { refuseDebitNote } from '@pedhi/core/api/billing/debit-notes';
 import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
-import type { Correction } from '@pedhi/core/api/billing/invoices';
+import type { Correction, DocumentLine } from '@pedhi/core/api/billing/invoices';
 import type { Scope } from '../../../db/scope.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
+import type { Draft } from './drafts.ts';
 import { getInvoice, type StoredInvoice } from './read-invoice.ts';
 
 export async function requireCorrectable(scope: Scope, id: string): Promise<StoredInvoice> {
@@ -13,6 +14,18 @@ export async function requireCorrectable(scope: Scope, id: string): Promise<Stor
   if (status !== 'cancelled') throw refuseInvoice.invoice_stands({ number });
   if (reissuedAs) throw refuseInvoice.already_reissued({ number, reissuedAs: reissuedAs.number });
   return invoice;
+}
+
+/** A line that is billed again as it was keeps what schemes gave it, which can then still be claimed. */
+export function withSchemesOf(cancelled: StoredInvoice, lines: Draft['lines']): Draft['lines'] {
+  const termsOf = ({ productId, qty, unitPrice, discount }: DocumentLine): string =>
+    [productId, qty, unitPrice, discount].join();
+  const left = [...cancelled.lines];
+  return lines.map((line) => {
+    const index = line.orderId ? -1 : left.findIndex((old) => termsOf(old) === termsOf(line));
+    const [same] = index < 0 ? [] : left.splice(index, 1);
+    return same ? { ...line, earnedBy: same.earnedBy, schemeDiscount: same.schemeDiscount } : line;
+  });
 }
 
 /** What was chosen or typed is kept. What was copied from a customer or a product is taken from them afresh. */

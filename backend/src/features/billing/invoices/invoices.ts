@@ -15,7 +15,7 @@ import { audit } from '../../team/audit/audit.ts';
 import { lockCustomer, postEntry } from '../../catalogue/balances/balances.ts';
 import { nextNumber } from '../../team/businesses/counters.ts';
 import { customers } from '../../../db/schema/customers.ts';
-import { requireCorrectable } from './corrections.ts';
+import { requireCorrectable, withSchemesOf } from './corrections.ts';
 import type { Draft } from './drafts.ts';
 import { requireOpenDay } from './earlier-days.ts';
 import { type Issued, seriesOf, stamp } from './numbers.ts';
@@ -42,8 +42,9 @@ export async function issueDraft(
   const kind = drafted.debitedInvoiceId ? 'debit_note' : 'invoice';
   const sequence = await nextNumber(scope, seriesOf(scope, kind));
   // While the counter is held no other invoice is issued, so what is read here cannot change under this one.
-  if (replacesInvoiceId) await requireCorrectable(scope, replacesInvoiceId);
-  const { lines, ...draft } = await withOddPaisa(scope, drafted, earlierDay);
+  const cancelled = replacesInvoiceId && (await requireCorrectable(scope, replacesInvoiceId));
+  const { lines: taxed, ...draft } = await withOddPaisa(scope, drafted, earlierDay);
+  const lines = cancelled ? withSchemesOf(cancelled, taxed) : taxed;
   const [{ prefix, dueDays }, [buyer]] = await Promise.all([
     invoiceSettingsOf(scope),
     db.select({ creditDays: customers.creditDays }).from(customers).where(eq(customers.id, customerId)),

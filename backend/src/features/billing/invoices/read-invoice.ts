@@ -11,7 +11,11 @@ import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 
 export interface StoredInvoice extends Invoice {
-  lines: (Invoice['lines'][number] & { orderPosition: number | null; earnedBy: EarnedBy | null })[];
+  lines: (Invoice['lines'][number] & {
+    orderPosition: number | null;
+    earnedBy: EarnedBy | null;
+    schemeDiscount: number | null;
+  })[];
 }
 
 const notesAsJson = sql<

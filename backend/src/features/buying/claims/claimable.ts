@@ -48,11 +48,12 @@ async function givenBySchemes(
     group by 2, 3, 4
     union all
     select 'scheme_discount', line.product_id, line.product_id, line.issued_on,
-      round(sum(ordered.scheme_discount * ${kept} / ordered.qty
-        / case when ordered.price_includes_tax then 1 + line.gst_rate / 100 else 1 end))
+      round(sum(coalesce(ordered.scheme_discount, line.scheme_discount) * ${kept} / coalesce(ordered.qty, line.qty)
+        / case when coalesce(ordered.price_includes_tax, line.price_includes_tax) then 1 + line.gst_rate / 100 else 1 end))
     from invoice_lines line
-    join order_lines ordered on ordered.order_id = line.order_id and ordered.position = line.order_position
-    where ${live} and line.product_id = any(${ids}) and ordered.scheme_discount > 0 and ordered.qty > 0
+    left join order_lines ordered on ordered.order_id = line.order_id and ordered.position = line.order_position
+    where ${live} and line.product_id = any(${ids}) 
+      and coalesce(ordered.scheme_discount, line.scheme_discount) > 0 and coalesce(ordered.qty, line.qty) > 0
     group by 2, 4`);
   return rows;
 }

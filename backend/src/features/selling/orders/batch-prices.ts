@@ -26,12 +26,12 @@ export function usualPriceOf(
  * Where the earliest expiry has a price of its own, that part of a line becomes a line of that batch. A line with a
  * price, a discount or a batch that a manager gave stays whole.
  */
-export async function splitByBatchPrice(
+export async function splitByBatchPrice<Asked extends Line>(
   book: StockBook,
-  lines: readonly Line[],
+  lines: readonly Asked[],
   ownPrices: OwnPrices | undefined,
   placeId?: string,
-): Promise<readonly Line[]> {
+): Promise<readonly Asked[]> {
   await readLots(
     book,
     lines.map((line) => ({ ...line, placeId })),
@@ -41,7 +41,8 @@ export async function splitByBatchPrice(
     book,
     lines.map((line) => ({ ...line, placeId })),
   );
-  return picked.flatMap(({ lots, ...line }) => {
+  return picked.flatMap((line) => {
+    const { lots } = line;
     if (line.batchId || line.unitPrice !== undefined || line.discount) return line;
     const priceIn = (batch?: BatchRow): number =>
       usualPriceOf(productIn(book.products, line.productId), batch, ownPrices).unitPrice;
