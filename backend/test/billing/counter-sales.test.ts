@@ -1,6 +1,7 @@
 import { counterSaleApi } from '@pedhi/core/api/billing/counter-sales';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { claimApi } from '@pedhi/core/api/buying/claims';
+import { supplierApi } from '@pedhi/core/api/buying/suppliers';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
@@ -59,7 +60,9 @@ test('a counter sale comes to what an order would, and its schemes can be claime
   ]);
   const { id } = await accountant.call(createCounterSale, { ...sale, quotedTotal: quote.total });
   expect([await stock(), await stock(tea)]).toEqual([78, 6]);
-  const claimable = async () => (await owner.call(claimApi.previewClaim, { company: 'Neem', ...days })).lines;
+  const { id: supplierId } = await owner.call(supplierApi.createSupplier, { name: 'Neem', stateCode: '29' });
+  const claimable = async () =>
+    (await owner.call(claimApi.previewClaim, { supplierId, company: 'Neem', ...days })).lines;
   const given = await claimable();
   expect(given).toMatchObject([
     { kind: 'free_goods', qty: 2 },

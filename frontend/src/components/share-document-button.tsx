@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApi } from '@/src/api/use-api';
 import type { FileEndpoint } from '@/src/api/use-export';
-import { useSession } from '@/src/auth/use-session';
 import { useDevice } from '@/src/device/device';
 import { space } from '@/src/theme/tokens';
 import { Button, type ButtonProps } from './button';
+import { usePrint } from './use-print';
 
 type DocumentButtonProps<Wanted extends FileEndpoint> = Omit<ButtonProps, 'onPress'> & {
   document: Wanted;
@@ -21,14 +21,8 @@ export function PrintButton<Wanted extends FileEndpoint>({
   input,
   ...button
 }: DocumentButtonProps<Wanted>): ReactElement {
-  const api = useApi();
-  const { files } = useDevice();
-  const chosen = useSession(({ paper }) => paper);
-  // Bills and receipts fit any paper. Statements and reports need A4, and their endpoints take no other.
-  const paper = 'paper' in document.input.shape ? chosen : undefined;
-  const print = async (): Promise<void> =>
-    files.print((await api.call(document, { ...input, paper })) as Download, paper ?? 'a4');
-  return <Button kind="second" {...button} icon="print-outline" onPress={print} />;
+  const print = usePrint();
+  return <Button kind="second" {...button} icon="print-outline" onPress={() => print(document, input)} />;
 }
 
 /**

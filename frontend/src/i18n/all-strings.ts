@@ -18,6 +18,8 @@ import { expenses } from './strings/expenses';
 import { home } from './strings/home';
 import { importPreview } from './strings/import-preview';
 import { imports } from './strings/imports';
+import { keyedBill } from './strings/keyed-bill';
+import { search } from './strings/search';
 import { tally } from './strings/tally';
 import { portalFiles } from './strings/portal-files';
 import { inputCredit } from './strings/input-credit';
@@ -72,6 +74,8 @@ export const STRINGS = {
   imports,
   inputCredit,
   portalFiles,
+  keyedBill,
+  search,
   tally,
   invoices,
   ledger,

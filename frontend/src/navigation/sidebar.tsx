@@ -10,9 +10,10 @@ import { radius, size, space } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 import type { MenuEntry, MenuProps } from './menu';
 import { MenuLink } from './menu-link';
+import { SidebarSearch } from './sidebar-search';
 
-/** The brand above the places and More beneath them, with half an entry to spare. */
-const FIXED_HEIGHT = 144;
+/** The brand and the search above the places and More beneath them, with half an entry to spare. */
+const FIXED_HEIGHT = 188;
 const TEXT = { type: 'value' } as const;
 
 export function Sidebar({ entries, current, onOpen }: MenuProps): ReactElement {
@@ -53,6 +54,7 @@ export function Sidebar({ entries, current, onOpen }: MenuProps): ReactElement {
       <View style={styles.brand}>
         <Brand />
       </View>
+      <SidebarSearch />
       <ScrollView
         ref={list}
         scrollEventThrottle={100}

@@ -1,13 +1,11 @@
 // A form as a whole screen. It asks before letting typed text be lost.
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../button';
-import { ConfirmDialog } from '../confirm-dialog';
 import { Notice } from '../notice';
 import { Screen, type ScreenProps } from '../screen';
+import { LeaveGuard } from './leave-guard';
 import type { EditingProps, Versioned } from './use-editing';
 import { type Form, ShownFieldsContext } from './use-schema-form';
 import { type OnSubmit, useSubmission } from './use-submission';
@@ -36,9 +34,7 @@ export function FormScreen<Values extends FieldValues, Checked, Edited extends V
   ...screen
 }: FormScreenProps<Values, Checked, Edited>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const saving = useRef(false);
-  const [leaving, setLeaving] = useState<NavigationAction>();
   const { submit, label, failure, shownFields } = useSubmission(
     form,
     async (values, version) => {
@@ -54,9 +50,6 @@ export function FormScreen<Values extends FieldValues, Checked, Edited extends V
   );
   // Read at every render, because react-hook-form tracks only the parts of `formState` that a render has read.
   const changed = Object.keys(form.formState.dirtyFields).length > 0;
-  usePreventRemove(askBeforeLeaving && changed, ({ data }) =>
-    saving.current ? navigation.dispatch(data.action) : setLeaving(data.action),
-  );
 
   const submitButton = <Button label={label ?? submitLabel ?? t('save')} onPress={submit} />;
   const actions = (
@@ -79,16 +72,7 @@ export function FormScreen<Values extends FieldValues, Checked, Edited extends V
           {children}
         </Screen>
       </ShownFieldsContext>
-      {leaving && (
-        <ConfirmDialog
-          danger
-          title={t('leaveTitle')}
-          message={t('leaveMessage')}
-          confirmLabel={t('discard')}
-          onConfirm={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(undefined)}
-        />
-      )}
+      <LeaveGuard changed={askBeforeLeaving && changed} saving={saving} />
     </FormProvider>
   );
 }

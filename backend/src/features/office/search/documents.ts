@@ -209,7 +209,7 @@ export async function documentsNumbered(scope: MemberScope, q: string): Promise<
   );
   if (sources.length === 0) return [];
   const { rows } = await scope.db.execute<FoundRecord & { whole: boolean | null; place: number }>(
-    sql`${sql.join(sources.map(selectFrom), sql` union all `)} order by place, day desc`,
+    sql`select * from (${sql.join(sources.map(selectFrom), sql` union all `)}) found order by place, day desc`,
   );
   const meant = rows.filter(
     ({ whole, title, kind }) => whole || (typed && isNumberMeant(typed, title, NAMES[kind])),

@@ -32,7 +32,7 @@ export function emptyLine(seller: Seller): TypedLine {
   };
 }
 
-function productLine({ id, name, price, hsn, unit, gstRate, priceIncludesTax }: Product): TypedLine {
+export function productLine({ id, name, price, hsn, unit, gstRate, priceIncludesTax }: Product): TypedLine {
   return {
     productId: id,
     description: name,

@@ -1,11 +1,15 @@
 // A new invoice: for the order or the period that the address names, and otherwise blank. It may correct a cancelled one.
+import { counterSaleApi } from '@pedhi/core/api/billing/counter-sales';
 import { invoiceRunApi } from '@pedhi/core/api/billing/invoice-runs';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
+import { useCan } from '@/src/auth/use-session';
+import { useOnComputer } from '@/src/components/keys';
 import { ReadScreen } from '@/src/components/read-states';
 import { BlankInvoiceScreen } from './blank-invoice-screen';
+import { KeyedInvoiceScreen } from './keyed-invoice-screen';
 import { OrderInvoiceScreen } from './order-invoice-screen';
 import type { TypedInvoice } from './typed-lines';
 
@@ -55,9 +59,15 @@ function CorrectionForm({ id, ...params }: Params & { id: string }): ReactElemen
 }
 
 export function NewInvoiceScreen(params: Params): ReactElement {
-  return params.replaces ? (
-    <CorrectionForm id={params.replaces} {...params} />
+  const { replaces, orderId, from, customerId } = params;
+  const sellsGoods = useCan()(counterSaleApi.createCounterSale);
+  const isKeyed = useOnComputer() && sellsGoods && !orderId && !from;
+  // It is chosen once, so that a window that is resized keeps what was typed.
+  const [start, setStart] = useState<Partial<TypedInvoice> | undefined>(isKeyed ? undefined : {});
+  if (replaces) return <CorrectionForm id={replaces} {...params} />;
+  return start ? (
+    <InvoiceForm {...params} start={start} />
   ) : (
-    <InvoiceForm {...params} start={{}} />
+    <KeyedInvoiceScreen customerId={customerId} onFullForm={setStart} />
   );
 }

@@ -5,7 +5,7 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import type { TaxMode } from '@pedhi/core/rules/pricing';
 import { type BoughtLine, discountOf, grossOf, type PricedPurchase } from '@pedhi/core/rules/purchases';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
@@ -13,19 +13,17 @@ import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
 import { Card, Section } from '@/src/components/card';
 import { FormScreen } from '@/src/components/form/form-screen';
-import { MoneyField } from '@/src/components/form/number-fields';
 import { DayField } from '@/src/components/form/picker-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { useLineWords } from '@/src/components/form/use-editing';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
-import { Row } from '@/src/components/layout';
+import { useOnComputer } from '@/src/components/keys';
 import { ReadScreen } from '@/src/components/read-states';
 import { goBack } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 import { PinnedTotal } from '@/src/features/billing/invoices/bill-parts';
 import { GoodsEditor, goodsOf } from '@/src/features/buying/goods-receipts/goods-editor';
 import { SupplierField } from '@/src/features/buying/suppliers/supplier-field';
-import { PlaceField } from '@/src/features/catalogue/stock/places';
 import { today } from '@/src/i18n/use-format';
 import {
   atLastCost,
@@ -37,8 +35,10 @@ import {
 } from './bill-form';
 import { BillLineFields } from './bill-line-fields';
 import { ImportLinesButton } from './import-lines-button';
+import { KeyedPurchaseScreen } from './keyed-purchase-screen';
 import { PrintedFields, useTaxMode } from './printed-fields';
 import { ReceiptsField } from './receipts-field';
+import { WholeBillFields } from './whole-bill-fields';
 
 /** It follows every key, so it is kept apart from the lines. */
 function useWorked(taxMode: TaxMode, asPrinted: boolean): PricedPurchase<BoughtLine> {
@@ -81,7 +81,7 @@ function BillForm({ start, saved, receipts = [], from }: FormProps): ReactElemen
     freight: 0,
     ...start,
   });
-  const [supplierId, receiptIds] = useWatch({ control: form.control, name: ['supplierId', 'receiptIds'] });
+  const supplierId = useWatch({ control: form.control, name: 'supplierId' });
   const taxMode = useTaxMode(supplierId);
   const lastCosts = useRead(purchaseBillApi.listLastCosts, { id: supplierId }, { enabled: !!supplierId }).data
     ?.items;
@@ -141,16 +141,7 @@ function BillForm({ start, saved, receipts = [], from }: FormProps): ReactElemen
       </GoodsEditor>
       <Section title={t('wholeBill')}>
         <Card>
-          <Row wrap gap="md" align="flex-start">
-            <MoneyField grow name="billDiscount" label={t('billDiscount')} blank={0} />
-            <MoneyField grow name="freight" label={t('freight')} blank={0} />
-          </Row>
-          {!saved && !receiptIds?.length && <PlaceField name="placeId" label={t('receivedInto')} />}
-          {!receiptIds?.length && (
-            <DayField optional name="receivedOn" label={t('receivedOn')} hint={t('receivedOnHint')} />
-          )}
-          <DayField optional name="dueOn" label={t('dueOn')} hint={t('dueOnHint')} />
-          <TextField name="note" label={t('common:note')} optional />
+          <WholeBillFields isNew={!saved} />
         </Card>
       </Section>
       <PrintedBill taxMode={taxMode} />
@@ -186,7 +177,16 @@ export function NewBillScreen({
   supplierId?: string;
   receiptId?: string;
 }): ReactElement {
-  return receiptId ? <BillOfReceipt receiptId={receiptId} /> : <BillForm start={{ supplierId, lines: [] }} />;
+  // It is chosen once, so that a window that is resized keeps what was typed.
+  const [start, setStart] = useState<TypedBill | undefined>(
+    useOnComputer() ? undefined : { supplierId, lines: [] },
+  );
+  if (receiptId) return <BillOfReceipt receiptId={receiptId} />;
+  return start ? (
+    <BillForm start={start} />
+  ) : (
+    <KeyedPurchaseScreen supplierId={supplierId} onFullForm={setStart} />
+  );
 }
 
 export function CorrectBillScreen({ id }: { id: string }): ReactElement {

@@ -11,7 +11,7 @@ import {
 } from '@pedhi/core/rules/purchases';
 import type { TypedGoods } from '@/src/features/buying/goods-receipts/goods-editor';
 
-type NewBill = InputOf<typeof purchaseBillApi.createPurchaseBill>;
+export type NewBill = InputOf<typeof purchaseBillApi.createPurchaseBill>;
 export type TypedBillLine = TypedGoods & Partial<NewBill['lines'][number]>;
 export type TypedBill = Partial<Omit<NewBill, 'lines'>> & { lines: TypedBillLine[] };
 

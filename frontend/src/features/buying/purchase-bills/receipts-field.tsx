@@ -23,14 +23,25 @@ interface ReceiptsFieldProps {
   /** Those that a saved bill has, or that the form was opened from. */
   own: PurchaseBill['receipts'];
   lastCosts: LastCost[] | undefined;
+  /** A keyed bill keeps its lines outside the form, and a tick adds none to them. */
+  keyedLines?: TypedBill['lines'];
 }
 
 /** Warns where the bill has more than came, since the rest goes into stock with it. */
-function ExtraNotice({ received }: { received: TypedGoods[] }): ReactElement | null {
+function ExtraNotice({
+  received,
+  keyedLines,
+}: {
+  received: TypedGoods[];
+  keyedLines?: TypedBill['lines'];
+}): ReactElement | null {
   const { t } = useTranslation('purchases');
   const format = useFormat();
   const lines = useWatch<TypedBill, 'lines'>({ name: 'lines' });
-  const billed = lines.map((line) => ({ ...line, qty: addQuantities(line.qty || 0, line.freeQty || 0) }));
+  const billed = (keyedLines ?? lines).map((line) => ({
+    ...line,
+    qty: addQuantities(line.qty || 0, line.freeQty || 0),
+  }));
   const extra = beyondReceived(billed, received).extra.map(
     (line) => `${format.quantity(line.qty, line.unit)} ${line.description}`,
   );
@@ -42,7 +53,12 @@ function ExtraNotice({ received }: { received: TypedGoods[] }): ReactElement | n
   ) : null;
 }
 
-export function ReceiptsField({ supplierId, own, lastCosts }: ReceiptsFieldProps): ReactElement | null {
+export function ReceiptsField({
+  supplierId,
+  own,
+  lastCosts,
+  keyedLines,
+}: ReceiptsFieldProps): ReactElement | null {
   const { t } = useTranslation('purchases');
   const api = useApi();
   const format = useFormat();
@@ -63,6 +79,7 @@ export function ReceiptsField({ supplierId, own, lastCosts }: ReceiptsFieldProps
 
   async function toggle(id: string): Promise<void> {
     if (chosen.includes(id)) return choose(chosen.filter((other) => other !== id));
+    if (keyedLines) return choose([...chosen, id]);
     const { lines } = await read(id);
     const typed = form.getValues('lines');
     // What the bill has beyond the receipts ticked so far may be these very goods.
@@ -88,7 +105,7 @@ export function ReceiptsField({ supplierId, own, lastCosts }: ReceiptsFieldProps
         />
       ))}
       <ListRow title={t('goodsAreNew')} checked={value?.length === 0} onPress={() => choose([])} />
-      {chosen.length > 0 && received && <ExtraNotice received={received} />}
+      {chosen.length > 0 && received && <ExtraNotice received={received} keyedLines={keyedLines} />}
     </Field>
   );
 }

@@ -11,6 +11,7 @@ import { Icon } from '@/src/components/icon';
 import { Column, Row, useWide } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
+import { SearchButton } from '@/src/features/office/search/search-button';
 import { BusinessSwitcher } from '@/src/features/team/businesses/business-switcher';
 import { space } from '@/src/theme/tokens';
 
@@ -43,7 +44,10 @@ export function HomeHeader(): ReactElement {
       <Column>
         <Row spread>
           {sidebarHasBrand ? greeting : <Brand />}
-          <Badge label={t(online ? 'online' : 'offline')} tone={online ? 'accent' : 'warning'} />
+          <Row>
+            <Badge label={t(online ? 'online' : 'offline')} tone={online ? 'accent' : 'warning'} />
+            {!sidebarHasBrand && <SearchButton />}
+          </Row>
         </Row>
         {!sidebarHasBrand && greeting}
       </Column>

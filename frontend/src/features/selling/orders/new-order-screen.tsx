@@ -2,22 +2,27 @@
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
 import { useCan } from '@/src/auth/use-session';
+import { useOnComputer } from '@/src/components/keys';
 import { NotLoaded } from '@/src/components/read-states';
 import { goBack, Screen } from '@/src/components/screen';
 import { useToast } from '@/src/components/toast';
 import { useFormat } from '@/src/i18n/use-format';
 import { useCopiedProductLookup } from '@/src/sync/use-copy';
 import { useQueuedWrite, useWriteToMend } from '@/src/sync/use-queue';
+import { KeyedOrderScreen } from './keyed-order-screen';
 import { OrderForm } from './order-form';
 import { type OrderSheet, type OrderValues, type SheetStart, withProducts } from './use-order-sheet';
 
-function ManagerOrder({ start }: { start: SheetStart }): ReactElement {
+function ManagerOrder({ start: asked }: { start: SheetStart }): ReactElement {
   const { t } = useTranslation('orders');
   const write = useWrite();
+  // It is chosen once, so that a window that is resized keeps what was typed.
+  const [start, setStart] = useState(useOnComputer() && !asked.repeat ? undefined : asked);
+  if (!start) return <KeyedOrderScreen customerId={asked.values.customerId} onFullForm={setStart} />;
   return (
     <OrderForm
       title={t('new')}

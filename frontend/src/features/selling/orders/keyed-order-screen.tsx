@@ -1,0 +1,115 @@
+// A manager's order, typed or scanned at a computer. It is confirmed as it is saved, unless goods are short.
+import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { formatRupees } from '@pedhi/core/rules/money';
+import { lineAmount } from '@pedhi/core/rules/pricing';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useWrite } from '@/src/api/use-write';
+import { useMember } from '@/src/auth/use-session';
+import { TextField } from '@/src/components/form/text-field';
+import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
+import {
+  type Fields,
+  soundLines,
+  useCommonFields,
+  wantedOf,
+} from '@/src/features/catalogue/keyed-bill/fields';
+import { KeyedBillForm } from '@/src/features/catalogue/keyed-bill/keyed-bill-form';
+import type { LineFigures } from '@/src/features/catalogue/keyed-bill/lines-table';
+import { useTyping } from '@/src/features/catalogue/keyed-bill/use-typing';
+import { useFormat } from '@/src/i18n/use-format';
+import { CreditWarning } from './credit-warning';
+import { DiscountField } from './discount-field';
+import { pricingFor } from './sheet-pricing';
+import type { SheetStart } from './use-order-sheet';
+import { useOrderTerms, useSchemeBook } from './use-order-terms';
+
+const orderDetails = orderApi.createOrder.input.pick({
+  billDiscount: true,
+  billDiscountPercent: true,
+  note: true,
+});
+
+interface KeyedOrderProps {
+  customerId?: string;
+  onFullForm: (start: SheetStart) => void;
+}
+
+export function KeyedOrderScreen({ customerId, onFullForm }: KeyedOrderProps): ReactElement {
+  const { t } = useTranslation(['orders', 'keyedBill', 'common']);
+  const { business } = useMember();
+  const write = useWrite();
+  const format = useFormat();
+  const { qty, rate, discount } = useCommonFields();
+  const fields: Fields = { heading: [], cells: [qty, rate, discount] };
+  const typing = useTyping(fields, customerApi.listCustomers, useCustomer(customerId).data);
+  const bill = useStore(typing.bill);
+  const customer = useCustomer(bill.party.chosen?.id).data;
+  const form = useSchemaForm(orderDetails, { billDiscount: 0, billDiscountPercent: null, note: '' });
+  const details = useWatch({ control: form.control });
+  const terms = { terms: useOrderTerms(customer?.id), schemes: useSchemeBook(customer?.groupId) };
+  const pricing = pricingFor(business, customer?.stateCode ?? business.stateCode, terms);
+  const lines = soundLines(fields, bill.lines).map((line) => ({
+    ...wantedOf(line),
+    key: line.key,
+    product: line.chosen,
+  }));
+  const sale = pricing.price(lines, details);
+
+  const figures = lines.flatMap((line, place): [number, LineFigures][] => {
+    const sold = sale.lines[place];
+    if (!sold) return [];
+    const { product } = line;
+    const { free, names = [] } = pricing.benefits(lines).get(line) ?? {};
+    const gift = free && (pricing.giftOf(free.productId) ?? product);
+    const remarks = [
+      ...names,
+      gift && t('keyedBill:free', { qty: `${format.quantity(free.qty, gift.unit)} ${gift.name}` }),
+      !!sold.discount && t('common:amountOff', { amount: formatRupees(sold.discount) }),
+      line.qty > product.stock &&
+        t('keyedBill:inStock', { qty: format.quantity(product.stock, product.unit) }),
+    ];
+    return [[line.key, { rate: formatRupees(sold.unitPrice), amount: lineAmount(sold), remarks }]];
+  });
+
+  return (
+    <KeyedBillForm
+      title={t('new')}
+      partyLabel={t('common:customer')}
+      saveLabel={t('keyedBill:confirmOrder')}
+      typing={typing}
+      fields={fields}
+      figures={new Map(figures)}
+      totals={sale}
+      objection={sale.overDiscounted ? t('overDiscounted') : null}
+      form={form}
+      details={
+        <>
+          <DiscountField name="billDiscount" label={t('billDiscount')} />
+          <TextField name="note" label={t('common:note')} optional />
+        </>
+      }
+      onFullForm={() => onFullForm({ values: { ...details, customerId: bill.party.chosen?.id }, lines })}
+      onSave={async (typed, checked) => {
+        const { id, number, status, customerName, total } = await write(orderApi.createOrder, {
+          ...checked,
+          customerId: typed.party.chosen?.id ?? '',
+          lines: soundLines(fields, typed.lines).map(wantedOf),
+          confirm: true,
+        });
+        const isHeld = status === 'draft';
+        const words = t(isHeld ? 'keyedBill:leftDraft' : 'keyedBill:confirmedFor', {
+          number,
+          name: customerName,
+        });
+        return { words, isHeld, total, href: `/order/${id}` };
+      }}
+    >
+      {customer && <CreditWarning order={{ customerId: customer.id, total: sale.total }} />}
+    </KeyedBillForm>
+  );
+}
