@@ -82,6 +82,21 @@ export async function scenesOf(owner: Person, seller: Person): Promise<Scene[]> 
       },
       { name: 'profit', path: '/report/profit' },
       { name: 'web-app', path: `/invoices?openRecord=${invoice.id}`, onComputer: true },
+      {
+        name: 'keyboard',
+        path: '/invoice/new',
+        onComputer: true,
+        async prepare({ page }) {
+          const { items } = await owner.call(productApi.listProducts, { limit: 30 });
+          const lines = items
+            .filter(({ stock }) => stock >= 12)
+            .slice(0, 7)
+            .map(({ sku }, place) => `${sku}\n${12 - place}\n`);
+          await page.getByRole('textbox', { name: 'Customer' }).waitFor();
+          await page.keyboard.type(`${invoice.buyer.name}\n${lines.join('')}`);
+          await page.getByText(/7 items · with/).waitFor();
+        },
+      },
     ]),
     ...by(TEAM.manager.email, [
       { name: 'orders', path: `/order/new?customerId=${order.customerId}&repeat=1` },

@@ -40,7 +40,7 @@ export async function dialogTours({ store, owner, seller, vanSeller, driver, dea
 
   return [
     tour(owner, {
-      '/': ['Switch business'],
+      '/': ['Switch business', 'Search everything'],
       '/account': [
         'Change your name',
         'Change your email',
