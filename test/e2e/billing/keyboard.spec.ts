@@ -54,6 +54,7 @@ test('a ten-line invoice and a purchase bill are typed, printed and found with n
   const enter = (...texts) => keyboard.type(texts.map((text) => `${text}\n`).join(''));
 
   await app.openAs(await join('accountant'));
+  await app.text('Collected today').waitFor();
   await keyboard.press('F8');
   await expect(app.field('Customer')).toBeFocused();
   await enter('lakshmi', 'soap', '2', 'neem', '3', 'tea', '2c');

@@ -31,7 +31,7 @@ const quotedLine = invoicePreview.shape.lines.element.extend({
 
 const quote = invoicePreview.omit({ sinceOrder: true, orders: true }).extend({
   lines: z.array(quotedLine),
-  /** Why it cannot be issued as it stands: goods are short, or priced above their MRP. */
+  /** Why it cannot be issued as it stands: its date is closed, or goods are short or priced above their MRP. */
   objection: z.string().nullable(),
 });
 export type SaleQuote = z.infer<typeof quote>;

@@ -12,6 +12,7 @@ import { draftOrder } from '../../selling/orders/place-order.ts';
 import { type PricedLine, productIdsOf, termsFor } from '../../selling/orders/price-order.ts';
 import { pickTypedGoods, requireWithinMrp } from '../invoices/billed-stock.ts';
 import { draftBlank } from '../invoices/drafts.ts';
+import { requireOpenDay } from '../invoices/earlier-days.ts';
 
 type SoldLine = PricedLine & { description: string; askedAt: number };
 
@@ -49,6 +50,7 @@ export async function quoteCounterSale(scope: Scope, sale: CounterSale): Promise
   let draft = await draftBlank(scope, customer, typed);
   let objection: string | null = null;
   try {
+    await requireOpenDay(scope, sale.issuedOn);
     ({ draft } = await pickTypedGoods(book, draft, typed));
     requireWithinMrp(draft.lines, book.products);
   } catch (fault) {

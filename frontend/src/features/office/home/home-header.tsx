@@ -42,7 +42,7 @@ export function HomeHeader(): ReactElement {
   return (
     <Column gap="none" style={styles.header}>
       <Column>
-        <Row spread>
+        <Row spread wrap={!sidebarHasBrand}>
           {sidebarHasBrand ? greeting : <Brand />}
           <Row>
             <Badge label={t(online ? 'online' : 'offline')} tone={online ? 'accent' : 'warning'} />
