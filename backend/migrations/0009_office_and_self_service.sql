@@ -34,6 +34,8 @@ CREATE TABLE "store_pin_ranges" (
 --> statement-breakpoint
 ALTER TABLE "store_pin_ranges" ENABLE ROW LEVEL SECURITY;
 --> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD COLUMN "scheme_discount" bigint;
+--> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "style_id" uuid;
 --> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "size" text;
@@ -69,6 +71,8 @@ CREATE INDEX "coupons_newest" ON "coupons" USING btree ("business_id","seq");
 CREATE INDEX "coupons_by_last_day" ON "coupons" USING btree ("business_id","last_day");
 --> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_style_id_fk" FOREIGN KEY ("business_id","style_id") REFERENCES "public"."styles"("business_id","id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+CREATE INDEX "credit_notes_by_sequence" ON "credit_notes" USING btree ("business_id","sequence");
 --> statement-breakpoint
 CREATE INDEX "invoices_by_total" ON "invoices" USING btree ("business_id","total","seq","status","issued_on","paid","credited");
 --> statement-breakpoint
