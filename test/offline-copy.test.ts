@@ -1,9 +1,12 @@
+import { chequeApi } from '@pedhi/core/api/billing/cheques';
+import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { documentApi } from '@pedhi/core/api/office/documents';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { memberApi } from '@pedhi/core/api/team/members';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { routeApi } from '@pedhi/core/api/field/routes';
-import { dayOf } from '@pedhi/core/rules/calendar';
+import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { expect, test, vi } from 'vitest';
 import { outletsWithQueue } from '@/src/sync/queued-outlets';
 import { testServer } from '../backend/test/support/server.ts';
@@ -130,6 +133,29 @@ test('dues fall by money in the queue exactly once, wherever it has got to', asy
   phone.faultFor = () => undefined;
   await phone.sync.run();
   expect([phone.entries().length, balance()]).toEqual([0, -500_00]);
+});
+
+test('a cheque stops counting when it goes out of date in hand, with no signal too', async () => {
+  const { owner, outlet, route, work, refresh } = await syncedSeller();
+  const today = dayOf(new Date());
+  const take = (amount, daysAgo) =>
+    owner.call(paymentApi.createPayment, {
+      ...{ customerId: outlet.id, amount, method: 'bank', cheque: true },
+      ...{ reference: `00${daysAgo}12`, chequeDate: addDays(today, -daysAgo) },
+    });
+  const pendingIn = (days) =>
+    outletsWithQueue(work(), [], addDays(today, days)).get(outlet.id).chequesPending;
+  await owner.call(customerApi.updateCustomer, { ...outlet, openingDues: 900_00 });
+  await take(100_00, 95);
+  const { id } = await take(200_00, 85);
+  await refresh();
+  expect([pendingIn(0), pendingIn(10)]).toEqual([200_00, 0]);
+  const sheet = await owner.call(documentApi.printCollectionSheet, { routeId: route.id });
+  expect(sheet.content).toMatch(/Cheques not cleared \D*200\.00/);
+
+  await owner.call(chequeApi.createDepositSlip, { ids: [id] });
+  await refresh();
+  expect(pendingIn(10)).toBe(200_00);
 });
 
 test('with 20,000 products and 5,000 outlets, a refresh and an order move only what changed', async () => {

@@ -182,6 +182,7 @@ test('a cheque that is out of date goes on no slip, and its money is asked for a
   expect((await owner.call(reminderApi.listOverdue, { reminded: false })).items).toMatchObject([
     { overdue: 800_00 },
   ]);
+  expect((await owner.call(ledgerApi.getUnpaidBills, { id: customerId })).chequesPending).toBe(200_00);
   await owner.call(reminderApi.shareReminder, { id: customerId });
   const { url } = await owner.call(reminderApi.makeCustomerLink, { id: customerId });
   expect(await (await fetch(url)).text()).toMatch(/Cheques not yet cleared[^₹]*₹200/);

@@ -9,6 +9,7 @@ import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { containerApi } from '@pedhi/core/api/field/containers';
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
+import { syncApi } from '@pedhi/core/api/field/sync';
 import { vanApi, vanDocumentApi } from '@pedhi/core/api/field/van-sales';
 import { profitApi } from '@pedhi/core/api/office/profit';
 import { orderApi } from '@pedhi/core/api/selling/orders';
@@ -182,6 +183,36 @@ describe('van sales', () => {
     await firm.owner.call(stockApi.receiveGoods, { lines: [{ productId, qty: 5, batch: newer }] });
     await firm.load(0, { lines: [{ productId, qty: 5 }] });
     expect((await sellAt(100_00)).invoiceNumber).toEqual(expect.any(String));
+  });
+
+  test("the phone is told the van's batches, and a line at a batch's price takes that batch", async () => {
+    const firm = await openVan();
+    const { id: productId } = await firm.addProduct({ openingStock: 0, mrp: 125_00 });
+    const batches = [
+      { number: 'NEW', expiresOn: addDays(today(), 80) },
+      { number: 'OLD', mrp: 110_00, price: 90_00, expiresOn: addDays(today(), 40) },
+    ];
+    await firm.owner.call(stockApi.receiveGoods, {
+      lines: batches.map((batch) => ({ productId, qty: 5, batch })),
+    });
+    await firm.load(0, { lines: [{ productId, qty: 10 }] });
+    const onBoard = async () => (await firm.seller.call(syncApi.syncWork, {})).vans[0].record.goods;
+    const [old, fresh] = await onBoard();
+    expect([old, fresh]).toMatchObject([
+      { qty: 5, price: 90_00, mrp: 110_00 },
+      { qty: 5, price: null, mrp: 125_00 },
+    ]);
+
+    const lines = [
+      { productId, batchId: old.batchId, qty: 5, unitPrice: 90_00 },
+      { productId, qty: 2, unitPrice: 100_00 },
+    ];
+    expect(await firm.sell(0, { lines })).toMatchObject({
+      total: 767_00,
+      usualTotal: 767_00,
+      invoiceNumber: expect.any(String),
+    });
+    expect(await onBoard()).toEqual([{ ...fresh, qty: 3 }]);
   });
 
   test('a sale that is sent again takes its goods and its money once', async () => {

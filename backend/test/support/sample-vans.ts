@@ -35,7 +35,7 @@ export function ofVans(made, role, queued) {
         collected: 200_00,
         method: 'cash',
       },
-      lines: [{ productId, qty: 2, unitPrice: 95_00, priceIncludesTax: false }],
+      lines: [{ productId, batchId: made.batch.id, qty: 2, unitPrice: 95_00, priceIncludesTax: false }],
       schemes: [{ productId, discount: 5_00, free: { productId, qty: 1, forQty: 2 } }],
       parts: [
         {

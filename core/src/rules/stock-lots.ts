@@ -70,11 +70,39 @@ export function draw<Part extends { qty: number }>(
   return { drawn, missing };
 }
 
+export interface SoldQty {
+  qty: number;
+  batchId?: string | null;
+  /** What the buyer pays for one, with tax. */
+  soldAt?: number;
+}
+
+/** Lines that fewest lots can serve choose first: those that name a batch, and then the dearest. */
+export function choosiestFirst<Line extends SoldQty>(lines: readonly Line[]): Line[] {
+  return [...lines].sort(
+    (a, b) => Number(!a.batchId) - Number(!b.batchId) || (b.soldAt ?? 0) - (a.soldAt ?? 0),
+  );
+}
+
+/** `draw` for goods that are sold already: another batch than the line's, or an MRP below its price, only goes last. */
+export function drawFittest<Part extends { qty: number; batchId?: string | null }>(
+  pool: readonly Part[],
+  { qty, batchId, soldAt = 0 }: SoldQty,
+  mrpOf: (part: Part) => number | null | undefined,
+): { drawn: Part[]; missing: number } {
+  const unfitness = (part: Part): number =>
+    Number(!!batchId && part.batchId !== batchId) + Number(soldAt > (mrpOf(part) ?? Infinity));
+  return draw(
+    [...pool].sort((a, b) => unfitness(a) - unfitness(b)),
+    qty,
+  );
+}
+
 interface BilledLine {
   qty: number;
   unitPrice: number;
-  priceIncludesTax: boolean;
-  discount: number;
+  priceIncludesTax?: boolean;
+  discount?: number;
   gstRate: number;
   cgst: number;
   sgst: number;
@@ -85,6 +113,6 @@ interface BilledLine {
 export function unitPriceWithTax(line: BilledLine): number {
   const addsTax = !line.priceIncludesTax && line.cgst + line.sgst + line.igst > 0;
   return Math.round(
-    ((line.unitPrice - line.discount / line.qty) * (addsTax ? 100 + line.gstRate : 100)) / 100,
+    ((line.unitPrice - (line.discount ?? 0) / line.qty) * (addsTax ? 100 + line.gstRate : 100)) / 100,
   );
 }

@@ -4,6 +4,7 @@ import { customerApi, type NewCustomer } from '@pedhi/core/api/catalogue/custome
 import type { Outlet } from '@pedhi/core/api/field/sync';
 import { vanApi, type VanSale } from '@pedhi/core/api/field/van-sales';
 import { type Day, dayOf } from '@pedhi/core/rules/calendar';
+import { isStale } from '@pedhi/core/rules/cheques';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { totalOf } from '@pedhi/core/rules/allocation';
 import { creditedAtOnce } from '@pedhi/core/rules/payment-parts';
@@ -49,6 +50,7 @@ export function queuedOutlet({
     creditDays: null,
     bills: [],
     chequesPending: 0,
+    chequesInHand: [],
     guest: false,
     archived: false,
     pending: state,
@@ -59,18 +61,30 @@ export function queuedOutlet({
 function afterPayment(
   outlet: PhoneOutlet,
   parts: PaymentPart[],
+  takenOn: Day,
   billIds: string[] = [],
   forSale = 0,
 ): PhoneOutlet {
-  // A copy that an earlier release saved has neither, until its next refresh.
-  const { bills = [], chequesPending = 0 } = outlet;
+  // A copy that an earlier release saved has none of these, until its next refresh.
+  const { bills = [], chequesPending = 0, chequesInHand = [] } = outlet;
+  const cheques = parts.flatMap(({ cheque, chequeDate, amount }) =>
+    cheque ? { date: chequeDate ?? takenOn, amount } : [],
+  );
   const paid = creditedAtOnce(parts);
   return {
     ...outlet,
     balance: outlet.balance - paid,
     bills: billsAfter(bills, Math.max(0, paid - forSale), billIds),
-    chequesPending: chequesPending + totalOf(parts) - paid,
+    chequesPending: chequesPending + totalOf(cheques),
+    chequesInHand: [...chequesInHand, ...cheques],
   };
+}
+
+/** A cheque goes out of date with no write, so no refresh tells of it. */
+function withoutStaleCheques(outlet: PhoneOutlet, today: Day): PhoneOutlet {
+  const { chequesPending, chequesInHand = [] } = outlet;
+  const stale = totalOf(chequesInHand.filter(({ date }) => isStale(date, today)));
+  return stale > 0 ? { ...outlet, chequesPending: chequesPending - stale } : outlet;
 }
 
 export function outletsWithQueue(
@@ -98,18 +112,20 @@ export function outletsWithQueue(
   function current(outlet: PhoneOutlet): PhoneOutlet {
     const pin = pins.find(({ input }) => input.id === outlet.id)?.input;
     const sold = sumBy(sales, ({ customerId, total }) => (customerId === outlet.id ? total : 0));
-    return taken
+    const paid = taken
       .filter(({ money }) => money.customerId === outlet.id)
       .reduce(
         (before, entry) =>
           afterPayment(
             before,
             partsOf(entry),
+            dayOf(entry.queuedAt),
             entry.input.billIds as string[] | undefined,
             saleIn(entry)?.total,
           ),
         pin || sold > 0 ? { ...outlet, ...pin, balance: outlet.balance + sold } : outlet,
       );
+    return withoutStaleCheques(paid, today);
   }
 
   return {

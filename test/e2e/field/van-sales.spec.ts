@@ -1,9 +1,11 @@
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { productApi } from '@pedhi/core/api/catalogue/products';
+import { stockApi } from '@pedhi/core/api/catalogue/stock';
+import { vanApi } from '@pedhi/core/api/field/van-sales';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { schemeApi } from '@pedhi/core/api/selling/schemes';
-import { dayOf } from '@pedhi/core/rules/calendar';
+import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { openBeat } from '../../support/field.ts';
 import { cutOffServer, sharedText } from '../support/field.ts';
 import { expect, test } from '../support/test.ts';
@@ -82,4 +84,52 @@ test('a van is loaded, repeats a sale for cash in 5 taps and takes a return with
   await expect(office.fact('Sandal Soap')).toContainText('1 short');
   expect((await owner.call(productApi.getProduct, product)).stock).toBe(78);
   expect((await owner.call(customerApi.getCustomer, outlet)).balance).toBe(-236_00);
+});
+
+test("a van sells old stock at its batch's price with no signal, and never above an MRP", async ({
+  app,
+  server,
+}) => {
+  const { owner, seller, addProduct } = await openBeat(server);
+  const { id: productId } = await addProduct({ name: 'Neem Soap', openingStock: 0, mrp: 125_00 });
+  const batches = [{ mrp: 110_00, price: 90_00 }, { mrp: 110_00 }, {}].map((label, index) => ({
+    ...{ ...label, number: `B${index}` },
+    expiresOn: addDays(dayOf(new Date()), 50 + index),
+  }));
+  await owner.call(stockApi.receiveGoods, { lines: batches.map((batch) => ({ productId, qty: 5, batch })) });
+  const { id: vanId } = await owner.call(godownApi.createPlace, { name: 'Tempo', kind: 'van' });
+  const lines = [{ productId, qty: 15 }];
+  const { tripId } = await owner.call(vanApi.loadVan, { vanId, salespersonId: seller.user.id, lines });
+
+  await app.openAs(seller, '/my-day');
+  await expect(app.row('Tempo')).toContainText('1 product on board');
+  await app.go('Sync');
+  await expect(app.fact('Products on this phone')).toContainText('2');
+  await app.go('My day');
+  const reconnect = await cutOffServer(app);
+  await app.row('Lakshmi Stores').click();
+  const finish = async () => {
+    for (const label of ['Take money', 'Finish sale', 'Done']) await app.tap(label);
+  };
+  await app.tap('Sell from van');
+  await expect(app.text('₹90 / pc · MRP ₹110')).toBeVisible();
+  await app.fill('Quantity of Neem Soap', '3');
+  await finish();
+
+  await app.tap('Sell from van');
+  await app.fill('Quantity of Neem Soap', '8');
+  await app.tap('Take money');
+  await expect(app.text(/above its MRP of ₹110/)).toBeVisible();
+  await app.fill('Quantity of Neem Soap', '6');
+  await expect(app.text('2 × ₹90 + 4 × ₹100')).toBeVisible();
+  await app.page.screenshot({ path: '/tmp/team/shots/mend/van.png' }); // zz
+  await finish();
+
+  await reconnect();
+  await app.page.reload();
+  await expect
+    .poll(async () => (await owner.call(vanApi.getVanTrip, { id: tripId })).sales)
+    .toMatchObject(
+      [319_00, 684_00].map((total) => ({ total, usualTotal: total, invoiceNumber: expect.any(String) })),
+    );
 });

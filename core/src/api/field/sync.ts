@@ -20,6 +20,8 @@ export const MAX_OUTLETS_ASKED = 500;
 export const outlet = customer.extend({
   ...ownPrices.shape,
   ...unpaidBills.shape,
+  /** Those of the pending cheques that are not yet at the bank. The phone stops counting one when it goes out of date. */
+  chequesInHand: z.array(z.object({ date: z.string(), amount: z.number() })),
   /** Ordered and not yet invoiced, which counts against the credit limit along with the balance. */
   unbilled: z.number(),
   /** Without its free lines. */

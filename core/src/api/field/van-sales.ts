@@ -23,6 +23,8 @@ const namedGoods = { productId: z.string(), name: z.string(), unit: z.enum(UNITS
 /** A line as the outlet's delivery note has it. */
 const soldLine = z.object({
   ...namedGoods,
+  /** Set on a line at its batch's own price. */
+  batchId: z.string().nullish(),
   qty: z.number(),
   unitPrice: z.number(),
   discount: z.number(),
@@ -59,7 +61,17 @@ export const ownVan = z.object({
   name: z.string(),
   /** The trip's first challan, after which its delivery notes are numbered. */
   number: z.string(),
-  goods: z.array(z.object({ productId: z.string(), qty: z.number() })),
+  /** A row for each batch, in the order in which they go. `price` is the batch's own, and `mrp` its or else the product's. */
+  goods: z.array(
+    z.object({
+      productId: z.string(),
+      qty: z.number(),
+      batchId: z.string().nullable(),
+      price: z.number().nullable(),
+      mrp: z.number().nullable(),
+      expiresOn: z.string().nullable(),
+    }),
+  ),
   containers: z.array(z.object({ containerId: z.string(), name: z.string() })),
 });
 export type OwnVan = z.infer<typeof ownVan>;
@@ -165,6 +177,8 @@ export const vanApi = endpoints({
         lines: someLines(
           z.object({
             productId: field.id,
+            /** For goods sold at their batch's own price. */
+            batchId: field.id.nullish(),
             qty: field.qty,
             unitPrice: field.paise,
             priceIncludesTax: z.boolean().optional(),

@@ -11,7 +11,7 @@ import { depositSlips, payments } from '../../../db/schema/payments.ts';
 import type { MemberScope, Scope } from '../../../db/scope.ts';
 import { nextNumber } from '../../team/businesses/counters.ts';
 import { requireBankable } from '../payments/outcomes.ts';
-import { lockCheques, nameOf, requireInHand } from './register.ts';
+import { lockCheques, nameOf, requireInHand, tellPhones } from './register.ts';
 
 type SlipRow = typeof depositSlips.$inferSelect;
 
@@ -60,6 +60,7 @@ export async function createDepositSlip(
       .returning(),
   );
   await db.update(payments).set({ depositSlipId: slip.id, bankAccountId }).where(isAmong(payments.id, ids));
+  await tellPhones(scope, cheques);
   return slip;
 }
 
@@ -78,5 +79,6 @@ export async function cancelDepositSlip(scope: Scope, id: string): Promise<SlipR
     throw refuseCheque.slip_closed();
   await db.update(payments).set({ depositSlipId: null }).where(onSlip);
   await db.update(depositSlips).set({ cancelledAt: now }).where(eq(depositSlips.id, id));
+  await tellPhones(scope, cheques);
   return { ...slip, cancelledAt: now };
 }

@@ -13,6 +13,7 @@ import { customerMatches } from '../../../db/customer-search.ts';
 import { newestFirst, pagedList, type Sort } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
 import { isAmong } from '../../../db/rows.ts';
+import { customers } from '../../../db/schema/customers.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { lockCustomers } from '../../catalogue/balances/balances.ts';
@@ -89,6 +90,15 @@ export async function lockCheques(scope: Scope, ids: string[]): Promise<ChequeRo
   return cheques;
 }
 
+/** Phones keep the dates of the cheques in hand. */
+export async function tellPhones({ db }: Scope, cheques: ChequeRow[]): Promise<void> {
+  const ids = cheques.flatMap(({ customerId }) => customerId ?? []);
+  await db
+    .update(customers)
+    .set({ changedIn: sql`default` })
+    .where(isAmong(customers.id, ids));
+}
+
 export function nameOf({ customerName, reference }: ChequeRow): string {
   return [customerName, reference].filter(Boolean).join(' · ');
 }
@@ -128,7 +138,9 @@ export async function correctCheque(
     chequeDate = null,
   }: CheckedInputOf<typeof chequeApi.correctCheque>,
 ): Promise<PaymentRow> {
-  requireInHand(found(await lockCheques(scope, [id])));
+  const cheques = await lockCheques(scope, [id]);
+  requireInHand(found(cheques));
+  await tellPhones(scope, cheques);
   return found(
     await scope.db
       .update(payments)

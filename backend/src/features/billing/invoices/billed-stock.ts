@@ -3,14 +3,21 @@ import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
 import type { BilledBatch, BlankInvoice } from '@pedhi/core/api/billing/invoices';
 import { refuseStock } from '@pedhi/core/api/catalogue/stock';
 import { addQuantities } from '@pedhi/core/rules/quantity';
-import { byExpiry, draw, hasExpired, type LotQty, unitPriceWithTax } from '@pedhi/core/rules/stock-lots';
+import {
+  byExpiry,
+  choosiestFirst,
+  drawFittest,
+  hasExpired,
+  type LotQty,
+  unitPriceWithTax,
+} from '@pedhi/core/rules/stock-lots';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { inArray } from 'drizzle-orm';
 import { batches } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { type BatchRow, readLots, type StockBook } from '../../catalogue/stock/book.ts';
 import { lotsOfOrders } from '../../catalogue/stock/holds.ts';
-import { choosiestFirst, requireGoods } from '../../catalogue/stock/picking.ts';
+import { requireGoods } from '../../catalogue/stock/picking.ts';
 import { productIn, type ProductRow } from '../../catalogue/stock/stock.ts';
 import type { OrderLineRow, OrderRow } from '../../selling/orders/orders.ts';
 import type { Draft } from './drafts.ts';
@@ -58,13 +65,8 @@ export async function withOrdersBatches<Line extends OrderLineRow>(
     ]),
   );
   for (const line of choosiestFirst(billed)) {
-    const unfitness = ({ batchId }: LotQty): number =>
-      Number(batchId !== line.batchId && !!line.batchId) +
-      Number(line.soldAt > (known.get(batchId)?.mrp ?? Infinity));
-    const pool = [...(pools.get(line.orderId + line.productId) ?? [])].sort(
-      (a, b) => unfitness(a) - unfitness(b),
-    );
-    line.batches = asBilled(draw(pool, line.qty).drawn, known);
+    const pool = pools.get(line.orderId + line.productId) ?? [];
+    line.batches = asBilled(drawFittest(pool, line, ({ batchId }) => known.get(batchId)?.mrp).drawn, known);
     if (waiting.has(line.orderId) && line.batches.some(({ expiresOn }) => hasExpired(expiresOn, scope.today)))
       throw refuseStock.held_goods_expired({ name: line.name });
   }

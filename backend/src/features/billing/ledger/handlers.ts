@@ -13,7 +13,7 @@ import {
   requireCustomer,
   withinReach,
 } from '../../catalogue/customers/customers.ts';
-import { unpaidBillColumns } from '../payments/bills.ts';
+import { chequesThatCanClear, unpaidBillColumns } from '../payments/bills.ts';
 import { listLedger } from './debtors.ts';
 import { ledgerSummary, standingOf } from './standing.ts';
 import { statementOf } from './statement.ts';
@@ -30,7 +30,7 @@ export const ledgerHandlers = implement(ledgerApi, {
   getUnpaidBills: async (scope, { id }) =>
     found(
       await scope.db
-        .select(unpaidBillColumns)
+        .select({ ...unpaidBillColumns, chequesPending: chequesThatCanClear(scope.today) })
         .from(customers)
         .where(and(eq(customers.id, id), withinReach(reachOf(scope)))),
     ),

@@ -70,22 +70,30 @@ const theirCheques = (
 ): SQL<number> => sql`(select coalesce(sum(amount), 0)::bigint from ${payments}
   where payments.customer_id = customers.id and ${which})`;
 
-const chequesPending = theirCheques(isPendingCheque);
-
 /** A column for a select from `customers`: their pending cheques, less those that went out of date in hand. */
 export const chequesThatCanClear = (today: Day | SQL): SQL<number> =>
   theirCheques(sql`${isPendingCheque} and (payments.deposit_slip_id is not null or ${isInDate(today)})`);
 
+/** A column for a select from `customers`: those of `chequesThatCanClear` that may yet go out of date. */
+export const chequesInHand = (today: Day): SQL<{ date: Day; amount: number }[]> =>
+  sql`to_json(array(select json_build_object('date', ${bankableOn}, 'amount', amount) from ${payments}
+    where payments.customer_id = customers.id and ${isPendingCheque} and payments.deposit_slip_id is null
+      and ${isInDate(today)}))`;
+
 /** Columns for a select from `customers`. */
-export const unpaidBillColumns = { bills: billsColumn(MAX_BILLS_CHOSEN), chequesPending };
+export const unpaidBillColumns = { bills: billsColumn(MAX_BILLS_CHOSEN) };
 
 /** Every unpaid bill of these customers, who are in order of name. */
 export function allUnpaidBills(
-  { db }: Scope,
+  { db, today }: Scope,
   customerIds: string[],
 ): Promise<(UnpaidBills & typeof customers.$inferSelect)[]> {
   return db
-    .select({ ...getTableColumns(customers), bills: billsColumn(null), chequesPending })
+    .select({
+      ...getTableColumns(customers),
+      bills: billsColumn(null),
+      chequesPending: chequesThatCanClear(today),
+    })
     .from(customers)
     .where(isAmong(customers.id, customerIds))
     .orderBy(customers.searchText);

@@ -1,7 +1,14 @@
 // Chooses the lots that a sale, a transfer or a write-off takes: the earliest expiry first, unless one is named.
 import { refuseStock, type Shortage } from '@pedhi/core/api/catalogue/stock';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
-import { byExpiry, type Condition, draw, freeOf, type LotQty } from '@pedhi/core/rules/stock-lots';
+import {
+  byExpiry,
+  choosiestFirst,
+  type Condition,
+  draw,
+  freeOf,
+  type LotQty,
+} from '@pedhi/core/rules/stock-lots';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { batchOf, isExpired, levelsOf, mainGodownId, type StockBook } from './book.ts';
 import { productIn } from './stock.ts';
@@ -46,13 +53,6 @@ export function isOfKind(book: StockBook, lot: LotQty, wanted: WantedGoods): boo
   const isThere = placeId ? lot.placeId === placeId : book.placeKinds.get(lot.placeId) === 'godown';
   if (condition === 'saleable' && isExpired(book, lot)) return false;
   return isThere && lot.condition === condition && (!batchId || lot.batchId === batchId);
-}
-
-/** Lines that fewest lots can serve choose first: those that name a batch, and then the dearest. */
-export function choosiestFirst<Line extends WantedGoods>(lines: readonly Line[]): Line[] {
-  return [...lines].sort(
-    (a, b) => Number(!a.batchId) - Number(!b.batchId) || (b.soldAt ?? 0) - (a.soldAt ?? 0),
-  );
 }
 
 /** Moves nothing. `picked` has the lots of each line, which are too few for a product among the `shortages`. */

@@ -10,7 +10,7 @@ import { deliveredUnbilledValue, unbilledValue } from '../../catalogue/balances/
 import { pricesFor } from '../../selling/customer-prices/customer-prices.ts';
 import { usualGoodsOf } from '../../selling/orders/usual-goods.ts';
 import { reachOf, withinReach } from '../../catalogue/customers/customers.ts';
-import { unpaidBillColumns } from '../../billing/payments/bills.ts';
+import { chequesInHand, chequesThatCanClear, unpaidBillColumns } from '../../billing/payments/bills.ts';
 import { changedBetween, type Snapshot } from './snapshots.ts';
 
 /** Those of the outlets whose own row, or any of whose orders, was written between two snapshots. */
@@ -36,7 +36,7 @@ export async function changedOutlets(
 }
 
 export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]> {
-  const { db } = scope;
+  const { db, today } = scope;
   const last = db
     .select({ id: orders.id, createdAt: orders.createdAt, total: orders.total })
     .from(orders)
@@ -56,6 +56,8 @@ export async function readOutlets(scope: Scope, ids: string[]): Promise<Outlet[]
       deliveredUnbilled: deliveredUnbilledValue,
       unbilled: unbilledValue,
       ...unpaidBillColumns,
+      chequesPending: chequesThatCanClear(today),
+      chequesInHand: chequesInHand(today),
       order: { id: last.id, createdAt: last.createdAt, total: last.total },
     })
     .from(customers)

@@ -1,6 +1,7 @@
 // Reads trips and their sales, for the office and for the salesperson's phone.
 import type { OwnVan, VanSale, VanTrip } from '@pedhi/core/api/field/van-sales';
 import { sumBy } from '@pedhi/core/rules/exact';
+import { byExpiry, hasExpired } from '@pedhi/core/rules/stock-lots';
 import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
@@ -10,13 +11,14 @@ import { customers } from '../../../db/schema/customers.ts';
 import { invoices } from '../../../db/schema/invoices.ts';
 import { orders } from '../../../db/schema/orders.ts';
 import { outletReturns } from '../../../db/schema/outlet-returns.ts';
-import { places } from '../../../db/schema/stock.ts';
+import { products } from '../../../db/schema/products.ts';
+import { batches, places, stockLevels } from '../../../db/schema/stock.ts';
 import { vanLoads, vanSales, vanTrips } from '../../../db/schema/van-sales.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { holderOf } from '../../billing/cash/reads.ts';
 import { withLines } from '../../selling/orders/orders.ts';
 import { memberName } from '../../team/members/members.ts';
-import { goodsInVan, tallyOf } from './tally.ts';
+import { tallyOf } from './tally.ts';
 import { isOut, isOwnTrip, type TripRow } from './trips.ts';
 
 const salespersonName = memberName(vanTrips.salespersonId);
@@ -124,6 +126,26 @@ export async function getVanTrip(scope: Scope, id: string): Promise<VanTrip> {
   };
 }
 
+async function lotsForSale({ db, today }: Scope, vanId: string): Promise<OwnVan['goods']> {
+  const { productId, batchId, onHand, placeId, condition } = stockLevels;
+  const lots = await db
+    .select({ productId, batchId, qty: onHand, batch: batches, productMrp: products.mrp })
+    .from(stockLevels)
+    .innerJoin(products, eq(products.id, productId))
+    .leftJoin(batches, eq(batches.id, batchId))
+    .where(and(eq(placeId, vanId), eq(condition, 'saleable')))
+    .orderBy(productId);
+  return lots
+    .filter(({ batch }) => !hasExpired(batch?.expiresOn, today))
+    .sort((a, b) => byExpiry(a.batch ?? undefined, b.batch ?? undefined))
+    .map(({ batch, productMrp, ...lot }) => ({
+      ...lot,
+      price: batch?.price ?? null,
+      mrp: batch?.mrp ?? productMrp,
+      expiresOn: batch?.expiresOn ?? null,
+    }));
+}
+
 /** The van that this person is out with, as a list of one or none, and the sales that its stock already counts. */
 export async function vanOf(scope: Scope, userId: string): Promise<{ vans: OwnVan[]; sales: VanSale[] }> {
   const [trip] = await scope.db
@@ -134,6 +156,6 @@ export async function vanOf(scope: Scope, userId: string): Promise<{ vans: OwnVa
   if (!trip) return { vans: [], sales: [] };
   // Read first, so that a sale which lands between the two reads leaves the phone with too little and not too much.
   const sales = await readVanSales(scope, eq(vanSales.tripId, trip.tripId));
-  const goods = (await goodsInVan(scope, trip.vanId)).filter(({ condition }) => condition === 'saleable');
+  const goods = await lotsForSale(scope, trip.vanId);
   return { vans: [{ ...trip, goods, containers: await containerKinds(scope) }], sales };
 }

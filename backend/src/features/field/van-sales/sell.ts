@@ -10,7 +10,7 @@ import { found } from '../../../db/prepared.ts';
 import { vanSales, vanTrips } from '../../../db/schema/van-sales.ts';
 import { type MemberScope, noLaterThanNow } from '../../../db/scope.ts';
 import { type CustomerRow, lockCustomer } from '../../catalogue/balances/balances.ts';
-import { lockStock } from '../../catalogue/stock/book.ts';
+import { lockStock, readLots } from '../../catalogue/stock/book.ts';
 import {
   draftOrder,
   type OrderRequest,
@@ -43,7 +43,7 @@ function priceAsSold(
       { ...customer, archived: false },
       { ...terms, catalogue, promised },
     );
-  const wanted = lines.map(({ productId, qty }) => ({ productId, qty }));
+  const wanted = lines.map(({ productId, batchId, qty }) => ({ productId, batchId, qty }));
   const usual = price(wanted);
   const namesOn = (productId: string): string[] | undefined =>
     usual.lines.find((line) => line.productId === productId)?.schemeNames;
@@ -71,8 +71,13 @@ export async function recordVanSale(scope: MemberScope, sale: Sale): Promise<Pla
   const { gifts, ...terms } = await termsFor(scope, customer, sale.lines, { day: dayOf(at) });
   const given = sale.schemes.flatMap((grant) => [grant, grant.free ?? grant]);
   const book = await lockStock(scope, productIdsOf([...sale.lines, ...gifts, ...given]));
+  await readLots(book, sale.lines);
 
-  const priced = priceAsSold(scope, sale, customer, { ...terms, catalogue: book.products });
+  const priced = priceAsSold(scope, sale, customer, {
+    ...terms,
+    catalogue: book.products,
+    batches: book.batches,
+  });
   const order = found(await saveOrders(scope, [{ ...priced.order, status: 'delivered', deliveredAt: at }]));
   await sendFromVan(book, trip, order);
 

@@ -1,7 +1,7 @@
 // Takes a van's sale out of stock. The goods have been handed over, so this is never refused, whatever the books say.
 import { type Day, dayOf } from '@pedhi/core/rules/calendar';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
-import { draw, type LotQty, unitPriceWithTax } from '@pedhi/core/rules/stock-lots';
+import { choosiestFirst, drawFittest, type LotQty, unitPriceWithTax } from '@pedhi/core/rules/stock-lots';
 import { eq } from 'drizzle-orm';
 import { vanLoads } from '../../../db/schema/van-sales.ts';
 import { isExpired, move, saveStock, type StockBook } from '../../catalogue/stock/book.ts';
@@ -52,17 +52,15 @@ export async function sendFromVan(book: StockBook, trip: TripRow, order: PlacedO
   const send = (lot: LotQty): void =>
     move(book, { ...ofOrder(order.id), day }, 'sent', lot, { onHand: -lot.qty });
 
-  for (const [productId, qty] of quantityByProduct(order.lines)) {
+  const lines = order.lines.map((line) => ({ ...line, soldAt: unitPriceWithTax(line) }));
+  for (const { productId, batchId: named, qty, soldAt } of choosiestFirst(lines)) {
     const lost = Math.min(qty, Math.max(losses.get(productId) ?? 0, 0));
-    const soldAt = Math.max(
-      ...order.lines.filter((line) => line.productId === productId).map(unitPriceWithTax),
+    losses.set(productId, addQuantities(losses.get(productId) ?? 0, -lost));
+    const { drawn, missing } = drawFittest(
+      goodsOn(book, day, trip.leftAtPlaceId ?? trip.vanId, productId),
+      { batchId: named, qty: addQuantities(qty, -lost), soldAt },
+      (lot) => mrpOf(book, lot),
     );
-    // Goods with an MRP below the price go last, since they cannot be invoiced at it.
-    const unfitness = (lot: LotQty): number => Number(soldAt > (mrpOf(book, lot) ?? Infinity));
-    const there = goodsOn(book, day, trip.leftAtPlaceId ?? trip.vanId, productId).sort(
-      (a, b) => unfitness(a) - unfitness(b),
-    );
-    const { drawn, missing } = draw(there, addQuantities(qty, -lost));
     for (const lot of drawn) {
       const saleable = { ...lot, condition: 'saleable' } as const;
       if (lot.condition === 'expired') {
@@ -72,7 +70,7 @@ export async function sendFromVan(book: StockBook, trip: TripRow, order: PlacedO
       }
       send(saleable);
     }
-    const batchId = loaded.find((line) => line.productId === productId)?.batchId ?? null;
+    const batchId = named ?? loaded.find((line) => line.productId === productId)?.batchId ?? null;
     const unbooked = addQuantities(lost, missing);
     const found = { productId, placeId: trip.vanId, batchId, condition: 'saleable', qty: unbooked } as const;
     move(book, ofCount, 'count', found, { onHand: unbooked });

@@ -37,7 +37,7 @@ export function soldOnTrip(
 }
 
 /** Goods that have expired show as such at once, though they are set aside only when their stock is next locked. */
-export function goodsInVan({ db, today }: Scope, vanId: string): Promise<Goods[]> {
+function goodsInVan({ db, today }: Scope, vanId: string): Promise<Goods[]> {
   return db
     .select({
       productId: stockLevels.productId,

@@ -2,6 +2,7 @@
 import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
 import type { WantedLine } from '@pedhi/core/api/selling/orders';
 import { type Refusal, refuse } from '@pedhi/core/api/refusals';
+import { usualPriceOf } from '@pedhi/core/rules/batch-prices';
 import { type OwnPrices, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { wantedLinesOf } from '@pedhi/core/rules/order-edits';
@@ -24,7 +25,6 @@ import { pricesFor } from '../customer-prices/customer-prices.ts';
 import { readListPrices } from '../price-lists/price-lists.ts';
 import { giftsOf, schemesFor } from '../schemes/schemes.ts';
 import type { BatchRow } from '../../catalogue/stock/book.ts';
-import { usualPriceOf } from './batch-prices.ts';
 import { type ProductRow, readProducts } from '../../catalogue/stock/stock.ts';
 import type { OrderLineRow, OrderRow } from './orders.ts';
 

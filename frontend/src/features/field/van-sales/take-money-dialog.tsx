@@ -1,9 +1,10 @@
 // Finishes a van's sale with the money taken and the empties. It goes through the queue, so it needs no signal.
-import { vanApi, type VanSale } from '@pedhi/core/api/field/van-sales';
+import { vanApi } from '@pedhi/core/api/field/van-sales';
 import { MAX_CONTAINERS } from '@pedhi/core/rules/containers';
 import { type Count, swapsAt, usualCounts } from '@pedhi/core/rules/doorstep';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { doorParts } from '@pedhi/core/rules/payment-parts';
+import { unitPriceWithTax } from '@pedhi/core/rules/stock-lots';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -18,13 +19,13 @@ import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { Row } from '@/src/components/layout';
 import { doorMoney, DoorWayFields, toDoorMoney } from '@/src/features/billing/payments/door-money';
 import { QuantityStepper } from '@/src/features/selling/orders/quantity-stepper';
-import type { SheetSale } from '@/src/features/selling/orders/sheet-pricing';
+import type { SheetSale, SoldLine } from '@/src/features/selling/orders/sheet-pricing';
 import { today } from '@/src/i18n/use-format';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
 import { useCopiedProductLookup } from '@/src/sync/use-copy';
 import { useQueuedWrite } from '@/src/sync/use-queue';
 import { useNoteLines } from './delivery-note';
-import type { PhoneVan } from './use-own-van';
+import type { PhoneSale, PhoneVan } from './use-own-van';
 
 interface TakeMoneyProps {
   sale: SheetSale;
@@ -32,6 +33,14 @@ interface TakeMoneyProps {
   van: PhoneVan;
   onSold: (id: string) => void;
   onClose: () => void;
+}
+
+/** Paid and free goods together. */
+export function goodsHandedOver({ lines, freeLines = [] }: SheetSale): (SoldLine & { soldAt: number })[] {
+  return [
+    ...lines.map((line) => ({ ...line, soldAt: unitPriceWithTax(line) })),
+    ...freeLines.map((line) => ({ ...line, soldAt: 0 })),
+  ];
 }
 
 function nextNoteNumber({ number, sales }: PhoneVan): string {
@@ -50,7 +59,7 @@ export function TakeMoneyDialog({ sale, outlet, van, onSold, onClose }: TakeMone
   const collected = useWatch({ control: form.control, name: 'collected' });
   const [counted, setCounted] = useState<Partial<Count>[]>([]);
 
-  const goods = [...sale.lines, ...(sale.freeLines ?? [])];
+  const goods = goodsHandedOver(sale);
   const packed = goods.map(({ productId, unit, qty }) => {
     const { containerId = null, packSize = null } = lookUp?.(productId) ?? {};
     return { containerId, packSize, unit, qty, refusedQty: 0 };
@@ -80,12 +89,14 @@ export function TakeMoneyDialog({ sale, outlet, van, onSold, onClose }: TakeMone
       swaps,
       at: new Date().toISOString(),
     };
-    const shown: VanSale = {
+    const shown: PhoneSale = {
       ...facts,
       customerName: outlet.name,
       parts: doorParts(taken),
-      lines: goods.map(({ productId, name, unit, qty, unitPrice, discount = 0 }) => ({
+      lines: goods.map(({ productId, batchId, soldAt, name, unit, qty, unitPrice, discount = 0 }) => ({
         productId,
+        batchId,
+        soldAt,
         name,
         unit,
         qty,
@@ -97,8 +108,9 @@ export function TakeMoneyDialog({ sale, outlet, van, onSold, onClose }: TakeMone
       invoiceNumber: null,
       late: false,
     };
-    const lines = sale.lines.map(({ productId, qty, unitPrice, priceIncludesTax }) => ({
+    const lines = sale.lines.map(({ productId, batchId, qty, unitPrice, priceIncludesTax }) => ({
       productId,
+      batchId,
       qty,
       unitPrice,
       priceIncludesTax,

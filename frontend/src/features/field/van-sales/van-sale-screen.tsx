@@ -1,8 +1,10 @@
 // Sells from the van: the order form's rows and prices, over only what the van holds.
+import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
 import type { Product } from '@pedhi/core/api/catalogue/products';
 import { refuse } from '@pedhi/core/api/refusals';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { fitsUnit, quantityByProduct } from '@pedhi/core/rules/quantity';
+import { takeFromVan } from '@pedhi/core/rules/van-stock';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +24,7 @@ import { type OrderSheet, useOrderSheet } from '@/src/features/selling/orders/us
 import { useFormat, useLanguage } from '@/src/i18n/use-format';
 import type { PhoneOutlet } from '@/src/sync/queued-outlets';
 import { useCopiedOutlet } from '@/src/sync/use-copy';
-import { TakeMoneyDialog } from './take-money-dialog';
+import { goodsHandedOver, TakeMoneyDialog } from './take-money-dialog';
 import { type PhoneVan, useOwnVan, useVanProducts } from './use-own-van';
 
 interface SaleFormProps {
@@ -67,13 +69,17 @@ function SaleForm(props: SaleFormProps & { onSold: (id: string) => void }): Reac
   const language = useLanguage();
   const search = useSearch({ onPhone: true });
   const [last] = useState(() => lastOrderOnBoard(props));
-  const sheet = useOrderSheet({ values: { customerId: outlet.id }, lines: repeat ? last.lines : [] });
+  const sheet = useOrderSheet({
+    values: { customerId: outlet.id },
+    lines: repeat ? last.lines : [],
+    lots: van.lots,
+  });
   const [sale, setSale] = useState<SheetSale>();
 
   // All is checked here, because the server hears of the sale only after the goods have changed hands.
   function askForMoney(): void {
     const priced = sheet.price(sheet.cart.getState().lines);
-    const goods = [...priced.lines, ...(priced.freeLines ?? [])];
+    const goods = goodsHandedOver(priced);
     const wanted = quantityByProduct(goods);
     for (const { productId, name, unit, qty } of goods) {
       if (!fitsUnit(qty, unit))
@@ -83,6 +89,12 @@ function SaleForm(props: SaleFormProps & { onSold: (id: string) => void }): Reac
       if (onBoard === 0 || (wanted.get(productId) ?? 0) <= onBoard) continue;
       const message = t('onlyOnBoard', { name, quantity: format.quantity(onBoard, unit) });
       throw new Refused(409, { code: 'short_stock', message });
+    }
+    const { aboveMrp } = takeFromVan(van.lots, goods);
+    if (aboveMrp) {
+      const { line, mrp } = aboveMrp;
+      const refusal = refuseInvoice.above_mrp({ description: line.name, price: line.soldAt, mrp });
+      throw new Refused(409, refusal.toBody(language));
     }
     const isOnBoard = ({ productId }: { productId: string }): boolean => van.stock.has(productId);
     setSale({

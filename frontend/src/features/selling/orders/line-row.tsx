@@ -1,9 +1,10 @@
 // A product in the order form. It is three short lines until some of it is wanted.
 import type { Product } from '@pedhi/core/api/catalogue/products';
+import { sumBy } from '@pedhi/core/rules/exact';
 import { freeLineOf, orderedLines } from '@pedhi/core/rules/free-goods';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { lineAmount } from '@pedhi/core/rules/pricing';
-import { addQuantities, fitsUnit, isMeasured } from '@pedhi/core/rules/quantity';
+import { addQuantities, fitsUnit, formatQuantity, isMeasured } from '@pedhi/core/rules/quantity';
 import { discountOn } from '@pedhi/core/rules/schemes';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +41,8 @@ function factsOf(
   const unitPrice = line?.unitPrice ?? sheet.usualPrice(line?.product ?? product).unitPrice;
   const benefits = sheet.benefits(lines);
   const benefit = line && benefits.get(line);
+  const discount = benefit ? discountOn({ ...line, unitPrice }, benefit.discount) : 0;
+  const parts = benefit ? sheet.partsOf(line) : [];
   const own = orderedLines(lines.filter(({ productId }) => productId === product.id));
   const given = [...benefits.values()].flatMap(({ free }) => (free?.productId === product.id ? free : []));
   const total = (goods: { qty: number }[]): number => addQuantities(...goods.map((each) => each.qty || 0));
@@ -47,7 +50,11 @@ function factsOf(
     qty,
     unitPrice,
     noScheme: !!line?.noScheme,
-    discount: benefit ? discountOn({ ...line, unitPrice }, benefit.discount) : 0,
+    discount,
+    amount: Math.max(sumBy(parts, lineAmount) - discount, 0),
+    byPrice:
+      parts.length > 1 &&
+      parts.map((part) => `${formatQuantity(part.qty)} × ${formatRupees(part.unitPrice)}`).join(' + '),
     schemeDiscount: benefit?.discount ?? 0,
     schemeFree: benefit?.free?.qty ?? 0,
     giftId: benefit?.free?.productId,
@@ -108,7 +115,7 @@ export const LineRow = memo(function LineRow({
       {wanted && (
         <Row gap="xs">
           <Text type="amount" ink={onPrice ? 'accent' : 'main'}>
-            {formatRupees(lineAmount(facts))}
+            {formatRupees(facts.amount)}
           </Text>
           {onPrice && <Icon name="create-outline" size={14} ink="accent" />}
         </Row>

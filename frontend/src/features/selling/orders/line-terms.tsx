@@ -13,6 +13,10 @@ import type { OrderSheet } from './use-order-sheet';
 export interface LineFacts {
   qty: number;
   unitPrice: number;
+  /** After `discount`. */
+  amount: number;
+  /** "5 × ₹90 + 3 × ₹100", when a van's batches sell at different prices. */
+  byPrice: string | false;
   noScheme: boolean;
   /** All that comes off, of which `schemeDiscount` is by scheme. */
   discount: number;
@@ -43,10 +47,11 @@ export function LineTerms({
   const { qty, unitPrice, noScheme, schemeDiscount, freeByHand, giftId } = facts;
   const byHand = facts.discount - schemeDiscount;
   const price = joined([
-    unitPrice > 0
-      ? `${formatRupees(unitPrice)} / ${t(`common:units.${product.unit}_one`)}`
-      : t('common:free'),
-    !!product.mrp && t('mrp', { price: formatRupees(product.mrp) }),
+    facts.byPrice ||
+      (unitPrice > 0
+        ? `${formatRupees(unitPrice)} / ${t(`common:units.${product.unit}_one`)}`
+        : t('common:free')),
+    !facts.byPrice && !!product.mrp && t('mrp', { price: formatRupees(product.mrp) }),
     byHand > 0 && t('common:amountOff', { amount: formatRupees(byHand) }),
     freeByHand > 0 && t('plusFree', { qty: formatQuantity(freeByHand) }),
   ]);

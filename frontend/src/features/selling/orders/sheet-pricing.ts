@@ -1,6 +1,7 @@
 // What the order form's lines come to, by the same rules as the server's.
 import type { Product } from '@pedhi/core/api/catalogue/products';
 import type { OrderTerms, WantedLine } from '@pedhi/core/api/selling/orders';
+import type { PricedPart } from '@pedhi/core/rules/batch-prices';
 import { type Price, priceFor, priceOfLine } from '@pedhi/core/rules/customer-prices';
 import { orderedLines } from '@pedhi/core/rules/free-goods';
 import {
@@ -13,9 +14,12 @@ import {
 } from '@pedhi/core/rules/pricing';
 import { benefitsOf, type Grant, grantsOf, type Promised } from '@pedhi/core/rules/scheme-grants';
 import { type Benefit, discountOn, type SchemeBook, type SchemeLine } from '@pedhi/core/rules/schemes';
+import { priceOnBoard, type VanLot } from '@pedhi/core/rules/van-stock';
 
 export type SheetLine = WantedLine & { product: Product };
-type SoldLine = SaleLine & Pick<Product, 'name' | 'unit' | 'packSize'> & { productId: string };
+export type SoldLine = SaleLine &
+  Pick<Product, 'name' | 'unit' | 'packSize'> &
+  Pick<WantedLine, 'productId' | 'batchId'>;
 
 export interface SheetSale extends PricedSale<SoldLine> {
   placeOfSupply: string;
@@ -29,6 +33,8 @@ export interface SheetPricing {
   schemes: SchemeBook;
   /** What this customer pays unless a manager sets a price. */
   usualPrice: (product: Product) => Price;
+  /** One part, unless some of a van's goods have a price of their own. */
+  partsOf: (line: SheetLine) => PricedPart[];
   /** By line. Every row asks at each keystroke, so it is worked out once for each state of the cart. */
   benefits: (lines: SheetLine[]) => ReadonlyMap<SheetLine, Benefit>;
   /** The product that a scheme gives, where that is another. */
@@ -42,51 +48,81 @@ export interface SheetPricing {
 /** What cannot be read yet, as while it is being typed, counts as nothing. */
 const readable = (figure: number | null | undefined): number => Math.max(figure || 0, 0);
 
+interface SheetTerms {
+  terms: OrderTerms | undefined;
+  schemes: SchemeBook;
+  promised?: Promised;
+  /** The lots on board, for a sale from a van. */
+  lots?: readonly VanLot[];
+}
+
+/** A part of a line in the cart, with what schemes give on it. */
+interface SoldPart {
+  line: SheetLine;
+  goods: SoldLine & SchemeLine;
+  benefit: Benefit;
+}
+
 export function pricingFor(
   seller: Seller,
   placeOfSupply: string,
-  { terms, schemes, promised }: { terms: OrderTerms | undefined; schemes: SchemeBook; promised?: Promised },
+  { terms, schemes, promised, lots }: SheetTerms,
 ): SheetPricing {
-  const usualPrice = (product: Product): Price => priceFor(product, terms);
+  const taxMode = taxModeFor(seller, placeOfSupply);
+  const onBoard = (product: Product, qty: number): PricedPart[] | undefined =>
+    lots && priceOnBoard(lots, product, qty, { ownPrices: terms, taxMode });
+  const usualPrice = (product: Product): Price => onBoard(product, 1)?.[0] ?? priceFor(product, terms);
+  const partsOf = (line: SheetLine): PricedPart[] =>
+    onBoard(line.product, line.qty) ?? [{ qty: line.qty, ...priceOfLine(line, usualPrice(line.product)) }];
   const counted = (lines: SheetLine[]): SheetLine[] => orderedLines(lines).filter(({ qty }) => qty > 0);
   const gifts = new Map(
     [...schemes.values()].flat().flatMap(({ gift }) => (gift ? [[gift.id, gift] as const] : [])),
   );
-  const worked = new WeakMap<SheetLine[], ReadonlyMap<SheetLine, Benefit>>();
+  const worked = new WeakMap<SheetLine[], { parts: SoldPart[]; byLine: Map<SheetLine, Benefit> }>();
 
-  function goodsOf(line: SheetLine): SoldLine & SchemeLine {
-    const { product, productId, qty, noScheme } = line;
+  function goodsOf(line: SheetLine): SoldPart['goods'][] {
+    const { product, productId, noScheme } = line;
     const { name, unit, packSize, gstRate, company } = product;
-    return {
+    return partsOf(line).map((part) => ({
       productId,
       name,
       unit,
       packSize,
       company,
-      qty,
       noScheme,
       gstRate,
-      ...priceOfLine(line, usualPrice(product)),
-    };
+      ...part,
+    }));
   }
 
-  function benefits(wanted: SheetLine[]): ReadonlyMap<SheetLine, Benefit> {
+  function work(wanted: SheetLine[]): NonNullable<ReturnType<typeof worked.get>> {
     const known = worked.get(wanted);
     if (known) return known;
-    const lines = counted(wanted);
-    const given = benefitsOf(lines.map(goodsOf), schemes, promised);
-    const byLine = new Map(lines.map((line, index) => [line, given[index] as Benefit]));
-    worked.set(wanted, byLine);
-    return byLine;
+    const sold = counted(wanted).flatMap((line) => goodsOf(line).map((goods) => ({ line, goods })));
+    const given = benefitsOf(
+      sold.map(({ goods }) => goods),
+      schemes,
+      promised,
+    );
+    const parts = sold.map((part, index) => ({ ...part, benefit: given[index] as Benefit }));
+    const byLine = new Map<SheetLine, Benefit>();
+    for (const { line, benefit } of parts) {
+      const first = byLine.get(line);
+      byLine.set(line, first ? { ...first, discount: first.discount + benefit.discount } : benefit);
+    }
+    worked.set(wanted, { parts, byLine });
+    return { parts, byLine };
   }
 
+  const benefits: SheetPricing['benefits'] = (wanted) => work(wanted).byLine;
+
   const price: SheetPricing['price'] = (wanted, typed = {}) => {
-    const given = [...benefits(wanted)];
-    const lines = given.map(([line, { discount }]) => {
-      const goods = goodsOf(line);
-      return { ...goods, discount: discountOn({ ...line, unitPrice: goods.unitPrice }, discount) };
-    });
-    const freeLines = given.flatMap(([{ product }, { free }]) => {
+    const given = work(wanted).parts;
+    const lines = given.map(({ line, goods, benefit }) => ({
+      ...goods,
+      discount: discountOn({ ...line, ...goods }, benefit.discount),
+    }));
+    const freeLines = given.flatMap(({ line: { product }, benefit: { free } }) => {
       const gift = free?.productId === product.id ? product : gifts.get(free?.productId ?? '');
       if (!free || !gift) return [];
       return {
@@ -99,17 +135,16 @@ export function pricingFor(
         gstRate: 0,
       };
     });
-    const taxMode = taxModeFor(seller, placeOfSupply);
     const billDiscount = billDiscountOf(lines, taxMode, {
       billDiscount: readable(typed.billDiscount),
       billDiscountPercent: readable(typed.billDiscountPercent),
     });
     const grants = grantsOf(
       lines,
-      given.map(([, benefit]) => benefit),
+      given.map(({ benefit }) => benefit),
     );
     return { ...priceSale({ lines, billDiscount, taxMode }), placeOfSupply, billDiscount, grants, freeLines };
   };
 
-  return { schemes, usualPrice, benefits, giftOf: (id) => gifts.get(id), price };
+  return { schemes, usualPrice, partsOf, benefits, giftOf: (id) => gifts.get(id), price };
 }

@@ -7,6 +7,7 @@ import type { Day } from '@pedhi/core/rules/calendar';
 import type { Promised } from '@pedhi/core/rules/scheme-grants';
 import { orderedLines } from '@pedhi/core/rules/free-goods';
 import { addQuantities } from '@pedhi/core/rules/quantity';
+import type { VanLot } from '@pedhi/core/rules/van-stock';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -31,6 +32,8 @@ export interface SheetStart {
   promised?: Promised;
   /** What the order already holds, by product. */
   held?: ReadonlyMap<string, number>;
+  /** The lots on board, for a sale from a van. */
+  lots?: readonly VanLot[];
 }
 
 export interface OrderSheet extends SheetPricing {
@@ -98,10 +101,11 @@ export function useOrderSheet(start: SheetStart): OrderSheet {
   const terms = useOrderTerms(customerId);
   const schemes = useSchemeBook(customer?.groupId, start.schemeDay);
   const [{ promised, held }] = useState(start);
+  const { lots } = start;
 
   const sheet = useMemo<OrderSheet>(
     () => ({
-      ...pricingFor(business, customer?.stateCode ?? business.stateCode, { terms, schemes, promised }),
+      ...pricingFor(business, customer?.stateCode ?? business.stateCode, { terms, schemes, promised, lots }),
       form,
       cart,
       customer,
@@ -120,7 +124,7 @@ export function useOrderSheet(start: SheetStart): OrderSheet {
           );
       },
     }),
-    [business, customer, terms, schemes, promised, held, form, cart, isSubmitted],
+    [business, customer, terms, schemes, promised, held, lots, form, cart, isSubmitted],
   );
 
   // A saved copy shows first, so the lines follow the last order until someone changes them.
