@@ -113,16 +113,15 @@ test("a van sells old stock at its batch's price with no signal, and never above
   };
   await app.tap('Sell from van');
   await expect(app.text('₹90 / pc · MRP ₹110')).toBeVisible();
-  await app.fill('Quantity of Neem Soap', '3');
+  await app.fill('Neem Soap', '3');
   await finish();
 
   await app.tap('Sell from van');
-  await app.fill('Quantity of Neem Soap', '8');
+  await app.fill('Neem Soap', '8');
   await app.tap('Take money');
   await expect(app.text(/above its MRP of ₹110/)).toBeVisible();
-  await app.fill('Quantity of Neem Soap', '6');
+  await app.fill('Neem Soap', '6');
   await expect(app.text('2 × ₹90 + 4 × ₹100')).toBeVisible();
-  await app.page.screenshot({ path: '/tmp/team/shots/mend/van.png' }); // zz
   await finish();
 
   await reconnect();
