@@ -35,6 +35,7 @@ export async function openInbox(): Promise<Inbox> {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
       buffer(stream)
