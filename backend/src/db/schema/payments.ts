@@ -93,6 +93,9 @@ export const payments = pgTable(
     // It serves the table's sort by amount, and holds all that its totals read.
     index('payments_by_amount').on(table.businessId, table.amount, table.seq, table.status, table.at),
     index('payments_by_day').on(table.businessId, table.at),
+    index('payments_to_bank')
+      .on(table.businessId, table.at, table.seq, table.method, table.bankAccountId, table.amount)
+      .where(sql`status = 'captured' and decided_at is null and method <> 'cash'`),
     index('payments_by_status').on(table.businessId, table.status, table.seq),
     index('payments_by_customer').on(table.businessId, table.customerId, table.seq, table.collectedBy),
     index('payments_by_collector').on(table.businessId, table.collectedBy, table.seq),

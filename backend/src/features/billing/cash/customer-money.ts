@@ -20,6 +20,11 @@ function paymentRows(kind: BookEntryKind, at: SQL, which: SQL): SQL {
       and not exists (select from ${cashCollections} where payment_id = p.id and corrects is null)`;
 }
 
+/** Most of a bank book. Staff hold only cash, so it needs no joins, and `payments_to_bank` can add it up. */
+const straightToBank = sql`select 'payment', id, seq, at, amount, method, bank_account_id, customer_id, null,
+    coalesce(reference, note)
+  from ${payments} where status = 'captured' and decided_at is null and method <> 'cash'`;
+
 const reversed = sql`p.status = 'failed' and p.failure = 'reversed'`;
 const firstCredited = sql`(select min(at) from ${ledgerEntries}
   where customer_id = p.customer_id and record_id = p.id and kind = 'payment')`;
@@ -30,7 +35,12 @@ const firstCredited = sql`(select min(at) from ${ledgerEntries}
  */
 export const customerMoney: SQL = sql.join(
   [
-    paymentRows('payment', sql`p.at`, sql`p.status = 'captured' and p.decided_at is null`),
+    paymentRows(
+      'payment',
+      sql`p.at`,
+      sql`p.status = 'captured' and p.decided_at is null and p.method = 'cash'`,
+    ),
+    straightToBank,
     paymentRows('payment', sql`p.decided_at`, sql`p.status = 'captured' and p.decided_at is not null`),
     paymentRows('payment', firstCredited, reversed),
     paymentRows('reversal', sql`p.decided_at`, reversed),

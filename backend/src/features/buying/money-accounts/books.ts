@@ -26,7 +26,9 @@ type Totals = OutputOf<typeof moneyAccountApi.getBookTotals>;
 /** A record that has only a day goes in at the time of day that it was entered. */
 const onItsDay = sql`(date + (created_at at time zone interval '05:30')::time) at time zone interval '05:30'`;
 
-// A transfer's side is given as the bank account, whichever account it is.
+const methodOf = (accountId: SQL): SQL =>
+  sql`case when ${accountId} = ${CASH_BOX} then 'cash' else 'bank' end`;
+
 const everyEntry = sql`(select *,
     case when method = 'cash' then ${CASH_BOX}::uuid else coalesce(bank_account_id, ${MAIN_BANK}::uuid) end as account_id
   from (${customerMoney}
@@ -34,9 +36,9 @@ const everyEntry = sql`(select *,
       coalesce(reference, note) from ${supplierPayments} where cancelled_at is null
     union all select 'expense', id, seq, ${onItsDay}, -amount, method, bank_account_id, null::uuid, category,
       nullif(concat_ws(' · ', paid_to, note), '') from ${expenses} where cancelled_at is null
-    union all select 'transfer', id, seq, ${onItsDay}, -amount, 'bank', from_id, null::uuid, to_id::text, note
+    union all select 'transfer', id, seq, ${onItsDay}, -amount, ${methodOf(sql`from_id`)}, from_id, null::uuid, to_id::text, note
       from ${moneyTransfers} where cancelled_at is null and from_id is not null
-    union all select 'transfer', id, seq, ${onItsDay}, amount, 'bank', to_id, null::uuid, from_id::text, note
+    union all select 'transfer', id, seq, ${onItsDay}, amount, ${methodOf(sql`to_id`)}, to_id, null::uuid, from_id::text, note
       from ${moneyTransfers} where cancelled_at is null and to_id is not null
   ) money)`;
 
@@ -48,7 +50,9 @@ const partyName = sql`case kind
 function entriesOf({ id, openedOn }: Account, { from, to }: StatementPeriod): SQL {
   const since = [openedOn, from].flatMap((day) => (day ? sql`at >= ${startOfDay(day)}` : []));
   const until = to ? sql`at < ${startOfDay(addDays(to, 1))}` : undefined;
-  return sql`${everyEntry} entries where ${and(sql`account_id = ${id}`, ...since, until)}`;
+  // Naming the method lets PostgreSQL leave out the other book's payments unread.
+  const whose = id === CASH_BOX ? sql`method = 'cash'` : sql`method <> 'cash' and account_id = ${id}`;
+  return sql`${everyEntry} entries where ${and(whose, ...since, until)}`;
 }
 
 async function accountOf(scope: Scope, id: string): Promise<Account> {
@@ -98,21 +102,20 @@ export async function listBookEntries(
 ): Promise<Page<BookEntry>> {
   const account = await accountOf(scope, id);
   const [at, kind, seq] = cursor ? requirePosition(cursor, position) : [];
-  const opening = await balanceBefore(scope, account, period);
-  const wanted = and(
-    at ? sql`(at, kind, seq) < (${at}, ${kind}, ${seq})` : sql`true`,
-    q ? sql`lower(concat_ws(' ', ${partyName}, note)) like ${containing(q)}` : undefined,
-  );
+  const older = at ? sql`(at, kind, seq) < (${at}, ${kind}, ${seq})` : sql`true`;
+  const matches = q ? sql`lower(concat_ws(' ', ${partyName}, note)) like ${containing(q)}` : sql`true`;
+  const moved = sql`(select sum(amount) from ${entriesOf(account, { to: period.to })} and ${older})`;
+  const newestFirst = sql`order by at desc, kind desc, seq desc`;
+  // A row's balance is that of the page's first row, less the entries in between. A search counts those that it skips.
   const { rows } = await scope.db.execute<
     Omit<BookEntry, 'id' | 'day'> & { seq: number; millis: number }
   >(sql`
     select kind, seq, record_id as "recordId", (extract(epoch from at) * 1000)::bigint as millis, amount, detail, note,
-      moved + ${opening} as balance, ${partyName} as party
+      ${account.opening} + ${moved} - since + amount as balance, ${partyName} as party
     from (
-      select * from (
-        select *, sum(amount) over (order by at, kind, seq) as moved from ${entriesOf(account, period)}
-      ) book where ${wanted} order by at desc, kind desc, seq desc limit ${limit + 1}
-    ) page order by at desc, kind desc, seq desc`);
+      select *, sum(amount) over (${newestFirst}) as since
+      from (select * from ${entriesOf(account, period)} and ${older} ${newestFirst} limit ${q ? null : limit + 1}) newest
+    ) book where ${matches} ${newestFirst} limit ${limit + 1}`);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows
