@@ -80,6 +80,8 @@ CREATE INDEX "orders_by_total" ON "orders" USING btree ("business_id","total","s
 --> statement-breakpoint
 CREATE INDEX "payments_by_amount" ON "payments" USING btree ("business_id","amount","seq","status","at");
 --> statement-breakpoint
+CREATE INDEX "payments_to_bank" ON "payments" USING btree ("business_id","at","seq","method","bank_account_id","amount") WHERE status = 'captured' and decided_at is null and method <> 'cash';
+--> statement-breakpoint
 CREATE INDEX "products_by_style" ON "products" USING btree ("business_id","style_id","search_text","id") WHERE style_id is not null;
 --> statement-breakpoint
 CREATE POLICY "own_business" ON "styles" AS PERMISSIVE FOR ALL TO "pedhi_business" USING (business_id = (select nullif(current_setting('pedhi.business_id', true), '')::uuid));
