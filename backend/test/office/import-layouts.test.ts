@@ -1,5 +1,6 @@
 // Made-up lists in the layouts that other programs export.
 import { importApi } from '@pedhi/core/api/office/imports';
+import { UNIT_FACTS } from '@pedhi/core/rules/units';
 import { beforeAll, expect, test } from 'vitest';
 import { workbook } from '../../../test/support/workbook.ts';
 import { testServer } from '../support/server.ts';
@@ -184,4 +185,12 @@ Meena,Iyer,9444012345,4 Lake View,Chennai,600001,TN`,
   ],
 ])('customers from %s', async (_name, file, expected) => {
   expect(await rowsOf(importApi.importCustomers, file, {})).toMatchObject(expected);
+});
+
+test('every unit is read by its own names and by those of the GST portal', async () => {
+  const names = Object.values(UNIT_FACTS).flatMap(({ one, many, hi, gstCode }) =>
+    gstCode.startsWith('OTH') ? [one, many, hi] : [one, many, hi, gstCode, ...gstCode.split('-')],
+  );
+  const file = `Name,Unit,Price\n${names.map((unit, index) => `Item ${index},${unit},1`).join('\n')}`;
+  expect(await rowsOf(importApi.importProducts, file, LACKING)).toHaveLength(names.length);
 });

@@ -19,6 +19,14 @@ export const importPreview = {
     en: '{{shown}} rows with errors are left out',
     hi: 'गलती वाली {{shown}} पंक्तियाँ छोड़ी गई हैं',
   },
+  notedRows_one: {
+    en: '{{shown}} row is worth a look. It is listed first, with the reason.',
+    hi: '{{shown}} पंक्ति एक बार देख लें। वह कारण के साथ सबसे ऊपर है।',
+  },
+  notedRows_other: {
+    en: '{{shown}} rows are worth a look. They are listed first, with the reason.',
+    hi: '{{shown}} पंक्तियाँ एक बार देख लें। वे कारण के साथ सबसे ऊपर हैं।',
+  },
   bringBack: { en: 'Bring back', hi: 'वापस लाएँ' },
   lackingIn_one: { en: 'Missing in {{shown}} row', hi: '{{shown}} पंक्ति में नहीं है' },
   lackingIn_other: { en: 'Missing in {{shown}} rows', hi: '{{shown}} पंक्तियों में नहीं है' },

@@ -53,13 +53,13 @@ const unitCalled = meaningIn<Unit>({
   pair: /^(prs?|pairs?|जोड़ी)(pairs)?$/,
   set: /^(sets?|सेट)(sets)?$/,
   metre: /^(m|mtrs?|metres?|meters?|मीटर)(meters)?$/,
-  gram: /^(g|gms?|grams?|ग्राम)(grammes)?$/,
+  gram: /^(g|gms?|grams?|grammes?|ग्राम)(grammes)?$/,
   ml: /^(ml|mlt|mill?ilit(re|er)s?|मिलीलीटर)(mililitre)?$/,
   quintal: /^(qtls?|quintals?|क्विंटल)(quintal)?$/,
   tonne: /^(tons?|tonnes?|mts|टन)(tonnes|metricton)?$/,
   foot: /^(ft|rft|foot|feet|फ़ुट|फुट|फीट)$/,
-  sqft: /^(sqf|sft|sq(uare)?(ft|foot|feet))(squarefeet)?$/,
-  sqm: /^(sqm|sq(uare)?(mtrs?|metres?|meters?))(squaremeters)?$/,
+  sqft: /^(sqf|sft|sq(uare)?(ft|foot|feet))(squarefeet)?$|^वर्गफ़?ुट$/,
+  sqm: /^(sqm|sq(uare)?(mtrs?|metres?|meters?))(squaremeters)?$|^वर्गमीटर$/,
   tablet: /^(tbs|tabs?|tablets?|गोली)(tablets)?$/,
 });
 

@@ -229,8 +229,8 @@ export async function readEntries<Fields>(
     check(entry, schema, start) {
       const values: Record<string, unknown> = { ...start, ...entry.given };
       const { data, error } = schema.safeParse(values, wordProblems);
-      // A row that is already in doubt may yet turn out to be an update, which needs no other columns.
-      const isInDoubt = findings.isWrong(entry.row);
+      // A row whose name or code is in doubt may yet turn out to be an update, which needs no other columns.
+      const isInDoubt = entry.flawed.some((field) => field === columns[0]?.field || columnOf(field)?.unique);
       for (const { path, message } of error?.issues ?? []) {
         const field = String(path[0]);
         if (isInDoubt && values[field] === undefined && !placeOf(field)) continue;

@@ -36,7 +36,7 @@ export function PreviewListRow({ preview, row, onPress }: PreviewRowProps): Reac
     valueText(fieldOf(preview, heading), value) || '–';
   const facts = preview.shown.flatMap((heading, index) => {
     const value = values[index];
-    return index > 0 && value ? `${label(heading)}: ${shown(heading, value)}` : [];
+    return index > 0 && value ? `${label(heading)}: `.replaceAll(' ', '\u00a0') + shown(heading, value) : [];
   });
   const lines: [Ink, string[]][] = [
     ['secondary', [facts.join(' · ')]],

@@ -3,6 +3,7 @@ import type { PreviewField } from '@pedhi/core/api/office/import-preview';
 import { groupDigits } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { Beside, Row } from '@/src/components/layout';
@@ -136,7 +137,13 @@ function ColumnsAtAGlance({ preview, choices, onColumns }: SummaryProps): ReactE
       >
         <Text type="value">{t('imports:columns')}</Text>
       </Beside>
-      <Text type="caption">{[...read, ...given].join(' · ')}</Text>
+      <Row wrap gap="lg" style={styles.pairs}>
+        {[...read, ...given].map((pair, index) => (
+          <Text key={index} type="caption">
+            {pair}
+          </Text>
+        ))}
+      </Row>
       {unread.length > 0 && (
         <Text type="caption" ink="warning">
           {more > 0 ? t('unreadAndMore', { names, more }) : t('unread', { names })}
@@ -146,11 +153,20 @@ function ColumnsAtAGlance({ preview, choices, onColumns }: SummaryProps): ReactE
   );
 }
 
-export function PreviewSummary({ wrongRows, ...props }: SummaryProps & { wrongRows: number }): ReactElement {
+interface Tally {
+  wrongRows: number;
+  notedRows: number;
+}
+
+export function PreviewSummary({ wrongRows, notedRows, ...props }: SummaryProps & Tally): ReactElement {
+  const { t } = useTranslation('importPreview');
   return (
     <>
       {props.outcome.errorCount > 0 ? <Errors {...props} wrongRows={wrongRows} /> : <Ready {...props} />}
+      {notedRows > 0 && <Notice tone="warning" message={t('notedRows', counted(notedRows))} />}
       <ColumnsAtAGlance {...props} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ pairs: { rowGap: 2 } });

@@ -17,16 +17,21 @@ type Filter = (typeof FILTERS)[number];
 /** A list this short is all in sight. */
 const FEWEST_TO_SEARCH = 10;
 
-const isNoted = (row: PreviewRow): boolean => row.status !== 'left_out' && (!!row.notes || hasNamesake(row));
+const isNoted = (row: PreviewRow): boolean =>
+  row.status !== 'left_out' && row.status !== 'error' && (!!row.notes || hasNamesake(row));
 
-/** Among all rows, those with errors come first. */
+/** Among all rows, those with errors come first, and then those that are worth a look. */
 function byFilter(rows: PreviewRow[]): Record<Filter, PreviewRow[]> {
   const having = (wanted: PreviewRow['status']): PreviewRow[] =>
     rows.filter(({ status }) => status === wanted);
   const error = having('error');
+  const noted = rows.filter(isNoted);
   return {
-    all: error.concat(rows.filter(({ status }) => status !== 'error')),
-    noted: rows.filter(isNoted),
+    all: error.concat(
+      noted,
+      rows.filter((row) => row.status !== 'error' && !isNoted(row)),
+    ),
+    noted,
     error,
     new: having('new'),
     changed: having('changed'),
@@ -65,7 +70,7 @@ export function RowsPreview({ kind, ...summary }: SummaryProps & { kind: ImportK
         empty={{ icon: 'list', title: t('common:nothingYet') }}
         header={
           <>
-            <PreviewSummary {...summary} wrongRows={groups.error.length} />
+            <PreviewSummary {...summary} wrongRows={groups.error.length} notedRows={groups.noted.length} />
             {preview.rows.length >= FEWEST_TO_SEARCH && (
               <SearchBox search={search} placeholder={t('searchRows')} />
             )}
