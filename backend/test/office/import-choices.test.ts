@@ -28,7 +28,7 @@ test('a list with no headings, or with unknown ones, is read once a person names
   const choices = { columns: { 0: 'Name', 1: 'Price' }, values: { HSN: '3401', Unit: 'pcs', 'GST %': '18' } };
   const bare = products(previewer, 'Soap;35\nTea;120');
   expect((await bare.check()).preview).toMatchObject({
-    problems: [expect.stringContaining('Choose what each column is')],
+    problems: [expect.stringContaining('No row of headings')],
     columns: [{ index: 0 }, { index: 1 }],
   });
   expect(await bare.check({ ...choices, headingRow: 0 })).toMatchObject({ errors: [], created: 2 });

@@ -6,8 +6,8 @@ export const importPreview = {
   wrongRows_other: { en: '{{shown}} rows cannot be saved yet', hi: '{{shown}} पंक्तियाँ अभी सेव नहीं हो सकतीं' },
   mendOrLeave: { en: 'Tap a row to mend it or leave it out.', hi: 'पंक्ति पर टैप करके उसे ठीक करें या छोड़ दें।' },
   giveOrMend: {
-    en: 'Give one value for what is missing, or tap a row to mend it.',
-    hi: 'जो नहीं है उसके लिए एक मान दें, या पंक्ति पर टैप करके उसे ठीक करें।',
+    en: 'Give one value for what is missing, say which column it is, or tap a row to mend it.',
+    hi: 'जो नहीं है उसके लिए एक मान दें, उसका कॉलम चुनें, या पंक्ति पर टैप करके उसे ठीक करें।',
   },
   leaveOutErrors_one: { en: 'Leave out this row', hi: 'यह पंक्ति छोड़ दें' },
   leaveOutErrors_other: { en: 'Leave out these rows', hi: 'ये पंक्तियाँ छोड़ दें' },
@@ -38,6 +38,10 @@ export const importPreview = {
   changeColumns: { en: 'Change columns', hi: 'कॉलम बदलें' },
   unread: { en: 'Not read: {{names}}', hi: 'नहीं पढ़े गए: {{names}}' },
   unreadAndMore: { en: 'Not read: {{names}} and {{more}} more', hi: 'नहीं पढ़े गए: {{names}} और {{more}} अन्य' },
+  columnsHint: {
+    en: 'Tap a column to say what it is. Your file needs no editing.',
+    hi: 'किसी कॉलम पर टैप करके बताएँ कि वह क्या है। फ़ाइल बदलने की ज़रूरत नहीं है।',
+  },
   sheet: { en: 'Sheet', hi: 'शीट' },
   headingRow: { en: 'Row of headings', hi: 'शीर्षकों की पंक्ति' },
   noHeadings: { en: 'The list has no headings', hi: 'सूची में शीर्षक नहीं हैं' },

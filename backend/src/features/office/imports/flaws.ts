@@ -19,25 +19,25 @@ export const flaws = {
     hi: 'इस पंक्ति में उद्धरण चिह्न (") ठीक से बंद नहीं हुआ है। उसे हटाएँ या फ़ाइल को स्प्रेडशीट से फिर सेव करें।',
   },
   noHeadings: (examples: string) => ({
-    en: `No row of headings such as ${examples} was found. Choose what each column is.`,
-    hi: `${examples} जैसे शीर्षकों की पंक्ति नहीं मिली। चुनें कि कौन सा कॉलम क्या है।`,
+    en: `No row of headings such as ${examples} was found. Each column needs its heading.`,
+    hi: `${examples} जैसे शीर्षकों की पंक्ति नहीं मिली। हर कॉलम का शीर्षक होना चाहिए।`,
   }),
   noRows: { en: 'There are no rows under the headings.', hi: 'शीर्षकों के नीचे कोई पंक्ति नहीं है।' },
   twoSheets: (first: string, second: string) => ({
-    en: `The sheets "${first}" and "${second}" both hold such a list. Choose which to import.`,
-    hi: `"${first}" और "${second}" दोनों शीट में ऐसी सूची है। चुनें कि कौन सी इंपोर्ट करनी है।`,
+    en: `The sheets "${first}" and "${second}" both hold such a list. Only one can be read at a time.`,
+    hi: `"${first}" और "${second}" दोनों शीट में ऐसी सूची है। एक बार में एक ही पढ़ी जा सकती है।`,
   }),
   noSuchSheet: (name: string) => ({
     en: `There is no sheet "${name}".`,
     hi: `"${name}" नाम की कोई शीट नहीं है।`,
   }),
   twoColumns: (first: string, second: string, heading: string) => ({
-    en: `The columns "${first}" and "${second}" could both be the ${heading}. Choose which it is.`,
-    hi: `"${first}" और "${second}" दोनों कॉलम ${heading} हो सकते हैं। चुनें कि कौन सा है।`,
+    en: `The columns "${first}" and "${second}" could both be the ${heading}. Only one can be read.`,
+    hi: `"${first}" और "${second}" दोनों कॉलम ${heading} हो सकते हैं। इनमें से एक ही पढ़ा जा सकता है।`,
   }),
   missingColumn: (heading: string) => ({
-    en: `There is no "${heading}" column. Choose which column it is, or give one value for every row.`,
-    hi: `"${heading}" का कॉलम नहीं है। चुनें कि वह कौन सा कॉलम है, या सभी पंक्तियों के लिए एक मान दें।`,
+    en: `There is no "${heading}" column, which these rows need.`,
+    hi: `"${heading}" का कॉलम नहीं है, जो इन पंक्तियों के लिए ज़रूरी है।`,
   }),
   noSuchColumn: (heading: string, known: string) => ({
     en: `This list has no column "${heading}". Its columns are: ${known}.`,

@@ -8,6 +8,7 @@ import type { Option } from '@/src/components/chips';
 import { OptionPicker, PickerField } from '@/src/components/form/picker-fields';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
+import { Text } from '@/src/components/text';
 import { type Editing, labelOf, nameOf, withColumn, withValue } from './choices';
 import { useValueText, ValueDialog } from './value-dialog';
 
@@ -147,6 +148,7 @@ export function ColumnChoices(editing: Editing): ReactElement {
       ))}
       {topRows.length > 0 && (
         <>
+          <Text ink="secondary">{t('columnsHint')}</Text>
           <Whereabouts {...editing} />
           <GivenValues {...editing} />
           <Columns {...editing} title={t('columnsRead')} columns={columns.filter(({ readAs }) => readAs)} />
