@@ -149,3 +149,10 @@ test('a SKU that may have lost its zeros is questioned where the name differs', 
   await save({ same: { 2: id } });
   expect(await productsOf(owner)).toMatchObject([{ id, name: 'Club Soda', sku: '00053' }]);
 });
+
+test('a store manager imports a list that has dues by leaving that column unread', async () => {
+  const manager = await (await server.openBusiness()).join('store_manager');
+  const { save } = customers(manager, 'Name,Phone,Balance\nAsha Mart,9876543210,500');
+  expect((await save()).body).toMatchObject({ created: 0, errors: [{ row: 2 }] });
+  expect((await save({ columns: { 2: null } })).body).toMatchObject({ created: 1, openingDues: 0 });
+});

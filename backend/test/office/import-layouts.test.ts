@@ -70,9 +70,9 @@ Grand Total|||8100|||9730|||(-)1000`),
   [
     'Zoho',
     `Item ID,Item Name,SKU,HSN/SAC,Rate,Intra State Tax Rate,Inter State Tax Rate,Usage unit,Unit Name,Opening Stock,Stock On Hand
-460000000012345,Soda,SD,2202,INR 20.00,18.000000,18.000000,btl-12,Bottles,90.00,30.00`,
+460000000012345,Soda,,2202,INR 20.00,18.000000,18.000000,btl-12,Bottles,90.00,30.00`,
     {},
-    [{ SKU: 'SD', Unit: 'bottle', Price: '₹20', 'GST %': '18', 'Opening stock': '30' }],
+    [{ SKU: 'SODA', Unit: 'bottle', Price: '₹20', 'GST %': '18', 'Opening stock': '30' }],
   ],
   [
     'Shopify',
@@ -146,6 +146,25 @@ Grand Total|120||1200|300`),
     [{ Name: 'Asha Mart', 'Opening dues': '₹1,200' }, { 'Opening dues': '−₹300' }],
   ],
   [
+    "Tally's group summary, with groups within it",
+    sheet(`Particulars|Closing Balance
+|Debit|Credit
+North|1500|300
+Hebbal|1500|
+Asha Mart|1000|
+Bala Stores|500|
+Chand Mart||300
+South|700|
+Devi Stores|700|
+Grand Total|2200|300`),
+    [{ Name: 'Asha Mart' }, { Name: 'Bala Stores' }, { Name: 'Chand Mart' }, { Name: 'Devi Stores' }],
+  ],
+  [
+    'a list whose first shop only happens to owe as much as the next two',
+    'Name,Balance\nAsha Mart,1500\nBala Stores,1000\nChand Mart,500\nTotal,3000',
+    [{ Name: 'Asha Mart' }, { Name: 'Bala Stores' }, { Name: 'Chand Mart' }],
+  ],
+  [
     'Zoho',
     `Display Name,Company Name,First Name,Last Name,Phone,MobilePhone,GST Identification Number (GSTIN),Place of Contact,Billing Address,Billing Street2,Billing City,Billing State,Billing Code,Opening Balance
 Patil Traders,Patil Pvt Ltd,Ravi,Patil,2345,'+91-9822012345,,MH,12 Main Road,Camp,Pune,,411001,300-`,
@@ -181,7 +200,7 @@ Meena,Iyer,9444012345,4 Lake View,Chennai,600001,TN`,
   [
     "WooCommerce's report",
     'Name,Username,Orders,Total spend,Country / Region,City,Region,Postal code\nMeena Iyer,meena,2,2400,IN,Chennai,TN,600001',
-    [{ State: 'Tamil Nadu', Address: 'Chennai, 600001' }],
+    [{ State: 'Tamil Nadu', Town: 'Chennai', 'PIN code': '600001' }],
   ],
 ])('customers from %s', async (_name, file, expected) => {
   expect(await rowsOf(importApi.importCustomers, file, {})).toMatchObject(expected);

@@ -36,7 +36,7 @@ const previewField = z.object({
   heading: z.string(),
   /** The heading in the reader's language. */
   label: z.string(),
-  options: z.array(z.string()).optional(),
+  options: z.array(z.object({ value: z.string(), label: z.string() })).optional(),
   /** Several of the file's columns may be read as it. */
   repeats: z.boolean(),
   /** One value can be given for the whole file. */

@@ -62,8 +62,6 @@ export const importPreview = {
     hi: 'यह उन पंक्तियों में जाएगा जिनमें कुछ नहीं है। किसी भी एक पंक्ति को फिर भी बदल सकते हैं।',
   },
   useValue: { en: 'Use this value', hi: 'यह मान लगाएँ' },
-  'answer.Yes': { en: 'Yes', hi: 'हाँ' },
-  'answer.No': { en: 'No', hi: 'नहीं' },
 
   searchRows: { en: 'Name, code or row number', hi: 'नाम, कोड या पंक्ति नंबर' },
   show: { en: 'Rows to show', hi: 'कौन सी पंक्तियाँ दिखें' },

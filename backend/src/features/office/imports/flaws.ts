@@ -127,6 +127,10 @@ export const flaws = {
 /** What a person should know of a row, though nothing is wrong with the file. */
 export const remarks = {
   total: { en: 'This row is a total.', hi: 'यह पंक्ति कुल योग है।' },
+  group: {
+    en: 'This row is the total of the group below it.',
+    hi: 'यह पंक्ति अपने नीचे के समूह का कुल योग है।',
+  },
   onlyAPicture: { en: 'This row only adds a picture.', hi: 'इस पंक्ति में सिर्फ़ एक तस्वीर है।' },
   onlyAListing: {
     en: 'This row only groups other rows, each of which is a product.',

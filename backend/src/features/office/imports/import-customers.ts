@@ -81,8 +81,11 @@ export async function importCustomers(
       archived,
     };
     const changesDues = after.openingDues !== (before?.openingDues ?? 0);
-    if (changesDues && !may(scope.actor.role, 'payments.manage'))
-      throw refuseCustomer.opening_dues_forbidden();
+    if (changesDues && !may(scope.actor.role, 'payments.manage')) {
+      // Whoever sends choices can go on by leaving the column unread.
+      if (!upload.choices) throw refuseCustomer.opening_dues_forbidden();
+      reading.reject(entry, 'openingDues', refuseCustomer.opening_dues_forbidden().reason);
+    }
     return {
       before,
       after,

@@ -1,5 +1,6 @@
-// The template's headings are English in every language. The preview names them in the reader's own.
+// The template's headings and fixed values are English in every language. The preview names them in the reader's own.
 import type { Language } from '@pedhi/core/rules/language';
+import { UNITS, unitTitle } from '@pedhi/core/rules/units';
 
 const IN_HINDI: Record<string, string> = {
   Row: 'पंक्ति',
@@ -52,8 +53,17 @@ const IN_HINDI: Record<string, string> = {
   Status: 'स्थिति',
   Latitude: 'अक्षांश',
   Longitude: 'देशांतर',
+  Yes: 'हाँ',
+  No: 'नहीं',
+  Exempt: 'टैक्स-मुक्त',
+  'Nil-rated': 'निल रेटेड',
+  'Non-GST': 'GST से बाहर',
+  'Paid on account': 'खाते में जमा हो चुका',
+  'Owed too': 'यह भी बकाया है',
 };
 
-export function labelOf(heading: string, language: Language): string {
-  return (language === 'hi' && IN_HINDI[heading]) || heading;
+export function labelOf(english: string, language: Language): string {
+  const unit = UNITS.find((known) => known === english);
+  if (unit) return unitTitle(unit)[language];
+  return (language === 'hi' && IN_HINDI[english]) || english;
 }

@@ -95,6 +95,7 @@ export function placeColumns<Fields>(
 ): Placing<Fields> {
   const all = headings.map((heading, index) => ({ heading, index, word: headingWord(heading) }));
   let free = all.filter(({ index }) => chosen[index] === undefined);
+  const ownWords = columns.map(({ heading }) => headingWord(heading));
   const passedOver = new Map<number, string>();
   const doubts: Wording[] = [];
   const isFilled = ({ index }: Candidate): boolean => rows.some(({ cells }) => textOf(cells[index]));
@@ -108,11 +109,10 @@ export function placeColumns<Fields>(
       return open.filter((candidate) => fitsByValues(column, candidate, rows)).slice(0, 1);
     if (column.repeats || fitting.length < 2) return fitting;
 
-    // An empty column gives way to a less likely one, unless that is another field's, as a description is.
-    const others = columns.filter((other) => other !== column).flatMap(testsOf);
+    // An empty column gives way to a less likely one, unless that bears another's own heading, as Description does.
     const [likeliest = [], ...lessLikely] = ranks.filter((rank) => rank.length > 0);
     const spare = lessLikely.map((rank) =>
-      rank.filter(({ word }) => !others.some((test) => test.test(word))),
+      rank.filter(({ word }) => !ownWords.includes(word.replace(/^(item|product)/, ''))),
     );
     const rivals = [likeliest, ...spare].map((rank) => rank.filter(isFilled)).find((rank) => rank.length > 0);
     const [best, equal] = bestOf(column, rivals ?? likeliest, rows);

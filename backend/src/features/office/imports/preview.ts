@@ -96,7 +96,7 @@ function fieldsOf<Fields>(
   return columns.map(({ field, heading, options, repeats = false, unique }, index) => ({
     heading,
     label: labelOf(heading, language),
-    options: options && [...options],
+    options: options?.map((value) => ({ value, label: labelOf(value, language) })),
     repeats,
     takesValue:
       !unique && field !== 'id' && index > 0 && columns.findIndex((each) => each.field === field) === index,

@@ -49,8 +49,9 @@ const IDENTITY: ProductColumn[] = [
       /^(item|product|variant)?sku(code|id|no)?$/,
       /^(item|product|part|article|material|stock)(code|no|number)$/,
       /^(code|कोड)$/,
-      /^(item|product)id$/,
     ],
+    // Zoho's own ids have 15 digits or more, and are no one's SKU.
+    perhaps: { heading: /^(item|product)id$/, fits: (text) => !/^\d{15}|e\+/i.test(text) },
     verbatim: true,
     unique: true,
     read: (text) => ({ sku: readCode(text) }),

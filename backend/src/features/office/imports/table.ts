@@ -10,7 +10,7 @@ import { findHeadings, type Headings, topOf } from './headings.ts';
 import { readCsv } from './read-csv.ts';
 import { isZip, type RawCell, readXlsx, type Sheet } from './read-xlsx.ts';
 import { unfoldListings } from './shop-layouts.ts';
-import { totalFinder } from './totals.ts';
+import { groupRowsIn, totalFinder } from './totals.ts';
 
 export interface Row {
   row: number;
@@ -44,6 +44,14 @@ export const NO_TABLE: Table = {
 
 const RULED_LINE = /^[-–—_=*`~.\s]+$/;
 const EXAMPLE_HEADINGS = 5;
+
+/** Only a list that ends on its one total can show which of its rows are groups. */
+async function skipGroups(rows: Row[]): Promise<void> {
+  const total = rows.find(({ skipped }) => skipped);
+  if (!total || total !== rows.at(-1)) return;
+  const groups = await groupRowsIn(rows.slice(0, -1), total, ({ cells }) => cells.map(textOf));
+  for (const group of groups) group.skipped = remarks.group;
+}
 
 async function rowsUnder(data: RawCell[][], { headingRow, headings }: Headings): Promise<Row[]> {
   const rows: Row[] = [];
@@ -80,6 +88,7 @@ async function rowsUnder(data: RawCell[][], { headingRow, headings }: Headings):
   });
   if (lastSum) lastSum.flaw = flaws.unnamedTotal;
   if (lone.length * 2 <= records) for (const record of lone) record.standsOut = true;
+  await skipGroups(rows);
   await unfoldListings(headings, rows);
   return rows;
 }

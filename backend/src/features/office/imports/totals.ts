@@ -1,5 +1,7 @@
 // Tells a list's rows of totals from its records, by their words and by their figures.
+import { sumBy } from '@pedhi/core/rules/exact';
 import { parseScaled } from '@pedhi/core/rules/typed-number';
+import { eachInBatches } from '../../../batches.ts';
 
 const ONLY_TOTAL =
   /^((grand|sub|net)[ -]?)?totals?( (outstanding|dues?|balance|amount|receivables?|stock))*\s?:?$|^कुल$/i;
@@ -42,4 +44,54 @@ export function totalFinder(): (cells: string[]) => 'total' | 'sum' | 'record' {
     }
     return kind;
   };
+}
+
+const MOST_IN_A_GROUP = 2000;
+
+/** How many of the last figures in `below` add up to `figures`. Zero if none do. */
+function membersOf(figures: number[], below: number[][]): number {
+  const left = [...figures];
+  for (let count = 1; count <= Math.min(below.length, MOST_IN_A_GROUP); count += 1) {
+    const member = below[below.length - count] ?? [];
+    for (let at = 0; at < left.length; at += 1) left[at] = (left[at] ?? 0) - (member[at] ?? 0);
+    if (left.every((figure) => figure === 0)) return count;
+  }
+  return 0;
+}
+
+/**
+ * Tally's summaries put each group's name and sum above its members, and only the type face tells them apart. These are
+ * the rows that are the sum of the next few, provided that the rest then come to the grand total, which all rows do not.
+ */
+export async function groupRowsIn<Row>(
+  rows: Row[],
+  total: Row,
+  cellsOf: (row: Row) => string[],
+): Promise<Row[]> {
+  const totalled = cellsOf(total).flatMap((text, index) => (figureIn(text) ? index : []));
+  const figuresOf = (row: Row): number[] => {
+    const cells = cellsOf(row);
+    return totalled.map((index) => figureIn(cells[index] ?? '') || 0);
+  };
+  const figures = new Map<Row, number[]>();
+  await eachInBatches(rows, (row) => void figures.set(row, figuresOf(row)));
+  const comeToTotal = (all: number[][]): boolean =>
+    figuresOf(total).every((wanted, at) => sumBy(all, (each) => each[at] ?? 0) === wanted);
+  if (comeToTotal([...figures.values()])) return [];
+
+  // Two neighbours that are merely equal look like a group of one.
+  for (const fewest of [1, 2]) {
+    const groups: Row[] = [];
+    const below: number[][] = [];
+    await eachInBatches([...figures].reverse(), ([row, own]) => {
+      const members = own.some(Boolean) ? membersOf(own, below) : 0;
+      if (members >= fewest) {
+        groups.push(row);
+        below.length -= members;
+      }
+      below.push(own);
+    });
+    if (comeToTotal(below)) return groups;
+  }
+  return [];
 }

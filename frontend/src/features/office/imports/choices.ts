@@ -15,6 +15,9 @@ export const fieldOf = ({ fields }: ImportPreview, heading: string): PreviewFiel
 export const labelOf = (preview: ImportPreview, heading: string): string =>
   fieldOf(preview, heading)?.label ?? heading;
 
+export const valueText = (field: PreviewField | undefined, value: string): string =>
+  field?.options?.find((option) => option.value === value)?.label ?? value;
+
 /** A, B … Z, AA, as a spreadsheet names its columns. */
 function letterOf(index: number): string {
   return (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));

@@ -9,8 +9,8 @@ import { OptionPicker, PickerField } from '@/src/components/form/picker-fields';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
-import { type Editing, labelOf, nameOf, withColumn, withValue } from './choices';
-import { useValueText, ValueDialog } from './value-dialog';
+import { type Editing, labelOf, nameOf, valueText, withColumn, withValue } from './choices';
+import { ValueDialog } from './value-dialog';
 
 interface SelectProps<Value> {
   label: string;
@@ -101,7 +101,6 @@ function Columns({
 
 function GivenValues(editing: Editing): ReactElement {
   const { t } = useTranslation(['importPreview', 'common']);
-  const valueText = useValueText();
   const { preview, choices, choose } = editing;
   const [open, setOpen] = useState<PreviewField | 'which'>();
   const fields = preview.fields.filter(({ takesValue }) => takesValue);

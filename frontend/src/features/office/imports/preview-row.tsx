@@ -7,8 +7,7 @@ import { Column, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { type Ink, Text } from '@/src/components/text';
 import type { Tone } from '@/src/theme/tokens';
-import { fieldOf, labelOf } from './choices';
-import { useValueText } from './value-dialog';
+import { fieldOf, labelOf, valueText } from './choices';
 
 const TONES: Record<PreviewRow['status'], Tone> = {
   error: 'danger',
@@ -29,7 +28,6 @@ interface PreviewRowProps {
 
 export function PreviewListRow({ preview, row, onPress }: PreviewRowProps): ReactElement {
   const { t } = useTranslation(['importPreview', 'imports']);
-  const valueText = useValueText();
   const { status, values, changes = [], problems = [], lacks = [], notes = [], like } = row;
   const label = (heading: string): string => labelOf(preview, heading);
   const shown = (heading: string, value: string): string =>

@@ -9,10 +9,10 @@ import { Card } from '@/src/components/card';
 import { Beside, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
-import { type Editing, labelOf, nameOf } from './choices';
+import { type Editing, labelOf, nameOf, valueText } from './choices';
 import { ImportCounts } from './import-counts';
 import type { ImportOutcome } from './use-import';
-import { useValueText, ValueDialog } from './value-dialog';
+import { ValueDialog } from './value-dialog';
 
 export interface SummaryProps extends Editing {
   outcome: ImportOutcome;
@@ -113,7 +113,6 @@ const MOST_UNREAD_NAMED = 6;
 
 function ColumnsAtAGlance({ preview, choices, onColumns }: SummaryProps): ReactElement {
   const { t } = useTranslation(['importPreview', 'imports']);
-  const valueText = useValueText();
   const read = preview.columns.flatMap((column) => {
     const label = column.readAs && labelOf(preview, column.readAs);
     return !label ? [] : label === column.heading ? label : `${nameOf(column)} → ${label}`;

@@ -4,6 +4,7 @@ import type { ImportKind } from '@pedhi/core/api/office/imports';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/src/components/button';
+import { Chips } from '@/src/components/chips';
 import { Dialog } from '@/src/components/dialog';
 import { Field } from '@/src/components/form/field';
 import { InputBox } from '@/src/components/input-box';
@@ -12,7 +13,7 @@ import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { CustomerPicker } from '@/src/features/catalogue/customers/customer-field';
 import { ProductPicker } from '@/src/features/catalogue/products/product-picker';
-import { type Editing, labelOf, withRow, withRowLeftOut } from './choices';
+import { type Editing, fieldOf, labelOf, withRow, withRowLeftOut } from './choices';
 import { LONGEST_TYPED } from './value-dialog';
 
 type Picker = (props: {
@@ -26,6 +27,8 @@ const PICKERS: Partial<Record<ImportKind, Picker>> = {
   'customer-bills': CustomerPicker,
   products: ProductPicker,
 };
+
+const MOST_CHIPS = 3;
 
 interface WhichRecordProps {
   kind: ImportKind;
@@ -143,6 +146,9 @@ export function RowDialog({ kind, row, preview, choices, choose, onClose }: RowD
       {row.like && whichRecord}
       {preview.shown.map((heading, index) => {
         const [label, error] = [labelOf(preview, heading), errorIn(heading)];
+        const options = fieldOf(preview, heading)?.options;
+        const value = typed[heading] ?? row.values[index] ?? '';
+        const mend = (text: string): void => setTyped({ ...typed, [heading]: text });
         const change = row.changes?.find((each) => each.heading === heading);
         return (
           <Field
@@ -151,14 +157,18 @@ export function RowDialog({ kind, row, preview, choices, choose, onClose }: RowD
             error={error}
             hint={change && t('was', { value: change.from || '–' })}
           >
-            <InputBox
-              label={label}
-              invalid={!!error}
-              value={typed[heading] ?? row.values[index]}
-              maxLength={LONGEST_TYPED}
-              autoCorrect={false}
-              onChangeText={(text) => setTyped({ ...typed, [heading]: text })}
-            />
+            {options && options.length <= MOST_CHIPS ? (
+              <Chips label={label} options={options} value={value} onChange={mend} />
+            ) : (
+              <InputBox
+                label={label}
+                invalid={!!error}
+                value={value}
+                maxLength={LONGEST_TYPED}
+                autoCorrect={false}
+                onChangeText={mend}
+              />
+            )}
           </Field>
         );
       })}
