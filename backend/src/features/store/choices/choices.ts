@@ -123,14 +123,20 @@ export async function setChoices(scope: Scope, { id, name, choices, version }: N
     .values(style)
     .onConflictDoUpdate({ target: [styles.businessId, styles.id], set: { name } });
 
-  const opening = [];
-  for (const [index, choice] of choices.entries()) {
-    const productId = await saveChoice(scope, { ...style, model }, choice, index);
-    const { price, openingStock: qty } = choice;
+  const saved = await Promise.all(
+    choices.map(async (choice, index) => ({
+      ...choice,
+      productId: await saveChoice(scope, { ...style, model }, choice, index),
+    })),
+  );
+  const repricings = saved.flatMap(({ productId, price }) => {
     const before = locked.get(productId);
-    if (before) await audit(scope, ...priceChanges(before, { ...before, price }));
-    else if (qty) opening.push({ productId, qty });
-  }
+    return before ? priceChanges(before, { ...before, price }) : [];
+  });
+  await audit(scope, ...repricings);
+  const opening = saved.flatMap(({ productId, openingStock: qty }) =>
+    qty && !locked.has(productId) ? { productId, qty } : [],
+  );
   if (opening.some(({ qty }) => !fitsUnit(qty, model.unit))) throw refuse.whole_quantity_needed({ name });
   await openStock(scope, opening);
 }

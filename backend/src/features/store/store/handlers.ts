@@ -8,9 +8,10 @@ import {
   versionedStoreSettings,
 } from '@pedhi/core/api/store/store';
 import { requireVersion } from '@pedhi/core/api/versions';
-import { readPinCodes } from '@pedhi/core/rules/pin-codes';
+import { readPinCodes, writePinCodes } from '@pedhi/core/rules/pin-codes';
 import { shelfPrice } from '@pedhi/core/rules/store';
 import { isNull } from 'drizzle-orm';
+import { found } from '../../../db/prepared.ts';
 import { inStore, products } from '../../../db/schema/products.ts';
 import { storePictures, storeSettings } from '../../../db/schema/store.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -56,8 +57,9 @@ async function replaceLogo(scope: Scope, file: Uint8Array | null): Promise<Store
 async function changePinCodes(scope: Scope, before: string | null, typed: string | null): Promise<void> {
   if (typed === before) return;
   const read = readPinCodes(typed ?? '');
-  if ('ranges' in read) await setPinRanges(scope, read.ranges);
-  const after = await pinCodesOf(scope, await storeOf(scope));
+  const { ranges } = found(['ranges' in read ? read : undefined]);
+  await setPinRanges(scope, ranges);
+  const after = writePinCodes(ranges);
   const inShort = (list: string | null): { pinCodes: string | null } => ({
     pinCodes:
       list && list.length > LONGEST_AUDITED

@@ -1,6 +1,6 @@
 // Where a store delivers. The ranges have a table of their own, so that a long list slows no page.
 import { type PinRange, writePinCodes } from '@pedhi/core/rules/pin-codes';
-import { desc, lte } from 'drizzle-orm';
+import { desc, lte, sql } from 'drizzle-orm';
 import { insertRows } from '../../../db/rows.ts';
 import { storePinRanges, storeSettings } from '../../../db/schema/store.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -11,7 +11,15 @@ const insertRanges = insertRows(storePinRanges);
 /** Null when the store delivers everywhere. */
 export async function pinCodesOf({ db }: Scope, { limitsDelivery }: StoreRow): Promise<string | null> {
   if (!limitsDelivery) return null;
-  return writePinCodes(await db.select().from(storePinRanges).orderBy(storePinRanges.first));
+  // One row, since thousands would take longer to map than to read.
+  const [all] = await db
+    .select({
+      ranges: sql<
+        PinRange[] | null
+      >`json_agg(json_build_object('first', first, 'last', last) order by first)`,
+    })
+    .from(storePinRanges);
+  return writePinCodes(all?.ranges ?? []);
 }
 
 export async function setPinRanges({ db, business }: Scope, ranges: PinRange[]): Promise<void> {

@@ -72,13 +72,17 @@ const CATEGORIES = sql`(
 
 const selectShelf = prepared<Omit<ShelfQuery, 'q'> & { patterns?: string[] }>()((db, given) => {
   const { patterns, category, after, before } = given;
+  const namedCategories =
+    patterns &&
+    db
+      .$with('named_categories', {})
+      .as(sql`select key from ${CATEGORIES} where key like all (${patterns}::text[])`);
   // Its columns name no table, so that it reads alike for a product and for the others of its listing.
   const isWanted = and(
     inStore,
     category && sql`category_key = lower(${category})`,
     patterns &&
-      sql`(search_text like all (${patterns}::text[]) or category_key = any(array(
-        select key from ${CATEGORIES} where key like all (${patterns}::text[]))))`,
+      sql`(search_text like all (${patterns}::text[]) or category_key = any(array(table named_categories)))`,
   );
   const place = sql`(${products.searchText}, ${products.id})`;
   const placeOf = (id: SQL): SQL =>
@@ -87,6 +91,7 @@ const selectShelf = prepared<Omit<ShelfQuery, 'q'> & { patterns?: string[] }>()(
     select other.id from ${products} other where other.style_id = products.style_id and ${isWanted}
     order by other.search_text, other.id limit 1) end`;
   return db
+    .with(...(namedCategories ? [namedCategories] : []))
     .select(shelfColumns)
     .from(products)
     .where(
