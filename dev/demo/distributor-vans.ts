@@ -10,7 +10,7 @@ import { type Distributor, packOf } from './distributor-setup.ts';
 import { beatsOn } from './distributor-work.ts';
 import { hire, nth, OPENING_HOUR } from './stage.ts';
 
-export const VAN_SELLER = { email: 'van@pedhi.test', name: 'Imran Pasha', role: 'salesperson' } as const;
+export const VAN_SELLER = { email: 'van@pedhi.test', name: 'Ravi Naik', role: 'salesperson' } as const;
 
 const FAST_MOVERS = ['DRK-MAN', 'SNK-BHU', 'OIL-SUN'];
 

@@ -121,7 +121,9 @@ async function workOffice(firm: Distributor): Promise<void> {
   firm.moveTo(0, 8.8);
   const twice = await sell(manager, interState, basket(firm));
   await manager.call(orderApi.cancelOrder, { id: twice.id, reason: 'Replaced by a larger order' });
-  await schedule(firm, [await sell(manager, interState, basket(firm, 8))], firm.secondDriver, -1);
+  const larger = await sell(manager, interState, basket(firm, 8));
+  await schedule(firm, [larger], firm.secondDriver, -1);
+  await manager.call(orderApi.updateOrder, { id: larger.id, billDiscountPercent: 1.5 });
   firm.moveTo(0, 9.1);
   await orderByLink(
     await visitLink(firm.server.url, firm.owner, nth(nth(firm.beats, 0).outlets, 5).id),
