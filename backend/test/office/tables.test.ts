@@ -6,6 +6,7 @@ import * as buying from '@pedhi/core/api/office/tables/buying';
 import * as catalogue from '@pedhi/core/api/office/tables/catalogue';
 import * as selling from '@pedhi/core/api/office/tables/selling';
 import { orderApi } from '@pedhi/core/api/selling/orders';
+import { shipmentApi } from '@pedhi/core/api/store/shipments';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 import { TODAY } from '../support/sample-business.ts';
@@ -52,7 +53,7 @@ test.each(TABLES)('$title: every sort gives each row once, in order, across page
 
 test.each(TABLES)('$title: the totals and the workbook are of all the rows that match', async (table) => {
   const { owner } = server.ours;
-  for (const query of [{}, { q: 'a' }, { q: 'xylophone' }]) {
+  for (const query of [{}, { q: 'a' }, { q: 'a', to: TODAY }, { q: 'xylophone' }]) {
     const rows = await everyRow(owner, table.list, query);
     const live = rows.filter((row) => !isVoid(table, row));
     const { count, voided, sums } = await totalsOf(owner, table.list, query);
@@ -114,4 +115,22 @@ test("a range takes whole days by India's clock, and cannot run backwards", asyn
   expect(await within({ to: '2026-06-30' })).toEqual([confirmed.id]);
   expect(await within({ to: '2026-07-01' })).toEqual([draft.id, confirmed.id]);
   expect((await owner.attempt(invoiceApi.listInvoices, { from: TODAY, to: '2026-07-01' })).status).toBe(400);
+});
+
+test('a parcel at any stage is found by its order, its customer or its tracking number', async () => {
+  const { owner, sell, product } = server.ours;
+  await sell([[product, 1]]);
+  const { orderId } = server.ours.packed;
+  await owner.call(shipmentApi.shipShipment, { orderId, carrier: 'Speed Post', trackingNo: 'EK123456789IN' });
+  const parcels = (query) => everyRow(owner, shipmentApi.listShipments, query);
+  const [toPack, packed] = [await parcels({ status: 'to_pack' }), await parcels({})];
+  expect(idsOf(await parcels({ status: 'any' })).sort()).toEqual(idsOf([...toPack, ...packed]).sort());
+
+  const tracked = packed.find(({ shipment }) => shipment.trackingNo);
+  for (const parcel of [toPack[0], tracked]) {
+    expect(idsOf(await parcels({ status: 'any', q: parcel.number }))).toEqual([parcel.id]);
+    expect(idsOf(await parcels({ status: 'any', q: parcel.customerName }))).toContain(parcel.id);
+  }
+  expect(idsOf(await parcels({ status: 'any', q: tracked.shipment.trackingNo }))).toContain(tracked.id);
+  expect(await parcels({ status: 'any', q: 'xylophone' })).toEqual([]);
 });

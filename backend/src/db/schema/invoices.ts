@@ -104,6 +104,7 @@ export const invoices = pgTable(
       table.issuedOn,
       table.paid,
       table.credited,
+      table.customerId,
     ),
     index('invoices_by_day').on(table.businessId, table.issuedOn),
     index('invoices_by_customer').on(table.businessId, table.customerId, table.seq),

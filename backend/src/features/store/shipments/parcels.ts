@@ -84,10 +84,9 @@ const pageOfShipments = pagedList<Sought & { status?: ShipmentStatus }>()({
     and(
       isLive,
       filter.status && eq(shipments.status, filter.status),
-      filter.tracking &&
-        filter.words &&
+      filter.words &&
         or(
-          like(shipments.trackingKey, filter.tracking),
+          filter.tracking && like(shipments.trackingKey, filter.tracking),
           customerMatches(shipments.customerId, filter.words),
           filter.number &&
             sql`shipments.order_id = (select id from ${orders} where number = ${filter.number})`,
@@ -151,7 +150,12 @@ export async function listParcels(
     const sought = { tracking: tracking ?? undefined, words, number: number || undefined };
     return asParcels(await pageAtAnyStage(db, { ...page, ...sought }));
   }
-  const wanted = q && tracking ? { tracking, words: containing(q), number: orderNumberIn(q) } : { q };
+  // The list's own search reads `shipments` alone, which has neither an order's date nor its id.
+  const goesByOrder = page.from ?? page.to ?? 'ids' in page;
+  const wanted =
+    q && (tracking ?? goesByOrder)
+      ? { tracking: tracking ?? undefined, words: containing(q), number: orderNumberIn(q) }
+      : { q };
   return asParcels(await pageOfShipments(db, { ...page, status, ...wanted }));
 }
 
