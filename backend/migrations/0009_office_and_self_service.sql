@@ -74,7 +74,7 @@ ALTER TABLE "products" ADD CONSTRAINT "products_style_id_fk" FOREIGN KEY ("busin
 --> statement-breakpoint
 CREATE INDEX "credit_notes_by_sequence" ON "credit_notes" USING btree ("business_id","sequence");
 --> statement-breakpoint
-CREATE INDEX "invoices_by_total" ON "invoices" USING btree ("business_id","total","seq","status","issued_on","paid","credited");
+CREATE INDEX "invoices_by_total" ON "invoices" USING btree ("business_id","total","seq","status","issued_on","paid","credited","customer_id");
 --> statement-breakpoint
 CREATE INDEX "orders_by_total" ON "orders" USING btree ("business_id","total","seq","status","created_at");
 --> statement-breakpoint
