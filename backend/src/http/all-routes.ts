@@ -36,6 +36,7 @@ import { vanHandlers } from '../features/field/van-sales/handlers.ts';
 import { passkeyHandlers } from '../features/team/passkeys/handlers.ts';
 import { paymentHandlers } from '../features/billing/payments/handlers.ts';
 import { productHandlers } from '../features/catalogue/products/handlers.ts';
+import { reportTableHandlers } from '../features/office/report-tables/handlers.ts';
 import { profitHandlers } from '../features/office/profit/handlers.ts';
 import { reportHandlers } from '../features/office/reports/handlers.ts';
 import { returnHandlers } from '../features/store/returns/handlers.ts';
@@ -113,6 +114,7 @@ const featureRoutes: Route[] = [
   purchaseFileHandlers,
   purchaseOrderHandlers,
   profitHandlers,
+  reportTableHandlers,
   reminderHandlers,
   reportHandlers,
   returnHandlers,

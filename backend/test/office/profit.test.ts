@@ -19,6 +19,7 @@ import { today } from '../../../test/support/deliveries.ts';
 import { openSeller } from '../../../test/support/selling.ts';
 import { openStore } from '../../../test/support/store.ts';
 import { keepCostsFresh } from '../../src/features/office/profit/jobs.ts';
+import { cellsOf } from '../support/reports.ts';
 import { refused, testServer, times } from '../support/server.ts';
 
 const server = testServer();
@@ -198,18 +199,19 @@ test('margins add up to the sales, and say where a cost is lacking', async () =>
     lines: [{ description: 'Cartage', hsn: '9965', unit: 'pcs', qty: 1, unitPrice: 50_00, gstRate: 18 }],
   });
   const by = async (group) =>
-    (await owner.call(profitApi.getMargins, { ...days, by: group })).rows.map(
-      ({ name, sales, margin, lacksCost }) => [name, sales, margin, lacksCost],
+    (await cellsOf(owner, { name: 'sales', ...days, by: group })).map(
+      ({ name, sales, margin, marginPercent }) => [name, sales, margin, marginPercent === null],
     );
+  await owner.call(supplierApi.createSupplier, { name: 'Mills', stateCode: '29' });
   expect(await by('company')).toEqual([
     ['Mysore', 600_00, 240_00, false],
-    [null, 50_00, 50_00, true],
+    ['No company', 50_00, 50_00, true],
   ]);
   expect((await by('product'))[0]).toEqual(['Sandal Soap', 600_00, 240_00, false]);
   expect(await by('outlet')).toEqual([['Lakshmi Stores', 650_00, 290_00, true]]);
   expect(await by('salesperson')).toEqual([
     ['Suresh Patil', 500_00, 200_00, false],
-    [null, 150_00, 90_00, true],
+    ['Office', 150_00, 90_00, true],
   ]);
   expect(await owner.call(profitApi.getProfit, days)).toMatchObject({ sales: 650_00, unstockedSales: 50_00 });
   expect(await owner.attempt(profitApi.getProfit, { from: june(2), to: june(1) })).toMatchObject({

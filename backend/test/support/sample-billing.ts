@@ -5,6 +5,7 @@ import { sampleParts } from './sample-collecting.ts';
 import { at, each, idOf, month, NEW_ID, note, page, period, reason } from './sample-values.ts';
 
 export function ofBilling({
+  salesperson,
   billedDelivery,
   van,
   batch,
@@ -29,6 +30,16 @@ export function ofBilling({
     ...{ billDiscount: 0, shipping: 0 },
     lines: [{ productId: product.id, qty: 1, unitPrice: 0, discountPercent: 5 }],
   };
+  const quarter = { quarter: quarterOf(month.month) };
+  const reports = [
+    { name: 'sales', ...period, by: 'product', q: 'soap', sort: 'sales', direction: 'desc' },
+    { name: 'sales-register', customerId, productId: product.id, gstRate: 18, only: 'invoices' },
+    { name: 'sales-register', route: 'North', sellerId: salesperson.user.id, company: 'Mysore' },
+    { name: 'sales-register', channel: 'store', shoppers: true, item: 'Soap' },
+    { name: 'expense-register', category: 'fuel', claimed: true },
+    { name: 'gst-documents', part: 'b2b', placeOfSupply, ...month, ...quarter },
+    { name: 'day-book', ...period },
+  ];
   const typed = {
     ...{
       productId: product.id,
@@ -40,7 +51,6 @@ export function ofBilling({
     },
     ...{ gstRate: 18, untaxedKind: 'exempt', discount: 2_00, priceIncludesTax: true },
   };
-  const quarter = { quarter: quarterOf(month.month) };
   const { hsn, description } = invoice.lines[0];
   return {
     listInvoices: { ...page, status: 'unpaid', customerId },
@@ -111,18 +121,18 @@ export function ofBilling({
     },
     ...each('getStanding applyAdvance', idOf(customer)),
     ...each('getStatement printStatement', { ...period, id: customerId }),
-    ...each('getGstReport getGstReportFile getGstr1 getGstr1Summary', [month, quarter]),
+    ...each('getGstReport getGstr1 getGstr1Summary', [month, quarter]),
     ...each('getGstr3b getGstr3bFile printGstr3b', [month, quarter]),
     listSoldItems: [
       { ...page, ...month },
       { ...page, ...quarter },
     ],
     correctHsn: [month, quarter].map((when) => ({ ...when, hsn, description, reportedAs: '340111' })),
-    ...each('getSalesReport getSalesReportFile', month),
+    getReport: reports.map((report, index) => (index > 0 ? report : { ...report, ...page })),
+    ...each('getReportFile printReport', reports),
     getProfit: period,
     getProfitSoFar: {},
-    ...each('getMargins getMarginsFile', { ...period, by: 'company' }),
-    ...each('getStockValue getStockValueFile', { on: TODAY }),
+    getStockValue: { on: TODAY },
     listCosts: { ...page, given: false },
     getGstr1File: [{ ...month, table: 'docs', part: 1 }, quarter],
   };

@@ -20,6 +20,7 @@ export type Gstr1Table = (typeof GSTR1_TABLES)[number];
 
 /** What one invoice or note holds at one rate, in positive figures. */
 export interface Supply extends TaxAmounts {
+  id: string;
   /** A debit note adds to sales as an invoice does, and is listed with the notes. */
   debit?: boolean;
   number: string;
@@ -51,7 +52,12 @@ export type SupplyTables = Record<'b2b' | 'b2cl' | 'b2cs' | 'cdnr' | 'cdnur', Su
 
 const LARGE_INVOICE_ABOVE = 1_00_000_00;
 
-function kindOf({ untaxedKind, buyerGstin, taxMode, invoiceTotal }: Supply): 'nil' | 'b2b' | 'b2cl' | 'b2cs' {
+export function kindOf({
+  untaxedKind,
+  buyerGstin,
+  taxMode,
+  invoiceTotal,
+}: Supply): 'nil' | 'b2b' | 'b2cl' | 'b2cs' {
   if (untaxedKind) return 'nil';
   if (buyerGstin) return 'b2b';
   return taxMode === 'inter' && invoiceTotal > LARGE_INVOICE_ABOVE ? 'b2cl' : 'b2cs';

@@ -1,5 +1,5 @@
 // The month or quarter that a GST return covers, and how long a credit note can lower tax.
-import { addMonths, type Day, daysOfMonth, type Month } from './calendar.ts';
+import { addMonths, type Day, daysOfMonth, type Month, monthOf } from './calendar.ts';
 
 /** A period has a month or a quarter. A quarter is named by its last month. */
 export type PeriodName = Partial<Record<'month' | 'quarter', Month>>;
@@ -28,6 +28,14 @@ export function taxPeriod({ month, quarter }: PeriodName): TaxPeriod {
     last: daysOfMonth(lastMonth).last,
     label: quarter ? `${firstMonth}-to-${quarter}` : lastMonth,
   };
+}
+
+/** Any range of days, for a report that counts tax as the returns do. */
+export function periodOfDays({ from, to }: { from: Day; to: Day }): TaxPeriod {
+  const lastMonth = monthOf(to);
+  const months: Month[] = [];
+  for (let month = monthOf(from); month <= lastMonth; month = addMonths(month, 1)) months.push(month);
+  return { months, lastMonth, first: from, last: to, label: `${from}-to-${to}` };
 }
 
 /** The portal's MMYYYY. */

@@ -1,6 +1,6 @@
 // Every change to what a customer owes. A customer's entries add up to their balance.
 import { LEDGER_KINDS } from '@pedhi/core/api/billing/ledger';
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { arrival, moment, paise } from './columns.ts';
 import { customers } from './customers.ts';
 import { owned, ownedBy, refersTo } from './tenancy.ts';
@@ -23,5 +23,6 @@ export const ledgerEntries = pgTable(
   (table) => [
     ...ownedBy(table, table.customerId, table.at, table.seq),
     refersTo(table, table.customerId, customers),
+    index('ledger_entries_by_time').on(table.businessId, table.at),
   ],
 );

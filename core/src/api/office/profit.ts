@@ -1,4 +1,4 @@
-// Stock value, profit and margins, and the costs that the Owner gives to goods that came with no bill.
+// Stock value and profit, and the costs that the Owner gives to goods that came with no bill.
 import { z } from 'zod';
 import { ANY_APP, GOODS_APPS } from '../../rules/apps.ts';
 import { EXPENSE_CATEGORIES } from '../../rules/expenses.ts';
@@ -9,17 +9,8 @@ import { pageOf, pageQuery } from '../paging.ts';
 import { problem } from '../problems.ts';
 
 export const SALES_CHANNELS = ['field', 'store', 'office', 'link'] as const;
-/** What a download calls the sales that no salesperson made. */
-export const CHANNEL_NAMES = {
-  field: 'Office',
-  store: 'Online store',
-  office: 'Office',
-  link: "Customers' links",
-};
-export const MARGIN_GROUPS = ['company', 'product', 'outlet', 'salesperson'] as const;
-export type MarginGroup = (typeof MARGIN_GROUPS)[number];
 
-/** A screen is sent the largest rows, and a file has them all. */
+/** The stock's value comes with its largest rows. The `stock` report has them all. */
 export const MOST_ROWS = 500;
 
 const days = z.object({ from: field.day, to: field.day });
@@ -63,18 +54,6 @@ const profit = z.object({
   unstockedSales: z.number(),
 });
 export type Profit = z.infer<typeof profit>;
-
-const margin = z.object({
-  /** Null for products with no company, free-text lines, and sales with no salesperson. */
-  name: z.string().nullable(),
-  channel: z.enum(SALES_CHANNELS).nullish(),
-  sales: z.number(),
-  cost: z.number(),
-  margin: z.number(),
-  /** Some of its sales have no cost, so the margin is too high. */
-  lacksCost: z.boolean(),
-});
-export type Margin = z.infer<typeof margin>;
 
 const valuedProduct = z.object({
   productId: z.string(),
@@ -124,7 +103,6 @@ export type CostLine = z.infer<typeof costLine>;
 
 const REPORT = { method: 'GET', access: 'costs.read', apps: ANY_APP, heavy: true } as const;
 const ofStock = z.object({ on: field.day.optional() });
-const ofMargins = days.extend({ by: z.enum(MARGIN_GROUPS) }).check(inOrder);
 
 export const profitApi = endpoints({
   getStockValue: {
@@ -135,34 +113,12 @@ export const profitApi = endpoints({
     input: ofStock,
     output: stockValue,
   },
-  getStockValueFile: {
-    ...REPORT,
-    path: '/reports/stock-value/file',
-    summary: "Download every product's stock and value on a day",
-    apps: GOODS_APPS,
-    input: ofStock,
-    output: field.download,
-  },
   getProfit: {
     ...REPORT,
     path: '/reports/profit',
     summary: 'Read the profit of a range of days',
     input: days.check(inOrder),
     output: profit,
-  },
-  getMargins: {
-    ...REPORT,
-    path: '/reports/margins',
-    summary: 'Read sales, cost and margin by company, product, outlet or salesperson, largest sales first',
-    input: ofMargins,
-    output: z.object({ count: z.number(), rows: z.array(margin) }),
-  },
-  getMarginsFile: {
-    ...REPORT,
-    path: '/reports/margins/file',
-    summary: 'Download every row of the margins',
-    input: ofMargins,
-    output: field.download,
   },
   getProfitSoFar: {
     method: 'GET',

@@ -4,7 +4,6 @@ import { ANY_APP } from '../../rules/apps.ts';
 import { formatMonth, type Month } from '../../rules/calendar.ts';
 import { GSTR1_TABLES } from '../../rules/gst-returns.ts';
 import { CREDIT_PARTS, UNTAXED_PURCHASES } from '../../rules/input-credit.ts';
-import { UNITS } from '../../rules/quantity.ts';
 import { HEADS } from '../../rules/set-off.ts';
 import { quarterOf } from '../../rules/tax-periods.ts';
 import { endpoints } from '../endpoint.ts';
@@ -16,7 +15,7 @@ import { refusals } from '../refusals.ts';
 const report = { method: 'GET', access: 'reports.read', apps: ANY_APP } as const;
 const ofMonth = z.object({ month: field.month });
 
-const quarter = field.month.refine(
+export const quarter = field.month.refine(
   (month) => month === quarterOf(month),
   problem({
     en: 'Give a quarter by its last month: March, June, September or December.',
@@ -113,18 +112,7 @@ export type Gstr3bFigures = z.infer<typeof gstr3b>;
 
 /** Sales are what was invoiced less what was credited, before GST. */
 const salesByDay = z.array(z.object({ day: z.string(), sales: z.number() }));
-const salesReport = z.object({
-  days: salesByDay,
-  products: z.array(z.object({ name: z.string(), unit: z.enum(UNITS), qty: z.number(), sales: z.number() })),
-  sellers: z.array(
-    z.object({
-      channel: z.enum(['field', 'store', 'office', 'link']),
-      name: z.string().nullable(),
-      sales: z.number(),
-    }),
-  ),
-});
-export type SalesReport = z.infer<typeof salesReport>;
+export type SalesByDay = z.infer<typeof salesByDay>;
 
 export const reportApi = endpoints({
   getGstReport: {
@@ -133,13 +121,6 @@ export const reportApi = endpoints({
     summary: "Read a month's or quarter's totals per GST rate",
     input: ofPeriod,
     output: gstReport,
-  },
-  getGstReportFile: {
-    ...report,
-    path: '/reports/gst/file',
-    summary: "Get a month's or quarter's totals per GST rate as CSV",
-    input: ofPeriod,
-    output: field.download,
   },
   getGstr1: {
     ...report,
@@ -218,20 +199,6 @@ export const reportApi = endpoints({
     path: '/reports/gstr3b/document',
     summary: 'Get GSTR-3B as a printable page',
     input: ofPeriod,
-    output: field.download,
-  },
-  getSalesReport: {
-    ...report,
-    path: '/reports/sales',
-    summary: "Read a month's sales by day, by salesperson and for the 20 best products",
-    input: ofMonth,
-    output: salesReport,
-  },
-  getSalesReportFile: {
-    ...report,
-    path: '/reports/sales/file',
-    summary: "Get a month's sales by day, salesperson and product as CSV",
-    input: ofMonth,
     output: field.download,
   },
   getRecentSales: {

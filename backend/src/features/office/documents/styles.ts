@@ -46,6 +46,9 @@ table { width: 100%; border-spacing: 0 }
 tr { break-inside: avoid }
 th, td { padding: 4px 6px; border-bottom: 1px solid #dde1de; text-align: left; vertical-align: top; white-space: nowrap }
 th { background: #f0f0f0 }
+.dense th { white-space: normal; overflow-wrap: normal }
+.dense th, .dense td { padding: 3px 4px; font-size: 0.82rem }
+.dense .faint { font-size: 0.73rem }
 .wide { width: 100%; white-space: normal }
 .figures { text-align: right; font-variant-numeric: tabular-nums }
 .figures .faint { white-space: nowrap }

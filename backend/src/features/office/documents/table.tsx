@@ -20,13 +20,19 @@ function columnWidths<Row>(rows: Row[], columns: Column<Row>[]): string {
   return columns.map(widthOf).join(' ');
 }
 
-export function table<Row>(rows: Row[], given: Maybe<Column<Row>>[], title = ''): Part {
+interface Look<Row> {
+  /** Smaller type, and headings that wrap, for a table of many columns. */
+  dense?: boolean;
+  strong?: (row: Row) => boolean | undefined;
+}
+
+export function table<Row>(rows: Row[], given: Maybe<Column<Row>>[], title = '', look: Look<Row> = {}): Part {
   if (rows.length === 0) return null;
   const columns = present(given);
   return (
     <div>
       {label(title)}
-      <table style={{ '--columns': columnWidths(rows, columns) }}>
+      <table class={look.dense ? 'dense' : undefined} style={{ '--columns': columnWidths(rows, columns) }}>
         <thead>
           <tr>
             {columns.map(({ head, kind }) => (
@@ -36,7 +42,7 @@ export function table<Row>(rows: Row[], given: Maybe<Column<Row>>[], title = '')
         </thead>
         <tbody>
           {rows.map((row, index) => (
-            <tr>
+            <tr class={look.strong?.(row) ? 'strong' : undefined}>
               {columns.map(({ head, kind, cell, remark }) => (
                 <td class={kind} data-head={head}>
                   {cell(row, index)}

@@ -1,39 +1,23 @@
-// The endpoints of stock value, profit, margins and given costs.
+// The endpoints of stock value, profit and given costs.
 import { DONE } from '@pedhi/core/api/fields';
 import { MOST_ROWS, profitApi } from '@pedhi/core/api/office/profit';
 import { daysOfMonth, monthOf } from '@pedhi/core/rules/calendar';
 import { implement } from '../../../http/route.ts';
 import { giveCosts, pageOfCosts } from './given-costs.ts';
-import { marginsFile, marginsOf } from './margins.ts';
 import { profitOf } from './profit.ts';
 import { isFarBehind, recost } from './recost.ts';
-import { stockValueFile, stockValueOn } from './stock-value.ts';
+import { stockValueOn } from './stock-value.ts';
 
 export const profitHandlers = implement(profitApi, {
   async getStockValue(scope, { on = scope.today }) {
     await recost(scope);
-    return stockValueOn(scope, on);
-  },
-
-  async getStockValueFile(scope, { on = scope.today }) {
-    await recost(scope);
-    return stockValueFile(scope, on);
+    const stock = await stockValueOn(scope, on);
+    return { ...stock, rows: stock.rows.slice(0, MOST_ROWS) };
   },
 
   async getProfit(scope, days) {
     await recost(scope);
     return profitOf(scope, days);
-  },
-
-  async getMargins(scope, wanted) {
-    await recost(scope);
-    const rows = await marginsOf(scope, wanted);
-    return { count: rows.length, rows: rows.slice(0, MOST_ROWS) };
-  },
-
-  async getMarginsFile(scope, wanted) {
-    await recost(scope);
-    return marginsFile(scope, wanted);
   },
 
   async getProfitSoFar(scope) {

@@ -10,7 +10,7 @@ import { implement } from '../../../http/route.ts';
 import { setOpeningCredit } from './credit-ledger.ts';
 import { filedAt } from './filer.ts';
 import { flawsOf } from './flaws.ts';
-import { gstReport, gstReportFile } from './gst-report.ts';
+import { gstReport } from './gst-report.ts';
 import { gstr1File, partsOf } from './gstr1-files.ts';
 import { gstr1Json } from './gstr1-json.ts';
 import { gstr3bDocument } from './gstr3b-document.ts';
@@ -18,9 +18,7 @@ import { gstr3bOf } from './gstr3b-figures.ts';
 import { gstr3bFile } from './gstr3b-json.ts';
 import { correctHsn, pageOfSoldItems } from './hsn.ts';
 import { type Gstr1, gstr1Of } from './return-figures.ts';
-import { salesByDay, salesReport, salesReportFile } from './sales.ts';
-
-const BEST_PRODUCTS = 20;
+import { salesByDay } from './sales.ts';
 
 function valueOf(gstr1: Gstr1, table: Gstr1Table): number | null {
   if (table === 'docs') return null;
@@ -34,8 +32,6 @@ function valueOf(gstr1: Gstr1, table: Gstr1Table): number | null {
 
 export const reportHandlers = implement(reportApi, {
   getGstReport: (scope, period) => gstReport(scope, taxPeriod(period)),
-
-  getGstReportFile: (scope, period) => gstReportFile(scope, taxPeriod(period)),
 
   getGstr1: async (scope, period) => gstr1Json(await gstr1Of(scope, taxPeriod(period))),
 
@@ -70,13 +66,6 @@ export const reportHandlers = implement(reportApi, {
   getGstr3bFile: async (scope, period) => gstr3bFile(await gstr3bOf(scope, taxPeriod(period))),
 
   printGstr3b: async (scope, period) => gstr3bDocument(scope, await gstr3bOf(scope, taxPeriod(period))),
-
-  async getSalesReport(scope, { month }) {
-    const report = await salesReport(scope, month);
-    return { ...report, products: report.products.slice(0, BEST_PRODUCTS) };
-  },
-
-  getSalesReportFile: (scope, { month }) => salesReportFile(scope, month),
 
   getRecentSales: async (scope) => ({
     days: await salesByDay(scope, { first: addDays(scope.today, -13), last: scope.today }),

@@ -35,7 +35,7 @@ export interface Gstr1 extends SupplyTables {
 async function suppliesOn(scope: Scope, source: Source, period: TaxPeriod, day: Day): Promise<Supply[]> {
   const { documents, lines, documentId } = source;
   const { rows } = await scope.db.execute<Supply & Record<string, unknown>>(sql`
-    select number, issued_on as "issuedOn", place_of_supply as "placeOfSupply", tax_mode as "taxMode", total,
+    select id, number, issued_on as "issuedOn", place_of_supply as "placeOfSupply", tax_mode as "taxMode", total,
       ${isDebit(source)} as debit, ${ofFirstInvoice(source, 'total')} as "invoiceTotal",
       ${buyerGstinOf(source)} as "buyerGstin", buyer ->> 'name' as "buyerName",
       "gstRate", "untaxedKind", taxable, rates.cgst, rates.sgst, rates.igst

@@ -8,6 +8,7 @@ import {
   supplierPaymentEntries,
   transferEntries,
 } from '@pedhi/core/rules/entries';
+import { CASH_BOX } from '@pedhi/core/rules/money-accounts';
 import { and, eq, getTableColumns, not } from 'drizzle-orm';
 import { isAmong } from '../../../db/rows.ts';
 import { depositEntries } from '../../../db/schema/containers.ts';
@@ -50,6 +51,7 @@ export const purchaseVouchers: Source = async ({ db }, period) => {
       unlessCancelled(bill, {
         ...bill,
         type: 'Purchase',
+        opens: { kind: 'purchase_bill', id: bill.id },
         reference: bill.number,
         narration: bill.note,
         gstin: bill.supplierGstin,
@@ -71,6 +73,7 @@ export const supplierNoteVouchers: Source = async ({ db }, period) => {
       unlessCancelled(note, {
         ...note,
         type: 'Debit Note',
+        opens: { kind: 'supplier_note', id: note.id },
         number: note.number ?? note.supplierNumber,
         reference: note.billNumber,
         narration: note.note,
@@ -104,6 +107,7 @@ export const supplierPaymentVouchers: Source = async ({ db }, period) => {
       unlessCancelled(payment, {
         ...payment,
         type: payment.amount > 0 ? 'Payment' : 'Receipt',
+        opens: { kind: 'supplier_payment', id: payment.id },
         narration: payment.note,
         entries: supplierPaymentEntries({ ...payment, bills: billsOf(payment.id) }),
       }),
@@ -122,6 +126,7 @@ export const expenseVouchers: Source = async ({ db }, period) => {
       unlessCancelled(expense, {
         ...expense,
         type: 'Payment',
+        opens: { kind: 'expense', id: expense.id },
         reference: expense.billNumber,
         narration: [expense.paidTo, expense.note].filter(Boolean).join(', '),
         entries: expenseEntries(expense),
@@ -142,6 +147,7 @@ export const transferVouchers: Source = async ({ db }, period) => {
       unlessCancelled(transfer, {
         ...transfer,
         type: !transfer.fromId ? 'Receipt' : transfer.toId ? 'Contra' : 'Payment',
+        opens: { kind: 'money_account', id: transfer.toId ?? transfer.fromId ?? CASH_BOX },
         narration: transfer.note,
         entries: transferEntries(transfer),
       }),
@@ -159,6 +165,7 @@ export const depositVouchers: Source = async ({ db }, period) => {
     batch.map((deposit) => ({
       id: `${deposit.customerId}-deposit-${deposit.seq}`,
       type: deposit.amount > 0 ? 'Receipt' : 'Payment',
+      opens: { kind: 'holding', id: deposit.customerId },
       date: dayOf(deposit.at),
       narration: deposit.note,
       entries: depositEntriesOf({ ...deposit, bankAccountId: null }),

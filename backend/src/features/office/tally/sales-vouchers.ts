@@ -1,5 +1,6 @@
 // The vouchers of everything that moves a customer's balance.
 import { LEDGER_KIND_NAMES, type LedgerKind } from '@pedhi/core/api/billing/ledger';
+import type { ReportLink } from '@pedhi/core/api/office/report-tables';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import {
   bounceChargeEntries,
@@ -7,7 +8,6 @@ import {
   invoiceEntries,
   receiptEntries,
 } from '@pedhi/core/rules/entries';
-import type { Voucher } from '@pedhi/core/rules/tally-xml';
 import { isTooLateForTax } from '@pedhi/core/rules/tax-periods';
 import { and, eq, gt, notInArray, type SQL, sql } from 'drizzle-orm';
 import { isAmong } from '../../../db/rows.ts';
@@ -16,6 +16,7 @@ import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
 import { ledgerEntries } from '../../../db/schema/ledger.ts';
 import { allocations, payments, refunds } from '../../../db/schema/payments.ts';
 import {
+  type BookVoucher,
   byRecord,
   dated,
   datedOrCancelled,
@@ -65,6 +66,7 @@ export const invoiceVouchers: Source = async ({ db }, period) => {
       unlessCancelled(head, {
         ...head,
         type: head.debitedInvoiceId ? 'Debit Note' : 'Sales',
+        opens: { kind: 'invoice', id: head.id },
         narration: head.note,
         entries: invoiceEntries({ ...head, lines: linesOf(head.id) }),
       }),
@@ -100,13 +102,20 @@ export const creditNoteVouchers: Source = async ({ db }, period) => {
     return heads.map((head) => {
       const lowersGst = !head.withoutGst && !isTooLateForTax({ ...head, issuedOn: head.date });
       const entries = creditNoteEntries({ ...head, lowersGst, lines: linesOf(head.id) });
-      return { ...head, type: 'Credit Note', reference: head.invoiceNumber, narration: head.reason, entries };
+      return {
+        ...head,
+        type: 'Credit Note',
+        opens: { kind: 'credit_note', id: head.id },
+        reference: head.invoiceNumber,
+        narration: head.reason,
+        entries,
+      };
     });
   });
 };
 
 /** Opening dues go with the masters, and the others are the documents above. */
-const NOT_MONEY: LedgerKind[] = [
+export const NOT_MONEY: LedgerKind[] = [
   'opening',
   'invoice',
   'invoice_cancelled',
@@ -114,6 +123,19 @@ const NOT_MONEY: LedgerKind[] = [
   'debit_note_cancelled',
   'credit_note',
 ];
+
+export const CHARGES: LedgerKind[] = ['bounce_charge', 'bounce_charge_waived'];
+
+/** A refund has no screen of its own. */
+export function linkOfEntry(entry: {
+  kind: LedgerKind;
+  customerId: string;
+  recordId: string | null;
+}): ReportLink {
+  return entry.kind === 'refund' || !entry.recordId
+    ? { kind: 'customer_statement', id: entry.customerId }
+    : { kind: 'payment', id: entry.recordId };
+}
 
 /** Read from the customers' ledger, so a payment and its reversal each fall on their own day, as on a statement. */
 export const customerMoneyVouchers: Source = async ({ db }, period) => {
@@ -149,13 +171,18 @@ export const customerMoneyVouchers: Source = async ({ db }, period) => {
       ),
     ]);
     const [billsOf, recordOf] = [byRecord(met), byRecord(records.flat())];
-    return batch.map((entry): Voucher => {
+    return batch.map((entry): BookVoucher => {
       const [record] = recordOf(entry.recordId);
       const narration = [LEDGER_KIND_NAMES[`kind.${entry.kind}`].en, record?.reference, record?.note]
         .filter(Boolean)
         .join(', ');
-      const head = { id: `${entry.recordId}-${entry.seq}`, date: dayOf(entry.at), narration };
-      if (entry.kind === 'bounce_charge' || entry.kind === 'bounce_charge_waived')
+      const head = {
+        id: `${entry.recordId}-${entry.seq}`,
+        date: dayOf(entry.at),
+        narration,
+        opens: linkOfEntry(entry),
+      };
+      if (CHARGES.includes(entry.kind))
         return { ...head, type: 'Journal', entries: bounceChargeEntries(entry) };
       if (!record) throw new Error(`Ledger entry ${entry.seq} (${entry.kind}) has no payment or refund.`);
       const received = -entry.amount;

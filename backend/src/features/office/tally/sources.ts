@@ -1,5 +1,6 @@
 // What each kind of record shares as a source of vouchers: it is found for a range, then read a batch at a time.
 import type { StatementPeriod } from '@pedhi/core/api/billing/ledger';
+import type { ReportLink } from '@pedhi/core/api/office/report-tables';
 import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
 import type { Voucher } from '@pedhi/core/rules/tally-xml';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
@@ -8,13 +9,23 @@ import type { Scope } from '../../../db/scope.ts';
 
 const VOUCHERS_AT_ONCE = 1000;
 
+export type BookVoucher = Voucher & { opens: ReportLink };
+
+export interface VoucherDays extends StatementPeriod {
+  /** Leaves out earlier documents that were cancelled in these days. */
+  ownDaysOnly?: boolean;
+}
+
 export interface Found {
   count: number;
-  batches: (() => Promise<Voucher[]> | Voucher[])[];
+  batches: (() => Promise<BookVoucher[]> | BookVoucher[])[];
 }
-export type Source = (scope: Scope, period: StatementPeriod) => Promise<Found>;
+export type Source = (scope: Scope, period: VoucherDays) => Promise<Found>;
 
-export function toRead<Row>(rows: Row[], read: (batch: Row[]) => Promise<Voucher[]> | Voucher[]): Found {
+export function toRead<Row>(
+  rows: Row[],
+  read: (batch: Row[]) => Promise<BookVoucher[]> | BookVoucher[],
+): Found {
   const batches = Array.from({ length: Math.ceil(rows.length / VOUCHERS_AT_ONCE) }, (_, index) => {
     const start = index * VOUCHERS_AT_ONCE;
     return () => read(rows.slice(start, start + VOUCHERS_AT_ONCE));
@@ -39,12 +50,15 @@ export function during(moment: SQLWrapper, { from, to }: StatementPeriod): SQL |
 export function datedOrCancelled(
   day: SQLWrapper,
   cancelledAt: SQLWrapper,
-  period: StatementPeriod,
+  period: VoucherDays,
 ): SQL | undefined {
-  return or(dated(day, period), during(cancelledAt, period));
+  return period.ownDaysOnly ? dated(day, period) : or(dated(day, period), during(cancelledAt, period));
 }
 
-export function unlessCancelled({ cancelledAt }: { cancelledAt: string | null }, voucher: Voucher): Voucher {
+export function unlessCancelled(
+  { cancelledAt }: { cancelledAt: string | null },
+  voucher: BookVoucher,
+): BookVoucher {
   return cancelledAt ? { ...voucher, cancelled: true, entries: [] } : voucher;
 }
 

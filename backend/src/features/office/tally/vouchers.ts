@@ -1,8 +1,6 @@
 // Every voucher of a range, a batch at a time.
-import type { StatementPeriod } from '@pedhi/core/api/billing/ledger';
 import { refuseTally } from '@pedhi/core/api/office/tally';
 import { sumBy } from '@pedhi/core/rules/exact';
-import type { Voucher } from '@pedhi/core/rules/tally-xml';
 import type { Scope } from '../../../db/scope.ts';
 import {
   depositVouchers,
@@ -13,7 +11,7 @@ import {
   transferVouchers,
 } from './buying-vouchers.ts';
 import { creditNoteVouchers, customerMoneyVouchers, invoiceVouchers } from './sales-vouchers.ts';
-import type { Found } from './sources.ts';
+import type { BookVoucher, Found, VoucherDays } from './sources.ts';
 
 /** Bills come before what goes against them. */
 const SOURCES = [
@@ -31,9 +29,9 @@ const SOURCES = [
 /** A document of no value, such as a bill of free goods alone, has no voucher. */
 export async function* vouchersIn(
   scope: Scope,
-  period: StatementPeriod,
+  period: VoucherDays,
   most = Infinity,
-): AsyncGenerator<Voucher[]> {
+): AsyncGenerator<BookVoucher[]> {
   const found: Found[] = [];
   for (const source of SOURCES) {
     found.push(await source(scope, period));
