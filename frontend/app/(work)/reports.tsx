@@ -1,1 +1,1 @@
-export { ReportsScreen as default } from '@/src/features/office/reports/reports-screen';
+export { ReportsScreen as default } from '@/src/features/office/report-tables/reports-screen';

@@ -110,7 +110,7 @@ export function useList<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
   { enabled = true }: Options = {},
-): ListRead<ItemOf<E>> {
+): ListRead<ItemOf<E>> & { firstPage?: OutputOf<E> } {
   const api = useApi();
   const basis = useQueryBasis(endpoint, input, 'pages', enabled);
   const query = useInfiniteQuery({
@@ -126,6 +126,7 @@ export function useList<E extends Endpoint>(
   return {
     ...useAsRead(items, query, enabled),
     asked: input,
+    firstPage: query.data?.pages[0] as OutputOf<E> | undefined,
     hasMore,
     loadMore: () => void (hasMore && query.fetchNextPage({ cancelRefetch: false })),
   };

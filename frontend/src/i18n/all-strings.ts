@@ -36,6 +36,7 @@ import { printing } from './strings/printing';
 import { products } from './strings/products';
 import { profit } from './strings/profit';
 import { purchases } from './strings/purchases';
+import { reportTables } from './strings/report-tables';
 import { reports } from './strings/reports';
 import { returns } from './strings/returns';
 import { routes } from './strings/routes';
@@ -91,6 +92,7 @@ export const STRINGS = {
   profit,
   purchases,
   reports,
+  reportTables,
   returns,
   routes,
   schemes,

@@ -1,4 +1,4 @@
-import { ReportScreen } from '@/src/features/office/reports/reports-screen';
+import { ReportScreen } from '@/src/features/office/report-tables/reports-screen';
 import { withParams } from '@/src/navigation/with-params';
 
 export default withParams(ReportScreen);

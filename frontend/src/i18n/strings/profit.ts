@@ -1,4 +1,4 @@
-// The words of profit, margins, stock value and costs.
+// The words of profit and costs.
 import type { Wording } from '@pedhi/core/rules/language';
 
 export const profit = {
@@ -12,79 +12,9 @@ export const profit = {
   ofSales: { en: 'On sales of {{amount}}', hi: '{{amount}} की बिक्री पर' },
   nothing: { en: 'Nothing was billed or spent in these days', hi: 'इन दिनों में कोई बिल या खर्च नहीं है' },
   nothingHint: { en: 'A sale counts on the day of its invoice.', hi: 'बिक्री उसके इनवॉइस के दिन गिनी जाती है।' },
-  invoiced: { en: 'Sales before GST', hi: 'बिक्री, GST के बिना' },
-  credited: { en: 'Credit notes', hi: 'क्रेडिट नोट' },
-  costOfSales: { en: 'Cost of goods sold', hi: 'बिके माल की लागत' },
-  lossOnReturns: { en: 'Difference on purchase returns', hi: 'खरीद वापसी का अंतर' },
-  supplierCredits: { en: "Suppliers' credit notes", hi: 'सप्लायरों के क्रेडिट नोट' },
-  bounceCharges: { en: 'Cheque bounce charges', hi: 'चेक बाउंस के शुल्क' },
-  grossProfit: { en: 'Gross profit', hi: 'खर्च से पहले मुनाफ़ा' },
-  writeOffs: { en: 'Stock written off or short', hi: 'खराब या कम निकला माल' },
-  found: { en: 'Stock found over', hi: 'गिनती में ज़्यादा निकला माल' },
-  spent: { en: 'Expenses', hi: 'खर्च' },
-  netProfit: { en: 'Net profit', hi: 'शुद्ध मुनाफ़ा' },
-  netLoss: { en: 'Net loss', hi: 'शुद्ध घाटा' },
-  soldWithNoCost_one: {
-    en: '1 product went out with no cost, so this profit is too high.',
-    hi: '1 प्रोडक्ट बिना लागत के गया है, इसलिए यह मुनाफ़ा ज़्यादा दिख रहा है।',
-  },
-  soldWithNoCost_other: {
-    en: '{{count}} products went out with no cost, so this profit is too high.',
-    hi: '{{count}} प्रोडक्ट बिना लागत के गए हैं, इसलिए यह मुनाफ़ा ज़्यादा दिख रहा है।',
-  },
-  unstocked: {
-    en: '{{amount}} of these sales took nothing from stock, and so has no cost.',
-    hi: 'इसमें से {{amount}} की बिक्री स्टॉक से नहीं हुई, इसलिए उसकी कोई लागत नहीं है।',
-  },
 
   margin: { en: 'Margin', hi: 'मार्जिन' },
-  marginBy: { en: 'Margin by', hi: 'मार्जिन किस हिसाब से' },
-  'by.company': { en: 'Company', hi: 'कंपनी' },
-  'by.product': { en: 'Product', hi: 'प्रोडक्ट' },
-  'by.outlet': { en: 'Outlet', hi: 'दुकान' },
-  'by.salesperson': { en: 'Salesperson', hi: 'सेल्सपर्सन' },
-  noCompany: { en: 'No company', hi: 'बिना कंपनी' },
-  typedLines: { en: 'Typed lines', hi: 'हाथ से लिखी लाइनें' },
-  marginOf: { en: '{{percent}}% on sales of {{amount}}', hi: '{{amount}} की बिक्री पर {{percent}}%' },
-  marginLacksCost: {
-    en: 'On sales of {{amount}}, some with no cost',
-    hi: '{{amount}} की बिक्री पर, जिसमें कुछ की लागत नहीं है',
-  },
-  noSales: { en: 'Nothing was billed in these days.', hi: 'इन दिनों में कोई बिल नहीं बना।' },
-  largestOnly: {
-    en: 'These are the {{shown}} largest of {{all}}. The CSV has them all.',
-    hi: 'ये {{all}} में से सबसे बड़े {{shown}} हैं। CSV में सभी हैं।',
-  },
-
-  stockValue: { en: 'Stock value', hi: 'स्टॉक की कीमत' },
-  atAverageCost: { en: 'At average cost', hi: 'औसत लागत पर' },
-  products_one: { en: '1 product', hi: '1 प्रोडक्ट' },
-  products_other: { en: '{{count}} products', hi: '{{count}} प्रोडक्ट' },
-  productsWithUnbilled_one: {
-    en: '1 product, with any goods that were out and not yet invoiced',
-    hi: '1 प्रोडक्ट, बिना इनवॉइस गए माल समेत',
-  },
-  productsWithUnbilled_other: {
-    en: '{{count}} products, with any goods that were out and not yet invoiced',
-    hi: '{{count}} प्रोडक्ट, बिना इनवॉइस गए माल समेत',
-  },
-  withYou: { en: 'In stock', hi: 'स्टॉक में' },
-  unbilled: { en: 'Gone out, not yet invoiced', hi: 'जा चुका, इनवॉइस बाकी' },
-  atEach: { en: '{{quantity}} at {{cost}}', hi: '{{quantity}}, {{cost}} के भाव' },
-  noCostFor: { en: 'No cost for {{quantity}}', hi: '{{quantity}} की लागत नहीं' },
-  heldWithNoCost_one: {
-    en: '1 product has stock with no cost, which this total leaves out.',
-    hi: '1 प्रोडक्ट के स्टॉक की लागत नहीं है, इसलिए वह इस जोड़ में नहीं है।',
-  },
-  heldWithNoCost_other: {
-    en: '{{count}} products have stock with no cost, which this total leaves out.',
-    hi: '{{count}} प्रोडक्ट के स्टॉक की लागत नहीं है, इसलिए वह इस जोड़ में नहीं है।',
-  },
-  noStock: { en: 'There was no stock on this day', hi: 'इस दिन कोई स्टॉक नहीं था' },
-  noStockHint: {
-    en: 'Enter a purchase bill, or choose another day.',
-    hi: 'खरीद का बिल चढ़ाएँ, या दूसरा दिन चुनें।',
-  },
+  marginHint: { en: 'By company, product, customer and more', hi: 'कंपनी, प्रोडक्ट, ग्राहक आदि के हिसाब से' },
 
   costs: { en: 'Costs', hi: 'लागत' },
   giveCosts: { en: 'Give costs', hi: 'लागत लिखें' },

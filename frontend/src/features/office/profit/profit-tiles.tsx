@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { Tile, Tiles } from '@/src/components/tile';
+import { today as dayNow } from '@/src/i18n/use-format';
 
 /** A business that does not enter its purchases has no costs to show. */
 export function useSeesCosts(): boolean {
@@ -33,7 +34,9 @@ export function ProfitTiles(): ReactElement | null {
             label={t(profit < 0 ? `loss.${period}` : `profit.${period}`)}
             value={formatRupees(Math.abs(profit))}
             caption={lacksCost ? t('lacksCost') : t('ofSales', { amount: formatRupees(sales) })}
-            onPress={() => router.push(`/report/profit?period=${period}`)}
+            onPress={() =>
+              router.push(period === 'today' ? `/report/profit?from=${dayNow()}` : '/report/profit')
+            }
           />
         );
       })}

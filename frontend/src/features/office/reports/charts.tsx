@@ -1,12 +1,11 @@
-// The two charts of sales: a bar for each day, and a ranking.
-import type { SalesReport } from '@pedhi/core/api/office/reports';
+// The chart of sales: a bar for each day.
+import type { SalesByDay } from '@pedhi/core/api/office/reports';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Card } from '@/src/components/card';
-import { Beside, Column, Row } from '@/src/components/layout';
+import { Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/use-format';
 import { useTheme } from '@/src/theme/use-theme';
@@ -15,7 +14,7 @@ const THINNEST_BAR = 2;
 const BAR_SHARE = 0.7;
 
 interface DayBarsProps {
-  days: SalesReport['days'];
+  days: SalesByDay;
   height: number;
   /** So many days at the start are faint, as what the rest are compared with. */
   faintDays?: number;
@@ -67,36 +66,5 @@ export function DayBars({ days, height, faintDays = 0, ends }: DayBarsProps): Re
         </Text>
       )}
     </Column>
-  );
-}
-
-export function Ranking({
-  rows,
-}: {
-  rows: { name: string; caption?: string; sales: number }[];
-}): ReactElement {
-  const { action, hairline } = useTheme();
-  const most = Math.max(1, ...rows.map(({ sales }) => sales));
-  return (
-    <Card>
-      {rows.map(({ name, caption, sales }, index) => (
-        <Column key={index} gap="xs" role="group" aria-label={name}>
-          <Beside end={<Text type="value">{formatRupees(sales)}</Text>}>
-            <Text type="value">{name}</Text>
-            {!!caption && (
-              <Text type="caption" ink="secondary">
-                {caption}
-              </Text>
-            )}
-          </Beside>
-          <View aria-hidden>
-            <Svg width="100%" height={6}>
-              <Rect width="100%" height={6} rx={3} fill={hairline} />
-              <Rect width={`${(Math.max(sales, 0) / most) * 100}%`} height={6} rx={3} fill={action} />
-            </Svg>
-          </View>
-        </Column>
-      ))}
-    </Card>
   );
 }

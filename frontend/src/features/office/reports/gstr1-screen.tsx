@@ -18,6 +18,7 @@ import { useExport } from '@/src/api/use-export';
 import { CorrectHsnButton } from './correct-hsn';
 import { FiledCard } from './filed-card';
 import { PeriodReportScreen } from './period-report-screen';
+import { openRegister, openReturnPart } from './return-links';
 
 export function Gstr1Screen(): ReactElement {
   const { t } = useTranslation('reports');
@@ -125,18 +126,31 @@ function Tables({ tables, period }: Pick<Gstr1Summary, 'tables'> & { period: Per
           key={table}
           title={t(`table.${table}`)}
           subtitle={`${t('rows', { count: rows })}${taxable === null ? '' : ` · ${formatRupees(taxable)}`}`}
-          badges={parts > 1 && <PartButtons period={period} parts={parts} table={table} />}
-          trailing={
-            parts === 1 && (
+          badges={
+            <>
               <Button
                 compact
                 kind="second"
-                icon="share-outline"
-                label="CSV"
-                spokenLabel={t('csvOf', { table: t(`table.${table}`) })}
-                onPress={() => exportFile(reportApi.getGstr1File, { ...period, table })}
+                icon="list"
+                label={t('seeDocuments')}
+                spokenLabel={t('documentsOf', { table: t(`table.${table}`) })}
+                onPress={() =>
+                  table === 'docs' ? openRegister(period, 'sales-register') : openReturnPart(period, table)
+                }
               />
-            )
+              {parts > 1 ? (
+                <PartButtons period={period} parts={parts} table={table} />
+              ) : (
+                <Button
+                  compact
+                  kind="second"
+                  icon="share-outline"
+                  label="CSV"
+                  spokenLabel={t('csvOf', { table: t(`table.${table}`) })}
+                  onPress={() => exportFile(reportApi.getGstr1File, { ...period, table })}
+                />
+              )}
+            </>
           }
         />
       ))}

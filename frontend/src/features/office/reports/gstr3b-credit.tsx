@@ -1,6 +1,7 @@
 // The buying side of GSTR-3B: what is left to pay, tables 4 and 5, and the credit brought forward.
 import { type Gstr3bFigures, openingCredit, reportApi } from '@pedhi/core/api/office/reports';
-import type { Month } from '@pedhi/core/rules/calendar';
+import { type Month, monthOf } from '@pedhi/core/rules/calendar';
+import { type PeriodName, taxPeriod } from '@pedhi/core/rules/tax-periods';
 import { UNTAXED_PURCHASES } from '@pedhi/core/rules/input-credit';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { allHeads, type ByHead, type Head, HEADS } from '@pedhi/core/rules/set-off';
@@ -21,12 +22,18 @@ import { Text } from '@/src/components/text';
 import { Tile, Tiles } from '@/src/components/tile';
 import { useFormat } from '@/src/i18n/use-format';
 import { LARGE_TEXT } from '@/src/theme/use-text-scale';
+import { openRegister } from './return-links';
 
 const ROWS_OF_TABLE_4 = [
   ['available', ['goods', 'expenses', 'blocked', 'reclaimed', 'notes']],
   ['reversedForGood', ['blocked', 'writtenOff', 'exemptShare']],
   ['reversedForNow', ['unpaid']],
   ['net', []],
+] as const;
+
+const CLAIMED_ON = [
+  ['purchase-register', 'seePurchases'],
+  ['expense-register', 'seeExpenses'],
 ] as const;
 
 function useHeadName(): (head: Head) => string {
@@ -118,12 +125,12 @@ export function TaxOutcome({ figures }: { figures: Gstr3bFigures }): ReactElemen
 
 export function CreditTables({
   figures,
-  firstMonth,
+  period,
 }: {
   figures: Gstr3bFigures;
-  firstMonth: Month;
+  period: PeriodName;
 }): ReactElement {
-  const { t } = useTranslation('inputCredit');
+  const { t } = useTranslation(['inputCredit', 'reports']);
   const headName = useHeadName();
   const [editing, setEditing] = useState(false);
   const { credit, creditParts, untaxedPurchases, writtenOffUnbilled, used, overpaidEarlier } = figures;
@@ -147,6 +154,18 @@ export function CreditTables({
             </HeadsCard>
           );
         })}
+        <Row wrap>
+          {CLAIMED_ON.map(([register, label]) => (
+            <Button
+              key={register}
+              compact
+              kind="second"
+              icon="list"
+              label={t(`reports:${label}`)}
+              onPress={() => openRegister(period, register, { claimed: 'true' })}
+            />
+          ))}
+        </Row>
         {writtenOffUnbilled > 0 && (
           <Notice tone="warning" message={t('unbilled', { count: writtenOffUnbilled })} />
         )}
@@ -185,7 +204,13 @@ export function CreditTables({
         <HeadsCard label={t('cashToPay')} tax={figures.cashToPay} />
         <HeadsCard label={t('creditLeft')} tax={figures.creditLeft} />
       </Section>
-      {editing && <OpeningDialog figures={figures} month={firstMonth} onClose={() => setEditing(false)} />}
+      {editing && (
+        <OpeningDialog
+          figures={figures}
+          month={monthOf(taxPeriod(period).first)}
+          onClose={() => setEditing(false)}
+        />
+      )}
     </>
   );
 }

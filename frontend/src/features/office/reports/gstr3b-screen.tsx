@@ -1,24 +1,24 @@
 // GSTR-3B: sales and, for a business that records its purchases, input credit and the tax left to pay.
 import { gstr2bApi } from '@pedhi/core/api/office/gstr2b';
 import { reportApi } from '@pedhi/core/api/office/reports';
-import { monthOf } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
-import { type PeriodName, taxPeriod } from '@pedhi/core/rules/tax-periods';
+import type { PeriodName } from '@pedhi/core/rules/tax-periods';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
 import { Button } from '@/src/components/button';
-import { Card, Section } from '@/src/components/card';
-import { Fact } from '@/src/components/fact';
+import { Section } from '@/src/components/card';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { ShareDocumentButton } from '@/src/components/share-document-button';
+import { Touchable } from '@/src/components/touchable';
 import { useFormat } from '@/src/i18n/use-format';
 import { CreditTables, TaxOutcome } from './gstr3b-credit';
 import { PeriodReportScreen } from './period-report-screen';
+import { openReturnPart } from './return-links';
 import { TaxCard } from './tax-card';
 import { useReportPeriod } from './use-report-period';
 
@@ -53,19 +53,25 @@ export function Gstr3bScreen(): ReactElement {
       file={{ endpoint: reportApi.getGstr3bFile, label: t('exportJson') }}
     >
       {(figures, period) => {
-        const { taxed, nilOrExempt, nonGst, toUnregistered } = figures;
+        const { taxed, toUnregistered } = figures;
         return (
           <>
             {buys && <TaxOutcome figures={figures} />}
             {buys && <Gstr2bNotice period={period} />}
             <Section title={t('table31')}>
-              <TaxCard label={t('taxedSupplies')} amounts={taxed} />
-              <Card gap="sm">
-                <Fact label={t('nilOrExempt')} value={formatRupees(nilOrExempt)} />
-                <Fact label={t('nonGst')} value={formatRupees(nonGst)} />
-              </Card>
+              <Touchable onPress={() => openReturnPart(period, 'taxed')}>
+                <TaxCard label={t('table.taxed')} amounts={taxed} />
+              </Touchable>
+              {(['nilOrExempt', 'nonGst'] as const).map((part) => (
+                <ListRow
+                  key={part}
+                  title={t(`table.${part}`)}
+                  amount={formatRupees(figures[part])}
+                  onPress={() => openReturnPart(period, part)}
+                />
+              ))}
             </Section>
-            <Section title={t('table32')}>
+            <Section title={t('table.toUnregistered')}>
               {toUnregistered.length === 0 && <Text ink="secondary">{t('noneThisMonth')}</Text>}
               {toUnregistered.map(({ placeOfSupply, taxable, igst }) => (
                 <ListRow
@@ -73,6 +79,7 @@ export function Gstr3bScreen(): ReactElement {
                   title={`${format.state(placeOfSupply)} (${placeOfSupply})`}
                   amount={formatRupees(taxable)}
                   amountCaption={`IGST ${formatRupees(igst)}`}
+                  onPress={() => openReturnPart(period, 'toUnregistered', placeOfSupply)}
                 />
               ))}
             </Section>
@@ -80,7 +87,7 @@ export function Gstr3bScreen(): ReactElement {
               <Notice tone="warning" message={t('negative3b')} />
             )}
             {buys ? (
-              <CreditTables figures={figures} firstMonth={monthOf(taxPeriod(period).first)} />
+              <CreditTables figures={figures} period={period} />
             ) : (
               <Notice message={t('salesSideOnly')} />
             )}

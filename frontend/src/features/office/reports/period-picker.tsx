@@ -10,7 +10,7 @@ import { Text } from '@/src/components/text';
 import { today } from '@/src/i18n/use-format';
 import { usePeriodName, useReportPeriod } from './use-report-period';
 
-export function PeriodPicker({ monthly }: { monthly?: boolean }): ReactElement {
+export function PeriodPicker(): ReactElement {
   const { t } = useTranslation('reports');
   const { month, by, period, change } = useReportPeriod();
   const name = usePeriodName(period);
@@ -21,15 +21,13 @@ export function PeriodPicker({ monthly }: { monthly?: boolean }): ReactElement {
   }
   return (
     <Column gap="none">
-      {!monthly && (
-        <Chips
-          label={t('period')}
-          options={(['month', 'quarter'] as const).map((value) => ({ value, label: t(`by.${value}`) }))}
-          value={by}
-          onChange={(length) => change({ by: length })}
-        />
-      )}
-      {monthly || by === 'month' ? (
+      <Chips
+        label={t('period')}
+        options={(['month', 'quarter'] as const).map((value) => ({ value, label: t(`by.${value}`) }))}
+        value={by}
+        onChange={(length) => change({ by: length })}
+      />
+      {by === 'month' ? (
         <MonthStepper value={month} onChange={(chosen) => change({ month: chosen })} />
       ) : (
         <Stepper onStep={stepQuarters} atEnd={quarterOf(month) >= thisMonth}>

@@ -1,4 +1,4 @@
-// The frame of a report: a period to step through, what was read for it, and its files.
+// The frame of a GST return: a period to step through, what was read for it, and its files.
 import type { Endpoint, InputOf, OutputOf } from '@pedhi/core/api/endpoint';
 import type { PeriodName } from '@pedhi/core/rules/tax-periods';
 import type { ReactElement, ReactNode } from 'react';
@@ -13,8 +13,6 @@ import { useReportPeriod } from './use-report-period';
 interface PeriodReportScreenProps<E extends Endpoint> {
   title: string;
   report: E;
-  /** For a report that has no quarters. */
-  monthly?: boolean;
   file: { endpoint: FileEndpoint; label: string; hidden?: (data: OutputOf<E>) => boolean };
   children: (data: OutputOf<E>, period: PeriodName) => ReactNode;
 }
@@ -22,12 +20,10 @@ interface PeriodReportScreenProps<E extends Endpoint> {
 export function PeriodReportScreen<E extends Endpoint>({
   title,
   report,
-  monthly,
   file,
   children,
 }: PeriodReportScreenProps<E>): ReactElement {
-  const chosen = useReportPeriod();
-  const period = monthly ? { month: chosen.month } : chosen.period;
+  const { period } = useReportPeriod();
   const read = useRead(report, period as InputOf<E>);
   const exportFile = useExport();
   const footer = read.data !== undefined && !file.hidden?.(read.data) && (
@@ -35,7 +31,7 @@ export function PeriodReportScreen<E extends Endpoint>({
   );
   return (
     <Screen title={title} onRefresh={read.refresh} footer={footer}>
-      <PeriodPicker monthly={monthly} />
+      <PeriodPicker />
       <Loaded read={read}>{(data) => children(data, period)}</Loaded>
     </Screen>
   );

@@ -8,19 +8,11 @@ import { useMember } from '@/src/auth/use-session';
 import { Badge } from '@/src/components/badge';
 import { Card } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
+import { Icon } from '@/src/components/icon';
 import { Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
-import type { Tone } from '@/src/theme/tokens';
 
-export function TaxCard({
-  label,
-  tone = 'accent',
-  amounts,
-}: {
-  label: string;
-  tone?: Tone;
-  amounts: TaxAmounts;
-}): ReactElement {
+export function TaxCard({ label, amounts }: { label: string; amounts: TaxAmounts }): ReactElement {
   const { t } = useTranslation(['common', 'reports']);
   const { business } = useMember();
   const { taxable, cgst, sgst, igst } = amounts;
@@ -29,8 +21,11 @@ export function TaxCard({
     <Card>
       <Column gap="sm" role="group" aria-label={label}>
         <Row spread wrap>
-          <Badge label={label} tone={tone} />
-          <Text type="amount">{t('reports:taxOf', { amount: formatRupees(tax) })}</Text>
+          <Badge label={label} tone="accent" />
+          <Row gap="xs">
+            <Text type="amount">{t('reports:taxOf', { amount: formatRupees(tax) })}</Text>
+            <Icon name="chevron-forward" size={16} ink="faint" />
+          </Row>
         </Row>
         <Fact label={t('taxableValue')} value={formatRupees(taxable)} />
         {[cgst, sgst, igst].some(Boolean) && (
