@@ -80,6 +80,7 @@ export async function scenesOf(owner: Person, seller: Person): Promise<Scene[]> 
           await visitor.choose('Salesperson');
         },
       },
+      { name: 'reports', path: '/report/sales?by=product', onComputer: true },
       { name: 'profit', path: '/report/profit' },
       { name: 'web-app', path: `/invoices?openRecord=${invoice.id}`, onComputer: true },
       {

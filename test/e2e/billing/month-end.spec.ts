@@ -78,13 +78,13 @@ test('once its month is marked as filed, an invoice offers a credit note and no 
   await server.setClock(startOfDay(`${monthOf(today())}-01`));
 
   await app.openAs(accountant, '/reports');
-  await app.tap('Previous');
   await app.row('GST report').click();
-  await expect(app.fact('Tax on sales')).toContainText('₹18');
-  await app.tap('Next');
-  await expect(app.text('No invoices in this period')).toBeVisible();
+  await expect(app.text('Nothing in these days')).toBeVisible();
+  await app.choose('Last month');
+  await expect(app.fact('GST')).toContainText('₹18');
   await app.tap('Back');
   await app.row('GSTR-1').click();
+  await app.tap('Previous');
   await app.tap('Mark as filed');
   await expect(app.text(/Nothing is sent to the GST portal/)).toBeVisible();
   await app.tap('Mark as filed');

@@ -28,8 +28,9 @@ test('the Owner is told that a profit lacks costs, gives them, and sees it put r
 
   await app.tap('Back');
   await expect(app.fact('Net profit')).toContainText('₹375');
-  await expect(app.fact('Mysore')).toContainText('37.5% on sales of ₹1,000');
+  await app.row('Margin').click();
+  await expect(app.row('Mysore')).toContainText('Margin % 37.5');
   await app.go('Reports');
-  await app.row('Stock value').click();
-  await expect(app.fact('Stock value')).toContainText('₹7,425');
+  await app.row('Closing stock').click();
+  await expect(app.fact('Value')).toContainText('₹7,425');
 });

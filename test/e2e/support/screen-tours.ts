@@ -89,7 +89,8 @@ export async function toursOf({ owner, milkman = owner, seller, vanSeller = sell
         /credit-note/new?invoiceId=${invoice.id} /debit-note/new?invoiceId=${invoice.id}
         /payments /payment/${await idOf(paymentApi.listPayments, { status: 'pending', customerId: customer })}
         /payment/new?${bill} /card-link/new?${bill} /card-settings /close-business /refunds /refund/new
-        /cash /cash-holder/${driver.user.id} /reports /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs
+        /cash /cash-holder/${driver.user.id} /reports /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock /costs
+        /report/day-book /report/sales-register /report/debtors /report/sales?by=product /report/gst-documents
         /cash-and-bank /book/${CASH_BOX} /expenses /expense/new /expense/${expense} /expense/${expense}/edit /report/gstr2b
         /storefront /store-settings /store-preview /listings /listing/${product} /shipments /shipment/${parcel}
         /listing/${product}/choices /coupons /coupon/new
@@ -133,7 +134,7 @@ export async function emptyTours(server) {
         /vans /van-load /outlet-returns /trail/${seller.user.id} /products /goods-received /stock /stock-count /batches /customers /ledger /invoices /invoice/many
         /ledger-by-route /reminders /cheques /deposit-slips
         /invoice/period /credit-notes /payments /payment/new /refunds /cash /cash-holder/${driver.user.id}
-        /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock-value /costs /storefront /listings /shipments /returns
+        /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock /report/day-book /costs /storefront /listings /shipments /returns
         /cash-and-bank /book/${CASH_BOX} /expenses /report/gstr2b
         /schemes /outlet-groups /price-lists /targets
         /purchases /purchase-bill/new /suppliers /goods-receipts /supplier-notes /claims /claim/new /supplier-payments /purchase-orders
