@@ -5,7 +5,7 @@ import { sampleParts } from './sample-collecting.ts';
 import { at, each, idOf, month, NEW_ID, note, page, period, reason } from './sample-values.ts';
 
 export function ofBilling({
-  salesperson,
+  people,
   billedDelivery,
   van,
   batch,
@@ -34,7 +34,7 @@ export function ofBilling({
   const reports = [
     { name: 'sales', ...period, by: 'product', q: 'soap', sort: 'sales', direction: 'desc' },
     { name: 'sales-register', customerId, productId: product.id, gstRate: 18, only: 'invoices' },
-    { name: 'sales-register', route: 'North', sellerId: salesperson.user.id, company: 'Mysore' },
+    { name: 'sales-register', route: 'North', sellerId: people.salesperson.user.id, company: 'Mysore' },
     { name: 'sales-register', channel: 'store', shoppers: true, item: 'Soap' },
     { name: 'expense-register', category: 'fuel', claimed: true },
     { name: 'gst-documents', part: 'b2b', placeOfSupply, ...month, ...quarter },
