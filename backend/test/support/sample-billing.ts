@@ -128,7 +128,7 @@ export function ofBilling({
       { ...page, ...quarter },
     ],
     correctHsn: [month, quarter].map((when) => ({ ...when, hsn, description, reportedAs: '340111' })),
-    getReport: reports.map((report, index) => (index > 0 ? report : { ...report, ...page })),
+    getReport: reports.map((report) => ({ ...page, ...report })),
     ...each('getReportFile printReport', reports),
     getProfit: period,
     getProfitSoFar: {},

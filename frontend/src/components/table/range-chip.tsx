@@ -1,8 +1,8 @@
 // Chooses the dates of a table.
 import type { DateRange } from '@pedhi/core/api/paging';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useMember } from '@/src/auth/use-session';
-import { PeriodChips, periodNamed } from '@/src/features/billing/ledger/period-chips';
+import { type Period, PeriodChips, periodNamed } from '@/src/features/billing/ledger/period-chips';
 import { today } from '@/src/i18n/use-format';
 
 const NAMED = ['all', 'today', 'thisMonth', 'lastMonth', 'year'] as const;
@@ -10,7 +10,9 @@ const NAMED = ['all', 'today', 'thisMonth', 'lastMonth', 'year'] as const;
 export function RangeChip({
   value: { from, to },
   onChange,
+  names = NAMED,
 }: {
+  names?: readonly Period['name'][];
   value: DateRange;
   onChange: (range: DateRange) => void;
 }): ReactElement {
@@ -18,15 +20,20 @@ export function RangeChip({
   // Deliveries are planned ahead, so today must end as well as begin.
   const closed = ({ name, ...days }: ReturnType<typeof periodNamed>): DateRange =>
     name === 'today' ? { ...days, to: today() } : days;
-  const name = NAMED.find((each) => {
+  // Two names can mean the same days, as this month and this quarter do in January.
+  const [chosen, setChosen] = useState<Period['name']>();
+  const name = [...names.filter((each) => each === chosen), ...names].find((each) => {
     const days = closed(periodNamed(each, fyStartMonth));
-    return days.from === from && days.to === to;
+    return days.from === from && (days.to === to || (!!from && !days.to && to === today()));
   });
   return (
     <PeriodChips
-      names={[...NAMED, 'custom']}
+      names={[...names, 'custom']}
       period={{ name: name ?? 'custom', from, to }}
-      onChange={(period) => onChange(closed(period))}
+      onChange={(period) => {
+        setChosen(period.name);
+        onChange(closed(period));
+      }}
     />
   );
 }

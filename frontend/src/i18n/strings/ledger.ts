@@ -55,6 +55,7 @@ export const ledger = {
   'period.recent': { en: '3 months', hi: '3 महीने' },
   'period.thisMonth': { en: 'This month', hi: 'यह महीना' },
   'period.lastMonth': { en: 'Last month', hi: 'पिछला महीना' },
+  'period.quarter': { en: 'This quarter', hi: 'यह तिमाही' },
   'period.year': { en: 'This year', hi: 'यह साल' },
   'period.all': { en: 'All time', hi: 'शुरू से' },
   'period.custom': { en: 'Other dates', hi: 'दूसरी तारीखें' },

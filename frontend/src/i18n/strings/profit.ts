@@ -16,6 +16,7 @@ export const profit = {
   margin: { en: 'Margin', hi: 'मार्जिन' },
   marginHint: { en: 'By company, product, customer and more', hi: 'कंपनी, प्रोडक्ट, ग्राहक आदि के हिसाब से' },
 
+  noCostFor: { en: 'No cost for {{quantity}}', hi: '{{quantity}} की लागत नहीं' },
   costs: { en: 'Costs', hi: 'लागत' },
   giveCosts: { en: 'Give costs', hi: 'लागत लिखें' },
   lacking: { en: 'No cost yet', hi: 'लागत बाकी' },

@@ -25,7 +25,7 @@ async function duesReport(
   const dues = rows.map(({ id, name, phone, gstin, due }) => ({
     key: id,
     cells: { name, gstin, phone: phone && formatPhone(phone), [due > 0 ? 'owed' : 'advance']: Math.abs(due) },
-    opens: { kind: `${of}_statement` as const, id, query: { to: asked.to } },
+    opens: { kind: `${of}_statement` as const, id, query: { until: asked.to } },
   }));
   return {
     columns: COLUMNS,

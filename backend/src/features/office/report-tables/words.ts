@@ -4,6 +4,7 @@ import { LEDGER_KIND_NAMES } from '@pedhi/core/api/billing/ledger';
 import { EXPENSE_CATEGORY_NAMES } from '@pedhi/core/rules/expenses';
 import type { Language, Wording } from '@pedhi/core/rules/language';
 import { RETURN_PART_NAMES } from '@pedhi/core/rules/return-parts';
+import { METHOD_WORDS } from '@pedhi/core/rules/state-names';
 
 interface ColumnFacts extends Wording {
   kind: ReportColumn['kind'];
@@ -69,6 +70,7 @@ export const factsOf = (key: ColumnKey): ColumnFacts => COLUMNS[key];
 const WORDS = {
   ...LEDGER_KIND_NAMES,
   ...EXPENSE_CATEGORY_NAMES,
+  ...METHOD_WORDS,
   ...RETURN_PART_NAMES,
   'kind.cancelled': { en: 'Cancelled', hi: 'रद्द' },
   'kind.bill': { en: 'Bill', hi: 'बिल' },
@@ -88,11 +90,6 @@ const WORDS = {
   'kind.stock_write_off': { en: 'Written off', hi: 'खराब या कम' },
   'kind.stock_sale': { en: 'Sold', hi: 'बिका' },
   'kind.stock_came_back': { en: 'Came back', hi: 'वापस आया' },
-  'method.cash': { en: 'Cash', hi: 'नकद' },
-  'method.upi': { en: 'UPI', hi: 'UPI' },
-  'method.card_link': { en: 'Card', hi: 'कार्ड' },
-  'method.bank': { en: 'Bank', hi: 'बैंक' },
-  'method.cheque': { en: 'Cheque', hi: 'चेक' },
   'only.invoices': { en: 'Invoices and debit notes', hi: 'इनवॉइस और डेबिट नोट' },
   'only.credit_notes': { en: 'Credit notes', hi: 'क्रेडिट नोट' },
   'only.returns': { en: 'Returns', hi: 'वापसी' },

@@ -1,5 +1,6 @@
 // Chooses the period of a statement.
 import { type StatementPeriod, statementPeriod } from '@pedhi/core/api/billing/ledger';
+import { day } from '@pedhi/core/api/fields';
 import { addMonths, daysOfMonth, monthOf } from '@pedhi/core/rules/calendar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +14,16 @@ import { today } from '@/src/i18n/use-format';
 const NAMES = ['recent', 'thisMonth', 'lastMonth', 'year', 'all', 'custom'] as const;
 
 export interface Period extends StatementPeriod {
-  name: (typeof NAMES)[number] | 'today';
+  name: (typeof NAMES)[number] | 'today' | 'quarter';
 }
 
 const monthsBack = (months: number): ReturnType<typeof daysOfMonth> =>
   daysOfMonth(addMonths(monthOf(today()), -months));
 
-export function recentPeriod(): Period {
+/** The last three months, or those that end on a day. */
+export function recentPeriod(to?: string): Period {
+  if (to && to < today() && day.safeParse(to).success)
+    return { name: 'custom', from: daysOfMonth(addMonths(monthOf(to), -2)).first, to };
   return { name: 'recent', from: monthsBack(2).first };
 }
 
@@ -28,8 +32,9 @@ export function periodNamed(name: Period['name'], fyStartMonth: number): Period 
   if (name === 'recent') return recentPeriod();
   if (name === 'thisMonth') return { name, from: monthsBack(0).first };
   if (name === 'lastMonth') return { name, from: monthsBack(1).first, to: monthsBack(1).last };
-  if (name === 'year')
-    return { name, from: monthsBack((Number(today().slice(5, 7)) - fyStartMonth + 12) % 12).first };
+  const monthsIntoYear = (Number(today().slice(5, 7)) - fyStartMonth + 12) % 12;
+  if (name === 'quarter') return { name, from: monthsBack(monthsIntoYear % 3).first };
+  if (name === 'year') return { name, from: monthsBack(monthsIntoYear).first };
   return { name };
 }
 

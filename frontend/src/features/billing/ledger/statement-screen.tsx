@@ -44,12 +44,12 @@ function PeriodTotals({ statement }: { statement: Statement }): ReactElement {
   );
 }
 
-export function StatementScreen({ id }: { id: string }): ReactElement {
+export function StatementScreen({ id, until }: { id: string; until?: string }): ReactElement {
   const { t } = useTranslation(['ledger', 'payments']);
   const { files } = useDevice();
   const textOf = useStatementText(id);
   const textScale = useTextScale();
-  const [period, setPeriod] = useState(recentPeriod);
+  const [period, setPeriod] = useState(() => recentPeriod(until));
   const [inColumns, setInColumns] = useState(false);
   const query = { id, from: period.from, to: period.to };
   const read = useRead(ledgerApi.getStatement, query);

@@ -31,13 +31,13 @@ const KINDS = {
   refund: { icon: 'wallet', path: 'supplier-payment' },
 } as const;
 
-export function SupplierStatementScreen({ id }: { id: string }): ReactElement {
+export function SupplierStatementScreen({ id, until }: { id: string; until?: string }): ReactElement {
   const { t } = useTranslation(['purchases', 'ledger', 'common']);
   const format = useFormat();
   const { files } = useDevice();
   const { legalName } = useMember().business;
   const name = useSupplier(id).data?.name;
-  const [period, setPeriod] = useState(recentPeriod);
+  const [period, setPeriod] = useState(() => recentPeriod(until));
   const read = useRead(supplierApi.getSupplierStatement, { id, from: period.from, to: period.to });
   const statement = read.data;
   const balanceWords = (balance: number): string =>
