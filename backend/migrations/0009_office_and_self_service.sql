@@ -76,6 +76,8 @@ CREATE INDEX "credit_notes_by_sequence" ON "credit_notes" USING btree ("business
 --> statement-breakpoint
 CREATE INDEX "invoices_by_total" ON "invoices" USING btree ("business_id","total","seq","status","issued_on","paid","credited","customer_id");
 --> statement-breakpoint
+CREATE INDEX "ledger_entries_by_time" ON "ledger_entries" USING btree ("business_id","at");
+--> statement-breakpoint
 CREATE INDEX "orders_by_total" ON "orders" USING btree ("business_id","total","seq","status","created_at");
 --> statement-breakpoint
 CREATE INDEX "payments_by_amount" ON "payments" USING btree ("business_id","amount","seq","status","at");
