@@ -14,19 +14,32 @@ export async function saveState(databaseUrl) {
     select table_schema || '.' || table_name as name, 'saved_' || table_name as copy,
       string_agg(quote_ident(column_name), ',') filter (where is_generated = 'NEVER') as columns
     from information_schema.columns where table_schema in ('public', 'accounts') group by 1, 2`);
-  const forEachTable = (write, separator) => tables.map(write).join(separator);
 
+  // A trigger notes each table that is written to, so that only those need be read again.
   await client.query(`
-    ${forEachTable(({ name, copy }) => `create temporary table ${copy} as table ${name}`, ';')};
-    prepare read as ${forEachTable(({ name }) => `select '${name}' as table, stored::text as row from ${name} stored`, ' union all ')}`);
+    create schema watch;
+    create table watch.written (name text);
+    create function watch.note() returns trigger language plpgsql security definer as $$
+      begin insert into watch.written values (tg_table_schema || '.' || tg_table_name); return null; end $$`);
+  const read = async (name) =>
+    new Set((await client.query(`select stored::text from ${name} stored`)).rows.map(({ stored }) => stored));
+  const saved = new Map();
+  for (const { name, copy } of tables) {
+    await client.query(`
+      create temporary table ${copy} as table ${name};
+      create trigger watch after insert or update or delete or truncate on ${name} execute function watch.note()`);
+    saved.set(name, await read(name));
+  }
 
-  const read = async () =>
-    new Set((await client.query('execute read')).rows.map(({ table, row }) => `${table} ${row}`));
-  const saved = await read();
-
+  const differing = new Map();
   async function differences() {
-    const now = await read();
-    return [...now, ...saved].filter((row) => !now.has(row) || !saved.has(row)).sort();
+    const { rows: written } = await client.query('delete from watch.written returning name');
+    for (const name of new Set(written.map((row) => row.name))) {
+      const [before, now] = [saved.get(name), await read(name)];
+      const rows = [...now, ...before].filter((row) => !now.has(row) || !before.has(row));
+      differing.set(name, rows);
+    }
+    return [...differing].flatMap(([name, rows]) => rows.map((row) => `${name} ${row}`)).sort();
   }
 
   // In one statement, foreign keys are checked only at the end. What a delete cascades to comes back in the next round.
