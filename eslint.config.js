@@ -1,9 +1,12 @@
-// Lint rules, among them which layer may import which. Wings and import cycles are checked by dev/lint.
+// Lint rules, among them which layer may import which. Wings and import cycles are checked by dev/lint,
+// and the rules that need types are in .oxlintrc.json.
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
 
 const TESTS = ['**/test/**', '*.config.*'];
+const REACT_RULES = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => /^react/.test(name));
 
 const notShipped = {
   regex: '(^|/)(dev|test|bench)/',
@@ -49,13 +52,9 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
-    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
     rules: {
-      '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/no-floating-promises': 'error',
-      '@typescript-eslint/no-misused-promises': 'error',
     },
   },
   // Drizzle infers a table's row type from its column builders, so those are left unannotated.
@@ -70,12 +69,10 @@ export default defineConfig(
   },
   // Server code never passes through Metro, and its pages are Preact, rendered once to a string.
   {
-    files: ['{backend,bench,test,dev/server,dev/demo,dev/screenshots}/**'],
+    files: ['{core,backend,bench,test,dev/server,dev/demo,dev/screenshots}/**'],
     rules: {
       'expo/no-env-var-destructuring': 'off',
-      'react/jsx-key': 'off',
-      'react/no-unknown-property': 'off',
-      'react/no-unescaped-entities': 'off',
+      ...Object.fromEntries(REACT_RULES.map((name) => [name, 'off'])),
     },
   },
 
