@@ -30,6 +30,7 @@ test('a new user goes from signing in to the GST report, by the screens alone', 
     await app.tap('Send invitation');
     await expect(app.row('Dinesh Yadav')).toBeVisible();
 
+    await driver.playPhone();
     await driver.page.goto(server.url);
     await driver.tap('Sign in');
     await driver.enterEmailAndCode(driverEmail);

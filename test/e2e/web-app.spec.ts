@@ -2,7 +2,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { WEB_PROJECT } from '../../dev/server/expo.ts';
-import { buildWebApp } from '../../dev/server/web-build.ts';
 import { openBilling } from '../../backend/test/support/billing.ts';
 import { DEV_ONLY } from '../builds/dev-only.ts';
 import { expect, TABLET, test } from './support/test.ts';
@@ -10,11 +9,6 @@ import { expect, TABLET, test } from './support/test.ts';
 const SCRIPTS = `${WEB_PROJECT}/dist/_expo/static/js/web`;
 
 test.use({ viewport: TABLET });
-
-test.beforeAll(async () => {
-  test.setTimeout(600_000);
-  if (!process.env.REUSE_BUILD) await buildWebApp(WEB_PROJECT);
-});
 
 /** Runs in every frame. Notes what the policy blocks and what is printed. */
 function watchPage() {
@@ -57,7 +51,6 @@ test('the accountant signs in, prints, works in two tabs and leaves nothing behi
   context,
   server,
 }) => {
-  await server.serveShippedApp();
   const { bill, join } = await openBilling(server);
   const accountant = await join('accountant');
   const invoice = await bill();

@@ -4,7 +4,8 @@ import { containerApi } from '@pedhi/core/api/field/containers';
 import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { JAYANAGAR } from '../support/field.ts';
-import { cutOffServer, sharedText } from './support/field.ts';
+import { sharedText } from './support/documents.ts';
+import { cutOffServer } from './support/field.ts';
 import { expect, test } from './support/test.ts';
 
 const DAY = '2026-07-06';

@@ -1,5 +1,5 @@
 import { newEmail } from '../support/business.ts';
-import { sharedText } from './support/documents.ts';
+import { printedText, sharedText } from './support/documents.ts';
 import { fillCheckout, fillReturn, follow, NO_SCRIPT, sendParcel } from './support/store.ts';
 import { expect, test } from './support/test.ts';
 
@@ -71,7 +71,7 @@ test("a new store's first day, in which the Owner, a manager, an accountant and 
     await owner.tap('Save');
     await expect(owner.text(/^This will be INV\/.+\/0101$/)).toBeVisible();
     await owner.tap('Issue invoice');
-    expect(await sharedText(owner, 'Share PDF')).toMatch(/\/0101.*3,150\.00.*asha@example/s);
+    expect(await printedText(owner)).toMatch(/\/0101.*3,150\.00.*asha@example/s);
   });
 
   await test.step('the team is invited and signs in', async () => {

@@ -4,7 +4,7 @@ import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { openBooks } from '../../support/books.ts';
-import { sharedText } from '../support/documents.ts';
+import { printedText } from '../support/documents.ts';
 import { expect, test } from '../support/test.ts';
 
 async function typeItem(app) {
@@ -249,5 +249,5 @@ test('with no signal an invoice is refused plainly and stays typed; a compositio
   await context.setOffline(false);
   await app.tap('Issue invoice');
   await expect(app.fact('Billed')).toContainText('₹500');
-  expect(await sharedText(app, 'Three copies')).toMatch(/Bill of Supply.*TRIPLICATE/s);
+  expect(await printedText(app, /Three copies$/)).toMatch(/Bill of Supply.*TRIPLICATE/s);
 });

@@ -3,7 +3,7 @@ import { orderApi } from '@pedhi/core/api/selling/orders';
 import { addMonths, monthOf, startOfDay } from '@pedhi/core/rules/calendar';
 import { openBilling } from '../../../backend/test/support/billing.ts';
 import { openDepot, today } from '../../support/deliveries.ts';
-import { sharedDocument } from '../support/documents.ts';
+import { printedDocument } from '../support/documents.ts';
 import { expect, test } from '../support/test.ts';
 
 test('an accountant invoices many orders at once, then credits the one that is cancelled', async ({
@@ -63,7 +63,7 @@ test("a period's deliveries become one invoice, of which a part is credited", as
   await app.fill('Sandal Soap', '3');
   await app.tap('Issue credit note');
   await expect(app.fact('Credited')).toContainText('₹354');
-  const { paper } = await sharedDocument(app, 'Share PDF');
+  const { paper } = await printedDocument(app);
   await expect(paper.getByText('Rupees Three Hundred Fifty Four Only')).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { messagesTo } from '../../../dev/server/client.ts';
 import { openBooks } from '../../support/books.ts';
-import { sharedText } from '../support/documents.ts';
+import { printedText, sharedText } from '../support/documents.ts';
 import { expect, test } from '../support/test.ts';
 
 test('acceptance check 11: a paid card link is captured and pays its invoice', async ({
@@ -139,7 +139,7 @@ test('an advance is set against older dues from the statement, and its receipt n
   await app.tap('Apply advance');
   await app.row('Payment · Cash').click();
   await expect(app.row(older.number)).toContainText('₹300');
-  const receipt = await sharedText(app, 'Share receipt');
+  const receipt = await printedText(app);
   for (const { number } of [older, newer]) expect(receipt).toContain(number);
 });
 

@@ -6,7 +6,8 @@ import { routeApi } from '@pedhi/core/api/field/routes';
 import { trackingApi } from '@pedhi/core/api/field/tracking';
 import { dayOf } from '@pedhi/core/rules/calendar';
 import { JAYANAGAR, openBeat } from '../../support/field.ts';
-import { cutOffServer, sharedText } from '../support/field.ts';
+import { sharedText } from '../support/documents.ts';
+import { cutOffServer } from '../support/field.ts';
 import { expect, test } from '../support/test.ts';
 
 const itemsOf = async (person, endpoint) => (await person.call(endpoint, {})).items;

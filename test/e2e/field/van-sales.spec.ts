@@ -7,7 +7,8 @@ import { orderApi } from '@pedhi/core/api/selling/orders';
 import { schemeApi } from '@pedhi/core/api/selling/schemes';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { openBeat } from '../../support/field.ts';
-import { cutOffServer, sharedText } from '../support/field.ts';
+import { printedText, sharedText } from '../support/documents.ts';
+import { cutOffServer } from '../support/field.ts';
 import { expect, test } from '../support/test.ts';
 
 test('a van is loaded, repeats a sale for cash in 5 taps and takes a return with no signal, and is settled', async ({
@@ -30,7 +31,7 @@ test('a van is loaded, repeats a sale for cash in 5 taps and takes a return with
   await office.pick('Salesperson', 'Suresh');
   await office.fill('Quantity', '30');
   await office.tap('Load and make challan');
-  expect(await sharedText(office, /^Print or share VAN/)).toContain('Delivery Challan');
+  expect(await printedText(office, /^Print.* VAN/)).toContain('Delivery Challan');
 
   await app.openAs(seller, '/my-day');
   await expect(app.row('Tempo')).toContainText('1 product on board');

@@ -3,7 +3,7 @@ import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { reportApi } from '@pedhi/core/api/office/reports';
 import { ON_IOS } from '../../../backend/src/features/office/documents/styles.ts';
 import { line, openBilling } from '../../../backend/test/support/billing.ts';
-import { sharedDocument, showDocument } from '../support/documents.ts';
+import { printedDocument, showDocument } from '../support/documents.ts';
 import { expect, test } from '../support/test.ts';
 
 const NAMES = [
@@ -84,7 +84,7 @@ test('an invoice issued at midnight in India keeps its date on a phone in New Yo
   await phone.openAs(owner, `/invoice/${id}`);
   await expect(phone.text('1 January 2027')).toBeVisible();
 
-  const { fileName, paper } = await sharedDocument(phone, 'Share PDF');
+  const { fileName, paper } = await printedDocument(phone);
   expect(fileName).toBe('INV-26-27-0001.html');
   await expect(paper.getByText('1 January 2027', { exact: true })).toBeVisible();
   expect((await owner.call(reportApi.getGstReport, { month: '2027-01' })).rows).toMatchObject([

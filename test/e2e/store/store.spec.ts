@@ -5,7 +5,7 @@ import { storeApi } from '@pedhi/core/api/store/store';
 import { addDays, addMinutes, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
 import { drawLogo } from '../../../dev/demo/store-pictures.ts';
 import { openStore } from '../../support/store.ts';
-import { sharedText } from '../support/documents.ts';
+import { printedText, sharedText } from '../support/documents.ts';
 import { fillCheckout, fillReturn, follow, NO_SCRIPT, sendParcel } from '../support/store.ts';
 import { expect, test } from '../support/test.ts';
 
@@ -68,7 +68,7 @@ test('a store is set up, bought from with JavaScript off, and its order shipped,
   await test.step('pack, ship, deliver and invoice', async () => {
     await app.go('Shipments');
     await app.row('Priya Nair').click();
-    expect(await sharedText(app, 'Packing slip')).toContain('18 Luz Avenue');
+    expect(await printedText(app, /Packing slip$/)).toContain('18 Luz Avenue');
     await sendParcel(app, '7700123456');
     await app.tap(/^Create invoice/);
     await app.tap('Issue invoice');
@@ -94,7 +94,7 @@ test('a store is set up, bought from with JavaScript off, and its order shipped,
     await app.tap('Approve');
     await expect(app.text('1 damaged')).toBeVisible();
     await app.tap(/^Replacement ORD-0002/);
-    expect(await sharedText(app, 'Delivery challan')).toMatch(/Delivery Challan/i);
+    expect(await printedText(app, /Delivery challan$/)).toMatch(/Delivery Challan/i);
     await sendParcel(app, '7700123999');
 
     await app.go('Returns');

@@ -2,6 +2,8 @@
 import { businessApi } from '@pedhi/core/api/team/businesses';
 import { newestCode } from '../../../dev/server/client.ts';
 
+const FIELD_ROLES = ['salesperson', 'delivery'];
+
 const exactly = (name) => (typeof name === 'string' ? { name, exact: true } : { name });
 
 export function driveApp(page, serverUrl) {
@@ -9,6 +11,10 @@ export function driveApp(page, serverUrl) {
   const shown = (locator) => locator.filter({ visible: true });
   const front = () => page.locator('[role=dialog], body:not(:has([aria-modal=true]))').last();
   const byRole = (role) => (name) => front().getByRole(role, exactly(name));
+
+  const setCookie = (name, value) =>
+    page.context().addCookies([{ name, value, url: serverUrl, httpOnly: true }]);
+  let isPhone = false;
 
   const app = {
     page,
@@ -56,7 +62,13 @@ export function driveApp(page, serverUrl) {
       await app.tap('Sign in');
     },
 
-    /** Opens the app on a phone where this member signed in earlier. `saved` can set `language` and `theme`. */
+    /** From now on this browser runs the phone app with stand-ins, not the shipped web app. */
+    async playPhone() {
+      isPhone = true;
+      await setCookie('plays', 'phone');
+    },
+
+    /** Opens the app where this member signed in earlier: field staff on a phone, the office in the web app. `saved` can set `language` and `theme`. */
     async openAs(person, path = '/', saved = {}) {
       await app.startAs(person, path, saved);
       await page.getByRole('navigation').waitFor();
@@ -69,10 +81,14 @@ export function driveApp(page, serverUrl) {
         business: await person?.call(businessApi.getBusiness, {}),
         ...saved,
       };
+      if (FIELD_ROLES.includes(session.business?.role)) await app.playPhone();
+      // The web app keeps the first half of its token in a cookie.
+      const hidden = person && !isPhone ? person.token.length / 2 : 0;
+      if (hidden) await setCookie('session', person.token.slice(0, hidden));
       await page.goto(`${serverUrl}/dev/inbox/messages?to=nobody`);
       await page.evaluate(saveRows, [
         { shelf: 'device', key: 'session', value: JSON.stringify(session) },
-        ...(person ? [{ shelf: 'keychain', key: 'token', value: person.token }] : []),
+        ...(person ? [{ shelf: 'keychain', key: 'token', value: person.token.slice(hidden) }] : []),
       ]);
       await page.goto(serverUrl + path);
     },

@@ -1,6 +1,6 @@
 // Opens one screen after another, and finds what is wrong with each for someone reading or tapping it.
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
 import { reachFaults, textFaults } from './layout-faults.ts';
 
 /** Gives a function that follows a link, if given one, without reloading the app, and waits for the screen to load. */
@@ -88,12 +88,12 @@ function controlAndValueFaults(front) {
 }
 
 export async function axeFaults(page, within = 'html') {
-  // Legacy mode runs axe in the page itself, instead of opening a second page for each screen.
-  const { violations } = await new AxeBuilder({ page })
-    .include(within)
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  // Frames are left out: the one that the app has holds the store, which store.spec.ts checks.
+  const violations = await page.evaluate(
+    async (part) => (await window.axe.run(part, { resultTypes: ['violations'], iframes: false })).violations,
+    within,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);

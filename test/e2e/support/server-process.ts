@@ -1,4 +1,4 @@
-// One worker's server, on a database of its own. Its parent can move its clock, ask for the demo data, and have it serve the shipped web app.
+// One worker's server, on a database of its own. Its parent can move its clock and ask for the demo data.
 import { once } from 'node:events';
 import { seedDemo } from '../../../dev/demo/seed.ts';
 import { scratchDatabase } from '../../../dev/server/database.ts';
@@ -8,11 +8,12 @@ import { webAppRouter } from '../../../dev/server/web-build.ts';
 const database = await scratchDatabase();
 const server = await startDevServer({ databaseUrl: database.url });
 const withStandIns = webAppRouter();
-let pages = withStandIns;
-server.front.use((...call) => pages(...call));
-process.on('message', async ({ moment, demo, shipped }) => {
+// A browser gets the shipped web app, unless `playPhone()` has given it this cookie.
+server.front.use((request, ...rest) =>
+  (request.get('cookie')?.includes('plays=phone') ? withStandIns : server.app)(request, ...rest),
+);
+process.on('message', async ({ moment, demo }) => {
   if (demo) await seedDemo(server);
-  else if (shipped !== undefined) pages = shipped ? server.app : withStandIns;
   else server.clock.set(moment);
   process.send({});
 });

@@ -1,4 +1,4 @@
-// The fixtures: `server`, `app` (one person's phone) and `anotherPhone()`. An uncaught error in a page fails the test.
+// The fixtures: `server`, `app` (one person's browser or phone) and `anotherPhone()`. An uncaught error in a page fails the test.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { test as base, expect } from '@playwright/test';
@@ -26,7 +26,6 @@ export const test = base.extend({
         openBusiness: (fields) => openBusiness(url, fields),
         sql: (text, values) => runSql(databaseUrl, text, values),
         setClock: (moment) => ask({ moment }),
-        serveShippedApp: (shipped = true) => ask({ shipped }),
         seedDemo: () => ask({ demo: true }),
       });
       child.disconnect();
@@ -38,7 +37,6 @@ export const test = base.extend({
   async server({ workerServer }, provide) {
     await provide(workerServer);
     await workerServer.setClock(null);
-    await workerServer.serveShippedApp(false);
   },
 
   async drive({ server }, provide) {
