@@ -250,7 +250,7 @@ test("a new store's first day, in which the Owner, a manager, an accountant and 
     const lakshmi = await anotherPhone(NO_SCRIPT);
     await lakshmi.page.goto(/http\S+/.exec(await sharedText(accountant, 'Share link'))[0]);
     await lakshmi.tap('Pay ₹520');
-    await expect(accountant.button('Share receipt')).toBeVisible();
+    await expect(accountant.button('Print or save PDF')).toBeVisible();
   });
 
   await test.step('stock, the ledger and the GST report add up', async () => {

@@ -24,7 +24,7 @@ export const vans = {
   noVan: { en: 'Add a van first', hi: 'पहले वैन जोड़ें' },
   vehicleNumber: { en: 'Vehicle number', hi: 'गाड़ी नंबर' },
   challans: { en: 'Challans', hi: 'चालान' },
-  shareChallan: { en: 'Print or share {{number}}', hi: '{{number}} छापें या भेजें' },
+  challanNumbered: { en: 'Challan {{number}}', hi: 'चालान {{number}}' },
   goods: { en: 'Goods', hi: 'माल' },
   loaded: { en: 'Loaded', hi: 'भरा' },
   sold: { en: 'Sold', hi: 'बिका' },

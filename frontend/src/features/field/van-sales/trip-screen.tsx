@@ -95,7 +95,8 @@ function Details({ trip }: { trip: VanTrip }): ReactElement {
             trailing={
               <ShareDocumentButton
                 iconOnly
-                label={t('shareChallan', { number })}
+                named
+                label={t('challanNumbered', { number })}
                 document={vanDocumentApi.printVanChallan}
                 input={{ id }}
               />
