@@ -108,6 +108,7 @@ export async function scenesOf(owner: Person, seller: Person): Promise<Scene[]> 
       { name: 'coupons', path: '/coupons' },
       { name: 'store', path: `/shipment/${parcel.id}` },
       { name: 'import', path: '/import-file/products', prepare: choosePriceList },
+      { name: 'import-lists', path: '/import' },
       { name: 'round', path: '/deliveries' },
     ]),
     ...by(TEAM.accountant.email, [

@@ -98,6 +98,11 @@ ${ago(8)},93,INV-3,Draft,Om Stores,${ago(8)},Tea,70,70
   });
   const byParty = `Party,Bill No.,Bill Date,Bill Amt.,Received\nOm Stores,,,,\n,S-7,${ago(3)},300,50\n,,${ago(3)},20,\n,,${ago(3)},20,\n`;
   await importTwice(owner, importCustomerBills, byParty);
+  const monthFirst = 'Party,Bill No,Date,Balance\nOm Stores,7,04/05/2020,10\nOm Stores,8,04/25/2020,10';
+  expect((await importFile(owner, importCustomerBills, monthFirst)).errors).toMatchObject([
+    { row: 2 },
+    { row: 3 },
+  ]);
   expect(await balances(owner, customerApi.listCustomers)).toEqual({ 'Om Stores': 690 });
 });
 

@@ -142,6 +142,7 @@ export const importApi = endpoints({
     apps: ANY_APP,
     input: z.object({ kind: z.enum(IMPORT_KINDS), format: fileFormat }),
     output: field.download,
+    heavy: true,
   },
   exportList: {
     method: 'GET',

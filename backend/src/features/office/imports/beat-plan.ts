@@ -12,7 +12,7 @@ import { readWeekdays, weekdaysIn } from './day-cells.ts';
 import { Flaw } from './flaws.ts';
 import { keyOf } from './keys.ts';
 import type { Entry, Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 
 export interface Beats {
   all: Beat[];
@@ -46,6 +46,8 @@ export interface BeatPlan {
   moveOf(entry: Entry<BeatFields>): Move | undefined;
   save(outlets: { id: string; move?: Move }[]): Promise<void>;
 }
+
+const MOST_NEW_BEATS = 1000;
 
 interface Wanted {
   name: string;
@@ -117,6 +119,7 @@ export async function planBeats<Fields extends BeatFields>(
     const [one, another] = fitting(namesakes, days, person);
     if (another) throw new Flaw(said.severalBeats);
     if (one) return one;
+    if (outlets.size >= beats.all.length + MOST_NEW_BEATS) throw new Flaw(said.tooManyNew(MOST_NEW_BEATS));
     const added = { name, weekdays: days ?? weekdaysIn(name), assignedTo: person ?? null, customerIds: [] };
     enter(added);
     outlets.set(added, new Set());

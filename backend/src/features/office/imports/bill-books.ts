@@ -21,7 +21,7 @@ import type { PartyKind } from './dues-columns.ts';
 import { groupedBy } from './keys.ts';
 import { readSuppliers } from './parties.ts';
 import type { Entry, Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 
 export interface Party {
   id: string;

@@ -9,7 +9,7 @@ import { wordOf } from './cells.ts';
 import { byName, groupedBy, keyOf } from './keys.ts';
 import type { Upload } from './plan.ts';
 import type { Entry, Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 
 export type BillEntry = Entry<BillFields>;
 

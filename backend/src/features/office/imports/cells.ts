@@ -173,8 +173,12 @@ export function readPhone(text: string, remark: (wording: Wording) => void): str
   return kept;
 }
 
+/** A spreadsheet may group the digits of a long code, as it does an amount's. */
+export const ungrouped = (text: string): string =>
+  /^\d{1,3}(,\d{2,3})+$/.test(text) ? text.replaceAll(',', '') : text;
+
 export function readHsn(text: string): string {
-  const typed = readDigits(text).replace(/\s/g, '');
+  const typed = readDigits(ungrouped(text)).replace(/\s/g, '');
   const code = /^\d{4}(\.\d\d){2}$|^\d{4}\.(?!00)\d\d$/.test(typed) ? typed.replaceAll('.', '') : typed;
   if (/^[1-9](\d\d){1,3}$/.test(code)) throw new Flaw(flaws.lostZero(code));
   return code;

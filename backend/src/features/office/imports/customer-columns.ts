@@ -14,7 +14,7 @@ import { type Column, textColumn, yesNoColumn } from './columns.ts';
 import { duesColumns } from './dues-columns.ts';
 import { CREDIT_DAYS, type Locality, LOCALITY, PARTY_TYPE, type Typed } from './party-columns.ts';
 import { type NamedList, PRICE_LIST } from './price-lists.ts';
-import { said, withheld } from './remarks.ts';
+import { said, withheld } from './list-remarks.ts';
 
 export type CustomerFields = NewCustomer &
   BeatFields &

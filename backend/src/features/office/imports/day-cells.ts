@@ -4,6 +4,8 @@ import { parseExpiry } from '@pedhi/core/rules/typed-expiry';
 import type { Wording } from '@pedhi/core/rules/language';
 import { wordOf } from './cells.ts';
 import { Flaw } from './flaws.ts';
+import type { Reading } from './reading.ts';
+import { said } from './list-remarks.ts';
 
 const NOT_A_DAY: Wording = {
   en: 'Write a date with the day first, as 31-12-2026 or 31 Dec 2026.',
@@ -80,4 +82,21 @@ export function readWeekdays(text: string): number[] {
 export function weekdaysIn(name: string): number[] {
   const days = (name.match(/\p{L}+day\b|[\p{L}\p{M}]+वार/giu) ?? []).map(weekdayNamed);
   return [...new Set(days)].filter((day) => day >= 0).sort();
+}
+
+const IN_FIGURES = /^(\d\d?)[-/.](\d\d?)[-/.]\d{2,4}\b/;
+
+/** 04/05/2026 is the 4th of May, unless a date such as 04/25/2026 shows that its column means otherwise. */
+export function rejectMonthFirst<Fields>(reading: Reading<Fields>): void {
+  for (const { column, index } of reading.placed.filter((placed) => placed.column.takesDates)) {
+    const dates = reading.entries.flatMap((entry) => {
+      const cell = entry.cells[index];
+      const [, first, second] = (typeof cell === 'string' && IN_FIGURES.exec(cell.trim())) || [];
+      const isMended = reading.upload.choices?.cells?.[entry.row]?.[column.heading] !== undefined;
+      return first && !isMended ? { entry, first: Number(first), second: Number(second) } : [];
+    });
+    const isDayFirst = dates.some(({ first }) => first > 12);
+    if (isDayFirst || !dates.some(({ second }) => second > 12)) continue;
+    for (const { entry } of dates) reading.reject(entry, column.field, said.monthFirst);
+  }
 }

@@ -2,7 +2,7 @@
 import { readAmount, required, sideNamed, withSuffix, wordOf } from './cells.ts';
 import type { Column } from './columns.ts';
 import { Flaw, flaws } from './flaws.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 
 export type PartyKind = 'customer' | 'supplier';
 type Dues = { openingDues?: number };

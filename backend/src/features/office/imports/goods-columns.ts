@@ -1,6 +1,6 @@
 // The columns of a list of products that say whose the goods are, what they cost and where they lie.
 import type { Day } from '@pedhi/core/rules/calendar';
-import { readAmount, readCode, wordOf } from './cells.ts';
+import { readAmount, readCode, ungrouped, wordOf } from './cells.ts';
 import { type Column, textColumn } from './columns.ts';
 import { readExpiry } from './day-cells.ts';
 
@@ -56,7 +56,7 @@ export const LABEL: Column<Partial<Label>, Label>[] = [
       /^(ean|upc|gtin)(13|code|upceanorisbn)?$/,
     ],
     unique: true,
-    read: (text) => (text === '0' ? {} : { barcode: readCode(text) }),
+    read: (text) => (text === '0' ? {} : { barcode: readCode(ungrouped(text)).replace(/^(\d+)\.0+$/, '$1') }),
     write: ({ barcode }) => barcode,
   },
 ];

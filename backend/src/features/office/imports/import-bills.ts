@@ -12,12 +12,13 @@ import type { MemberScope } from '../../../db/scope.ts';
 import type { Account, Bill, BillBook, Party, SavedBill } from './bill-books.ts';
 import { billColumns, type BillFields, EXCESS_HEADING, type ListedBill } from './bill-columns.ts';
 import { type BillEntry, isOnAccount, partiesOf, tidyBillRows } from './bill-rows.ts';
+import { rejectMonthFirst } from './day-cells.ts';
 import { flaws } from './flaws.ts';
 import { groupedBy } from './keys.ts';
 import { duesTotals } from './parties.ts';
 import { awaitTurn, carryOut, type Step, type Upload } from './plan.ts';
 import { readEntries, type Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 
 type BillStep = Step<ListedBill & { id: string }, ListedBill>;
 
@@ -131,6 +132,7 @@ export async function importBills(
 ): Promise<DuesImportResult> {
   await awaitTurn(scope);
   const reading = await readEntries(upload, billColumns(book.party), scope.language);
+  rejectMonthFirst(reading);
   await tidyBillRows(reading);
   const partyOf = await partiesOf(scope, book, upload, reading);
   const parties = [...new Set(partyOf.values())];

@@ -12,6 +12,7 @@ import { priceChanges, withFixedUnit } from '../../catalogue/products/products.t
 import { switchOnFeature } from '../../team/businesses/trade-features.ts';
 import { giveCosts } from '../profit/given-costs.ts';
 import { namesUnit } from './cells.ts';
+import { rejectMonthFirst } from './day-cells.ts';
 import type { LotFields } from './goods-columns.ts';
 import { matchProducts, readProducts, type SavedProduct } from './match-products.ts';
 import { lotPlanner, type OpeningLot } from './opening-lots.ts';
@@ -29,8 +30,8 @@ import {
   type PriceChange,
   savePriceChanges,
 } from './product-terms.ts';
-import { readEntries, type Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { readEntries } from './reading.ts';
+import { said } from './list-remarks.ts';
 import { upsertRows } from './upsert.ts';
 
 type Saved = SavedProduct & ProductDetails;
@@ -67,20 +68,11 @@ const saveProducts = upsertRows(products, WRITTEN);
 
 const NEW = { priceIncludesTax: false, untaxedKind: 'exempt', lowStockAt: 0, listedInStore: false };
 
-/** Goods with an MRP and no price sell at their MRP, and go on doing so when it changes. */
-function sellAtMrp(reading: Reading<ProductFields>, entry: ProductEntry, before?: SavedProduct): void {
-  const { given } = entry;
+/** In a file with no prices, new goods sell at their MRP, and go on doing so when it changes. */
+function sellAtMrp({ given }: ProductEntry, before?: SavedProduct): void {
   const follows = !before || (before.priceIncludesTax && before.price === before.mrp);
-  if (
-    !follows ||
-    !given.mrp ||
-    given.price !== undefined ||
-    given.priceList ||
-    entry.flawed.includes('price')
-  )
-    return;
-  Object.assign(given, { price: given.mrp, priceIncludesTax: true });
-  if (reading.hasColumn('price')) reading.remark(entry, said.soldAtMrp);
+  if (follows && given.mrp && given.price === undefined)
+    Object.assign(given, { price: given.mrp, priceIncludesTax: true });
 }
 
 const lotCells = (lot?: OpeningLot): LotFields => ({
@@ -110,12 +102,14 @@ export async function importProducts(
   const blank = chargesGst(scope.business) ? NEW : { ...NEW, gstRate: 0 };
   const savedLists = await readLists(scope);
   const reading = await readEntries(upload, await productColumns(scope, savedLists), scope.language);
+  rejectMonthFirst(reading);
   const { byFirst, firstOf } = await groupProductRows(reading);
   const matches: Map<ProductEntry, Saved> = await matchProducts(scope, {
     ...reading,
     entries: [...byFirst.keys()],
   });
   await withDetails(scope, [...matches.values()]);
+  const hasPrices = reading.entries.some(({ given, flawed }) => 'price' in given || flawed.includes('price'));
   if (!reading.hasColumn('priceInList'))
     for (const entry of reading.entries) givePriceToList(entry, byFirst.has(entry) && !matches.has(entry));
   const lists = listFinder(scope, savedLists, reading);
@@ -137,13 +131,14 @@ export async function importProducts(
       reading.reject(entry, 'gstRate', refuseBusiness.gst_rate_not_offered({ gstRate }).reason);
     if (before && fixedUnits.has(before.id))
       reading.reject(entry, 'unit', refuseProduct.unit_fixed(before).reason);
-    sellAtMrp(reading, entry, before);
+    if (!hasPrices) sellAtMrp(entry, before);
     const fields = reading.check(entry, newProduct, before ?? blank);
     if (!fields) return undefined;
     const rows = byFirst.get(entry) ?? [];
-    const listed = stock.lotsOf(rows, fields);
+    const read = stock.lotsOf(rows, fields);
     const priceIncludesTax = !!fields.priceIncludesTax;
     const prices = listPriceChanges(rows, { ...before, priceIncludesTax }, { reading, lists });
+    const listed = read.filter((lot) => lot.entry.flawed.length === 0);
 
     // Like the form, a file never overwrites stock. It opens it only for a product that has never had any.
     const lots = before?.hasMoved ? [] : listed;

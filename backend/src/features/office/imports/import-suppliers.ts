@@ -16,7 +16,7 @@ import { duesTotals, readSuppliers } from './parties.ts';
 import { leaveOutOtherParties, wholeAddress } from './party-columns.ts';
 import { awaitTurn, carryOut, type Step, type Upload } from './plan.ts';
 import { type Entry, readEntries, type Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 import { SUPPLIER_COLUMNS, type SupplierFields } from './supplier-columns.ts';
 import { upsertRows } from './upsert.ts';
 

@@ -2,9 +2,10 @@
 import { batchDetails, type BatchDetails, refuseStock } from '@pedhi/core/api/catalogue/stock';
 import * as field from '@pedhi/core/api/fields';
 import { newProduct } from '@pedhi/core/api/catalogue/products';
-import { addQuantities } from '@pedhi/core/rules/quantity';
+import { addQuantities, MAX_QUANTITY } from '@pedhi/core/rules/quantity';
 import { hasExpired } from '@pedhi/core/rules/stock-lots';
 import { z } from 'zod';
+import { inBatches, STATEMENT_ROWS } from '../../../batches.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { mainGodownId } from '../../catalogue/stock/book.ts';
 import { openStock } from '../../catalogue/stock/godown.ts';
@@ -15,7 +16,7 @@ import { keyOf } from './keys.ts';
 import type { ProductFields } from './product-columns.ts';
 import { namesALot, type ProductEntry } from './product-rows.ts';
 import type { Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 
 interface Godown {
   /** A new one has none until goods are saved in it. */
@@ -57,6 +58,8 @@ const lotFields = z.object({
   batchPrice: field.paise.optional(),
 });
 
+const MOST_NEW_GODOWNS = 50;
+
 /** What Tally, Vyapar and Zoho call the one godown that a business begins with. */
 const MAIN_GODOWN = /^(main|primary|default)(location|godown|warehouse|store)?$/;
 
@@ -80,6 +83,8 @@ export async function lotPlanner(scope: Scope, reading: Reading<ProductFields>):
     const given = reading.check(entry, lotFields, undefined);
     if (!given) return undefined;
     const godown = given.godown ? godownNamed(given.godown) : undefined;
+    if (godowns.size > places.length + MOST_NEW_GODOWNS && godown && !godown.id)
+      return void reading.reject(entry, 'godown', said.tooManyNew(MOST_NEW_GODOWNS));
     if (godown?.archived && qty > 0)
       return void reading.reject(entry, 'godown', refuseStock.place_closed(godown).reason);
     // An expiry belongs to a batch, so goods with only an expiry get one named after it.
@@ -118,6 +123,8 @@ export async function lotPlanner(scope: Scope, reading: Reading<ProductFields>):
         const lot = lotOf(entry, product);
         if (lot && lot.qty > 0 && isFurther(lot, lots)) lots.push(lot);
       }
+      if (rows[0] && addQuantities(...lots.map(({ qty }) => qty)) > MAX_QUANTITY)
+        reading.reject(rows[0], 'openingStock', refuseStock.stock_too_large(product).reason);
       // Above unnamed rows of batches, the product's own row has their total.
       const [first, ...below] = lots;
       const isTotal =
@@ -151,10 +158,11 @@ export async function lotPlanner(scope: Scope, reading: Reading<ProductFields>):
       for (const { godown } of lots)
         if (godown && !godown.id)
           godown.id = (await createPlace(scope, { name: godown.name, kind: 'godown' })).id;
-      await openStock(
-        scope,
-        lots.map(({ productId, qty, godown, batch }) => ({ productId, qty, batch, placeId: godown?.id })),
-      );
+      for await (const some of inBatches(lots, STATEMENT_ROWS))
+        await openStock(
+          scope,
+          some.map(({ productId, qty, godown, batch }) => ({ productId, qty, batch, placeId: godown?.id })),
+        );
     },
   };
 }

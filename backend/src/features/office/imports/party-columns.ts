@@ -1,13 +1,13 @@
 // The columns that lists of customers and of suppliers share, besides who the party is and what is owed.
 import * as field from '@pedhi/core/api/fields';
 import { latinDigits } from '@pedhi/core/rules/typed-number';
-import { readDigits, wordOf } from './cells.ts';
+import { readDigits, ungrouped, wordOf } from './cells.ts';
 import type { Column } from './columns.ts';
 import type { PartyKind } from './dues-columns.ts';
 import { Flaw } from './flaws.ts';
 import { keyOf } from './keys.ts';
 import type { Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 
 export interface Locality {
   town?: string | null;
@@ -27,7 +27,7 @@ function localityColumn(
     heading,
     aliases: [alias],
     read(cell, { addressEnd = [] }) {
-      const text = name === 'pincode' ? readDigits(cell) : cell;
+      const text = name === 'pincode' ? readDigits(ungrouped(cell)) : cell;
       const valid = field[name].safeParse(text).data;
       return text === '0' ? {} : { addressEnd: [...addressEnd, text], ...(valid && { [name]: valid }) };
     },

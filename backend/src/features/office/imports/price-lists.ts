@@ -13,7 +13,7 @@ import { type Column, headingWord } from './columns.ts';
 import { Flaw } from './flaws.ts';
 import { keyOf } from './keys.ts';
 import type { Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 import type { Row } from './table.ts';
 
 export interface NamedList {
@@ -25,6 +25,8 @@ export function readLists({ db }: Scope): Promise<NamedList[]> {
   return db.select({ id: priceLists.id, name: priceLists.name }).from(priceLists).orderBy(priceLists.name);
 }
 
+const MOST_NEW_LISTS = 50;
+
 export interface ListFinder {
   /** A list of a new name is planned, or is undefined for someone who may not add one. */
   named(name: string, row: Row): NamedList | undefined;
@@ -35,7 +37,7 @@ export interface ListFinder {
 export function listFinder(
   scope: MemberScope,
   lists: NamedList[],
-  { remark }: Pick<Reading<unknown>, 'remark'>,
+  { remark, rejectRow }: Pick<Reading<unknown>, 'remark' | 'rejectRow'>,
 ): ListFinder {
   const { db, actor, business } = scope;
   const mayAdd = may(actor.role, 'products.manage') && hasApp(business.apps, GOODS_APPS);
@@ -47,6 +49,7 @@ export function listFinder(
       const list = known.get(keyOf(name)) ?? { id: randomUUID(), name };
       if (!known.has(keyOf(name))) {
         if (!mayAdd) return void remark(row, said.listWithheld(name));
+        if (unsaved.size >= MOST_NEW_LISTS) return void rejectRow(row, said.tooManyNew(MOST_NEW_LISTS));
         known.set(keyOf(name), list);
         unsaved.set(list.id, list);
         remark(row, said.newList(name));

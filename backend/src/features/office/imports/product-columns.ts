@@ -25,7 +25,7 @@ import { BATCH, COST, type CostFields, GODOWN, LABEL, type LotFields } from './g
 import { keyOf } from './keys.ts';
 import { type ListFields, listPriceColumns, type NamedList } from './price-lists.ts';
 import type { ProductDetails } from './product-details.ts';
-import { said, withheld } from './remarks.ts';
+import { said, withheld } from './list-remarks.ts';
 
 export type ProductFields = z.output<typeof newProduct> &
   CostFields &

@@ -6,6 +6,8 @@ import type { Entry, Reading } from './reading.ts';
 
 export type ProductEntry = Entry<ProductFields>;
 
+const MOST_ROWS_OF_A_PRODUCT = 500;
+
 export const namesALot = ({ given }: ProductEntry): boolean =>
   !!(given.batch ?? given.expiresOn ?? given.godown);
 const isAPart = (entry: ProductEntry): boolean =>
@@ -32,7 +34,8 @@ export async function groupProductRows({ entries }: Reading<ProductFields>): Pro
     const isUnnamed = !sku && !name && !entry.flawed.includes('sku') && !entry.flawed.includes('name');
     const first = isUnnamed ? (namesALot(entry) ? above : undefined) : firsts.get(key);
     const isSameName = !name || !first?.given.name || keyOf(name) === keyOf(first.given.name);
-    if (first && isSameName && (isAPart(entry) || isAPart(first))) {
+    const hasRoom = first && (rows.byFirst.get(first)?.length ?? 0) < MOST_ROWS_OF_A_PRODUCT;
+    if (hasRoom && isSameName && (isAPart(entry) || isAPart(first))) {
       rows.byFirst.get(first)?.push(entry);
       rows.firstOf.set(entry, first);
       above = first;

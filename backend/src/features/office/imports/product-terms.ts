@@ -19,7 +19,7 @@ import type { ProductFields } from './product-columns.ts';
 import type { ProductDetails } from './product-details.ts';
 import type { ProductEntry } from './product-rows.ts';
 import type { Reading } from './reading.ts';
-import { said } from './remarks.ts';
+import { said } from './list-remarks.ts';
 
 /** Without the GST that is claimed back. Lots of different costs give their average. */
 export function costGiven(rows: ProductEntry[], lots: OpeningLot[], claimedRate: number): number | undefined {

@@ -61,7 +61,14 @@ export const said = {
     en: 'This product has had stock in Pedhi already, so its batches and godowns stay as they are. Change them with a count.',
     hi: 'इस प्रोडक्ट का स्टॉक Pedhi में पहले आ चुका है, इसलिए इसके बैच और गोदाम वैसे ही रहेंगे। उन्हें गिनती से बदलें।',
   },
-  soldAtMrp: { en: 'With no price, it sells at its MRP.', hi: 'दाम नहीं लिखा है, इसलिए यह MRP पर बिकेगा।' },
+  tooManyNew: (most: number) => ({
+    en: `One file can add at most ${most} of these. Check that the column is the right one.`,
+    hi: `एक फ़ाइल से ये अधिकतम ${most} जुड़ सकते हैं। जाँचें कि सही कॉलम चुना गया है।`,
+  }),
+  monthFirst: {
+    en: 'This file writes the month before the day. Write the dates as 31-12-2026, or save it as an Excel workbook.',
+    hi: 'इस फ़ाइल में महीना दिन से पहले लिखा है। तारीखें 31-12-2026 की तरह लिखें, या फ़ाइल को Excel वर्कबुक में सेव करें।',
+  },
   costKept: {
     en: 'The cost given earlier stays, since profit has been worked out with it. Correct it under Give costs.',
     hi: 'पहले लिखी लागत ही रहेगी, क्योंकि मुनाफ़ा उसी से निकला है। उसे "लागत लिखें" में सुधारें।',
