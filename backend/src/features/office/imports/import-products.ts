@@ -39,6 +39,8 @@ type Saved = SavedProduct & ProductDetails;
 interface ProductStep extends Step<Saved, ProductFields & ProductDetails & { id: string; stock: number }> {
   /** Empty unless the product's stock is being opened. */
   lots: OpeningLot[];
+  /** All its stock once saved. `after` shows only the first row's. */
+  free: number;
   keepsStock: boolean;
   costing?: CostToGive;
   prices: PriceChange[];
@@ -86,11 +88,9 @@ const lotCells = (lot?: OpeningLot): LotFields => ({
 /** How a later row of a product is shown: as the product, with that row's own lot. */
 function furtherStep(first: ProductStep, entry: ProductEntry): ProductStep {
   const lot = first.lots.find((each) => each.entry === entry);
-  return {
-    ...first,
-    further: true,
-    after: { ...first.after, ...lotCells(lot), ...(lot && { stock: lot.qty }) },
-  };
+  const { mrp = first.after.mrp, price } = lot?.batch ?? {};
+  const own = lot && { ...lotCells(lot), stock: lot.qty, mrp, price: price ?? first.after.price };
+  return { ...first, further: true, after: { ...first.after, ...lotCells(), ...own } };
 }
 
 export async function importProducts(
@@ -159,11 +159,13 @@ export async function importProducts(
       reading.remark(entry, said.packsGoOn);
     packsAreOn ||= !!fields.packSize && fields.packSize !== before?.packSize;
 
+    const free = before?.hasMoved ? before.stock : stock.freeIn(lots);
+    const own = lots.find((lot) => lot.entry === entry);
     const after = {
       ...fields,
-      ...lotCells(lots.find((lot) => lot.entry === entry)),
+      ...lotCells(own),
       id: before?.id ?? randomUUID(),
-      stock: before?.hasMoved ? before.stock : stock.freeIn(lots),
+      stock: own?.qty ?? free,
       cost: given?.cost ?? before?.cost ?? undefined,
       listPrices: {
         ...before?.listPrices,
@@ -173,7 +175,7 @@ export async function importProducts(
     };
     const differs = !before || WRITTEN.some((field) => before[field] !== after[field]);
     const changes = differs || !!given || lots.length + prices.length > 0;
-    return { before, after, changes, lots, keepsStock, costing: given, prices };
+    return { before, after, changes, lots, free, keepsStock, costing: given, prices };
   }
 
   function stepOf(entry: ProductEntry, before: Saved | undefined): ProductStep | undefined {
@@ -230,7 +232,7 @@ export async function importProducts(
     ...result,
     sample: steps
       .slice(0, SAMPLE_ROWS)
-      .map(({ after }) => ({ ...after, priceIncludesTax: !!after.priceIncludesTax })),
+      .map(({ after, free }) => ({ ...after, stock: free, priceIncludesTax: !!after.priceIncludesTax })),
     stockKept: steps.filter(({ keepsStock }) => keepsStock).length,
   };
 }
