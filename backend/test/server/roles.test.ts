@@ -52,10 +52,10 @@ test('every endpoint has samples, which fill in each of its fields', () => {
   for (const { name, input } of Object.values(api)) {
     const filled = samples[name].flatMap((sample) => partsOf(sample).map(({ path }) => path.join('.')));
     const declared = fieldsOf(z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' }));
-    // A version must be the record's own, and versions.test.ts sends each.
+    // A version or a preview's fingerprint must be the server's own, and other tests send each.
     expect
       .soft(
-        declared.filter((field) => field !== 'version' && !filled.includes(field)),
+        declared.filter((field) => !['version', 'previewed'].includes(field) && !filled.includes(field)),
         name,
       )
       .toEqual([]);

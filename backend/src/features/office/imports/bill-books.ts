@@ -86,7 +86,10 @@ export const newParty = (name: string): Party => ({
   isNew: true,
 });
 
-const rowsOfNew = ({ business }: Scope, accounts: Account[]) =>
+const rowsOfNew = (
+  { business }: Scope,
+  accounts: Account[],
+): (Pick<Party, 'id' | 'name'> & { stateCode: string; address: string })[] =>
   accounts.flatMap(({ party: { id, name, isNew } }) =>
     isNew ? { id, name, stateCode: business.stateCode, address: '' } : [],
   );

@@ -1,5 +1,5 @@
 // What a product's row in a list holds besides the product itself: its cost, its prices in lists, and its lots.
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { inBatches, STATEMENT_ROWS } from '../../../batches.ts';
 import { isAmong } from '../../../db/rows.ts';
 import { products } from '../../../db/schema/products.ts';
@@ -19,7 +19,7 @@ export interface ProductDetails {
   listPrices?: Record<string, ListPrice>;
 }
 
-const lastGiven = (column: 'cost' | 'through') =>
+const lastGiven = (column: 'cost' | 'through'): SQL<number | null> =>
   sql<
     number | null
   >`(select ${sql.raw(column)} from given_costs where product_id = products.id order by through desc limit 1)`;
