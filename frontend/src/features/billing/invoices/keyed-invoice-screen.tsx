@@ -1,5 +1,5 @@
 // An invoice of goods from stock, typed or scanned at a computer.
-import { counterSale, counterSaleApi } from '@pedhi/core/api/billing/counter-sales';
+import { counterSale } from '@pedhi/core/api/billing/counter-sales';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { documentApi } from '@pedhi/core/api/office/documents';
 import { chargesGst, lineAmount, percentOf } from '@pedhi/core/rules/pricing';
@@ -8,7 +8,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFailureText } from '@/src/api/use-api';
-import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
 import { MoneyField } from '@/src/components/form/number-fields';
 import { StateField } from '@/src/components/form/party-fields';
@@ -74,7 +73,6 @@ interface KeyedInvoiceProps {
 export function KeyedInvoiceScreen({ customerId, onFullForm }: KeyedInvoiceProps): ReactElement {
   const { t } = useTranslation(['invoices', 'keyedBill', 'stock', 'common']);
   const { business } = useMember();
-  const write = useWrite();
   const print = usePrint();
   const failureText = useFailureText();
   const { date, qty, rate, discount } = useCommonFields();
@@ -94,7 +92,7 @@ export function KeyedInvoiceScreen({ customerId, onFullForm }: KeyedInvoiceProps
   const details = saleDetails.safeParse(useWatch({ control: form.control })).data;
   const asked = saleOf(fields, bill, details);
   const { sale } = asked;
-  const { quote, figures, failure, shownTotalOf } = useSaleQuote(
+  const { quote, figures, failure, issue } = useSaleQuote(
     bill.party.chosen && sale.lines.length > 0 ? asked : undefined,
   );
   const objection = failure ? failureText(failure) : quote?.objection;
@@ -130,11 +128,7 @@ export function KeyedInvoiceScreen({ customerId, onFullForm }: KeyedInvoiceProps
         })
       }
       onSave={async (typed, checked) => {
-        const final = saleOf(fields, typed, checked);
-        const { id, number, buyer, total } = await write(counterSaleApi.createCounterSale, {
-          ...final.sale,
-          quotedTotal: shownTotalOf(final),
-        });
+        const { id, number, buyer, total } = await issue(saleOf(fields, typed, checked));
         return {
           words: t('keyedBill:issuedTo', { number, name: buyer.name }),
           total,

@@ -1,12 +1,16 @@
-// What a keyed invoice comes to. The server prices it, so that the screen shows just what will be issued.
+// What a keyed invoice comes to, and issuing it. The server prices it, so that the screen shows just what will be issued.
 import { counterSaleApi, type SaleQuote } from '@pedhi/core/api/billing/counter-sales';
+import type { Invoice } from '@pedhi/core/api/billing/invoices';
 import type { InputOf } from '@pedhi/core/api/endpoint';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { lineAmount } from '@pedhi/core/rules/pricing';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { mayHaveLanded } from '@/src/api/first-try';
 import { useApi } from '@/src/api/use-api';
+import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
 import { useSettled } from '@/src/components/use-settled';
 import type { LineFigures } from '@/src/features/catalogue/keyed-bill/lines-table';
@@ -23,14 +27,16 @@ interface Quoted {
   quote: SaleQuote | undefined;
   figures: ReadonlyMap<number, LineFigures>;
   failure: Error | null;
-  /** The total on screen, if it is this very sale's. */
-  shownTotalOf: (asked: AskedSale) => number | undefined;
+  /** If the total on screen is this very sale's, the server refuses any other. */
+  issue: (asked: AskedSale) => Promise<Invoice>;
 }
 
 export function useSaleQuote(asked: AskedSale | undefined): Quoted {
   const { t } = useTranslation(['keyedBill', 'stock', 'common']);
   const api = useApi();
+  const write = useWrite();
   const format = useFormat();
+  const lostTry = useRef<{ json: string; quotedTotal?: number }>(undefined);
   const settled = useSettled(asked ? JSON.stringify(asked) : '');
   const query = useQuery({
     queryKey: [useMember().business.id, 'saleQuote', settled],
@@ -43,6 +49,22 @@ export function useSaleQuote(asked: AskedSale | undefined): Quoted {
     placeholderData: keepPreviousData,
   });
   const data = asked && !query.error ? query.data : undefined;
+
+  async function issue(final: AskedSale): Promise<Invoice> {
+    const json = JSON.stringify(final);
+    // A try whose reply was lost goes again just as it was, so that the server knows it for the same one.
+    const sent =
+      lostTry.current?.json === json
+        ? lostTry.current
+        : { json, quotedTotal: data?.settled === json ? data.quote.total : undefined };
+    lostTry.current = undefined;
+    try {
+      return await write(counterSaleApi.createCounterSale, { ...final.sale, quotedTotal: sent.quotedTotal });
+    } catch (fault) {
+      if (mayHaveLanded(fault)) lostTry.current = sent;
+      throw fault;
+    }
+  }
 
   function figuresOf(lines: SaleQuote['lines']): LineFigures {
     const paid = lines.filter(({ free }) => !free);
@@ -73,6 +95,6 @@ export function useSaleQuote(asked: AskedSale | undefined): Quoted {
       ]),
     ),
     failure: asked ? query.error : null,
-    shownTotalOf: (sale) => (data?.settled === JSON.stringify(sale) ? data.quote.total : undefined),
+    issue,
   };
 }
