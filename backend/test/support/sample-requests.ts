@@ -10,8 +10,7 @@ import { ofOrders, ofSchemes } from './sample-selling.ts';
 import { ofStore } from './sample-store.ts';
 import { ofTables } from './sample-tables.ts';
 import { ofAccounts } from './sample-team.ts';
-import { NEW_ID } from './sample-values.ts';
-import { at } from './sample-values.ts';
+import { at, NEW_ID } from './sample-values.ts';
 import { ofVans } from './sample-vans.ts';
 
 /** By endpoint name, the requests as the sample business's member in `role` would send them. */

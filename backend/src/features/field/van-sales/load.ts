@@ -7,7 +7,7 @@ import { sumBy } from '@pedhi/core/rules/exact';
 import { VAN_CHALLAN_PREFIX } from '@pedhi/core/rules/numbering';
 import { priceSale, taxModeFor } from '@pedhi/core/rules/pricing';
 import type { LotQty } from '@pedhi/core/rules/stock-lots';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { memberships } from '../../../db/schema/members.ts';
 import { places, stockLevels } from '../../../db/schema/stock.ts';
@@ -28,8 +28,10 @@ type Load = CheckedInputOf<typeof vanApi.loadVan>;
 /** The trip that this van and salesperson are on together, if any. Either being out with another is refused. */
 async function lockTripToJoin(scope: Scope, { vanId, salespersonId }: Load): Promise<TripRow | undefined> {
   const { db } = scope;
-  // With both locked, two loads at once cannot each start a trip.
-  const van = found(await db.select().from(places).where(eq(places.id, vanId)).for('no key update'));
+  // With both locked, two loads at once cannot each start a trip. The van's own row is not locked here, since every
+  // other write takes that after its products.
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext(${`load ${vanId}`}))`);
+  const van = found(await db.select().from(places).where(eq(places.id, vanId)));
   if (van.kind !== 'van') throw refuseVan.not_a_van();
   await db.select().from(memberships).where(eq(memberships.userId, salespersonId)).for('no key update');
   // Only a salesperson's phone holds the catalogue that selling with no signal needs.
