@@ -9,6 +9,7 @@ import { storeApi } from '@pedhi/core/api/store/store';
 import { openBusiness } from '../support/business.ts';
 import { today } from '../support/deliveries.ts';
 
+export const COMPANY = 'Depot Foods';
 const PRODUCTS = [
   { name: 'Rice', unit: 'kg', price: 61_37, gstRate: 5, openingStock: 500 },
   { name: 'Soap', price: 33_33, gstRate: 18, openingStock: 2000 },
@@ -36,7 +37,7 @@ export async function openFirm(serverUrl, inboxServerUrl, invoiceOnDispatch) {
   const [seller, driver, products, customers, store] = await Promise.all([
     join('salesperson'),
     join('delivery'),
-    Promise.all(PRODUCTS.map((product) => addProduct({ ...product, listedInStore: true }))),
+    Promise.all(PRODUCTS.map((product) => addProduct({ ...product, company: COMPANY, listedInStore: true }))),
     Promise.all(CUSTOMERS.map((customer, index) => addCustomer({ ...customer, name: `Outlet ${index}` }))),
     owner.call(storeApi.updateStoreSettings, { shippingCharge: 40_00 }),
   ]);

@@ -3,10 +3,11 @@ import { BUYING_STEPS } from './buying-steps.ts';
 import { seededChance } from './chance.ts';
 import { GOODS_STEPS } from './goods-steps.ts';
 import { MONEY_STEPS } from './money-steps.ts';
+import { VAN_STEPS } from './van-steps.ts';
 
 const PEOPLE = 16;
-const STEPS = Object.values({ ...GOODS_STEPS, ...MONEY_STEPS, ...BUYING_STEPS }).flatMap(([weight, step]) =>
-  Array(weight).fill(step),
+const STEPS = Object.values({ ...GOODS_STEPS, ...MONEY_STEPS, ...BUYING_STEPS, ...VAN_STEPS }).flatMap(
+  ([weight, step]) => Array(weight).fill(step),
 );
 
 class EmptyPile extends Error {}
