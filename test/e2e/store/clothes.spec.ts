@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { openStore } from '../../support/store.ts';
+import { axeFaults } from '../support/audit.ts';
 import { fillCheckout, follow } from '../support/store.ts';
 import { expect, test } from '../support/test.ts';
 
@@ -44,7 +44,7 @@ test('a kurta is given sizes and a coupon, bought, and exchanged for a dearer si
     await shopper.fill('Do we deliver to you?', '600004');
     await shopper.tap('Check');
     await expect(shopper.text('We deliver to 600004.')).toBeVisible();
-    expect((await new AxeBuilder({ page: shopper.page }).analyze()).violations).toEqual([]);
+    expect(await axeFaults(shopper.page)).toEqual([]);
     await shopper.tap('Buy now');
     await shopper.text('Have a coupon code?').click();
     await shopper.fill('Coupon code', 'Diwali10');

@@ -12,6 +12,7 @@ import { memberApi } from '@pedhi/core/api/team/members';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { refundApi } from '@pedhi/core/api/billing/refunds';
+import { couponApi } from '@pedhi/core/api/store/coupons';
 import { returnApi } from '@pedhi/core/api/store/returns';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { shipmentApi } from '@pedhi/core/api/store/shipments';
@@ -141,6 +142,10 @@ async function keepBooks(server, { store: { invoice }, owner, dear, outlets, sel
     from: day,
     to: day,
     groupId: (await owner.call(schemeApi.createOutletGroup, { name })).id,
+  });
+  await owner.call(couponApi.createCoupon, {
+    ...{ code: 'DIWALIDHAMAKAWEEKEND2500', from: day, to: day },
+    ...{ amount: 25_000_00, minimum: 1_00_000_00, maxUses: 1_00_000 },
   });
   await owner.call(priceListApi.createPriceList, { name, percentOff: 12.25 });
   await owner.call(customerPriceApi.setCustomerPrice, {

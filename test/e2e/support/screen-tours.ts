@@ -8,6 +8,7 @@ import { memberApi } from '@pedhi/core/api/team/members';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { productApi } from '@pedhi/core/api/catalogue/products';
+import { couponApi } from '@pedhi/core/api/store/coupons';
 import { returnApi } from '@pedhi/core/api/store/returns';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { priceListApi } from '@pedhi/core/api/selling/price-lists';
@@ -93,7 +94,7 @@ export async function toursOf({ owner, milkman = owner, seller, vanSeller = sell
         /report/day-book /report/sales-register /report/debtors /report/sales?by=product /report/gst-documents
         /cash-and-bank /book/${CASH_BOX} /expenses /expense/new /expense/${expense} /expense/${expense}/edit /report/gstr2b
         /storefront /store-settings /store-preview /listings /listing/${product} /shipments /shipment/${parcel}
-        /listing/${product}/choices /coupons /coupon/new
+        /listing/${product}/choices /coupons /coupon/new /coupon/${await idOf(couponApi.listCoupons)}/edit
         /returns /return/${await idOf(returnApi.listReturns)} /return/new?orderId=${delivered}`),
     },
     { person: owner, paths: await buyingPaths(owner) },

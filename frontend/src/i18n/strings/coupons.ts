@@ -13,7 +13,7 @@ export const coupons = {
   },
   off: { en: '{{off}} off', hi: '{{off}} की छूट' },
   offFrom: { en: '{{off}} off from {{minimum}}', hi: '{{minimum}} से {{off}} की छूट' },
-  used: { en: 'used', hi: 'इस्तेमाल' },
+  used: { en: 'Used', hi: 'इस्तेमाल' },
   'state.live': { en: 'Running', hi: 'चालू' },
   'state.coming': { en: 'To come', hi: 'आने वाला' },
   'state.ended': { en: 'Ended', hi: 'खत्म' },
