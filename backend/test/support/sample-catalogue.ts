@@ -25,12 +25,16 @@ export function ofCatalogue(
   const lot = { qty: 1, batchId: batch.id, condition: 'saleable' };
   const label = { number: 'B2', mrp: 150_00, expiresOn: '2027-08-31', price: 100_00 };
   const holding = { id: customer.id, containerId, note };
-  const upload = (text) => ({
-    file: Buffer.from(text),
-    dryRun: false,
-    withRows: false,
-    choices: '{"headingRow":1}',
-  });
+  const upload = (text) => [
+    { file: Buffer.from(text), dryRun: false },
+    {
+      file: Buffer.from(text),
+      dryRun: true,
+      withRows: true,
+      choices: '{"headingRow":1}',
+      previewed: 'earlier',
+    },
+  ];
   return {
     listProducts: [page, { ...page, archived: false, stock: 'low', company: 'Parle' }],
     giveCosts: { lines: [{ productId: product.id, cost: 61_37, through: 1 }] },

@@ -59,7 +59,10 @@ export async function fingerprintOf(columns: Shown[], steps: Map<number, AnyStep
 }
 
 /** One column for each field that the file or a person gives, or that a row lacks. The first always names the row. */
-async function shownColumns<Fields>(reading: Reading<Fields>, lacking: Map<string, number>) {
+async function shownColumns<Fields>(
+  reading: Reading<Fields>,
+  lacking: Map<string, number>,
+): Promise<Column<Fields, never>[]> {
   const fields = new Set(reading.placed.map(({ column }) => column.field));
   await eachInBatches(reading.entries, ({ given, flawed }) => {
     for (const field of [...Object.keys(given), ...flawed]) fields.add(field);

@@ -9,7 +9,7 @@ import { shortened, textFor, textOf } from './cell-text.ts';
 import type { Column } from './columns.ts';
 import { type Findings, listed, newFindings } from './findings.ts';
 import { Flaw, flaws } from './flaws.ts';
-import { placeColumns, type Placing } from './place-columns.ts';
+import { placeColumns, type PlacedColumn, type Placing } from './place-columns.ts';
 import type { RawCell } from './read-xlsx.ts';
 import { NO_TABLE, readTable, type Row, type Table } from './table.ts';
 
@@ -88,8 +88,10 @@ export async function readEntries<Fields>(
   const places = new Map(
     columns.map((column) => [column, placing.placed.filter((at) => at.column === column)]),
   );
-  const placeOf = (field: string) => placing.placed.find(({ column }) => column.field === field);
-  const columnOf = (field: string) => columns.find((column) => column.field === field);
+  const placeOf = (field: string): PlacedColumn<Fields> | undefined =>
+    placing.placed.find(({ column }) => column.field === field);
+  const columnOf = (field: string): Column<Fields, never> | undefined =>
+    columns.find((column) => column.field === field);
   const valueOf = ({ heading }: Column<Fields, never>): string | undefined => choices.values?.[heading];
   const withValues = columns.filter((column) => valueOf(column) ?? column.whenEmpty);
 
@@ -248,7 +250,7 @@ export async function readEntries<Fields>(
           findings.isWrong(row) ? [] : found.notes.map((message) => ({ row, message })),
         ),
       );
-      const readAs = (index: number) =>
+      const readAs = (index: number): string | null =>
         placing.placed.find((at) => at.index === index)?.column.heading ?? null;
       return {
         errors: firstErrors,
