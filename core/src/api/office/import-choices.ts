@@ -4,8 +4,8 @@ import { z } from 'zod';
 import * as field from '../fields.ts';
 import { problem } from '../problems.ts';
 
-const heading = z.string().max(100);
-const cell = z.string().max(500);
+const heading = field.anyText(100);
+const cell = field.anyText(500);
 const numbered = z.string().regex(/^\d{1,7}$/);
 const rowNumber = z.int().min(1).max(9_999_999);
 

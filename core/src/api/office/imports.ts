@@ -29,7 +29,7 @@ const upload = z.object({
   /** Asks a dry run for every row. */
   withRows: field.flag.default(false),
   /** A dry run's `fingerprint`. The file is saved only if it would still do just that. */
-  previewed: z.string().max(100).optional(),
+  previewed: field.text(100).optional(),
 });
 export type Upload = z.output<typeof upload>;
 

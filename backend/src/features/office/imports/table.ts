@@ -105,7 +105,7 @@ async function sheetsOf(file: Uint8Array, columns: Headed[]): Promise<Sheet[]> {
 
 export async function readTable(file: Uint8Array, columns: Headed[], choices: ImportChoices): Promise<Table> {
   const sheets = await sheetsOf(file, columns);
-  const chosen = sheets.filter(({ sheet }) => sheet === choices.sheet);
+  const chosen = sheets.filter(({ sheet }) => sheet.trim() === choices.sheet);
   const lists = (chosen.length > 0 ? chosen : sheets)
     .map((sheet) => ({ ...sheet, ...findHeadings(columns, sheet.data, choices.headingRow) }))
     .sort((a, b) => b.count - a.count);
