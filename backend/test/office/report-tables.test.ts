@@ -35,7 +35,7 @@ async function expectSalesToAgree(owner, days) {
     for (const row of report.rows) {
       const register = await behind(owner, row);
       expect(register.totals.taxable, `${by} ${row.cells.name}`).toBe(row.cells.sales);
-      if (row.cells.qty) expect(columnOf(register, 'qty')).toBeCloseTo(row.cells.qty, 3);
+      if (typeof row.cells.qty === 'number') expect(columnOf(register, 'qty')).toBeCloseTo(row.cells.qty, 3);
     }
   }
   const steps = (await readReport(owner, { name: 'profit', ...days })).rows.filter(({ opens }) => opens);
@@ -121,7 +121,7 @@ test('whatever is done, the reports agree, and a past day’s debtors and receip
   async function check(world, thatNight) {
     const { owner, customer, supplierId } = world;
     expect(await ofFirstDay(world)).toEqual(thatNight);
-    await world.bill([line()], { issuedOn: TODAY });
+    await world.bill([line(), line({ productId: world.productId, qty: 2 })], { issuedOn: TODAY });
     expect(await ofFirstDay(world)).not.toEqual(thatNight);
     await expectReportsToAgree(owner, { from: TODAY, to: NEXT_DAY });
     await expectSalesToAgree(owner, { from: NEXT_DAY, to: NEXT_DAY });

@@ -39,7 +39,6 @@ export const reportTables = {
   'chip.purchase-register': { en: 'Purchases', hi: 'खरीद' },
   'chip.expense-register': { en: 'Expenses', hi: 'खर्च' },
   asOn: { en: 'As on {{day}}', hi: '{{day}} की स्थिति' },
-  theReport: { en: 'the report', hi: 'रिपोर्ट' },
   nothing: { en: 'Nothing in these days', hi: 'इन दिनों में कुछ नहीं है' },
   nothingOnDay: { en: 'Nothing on this day', hi: 'इस दिन कुछ नहीं था' },
   nothingHint: { en: 'Choose other dates above.', hi: 'ऊपर से दूसरी तारीखें चुनें।' },

@@ -13,7 +13,7 @@ import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { companyGroup, companyName } from '../../catalogue/products/products.ts';
 import { recost } from '../profit/recost.ts';
-import { CREDITED, INVOICED, linesWithin } from '../reports/lines.ts';
+import { CREDITED, INVOICED, linesWithin, type Source } from '../reports/lines.ts';
 import { type Cells, hasCosts, type ReportReader, type Row, toReport } from './report.ts';
 import { outletRoutes } from './routes.ts';
 import { rowsInHand } from './rows-in-hand.ts';
@@ -88,32 +88,28 @@ const byCompany: Grouping = async (scope, days) => {
   }));
 };
 
-/** The quantity and value of invoices' lines less credit notes', for each value of `keys`, as a table named `billed`. */
-function billedBy(keys: SQL, only: SQL, { from, to }: Days): SQL {
-  const sides = [INVOICED, CREDITED].map((source) => {
-    const sign = sql.raw(source === INVOICED ? '' : '-');
-    return sql`select ${keys}, ${sign}sum(qty) as qty, ${sign}sum(taxable) as sales from ${source.lines}
-      where ${linesWithin(source, { first: from, last: to })} and ${only} group by ${keys}`;
-  });
-  return sql`(${sql.join(sides, sql` union all `)}) billed`;
-}
-
-/** Cost entries know only what left stock, so quantities and typed lines are read from the documents. */
+/** A cost entry's quantity is what left stock, so other sales and credit notes give theirs from their lines. */
 const byProduct: Grouping = async (scope, days) => {
+  const linesOf = (source: Source): SQL =>
+    sql`${source.lines} where ${linesWithin(source, { first: days.from, last: days.to })}`;
+  const ofProduct = sql`product_id, -sum(qty) filter (where kind = 'sale') as taken, bool_or(kind = 'unstocked') as unstocked`;
   const [stocked, typed] = await Promise.all([
     read<{ id: string } & Cells>(
       scope,
-      sql`select id, name, sku, company, unit, coalesce(billed.qty, 0) as qty, sales, cost, "lacksCost"
-        from ${sumsBy(sql`product_id`, days)} join ${products} on id = product_id
-        left join (
-          select product_id, sum(qty) as qty from ${billedBy(sql`product_id`, sql`true`, days)} group by 1
-        ) billed using (product_id)`,
+      sql`select id, name, sku, company, unit, sales, cost, "lacksCost",
+          coalesce(case when unstocked then (select sum(qty) from ${linesOf(INVOICED)} and product_id = sums.product_id)
+            else taken end, 0) - coalesce(credited, 0) as qty
+        from ${sumsBy(ofProduct, days, sql`product_id`)} join ${products} on id = product_id
+        left join (select product_id, sum(qty) as credited from ${linesOf(CREDITED)} group by 1) notes using (product_id)`,
     ),
     read<{ name: string } & Cells>(
       scope,
-      sql`select min(description) as name, sum(sales) as sales, 0 as cost, true as "lacksCost",
+      sql`select min(description) as name, sum(taxable) as sales, 0 as cost, true as "lacksCost",
           case when min(unit) = max(unit) then min(unit) end as unit, case when min(unit) = max(unit) then sum(qty) end as qty
-        from ${billedBy(sql`description, unit`, sql`product_id is null`, days)} group by lower(description)`,
+        from (
+          select description, unit, qty, taxable from ${linesOf(INVOICED)} and product_id is null
+          union all select description, unit, -qty, -taxable from ${linesOf(CREDITED)} and product_id is null
+        ) lines group by lower(description)`,
     ),
   ]);
   return [

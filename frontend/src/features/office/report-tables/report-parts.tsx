@@ -38,7 +38,7 @@ export function ReportNotes({ notes }: Pick<ReportSummary, 'notes'>): ReactEleme
 
 /** In the header of a wide screen, and at the foot of a phone's. */
 export function ReportFiles({ query }: Pick<ReportRead, 'query'>): ReactElement {
-  const { t } = useTranslation(['tables', 'reportTables']);
+  const { t } = useTranslation('tables');
   const save = useExport();
   const look = useWide() ? { compact: true } : { grow: true };
   return (
@@ -51,14 +51,7 @@ export function ReportFiles({ query }: Pick<ReportRead, 'query'>): ReactElement 
         spokenLabel={t('export')}
         onPress={() => save(reportTableApi.getReportFile, query)}
       />
-      <ShareDocumentButton
-        {...look}
-        named
-        document={reportTableApi.printReport}
-        input={query}
-        label="PDF"
-        spokenLabel={t('reportTables:theReport')}
-      />
+      <ShareDocumentButton {...look} document={reportTableApi.printReport} input={query} label="PDF" />
     </Row>
   );
 }

@@ -33,10 +33,15 @@ import { type ReportRead, useReport } from './use-report';
 
 const MOST_DAYS_IN_CHART = 92;
 
+/** A voucher's other ledgers would leave no room for its party's name. */
+const ON_PAPER_ONLY = 'against';
+
 /** So that a register fits a laptop. The other columns take the table's own widths. */
 const WIDTHS: Record<string, number> = {
   type: 116,
-  number: 140,
+  number: 148,
+  sales: 168,
+  averageCost: 148,
   method: 84,
   unit: 84,
   sku: 110,
@@ -81,11 +86,13 @@ function ReportTable({
   // The headings stay while the rows are read again in another order.
   const [headings, setHeadings] = useState(summary?.columns);
   if (summary && summary.columns !== headings) setHeadings(summary.columns);
-  const columns = (headings ?? []).map((column): TableColumn<ReportRow> => ({
-    ...column,
-    width: WIDTHS[column.key],
-    cell: ({ cells }) => cells[column.key],
-  }));
+  const columns = (headings ?? [])
+    .filter(({ key }) => key !== ON_PAPER_ONLY)
+    .map((column): TableColumn<ReportRow> => ({
+      ...column,
+      width: WIDTHS[column.key],
+      cell: ({ cells }) => cells[column.key],
+    }));
   return (
     <DataTable
       label={title}

@@ -20,18 +20,16 @@ import { ProfitScreen } from './profit-screen';
 import { ReportTableScreen } from './report-table-screen';
 
 const OWN_SCREENS = new Map([
-  ['profit', ProfitScreen],
-  ['gstr1', Gstr1Screen],
-  ['gstr2b', Gstr2bScreen],
-  ['gstr3b', Gstr3bScreen],
-  ['tally', TallyScreen],
+  ['profit', <ProfitScreen key="profit" />],
+  ['gstr1', <Gstr1Screen key="gstr1" />],
+  ['gstr2b', <Gstr2bScreen key="gstr2b" />],
+  ['gstr3b', <Gstr3bScreen key="gstr3b" />],
+  ['tally', <TallyScreen key="tally" />],
 ]);
 
 export function ReportScreen({ name, by }: { name: string; by?: string }): ReactElement {
-  const Own = OWN_SCREENS.get(name);
   const table = REPORT_NAMES.find((each) => each === name);
-  if (Own) return <Own />;
-  return table ? <ReportTableScreen name={table} by={by} /> : <LostScreen />;
+  return OWN_SCREENS.get(name) ?? (table ? <ReportTableScreen name={table} by={by} /> : <LostScreen />);
 }
 
 /** Each with its icon, and what a business must do to be offered it. */
