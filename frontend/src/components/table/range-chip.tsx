@@ -2,7 +2,7 @@
 import type { DateRange } from '@pedhi/core/api/paging';
 import { type ReactElement, useState } from 'react';
 import { useMember } from '@/src/auth/use-session';
-import { type Period, PeriodChips, periodNamed } from '@/src/features/billing/ledger/period-chips';
+import { type Period, PeriodChips, periodNamed } from '../period-chips';
 import { today } from '@/src/i18n/use-format';
 
 const NAMED = ['all', 'today', 'thisMonth', 'lastMonth', 'year'] as const;

@@ -11,7 +11,7 @@ import { useExport } from '@/src/api/use-export';
 import { type ListRead, useRead } from '@/src/api/use-read';
 import { useMember } from '@/src/auth/use-session';
 import { today, useFormat, useLanguage } from '@/src/i18n/use-format';
-import { useSetParams } from '@/src/navigation/use-address';
+import { useSetParams } from '../use-address';
 import { space } from '@/src/theme/tokens';
 import { Button } from '../button';
 import { InToolbarContext } from '../chips';

@@ -4,7 +4,7 @@ import { day } from '@pedhi/core/api/fields';
 import type { ListTable } from '@pedhi/core/api/list-tables';
 import type { DateRange } from '@pedhi/core/api/paging';
 import type { z } from 'zod';
-import { useParam, useSetParams } from '@/src/navigation/use-address';
+import { useParam, useSetParams } from '../use-address';
 import { useWide } from '../layout';
 
 export interface TableView<Row> {

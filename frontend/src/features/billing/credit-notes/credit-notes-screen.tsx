@@ -8,7 +8,7 @@ import { useList } from '@/src/api/use-read';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
-import { useSearchParam } from '@/src/navigation/use-address';
+import { useSearchParam } from '@/src/components/use-address';
 import { useFormat } from '@/src/i18n/use-format';
 import { CreditNoteScreen } from './credit-note-screen';
 

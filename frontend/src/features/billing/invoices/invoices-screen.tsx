@@ -20,7 +20,7 @@ import { ListRow } from '@/src/components/list-row';
 import { ListScreen, type RowLink } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
 import { PrintButton } from '@/src/components/share-document-button';
-import { useParam, useSearchParam } from '@/src/navigation/use-address';
+import { useParam, useSearchParam } from '@/src/components/use-address';
 import { Text } from '@/src/components/text';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 import { useFormat } from '@/src/i18n/use-format';

@@ -24,7 +24,7 @@ import { ListRow } from '@/src/components/list-row';
 import { ListScreen, type RowLink } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
 import { AgeingButton } from '@/src/components/table/table-tools';
-import { useParam, useSearchParam } from '@/src/navigation/use-address';
+import { useParam, useSearchParam } from '@/src/components/use-address';
 import { Text } from '@/src/components/text';
 import { today } from '@/src/i18n/use-format';
 import { AgeingChart } from './ageing-chart';

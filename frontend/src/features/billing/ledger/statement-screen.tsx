@@ -18,7 +18,7 @@ import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
 import { useTextScale } from '@/src/theme/use-text-scale';
 import { SIDE_TONES, sideOf, useBalanceWords } from './balance-words';
-import { PeriodChips, recentPeriod } from './period-chips';
+import { PeriodChips, recentPeriod } from '@/src/components/period-chips';
 import { StandingCard } from './standing-card';
 import { ColumnHeads, signedRupees, StatementRow } from './statement-rows';
 import { useStatementText } from './use-statement-text';

@@ -13,7 +13,7 @@ import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
 import { WaitingLine } from '@/src/components/table/table-tools';
-import { useSearchParam } from '@/src/navigation/use-address';
+import { useSearchParam } from '@/src/components/use-address';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 import { usePaymentRow } from './payment-row';
 import { PaymentScreen } from './payment-screen';

@@ -16,7 +16,7 @@ import { MonthStepper } from '@/src/components/day-picker';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
-import { useParam, useSearchParam } from '@/src/navigation/use-address';
+import { useParam, useSearchParam } from '@/src/components/use-address';
 import { today, useFormat } from '@/src/i18n/use-format';
 import { CATEGORY_ICONS } from './category-icons';
 import { ExpenseScreen } from './expense-screen';

@@ -21,7 +21,7 @@ import { Screen } from '@/src/components/screen';
 import { Column } from '@/src/components/layout';
 import { SearchBox, useSearch } from '@/src/components/search-box';
 import { Text } from '@/src/components/text';
-import { type Period, PeriodChips } from '@/src/features/billing/ledger/period-chips';
+import { type Period, PeriodChips } from '@/src/components/period-chips';
 import { BankAccountField, useMoneyAccounts } from '@/src/features/billing/payments/bank-account-field';
 import { today, useFormat } from '@/src/i18n/use-format';
 import { AccountDialog } from './account-dialog';

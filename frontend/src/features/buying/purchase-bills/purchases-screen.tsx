@@ -12,7 +12,7 @@ import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
-import { useParam, useSearchParam } from '@/src/navigation/use-address';
+import { useParam, useSearchParam } from '@/src/components/use-address';
 import { Tile, Tiles } from '@/src/components/tile';
 import { ReceiptsScreen } from '@/src/features/buying/goods-receipts/receipts-screen';
 import { forSupplier, NewButton } from '@/src/features/buying/suppliers/document-parts';

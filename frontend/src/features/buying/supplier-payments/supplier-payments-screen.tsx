@@ -14,7 +14,7 @@ import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { ReadScreen } from '@/src/components/read-states';
 import { useTable } from '@/src/components/table/use-table';
-import { useSearchParam } from '@/src/navigation/use-address';
+import { useSearchParam } from '@/src/components/use-address';
 import {
   CancelButton,
   DocumentHead,

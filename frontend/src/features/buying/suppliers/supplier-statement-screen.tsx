@@ -15,7 +15,7 @@ import { localList, PagedList } from '@/src/components/paged-list';
 import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
-import { PeriodChips, recentPeriod } from '@/src/features/billing/ledger/period-chips';
+import { PeriodChips, recentPeriod } from '@/src/components/period-chips';
 import { signedRupees } from '@/src/features/billing/ledger/statement-rows';
 import { useFormat } from '@/src/i18n/use-format';
 import { forSupplier } from './document-parts';

@@ -14,7 +14,7 @@ import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
 import { AgeingButton } from '@/src/components/table/table-tools';
-import { useParam, useSearchParam } from '@/src/navigation/use-address';
+import { useParam, useSearchParam } from '@/src/components/use-address';
 import { Text } from '@/src/components/text';
 import { AgeingChart } from '@/src/features/billing/ledger/ageing-chart';
 import { ImportButton } from '@/src/features/office/imports/import-button';

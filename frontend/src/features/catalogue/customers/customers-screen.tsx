@@ -10,7 +10,7 @@ import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
-import { useParam, useSearchParam } from '@/src/navigation/use-address';
+import { useParam, useSearchParam } from '@/src/components/use-address';
 import { ImportButton } from '@/src/features/office/imports/import-button';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { useCustomerRow } from './customer-row';

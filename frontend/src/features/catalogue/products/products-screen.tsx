@@ -11,7 +11,7 @@ import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
-import { useParam, useSearchParam } from '@/src/navigation/use-address';
+import { useParam, useSearchParam } from '@/src/components/use-address';
 import { ImportButton } from '@/src/features/office/imports/import-button';
 import { useWorksFromCopy } from '@/src/sync/use-copy';
 import { CompanyFilter } from './company-filter';

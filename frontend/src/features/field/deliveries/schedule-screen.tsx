@@ -12,7 +12,7 @@ import { Chips } from '@/src/components/chips';
 import { DayStepper } from '@/src/components/day-picker';
 import { ListScreen } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
-import { useParam, useSearchParam } from '@/src/navigation/use-address';
+import { useParam, useSearchParam } from '@/src/components/use-address';
 import { useLeftWorkNotice } from '@/src/features/team/members/left-work-notice';
 import { today } from '@/src/i18n/use-format';
 import { DeliveryRow } from './delivery-row';

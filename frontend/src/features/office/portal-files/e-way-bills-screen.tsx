@@ -8,7 +8,7 @@ import { Column, Row } from '@/src/components/layout';
 import { PagedList } from '@/src/components/paged-list';
 import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
-import { type Period, PeriodChips } from '@/src/features/billing/ledger/period-chips';
+import { type Period, PeriodChips } from '@/src/components/period-chips';
 import { NumberDialog, VehicleDialog } from './e-way-dialogs';
 import { lastWeek } from './portal-links';
 import { isHeldBack, WaitingRow } from './waiting-row';

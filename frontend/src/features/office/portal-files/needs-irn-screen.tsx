@@ -19,7 +19,7 @@ import { PagedList } from '@/src/components/paged-list';
 import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
-import { type Period, PeriodChips, recentPeriod } from '@/src/features/billing/ledger/period-chips';
+import { type Period, PeriodChips, recentPeriod } from '@/src/components/period-chips';
 import { useLanguage } from '@/src/i18n/use-format';
 import { WaitingRow } from './waiting-row';
 

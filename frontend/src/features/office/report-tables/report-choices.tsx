@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
 import { Chips } from '@/src/components/chips';
-import { useSetParams } from '@/src/navigation/use-address';
+import { useSetParams } from '@/src/components/use-address';
 import type { ReportRead } from './use-report';
 
 const REGISTERS = ['sales-register', 'receipt-register', 'purchase-register', 'expense-register'] as const;

@@ -10,7 +10,7 @@ import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { RangeChip } from '@/src/components/table/range-chip';
 import { Text } from '@/src/components/text';
 import { NoCostNotice } from '@/src/features/office/profit/no-cost-notice';
-import { useSetParams } from '@/src/navigation/use-address';
+import { useSetParams } from '@/src/components/use-address';
 import type { ReportRead } from './use-report';
 
 const PERIODS = ['today', 'thisMonth', 'lastMonth', 'quarter', 'year'] as const;

@@ -23,7 +23,7 @@ import type { TableColumn } from '@/src/components/table/columns';
 import { DataTable } from '@/src/components/table/data-table';
 import { useSeesCosts } from '@/src/features/office/profit/profit-tiles';
 import { DayBars } from '@/src/features/office/reports/charts';
-import { useSearchParam, useSetParams } from '@/src/navigation/use-address';
+import { useSearchParam, useSetParams } from '@/src/components/use-address';
 import { space } from '@/src/theme/tokens';
 import { openLink } from './links';
 import { RowCard, TotalsCard } from './report-cards';

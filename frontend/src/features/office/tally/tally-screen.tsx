@@ -13,7 +13,7 @@ import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
 import { Screen } from '@/src/components/screen';
-import { PeriodChips, periodNamed } from '@/src/features/billing/ledger/period-chips';
+import { PeriodChips, periodNamed } from '@/src/components/period-chips';
 import { today, useFormat } from '@/src/i18n/use-format';
 
 export function TallyScreen(): ReactElement {

@@ -14,7 +14,7 @@ import { useMember } from '@/src/auth/use-session';
 import { Chip, Chips, InToolbarContext } from '@/src/components/chips';
 import { CustomerPicker } from '@/src/features/catalogue/customers/customer-field';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
-import { useParam, useSetParams } from '@/src/navigation/use-address';
+import { useParam, useSetParams } from '@/src/components/use-address';
 import { space } from '@/src/theme/tokens';
 
 export interface OrderFilter {

@@ -12,7 +12,7 @@ import { Notice } from '@/src/components/notice';
 import { useTable } from '@/src/components/table/use-table';
 import { WaitingLine } from '@/src/components/table/table-tools';
 import { useOrderActions } from '@/src/features/office/tables/use-order-actions';
-import { useSearchParam } from '@/src/navigation/use-address';
+import { useSearchParam } from '@/src/components/use-address';
 import { type OrderFilter, OrderFilters, useOrderFilter } from './order-filters';
 import { ReturnsButton } from '@/src/features/field/outlet-returns/return-parts';
 import { OrderRow } from './order-row';

@@ -13,7 +13,7 @@ import { Chips } from '@/src/components/chips';
 import { ListRow } from '@/src/components/list-row';
 import { ListScreen } from '@/src/components/list-screen';
 import { useTable } from '@/src/components/table/use-table';
-import { useParam, useSearchParam } from '@/src/navigation/use-address';
+import { useParam, useSearchParam } from '@/src/components/use-address';
 import { PrintButton } from '@/src/components/share-document-button';
 import { useFormat } from '@/src/i18n/use-format';
 import { ParcelBadges } from './parcel-badges';

@@ -3,8 +3,8 @@ import { pageQuery } from '@pedhi/core/api/paging';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import type { z } from 'zod';
-import { useWide } from '@/src/components/layout';
-import { type Search, useSearch } from '@/src/components/search-box';
+import { useWide } from './layout';
+import { type Search, useSearch } from './search-box';
 
 type Params = Record<string, string | undefined>;
 

@@ -5,10 +5,10 @@ import { addMonths, daysOfMonth, monthOf } from '@pedhi/core/rules/calendar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '@/src/auth/use-session';
-import { Chips } from '@/src/components/chips';
-import { FormDialog } from '@/src/components/form/form-dialog';
-import { DayField } from '@/src/components/form/picker-fields';
-import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { Chips } from './chips';
+import { FormDialog } from './form/form-dialog';
+import { DayField } from './form/picker-fields';
+import { useSchemaForm } from './form/use-schema-form';
 import { today } from '@/src/i18n/use-format';
 
 const NAMES = ['recent', 'thisMonth', 'lastMonth', 'year', 'all', 'custom'] as const;
