@@ -5,15 +5,15 @@ import { containerApi } from '@pedhi/core/api/field/containers';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
-import { reportApi } from '@pedhi/core/api/office/reports';
 import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { schemeApi } from '@pedhi/core/api/selling/schemes';
 import { businessApi, TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
-import { addDays, dayOf, monthOf } from '@pedhi/core/rules/calendar';
+import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { hiddenFields, newShopper } from '../../../dev/demo/shopper.ts';
 import { openBooks } from '../../../test/support/books.ts';
+import { cellsOf } from '../support/reports.ts';
 import { testServer, times } from '../support/server.ts';
 
 const server = testServer();
@@ -75,8 +75,8 @@ describe('ordering', () => {
     expect(textOf(await open('/review'))).toContain('Nothing is waiting');
 
     await owner.call(invoiceApi.createInvoice, { orderId: order.id });
-    const { sellers } = await owner.call(reportApi.getSalesReport, { month: monthOf(TODAY) });
-    expect(sellers).toMatchObject([{ channel: 'link', sales: 1800_00 }]);
+    const sellers = await cellsOf(owner, { name: 'sales', by: 'salesperson' });
+    expect(sellers).toMatchObject([{ name: "Customers' links", sales: 1800_00 }]);
 
     const again = await open(`/order/${order.id}`, {});
     expect(textOf(again)).toMatch(
