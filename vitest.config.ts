@@ -13,6 +13,9 @@ export default defineConfig({
     setupFiles: ['test/support/seed-properties.ts'],
     // The server starts its XLSX parser as a process of its own, which inherits this.
     execArgv: ['--import', 'tsx'],
+    tags: [
+      { name: 'release', description: 'Slow, so run by `npm run check:release` and not by `npm test`.' },
+    ],
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },

@@ -3,6 +3,7 @@ module.exports = {
   testTimeout: 120_000,
   // Replies from a real server arrive outside act(), and React would warn of each.
   silent: true,
+  globalSetup: '<rootDir>/test/support/start-backend.js',
   projects: ['android', 'ios'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],

@@ -25,7 +25,7 @@ const EARLIER = '2029-03-31T15:00:00+05:30';
 
 test(
   'the demo is whole after an interrupted run, alive at any hour, and made again only when asked',
-  { timeout: 400_000 },
+  { timeout: 400_000, tags: ['release'] },
   async () => {
     let moves = 0;
     const set = (moment) => {

@@ -22,11 +22,11 @@ export function webAppRouter(): Router {
   );
 }
 
-/** CHROMIUM_PATH, or else the Chromium or Chrome on the PATH. */
+/** CHROMIUM_PATH, or else the Chromium or Chrome on the PATH. The headless shell comes first, as it is quicker. */
 export function chromiumPath(): string {
   const folders = (process.env.PATH ?? '').split(delimiter);
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
-    folders.map((folder) => join(folder, name)),
+  const candidates = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap(
+    (name) => folders.map((folder) => join(folder, name)),
   );
   const path = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!path) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');

@@ -17,26 +17,28 @@ const server = await startDevServer({
 });
 
 const REFUSALS = { fail: refuse.server_fault(), forbid: refuse.role_forbids() };
-let fault = {};
 
-const listener = express()
-  .use(async (request, response, next) => {
-    const { delayMs, outcome } = fault;
-    if (delayMs) await setTimeout(delayMs);
-    const refusal = REFUSALS[outcome];
-    if (refusal) return response.status(refusal.reason.status).json(refusal.toBody('en'));
-    if (outcome === 'drop') response.end = () => request.socket.destroy();
-    next();
-  })
-  .use(server.front)
-  .listen(0, '127.0.0.1');
-// Jest can be busy loading modules for many seconds, and would then reuse a connection that had been closed as idle.
-listener.keepAliveTimeout = 0;
-await once(listener, 'listening');
+/** Opens an address with a switch of its own, which `PUT /fault` sets. Each test file asks for one by `POST /doors`. */
+async function openDoor() {
+  let fault = {};
+  const listener = express()
+    .post('/doors', async (_request, response) => response.json(await openDoor()))
+    .put('/fault', express.json(), (request, response) => response.json((fault = request.body)))
+    .use(async (request, response, next) => {
+      const { delayMs, outcome } = fault;
+      if (delayMs) await setTimeout(delayMs);
+      const refusal = REFUSALS[outcome];
+      if (refusal) return response.status(refusal.reason.status).json(refusal.toBody('en'));
+      if (outcome === 'drop') response.end = () => request.socket.destroy();
+      next();
+    })
+    .use(server.front)
+    .listen(0, '127.0.0.1');
+  // Jest can be busy loading modules for many seconds, and would then reuse a connection that had been closed as idle.
+  listener.keepAliveTimeout = 0;
+  await once(listener, 'listening');
+  return { url: `http://127.0.0.1:${listener.address().port}` };
+}
 
-process.on('message', (wanted) => {
-  fault = wanted;
-  process.send({});
-});
 process.on('disconnect', () => process.exit());
-process.send({ url: `http://127.0.0.1:${listener.address().port}` });
+process.send(await openDoor());

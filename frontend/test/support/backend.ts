@@ -1,8 +1,5 @@
-// Starts the in-memory fake for the tests of one file.
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { dirname } from 'node:path';
-import { afterAll, afterEach, beforeAll } from '@jest/globals';
+// The in-memory fake, at an address that the tests of one file have to themselves.
+import { afterEach, beforeAll } from '@jest/globals';
 import { create } from 'axios';
 import { openBusiness } from '../../../test/support/business.ts';
 
@@ -13,27 +10,15 @@ async function fetchByNode(url, { method, headers, body } = {}) {
 }
 
 export function fakeBackend() {
-  let child;
   const backend = {
     openBusiness: (fields) => openBusiness(backend.url, fields),
     /** Takes `delayMs`, and an `outcome` of 'fail', 'forbid' or 'drop'. `{}` mends it. */
-    async misbehave(fault) {
-      child.send(fault);
-      await once(child, 'message');
-    },
+    misbehave: (fault) => create().put(`${backend.url}/fault`, fault),
   };
   beforeAll(async () => {
     globalThis.fetch = fetchByNode;
-    child = fork(require.resolve('../../../test/support/fake-backend.ts'), {
-      cwd: dirname(require.resolve('../../../tsconfig.json')),
-      execArgv: ['--import', 'tsx'],
-    });
-    [{ url: backend.url }] = await once(child, 'message');
+    backend.url = (await create().post(`${process.env.FAKE_BACKEND_URL}/doors`)).data.url;
   });
   afterEach(() => backend.misbehave({}));
-  afterAll(async () => {
-    child.disconnect();
-    await once(child, 'exit');
-  });
   return backend;
 }
