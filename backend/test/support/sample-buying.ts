@@ -105,7 +105,7 @@ export function ofBuying(made) {
     correctPurchaseBill: { ...bill, id: purchaseBillId, version: purchaseBill.version },
     cancelPurchaseBill: { id: purchaseBillId, reason },
     listLastCosts: { id: supplierId },
-    readPurchaseLines: { file: Buffer.from(`SKU,Quantity,Rate\n${product.sku},4,60\n`) },
+    readPurchaseLines: { file: Buffer.from(`SKU,Quantity,Rate\n${product.sku},4,60\n`), choices: '{}' },
     listGoodsReceipts: { ...theirs, unbilled: true },
     createGoodsReceipt: { ...receipt, supplierId, placeId },
     getGoodsReceipt: { id: goodsReceipt.id },

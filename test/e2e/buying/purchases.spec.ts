@@ -30,7 +30,11 @@ test('goods come before their bill, which is then entered, partly returned and p
   await app.pick('Supplier', 'Mysore');
   await app.fill('Their bill number', 'MSW/42');
   await app.tap('From a spreadsheet');
-  await chooseFile(app, 'Choose a file', 'Item,Qty,Rate\nSandal Soap,10,50');
+  await chooseFile(app, 'Choose a file', 'Item,Qty,PTS\nSandal Soap,10,50');
+  await app.tap('Change columns');
+  await app.row('PTS').click();
+  await app.tap('Rate');
+  await app.tap('Done');
   await app.tap('Use 1 line');
   await app.tap('Save');
   await expect(app.text('came on GR-1')).toBeVisible();

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { GOODS_APPS } from '../../rules/apps.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
+import { choicesAsJson } from '../office/import-choices.ts';
+import { fileLayout } from '../office/import-preview.ts';
 import { batchAsPrinted, goodsLine } from './purchase-bills.ts';
 
 export const MAX_BILL_FILE_MEGABYTES = 2;
@@ -25,6 +27,7 @@ const billFile = z.object({
   errorCount: z.number(),
   /** Each of the file's headings, and what it was taken for. */
   columns: z.array(z.object({ heading: z.string(), readAs: z.string().nullable() })),
+  layout: fileLayout,
 });
 export type BillFile = z.infer<typeof billFile>;
 
@@ -35,7 +38,7 @@ export const purchaseFileApi = endpoints({
     summary: "Read the lines of a supplier's bill from a CSV or XLSX file. Nothing is saved",
     access: 'purchases.manage',
     apps: GOODS_APPS,
-    input: z.object({ file: field.file }),
+    input: z.object({ file: field.file, choices: choicesAsJson.optional() }),
     output: billFile,
     uploadBytes: MAX_BILL_FILE_MEGABYTES * 1024 * 1024,
     heavy: true,

@@ -46,9 +46,7 @@ const previewField = z.object({
 });
 export type PreviewField = z.infer<typeof previewField>;
 
-export const importPreview = z.object({
-  /** Sent back as `previewed`. */
-  fingerprint: z.string(),
+export const fileLayout = z.object({
   sheets: z.array(z.string()),
   sheet: z.string(),
   /** Zero for a list with no headings. */
@@ -59,6 +57,12 @@ export const importPreview = z.object({
   problems: z.array(z.string()),
   columns: z.array(fileColumn),
   fields: z.array(previewField),
+});
+export type FileLayout = z.infer<typeof fileLayout>;
+
+export const importPreview = fileLayout.extend({
+  /** Sent back as `previewed`. */
+  fingerprint: z.string(),
   shown: z.array(z.string()),
   rows: z.array(previewRow),
 });

@@ -22,6 +22,8 @@ export interface BillFields extends ListedBill {
   /** The amount is the bill's whole value, from which what was paid must come off. */
   isWhole?: boolean;
   isClosed?: boolean;
+  /** It is an order, an estimate or the other party's kind of bill. */
+  isOther?: boolean;
   /** What it means that a party's bills come to more than the opening dues that they already have. */
   excess?: keyof typeof EXCESS;
 }
@@ -32,6 +34,18 @@ export const EXCESS_HEADING = 'Bills above the dues';
 const EXCESS = { paid: 'Paid on account', owed: 'Owed too' };
 
 const UNPAID = /balance|bal\b|pending|outstanding|due|unpaid|बकाया|बाकी/i;
+
+/** Vyapar and Zoho list returns and payments among the bills, with nothing but the type to tell them by. */
+const TYPES = {
+  customer: {
+    other: /purchase|expense|paymentout|order|estimate|quotation|proforma|challan|cancel/,
+    reduces: /creditnote|crnote|return|payment|receipt/,
+  },
+  supplier: {
+    other: /sale|receipt|paymentin|order|estimate|quotation|proforma|challan|cancel/,
+    reduces: /(debit|credit|dr|cr)note|vendorcredit|return|payment/,
+  },
+};
 
 function dayColumn(field: 'date' | 'dueOn', heading: string, aliases: RegExp[]): BillColumn {
   return {
@@ -85,6 +99,15 @@ export function billColumns(party: PartyKind): BillColumn[] {
       heading: 'Paid',
       aliases: [/^(amount)?(paid|received|recd|receivedpaid|adjusted)(amount|amt)?$/],
       read: (text, { amount, isWhole }) => (isWhole && amount ? { amount: amount - readAmount(text) } : {}),
+    },
+    {
+      field: 'isOther',
+      heading: 'Transaction type',
+      aliases: [/^(txn|voucher|vch|document)?type$/],
+      read(text, { amount }) {
+        if (TYPES[party].other.test(wordOf(text))) return { isOther: true };
+        return amount && TYPES[party].reduces.test(wordOf(text)) ? { amount: -Math.abs(amount) } : {};
+      },
     },
     dayColumn('dueOn', 'Due date', [/^(payment)?due(on|date|dt)$/]),
     {

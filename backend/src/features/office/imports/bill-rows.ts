@@ -48,6 +48,7 @@ export async function tidyBillRows(reading: Reading<BillFields>): Promise<void> 
     )
       return said.namesNoBill;
     if (headings.has(entry)) return said.namesTheParty;
+    if (entry.given.isOther) return said.notSuchABill;
     return (entry.given.isClosed === true || entry.given.amount === 0) && said.nothingUnpaid;
   });
 }

@@ -186,9 +186,9 @@ export function readHsn(text: string): string {
 
 // Vehicle-plate letters, former names and common spellings.
 const OTHER_STATE_NAMES =
-  '01 jk jandk,02 hp,03 pb,04 ch,05 uk uttaranchal,06 hr,07 dl newdelhi nctofdelhi,08 rj,09 up,10 br,11 sk,12 ar,13 nl,14 mn,15 mz,' +
-  '16 tr,17 ml,18 as,19 wb,20 jh,21 od or orissa,22 cg chattisgarh,23 mp,24 gj,26 dn dd damananddiu dadraandnagarhaveli,27 mh,' +
-  '29 ka,30 ga,31 ld,32 kl,33 tn,34 py pondicherry,35 an andamanandnicobar,36 ts tg,37 ap,38 la';
+  '01 jk jandk,02 hp,03 pb,04 ch,05 uk ut uttaranchal,06 hr,07 dl newdelhi nctofdelhi,08 rj,09 up,10 br,11 sk,12 ar,13 nl,14 mn,15 mz,' +
+  '16 tr,17 ml,18 as,19 wb,20 jh,21 od or orissa,22 cg ct chattisgarh,23 mp,24 gj,26 dn dd dh damananddiu dadraandnagarhaveli,27 mh,' +
+  '29 ka,30 ga,31 ld,32 kl,33 tn,34 py pondicherry,35 an andamanandnicobar,36 ts tg,37 ap ad,38 la';
 
 const STATE_CODES = new Map([
   ...STATES.flatMap(({ code, en, hi }) => [en, hi].map((name) => [wordOf(name), code] as const)),

@@ -54,6 +54,11 @@ export function headingWord(heading: string): string {
   );
 }
 
+/** The indexes of the headings whose `headingWord` fits. */
+export function indexesOf(headings: string[], word: RegExp): number[] {
+  return headings.flatMap((heading, index) => (word.test(headingWord(heading)) ? index : []));
+}
+
 export type Headed = Pick<Column<unknown, never>, 'heading' | 'aliases' | 'preferred'>;
 
 /** Likeliest first. */

@@ -49,7 +49,7 @@ const NAME_PARTS: CustomerColumn[] = [
 type Contact = Pick<CustomerRow, 'phone' | 'gstin' | 'stateCode' | 'address'>;
 
 /** A supplier has these too. */
-export const CONTACT: Column<Contact, Contact>[] = [
+export const CONTACT: Column<Contact & { namesState?: boolean }, Contact>[] = [
   {
     field: 'phone',
     heading: 'Phone',
@@ -79,15 +79,17 @@ export const CONTACT: Column<Contact, Contact>[] = [
   {
     field: 'stateCode',
     heading: 'State',
+    preferred: /^(place|source)(supply|contact)(withstatecode)?$/,
     aliases: [
       /^(billing|party|customer)?state(name|ut)?$|^राज्य$/,
       /^(gst)?statecode$/,
-      /^place(supply|contact)(withstatecode)?$/,
       /^(defaultaddress)?province(code)?$/,
     ],
     perhaps: { heading: /^region$/, fits: (text) => isStateCode(readState(text)) },
     needed: true,
-    read: (text) => ({ stateCode: readState(text) }),
+    // One row may have only the place of supply, and the next only the state of its address.
+    repeats: true,
+    read: (text, { namesState }) => (namesState ? {} : { stateCode: readState(text), namesState: true }),
     write: ({ stateCode }) => stateName(stateCode),
   },
   {

@@ -53,6 +53,7 @@ export function duesColumns(party: PartyKind): Column<Dues, Required<Dues>>[] {
     {
       field: 'openingDues',
       heading: 'Opening dues',
+      preferred: /^(closing|current)bal(ance)?$/,
       aliases: [
         new RegExp(
           `^(opening|op|closing|current|total|old|previous|pending|outstanding|${own})?(balance|bal|dues?|outstanding|${own}s?)(due|amount|amt)?(drcr)?$|^(amountdue|pendingamount|बकाया|बाकी)$`,
@@ -73,7 +74,8 @@ export function duesColumns(party: PartyKind): Column<Dues, Required<Dues>>[] {
       heading: 'Advance',
       aliases: [new RegExp(`^(opening|closing)?(balance)?(advance|${advance})(amount|balance)?$`)],
       read(text, { openingDues = 0 }) {
-        const paid = readAmount(text);
+        const [figure, suffix] = withSuffix(text);
+        const paid = readAmount(sideFor(party, suffix) === 'advance' ? figure : text);
         if (paid < 0 || (paid > 0 && openingDues !== 0)) throw new Flaw(flaws.twoDirections);
         return { openingDues: openingDues - paid };
       },

@@ -136,6 +136,14 @@ export const remarks = {
     en: 'This row only groups other rows, each of which is a product.',
     hi: 'यह पंक्ति सिर्फ़ दूसरी पंक्तियों का समूह है। उनमें से हर एक अलग प्रोडक्ट है।',
   },
+  datedOffer: (typed: string) => ({
+    en: `The sale price of ${typed} is only for some days, so the regular price is taken.`,
+    hi: `${typed} का सेल दाम कुछ ही दिनों के लिए है, इसलिए सामान्य दाम लिया गया है।`,
+  }),
+  sharedStock: (stock: number) => ({
+    en: `The listing's stock of ${stock} is not split among its sizes and colours. Type this one's own stock here, or count it later.`,
+    hi: `लिस्टिंग का ${stock} का स्टॉक उसके साइज़ और रंगों में बँटा नहीं है। इसका अपना स्टॉक यहाँ लिखें, या बाद में गिनें।`,
+  }),
   belowZero: (typed: string) => ({
     en: `The stock of ${typed} is below zero, so it is taken as 0.`,
     hi: `स्टॉक ${typed} शून्य से कम है, इसलिए 0 लिया गया है।`,

@@ -1,8 +1,9 @@
 // The columns of a list of products that say whose the goods are, what they cost and where they lie.
 import type { Day } from '@pedhi/core/rules/calendar';
 import { readAmount, readCode, ungrouped, wordOf } from './cells.ts';
-import { type Column, textColumn } from './columns.ts';
+import { type Column, headingWord, textColumn } from './columns.ts';
 import { readExpiry } from './day-cells.ts';
+import { said, withheld } from './list-remarks.ts';
 
 /** Where one row's stock lies, and in which batch. */
 export interface LotFields {
@@ -16,6 +17,8 @@ export interface LotFields {
 export interface CostFields {
   cost?: number;
   costIncludesTax?: boolean;
+  /** A cost under the heading Rate, as a stock report has it. Such a file has no selling price. */
+  stockRate?: number;
 }
 
 type Label = { company: string | null; mrp: number | null; barcode: string | null };
@@ -69,7 +72,9 @@ function readCost(text: string): number {
 
 const WITH_OR_WITHOUT = '((incl|including|inclusive|excl|excluding|exclusive|with|without|before)(gst|tax))?';
 
-export const COST: Column<CostFields, { cost?: number | null }> = {
+type CostColumn = Column<CostFields, { cost?: number | null }>;
+
+const COST: CostColumn = {
   field: 'cost',
   heading: 'Cost',
   aliases: [
@@ -85,6 +90,17 @@ export const COST: Column<CostFields, { cost?: number | null }> = {
   },
   write: ({ cost }) => inRupees(cost),
 };
+
+export function costColumn(mayGiveCosts: boolean): CostColumn {
+  const column = mayGiveCosts ? COST : withheld(COST, said.costsWithheld);
+  return {
+    ...column,
+    read: (text, earlier, heading, remark) => ({
+      ...column.read(text, earlier, heading, remark),
+      ...(headingWord(heading) === 'rate' && { stockRate: readCost(text) }),
+    }),
+  };
+}
 
 export const BATCH: Column<LotFields, LotFields>[] = [
   {

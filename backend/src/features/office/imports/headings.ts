@@ -27,13 +27,18 @@ export function topOf(data: RawCell[][]): string[][] {
     );
 }
 
-/** Tally repeats Quantity under Opening Balance, Inwards, Outwards and Closing Balance. The closing one is meant. */
+const OTHER_THAN_CLOSING = /^(opening|transactions?|inwards?|outwards?)\b/i;
+const FIGURE_HEADING = /^(quantity|rate|value|debit|credit|balance)$/i;
+
+/** Tally has the same figures under Opening Balance, Transactions and Closing Balance. The closing ones are meant. */
 function toldApart(own: string[], above: string[]): string[] {
   if (!above.some((cell) => /^closing/i.test(cell))) return own;
   return own.map((heading, index) => {
-    if (!heading || own.indexOf(heading) === own.lastIndexOf(heading)) return heading;
     const group = above.slice(0, index + 1).findLast(Boolean);
-    return !group || /^closing/i.test(group) ? heading : `${heading} (${group})`;
+    if (!heading || !group || /^closing/i.test(group)) return heading;
+    const isRepeated = own.indexOf(heading) !== own.lastIndexOf(heading);
+    const isOfAnother = OTHER_THAN_CLOSING.test(group) && FIGURE_HEADING.test(heading);
+    return isRepeated || isOfAnother ? `${heading} (${group})` : heading;
   });
 }
 

@@ -14,7 +14,9 @@ import { giveCosts } from '../profit/given-costs.ts';
 import { namesUnit } from './cells.ts';
 import { rejectMonthFirst } from './day-cells.ts';
 import type { LotFields } from './goods-columns.ts';
+import { countLoose } from './loose-units.ts';
 import { matchProducts, readProducts, type SavedProduct } from './match-products.ts';
+import { priceCompleter } from './new-prices.ts';
 import { lotPlanner, type OpeningLot } from './opening-lots.ts';
 import { awaitTurn, carryOut, overtaken, SAMPLE_ROWS, type Step, type Upload } from './plan.ts';
 import { productColumns, type ProductFields } from './product-columns.ts';
@@ -70,13 +72,6 @@ const saveProducts = upsertRows(products, WRITTEN);
 
 const NEW = { priceIncludesTax: false, untaxedKind: 'exempt', lowStockAt: 0, listedInStore: false };
 
-/** In a file with no prices, new goods sell at their MRP, and go on doing so when it changes. */
-function sellAtMrp({ given }: ProductEntry, before?: SavedProduct): void {
-  const follows = !before || (before.priceIncludesTax && before.price === before.mrp);
-  if (follows && given.mrp && given.price === undefined)
-    Object.assign(given, { price: given.mrp, priceIncludesTax: true });
-}
-
 const lotCells = (lot?: OpeningLot): LotFields => ({
   batch: lot?.batch?.number,
   expiresOn: lot?.batch?.expiresOn ?? undefined,
@@ -109,7 +104,9 @@ export async function importProducts(
     entries: [...byFirst.keys()],
   });
   await withDetails(scope, [...matches.values()]);
-  const hasPrices = reading.entries.some(({ given, flawed }) => 'price' in given || flawed.includes('price'));
+  for (const entry of reading.entries)
+    countLoose(reading, entry, matches.get(firstOf.get(entry) ?? entry)?.unit);
+  const completePrice = priceCompleter(reading);
   if (!reading.hasColumn('priceInList'))
     for (const entry of reading.entries) givePriceToList(entry, byFirst.has(entry) && !matches.has(entry));
   const lists = listFinder(scope, savedLists, reading);
@@ -131,7 +128,7 @@ export async function importProducts(
       reading.reject(entry, 'gstRate', refuseBusiness.gst_rate_not_offered({ gstRate }).reason);
     if (before && fixedUnits.has(before.id))
       reading.reject(entry, 'unit', refuseProduct.unit_fixed(before).reason);
-    if (!hasPrices) sellAtMrp(entry, before);
+    completePrice(entry, before);
     const fields = reading.check(entry, newProduct, before ?? blank);
     if (!fields) return undefined;
     const rows = byFirst.get(entry) ?? [];

@@ -70,19 +70,10 @@ async function matchSuppliers(
   return matches.all;
 }
 
-/** Vyapar's list of all parties has no type. Its suppliers are those with something payable. */
-function leaveOutCustomers(reading: Reading<SupplierFields>): void {
-  leaveOutOtherParties(reading, 'supplier');
-  if (reading.placed.some(({ heading }) => /receivable/i.test(heading)))
-    reading.leaveOut(
-      ({ given: { partyType, openingDues = 0 } }) => !partyType && openingDues <= 0 && said.nothingPayable,
-    );
-}
-
 export async function importSuppliers(scope: MemberScope, upload: Upload): Promise<DuesImportResult> {
   await awaitTurn(scope);
   const reading = await readEntries(upload, SUPPLIER_COLUMNS, scope.language);
-  leaveOutCustomers(reading);
+  leaveOutOtherParties(reading, 'supplier');
   for (const { given } of reading.entries) if (given.address) given.address = wholeAddress(given);
   const matches = await matchSuppliers(reading, await readSuppliers(scope, upload));
   await respectBills(scope, SUPPLIER_BILLS, reading, matches);

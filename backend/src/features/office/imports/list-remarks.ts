@@ -36,6 +36,19 @@ export const said = {
     en: 'Containers are left out, since they are switched off. Switch them on in the business settings and import again.',
     hi: 'कंटेनर बंद हैं, इसलिए छोड़ दिए गए हैं। उन्हें व्यापार की सेटिंग में चालू करके दोबारा इंपोर्ट करें।',
   },
+  sellsAtCost: {
+    en: "The file's rate is what the stock cost, so the product sells at cost until you give it a price or import your price list.",
+    hi: 'फ़ाइल का रेट स्टॉक की लागत है। जब तक आप दाम नहीं देते या अपनी रेट लिस्ट इंपोर्ट नहीं करते, प्रोडक्ट लागत पर बिकेगा।',
+  },
+  sellsForNothing: { en: 'Its price is ₹0.', hi: 'इसका दाम ₹0 है।' },
+  storePricesIncludeTax: {
+    en: 'All prices in this file are taken to include GST. If your store added tax at checkout, give "Price includes GST" the value No.',
+    hi: 'इस फ़ाइल के सभी दाम GST सहित माने गए हैं। अगर आपका स्टोर चेकआउट पर टैक्स जोड़ता था, तो "दाम में GST शामिल" को "नहीं" करें।',
+  },
+  countedLoose: (packSize: number) => ({
+    en: `A part of its stock is loose, so it is counted in the secondary unit, in packs of ${packSize}. Its prices are divided by ${packSize}, to the nearest paisa.`,
+    hi: `इसका कुछ स्टॉक खुला है, इसलिए यह छोटी इकाई में, ${packSize} की पेटी के हिसाब से गिना जाएगा। इसके दाम ${packSize} से भाग देकर नज़दीकी पैसे तक लिए गए हैं।`,
+  }),
   batchesGoOn: { en: 'This switches on batches and expiry.', hi: 'इससे बैच और एक्सपायरी चालू हो जाएँगे।' },
   packsGoOn: { en: 'This switches on packs.', hi: 'इससे पेटी का हिसाब चालू हो जाएगा।' },
   listsGoOn: { en: 'This switches on schemes and price lists.', hi: 'इससे स्कीम और रेट लिस्ट चालू हो जाएँगी।' },
@@ -105,6 +118,14 @@ export const said = {
   nothingPayable: {
     en: 'Left out, since nothing is payable to them and the list has customers too.',
     hi: 'इन्हें कुछ देना बाकी नहीं है और सूची में ग्राहक भी हैं, इसलिए छोड़ दिया गया है।',
+  },
+  somethingPayable: {
+    en: 'Left out as a supplier, since you owe them money. If it is a customer who has paid ahead, keep this row.',
+    hi: 'इन्हें आपको पैसा देना है, इसलिए सप्लायर मानकर छोड़ दिया गया है। अगर यह एडवांस दे चुका ग्राहक है, तो यह पंक्ति रखें।',
+  },
+  notSuchABill: {
+    en: 'Left out, since its type is not a bill of this kind.',
+    hi: 'यह इस तरह का बिल नहीं है, इसलिए छोड़ दिया गया है।',
   },
   paidAhead: {
     en: 'This balance is read as an advance that you paid.',

@@ -89,12 +89,17 @@ export const PARTY_TYPE: Column<Typed, unknown> = {
   },
 };
 
-export function leaveOutOtherParties<Fields extends Typed>(
+export function leaveOutOtherParties<Fields extends Typed & { openingDues?: number }>(
   reading: Reading<Fields>,
   wanted: PartyKind,
 ): void {
-  reading.leaveOut(
-    ({ given: { partyType = wanted } }) =>
-      partyType !== wanted && (wanted === 'customer' ? said.isASupplier : said.isACustomer),
-  );
+  // Vyapar's list of all parties has no type. Its suppliers are those with something payable.
+  const otherSide = wanted === 'customer' ? /payable/i : /receivable/i;
+  const isMixed = reading.placed.some(({ heading }) => otherSide.test(heading));
+  reading.leaveOut(({ given: { partyType, openingDues = 0 } }) => {
+    if (partyType)
+      return partyType !== wanted && (wanted === 'customer' ? said.isASupplier : said.isACustomer);
+    if (wanted === 'customer') return isMixed && openingDues < 0 && said.somethingPayable;
+    return isMixed && openingDues <= 0 && said.nothingPayable;
+  });
 }

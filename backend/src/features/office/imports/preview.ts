@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import type {
   FileColumn,
+  FileLayout,
   ImportPreview,
   PreviewField,
   PreviewRow,
@@ -107,6 +108,25 @@ function fieldsOf<Fields>(
   }));
 }
 
+/** Where the list is in the file, and what each column was read as. */
+export function layoutOf<Fields>(reading: Reading<Fields>, lacking = new Map<string, number>()): FileLayout {
+  const { table, findings, language } = reading;
+  return {
+    sheets: table.sheets,
+    sheet: table.sheet,
+    headingRow: table.headingRow,
+    topRows: table.top.flatMap((cells, index) => {
+      const text = shortened(cells.filter(Boolean).join(' · '), LONGEST_VALUE);
+      return text ? { row: index + 1, text } : [];
+    }),
+    problems: findings.ofFile.map(({ row, message }) =>
+      table.headings.length > 0 ? message : `${labelOf('Row', language)} ${row}: ${message}`,
+    ),
+    columns: fileColumns(reading),
+    fields: fieldsOf(reading, lacking),
+  };
+}
+
 /** `steps` are by row, and leave out the rows that have errors. */
 export async function previewOf<Fields>(
   reading: Reading<Fields>,
@@ -183,18 +203,7 @@ export async function previewOf<Fields>(
 
   return {
     fingerprint: await fingerprintOf(columns, steps),
-    sheets: table.sheets,
-    sheet: table.sheet,
-    headingRow: table.headingRow,
-    topRows: table.top.flatMap((cells, index) => {
-      const text = shortened(cells.filter(Boolean).join(' · '), LONGEST_VALUE);
-      return text ? { row: index + 1, text } : [];
-    }),
-    problems: findings.ofFile.map(({ row, message }) =>
-      table.headings.length > 0 ? message : `${labelOf('Row', language)} ${row}: ${message}`,
-    ),
-    columns: fileColumns(reading),
-    fields: fieldsOf(reading, lacking),
+    ...layoutOf(reading, lacking),
     shown: shown.map(({ heading }) => heading),
     rows,
   };

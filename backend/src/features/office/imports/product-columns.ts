@@ -14,6 +14,7 @@ import {
   readHsn,
   readQuantity,
   readRate,
+  readYesNo,
   required,
   unitNamed,
   untaxedKindNamed,
@@ -21,8 +22,9 @@ import {
 } from './cells.ts';
 import { type Column, textColumn, yesNoColumn } from './columns.ts';
 import { Flaw, flaws, remarks } from './flaws.ts';
-import { BATCH, COST, type CostFields, GODOWN, LABEL, type LotFields } from './goods-columns.ts';
+import { BATCH, costColumn, type CostFields, GODOWN, LABEL, type LotFields } from './goods-columns.ts';
 import { keyOf } from './keys.ts';
+import { LOOSE_COLUMNS, type LooseFields, looseStockIn } from './loose-units.ts';
 import { type ListFields, listPriceColumns, type NamedList } from './price-lists.ts';
 import type { ProductDetails } from './product-details.ts';
 import { said, withheld } from './list-remarks.ts';
@@ -30,6 +32,7 @@ import { said, withheld } from './list-remarks.ts';
 export type ProductFields = z.output<typeof newProduct> &
   CostFields &
   ListFields &
+  LooseFields &
   LotFields & { archived: boolean };
 export type ListedProduct = ProductRow & ProductDetails & LotFields;
 type ProductColumn = Column<ProductFields, ListedProduct>;
@@ -98,7 +101,6 @@ function priceColumns(gstRates: number[]): ProductColumn[] {
     {
       field: 'price',
       heading: 'Price',
-      // WooCommerce's sale price lasts only for a sale.
       preferred: /^regularprice$/,
       needed: true,
       money: true,
@@ -108,6 +110,15 @@ function priceColumns(gstRates: number[]): ProductColumn[] {
       ],
       read: readPrice,
       write: ({ price }) => price / 100,
+    },
+    {
+      field: 'price',
+      heading: 'Offer price',
+      // The price that it is cut from stays on show, as the MRP.
+      read(text, { price: regular = 0 }) {
+        const price = readAmount(text);
+        return price === 0 ? {} : price < regular ? { price, mrp: regular } : { price };
+      },
     },
     {
       field: 'gstRate',
@@ -140,14 +151,20 @@ const STOCK: ProductColumn[] = [
     preferred: /^(closing|current)(stock|(stock)?(qty|quantity))$|^(stock|qty|quantity)[io]nhand$/,
     aliases: [
       /^(opening|op|closing|current|available|balance)?(stock|(stock)?(qty|quantity))([io]nhand)?$|^((opening|closing)balance|instock|स्टॉक|मात्रा)$/,
-      /^(variant)?inventory(qty|quantity)$/,
+      /^(variant)?inventory(qty|quantity)$|^available(noteditable)?$/,
+      /^onhand(current)?$/,
     ],
     read(text, earlier, _heading, remark) {
       // Tally gives a product's unit only after its quantity.
       const unit = earlier.unit ?? unitNamed(withSuffix(text)[1]);
-      const stock = readQuantity(text, unit);
+      const loose = looseStockIn(text, earlier);
+      const stock = loose ?? readQuantity(text, unit);
       if (stock < 0) remark(remarks.belowZero(text));
-      return { openingStock: Math.max(stock, 0), ...(unit && { unit }) };
+      return {
+        openingStock: Math.max(stock, 0),
+        ...(unit && { unit }),
+        ...(stock > 0 && loose && { looseStock: loose }),
+      };
     },
     write: ({ stock }) => stock,
   },
@@ -182,6 +199,15 @@ const STORE: ProductColumn[] = [
   textColumn('description', 'Description', [/^(item|product)description$|^bodyhtml$/]),
 ];
 
+const STATUS = /^(active|draft|unlisted|(inactive|archived))$/i;
+
+const ARCHIVED: ProductColumn = {
+  ...yesNoColumn('archived', 'Archived'),
+  perhaps: { heading: /^status$/, fits: (text) => STATUS.test(text) },
+  read: (text) => ({ archived: STATUS.test(text) ? !!STATUS.exec(text)?.[2] : readYesNo(text) }),
+  notInTemplate: true,
+};
+
 async function containerColumn({ db }: Scope): Promise<ProductColumn> {
   const known = await db.select().from(containers);
   return {
@@ -206,14 +232,15 @@ export async function productColumns(scope: MemberScope, lists: NamedList[]): Pr
   const container = await containerColumn(scope);
   return [
     ...IDENTITY,
+    ...LOOSE_COLUMNS,
     ...priceColumns(gstRates),
     ...STOCK,
     ...inTemplateIf(isOn('packs') || isOn('containers'), [PACK_SIZE]),
     isOn('containers') ? container : withheld(container, said.containersAreOff),
     ...inTemplateIf(apps.includes('ecommerce'), STORE),
-    { ...yesNoColumn('archived', 'Archived'), notInTemplate: true },
+    ARCHIVED,
     ...LABEL,
-    may(scope.actor.role, 'costs.read') ? COST : withheld(COST, said.costsWithheld),
+    costColumn(may(scope.actor.role, 'costs.read')),
     ...inTemplateIf(isOn('batches'), BATCH),
     ...inTemplateIf(isOn('godowns'), [GODOWN]),
     ...inTemplateIf(isOn('schemes'), listPriceColumns(lists)),

@@ -1,7 +1,15 @@
 // The columns of a supplier's bill.
 import type { Day } from '@pedhi/core/rules/calendar';
 import { parseRate } from '@pedhi/core/rules/typed-number';
-import { readAmount, readCode, readQuantity, readRate, untaxedKindNamed } from './cells.ts';
+import {
+  readAmount,
+  readCode,
+  readQuantity,
+  readRate,
+  unitNamed,
+  untaxedKindNamed,
+  withSuffix,
+} from './cells.ts';
 import { type Column, textColumn } from './columns.ts';
 import { readExpiry } from './day-cells.ts';
 import { Flaw, flaws } from './flaws.ts';
@@ -12,6 +20,8 @@ export interface PurchaseRow {
   barcode: string;
   cases: number;
   qty: number;
+  /** The unit that is written after the quantity. */
+  unit: string;
   freeQty: number;
   unitPrice: number;
   /** What the heading says that the price is for. */
@@ -25,11 +35,12 @@ export interface PurchaseRow {
   expiresOn: Day;
 }
 
-/** Takes "10+1" for ten with one free. */
+/** Takes "10+1" for ten with one free, and "10 Nos". */
 function readBought(text: string): Partial<PurchaseRow> {
-  const [qty = '', free, more] = text.split('+');
+  const [figures, unit] = withSuffix(text);
+  const [qty = '', free, more] = figures.split('+');
   if (more !== undefined) throw new Flaw(flaws.notAQuantity);
-  return { qty: readQuantity(qty, undefined), ...(free && { freeQty: readQuantity(free, undefined) }) };
+  return { qty: readQuantity(qty, undefined), unit, ...(free && { freeQty: readQuantity(free, undefined) }) };
 }
 
 function readPercent(text: string): Partial<PurchaseRow> {
@@ -93,13 +104,15 @@ export function purchaseColumns(gstRates: number[]): Column<PurchaseRow, never>[
       field: 'cases',
       heading: 'Cases',
       aliases: [/^(case|cs|ctns?|cartons?|पेटी)(qty)?$/],
-      read: (text) => ({ cases: readQuantity(text, undefined) }),
+      read: (text) => ({ cases: readQuantity(text, 'carton') }),
     },
     {
       field: 'freeQty',
       heading: 'Free',
       aliases: [/^(free|scheme|bonus)(qty|quantity|pcs|units|goods)$|^(fqty|मुफ़्त)$/],
-      read: (text, { freeQty = 0 }) => ({ freeQty: readQuantity(text, undefined) || freeQty }),
+      read: (text, { freeQty = 0, unit = '' }) => ({
+        freeQty: readQuantity(text, unitNamed(unit)) || freeQty,
+      }),
     },
     {
       field: 'discountPercent',

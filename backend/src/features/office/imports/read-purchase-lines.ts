@@ -2,6 +2,7 @@
 import { purchaseLineFields } from '@pedhi/core/api/buying/purchase-bills';
 import type { BillFile } from '@pedhi/core/api/buying/purchase-files';
 import { MAX_LINES } from '@pedhi/core/api/fields';
+import type { Upload } from '@pedhi/core/api/office/imports';
 import { inLanguage } from '@pedhi/core/api/problems';
 import { refuse } from '@pedhi/core/api/refusals';
 import type { Wording } from '@pedhi/core/rules/language';
@@ -12,8 +13,10 @@ import { products } from '../../../db/schema/products.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { ProductRow } from '../../catalogue/stock/stock.ts';
 import { spelledLike } from './candidates.ts';
+import { namesUnit } from './cells.ts';
 import { Flaw, flaws } from './flaws.ts';
 import { keyOf } from './keys.ts';
+import { layoutOf } from './preview.ts';
 import { purchaseColumns, type PurchaseRow } from './purchase-columns.ts';
 import { type Entry, readEntries } from './reading.ts';
 
@@ -81,9 +84,12 @@ function measure(
   return { qty, pricedPer };
 }
 
-export async function readPurchaseLines(scope: Scope, { file }: { file: Uint8Array }): Promise<BillFile> {
+export async function readPurchaseLines(
+  scope: Scope,
+  upload: Pick<Upload, 'file' | 'choices'>,
+): Promise<BillFile> {
   const { db, business, language } = scope;
-  const reading = await readEntries({ file }, purchaseColumns(business.gstRates), language);
+  const reading = await readEntries(upload, purchaseColumns(business.gstRates), language);
   // A note or a group's heading under the list buys nothing.
   const rows = reading.entries.filter(
     ({ standsOut, flawed, given }) => !standsOut || flawed.length > 0 || given.qty,
@@ -117,6 +123,7 @@ export async function readPurchaseLines(scope: Scope, { file }: { file: Uint8Arr
     const { given } = entry;
     const product = productFor(given, saved);
     const { id: productId, name: description, unit, packSize, gstRate } = product;
+    if (given.unit && !namesUnit(given.unit, unit)) throw new Flaw(flaws.otherUnit);
     const { batch: number, mrp, expiresOn } = given;
     const batch = number || expiresOn ? { number, mrp, expiresOn } : null;
     const { data, error } = purchaseLineFields.safeParse(
@@ -140,5 +147,5 @@ export async function readPurchaseLines(scope: Scope, { file }: { file: Uint8Arr
     }
   });
   const report = reading.report();
-  return { ...report, lines: report.errorCount > 0 ? [] : lines };
+  return { ...report, layout: layoutOf(reading), lines: report.errorCount > 0 ? [] : lines };
 }

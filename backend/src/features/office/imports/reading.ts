@@ -9,6 +9,7 @@ import { shortened, textFor, textOf } from './cell-text.ts';
 import type { Column } from './columns.ts';
 import { type Findings, listed, newFindings } from './findings.ts';
 import { Flaw, flaws } from './flaws.ts';
+import { withKnownMeanings } from './layouts.ts';
 import { placeColumns, type PlacedColumn, type Placing } from './place-columns.ts';
 import type { RawCell } from './read-xlsx.ts';
 import { NO_TABLE, readTable, type Row, type Table } from './table.ts';
@@ -80,7 +81,8 @@ export async function readEntries<Fields>(
   });
   const headingRow = Math.max(table.headingRow, 1);
   const records = table.rows.filter(({ skipped }) => !skipped);
-  const placing = placeColumns(columns, { ...table, rows: records }, choices.columns);
+  const meanings = withKnownMeanings(columns, table.headings, choices.columns);
+  const placing = placeColumns(columns, { ...table, rows: records }, meanings);
   const ownHeadings = columns.map(({ heading }) => heading);
   for (const doubt of [...table.doubts, ...placing.doubts, ...unknownHeadings(ownHeadings, choices)])
     findings.ofFile.push({ row: headingRow, message: doubt[language] });
@@ -159,6 +161,7 @@ export async function readEntries<Fields>(
       flawed: [],
       sameAs: choices.same?.[row.row],
     };
+    if (row.remark) remark(row, row.remark);
     for (const [column, own] of places) {
       if (!mended.includes(column.field))
         for (const { heading, index } of own) readCell(entry, column, heading, row.cells[index]);

@@ -2,6 +2,7 @@
 import { refuseImport } from '@pedhi/core/api/office/imports';
 import { zipSync } from 'fflate';
 import { unpack } from '../../../zip.ts';
+import { formatWordsIn, showFormatWords } from './format-words.ts';
 import { NO_RESULT } from './read-xlsx.ts';
 
 const MOST_UNPACKED_BYTES = 64 * 1024 * 1024;
@@ -43,11 +44,12 @@ export async function repack(file: Uint8Array): Promise<Uint8Array> {
     mostBytes: MOST_UNPACKED_BYTES,
     tooLarge: refuseImport.spreadsheet_too_large,
   });
+  const words = formatWordsIn(Buffer.concat(unpacked.get('xl/styles.xml') ?? []).toString('latin1'));
   for (const [name, chunks] of unpacked) {
     const xml = Buffer.concat(chunks).toString('latin1');
     if (ROW_PAST_ANY_SHEET.test(xml) || cellsSpanned(xml) > MOST_CELLS)
       throw refuseImport.spreadsheet_too_large();
-    parts[name] = Buffer.from(showFailedFormulas(xml), 'latin1');
+    parts[name] = Buffer.from(showFormatWords(showFailedFormulas(xml), words), 'latin1');
   }
   return zipSync(parts, { level: 0 });
 }

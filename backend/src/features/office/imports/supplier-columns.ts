@@ -21,6 +21,12 @@ export const SUPPLIER_COLUMNS: Column<SupplierFields, SupplierRow>[] = [
   ...duesColumns('supplier'),
   CREDIT_DAYS,
   { ...yesNoColumn('composition', 'Composition'), notInTemplate: true },
+  {
+    field: 'composition',
+    heading: 'Registration type',
+    aliases: [/^gst(treatment|(registration)?type)$/],
+    read: (text) => (/composit/i.test(text) ? { composition: true } : {}),
+  },
   PARTY_TYPE,
   { ...textColumn('id', 'Pedhi ID'), notInTemplate: true },
 ];

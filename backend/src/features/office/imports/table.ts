@@ -7,6 +7,7 @@ import { textOf } from './cell-text.ts';
 import type { Headed } from './columns.ts';
 import { flaws, remarks } from './flaws.ts';
 import { findHeadings, type Headings, topOf } from './headings.ts';
+import { tidyCells } from './layouts.ts';
 import { readCsv } from './read-csv.ts';
 import { isZip, type RawCell, readXlsx, type Sheet } from './read-xlsx.ts';
 import { unfoldListings } from './shop-layouts.ts';
@@ -21,6 +22,7 @@ export interface Row {
   skipped?: Wording;
   /** Why it cannot be taken as it stands. */
   flaw?: Wording;
+  remark?: Wording;
 }
 
 export interface Table extends Pick<Headings, 'headingRow' | 'headings'> {
@@ -28,6 +30,8 @@ export interface Table extends Pick<Headings, 'headingRow' | 'headings'> {
   sheet: string;
   top: string[][];
   rows: Row[];
+  /** It is an online store's list of products. */
+  isOfAStore: boolean;
   /** What only a person can settle. */
   doubts: Wording[];
 }
@@ -39,6 +43,7 @@ export const NO_TABLE: Table = {
   headingRow: 1,
   headings: [],
   rows: [],
+  isOfAStore: false,
   doubts: [],
 };
 
@@ -89,7 +94,6 @@ async function rowsUnder(data: RawCell[][], { headingRow, headings }: Headings):
   if (lastSum) lastSum.flaw = flaws.unnamedTotal;
   if (lone.length * 2 <= records) for (const record of lone) record.standsOut = true;
   await skipGroups(rows);
-  await unfoldListings(headings, rows);
   return rows;
 }
 
@@ -112,6 +116,8 @@ export async function readTable(file: Uint8Array, columns: Headed[], choices: Im
   const [list = lists[0], rival] = lists.filter(({ data, headingRow }) => data.length > headingRow);
   if (!list) throw refuseImport.unreadable_spreadsheet();
   const rows = await rowsUnder(list.data, list);
+  await tidyCells(list.headings, rows);
+  const isOfAStore = await unfoldListings(list.headings, rows);
 
   function doubt(found: Sheet & Headings): Wording | undefined {
     if (choices.sheet !== undefined && chosen.length === 0) return flaws.noSuchSheet(choices.sheet);
@@ -130,6 +136,7 @@ export async function readTable(file: Uint8Array, columns: Headed[], choices: Im
     headingRow: list.headingRow,
     headings: list.headings,
     rows,
+    isOfAStore,
     doubts: [doubt(list) ?? []].flat(),
   };
 }

@@ -2,17 +2,23 @@
 import { sumBy } from '@pedhi/core/rules/exact';
 import { parseScaled } from '@pedhi/core/rules/typed-number';
 import { eachInBatches } from '../../../batches.ts';
+import { unitNamed } from './cells.ts';
 
 const ONLY_TOTAL =
   /^((grand|sub|net)[ -]?)?totals?( (outstanding|dues?|balance|amount|receivables?|stock))*\s?:?$|^कुल$/i;
 const NAMES_A_TOTAL = /total|\bsum\b|outstanding|balance|\bdues?\b|कुल|योग|जोड़/i;
-const FIGURE = /^(₹|rs\.?)?[-\d\s,.()%]+(dr|cr|nos|pcs|kgs?)?$/i;
+const FIGURE = /^(?:₹|rs\.?)?[-\d\s,.()%]+(?:dr|cr|([a-z]{1,12}))?$/i;
 /** Two shops that owe 500 and a third that owes 1,000 are too likely to be questioned. */
 const FEWEST_IN_A_SUM = 3;
 
+function isFigure(text: string): boolean {
+  const [figure, unit] = FIGURE.exec(text) ?? [];
+  return !!figure && (!unit || !!unitNamed(unit));
+}
+
 /** In thousandths, with "300 Cr" and "(300)" below zero. NaN for text. */
 function figureIn(text: string): number {
-  if (!FIGURE.test(text)) return NaN;
+  if (!isFigure(text)) return NaN;
   const size = parseScaled(text.replace(/^(₹|rs\.?)|[^\d.]/gi, ''), 3);
   return /[-(]|cr$/i.test(text) ? -size : size;
 }
@@ -24,7 +30,7 @@ function figureIn(text: string): number {
 export function totalFinder(): (cells: string[]) => 'total' | 'sum' | 'record' {
   const columns: { sum: number; count: number }[] = [];
   return (cells) => {
-    const labels = cells.filter((text) => text && !FIGURE.test(text));
+    const labels = cells.filter((text) => text && !isFigure(text));
     if (labels.length > 0 && labels.every((label) => ONLY_TOTAL.test(label))) return 'total';
 
     const figures = cells.flatMap((text, index) => {

@@ -76,7 +76,7 @@ function NewSupplierDialog({ name, onPick, onClose }: PickerProps & { name: stri
   );
 }
 
-function SupplierPicker({ onPick, onClose }: PickerProps): ReactElement {
+export function SupplierPicker({ onPick, onClose }: PickerProps): ReactElement {
   const { t } = useTranslation('purchases');
   const search = useSearch();
   const rowOf = useSupplierRow();

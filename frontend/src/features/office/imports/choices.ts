@@ -1,18 +1,18 @@
 // How each thing that a person does in the preview changes their choices.
 import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
-import type { FileColumn, ImportPreview, PreviewField } from '@pedhi/core/api/office/import-preview';
+import type { FileColumn, FileLayout, PreviewField } from '@pedhi/core/api/office/import-preview';
 
 /** What every part of the preview is given. */
-export interface Editing {
-  preview: ImportPreview;
+export interface Editing<Preview = FileLayout> {
+  preview: Preview;
   choices: ImportChoices;
   choose: (choices: ImportChoices) => Promise<void>;
 }
 
-export const fieldOf = ({ fields }: ImportPreview, heading: string): PreviewField | undefined =>
+export const fieldOf = ({ fields }: FileLayout, heading: string): PreviewField | undefined =>
   fields.find((field) => field.heading === heading);
 
-export const labelOf = (preview: ImportPreview, heading: string): string =>
+export const labelOf = (preview: FileLayout, heading: string): string =>
   fieldOf(preview, heading)?.label ?? heading;
 
 export const valueText = (field: PreviewField | undefined, value: string): string =>

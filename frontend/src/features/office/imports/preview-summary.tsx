@@ -1,5 +1,5 @@
 // The top of the preview: whether the file can be saved, what it still needs, and how its columns were read.
-import type { PreviewField } from '@pedhi/core/api/office/import-preview';
+import type { ImportPreview, PreviewField } from '@pedhi/core/api/office/import-preview';
 import { groupDigits } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,14 +14,14 @@ import { ImportCounts } from './import-counts';
 import type { ImportOutcome } from './use-import';
 import { ValueDialog } from './value-dialog';
 
-export interface SummaryProps extends Editing {
+export interface SummaryProps extends Editing<ImportPreview> {
   outcome: ImportOutcome;
   onColumns: () => void;
 }
 
 const counted = (count: number): { count: number; shown: string } => ({ count, shown: groupDigits(count) });
 
-function Errors({ wrongRows, ...editing }: Editing & { wrongRows: number }): ReactElement {
+function Errors({ wrongRows, ...editing }: Editing<ImportPreview> & { wrongRows: number }): ReactElement {
   const { t } = useTranslation('importPreview');
   const { preview, choices, choose } = editing;
   const [asking, setAsking] = useState<PreviewField>();

@@ -1,5 +1,5 @@
 // One row of the file: mend its cells, say which record it is, or leave it out.
-import type { PreviewRow } from '@pedhi/core/api/office/import-preview';
+import type { ImportPreview, PreviewRow } from '@pedhi/core/api/office/import-preview';
 import type { ImportKind } from '@pedhi/core/api/office/imports';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { InputBox } from '@/src/components/input-box';
 import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { Notice } from '@/src/components/notice';
+import { SupplierPicker } from '@/src/features/buying/suppliers/supplier-field';
 import { CustomerPicker } from '@/src/features/catalogue/customers/customer-field';
 import { ProductPicker } from '@/src/features/catalogue/products/product-picker';
 import { type Editing, fieldOf, labelOf, withRow, withRowLeftOut } from './choices';
@@ -21,11 +22,13 @@ type Picker = (props: {
   onClose: () => void;
 }) => ReactElement;
 
-/** The kinds whose rows can be said to be any saved record, however it is spelled. */
-const PICKERS: Partial<Record<ImportKind, Picker>> = {
+/** A row can be said to be any saved record, however it is spelled. */
+const PICKERS: Record<ImportKind, Picker> = {
   customers: CustomerPicker,
   'customer-bills': CustomerPicker,
   products: ProductPicker,
+  suppliers: SupplierPicker,
+  'supplier-bills': SupplierPicker,
 };
 
 const MOST_CHIPS = 3;
@@ -37,24 +40,17 @@ interface WhichRecordProps {
   onChange: (id: string | null) => void;
 }
 
-function WhichRecord({ kind, like = [], value, onChange }: WhichRecordProps): ReactElement | null {
+function WhichRecord({ kind, like = [], value, onChange }: WhichRecordProps): ReactElement {
   const { t } = useTranslation('importPreview');
   const [records, setRecords] = useState(like);
   const [searching, setSearching] = useState(false);
   const RecordPicker = PICKERS[kind];
-  if (!RecordPicker && records.length === 0) return null;
 
   function pick({ id, name }: { id: string; name: string }): void {
     if (!records.some((record) => record.id === id)) setRecords([...records, { id, label: name }]);
     onChange(id);
   }
 
-  const search = RecordPicker && (
-    <>
-      <Button compact kind="quiet" icon="search" label={t('findRecord')} onPress={() => setSearching(true)} />
-      {searching && <RecordPicker onPick={pick} onClose={() => setSearching(false)} />}
-    </>
-  );
   return (
     <Field label={t('whichRecord')}>
       {records.map(({ id, label }) => {
@@ -73,12 +69,13 @@ function WhichRecord({ kind, like = [], value, onChange }: WhichRecordProps): Re
       {records.length > 0 && (
         <ListRow title={t('newRecord')} checked={value === null} onPress={() => onChange(null)} />
       )}
-      {search}
+      <Button compact kind="quiet" icon="search" label={t('findRecord')} onPress={() => setSearching(true)} />
+      {searching && <RecordPicker onPick={pick} onClose={() => setSearching(false)} />}
     </Field>
   );
 }
 
-interface RowDialogProps extends Editing {
+interface RowDialogProps extends Editing<ImportPreview> {
   kind: ImportKind;
   row: PreviewRow;
   onClose: () => void;

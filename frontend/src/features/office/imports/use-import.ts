@@ -100,7 +100,11 @@ export function useImport(kind: ImportKind): FileImport {
   }
 
   async function choose(choices: ImportChoices): Promise<void> {
-    if (encodeURIComponent(JSON.stringify(choices)).length > MAX_CHOICES_LENGTH)
+    // Leaving out the rows with errors is the way on from a full list of choices, so it always fits.
+    if (
+      encodeURIComponent(JSON.stringify({ ...choices, leaveOutErrors: undefined })).length >
+      MAX_CHOICES_LENGTH
+    )
       return update({ failure: t('tooManyChoices') });
     if (state.draft) await check({ ...state.draft, choices });
   }
