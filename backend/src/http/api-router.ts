@@ -14,6 +14,7 @@ import {
   transact,
   type UserScope,
 } from '../db/scope.ts';
+import { LongDownload, sendLongDownload } from '../long-download.ts';
 import type { Services } from '../services.ts';
 import { withSessionCookie } from './browser-session.ts';
 import { sendFault } from './faults.ts';
@@ -36,16 +37,21 @@ function entrance(
   const { access } = endpoint;
   const readInput = inputReader(endpoint);
   let compiledOutput: z.ZodType | undefined;
-  const answer = async (...given: Parameters<Route['handle']>): Promise<unknown> =>
-    (compiledOutput ??= z.compile(endpoint.output)).parse(await route.handle(...given));
+  async function answer(...given: Parameters<Route['handle']>): Promise<unknown> {
+    const output = await route.handle(...given);
+    if (output instanceof LongDownload) return output;
+    return (compiledOutput ??= z.compile(endpoint.output)).parse(output);
+  }
 
   return async (request, response) => {
     let language: Language = askedLanguage(request) ?? 'en';
 
-    const send = (output: unknown): void =>
-      void response
+    function send(output: unknown): void {
+      if (output instanceof LongDownload) return sendLongDownload(response, output);
+      response
         .status(endpoint.creates ? 201 : 200)
         .json(withSessionCookie(services.settings, endpoint, response, output));
+    }
     const read = (): Promise<Input> => readInput(request, response, language);
 
     function answerOnce(scope: MemberScope | UserScope, input: Input): Promise<unknown> {

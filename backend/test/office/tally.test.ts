@@ -1,7 +1,13 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { expect, test } from 'vitest';
+import { gstinOf } from '../../../dev/demo/stage.ts';
+import { openStore } from '../../../test/support/store.ts';
 import { line, openBilling } from '../support/billing.ts';
 import { forAnyHistory, NEXT_DAY } from '../support/histories.ts';
+import { importFile } from '../support/imports.ts';
 import { api, NOW, openSampleBusiness } from '../support/sample-business.ts';
 import { testServer } from '../support/server.ts';
 
@@ -122,4 +128,91 @@ test('a name stays text, outlives a rename in Pedhi, can be changed, and is neve
   expect((await rename('cash')).body.code).toBe('ledger_name_taken');
   await rename('Ram Stores');
   expect((await partyNames())[0]).toBe('Ram Stores');
+});
+
+test('opening balances name the bills that later vouchers go against', async () => {
+  server.clock.set(NOW);
+  const { owner, bill, pay } = await openBilling(server);
+  const [settled, open] = [await bill(), await bill()];
+  await pay(150_00);
+  const old = 'Supplier,Bill number,Bill date,Amount\nNeem Mills,A/1,01/06/2026,500';
+  await owner.call(api.createSupplier, { name: 'Neem Mills', stateCode: '29' });
+  expect(await importFile(owner, api.importSupplierBills, old)).toMatchObject({ created: 1, errors: [] });
+  const [{ id: billId, supplierId }] = (await owner.call(api.listPurchaseBills, {})).items;
+
+  server.clock.set('2026-10-02T05:30:00Z');
+  const backDated = await bill([line()], { issuedOn: '2026-08-31' });
+  await bill([line()], { issuedOn: '2026-09-01' });
+  await pay(86_00, { invoiceId: open.id });
+  await owner.call(api.createSupplierPayment, {
+    supplierId,
+    amount: 200_00,
+    method: 'cash',
+    billIds: [billId],
+  });
+
+  const { content } = await owner.call(api.getTallyMasters, { from: '2026-09-01', withOpening: true });
+  const openingOf = (name) => {
+    const ledger = all(content, 'LEDGER').find((xml) => textOf(xml, 'NAME') === name);
+    const facts = (xml) => [textOf(xml, 'NAME'), textOf(xml, 'BILLDATE'), debitOf(xml, 'OPENINGBALANCE')];
+    return [debitOf(ledger, 'OPENINGBALANCE'), ...all(ledger, 'BILLALLOCATIONS.LIST').map(facts)];
+  };
+  expect(openingOf('Lakshmi Stores')).toEqual([
+    204_00,
+    [open.number, '20260812', 86_00],
+    [backDated.number, '20260831', 118_00],
+  ]);
+  expect(content).not.toContain(settled.number);
+  expect(openingOf('Neem Mills')).toEqual([-500_00, ['A/1', '20260601', -500_00]]);
+});
+
+test("a firm's orders in the store share one ledger, apart from the customer who has that GSTIN", async () => {
+  server.clock.set(NOW);
+  const store = await openStore(server);
+  const product = await store.list();
+  const gstin = gstinOf('29', 'AAACP1234K');
+  await store.addCustomer({ name: 'Real Firm', gstin });
+  for (const typed of [{ gstin, businessName: 'Pai Looms' }, { gstin, businessName: 'Pai Looms' }, {}])
+    await store.invoice(await store.sell([[product]], typed));
+  const sales = (await vouchersOf(store.owner)).filter(({ type }) => type === 'Sales');
+  expect(sales.map(({ entries }) => entries[0].name)).toEqual(['Pai Looms', 'Pai Looms', 'Online Shoppers']);
+  const { content } = await store.owner.call(api.getTallyMasters, { from: NEXT_DAY, withOpening: true });
+  const firm = all(content, 'LEDGER').find((xml) => textOf(xml, 'NAME') === 'Pai Looms');
+  expect(debitOf(firm, 'OPENINGBALANCE')).toBe(236_00);
+});
+
+test('an exchange for a dearer size is a credit note and a new sale, and the money follows it', async () => {
+  server.clock.set(NOW);
+  const store = await openStore(server);
+  const { owner } = store;
+  const { id } = await store.list({ sku: 'K' });
+  const { choices } = await owner.call(api.setChoices, {
+    ...{ id, name: 'Kurta' },
+    choices: [
+      { productId: id, size: 'S', sku: 'K', price: 100_00 },
+      { size: 'XL', sku: 'K-XL', price: 200_00, openingStock: 5 },
+    ],
+  });
+  const order = await store.sell([[{ id }]]);
+  await store.deliver(order);
+  await owner.call(api.createPayment, { customerId: order.customerId, amount: order.total, method: 'bank' });
+  const lines = [{ position: 0, qty: 1, forProductId: choices[1].productId }];
+  const asked = await owner.call(api.requestReturn, { orderId: order.id, type: 'exchange', reason, lines });
+  await owner.call(api.approveReturn, asked);
+  expect((await vouchersOf(owner)).map(({ type, entries }) => [type, ...entries[0].bills[0]])).toEqual([
+    ['Sales', 'New Ref', 'INV/26-27/0001', 118_00],
+    ['Sales', 'New Ref', 'INV/26-27/0002', 236_00],
+    ['Credit Note', 'Agst Ref', 'INV/26-27/0001', -118_00],
+    ['Receipt', 'Agst Ref', 'INV/26-27/0002', -118_00],
+  ]);
+  await expectBooksToAgree(owner);
+});
+
+test('a program that takes no compressed reply gets the same file', async () => {
+  server.clock.set(NOW);
+  const { id, owner, bill } = await openBilling(server);
+  await bill();
+  const headers = { authorization: `Bearer ${owner.token}`, 'x-business-id': id };
+  const [reply] = await once(get(`${server.url}/api/v1/tally/vouchers`, { headers }), 'response');
+  expect(await json(reply)).toEqual(await owner.call(api.getTallyVouchers, {}));
 });

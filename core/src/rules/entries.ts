@@ -68,8 +68,8 @@ function forBill(account: Account, amount: number, number: string | null, opens:
 function netted(entries: Entry[]): Entry[] {
   const byAccount = new Map<Account, Entry>();
   for (const entry of entries) {
-    const amount = entry.amount + (byAccount.get(entry.account)?.amount ?? 0);
-    byAccount.set(entry.account, { ...entry, amount });
+    const earlier = byAccount.get(entry.account);
+    byAccount.set(entry.account, earlier ? { ...entry, amount: entry.amount + earlier.amount } : entry);
   }
   return [...byAccount.values()].filter(({ amount }) => amount !== 0);
 }

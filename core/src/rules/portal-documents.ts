@@ -59,7 +59,8 @@ export const problemIn = (mendIn: PortalProblem['mendIn'], en: string, hi: strin
 /** The portals take no double quote, backslash or line break. */
 export function portalText(text: string, most = 100): string {
   const plain = text.replace(/[,\s]*\n\s*/g, ', ').replace(/\s+/g, ' ');
-  return [...plain.replaceAll('"', "'").replaceAll('\\', '/')].slice(0, most).join('').trim();
+  const allowed = plain.replaceAll('"', "'").replaceAll('\\', '/');
+  return (allowed.length > most ? [...allowed].slice(0, most).join('') : allowed).trim();
 }
 
 /** An address in two lines of 100 characters. The second is empty, or long enough for the portal. */

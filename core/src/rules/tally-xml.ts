@@ -118,14 +118,34 @@ function partyDetails(
   ];
 }
 
-/** `opening` is a debit. Left out, the file says nothing of the opening balance. */
-export function ledgerXml({ name, group, dutyHead, party }: Ledger, since: Day, opening?: number): string {
+/** Its amounts are debits. What the bills leave over is on account. */
+export interface Opening {
+  amount: number;
+  bills: { number: string; date: Day; amount: number }[];
+}
+
+function openingDetails({ amount, bills }: Opening): string[] {
+  return [
+    tag('OPENINGBALANCE', tallyAmount(amount)),
+    ...bills.map((bill) =>
+      list(
+        'BILLALLOCATIONS',
+        tag('NAME', bill.number),
+        tag('BILLDATE', tallyDay(bill.date)),
+        tag('OPENINGBALANCE', tallyAmount(bill.amount)),
+      ),
+    ),
+  ];
+}
+
+/** Without `opening`, the file says nothing of the opening balance. */
+export function ledgerXml({ name, group, dutyHead, party }: Ledger, since: Day, opening?: Opening): string {
   return [
     `<TALLYMESSAGE><LEDGER NAME="${escaped(name)}" ACTION="Create">`,
     tag('NAME', name),
     tag('PARENT', group),
     tag('ISBILLWISEON', yesOrNo(group === DEBTORS || group === CREDITORS)),
-    opening === undefined ? '' : tag('OPENINGBALANCE', tallyAmount(opening)),
+    ...(opening ? openingDetails(opening) : []),
     tag('TAXTYPE', dutyHead && 'GST'),
     tag('GSTDUTYHEAD', dutyHead),
     ...(party ? partyDetails(party, since) : []),
@@ -133,11 +153,13 @@ export function ledgerXml({ name, group, dutyHead, party }: Ledger, since: Day, 
   ].join('');
 }
 
-export function envelope(report: 'All Masters' | 'Vouchers', messages: string[]): string {
-  return [
-    '<ENVELOPE><HEADER><TALLYREQUEST>Import Data</TALLYREQUEST></HEADER><BODY><IMPORTDATA>',
-    `<REQUESTDESC><REPORTNAME>${report}</REPORTNAME></REQUESTDESC><REQUESTDATA>\n`,
-    ...messages,
-    '</REQUESTDATA></IMPORTDATA></BODY></ENVELOPE>\n',
-  ].join('');
+/** The file, piece by piece. */
+export async function* envelope(
+  report: 'All Masters' | 'Vouchers',
+  messages: AsyncIterable<string>,
+): AsyncGenerator<string> {
+  yield '<ENVELOPE><HEADER><TALLYREQUEST>Import Data</TALLYREQUEST></HEADER><BODY><IMPORTDATA>';
+  yield `<REQUESTDESC><REPORTNAME>${report}</REPORTNAME></REQUESTDESC><REQUESTDATA>\n`;
+  yield* messages;
+  yield '</REQUESTDATA></IMPORTDATA></BODY></ENVELOPE>\n';
 }

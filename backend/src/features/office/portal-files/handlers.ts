@@ -15,6 +15,7 @@ import { invoices } from '../../../db/schema/invoices.ts';
 import { eWayBills } from '../../../db/schema/portal-records.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { implement } from '../../../http/route.ts';
+import { longDownload } from '../../../long-download.ts';
 import { invoiceSettingsOf } from '../../billing/invoices/settings.ts';
 import { jsonDownload } from '../reports/json-download.ts';
 import { readPortalDocuments } from './read-documents.ts';
@@ -59,6 +60,30 @@ function refuseIfHeld(held: Held[]): void {
     throw refusePortalFile.portal_would_refuse({ problems: held.slice(0, MOST_PROBLEMS_NAMED) });
 }
 
+/** The bulk file, piece by piece. */
+async function* eInvoiceFile(scope: Scope, ids: string[], nextUpload: boolean): AsyncGenerator<string> {
+  const held: Held[] = [];
+  let room = nextUpload ? UPLOAD_BYTES : Infinity;
+  let written = 0;
+  yield '[';
+  for await (const batch of inBatches(ids, DOCUMENTS_AT_ONCE)) {
+    let piece = '';
+    for (const document of await readPortalDocuments(scope, batch)) {
+      const problems = whyHeld(document, eInvoiceProblems, scope.today);
+      if (held.length < MOST_PROBLEMS_NAMED) held.push(...problems);
+      if (problems.length > 0) continue;
+      const json = JSON.stringify(eInvoiceOf(document));
+      room -= Buffer.byteLength(json) + 1;
+      if (room > 0) piece += written++ > 0 ? `,${json}` : json;
+    }
+    yield piece;
+    if (room <= 0 || (!nextUpload && held.length > 0)) break;
+    scope.heavy?.report(written / ids.length);
+  }
+  if (!nextUpload || written === 0) refuseIfHeld(held);
+  yield ']';
+}
+
 async function requireTaxInvoices({ db }: Scope, ids: string[]): Promise<void> {
   const named = await db.select().from(invoices).where(inArray(invoices.id, ids));
   if (named.length < ids.length) throw refuse.not_found();
@@ -81,22 +106,8 @@ export const portalFileHandlers = implement(portalFileApi, {
 
   async getEInvoiceFile(scope, { nextUpload, ...period }) {
     const ids = await idsNeedingIrn(scope, period, await invoiceSettingsOf(scope));
-    const ready: string[] = [];
-    const held: Held[] = [];
-    let room = nextUpload ? UPLOAD_BYTES : Infinity;
-    for await (const batch of inBatches(ids, DOCUMENTS_AT_ONCE)) {
-      for (const document of await readPortalDocuments(scope, batch)) {
-        const problems = whyHeld(document, eInvoiceProblems, scope.today);
-        if (held.length < MOST_PROBLEMS_NAMED) held.push(...problems);
-        if (problems.length > 0) continue;
-        const json = JSON.stringify(eInvoiceOf(document));
-        room -= Buffer.byteLength(json) + 1;
-        if (room > 0) ready.push(json);
-      }
-      if (room <= 0 || (!nextUpload && held.length > 0)) break;
-    }
-    if (!nextUpload || ready.length === 0) refuseIfHeld(held);
-    return { ...jsonDownload(`e-invoices-${scope.today}`, []), content: `[${ready.join(',')}]` };
+    const file = { fileName: `e-invoices-${scope.today}.json`, mimeType: 'application/json' };
+    return longDownload(file, eInvoiceFile(scope, ids, nextUpload));
   },
 
   uploadEInvoiceResult: async (scope, { file }) => recordResult(scope, await readResult(file)),

@@ -26,6 +26,7 @@ import {
   datedOrCancelled,
   during,
   idsOf,
+  mostRows,
   type Source,
   toRead,
   unlessCancelled,
@@ -37,7 +38,8 @@ export const purchaseVouchers: Source = async ({ db }, period) => {
     .select()
     .from(purchaseBills)
     .where(and(datedOrCancelled(date, cancelledAt, period), not(purchaseBills.opening)))
-    .orderBy(seq);
+    .orderBy(seq)
+    .limit(mostRows(period));
   return toRead(bills, async (batch) => {
     const { billId, position, gstRate, taxable, cgst, sgst, igst, inputCredit } = purchaseBillLines;
     const linesOf = byRecord(
@@ -67,7 +69,8 @@ export const supplierNoteVouchers: Source = async ({ db }, period) => {
     .from(supplierNotes)
     .leftJoin(purchaseBills, eq(purchaseBills.id, supplierNotes.billId))
     .where(datedOrCancelled(supplierNotes.date, supplierNotes.cancelledAt, period))
-    .orderBy(supplierNotes.seq);
+    .orderBy(supplierNotes.seq)
+    .limit(mostRows(period));
   return toRead(notes, (batch) =>
     batch.map((note) =>
       unlessCancelled(note, {
@@ -93,7 +96,8 @@ export const supplierPaymentVouchers: Source = async ({ db }, period) => {
     .select()
     .from(supplierPayments)
     .where(datedOrCancelled(date, cancelledAt, period))
-    .orderBy(seq);
+    .orderBy(seq)
+    .limit(mostRows(period));
   return toRead(paid, async (batch) => {
     const { paymentId, billId, amount } = supplierPaymentBills;
     const shares = await db
@@ -120,7 +124,8 @@ export const expenseVouchers: Source = async ({ db }, period) => {
     .select()
     .from(expenses)
     .where(datedOrCancelled(expenses.date, expenses.cancelledAt, period))
-    .orderBy(expenses.seq);
+    .orderBy(expenses.seq)
+    .limit(mostRows(period));
   return toRead(spent, (batch) =>
     batch.map((expense) =>
       unlessCancelled(expense, {
@@ -141,7 +146,8 @@ export const transferVouchers: Source = async ({ db }, period) => {
     .select()
     .from(moneyTransfers)
     .where(datedOrCancelled(date, cancelledAt, period))
-    .orderBy(seq);
+    .orderBy(seq)
+    .limit(mostRows(period));
   return toRead(moved, (batch) =>
     batch.map((transfer) =>
       unlessCancelled(transfer, {
@@ -160,7 +166,8 @@ export const depositVouchers: Source = async ({ db }, period) => {
     .select()
     .from(depositEntries)
     .where(during(depositEntries.at, period))
-    .orderBy(depositEntries.seq);
+    .orderBy(depositEntries.seq)
+    .limit(mostRows(period));
   return toRead(deposits, (batch) =>
     batch.map((deposit) => ({
       id: `${deposit.customerId}-deposit-${deposit.seq}`,

@@ -1,6 +1,8 @@
 // A business's ledgers under the names that they have in Tally.
+import { refuse } from '@pedhi/core/api/refusals';
 import type { Account } from '@pedhi/core/rules/entries';
 import { fullAddress } from '@pedhi/core/rules/address';
+import { sumBy } from '@pedhi/core/rules/exact';
 import {
   CREDITORS,
   DEBTORS,
@@ -11,8 +13,10 @@ import {
   SHOPPERS,
   standardLedgers,
 } from '@pedhi/core/rules/tally-ledgers';
+import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { isNotNull, not, or, sql } from 'drizzle-orm';
 import { inBatches, STATEMENT_ROWS } from '../../../batches.ts';
+import { found } from '../../../db/prepared.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { suppliers } from '../../../db/schema/suppliers.ts';
 import { tallyLedgers } from '../../../db/schema/tally-ledgers.ts';
@@ -21,7 +25,7 @@ import { accountsOf } from '../../buying/money-accounts/accounts.ts';
 
 export interface Chart {
   ledgers: Ledger[];
-  /** Gives a shopper the ledger that shoppers share. */
+  /** Gives a shopper their firm's ledger, or the one that shoppers share. */
   ledgerOf(account: Account): Ledger;
   /** Stores the names of these ledgers, so that they stay whatever is renamed or added later. */
   keepNames(used: Iterable<Ledger>): Promise<void>;
@@ -29,32 +33,50 @@ export interface Chart {
 
 /** Names are given out one export or edit at a time, so that no two parties get the same. */
 export async function lockNames({ db, business }: Scope): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`tally ${business.id}`}, 0))`);
+  // It does not wait, since an export would then not see the names that were given out meanwhile.
+  const { rows } = await db.execute<{ locked: boolean }>(
+    sql`select pg_try_advisory_xact_lock(hashtextextended(${`tally ${business.id}`}, 0)) as locked`,
+  );
+  if (!found(rows).locked) throw refuse.busy({ seconds: 2 });
 }
 
-async function partyLedgers({ db }: Scope): Promise<Ledger[]> {
+/** Each party's ledger, with the other accounts that share it. */
+async function partyLedgers({ db }: Scope): Promise<{ ledger: Ledger; sharedBy: Account[] }[]> {
   const { id, name, gstin, stateCode, address, town, pincode, balance, guest } = customers;
   const [buyers, sellers] = await Promise.all([
     db
-      .select({ id, name, gstin, stateCode, address, town, pincode, balance })
+      .select({ id, name, gstin, stateCode, address, town, pincode, balance, guest })
       .from(customers)
       .where(or(not(guest), isNotNull(gstin)))
-      .orderBy(id),
+      .orderBy(guest, id),
     db.select().from(suppliers).orderBy(suppliers.id),
   ]);
+  // Every order in the store makes a new customer, so a firm that buys there is known by its GSTIN.
+  const keyOf = (buyer: (typeof buyers)[number]): string => (buyer.guest && buyer.gstin) || buyer.id;
   return [
-    ...buyers.map((party): Ledger => ({
-      account: `customer:${party.id}`,
-      name: party.name,
-      group: DEBTORS,
-      party: { ...party, address: fullAddress({ ...party, pincode: null }) },
-    })),
-    ...sellers.map((party): Ledger => ({
-      account: `supplier:${party.id}`,
-      name: party.name,
-      group: CREDITORS,
-      party: { ...party, balance: -party.balance },
-    })),
+    ...groupsOf(buyers, keyOf).map((same) => {
+      const [party] = same;
+      const ledger: Ledger = {
+        account: `customer:${keyOf(party)}`,
+        name: party.name,
+        group: DEBTORS,
+        party: {
+          ...party,
+          address: fullAddress({ ...party, pincode: null }),
+          balance: sumBy(same, (each) => each.balance),
+        },
+      };
+      return { ledger, sharedBy: same.map((each): Account => `customer:${each.id}`) };
+    }),
+    ...sellers.map((party) => {
+      const ledger: Ledger = {
+        account: `supplier:${party.id}`,
+        name: party.name,
+        group: CREDITORS,
+        party: { ...party, balance: -party.balance },
+      };
+      return { ledger, sharedBy: [] };
+    }),
   ];
 }
 
@@ -84,16 +106,25 @@ export async function chartOf(scope: Scope): Promise<Chart> {
     throw new Error(`There is no ledger for ${account}.`);
   }
 
-  [...standardLedgers(business.gstRates, await accountsOf(scope)), ...(await partyLedgers(scope))].forEach(
-    add,
-  );
+  standardLedgers(business.gstRates, await accountsOf(scope)).forEach(add);
+  for (const { ledger, sharedBy } of await partyLedgers(scope)) {
+    const named = add(ledger);
+    for (const account of sharedBy) byAccount.set(account, named);
+  }
   for (const account of kept.keys()) ledgerOf(account as Account);
   return {
-    ledgers: [...byAccount.values()],
+    ledgers: [...new Set(byAccount.values())],
     ledgerOf,
     async keepNames(used) {
       const fresh = [...used].flatMap(({ account, name }) => (kept.has(account) ? [] : { account, name }));
       for await (const batch of inBatches(fresh, STATEMENT_ROWS)) await db.insert(tallyLedgers).values(batch);
     },
   };
+}
+
+/** An export's first step. All that it reads is then of one moment, however many bills are issued while it runs. */
+export async function chartToExport(scope: Scope): Promise<Chart> {
+  await scope.db.execute(sql`set transaction isolation level repeatable read`);
+  await lockNames(scope);
+  return chartOf(scope);
 }

@@ -14,7 +14,12 @@ export type BookVoucher = Voucher & { opens: ReportLink };
 export interface VoucherDays extends StatementPeriod {
   /** Leaves out earlier documents that were cancelled in these days. */
   ownDaysOnly?: boolean;
+  /** Days with more vouchers than this are refused. */
+  most?: number;
 }
+
+/** No source reads further than shows that there are too many. */
+export const mostRows = ({ most }: VoucherDays): number => (most ? most + 1 : Number.MAX_SAFE_INTEGER);
 
 export interface Found {
   count: number;

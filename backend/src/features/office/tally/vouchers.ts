@@ -27,11 +27,8 @@ const SOURCES = [
 ];
 
 /** A document of no value, such as a bill of free goods alone, has no voucher. */
-export async function* vouchersIn(
-  scope: Scope,
-  period: VoucherDays,
-  most = Infinity,
-): AsyncGenerator<BookVoucher[]> {
+export async function* vouchersIn(scope: Scope, period: VoucherDays): AsyncGenerator<BookVoucher[]> {
+  const { most = Infinity } = period;
   const found: Found[] = [];
   for (const source of SOURCES) {
     found.push(await source(scope, period));
