@@ -15,7 +15,7 @@ import { type Draft, draftBlank } from '../features/billing/invoices/drafts.ts';
 import { requirePeriodOver } from '../features/billing/invoices/earlier-days.ts';
 import { issueDraft } from '../features/billing/invoices/invoices.ts';
 import type { Issued } from '../features/billing/invoices/numbers.ts';
-import { draftForOrders } from '../features/billing/invoices/order-drafts.ts';
+import { draftForOrders, draftFromFacts, readOrderFacts } from '../features/billing/invoices/order-drafts.ts';
 import { draftForPeriod } from '../features/billing/invoices/periods.ts';
 import { invoiceSettingsOf } from '../features/billing/invoices/settings.ts';
 import { lockOrders, setOrderInvoice } from '../features/selling/orders/orders.ts';
@@ -72,13 +72,13 @@ export async function invoicePeriod(scope: Scope, period: CustomerPeriod & Invoi
 async function issueEach<Each extends { id: string; name: string }>(
   scope: Scope,
   records: Each[],
-  draftFor: (record: Each) => Promise<Draft>,
+  draftFor: (record: Each) => Draft | Promise<Draft>,
   terms?: InvoiceTerms,
 ): Promise<BulkResult> {
   const result: BulkResult = { done: [], refused: [] };
   for (const record of records) {
     const { id, name } = record;
-    const draft = await draftFor(record).catch(keepRefusal);
+    const draft = await Promise.resolve(record).then(draftFor).catch(keepRefusal);
     if (draft instanceof Refusal) {
       result.refused.push({ id, name, message: draft.reason[scope.language] });
     } else {
@@ -93,7 +93,8 @@ async function issueEach<Each extends { id: string; name: string }>(
 export async function invoiceEachOrder(scope: Scope, orderIds: string[]): Promise<BulkResult> {
   const locked = await lockOrders(scope, orderIds);
   const named = locked.map((order) => ({ ...order, name: order.number })).sort((a, b) => a.seq - b.seq);
-  return issueEach(scope, named, (order) => draftForOrders(scope, [order]));
+  const facts = await readOrderFacts(scope, locked);
+  return issueEach(scope, named, (order) => draftFromFacts(scope, facts, [order]));
 }
 
 export async function invoiceEachCustomer(

@@ -33,17 +33,16 @@ function asBilled(lots: readonly LotQty[], known: Batches): BilledBatch[] {
   });
 }
 
-/** Shares among their lines the batches that the orders hold or, once they have left, that the customer has. */
-export async function withOrdersBatches<Line extends OrderLineRow>(
-  scope: Scope,
-  orders: readonly OrderRow[],
-  lines: readonly Line[],
-): Promise<(Line & { batches: BilledBatch[] })[]> {
-  const billed = lines.map((line) => ({
-    ...line,
-    batches: [] as BilledBatch[],
-    soldAt: unitPriceWithTax(line),
-  }));
+export interface OrdersBatches {
+  known: Batches;
+  /** By order and product, earliest expiry first. */
+  pools: Map<string, LotQty[]>;
+  /** The orders whose goods have not left. */
+  waiting: Set<string>;
+}
+
+/** The batches that the orders hold or, once they have left, that the customer has. */
+export async function batchesOfOrders(scope: Scope, orders: readonly OrderRow[]): Promise<OrdersBatches> {
   const { held, gone } = await lotsOfOrders(
     scope,
     orders.map(({ id }) => id),
@@ -53,7 +52,7 @@ export async function withOrdersBatches<Line extends OrderLineRow>(
   );
   const lots = [...gone, ...held.filter(({ saleId }) => waiting.has(saleId))];
   const batchIds = [...new Set(lots.flatMap(({ batchId }) => batchId ?? []))];
-  if (batchIds.length === 0) return billed;
+  if (batchIds.length === 0) return { known: new Map(), pools: new Map(), waiting };
 
   const rows = await scope.db.select().from(batches).where(inArray(batches.id, batchIds));
   const known: Batches = new Map(rows.map((batch) => [batch.id, batch]));
@@ -64,6 +63,21 @@ export async function withOrdersBatches<Line extends OrderLineRow>(
       pool,
     ]),
   );
+  return { known, pools, waiting };
+}
+
+/** Shares the batches among their orders' lines. */
+export function withOrdersBatches<Line extends OrderLineRow>(
+  scope: Scope,
+  { known, pools, waiting }: OrdersBatches,
+  lines: readonly Line[],
+): (Line & { batches: BilledBatch[] })[] {
+  const billed = lines.map((line) => ({
+    ...line,
+    batches: [] as BilledBatch[],
+    soldAt: unitPriceWithTax(line),
+  }));
+  if (known.size === 0) return billed;
   for (const line of choosiestFirst(billed)) {
     const pool = pools.get(line.orderId + line.productId) ?? [];
     line.batches = asBilled(drawFittest(pool, line, ({ batchId }) => known.get(batchId)?.mrp).drawn, known);

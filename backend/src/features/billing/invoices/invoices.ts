@@ -66,13 +66,15 @@ export async function issueDraft(
     replacesInvoiceId,
   };
   const { id, number } = invoice;
-  await insertInvoices(db, [invoice]);
+  await Promise.all([
+    insertInvoices(db, [invoice]),
+    countOddPaisa(scope, 'invoice', invoice, earlierDay),
+    postEntry(scope, { customerId, kind, amount: total, recordId: id, reference: number, at }),
+  ]);
   await insertLines(
     db,
     lines.map((line, position) => ({ ...line, position, invoiceId: id, issuedOn })),
   );
-  await countOddPaisa(scope, 'invoice', invoice, earlierDay);
-  await postEntry(scope, { customerId, kind, amount: total, recordId: id, reference: number, at });
   return { id, number, customerId, issuedOn };
 }
 

@@ -16,13 +16,15 @@ import {
 } from '@pedhi/core/rules/pricing';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { found } from '../../../db/prepared.ts';
+import { isAmong } from '../../../db/rows.ts';
+import { customers } from '../../../db/schema/customers.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { linesOfOrders, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
 import { productIdsOf } from '../../selling/orders/price-order.ts';
-import { readProducts } from '../../catalogue/stock/stock.ts';
-import { requireWithinMrp, withOrdersBatches } from './billed-stock.ts';
+import { type ProductRow, readProducts } from '../../catalogue/stock/stock.ts';
+import { batchesOfOrders, type OrdersBatches, requireWithinMrp, withOrdersBatches } from './billed-stock.ts';
 import type { Draft } from './drafts.ts';
-import { buyerOf } from './parties.ts';
+import { asBuyer } from './parties.ts';
 
 export type OrderDraft = Draft & { sinceOrder: SinceOrder };
 
@@ -69,13 +71,47 @@ function rateChangesIn(lines: PricedOrder['lines']): SinceOrder['rates'] {
   );
 }
 
+interface OrderFacts {
+  buyers: Map<string, typeof customers.$inferSelect>;
+  linesOf: Map<string, OrderLineRow[]>;
+  catalogue: Map<string, ProductRow>;
+  batches: OrdersBatches;
+}
+
+/** All that drafting any of these orders needs, so that a run of invoices reads it once. */
+export async function readOrderFacts(scope: Scope, orders: OrderRow[]): Promise<OrderFacts> {
+  const customerIds = orders.map(({ customerId }) => customerId);
+  const [buyers, lines] = await Promise.all([
+    scope.db.select().from(customers).where(isAmong(customers.id, customerIds)),
+    linesOfOrders(
+      scope,
+      orders.map(({ id }) => id),
+    ),
+  ]);
+  return {
+    buyers: new Map(buyers.map((buyer) => [buyer.id, buyer])),
+    linesOf: new Map(groupsOf(lines, ({ orderId }) => orderId).map((same) => [same[0].orderId, same])),
+    catalogue: await readProducts(scope, productIdsOf(lines)),
+    batches: await batchesOfOrders(scope, orders),
+  };
+}
+
 export async function draftForOrders(
   scope: Scope,
   billed: OrderRow[],
   chosenPlace?: string,
 ): Promise<OrderDraft> {
+  return draftFromFacts(scope, await readOrderFacts(scope, billed), billed, chosenPlace);
+}
+
+export function draftFromFacts(
+  scope: Scope,
+  { buyers, linesOf, catalogue, batches }: OrderFacts,
+  billed: OrderRow[],
+  chosenPlace?: string,
+): OrderDraft {
   const first = found(billed);
-  const buyer = await buyerOf(scope, first);
+  const buyer = asBuyer(found([buyers.get(first.customerId)]), first.shipTo);
   const placeOf = ({ shipTo }: OrderRow): string => chosenPlace ?? (shipTo ?? buyer).stateCode;
   const placeOfSupply = placeOf(first);
   for (const order of billed) {
@@ -88,20 +124,13 @@ export async function draftForOrders(
   const orders = billed
     .map((order) => ({ order, named: asBilled(order) }))
     .sort((a, b) => a.named.day.localeCompare(b.named.day) || a.order.seq - b.order.seq);
-  const ordered = await linesOfOrders(
-    scope,
-    billed.map(({ id }) => id),
-  );
-  if (ordered.length > MAX_INVOICE_LINES) throw refuseInvoice.too_many_lines();
-  const catalogue = await readProducts(scope, productIdsOf(ordered));
-  const byOrder = new Map(
-    groupsOf(ordered, ({ orderId }) => orderId).map((lines) => [lines[0].orderId, lines]),
-  );
-  const sales = orders.map(({ order }) => priceKept(order, byOrder.get(order.id) ?? [], catalogue, taxMode));
+  if (sumBy(billed, ({ id }) => linesOf.get(id)?.length ?? 0) > MAX_INVOICE_LINES)
+    throw refuseInvoice.too_many_lines();
+  const sales = orders.map(({ order }) => priceKept(order, linesOf.get(order.id) ?? [], catalogue, taxMode));
   const lines = levelHalves(sales.flatMap((sale) => sale.lines));
   if (lines.length === 0) throw refuseInvoice.order_not_billable({ number: first.number });
 
-  const billedLines = (await withOrdersBatches(scope, billed, lines)).map((line) => ({
+  const billedLines = withOrdersBatches(scope, batches, lines).map((line) => ({
     ...line,
     description: line.name,
     orderPosition: line.position,

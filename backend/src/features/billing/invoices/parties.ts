@@ -17,10 +17,13 @@ export function sellerOf(business: Business): Invoice['seller'] {
 }
 
 /** A shopper is billed under the name and address typed for that order, since anyone may type a phone number. */
+export function asBuyer(customer: typeof customers.$inferSelect, shipTo?: ShipTo | null): Party {
+  return partyOf(shipTo && customer.guest && !customer.gstin ? { ...shipTo, gstin: null } : customer);
+}
+
 export async function buyerOf(
   { db }: Scope,
   { customerId, shipTo }: { customerId: string; shipTo?: ShipTo | null },
 ): Promise<Party> {
-  const customer = found(await db.select().from(customers).where(eq(customers.id, customerId)));
-  return partyOf(shipTo && customer.guest && !customer.gstin ? { ...shipTo, gstin: null } : customer);
+  return asBuyer(found(await db.select().from(customers).where(eq(customers.id, customerId))), shipTo);
 }

@@ -1,9 +1,10 @@
-// Reads one invoice with its lines, and what has been credited against them.
+// Reads invoices with their lines, and what has been credited against them.
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
 import type { EarnedBy } from '@pedhi/core/rules/free-goods';
 import { valueAfter } from '@pedhi/core/rules/credit';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
@@ -68,10 +69,11 @@ async function replacementOf(
   return current ?? null;
 }
 
-export async function getInvoice(scope: Scope, id: string): Promise<StoredInvoice> {
+/** In the order of `ids`. */
+export async function getInvoices(scope: Scope, ids: string[]): Promise<StoredInvoice[]> {
   const { db } = scope;
-  const invoice = found(
-    await db
+  const [heads, lines] = await Promise.all([
+    db
       .select({
         ...getTableColumns(invoices),
         orderStatus: orders.status,
@@ -82,22 +84,29 @@ export async function getInvoice(scope: Scope, id: string): Promise<StoredInvoic
       })
       .from(invoices)
       .leftJoin(orders, eq(orders.id, invoices.orderId))
-      .where(eq(invoices.id, id)),
-  );
-  const lines = await db
-    .select()
-    .from(invoiceLines)
-    .where(eq(invoiceLines.invoiceId, id))
-    .orderBy(invoiceLines.position);
-  const credits = invoice.creditNotes.length > 0 ? await creditedOn(scope, id) : [];
-  const byLine = new Map(credits.map((credited) => [credited.lineId, credited]));
-  return {
-    ...invoice,
-    reissuedAs: invoice.status === 'cancelled' ? await replacementOf(scope, invoice) : null,
-    lines: lines.map((line) => {
-      const credited = byLine.get(line.id);
-      const valueLeft = credited?.byAmount ? valueAfter(line, credited, invoice.taxMode) : null;
-      return { ...line, creditedQty: credited?.qty ?? 0, valueLeft };
-    }),
-  };
+      .where(isAmong(invoices.id, ids)),
+    db.select().from(invoiceLines).where(isAmong(invoiceLines.invoiceId, ids)).orderBy(invoiceLines.position),
+  ]);
+  const read: StoredInvoice[] = [];
+  for (const id of ids) {
+    const invoice = found(heads.filter((head) => head.id === id));
+    const credits = invoice.creditNotes.length > 0 ? await creditedOn(scope, id) : [];
+    const byLine = new Map(credits.map((credited) => [credited.lineId, credited]));
+    read.push({
+      ...invoice,
+      reissuedAs: invoice.status === 'cancelled' ? await replacementOf(scope, invoice) : null,
+      lines: lines
+        .filter(({ invoiceId }) => invoiceId === id)
+        .map((line) => {
+          const credited = byLine.get(line.id);
+          const valueLeft = credited?.byAmount ? valueAfter(line, credited, invoice.taxMode) : null;
+          return { ...line, creditedQty: credited?.qty ?? 0, valueLeft };
+        }),
+    });
+  }
+  return read;
+}
+
+export async function getInvoice(scope: Scope, id: string): Promise<StoredInvoice> {
+  return found(await getInvoices(scope, [id]));
 }

@@ -10,6 +10,7 @@ import { beside, boxed, fact, label, stack, words } from './parts.tsx';
 import { partyBox, signature, stateWithCode } from './party-parts.ts';
 import { hsnSummary, itemsTable, saleTotals } from './sale-parts.ts';
 import { portalParts } from './portal-parts.tsx';
+import { portalStandingOf } from './portal-standing.ts';
 
 const TOO_LATE =
   'Financial credit note. It is issued after the time allowed by section 34 of the CGST Act, so it lowers no GST and the buyer reverses no input credit. Any tax shown is part of the price given back.';
@@ -32,7 +33,7 @@ export async function creditNoteDocument(scope: Scope, id: string): Promise<Down
     seller: note.seller,
     content: [
       beside(partyBox('Credited to', note.buyer), boxed(details)),
-      await portalParts(scope, id),
+      portalParts(await portalStandingOf(scope, id)),
       itemsTable(sale),
       saleTotals(sale, { remarks: words(`Reason: ${note.reason}`) }),
       note.taxTotal > 0 && isTooLateForTax(note) ? words(TOO_LATE, 'strong') : hsnSummary(sale),

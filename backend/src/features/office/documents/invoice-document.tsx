@@ -1,13 +1,15 @@
 // An invoice as Rule 46 asks for it, or a debit note as Rule 53 does, with the ways to pay what is still due.
 import type { Download } from '@pedhi/core/api/fields';
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
+import type { PortalStanding } from '@pedhi/core/api/office/portal-files';
 import { dayByDay, invoiceTitle, mergeLines } from '@pedhi/core/rules/billing';
 import { dayOf, formatDay } from '@pedhi/core/rules/calendar';
 import { amountDue } from '@pedhi/core/rules/invoice-states';
 import { formatAmount } from '@pedhi/core/rules/money';
+import { found } from '../../../db/prepared.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { getInvoice } from '../../billing/invoices/read-invoice.ts';
-import { invoiceSettingsOf } from '../../billing/invoices/settings.ts';
+import { getInvoices } from '../../billing/invoices/read-invoice.ts';
+import { invoiceSettingsOf, type StoredSettings } from '../../billing/invoices/settings.ts';
 import { thenPause } from './long-documents.ts';
 import { type Printable, printDocument } from './pages.tsx';
 import { beside, boxed, fact, fixed, label, type Part, stack, words } from './parts.tsx';
@@ -16,6 +18,7 @@ import { amountColumn, hsnSummary, itemsTable, quantityOf, rupees, saleTotals } 
 import { table } from './table.tsx';
 import { waysToPay } from './ways-to-pay.tsx';
 import { portalParts } from './portal-parts.tsx';
+import { portalStandings } from './portal-standing.ts';
 
 const COPIES = ['Original for recipient', 'Duplicate for transporter', 'Triplicate for supplier'];
 const COMPOSITION_WORDING = 'Composition taxable person, not eligible to collect tax on supplies';
@@ -72,9 +75,12 @@ function daysTable(invoice: Invoice): Part {
   );
 }
 
-export async function invoicePrintable(scope: Scope, id: string, allCopies = false): Promise<Printable> {
-  const invoice = await getInvoice(scope, id);
-  const settings = await invoiceSettingsOf(scope);
+async function invoicePrintable(
+  scope: Scope,
+  invoice: Invoice,
+  settings: StoredSettings,
+  standing: PortalStanding,
+): Promise<Printable> {
   const forPeriod = invoice.orders.length > 1;
   const sale = forPeriod
     ? { ...invoice, lines: await thenPause(scope, () => mergeLines(invoice.lines)) }
@@ -84,12 +90,12 @@ export async function invoicePrintable(scope: Scope, id: string, allCopies = fal
     number: invoice.number,
     day: invoice.issuedOn,
     seller: invoice.seller,
-    copies: allCopies ? COPIES : COPIES.slice(0, 1),
+    copies: COPIES.slice(0, 1),
     mark: invoice.status === 'cancelled' && 'Cancelled',
     content: [
       invoice.seller.gstin && invoice.seller.composition && words(COMPOSITION_WORDING, 'strong'),
       parties(invoice),
-      await portalParts(scope, id),
+      portalParts(standing),
       await thenPause(scope, () => itemsTable(sale)),
       saleTotals(sale, { below: settlement(invoice), remarks: remarks(invoice) }),
       hsnSummary(sale),
@@ -100,6 +106,18 @@ export async function invoicePrintable(scope: Scope, id: string, allCopies = fal
   };
 }
 
+/** Many are read as quickly as one. */
+export async function invoicePrintables(scope: Scope, ids: string[]): Promise<Printable[]> {
+  const invoices = await getInvoices(scope, ids);
+  const settings = await invoiceSettingsOf(scope);
+  const standingOf = await portalStandings(scope, ids);
+  const printables = [];
+  for (const invoice of invoices)
+    printables.push(await invoicePrintable(scope, invoice, settings, standingOf(invoice.id)));
+  return printables;
+}
+
 export async function invoiceDocument(scope: Scope, id: string, allCopies = false): Promise<Download> {
-  return printDocument(await invoicePrintable(scope, id, allCopies));
+  const printable = found(await invoicePrintables(scope, [id]));
+  return printDocument(allCopies ? { ...printable, copies: COPIES } : printable);
 }

@@ -1,14 +1,12 @@
 // What a document shows of its e-invoice and e-way bill.
+import type { PortalStanding } from '@pedhi/core/api/office/portal-files';
 import { dayOf, formatDay, formatTime } from '@pedhi/core/rules/calendar';
-import type { Scope } from '../../../db/scope.ts';
-import { portalStandingOf } from './portal-standing.ts';
 import { beside, boxed, fact, label, type Part, stack, words } from './parts.tsx';
 import { QrCode } from './qr-code.tsx';
 
 const AWAITING = 'Awaiting IRN. Not valid for input tax credit until it bears its IRN and QR code.';
 
-export async function portalParts(scope: Scope, id: string): Promise<Part> {
-  const { needsIrn, eInvoice, eWayBill } = await portalStandingOf(scope, id);
+export function portalParts({ needsIrn, eInvoice, eWayBill }: PortalStanding): Part {
   const carriage =
     eWayBill?.number &&
     stack(fact('E-way bill', eWayBill.number, 'strong'), fact('Vehicle', eWayBill.vehicle));

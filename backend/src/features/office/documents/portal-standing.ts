@@ -5,6 +5,7 @@ import { E_WAY_BILL_ABOVE } from '@pedhi/core/rules/e-way-bill';
 import { isTooLateForTax } from '@pedhi/core/rules/tax-periods';
 import { and, eq, gt, gte, isNull, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { containing } from '../../../db/paging.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { creditNotes } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
 import { eInvoices, eWayBills } from '../../../db/schema/portal-records.ts';
@@ -12,11 +13,11 @@ import type { Scope } from '../../../db/scope.ts';
 import { invoiceSettingsOf, type StoredSettings } from '../../billing/invoices/settings.ts';
 
 type Documents = typeof invoices | typeof creditNotes;
-export type Wanted = StatementPeriod & { id?: string; q?: string };
+export type Wanted = StatementPeriod & { ids?: string[]; q?: string };
 
-function wantedOf(table: Documents, { id, from, to, q }: Wanted): SQL | undefined {
+function wantedOf(table: Documents, { ids, from, to, q }: Wanted): SQL | undefined {
   return and(
-    id ? eq(table.id, id) : undefined,
+    ids && isAmong(table.id, ids),
     from ? gte(table.issuedOn, from) : undefined,
     to ? lte(table.issuedOn, to) : undefined,
     q ? sql`lower(${table.number} || ' ' || (${table.buyer} ->> 'name')) like ${containing(q)}` : undefined,
@@ -79,13 +80,23 @@ export async function idsNeedingEWayBill({ db }: Scope, wanted: Wanted): Promise
   return waiting.map(({ id }) => id);
 }
 
-export async function portalStandingOf(scope: Scope, id: string): Promise<PortalStanding> {
-  const [settings, [eInvoice = null], [eWayBill = null], unlisted] = await Promise.all([
+/** Looks up the standing of any of these invoices and notes. */
+export async function portalStandings(scope: Scope, ids: string[]): Promise<(id: string) => PortalStanding> {
+  const [settings, signed, carried, unlisted] = await Promise.all([
     invoiceSettingsOf(scope),
-    scope.db.select().from(eInvoices).where(eq(eInvoices.documentId, id)),
-    scope.db.select().from(eWayBills).where(eq(eWayBills.invoiceId, id)),
-    idsNeedingEWayBill(scope, { id }),
+    scope.db.select().from(eInvoices).where(isAmong(eInvoices.documentId, ids)),
+    scope.db.select().from(eWayBills).where(isAmong(eWayBills.invoiceId, ids)),
+    idsNeedingEWayBill(scope, { ids }),
   ]);
-  const needsIrn = settings.eInvoicing && (await idsNeedingIrn(scope, { id }, settings)).length > 0;
-  return { needsIrn, eInvoice, needsEWayBill: unlisted.length > 0, eWayBill };
+  const unsigned = settings.eInvoicing ? await idsNeedingIrn(scope, { ids }, settings) : [];
+  return (id) => ({
+    needsIrn: unsigned.includes(id),
+    eInvoice: signed.find(({ documentId }) => documentId === id) ?? null,
+    needsEWayBill: unlisted.includes(id),
+    eWayBill: carried.find(({ invoiceId }) => invoiceId === id) ?? null,
+  });
+}
+
+export async function portalStandingOf(scope: Scope, id: string): Promise<PortalStanding> {
+  return (await portalStandings(scope, [id]))(id);
 }

@@ -1,4 +1,5 @@
 // Many bills or packing slips in one file, each starting on a new page.
+import { setImmediate } from 'node:timers/promises';
 import { MAX_AT_ONCE } from '@pedhi/core/api/bulk';
 import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { Download } from '@pedhi/core/api/fields';
@@ -6,30 +7,36 @@ import { MAX_LINES_AT_ONCE, type printRunApi, refusePrinting } from '@pedhi/core
 import { refuse } from '@pedhi/core/api/refusals';
 import { and, eq, inArray, ne, notInArray, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { inBatches } from '../../../batches.ts';
 import { deliveries } from '../../../db/schema/deliveries.ts';
 import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
 import type { MemberScope } from '../../../db/scope.ts';
 import { loadedOrderIds } from '../../field/deliveries/reads.ts';
-import { invoicePrintable } from './invoice-document.tsx';
+import { invoicePrintables } from './invoice-document.tsx';
 import { packingSlipPrintable } from './order-documents.ts';
 import { joinDocuments, type Printable, renderDocument } from './pages.tsx';
+
+const DOCUMENTS_AT_ONCE = 30;
 
 interface Run {
   name: string;
   ids: string[];
   /** The column by which a document's lines name it. */
   lineParent: PgColumn;
-  printable: (scope: MemberScope, id: string) => Promise<Printable>;
+  printables: (ids: string[]) => Promise<Printable[]>;
 }
 
-async function printRun(scope: MemberScope, { name, ids, lineParent, printable }: Run): Promise<Download> {
+async function printRun(scope: MemberScope, { name, ids, lineParent, printables }: Run): Promise<Download> {
   if (ids.length === 0) throw refusePrinting.nothing_to_print();
   const lineCount = await scope.db.$count(lineParent.table, inArray(lineParent, ids));
   if (ids.length > MAX_AT_ONCE || lineCount > MAX_LINES_AT_ONCE) throw refusePrinting.too_much_to_print();
   const bodies: string[] = [];
-  for (const id of ids) {
-    bodies.push(renderDocument(await printable(scope, id)));
+  for await (const batch of inBatches(ids, DOCUMENTS_AT_ONCE)) {
+    for (const printable of await printables(batch)) {
+      bodies.push(renderDocument(printable));
+      await setImmediate();
+    }
     scope.heavy?.report(bodies.length / ids.length);
   }
   return joinDocuments(`${name} ${scope.today}`, bodies);
@@ -80,7 +87,7 @@ export async function invoiceRun(
     name: 'Invoices',
     ids,
     lineParent: invoiceLines.invoiceId,
-    printable: invoicePrintable,
+    printables: (batch) => invoicePrintables(scope, batch),
   });
 }
 
@@ -96,6 +103,10 @@ export async function packingSlipRun(scope: MemberScope, orderIds: string[]): Pr
     name: 'Packing slips',
     ids,
     lineParent: orderLines.orderId,
-    printable: packingSlipPrintable,
+    async printables(batch) {
+      const slips = [];
+      for (const id of batch) slips.push(await packingSlipPrintable(scope, id));
+      return slips;
+    },
   });
 }
