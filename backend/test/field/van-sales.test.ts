@@ -374,3 +374,13 @@ describe('returns from outlets', () => {
     expect(await firm.levels()).toEqual(['Main godown damaged 10', 'Main godown saleable 90']);
   });
 });
+
+test('a load of taxed goods above ₹50,000 with their tax needs an e-way bill', async () => {
+  const firm = await openVan();
+  const { owner } = firm;
+  await owner.call(productApi.updateProduct, { id: firm.productId, price: 1000_00 });
+  const [, large] = [await firm.load(42), await firm.load(43)];
+  const { challans } = await owner.call(vanApi.getVanTrip, { id: firm.tripId });
+  expect(challans.map(({ needsEWayBill }) => needsEWayBill)).toEqual([false, true]);
+  expect((await owner.call(vanDocumentApi.printVanChallan, large)).content).toContain('E-way bill');
+});

@@ -1,7 +1,7 @@
 // Which goods need an e-way bill, and an invoice as the portal's bulk file has it.
 import { withTax } from './billing.ts';
 import { type Day, daysBetween } from './calendar.ts';
-import { sumBy } from './exact.ts';
+import { scale, sumBy } from './exact.ts';
 import {
   addressLines,
   commonProblems,
@@ -22,6 +22,18 @@ export const E_WAY_BILL_ABOVE = 50_000_00;
 export function needsEWayBill(lines: readonly (TaxAmounts & { gstRate: number; hsn?: string })[]): boolean {
   const taxedGoods = lines.filter(({ gstRate, hsn = '' }) => gstRate > 0 && !isService({ hsn }));
   return sumBy(taxedGoods, withTax) > E_WAY_BILL_ABOVE;
+}
+
+/** Goods that go out unsold count too, with the tax that their sale would bear. */
+export function challanNeedsEWayBill(
+  lines: readonly { value: number; gstRate: number; hsn: string }[],
+): boolean {
+  return needsEWayBill(
+    lines.map(({ value, gstRate, hsn }) => {
+      const igst = scale(value, Math.round(gstRate * 100), 100_00);
+      return { taxable: value, cgst: 0, sgst: 0, igst, gstRate, hsn };
+    }),
+  );
 }
 
 export function eWayBillProblems(document: PortalDocument, today: Day): PortalProblem[] {

@@ -105,7 +105,15 @@ const tripRow = z.object({
 export type TripRow = z.infer<typeof tripRow>;
 
 const vanTrip = listedTrip.extend({
-  challans: z.array(z.object({ id: z.string(), number: z.string(), at: z.string(), value: z.number() })),
+  challans: z.array(
+    z.object({
+      id: z.string(),
+      number: z.string(),
+      at: z.string(),
+      value: z.number(),
+      needsEWayBill: z.boolean(),
+    }),
+  ),
   goods: z.array(tripRow),
   sales: z.array(vanSale),
   waitingReturns: z.array(z.object({ id: z.string(), number: z.string(), customerName: z.string() })),

@@ -50,6 +50,10 @@ export const portalFiles = {
     en: 'Taxed goods above ₹50,000 need one before they leave, unless your state sets a higher limit.',
     hi: '₹50,000 से ऊपर का टैक्स वाला माल निकलने से पहले यह चाहिए, जब तक आपके राज्य की सीमा इससे ऊँची न हो।',
   },
+  vanNeedsEWayBill: {
+    en: '{{numbers}} has taxed goods above ₹50,000. Before the van leaves, make one for Line Sales on the portal and write its number on the challan, unless your state sets a higher limit.',
+    hi: '{{numbers}} में ₹50,000 से ऊपर का टैक्स वाला माल है। गाड़ी निकलने से पहले पोर्टल पर Line Sales का ई-वे बिल बनाएँ और उसका नंबर चालान पर लिखें, जब तक आपके राज्य की सीमा इससे ऊँची न हो।',
+  },
   eWaySteps: {
     en: "Tick one vehicle's bills and upload their file on the e-way bill portal. Then enter each number here.",
     hi: 'एक गाड़ी के बिल चुनें और उनकी फ़ाइल ई-वे बिल पोर्टल पर अपलोड करें। फिर हर नंबर यहाँ लिखें।',

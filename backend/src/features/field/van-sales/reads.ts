@@ -2,6 +2,7 @@
 import type { OwnVan, VanSale, VanTrip } from '@pedhi/core/api/field/van-sales';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { byExpiry, hasExpired } from '@pedhi/core/rules/stock-lots';
+import { challanNeedsEWayBill } from '@pedhi/core/rules/e-way-bill';
 import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
@@ -113,7 +114,7 @@ export async function getVanTrip(scope: Scope, id: string): Promise<VanTrip> {
   const sales = await readVanSales(scope, eq(vanSales.tripId, id));
   return {
     ...trip,
-    challans,
+    challans: challans.map((challan) => ({ ...challan, needsEWayBill: challanNeedsEWayBill(challan.lines) })),
     sales,
     goods: await tallyOf(
       scope,

@@ -1,6 +1,7 @@
 // The delivery challan (Rule 55) for goods that go out in a van before any buyer is known.
 import type { Download } from '@pedhi/core/api/fields';
 import { dayOf } from '@pedhi/core/rules/calendar';
+import { challanNeedsEWayBill } from '@pedhi/core/rules/e-way-bill';
 import { and, eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { places } from '../../../db/schema/stock.ts';
@@ -31,6 +32,7 @@ export async function vanChallanDocument(scope: Scope, id: string): Promise<Down
     fact('Van', van),
     fact('Vehicle number', load.vehicleNumber),
     fact('Salesperson', salesperson),
+    fact('E-way bill', challanNeedsEWayBill(lines) && '_'.repeat(18)),
   );
   const receiver = stack(
     words('Goods received', 'strong'),

@@ -13,6 +13,7 @@ import { Card, Section } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
 import { Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
+import { Notice } from '@/src/components/notice';
 import { ReadScreen } from '@/src/components/read-states';
 import { ShareDocumentButton } from '@/src/components/share-document-button';
 import { Text } from '@/src/components/text';
@@ -60,9 +61,10 @@ function CountFact({
 }
 
 function Details({ trip }: { trip: VanTrip }): ReactElement {
-  const { t } = useTranslation(['vans', 'common']);
+  const { t } = useTranslation(['vans', 'common', 'portalFiles']);
   const format = useFormat();
   const { cash, empties, challans, goods, sales, settledAt } = trip;
+  const large = challans.filter(({ needsEWayBill }) => needsEWayBill);
   return (
     <>
       <Card lead gap="sm">
@@ -83,6 +85,15 @@ function Details({ trip }: { trip: VanTrip }): ReactElement {
           />
         ))}
       </Card>
+      {!settledAt && large.length > 0 && (
+        <Notice
+          icon="bus"
+          title={t('portalFiles:needsEWayBill')}
+          message={t('portalFiles:vanNeedsEWayBill', {
+            numbers: large.map(({ number }) => number).join(', '),
+          })}
+        />
+      )}
       <TripTiles trip={trip} />
       <WaitingReturns trip={trip} />
       <Section title={t('challans')}>
