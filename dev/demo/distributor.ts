@@ -19,6 +19,7 @@ import { RUNNING_OUT } from './distributor-goods.ts';
 import { claimOnCompanies, correctPrices } from './distributor-notes.ts';
 import { keepGodowns } from './distributor-godowns.ts';
 import { liveThroughHistory } from './distributor-history.ts';
+import { beginEInvoicing, visitPortal } from './distributor-portals.ts';
 import { launchSchemes } from './distributor-schemes.ts';
 import { type Distributor, setUpDistributor } from './distributor-setup.ts';
 import { sellFromVans, takeGoodsBack } from './distributor-vans.ts';
@@ -165,6 +166,7 @@ export async function seedDistributor(stage: Stage, owner: Person): Promise<void
   const yesterdays = await liveThroughHistory(firm, buying);
   await tieUpBuying(firm, buying);
   await collectDues(firm);
+  await beginEInvoicing(firm);
   await tidyBooks(firm);
   await keepGodowns(firm);
   await sellFromVans(firm);
@@ -176,4 +178,5 @@ export async function seedDistributor(stage: Stage, owner: Person): Promise<void
   await sendVans(firm, yesterdays);
   await workBeats(firm);
   await takeGoodsBack(firm);
+  await visitPortal(firm);
 }

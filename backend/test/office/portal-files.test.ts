@@ -3,9 +3,12 @@ import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { documentApi } from '@pedhi/core/api/office/documents';
 import { portalFileApi as api } from '@pedhi/core/api/office/portal-files';
+import { couponApi } from '@pedhi/core/api/store/coupons';
 import { businessApi } from '@pedhi/core/api/team/businesses';
 import { expect, test } from 'vitest';
-import { jsonFile, portalResults } from '../../../test/support/e-invoice.ts';
+import { jsonFile, portalResults } from '../../../dev/demo/e-invoice-portal.ts';
+import { gstinOf } from '../../../dev/demo/stage.ts';
+import { openStore } from '../../../test/support/store.ts';
 import { line, openBilling } from '../support/billing.ts';
 import { testServer } from '../support/server.ts';
 
@@ -139,4 +142,42 @@ test('taxed goods above ₹50,000 need an e-way bill until its number is recorde
   await owner.call(api.recordEWayBill, { id: large.id, number: '1812 3456 7890' });
   expect(await needing()).toEqual([]);
   expect(await print(large)).toMatch(/181234567890.*KA01AB1234/);
+});
+
+test("a firm's order in the store goes with its coupon and shipping in its lines, and its figures add up", async () => {
+  server.clock.set('2026-08-12T05:30:00Z');
+  const store = await openStore(server, { shippingCharge: 49_00 });
+  const { owner } = store;
+  await owner.call(businessApi.updateBusiness, place);
+  await owner.call(invoiceSettingsApi.updateInvoiceSettings, { eInvoicing: true });
+  await owner.call(couponApi.createCoupon, {
+    code: 'SAVE',
+    amount: 77_00,
+    from: '2026-08-01',
+    to: '2026-08-31',
+  });
+  const shopper = await store.shopperWith([await store.list({ hsn: '340111', price: 333_33 })]);
+  await shopper.open('/coupon', { code: 'SAVE' });
+  const firm = { gstin: gstinOf('29', 'AAACP1234K'), businessName: 'Pai Looms' };
+  await shopper.checkOut(firm);
+  const { total } = await store.invoice((await store.orders())[0]);
+
+  const [sent] = JSON.parse((await owner.call(api.getEInvoiceFile, {})).content);
+  expect(sent.BuyerDtls).toMatchObject({ Gstin: firm.gstin, LglNm: 'Pai Looms', Pin: expect.any(Number) });
+  const [{ TotAmt, Discount, AssAmt, CgstAmt, SgstAmt, TotItemVal }] = sent.ItemList;
+  expect(SgstAmt).toBe(CgstAmt);
+  expect(TotAmt - Discount).toBeCloseTo(AssAmt);
+  expect(CgstAmt).toBeCloseTo(AssAmt * 0.09, 1);
+  expect(TotItemVal + sent.ValDtls.RndOffAmt).toBeCloseTo(total / 100);
+  expect(sent.ValDtls.TotInvVal).toBe(374);
+});
+
+test('a bill that is dated back goes under its own day', async () => {
+  const { bill, file, upload, waiting } = await open();
+  await bill([soap()], { issuedOn: '2026-07-01' });
+  expect((await waiting())[0].problems.at(-1).message).toContain('over 30 days old');
+  expect(await file({ from: '2026-08-01' })).toBe('[]');
+  const bulk = await file({ to: '2026-07-01' });
+  expect(JSON.parse(bulk)[0].DocDtls.Dt).toBe('01/07/2026');
+  expect(await upload(jsonFile(portalResults(bulk)))).toMatchObject({ recorded: 1 });
 });

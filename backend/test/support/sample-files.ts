@@ -1,5 +1,5 @@
 // A valid request for each endpoint that makes a file for a portal or for Tally.
-import { jsonFile, portalResults } from '../../../test/support/e-invoice.ts';
+import { jsonFile, portalResults } from '../../../dev/demo/e-invoice-portal.ts';
 
 const foreign = {
   DocDtls: { Typ: 'INV', No: 'A/1', Dt: '10/08/2026' },

@@ -18,7 +18,7 @@ export interface Files {
   shareAsPdf: ((page: Download) => Promise<void>) | null;
   shareText(text: string): Promise<void>;
   pickSpreadsheet(): Promise<PickedFile | null>;
-  /** JSON or a zip of it, as the GST portal gives them. */
+  /** JSON, a zip of it, CSV or Excel, as the government's portals give them. */
   pickPortalFile(): Promise<PickedFile | null>;
   pickPicture(): Promise<PickedFile | null>;
 }

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { businessApi } from '@pedhi/core/api/team/businesses';
-import { jsonFile, portalResults } from '../../support/e-invoice.ts';
+import { jsonFile, portalResults } from '../../../dev/demo/e-invoice-portal.ts';
 import { expect, test } from '../support/test.ts';
 
 test('the accountant gets a large bill its IRN and e-way bill', async ({ app, page, server }) => {
@@ -32,6 +32,7 @@ test('the accountant gets a large bill its IRN and e-way bill', async ({ app, pa
   const buffer = jsonFile(portalResults(await download(named('Download file'))));
   const choosing = page.waitForEvent('filechooser');
   await app.tap('Upload result');
+  expect(await (await choosing).element().getAttribute('accept')).toContain('.xlsx');
   await (await choosing).setFiles({ name: 'result.json', mimeType: 'application/json', buffer });
   await expect(page.getByText('IRNs recorded: 1')).toBeVisible();
 

@@ -45,6 +45,6 @@ export const files: Files = {
   shareAsPdf: null,
   shareText,
   pickSpreadsheet: () => pick('.csv,.tsv,.txt,.xlsx'),
-  pickPortalFile: () => pick('.json,.zip'),
+  pickPortalFile: () => pick('.json,.zip,.csv,.xlsx'),
   pickPicture: () => pick('image/*'),
 };
