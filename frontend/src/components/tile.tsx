@@ -16,6 +16,8 @@ interface TileProps {
   icon?: IconName;
   /** Washes the tile. Without one it is a plain card. */
   tone?: Tone;
+  /** Takes a whole row. */
+  lead?: boolean;
   onPress?: () => void;
 }
 
@@ -25,7 +27,7 @@ const NARROWEST = 98;
 /** What fits a whole row of a small phone. Large text stops short of breaking a figure in two. */
 const WIDEST_VALUE = 290;
 
-export function Tile({ label, value, caption, icon, tone, onPress }: TileProps): ReactElement {
+export function Tile({ label, value, caption, icon, tone, lead, onPress }: TileProps): ReactElement {
   const theme = useTheme();
   const look = tone
     ? { backgroundColor: theme.tones[tone].wash, borderColor: theme.tones[tone].edge }
@@ -35,6 +37,7 @@ export function Tile({ label, value, caption, icon, tone, onPress }: TileProps):
   const mostScale = Math.max(1, Math.min(textScale, LARGE_TEXT, WIDEST_VALUE / valueWidth));
   const style = [
     styles.tile,
+    lead && styles.lead,
     look,
     { minWidth: Math.max(valueWidth * mostScale + 2 * space.md, NARROWEST * textScale) },
   ];
@@ -85,4 +88,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderWidth: 1,
   },
+  lead: { flexBasis: '100%' },
 });

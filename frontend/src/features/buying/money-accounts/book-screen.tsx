@@ -137,6 +137,7 @@ export function BookScreen({ id }: { id: string }): ReactElement {
       }
     >
       <SearchBox search={search} placeholder={t('search')} />
+      <PeriodChips period={period} onChange={setPeriod} />
       <PagedList
         typedInto
         search={search}
@@ -145,7 +146,6 @@ export function BookScreen({ id }: { id: string }): ReactElement {
         empty={{ icon: 'book', title: t('noEntries'), hint: t('noEntriesHint') }}
         header={
           <Column gap="sm">
-            <PeriodChips period={period} onChange={setPeriod} />
             {totals && !search.q && (
               <Card lead gap="sm">
                 <Text type="label" ink="secondary">

@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan } from '@/src/auth/use-session';
+import { useWide } from '@/src/components/layout';
 import { Tile, Tiles } from '@/src/components/tile';
 import { amountText, countText, type FiguresProps, withFigures } from './figures';
 
 export function MoneyTiles({ figures }: FiguresProps): ReactElement | null {
   const { t } = useTranslation('home');
   const can = useCan();
+  const wide = useWide();
   const tiles = withFigures(
     [
       { name: 'toCollect', icon: 'time', tone: 'warning', href: '/ledger' },
@@ -32,10 +34,12 @@ export function MoneyTiles({ figures }: FiguresProps): ReactElement | null {
   if (tiles.length === 0) return null;
   return (
     <Tiles>
-      {tiles.map(({ name, figure, href, ...look }) => (
+      {tiles.map(({ name, figure, href, ...look }, index) => (
         <Tile
           key={name}
           {...look}
+          // A phone shows them in pairs, and the odd one out is the first.
+          lead={!wide && index === 0 && tiles.length % 2 === 1}
           label={t(name)}
           value={amountText(figure)}
           caption={t(`${name}.caption`, { count: figure.count, shown: countText(figure) })}

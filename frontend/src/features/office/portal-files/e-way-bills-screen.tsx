@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList } from '@/src/api/use-read';
 import { Button } from '@/src/components/button';
-import { Column, Row } from '@/src/components/layout';
+import { Row } from '@/src/components/layout';
 import { PagedList } from '@/src/components/paged-list';
 import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
@@ -41,21 +41,15 @@ export function EWayBillsScreen(): ReactElement {
         )
       }
     >
+      <PeriodChips period={period} onChange={setPeriod} names={['today', 'thisMonth', 'custom']} />
       <PagedList
         list={list}
         keyOf={({ id }) => id}
         empty={{ icon: 'checkmark-circle', title: t('noneNeedEWayBill'), hint: t('needsEWayBillHint') }}
         header={
-          <Column gap="sm">
-            <PeriodChips
-              period={period}
-              onChange={setPeriod}
-              names={['today', 'thisMonth', 'lastMonth', 'custom']}
-            />
-            <Text type="caption" ink="secondary">
-              {t('eWaySteps')}
-            </Text>
-          </Column>
+          <Text type="caption" ink="secondary">
+            {t('eWaySteps')}
+          </Text>
         }
         renderRow={(document) => (
           <WaitingRow

@@ -13,7 +13,7 @@ import { useExport } from '@/src/api/use-export';
 import { useList } from '@/src/api/use-read';
 import { useWrite } from '@/src/api/use-write';
 import { Button } from '@/src/components/button';
-import { Column, Row } from '@/src/components/layout';
+import { Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { PagedList } from '@/src/components/paged-list';
 import { Screen } from '@/src/components/screen';
@@ -90,6 +90,7 @@ export function NeedsIrnScreen(): ReactElement {
   );
   return (
     <Screen title={t('needsIrn')} scroll={false} footer={footer}>
+      <PeriodChips period={period} onChange={setPeriod} names={['recent', 'today', 'all', 'custom']} />
       {!!failure && <Notice tone="danger" message={failure} />}
       {result && <ResultNotice result={result} />}
       <PagedList
@@ -97,12 +98,9 @@ export function NeedsIrnScreen(): ReactElement {
         keyOf={({ id }) => id}
         empty={{ icon: 'checkmark-circle', title: t('noneNeedIrn') }}
         header={
-          <Column gap="sm">
-            <PeriodChips period={period} onChange={setPeriod} />
-            <Text type="caption" ink="secondary">
-              {t('irnSteps')}
-            </Text>
-          </Column>
+          <Text type="caption" ink="secondary">
+            {t('irnSteps')}
+          </Text>
         }
         renderRow={(document) => <WaitingRow document={document} />}
       />
