@@ -16,8 +16,8 @@ interface TileProps {
   icon?: IconName;
   /** Washes the tile. Without one it is a plain card. */
   tone?: Tone;
-  /** Takes a whole row. */
-  lead?: boolean;
+  /** The part of a row that it takes, where it should not just share one. */
+  span?: 'half' | 'whole';
   onPress?: () => void;
 }
 
@@ -27,7 +27,7 @@ const NARROWEST = 98;
 /** What fits a whole row of a small phone. Large text stops short of breaking a figure in two. */
 const WIDEST_VALUE = 290;
 
-export function Tile({ label, value, caption, icon, tone, lead, onPress }: TileProps): ReactElement {
+export function Tile({ label, value, caption, icon, tone, span, onPress }: TileProps): ReactElement {
   const theme = useTheme();
   const look = tone
     ? { backgroundColor: theme.tones[tone].wash, borderColor: theme.tones[tone].edge }
@@ -37,7 +37,7 @@ export function Tile({ label, value, caption, icon, tone, lead, onPress }: TileP
   const mostScale = Math.max(1, Math.min(textScale, LARGE_TEXT, WIDEST_VALUE / valueWidth));
   const style = [
     styles.tile,
-    lead && styles.lead,
+    span && styles[span],
     look,
     { minWidth: Math.max(valueWidth * mostScale + 2 * space.md, NARROWEST * textScale) },
   ];
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderWidth: 1,
   },
-  lead: { flexBasis: '100%' },
+  half: { flexBasis: '45%' },
+  whole: { flexBasis: '100%' },
 });

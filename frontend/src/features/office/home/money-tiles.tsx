@@ -7,6 +7,12 @@ import { useWide } from '@/src/components/layout';
 import { Tile, Tiles } from '@/src/components/tile';
 import { amountText, countText, type FiguresProps, withFigures } from './figures';
 
+/** A row holds two on a phone and four on a wide screen. The first tiles are widened so that the last is not left alone. */
+function spanOf(index: number, count: number, wide: boolean): 'half' | 'whole' | undefined {
+  if (wide) return count > 4 && index < 2 ? 'half' : undefined;
+  return count % 2 === 1 && index === 0 ? 'whole' : undefined;
+}
+
 export function MoneyTiles({ figures }: FiguresProps): ReactElement | null {
   const { t } = useTranslation('home');
   const can = useCan();
@@ -38,8 +44,7 @@ export function MoneyTiles({ figures }: FiguresProps): ReactElement | null {
         <Tile
           key={name}
           {...look}
-          // A phone shows them in pairs, and the odd one out is the first.
-          lead={!wide && index === 0 && tiles.length % 2 === 1}
+          span={spanOf(index, tiles.length, wide)}
           label={t(name)}
           value={amountText(figure)}
           caption={t(`${name}.caption`, { count: figure.count, shown: countText(figure) })}
