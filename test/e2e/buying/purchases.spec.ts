@@ -32,7 +32,7 @@ test('goods come before their bill, which is then entered, partly returned and p
   await app.tap('From a spreadsheet');
   await chooseFile(app, 'Choose a file', 'Item,Qty,PTS\nSandal Soap,10,50');
   await app.tap('Change columns');
-  await app.row('PTS').click();
+  await app.row('PTS').last().click();
   await app.tap('Rate');
   await app.tap('Done');
   await app.tap('Use 1 line');
