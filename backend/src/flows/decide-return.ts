@@ -8,6 +8,7 @@ import { lockOrder, type OrderRow, takeBackGoods } from '../features/selling/ord
 import { placeOrder } from '../features/selling/orders/place-order.ts';
 import { lockStockOf } from '../features/selling/orders/order-stock.ts';
 import { changeRequest, lockRequest, type RequestRow } from '../features/store/returns/requests.ts';
+import { holdSwaps, releaseSwaps } from '../features/store/returns/swap-holds.ts';
 import { takeBack } from '../features/catalogue/stock/sales.ts';
 import { tellShopper } from '../features/store/store/shopper-news.ts';
 import { creditGoodsBack } from './credit-invoice.ts';
@@ -74,7 +75,11 @@ export async function acceptReturn(scope: Scope, id: string, instructions: strin
   const { request } = await lockRequest(scope, id);
   if (request.status !== 'requested') throw refuseReturn.return_already_decided();
   if (request.instructions === instructions) return;
-  await changeRequest(scope, id, { instructions, acceptedAt: request.acceptedAt ?? scope.now });
+  await changeRequest(scope, id, {
+    instructions,
+    lines: await holdSwaps(scope, request),
+    acceptedAt: request.acceptedAt ?? scope.now,
+  });
   await tellShopper(scope, request.orderId, 'request_accepted');
 }
 
@@ -90,7 +95,8 @@ export async function approveReturn(
   if (damaged.some(({ position, qty }) => qty > qtyAt(request.lines, position)))
     throw refuseReturn.more_damaged_than_returned();
 
-  const lines = request.lines.map((line) => ({ ...line, damagedQty: qtyAt(damaged, line.position) }));
+  const freed = await releaseSwaps(scope, request);
+  const lines = freed.map((line) => ({ ...line, damagedQty: qtyAt(damaged, line.position) }));
   const creditedInstead = !!asReturn && request.type === 'exchange';
   const type = creditedInstead ? 'return' : request.type;
   const settle = isSwap({ type, lines }) ? swap : type === 'return' ? credit : replace;
@@ -106,7 +112,12 @@ export async function approveReturn(
 export async function rejectReturn(scope: Scope, id: string, rejectReason: string): Promise<void> {
   const { request } = await lockRequest(scope, id);
   if (request.status !== 'requested') throw refuseReturn.return_already_decided();
-  await changeRequest(scope, id, { status: 'rejected', rejectReason, decidedAt: scope.now });
+  await changeRequest(scope, id, {
+    status: 'rejected',
+    lines: await releaseSwaps(scope, request),
+    rejectReason,
+    decidedAt: scope.now,
+  });
   await tellShopper(scope, request.orderId, 'request_rejected');
 }
 

@@ -12,9 +12,10 @@ import { businessApi, TRADE_FEATURES } from '@pedhi/core/api/team/businesses';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { hiddenFields, newShopper } from '../../../dev/demo/shopper.ts';
+import { messagesTo } from '../../../dev/server/client.ts';
 import { openBooks } from '../../../test/support/books.ts';
 import { cellsOf } from '../support/reports.ts';
-import { testServer, times } from '../support/server.ts';
+import { refused, testServer, times } from '../support/server.ts';
 
 const server = testServer();
 const TODAY = dayOf(new Date());
@@ -84,6 +85,26 @@ describe('ordering', () => {
     );
   });
 
+  test('a mistaken order is cancelled once, but not one that is billed or that the office took', async () => {
+    const { owner, customerId, soap, open, choose, place, orders, stockOf } = await openOutlet();
+    const cancel = async ({ id }) => (await open(`/order/${id}/cancel`, {})).status;
+    expect(textOf(await place(await choose(soap, 50)))).toContain('Cancel this order');
+    const [mistake] = await orders();
+    expect(await times(2, () => cancel(mistake))).toEqual([200, 200]);
+    expect(await owner.call(orderApi.getOrder, mistake)).toMatchObject({
+      status: 'cancelled',
+      cancelReason: 'Cancelled by the customer',
+    });
+    expect(await stockOf(soap)).toBe(100);
+
+    await place(await choose(soap, 5));
+    const [billed] = await orders();
+    await owner.call(invoiceApi.createInvoice, { orderId: billed.id });
+    const lines = [{ productId: soap.id, qty: 1 }];
+    const taken = await owner.call(orderApi.createOrder, { customerId, lines, confirm: true });
+    expect([await cancel(billed), await cancel(taken), await stockOf(soap)]).toEqual([409, 409, 94]);
+  });
+
   test('a price that changed since it was shown is said, and charged only on a second look', async () => {
     const { owner, soap, choose, place, orders, stockOf } = await openOutlet();
     const review = await choose(soap, 2, { [`shown-${soap.id}`]: '10000' });
@@ -151,6 +172,7 @@ describe('a link', () => {
     }
     for (const path of [
       `/order/${theirs.id}`,
+      `/order/${theirs.id}/cancel`,
       `/order/${draft.id}`,
       `/daily/${plan.id}`,
       `/daily/${plan.id}/${ahead(1)}`,
@@ -161,7 +183,7 @@ describe('a link', () => {
     expect(await orders()).toHaveLength(2);
   });
 
-  test('only shows the account until the business lets customers order, and stops for an archived customer', async () => {
+  test('only shows the account until the business lets customers order, and stops for an archived customer or a closed business', async () => {
     const { owner, customerId: id, soap, bill, open, choose } = await openOutlet({ openingDues: 50_00 }, []);
     const { number } = await bill(118_00);
     const takesOrders = async () => {
@@ -182,6 +204,24 @@ describe('a link', () => {
     await owner.call(customerApi.updateCustomer, { id, archived: false });
     await open('?lang=hi');
     expect(textOf(await open('/account'))).toContain('आपका बकाया');
+    await owner.call(businessApi.closeBusiness, await owner.call(businessApi.getBusiness, {}));
+    for (const path of ['', '/account', '/statement']) expect((await open(path)).status).toBe(404);
+  });
+
+  test('is sent to the customer by a manager, who is not shown it, and not by a salesperson off their route', async () => {
+    const { owner, customerId: id, join, addCustomer } = await openOutlet({ phone: '9000000078' });
+    const send = (person, customer = { id }) => person.attempt(reminderApi.sendCustomerLink, customer);
+    const manager = await join('store_manager');
+    expect((await send(await join('salesperson'))).status).toBe(404);
+    expect((await send(manager)).body).toEqual({ sentTo: ['9000000078'] });
+    expect(await send(manager)).toMatchObject(refused(409, 'link_just_sent'));
+    expect(await send(manager, await addCustomer({ phone: null }))).toMatchObject(
+      refused(409, 'nowhere_to_send_link'),
+    );
+    const { url } = await owner.call(reminderApi.getCustomerLink, { id });
+    await expect
+      .poll(() => messagesTo(server.url, '+919000000078'))
+      .toMatchObject([{ text: expect.stringContaining(url) }]);
   });
 
   test('takes only so many requests in an hour', async () => {
@@ -252,6 +292,18 @@ describe('a milk customer', () => {
     await ask({ takeBack: (await plan()).changes[0].id });
     await ask({ skip: 'yes' }, ahead(2));
     expect(await week()).toEqual([2.5, 0, 1, 1, 1]);
+  });
+
+  test('cannot resume, replace or order through a pause that the office entered', async () => {
+    const { owner, ask, litres, week, plan, open } = await openRound();
+    const days = { from: ahead(1), until: ahead(2) };
+    await owner.call(standingOrderApi.pauseStandingOrder, { id: (await plan()).id, ...days });
+    const takeBack = (await plan()).changes[0].id;
+    for (const page of [await ask({ takeBack }), await ask(days), await ask(litres('3'), ahead(2))])
+      expect(page.status).toBe(409);
+    expect(textOf(await open(''))).toContain('Paused by the seller');
+    await ask(litres('3'), ahead(3));
+    expect(await week()).toEqual([0, 0, 3, 1, 1]);
   });
 
   test('who resumes after the cut-off gets nothing tomorrow, and keeps their every other day', async () => {

@@ -275,3 +275,54 @@ test('a free replacement can be exchanged for another size', async () => {
   expect((await exchange(replacement, medium)).invoice).toMatchObject({ total: 1000_00, status: 'paid' });
   expect(await balanceOf(order)).toBe(0);
 });
+
+test('accepting holds the wanted size, once, until the request is approved or rejected', async () => {
+  const { store, owner, small, medium, delivered, ask, read } = await clothesStore();
+  const order = await delivered([[small, 3]]);
+  const [kept, dropped, late] = [
+    await ask(order, medium),
+    await ask(order, medium),
+    await ask(order, medium),
+  ];
+  const accept = async ({ body: { id } }, instructions = 'Post it') =>
+    (await owner.call(returnApi.acceptReturn, { id, instructions })).lines[0].swap.held;
+  expect([await accept(kept), await accept(kept, 'Bring it'), await accept(dropped)]).toEqual([
+    true,
+    true,
+    true,
+  ]);
+  await store.sell([[medium, 3]]);
+  expect([await accept(late), await store.stockOf(medium)]).toEqual([false, 0]);
+
+  const { replacement } = await owner.call(returnApi.approveReturn, kept.body);
+  expect([(await read(replacement)).status, await store.stockOf(medium)]).toEqual(['confirmed', 0]);
+  for (const { body } of [late, dropped])
+    await owner.call(returnApi.rejectReturn, { id: body.id, reason: 'Worn' });
+  expect(await store.stockOf(medium)).toBe(1);
+});
+
+test("a carrier's one payment for two exchanges settles each by its own difference", async () => {
+  const { store, owner, small, blue, extraLarge, delivered, exchange, read, pay } = await clothesStore();
+  const order = await delivered([[blue, 3]]);
+  const [one, two] = [(await exchange(order, small)).next, (await exchange(order, extraLarge)).next];
+  for (const each of [one, two]) await store.deliver(each);
+  const owed = async () => Promise.all([order, one, two].map(read));
+  await pay(order, 200_00);
+  expect(await owed()).toMatchObject([0, 0, 400_00].map((withCarrier) => ({ withCarrier, amountDue: 0 })));
+  await pay(order, 500_00);
+  const after = await owed();
+  expect(after).toMatchObject(Array(3).fill({ withCarrier: 0, amountDue: 0 }));
+  expect(after.reduce((sum, { owedBack }) => sum + owedBack, 0)).toBe(100_00);
+
+  const lines = [{ position: 0, qty: 1 }];
+  const back = await owner.call(returnApi.requestReturn, {
+    orderId: one.id,
+    type: 'return',
+    reason: 'Torn',
+    lines,
+  });
+  expect(await owner.call(returnApi.approveReturn, back)).toMatchObject({
+    refundDue: 1100_00,
+    withCarrier: 0,
+  });
+});

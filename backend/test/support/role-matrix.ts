@@ -208,6 +208,7 @@ const IN_A_BUSINESS = [
   ],
   [[ACCOUNTANT], ANY_APP, 'listOverdue getReminderSettings sendReminders listReminders shareReminder'],
   [[ACCOUNTANT], ANY_APP, 'getCustomerLink makeCustomerLink withdrawCustomerLink'],
+  [[MANAGER, ACCOUNTANT, SELLER], DISTRIBUTION, 'sendCustomerLink'],
   [[], ANY_APP, 'getDaySummary setDaySummary'],
 ];
 

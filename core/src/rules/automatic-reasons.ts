@@ -4,6 +4,7 @@ import type { Language, Wording } from './language.ts';
 export const AUTOMATIC_REASONS = {
   unpaid: { en: 'Not paid in time', hi: 'समय पर भुगतान नहीं हुआ' },
   cancelledByShopper: { en: 'Cancelled by the shopper', hi: 'खरीदार ने रद्द किया' },
+  cancelledByCustomer: { en: 'Cancelled by the customer', hi: 'ग्राहक ने रद्द किया' },
   refusedAtDoor: { en: 'Not accepted at delivery', hi: 'डिलीवरी पर माल नहीं लिया' },
 } satisfies Record<string, Wording>;
 

@@ -32,7 +32,7 @@ export interface MoneyFacts {
   claimsAhead: number;
   /** The cash that a carrier took on delivering the parcel, counting anything that was paid beforehand. */
   paidAtHandover: number;
-  /** What was paid with the money of an earlier order, in an exchange for another size. */
+  /** In an exchange for another size, what was paid with money not its own, such as the first order's. */
   carriedOver?: number;
 }
 

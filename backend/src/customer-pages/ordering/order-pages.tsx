@@ -8,7 +8,7 @@ import { Icon } from '../../storefront/pages/icon.tsx';
 import { Empty, momentText, Notice } from '../../storefront/pages/parts.tsx';
 import { Frame, useVisit } from '../frame.tsx';
 import { Bill } from './bill.tsx';
-import { type ListedOrder, paidLines } from './orders.ts';
+import { customerMayCancel, type ListedOrder, paidLines } from './orders.ts';
 
 /** Why the seller has to look at the order before it is confirmed. */
 export function Waits({ notices }: { notices: OrderNotice[] }): VNode | null {
@@ -113,6 +113,15 @@ export function OrderPage({ order, justPlaced }: { order: Order; justPlaced: boo
         </a>
       )}
       {!fresh && paidLines(order.lines).length > 0 && <RepeatButton orderId={id} label={t('orderAgain')} />}
+      {customerMayCancel(order) && (
+        <details>
+          <summary class="link muted">{t('cancelOrder')}</summary>
+          <form class="row spread loose" method="post" action={`${home}/order/${id}/cancel`}>
+            {t('cancelHint')}
+            <button class="button plain">{t('confirmCancel')}</button>
+          </form>
+        </details>
+      )}
     </Frame>
   );
 }

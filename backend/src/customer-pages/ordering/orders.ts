@@ -43,6 +43,12 @@ export async function ownOrder(scope: Scope, customerId: string, orderId: string
   return getOrder(scope, orderId);
 }
 
+/** Only what they placed themselves, and only until the seller has planned its delivery, billed it or been paid for it. */
+export function customerMayCancel({ source, status, invoiceId, deliveries, paid }: Order): boolean {
+  const isWaiting = status === 'draft' || status === 'confirmed';
+  return source === 'link' && isWaiting && !invoiceId && deliveries.length === 0 && paid === 0;
+}
+
 /** What was asked for and charged, without what came free. */
 export function paidLines<Line extends { unitPrice: number }>(lines: readonly Line[]): Line[] {
   return lines.filter(({ unitPrice }) => unitPrice > 0);

@@ -1,11 +1,14 @@
 // Choosing goods, placing the order, and looking at orders.
-import { linkOrderForm } from '@pedhi/core/api/field/customer-pages';
+import { linkOrderForm, refuseCustomer } from '@pedhi/core/api/field/customer-pages';
 import * as field from '@pedhi/core/api/fields';
 import { check } from '@pedhi/core/api/problems';
+import { AUTOMATIC_REASONS } from '@pedhi/core/rules/automatic-reasons';
 import { quantityByProduct } from '@pedhi/core/rules/quantity';
 import { type Request, type Response, Router } from 'express';
 import { z } from 'zod';
 import { found } from '../../db/prepared.ts';
+import { lockCustomer } from '../../features/catalogue/balances/balances.ts';
+import { cancelOrder } from '../../flows/cancel-order.ts';
 import { BLANK_FORM, type FormState, refusedForm } from '../../storefront/pages/form.tsx';
 import { readForm } from '../../storefront/shop.ts';
 import { sendPage } from '../frame.tsx';
@@ -15,7 +18,7 @@ import { placeBasket, reviewBasket, saveBasket, setQuantities } from './basket.t
 import { GoodsPage, goodsPath, shownField } from './goods-page.tsx';
 import { productsOn, shelvesFor } from './goods.ts';
 import { OrderPage, OrdersPage } from './order-pages.tsx';
-import { ordersOf, ownOrder, paidLines, twinOf } from './orders.ts';
+import { customerMayCancel, ordersOf, ownOrder, paidLines, twinOf } from './orders.ts';
 import { ReviewPage } from './review-page.tsx';
 
 const words = field.text(200).optional().catch(undefined);
@@ -137,6 +140,20 @@ const repeatOrder = offering('ordering', async (visit, request, response) => {
   response.redirect(303, `${visit.home}/review`);
 });
 
+const cancel = offering('ordering', async (visit, request, response) => {
+  await readForm(request, response);
+  await countRequest(visit);
+  const id = orderIdIn(request);
+  await visit.inBusiness(async (scope) => {
+    await lockCustomer(scope, visit.customer.id);
+    const own = await ownOrder(scope, visit.customer.id, id);
+    if (own.status === 'cancelled') return;
+    if (!customerMayCancel(own)) throw refuseCustomer.order_under_way();
+    await cancelOrder(scope, id, AUTOMATIC_REASONS.cancelledByCustomer.en);
+  });
+  response.redirect(303, `${visit.home}/order/${id}`);
+});
+
 export function orderingRoutes(): Router {
   return Router()
     .get('/goods', showGoods)
@@ -146,5 +163,6 @@ export function orderingRoutes(): Router {
     .post('/start-again', startAgain)
     .get('/orders', showOrders)
     .get('/order/:id', showOrder)
-    .post('/order/:id', repeatOrder);
+    .post('/order/:id', repeatOrder)
+    .post('/order/:id/cancel', cancel);
 }

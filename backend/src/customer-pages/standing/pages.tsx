@@ -7,7 +7,7 @@ import { Notice } from '../../storefront/pages/parts.tsx';
 import { Frame, useVisit } from '../frame.tsx';
 import { goodsText, QuantityRow, Refused } from '../parts.tsx';
 import type { CustomerVisit } from '../visit.ts';
-import { goodsToChoose, isOpen, type OwnPlan } from './plans.ts';
+import { goodsToChoose, isOpen, isSellersPause, type OwnPlan, pausedBySeller } from './plans.ts';
 
 export const planPath = ({ home }: CustomerVisit, id: string): string => `${home}/daily/${id}`;
 
@@ -34,7 +34,7 @@ export function Tomorrow({ plan }: { plan: OwnPlan }): VNode | null {
     <section class="panel stack tight">
       <h2>{dayName(visit, plan, coming.day)}</h2>
       <p class="prose">{goodsText(visit, coming.lines) || t('nothingComes')}</p>
-      <CutOff plan={plan} />
+      {pausedBySeller(plan, coming.day) ? <small>{t('pausedBySeller')}</small> : <CutOff plan={plan} />}
       {isOpen(plan, coming) && (
         <form class="row buttons" method="post" action={`${path}/${coming.day}`}>
           <a class="button" href={`${path}/${coming.day}`}>
@@ -58,19 +58,24 @@ function ChangeRow({ plan, change }: { plan: OwnPlan; change: StandingChange }):
   const visit = useVisit();
   const { language, t } = visit;
   const { id, from, until, lines } = change;
+  const sellers = isSellersPause(change);
   const first = formatDay(from, 'short', language);
   const span = until
     ? t('fromUntil', { from: first, until: formatDay(until, 'short', language) })
-    : t('fromOn', { from: first });
+    : t(sellers ? 'from' : 'fromOn', { from: first });
   return (
     <li class="row spread">
       <div>
         <b>{from === until ? dayName(visit, plan, from) : span}</b>
-        <small class="prose">{goodsText(visit, lines) || t('nothingComes')}</small>
+        <small class="prose">
+          {goodsText(visit, lines) || t(sellers ? 'pausedBySeller' : 'nothingComes')}
+        </small>
       </div>
-      <button class="link amount" name="takeBack" value={id}>
-        {t(from === until ? 'undo' : 'resume')}
-      </button>
+      {!sellers && (
+        <button class="link amount" name="takeBack" value={id}>
+          {t(from === until ? 'undo' : 'resume')}
+        </button>
+      )}
     </li>
   );
 }
@@ -111,6 +116,7 @@ export function PlanPage({ plan, form, saved }: { plan: OwnPlan; form: FormState
   const { t } = visit;
   const path = planPath(visit, plan.id);
   const changes = plan.changes.filter(({ until }) => !until || until >= plan.firstOpen);
+  const stopped = changes.some((each) => isSellersPause(each) && !each.until && each.from <= plan.firstOpen);
   return (
     <Frame title={t('standingOrder')} tab="home">
       {saved && <Notice tone="done">{t('changeSaved')}</Notice>}
@@ -150,7 +156,7 @@ export function PlanPage({ plan, form, saved }: { plan: OwnPlan; form: FormState
             ))}
         </ul>
       </section>
-      <PauseForm plan={plan} form={form} />
+      {!stopped && <PauseForm plan={plan} form={form} />}
     </Frame>
   );
 }

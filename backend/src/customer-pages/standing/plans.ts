@@ -1,14 +1,19 @@
 // A customer's own standing orders, and the changes that they may make before the cut-off.
 import { refuseCustomer } from '@pedhi/core/api/field/customer-pages';
-import type { ComingDay, NamedGoods, StandingOrderDetail } from '@pedhi/core/api/field/standing-orders';
+import type {
+  ComingDay,
+  NamedGoods,
+  StandingChange,
+  StandingOrderDetail,
+} from '@pedhi/core/api/field/standing-orders';
 import { Refusal } from '@pedhi/core/api/refusals';
 import type { Day } from '@pedhi/core/rules/calendar';
-import { firstOpenDay, type PlanChange } from '@pedhi/core/rules/standing-orders';
+import { covers, firstOpenDay, type PlanChange } from '@pedhi/core/rules/standing-orders';
 import { and, eq } from 'drizzle-orm';
 import { found } from '../../db/prepared.ts';
 import { standingOrders } from '../../db/schema/standing-orders.ts';
 import type { Scope } from '../../db/scope.ts';
-import { addChange } from '../../features/field/standing-orders/amend.ts';
+import { addChange, endChange } from '../../features/field/standing-orders/amend.ts';
 import { cutOffOf } from '../../features/field/standing-orders/plans.ts';
 import { getStandingOrder } from '../../features/field/standing-orders/reads.ts';
 
@@ -36,8 +41,18 @@ export async function ownPlan(scope: Scope, customerId: string, id: unknown): Pr
   return found((await plansOf(scope, customerId)).filter((plan) => plan.id === id));
 }
 
-export function isOpen({ firstOpen }: OwnPlan, { day, order }: ComingDay): boolean {
-  return day >= firstOpen && (!order || order.status === 'draft' || order.status === 'cancelled');
+/** The office may have paused for want of payment or of goods, so only the office ends its pause. */
+export function isSellersPause({ byCustomer, lines }: StandingChange): boolean {
+  return !byCustomer && lines.length === 0;
+}
+
+export function pausedBySeller({ changes }: OwnPlan, day: Day): boolean {
+  return changes.some((change) => isSellersPause(change) && covers(change, day));
+}
+
+export function isOpen(plan: OwnPlan, { day, order }: ComingDay): boolean {
+  if (day < plan.firstOpen || pausedBySeller(plan, day)) return false;
+  return !order || order.status === 'draft' || order.status === 'cancelled';
 }
 
 /** What a day's form has boxes for: the usual products that are still sold, and any other that the day has. */
@@ -46,14 +61,18 @@ export function goodsToChoose({ lines }: OwnPlan, coming: ComingDay | undefined)
   return [...new Map([...usual, ...(coming?.lines ?? [])].map((line) => [line.productId, line])).values()];
 }
 
-export async function askForChange(
-  scope: Scope,
-  { id, firstOpen }: OwnPlan,
-  change: PlanChange,
-): Promise<void> {
+export async function askForChange(scope: Scope, plan: OwnPlan, change: PlanChange): Promise<void> {
+  const { id, firstOpen } = plan;
+  if (pausedBySeller(plan, change.from)) throw refuseCustomer.paused_by_seller();
   if (change.from < firstOpen) throw refuseCustomer.past_cut_off({ firstOpen });
   await addChange(scope, id, { ...change, byCustomer: true }).catch((fault: unknown) => {
     const isConfirmed = fault instanceof Refusal && fault.code === 'day_already_confirmed';
     throw isConfirmed ? refuseCustomer.day_already_packed(fault.details as { day: Day }) : fault;
   });
+}
+
+export async function takeBackChange(scope: Scope, plan: OwnPlan, changeId: string): Promise<void> {
+  if (plan.changes.some((change) => change.id === changeId && isSellersPause(change)))
+    throw refuseCustomer.paused_by_seller();
+  await endChange(scope, plan.id, changeId, plan.firstOpen);
 }

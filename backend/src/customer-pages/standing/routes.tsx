@@ -5,14 +5,14 @@ import { check } from '@pedhi/core/api/problems';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import { found } from '../../db/prepared.ts';
 import type { Scope } from '../../db/scope.ts';
-import { endChange } from '../../features/field/standing-orders/amend.ts';
+import { takeTurn } from '../../features/field/standing-orders/plans.ts';
 import { BLANK_FORM, type FormState, refusedForm } from '../../storefront/pages/form.tsx';
 import { readForm, type Typed } from '../../storefront/shop.ts';
 import { sendPage } from '../frame.tsx';
 import { quantitiesTyped } from '../quantities.ts';
 import { countRequest, type CustomerVisit, offering } from '../visit.ts';
 import { DayPage, planPath, PlanPage } from './pages.tsx';
-import { askForChange, goodsToChoose, type OwnPlan, ownPlan } from './plans.ts';
+import { askForChange, goodsToChoose, type OwnPlan, ownPlan, takeBackChange } from './plans.ts';
 
 /** The plan's page, or one day's while that is still to come. */
 async function sendPlan(
@@ -49,6 +49,7 @@ function changing(change: (scope: Scope, asked: Asked) => Promise<unknown>): Req
     try {
       await countRequest(visit);
       const id = await visit.inBusiness(async (scope) => {
+        await takeTurn(scope);
         const plan = await ownPlan(scope, visit.customer.id, params.id);
         await change(scope, { visit, plan, typed, params });
         return plan.id;
@@ -61,7 +62,7 @@ function changing(change: (scope: Scope, asked: Asked) => Promise<unknown>): Req
 }
 
 const pauseOrResume = changing((scope, { visit, plan, typed }) => {
-  if (typed.takeBack) return endChange(scope, plan.id, typed.takeBack, plan.firstOpen);
+  if (typed.takeBack) return takeBackChange(scope, plan, typed.takeBack);
   const asked = { id: plan.id, from: typed.from, until: typed.until || null };
   const { from, until } = check(standingOrderApi.pauseStandingOrder.input, asked, visit.language);
   return askForChange(scope, plan, { from, until: until ?? null, lines: [] });

@@ -22,6 +22,8 @@ export const customerLinks = pgTable(
     /** The first part of the address. The rest is a signature, so a copy of the database opens no page. */
     key: text().notNull(),
     createdAt: moment().notNull(),
+    /** When the server last sent it by itself, not in a reminder. */
+    sentAt: moment(),
     basket: jsonb().$type<Basket>(),
   },
   (table) => [

@@ -1,6 +1,6 @@
 // Reminding customers of overdue money, and the private link at which each sees their own account.
 import { z } from 'zod';
-import { ANY_APP } from '../../rules/apps.ts';
+import { ANY_APP, DISTRIBUTION } from '../../rules/apps.ts';
 import { bulkResult, manyIds } from '../bulk.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
@@ -90,6 +90,16 @@ export const reminderApi = endpoints({
     summary: "Get a customer's private link, making it if they have none",
     output: z.object({ url: z.string() }),
   },
+  // For those who meet customers but may not read the books, which the link would open to them.
+  sendCustomerLink: {
+    method: 'POST',
+    path: '/customers/:id/link/send',
+    summary: 'Send a customer their private link by text message and mail, without showing it to the sender',
+    access: 'customers.read',
+    apps: DISTRIBUTION,
+    input: field.byId,
+    output: z.object({ sentTo: z.array(z.string()) }),
+  },
   withdrawCustomerLink: {
     ...MANAGING,
     method: 'DELETE',
@@ -112,6 +122,21 @@ export const refuseReminder = refusals({
   }),
   no_phone_to_remind: () => ({ status: 409, en: 'No phone number.', hi: 'फ़ोन नंबर नहीं है।' }),
   no_email_to_remind: () => ({ status: 409, en: 'No email address.', hi: 'ईमेल पता नहीं है।' }),
+  link_takes_no_orders: () => ({
+    status: 409,
+    en: 'This customer cannot order by a link.',
+    hi: 'यह ग्राहक लिंक से ऑर्डर नहीं कर सकता।',
+  }),
+  nowhere_to_send_link: ({ sms }: { sms: boolean }) => ({
+    status: 409,
+    en: `This customer has no ${sms ? 'mobile number or email address' : 'email address, and this server cannot send text messages'}. Ask the Owner or an accountant to share the link.`,
+    hi: `इस ग्राहक का ${sms ? 'मोबाइल नंबर या ईमेल पता नहीं है' : 'ईमेल पता नहीं है, और यह सर्वर SMS नहीं भेज सकता'}। मालिक या अकाउंटेंट से लिंक शेयर करने को कहें।`,
+  }),
+  link_just_sent: () => ({
+    status: 409,
+    en: 'The link was sent a few minutes ago. Give it time to arrive.',
+    hi: 'लिंक कुछ मिनट पहले भेजा जा चुका है। उसके पहुँचने का इंतज़ार करें।',
+  }),
   no_sms_for_reminders: () => ({
     status: 409,
     en: 'This server cannot send text messages. Use mail, or share each reminder.',

@@ -36,6 +36,16 @@ export const refuseCustomer = refusals({
     en: `The goods for ${formatDay(day, 'short')} are already set aside. Choose a later day, or call the seller.`,
     hi: `${formatDay(day, 'short', 'hi')} का माल अलग रखा जा चुका है। बाद का दिन चुनें या विक्रेता को फ़ोन करें।`,
   }),
+  paused_by_seller: () => ({
+    status: 409,
+    en: 'The seller has paused these deliveries. Please call them to resume.',
+    hi: 'विक्रेता ने ये डिलीवरी रोकी हैं। फिर चालू कराने के लिए उन्हें फ़ोन करें।',
+  }),
+  order_under_way: () => ({
+    status: 409,
+    en: 'This order can no longer be cancelled here. Please call the seller.',
+    hi: 'यह ऑर्डर अब यहाँ से रद्द नहीं हो सकता। कृपया विक्रेता को फ़ोन करें।',
+  }),
   amount_not_payable: ({ most }: { most: number }) => ({
     status: 400,
     en: `Type an amount in rupees, up to ${formatRupees(most)}.`,

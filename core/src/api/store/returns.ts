@@ -25,7 +25,11 @@ const chosenSwap = z.object({ productId: z.string(), name: z.string(), extra: z.
 const swap = chosenSwap.extend({ label: z.string(), stock: z.number() });
 export type Swap = z.infer<typeof swap>;
 
-const returnLine = goods.extend({ damagedQty: z.number(), swap: chosenSwap.optional() });
+const returnLine = goods.extend({
+  damagedQty: z.number(),
+  /** `held` is given from accepting until deciding, and is false if the choice had sold out. */
+  swap: chosenSwap.extend({ held: z.boolean().optional() }).optional(),
+});
 export type ReturnLine = z.infer<typeof returnLine>;
 
 const returnRequest = z.object({

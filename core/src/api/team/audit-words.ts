@@ -29,6 +29,7 @@ export const AUDIT_WORDS = {
   order_cancelled: { en: 'Order cancelled', hi: 'ऑर्डर रद्द किया' },
   invoice_cancelled: { en: 'Invoice cancelled', hi: 'इनवॉइस रद्द किया' },
   bounce_charge_waived: { en: 'Bounce charge waived', hi: 'चेक बाउंस का शुल्क माफ़ किया' },
+  customer_link_sent: { en: "Customer's link sent", hi: 'ग्राहक का लिंक भेजा' },
   customer_link_withdrawn: { en: "Customer's link withdrawn", hi: 'ग्राहक का लिंक बंद किया' },
   payment_reversed: { en: 'Payment reversed', hi: 'भुगतान पलटा' },
   credit_limit_changed: { en: 'Credit limit changed', hi: 'उधार की सीमा बदली' },

@@ -44,6 +44,7 @@ export const AUDIT_TOPICS = {
     'debit_note_issued',
     'refund_made',
     'bounce_charge_waived',
+    'customer_link_sent',
     'customer_link_withdrawn',
     'expense_corrected',
     'expense_cancelled',

@@ -162,6 +162,13 @@ export const collecting = {
   },
   linkSettings: { en: 'Business settings', hi: 'व्यापार की सेटिंग' },
   openLink: { en: 'See what they see', hi: 'देखें उन्हें क्या दिखता है' },
+  sendLink: { en: 'Send their link', hi: 'उनका लिंक भेजें' },
+  'sendLink.title': { en: 'Send {{name}} their link?', hi: '{{name}} को उनका लिंक भेजें?' },
+  'sendLink.message': {
+    en: 'With it they order, see their bills and pay. It goes straight to their mobile number or email address.',
+    hi: 'इससे वे ऑर्डर कर सकते हैं, बिल देख सकते हैं और भुगतान कर सकते हैं। यह सीधे उनके मोबाइल नंबर या ईमेल पर जाएगा।',
+  },
+  linkSent: { en: 'The link is on its way to {{to}}', hi: 'लिंक {{to}} पर भेजा जा रहा है' },
   shareLink: { en: 'Share link', hi: 'लिंक शेयर करें' },
   withdraw: { en: 'Withdraw link', hi: 'लिंक बंद करें' },
   'withdraw.title': { en: 'Withdraw this link?', hi: 'यह लिंक बंद करें?' },

@@ -78,6 +78,8 @@ export const returns = {
   sameAgain: { en: 'The same again', hi: 'वही दोबारा' },
   soldOutLeftOut: { en: 'What is sold out is not offered.', hi: 'जो खत्म हो गया है वह सूची में नहीं है।' },
   swapFor: { en: 'In exchange: {{name}}', hi: 'बदले में {{name}}' },
+  swapHeld: { en: 'Held for them', hi: 'इनके लिए रोका है' },
+  swapNotHeld: { en: 'Not held: it had sold out', hi: 'रोका नहीं: स्टॉक खत्म था' },
   difference: { en: 'Price difference', hi: 'दाम का अंतर' },
   samePrice: { en: 'Same price', hi: 'वही दाम' },
   paysMore: { en: 'Pays {{amount}} more', hi: '{{amount}} और देने हैं' },

@@ -5,6 +5,7 @@ import { requireCustomer } from '../../catalogue/customers/customers.ts';
 import { linkOf, requireLink, withdrawLink } from '../../catalogue/customers/links.ts';
 import { listOverdue, pageOfReminders } from './queue.ts';
 import { sendReminders, shareReminder } from './reminders.ts';
+import { sendLink } from './send-link.ts';
 
 export const reminderHandlers = implement(reminderApi, {
   listOverdue,
@@ -26,6 +27,8 @@ export const reminderHandlers = implement(reminderApi, {
   },
 
   makeCustomerLink: async (scope, { id }) => ({ url: await requireLink(scope, id) }),
+
+  sendCustomerLink: (scope, { id }) => sendLink(scope, id),
 
   async withdrawCustomerLink(scope, { id }) {
     await withdrawLink(scope, id);

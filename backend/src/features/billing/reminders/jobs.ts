@@ -1,10 +1,10 @@
-// Sends a reminder. It is worded only now, so that no job holds a private link or an amount that has since been paid.
+// Sends a reminder or a link. Each is worded only now, so that no job holds a private link or an amount that has since been paid.
 import type { Language } from '@pedhi/core/rules/language';
 import { found } from '../../../db/prepared.ts';
 import type { Job } from '../../../services.ts';
 import { linkOf } from '../../catalogue/customers/links.ts';
 import { asBusiness } from '../../team/businesses/businesses.ts';
-import { reminderMessage } from './message.ts';
+import { linkMessage, reminderMessage } from './message.ts';
 import { overdueOf } from './queue.ts';
 
 interface Asked {
@@ -31,4 +31,17 @@ export const sendReminder: Job<Asked> = {
   },
 };
 
-export const reminderJobs: Job[] = [sendReminder];
+export const deliverLink: Job<Asked & { to: string }> = {
+  name: 'deliver-link',
+  async run(services, { businessId, customerId, channel, to, language }) {
+    const message = await asBusiness(services, businessId, async (scope) => {
+      const link = await linkOf(scope, customerId);
+      return link && linkMessage(language, scope.business.legalName, link);
+    });
+    if (!message) return;
+    if (channel === 'mail') await services.mail.send({ to, ...message });
+    else await services.sms?.send({ to, text: message.text });
+  },
+};
+
+export const reminderJobs: Job[] = [sendReminder, deliverLink];

@@ -1,4 +1,4 @@
-// The words of a reminder.
+// The words of a reminder, and of the message that brings a customer their link.
 import type { OverdueCustomer } from '@pedhi/core/api/billing/reminders';
 import type { Language } from '@pedhi/core/rules/language';
 import { formatRupees } from '@pedhi/core/rules/money';
@@ -19,5 +19,21 @@ export function reminderMessage(
     : {
         subject: `${amount} is overdue to ${businessName}`,
         text: `Dear ${name}, ${amount} is overdue to ${businessName}. Please pay it soon.${archived ? '' : ` See your bills here: ${link}`}`,
+      };
+}
+
+export function linkMessage(
+  language: Language,
+  businessName: string,
+  link: string,
+): { subject: string; text: string } {
+  return language === 'hi'
+    ? {
+        subject: `${businessName} से ऑर्डर करने का आपका लिंक`,
+        text: `${businessName} से ऑर्डर करें और अपने बिल देखें। यह लिंक किसी को न दें: ${link}`,
+      }
+    : {
+        subject: `Your link for ordering from ${businessName}`,
+        text: `Order from ${businessName} and see your bills. Keep this link to yourself: ${link}`,
       };
 }

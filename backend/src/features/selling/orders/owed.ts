@@ -26,8 +26,8 @@ const invoice = sql`(select json_build_object('net', bill.total - bill.credited,
   from ${invoices} bill where bill.id = orders.invoice_id)`;
 
 /**
- * The payments made for the order. A store guest has only one order, so a payment of theirs counts even without an
- * `orderId`.
+ * The payments made for the order. A store guest checks out only once, so a payment of theirs with no `orderId` counts
+ * for that order, and not for an exchange that followed it.
  */
 const ownPayments = sql`(select json_build_object(
     'total', coalesce(sum(own.amount), 0),
@@ -37,7 +37,9 @@ const ownPayments = sql`(select json_build_object(
       where back.payment_id = own.id and back.refund_id is not null)), 0))
   from (select * from ${payments} where order_id = orders.id
     union all select * from ${payments} where buyer.guest and orders.source = 'store'
-      and orders.replaces_order_id is null and customer_id = buyer.id and order_id is null) own
+      and orders.replaces_order_id is null and customer_id = buyer.id and order_id is null
+      and not exists (select from ${storeOrders} checkout
+        where checkout.order_id = orders.id and checkout.exchanged_from_id is not null)) own
   where own.status = 'captured')`;
 
 const balance = sql`buyer.balance + (select coalesce(sum(waiting.unallocated), 0) from ${payments} waiting
@@ -66,8 +68,13 @@ const paidAtHandover = sql`coalesce(case when orders.source = 'store' then (
   from ${shipments} parcel join ${storeOrders} checkout on checkout.order_id = parcel.order_id
   where parcel.order_id = orders.id and parcel.status = 'delivered' and checkout.pay_by = 'cod') end, 0)`;
 
+/** What an exchange's invoice has had from payments not made for it, even if a credit note has freed that since. */
 const carriedOver = sql`case when orders.source = 'store' then (
-  select carried_over from ${storeOrders} checkout where checkout.order_id = orders.id) end`;
+  select greatest(checkout.carried_over, (select sum(part.amount) from ${allocations} part
+    join ${payments} other on other.id = part.payment_id
+    where part.invoice_id = orders.invoice_id and part.amount > 0
+      and other.status = 'captured' and other.order_id is distinct from orders.id))
+  from ${storeOrders} checkout where checkout.order_id = orders.id and checkout.exchanged_from_id is not null) end`;
 
 const facts = sql`(select json_build_object('status', orders.status, 'total', orders.total, 'goodsBack', ${goodsBack},
     'invoice', ${invoice}, 'payments', ${ownPayments}, 'balance', ${balance}, 'claimsAhead', ${claimsAhead},

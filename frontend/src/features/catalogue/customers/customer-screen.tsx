@@ -24,6 +24,7 @@ import { HoldingsCard } from '@/src/features/field/containers/holdings-card';
 import { useFormat } from '@/src/i18n/use-format';
 import { PendingBadge } from '@/src/sync/pending-badge';
 import { useOnceBilledWords } from '@/src/features/billing/ledger/balance-words';
+import { SendLinkButton } from '@/src/features/billing/reminders/send-link-button';
 import { CustomerRecords, useCustomerActions } from './customer-links';
 import { OutletPin } from './outlet-pin';
 import { type KnownCustomer, useCustomer } from './use-customers';
@@ -137,6 +138,7 @@ export function CustomerScreen({ id }: { id: string }): ReactElement {
           <Balance customer={customer} />
           {!customer.pending && <HoldingsCard customerId={id} />}
           <CustomerRecords customer={customer} />
+          {!customer.pending && <SendLinkButton customer={customer} />}
           <OutletPin customer={customer} />
           {manages && !customer.archived && !customer.guest && (
             <ConfirmButton

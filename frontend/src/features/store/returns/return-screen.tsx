@@ -34,6 +34,7 @@ function Details({ request }: { request: ReturnDetail }): ReactElement {
   const fateOf = ({ qty, damagedQty, swap }: ReturnLine): string =>
     [
       swaps && swap && t('swapFor', { name: swap.name }),
+      swap?.held !== undefined && t(swap.held ? 'swapHeld' : 'swapNotHeld'),
       cameBack &&
         qty > damagedQty &&
         t('restocked', { qty: formatQuantity(addQuantities(qty, -damagedQty)) }),

@@ -57,6 +57,7 @@ const RECORDS: Partial<Record<AuditAction, string>> = {
   claim_cancelled: 'claim',
   payment_reversed: 'payment',
   bounce_charge_waived: 'payment',
+  customer_link_sent: 'customer',
   customer_link_withdrawn: 'customer',
   credit_limit_changed: 'customer',
   opening_dues_changed: 'customer',
