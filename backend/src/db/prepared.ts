@@ -1,6 +1,6 @@
 // A prepared query is built and planned once per connection instead of once per request. It is for the hot paths alone:
 // who is calling, the product and order lists, the store's shelves, one order, and placing, confirming and paying it.
-// The rest is plain Drizzle.
+// That includes a shopper's order and its returns, whose `owedOnOrder` takes 5 ms to plan. The rest is plain Drizzle.
 import { refuse } from '@pedhi/core/api/refusals';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from './connection.ts';

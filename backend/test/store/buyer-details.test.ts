@@ -95,3 +95,14 @@ test('a store delivers only to its PIN codes, and says so before checkout', asyn
   await change('');
   expect((await shopper.checkOut(IN_PUNE)).status).toBe(200);
 });
+
+test('a long list of PIN codes reads back whole, and every stretch of it is delivered to', async () => {
+  const pinCodes = Array.from({ length: 450 }, (_, index) => 560_000 + 2 * index).join(', ');
+  const store = await openStore(server, { pinCodes });
+  expect((await store.owner.call(storeApi.getStoreSettings, {})).pinCodes).toBe(pinCodes);
+  const { id } = await store.list();
+  for (const code of [559_998, 560_000, 560_398, 560_399, 560_400, 560_898, 560_900]) {
+    const { html } = await store.shopper().open(`/product/${id}?pin=${code}`);
+    expect(html.includes(`We deliver to ${code}`), String(code)).toBe(pinCodes.includes(String(code)));
+  }
+});

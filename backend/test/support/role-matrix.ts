@@ -226,7 +226,7 @@ export const EXPECTATIONS = [
 export const OWN_RECORDS_ONLY = {
   [SELLER]: `getCustomer setCustomerPin listCustomerPrices getHolder getOrderTerms syncOutlets recordNoOrder
     getOrder createOrder getRoute setDutyLocation endDuty getPayment createPayment printReceipt cancelCardLink
-    getUnpaidBills getVanTrip printVanChallan sellFromVan getOutletReturn recordOutletReturn
+    sendCustomerLink getUnpaidBills getVanTrip printVanChallan sellFromVan getOutletReturn recordOutletReturn
     getCashHolder listCollections listHandovers`.split(/\s+/),
   [DRIVER]: `getDelivery startDelivery startTrip deliver failDelivery
     getOutletReturn recordOutletReturn getCashHolder listCollections listHandovers`.split(/\s+/),

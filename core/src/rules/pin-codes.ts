@@ -10,9 +10,9 @@ export interface PinRange {
 const CODE = String.raw`[1-9]\d\d ?\d{3}(?:\.0+)?(?![\d*x])|[1-9]\d{0,4}[*x]+(?![a-z\d])`;
 const ENTRY = new RegExp(String.raw`(${CODE})(?: *(?:[-–—]|to|से|\.\.+) *(${CODE}))?|\d[\d*x-]*`, 'gi');
 
-function rangeOf(code: string): PinRange {
-  const digits = code.replace(/\.0+$|\D/g, '');
-  return { first: Number(digits.padEnd(6, '0')), last: Number(digits.padEnd(6, '9')) };
+/** The code, or its start made up to six digits. */
+function filledWith(digit: '0' | '9', code: string): number {
+  return Number(code.replace(/\.0+$|\D/g, '').padEnd(6, digit));
 }
 
 function merged(ranges: PinRange[]): PinRange[] {
@@ -32,8 +32,9 @@ function merged(ranges: PinRange[]): PinRange[] {
 export function readPinCodes(text: string): { ranges: PinRange[] } | { unreadable: string } {
   const ranges: PinRange[] = [];
   for (const [entry, from, to = from] of latinDigits(text.replaceAll('\u00a0', ' ')).matchAll(ENTRY)) {
-    if (!from || !to || rangeOf(from).first > rangeOf(to).last) return { unreadable: entry };
-    ranges.push({ first: rangeOf(from).first, last: rangeOf(to).last });
+    const range = from && to && { first: filledWith('0', from), last: filledWith('9', to) };
+    if (!range || range.first > range.last) return { unreadable: entry };
+    ranges.push(range);
   }
   return ranges.length === 0 && text.trim() ? { unreadable: text.trim() } : { ranges: merged(ranges) };
 }
@@ -42,7 +43,7 @@ function wordRange({ first, last }: PinRange): string {
   if (first === last) return String(first);
   const stem = [1, 2, 3, 4, 5]
     .map((length) => String(first).slice(0, length))
-    .find((digits) => rangeOf(digits).first === first && rangeOf(digits).last === last);
+    .find((digits) => filledWith('0', digits) === first && filledWith('9', digits) === last);
   return stem ? `${stem}*` : `${first}-${last}`;
 }
 

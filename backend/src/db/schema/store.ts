@@ -42,7 +42,12 @@ export const storeAddresses = pgTable('store_addresses', { ...owned(), slug: tex
 /** No two overlap. */
 export const storePinRanges = pgTable(
   'store_pin_ranges',
-  { ...owned(), first: integer().notNull(), last: integer().notNull() },
+  {
+    ...owned(),
+    first: integer().notNull(),
+    /** A stretch of the store's list, as `writePinCodes` words it, that begins with `first`. */
+    codes: text().notNull(),
+  },
   (table) => ownedBy(table, table.first),
 );
 

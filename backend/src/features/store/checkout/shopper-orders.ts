@@ -5,7 +5,7 @@ import type { OrderStatus } from '@pedhi/core/rules/order-states';
 import type { Owed } from '@pedhi/core/rules/owed';
 import { type Bill, billOf, type WayToPay } from '@pedhi/core/rules/store';
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
-import { found } from '../../../db/prepared.ts';
+import { found, isAnyOf, prepared } from '../../../db/prepared.ts';
 import { cardLinks } from '../../../db/schema/card-links.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries } from '../../../db/schema/deliveries.ts';
@@ -38,9 +38,8 @@ export interface ShopperOrder extends OrderRow {
   shipment: ShipmentRow | null;
 }
 
-/** Newest first. */
-export function shopperOrders({ db }: Scope, ids: string[]): Promise<ShopperOrder[]> {
-  return db
+const findOrders = prepared<{ ids: string[] }>()((db, { ids }) =>
+  db
     .select({
       ...getTableColumns(orders),
       payBy: storeOrders.payBy,
@@ -61,8 +60,13 @@ export function shopperOrders({ db }: Scope, ids: string[]): Promise<ShopperOrde
     .leftJoin(storeOrders, eq(storeOrders.orderId, orders.id))
     .leftJoin(invoices, eq(invoices.id, orders.invoiceId))
     .leftJoin(shipments, liveShipmentOf(orders.id))
-    .where(inArray(orders.id, ids))
-    .orderBy(desc(orders.seq));
+    .where(isAnyOf(orders.id, ids))
+    .orderBy(desc(orders.seq)),
+);
+
+/** Newest first. */
+export function shopperOrders({ db }: Scope, ids: string[]): Promise<ShopperOrder[]> {
+  return findOrders(db, { ids });
 }
 
 export async function shopperOrder(scope: Scope, id: string): Promise<ShopperOrder> {

@@ -54,8 +54,10 @@ async function lookalikesOf({ db }: Scope, { unit }: ProductRow, name: string): 
   return inChoiceOrder(guessed.filter(({ stem }) => wordKey(stem) === wordKey(name)));
 }
 
-export async function choicesOf(scope: Scope, id: string): Promise<Omit<ListingChoices, 'version'>> {
-  const product = await requireProduct(scope, id);
+type Choices = Omit<ListingChoices, 'version'>;
+
+/** All that the version covers. Finding lookalikes reads every product's name. */
+async function withoutLookalikes(scope: Scope, product: ProductRow): Promise<Choices> {
   const name = product.styleId
     ? found(await scope.db.select().from(styles).where(eq(styles.id, product.styleId))).name
     : guessChoice(product.name).stem;
@@ -64,8 +66,14 @@ export async function choicesOf(scope: Scope, id: string): Promise<Omit<ListingC
     unit: product.unit,
     product: asShown(product),
     choices: inChoiceOrder(await membersOf(scope, product)).map(asShown),
-    lookalikes: await lookalikesOf(scope, product, name),
+    lookalikes: [],
   };
+}
+
+export async function choicesOf(scope: Scope, id: string): Promise<Choices> {
+  const product = await requireProduct(scope, id);
+  const listing = await withoutLookalikes(scope, product);
+  return { ...listing, lookalikes: await lookalikesOf(scope, product, listing.name) };
 }
 
 /** What a new choice takes from the product that it is made from. An MRP belongs with its price. */
@@ -106,8 +114,8 @@ export async function setChoices(scope: Scope, { id, name, choices, version }: N
   const members = (await membersOf(scope, await requireProduct(scope, id))).map((member) => member.id);
   const kept = choices.flatMap(({ productId }) => productId ?? []);
   const locked = await lockProducts(scope, [...new Set([id, ...members, ...kept])]);
-  requireVersion(listingChoices, await choicesOf(scope, id), version);
   const model = productIn(locked, id);
+  requireVersion(listingChoices, await withoutLookalikes(scope, model), version);
   for (const product of kept.map((keptId) => productIn(locked, keptId))) {
     if (product.styleId && product.styleId !== model.styleId)
       throw refuseChoices.choice_of_another_listing({ name: product.name });

@@ -2,10 +2,10 @@
 import type { PageQuery } from '@pedhi/core/api/paging';
 import type { ReturnDetail } from '@pedhi/core/api/store/returns';
 import type { ReturnFilter, ReturnStatus } from '@pedhi/core/rules/returns';
-import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { newestFirst, pagedList } from '../../../db/paging.ts';
-import { found } from '../../../db/prepared.ts';
+import { found, prepared } from '../../../db/prepared.ts';
 import { creditNotes } from '../../../db/schema/credit-notes.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { orders } from '../../../db/schema/orders.ts';
@@ -54,8 +54,10 @@ export function pageOfReturns(
 
 const sale = alias(orders, 'sale');
 
-async function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]> {
-  const rows = await db
+type Which = { id?: string; orderId?: string };
+
+const findDetails = prepared<Which>()((db, { id, orderId }) =>
+  db
     .select({
       ...requestColumns,
       customerPhone: customers.phone,
@@ -73,8 +75,12 @@ async function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]>
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .leftJoin(creditNotes, eq(creditNotes.id, returnRequests.creditNoteId))
     .leftJoin(replacement, eq(replacement.id, returnRequests.replacementOrderId))
-    .where(which)
-    .orderBy(returnRequests.seq);
+    .where(and(id && eq(returnRequests.id, id), orderId && eq(returnRequests.orderId, orderId)))
+    .orderBy(returnRequests.seq),
+);
+
+async function selectDetails({ db }: Scope, which: Which): Promise<ReturnDetail[]> {
+  const rows = await findDetails(db, which);
   // For a customer with an account, the refund is their spare credit: money that a credit note frees is tied to no one
   // order.
   return rows.map(({ owed, credit, ...request }) => ({
@@ -85,9 +91,9 @@ async function selectDetails({ db }: Scope, which: SQL): Promise<ReturnDetail[]>
 }
 
 export async function returnOf(scope: Scope, id: string): Promise<ReturnDetail> {
-  return found(await selectDetails(scope, eq(returnRequests.id, id)));
+  return found(await selectDetails(scope, { id }));
 }
 
 export function returnsOfOrder(scope: Scope, orderId: string): Promise<ReturnDetail[]> {
-  return selectDetails(scope, eq(returnRequests.orderId, orderId));
+  return selectDetails(scope, { orderId });
 }

@@ -8,10 +8,8 @@ import {
   versionedStoreSettings,
 } from '@pedhi/core/api/store/store';
 import { requireVersion } from '@pedhi/core/api/versions';
-import { readPinCodes, writePinCodes } from '@pedhi/core/rules/pin-codes';
 import { shelfPrice } from '@pedhi/core/rules/store';
 import { isNull } from 'drizzle-orm';
-import { found } from '../../../db/prepared.ts';
 import { inStore, products } from '../../../db/schema/products.ts';
 import { storePictures, storeSettings } from '../../../db/schema/store.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -22,7 +20,7 @@ import { previewKey, publicUrl, storePath } from './links.ts';
 import { addPhoto, listingOf, makeCover, pageOfListings, removePhoto, thumbnailUrl } from './listings.ts';
 import { waysToPay } from './paying.ts';
 import { resizePicture } from './pictures.ts';
-import { pinCodesOf, setPinRanges } from './pin-codes.ts';
+import { pinCodesOf, setPinCodes } from './pin-codes.ts';
 import { claimAddress, storeOf } from './settings.ts';
 
 const LONGEST_AUDITED = 200;
@@ -56,10 +54,7 @@ async function replaceLogo(scope: Scope, file: Uint8Array | null): Promise<Store
 
 async function changePinCodes(scope: Scope, before: string | null, typed: string | null): Promise<void> {
   if (typed === before) return;
-  const read = readPinCodes(typed ?? '');
-  const { ranges } = found(['ranges' in read ? read : undefined]);
-  await setPinRanges(scope, ranges);
-  const after = writePinCodes(ranges);
+  const after = await setPinCodes(scope, typed ?? '');
   const inShort = (list: string | null): { pinCodes: string | null } => ({
     pinCodes:
       list && list.length > LONGEST_AUDITED

@@ -1,34 +1,36 @@
-// Where a store delivers. The ranges have a table of their own, so that a long list slows no page.
-import { type PinRange, writePinCodes } from '@pedhi/core/rules/pin-codes';
-import { desc, lte, sql } from 'drizzle-orm';
-import { insertRows } from '../../../db/rows.ts';
+// Where a store delivers. The list is kept apart and in stretches, so that a long one slows no page and saves quickly.
+import { type PinRange, readPinCodes, writePinCodes } from '@pedhi/core/rules/pin-codes';
+import { desc, lte } from 'drizzle-orm';
+import { inBatches } from '../../../batches.ts';
+import { found } from '../../../db/prepared.ts';
 import { storePinRanges, storeSettings } from '../../../db/schema/store.ts';
 import type { Scope } from '../../../db/scope.ts';
 import type { StoreRow } from './settings.ts';
 
-const insertRanges = insertRows(storePinRanges);
+const RANGES_IN_A_ROW = 200;
+
+/** For a list that has been checked. */
+function rangesIn(codes: string): PinRange[] {
+  const read = readPinCodes(codes);
+  return found(['ranges' in read ? read.ranges : undefined]);
+}
 
 /** Null when the store delivers everywhere. */
 export async function pinCodesOf({ db }: Scope, { limitsDelivery }: StoreRow): Promise<string | null> {
   if (!limitsDelivery) return null;
-  // One row, since thousands would take longer to map than to read.
-  const [all] = await db
-    .select({
-      ranges: sql<
-        PinRange[] | null
-      >`json_agg(json_build_object('first', first, 'last', last) order by first)`,
-    })
-    .from(storePinRanges);
-  return writePinCodes(all?.ranges ?? []);
+  const rows = await db.select().from(storePinRanges).orderBy(storePinRanges.first);
+  return rows.map(({ codes }) => codes).join(', ');
 }
 
-export async function setPinRanges({ db, business }: Scope, ranges: PinRange[]): Promise<void> {
+/** Gives the list as it will be read back. */
+export async function setPinCodes({ db }: Scope, typed: string): Promise<string> {
+  const rows: { first: number; codes: string }[] = [];
+  for await (const ranges of inBatches<PinRange[]>(rangesIn(typed), RANGES_IN_A_ROW))
+    rows.push({ first: found(ranges).first, codes: writePinCodes(ranges) });
   await db.delete(storePinRanges);
-  await insertRanges(
-    db,
-    ranges.map((range) => ({ ...range, businessId: business.id })),
-  );
-  await db.update(storeSettings).set({ limitsDelivery: ranges.length > 0 });
+  if (rows.length > 0) await db.insert(storePinRanges).values(rows);
+  await db.update(storeSettings).set({ limitsDelivery: rows.length > 0 });
+  return rows.map(({ codes }) => codes).join(', ');
 }
 
 export async function deliversTo(
@@ -37,11 +39,12 @@ export async function deliversTo(
   pinCode: string,
 ): Promise<boolean> {
   if (!limitsDelivery) return true;
+  const code = Number(pinCode);
   const [nearest] = await db
     .select()
     .from(storePinRanges)
-    .where(lte(storePinRanges.first, Number(pinCode)))
+    .where(lte(storePinRanges.first, code))
     .orderBy(desc(storePinRanges.first))
     .limit(1);
-  return !!nearest && Number(pinCode) <= nearest.last;
+  return !!nearest && rangesIn(nearest.codes).some(({ first, last }) => first <= code && code <= last);
 }
