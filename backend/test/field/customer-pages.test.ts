@@ -5,6 +5,7 @@ import { containerApi } from '@pedhi/core/api/field/containers';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { importApi } from '@pedhi/core/api/office/imports';
 import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { schemeApi } from '@pedhi/core/api/selling/schemes';
@@ -204,6 +205,7 @@ describe('a link', () => {
     await owner.call(customerApi.updateCustomer, { id, archived: false });
     await open('?lang=hi');
     expect(textOf(await open('/account'))).toContain('आपका बकाया');
+    await owner.call(importApi.exportEverything, {});
     await owner.call(businessApi.closeBusiness, await owner.call(businessApi.getBusiness, {}));
     for (const path of ['', '/account', '/statement']) expect((await open(path)).status).toBe(404);
   });
