@@ -28,7 +28,7 @@ ALTER TABLE "coupons" ENABLE ROW LEVEL SECURITY;
 CREATE TABLE "store_pin_ranges" (
 	"business_id" uuid DEFAULT nullif(current_setting('pedhi.business_id', true), '')::uuid NOT NULL,
 	"first" integer NOT NULL,
-	"last" integer NOT NULL,
+	"codes" text NOT NULL,
 	CONSTRAINT "store_pin_ranges_pk" PRIMARY KEY("business_id","first")
 );
 --> statement-breakpoint
@@ -45,6 +45,8 @@ ALTER TABLE "products" ADD COLUMN "colour" text;
 ALTER TABLE "products" ADD COLUMN "choice_position" integer;
 --> statement-breakpoint
 ALTER TABLE "purchase_bills" ADD COLUMN "opening" boolean DEFAULT false NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "customer_links" ADD COLUMN "sent_at" timestamp (3) with time zone;
 --> statement-breakpoint
 ALTER TABLE "customer_links" ADD COLUMN "basket" jsonb;
 --> statement-breakpoint
