@@ -20,7 +20,8 @@ export async function visitPortal(firm: Distributor): Promise<void> {
   firm.moveTo(0, hour);
   const { content } = await accountant.call(portalFileApi.getEInvoiceFile, { nextUpload: true });
   const results = portalResults(content, `${firm.day(0)} ${clockTimeOf(firm.moment(0, hour))}:00`);
-  await accountant.call(portalFileApi.uploadEInvoiceResult, { file: jsonFile(results) });
+  if (results.length > 0)
+    await accountant.call(portalFileApi.uploadEInvoiceResult, { file: jsonFile(results) });
 
   // The first bill is large enough to need an e-way bill. Both are of the goods that are most plentiful.
   const { items } = await manager.call(productApi.listProducts, { limit: 100 });
