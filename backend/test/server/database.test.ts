@@ -11,12 +11,13 @@ const NOT_PERMITTED = { code: '42501' };
 /** Users and their sign-ins, the job queue, and the list of migrations. */
 const SCHEMAS_OF_NO_BUSINESS = ['accounts', 'pgboss', 'drizzle'];
 
+/** Leaves out `watch`, which is the sample server's own record of writes. */
 const tablesWhere = (condition) =>
   server.sql(
     `select oid::regclass::text as name, relkind as kind, relrowsecurity as secured,
        case relname when 'businesses' then 'id' else 'business_id' end as key
      from pg_class where relkind in ('r', 'p', 'v', 'm', 'f') and relpersistence <> 't'
-       and relnamespace::regnamespace::text not in ('pg_catalog', 'information_schema')
+       and relnamespace::regnamespace::text not in ('pg_catalog', 'information_schema', 'watch')
        and relnamespace::regnamespace::text ${condition}`,
     [SCHEMAS_OF_NO_BUSINESS],
   );
