@@ -1,8 +1,13 @@
 import { filedMonthApi } from '@pedhi/core/api/billing/filed-months';
 import { invoiceRunApi } from '@pedhi/core/api/billing/invoice-runs';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { ledgerApi } from '@pedhi/core/api/billing/ledger';
+import { portalFileApi } from '@pedhi/core/api/office/portal-files';
 import { profitApi } from '@pedhi/core/api/office/profit';
 import { reportApi } from '@pedhi/core/api/office/reports';
+import { tallyApi } from '@pedhi/core/api/office/tally';
+import { businessApi } from '@pedhi/core/api/team/businesses';
 import { beforeEach, expect, test } from 'vitest';
 import { line, openBilling } from '../support/billing.ts';
 import { refused, testServer, times } from '../support/server.ts';
@@ -38,6 +43,34 @@ test('an invoice dated earlier takes the next number, and counts on its own day 
 
   await pay(236_00);
   expect([(await reread(late)).status, (await reread(january)).status]).toEqual(['paid', 'issued']);
+});
+
+test('no past day owes an invoice together with its correction, or one that was dated there by mistake', async () => {
+  const { owner, customer, bill } = await openBilling(server);
+  const cancel = ({ id }) => owner.call(invoiceApi.cancelInvoice, { id, reason: 'Wrong rate' });
+  const owedOn = async (to) => (await owner.call(ledgerApi.getStatement, { id: customer.id, to })).closing;
+  const first = await bill();
+  on('2027-01-03');
+  await cancel(await bill([line({ qty: 5 })], { issuedOn: '2026-12-15' }));
+  expect(await owedOn('2026-12-31')).toBe(118_00);
+
+  await cancel(first);
+  await bill([line({ qty: 2 })], { issuedOn: '2026-12-01', replacesInvoiceId: first.id });
+  expect([await owedOn('2026-12-31'), await owedOn('2027-01-03')]).toEqual([118_00, 236_00]);
+});
+
+test('it goes to Tally and the portals under its own date, though e-invoicing began later', async () => {
+  const place = { town: 'Bengaluru', pincode: '560041' };
+  const { owner, bill } = await openBilling(server, {}, { gstin: '29AABCR1718E1ZL', ...place });
+  await owner.call(businessApi.updateBusiness, place);
+  await owner.call(invoiceSettingsApi.updateInvoiceSettings, { eInvoicing: true });
+  const { id } = await bill([line({ qty: 500, hsn: '340111' })], { issuedOn: '2026-11-28' });
+
+  const vouchers = await owner.call(tallyApi.getTallyVouchers, { from: '2026-11-01', to: '2026-11-30' });
+  expect(vouchers.content).toContain('<DATE>20261128</DATE>');
+  const { content } = await owner.call(portalFileApi.getEInvoiceFile, {});
+  expect(JSON.parse(content)).toMatchObject([{ DocDtls: { Dt: '28/11/2026' } }]);
+  expect((await owner.call(portalFileApi.listNeedingEWayBill, {})).items).toMatchObject([{ id }]);
 });
 
 test('its goods leave stock on its day', async () => {

@@ -1,6 +1,7 @@
-// Which earlier days an invoice may be dated.
+// Which earlier days an invoice may be dated, and where it then stands in its customer's ledger.
 import { refuseInvoiceDate } from '@pedhi/core/api/billing/invoice-dates';
-import { type Day, financialYearOf, monthOf } from '@pedhi/core/rules/calendar';
+import type { Invoice } from '@pedhi/core/api/billing/invoices';
+import { type Day, dayOf, endOfDay, financialYearOf, type Moment, monthOf } from '@pedhi/core/rules/calendar';
 import { desc, gte } from 'drizzle-orm';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -32,4 +33,15 @@ export function requirePeriodOver(
   { to, issuedOn }: { to: Day; issuedOn?: Day | null },
 ): void {
   if (issuedOn && issuedOn < today && issuedOn < to) throw refuseInvoiceDate.dated_within_period({ to });
+}
+
+/** One that was dated earlier is cancelled on its own day, so that a mistake leaves past days' dues as they were. */
+export function cancellationEntryAt({ issuedOn, issuedAt }: Invoice, cancelledAt: Moment): Moment {
+  return issuedOn < dayOf(issuedAt) ? endOfDay(issuedOn) : cancelledAt;
+}
+
+/** Last in its day. A correction waits for the cancelling of what it replaces, so that the two are never owed together. */
+export function earlierEntryAt(day: Day, replaced: Invoice | undefined): Moment {
+  const freedAt = replaced?.cancelledAt ? cancellationEntryAt(replaced, replaced.cancelledAt) : '';
+  return freedAt > endOfDay(day) ? freedAt : endOfDay(day);
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
 import type { InvoiceTerms } from '@pedhi/core/api/billing/invoices';
 import { refuse } from '@pedhi/core/api/refusals';
-import { addDays, type Day, endOfDay } from '@pedhi/core/rules/calendar';
+import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import { MAX_PAISE } from '@pedhi/core/rules/money';
 import { debitNotePrefix } from '@pedhi/core/rules/numbering';
 import { eq } from 'drizzle-orm';
@@ -17,7 +17,7 @@ import { nextNumber } from '../../team/businesses/counters.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { requireCorrectable, withSchemesOf } from './corrections.ts';
 import type { Draft } from './drafts.ts';
-import { requireOpenDay } from './earlier-days.ts';
+import { cancellationEntryAt, earlierEntryAt, requireOpenDay } from './earlier-days.ts';
 import { type Issued, seriesOf, stamp } from './numbers.ts';
 import { countOddPaisa, withOddPaisa } from './odd-paisa.ts';
 import { sellerOf } from './parties.ts';
@@ -51,8 +51,7 @@ export async function issueDraft(
   ]);
   const stamped = stamp(scope, kind === 'invoice' ? prefix : debitNotePrefix(prefix), sequence);
   const issuedOn = earlierDay ?? stamped.issuedOn;
-  // In the ledger, an invoice that is dated earlier comes last in its day.
-  const at = earlierDay ? endOfDay(earlierDay) : stamped.issuedAt;
+  const at = earlierDay ? earlierEntryAt(earlierDay, cancelled || undefined) : stamped.issuedAt;
   const invoice = {
     ...draft,
     ...stamped,
@@ -105,6 +104,7 @@ export async function markCancelled(scope: Scope, invoice: StoredInvoice, reason
     amount: -total,
     recordId: id,
     reference: number,
+    at: cancellationEntryAt(invoice, now),
   });
   await audit(scope, { action: 'invoice_cancelled', recordId: id, subject: number, reason });
 }
