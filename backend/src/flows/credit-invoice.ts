@@ -45,12 +45,12 @@ export async function creditInvoice(
 export async function creditByHand(
   scope: Scope,
   invoice: StoredInvoice,
-  { lines, reason, restock = 'saleable', withoutGst }: ByHand,
+  { lines: asked, reason, restock = 'saleable', withoutGst }: ByHand,
 ): Promise<Issued> {
-  if (withoutGst || lines.every(({ qty }) => !qty))
-    return creditInvoice(scope, invoice, lines, reason, withoutGst);
-  if (!invoice.fromStock || restock === 'none')
-    return creditInvoice(scope, invoice, [...lines, ...freeGoodsToCredit(invoice, lines)], reason);
+  if (withoutGst || asked.every(({ qty }) => !qty))
+    return creditInvoice(scope, invoice, asked, reason, withoutGst);
+  const lines = [...asked, ...freeGoodsToCredit(invoice, asked)];
+  if (!invoice.fromStock || restock === 'none') return creditInvoice(scope, invoice, lines, reason);
   const goods = lines.flatMap(({ invoiceLineId, qty }) => {
     const { productId, batches } = found([invoice.lines.find(({ id }) => id === invoiceLineId)]);
     return productId && qty ? { productId, qty, batchId: batches.at(-1)?.batchId, condition: restock } : [];

@@ -28,7 +28,19 @@ export function ofBilling({
   const overCounter = {
     ...{ customerId, placeId: van.id, placeOfSupply, issuedOn: TODAY, dueOn: NEXT_WEEK, note },
     ...{ billDiscount: 0, shipping: 0 },
-    lines: [{ productId: product.id, qty: 1, unitPrice: 0, discountPercent: 5 }],
+    fromStock: true,
+    lines: [
+      {
+        ...{ productId: product.id, batchId: null, qty: 1, unitPrice: 0, priceIncludesTax: false },
+        ...{ discount: 0, discountPercent: 5, noScheme: false },
+      },
+    ],
+    otherLines: [
+      {
+        ...{ description: 'Crate', hsn: '4415', unit: 'pcs', qty: 1, unitPrice: 50_00, gstRate: 0 },
+        ...{ untaxedKind: 'exempt', discount: 0, priceIncludesTax: false },
+      },
+    ],
   };
   const quarter = { quarter: quarterOf(month.month) };
   const reports = [

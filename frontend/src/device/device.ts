@@ -30,6 +30,8 @@ export interface Device {
   /** Null where the build has no map key. */
   Map: OutletMap | null;
   WebPage: WebPage;
+  /** Has a browser ask before its tab is reloaded or closed, whenever `wouldLose` says so. Gives a way to stop. */
+  guardTab?: (wouldLose: () => boolean) => () => void;
 }
 
 export const DeviceContext = createContext<Device>(null as never);

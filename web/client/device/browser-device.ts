@@ -3,6 +3,7 @@ import type { Device } from '@/src/device/device';
 import '../phone-layout.css';
 import { BrowserDatePicker } from './date-picker';
 import { files } from './files';
+import { guardTab } from './guard-tab';
 import { keyboard } from './keyboard';
 import { location } from './location';
 import { BrowserMap } from './map';
@@ -17,6 +18,7 @@ export const browserDevice: Device = {
   storage,
   files,
   keyboard,
+  guardTab,
   location,
   passkeys,
   crashReports: { report: (error) => console.error(error) },

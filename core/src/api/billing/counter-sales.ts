@@ -4,26 +4,28 @@ import { GOODS_APPS } from '../../rules/apps.ts';
 import { formatRupees } from '../../rules/money.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
+import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
-import { someLines } from '../selling/orders.ts';
-import { BILLING, blankInvoice, invoice, invoicePreview } from './invoices.ts';
+import { wantedLine } from '../selling/orders.ts';
+import { BILLING, blankInvoice, freeTextLine, invoice, invoicePreview, NO_ITEMS } from './invoices.ts';
 
-const soldLine = z.object({
-  productId: field.id,
-  qty: field.qty,
-  /** In place of the customer's price. */
-  unitPrice: field.paise.optional(),
-  /** Of what is left after schemes. */
-  discountPercent: field.percent.nullish(),
-});
+/** A line with no `unitPrice` is at the customer's price, or its batch's. */
+export const soldLine = wantedLine.omit({ schemeDiscount: true });
 
-export const counterSale = blankInvoice
-  .omit({ fromStock: true, replacesInvoiceId: true })
-  .extend({ lines: someLines(soldLine) });
+/** `fromStock` is true unless it is sent as false. */
+export const counterSaleTerms = blankInvoice.omit({ lines: true, replacesInvoiceId: true });
+
+export const counterSale = counterSaleTerms
+  .extend({
+    lines: z.array(soldLine).max(field.MAX_LINES),
+    /** They follow the goods on the invoice. */
+    otherLines: z.array(freeTextLine).max(field.MAX_LINES).default([]),
+  })
+  .refine(({ lines, otherLines }) => lines.length + otherLines.length > 0, problem(NO_ITEMS, 'lines'));
 export type CounterSale = z.output<typeof counterSale>;
 
 const quotedLine = invoicePreview.shape.lines.element.extend({
-  /** The place of the line that was sent. Batches at two prices make two lines of it, and free goods a further one. */
+  /** The place of the line that was sent, `otherLines` coming last. Batches at two prices make two lines of it, and free goods a further one. */
   askedAt: z.number(),
   free: z.boolean(),
   schemeNames: z.array(z.string()),
@@ -50,7 +52,7 @@ export const counterSaleApi = endpoints({
     ...SELLING,
     path: '/counter-sales',
     summary: "Invoice goods from stock at the customer's prices, with schemes and batches",
-    input: counterSale.extend({
+    input: counterSale.safeExtend({
       /** The total that the user was shown. Any other is refused. */
       quotedTotal: field.paise.optional(),
     }),

@@ -185,11 +185,9 @@ export const WHOLE_UNITS = {
   hi: 'दशमलव सिर्फ़ वज़न और नाप में चलता है।',
 };
 
-export const newInvoiceLine = z
+/** An item that is not a product. */
+export const freeTextLine = z
   .object({
-    productId: field.id.nullish(),
-    /** For goods from stock. The earliest expiry goes first, unless a batch is chosen. */
-    batchId: field.id.nullish(),
     description: field.name,
     hsn: field.optional(field.hsn),
     unit: z.enum(UNITS),
@@ -201,16 +199,21 @@ export const newInvoiceLine = z
     priceIncludesTax: z.boolean().default(false),
   })
   .refine(({ qty, unit }) => fitsUnit(qty, unit), problem(WHOLE_UNITS, 'qty'));
+
+export const newInvoiceLine = freeTextLine.safeExtend({
+  productId: field.id.nullish(),
+  /** For goods from stock. The earliest expiry goes first, unless a batch is chosen. */
+  batchId: field.id.nullish(),
+});
 type LineSchema = z.ZodType<z.output<typeof newInvoiceLine>, z.input<typeof newInvoiceLine>>;
+
+export const NO_ITEMS = { en: 'Add at least one item.', hi: 'कम से कम एक आइटम जोड़ें।' };
 
 export function invoiceLines(line: LineSchema): z.ZodArray<LineSchema> {
   return z
     .array(line)
     .max(field.MAX_LINES)
-    .refine(
-      (lines) => lines.length > 0,
-      problem({ en: 'Add at least one item.', hi: 'कम से कम एक आइटम जोड़ें।' }),
-    );
+    .refine((lines) => lines.length > 0, problem(NO_ITEMS));
 }
 
 /** What the accountant may choose on any invoice before it is issued. */

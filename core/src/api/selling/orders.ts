@@ -184,7 +184,7 @@ const orderTerms = ownPrices.extend({
 export type OrderTerms = z.infer<typeof orderTerms>;
 
 /** Only a manager gives `unitPrice` (0 makes the line free), a discount, `noScheme` or `batchId`. */
-const wantedLine = z.object({
+export const wantedLine = z.object({
   productId: field.id,
   qty: field.qty,
   /** The earliest expiry goes first, unless a batch is chosen. */

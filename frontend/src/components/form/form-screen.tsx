@@ -20,6 +20,8 @@ interface FormScreenProps<Values extends FieldValues, Checked, Edited extends Ve
   footer?: ReactNode | ((submitButton: ReactElement) => ReactNode);
   /** False where nothing worth keeping is typed. */
   askBeforeLeaving?: boolean;
+  /** It starts with what was typed on another form. */
+  startsTyped?: boolean;
 }
 
 export function FormScreen<Values extends FieldValues, Checked, Edited extends Versioned>({
@@ -29,6 +31,7 @@ export function FormScreen<Values extends FieldValues, Checked, Edited extends V
   onChangedMeanwhile,
   submitLabel,
   askBeforeLeaving = true,
+  startsTyped = false,
   footer,
   children,
   ...screen
@@ -49,7 +52,7 @@ export function FormScreen<Values extends FieldValues, Checked, Edited extends V
     { editing, onChangedMeanwhile },
   );
   // Read at every render, because react-hook-form tracks only the parts of `formState` that a render has read.
-  const changed = Object.keys(form.formState.dirtyFields).length > 0;
+  const changed = Object.keys(form.formState.dirtyFields).length > 0 || startsTyped;
 
   const submitButton = <Button label={label ?? submitLabel ?? t('save')} onPress={submit} />;
   const actions = (

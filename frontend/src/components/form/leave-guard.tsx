@@ -1,8 +1,9 @@
-// Asks before a screen is left with typed text on it.
+// Asks before a screen is left, or a browser's tab reloaded or closed, with typed text on it.
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, type RefObject, useState } from 'react';
+import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/src/device/device';
 import { ConfirmDialog } from '../confirm-dialog';
 
 /** While `saving`, the screen may leave without a question. */
@@ -19,6 +20,8 @@ export function LeaveGuard({
   usePreventRemove(changed, ({ data }) =>
     saving?.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
+  const { guardTab } = useDevice();
+  useEffect(() => guardTab?.(() => changed && !saving?.current), [guardTab, changed, saving]);
   if (!leaving) return null;
   return (
     <ConfirmDialog

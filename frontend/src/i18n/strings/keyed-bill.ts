@@ -31,6 +31,10 @@ export const keyedBill = {
     en: 'Not saved yet. The box above asks for what is missing.',
     hi: 'अभी सेव नहीं हुआ। जो बाकी है, वह ऊपर के खाने में लिखें।',
   },
+  mistake: {
+    en: 'The full form cannot take what is in red. Put it right or remove it first.',
+    hi: 'जो लाल है, वह पूरे फ़ॉर्म में नहीं जा सकता। पहले उसे ठीक करें या हटाएँ।',
+  },
   dropped: {
     en: 'Type these again once this bill is saved: {{typed}}',
     hi: 'यह बिल सेव होने के बाद इन्हें फिर लिखें: {{typed}}',

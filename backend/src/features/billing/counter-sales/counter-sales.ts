@@ -14,7 +14,8 @@ import { pickTypedGoods, requireWithinMrp } from '../invoices/billed-stock.ts';
 import { draftBlank } from '../invoices/drafts.ts';
 import { requireOpenDay } from '../invoices/earlier-days.ts';
 
-type SoldLine = PricedLine & { description: string; askedAt: number };
+type SoldLine = BlankInvoice['lines'][number] &
+  Pick<PricedLine, 'earnedBy' | 'schemeNames'> & { askedAt: number };
 
 interface PricedCounterSale {
   typed: Omit<BlankInvoice, 'lines'> & { lines: SoldLine[] };
@@ -25,23 +26,32 @@ interface PricedCounterSale {
 export async function priceCounterSale(
   scope: Scope,
   customer: CustomerRow,
-  sale: CounterSale,
+  { otherLines, fromStock = true, ...sale }: CounterSale,
 ): Promise<PricedCounterSale> {
   const { gifts, ...terms } = await termsFor(scope, customer, sale.lines, {
     day: sale.issuedOn ?? scope.today,
   });
   const book = await peekAtStock(scope, productIdsOf([...sale.lines, ...gifts]));
   const asked = sale.lines.map((line, askedAt) => ({ ...line, askedAt }));
-  const wanted = await splitByBatchPrice(book, asked, terms.ownPrices, sale.placeId ?? undefined);
+  const wanted = fromStock
+    ? await splitByBatchPrice(book, asked, terms.ownPrices, sale.placeId ?? undefined)
+    : asked.map((line) => ({ ...line, batchId: null }));
   const priceList = { ...terms, catalogue: book.products, batches: book.batches };
-  const lines = draftOrder(scope, { source: 'manual', lines: wanted }, customer, priceList).lines.map(
+  const goods = draftOrder(scope, { source: 'manual', lines: wanted }, customer, priceList).lines.map(
     (line) => {
       const source =
         wanted[line.position] ?? wanted.find(({ productId }) => productId === line.earnedBy?.productId);
-      return { ...line, description: line.name, askedAt: found([source]).askedAt };
+      // The invoice's lines are inserted together, and other items have no `businessId`.
+      return { ...line, businessId: undefined, description: line.name, askedAt: found([source]).askedAt };
     },
   );
-  return { typed: { ...sale, lines, fromStock: true }, book };
+  const others = otherLines.map((line, place) => ({
+    ...line,
+    askedAt: asked.length + place,
+    earnedBy: null,
+    schemeNames: [],
+  }));
+  return { typed: { ...sale, fromStock, lines: [...goods, ...others] }, book };
 }
 
 export async function quoteCounterSale(scope: Scope, sale: CounterSale): Promise<SaleQuote> {
@@ -51,7 +61,7 @@ export async function quoteCounterSale(scope: Scope, sale: CounterSale): Promise
   let objection: string | null = null;
   try {
     await requireOpenDay(scope, sale.issuedOn);
-    ({ draft } = await pickTypedGoods(book, draft, typed));
+    if (typed.fromStock) ({ draft } = await pickTypedGoods(book, draft, typed));
     requireWithinMrp(draft.lines, book.products);
   } catch (fault) {
     if (!(fault instanceof Refusal)) throw fault;

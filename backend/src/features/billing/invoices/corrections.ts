@@ -2,6 +2,7 @@
 import { refuseDebitNote } from '@pedhi/core/api/billing/debit-notes';
 import { refuseInvoice } from '@pedhi/core/api/billing/invoice-refusals';
 import type { Correction, DocumentLine } from '@pedhi/core/api/billing/invoices';
+import { quantityByProduct } from '@pedhi/core/rules/quantity';
 import type { Scope } from '../../../db/scope.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
 import type { Draft } from './drafts.ts';
@@ -16,11 +17,19 @@ export async function requireCorrectable(scope: Scope, id: string): Promise<Stor
   return invoice;
 }
 
-/** A line that is billed again as it was keeps what schemes gave it, which can then still be claimed. */
+/**
+ * A line that is billed again as it was keeps what schemes gave it, which can then still be claimed. Free goods keep it only
+ * beside all the goods that earned them.
+ */
 export function withSchemesOf(cancelled: StoredInvoice, lines: Draft['lines']): Draft['lines'] {
   const termsOf = ({ productId, qty, unitPrice, discount }: DocumentLine): string =>
     [productId, qty, unitPrice, discount].join();
-  const left = [...cancelled.lines];
+  const paid = quantityByProduct(
+    lines.flatMap(({ productId, qty, unitPrice }) => (productId && unitPrice > 0 ? { productId, qty } : [])),
+  );
+  const left = cancelled.lines.filter(
+    ({ earnedBy }) => !earnedBy || (paid.get(earnedBy.productId) ?? 0) >= earnedBy.qty,
+  );
   return lines.map((line) => {
     const index = line.orderId ? -1 : left.findIndex((old) => termsOf(old) === termsOf(line));
     const [same] = index < 0 ? [] : left.splice(index, 1);

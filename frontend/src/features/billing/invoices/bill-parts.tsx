@@ -65,12 +65,22 @@ export function ItemsSection({
   );
 }
 
-/** The running total, pinned above a form's button. */
-export function PinnedTotal({ label, total }: { label: string; total: number }): ReactElement {
+/** The running total, pinned above a form's button. It is faint while a new one is on its way. */
+export function PinnedTotal({
+  label,
+  total,
+  isStale,
+}: {
+  label: string;
+  total: number;
+  isStale?: boolean;
+}): ReactElement {
   return (
     <Row spread wrap>
       <Text ink="secondary">{label}</Text>
-      <Text type="heading">{formatRupees(total)}</Text>
+      <Text type="heading" ink={isStale ? 'faint' : 'main'}>
+        {formatRupees(total)}
+      </Text>
     </Row>
   );
 }

@@ -1,4 +1,6 @@
-// An invoice with no order behind it: products or free-text lines, priced as they are typed.
+// An invoice with no order behind it: products or free-text lines, priced as they are typed. Where the business keeps
+// products it is a counter sale, with schemes and batch prices. A correction is billed just as its lines say.
+import { counterSaleApi } from '@pedhi/core/api/billing/counter-sales';
 import * as field from '@pedhi/core/api/fields';
 import { blankInvoice, invoiceApi, invoiceLines, newInvoiceLine } from '@pedhi/core/api/billing/invoices';
 import { productApi } from '@pedhi/core/api/catalogue/products';
@@ -16,14 +18,19 @@ import { Row } from '@/src/components/layout';
 import { SaleTotals } from '@/src/components/sale-summary';
 import { CustomerField } from '@/src/features/catalogue/customers/customer-field';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
+import { CreditWarning } from '@/src/features/selling/orders/credit-warning';
 import { BeforeIssuing } from './before-issuing';
 import { PinnedTotal } from './bill-parts';
 import { emptyLine, LinesEditor } from './lines-editor';
 import { TermsFields } from './terms-fields';
 import { readableAmount, readableLine, type TypedInvoice } from './typed-lines';
+import { saleIn } from './typed-sale';
+import { type Quoted, useSaleQuote } from './use-sale-quote';
 import { useShowIssued } from './use-show-issued';
 
-const withHsn = blankInvoice.extend({ lines: invoiceLines(newInvoiceLine.safeExtend({ hsn: field.hsn })) });
+const typedLine = newInvoiceLine.safeExtend({ discountPercent: field.percent.nullish() });
+const withoutHsn = blankInvoice.extend({ lines: invoiceLines(typedLine) });
+const withHsn = blankInvoice.extend({ lines: invoiceLines(typedLine.safeExtend({ hsn: field.hsn })) });
 
 function useTypedSale(): ComponentProps<typeof SaleTotals>['sale'] & { count: number } {
   const { business } = useMember();
@@ -41,23 +48,31 @@ function useTypedSale(): ComponentProps<typeof SaleTotals>['sale'] & { count: nu
   };
 }
 
-function LiveTotals(): ReactElement {
-  return <SaleTotals sale={useTypedSale()} />;
+function LiveTotals({ quote }: Quoted<string>): ReactElement {
+  const typed = useTypedSale();
+  return <SaleTotals sale={quote ?? typed} />;
 }
 
-function RunningTotal(): ReactElement {
+function RunningTotal({ quote, isStale }: Quoted<string>): ReactElement {
   const { t } = useTranslation();
   const { count, total } = useTypedSale();
-  return <PinnedTotal label={t('itemCount', { count })} total={total} />;
+  return (
+    <>
+      {quote && <CreditWarning order={quote} />}
+      <PinnedTotal label={t('itemCount', { count })} total={quote?.total ?? total} isStale={isStale} />
+    </>
+  );
 }
 
 export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }): ReactElement {
   const { t } = useTranslation('invoices');
   const { business } = useMember();
-  const hasProducts = useCan()(productApi.listProducts);
+  const can = useCan();
+  const hasProducts = can(productApi.listProducts);
+  const isCounterSale = can(counterSaleApi.createCounterSale) && !start.replacesInvoiceId;
   const write = useWrite();
   const showIssued = useShowIssued();
-  const form = useSchemaForm(business.gstin ? withHsn : blankInvoice, {
+  const form = useSchemaForm(business.gstin ? withHsn : withoutHsn, {
     lines: hasProducts ? [] : [emptyLine(business)],
     fromStock: hasProducts,
     placeId: null,
@@ -67,24 +82,30 @@ export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }):
   });
   const customer = useCustomer(useWatch({ control: form.control, name: 'customerId' })).data;
   const chosenPlace = customer?.id === start.customerId ? start.placeOfSupply : undefined;
+  const values = useWatch({ control: form.control, disabled: !isCounterSale }) as TypedInvoice;
+  const quoted = useSaleQuote(isCounterSale ? saleIn(values) : undefined);
   return (
     <FormScreen
       title={t('new')}
       form={form}
-      footer={<RunningTotal />}
+      startsTyped={isCounterSale && !!start.lines?.length}
+      footer={<RunningTotal {...quoted} />}
       submitLabel={t('issue')}
-      onSubmit={async (typed) => showIssued(await write(invoiceApi.createInvoice, typed))}
+      onSubmit={async (typed) => {
+        const asked = isCounterSale && saleIn(form.getValues());
+        showIssued(await (asked ? quoted.issue(asked) : write(invoiceApi.createInvoice, typed)));
+      }}
     >
       <BeforeIssuing />
       <CustomerField name="customerId" />
-      <LinesEditor />
+      <LinesEditor quoted={isCounterSale ? quoted.figures : undefined} />
       <Card>
         <Row wrap gap="md" align="flex-start">
           <MoneyField grow name="billDiscount" label={t('billDiscount')} blank={0} />
           <MoneyField grow name="shipping" label={t('shipping')} blank={0} />
         </Row>
       </Card>
-      <LiveTotals />
+      <LiveTotals {...quoted} />
       <TermsFields customerId={customer?.id} usualPlace={chosenPlace ?? customer?.stateCode} />
     </FormScreen>
   );

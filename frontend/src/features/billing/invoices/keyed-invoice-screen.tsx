@@ -1,13 +1,12 @@
 // An invoice of goods from stock, typed or scanned at a computer.
-import { counterSale } from '@pedhi/core/api/billing/counter-sales';
+import { counterSaleTerms, type SaleQuote } from '@pedhi/core/api/billing/counter-sales';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { documentApi } from '@pedhi/core/api/office/documents';
-import { chargesGst, lineAmount, percentOf } from '@pedhi/core/rules/pricing';
+import { chargesGst } from '@pedhi/core/rules/pricing';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useFailureText } from '@/src/api/use-api';
 import { useMember } from '@/src/auth/use-session';
 import { MoneyField } from '@/src/components/form/number-fields';
 import { StateField } from '@/src/components/form/party-fields';
@@ -19,6 +18,7 @@ import { usePrint } from '@/src/components/use-print';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 import {
   type ChosenLine,
+  chosenLines,
   dayIn,
   type Fields,
   soundLines,
@@ -36,13 +36,13 @@ import { productLine } from './lines-editor';
 import type { TypedInvoice, TypedLine } from './typed-lines';
 import { type AskedSale, useSaleQuote } from './use-sale-quote';
 
-const saleDetails = counterSale.omit({ customerId: true, lines: true, issuedOn: true });
+const saleDetails = counterSaleTerms.omit({ customerId: true, issuedOn: true, fromStock: true });
 
 function saleOf(
   fields: Fields,
   { party, heading, lines }: KeyedBill,
   details: object | undefined,
-): AskedSale {
+): AskedSale<number> {
   const sound = soundLines(fields, lines);
   return {
     keys: sound.map(({ key }) => key),
@@ -55,14 +55,15 @@ function saleOf(
   };
 }
 
-function forFullForm(line: ChosenLine): TypedLine {
-  const { qty, unitPrice = line.chosen.price, discountPercent = 0 } = wantedOf(line);
-  return {
-    ...productLine(line.chosen),
-    qty,
-    unitPrice,
-    discount: percentOf(lineAmount({ qty, unitPrice }), discountPercent),
-  };
+/** A typed rate has no list price, so it does not follow the customer. It includes tax if the customer's price does. */
+function forFullForm(line: ChosenLine, quote: SaleQuote | undefined): TypedLine {
+  const { unitPrice, ...wanted } = wantedOf(line);
+  const listed = { ...productLine(line.chosen), ...wanted };
+  if (unitPrice === undefined) return listed;
+  const { priceIncludesTax } =
+    quote?.lines.find((each) => each.productId === wanted.productId && each.unitPrice === unitPrice) ??
+    listed;
+  return { ...listed, unitPrice, priceIncludesTax, listPrice: undefined };
 }
 
 interface KeyedInvoiceProps {
@@ -74,7 +75,6 @@ export function KeyedInvoiceScreen({ customerId, onFullForm }: KeyedInvoiceProps
   const { t } = useTranslation(['invoices', 'keyedBill', 'stock', 'common']);
   const { business } = useMember();
   const print = usePrint();
-  const failureText = useFailureText();
   const { date, qty, rate, discount } = useCommonFields();
   const fields: Fields = {
     heading: [{ ...date, label: t('date'), kept: true }],
@@ -92,10 +92,9 @@ export function KeyedInvoiceScreen({ customerId, onFullForm }: KeyedInvoiceProps
   const details = saleDetails.safeParse(useWatch({ control: form.control })).data;
   const asked = saleOf(fields, bill, details);
   const { sale } = asked;
-  const { quote, figures, failure, issue } = useSaleQuote(
+  const { quote, isStale, figures, objection, issue } = useSaleQuote(
     bill.party.chosen && sale.lines.length > 0 ? asked : undefined,
   );
-  const objection = failure ? failureText(failure) : quote?.objection;
 
   return (
     <KeyedBillForm
@@ -106,6 +105,7 @@ export function KeyedInvoiceScreen({ customerId, onFullForm }: KeyedInvoiceProps
       fields={fields}
       figures={figures}
       totals={quote}
+      isStale={isStale}
       objection={objection}
       form={form}
       details={
@@ -120,17 +120,19 @@ export function KeyedInvoiceScreen({ customerId, onFullForm }: KeyedInvoiceProps
           <PlaceField name="placeId" label={t('stock:takenFrom')} none={t('stock:anyGodown')} />
         </>
       }
-      onFullForm={() =>
+      onFullForm={({ party, heading, lines }) =>
         onFullForm({
-          ...sale,
-          customerId: bill.party.chosen?.id,
-          lines: soundLines(fields, bill.lines).map(forFullForm),
+          ...form.getValues(),
+          customerId: party.chosen?.id,
+          issuedOn: dayIn(heading.date),
+          lines: chosenLines(lines).map((line) => forFullForm(line, quote)),
         })
       }
       onSave={async (typed, checked) => {
-        const { id, number, buyer, total } = await issue(saleOf(fields, typed, checked));
+        const { id, number, buyer, total, customerId: partyId } = await issue(saleOf(fields, typed, checked));
         return {
           words: t('keyedBill:issuedTo', { number, name: buyer.name }),
+          partyId,
           total,
           href: `/invoice/${id}`,
           print: () => print(documentApi.printInvoice, { id }),

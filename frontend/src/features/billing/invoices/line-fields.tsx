@@ -16,6 +16,7 @@ import { Column, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { useSearch } from '@/src/components/search-box';
 import { BatchChoiceField } from '@/src/features/catalogue/stock/batch-fields';
+import { DiscountField } from '@/src/features/selling/orders/discount-field';
 import type { TypedInvoice, TypedLine } from './typed-lines';
 
 const MOST_SUGGESTIONS = 3;
@@ -68,7 +69,8 @@ function DescriptionField({ path, line }: LineProps): ReactElement {
   );
 }
 
-export function LineFields({ path, line }: LineProps): ReactElement {
+/** The server prices a line that `isQuoted`: it knows its batch's price, and takes a percentage off after schemes. */
+export function LineFields({ path, line, isQuoted }: LineProps & { isQuoted: boolean }): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const { business } = useMember();
   const freeText = !line.productId;
@@ -97,17 +99,21 @@ export function LineFields({ path, line }: LineProps): ReactElement {
           options={UNTAXED_KINDS.map((kind) => ({ value: kind, label: t(`untaxed.${kind}`) }))}
         />
       )}
-      <Row wrap gap="md" align="flex-start">
-        {freeText && !!business.gstin && (
-          <TextField grow name={`${path}.hsn`} label={t('hsn')} inputMode="numeric" />
-        )}
-        <MoneyField grow name={`${path}.discount`} label={t('discount')} blank={0} />
-      </Row>
+      {isQuoted ? (
+        <DiscountField name={`${path}.discount`} label={t('discount')} />
+      ) : (
+        <Row wrap gap="md" align="flex-start">
+          {freeText && !!business.gstin && (
+            <TextField grow name={`${path}.hsn`} label={t('hsn')} inputMode="numeric" />
+          )}
+          <MoneyField grow name={`${path}.discount`} label={t('discount')} blank={0} />
+        </Row>
+      )}
       {fromStock && !!line.productId && (
         <BatchChoiceField
           name={`${path}.batchId`}
           productId={line.productId}
-          onChosen={({ price }) => price !== null && form.setValue(`${path}.unitPrice`, price)}
+          onChosen={({ price }) => !isQuoted && price !== null && form.setValue(`${path}.unitPrice`, price)}
         />
       )}
       {taxed && <SwitchField name={`${path}.priceIncludesTax`} label={t('includesTax')} />}

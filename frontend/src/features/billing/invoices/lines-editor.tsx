@@ -17,7 +17,9 @@ import { PlaceField } from '@/src/features/catalogue/stock/places';
 import { useFormat } from '@/src/i18n/use-format';
 import { LineFields } from './line-fields';
 import { readableLine, type TypedInvoice, type TypedLine } from './typed-lines';
+import { keyOfLine } from './typed-sale';
 import { useCustomerPrices } from './use-customer-prices';
+import type { Quoted } from './use-sale-quote';
 
 export function emptyLine(seller: Seller): TypedLine {
   return {
@@ -47,36 +49,37 @@ export function productLine({ id, name, price, hsn, unit, gstRate, priceIncludes
   };
 }
 
-interface LineCardProps {
+interface LinesEditorProps {
+  /** A counter sale's lines as the server has priced them. */
+  quoted?: Quoted<string>['figures'];
+}
+
+interface LineCardProps extends LinesEditorProps {
   index: number;
   open: boolean;
   onOpen: () => void;
   onRemove: () => void;
 }
 
-function LineCard({ index, open, onOpen, onRemove }: LineCardProps): ReactElement {
-  const { t } = useTranslation(['invoices', 'common']);
+function LineCard({ quoted, index, open, onOpen, onRemove }: LineCardProps): ReactElement {
+  const { t } = useTranslation(['invoices', 'schemes', 'common']);
   const format = useFormat();
   const path = `lines.${index}` as const;
   const line = useWatch<TypedInvoice, typeof path>({ name: path }) ?? {};
   const figures = readableLine(line);
-  const amount = formatRupees(lineAmount(figures));
+  const priced = quoted?.get(keyOfLine(line, index));
+  const amount = formatRupees(priced?.amount ?? lineAmount(figures));
+  const remarks = (
+    priced?.remarks ?? [figures.discount && t('common:amountOff', { amount: formatRupees(figures.discount) })]
+  ).filter(Boolean);
+  const terms = [
+    `${format.quantity(figures.qty, line.unit ?? 'pcs')} × ${priced?.rate ?? formatRupees(figures.unitPrice)}`,
+    ...remarks,
+  ].join(' · ');
   const numbered = t('itemNumber', { number: index + 1 });
 
   if (!open)
-    return (
-      <ListRow
-        title={line.description || numbered}
-        subtitle={[
-          `${format.quantity(figures.qty, line.unit ?? 'pcs')} × ${formatRupees(figures.unitPrice)}`,
-          figures.discount && t('common:amountOff', { amount: formatRupees(figures.discount) }),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-        amount={amount}
-        onPress={onOpen}
-      />
-    );
+    return <ListRow title={line.description || numbered} subtitle={terms} amount={amount} onPress={onOpen} />;
   return (
     <Card>
       <Row gap="md">
@@ -85,7 +88,15 @@ function LineCard({ index, open, onOpen, onRemove }: LineCardProps): ReactElemen
         </Beside>
         <IconButton icon="trash-outline" label={`${t('common:remove')}: ${numbered}`} onPress={onRemove} />
       </Row>
-      <LineFields path={path} line={line} />
+      {!!priced && !!line.productId && remarks.length > 0 && (
+        <Text type="caption" ink="accent">
+          {terms}
+        </Text>
+      )}
+      <LineFields path={path} line={line} isQuoted={!!quoted && !!line.productId} />
+      {(priced?.hasScheme || line.noScheme !== undefined) && (
+        <SwitchField name={`${path}.noScheme`} label={t('schemes:noScheme')} />
+      )}
     </Card>
   );
 }
@@ -101,7 +112,7 @@ function StockFields(): ReactElement {
   );
 }
 
-export function LinesEditor(): ReactElement {
+export function LinesEditor({ quoted }: LinesEditorProps): ReactElement {
   const { t } = useTranslation(['invoices', 'common']);
   const { business } = useMember();
   const hasProducts = useCan()(productApi.listProducts);
@@ -129,6 +140,7 @@ export function LinesEditor(): ReactElement {
       {fields.map(({ id }, index) => (
         <LineCard
           key={id}
+          quoted={quoted}
           index={index}
           open={open.includes(index)}
           onOpen={() => setOpen([index])}

@@ -2,13 +2,13 @@
 import { customerPriceApi } from '@pedhi/core/api/selling/customer-prices';
 import { priceListApi } from '@pedhi/core/api/selling/price-lists';
 import { MAX_PAGE_SIZE } from '@pedhi/core/api/paging';
-import { type OwnPrices, type Price, priceFor, samePrice } from '@pedhi/core/rules/customer-prices';
-import { useEffect, useMemo, useRef } from 'react';
+import { type OwnPrices, priceFor } from '@pedhi/core/rules/customer-prices';
+import { useEffect, useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useList, useRead } from '@/src/api/use-read';
 import { useCan, useMember } from '@/src/auth/use-session';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
-import type { TypedInvoice } from './typed-lines';
+import { isAtPrice, type TypedInvoice } from './typed-lines';
 
 /** Undefined until every page of them has arrived. */
 function useOwnPrices(customerId: string | undefined): OwnPrices | undefined {
@@ -53,29 +53,27 @@ function usePriceList(customerId: string | undefined): Pick<OwnPrices, 'list'> |
   }, [onNone, head, data, hasMore]);
 }
 
-/** A price that was typed by hand stays. `rows` is the form's field array, whose ids outlast a removed line. */
+/** A price that was typed by hand stays. `rows` is the form's field array. */
 export function useCustomerPrices(rows: { id: string }[]): void {
   const { getValues, setValue } = useFormContext<TypedInvoice>();
   const customerId = useWatch<TypedInvoice, 'customerId'>({ name: 'customerId' });
   const ownPrices = useOwnPrices(customerId);
   const onList = usePriceList(customerId);
-  const lastOffered = useRef(new Map<string, Price>());
 
   useEffect(() => {
     if (!ownPrices || !onList) return;
-    for (const [index, row] of rows.entries()) {
-      const { productId, listPrice, billedBefore, ...typed } = getValues(`lines.${index}`) ?? {};
+    for (const index of rows.keys()) {
+      const { productId, listPrice, offeredPrice, billedBefore, ...typed } =
+        getValues(`lines.${index}`) ?? {};
       if (!productId || listPrice?.unitPrice === undefined) continue;
       const list = { unitPrice: listPrice.unitPrice, priceIncludesTax: !!listPrice.priceIncludesTax };
       const price = priceFor({ ...list, id: productId, price: list.unitPrice }, { ...ownPrices, ...onList });
-      const offered = lastOffered.current.get(row.id) ?? (billedBefore ? price : list);
-      const untouched =
-        typed.unitPrice === offered.unitPrice && !!typed.priceIncludesTax === offered.priceIncludesTax;
-      if (untouched && !samePrice(offered, price)) {
+      const offered = offeredPrice ?? (billedBefore ? price : list);
+      if (isAtPrice(typed, offered) && !isAtPrice(typed, price)) {
         setValue(`lines.${index}.unitPrice`, price.unitPrice);
         setValue(`lines.${index}.priceIncludesTax`, price.priceIncludesTax);
       }
-      lastOffered.current.set(row.id, price);
+      setValue(`lines.${index}.offeredPrice`, price);
     }
   }, [ownPrices, onList, rows, getValues, setValue]);
 }

@@ -66,9 +66,10 @@ interface FormProps {
   receipts?: PurchaseBill['receipts'];
   /** The supplier's name, when they cannot be changed. */
   from?: string;
+  startsTyped?: boolean;
 }
 
-function BillForm({ start, saved, receipts = [], from }: FormProps): ReactElement {
+function BillForm({ start, saved, receipts = [], from, startsTyped }: FormProps): ReactElement {
   const { t } = useTranslation(['purchases', 'common']);
   const write = useWrite();
   const toast = useToast();
@@ -91,6 +92,7 @@ function BillForm({ start, saved, receipts = [], from }: FormProps): ReactElemen
       title={t(saved ? 'correctBill' : 'newBill')}
       subtitle={from}
       form={form}
+      startsTyped={startsTyped}
       editing={saved}
       onChangedMeanwhile={({ lines, total }) => [
         lineWords(
@@ -183,7 +185,7 @@ export function NewBillScreen({
   );
   if (receiptId) return <BillOfReceipt receiptId={receiptId} />;
   return start ? (
-    <BillForm start={start} />
+    <BillForm start={start} startsTyped={start.lines.length > 0} />
   ) : (
     <KeyedPurchaseScreen supplierId={supplierId} onFullForm={setStart} />
   );

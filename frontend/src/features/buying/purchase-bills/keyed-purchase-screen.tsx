@@ -12,7 +12,7 @@ import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
 import { useSupplier } from '@/src/features/buying/suppliers/supplier-field';
-import { dayIn, soundLines } from '@/src/features/catalogue/keyed-bill/fields';
+import { type ChosenLine, chosenLines, dayIn, soundLines } from '@/src/features/catalogue/keyed-bill/fields';
 import { KeyedBillForm } from '@/src/features/catalogue/keyed-bill/keyed-bill-form';
 import type { LineFigures } from '@/src/features/catalogue/keyed-bill/lines-table';
 import type { KeyedBill } from '@/src/features/catalogue/keyed-bill/typing';
@@ -55,13 +55,14 @@ export function KeyedPurchaseScreen({ supplierId: namedId, onFullForm }: KeyedPu
   const { setValue } = form;
   useEffect(() => setValue('receiptIds', undefined), [setValue, supplierId]);
 
-  const billOf = ({ party, heading, lines }: KeyedBill): TypedBill => ({
+  const billOf = ({ party, heading }: KeyedBill, lines: ChosenLine[]): TypedBill => ({
     supplierId: party.chosen?.id,
     number: heading.number,
     date: dayIn(heading.date) ?? today(),
-    lines: soundLines(fields, lines).map((line) => boughtLine(line, lastCosts)),
+    lines: lines.map((line) => boughtLine(line, lastCosts)),
   });
-  const typed = { ...details, ...billOf(bill) };
+  const sound = soundLines(fields, bill.lines);
+  const typed = { ...details, ...billOf(bill, sound) };
 
   function figuresOf(line: TypedBillLine): LineFigures {
     const { freeQty, unit, batch } = line;
@@ -84,11 +85,7 @@ export function KeyedPurchaseScreen({ supplierId: namedId, onFullForm }: KeyedPu
       saveLabel={t('keyedBill:saveBill')}
       typing={typing}
       fields={fields}
-      figures={
-        new Map(
-          soundLines(fields, bill.lines).map((line) => [line.key, figuresOf(boughtLine(line, lastCosts))]),
-        )
-      }
+      figures={new Map(sound.map((line) => [line.key, figuresOf(boughtLine(line, lastCosts))]))}
       totals={priceTyped(typed, taxMode, details.printed)}
       form={form}
       details={
@@ -100,13 +97,20 @@ export function KeyedPurchaseScreen({ supplierId: namedId, onFullForm }: KeyedPu
           <PrintedFields taxMode={taxMode} worked={priceTyped(typed, taxMode)} />
         </>
       }
-      onFullForm={() => onFullForm(typed)}
+      onFullForm={(final) => onFullForm({ ...form.getValues(), ...billOf(final, chosenLines(final.lines)) })}
       onSave={async (final, checked) => {
         // The form has made sure that nothing is missing.
-        const input = { ...checked, ...billOf(final) } as NewBill;
-        const { id, number, supplierName, total } = await write(purchaseBillApi.createPurchaseBill, input);
+        const input = { ...checked, ...billOf(final, chosenLines(final.lines)) } as NewBill;
+        const {
+          id,
+          number,
+          supplierName,
+          total,
+          supplierId: partyId,
+        } = await write(purchaseBillApi.createPurchaseBill, input);
         return {
           words: t('keyedBill:savedFor', { number, name: supplierName }),
+          partyId,
           total,
           href: `/purchase-bill/${id}`,
         };

@@ -108,20 +108,36 @@ export function unfitCell({ cells }: Fields, { chosen, cells: typed }: KeyedLine
   return chosen && cells.find(({ name, fits }) => !fits(typed[name], chosen));
 }
 
+export const chosenLines = (lines: KeyedLine[]): ChosenLine[] =>
+  lines.filter((line): line is ChosenLine => !!line.chosen);
+
 /** The lines that have a product and whose every cell can be read. */
 export function soundLines(fields: Fields, lines: KeyedLine[]): ChosenLine[] {
-  return lines.filter((line): line is ChosenLine => !!line.chosen && !unfitCell(fields, line));
+  return chosenLines(lines).filter((line) => !unfitCell(fields, line));
 }
 
-/** Where the first thing to put right is. */
-export function firstGap(fields: Fields, { party, heading, lines }: KeyedBill): Cursor | undefined {
-  if (!party.chosen) return { at: 'party' };
-  const unread = fields.heading.find(({ name, show }) => show(heading[name]) === undefined);
+/** With `onlyTyped`, what has been left empty is passed over. */
+function firstUnread(fields: Fields, { heading, lines }: KeyedBill, onlyTyped: boolean): Cursor | undefined {
+  const counts = (text: string | undefined): boolean => !!text || !onlyTyped;
+  const unread = fields.heading.find(
+    ({ name, show }) => counts(heading[name]) && show(heading[name]) === undefined,
+  );
   if (unread) return { at: 'heading', name: unread.name };
   for (const line of lines) {
-    if (!line.chosen) return cursorOn(line);
-    const unfit = unfitCell(fields, line);
-    if (unfit) return { at: 'cell', line: line.key, name: unfit.name };
+    const { key, chosen, cells } = line;
+    if (!chosen) return cursorOn(line);
+    const unfit = fields.cells.find(({ name, fits }) => counts(cells[name]) && !fits(cells[name], chosen));
+    if (unfit) return { at: 'cell', line: key, name: unfit.name };
   }
-  return lines.length === 0 ? AT_PRODUCT : undefined;
+  return undefined;
+}
+
+/** The first text that was typed and not understood. The full form has no place for it. */
+export const firstMistake = (fields: Fields, bill: KeyedBill): Cursor | undefined =>
+  firstUnread(fields, bill, true);
+
+/** The first thing that keeps the bill from being saved. */
+export function firstGap(fields: Fields, bill: KeyedBill): Cursor | undefined {
+  if (!bill.party.chosen) return { at: 'party' };
+  return firstUnread(fields, bill, false) ?? (bill.lines.length === 0 ? AT_PRODUCT : undefined);
 }

@@ -19,7 +19,7 @@ import { Text } from '@/src/components/text';
 import { useAction } from '@/src/components/use-action';
 import { space } from '@/src/theme/tokens';
 import { EntryBox, type EntryBoxHandle } from './entry-box';
-import { type Fields, firstGap } from './fields';
+import { type Fields, firstGap, firstMistake } from './fields';
 import { HeadingCells, PARTY_KEY } from './heading-cells';
 import { type LineFigures, LinesTable } from './lines-table';
 import { PRINT_KEY, type Saved, SavedNotice } from './saved-notice';
@@ -34,6 +34,8 @@ interface KeyedBillProps<Values extends FieldValues, Checked> {
   fields: Fields;
   figures: ReadonlyMap<number, LineFigures>;
   totals: Totals | undefined;
+  /** New totals are on their way. */
+  isStale?: boolean;
   /** Why a save would be refused, where that is known beforehand. */
   objection?: string | null;
   /** What few bills need, such as a note. `details` are its fields, which open in a dialog. */
@@ -41,31 +43,36 @@ interface KeyedBillProps<Values extends FieldValues, Checked> {
   details: ReactNode;
   /** Gets a bill that has its party, and whose every line is sound. Whatever it throws is shown. */
   onSave: (bill: KeyedBill, details: Checked) => Promise<Saved>;
-  /** Changes to the form that phones use, which has every option. */
-  onFullForm: () => void;
+  /** Changes to the form that phones use, which has every option. Every text on the bill has been understood. */
+  onFullForm: (bill: KeyedBill) => void;
   /** Notices, above the total. */
   children?: ReactNode;
 }
 
 const [SAVE_KEY, DETAILS_KEY] = ['Ctrl+Enter', 'F3'];
+/** What can hold a bill back, by the words that say so. */
+const HOLDS = { gap: firstGap, mistake: firstMistake };
 
 export function KeyedBillForm<Values extends FieldValues, Checked>(
   props: KeyedBillProps<Values, Checked>,
 ): ReactElement {
-  const { title, partyLabel, saveLabel, typing, fields, figures, totals, objection } = props;
+  const { title, partyLabel, saveLabel, typing, fields, figures, totals, isStale, objection } = props;
   const { form, details, onSave, onFullForm, children } = props;
   const { t } = useTranslation(['keyedBill', 'common']);
   const bill = useStore(typing.bill);
   const box = useRef<EntryBoxHandle>(null);
-  const [saved, setSaved] = useState<Saved>();
+  const [saved, setSaved] = useState<Saved & { isOfAnother: boolean }>();
   const lastSaved = useRef<Saved>(undefined);
-  const [held, setHeld] = useState<{ gap?: boolean; dropped: string[] }>();
+  const [held, setHeld] = useState<{ by?: keyof typeof HOLDS; dropped: string[] }>();
   const [saving, setSaving] = useState(false);
   const [showsDetails, setShowsDetails] = useState(false);
   const { submit, label, failure, shownFields } = useSubmission(form, async (checked) => {
     const typed = typing.bill.getState();
     lastSaved.current = await onSave(typed, checked);
-    setSaved(lastSaved.current);
+    // It may be an earlier bill whose reply was lost. The one that has been typed since is then still to be saved.
+    const isOfAnother = lastSaved.current.partyId !== typed.party.chosen?.id;
+    setSaved({ ...lastSaved.current, isOfAnother });
+    if (isOfAnother) return;
     const kept = fields.heading
       .filter((field) => field.kept)
       .map(({ name }) => [name, typed.heading[name]] as const);
@@ -73,16 +80,19 @@ export function KeyedBillForm<Values extends FieldValues, Checked>(
     form.reset();
   });
   // A save waits its turn behind other keys, and must then use what has been drawn since.
-  const latest = useRef({ submit, fields });
+  const latest = useRef({ submit, fields, onFullForm });
   useLayoutEffect(() => {
-    latest.current = { submit, fields };
+    latest.current = { submit, fields, onFullForm };
   });
 
-  function edit(change: (bill: KeyedBill) => Partial<KeyedBill>): void {
+  /** Runs once all that was typed has been read, what is still in the box too. */
+  function afterTyped(work: () => unknown): void {
     box.current?.flush();
     box.current?.focus();
-    void typing.inTurn(() => typing.bill.setState(change));
+    void typing.inTurn(work);
   }
+  const edit = (change: (bill: KeyedBill) => Partial<KeyedBill>): void =>
+    afterTyped(() => typing.bill.setState(change));
   const open = (cursor: Cursor): void => edit(() => ({ cursor, selected: undefined }));
 
   async function saveNow(): Promise<void> {
@@ -100,13 +110,17 @@ export function KeyedBillForm<Values extends FieldValues, Checked>(
     }
     // Keys that were meant for the next bill must not land on this one.
     if (gap || typing.bill.getState().lines.length > 0)
-      setHeld({ gap: !!gap, dropped: typing.dropWaiting() });
+      setHeld({ by: gap && 'gap', dropped: typing.dropWaiting() });
   }
 
-  function save(): void {
-    box.current?.flush();
-    box.current?.focus();
-    void typing.inTurn(saveNow);
+  const save = (): void => afterTyped(saveNow);
+
+  function toFullForm(): void {
+    const typed = typing.bill.getState();
+    const mistake = firstMistake(latest.current.fields, typed);
+    if (!mistake) return latest.current.onFullForm(typed);
+    typing.bill.setState({ cursor: mistake, selected: undefined });
+    setHeld({ by: 'mistake', dropped: [] });
   }
 
   // It waits for a save that is under way, and prints nothing if that was refused.
@@ -140,7 +154,7 @@ export function KeyedBillForm<Values extends FieldValues, Checked>(
   );
 
   const problem = [
-    held?.gap ? firstGap(fields, bill) && t('gap') : failure,
+    held?.by ? HOLDS[held.by](fields, bill) && t(held.by) : failure,
     !!held?.dropped.length && t('dropped', { typed: held.dropped.join(', ') }),
   ]
     .filter(Boolean)
@@ -167,7 +181,7 @@ export function KeyedBillForm<Values extends FieldValues, Checked>(
           />
         </Column>
         <Column gap="none" align="flex-end" role="group" aria-label={t('common:total')}>
-          <Text type="figure">
+          <Text type="figure" ink={isStale ? 'faint' : 'main'}>
             {totals || bill.lines.length === 0 ? formatRupees(totals?.total ?? 0) : '—'}
           </Text>
           <Text type="caption" ink="secondary">
@@ -199,12 +213,14 @@ export function KeyedBillForm<Values extends FieldValues, Checked>(
               label={`${t('details')} (${DETAILS_KEY})`}
               onPress={() => setShowsDetails(true)}
             />
-            <Button compact kind="quiet" label={t('fullForm')} onPress={onFullForm} />
+            <Button compact kind="quiet" label={t('fullForm')} onPress={() => afterTyped(toFullForm)} />
           </>
         }
       >
         <Column gap="sm" grow style={styles.body}>
-          {saved && bill.lines.length === 0 && <SavedNotice saved={saved} onPrint={print.run} />}
+          {saved && (saved.isOfAnother || bill.lines.length === 0) && (
+            <SavedNotice saved={saved} onPrint={print.run} />
+          )}
           <HeadingCells bill={bill} fields={fields} partyLabel={partyLabel} onOpen={open} />
           <EntryBox ref={box} typing={typing} fields={fields} partyLabel={partyLabel} />
           <LinesTable

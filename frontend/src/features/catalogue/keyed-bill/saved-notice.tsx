@@ -13,6 +13,7 @@ export interface Saved {
   words: string;
   /** It was saved, but someone must look at it. */
   isHeld?: boolean;
+  partyId: string;
   total: number;
   href: Href;
   print?: () => Promise<void>;

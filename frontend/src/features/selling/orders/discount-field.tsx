@@ -10,7 +10,7 @@ export function DiscountField({
   name,
   ...field
 }: {
-  name: 'discount' | 'billDiscount';
+  name: 'discount' | 'billDiscount' | `lines.${number}.discount`;
   label: string;
   hint?: string;
 }): ReactElement {

@@ -1,5 +1,6 @@
 // A manager's order, typed or scanned at a computer. It is confirmed as it is saved, unless goods are short.
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
+import { documentApi } from '@pedhi/core/api/office/documents';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { lineAmount } from '@pedhi/core/rules/pricing';
@@ -11,8 +12,11 @@ import { useWrite } from '@/src/api/use-write';
 import { useMember } from '@/src/auth/use-session';
 import { TextField } from '@/src/components/form/text-field';
 import { useSchemaForm } from '@/src/components/form/use-schema-form';
+import { usePrint } from '@/src/components/use-print';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 import {
+  type ChosenLine,
+  chosenLines,
   type Fields,
   soundLines,
   useCommonFields,
@@ -24,7 +28,7 @@ import { useTyping } from '@/src/features/catalogue/keyed-bill/use-typing';
 import { useFormat } from '@/src/i18n/use-format';
 import { CreditWarning } from './credit-warning';
 import { DiscountField } from './discount-field';
-import { pricingFor } from './sheet-pricing';
+import { pricingFor, type SheetLine } from './sheet-pricing';
 import type { SheetStart } from './use-order-sheet';
 import { useOrderTerms, useSchemeBook } from './use-order-terms';
 
@@ -32,6 +36,12 @@ const orderDetails = orderApi.createOrder.input.pick({
   billDiscount: true,
   billDiscountPercent: true,
   note: true,
+});
+
+const sheetLine = (line: ChosenLine): SheetLine & { key: number } => ({
+  ...wantedOf(line),
+  key: line.key,
+  product: line.chosen,
 });
 
 interface KeyedOrderProps {
@@ -43,6 +53,7 @@ export function KeyedOrderScreen({ customerId, onFullForm }: KeyedOrderProps): R
   const { t } = useTranslation(['orders', 'keyedBill', 'common']);
   const { business } = useMember();
   const write = useWrite();
+  const print = usePrint();
   const format = useFormat();
   const { qty, rate, discount } = useCommonFields();
   const fields: Fields = { heading: [], cells: [qty, rate, discount] };
@@ -53,11 +64,7 @@ export function KeyedOrderScreen({ customerId, onFullForm }: KeyedOrderProps): R
   const details = useWatch({ control: form.control });
   const terms = { terms: useOrderTerms(customer?.id), schemes: useSchemeBook(customer?.groupId) };
   const pricing = pricingFor(business, customer?.stateCode ?? business.stateCode, terms);
-  const lines = soundLines(fields, bill.lines).map((line) => ({
-    ...wantedOf(line),
-    key: line.key,
-    product: line.chosen,
-  }));
+  const lines = soundLines(fields, bill.lines).map(sheetLine);
   const sale = pricing.price(lines, details);
 
   const figures = lines.flatMap((line, place): [number, LineFigures][] => {
@@ -93,9 +100,21 @@ export function KeyedOrderScreen({ customerId, onFullForm }: KeyedOrderProps): R
           <TextField name="note" label={t('common:note')} optional />
         </>
       }
-      onFullForm={() => onFullForm({ values: { ...details, customerId: bill.party.chosen?.id }, lines })}
+      onFullForm={(typed) =>
+        onFullForm({
+          values: { ...form.getValues(), customerId: typed.party.chosen?.id },
+          lines: chosenLines(typed.lines).map(sheetLine),
+        })
+      }
       onSave={async (typed, checked) => {
-        const { id, number, status, customerName, total } = await write(orderApi.createOrder, {
+        const {
+          id,
+          number,
+          status,
+          customerName,
+          total,
+          customerId: partyId,
+        } = await write(orderApi.createOrder, {
           ...checked,
           customerId: typed.party.chosen?.id ?? '',
           lines: soundLines(fields, typed.lines).map(wantedOf),
@@ -106,7 +125,14 @@ export function KeyedOrderScreen({ customerId, onFullForm }: KeyedOrderProps): R
           number,
           name: customerName,
         });
-        return { words, isHeld, total, href: `/order/${id}` };
+        return {
+          words,
+          isHeld,
+          partyId,
+          total,
+          href: `/order/${id}`,
+          print: isHeld ? undefined : () => print(documentApi.printPackingSlip, { id }),
+        };
       }}
     >
       {customer && <CreditWarning order={{ customerId: customer.id, total: sale.total }} />}

@@ -27,6 +27,7 @@ function ManagerOrder({ start: asked }: { start: SheetStart }): ReactElement {
     <OrderForm
       title={t('new')}
       start={start}
+      startsTyped={!!start.lines?.length}
       onSave={async (values) => router.replace(`/order/${(await write(orderApi.createOrder, values)).id}`)}
     />
   );

@@ -17,6 +17,7 @@ import { type OrderSheet, type OrderValues, type SheetStart, useOrderSheet } fro
 interface OrderFormProps {
   title: string;
   start: SheetStart;
+  startsTyped?: boolean;
   /** Something to know about the lines that it starts with. */
   remark?: string;
   fixedCustomer?: boolean;
@@ -27,6 +28,7 @@ interface OrderFormProps {
 export function OrderForm({
   title,
   start,
+  startsTyped,
   remark,
   fixedCustomer,
   editing,
@@ -55,6 +57,7 @@ export function OrderForm({
       }
       scroll={false}
       form={form}
+      startsTyped={startsTyped}
       footer={(saveButton) => <OrderTotal sheet={sheet} saveButton={saveButton} />}
       submitLabel={t('save')}
       editing={editing}
