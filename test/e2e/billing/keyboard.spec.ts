@@ -125,3 +125,48 @@ test('a ten-line invoice and a purchase bill are typed, printed and found with n
   await keyboard.press('Enter');
   await expect(page).toHaveURL(new RegExp(`/invoice/${id}`));
 });
+
+test('a bill outlasts a lost reply and a reload, and costs the same on the full form', async ({
+  app,
+  server,
+}) => {
+  const { page } = app;
+  const { keyboard } = page;
+  const { owner, addProduct, addCustomer } = await server.openBusiness();
+  await owner.call(businessApi.updateBusiness, { tradeFeatures: ['schemes'] });
+  const today = dayOf(new Date());
+  await owner.call(schemeApi.createScheme, {
+    ...{ name: 'Tea offer', productId: (await addProduct({ name: 'Tea' })).id, from: today, to: today },
+    ...{ kind: 'quantity_slabs', slabs: [{ from: 5, percent: 10 }] },
+  });
+  await addCustomer();
+  await addCustomer({ name: 'Balaji Mart', phone: '9000000001' });
+  await page.route('**/counter-sales', (route) => route.fetch().then(() => route.abort()));
+
+  await app.openAs(owner, '/invoice/new');
+  await expect(app.field('Customer')).toBeFocused();
+  await keyboard.type('lakshmi\ntea\n');
+  await keyboard.press('Control+Enter');
+  await expect(app.text('This needs a connection')).toBeVisible();
+  await page.unrouteAll();
+  await keyboard.press('F4');
+  await keyboard.type('balaji\ntea\n9\t\t50\nmilk\n');
+  await app.tap('Full form');
+  await expect(app.field('Product for “milk”')).toBeFocused();
+  await keyboard.press('Delete');
+  await keyboard.press('Control+Enter');
+  await app.tap('Go on with what was saved');
+  await expect(app.text('0001 issued to Lakshmi Stores')).toBeVisible();
+  await expect(app.fact('Total')).toContainText('₹584');
+
+  await app.tap('Full form');
+  await expect(app.fact('Total')).toHaveText('Total₹584');
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await page.evaluate(() => location.reload());
+  await asked;
+  await app.toggle('Without schemes');
+  await expect(app.fact('Total')).toHaveText('Total₹596');
+  await app.tap('Issue invoice');
+  await expect(app.text('INV/')).toContainText('0002');
+  await expect(app.fact('Total')).toHaveText('Total₹596');
+});

@@ -150,7 +150,7 @@ export function KeyedBillForm<Values extends FieldValues, Checked>(
       ),
     },
     // A scan reaches the box even when a click has taken the focus away.
-    ({ name, inField }) => void (!inField && /^\S$/u.test(name) && box.current?.focus()),
+    ({ name, inField }) => void (!inField && /^(\S|ArrowUp|ArrowDown)$/u.test(name) && box.current?.focus()),
   );
 
   const problem = [
