@@ -89,7 +89,7 @@ export function ofBilling({
       { ...terms, orderId: confirmed.id },
     ],
     quoteCounterSale: overCounter,
-    createCounterSale: { ...overCounter, quotedTotal: 0 },
+    createCounterSale: { ...overCounter, quotedTotal: 50_00 },
     ...each('searchEverything listProductMatches', { q: '1' }),
     cancelInvoice: { id: invoice.id, reason },
     ...each('listBilledItems listCreditNotes', page),

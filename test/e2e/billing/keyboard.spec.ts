@@ -150,7 +150,10 @@ test('a bill outlasts a lost reply and a reload, and costs the same on the full 
   await expect(app.text('This needs a connection')).toBeVisible();
   await page.unrouteAll();
   await keyboard.press('F4');
-  await keyboard.type('balaji\ntea\n9\t\t50\nmilk\n');
+  await keyboard.type('balaji\ntea\n9');
+  await keyboard.press('Tab');
+  await keyboard.press('Tab');
+  await keyboard.type('50\nmilk\n');
   await app.tap('Full form');
   await expect(app.field('Product for “milk”')).toBeFocused();
   await keyboard.press('Delete');
