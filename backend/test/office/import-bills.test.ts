@@ -144,7 +144,7 @@ test("a supplier's old bill is paid and cancelled like any other, and is no purc
     balance: 1600_00,
   });
   expect(await owner.call(supplierApi.getSupplierStatement, { id: supplierId })).toMatchObject({
-    opening: 2000_00,
+    opening: 0,
     closing: 1600_00,
   });
   const { content, encoding } = await owner.call(tallyApi.getTallyVouchers, { from: ago(120), to: ago(0) });

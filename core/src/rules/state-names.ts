@@ -74,3 +74,11 @@ export const METHOD_WORDS = {
   'method.split': { en: 'Split', hi: 'बाँटकर' },
   'method.bank': { en: 'Bank', hi: 'बैंक' },
 } satisfies Record<string, Wording>;
+
+/** What reports call the sales that no salesperson made. */
+export const CHANNEL_NAMES = {
+  'channel.field': { en: 'Field', hi: 'फ़ील्ड' },
+  'channel.store': { en: 'Online store', hi: 'ऑनलाइन स्टोर' },
+  'channel.link': { en: "Customers' links", hi: 'ग्राहकों के लिंक' },
+  'channel.office': { en: 'Office', hi: 'ऑफ़िस' },
+};

@@ -1,5 +1,6 @@
 // A customer's entries over a period, with a running balance.
 import {
+  type LedgerKind,
   MAX_STATEMENT_LINES,
   refuseLedger,
   type Statement,
@@ -7,15 +8,23 @@ import {
 } from '@pedhi/core/api/billing/ledger';
 import { totalOf } from '@pedhi/core/rules/allocation';
 import { addDays, dayOf, startOfDay } from '@pedhi/core/rules/calendar';
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, gte, lt, sql } from 'drizzle-orm';
 import { ledgerEntries } from '../../../db/schema/ledger.ts';
 import { payments } from '../../../db/schema/payments.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
+import { datedEntries } from './dated-entries.ts';
 
-const { kind, recordId, reference, at, amount } = ledgerEntries;
-const cheque = sql<boolean>`case when ${reference} = 'bank' then
-  exists(select from ${payments} where payments.id = ledger_entries.record_id and payments.cheque) else false end`;
+const at = sql`entries.at`.mapWith(ledgerEntries.at);
+const LINE = {
+  kind: sql<LedgerKind>`kind`,
+  recordId: sql<string | null>`record_id`,
+  reference: sql<string | null>`reference`,
+  cheque: sql<boolean>`case when reference = 'bank' then
+    exists(select from ${payments} where payments.id = entries.record_id and payments.cheque) else false end`,
+  at,
+  amount: sql<number>`amount`,
+};
 
 /** With no `from` it starts at the first entry, and with no `to` it runs to today. */
 export async function statementOf(
@@ -26,24 +35,19 @@ export async function statementOf(
   const { db, today } = scope;
   const customer = await requireCustomer(scope, customerId);
   const start = from && startOfDay(from);
+  const theirs = datedEntries(sql`customer_id = ${customerId}`);
   const earlier = start
     ? await db
-        .select({ amount: sql<number>`coalesce(sum(${amount}), 0)` })
-        .from(ledgerEntries)
-        .where(and(eq(ledgerEntries.customerId, customerId), lt(at, start)))
+        .select({ amount: sql<number>`coalesce(sum(amount), 0)` })
+        .from(theirs)
+        .where(lt(at, start))
     : [];
   const opening = totalOf(earlier);
   const entries = await db
-    .select({ kind, recordId, reference, cheque, at, amount })
-    .from(ledgerEntries)
-    .where(
-      and(
-        eq(ledgerEntries.customerId, customerId),
-        start ? gte(at, start) : undefined,
-        to ? lt(at, startOfDay(addDays(to, 1))) : undefined,
-      ),
-    )
-    .orderBy(at, ledgerEntries.seq)
+    .select(LINE)
+    .from(theirs)
+    .where(and(start ? gte(at, start) : undefined, to ? lt(at, startOfDay(addDays(to, 1))) : undefined))
+    .orderBy(sql`entries.at, seq, reference`)
     .limit(MAX_STATEMENT_LINES + 1);
   if (entries.length > MAX_STATEMENT_LINES) throw refuseLedger.statement_too_long();
 

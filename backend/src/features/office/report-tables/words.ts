@@ -4,7 +4,7 @@ import { LEDGER_KIND_NAMES } from '@pedhi/core/api/billing/ledger';
 import { EXPENSE_CATEGORY_NAMES } from '@pedhi/core/rules/expenses';
 import type { Language, Wording } from '@pedhi/core/rules/language';
 import { RETURN_PART_NAMES } from '@pedhi/core/rules/return-parts';
-import { METHOD_WORDS } from '@pedhi/core/rules/state-names';
+import { CHANNEL_NAMES, METHOD_WORDS } from '@pedhi/core/rules/state-names';
 
 interface ColumnFacts extends Wording {
   kind: ReportColumn['kind'];
@@ -60,6 +60,12 @@ export const COLUMNS = {
   moneyIn: money('Money in', 'पैसा आया'),
   moneyOut: money('Money out', 'पैसा गया'),
   owed: money('Due', 'बकाया'),
+  notDue: money('Not yet due', 'समय बाकी'),
+  upTo30: money('1–30 days', '1–30 दिन'),
+  upTo60: money('31–60 days', '31–60 दिन'),
+  upTo90: money('61–90 days', '61–90 दिन'),
+  over90: money('Over 90 days', '90 दिन से ऊपर'),
+  undated: money('No date', 'बिना तारीख'),
   advance: money('Advance', 'एडवांस'),
   value: money('Value', 'कीमत'),
 } satisfies Record<string, ColumnFacts>;
@@ -70,6 +76,7 @@ export const factsOf = (key: ColumnKey): ColumnFacts => COLUMNS[key];
 const WORDS = {
   ...LEDGER_KIND_NAMES,
   ...EXPENSE_CATEGORY_NAMES,
+  ...CHANNEL_NAMES,
   ...METHOD_WORDS,
   ...RETURN_PART_NAMES,
   'kind.cancelled': { en: 'Cancelled', hi: 'रद्द' },
@@ -95,10 +102,6 @@ const WORDS = {
   'only.returns': { en: 'Returns', hi: 'वापसी' },
   'only.bounce_charges': { en: 'Cheque bounce charges', hi: 'चेक बाउंस के शुल्क' },
   'only.losses': { en: 'Stock written off or short', hi: 'खराब या कम निकला माल' },
-  'channel.field': { en: 'Field', hi: 'फ़ील्ड' },
-  'channel.store': { en: 'Online store', hi: 'ऑनलाइन स्टोर' },
-  'channel.link': { en: "Customers' links", hi: 'ग्राहकों के लिंक' },
-  'channel.office': { en: 'Office', hi: 'ऑफ़िस' },
   month: { en: 'Month', hi: 'महीना' },
   company: COLUMNS.company,
   product: { en: 'Product', hi: 'प्रोडक्ट' },
@@ -112,6 +115,10 @@ const WORDS = {
   noCompany: { en: 'No company', hi: 'बिना कंपनी' },
   noRoute: { en: 'No route', hi: 'बिना रूट' },
   claimed: { en: 'By the month of their GSTR-3B', hi: 'GSTR-3B के महीने के हिसाब से' },
+  agesOfDues: {
+    en: "Days are counted from each bill's due date. A minus under “No date” is money that is not yet set against a bill.",
+    hi: 'दिन हर बिल के भुगतान की तारीख से गिने गए हैं। “बिना तारीख” में घटी रकम अभी किसी बिल में नहीं लगी है।',
+  },
   matchingLines: {
     en: 'Amounts are of the matching lines of each document.',
     hi: 'रकम हर दस्तावेज़ की सिर्फ़ मेल खाती लाइनों की है।',
