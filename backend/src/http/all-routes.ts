@@ -36,7 +36,7 @@ import { vanHandlers } from '../features/field/van-sales/handlers.ts';
 import { passkeyHandlers } from '../features/team/passkeys/handlers.ts';
 import { paymentHandlers } from '../features/billing/payments/handlers.ts';
 import { productHandlers } from '../features/catalogue/products/handlers.ts';
-import { reportTableHandlers } from '../features/office/report-tables/handlers.ts';
+import { reportTableHandlers, salesSummaryHandlers } from '../features/office/report-tables/handlers.ts';
 import { profitHandlers } from '../features/office/profit/handlers.ts';
 import { reportHandlers } from '../features/office/reports/handlers.ts';
 import { returnHandlers } from '../features/store/returns/handlers.ts';
@@ -115,6 +115,7 @@ const featureRoutes: Route[] = [
   purchaseOrderHandlers,
   profitHandlers,
   reportTableHandlers,
+  salesSummaryHandlers,
   reminderHandlers,
   reportHandlers,
   returnHandlers,

@@ -13,12 +13,14 @@ export interface Sheet {
   rows: Cell[][];
   /** How many empty rows follow, to be typed in. Their text columns are formatted as text. */
   blankRows?: number;
+  /** It is for reading, so text that starts with a letter goes without the text format, which is slow to write. */
+  forReading?: boolean;
 }
 
 /** Excel calls a workbook damaged if a cell holds more. */
 const LONGEST_TEXT = 32_767;
 
-function written(value: Cell, kind?: SheetColumn['kind']): WrittenCell {
+function written(value: Cell, kind: SheetColumn['kind'] | undefined, forReading: boolean): WrittenCell {
   if (value === null || value === undefined || value === '') return null;
   if (typeof value === 'number') {
     if (!Number.isFinite(value)) return null;
@@ -26,13 +28,14 @@ function written(value: Cell, kind?: SheetColumn['kind']): WrittenCell {
   }
   const isDay = kind === 'day' && /^\d{4}-\d\d-\d\d$/.test(value);
   if (isDay) return { value: new Date(value), format: 'dd-mm-yyyy' };
-  return { value: value.slice(0, LONGEST_TEXT), type: String, format: '@' };
+  const text = value.slice(0, LONGEST_TEXT);
+  return forReading && /^\p{L}/u.test(text) ? text : { value: text, type: String, format: '@' };
 }
 
 /** Does nothing else until the whole file is made. */
-export function writeXlsx({ columns, rows, blankRows = 0 }: Sheet): Promise<Buffer> {
+export function writeXlsx({ columns, rows, blankRows = 0, forReading = false }: Sheet): Promise<Buffer> {
   const headings = columns.map(({ heading }): WrittenCell => ({ value: heading, fontWeight: 'bold' }));
-  const body = rows.map((row) => row.map((value, at) => written(value, columns[at]?.kind)));
+  const body = rows.map((row) => row.map((value, at) => written(value, columns[at]?.kind, forReading)));
   const blank = columns.map(({ kind }): WrittenCell =>
     kind === 'text' ? { type: String, format: '@' } : null,
   );

@@ -3,12 +3,12 @@ import { debitNoteApi } from '@pedhi/core/api/billing/debit-notes';
 import { ledgerApi } from '@pedhi/core/api/billing/ledger';
 import { profitApi } from '@pedhi/core/api/office/profit';
 import { reportApi } from '@pedhi/core/api/office/reports';
+import { salesSummaryApi } from '@pedhi/core/api/office/sales-summaries';
 import { filedMonthApi } from '@pedhi/core/api/billing/filed-months';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { expect, test } from 'vitest';
 import { line, openBilling } from '../support/billing.ts';
-import { cellsOf } from '../support/reports.ts';
 import { refused, testServer, times } from '../support/server.ts';
 
 const server = testServer();
@@ -117,11 +117,11 @@ async function openNotes(customerFields = { gstin: '29AABCR1718E1ZL' }) {
   /** Sales before GST, as each report has them. */
   async function reported() {
     const profit = await owner.call(profitApi.getProfit, { from: '2026-07-01', to: '2026-07-31' });
-    const by = (group) => cellsOf(owner, { name: 'sales', by: group, to: '2026-07-31' });
+    const { products, sellers } = await owner.call(salesSummaryApi.getSalesReport, july);
     return {
       gst: (await owner.call(reportApi.getGstReport, july)).rows.map(({ taxable }) => taxable),
       gstr3b: (await owner.call(reportApi.getGstr3b, july)).taxed.taxable,
-      sales: [...(await by('product')), ...(await by('salesperson'))].map(({ sales }) => sales),
+      sales: [products, sellers].flat().map(({ sales }) => sales),
       profit: profit.sales,
     };
   }

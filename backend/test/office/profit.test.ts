@@ -10,6 +10,7 @@ import { supplierApi } from '@pedhi/core/api/buying/suppliers';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { profitApi } from '@pedhi/core/api/office/profit';
+import { salesSummaryApi } from '@pedhi/core/api/office/sales-summaries';
 import { reportApi } from '@pedhi/core/api/office/reports';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { schemeApi } from '@pedhi/core/api/selling/schemes';
@@ -213,6 +214,22 @@ test('margins add up to the sales, and say where a cost is lacking', async () =>
     ['Suresh Patil', 500_00, 200_00, false],
     ['Office', 150_00, 90_00, true],
   ]);
+  const margins = async (group) =>
+    (await owner.call(salesSummaryApi.getMargins, { ...days, by: group })).rows;
+  for (const [group, name] of Object.entries({ company: 'Mysore', product: 'Sandal Soap' }))
+    expect(await margins(group)).toMatchObject([
+      { name, sales: 600_00, cost: 360_00, margin: 240_00, lacksCost: false },
+      { name: null, sales: 50_00, margin: 50_00, lacksCost: true },
+    ]);
+  expect(await margins('salesperson')).toMatchObject([
+    { name: 'Suresh Patil', channel: 'field', margin: 200_00 },
+    { name: null, channel: 'office', margin: 90_00 },
+  ]);
+  const file = await owner.call(salesSummaryApi.getMarginsFile, { ...days, by: 'product' });
+  expect(file.content).toContain('Sandal Soap,600,360,240,\r\nTyped lines,50,0,50,Some sales have no cost');
+  expect((await owner.call(profitApi.getStockValueFile, {})).content).toMatch(
+    /^.Product,SKU,.*\r\nSandal Soap,/,
+  );
   expect(await owner.call(profitApi.getProfit, days)).toMatchObject({ sales: 650_00, unstockedSales: 50_00 });
   expect(await owner.attempt(profitApi.getProfit, { from: june(2), to: june(1) })).toMatchObject({
     status: 400,

@@ -7,6 +7,7 @@ import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { reportApi } from '@pedhi/core/api/office/reports';
 import { routeApi } from '@pedhi/core/api/field/routes';
+import { salesSummaryApi } from '@pedhi/core/api/office/sales-summaries';
 import { taxPeriod } from '@pedhi/core/rules/tax-periods';
 import { beforeEach, expect, test } from 'vitest';
 import { gstr1File, partsOf } from '../../src/features/office/reports/gstr1-files.ts';
@@ -42,7 +43,7 @@ async function openSeller(fields) {
         reason: 'Returned',
         lines: [{ invoiceLineId: lines[0].id, qty: 1 }],
       }),
-    read: (report, more) => owner.call(reportApi[report], { month, ...more }),
+    read: (report, more) => owner.call({ ...reportApi, ...salesSummaryApi }[report], { month, ...more }),
   };
 }
 
@@ -93,6 +94,7 @@ test("a consumer's credit note is netted into b2cs, and shown apart in the GST r
     credited: [half],
     invoiced: [{ taxable: 1000_00 }],
   });
+  expect((await read('getGstReportFile')).content).toContain('Credit notes,18,-500,-45,-45,0,-90');
 });
 
 test('only an inter-state consumer invoice above ₹1,00,000 is b2cl, and its note follows it', async () => {
@@ -333,6 +335,25 @@ test('sales by day, product and salesperson are net of credit notes', async () =
   await sell({}, item(1, 850, 5));
   server.clock.set('2027-01-03T05:00:00Z');
   await creditOne(invoice);
+
+  const { days, products, sellers } = await read('getSalesReport');
+  expect(days.map(({ sales }) => sales)).toEqual([1350_00, 0, -100_00, ...Array(28).fill(0)]);
+  expect(products).toMatchObject([
+    { name: 'LPG', unit: 'cylinder', qty: 1, sales: 850_00 },
+    { name: 'Sandal Soap', unit: 'pcs', qty: 4, sales: 400_00 },
+  ]);
+  expect(sellers).toMatchObject([
+    { channel: 'office', name: null, sales: 850_00 },
+    { channel: 'field', name: 'Suresh Patil', sales: 400_00 },
+  ]);
+  const file = await read('getSalesReportFile', { month: undefined, from: '2027-01-02', to: '2027-01-03' });
+  expect(file.content.trim().split('\r\n')).toEqual([
+    'By,Name,Quantity,Unit,Sales before GST',
+    'Day,2027-01-02,,,0',
+    'Day,2027-01-03,,,-100',
+    'Salesperson,Suresh Patil,,,-100',
+    'Product,Sandal Soap,-1,pcs,-100',
+  ]);
 
   const by = (group) => cellsOf(owner, { name: 'sales', by: group, from: '2027-01-01' });
   expect(await by('day')).toEqual([

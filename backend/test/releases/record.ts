@@ -19,7 +19,7 @@ const READS = `listProducts getReservedStock listCustomers getCustomer listCusto
   listDeposits listOrders getOrder listStandingOrders getStandingOrder getRound listRoutes listDeliveries getLoadSheet
   listCashHolders getCashHolder listCollections listHandovers listInvoices getInvoice listUnbilledCustomers
   listCreditNotes getCreditNote getFiledMonth listPayments listRefunds getLedgerSummary listLedger getStanding
-  getStatement getGstReport getGstr3b listShipments listReturns listAuditEntries listMembers`;
+  getStatement getGstReport getGstr3b getSalesReport listShipments listReturns listAuditEntries listMembers`;
 
 const database = await scratchDatabase();
 const server = await startDevServer({ databaseUrl: database.url });

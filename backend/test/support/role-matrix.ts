@@ -171,11 +171,12 @@ const IN_A_BUSINESS = [
   [[ACCOUNTANT], ANY_APP, 'listCreditNotes getCreditNote createCreditNote printCreditNote createDebitNote'],
   [[ACCOUNTANT], ANY_APP, 'getFiledMonth markMonthFiled reopenMonth'],
   [[ACCOUNTANT], ANY_APP, 'listLedger getLedgerSummary getStanding getStatement printStatement'],
-  [[ACCOUNTANT], ANY_APP, 'getGstReport getGstr1 getGstr1Summary getGstr1File getGstr3b'],
+  [[ACCOUNTANT], ANY_APP, 'getGstReport getGstReportFile getGstr1 getGstr1Summary getGstr1File getGstr3b'],
   [[ACCOUNTANT], ANY_APP, 'listSoldItems correctHsn getGstr3bFile printGstr3b'],
   [[ACCOUNTANT], ANY_APP, 'getReport getReportFile printReport getRecentSales'],
-  [[ACCOUNTANT], ANY_APP, 'getProfit getProfitSoFar'],
-  [[ACCOUNTANT], GOODS, 'getStockValue listCosts giveCosts'],
+  [[ACCOUNTANT], ANY_APP, 'getProfit getProfitSoFar getMargins getMarginsFile'],
+  [[ACCOUNTANT], ANY_APP, 'getSalesReport getSalesReportFile'],
+  [[ACCOUNTANT], GOODS, 'getStockValue getStockValueFile listCosts giveCosts'],
 
   // Expenses, cash and bank books, input credit
   [

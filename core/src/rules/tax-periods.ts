@@ -38,6 +38,10 @@ export function periodOfDays({ from, to }: { from: Day; to: Day }): TaxPeriod {
   return { months, lastMonth, first: from, last: to, label: `${from}-to-${to}` };
 }
 
+export function periodAsked({ from, to, ...name }: PeriodName & { from?: Day; to?: Day }): TaxPeriod {
+  return from && to ? periodOfDays({ from, to }) : taxPeriod(name);
+}
+
 /** The portal's MMYYYY. */
 export function portalPeriod({ lastMonth }: TaxPeriod): string {
   return lastMonth.split('-').reverse().join('');

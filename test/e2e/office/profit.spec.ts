@@ -28,7 +28,7 @@ test('the Owner is told that a profit lacks costs, gives them, and sees it put r
 
   await app.tap('Back');
   await expect(app.fact('Net profit')).toContainText('₹375');
-  await app.row('Margin').click();
+  await app.row('All margins').click();
   await expect(app.row('Mysore')).toContainText('Margin % 37.5');
   await app.go('Reports');
   await app.row('Closing stock').click();

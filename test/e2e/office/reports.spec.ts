@@ -20,7 +20,8 @@ test('the accountant goes from a figure to its bill, exports, and reads the debt
 
   await app.openAs(await join('accountant'), '/reports');
   await app.row('By day, product').click();
-  await app.choose('Product');
+  await expect(app.fact('Sales before GST')).toContainText('₹400');
+  await app.tap('See all products');
   await expect(rowOf('Total')).toContainText('₹400');
   await app.page.reload();
   await rowOf('Oil').click();

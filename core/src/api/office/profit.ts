@@ -10,11 +10,11 @@ import { problem } from '../problems.ts';
 
 export const SALES_CHANNELS = ['field', 'store', 'office', 'link'] as const;
 
-/** The stock's value comes with its largest rows. The `stock` report has them all. */
+/** The stock's value and the margins come with their largest rows. Their files and tables have them all. */
 export const MOST_ROWS = 500;
 
-const days = z.object({ from: field.day, to: field.day });
-const inOrder = z.refine<z.infer<typeof days>>(
+export const days = z.object({ from: field.day, to: field.day });
+export const inOrder = z.refine<z.infer<typeof days>>(
   ({ from, to }) => from <= to,
   problem(
     { en: 'The last day cannot be before the first.', hi: 'आखिरी दिन पहले दिन से पहले नहीं हो सकता।' },
@@ -112,6 +112,14 @@ export const profitApi = endpoints({
     apps: GOODS_APPS,
     input: ofStock,
     output: stockValue,
+  },
+  getStockValueFile: {
+    ...REPORT,
+    path: '/reports/stock-value/file',
+    summary: "Get every product's stock and value on a day as CSV",
+    apps: GOODS_APPS,
+    input: ofStock,
+    output: field.download,
   },
   getProfit: {
     ...REPORT,

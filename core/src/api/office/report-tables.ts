@@ -5,6 +5,7 @@ import { EXPENSE_CATEGORIES } from '../../rules/expenses.ts';
 import type { Wording } from '../../rules/language.ts';
 import { groupDigits } from '../../rules/money.ts';
 import { RETURN_PARTS } from '../../rules/return-parts.ts';
+import { UNITS } from '../../rules/units.ts';
 import { statementPeriod } from '../billing/ledger.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
@@ -48,8 +49,9 @@ export const reportFilters = z.object({
   customerId: field.id.optional(),
   shoppers: field.flag.optional(),
   productId: field.id.optional(),
-  /** The description of typed lines. */
+  /** The description and unit of typed lines. */
   item: field.text(500).optional(),
+  unit: z.enum(UNITS).optional(),
   company: field.text(200).optional(),
   /** A route is its name and its `sellerId`. */
   route: field.text(200).optional(),
@@ -80,7 +82,7 @@ export type ReportQuery = z.output<typeof reportQuery>;
 const cell = z.union([z.string(), z.number(), z.null()]);
 
 /** A record, a party's statement, or another report by its name. */
-const link = z.object({
+export const reportLink = z.object({
   kind: z.enum([
     'report',
     'invoice',
@@ -100,7 +102,7 @@ const link = z.object({
   id: z.string(),
   query: z.record(z.string(), z.string()).optional(),
 });
-export type ReportLink = z.infer<typeof link>;
+export type ReportLink = z.infer<typeof reportLink>;
 
 const column = z.object({
   key: z.string(),
@@ -113,7 +115,7 @@ export type ReportColumn = z.infer<typeof column>;
 const row = z.object({
   key: z.string(),
   cells: z.record(z.string(), cell),
-  opens: link.optional(),
+  opens: reportLink.optional(),
   /** It adds up the rows above it. */
   subtotal: z.boolean().optional(),
 });

@@ -8,7 +8,7 @@ import { HEADS } from '../../rules/set-off.ts';
 import { quarterOf } from '../../rules/tax-periods.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { pageOf, pageQuery } from '../paging.ts';
+import { dateRange, pageOf, pageQuery } from '../paging.ts';
 import { problem } from '../problems.ts';
 import { refusals } from '../refusals.ts';
 
@@ -28,6 +28,19 @@ export const ofPeriod = z
     (period) => !period.month !== !period.quarter,
     problem({ en: 'Give either a month or a quarter.', hi: 'महीना या तिमाही में से एक दें।' }, 'month'),
   );
+
+/** A month, a quarter, or the days from `from` to `to`. */
+export const ofAnyDays = z.object({ ...ofPeriod.shape, ...dateRange.shape }).refine(
+  ({ month, quarter, from, to }) =>
+    [month, quarter, from ?? to].filter(Boolean).length === 1 && (from && to ? from <= to : from === to),
+  problem(
+    {
+      en: 'Give a month, a quarter, or a first and a last day.',
+      hi: 'महीना, तिमाही, या पहला और आखिरी दिन दें।',
+    },
+    'month',
+  ),
+);
 
 export const taxAmounts = z.object({
   taxable: z.number(),
@@ -111,7 +124,7 @@ const gstr3b = z.object({
 export type Gstr3bFigures = z.infer<typeof gstr3b>;
 
 /** Sales are what was invoiced less what was credited, before GST. */
-const salesByDay = z.array(z.object({ day: z.string(), sales: z.number() }));
+export const salesByDay = z.array(z.object({ day: z.string(), sales: z.number() }));
 export type SalesByDay = z.infer<typeof salesByDay>;
 
 export const reportApi = endpoints({
@@ -121,6 +134,13 @@ export const reportApi = endpoints({
     summary: "Read a month's or quarter's totals per GST rate",
     input: ofPeriod,
     output: gstReport,
+  },
+  getGstReportFile: {
+    ...report,
+    path: '/reports/gst/file',
+    summary: 'Get the totals per GST rate as CSV, with invoices and credit notes apart',
+    input: ofAnyDays,
+    output: field.download,
   },
   getGstr1: {
     ...report,

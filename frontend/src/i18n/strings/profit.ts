@@ -13,7 +13,9 @@ export const profit = {
   nothing: { en: 'Nothing was billed or spent in these days', hi: 'इन दिनों में कोई बिल या खर्च नहीं है' },
   nothingHint: { en: 'A sale counts on the day of its invoice.', hi: 'बिक्री उसके इनवॉइस के दिन गिनी जाती है।' },
 
-  margin: { en: 'Margin', hi: 'मार्जिन' },
+  margin: { en: 'All margins', hi: 'सभी मार्जिन' },
+  leadingMargins: { en: 'Margin by company', hi: 'कंपनी के हिसाब से मार्जिन' },
+  noCompany: { en: 'No company', hi: 'बिना कंपनी' },
   marginHint: { en: 'By company, product, customer and more', hi: 'कंपनी, प्रोडक्ट, ग्राहक आदि के हिसाब से' },
 
   noCostFor: { en: 'No cost for {{quantity}}', hi: '{{quantity}} की लागत नहीं' },

@@ -1,6 +1,7 @@
 // The list of reports, and the words around any report's table.
 import { REPORT_TITLES } from '@pedhi/core/api/office/report-tables';
 import type { Wording } from '@pedhi/core/rules/language';
+import { CHANNEL_NAMES } from '@pedhi/core/rules/state-names';
 
 export const reportTables = {
   ...REPORT_TITLES,
@@ -27,6 +28,7 @@ export const reportTables = {
   'gstr2b.hint': { en: 'Match your bills with the portal', hi: 'अपने बिल पोर्टल से मिलाएँ' },
 
   by: { en: 'Sales by', hi: 'बिक्री किस हिसाब से' },
+  'by.overview': { en: 'Overview', hi: 'एक नज़र में' },
   'by.day': { en: 'Day', hi: 'दिन' },
   'by.month': { en: 'Month', hi: 'महीना' },
   'by.company': { en: 'Company', hi: 'कंपनी' },
@@ -38,6 +40,14 @@ export const reportTables = {
   'chip.receipt-register': { en: 'Receipts', hi: 'वसूली' },
   'chip.purchase-register': { en: 'Purchases', hi: 'खरीद' },
   'chip.expense-register': { en: 'Expenses', hi: 'खर्च' },
+  netSales: { en: 'Sales before GST', hi: 'GST से पहले बिक्री' },
+  bestProducts: { en: 'Best products', hi: 'सबसे ज़्यादा बिके प्रोडक्ट' },
+  bySeller: { en: 'By salesperson', hi: 'सेल्सपर्सन के हिसाब से' },
+  ...CHANNEL_NAMES,
+  all: { en: 'See all', hi: 'सब देखें' },
+  'all.product': { en: 'See all products', hi: 'सब प्रोडक्ट देखें' },
+  'all.salesperson': { en: 'See all salespeople', hi: 'सब सेल्सपर्सन देखें' },
+  exportCsv: { en: 'Export CSV', hi: 'CSV एक्सपोर्ट करें' },
   asOn: { en: 'As on {{day}}', hi: '{{day}} की स्थिति' },
   nothing: { en: 'Nothing in these days', hi: 'इन दिनों में कुछ नहीं है' },
   nothingOnDay: { en: 'Nothing on this day', hi: 'इस दिन कुछ नहीं था' },

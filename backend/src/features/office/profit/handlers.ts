@@ -6,13 +6,18 @@ import { implement } from '../../../http/route.ts';
 import { giveCosts, pageOfCosts } from './given-costs.ts';
 import { profitOf } from './profit.ts';
 import { isFarBehind, recost } from './recost.ts';
-import { stockValueOn } from './stock-value.ts';
+import { stockValueFile, stockValueOn } from './stock-value.ts';
 
 export const profitHandlers = implement(profitApi, {
   async getStockValue(scope, { on = scope.today }) {
     await recost(scope);
     const stock = await stockValueOn(scope, on);
     return { ...stock, rows: stock.rows.slice(0, MOST_ROWS) };
+  },
+
+  async getStockValueFile(scope, { on = scope.today }) {
+    await recost(scope);
+    return stockValueFile(scope, on);
   },
 
   async getProfit(scope, days) {

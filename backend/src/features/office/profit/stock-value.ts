@@ -1,4 +1,5 @@
 // What the stock was worth at the end of a day. Goods count until they are invoiced.
+import type { Download } from '@pedhi/core/api/fields';
 import type { StockValue, ValuedProduct } from '@pedhi/core/api/office/profit';
 import type { Day } from '@pedhi/core/rules/calendar';
 import { shareOf } from '@pedhi/core/rules/costing';
@@ -8,6 +9,7 @@ import { sql } from 'drizzle-orm';
 import { products } from '../../../db/schema/products.ts';
 import { stockLevels } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
+import { csvDownload } from '../../../spreadsheets/csv.ts';
 import { sumOf } from './profit.ts';
 import { stockAtEndOf } from './recost.ts';
 
@@ -54,4 +56,19 @@ export async function stockValueOn(scope: Scope, on: Day): Promise<StockValue> {
     uncostedProducts: rows.filter(({ uncostedQty }) => uncostedQty !== 0).length,
     rows,
   };
+}
+
+export async function stockValueFile(scope: Scope, on: Day): Promise<Download> {
+  return csvDownload(`Stock-value-${on}.csv`, [
+    ['Product', 'SKU', 'Company', 'Quantity', 'Unit', 'Value', 'Quantity with no cost'],
+    ...(await valuedProducts(scope, on)).map(({ name, sku, company, qty, unit, value, uncostedQty }) => [
+      name,
+      sku,
+      company,
+      qty,
+      unit,
+      value === null ? null : value / 100,
+      uncostedQty || null,
+    ]),
+  ]);
 }

@@ -3,7 +3,7 @@ import { day } from '@pedhi/core/api/fields';
 import type { Days } from '@pedhi/core/api/office/profit';
 import type { ReportLink } from '@pedhi/core/api/office/report-tables';
 import type { Page } from '@pedhi/core/api/paging';
-import type { Day } from '@pedhi/core/rules/calendar';
+import { addDays, type Day, daysBetween } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -14,6 +14,7 @@ import type { Cells, Row, Rows } from './report.ts';
 import { type ColumnKey, factsOf } from './words.ts';
 
 const MOST_IN_A_DAY = 100_000;
+const FIRST_DAYS_READ = 7;
 
 /** A page begins on a day, after so many of that day's rows. */
 const position = z.tuple([day, z.int().min(0).max(MOST_IN_A_DAY)]);
@@ -55,9 +56,9 @@ export function datedRows({ db }: Scope, days: Days, columns: ColumnKey[], kinds
     return found(rows);
   }
 
-  async function firstOf(records: RecordsIn, kind: number, from: Day, take: number): Promise<Row[]> {
+  async function firstOf(records: RecordsIn, kind: number, some: Days, take: number): Promise<Row[]> {
     const { rows } = await db.execute<Selected>(
-      sql`select * from (${records({ from, to: days.to })}) records order by date, place limit ${take}`,
+      sql`select * from (${records(some)}) records order by date, place limit ${take}`,
     );
     return rows.map((cells) => ({
       key: `${kind} ${cells.date} ${cells.place}`,
@@ -66,18 +67,29 @@ export function datedRows({ db }: Scope, days: Days, columns: ColumnKey[], kinds
     }));
   }
 
+  /** Reads a few days, then ever more, since PostgreSQL would add up a year's lines to give the first of them. */
+  async function rowsFrom(first: Day, take: number): Promise<Row[]> {
+    let rows: Row[] = [];
+    for (let from = first, length = FIRST_DAYS_READ; rows.length < take; length *= FIRST_DAYS_READ) {
+      const to = daysBetween(from, days.to) < length ? days.to : addDays(from, length - 1);
+      const left = take - rows.length;
+      rows = rows.concat(
+        ...(await Promise.all(kinds.map((records, kind) => firstOf(records, kind, { from, to }, left)))),
+      );
+      if (to === days.to) break;
+      from = addDays(to, 1);
+    }
+    const dayOf = ({ cells }: Row): string => String(cells.date);
+    return rows.sort((a, b) => (dayOf(a) < dayOf(b) ? -1 : Number(dayOf(a) > dayOf(b))));
+  }
+
   return {
     async whole() {
       const ofKinds = await Promise.all(kinds.map(totalsOf));
       const totalOf = (key: string): number => sumBy(ofKinds, (totals) => totals[key] ?? 0);
       return { count: totalOf('count'), totals: Object.fromEntries(added.map((key) => [key, totalOf(key)])) };
     },
-    page: (limit, cursor) =>
-      pageByDay(days, limit, cursor, async (from, take) => {
-        const ofKinds = await Promise.all(kinds.map((records, kind) => firstOf(records, kind, from, take)));
-        const dayOf = ({ cells }: Row): string => String(cells.date);
-        return ofKinds.flat().sort((a, b) => (dayOf(a) < dayOf(b) ? -1 : Number(dayOf(a) > dayOf(b))));
-      }),
+    page: (limit, cursor) => pageByDay(days, limit, cursor, rowsFrom),
   };
 }
 

@@ -6,6 +6,7 @@ import { sumBy } from '@pedhi/core/rules/exact';
 import { rateLedger, standardLedgers } from '@pedhi/core/rules/tally-ledgers';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { inArray, notInArray, sql } from 'drizzle-orm';
+import { eachInBatches } from '../../../batches.ts';
 import { isAmong } from '../../../db/rows.ts';
 import { depositEntries } from '../../../db/schema/containers.ts';
 import { creditNotes } from '../../../db/schema/credit-notes.ts';
@@ -76,7 +77,8 @@ const addedUp = (parts: DayTotals[]): Omit<DayTotals, 'day'> => ({
 });
 
 async function accountNames(scope: Scope, vouchers: BookVoucher[]): Promise<(account: Account) => string> {
-  const accounts = new Set(vouchers.flatMap(({ entries }) => entries.map(({ account }) => account)));
+  const accounts = new Set<Account>();
+  for (const { entries } of vouchers) for (const { account } of entries) accounts.add(account);
   const names = new Map(
     standardLedgers([], await accountsOf(scope)).map((each) => [each.account, each.name]),
   );
@@ -94,8 +96,12 @@ async function accountNames(scope: Scope, vouchers: BookVoucher[]): Promise<(acc
     for (const { id, name } of parties) names.set(`${kind}:${id}`, name);
   }
   return (account) => {
+    const known = names.get(account);
+    if (known) return known;
     const [side, rate] = account.split(':');
-    return names.get(account) ?? rateLedger(side as 'sales' | 'purchases', Number(rate)).name;
+    const { name } = rateLedger(side as 'sales' | 'purchases', Number(rate));
+    names.set(account, name);
+    return name;
   };
 }
 
@@ -147,7 +153,9 @@ export const dayBook: ReportReader = async (scope, asked) => {
           const left = days.filter(({ day }) => day >= from);
           const vouchers = await vouchersOf(scope, left, take);
           const nameOf = await accountNames(scope, vouchers);
-          return vouchers.map((voucher) => rowOf(voucher, nameOf));
+          const rows: Row[] = [];
+          await eachInBatches(vouchers, (voucher) => rows.push(rowOf(voucher, nameOf)));
+          return rows;
         }),
     },
   };

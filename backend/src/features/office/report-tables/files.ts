@@ -60,7 +60,7 @@ export async function reportWorkbook(scope: Scope, query: ReportQuery): Promise<
     columns.map(({ key }) => cells[key]),
   );
   const name = `${titleOf(report, query)} ${daysOf(report, String)}`.replaceAll(' ', '-');
-  return workbookDownload(`${name}.xlsx`, { columns, rows: [...rows, ...below] });
+  return workbookDownload(`${name}.xlsx`, { columns, rows: [...rows, ...below], forReading: true });
 }
 
 function printedColumn({ key, heading, kind }: ReportColumn): Column<ReportRow> {

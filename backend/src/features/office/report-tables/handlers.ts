@@ -1,7 +1,11 @@
-// The endpoints of reports as tables.
+// The endpoints of reports as tables, and of the summaries of sales.
+import { MOST_ROWS } from '@pedhi/core/api/office/profit';
 import { reportTableApi } from '@pedhi/core/api/office/report-tables';
+import { BEST_PRODUCTS, salesSummaryApi } from '@pedhi/core/api/office/sales-summaries';
+import { periodAsked } from '@pedhi/core/rules/tax-periods';
 import { implement } from '../../../http/route.ts';
 import { reportDocument, reportWorkbook } from './files.ts';
+import { marginsFile, marginsOf, salesOverview, salesOverviewFile } from './sales-summaries.ts';
 import { openTable } from './tables.ts';
 
 export const reportTableHandlers = implement(reportTableApi, {
@@ -14,4 +18,20 @@ export const reportTableHandlers = implement(reportTableApi, {
   getReportFile: reportWorkbook,
 
   printReport: reportDocument,
+});
+
+export const salesSummaryHandlers = implement(salesSummaryApi, {
+  async getSalesReport(scope, asked) {
+    const overview = await salesOverview(scope, periodAsked(asked));
+    return { ...overview, products: overview.products.slice(0, BEST_PRODUCTS) };
+  },
+
+  getSalesReportFile: (scope, asked) => salesOverviewFile(scope, periodAsked(asked)),
+
+  async getMargins(scope, wanted) {
+    const rows = await marginsOf(scope, wanted);
+    return { count: rows.length, rows: rows.slice(0, MOST_ROWS) };
+  },
+
+  getMarginsFile: marginsFile,
 });

@@ -1,27 +1,49 @@
-// The routes that outlets were on during a report's days.
+// The routes that sales count under, as tables to join them with.
 import type { Days } from '@pedhi/core/api/office/profit';
-import { addDays } from '@pedhi/core/rules/calendar';
-import { routesOfOutlets, type Stop } from '@pedhi/core/rules/sales-routes';
-import { between, sql } from 'drizzle-orm';
+import { type Route, type RouteSpan, routeSpans } from '@pedhi/core/rules/sales-routes';
+import { type SQL, sql } from 'drizzle-orm';
 import { routes } from '../../../db/schema/routes.ts';
 import type { Scope } from '../../../db/scope.ts';
 
-/** A route may be walked once a month, so a short report looks this far to either side. */
-const DAYS_AROUND = 31;
-
-export async function outletRoutes({ db }: Scope, { from, to }: Days): Promise<Map<string, Stop[]>> {
+/** It reads the routes of all time, so that a sale has the same route whichever days are asked for. */
+export async function routesDuring(
+  { db }: Scope,
+  { from, to }: Days,
+): Promise<{ routes: Route[]; spans: RouteSpan[] }> {
   const { name, assignedTo, customerIds, date } = routes;
-  return routesOfOutlets(
+  const all = routeSpans(
     await db
       .select({
         name,
         assignedTo,
         customerIds,
-        days: sql<number>`count(*) filter (where ${between(date, from, to)})`,
+        first: sql<string>`min(${date})`,
         last: sql<string>`max(${date})`,
       })
       .from(routes)
-      .where(between(date, addDays(from, -DAYS_AROUND), addDays(to, DAYS_AROUND)))
-      .groupBy(name, assignedTo, customerIds),
+      .groupBy(name, assignedTo, customerIds)
+      .orderBy(assignedTo),
   );
+  return { ...all, spans: all.spans.filter(({ since, until }) => since <= to && until > from) };
 }
+
+/** Joins to rows that have a `customer_id`, giving each its `ROUTE_OF_SALE`. */
+export function withRoutes(spans: RouteSpan[], day: SQL, seller: SQL): SQL {
+  function joined(name: 'own' | 'usual', rows: RouteSpan[]): SQL {
+    const [table, column] = [sql.raw(name), (key: keyof RouteSpan) => sql.param(rows.map((row) => row[key]))];
+    return sql`left join unnest(${column('customerId')}::uuid[], ${column('sellerId')}::uuid[], ${column('since')}::date[],
+        ${column('until')}::date[], ${column('route')}::int[]) ${table} (outlet, seller, since, until, route)
+      on ${table}.outlet = customer_id and ${day} >= ${table}.since and ${day} < ${table}.until`;
+  }
+  const own = joined(
+    'own',
+    spans.filter(({ sellerId }) => sellerId),
+  );
+  const usual = joined(
+    'usual',
+    spans.filter(({ sellerId }) => !sellerId),
+  );
+  return sql`${usual} ${own} and own.seller = ${seller}`;
+}
+
+export const ROUTE_OF_SALE = sql`coalesce(own.route, usual.route)`;

@@ -1,7 +1,7 @@
 // Invoices, debit notes and credit notes: whole, or only the lines that are behind a figure of another report.
 import type { Days } from '@pedhi/core/api/office/profit';
 import { NONE } from '@pedhi/core/api/office/report-tables';
-import { routeKey, routeOfSale } from '@pedhi/core/rules/sales-routes';
+import { routeKey, type RouteSpan } from '@pedhi/core/rules/sales-routes';
 import { periodOfDays } from '@pedhi/core/rules/tax-periods';
 import { and, type SQL, sql } from 'drizzle-orm';
 import { creditNotes } from '../../../db/schema/credit-notes.ts';
@@ -15,11 +15,18 @@ import { CREDITED, INVOICED, linesWithin, type Source, taxLines } from '../repor
 import { amountColumns, datedRows, type RecordsIn } from './dated-rows.ts';
 import { namesOfFilters } from './filter-names.ts';
 import type { Asked, ReportReader } from './report.ts';
-import { outletRoutes } from './routes.ts';
+import { ROUTE_OF_SALE, routesDuring, withRoutes } from './routes.ts';
 import { type ColumnKey, say } from './words.ts';
 
-/** A condition on a source's documents or lines, in those days. */
+/** A condition on a source's lines, in those days. */
 type Filter = (source: Source, days: Days) => SQL | undefined;
+
+/** `documents` is a condition on the documents, and on what `joins` adds to them. With no `lines`, they count whole. */
+interface Narrowing {
+  documents?: SQL;
+  joins?: SQL;
+  lines: Filter[];
+}
 
 const signOf = (source: Source): SQL => sql.raw(source === INVOICED ? '1' : '-1');
 const linkOf = (source: Source): SQL => sql.raw(source === INVOICED ? `'invoice'` : `'credit_note'`);
@@ -27,7 +34,8 @@ const typeOf = (source: Source): SQL =>
   source === INVOICED
     ? sql`case when status = 'cancelled' then 'cancelled' when debited_invoice_id is null then 'invoice' else 'debit_note' end`
     : sql`'credit_note'`;
-const issuedIn = ({ from, to }: Days): SQL => sql`issued_on between ${from} and ${to}`;
+const documentsIn = (source: Source, { from, to }: Days, { documents, joins }: Narrowing): SQL =>
+  sql`${source.documents} ${joins} where ${and(sql`issued_on between ${from} and ${to}`, documents)}`;
 
 function ofBuyers({ customerId, shoppers }: Asked): SQL | undefined {
   if (customerId) return sql`customer_id = ${customerId}`;
@@ -35,15 +43,19 @@ function ofBuyers({ customerId, shoppers }: Asked): SQL | undefined {
 }
 
 /** A cancelled invoice is listed with no amounts, so that no number is missing. */
-function wholeDocuments(source: Source, asked: Asked): RecordsIn {
+function wholeDocuments(source: Source, narrowing: Narrowing): RecordsIn {
   const sign = source.liveDocument ? sql`(case when ${source.liveDocument} then 1 end)` : signOf(source);
   return (days) => sql`
     select issued_on as date, seq as place, id, ${linkOf(source)} as opens, ${typeOf(source)} as type, number,
       buyer ->> 'name' as name, buyer ->> 'gstin' as gstin, place_of_supply as "placeOfSupply", ${amountColumns(sign)}
-    from ${source.documents} where ${and(issuedIn(days), ofBuyers(asked))}`;
+    from ${documentsIn(source, days, narrowing)}`;
 }
 
-function matchingLines(source: Source, filters: Filter[]): RecordsIn {
+function matchingLines(source: Source, narrowing: Narrowing): RecordsIn {
+  const inDocuments: Filter = (_, days) =>
+    narrowing.documents &&
+    sql`${source.documentId} in (select id from ${documentsIn(source, days, narrowing)})`;
+  const filters = [inDocuments, ...narrowing.lines];
   const sign = signOf(source);
   const ofDocument = (value: SQL): SQL => sql`(select ${value} from ${source.documents} where id = sums.id)`;
   return (days) => sql`
@@ -66,62 +78,57 @@ const orderOf = (source: Source): SQL =>
     : sql`(select billed.order_id from ${creditNotes} note join ${invoiceLines} billed on billed.invoice_id = note.invoice_id
         where note.id = credit_note_lines.credit_note_id and billed.id = credit_note_lines.invoice_line_id)`;
 
-const inDocuments =
-  (condition: SQL): Filter =>
-  (source, days) =>
-    sql`${source.documentId} in (select id from ${source.documents} where ${issuedIn(days)} and ${condition})`;
-
 function soldBy({ channel, sellerId }: Asked): Filter {
   const placed = (source: Source, how: SQL): SQL =>
     sql`exists (select from ${orders} where id = ${orderOf(source)} and ${how})`;
-  if (channel === 'office') return (source) => sql`not ${placed(source, sql`source in ('field', 'store', 'link')`)}`;
+  if (channel === 'office')
+    return (source) => sql`not ${placed(source, sql`source in ('field', 'store', 'link')`)}`;
   if (channel && channel !== 'field') return (source) => placed(source, sql`source = ${channel}`);
   const who = sellerId ? sql`created_by = ${sellerId}` : sql`created_by is null`;
   return (source) => placed(source, sql`source = 'field' and ${who}`);
 }
 
-async function onRoute(scope: Scope, asked: Asked, name: string): Promise<Filter[]> {
-  const routes = await outletRoutes(scope, asked);
-  const outlets = (ids: string[]): SQL => sql`${sql.param(ids)}::uuid[]`;
-  if (name === NONE) return [inDocuments(sql`customer_id <> all(${outlets([...routes.keys()])})`)];
+async function onRoute(scope: Scope, asked: Asked, name: string): Promise<Narrowing> {
+  const { routes, spans } = await routesDuring(scope, asked);
+  const joinedTo = (these: RouteSpan[], seller = sql`null`): SQL => withRoutes(these, sql`issued_on`, seller);
+  if (name === NONE) return { documents: sql`usual.outlet is null`, joins: joinedTo(spans), lines: [] };
 
   const key = routeKey(name, asked.sellerId);
-  const stops = [...routes].filter(([, own]) => own.some(({ route }) => route === key));
-  // For each outlet, whether a sale counts here: by the salespeople who have it on a route, and by anyone else.
-  const counts = stops.map(([customerId, own]) => {
-    const sellers = [null, ...own.map(({ assignedTo }) => assignedTo)];
-    const answers = sellers.map((seller) => [seller ?? 'others', routeOfSale(own, seller)?.route === key]);
-    return [customerId, Object.fromEntries(answers) as object] as const;
-  });
+  const route = routes.findIndex((each) => routeKey(each.name, each.assignedTo) === key);
+  const outlets = new Set(spans.filter((span) => span.route === route).map(({ customerId }) => customerId));
+  const theirs = spans.filter(({ customerId }) => outlets.has(customerId));
+  const ofOutlets = sql`customer_id = any(${sql.param([...outlets])}::uuid[])`;
+  const counts = sql`${ROUTE_OF_SALE} = ${route}`;
+  if (!theirs.some(({ sellerId }) => sellerId))
+    return { documents: and(ofOutlets, counts), joins: joinedTo(theirs), lines: [] };
+
+  // Where salespeople share an outlet, each line goes by who took its order.
   const bySeller: Filter = (source) => sql`(
-    select coalesce(answers -> (select created_by::text from ${orders} where id = ${orderOf(source)} and source = 'field'), answers -> 'others')::boolean
-    from (select ${JSON.stringify(Object.fromEntries(counts))}::jsonb -> customer_id::text as answers
-      from ${source.documents} where id = ${source.documentId}) outlet)`;
-  const ofOutlets = sql`customer_id = any(${outlets(stops.map(([customerId]) => customerId))})`;
-  // As an array, so that these few documents are found first, and no other line is asked about.
-  const ofDocuments: Filter = (source, days) =>
-    sql`${source.documentId} = any(array(select id from ${source.documents} where ${issuedIn(days)} and ${ofOutlets}))`;
-  return [ofDocuments, bySeller];
+    select ${counts} from ${source.documents}
+    ${joinedTo(theirs, sql`(select created_by from ${orders} where id = ${orderOf(source)} and source = 'field')`)}
+    where id = ${source.documentId})`;
+  return { documents: ofOutlets, lines: [bySeller] };
 }
 
-function ofGoods({ productId, item, company }: Asked): SQL | undefined {
+function ofGoods({ productId, item, unit, company }: Asked): SQL | undefined {
   const among = (condition: SQL): SQL => sql`product_id in (select id from ${products} where ${condition})`;
   if (productId) return sql`product_id = ${productId}`;
-  if (item) return sql`product_id is null and lower(description) = lower(${item})`;
+  if (item)
+    return and(sql`product_id is null and lower(description) = lower(${item})`, unit && sql`unit = ${unit}`);
   if (company === NONE)
     return sql`(product_id is null or ${among(sql`company is null or company = ${NONE}`)})`;
   return company ? among(isOfCompany(company)) : undefined;
 }
 
-async function lineFilters(scope: Scope, asked: Asked): Promise<Filter[]> {
+async function narrowingOf(scope: Scope, asked: Asked): Promise<Narrowing> {
   const { route, channel, sellerId, gstRate } = asked;
-  const [goods, buyers] = [ofGoods(asked), ofBuyers(asked)];
-  const filters = route ? await onRoute(scope, asked, route) : [];
-  if (!route && (channel ?? sellerId)) filters.push(soldBy(asked));
-  if (goods) filters.push(() => goods);
+  const goods = ofGoods(asked);
+  const { documents, joins, lines }: Narrowing = route ? await onRoute(scope, asked, route) : { lines: [] };
+  if (!route && (channel ?? sellerId)) lines.push(soldBy(asked));
+  if (goods) lines.push(() => goods);
   if (gstRate !== undefined)
-    filters.push((source, days) => and(sql`gst_rate = ${gstRate}`, taxLines(source, periodOfDays(days))));
-  return buyers && filters.length > 0 ? [...filters, inDocuments(buyers)] : filters;
+    lines.push((source, days) => and(sql`gst_rate = ${gstRate}`, taxLines(source, periodOfDays(days))));
+  return { documents: and(documents, ofBuyers(asked)), joins, lines };
 }
 
 const DOCUMENT: ColumnKey[] = ['date', 'type', 'number', 'name', 'gstin'];
@@ -131,14 +138,12 @@ export const salesRegister: ReportReader = async (scope, asked) => {
   const { only, productId, item, gstRate } = asked;
   const sources =
     only === 'invoices' ? [INVOICED] : only === 'credit_notes' ? [CREDITED] : [INVOICED, CREDITED];
-  const filters = await lineFilters(scope, asked);
-  const byLine = filters.length > 0;
+  const narrowing = await narrowingOf(scope, asked);
+  const byLine = narrowing.lines.length > 0;
   const columns: ColumnKey[] = byLine
     ? [...DOCUMENT, ...((productId ?? item) ? (['qty'] as const) : []), 'taxable', ...HEADS, 'tax']
     : [...DOCUMENT, 'placeOfSupply', 'taxable', ...HEADS, 'tax', 'roundOff', 'total'];
-  const kinds = sources.map((source) =>
-    byLine ? matchingLines(source, filters) : wholeDocuments(source, asked),
-  );
+  const kinds = sources.map((source) => (byLine ? matchingLines : wholeDocuments)(source, narrowing));
   return {
     columns,
     inFileOnly: gstRate === undefined ? ['gstin', 'placeOfSupply', ...HEADS] : ['gstin', 'tax'],

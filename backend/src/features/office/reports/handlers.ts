@@ -4,13 +4,13 @@ import { reportApi } from '@pedhi/core/api/office/reports';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
 import { type Gstr1Table, GSTR1_TABLES } from '@pedhi/core/rules/gst-returns';
-import { taxPeriod } from '@pedhi/core/rules/tax-periods';
+import { periodAsked, taxPeriod } from '@pedhi/core/rules/tax-periods';
 import { sumAmounts } from '@pedhi/core/rules/tax-sums';
 import { implement } from '../../../http/route.ts';
 import { setOpeningCredit } from './credit-ledger.ts';
 import { filedAt } from './filer.ts';
 import { flawsOf } from './flaws.ts';
-import { gstReport } from './gst-report.ts';
+import { gstReport, gstReportFile } from './gst-report.ts';
 import { gstr1File, partsOf } from './gstr1-files.ts';
 import { gstr1Json } from './gstr1-json.ts';
 import { gstr3bDocument } from './gstr3b-document.ts';
@@ -32,6 +32,8 @@ function valueOf(gstr1: Gstr1, table: Gstr1Table): number | null {
 
 export const reportHandlers = implement(reportApi, {
   getGstReport: (scope, period) => gstReport(scope, taxPeriod(period)),
+
+  getGstReportFile: (scope, asked) => gstReportFile(scope, periodAsked(asked)),
 
   getGstr1: async (scope, period) => gstr1Json(await gstr1Of(scope, taxPeriod(period))),
 

@@ -8,12 +8,12 @@ import { Card } from '@/src/components/card';
 import { Fact } from '@/src/components/fact';
 import { Icon } from '@/src/components/icon';
 import { Column, Divider, Row, useWide } from '@/src/components/layout';
-import { ListRow } from '@/src/components/list-row';
 import { Empty, Loaded } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
 import { size, space } from '@/src/theme/tokens';
+import { CompanyMargins } from './company-margins';
 import { openLink } from './links';
 import { ReportDates, ReportFiles, ReportNotes } from './report-parts';
 import { useReport } from './use-report';
@@ -39,7 +39,6 @@ export function ProfitScreen(): ReactElement {
   const wide = useWide();
   const { query, list, summary, subtitle } = useReport('profit');
   const files = !!summary?.count && <ReportFiles query={query} />;
-  const margins = { from: query.from, to: query.to, by: 'company' };
 
   return (
     <Screen
@@ -77,12 +76,7 @@ export function ProfitScreen(): ReactElement {
                   ))}
                 </Column>
               </Card>
-              <ListRow
-                icon="pie-chart"
-                title={t('margin')}
-                subtitle={t('marginHint')}
-                onPress={() => openLink({ kind: 'report', id: 'sales', query: margins })}
-              />
+              <CompanyMargins from={query.from} to={query.to} />
             </>
           );
         }}

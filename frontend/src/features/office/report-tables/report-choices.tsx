@@ -12,9 +12,9 @@ const REGISTERS = ['sales-register', 'receipt-register', 'purchase-register', 'e
 const OF_BUYING: ReportName[] = ['purchase-register', 'expense-register'];
 
 export function ReportChoices({
-  query: { name, by = 'day' },
+  query: { name, by },
   narrowed,
-}: Pick<ReportRead, 'query'> & { narrowed: boolean }): ReactElement | null {
+}: Pick<ReportRead, 'query'> & { narrowed?: boolean }): ReactElement | null {
   const { t } = useTranslation('reportTables');
   const { apps, tradeFeatures } = useMember().business;
   const setParams = useSetParams();
@@ -23,17 +23,17 @@ export function ReportChoices({
     route: hasApp(apps, DISTRIBUTION),
     salesperson: hasApp(apps, GOODS_APPS),
   };
+  const groups = ['overview' as const, ...SALES_GROUPS.filter((group) => used[group] ?? true)];
   if (name === 'sales')
     return (
       <Chips
         scroll
         label={t('by')}
-        options={SALES_GROUPS.filter((value) => used[value] ?? true).map((value) => ({
-          value,
-          label: t(`by.${value}`),
-        }))}
-        value={by}
-        onChange={(group) => setParams({ by: group, sort: undefined, direction: undefined })}
+        options={groups.map((value) => ({ value, label: t(`by.${value}`) }))}
+        value={by ?? 'overview'}
+        onChange={(group) =>
+          setParams({ by: group === 'overview' ? undefined : group, sort: undefined, direction: undefined })
+        }
       />
     );
   if (narrowed || !REGISTERS.some((register) => register === name)) return null;

@@ -1,18 +1,19 @@
 // Any report: a table on a wide screen, and cards on a phone.
+import { profitApi } from '@pedhi/core/api/office/profit';
 import {
   AS_ON_REPORTS,
   reportFilters,
   type ReportName,
   type ReportRow,
 } from '@pedhi/core/api/office/report-tables';
-import { addDays, daysBetween } from '@pedhi/core/rules/calendar';
+import { reportApi } from '@pedhi/core/api/office/reports';
+import { AGE_BANDS } from '@pedhi/core/rules/ageing';
 import { groupDigits } from '@pedhi/core/rules/money';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/button';
-import { Card } from '@/src/components/card';
 import { InToolbarContext } from '@/src/components/chips';
 import { Column, Row, useWide } from '@/src/components/layout';
 import { PagedList } from '@/src/components/paged-list';
@@ -22,16 +23,13 @@ import { SearchBox } from '@/src/components/search-box';
 import type { TableColumn } from '@/src/components/table/columns';
 import { DataTable } from '@/src/components/table/data-table';
 import { useSeesCosts } from '@/src/features/office/profit/profit-tiles';
-import { DayBars } from '@/src/features/office/reports/charts';
 import { useSearchParam, useSetParams } from '@/src/components/use-address';
 import { space } from '@/src/theme/tokens';
 import { openLink } from './links';
 import { RowCard, TotalsCard } from './report-cards';
 import { ReportChoices } from './report-choices';
-import { ReportDates, ReportFiles, ReportNotes } from './report-parts';
+import { CsvButton, ReportDates, ReportFiles, ReportNotes } from './report-parts';
 import { type ReportRead, useReport } from './use-report';
-
-const MOST_DAYS_IN_CHART = 92;
 
 /** A voucher's other ledgers would leave no room for its party's name. */
 const ON_PAPER_ONLY = 'against';
@@ -53,27 +51,8 @@ const WIDTHS: Record<string, number> = {
   sgst: 124,
   igst: 124,
   tax: 132,
+  ...Object.fromEntries(AGE_BANDS.map((band) => [band, 120])),
 };
-
-function SalesChart({ query: { name, by = 'day', from, to, q }, list }: ReportRead): ReactElement | null {
-  const length = daysBetween(from, to) + 1;
-  if (
-    name !== 'sales' ||
-    by !== 'day' ||
-    q ||
-    length < 2 ||
-    length > MOST_DAYS_IN_CHART ||
-    !list.data?.length
-  )
-    return null;
-  const sales = new Map(list.data.map(({ cells }) => [cells.date, Number(cells.sales)]));
-  const days = Array.from({ length }, (_, index) => addDays(from, index));
-  return (
-    <Card>
-      <DayBars height={72} days={days.map((day) => ({ day, sales: sales.get(day) ?? 0 }))} />
-    </Card>
-  );
-}
 
 function ReportTable({
   query,
@@ -108,7 +87,7 @@ function ReportTable({
   );
 }
 
-export function ReportTableScreen({ name, by = 'day' }: { name: ReportName; by?: string }): ReactElement {
+export function ReportTableScreen({ name, by }: { name: ReportName; by?: string }): ReactElement {
   const { t } = useTranslation(['reportTables', 'tables', 'profit', 'common']);
   const wide = useWide();
   const search = useSearchParam();
@@ -123,7 +102,8 @@ export function ReportTableScreen({ name, by = 'day' }: { name: ReportName; by?:
     : { icon: 'bar-chart', title: t(asOn ? 'nothingOnDay' : 'nothing'), hint: t('nothingHint') };
 
   const files = !!summary?.count && <ReportFiles query={query} />;
-  const costs = useSeesCosts() && name === 'stock' && (
+  const valued = useSeesCosts() && name === 'stock';
+  const costs = valued && (
     <Button
       compact
       kind="second"
@@ -132,19 +112,22 @@ export function ReportTableScreen({ name, by = 'day' }: { name: ReportName; by?:
       onPress={() => router.push('/costs')}
     />
   );
+  const { from, to } = query;
+  const csv =
+    !!summary?.count &&
+    (name === 'gst' ? (
+      <CsvButton file={reportApi.getGstReportFile} input={{ from, to }} />
+    ) : (
+      valued && wide && <CsvButton file={profitApi.getStockValueFile} input={{ on: to }} />
+    ));
   const narrowed = reportFilters.keyof().options.some((key) => query[key] !== undefined);
   const choices = <ReportChoices query={query} narrowed={narrowed} />;
   const searchBox = searches && <SearchBox search={search} />;
-  const above = summary && (
-    <>
-      <SalesChart {...report} />
-      <ReportNotes notes={summary.notes} />
-    </>
-  );
+  const notes = summary && <ReportNotes notes={summary.notes} />;
 
   if (!wide)
     return (
-      <Screen scroll={false} title={title} subtitle={subtitle} action={costs} footer={files}>
+      <Screen scroll={false} title={title} subtitle={subtitle} action={costs || csv} footer={files}>
         {choices}
         <ReportDates query={query} />
         {searchBox}
@@ -155,7 +138,7 @@ export function ReportTableScreen({ name, by = 'day' }: { name: ReportName; by?:
             !!summary?.count && (
               <>
                 <TotalsCard {...summary} />
-                {above}
+                {notes}
               </>
             )
           }
@@ -177,6 +160,7 @@ export function ReportTableScreen({ name, by = 'day' }: { name: ReportName; by?:
       action={
         <>
           {costs}
+          {csv}
           {files}
         </>
       }
@@ -189,7 +173,7 @@ export function ReportTableScreen({ name, by = 'day' }: { name: ReportName; by?:
         {searchBox && <View style={styles.search}>{searchBox}</View>}
       </Row>
       <Column gap="sm" grow>
-        {above}
+        {notes}
         <ReportTable key={`${name} ${by}`} {...report} title={title} empty={empty} />
       </Column>
     </Screen>

@@ -1,5 +1,5 @@
 // The list of the reports that a business uses, and the route of one report.
-import { REPORT_NAMES } from '@pedhi/core/api/office/report-tables';
+import { REPORT_NAMES, SALES_GROUPS } from '@pedhi/core/api/office/report-tables';
 import { GOODS_APPS, hasApp } from '@pedhi/core/rules/apps';
 import { chargesGst } from '@pedhi/core/rules/pricing';
 import { router } from 'expo-router';
@@ -18,6 +18,7 @@ import { TallyScreen } from '@/src/features/office/tally/tally-screen';
 import { LostScreen } from '@/src/navigation/lost-screen';
 import { ProfitScreen } from './profit-screen';
 import { ReportTableScreen } from './report-table-screen';
+import { SalesOverviewScreen } from './sales-overview-screen';
 
 const OWN_SCREENS = new Map([
   ['profit', <ProfitScreen key="profit" />],
@@ -28,6 +29,7 @@ const OWN_SCREENS = new Map([
 ]);
 
 export function ReportScreen({ name, by }: { name: string; by?: string }): ReactElement {
+  if (name === 'sales' && !SALES_GROUPS.some((group) => group === by)) return <SalesOverviewScreen />;
   const table = REPORT_NAMES.find((each) => each === name);
   return OWN_SCREENS.get(name) ?? (table ? <ReportTableScreen name={table} by={by} /> : <LostScreen />);
 }

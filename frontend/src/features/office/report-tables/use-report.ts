@@ -25,7 +25,7 @@ export interface ReportRead {
 }
 
 /** Whatever a link holds that no report takes is left out. */
-function useQueryInAddress(name: ReportName): ReportRead['query'] {
+export function useQueryInAddress(name: ReportName): ReportRead['query'] {
   const params = useLocalSearchParams();
   const fields = Object.entries(reportTableApi.getReportFile.input.shape);
   const given = Object.fromEntries(
@@ -39,14 +39,17 @@ function useQueryInAddress(name: ReportName): ReportRead['query'] {
   return { ...given, name, from, to };
 }
 
-export function useReport(name: ReportName, q?: string): ReportRead {
+export function useDaysInWords({ name, from, to }: ReportRead['query']): string {
   const { t } = useTranslation('reportTables');
   const format = useFormat();
+  return AS_ON_REPORTS.includes(name)
+    ? t('asOn', { day: format.day(to) })
+    : [...new Set([from, to])].map((day) => format.day(day)).join(' – ');
+}
+
+export function useReport(name: ReportName, q?: string): ReportRead {
   const query = { ...useQueryInAddress(name), q };
   const { firstPage, ...list } = useList(reportTableApi.getReport, { ...query, limit: ROWS_AT_ONCE });
   const summary = list.data && firstPage?.summary;
-  const days = AS_ON_REPORTS.includes(name)
-    ? t('asOn', { day: format.day(query.to) })
-    : [...new Set([query.from, query.to])].map((day) => format.day(day)).join(' – ');
-  return { query, list, summary, subtitle: [...(summary?.about ?? []), days].join(' · ') };
+  return { query, list, summary, subtitle: [...(summary?.about ?? []), useDaysInWords(query)].join(' · ') };
 }

@@ -1,13 +1,16 @@
-// The chart of sales: a bar for each day.
+// The two charts of sales: a bar for each day, and a ranking.
 import type { SalesByDay } from '@pedhi/core/api/office/reports';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Column, Row } from '@/src/components/layout';
+import { Card } from '@/src/components/card';
+import { Beside, Column, Row } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
+import { Touchable } from '@/src/components/touchable';
 import { useFormat } from '@/src/i18n/use-format';
+import { size } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/use-theme';
 
 const THINNEST_BAR = 2;
@@ -68,3 +71,48 @@ export function DayBars({ days, height, faintDays = 0, ends }: DayBarsProps): Re
     </Column>
   );
 }
+
+interface Ranked {
+  name: string;
+  caption?: string;
+  amount: number;
+  onPress?: () => void;
+}
+
+export function Ranking({ rows }: { rows: Ranked[] }): ReactElement {
+  const { action, hairline } = useTheme();
+  const most = Math.max(1, ...rows.map(({ amount }) => amount));
+  return (
+    <Card gap="sm">
+      {rows.map(({ name, caption, amount, onPress }, index) => {
+        const bar = (
+          <Column key={index} gap="xs" style={styles.ranked}>
+            <Beside end={<Text type="value">{formatRupees(amount)}</Text>}>
+              <Text type="value">{name}</Text>
+              {!!caption && (
+                <Text type="caption" ink="secondary">
+                  {caption}
+                </Text>
+              )}
+            </Beside>
+            <View aria-hidden>
+              <Svg width="100%" height={6}>
+                <Rect width="100%" height={6} rx={3} fill={hairline} />
+                <Rect width={`${(Math.max(amount, 0) / most) * 100}%`} height={6} rx={3} fill={action} />
+              </Svg>
+            </View>
+          </Column>
+        );
+        return onPress ? (
+          <Touchable key={index} onPress={onPress}>
+            {bar}
+          </Touchable>
+        ) : (
+          bar
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ ranked: { minHeight: size.touch, justifyContent: 'center' } });
