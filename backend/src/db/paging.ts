@@ -96,7 +96,7 @@ interface List<Filters, Row> {
   search: SQLWrapper | ((pattern: SQL, filters: Slots<Filters>) => SQL | undefined) | Search;
   sort: Sort;
   /** For a list that takes `tableQuery`. */
-  table?: AsTable;
+  table?: AsTable<Filters>;
   /** For the busiest lists alone, whose pages are then `prepared`. */
   hot?: true;
 }
@@ -164,7 +164,7 @@ export function pagedList<Filters extends object = object>() {
     }
 
     /** One condition serves the rows and their totals, so the two agree. */
-    async function readTable(db: Db, asTable: AsTable, query: ListQuery): Promise<Page<Row>> {
+    async function readTable(db: Db, asTable: AsTable<Filters>, query: ListQuery): Promise<Page<Row>> {
       const { q, cursor, limit, sort: _sort, from, to, totals: wantsTotals, ids, ...filters } = query;
       const chosen = orderIn(asTable, query, sort);
       const position = cursor && requirePosition(cursor, chosen.cursor);
@@ -193,7 +193,9 @@ export function pagedList<Filters extends object = object>() {
         .orderBy(...orderOf(chosen))
         .limit(limit + 1);
       const totals = wantsTotals
-        ? await totalsOf(db, asTable, (columns) => rowsOf(db, columns, slots).where(where))
+        ? await totalsOf(db, asTable, filters as Filters, (columns) =>
+            rowsOf(db, columns, slots).where(where),
+          )
         : undefined;
       return { ...pageFrom(rows as Row[], limit, chosen), totals };
     }

@@ -13,7 +13,7 @@ import { customers } from './schema/customers.ts';
 /** A sort that can run either way. */
 type Order = Omit<Sort, 'direction'>;
 
-export interface AsTable {
+export interface AsTable<Filters = never> {
   id: PgColumn;
   /** The day or moment that a range of dates goes by. `sorts` must then have a `date`. */
   dated?: PgColumn;
@@ -22,7 +22,7 @@ export interface AsTable {
   /** Whole paise, by the keys of the table's columns. */
   sums?: Record<string, SQLWrapper>;
   /** The rows that are counted and not added, such as cancelled ones. */
-  voided?: SQL;
+  voided?: SQL | ((filters: Filters) => SQL);
 }
 
 const isDay = (column: PgColumn): boolean => column.getSQLType() === 'date';
@@ -82,15 +82,17 @@ export function within({ id, dated }: AsTable, { from, to, ids }: ListQuery): SQ
 }
 
 /** `listed` is the list's own select with some columns added. PostgreSQL works out none of its other columns. */
-export async function totalsOf(
+export async function totalsOf<Filters>(
   db: Db,
-  { sums = {}, voided = sql`false` }: AsTable,
+  { sums = {}, voided = sql`false` }: AsTable<Filters>,
+  filters: Filters,
   listed: (columns: Record<string, SQL.Aliased>) => SQLWrapper,
 ): Promise<ListTotals> {
   const names = Object.keys(sums);
-  const added = Object.entries({ ...sums, voided }).map(
-    ([name, value]) => [`summed_${name}`, sql`${value}`.as(`summed_${name}`)] as const,
-  );
+  const added = Object.entries({
+    ...sums,
+    voided: typeof voided === 'function' ? voided(filters) : voided,
+  }).map(([name, value]) => [`summed_${name}`, sql`${value}`.as(`summed_${name}`)] as const);
   const figures = [
     sql`count(*) as count, count(*) filter (where summed_voided) as voided`,
     ...names.map(

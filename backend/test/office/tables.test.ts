@@ -7,9 +7,12 @@ import * as catalogue from '@pedhi/core/api/office/tables/catalogue';
 import * as selling from '@pedhi/core/api/office/tables/selling';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { shipmentApi } from '@pedhi/core/api/store/shipments';
+import { sumBy } from '@pedhi/core/rules/exact';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
-import { TODAY } from '../support/sample-business.ts';
+import { line, openBilling } from '../support/billing.ts';
+import { readReport } from '../support/reports.ts';
+import { api, TODAY } from '../support/sample-business.ts';
 import { sampleServer } from '../support/sample-server.ts';
 
 const server = sampleServer();
@@ -30,8 +33,8 @@ const totalsOf = async (person, list, query) =>
   (await person.call(list, { ...query, totals: true, limit: 1 })).totals;
 const sheetOf = async (person, table, query) =>
   readSheet(Buffer.from((await person.call(exportOf(table), query)).content, 'base64'));
-const isVoid = (table, row) =>
-  !!table.voided && (!!row.cancelledAt || row.status === 'cancelled' || row.status === 'failed');
+const paiseIn = ([headings, ...rows], heading) =>
+  sumBy(rows, (row) => Math.round(row[headings.indexOf(heading)] * 100));
 
 test.each(TABLES)('$title: every sort gives each row once, in order, across pages', async (table) => {
   const { owner } = server.ours;
@@ -55,18 +58,59 @@ test.each(TABLES)('$title: the totals and the workbook are of all the rows that 
   const { owner } = server.ours;
   for (const query of [{}, { q: 'a' }, { q: 'a', to: TODAY }, { q: 'xylophone' }]) {
     const rows = await everyRow(owner, table.list, query);
-    const live = rows.filter((row) => !isVoid(table, row));
+    const live = rows.filter((row) => !table.voided?.holds(row, query));
     const { count, voided, sums } = await totalsOf(owner, table.list, query);
     expect([count, voided]).toEqual([rows.length, rows.length - live.length]);
+    const sheet = await sheetOf(owner, table, query);
+    expect(sheet).toHaveLength(rows.length + 1);
     for (const [key, sum] of Object.entries(sums)) {
-      const { cell } = table.columns.find((column) => column.key === key);
-      expect(
-        live.reduce((total, row) => total + (cell(row, TODAY) ?? 0), 0),
-        key,
-      ).toBe(sum);
+      const { cell, heading } = table.columns.find((column) => column.key === key);
+      expect([sumBy(live, (row) => cell(row, TODAY) ?? 0), paiseIn(sheet, heading.en)], key).toEqual([
+        sum,
+        sum,
+      ]);
     }
-    expect(await sheetOf(owner, table, query)).toHaveLength(rows.length + 1);
   }
+});
+
+test('cancelled invoices, and payments that are pending or reversed, are in no total, as in the registers', async () => {
+  const { owner, bill } = await openBilling(server);
+  const billOf = (rupees) => bill([line({ unitPrice: rupees * 100, qty: 2, gstRate: 0 })]);
+  const [{ id: invoiceId, customerId, lines }, cancelled] = [await billOf(500), await billOf(35)];
+  await owner.call(api.cancelInvoice, { id: cancelled.id, reason: 'Twice' });
+  await owner.call(api.createCreditNote, {
+    invoiceId,
+    reason: 'Torn',
+    lines: [{ invoiceLineId: lines[0].id, qty: 1 }],
+  });
+  const pay = (rupees, more) =>
+    owner.call(api.createPayment, { customerId, amount: rupees * 100, method: 'bank', ...more });
+  await pay(100);
+  await pay(20, { cheque: true, reference: '004512' });
+  await owner.call(api.reversePayment, { id: (await pay(3)).id, reason: 'Typed twice' });
+
+  const days = { from: '2026-01-01', to: '2027-12-31' };
+  const totalsIn = ({ list }, query) => totalsOf(owner, list, { ...days, ...query });
+  const { INVOICES_TABLE: invoices, PAYMENTS_TABLE: payments } = billing;
+  expect(await totalsIn(invoices)).toEqual({ count: 2, voided: 1, sums: { amount: 1000_00, due: 400_00 } });
+  expect((await totalsIn(invoices, { status: 'unpaid' })).sums.due).toBe(400_00);
+  expect((await totalsIn(billing.CREDIT_NOTES_TABLE)).sums.amount).toBe(500_00);
+  expect((await readReport(owner, { name: 'sales-register', ...days })).totals.total).toBe(1000_00 - 500_00);
+  expect(await totalsIn(payments)).toEqual({ count: 3, voided: 2, sums: { amount: 100_00 } });
+  expect((await readReport(owner, { name: 'receipt-register', ...days })).totals.received).toBe(100_00);
+  expect(await totalsIn(payments, { status: 'pending' })).toEqual({
+    count: 1,
+    voided: 0,
+    sums: { amount: 20_00 },
+  });
+
+  const inSheet = async (table, query) => {
+    const sheet = await sheetOf(owner, table, query);
+    return ['Amount', 'Not in the total'].map((heading) => paiseIn(sheet, heading));
+  };
+  expect(await inSheet(invoices, {})).toEqual([1000_00, 70_00]);
+  expect(await inSheet(payments, {})).toEqual([100_00, 23_00]);
+  expect(await inSheet(payments, { status: 'pending' })).toEqual([20_00, 0]);
 });
 
 test('customers sort by name, and a workbook holds the ticked rows with their figures', async () => {

@@ -34,8 +34,8 @@ export interface ListTable<List extends Endpoint = Endpoint, Row = RowOf<List>> 
   title: string;
   list: List;
   columns: ListColumn<Row>[];
-  /** What the rows are called that the totals leave out. */
-  voided?: Wording;
+  /** The rows that the totals leave out, which can depend on the list's `status` filter, and what they are called. */
+  voided?: { name: Wording; holds(row: Row, query: { status?: unknown }): boolean };
 }
 
 export function columnsFor<Row>(role: Role, columns: ListColumn<Row>[]): ListColumn<Row>[] {

@@ -39,7 +39,7 @@ export interface TableProps<Item> extends TableView<Item> {
   actions?: (ticked: Item[]) => ReactNode;
 }
 
-function useColumns<Item>({ declared, sorts }: TableView<Item>): TableColumn<Item>[] {
+function useColumns<Item>({ declared, query, sorts }: TableView<Item>): TableColumn<Item>[] {
   const { role } = useMember().business;
   const language = useLanguage();
   const day = today();
@@ -50,7 +50,8 @@ function useColumns<Item>({ declared, sorts }: TableView<Item>): TableColumn<Ite
       heading: column.heading[language],
       sortable: sorts.includes(column.key),
       cell: (item) => cellOf(column, item, day, language),
-      ink: (item) => column.tone?.(item, day),
+      ink: (item) =>
+        column.kind === 'money' && declared.voided?.holds(item, query) ? 'faint' : column.tone?.(item, day),
     }));
 }
 
@@ -89,7 +90,7 @@ export function TableScreen<Item extends { id: string }>({
   const counts = totals && [
     t('rows', { count: totals.count, number: groupDigits(totals.count) }),
     totals.voided > 0 &&
-      t('notAdded', { what: declared.voided?.[language], number: groupDigits(totals.voided) }),
+      t('notAdded', { what: declared.voided?.name[language], number: groupDigits(totals.voided) }),
   ];
   const [from, to] = [query.from, query.to].map((day) => day && format.day(day));
   const dates =

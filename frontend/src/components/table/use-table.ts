@@ -10,7 +10,7 @@ import { useWide } from '../layout';
 export interface TableView<Row> {
   declared: ListTable<Endpoint, Row>;
   /** The whole of what the list is asked: search, filters, dates and sort. */
-  query: DateRange & { q?: string; sort?: string };
+  query: DateRange & { q?: string; sort?: string; status?: unknown };
   sorts: string[];
   setSort: (sort: string) => void;
   /** Left out when the rows have no date to go by. */

@@ -65,7 +65,8 @@ const pageOfInvoices = pagedList<Filters>()({
       amount: byAmount(invoices.total, invoices.seq),
     },
     sums: { amount: invoices.total, due: sql`invoices.total - invoices.paid - invoices.credited` },
-    voided: sql`invoices.status = 'cancelled'`,
+    // The small index of unpaid invoices has no status.
+    voided: ({ unpaid }) => (unpaid ? sql`false` : sql`invoices.status = 'cancelled'`),
   },
 });
 

@@ -67,7 +67,8 @@ const pageOfPayments = pagedList<Filters>()({
     dated: payments.at,
     sorts: { date: byDate(payments.at, payments.seq), amount: byAmount(payments.amount, payments.seq) },
     sums: { amount: payments.amount },
-    voided: sql`payments.status = 'failed'`,
+    // Pending money has not come, so it is added up only when it is all that was asked for.
+    voided: ({ status }) => (status ? sql`payments.status = 'failed'` : sql`payments.status <> 'captured'`),
   },
 });
 

@@ -15,19 +15,36 @@ import { type Sheet, workbookDownload } from '../../../spreadsheets/workbook.ts'
 import { audit } from '../../team/audit/audit.ts';
 
 type AnyTable = ListTable<Endpoint, never>;
+type Column = AnyTable['columns'][number];
+type Query = { ids?: string[]; status?: unknown };
 
 const TABLES: AnyTable[] = Object.values({ ...catalogue, ...selling, ...billing, ...buying });
 
 const ROWS_PER_READ = 1000;
+const NOT_ADDED = { en: 'Not in the total', hi: 'कुल में नहीं' };
+
+/** A row that the totals leave out shows no amounts, so that each column adds up to its total. Its own amount goes last. */
+function sheetColumns({ columns, voided }: AnyTable, query: Query): AnyTable['columns'] {
+  if (!voided) return columns;
+  const when = (isVoided: boolean, column: Column): Column => ({
+    ...column,
+    cell: (row, today) => (voided.holds(row, query) === isVoided ? column.cell(row, today) : null),
+  });
+  const amount = found(columns.filter(({ key }) => key === 'amount'));
+  return [
+    ...columns.map((column) => (column.kind === 'money' ? when(false, column) : column)),
+    { ...when(true, amount), heading: NOT_ADDED },
+  ];
+}
 
 async function exportTable(
   scope: MemberScope,
   table: AnyTable,
   list: Route,
-  query: { ids?: string[] },
+  query: Query,
 ): Promise<Download> {
   const { actor, today, language } = scope;
-  const columns = columnsFor(actor.role, table.columns);
+  const columns = columnsFor(actor.role, sheetColumns(table, query));
   const read = async (page: object): Promise<Page<never>> =>
     table.list.output.parse(await list.handle(scope, { ...query, ...page })) as Page<never>;
 

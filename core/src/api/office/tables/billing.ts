@@ -8,7 +8,7 @@ import { invoiceApi, type InvoiceSummary } from '../../billing/invoices.ts';
 import { ledgerApi } from '../../billing/ledger.ts';
 import { paymentApi } from '../../billing/payments.ts';
 import type { ListColumn, ListTable } from '../../list-tables.ts';
-import { CANCELLED, day, figure, IN_WORKBOOK, money, PHONE, TAXES, text } from './columns.ts';
+import { CANCELLED_ROWS, day, figure, IN_WORKBOOK, money, PHONE, TAXES, text } from './columns.ts';
 
 const ISSUED: ListColumn<Pick<InvoiceSummary, 'number' | 'issuedOn' | 'buyer'>>[] = [
   text('number', (document) => document.number, { width: 150 }),
@@ -24,7 +24,7 @@ const isCreditedInFull = ({ credited, total }: InvoiceSummary): boolean => credi
 export const INVOICES_TABLE: ListTable<typeof invoiceApi.listInvoices> = {
   title: 'Invoices',
   list: invoiceApi.listInvoices,
-  voided: CANCELLED,
+  voided: CANCELLED_ROWS,
   columns: [
     ...ISSUED,
     text(
@@ -74,7 +74,10 @@ const PAYMENT_TONES = { pending: 'warning', captured: 'accent', failed: 'danger'
 export const PAYMENTS_TABLE: ListTable<typeof paymentApi.listPayments> = {
   title: 'Payments',
   list: paymentApi.listPayments,
-  voided: PAYMENT_WORDS['status.failed'],
+  voided: {
+    name: { en: 'Pending or failed', hi: 'पेंडिंग या नहीं मिले' },
+    holds: ({ status }, query) => status === 'failed' || (status === 'pending' && query.status !== 'pending'),
+  },
   columns: [
     text('customer', (payment) => payment.customerName ?? PAYMENT_WORDS.unknownPayer),
     day('date', (payment) => dayOf(payment.at)),

@@ -9,7 +9,7 @@ import { type ListedBill, purchaseBillApi } from '../../buying/purchase-bills.ts
 import { supplierPaymentApi } from '../../buying/supplier-payments.ts';
 import { supplierApi } from '../../buying/suppliers.ts';
 import type { ColumnTone, ListTable } from '../../list-tables.ts';
-import { CANCELLED, day, figure, IN_WORKBOOK, money, PHONE, TAXES, text } from './columns.ts';
+import { CANCELLED, CANCELLED_ROWS, day, figure, IN_WORKBOOK, money, PHONE, TAXES, text } from './columns.ts';
 
 function standingOf({ cancelledAt, due, dueOn, total }: ListedBill, today: Day): [Wording, ColumnTone] {
   if (cancelledAt) return [CANCELLED, 'danger'];
@@ -21,7 +21,7 @@ function standingOf({ cancelledAt, due, dueOn, total }: ListedBill, today: Day):
 export const PURCHASE_BILLS_TABLE: ListTable<typeof purchaseBillApi.listPurchaseBills> = {
   title: 'Purchase bills',
   list: purchaseBillApi.listPurchaseBills,
-  voided: CANCELLED,
+  voided: CANCELLED_ROWS,
   columns: [
     text('number', (bill) => bill.number, { width: 160 }),
     day('date', (bill) => bill.date),
@@ -63,7 +63,7 @@ const MONEY_BACK = { en: 'Money back', hi: 'पैसे वापस मिल�
 export const SUPPLIER_PAYMENTS_TABLE: ListTable<typeof supplierPaymentApi.listSupplierPayments> = {
   title: 'Payments to suppliers',
   list: supplierPaymentApi.listSupplierPayments,
-  voided: REVERSED,
+  voided: { ...CANCELLED_ROWS, name: REVERSED },
   columns: [
     text('supplier', (payment) => payment.supplierName),
     day('date', (payment) => payment.date),
@@ -86,7 +86,7 @@ export const SUPPLIER_PAYMENTS_TABLE: ListTable<typeof supplierPaymentApi.listSu
 export const EXPENSES_TABLE: ListTable<typeof expenseApi.listExpenses> = {
   title: 'Expenses',
   list: expenseApi.listExpenses,
-  voided: CANCELLED,
+  voided: CANCELLED_ROWS,
   columns: [
     text(
       ['category', { en: 'Spent on', hi: 'किस पर खर्च' }],

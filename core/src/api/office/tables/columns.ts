@@ -32,6 +32,12 @@ export const HEADINGS = {
 
 export const CANCELLED: Wording = { en: 'Cancelled', hi: 'रद्द' };
 
+export const CANCELLED_ROWS = {
+  name: CANCELLED,
+  holds: (row: { status?: string; cancelledAt?: string | null }): boolean =>
+    row.status === 'cancelled' || !!row.cancelledAt,
+};
+
 type Options<Row> = Pick<ListColumn<Row>, 'tone' | 'width' | 'workbookOnly' | 'needs'>;
 
 /** A column is named by a key of `HEADINGS`, or by a key and a heading of its own. */

@@ -7,7 +7,7 @@ import { deliveryApi } from '../../field/deliveries.ts';
 import type { ColumnTone, ListTable } from '../../list-tables.ts';
 import { orderApi } from '../../selling/orders.ts';
 import { shipmentApi } from '../../store/shipments.ts';
-import { CANCELLED, day, IN_WORKBOOK, money, text } from './columns.ts';
+import { CANCELLED_ROWS, day, IN_WORKBOOK, money, text } from './columns.ts';
 
 const ORDER_TONES: Partial<Record<OrderStatus, ColumnTone>> = {
   confirmed: 'warning',
@@ -20,7 +20,7 @@ const ORDER_TONES: Partial<Record<OrderStatus, ColumnTone>> = {
 export const ORDERS_TABLE: ListTable<typeof orderApi.listOrders> = {
   title: 'Orders',
   list: orderApi.listOrders,
-  voided: CANCELLED,
+  voided: CANCELLED_ROWS,
   columns: [
     text('number', (order) => order.number, { width: 116 }),
     day('date', (order) => dayOf(order.createdAt)),
