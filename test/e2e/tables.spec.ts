@@ -22,6 +22,13 @@ test('invoices are sorted, totalled, ticked and exported, by mouse and by keyboa
   await expect(table.getByRole('row').last()).toContainText('₹1,83,000');
   expect(await axeFaults(page)).toEqual([]);
 
+  await test.step('the narrowest table keeps its amounts in sight', async () => {
+    await page.setViewportSize({ ...TABLET, width: 900 });
+    await expect(table.getByRole('cell').last()).toBeInViewport({ ratio: 0.99 });
+    await page.setViewportSize(TABLET);
+    await expect(table.getByRole('columnheader', { name: 'Due on' })).toBeVisible();
+  });
+
   await test.step('the sort, dates and filter are in the address', async () => {
     await app.tap('Sort by Amount');
     await app.tap('Period: All time');

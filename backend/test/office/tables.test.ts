@@ -40,6 +40,7 @@ test.each(TABLES)('$title: every sort gives each row once, in order, across page
   const { owner } = server.ours;
   const all = idsOf(await everyRow(owner, table.list, {})).sort();
   expect(all.length).toBeGreaterThan(0);
+  expect(table.columns.map(({ key }) => key)).toEqual(expect.arrayContaining(table.spare));
   for (const sort of table.list.input.shape.sort.unwrap().options.filter((name) => name[0] !== '-')) {
     const rising = await everyRow(owner, table.list, { sort }, 3);
     expect(idsOf(rising).sort(), sort).toEqual(all);

@@ -34,6 +34,8 @@ export interface ListTable<List extends Endpoint = Endpoint, Row = RowOf<List>> 
   title: string;
   list: List;
   columns: ListColumn<Row>[];
+  /** The keys of the columns that a narrow table leaves out, in that order, to keep its amounts in sight. */
+  spare: string[];
   /** The rows that the totals leave out, which can depend on the list's `status` filter, and what they are called. */
   voided?: { name: Wording; holds(row: Row, query: { status?: unknown }): boolean };
 }

@@ -20,6 +20,8 @@ export function screenOpener(page) {
       const spinners = [...document.querySelectorAll('[role=progressbar]:not([aria-valuenow])')];
       return (
         before !== '' &&
+        // The menu is already there while the web app fetches a screen's code.
+        document.querySelector('main')?.innerText !== '' &&
         before === document.body.innerText &&
         !spinners.some(
           (one) =>

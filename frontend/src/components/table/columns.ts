@@ -1,4 +1,5 @@
 // What a table's columns are, how wide they stand, and how their values read.
+import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { ViewStyle } from 'react-native';
 import type { Format } from '@/src/i18n/use-format';
@@ -29,7 +30,7 @@ type Shape = Pick<TableColumn<never>, 'kind' | 'width'>;
 
 const WIDTHS = { text: 150, number: 96, money: 120, day: 104 };
 
-export const widthOf = ({ kind, width }: Shape): number => width ?? WIDTHS[kind];
+const widthOf = ({ kind, width }: Shape): number => width ?? WIDTHS[kind];
 
 export const holdsFigures = ({ kind }: Shape): boolean => kind === 'money' || kind === 'number';
 
@@ -64,6 +65,22 @@ export function fitted<Item>(
     0,
   );
   return { ...column, width: Math.max(widthOf(column), letters * DIGIT_WIDTH + CELL_PADDING) };
+}
+
+export const widthOfAll = (columns: Shape[]): number => sumBy(columns, widthOf);
+
+/** Leaves out as many of the `spare` columns, from the first, as it takes to fit the room. */
+export function withinRoom<Item>(
+  columns: TableColumn<Item>[],
+  [first, ...spare]: string[],
+  room: number,
+): TableColumn<Item>[] {
+  if (first === undefined || widthOfAll(columns) <= room) return columns;
+  return withinRoom(
+    columns.filter(({ key }) => key !== first),
+    spare,
+    room,
+  );
 }
 
 /** Words begin from A, and dates and figures from the greatest. A second press turns the order round. */

@@ -1,5 +1,5 @@
-// A table of any length, which fills the room it is given. Where that is too narrow it slides sideways.
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+// A table of any length, which fills the room it is given. Where that is too narrow it drops its spare columns, and then slides sideways.
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { ListRead } from '@/src/api/use-read';
@@ -9,7 +9,7 @@ import { useTextScale } from '@/src/theme/use-text-scale';
 import { useTheme } from '@/src/theme/use-theme';
 import { Empty, type EmptyProps, NotLoaded, SavedCopyNotice } from '../read-states';
 import type { Choice } from '../use-choice';
-import { type CellValue, fitted, type TableColumn, type TableSort, widthOf } from './columns';
+import { type CellValue, fitted, type TableColumn, type TableSort, widthOfAll, withinRoom } from './columns';
 import { HeadingRow, RecordRow, TotalsRow, useRowHeight } from './table-rows';
 import { useRowFocus } from './use-row-focus';
 
@@ -17,6 +17,8 @@ export interface DataTableProps<Item> {
   /** Read out as the table's name. */
   label: string;
   columns: TableColumn<Item>[];
+  /** The keys of the columns that can be done without, the least useful first. */
+  spare?: string[];
   /** Rows that are already in hand go through `localList`. */
   list: ListRead<Item>;
   keyOf: (item: Item) => string;
@@ -38,6 +40,7 @@ const ROWS_AT_FIRST = 30;
 export function DataTable<Item>({
   label,
   columns: given,
+  spare,
   list,
   keyOf,
   empty,
@@ -54,11 +57,18 @@ export function DataTable<Item>({
   const scale = useTextScale();
   const format = useFormat();
   const rows = useMemo(() => list.data ?? [], [list.data]);
+  const [room, setRoom] = useState(Infinity);
+  const forTicks = choice ? size.touch : 0;
   const columns = useMemo(
-    () => given.map((column) => fitted(column, rows, totals?.[column.key], format)),
-    [given, rows, totals, format],
+    () =>
+      withinRoom(
+        given.map((column) => fitted(column, rows, totals?.[column.key], format)),
+        (spare ?? []).filter((key) => key !== sort?.key),
+        (room - forTicks) / scale,
+      ),
+    [given, rows, totals, format, spare, sort?.key, room, forTicks, scale],
   );
-  const minWidth = columns.reduce((sum, column) => sum + widthOf(column) * scale, choice ? size.touch : 0);
+  const minWidth = forTicks + widthOfAll(columns) * scale;
 
   const scroller = useRef<FlatList<Item>>(null);
   const asked = JSON.stringify([list.asked, sort]);
@@ -79,6 +89,8 @@ export function DataTable<Item>({
       <View style={[styles.frame, { backgroundColor: card, borderColor: cardEdge }]}>
         <ScrollView
           horizontal
+          // A screen that is covered has no width.
+          onLayout={({ nativeEvent: { layout } }) => setRoom((before) => layout.width || before)}
           tabIndex={onSort || onOpen ? undefined : 0}
           keyboardShouldPersistTaps="handled"
           style={rows.length > 0 ? styles.fill : styles.headingsOnly}
@@ -91,7 +103,13 @@ export function DataTable<Item>({
             {...keys}
             style={[styles.table, { width: minWidth }]}
           >
-            <HeadingRow columns={columns} sort={sort} onSort={onSort} tick={rows[0] && tickAll} />
+            <HeadingRow
+              columns={columns}
+              sort={sort}
+              onSort={onSort}
+              tick={rows[0] && tickAll}
+              hasTicks={!!choice}
+            />
             {rows.length > 0 && (
               // Unlike FlashList, it keeps its rows in order in the page, which Tab and screen readers follow.
               <FlatList<Item>

@@ -71,16 +71,22 @@ export function HeadingRow<Item>({
   sort,
   onSort,
   tick,
+  hasTicks,
 }: {
   columns: TableColumn<Item>[];
   sort?: TableSort;
   onSort?: (sort: TableSort) => void;
   tick?: Tick;
+  hasTicks: boolean;
 }): ReactElement {
   const { t } = useTranslation('tables');
   const scale = useTextScale();
   return (
-    <View role="row" aria-rowindex={1} style={[styles.row, styles.headings, useBand()]}>
+    <View
+      role="row"
+      aria-rowindex={1}
+      style={[styles.row, styles.headings, useBand(), hasTicks && !tick && styles.pastTicks]}
+    >
       {tick && (
         <View role="columnheader">
           <TickBox label={t('tickAll')} {...tick} />

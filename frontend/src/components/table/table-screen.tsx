@@ -165,6 +165,7 @@ export function TableScreen<Item extends { id: string }>({
           <DataTable
             label={title ?? ''}
             columns={columns}
+            spare={declared.spare}
             list={list}
             keyOf={({ id }) => id}
             empty={
@@ -197,6 +198,6 @@ export function TableScreen<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  toolbar: { rowGap: 0, paddingBottom: space.xs },
+  toolbar: { rowGap: space.xs, paddingBottom: space.xs },
   search: { width: 320 },
 });

@@ -24,6 +24,7 @@ const isCreditedInFull = ({ credited, total }: InvoiceSummary): boolean => credi
 export const INVOICES_TABLE: ListTable<typeof invoiceApi.listInvoices> = {
   title: 'Invoices',
   list: invoiceApi.listInvoices,
+  spare: ['dueOn', 'status', 'date'],
   voided: CANCELLED_ROWS,
   columns: [
     ...ISSUED,
@@ -56,6 +57,7 @@ export const INVOICES_TABLE: ListTable<typeof invoiceApi.listInvoices> = {
 export const CREDIT_NOTES_TABLE: ListTable<typeof creditNoteApi.listCreditNotes> = {
   title: 'Credit notes',
   list: creditNoteApi.listCreditNotes,
+  spare: ['reason', 'tax'],
   columns: [
     ...ISSUED,
     text(['reason', { en: 'Reason', hi: 'कारण' }], ({ reason }) => ({
@@ -74,6 +76,7 @@ const PAYMENT_TONES = { pending: 'warning', captured: 'accent', failed: 'danger'
 export const PAYMENTS_TABLE: ListTable<typeof paymentApi.listPayments> = {
   title: 'Payments',
   list: paymentApi.listPayments,
+  spare: ['collectedBy', 'reference', 'method'],
   voided: {
     name: { en: 'Pending or failed', hi: 'पेंडिंग या नहीं मिले' },
     holds: ({ status }, query) => status === 'failed' || (status === 'pending' && query.status !== 'pending'),
@@ -105,6 +108,7 @@ export const PAYMENTS_TABLE: ListTable<typeof paymentApi.listPayments> = {
 export const LEDGER_TABLE: ListTable<typeof ledgerApi.listLedger> = {
   title: 'Ledger',
   list: ledgerApi.listLedger,
+  spare: ['phone', 'firstDueOn', 'daysLate'],
   columns: [
     text('name', (customer) => customer.name),
     PHONE,

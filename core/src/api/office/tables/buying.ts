@@ -21,6 +21,7 @@ function standingOf({ cancelledAt, due, dueOn, total }: ListedBill, today: Day):
 export const PURCHASE_BILLS_TABLE: ListTable<typeof purchaseBillApi.listPurchaseBills> = {
   title: 'Purchase bills',
   list: purchaseBillApi.listPurchaseBills,
+  spare: ['dueOn', 'status', 'date'],
   voided: CANCELLED_ROWS,
   columns: [
     text('number', (bill) => bill.number, { width: 160 }),
@@ -42,6 +43,7 @@ export const PURCHASE_BILLS_TABLE: ListTable<typeof purchaseBillApi.listPurchase
 export const SUPPLIERS_TABLE: ListTable<typeof supplierApi.listSuppliers> = {
   title: 'Suppliers',
   list: supplierApi.listSuppliers,
+  spare: ['state', 'creditDays', 'gstin'],
   columns: [
     text('name', (supplier) => supplier.name),
     PHONE,
@@ -63,6 +65,7 @@ const MONEY_BACK = { en: 'Money back', hi: 'पैसे वापस मिल�
 export const SUPPLIER_PAYMENTS_TABLE: ListTable<typeof supplierPaymentApi.listSupplierPayments> = {
   title: 'Payments to suppliers',
   list: supplierPaymentApi.listSupplierPayments,
+  spare: ['reference', 'method'],
   voided: { ...CANCELLED_ROWS, name: REVERSED },
   columns: [
     text('supplier', (payment) => payment.supplierName),
@@ -86,6 +89,7 @@ export const SUPPLIER_PAYMENTS_TABLE: ListTable<typeof supplierPaymentApi.listSu
 export const EXPENSES_TABLE: ListTable<typeof expenseApi.listExpenses> = {
   title: 'Expenses',
   list: expenseApi.listExpenses,
+  spare: ['note', 'method', 'paidTo'],
   voided: CANCELLED_ROWS,
   columns: [
     text(

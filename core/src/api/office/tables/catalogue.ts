@@ -9,6 +9,7 @@ import { figure, IN_WORKBOOK, money, PHONE, text } from './columns.ts';
 export const CUSTOMERS_TABLE: ListTable<typeof customerApi.listCustomers> = {
   title: 'Customers',
   list: customerApi.listCustomers,
+  spare: ['gstin', 'town', 'phone'],
   columns: [
     text('name', (customer) => customer.name),
     PHONE,
@@ -31,6 +32,7 @@ const STOCK_WORDS = { in: null, low: { en: 'Low', hi: 'कम' }, out: { en: 'Ou
 export const PRODUCTS_TABLE: ListTable<typeof productApi.listProducts> = {
   title: 'Products',
   list: productApi.listProducts,
+  spare: ['gstRate', 'mrp', 'company', 'sku', 'status'],
   columns: [
     text('name', (product) => product.name),
     text(['sku', { en: 'SKU', hi: 'SKU' }], (product) => product.sku, { width: 116 }),

@@ -20,6 +20,7 @@ const ORDER_TONES: Partial<Record<OrderStatus, ColumnTone>> = {
 export const ORDERS_TABLE: ListTable<typeof orderApi.listOrders> = {
   title: 'Orders',
   list: orderApi.listOrders,
+  spare: ['source', 'invoice', 'date'],
   voided: CANCELLED_ROWS,
   columns: [
     text('number', (order) => order.number, { width: 116 }),
@@ -67,6 +68,7 @@ const DELIVERY_TONES: Partial<Record<DeliveryStage, ColumnTone>> = {
 export const DELIVERIES_TABLE: ListTable<typeof deliveryApi.listDeliveries> = {
   title: 'Deliveries',
   list: deliveryApi.listDeliveries,
+  spare: ['method', 'assignee', 'due', 'date'],
   columns: [
     text('order', (stop) => stop.orderNumber, { width: 116 }),
     day('date', (stop) => stop.scheduledFor, {
@@ -91,6 +93,7 @@ export const DELIVERIES_TABLE: ListTable<typeof deliveryApi.listDeliveries> = {
 export const SHIPMENTS_TABLE: ListTable<typeof shipmentApi.listShipments> = {
   title: 'Shipments',
   list: shipmentApi.listShipments,
+  spare: ['carrier', 'tracking', 'date'],
   columns: [
     text('order', (parcel) => parcel.number, { width: 116 }),
     day('date', (parcel) => dayOf(parcel.createdAt)),
