@@ -10,7 +10,7 @@ import { useTheme } from '@/src/theme/use-theme';
 import { Empty, type EmptyProps, NotLoaded, SavedCopyNotice } from '../read-states';
 import type { Choice } from '../use-choice';
 import { type CellValue, fitted, type TableColumn, type TableSort, widthOfAll, withinRoom } from './columns';
-import { HeadingRow, RecordRow, TotalsRow, useRowHeight } from './table-rows';
+import { HeadingRow, RecordRow, SCROLL_BAR_ROOM, TotalsRow, useRowHeight } from './table-rows';
 import { useRowFocus } from './use-row-focus';
 
 export interface DataTableProps<Item> {
@@ -36,6 +36,7 @@ export interface DataTableProps<Item> {
 }
 
 const ROWS_AT_FIRST = 30;
+const SCROLL_BAR_WIDTH = 16;
 
 export function DataTable<Item>({
   label,
@@ -58,17 +59,17 @@ export function DataTable<Item>({
   const format = useFormat();
   const rows = useMemo(() => list.data ?? [], [list.data]);
   const [room, setRoom] = useState(Infinity);
-  const forTicks = choice ? size.touch : 0;
+  const edges = (choice ? size.touch : 0) + SCROLL_BAR_WIDTH;
   const columns = useMemo(
     () =>
       withinRoom(
         given.map((column) => fitted(column, rows, totals?.[column.key], format)),
         (spare ?? []).filter((key) => key !== sort?.key),
-        (room - forTicks) / scale,
+        (room - edges) / scale,
       ),
-    [given, rows, totals, format, spare, sort?.key, room, forTicks, scale],
+    [given, rows, totals, format, spare, sort?.key, room, edges, scale],
   );
-  const minWidth = forTicks + widthOfAll(columns) * scale;
+  const minWidth = edges + widthOfAll(columns) * scale;
 
   const scroller = useRef<FlatList<Item>>(null);
   const asked = JSON.stringify([list.asked, sort]);
@@ -124,7 +125,7 @@ export function DataTable<Item>({
                 onEndReached={list.loadMore}
                 onEndReachedThreshold={0.5}
                 keyboardShouldPersistTaps="handled"
-                style={styles.fill}
+                style={[styles.fill, SCROLL_BAR_ROOM]}
                 renderItem={({ item, index }) => (
                   <RecordRow
                     item={item}

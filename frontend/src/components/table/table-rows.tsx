@@ -59,6 +59,9 @@ function TickBox({
   );
 }
 
+/** Leaves room for a browser's scroll bar, so that the headings and totals stay in line with the rows that have one. */
+export const SCROLL_BAR_ROOM = { scrollbarGutter: 'stable' } as ViewStyle;
+
 function useBand(): ViewStyle {
   const { solid, cardEdge } = useTheme();
   return sharedStyle({ minHeight: useRowHeight() + space.xs, backgroundColor: solid, borderColor: cardEdge });
@@ -253,8 +256,8 @@ export function TotalsRow<Item>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  headings: { borderBottomWidth: 1 },
-  totals: { borderTopWidth: 1 },
+  headings: { ...SCROLL_BAR_ROOM, overflow: 'hidden', borderBottomWidth: 1 },
+  totals: { ...SCROLL_BAR_ROOM, overflow: 'hidden', borderTopWidth: 1 },
   pastTicks: { paddingLeft: size.touch },
   cell: { flexGrow: 1, paddingHorizontal: space.sm },
   opener: { justifyContent: 'center' },

@@ -93,7 +93,7 @@ export const DELIVERIES_TABLE: ListTable<typeof deliveryApi.listDeliveries> = {
 export const SHIPMENTS_TABLE: ListTable<typeof shipmentApi.listShipments> = {
   title: 'Shipments',
   list: shipmentApi.listShipments,
-  spare: ['carrier', 'tracking', 'date'],
+  spare: ['carrier', 'tracking', 'status', 'date'],
   columns: [
     text('order', (parcel) => parcel.number, { width: 116 }),
     day('date', (parcel) => dayOf(parcel.createdAt)),
