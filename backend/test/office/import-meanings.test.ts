@@ -122,7 +122,8 @@ test.each([
     "Vyapar's returns and orders among its sales",
     importApi.importCustomerBills,
     `Date,Invoice No,Party Name,Transaction Type,Balance Due
-05/04/2026,11,Asha,Sale,1500
+04/04/2026,10,Asha,Part payment,500
+05/04/2026,11,Asha,Sale,1000
 06/04/2026,1,Asha,Credit Note,200
 07/04/2026,3,Asha,Sale Order,700`,
     [1500_00, 200_00],

@@ -38,12 +38,12 @@ const UNPAID = /balance|bal\b|pending|outstanding|due|unpaid|बकाया|ब
 /** Vyapar and Zoho list returns and payments among the bills, with nothing but the type to tell them by. */
 const TYPES = {
   customer: {
-    other: /purchase|expense|paymentout|order|estimate|quotation|proforma|challan|cancel/,
-    reduces: /creditnote|crnote|return|payment|receipt/,
+    other: /^(purchase|expense|paymentout)|(order|estimate|quotation|challan)$|proforma|cancel/,
+    reduces: /(credit|cr)note|returns?$|^((customer)?payment(in|received)?|receipt)$/,
   },
   supplier: {
-    other: /sale|receipt|paymentin|order|estimate|quotation|proforma|challan|cancel/,
-    reduces: /(debit|credit|dr|cr)note|vendorcredit|return|payment/,
+    other: /^(sale|receipt|paymentin)|(order|estimate|quotation|challan)$|proforma|cancel/,
+    reduces: /(debit|credit|dr|cr)note|vendorcredit|returns?$|^(vendor)?payment(out|made)?$/,
   },
 };
 

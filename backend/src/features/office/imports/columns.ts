@@ -39,6 +39,8 @@ export interface Column<Fields, Saved> {
   ): Partial<Fields>;
   /** Also how the preview shows a value and its change. Without it the column is only ever read, and shown as typed. */
   write?(record: Saved): Cell;
+  /** For a further column of a field: how an unsaved row shows its cell, after what the earlier ones show. */
+  showAfter?(earlier: string, text: string): string;
   notInTemplate?: boolean;
 }
 

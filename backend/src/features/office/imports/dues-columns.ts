@@ -73,6 +73,7 @@ export function duesColumns(party: PartyKind): Column<Dues, Required<Dues>>[] {
       field: 'openingDues',
       heading: 'Advance',
       aliases: [new RegExp(`^(opening|closing)?(balance)?(advance|${advance})(amount|balance)?$`)],
+      showAfter: (dues, paid) => (Number(paid) === 0 ? dues : `${Number(dues) === 0 ? '' : dues} -${paid}`),
       read(text, { openingDues = 0 }) {
         const [figure, suffix] = withSuffix(text);
         const paid = readAmount(sideFor(party, suffix) === 'advance' ? figure : text);

@@ -148,8 +148,8 @@ export const said = {
     hi: 'इस नाम की एक से ज़्यादा पार्टियाँ हैं। चुनें कि कौन सी है, या फ़ोन नंबर या GSTIN लिखें।',
   },
   unknownParty: {
-    en: 'No one has this name in Pedhi. Spell it as it is there, or add them first, so that no balance is counted twice.',
-    hi: 'Pedhi में इस नाम की कोई पार्टी नहीं है। नाम वैसा ही लिखें जैसा वहाँ है, या पहले पार्टी जोड़ें, ताकि बकाया दो बार न गिना जाए।',
+    en: 'No one has this name in Pedhi. Say who is meant, or that it is someone new, so that no balance is counted twice.',
+    hi: 'Pedhi में इस नाम का कोई नहीं है। बताएँ कि यह कौन है, या कि यह नया है, ताकि कोई बकाया दो बार न गिना जाए।',
   },
   newParty: (name: string) => ({ en: `${name} is added, by name alone.`, hi: `${name} सिर्फ़ नाम से जुड़ेगा।` }),
   nothingUnpaid: { en: 'Left out, since nothing is unpaid.', hi: 'कुछ बाकी नहीं है, इसलिए छोड़ दिया गया है।' },

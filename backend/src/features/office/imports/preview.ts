@@ -147,7 +147,10 @@ export async function previewOf<Fields>(
   /** A field that is spread over columns, as dues are over Debit and Credit, shows all of their cells. */
   const typedIn = (row: Row, { field, heading }: Shown): string =>
     upload.choices?.cells?.[row.row]?.[heading] ??
-    columns.flatMap((column) => (column.field === field && reading.typed(row, column)) || []).join(' ');
+    columns.reduce((earlier, column) => {
+      const text = column.field === field && reading.typed(row, column);
+      return text ? (column.showAfter?.(earlier, text) ?? `${earlier} ${text}`).trim() : earlier;
+    }, '');
 
   function savedRow(row: Row, step: AnyStep): PreviewRow {
     const result = resultOf(step);

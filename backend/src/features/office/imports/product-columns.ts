@@ -114,6 +114,7 @@ function priceColumns(gstRates: number[]): ProductColumn[] {
     {
       field: 'price',
       heading: 'Offer price',
+      showAfter: (_regular, offer) => offer,
       // The price that it is cut from stays on show, as the MRP.
       read(text, { price: regular = 0 }) {
         const price = readAmount(text);

@@ -36,11 +36,13 @@ const MOST_CHIPS = 3;
 interface WhichRecordProps {
   kind: ImportKind;
   like: PreviewRow['like'];
+  /** A bill names a party that is not there, and waits for a person's word. */
+  isUnknown: boolean;
   value: string | null | undefined;
   onChange: (id: string | null) => void;
 }
 
-function WhichRecord({ kind, like = [], value, onChange }: WhichRecordProps): ReactElement {
+function WhichRecord({ kind, like = [], isUnknown, value, onChange }: WhichRecordProps): ReactElement {
   const { t } = useTranslation('importPreview');
   const [records, setRecords] = useState(like);
   const [searching, setSearching] = useState(false);
@@ -66,7 +68,7 @@ function WhichRecord({ kind, like = [], value, onChange }: WhichRecordProps): Re
           />
         );
       })}
-      {records.length > 0 && (
+      {(records.length > 0 || isUnknown) && (
         <ListRow title={t('newRecord')} checked={value === null} onPress={() => onChange(null)} />
       )}
       <Button compact kind="quiet" icon="search" label={t('findRecord')} onPress={() => setSearching(true)} />
@@ -127,6 +129,7 @@ export function RowDialog({ kind, row, preview, choices, choose, onClose }: RowD
     <WhichRecord
       kind={kind}
       like={row.like}
+      isUnknown={kind.endsWith('-bills') && problems.some(({ heading }) => heading === 'Name')}
       value={same === undefined ? foundToBe : same}
       onChange={setSame}
     />
