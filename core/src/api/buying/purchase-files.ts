@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { GOODS_APPS } from '../../rules/apps.ts';
 import { endpoints } from '../endpoint.ts';
 import * as field from '../fields.ts';
-import { choicesAsJson } from '../office/import-choices.ts';
-import { fileLayout } from '../office/import-preview.ts';
+import { choicesAsJson } from '../import-choices.ts';
+import { fileLayout } from '../import-preview.ts';
 import { batchAsPrinted, goodsLine } from './purchase-bills.ts';
 
 export const MAX_BILL_FILE_MEGABYTES = 2;

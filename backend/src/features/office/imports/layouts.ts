@@ -1,5 +1,5 @@
 // In some programs' lists a heading or a value means something else than it does alone. The headings beside it tell.
-import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
+import type { ImportChoices } from '@pedhi/core/api/import-choices';
 import { eachInBatches } from '../../../batches.ts';
 import { textOf } from './cell-text.ts';
 import { type Headed, headingWord, indexesOf } from './columns.ts';

@@ -1,5 +1,5 @@
 // Decides what each of a file's columns is: by a person's choice, else by its heading and by whether its values fit.
-import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
+import type { ImportChoices } from '@pedhi/core/api/import-choices';
 import type { Wording } from '@pedhi/core/rules/language';
 import { textFor, textOf } from './cell-text.ts';
 import { type Column, headingWord, testsOf } from './columns.ts';

@@ -6,7 +6,7 @@ import type {
   ImportPreview,
   PreviewField,
   PreviewRow,
-} from '@pedhi/core/api/office/import-preview';
+} from '@pedhi/core/api/import-preview';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { eachInBatches } from '../../../batches.ts';
 import { shortened, textOf } from './cell-text.ts';

@@ -1,5 +1,5 @@
 // A file read into the form's fields, row by row, with a person's choices and everything that is found wrong on the way.
-import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
+import type { ImportChoices } from '@pedhi/core/api/import-choices';
 import type { ImportResult, Upload } from '@pedhi/core/api/office/imports';
 import { inLanguage } from '@pedhi/core/api/problems';
 import type { Language, Wording } from '@pedhi/core/rules/language';

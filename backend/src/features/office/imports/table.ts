@@ -1,5 +1,5 @@
 // Finds the list in a file: its sheet, its headings, and the rows under them.
-import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
+import type { ImportChoices } from '@pedhi/core/api/import-choices';
 import { MAX_IMPORT_ROWS, refuseImport } from '@pedhi/core/api/office/imports';
 import type { Wording } from '@pedhi/core/rules/language';
 import { eachInBatches } from '../../../batches.ts';

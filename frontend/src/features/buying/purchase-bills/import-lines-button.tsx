@@ -4,7 +4,7 @@ import {
   MAX_BILL_FILE_MEGABYTES,
   purchaseFileApi,
 } from '@pedhi/core/api/buying/purchase-files';
-import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
+import type { ImportChoices } from '@pedhi/core/api/import-choices';
 import { refuse } from '@pedhi/core/api/refusals';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
@@ -17,8 +17,8 @@ import { Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
-import { labelOf, nameOf } from '@/src/features/office/imports/choices';
-import { ColumnChoices } from '@/src/features/office/imports/column-choices';
+import { labelOf, nameOf } from '@/src/components/file-columns/choices';
+import { ColumnChoices } from '@/src/components/file-columns/column-choices';
 import { useLanguage } from '@/src/i18n/use-format';
 import type { TypedBill } from './bill-form';
 

@@ -1,5 +1,5 @@
 // Imports one file: pick it, read and mend the preview, save.
-import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
+import type { ImportChoices } from '@pedhi/core/api/import-choices';
 import {
   IMPORT_KINDS,
   importApi,
@@ -22,7 +22,7 @@ import { Steps } from '@/src/components/steps';
 import { Text } from '@/src/components/text';
 import { useDevice } from '@/src/device/device';
 import { useExport } from '@/src/api/use-export';
-import { ColumnChoices } from './column-choices';
+import { ColumnChoices } from '@/src/components/file-columns/column-choices';
 import { ImportCounts } from './import-counts';
 import { RowsPreview } from './rows-preview';
 import { type FileImport, useImport } from './use-import';

@@ -1,5 +1,5 @@
 // One row of a file in the preview: what it would do, and anything wrong with it.
-import type { ImportPreview, PreviewRow } from '@pedhi/core/api/office/import-preview';
+import type { ImportPreview, PreviewRow } from '@pedhi/core/api/import-preview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/src/components/badge';
@@ -7,7 +7,7 @@ import { Column, Row } from '@/src/components/layout';
 import { ListRow } from '@/src/components/list-row';
 import { type Ink, Text } from '@/src/components/text';
 import type { Tone } from '@/src/theme/tokens';
-import { fieldOf, labelOf, valueText } from './choices';
+import { fieldOf, labelOf, valueText } from '@/src/components/file-columns/choices';
 
 const TONES: Record<PreviewRow['status'], Tone> = {
   error: 'danger',

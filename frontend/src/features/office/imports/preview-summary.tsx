@@ -1,5 +1,5 @@
 // The top of the preview: whether the file can be saved, what it still needs, and how its columns were read.
-import type { ImportPreview, PreviewField } from '@pedhi/core/api/office/import-preview';
+import type { ImportPreview, PreviewField } from '@pedhi/core/api/import-preview';
 import { groupDigits } from '@pedhi/core/rules/money';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +9,10 @@ import { Card } from '@/src/components/card';
 import { Beside, Row } from '@/src/components/layout';
 import { Notice } from '@/src/components/notice';
 import { Text } from '@/src/components/text';
-import { type Editing, labelOf, nameOf, valueText } from './choices';
+import { type Editing, labelOf, nameOf, valueText } from '@/src/components/file-columns/choices';
 import { ImportCounts } from './import-counts';
 import type { ImportOutcome } from './use-import';
-import { ValueDialog } from './value-dialog';
+import { ValueDialog } from '@/src/components/file-columns/value-dialog';
 
 export interface SummaryProps extends Editing<ImportPreview> {
   outcome: ImportOutcome;

@@ -1,5 +1,5 @@
 // One row of the file: mend its cells, say which record it is, or leave it out.
-import type { ImportPreview, PreviewRow } from '@pedhi/core/api/office/import-preview';
+import type { ImportPreview, PreviewRow } from '@pedhi/core/api/import-preview';
 import type { ImportKind } from '@pedhi/core/api/office/imports';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,14 @@ import { Notice } from '@/src/components/notice';
 import { SupplierPicker } from '@/src/features/buying/suppliers/supplier-field';
 import { CustomerPicker } from '@/src/features/catalogue/customers/customer-field';
 import { ProductPicker } from '@/src/features/catalogue/products/product-picker';
-import { type Editing, fieldOf, labelOf, withRow, withRowLeftOut } from './choices';
-import { LONGEST_TYPED } from './value-dialog';
+import {
+  type Editing,
+  fieldOf,
+  labelOf,
+  withRow,
+  withRowLeftOut,
+} from '@/src/components/file-columns/choices';
+import { LONGEST_TYPED } from '@/src/components/file-columns/value-dialog';
 
 type Picker = (props: {
   onPick: (record: { id: string; name: string }) => void;

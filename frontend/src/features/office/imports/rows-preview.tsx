@@ -1,5 +1,5 @@
 // Every row of a file with what it would do, before anything is saved.
-import { type PreviewRow, ROW_STATUSES } from '@pedhi/core/api/office/import-preview';
+import { type PreviewRow, ROW_STATUSES } from '@pedhi/core/api/import-preview';
 import type { ImportKind } from '@pedhi/core/api/office/imports';
 import { groupDigits } from '@pedhi/core/rules/money';
 import { type ReactElement, useMemo, useState } from 'react';

@@ -1,6 +1,6 @@
 // Takes one file from picking, through its preview and a person's choices, to saved.
 import type { OutputOf } from '@pedhi/core/api/endpoint';
-import { type ImportChoices, MAX_CHOICES_LENGTH } from '@pedhi/core/api/office/import-choices';
+import { type ImportChoices, MAX_CHOICES_LENGTH } from '@pedhi/core/api/import-choices';
 import {
   importApi,
   type ImportKind,

@@ -1,5 +1,5 @@
 // Where the list is in the file, what each of its columns is, and the values given for columns that it lacks.
-import type { FileColumn, PreviewField } from '@pedhi/core/api/office/import-preview';
+import type { FileColumn, PreviewField } from '@pedhi/core/api/import-preview';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/src/components/button';

@@ -1,8 +1,8 @@
 // What a person may decide about a file in its preview. Columns go by the template's headings, and rows by the
 // spreadsheet's own numbers.
 import { z } from 'zod';
-import * as field from '../fields.ts';
-import { problem } from '../problems.ts';
+import * as field from './fields.ts';
+import { problem } from './problems.ts';
 
 const heading = field.anyText(100);
 const cell = field.anyText(500);

@@ -1,6 +1,6 @@
 // How each thing that a person does in the preview changes their choices.
-import type { ImportChoices } from '@pedhi/core/api/office/import-choices';
-import type { FileColumn, FileLayout, PreviewField } from '@pedhi/core/api/office/import-preview';
+import type { ImportChoices } from '@pedhi/core/api/import-choices';
+import type { FileColumn, FileLayout, PreviewField } from '@pedhi/core/api/import-preview';
 
 /** What every part of the preview is given. */
 export interface Editing<Preview = FileLayout> {

@@ -1,5 +1,5 @@
 // Asks for one value for a column that the file lacks, or for its empty cells.
-import type { PreviewField } from '@pedhi/core/api/office/import-preview';
+import type { PreviewField } from '@pedhi/core/api/import-preview';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '@/src/components/chips';
