@@ -30,7 +30,7 @@ export default function appConfig(): ExpoConfig {
     name: 'Pedhi',
     slug: 'pedhi',
     scheme: 'pedhi',
-    version: '1.2.0',
+    version: '1.3.0',
     platforms: ['android', 'ios'],
     icon: './assets/icon.png',
     backgroundColor: CANVAS,
