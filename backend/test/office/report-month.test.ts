@@ -1,5 +1,7 @@
 // Small months whose figures were worked out by hand.
 import { expect, test } from 'vitest';
+import { gstinOf } from '../../../dev/demo/stage.ts';
+import { openStore } from '../../../test/support/store.ts';
 import { line, openBilling } from '../support/billing.ts';
 import { cellsOf, readReport } from '../support/reports.ts';
 import { api, NOW, TODAY } from '../support/sample-business.ts';
@@ -130,4 +132,58 @@ test('free goods and a back-dated bill count on its date, and an outlet that mov
   expect(await cellsOf(owner, { name: 'stock', to: '2026-08-05' })).toMatchObject([
     { qty: 39, value: 2340_00 },
   ]);
+});
+
+test("a firm's store order with a coupon and a change of size leaves each size its own sales and stock", async () => {
+  server.clock.set(NOW);
+  const store = await openStore(server);
+  const { owner } = store;
+  const { id } = await store.list({ name: 'Kurta', sku: 'K', price: 1000_00, gstRate: 5, openingStock: 5 });
+  const { choices } = await owner.call(api.setChoices, {
+    ...{ id, name: 'Kurta' },
+    choices: [
+      { productId: id, size: 'S', sku: 'K', price: 1000_00 },
+      { size: 'M', sku: 'K-M', price: 1000_00, openingStock: 5 },
+    ],
+  });
+  const medium = choices[1].productId;
+  await owner.call(api.giveCosts, {
+    lines: [
+      { productId: id, cost: 500_00 },
+      { productId: medium, cost: 550_00 },
+    ],
+  });
+  await owner.call(api.createSupplier, { name: 'Mills', stateCode: '29' });
+  await owner.call(api.createCoupon, { code: 'SALE10', percent: 10, from: TODAY, to: TODAY });
+  const firm = { gstin: gstinOf('29', 'AAACP1234K'), businessName: 'Mysore Looms' };
+  const order = await store.sell([[{ id }, 3]], firm, 'SALE10');
+  await store.deliver(order);
+  await store.invoice(order);
+  await owner.call(api.createPayment, { customerId: order.customerId, amount: 2835_00, method: 'bank' });
+  const lines = [{ position: 0, qty: 1, forProductId: medium }];
+  const asked = await owner.call(api.requestReturn, {
+    orderId: order.id,
+    type: 'exchange',
+    reason: 'Tight',
+    lines,
+  });
+  await owner.call(api.approveReturn, asked);
+
+  expect(await cellsOf(owner, { name: 'sales', by: 'product' })).toMatchObject([
+    { name: 'Kurta - S', qty: 2, sales: 1800_00, cost: 1000_00 },
+    { name: 'Kurta - M', qty: 1, sales: 900_00, cost: 550_00 },
+  ]);
+  expect(await cellsOf(owner, { name: 'sales', by: 'salesperson' })).toMatchObject([
+    { name: 'Online store', sales: 2700_00, margin: 1150_00 },
+  ]);
+  expect(await cellsOf(owner, { name: 'stock' })).toMatchObject([
+    { name: 'Kurta - M', qty: 4, value: 2200_00 },
+    { name: 'Kurta - S', qty: 3, value: 1500_00 },
+  ]);
+  expect(await cellsOf(owner, { name: 'gst-documents', part: 'b2b' })).toMatchObject([
+    { name: 'Mysore Looms', taxable: 2700_00 },
+    { name: 'Mysore Looms', taxable: 900_00 },
+  ]);
+  expect((await readReport(owner, { name: 'gst' })).totals).toMatchObject({ taxable: 2700_00, tax: 135_00 });
+  expect(await cellsOf(owner, { name: 'debtors' })).toEqual([]);
 });

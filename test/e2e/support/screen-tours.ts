@@ -91,7 +91,7 @@ export async function toursOf({ owner, milkman = owner, seller, vanSeller = sell
         /payments /payment/${await idOf(paymentApi.listPayments, { status: 'pending', customerId: customer })}
         /payment/new?${bill} /card-link/new?${bill} /card-settings /close-business /refunds /refund/new
         /cash /cash-holder/${driver.user.id} /reports /report/gst /report/gstr1 /report/gstr3b /report/sales /report/profit /report/stock /costs
-        /report/day-book /report/sales-register /report/debtors /report/sales?by=product /report/gst-documents
+        /report/day-book /report/sales-register /report/debtors /report/sales?by=product /report/creditors /report/gst-documents
         /cash-and-bank /book/${CASH_BOX} /expenses /expense/new /expense/${expense} /expense/${expense}/edit /report/gstr2b
         /storefront /store-settings /store-preview /listings /listing/${product} /shipments /shipment/${parcel}
         /listing/${product}/choices /coupons /coupon/new /coupon/${await idOf(couponApi.listCoupons)}/edit

@@ -139,6 +139,7 @@ export const reportApi = endpoints({
     ...report,
     path: '/reports/gst/file',
     summary: 'Get the totals per GST rate as CSV, with invoices and credit notes apart',
+    heavy: true,
     input: ofAnyDays,
     output: field.download,
   },

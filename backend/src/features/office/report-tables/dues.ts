@@ -14,7 +14,7 @@ import { supplierEntries, undatedOpeningDues } from '../../buying/suppliers/stat
 import { byRecord, during } from '../tally/sources.ts';
 import type { Asked, Report, ReportReader, Row } from './report.ts';
 import { rowsInHand } from './rows-in-hand.ts';
-import { type ColumnKey, say } from './words.ts';
+import { type ColumnKey, say, type Word } from './words.ts';
 
 type Party = Record<'id' | 'name', string> & Record<'phone' | 'gstin', string | null> & { due: number };
 
@@ -51,12 +51,14 @@ async function duesReport(scope: Scope, asked: Asked, book: Book): Promise<Repor
   const bands = AGE_BANDS.filter((band) => dues.some(({ cells }) => cells[band]));
   const isAged = bands.some((band) => band !== 'undated');
   const columns: ColumnKey[] = ['name', 'phone', 'gstin', 'owed', ...(isAged ? bands : []), 'advance'];
+  const notes: Word[] = ['agesOfDues'];
+  if (dues.some(({ cells }) => Number(cells.undated) < 0)) notes.push('onAccount');
   return {
     columns,
     inFileOnly: isAged ? ['gstin', 'phone'] : ['gstin'],
     named: book.of === 'customer' ? 'outlet' : 'supplier',
     main: 'owed',
-    notes: isAged ? [{ text: say(scope, 'agesOfDues') }] : [],
+    notes: isAged ? [{ text: notes.map((note) => say(scope, note)).join(' ') }] : [],
     rows: rowsInHand(dues, columns, asked, 'owed'),
   };
 }

@@ -1,6 +1,7 @@
 // The overview of sales and the margins, with their CSV files, from the groups of the sales report.
 import type { Download } from '@pedhi/core/api/fields';
 import type { Days, SALES_CHANNELS } from '@pedhi/core/api/office/profit';
+import type { ReportLink } from '@pedhi/core/api/office/report-tables';
 import type { Margin, MarginGroup, SalesOverview } from '@pedhi/core/api/office/sales-summaries';
 import { addDays, daysBetween } from '@pedhi/core/rules/calendar';
 import { CHANNEL_NAMES } from '@pedhi/core/rules/state-names';
@@ -33,7 +34,10 @@ export async function salesOverview(scope: Scope, { first, last }: TaxPeriod): P
   const days = { from: first, to: last };
   await recost(scope);
   const ofDay = new Map((await byDay(scope, days)).map(({ cells, sales }) => [cells.date, sales]));
-  const sold = ({ sales, filters }: Group) => ({ sales, opens: toReport('sales-register', days, filters) });
+  const sold = ({ sales, filters }: Group): { sales: number; opens: ReportLink } => ({
+    sales,
+    opens: toReport('sales-register', days, filters),
+  });
   return {
     days: Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => {
       const day = addDays(first, index);

@@ -116,8 +116,12 @@ const WORDS = {
   noRoute: { en: 'No route', hi: 'बिना रूट' },
   claimed: { en: 'By the month of their GSTR-3B', hi: 'GSTR-3B के महीने के हिसाब से' },
   agesOfDues: {
-    en: "Days are counted from each bill's due date. A minus under “No date” is money that is not yet set against a bill.",
-    hi: 'दिन हर बिल के भुगतान की तारीख से गिने गए हैं। “बिना तारीख” में घटी रकम अभी किसी बिल में नहीं लगी है।',
+    en: "Days are counted from each bill's due date.",
+    hi: 'दिन हर बिल के भुगतान की आखिरी तारीख से गिने गए हैं।',
+  },
+  onAccount: {
+    en: 'A minus under “No date” is money that is not yet set against a bill.',
+    hi: '“बिना तारीख” में घटी रकम अभी किसी बिल में नहीं लगी है।',
   },
   matchingLines: {
     en: 'Amounts are of the matching lines of each document.',

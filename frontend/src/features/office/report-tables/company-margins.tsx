@@ -1,4 +1,4 @@
-// Under the profit: the margins of the companies that sold most, and the way to every other margin.
+// Under the profit: the companies with the largest margins, and the way to every other margin.
 import type { Days } from '@pedhi/core/api/office/profit';
 import { salesSummaryApi } from '@pedhi/core/api/office/sales-summaries';
 import { formatRupees } from '@pedhi/core/rules/money';
@@ -25,12 +25,15 @@ export function CompanyMargins({ from, to }: Days): ReactElement {
           action={<CsvButton file={salesSummaryApi.getMarginsFile} input={asked} />}
         >
           <Ranking
-            rows={rows.slice(0, LEADERS).map(({ name, sales, margin, lacksCost, opens }) => ({
-              name: name ?? t('noCompany'),
-              caption: lacksCost ? t('lacksCost') : t('ofSales', { amount: formatRupees(sales) }),
-              amount: margin,
-              onPress: opens && (() => openLink(opens)),
-            }))}
+            rows={[...rows]
+              .sort((a, b) => b.margin - a.margin)
+              .slice(0, LEADERS)
+              .map(({ name, sales, margin, lacksCost, opens }) => ({
+                name: name ?? t('noCompany'),
+                caption: lacksCost ? t('lacksCost') : t('ofSales', { amount: formatRupees(sales) }),
+                amount: margin,
+                onPress: opens && (() => openLink(opens)),
+              }))}
           />
         </Section>
       )}

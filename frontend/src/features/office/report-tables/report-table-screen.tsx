@@ -51,7 +51,7 @@ const WIDTHS: Record<string, number> = {
   sgst: 124,
   igst: 124,
   tax: 132,
-  ...Object.fromEntries(AGE_BANDS.map((band) => [band, 120])),
+  ...Object.fromEntries([...AGE_BANDS, 'owed', 'advance'].map((key) => [key, 116])),
 };
 
 function ReportTable({

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
 import { Button } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
-import { Column } from '@/src/components/layout';
+import { Column, useWide } from '@/src/components/layout';
 import { Empty, Loaded } from '@/src/components/read-states';
 import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
@@ -16,7 +16,7 @@ import { DayBars, Ranking } from '@/src/features/office/reports/charts';
 import { useFormat } from '@/src/i18n/use-format';
 import { openLink } from './links';
 import { ReportChoices } from './report-choices';
-import { CsvButton, ReportDates } from './report-parts';
+import { CsvButton, ReportDates, ReportFiles } from './report-parts';
 import { useDaysInWords, useQueryInAddress } from './use-report';
 
 const MOST_DAYS_IN_CHART = 366;
@@ -25,10 +25,13 @@ const LEADERS = 10;
 export function SalesOverviewScreen(): ReactElement {
   const { t } = useTranslation('reportTables');
   const format = useFormat();
+  const wide = useWide();
   const setParams = useSetParams();
   const query = useQueryInAddress('sales');
   const asked = { from: query.from, to: query.to };
   const read = useRead(salesSummaryApi.getSalesReport, asked);
+  const sold = !!read.data?.products.length;
+  const files = <ReportFiles query={{ ...asked, name: 'sales' }} />;
   const seeAll = (by: 'product' | 'salesperson'): ReactElement => (
     <Button
       compact
@@ -45,8 +48,14 @@ export function SalesOverviewScreen(): ReactElement {
       subtitle={useDaysInWords(query)}
       onRefresh={read.refresh}
       action={
-        !!read.data?.products.length && <CsvButton file={salesSummaryApi.getSalesReportFile} input={asked} />
+        sold && (
+          <>
+            <CsvButton file={salesSummaryApi.getSalesReportFile} input={asked} />
+            {wide && files}
+          </>
+        )
       }
+      footer={sold && !wide && files}
     >
       <Column gap="none">
         <ReportChoices query={query} />
