@@ -21,10 +21,7 @@ export const reportTableHandlers = implement(reportTableApi, {
 });
 
 export const salesSummaryHandlers = implement(salesSummaryApi, {
-  async getSalesReport(scope, asked) {
-    const overview = await salesOverview(scope, periodAsked(asked));
-    return { ...overview, products: overview.products.slice(0, BEST_PRODUCTS) };
-  },
+  getSalesReport: (scope, asked) => salesOverview(scope, periodAsked(asked), BEST_PRODUCTS),
 
   getSalesReportFile: (scope, asked) => salesOverviewFile(scope, periodAsked(asked)),
 

@@ -3,18 +3,17 @@ import type { Download } from '@pedhi/core/api/fields';
 import type { Days, SALES_CHANNELS } from '@pedhi/core/api/office/profit';
 import type { ReportLink } from '@pedhi/core/api/office/report-tables';
 import type { Margin, MarginGroup, SalesOverview } from '@pedhi/core/api/office/sales-summaries';
-import { addDays, daysBetween } from '@pedhi/core/rules/calendar';
 import { CHANNEL_NAMES } from '@pedhi/core/rules/state-names';
 import type { TaxPeriod } from '@pedhi/core/rules/tax-periods';
 import type { Unit } from '@pedhi/core/rules/units';
 import type { Scope } from '../../../db/scope.ts';
 import { type Cell, csvDownload, withRows } from '../../../spreadsheets/csv.ts';
 import { recost } from '../profit/recost.ts';
+import { salesByDay } from '../reports/sales.ts';
 import { toReport } from './report.ts';
 import {
   addedUp,
   byCompany,
-  byDay,
   byOutlet,
   byProduct,
   bySalesperson,
@@ -29,24 +28,25 @@ const bestFirst = (groups: Group[]): Group[] =>
 const nameOf = ({ unnamed, cells }: Group): string | null => (unnamed ? null : String(cells.name));
 const channelName = (channel: Channel): string => CHANNEL_NAMES[`channel.${channel}`].en;
 
-/** It has every product, and every day, with sales or not. */
-export async function salesOverview(scope: Scope, { first, last }: TaxPeriod): Promise<SalesOverview> {
+export async function salesOverview(
+  scope: Scope,
+  { first, last }: TaxPeriod,
+  mostProducts?: number,
+): Promise<SalesOverview> {
   const days = { from: first, to: last };
   await recost(scope);
-  const ofDay = new Map((await byDay(scope, days)).map(({ cells, sales }) => [cells.date, sales]));
   const sold = ({ sales, filters }: Group): { sales: number; opens: ReportLink } => ({
     sales,
     opens: toReport('sales-register', days, filters),
   });
   return {
-    days: Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => {
-      const day = addDays(first, index);
-      return { day, sales: ofDay.get(day) ?? 0 };
-    }),
-    products: bestFirst(await byProduct(scope, days)).map((group) => {
-      const { name, unit, qty } = group.cells;
-      return { name: String(name), unit: unit as Unit, qty: Number(qty), ...sold(group) };
-    }),
+    days: await salesByDay(scope, { first, last }),
+    products: bestFirst(await byProduct(scope, days))
+      .slice(0, mostProducts)
+      .map((group) => {
+        const { name, unit, qty } = group.cells;
+        return { name: String(name), unit: unit as Unit, qty: Number(qty), ...sold(group) };
+      }),
     sellers: bestFirst(await bySalesperson(scope, days)).map((group) => ({
       channel: group.filters.channel as Channel,
       name: nameOf(group),

@@ -64,7 +64,7 @@ export const COLUMNS = {
   upTo30: money('1–30 days', '1–30 दिन'),
   upTo60: money('31–60 days', '31–60 दिन'),
   upTo90: money('61–90 days', '61–90 दिन'),
-  over90: money('Over 90 days', '90 दिन से ऊपर'),
+  over90: money('90+ days', '90+ दिन'),
   undated: money('No date', 'बिना तारीख'),
   advance: money('Advance', 'एडवांस'),
   value: money('Value', 'कीमत'),

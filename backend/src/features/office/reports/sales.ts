@@ -1,7 +1,6 @@
-// Sales by day for Home, and by salesperson for targets: what was invoiced less what was credited, before GST.
+// Sales by day for the charts, and by salesperson for targets: what was invoiced less what was credited, before GST.
 import type { SalesByDay } from '@pedhi/core/api/office/reports';
 import { addDays, type Day, daysBetween, daysOfMonth, type Month } from '@pedhi/core/rules/calendar';
-import { sumBy } from '@pedhi/core/rules/exact';
 import { and, between, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines } from '../../../db/schema/invoices.ts';
@@ -11,7 +10,6 @@ import { CREDITED, INVOICED, linesWithin, type Source } from './lines.ts';
 
 const signedTotal = (source: Source, column: SQLWrapper): SQL<number> =>
   source === INVOICED ? sql`sum(${column})` : sql`-sum(${column})`;
-const salesOf = (rows: { sales: number }[]): number => sumBy(rows, ({ sales }) => sales);
 
 export async function salesByDay(
   { db }: Scope,
@@ -25,9 +23,11 @@ export async function salesByDay(
       .where(and(between(documents.issuedOn, first, last), liveDocument))
       .groupBy(documents.issuedOn);
   };
-  const rows = [...(await read(INVOICED)), ...(await read(CREDITED))];
+  const sales = new Map<Day, number>();
+  for (const row of [...(await read(INVOICED)), ...(await read(CREDITED))])
+    sales.set(row.day, (sales.get(row.day) ?? 0) + row.sales);
   const days = Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => addDays(first, index));
-  return days.map((day) => ({ day, sales: salesOf(rows.filter((row) => row.day === day)) }));
+  return days.map((day) => ({ day, sales: sales.get(day) ?? 0 }));
 }
 
 export async function salesBySeller(
