@@ -1,3 +1,4 @@
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { ledgerApi } from '@pedhi/core/api/billing/ledger';
 import { purchaseBillApi } from '@pedhi/core/api/buying/purchase-bills';
 import { supplierPaymentApi } from '@pedhi/core/api/buying/supplier-payments';
@@ -8,6 +9,7 @@ import { tallyApi } from '@pedhi/core/api/office/tally';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { expect, test } from 'vitest';
 import { readDay, readWeekdays } from '../../src/features/office/imports/day-cells.ts';
+import { line } from '../support/billing.ts';
 import { importFile, importTwice } from '../support/imports.ts';
 import { refused, testServer } from '../support/server.ts';
 
@@ -202,4 +204,61 @@ test('dates and weekdays are read as people write them, and what is unclear is r
     [1, 4],
   ]);
   expect(() => readWeekdays('2')).toThrow();
+});
+
+/** Om Stores, with opening dues of ₹5,000 and a bill of ₹1,000 since. */
+async function tradedWith(kind, parties, list) {
+  const { owner, addProduct } = await server.openBusiness();
+  await importTwice(owner, parties, 'Name,Closing Balance\nOm Stores,5000');
+  const [{ id }] = (await owner.call(list, {})).items;
+  const lines = [line({ productId: (await addProduct()).id, unitPrice: 1000_00, gstRate: 0 })];
+  const bill = await (kind === 'customers'
+    ? owner.call(invoiceApi.createInvoice, { customerId: id, lines })
+    : owner.call(purchaseBillApi.createPurchaseBill, { supplierId: id, number: 'P1', date: ago(0), lines }));
+  return { owner, bill, balance: async () => (await balances(owner, list))['Om Stores'] };
+}
+const meaning = (answer) => ({ values: { 'Figures stand for': answer } });
+
+test.each(SIDES)('a later list of %s does not count Pedhi’s bills twice', async (kind, parties, _, list) => {
+  const { owner, balance } = await tradedWith(kind, parties, list);
+  await importTwice(owner, parties, 'Name,Closing Balance\nOm Stores,5000');
+  const later = 'Name,Closing Balance\nOm Stores,6000';
+  const { errors } = await importFile(owner, parties, later);
+  expect(errors.at(-1).message).toContain('from opening dues of ₹5,000 to ₹6,000');
+  const { preview } = await importFile(owner, parties, later, { dryRun: true, withRows: true });
+  expect(preview.fields.find(({ lacking }) => lacking).heading).toBe('Figures stand for');
+
+  const after = (file, choices) => importTwice(owner, parties, file, choices).then(balance);
+  expect(await after(later, meaning("Today's balance"))).toBe(6000);
+  expect(await after(later.replace('6000', '6500'), meaning("Today's balance"))).toBe(6500);
+  expect(await after(later, meaning('Leave the dues'))).toBe(6500);
+  expect(await after(later, meaning('Before Pedhi'))).toBe(7000);
+  const { content } = await owner.call(importApi.exportList, { kind });
+  expect(await after(content.replace(',6000,', ',4000,'))).toBe(5000);
+});
+
+test.each(SIDES)('later bills of %s do not count Pedhi’s own twice', async (kind, parties, bills, list) => {
+  const { owner, bill, balance } = await tradedWith(kind, parties, list);
+  const file = `Party,Bill no,Date,Pending\nOm Stores,A/1,${ago(40)},5000\nOm Stores,${bill.number},${ago(0)},1000`;
+  expect((await importTwice(owner, bills, file)).said).toContain('entered in Pedhi itself');
+  expect(await balance()).toBe(6000);
+
+  const renumbered = file.replace(bill.number, 'A/2');
+  const owed = { values: { 'Bills above the dues': 'Owed too' } };
+  for (const choices of [undefined, owed])
+    expect((await importFile(owner, bills, renumbered, { choices })).errors.at(-1).message).toContain(
+      'twice',
+    );
+  await importTwice(owner, bills, renumbered, meaning('Leave the dues'));
+  expect(await balance()).toBe(6000);
+  await importTwice(owner, bills, renumbered, meaning('Before Pedhi'));
+  expect(await balance()).toBe(7000);
+});
+
+test('an invoice that was cancelled in Pedhi does not come back as an unpaid bill', async () => {
+  const { owner, bill, balance } = await tradedWith('customers', importCustomers, customerApi.listCustomers);
+  await owner.call(invoiceApi.cancelInvoice, { id: bill.id, reason: 'Mistake' });
+  const file = `Party,Bill no,Date,Pending\nOm Stores,${bill.number},${ago(0)},1000`;
+  expect((await importTwice(owner, importCustomerBills, file)).said).toContain('entered in Pedhi itself');
+  expect(await balance()).toBe(5000);
 });

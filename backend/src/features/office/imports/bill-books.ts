@@ -22,6 +22,7 @@ import { groupedBy } from './keys.ts';
 import { readSuppliers } from './parties.ts';
 import type { Entry, Reading } from './reading.ts';
 import { said } from './list-remarks.ts';
+import type { Meant } from './since-opening.ts';
 
 export interface Party {
   id: string;
@@ -29,6 +30,7 @@ export interface Party {
   phone: string | null;
   gstin: string | null;
   openingDues: number;
+  balance: number;
   archived: boolean;
   /** It is added with its bills. */
   isNew?: true;
@@ -82,6 +84,7 @@ export const newParty = (name: string): Party => ({
   phone: null,
   gstin: null,
   openingDues: 0,
+  balance: 0,
   archived: false,
   isNew: true,
 });
@@ -139,7 +142,7 @@ export const CUSTOMER_BILLS: BillBook = {
           opening: sql<boolean>`false`,
         })
         .from(invoices)
-        .where(and(isAmong(invoices.number, numbers), isNull(invoices.cancelledAt))),
+        .where(isAmong(invoices.number, numbers)),
     ]);
     return [...issued, ...opening];
   },
@@ -191,7 +194,7 @@ export const SUPPLIER_BILLS: BillBook = {
 };
 
 /** A list of parties may have 0 for a balance that it knows nothing of, which must not wipe out their imported bills. */
-export async function respectBills<Fields extends { openingDues?: number }>(
+export async function respectBills<Fields extends Meant & { openingDues?: number }>(
   scope: Scope,
   book: BillBook,
   reading: Reading<Fields>,
@@ -207,10 +210,12 @@ export async function respectBills<Fields extends { openingDues?: number }>(
   );
   const billsOf = await groupedBy(bills, ({ partyId }) => partyId);
   for (const [entry, { id }] of lowered) {
-    const { openingDues = 0 } = entry.given;
+    const { openingDues = 0, meaning = 'opening' } = entry.given;
     const billed = totalOf(billsOf(id));
     if (billed === 0 || openingDues >= billed) continue;
-    reading.remark(entry, openingDues === 0 ? said.billsStay : said.belowBills(billed));
-    if (openingDues === 0) delete entry.given.openingDues;
+    if (openingDues === 0) {
+      reading.remark(entry, said.billsStay);
+      delete entry.given.openingDues;
+    } else if (meaning === 'opening') reading.remark(entry, said.belowBills(billed));
   }
 }

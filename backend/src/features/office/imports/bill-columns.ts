@@ -5,6 +5,7 @@ import type { Column } from './columns.ts';
 import { CONTACT, NAME } from './customer-columns.ts';
 import { readDay } from './day-cells.ts';
 import { type PartyKind, readBalance, sideColumn } from './dues-columns.ts';
+import { type Meant, meaningColumn } from './since-opening.ts';
 import { SUPPLIER_NAME } from './supplier-columns.ts';
 
 export interface ListedBill {
@@ -16,7 +17,7 @@ export interface ListedBill {
   amount: number;
 }
 
-export interface BillFields extends ListedBill {
+export interface BillFields extends ListedBill, Meant {
   phone?: string | null;
   gstin?: string | null;
   /** The amount is the bill's whole value, from which what was paid must come off. */
@@ -125,6 +126,7 @@ export function billColumns(party: PartyKind): BillColumn[] {
         return { excess: required(excess, Object.values(EXCESS).join(', ')) };
       },
     },
+    meaningColumn('opening', 'ignored'),
     ...telling.map((column) => ({ ...column, write: undefined })),
   ];
 }

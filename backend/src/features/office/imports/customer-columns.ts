@@ -15,10 +15,12 @@ import { duesColumns } from './dues-columns.ts';
 import { CREDIT_DAYS, type Locality, LOCALITY, PARTY_TYPE, type Typed } from './party-columns.ts';
 import { type NamedList, PRICE_LIST } from './price-lists.ts';
 import { said, withheld } from './list-remarks.ts';
+import type { Meant } from './since-opening.ts';
 
 export type CustomerFields = NewCustomer &
   BeatFields &
   Locality &
+  Meant &
   Typed & { archived: boolean; firstName?: string; priceList?: string };
 export type ListedCustomer = CustomerRow & BeatFields & { priceList?: string };
 type CustomerColumn = Column<CustomerFields, ListedCustomer>;

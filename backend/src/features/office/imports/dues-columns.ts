@@ -3,6 +3,7 @@ import { readAmount, required, sideNamed, withSuffix, wordOf } from './cells.ts'
 import type { Column } from './columns.ts';
 import { Flaw, flaws } from './flaws.ts';
 import { said } from './list-remarks.ts';
+import { type Meant, meaningColumn } from './since-opening.ts';
 
 export type PartyKind = 'customer' | 'supplier';
 type Dues = { openingDues?: number };
@@ -47,7 +48,7 @@ const SIDES = {
   supplier: { own: 'payable', due: 'credit|cr', advance: 'receivable|debit|dr' },
 };
 
-export function duesColumns(party: PartyKind): Column<Dues, Required<Dues>>[] {
+export function duesColumns(party: PartyKind): Column<Dues & Meant, Required<Dues>>[] {
   const { own, due, advance } = SIDES[party];
   return [
     {
@@ -81,5 +82,6 @@ export function duesColumns(party: PartyKind): Column<Dues, Required<Dues>>[] {
         return { openingDues: openingDues - paid };
       },
     },
+    meaningColumn('opening', 'today', 'ignored'),
   ];
 }

@@ -19,6 +19,7 @@ import { duesTotals } from './parties.ts';
 import { awaitTurn, carryOut, type Step, type Upload } from './plan.ts';
 import { readEntries, type Reading } from './reading.ts';
 import { said } from './list-remarks.ts';
+import { askMeaning, sinceOpening } from './since-opening.ts';
 
 type BillStep = Step<ListedBill & { id: string }, ListedBill>;
 
@@ -79,6 +80,7 @@ function planAccount(
   saved: SavedBill[],
 ): Account | undefined {
   const { reading, steps } = planning;
+  const withdrawRows = (): BillEntry[] => rows.filter((row) => steps.delete(row) || isOnAccount(row.given));
   const changed = planBills(
     planning,
     party,
@@ -100,13 +102,20 @@ function planAccount(
   // Tally's bills leave out money paid on account, and Zoho's opening balance leaves out the bills. Only a person knows which.
   const excess = rows.find(({ given }) => given.excess)?.given.excess;
   if (listedDues > standing && changed.length > 0 && !excess) {
-    for (const entry of rows.filter((row) => steps.delete(row) || isOnAccount(row.given))) {
+    for (const entry of withdrawRows()) {
       reading.rejectRow(entry, said.billsAboveDues(party.name, standing, listedDues));
       reading.findings.at(entry.row).lacks.push(EXCESS_HEADING);
     }
     return undefined;
   }
   const openingDues = listedDues > standing && excess === 'owed' ? listedDues : standing;
+  const meaning = rows.find(({ given }) => given.meaning)?.given.meaning;
+  if (openingDues !== party.openingDues && sinceOpening(party) !== 0 && meaning !== 'opening') {
+    for (const entry of withdrawRows())
+      if (meaning) reading.remark(entry, said.duesLeft);
+      else askMeaning(reading, entry, party);
+    return undefined;
+  }
   const changes = changed.length > 0 || openingDues !== party.openingDues;
   for (const { entry, amount } of loose) {
     const after = { name: party.name, number: entry.given.number, date: entry.given.date, amount };

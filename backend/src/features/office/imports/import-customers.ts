@@ -20,6 +20,7 @@ import { leaveOutOtherParties, wholeAddress } from './party-columns.ts';
 import { listFinder, readLists } from './price-lists.ts';
 import { awaitTurn, carryOut, SAMPLE_ROWS, type Step, type Upload } from './plan.ts';
 import { type Entry, readEntries } from './reading.ts';
+import { openingDuesMeant } from './since-opening.ts';
 import { upsertRows } from './upsert.ts';
 
 type CustomerStep = Step<ListedCustomer, CustomerFields & { id: string; openingDues: number }> & {
@@ -67,7 +68,8 @@ export async function importCustomers(
     const before = saved && { ...saved, ...beats.cellsOf(saved.id) };
     const blank = { stateCode: scope.business.stateCode, address: given.id ? '' : wholeAddress(given) };
     const fields = reading.check(entry, customerOnList, before ?? blank);
-    if (!fields) return undefined;
+    const openingDues = fields && openingDuesMeant(reading, entry, saved);
+    if (!fields || openingDues === undefined) return undefined;
     const { archived = before?.archived ?? false } = given;
     const list = fields.priceList ? lists.named(fields.priceList, entry) : undefined;
     const move = beats.moveOf(entry);
@@ -77,7 +79,7 @@ export async function importCustomers(
       priceList: list?.name,
       priceListId: list?.id ?? before?.priceListId ?? null,
       id: before?.id ?? fields.id ?? randomUUID(),
-      openingDues: fields.openingDues ?? 0,
+      openingDues,
       archived,
     };
     const changesDues = after.openingDues !== (before?.openingDues ?? 0);

@@ -17,6 +17,7 @@ import { leaveOutOtherParties, wholeAddress } from './party-columns.ts';
 import { awaitTurn, carryOut, type Step, type Upload } from './plan.ts';
 import { type Entry, readEntries, type Reading } from './reading.ts';
 import { said } from './list-remarks.ts';
+import { openingDuesMeant } from './since-opening.ts';
 import { SUPPLIER_COLUMNS, type SupplierFields } from './supplier-columns.ts';
 import { upsertRows } from './upsert.ts';
 
@@ -85,8 +86,9 @@ export async function importSuppliers(scope: MemberScope, upload: Upload): Promi
       newSupplier,
       before ?? { ...blank, address: wholeAddress(entry.given) ?? '' },
     );
-    if (!fields) return undefined;
-    const after = { ...fields, id: before?.id ?? randomUUID(), openingDues: fields.openingDues ?? 0 };
+    const openingDues = fields && openingDuesMeant(reading, entry, before);
+    if (!fields || openingDues === undefined) return undefined;
+    const after = { ...fields, id: before?.id ?? randomUUID(), openingDues };
     const changes =
       !before || [...WRITTEN, 'openingDues' as const].some((field) => before[field] !== after[field]);
     return { before, after, changes };

@@ -61,6 +61,7 @@ const IN_HINDI: Record<string, string> = {
   Paid: 'चुकाई रकम',
   'Due date': 'देय तारीख',
   'Bills above the dues': 'बकाया से ज़्यादा के बिल',
+  'Figures stand for': 'रकम कब की है',
   Status: 'स्थिति',
   'Transaction type': 'लेन-देन का प्रकार',
   Latitude: 'अक्षांश',
@@ -71,6 +72,9 @@ const IN_HINDI: Record<string, string> = {
   'Nil-rated': 'निल रेटेड',
   'Non-GST': 'GST से बाहर',
   'Paid on account': 'खाते में जमा हो चुका',
+  'Before Pedhi': 'Pedhi से पहले की',
+  "Today's balance": 'आज का बकाया',
+  'Leave the dues': 'बकाया न बदलें',
   'Owed too': 'यह भी बकाया है',
 };
 

@@ -169,6 +169,14 @@ export const said = {
     en: `The bills of ${name} come to ${formatRupees(billed)}, and their opening dues are ${formatRupees(dues)}. Say whether the difference was "Paid on account" or is "Owed too".`,
     hi: `${name} के बिल ${formatRupees(billed)} के हैं और पुराना बकाया ${formatRupees(dues)} है। बताएँ कि फ़र्क खाते में जमा हो चुका है ("Paid on account") या वह भी बाकी है ("Owed too")।`,
   }),
+  mayCountTwice: (name: string, dues: number, balance: number) => ({
+    en: `Bills or payments in Pedhi have taken ${name} from opening dues of ${formatRupees(dues)} to ${formatRupees(balance)}. If this file has them too, they would count twice. Say what its figures stand for.`,
+    hi: `Pedhi में दर्ज बिल या भुगतान से ${name} का पुराना बकाया ${formatRupees(dues)} अब ${formatRupees(balance)} हो गया है। वे इस फ़ाइल में भी हुए तो दो बार गिने जाएँगे। बताएँ कि फ़ाइल की रकम कब की है।`,
+  }),
+  duesLeft: {
+    en: 'Left out, so that their dues stay as they are.',
+    hi: 'छोड़ दिया गया है, ताकि इनका बकाया जैसा है वैसा रहे।',
+  },
   billsStay: {
     en: 'The opening dues stay, since unpaid bills were imported for them.',
     hi: 'पुराना बकाया वही रहेगा, क्योंकि उसके बाकी बिल इंपोर्ट हो चुके हैं।',

@@ -6,8 +6,9 @@ import { type Column, textColumn, yesNoColumn } from './columns.ts';
 import { CONTACT, NAME } from './customer-columns.ts';
 import { duesColumns } from './dues-columns.ts';
 import { CREDIT_DAYS, type Locality, LOCALITY, PARTY_TYPE, type Typed } from './party-columns.ts';
+import type { Meant } from './since-opening.ts';
 
-export type SupplierFields = z.output<typeof newSupplier> & Locality & Typed & { id?: string };
+export type SupplierFields = z.output<typeof newSupplier> & Locality & Meant & Typed & { id?: string };
 
 export const SUPPLIER_NAME = textColumn('name', 'Name', [
   /^(supplier|vendor|creditor)(s|name)?$|^name(supplier|vendor)$|^सप्लायर$/,
