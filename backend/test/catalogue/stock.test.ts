@@ -169,12 +169,21 @@ test('old MRP stock sells at its own price, and nothing sells above its MRP', as
   expect(await sell(1, { unitPrice: 106_00 }, { fromStock: false })).toMatchObject(refused(409, 'above_mrp'));
 
   const seller = await salespersonFor(customer);
-  const sale = await seller.call(orderApi.createOrder, {
-    customerId: customer.id,
-    lines: [{ productId, qty: 5, quotedPrice: 100_00 }],
-  });
+  const asked = { customerId: customer.id, lines: [{ productId, qty: 5, quotedPrice: 100_00 }] };
+  expect((await seller.call(orderApi.quoteBatchPrices, asked)).lines).toMatchObject([
+    [
+      { qty: 3, unitPrice: 90_00 },
+      { qty: 2, unitPrice: 100_00 },
+    ],
+  ]);
+  const shown = await seller.call(orderApi.createOrder, { ...asked, quotedTotal: 555_00 });
+  expect(shown).toMatchObject({ status: 'confirmed', total: 555_00, notices: [] });
+  await owner.call(orderApi.cancelOrder, { id: shown.id, reason: 'Taken again with no signal' });
+
+  const sale = await seller.call(orderApi.createOrder, { ...asked, quotedTotal: 590_00 });
   expect(sale).toMatchObject({
     status: 'confirmed',
+    notices: [{ kind: 'price_changed', lines: [{ quoted: 100_00, current: 90_00 }] }],
     lines: [
       { batchNumber: 'OLD', qty: 3, unitPrice: 90_00 },
       { batchNumber: null, qty: 2, unitPrice: 100_00 },

@@ -71,7 +71,7 @@ const IN_A_BUSINESS = [
 
   // Orders
   [[MANAGER, ACCOUNTANT, SELLER], GOODS, 'listOrders getOrder'],
-  [[MANAGER, SELLER], GOODS, 'createOrder getOrderTerms'],
+  [[MANAGER, SELLER], GOODS, 'createOrder getOrderTerms quoteBatchPrices'],
   [[MANAGER], GOODS, 'updateOrder confirmOrder cancelOrder listOrderProducts printPackingSlip printChallan'],
   [[MANAGER], DISTRIBUTION, 'listStandingOrders getStandingOrder createStandingOrder updateStandingOrder'],
   [[MANAGER], DISTRIBUTION, 'pauseStandingOrder changeStandingDay removeStandingChange'],
@@ -228,7 +228,7 @@ export const OWN_RECORDS_ONLY = {
   [SELLER]: `getCustomer setCustomerPin listCustomerPrices getHolder getOrderTerms syncOutlets recordNoOrder
     getOrder createOrder getRoute setDutyLocation endDuty getPayment createPayment printReceipt cancelCardLink
     sendCustomerLink getUnpaidBills getVanTrip printVanChallan sellFromVan getOutletReturn recordOutletReturn
-    getCashHolder listCollections listHandovers`.split(/\s+/),
+    getCashHolder listCollections listHandovers quoteBatchPrices`.split(/\s+/),
   [DRIVER]: `getDelivery startDelivery startTrip deliver failDelivery
     getOutletReturn recordOutletReturn getCashHolder listCollections listHandovers`.split(/\s+/),
 };

@@ -61,11 +61,16 @@ export function ofOrders({ batch, product, customer, order, draft, confirmed, st
     ...each('getOrder listOrderProducts listGoodsToPick printChallan', idOf(order)),
     printPackingSlip: { id: order.id, paper: 'a5' },
     printPackingSlips: { orderIds: [confirmed.id], paper: 'a5' },
+    quoteBatchPrices: {
+      customerId,
+      lines: [{ ...wanted, batchId: priced.batchId, unitPrice: 95_00, discount: 1_00 }],
+    },
     createOrder: {
       id: NEW_ID,
       customerId,
       lines: [{ ...priced, quotedPrice: 95_00 }],
       quotedSchemes: [{ productId: product.id, discount: 1_00, free: { ...wanted, forQty: 3 } }],
+      quotedTotal: 100_00,
       ...terms,
       confirm: true,
       at,

@@ -53,7 +53,7 @@ const namedGrant = z.object({
 });
 const schemeChange = z.object({ name: z.string(), quoted: namedGrant, current: namedGrant });
 
-/** Why the server left an order a draft instead of confirming it. */
+/** Why the server left an order a draft. A confirmed order has only `price_changed`, where a batch cost less than was quoted. */
 const orderNotice = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('short_stock'), lines: z.array(shortage) }),
   z.object({
@@ -211,6 +211,13 @@ export function someLines<Line extends z.ZodType>(line: Line, most = field.MAX_L
     );
 }
 
+const pricedPart = z.object({
+  batchId: z.string().optional(),
+  qty: z.number(),
+  unitPrice: z.number(),
+  priceIncludesTax: z.boolean(),
+});
+
 const terms = {
   billDiscount: field.paise.optional(),
   /** In place of `billDiscount`. */
@@ -260,6 +267,21 @@ export const orderApi = endpoints({
     input: field.byId,
     output: orderTerms,
   },
+  quoteBatchPrices: {
+    method: 'POST',
+    path: '/orders/batch-prices',
+    summary: "See which parts of an order's lines would go at a batch's own price. Nothing is saved",
+    access: 'orders.create',
+    apps: GOODS_APPS,
+    input: z.object({
+      customerId: field.id,
+      lines: someLines(
+        wantedLine.pick({ productId: true, qty: true, batchId: true, unitPrice: true, discount: true }),
+      ),
+    }),
+    /** The parts of each line that was sent, or none if no batch has a say in its price. */
+    output: z.object({ lines: z.array(z.array(pricedPart)) }),
+  },
   createOrder: {
     method: 'POST',
     path: '/orders',
@@ -273,6 +295,8 @@ export const orderApi = endpoints({
       ...terms,
       /** What the outlet was told that schemes give. If that has changed, the order is held as for a changed price. */
       quotedSchemes: z.array(quotedGrant).max(field.MAX_LINES).optional(),
+      /** The total that the outlet was told. If the order comes to just this, its batches' prices are no change. */
+      quotedTotal: field.paise.optional(),
       /** A manager's order is confirmed in the same step, or left a draft with a notice. */
       confirm: z.boolean().optional(),
       at: field.moment.optional(),

@@ -1,18 +1,19 @@
 // Sells a batch that has its own price at that price, so that old and new MRP stock can go out on one order.
 import type { WantedLine } from '@pedhi/core/api/selling/orders';
-import { partsByPrice, usualPriceOf } from '@pedhi/core/rules/batch-prices';
+import { partsByPrice, type PricedPart, usualPriceOf } from '@pedhi/core/rules/batch-prices';
 import type { OwnPrices } from '@pedhi/core/rules/customer-prices';
-import { batchOf, readLots, type StockBook } from '../../catalogue/stock/book.ts';
+import type { Scope } from '../../../db/scope.ts';
+import { requireCustomer } from '../../catalogue/customers/customers.ts';
+import { batchOf, peekAtStock, readLots, type StockBook } from '../../catalogue/stock/book.ts';
 import { pickGoods } from '../../catalogue/stock/picking.ts';
 import { productIn } from '../../catalogue/stock/stock.ts';
-
-type Line = WantedLine & { quotedPrice?: number };
+import { productIdsOf, termsFor } from './price-order.ts';
 
 /**
  * Where the earliest expiry has a price of its own, that part of a line becomes a line of that batch. A line with a
  * price, a discount or a batch that a manager gave stays whole.
  */
-export async function splitByBatchPrice<Asked extends Line>(
+export async function splitByBatchPrice<Asked extends WantedLine>(
   book: StockBook,
   lines: readonly Asked[],
   ownPrices: OwnPrices | undefined,
@@ -34,12 +35,28 @@ export async function splitByBatchPrice<Asked extends Line>(
     const parts = partsByPrice(line.qty, lots, (lot) =>
       usualPriceOf(product, lot && batchOf(book, lot), ownPrices),
     );
-    return parts.map(({ batchId, qty, unitPrice }) => ({
-      ...line,
-      batchId,
-      qty,
-      // Less than the customer was told needs no manager's word.
-      ...(batchId && unitPrice < (line.quotedPrice ?? 0) && { quotedPrice: undefined }),
-    }));
+    return parts.map(({ batchId, qty }) => ({ ...line, batchId, qty }));
   });
+}
+
+/** For each line, the parts that an order would make of it now. None where no batch has a say in its price. */
+export async function quoteBatchPrices(
+  scope: Scope,
+  { customerId, lines }: { customerId: string; lines: WantedLine[] },
+): Promise<{ lines: PricedPart[][] }> {
+  const { ownPrices } = await termsFor(scope, await requireCustomer(scope, customerId), lines);
+  const book = await peekAtStock(scope, productIdsOf(lines));
+  const asked = lines.map((line, askedAt) => ({ ...line, askedAt }));
+  const split = await splitByBatchPrice(book, asked, ownPrices);
+  return {
+    lines: asked.map(({ askedAt, unitPrice }) => {
+      const parts = split.filter((part) => part.askedAt === askedAt);
+      if (unitPrice !== undefined || !parts.some(({ batchId }) => batchId)) return [];
+      return parts.map(({ productId, batchId, qty }) => ({
+        ...usualPriceOf(productIn(book.products, productId), book.batches.get(batchId ?? ''), ownPrices),
+        batchId: batchId ?? undefined,
+        qty,
+      }));
+    }),
+  };
 }

@@ -6,6 +6,7 @@ import { may } from '@pedhi/core/rules/roles';
 import { cancelOrderAndTellShopper } from '../../../flows/cancel-order.ts';
 import { implement } from '../../../http/route.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
+import { quoteBatchPrices } from './batch-prices.ts';
 import { confirmDraft, honourQuotes, lockDraft } from './drafts.ts';
 import { editOrder, lockEditable } from './edit-order.ts';
 import { orderTermsOf } from './order-terms.ts';
@@ -26,6 +27,8 @@ export const orderHandlers = implement(orderApi, {
   },
 
   getOrderTerms: async (scope, { id }) => orderTermsOf(scope, await requireCustomer(scope, id)),
+
+  quoteBatchPrices,
 
   async createOrder(scope, input) {
     const manager = may(scope.actor.role, 'orders.manage');

@@ -32,6 +32,7 @@ export interface OrderRequest {
   billDiscountPercent?: number | null;
   /** What the customer was told that schemes give. */
   quotedSchemes?: QuotedGrant[];
+  quotedTotal?: number;
   note?: string | null;
   replacesOrderId?: string;
   standingDay?: Day;
@@ -113,15 +114,24 @@ export async function saveOrders(scope: Scope, unsaved: UnsavedOrder[]): Promise
   return placed;
 }
 
-function noticesOn(order: UnsavedOrder, request: OrderRequest, book: StockBook): OrderNotice[] {
-  const short = shortagesOf(book, order.lines, request.placeId);
-  const changed = order.lines.flatMap((line) => {
+type PriceChanges = Extract<OrderNotice, { kind: 'price_changed' }>['lines'];
+
+function priceChanges(order: UnsavedOrder, request: OrderRequest): PriceChanges {
+  return order.lines.flatMap((line) => {
     const { position, name, unitPrice: current } = line;
     const asked = request.lines[position];
     const quote = priceOfLine({ ...asked, unitPrice: asked?.quotedPrice }, line);
-    if (samePrice(quote, line)) return [];
+    if (samePrice(quote, line) || (asked?.batchId && request.quotedTotal === order.total)) return [];
     return [{ position, name, quoted: quote.unitPrice, current, wasWithTax: formerTerms(quote, line) }];
   });
+}
+
+function noticesOn(order: UnsavedOrder, request: OrderRequest, book: StockBook): OrderNotice[] {
+  const short = shortagesOf(book, order.lines, request.placeId);
+  // A batch that costs less than the customer was told needs no manager's word.
+  const changed = priceChanges(order, request).filter(
+    ({ position, quoted, current }) => !(request.lines[position]?.batchId && current < quoted),
+  );
   const notices: OrderNotice[] = [];
   if (short.length > 0) notices.push({ kind: 'short_stock', lines: short });
   if (changed.length > 0)
@@ -194,10 +204,12 @@ export async function previewOrder(scope: Scope, asked: Omit<Asked, 'confirm'>):
  * It locks products and the counter, so a caller that goes on to move money locks the customer first.
  */
 export async function placeOrder(scope: Scope, asked: Asked): Promise<PlacedOrder> {
-  const { order, book } = await workOut(scope, asked);
+  const { order, request, book } = await workOut(scope, asked);
   if (asked.confirm !== 'no' && order.notices.length === 0) {
     await reserveStock(book, order.lines, asked.placeId);
     order.status = 'confirmed';
+    const cheaper = asked.source === 'field' ? priceChanges(order, request) : [];
+    if (cheaper.length > 0) order.notices = [{ kind: 'price_changed', lines: cheaper }];
   }
   return found(await saveOrders(scope, [order]));
 }

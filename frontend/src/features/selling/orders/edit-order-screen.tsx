@@ -39,6 +39,7 @@ export function EditOrderScreen({ id }: { id: string }): ReactElement {
         lines,
         schemeDay: schemeDayOf(order),
         promised: promisedOn(order),
+        ignoresBatchPrices: !!order.standingDay,
         held: quantityByProduct(order.status === 'draft' ? [] : [...order.lines, ...order.freeLines]),
       }}
       editing={order}

@@ -2,6 +2,7 @@
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { documentApi } from '@pedhi/core/api/office/documents';
 import { orderApi } from '@pedhi/core/api/selling/orders';
+import { sumBy } from '@pedhi/core/rules/exact';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { lineAmount } from '@pedhi/core/rules/pricing';
 import type { ReactElement } from 'react';
@@ -29,6 +30,7 @@ import { useFormat } from '@/src/i18n/use-format';
 import { CreditWarning } from './credit-warning';
 import { DiscountField } from './discount-field';
 import { pricingFor, type SheetLine } from './sheet-pricing';
+import { batchQuestion, useBatchPrices } from './use-batch-prices';
 import type { SheetStart } from './use-order-sheet';
 import { useOrderTerms, useSchemeBook } from './use-order-terms';
 
@@ -63,24 +65,27 @@ export function KeyedOrderScreen({ customerId, onFullForm }: KeyedOrderProps): R
   const form = useSchemaForm(orderDetails, { billDiscount: 0, billDiscountPercent: null, note: '' });
   const details = useWatch({ control: form.control });
   const terms = { terms: useOrderTerms(customer?.id), schemes: useSchemeBook(customer?.groupId) };
-  const pricing = pricingFor(business, customer?.stateCode ?? business.stateCode, terms);
   const lines = soundLines(fields, bill.lines).map(sheetLine);
+  const { batchPrices, isStale } = useBatchPrices(batchQuestion(customer?.id, lines));
+  const pricing = pricingFor(business, customer?.stateCode ?? business.stateCode, { ...terms, batchPrices });
   const sale = pricing.price(lines, details);
 
-  const figures = lines.flatMap((line, place): [number, LineFigures][] => {
-    const sold = sale.lines[place];
-    if (!sold) return [];
+  const figures = lines.flatMap((line): [number, LineFigures][] => {
+    const parts = pricing.partsOf(line, lines);
+    if (parts.length === 0) return [];
+    const off = sumBy(parts, (part) => part.discount ?? 0);
     const { product } = line;
     const { free, names = [] } = pricing.benefits(lines).get(line) ?? {};
     const gift = free && (pricing.giftOf(free.productId) ?? product);
     const remarks = [
       ...names,
       gift && t('keyedBill:free', { qty: `${format.quantity(free.qty, gift.unit)} ${gift.name}` }),
-      !!sold.discount && t('common:amountOff', { amount: formatRupees(sold.discount) }),
+      off > 0 && t('common:amountOff', { amount: formatRupees(off) }),
       line.qty > product.stock &&
         t('keyedBill:inStock', { qty: format.quantity(product.stock, product.unit) }),
     ];
-    return [[line.key, { rate: formatRupees(sold.unitPrice), amount: lineAmount(sold), remarks }]];
+    const rates = parts.map(({ unitPrice }) => formatRupees(unitPrice)).join(', ');
+    return [[line.key, { rate: rates, amount: sumBy(parts, lineAmount), remarks }]];
   });
 
   return (
@@ -92,6 +97,7 @@ export function KeyedOrderScreen({ customerId, onFullForm }: KeyedOrderProps): R
       fields={fields}
       figures={new Map(figures)}
       totals={sale}
+      isStale={isStale}
       objection={sale.overDiscounted ? t('overDiscounted') : null}
       form={form}
       details={

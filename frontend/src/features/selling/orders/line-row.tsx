@@ -5,7 +5,6 @@ import { freeLineOf, orderedLines } from '@pedhi/core/rules/free-goods';
 import { formatRupees } from '@pedhi/core/rules/money';
 import { lineAmount } from '@pedhi/core/rules/pricing';
 import { addQuantities, fitsUnit, formatQuantity, isMeasured } from '@pedhi/core/rules/quantity';
-import { discountOn } from '@pedhi/core/rules/schemes';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,11 +37,11 @@ function factsOf(
   product: Product,
 ): LineFacts {
   const qty = line?.qty ?? 0;
-  const unitPrice = line?.unitPrice ?? sheet.usualPrice(line?.product ?? product).unitPrice;
+  const parts = line ? sheet.partsOf(line, lines) : [];
+  const unitPrice =
+    parts[0]?.unitPrice ?? line?.unitPrice ?? sheet.usualPrice(line?.product ?? product).unitPrice;
   const benefits = sheet.benefits(lines);
   const benefit = line && benefits.get(line);
-  const discount = benefit ? discountOn({ ...line, unitPrice }, benefit.discount) : 0;
-  const parts = benefit ? sheet.partsOf(line) : [];
   const own = orderedLines(lines.filter(({ productId }) => productId === product.id));
   const given = [...benefits.values()].flatMap(({ free }) => (free?.productId === product.id ? free : []));
   const total = (goods: { qty: number }[]): number => addQuantities(...goods.map((each) => each.qty || 0));
@@ -50,8 +49,8 @@ function factsOf(
     qty,
     unitPrice,
     noScheme: !!line?.noScheme,
-    discount,
-    amount: Math.max(sumBy(parts, lineAmount) - discount, 0),
+    discount: sumBy(parts, (part) => part.discount ?? 0),
+    amount: Math.max(sumBy(parts, lineAmount), 0),
     byPrice:
       parts.length > 1 &&
       parts.map((part) => `${formatQuantity(part.qty)} × ${formatRupees(part.unitPrice)}`).join(' + '),

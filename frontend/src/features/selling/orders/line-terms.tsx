@@ -15,7 +15,7 @@ export interface LineFacts {
   unitPrice: number;
   /** After `discount`. */
   amount: number;
-  /** "5 × ₹90 + 3 × ₹100", when a van's batches sell at different prices. */
+  /** "5 × ₹90 + 3 × ₹100", when its batches sell at different prices. */
   byPrice: string | false;
   noScheme: boolean;
   /** All that comes off, of which `schemeDiscount` is by scheme. */

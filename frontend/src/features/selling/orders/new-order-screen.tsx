@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
-import { useCan } from '@/src/auth/use-session';
+import { useCan, useMember } from '@/src/auth/use-session';
 import { useOnComputer } from '@/src/components/keys';
 import { NotLoaded } from '@/src/components/read-states';
 import { goBack, Screen } from '@/src/components/screen';
@@ -15,6 +15,7 @@ import { useCopiedProductLookup } from '@/src/sync/use-copy';
 import { useQueuedWrite, useWriteToMend } from '@/src/sync/use-queue';
 import { KeyedOrderScreen } from './keyed-order-screen';
 import { OrderForm } from './order-form';
+import { pricingFor } from './sheet-pricing';
 import { type OrderSheet, type OrderValues, type SheetStart, withProducts } from './use-order-sheet';
 
 function ManagerOrder({ start: asked }: { start: SheetStart }): ReactElement {
@@ -35,6 +36,7 @@ function ManagerOrder({ start: asked }: { start: SheetStart }): ReactElement {
 
 function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): ReactElement {
   const { t } = useTranslation('orders');
+  const { business } = useMember();
   const format = useFormat();
   const queue = useQueuedWrite();
   const toast = useToast();
@@ -44,7 +46,9 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
   async function save(values: OrderValues, sheet: OrderSheet): Promise<void> {
     const { id = randomUUID(), at = new Date().toISOString(), customerId, note } = values;
     const sale = sheet.price(sheet.cart.getState().lines);
-    const lines = sale.lines.map(({ productId, qty, unitPrice, priceIncludesTax }) => ({
+    // Lines are quoted whole, at the usual prices. The server splits them by batch, and the total tells what was shown.
+    const usual = pricingFor(business, sale.placeOfSupply, sheet).price(sheet.cart.getState().lines);
+    const lines = usual.lines.map(({ productId, qty, unitPrice, priceIncludesTax }) => ({
       productId,
       qty,
       quotedPrice: unitPrice,
@@ -55,7 +59,7 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
     );
     const order = await queue(
       orderApi.createOrder,
-      { id, at, customerId, lines, note, quotedSchemes: sale.grants },
+      { id, at, customerId, lines, note, quotedSchemes: usual.grants, quotedTotal: sale.total },
       {
         title: t('one'),
         subtitle: sheet.customer?.name ?? refused?.subtitle,
@@ -68,8 +72,9 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
         shown: sale,
       },
     );
-    // The salesperson is still at the counter, and should see why the order is held.
-    if (order?.status === 'draft') return router.replace(`/order/${id}`);
+    // The salesperson is still at the counter, and should see why the order is held or costs less.
+    if (order && (order.status === 'draft' || order.notices.length > 0))
+      return router.replace(`/order/${id}`);
     toast(order ? t('savedAndConfirmed', { number: order.number }) : t('savedOnPhone'));
     goBack();
   }

@@ -1,4 +1,4 @@
-// Why an order is still a draft.
+// Why an order is still a draft, or was confirmed for less than was quoted.
 import type { OrderNotice } from '@pedhi/core/api/selling/orders';
 import type { Shortage } from '@pedhi/core/api/catalogue/stock';
 import { formatRupees } from '@pedhi/core/rules/money';
@@ -26,7 +26,7 @@ export function ShortLines({ lines }: { lines: Shortage[] }): ReactElement[] {
   ));
 }
 
-export function DraftNotice({ notice }: { notice: OrderNotice }): ReactElement {
+export function NoticeOnOrder({ notice, isDraft }: { notice: OrderNotice; isDraft: boolean }): ReactElement {
   const { t } = useTranslation(['orders', 'schemes']);
   const words = useSchemeWords();
   const priceChange = usePriceChange();
@@ -52,9 +52,11 @@ export function DraftNotice({ notice }: { notice: OrderNotice }): ReactElement {
           {t('owedAndLimit', { owed: formatRupees(notice.owed), limit: formatRupees(notice.limit) })}
         </Text>
       )}
-      <Text type="caption" ink="secondary">
-        {t(manages ? `remedy.${notice.kind}` : 'managerDecides')}
-      </Text>
+      {isDraft && (
+        <Text type="caption" ink="secondary">
+          {t(manages ? `remedy.${notice.kind}` : 'managerDecides')}
+        </Text>
+      )}
     </Notice>
   );
 }

@@ -19,7 +19,7 @@ import { GoodsToPick } from '@/src/features/catalogue/stock/goods-to-pick';
 import { useFormat } from '@/src/i18n/use-format';
 import { EditButton, isBillable, RareActions, useNextActions } from './order-actions';
 import { OrderBadges } from './order-badges';
-import { DraftNotice } from './order-notices';
+import { NoticeOnOrder } from './order-notices';
 import { DeliveryTries, OrderProgress } from './order-progress';
 import { QueuedOrderScreen, useQueuedOrders } from './queued-order';
 import { ShareButton } from './share-button';
@@ -52,7 +52,7 @@ function Heading({ order }: { order: Order }): ReactElement {
         </Text>
       </Card>
       {order.notices.map((notice) => (
-        <DraftNotice key={notice.kind} notice={notice} />
+        <NoticeOnOrder key={notice.kind} notice={notice} isDraft={order.status === 'draft'} />
       ))}
       <EWayNotice order={order} />
       {!!order.failReason && (

@@ -33,8 +33,8 @@ export interface SheetPricing {
   schemes: SchemeBook;
   /** What this customer pays unless a manager sets a price. */
   usualPrice: (product: Product) => Price;
-  /** One part, unless some of a van's goods have a price of their own. */
-  partsOf: (line: SheetLine) => PricedPart[];
+  /** One part, unless some of its batches have a price of their own. None while it has no quantity. */
+  partsOf: (line: SheetLine, lines: SheetLine[]) => SoldLine[];
   /** By line. Every row asks at each keystroke, so it is worked out once for each state of the cart. */
   benefits: (lines: SheetLine[]) => ReadonlyMap<SheetLine, Benefit>;
   /** The product that a scheme gives, where that is another. */
@@ -48,12 +48,28 @@ export interface SheetPricing {
 /** What cannot be read yet, as while it is being typed, counts as nothing. */
 const readable = (figure: number | null | undefined): number => Math.max(figure || 0, 0);
 
+/** The parts of the lines that reach a batch with its own price, by `lineKeys`. */
+export type BatchPrices = Readonly<Record<string, PricedPart[]>>;
+
+export const counted = (lines: SheetLine[]): SheetLine[] => orderedLines(lines).filter(({ qty }) => qty > 0);
+
+/** A line keeps its key while other products' lines change, and loses it when its batches might. */
+export function lineKeys(lines: WantedLine[]): string[] {
+  const soFar = new Map<string, string>();
+  return lines.map(({ productId, qty, batchId, unitPrice, discount }) => {
+    const key = [soFar.get(productId) ?? productId, qty, batchId, unitPrice, !discount].join();
+    soFar.set(productId, key);
+    return key;
+  });
+}
+
 interface SheetTerms {
   terms: OrderTerms | undefined;
   schemes: SchemeBook;
   promised?: Promised;
   /** The lots on board, for a sale from a van. */
   lots?: readonly VanLot[];
+  batchPrices?: BatchPrices;
 }
 
 /** A part of a line in the cart, with what schemes give on it. */
@@ -63,27 +79,31 @@ interface SoldPart {
   benefit: Benefit;
 }
 
+const discounted = ({ line, goods, benefit }: SoldPart): SoldPart['goods'] => ({
+  ...goods,
+  discount: discountOn({ ...line, ...goods }, benefit.discount),
+});
+
 export function pricingFor(
   seller: Seller,
   placeOfSupply: string,
-  { terms, schemes, promised, lots }: SheetTerms,
+  { terms, schemes, promised, lots, batchPrices }: SheetTerms,
 ): SheetPricing {
   const taxMode = taxModeFor(seller, placeOfSupply);
   const onBoard = (product: Product, qty: number): PricedPart[] | undefined =>
     lots && priceOnBoard(lots, product, qty, { ownPrices: terms, taxMode });
   const usualPrice = (product: Product): Price => onBoard(product, 1)?.[0] ?? priceFor(product, terms);
-  const partsOf = (line: SheetLine): PricedPart[] =>
+  const ownParts = (line: SheetLine): PricedPart[] =>
     onBoard(line.product, line.qty) ?? [{ qty: line.qty, ...priceOfLine(line, usualPrice(line.product)) }];
-  const counted = (lines: SheetLine[]): SheetLine[] => orderedLines(lines).filter(({ qty }) => qty > 0);
   const gifts = new Map(
     [...schemes.values()].flat().flatMap(({ gift }) => (gift ? [[gift.id, gift] as const] : [])),
   );
   const worked = new WeakMap<SheetLine[], { parts: SoldPart[]; byLine: Map<SheetLine, Benefit> }>();
 
-  function goodsOf(line: SheetLine): SoldPart['goods'][] {
+  function goodsOf(line: SheetLine, key = ''): SoldPart['goods'][] {
     const { product, productId, noScheme } = line;
     const { name, unit, packSize, gstRate, company } = product;
-    return partsOf(line).map((part) => ({
+    return (batchPrices?.[key] ?? ownParts(line)).map((part) => ({
       productId,
       name,
       unit,
@@ -98,7 +118,9 @@ export function pricingFor(
   function work(wanted: SheetLine[]): NonNullable<ReturnType<typeof worked.get>> {
     const known = worked.get(wanted);
     if (known) return known;
-    const sold = counted(wanted).flatMap((line) => goodsOf(line).map((goods) => ({ line, goods })));
+    const lines = counted(wanted);
+    const keys = lineKeys(lines);
+    const sold = lines.flatMap((line, place) => goodsOf(line, keys[place]).map((goods) => ({ line, goods })));
     const given = benefitsOf(
       sold.map(({ goods }) => goods),
       schemes,
@@ -116,12 +138,14 @@ export function pricingFor(
 
   const benefits: SheetPricing['benefits'] = (wanted) => work(wanted).byLine;
 
+  const partsOf: SheetPricing['partsOf'] = (line, wanted) =>
+    work(wanted)
+      .parts.filter((part) => part.line === line)
+      .map(discounted);
+
   const price: SheetPricing['price'] = (wanted, typed = {}) => {
     const given = work(wanted).parts;
-    const lines = given.map(({ line, goods, benefit }) => ({
-      ...goods,
-      discount: discountOn({ ...line, ...goods }, benefit.discount),
-    }));
+    const lines = given.map(discounted);
     const freeLines = given.flatMap(({ line: { product }, benefit: { free } }) => {
       const gift = free?.productId === product.id ? product : gifts.get(free?.productId ?? '');
       if (!free || !gift) return [];

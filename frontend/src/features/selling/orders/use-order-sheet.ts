@@ -11,11 +11,12 @@ import type { VanLot } from '@pedhi/core/rules/van-stock';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi, useStore } from 'zustand';
 import { useMember } from '@/src/auth/use-session';
 import { type Form, useSchemaForm } from '@/src/components/form/use-schema-form';
 import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 import { pricingFor, type SheetLine, type SheetPricing } from './sheet-pricing';
+import { batchQuestion, useBatchPrices } from './use-batch-prices';
 import { useOrderTerms, useSchemeBook } from './use-order-terms';
 
 export type OrderValues = InputOf<typeof orderApi.createOrder>;
@@ -34,6 +35,8 @@ export interface SheetStart {
   held?: ReadonlyMap<string, number>;
   /** The lots on board, for a sale from a van. */
   lots?: readonly VanLot[];
+  /** As a standing order does. */
+  ignoresBatchPrices?: boolean;
 }
 
 export interface OrderSheet extends SheetPricing {
@@ -84,7 +87,7 @@ function orderFrom(cart: OrderSheet['cart']): z.ZodType<OrderValues, Heading> {
     .pipe(orderApi.createOrder.input);
 }
 
-/** The sheet keeps its identity until the customer or their terms change. */
+/** The sheet keeps its identity until the customer, their terms or the batches' prices change. */
 export function useOrderSheet(start: SheetStart): OrderSheet {
   const { business } = useMember();
   const [cart] = useState(() => createStore(() => ({ lines: start.lines ?? [] })));
@@ -102,10 +105,20 @@ export function useOrderSheet(start: SheetStart): OrderSheet {
   const schemes = useSchemeBook(customer?.groupId, start.schemeDay);
   const [{ promised, held }] = useState(start);
   const { lots } = start;
+  const asksBatches = business.tradeFeatures.includes('batches') && !lots && !start.ignoresBatchPrices;
+  const { batchPrices } = useBatchPrices(
+    useStore(cart, ({ lines }) => (asksBatches ? batchQuestion(customerId, lines) : '')),
+  );
 
   const sheet = useMemo<OrderSheet>(
     () => ({
-      ...pricingFor(business, customer?.stateCode ?? business.stateCode, { terms, schemes, promised, lots }),
+      ...pricingFor(business, customer?.stateCode ?? business.stateCode, {
+        terms,
+        schemes,
+        promised,
+        lots,
+        batchPrices,
+      }),
       form,
       cart,
       customer,
@@ -124,7 +137,7 @@ export function useOrderSheet(start: SheetStart): OrderSheet {
           );
       },
     }),
-    [business, customer, terms, schemes, promised, held, lots, form, cart, isSubmitted],
+    [business, customer, terms, schemes, promised, held, lots, batchPrices, form, cart, isSubmitted],
   );
 
   // A saved copy shows first, so the lines follow the last order until someone changes them.
