@@ -59,6 +59,26 @@ test('no past day owes an invoice together with its correction, or one that was 
   expect([await owedOn('2026-12-31'), await owedOn('2027-01-03')]).toEqual([118_00, 236_00]);
 });
 
+test('one billed afresh on a cancelled invoice’s date takes its place, once', async () => {
+  const { owner, customer, bill } = await openBilling(server);
+  const cancel = ({ id }) => owner.call(invoiceApi.cancelInvoice, { id, reason: 'Wrong rate' });
+  const owedOn = async (to) => (await owner.call(ledgerApi.getStatement, { id: customer.id, to })).closing;
+  const owed = async () => [await owedOn('2026-12-31'), await owedOn('2027-01-05')];
+  const rebill = (qty) => bill([line({ qty })], { issuedOn: '2026-12-01' });
+  const first = await bill();
+  on('2027-01-03');
+  await cancel(first);
+  on('2027-01-04');
+  const second = await rebill(2);
+  expect(await owed()).toEqual([118_00, 236_00]);
+  await cancel(second);
+  expect(await owed()).toEqual([118_00, 0]);
+  await rebill(1);
+  expect(await owed()).toEqual([118_00, 118_00]);
+  await rebill(3);
+  expect(await owed()).toEqual([472_00, 472_00]);
+});
+
 test('it goes to Tally and the portals under its own date, though e-invoicing began later', async () => {
   const place = { town: 'Bengaluru', pincode: '560041' };
   const { owner, bill } = await openBilling(server, {}, { gstin: '29AABCR1718E1ZL', ...place });

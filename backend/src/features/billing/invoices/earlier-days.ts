@@ -1,9 +1,12 @@
 // Which earlier days an invoice may be dated, and where it then stands in its customer's ledger.
 import { refuseInvoiceDate } from '@pedhi/core/api/billing/invoice-dates';
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
+import type { LedgerKind } from '@pedhi/core/api/billing/ledger';
 import { type Day, dayOf, endOfDay, financialYearOf, type Moment, monthOf } from '@pedhi/core/rules/calendar';
-import { desc, gte } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, sql } from 'drizzle-orm';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
+import { invoices } from '../../../db/schema/invoices.ts';
+import { ledgerEntries } from '../../../db/schema/ledger.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { holdMonthsOpen } from './filed-months.ts';
 import { currentYear } from './numbers.ts';
@@ -35,13 +38,68 @@ export function requirePeriodOver(
   if (issuedOn && issuedOn < today && issuedOn < to) throw refuseInvoiceDate.dated_within_period({ to });
 }
 
-/** One that was dated earlier is cancelled on its own day, so that a mistake leaves past days' dues as they were. */
-export function cancellationEntryAt({ issuedOn, issuedAt }: Invoice, cancelledAt: Moment): Moment {
-  return issuedOn < dayOf(issuedAt) ? endOfDay(issuedOn) : cancelledAt;
+/** When an invoice came into its customer's ledger, or left it. */
+async function entryAt(
+  { db }: Scope,
+  { id, customerId }: Invoice,
+  kind: LedgerKind,
+): Promise<Moment | undefined> {
+  const [entry] = await db
+    .select({ at: ledgerEntries.at })
+    .from(ledgerEntries)
+    .where(
+      and(
+        eq(ledgerEntries.customerId, customerId),
+        eq(ledgerEntries.recordId, id),
+        eq(ledgerEntries.kind, kind),
+      ),
+    );
+  return entry?.at;
 }
 
-/** Last in its day. A correction waits for the cancelling of what it replaces, so that the two are never owed together. */
-export function earlierEntryAt(day: Day, replaced: Invoice | undefined): Moment {
-  const freedAt = replaced?.cancelledAt ? cancellationEntryAt(replaced, replaced.cancelledAt) : '';
-  return freedAt > endOfDay(day) ? freedAt : endOfDay(day);
+/** One that was dated earlier is cancelled as of when it came to be owed, so that it is owed on no day. */
+export async function cancellationEntryAt(scope: Scope, invoice: Invoice): Promise<Moment> {
+  const isEarlier = invoice.issuedOn < dayOf(invoice.issuedAt);
+  return (isEarlier && (await entryAt(scope, invoice, 'invoice'))) || scope.now;
+}
+
+/** The later cancelling of one of the customer's invoices of that day, if no other has taken its place. */
+async function unfilledCancellationAt(
+  { db }: Scope,
+  customerId: string,
+  day: Day,
+): Promise<Moment | undefined> {
+  const [entry] = await db
+    .select({ at: ledgerEntries.at })
+    .from(ledgerEntries)
+    .innerJoin(invoices, eq(invoices.id, ledgerEntries.recordId))
+    .where(
+      and(
+        eq(ledgerEntries.customerId, customerId),
+        eq(ledgerEntries.kind, 'invoice_cancelled'),
+        gt(ledgerEntries.at, endOfDay(day)),
+        eq(invoices.issuedOn, day),
+        sql`not exists (select from ${invoices} reissue where reissue.replaces_invoice_id = ${invoices.id})`,
+        sql`not exists (select from ${ledgerEntries} next where next.customer_id = ${customerId}
+          and next.kind = 'invoice' and next.at = ${ledgerEntries.at} and next.seq > ${ledgerEntries.seq})`,
+      ),
+    )
+    .orderBy(desc(ledgerEntries.at))
+    .limit(1);
+  return entry?.at;
+}
+
+/**
+ * Last in its day. A correction waits for the cancelling of what it replaces, so that the two are never owed together.
+ * So does one that is billed afresh on a cancelled invoice's date.
+ */
+export async function earlierEntryAt(
+  scope: Scope,
+  { customerId, issuedOn }: Pick<Invoice, 'customerId' | 'issuedOn'>,
+  replaced: Invoice | undefined,
+): Promise<Moment> {
+  const freedAt = await (replaced
+    ? entryAt(scope, replaced, 'invoice_cancelled')
+    : unfilledCancellationAt(scope, customerId, issuedOn));
+  return freedAt && freedAt > endOfDay(issuedOn) ? freedAt : endOfDay(issuedOn);
 }

@@ -51,7 +51,9 @@ export async function issueDraft(
   ]);
   const stamped = stamp(scope, kind === 'invoice' ? prefix : debitNotePrefix(prefix), sequence);
   const issuedOn = earlierDay ?? stamped.issuedOn;
-  const at = earlierDay ? earlierEntryAt(earlierDay, cancelled || undefined) : stamped.issuedAt;
+  const at = earlierDay
+    ? await earlierEntryAt(scope, { customerId, issuedOn }, cancelled || undefined)
+    : stamped.issuedAt;
   const invoice = {
     ...draft,
     ...stamped,
@@ -104,7 +106,7 @@ export async function markCancelled(scope: Scope, invoice: StoredInvoice, reason
     amount: -total,
     recordId: id,
     reference: number,
-    at: cancellationEntryAt(invoice, now),
+    at: await cancellationEntryAt(scope, invoice),
   });
   await audit(scope, { action: 'invoice_cancelled', recordId: id, subject: number, reason });
 }
