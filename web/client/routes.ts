@@ -15,6 +15,8 @@ export const routes: Routes = Object.assign(
 
 /** Fetches the other screens once someone is at work, so that they open with no connection or after an upgrade. */
 export function fetchScreensLater(session: SessionStore): void {
+  // Someone who has asked their browser to save data gets only the screens that they open.
+  if ((navigator as { connection?: { saveData?: boolean } }).connection?.saveData) return;
   async function fetchAll(): Promise<void> {
     for (const file of screens.keys()) await screens(file);
   }

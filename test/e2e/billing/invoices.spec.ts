@@ -96,6 +96,7 @@ test('acceptance check 7: a cancelled invoice keeps its number, and the next one
     await app.pick('Customer', 'Lakshmi');
     await enterItem(app);
     await app.tap('Issue invoice');
+    await expect(app.fact('Billed')).toContainText('₹590');
     await expect(app.text(number)).toBeVisible();
     await expect(app.fact('Total')).toContainText('₹590');
   }

@@ -10,7 +10,14 @@ export { expect };
 
 export const TABLET = { width: 1280, height: 800 };
 
+function saveData() {
+  Object.defineProperty(navigator.connection, 'saveData', { value: true });
+}
+
 export const test = base.extend({
+  /** With the browser's data saver on, the web app does not fetch every screen ahead, which takes seconds. */
+  dataSaver: [true, { option: true }],
+
   workerServer: [
     async ({}, provide) => {
       const child = fork(new URL('server-process.ts', import.meta.url), { execArgv: ['--import', 'tsx'] });
@@ -50,12 +57,16 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 
-  app: ({ page, drive }, provide) => provide(drive(page)),
+  async app({ context, page, drive, dataSaver }, provide) {
+    if (dataSaver) await context.addInitScript(saveData);
+    await provide(drive(page));
+  },
 
-  async anotherPhone({ browser, drive }, provide) {
+  async anotherPhone({ browser, drive, dataSaver }, provide) {
     const contexts = [];
     await provide(async (options) => {
       contexts.push(await browser.newContext(options));
+      if (dataSaver) await contexts.at(-1).addInitScript(saveData);
       return drive(await contexts.at(-1).newPage());
     });
     await Promise.all(contexts.map((context) => context.close()));
