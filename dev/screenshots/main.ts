@@ -1,6 +1,6 @@
 // `npm run screenshots`: makes the manual's pictures and the README's, from the demo on a database of its own.
 // Names after `--` take only those scenes, and `--reuse` keeps the last run's demo and web bundle.
-import { existsSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
@@ -20,6 +20,10 @@ import { README_SCENES, type Scene, scenesOf } from './scenes.ts';
 import { COMPUTER, openWindow, PHONE, signInAs } from './visitor.ts';
 
 const DOCS = fileURLToPath(new URL('../../docs', import.meta.url));
+const MANUAL = readdirSync(`${DOCS}/using`)
+  .filter((file) => file.endsWith('.md'))
+  .map((file) => readFileSync(`${DOCS}/using/${file}`, 'utf8'))
+  .join();
 const BUSINESS = DISTRIBUTOR.identity.legalName;
 
 const { values, positionals: names } = parseArgs({
@@ -59,7 +63,7 @@ async function takeAs(email: string | undefined, scenes: Scene[]): Promise<void>
       await prepare?.(visitor);
       const photograph = await visitor.photograph();
       photographs.set(name, photograph);
-      if (existsSync(`${DOCS}/using/${name}.md`))
+      if (MANUAL.includes(`pictures/${name}.webp`))
         await saveForManual(photograph, `${DOCS}/using/pictures/${name}.webp`);
       console.log(`Took ${name}`);
     } catch (fault) {

@@ -10,6 +10,10 @@ export const SHARPNESS = 2;
 
 const STILL_MS = 700;
 
+/** Runs in the page: no spinner is in sight. The one at the foot of a long list is not. */
+const isLoaded = `![...document.querySelectorAll('[role=progressbar]:not([aria-valuenow])')].some(
+  (spinner) => spinner.checkVisibility({ visibilityProperty: true }) && spinner.getBoundingClientRect().top < innerHeight)`;
+
 export interface Visitor {
   page: Page;
   open(path: string): Promise<void>;
@@ -58,6 +62,7 @@ export async function openWindow(
     },
     async photograph() {
       await page.mouse.move(0, 0);
+      await page.waitForFunction(isLoaded);
       for (let before = ''; before !== (await words()); await setTimeout(STILL_MS)) before = await words();
       return page.screenshot();
     },
