@@ -190,6 +190,7 @@ test('the Owner confirms UPI money from the parcel, which comes back and is canc
   await app.tap('Mark received');
   await app.tap('Mark received');
   await app.tap('Back');
+  await expect(app.text(/^Paid$/)).toBeVisible();
   await app.tap('Mark packed');
   await app.tap('Ship');
   await app.choose('DTDC');

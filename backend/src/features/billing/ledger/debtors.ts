@@ -1,7 +1,6 @@
 // Customers in order of what they owe.
 import type { LedgerPart, LedgerRow, LedgerView } from '@pedhi/core/api/billing/ledger';
 import type { Page, PageQuery } from '@pedhi/core/api/paging';
-import { id } from '@pedhi/core/api/fields';
 import { addDays, type Day } from '@pedhi/core/rules/calendar';
 import { and, sql } from 'drizzle-orm';
 import type { Db } from '../../../db/connection.ts';

@@ -3,7 +3,6 @@ import type { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import type { Delivery } from '@pedhi/core/api/field/delivery-records';
 import type { CheckedInputOf, OutputOf } from '@pedhi/core/api/endpoint';
 import type { Page } from '@pedhi/core/api/paging';
-import { day } from '@pedhi/core/api/fields';
 import { type Day, type Moment, startOfDay } from '@pedhi/core/rules/calendar';
 import type { DeliveryStatus } from '@pedhi/core/rules/delivery-states';
 import type { Owed } from '@pedhi/core/rules/owed';
