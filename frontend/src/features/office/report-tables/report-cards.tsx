@@ -25,7 +25,9 @@ export function TotalsCard({ columns, main, totals }: ReportSummary): ReactEleme
         <Text type="label" ink="accent">
           {lead.heading}
         </Text>
-        <Text type="display">{lead.value}</Text>
+        <Text type={lead.value.length > LONGEST_DISPLAY ? 'figure' : 'display'} maxFontSizeMultiplier={1.1}>
+          {lead.value}
+        </Text>
       </Column>
       {others.length > 0 && <Divider />}
       {others.map(({ key, heading, value }) => (
@@ -34,6 +36,9 @@ export function TotalsCard({ columns, main, totals }: ReportSummary): ReactEleme
     </Card>
   );
 }
+
+/** A longer total, from ten crore up, is set smaller so that it stays on one line. */
+const LONGEST_DISPLAY = 15;
 
 /** What the card's amount already says, or a phone has no room for. */
 const LEFT_OFF_CARDS = ['roundOff', 'unit', 'against'];

@@ -57,9 +57,10 @@ export function ReportNotes({ notes }: Pick<ReportSummary, 'notes'>): ReactEleme
 export function ReportFiles({ query }: Pick<ReportRead, 'query'>): ReactElement {
   const { t } = useTranslation('tables');
   const save = useExport();
-  const look = useWide() ? { compact: true } : { grow: true };
+  const wide = useWide();
+  const look = wide ? { compact: true } : { grow: true };
   return (
-    <Row>
+    <Row wrap={!wide}>
       <Button
         {...look}
         kind="second"
