@@ -7,6 +7,7 @@ import { leftToCredit, priceCredit, takeFromLines } from '../src/rules/credit.ts
 import { sumBy } from '../src/rules/exact.ts';
 import { levelHalves, lineAmount, priceSale, totalsOf } from '../src/rules/pricing.ts';
 import { addQuantities } from '../src/rules/quantity.ts';
+import { isSameSale } from '../src/rules/rebilling.ts';
 import { chargesCredited, stepsToSubtotal } from '../src/rules/sale-steps.ts';
 import { STATES, stateTaxName } from '../src/rules/states.ts';
 import { upiLink } from '../src/rules/upi.ts';
@@ -171,4 +172,21 @@ test('the second half is UTGST in a union territory without a legislature, and i
       .filter((code) => stateTaxName(code) === 'UTGST')
       .sort(),
   ).toEqual(['04', '26', '31', '35', '38', '97']);
+});
+
+test('an invoice bills a cancelled sale again if most of its orders were on it, or else by its date and items', () => {
+  const sale = (items, orders = '', issuedOn = '2026-12-01') => ({
+    issuedOn,
+    orders: [...orders].map((id) => ({ id })),
+    lines: items.map((description) => ({ productId: null, description })),
+  });
+  const typed = sale(['Soap', 'Oil']);
+  expect(isSameSale(sale(['oil', 'Soap', 'Soap']), typed)).toBe(true);
+  expect(isSameSale(sale(['Soap']), typed)).toBe(false);
+  expect(isSameSale(sale(['Soap', 'Oil'], '', '2026-12-02'), typed)).toBe(false);
+
+  const month = sale(['Milk'], 'abc');
+  expect(isSameSale(sale(['Milk'], 'abcd', '2026-12-05'), month)).toBe(true);
+  expect(isSameSale(sale(['Milk'], 'a'), month)).toBe(true);
+  expect(isSameSale(month, sale(['Milk'], 'a'))).toBe(false);
 });

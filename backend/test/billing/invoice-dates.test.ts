@@ -16,6 +16,16 @@ const server = testServer();
 const on = (day) => server.clock.set(`${day}T06:00:00Z`);
 beforeEach(() => on('2026-12-01'));
 
+async function openLedger() {
+  const billing = await openBilling(server);
+  const { owner, customer } = billing;
+  return {
+    ...billing,
+    cancel: ({ id }) => owner.call(invoiceApi.cancelInvoice, { id, reason: 'Wrong rate' }),
+    owedOn: async (to) => (await owner.call(ledgerApi.getStatement, { id: customer.id, to })).closing,
+  };
+}
+
 async function rangesIn(owner, month) {
   const { doc_issue } = await owner.call(reportApi.getGstr1, { month });
   return doc_issue.doc_det[0].docs.map(({ from, to, totnum }) =>
@@ -46,9 +56,7 @@ test('an invoice dated earlier takes the next number, and counts on its own day 
 });
 
 test('no past day owes an invoice together with its correction, or one that was dated there by mistake', async () => {
-  const { owner, customer, bill } = await openBilling(server);
-  const cancel = ({ id }) => owner.call(invoiceApi.cancelInvoice, { id, reason: 'Wrong rate' });
-  const owedOn = async (to) => (await owner.call(ledgerApi.getStatement, { id: customer.id, to })).closing;
+  const { bill, cancel, owedOn } = await openLedger();
   const first = await bill();
   on('2027-01-03');
   await cancel(await bill([line({ qty: 5 })], { issuedOn: '2026-12-15' }));
@@ -60,9 +68,7 @@ test('no past day owes an invoice together with its correction, or one that was 
 });
 
 test('one billed afresh on a cancelled invoice’s date takes its place, once', async () => {
-  const { owner, customer, bill } = await openBilling(server);
-  const cancel = ({ id }) => owner.call(invoiceApi.cancelInvoice, { id, reason: 'Wrong rate' });
-  const owedOn = async (to) => (await owner.call(ledgerApi.getStatement, { id: customer.id, to })).closing;
+  const { bill, cancel, owedOn } = await openLedger();
   const owed = async () => [await owedOn('2026-12-31'), await owedOn('2027-01-05')];
   const rebill = (qty) => bill([line({ qty })], { issuedOn: '2026-12-01' });
   const first = await bill();
@@ -77,6 +83,44 @@ test('one billed afresh on a cancelled invoice’s date takes its place, once', 
   expect(await owed()).toEqual([118_00, 118_00]);
   await rebill(3);
   expect(await owed()).toEqual([472_00, 472_00]);
+});
+
+test('a bill for other goods on a cancelled invoice’s date is owed from that date', async () => {
+  const { bill, cancel, owedOn } = await openLedger();
+  const first = await bill();
+  on('2027-01-03');
+  await cancel(first);
+  on('2027-01-04');
+  await bill([line({ description: 'Hair Oil', qty: 5 })], { issuedOn: '2026-12-01' });
+  expect(await owedOn('2026-12-01')).toBe(118_00 + 590_00);
+  await bill([line({ qty: 2 })], { issuedOn: '2026-12-01' });
+  expect([await owedOn('2026-12-01'), await owedOn('2027-01-03')]).toEqual([708_00, 826_00]);
+});
+
+test('an invoice that was dated today by mistake is owed from the earlier date that corrects it', async () => {
+  const { bill, cancel, owedOn } = await openLedger();
+  const correct = ({ id }, issuedOn) => bill([line()], { issuedOn, replacesInvoiceId: id });
+  const old = await bill();
+  on('2027-01-03');
+  await correct(await cancel(await bill()), '2026-12-30');
+  expect(await owedOn('2026-12-31')).toBe(236_00);
+
+  await correct(await cancel(await correct(await cancel(old))), '2026-12-01');
+  expect([await owedOn('2026-12-31'), await owedOn('2027-01-03')]).toEqual([236_00, 236_00]);
+});
+
+test('an order that is invoiced again is owed once on each past day, whatever the new date', async () => {
+  const { owner, addProduct, order, cancel, owedOn } = await openLedger();
+  const lines = [{ productId: (await addProduct()).id, qty: 1 }];
+  const invoice = ({ id }, issuedOn) => owner.call(invoiceApi.createInvoice, { orderId: id, issuedOn });
+  const [billed, other] = [await order(lines), await order(lines)];
+  const first = await invoice(billed);
+  on('2027-01-03');
+  await cancel(first);
+  await invoice(other, '2026-12-01');
+  expect(await owedOn('2026-12-31')).toBe(236_00);
+  await invoice(billed, '2026-12-15');
+  expect([await owedOn('2026-12-31'), await owedOn('2027-01-03')]).toEqual([236_00, 236_00]);
 });
 
 test('it goes to Tally and the portals under its own date, though e-invoicing began later', async () => {

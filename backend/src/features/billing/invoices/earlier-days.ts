@@ -3,13 +3,14 @@ import { refuseInvoiceDate } from '@pedhi/core/api/billing/invoice-dates';
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
 import type { LedgerKind } from '@pedhi/core/api/billing/ledger';
 import { type Day, dayOf, endOfDay, financialYearOf, type Moment, monthOf } from '@pedhi/core/rules/calendar';
+import { type BilledSale, isSameSale } from '@pedhi/core/rules/rebilling';
 import { and, desc, eq, gt, gte, sql } from 'drizzle-orm';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
-import { invoices } from '../../../db/schema/invoices.ts';
 import { ledgerEntries } from '../../../db/schema/ledger.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { holdMonthsOpen } from './filed-months.ts';
 import { currentYear } from './numbers.ts';
+import { getInvoice, getInvoices, type StoredInvoice } from './read-invoice.ts';
 
 /** Gives the day if it is before today. Its month then cannot be filed until this transaction ends. */
 export async function requireOpenDay(scope: Scope, day: Day | null | undefined): Promise<Day | undefined> {
@@ -63,43 +64,50 @@ export async function cancellationEntryAt(scope: Scope, invoice: Invoice): Promi
   return (isEarlier && (await entryAt(scope, invoice, 'invoice'))) || scope.now;
 }
 
-/** The later cancelling of one of the customer's invoices of that day, if no other has taken its place. */
-async function unfilledCancellationAt(
-  { db }: Scope,
-  customerId: string,
-  day: Day,
-): Promise<Moment | undefined> {
-  const [entry] = await db
-    .select({ at: ledgerEntries.at })
+/** Undefined if neither it nor any invoice that it corrected was still owed at the end of its own day. */
+async function owedUntil(scope: Scope, cancelled: StoredInvoice): Promise<Moment | undefined> {
+  const at = await entryAt(scope, cancelled, 'invoice_cancelled');
+  if (at && dayOf(at) > cancelled.issuedOn) return at;
+  const { replacesInvoiceId } = cancelled;
+  return replacesInvoiceId ? owedUntil(scope, await getInvoice(scope, replacesInvoiceId)) : undefined;
+}
+
+type DatedSale = BilledSale & { customerId: string };
+
+/** The invoice for the same sale that was cancelled last, if that was after this one's date. */
+async function cancelledForSameSale(scope: Scope, sale: DatedSale): Promise<StoredInvoice | undefined> {
+  const { customerId, issuedOn, orders } = sale;
+  // An invoice that takes a cancelled one's place enters the ledger at the moment of that cancelling.
+  const isPlaceFree = sql`not exists (select from ${ledgerEntries} next where next.customer_id = ${customerId}
+    and next.kind = 'invoice' and next.at = ${ledgerEntries.at} and next.seq > ${ledgerEntries.seq})`;
+  const entries = await scope.db
+    .select({ id: sql<string>`${ledgerEntries.recordId}` })
     .from(ledgerEntries)
-    .innerJoin(invoices, eq(invoices.id, ledgerEntries.recordId))
     .where(
       and(
         eq(ledgerEntries.customerId, customerId),
         eq(ledgerEntries.kind, 'invoice_cancelled'),
-        gt(ledgerEntries.at, endOfDay(day)),
-        eq(invoices.issuedOn, day),
-        sql`not exists (select from ${invoices} reissue where reissue.replaces_invoice_id = ${invoices.id})`,
-        sql`not exists (select from ${ledgerEntries} next where next.customer_id = ${customerId}
-          and next.kind = 'invoice' and next.at = ${ledgerEntries.at} and next.seq > ${ledgerEntries.seq})`,
+        gt(ledgerEntries.at, endOfDay(issuedOn)),
+        // A period's invoice may give way to one for each of its orders.
+        orders.length > 0 ? undefined : isPlaceFree,
       ),
     )
-    .orderBy(desc(ledgerEntries.at))
-    .limit(1);
-  return entry?.at;
+    .orderBy(desc(ledgerEntries.at), desc(ledgerEntries.seq));
+  if (entries.length === 0) return undefined;
+  const cancelled = await getInvoices(
+    scope,
+    entries.map(({ id }) => id),
+  );
+  return cancelled.find((each) => (orders.length > 0 || !each.reissuedAs) && isSameSale(sale, each));
 }
 
-/**
- * Last in its day. A correction waits for the cancelling of what it replaces, so that the two are never owed together.
- * So does one that is billed afresh on a cancelled invoice's date.
- */
+/** Last in its day, or when the invoice that it replaces stopped being owed, so that no past day owes both. */
 export async function earlierEntryAt(
   scope: Scope,
-  { customerId, issuedOn }: Pick<Invoice, 'customerId' | 'issuedOn'>,
-  replaced: Invoice | undefined,
+  sale: DatedSale,
+  corrected: StoredInvoice | undefined,
 ): Promise<Moment> {
-  const freedAt = await (replaced
-    ? entryAt(scope, replaced, 'invoice_cancelled')
-    : unfilledCancellationAt(scope, customerId, issuedOn));
-  return freedAt && freedAt > endOfDay(issuedOn) ? freedAt : endOfDay(issuedOn);
+  const replaced = corrected ?? (await cancelledForSameSale(scope, sale));
+  const freedAt = replaced && (await owedUntil(scope, replaced));
+  return freedAt && freedAt > endOfDay(sale.issuedOn) ? freedAt : endOfDay(sale.issuedOn);
 }

@@ -52,7 +52,7 @@ export async function issueDraft(
   const stamped = stamp(scope, kind === 'invoice' ? prefix : debitNotePrefix(prefix), sequence);
   const issuedOn = earlierDay ?? stamped.issuedOn;
   const at = earlierDay
-    ? await earlierEntryAt(scope, { customerId, issuedOn }, cancelled || undefined)
+    ? await earlierEntryAt(scope, { ...drafted, issuedOn }, cancelled || undefined)
     : stamped.issuedAt;
   const invoice = {
     ...draft,

@@ -12,6 +12,7 @@ import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
 
 export interface StoredInvoice extends Invoice {
+  replacesInvoiceId: string | null;
   lines: (Invoice['lines'][number] & {
     orderPosition: number | null;
     earnedBy: EarnedBy | null;
