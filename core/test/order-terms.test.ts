@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { withQuotes } from '../src/rules/batch-prices.ts';
 import { creditExcess } from '../src/rules/credit-limit.ts';
 import { priceFor, priceOfLine, priceToKeep } from '../src/rules/customer-prices.ts';
 import { orderedLines } from '../src/rules/free-goods.ts';
@@ -48,4 +49,15 @@ test('free goods leave an order with the line that they came with', () => {
   expect(orderedLines([soap, free, dal])).toEqual([soap, free, dal]);
   expect(orderedLines([{ ...soap, qty: 0 }, free, dal])).toEqual([dal]);
   expect(orderedLines([soap, { ...free, qty: 0 }, dal])).toEqual([soap, dal]);
+});
+
+test('each piece of a line is compared with the price that was quoted for it, whichever batches are left', () => {
+  const at = (qty, rupees, batchId) => ({ qty, unitPrice: rupees * 100, priceIncludesTax: false, batchId });
+  const pieces = (parts, quoted = [at(3, 90), at(2, 100)]) =>
+    withQuotes(parts, quoted).map(({ batchId, qty, quote }) => [batchId, qty, quote?.unitPrice].join());
+  expect(pieces([at(3, 90, 'old'), at(2, 100)])).toEqual(['old,3,9000', ',2,10000']);
+  expect(pieces([at(1, 90, 'old'), at(4, 100)])).toEqual(['old,1,9000', ',2,10000', ',2,9000']);
+  expect(pieces([at(3, 95, 'old'), at(2, 100)])).toEqual(['old,3,9000', ',2,10000']);
+  expect(pieces([at(5, 90, 'old')])).toEqual(['old,3,9000', 'old,2,10000']);
+  expect(pieces([at(3, 90, 'old'), at(2, 100)], [])).toEqual(['old,3,', ',2,']);
 });

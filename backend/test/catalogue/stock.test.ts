@@ -7,6 +7,7 @@ import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { homeApi } from '@pedhi/core/api/office/home';
 import { orderApi } from '@pedhi/core/api/selling/orders';
+import { schemeApi } from '@pedhi/core/api/selling/schemes';
 import { businessApi } from '@pedhi/core/api/team/businesses';
 import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
 import fc from 'fast-check';
@@ -192,6 +193,36 @@ test('old MRP stock sells at its own price, and nothing sells above its MRP', as
   expect(await shelf()).toEqual(['OLD saleable 3/3', 'NEW saleable 9/2']);
   const { lines } = await owner.call(invoiceApi.createInvoice, { orderId: sale.id });
   expect(lines.map(({ batches }) => batches)).toMatchObject([[{ number: 'OLD' }], [{ number: 'NEW' }]]);
+});
+
+test("an order is held when the batch's price that was quoted has gone, and is confirmed as quoted", async () => {
+  const { owner, productId, customer, salespersonFor, receive, order } = await openGodown();
+  await receive(6, batch('OLD', 40, { price: 90_00 }));
+  await receive(10, batch('NEW', 80));
+  const terms = { kind: 'quantity_slabs', slabs: [{ from: 5, percent: 10 }], from: today(), to: today() };
+  await owner.call(schemeApi.createScheme, { name: 'Five up', productId, ...terms });
+  const seller = await salespersonFor(customer);
+  const quotedParts = [
+    { qty: 3, unitPrice: 90_00, priceIncludesTax: false },
+    { qty: 2, unitPrice: 100_00, priceIncludesTax: false },
+  ];
+  const take = () =>
+    seller.call(orderApi.createOrder, {
+      customerId: customer.id,
+      lines: [{ productId, qty: 5, quotedPrice: 100_00, quotedParts }],
+      quotedSchemes: [{ productId, discount: 47_00, free: null }],
+    });
+  await order(3);
+  expect(await take()).toMatchObject({ status: 'confirmed', total: 499_00, notices: [] });
+
+  const late = await take();
+  expect(late).toMatchObject({
+    status: 'draft',
+    total: 531_00,
+    notices: [{ kind: 'price_changed', lines: [{ quoted: 90_00, current: 100_00 }] }],
+  });
+  const honoured = await owner.call(orderApi.confirmOrder, { id: late.id, atQuotedPrices: true });
+  expect(honoured).toMatchObject({ status: 'confirmed', total: 499_00 });
 });
 
 test('goods leave stock the night that they expire, and an order that held them waits for fresh ones', async () => {

@@ -68,7 +68,13 @@ export function ofOrders({ batch, product, customer, order, draft, confirmed, st
     createOrder: {
       id: NEW_ID,
       customerId,
-      lines: [{ ...priced, quotedPrice: 95_00 }],
+      lines: [
+        {
+          ...priced,
+          quotedPrice: 95_00,
+          quotedParts: [{ qty: 1, unitPrice: 95_00, priceIncludesTax: false }],
+        },
+      ],
       quotedSchemes: [{ productId: product.id, discount: 1_00, free: { ...wanted, forQty: 3 } }],
       quotedTotal: 100_00,
       ...terms,

@@ -1,6 +1,7 @@
 // A batch may have its own price, so that old and new MRP stock can go out on one bill. Orders and van sales split a line alike.
-import { type OwnPrices, type Price, priceFor } from './customer-prices.ts';
+import { type OwnPrices, type Price, priceFor, samePrice } from './customer-prices.ts';
 import { addQuantities } from './quantity.ts';
+import { draw } from './stock-lots.ts';
 import { groupsOf } from './tax-sums.ts';
 
 /** A customer with a price of their own, or on a price list, pays that or the batch's, whichever is lower. */
@@ -37,4 +38,28 @@ export function partsByPrice<Lot extends { batchId?: string | null; qty: number 
   }));
   const rest = addQuantities(qty, ...parts.map((part) => -part.qty));
   return rest > 0 ? [...parts, { ...usual, qty: rest }] : parts;
+}
+
+/** A quantity, and the price that the customer was told for it. */
+export type QuotedPart = Omit<PricedPart, 'batchId'>;
+
+/**
+ * Cuts a line's parts so that each piece has one quoted price, matching equal prices first. Told 3 at ₹90 and 2 at ₹100,
+ * with one left at ₹90: that one and 2 at ₹100 are as told, and 2 more at ₹100 were quoted at ₹90.
+ */
+export function withQuotes(
+  parts: readonly PricedPart[],
+  quoted: readonly QuotedPart[],
+): { batchId?: string; qty: number; quote?: Price }[] {
+  const pool = quoted.map((part) => ({ ...part }));
+  const atPriceOf = (part: Price): QuotedPart[] => pool.filter((each) => samePrice(each, part));
+  const matched = parts.map((part) => ({ ...part, changedQty: draw(atPriceOf(part), part.qty).missing }));
+  return matched.flatMap(({ batchId, qty, changedQty, ...price }) => {
+    const { drawn, missing } = draw(pool, changedQty);
+    return [
+      { batchId, qty: addQuantities(qty, -changedQty), quote: price },
+      ...drawn.map(({ qty, ...quote }) => ({ batchId, qty, quote })),
+      { batchId, qty: missing },
+    ].filter((piece) => piece.qty > 0);
+  });
 }

@@ -211,6 +211,17 @@ export function someLines<Line extends z.ZodType>(line: Line, most = field.MAX_L
     );
 }
 
+const quotedLine = wantedLine.extend({
+  /** The usual price, as the outlet was told it. */
+  quotedPrice: field.paise.optional(),
+  /** In place of `quotedPrice`, where the outlet was told a batch's own price for some of the line. */
+  quotedParts: z
+    .array(z.object({ qty: field.qty, unitPrice: field.paise, priceIncludesTax: z.boolean() }))
+    .max(field.MAX_LINES)
+    .optional(),
+});
+export type QuotedLine = z.infer<typeof quotedLine>;
+
 const pricedPart = z.object({
   batchId: z.string().optional(),
   qty: z.number(),
@@ -291,11 +302,11 @@ export const orderApi = endpoints({
     input: z.object({
       id: field.id.optional(),
       customerId: field.id,
-      lines: someLines(wantedLine.extend({ quotedPrice: field.paise.optional() })),
+      lines: someLines(quotedLine),
       ...terms,
       /** What the outlet was told that schemes give. If that has changed, the order is held as for a changed price. */
       quotedSchemes: z.array(quotedGrant).max(field.MAX_LINES).optional(),
-      /** The total that the outlet was told. If the order comes to just this, its batches' prices are no change. */
+      /** For a caller that sends no `quotedParts`: the total that the outlet was told. If the order comes to just this, its batches' prices are no change. */
       quotedTotal: field.paise.optional(),
       /** A manager's order is confirmed in the same step, or left a draft with a notice. */
       confirm: z.boolean().optional(),

@@ -1,6 +1,6 @@
 // Sells a batch that has its own price at that price, so that old and new MRP stock can go out on one order.
-import type { WantedLine } from '@pedhi/core/api/selling/orders';
-import { partsByPrice, type PricedPart, usualPriceOf } from '@pedhi/core/rules/batch-prices';
+import type { QuotedLine, WantedLine } from '@pedhi/core/api/selling/orders';
+import { partsByPrice, type PricedPart, usualPriceOf, withQuotes } from '@pedhi/core/rules/batch-prices';
 import type { OwnPrices } from '@pedhi/core/rules/customer-prices';
 import type { Scope } from '../../../db/scope.ts';
 import { requireCustomer } from '../../catalogue/customers/customers.ts';
@@ -11,9 +11,9 @@ import { productIdsOf, termsFor } from './price-order.ts';
 
 /**
  * Where the earliest expiry has a price of its own, that part of a line becomes a line of that batch. A line with a
- * price, a discount or a batch that a manager gave stays whole.
+ * price, a discount or a batch that a manager gave stays whole. Each part keeps the price that was quoted for it.
  */
-export async function splitByBatchPrice<Asked extends WantedLine>(
+export async function splitByBatchPrice<Asked extends QuotedLine>(
   book: StockBook,
   lines: readonly Asked[],
   ownPrices: OwnPrices | undefined,
@@ -23,7 +23,8 @@ export async function splitByBatchPrice<Asked extends WantedLine>(
     book,
     lines.map((line) => ({ ...line, placeId })),
   );
-  if (![...book.batches.values()].some(({ price }) => price !== null)) return lines;
+  const hasOwnPrices = [...book.batches.values()].some(({ price }) => price !== null);
+  if (!hasOwnPrices && !lines.some(({ quotedParts }) => quotedParts)) return lines;
   const { picked } = pickGoods(
     book,
     lines.map((line) => ({ ...line, placeId })),
@@ -35,7 +36,11 @@ export async function splitByBatchPrice<Asked extends WantedLine>(
     const parts = partsByPrice(line.qty, lots, (lot) =>
       usualPriceOf(product, lot && batchOf(book, lot), ownPrices),
     );
-    return parts.map(({ batchId, qty }) => ({ ...line, batchId, qty }));
+    return withQuotes(parts, line.quotedParts ?? []).map(({ quote, ...part }) => ({
+      ...line,
+      ...part,
+      ...(quote && { quotedPrice: quote.unitPrice, priceIncludesTax: quote.priceIncludesTax }),
+    }));
   });
 }
 

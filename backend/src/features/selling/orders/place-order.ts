@@ -1,7 +1,7 @@
 // Makes new orders, from whatever source, and confirms them when asked to.
 import { randomUUID } from 'node:crypto';
 import { refuseOrder } from '@pedhi/core/api/selling/order-refusals';
-import type { OrderNotice, QuotedGrant, ShipTo, WantedLine } from '@pedhi/core/api/selling/orders';
+import type { OrderNotice, QuotedGrant, QuotedLine, ShipTo } from '@pedhi/core/api/selling/orders';
 import type { Day, Moment } from '@pedhi/core/rules/calendar';
 import { creditExcess } from '@pedhi/core/rules/credit-limit';
 import { formerTerms, priceFor, priceOfLine, samePrice } from '@pedhi/core/rules/customer-prices';
@@ -24,8 +24,7 @@ import { schemeNotice } from './scheme-quotes.ts';
 export interface OrderRequest {
   id?: string;
   source: OrderSource;
-  /** `quotedPrice` is what the customer was told. */
-  lines: readonly (WantedLine & { quotedPrice?: number })[];
+  lines: readonly QuotedLine[];
   shipTo?: ShipTo | null;
   shipping?: number;
   billDiscount?: number;

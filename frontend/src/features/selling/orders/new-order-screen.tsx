@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/src/api/use-write';
-import { useCan, useMember } from '@/src/auth/use-session';
+import { useCan } from '@/src/auth/use-session';
 import { useOnComputer } from '@/src/components/keys';
 import { NotLoaded } from '@/src/components/read-states';
 import { goBack, Screen } from '@/src/components/screen';
@@ -15,7 +15,7 @@ import { useCopiedProductLookup } from '@/src/sync/use-copy';
 import { useQueuedWrite, useWriteToMend } from '@/src/sync/use-queue';
 import { KeyedOrderScreen } from './keyed-order-screen';
 import { OrderForm } from './order-form';
-import { pricingFor } from './sheet-pricing';
+import { counted } from './sheet-pricing';
 import { type OrderSheet, type OrderValues, type SheetStart, withProducts } from './use-order-sheet';
 
 function ManagerOrder({ start: asked }: { start: SheetStart }): ReactElement {
@@ -36,7 +36,6 @@ function ManagerOrder({ start: asked }: { start: SheetStart }): ReactElement {
 
 function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): ReactElement {
   const { t } = useTranslation('orders');
-  const { business } = useMember();
   const format = useFormat();
   const queue = useQueuedWrite();
   const toast = useToast();
@@ -45,21 +44,32 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
 
   async function save(values: OrderValues, sheet: OrderSheet): Promise<void> {
     const { id = randomUUID(), at = new Date().toISOString(), customerId, note } = values;
-    const sale = sheet.price(sheet.cart.getState().lines);
-    // Lines are quoted whole, at the usual prices. The server splits them by batch, and the total tells what was shown.
-    const usual = pricingFor(business, sale.placeOfSupply, sheet).price(sheet.cart.getState().lines);
-    const lines = usual.lines.map(({ productId, qty, unitPrice, priceIncludesTax }) => ({
-      productId,
-      qty,
-      quotedPrice: unitPrice,
-      priceIncludesTax,
-    }));
+    const cart = sheet.cart.getState().lines;
+    const sale = sheet.price(cart);
+    const lines = counted(cart).map((line) => {
+      const { unitPrice, priceIncludesTax } = sheet.usualPrice(line.product);
+      const parts = sheet.partsOf(line, cart);
+      const quotedParts = parts.some(({ batchId }) => batchId)
+        ? parts.map((part) => ({
+            qty: part.qty,
+            unitPrice: part.unitPrice,
+            priceIncludesTax: !!part.priceIncludesTax,
+          }))
+        : undefined;
+      return {
+        productId: line.productId,
+        qty: line.qty,
+        quotedPrice: unitPrice,
+        priceIncludesTax,
+        quotedParts,
+      };
+    });
     const goods = [...sale.lines, ...(sale.freeLines ?? [])].map(
       ({ qty, unit, name }) => `${format.quantity(qty, unit)} × ${name}`,
     );
     const order = await queue(
       orderApi.createOrder,
-      { id, at, customerId, lines, note, quotedSchemes: usual.grants, quotedTotal: sale.total },
+      { id, at, customerId, lines, note, quotedSchemes: sale.grants },
       {
         title: t('one'),
         subtitle: sheet.customer?.name ?? refused?.subtitle,
