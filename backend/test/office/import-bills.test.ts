@@ -255,6 +255,22 @@ test.each(SIDES)('later bills of %s do not count Pedhi’s own twice', async (ki
   expect(await balance()).toBe(7000);
 });
 
+test.each(SIDES)(
+  'a balance of today that leaves %s less than their bills says so',
+  async (kind, parties, bills, list) => {
+    const { owner, balance } = await tradedWith(kind, parties, list);
+    await importTwice(owner, bills, `Party,Bill no,Date,Pending\nOm Stores,A/1,${ago(40)},5000`);
+    const { said } = await importTwice(
+      owner,
+      parties,
+      'Name,Balance\nOm Stores,5500',
+      meaning("Today's balance"),
+    );
+    expect(said).toContain('imported bills come to ₹5,000');
+    expect(await balance()).toBe(5500);
+  },
+);
+
 test('an invoice that was cancelled in Pedhi does not come back as an unpaid bill', async () => {
   const { owner, bill, balance } = await tradedWith('customers', importCustomers, customerApi.listCustomers);
   await owner.call(invoiceApi.cancelInvoice, { id: bill.id, reason: 'Mistake' });

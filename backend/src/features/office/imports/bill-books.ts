@@ -22,7 +22,7 @@ import { groupedBy } from './keys.ts';
 import { readSuppliers } from './parties.ts';
 import type { Entry, Reading } from './reading.ts';
 import { said } from './list-remarks.ts';
-import type { Meant } from './since-opening.ts';
+import { type Meant, sinceOpening } from './since-opening.ts';
 
 export interface Party {
   id: string;
@@ -200,22 +200,22 @@ export async function respectBills<Fields extends Meant & { openingDues?: number
   reading: Reading<Fields>,
   matches: Map<Entry<Fields>, Party>,
 ): Promise<void> {
-  const lowered = [...matches].filter(
-    ([{ given }, party]) => (given.openingDues ?? Infinity) < party.openingDues,
-  );
+  const lowered = [...matches].flatMap(([entry, party]) => {
+    const { openingDues: figure, meaning } = entry.given;
+    if (figure === undefined || meaning === 'ignored') return [];
+    const meant = meaning === 'today' ? figure - sinceOpening(party) : figure;
+    return meant < party.openingDues ? { entry, id: party.id, figure, meant } : [];
+  });
   const bills = await book.bills(
     scope,
-    lowered.map(([, { id }]) => id),
+    lowered.map(({ id }) => id),
     [],
   );
   const billsOf = await groupedBy(bills, ({ partyId }) => partyId);
-  for (const [entry, { id }] of lowered) {
-    const { openingDues = 0, meaning = 'opening' } = entry.given;
+  for (const { entry, id, figure, meant } of lowered) {
     const billed = totalOf(billsOf(id));
-    if (billed === 0 || openingDues >= billed) continue;
-    if (openingDues === 0) {
-      reading.remark(entry, said.billsStay);
-      delete entry.given.openingDues;
-    } else if (meaning === 'opening') reading.remark(entry, said.belowBills(billed));
+    if (billed === 0 || meant >= billed) continue;
+    reading.remark(entry, figure === 0 ? said.billsStay : said.belowBills(billed));
+    if (figure === 0) delete entry.given.openingDues;
   }
 }
