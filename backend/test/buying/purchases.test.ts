@@ -1,44 +1,18 @@
 import { describe, expect, test } from 'vitest';
 import { api } from '../support/sample-business.ts';
+import { openBuying, TODAY } from '../support/buying.ts';
 import { refused, testServer, times } from '../support/server.ts';
 
 const server = testServer();
-const TODAY = '2026-08-12';
 const reason = 'Mistake';
-
-async function open(fields = {}, supplierFields = {}, today = TODAY) {
-  server.clock.set(`${today}T05:30:00.000Z`);
-  const business = await server.openBusiness(fields);
-  const { owner } = business;
-  const product = await business.addProduct({ openingStock: 0, packSize: 12 });
-  const productId = product.id;
-  const party = { name: 'Mysore Soap Works', gstin: '29AABCR1718E1ZL', stateCode: '29', ...supplierFields };
-  const supplierId = (await owner.call(api.createSupplier, party)).id;
-  let count = 0;
-  /** ₹590 unless told otherwise. */
-  const billOf = (line = {}, more = {}) => ({
-    ...{ supplierId, number: `S-${++count}`, date: TODAY, ...more },
-    lines: [line].flat().map((each) => ({ productId, qty: 10, unitPrice: 50_00, gstRate: 18, ...each })),
-  });
-  return {
-    ...business,
-    ...{ product, productId, supplierId, billOf },
-    buy: (line, more) => owner.call(api.createPurchaseBill, billOf(line, more)),
-    pay: (amount, more) =>
-      owner.call(api.createSupplierPayment, { supplierId, amount, method: 'bank', ...more }),
-    async sell(qty) {
-      const { id: customerId } = await business.addCustomer();
-      await owner.call(api.createOrder, { customerId, lines: [{ productId, qty }], confirm: true });
-    },
-    stock: async () => (await owner.call(api.getProduct, { id: productId })).stock,
-    owed: async () => (await owner.call(api.getSupplier, { id: supplierId })).balance,
-    dueOn: async ({ id }) => (await owner.call(api.getPurchaseBill, { id })).due,
-  };
-}
 
 describe('a bill', () => {
   test('stocks its free goods too, lands its freight in the cost, and is owed', async () => {
-    const { buy, stock, owed, owner, supplierId } = await open({}, { openingDues: 100_00, creditDays: 15 });
+    const { buy, stock, owed, owner, supplierId } = await openBuying(
+      server,
+      {},
+      { openingDues: 100_00, creditDays: 15 },
+    );
     const batch = { number: 'b1', mrp: 150_00, expiresOn: '2027-01-31' };
     const bill = await buy(
       [
@@ -78,11 +52,14 @@ describe('a bill', () => {
       590_00,
     ],
   ])('%s', async (_name, buyer, supplier, totals, cost) => {
-    expect(await (await open(buyer, supplier)).buy()).toMatchObject({ ...totals, lines: [{ cost }] });
+    expect(await (await openBuying(server, buyer, supplier)).buy()).toMatchObject({
+      ...totals,
+      lines: [{ cost }],
+    });
   });
 
   test('is entered once, even by two people at once, and its number is free again when cancelled', async () => {
-    const { owner, billOf, buy, stock } = await open();
+    const { owner, billOf, buy, stock } = await openBuying(server);
     const numbers = ['MSW/26-27/0042', 'msw 42', 'MSW-042'];
     const replies = await times(3, (at) =>
       owner.attempt(api.createPurchaseBill, billOf({}, { number: numbers[at] })),
@@ -99,7 +76,7 @@ describe('a bill', () => {
   });
 
   test('is corrected by the difference, and never takes out goods that are sold', async () => {
-    const { owner, billOf, buy, sell, stock, owed } = await open();
+    const { owner, billOf, buy, sell, stock, owed } = await openBuying(server);
     const { id, version } = await buy();
     await sell(7);
     const correct = (line, more) => owner.attempt(api.correctPurchaseBill, { ...billOf(line), id, ...more });
@@ -120,7 +97,7 @@ describe('a bill', () => {
   });
 
   test('is locked with its month, and one that comes late is claimed in the next open month', async () => {
-    const { owner, buy, billOf } = await open();
+    const { owner, buy, billOf } = await openBuying(server);
     const { id } = await buy({}, { date: '2026-07-10' });
     await owner.call(api.markMonthFiled, { month: '2026-07' });
     expect(await owner.attempt(api.cancelPurchaseBill, { id, reason })).toMatchObject(
@@ -137,7 +114,11 @@ describe('a bill', () => {
 });
 
 test('goods received before their bill are stocked once, and their manager sees no money', async () => {
-  const { owner, join, supplierId, productId, billOf, buy, stock } = await open({}, { openingDues: 100_00 });
+  const { owner, join, supplierId, productId, billOf, buy, stock } = await openBuying(
+    server,
+    {},
+    { openingDues: 100_00 },
+  );
   const manager = await join('store_manager');
   const lines = [{ productId, qty: 10, batch: { number: 'B1' } }];
   const { id } = await manager.call(api.createGoodsReceipt, { supplierId, lines });
@@ -175,7 +156,7 @@ test.each([
   ['a batch keep it when their bill prints another', { number: 'B-1' }, { number: 'B1' }, 'B-1'],
   ['a batch keep it when their bill prints none', { number: 'B1' }, undefined, 'B1'],
 ])('goods received with %s, and are returned from it', async (_, received, printed, kept) => {
-  const { owner, supplierId, productId, buy, billOf } = await open();
+  const { owner, supplierId, productId, buy, billOf } = await openBuying(server);
   await buy({ qty: 5, batch: { number: 'OLD', expiresOn: '2026-12-31' } });
   const lines = [{ productId, qty: 10, batch: received }];
   const { id } = await owner.call(api.createGoodsReceipt, { supplierId, lines });
@@ -192,7 +173,7 @@ test.each([
   ['2026-10', 'eligible', 500_00],
   ['2026-11', 'blocked', 590_00],
 ])("with months filed to %s, the credit on last March's bill is %s", async (month, inputCredit, cost) => {
-  const { owner, buy } = await open({}, {}, '2026-12-05');
+  const { owner, buy } = await openBuying(server, {}, {}, '2026-12-05');
   await owner.call(api.markMonthFiled, { month });
   const date = '2026-03-31';
   expect((await buy({}, { date })).lines).toMatchObject([{ inputCredit, cost }]);
@@ -204,7 +185,7 @@ test.each([
 });
 
 test('a mistyped expiry is mended by correcting its bill, or by entering the bill again', async () => {
-  const { owner, productId, buy, billOf } = await open();
+  const { owner, productId, buy, billOf } = await openBuying(server);
   const batch = (expiresOn) => ({ batch: { number: 'B1', expiresOn } });
   const levels = async () => (await owner.call(api.getProductStock, { id: productId })).levels;
   const { id } = await buy(batch('2026-01-31'));
@@ -224,7 +205,7 @@ test('a mistyped expiry is mended by correcting its bill, or by entering the bil
 });
 
 test("one bill for several days' receipts values each from its own day, and is claimed after the last", async () => {
-  const { owner, supplierId, productId, buy } = await open({}, {}, '2026-07-30');
+  const { owner, supplierId, productId, buy } = await openBuying(server, {}, {}, '2026-07-30');
   const receive = async (qty) =>
     (await owner.call(api.createGoodsReceipt, { supplierId, lines: [{ productId, qty }] })).id;
   const worth = async (on) => (await owner.call(api.getStockValue, { on })).total;
@@ -237,7 +218,7 @@ test("one bill for several days' receipts values each from its own day, and is c
 });
 
 test('returns take back exactly their bill, and a cancelled one puts its goods back', async () => {
-  const { owner, productId, supplierId, buy, stock, owed } = await open();
+  const { owner, productId, supplierId, buy, stock, owed } = await openBuying(server);
   const bill = await buy({ qty: 6, freeQty: 1, unitPrice: 33_33, batch: { number: 'B1' } });
   const give = (qty) =>
     owner.attempt(api.createPurchaseReturn, { purchaseBillId: bill.id, lines: [{ productId, qty }] });
@@ -259,7 +240,7 @@ test('returns take back exactly their bill, and a cancelled one puts its goods b
 });
 
 test('payments and credit notes go to the bill named, else to the oldest, and the statement agrees', async () => {
-  const { owner, supplierId, buy, pay, owed, dueOn } = await open({}, { openingDues: 100_00 });
+  const { owner, supplierId, buy, pay, owed, dueOn } = await openBuying(server, {}, { openingDues: 100_00 });
   const [older, newer] = [await buy({}, { date: '2026-06-20' }), await buy()];
   const dues = async () => [await dueOn(older), await dueOn(newer), await owed()];
   const payment = await pay(800_00, { billIds: [newer.id] });
@@ -293,7 +274,7 @@ test('payments and credit notes go to the bill named, else to the oldest, and th
 });
 
 test("tomorrow's standing orders are suggested in cases, less what is on order, and crates are counted", async () => {
-  const { owner, supplierId, productId, addCustomer, buy } = await open();
+  const { owner, supplierId, productId, addCustomer, buy } = await openBuying(server);
   const { id: containerId } = await owner.call(api.createContainer, { name: 'Crate', deposit: 0 });
   await owner.call(api.updateProduct, { id: productId, containerId });
   await buy({ qty: 24 });
@@ -316,7 +297,7 @@ test("tomorrow's standing orders are suggested in cases, less what is on order, 
 });
 
 test('a purchase order is on its way again once no standing receipt or bill has brought its goods', async () => {
-  const { owner, supplierId, productId, buy } = await open();
+  const { owner, supplierId, productId, buy } = await openBuying(server);
   const goods = { supplierId, lines: [{ productId, qty: 12 }] };
   const order = await owner.call(api.createPurchaseOrder, goods);
   const receive = () => owner.call(api.createGoodsReceipt, goods);
@@ -334,7 +315,7 @@ describe("a bill's spreadsheet", () => {
   const read = (owner, text) => owner.call(api.readPurchaseLines, { file: Buffer.from(text) });
 
   test('is read as suppliers write it', async () => {
-    const { owner, product } = await open();
+    const { owner, product } = await openBuying(server);
     const { lines, errors } = await read(
       owner,
       `Tax invoice\n\nSl,Item Code,Description,Cases,Qty,Rate/Case,Disc %,GST%,Batch No,Exp,Amount
@@ -363,109 +344,9 @@ describe("a bill's spreadsheet", () => {
     ['Product,Qty,Rate,Batch,Expiry\nSandal Soap,1,5,B,12/31/2027', /day first/],
     ['Product,Qty,MRP\nSandal Soap,1,5', /Rate/],
   ])('names the row and the cause in %j', async (text, cause) => {
-    expect(await read((await open()).owner, text)).toMatchObject({
+    expect(await read((await openBuying(server)).owner, text)).toMatchObject({
       lines: [],
       errors: [{ row: 2, message: expect.stringMatching(cause) }],
     });
-  });
-});
-
-describe('a claim', () => {
-  async function openClaims() {
-    const business = await open();
-    const { owner, supplierId, productId, buy } = business;
-    await owner.call(api.updateProduct, { id: productId, company: 'Mysore' });
-    const bill = await buy({ qty: 100 });
-    const claimed = { supplierId, company: 'MYSORE', from: '2026-08-01', to: TODAY };
-    let notes = 0;
-    return {
-      ...{ ...business, bill },
-      spoil: (qty, to = 'damaged') => owner.call(api.setAsideStock, { id: productId, qty, to, reason }),
-      claim: (more) => owner.attempt(api.createClaim, { ...claimed, ...more }),
-      left: async () =>
-        (await owner.call(api.previewClaim, claimed)).lines.map(({ kind, qty, amount }) => [
-          kind,
-          qty,
-          amount,
-        ]),
-      enterNote: (amount, claimId) =>
-        owner.call(api.createSupplierCreditNote, {
-          supplierId,
-          number: `C${++notes}`,
-          date: TODAY,
-          amount,
-          claimId,
-        }),
-    };
-  }
-
-  test('takes what schemes gave on invoices, less what was credited, and never twice', async () => {
-    const { owner, productId, addCustomer, claim, left } = await openClaims();
-    const days = { name: 'Offer', productId, from: TODAY, to: TODAY };
-    await owner.call(api.createScheme, { ...days, buy: 10, free: 1 });
-    await owner.call(api.createScheme, {
-      ...days,
-      kind: 'quantity_slabs',
-      slabs: [{ from: 20, percent: 5 }],
-    });
-    const order = { customerId: (await addCustomer()).id, lines: [{ productId, qty: 30 }] };
-    const { id: orderId } = await owner.call(api.createOrder, { ...order, confirm: true });
-    expect(await left()).toEqual([]);
-    const invoice = await owner.call(api.createInvoice, { orderId });
-    const [{ id: invoiceLineId, discount }] = invoice.lines;
-    await owner.call(api.createCreditNote, {
-      invoiceId: invoice.id,
-      reason,
-      lines: [{ invoiceLineId, qty: 10 }],
-    });
-    expect(await left()).toEqual([
-      ['free_goods', 2, 100_00],
-      ['scheme_discount', 0, (discount * 2) / 3],
-    ]);
-
-    const replies = await times(3, () => claim());
-    expect(replies.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
-    expect(await left()).toEqual([]);
-  });
-
-  test('takes spoilt goods unless they went back, and frees them when cancelled', async () => {
-    const { owner, bill, productId, spoil, claim, left } = await openClaims();
-    await spoil(10);
-    await spoil(2, 'expired');
-    await owner.call(api.writeOffStock, { id: productId, qty: 3, condition: 'damaged', reason });
-    const back = { purchaseBillId: bill.id, condition: 'damaged', lines: [{ productId, qty: 4 }] };
-    await owner.call(api.createPurchaseReturn, back);
-    const { body: made } = await claim({ kinds: ['damaged'] });
-    expect(made).toMatchObject({ number: 'CL-1', status: 'open', total: 300_00, lines: [{ qty: 6 }] });
-    expect((await owner.call(api.printClaim, made)).content).toContain('Damaged goods');
-    await spoil(1);
-    expect(await left()).toEqual([
-      ['expired', 2, 100_00],
-      ['damaged', 1, 50_00],
-    ]);
-    await owner.call(api.cancelClaim, { id: made.id, reason });
-    expect((await left())[1]).toEqual(['damaged', 7, 350_00]);
-  });
-
-  test('is settled by credit notes, and opens again when one is cancelled', async () => {
-    const { owner, spoil, claim, enterNote, owed } = await openClaims();
-    await spoil(10);
-    const { id } = (await claim()).body;
-    const standing = async () => [
-      (await owner.call(api.getClaim, { id })).status,
-      (await owner.call(api.listClaims, { awaited: true })).items.length,
-    ];
-    const first = await enterNote(300_00, id);
-    expect(await standing()).toEqual(['partly_settled', 1]);
-    expect(await owner.attempt(api.cancelClaim, { id, reason })).toMatchObject(
-      refused(409, 'claim_has_credit_note'),
-    );
-    await owner.call(api.closeClaim, { id, reason });
-    expect(await standing()).toEqual(['closed', 0]);
-    await owner.call(api.cancelSupplierNote, { id: first.id, reason });
-    expect(await standing()).toEqual(['open', 1]);
-    await owner.call(api.linkClaimNote, { id, noteId: (await enterNote(500_00)).id, settles: true });
-    expect(await standing()).toEqual(['settled', 0]);
-    expect(await owed()).toBe(5400_00);
   });
 });

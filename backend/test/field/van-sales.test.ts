@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { cashApi } from '@pedhi/core/api/billing/cash';
-import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
-import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { stockApi } from '@pedhi/core/api/catalogue/stock';
 import { containerApi } from '@pedhi/core/api/field/containers';
-import { deliveryApi } from '@pedhi/core/api/field/deliveries';
-import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
 import { syncApi } from '@pedhi/core/api/field/sync';
 import { vanApi, vanDocumentApi } from '@pedhi/core/api/field/van-sales';
 import { profitApi } from '@pedhi/core/api/office/profit';
@@ -17,76 +13,20 @@ import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
 import { afterEach, describe, expect, test } from 'vitest';
 import { brokenRules } from '../../../test/soak/rules.ts';
 import { today } from '../../../test/support/deliveries.ts';
-import { openBeat } from '../../../test/support/field.ts';
 import { line } from '../support/billing.ts';
 import { testServer } from '../support/server.ts';
+import { codeOf, openVan } from '../support/vans.ts';
 
 const server = testServer();
-const codeOf = (promise) =>
-  promise.then(
-    () => 'accepted',
-    (fault) => /answered \d+ (\w+)/.exec(fault.message)[1],
-  );
 
 afterEach(async () => {
   server.clock.set(null);
   expect(await brokenRules(server.databaseUrl)).toEqual({});
 });
 
-/** A beat with a van. Its product is ₹100 plus 18%, with 100 in stock. */
-async function openVan() {
-  const beat = await openBeat(server);
-  const { owner, seller, product, outlet } = beat;
-  const van = await owner.call(godownApi.createPlace, { name: 'Tempo', kind: 'van' });
-  const [productId, customerId] = [product.id, outlet.id];
-  const firm = {
-    ...beat,
-    van,
-    productId,
-    customerId,
-    async load(qty, more) {
-      const lines = qty ? [{ productId, qty }] : [];
-      const load = await owner.call(vanApi.loadVan, {
-        vanId: van.id,
-        salespersonId: seller.user.id,
-        lines,
-        ...more,
-      });
-      firm.tripId = load.tripId;
-      return load;
-    },
-    sell: (qty, more) =>
-      seller.call(vanApi.sellFromVan, {
-        ...{ tripId: firm.tripId, customerId, noteNumber: 'N-1', collected: qty * 118_00 },
-        lines: [{ productId, qty, unitPrice: 100_00 }],
-        ...more,
-      }),
-    trip: (id = firm.tripId) => owner.call(vanApi.getVanTrip, { id }),
-    async settle(counted, more) {
-      const goods = (await firm.trip()).goods.map((row, index) => ({
-        ...row,
-        counted: (index === 0 ? counted : undefined) ?? row.expected,
-      }));
-      return owner.call(vanApi.settleVan, { id: firm.tripId, goods, ...more });
-    },
-    async levels(id = productId) {
-      const { levels } = await owner.call(godownApi.getProductStock, { id });
-      return levels.map(({ placeName, condition, onHand }) => `${placeName} ${condition} ${onHand}`).sort();
-    },
-    balance: async () => (await owner.call(customerApi.getCustomer, outlet)).balance,
-    takeBack: (lines, who = seller) =>
-      who.call(outletReturnApi.recordOutletReturn, {
-        customerId,
-        lines: lines.map(([qty, condition]) => ({ productId, qty, condition })),
-      }),
-    approve: ({ id }, more) => owner.call(outletReturnApi.approveOutletReturn, { id, ...more }),
-  };
-  return firm;
-}
-
 describe('van sales', () => {
   test('a day: two challans, sales with their invoices, a return, and a settlement that is short', async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     const { owner, seller, productId } = firm;
     const crate = await owner.call(containerApi.createContainer, { name: 'Crate', deposit: 0 });
     await owner.call(profitApi.giveCosts, { lines: [{ productId, cost: 60_00 }] });
@@ -133,7 +73,7 @@ describe('van sales', () => {
   });
 
   test('a sale stands as it was made, though price, scheme, stock, product and outlet have all changed', async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     const { owner, productId, customerId } = firm;
     await firm.load(8);
     await owner.call(productApi.updateProduct, { id: productId, price: 200_00, archived: true });
@@ -147,7 +87,7 @@ describe('van sales', () => {
   });
 
   test('a sale is paid in parts, of which a cheque waits and only the cash is settled', async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     await firm.load(8);
     const parts = [
       { amount: 36_00, method: 'cash' },
@@ -159,7 +99,7 @@ describe('van sales', () => {
   });
 
   test('a sale that cannot be invoiced keeps its goods and its money', async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     await firm.load(8);
     await firm.owner.call(productApi.updateProduct, { id: firm.productId, price: 50_00, mrp: 60_00 });
     expect(await firm.sell(2)).toMatchObject({ total: 236_00, invoiceNumber: null });
@@ -168,7 +108,7 @@ describe('van sales', () => {
   });
 
   test("a sale is not billed above the MRP of the van's batch, though its product's is higher", async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     const { id: productId } = await firm.addProduct({ openingStock: 0, mrp: 125_00 });
     const batch = { number: 'OLD', mrp: 110_00, price: 90_00, expiresOn: addDays(today(), 40) };
     await firm.owner.call(stockApi.receiveGoods, { lines: [{ productId, qty: 5, batch }] });
@@ -186,7 +126,7 @@ describe('van sales', () => {
   });
 
   test("the phone is told the van's batches, and a line at a batch's price takes that batch", async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     const { id: productId } = await firm.addProduct({ openingStock: 0, mrp: 125_00 });
     const batches = [
       { number: 'NEW', expiresOn: addDays(today(), 80) },
@@ -216,7 +156,7 @@ describe('van sales', () => {
   });
 
   test('a sale that is sent again takes its goods and its money once', async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     const { seller, customerId, productId } = firm;
     const { tripId } = await firm.load(8);
     const lines = [{ productId, qty: 2, unitPrice: 100_00 }];
@@ -231,7 +171,7 @@ describe('van sales', () => {
   });
 
   test("a sale that arrives after settling explains the shortage, and leaves the next trip's goods alone", async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     const { tripId } = await firm.load(20);
     await firm.settle(16);
     await firm.load(10);
@@ -243,7 +183,7 @@ describe('van sales', () => {
   });
 
   test('goods sold on their last day leave the van, though the sale arrives after they expired', async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     const { id: productId } = await firm.addProduct({ openingStock: 0 });
     const [day, at] = [today(), new Date().toISOString()];
     await firm.owner.call(stockApi.receiveGoods, {
@@ -257,7 +197,7 @@ describe('van sales', () => {
   });
 
   test('a count made before a sale arrived is refused, and goods kept in the van go on its next challan', async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     await firm.load(20);
     const goods = (await firm.trip()).goods.map((row) => ({ ...row, counted: 18 }));
     await firm.sell(2);
@@ -269,7 +209,7 @@ describe('van sales', () => {
   });
 
   test('of two loads at once for different people, and of two settlements, one goes through', async () => {
-    const firm = await openVan();
+    const firm = await openVan(server);
     const other = await firm.join('salesperson', 'Farid Khan');
     const loads = [firm.load(5), firm.load(5, { salespersonId: other.user.id })];
     expect((await Promise.all(loads.map(codeOf))).sort()).toEqual(['accepted', 'van_is_out']);
@@ -281,102 +221,8 @@ describe('van sales', () => {
   });
 });
 
-describe('returns from outlets', () => {
-  /** A delivered order at this price, invoiced unless told otherwise. */
-  async function deliver(
-    { owner, customerId, productId },
-    qty,
-    unitPrice,
-    { invoiced = true, driver = owner } = {},
-  ) {
-    const lines = [{ productId, qty, unitPrice }];
-    const order = await owner.call(orderApi.createOrder, { customerId, lines, confirm: true });
-    const booking = { orderId: order.id, assignedTo: driver.user.id, scheduledFor: today() };
-    const { id } = await owner.call(deliveryApi.createDelivery, booking);
-    await driver.call(deliveryApi.deliver, { id, collected: 0 });
-    return {
-      order,
-      invoice: invoiced && (await owner.call(invoiceApi.createInvoice, { orderId: order.id })),
-    };
-  }
-
-  test('goods are credited on the bills that sold them, at their prices, and stocked in their condition', async () => {
-    const firm = await openVan();
-    const { owner, customerId, productId } = firm;
-    const driver = await firm.join('delivery');
-    expect(await codeOf(firm.takeBack([[1, 'damaged']], driver))).toBe('not_found');
-    const typed = await owner.call(invoiceApi.createInvoice, {
-      customerId,
-      fromStock: true,
-      lines: [line({ productId, qty: 2, unit: 'pcs', unitPrice: 50_00, gstRate: 18 })],
-    });
-    const { invoice } = await deliver(firm, 4, 100_00, { driver });
-    const { order: unbilled } = await deliver(firm, 3, 200_00, { invoiced: false });
-    await owner.call(orderApi.createOrder, { customerId, lines: [{ productId, qty: 9 }], confirm: true });
-    expect((await driver.call(outletReturnApi.listReturnableProducts, {})).items).toMatchObject([
-      { id: productId },
-    ]);
-
-    const request = await firm.takeBack(
-      [
-        [2, 'saleable'],
-        [9, 'damaged'],
-      ],
-      driver,
-    );
-    expect(await firm.balance()).toBe(590_00);
-    const preview = await owner.call(outletReturnApi.getOutletReturn, request);
-    expect(preview.lines).toMatchObject([
-      { value: 400_00, unmatchedQty: 0 },
-      { value: 700_00, unmatchedQty: 2 },
-    ]);
-
-    const approved = await firm.approve(request, { lines: [{ position: 1, qty: 8, condition: 'expired' }] });
-    expect(approved.credits).toMatchObject([
-      { saleNumber: unbilled.number, total: null },
-      { saleNumber: invoice.number, total: 472_00 },
-      { saleNumber: typed.number, total: 118_00 },
-    ]);
-    expect(approved.lines[1]).toMatchObject({
-      reportedQty: 9,
-      qty: 8,
-      unmatchedQty: 1,
-      condition: 'expired',
-    });
-    expect(await firm.balance()).toBe(0);
-    expect(await firm.levels()).toEqual(['Main godown expired 8', 'Main godown saleable 93']);
-    expect((await owner.call(orderApi.getOrder, unbilled)).status).toBe('returned');
-    expect((await driver.call(outletReturnApi.getOutletReturn, request)).credits).toEqual([]);
-  });
-
-  test('a bill is never credited beyond what is left, whoever has credited it and however many approve', async () => {
-    const firm = await openVan();
-    const { owner } = firm;
-    const { invoice } = await deliver(firm, 10, 100_00);
-    await owner.call(creditNoteApi.createCreditNote, {
-      invoiceId: invoice.id,
-      reason: 'Short supply',
-      lines: [{ invoiceLineId: invoice.lines[0].id, qty: 2 }],
-    });
-    const [first, second] = [await firm.takeBack([[5, 'damaged']]), await firm.takeBack([[5, 'damaged']])];
-    expect(
-      await codeOf(firm.approve(first, { lines: [{ position: 0, qty: 6, condition: 'damaged' }] })),
-    ).toBe('more_than_reported');
-    const outcomes = await Promise.all(
-      [first, first, second].map((request) => codeOf(firm.approve(request))),
-    );
-    expect(outcomes.sort()).toEqual(['accepted', 'accepted', 'outlet_return_decided']);
-    expect(await owner.call(invoiceApi.getInvoice, invoice)).toMatchObject({ credited: 1180_00 });
-
-    const { id } = await firm.takeBack([[1, 'saleable']]);
-    await owner.call(outletReturnApi.rejectOutletReturn, { id, reason: 'Recorded twice' });
-    expect(await codeOf(firm.approve({ id }))).toBe('outlet_return_decided');
-    expect(await firm.levels()).toEqual(['Main godown damaged 10', 'Main godown saleable 90']);
-  });
-});
-
 test('a load of taxed goods above ₹50,000 with their tax needs an e-way bill', async () => {
-  const firm = await openVan();
+  const firm = await openVan(server);
   const { owner } = firm;
   await owner.call(productApi.updateProduct, { id: firm.productId, price: 1000_00 });
   const [, large] = [await firm.load(42), await firm.load(43)];

@@ -1,54 +1,23 @@
 import { auditApi } from '@pedhi/core/api/team/audit';
 import { businessApi } from '@pedhi/core/api/team/businesses';
-import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { documentApi } from '@pedhi/core/api/office/documents';
 import { filedMonthApi } from '@pedhi/core/api/billing/filed-months';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
-import { orderApi } from '@pedhi/core/api/selling/orders';
 import { reportApi } from '@pedhi/core/api/office/reports';
-import { routeApi } from '@pedhi/core/api/field/routes';
-import { salesSummaryApi } from '@pedhi/core/api/office/sales-summaries';
 import { taxPeriod } from '@pedhi/core/rules/tax-periods';
 import { beforeEach, expect, test } from 'vitest';
 import { gstr1File, partsOf } from '../../src/features/office/reports/gstr1-files.ts';
-import { cellsOf } from '../support/reports.ts';
+import { item, month, openSeller } from '../support/gst-seller.ts';
 import { refused, testServer } from '../support/server.ts';
 
 const server = testServer();
-const month = '2027-01';
 // Already 1 January in India.
 beforeEach(() => server.clock.set('2026-12-31T18:30:00Z'));
 
 const REGISTERED = { gstin: '29AABCR1718E1ZL' };
-const item = (qty, rupees, gstRate, more) => ({
-  description: 'LPG',
-  hsn: '27111910',
-  unit: 'cylinder',
-  qty,
-  unitPrice: rupees * 100,
-  gstRate,
-  ...more,
-});
-
-async function openSeller(fields) {
-  const business = await server.openBusiness(fields);
-  const { owner, addCustomer } = business;
-  return {
-    ...business,
-    sell: async (buyer, ...lines) =>
-      owner.call(invoiceApi.createInvoice, { customerId: (await addCustomer(buyer)).id, lines }),
-    creditOne: ({ id, lines }) =>
-      owner.call(creditNoteApi.createCreditNote, {
-        invoiceId: id,
-        reason: 'Returned',
-        lines: [{ invoiceLineId: lines[0].id, qty: 1 }],
-      }),
-    read: (report, more) => owner.call({ ...reportApi, ...salesSummaryApi }[report], { month, ...more }),
-  };
-}
 
 test('HSN rows stay apart by kind of buyer and by rate', async () => {
-  const { sell, read } = await openSeller();
+  const { sell, read } = await openSeller(server);
   await sell(REGISTERED, item(2, 1700, 18));
   await sell(
     {},
@@ -81,7 +50,7 @@ test('HSN rows stay apart by kind of buyer and by rate', async () => {
 });
 
 test("a consumer's credit note is netted into b2cs, and shown apart in the GST report", async () => {
-  const { sell, creditOne, read } = await openSeller();
+  const { sell, creditOne, read } = await openSeller(server);
   await creditOne(await sell({}, item(2, 500, 18)));
   const gstr1 = await read('getGstr1');
   expect(gstr1.b2cs).toEqual([
@@ -98,7 +67,7 @@ test("a consumer's credit note is netted into b2cs, and shown apart in the GST r
 });
 
 test('only an inter-state consumer invoice above ₹1,00,000 is b2cl, and its note follows it', async () => {
-  const { sell, creditOne, read } = await openSeller();
+  const { sell, creditOne, read } = await openSeller(server);
   await sell({ stateCode: '27' }, item(1, 100_000, 18, { priceIncludesTax: true }));
   await creditOne(await sell({ stateCode: '33' }, item(100, 1000, 18)));
   const { b2cl, b2cs, cdnur } = await read('getGstr1');
@@ -118,7 +87,7 @@ test('only an inter-state consumer invoice above ₹1,00,000 is b2cl, and its no
 });
 
 test("a registered buyer's invoice is split by rate, with untaxed lines in the nil table and a cancelled one only counted", async () => {
-  const { owner, sell, creditOne, read } = await openSeller();
+  const { owner, sell, creditOne, read } = await openSeller(server);
   const untaxed = [
     item(1, 30, 0),
     item(1, 20, 0, { untaxedKind: 'nil_rated' }),
@@ -169,7 +138,7 @@ test("a registered buyer's invoice is split by rate, with untaxed lines in the n
 });
 
 test('what to mend is listed, and invoices from before registration stay out of the return', async () => {
-  const { owner, sell, read } = await openSeller({ gstin: null });
+  const { owner, sell, read } = await openSeller(server, { gstin: null });
   await sell({}, item(1, 100, 18));
   expect(await owner.attempt(reportApi.getGstr1, { month })).toMatchObject(refused(409, 'files_no_returns'));
 
@@ -188,7 +157,7 @@ test('what to mend is listed, and invoices from before registration stay out of 
 });
 
 test("descriptions and states are written as the portal's own tool writes them", async () => {
-  const { sell, read } = await openSeller();
+  const { sell, read } = await openSeller(server);
   for (const stateCode of ['01', '26', '31', '35'])
     await sell({ stateCode }, item(1, 100, 18, { description: 'Sandal and Turmeric Bath Soap 100 g' }));
   expect((await read('getGstr1')).hsn.hsn_b2c[0].desc).toBe('Sandal and Turmeric Bath Soap');
@@ -202,7 +171,7 @@ test("descriptions and states are written as the portal's own tool writes them",
 });
 
 test('a quarter adds up its three months, in GSTR-1 and in the files of GSTR-3B', async () => {
-  const { owner, sell, read } = await openSeller();
+  const { owner, sell, read } = await openSeller(server);
   for (const day of ['2027-01-01', '2027-02-10', '2027-03-31', '2027-04-01']) {
     server.clock.set(`${day}T05:00:00Z`);
     await sell({ stateCode: '27' }, item(1, 100, 18), item(1, 30, 0));
@@ -232,7 +201,7 @@ test('a quarter adds up its three months, in GSTR-1 and in the files of GSTR-3B'
 });
 
 test('a corrected HSN code reaches the return and later credit notes, and leaves the invoice alone', async () => {
-  const { owner, sell, creditOne, read } = await openSeller();
+  const { owner, sell, creditOne, read } = await openSeller(server);
   const invoice = await sell({}, item(3, 100, 18), item(1, 50, 18, { description: 'Butane' }));
   await creditOne(invoice);
   const wrong = { hsn: '27111910', description: 'LPG', reportedAs: '3401' };
@@ -263,7 +232,7 @@ test('a corrected HSN code reaches the return and later credit notes, and leaves
 });
 
 test('a credit note after 30 November of the next financial year lowers no tax', async () => {
-  const { owner, sell, creditOne, read } = await openSeller();
+  const { owner, sell, creditOne, read } = await openSeller(server);
   const invoice = await sell(REGISTERED, item(3, 100, 18));
   await server.sql(`update accounts.sessions set last_used_at = '2027-11-30'`);
   // The last minute of 30 November in India, and the first of December.
@@ -316,63 +285,4 @@ test('a return of over 19,000 rows comes in parts that hold each document whole,
   const second = await gstr1File(gstr1, { part: 2 });
   expect(second.fileName).toBe('GSTR1-2027-01-part-2-of-2.json');
   expect(JSON.parse(second.content).b2b[0].inv).toMatchObject([{ inum: 'N9499', itms: [{}, {}] }]);
-});
-
-test('sales by day, product and salesperson are net of credit notes', async () => {
-  const { owner, join, addProduct, addCustomer, sell, creditOne, read } = await openSeller();
-  const [salesperson, soap, outlet] = [await join('salesperson'), await addProduct(), await addCustomer()];
-  await owner.call(routeApi.createRoute, {
-    name: 'North',
-    customerIds: [outlet.id],
-    assignedTo: salesperson.user.id,
-    date: '2027-01-01',
-  });
-  const order = await salesperson.call(orderApi.createOrder, {
-    customerId: outlet.id,
-    lines: [{ productId: soap.id, qty: 5 }],
-  });
-  const invoice = await owner.call(invoiceApi.createInvoice, { orderId: order.id });
-  await sell({}, item(1, 850, 5));
-  server.clock.set('2027-01-03T05:00:00Z');
-  await creditOne(invoice);
-
-  const { days, products, sellers } = await read('getSalesReport');
-  expect(days.map(({ sales }) => sales)).toEqual([1350_00, 0, -100_00, ...Array(28).fill(0)]);
-  expect(products).toMatchObject([
-    { name: 'LPG', unit: 'cylinder', qty: 1, sales: 850_00 },
-    { name: 'Sandal Soap', unit: 'pcs', qty: 4, sales: 400_00 },
-  ]);
-  expect(sellers).toMatchObject([
-    { channel: 'office', name: null, sales: 850_00 },
-    { channel: 'field', name: 'Suresh Patil', sales: 400_00 },
-  ]);
-  const file = await read('getSalesReportFile', { month: undefined, from: '2027-01-02', to: '2027-01-03' });
-  expect(file.content.trim().split('\r\n')).toEqual([
-    'By,Name,Quantity,Unit,Sales before GST',
-    'Day,2027-01-02,,,0',
-    'Day,2027-01-03,,,-100',
-    'Salesperson,Suresh Patil,,,-100',
-    'Product,Sandal Soap,-1,pcs,-100',
-  ]);
-
-  const by = (group) => cellsOf(owner, { name: 'sales', by: group, from: '2027-01-01' });
-  expect(await by('day')).toEqual([
-    { date: '2027-01-03', sales: -100_00 },
-    { date: '2027-01-01', sales: 1350_00 },
-  ]);
-  expect(await by('product')).toEqual([
-    { name: 'LPG', unit: 'Cylinder', qty: 1, sales: 850_00 },
-    { name: 'Sandal Soap', unit: 'Pieces', qty: 4, sales: 400_00 },
-  ]);
-  expect(await by('salesperson')).toEqual([
-    { name: 'Office', sales: 850_00 },
-    { name: 'Suresh Patil', sales: 400_00 },
-  ]);
-  expect(await by('route')).toEqual([
-    { name: 'No route', salesperson: null, sales: 850_00 },
-    { name: 'North', salesperson: 'Suresh Patil', sales: 400_00 },
-  ]);
-  expect((await read('getRecentSales')).days.slice(-3).map(({ sales }) => sales)).toEqual([
-    1350_00, 0, -100_00,
-  ]);
 });

@@ -1,77 +1,10 @@
 // Outside programs depend on these paths, fields and statuses. A change that fails here breaks them.
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { outsideProgram } from '../support/outside-program.ts';
+import { BUSINESS, DAY, expectRecord, openShop, OUTLET, SOAP } from '../support/outside-shop.ts';
 import { testServer } from '../support/server.ts';
 
 const server = testServer();
-
-const FIELDS = {
-  user: 'id email name phone',
-  business: 'id legalName gstin stateCode address fyStartMonth createdAt',
-  membership: 'id businessId userId inviteEmail role status',
-  installedApp: 'businessId appKey installedAt active',
-  product: 'id businessId name sku hsn unit price gstRate stock lowStockAt listedInStore',
-  customer: 'id businessId name gstin stateCode phone address lat lng balance',
-  order: 'id businessId number source customerId createdBy status subtotal taxTotal total createdAt',
-  orderLine: 'orderId productId qty unitPrice gstRate',
-  route: 'id businessId name customerIds assignedTo date',
-  delivery: 'id orderId assignedTo scheduledFor status collected failReason proofNote',
-  invoice:
-    'id businessId number orderId customerId placeOfSupply cgst sgst igst total status issuedAt roundOff',
-  payment: 'id invoiceId customerId amount method gatewayRef status at',
-  storeSettings: 'businessId storeName bannerColour logoUrl shippingCharge url',
-};
-const BUSINESS = {
-  legalName: 'Asha Traders',
-  gstin: '29ABCDE1234F1Z5',
-  stateCode: '29',
-  address: '12 Market Road',
-  fyStartMonth: 4,
-};
-const SOAP = { name: 'Sandal Soap', sku: 'SOAP-1', hsn: '3401', unit: 'pcs', price: 100_00, gstRate: 18 };
-const OUTLET = {
-  name: 'Lakshmi Stores',
-  gstin: '29AABCR1718E1ZL',
-  stateCode: '29',
-  phone: '9876543210',
-  address: '4th Cross',
-};
-const DAY = '2025-08-12';
-
-function expectRecord(kind, record, values = {}) {
-  expect(Object.keys(record)).toEqual(expect.arrayContaining(FIELDS[kind].split(' ')));
-  expect(record).toMatchObject(values);
-  return record;
-}
-
-const newEmail = () => `${crypto.randomUUID()}@example.test`;
-
-async function openShop() {
-  server.clock.set(`${DAY}T11:00:00+05:30`);
-  const person = await outsideProgram(server.url).signIn(newEmail());
-  const business = expectRecord('business', await person.send('POST /businesses', BUSINESS), BUSINESS);
-  const { send, attempt } = person.in(business.id);
-  for (const appKey of ['distribution', 'ecommerce', 'gst_invoicing'])
-    expectRecord('installedApp', await send(`PUT /apps/${appKey}`), { appKey, active: true });
-  const product = await send('POST /products', {
-    ...SOAP,
-    openingStock: 10,
-    lowStockAt: 2,
-    listedInStore: true,
-  });
-  const customer = await send('POST /customers', OUTLET);
-  return {
-    ...{ person, business, product, customer, send, attempt },
-    orderOf: (qty) => ({ customerId: customer.id, lines: [{ productId: product.id, qty }] }),
-    async join(role) {
-      const email = newEmail();
-      const invited = await send('POST /members', { email, name: 'Ravi', role });
-      expectRecord('membership', invited, { inviteEmail: email, role, status: 'invited' });
-      const member = await outsideProgram(server.url).signIn(email);
-      return { ...member.in(business.id), userId: member.user.id, membershipId: invited.id };
-    },
-  };
-}
 
 test('health and the OpenAPI document need no sign-in', async () => {
   const { attempt } = outsideProgram(server.url);
@@ -80,7 +13,7 @@ test('health and the OpenAPI document need no sign-in', async () => {
 });
 
 test('a team is listed, changed and removed', async () => {
-  const { person, business, send, join } = await openShop();
+  const { person, business, send, join } = await openShop(server);
   expectRecord('user', person.user);
   const [own] = (await person.send('GET /memberships')).items;
   expectRecord('membership', own, {
@@ -99,7 +32,7 @@ test('a team is listed, changed and removed', async () => {
 });
 
 test('an order goes from draft to delivered, invoiced, paid, credited and reported', async () => {
-  const { send, join, orderOf, product, customer } = await openShop();
+  const { send, join, orderOf, product, customer } = await openShop(server);
   const driver = await join('delivery');
   const order = await send('POST /orders', orderOf(2));
   expectRecord('order', order, {
@@ -185,7 +118,7 @@ test('an order goes from draft to delivered, invoiced, paid, credited and report
 });
 
 test("a salesperson's order on their route is a field order, which a manager can cancel", async () => {
-  const { send, join, orderOf, customer } = await openShop();
+  const { send, join, orderOf, customer } = await openShop(server);
   const seller = await join('salesperson');
   const plan = { name: 'Beat', customerIds: [customer.id], assignedTo: seller.userId, date: DAY };
   expectRecord('route', await send('POST /routes', plan), plan);
@@ -195,7 +128,7 @@ test("a salesperson's order on their route is a field order, which a manager can
 });
 
 test('a blank invoice is issued once however often it is sent, and keeps its number when cancelled', async () => {
-  const { send, customer } = await openShop();
+  const { send, customer } = await openShop(server);
   const ghee = {
     description: 'Ghee',
     hsn: '0405',
@@ -236,7 +169,7 @@ test('a blank invoice is issued once however often it is sent, and keeps its num
 });
 
 test('the store is open from its install until its uninstall', async () => {
-  const { send } = await openShop();
+  const { send } = await openShop(server);
   const { url } = expectRecord('storeSettings', await send('GET /store-settings'));
   expect(await (await fetch(url)).text()).toContain('Sandal Soap');
   expectRecord('installedApp', await send('DELETE /apps/ecommerce'), { active: false });
@@ -244,7 +177,7 @@ test('the store is open from its install until its uninstall', async () => {
 });
 
 test('files are tried, imported and then paged through', async () => {
-  const { send } = await openShop();
+  const { send } = await openShop(server);
   const file =
     'name,sku,hsn,unit,price,gstRate,openingStock\nRice,R-1,1006,kg,60,5,9.5\nSandal Soap,SOAP-1,3401,pcs,99,18,0';
   expect(await send('POST /imports/products?dryRun=true', file)).toMatchObject({
@@ -272,7 +205,7 @@ test('files are tried, imported and then paged through', async () => {
 });
 
 test('each kind of refusal has its status, a code and a message', async () => {
-  const { send, attempt, join, orderOf } = await openShop();
+  const { send, attempt, join, orderOf } = await openShop(server);
   const [owner] = (await send('GET /members')).items;
   const [short, cancelled] = [
     await send('POST /orders', orderOf(11)),
@@ -286,7 +219,7 @@ test('each kind of refusal has its status, a code and a message', async () => {
     [403, await (await join('delivery')).attempt('GET /invoices')],
     [403, await attempt('GET /store-settings')],
     [403, await attempt(`PATCH /members/${owner.id}`, { role: 'accountant' })],
-    [404, await attempt(`GET /products/${(await openShop()).product.id}`)],
+    [404, await attempt(`GET /products/${(await openShop(server)).product.id}`)],
     [409, await attempt(`POST /orders/${short.id}/confirm`)],
     [409, await attempt(`POST /orders/${cancelled.id}/confirm`)],
     [413, await attempt('POST /customers', { ...OUTLET, address: 'x'.repeat(2_000_000) })],
@@ -294,76 +227,4 @@ test('each kind of refusal has its status, a code and a message', async () => {
     expect
       .soft(reply)
       .toMatchObject({ status, body: { code: expect.any(String), message: expect.any(String) } });
-});
-
-describe('input as people type it gives the same result', () => {
-  const loudly = (text) => `  ${text.toUpperCase()} `;
-
-  test('in an email, a code or an id', async () => {
-    const { person, business, product, send, attempt } = await openShop();
-    const again = await outsideProgram(server.url).signIn(person.user.email, loudly);
-    expect(again.user).toEqual(person.user);
-    expect(
-      await again.in(business.id.toUpperCase()).send(`GET /products/${product.id.toUpperCase()}`),
-    ).toEqual(product);
-
-    const email = newEmail();
-    await send('POST /members', { email: loudly(email), name: 'Ravi', role: 'delivery' });
-    expect((await attempt('POST /members', { email, name: 'Ravi', role: 'delivery' })).status).toBe(409);
-    const invitee = await outsideProgram(server.url).signIn(email);
-    expect((await invitee.send('GET /memberships')).items).toMatchObject([{ businessId: business.id }]);
-  });
-
-  test('in a business, a customer or a product', async () => {
-    const { person, send, attempt } = await openShop();
-    const business = {
-      ...BUSINESS,
-      legalName: ' Asha  Traders ',
-      gstin: ' 29abcde1234f1z5',
-      stateCode: '29 ',
-    };
-    expect(await person.send('POST /businesses', business)).toMatchObject(BUSINESS);
-    for (const phone of ['+91 98765 43210', '098765-43210', '९८७६५४३२१०']) {
-      const typed = {
-        name: 'Lakshmi\u00a0Stores\n',
-        gstin: '29 aabcr 1718e 1zl',
-        stateCode: ' 29',
-        phone,
-        address: ' 4th Cross ',
-      };
-      expect(await send('POST /customers', typed)).toMatchObject(OUTLET);
-    }
-    const typed = { ...SOAP, name: ' Sandal   Soap', sku: ' SOAP-2 ', hsn: '34 01', openingStock: 0 };
-    expect(await send('POST /products', typed)).toMatchObject({ ...SOAP, sku: 'SOAP-2' });
-    expect((await attempt('POST /products', { ...typed, sku: ' soap-1' })).status).toBe(409);
-  });
-
-  test('in a search', async () => {
-    const { person, customer, send, orderOf } = await openShop();
-    const { id: orderId } = await send('POST /orders', orderOf(1));
-    await send(`POST /orders/${orderId}/confirm`);
-    await send('POST /deliveries', { orderId, assignedTo: person.user.id, scheduledFor: DAY });
-    await send('POST /invoices', { orderId });
-    await send('POST /payments', { customerId: customer.id, amount: 1_00, method: 'cash' });
-    for (const [list, words] of [
-      ...['customers', 'orders', 'deliveries', 'invoices', 'payments'].map((each) => [
-        each,
-        'lakshmi stores',
-      ]),
-      ['products', 'sandal soap'],
-      ['products', 'soap-1'],
-      ['orders', 'ord-0001'],
-      ['invoices', 'inv/25-26/0001'],
-      ['members', person.user.email],
-    ])
-      for (const q of [words, loudly(words.replace(' ', '  '))])
-        expect
-          .soft((await send(`GET /${list}?${new URLSearchParams({ q })}`)).items, `${list} ${q}`)
-          .toHaveLength(1);
-    for (const list of ['customers', 'orders', 'deliveries', 'invoices', 'payments'])
-      for (const q of ['9876543210', '98765 43210', '+91 98765-43210'])
-        expect
-          .soft((await send(`GET /${list}?${new URLSearchParams({ q })}`)).items, `${list} ${q}`)
-          .toHaveLength(1);
-  });
 });
