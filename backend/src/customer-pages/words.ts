@@ -1,9 +1,10 @@
 // The words of a customer's own pages.
 import { LEDGER_KIND_NAMES } from '@pedhi/core/api/billing/ledger';
 import type { Language, Wording } from '@pedhi/core/rules/language';
-import { fillIn } from '../storefront/words.ts';
+import { SHARED_WORDS, translator, type Translator } from '../storefront/shared-words.ts';
 
 const WORDS = {
+  ...SHARED_WORDS,
   ...LEDGER_KIND_NAMES,
   otherLanguage: { en: 'हिन्दी', hi: 'English' },
   account: { en: 'Your account', hi: 'आपका खाता' },
@@ -33,8 +34,6 @@ const WORDS = {
   },
   gone: { en: 'This link does not work', hi: 'यह लिंक काम नहीं करता' },
   goneHint: { en: 'Ask the seller for a new one.', hi: 'विक्रेता से नया लिंक माँगें।' },
-  failed: { en: 'That did not work', hi: 'यह नहीं हो सका' },
-  notFound: { en: 'We could not find that page', hi: 'वह पेज नहीं मिला' },
   notFoundHint: { en: 'It may have been changed or removed.', hi: 'हो सकता है वह बदल या हट गया हो।' },
   toFirstPage: { en: 'Go to the first page', hi: 'पहले पेज पर जाएँ' },
   privateOrdering: {
@@ -56,7 +55,6 @@ const WORDS = {
   payAndBills: { en: 'Pay, or see bills and statement', hi: 'भुगतान करें, या बिल और स्टेटमेंट देखें' },
   seeBills: { en: 'See bills and statement', hi: 'बिल और स्टेटमेंट देखें' },
   toPrint: { en: 'Print', hi: 'प्रिंट' },
-  payByCard: { en: 'Pay by card', hi: 'कार्ड से भुगतान करें' },
   openCardPage: { en: 'Go to the card page', hi: 'कार्ड वाले पेज पर जाएँ' },
   preparingCard: { en: 'The card page is being prepared…', hi: 'कार्ड वाला पेज तैयार हो रहा है…' },
   cardFailed: { en: 'The last card payment did not go through.', hi: 'पिछला कार्ड भुगतान नहीं हो पाया।' },
@@ -82,15 +80,9 @@ const WORDS = {
   repeatLast: { en: 'Repeat last order', hi: 'पिछला ऑर्डर दोहराएँ' },
   andMore: { en: 'and {count} more', hi: 'और {count} अन्य' },
   openOrders: { en: 'Yet to arrive', hi: 'आने बाकी' },
-  search: { en: 'Search', hi: 'खोजें' },
-  searchProducts: { en: 'Search products', hi: 'प्रोडक्ट खोजें' },
   inYourOrder: { en: 'In your order', hi: 'आपके ऑर्डर में' },
   usualGoods: { en: 'You usually buy', hi: 'आप अक्सर लेते हैं' },
-  allProducts: { en: 'All products', hi: 'सभी प्रोडक्ट' },
   otherProducts: { en: 'Other products', hi: 'बाकी प्रोडक्ट' },
-  resultsFor: { en: 'Results for “{q}”', hi: '“{q}” के नतीजे' },
-  noMatch: { en: 'Nothing matches that', hi: 'कुछ नहीं मिला' },
-  noMatchHint: { en: 'Check the spelling, or try fewer words.', hi: 'वर्तनी जाँचें या कम शब्दों से खोजें।' },
   noProducts: { en: 'No products to show', hi: 'दिखाने को कोई प्रोडक्ट नहीं' },
   noProductsHint: { en: 'Please call the seller to order.', hi: 'ऑर्डर के लिए विक्रेता को फ़ोन करें।' },
   moreProducts: { en: 'More products', hi: 'और प्रोडक्ट' },
@@ -126,12 +118,9 @@ const WORDS = {
     en: 'This order goes over your credit limit, so it needs the seller’s approval.',
     hi: 'यह ऑर्डर आपकी उधार की सीमा से ऊपर है, इसलिए विक्रेता की मंज़ूरी चाहिए।',
   },
-  free: { en: 'Free', hi: 'मुफ़्त' },
   amountOff: { en: '{amount} off', hi: '{amount} की छूट' },
   sentBack: { en: '{qty} sent back', hi: '{qty} वापस' },
   roundOff: { en: 'Round off', hi: 'राउंड ऑफ़' },
-  total: { en: 'Total', hi: 'कुल' },
-  includesGst: { en: 'Includes {amount} GST', hi: 'इसमें {amount} GST शामिल है' },
   includesShipping: { en: 'Includes {amount} for shipping', hi: 'इसमें {amount} शिपिंग शामिल है' },
   afterDiscount: { en: 'After a discount of {amount}', hi: '{amount} की छूट के बाद' },
   note: { en: 'Note for the seller (optional)', hi: 'विक्रेता के लिए नोट (ज़रूरी नहीं)' },
@@ -147,9 +136,7 @@ const WORDS = {
   },
   plannedFor: { en: 'Delivery is planned for {day}.', hi: 'डिलीवरी {day} को तय है।' },
   openBill: { en: 'Bill {number}', hi: 'बिल {number}' },
-  cancelOrder: { en: 'Cancel this order', hi: 'यह ऑर्डर रद्द करें' },
   cancelHint: { en: 'Nothing in it will be sent.', hi: 'इसका कोई माल नहीं भेजा जाएगा।' },
-  confirmCancel: { en: 'Yes, cancel it', hi: 'हाँ, रद्द करें' },
   orderAgain: { en: 'Order these again', hi: 'यही फिर मँगाएँ' },
   'status.draft': { en: 'Waiting', hi: 'इंतज़ार में' },
   'status.confirmed': { en: 'Confirmed', hi: 'पक्का' },
@@ -203,8 +190,6 @@ const WORDS = {
   changeSaved: { en: 'Saved. This is what will come.', hi: 'सेव हो गया। अब यह आएगा।' },
 } satisfies Record<string, Wording>;
 
-export type Translate = (word: keyof typeof WORDS, values?: Record<string, string | number>) => string;
+export type Translate = Translator<keyof typeof WORDS>;
 
-export function translatorFor(language: Language): Translate {
-  return (word, values) => fillIn(WORDS[word][language], values);
-}
+export const translatorFor = (language: Language): Translate => translator(WORDS, language);

@@ -1,22 +1,18 @@
 // Everything that the storefront says, in each language.
 import type { Language, Wording } from '@pedhi/core/rules/language';
 import { type Unit, UNIT_FACTS, UNITS } from '@pedhi/core/rules/units';
+import { SHARED_WORDS, translator, type Translator } from './shared-words.ts';
 
 const WORDS = {
+  ...SHARED_WORDS,
   skip: { en: 'Skip to content', hi: 'सीधे मुख्य हिस्से पर जाएँ' },
   menu: { en: 'Store', hi: 'स्टोर' },
   describe: { en: 'Order online from {store}.', hi: '{store} से ऑनलाइन ऑर्डर करें।' },
-  search: { en: 'Search', hi: 'खोजें' },
-  searchProducts: { en: 'Search products', hi: 'प्रोडक्ट खोजें' },
   categories: { en: 'Categories', hi: 'श्रेणियाँ' },
   all: { en: 'All', hi: 'सभी' },
-  allProducts: { en: 'All products', hi: 'सभी प्रोडक्ट' },
-  resultsFor: { en: 'Results for “{q}”', hi: '“{q}” के नतीजे' },
   pages: { en: 'Pages', hi: 'पेज' },
   previous: { en: 'Previous', hi: 'पिछला' },
   next: { en: 'Next', hi: 'अगला' },
-  noMatch: { en: 'Nothing matches that', hi: 'कुछ नहीं मिला' },
-  noMatchHint: { en: 'Check the spelling, or try fewer words.', hi: 'वर्तनी जाँचें या कम शब्दों से खोजें।' },
   noProducts: { en: 'The shelves are being stocked', hi: 'सामान लगाया जा रहा है' },
   noProductsHint: { en: 'Please come back soon.', hi: 'कृपया कुछ समय बाद आएँ।' },
   freeShipping: { en: 'Free shipping', hi: 'मुफ़्त शिपिंग' },
@@ -107,10 +103,7 @@ const WORDS = {
   summary: { en: 'Order summary', hi: 'ऑर्डर का विवरण' },
   goods: { en: 'Items', hi: 'सामान' },
   shipping: { en: 'Shipping', hi: 'शिपिंग' },
-  free: { en: 'Free', hi: 'मुफ़्त' },
   roundOff: { en: 'Round-off', hi: 'राउंड-ऑफ़' },
-  total: { en: 'Total', hi: 'कुल' },
-  includesGst: { en: 'Includes {amount} GST', hi: 'इसमें {amount} GST शामिल है' },
   checkout: { en: 'Checkout', hi: 'चेकआउट' },
   yourDetails: { en: 'Your details', hi: 'आपकी जानकारी' },
   name: { en: 'Full name', hi: 'पूरा नाम' },
@@ -187,7 +180,6 @@ const WORDS = {
     en: 'Already paid? Do not pay again: it shows here once the store has seen the money.',
     hi: 'भुगतान कर चुके हैं? दोबारा न करें: स्टोर के पैसा देख लेने पर यहाँ दिख जाएगा।',
   },
-  payByCard: { en: 'Pay by card', hi: 'कार्ड से भुगतान करें' },
   preparingCard: { en: 'Preparing your payment page…', hi: 'आपका भुगतान पेज तैयार हो रहा है…' },
   cardFailed: { en: 'The card payment did not go through.', hi: 'कार्ड से भुगतान नहीं हो सका।' },
   tryAgain: { en: 'Try again', hi: 'फिर कोशिश करें' },
@@ -197,9 +189,7 @@ const WORDS = {
     en: 'The payment did not reach the store in time. If you have paid, please contact the store.',
     hi: 'भुगतान समय पर स्टोर तक नहीं पहुँचा। आप भुगतान कर चुके हैं तो कृपया स्टोर से संपर्क करें।',
   },
-  cancelOrder: { en: 'Cancel this order', hi: 'यह ऑर्डर रद्द करें' },
   cancelHint: { en: 'This cannot be undone.', hi: 'रद्द करने के बाद यह वापस नहीं होगा।' },
-  confirmCancel: { en: 'Yes, cancel it', hi: 'हाँ, रद्द करें' },
 
   returns: { en: 'Returns and exchanges', hi: 'वापसी और बदलना' },
   askReturn: { en: 'Return or exchange items', hi: 'सामान लौटाएँ या बदलें' },
@@ -286,21 +276,13 @@ const WORDS = {
     hi: 'झलक। ग्राहकों को “अभी बंद है” दिखता है और कोई ऑर्डर नहीं हो सकता।',
   },
   closed: { en: 'Closed for now', hi: 'अभी बंद है' },
-  notFound: { en: 'We could not find that page', hi: 'वह पेज नहीं मिला' },
   notFoundHint: {
     en: 'Check the link, or ask the seller for a new one.',
     hi: 'लिंक जाँचें या विक्रेता से नया लिंक माँगें।',
   },
-  failed: { en: 'That did not work', hi: 'यह नहीं हो सका' },
 } satisfies Record<string, Wording>;
 
 export type Word = keyof typeof WORDS;
-export type Translate = (word: Word, values?: Record<string, string | number>) => string;
+export type Translate = Translator<Word>;
 
-export function fillIn(words: string, values?: Record<string, string | number>): string {
-  return words.replace(/\{(\w+)\}/g, (_slot, name: string) => String(values?.[name]));
-}
-
-export function translatorFor(language: Language): Translate {
-  return (word, values) => fillIn(WORDS[word][language], values);
-}
+export const translatorFor = (language: Language): Translate => translator(WORDS, language);

@@ -5,7 +5,7 @@ import type { SchemeTerms } from '@pedhi/core/rules/schemes';
 import type { VNode } from 'preact';
 import type { FormState } from '../../storefront/pages/form.tsx';
 import { Icon } from '../../storefront/pages/icon.tsx';
-import { Empty, Notice } from '../../storefront/pages/parts.tsx';
+import { Empty, Notice, SearchField } from '../../storefront/pages/parts.tsx';
 import { Frame, useVisit } from '../frame.tsx';
 import { priceText, QuantityRow, quantityText, Refused } from '../parts.tsx';
 import type { CustomerVisit } from '../visit.ts';
@@ -85,19 +85,7 @@ export function GoodsPage({ query, shelves, form }: GoodsProps): VNode {
     <Frame title={t('newOrder')} tab="newOrder">
       <h1 class="skip">{t('newOrder')}</h1>
       <form class="stack" method="post" action={goodsPath(visit, query)} autocomplete="off">
-        <div class="search" role="search">
-          <input
-            type="search"
-            name="q"
-            value={form.typed.q ?? q}
-            maxLength={200}
-            placeholder={t('searchProducts')}
-            aria-label={t('searchProducts')}
-          />
-          <button aria-label={t('search')}>
-            <Icon name="search" />
-          </button>
-        </div>
+        <SearchField q={form.typed.q ?? q} t={t} />
         <Refused form={form} />
         {onBill.map((scheme) => (
           <Notice icon="receipt">{t('onWholeBill', { terms: schemeText(scheme, language) })}</Notice>

@@ -5,7 +5,7 @@ import { dayOf, formatDay } from '@pedhi/core/rules/calendar';
 import { formatRupees } from '@pedhi/core/rules/money';
 import type { VNode } from 'preact';
 import { Icon } from '../../storefront/pages/icon.tsx';
-import { Empty, momentText, Notice } from '../../storefront/pages/parts.tsx';
+import { CancelOrder, Empty, momentText, Notice } from '../../storefront/pages/parts.tsx';
 import { Frame, useVisit } from '../frame.tsx';
 import { Bill } from './bill.tsx';
 import { customerMayCancel, type ListedOrder, paidLines } from './orders.ts';
@@ -113,15 +113,7 @@ export function OrderPage({ order, justPlaced }: { order: Order; justPlaced: boo
         </a>
       )}
       {!fresh && paidLines(order.lines).length > 0 && <RepeatButton orderId={id} label={t('orderAgain')} />}
-      {customerMayCancel(order) && (
-        <details>
-          <summary class="link muted">{t('cancelOrder')}</summary>
-          <form class="row spread loose" method="post" action={`${home}/order/${id}/cancel`}>
-            {t('cancelHint')}
-            <button class="button plain">{t('confirmCancel')}</button>
-          </form>
-        </details>
-      )}
+      {customerMayCancel(order) && <CancelOrder path={`${home}/order/${id}`} t={t} />}
     </Frame>
   );
 }

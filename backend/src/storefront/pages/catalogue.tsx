@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import { isInStock, type Shelf, type ShelfQuery } from '../../features/store/store/shelves.ts';
 import { CartBar, Page } from './frame.tsx';
 import { Icon } from './icon.tsx';
-import { BrowseButton, Empty, Perks, Thumbnail } from './parts.tsx';
+import { BrowseButton, Empty, Perks, SearchField, Thumbnail } from './parts.tsx';
 import { ProductGrid } from './product-cards.tsx';
 import { useShop } from './shop-context.ts';
 
@@ -84,18 +84,8 @@ export function CataloguePage({
     <Page title={title} preview={{ pictureId: (title && firstPhotoId) || store.logoId || firstPhotoId }}>
       {isFront ? <Banner {...shelf} /> : <h1 class="skip">{store.storeName}</h1>}
       <div class="wrap stack">
-        <form class="search" role="search" action={home}>
-          <input
-            type="search"
-            name="q"
-            value={q}
-            maxLength={200}
-            placeholder={t('searchProducts')}
-            aria-label={t('searchProducts')}
-          />
-          <button aria-label={t('search')}>
-            <Icon name="search" />
-          </button>
+        <form action={home}>
+          <SearchField q={q} t={t} />
         </form>
         {categories.length > 0 && (
           <nav class="chips" aria-label={t('categories')}>

@@ -16,7 +16,7 @@ import {
 import { Summary } from './bill.tsx';
 import { Page } from './frame.tsx';
 import { Icon, type IconName } from './icon.tsx';
-import { Fact, momentText, Notice } from './parts.tsx';
+import { CancelOrder, Fact, momentText, Notice } from './parts.tsx';
 import { Payment, type PaymentProps } from './payment.tsx';
 import { Returns, type ReturnsProps } from './returns.tsx';
 import { useShop } from './shop-context.ts';
@@ -145,15 +145,7 @@ export function OrderPage(props: PaymentProps & ReturnsProps): VNode {
             <a class="button plain" href={home}>
               {t('keepShopping')}
             </a>
-            {shopperMayCancel(order) && (
-              <details>
-                <summary class="link muted">{t('cancelOrder')}</summary>
-                <form class="row spread loose" method="post" action={`${path}/cancel`}>
-                  {t('cancelHint')}
-                  <button class="button plain">{t('confirmCancel')}</button>
-                </form>
-              </details>
-            )}
+            {shopperMayCancel(order) && <CancelOrder path={path} t={t} />}
           </div>
         </div>
       </div>

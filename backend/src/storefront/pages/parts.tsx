@@ -5,6 +5,7 @@ import { formatRupees } from '@pedhi/core/rules/money';
 import { formatQuantity, isMeasured, type Unit } from '@pedhi/core/rules/quantity';
 import type { ComponentChildren, VNode } from 'preact';
 import { picturePath } from '../../features/store/store/links.ts';
+import type { SharedWord, Translator } from '../shared-words.ts';
 import type { Translate } from '../words.ts';
 import { Icon, type IconName } from './icon.tsx';
 import { useShop } from './shop-context.ts';
@@ -85,6 +86,37 @@ export function Empty({ icon, title, hint, main, children }: EmptyProps): VNode 
       <p>{hint}</p>
       {children}
     </div>
+  );
+}
+
+/** Sends `q` with the form that it stands in. */
+export function SearchField({ q, t }: { q: string | undefined; t: Translator<SharedWord> }): VNode {
+  return (
+    <div class="search" role="search">
+      <input
+        type="search"
+        name="q"
+        value={q}
+        maxLength={200}
+        placeholder={t('searchProducts')}
+        aria-label={t('searchProducts')}
+      />
+      <button aria-label={t('search')}>
+        <Icon name="search" />
+      </button>
+    </div>
+  );
+}
+
+export function CancelOrder({ path, t }: { path: string; t: Translator<SharedWord | 'cancelHint'> }): VNode {
+  return (
+    <details>
+      <summary class="link muted">{t('cancelOrder')}</summary>
+      <form class="row spread loose" method="post" action={`${path}/cancel`}>
+        {t('cancelHint')}
+        <button class="button plain">{t('confirmCancel')}</button>
+      </form>
+    </details>
   );
 }
 
