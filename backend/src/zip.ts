@@ -1,4 +1,5 @@
 // Unpacks an uploaded ZIP file within a limit, whatever the file claims about its size.
+import { refuse } from '@pedhi/core/api/refusals';
 import { Unzip, UnzipInflate } from 'fflate';
 import { inBatches } from './batches.ts';
 
@@ -41,4 +42,14 @@ export async function unpack(
   }
   unzip.push(new Uint8Array(), true);
   return parts;
+}
+
+/** The JSON files in a ZIP, without the hidden twin that a Mac adds for each. */
+export async function unpackJsonFiles(file: Uint8Array, mostMegabytes: number): Promise<Buffer[]> {
+  const parts = await unpack(file, {
+    wanted: /(^|\/)[^./][^/]*\.json$/i,
+    mostBytes: mostMegabytes * 1024 * 1024,
+    tooLarge: () => refuse.too_large({ megabytes: mostMegabytes }),
+  });
+  return [...parts.values()].map((chunks) => Buffer.concat(chunks));
 }

@@ -62,31 +62,11 @@ function challanLines(book: StockBook, lots: LotQty[]): ChallanLine[] {
   const goods = lots.map(({ productId, batchId, qty }) => {
     const { name, hsn, unit, gstRate, price, priceIncludesTax } = productIn(book.products, productId);
     const batchNumber = batchOf(book, { batchId })?.number ?? null;
-    return {
-      productId,
-      name,
-      hsn,
-      unit,
-      batchId,
-      batchNumber,
-      qty,
-      gstRate,
-      unitPrice: price,
-      priceIncludesTax,
-    };
+    const line = { productId, name, hsn, unit, batchId, batchNumber, qty, gstRate };
+    return { line, qty, gstRate, unitPrice: price, priceIncludesTax };
   });
   return priceSale({ lines: goods, taxMode: taxModeFor(business, business.stateCode) })
-    .lines.map(({ productId, name, hsn, unit, batchId, batchNumber, qty, gstRate, taxable: value }) => ({
-      productId,
-      name,
-      hsn,
-      unit,
-      batchId,
-      batchNumber,
-      qty,
-      gstRate,
-      value,
-    }))
+    .lines.map(({ line, taxable }) => ({ ...line, value: taxable }))
     .sort((a, b) => a.name.localeCompare(b.name));
 }
 

@@ -1,13 +1,14 @@
 // Reads the portal's GSTR-2B JSON, in the layout with items and in the later one without.
 import { anyText, day, month, signedPaise } from '@pedhi/core/api/fields';
 import { MAX_GSTR2B_MEGABYTES, refuseGstr2b } from '@pedhi/core/api/office/gstr2b';
-import { Refusal, refuse } from '@pedhi/core/api/refusals';
+import { Refusal } from '@pedhi/core/api/refusals';
 import type { Day, Month } from '@pedhi/core/rules/calendar';
 import { cleanGstin } from '@pedhi/core/rules/gstin';
 import { type Reported, reportedKey } from '@pedhi/core/rules/gstr2b';
 import { sumAmounts } from '@pedhi/core/rules/tax-sums';
 import { z } from 'zod';
-import { unpack } from '../../../zip.ts';
+import { unpackJsonFiles } from '../../../zip.ts';
+import { isZip } from '../imports/read-xlsx.ts';
 
 export type ReportedDocument = Reported & { key: string; amends: string | null; supplierName: string };
 
@@ -135,16 +136,11 @@ function readStatement(bytes: Uint8Array): Gstr2bFile {
 
 /** One statement for a JSON file, and one for each JSON file in a zip. */
 export async function readGstr2b(file: Uint8Array): Promise<[Gstr2bFile, ...Gstr2bFile[]]> {
-  if (Buffer.from(file.subarray(0, 2)).toString() !== 'PK') return [readStatement(file)];
-  const parts = await unpack(file, {
-    // A Mac adds a hidden twin of each file.
-    wanted: /(^|\/)[^./][^/]*\.json$/i,
-    mostBytes: MOST_UNPACKED_MEGABYTES * 1024 * 1024,
-    tooLarge: () => refuse.too_large({ megabytes: MOST_UNPACKED_MEGABYTES }),
-  }).catch((fault: unknown) => {
+  if (!isZip(file)) return [readStatement(file)];
+  const parts = await unpackJsonFiles(file, MOST_UNPACKED_MEGABYTES).catch((fault: unknown) => {
     throw fault instanceof Refusal ? fault : refuseGstr2b.not_gstr2b();
   });
-  const [first, ...rest] = [...parts.values()].map((chunks) => readStatement(Buffer.concat(chunks)));
+  const [first, ...rest] = parts.map(readStatement);
   if (!first) throw refuseGstr2b.not_gstr2b();
   return [first, ...rest];
 }

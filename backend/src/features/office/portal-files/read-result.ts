@@ -1,10 +1,10 @@
 // Finds the signed QR codes in the portal's result. Each portal lays its file out differently, so only the tokens are read.
 import { anyText, day, moment } from '@pedhi/core/api/fields';
 import { MAX_RESULT_MEGABYTES, refusePortalFile } from '@pedhi/core/api/office/portal-files';
-import { Refusal, refuse } from '@pedhi/core/api/refusals';
+import { Refusal } from '@pedhi/core/api/refusals';
 import { z } from 'zod';
 import { eachInBatches } from '../../../batches.ts';
-import { unpack } from '../../../zip.ts';
+import { unpackJsonFiles } from '../../../zip.ts';
 import { readCsv } from '../imports/read-csv.ts';
 import { isZip, readXlsx } from '../imports/read-xlsx.ts';
 
@@ -58,12 +58,8 @@ async function rowsOf(file: Uint8Array): Promise<unknown[][]> {
     const rows = jsonRows(file);
     return rows.length > 0 ? rows : readCsv(file, (top) => Math.max(0, ...top.map((cells) => cells.length)));
   }
-  const parts = await unpack(file, {
-    wanted: /(^|\/)[^./][^/]*\.json$/i,
-    mostBytes: MOST_UNPACKED_MEGABYTES * 1024 * 1024,
-    tooLarge: () => refuse.too_large({ megabytes: MOST_UNPACKED_MEGABYTES }),
-  });
-  if (parts.size > 0) return [...parts.values()].flatMap((chunks) => jsonRows(Buffer.concat(chunks)));
+  const parts = await unpackJsonFiles(file, MOST_UNPACKED_MEGABYTES);
+  if (parts.length > 0) return parts.flatMap(jsonRows);
   return (await readXlsx(file)).flatMap(({ data }) => data);
 }
 
