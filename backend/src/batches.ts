@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 // Small, because another request needs about ten turns of the event loop, and each turn waits for one batch.
 const BATCH_ROWS = 50;
 
-/** For a batch that is one statement, during which the server is free anyway. */
+/** The rows that one SQL statement writes. It can be large, since the server does other work while PostgreSQL runs it. */
 export const STATEMENT_ROWS = 500;
 
 interface Sliceable<Batch> {

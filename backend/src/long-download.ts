@@ -34,6 +34,6 @@ export async function longDownload(
 export function sendLongDownload(response: Response, { gzippedReply }: LongDownload): void {
   response.type('json').vary('Accept-Encoding');
   if (response.req.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(gzippedReply);
-  // It fails only when the caller has gone.
+  // This rejects only when the client has closed the connection.
   else pipeline([gzippedReply], createGunzip(), response).catch(() => {});
 }

@@ -6,7 +6,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 interface QueueLimits {
   /** How many may run at once for one business, and for all together. */
   running: { each: number; all: number };
-  /** Each business can always run one, which does not count towards `running.all`. */
+  /** Each business can always run one piece of work, which does not count towards `running.all`. */
   firstIsFree?: boolean;
   /** How many may be running or waiting. Any more are refused at once. */
   places: { each: number; all: number };
@@ -43,7 +43,7 @@ function inFirstLane(lanes: LimitFunction[], work: () => Promise<void>): Promise
 
 interface BusinessTurns {
   limit: LimitFunction;
-  /** Its work runs in whichever of these has room first. */
+  /** The business's work runs in whichever lane has room first. */
   lanes: LimitFunction[];
   placesTaken: number;
 }
@@ -102,7 +102,7 @@ export function createTurns(poolSize: number): Turns {
     }),
     heavy: createQueue({
       running: { each: 1, all: 2 },
-      // Each place may hold an upload of 10 MB.
+      // Few, because each waiting request may hold an upload of 10 MB in memory.
       places: { each: 8, all: 20 },
       // Under the minute after which most proxies give up on a reply.
       longestWaitMs: 30_000,

@@ -26,7 +26,7 @@ export function serveHeavy<Input>({ turns }: Services, request: HeavyRequest<Inp
       work.state = 'working';
       await request.serve(input, { report: (done) => void (work.done = done) });
     }).finally(() => turns.heavyWork.delete(work));
-    // It fails only when the caller has gone.
+    // This rejects only when the client has closed the connection.
     await finished(response).catch(() => {});
   });
 }

@@ -66,7 +66,7 @@ export function saveCart(shop: Shop, response: Response, lines: CartLine[]): voi
   keep(shop, response, 'cart', [shop.cart.key, ...parts]);
 }
 
-/** It keeps the coupon's id, which only typing the right code can bring. */
+/** The cookie holds the coupon's id, which a shopper gets only by typing the right code. */
 export function saveCoupon(shop: Shop, response: Response, couponId?: string): void {
   if (couponId !== shop.cart.couponId) keep(shop, response, 'coupon', [couponId ?? '']);
 }

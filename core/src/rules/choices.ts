@@ -34,7 +34,7 @@ export const wordKey = (word: string | null | undefined): string =>
 
 export const choiceKey = ({ size, colour }: Choice): string => `${wordKey(colour)}\n${wordKey(size)}`;
 
-/** Each once, as first spelt. */
+/** Each word once, ignoring case, in the spelling that came first. */
 export function distinctWords(words: readonly (string | null | undefined)[]): string[] {
   const seen = new Map<string, string>();
   for (const word of words) if (word && !seen.has(wordKey(word))) seen.set(wordKey(word), word);

@@ -9,7 +9,7 @@ export type ClaimKind = (typeof CLAIM_KINDS)[number];
 export const CLAIM_STATUSES = ['open', 'partly_settled', 'settled', 'closed', 'cancelled'] as const;
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 
-/** What one product gave rise to on one day: units, or paise of discount. */
+/** What can be claimed for one product on one day: units, or paise of discount. */
 export interface Arisen {
   day: Day;
   qty: number;

@@ -32,7 +32,7 @@ export interface CostEvent {
   /** Names the event. Goods that came back have the key of their sale. */
   key: string;
   qty: number;
-  /** Of all its goods, where a document or the Owner has said. */
+  /** The cost of the whole `qty`, if a document or the Owner gave one. */
   cost?: number | null;
   /** For goods that came back: their sale's change, if that sale was replayed earlier. */
   sold?: Goods | null;

@@ -93,7 +93,7 @@ export function invoiceEntries(invoice: Sale & { number: string }): Entry[] {
   return netted([forBill(`customer:${customerId}`, total, number, true), ...saleEntries(invoice, -1)]);
 }
 
-/** One that lowers no GST is all discount. */
+/** A credit note that lowers no GST is booked wholly as a discount. */
 export function creditNoteEntries(note: Sale & { invoiceNumber: string; lowersGst: boolean }): Entry[] {
   const { customerId, total, invoiceNumber, lowersGst } = note;
   const given: Entry[] = lowersGst ? saleEntries(note, 1) : [{ account: 'discounts_given', amount: total }];

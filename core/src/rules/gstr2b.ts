@@ -35,7 +35,7 @@ export interface Booked extends TaxPaper {
   credit: number;
 }
 
-/** What a person said of a pair. */
+/** A person's word on whether a document in GSTR-2B is the same as one in the books. */
 export interface Decision {
   reportedKey: string;
   recordId: string;
@@ -80,7 +80,7 @@ const amountsWithin = (a: TaxAmounts, b: TaxAmounts, paise: number): boolean =>
 const nearInSumAndTime = ({ paper: a }: Keyed, { paper: b }: Keyed): boolean =>
   amountsWithin(a, b, ONE_RUPEE) && Math.abs(daysBetween(a.date, b.date)) <= NEAR_DAYS;
 
-/** One holds the other, or at most a tenth of their characters differ. */
+/** Two bill numbers are alike if one contains the other, or at most a tenth of their characters differ. */
 function alike(a: string, b: string): boolean {
   if (a.includes(b) || b.includes(a)) return true;
   return (

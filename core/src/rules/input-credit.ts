@@ -73,7 +73,7 @@ export function heldBackChange(before: HeldBack, after: HeldBack): Pick<CreditPa
   return { unpaid: rise(before, after), reclaimed: rise(after, before) };
 }
 
-/** What one return hands to the next. */
+/** What one month's GSTR-3B carries forward to the next. */
 export interface Carried {
   credit: ByHead;
   /** Tax on sales that credit notes took below nil. It lowers later tax of the same head only. */

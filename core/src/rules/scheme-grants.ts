@@ -43,7 +43,7 @@ export function changedGrants(before: readonly Grant[], now: readonly Grant[]): 
 
 type Goods = Pick<SchemeLine, 'productId' | 'qty' | 'noScheme'> & { unitPrice?: number };
 
-/** What was granted for just these lines. */
+/** The free goods and discounts that an order was given. They hold while its lines stay the same. */
 export interface Promised {
   lines: readonly Goods[];
   grants: readonly Grant[];

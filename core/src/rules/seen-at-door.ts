@@ -11,7 +11,7 @@ interface Goods {
 }
 
 export interface Seen {
-  /** Of the whole order. */
+  /** The whole order's total, before anything is turned away. */
   total: number;
   accepted: Goods[];
 }

@@ -118,7 +118,7 @@ function partyDetails(
   ];
 }
 
-/** Its amounts are debits. What the bills leave over is on account. */
+/** A ledger's opening balance, positive for a debit. Any part that its bills do not explain is on account. */
 export interface Opening {
   amount: number;
   bills: { number: string; date: Day; amount: number }[];

@@ -19,7 +19,7 @@ interface Saved {
   /** Picked while signed out, so it wins over the account's at the next sign-in. */
   languagePicked: boolean;
   theme: ThemeName;
-  /** What this device's printer holds. */
+  /** The paper size of this device's printer. */
   paper: Paper;
 }
 

@@ -30,7 +30,7 @@ export function createI18n(): i18n {
     keySeparator: false,
     nsSeparator: ':',
     initAsync: false,
-    // React shows text as text.
+    // React escapes text itself.
     interpolation: { escapeValue: false },
   });
   return instance;

@@ -34,7 +34,7 @@ interface HeldList<Item> {
   records: Item[];
 }
 
-/** Each field is a row on disk. */
+/** The phone's copy of the day's work. Each field is stored as a row of its own. */
 interface Held {
   cursor?: string;
   duty: Duty | null;

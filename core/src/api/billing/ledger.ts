@@ -182,7 +182,7 @@ export type LedgerPart = z.infer<typeof ledgerPart>;
 const partDues = z.object({
   id: z.string(),
   name: z.string(),
-  /** For a route. */
+  /** Null unless the row is a route. */
   salespersonName: z.string().nullable(),
   outlets: z.number(),
   owed: z.number(),

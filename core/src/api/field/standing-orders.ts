@@ -81,7 +81,7 @@ export const versionedStandingOrder = versioned(
   ],
 );
 
-/** For a change to one day: what each of the days to come gets. */
+/** The version that a change to one day is checked against. It covers the goods of each day to come. */
 export const versionedDays = versioned(z.object({ plan: standingOrderDetail }), ({ plan }) =>
   [plan, ...plan.changes, ...plan.days].map(({ lines }) =>
     lines.map(({ productId, qty }) => [productId, qty]),

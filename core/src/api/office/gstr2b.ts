@@ -21,7 +21,7 @@ const paper = taxAmounts.extend({
 
 const row = z.object({
   id: z.string(),
-  /** As the portal has it, or else as the books do. */
+  /** The portal's number for the document, or the books' if the portal lacks it. */
   number: z.string(),
   status,
   kind: z.enum(PAPER_KINDS),

@@ -35,7 +35,7 @@ export async function holdCash(scope: Scope, payment: CashPayment, reentryOf?: s
   await insertCollections(scope.db, [{ paymentId, holderId, amount, at }]);
 }
 
-/** For a container deposit in cash. A negative amount was handed back. */
+/** Adds a container deposit to the cash in hand of the field staff who took it. A negative amount was handed back. */
 export async function holdDeposit(scope: Scope, customerId: string, amount: number): Promise<void> {
   const holderId = scope.actor?.userId;
   if (holderId && !(await isOffice(scope, holderId)))

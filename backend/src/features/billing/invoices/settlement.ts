@@ -35,7 +35,7 @@ export function addPaid(scope: Scope, amounts: Map<string, number>): Promise<voi
   );
 }
 
-/** What has been paid beyond the new amount due must have been released first. */
+/** The caller first releases any payments beyond the invoice's new amount due, or the database refuses it as overpaid. */
 export function addCredited(scope: Scope, invoiceId: string, paise: number): Promise<void> {
   return settle(scope, [{ id: invoiceId, paid: 0, credited: paise }]);
 }

@@ -74,7 +74,7 @@ export async function settleSupplier(
   );
 }
 
-/** For a supplier whose opening dues were `before` until this write. */
+/** Settles a supplier whose opening dues have just changed from `before`, and audits the change. */
 export async function settleOpening(scope: Scope, saved: SupplierRow, before: number): Promise<SupplierRow> {
   if (saved.openingDues === before) return saved;
   await audit(scope, {

@@ -5,7 +5,7 @@ import { products } from '../../../db/schema/products.ts';
 import { batches, places, stockMovements } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
 
-/** What the orders in that array hold or have sent out. */
+/** The lots that these orders hold or have sent out. `orderIds` is an SQL array. */
 export function pickList({ db }: Scope, orderIds: SQL): Promise<PickedLot[]> {
   const qty = sql<number>`sum(${stockMovements.reservedChange} - ${stockMovements.onHandChange})`;
   const { id: productId, name, unit } = products;

@@ -44,7 +44,7 @@ const undone = (takenAt: SQL): SQL => sql`from ${payments} where payments.order_
 
 /** Whether any money taken at this moment for a delivery's order has since been reversed, or has bounced. */
 export const isReversed = (takenAt: SQL): SQL =>
-  // EXISTS would read every payment.
+  // With EXISTS here, PostgreSQL would read every payment.
   sql`(select count(*) > 0 ${undone(takenAt)})`;
 
 export const summary = {

@@ -7,13 +7,13 @@ import type { Scope } from '../../../db/scope.ts';
 import { planAhead } from './repeats.ts';
 
 export interface Beat {
-  /** Of the pattern or, with no weekdays, of the route. A new beat has none. */
+  /** The weekly pattern's id, or the route's if it has no weekdays. A new beat has none. */
   id?: string;
   name: string;
   assignedTo: string | null;
   weekdays: number[];
   customerIds: string[];
-  /** Of a route that does not repeat. */
+  /** The day of a route that does not repeat. */
   date?: Day;
 }
 

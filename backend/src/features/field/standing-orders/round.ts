@@ -46,7 +46,7 @@ export function ordersOfRound({ db }: Scope, day: Day): Promise<RoundOrder[]> {
     .orderBy(oldestFirst);
 }
 
-/** What could not be made when the day's drafts were last made. */
+/** The standing orders that got no draft for this day, and why. */
 function failuresOn({ db, language }: Scope, day: Day): Promise<Round['problems']> {
   return db
     .select({

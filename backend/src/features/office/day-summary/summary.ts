@@ -28,7 +28,7 @@ interface Figure {
   name: Wording;
   /** A select of one amount for each record that counts. */
   amounts: SQL;
-  /** It is left out on a day when nothing counts. */
+  /** The summary leaves this figure out on a day when it has no records. */
   rare?: true;
 }
 

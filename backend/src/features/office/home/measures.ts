@@ -35,7 +35,7 @@ export interface Measure {
   /** Besides the Owner. */
   roles: Role[];
   apps: readonly AppKey[];
-  /** It is left out while this switch is off. */
+  /** Home leaves this figure out while this switch is off. */
   feature?: TradeFeature;
   /** The column whose index the rows are read along, which also names their table. */
   along: PgColumn;

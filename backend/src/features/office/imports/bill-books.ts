@@ -32,7 +32,7 @@ export interface Party {
   openingDues: number;
   balance: number;
   archived: boolean;
-  /** It is added with its bills. */
+  /** The party is not in Pedhi yet, and is added along with its bills. */
   isNew?: true;
 }
 

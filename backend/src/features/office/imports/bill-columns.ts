@@ -23,7 +23,7 @@ export interface BillFields extends ListedBill, Meant {
   /** The amount is the bill's whole value, from which what was paid must come off. */
   isWhole?: boolean;
   isClosed?: boolean;
-  /** It is an order, an estimate or the other party's kind of bill. */
+  /** The row is an order, an estimate, or a supplier's bill in a list of customers' (or the reverse). */
   isOther?: boolean;
   /** What it means that a party's bills come to more than the opening dues that they already have. */
   excess?: keyof typeof EXCESS;

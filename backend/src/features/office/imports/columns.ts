@@ -24,7 +24,7 @@ export interface Column<Fields, Saved> {
   needed?: true;
   /** No two records share it, so one value cannot be given for the whole file. */
   unique?: true;
-  /** It writes rupees. */
+  /** The column is an amount in rupees. */
   money?: true;
   /** What a new record takes where its cell is empty. */
   whenEmpty?: string;

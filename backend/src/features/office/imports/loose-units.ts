@@ -25,7 +25,7 @@ export const LOOSE_COLUMNS: Column<LooseFields, unknown>[] = [
   },
 ];
 
-/** As far from a whole piece as a count of boxes with few decimals may be. */
+/** How far from whole pieces a count in boxes may be: 0.33 of a box of 12 is 3.96, and counts as 4. */
 const ROUNDING = 0.1;
 
 /** The loose units that make up a stock such as 2.41667 boxes. Undefined for any other stock. */

@@ -41,7 +41,7 @@ export interface LotPlanner {
   ): OpeningLot[];
   /** How much of them would be free to sell. */
   freeIn(lots: OpeningLot[]): number;
-  /** It is in a batch, or outside the main godown. */
+  /** Whether the lot is in a batch, or outside the main godown. */
   isSetApart: (lot: OpeningLot) => boolean;
   /** Says what saving them brings about. */
   announce(lots: OpeningLot[]): void;

@@ -16,7 +16,7 @@ export interface Locality {
   addressEnd?: string[];
 }
 
-/** One that is not valid goes in the address alone. */
+/** A town or PIN code that is not valid is left out of its field, and only added to the address. */
 function localityColumn(
   name: 'town' | 'pincode',
   heading: string,

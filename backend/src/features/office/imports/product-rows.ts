@@ -16,7 +16,7 @@ const isAPart = (entry: ProductEntry): boolean =>
   entry.flawed.some((field) => field === 'expiresOn' || field === 'batch');
 
 export interface ProductRows {
-  /** Each product's rows, by its first. */
+  /** All the rows of each product, keyed by its first row. */
   byFirst: Map<ProductEntry, ProductEntry[]>;
   /** The first row, by each later one. */
   firstOf: Map<ProductEntry, ProductEntry>;

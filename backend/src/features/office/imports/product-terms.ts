@@ -73,7 +73,7 @@ export function givePriceToList({ given }: ProductEntry, addsProduct: boolean): 
   delete given.priceIncludesTax;
 }
 
-/** Those that differ from what the lists have. */
+/** The prices in these rows that differ from those saved in the price lists. */
 export function listPriceChanges(
   rows: ProductEntry[],
   product: ProductDetails & { priceIncludesTax: boolean },

@@ -11,7 +11,7 @@ const send = (message: ParserMessage): Promise<unknown> =>
 async function parse(workbook: Uint8Array): Promise<void> {
   try {
     const sheets = (await readXlsxFile(Buffer.from(await repack(workbook)))) as Sheet[];
-    // In pieces, since the server does nothing else while it takes one in.
+    // Sent in pieces, since the server does nothing else while it decodes a message.
     for (const { sheet, data } of sheets) {
       await send({ sheet, data: [] });
       for await (const rows of inBatches(data, STATEMENT_ROWS)) await send({ sheet, data: rows });

@@ -40,7 +40,7 @@ async function totalsByDay({ db }: Scope, days: Days): Promise<DayTotals[]> {
   const isListed = sql`(subtotal <> 0 or total <> 0 or cancelled_at is not null)`;
   const live = sql`(cancelled_at is null)::int`;
   const { kind, at } = ledgerEntries;
-  // Each gives a voucher's day, the money that came in, and the money that went out.
+  // Each query gives a voucher's day, the money that came in, and the money that went out.
   const sources = [
     sql`issued_on, 0, 0 from ${invoices} where issued_on ${within} and ${isListed}`,
     sql`issued_on, 0, 0 from ${creditNotes} where issued_on ${within} and (total <> 0 or subtotal <> 0 and not without_gst)`,

@@ -8,7 +8,7 @@ import { CHANNEL_NAMES, METHOD_WORDS } from '@pedhi/core/rules/state-names';
 
 interface ColumnFacts extends Wording {
   kind: ReportColumn['kind'];
-  /** It has a total. */
+  /** The report shows this column's total. */
   adds?: true;
   /** Its text can be long, so on paper it goes under the name. */
   long?: true;
@@ -21,7 +21,7 @@ export const COLUMNS = {
   date: { kind: 'day', en: 'Date', hi: 'तारीख' },
   type: text('Type', 'प्रकार'),
   number: text('Number', 'नंबर'),
-  /** What a row is of. A report may give it a heading of its own. */
+  /** The column that names the row: a product, an outlet and so on. A report may give it another heading. */
   name: text('Particulars', 'विवरण'),
   against: { ...text('Against', 'किसके बदले'), long: true },
   detail: { ...text('Details', 'ब्योरा'), long: true },

@@ -70,7 +70,7 @@ export const invoiceVouchers: Source = async ({ db }, period) => {
         opens: { kind: 'invoice', id: head.id },
         narration: head.note,
         entries: invoiceEntries({ lines: linesOf(head.id), ...head }),
-        // It comes last because V8 is slow to add fields after a spread.
+        // The spread comes last because V8 is slow to add fields after one.
         ...head,
       }),
     );

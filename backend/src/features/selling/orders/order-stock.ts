@@ -61,7 +61,7 @@ export async function followEdit(
   );
 }
 
-/** For a cancelled order that is brought back. */
+/** Reserves stock again for a cancelled order that is brought back. */
 export async function reserveAgain(scope: Scope, orderId: string): Promise<void> {
   const lines = await linesOfOrders(scope, [orderId]);
   await reserveStock(await lockStockOf(scope, lines), lines);

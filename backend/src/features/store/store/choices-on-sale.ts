@@ -14,7 +14,7 @@ export type ChoiceOnSale = Pick<
 
 export interface Style {
   name: string;
-  /** Those that are sold out too. */
+  /** Includes the sizes and colours that are sold out. */
   choices: ChoiceOnSale[];
 }
 

@@ -9,7 +9,7 @@ import type { StoreRow } from './settings.ts';
 
 const RANGES_IN_A_ROW = 200;
 
-/** For a list that has been checked. */
+/** `codes` passed `readPinCodes` when it was saved. */
 function rangesIn(codes: string): PinRange[] {
   const read = readPinCodes(codes);
   return found(['ranges' in read ? read.ranges : undefined]);

@@ -62,7 +62,7 @@ export function NewInvoiceScreen(params: Params): ReactElement {
   const { replaces, orderId, from, customerId } = params;
   const sellsGoods = useCan()(counterSaleApi.createCounterSale);
   const isKeyed = useOnComputer() && sellsGoods && !orderId && !from;
-  // It is chosen once, so that a window that is resized keeps what was typed.
+  // The keyboard or phone form is chosen once, so that resizing the window keeps what was typed.
   const [start, setStart] = useState<Partial<TypedInvoice> | undefined>(isKeyed ? undefined : {});
   if (replaces) return <CorrectionForm id={replaces} {...params} />;
   return start ? (

@@ -40,7 +40,7 @@ import { PrintedFields, useTaxMode } from './printed-fields';
 import { ReceiptsField } from './receipts-field';
 import { WholeBillFields } from './whole-bill-fields';
 
-/** It follows every key, so it is kept apart from the lines. */
+/** The bill's totals. They change at every key, so only the parts that show them call this. */
 function useWorked(taxMode: TaxMode, asPrinted: boolean): PricedPurchase<BoughtLine> {
   const [lines, billDiscount, freight, printed] = useWatch<
     TypedBill,
@@ -179,7 +179,7 @@ export function NewBillScreen({
   supplierId?: string;
   receiptId?: string;
 }): ReactElement {
-  // It is chosen once, so that a window that is resized keeps what was typed.
+  // The keyboard or phone form is chosen once, so that resizing the window keeps what was typed.
   const [start, setStart] = useState<TypedBill | undefined>(
     useOnComputer() ? undefined : { supplierId, lines: [] },
   );

@@ -16,7 +16,7 @@ export interface HeadingField extends Step {
   label: string;
   shortcut?: string;
   hint?: string;
-  /** It stays for the next bill. */
+  /** The field keeps its value for the next bill. */
   kept?: boolean;
   /** Undefined when the text will not do. */
   show: (text: string | undefined) => string | undefined;

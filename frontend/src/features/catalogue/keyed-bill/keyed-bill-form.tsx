@@ -50,7 +50,7 @@ interface KeyedBillProps<Values extends FieldValues, Checked> {
 }
 
 const [SAVE_KEY, DETAILS_KEY] = ['Ctrl+Enter', 'F3'];
-/** What can hold a bill back, by the words that say so. */
+/** The checks that stop a bill from being saved, keyed by the message that each shows. */
 const HOLDS = { gap: firstGap, mistake: firstMistake };
 
 export function KeyedBillForm<Values extends FieldValues, Checked>(
@@ -69,7 +69,7 @@ export function KeyedBillForm<Values extends FieldValues, Checked>(
   const { submit, label, failure, shownFields } = useSubmission(form, async (checked) => {
     const typed = typing.bill.getState();
     lastSaved.current = await onSave(typed, checked);
-    // It may be an earlier bill whose reply was lost. The one that has been typed since is then still to be saved.
+    // The saved bill may be an earlier one whose reply was lost. The bill typed since is then still to be saved.
     const isOfAnother = lastSaved.current.partyId !== typed.party.chosen?.id;
     setSaved({ ...lastSaved.current, isOfAnother });
     if (isOfAnother) return;

@@ -21,7 +21,7 @@ export interface Step {
   isAsked: (cells: Texts) => boolean;
   /** Whether Tab stops here. It does unless this says otherwise. */
   isOffered?: (cells: Texts) => boolean;
-  /** It holds words, so a text that starts with a letter is not the next product. */
+  /** The field takes words, so text that starts with a letter is its value and not a search for the next product. */
   takesWords?: boolean;
 }
 

@@ -73,7 +73,7 @@ function useCount(startAt: string | undefined, productId = ''): Count {
     try {
       await write(godownApi.saveCount, { placeId, reason, lines: [...lines, ...found] });
     } catch (fault) {
-      // The counter has been told what moved, and is shown the new figures. The next try is taken at their word.
+      // The person counting has been told what moved and sees the new figures, so their next save is accepted.
       if (fault instanceof Refused && fault.code === 'moved_since_counted') {
         seen.clear();
         void queries.invalidateQueries();

@@ -17,7 +17,7 @@ const TONES: Record<PreviewRow['status'], Tone> = {
   left_out: 'neutral',
 };
 
-/** It would make a second record beside one of the same name. */
+/** Whether the row would add a record beside an existing one of the same name. */
 export const hasNamesake = ({ status, like }: PreviewRow): boolean => status === 'new' && !!like;
 
 interface PreviewRowProps {

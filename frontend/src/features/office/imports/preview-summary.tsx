@@ -121,7 +121,7 @@ function ColumnsAtAGlance({ preview, choices, onColumns }: SummaryProps): ReactE
     const value = choices.values?.[field.heading];
     return value ? `${field.label} = ${valueText(field, value)}` : [];
   });
-  // Those that were nearly chosen are named first.
+  // Unread columns that nearly matched a field are listed first.
   const unread = preview.columns
     .filter(({ readAs, example }) => !readAs && example)
     .sort((a, b) => Number(!a.passedOverFor) - Number(!b.passedOverFor))

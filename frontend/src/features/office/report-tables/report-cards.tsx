@@ -40,7 +40,7 @@ export function TotalsCard({ columns, main, totals }: ReportSummary): ReactEleme
 /** A longer total, from ten crore up, is set smaller so that it stays on one line. */
 const LONGEST_DISPLAY = 15;
 
-/** What the card's amount already says, or a phone has no room for. */
+/** Columns that a card's amount already covers, or that a phone has no room for. */
 const LEFT_OFF_CARDS = ['roundOff', 'unit', 'against'];
 
 export function RowCard({

@@ -19,7 +19,7 @@ const BAR_SHARE = 0.7;
 interface DayBarsProps {
   days: SalesByDay;
   height: number;
-  /** So many days at the start are faint, as what the rest are compared with. */
+  /** How many days at the start are drawn faint: the earlier period that the rest are compared with. */
   faintDays?: number;
   /** Words under the two ends, in place of the first and last day. */
   ends?: [string, string];

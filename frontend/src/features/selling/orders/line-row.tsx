@@ -159,7 +159,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    // So that the step up stays under the thumb when the words beside it grow.
+    // Aligned to the top, so that the + button stays under the thumb when the words beside it grow.
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
     gap: space.xs,

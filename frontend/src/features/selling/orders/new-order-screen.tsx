@@ -21,7 +21,7 @@ import { type OrderSheet, type OrderValues, type SheetStart, withProducts } from
 function ManagerOrder({ start: asked }: { start: SheetStart }): ReactElement {
   const { t } = useTranslation('orders');
   const write = useWrite();
-  // It is chosen once, so that a window that is resized keeps what was typed.
+  // The keyboard or phone form is chosen once, so that resizing the window keeps what was typed.
   const [start, setStart] = useState(useOnComputer() && !asked.repeat ? undefined : asked);
   if (!start) return <KeyedOrderScreen customerId={asked.values.customerId} onFullForm={setStart} />;
   return (

@@ -15,7 +15,7 @@ interface QuantityStepperProps {
   onChange: (value: number) => void;
   decimals?: boolean;
   invalid?: boolean;
-  /** For a narrow place: only the step up, or the box alone. */
+  /** Which of the − and + buttons show. A narrow place has only +, or neither. */
   steps?: 'both' | 'up' | 'none';
   placeholder?: string;
 }

@@ -18,7 +18,7 @@ export function batchQuestion(customerId: string | undefined, lines: SheetLine[]
   return customerId && asked.length > 0 ? JSON.stringify({ customerId, lines: asked }) : '';
 }
 
-/** Each answer goes through `select`, which keeps `batchPrices` the same object until a price differs. */
+/** Given as `select`, it makes TanStack Query keep `batchPrices` the same object until a price differs. */
 const unchanged = (prices: BatchPrices): BatchPrices => prices;
 
 export function useBatchPrices(question: string): { batchPrices?: BatchPrices; isStale: boolean } {

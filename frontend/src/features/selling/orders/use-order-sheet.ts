@@ -35,7 +35,7 @@ export interface SheetStart {
   held?: ReadonlyMap<string, number>;
   /** The lots on board, for a sale from a van. */
   lots?: readonly VanLot[];
-  /** As a standing order does. */
+  /** Set for a standing order's order, which keeps the usual price whatever batch it takes. */
   ignoresBatchPrices?: boolean;
 }
 

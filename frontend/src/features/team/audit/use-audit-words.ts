@@ -100,7 +100,7 @@ export function useAuditWords(): (entry: AuditEntry) => { subject: string; chang
 
   return ({ action, subject, before, after }) => {
     const word = (action === 'settings_changed' ? settings[subject] : values[action]) ?? asTyped;
-    // A change from or to nothing still has two sides.
+    // A value that was set or cleared still shows both a before and an after.
     const sides = [before, after].filter(
       (raw) => raw !== null || (action.endsWith('_changed') && before !== after),
     );
