@@ -22,6 +22,7 @@ import { Field, type FieldProps, useField } from './field';
 interface PickerFieldProps extends Omit<FieldProps, 'name'> {
   /** The chosen thing in words. */
   shown: string | null | undefined;
+  /** Left out in large text, where a long name needs its room. */
   icon?: IconName;
   error?: string;
   /** Takes back the choice of an optional field. */
@@ -39,7 +40,7 @@ export function PickerField({
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const lines = useTextScale() > LARGE_TEXT ? 3 : 2;
+  const largeText = useTextScale() > LARGE_TEXT;
   const boxStyle = useBoxStyle({ invalid: !!field.error });
   return (
     <Field {...field}>
@@ -50,9 +51,9 @@ export function PickerField({
             onPress={() => setOpen(true)}
             style={[boxStyle, { paddingVertical: space.sm }]}
           >
-            {icon && <Icon name={icon} size={18} ink="accent" />}
+            {icon && !largeText && <Icon name={icon} size={18} ink="accent" />}
             <Column grow>
-              <Text type="input" ink={shown ? 'main' : 'faint'} numberOfLines={lines}>
+              <Text type="input" ink={shown ? 'main' : 'faint'} numberOfLines={largeText ? 3 : 2}>
                 {shown ?? t('choose')}
               </Text>
             </Column>
