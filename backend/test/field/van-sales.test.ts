@@ -13,7 +13,6 @@ import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
 import { afterEach, describe, expect, test } from 'vitest';
 import { brokenRules } from '../../../test/soak/rules.ts';
 import { today } from '../../../test/support/deliveries.ts';
-import { line } from '../support/billing.ts';
 import { testServer } from '../support/server.ts';
 import { codeOf, openVan } from '../support/vans.ts';
 
