@@ -8,6 +8,9 @@ import { returnApi } from '@pedhi/core/api/store/returns';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { standingOrderApi } from '@pedhi/core/api/field/standing-orders';
 import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
+import { expenseApi } from '@pedhi/core/api/buying/expenses';
+import { schemeApi } from '@pedhi/core/api/selling/schemes';
+import { couponApi } from '@pedhi/core/api/store/coupons';
 import { addDays, dayOf } from '@pedhi/core/rules/calendar';
 import { buyingDialogs } from './buying.ts';
 import { first } from './screen-tours.ts';
@@ -67,6 +70,13 @@ export async function dialogTours({ store, owner, seller, vanSeller, driver, dea
       [`/customer/${customer}`]: ['Archive'],
       [`/customer/${customer}/prices`]: ['Sunflower', 'Add a price'],
       [`/statement/${customer}`]: ['Other dates'],
+      '/targets': ['Set'],
+      [`/scheme/${await idOf(schemeApi.listSchemes)}/edit`]: ['Remove scheme'],
+      [`/coupon/${await idOf(couponApi.listCoupons)}/edit`]: ['Remove coupon'],
+      [`/expense/${await idOf(expenseApi.listExpenses)}`]: ['Cancel expense'],
+      '/tally-ledgers': ['Cash'],
+      '/e-way-bills': ['Enter number'],
+      [`/listing/${dear.id}/choices`]: ['Add sizes and colours'],
       '/outlet-groups': ['New group'],
       '/price-lists': ['New price list'],
       '/invoices': ['More billing'],

@@ -3,7 +3,7 @@ import type { Wording } from '@pedhi/core/rules/language';
 
 export const search = {
   title: { en: 'Search everything', hi: 'सब में खोजें' },
-  placeholder: { en: 'A name, a code or a number', hi: 'नाम, कोड या नंबर' },
+  placeholder: { en: 'Name or number', hi: 'नाम या नंबर' },
   hint: {
     en: 'Find a customer, supplier or product by name, phone or code, and a document by its number, such as 42 or inv 42.',
     hi: 'ग्राहक, सप्लायर या प्रोडक्ट को नाम, फ़ोन या कोड से खोजें, और दस्तावेज़ को उसके नंबर से, जैसे 42 या inv 42।',
