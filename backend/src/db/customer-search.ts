@@ -4,6 +4,7 @@ import { and, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { containing, type Search } from './paging.ts';
 import { found } from './prepared.ts';
+import { isAmong } from './rows.ts';
 import { customers } from './schema/customers.ts';
 import { hasEveryWord } from './word-search.ts';
 
@@ -11,6 +12,7 @@ import { hasEveryWord } from './word-search.ts';
 const PAGES_SAMPLED = 80;
 /** No index finds a part of a row's own text, so it is looked for in this many of the newest rows. */
 const RECENT_ROWS = 5000;
+const FEW_CUSTOMERS = 1000;
 
 const isNamed = hasEveryWord(sql`customers.search_text`);
 
@@ -63,7 +65,20 @@ export function customerSearch({ hit, customerId, hasKey, read, text }: Searched
         // A name is seldom in a row's own text, and looking for it there would read every row whole.
         const inText =
           byText && (await db.execute(sql`select from (${recent}) recent where matches limit 1`)).rowCount;
-        return or(byKey, inText ? byText : undefined, customerMatches(customerId, pattern));
+        // Given the customers themselves, PostgreSQL knows whether to fetch their rows or to read the list through.
+        const few = await db
+          .select({ id: customers.id })
+          .from(customers)
+          .where(isNamed(pattern))
+          .limit(FEW_CUSTOMERS + 1);
+        const theirs =
+          few.length > FEW_CUSTOMERS
+            ? customerMatches(customerId, pattern)
+            : isAmong(
+                customerId,
+                few.map(({ id }) => id),
+              );
+        return or(byKey, inText ? byText : undefined, theirs);
       }
 
       // The matches are rare, so they are gathered by index. `offset 0` and `array(…)` make PostgreSQL

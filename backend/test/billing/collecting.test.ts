@@ -4,6 +4,7 @@ import { debitNoteApi } from '@pedhi/core/api/billing/debit-notes';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { ledgerApi } from '@pedhi/core/api/billing/ledger';
 import { paymentApi } from '@pedhi/core/api/billing/payments';
+import { orderApi } from '@pedhi/core/api/selling/orders';
 import { reminderApi } from '@pedhi/core/api/billing/reminders';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
@@ -172,6 +173,25 @@ test('a customer with only delivered, unbilled goods is in the ledger, among tho
   expect((await owner.call(customerApi.listCustomers, { owing: true })).items).toMatchObject(listed);
   const { content } = await owner.call(documentApi.printStatement, { id: customer.id });
   expect(content).toMatch(/Delivered, not yet billed.{1,80}236\.00/);
+});
+
+test("a route's overdue amount is its outlet's own, with money held for an order and a bill not yet due", async () => {
+  const { owner, outlet, product, join } = await openBeat(server);
+  const bills = [...OLD_BILLS, { number: 'B-1', date: TODAY, amount: 70_00 }];
+  await owner.call(ledgerApi.setOpeningBills, { id: outlet.id, bills });
+  const sale = { customerId: outlet.id, lines: [{ productId: product.id, qty: 1 }], confirm: true };
+  const { id: orderId } = await owner.call(orderApi.createOrder, sale);
+  const driver = await join('delivery');
+  const stop = await owner.call(deliveryApi.createDelivery, {
+    orderId,
+    assignedTo: driver.user.id,
+    scheduledFor: TODAY,
+  });
+  await driver.call(deliveryApi.deliver, { id: stop.id, collected: 30_00 });
+  expect((await owner.call(reminderApi.listOverdue, {})).items).toMatchObject([{ overdue: 500_00 }]);
+  expect((await owner.call(ledgerApi.getLedgerByRoute, {})).routes).toMatchObject([
+    { owed: 540_00, overdue: 500_00 },
+  ]);
 });
 
 test('the ledger by route and salesperson counts an outlet once, and the sheet lists its bills', async () => {

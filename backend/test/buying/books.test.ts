@@ -149,6 +149,42 @@ test('the books follow every kind of record, and cash with staff stays apart unt
   });
 });
 
+test('a book reads the same in pages of any size, across busy days and quiet weeks', async () => {
+  const { call, book } = await openBooks();
+  const days = [
+    '06-01',
+    '06-01',
+    '06-02',
+    '07-15',
+    '07-16',
+    '07-16',
+    '07-19',
+    '08-09',
+    '08-11',
+    '08-12',
+    '08-12',
+  ];
+  for (const [place, day] of days.entries())
+    await call('createTransfer', { toId: CASH_BOX, amount: (place + 1) * 1_00, date: `2026-${day}` });
+  expect(await book(CASH_BOX)).toEqual(
+    days.map((_, n) => ['transfer', n + 1, ((n + 1) * (n + 2)) / 2]).reverse(),
+  );
+
+  for (const period of [{}, { from: '2026-07-16' }, { from: '2026-06-02', to: '2026-07-17' }]) {
+    const { items } = await call('listBookEntries', { id: CASH_BOX, ...period });
+    for (const limit of [1, 2, 3]) {
+      const paged = [];
+      let cursor;
+      do {
+        const page = await call('listBookEntries', { id: CASH_BOX, ...period, limit, cursor });
+        paged.push(...page.items);
+        cursor = page.nextCursor;
+      } while (cursor);
+      expect(paged).toEqual(items);
+    }
+  }
+});
+
 test('GSTR-3B takes credit, reverses what the law takes back, and carries the rest', async () => {
   const { call, buy, sell, productId } = await openBooks();
   const month = '2026-08';

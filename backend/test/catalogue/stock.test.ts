@@ -342,3 +342,22 @@ test('whatever is done, levels equal their movements and orders hold what they s
   );
   expect(done.size).toBeGreaterThan(11);
 }, 120_000);
+
+test("write-offs are found by their product's name or SKU, or by their reason", async () => {
+  const { owner, addProduct } = await server.openBusiness();
+  for (const [name, sku, reason] of [
+    ['Neem Soap', 'N-1', 'Rats'],
+    ['Green Tea', 'T-1', 'Damp'],
+  ])
+    await owner.call(stockApi.writeOffStock, { id: (await addProduct({ name, sku })).id, qty: 1, reason });
+  const found = async (q) =>
+    (await owner.call(stockApi.listStockEntries, { kind: 'write_off', q })).items.map(
+      (item) => item.productName,
+    );
+  expect(await Promise.all(['neem', 't-1', 'RATS', 'rice'].map(found))).toEqual([
+    ['Neem Soap'],
+    ['Green Tea'],
+    ['Neem Soap'],
+    [],
+  ]);
+});

@@ -1,11 +1,12 @@
 import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { productApi } from '@pedhi/core/api/catalogue/products';
 import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { afterEach, describe, expect, test } from 'vitest';
 import { brokenRules } from '../../../test/soak/rules.ts';
-import { today } from '../../../test/support/deliveries.ts';
+import { openDepot, today } from '../../../test/support/deliveries.ts';
 import { line } from '../support/billing.ts';
 import { testServer } from '../support/server.ts';
 import { codeOf, openVan } from '../support/vans.ts';
@@ -109,4 +110,25 @@ describe('returns from outlets', () => {
     expect(await codeOf(firm.approve({ id }))).toBe('outlet_return_decided');
     expect(await firm.levels()).toEqual(['Main godown damaged 10', 'Main godown saleable 90']);
   });
+});
+
+test("the pages of a driver's returnable products hold all that their own stops have ordered, once each", async () => {
+  const { owner, driver, addProduct, addCustomer, takeOrder, schedule } = await openDepot(server);
+  const goods = [];
+  for (const name of ['Atta', 'Besan', 'Chana', 'Dal', 'Elaichi']) goods.push(await addProduct({ name }));
+  const [atta, besan, , dal, elaichi] = goods.map(({ id }) => ({ productId: id, qty: 1 }));
+  await schedule({ lines: [atta, elaichi] });
+  await takeOrder({ lines: [atta, dal] });
+  await takeOrder({ customerId: (await addCustomer({ name: 'Not a stop' })).id, lines: [besan] });
+  await owner.call(productApi.updateProduct, { id: dal.productId, archived: true });
+  for (const limit of [1, 2, 1000]) {
+    const names = [];
+    let cursor;
+    do {
+      const page = await driver.call(outletReturnApi.listReturnableProducts, { limit, cursor });
+      names.push(...page.items.map(({ name }) => name));
+      cursor = page.nextCursor;
+    } while (cursor);
+    expect(names).toEqual(['Atta', 'Elaichi', 'Dal']);
+  }
 });

@@ -282,3 +282,21 @@ test('a target is met by invoiced sales and captured money, and a salesperson se
   expect((await colleague.call(targetApi.listTargets, {})).items).toEqual([]);
   expect((await owner.call(targetApi.listTargets, { everyone: true })).items).toHaveLength(2);
 });
+
+test('a sale counts for its salesperson in the month of its invoice, whenever the order was taken', async () => {
+  const { id, owner, orderOf, salesperson } = await openSeller(server);
+  const seller = await salesperson();
+  const orders = [
+    await seller.call(orderApi.createOrder, orderOf(1)),
+    await seller.call(orderApi.createOrder, orderOf(2)),
+    await owner.call(orderApi.createOrder, { ...orderOf(4), confirm: true }),
+  ];
+  await server.sql(
+    `update orders set created_at = now() - interval '40 days' where business_id = $1 and id <> $2`,
+    [id, orders[0].id],
+  );
+  for (const order of orders) await owner.call(invoiceApi.createInvoice, { orderId: order.id });
+  expect((await owner.call(targetApi.listTargets, { everyone: true })).items).toMatchObject([
+    { sold: 300_00 },
+  ]);
+});

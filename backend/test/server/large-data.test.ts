@@ -83,6 +83,13 @@ test('a search whose many matches a broad filter leaves out finds the rest witho
   expect(await matches({ q: 'iyer', source: 'store' })).toBe(1200);
   expect(await matches({ q: 'noor', source: 'store' })).toBe(0);
   expect(await matches({ q: 'noor', source: 'field' })).toBe(4000);
+  const counted = async (q) => (await owner.call(orderApi.listOrders, { q, totals: true })).totals.count;
+  expect([await counted('noor'), await counted('shop')]).toEqual([4000, 12_000]);
+  await server.sql(
+    `insert into customers (business_id, name, state_code, address) select $1, 'Shop', '29', '' from generate_series(1, 1000)`,
+    [id],
+  );
+  expect(await counted('shop')).toBe(12_000);
   const search = (scope) => listOrders(scope, { q: 'iyer', source: 'field', limit: 50 });
   expect(await rowsRead(server, id, 'orders', search)).toBeLessThan(10_000);
 });

@@ -49,7 +49,7 @@ export const cashCollections = pgTable(
     index('cash_collections_deposits')
       .on(table.businessId, table.at)
       .where(sql`payment_id is null`),
-    index('cash_collections_by_payment').on(table.businessId, table.paymentId),
+    index('cash_collections_by_payment').on(table.businessId, table.paymentId, table.corrects),
     index('cash_collections_corrections')
       .on(table.businessId, table.corrects)
       .where(sql`corrects is not null`),

@@ -45,6 +45,12 @@ export const customers = pgTable(
     index('customers_by_kind').on(table.businessId, table.guest, table.archived, table.searchText, table.id),
     index('customers_by_name_hash').on(table.businessId, table.nameHash),
     index('customers_by_change').on(table.businessId, table.changedIn),
+    index('customers_by_group')
+      .on(table.businessId, table.groupId)
+      .where(sql`group_id is not null`),
+    index('customers_by_price_list')
+      .on(table.businessId, table.priceListId)
+      .where(sql`price_list_id is not null`),
     index('customers_by_balance')
       .on(table.businessId, table.balance, table.id)
       .where(sql`balance <> 0`),

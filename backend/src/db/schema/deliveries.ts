@@ -57,7 +57,13 @@ export const deliveries = pgTable(
     index('deliveries_open').on(table.businessId, table.scheduledFor, table.seq).where(isOpenDelivery),
     index('deliveries_by_finish').on(table.businessId, table.finishedAt),
     index('deliveries_by_order').on(table.businessId, table.orderId),
-    index('deliveries_by_customer').on(table.businessId, table.customerId, table.orderId, table.assignedTo),
+    index('deliveries_by_customer').on(
+      table.businessId,
+      table.customerId,
+      table.orderId,
+      table.assignedTo,
+      table.status,
+    ),
     uniqueIndex('deliveries_one_open_per_order').on(table.businessId, table.orderId).where(isOpenDelivery),
   ],
 );

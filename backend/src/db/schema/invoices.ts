@@ -94,7 +94,8 @@ export const invoices = pgTable(
     index('invoices_by_debited')
       .on(table.businessId, table.debitedInvoiceId)
       .where(sql`debited_invoice_id is not null`),
-    index('invoices_newest').on(table.businessId, table.seq),
+    // With the day, an old month is found in the order of its numbers without reading the invoices since.
+    index('invoices_newest').on(table.businessId, table.seq, table.issuedOn),
     // It serves the table's sort by amount, and holds all that its totals read.
     index('invoices_by_total').on(
       table.businessId,
@@ -110,12 +111,12 @@ export const invoices = pgTable(
     index('invoices_by_customer').on(table.businessId, table.customerId, table.seq),
     index('invoices_by_sequence').on(table.businessId, table.sequence),
     index('invoices_by_status').on(table.businessId, table.status, table.seq),
-    // It holds all that ageing needs, since unpaid invoices lie scattered among the paid.
+    // These two hold all that ageing needs, since unpaid invoices lie scattered among the paid.
     index('invoices_unpaid_newest')
       .on(table.businessId, table.seq, table.dueOn, table.total, table.paid, table.credited)
       .where(sql`status in ('issued', 'partly_paid')`),
     index('invoices_unpaid')
-      .on(table.businessId, table.customerId, table.seq)
+      .on(table.businessId, table.customerId, table.seq, table.dueOn, table.total, table.paid, table.credited)
       .where(sql`status in ('issued', 'partly_paid')`),
     check('invoices_not_overpaid', sql`paid >= 0 and credited >= 0 and paid + credited <= total`),
   ],
@@ -143,6 +144,9 @@ export const invoiceLines = pgTable(
     ...ownedBy(table, table.invoiceId, table.position),
     refersTo(table, table.invoiceId, invoices),
     index('invoice_lines_by_day').on(table.businessId, table.issuedOn),
+    index('invoice_lines_free')
+      .on(table.businessId, table.issuedOn)
+      .where(sql`earned_by is not null`),
     index('invoice_lines_by_product').on(table.businessId, table.productId, table.issuedOn),
   ],
 );

@@ -59,7 +59,8 @@ export const orders = pgTable(
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.customerId, customers),
-    index('orders_newest').on(table.businessId, table.seq),
+    // With the time, an old month is found in the order of its numbers without reading the orders since.
+    index('orders_newest').on(table.businessId, table.seq, table.createdAt),
     index('orders_by_status').on(table.businessId, table.status, table.seq),
     index('orders_by_customer').on(
       table.businessId,
@@ -67,6 +68,7 @@ export const orders = pgTable(
       table.seq,
       table.source,
       table.createdBy,
+      table.status,
     ),
     index('orders_by_source').on(table.businessId, table.source, table.seq),
     index('orders_by_creator').on(table.businessId, table.createdBy, table.seq),
@@ -85,6 +87,7 @@ export const orders = pgTable(
       .on(table.businessId, table.replacesOrderId)
       .where(sql`replaces_order_id is not null`),
     index('orders_open').on(table.businessId, table.seq).where(isOpenOrder),
+    index('orders_open_by_customer').on(table.businessId, table.customerId, table.seq).where(isOpenOrder),
     index('orders_awaiting_invoice').on(table.businessId, table.seq).where(awaitsInvoice),
     index('orders_awaiting_invoice_by_customer')
       .on(table.businessId, table.customerId, table.seq)

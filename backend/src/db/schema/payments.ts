@@ -87,12 +87,24 @@ export const payments = pgTable(
     refersTo(table, table.orderId, orders),
     refersTo(table, table.bankAccountId, moneyAccounts),
     index('payments_by_decision')
-      .on(table.businessId, table.decidedAt)
+      .on(
+        table.businessId,
+        table.decidedAt,
+        table.seq,
+        table.status,
+        table.method,
+        table.bankAccountId,
+        table.amount,
+      )
       .where(sql`decided_at is not null`),
     index('payments_newest').on(table.businessId, table.seq),
     // It serves the table's sort by amount, and holds all that its totals read.
     index('payments_by_amount').on(table.businessId, table.amount, table.seq, table.status, table.at),
     index('payments_by_day').on(table.businessId, table.at),
+    // These two and `payments_by_decision` hold all that the balance of a cash or bank book adds up.
+    index('payments_in_cash')
+      .on(table.businessId, table.id, table.at, table.amount)
+      .where(sql`status = 'captured' and decided_at is null and method = 'cash'`),
     index('payments_to_bank')
       .on(table.businessId, table.at, table.seq, table.method, table.bankAccountId, table.amount)
       .where(sql`status = 'captured' and decided_at is null and method <> 'cash'`),

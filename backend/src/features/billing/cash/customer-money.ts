@@ -20,38 +20,50 @@ function paymentRows(kind: BookEntryKind, at: SQL, which: SQL): SQL {
       and not exists (select from ${cashCollections} where payment_id = p.id and corrects is null)`;
 }
 
-/** Most of a bank book. Staff hold only cash, so it needs no joins, and `payments_to_bank` can add it up. */
-const straightToBank = sql`select 'payment', id, seq, at, amount, method, bank_account_id, customer_id, null,
-    coalesce(reference, note)
-  from ${payments} where status = 'captured' and decided_at is null and method <> 'cash'`;
+/** Most of a bank book. Staff hold only cash, so it needs no joins, and an index can add it up. */
+function straightToBank(at: SQL, which: SQL): SQL {
+  return sql`select 'payment', id, seq, ${at}, amount, method, bank_account_id, customer_id, null,
+      coalesce(reference, note)
+    from ${payments} where status = 'captured' and method <> 'cash' and ${which}`;
+}
 
+const cashTaken = sql`p.status = 'captured' and p.method = 'cash'`;
 const reversed = sql`p.status = 'failed' and p.failure = 'reversed'`;
 const firstCredited = sql`(select min(at) from ${ledgerEntries}
   where customer_id = p.customer_id and record_id = p.id and kind = 'payment')`;
+
+const CASH_ROWS = [
+  paymentRows('payment', sql`p.at`, sql`${cashTaken} and p.decided_at is null`),
+  paymentRows('payment', sql`p.decided_at`, sql`${cashTaken} and p.decided_at is not null`),
+  sql`select 'handover', holder_id, seq, at, counted, 'cash', null::uuid, holder_id, null, note
+    from ${cashHandovers} where counted > 0`,
+];
+
+const BANK_ROWS = [
+  straightToBank(sql`at`, sql`decided_at is null`),
+  straightToBank(sql`decided_at`, sql`decided_at is not null`),
+];
+
+const ROWS_OF_EITHER = [
+  paymentRows('payment', firstCredited, reversed),
+  paymentRows('reversal', sql`p.decided_at`, reversed),
+  sql`select 'refund', id, seq, at, -amount, method, bank_account_id, customer_id, null, coalesce(reference, note)
+    from ${refunds}`,
+  sql`select 'deposit', customer_id, seq, at, amount, method, null::uuid, customer_id, null, note
+    from ${depositEntries} d
+    where method <> 'cash' or not exists (select from ${cashCollections} c where c.payment_id is null
+      and (c.at, c.customer_id, c.holder_id, c.amount) = (d.at, d.customer_id, d.created_by, d.amount))`,
+];
+
+export type Book = 'cash' | 'bank';
+
+export const isInBook = (book: Book): SQL => (book === 'cash' ? sql`method = 'cash'` : sql`method <> 'cash'`);
 
 /**
  * Rows of kind, record_id, seq, at, amount, method, bank_account_id, party_id, detail and note.
  * A payment that had to be settled, such as a cheque, counts from the moment that it was.
  */
-export const customerMoney: SQL = sql.join(
-  [
-    paymentRows(
-      'payment',
-      sql`p.at`,
-      sql`p.status = 'captured' and p.decided_at is null and p.method = 'cash'`,
-    ),
-    straightToBank,
-    paymentRows('payment', sql`p.decided_at`, sql`p.status = 'captured' and p.decided_at is not null`),
-    paymentRows('payment', firstCredited, reversed),
-    paymentRows('reversal', sql`p.decided_at`, reversed),
-    sql`select 'refund', id, seq, at, -amount, method, bank_account_id, customer_id, null, coalesce(reference, note)
-      from ${refunds}`,
-    sql`select 'deposit', customer_id, seq, at, amount, method, null::uuid, customer_id, null, note
-      from ${depositEntries} d
-      where method <> 'cash' or not exists (select from ${cashCollections} c where c.payment_id is null
-        and (c.at, c.customer_id, c.holder_id, c.amount) = (d.at, d.customer_id, d.created_by, d.amount))`,
-    sql`select 'handover', holder_id, seq, at, counted, 'cash', null::uuid, holder_id, null, note
-      from ${cashHandovers} where counted > 0`,
-  ],
-  sql` union all `,
-);
+export function customerMoney(book: Book): SQL {
+  const rows = [...ROWS_OF_EITHER, ...(book === 'cash' ? CASH_ROWS : BANK_ROWS)];
+  return sql`select * from (${sql.join(rows, sql` union all `)}) money where ${isInBook(book)}`;
+}

@@ -9,8 +9,8 @@ import { customerMoney } from './customer-money.ts';
 
 export async function getOfficeCash({ db, today }: Scope): Promise<OfficeCash> {
   const { rows } = await db.execute<{ kind: BookEntryKind; amount: number }>(sql`
-    select kind, sum(amount) as amount from (${customerMoney}) money
-    where method = 'cash' and at >= ${startOfDay(today)} group by kind`);
+    select kind, sum(amount) as amount from (${customerMoney('cash')}) money
+    where at >= ${startOfDay(today)} group by kind`);
   const sumOf = (...kinds: BookEntryKind[]): number =>
     sumBy(rows, ({ kind, amount }) => (kinds.includes(kind) ? amount : 0));
   return {

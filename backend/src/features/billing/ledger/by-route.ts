@@ -2,14 +2,12 @@
 import type { LedgerPart, PartDues } from '@pedhi/core/api/billing/ledger';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
-import { and, between, desc, eq, sql } from 'drizzle-orm';
-import { isAmong } from '../../../db/rows.ts';
-import { customers } from '../../../db/schema/customers.ts';
+import { between, desc, eq, sql } from 'drizzle-orm';
 import { memberships } from '../../../db/schema/members.ts';
 import { routes } from '../../../db/schema/routes.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { memberName } from '../../team/members/members.ts';
-import { overdueOn } from './overdue.ts';
+import { everyDebtor } from './overdue.ts';
 
 const DAYS_BACK = 31;
 const DAYS_AHEAD = 7;
@@ -73,18 +71,9 @@ export async function outletsIn(
 
 export async function ledgerByRoute(scope: Scope): Promise<{ routes: PartDues[]; salespeople: PartDues[] }> {
   const all = await currentRoutes(scope);
-  const debtors = await scope.db
-    .select({ id: customers.id, owed: customers.balance, overdue: overdueOn(scope.today) })
-    .from(customers)
-    .where(
-      and(
-        isAmong(
-          customers.id,
-          all.flatMap(({ customerIds }) => customerIds),
-        ),
-        sql`${customers.balance} > 0`,
-      ),
-    );
+  const { rows: debtors } = await scope.db.execute<Pick<PartDues, 'id' | 'owed' | 'overdue'>>(
+    everyDebtor(scope.today),
+  );
   const duesOf = new Map(debtors.map((debtor) => [debtor.id, debtor]));
 
   function withDues({ customerIds, ...part }: Outlets & { id: string }): PartDues {

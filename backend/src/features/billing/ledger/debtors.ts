@@ -13,7 +13,7 @@ import {
   hasUnbilledGoods,
   unbilledOfMany,
 } from '../../catalogue/balances/unbilled.ts';
-import { theirDatedBills } from '../payments/bills.ts';
+import { datedBills } from '../payments/bills.ts';
 import { outletsIn } from './by-route.ts';
 import { firstDueOn } from './overdue.ts';
 import { byAmount, bySearchText } from '../../../db/table-list.ts';
@@ -51,7 +51,7 @@ function byBalance(
         unsettled && sql`(${balance} <> 0 or ${hasUnbilledGoods})`,
         inAdvance && sql`${balance} < 0`,
         dueBefore &&
-          sql`${balance} > 0 and exists (select from ${theirDatedBills} bills where due_on < ${dueBefore})`,
+          sql`${balance} > 0 and ${customers.id} in (select customer_id from ${datedBills(sql`true`)} bills where due_on < ${dueBefore})`,
       ),
     search: hasEveryWord(customers.searchText),
     sort: { ...byAmount(balance, customers.id), direction },

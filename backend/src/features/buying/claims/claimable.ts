@@ -12,8 +12,9 @@ import {
 } from '@pedhi/core/rules/claims';
 import { lineAmount } from '@pedhi/core/rules/pricing';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
-import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { claimLines, claims } from '../../../db/schema/claims.ts';
 import { products } from '../../../db/schema/products.ts';
 import { stockMovements } from '../../../db/schema/stock.ts';
@@ -71,7 +72,7 @@ async function spoiltGoods({ db }: Scope, productIds: string[]): Promise<(Subjec
         when ${kind} = 'sent_back' then 'sent_back' else 'restored' end`,
     })
     .from(stockMovements)
-    .where(and(inArray(productId, productIds), sql`${condition} <> 'saleable'`, ne(kind, 'transfer')))
+    .where(and(isAmong(productId, productIds), sql`${condition} <> 'saleable'`, ne(kind, 'transfer')))
     .orderBy(seq);
   return groupsOf(changes, (change) => `${change.productId} ${change.condition}`).flatMap((same) => {
     const [{ productId: id, condition: spoiltAs }] = same;
@@ -96,7 +97,7 @@ function claimedBefore(
     })
     .from(claimLines)
     .innerJoin(claims, eq(claims.id, claimLines.claimId))
-    .where(and(inArray(forProductId, productIds), isNull(claims.cancelledAt)));
+    .where(and(isAmong(forProductId, productIds), isNull(claims.cancelledAt)));
 }
 
 /** The rate is that of the latest bill, this supplier's if there is one, or else the cost that the Owner gave. */
@@ -113,7 +114,7 @@ function withRates(
   return db
     .select({ productId: products.id, description: products.name, unit: products.unit, rate })
     .from(products)
-    .where(inArray(products.id, productIds));
+    .where(isAmong(products.id, productIds));
 }
 
 /** `rates` take the place of purchase rates. Lines of nothing are included, since a claim stores them. */

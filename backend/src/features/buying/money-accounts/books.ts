@@ -16,11 +16,12 @@ import { expenses } from '../../../db/schema/expenses.ts';
 import { moneyAccounts, moneyTransfers } from '../../../db/schema/money-accounts.ts';
 import { supplierPayments, suppliers } from '../../../db/schema/suppliers.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { customerMoney } from '../../billing/cash/customer-money.ts';
+import { type Book, customerMoney, isInBook } from '../../billing/cash/customer-money.ts';
 import { memberName } from '../../team/members/members.ts';
 import { type Account, accountsOf } from './accounts.ts';
 
 type BookPeriod = StatementPeriod & { id: string };
+type BookRow = Omit<BookEntry, 'id' | 'day'> & { seq: number; millis: number };
 type Totals = OutputOf<typeof moneyAccountApi.getBookTotals>;
 
 /** A record that has only a day goes in at the time of day that it was entered. */
@@ -29,9 +30,9 @@ const onItsDay = sql`(date + (created_at at time zone interval '05:30')::time) a
 const methodOf = (accountId: SQL): SQL =>
   sql`case when ${accountId} = ${CASH_BOX} then 'cash' else 'bank' end`;
 
-const everyEntry = sql`(select *,
+const everyEntry = (book: Book): SQL => sql`(select *,
     case when method = 'cash' then ${CASH_BOX}::uuid else coalesce(bank_account_id, ${MAIN_BANK}::uuid) end as account_id
-  from (${customerMoney}
+  from (${customerMoney(book)}
     union all select 'supplier_payment', id, seq, ${onItsDay}, -amount, method, bank_account_id, supplier_id, null,
       coalesce(reference, note) from ${supplierPayments} where cancelled_at is null
     union all select 'expense', id, seq, ${onItsDay}, -amount, method, bank_account_id, null::uuid, category,
@@ -40,7 +41,7 @@ const everyEntry = sql`(select *,
       from ${moneyTransfers} where cancelled_at is null and from_id is not null
     union all select 'transfer', id, seq, ${onItsDay}, amount, ${methodOf(sql`to_id`)}, to_id, null::uuid, from_id::text, note
       from ${moneyTransfers} where cancelled_at is null and to_id is not null
-  ) money)`;
+  ) money where ${isInBook(book)})`;
 
 const partyName = sql`case kind
   when 'handover' then ${memberName(sql`party_id`)}
@@ -50,9 +51,9 @@ const partyName = sql`case kind
 function entriesOf({ id, openedOn }: Account, { from, to }: StatementPeriod): SQL {
   const since = [openedOn, from].flatMap((day) => (day ? sql`at >= ${startOfDay(day)}` : []));
   const until = to ? sql`at < ${startOfDay(addDays(to, 1))}` : undefined;
-  // Naming the method lets PostgreSQL leave out the other book's payments unread.
-  const whose = id === CASH_BOX ? sql`method = 'cash'` : sql`method <> 'cash' and account_id = ${id}`;
-  return sql`${everyEntry} entries where ${and(whose, ...since, until)}`;
+  const book = id === CASH_BOX ? 'cash' : 'bank';
+  const whose = book === 'cash' ? sql`true` : sql`account_id = ${id}`;
+  return sql`${everyEntry(book)} entries where ${and(whose, ...since, until)}`;
 }
 
 async function accountOf(scope: Scope, id: string): Promise<Account> {
@@ -75,7 +76,8 @@ async function balanceBefore(
 export async function balancesOf(scope: Scope): Promise<{ id: string; balance: number }[]> {
   const { rows } = await scope.db.execute<{ id: string; moved: number }>(sql`
     select account_id as id, sum(amount) as moved
-    from ${everyEntry} entries left join ${moneyAccounts} account on account.id = account_id
+    from (${everyEntry('cash')} union all ${everyEntry('bank')}) entries
+    left join ${moneyAccounts} account on account.id = account_id
     where opened_on is null or at >= opened_on::timestamp at time zone interval '05:30'
     group by account_id`);
   return (await accountsOf(scope)).map(({ id, opening }) => ({
@@ -94,6 +96,8 @@ export async function getBookTotals(scope: Scope, { id, ...period }: BookPeriod)
   return { opening, moneyIn, moneyOut, closing: opening + moneyIn - moneyOut };
 }
 
+const DAYS_TRIED_FIRST = 3;
+
 const position = z.tuple([moment, z.enum(BOOK_ENTRY_KINDS), z.int()]);
 
 export async function listBookEntries(
@@ -107,15 +111,20 @@ export async function listBookEntries(
   const moved = sql`(select sum(amount) from ${entriesOf(account, { to: period.to })} and ${older})`;
   const newestFirst = sql`order by at desc, kind desc, seq desc`;
   // A row's balance is that of the page's first row, less the entries in between. A search counts those that it skips.
-  const { rows } = await scope.db.execute<
-    Omit<BookEntry, 'id' | 'day'> & { seq: number; millis: number }
-  >(sql`
+  const rowsIn = async (days: StatementPeriod): Promise<BookRow[]> =>
+    (
+      await scope.db.execute<BookRow>(sql`
     select kind, seq, record_id as "recordId", (extract(epoch from at) * 1000)::bigint as millis, amount, detail, note,
       ${account.opening} + ${moved} - since + amount as balance, ${partyName} as party
     from (
       select *, sum(amount) over (${newestFirst}) as since
-      from (select * from ${entriesOf(account, period)} and ${older} ${newestFirst} limit ${q ? null : limit + 1}) newest
-    ) book where ${matches} ${newestFirst} limit ${limit + 1}`);
+      from (select * from ${entriesOf(account, days)} and ${older} ${newestFirst} limit ${q ? null : limit + 1}) newest
+    ) book where ${matches} ${newestFirst} limit ${limit + 1}`)
+    ).rows;
+  // PostgreSQL sorts all of a period's entries to find its newest, so the last few days are tried first.
+  const from = addDays(at ? dayOf(at) : (period.to ?? scope.today), -DAYS_TRIED_FIRST);
+  const recent = !period.from || period.from < from ? await rowsIn({ ...period, from }) : [];
+  const rows = recent.length > limit ? recent : await rowsIn(period);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows

@@ -50,7 +50,7 @@ const pageOfProducts = pagedList<{
     id: products.id,
     sorts: {
       name: bySearchText(products.searchText, products.id),
-      sku: byText(products.sku, products.id),
+      sku: bySearchText(products.skuKey, products.id),
       company: byText(products.company, products.id),
       price: byAmount(products.price, products.id),
       stock: byQuantity(products.stock, products.id),

@@ -55,6 +55,7 @@ export const pageOfEntries = pagedList<{ kind: MovementKind }>()({
       .leftJoin(orders, eq(orders.id, stockMovements.orderId))
       .$dynamic(),
   where: ({ kind }) => eq(stockMovements.kind, kind),
-  search: sql`concat_ws(' ', ${products.searchText}, lower(${reason}))`,
+  search: (pattern) => sql`(lower(${reason}) like ${pattern}
+    or ${stockMovements.productId} in (select id from ${products} where search_text like ${pattern}))`,
   sort: newestFirst(stockMovements.seq),
 });

@@ -1,7 +1,15 @@
 // Sales by day for the charts, and by salesperson for targets: what was invoiced less what was credited, before GST.
 import type { SalesByDay } from '@pedhi/core/api/office/reports';
-import { addDays, type Day, daysBetween, daysOfMonth, type Month } from '@pedhi/core/rules/calendar';
-import { and, between, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  daysBetween,
+  daysOfMonth,
+  type Month,
+  startOfDay,
+} from '@pedhi/core/rules/calendar';
+import { and, between, eq, gte, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
 import { invoiceLines } from '../../../db/schema/invoices.ts';
 import { orders } from '../../../db/schema/orders.ts';
@@ -58,10 +66,17 @@ export async function salesBySeller(
         .groupBy(invoiceLines.orderId),
     )
     .as('by_order');
-  const userId = sql<string | null>`case when ${orders.source} = 'field' then ${orders.createdBy} end`;
+  // Most of the orders were taken in the month, and are read together. Only the rest are looked up one by one.
+  const inMonth = and(
+    gte(orders.createdAt, startOfDay(`${month}-01`)),
+    lt(orders.createdAt, startOfDay(`${addMonths(month, 1)}-01`)),
+  );
+  const seller = sql`case when source = 'field' then created_by end`;
+  const userId = sql<string | null>`case when ${orders.id} is not null then ${seller}
+    else (select ${seller} from ${orders} earlier where earlier.id = ${byOrder.orderId}) end`;
   return db
     .select({ userId, sales: sql<number>`sum(${byOrder.sales})` })
     .from(byOrder)
-    .leftJoin(orders, eq(orders.id, byOrder.orderId))
-    .groupBy(userId);
+    .leftJoin(orders, and(eq(orders.id, byOrder.orderId), inMonth))
+    .groupBy(sql`1`);
 }

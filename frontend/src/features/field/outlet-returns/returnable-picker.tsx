@@ -1,8 +1,8 @@
 // Chooses a product that is coming back. A driver has no catalogue, and chooses among what their stops have bought.
 import { outletReturnApi, type ReturnableProduct } from '@pedhi/core/api/field/outlet-returns';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Read, useRead } from '@/src/api/use-read';
+import { useList } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
 import { localList } from '@/src/components/paged-list';
 import { PickerDialog } from '@/src/components/picker-dialog';
@@ -15,17 +15,21 @@ interface PickerProps {
   onClose: () => void;
 }
 
-/** A driver's round reads it too, so that its saved answer is on the phone when there is no signal. */
-export function useReturnableProducts(): Read<{ items: ReturnableProduct[] }> {
+/** A driver's round reads it too, so that all its pages are saved on the phone when there is no signal. */
+export function useReturnableProducts(): ReturnableProduct[] {
   const can = useCan();
   const enabled = can(outletReturnApi.listReturnableProducts) && !can('products.read');
-  return useRead(outletReturnApi.listReturnableProducts, {}, { enabled });
+  const { data, hasMore, loadMore } = useList(outletReturnApi.listReturnableProducts, {}, { enabled });
+  useEffect(() => {
+    if (hasMore) loadMore();
+  }, [hasMore, loadMore]);
+  return data ?? [];
 }
 
 function DriversPicker(props: PickerProps): ReactElement {
   const { t } = useTranslation('products');
   const search = useSearch({ onPhone: true });
-  const bought = useReturnableProducts().data?.items ?? [];
+  const bought = useReturnableProducts();
   const carried = (useCopiedDeliveries().data ?? []).flatMap(({ lines }) =>
     lines.map(({ productId: id, name, unit, packSize }) => ({ id, name, unit, packSize })),
   );
