@@ -10,6 +10,7 @@ CREATE INDEX "customers_by_price_list" ON "customers" USING btree ("business_id"
 CREATE INDEX "invoice_lines_free" ON "invoice_lines" USING btree ("business_id","issued_on") WHERE earned_by is not null;--> statement-breakpoint
 CREATE INDEX "orders_open_by_customer" ON "orders" USING btree ("business_id","customer_id","seq") WHERE orders.status in ('draft', 'confirmed', 'scheduled', 'out_for_delivery');--> statement-breakpoint
 CREATE INDEX "payments_in_cash" ON "payments" USING btree ("business_id","id","at","amount") WHERE status = 'captured' and decided_at is null and method = 'cash';--> statement-breakpoint
+CREATE INDEX "batches_with_expiry" ON "batches" USING btree ("business_id","id","expires_on");--> statement-breakpoint
 CREATE INDEX "cash_collections_by_payment" ON "cash_collections" USING btree ("business_id","payment_id","corrects");--> statement-breakpoint
 CREATE INDEX "deliveries_by_customer" ON "deliveries" USING btree ("business_id","customer_id","order_id","assigned_to","status");--> statement-breakpoint
 CREATE INDEX "invoices_newest" ON "invoices" USING btree ("business_id","seq","issued_on");--> statement-breakpoint

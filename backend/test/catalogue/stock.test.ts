@@ -361,3 +361,20 @@ test("write-offs are found by their product's name or SKU, or by their reason", 
     [],
   ]);
 });
+
+test("batches are found by their product's name or their own number", async () => {
+  const { owner, addProduct } = await server.openBusiness();
+  for (const [name, number] of [
+    ['Neem Soap', 'K7'],
+    ['Green Tea', 'M9'],
+  ])
+    await owner.call(stockApi.receiveGoods, {
+      lines: [{ productId: (await addProduct({ name })).id, qty: 3, batch: { number } }],
+    });
+  const found = async (q) => (await owner.call(batchApi.listBatches, { q })).items;
+  expect(await Promise.all(['neem', 'm9', 'rice'].map(found))).toMatchObject([
+    [{ name: 'Neem Soap', unit: 'pcs', number: 'K7', onHand: 3 }],
+    [{ name: 'Green Tea', number: 'M9' }],
+    [],
+  ]);
+});

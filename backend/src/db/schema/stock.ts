@@ -38,6 +38,8 @@ export const batches = pgTable(
   (table) => [
     ...ownedBy(table, table.id),
     refersTo(table, table.productId, products),
+    // Home looks for expiring goods among every batch that was ever sold out, and reads only this.
+    index('batches_with_expiry').on(table.businessId, table.id, table.expiresOn),
     uniqueIndex('batches_by_number').on(table.businessId, table.productId, table.number),
   ],
 );

@@ -61,9 +61,10 @@ export const isInBook = (book: Book): SQL => (book === 'cash' ? sql`method = 'ca
 
 /**
  * Rows of kind, record_id, seq, at, amount, method, bank_account_id, party_id, detail and note.
+ * They hold all of the book's, and a few of the other's, which `isInBook` leaves out.
  * A payment that had to be settled, such as a cheque, counts from the moment that it was.
  */
 export function customerMoney(book: Book): SQL {
   const rows = [...ROWS_OF_EITHER, ...(book === 'cash' ? CASH_ROWS : BANK_ROWS)];
-  return sql`select * from (${sql.join(rows, sql` union all `)}) money where ${isInBook(book)}`;
+  return sql.join(rows, sql` union all `);
 }

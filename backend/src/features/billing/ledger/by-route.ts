@@ -2,7 +2,7 @@
 import type { LedgerPart, PartDues } from '@pedhi/core/api/billing/ledger';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { sumBy } from '@pedhi/core/rules/exact';
-import { between, desc, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql } from 'drizzle-orm';
 import { memberships } from '../../../db/schema/members.ts';
 import { routes } from '../../../db/schema/routes.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -30,12 +30,17 @@ const routeColumns = {
 type Route = Outlets & { id: string; assignedTo: string | null };
 
 /** A route has a row for each of its days. The next one speaks for it, or the latest if none is planned. */
-function currentRoutes({ db, today }: Scope): Promise<Route[]> {
+function currentRoutes({ db, today }: Scope, userId?: string): Promise<Route[]> {
   const name = sql`lower(${routes.name})`;
   return db
     .selectDistinctOn([name, routes.assignedTo], routeColumns)
     .from(routes)
-    .where(between(routes.date, addDays(today, -DAYS_BACK), addDays(today, DAYS_AHEAD)))
+    .where(
+      and(
+        between(routes.date, addDays(today, -DAYS_BACK), addDays(today, DAYS_AHEAD)),
+        userId ? eq(routes.assignedTo, userId) : undefined,
+      ),
+    )
     .orderBy(
       name,
       routes.assignedTo,
@@ -65,7 +70,7 @@ export async function outletsIn(
   return {
     name,
     salespersonName: null,
-    customerIds: outletsOfPerson(await currentRoutes(scope), salespersonId),
+    customerIds: outletsOfPerson(await currentRoutes(scope, salespersonId), salespersonId),
   };
 }
 

@@ -52,7 +52,8 @@ function entriesOf({ id, openedOn }: Account, { from, to }: StatementPeriod): SQ
   const since = [openedOn, from].flatMap((day) => (day ? sql`at >= ${startOfDay(day)}` : []));
   const until = to ? sql`at < ${startOfDay(addDays(to, 1))}` : undefined;
   const book = id === CASH_BOX ? 'cash' : 'bank';
-  const whose = book === 'cash' ? sql`true` : sql`account_id = ${id}`;
+  const atBank = sql`(bank_account_id = ${id} or (bank_account_id is null and ${id === MAIN_BANK}))`;
+  const whose = book === 'cash' ? sql`true` : atBank;
   return sql`${everyEntry(book)} entries where ${and(whose, ...since, until)}`;
 }
 
@@ -97,6 +98,7 @@ export async function getBookTotals(scope: Scope, { id, ...period }: BookPeriod)
 }
 
 const DAYS_TRIED_FIRST = 3;
+const DAYS_SEARCHED_FIRST = 31;
 
 const position = z.tuple([moment, z.enum(BOOK_ENTRY_KINDS), z.int()]);
 
@@ -122,7 +124,10 @@ export async function listBookEntries(
     ) book where ${matches} ${newestFirst} limit ${limit + 1}`)
     ).rows;
   // PostgreSQL sorts all of a period's entries to find its newest, so the last few days are tried first.
-  const from = addDays(at ? dayOf(at) : (period.to ?? scope.today), -DAYS_TRIED_FIRST);
+  const from = addDays(
+    at ? dayOf(at) : (period.to ?? scope.today),
+    q ? -DAYS_SEARCHED_FIRST : -DAYS_TRIED_FIRST,
+  );
   const recent = !period.from || period.from < from ? await rowsIn({ ...period, from }) : [];
   const rows = recent.length > limit ? recent : await rowsIn(period);
   const last = rows.length > limit ? rows[limit - 1] : undefined;

@@ -23,13 +23,21 @@ export async function productsMatching({ db }: Scope, q: string, most: number): 
   const rank =
     sql<number>`case when ${isBarcode} then 0 when ${isSku} then 1 when ${name} = lower(${q}) then 2
     when ${hasEveryWord(name)(pattern)} then 3 else 4 end`.as('rank');
-  const rows = await db
-    .select({ ...listedProductColumns, rank })
+  const order = [sql`rank`, sql`not starts_with(${products.searchText}, lower(${q}))`, products.searchText];
+  // One letter matches thousands, so they are ranked without their other columns.
+  const best = db
+    .select({ id: products.id, rank })
     .from(products)
     .where(
       and(eq(products.archived, false), or(isBarcode, isSku, hasEveryWord(products.searchText)(pattern))),
     )
-    .orderBy(sql`rank`, sql`not starts_with(${products.searchText}, lower(${q}))`, products.searchText)
-    .limit(most);
+    .orderBy(...order)
+    .limit(most)
+    .as('best');
+  const rows = await db
+    .select({ ...listedProductColumns, rank: best.rank })
+    .from(best)
+    .innerJoin(products, eq(products.id, best.id))
+    .orderBy(...order);
   return rows.map((row) => ({ ...row, match: MATCHES[row.rank] ?? 'part' }));
 }

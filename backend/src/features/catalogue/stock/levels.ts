@@ -59,10 +59,11 @@ export const lastWarningDay = (today: Day): Day => addDays(today, EXPIRY_WARNING
 /** Batches on hand that expire by that day, or have expired. */
 export const expiresBy = (day: Day | SQL): SQL => sql`${hasGoods} and batches.expires_on <= ${day}`;
 
+/** Subqueries rather than a join, so that only a page's products are looked up. */
 const batchColumns = {
   ...getTableColumns(batches),
-  name,
-  unit,
+  name: sql<string>`(select name from ${products} where products.id = batches.product_id)`,
+  unit: sql<Batch['unit']>`(select unit from ${products} where products.id = batches.product_id)`,
   onHand: sql<number>`(select coalesce(sum(on_hand), 0) from ${stockLevels} where batch_id = batches.id)`,
 };
 
@@ -71,19 +72,13 @@ export const pageOfBatches = pagedList<{ until?: Day }>()({
     db
       .select({ ...batchColumns, ...sortColumns })
       .from(batches)
-      .innerJoin(products, eq(id, batches.productId))
       .$dynamic(),
   where: ({ until }) => (until ? expiresBy(until) : hasGoods),
-  search: sql`(${products.searchText} || ' ' || lower(${batches.number}))`,
+  search: (pattern) => sql`(lower(batches.number) like ${pattern}
+    or batches.product_id in (select id from ${products} where search_text like ${pattern}))`,
   sort: alphabetical(sql`coalesce(${batches.expiresOn}::text, '9999-12-31')`, batches.id),
 });
 
 export async function getBatch({ db }: Scope, batchId: string): Promise<Omit<Batch, 'version'>> {
-  return found(
-    await db
-      .select(batchColumns)
-      .from(batches)
-      .innerJoin(products, eq(id, batches.productId))
-      .where(eq(batches.id, batchId)),
-  );
+  return found(await db.select(batchColumns).from(batches).where(eq(batches.id, batchId)));
 }
