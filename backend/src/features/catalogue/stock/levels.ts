@@ -52,12 +52,12 @@ export const pageOfStock = pagedList<{ placeId?: string; unsaleable?: true; all?
   },
 );
 
-const hasGoods = sql`batches.id in (select batch_id from ${stockLevels} where batch_id is not null)`;
+const withGoods = sql`select batch_id from ${stockLevels} where batch_id is not null`;
 
 export const lastWarningDay = (today: Day): Day => addDays(today, EXPIRY_WARNING_DAYS);
 
 /** Batches on hand that expire by that day, or have expired. */
-export const expiresBy = (day: Day | SQL): SQL => sql`${hasGoods} and batches.expires_on <= ${day}`;
+export const expiresBy = (day: Day | SQL): SQL => sql`batches.id in (${withGoods}) and batches.expires_on <= ${day}`;
 
 /** Subqueries rather than a join, so that only a page's products are looked up. */
 const batchColumns = {
@@ -73,7 +73,8 @@ export const pageOfBatches = pagedList<{ until?: Day }>()({
       .select({ ...batchColumns, ...sortColumns })
       .from(batches)
       .$dynamic(),
-  where: ({ until }) => (until ? expiresBy(until) : hasGoods),
+  // Most batches are sold out. The array makes PostgreSQL fetch the others by id, and not read through them all.
+  where: ({ until }) => (until ? expiresBy(until) : sql`batches.id = any(array(${withGoods}))`),
   search: (pattern) => sql`(lower(batches.number) like ${pattern}
     or batches.product_id in (select id from ${products} where search_text like ${pattern}))`,
   sort: alphabetical(sql`coalesce(${batches.expiresOn}::text, '9999-12-31')`, batches.id),
