@@ -189,9 +189,14 @@ test("a route's overdue amount is its outlet's own, with money held for an order
   });
   await driver.call(deliveryApi.deliver, { id: stop.id, collected: 30_00 });
   expect((await owner.call(reminderApi.listOverdue, {})).items).toMatchObject([{ overdue: 500_00 }]);
-  await owner.call(ledgerApi.setOpeningBills, { id: otherOutlet.id, bills: [{ number: 'C-1', date: TODAY, amount: 1_00 }] });
+  await owner.call(ledgerApi.setOpeningBills, {
+    id: otherOutlet.id,
+    bills: [{ number: 'C-1', date: TODAY, amount: 1_00 }],
+  });
   for (const totals of [undefined, true])
-    expect((await owner.call(ledgerApi.listLedger, { view: 'overdue', totals })).items).toMatchObject([{ id: outlet.id }]);
+    expect((await owner.call(ledgerApi.listLedger, { view: 'overdue', totals })).items).toMatchObject([
+      { id: outlet.id },
+    ]);
   expect((await owner.call(ledgerApi.getLedgerByRoute, {})).routes).toMatchObject([
     { owed: 541_00, overdue: 500_00 },
   ]);

@@ -131,4 +131,7 @@ test("the pages of a driver's returnable products hold all that their own stops 
     } while (cursor);
     expect(names).toEqual(['Atta', 'Elaichi', 'Dal']);
   }
+  expect((await driver.call(outletReturnApi.listReturnableProducts, { q: 'ela' })).items).toMatchObject([
+    { name: 'Elaichi' },
+  ]);
 });

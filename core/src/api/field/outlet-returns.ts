@@ -101,7 +101,7 @@ export const outletReturnApi = endpoints({
     path: '/returnable-products',
     summary:
       "List the products that one's own stops have ordered in the last two years. A page looks through `limit` products, so it may be empty and not the last",
-    input: pageQuery.pick({ cursor: true }).extend({
+    input: pageQuery.extend({
       limit: z.coerce
         .number<number>()
         .int()

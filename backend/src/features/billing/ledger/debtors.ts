@@ -59,8 +59,7 @@ function byBalance(
         among && sql`${customers.id} = any(${among})`,
         unsettled && sql`(${balance} <> 0 or ${hasUnbilledGoods})`,
         inAdvance && sql`${balance} < 0`,
-        dueBefore &&
-          sql`${balance} > 0 and ${hasBillDueBefore(dueBefore, !!counted)}`,
+        dueBefore && sql`${balance} > 0 and ${hasBillDueBefore(dueBefore, !!counted)}`,
       ),
     search: hasEveryWord(customers.searchText),
     sort: { ...byAmount(balance, customers.id), direction },
@@ -86,6 +85,11 @@ export async function listLedger(
   const outlets = await outletsIn(scope, { routeId, salespersonId });
   const query = { ...page, among: (routeId ?? salespersonId) ? (outlets?.customerIds ?? []) : undefined };
   if (view === 'advance') return largestAdvanceFirst(db, { ...query, inAdvance: true });
-  if (view) return mostOwedFirst(db, { ...query, counted: page.totals || undefined, dueBefore: addDays(today, -DAYS_LATE[view]) });
+  if (view)
+    return mostOwedFirst(db, {
+      ...query,
+      counted: page.totals || undefined,
+      dueBefore: addDays(today, -DAYS_LATE[view]),
+    });
   return mostOwedFirst(db, { ...query, unsettled: query.q ? undefined : true });
 }

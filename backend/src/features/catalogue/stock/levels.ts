@@ -57,7 +57,8 @@ const withGoods = sql`select batch_id from ${stockLevels} where batch_id is not 
 export const lastWarningDay = (today: Day): Day => addDays(today, EXPIRY_WARNING_DAYS);
 
 /** Batches on hand that expire by that day, or have expired. */
-export const expiresBy = (day: Day | SQL): SQL => sql`batches.id in (${withGoods}) and batches.expires_on <= ${day}`;
+export const expiresBy = (day: Day | SQL): SQL =>
+  sql`batches.id in (${withGoods}) and batches.expires_on <= ${day}`;
 
 /** Subqueries rather than a join, so that only a page's products are looked up. */
 const batchColumns = {

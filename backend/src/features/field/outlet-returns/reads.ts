@@ -15,7 +15,7 @@ import { may } from '@pedhi/core/rules/roles';
 import { and, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { requirePosition, toCursor } from '../../../db/cursors.ts';
-import { newestFirst, pagedList } from '../../../db/paging.ts';
+import { containing, newestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
 import { isAmong } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
@@ -26,6 +26,7 @@ import { products } from '../../../db/schema/products.ts';
 import { places } from '../../../db/schema/stock.ts';
 import { vanTrips } from '../../../db/schema/van-sales.ts';
 import type { MemberScope, Scope } from '../../../db/scope.ts';
+import { hasEveryWord } from '../../../db/word-search.ts';
 import { mainGodownId } from '../../catalogue/stock/book.ts';
 import { memberName } from '../../team/members/members.ts';
 import { holdTrip, isOut } from '../van-sales/trips.ts';
@@ -138,7 +139,7 @@ const shelfPosition = z.tuple([
 /** A page looks through `limit` products and keeps those that were ordered, so it may be short or empty and not the last. */
 export async function listReturnableProducts(
   scope: MemberScope,
-  { cursor, limit }: CheckedInputOf<typeof outletReturnApi.listReturnableProducts>,
+  { q, cursor, limit }: CheckedInputOf<typeof outletReturnApi.listReturnableProducts>,
 ): Promise<Page<ReturnableProduct>> {
   const { db, today } = scope;
   const { id, archived, searchText } = products;
@@ -146,7 +147,12 @@ export async function listReturnableProducts(
   const rows = await db
     .select({ id, name, unit, packSize, archived, searchText })
     .from(products)
-    .where(after ? sql`(${archived}, ${searchText}, ${id}) > ${after}` : undefined)
+    .where(
+      and(
+        after ? sql`(${archived}, ${searchText}, ${id}) > ${after}` : undefined,
+        q ? hasEveryWord(searchText)(sql`${containing(q)}`) : undefined,
+      ),
+    )
     .orderBy(archived, searchText, id)
     .limit(limit + 1);
   const shelf = rows.slice(0, limit);
