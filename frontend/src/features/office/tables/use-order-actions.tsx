@@ -21,7 +21,8 @@ import { AssignmentDialog } from '@/src/features/field/deliveries/assignment-fie
 import { today } from '@/src/i18n/use-format';
 
 type Step =
-  { name: 'invoice' | 'schedule'; orderIds: string[] } | ({ name: 'invoiced' | 'scheduled' } & BulkResult);
+  | { name: 'invoice' | 'schedule'; orderIds: string[] }
+  | ({ name: 'invoiced' | 'scheduled' } & BulkResult);
 
 const isInvoiced = ({ invoiceStatus }: OrderSummary): boolean =>
   !!invoiceStatus && invoiceStatus !== 'cancelled';
