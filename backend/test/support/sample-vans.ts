@@ -58,7 +58,7 @@ export function ofVans(made, role, queued) {
     },
     listOutletReturns: { ...page, status: 'waiting', customerId },
     getOutletReturn: { id },
-    listReturnableProducts: page,
+    listReturnableProducts: {},
     recordOutletReturn: {
       ...{ ...queued, customerId, note: 'Rats got at them' },
       lines: [{ productId, qty: 1, condition: 'damaged' }],

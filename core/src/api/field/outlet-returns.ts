@@ -11,7 +11,6 @@ import { refusals } from '../refusals.ts';
 import { someLines } from '../selling/orders.ts';
 
 export const MAX_RETURN_LINES = 100;
-const PRODUCTS_LOOKED_THROUGH = 1000;
 
 const namedGoods = { name: z.string(), unit: z.enum(UNITS), packSize: z.number().nullable() };
 
@@ -99,16 +98,8 @@ export const outletReturnApi = endpoints({
     ...RECORDING,
     method: 'GET',
     path: '/returnable-products',
-    summary:
-      "List the products that one's own stops have ordered in the last two years. A page looks through `limit` products, so it may be empty and not the last",
-    input: pageQuery.extend({
-      limit: z.coerce
-        .number<number>()
-        .int()
-        .min(1)
-        .max(PRODUCTS_LOOKED_THROUGH)
-        .default(PRODUCTS_LOOKED_THROUGH),
-    }),
+    summary: "List the names of the products that one's own stops have ordered in the last two years",
+    input: field.nothing,
     output: pageOf(returnableProduct),
   },
   recordOutletReturn: {

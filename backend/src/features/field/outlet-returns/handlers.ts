@@ -2,7 +2,7 @@
 import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
 import { approveOutletReturn } from '../../../flows/approve-outlet-return.ts';
 import { implement } from '../../../http/route.ts';
-import { getOutletReturn, listReturnableProducts, pageOfReturns, recorderOf } from './reads.ts';
+import { getOutletReturn, pageOfReturns, recorderOf, returnableProducts } from './reads.ts';
 import { lockWaitingReturn, markDecided, recordReturn } from './returns.ts';
 
 export const outletReturnHandlers = implement(outletReturnApi, {
@@ -10,7 +10,7 @@ export const outletReturnHandlers = implement(outletReturnApi, {
 
   getOutletReturn: (scope, { id }) => getOutletReturn(scope, id),
 
-  listReturnableProducts,
+  listReturnableProducts: async (scope) => ({ items: await returnableProducts(scope), nextCursor: null }),
 
   recordOutletReturn: async (scope, input) => getOutletReturn(scope, await recordReturn(scope, input)),
 

@@ -1,23 +1,16 @@
 // Reads returns from outlets. One that waits is shown as approving it today would leave it.
-import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type {
   OutletReturn,
-  outletReturnApi,
   OutletReturnLine,
   ReturnableProduct,
   ReturnCredit,
 } from '@pedhi/core/api/field/outlet-returns';
-import * as field from '@pedhi/core/api/fields';
-import type { Page } from '@pedhi/core/api/paging';
 import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
 import { matchToSales, type OutletReturnStatus } from '@pedhi/core/rules/outlet-returns';
 import { may } from '@pedhi/core/rules/roles';
 import { and, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { requirePosition, toCursor } from '../../../db/cursors.ts';
-import { containing, newestFirst, pagedList } from '../../../db/paging.ts';
+import { newestFirst, pagedList } from '../../../db/paging.ts';
 import { found } from '../../../db/prepared.ts';
-import { isAmong } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries } from '../../../db/schema/deliveries.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
@@ -26,7 +19,6 @@ import { products } from '../../../db/schema/products.ts';
 import { places } from '../../../db/schema/stock.ts';
 import { vanTrips } from '../../../db/schema/van-sales.ts';
 import type { MemberScope, Scope } from '../../../db/scope.ts';
-import { hasEveryWord } from '../../../db/word-search.ts';
 import { mainGodownId } from '../../catalogue/stock/book.ts';
 import { memberName } from '../../team/members/members.ts';
 import { holdTrip, isOut } from '../van-sales/trips.ts';
@@ -130,58 +122,22 @@ export async function getOutletReturn(scope: MemberScope, id: string): Promise<O
   return { ...shown, lines: matched, credits: sales.map(([sale]) => toBeCredited(sale)) };
 }
 
-const shelfPosition = z.tuple([
-  z.boolean(),
-  z.string().refine((text) => field.anyText(1000).safeParse(text).success),
-  field.id,
-]);
-
-/** A page looks through `limit` products and keeps those that were ordered, so it may be short or empty and not the last. */
-export async function listReturnableProducts(
-  scope: MemberScope,
-  { q, cursor, limit }: CheckedInputOf<typeof outletReturnApi.listReturnableProducts>,
-): Promise<Page<ReturnableProduct>> {
+export function returnableProducts(scope: MemberScope): Promise<ReturnableProduct[]> {
   const { db, today } = scope;
-  const { id, archived, searchText } = products;
-  const after = cursor && requirePosition(cursor, shelfPosition);
-  const rows = await db
-    .select({ id, name, unit, packSize, archived, searchText })
-    .from(products)
-    .where(
-      and(
-        after ? sql`(${archived}, ${searchText}, ${id}) > ${after}` : undefined,
-        q ? hasEveryWord(searchText)(sql`${containing(q)}`) : undefined,
-      ),
-    )
-    .orderBy(archived, searchText, id)
-    .limit(limit + 1);
-  const shelf = rows.slice(0, limit);
   const ownOutlets = db.select({ id: deliveries.customerId }).from(deliveries).where(isOwnStop(scope));
-  const theirOrders = db
-    .select({ id: orders.id })
+  const ordered = db
+    .select({ id: orderLines.productId })
     .from(orders)
+    .innerJoin(orderLines, eq(orderLines.orderId, orders.id))
     .where(
       and(
         inArray(orders.customerId, ownOutlets),
         gte(orders.createdAt, startOfDay(addDays(today, -DAYS_ON_A_SHELF))),
       ),
     );
-  const ordered = await db
-    .selectDistinct({ id: orderLines.productId })
-    .from(orderLines)
-    .where(
-      and(
-        isAmong(
-          orderLines.productId,
-          shelf.map((product) => product.id),
-        ),
-        inArray(orderLines.orderId, theirOrders),
-      ),
-    );
-  const orderedIds = new Set(ordered.map((product) => product.id));
-  const last = rows.length > limit ? shelf.at(-1) : undefined;
-  return {
-    items: shelf.filter((product) => orderedIds.has(product.id)),
-    nextCursor: last ? toCursor([last.archived, last.searchText, last.id]) : null,
-  };
+  return db
+    .select({ id: products.id, name, unit, packSize })
+    .from(products)
+    .where(inArray(products.id, ordered))
+    .orderBy(products.searchText);
 }

@@ -1,8 +1,8 @@
 // Chooses a product that is coming back. A driver has no catalogue, and chooses among what their stops have bought.
 import { outletReturnApi, type ReturnableProduct } from '@pedhi/core/api/field/outlet-returns';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useList } from '@/src/api/use-read';
+import { type Read, useRead } from '@/src/api/use-read';
 import { useCan } from '@/src/auth/use-session';
 import { localList } from '@/src/components/paged-list';
 import { PickerDialog } from '@/src/components/picker-dialog';
@@ -15,21 +15,17 @@ interface PickerProps {
   onClose: () => void;
 }
 
-/** A driver's round reads it too, so that all its pages are saved on the phone when there is no signal. */
-export function useReturnableProducts(): ReturnableProduct[] {
+/** A driver's round reads it too, so that its saved answer is on the phone when there is no signal. */
+export function useReturnableProducts(): Read<{ items: ReturnableProduct[] }> {
   const can = useCan();
   const enabled = can(outletReturnApi.listReturnableProducts) && !can('products.read');
-  const { data, hasMore, loadMore } = useList(outletReturnApi.listReturnableProducts, {}, { enabled });
-  useEffect(() => {
-    if (hasMore) loadMore();
-  }, [hasMore, loadMore]);
-  return data ?? [];
+  return useRead(outletReturnApi.listReturnableProducts, {}, { enabled });
 }
 
 function DriversPicker(props: PickerProps): ReactElement {
   const { t } = useTranslation('products');
   const search = useSearch({ onPhone: true });
-  const bought = useReturnableProducts();
+  const bought = useReturnableProducts().data?.items ?? [];
   const carried = (useCopiedDeliveries().data ?? []).flatMap(({ lines }) =>
     lines.map(({ productId: id, name, unit, packSize }) => ({ id, name, unit, packSize })),
   );
