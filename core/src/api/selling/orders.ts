@@ -211,13 +211,16 @@ export function someLines<Line extends z.ZodType>(line: Line, most = field.MAX_L
     );
 }
 
+/** Different prices on one line. A line with more is quoted at the usual price. */
+export const MAX_QUOTED_PARTS = 12;
+
 const quotedLine = wantedLine.extend({
   /** The usual price, as the outlet was told it. */
   quotedPrice: field.paise.optional(),
   /** In place of `quotedPrice`, where the outlet was told a batch's own price for some of the line. */
   quotedParts: z
     .array(z.object({ qty: field.qty, unitPrice: field.paise, priceIncludesTax: z.boolean() }))
-    .max(field.MAX_LINES)
+    .max(MAX_QUOTED_PARTS)
     .optional(),
 });
 export type QuotedLine = z.infer<typeof quotedLine>;

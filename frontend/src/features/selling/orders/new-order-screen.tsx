@@ -1,5 +1,5 @@
 // Takes an order. A manager's goes straight to the server; a salesperson's goes through the queue, signal or not.
-import { orderApi } from '@pedhi/core/api/selling/orders';
+import { MAX_QUOTED_PARTS, orderApi } from '@pedhi/core/api/selling/orders';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -49,7 +49,8 @@ function FieldOrder({ start, mend }: { start: SheetStart; mend?: string }): Reac
     const lines = counted(cart).map((line) => {
       const { unitPrice, priceIncludesTax } = sheet.usualPrice(line.product);
       const parts = sheet.partsOf(line, cart);
-      const quotedParts = parts.some(({ batchId }) => batchId)
+      const inParts = parts.some(({ batchId }) => batchId) && parts.length <= MAX_QUOTED_PARTS;
+      const quotedParts = inParts
         ? parts.map((part) => ({
             qty: part.qty,
             unitPrice: part.unitPrice,
