@@ -21,6 +21,9 @@ const SECONDS_BETWEEN_LOOKS_FOR_DEAD_TRIES = 15;
 // pg-boss may check its schedules half as often as this, and skips a scheduled run that it finds over a minute late.
 const SECONDS_BETWEEN_LOOKS_AT_SCHEDULES = 10;
 
+// A scheduled job is in no hurry, and there are many queues of them to look in.
+const SECONDS_BETWEEN_LOOKS = { scheduled: 15, other: 2 };
+
 const through = (db: Db): PgBoss.Db => ({ executeSql: (text, values) => db.$client.query(text, values) });
 
 export async function openJobQueue(
@@ -68,7 +71,9 @@ export async function openJobQueue(
       if (!id) throw new Error(`The job ${name} is not listed in jobs/all-jobs.ts.`);
     },
     async work(name, run) {
-      const workerId = await boss.work<object>(name, async (batch) => {
+      const kind = jobs.find((job) => job.name === name)?.schedule ? 'scheduled' : 'other';
+      const options = { pollingIntervalSeconds: SECONDS_BETWEEN_LOOKS[kind] };
+      const workerId = await boss.work<object>(name, options, async (batch) => {
         try {
           for (const { data } of batch) await awaitedAtStop(run(data));
         } catch (fault) {
