@@ -9,14 +9,17 @@ export default defineConfig({
     globalSetup: ['test/support/migrated-template.ts'],
     // Files share a worker's modules, so that the server's code is loaded once and not once a file.
     isolate: false,
-    maxWorkers: '100%',
-    setupFiles: ['test/support/seed-properties.ts'],
-    // The server starts its XLSX parser as a process of its own, which inherits this.
-    execArgv: ['--import', 'tsx'],
+    // Each worker takes up to 20 of PostgreSQL's usual 100 connections.
+    maxWorkers: 3,
+    setupFiles: ['test/support/seed-properties.ts', 'test/support/typescript-children.ts'],
+    // The server makes much short-lived garbage, and is quicker with room for it.
+    execArgv: ['--max-semi-space-size=64'],
+    // Commits do not wait for the disk.
+    env: { PGOPTIONS: '-c synchronous_commit=off' },
     tags: [
       { name: 'release', description: 'Slow, so run by `npm run check:release` and not by `npm test`.' },
     ],
-    testTimeout: 120_000,
+    testTimeout: process.env.RELEASE ? 900_000 : 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
   },

@@ -15,7 +15,7 @@ import { FAULTS, openPhone } from './support/field-phone.ts';
 import { openBeat } from './support/field.ts';
 
 const server = testServer();
-const WRITES = 400;
+const WRITES = process.env.RELEASE ? 400 : 150;
 const STOCK = 10_000;
 const LOADED = 500;
 

@@ -1,4 +1,6 @@
 // A typed client of the API, for demo data, tests and benchmarks.
+import { type IncomingMessage, request, type RequestOptions } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { accountApi, type User } from '@pedhi/core/api/team/accounts';
 import { API_ROOT, type Endpoint, type InputOf, type OutputOf, toRequest } from '@pedhi/core/api/endpoint';
@@ -33,19 +35,31 @@ export interface Person extends Client {
 
 const BUSY_TRIES = 30;
 
+/** Not `fetch`, which is slower, and which Jest's presets replace with the phone's. */
+async function send<Body>(
+  url: string,
+  options: RequestOptions = {},
+  body?: string | Uint8Array,
+): Promise<Reply<Body>> {
+  const length = { 'content-length': Buffer.byteLength(body ?? '') };
+  const response = await new Promise<IncomingMessage>((resolve, reject) =>
+    request(url, { ...options, headers: { ...length, ...options.headers } }, resolve)
+      .on('error', reject)
+      .end(body),
+  );
+  return { status: response.statusCode ?? 0, body: (await json(response)) as Body };
+}
+
 export function apiClient(serverUrl: string, headers: Headers = {}): Client {
   const attempt: Client['attempt'] = async (endpoint, input, more) => {
     const { method, url, body } = toRequest(endpoint, input);
-    const response = await fetch(serverUrl + API_ROOT + url, {
-      method,
-      headers: {
-        'content-type': endpoint.uploadBytes ? 'application/octet-stream' : 'application/json',
-        ...headers,
-        ...more,
-      },
-      body: body instanceof Uint8Array ? new Uint8Array(body) : JSON.stringify(body),
-    });
-    return { status: response.status, body: (await response.json()) as never };
+    const type = endpoint.uploadBytes ? 'application/octet-stream' : 'application/json';
+    const options = { method, headers: { 'content-type': type, ...headers, ...more } };
+    return send(
+      serverUrl + API_ROOT + url,
+      options,
+      body instanceof Uint8Array ? body : JSON.stringify(body),
+    );
   };
   return {
     headers,
@@ -65,8 +79,7 @@ export function apiClient(serverUrl: string, headers: Headers = {}): Client {
 
 /** What the dev inbox holds for an email address or a +91 number, newest first. */
 export async function messagesTo(serverUrl: string, to: string): Promise<Message[]> {
-  const response = await fetch(`${serverUrl}/dev/inbox/messages?to=${encodeURIComponent(to)}`);
-  return (await response.json()) as Message[];
+  return (await send<Message[]>(`${serverUrl}/dev/inbox/messages?to=${encodeURIComponent(to)}`)).body;
 }
 
 export async function newestCode(serverUrl: string, to: string): Promise<string> {

@@ -2,6 +2,7 @@ import { cardLinkApi } from '@pedhi/core/api/billing/card-links';
 import { addMinutes } from '@pedhi/core/rules/calendar';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { EFFORT } from '../../../test/support/effort.ts';
 import { openBooks } from '../../../test/support/books.ts';
 import { GatewayRefusal } from '../../src/adapters/card-gateway.ts';
 import { asBusiness } from '../../src/features/team/businesses/businesses.ts';
@@ -90,7 +91,7 @@ test('however calls to the gateway overlap, only a pending link can be paid, and
       expect(await books.balance()).toBe(owed - charged);
     }),
     {
-      numRuns: 60,
+      numRuns: 20 * EFFORT,
       examples: [
         [['check', 'cancel', 'check', 'answerFirst', 'pay']],
         [['check', 'expire', 'check', 'answerFirst', 'pay']],

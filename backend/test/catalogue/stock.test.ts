@@ -12,6 +12,7 @@ import { businessApi } from '@pedhi/core/api/team/businesses';
 import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { EFFORT } from '../../../test/support/effort.ts';
 import { brokenRules } from '../../../test/soak/rules.ts';
 import { today } from '../../../test/support/deliveries.ts';
 import { setAsideExpiredGoods } from '../../src/features/catalogue/stock/jobs.ts';
@@ -338,7 +339,7 @@ test('whatever is done, levels equal their movements and orders hold what they s
       }
       expect(await brokenRules(server.databaseUrl)).toEqual({});
     }),
-    { numRuns: 4, endOnFailure: true },
+    { numRuns: 2 * EFFORT, endOnFailure: true },
   );
   expect(done.size).toBeGreaterThan(11);
 }, 120_000);

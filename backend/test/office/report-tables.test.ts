@@ -139,7 +139,7 @@ test('whatever is done, the reports agree, and a past day’s debtors and receip
     const supplier = await owner.call(api.getSupplier, { id: supplierId });
     expect(duesOf(await readReport(owner, { name: 'creditors' }))[supplierId]).toBe(supplier.balance);
   }
-  await forAnyHistory(server, Number(process.env.RUNS ?? 2), check, ofFirstDay);
+  await forAnyHistory(server, 2, check, ofFirstDay);
 }, 600_000);
 
 test('a workbook and a printed page have every row, the totals, and names as text', async () => {

@@ -1,6 +1,7 @@
 import { API_ROOT, takesJson, toRequest } from '@pedhi/core/api/endpoint';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { EFFORT } from '../../../test/support/effort.ts';
 import { badRequests, ODD_TEXT, oddRequests, passesCheck, stretchAll } from '../support/bad-input.ts';
 import { api } from '../support/sample-business.ts';
 import { NEW_ID } from '../support/sample-values.ts';
@@ -10,17 +11,21 @@ import { mayWrite, partsOf, sampleServer, withPart } from '../support/sample-ser
 const server = sampleServer();
 
 /** Of the cases that differ in one field, this many are drawn for each sample, by SEED. A release draws more. */
-const DRAWN = Number(process.env.CASES ?? 2);
+const DRAWN = 2 * EFFORT;
 const ENDPOINTS = Object.values(api);
 
-function drawFrom(cases) {
-  const size = Math.min(DRAWN, cases.length);
+function drawFrom(cases, count = DRAWN) {
+  const size = Math.min(count, cases.length);
   return fc.sample(fc.subarray(cases, { minLength: size, maxLength: size }), 1)[0];
 }
 
-function sampleOf(endpoint) {
-  return toRequest(endpoint, sampleRequests(server.ours)[endpoint.name].at(-1));
-}
+/** One reader takes every endpoint's body and address, so some of the endpoints show that it refuses a malformed one. */
+const someOf = (endpoints) => drawFrom(endpoints, DRAWN * 15);
+
+let samples;
+beforeAll(() => void (samples = sampleRequests(server.ours)));
+
+const sampleOf = (endpoint) => toRequest(endpoint, samples[endpoint.name].at(-1));
 
 async function sendRaw({ method, url, body }, headers) {
   const response = await fetch(server.url + API_ROOT + url, {
@@ -46,7 +51,7 @@ async function expectNoChange() {
 
 describe('bad and extreme values', () => {
   test.each(ENDPOINTS)('$name', async (endpoint) => {
-    for (const sample of sampleRequests(server.ours)[endpoint.name]) {
+    for (const sample of samples[endpoint.name]) {
       const paths = partsOf(sample).map(({ path }) => path);
       const bad = badRequests(endpoint, sample);
       const { together, singly } = oddRequests(endpoint, sample);
@@ -89,7 +94,6 @@ describe('bad and extreme values', () => {
     ['odd text', 'odd', ({ value }) => typeof value === 'string'],
   ])('everything can still be read after saving %s', async (_, way, chosen) => {
     const { owner } = server.ours;
-    const samples = sampleRequests(server.ours);
     const writes = ENDPOINTS.filter(
       ({ method, name }) => method.startsWith('P') && !['deleteAccount', 'closeBusiness'].includes(name),
     );
@@ -123,13 +127,13 @@ describe('a request that is malformed as a whole is refused and changes nothing'
     ['said to be gzip', '{}', { 'content-encoding': 'gzip' }],
     ['in an unknown charset', '{}', { 'content-type': 'application/json; charset=iscii' }],
   ])('a body that is %s', async (_, body, headers) => {
-    for (const endpoint of ENDPOINTS.filter(takesJson))
+    for (const endpoint of someOf(ENDPOINTS.filter(takesJson)))
       expectAnswered(await sendRaw({ ...sampleOf(endpoint), body }, headers), endpoint.name);
     await expectNoChange();
   });
 
   test('a query key given twice', async () => {
-    for (const request of ENDPOINTS.map(sampleOf))
+    for (const request of someOf(ENDPOINTS).map(sampleOf))
       for (const pair of request.url.split(/[?&]/).slice(1))
         expectAnswered(
           await sendRaw({ ...request, url: `${request.url}&${pair}` }),
@@ -139,12 +143,12 @@ describe('a request that is malformed as a whole is refused and changes nothing'
   });
 
   test.each(['%', '%E0%A4', '%ED%A0%80', '%00'])('%s in a path or a query', async (broken) => {
-    for (const endpoint of ENDPOINTS.filter(({ path }) => path.includes(':')))
+    for (const endpoint of someOf(ENDPOINTS.filter(({ path }) => path.includes(':'))))
       expectAnswered(
         await sendRaw({ ...sampleOf(endpoint), url: endpoint.path.replace(/:\w+/g, broken) }),
         endpoint.name,
       );
-    for (const { url } of takes('limit').map(sampleOf)) {
+    for (const { url } of someOf(takes('limit')).map(sampleOf)) {
       expectAnswered(await sendRaw({ url: url.replace('limit=', `limit=${broken}`) }), url);
       // A search for "5%" that was sent without encoding is still a search.
       expectAnswered(await sendRaw({ url: url.replace('q=', `q=5${broken}`) }), url, broken === '%00');
@@ -168,7 +172,7 @@ describe('a request that is malformed as a whole is refused and changes nothing'
     const exports = [['a', 'b'], ['\u0000', NEW_ID], []].map((after) => ({ table: 'orders', after }));
     const possible = [[2 ** 53 - 1], [ODD_TEXT, NEW_ID], [1 - 2 ** 53, NEW_ID], ['2099-12-31', 2 ** 53 - 1]];
     for (const endpoint of takes('cursor')) {
-      const [sample] = sampleRequests(server.ours)[endpoint.name];
+      const [sample] = samples[endpoint.name];
       for (const position of [...malformed, ...exports, ...possible]) {
         const reply = await server.ours.owner.attempt(endpoint, { ...sample, cursor: encode(position) });
         // A phone whose cursor is no good is sent everything afresh.
@@ -182,7 +186,7 @@ describe('a request that is malformed as a whole is refused and changes nothing'
   test('an upload that is empty, cut short or noise', async () => {
     const noise = fc.sample(fc.uint8Array({ minLength: 200, maxLength: 400 }), 3);
     for (const endpoint of takes('file')) {
-      const [sample] = sampleRequests(server.ours)[endpoint.name];
+      const [sample] = samples[endpoint.name];
       const start = sample.file.subarray(0, 20);
       for (const file of [Buffer.alloc(0), start, ...noise, Buffer.concat([start, noise[0]])]) {
         const reply = await server.ours.owner.attempt(endpoint, { ...sample, file });

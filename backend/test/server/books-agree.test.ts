@@ -9,6 +9,7 @@ import { reportApi } from '@pedhi/core/api/office/reports';
 import { addMonths, dayOf, monthOf, startOfDay } from '@pedhi/core/rules/calendar';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { EFFORT } from '../../../test/support/effort.ts';
 import { openWith, payForOrder } from '../support/money.ts';
 import { testServer } from '../support/server.ts';
 
@@ -242,7 +243,7 @@ test(
     const buyers = fc.shuffledSubarray(BUYERS, { minLength: 2, maxLength: 2 });
     const steps = fc.array(step, { minLength: 1, maxLength: 120, size: 'max' });
     await fc.assert(fc.asyncProperty(buyers, steps, playAndCheck), {
-      numRuns: 20,
+      numRuns: 6 * EFFORT,
       unbiased: true,
       interruptAfterTimeLimit: 300_000,
     });

@@ -169,8 +169,9 @@ describe('every endpoint', () => {
 
       // Writes are left to pile up, so one may be refused for the state that an earlier one left, but not for its app.
       const samples = sampleRequests(server.ours);
+      const isOpenedBy = ({ apps }) => (apps ?? ['no app']).includes(kept);
       for (const { name } of IN_A_BUSINESS.filter(
-        (each) => isOpen(each) && !/installApp|closeBusiness/.test(each.name),
+        (each) => isOpenedBy(each) && !/installApp|closeBusiness/.test(each.name),
       )) {
         const { status } = await owner.attempt(api[name], samples[name][0]);
         expect.soft([200, 201, 404, 409], name).toContain(status);

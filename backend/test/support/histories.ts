@@ -1,6 +1,7 @@
 // Random histories of selling, buying and money, with their corrections, over two days.
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { EFFORT } from '../../../test/support/effort.ts';
 import { line, openBilling } from './billing.ts';
 import { api, NOW, TODAY } from './sample-business.ts';
 
@@ -105,5 +106,9 @@ export async function forAnyHistory(server, numRuns, check, atNight = (_world) =
     }
     await check(world, night);
   });
-  await fc.assert(property, { numRuns, seed: Number(process.env.SEED ?? 1), endOnFailure: true });
+  await fc.assert(property, {
+    numRuns: numRuns * EFFORT,
+    seed: Number(process.env.SEED ?? 1),
+    endOnFailure: true,
+  });
 }

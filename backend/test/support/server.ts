@@ -1,5 +1,5 @@
 // A real server on a database of its own, for the tests of one file.
-import { afterAll, afterEach, beforeAll, inject } from 'vitest';
+import { afterAll, afterEach, beforeAll } from 'vitest';
 import { runSql, scratchDatabase } from '../../../dev/server/database.ts';
 import { startDevServer } from '../../../dev/server/dev-server.ts';
 import { openBusiness } from '../../../test/support/business.ts';
@@ -13,7 +13,7 @@ export function testServer(options = {}) {
     sql: (text, values) => runSql(database.url, text, values),
   };
   beforeAll(async () => {
-    database = await scratchDatabase(inject('migratedTemplate'));
+    database = await scratchDatabase(process.env.MIGRATED_TEMPLATE);
     Object.assign(server, await startDevServer({ databaseUrl: database.url, ...options }), {
       databaseUrl: database.url,
     });
