@@ -4,15 +4,21 @@ import { chromiumPath } from './dev/server/web-build.ts';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  testMatch: '*.spec.ts',
+  // The long journeys, which are in no wing's folder, start first, so that no worker is left finishing one alone.
+  projects: [
+    { name: 'journeys', testMatch: 'e2e/*.spec.ts' },
+    { name: 'wings', testMatch: 'e2e/*/*.spec.ts' },
+  ],
   globalSetup: './test/e2e/support/build.ts',
   fullyParallel: true,
-  workers: '100%',
+  workers: 4,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    // Each test's browser is a new visitor, and compressing the app for it would take the server a second.
+    extraHTTPHeaders: { 'accept-encoding': 'identity' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

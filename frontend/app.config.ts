@@ -30,7 +30,7 @@ export default function appConfig(): ExpoConfig {
     name: 'Pedhi',
     slug: 'pedhi',
     scheme: 'pedhi',
-    version: '1.3.0',
+    version: '1.3.1',
     platforms: ['android', 'ios'],
     icon: './assets/icon.png',
     backgroundColor: CANVAS,

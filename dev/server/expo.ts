@@ -18,6 +18,8 @@ export function runExpo(
     stdio,
     env: {
       ...process.env,
+      // Babel makes much short-lived garbage, and is quicker with room for it.
+      NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',

@@ -9,10 +9,11 @@ const WEB_BUILD = join(BROWSER_PROJECT, 'dist');
 
 /** The app with stand-ins, unless another project is named. */
 export async function buildWebApp(project = BROWSER_PROJECT): Promise<void> {
-  const [code] = (await once(
-    runExpo(project, ['export', '--platform', 'web'], {}, ['ignore', 'ignore', 'inherit']),
-    'exit',
-  )) as [number];
+  // Each worker would warm Babel up afresh, and the other suites are using the other cores.
+  const args = ['export', '--platform', 'web', '--max-workers', '1'];
+  const [code] = (await once(runExpo(project, args, {}, ['ignore', 'ignore', 'inherit']), 'exit')) as [
+    number,
+  ];
   if (code !== 0) throw new Error('The web bundle did not build.');
 }
 

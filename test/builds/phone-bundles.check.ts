@@ -5,11 +5,16 @@ import { DEV_ONLY } from './dev-only.ts';
 import { expo } from './support.ts';
 
 test("the Android and iOS bundles build, with the phone's own services and no stand-in or test login", async () => {
-  // Hermes ships no compiler for Arm Linux.
-  const plain = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  await expo(PHONE_PROJECT, ['export', '--platform', 'android', '--platform', 'ios', ...plain], {
-    NODE_ENV: 'production',
-  });
+  // Compiling to bytecode takes minutes, so it waits for a release. Hermes ships no compiler for Arm Linux.
+  const compiles = process.env.RELEASE && !(process.platform === 'linux' && process.arch === 'arm64');
+  const plain = compiles ? [] : ['--no-bytecode', '--no-minify'];
+  await expo(
+    PHONE_PROJECT,
+    ['export', '--platform', 'android', '--platform', 'ios', '--max-workers', '1', ...plain],
+    {
+      NODE_ENV: 'production',
+    },
+  );
   for (const platform of ['android', 'ios']) {
     const folder = `${PHONE_PROJECT}/dist/_expo/static/js/${platform}`;
     const bundle = readdirSync(folder)

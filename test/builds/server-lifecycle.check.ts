@@ -24,7 +24,10 @@ async function emptyDatabase() {
 }
 
 async function serve(databaseUrl, settings) {
-  const server = await startShippedServer({ databaseUrl, settings });
+  const server = await startShippedServer({
+    databaseUrl,
+    settings: { DATABASE_POOL_SIZE: '4', ...settings },
+  });
   onTestFinished(server.close, 30_000);
   return server;
 }

@@ -8,7 +8,7 @@ import { expect, TABLET, test } from './support/test.ts';
 
 const SCRIPTS = `${WEB_PROJECT}/dist/_expo/static/js/web`;
 
-test.use({ viewport: TABLET, dataSaver: false });
+test.use({ viewport: TABLET, dataSaver: false, extraHTTPHeaders: {} });
 
 /** Runs in every frame. Notes what the policy blocks and what is printed. */
 function watchPage() {

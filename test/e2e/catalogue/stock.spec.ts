@@ -54,6 +54,7 @@ test('an Owner receives a batch, loads a van, counts the godown and sells from t
   await app.fill('Quantity', '2');
   await app.choose('Tempo');
   await app.tap('Issue invoice');
+  await app.heading('Invoice').waitFor();
   await expect(app.text(/Batch RM118/)).toBeVisible();
   await app.go('Home');
   await app.row('Batches expired or expiring soon').click();

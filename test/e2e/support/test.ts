@@ -20,7 +20,10 @@ export const test = base.extend({
 
   workerServer: [
     async ({}, provide) => {
-      const child = fork(new URL('server-process.ts', import.meta.url), { execArgv: ['--import', 'tsx'] });
+      const child = fork(new URL('server-process.ts', import.meta.url), {
+        execArgv: ['--import', 'tsx', '--max-semi-space-size=64'],
+        env: { ...process.env, PGOPTIONS: '-c synchronous_commit=off' },
+      });
       const exited = once(child, 'exit');
       const [{ url, databaseUrl }] = await Promise.race([once(child, 'message'), exited]);
       if (!url) throw new Error('The server did not start.');
