@@ -123,6 +123,30 @@ test('an order that is invoiced again is owed once on each past day, whatever th
   expect([await owedOn('2026-12-31'), await owedOn('2027-01-03')]).toEqual([236_00, 236_00]);
 });
 
+test('an order is owed once on each past day, however often it is invoiced and cancelled in between', async () => {
+  const { owner, addProduct, order, cancel, owedOn } = await openLedger();
+  const { id: orderId } = await order([{ productId: (await addProduct()).id, qty: 1 }]);
+  const invoice = (terms) => owner.call(invoiceApi.createInvoice, { orderId, ...terms });
+  const first = await invoice();
+  on('2027-01-03');
+  await cancel(first);
+  await cancel(await invoice());
+  await invoice({ issuedOn: '2026-12-15' });
+  expect([await owedOn('2026-12-31'), await owedOn('2027-01-03')]).toEqual([118_00, 118_00]);
+});
+
+test('an order does not take the place of a typed invoice that has been corrected', async () => {
+  const { owner, addProduct, bill, order, cancel, owedOn } = await openLedger();
+  const { id: productId } = await addProduct();
+  const typed = await bill([line({ productId })]);
+  const { id: orderId } = await order([{ productId, qty: 5 }]);
+  on('2027-01-03');
+  await cancel(typed);
+  await bill([line({ productId })], { issuedOn: '2026-12-01', replacesInvoiceId: typed.id });
+  await owner.call(invoiceApi.createInvoice, { orderId, issuedOn: '2026-12-01' });
+  expect([await owedOn('2026-12-01'), await owedOn('2027-01-03')]).toEqual([708_00, 708_00]);
+});
+
 test('it goes to Tally and the portals under its own date, though e-invoicing began later', async () => {
   const place = { town: 'Bengaluru', pincode: '560041' };
   const { owner, bill } = await openBilling(server, {}, { gstin: '29AABCR1718E1ZL', ...place });

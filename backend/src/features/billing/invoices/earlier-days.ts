@@ -3,8 +3,9 @@ import { refuseInvoiceDate } from '@pedhi/core/api/billing/invoice-dates';
 import type { Invoice } from '@pedhi/core/api/billing/invoices';
 import type { LedgerKind } from '@pedhi/core/api/billing/ledger';
 import { type Day, dayOf, endOfDay, financialYearOf, type Moment, monthOf } from '@pedhi/core/rules/calendar';
-import { type BilledSale, isSameSale } from '@pedhi/core/rules/rebilling';
+import { billedBefore, type BilledSale, looksAlike } from '@pedhi/core/rules/rebilling';
 import { and, desc, eq, gt, gte, sql } from 'drizzle-orm';
+import { found } from '../../../db/prepared.ts';
 import { filedMonths } from '../../../db/schema/filed-months.ts';
 import { ledgerEntries } from '../../../db/schema/ledger.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -73,41 +74,44 @@ async function owedUntil(scope: Scope, cancelled: StoredInvoice): Promise<Moment
 }
 
 type DatedSale = BilledSale & { customerId: string };
+type OwedBefore = StoredInvoice & { until: Moment; isPlaceFree: boolean };
 
-/** The invoice for the same sale that was cancelled last, if that was after this one's date. */
-async function cancelledForSameSale(scope: Scope, sale: DatedSale): Promise<StoredInvoice | undefined> {
-  const { customerId, issuedOn, orders } = sale;
+/** The customer's cancelled invoices that were still owed after this one's date, with the last to be cancelled first. */
+async function owedBefore(scope: Scope, { customerId, issuedOn }: DatedSale): Promise<OwedBefore[]> {
   // An invoice that takes a cancelled one's place enters the ledger at the moment of that cancelling.
-  const isPlaceFree = sql`not exists (select from ${ledgerEntries} next where next.customer_id = ${customerId}
-    and next.kind = 'invoice' and next.at = ${ledgerEntries.at} and next.seq > ${ledgerEntries.seq})`;
+  const isPlaceFree = sql<boolean>`not exists (select from ${ledgerEntries} next where next.customer_id = ${customerId}
+    and next.kind = 'invoice' and next.at = ledger_entries.at and next.seq > ledger_entries.seq)`;
   const entries = await scope.db
-    .select({ id: sql<string>`${ledgerEntries.recordId}` })
+    .select({ id: sql<string>`${ledgerEntries.recordId}`, until: ledgerEntries.at, isPlaceFree })
     .from(ledgerEntries)
     .where(
       and(
         eq(ledgerEntries.customerId, customerId),
         eq(ledgerEntries.kind, 'invoice_cancelled'),
         gt(ledgerEntries.at, endOfDay(issuedOn)),
-        // A period's invoice may give way to one for each of its orders.
-        orders.length > 0 ? undefined : isPlaceFree,
       ),
     )
     .orderBy(desc(ledgerEntries.at), desc(ledgerEntries.seq));
-  if (entries.length === 0) return undefined;
+  if (entries.length === 0) return [];
   const cancelled = await getInvoices(
     scope,
     entries.map(({ id }) => id),
   );
-  return cancelled.find((each) => (orders.length > 0 || !each.reissuedAs) && isSameSale(sale, each));
+  return entries
+    .map((entry, place) => ({ ...found([cancelled[place]]), ...entry }))
+    .filter((each) => dayOf(each.until) > each.issuedOn);
 }
 
-/** Last in its day, or when the invoice that it replaces stopped being owed, so that no past day owes both. */
+/** Last in its day, or when the invoices that it replaces stopped being owed, so that no past day owes both. */
 export async function earlierEntryAt(
   scope: Scope,
   sale: DatedSale,
   corrected: StoredInvoice | undefined,
 ): Promise<Moment> {
-  const replaced = corrected ?? (await cancelledForSameSale(scope, sale));
-  const freedAt = replaced && (await owedUntil(scope, replaced));
-  return freedAt && freedAt > endOfDay(sale.issuedOn) ? freedAt : endOfDay(sale.issuedOn);
+  const earlier = await owedBefore(scope, sale);
+  const correctedUntil = corrected && (await owedUntil(scope, corrected));
+  const ordersUntil = billedBefore(sale, earlier)[0]?.until;
+  const alike = earlier.find((each) => each.isPlaceFree && !each.reissuedAs && looksAlike(sale, each));
+  const freedAt = (correctedUntil ?? ordersUntil) ? [correctedUntil, ordersUntil] : [alike?.until];
+  return freedAt.reduce<Moment>((last, at) => (at && at > last ? at : last), endOfDay(sale.issuedOn));
 }
