@@ -226,6 +226,31 @@ test("an order is held when the batch's price that was quoted has gone, and is c
   expect(honoured).toMatchObject({ status: 'confirmed', total: 499_00 });
 });
 
+test('an order is confirmed when a dearer batch has gone or no parts were quoted, and held when tax is now added', async () => {
+  const { owner, productId, customer, salespersonFor, receive } = await openGodown();
+  await receive(20, batch('NEW', 80));
+  const terms = { kind: 'quantity_slabs', slabs: [{ from: 5, percent: 10 }], from: today(), to: today() };
+  await owner.call(schemeApi.createScheme, { name: 'Five up', productId, ...terms });
+  const seller = await salespersonFor(customer);
+  const take = (qty, quotedParts, quotedSchemes = []) =>
+    seller.call(orderApi.createOrder, {
+      customerId: customer.id,
+      lines: [{ productId, qty, quotedPrice: 100_00, quotedParts }],
+      quotedSchemes,
+    });
+  expect(await take(5, [], [{ productId, discount: 50_00, free: null }])).toMatchObject({
+    status: 'confirmed',
+    notices: [],
+  });
+  const dearer = { qty: 1, unitPrice: 110_00, priceIncludesTax: false };
+  expect(await take(1, [dearer])).toMatchObject({
+    status: 'confirmed',
+    total: 118_00,
+    notices: [{ kind: 'price_changed', lines: [{ quoted: 110_00, current: 100_00 }] }],
+  });
+  expect((await take(1, [{ ...dearer, priceIncludesTax: true }])).status).toBe('draft');
+});
+
 test('goods leave stock the night that they expire, and an order that held them waits for fresh ones', async () => {
   const { owner, receive, order, schedule, sell, levels, shelf, stock } = await openGodown();
   await receive(5, batch('A', 0));
@@ -342,7 +367,7 @@ test('whatever is done, levels equal their movements and orders hold what they s
     { numRuns: 2 * EFFORT, endOnFailure: true },
   );
   expect(done.size).toBeGreaterThan(11);
-}, 120_000);
+});
 
 test("write-offs are found by their product's name or SKU, or by their reason", async () => {
   const { owner, addProduct } = await server.openBusiness();

@@ -127,10 +127,12 @@ function priceChanges(order: UnsavedOrder, request: OrderRequest): PriceChanges 
 
 function noticesOn(order: UnsavedOrder, request: OrderRequest, book: StockBook): OrderNotice[] {
   const short = shortagesOf(book, order.lines, request.placeId);
-  // A batch that costs less than the customer was told needs no manager's word.
-  const changed = priceChanges(order, request).filter(
-    ({ position, quoted, current }) => !(request.lines[position]?.batchId && current < quoted),
-  );
+  // Goods that cost less than the customer was told, because of their batch, need no manager's word.
+  const changed = priceChanges(order, request).filter(({ position, quoted, current, wasWithTax }) => {
+    const { batchId, quotedParts } = request.lines[position] ?? {};
+    // A lower price to which tax is now added may come to more.
+    return !((batchId ?? quotedParts?.length) && current < quoted && !wasWithTax);
+  });
   const notices: OrderNotice[] = [];
   if (short.length > 0) notices.push({ kind: 'short_stock', lines: short });
   if (changed.length > 0)

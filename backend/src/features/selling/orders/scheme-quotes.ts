@@ -14,7 +14,9 @@ export function schemeNotice(
 ): OrderNotice | undefined {
   const goods = lines.flatMap(({ productId, qty, quotedPrice, quotedParts }) => {
     const { company, unit } = found([catalogue.get(productId)]);
-    const parts = quotedParts ?? [{ qty, unitPrice: quotedPrice ?? usualPrice(productId) }];
+    const parts = quotedParts?.length
+      ? quotedParts
+      : [{ qty, unitPrice: quotedPrice ?? usualPrice(productId) }];
     return parts.map((part) => ({ productId, company, unit, ...part }));
   });
   const nameOf = (id: string): string => found([catalogue.get(id)]).name;
