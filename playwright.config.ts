@@ -7,7 +7,7 @@ export default defineConfig({
   // The long journeys, which are in no wing's folder, start first, so that no worker is left finishing one alone.
   projects: [
     { name: 'journeys', testMatch: 'e2e/*.spec.ts' },
-    { name: 'wings', testMatch: 'e2e/*/*.spec.ts' },
+    { name: 'wings', testMatch: 'e2e/*/**/*.spec.ts' },
   ],
   globalSetup: './test/e2e/support/build.ts',
   fullyParallel: true,

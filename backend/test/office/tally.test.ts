@@ -83,7 +83,7 @@ test('whatever is done, every voucher balances and each party adds up to their b
     await expectBooksToAgree(owner);
     await expectBooksToAgree(owner, { from: NEXT_DAY });
   });
-}, 120_000);
+});
 
 test('a sale and its receipt go bill by bill, keep their ids, and the sale goes again once cancelled', async () => {
   server.clock.set(NOW);
