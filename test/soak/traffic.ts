@@ -5,6 +5,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { apiClient } from '../../dev/server/client.ts';
 
 const MOST_TRIES = 200;
+/** The API's client fails with one of these codes, and a shopper's `fetch` with a `cause`. */
+const NO_ANSWER = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE'];
 
 export function openTraffic(fleet) {
   const traffic = {
@@ -28,7 +30,7 @@ export function openTraffic(fleet) {
       for (let tries = 0; tries < MOST_TRIES; tries++) {
         const began = performance.now();
         const reply = await request(fleet.urls[(first + tries) % fleet.urls.length]).catch((fault) => {
-          if (!fault.cause) throw fault;
+          if (!NO_ANSWER.includes(fault.code) && !fault.cause) throw fault;
         });
         if (reply?.body?.code === 'busy') {
           traffic.count('retries', 'after busy');
