@@ -209,7 +209,7 @@ export const GOODS_STEPS = {
       );
     },
   ],
-  // Everything else moves rice by the half kilo, so a count with grams of its own always changes the stock.
+  // Everything else moves rice by the half kilo, so a count with grams of its own changes the stock.
   countStock: [
     1,
     ({ firm, send }) => {

@@ -105,14 +105,16 @@ export async function brokenRules(databaseUrl) {
 const MARKED = [
   'note from orders',
   `ship_to ->> 'name' from orders where replaces_order_id is null`,
-  `reason from audit_entries where action in ('order_cancelled', 'invoice_cancelled', 'payment_reversed')`,
+  // A count is found here because it may make no movement of its own, when it only frees goods refused at a door.
+  `reason from audit_entries
+    where action in ('order_cancelled', 'invoice_cancelled', 'payment_reversed', 'stock_counted')`,
   'coalesce(proof_note, fail_reason) from deliveries',
   `report ->> 'proofNote' from late_reports where decision is distinct from 'accepted'`,
   'carrier from shipments',
   'reason from return_requests',
   // One receipt of goods moves each of its products once.
   `reason from (select distinct reason, row_number() over (partition by reason, product_id) from stock_movements
-    where kind in ('received', 'count')) adjustments`,
+    where kind = 'received') adjustments`,
   'note from invoices',
   'reason from credit_notes where reason not in (select reason from return_requests)',
   'note from payments',
