@@ -7,7 +7,12 @@ import { audit } from '../features/team/audit/audit.ts';
 import { lockOrder, type OrderRow, takeBackGoods } from '../features/selling/orders/orders.ts';
 import { placeOrder } from '../features/selling/orders/place-order.ts';
 import { lockStockOf } from '../features/selling/orders/order-stock.ts';
-import { changeRequest, lockRequest, type RequestRow } from '../features/store/returns/requests.ts';
+import {
+  changeRequest,
+  lockRequest,
+  type RequestRow,
+  requireStillOut,
+} from '../features/store/returns/requests.ts';
 import { holdSwaps, releaseSwaps } from '../features/store/returns/swap-holds.ts';
 import { takeBack } from '../features/catalogue/stock/sales.ts';
 import { tellShopper } from '../features/store/store/shopper-news.ts';
@@ -95,6 +100,7 @@ export async function approveReturn(
   if (damaged.some(({ position, qty }) => qty > qtyAt(request.lines, position)))
     throw refuseReturn.more_damaged_than_returned();
 
+  await requireStillOut(scope, request);
   const freed = await releaseSwaps(scope, request);
   const lines = freed.map((line) => ({ ...line, damagedQty: qtyAt(damaged, line.position) }));
   const creditedInstead = !!asReturn && request.type === 'exchange';

@@ -4,6 +4,7 @@ import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { productApi } from '@pedhi/core/api/catalogue/products';
 import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
 import { orderApi } from '@pedhi/core/api/selling/orders';
+import { returnApi } from '@pedhi/core/api/store/returns';
 import { afterEach, describe, expect, test } from 'vitest';
 import { brokenRules } from '../../../test/soak/rules.ts';
 import { openDepot, today } from '../../../test/support/deliveries.ts';
@@ -36,6 +37,30 @@ describe('returns from outlets', () => {
       invoice: invoiced && (await owner.call(invoiceApi.createInvoice, { orderId: order.id })),
     };
   }
+
+  test.each([
+    ['exchange', 0],
+    ['exchange', 1],
+    ['return', 1],
+  ])(
+    'a waiting %s is refused once its goods came back this way, after %i were exchanged',
+    async (type, exchanged) => {
+      const firm = await openVan(server);
+      const { order } = await deliver(firm, 2, 100_00);
+      const ask = (type, qty) =>
+        firm.owner.call(returnApi.requestReturn, {
+          orderId: order.id,
+          type,
+          reason: 'Torn',
+          lines: [{ position: 0, qty }],
+        });
+      const approve = ({ id }) => firm.owner.call(returnApi.approveReturn, { id });
+      if (exchanged) await approve(await ask('exchange', exchanged));
+      const waiting = await ask(type, 2 - exchanged);
+      await firm.approve(await firm.takeBack([[1, 'saleable']]));
+      expect(await codeOf(approve(waiting))).toBe('more_than_returnable');
+    },
+  );
 
   test('goods are credited on the bills that sold them, at their prices, and stocked in their condition', async () => {
     const firm = await openVan(server);

@@ -8,7 +8,7 @@ import {
 } from '@pedhi/core/api/store/returns';
 import { freeGoodsBack } from '@pedhi/core/rules/free-goods';
 import { addQuantities, fitsUnit } from '@pedhi/core/rules/quantity';
-import { lastReturnDay, returnableQty } from '@pedhi/core/rules/returns';
+import { isSwap, lastReturnDay, returnableQty } from '@pedhi/core/rules/returns';
 import { eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { returnRequests } from '../../../db/schema/returns.ts';
@@ -104,6 +104,20 @@ export async function requestReturn(
     })
     .returning({ id: returnRequests.id });
   return found(saved).id;
+}
+
+/** Refuses goods that have come back since they were asked for, such as in an outlet's return. */
+export async function requireStillOut(scope: Scope, { orderId, lines }: RequestRow): Promise<void> {
+  const requests = await scope.db.select().from(returnRequests).where(eq(returnRequests.orderId, orderId));
+  // An order line's `returnedQty` counts what was credited, which goods exchanged for the same product were not.
+  const exchanges = requests.filter(
+    (each) => each.type === 'exchange' && each.status !== 'requested' && !isSwap(each),
+  );
+  for (const line of await linesOfOrders(scope, [orderId])) {
+    const qty = Math.max(addQuantities(returnableQty(line, exchanges), -line.returnedQty), 0);
+    if (lines.some((asked) => asked.position === line.position && asked.qty > qty))
+      throw refuseReturn.more_than_returnable({ name: line.name, qty });
+  }
 }
 
 /** Locks the request's order, which guards its requests, and then reads the request again. */
