@@ -20,6 +20,10 @@ import { withSwaps } from './swaps.ts';
 
 export type RequestRow = typeof returnRequests.$inferSelect;
 
+function requestsOf({ db }: Scope, orderId: string): Promise<RequestRow[]> {
+  return db.select().from(returnRequests).where(eq(returnRequests.orderId, orderId));
+}
+
 /** What can still be sent back of an order, or a refusal that says why nothing can. */
 export async function returnableOf(scope: Scope, order: OrderRow): Promise<Returnable> {
   if (!order.deliveredAt) throw refuseReturn.not_delivered();
@@ -27,7 +31,7 @@ export async function returnableOf(scope: Scope, order: OrderRow): Promise<Retur
   if (!lastDay) throw refuseReturn.returns_not_taken();
   if (scope.today > lastDay) throw refuseReturn.return_window_closed({ lastDay });
 
-  const requests = await scope.db.select().from(returnRequests).where(eq(returnRequests.orderId, order.id));
+  const requests = await requestsOf(scope, order.id);
   const lines = (await linesOfOrders(scope, [order.id]))
     .map((line) => ({ ...line, qty: returnableQty(line, requests) }))
     .filter(({ qty }) => qty > 0);
@@ -42,7 +46,7 @@ async function freeGoodsToReturn(
   wanted: NewReturn['lines'],
 ): Promise<NewReturn['lines']> {
   const lines = await linesOfOrders(scope, [order.id]);
-  const requests = await scope.db.select().from(returnRequests).where(eq(returnRequests.orderId, order.id));
+  const requests = await requestsOf(scope, order.id);
   const returns = requests.filter(({ type }) => type === 'return');
   const asked = ({ position }: OrderLineRow): number =>
     wanted.find((line) => line.position === position)?.qty ?? 0;
@@ -108,7 +112,7 @@ export async function requestReturn(
 
 /** Refuses goods that have come back since they were asked for, such as in an outlet's return. */
 export async function requireStillOut(scope: Scope, { orderId, lines }: RequestRow): Promise<void> {
-  const requests = await scope.db.select().from(returnRequests).where(eq(returnRequests.orderId, orderId));
+  const requests = await requestsOf(scope, orderId);
   // An order line's `returnedQty` counts what was credited, which goods exchanged for the same product were not.
   const exchanges = requests.filter(
     (each) => each.type === 'exchange' && each.status !== 'requested' && !isSwap(each),
