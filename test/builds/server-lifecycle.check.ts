@@ -13,7 +13,7 @@ import { devSettings } from '../../dev/server/dev-settings.ts';
 import { buildServer, startShippedServer } from '../../dev/server/shipped-server.ts';
 import { holdLock } from '../support/locks.ts';
 
-beforeAll(buildServer, 120_000);
+beforeAll(buildServer);
 
 const PATIENTLY = { timeout: 30_000 };
 
@@ -28,7 +28,7 @@ async function serve(databaseUrl, settings) {
     databaseUrl,
     settings: { DATABASE_POOL_SIZE: '4', ...settings },
   });
-  onTestFinished(server.close, 30_000);
+  onTestFinished(server.close);
   return server;
 }
 

@@ -4,7 +4,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { buildServer } from '../../dev/server/shipped-server.ts';
 import { DEV_ONLY } from './dev-only.ts';
 
-beforeAll(buildServer, 120_000);
+beforeAll(buildServer);
 
 test('the shipped server holds no stand-in or test login', () => {
   const code = readdirSync('backend/dist')
