@@ -62,6 +62,26 @@ describe('returns from outlets', () => {
     },
   );
 
+  test("an order's return form leaves out what came back this way", async () => {
+    const firm = await openVan(server);
+    const { order } = await deliver(firm, 3, 100_00);
+    await firm.approve(await firm.takeBack([[1, 'saleable']]));
+    const offered = async () => (await firm.owner.call(returnApi.getReturnable, { id: order.id })).lines;
+    const ask = (qty) =>
+      firm.owner.call(returnApi.requestReturn, {
+        orderId: order.id,
+        type: 'return',
+        reason: 'Torn',
+        lines: [{ position: 0, qty }],
+      });
+    expect(await offered()).toMatchObject([{ qty: 2 }]);
+    expect(await codeOf(ask(3))).toBe('more_than_returnable');
+    const { id } = await ask(1);
+    expect(await offered()).toMatchObject([{ qty: 1 }]);
+    await firm.owner.call(returnApi.approveReturn, { id });
+    expect(await offered()).toMatchObject([{ qty: 1 }]);
+  });
+
   test('goods are credited on the bills that sold them, at their prices, and stocked in their condition', async () => {
     const firm = await openVan(server);
     const { owner, customerId, productId } = firm;

@@ -24,6 +24,15 @@ function requestsOf({ db }: Scope, orderId: string): Promise<RequestRow[]> {
   return db.select().from(returnRequests).where(eq(returnRequests.orderId, orderId));
 }
 
+/** What the customer has of a line and has not asked to send back in one of these requests. */
+function qtyLeft(line: OrderLineRow, requests: RequestRow[]): number {
+  // `returnedQty` counts all that was credited, an outlet's return too. Goods exchanged for the same product were not.
+  const notCredited = requests.filter(
+    (each) => each.status === 'requested' || (each.type === 'exchange' && !isSwap(each)),
+  );
+  return Math.max(addQuantities(returnableQty(line, notCredited), -line.returnedQty), 0);
+}
+
 /** What can still be sent back of an order, or a refusal that says why nothing can. */
 export async function returnableOf(scope: Scope, order: OrderRow): Promise<Returnable> {
   if (!order.deliveredAt) throw refuseReturn.not_delivered();
@@ -33,7 +42,7 @@ export async function returnableOf(scope: Scope, order: OrderRow): Promise<Retur
 
   const requests = await requestsOf(scope, order.id);
   const lines = (await linesOfOrders(scope, [order.id]))
-    .map((line) => ({ ...line, qty: returnableQty(line, requests) }))
+    .map((line) => ({ ...line, qty: qtyLeft(line, requests) }))
     .filter(({ qty }) => qty > 0);
   if (lines.length === 0) throw refuseReturn.nothing_left_to_return();
   return { orderNumber: order.number, lastDay, lines: await withSwaps(scope, order, lines) };
@@ -55,7 +64,7 @@ async function freeGoodsToReturn(
   );
   return [...due]
     .filter(([line]) => asked(line) === 0)
-    .map(([line, qty]) => ({ position: line.position, qty: Math.min(qty, returnableQty(line, requests)) }));
+    .map(([line, qty]) => ({ position: line.position, qty: Math.min(qty, qtyLeft(line, requests)) }));
 }
 
 /** The difference is fixed here, so the customer pays what they were shown whenever the request is approved. */
@@ -112,13 +121,9 @@ export async function requestReturn(
 
 /** Refuses goods that have come back since they were asked for, such as in an outlet's return. */
 export async function requireStillOut(scope: Scope, { orderId, lines }: RequestRow): Promise<void> {
-  const requests = await requestsOf(scope, orderId);
-  // An order line's `returnedQty` counts what was credited, which goods exchanged for the same product were not.
-  const exchanges = requests.filter(
-    (each) => each.type === 'exchange' && each.status !== 'requested' && !isSwap(each),
-  );
+  const decided = (await requestsOf(scope, orderId)).filter(({ status }) => status !== 'requested');
   for (const line of await linesOfOrders(scope, [orderId])) {
-    const qty = Math.max(addQuantities(returnableQty(line, exchanges), -line.returnedQty), 0);
+    const qty = qtyLeft(line, decided);
     if (lines.some((asked) => asked.position === line.position && asked.qty > qty))
       throw refuseReturn.more_than_returnable({ name: line.name, qty });
   }
