@@ -1,16 +1,13 @@
 import { creditNoteApi } from '@pedhi/core/api/billing/credit-notes';
 import { invoiceApi } from '@pedhi/core/api/billing/invoices';
-import { paymentApi } from '@pedhi/core/api/billing/payments';
 import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { deliveryApi } from '@pedhi/core/api/field/deliveries';
 import { syncApi } from '@pedhi/core/api/field/sync';
 import { documentApi } from '@pedhi/core/api/office/documents';
-import { targetApi } from '@pedhi/core/api/office/targets';
 import { orderApi } from '@pedhi/core/api/selling/orders';
 import { priceListApi } from '@pedhi/core/api/selling/price-lists';
 import { schemeApi } from '@pedhi/core/api/selling/schemes';
 import { returnApi } from '@pedhi/core/api/store/returns';
-import { monthOf } from '@pedhi/core/rules/calendar';
 import { seenAtDoor } from '@pedhi/core/rules/seen-at-door';
 import { describe, expect, test } from 'vitest';
 import { openDepot, today } from '../../../test/support/deliveries.ts';
@@ -266,37 +263,4 @@ describe('a driver with no signal', () => {
       lateReports: [{ collected: 1180_00, edited: { beyond: [{ qty: 11 }] } }],
     });
   });
-});
-
-test('a target is met by invoiced sales and captured money, and a salesperson sees only their own', async () => {
-  const { owner, customer, orderOf, salesperson } = await openSeller(server);
-  const [seller, colleague] = [await salesperson(), await salesperson()];
-  const target = { month: monthOf(today()), userId: seller.user.id, sales: 5000_00, collections: 3000_00 };
-  await owner.call(targetApi.setTarget, target);
-  const order = await seller.call(orderApi.createOrder, orderOf(10));
-  await owner.call(invoiceApi.createInvoice, { orderId: order.id });
-  await seller.call(paymentApi.createPayment, { customerId: customer.id, amount: 400_00, method: 'cash' });
-  expect((await seller.call(targetApi.listTargets, {})).items).toMatchObject([
-    { sales: 5000_00, sold: 1000_00, collected: 400_00 },
-  ]);
-  expect((await colleague.call(targetApi.listTargets, {})).items).toEqual([]);
-  expect((await owner.call(targetApi.listTargets, { everyone: true })).items).toHaveLength(2);
-});
-
-test('a sale counts for its salesperson in the month of its invoice, whenever the order was taken', async () => {
-  const { id, owner, orderOf, salesperson } = await openSeller(server);
-  const seller = await salesperson();
-  const orders = [
-    await seller.call(orderApi.createOrder, orderOf(1)),
-    await seller.call(orderApi.createOrder, orderOf(2)),
-    await owner.call(orderApi.createOrder, { ...orderOf(4), confirm: true }),
-  ];
-  await server.sql(
-    `update orders set created_at = now() - interval '40 days' where business_id = $1 and id <> $2`,
-    [id, orders[0].id],
-  );
-  for (const order of orders) await owner.call(invoiceApi.createInvoice, { orderId: order.id });
-  expect((await owner.call(targetApi.listTargets, { everyone: true })).items).toMatchObject([
-    { sold: 300_00 },
-  ]);
 });

@@ -9,12 +9,25 @@ import {
   type Month,
   startOfDay,
 } from '@pedhi/core/rules/calendar';
-import { and, between, eq, gte, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  gte,
+  isNotNull,
+  isNull,
+  lt,
+  ne,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { creditNoteLines, creditNotes } from '../../../db/schema/credit-notes.ts';
-import { invoiceLines } from '../../../db/schema/invoices.ts';
+import { invoiceLines, invoices } from '../../../db/schema/invoices.ts';
 import { orders } from '../../../db/schema/orders.ts';
 import type { Scope } from '../../../db/scope.ts';
-import { CREDITED, INVOICED, linesWithin, type Source } from './lines.ts';
+import { CREDITED, INVOICED, isDebit, linesWithin, type Source, within } from './lines.ts';
 
 const signedTotal = (source: Source, column: SQLWrapper): SQL<number> =>
   source === INVOICED ? sql`sum(${column})` : sql`-sum(${column})`;
@@ -42,17 +55,24 @@ export async function salesBySeller(
   { db }: Scope,
   month: Month,
 ): Promise<{ userId: string | null; sales: number }[]> {
+  const days = daysOfMonth(month);
+  const issued = and(within(invoices.issuedOn, days), INVOICED.liveDocument);
+  // Most invoices bill one order, so their lines need not be read. The others' lines, and notes', each name an order.
   const byOrder = db
-    .select({ orderId: invoiceLines.orderId, sales: signedTotal(INVOICED, invoiceLines.taxable).as('sales') })
-    .from(invoiceLines)
-    .where(linesWithin(INVOICED, daysOfMonth(month)))
-    .groupBy(invoiceLines.orderId)
+    .select({ orderId: invoices.orderId, sales: sql<number>`${invoices.subtotal}`.as('sales') })
+    .from(invoices)
+    .where(and(issued, isNotNull(invoices.orderId)))
     .unionAll(
       db
-        .select({
-          orderId: invoiceLines.orderId,
-          sales: signedTotal(CREDITED, creditNoteLines.taxable).as('sales'),
-        })
+        .select({ orderId: invoiceLines.orderId, sales: signedTotal(INVOICED, invoiceLines.taxable) })
+        .from(invoices)
+        .innerJoin(invoiceLines, eq(invoiceLines.invoiceId, invoices.id))
+        .where(and(issued, isNull(invoices.orderId), or(ne(invoices.orders, []), isDebit(INVOICED))))
+        .groupBy(invoiceLines.orderId),
+    )
+    .unionAll(
+      db
+        .select({ orderId: invoiceLines.orderId, sales: signedTotal(CREDITED, creditNoteLines.taxable) })
         .from(creditNoteLines)
         .innerJoin(creditNotes, eq(creditNotes.id, creditNoteLines.creditNoteId))
         .innerJoin(
@@ -62,7 +82,7 @@ export async function salesBySeller(
             eq(invoiceLines.id, creditNoteLines.invoiceLineId),
           ),
         )
-        .where(linesWithin(CREDITED, daysOfMonth(month)))
+        .where(linesWithin(CREDITED, days))
         .groupBy(invoiceLines.orderId),
     )
     .as('by_order');
