@@ -130,6 +130,28 @@ test('a name stays text, outlives a rename in Pedhi, can be changed, and is neve
   expect((await partyNames())[0]).toBe('Ram Stores');
 });
 
+test('a search for a ledger finds it under the name that an export gives it', async () => {
+  server.clock.set(NOW);
+  const { owner, bill, addCustomer } = await openBilling(server, {}, { name: 'Sita Stores' });
+  const ids = [];
+  for (const name of ['Ram Stores', 'RAM  stores', 'Ram Stores (2)', 'Ram Stores', 'Shop 2', 'Cash'])
+    ids.push((await addCustomer({ name })).id);
+  const named = async (q) => (await owner.call(api.listTallyLedgers, { q })).items.map(({ name }) => name);
+  const searches = ['ram', 'Stores (2)', 's(3', '2', ')', 'cash', 'p 2'];
+  const before = await Promise.all(searches.map(named));
+
+  for (const customerId of ids) await bill([line()], { customerId });
+  const exported = (await vouchersOf(owner)).map(({ entries }) => entries[0].name);
+  const key = (name) => name.toLowerCase().replaceAll(' ', '');
+  for (const [index, q] of searches.entries()) {
+    const wanted = exported.filter((name) => key(name).includes(key(q)));
+    expect(before[index], q).toEqual(expect.arrayContaining(wanted));
+    expect(await named(q), q).toEqual(before[index]);
+  }
+  const taken = await owner.attempt(api.nameTallyLedger, { account: 'round_off', name: 'ram stores (3)' });
+  expect(taken.body.code).toBe('ledger_name_taken');
+});
+
 test('opening balances name the bills that later vouchers go against', async () => {
   server.clock.set(NOW);
   const { owner, bill, pay } = await openBilling(server);

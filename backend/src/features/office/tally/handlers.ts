@@ -66,14 +66,14 @@ export const tallyHandlers = implement(tallyApi, {
   async listTallyLedgers(scope, { q, cursor, limit }) {
     const start = cursor ? requirePosition(cursor, z.int().min(0)) : 0;
     const end = start + limit;
-    const { ledgers } = await chartOf(scope);
+    const { ledgers } = await chartOf(scope, { name: q || undefined });
     const wanted = ledgers.filter(({ name, party }) => (q ? nameKey(name).includes(nameKey(q)) : !party));
     return { items: wanted.slice(start, end), nextCursor: end < wanted.length ? toCursor(end) : null };
   },
 
   async nameTallyLedger(scope, { account, name }) {
     await lockNames(scope);
-    const { ledgers } = await chartOf(scope);
+    const { ledgers } = await chartOf(scope, { name, account });
     const ledger = found(ledgers.filter((each) => each.account === account));
     const namesakes = ledgers.filter((each) => each !== ledger && nameKey(each.name) === nameKey(name));
     // Ledgers of one kind may be joined, such as sales at every rate. Parties may not.

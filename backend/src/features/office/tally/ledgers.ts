@@ -14,9 +14,10 @@ import {
   standardLedgers,
 } from '@pedhi/core/rules/tally-ledgers';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
-import { isNotNull, not, or, sql } from 'drizzle-orm';
+import { isNotNull, not, or, type SQL, sql } from 'drizzle-orm';
 import { inBatches, STATEMENT_ROWS } from '../../../batches.ts';
 import { found } from '../../../db/prepared.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { suppliers } from '../../../db/schema/suppliers.ts';
 import { tallyLedgers } from '../../../db/schema/tally-ledgers.ts';
@@ -40,14 +41,43 @@ export async function lockNames({ db, business }: Scope): Promise<void> {
   if (!found(rows).locked) throw refuse.busy({ seconds: 2 });
 }
 
+/** Shoppers without a GSTIN share a ledger. */
+const hasOwnLedger = or(not(customers.guest), isNotNull(customers.gstin));
+
+/** The ledgers whose names contain `name`, and the ledger of `account`. */
+interface ChartPart {
+  name?: string;
+  account?: string;
+}
+
+/** The customers that the part needs. Reading names alone is several times as quick as working out every ledger. */
+async function customersIn({ db }: Scope, part: ChartPart, kept: Map<string, string>): Promise<SQL> {
+  const { id, name, guest } = customers;
+  const all = await db.select({ id, name, guest }).from(customers).where(hasOwnLedger);
+  // Which shop is "Ram Stores (2)" depends on all that are called "Ram Stores".
+  const stem = part.name === undefined ? undefined : nameKey(part.name).replace(/[(\d)]+$/, '');
+  const needed = all.filter((each) => {
+    const account = `customer:${each.id}`;
+    const isNamed = stem !== undefined && nameKey(kept.get(account) ?? each.name).includes(stem);
+    return isNamed || each.guest || account === part.account;
+  });
+  return isAmong(
+    id,
+    needed.map((each) => each.id),
+  );
+}
+
 /** Each party's ledger, with the other accounts that share it. */
-async function partyLedgers({ db }: Scope): Promise<{ ledger: Ledger; sharedBy: Account[] }[]> {
+async function partyLedgers(
+  { db }: Scope,
+  which: SQL | undefined,
+): Promise<{ ledger: Ledger; sharedBy: Account[] }[]> {
   const { id, name, gstin, stateCode, address, town, pincode, balance, guest } = customers;
   const [buyers, sellers] = await Promise.all([
     db
       .select({ id, name, gstin, stateCode, address, town, pincode, balance, guest })
       .from(customers)
-      .where(or(not(guest), isNotNull(gstin)))
+      .where(which)
       .orderBy(guest, id),
     db.select().from(suppliers).orderBy(suppliers.id),
   ]);
@@ -80,7 +110,8 @@ async function partyLedgers({ db }: Scope): Promise<{ ledger: Ledger; sharedBy: 
   ];
 }
 
-export async function chartOf(scope: Scope): Promise<Chart> {
+/** Given a `part`, it may leave out customers' ledgers that are not in it. */
+export async function chartOf(scope: Scope, part?: ChartPart): Promise<Chart> {
   const { db, business } = scope;
   const kept = new Map((await db.select().from(tallyLedgers)).map(({ account, name }) => [account, name]));
   const taken = new Set([...kept.values()].map(nameKey));
@@ -107,7 +138,8 @@ export async function chartOf(scope: Scope): Promise<Chart> {
   }
 
   standardLedgers(business.gstRates, await accountsOf(scope)).forEach(add);
-  for (const { ledger, sharedBy } of await partyLedgers(scope)) {
+  const which = part ? await customersIn(scope, part, kept) : hasOwnLedger;
+  for (const { ledger, sharedBy } of await partyLedgers(scope, which)) {
     const named = add(ledger);
     for (const account of sharedBy) byAccount.set(account, named);
   }
