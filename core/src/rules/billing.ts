@@ -3,7 +3,7 @@ import type { Day } from './calendar.ts';
 import { sumBy } from './exact.ts';
 import type { SaleLine, Seller, TaxAmounts } from './pricing.ts';
 import { addQuantities, type Unit } from './quantity.ts';
-import { groupsOf, sumAmounts } from './tax-sums.ts';
+import { groupsByKey, groupsOf, sumAmounts } from './tax-sums.ts';
 
 interface BilledLine extends Required<SaleLine>, TaxAmounts {
   productId: string | null;
@@ -60,9 +60,7 @@ export function dayByDay<Line extends BilledLine & { orderId: string | null }>(i
   orders: readonly { id: string; number: string; day: Day }[];
   lines: readonly Line[];
 }): BilledDay<Line>[] {
-  const byOrder = new Map(
-    groupsOf(invoice.lines, ({ orderId }) => orderId ?? '').map((lines) => [lines[0].orderId, lines]),
-  );
+  const byOrder = groupsByKey(invoice.lines, ({ orderId }) => orderId);
   return groupsOf(invoice.orders, ({ day }) => day).map((orders) => {
     const lines = orders.flatMap(({ id }): Line[] => byOrder.get(id) ?? []);
     return {

@@ -3,7 +3,7 @@ import { billNumberKey, gstYearOf } from './bill-numbers.ts';
 import { type Day, daysBetween } from './calendar.ts';
 import type { TaxAmounts } from './pricing.ts';
 import { allHeads, atLeastNil, HEADS, less } from './set-off.ts';
-import { groupsOf } from './tax-sums.ts';
+import { groupsByKey } from './tax-sums.ts';
 
 export const MATCH_STATUSES = ['mismatch', 'not_in_2b', 'suggested', 'not_in_books', 'exact'] as const;
 export type MatchStatus = (typeof MATCH_STATUSES)[number];
@@ -144,8 +144,7 @@ export function matchPapers<R extends Reported, B extends Booked>(
   }
 
   for (const [status, group, fits] of PASSES) {
-    const groups = groupsOf([...bookedLeft.values()], (booked) => booked[group]);
-    const candidates = new Map(groups.map((members) => [members[0][group], members]));
+    const candidates = groupsByKey([...bookedLeft.values()], (booked) => booked[group]);
     for (const [key, reported] of reportedLeft) {
       const booked = candidates.get(reported[group])?.find((each) => {
         const { id } = each.paper;

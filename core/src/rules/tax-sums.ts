@@ -19,13 +19,21 @@ export function negated<Row extends TaxAmounts>(row: Row): Row {
 
 /** Rows that share a key, in order of first appearance. */
 export function groupsOf<Row>(rows: readonly Row[], keyOf: (row: Row) => string | number): [Row, ...Row[]][] {
-  const groups = new Map<string | number, [Row, ...Row[]]>();
+  return [...groupsByKey(rows, keyOf).values()];
+}
+
+/** The same groups, to be looked up by their key. */
+export function groupsByKey<Row, Key>(
+  rows: readonly Row[],
+  keyOf: (row: Row) => Key,
+): Map<Key, [Row, ...Row[]]> {
+  const groups = new Map<Key, [Row, ...Row[]]>();
   for (const row of rows) {
     const group = groups.get(keyOf(row));
     if (group) group.push(row);
     else groups.set(keyOf(row), [row]);
   }
-  return [...groups.values()];
+  return groups;
 }
 
 /** One row for each key, holding the sum of its rows' amounts. */

@@ -11,7 +11,7 @@ import {
   type LotQty,
   unitPriceWithTax,
 } from '@pedhi/core/rules/stock-lots';
-import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { groupsByKey, groupsOf } from '@pedhi/core/rules/tax-sums';
 import { inArray } from 'drizzle-orm';
 import { batches } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
@@ -57,12 +57,7 @@ export async function batchesOfOrders(scope: Scope, orders: readonly OrderRow[])
   const rows = await scope.db.select().from(batches).where(inArray(batches.id, batchIds));
   const known: Batches = new Map(rows.map((batch) => [batch.id, batch]));
   lots.sort((a, b) => byExpiry(known.get(a.batchId), known.get(b.batchId)));
-  const pools = new Map(
-    groupsOf(lots, ({ saleId, productId }) => saleId + productId).map((pool) => [
-      pool[0].saleId + pool[0].productId,
-      pool,
-    ]),
-  );
+  const pools = groupsByKey(lots, ({ saleId, productId }) => saleId + productId);
   return { known, pools, waiting };
 }
 

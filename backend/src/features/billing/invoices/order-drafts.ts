@@ -14,7 +14,7 @@ import {
   taxModeFor,
   totalsOf,
 } from '@pedhi/core/rules/pricing';
-import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { groupsByKey, groupsOf } from '@pedhi/core/rules/tax-sums';
 import { found } from '../../../db/prepared.ts';
 import { isAmong } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
@@ -90,7 +90,7 @@ export async function readOrderFacts(scope: Scope, orders: OrderRow[]): Promise<
   ]);
   return {
     buyers: new Map(buyers.map((buyer) => [buyer.id, buyer])),
-    linesOf: new Map(groupsOf(lines, ({ orderId }) => orderId).map((same) => [same[0].orderId, same])),
+    linesOf: groupsByKey(lines, ({ orderId }) => orderId),
     catalogue: await readProducts(scope, productIdsOf(lines)),
     batches: await batchesOfOrders(scope, orders),
   };

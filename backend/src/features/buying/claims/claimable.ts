@@ -11,7 +11,7 @@ import {
   type SpoiltChange,
 } from '@pedhi/core/rules/claims';
 import { lineAmount } from '@pedhi/core/rules/pricing';
-import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { groupsByKey, groupsOf } from '@pedhi/core/rules/tax-sums';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { isAmong } from '../../../db/rows.ts';
@@ -30,7 +30,10 @@ export type DraftLine = ClaimLine & Subject;
 
 const keyOf = ({ kind, productId, forProductId }: Subject): string => `${kind} ${productId} ${forProductId}`;
 
-/** What schemes gave on live invoices, less what has been credited since. Discounts are paise before tax. */
+/**
+ * What schemes gave on live invoices, less what has been credited since. Discounts are paise before tax.
+ * A line whose `scheme_discount` is null may still have had one, so only its order can tell.
+ */
 async function givenBySchemes(
   { db }: Scope,
   productIds: string[],
@@ -53,7 +56,7 @@ async function givenBySchemes(
         / case when coalesce(ordered.price_includes_tax, line.price_includes_tax) then 1 + line.gst_rate / 100 else 1 end))
     from invoice_lines line
     left join order_lines ordered on ordered.order_id = line.order_id and ordered.position = line.order_position
-    where ${live} and line.product_id = any(${ids}) 
+    where ${live} and line.product_id = any(${ids}) and line.scheme_discount is distinct from 0
       and coalesce(ordered.scheme_discount, line.scheme_discount) > 0 and coalesce(ordered.qty, line.qty) > 0
     group by 2, 4`);
   return rows;
@@ -134,7 +137,7 @@ export async function claimableLines(
   ];
 
   const subjects = groupsOf(arisen, keyOf).filter((rows) => leftToClaim(rows, period, []) > 0);
-  const claimed = new Map(groupsOf(earlier, keyOf).map((rows) => [keyOf(rows[0]), rows]));
+  const claimed = groupsByKey(earlier, keyOf);
   const named = await withRates(
     scope,
     subjects.map(([{ productId }]) => productId),

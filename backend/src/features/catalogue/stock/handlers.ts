@@ -85,7 +85,7 @@ const godownHandlers = implement(godownApi, {
 
   async listGoodsToPick(scope, { id }) {
     found(await scope.db.select({ id: orders.id }).from(orders).where(eq(orders.id, id)));
-    return { items: await pickList(scope, sql`array[${id}::uuid]`), nextCursor: null };
+    return { items: await pickList(scope, [id]), nextCursor: null };
   },
 
   saveCount: async (scope, { placeId, reason, lines }) => ({

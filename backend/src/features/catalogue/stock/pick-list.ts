@@ -1,12 +1,13 @@
 // Tells whoever packs or loads some orders which batch to pull, and from where.
 import type { PickedLot } from '@pedhi/core/api/catalogue/godowns';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { isAmong } from '../../../db/rows.ts';
 import { products } from '../../../db/schema/products.ts';
 import { batches, places, stockMovements } from '../../../db/schema/stock.ts';
 import type { Scope } from '../../../db/scope.ts';
 
-/** The lots that these orders hold or have sent out. `orderIds` is an SQL array. */
-export function pickList({ db }: Scope, orderIds: SQL): Promise<PickedLot[]> {
+/** The lots that these orders hold or have sent out. */
+export function pickList({ db }: Scope, orderIds: string[]): Promise<PickedLot[]> {
   const qty = sql<number>`sum(${stockMovements.reservedChange} - ${stockMovements.onHandChange})`;
   const { id: productId, name, unit } = products;
   return db
@@ -15,7 +16,7 @@ export function pickList({ db }: Scope, orderIds: SQL): Promise<PickedLot[]> {
     .innerJoin(products, eq(productId, stockMovements.productId))
     .innerJoin(places, eq(places.id, stockMovements.placeId))
     .leftJoin(batches, eq(batches.id, stockMovements.batchId))
-    .where(sql`${stockMovements.orderId} = any(${orderIds})`)
+    .where(isAmong(stockMovements.orderId, orderIds))
     .groupBy(products.businessId, productId, places.name, batches.number, batches.expiresOn)
     .having(sql`${qty} > 0`)
     .orderBy(products.searchText, batches.expiresOn, places.name);

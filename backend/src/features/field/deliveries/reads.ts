@@ -8,7 +8,8 @@ import type { DeliveryStatus } from '@pedhi/core/rules/delivery-states';
 import type { Owed } from '@pedhi/core/rules/owed';
 import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { pagedList } from '../../../db/paging.ts';
-import { type Slots } from '../../../db/prepared.ts';
+import { found, type Slots } from '../../../db/prepared.ts';
+import { isAmong } from '../../../db/rows.ts';
 import { customers } from '../../../db/schema/customers.ts';
 import { deliveries, isOpenDelivery, lateReports } from '../../../db/schema/deliveries.ts';
 import { orderLines, orders } from '../../../db/schema/orders.ts';
@@ -150,24 +151,20 @@ export async function getLoadSheet(
   scope: MemberScope,
   query: LoadQuery,
 ): Promise<OutputOf<typeof deliveryApi.getLoadSheet>> {
-  const loaded = loadedOrderIds(scope, query, driverIdOf(scope));
+  const { rows } = await scope.db.execute<{ orderIds: string[] }>(
+    sql`select ${loadedOrderIds(scope, query, driverIdOf(scope))} as "orderIds"`,
+  );
+  const { orderIds } = found(rows);
   const { id: productId, name, unit, packSize } = products;
   const lines = await scope.db
-    .select({
-      productId,
-      name,
-      unit,
-      packSize,
-      qty: sql<number>`sum(${orderLines.qty})`,
-      stops: sql<number>`cardinality(${loaded})`,
-    })
+    .select({ productId, name, unit, packSize, qty: sql<number>`sum(${orderLines.qty})` })
     .from(orderLines)
     .innerJoin(products, eq(productId, orderLines.productId))
-    .where(sql`${orderLines.orderId} = any(${loaded})`)
+    .where(isAmong(orderLines.orderId, orderIds))
     .groupBy(products.businessId, productId)
     .orderBy(products.searchText);
   const hasLots = scope.business.tradeFeatures.some(
     (feature) => feature === 'godowns' || feature === 'batches',
   );
-  return { stops: lines[0]?.stops ?? 0, lines, lots: hasLots ? await pickList(scope, loaded) : undefined };
+  return { stops: orderIds.length, lines, lots: hasLots ? await pickList(scope, orderIds) : undefined };
 }

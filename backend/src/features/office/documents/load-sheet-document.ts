@@ -3,7 +3,7 @@ import type { CheckedInputOf } from '@pedhi/core/api/endpoint';
 import type { deliveryApi, LoadLine } from '@pedhi/core/api/field/deliveries';
 import type { Download } from '@pedhi/core/api/fields';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
-import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { groupsByKey } from '@pedhi/core/rules/tax-sums';
 import { eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { memberships } from '../../../db/schema/members.ts';
@@ -44,7 +44,7 @@ export async function loadSheetDocument(
   const driver =
     driverId && found(await scope.db.select().from(memberships).where(eq(memberships.userId, driverId)));
   const hasPlaces = scope.business.tradeFeatures.includes('godowns');
-  const lotsOf = new Map(groupsOf(lots, (lot) => lot.productId).map((same) => [same[0].productId, same]));
+  const lotsOf = groupsByKey(lots, (lot) => lot.productId);
   const pulledFrom = ({ productId }: LoadLine): string =>
     (lotsOf.get(productId) ?? [])
       .filter((lot) => hasPlaces || lot.batchNumber)

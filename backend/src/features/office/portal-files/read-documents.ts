@@ -4,7 +4,7 @@ import type { Addressed } from '@pedhi/core/rules/address';
 import { mergeLines } from '@pedhi/core/rules/billing';
 import { monthOf } from '@pedhi/core/rules/calendar';
 import type { PortalDocument, PortalParty } from '@pedhi/core/rules/portal-documents';
-import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { groupsByKey } from '@pedhi/core/rules/tax-sums';
 import { eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isAmong } from '../../../db/rows.ts';
@@ -76,8 +76,7 @@ export async function readPortalDocuments({ db, business }: Scope, ids: string[]
       .orderBy(creditNoteLines.position),
     db.select().from(hsnCorrections),
   ]);
-  const grouped = groupsOf([...billedLines, ...creditedLines], (line) => line.documentId);
-  const linesOf = new Map(grouped.map((lines) => [lines[0].documentId, lines]));
+  const linesOf = groupsByKey([...billedLines, ...creditedLines], (line) => line.documentId);
   const codes = new Map(
     corrections.map((each) => [`${each.month} ${each.hsn} ${each.description}`, each.reportedAs]),
   );

@@ -3,7 +3,7 @@ import type { StatementPeriod } from '@pedhi/core/api/billing/ledger';
 import type { ReportLink } from '@pedhi/core/api/office/report-tables';
 import { addDays, startOfDay } from '@pedhi/core/rules/calendar';
 import type { Voucher } from '@pedhi/core/rules/tally-xml';
-import { groupsOf } from '@pedhi/core/rules/tax-sums';
+import { groupsByKey } from '@pedhi/core/rules/tax-sums';
 import { and, gte, lt, lte, or, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Scope } from '../../../db/scope.ts';
 
@@ -69,6 +69,6 @@ export function unlessCancelled(
 
 /** Looks rows up by the record that they are `of`. */
 export function byRecord<Row extends { of: string | null }>(rows: Row[]): (id: string | null) => Row[] {
-  const groups = new Map(groupsOf(rows, ({ of }) => of ?? '').map((group) => [group[0].of, group]));
+  const groups = groupsByKey(rows, ({ of }) => of);
   return (id) => groups.get(id) ?? [];
 }

@@ -3,6 +3,7 @@ import type { LoadLine, LoadSheet } from '@pedhi/core/api/field/deliveries';
 import { printRunApi } from '@pedhi/core/api/office/printing';
 import type { Day } from '@pedhi/core/rules/calendar';
 import { formatQuantity } from '@pedhi/core/rules/quantity';
+import { groupsByKey } from '@pedhi/core/rules/tax-sums';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan } from '@/src/auth/use-session';
@@ -41,9 +42,10 @@ function useRows(sheet: LoadSheet | undefined): Record<(typeof SIDES)[number], S
   const inPacks = usePacks();
   const pickWords = usePickWords();
   if (!sheet) return undefined;
+  const lotsOf = groupsByKey(sheet.lots ?? [], (lot) => lot.productId);
   const pulledFrom = (productId: string): string =>
-    (sheet.lots ?? [])
-      .filter((lot) => lot.productId === productId && pickWords(lot))
+    (lotsOf.get(productId) ?? [])
+      .filter(pickWords)
       .map((lot) => `${pickWords(lot)}: ${formatQuantity(lot.qty)}`)
       .join(', ');
   const goods = (lines: LoadLine[], why?: SheetRow['why']): SheetRow[] =>
