@@ -4,10 +4,10 @@ import { chromiumPath } from './dev/server/web-build.ts';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  // The long journeys, which are in no wing's folder, start first, so that no worker is left finishing one alone.
+  // The walks take longest, so they start first, and no worker is left finishing one alone.
   projects: [
-    { name: 'journeys', testMatch: 'e2e/*.spec.ts' },
-    { name: 'wings', testMatch: 'e2e/*/**/*.spec.ts' },
+    { name: 'walks', testMatch: 'every-screen.spec.ts' },
+    { name: 'journeys', testIgnore: 'every-screen.spec.ts' },
   ],
   globalSetup: './test/e2e/support/build.ts',
   fullyParallel: true,

@@ -13,7 +13,7 @@ const CUSTOMERS = `Party Name;Mobile;State;Closing Balance;Credit Limit
 Lakshmi Stores;+91 98765 43210;Karnataka;1,500.00 Dr;5,000
 Ganesh Bakery;9876500000;KA;;`;
 
-test('a consumer goods distributor goes from an import to a paid bill', async ({
+test('a consumer goods distributor goes from an import to a paid bill @release', async ({
   app,
   anotherPhone,
   server,

@@ -54,7 +54,7 @@ async function sync(phone) {
   await expect(phone.text('Everything has been sent')).toBeVisible();
 }
 
-test('a store manager, a salesperson and a driver work a day, and its stock, dues and cash add up', async ({
+test('a store manager, a salesperson and a driver work a day, and its stock, dues and cash add up @release', async ({
   app: office,
   anotherPhone,
   server,

@@ -28,7 +28,7 @@ async function tapAndConfirm(app, button) {
   await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
-test("a new store's first day, in which the Owner, a manager, an accountant and three shoppers leave books that add up", async ({
+test("a new store's first day, in which the Owner, a manager, an accountant and three shoppers leave books that add up @release", async ({
   app: owner,
   anotherPhone,
   server,
