@@ -191,6 +191,25 @@ test("a blank invoice takes the customer's own price, discounts and another plac
   await expect(app.fact('Total')).toHaveText('Total₹1,180');
 });
 
+/** Keeps the app waiting for any one customer's record. Gives the function that lets them through. */
+async function holdCustomerReads({ page }) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(/\/api\/v1\/customers\/[\w-]+$/, (route) => released.then(() => route.continue()));
+  return release;
+}
+
+test('a place of supply that is chosen before the customer has loaded stays', async ({ app, server }) => {
+  const { owner, addCustomer } = await server.openBusiness({ apps: ['gst_invoicing'] });
+  const { id } = await addCustomer();
+  const release = await holdCustomerReads(app);
+  await app.openAs(owner, `/invoice/new?customerId=${id}`);
+  await app.pick('Place of supply', 'Goa');
+  release();
+  await expect(app.button(/^Customer: Lakshmi Stores/)).toBeVisible();
+  await expect(app.button(/^Place of supply: Goa/)).toBeVisible();
+});
+
 test('a cancelled invoice is corrected and issued again without being typed twice', async ({
   app,
   server,
@@ -207,12 +226,15 @@ test('a cancelled invoice is corrected and issued again without being typed twic
     await app.tap('Correct and reissue');
   }
 
+  // The place of supply is kept even if the invoice is issued before its customer has loaded.
+  const release = await holdCustomerReads(app);
   await cancelAndCorrect(typed);
   await app.fill('Quantity', '2');
   await app.tap('Issue invoice');
   await expect(app.fact('Received')).toContainText('₹590');
   await expect(app.fact('IGST')).toHaveText('IGST₹180');
   await expect(app.fact('Note')).toContainText('PO 17');
+  release();
 
   await cancelAndCorrect(await owner.call(invoiceApi.createInvoice, { orderId: (await order()).id }));
   await app.tap('Issue invoice');

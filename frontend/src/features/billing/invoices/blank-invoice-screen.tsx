@@ -80,8 +80,9 @@ export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }):
     shipping: 0,
     ...start,
   });
-  const customer = useCustomer(useWatch({ control: form.control, name: 'customerId' })).data;
-  const chosenPlace = customer?.id === start.customerId ? start.placeOfSupply : undefined;
+  const customerId = useWatch({ control: form.control, name: 'customerId' });
+  const customer = useCustomer(customerId).data;
+  const chosenPlace = customerId === start.customerId ? start.placeOfSupply : undefined;
   const values = useWatch({ control: form.control, disabled: !isCounterSale }) as TypedInvoice;
   const quoted = useSaleQuote(isCounterSale ? saleIn(values) : undefined);
   return (

@@ -2,7 +2,7 @@
 import { invoiceSettingsApi } from '@pedhi/core/api/billing/invoice-settings';
 import { addDays } from '@pedhi/core/rules/calendar';
 import { chargesGst } from '@pedhi/core/rules/pricing';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/src/api/use-read';
@@ -28,11 +28,16 @@ export function TermsFields({
   const { t } = useTranslation(['invoices', 'common']);
   const format = useFormat();
   const { business } = useMember();
-  const { setValue } = useFormContext<{ placeOfSupply?: string }>();
+  const { getValues, setValue } = useFormContext<{ placeOfSupply?: string }>();
   const settings = useRead(invoiceSettingsApi.getInvoiceSettings, {}).data;
   const creditDays = useCustomer(customerId).data?.creditDays;
   const issuedOn = useWatch<TypedInvoice, 'issuedOn'>({ name: 'issuedOn' }) ?? today();
-  useEffect(() => setValue('placeOfSupply', usualPlace), [setValue, usualPlace]);
+  const offered = useRef<string>(undefined);
+  useEffect(() => {
+    // A place that was chosen while the customer was still loading stays.
+    if (offered.current || !getValues('placeOfSupply')) setValue('placeOfSupply', usualPlace);
+    offered.current = usualPlace;
+  }, [getValues, setValue, usualPlace]);
   return (
     <Section title={t('details')}>
       <Card>
