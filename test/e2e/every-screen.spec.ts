@@ -1,5 +1,5 @@
 // Opens every screen and its dialogs, on the demo data, on outsized data and on none.
-// `npm test` takes the first walk, and `npm run check:release` those tagged @release.
+// `npm run test:screens` takes the first walk, and `npm run check:release` those tagged @release.
 import { readdirSync } from 'node:fs';
 import { routeApi } from '@pedhi/core/api/field/routes';
 import { axeFaults, faultsOn, screenOpener } from './support/audit.ts';
