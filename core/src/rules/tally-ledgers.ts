@@ -105,3 +105,9 @@ export function freeName(name: string, isTaken: (key: string) => boolean): strin
   for (let count = 2; isTaken(nameKey(candidate)); count++) candidate = `${name} (${count})`;
   return candidate;
 }
+
+/** The key of a name, or of a piece of one, less whatever `freeName` may have added: "Ram (2" gives "ram", and "2)" nothing. */
+export function stemOf(piece: string): string {
+  const stem = nameKey(piece).replace(/(\(\d*\)?)+$/, '');
+  return /^\d{0,5}\)?$/.test(stem) ? '' : stem;
+}

@@ -107,7 +107,14 @@ export const invoices = pgTable(
       table.credited,
       table.customerId,
     ),
-    index('invoices_by_day').on(table.businessId, table.issuedOn),
+    // It and `orders_by_time` hold all that a month's targets read.
+    index('invoices_by_day').on(
+      table.businessId,
+      table.issuedOn,
+      table.orderId,
+      table.status,
+      table.subtotal,
+    ),
     index('invoices_by_customer').on(table.businessId, table.customerId, table.seq),
     index('invoices_by_sequence').on(table.businessId, table.sequence),
     index('invoices_by_status').on(table.businessId, table.status, table.seq),

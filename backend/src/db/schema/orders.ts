@@ -76,7 +76,7 @@ export const orders = pgTable(
     index('orders_by_change').on(table.businessId, table.changedIn),
     // It serves the table's sort by amount, and holds all that its totals read.
     index('orders_by_total').on(table.businessId, table.total, table.seq, table.status, table.createdAt),
-    index('orders_by_time').on(table.businessId, table.createdAt),
+    index('orders_by_time').on(table.businessId, table.createdAt, table.id, table.source, table.createdBy),
     index('orders_by_creator_and_status').on(table.businessId, table.createdBy, table.status, table.seq),
     index('orders_by_source_and_status').on(table.businessId, table.source, table.status, table.seq),
     index('orders_cancelled_invoiced')

@@ -12,6 +12,7 @@ import {
   rateLedger,
   SHOPPERS,
   standardLedgers,
+  stemOf,
 } from '@pedhi/core/rules/tally-ledgers';
 import { groupsOf } from '@pedhi/core/rules/tax-sums';
 import { isNotNull, not, or, type SQL, sql } from 'drizzle-orm';
@@ -50,12 +51,14 @@ interface ChartPart {
   account?: string;
 }
 
-/** The customers that the part needs. Reading names alone is several times as quick as working out every ledger. */
+/**
+ * The customers that the part needs: which shop is "Ram Stores (2)" depends on all that are called "Ram Stores".
+ * Reading names alone is several times as quick as working out every ledger.
+ */
 async function customersIn({ db }: Scope, part: ChartPart, kept: Map<string, string>): Promise<SQL> {
   const { id, name, guest } = customers;
   const all = await db.select({ id, name, guest }).from(customers).where(hasOwnLedger);
-  // Which shop is "Ram Stores (2)" depends on all that are called "Ram Stores".
-  const stem = part.name === undefined ? undefined : nameKey(part.name).replace(/[(\d)]+$/, '');
+  const stem = part.name === undefined ? undefined : stemOf(part.name);
   const needed = all.filter((each) => {
     const account = `customer:${each.id}`;
     const isNamed = stem !== undefined && nameKey(kept.get(account) ?? each.name).includes(stem);
