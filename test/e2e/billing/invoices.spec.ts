@@ -210,6 +210,20 @@ test('a place of supply that is chosen before the customer has loaded stays', as
   await expect(app.button(/^Place of supply: Goa/)).toBeVisible();
 });
 
+test("a correction's place of supply goes when another customer is chosen", async ({ app, server }) => {
+  const { owner, bill, addCustomer } = await openBooks(server);
+  await addCustomer({ name: 'Pune Mart', phone: '9845011111', stateCode: '27' });
+  const { id } = await bill(590_00, { placeOfSupply: '30' });
+  await owner.call(invoiceApi.cancelInvoice, { id, reason: 'Wrong customer' });
+  const release = await holdCustomerReads(app);
+  await app.openAs(owner, `/invoice/new?replaces=${id}`);
+  await expect(app.button(/^Place of supply: Goa/)).toBeVisible();
+  await app.pick('Customer', 'Pune');
+  await expect(app.button(/^Place of supply: Goa/)).toBeHidden();
+  release();
+  await expect(app.button(/^Place of supply: Maharashtra/)).toBeVisible();
+});
+
 test('a cancelled invoice is corrected and issued again without being typed twice', async ({
   app,
   server,

@@ -79,6 +79,8 @@ export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }):
     billDiscount: 0,
     shipping: 0,
     ...start,
+    // TermsFields fills it in. As a starting value it would show again whenever the field is cleared.
+    placeOfSupply: undefined,
   });
   const customerId = useWatch({ control: form.control, name: 'customerId' });
   const customer = useCustomer(customerId).data;
@@ -107,7 +109,7 @@ export function BlankInvoiceScreen({ start }: { start: Partial<TypedInvoice> }):
         </Row>
       </Card>
       <LiveTotals {...quoted} />
-      <TermsFields customerId={customer?.id} usualPlace={chosenPlace ?? customer?.stateCode} />
+      <TermsFields customerId={customerId} usualPlace={chosenPlace ?? customer?.stateCode} />
     </FormScreen>
   );
 }

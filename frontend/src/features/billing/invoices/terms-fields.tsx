@@ -17,7 +17,7 @@ import { useCustomer } from '@/src/features/catalogue/customers/use-customers';
 import { InvoiceDateField } from './invoice-date-field';
 import type { TypedInvoice } from './typed-lines';
 
-/** `usualPlace` is the customer's or the order's own state, which the field follows whenever that changes. */
+/** `usualPlace` is the customer's or the order's own state, to which the field goes back when it or the customer changes. */
 export function TermsFields({
   usualPlace,
   customerId,
@@ -37,7 +37,7 @@ export function TermsFields({
     // A place that was chosen while the customer was still loading stays.
     if (offered.current || !getValues('placeOfSupply')) setValue('placeOfSupply', usualPlace);
     offered.current = usualPlace;
-  }, [getValues, setValue, usualPlace]);
+  }, [getValues, setValue, usualPlace, customerId]);
   return (
     <Section title={t('details')}>
       <Card>
