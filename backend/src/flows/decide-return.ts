@@ -1,8 +1,10 @@
 // Deciding a request. Goods that come back are restocked, and then either credited or replaced.
 import { refuseReturn, type ReturnLine } from '@pedhi/core/api/store/returns';
-import { addQuantities } from '@pedhi/core/rules/quantity';
+import { leftToCredit } from '@pedhi/core/rules/credit';
+import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import { isSwap } from '@pedhi/core/rules/returns';
 import type { Scope } from '../db/scope.ts';
+import { getInvoice } from '../features/billing/invoices/read-invoice.ts';
 import { audit } from '../features/team/audit/audit.ts';
 import { lockOrder, type OrderRow, takeBackGoods } from '../features/selling/orders/orders.ts';
 import { placeOrder } from '../features/selling/orders/place-order.ts';
@@ -56,8 +58,20 @@ async function credit(scope: Scope, order: OrderRow, { lines, reason }: RequestR
   return { status: 'completed', creditNoteId: note?.id };
 }
 
+/** Goods that the accountant has credited by hand are no longer paid for, so they earn no free replacement. */
+async function requireStillBilled(scope: Scope, order: OrderRow, goods: ReturnLine[]): Promise<void> {
+  const sale = order.replacesOrderId ? await lockOrder(scope, order.replacesOrderId) : order;
+  if (!sale.invoiceId) return;
+  const { lines } = await getInvoice(scope, sale.invoiceId);
+  for (const [productId, qty] of quantityByProduct(goods)) {
+    const billed = lines.filter((line) => line.orderId === sale.id && line.productId === productId);
+    if (qty > addQuantities(...billed.map(leftToCredit))) throw refuseReturn.already_credited();
+  }
+}
+
 /** The customer still has what they paid for, so the first order and its invoice stand. */
 async function replace(scope: Scope, order: OrderRow, { lines }: RequestRow): Promise<Outcome> {
+  await requireStillBilled(scope, order, lines);
   const { id } = await placeOrder(scope, {
     source: order.source,
     customerId: order.customerId,
@@ -100,7 +114,7 @@ export async function approveReturn(
   if (damaged.some(({ position, qty }) => qty > qtyAt(request.lines, position)))
     throw refuseReturn.more_damaged_than_returned();
 
-  await requireStillOut(scope, request);
+  await requireStillOut(scope, order, request);
   const freed = await releaseSwaps(scope, request);
   const lines = freed.map((line) => ({ ...line, damagedQty: qtyAt(damaged, line.position) }));
   const creditedInstead = !!asReturn && request.type === 'exchange';

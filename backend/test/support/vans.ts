@@ -3,6 +3,10 @@ import { customerApi } from '@pedhi/core/api/catalogue/customers';
 import { godownApi } from '@pedhi/core/api/catalogue/godowns';
 import { outletReturnApi } from '@pedhi/core/api/field/outlet-returns';
 import { vanApi } from '@pedhi/core/api/field/van-sales';
+import { invoiceApi } from '@pedhi/core/api/billing/invoices';
+import { deliveryApi } from '@pedhi/core/api/field/deliveries';
+import { orderApi } from '@pedhi/core/api/selling/orders';
+import { today } from '../../../test/support/deliveries.ts';
 import { openBeat } from '../../../test/support/field.ts';
 
 export const codeOf = (promise) =>
@@ -60,4 +64,22 @@ export async function openVan(server) {
     approve: ({ id }, more) => owner.call(outletReturnApi.approveOutletReturn, { id, ...more }),
   };
   return firm;
+}
+
+/** A delivered order at this price, invoiced unless told otherwise. */
+export async function deliver(
+  { owner, customerId, productId },
+  qty,
+  unitPrice,
+  { invoiced = true, driver = owner } = {},
+) {
+  const lines = [{ productId, qty, unitPrice }];
+  const order = await owner.call(orderApi.createOrder, { customerId, lines, confirm: true });
+  const booking = { orderId: order.id, assignedTo: driver.user.id, scheduledFor: today() };
+  const { id } = await owner.call(deliveryApi.createDelivery, booking);
+  await driver.call(deliveryApi.deliver, { id, collected: 0 });
+  return {
+    order,
+    invoice: invoiced && (await owner.call(invoiceApi.createInvoice, { orderId: order.id })),
+  };
 }

@@ -8,29 +8,21 @@ import {
 } from '@pedhi/core/api/store/returns';
 import { freeGoodsBack } from '@pedhi/core/rules/free-goods';
 import { addQuantities, fitsUnit } from '@pedhi/core/rules/quantity';
-import { isSwap, lastReturnDay, returnableQty } from '@pedhi/core/rules/returns';
+import { lastReturnDay, returnableQty } from '@pedhi/core/rules/returns';
 import { eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
 import { returnRequests } from '../../../db/schema/returns.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
-import { linesOfOrders, lockOrder, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
+import { lockOrder, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
 import { storeOf } from '../store/settings.ts';
+import { linesOut } from './goods-out.ts';
 import { withSwaps } from './swaps.ts';
 
 export type RequestRow = typeof returnRequests.$inferSelect;
 
 function requestsOf({ db }: Scope, orderId: string): Promise<RequestRow[]> {
   return db.select().from(returnRequests).where(eq(returnRequests.orderId, orderId));
-}
-
-/** What the customer has of a line and has not asked to send back in one of these requests. */
-function qtyLeft(line: OrderLineRow, requests: RequestRow[]): number {
-  // `returnedQty` counts all that was credited, an outlet's return too. Goods exchanged for the same product were not.
-  const notCredited = requests.filter(
-    (each) => each.status === 'requested' || (each.type === 'exchange' && !isSwap(each)),
-  );
-  return Math.max(addQuantities(returnableQty(line, notCredited), -line.returnedQty), 0);
 }
 
 /** What can still be sent back of an order, or a refusal that says why nothing can. */
@@ -40,9 +32,8 @@ export async function returnableOf(scope: Scope, order: OrderRow): Promise<Retur
   if (!lastDay) throw refuseReturn.returns_not_taken();
   if (scope.today > lastDay) throw refuseReturn.return_window_closed({ lastDay });
 
-  const requests = await requestsOf(scope, order.id);
-  const lines = (await linesOfOrders(scope, [order.id]))
-    .map((line) => ({ ...line, qty: qtyLeft(line, requests) }))
+  const lines = (await linesOut(scope, order, await requestsOf(scope, order.id)))
+    .map((line) => ({ ...line, qty: line.left }))
     .filter(({ qty }) => qty > 0);
   if (lines.length === 0) throw refuseReturn.nothing_left_to_return();
   return { orderNumber: order.number, lastDay, lines: await withSwaps(scope, order, lines) };
@@ -54,17 +45,18 @@ async function freeGoodsToReturn(
   order: OrderRow,
   wanted: NewReturn['lines'],
 ): Promise<NewReturn['lines']> {
-  const lines = await linesOfOrders(scope, [order.id]);
   const requests = await requestsOf(scope, order.id);
+  const lines = await linesOut(scope, order, requests);
   const returns = requests.filter(({ type }) => type === 'return');
   const asked = ({ position }: OrderLineRow): number =>
     wanted.find((line) => line.position === position)?.qty ?? 0;
-  const due = freeGoodsBack(lines, (line) =>
-    addQuantities(line.qty, -returnableQty(line, returns), asked(line)),
-  );
+  const due = freeGoodsBack(lines, (line) => {
+    const inOutletReturns = addQuantities(returnableQty(line, requests), -line.left);
+    return addQuantities(line.qty, -returnableQty(line, returns), inOutletReturns, asked(line));
+  });
   return [...due]
     .filter(([line]) => asked(line) === 0)
-    .map(([line, qty]) => ({ position: line.position, qty: Math.min(qty, qtyLeft(line, requests)) }));
+    .map(([line, qty]) => ({ position: line.position, qty: Math.min(qty, line.left) }));
 }
 
 /** The difference is fixed here, so the customer pays what they were shown whenever the request is approved. */
@@ -120,13 +112,11 @@ export async function requestReturn(
 }
 
 /** Refuses goods that have come back since they were asked for, such as in an outlet's return. */
-export async function requireStillOut(scope: Scope, { orderId, lines }: RequestRow): Promise<void> {
-  const decided = (await requestsOf(scope, orderId)).filter(({ status }) => status !== 'requested');
-  for (const line of await linesOfOrders(scope, [orderId])) {
-    const qty = qtyLeft(line, decided);
-    if (lines.some((asked) => asked.position === line.position && asked.qty > qty))
-      throw refuseReturn.more_than_returnable({ name: line.name, qty });
-  }
+export async function requireStillOut(scope: Scope, order: OrderRow, { lines }: RequestRow): Promise<void> {
+  const decided = (await requestsOf(scope, order.id)).filter(({ status }) => status !== 'requested');
+  for (const { position, name, left } of await linesOut(scope, order, decided))
+    if (lines.some((asked) => asked.position === position && asked.qty > left))
+      throw refuseReturn.more_than_returnable({ name, qty: left });
 }
 
 /** Locks the request's order, which guards its requests, and then reads the request again. */
