@@ -149,7 +149,7 @@ test('a request on day 7 is taken and one on day 8 is refused', async ({ app, se
   await expect(app.button('Return or exchange')).toBeHidden();
 });
 
-test('a store manager asks for a return on behalf of a customer, and can reject it', async ({
+test('a store manager asks for a return on behalf of a customer, rejects it, and credits an exchange instead', async ({
   app,
   server,
 }) => {
@@ -169,6 +169,18 @@ test('a store manager asks for a return on behalf of a customer, and can reject 
   await app.tap('Reject');
   await expect(app.text('Why it was rejected')).toBeVisible();
   expect(await order.page()).toContain('Opened or used');
+
+  await app.go('Orders');
+  await app.row(order.number).click();
+  await app.tap('Return or exchange');
+  await app.choose('Exchange');
+  await app.choose('Wrong item');
+  await app.fill('Sandal Soap', '1');
+  await app.tap('Save request');
+  await app.tap('Approve');
+  await app.toggle(/^Credit instead/);
+  await app.tap('Approve');
+  await expect(app.text(/^Completed$/)).toBeVisible();
 });
 
 test('the Owner confirms UPI money from the parcel, which comes back and is cancelled and refunded', async ({

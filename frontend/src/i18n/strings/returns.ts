@@ -73,7 +73,7 @@ export const returns = {
     hi: 'सामान स्टॉक में लौटेगा और उसका क्रेडिट नोट बनेगा। नए सामान का ऑर्डर और इनवॉइस बनेगा, जो उसी क्रेडिट से चुकेगा।',
   },
   asReturn: { en: 'Credit instead, and send nothing', hi: 'कुछ न भेजें, रकम क्रेडिट करें' },
-  asReturnHint: { en: 'As when the size has sold out', hi: 'जैसे जब वह साइज़ खत्म हो गया हो' },
+  asReturnHint: { en: 'As when the goods have sold out', hi: 'जैसे जब वह सामान खत्म हो गया हो' },
   inPlaceOf: { en: 'In place of {{name}}', hi: '{{name}} के बदले' },
   sameAgain: { en: 'The same again', hi: 'वही दोबारा' },
   soldOutLeftOut: { en: 'What is sold out is not offered.', hi: 'जो खत्म हो गया है वह सूची में नहीं है।' },

@@ -47,7 +47,7 @@ function ApproveDialog({ request, onClose }: { request: ReturnDetail; onClose: (
           blank={0}
         />
       ))}
-      {isSwap(request) && <SwitchField name="asReturn" label={t('asReturn')} hint={t('asReturnHint')} />}
+      {type === 'exchange' && <SwitchField name="asReturn" label={t('asReturn')} hint={t('asReturnHint')} />}
     </FormDialog>
   );
 }
