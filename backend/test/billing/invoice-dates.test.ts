@@ -85,6 +85,28 @@ test('one billed afresh on a cancelled invoice’s date takes its place, once', 
   expect(await owed()).toEqual([472_00, 472_00]);
 });
 
+test.each([
+  ['2027-01-03', [118_00, 118_00, 118_00]],
+  ['2027-01-05', [118_00, 236_00, 118_00]],
+])(
+  'one billed afresh takes the place of an invoice whose correction was cancelled on %s',
+  async (day, owed) => {
+    const { bill, cancel, owedOn } = await openLedger();
+    const first = await bill();
+    on('2027-01-03');
+    await cancel(first);
+    server.clock.set('2027-01-03T07:00:00Z');
+    const correction = await bill([line({ qty: 2 })], { replacesInvoiceId: first.id });
+    server.clock.set(`${day}T08:00:00Z`);
+    await cancel(correction);
+    on('2027-01-06');
+    await bill([line()], { issuedOn: '2026-12-01' });
+    expect([await owedOn('2026-12-31'), await owedOn('2027-01-04'), await owedOn('2027-01-06')]).toEqual(
+      owed,
+    );
+  },
+);
+
 test('a bill for other goods on a cancelled invoice’s date is owed from that date', async () => {
   const { bill, cancel, owedOn } = await openLedger();
   const first = await bill();

@@ -102,6 +102,26 @@ async function owedBefore(scope: Scope, { customerId, issuedOn }: DatedSale): Pr
     .filter((each) => dayOf(each.until) > each.issuedOn);
 }
 
+/** The invoice, then the one that corrected it, and so on. */
+async function withCorrections(scope: Scope, invoice: StoredInvoice): Promise<StoredInvoice[]> {
+  const { reissuedAs } = invoice;
+  return [
+    invoice,
+    ...(reissuedAs ? await withCorrections(scope, await getInvoice(scope, reissuedAs.id)) : []),
+  ];
+}
+
+/** When a cancelled invoice like this one, or the last of its corrections, stopped being owed, if none has taken its place. */
+async function alikeUntil(scope: Scope, sale: DatedSale, earlier: OwedBefore[]): Promise<Moment | undefined> {
+  for (const alike of earlier.filter((each) => looksAlike(sale, each))) {
+    const versions = await withCorrections(scope, alike);
+    const lastOwed = earlier.find((each) => versions.some(({ id }) => id === each.id));
+    if (lastOwed?.isPlaceFree && versions.every(({ status }) => status === 'cancelled'))
+      return lastOwed.until;
+  }
+  return undefined;
+}
+
 /** Last in its day, or when the invoices that it replaces stopped being owed, so that no past day owes both. */
 export async function earlierEntryAt(
   scope: Scope,
@@ -111,7 +131,9 @@ export async function earlierEntryAt(
   const earlier = await owedBefore(scope, sale);
   const correctedUntil = corrected && (await owedUntil(scope, corrected));
   const ordersUntil = billedBefore(sale, earlier)[0]?.until;
-  const alike = earlier.find((each) => each.isPlaceFree && !each.reissuedAs && looksAlike(sale, each));
-  const freedAt = (correctedUntil ?? ordersUntil) ? [correctedUntil, ordersUntil] : [alike?.until];
+  const freedAt =
+    (correctedUntil ?? ordersUntil)
+      ? [correctedUntil, ordersUntil]
+      : [await alikeUntil(scope, sale, earlier)];
   return freedAt.reduce<Moment>((last, at) => (at && at > last ? at : last), endOfDay(sale.issuedOn));
 }
