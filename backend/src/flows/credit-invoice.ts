@@ -82,6 +82,11 @@ async function creditUnkeptGoods(
   return unkept.length > 0 ? creditInvoice(scope, invoice, unkept, reason) : null;
 }
 
+/** The order that paid for a locked order's goods: itself, unless it is a free replacement. */
+export async function lockPayingOrder(scope: Scope, order: OrderRow): Promise<OrderRow> {
+  return order.replacesOrderId ? lockOrder(scope, order.replacesOrderId) : order;
+}
+
 /** Finds a replacement's goods among the lines of the order that paid for them. */
 async function sameGoodsOn(
   scope: Scope,
@@ -107,7 +112,7 @@ export async function creditGoodsBack(
   goods: Goods,
   reason: string,
 ): Promise<Issued | null> {
-  const sale = order.replacesOrderId ? await lockOrder(scope, order.replacesOrderId) : order;
+  const sale = await lockPayingOrder(scope, order);
   if (sale !== order) await takeBackGoods(scope, sale, 'returned', await sameGoodsOn(scope, sale, goods));
   if (sale.status === 'returned') await freeOrderMoney(scope, sale.id);
   await voidExcessLinks(scope, [sale.customerId]);

@@ -3,22 +3,18 @@ import { refuseReturn, type ReturnLine } from '@pedhi/core/api/store/returns';
 import { leftToCredit } from '@pedhi/core/rules/credit';
 import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import { isSwap } from '@pedhi/core/rules/returns';
+import type { RequestRow } from '../db/schema/returns.ts';
 import type { Scope } from '../db/scope.ts';
 import { getInvoice } from '../features/billing/invoices/read-invoice.ts';
 import { audit } from '../features/team/audit/audit.ts';
 import { lockOrder, type OrderRow, takeBackGoods } from '../features/selling/orders/orders.ts';
 import { placeOrder } from '../features/selling/orders/place-order.ts';
 import { lockStockOf } from '../features/selling/orders/order-stock.ts';
-import {
-  changeRequest,
-  lockRequest,
-  type RequestRow,
-  requireStillOut,
-} from '../features/store/returns/requests.ts';
+import { changeRequest, lockRequest, requireStillOut } from '../features/store/returns/requests.ts';
 import { holdSwaps, releaseSwaps } from '../features/store/returns/swap-holds.ts';
 import { takeBack } from '../features/catalogue/stock/sales.ts';
 import { tellShopper } from '../features/store/store/shopper-news.ts';
-import { creditGoodsBack } from './credit-invoice.ts';
+import { creditGoodsBack, lockPayingOrder } from './credit-invoice.ts';
 import { prepareSwap, sellSwap, undoSwap } from './exchange-choice.ts';
 
 type Quantities = { position: number; qty: number }[];
@@ -60,7 +56,7 @@ async function credit(scope: Scope, order: OrderRow, { lines, reason }: RequestR
 
 /** Goods that the accountant has credited by hand are no longer paid for, so they earn no free replacement. */
 async function requireStillBilled(scope: Scope, order: OrderRow, goods: ReturnLine[]): Promise<void> {
-  const sale = order.replacesOrderId ? await lockOrder(scope, order.replacesOrderId) : order;
+  const sale = await lockPayingOrder(scope, order);
   if (!sale.invoiceId) return;
   const { lines } = await getInvoice(scope, sale.invoiceId);
   for (const [productId, qty] of quantityByProduct(goods)) {

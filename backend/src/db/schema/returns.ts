@@ -50,3 +50,5 @@ export const returnRequests = pgTable(
       .where(sql`replacement_order_id is not null`),
   ],
 );
+
+export type RequestRow = typeof returnRequests.$inferSelect;

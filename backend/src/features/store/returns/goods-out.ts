@@ -4,11 +4,9 @@ import { addQuantities, quantityByProduct } from '@pedhi/core/rules/quantity';
 import { isSwap, returnableQty } from '@pedhi/core/rules/returns';
 import { eq } from 'drizzle-orm';
 import { orders } from '../../../db/schema/orders.ts';
-import type { returnRequests } from '../../../db/schema/returns.ts';
+import type { RequestRow } from '../../../db/schema/returns.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { linesOfOrders, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
-
-type RequestRow = typeof returnRequests.$inferSelect;
 
 /** `left` is what the customer has and has not asked to send back. */
 type LineOut = OrderLineRow & { left: number };

@@ -11,15 +11,13 @@ import { addQuantities, fitsUnit } from '@pedhi/core/rules/quantity';
 import { lastReturnDay, returnableQty } from '@pedhi/core/rules/returns';
 import { eq } from 'drizzle-orm';
 import { found } from '../../../db/prepared.ts';
-import { returnRequests } from '../../../db/schema/returns.ts';
+import { type RequestRow, returnRequests } from '../../../db/schema/returns.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { readProducts } from '../../catalogue/stock/stock.ts';
 import { lockOrder, type OrderLineRow, type OrderRow } from '../../selling/orders/orders.ts';
 import { storeOf } from '../store/settings.ts';
 import { linesOut } from './goods-out.ts';
 import { withSwaps } from './swaps.ts';
-
-export type RequestRow = typeof returnRequests.$inferSelect;
 
 function requestsOf({ db }: Scope, orderId: string): Promise<RequestRow[]> {
   return db.select().from(returnRequests).where(eq(returnRequests.orderId, orderId));

@@ -1,13 +1,13 @@
 // Keeps the wanted size for a customer whose goods are on their way back. The stock is held in the first order's name.
 import type { ReturnLine } from '@pedhi/core/api/store/returns';
 import { draw } from '@pedhi/core/rules/stock-lots';
+import type { RequestRow } from '../../../db/schema/returns.ts';
 import type { Scope } from '../../../db/scope.ts';
 import { move, saveStock } from '../../catalogue/stock/book.ts';
 import { lotsOfOrders, ofOrder } from '../../catalogue/stock/holds.ts';
 import { pickGoods } from '../../catalogue/stock/picking.ts';
 import { reserve } from '../../catalogue/stock/sales.ts';
 import { lockStockOf } from '../../selling/orders/order-stock.ts';
-import type { RequestRow } from './requests.ts';
 
 /** Gives the request's lines, marked where their choice is now held. One that has sold out goes without. */
 export async function holdSwaps(scope: Scope, { orderId, lines }: RequestRow): Promise<ReturnLine[]> {
